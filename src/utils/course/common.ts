@@ -1,0 +1,36 @@
+import * as z from 'zod';
+
+/** An authored, permanent id. Exercise ids join their owner's id and their own with a dot. */
+export const idSchema = z.string().regex(/^[a-z0-9][a-z0-9.-]{0,119}$/);
+
+/** A clip's file name under `/media/audio/`. A changed clip gets a new key, so clips never expire. */
+export const audioKeySchema = z.string().regex(/^[a-f0-9]{16}\.mp3$/);
+
+export const webUrlSchema = z.url({ protocol: /^https?$/ });
+
+export const textSchema = z.string().min(1);
+
+/** Ukrainian with stress marks, its meaning and its clip. */
+export const phraseSchema = z.object({
+  uk: textSchema,
+  en: textSchema,
+  audioKey: audioKeySchema,
+});
+export type Phrase = z.infer<typeof phraseSchema>;
+
+export const dialogueLineSchema = phraseSchema.extend({ speaker: textSchema });
+export type DialogueLine = z.infer<typeof dialogueLineSchema>;
+
+/** Rows of cross-stitches: `.` is bare cloth; the threads are red, blue, yellow, green and ink (k). */
+export const motifSchema = z
+  .array(z.string().regex(/^[.rbygk]{1,41}$/))
+  .min(1)
+  .max(41);
+export type Motif = z.infer<typeof motifSchema>;
+
+export const GOALS = ['family', 'travel', 'culture', 'curiosity', 'other'] as const;
+export const goalSchema = z.enum(GOALS);
+export type Goal = z.infer<typeof goalSchema>;
+
+export const levelSchema = z.enum(['A1', 'A2', 'B1']);
+export type Level = z.infer<typeof levelSchema>;

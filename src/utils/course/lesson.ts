@@ -1,0 +1,98 @@
+import * as z from 'zod';
+
+import {
+  audioKeySchema,
+  dialogueLineSchema,
+  idSchema,
+  levelSchema,
+  motifSchema,
+  phraseSchema,
+  textSchema,
+} from './common';
+
+export const exerciseSchema = z.object({
+  id: idSchema,
+  type: z.enum(['listenPick', 'tileTranslate', 'typeAnswer', 'letterSound']),
+  /** What to do: "Write this in Ukrainian". */
+  instruction: textSchema,
+  /** What it is done to: an English sentence, Ukrainian or a letter. Empty when it is only heard. */
+  prompt: z.string(),
+  /** The clip that is part of the question, or null when hearing it would give the answer away. */
+  audioKey: audioKeySchema.nullable(),
+  /** Choices or tiles, in no particular order. */
+  options: z.array(textSchema),
+  /** Every right answer, the model one first. */
+  accepted: z.array(textSchema).min(1),
+  /** `match` is a normalized wrong answer, or `*` for the pattern behind the right one. */
+  explanations: z.array(z.object({ match: textSchema, text: textSchema })).min(1),
+  grammarId: idSchema.nullable(),
+  cultureId: idSchema.nullable(),
+  /** The Ukrainian that the exercise is about, shown and spoken once it is answered. */
+  phrase: phraseSchema,
+  /** The sentence around the gap, when one tile fills one gap. `accepted` then holds the gap alone. */
+  frame: z.object({ before: z.string(), after: z.string() }).optional(),
+  /** The exercise is about у/в, і/й or з/із/зі, so they are not interchangeable in it. */
+  strict: z.boolean().optional(),
+});
+export type Exercise = z.infer<typeof exerciseSchema>;
+
+export const taughtWordSchema = phraseSchema.extend({
+  wordId: idSchema,
+  note: textSchema.optional(),
+});
+export type TaughtWord = z.infer<typeof taughtWordSchema>;
+
+const taughtLetterSchema = z.object({
+  letter: textSchema,
+  sound: textSchema,
+  hint: textSchema,
+  example: phraseSchema,
+});
+export type TaughtLetter = z.infer<typeof taughtLetterSchema>;
+
+/** `position` is the number of exercises that come before the card. */
+const cardBase = z.object({ position: z.int().min(0) });
+
+const cardSchema = z.discriminatedUnion('kind', [
+  cardBase.extend({ kind: z.literal('letters'), letters: z.array(taughtLetterSchema).min(1) }),
+  cardBase.extend({ kind: z.literal('words'), words: z.array(taughtWordSchema).min(1) }),
+  cardBase.extend({
+    kind: z.literal('pattern'),
+    title: textSchema,
+    /** Markdown. */
+    text: textSchema,
+    examples: z.array(phraseSchema),
+  }),
+  cardBase.extend({
+    kind: z.literal('dialogue'),
+    title: textSchema,
+    lines: z.array(dialogueLineSchema).min(2),
+  }),
+]);
+export type TeachingCard = z.infer<typeof cardSchema>;
+
+export const lessonSchema = z.object({
+  id: idSchema,
+  unitId: idSchema,
+  order: z.int().min(1),
+  title: textSchema,
+  situation: textSchema,
+  xp: z.int().min(1).max(100),
+  review: z.boolean(),
+  /** The words that this lesson teaches. */
+  wordIds: z.array(idSchema),
+  cards: z.array(cardSchema),
+  exercises: z.array(exerciseSchema).min(1),
+});
+export type Lesson = z.infer<typeof lessonSchema>;
+
+export const unitSchema = z.object({
+  id: idSchema,
+  order: z.int().min(1),
+  title: textSchema,
+  summary: textSchema,
+  level: levelSchema,
+  motif: motifSchema,
+  lessonIds: z.array(idSchema).min(1),
+});
+export type Unit = z.infer<typeof unitSchema>;

@@ -1,0 +1,91 @@
+import * as z from 'zod';
+
+import {
+  dialogueLineSchema,
+  goalSchema,
+  idSchema,
+  levelSchema,
+  motifSchema,
+  phraseSchema,
+  textSchema,
+  webUrlSchema,
+} from './common';
+import { exerciseSchema } from './lesson';
+
+const blockSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('text'), markdown: textSchema }),
+  z.object({
+    type: z.literal('table'),
+    head: z.array(z.string()).min(2),
+    rows: z.array(z.array(z.string())).min(1),
+  }),
+  z.object({ type: z.literal('examples'), phrases: z.array(phraseSchema).min(1) }),
+]);
+export type Block = z.infer<typeof blockSchema>;
+
+const articleSchema = z.object({ id: idSchema, title: textSchema, summary: textSchema });
+
+export const grammarModuleSchema = articleSchema.extend({
+  /** The unit that first uses the pattern. */
+  unitId: idSchema,
+  bodyBlocks: z.array(blockSchema).min(1),
+  miniExercises: z.array(exerciseSchema).min(1),
+});
+export type GrammarModule = z.infer<typeof grammarModuleSchema>;
+
+export const guideSchema = articleSchema.extend({
+  /** Markdown, in which `[ка́ву](word:kava)` glosses a word. */
+  body: textSchema,
+  excerpt: phraseSchema.extend({ source: textSchema }),
+  links: z.array(z.object({ title: textSchema, url: webUrlSchema, note: textSchema.optional() })),
+});
+export type Guide = z.infer<typeof guideSchema>;
+
+const culturePageSchema = z.object({
+  title: textSchema,
+  body: textSchema,
+  phrases: z.array(phraseSchema),
+});
+export type CulturePage = z.infer<typeof culturePageSchema>;
+
+export const cultureItemSchema = articleSchema.extend({
+  kind: z.enum(['note', 'seasonal']),
+  /** Markdown. */
+  body: textSchema,
+  phrases: z.array(phraseSchema),
+  /** Inclusive local dates. */
+  activeFrom: z.iso.date().nullable(),
+  activeTo: z.iso.date().nullable(),
+  heritageQuery: textSchema.nullable(),
+  quiz: z.array(exerciseSchema),
+  /** The learners who should see it first. */
+  goals: z.array(goalSchema),
+  pages: z.array(culturePageSchema),
+  motif: motifSchema.nullable(),
+});
+export type CultureItem = z.infer<typeof cultureItemSchema>;
+
+const episodeSchema = z.object({
+  id: idSchema,
+  title: textSchema,
+  /** The publisher's address, a path on our own server, or null while no feed has given one. */
+  audioUrl: z
+    .union([webUrlSchema, z.string().regex(/^\/media\/audio\/[a-f0-9]{16}\.mp3$/)])
+    .nullable(),
+  durationSec: z.int().min(1).nullable(),
+  unitTag: idSchema.nullable(),
+  keyWordIds: z.array(idSchema),
+  notes: textSchema,
+  pageUrl: webUrlSchema.nullable(),
+  transcript: z.array(dialogueLineSchema),
+});
+export type Episode = z.infer<typeof episodeSchema>;
+
+export const podcastShowSchema = articleSchema.extend({
+  level: levelSchema,
+  publisher: textSchema,
+  homeUrl: webUrlSchema.nullable(),
+  synthetic: z.boolean(),
+  episodes: z.array(episodeSchema),
+});
+export type PodcastShow = z.infer<typeof podcastShowSchema>;

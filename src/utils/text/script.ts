@@ -1,0 +1,34 @@
+export const STRESS = '\u0301';
+
+/** The 33 letters in dictionary order. */
+export const ALPHABET = 'абвгґдеєжзиіїйклмнопрстуфхцчшщьюя';
+
+export const VOWELS = 'аеєиіїоуюя';
+
+/** Drops the stress accents only: й and ї also decompose into marks, and must keep theirs. */
+export const removeStress = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300\u0301]/g, '')
+    .normalize('NFC');
+
+export const unifyApostrophes = (text: string): string => text.replace(/[’ʼ‘`´′ʹ]/g, "'");
+
+export const hasCyrillic = (text: string): boolean => /[\u0400-\u04ff]/.test(text);
+
+export const LATIN_LETTER = /[a-zA-Z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f]/;
+
+export const countSyllables = (word: string): number =>
+  [...word.toLowerCase()].filter(letter => VOWELS.includes(letter)).length;
+
+export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+const UKRAINIAN_RUN =
+  /([\u0400-\u04ff][\u0400-\u04ff\u0301]*(?:[\s,'’—-]+[\u0400-\u04ff][\u0400-\u04ff\u0301]*)*)/;
+
+/** Cuts English prose at the Ukrainian inside it, so that each part can be tagged with its language. */
+export const splitByLanguage = (text: string): { text: string; ukrainian: boolean }[] =>
+  text
+    .split(UKRAINIAN_RUN)
+    .map((part, index) => ({ text: part, ukrainian: index % 2 === 1 }))
+    .filter(part => part.text !== '');
