@@ -1,0 +1,403 @@
+kudy:
+  uk: куди́
+  pos: adverb
+  en: [where to]
+  example: Куди́ ти йдеш? = Where are you going?
+  note: Де asks where something is; куди́ asks where it is heading.
+yikhaty:
+  uk: ї́хати
+  pos: verb
+  aspect: imperfective
+  partner: poikhaty
+  en: [to go (by transport), to ride]
+  present: ї́ду, ї́деш, ї́де, ї́демо, ї́дете, ї́дуть
+  past: ї́хав, ї́хала, ї́хало, ї́хали
+  imperative: їдь, ї́дьмо, ї́дьте
+  example: За́втра я ї́ду до Льво́ва. = Tomorrow I am going to Lviv.
+  note: Keep ї́ду (I am riding) apart from іду́ (I am walking). Both the first letter and the stress differ.
+tudy:
+  uk: туди́
+  pos: adverb
+  en: [to there, that way]
+  example: Я теж іду́ туди́. = I am going there too.
+  note: Там is being there; туди́ is going there.
+dodomu:
+  uk: додо́му
+  pos: adverb
+  en: [homewards, (to) home]
+  example: Я хо́чу додо́му. = I want to go home.
+  note: It is for going home. Being at home is вдо́ма.
+pishky:
+  uk: пі́шки
+  pos: adverb
+  en: [on foot]
+  example: Ми йдемо́ пі́шки. = We are going on foot.
+avtobus:
+  uk: авто́бус
+  pos: noun
+  gender: m
+  en: [bus, coach]
+  sg: авто́бус, авто́буса, авто́бусу|авто́бусові, авто́бус, авто́бусом, авто́бусі, авто́бусе
+  pl: авто́буси, авто́бусів, авто́бусам, авто́буси, авто́бусами, авто́бусах, авто́буси
+  example: Ось наш авто́бус. = Here is our bus.
+tramvai:
+  uk: трамва́й
+  pos: noun
+  gender: m
+  en: [tram]
+  sg: трамва́й, трамва́я, трамва́ю|трамва́єві, трамва́й, трамва́єм, трамва́ї, трамва́ю
+  pl: трамва́ї, трамва́їв, трамва́ям, трамва́ї, трамва́ями, трамва́ях, трамва́ї
+  example: Я чека́ю на трамва́й. = I am waiting for the tram.
+transport:
+  uk: тра́нспорт
+  pos: noun
+  gender: m
+  en: [transport]
+  sg: тра́нспорт, тра́нспорту, тра́нспорту|тра́нспортові, тра́нспорт, тра́нспортом, тра́нспорті, тра́нспорте
+  example: Тра́нспорт тут деше́вий. = Transport is cheap here.
+kotryi:
+  uk: котри́й
+  pos: pronoun
+  declension: adjective
+  en: [which (in order)]
+  example: Котра́ годи́на? = What time is it?
+  note: You will meet it mostly in questions about the time.
+hodyna:
+  uk: годи́на
+  pos: noun
+  gender: f
+  en: [hour, "o'clock"]
+  sg: годи́на, годи́ни, годи́ні, годи́ну, годи́ною, годи́ні, годи́но
+  pl: годи́ни, годи́н, годи́нам, годи́ни, годи́нами, годи́нах, годи́ни
+  example: У нас є одна́ годи́на. = We have one hour.
+o:
+  uk: о
+  pos: preposition
+  governs: [loc]
+  twins: [об]
+  en: [at (a time)]
+  example: Я встаю́ о шо́стій. = I get up at six.
+  note: Before a vowel it is об, as in об одина́дцятій.
+khvylyna:
+  uk: хвили́на
+  pos: noun
+  gender: f
+  en: [minute]
+  sg: хвили́на, хвили́ни, хвили́ні, хвили́ну, хвили́ною, хвили́ні, хвили́но
+  pl: хвили́ни, хвили́н, хвили́нам, хвили́ни, хвили́нами, хвили́нах, хвили́ни
+  example: Одну́ хвили́ну, будь ла́ска. = One minute, please.
+somyi:
+  uk: сьо́мий
+  pos: numeral
+  declension: adjective
+  en: [seventh]
+  example: Це сьо́мий по́верх. = This is the seventh floor.
+vosmyi:
+  uk: во́сьмий
+  pos: numeral
+  declension: adjective
+  en: [eighth]
+  example: Ось во́сьмий трамва́й. = Here is the number eight tram.
+deviatyi:
+  uk: дев'я́тий
+  pos: numeral
+  declension: adjective
+  en: [ninth]
+  example: Дев'я́тий по́верх, а ліфт не працю́є! = The ninth floor, and the lift is not working!
+desiatyi:
+  uk: деся́тий
+  pos: numeral
+  declension: adjective
+  en: [tenth]
+  example: Це мій деся́тий день в Украї́ні. = This is my tenth day in Ukraine.
+odynadtsiatyi:
+  uk: одина́дцятий
+  pos: numeral
+  declension: adjective
+  en: [eleventh]
+  example: Я шука́ю одина́дцятий авто́бус. = I am looking for the number eleven bus.
+dvanadtsiatyi:
+  uk: двана́дцятий
+  pos: numeral
+  declension: adjective
+  en: [twelfth]
+  example: Двана́дцятий буди́нок право́руч. = Building number twelve is to the right.
+ponedilok:
+  uk: понеді́лок
+  pos: noun
+  gender: m
+  en: [Monday]
+  sg: понеді́лок, понеді́лка, понеді́лку|понеді́лкові, понеді́лок, понеді́лком, понеді́лку, понеді́лку
+  pl: понеді́лки, понеді́лків, понеді́лкам, понеді́лки, понеді́лками, понеді́лках, понеді́лки
+  example: Сього́дні понеді́лок. = Today is Monday.
+  note: The days of the week have no capital letter.
+vivtorok:
+  uk: вівто́рок
+  pos: noun
+  gender: m
+  en: [Tuesday]
+  sg: вівто́рок, вівто́рка, вівто́рку|вівто́ркові, вівто́рок, вівто́рком, вівто́рку, вівто́рку
+  pl: вівто́рки, вівто́рків, вівто́ркам, вівто́рки, вівто́рками, вівто́рках, вівто́рки
+  example: У вівто́рок у ме́не уро́к. = I have a lesson on Tuesday.
+sereda:
+  uk: середа́
+  pos: noun
+  gender: f
+  en: [Wednesday]
+  sg: середа́, середи́, середі́, се́реду, середо́ю, середі́, се́редо
+  pl: се́реди, се́ред, середа́м, се́реди, середа́ми, середа́х, се́реди
+  example: За́втра середа́. = Tomorrow is Wednesday.
+  note: The stress jumps to the front in у се́реду, on Wednesday.
+chetver:
+  uk: четве́р
+  pos: noun
+  gender: m
+  en: [Thursday]
+  sg: четве́р, четверга́, четвергу́|четверго́ві, четве́р, четверго́м, четвергу́, четве́рже
+  pl: четверги́, четвергі́в, четверга́м, четверги́, четверга́ми, четверга́х, четверги́
+  example: У четве́р я працю́ю вдо́ма. = On Thursday I am working from home.
+  note: A г appears before an ending, as in до четверга́.
+piatnytsia:
+  uk: п'я́тниця
+  pos: noun
+  gender: f
+  en: [Friday]
+  sg: п'я́тниця, п'я́тниці, п'я́тниці, п'я́тницю, п'я́тницею, п'я́тниці, п'я́тнице
+  pl: п'я́тниці, п'я́тниць, п'я́тницям, п'я́тниці, п'я́тницями, п'я́тницях, п'я́тниці
+  example: Наре́шті п'я́тниця! = Friday at last!
+subota:
+  uk: субо́та
+  pos: noun
+  gender: f
+  en: [Saturday]
+  sg: субо́та, субо́ти, субо́ті, субо́ту, субо́тою, субо́ті, субо́то
+  pl: субо́ти, субо́т, субо́там, субо́ти, субо́тами, субо́тах, субо́ти
+  example: Субо́та — мій улю́блений день. = Saturday is my favourite day.
+nedilia:
+  uk: неді́ля
+  pos: noun
+  gender: f
+  en: [Sunday]
+  sg: неді́ля, неді́лі, неді́лі, неді́лю, неді́лею, неді́лі, неді́ле
+  pl: неді́лі, неді́ль, неді́лям, неді́лі, неді́лями, неді́лях, неді́лі
+  example: У неді́лю ми відпочива́ємо. = On Sunday we rest.
+  note: It means only Sunday. A week is ти́ждень.
+tyzhden:
+  uk: ти́ждень
+  pos: noun
+  gender: m
+  en: [week]
+  sg: ти́ждень, ти́жня, ти́жню|ти́жневі, ти́ждень, ти́жнем, ти́жні, ти́жню
+  pl: ти́жні, ти́жнів, ти́жням, ти́жні, ти́жнями, ти́жнях, ти́жні
+  example: Я працю́ю весь ти́ждень. = I work all week.
+  note: The д and е drop out before an ending, as in два ти́жні.
+rozklad:
+  uk: ро́зклад
+  pos: noun
+  gender: m
+  en: [timetable, schedule]
+  sg: ро́зклад, ро́зкладу, ро́зкладу|ро́зкладові, ро́зклад, ро́зкладом, ро́зкладі, ро́зкладе
+  pl: ро́зклади, ро́зкладів, ро́зкладам, ро́зклади, ро́зкладами, ро́зкладах, ро́зклади
+  example: Ось наш нови́й ро́зклад. = Here is our new timetable.
+kvytok:
+  uk: квито́к
+  pos: noun
+  gender: m
+  en: [ticket]
+  sg: квито́к, квитка́, квитку́|квитко́ві, квито́к, квитко́м, квитку́, квитку́
+  pl: квитки́, квиткі́в, квитка́м, квитки́, квитка́ми, квитка́х, квитки́
+  example: Скі́льки кошту́є квито́к? = How much is a ticket?
+  note: The о drops out before an ending, as in два квитки́. Do not mix it up with кві́тка, a flower.
+poizd:
+  uk: по́їзд
+  pos: noun
+  gender: m
+  en: [train]
+  sg: по́їзд, по́їзда, по́їзду|по́їздові, по́їзд, по́їздом, по́їзді, по́їзде
+  pl: поїзди́, поїзді́в, поїзда́м, поїзди́, поїзда́ми, поїзда́х, поїзди́
+  example: Це наш по́їзд? = Is this our train?
+  note: You will also hear по́тяг, which means the same.
+vahon:
+  uk: ваго́н
+  pos: noun
+  gender: m
+  en: [carriage, coach (of a train)]
+  sg: ваго́н, ваго́на, ваго́ну|ваго́нові, ваго́н, ваго́ном, ваго́ні, ваго́не
+  pl: ваго́ни, ваго́нів, ваго́нам, ваго́ни, ваго́нами, ваго́нах, ваго́ни
+  example: Де п'я́тий ваго́н? = Where is carriage five?
+shvydkyi:
+  uk: швидки́й
+  pos: adjective
+  en: [fast, quick]
+  example: Тут швидки́й інтерне́т. = The internet is fast here.
+pasport:
+  uk: па́спорт
+  pos: noun
+  gender: m
+  en: [passport]
+  sg: па́спорт, па́спорта, па́спорту|па́спортові, па́спорт, па́спортом, па́спорті, па́спорте
+  pl: паспорти́, паспорті́в, паспорта́м, паспорти́, паспорта́ми, паспорта́х, паспорти́
+  example: Ось мій па́спорт. = Here is my passport.
+dokument:
+  uk: докуме́нт
+  pos: noun
+  gender: m
+  en: [document, ID]
+  sg: докуме́нт, докуме́нта, докуме́нту|докуме́нтові, докуме́нт, докуме́нтом, докуме́нті, докуме́нте
+  pl: докуме́нти, докуме́нтів, докуме́нтам, докуме́нти, докуме́нтами, докуме́нтах, докуме́нти
+  example: Ва́ші докуме́нти, будь ла́ска. = Your documents, please.
+ranok:
+  uk: ра́нок
+  pos: noun
+  gender: m
+  en: [morning]
+  sg: ра́нок, ра́нку, ра́нку|ра́нкові, ра́нок, ра́нком, ра́нку, ра́нку
+  pl: ра́нки, ра́нків, ра́нкам, ра́нки, ра́нками, ра́нках, ра́нки
+  example: Яки́й чудо́вий ра́нок! = What a wonderful morning!
+  note: After a clock time it is ра́нку, as in о шо́стій ра́нку. Otherwise "in the morning" is вра́нці.
+nich:
+  uk: ніч
+  pos: noun
+  gender: f
+  en: [night]
+  sg: ніч, но́чі, но́чі, ніч, ні́ччю, но́чі, но́че
+  pl: но́чі, ноче́й, ноча́м, но́чі, ноча́ми, ноча́х, но́чі
+  example: Яка́ ти́ха ніч! = What a quiet night!
+  note: It is feminine, although it ends in a consonant.
+vidpravliatysia:
+  uk: відправля́тися
+  pos: verb
+  aspect: imperfective
+  en: [to depart, to leave]
+  present: відправля́юся, відправля́єшся, відправля́ється, відправля́ємося, відправля́єтеся, відправля́ються
+  past: відправля́вся, відправля́лася, відправля́лося, відправля́лися
+  imperative: відправля́йся, відправля́ймося, відправля́йтеся
+  example: Коли́ відправля́ється авто́бус? = When does the bus leave?
+  note: The word of timetables and announcements, used of trains and buses.
+prybuvaty:
+  uk: прибува́ти
+  pos: verb
+  aspect: imperfective
+  en: [to arrive (of transport), to get in]
+  present: прибува́ю, прибува́єш, прибува́є, прибува́ємо, прибува́єте, прибува́ють
+  past: прибува́в, прибува́ла, прибува́ло, прибува́ли
+  imperative: прибува́й, прибува́ймо, прибува́йте
+  example: По́їзд прибува́є вра́нці. = The train arrives in the morning.
+uvaha:
+  uk: ува́га
+  pos: noun
+  gender: f
+  en: [attention]
+  sg: ува́га, ува́ги, ува́зі, ува́гу, ува́гою, ува́зі, ува́го
+  example: Ува́га! Ліфт не працю́є. = Attention! The lift is not working.
+platforma:
+  uk: платфо́рма
+  pos: noun
+  gender: f
+  en: [platform]
+  sg: платфо́рма, платфо́рми, платфо́рмі, платфо́рму, платфо́рмою, платфо́рмі, платфо́рмо
+  pl: платфо́рми, платфо́рм, платфо́рмам, платфо́рми, платфо́рмами, платфо́рмах, платфо́рми
+  example: Де тре́тя платфо́рма? = Where is platform three?
+koliia:
+  uk: ко́лія
+  pos: noun
+  gender: f
+  en: [track (railway)]
+  sg: ко́лія, ко́лії, ко́лії, ко́лію, ко́лією, ко́лії, ко́ліє
+  pl: ко́лії, ко́лій, ко́ліям, ко́лії, ко́ліями, ко́ліях, ко́лії
+  example: Пе́рша ко́лія ліво́руч. = Track one is to the left.
+  note: Boards and announcements usually give the number of the track. One platform may serve two tracks.
+valiza:
+  uk: валі́за
+  pos: noun
+  gender: f
+  en: [suitcase]
+  sg: валі́за, валі́зи, валі́зі, валі́зу, валі́зою, валі́зі, валі́зо
+  pl: валі́зи, валі́з, валі́зам, валі́зи, валі́зами, валі́зах, валі́зи
+  example: Чия́ це валі́за? = Whose suitcase is this?
+bahazh:
+  uk: бага́ж
+  pos: noun
+  gender: m
+  en: [luggage]
+  sg: бага́ж, багажу́, багажу́|багаже́ві, бага́ж, багаже́м, багажі́, бага́же
+  example: Це ваш бага́ж? = Is this your luggage?
+vazhkyi:
+  uk: важки́й
+  pos: adjective
+  en: [heavy, difficult]
+  example: Твій рюкза́к ду́же важки́й. = Your backpack is very heavy.
+nesty:
+  uk: нести́
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to carry]
+  present: несу́, несе́ш, несе́, несемо́, несете́, несу́ть
+  past: ніс, несла́, несло́, несли́
+  imperative: неси́, несі́мо, несі́ть
+  example: Офіціа́нт уже́ несе́ ка́ву. = The waiter is already bringing the coffee.
+cherez:
+  uk: че́рез
+  pos: preposition
+  governs: [acc]
+  en: [through, across, in (a time from now)]
+  example: Уро́к че́рез п'ять хвили́н. = The lesson is in five minutes.
+oberezhno:
+  uk: обере́жно
+  pos: adverb
+  en: [carefully, be careful]
+  example: Обере́жно, чай гаря́чий! = Careful, the tea is hot!
+yizdyty:
+  uk: ї́здити
+  pos: verb
+  aspect: imperfective
+  en: [to go regularly (by transport)]
+  present: ї́жджу, ї́здиш, ї́здить, ї́здимо, ї́здите, ї́здять
+  past: ї́здив, ї́здила, ї́здило, ї́здили
+  imperative: ї́зди, ї́здімо, ї́здіть
+  example: Ви ча́сто ї́здите до Льво́ва? = Do you often go to Lviv?
+  note: It is for repeated trips. One trip in one direction is ї́хати.
+khodyty:
+  uk: ходи́ти
+  pos: verb
+  aspect: imperfective
+  en: [to go regularly (on foot), to walk about]
+  present: ходжу́, хо́диш, хо́дить, хо́димо, хо́дите, хо́дять
+  past: ходи́в, ходи́ла, ходи́ло, ходи́ли
+  imperative: ходи́, ході́мо, ході́ть
+  example: Я ходжу́ на робо́ту пі́шки. = I walk to work.
+  note: It is for repeated trips. One trip in one direction is іти́.
+podorozhuvaty:
+  uk: подорожува́ти
+  pos: verb
+  aspect: imperfective
+  en: [to travel]
+  present: подорожу́ю, подорожу́єш, подорожу́є, подорожу́ємо, подорожу́єте, подорожу́ють
+  past: подорожува́в, подорожува́ла, подорожува́ло, подорожува́ли
+  imperative: подорожу́й, подорожу́ймо, подорожу́йте
+  example: Ми лю́бимо подорожува́ти. = We love to travel.
+doroha:
+  uk: доро́га
+  pos: noun
+  gender: f
+  en: [road, journey, way]
+  sg: доро́га, доро́ги, доро́зі, доро́гу, доро́гою, доро́зі, доро́го
+  pl: доро́ги, дорі́г, доро́гам, доро́ги, доро́гами, доро́гах, доро́ги
+  example: Це доро́га на Львів? = Is this the road to Lviv?
+  note: Only the stress tells доро́га (a road) from дорога́ (expensive, dear).
+dovho:
+  uk: до́вго
+  pos: adverb
+  en: [for a long time]
+  example: У неді́лю я до́вго сплю. = On Sunday I sleep for a long time.
+skoro:
+  uk: ско́ро
+  pos: adverb
+  en: [soon]
+  example: Ско́ро обі́д. = It will soon be lunchtime.
+maizhe:
+  uk: ма́йже
+  pos: adverb
+  en: [almost, nearly]
+  example: Ми ма́йже вдо́ма. = We are almost home.
