@@ -1,0 +1,397 @@
+rynok:
+  uk: ри́нок
+  pos: noun
+  gender: m
+  en: [market]
+  sg: ри́нок, ри́нку, ри́нку|ри́нкові, ри́нок, ри́нком, ри́нку|ри́нкові, ри́нку
+  pl: ри́нки, ри́нків, ри́нкам, ри́нки, ри́нками, ри́нках, ри́нки
+  example: Ри́нок сього́дні працю́є? = Is the market open today?
+  note: At the market is на ри́нку. Many people also call it база́р.
+frukt:
+  uk: фрукт
+  pos: noun
+  gender: m
+  en: [fruit]
+  sg: фрукт, фру́кта, фру́кту|фру́ктові, фрукт, фру́ктом, фру́кті, фру́кте
+  pl: фру́кти, фру́ктів, фру́ктам, фру́кти, фру́ктами, фру́ктах, фру́кти
+  example: Я люблю́ фру́кти. = I love fruit.
+  note: Fruit in general is the plural, фру́кти.
+hrusha:
+  uk: гру́ша
+  pos: noun
+  gender: f
+  en: [pear]
+  sg: гру́ша, гру́ші, гру́ші, гру́шу, гру́шею, гру́ші, гру́ше
+  pl: гру́ші, груш, гру́шам, гру́ші, гру́шами, гру́шах, гру́ші
+  example: Гру́ші ду́же соло́дкі. = The pears are very sweet.
+  note: The plural гру́ші is one vowel away from гро́ші, money.
+banan:
+  uk: бана́н
+  pos: noun
+  gender: m
+  en: [banana]
+  sg: бана́н, бана́на, бана́ну|бана́нові, бана́н, бана́ном, бана́ні, бана́не
+  pl: бана́ни, бана́нів, бана́нам, бана́ни, бана́нами, бана́нах, бана́ни
+  example: Бана́ни ще зеле́ні. = The bananas are still green.
+vynohrad:
+  uk: виногра́д
+  pos: noun
+  gender: m
+  en: [grapes]
+  sg: виногра́д, виногра́ду, виногра́ду|виногра́дові, виногра́д, виногра́дом, виногра́ді, виногра́де
+  example: Виногра́д соло́дкий? = Are the grapes sweet?
+  note: Singular, for a bunch or a whole crate.
+svizhyi:
+  uk: сві́жий
+  pos: adjective
+  en: [fresh]
+  example: Хліб сві́жий? = Is the bread fresh?
+prodavaty:
+  uk: продава́ти
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to sell]
+  present: продаю́, продає́ш, продає́, продаємо́, продаєте́, продаю́ть
+  past: продава́в, продава́ла, продава́ло, продава́ли
+  imperative: продава́й, продава́ймо, продава́йте
+  example: Де тут продаю́ть мед? = Where do they sell honey here?
+  note: The -ва- drops out in the present, as it does in встава́ти.
+kupuvaty:
+  uk: купува́ти
+  pos: verb
+  aspect: imperfective
+  partner: kupyty
+  governs: [acc]
+  en: [to buy (regularly), to be buying]
+  present: купу́ю, купу́єш, купу́є, купу́ємо, купу́єте, купу́ють
+  past: купува́в, купува́ла, купува́ло, купува́ли
+  imperative: купу́й, купу́ймо, купу́йте
+  example: Я купу́ю о́вочі на ри́нку. = I buy vegetables at the market.
+  note: For what you buy as a rule or are buying now. One purchase that you plan is купи́ти.
+skilky:
+  uk: скі́льки
+  pos: pronoun
+  governs: [gen]
+  en: [how many, how much]
+  cases: скі́льки, скілько́х, скілько́м, скі́льки|скілько́х, скількома́, скілько́х
+  example: Скі́льки цу́кру ти хо́чеш? = How much sugar do you want?
+desiat:
+  uk: де́сять
+  pos: numeral
+  en: [ten]
+  cases: де́сять, десяти́|десятьо́х, десяти́|десятьо́м, де́сять|десятьо́х, десятьма́|десятьома́, десяти́|десятьо́х
+  example: Де́сять яє́ць, будь ла́ска. = Ten eggs, please.
+odynadtsiat:
+  uk: одина́дцять
+  pos: numeral
+  en: [eleven]
+  cases: одина́дцять, одинадцяти́|одинадцятьо́х, одинадцяти́|одинадцятьо́м, одина́дцять|одинадцятьо́х, одинадцятьма́|одинадцятьома́, одинадцяти́|одинадцятьо́х
+  example: Тут ті́льки одина́дцять яє́ць. = There are only eleven eggs here.
+  note: All the numbers from eleven to nineteen are stressed on -на́-.
+dvanadtsiat:
+  uk: двана́дцять
+  pos: numeral
+  en: [twelve]
+  cases: двана́дцять, дванадцяти́|дванадцятьо́х, дванадцяти́|дванадцятьо́м, двана́дцять|дванадцятьо́х, дванадцятьма́|дванадцятьома́, дванадцяти́|дванадцятьо́х
+  example: У нас двана́дцять таріло́к. = We have twelve plates.
+trynadtsiat:
+  uk: трина́дцять
+  pos: numeral
+  en: [thirteen]
+  cases: трина́дцять, тринадцяти́|тринадцятьо́х, тринадцяти́|тринадцятьо́м, трина́дцять|тринадцятьо́х, тринадцятьма́|тринадцятьома́, тринадцяти́|тринадцятьо́х
+  example: Наш авто́бус — но́мер трина́дцять. = Our bus is number thirteen.
+chotyrnadtsiat:
+  uk: чотирна́дцять
+  pos: numeral
+  en: [fourteen]
+  cases: чотирна́дцять, чотирнадцяти́|чотирнадцятьо́х, чотирнадцяти́|чотирнадцятьо́м, чотирна́дцять|чотирнадцятьо́х, чотирнадцятьма́|чотирнадцятьома́, чотирнадцяти́|чотирнадцятьо́х
+  example: Це кварти́ра но́мер чотирна́дцять. = This is flat number fourteen.
+piatnadtsiat:
+  uk: п'ятна́дцять
+  pos: numeral
+  en: [fifteen]
+  cases: п'ятна́дцять, п'ятнадцяти́|п'ятнадцятьо́х, п'ятнадцяти́|п'ятнадцятьо́м, п'ятна́дцять|п'ятнадцятьо́х, п'ятнадцятьма́|п'ятнадцятьома́, п'ятнадцяти́|п'ятнадцятьо́х
+  example: Тут п'ятна́дцять варе́ників. = There are fifteen varenyky here.
+  note: The first т is not pronounced.
+pyrizhok:
+  uk: пиріжо́к
+  pos: noun
+  gender: m
+  en: [small pie, filled bun]
+  sg: пиріжо́к, пиріжка́, пиріжку́|пиріжко́ві, пиріжо́к, пиріжко́м, пиріжку́|пиріжко́ві, пиріжку́
+  pl: пиріжки́, пиріжкі́в, пиріжка́м, пиріжки́, пиріжка́ми, пиріжка́х, пиріжки́
+  example: Пиріжки́ ще гаря́чі. = The pies are still hot.
+  note: A baked or fried bun with a sweet or savoury filling. The о drops out in пиріжки́.
+koshtuvaty:
+  uk: ко́штувати
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to cost]
+  present: ко́штую, ко́штуєш, ко́штує, ко́штуємо, ко́штуєте, ко́штують
+  past: ко́штував, ко́штувала, ко́штувало, ко́штували
+  example: Скі́льки це ко́штує? = How much does this cost?
+hryvnia:
+  uk: гри́вня
+  pos: noun
+  gender: f
+  en: [hryvnia]
+  sg: гри́вня, гри́вні, гри́вні, гри́вню, гри́внею, гри́вні, гри́вне
+  pl: гри́вні, гри́вень, гри́вням, гри́вні, гри́внями, гри́внях, гри́вні
+  example: Це ко́штує де́сять гри́вень. = This costs ten hryvnias.
+  note: Ukraine's currency. Price tags shorten it to three letters or the sign ₴.
+shistnadtsiat:
+  uk: шістна́дцять
+  pos: numeral
+  en: [sixteen]
+  cases: шістна́дцять, шістнадцяти́|шістнадцятьо́х, шістнадцяти́|шістнадцятьо́м, шістна́дцять|шістнадцятьо́х, шістнадцятьма́|шістнадцятьома́, шістнадцяти́|шістнадцятьо́х
+  example: Лимо́н ко́штує шістна́дцять гри́вень. = A lemon costs sixteen hryvnias.
+  note: The first т is not pronounced.
+simnadtsiat:
+  uk: сімна́дцять
+  pos: numeral
+  en: [seventeen]
+  cases: сімна́дцять, сімнадцяти́|сімнадцятьо́х, сімнадцяти́|сімнадцятьо́м, сімна́дцять|сімнадцятьо́х, сімнадцятьма́|сімнадцятьома́, сімнадцяти́|сімнадцятьо́х
+  example: Ва́ша ре́шта — сімна́дцять гри́вень. = Your change is seventeen hryvnias.
+visimnadtsiat:
+  uk: вісімна́дцять
+  pos: numeral
+  en: [eighteen]
+  cases: вісімна́дцять, вісімнадцяти́|вісімнадцятьо́х, вісімнадцяти́|вісімнадцятьо́м, вісімна́дцять|вісімнадцятьо́х, вісімнадцятьма́|вісімнадцятьома́, вісімнадцяти́|вісімнадцятьо́х
+  example: Вода́ ко́штує вісімна́дцять гри́вень. = The water costs eighteen hryvnias.
+deviatnadtsiat:
+  uk: дев'ятна́дцять
+  pos: numeral
+  en: [nineteen]
+  cases: дев'ятна́дцять, дев'ятнадцяти́|дев'ятнадцятьо́х, дев'ятнадцяти́|дев'ятнадцятьо́м, дев'ятна́дцять|дев'ятнадцятьо́х, дев'ятнадцятьма́|дев'ятнадцятьома́, дев'ятнадцяти́|дев'ятнадцятьо́х
+  example: У ме́не ті́льки дев'ятна́дцять гри́вень. = I only have nineteen hryvnias.
+dvadtsiat:
+  uk: два́дцять
+  pos: numeral
+  en: [twenty]
+  cases: два́дцять, двадцяти́|двадцятьо́х, двадцяти́|двадцятьо́м, два́дцять|двадцятьо́х, двадцятьма́|двадцятьома́, двадцяти́|двадцятьо́х
+  example: Ось два́дцять гри́вень. = Here is twenty hryvnias.
+trydtsiat:
+  uk: три́дцять
+  pos: numeral
+  en: [thirty]
+  cases: три́дцять, тридцяти́|тридцятьо́х, тридцяти́|тридцятьо́м, три́дцять|тридцятьо́х, тридцятьма́|тридцятьома́, тридцяти́|тридцятьо́х
+  example: Хліб ко́штує три́дцять гри́вень. = The bread costs thirty hryvnias.
+paket:
+  uk: паке́т
+  pos: noun
+  gender: m
+  en: [carrier bag, carton]
+  sg: паке́т, паке́та, паке́ту|паке́тові, паке́т, паке́том, паке́ті, паке́те
+  pl: паке́ти, паке́тів, паке́там, паке́ти, паке́тами, паке́тах, паке́ти
+  example: Мо́жна паке́т? = Could I have a bag?
+  note: A plastic or paper bag. The one you bring from home is су́мка.
+kilohram:
+  uk: кілогра́м
+  pos: noun
+  gender: m
+  en: [kilogram, kilo]
+  sg: кілогра́м, кілогра́ма, кілогра́му|кілогра́мові, кілогра́м, кілогра́мом, кілогра́мі, кілогра́ме
+  pl: кілогра́ми, кілогра́мів, кілогра́мам, кілогра́ми, кілогра́мами, кілогра́мах, кілогра́ми
+  example: Кілогра́м карто́плі, будь ла́ска. = A kilo of potatoes, please.
+  note: In speech it is often cut to кіло́.
+piv:
+  uk: пів
+  pos: numeral
+  indeclinable: true
+  governs: [gen]
+  en: [half]
+  example: Пів кілогра́ма си́ру, будь ла́ска. = Half a kilo of cheese, please.
+  note: A separate word, always followed by a genitive singular.
+pomidor:
+  uk: помідо́р
+  pos: noun
+  gender: m
+  en: [tomato]
+  sg: помідо́р, помідо́ра, помідо́ру|помідо́рові, помідо́р, помідо́ром, помідо́рі, помідо́ре
+  pl: помідо́ри, помідо́рів, помідо́рам, помідо́ри, помідо́рами, помідо́рах, помідо́ри
+  example: Скі́льки ко́штують помідо́ри? = How much are the tomatoes?
+ohirok:
+  uk: огіро́к
+  pos: noun
+  gender: m
+  en: [cucumber]
+  sg: огіро́к, огірка́, огірку́|огірко́ві, огіро́к, огірко́м, огірку́|огірко́ві, огірку́
+  pl: огірки́, огіркі́в, огірка́м, огірки́, огірка́ми, огірка́х, огірки́
+  example: Огірки́ сві́жі? = Are the cucumbers fresh?
+  note: The second о drops out in огірки́ and огіркі́в.
+sorok:
+  uk: со́рок
+  pos: numeral
+  en: [forty]
+  cases: со́рок, сорока́, сорока́, со́рок, сорока́, сорока́
+  example: Чай ко́штує со́рок гри́вень. = The tea costs forty hryvnias.
+  note: The odd one out, with no trace of чоти́ри in it.
+piatdesiat:
+  uk: п'ятдеся́т
+  pos: numeral
+  en: [fifty]
+  cases: п'ятдеся́т, п'ятдесяти́|п'ятдесятьо́х, п'ятдесяти́|п'ятдесятьо́м, п'ятдеся́т|п'ятдесятьо́х, п'ятдесятьма́|п'ятдесятьома́, п'ятдесяти́|п'ятдесятьо́х
+  example: Ка́ва ко́штує п'ятдеся́т гри́вень. = The coffee costs fifty hryvnias.
+  note: The first т is not pronounced.
+shistdesiat:
+  uk: шістдеся́т
+  pos: numeral
+  en: [sixty]
+  cases: шістдеся́т, шістдесяти́|шістдесятьо́х, шістдесяти́|шістдесятьо́м, шістдеся́т|шістдесятьо́х, шістдесятьма́|шістдесятьома́, шістдесяти́|шістдесятьо́х
+  example: Ось шістдеся́т гри́вень. = Here is sixty hryvnias.
+  note: It sounds like "shizdesiat".
+simdesiat:
+  uk: сімдеся́т
+  pos: numeral
+  en: [seventy]
+  cases: сімдеся́т, сімдесяти́|сімдесятьо́х, сімдесяти́|сімдесятьо́м, сімдеся́т|сімдесятьо́х, сімдесятьма́|сімдесятьома́, сімдесяти́|сімдесятьо́х
+  example: Гру́ші ко́штують сімдеся́т гри́вень. = The pears cost seventy hryvnias.
+visimdesiat:
+  uk: вісімдеся́т
+  pos: numeral
+  en: [eighty]
+  cases: вісімдеся́т, вісімдесяти́|вісімдесятьо́х, вісімдесяти́|вісімдесятьо́м, вісімдеся́т|вісімдесятьо́х, вісімдесятьма́|вісімдесятьома́, вісімдесяти́|вісімдесятьо́х
+  example: Виногра́д ко́штує вісімдеся́т гри́вень. = The grapes cost eighty hryvnias.
+hram:
+  uk: грам
+  pos: noun
+  gender: m
+  en: [gram]
+  sg: грам, гра́ма, гра́му|гра́мові, грам, гра́мом, гра́мі, гра́ме
+  pl: гра́ми, гра́мів, гра́мам, гра́ми, гра́мами, гра́мах, гра́ми
+  example: Дві́сті гра́мів си́ру, будь ла́ска. = Two hundred grams of cheese, please.
+litr:
+  uk: літр
+  pos: noun
+  gender: m
+  en: [litre]
+  sg: літр, лі́тра, лі́тру|лі́трові, літр, лі́тром, лі́трі, лі́тре
+  pl: лі́три, лі́трів, лі́трам, лі́три, лі́трами, лі́трах, лі́три
+  example: Літр молока́, будь ла́ска. = A litre of milk, please.
+devianosto:
+  uk: дев'яно́сто
+  pos: numeral
+  en: [ninety]
+  cases: дев'яно́сто, дев'яно́ста, дев'яно́ста, дев'яно́сто, дев'яно́ста, дев'яно́ста
+  example: Ма́сло ко́штує дев'яно́сто гри́вень. = The butter costs ninety hryvnias.
+  note: It ends in -сто, but it is ninety, not nine hundred.
+sto:
+  uk: сто
+  pos: numeral
+  en: [a hundred]
+  cases: сто, ста, ста, сто, ста, ста
+  example: У те́бе є сто гри́вень? = Do you have a hundred hryvnias?
+dvisti:
+  uk: дві́сті
+  pos: numeral
+  en: [two hundred]
+  cases: дві́сті, двохсо́т, двомста́м, дві́сті, двомаста́ми, двохста́х
+  example: Торт ко́штує дві́сті гри́вень. = The cake costs two hundred hryvnias.
+trysta:
+  uk: три́ста
+  pos: numeral
+  en: [three hundred]
+  cases: три́ста, трьохсо́т, трьомста́м, три́ста, трьомаста́ми, трьохста́х
+  example: Три́ста гра́мів ковбаси́, будь ла́ска. = Three hundred grams of sausage, please.
+chotyrysta:
+  uk: чоти́риста
+  pos: numeral
+  en: [four hundred]
+  cases: чоти́риста, чотирьохсо́т, чотирьомста́м, чоти́риста, чотирмаста́ми, чотирьохста́х
+  example: Мед ко́штує чоти́риста гри́вень. = The honey costs four hundred hryvnias.
+tsina:
+  uk: ціна́
+  pos: noun
+  gender: f
+  en: [price]
+  sg: ціна́, ціни́, ціні́, ці́ну, ціно́ю, ціні́, ці́но
+  pl: ці́ни, цін, ці́нам, ці́ни, ці́нами, ці́нах, ці́ни
+  example: Це ціна́ за кілогра́м? = Is that the price per kilo?
+dorohyi:
+  uk: дороги́й
+  pos: adjective
+  en: [expensive, dear]
+  example: Це ду́же дороги́й рестора́н. = This is a very expensive restaurant.
+  note: Like English "dear", it is also said of people you are fond of.
+deshevyi:
+  uk: деше́вий
+  pos: adjective
+  en: [cheap]
+  example: Капу́ста за́раз деше́ва. = Cabbage is cheap at the moment.
+miniaty:
+  uk: міня́ти
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to change, to exchange]
+  present: міня́ю, міня́єш, міня́є, міня́ємо, міня́єте, міня́ють
+  past: міня́в, міня́ла, міня́ло, міня́ли
+  imperative: міня́й, міня́ймо, міня́йте
+  example: Ви міня́єте до́лари? = Do you change dollars?
+dolar:
+  uk: до́лар
+  pos: noun
+  gender: m
+  en: [dollar]
+  sg: до́лар, до́лара, до́лару|до́ларові, до́лар, до́ларом, до́ларі, до́ларе
+  pl: до́лари, до́ларів, до́ларам, до́лари, до́ларами, до́ларах, до́лари
+  example: У ме́не є сто до́ларів. = I have a hundred dollars.
+yevro:
+  uk: є́вро
+  pos: noun
+  gender: n
+  indeclinable: true
+  en: [euro]
+  example: Це ко́штує п'ять є́вро. = This costs five euros.
+  note: It never changes, whatever the number.
+kurs:
+  uk: курс
+  pos: noun
+  gender: m
+  en: [exchange rate, course]
+  sg: курс, ку́рсу, ку́рсу|ку́рсові, курс, ку́рсом, ку́рсі, ку́рсе
+  pl: ку́рси, ку́рсів, ку́рсам, ку́рси, ку́рсами, ку́рсах, ку́рси
+  example: Яки́й сього́дні курс? = What is the rate today?
+piatsot:
+  uk: п'ятсо́т
+  pos: numeral
+  en: [five hundred]
+  cases: п'ятсо́т, п'ятисо́т, п'ятиста́м, п'ятсо́т, п'ятьмаста́ми|п'ятьомаста́ми, п'ятиста́х
+  example: Ось п'ятсо́т гри́вень. = Here is five hundred hryvnias.
+shistsot:
+  uk: шістсо́т
+  pos: numeral
+  en: [six hundred]
+  cases: шістсо́т, шестисо́т, шестиста́м, шістсо́т, шістьмаста́ми|шістьомаста́ми, шестиста́х
+  example: Обі́д ко́штує шістсо́т гри́вень. = Lunch costs six hundred hryvnias.
+  note: It sounds like "shissot".
+simsot:
+  uk: сімсо́т
+  pos: numeral
+  en: [seven hundred]
+  cases: сімсо́т, семисо́т, семиста́м, сімсо́т, сьомаста́ми|сімомаста́ми, семиста́х
+  example: Сімсо́т гра́мів м'я́са, будь ла́ска. = Seven hundred grams of meat, please.
+visimsot:
+  uk: вісімсо́т
+  pos: numeral
+  en: [eight hundred]
+  cases: вісімсо́т, восьмисо́т, восьмиста́м, вісімсо́т, вісьмаста́ми|вісьмомаста́ми, восьмиста́х
+  example: Рюкза́к ко́штує вісімсо́т гри́вень. = The backpack costs eight hundred hryvnias.
+deviatsot:
+  uk: дев'ятсо́т
+  pos: numeral
+  en: [nine hundred]
+  cases: дев'ятсо́т, дев'ятисо́т, дев'ятиста́м, дев'ятсо́т, дев'ятьмаста́ми|дев'ятьомаста́ми, дев'ятиста́х
+  example: Джи́нси ко́штують дев'ятсо́т гри́вень. = The jeans cost nine hundred hryvnias.
+tysiacha:
+  uk: ти́сяча
+  pos: noun
+  gender: f
+  governs: [gen]
+  en: [a thousand]
+  sg: ти́сяча, ти́сячі, ти́сячі, ти́сячу, ти́сячею, ти́сячі, ти́сяче
+  pl: ти́сячі, ти́сяч, ти́сячам, ти́сячі, ти́сячами, ти́сячах, ти́сячі
+  example: Ось ти́сяча гри́вень. = Here is a thousand hryvnias.
+  note: It is counted like any feminine noun, as in дві ти́сячі, п'ять ти́сяч.
