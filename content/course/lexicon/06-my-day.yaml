@@ -1,0 +1,516 @@
+pratsiuvaty:
+  uk: працюва́ти
+  pos: verb
+  aspect: imperfective
+  en: [to work]
+  present: працю́ю, працю́єш, працю́є, працю́ємо, працю́єте, працю́ють
+  past: працюва́в, працюва́ла, працюва́ло, працюва́ли
+  imperative: працю́й, працю́ймо, працю́йте
+  note: The -ва- drops out in the present, so я працю́ю.
+  example: Де ви працю́єте? = Where do you work?
+robota:
+  uk: робо́та
+  pos: noun
+  gender: f
+  en: [job, work]
+  sg: робо́та, робо́ти, робо́ті, робо́ту, робо́тою, робо́ті, робо́то
+  pl: робо́ти, робі́т, робо́там, робо́ти, робо́тами, робо́тах, робо́ти
+  example: У ме́не ціка́ва робо́та. = I have an interesting job.
+likar:
+  uk: лі́кар
+  pos: noun
+  gender: m
+  animate: true
+  en: [doctor (man)]
+  sg: лі́кар, лі́каря, лі́кареві|лі́карю, лі́каря, лі́карем, лі́кареві|лі́карю|лі́карі, лі́карю
+  pl: лікарі́, лікарі́в, лікаря́м, лікарі́в, лікаря́ми, лікаря́х, лікарі́
+  example: Мій дя́дько — лі́кар. = My uncle is a doctor.
+likarka:
+  uk: лі́карка
+  pos: noun
+  gender: f
+  animate: true
+  en: [doctor (woman)]
+  sg: лі́карка, лі́карки, лі́карці, лі́карку, лі́каркою, лі́карці, лі́карко
+  pl: лі́карки, лі́карок, лі́каркам, лі́карок, лі́карками, лі́карках, лі́карки
+  example: Окса́на — лі́карка. = Oksana is a doctor.
+vchytel:
+  uk: вчи́тель
+  pos: noun
+  gender: m
+  animate: true
+  en: [schoolteacher (man), teacher]
+  twins: [учи́тель]
+  sg: вчи́тель, вчи́теля, вчи́телеві|вчи́телю, вчи́теля, вчи́телем, вчи́телеві|вчи́телю|вчи́телі, вчи́телю
+  pl: вчителі́, вчителі́в, вчителя́м, вчителі́в, вчителя́ми, вчителя́х, вчителі́
+  example: Андрі́й — вчи́тель. = Andrii is a teacher.
+vchytelka:
+  uk: вчи́телька
+  pos: noun
+  gender: f
+  animate: true
+  en: [schoolteacher (woman), teacher]
+  twins: [учи́телька]
+  sg: вчи́телька, вчи́тельки, вчи́тельці, вчи́тельку, вчи́телькою, вчи́тельці, вчи́телько
+  pl: вчительки́, вчительо́к, вчителька́м, вчительо́к, вчителька́ми, вчителька́х, вчительки́
+  note: She teaches children. At a university or on a course she is a виклада́чка.
+  example: Моя́ ма́ма — вчи́телька. = My mum is a teacher.
+prohramist:
+  uk: програмі́ст
+  pos: noun
+  gender: m
+  animate: true
+  en: [programmer]
+  sg: програмі́ст, програмі́ста, програмі́стові|програмі́сту, програмі́ста, програмі́стом, програмі́стові|програмі́сту|програмі́сті, програмі́сте
+  pl: програмі́сти, програмі́стів, програмі́стам, програмі́стів, програмі́стами, програмі́стах, програмі́сти
+  note: A woman is a програмі́стка.
+  example: Том — програмі́ст. = Tom is a programmer.
+zhurnalistka:
+  uk: журналі́стка
+  pos: noun
+  gender: f
+  animate: true
+  en: [journalist (woman)]
+  sg: журналі́стка, журналі́стки, журналі́стці, журналі́стку, журналі́сткою, журналі́стці, журналі́стко
+  pl: журналі́стки, журналі́сток, журналі́сткам, журналі́сток, журналі́стками, журналі́стках, журналі́стки
+  note: A man is a журналі́ст.
+  example: Її́ сестра́ — відо́ма журналі́стка. = Her sister is a well-known journalist.
+vodii:
+  uk: воді́й
+  pos: noun
+  gender: m
+  animate: true
+  en: [driver]
+  sg: воді́й, водія́, водіє́ві|водію́, водія́, водіє́м, водіє́ві|водію́|водії́, воді́ю
+  pl: водії́, водії́в, водія́м, водії́в, водія́ми, водія́х, водії́
+  example: Мій та́то — воді́й. = My dad is a driver.
+ofis:
+  uk: о́фіс
+  pos: noun
+  gender: m
+  en: [office]
+  sg: о́фіс, о́фісу, о́фісу|о́фісові, о́фіс, о́фісом, о́фісі, о́фісе
+  pl: о́фіси, о́фісів, о́фісам, о́фіси, о́фісами, о́фісах, о́фіси
+  example: Наш о́фіс бли́зько. = Our office is nearby.
+mova:
+  uk: мо́ва
+  pos: noun
+  gender: f
+  en: [language]
+  sg: мо́ва, мо́ви, мо́ві, мо́ву, мо́вою, мо́ві, мо́во
+  pl: мо́ви, мов, мо́вам, мо́ви, мо́вами, мо́вах, мо́ви
+  example: Це моя́ рі́дна мо́ва. = This is my native language.
+ukrainskyi:
+  uk: украї́нський
+  pos: adjective
+  en: [Ukrainian (adjective)]
+  note: For things, with a small letter. A person is украї́нець or украї́нка.
+  example: Украї́нська мо́ва ду́же га́рна. = The Ukrainian language is very beautiful.
+anhliiskyi:
+  uk: англі́йський
+  pos: adjective
+  en: [English (adjective)]
+  example: Це англі́йський чай. = This is English tea.
+rozmovliaty:
+  uk: розмовля́ти
+  pos: verb
+  aspect: imperfective
+  en: [to talk, to have a conversation, to speak (a language)]
+  present: розмовля́ю, розмовля́єш, розмовля́є, розмовля́ємо, розмовля́єте, розмовля́ють
+  past: розмовля́в, розмовля́ла, розмовля́ло, розмовля́ли
+  imperative: розмовля́й, розмовля́ймо, розмовля́йте
+  note: With a language, розмовля́ти and говори́ти are both right.
+  example: Вдо́ма ми розмовля́ємо украї́нською. = At home we speak Ukrainian.
+vyvchaty:
+  uk: вивча́ти
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to learn (a subject), to study]
+  present: вивча́ю, вивча́єш, вивча́є, вивча́ємо, вивча́єте, вивча́ють
+  past: вивча́в, вивча́ла, вивча́ло, вивча́ли
+  imperative: вивча́й, вивча́ймо, вивча́йте
+  note: Always say what you are learning.
+  example: Я вивча́ю украї́нську мо́ву. = I am learning Ukrainian.
+chytaty:
+  uk: чита́ти
+  pos: verb
+  aspect: imperfective
+  partner: prochytaty
+  governs: [acc]
+  en: [to read]
+  present: чита́ю, чита́єш, чита́є, чита́ємо, чита́єте, чита́ють
+  past: чита́в, чита́ла, чита́ло, чита́ли
+  imperative: чита́й, чита́ймо, чита́йте
+  example: Що ти чита́єш? = What are you reading?
+pysaty:
+  uk: писа́ти
+  pos: verb
+  aspect: imperfective
+  partner: napysaty
+  governs: [acc, dat]
+  en: [to write]
+  present: пишу́, пи́шеш, пи́ше, пи́шемо, пи́шете, пи́шуть
+  past: писа́в, писа́ла, писа́ло, писа́ли
+  imperative: пиши́, пиші́мо, пиші́ть
+  note: The с becomes ш in the present. Keep the stress of писа́ти on -а-, or it is a child's word for peeing.
+  example: Я вже тро́хи пишу́ украї́нською. = I already write a little in Ukrainian.
+chomu:
+  uk: чому́
+  pos: adverb
+  en: [why]
+  example: Чому́ ти ще вдо́ма? = Why are you still at home?
+bo:
+  uk: бо
+  pos: conjunction
+  en: [because]
+  note: A comma always comes before it in the middle of a sentence.
+  example: Я вдо́ма, бо вже пі́зно. = I'm at home because it's late already.
+robyty:
+  uk: роби́ти
+  pos: verb
+  aspect: imperfective
+  partner: zrobyty
+  governs: [acc]
+  en: [to do, to make]
+  present: роблю́, ро́биш, ро́бить, ро́бимо, ро́бите, ро́блять
+  past: роби́в, роби́ла, роби́ло, роби́ли
+  imperative: роби́, робі́мо, робі́ть
+  note: It looks like робо́та, but "to work" is працюва́ти.
+  example: Що ти ро́биш? = What are you doing?
+sydity:
+  uk: сиді́ти
+  pos: verb
+  aspect: imperfective
+  en: [to sit, to be sitting]
+  present: сиджу́, сиди́ш, сиди́ть, сидимо́, сидите́, сидя́ть
+  past: сиді́в, сиді́ла, сиді́ло, сиді́ли
+  imperative: сиди́, сиді́мо, сиді́ть
+  note: Сиді́ти вдо́ма is also the everyday way to say "to stay in".
+  example: Ми сидимо́ в кафе́. = We are sitting in a café.
+chuty:
+  uk: чу́ти
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to hear]
+  present: чу́ю, чу́єш, чу́є, чу́ємо, чу́єте, чу́ють
+  past: чув, чу́ла, чу́ло, чу́ли
+  example: Ти мене́ чу́єш? = Can you hear me?
+slukhaty:
+  uk: слу́хати
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to listen to, to listen]
+  present: слу́хаю, слу́хаєш, слу́хає, слу́хаємо, слу́хаєте, слу́хають
+  past: слу́хав, слу́хала, слу́хало, слу́хали
+  imperative: слу́хай, слу́хаймо, слу́хайте
+  note: No word for "to" follows it. Слу́хаю is also a way to answer the phone.
+  example: Я вас слу́хаю. = I'm listening to you.
+muzyka:
+  uk: му́зика
+  pos: noun
+  gender: f
+  en: [music]
+  sg: му́зика, му́зики, му́зиці, му́зику, му́зикою, му́зиці, му́зико
+  example: Яка́ га́рна му́зика! = What beautiful music!
+dumaty:
+  uk: ду́мати
+  pos: verb
+  aspect: imperfective
+  en: [to think]
+  present: ду́маю, ду́маєш, ду́має, ду́маємо, ду́маєте, ду́мають
+  past: ду́мав, ду́мала, ду́мало, ду́мали
+  imperative: ду́май, ду́маймо, ду́майте
+  example: Я ду́маю, що він удо́ма. = I think that he is at home.
+zainiatyi:
+  uk: за́йнятий
+  pos: adjective
+  en: [busy, taken (of a seat)]
+  example: Ви́бачте, я за́раз за́йнятий. = Sorry, I'm busy now.
+vilnyi:
+  uk: ві́льний
+  pos: adjective
+  en: [free (not busy), vacant]
+  note: Free as a person or a seat is, never free of charge.
+  example: Ти сього́дні ві́льна? = Are you free today?
+sohodni:
+  uk: сього́дні
+  pos: adverb
+  en: [today]
+  example: Сього́дні я не працю́ю. = I'm not working today.
+pro:
+  uk: про
+  pos: preposition
+  governs: [acc]
+  en: [about]
+  example: Я ду́маю про те́бе. = I'm thinking about you.
+vrantsi:
+  uk: вра́нці
+  pos: adverb
+  en: [in the morning]
+  twins: [ура́нці]
+  example: Вра́нці я вдо́ма. = I'm at home in the morning.
+vstavaty:
+  uk: встава́ти
+  pos: verb
+  aspect: imperfective
+  en: [to get up, to stand up]
+  twins: [устава́ти]
+  present: встаю́, встає́ш, встає́, встаємо́, встаєте́, встаю́ть
+  past: встава́в, встава́ла, встава́ло, встава́ли
+  imperative: встава́й, встава́ймо, встава́йте
+  note: The -ва- drops out in the present, so я встаю́.
+  example: Бабу́ся встає́ ду́же ра́но. = Granny gets up very early.
+prokydatysia:
+  uk: прокида́тися
+  pos: verb
+  aspect: imperfective
+  en: [to wake up]
+  present: прокида́юся, прокида́єшся, прокида́ється, прокида́ємося, прокида́єтеся, прокида́ються
+  past: прокида́вся, прокида́лася, прокида́лося, прокида́лися
+  imperative: прокида́йся, прокида́ймося, прокида́йтеся
+  example: Я прокида́юся ра́но. = I wake up early.
+odiahatysia:
+  uk: одяга́тися
+  pos: verb
+  aspect: imperfective
+  en: [to get dressed]
+  present: одяга́юся, одяга́єшся, одяга́ється, одяга́ємося, одяга́єтеся, одяга́ються
+  past: одяга́вся, одяга́лася, одяга́лося, одяга́лися
+  imperative: одяга́йся, одяга́ймося, одяга́йтеся
+  example: Він ще одяга́ється. = He is still getting dressed.
+snidaty:
+  uk: сні́дати
+  pos: verb
+  aspect: imperfective
+  en: [to have breakfast]
+  present: сні́даю, сні́даєш, сні́дає, сні́даємо, сні́даєте, сні́дають
+  past: сні́дав, сні́дала, сні́дало, сні́дали
+  imperative: сні́дай, сні́даймо, сні́дайте
+  example: Ми сні́даємо ра́зом. = We have breakfast together.
+spochatku:
+  uk: споча́тку
+  pos: adverb
+  en: [at first, first of all]
+  example: Споча́тку ка́ва, по́тім робо́та. = First coffee, then work.
+potim:
+  uk: по́тім
+  pos: adverb
+  en: [afterwards, then, later]
+  example: Я сні́даю, а по́тім працю́ю. = I have breakfast and then I work.
+shvydko:
+  uk: шви́дко
+  pos: adverb
+  en: [quickly, fast]
+  example: Ви гово́рите ду́же шви́дко. = You speak very fast.
+zazvychai:
+  uk: зазвича́й
+  pos: adverb
+  en: [usually]
+  note: Not the same as звича́йно, of course.
+  example: Зазвича́й я працю́ю вдо́ма. = I usually work at home.
+den:
+  uk: день
+  pos: noun
+  gender: m
+  en: [day]
+  sg: день, дня, дню|дне́ві, день, днем, дні, дню
+  pl: дні, днів, дням, дні, дня́ми, днях, дні
+  example: Сього́дні чудо́вий день. = It's a wonderful day today.
+vden:
+  uk: вдень
+  pos: adverb
+  en: [in the daytime, in the afternoon]
+  twins: [уде́нь]
+  example: Вдень я працю́ю. = I work in the daytime.
+vvecheri:
+  uk: вве́чері
+  pos: adverb
+  en: [in the evening]
+  twins: [уве́чері]
+  example: Що ти ро́биш сього́дні вве́чері? = What are you doing this evening?
+vnochi:
+  uk: вночі́
+  pos: adverb
+  en: [at night]
+  twins: [уночі́]
+  note: The hours when people sleep. Until bedtime it is вве́чері.
+  example: Сього́дні Окса́на працю́є вночі́. = Oksana is working a night shift today.
+koly:
+  uk: коли́
+  pos: adverb
+  en: [when]
+  example: Коли́ ти вдо́ма? = When are you at home?
+obidaty:
+  uk: обі́дати
+  pos: verb
+  aspect: imperfective
+  en: [to have lunch]
+  present: обі́даю, обі́даєш, обі́дає, обі́даємо, обі́даєте, обі́дають
+  past: обі́дав, обі́дала, обі́дало, обі́дали
+  imperative: обі́дай, обі́даймо, обі́дайте
+  example: Я обі́даю в кафе́. = I have lunch in a café.
+vecheriaty:
+  uk: вече́ряти
+  pos: verb
+  aspect: imperfective
+  en: [to have dinner, to have supper]
+  present: вече́ряю, вече́ряєш, вече́ряє, вече́ряємо, вече́ряєте, вече́ряють
+  past: вече́ряв, вече́ряла, вече́ряло, вече́ряли
+  imperative: вече́ряй, вече́ряймо, вече́ряйте
+  example: Ми вече́ряємо вдо́ма. = We have dinner at home.
+vidpochyvaty:
+  uk: відпочива́ти
+  pos: verb
+  aspect: imperfective
+  en: [to rest, to relax, to be on holiday]
+  present: відпочива́ю, відпочива́єш, відпочива́є, відпочива́ємо, відпочива́єте, відпочива́ють
+  past: відпочива́в, відпочива́ла, відпочива́ло, відпочива́ли
+  imperative: відпочива́й, відпочива́ймо, відпочива́йте
+  note: This verb keeps its -ва- in the present.
+  example: Сього́дні ми відпочива́ємо. = We are resting today.
+dyvytysia:
+  uk: диви́тися
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to watch, to look]
+  present: дивлю́ся, ди́вишся, ди́виться, ди́вимося, ди́витеся, ди́вляться
+  past: диви́вся, диви́лася, диви́лося, диви́лися
+  imperative: диви́ся, диві́мося, диві́ться
+  note: To look at something is диви́тися на it.
+  example: Що ти ди́вишся? = What are you watching?
+televizor:
+  uk: телеві́зор
+  pos: noun
+  gender: m
+  en: [television, TV set]
+  sg: телеві́зор, телеві́зора, телеві́зору|телеві́зорові, телеві́зор, телеві́зором, телеві́зорі|телеві́зору, телеві́зоре
+  pl: телеві́зори, телеві́зорів, телеві́зорам, телеві́зори, телеві́зорами, телеві́зорах, телеві́зори
+  example: Та́то ди́виться телеві́зор. = Dad is watching television.
+spaty:
+  uk: спа́ти
+  pos: verb
+  aspect: imperfective
+  en: [to sleep]
+  present: сплю, спиш, спить, спимо́, спите́, сплять
+  past: спав, спа́ла, спа́ло, спа́ли
+  imperative: спи, спі́мо, спіть
+  example: Дити́на вже спить. = The child is already asleep.
+zavzhdy:
+  uk: за́вжди
+  pos: adverb
+  en: [always]
+  note: The stress завжди́ is also correct.
+  example: Я за́вжди ра́дий тебе́ ба́чити. = I'm always glad to see you.
+chasto:
+  uk: ча́сто
+  pos: adverb
+  en: [often]
+  example: Ми ча́сто обі́даємо ра́зом. = We often have lunch together.
+inodi:
+  uk: і́ноді
+  pos: adverb
+  en: [sometimes]
+  example: І́ноді я працю́ю вдо́ма. = Sometimes I work at home.
+ridko:
+  uk: рі́дко
+  pos: adverb
+  en: [rarely, seldom]
+  example: Я рі́дко дивлю́ся телеві́зор. = I rarely watch television.
+nikoly:
+  uk: ніко́ли
+  pos: adverb
+  en: [never]
+  note: The verb still needs не. With the stress at the start, ні́коли means "no time".
+  example: Він ніко́ли не сні́дає. = He never has breakfast.
+shchodnia:
+  uk: щодня́
+  pos: adverb
+  en: [every day, daily]
+  example: Я щодня́ чита́ю украї́нською. = I read in Ukrainian every day.
+hotuvaty:
+  uk: готува́ти
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to cook, to prepare]
+  present: готу́ю, готу́єш, готу́є, готу́ємо, готу́єте, готу́ють
+  past: готува́в, готува́ла, готува́ло, готува́ли
+  imperative: готу́й, готу́ймо, готу́йте
+  example: Бабу́ся готу́є борщ. = Granny is making borshch.
+prybyraty:
+  uk: прибира́ти
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to tidy up, to clean]
+  present: прибира́ю, прибира́єш, прибира́є, прибира́ємо, прибира́єте, прибира́ють
+  past: прибира́в, прибира́ла, прибира́ло, прибира́ли
+  imperative: прибира́й, прибира́ймо, прибира́йте
+  example: Хто сього́дні прибира́є? = Who is tidying up today?
+vchytysia:
+  uk: вчи́тися
+  pos: verb
+  aspect: imperfective
+  en: [to study (be a student), to learn]
+  twins: [учи́тися]
+  present: вчу́ся, вчи́шся, вчи́ться, вчимо́ся, вчите́ся, вча́ться
+  past: вчи́вся, вчи́лася, вчи́лося, вчи́лися
+  imperative: вчи́ся, вчі́мося, вчі́ться
+  note: Use it for where or how you study, or with a verb for learning to do something. For a subject use вивча́ти.
+  example: Я ще вчу́ся. = I'm still learning.
+urok:
+  uk: уро́к
+  pos: noun
+  gender: m
+  en: [lesson]
+  sg: уро́к, уро́ку, уро́ку|уро́кові, уро́к, уро́ком, уро́ці|уро́ку, уро́ку
+  pl: уро́ки, уро́ків, уро́кам, уро́ки, уро́ками, уро́ках, уро́ки
+  example: Дя́кую за уро́к! = Thank you for the lesson!
+zavdannia:
+  uk: завда́ння
+  pos: noun
+  gender: n
+  en: [task, exercise, assignment]
+  sg: завда́ння, завда́ння, завда́нню, завда́ння, завда́нням, завда́нні|завда́нню, завда́ння
+  pl: завда́ння, завда́нь, завда́нням, завда́ння, завда́ннями, завда́ннях, завда́ння
+  note: Neuter, like весі́лля.
+  example: Це ціка́ве завда́ння. = This is an interesting task.
+domashnii:
+  uk: дома́шній
+  pos: adjective
+  en: [home (adjective), home-made]
+  note: A soft adjective, so дома́шня and дома́шнє. Дома́шнє завда́ння is homework.
+  example: Я роблю́ дома́шнє завда́ння. = I'm doing my homework.
+pravylno:
+  uk: пра́вильно
+  pos: adverb
+  en: [correctly, that's right]
+  example: Так, усе́ пра́вильно. = Yes, it's all correct.
+nepravylno:
+  uk: непра́вильно
+  pos: adverb
+  en: [incorrectly, that's wrong]
+  example: Ні, це непра́вильно. = No, that's wrong.
+pomylka:
+  uk: поми́лка
+  pos: noun
+  gender: f
+  en: [mistake, error]
+  sg: поми́лка, поми́лки, поми́лці, поми́лку, поми́лкою, поми́лці, поми́лко
+  pl: помилки́, помило́к, помилка́м, помилки́, помилка́ми, помилка́х, помилки́
+  note: The stress по́милка is also correct.
+  example: Тут одна́ мале́нька поми́лка. = There is one small mistake here.
+vazhko:
+  uk: ва́жко
+  pos: adverb
+  en: [it's hard, with difficulty]
+  example: Говори́ти шви́дко ще ва́жко. = Speaking fast is still hard.
+lehko:
+  uk: ле́гко
+  pos: adverb
+  en: [it's easy, easily]
+  example: Чита́ти украї́нською ле́гко. = Reading in Ukrainian is easy.
