@@ -1,0 +1,194 @@
+import { nanoid } from 'nanoid/non-secure';
+
+import type { SyncReply } from '../../utils/contract/sync';
+import { EMPTY_DIGEST, type Digest } from '../../utils/progress/digest';
+import {
+  isEdit,
+  recordSchema,
+  type EditRecord,
+  type ProgressRecord,
+  type Stamp,
+} from '../../utils/progress/records';
+import { parseStored, UnreadableData, type Storage } from '../storedData';
+import { headSchema, isEditShard, LEDGER_FORMAT, shardSchema, type Head } from './format';
+import { Transaction, type ReadShards } from './Transaction';
+
+export interface LedgerUpdate {
+  digest: Digest;
+  edits: EditRecord[];
+  /** Records that the server has not acknowledged, and those that it would not take. */
+  pending: number;
+  refused: number;
+}
+
+export interface LedgerDevice {
+  /** Its `setMany` must write all or nothing. */
+  storage: Storage;
+  /** Runs one task of a name at a time, across tabs too. */
+  exclusive: <Result>(name: string, task: () => Promise<Result>) => Promise<Result>;
+  now: () => number;
+}
+
+export type MakeRecords = (context: { digest: Digest; stamp: Stamp }) => ProgressRecord[];
+
+const newHead = (): Head => ({
+  format: LEDGER_FORMAT,
+  device: nanoid(12),
+  clock: 0,
+  cursor: null,
+  digest: EMPTY_DIGEST,
+  shards: {},
+});
+
+function summarize(head: Head, edits: EditRecord[] = []): LedgerUpdate {
+  const total = (state: 'pending' | 'refused') =>
+    Object.values(head.shards).reduce((sum, shard) => sum + shard[state], 0);
+  return { digest: head.digest, edits, pending: total('pending'), refused: total('refused') };
+}
+
+/**
+ * One learner's progress on this device. Each change reads, merges and writes under a lock and in
+ * one write, so neither a crash nor a second tab can lose or double anything.
+ */
+export class Ledger {
+  constructor(
+    readonly userId: string,
+    private readonly device: LedgerDevice,
+  ) {}
+
+  /** Reads the head alone, starting an empty ledger if the learner has none here. */
+  open(): Promise<LedgerUpdate> {
+    return this.locked(async () => {
+      const head = await this.readHead();
+      return head ? summarize(head) : this.write(new Transaction(newHead(), this.readShards));
+    });
+  }
+
+  /** Reads every deck, card, saved word, attempt and episode position. */
+  readEdits(): Promise<LedgerUpdate> {
+    return this.transact(async transaction => {
+      const entries = await transaction.entriesOf(
+        Object.keys(transaction.head.shards).filter(isEditShard),
+      );
+      return summarize(transaction.head, entries.map(entry => entry.record).filter(isEdit));
+    });
+  }
+
+  /** Resolves once the records are on disk. */
+  commit(makeRecords: MakeRecords): Promise<LedgerUpdate> {
+    return this.transact(async transaction => {
+      const { digest, clock, device } = transaction.head;
+      const stamp = { time: Math.max(this.device.now(), clock + 1), device };
+      const records = makeRecords({ digest, stamp }).map(record => recordSchema.parse(record));
+      await transaction.merge(records, 'pending');
+      return this.write(transaction);
+    });
+  }
+
+  /** The next request to the server. */
+  outgoing(limit: number): Promise<{ records: ProgressRecord[]; cursor: string | null }> {
+    return this.transact(async transaction => {
+      const records: ProgressRecord[] = [];
+      for (const [name, { pending }] of Object.entries(transaction.head.shards)) {
+        if (pending === 0 || records.length >= limit) continue;
+        const entries = await transaction.entriesOf([name]);
+        records.push(
+          ...entries.filter(({ state }) => state === 'pending').map(({ record }) => record),
+        );
+      }
+      return { records: records.slice(0, limit), cursor: transaction.head.cursor };
+    });
+  }
+
+  /** Takes in the server's reply to the records that were `sent`. */
+  settle(sent: readonly ProgressRecord[], reply: SyncReply): Promise<LedgerUpdate> {
+    return this.transact(async transaction => {
+      if (reply.resend) {
+        const entries = await transaction.entriesOf(Object.keys(transaction.head.shards));
+        await transaction.mark(
+          entries.map(({ record }) => record),
+          'pending',
+        );
+      }
+      await transaction.mark(sent, 'synced');
+      await transaction.mark(
+        reply.refused.flatMap(({ index }) => sent[index] ?? []),
+        'refused',
+      );
+      await transaction.merge(reply.records, 'synced');
+      transaction.head.cursor = reply.cursor;
+      return this.write(transaction);
+    });
+  }
+
+  /** Sets unreadable entries aside, rebuilds from the rest, and leaves the server to fill the gaps. */
+  repair(): Promise<LedgerUpdate> {
+    return this.locked(async () => {
+      const keys = (await this.keys()).filter(key => !key.startsWith(this.key('damaged/')));
+      const transaction = new Transaction(newHead(), this.readShards);
+      const damaged: Record<string, string> = {};
+      for (const [key, text] of Object.entries(await this.device.storage.getMany(keys))) {
+        const entries = parseStored(shardSchema, text);
+        if (entries)
+          await transaction.merge(
+            entries.map(({ record }) => record),
+            'pending',
+          );
+        else damaged[this.key(`damaged/${this.device.now()}/${key}`)] = text ?? '';
+      }
+      await this.device.storage.setMany(damaged);
+      return this.write(transaction);
+    });
+  }
+
+  wipe(): Promise<void> {
+    return this.locked(async () => this.device.storage.removeMany(await this.keys()));
+  }
+
+  private key(name: string): string {
+    return `${this.userId}/${name}`;
+  }
+
+  private async keys(): Promise<string[]> {
+    return (await this.device.storage.getAllKeys()).filter(key => key.startsWith(this.key('')));
+  }
+
+  private locked<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.device.exclusive('ledger', task);
+  }
+
+  /** A wiped ledger refuses changes, so that a late reply cannot leave data behind a sign-out. */
+  private transact<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    return this.locked(async () => {
+      const head = await this.readHead();
+      if (!head) throw new Error('You are signed out on this device.');
+      return task(new Transaction(head, this.readShards));
+    });
+  }
+
+  private async readHead(): Promise<Head | undefined> {
+    const key = this.key('head');
+    const text = (await this.device.storage.getMany([key]))[key] ?? null;
+    const head = parseStored(headSchema, text);
+    if (text !== null && !head) throw new UnreadableData(key);
+    return head;
+  }
+
+  private readonly readShards: ReadShards = async names => {
+    if (names.length === 0) return [];
+    const texts = await this.device.storage.getMany(names.map(name => this.key(name)));
+    return names.map(name => {
+      const entries = parseStored(shardSchema, texts[this.key(name)]);
+      if (!entries) throw new UnreadableData(this.key(name));
+      return [name, entries];
+    });
+  };
+
+  private async write(transaction: Transaction): Promise<LedgerUpdate> {
+    const entries = transaction
+      .finish()
+      .map(([name, value]) => [this.key(name), JSON.stringify(value)]);
+    await this.device.storage.setMany(Object.fromEntries(entries));
+    return summarize(transaction.head, transaction.edits);
+  }
+}

@@ -1,0 +1,89 @@
+import { extendDigest } from '../../utils/progress/digest';
+import { mergeRecord, sameRecord } from '../../utils/progress/merge';
+import {
+  isEdit,
+  recordKey,
+  type EditRecord,
+  type HistoryRecord,
+  type ProgressRecord,
+} from '../../utils/progress/records';
+import { shardOf, type Entry, type Head } from './format';
+
+export type ReadShards = (names: string[]) => Promise<[name: string, entries: Entry[]][]>;
+
+/** Changes to one learner's records, gathered in memory so that they can be written at once. */
+export class Transaction {
+  /** The edits whose merged value changed. */
+  readonly edits: EditRecord[] = [];
+  private readonly shards = new Map<string, Map<string, Entry>>();
+  private readonly dirty = new Set<string>();
+
+  constructor(
+    readonly head: Head,
+    private readonly readShards: ReadShards,
+  ) {}
+
+  async entriesOf(names: string[]): Promise<Entry[]> {
+    await this.load(names);
+    return names.flatMap(name => [...(this.shards.get(name)?.values() ?? [])]);
+  }
+
+  /** Merges records that were made here (`pending`) or came from the server (`synced`). */
+  async merge(records: readonly ProgressRecord[], state: 'pending' | 'synced'): Promise<void> {
+    await this.load(records.map(shardOf));
+    const history: HistoryRecord[] = [];
+    for (const incoming of records) {
+      const known = this.get(incoming);
+      const record = mergeRecord(known?.record, incoming);
+      if (known && sameRecord(record, known.record)) continue;
+      // A merge that differs from the server's version is news to the server.
+      this.put({ record, state: sameRecord(record, incoming) ? state : 'pending' });
+      if (isEdit(record)) {
+        this.edits.push(record);
+        this.head.clock = Math.max(this.head.clock, record.stamp.time);
+      } else if (!known) history.push(record);
+    }
+    this.head.digest = extendDigest(this.head.digest, history);
+  }
+
+  /** Sets the state of these records, unless they have been edited since. */
+  async mark(records: readonly ProgressRecord[], state: Entry['state']): Promise<void> {
+    await this.load(records.map(shardOf));
+    for (const record of records) {
+      const known = this.get(record);
+      if (known && sameRecord(known.record, record)) this.put({ record, state });
+    }
+  }
+
+  /** The entries to write, by name. */
+  finish(): [name: string, value: Head | Entry[]][] {
+    const shards = [...this.dirty].map((name): [string, Entry[]] => {
+      const entries = [...(this.shards.get(name)?.values() ?? [])];
+      const count = (state: Entry['state']) =>
+        entries.filter(entry => entry.state === state).length;
+      this.head.shards[name] = { pending: count('pending'), refused: count('refused') };
+      return [name, entries];
+    });
+    return [...shards, ['head', this.head]];
+  }
+
+  private async load(names: string[]): Promise<void> {
+    const wanted = [...new Set(names)].filter(name => !this.shards.has(name));
+    for (const name of wanted) this.shards.set(name, new Map());
+    for (const [name, entries] of await this.readShards(
+      wanted.filter(name => name in this.head.shards),
+    )) {
+      this.shards.set(name, new Map(entries.map(entry => [recordKey(entry.record), entry])));
+    }
+  }
+
+  private get(record: ProgressRecord): Entry | undefined {
+    return this.shards.get(shardOf(record))?.get(recordKey(record));
+  }
+
+  private put(entry: Entry): void {
+    const name = shardOf(entry.record);
+    this.shards.get(name)?.set(recordKey(entry.record), entry);
+    this.dirty.add(name);
+  }
+}

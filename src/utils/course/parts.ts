@@ -1,0 +1,99 @@
+import type { Level, Motif } from './common';
+import type { Lesson, Unit } from './lesson';
+import type { CultureItem, Episode } from './library';
+import type { ContentPack } from './pack';
+
+export type LessonOutline = Pick<
+  Lesson,
+  'id' | 'unitId' | 'order' | 'title' | 'situation' | 'review'
+>;
+
+export type SeasonOutline = Pick<
+  CultureItem,
+  'id' | 'title' | 'summary' | 'activeFrom' | 'activeTo'
+> & {
+  /** An index into `seasonMotifs`, as each picture returns every year. */
+  motif: number;
+};
+
+export type EpisodeOutline = Pick<Episode, 'id' | 'title' | 'unitTag' | 'durationSec'> & {
+  showTitle: string;
+  level: Level;
+};
+
+/** What Home and the Course Map need: the only part that is read at start-up. */
+export interface Outline {
+  version: number;
+  units: Unit[];
+  lessons: LessonOutline[];
+  seasons: SeasonOutline[];
+  seasonMotifs: Motif[];
+  /** Only those that can be played. */
+  episodes: EpisodeOutline[];
+  twins: ContentPack['twins'];
+}
+
+export type Lexicon = Pick<ContentPack, 'words' | 'names'>;
+
+/** The pieces in which a pack is stored and read. */
+export type CourseParts = Pick<
+  ContentPack,
+  'grammar' | 'guides' | 'culture' | 'podcasts' | 'credits'
+> & {
+  outline: Outline;
+  lexicon: Lexicon;
+  [unit: `unit/${string}`]: Lesson[];
+};
+export type PartName = keyof CourseParts;
+
+function outlineOf(pack: ContentPack): Outline {
+  const pictures = new Map<string, number>();
+  const seasonMotifs: Motif[] = [];
+  const seasons = pack.culture
+    .filter(item => item.kind === 'seasonal')
+    .map(({ id, title, summary, activeFrom, activeTo, motif }) => {
+      const picture = String(motif);
+      const index = pictures.get(picture) ?? seasonMotifs.push(motif ?? []) - 1;
+      pictures.set(picture, index);
+      return { id, title, summary, activeFrom, activeTo, motif: index };
+    });
+
+  const lessons = new Map(pack.lessons.map(lesson => [lesson.id, lesson]));
+  return {
+    version: pack.version,
+    units: pack.units,
+    lessons: pack.units
+      .flatMap(unit => unit.lessonIds.flatMap(id => lessons.get(id) ?? []))
+      .map(({ cards, exercises, wordIds, xp, ...outline }) => outline),
+    seasons,
+    seasonMotifs,
+    episodes: pack.podcasts.flatMap(({ title: showTitle, level, episodes }) =>
+      episodes
+        .filter(episode => episode.audioUrl !== null)
+        .map(({ id, title, unitTag, durationSec }) => ({
+          id,
+          title,
+          unitTag,
+          durationSec,
+          showTitle,
+          level,
+        })),
+    ),
+    twins: pack.twins,
+  };
+}
+
+export function splitPack(pack: ContentPack): CourseParts {
+  const { grammar, guides, culture, podcasts, credits, words, names } = pack;
+  const parts: CourseParts = {
+    outline: outlineOf(pack),
+    lexicon: { words, names },
+    grammar,
+    guides,
+    culture,
+    podcasts,
+    credits,
+  };
+  for (const lesson of pack.lessons) (parts[`unit/${lesson.unitId}`] ??= []).push(lesson);
+  return parts;
+}

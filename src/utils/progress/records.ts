@@ -1,0 +1,136 @@
+import * as z from 'zod';
+
+import { idSchema } from '../course/common';
+import { MAX_ANSWER_LENGTH } from '../grading/grade';
+
+export const MAX_DECK_NAME_LENGTH = 40;
+
+/** Made on the device, at random. */
+const randomId = z.string().regex(/^[\w-]{8,40}$/);
+const instant = z.iso.datetime();
+
+/** Orders edits. `time` follows the device's clock but always passes every time the device has seen. */
+const stampSchema = z.object({
+  time: z
+    .int()
+    .min(0)
+    .max(2 ** 52),
+  device: randomId,
+});
+export type Stamp = z.infer<typeof stampSchema>;
+
+const resultSchema = z.object({
+  kind: z.literal('result'),
+  id: randomId,
+  lessonId: idSchema,
+  completedAt: instant,
+  accuracy: z.number().min(0).max(1),
+  xp: z.int().min(0).max(100),
+});
+
+const xpSchema = z.object({
+  kind: z.literal('xp'),
+  id: randomId,
+  source: z.enum(['lesson', 'practice', 'grammar', 'culture']),
+  amount: z.int().min(0).max(100),
+  localDate: z.iso.date(),
+  /** The grammar module or quiz that this pays for. Each pays once, whichever device finished it. */
+  onceFor: idSchema.optional(),
+});
+
+const edit = z.object({ stamp: stampSchema });
+
+const attemptSchema = edit.extend({
+  kind: z.literal('attempt'),
+  exerciseId: idSchema,
+  answer: z.string().max(MAX_ANSWER_LENGTH),
+  correct: z.boolean(),
+  explained: z.boolean(),
+  at: instant,
+});
+
+const deckSchema = edit.extend({
+  kind: z.literal('deck'),
+  id: randomId,
+  // The limit counts what a person sees as characters, and one emoji can take sixteen code units.
+  name: z
+    .string()
+    .min(1)
+    .max(MAX_DECK_NAME_LENGTH * 16),
+  createdAt: instant,
+  updatedAt: instant,
+  deleted: z.boolean(),
+});
+
+const deckWordSchema = edit.extend({
+  kind: z.literal('deckWord'),
+  deckId: randomId,
+  wordId: idSchema,
+  present: z.boolean(),
+});
+
+const cardSchema = edit.extend({
+  kind: z.literal('card'),
+  wordId: idSchema,
+  ease: z.number().min(1.3).max(10),
+  intervalDays: z.int().min(0),
+  dueDate: z.iso.date(),
+});
+
+const savedWordSchema = edit.extend({
+  kind: z.literal('savedWord'),
+  wordId: idSchema,
+  savedAt: instant,
+  saved: z.boolean(),
+});
+
+const episodeSchema = edit.extend({
+  kind: z.literal('episode'),
+  episodeId: idSchema,
+  positionSec: z.int().min(0),
+  finished: z.boolean(),
+});
+
+export const recordSchema = z.discriminatedUnion('kind', [
+  resultSchema,
+  xpSchema,
+  attemptSchema,
+  deckSchema,
+  deckWordSchema,
+  cardSchema,
+  savedWordSchema,
+  episodeSchema,
+]);
+
+export type ProgressRecord = z.infer<typeof recordSchema>;
+export type RecordOf<Kind extends ProgressRecord['kind']> = Extract<ProgressRecord, { kind: Kind }>;
+
+/** Records that only accumulate. */
+export type HistoryRecord = RecordOf<'result' | 'xp'>;
+/** Records that a later edit replaces. */
+export type EditRecord = Exclude<ProgressRecord, HistoryRecord>;
+
+export const isEdit = (record: ProgressRecord): record is EditRecord => 'stamp' in record;
+
+/** Identifies a record among those of its kind. History starts with its date, so it files by month. */
+export function recordId(record: ProgressRecord): string {
+  switch (record.kind) {
+    case 'result':
+      return `${record.completedAt.slice(0, 10)}.${record.id}`;
+    case 'xp':
+      return `${record.localDate}.${record.id}`;
+    case 'attempt':
+      return record.exerciseId;
+    case 'deck':
+      return record.id;
+    case 'deckWord':
+      return `${record.deckId}.${record.wordId}`;
+    case 'card':
+    case 'savedWord':
+      return record.wordId;
+    case 'episode':
+      return record.episodeId;
+  }
+}
+
+export const recordKey = (record: ProgressRecord): string => `${record.kind}/${recordId(record)}`;

@@ -1,0 +1,3 @@
+/** "1 day", "2 days". */
+export const countOf = (count: number, one: string, many = `${one}s`): string =>
+  `${count} ${count === 1 ? one : many}`;
