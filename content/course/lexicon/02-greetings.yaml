@@ -1,0 +1,286 @@
+pryvit:
+  uk: приві́т
+  pos: interjection
+  en: [hi, hello (informal)]
+  example: Приві́т! Це я. = Hi! It's me.
+  note: For friends, family and children. Greet anyone else with до́брий день.
+dobryi-den:
+  uk: до́брий день
+  pos: phrase
+  en: [good afternoon, hello (polite)]
+  example: До́брий день! Це по́шта? = Hello! Is this the post office?
+  note: The safe hello for anyone, from late morning until evening.
+dobroho-ranku:
+  uk: до́брого ра́нку
+  pos: phrase
+  en: [good morning]
+  example: До́брого ра́нку! Ось ка́ва. = Good morning! Here is your coffee.
+dobryi-vechir:
+  uk: до́брий ве́чір
+  pos: phrase
+  en: [good evening]
+  example: До́брий ве́чір! Ось меню́. = Good evening! Here is the menu.
+do-pobachennia:
+  uk: до поба́чення
+  pos: phrase
+  en: [goodbye]
+  example: Дя́кую, до поба́чення! = Thank you, goodbye!
+  note: Polite and right for anyone. Hold the double н a little longer.
+pa-pa:
+  uk: па-па́
+  pos: interjection
+  en: [bye, bye-bye]
+  example: Па-па́! До зу́стрічі! = Bye! See you!
+  note: Only for people close to you. It has nothing to do with Dad, who is та́то.
+na-dobranich:
+  uk: на добра́ніч
+  pos: phrase
+  en: [good night]
+  example: Вже пі́зно. На добра́ніч! = It's late. Good night!
+  note: A goodbye before bed, never a hello.
+do-zustrichi:
+  uk: до зу́стрічі
+  pos: phrase
+  en: [see you, see you later]
+  example: Ось метро́. До зу́стрічі! = Here is the metro. See you!
+  note: For anyone you expect to meet again.
+ty:
+  uk: ти
+  pos: pronoun
+  en: [you (informal)]
+  cases: ти, тебе́|+те́бе, тобі́, тебе́|+те́бе, тобо́ю, тобі́
+  example: Де ти? = Where are you?
+  note: For one friend, relative or child.
+vy:
+  uk: ви
+  pos: pronoun
+  en: [you (polite or plural)]
+  cases: ви, вас, вам, вас, ва́ми, вас
+  example: Ви тут? = Are you here?
+  note: For a stranger or someone older, and for any two or more people.
+yak:
+  uk: як
+  pos: adverb
+  en: [how, as, like]
+  example: Як ма́ма? = How is your mum?
+yak-spravy:
+  uk: як спра́ви
+  pos: phrase
+  en: ["how are things?", "how are you?"]
+  example: Приві́т! Як спра́ви? = Hi! How are things?
+  note: A real question, for people you know.
+dobre:
+  uk: до́бре
+  pos: adverb
+  en: [well, fine, good, OK]
+  example: Дя́кую, до́бре. = Fine, thank you.
+diakuvaty:
+  uk: дя́кувати
+  pos: verb
+  aspect: imperfective
+  governs: [dat]
+  en: [to thank]
+  present: дя́кую, дя́куєш, дя́кує, дя́куємо, дя́куєте, дя́кують
+  past: дя́кував, дя́кувала, дя́кувало, дя́кували
+  imperative: дя́куй, дя́куймо, дя́куйте
+  example: Дя́кую, чудо́во! = Great, thank you!
+  note: The form you need is дя́кую, "I thank", which is how you say "thank you".
+chudovo:
+  uk: чудо́во
+  pos: adverb
+  en: [great, wonderfully]
+  example: Тут чудо́во! = It's wonderful here!
+pohano:
+  uk: пога́но
+  pos: adverb
+  en: [badly, bad]
+  example: Це пога́но. = That is bad.
+tezh:
+  uk: теж
+  pos: adverb
+  en: [too, also]
+  example: Я теж тут. = I am here too.
+  note: "Usually comes straight after the person it adds: я теж, \"me too\"."
+bud-laska:
+  uk: будь ла́ска
+  pos: phrase
+  en: [please, you're welcome, here you are]
+  example: Чай, будь ла́ска. = Tea, please.
+  note: Also the answer to дя́кую, and what you say as you hand something over.
+vybachyty:
+  uk: ви́бачити
+  pos: verb
+  aspect: perfective
+  governs: [dat, acc]
+  en: [to forgive, to excuse]
+  future: ви́бачу, ви́бачиш, ви́бачить, ви́бачимо, ви́бачите, ви́бачать
+  past: ви́бачив, ви́бачила, ви́бачило, ви́бачили
+  imperative: ви́бач, ви́бачмо, ви́бачте
+  example: Ви́бачте, де метро́? = Excuse me, where is the metro?
+  note: For "sorry", say ви́бач to someone you call ти and ви́бачте to someone you call ви.
+pereproshuiu:
+  uk: перепро́шую
+  pos: interjection
+  en: [excuse me, I beg your pardon]
+  example: Перепро́шую, де ви́хід? = Excuse me, where is the exit?
+  note: A courteous way to get attention or get past. It is the same with ти and ви.
+duzhe:
+  uk: ду́же
+  pos: adverb
+  en: [very, very much]
+  example: Ду́же дя́кую! = Thank you very much!
+nichoho:
+  uk: нічо́го
+  pos: pronoun
+  indeclinable: true
+  en: [nothing, never mind, that's all right]
+  example: Ви́бачте! — Нічо́го. = Sorry! — That's all right.
+  note: On its own it is the usual answer to an apology.
+mozhna:
+  uk: мо́жна
+  pos: adverb
+  en: ["may I?", one may, it is allowed]
+  example: Мо́жна меню́? = May I have the menu?
+  note: With a rising voice it asks permission. With a falling one it gives it.
+zvychaino:
+  uk: звича́йно
+  pos: adverb
+  en: [of course, certainly]
+  example: Звича́йно, мо́жна. = Of course you may.
+harazd:
+  uk: гара́зд
+  pos: adverb
+  en: [all right, OK, agreed]
+  example: Гара́зд, до зу́стрічі! = All right, see you!
+allo:
+  uk: алло́
+  pos: interjection
+  en: [hello (on the phone)]
+  example: Алло́! Хто це? = Hello! Who is this?
+  note: Only on the phone or an intercom.
+my:
+  uk: ми
+  pos: pronoun
+  en: [we]
+  cases: ми, нас, нам, нас, на́ми, нас
+  example: Ми тут. = We are here.
+  note: It sounds a little like "me", but it means "we".
+vony:
+  uk: вони́
+  pos: pronoun
+  en: [they]
+  cases: вони́, їх|+них, їм, їх|+них, ни́ми, них
+  example: Де вони́? = Where are they?
+vdoma:
+  uk: вдо́ма
+  pos: adverb
+  twins: [удо́ма]
+  en: [at home]
+  example: Ма́ма вдо́ма. = Mum is at home.
+  note: "After a consonant it is often удо́ма, which is easier to say: він удо́ма."
+vzhe:
+  uk: вже
+  pos: adverb
+  twins: [уже́]
+  en: [already, by now]
+  example: Ми вже тут. = We are already here.
+  note: "After a consonant it is often уже́: він уже́ тут."
+shche:
+  uk: ще
+  pos: adverb
+  en: [still, yet, more]
+  example: Я ще вдо́ма. = I am still at home.
+  note: Ще ні is the short answer "not yet".
+zaraz:
+  uk: за́раз
+  pos: adverb
+  en: [now, right now, in a moment]
+  example: Де ти за́раз? = Where are you now?
+  note: Called out on its own, it means "just a moment".
+rano:
+  uk: ра́но
+  pos: adverb
+  en: [early]
+  example: Ще ра́но. = It's still early.
+pizno:
+  uk: пі́зно
+  pos: adverb
+  en: [late]
+  example: Вже ду́же пі́зно. = It's already very late.
+rozumity:
+  uk: розумі́ти
+  pos: verb
+  aspect: imperfective
+  partner: zrozumity
+  governs: [acc]
+  en: [to understand]
+  present: розумі́ю, розумі́єш, розумі́є, розумі́ємо, розумі́єте, розумі́ють
+  past: розумі́в, розумі́ла, розумі́ло, розумі́ли
+  imperative: розумі́й, розумі́ймо, розумі́йте
+  example: Ви́бачте, я не розумі́ю. = Sorry, I don't understand.
+  note: "\"I understand\" is я розумі́ю."
+povtoryty:
+  uk: повтори́ти
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to repeat, to say again]
+  future: повторю́, повто́риш, повто́рить, повто́римо, повто́рите, повто́рять
+  past: повтори́в, повтори́ла, повтори́ло, повтори́ли
+  imperative: повтори́, повторі́мо, повторі́ть
+  example: Повторі́ть, будь ла́ска. = Please say that again.
+  note: Ask with повторі́ть, or повтори́ if you call the person ти.
+povilno:
+  uk: пові́льно
+  pos: adverb
+  en: [slowly]
+  example: Повторі́ть пові́льно, будь ла́ска. = Please repeat that slowly.
+hovoryty:
+  uk: говори́ти
+  pos: verb
+  aspect: imperfective
+  governs: [acc, dat]
+  en: [to speak, to say]
+  present: говорю́, гово́риш, гово́рить, гово́римо, гово́рите, гово́рять
+  past: говори́в, говори́ла, говори́ло, говори́ли
+  imperative: говори́, говорі́мо, говорі́ть
+  example: Я тро́хи говорю́ украї́нською. = I speak a little Ukrainian.
+  note: "The stress moves: я говорю́, but ви гово́рите."
+znaty:
+  uk: зна́ти
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to know]
+  present: зна́ю, зна́єш, зна́є, зна́ємо, зна́єте, зна́ють
+  past: знав, зна́ла, зна́ло, зна́ли
+  imperative: знай, зна́ймо, зна́йте
+  example: Я не зна́ю, де він. = I don't know where he is.
+  note: "\"I know\" is я зна́ю."
+oznachaty:
+  uk: означа́ти
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to mean]
+  present: означа́ю, означа́єш, означа́є, означа́ємо, означа́єте, означа́ють
+  past: означа́в, означа́ла, означа́ло, означа́ли
+  example: Що означа́є це сло́во? = What does this word mean?
+  note: For what a word or sign means, not for what a person means.
+ukrainskoiu:
+  uk: украї́нською
+  pos: adverb
+  en: [in Ukrainian]
+  example: Як це украї́нською? = What is this in Ukrainian?
+  note: The "in" is built into the ending. Languages take no capital letter.
+anhliiskoiu:
+  uk: англі́йською
+  pos: adverb
+  en: [in English]
+  example: Ви гово́рите англі́йською? = Do you speak English?
+trokhy:
+  uk: тро́хи
+  pos: adverb
+  governs: [gen]
+  en: [a little, a bit]
+  example: Я тро́хи розумі́ю. = I understand a little.
