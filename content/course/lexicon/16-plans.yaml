@@ -1,0 +1,446 @@
+plan:
+  uk: план
+  pos: noun
+  gender: m
+  en: [plan]
+  sg: план, пла́ну, пла́ну|пла́нові, план, пла́ном, пла́ні, пла́не
+  pl: пла́ни, пла́нів, пла́нам, пла́ни, пла́нами, пла́нах, пла́ни
+  example: Які́ у вас пла́ни на за́втра? = What are your plans for tomorrow?
+nastupnyi:
+  uk: насту́пний
+  pos: adjective
+  en: [next, following]
+  example: Яка́ насту́пна зупи́нка? = What is the next stop?
+mozhlyvo:
+  uk: можли́во
+  pos: adverb
+  en: [possibly, perhaps]
+  example: Можли́во, вона́ ще на робо́ті. = Perhaps she is still at work.
+musyty:
+  uk: му́сити
+  pos: verb
+  aspect: imperfective
+  en: [to have to, must]
+  present: му́шу, му́сиш, му́сить, му́симо, му́сите, му́сять
+  past: му́сив, му́сила, му́сило, му́сили
+  example: Ви́бачте, я му́шу йти. = Sorry, I have to go.
+  note: Stronger than тре́ба, for when you have no choice. The с becomes ш only in му́шу.
+yakshcho:
+  uk: якщо́
+  pos: conjunction
+  en: [if]
+  example: Якщо́ хо́чеш, у нас є борщ. = If you like, we have some borshch.
+  note: For conditions only. The "if" that means "whether" is чи.
+robochyi:
+  uk: робо́чий
+  pos: adjective
+  en: [working, work-related]
+  example: Це мій робо́чий телефо́н. = This is my work phone.
+oboviazkovo:
+  uk: обов'язко́во
+  pos: adverb
+  en: [definitely, without fail]
+  example: Я обов'язко́во бу́ду вдо́ма. = I will definitely be at home.
+  note: On its own it is a warm promise. Не обов'язко́во means "not necessarily".
+litak:
+  uk: літа́к
+  pos: noun
+  gender: m
+  en: [plane, aeroplane]
+  sg: літа́к, літака́, літаку́|літако́ві, літа́к, літако́м, літаку́|літако́ві, літаку́
+  pl: літаки́, літакі́в, літака́м, літаки́, літака́ми, літака́х, літаки́
+  example: Мій літа́к о сьо́мій годи́ні. = My plane is at seven o'clock.
+letity:
+  uk: леті́ти
+  pos: verb
+  aspect: imperfective
+  en: [to fly]
+  present: лечу́, лети́ш, лети́ть, летимо́, летите́, летя́ть
+  past: леті́в, леті́ла, леті́ло, леті́ли
+  imperative: лети́, леті́мо, леті́ть
+  example: За́втра я лечу́ до Кана́ди. = Tomorrow I am flying to Canada.
+  note: One flight in one direction, as ї́хати is one ride.
+aeroport:
+  uk: аеропо́рт
+  pos: noun
+  gender: m
+  en: [airport]
+  sg: аеропо́рт, аеропо́рту, аеропо́рту|аеропо́ртові, аеропо́рт, аеропо́ртом, аеропорту́|аеропо́рті, аеропо́рте
+  pl: аеропо́рти, аеропо́ртів, аеропо́ртам, аеропо́рти, аеропо́ртами, аеропо́ртах, аеропо́рти
+  example: Цей авто́бус ї́де в аеропо́рт? = Does this bus go to the airport?
+  note: At the airport is в аеропорту́, with the stress on the ending.
+kordon:
+  uk: кордо́н
+  pos: noun
+  gender: m
+  en: [border]
+  sg: кордо́н, кордо́ну, кордо́ну|кордо́нові, кордо́н, кордо́ном, кордо́ні, кордо́не
+  pl: кордо́ни, кордо́нів, кордо́нам, кордо́ни, кордо́нами, кордо́нах, кордо́ни
+  example: На кордо́ні вели́ка че́рга. = There is a long queue at the border.
+viza:
+  uk: ві́за
+  pos: noun
+  gender: f
+  en: [visa]
+  sg: ві́за, ві́зи, ві́зі, ві́зу, ві́зою, ві́зі, ві́зо
+  pl: ві́зи, віз, ві́зам, ві́зи, ві́зами, ві́зах, ві́зи
+  example: Ось мій па́спорт і ві́за. = Here are my passport and visa.
+avtovokzal:
+  uk: автовокза́л
+  pos: noun
+  gender: m
+  en: [bus station, coach station]
+  sg: автовокза́л, автовокза́лу, автовокза́лу|автовокза́лові, автовокза́л, автовокза́лом, автовокза́лі, автовокза́ле
+  pl: автовокза́ли, автовокза́лів, автовокза́лам, автовокза́ли, автовокза́лами, автовокза́лах, автовокза́ли
+  example: Ви́бачте, де автовокза́л? = Excuse me, where is the bus station?
+pryikhaty:
+  uk: приї́хати
+  pos: verb
+  aspect: perfective
+  partner: pryizhdzhaty
+  en: [to arrive (by transport), to come]
+  future: приї́ду, приї́деш, приї́де, приї́демо, приї́дете, приї́дуть
+  past: приї́хав, приї́хала, приї́хало, приї́хали
+  imperative: приї́дь, приї́дьмо, приї́дьте
+  example: Бабу́ся приї́де в субо́ту. = Grandma will arrive on Saturday.
+poikhaty:
+  uk: пої́хати
+  pos: verb
+  aspect: perfective
+  partner: yikhaty
+  en: [to set off (by transport), to go]
+  future: пої́ду, пої́деш, пої́де, пої́демо, пої́дете, пої́дуть
+  past: пої́хав, пої́хала, пої́хало, пої́хали
+  imperative: пої́дь, пої́дьмо, пої́дьте
+  example: Улі́тку ми пої́демо в Карпа́ти. = In summer we will go to the Carpathians.
+sait:
+  uk: сайт
+  pos: noun
+  gender: m
+  en: [website]
+  sg: сайт, са́йту|са́йта, са́йту|са́йтові, сайт, са́йтом, са́йті, са́йте
+  pl: са́йти, са́йтів, са́йтам, са́йти, са́йтами, са́йтах, са́йти
+  example: Квитки́ мо́жна купи́ти на са́йті. = You can buy tickets on the website.
+spysok:
+  uk: спи́сок
+  pos: noun
+  gender: m
+  en: [list]
+  sg: спи́сок, спи́ску, спи́ску|спи́скові, спи́сок, спи́ском, спи́ску, спи́ску
+  pl: спи́ски, спи́сків, спи́скам, спи́ски, спи́сками, спи́сках, спи́ски
+  example: Ось спи́сок, а ось гро́ші. = Here is the list, and here is the money.
+zrobyty:
+  uk: зроби́ти
+  pos: verb
+  aspect: perfective
+  partner: robyty
+  governs: [acc]
+  en: [to get done, to do, to make]
+  future: зроблю́, зро́биш, зро́бить, зро́бимо, зро́бите, зро́блять
+  past: зроби́в, зроби́ла, зроби́ло, зроби́ли
+  imperative: зроби́, зробі́мо, зробі́ть
+  example: Я вже зроби́в дома́шнє завда́ння. = I have already done my homework.
+pereviryty:
+  uk: переві́рити
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to check]
+  future: переві́рю, переві́риш, переві́рить, переві́римо, переві́рите, переві́рять
+  past: переві́рив, переві́рила, переві́рило, переві́рили
+  imperative: переві́р, переві́рмо, переві́рте
+  example: Тре́ба переві́рити адре́су. = We need to check the address.
+rozdrukuvaty:
+  uk: роздрукува́ти
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to print out]
+  future: роздруку́ю, роздруку́єш, роздруку́є, роздруку́ємо, роздруку́єте, роздруку́ють
+  past: роздрукува́в, роздрукува́ла, роздрукува́ло, роздрукува́ли
+  imperative: роздруку́й, роздруку́ймо, роздруку́йте
+  example: Де мо́жна роздрукува́ти квито́к? = Where can I print out a ticket?
+strakhovyi-polis:
+  uk: страхови́й по́ліс
+  pos: noun
+  gender: m
+  en: [insurance policy]
+  sg: страхови́й по́ліс, страхово́го по́ліса, страхово́му по́лісу|страхово́му по́лісові, страхови́й по́ліс, страхови́м по́лісом, страхово́му по́лісі, страхови́й по́лісе
+  pl: страхові́ по́ліси, страхови́х по́лісів, страхови́м по́лісам, страхові́ по́ліси, страхови́ми по́лісами, страхови́х по́лісах, страхові́ по́ліси
+  example: У вас є страхови́й по́ліс? = Do you have an insurance policy?
+  note: Nothing to do with the police.
+vziaty:
+  uk: взя́ти
+  twins: [узя́ти]
+  pos: verb
+  aspect: perfective
+  partner: braty
+  governs: [acc]
+  en: [to take (once), to take along]
+  future: візьму́, ві́зьмеш, ві́зьме, ві́зьмемо, ві́зьмете, ві́зьмуть
+  past: взяв, взяла́, взяло́, взяли́
+  imperative: візьми́, візьмі́мо, візьмі́ть
+  example: Тре́ба взя́ти парасо́лю. = We need to take an umbrella.
+  note: The perfective partner of бра́ти. Its future is irregular, візьму́, ві́зьмеш.
+rich:
+  uk: річ
+  pos: noun
+  gender: f
+  en: [thing]
+  sg: річ, ре́чі, ре́чі, річ, рі́ччю, ре́чі, ре́че
+  pl: ре́чі, рече́й, реча́м, ре́чі, реча́ми, реча́х, ре́чі
+  example: Це ва́ші ре́чі? = Are these your things?
+  note: Feminine, despite its ending. The plural ре́чі also means belongings or clothes.
+prochytaty:
+  uk: прочита́ти
+  pos: verb
+  aspect: perfective
+  partner: chytaty
+  governs: [acc]
+  en: [to read through, to finish reading]
+  future: прочита́ю, прочита́єш, прочита́є, прочита́ємо, прочита́єте, прочита́ють
+  past: прочита́в, прочита́ла, прочита́ло, прочита́ли
+  imperative: прочита́й, прочита́ймо, прочита́йте
+  example: Я вже прочита́в цю кни́жку. = I have already read this book.
+imeil:
+  uk: іме́йл
+  pos: noun
+  gender: m
+  en: [email]
+  sg: іме́йл, іме́йла|іме́йлу, іме́йлу|іме́йлові, іме́йл, іме́йлом, іме́йлі, іме́йле
+  pl: іме́йли, іме́йлів, іме́йлам, іме́йли, іме́йлами, іме́йлах, іме́йли
+  example: Яки́й у вас іме́йл? = What is your email?
+  note: Both the message and the address.
+pity:
+  uk: піти́
+  pos: verb
+  aspect: perfective
+  partner: ity
+  en: [to set off (on foot), to go, to leave]
+  future: піду́, пі́деш, пі́де, пі́демо, пі́дете, пі́дуть
+  past: пішо́в, пішла́, пішло́, пішли́
+  imperative: піди́, піді́мо, піді́ть
+  example: Я хо́чу піти́ в теа́тр. = I want to go to the theatre.
+  note: Do not confuse it with пи́ти, to drink.
+zustritysia:
+  uk: зустрі́тися
+  pos: verb
+  aspect: perfective
+  en: [to meet up]
+  future: зустрі́нуся|зустрі́нусь, зустрі́нешся, зустрі́неться, зустрі́немося|зустрі́немось, зустрі́нетеся|зустрі́нетесь, зустрі́нуться
+  past: зустрі́вся, зустрі́лася|зустрі́лась, зустрі́лося|зустрі́лось, зустрі́лися|зустрі́лись
+  imperative: зустрі́нься, зустрі́ньмося|зустрі́ньмось, зустрі́ньтеся|зустрі́ньтесь
+  example: Зустрі́немося бі́ля метро́. = We will meet by the metro.
+  note: The person you meet up with follows з, in the instrumental.
+ekskursiia:
+  uk: екску́рсія
+  pos: noun
+  gender: f
+  en: [guided tour, excursion]
+  sg: екску́рсія, екску́рсії, екску́рсії, екску́рсію, екску́рсією, екску́рсії, екску́рсіє
+  pl: екску́рсії, екску́рсій, екску́рсіям, екску́рсії, екску́рсіями, екску́рсіях, екску́рсії
+  example: Скі́льки ко́штує екску́рсія? = How much is the guided tour?
+znaiomyi:
+  uk: знайо́мий
+  pos: adjective
+  en: [acquaintance, familiar]
+  example: Це мій знайо́мий з Оде́си. = This is an acquaintance of mine from Odesa.
+  note: Often a noun, знайо́мий for a man and знайо́ма for a woman. Ukrainians keep друг for close friends.
+proponuvaty:
+  uk: пропонува́ти
+  pos: verb
+  aspect: imperfective
+  governs: [acc, dat]
+  en: [to suggest, to offer]
+  present: пропону́ю, пропону́єш, пропону́є, пропону́ємо, пропону́єте, пропону́ють
+  past: пропонува́в, пропонува́ла, пропонува́ло, пропонува́ли
+  imperative: пропону́й, пропону́ймо, пропону́йте
+  example: Що ти пропону́єш? = What do you suggest?
+proty:
+  uk: про́ти
+  pos: preposition
+  governs: [gen]
+  en: [against]
+  example: Я не про́ти. = I don't mind.
+  note: Я не про́ти, "I am not against", is a friendly yes.
+pered:
+  uk: пе́ред
+  pos: preposition
+  governs: [ins]
+  en: [before, in front of]
+  example: Маши́на стої́ть пе́ред буди́нком. = The car is in front of the building.
+zmohty:
+  uk: змогти́
+  pos: verb
+  aspect: perfective
+  partner: mohty
+  en: [to manage to, to be able to]
+  future: змо́жу, змо́жеш, змо́же, змо́жемо, змо́жете, змо́жуть
+  past: зміг, змогла́, змогло́, змогли́
+  example: Ви́бачте, за́втра я не змо́жу. = Sorry, I won't be able to tomorrow.
+zabroniuvaty:
+  uk: забронюва́ти
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to book, to reserve]
+  future: заброню́ю, заброню́єш, заброню́є, заброню́ємо, заброню́єте, заброню́ють
+  past: забронюва́в, забронюва́ла, забронюва́ло, забронюва́ли
+  imperative: заброню́й, заброню́ймо, заброню́йте
+  example: Я хо́чу забронюва́ти сто́лик. = I want to book a table.
+telefonuvaty:
+  uk: телефонува́ти
+  pos: verb
+  aspect: imperfective
+  governs: [dat]
+  en: [to telephone, to call]
+  present: телефону́ю, телефону́єш, телефону́є, телефону́ємо, телефону́єте, телефону́ють
+  past: телефонува́в, телефонува́ла, телефонува́ло, телефонува́ли
+  imperative: телефону́й, телефону́ймо, телефону́йте
+  example: Я телефону́ю з Кана́ди. = I am calling from Canada.
+  note: A little more formal than дзвони́ти.
+b:
+  uk: б
+  twins: [би]
+  pos: particle
+  en: [would]
+  example: Я хоті́в би ка́ву. = I would like a coffee.
+  note: It goes with a past form. Use би after a consonant (хоті́в би) and б after a vowel (хоті́ла б).
+rushnyk:
+  uk: рушни́к
+  pos: noun
+  gender: m
+  en: [towel]
+  sg: рушни́к, рушника́, рушнику́|рушнико́ві, рушни́к, рушнико́м, рушнику́|рушнико́ві, рушнику́
+  pl: рушники́, рушникі́в, рушника́м, рушники́, рушника́ми, рушника́х, рушники́
+  example: Ось чи́стий рушни́к. = Here is a clean towel.
+  note: Also the long embroidered cloth used at weddings.
+podushka:
+  uk: по́душка
+  pos: noun
+  gender: f
+  en: [pillow, cushion]
+  sg: по́душка, по́душки, по́душці, по́душку, по́душкою, по́душці, по́душко
+  pl: подушки́, подушо́к, подушка́м, подушки́, подушка́ми, подушка́х, подушки́
+  example: Кіт спить на по́душці. = The cat is sleeping on the pillow.
+mylo:
+  uk: ми́ло
+  pos: noun
+  gender: n
+  en: [soap]
+  sg: ми́ло, ми́ла, ми́лу, ми́ло, ми́лом, ми́лі, ми́ло
+  example: У нас нема́є ми́ла. = We have no soap.
+zapytannia:
+  uk: запита́ння
+  pos: noun
+  gender: n
+  en: [question]
+  sg: запита́ння, запита́ння, запита́нню, запита́ння, запита́нням, запита́нні|запита́нню, запита́ння
+  pl: запита́ння, запита́нь, запита́нням, запита́ння, запита́ннями, запита́ннях, запита́ння
+  example: У ме́не є запита́ння. = I have a question.
+spytaty:
+  uk: спита́ти
+  pos: verb
+  aspect: perfective
+  partner: pytaty
+  governs: [acc]
+  en: [to ask (once)]
+  future: спита́ю, спита́єш, спита́є, спита́ємо, спита́єте, спита́ють
+  past: спита́в, спита́ла, спита́ло, спита́ли
+  imperative: спита́й, спита́ймо, спита́йте
+  example: Мо́жна вас спита́ти? = May I ask you something?
+  note: For asking a question, not for asking for something.
+zustrity:
+  uk: зустрі́ти
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to meet (someone), to pick up]
+  future: зустрі́ну, зустрі́неш, зустрі́не, зустрі́немо, зустрі́нете, зустрі́нуть
+  past: зустрі́в, зустрі́ла, зустрі́ло, зустрі́ли
+  imperative: зустрі́нь, зустрі́ньмо, зустрі́ньте
+  example: Я зустрі́ну вас на вокза́лі. = I will meet you at the station.
+  note: You meet someone off a train, or by chance. Getting together by agreement is зустрі́тися.
+podzvonyty:
+  uk: подзвони́ти
+  pos: verb
+  aspect: perfective
+  partner: dzvonyty
+  governs: [dat]
+  en: [to give a call, to ring]
+  future: подзвоню́, подзво́ниш, подзво́нить, подзво́нимо, подзво́ните, подзво́нять
+  past: подзвони́в, подзвони́ла, подзвони́ло, подзвони́ли
+  imperative: подзвони́, подзвоні́мо, подзвоні́ть
+  example: Я подзвоню́ тобі́ вве́чері. = I will give you a call in the evening.
+pobachyty:
+  uk: поба́чити
+  pos: verb
+  aspect: perfective
+  partner: bachyty
+  governs: [acc]
+  en: [to catch sight of, to see]
+  future: поба́чу, поба́чиш, поба́чить, поба́чимо, поба́чите, поба́чать
+  past: поба́чив, поба́чила, поба́чило, поба́чили
+  imperative: поба́ч, поба́чмо, поба́чте
+  example: Я хо́чу поба́чити Львів. = I want to see Lviv.
+  note: Поба́чимо on its own means "We'll see".
+pryity:
+  uk: прийти́
+  pos: verb
+  aspect: perfective
+  en: [to come (on foot), to arrive]
+  future: прийду́, при́йдеш, при́йде, при́йдемо, при́йдете, при́йдуть
+  past: прийшо́в, прийшла́, прийшло́, прийшли́
+  imperative: прийди́, прийді́мо, прийді́ть
+  example: Го́сті при́йдуть о шо́стій. = The guests will come at six.
+dopomohty:
+  uk: допомогти́
+  pos: verb
+  aspect: perfective
+  partner: dopomahaty
+  governs: [dat]
+  en: [to help (once), to give a hand]
+  future: допоможу́, допомо́жеш, допомо́же, допомо́жемо, допомо́жете, допомо́жуть
+  past: допомі́г, допомогла́, допомогло́, допомогли́
+  imperative: допоможи́, допоможі́мо, допоможі́ть
+  example: Ви мо́жете мені́ допомогти́? = Can you help me?
+khvyliuvatysia:
+  uk: хвилюва́тися
+  pos: verb
+  aspect: imperfective
+  en: [to worry, to be nervous]
+  present: хвилю́юся|хвилю́юсь, хвилю́єшся, хвилю́ється, хвилю́ємося|хвилю́ємось, хвилю́єтеся|хвилю́єтесь, хвилю́ються
+  past: хвилюва́вся, хвилюва́лася|хвилюва́лась, хвилюва́лося|хвилюва́лось, хвилюва́лися|хвилюва́лись
+  imperative: хвилю́йся, хвилю́ймося|хвилю́ймось, хвилю́йтеся|хвилю́йтесь
+  example: Ма́ма за́вжди хвилю́ється. = Mum always worries.
+zatory:
+  uk: зато́ри
+  pos: noun
+  gender: pl
+  en: [traffic jams]
+  pl: зато́ри, зато́рів, зато́рам, зато́ри, зато́рами, зато́рах, зато́ри
+  example: Ура́нці в це́нтрі зато́ри. = There are traffic jams in the centre in the morning.
+  note: Usually heard in the plural. A single jam is зато́р.
+zapamiataty:
+  uk: запам'ята́ти
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to memorise, to remember]
+  future: запам'ята́ю, запам'ята́єш, запам'ята́є, запам'ята́ємо, запам'ята́єте, запам'ята́ють
+  past: запам'ята́в, запам'ята́ла, запам'ята́ло, запам'ята́ли
+  imperative: запам'ята́й, запам'ята́ймо, запам'ята́йте
+  example: Це сло́во ле́гко запам'ята́ти. = This word is easy to remember.
+  note: To put something into your memory. Keeping it there is пам'ята́ти.
+zrozumity:
+  uk: зрозумі́ти
+  pos: verb
+  aspect: perfective
+  partner: rozumity
+  governs: [acc]
+  en: [to grasp, to understand]
+  future: зрозумі́ю, зрозумі́єш, зрозумі́є, зрозумі́ємо, зрозумі́єте, зрозумі́ють
+  past: зрозумі́в, зрозумі́ла, зрозумі́ло, зрозумі́ли
+  imperative: зрозумі́й, зрозумі́ймо, зрозумі́йте
+  example: Ви́бачте, я не зрозумі́в. = Sorry, I didn't understand.
+  note: For "Got it!" a man says Зрозумі́в and a woman Зрозумі́ла.
