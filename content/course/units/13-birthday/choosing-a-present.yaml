@@ -1,0 +1,128 @@
+title: What shall we give her?
+situation: In a Lviv gift shop you decide who gives what to whom.
+grammar: dative
+steps:
+  - words: [daruvaty, podaruvaty, ruchka]
+  - pattern: Giving something to someone
+    text: 'The present is in the accusative and the person who gets it is in the dative, with no word for "to": ма́м**і**, Марі́**ї**, бра́т**ові**. Дарува́ти is for what people give in general or are giving now. For one present that you are planning, use подарува́ти.'
+    examples:
+      - Та́то дару́є ма́мі кві́ти. = Dad gives Mum flowers.
+      - Що подарува́ти Марі́ї? = What shall we give Mariia?
+      - Я хо́чу подарува́ти бра́тові ру́чку. = I want to give my brother a pen.
+  - id: 1
+    meaning: Що подарува́ти бабу́сі?
+    en: What shall we give Grandma?
+    wrong:
+      - What is Grandma giving?
+      - What shall we show Grandma?
+    why: Що with a verb in its dictionary form asks "what shall I" or "what shall we". Бабу́сі is "to Grandma".
+  - id: 2
+    fill: Андрі́й ча́сто дару́є _дружи́ні_ кві́ти.
+    en: Andrii often gives his wife flowers.
+    wrong:
+      дружи́ну: The accusative is for the present, and that is кві́ти.
+      дружи́на: That would make his wife the giver.
+    why: His wife receives the flowers, so she is in the dative. A bouquet for a happy day has an odd number of them.
+    culture: flowers
+  - id: 3
+    tiles: (Я) хо́чу <подарува́ти ~ їй> ру́чку.
+    en: I want to give her a pen as a present.
+    extra: [її́, ру́чка]
+    also:
+      - (Я) хо́чу подарува́ти ру́чку їй.
+      - (Я) їй хо́чу подарува́ти ру́чку.
+    why: She gets it, so she is їй. The pen is the thing given, so it is ру́чку.
+  - words: [potribno, mozhe, ideia, davaty]
+  - pattern: I need to, and I give
+    text: '**Потрі́бно** and тре́ба take the dative too: мені́ потрі́бно is "I need to". **Дава́ти** is plain giving, with no ribbon on it. It loses -ва- in the present: да**ю́**, да**є́ш**, да**є́**.'
+    examples:
+      - Нам потрі́бно купи́ти подару́нок. = We need to buy a present.
+      - О́ля дає́ бра́тові ру́чку. = Olia is giving her brother a pen.
+  - id: 4
+    listen: Це чудо́ва іде́я!
+    en: That is a wonderful idea!
+    wrong:
+      - Це чудо́ва істо́рія!
+      - Це ціка́ва іде́я!
+    why: Іде́я has three syllables, with the stress on the middle one.
+    grammar: adjectives
+  - id: 5
+    fill: _Нам_ потрі́бно купи́ти торт.
+    en: We need to buy a cake.
+    wrong:
+      Ми: With потрі́бно the person is in the dative.
+      Нас: Нас is "us" as an object. Here you need "to us".
+    why: Word for word, this is "to us it is necessary".
+    grammar: modals
+  - dialogue: In the gift shop
+    lines:
+      - Окса́на> Нам потрі́бно купи́ти подару́нок. Є іде́ї? = We need to buy a present. Any ideas?
+      - Том> Мо́же, ру́чку? Марі́я — журналі́стка. = How about a pen? Mariia is a journalist.
+      - Окса́на> Їй усі́ дару́ють ру́чки. = Everyone gives her pens.
+      - Том> Тоді́ мо́жна подарува́ти кни́жку про мисте́цтво. = Then we can give her a book about art.
+      - Окса́на> Чудо́ва іде́я! І кві́ти. Тара́с теж дає́ гро́ші. = A wonderful idea! And flowers. Taras is giving money too.
+      - Том> Скі́льки? = How much?
+      - Окса́на> Два́дцять гри́вень. Він студе́нт. = Twenty hryvnias. He is a student.
+  - id: 6
+    say: f> Їй усі́ дару́ють ру́чки.
+    en: Everyone gives her pens.
+    ask: Why is a pen a poor present for Mariia?
+    right: She gets them from everyone
+    wrong:
+      - She gives them to everyone
+      - She doesn't like them
+    why: Їй is dative, so she is the one who gets the pens. Усі́, everyone, is the subject.
+  - id: 7
+    meaning: Мо́же, купи́ти їй шокола́д?
+    en: Maybe we should buy her chocolate?
+    wrong:
+      Can she buy chocolate?: That would start with вона́ мо́же, with no comma and no їй.
+      Maybe we should buy them chocolate?: '"Them" would be їм.'
+    why: Мо́же with a comma turns a sentence into a suggestion.
+    grammar: modals
+  - id: 8
+    fill: Бабу́ся за́вжди _дає́_ нам мед.
+    en: Grandma always gives us honey.
+    wrong:
+      даю́: Даю́ goes with я.
+      даю́ть: Даю́ть is for more than one giver.
+      дава́ти: That is the dictionary form, "to give".
+    why: Дава́ти loses -ва- in the present, so "she gives" is дає́.
+    grammar: first-conjugation
+  - id: 9
+    tiles: <Ді́ти ~ дару́ють> ма́мі кві́ти.
+    en: The children are giving their mum flowers.
+    extra: [ма́му, дару́є]
+    also:
+      - Ді́ти (дару́ють кві́ти ма́мі|ма́мі дару́ють кві́ти).
+      - Ма́мі ді́ти дару́ють кві́ти.
+    why: Ма́мі, with -і, shows who gets the flowers.
+    culture: flowers
+  - id: 10
+    type: У ме́не (є) іде́я.
+    en: I have an idea.
+    also:
+      - (Я) ма́ю іде́ю.
+      - Є (|в ме́не) іде́я.
+    why: After у ме́не є the thing you have keeps its dictionary form.
+    mistakes:
+      У ме́не є іде́ю: After є the word stays іде́я.
+    grammar: having
+  - id: 11
+    type: Що (|мені́) <(подарува́ти|дарува́ти) ~ (ма́мі|ма́тері)>?
+    en: What shall I give Mum as a present?
+    also:
+      - Що (б|би) (|мені́) <подарува́ти ~ ма́мі>?
+    why: Що and the dictionary form ask "what shall I". Mum gets the present, so she is ма́мі.
+    mistakes:
+      Що подарува́ти ма́му: Ма́му would make Mum the present. "To Mum" is ма́мі.
+  - id: 12
+    type: Мені́ (потрі́бно|тре́ба) <купи́ти ~ ру́чку>.
+    en: I need to buy a pen.
+    also:
+      - (Потрі́бно|Тре́ба) (|мені́) купи́ти ру́чку.
+      - (Я) (ма́ю|му́шу) купи́ти ру́чку.
+    why: The person who needs is мені́, and the thing to buy is ру́чку.
+    mistakes:
+      Я потрі́бно купи́ти ру́чку: With потрі́бно, я becomes мені́.
+    grammar: modals

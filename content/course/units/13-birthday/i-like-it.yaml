@@ -1,0 +1,125 @@
+title: Do you like it?
+situation: Oksana's sister Mariia has a birthday soon, so you find out what she likes.
+grammar: liking
+steps:
+  - words: [podobatysia, film, kino]
+  - pattern: It appeals to me
+    text: "To say that you like something, say that it appeals *to you*: **мені́** (to me), **тобі́** or **вам** (to you). The thing you like is the subject, so it keeps its dictionary form. One thing подо́ба**ється**; several things подо́ба**ються**."
+    examples:
+      - Мені́ подо́бається Львів. = I like Lviv.
+      - Тобі́ подо́бається цей фільм? = Do you like this film?
+      - Вам подо́баються ці кві́ти? = Do you like these flowers?
+  - id: 1
+    meaning: Мені́ подо́бається цей фільм.
+    en: I like this film.
+    wrong:
+      - You like this film.
+      - I am watching this film.
+      - I like these films.
+    why: Word for word, this is "to me appeals this film".
+  - id: 2
+    listen: Тобі́ подо́бається украї́нське кіно́?
+    en: Do you like Ukrainian cinema?
+    wrong:
+      - Вам подо́бається украї́нське кіно́?
+      - Тобі́ подо́баються украї́нські фі́льми?
+    why: Тобі́ is "to you" for a friend. Кіно́ is neuter, so the adjective is украї́нське.
+  - id: 3
+    fill: Мені́ _подо́баються_ старі́ фі́льми.
+    en: I like old films.
+    wrong:
+      подо́бається: That is for one thing, and фі́льми is plural.
+      подо́баюся: Подо́баюся would mean that someone likes me.
+    why: The films do the appealing, so the verb is plural.
+  - words: [mystetstvo, istoriia, maliuvaty]
+  - pattern: He likes, she likes
+    text: These "to" forms are the dative case. The others are **йому́** (to him), **їй** (to her), **нам** (to us) and **їм** (to them). To say that someone likes doing something, add the verb in its dictionary form.
+    examples:
+      - Їй подо́бається мисте́цтво. = She likes art.
+      - Йому́ подо́бається істо́рія. = He likes history.
+      - Нам подо́бається малюва́ти. = We like drawing.
+  - id: 4
+    say: Йому́ подо́бається істо́рія, а їй — мисте́цтво.
+    en: He likes history, and she likes art.
+    ask: Who likes art?
+    right: She does
+    wrong:
+      - He does
+      - Both of them do
+    why: Їй means "to her", and it stands next to мисте́цтво.
+    grammar: dative
+  - id: 5
+    fill: _Їй_ подо́бається малюва́ти.
+    en: She likes drawing.
+    wrong:
+      Вона́: Вона́ goes with лю́бить. With подо́бається the person who likes is in the dative.
+      Її́: Її́ is "her" as an object. Here you need "to her".
+      Їм: Їм means "to them".
+    why: The person who likes something is in the dative, and "to her" is їй.
+    grammar: dative
+  - id: 6
+    tiles: Нам <ду́же подо́бається ~ ва́ше мі́сто>.
+    en: We really like your city.
+    extra: [ми, подо́баються, нас]
+    also:
+      - Ва́ше мі́сто нам ду́же подо́бається.
+    why: Нам is "to us". There is one city, so the verb is подо́бається.
+  - words: [naibilshe, napryklad]
+  - dialogue: A quiet word with Andrii
+    lines:
+      - Том> Андрі́ю, що лю́бить Марі́я? = Andrii, what does Mariia love?
+      - Андрі́й> Мисте́цтво. Вона́ чудо́во малю́є. = Art. She draws wonderfully.
+      - Том> А кіно́ їй подо́бається? = And does she like cinema?
+      - Андрі́й> Так, напри́клад, старі́ украї́нські фі́льми. = Yes, old Ukrainian films, for example.
+      - Том> А що їй подо́бається найбі́льше? = And what does she like most of all?
+      - Андрі́й> Найбі́льше? Звича́йно, я! = Most of all? Me, of course!
+  - id: 7
+    meaning: Я люблю́ малюва́ти, напри́клад кві́ти.
+    en: I love drawing, for example flowers.
+    wrong:
+      - I love drawing, most of all flowers.
+      - I love buying things, for example flowers.
+    why: Напри́клад brings in an example. Люблю́ is a little stronger than подо́бається, and it goes with я.
+  - id: 8
+    tiles: Що <тобі́ ~ подо́бається ~ найбі́льше>?
+    en: What do you like most of all? (informal)
+    extra: [ти, тебе́]
+    why: With подо́бається, ти becomes тобі́.
+  - id: 9
+    fill: Мені́ подо́бається _істо́рія_ Льво́ва.
+    en: I like the history of Lviv.
+    wrong:
+      істо́рію: Істо́рію would follow люблю́. With подо́бається the thing is the subject.
+      істо́рії: That is the plural or the genitive, and neither fits подо́бається here.
+    why: What you like is the subject of подо́бається, so істо́рія keeps its dictionary form.
+  - id: 10
+    dictation: Ти мені́ подо́баєшся.
+    en: I like you.
+    why: Here ти is the one who appeals, so the verb takes the ти ending. Said to someone your own age, it sounds romantic.
+  - id: 11
+    type: <Мені́ подо́бається ~ мисте́цтво>.
+    en: I like art.
+    also:
+      - Мисте́цтво мені́ подо́бається.
+      - (Я) <люблю́ ~ мисте́цтво>.
+      - Мені́ мисте́цтво подо́бається.
+    why: Мені́ is the person who likes, and мисте́цтво is the subject.
+    mistakes:
+      Я подо́баюся мисте́цтво: Я подо́баюся means that someone likes me. Start with мені́ and use подо́бається.
+      Я подо́бається мисте́цтво: With подо́бається, я becomes мені́.
+  - id: 12
+    type: <Вам ~ подо́бається ~ цей фільм>?
+    en: Do you like this film? (polite)
+    also:
+      - Чи <вам ~ подо́бається> цей фільм?
+      - (|Чи) (ви) лю́бите цей фільм?
+    why: Вам is the dative of ви. The verb agrees with фільм, not with you.
+    mistakes:
+      Ви подо́бається цей фільм: With подо́бається, ви becomes вам.
+  - id: 13
+    type: Йому́ (не подо́бається малюва́ти|малюва́ти не подо́бається).
+    en: He doesn't like drawing.
+    also:
+      - Малюва́ти йому́ не подо́бається.
+      - (Він) <не лю́бить ~ малюва́ти>.
+    why: Не stands right before the verb, and the activity stays in its dictionary form.
