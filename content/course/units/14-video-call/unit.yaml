@@ -1,0 +1,10 @@
+title: A video call
+summary: Tom is back in Canada and calls to swap news and weather, in the past tense.
+lessons:
+  - can-you-hear-me
+  - yesterday
+  - the-weather
+  - first-snow
+  - family-news
+  - i-miss-you
+  - video-call-review
