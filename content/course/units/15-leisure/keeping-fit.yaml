@@ -1,0 +1,130 @@
+title: Do you do sport?
+situation: Taras tries to talk Emma into some exercise.
+grammar: reflexive-verbs
+steps:
+  - words: [sport, zaimatysia-sportom, bihaty, plavaty]
+  - pattern: Doing sport
+    text: "In займа́тися спо́ртом only the verb changes: я займа́**юся**, ти займа́**єшся**, ви займа́**єтеся**. The past is займа́**вся** or займа́**лася**. Спо́ртом always stays as it is."
+    examples:
+      - Ти займа́єшся спо́ртом? = Do you do any sport?
+      - f> У шко́лі я займа́лася спо́ртом. = I did sport at school.
+  - id: 1
+    meaning: Я люблю́ спорт, але́ ті́льки по телеві́зору.
+    en: I love sport, but only on television.
+    wrong:
+      - I love sport, but not on television.
+      - I do sport in front of the television.
+    why: After люблю́ the word is plain спорт. По телеві́зору is "on television".
+    grammar: accusative
+  - id: 2
+    fill: Ми _займа́ємося_ спо́ртом щодня́.
+    en: We exercise every day.
+    wrong:
+      ро́бимо: English "does" sport, but Ukrainian never uses роби́ти for it.
+      займа́юся: Займа́юся goes with я.
+    why: The ми ending -ємо comes before -ся.
+  - id: 3
+    listen: Вона́ до́бре пла́ває.
+    en: She swims well.
+    wrong:
+      - Вона́ до́бре бі́гає.
+      - Вона́ до́вго пла́вала.
+      - Вона́ до́бре співа́є.
+    why: Пла́ває is the present of пла́вати. Like бі́гати, it keeps the stress on its first syllable.
+    grammar: first-conjugation
+  - words: [basein, stadion, velosyped, sylnyi]
+  - pattern: Where you do it
+    text: "A pool takes в and a stadium takes на. Going there is the accusative, and being there is the locative: у басе́йн, but у басе́йн**і**. To ride a bike is ї́здити **на велосипе́ді**."
+    examples:
+      - Я ходжу́ в басе́йн. = I go to the pool.
+      - Ми бі́гаємо на стадіо́ні. = We run at the stadium.
+      - Він ї́здить на велосипе́ді. = He rides a bike.
+  - id: 4
+    fill: Вра́нці я пла́ваю в _басе́йні_.
+    en: In the morning I swim in the pool.
+    wrong:
+      басе́йн: В басе́йн says where you are going, not where you are.
+      басе́йну: Басе́йну means "of the pool".
+    why: The swimming happens inside the pool, so it is the locative.
+    grammar: locative
+  - id: 5
+    say: Вчо́ра я не бі́гав, бо був си́льний ві́тер.
+    en: I didn't go running yesterday, because there was a strong wind.
+    ask: What is his excuse?
+    right: A strong wind
+    wrong:
+      - Heavy rain
+      - A cold evening
+    why: Си́льний ві́тер is "a strong wind", and бо brings in the reason.
+    grammar: past
+  - dialogue: Seven in the morning
+    lines:
+      - Тара́с> Е́ммо, ти займа́єшся спо́ртом? = Emma, do you do any sport?
+      - Е́мма> Я ї́жджу на велосипе́ді. І́ноді. У магази́н. = I ride a bike. Sometimes. To the shop.
+      - Тара́с> Це не спорт! Я щодня́ бі́гаю на стадіо́ні. = That is not sport! I run at the stadium every day.
+      - Е́мма> У листопа́ді? Ти ду́же си́льний, а мені́ хо́лодно. = In November? You are very strong, but I get cold.
+      - Тара́с> Тоді́ мо́жна пла́вати. У басе́йні те́пло. За́втра о сьо́мій? = Then you can swim. It is warm in the pool. Tomorrow at seven?
+      - Е́мма> О сьо́мій ве́чора? Чудо́ва іде́я! = At seven in the evening? A wonderful idea!
+      - Тара́с> Ра́нку, Е́ммо. = In the morning, Emma.
+  - id: 6
+    say: Я щодня́ бі́гаю на стадіо́ні.
+    en: I run at the stadium every day.
+    ask: What does Taras do every day?
+    right: He runs at the stadium
+    wrong:
+      - He runs to the stadium
+      - He plays at the stadium
+    why: The ending -і shows where he runs. "To the stadium" would be на стадіо́н.
+    grammar: locative
+  - id: 7
+    tiles: (Я) <ї́жджу ~ на робо́ту ~ на велосипе́ді>.
+    en: I cycle to work.
+    extra: [ходжу́, робо́ті]
+    also:
+      - На робо́ту я ї́жджу на велосипе́ді.
+    why: Ї́жджу is for regular trips on wheels. На робо́ту is where to, and на велосипе́ді is how.
+    grammar: motion
+  - id: 8
+    fill: Твоя́ сестра́ ду́же _си́льна_!
+    en: Your sister is very strong!
+    wrong:
+      си́льний: Си́льний is masculine.
+      си́льні: Си́льні is plural.
+    why: Сестра́ is feminine, so the adjective ends in -а.
+    grammar: adjectives
+  - id: 9
+    tiles: <Мину́лого ро́ку ~ вона́ займа́лася спо́ртом>.
+    en: She did sport last year.
+    extra: [займа́вся, спорт]
+    also:
+      - Вона́ мину́лого ро́ку займа́лася спо́ртом.
+    why: With вона́ the past has -ла before -ся.
+    grammar: past
+  - id: 10
+    type: (Ти) <займа́єшся ~ спо́ртом>?
+    en: Do you do sport? (informal)
+    also:
+      - Чи (ти займа́єшся|займа́єшся ти|займа́єшся) спо́ртом?
+      - (|Чи) (ти) займа́єшся (яки́мось|яки́мсь) спо́ртом?
+    why: The ти ending -єш comes before -ся, and спо́ртом never changes.
+    mistakes:
+      Ти ро́биш спорт: That copies the English. The phrase is займа́тися спо́ртом.
+      Ти займа́єшся спорт: In this phrase the word is always спо́ртом.
+  - id: 11
+    type: (Я) <люблю́ ~ пла́вати>.
+    en: I love swimming.
+    also:
+      - Мені́ (|ду́же) подо́бається (пла́вати|пла́вання).
+      - (Я) (люблю́|ду́же люблю́|обо́жнюю) (пла́вати|пла́вання).
+    why: After люблю́ the second verb stays in its dictionary form.
+    mistakes:
+      Я люблю́ пла́кати: With к it means "I love crying". Swimming is пла́вати.
+    grammar: liking
+  - id: 12
+    type: (Ми) <бі́гаємо ~ в па́рку>.
+    en: We go running in the park.
+    also:
+      - У па́рку ми бі́гаємо.
+      - (Ми) хо́димо бі́гати в (парк|па́рку).
+    why: Бі́гаємо already means "go running". The locative of парк is па́рку.
+    grammar: locative

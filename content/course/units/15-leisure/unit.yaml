@@ -1,0 +1,10 @@
+title: Free time and nature
+summary: Friends swap hobbies and stories of holidays in the mountains and by the sea.
+lessons:
+  - hobbies
+  - keeping-fit
+  - seasons
+  - in-the-mountains
+  - by-the-sea
+  - in-the-country
+  - leisure-review
