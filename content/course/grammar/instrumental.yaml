@@ -1,0 +1,65 @@
+title: "With and by: the instrumental"
+summary: One ending says who you are with, and how you travel or pay.
+blocks:
+  - text: |
+      You have been using it since your first coffee: з молок**о́м**, with milk, and ка́ртк**ою**, by card. This is the **instrumental** case, named after the instrument you do something with.
+
+      On its own it means "by" or "using". After **з** it means "together with". It also follows **пе́ред**, before or in front of.
+  - table:
+      - Kind of word | Word | With, by
+      - hard consonant or -о | по́їзд, молоко́ | по́їздом, молоко́м
+      - soft, or ж, ч, ш, щ | учи́тель, ніж | учи́телем, ноже́м
+      - in -й | трамва́й | трамва́єм
+      - in -а | сестра́ | сестро́ю
+      - in -я | бабу́ся, Марі́я | бабу́сею, Марі́єю
+  - examples:
+      - Я ї́ду по́їздом. = I am going by train.
+      - f> Я бу́ду з сестро́ю. = I will be with my sister.
+      - Подзвони́ пе́ред обі́дом. = Ring before lunch.
+  - text: |
+      "With me" is **зі мно́ю**. The others are з тобо́ю, з ним, з не́ю, з на́ми, з ва́ми and з ни́ми. Plurals end in **-ами** or **-ями**: з батька́ми, з дру́зями.
+
+      **Watch out.** Use з for company or an ingredient, never for a tool or transport. You eat борщ **зі** смета́ною, but you eat it ло́жкою, with no з.
+exercises:
+  - id: 1
+    fill: Ми ї́демо _авто́бусом_.
+    en: We are going by bus.
+    wrong:
+      авто́бус: The dictionary form cannot say "by bus".
+      авто́бусі: Авто́бусі needs в or на before it.
+    why: The ending -ом does the work of English "by".
+  - id: 2
+    fill: Я бу́ду з _Окса́ною_.
+    en: I will be with Oksana.
+    wrong:
+      Окса́ни: After з, this ending would mean from.
+      Окса́ну: Окса́ну is for seeing or meeting her.
+    why: After з, meaning with, -а becomes -ою.
+  - id: 3
+    fill: Чай з _лимо́ном_, будь ла́ска.
+    en: Tea with lemon, please.
+    wrong:
+      лимо́на: Лимо́на follows без, without.
+      лимо́н: The dictionary form cannot follow з here.
+    why: An ingredient takes з and the instrumental.
+  - id: 4
+    fill: Ти пі́деш зі _мно́ю_?
+    en: Will you go with me? (informal)
+    wrong:
+      мені́: Мені́ means to me.
+      тобо́ю: З тобо́ю means with you.
+    why: With me is always зі мно́ю.
+  - id: 5
+    fill: Мо́жна плати́ти _ка́рткою_?
+    en: May I pay by card?
+    wrong:
+      ка́ртку: Ка́ртку is for a card that you take or look for.
+      ка́ртка: The dictionary form cannot say "by card".
+    why: The card is your instrument, so it ends in -ою and needs no з.
+  - id: 6
+    fill: Зустрі́немося пе́ред _теа́тром_.
+    en: Let's meet in front of the theatre.
+    wrong:
+      теа́тру: Теа́тру would follow бі́ля, near.
+      теа́трі: Теа́трі would follow у, in.
+    why: Пе́ред takes the instrumental.
