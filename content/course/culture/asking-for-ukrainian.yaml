@@ -10,5 +10,5 @@ body: |
 phrases:
   - Я вивча́ю украї́нську. = I am learning Ukrainian.
   - f> Мо́жна украї́нською? = Could we do this in Ukrainian?
-  - Говорі́ть, будь ла́ска, повільні́ше. = Please speak more slowly.
+  - Говорі́ть, будь ла́ска, пові́льніше. = Please speak more slowly.
   - f> Як це сказа́ти украї́нською? = How do you say this in Ukrainian?

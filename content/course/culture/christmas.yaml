@@ -7,12 +7,12 @@ body: |
 
   The heart of it is the evening before, **Святве́чір**, on 24 December (6 January by the old calendar). The family sits down at the first star, traditionally to twelve meatless dishes. Begin with a spoonful of **кутя́**, wheat with honey and poppy seed. A spare place may be laid for those who have died or are far away.
 
-  **З Різдво́м!** suits everyone. The religious greeting is **Христо́с народи́вся!**, or Христо́с ся рожда́є! in parts of the west. Do not repeat it back: the reply is **Сла́вімо Його́!**
+  **З Різдво́м!** suits everyone. The religious greeting is **Христо́с народи́вся!**, or Христо́с ся рожда́є! in parts of the west. Do not repeat it back: the reply is **Славі́мо Його́!**
 
-  Save **З Нови́м ро́ком!** for midnight and the days after. Until then, wish people весе́лих свят.
+  **З Нови́м ро́ком!** is for New Year's Eve and the days after. Before that, wish people весе́лих свят.
 phrases:
   - З Різдво́м! = Merry Christmas!
   - f> Христо́с народи́вся! = Christ is born!
-  - Сла́вімо Його́! = Let us glorify Him!
+  - Славі́мо Його́! = Let us glorify Him!
   - f> Весе́лих свят! = Happy holidays!
   - З Нови́м ро́ком! = Happy New Year!

@@ -11,5 +11,5 @@ body: |
 phrases:
   - Скі́льки з ме́не? = How much do I owe?
   - f> Сто два́дцять гри́вень. = A hundred and twenty hryvnias.
-  - Напиші́ть, будь ла́ска, ці́ну. = Please write the price down.
+  - Напиші́ть, будь ла́ска. = Please write it down.
   - f> Яки́й сього́дні курс? = What is the exchange rate today?

@@ -1,7 +1,6 @@
 title: Люби́ти and коха́ти
 summary: Two verbs for love, and what to call the person you love.
 goals: [family, culture, curiosity]
-heritage: Ukrainian couple folk costume
 body: |
   **Люби́ти** covers most kinds of love: for your mother, your friends, your city and your morning coffee. **Коха́ти** is kept for romantic love. **Я тебе́ коха́ю** is a serious declaration, and saying it to your partner's mother, or about her borshch, will get a laugh. Couples say я тебе́ люблю́ as well. Early on, **ти мені́ подо́баєшся**, "I like you", is the lighter thing to say.
 

@@ -1,7 +1,6 @@
 title: Toasts
 summary: When to raise your glass, what to say, and how not to drink.
 goals: [family, culture]
-heritage: Ukrainian glass bottle
 body: |
   At a celebration people drink together, after a toast, so wait for one before you lift your glass. The host usually begins, with the occasion or the meeting. The third toast is traditionally to love or to the women present. Many tables now also drink to victory and to those defending the country. A toast in memory of the dead is drunk quietly, **without clinking**.
 

@@ -4,7 +4,7 @@ blocks:
   - text: |
       Це ка́в**а**, but Я хо́чу ка́в**у**. English does this with a few words: "he" becomes "him" in "I see him". Ukrainian does it with names of people and things as well.
 
-      A form that shows a word's job in the sentence is a **case**. This one, the **accusative**, marks whatever the action is aimed at.
+      A form that shows a word's job in the sentence is a **case**. The dictionary form, for whoever acts, is the **nominative**. The new one, the **accusative**, marks whatever the action is aimed at.
   - table:
       - Kind of word | Це... | Я ба́чу...
       - in -а | ри́ба | ри́бу

@@ -23,7 +23,7 @@ blocks:
       - Я хо́чу чо́рну ка́ву. = I want a black coffee.
       - Ми живемо́ у вели́кому мі́сті. = We live in a big city.
   - text: |
-      **Watch out.** The endings match in gender, and need not rhyme: до́бр**ий** та́т**о**. About yourself, say ра́д**ий** if you are a man and ра́д**а** if you are a woman. Polite ви takes the plural: Ви гото́в**і**?
+      **Watch out.** The endings match in gender, and need not rhyme: до́бр**ий** та́т**о**. About yourself, say ра́д**ий** if you are a man and ра́д**а** if you are a woman. Polite ви normally takes the plural: Ви гото́в**і**?
 exercises:
   - id: 1
     fill: Це _нова́_ кварти́ра.
@@ -66,4 +66,4 @@ exercises:
     wrong:
       вто́млений: Вто́млений describes one man.
       вто́млене: Вто́млене is for neuter words, not for a person you are talking to.
-    why: Polite ви takes the plural ending -і, even for one person.
+    why: Polite ви normally takes the plural ending -і, even for one person.

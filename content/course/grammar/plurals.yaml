@@ -32,7 +32,7 @@ exercises:
     en: These are fresh bananas.
     wrong:
       бана́н: Бана́н is one banana.
-      бана́на: Бана́на means of a banana. Only neuter words have a plural in -а.
+      бана́на: Бана́на means of a banana. The plural in -а is for neuter words.
     why: A word that ends in a hard consonant adds -и.
   - id: 2
     fill: Які́ га́рні _я́блука_!

@@ -44,10 +44,10 @@ exercises:
       одяга́єшся: Одяга́єшся goes with ти.
     why: With вона́, the ending -є gains -ть- before -ся.
   - id: 4
-    fill: Ми _вчимося́_ ра́зом.
+    fill: Ми _вчимо́ся_ ра́зом.
     en: We study together.
     wrong:
-      вчитеся́: Вчитеся́ goes with ви.
+      вчите́ся: Вчитеся́ goes with ви.
       вча́ться: Вча́ться goes with вони́.
     why: The ми ending -мо is still there, just before -ся.
   - id: 5
