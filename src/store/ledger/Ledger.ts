@@ -9,7 +9,8 @@ import {
   type ProgressRecord,
   type Stamp,
 } from '../../utils/progress/records';
-import { parseStored, UnreadableData, type Storage } from '../storedData';
+import { parseStored, UnreadableData } from '../../utils/storage/parseStored';
+import type { Storage } from '../../utils/storage/Storage';
 import { headSchema, isEditShard, LEDGER_FORMAT, shardSchema, type Head } from './format';
 import { Transaction, type ReadShards } from './Transaction';
 
@@ -22,7 +23,6 @@ export interface LedgerUpdate {
 }
 
 export interface LedgerDevice {
-  /** Its `setMany` must write all or nothing. */
   storage: Storage;
   /** Runs one task of a name at a time, across tabs too. */
   exclusive: <Result>(name: string, task: () => Promise<Result>) => Promise<Result>;

@@ -1,8 +1,9 @@
 import { nanoid } from 'nanoid/non-secure';
 import * as z from 'zod';
 
-import type { CourseParts, PartName } from '../utils/course/parts';
-import { parseStored, UnreadableData, type Storage } from './storedData';
+import type { CourseParts, PartName } from '../../utils/course/parts';
+import { parseStored, UnreadableData } from '../../utils/storage/parseStored';
+import type { Storage } from '../../utils/storage/Storage';
 
 const POINTER = 'current';
 const STORE_FORMAT = 1;

@@ -1,7 +1,4 @@
-import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type * as z from 'zod';
-
-export type Storage = Pick<AsyncStorage, 'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'>;
 
 /** Something on the device's disk is damaged, or was written by a newer app. */
 export class UnreadableData extends Error {

@@ -1,0 +1,69 @@
+import { ApiError } from '../../utils/api/ApiError';
+import { storeClips } from '../../utils/api/clips';
+import { publicApi } from '../../utils/api/publicApi';
+import { clipsOfLesson } from '../../utils/course/clips';
+import { splitPack } from '../../utils/course/parts';
+import { tabs } from '../../utils/platform/tabs';
+import { lessonsKeptOpen } from '../account/slice';
+import { selectCurrentUnit, selectLessonStates } from '../progress/selectors';
+import type { Thunk } from '../types';
+import { courseMissing, courseOpened, downloadChanged } from './slice';
+
+/** Opens the pack that is on the device. One that cannot be read counts as missing. */
+export const openCourse =
+  (): Thunk =>
+  async (dispatch, getState, { packs }) => {
+    try {
+      const slot = await packs.current();
+      if (!slot) dispatch(courseMissing());
+      else if (slot.id !== getState().course.slot?.id) {
+        dispatch(courseOpened({ slot, outline: await packs.read(slot, 'outline') }));
+      }
+    } catch {
+      dispatch(courseMissing());
+    }
+  };
+
+const install =
+  (packUrl: string): Thunk =>
+  async (dispatch, getState, { packs, flush }) => {
+    const parts = splitPack(await publicApi.pack(packUrl));
+    if (getState().course.slot && getState().progress.status !== 'closed') {
+      const open = [...selectLessonStates(getState())].filter(([, state]) => state === 'open');
+      dispatch(lessonsKeptOpen(open.map(([id]) => id)));
+      await flush();
+    }
+    const slot = await tabs.exclusive('pack', () => packs.install(parts));
+    dispatch(courseOpened({ slot, outline: parts.outline }));
+    tabs.announce();
+  };
+
+/** Downloads the server's pack if it is newer, or `always`. On any failure the old one stays. */
+export const updateCourse =
+  (when: 'newer' | 'always' = 'newer'): Thunk =>
+  async (dispatch, getState) => {
+    if (getState().course.download === 'running') return;
+    dispatch(downloadChanged('running'));
+    try {
+      const { version, packUrl } = await publicApi.manifest();
+      if (when === 'always' || version > getState().course.outline.version)
+        await dispatch(install(packUrl));
+      dispatch(downloadChanged('idle'));
+    } catch (error) {
+      const unreachable = error instanceof ApiError && error.kind !== 'malformed';
+      dispatch(downloadChanged(unreachable ? 'unreachable' : 'refused'));
+    }
+  };
+
+/** Stores the audio of the current and the next unit, and says whether all of it arrived. */
+export const fetchAudioAhead =
+  (): Thunk<boolean> =>
+  async (_dispatch, getState, { packs }) => {
+    const { slot, outline } = getState().course;
+    const current = selectCurrentUnit(getState());
+    if (!slot || !current) return false;
+    const start = outline.units.indexOf(current);
+    const units = outline.units.slice(start, start + 2);
+    const lessons = await Promise.all(units.map(({ id }) => packs.read(slot, `unit/${id}`)));
+    return storeClips(lessons.flat().flatMap(clipsOfLesson));
+  };

@@ -1,0 +1,44 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { configureStore, type Reducer } from '@reduxjs/toolkit';
+import { persistReducer, persistStore, REHYDRATE } from 'redux-persist';
+
+import { tabs } from '../utils/platform/tabs';
+import { PackStore } from './course/PackStore';
+import { Ledger } from './ledger/Ledger';
+import { createPreferences } from './preferences';
+import { rootReducer } from './reducer';
+import type { RootState, Services } from './types';
+
+export function createStore() {
+  const preferences = createPreferences();
+  const device = {
+    storage: createAsyncStorage('progress'),
+    exclusive: tabs.exclusive,
+    now: Date.now,
+  };
+
+  const services: Services = {
+    packs: new PackStore(createAsyncStorage('course')),
+    ledgerOf: userId => new Ledger(userId, device),
+    flush: () => persistor.flush(),
+    async resetPreferences() {
+      await preferences.setAside();
+      store.dispatch({ type: REHYDRATE, key: preferences.config.key });
+    },
+  };
+
+  const store = configureStore({
+    reducer: persistReducer(preferences.config, rootReducer) as unknown as Reducer<RootState>,
+    // The development checks would walk the whole course on every action.
+    middleware: defaults =>
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  const persistor = persistStore(store);
+  return store;
+}
+
+export type AppStore = ReturnType<typeof createStore>;

@@ -1,0 +1,44 @@
+import { fetchAudioAhead, openCourse, updateCourse } from '../course/download';
+import type { AppStore } from '../createStore';
+import { selectOnline } from '../device';
+import { selectCurrentUnit } from '../progress/selectors';
+import type { RootState } from '../types';
+import { onForeground, stopAll, watch, type Stop } from './watch';
+
+/** Background downloads wait this long, to leave start-up and the next screen alone. */
+const SETTLE_MS = 1500;
+
+/** The current unit, while there is a connection to fetch its audio over. */
+const selectUnitToFetch = (state: RootState) =>
+  state.progress.status === 'complete' && selectOnline(state)
+    ? selectCurrentUnit(state)
+    : undefined;
+
+/** Opens the stored course, downloads newer ones, and stores audio ahead of the learner. */
+export function keepCourseFresh(store: AppStore): Stop {
+  const { dispatch, getState } = store;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let fetching: Promise<unknown> = Promise.resolve();
+
+  function fetchAudioSoon() {
+    clearTimeout(timer);
+    if (!selectUnitToFetch(getState())) return;
+    timer = setTimeout(() => {
+      fetching = fetching.then(() => dispatch(fetchAudioAhead())).catch(() => undefined);
+    }, SETTLE_MS);
+  }
+
+  function update() {
+    const { course, device } = getState();
+    if (course.searched && (device.online || !course.slot)) void dispatch(updateCourse());
+  }
+
+  void dispatch(openCourse()).then(update);
+  return stopAll([
+    () => clearTimeout(timer),
+    watch(store, selectOnline, update),
+    watch(store, selectUnitToFetch, fetchAudioSoon),
+    onForeground(update),
+    onForeground(fetchAudioSoon),
+  ]);
+}

@@ -1,0 +1,15 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { accountSlice } from './account/slice';
+import { courseSlice } from './course/slice';
+import { deviceSlice } from './device';
+import { progressSlice } from './progress/slice';
+import { settingsSlice } from './settings';
+
+export const rootReducer = combineSlices(
+  accountSlice,
+  courseSlice,
+  deviceSlice,
+  progressSlice,
+  settingsSlice,
+);

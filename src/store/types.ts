@@ -1,0 +1,20 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+
+import type { PackStore } from './course/PackStore';
+import type { Ledger } from './ledger/Ledger';
+import type { rootReducer } from './reducer';
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+/** What thunks use to reach the disk. */
+export interface Services {
+  packs: PackStore;
+  ledgerOf: (userId: string) => Ledger;
+  /** Resolves once the account and settings are on disk. */
+  flush: () => Promise<unknown>;
+  /** Sets unreadable account and settings aside, and starts again from a guest's. */
+  resetPreferences: () => Promise<void>;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type Thunk<Result = void> = ThunkAction<Promise<Result>, RootState, Services, UnknownAction>;

@@ -1,0 +1,30 @@
+import * as z from 'zod';
+
+import {
+  ceremonySchema,
+  sessionSchema,
+  type CeremonyAnswer,
+  type CeremonyMode,
+} from '../contract/auth';
+import { heritageReplySchema, manifestSchema } from '../contract/content';
+import { packSchema } from '../course/pack';
+import { call, createHttp } from './http';
+
+const PACK_TIMEOUT_MS = 120_000;
+
+const http = createHttp();
+
+const post = <Reply>(url: string, data: object, schema: z.ZodType<Reply>) =>
+  call(http, { method: 'POST', url, data }, schema);
+
+/** The routes that need no access token. */
+export const publicApi = {
+  beginCeremony: (mode: CeremonyMode) => post('/auth/passkey/options', { mode }, ceremonySchema),
+  finishCeremony: (answer: CeremonyAnswer) => post('/auth/passkey/verify', answer, sessionSchema),
+  refresh: (refreshToken: string) => post('/auth/refresh', { refreshToken }, sessionSchema),
+  signOut: (refreshToken: string) => post('/auth/sign-out', { refreshToken }, z.unknown()),
+  manifest: () => call(http, { url: '/content/manifest' }, manifestSchema),
+  pack: (url: string) => call(http, { url, timeout: PACK_TIMEOUT_MS }, packSchema),
+  heritage: (cultureId: string) =>
+    call(http, { url: `/content/heritage/${encodeURIComponent(cultureId)}` }, heritageReplySchema),
+};

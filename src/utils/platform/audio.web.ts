@@ -1,0 +1,71 @@
+import type { AudioPlayer, PlaybackEvent } from './types';
+
+/** One element for everything: Safari lets an element play unprompted only after a tap has played it. */
+const element = new Audio();
+let release: (() => void) | undefined;
+
+const EVENTS = {
+  waiting: 'loading',
+  playing: 'playing',
+  ended: 'ended',
+  error: 'failed',
+} as const;
+
+export const audio: AudioPlayer = {
+  play({ url, rate, startSec = 0, nowPlaying }, listener) {
+    release?.();
+    const lifetime = new AbortController();
+    const { signal } = lifetime;
+    const whileHeld =
+      <Args extends unknown[]>(action: (...args: Args) => void) =>
+      (...args: Args) => {
+        if (!signal.aborted) action(...args);
+      };
+    const emit = whileHeld((event: PlaybackEvent) => listener(event));
+    const on = (name: string, handler: () => void) =>
+      element.addEventListener(name, handler, { signal });
+
+    for (const [name, type] of Object.entries(EVENTS)) on(name, () => emit({ type }));
+    on('pause', () => {
+      if (element.paused && !element.ended) emit({ type: 'paused' });
+    });
+    on('timeupdate', () => {
+      if (element.readyState === element.HAVE_NOTHING) return;
+      const durationSec = Number.isFinite(element.duration) ? element.duration : null;
+      emit({ type: 'progress', positionSec: element.currentTime, durationSec });
+    });
+
+    const setRate = (speed: number) => {
+      element.defaultPlaybackRate = speed;
+      element.playbackRate = speed;
+    };
+    // A broken track raises the error event. A refusal to play before the first tap raises none.
+    const resume = () =>
+      void element.play().catch((error: Error) => {
+        if (error.name === 'NotAllowedError') emit({ type: 'paused' });
+      });
+    const stop = whileHeld(() => {
+      lifetime.abort();
+      element.pause();
+      listener({ type: 'released' });
+    });
+    release = stop;
+
+    element.src = url;
+    element.currentTime = startSec;
+    setRate(rate);
+    if ('mediaSession' in navigator) {
+      navigator.mediaSession.metadata = nowPlaying ? new MediaMetadata(nowPlaying) : null;
+    }
+    emit({ type: 'loading' });
+    resume();
+
+    return {
+      pause: whileHeld(() => element.pause()),
+      resume: whileHeld(resume),
+      seekTo: whileHeld((positionSec: number) => (element.currentTime = positionSec)),
+      setRate: whileHeld(setRate),
+      stop,
+    };
+  },
+};

@@ -1,0 +1,3 @@
+import { backendUrl } from '../../../app.json';
+
+export const BACKEND_URL: string = backendUrl;

@@ -1,0 +1,1 @@
+export const BACKEND_URL: string = window.location.origin;

@@ -1,0 +1,37 @@
+import {
+  browserSupportsWebAuthn,
+  startAuthentication,
+  startRegistration,
+  type PublicKeyCredentialCreationOptionsJSON,
+} from '@simplewebauthn/browser';
+
+import { PasskeyError, type PasskeyProblem } from './PasskeyError';
+import type { PasskeyCredential, Passkeys } from './types';
+
+const PROBLEMS: Record<string, PasskeyProblem> = {
+  NotAllowedError: 'cancelled',
+  AbortError: 'cancelled',
+  InvalidStateError: 'exists',
+  ConstraintError: 'unsupported',
+  NotSupportedError: 'unsupported',
+};
+
+async function prompt(ceremony: () => Promise<PasskeyCredential>): Promise<PasskeyCredential> {
+  if (!browserSupportsWebAuthn()) throw new PasskeyError('unsupported');
+  try {
+    return await ceremony();
+  } catch (failure) {
+    throw new PasskeyError(
+      PROBLEMS[failure instanceof Error ? failure.name : ''] ?? 'failed',
+      failure,
+    );
+  }
+}
+
+export const passkeys: Passkeys = {
+  create: options =>
+    prompt(() =>
+      startRegistration({ optionsJSON: options as PublicKeyCredentialCreationOptionsJSON }),
+    ),
+  get: optionsJSON => prompt(() => startAuthentication({ optionsJSON })),
+};

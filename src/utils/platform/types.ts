@@ -1,0 +1,72 @@
+/** One contract for each capability. `x.ts` meets it on phones, and `x.web.ts` in browsers. */
+
+import type { View } from 'react-native';
+
+export interface Track {
+  url: string;
+  rate: number;
+  startSec?: number;
+  /** Episodes are named on the lock screen and can be controlled from it; clips are not. */
+  nowPlaying?: { title: string; artist: string };
+}
+
+export type PlaybackEvent =
+  | { type: 'loading' | 'playing' | 'paused' | 'ended' | 'failed' }
+  /** Stopped, or replaced by another track. No event follows it. */
+  | { type: 'released' }
+  | { type: 'progress'; positionSec: number; durationSec: number | null };
+
+/** Controls one track, and does nothing once that has been released. */
+export interface Playback {
+  pause(): void;
+  resume(): void;
+  seekTo(positionSec: number): void;
+  setRate(rate: number): void;
+  stop(): void;
+}
+
+/** There is one player: starting a track releases the one before. */
+export interface AudioPlayer {
+  play(track: Track, listener: (event: PlaybackEvent) => void): Playback;
+}
+
+export interface ClipFiles {
+  /** An address of the stored clip, or undefined if it is not stored. */
+  find(audioKey: string): Promise<string | undefined>;
+  /** Downloads a clip unless it is stored already. */
+  fetch(audioKey: string, url: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export type PasskeyOptions = { challenge: string };
+export type PasskeyCredential = { id: string };
+
+/** Both reject with a `PasskeyError`. */
+export interface Passkeys {
+  create(options: PasskeyOptions): Promise<PasskeyCredential>;
+  get(options: PasskeyOptions): Promise<PasskeyCredential>;
+}
+
+/** Holds the session's tokens. */
+export interface Secrets {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** A browser may run the app in several tabs over one disk. A phone runs it once. */
+export interface Tabs {
+  /** Runs one task of a name at a time. */
+  exclusive<Result>(name: string, task: () => Promise<Result>): Promise<Result>;
+  /** Tells the other tabs that stored data has changed. */
+  announce(): void;
+  onAnnounce(listener: () => void): () => void;
+}
+
+export interface Focus {
+  /** Moves the screen reader and the keyboard there, and returns a function that moves them back. */
+  moveTo(view: View | null): () => void;
+}
+
+/** Calls back on the hardware back button, or on Escape. Returns a function that stops listening. */
+export type OnDismissKey = (listener: () => void) => () => void;
