@@ -1,0 +1,10 @@
+title: Meeting the parents
+summary: "Tom's first evening with Oksana's parents: calling people by name, paying compliments and leaving politely."
+lessons:
+  - welcome-in
+  - small-gift
+  - lovely-flat
+  - what-is-he-like
+  - your-home-town
+  - time-to-go
+  - parents-review
