@@ -1,0 +1,104 @@
+title: Borshch at last
+situation: Three last letters and an apostrophe stand between you and a bowl of borshch.
+grammar: letters
+steps:
+  - letters:
+      - letter: щ
+        sound: shch
+        hint: A ш with a tail. Say "sh" and "ch" together, as in "fresh cheese".
+        example: борщ = borshch
+      - letter: ф
+        sound: f
+        hint: Like the "f" in "fan". It looks like someone with both hands on their hips.
+        example: кафе́ = café
+  - words: [shcho, borshch, kafe, foto]
+  - id: 1
+    letter: щ
+    right: shch as in fresh cheese
+    wrong:
+      sh as in shop: That is ш, without the tail.
+      ts as in cats: That is ц, with a tail but only two prongs.
+    example: борщ = borshch
+    why: Щ is two sounds in one letter. English needs seven letters for борщ, and Ukrainian four.
+  - id: 2
+    sound: f as in fan
+    right: ф
+    wrong: [в, х, ю]
+    example: фо́то = photo
+    why: Ф stands for both the "f" of "café" and the "ph" of "photo".
+  - pattern: What is this?
+    text: Point at anything and ask **Що це?** It is the quickest way to collect new words. For people and animals, keep to **Хто це?**
+    examples:
+      - Що це? = What is this?
+      - Це борщ. = This is borshch.
+  - id: 3
+    meaning: Що це? Суп?
+    en: What is this? Soup?
+    wrong: [Who is this? Your son?, Where is it? The soup?]
+    why: Що asks about a thing, as хто asks about a person.
+  - id: 4
+    listen: Де кафе́?
+    en: Where is the café?
+    wrong:
+      Де ка́ва?: Ка́ва, with в, is the drink.
+      Де фо́то?: Фо́то is a photo.
+    why: Кафе́ has ф and is stressed at the end, "ka-FE".
+  - letters:
+      - letter: ґ
+        sound: g
+        hint: A г with its tip turned up is the hard "g" in "go". It is the rarest letter of all.
+        example: ґу́дзик = button
+      - letter: "'"
+        sound: apostrophe
+        hint: Not a letter, but part of the spelling. It keeps the consonant before it hard, so the vowel after it starts with a full "y".
+        example: м'я́со = meat
+  - words: [gudzyk, miaso, simia, miach]
+  - id: 5
+    sound: g as in go
+    right: ґ
+    wrong:
+      г: Without the upturned tip, г is the breathy "h" in гора́.
+      к: К is "k", with no voice.
+    example: ґу́дзик = button
+    why: Ґ is the hard "g" of ґу́дзик. With that you have met all 33 letters.
+  - id: 6
+    say: сім'я́
+    en: family
+    ask: What does the apostrophe do here?
+    right: It keeps м hard, and я is a full "ya".
+    wrong: [It stands for a missing letter., It shows where the stress falls.]
+    why: Finish the м, then say "ya" with no pause, "seem-YA".
+    grammar: soft-sign-apostrophe
+  - id: 7
+    listen: Це м'яч.
+    en: This is a ball.
+    wrong: [Це м'я́со., Це чай., Це сім'я́.]
+    why: М'яч is one syllable, "myach". М'я́со starts the same way and has two.
+    grammar: soft-sign-apostrophe
+  - id: 8
+    fill: Це не м'я́со, це _ґу́дзик_!
+    en: That is not meat, it is a button!
+    wrong:
+      цу́кор: Цу́кор is sugar.
+      музе́й: Музе́й is a museum.
+    why: Ґу́дзик is a button, and has no business in your borshch.
+  - id: 9
+    tiles: Ось фо́то. Це сім'я́.
+    en: Here is a photo. It is a family.
+    extra: [м'я́со, кафе́]
+    why: Ось shows the photo, and це says what is in it.
+  - id: 10
+    type: (Що це|Це що|Що це таке́)?
+    en: What is this?
+    why: The whole "shch" of що is the one letter щ.
+    mistakes:
+      Хто це: Хто is for people and animals. For a thing, ask що.
+  - id: 11
+    type: (|Чи) Це м'я́со?
+    en: Is this meat?
+    why: М'я́со has an apostrophe between м and я, and it is never left out.
+    grammar: soft-sign-apostrophe
+  - id: 12
+    type: Так, це борщ.
+    en: Yes, this is borshch.
+    why: Борщ ends in щ, the letter with three prongs and a tail.

@@ -1,0 +1,12 @@
+title: The alphabet
+summary: Read all 33 letters through real words, then try them on the signs of a Kyiv street.
+lessons:
+  - first-letters
+  - false-friends
+  - new-shapes
+  - hushing-letters
+  - soft-letters
+  - last-letters
+  - word-stress
+  - street-signs
+  - alphabet-review
