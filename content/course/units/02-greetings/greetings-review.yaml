@@ -1,0 +1,124 @@
+title: "Review: on the stairs"
+situation: All the doors look alike, and Tom rings the wrong bell. Olena, the neighbour, answers.
+grammar: politeness
+review: true
+steps:
+  - dialogue: The wrong door
+    lines:
+      - Том> Приві́т! Це я! = Hi! It's me!
+      - Оле́на> До́брий ве́чір. = Good evening.
+      - Том> Перепро́шую! До́брий ве́чір! Окса́на вдо́ма? = I beg your pardon! Good evening! Is Oksana at home?
+      - Оле́на> Так, вона́ вже вдо́ма. Не тут, а там. = Yes, she is already home. Not here, but over there.
+      - Том> Ви́бачте, я не розумі́ю. Повторі́ть пові́льно, будь ла́ска. = Sorry, I don't understand. Please repeat that slowly.
+      - Оле́на> Звича́йно. Тут я, а Окса́на там. = Of course. I am here, and Oksana is over there.
+  - id: 1
+    say: Так, вона́ вже вдо́ма. Не тут, а там.
+    en: Yes, she is already home. Not here, but over there.
+    ask: Where is Oksana?
+    right: At home, behind another door
+    wrong: [In Olena's flat, Not home yet]
+    why: Вже вдо́ма says that she is home, and не тут, а там sends Tom to another door.
+    grammar: no-to-be
+  - id: 2
+    say: Приві́т! Це я!
+    en: Hi! It's me!
+    ask: What would Tom have said if he had known that it was Olena's door?
+    right: До́брий ве́чір!
+    wrong:
+      На добра́ніч!: На добра́ніч is a goodbye before bed.
+      Алло́!: Алло́ is for the phone.
+    why: Olena is ви to Tom, so she gets the greeting for the time of day.
+    culture: ty-or-vy
+  - id: 3
+    listen: Вона́ вже вдо́ма.
+    en: She is already home.
+    wrong: [Вона́ ще вдо́ма., Вони́ вже вдо́ма.]
+    why: Вона́ is "she" and вже is "already".
+    grammar: no-to-be
+  - id: 4
+    fill: _Повторі́ть_, будь ла́ска.
+    en: Please say that again. (to Olena)
+    wrong:
+      Повтори́: Повтори́ is for someone you call ти.
+      Повтори́ти: Повтори́ти is the dictionary form, "to repeat".
+    why: A request to someone you call ви is повторі́ть.
+    grammar: ty-vy
+  - id: 5
+    tiles: Ви́бачте, (я) не розумі́ю.
+    also: ["(Я) не розумі́ю, ви́бачте."]
+    en: Sorry, I don't understand. (polite)
+    extra: [ви́бач, ні, зна́ю]
+    why: Ви́бачте is the polite "sorry", and не stands right before the verb.
+  - id: 6
+    type: (|Чи) <Окса́на ~ вдо́ма>?
+    en: Is Oksana at home?
+    why: The name and вдо́ма are enough, with your voice rising on вдо́ма.
+    grammar: questions
+  - dialogue: A compliment
+    lines:
+      - Том> Ду́же дя́кую! І ви́бачте, вже пі́зно. = Thank you very much! And sorry, it's late.
+      - Оле́на> Нічо́го. Ви до́бре гово́рите украї́нською! = That's all right. You speak Ukrainian well!
+      - Том> Дя́кую! Ви теж. = Thank you! So do you.
+      - Оле́на> Я зна́ю. До поба́чення! = I know. Goodbye!
+      - Том> До поба́чення! На добра́ніч! = Goodbye! Good night!
+  - id: 7
+    say: Дя́кую! Ви теж.
+    en: Thank you! So do you.
+    ask: What has Tom just told his Ukrainian neighbour?
+    right: That she speaks good Ukrainian too
+    wrong: [That she speaks too fast, That she is late too]
+    why: Ви теж, "you too", hands the compliment back. Olena teaches Ukrainian, and takes it well.
+    grammar: ty-vy
+  - id: 8
+    meaning: Ви́бачте, вже пі́зно. — Нічо́го.
+    en: Sorry, it's late. — That's all right.
+    wrong: ["Sorry, it's early. — Of course.", "Thank you, it's late. — You're welcome."]
+    why: Пі́зно is "late", and нічо́го waves the apology away.
+  - id: 9
+    fill: Ви до́бре _гово́рите_ украї́нською.
+    en: You speak Ukrainian well.
+    wrong:
+      говорю́: Говорю́ goes with я.
+      говори́ти: Говори́ти is the dictionary form, "to speak".
+    why: With ви the verb is гово́рите, stressed on its second syllable.
+    grammar: ty-vy
+  - id: 10
+    tiles: (Я) <тро́хи ~ говорю́ ~ украї́нською>.
+    also: [Украї́нською я <тро́хи ~ говорю́>.]
+    en: I speak a little Ukrainian.
+    extra: [гово́рите, ду́же]
+    why: Я takes говорю́, and тро́хи keeps expectations comfortably low.
+  - id: 11
+    tiles: Дя́кую, чудо́во! (А) <як ~ ти>?
+    also: ["Чудо́во, дя́кую! (А) <як ~ ти>?", "(Дя́кую, чудо́во|Чудо́во, дя́кую)! А ти?"]
+    en: Great, thank you! And how are you? (to Oksana)
+    extra: [ви, пога́но]
+    why: Behind the right door at last, Tom can go back to ти.
+    grammar: ty-vy
+    culture: ty-or-vy
+  - id: 12
+    dictation: Що це означа́є?
+    en: What does this mean?
+    why: Означа́є ends in є, the "ye" that follows a vowel.
+    grammar: questions
+  - id: 13
+    type: (Говорі́ть|Розмовля́йте) (пові́льно|пові́льніше), будь ла́ска.
+    also:
+      - Будь ла́ска, <(говорі́ть|розмовля́йте) ~ (пові́льно|пові́льніше)>.
+      - (Говорі́ть|Розмовля́йте), будь ла́ска, (пові́льно|пові́льніше).
+      - (Пові́льно|Пові́льніше|Пові́льно говорі́ть), будь ла́ска.
+    en: Please speak slowly. (polite)
+    why: Говорі́ть is the request to someone you call ви, and пові́льно says how.
+    mistakes:
+      Говори́ пові́льно, будь ла́ска: Говори́ goes with ти. The polite request is говорі́ть.
+      Гово́рите пові́льно, будь ла́ска: Гово́рите means "you speak". The request is говорі́ть.
+  - id: 14
+    type: (Дя́кую|Спаси́бі|Дя́кую вам), до поба́чення!
+    en: Thank you, goodbye! (polite)
+    why: These are the words to leave any shop, office or neighbour's doorstep with.
+  - id: 15
+    type: (На добра́ніч|Добра́ніч|До́брої но́чі|Спокі́йної но́чі)!
+    en: Good night!
+    why: На добра́ніч is two words, and the last thing to say before bed.
+    mistakes:
+      До́брий ве́чір: До́брий ве́чір is a hello. The goodbye before bed is на добра́ніч.

@@ -1,0 +1,103 @@
+title: How are you?
+situation: The morning after his journey, everyone wants to know how Tom is, from Taras to the neighbour, Olena.
+grammar: ty-vy
+steps:
+  - words: [yak-spravy, dobre, chudovo, pohano, diakuvaty]
+  - id: 1
+    meaning: Приві́т! Як спра́ви?
+    en: Hi! How are things?
+    wrong: [Hi! Who is this?, Bye! See you!]
+    why: Як спра́ви is word for word "how affairs". Ask it of people you know, and expect a real answer.
+    grammar: politeness
+    culture: how-are-you
+  - id: 2
+    listen: Дя́кую, чудо́во!
+    en: Great, thank you!
+    wrong: ["Дя́кую, до́бре!", "Дя́кую, пога́но!"]
+    why: Чудо́во is a step up from до́бре. Дя́кую thanks the person for asking.
+    grammar: politeness
+  - id: 3
+    fill: Як спра́ви? — _Пога́но_. Де ка́ва?
+    en: How are things? — Bad. Where is the coffee?
+    wrong:
+      До́бре: До́бре means "fine".
+      Чудо́во: Чудо́во means "great".
+    why: Пога́но is "bad" or "badly". Among friends it is a perfectly good answer.
+    grammar: politeness
+    culture: how-are-you
+  - words: [ty, vy, yak, tezh]
+  - pattern: Two words for "you"
+    text: Say **ти** to one friend, relative or child. Say **ви** to a stranger, to someone older, and to any two or more people. When in doubt, choose **ви**. Neither needs a word for "are".
+    examples:
+      - Як ти? = How are you? (to a friend)
+      - Як ви? = How are you? (polite)
+      - До́бре, а ви? = Fine, and you?
+  - dialogue: Morning in the courtyard
+    lines:
+      - Тара́с> Приві́т! Як спра́ви? = Hi! How are things?
+      - Том> Чудо́во! А ти як? = Great! And how are you?
+      - Тара́с> Теж до́бре. = Fine too.
+      - Оле́на> До́брого ра́нку! Як ви? = Good morning! How are you?
+      - Том> Дя́кую, до́бре. А ви? = Fine, thank you. And you?
+      - Оле́на> Я теж, дя́кую. = So am I, thank you.
+  - id: 4
+    say: Дя́кую, до́бре. А ви?
+    en: Fine, thank you. And you?
+    ask: Who is Tom most likely talking to?
+    right: An older neighbour
+    wrong: [His girlfriend, A small child]
+    why: Ви shows respect. His girlfriend and a child would both be ти.
+    culture: ty-or-vy
+  - id: 5
+    fill: Приві́т! Як _ти_?
+    en: Hi! How are you? (to your sister)
+    wrong:
+      ви: Ви would sound oddly formal to your own sister.
+      він: Він means "he".
+    why: One close person is ти.
+  - id: 6
+    fill: Ма́ма тут. А де _ви_?
+    en: Mum is here. And where are you? (to your two brothers)
+    wrong:
+      ти: Ти is only ever one person.
+      вона́: Вона́ means "she".
+    why: Two or more people are ви, however well you know them.
+    culture: ty-or-vy
+  - id: 7
+    tiles: Я теж тут.
+    also: [Я тут теж., Теж тут.]
+    en: I am here too.
+    extra: [ти, там]
+    why: Теж comes straight after я, and there is no word for "am".
+    grammar: no-to-be
+  - id: 8
+    tiles: (А) <як ~ (ма́ма і та́то|та́то і ма́ма)>?
+    en: And how are Mum and Dad?
+    extra: [де, теж]
+    why: Як and a person asks how they are. Asking after the family always goes down well.
+    grammar: no-to-be
+  - id: 9
+    type: Як (|у те́бе|у вас|твої́|ва́ші) спра́ви?
+    also: [Як (ти|ви)?, Як спра́ви (у те́бе|у вас)?]
+    en: How are things?
+    why: Як спра́ви has no "you" in it, so it suits ти and ви alike.
+    grammar: politeness
+  - id: 10
+    type: (Дя́кую|Спаси́бі), (|все|усе́) до́бре.
+    also: ["(|Все|Усе́) до́бре, (дя́кую|спаси́бі)."]
+    en: Fine, thank you.
+    why: Дя́кую is "I thank", and can come before or after до́бре.
+    grammar: politeness
+  - id: 11
+    dictation: Це чудо́во!
+    en: That is wonderful!
+    why: Це чудо́во is "this wonderful", with nothing for "is".
+    grammar: no-to-be
+  - id: 12
+    type: (А) <як ~ ви>?
+    also: [(А) як (у вас|ва́ші) спра́ви?, (А) як спра́ви у вас?, А ви?]
+    en: And how are you? (polite)
+    why: Ви is the polite "you", and а hands the question back.
+    mistakes:
+      А як ти: Ти is for someone close. The polite word is ви.
+      А ти як: Ти is for someone close. The polite word is ви.

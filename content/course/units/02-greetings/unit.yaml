@@ -1,0 +1,9 @@
+title: Hello and thank you
+summary: It is Tom's first day in Kyiv. Greet people, thank them, apologise and ask them to say it again.
+lessons:
+  - hello
+  - how-are-you
+  - please-sorry
+  - at-the-door
+  - please-repeat
+  - greetings-review
