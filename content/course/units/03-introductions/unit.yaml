@@ -1,0 +1,10 @@
+title: Introducing yourself
+summary: Tom and Emma meet Oksana's friends. Say who you are, where you are from and where you live.
+lessons:
+  - my-name
+  - where-from
+  - nationality
+  - classmates
+  - where-i-live
+  - phone-number
+  - introductions-review
