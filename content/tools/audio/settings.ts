@@ -1,0 +1,10 @@
+/** How clips are made. These go into every key, so a change here remakes them all. */
+export const SETTINGS = {
+  /** Percent of the voice's natural speed. */
+  rate: 85,
+  episodeRate: 70,
+  episodePauseSec: 1,
+  sampleRate: 24_000,
+  /** Constant, so that a clip's size gives its length and seeking is exact. */
+  bitsPerSec: 32_000,
+};

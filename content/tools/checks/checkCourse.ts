@@ -1,0 +1,62 @@
+import type { CompiledCourse } from '../compile/course';
+import { type Finding, tidyFindings } from '../findings';
+import { checkClips } from './clips';
+import type { Speller } from './hunspell';
+import { checkLedger } from './ledger';
+import { checkLessons } from './lessons';
+import { checkOrthography } from './orthography';
+import { checkReference, type ReferenceShares } from './reference';
+import type { ReferenceTables } from './referenceTables';
+import { checkSpelling } from './spelling';
+import { checkStress } from './stress';
+import { checkLetterOrder, checkWordOrder } from './teaching';
+
+export interface CheckOptions {
+  speller?: Speller;
+  reference?: ReferenceTables;
+  /** False leaves out missing clips. */
+  audio?: boolean;
+}
+
+function applyExceptions(findings: Finding[], course: CompiledCourse, allChecksRan: boolean) {
+  const excuse = ({ excusable, word }: Finding) => (excusable ? word?.toLowerCase() : undefined);
+  const exceptions = course.exceptions.map(field => ({ field, word: field.text().toLowerCase() }));
+  const listed = new Set<string | undefined>(exceptions.map(({ word }) => word));
+  const needed = new Set(findings.map(excuse));
+  const unused = allChecksRan ? exceptions.filter(({ word }) => !needed.has(word)) : [];
+  return [
+    ...findings.filter(finding => !listed.has(excuse(finding))),
+    ...unused.map(({ field }) => ({
+      ...field.place(),
+      message: `No check objects to "${field.text()}". Remove this exception.`,
+    })),
+  ];
+}
+
+/** Every mistake in the course, the compiler's included. */
+export function checkCourse(
+  course: CompiledCourse,
+  { speller, reference, audio = true }: CheckOptions = {},
+): { findings: Finding[]; shares?: ReferenceShares } {
+  const { lexicon, outlines } = course;
+  const { findings: miswritten, running } = checkOrthography(course);
+  const unlisted = running.filter(({ word }) => lexicon.vocabulary.containing(word).length === 0);
+  const compared = reference && checkReference(lexicon.entries, unlisted, reference);
+  const findings = [
+    ...course.findings,
+    ...miswritten,
+    ...(speller ? checkSpelling(lexicon.entries, unlisted, speller) : []),
+    ...checkStress(running, lexicon.vocabulary),
+    ...checkLetterOrder(outlines),
+    ...checkWordOrder(outlines, lexicon),
+    ...checkLessons(outlines, lexicon),
+    ...checkLedger(course),
+    ...(compared?.findings ?? []),
+    ...(audio ? checkClips(course) : []),
+  ];
+  const allChecksRan = Boolean(speller && reference) && course.isWhole;
+  return {
+    findings: tidyFindings(applyExceptions(findings, course, allChecksRan)),
+    shares: compared?.shares,
+  };
+}

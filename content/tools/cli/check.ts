@@ -1,0 +1,44 @@
+import { parseArgs } from 'node:util';
+
+import { checkCourse } from '../checks/checkCourse';
+import { loadSpeller } from '../checks/hunspell';
+import { recordIds } from '../checks/ledger';
+import { loadReference } from '../checks/referenceTables';
+import { compileCourse } from '../compile/course';
+import { count, reportFindings, run } from './command';
+
+const share = (part: number, whole: number): string =>
+  `${part} of ${whole} (${((100 * part) / (whole || 1)).toFixed(1)}%)`;
+
+run(async () => {
+  const { values } = parseArgs({
+    options: {
+      source: { type: 'string' },
+      reference: { type: 'string' },
+      'no-audio': { type: 'boolean' },
+      'record-ids': { type: 'boolean' },
+    },
+  });
+  const course = compileCourse({ sourceDir: values.source });
+  const { findings, shares } = checkCourse(course, {
+    speller: await loadSpeller(),
+    reference: values.reference ? loadReference(values.reference) : undefined,
+    audio: !values['no-audio'],
+  });
+
+  reportFindings(findings);
+  const { units, lessons, words } = course.pack;
+  const sizes = [
+    count(units.length, 'unit'),
+    count(lessons.length, 'lesson'),
+    count(lessons.flatMap(lesson => lesson.exercises).length, 'exercise'),
+    count(words.length, 'word'),
+    count(course.clips.length, 'clip'),
+  ];
+  console.log(`Checked ${sizes.join(', ')}.`);
+  if (shares) {
+    console.log(`Forms that the tables confirm: ${share(shares.confirmedForms, shares.forms)}.`);
+    console.log(`A1 words covered: ${share(shares.coveredA1Words, shares.a1Words)}.`);
+  }
+  if (values['record-ids'] && findings.length === 0) recordIds(course);
+});

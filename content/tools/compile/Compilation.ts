@@ -1,0 +1,88 @@
+import { type Phrase, webUrlSchema } from '../../../src/utils/course/common';
+import { hasCyrillic } from '../../../src/utils/text/script';
+import type { Clips } from '../audio/Clips';
+import { type Speech, splitVoice, type Voice } from '../audio/speech';
+import type { Field } from '../source/Field';
+import type { SourceFolder } from '../source/SourceFolder';
+import { Ids } from './Ids';
+
+/** Running text, kept for the checks of its Ukrainian. */
+export interface Passage {
+  field: Field;
+  text: string;
+  language: 'uk' | 'en';
+  /** A foreseen mistake or a piece of a word, which need not be spelled or stressed as a word is. */
+  isRough?: boolean;
+}
+
+const UNSPEAKABLE = /[\d()<>|/~_*=[\]]/;
+const LINK = /\]\(([^)]*)\)/g;
+
+/** What every part of the compiler shares, and the readers of the kinds of text that all parts have. */
+export class Compilation {
+  readonly ids = new Ids();
+  readonly passages: Passage[] = [];
+
+  constructor(
+    readonly source: SourceFolder,
+    readonly clips: Clips,
+  ) {}
+
+  /** English, which may quote Ukrainian. */
+  prose(field: Field, text = field.text()): string {
+    this.passages.push({ field, text, language: 'en' });
+    return text;
+  }
+
+  markdown(field: Field): string {
+    const text = this.prose(field);
+    for (const [, target = ''] of text.matchAll(LINK)) {
+      if (target.startsWith('word:')) this.ids.refer('word', field, target.slice('word:'.length));
+      else this.url(field, target);
+    }
+    return text;
+  }
+
+  ukrainian(field: Field, text = field.text()): string {
+    this.passages.push({ field, text, language: 'uk' });
+    return text;
+  }
+
+  rough(field: Field, text = field.text()): string {
+    this.passages.push({ field, text, language: 'en', isRough: true });
+    return text;
+  }
+
+  url(field: Field, text = field.text()): string {
+    if (text && !webUrlSchema.safeParse(text).success) {
+      field.report(`"${text}" is not a web address. Start it with https://.`);
+    }
+    return text;
+  }
+
+  /** Ukrainian that is shown and heard. Returns the key of its clip. */
+  speak(field: Field, { text, voice }: Speech): string {
+    if (text === '') return '';
+    if (!hasCyrillic(text)) {
+      field.report(`"${text}" has no Ukrainian in it. Write the Ukrainian first, in Cyrillic.`);
+      return '';
+    }
+    const [symbol] = UNSPEAKABLE.exec(text) ?? [];
+    if (symbol) {
+      field.report(`"${symbol}" cannot be read aloud. Write plain words, and spell numbers out.`);
+    }
+    return this.clips.add(field, { text: this.ukrainian(field, text), voice });
+  }
+
+  /** `Ukrainian = English`. */
+  phrase(field: Field, line = field.text(), usualVoice?: Voice): Phrase {
+    const { text, voice } = splitVoice(line, usualVoice);
+    const [, uk = '', en = ''] = /^(.+?)\s+=\s+(.+)$/s.exec(text) ?? [];
+    if (line && !uk) field.reportShape('Write a phrase as "Ukrainian = English".');
+    return { uk, en: this.prose(field, en), audioKey: this.speak(field, { text: uk, voice }) };
+  }
+
+  phrases(fields: Field[]): Phrase[] {
+    return fields.map(field => this.phrase(field));
+  }
+}

@@ -1,0 +1,61 @@
+import { basename } from 'node:path';
+
+import type { Field } from '../source/Field';
+import { didYouMean } from '../source/suggest';
+
+export type IdKind =
+  | 'unit'
+  | 'lesson'
+  | 'exercise'
+  | 'word'
+  | 'name'
+  | 'grammar'
+  | 'guide'
+  | 'culture'
+  | 'season'
+  | 'podcast'
+  | 'episode';
+
+const ID = /^[a-z0-9][a-z0-9-]{0,49}$/;
+
+/** The ids that the course declares, and the references to them. */
+export class Ids {
+  private readonly declared = new Map<string, Field>();
+  private readonly references: { kind: IdKind; id: string; field: Field }[] = [];
+
+  /** Lines of "kind id". */
+  get all(): string[] {
+    return [...this.declared.keys()];
+  }
+
+  /** The id, behind its owner's if it has one. Undefined if it is absent or taken. */
+  declare(kind: IdKind, id: string, field: Field, owner?: string): string | undefined {
+    if (id === '') return undefined;
+    if (!ID.test(id)) {
+      field.report(`"${id}" cannot be an id. Use up to 50 of a-z, 0-9 and hyphens.`);
+    }
+    const fullId = owner ? `${owner}.${id}` : id;
+    const first = this.declared.get(`${kind} ${fullId}`)?.place();
+    if (first) {
+      const where = `${basename(first.file)}, line ${first.line}`;
+      field.report(`The ${kind} id "${id}" is already used in ${where}. Choose another.`);
+      return undefined;
+    }
+    this.declared.set(`${kind} ${fullId}`, field);
+    return fullId;
+  }
+
+  refer(kind: IdKind, field: Field, id = field.text()): string {
+    if (id) this.references.push({ kind, id, field });
+    return id;
+  }
+
+  reportDangling(): void {
+    for (const { kind, id, field } of this.references) {
+      if (this.declared.has(`${kind} ${id}`)) continue;
+      const known = this.all.flatMap(line => line.split(`${kind} `)[1] ?? []);
+      const fix = didYouMean(id, known) || ' Add it, or correct the id.';
+      field.report(`There is no ${kind} entry with the id "${id}".${fix}`);
+    }
+  }
+}

@@ -1,0 +1,109 @@
+import { join, resolve } from 'node:path';
+
+import { type ContentPack, PACK_FORMAT, packSchema } from '../../../src/utils/course/pack';
+import { type Clip, Clips } from '../audio/Clips';
+import { readRecordings } from '../audio/recordings';
+import { type Finding, tidyFindings } from '../findings';
+import { type Lexicon, readLexicon } from '../lexicon/Lexicon';
+import { COURSE_DIR, LEDGER, recordingsDirOf } from '../paths';
+import type { Field } from '../source/Field';
+import { SourceFolder } from '../source/SourceFolder';
+import { Compilation, type Passage } from './Compilation';
+import { listCredits } from './credits';
+import { readNotes, readSeasons } from './culture';
+import { readGrammar } from './grammar';
+import { readGuides } from './guides';
+import type { LessonOutline } from './outline';
+import { readPodcasts } from './podcasts';
+import { readUnits } from './units';
+import { linkWords } from './words';
+
+export interface CompileOptions {
+  sourceDir?: string;
+  now?: Date;
+}
+
+export interface CompiledCourse {
+  /** Valid if there are no findings; otherwise as much as could be read. Its version is 1. */
+  pack: ContentPack;
+  findings: Finding[];
+  sourceDir: string;
+  clips: Clip[];
+  lexicon: Lexicon;
+  outlines: LessonOutline[];
+  passages: Passage[];
+  /** Lines of "kind id". */
+  ids: string[];
+  /** The ids that the course has had, from its ledger. */
+  ledger: string[];
+  /** The keys of the exceptions files. */
+  exceptions: Field[];
+  /** Every file could be read to its end. */
+  isWhole: boolean;
+}
+
+const readExceptions = (source: SourceFolder): Field[] =>
+  source
+    .yamlIn('exceptions')
+    .flatMap(({ root }) => (root.isEmpty ? [] : root.entries()))
+    .flatMap(([word, reason]) => (reason.text() ? word : []));
+
+function reportStrayFiles(source: SourceFolder): void {
+  for (const path of source.unopened().filter(each => /\.(ya?ml|txt|json)$/i.test(each))) {
+    source.report(path, 1, 'Nothing in the course reads this file. Check its folder and name.');
+  }
+}
+
+/** Turns the course's YAML into a pack, and reports whatever stands in the way of a valid one. */
+export function compileCourse(options: CompileOptions = {}): CompiledCourse {
+  const sourceDir = resolve(options.sourceDir ?? COURSE_DIR);
+  const now = options.now ?? new Date();
+  const findings: Finding[] = [];
+  const source = new SourceFolder(sourceDir, findings);
+  const recordings = readRecordings(new SourceFolder(recordingsDirOf(sourceDir), findings));
+  const course = new Compilation(source, new Clips(recordings));
+
+  const lexicon = readLexicon(course);
+  const { units, lessons, outlines } = readUnits(course, lexicon);
+  const pack: ContentPack = {
+    format: PACK_FORMAT,
+    version: 1,
+    publishedAt: now.toISOString(),
+    units,
+    lessons,
+    words: linkWords(outlines, lexicon),
+    names: lexicon.names.map(({ lexeme }) => lexeme),
+    twins: lexicon.twins,
+    grammar: readGrammar(lessons, course, lexicon),
+    guides: readGuides(course),
+    culture: [...readNotes(course), ...readSeasons(now.getUTCFullYear(), course, lexicon)],
+    podcasts: readPodcasts(course, lexicon),
+    credits: listCredits(recordings),
+  };
+  const exceptions = readExceptions(source);
+  const ledger = source.has(LEDGER) ? source.text(LEDGER).split('\n') : [];
+
+  course.ids.reportDangling();
+  reportStrayFiles(source);
+  for (const { field } of recordings.filter(each => !course.clips.isPlayed(each))) {
+    field.report('This recording replaces no clip. Copy the text with its stress marks and "f> ".');
+  }
+  for (const issue of findings.length ? [] : (packSchema.safeParse(pack).error?.issues ?? [])) {
+    const message = `The pack would be invalid at /${issue.path.join('/')}: ${issue.message}.`;
+    findings.push({ file: join(sourceDir, 'units'), line: 1, message });
+  }
+
+  return {
+    pack,
+    findings: tidyFindings(findings),
+    sourceDir,
+    clips: course.clips.all,
+    lexicon,
+    outlines,
+    passages: course.passages,
+    ids: course.ids.all,
+    ledger,
+    exceptions,
+    isWhole: source.damaged.size === 0,
+  };
+}

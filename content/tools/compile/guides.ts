@@ -1,0 +1,21 @@
+import type { Guide } from '../../../src/utils/course/library';
+import { readArticles } from './articles';
+import type { Compilation } from './Compilation';
+
+export function readGuides(course: Compilation): Guide[] {
+  return readArticles('guides', 'guide', ['body', 'excerpt', 'source', 'links'], course).map(
+    ([article, root]) => ({
+      ...article,
+      body: course.markdown(root.get('body')),
+      excerpt: { ...course.phrase(root.get('excerpt')), source: course.prose(root.get('source')) },
+      links: root.list('links').map(link => {
+        const note = link.allow(['title', 'url', 'note']).optional('note');
+        return {
+          title: course.prose(link.get('title')),
+          url: course.url(link.get('url')),
+          note: note && course.prose(note),
+        };
+      }),
+    }),
+  );
+}

@@ -1,0 +1,87 @@
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { levelSchema } from '../../../src/utils/course/common';
+import type { Episode, PodcastShow } from '../../../src/utils/course/library';
+import { SETTINGS } from '../audio/settings';
+import type { Lexicon } from '../lexicon/Lexicon';
+import { audioDirOf } from '../paths';
+import type { Field } from '../source/Field';
+import { readArticles } from './articles';
+import type { Compilation } from './Compilation';
+import { readDialogue } from './dialogue';
+
+const FEEDS = 'podcasts/feeds.json';
+const SHOW_KEYS = ['level', 'publisher', 'episodes', 'home', 'feed', 'appleId', 'prefix'];
+const EPISODE_KEYS = ['id', 'title', 'notes', 'unit', 'words'];
+const MAX_DURATION_SEC = 86_400;
+
+type Sound = Pick<Episode, 'audioUrl' | 'durationSec' | 'pageUrl' | 'transcript'>;
+
+function readOwnSound(episode: Field, course: Compilation, lexicon: Lexicon): Sound {
+  const lines = readDialogue(
+    episode.allow([...EPISODE_KEYS, 'lines']).get('lines'),
+    course,
+    lexicon,
+  );
+  const key = course.clips.addEpisode(
+    episode,
+    lines.map(({ speech }) => speech),
+  );
+  const clip = statSync(join(audioDirOf(course.source.dir), key), { throwIfNoEntry: false });
+  return {
+    audioUrl: clip ? `/media/audio/${key}` : null,
+    durationSec: clip ? Math.max(1, Math.round((clip.size * 8) / SETTINGS.bitsPerSec)) : null,
+    pageUrl: null,
+    transcript: lines.map(({ line }) => line),
+  };
+}
+
+function readPublishedSound(episode: Field, found: Field | undefined, course: Compilation): Sound {
+  episode
+    .allow([...EPISODE_KEYS, 'number', 'page'])
+    .get('number')
+    .text();
+  const duration = found?.optional('durationSec');
+  return {
+    audioUrl: found ? course.url(found.get('audioUrl')) : null,
+    durationSec:
+      duration && duration.text() !== 'null' ? duration.integer(1, MAX_DURATION_SEC) : null,
+    pageUrl: course.url(episode.get('page')),
+    transcript: [],
+  };
+}
+
+export function readPodcasts(course: Compilation, lexicon: Lexicon): PodcastShow[] {
+  const feeds = course.source.has(FEEDS) ? course.source.yaml(FEEDS) : undefined;
+
+  function readEpisode(episode: Field): Episode {
+    const id = episode.get('id').text();
+    course.ids.declare('episode', id, episode);
+    const unit = episode.optional('unit');
+    return {
+      id,
+      title: course.prose(episode.get('title')),
+      notes: course.markdown(episode.get('notes')),
+      unitTag: unit ? course.ids.refer('unit', unit) : null,
+      keyWordIds: episode.list('words').map(word => course.ids.refer('word', word)),
+      ...(episode.has('lines')
+        ? readOwnSound(episode, course, lexicon)
+        : readPublishedSound(episode, feeds?.optional(id), course)),
+    };
+  }
+
+  return readArticles('podcasts', 'podcast', SHOW_KEYS, course).map(([article, root]) => {
+    const episodes = root.get('episodes').items().map(readEpisode);
+    const [home, feed] = [root.optional('home'), root.optional('feed')];
+    if (feed) course.url(feed);
+    return {
+      ...article,
+      level: root.get('level').oneOf(levelSchema.options) ?? 'A1',
+      publisher: root.get('publisher').text(),
+      homeUrl: home ? course.url(home) : null,
+      synthetic: episodes.some(episode => episode.transcript.length > 0),
+      episodes,
+    };
+  });
+}

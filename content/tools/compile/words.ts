@@ -1,0 +1,29 @@
+import type { Word } from '../../../src/utils/course/word';
+import type { Lexicon } from '../lexicon/Lexicon';
+import type { LessonOutline } from './outline';
+
+/** Gives each word the lesson that teaches it, and then the later ones that use it. */
+export function linkWords(outlines: LessonOutline[], lexicon: Lexicon): Word[] {
+  const lessonsOf = new Map<string, Set<string>>();
+  for (const lesson of outlines) {
+    for (const { newWords = [], uses } of lesson.steps) {
+      for (const { id } of newWords) lessonsOf.set(id, lessonsOf.get(id) ?? new Set([lesson.id]));
+      const matches = uses.flatMap(({ text, as, practises }) =>
+        as === 'phrases' || practises ? lexicon.vocabulary.matches(text) : [],
+      );
+      for (const { spelling } of matches) lessonsOf.get(spelling.lexeme.id)?.add(lesson.id);
+    }
+  }
+
+  const untaught = [...lexicon.words.values()].filter(({ lexeme }) => !lessonsOf.has(lexeme.id));
+  for (const file of new Set(untaught.map(({ field }) => field.place().file))) {
+    const entries = untaught.filter(({ field }) => field.place().file === file);
+    const ids = entries.map(({ lexeme }) => lexeme.id).join(', ');
+    entries[0]?.field.report(`No lesson teaches ${ids}. Put each on a "words" card, or remove it.`);
+  }
+
+  return [...lessonsOf].flatMap(([id, lessonIds]) => {
+    const word = lexicon.words.get(id)?.lexeme;
+    return word ? { ...word, lessonIds: [...lessonIds] } : [];
+  });
+}

@@ -1,0 +1,48 @@
+import type { Lexeme } from '../../../src/utils/course/word';
+import { normalize } from '../../../src/utils/grading/normalize';
+import { STRESS, VOWELS } from '../../../src/utils/text/script';
+import { withExplicitStress, withUsualStress } from '../text/stress';
+import { isCompoundFuture } from './verbs';
+
+/** The twin of one form: вчи́теля → учи́теля, ішо́в → йшов. Візьму́ has none. */
+function twinOf(form: string, headword: string, twin: string): string[] {
+  if (form === headword) return [twin];
+  const [ours, theirs] = [normalize(headword), normalize(twin)];
+  const differsInFirstSound = [ours.slice(1), ours].includes(theirs.slice(1));
+  const canSwap = form[0] === headword[0] && !(VOWELS + STRESS).includes(form.charAt(1));
+  if (!differsInFirstSound || !canSwap) return [];
+  return [withUsualStress(twin.charAt(0) + withExplicitStress(form).slice(1))];
+}
+
+/** Each spelling of a word, followed by its twins. */
+export function spellingGroups({ stressed, forms, twins = [] }: Lexeme): string[][] {
+  const values = forms.filter(form => !isCompoundFuture(form)).map(form => form.value);
+  return [...new Set([stressed, ...values])].map(form => [
+    form,
+    ...twins.flatMap(twin => twinOf(form, stressed, twin)),
+  ]);
+}
+
+/**
+ * The spellings that grading may swap. Two are twins only if exactly the same words have them:
+ * ону́ка is both a granddaughter and "of a grandson", so it stands in for neither.
+ */
+export function findTwins(lexemes: Lexeme[]): string[][] {
+  const owners = new Map<string, Set<Lexeme>>();
+  const pairs: [string, string][] = [];
+  for (const lexeme of lexemes) {
+    for (const [form = '', ...twins] of spellingGroups(lexeme).map(all => all.map(normalize))) {
+      for (const key of [form, ...twins]) owners.set(key, new Set(owners.get(key)).add(lexeme));
+      for (const twin of twins) pairs.push([form, twin]);
+    }
+  }
+  const ownersOf = (key: string) => [...(owners.get(key) ?? [])].map(({ id }) => id).join();
+
+  const groups = new Map<string, string[]>();
+  for (const [form, twin] of pairs) {
+    if (form === twin || form.includes(' ') || ownersOf(form) !== ownersOf(twin)) continue;
+    const group = [...new Set([form, twin].flatMap(key => groups.get(key) ?? key))];
+    for (const key of group) groups.set(key, group);
+  }
+  return [...new Set(groups.values())];
+}

@@ -1,0 +1,34 @@
+import type { Form } from '../../../src/utils/course/word';
+import { STRESS, VOWELS } from '../../../src/utils/text/script';
+import { withExplicitStress, withUsualStress } from '../text/stress';
+import { readCell, VERB_CELLS } from './forms';
+
+const AUXILIARIES = ['бу́ду', 'бу́деш', 'бу́де', 'бу́демо', 'бу́дете', 'бу́дуть'];
+const ENDINGS = ['му', 'меш', 'ме', 'мемо', 'мете', 'муть'];
+const REFLEXIVE_ENDINGS = ['муся', 'мешся', 'меться', 'мемося', 'метеся', 'муться'];
+
+const INFINITIVE = new RegExp(`^(\\S+ти${STRESS}?)(ся|сь)?( .+)?$`);
+
+export const isInfinitive = (headword: string): boolean => INFINITIVE.test(headword);
+
+/** бу́ду чита́ти, then чита́тиму, for each person that the verb has in the present. */
+export function imperfectiveFuture(infinitive: string, present: Form[]): Form[] {
+  const [, stem, reflexive, rest = ''] = INFINITIVE.exec(infinitive) ?? [];
+  if (!stem) return [];
+  const endings = reflexive ? REFLEXIVE_ENDINGS : ENDINGS;
+  return VERB_CELLS.future.flatMap((cell, person) => {
+    if (!present.some(form => form.label === VERB_CELLS.present[person]?.label)) return [];
+    const simple = withExplicitStress(stem) + endings[person] + rest;
+    return readCell(`${AUXILIARIES[person]} ${infinitive}|${simple}`, cell);
+  });
+}
+
+/** бу́ду чита́ти is two words of the lexicon, not a spelling of one. */
+export const isCompoundFuture = ({ value }: Form): boolean =>
+  AUXILIARIES.some(auxiliary => value.startsWith(`${auxiliary} `));
+
+const LONG_REFLEXIVE = new RegExp(`^(\\S+[${VOWELS}]${STRESS}?)ся(?= |$)`);
+
+/** вчу́ся → вчусь. Any other form comes back unchanged. */
+export const shortenReflexive = (form: string): string =>
+  form.replace(LONG_REFLEXIVE, (_, stem: string) => withUsualStress(`${stem}сь`));
