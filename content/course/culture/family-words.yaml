@@ -12,4 +12,4 @@ phrases:
   - У вас вели́ка роди́на? = Do you have a big family?
   - f> Це мій двою́рідний брат. = This is my cousin.
   - Це моя́ рі́дна сестра́. = This is my own sister.
-  - f> Це на́ші куми́. = These are our child's godparents.
+  - f> Це на́ша кума́. = This is our child's godmother.

@@ -47,7 +47,7 @@ exercises:
     fill: Ми _вчимо́ся_ ра́зом.
     en: We study together.
     wrong:
-      вчите́ся: Вчитеся́ goes with ви.
+      вчите́ся: Вчите́ся goes with ви.
       вча́ться: Вча́ться goes with вони́.
     why: The ми ending -мо is still there, just before -ся.
   - id: 5
