@@ -9,7 +9,7 @@ steps:
       - Е́мма> У ме́не були́ кані́кули, і ми ї́здили в Оде́су. = I had my holidays, and we went to Odesa.
       - Андрі́й> Ти пла́вала в Чо́рному мо́рі? = Did you swim in the Black Sea?
       - Е́мма> Ні, я бою́ся холо́дної води́. Я гуля́ла і фотографува́ла мі́сто. = No, I am afraid of cold water. I went for walks and photographed the city.
-      - Андрі́й> А спо́ртом займа́лася? = And did you do any sport?
+      - Андрі́й> А ти займа́лася спо́ртом? = And did you do any sport?
       - Е́мма> Звича́йно! Я гра́ла в ша́хи на пля́жі. = Of course! I played chess on the beach.
   - id: 1
     say: f> У ме́не були́ кані́кули, і ми ї́здили в Оде́су.
