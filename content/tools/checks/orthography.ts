@@ -8,7 +8,8 @@ import { aboutWord } from './words';
 
 export interface RunningWord extends Token {
   field: Field;
-  language: 'uk' | 'en';
+  /** It stands in English prose or on a tile of its own, outside any Ukrainian sentence. */
+  isQuoted: boolean;
 }
 
 const FOREIGN = new RegExp(`[^${ALPHABET}${STRESS}'-]`, 'iu');
@@ -56,11 +57,12 @@ export function checkOrthography({ passages, lexicon }: CompiledCourse) {
   for (const { field, text, language, isRough } of passages) {
     const inField = seen.get(field) ?? new Set();
     seen.set(field, inField);
+    const isQuoted = language === 'en' || !text.includes(' ');
     for (const token of findTokens(text, language)) {
       const pair = `${token.previous} ${token.word}`;
       if (inField.has(pair)) continue;
       inField.add(pair);
-      if (inspect(field, token.word, isRough)) running.push({ ...token, field, language });
+      if (inspect(field, token.word, isRough)) running.push({ ...token, field, isQuoted });
     }
   }
   return { findings, running };

@@ -9,9 +9,9 @@ import { aboutWord } from './words';
 
 const FAULT = 'is not in the spelling dictionary. Correct it, or add an exception.';
 
-/** English prose quotes letters, sounds and short endings as if they were words. */
-const isFragment = ({ word, language }: RunningWord): boolean =>
-  language === 'en' && (countSyllables(word) === 0 || removeStress(word).length <= 2);
+/** Letters, sounds and short endings are quoted as if they were words. */
+const isFragment = ({ word, isQuoted }: RunningWord): boolean =>
+  isQuoted && (countSyllables(word) === 0 || removeStress(word).length <= 2);
 
 /** `unlisted` is the running text outside the lexicon, whose own words are checked at their entries. */
 export function checkSpelling(

@@ -19,25 +19,25 @@ const OFTEN_SHIFTED = new Set(
   'ко́го ко́му чо́го чо́му то́го то́му цьо́го цьо́му всьо́го всьо́му усьо́го усьо́му одно́го одно́му'.split(' '),
 );
 
-function findShiftFault({ word, previous, language }: RunningWord, shift: [string, string]) {
+function findShiftFault({ word, previous, isQuoted }: RunningWord, shift: [string, string]) {
   const [usual, shifted] = shift;
   const isGoverned = PREPOSITIONS.has(plain(previous ?? ''));
   const written = word.toLowerCase();
   if (isGoverned && written !== shifted) return `follows a preposition. Write ${shifted}.`;
-  if (!isGoverned && written !== usual && language === 'uk') {
+  if (!isGoverned && written !== usual && !isQuoted) {
     return `follows no preposition. Write ${usual}.`;
   }
   return undefined;
 }
 
 function findFault(running: RunningWord, vocabulary: Vocabulary): string | undefined {
-  const { word, previous, language } = running;
+  const { word, previous, isQuoted } = running;
   const key = plain(word);
   const shift = [...ALWAYS_SHIFTED].find(([usual]) => plain(usual) === key);
   if (shift) return findShiftFault(running, shift);
 
   const written = word.toLowerCase();
-  const mayShift = language === 'en' || PREPOSITIONS.has(plain(previous ?? ''));
+  const mayShift = isQuoted || PREPOSITIONS.has(plain(previous ?? ''));
   if (mayShift && OFTEN_SHIFTED.has(written)) return undefined;
 
   const known = vocabulary

@@ -7,6 +7,13 @@ import type { Spelling } from '../lexicon/Vocabulary';
 import { isWellWritten } from './orthography';
 import { aboutWord } from './words';
 
+function describeUnknown(word: string, { vocabulary }: Lexicon): string {
+  const [phrase] = vocabulary.containing(word);
+  return phrase
+    ? `is in the lexicon only within "${phrase.words.join(' ')}". Use that whole, or teach the word.`
+    : 'is no form of any word in the lexicon. Correct it, or add and teach the word.';
+}
+
 /** Each word is taught once, and before any step uses it. */
 export function checkWordOrder(outlines: LessonOutline[], lexicon: Lexicon): Finding[] {
   const findings: Finding[] = [];
@@ -45,7 +52,7 @@ export function checkWordOrder(outlines: LessonOutline[], lexicon: Lexicon): Fin
         const [next] = cards.toSorted((a, b) => (a?.moment ?? 0) - (b?.moment ?? 0));
         const fault = next
           ? `comes before its card in ${next.lessonId}. Use a word that is taught, or move the card.`
-          : 'is no form of any word in the lexicon. Correct it, or add and teach the word.';
+          : describeUnknown(word, lexicon);
         findings.push({ ...aboutWord(use.field, word, fault), excusable: !next });
       }
     }

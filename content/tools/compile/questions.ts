@@ -82,6 +82,11 @@ function meaning(source: Source): Question {
   };
 }
 
+function choicesLike(right: string): Question['choices'] {
+  if (!hasCyrillic(right) || LATIN_LETTER.test(right)) return 'english';
+  return right.length === 1 || right.startsWith('-') ? 'letters' : 'phrases';
+}
+
 function say(source: Source): Question {
   const { step, course } = source;
   const right = course.prose(step.get('right'));
@@ -89,7 +94,7 @@ function say(source: Source): Question {
     ...meaning(source),
     instruction: course.prose(step.get('ask')),
     accepted: [right],
-    choices: hasCyrillic(right) && !LATIN_LETTER.test(right) ? 'phrases' : 'english',
+    choices: choicesLike(right),
   };
 }
 

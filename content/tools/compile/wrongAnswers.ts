@@ -39,7 +39,10 @@ export function verifyWrongAnswers(exercise: Exercise, answers: WrongAnswer[], t
     const verdict = grade(exercise, text, twins);
     const key = normalize(text);
     if (verdict.correct) {
-      const fix = verdict.swaps.length > 0 ? 'Replace it, or add "strict: true"' : 'Replace it';
+      const fix =
+        verdict.swaps.length > 0
+          ? 'Replace it, or add "strict: true"'
+          : 'Make it differ in more than case, stress or punctuation';
       field.report(`"${text}" is graded as right, like "${verdict.matched}". ${fix}.`);
     } else if (key === '') {
       field.report(`"${text}" has no letters, so it cannot be graded. Write it as a word.`);

@@ -9,7 +9,8 @@ export interface Token {
 
 const LINK_TARGET = /\]\([^)]*\)|https?:\/\/\S+/g;
 /** The English in "Окса́на's", "ви-form" and "non-ви". */
-const ENGLISH_AFFIX = /(?<=[\u0400-\u04ff\u0301])(?:'s|-[a-z]{3,})(?!\p{L})|(?<!\p{L})[a-z]{3,}-/gu;
+const ENGLISH_AFFIX =
+  /(?<=\p{Script=Cyrillic}\p{M}?)(?:'s|-[a-z]{3,})(?!\p{L})|(?<!\p{L})[a-z]{3,}-/gu;
 const WORD = /-?[\p{L}\p{M}]+(?:['-][\p{L}\p{M}]+)*-?/gu;
 
 /** The words of a Ukrainian text, or the Ukrainian words of English prose. */
