@@ -75,7 +75,7 @@ vono:
   uk: воно́
   pos: pronoun
   en: [it]
-  cases: воно́, його́|+ньо́го, йому́, його́|+ньо́го, ним, +ньо́му|+нім
+  cases: воно́, його́|+ньо́го, йому́, його́|+ньо́го, ним, ньо́му
   note: Only for neuter nouns. A masculine thing is він and a feminine thing is вона́.
   example: Де молоко́? Ось воно́. = Where is the milk? Here it is.
 na:
@@ -96,6 +96,7 @@ nemaie:
   pos: particle
   governs: [gen]
   en: [there isn't, there aren't, "don't have (with у ме́не)"]
+  twins: [нема́]
   note: The opposite of є. In conversation it is often shortened to нема́.
   example: Ка́ва є? Ні, нема́є. = Is there any coffee? No, there isn't.
 dytyna:
@@ -114,6 +115,7 @@ donka:
   gender: f
   animate: true
   en: [daughter]
+  twins: [дочка́]
   sg: до́нька, до́ньки, до́ньці, до́ньку, до́нькою, до́ньці, до́нько
   pl: до́ньки, до́ньок, до́нькам, до́ньок, до́ньками, до́ньках, до́ньки
   note: You will also hear дочка́, which means the same.
@@ -264,7 +266,7 @@ zamizhnia:
   en: [married (of a woman)]
   f: замі́жня, замі́жньої, замі́жній, замі́жню, замі́жньою, замі́жній
   pl: замі́жні, замі́жніх, замі́жнім, замі́жні/замі́жніх, замі́жніми, замі́жніх
-  note: Said only of women. The opposite is не замі́жня.
+  note: Said only of women. The opposite is незамі́жня.
   example: Моя́ ста́рша сестра́ замі́жня. = My older sister is married.
 partner:
   uk: партне́р
@@ -300,16 +302,17 @@ vnuk:
   animate: true
   en: [grandson]
   twins: [ону́к]
-  sg: внук, вну́ка, вну́кові|вну́ку, вну́ка, вну́ком, вну́кові|вну́ку, вну́ку|вну́че
+  sg: внук, вну́ка, вну́кові|вну́ку, вну́ка, вну́ком, вну́кові|вну́ку, вну́ку
   pl: вну́ки, вну́ків, вну́кам, вну́ків, вну́ками, вну́ках, вну́ки
   note: Ону́к is just as common. The plural вну́ки means grandchildren.
-  example: Це наш внук Тара́с. = This is our grandson Taras.
+  example: У них є внук. = They have a grandson.
 vnuchka:
   uk: вну́чка
   pos: noun
   gender: f
   animate: true
   en: [granddaughter]
+  twins: [ону́ка, ону́чка]
   sg: вну́чка, вну́чки, вну́чці, вну́чку, вну́чкою, вну́чці, вну́чко
   pl: вну́чки, вну́чок, вну́чкам, вну́чок, вну́чками, вну́чках, вну́чки
   note: You will also hear ону́ка and ону́чка.
@@ -387,7 +390,7 @@ sumka:
   gender: f
   en: [bag, handbag]
   sg: су́мка, су́мки, су́мці, су́мку, су́мкою, су́мці, су́мко
-  pl: сумки́, сумо́к, сумка́м, сумки́, сумка́ми, сумка́х, сумки́
+  pl: су́мки, су́мок, су́мкам, су́мки, су́мками, су́мках, су́мки
   example: f> Де моя́ су́мка? = Where is my bag?
 riukzak:
   uk: рюкза́к
@@ -442,5 +445,5 @@ mabut:
   uk: мабу́ть
   pos: adverb
   en: [probably, I suppose]
-  note: It is set off by commas. The stress ма́буть is also correct.
+  note: It is set off by commas. Stressing the first syllable is also correct.
   example: Вона́, мабу́ть, удо́ма. = She is probably at home.

@@ -87,7 +87,7 @@ kvitka:
   en: [flower]
   sg: кві́тка, кві́тки, кві́тці, кві́тку, кві́ткою, кві́тці, кві́тко
   pl: кві́ти|квітки́, кві́тів|квіто́к, кві́там|квітка́м, кві́ти|квітки́, кві́тами|квітка́ми, кві́тах|квітка́х, кві́ти|квітки́
-  note: Flowers are кві́ти. The plural with к is for counting single ones.
+  note: Flowers are кві́ти. The longer plural is for counting single ones.
   example: Яка́ га́рна кві́тка! = What a beautiful flower!
 tsukerka:
   uk: цуке́рка
@@ -313,7 +313,7 @@ shkoda:
   uk: шкода́
   pos: adverb
   en: [it's a pity, what a shame]
-  note: The noun шко́да, stressed at the start, means harm.
+  note: Stressed on the first syllable, the same spelling is also a noun meaning harm.
   example: Шкода́, що вже пі́зно. = It's a pity that it's late already.
 za:
   uk: за

@@ -43,7 +43,7 @@ vchytel:
   twins: [учи́тель]
   sg: вчи́тель, вчи́теля, вчи́телеві|вчи́телю, вчи́теля, вчи́телем, вчи́телеві|вчи́телю|вчи́телі, вчи́телю
   pl: вчителі́, вчителі́в, вчителя́м, вчителі́в, вчителя́ми, вчителя́х, вчителі́
-  example: Андрі́й — вчи́тель. = Andrii is a teacher.
+  example: Я вчи́тель, а ви? = I'm a teacher. And you?
 vchytelka:
   uk: вчи́телька
   pos: noun
@@ -54,7 +54,7 @@ vchytelka:
   sg: вчи́телька, вчи́тельки, вчи́тельці, вчи́тельку, вчи́телькою, вчи́тельці, вчи́телько
   pl: вчительки́, вчительо́к, вчителька́м, вчительо́к, вчителька́ми, вчителька́х, вчительки́
   note: She teaches children. At a university or on a course she is a виклада́чка.
-  example: Моя́ ма́ма — вчи́телька. = My mum is a teacher.
+  example: Це на́ша нова́ вчи́телька. = This is our new teacher.
 prohramist:
   uk: програмі́ст
   pos: noun
@@ -403,7 +403,7 @@ zavzhdy:
   uk: за́вжди
   pos: adverb
   en: [always]
-  note: The stress завжди́ is also correct.
+  note: Stressing the last syllable is also correct.
   example: Я за́вжди ра́дий тебе́ ба́чити. = I'm always glad to see you.
 chasto:
   uk: ча́сто
@@ -424,7 +424,7 @@ nikoly:
   uk: ніко́ли
   pos: adverb
   en: [never]
-  note: The verb still needs не. With the stress at the start, ні́коли means "no time".
+  note: The verb still needs не. Stressed on the first syllable, the same spelling means "no time".
   example: Він ніко́ли не сні́дає. = He never has breakfast.
 shchodnia:
   uk: щодня́
@@ -502,7 +502,7 @@ pomylka:
   en: [mistake, error]
   sg: поми́лка, поми́лки, поми́лці, поми́лку, поми́лкою, поми́лці, поми́лко
   pl: помилки́, помило́к, помилка́м, помилки́, помилка́ми, помилка́х, помилки́
-  note: The stress по́милка is also correct.
+  note: Stressing the first syllable is also correct.
   example: Тут одна́ мале́нька поми́лка. = There is one small mistake here.
 vazhko:
   uk: ва́жко

@@ -101,8 +101,9 @@ steps:
     tiles: Мале́нький хло́пчик — це я.
     also:
       - Це я — мале́нький хло́пчик.
+      - Мале́нький хло́пчик — я.
     en: The little boy is me.
-    extra: [мале́нька, ме́не]
+    extra: [мале́нька, ді́вчинка]
     why: Це links the two halves where English says "is".
     grammar: gender
   - id: 11

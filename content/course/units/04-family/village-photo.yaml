@@ -77,7 +77,7 @@ steps:
       - Том> Це ї́хній дім? = Is this their house?
       - Окса́на> Так, а там сад. Ось моє́ де́рево. = Yes, and the garden is over there. Here is my tree.
       - Том> А мале́нький хло́пчик — хто це? = And the little boy, who is that?
-      - Окса́на> Ї́хній внук Тара́с. А ді́вчинка — ї́хня вну́чка. = Their grandson Taras. And the little girl is their granddaughter.
+      - Окса́на> Ї́хній ону́к Тара́с. А ді́вчинка — ї́хня вну́чка. = Their grandson Taras. And the little girl is their granddaughter.
       - Том> Марі́я? = Mariia?
       - Окса́на> Ні, це я! = No, that's me!
   - id: 8
@@ -88,13 +88,14 @@ steps:
       до́нька: До́нька is a daughter.
     why: A granddaughter is вну́чка, which is feminine like ї́хня.
   - id: 9
-    tiles: У не́ї є мале́нький внук.
+    tiles: У не́ї є мале́нька вну́чка.
     also:
-      - Є у не́ї мале́нький внук.
-      - У не́ї є внук мале́нький.
-    en: She has a little grandson.
-    extra: [ньо́го, мале́нька]
-    why: У не́ї є means she has, and мале́нький matches внук.
+      - Є у не́ї мале́нька вну́чка.
+      - У не́ї (є) вну́чка мале́нька.
+      - У не́ї мале́нька вну́чка.
+    en: She has a little granddaughter.
+    extra: [ньо́го, мале́нький]
+    why: У не́ї є means she has, and мале́нька matches вну́чка.
     grammar: having
   - id: 10
     type: (Це|Ось) наш (дім|буди́нок).

@@ -33,7 +33,7 @@ steps:
     text: Before its noun an adjective describes it, and after the noun it makes a whole sentence, with no word for "is". The ending is the same in both places. In нов**и́й** and стар**и́й** the ending always carries the stress.
     examples:
       - Це вели́ка кімна́та. = This is a big room.
-      - Кімна́та вели́ка і сві́тла. = The room is big and bright.
+      - Кімна́та вели́ка й сві́тла. = The room is big and bright.
       - Дім стари́й, а ку́хня нова́. = The house is old, but the kitchen is new.
   - id: 4
     say: f> Кварти́ра стара́, але́ ку́хня нова́.

@@ -59,13 +59,13 @@ steps:
   - dialogue: Three hours later
     lines:
       - Васи́ль> А яке́ ва́ше рі́дне мі́сто? = And what is your home town like?
-      - Том> Мале́ньке і спокі́йне. Вся моя́ роди́на там. = Small and peaceful. My whole family is there.
-      - Окса́на> Та́ту, вже пі́зно. Нам час, таксі́ тут. = Dad, it's late. Time for us to go, the taxi is here.
+      - Том> Мале́ньке й спокі́йне. Вся моя́ роди́на там. = Small and peaceful. My whole family is there.
+      - Окса́на> Та́ту, уже́ пі́зно. Нам час, таксі́ тут. = Dad, it's late. Time for us to go, the taxi is here.
       - Іри́на> Шкода́! То́ме, ви ду́же приє́мна люди́на. = What a pity! Tom, you are a very pleasant person.
       - Том> Дя́кую за чудо́вий ве́чір! = Thank you for a wonderful evening!
       - Васи́ль> На добра́ніч! Захо́дьте ще! = Good night! Come round again!
   - id: 6
-    say: Моє́ мі́сто мале́ньке і спокі́йне.
+    say: Моє́ мі́сто мале́ньке й спокі́йне.
     en: My town is small and peaceful.
     ask: What is Tom's town like?
     right: Small and peaceful

@@ -32,7 +32,7 @@ steps:
     en: Oksana, this is a present for you. (informal)
     wrong:
       ти: Ти cannot follow для.
-      ме́не: Для ме́не means for me.
+      нас: Для нас means for us.
     why: After для, ти becomes те́бе, just as it does after у.
     grammar: politeness
   - words: [yakyi, harnyi, chudovyi, uliublenyi]
@@ -71,7 +71,7 @@ steps:
     lines:
       - Том> Па́ні Іри́но, це для вас. = Ms Iryna, these are for you.
       - Іри́на> Які́ га́рні кві́ти! Дя́кую, То́ме! = What beautiful flowers! Thank you, Tom!
-      - Том> А ще цуке́рки і торт. = And there are sweets and a cake too.
+      - Том> А ще цуке́рки й торт. = And there are sweets and a cake too.
       - Васи́ль> Мій улю́блений торт! Чудо́вий подару́нок. = My favourite cake! A wonderful present.
       - Іри́на> Васи́лю, він не ті́льки для те́бе. = Vasyl, it isn't only for you.
       - Васи́ль> Звича́йно. Для те́бе є кві́ти. = Of course. For you there are flowers.

@@ -31,7 +31,7 @@ steps:
     text: "Мі́сто is neuter, so you ask **яке́** and answer with adjectives in **-е**. A city's own name has its own gender: Ки́їв and Львів are masculine, and Оде́са is feminine."
     examples:
       - Яке́ ва́ше мі́сто? = What is your city like?
-      - Воно́ ти́хе і суча́сне. = It is quiet and modern.
+      - Воно́ ти́хе й суча́сне. = It is quiet and modern.
       - Львів стари́й і ціка́вий. = Lviv is old and interesting.
   - id: 4
     fill: _Яке́_ ва́ше рі́дне мі́сто?
@@ -61,11 +61,11 @@ steps:
   - dialogue: Whose river is bigger?
     lines:
       - Васи́ль> То́ме, яке́ ва́ше рі́дне мі́сто? Це столи́ця? = Tom, what is your home town like? Is it the capital?
-      - Том> Ні, воно́ мале́ньке і ти́хе, але́ суча́сне. = No, it's small and quiet, but modern.
+      - Том> Ні, воно́ мале́ньке й ти́хе, але́ суча́сне. = No, it's small and quiet, but modern.
       - Васи́ль> А рі́чка там є? = And is there a river there?
       - Том> Є, але́ не ду́же відо́ма. = There is, but not a very famous one.
-      - Васи́ль> А в нас Дніпро́! Ось це рі́чка! = And we have the Dnipro! Now that's a river!
-      - Том> Так, Ки́їв — ду́же га́рне і ціка́ве мі́сто. = Yes, Kyiv is a very beautiful and interesting city.
+      - Васи́ль> А в нас Дніпро́! Яка́ рі́чка! = And we have the Dnipro! What a river!
+      - Том> Так, Ки́їв — ду́же га́рне й ціка́ве мі́сто. = Yes, Kyiv is a very beautiful and interesting city.
       - Васи́ль> Іри́но, яки́й розу́мний хло́пець! = Iryna, what a clever young man!
   - id: 7
     tiles: Це ду́же відо́мий музе́й.

@@ -37,7 +37,7 @@ steps:
   - pattern: Reading and writing
     text: 'Чита́ти works like вивча́ти. Писа́ти changes с to ш, and after a consonant the endings have **у** and **е**: пиш**у́**, пи́ш**еш**, пи́ш**е**, пи́ш**емо**, пи́ш**ете**, пи́ш**уть**. You have met the same set in живу́ and живе́ш, and "he lives" is живе́.'
     examples:
-      - Я чита́ю і пишу́ украї́нською. = I read and write in Ukrainian.
+      - Я чита́ю й пишу́ украї́нською. = I read and write in Ukrainian.
       - Що ти пи́шеш? = What are you writing?
       - f> Чому́? Бо тут живе́ моя́ по́друга. = Why? Because my friend lives here.
   - id: 4
@@ -61,7 +61,7 @@ steps:
       - Е́мма> Англі́йська. Але́ тут я розмовля́ю украї́нською. = English. But here I speak Ukrainian.
       - Оле́на> А чому́ ви вивча́єте украї́нську мо́ву? = And why are you learning Ukrainian?
       - Е́мма> Бо вона́ ду́же га́рна, і я тут живу́. = Because it is very beautiful, and I live here.
-      - Оле́на> Ви вже чита́єте і пи́шете? = Do you read and write yet?
+      - Оле́на> Ви вже чита́єте й пи́шете? = Do you read and write yet?
       - Е́мма> Пишу́ пові́льно, а чита́ю до́бре. Меню́ — ду́же до́бре! = I write slowly, but I read well. Menus I read very well!
   - id: 6
     say: Я вивча́ю украї́нську мо́ву, бо моя́ ді́вчина — украї́нка.

@@ -56,13 +56,13 @@ steps:
   - dialogue: The student
     lines:
       - Том> А ти працю́єш чи вчи́шся? = And do you work or study?
-      - Тара́с> Вчу́ся. Прокида́юся, шви́дко одяга́юся, а по́тім весь день сиджу́ і слу́хаю. = I study. I wake up, get dressed quickly, and then sit and listen all day.
+      - Тара́с> Вчу́ся. Прокида́юся, шви́дко одяга́юся, а по́тім уве́сь день сиджу́ й слу́хаю. = I study. I wake up, get dressed quickly, and then sit and listen all day.
       - Том> А вве́чері ро́биш дома́шнє завда́ння? = And in the evening you do your homework?
-      - Тара́с> І́ноді. Споча́тку вече́ряю і дивлю́ся телеві́зор, по́тім відпочива́ю. = Sometimes. First I have dinner and watch television, then I rest.
-      - Том> А хто у вас готу́є і прибира́є? = And who cooks and tidies up at your place?
+      - Тара́с> І́ноді. Споча́тку вече́ряю й дивлю́ся телеві́зор, по́тім відпочива́ю. = Sometimes. First I have dinner and watch television, then I rest.
+      - Том> А хто у вас готу́є й прибира́є? = And who cooks and tidies up at your place?
       - Тара́с> Ма́ма і та́то. Я ніко́ли не готу́ю, бо я ду́же за́йнятий! = Mum and Dad. I never cook, because I'm very busy!
   - id: 6
-    say: Споча́тку вече́ряю і дивлю́ся телеві́зор, по́тім відпочива́ю.
+    say: Споча́тку вече́ряю й дивлю́ся телеві́зор, по́тім відпочива́ю.
     en: First I have dinner and watch television, then I rest.
     ask: What does Taras do after watching television?
     right: He rests
@@ -99,9 +99,9 @@ steps:
     why: The ми ending is -ємо, and -ся follows it.
     grammar: reflexive-verbs
   - id: 10
-    tiles: Я сиджу́ вдо́ма і пишу́.
+    tiles: Я сиджу́ вдо́ма й пишу́.
     also:
-      - (Я) <сиджу́ ~ вдо́ма> і пишу́.
+      - (Я) <сиджу́ ~ вдо́ма> й пишу́.
     en: I sit at home and write.
     extra: [сиди́ть, пи́ше]
     why: "Both verbs change a consonant here: д to дж in сиджу́, and с to ш in пишу́."

@@ -33,7 +33,7 @@ steps:
     text: 'Like сні́дати, these need no word for "have": обі́да**ю** is "I have lunch" and вече́ря**ю** "I have dinner". Відпочива́ти takes the same endings and keeps its -ва-.'
     examples:
       - Вдень я обі́даю в кафе́. = In the daytime I have lunch in a café.
-      - Вве́чері ми вече́ряємо і відпочива́ємо. = In the evening we have dinner and relax.
+      - Вве́чері ми вече́ряємо й відпочива́ємо. = In the evening we have dinner and relax.
   - id: 4
     listen: Коли́ ви обі́даєте?
     en: When do you have lunch?

@@ -67,7 +67,7 @@ steps:
   - dialogue: The lark and the owl
     lines:
       - Том> Ти зазвича́й прокида́єшся ра́но? = Do you usually wake up early?
-      - Окса́на> Так. Шви́дко встаю́, одяга́юся і сні́даю. А ти? = Yes. I quickly get up, get dressed and have breakfast. And you?
+      - Окса́на> Так. Шви́дко встаю́, одяга́юся й сні́даю. А ти? = Yes. I quickly get up, get dressed and have breakfast. And you?
       - Том> Я теж прокида́юся ра́но. Але́ не встаю́. = I wake up early too. But I don't get up.
       - Окса́на> А що ти вра́нці ро́биш? = So what do you do in the morning?
       - Том> Споча́тку ду́маю. По́тім ка́ва. = First I think. Then coffee.

@@ -79,7 +79,7 @@ steps:
       - Софі́я> Алло́, Е́ммо! Ти мене́ чу́єш? = Hello, Emma! Can you hear me?
       - Е́мма> Пога́но чу́ю, тут му́зика. = Not very well, there's music here.
       - Софі́я> Що ти ро́биш? Ти сього́дні ві́льна? = What are you doing? Are you free today?
-      - Е́мма> Ні, я ду́же за́йнята. Сиджу́, слу́хаю му́зику і ду́маю. = No, I'm very busy. I'm sitting, listening to music and thinking.
+      - Е́мма> Ні, я ду́же за́йнята. Сиджу́, слу́хаю му́зику й ду́маю. = No, I'm very busy. I'm sitting, listening to music and thinking.
       - Софі́я> Про що? = About what?
       - Е́мма> Про торт. = About cake.
       - Софі́я> А я сиджу́ в кафе́, і тут є торт. = Well, I'm sitting in a café, and there is cake here.
@@ -93,10 +93,10 @@ steps:
     why: The question is to a woman, so the adjective ends in -а.
     grammar: adjectives
   - id: 9
-    tiles: Ми сидимо́ і слу́хаємо му́зику.
+    tiles: Ми сидимо́ й слу́хаємо му́зику.
     also:
-      - (Ми) сидимо́ і <слу́хаємо ~ му́зику>.
-      - Ми слу́хаємо му́зику і сидимо́.
+      - (Ми) сидимо́ й <слу́хаємо ~ му́зику>.
+      - Ми слу́хаємо му́зику й сидимо́.
     en: We are sitting and listening to music.
     extra: [сиджу́, му́зика]
     why: "Both verbs go with ми: -имо for сиді́ти and -ємо for слу́хати."
@@ -128,4 +128,4 @@ steps:
   - id: 13
     dictation: Що ви ро́бите сього́дні?
     en: What are you doing today?
-    why: Сього́дні starts with a soft с, written сьо.
+    why: Сього́дні starts with a soft с, so there is a soft sign before the о.
