@@ -82,7 +82,7 @@ steps:
     en: milk
     ask: Which is the right way to say it?
     right: mo-lo-KO
-    wrong: [MO-lo-ko, ma-la-KO]
+    wrong: [ma-la-KO, muh-luh-KO]
     why: The stress is on the last syllable, and о stays clear all three times.
     grammar: stress
   - id: 11

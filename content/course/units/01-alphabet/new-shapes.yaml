@@ -106,7 +106,8 @@ steps:
       Ні: Ні means "no".
     why: Де asks "where", and тут adds "round here".
   - id: 11
-    type: <Де ~ (|тут) вокза́л>?
+    type: <Де ~ вокза́л>?
+    also: [Де тут вокза́л?]
     en: Where is the railway station?
     why: Де вокза́л? is all that you need. The word has a "z", so it is spelt with з.
   - id: 12

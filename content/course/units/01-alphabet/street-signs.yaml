@@ -50,20 +50,20 @@ steps:
   - id: 5
     say: апте́ка
     en: pharmacy
-    ask: In italics, which letter of this word looks like an English "m"?
-    right: т
+    ask: On a chalkboard, this word seems to have an English "m" in it. How does that letter sound?
+    right: t as in stop
     wrong:
-      п: Italic п looks like an "n".
-      к: Italic к keeps its shape.
+      m as in map: The real м keeps its pointed shape in italics.
+      p as in spin: Italic п looks like an "n".
     why: Italic т has three legs, like an "m". It is still the "t" of "ap-TE-ka".
   - id: 6
     say: ву́лиця
     en: street
-    ask: In italics, which letter of this word looks just like an English "u"?
-    right: и
+    ask: In italics, the fourth letter of this word looks just like an English "u". How does it sound?
+    right: i as in bit
     wrong:
-      у: У keeps its tail and still looks like a "y".
-      л: Italic л is a peak with a hook on the left.
+      oo as in boot: That is у, which keeps its tail in italics.
+      ee as in see: That is і, which keeps its dot in italics.
     why: Italic и looks like a "u", but it is still the "i" of "bit".
   - id: 7
     fill: Це не банк, це _по́шта_.
@@ -86,7 +86,8 @@ steps:
     wrong: [Кафе́ зачи́нено., Метро́ відчи́нено.]
     why: Відчи́нено starts with від-, and means that you can go in.
   - id: 10
-    type: <Де ~ (|тут) (туале́т|вбира́льня)>?
+    type: <Де ~ (туале́т|вбира́льня)>?
+    also: [Де тут (туале́т|вбира́льня)?]
     en: Where is the toilet?
     why: Туале́т has three syllables, "too-a-LET". This may be the most useful sentence so far.
   - id: 11
@@ -98,7 +99,8 @@ steps:
     en: The pharmacy is over there.
     why: Апте́ка is a cousin of the English "apothecary". Look for a green cross.
   - id: 13
-    type: <Де ~ (|тут) ви́хід>?
+    type: <Де ~ ви́хід>?
+    also: [Де тут ви́хід?]
     en: Where is the exit?
     why: Ви́хід is the longer of the two words, with и after the в.
     mistakes:

@@ -46,9 +46,9 @@ steps:
   - id: 5
     say: телефо́н
     en: phone
-    ask: Which is the right way to say it?
-    right: te-le-FON
-    wrong: [TE-le-fon, te-LE-fon]
+    ask: Where does the stress fall?
+    right: At the end
+    wrong: [At the start, In the middle]
     why: English stresses the start of "telephone". Телефо́н leans on the end.
   - letters:
       - letter: дж

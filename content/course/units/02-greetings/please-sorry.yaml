@@ -95,8 +95,16 @@ steps:
     en: Yes, of course.
     why: Звича́йно has й after the stressed а, so its middle rhymes with чай.
   - id: 12
-    type: (Ви́бачте|Перепро́шую|Проба́чте|Дару́йте), <де ~ (|тут) метро́>?
+    type: (Ви́бачте|Перепро́шую|Проба́чте|Дару́йте), <де ~ метро́>?
+    also: ["(Ви́бачте|Перепро́шую|Проба́чте|Дару́йте), де тут метро́?"]
     en: Excuse me, where is the metro? (to a stranger)
     why: Either ви́бачте or перепро́шую opens a question to a stranger.
     mistakes:
       Ви́бач, де метро́: Ви́бач goes with ти. A stranger gets ви́бачте.
+  - id: 13
+    type: Нічо́го.
+    also: [Нічо́го страшно́го., Це нічо́го., (Все|Усе́) (гара́зд|до́бре)., Пусте́.]
+    en: That's all right. (answering an apology)
+    why: One word does it. Нічо́го is said as it is spelt, with a breathy г.
+    mistakes:
+      Будь ла́ска: Будь ла́ска answers a thank-you. The usual answer to an apology is нічо́го.

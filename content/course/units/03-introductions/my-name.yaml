@@ -106,7 +106,7 @@ steps:
       Як вас зва́ти: Вас is the polite form. To a friend, say тебе́.
   - id: 11
     type: (Ду́же) приє́мно!
-    also: [(Ду́же) (приє́мно|ра́дий|ра́да) познайо́митися!, (Ду́же) приє́мно познайо́митись!]
+    also: [(Ду́же) (приє́мно|ра́дий|ра́да) (познайо́митися|познайо́митись)!]
     en: Nice to meet you!
     why: Ду́же приє́мно is the same for men and women, ти and ви.
     grammar: politeness
