@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 
 import { signedOut } from './account/slice';
+import type { RootState } from './types';
 
 export const settingsSchema = z.object({
   autoplay: z.boolean(),
@@ -27,3 +28,6 @@ export const settingsSlice = createSlice({
 });
 
 export const { settingsChanged } = settingsSlice.actions;
+
+export const selectUsesAppKeyboard = (state: RootState): boolean =>
+  state.settings.keyboard === 'app';

@@ -1,5 +1,5 @@
 import type { Exercise } from '../course/lesson';
-import { hasCyrillic, LATIN_LETTER } from '../text/script';
+import { isUkrainian, LATIN_LETTER } from '../text/script';
 import { normalize } from './normalize';
 
 /** Longer answers are wrong without being read. */
@@ -54,7 +54,7 @@ export function grade(question: Question, answer: string, twins: Twins): Verdict
   const exact = keys.find(({ key }) => key === typed);
   if (exact) return { correct: true, matched: exact.text, swaps: [] };
 
-  const expectsCyrillic = keys.every(({ key }) => hasCyrillic(key) && !LATIN_LETTER.test(key));
+  const expectsCyrillic = keys.every(({ key }) => isUkrainian(key));
   if (expectsCyrillic && LATIN_LETTER.test(typed)) return { correct: false, reason: 'latin' };
 
   const isLoneLetter = EUPHONY_WORDS.has(typed) && !question.frame;

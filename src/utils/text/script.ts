@@ -18,6 +18,8 @@ export const hasCyrillic = (text: string): boolean => /[\u0400-\u04ff]/.test(tex
 
 export const LATIN_LETTER = /[a-zA-Z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f]/;
 
+export const isUkrainian = (text: string): boolean => hasCyrillic(text) && !LATIN_LETTER.test(text);
+
 export const countSyllables = (word: string): number =>
   [...word.toLowerCase()].filter(letter => VOWELS.includes(letter)).length;
 

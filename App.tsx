@@ -1,0 +1,23 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { Navigation } from './src/navigation/Navigation';
+import { createStore } from './src/store/createStore';
+import { start } from './src/store/lifecycle/start';
+
+export function App(): ReactElement {
+  const [store] = useState(createStore);
+  useEffect(() => start(store), [store]);
+
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ErrorBoundary>
+          <Navigation />
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}

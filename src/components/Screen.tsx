@@ -1,0 +1,79 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { size, space, useColors, type ColorName } from './theme';
+
+interface Props {
+  children: ReactNode;
+  header?: ReactNode;
+  /** Stays within thumb reach, above the keyboard and the home bar. */
+  footer?: ReactNode;
+  footerColor?: ColorName;
+  /** Lets the body scroll itself, as a long list does. It then sets its own margins. */
+  fixed?: boolean;
+  /** Centres a short body between the header and the footer. */
+  centered?: boolean;
+}
+
+/** Handles insets, the keyboard, scrolling and line length for every screen. */
+export function Screen({
+  children,
+  header,
+  footer,
+  footerColor = 'ground',
+  fixed,
+  centered,
+}: Props): ReactElement {
+  const colors = useColors();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const homeBar = use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.ground }]}
+    >
+      <View
+        role="main"
+        style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
+        <View style={styles.column}>{header}</View>
+        {fixed ? (
+          <View style={[styles.fill, styles.column]}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.column,
+              styles.body,
+              centered && styles.centered,
+              { paddingBottom: space.xl + (footer ? 0 : homeBar) },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {Boolean(footer) && (
+          <View
+            style={{
+              backgroundColor: colors[footerColor],
+              paddingBottom: Math.max(homeBar, space.lg),
+            }}
+          >
+            <View style={[styles.column, styles.footer]}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  body: { flexGrow: 1, gap: space.xl, paddingHorizontal: size.gutter, paddingTop: space.sm },
+  centered: { justifyContent: 'center' },
+  footer: { gap: space.md, paddingHorizontal: size.gutter, paddingTop: space.md },
+});

@@ -1,0 +1,62 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { hasCyrillic, splitByLanguage } from '../utils/text/script';
+import { fonts, type, useColors, type ColorName, type TypePreset } from './theme';
+
+/** Tells screen readers to change voice: the first on phones, the second in browsers. */
+export const IN_UKRAINIAN = { accessibilityLanguage: 'uk', lang: 'uk' };
+
+export interface TextProps extends NativeTextProps {
+  preset?: TypePreset;
+  color?: ColorName;
+  center?: boolean;
+  /** Makes it a heading of this level. */
+  heading?: 1 | 2 | 3;
+}
+
+/** Tags the Ukrainian inside prose, and sets it in Noto Sans, which places stress marks rightly. */
+export const tagUkrainian = (children: ReactNode, inSerif = false): ReactNode =>
+  Children.map(children, child =>
+    typeof child === 'string' && hasCyrillic(child)
+      ? splitByLanguage(child).map(({ text, ukrainian }, index) =>
+          ukrainian ? (
+            <NativeText key={index} {...IN_UKRAINIAN} style={inSerif && styles.sans}>
+              {text}
+            </NativeText>
+          ) : (
+            text
+          ),
+        )
+      : child,
+  );
+
+export function Text({
+  preset = 'body',
+  color = 'ink',
+  center,
+  heading,
+  style,
+  children,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const isUkrainian = preset.startsWith('ukrainian');
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...(isUkrainian && IN_UKRAINIAN)}
+      {...props}
+      style={[presets[preset], { color: colors[color] }, center && styles.center, style]}
+    >
+      {isUkrainian ? children : tagUkrainian(children, type[preset].fontFamily === fonts.serif)}
+    </NativeText>
+  );
+}
+
+const presets = StyleSheet.create(type);
+
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  sans: { fontFamily: fonts.strong },
+});

@@ -1,0 +1,69 @@
+import type { ComponentPropsWithRef, ReactElement, ReactNode } from 'react';
+import { TextInput } from 'react-native';
+
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { radius, size, space, themed, type, useColors, type TypePreset } from './theme';
+
+interface Props extends ComponentPropsWithRef<typeof TextInput> {
+  label: string;
+  /** Leaves the label to screen readers, where the screen already says what the field is for. */
+  hideLabel?: boolean;
+  error?: string;
+  preset?: TypePreset;
+  /** Buttons inside the field's right edge. */
+  children?: ReactNode;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  preset = 'body',
+  style,
+  children,
+  ...props
+}: Props): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
+  useAnnouncement(error);
+  return (
+    <Stack gap="xs">
+      {!hideLabel && <Text preset="label">{label}</Text>}
+      <Stack row style={[styles.frame, error !== undefined && styles.invalid]}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.muted}
+          {...props}
+          style={[type[preset], styles.input, style]}
+        />
+        {children}
+      </Stack>
+      {error !== undefined && (
+        <Text role="alert" preset="small" color="viburnum">
+          {error}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themed(colors => ({
+  frame: {
+    borderWidth: 1.5,
+    borderColor: colors.edge,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+  },
+  invalid: { borderColor: colors.viburnum },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    color: colors.ink,
+  },
+}));

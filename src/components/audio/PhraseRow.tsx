@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Phrase } from '../../utils/course/common';
+import { Stack } from '../Stack';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { space } from '../theme';
+import { SpeakerBadge } from './SpeakerBadge';
+import { Transliteration } from './Transliteration';
+import { useClip, type ClipOptions } from './useClip';
+
+interface Props extends ClipOptions {
+  phrase: Phrase & { speaker?: string; note?: string };
+  large?: boolean;
+  /** Stands in for the plain Ukrainian, to mark part of it. */
+  children?: ReactNode;
+}
+
+/** A row of a `CardList`: Ukrainian with its meaning, which speaks when tapped. */
+export function PhraseRow({ phrase, large, children, ...options }: Props): ReactElement {
+  const clip = useClip(phrase.audioKey, options);
+  const failed = clip.status === 'failed';
+  return (
+    <Tappable
+      accessibilityHint={failed ? 'Retries the audio' : 'Plays the audio'}
+      onPress={clip.play}
+      style={styles.row}
+    >
+      <Stack grow>
+        {phrase.speaker !== undefined && (
+          <Text preset="label" color="muted">
+            {phrase.speaker}
+          </Text>
+        )}
+        <Text preset={large ? 'ukrainianLarge' : 'ukrainian'}>{children ?? phrase.uk}</Text>
+        <Transliteration of={phrase.uk} />
+        <Text>{phrase.en}</Text>
+        {phrase.note !== undefined && (
+          <Text preset="small" color="muted" style={styles.note}>
+            {phrase.note}
+          </Text>
+        )}
+        {failed && (
+          <Text preset="small" color="viburnum">
+            The audio did not load. Tap to retry.
+          </Text>
+        )}
+      </Stack>
+      <SpeakerBadge status={clip.status} size={40} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  note: { marginTop: space.xs },
+});

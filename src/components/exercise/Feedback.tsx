@@ -1,0 +1,77 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type View } from 'react-native';
+
+import type { Exercise } from '../../utils/course/lesson';
+import type { Verdict } from '../../utils/grading/grade';
+import { hintFor } from '../../utils/grading/hint';
+import { focus } from '../../utils/platform/focus';
+import { SpeakerBadge } from '../audio/SpeakerBadge';
+import { useClip } from '../audio/useClip';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Stack } from '../Stack';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { space } from '../theme';
+
+interface Props {
+  exercise: Exercise;
+  verdict: Verdict;
+  onExplain: () => void;
+  onContinue: () => void;
+}
+
+/** The banner under a checked answer. It takes the focus, which reads the result out. */
+export function Feedback({ exercise, verdict, onExplain, onContinue }: Props): ReactElement {
+  const { phrase, audioKey } = exercise;
+  const clip = useClip(phrase.audioKey, { autoplay: audioKey === null });
+  const maxHeight = useWindowDimensions().height * 0.35;
+  const result = useRef<View>(null);
+  useEffect(() => void focus.moveTo(result.current), []);
+
+  const tone = verdict.correct ? 'correct' : 'viburnum';
+  const hint = hintFor(exercise, verdict);
+  return (
+    <>
+      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.summary}>
+        <Stack ref={result} accessible role="alert" gap="xs">
+          <Stack row gap="sm">
+            <Icon glyph={verdict.correct ? CircleCheck : CircleX} color={tone} size={26} />
+            <Text preset="title" color={tone}>
+              {verdict.correct ? 'Correct' : 'Not quite'}
+            </Text>
+          </Stack>
+          {hint !== undefined && <Text>{hint}</Text>}
+        </Stack>
+        <Tappable accessibilityHint="Plays the audio" onPress={clip.play} style={styles.phrase}>
+          <Stack grow>
+            <Text preset="ukrainian">{phrase.uk}</Text>
+            <Text preset="small" color="muted">
+              {phrase.en}
+            </Text>
+          </Stack>
+          <SpeakerBadge status={clip.status} size={40} />
+        </Tappable>
+      </ScrollView>
+      <Stack row wrap gap="md">
+        <Button
+          label="Explain"
+          kind="secondary"
+          icon={Lightbulb}
+          onPress={onExplain}
+          style={styles.action}
+        />
+        <Button label="Continue" onPress={onContinue} style={styles.action} />
+      </Stack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.xs, paddingTop: space.xs },
+  phrase: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { radius, size, space, themed } from '../theme';
+
+interface Props {
+  word: string;
+  onPress: () => void;
+  disabled: boolean;
+  /** It is in the answer. */
+  placed?: boolean;
+  /** It has left the bank, and only holds its place there. */
+  taken?: boolean;
+}
+
+export function Tile({ word, onPress, disabled, placed, taken }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable
+      aria-hidden={taken}
+      accessibilityHint={placed ? 'Takes it out of your answer' : 'Adds it to your answer'}
+      disabled={disabled || taken}
+      onPress={onPress}
+      style={[styles.tile, placed && styles.placed, taken && styles.taken]}
+    >
+      <View style={taken && styles.unseen}>
+        <Text preset="ukrainian" center>
+          {word}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themed(colors => ({
+  tile: {
+    minHeight: size.target + space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    borderRadius: radius.sm,
+    borderWidth: 1.5,
+    borderColor: colors.edge,
+    backgroundColor: colors.surface,
+  },
+  placed: { borderColor: colors.action, backgroundColor: colors.actionSoft },
+  taken: { borderColor: colors.sunken, backgroundColor: colors.sunken },
+  unseen: { opacity: 0 },
+}));

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { radius, space, themed } from '../theme';
+import type { ChoosingProps } from './choosing';
+import { Tile } from './Tile';
+import { TileBank } from './TileBank';
+
+export function TileAnswer({ options, chosen, onChoose, verdict }: ChoosingProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <Stack role="group" aria-label="Your answer" row wrap gap="sm" style={styles.cloth}>
+        {chosen.length === 0 && (
+          <Text color="muted" center style={styles.hint}>
+            Tap the words in order
+          </Text>
+        )}
+        {chosen.map(index => (
+          <Tile
+            key={index}
+            word={options[index] ?? ''}
+            placed
+            disabled={verdict !== undefined}
+            onPress={() => onChoose(chosen.filter(other => other !== index))}
+          />
+        ))}
+      </Stack>
+      <TileBank
+        options={options}
+        chosen={chosen}
+        verdict={verdict}
+        onTake={index => onChoose([...chosen, index])}
+      />
+    </>
+  );
+}
+
+const useStyles = themed(colors => ({
+  // Two rows tall from the start, so that the bank does not move under the thumb.
+  cloth: {
+    minHeight: 132,
+    alignContent: 'center',
+    padding: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.edge,
+  },
+  hint: { flex: 1 },
+}));

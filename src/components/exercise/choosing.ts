@@ -1,0 +1,14 @@
+import type { Exercise } from '../../utils/course/lesson';
+import type { Verdict } from '../../utils/grading/grade';
+
+/** What every way of answering by tapping options is given. */
+export interface ChoosingProps {
+  exercise: Exercise;
+  /** In the order to show them. */
+  options: readonly string[];
+  /** Positions in `options`, in the order that they were tapped. */
+  chosen: readonly number[];
+  onChoose: (chosen: number[]) => void;
+  /** Set once the answer has been checked, which freezes it. */
+  verdict: Verdict | undefined;
+}

@@ -1,0 +1,91 @@
+import Delete from 'lucide-react-native/icons/delete';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ALPHABET } from '../../utils/text/script';
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { radius, size, space, themed } from '../theme';
+
+interface Props {
+  /** Both should keep their identity, so that typing does not redraw the keys. */
+  onType: (character: string) => void;
+  onDelete: () => void;
+  /** Leaves out the hyphen and the space bar. */
+  lettersOnly?: boolean;
+}
+
+const MAX_COLUMNS = 12;
+const NAMES: Record<string, string> = { "'": 'Apostrophe', '-': 'Hyphen' };
+
+/** Every letter on one layer, in the alphabet's order: a beginner knows no other layout. */
+export const CyrillicKeyboard = memo(function CyrillicKeyboard({
+  onType,
+  onDelete,
+  lettersOnly,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const width = Math.min(useWindowDimensions().width, size.column) - 2 * space.xs;
+  const columns = Math.min(MAX_COLUMNS, Math.floor(width / size.target));
+  const keyWidth = { width: `${Math.floor(10_000 / columns) / 100}%` } as const;
+
+  const key = (
+    id: string,
+    name: string | undefined,
+    onPress: () => void,
+    face: ReactNode,
+    grow = 0,
+  ) => (
+    <Tappable
+      key={id}
+      aria-label={name}
+      onPress={onPress}
+      style={[styles.key, keyWidth, { flexGrow: grow }]}
+    >
+      <View style={[styles.cap, grow > 0 && styles.wideCap]}>{face}</View>
+    </Tappable>
+  );
+
+  return (
+    <View role="group" aria-label="Ukrainian keyboard" style={styles.keyboard}>
+      {[...ALPHABET, "'", ...(lettersOnly ? [] : ['-'])].map(letter =>
+        key(
+          letter,
+          NAMES[letter],
+          () => onType(letter),
+          <Text preset="ukrainian" maxFontSizeMultiplier={1.3}>
+            {letter}
+          </Text>,
+        ),
+      )}
+      {!lettersOnly &&
+        key(
+          'space',
+          'Space',
+          () => onType(' '),
+          <Text preset="small" color="muted" maxFontSizeMultiplier={1.3}>
+            space
+          </Text>,
+          4,
+        )}
+      {key('delete', 'Delete', onDelete, <Icon glyph={Delete} />, 1)}
+    </View>
+  );
+});
+
+const useStyles = themed(colors => ({
+  // It reaches past the screen's gutters, to give each key a thumb's width.
+  keyboard: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: space.xs - size.gutter },
+  key: { height: size.target + space.xxs, padding: space.xxs },
+  cap: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  wideCap: { backgroundColor: colors.sunken },
+}));

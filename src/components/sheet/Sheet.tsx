@@ -1,0 +1,138 @@
+import X from 'lucide-react-native/icons/x';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, Platform, Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+import {
+  GestureHandlerRootView,
+  Pressable as GesturePressable,
+} from 'react-native-gesture-handler';
+import { Modalize } from 'react-native-modalize';
+import { Portal } from 'react-native-portalize';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { onDismissKey } from '../../utils/platform/dismissKey';
+import { focus } from '../../utils/platform/focus';
+import { IconButton } from '../IconButton';
+import { Stack } from '../Stack';
+import { PressableContext } from '../Tappable';
+import { Text } from '../Text';
+import { radius, size, space, themed } from '../theme';
+import { OpenSheetsContext } from './SheetHost';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Keep the state of a text field inside these: the portal passes props on a frame late. */
+  children: ReactNode;
+}
+
+/** On Android, React Native's own Pressable gets no taps inside Modalize. */
+const SheetPressable =
+  Platform.OS === 'android' ? (GesturePressable as ComponentType<PressableProps>) : Pressable;
+
+function OpenSheet({ title, onClose, children }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const motion = { timing: { duration: useReducedMotion() ? 0 : 200 } };
+  const setOpenSheets = use(OpenSheetsContext);
+  const modal = useRef<Modalize>(null);
+  const dialog = useRef<View>(null);
+  const close = useEffectEvent(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const restoreFocus = focus.moveTo(dialog.current);
+    const stopListening = onDismissKey(() => close());
+    setOpenSheets(count => count + 1);
+    modal.current?.open();
+    return () => {
+      setOpenSheets(count => count - 1);
+      stopListening();
+      restoreFocus();
+    };
+  }, [setOpenSheets]);
+
+  const header = (
+    <Stack row style={styles.header}>
+      <Text preset="title" heading={1} style={styles.title}>
+        {title}
+      </Text>
+      <IconButton glyph={X} label="Close" onPress={() => modal.current?.close()} />
+    </Stack>
+  );
+
+  return (
+    <View
+      ref={dialog}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <GestureHandlerRootView>
+        <PressableContext value={SheetPressable}>
+          <Modalize
+            ref={modal}
+            adjustToContentHeight
+            disableScrollIfPossible={false}
+            tapGestureEnabled={false}
+            handlePosition="inside"
+            useNativeDriver={Platform.OS !== 'web'}
+            modalTopOffset={insets.top + space.xl}
+            openAnimationConfig={motion}
+            closeAnimationConfig={motion}
+            modalStyle={styles.sheet}
+            handleStyle={styles.handle}
+            overlayStyle={styles.overlay}
+            scrollViewProps={{ keyboardShouldPersistTaps: 'handled' }}
+            HeaderComponent={header}
+            onClosed={onClose}
+          >
+            <View style={[styles.body, { paddingBottom: insets.bottom + space.xl }]}>
+              {children}
+            </View>
+          </Modalize>
+        </PressableContext>
+      </GestureHandlerRootView>
+    </View>
+  );
+}
+
+/** A bottom sheet, open for as long as it is rendered. */
+export function Sheet(props: Props): ReactElement {
+  return (
+    <Portal>
+      <OpenSheet {...props} />
+    </Portal>
+  );
+}
+
+const useStyles = themed(colors => ({
+  sheet: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    backgroundColor: colors.ground,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  handle: { backgroundColor: colors.line },
+  overlay: { backgroundColor: colors.scrim },
+  header: {
+    paddingTop: space.lg,
+    paddingBottom: space.xs,
+    paddingLeft: size.gutter,
+    paddingRight: space.sm,
+  },
+  title: { flex: 1 },
+  body: { gap: space.lg, paddingHorizontal: size.gutter },
+}));

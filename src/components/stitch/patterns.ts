@@ -1,0 +1,133 @@
+import type { Motif } from '../../utils/course/common';
+
+/** The eight-pointed star of Ukrainian embroidery, and the app's mark. */
+export const STAR: Motif = [
+  '..........b..........',
+  '.....r...b.b...r.....',
+  '.....rr...b...rr.....',
+  '.....rrr.....rrr.....',
+  '.....rrrr...rrrr.....',
+  '.rrrr.rrrr.rrrr.rrrr.',
+  '..rrrr.rrr.rrr.rrrr..',
+  '...rrrr.rr.rr.rrrr...',
+  '....rrrr.r.r.rrrr....',
+  '.b...rrrr.y.rrrr...b.',
+  'b.b......yyy......b.b',
+  '.b...rrrr.y.rrrr...b.',
+  '....rrrr.r.r.rrrr....',
+  '...rrrr.rr.rr.rrrr...',
+  '..rrrr.rrr.rrr.rrrr..',
+  '.rrrr.rrrr.rrrr.rrrr.',
+  '.....rrrr...rrrr.....',
+  '.....rrr.....rrr.....',
+  '.....rr...b...rr.....',
+  '.....r...b.b...r.....',
+  '..........b..........',
+];
+
+/** A footpath through the fields to a cottage. */
+export const FOOTPATH: Motif = [
+  '...yyy...................',
+  '..yyyyy.........k........',
+  '..yyyyy.....yyyyyyy......',
+  '..yyyyy....yyyyyyyyy..g..',
+  '...yyy....yyyyyyyyyyy.g..',
+  '...........k.......k.ggg.',
+  '...........k.b.rr..k.ggg.',
+  '...........k...rr..k.ggg.',
+  '...........k...rr..k..k..',
+  'ggggggggggggggg..gggggggg',
+  '...............rr........',
+  '..y..y..........rr...y...',
+  '.yky.g...........rr.yky..',
+  '..y..g..........rr...y...',
+  '..g.gg........rrr....g.g.',
+  'g.g..g.....rrrr......gg..',
+  '.gg......rrrr........g...',
+  '..g.....rrrr....b........',
+  '.......rrrr....byb...y...',
+  '........rrrr....b...yky..',
+  '.b.......rrrrr..g....y...',
+  'byb.......rrrrr.g..g.g...',
+  '.b........rrrrrr....gg...',
+  '.g.......rrrrrrr.....g...',
+  '.g.....rrrrrrrr..........',
+];
+
+/** A nightingale on a viburnum branch. */
+export const NIGHTINGALE: Motif = [
+  '.........................',
+  '.....rr..............b...',
+  '....r.......r.......b.b..',
+  '...bbb.....r.r.......b.b.',
+  '..bbbbb...r.r.r....b.bb..',
+  'yybkbbb...rrrrr...b.bbb.b',
+  '..bbbbb..rrrrrr....bbbbb.',
+  '...bbbb.rrryrrr...bbbbb..',
+  '...bbbbbrryyrr...bbbbb.b.',
+  '..bbbbbbrryrrbbbbbbbb.b..',
+  '..bbbbbbrrrrbbbbbbbb.....',
+  '..bbbbbbbrrbbbbbbbb......',
+  '...bbbbbbbbbbbbbb........',
+  '....bbbbbbbbbbb..........',
+  '......bbbbbbb............',
+  '........k.k.........gg...',
+  '........k.k........ggg...',
+  'kkkkkkkkkkkkkkkkkkkk.....',
+  '...g.........k.....kk....',
+  '..gg........r.r......gg..',
+  '.ggg.......r.r.r.....ggg.',
+  '.gg.........r.r.......gg.',
+  '.............r...........',
+];
+
+export const SUNFLOWER: Motif = [
+  '.........y.........',
+  '.....y..yyy..y.....',
+  '.....yy.yyy.yy.....',
+  '..yy..yyyyyyy..yy..',
+  '...yyyyykkkyyyyy...',
+  '.y..yykk.k.kkyy..y.',
+  '..yyyyk.k.k.kyyyy..',
+  '...yyk.k.k.k.kyy...',
+  '.yyyykk.k.k.kkyyyy.',
+  '...yyk.k.k.k.kyy...',
+  '..yyyyk.k.k.kyyyy..',
+  '.y..yykk.k.kkyy..y.',
+  '...yyyyykkkyyyyy...',
+  '..yy..yyyyyyy..yy..',
+  '.....yy.yyy.yy.....',
+  '.....y...g...y.....',
+  '.ggg.....g.....ggg.',
+  '..gggg...g...gggg..',
+  '...ggggg.g.ggggg...',
+  '.....ggggggggg.....',
+  '.........g.........',
+];
+
+/** A sprig of viburnum. */
+export const SPRIG: Motif = [
+  '........gg...',
+  '.gg....ggg...',
+  '.ggg...gg....',
+  '..ggg.k......',
+  '....kk...ggg.',
+  '.....k.kggggg',
+  '.....kk..gg..',
+  '....k.k......',
+  '...r.r.r.....',
+  '..r.r.r.r....',
+  '...r.r.r.....',
+  '....r.r......',
+  '.....r.......',
+];
+
+/** One repeat of a border. */
+// prettier-ignore
+export const BORDER: Motif = [
+  '..r.....',
+  '.r.r....',
+  'r.y.r.b.',
+  '.r.r....',
+  '..r.....',
+];

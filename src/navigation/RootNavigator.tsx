@@ -1,0 +1,47 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { Loading } from '../components/Loading';
+import { CourseDownload } from '../screens/CourseDownload';
+import { Recovery } from '../screens/Recovery';
+import { useAppSelector } from '../store/hooks';
+import { selectStage } from '../store/stage';
+import { GUEST_ROUTES, LEARNER_ROUTES } from './screens';
+import { TabNavigator } from './TabNavigator';
+
+const Root = createNativeStackNavigator();
+
+export function RootNavigator(): ReactElement {
+  const stage = useAppSelector(selectStage);
+  const onboarded = useAppSelector(state => state.account.onboarded);
+
+  if (stage === 'starting') return <Loading />;
+  if (stage === 'unreadable') return <Recovery />;
+  if (stage === 'no-course') return <CourseDownload />;
+
+  const isGuest = stage === 'guest';
+  return (
+    <Root.Navigator
+      initialRouteName={isGuest ? (onboarded ? 'SignIn' : 'Onboarding') : 'Tabs'}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children, navigation }) => (
+        <ErrorBoundary onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
+          {children}
+        </ErrorBoundary>
+      )}
+    >
+      {!isGuest && <Root.Screen name="Tabs" component={TabNavigator} />}
+      {Object.entries(isGuest ? GUEST_ROUTES : LEARNER_ROUTES).map(
+        ([name, { title, screen, immersive }]) => (
+          <Root.Screen
+            key={name}
+            name={name}
+            component={screen as ComponentType}
+            options={{ title, gestureEnabled: !immersive }}
+          />
+        ),
+      )}
+    </Root.Navigator>
+  );
+}

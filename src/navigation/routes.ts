@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  CourseMap: undefined;
+  Vocabulary: undefined;
+  PracticeHub: undefined;
+  Explore: undefined;
+};
+
+type ById = { id: string };
+
+export type GuestParams = {
+  Onboarding: undefined;
+  SignIn: undefined;
+};
+
+/** The screens that open above the tabs. */
+export type LearnerParams = {
+  Lesson: ById;
+  Progress: undefined;
+  Settings: undefined;
+  WordDetail: ById;
+  GrammarModule: ById;
+  CultureNote: ById;
+};
+
+export type RootParams = GuestParams &
+  LearnerParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
+
+export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads it from here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootParams {}
+  }
+}

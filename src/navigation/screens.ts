@@ -1,0 +1,35 @@
+import { lazyScreen, type LazyScreen } from './lazyScreen';
+import type { GuestParams, LearnerParams, RootParams, ScreenProps } from './routes';
+
+export interface Route<Name extends keyof RootParams> {
+  /** Its address and window title in a browser. */
+  path: string;
+  title: string;
+  screen: LazyScreen<ScreenProps<Name>>;
+  /** A swipe from the edge must not leave a lesson or game. */
+  immersive?: boolean;
+}
+
+export type Routes<Params> = { [Name in keyof Params & keyof RootParams]: Route<Name> };
+
+export const GUEST_ROUTES: Routes<GuestParams> = {
+  Onboarding: {
+    path: 'welcome',
+    title: 'Welcome',
+    screen: lazyScreen(async () => (await import('../screens/Onboarding')).Onboarding),
+  },
+  SignIn: {
+    path: 'sign-in',
+    title: 'Sign in',
+    screen: lazyScreen(async () => (await import('../screens/SignIn')).SignIn),
+  },
+};
+
+export const LEARNER_ROUTES: Partial<Routes<LearnerParams>> = {
+  Lesson: {
+    path: 'lesson/:id',
+    title: 'Lesson',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/Lesson')).LessonPlayer),
+  },
+};

@@ -1,0 +1,25 @@
+import House from 'lucide-react-native/icons/house';
+import Route from 'lucide-react-native/icons/route';
+import type { ComponentType } from 'react';
+
+import type { Glyph } from '../components/Icon';
+import { Home } from '../screens/Home';
+import { lazyScreen } from './lazyScreen';
+import type { TabParams } from './routes';
+
+interface Tab {
+  path: string;
+  title: string;
+  icon: Glyph;
+  screen: ComponentType & { preload?: () => Promise<unknown> };
+}
+
+export const TABS: Partial<Record<keyof TabParams, Tab>> = {
+  Home: { path: '', title: 'Home', icon: House, screen: Home },
+  CourseMap: {
+    path: 'course',
+    title: 'Course',
+    icon: Route,
+    screen: lazyScreen(async () => (await import('../screens/CourseMap')).CourseMap),
+  },
+};

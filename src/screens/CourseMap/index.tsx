@@ -1,0 +1,40 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Screen } from '../../components/Screen';
+import { size, space } from '../../components/theme';
+import { TopBar } from '../../components/TopBar';
+import { useAppSelector } from '../../store/hooks';
+import { selectCurrentUnit } from '../../store/progress/selectors';
+import { LessonStop } from './LessonStop';
+import { selectRows, type LessonRow, type UnitRow } from './rows';
+import { UnitHeading } from './UnitHeading';
+
+const renderRow = ({ item }: { item: UnitRow | LessonRow }) =>
+  item.kind === 'unit' ? <UnitHeading row={item} /> : <LessonStop row={item} />;
+
+export function CourseMap(): ReactElement {
+  const rows = useAppSelector(selectRows);
+  const currentUnit = useAppSelector(selectCurrentUnit);
+  const start = rows.findIndex(row => row.kind === 'unit' && row.unit === currentUnit);
+
+  return (
+    <Screen fixed header={<TopBar kind="tab" title="Course" />}>
+      <FlashList
+        // Opens at the current unit, and again when the learner reaches the next.
+        key={currentUnit?.id}
+        initialScrollIndex={start > 0 ? start : undefined}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={row => row.key}
+        getItemType={row => row.kind}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: size.gutter, paddingBottom: space.xl },
+});

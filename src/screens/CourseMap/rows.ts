@@ -1,0 +1,50 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectOutline } from '../../store/course/slice';
+import { selectLessonStates } from '../../store/progress/selectors';
+import type { Unit } from '../../utils/course/lesson';
+import type { LessonOutline } from '../../utils/course/parts';
+import type { LessonState } from '../../utils/progress/unlocking';
+
+export interface UnitRow {
+  kind: 'unit';
+  key: string;
+  unit: Unit;
+  done: number;
+  locked: boolean;
+}
+
+export interface LessonRow {
+  kind: 'lesson';
+  key: string;
+  lesson: LessonOutline;
+  state: LessonState;
+  /** Its place in the unit, which sets where the path bends. */
+  place: number;
+}
+
+export const selectRows = createSelector(
+  [selectOutline, selectLessonStates],
+  ({ units, lessons }, states) => {
+    const lessonsById = new Map(lessons.map(lesson => [lesson.id, lesson]));
+    return units.flatMap(unit => {
+      const rows = unit.lessonIds
+        .flatMap(id => lessonsById.get(id) ?? [])
+        .map((lesson, place): LessonRow => ({
+          kind: 'lesson',
+          key: `lesson/${lesson.id}`,
+          lesson,
+          place,
+          state: states.get(lesson.id) ?? 'locked',
+        }));
+      const heading: UnitRow = {
+        kind: 'unit',
+        key: `unit/${unit.id}`,
+        unit,
+        done: rows.filter(row => row.state === 'done').length,
+        locked: rows.every(row => row.state === 'locked'),
+      };
+      return [heading, ...rows];
+    });
+  },
+);

@@ -1,0 +1,68 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { PhraseList } from '../../components/audio/PhraseList';
+import { Button } from '../../components/Button';
+import type { RunResult } from '../../components/exercise/ScoredRun';
+import { accuracyStat, Summary } from '../../components/exercise/Summary';
+import { Section } from '../../components/Section';
+import { SPRIG } from '../../components/stitch/patterns';
+import { selectOutline } from '../../store/course/slice';
+import { useAppSelector } from '../../store/hooks';
+import { selectLessonStates } from '../../store/progress/selectors';
+import type { Lesson } from '../../utils/course/lesson';
+import { PASS_ACCURACY, passes } from '../../utils/progress/awards';
+
+export function LessonSummary({
+  lesson,
+  reward,
+  accuracy,
+  restart,
+}: RunResult & { lesson: Lesson }): ReactElement {
+  const navigation = useNavigation();
+  const unit = useAppSelector(selectOutline).units.find(({ id }) => id === lesson.unitId);
+  const isDone = useAppSelector(selectLessonStates).get(lesson.id) === 'done';
+  const passed = passes(accuracy);
+  const words = lesson.cards
+    .flatMap(card => (card.kind === 'words' ? card.words : []))
+    .map(({ note, ...word }) => word);
+  const leave = () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'CourseMap' }));
+
+  const endsUnit = unit?.lessonIds[unit.lessonIds.length - 1] === lesson.id;
+  const wording = passed
+    ? {
+        title: endsUnit ? 'Unit complete' : 'Lesson complete',
+        message: endsUnit ? unit.title : lesson.title,
+      }
+    : {
+        title: 'Nearly there',
+        message: isDone
+          ? 'This lesson stays done. Another go will make it stick.'
+          : `Get ${PASS_ACCURACY * 100}% right first time to open the next lesson. It comes more easily the second time.`,
+      };
+
+  const actions = passed ? (
+    <Button label="Continue" onPress={leave} />
+  ) : (
+    <>
+      <Button label="Try again" onPress={restart} />
+      <Button label="Back to the course" kind="quiet" onPress={leave} />
+    </>
+  );
+
+  return (
+    <Summary
+      {...wording}
+      reward={reward}
+      stat={accuracyStat(accuracy)}
+      picture={passed ? unit?.motif : SPRIG}
+      actions={actions}
+    >
+      {words.length > 0 && (
+        <Section title="New words">
+          <PhraseList phrases={words} />
+        </Section>
+      )}
+    </Summary>
+  );
+}

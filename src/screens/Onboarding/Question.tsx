@@ -1,0 +1,25 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+
+import { StepHeading } from '../../components/exercise/StepHeading';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { onDismissKey } from '../../utils/platform/dismissKey';
+
+interface Props {
+  overline: string;
+  title: string;
+  onBack: () => void;
+  action: ReactNode;
+  children: ReactNode;
+}
+
+export function Question({ overline, title, onBack, action, children }: Props): ReactElement {
+  useFocusEffect(useCallback(() => onDismissKey(onBack), [onBack]));
+  return (
+    <Screen header={<TopBar onBack={onBack} />} footer={action}>
+      <StepHeading overline={overline} title={title} />
+      {children}
+    </Screen>
+  );
+}

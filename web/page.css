@@ -1,0 +1,28 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+/* The theme's ground, for the moment before the app has drawn it. */
+body {
+  overflow: hidden;
+  background: light-dark(#f8f3e8, #13171f);
+}
+
+#root {
+  display: flex;
+}
+
+/* Headings and dialogs take the focus so that reading starts there. They are not controls. */
+[tabindex='-1']:focus {
+  outline: none;
+}
+
+:focus-visible {
+  outline: 3px solid light-dark(#1a4485, #9fc0f7);
+  outline-offset: 1px;
+}
