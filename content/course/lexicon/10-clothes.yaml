@@ -127,7 +127,7 @@ spidnytsia:
   en: [skirt]
   sg: спідни́ця, спідни́ці, спідни́ці, спідни́цю, спідни́цею, спідни́ці, спідни́це
   pl: спідни́ці, спідни́ць, спідни́цям, спідни́ці, спідни́цями, спідни́цях, спідни́ці
-  example: Скі́льки кошту́є ця спідни́ця? = How much is this skirt?
+  example: Скі́льки ко́штує ця спідни́ця? = How much is this skirt?
 prymiriaty:
   uk: примі́ряти
   pos: verb
@@ -206,7 +206,7 @@ kurtka:
   gender: f
   en: [outdoor jacket, anorak]
   sg: ку́ртка, ку́ртки, ку́ртці, ку́ртку, ку́рткою, ку́ртці, ку́ртко
-  pl: куртки́|ку́ртки, курто́к|ку́рток, куртка́м|ку́рткам, куртки́|ку́ртки, куртка́ми|ку́ртками, куртка́х|ку́ртках, куртки́|ку́ртки
+  pl: ку́ртки, ку́рток, ку́рткам, ку́ртки, ку́ртками, ку́ртках, ку́ртки
   example: Де моя́ ку́ртка? = Where is my jacket?
   note: Keep the т, or you will be asking for ку́рка, a chicken.
 shapka:
@@ -297,7 +297,7 @@ prostyi:
   pos: adjective
   en: [simple, plain]
   example: Це ду́же прости́й реце́пт. = This is a very simple recipe.
-  note: The stress про́стий is also standard.
+  note: Stressing the first syllable is also correct.
 takyi:
   uk: таки́й
   pos: pronoun

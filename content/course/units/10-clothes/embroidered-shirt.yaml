@@ -1,0 +1,118 @@
+title: An embroidered shirt
+situation: There is a family birthday in October, and Tom wants a vyshyvanka for it.
+grammar: adjectives
+steps:
+  - words: [vyshyvanka, sorochka, cholovichyi, zhinochyi]
+  - id: 1
+    meaning: Вишива́нка — це украї́нська соро́чка.
+    en: A vyshyvanka is a Ukrainian shirt.
+    wrong:
+      - A vyshyvanka is a Ukrainian skirt.
+      - A vyshyvanka is a Ukrainian hat.
+    why: Соро́чка is any shirt. A вишива́нка is an embroidered one, worn by men and women alike.
+    culture: vyshyvanka
+  - id: 2
+    listen: Де тут жіно́чий о́дяг?
+    en: Where are the women's clothes here?
+    wrong:
+      - Де тут чолові́чий о́дяг?
+      - Де тут жіно́че взуття́?
+    why: Жіно́чий comes from жі́нка, and чолові́чий from чолові́к.
+  - id: 3
+    fill: Це _чолові́ча_ соро́чка?
+    en: Is this a men's shirt?
+    wrong:
+      чолові́чий: Соро́чка is feminine, whoever wears it.
+      чолові́к: Чолові́к is the noun "man". Here you need the adjective.
+    why: The adjective agrees with the word соро́чка, not with the man who wears it.
+  - words: [takyi, prostyi, osoblyvyi]
+  - pattern: One like this
+    text: '**Таки́й** means "like this" or "like that", and has adjective endings: так**а́**, так**е́**, так**і́**. Point and say it, and you can buy anything. Before another adjective it means "so".'
+    examples:
+      - Я хо́чу таку́ вишива́нку. = I want a vyshyvanka like this.
+      - У вас є таки́й шарф? = Do you have a scarf like this?
+      - Вона́ така́ га́рна! = It is so beautiful!
+  - id: 4
+    meaning: Ця соро́чка проста́, а та особли́ва.
+    en: This shirt is plain, and that one is special.
+    wrong:
+      - This shirt is special, and that one is plain.
+      - This shirt is short, and that one is wide.
+    why: Проста́ is plain or simple, and особли́ва is special. Both agree with соро́чка.
+  - id: 5
+    fill: f> Я теж хо́чу _таку́_ вишива́нку.
+    en: I want a vyshyvanka like that too.
+    wrong:
+      така́: Така́ goes with вишива́нка. Here the noun is the object.
+      таки́й: Таки́й is masculine.
+      так: Так means "yes" or "in this way", and cannot describe a noun.
+    why: Така́ changes like any adjective, so with вишива́нку it is таку́.
+    grammar: this-that
+  - words: [odiahaty, tomu-shcho]
+  - dialogue: Flowers or no flowers?
+    lines:
+      - Том> До́брий день! Я шука́ю вишива́нку. Ось таку́. = Hello! I am looking for a vyshyvanka. One like this.
+      - Продавчи́ня> Це жіно́ча. Чолові́чі сорочки́ там. = That is a women's one. The men's shirts are over there.
+      - Том> Ця бі́ла ду́же га́рна. Така́ проста́! = This white one is very beautiful. So simple!
+      - Продавчи́ня> Проста́, але́ особли́ва. Це моя́ робо́та. = Simple, but special. It is my own work.
+      - Том> А коли́ украї́нці одяга́ють вишива́нку? = And when do Ukrainians put on a vyshyvanka?
+      - Продавчи́ня> На весі́лля, на робо́ту — коли́ хо́чуть! = For a wedding, for work, whenever they like!
+      - Том> Беру́, тому́ що в ме́не тепе́р украї́нська роди́на. = I'll take it, because I have a Ukrainian family now.
+  - id: 6
+    say: Беру́, тому́ що в ме́не тепе́р украї́нська роди́на.
+    en: I'll take it, because I have a Ukrainian family now.
+    ask: Why does Tom buy the shirt?
+    right: He has a Ukrainian family now
+    wrong:
+      - He has a Ukrainian job now
+      - It is a present for his family
+    why: Тому́ що brings in the reason, just as бо does. A comma goes before it.
+    grammar: linking
+  - id: 7
+    tiles: <Сього́дні ~ (я) одяга́ю вишива́нку>.
+    en: Today I am putting on a vyshyvanka.
+    also:
+      - Я сього́дні одяга́ю вишива́нку.
+      - (Сього́дні я|Я сього́дні|Сього́дні) вишива́нку одяга́ю.
+    extra: [одяга́юся, вишива́нка]
+    why: When you name the garment, the verb is одяга́ю, without -ся.
+    grammar: accusative
+    culture: vyshyvanka
+  - id: 8
+    tiles: Тому́ що сього́дні особли́вий день.
+    en: Because today is a special day.
+    also:
+      - Тому́ що (сього́дні день особли́вий|день сього́дні особли́вий).
+    extra: [чому́, особли́ва]
+    why: Чому́ asks why, and тому́ що answers. День is masculine.
+    grammar: linking
+  - id: 9
+    dictation: Така́ проста́ соро́чка!
+    en: Such a simple shirt!
+    why: Така́ and проста́ are both feminine, to match соро́чка.
+    grammar: this-that
+  - id: 10
+    type: Яка́ (га́рна|краси́ва|чудо́ва|прекра́сна) вишива́нка!
+    en: What a beautiful vyshyvanka!
+    also:
+      - Така́ (га́рна|краси́ва|чудо́ва) вишива́нка!
+      - Яка́ вишива́нка (га́рна|краси́ва|чудо́ва)!
+    why: Яка́ before an adjective makes an exclamation. This compliment is always welcome.
+    mistakes:
+      Що га́рна вишива́нка: '"What a" is яка́ here, agreeing with вишива́нка.'
+  - id: 11
+    type: (Я) <шука́ю ~ (чолові́чу соро́чку|соро́чку чолові́чу)>.
+    en: I am looking for a men's shirt.
+    why: Шука́ю needs no word for "for". Its object is чолові́чу соро́чку.
+    mistakes:
+      Я шука́ю для чолові́чу соро́чку: Шука́ю already means "I am looking for", so leave out для.
+      Я шука́ю чолові́чий соро́чку: Соро́чка is feminine, so as an object it takes чолові́чу.
+    grammar: accusative
+  - id: 12
+    type: (Я) <хо́чу ~ таки́й (|са́мий|же) (светр|дже́мпер)>.
+    en: I want a jumper like this.
+    also:
+      - (Я) хо́чу (ось таки́й|отаки́й) светр.
+      - (Я) хо́чу (таки́й светр|светр таки́й|светр), як (цей|оце́й).
+    why: The one word таки́й does the work of "like this", and it goes before the noun.
+    grammar: this-that

@@ -1,0 +1,9 @@
+title: Clothes and colours
+summary: Emma and Tom shop for autumn and for an embroidered shirt.
+lessons:
+  - this-one
+  - colours
+  - trying-on
+  - warm-things
+  - embroidered-shirt
+  - clothes-review

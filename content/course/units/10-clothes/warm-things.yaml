@@ -1,0 +1,120 @@
+title: Something warm
+situation: Grandmother has heard that Tom has no hat. Oksana takes him shopping at once.
+grammar: adjectives
+steps:
+  - words: [teplyi, palto, kurtka, shapka]
+  - id: 1
+    meaning: f> Я шука́ю те́пле пальто́.
+    en: I am looking for a warm coat.
+    wrong:
+      - I am looking for a warm hat.
+      - I am looking for a long coat.
+      - I am buying a warm coat.
+    why: Пальто́ is neuter, so те́плий becomes те́пле.
+  - id: 2
+    listen: Це моя́ ку́ртка.
+    en: This is my jacket.
+    wrong:
+      - Це моя́ ку́рка.
+      - Це моя́ ка́ртка.
+      - Це моя́ ша́пка.
+    why: Ку́ртка is an outdoor jacket. Without its т it is a chicken, and with а it is a bank card.
+    grammar: possessives
+  - id: 3
+    fill: У ме́не нема́є _ша́пки_.
+    en: I don't have a hat.
+    wrong:
+      ша́пка: Ша́пка follows є. After нема́є the ending changes.
+      ша́пку: Ша́пку is the object form, as after хо́чу.
+    why: Нема́є takes the genitive, so ша́пка becomes ша́пки.
+    grammar: genitive
+  - words: [sharf, shkarpetka, vzuttia, siryi]
+  - pattern: One or many?
+    text: Socks come in the plural, **шкарпе́тки**, with adjectives in **-і**. But **взуття́**, the word for shoes of every kind, is singular and neuter, so its adjectives end in **-е**. Remember that о́дяг is singular too.
+    examples:
+      - Це те́плі шкарпе́тки. = These are warm socks.
+      - Це те́пле взуття́. = These are warm shoes.
+      - Це те́плий о́дяг. = These are warm clothes.
+  - id: 4
+    meaning: Чий це сі́рий шарф?
+    en: Whose grey scarf is this?
+    wrong:
+      - Whose blue scarf is this?
+      - Whose grey hat is this?
+      - Where is the grey scarf?
+    why: Сі́рий is grey. Take care not to confuse it with си́ній, blue.
+    grammar: possessives
+  - id: 5
+    fill: Де моє́ _нове́_ взуття́?
+    en: Where are my new shoes?
+    wrong:
+      нові́: '"Shoes" is plural in English, but взуття́ is singular.'
+      нова́: Взуття́ ends in -я, but it is neuter, as моє́ shows.
+    why: Взуття́ is neuter and singular, so it takes моє́ and нове́.
+  - dialogue: Grandmother's orders
+    lines:
+      - Окса́на> То́ме, бабу́ся зна́є, що в те́бе нема́є ша́пки. = Tom, Grandma knows that you don't have a hat.
+      - Том> Але́ я з Кана́ди! У ме́не є те́пла ку́ртка. = But I am from Canada! I have a warm jacket.
+      - Окса́на> Без ша́пки не мо́жна. Ось сі́ра ша́пка і шарф. = You can't go without a hat. Here is a grey hat, and a scarf.
+      - Том> До́бре, беру́. А шкарпе́тки? = Fine, I'll take them. What about socks?
+      - Окса́на> Шкарпе́тки купува́ти не тре́ба. = There is no need to buy socks.
+      - Том> Чому́? = Why?
+      - Окса́на> Бабу́ся вже ро́бить для те́бе подару́нок! = Grandma is already making you a present!
+  - id: 6
+    say: f> Шкарпе́тки купува́ти не тре́ба.
+    en: There is no need to buy socks.
+    ask: What can Tom cross off his list?
+    right: Socks
+    wrong:
+      - A scarf
+      - A hat
+      - Shoes
+    why: Шкарпе́тки are socks, and не тре́ба says that there is no need.
+    grammar: modals
+  - id: 7
+    tiles: Тре́ба <купи́ти ~ те́плу ку́ртку>.
+    en: I need to buy a warm jacket.
+    also:
+      - Те́плу ку́ртку тре́ба купи́ти.
+    extra: [те́пла, ку́ртка]
+    why: The jacket is what you buy, so те́пла ку́ртка becomes те́плу ку́ртку.
+    grammar: accusative
+  - id: 8
+    tiles: Скі́льки <ко́штують ~ ці сі́рі шкарпе́тки>?
+    en: How much are these grey socks?
+    also:
+      - Ці сі́рі шкарпе́тки скі́льки ко́штують?
+    extra: [ко́штує, сі́ра, ця]
+    why: Шкарпе́тки is plural, and so are ці, сі́рі and the verb.
+    grammar: plurals
+  - id: 9
+    dictation: Те́плий шарф і ша́пка.
+    en: A warm scarf and a hat.
+    why: Те́плий agrees with шарф, which is masculine.
+  - id: 10
+    type: Це пальто́ ду́же те́пле.
+    en: This coat is very warm.
+    also:
+      - Це ду́же те́пле пальто́.
+    why: Пальто́ is neuter, so "this" is це and "warm" is те́пле.
+    mistakes:
+      Цей пальто́ ду́же те́плий: Nouns in -о are usually neuter, and this one is. It takes це and те́пле.
+    grammar: this-that
+  - id: 11
+    type: Де мої́ шкарпе́тки?
+    en: Where are my socks?
+    also:
+      - Мої́ шкарпе́тки де?
+    why: The plural of шкарпе́тка ends in -и, and "my" with a plural is мої́.
+    mistakes:
+      Де моя́ шкарпе́тки: With a plural, моя́ becomes мої́.
+    grammar: plurals
+  - id: 12
+    type: (Я) <(беру́|візьму́) ~ (|цю) сі́ру ша́пку>.
+    en: I'll take the grey hat.
+    also:
+      - (|Цю) Сі́ру ша́пку я (беру́|візьму́).
+    why: In a shop the present tense беру́ means "I'll take". The hat is its object, сі́ру ша́пку.
+    mistakes:
+      Я беру́ сі́ра ша́пка: What you take is the object, so both words end in -у.
+    grammar: accusative
