@@ -1,0 +1,128 @@
+title: Asking the way
+situation: Emma's phone has died, so she asks a passer-by for the theatre.
+grammar: politeness
+steps:
+  - words: [skazaty, ity, priamo, livoruch, pravoruch]
+  - pattern: Asking and being told
+    text: 'Open with **скажі́ть, будь ла́ска**, "tell me, please". The answer will have **іді́ть**, "go", which is the same polite form in **-іть**. For "I am going" say **я йду**: after a vowel, the і of іти́ becomes й.'
+    examples:
+      - Скажі́ть, будь ла́ска, де метро́? = Could you tell me where the metro is, please?
+      - Іді́ть пря́мо, по́тім ліво́руч. = Go straight on, then left.
+      - Я пра́вильно йду? = Am I going the right way?
+  - id: 1
+    meaning: Іді́ть пря́мо, по́тім право́руч.
+    en: Go straight on, then right.
+    wrong:
+      - Go straight on, then left.
+      - Go right, then straight on.
+      - Go left, then right.
+    why: Пря́мо is straight on and право́руч is to the right. They start alike, so listen to the end.
+  - id: 2
+    listen: Апте́ка ліво́руч.
+    en: The pharmacy is on the left.
+    wrong:
+      - Апте́ка право́руч.
+      - Апте́ка по́руч.
+      - Апте́ка пря́мо.
+    why: Ліво́руч starts with л, as "left" starts with l.
+    grammar: adverbs
+  - id: 3
+    fill: _Скажі́ть_, будь ла́ска, де по́шта?
+    en: Could you tell me where the post office is, please?
+    wrong:
+      Сказа́ти: Сказа́ти is the infinitive, "to say".
+      Іді́ть: Іді́ть tells someone to go.
+    why: Скажі́ть, будь ла́ска is the polite way to begin a question to a stranger.
+    culture: getting-attention
+  - words: [povernuty, nazad, karta, po]
+  - pattern: Along this street
+    text: '**По** means "along" and takes the locative, in which ця becomes **цій**. The polite instruction from поверну́ти is **поверні́ть**, "turn". After тре́ба, use the infinitive.'
+    examples:
+      - Іді́ть по цій ву́лиці. = Go along this street.
+      - Бі́ля ба́нку поверні́ть ліво́руч. = Turn left by the bank.
+      - Тре́ба йти наза́д. = You need to go back.
+  - id: 4
+    meaning: Покажі́ть, будь ла́ска, на ка́рті.
+    en: Please show me on the map.
+    wrong:
+      - Please show me the card.
+      - Please tell me where the map is.
+    why: На ка́рті is "on the map". It is a useful request when the directions come too fast.
+    grammar: locative
+  - id: 5
+    fill: Іді́ть по цій _ву́лиці_.
+    en: Go along this street.
+    wrong:
+      ву́лиця: After по the noun needs the locative.
+      ву́лицю: Ву́лицю is the object form, and does not match цій.
+    why: По takes the locative, so ця ву́лиця becomes цій ву́лиці.
+    grammar: locative
+  - dialogue: A confident walk the wrong way
+    lines:
+      - Е́мма> Перепро́шую! Скажі́ть, будь ла́ска, де теа́тр? Я пра́вильно йду? = Excuse me! Could you tell me where the theatre is? Am I going the right way?
+      - Чолові́к> Ні, тре́ба йти наза́д. = No, you need to go back.
+      - Е́мма> Але́ на ка́рті він тут! = But on the map it is here!
+      - Чолові́к> Це ка́рта Льво́ва. = That is a map of Lviv.
+      - Е́мма> Пра́вда? А теа́тр дале́ко? = Really? And is the theatre far?
+      - Чолові́к> Ні. Іді́ть по цій ву́лиці, а бі́ля це́ркви поверні́ть право́руч. = No. Go along this street, and turn right by the church.
+      - Е́мма> Наза́д, по́тім право́руч. Ду́же дя́кую! = Back, then right. Thank you very much!
+  - id: 6
+    say: Іді́ть по цій ву́лиці, а бі́ля це́ркви поверні́ть право́руч.
+    en: Go along this street, and turn right by the church.
+    ask: What should Emma do at the church?
+    right: Turn right
+    wrong:
+      - Turn left
+      - Go straight on
+      - Go back
+    why: Поверні́ть is "turn", and право́руч gives the direction.
+  - id: 7
+    tiles: Тут тре́ба поверну́ти ліво́руч.
+    en: You need to turn left here.
+    also:
+      - Тре́ба <тут ~ поверну́ти ~ ліво́руч>.
+      - Тут тре́ба ліво́руч поверну́ти.
+      - <Поверну́ти ~ ліво́руч> тре́ба тут.
+    extra: [пря́мо, право́руч]
+    why: After тре́ба comes the infinitive, поверну́ти.
+    grammar: modals
+  - id: 8
+    tiles: Як це сказа́ти украї́нською?
+    en: How do you say this in Ukrainian?
+    also:
+      - Як <сказа́ти ~ це ~ украї́нською>?
+    extra: [скажі́ть, цей]
+    why: Як with an infinitive asks how to do something, with no word for "you".
+    grammar: questions
+  - id: 9
+    dictation: Тре́ба йти наза́д.
+    en: You need to go back.
+    why: After the vowel at the end of тре́ба, іти́ is said and written йти.
+    grammar: euphony
+  - id: 10
+    type: Іді́ть пря́мо.
+    en: Go straight on. (polite)
+    also:
+      - Пря́мо йдіть.
+      - (Ї́дьте|Ру́хайтеся) пря́мо.
+    why: Іді́ть is the polite instruction from іти́.
+    mistakes:
+      Іти́ пря́мо: Іти́ is "to go". To direct someone, say іді́ть.
+  - id: 11
+    type: (Поверні́ть|Зверні́ть|Поверта́йте) (право́руч|напра́во|впра́во).
+    en: Turn right. (polite)
+    also:
+      - (Право́руч|Напра́во) (поверні́ть|зверні́ть).
+    why: Поверні́ть has the same polite ending as іді́ть and скажі́ть.
+    mistakes:
+      Поверні́ть пра́вильно: Пра́вильно is "right" as in correct. The direction is право́руч.
+      Поверні́ть ліво́руч: Ліво́руч is left. Right is право́руч.
+  - id: 12
+    type: (Скажі́ть|Підкажі́ть), будь ла́ска, де (|тут|є) метро́?
+    en: Tell me, please, where is the metro? (polite)
+    also:
+      - Будь ла́ска, (скажі́ть|підкажі́ть) (|мені́), де (|тут|є) метро́?
+      - (Скажі́ть|Підкажі́ть) мені́, будь ла́ска, де (|тут|є) метро́?
+      - Скажі́ть (|мені́), де (|тут|є) метро́, будь ла́ска?
+    why: After скажі́ть, будь ла́ска the question keeps its everyday shape, де метро́.
+    culture: getting-attention
