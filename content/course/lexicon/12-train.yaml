@@ -145,7 +145,7 @@ sereda:
   gender: f
   en: [Wednesday]
   sg: середа́, середи́, середі́, се́реду, середо́ю, середі́, се́редо
-  pl: се́реди, се́ред, середа́м, се́реди, середа́ми, середа́х, се́реди
+  pl: се́реди, се́ред, се́редам, се́реди, се́редами, се́редах, се́реди
   example: За́втра середа́. = Tomorrow is Wednesday.
   note: The stress jumps to the front in у се́реду, on Wednesday.
 chetver:
@@ -153,7 +153,7 @@ chetver:
   pos: noun
   gender: m
   en: [Thursday]
-  sg: четве́р, четверга́, четвергу́|четверго́ві, четве́р, четверго́м, четвергу́, четве́рже
+  sg: четве́р, четверга́, четвергу́|четверго́ві, четве́р, четверго́м, четвергу́, четвергу́
   pl: четверги́, четвергі́в, четверга́м, четверги́, четверга́ми, четверга́х, четверги́
   example: У четве́р я працю́ю вдо́ма. = On Thursday I am working from home.
   note: A г appears before an ending, as in до четверга́.
@@ -206,7 +206,7 @@ kvytok:
   en: [ticket]
   sg: квито́к, квитка́, квитку́|квитко́ві, квито́к, квитко́м, квитку́, квитку́
   pl: квитки́, квиткі́в, квитка́м, квитки́, квитка́ми, квитка́х, квитки́
-  example: Скі́льки кошту́є квито́к? = How much is a ticket?
+  example: Скі́льки ко́штує квито́к? = How much is a ticket?
   note: The о drops out before an ending, as in два квитки́. Do not mix it up with кві́тка, a flower.
 poizd:
   uk: по́їзд
@@ -355,7 +355,7 @@ yizdyty:
   en: [to go regularly (by transport)]
   present: ї́жджу, ї́здиш, ї́здить, ї́здимо, ї́здите, ї́здять
   past: ї́здив, ї́здила, ї́здило, ї́здили
-  imperative: ї́зди, ї́здімо, ї́здіть
+  imperative: їздь, ї́здьмо, ї́здьте
   example: Ви ча́сто ї́здите до Льво́ва? = Do you often go to Lviv?
   note: It is for repeated trips. One trip in one direction is ї́хати.
 khodyty:

@@ -1,0 +1,117 @@
+title: Which day?
+situation: Tom and Oksana compare their week with the timetable.
+grammar: time
+steps:
+  - words: [ponedilok, vivtorok, sereda, chetver, piatnytsia]
+  - id: 1
+    meaning: Сього́дні вівто́рок, а за́втра середа́.
+    en: Today is Tuesday, and tomorrow is Wednesday.
+    wrong:
+      - Today is Monday, and tomorrow is Tuesday.
+      - Today is Wednesday, and tomorrow is Thursday.
+    why: Вівто́рок is Tuesday. Середа́ is the middle of the week, like всере́дині.
+  - id: 2
+    listen: За́втра четве́р.
+    en: Tomorrow is Thursday.
+    wrong:
+      - За́втра п'я́тниця.
+      - За́втра понеді́лок.
+      - За́втра вівто́рок.
+    why: Четве́р is the fourth day, like четве́ртий, since the week starts on Monday.
+  - pattern: On Monday
+    text: '"On" a day is **у** or **в** with the accusative. Masculine days stay as they are, and feminine ones end in **-у** or **-ю**. In у се́реду the stress also jumps to the front.'
+    examples:
+      - У понеді́лок я працю́ю. = I work on Monday.
+      - У се́реду в ме́не уро́к. = I have a lesson on Wednesday.
+      - Ми ї́демо в п'я́тницю. = We are going on Friday.
+  - id: 3
+    fill: У _се́реду_ я ві́льний.
+    en: I am free on Wednesday.
+    wrong:
+      середа́: Середа́ names the day. After у it needs the accusative.
+      четве́р: У четве́р is "on Thursday".
+    why: '"On Wednesday" is у се́реду, with a new ending and a new stress.'
+    grammar: accusative
+  - words: [subota, nedilia, tyzhden, rozklad]
+  - id: 4
+    meaning: f> Я працю́ю весь ти́ждень.
+    en: I am working all week.
+    wrong:
+      - I am working all day.
+      - I am working all Sunday.
+      - I am working on Saturday.
+    why: Ти́ждень is a week. It has день inside it, and is masculine too.
+  - id: 5
+    fill: У _неді́лю_ ми відпочива́ємо.
+    en: On Sunday we rest.
+    wrong:
+      неді́ля: Неді́ля names the day. After у its -я becomes -ю.
+      понеді́лок: Понеді́лок is Monday, the day after неді́ля.
+      ти́ждень: Ти́ждень is a week.
+    why: Неді́ля ends in -я, so "on Sunday" is у неді́лю.
+    grammar: accusative
+  - dialogue: A doctor's week
+    lines:
+      - Том> Ось ро́зклад. Ї́демо до Льво́ва у вівто́рок? = Here is the timetable. Shall we go to Lviv on Tuesday?
+      - Окса́на> Не мо́жу. У вівто́рок і в се́реду я в ліка́рні. = I can't. On Tuesday and Wednesday I am at the hospital.
+      - Том> А в четве́р? = What about Thursday?
+      - Окса́на> Теж. Таки́й у ме́не ти́ждень! = Then too. That is the kind of week I have!
+      - Том> Тоді́ в п'я́тницю вве́чері? = On Friday evening, then?
+      - Окса́на> Так! У субо́ту ми у Льво́ві, а в неді́лю — у бабу́сі. = Yes! On Saturday we are in Lviv, and on Sunday at Grandma's.
+      - Том> Тоді́ в субо́ту я не їм. = Then I am not eating on Saturday.
+  - id: 6
+    say: f> У субо́ту ми у Льво́ві, а в неді́лю — у бабу́сі.
+    en: On Saturday we are in Lviv, and on Sunday at Grandma's.
+    ask: When will they be at Grandma's?
+    right: On Sunday
+    wrong:
+      - On Saturday
+      - On Monday
+      - In a week
+    why: В неді́лю is "on Sunday". У бабу́сі means at her home.
+  - id: 7
+    tiles: <Ми ~ ї́демо ~ до Льво́ва ~ в п'я́тницю>.
+    en: We are going to Lviv on Friday.
+    also:
+      - <Ї́демо ~ до Льво́ва ~ в п'я́тницю>.
+    extra: [п'я́тниця, йдемо́]
+    why: The present tense serves for a fixed plan, as in English. П'я́тниця becomes п'я́тницю after в.
+  - id: 8
+    tiles: Яки́й сього́дні день?
+    en: What day is it today?
+    also:
+      - Сього́дні яки́й день?
+      - Яки́й день сього́дні?
+    extra: [яка́, ти́ждень]
+    why: День is masculine, so the question word is яки́й. The answer needs no у.
+    grammar: questions
+  - id: 9
+    dictation: Ось ро́зклад на ти́ждень.
+    en: Here is the timetable for the week.
+    why: Ро́зклад is stressed on its first syllable. На ти́ждень means "for the week".
+  - id: 10
+    type: (Сього́дні понеді́лок|Понеді́лок сього́дні).
+    en: Today is Monday.
+    why: To name the day, use its dictionary form, with no capital letter.
+    mistakes:
+      Сього́дні в понеді́лок: В понеді́лок is "on Monday". To name the day, leave out в.
+  - id: 11
+    type: Що (ти ро́биш|ро́биш|ви ро́бите|ро́бите) в субо́ту?
+    en: What are you doing on Saturday?
+    also:
+      - (Що ти/Що ви) в субо́ту (ро́биш/ро́бите)?
+      - (Ти/Ви) що <(ро́биш/ро́бите) ~ в субо́ту>?
+      - У субо́ту що (ти ро́биш|ро́биш|ви ро́бите|ро́бите)?
+      - Що (ти роби́тимеш|роби́тимеш|ви роби́тимете|роби́тимете|(ти) бу́деш роби́ти|(ви) бу́дете роби́ти) в субо́ту?
+    why: '"On Saturday" is в субо́ту, with the accusative ending -у.'
+    mistakes:
+      Що ти ро́биш на субо́ту: '"On" a day is в or у, not на.'
+      Що ти ро́биш в субо́та: After в, субо́та becomes субо́ту.
+    grammar: accusative
+  - id: 12
+    type: <У четве́р ~ (я) працю́ю>.
+    en: On Thursday I am working.
+    also:
+      - Я в четве́р працю́ю.
+      - <У четве́р ~ (я) (працюва́тиму|бу́ду працюва́ти)>.
+    why: Четве́р is masculine, so it does not change after у.
