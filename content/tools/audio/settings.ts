@@ -3,6 +3,7 @@ export const SETTINGS = {
   /** Percent of the voice's natural speed. */
   rate: 85,
   episodeRate: 70,
+  sentencePauseSec: 0.35,
   episodePauseSec: 1,
   sampleRate: 24_000,
   /** Constant, so that a clip's size gives its length and seeking is exact. */

@@ -1,6 +1,7 @@
 import { capitalizeSentences } from '../text/readings';
 
-export type Voice = 'anatol' | 'natalia';
+export const VOICES = ['anatol', 'natalia'] as const;
+export type Voice = (typeof VOICES)[number];
 
 export interface Speech {
   text: string;
@@ -15,14 +16,20 @@ export const splitVoice = (line: string, otherwise: Voice = 'anatol'): Speech =>
   voice: WOMAN.test(line) ? 'natalia' : otherwise,
 });
 
-/** What the synthesizer is given. Texts that would sound the same become the same. */
+/**
+ * What the synthesizer is given. Texts that would sound the same become the same: it reads "!" as a
+ * full stop and a dash as a comma.
+ */
 export const toSpoken = (text: string): string =>
   capitalizeSentences(
     text
       .toLowerCase()
       .replace(/["«»“”„]/g, '')
-      .replace(/…/g, '.')
-      .replace(/\s+-\s+|\s*[^\p{L}\p{M}\s'.,!?:;-]+\s*/gu, ' — ')
+      .replace(/\s*[.!?…]+/g, marks => (marks.includes('?') ? '?' : '.'))
+      .replace(/\s*(?:\s-\s|[^\p{L}\p{M}\s'.?-])[^\p{L}.?]*/gu, ', ')
+      .replace(/([.?]),/g, '$1')
       .replace(/\s+/g, ' ')
-      .replace(/^[\s—.]+|[\s—.,:;]+$/g, ''),
+      .replace(/^[\s.,]+|[\s.,]+$/g, ''),
   );
+
+export const splitSentences = (spoken: string): string[] => spoken.split(/(?<=[.?]) /);

@@ -1,0 +1,28 @@
+import { countSyllables, STRESS } from '../../../src/utils/text/script';
+import { findTokens } from '../text/tokens';
+
+/** In RHVoice's labels: the phoneme, and whether its syllable is stressed. */
+const VOWEL_LABEL = /^\S+ \S+ [^-]*-(?:a|e|i|ii|o|u)\+.*\/B:([01])-/gm;
+
+/**
+ * How the synthesizer's phonemes depart from the text's stress marks, if they do. A word of one
+ * syllable may be strong or lean on its neighbour.
+ */
+export function findMisstress(sentence: string, labels: string): string | undefined {
+  const heard = [...labels.matchAll(VOWEL_LABEL)].map(([, stress]) => stress === '1');
+  const words = findTokens(sentence, 'uk').flatMap(({ word }) => word.split('-'));
+  const written = countSyllables(sentence);
+  if (heard.length !== written) {
+    return `It is read with ${heard.length} syllables instead of ${written}.`;
+  }
+
+  for (const word of words) {
+    const syllables = heard.splice(0, countSyllables(word));
+    if (!word.includes(STRESS)) continue;
+    const marked = countSyllables(word.slice(0, word.indexOf(STRESS))) - 1;
+    if (syllables.some((isStressed, index) => isStressed !== (index === marked))) {
+      return `The voice does not stress "${word}" where it is marked.`;
+    }
+  }
+  return undefined;
+}

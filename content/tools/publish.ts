@@ -1,0 +1,93 @@
+import { resolve } from 'node:path';
+
+import type { CompiledCourse } from './compile/course';
+import { digest, listFiles } from './files';
+import { CourseError, type Finding } from './findings';
+import { audioDirOf, COURSE_DIR } from './paths';
+import { fingerprintOf } from './publishing/fingerprint';
+import { type Origin, Shelf } from './publishing/Shelf';
+
+export interface PublishOptions {
+  dataDir: string;
+  sourceDir?: string;
+  now?: Date;
+}
+
+export interface Publication {
+  /** The version being served. */
+  version: number;
+  /** `kept`: the source differs from the live pack, which stays because of `reason`. */
+  status: 'published' | 'unchanged' | 'kept';
+  reason?: string;
+}
+
+type Check = (course: CompiledCourse) => Finding[];
+
+function prepare({ dataDir, sourceDir = COURSE_DIR, now = new Date() }: PublishOptions) {
+  const identity = {
+    source: digest(resolve(sourceDir)),
+    fingerprint: fingerprintOf(sourceDir, now),
+  };
+  return { shelf: new Shelf(dataDir), sourceDir, now, identity };
+}
+
+async function publish(
+  { shelf, sourceDir, now, identity }: ReturnType<typeof prepare>,
+  by: Origin['by'],
+  check?: Check,
+): Promise<Publication> {
+  // Loaded only when needed, so that an up-to-date server starts without it.
+  const { compileCourse } = await import('./compile/course');
+  const course = compileCourse({ sourceDir, now });
+  const findings = check?.(course) ?? course.findings;
+  if (findings.length > 0) throw new CourseError(findings);
+
+  const audioDir = audioDirOf(sourceDir);
+  const made = new Set(listFiles(audioDir));
+  shelf.addClips(
+    audioDir,
+    course.clips.flatMap(({ key }) => (made.has(key) ? key : [])),
+  );
+
+  const content = digest(JSON.stringify({ ...course.pack, publishedAt: undefined }));
+  const { live } = shelf;
+  const isUnchanged = live?.origin.content === content;
+  const version = isUnchanged ? live.version : shelf.nextVersion(now);
+  shelf.recordOrigin(version, { ...identity, by, content });
+  if (!isUnchanged) shelf.switchTo(version, JSON.stringify({ ...course.pack, version }));
+  return { version, status: isUnchanged ? 'unchanged' : 'published' };
+}
+
+/**
+ * Compiles the course and gives it to the server that reads `dataDir`. Throws a CourseError, and
+ * publishes nothing, if the compiler or `check` finds a mistake.
+ */
+export const publishCourse = async (options: PublishOptions & { check?: Check }) =>
+  publish(prepare(options), 'editor', options.check);
+
+/**
+ * For a server that is starting. With nothing to serve, it publishes any course that compiles. It
+ * replaces a live pack only with one that passes the checks that need no development dependency,
+ * and never one that an editor published from elsewhere.
+ */
+export async function publishIfStale(options: PublishOptions): Promise<Publication> {
+  const job = prepare(options);
+  const { live } = job.shelf;
+  if (!live) return publish(job, 'server');
+
+  const { version, origin } = live;
+  if (origin.fingerprint === job.identity.fingerprint) return { version, status: 'unchanged' };
+  if (origin.by !== 'server' && origin.source !== job.identity.source) {
+    const reason =
+      'The course was published from another source. content:publish would replace it.';
+    return { version, status: 'kept', reason };
+  }
+
+  const { checkCourse } = await import('./checks/checkCourse');
+  try {
+    return await publish(job, 'server', course => checkCourse(course).findings);
+  } catch (error) {
+    if (!(error instanceof CourseError)) throw error;
+    return { version, status: 'kept', reason: error.message };
+  }
+}
