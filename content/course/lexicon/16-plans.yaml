@@ -66,7 +66,7 @@ aeroport:
   gender: m
   en: [airport]
   sg: аеропо́рт, аеропо́рту, аеропо́рту|аеропо́ртові, аеропо́рт, аеропо́ртом, аеропорту́|аеропо́рті, аеропо́рте
-  pl: аеропо́рти, аеропо́ртів, аеропо́ртам, аеропо́рти, аеропо́ртами, аеропо́ртах, аеропо́рти
+  pl: аеропорти́, аеропорті́в, аеропорта́м, аеропорти́, аеропорта́ми, аеропорта́х, аеропорти́
   example: Цей авто́бус ї́де в аеропо́рт? = Does this bus go to the airport?
   note: At the airport is в аеропорту́, with the stress on the ending.
 kordon:
@@ -118,7 +118,7 @@ sait:
   pos: noun
   gender: m
   en: [website]
-  sg: сайт, са́йту|са́йта, са́йту|са́йтові, сайт, са́йтом, са́йті, са́йте
+  sg: сайт, са́йту, са́йту|са́йтові, сайт, са́йтом, са́йті, са́йте
   pl: са́йти, са́йтів, са́йтам, са́йти, са́йтами, са́йтах, са́йти
   example: Квитки́ мо́жна купи́ти на са́йті. = You can buy tickets on the website.
 spysok:
@@ -316,13 +316,13 @@ rushnyk:
   example: Ось чи́стий рушни́к. = Here is a clean towel.
   note: Also the long embroidered cloth used at weddings.
 podushka:
-  uk: по́душка
+  uk: поду́шка
   pos: noun
   gender: f
   en: [pillow, cushion]
-  sg: по́душка, по́душки, по́душці, по́душку, по́душкою, по́душці, по́душко
+  sg: поду́шка, поду́шки, поду́шці, поду́шку, поду́шкою, поду́шці, поду́шко
   pl: подушки́, подушо́к, подушка́м, подушки́, подушка́ми, подушка́х, подушки́
-  example: Кіт спить на по́душці. = The cat is sleeping on the pillow.
+  example: Кіт спить на поду́шці. = The cat is sleeping on the pillow.
 mylo:
   uk: ми́ло
   pos: noun

@@ -1,0 +1,111 @@
+title: Have you done it?
+situation: A week before the flight, Oksana takes Tom through his list.
+grammar: aspect
+steps:
+  - words: [spysok, zrobyty, prochytaty, imeil]
+  - pattern: Doing it and getting it done
+    text: >-
+      Most verbs come in pairs. The **imperfective** (роби́ти, чита́ти) is about the activity or a habit.
+      The **perfective** (**з**роби́ти, **про**чита́ти) is about the result, and often just adds a prefix.
+      As with приї́ду, its present-looking forms are the future.
+    examples:
+      - Я чита́в кни́жку. = I was reading a book.
+      - Я прочита́в кни́жку. = I have read the book to the end.
+      - Я зроблю́ це за́втра. = I will get it done tomorrow.
+  - id: 1
+    meaning: f> Я вже прочита́ла твій іме́йл.
+    en: I have already read your email.
+    wrong: [I am still reading your email., I will read your email., I have already read your list.]
+    why: Прочита́ла is the perfective past, so she got to the end of it.
+  - id: 2
+    listen: Я зроблю́ спи́сок.
+    en: I will make a list.
+    wrong: [Я роблю́ спи́сок., Я зроби́в спи́сок.]
+    why: One small з turns роблю́, "I am making", into зроблю́, "I will make".
+  - id: 3
+    fill: Учо́ра я ці́лий ве́чір _чита́в_.
+    en: Yesterday I was reading all evening.
+    wrong:
+      прочита́в: Прочита́в reports a finished book or letter, not how an evening was spent.
+      прочита́ю: Прочита́ю is the future, "I will read".
+    why: Ці́лий ве́чір says how long the activity went on, which calls for the imperfective.
+  - words: [pereviryty, rozdrukuvaty, strakhovyi-polis, vziaty, rich]
+  - pattern: Three more promises
+    text: These three verbs are perfective too. Their futures are **переві́рю**, **роздруку́ю** and the irregular **візьму́, ві́зьмеш**. Взя́ти is the partner of бра́ти, though they look nothing alike.
+    examples:
+      - Я переві́рю адре́су. = I will check the address.
+      - Я роздруку́ю квито́к. = I will print out the ticket.
+      - Ти ві́зьмеш те́плі ре́чі? = Will you take warm things?
+  - dialogue: Tom's list
+    lines:
+      - Окса́на> Ти прочита́в мій іме́йл? Там спи́сок. = Have you read my email? There's a list in it.
+      - Том> Я чита́в його́ годи́ну. Він ду́же до́вгий! = I spent an hour reading it. It's very long!
+      - Окса́на> І що ти вже зроби́в? = And what have you got done so far?
+      - Том> Переві́рив па́спорт і купи́в страхови́й по́ліс. = I have checked my passport and bought an insurance policy.
+      - Окса́на> А квитки́ роздрукува́в? = And have you printed out the tickets?
+      - Том> Ще ні. Роздруку́ю за́втра на робо́ті. = Not yet. I will print them at work tomorrow.
+      - Окса́на> Тре́ба взя́ти те́плі ре́чі. У нас хо́лодно. = You need to take warm things. It's cold here.
+      - Том> Окса́но, я з Кана́ди! Звича́йно, візьму́. = Oksana, I'm from Canada! Of course I will take them.
+  - id: 4
+    say: Я переві́рив па́спорт, а квитки́ роздруку́ю за́втра.
+    en: I have checked my passport, and I will print out the tickets tomorrow.
+    ask: What is still to be done?
+    right: Printing the tickets
+    wrong: [Checking the passport, Buying the tickets]
+    why: Переві́рив is past, so it is done. Роздруку́ю is future.
+  - id: 5
+    fill: Я обов'язко́во _візьму́_ ша́пку.
+    en: I will definitely take a hat.
+    wrong:
+      ві́зьмеш: Ві́зьмеш goes with ти.
+      взяв: Взяв is the past, "took".
+      взя́ти: The infinitive cannot be the main verb here.
+    why: Візьму́ is the я form of взя́ти, and it is future by itself.
+  - id: 6
+    tiles: Тре́ба <роздрукува́ти ~ страхови́й по́ліс>.
+    also:
+      - Страхови́й по́ліс тре́ба роздрукува́ти.
+    en: We need to print out the insurance policy.
+    extra: [роздруку́ю, спи́сок]
+    why: Тре́ба takes an infinitive. It is perfective because this is one job with a result.
+  - id: 7
+    fill: Я ще не _зроби́в_ дома́шнє завда́ння.
+    en: I haven't done my homework yet.
+    wrong:
+      зроблю́: Зроблю́ is the future, "I will do".
+      зроби́ти: The infinitive cannot be the main verb here.
+    why: Ще не with a perfective past says that the result is not there yet.
+  - id: 8
+    tiles: Де мої́ те́плі ре́чі?
+    also:
+      - Мої́ те́плі ре́чі де?
+    en: Where are my warm things?
+    extra: [річ, моя́]
+    why: In the plural the і of річ becomes е, ре́чі.
+    grammar: plurals
+  - id: 9
+    type: (Я) <переві́рю ~ спи́сок>.
+    en: I will check the list.
+    why: One check with a result takes the perfective, переві́рю.
+    mistakes:
+      Я бу́ду переві́рити спи́сок: Переві́рити is perfective. Its future is one word, переві́рю.
+  - id: 10
+    type: (Чи) (ти) <(прочита́в|прочита́ла|чита́в|чита́ла) ~ мій (іме́йл|лист|електро́нний лист)>?
+    also:
+      - (Ти) вже (прочита́в|прочита́ла) мій іме́йл?
+      - (Ти) (прочита́в|прочита́ла) мого́ (іме́йла|листа́)?
+    en: Have you read my email? (informal)
+    why: Ukrainian has no "have read". The perfective past asks whether it is done.
+  - id: 11
+    type: (Я) <зроблю́ ~ це ~ за́втра>.
+    also:
+      - За́втра я <це ~ зроблю́>.
+      - Це я <зроблю́ ~ за́втра>.
+    en: I will get it done tomorrow.
+    why: Зроблю́ promises a result. It has the same л as роблю́.
+    mistakes:
+      Я бу́ду зроби́ти це за́втра: Зроби́ти is perfective and never follows бу́ду. Say зроблю́.
+  - id: 12
+    dictation: Тре́ба взя́ти па́спорт.
+    en: You need to take your passport.
+    why: Взя́ти is perfective because you take it once, for this trip.

@@ -1,0 +1,112 @@
+title: Who with?
+situation: Emma plans an outing for everyone once Tom is back.
+grammar: instrumental
+steps:
+  - words: [pity, ekskursiia, proponuvaty, proty]
+  - id: 1
+    meaning: Я пропону́ю піти́ на екску́рсію.
+    en: I suggest going on a guided tour.
+    wrong: [I have been on a guided tour., I am against going on a guided tour., I suggest going for a drink.]
+    why: Пропону́ю takes an infinitive, and you go на екску́рсію, as you go на робо́ту.
+    grammar: motion
+  - id: 2
+    say: Чудо́ва іде́я, я не про́ти.
+    en: Great idea, I don't mind.
+    ask: What is the speaker's answer?
+    right: Yes, gladly
+    wrong: ["No, thank you", Perhaps another time]
+    why: Не про́ти, "not against", is a friendly way to agree.
+    grammar: negation
+  - pattern: With whom?
+    text: >-
+      When **з** means "with", it takes the instrumental, as in ка́ва з молоко́м.
+      The endings are **-ом** or **-ем** for men, **-ою** or **-єю** for women, and **-ами** or **-ями** in the plural.
+      The pronouns are best learned whole, **зі мно́ю, з тобо́ю, з ним, з не́ю, з на́ми, з ва́ми, з ни́ми**.
+    examples:
+      - З ким ти пі́деш? = Who will you go with?
+      - Я піду́ з То́мом і Софі́єю. = I will go with Tom and Sofiia.
+      - Ми пі́демо з дру́зями. = We will go with friends.
+  - id: 3
+    fill: Я піду́ в кіно́ з _по́другою_.
+    en: I will go to the cinema with a friend.
+    wrong:
+      по́друга: По́друга is the subject form. After з it needs an ending.
+      по́другу: По́другу is the accusative, for a direct object.
+      по́друзі: По́друзі is the dative, "to a friend".
+    why: After з meaning "with", the -а of по́друга becomes -ою.
+  - id: 4
+    tiles: (Ти) <пі́деш ~ зі мно́ю>?
+    en: Will you go with me?
+    extra: [мене́, бу́деш]
+    why: Пі́деш is the future of піти́. Before мно́ю, з grows into зі so that you can say it.
+  - words: [zustritysia, pered, znaiomyi, zmohty]
+  - pattern: Before, and in front of
+    text: >-
+      **Пе́ред** takes the instrumental too, for both place and time. Masculine adjectives end in **-им** in this case.
+      The two new verbs are perfective, so **зустрі́немося** is "we will meet" and **змо́жу, змо́жеш** is "will be able to".
+    examples:
+      - Зустрі́немося пе́ред теа́тром. = We will meet in front of the theatre.
+      - Я змо́жу пе́ред обі́дом. = I can make it before lunch.
+      - Він бу́де зі знайо́мим. = He will be with an acquaintance.
+  - dialogue: An outing
+    lines:
+      - Е́мма> То́ме, пропону́ю піти́ на екску́рсію. Ти змо́жеш у субо́ту? = Tom, I suggest going on a guided tour. Can you make Saturday?
+      - Том> Змо́жу. А Окса́на мо́же піти́ з на́ми? = I can. And can Oksana go with us?
+      - Е́мма> Звича́йно! Я бу́ду із Софі́єю. І зі знайо́мим, якщо́ ти не про́ти. = Of course! I will be with Sofiia. And with an acquaintance, if you don't mind.
+      - Том> Зі знайо́мим? Хто він? = With an acquaintance? Who is he?
+      - Е́мма> Оди́н студе́нт. Ми з ним гра́ємо в ша́хи. Ті́льки в ша́хи! = A student. He and I play chess. Only chess!
+      - Том> Гара́зд, гара́зд. Де ми зустрі́немося? = All right, all right. Where shall we meet?
+      - Е́мма> Пе́ред університе́том, о деся́тій. = In front of the university, at ten.
+  - id: 5
+    say: f> Зустрі́немося пе́ред університе́том о деся́тій.
+    en: We will meet in front of the university at ten.
+    ask: Where will they meet?
+    right: In front of the university
+    wrong: [Inside the university, At the university metro station]
+    why: Пе́ред with a place means "in front of", and університе́т takes -ом.
+  - id: 6
+    listen: На́ша знайо́ма не змо́же піти́.
+    en: Our acquaintance won't be able to go.
+    wrong: [На́ша знайо́ма не мо́же піти́., Наш знайо́мий не змо́же піти́.]
+    why: Знайо́ма is a woman, and змо́же is "will be able to".
+    grammar: future
+  - id: 7
+    fill: Ми бу́демо пи́ти ка́ву пе́ред _екску́рсією_.
+    en: We will be having coffee before the tour.
+    wrong:
+      екску́рсії: Екску́рсії is the form after пі́сля, not after пе́ред.
+      екску́рсію: Екску́рсію is the accusative, as in на екску́рсію.
+    why: Пе́ред takes the instrumental, and nouns in -ія end in -ією.
+  - id: 8
+    tiles: (Я) <хо́чу ~ зустрі́тися ~ з дру́зями>.
+    en: I want to meet up with friends.
+    extra: [дру́зів, зустрі́немося]
+    why: Зустрі́тися takes з and the instrumental, so дру́зі becomes дру́зями.
+  - id: 9
+    fill: Том пої́де в село́ з _Тара́сом_.
+    en: Tom will go to the village with Taras.
+    wrong:
+      Тара́са: Тара́са is the genitive or accusative. "With" needs the instrumental.
+      Тара́сові: Тара́сові is the dative, "to Taras".
+    why: Names change like other nouns, so Тара́с adds -ом.
+  - id: 10
+    type: Де (ми) (зустрі́немося|зустрі́немось)?
+    en: Where shall we meet?
+    why: Зустрі́немося is the perfective future, and its ending already says "we".
+    grammar: future
+  - id: 11
+    type: (Я) <(піду́|пої́ду) ~ з тобо́ю>.
+    en: I will go with you. (informal)
+    why: After з meaning "with", ти becomes тобо́ю.
+    mistakes:
+      Я піду́ з те́бе: З те́бе would be "from you". "With you" is з тобо́ю.
+  - id: 12
+    type: Ви́бачте, (я) <не змо́жу ~ за́втра>.
+    also:
+      - (Ви́бачте|Ви́бач|Перепро́шую|Проба́чте|Проба́ч), (я) <не змо́жу ~ за́втра>.
+      - (Ви́бачте|Ви́бач|Перепро́шую|Проба́чте|Проба́ч), за́втра я не змо́жу.
+    en: Sorry, I won't be able to tomorrow.
+    why: Не змо́жу is the polite, complete way to turn down a date. No second verb is needed.
+    grammar: future
+    mistakes:
+      Ви́бачте, я не бу́ду могти́ за́втра: For "will be able to", Ukrainians use the perfective змо́жу.
