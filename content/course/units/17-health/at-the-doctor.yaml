@@ -1,0 +1,116 @@
+title: At the doctor's
+situation: Oksana will not treat her own boyfriend, so she sends Tom to a colleague.
+grammar: imperative
+steps:
+  - words: [poliklinika, kabinet, sidaty, vidkryty, rot]
+  - id: 1
+    meaning: Ви́бачте, де в поліклі́ніці п'я́тий кабіне́т?
+    en: Excuse me, where is room five in the clinic?
+    wrong: ["Excuse me, where is the fifth floor in the clinic?", "Excuse me, where is room five in the hotel?", "Excuse me, where is the cupboard in the clinic?"]
+    why: Кабіне́т is a doctor's room. In the locative the к of поліклі́ніка becomes ц.
+    grammar: locative
+  - pattern: Asking someone to do something
+    text: >-
+      Take the вони́ form and drop its ending. If a vowel is left, add **-й** for ти and **-йте** for ви.
+      After a consonant, most verbs add **-и** and **-іть**, as in повторі́ть.
+      With будь ла́ска, this **imperative** is perfectly polite.
+    examples:
+      - Сіда́й! Сіда́йте, будь ла́ска. = Sit down! Take a seat, please.
+      - Відкри́йте рот. = Open your mouth.
+      - Скажи́ мені́. Скажі́ть мені́. = Tell me. (informal, then polite)
+  - id: 2
+    listen: Захо́дьте і сіда́йте, будь ла́ска.
+    en: Come in and take a seat, please.
+    wrong: ["Захо́дьте і сні́дайте, будь ла́ска.", "Захо́дьте і слу́хайте, будь ла́ска."]
+    why: Сіда́йте is "sit down". With an н it would be an invitation to breakfast.
+  - id: 3
+    fill: Па́не То́ме, _відкри́йте_ рот.
+    en: Tom, open your mouth. (polite)
+    wrong:
+      відкри́й: Відкри́й is for someone you call ти, and па́не goes with ви.
+      відкри́ли: Відкри́ли is the past.
+    why: The ви imperative is the ти form, відкри́й, with -те added.
+  - id: 4
+    tiles: Ма́мо, сіда́й, будь ла́ска.
+    also:
+      - <Ма́мо ~ сіда́й ~ будь ла́ска>.
+    en: Mum, sit down, please.
+    extra: [ма́му, сіда́єш]
+    why: Your own mother is usually ти, so the imperative ends in -й.
+  - words: [nis, vukho, oko, sertse, kuryty]
+  - pattern: Don't!
+    text: >-
+      To tell someone not to do something, put **не** before an imperfective imperative.
+      Пи́ти has the short imperative **пий, пи́йте**.
+      Notice the plurals **ву́ха**, ears, and **о́чі**, eyes.
+    examples:
+      - Не курі́ть тут, будь ла́ска. = Don't smoke here, please.
+      - Пи́йте чай і відпочива́йте. = Drink tea and rest.
+      - У ме́не боля́ть о́чі й ву́ха. = My eyes and ears hurt.
+  - dialogue: Room five
+    lines:
+      - Лі́кар> Захо́дьте, сіда́йте. Що у вас боли́ть? = Come in, take a seat. What hurts?
+      - Том> Го́рло і тро́хи ву́хо. І в ме́не ка́шель. = My throat, and my ear a little. And I have a cough.
+      - Лі́кар> Так, ніс черво́ний, о́чі теж. Відкри́йте рот і скажі́ть «а». = Yes, your nose is red, and so are your eyes. Open your mouth and say "ah".
+      - Том> А! Це моя́ улю́блена украї́нська бу́ква. = Ah! That is my favourite Ukrainian letter.
+      - Лі́кар> Тепе́р не говорі́ть, я слу́хаю се́рце. До́бре. Ви ку́рите? = Now don't talk, I am listening to your heart. Good. Do you smoke?
+      - Том> Ні, не курю́. = No, I don't smoke.
+      - Лі́кар> Се́рце здоро́ве. Пи́йте бага́то води́ і відпочива́йте. = Your heart is healthy. Drink plenty of water and rest.
+  - id: 5
+    say: Не говорі́ть, я слу́хаю се́рце.
+    en: Don't talk, I am listening to your heart.
+    ask: What does the doctor want Tom to do?
+    right: Keep quiet
+    wrong: [Speak up, Listen carefully]
+    why: Не with the imperative говорі́ть means "don't talk".
+  - id: 6
+    meaning: У вас черво́ні о́чі й ніс.
+    en: Your eyes and nose are red.
+    wrong: [Your ears and nose are red., Your eyes and mouth are red., Your eyes and nose hurt.]
+    why: О́чі is the irregular plural of о́ко.
+    grammar: plurals
+  - id: 7
+    fill: Не _курі́ть_ у поліклі́ніці.
+    en: Don't smoke in the clinic. (polite)
+    wrong:
+      ку́рите: Ку́рите is a statement, "you smoke".
+      кури́: Кури́ is for someone you call ти.
+    why: The stem кур- ends in a consonant, so the ви imperative takes -іть.
+  - id: 8
+    tiles: У ме́не <боли́ть ~ ву́хо>.
+    also:
+      - Ву́хо <в ме́не ~ боли́ть>.
+      - Боли́ть <у ме́не ~ ву́хо>.
+    en: My ear hurts.
+    extra: [о́ко, боля́ть]
+    why: Ву́хо is one ear, so the verb is the singular боли́ть.
+    grammar: having
+  - id: 9
+    fill: _Пи́йте_ те́плий чай з лимо́ном.
+    en: Drink warm tea with lemon. (polite)
+    wrong:
+      П'єте́: П'єте́ is a statement, "you drink".
+      Пий: Пий is for someone you call ти.
+    why: Пи́йте is the ви imperative of пи́ти.
+  - id: 10
+    type: Сіда́йте, будь ла́ска.
+    also:
+      - <(Сіда́йте|Ся́дьте|Прися́дьте) ~ (будь ла́ска|про́шу)>.
+    en: Take a seat, please. (polite)
+    why: Сіда́йте is the usual invitation to sit, from a doctor or a host.
+    mistakes:
+      Сіда́єте, будь ла́ска: Сіда́єте says that you are sitting down. The request ends in -йте.
+  - id: 11
+    type: (Відкри́йте|Розтулі́ть|Розкри́йте) (рот|ро́та), будь ла́ска.
+    also:
+      - Будь ла́ска, (відкри́йте|розтулі́ть|розкри́йте) (|свій) рот.
+      - Будь ла́ска, (відкри́йте|розтулі́ть) ро́та.
+      - (Відкри́йте|Розтулі́ть), будь ла́ска, (рот|ро́та).
+      - Відкри́йте (свій|ваш) рот, будь ла́ска.
+    en: Open your mouth, please. (polite)
+    why: It is obvious whose mouth it is, so Ukrainian leaves out "your".
+  - id: 12
+    type: (Я) не (курю́|палю́).
+    en: I don't smoke.
+    why: In курю́ the stress is on the ending. In ку́риш and ку́рите it moves back.
+    grammar: second-conjugation

@@ -1,0 +1,124 @@
+title: At the pharmacy
+situation: Tom stops at the pharmacy for cough medicine, and for something that was not on his list.
+grammar: imperative
+steps:
+  - words: [farmatsevt, liky, tabletka, vid, alerhiia]
+  - pattern: Medicine from a cough
+    text: >-
+      **Від** means "from" and takes the genitive. Medicine is not "for" an illness but "from" it, because it takes the illness away.
+      An allergy is **на** something, with the accusative.
+    examples:
+      - У вас є лі́ки від ка́шлю? = Do you have any medicine for a cough?
+      - Да́йте, будь ла́ска, щось від алергі́ї. = Please give me something for an allergy.
+      - У ме́не алергі́я на мед. = I am allergic to honey.
+  - id: 1
+    meaning: Фармаце́вт дав мені́ табле́тки від ка́шлю.
+    en: The pharmacist gave me some cough pills.
+    wrong: [The pharmacist will give me some cough pills., I gave the pharmacist some cough pills., The pharmacist's pills gave me a cough.]
+    why: Табле́тки від ка́шлю are pills against a cough, and мені́ shows who got them.
+    grammar: genitive
+  - id: 2
+    fill: У вас є щось від _алергі́ї_?
+    en: Do you have anything for an allergy?
+    wrong:
+      алергі́я: Від needs the genitive, not the dictionary form.
+      алергі́ю: Алергі́ю is the accusative.
+    why: Від takes the genitive, in which -ія becomes -ії.
+    grammar: genitive
+  - id: 3
+    tiles: У ме́не алергі́я на ри́бу.
+    also:
+      - <У ме́не ~ на ри́бу> алергі́я.
+    en: I am allergic to fish.
+    extra: [від, ри́ба]
+    why: You "have an allergy on" something, and на here takes the accusative ри́бу.
+    grammar: having
+  - words: [pryimaty, raz, oduzhuvaty]
+  - pattern: How many times a day?
+    text: >-
+      Count times like other things, **оди́н раз, два ра́зи, п'ять разі́в**, and add **на день** for "a day".
+      Something to be done again and again takes an imperfective imperative, such as прийма́**йте**.
+    examples:
+      - Прийма́йте лі́ки три ра́зи на день. = Take the medicine three times a day.
+      - Оду́жуй! Оду́жуйте! = Get well soon! (informal, then polite)
+  - id: 4
+    say: Прийма́йте одну́ табле́тку два ра́зи на день.
+    en: Take one pill twice a day.
+    ask: What is the dose?
+    right: One pill, twice a day
+    wrong: ["Two pills, once a day", One pill every two days]
+    why: Одну́ табле́тку is how much, and два ра́зи на день is how often.
+  - id: 5
+    fill: Ці лі́ки тре́ба прийма́ти оди́н _раз_ на день.
+    en: You need to take this medicine once a day.
+    wrong:
+      час: Час is time that passes. An occasion is раз.
+      разі́в: Разі́в follows five and above.
+    why: After оди́н the noun keeps its dictionary form.
+    grammar: numbers
+  - words: [zubna-pasta, zubna-shchitka]
+  - dialogue: At the counter
+    lines:
+      - Том> До́брий день! Да́йте, будь ла́ска, щось від ка́шлю. = Hello! Please give me something for a cough.
+      - Фармаце́вт> У вас є алергі́я на лі́ки? = Are you allergic to any medicines?
+      - Том> Ні, ті́льки на коті́в. = No, only to cats.
+      - Фармаце́вт> Тоді́ візьмі́ть ці табле́тки. Прийма́йте одну́ три ра́зи на день. = Then have these pills. Take one three times a day.
+      - Том> Дя́кую. І ще зубну́ щі́тку та зубну́ па́сту. Їх не було́ в спи́ску. = Thank you. And a toothbrush and toothpaste as well. They weren't on the list.
+      - Фармаце́вт> Дві́сті со́рок гри́вень. Оду́жуйте! = Two hundred and forty hryvnias. Get well soon!
+  - id: 6
+    listen: Я забу́в зубну́ щі́тку.
+    en: I have forgotten my toothbrush.
+    wrong: [Я забу́в зубну́ па́сту., Я купи́в зубну́ щі́тку.]
+    why: Both words of зубна́ щі́тка end in -у as the object.
+    grammar: accusative
+  - id: 7
+    tiles: Да́йте, будь ла́ска, зубну́ па́сту.
+    also:
+      - <Да́йте зубну́ па́сту ~ будь ла́ска>.
+      - Зубну́ па́сту <да́йте ~ будь ла́ска>.
+      - Зубну́ па́сту, будь ла́ска.
+    en: Please give me some toothpaste. (polite)
+    extra: [зубна́, щі́тку]
+    why: Да́йте, будь ла́ска is the normal way to ask at a counter, and "me" is understood.
+  - id: 8
+    fill: Тара́се, не _прийма́й_ ці табле́тки!
+    en: Taras, don't take these pills! (informal)
+    wrong:
+      прийма́єш: Прийма́єш is a statement, "you take".
+      прийма́йте: Прийма́йте is for ви.
+    why: For ти the imperative ends in -й, and не turns it into "don't".
+  - id: 9
+    type: (Чи) у вас є (лі́ки|щось) (від|про́ти) ка́шлю?
+    also:
+      - (Чи) <у (вас|те́бе) ~ є> (|які́сь) лі́ки (від|про́ти) ка́шлю?
+      - (Чи) (ви) ма́єте (|які́сь) лі́ки (від|про́ти) ка́шлю?
+      - (Чи) є (у вас) щось від ка́шлю?
+      - (Чи) (ви) ма́єте щось від ка́шлю?
+      - Лі́ки від ка́шлю (у вас) є?
+    en: Do you have any cough medicine? (polite)
+    why: It is medicine "from" a cough, and ка́шель loses its е in the genitive ка́шлю.
+    grammar: genitive
+    mistakes:
+      У вас є лі́ки для ка́шлю: Для would mean for the cough's benefit. Medicine against it is від ка́шлю.
+  - id: 10
+    type: Як (|мені́|тре́ба) (прийма́ти|пи́ти|вжива́ти) ці (табле́тки|пігу́лки)?
+    also:
+      - Як (|мені́) ці (табле́тки|пігу́лки) (прийма́ти|пи́ти)?
+      - Ці табле́тки як прийма́ти?
+    en: How do I take these pills?
+    why: Як with an infinitive asks "how should I", with no need for я.
+    grammar: modals
+    mistakes:
+      Як бра́ти ці табле́тки: Бра́ти is to pick something up. Taking medicine is прийма́ти.
+  - id: 11
+    type: Бабу́сю, (оду́жуй|оду́жуйте)!
+    also:
+      - <(Бабу́сю|Ба́бцю) ~ (оду́жуй|оду́жуйте|виду́жуй|виду́жуйте)>!
+      - <Бабу́сю ~ <(оду́жуй|оду́жуйте) ~ (шви́дше|скорі́ше|шви́дко|ско́ро)>>!
+    en: Grandma, get well soon!
+    why: One imperative says it all, оду́жуй if you call her ти and оду́жуйте if ви.
+  - id: 12
+    dictation: Де моя́ зубна́ щі́тка?
+    en: Where is my toothbrush?
+    why: Зубна́ comes from зуб, a tooth, and agrees with the feminine щі́тка.
+    grammar: adjectives

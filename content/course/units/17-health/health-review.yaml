@@ -1,0 +1,137 @@
+title: "Review: get well soon"
+situation: Grandma Hanna has heard that Tom is ill. She rings for a full report and a second opinion.
+grammar: imperative
+review: true
+steps:
+  - dialogue: What the doctor said
+    lines:
+      - Га́нна> То́ме, Іри́на ка́же, що ти хво́рий! Як ти почува́єшся? = Tom, Iryna says you are ill! How are you feeling?
+      - Том> Уже́ кра́ще, па́ні Га́нно. У субо́ту ду́же болі́ла голова́, а тепе́р ті́льки го́рло. = Better now, Hanna. On Saturday my head hurt a lot, but now it's only my throat.
+      - Га́нна> А температу́ра є? Мо́же, ви́кликати швидку́? = Do you have a temperature? Should we call an ambulance?
+      - Том> Не тре́ба! Я був у поліклі́ніці. Лі́кар сказа́в, що се́рце здоро́ве. = There's no need! I have been to the clinic. The doctor said that my heart is healthy.
+      - Га́нна> А лі́ки ти прийма́єш? = And are you taking any medicine?
+      - Том> Так, табле́тки від ка́шлю, три ра́зи на день. = Yes, cough pills, three times a day.
+  - id: 1
+    say: У субо́ту ду́же болі́ла голова́, а тепе́р боли́ть ті́льки го́рло.
+    en: On Saturday my head hurt a lot, but now only my throat hurts.
+    ask: What still hurts?
+    right: His throat
+    wrong: [His head, His head and his throat]
+    why: Болі́ла is past and agrees with голова́. The present боли́ть goes with го́рло.
+    grammar: having
+  - id: 2
+    meaning: Лі́кар сказа́в, що се́рце здоро́ве.
+    en: The doctor said that my heart is healthy.
+    wrong: [The doctor said that my back is healthy., The doctor asked whether my heart hurts., The doctor said that I have a kind heart.]
+    why: Се́рце is neuter, so the adjective is здоро́ве.
+    grammar: adjectives
+  - id: 3
+    listen: f> Мо́же, ви́кликати швидку́?
+    en: Should we call an ambulance?
+    wrong: ["Мо́же, ви́кликати полі́цію?", "Мо́же, ви́кликати таксі́?"]
+    why: Швидку́ is short for швидку́ допомо́гу.
+    grammar: modals
+  - id: 4
+    fill: Я прийма́ю табле́тки _від_ ка́шлю.
+    en: I am taking pills for my cough.
+    wrong:
+      для: Для means for someone's benefit.
+      на: На goes with an allergy, алергі́я на мед.
+    why: Medicine is "from" the trouble that it cures.
+    grammar: genitive
+  - id: 5
+    fill: Учо́ра в ме́не _болі́в_ живі́т.
+    en: Yesterday I had a stomach ache.
+    wrong:
+      болі́ла: Болі́ла goes with a feminine noun such as голова́.
+      боли́ть: Боли́ть is the present.
+    why: The past agrees with the part that hurt. Живі́т is masculine, whoever is speaking.
+    grammar: past
+  - id: 6
+    tiles: Прийма́йте <лі́ки ~ три ра́зи на день>.
+    also:
+      - <Лі́ки ~ три ра́зи на день> прийма́йте.
+      - Лі́ки прийма́йте три ра́зи на день.
+      - Три ра́зи на день прийма́йте лі́ки.
+    en: Take the medicine three times a day. (polite)
+    extra: [разі́в, прийма́й]
+    why: After два, три and чоти́ри the form is ра́зи.
+  - id: 7
+    type: У ме́не <боли́ть ~ го́рло>.
+    also:
+      - (|Мені́) <боли́ть ~ го́рло>.
+      - Го́рло в ме́не боли́ть.
+      - У ме́не (хво́ре го́рло|біль у го́рлі).
+    en: I have a sore throat.
+    why: У ме́не names the sufferer, and го́рло is the subject of боли́ть.
+    grammar: having
+  - dialogue: What Grandma says
+    lines:
+      - Га́нна> Табле́тки — це до́бре. А тепе́р слу́хай мене́. Пий гаря́че молоко́ з ме́дом і ма́слом. = Pills are fine. And now listen to me. Drink hot milk with honey and butter.
+      - Том> З ма́слом? Мо́же, у ме́не алергі́я на ма́сло... = With butter? Maybe I'm allergic to butter...
+      - Га́нна> Нема́є в те́бе алергі́ї. І не ходи́ без ша́пки! А вночі́ у вас була́ триво́га? = You have no allergy. And don't go about without a hat! Did you have an alert in the night?
+      - Том> Була́, але́ ми сиді́ли в укритті́. Не хвилю́йтеся, ми в безпе́ці. = We did, but we sat in the shelter. Don't worry, we are safe.
+      - Га́нна> Оду́жуй, дити́но. І бережи́ Окса́ну. = Get well soon, my child. And take care of Oksana.
+      - Том> Обов'язко́во. І ви бережі́ть себе́! = I certainly will. And you take care of yourself!
+  - id: 8
+    say: f> Пий гаря́че молоко́ з ме́дом і ма́слом.
+    en: Drink hot milk with honey and butter.
+    ask: What is Grandma's remedy?
+    right: Hot milk with honey and butter
+    wrong: [Hot tea with honey and lemon, Cold milk with bread and butter]
+    why: Пий is the ти imperative of пи́ти, and з puts мед and ма́сло into the instrumental.
+  - id: 9
+    meaning: Уночі́ була́ триво́га, і ми сиді́ли в укритті́.
+    en: There was an alert in the night, and we sat in the shelter.
+    wrong: ["There was an alert in the night, and we sat on the stairs.", "There was no power in the night, and we sat in the shelter."]
+    why: В укритті́ is the locative, for being in the shelter.
+    grammar: locative
+    culture: air-alerts
+  - id: 10
+    fill: f> То́ме, не _ходи́_ без ша́пки!
+    en: Tom, don't go about without a hat! (informal)
+    wrong:
+      хо́диш: Хо́диш is a statement, "you go".
+      ході́ть: Ході́ть is for ви.
+      ході́мо: Ході́мо means "let's go".
+    why: After a consonant, the ти imperative ends in -и.
+  - id: 11
+    tiles: <Ході́мо ~ в поліклі́ніку ~ ра́зом>.
+    en: Let's go to the clinic together.
+    extra: [поліклі́ніці, іді́ть]
+    why: Ході́мо is "let's go", and the place you are heading for is in the accusative.
+  - id: 12
+    tiles: Не хвилю́йтеся, (я) вже оду́жую.
+    also:
+      - (Я) вже оду́жую, не хвилю́йтеся.
+      - Не хвилю́йтеся, (я) оду́жую вже.
+    en: Don't worry, I am already getting better. (polite)
+    extra: [оду́жуйте, хвилю́юся]
+    why: Хвилю́йтеся is an imperative, while оду́жую is the plain я form.
+  - id: 13
+    type: У ме́не алергі́я на мед.
+    also:
+      - У ме́не є алергі́я на мед.
+      - <У ме́не ~ на мед> алергі́я.
+      - (Я) ма́ю алергі́ю на мед.
+    en: I am allergic to honey.
+    why: Алергі́я takes на with the accusative, which leaves мед unchanged.
+    grammar: having
+    mistakes:
+      У ме́не алергі́я від ме́ду: Від goes with medicine. An allergy to something is на.
+  - id: 14
+    type: (Ви́кличте|Покли́чте) лі́каря, будь ла́ска.
+    also:
+      - <(Ви́кличте|Покли́чте|Виклика́йте) (лі́каря|лі́карку) ~ будь ла́ска>.
+      - (Ви́кличте|Покли́чте), будь ла́ска, (лі́каря|лі́карку).
+      - <(Подзвоні́ть|Зателефону́йте) (лі́карю|лі́кареві|лі́карці) ~ будь ла́ска>.
+    en: Call a doctor, please. (polite)
+    why: A doctor is a person, so as the object лі́кар becomes лі́каря.
+    mistakes:
+      Ви́кличте лі́кар, будь ла́ска: A masculine noun for a person changes as the object, so it is лі́каря.
+  - id: 15
+    type: Бережи́ себе́!
+    also:
+      - (Подба́й|Дбай) про се́бе!
+    en: Take care of yourself! (informal)
+    why: Бережи́ is the ти imperative, and себе́ is the same for everyone.

@@ -1,0 +1,9 @@
+title: Health and safety
+summary: Tom falls ill in Kyiv. Say what hurts, follow a doctor and a pharmacist, call for help, and know what to do in an air alert.
+lessons:
+  - it-hurts
+  - at-the-doctor
+  - at-the-pharmacy
+  - call-for-help
+  - air-alert
+  - health-review
