@@ -1,0 +1,114 @@
+title: Christmas Eve
+situation: In Grandma's village the family waits for the first star, and then sits down to the Holy Supper.
+grammar: wishes
+steps:
+  - words: [rizdvo, sviato, sviatvechir, khrystos-narodyvsia, slavimo-yoho]
+  - pattern: With the holiday!
+    text: >-
+      To greet someone on any holiday, say **з** and its name in the instrumental, as in з днем наро́дження.
+      Віта́ю can go in front, or be left out.
+      At Christmas many families also use a greeting with a fixed reply.
+    examples:
+      - З Різдво́м! = Merry Christmas!
+      - Віта́ю вас зі свя́том! = Happy holiday to you!
+      - Христо́с народи́вся! Славі́мо Його́! = Christ is born! Let us praise Him!
+  - id: 1
+    meaning: Сього́дні Святве́чір, а за́втра Різдво́.
+    en: Today is Christmas Eve, and tomorrow is Christmas.
+    wrong: ["Today is Christmas, and yesterday was Christmas Eve.", "Today is a holiday, and tomorrow is a birthday."]
+    why: Святве́чір is the "holy evening" before Різдво́.
+    grammar: no-to-be
+  - id: 2
+    say: Христо́с народи́вся!
+    en: Christ is born!
+    ask: What is the traditional reply?
+    right: Славі́мо Його́!
+    wrong: [З днем наро́дження!, Ласка́во про́симо!]
+    why: The reply is always Славі́мо Його́, "Let us praise Him".
+    culture: christmas
+  - id: 3
+    fill: Віта́ю вас із _Різдво́м_!
+    en: Merry Christmas to you!
+    wrong:
+      Різдво́: After з the holiday needs the instrumental.
+      Різдва́: Різдва́ is the genitive, as in пі́сля Різдва́.
+    why: You greet someone "with" Christmas, so Різдво́ ends in -ом.
+  - id: 4
+    tiles: (Я) <віта́ю ~ тебе́> зі свя́том!
+    also:
+      - Зі свя́том (тебе́)!
+      - Віта́ю зі свя́том (тебе́)!
+      - Зі свя́том тебе́ віта́ю!
+    en: Happy holiday to you! (informal)
+    extra: [тобі́, свя́то]
+    why: Віта́ю takes a direct object, тебе́. Before св-, з grows into зі.
+  - words: [sviatyi, kutia, svichka, tradytsiia, holovnyi]
+  - id: 5
+    meaning: Кутя́ — це головна́ стра́ва на Святі́й вече́рі.
+    en: Kutia is the main dish at the Holy Supper.
+    wrong: [Kutia is the sweetest dish at the Holy Supper., Kutia is the first dish at Christmas breakfast.]
+    why: Свята́ вече́ря is the Christmas Eve meal, and головна́ comes from голова́, head.
+    grammar: adjectives
+  - dialogue: The first star
+    lines:
+      - Том> Па́ні Га́нно, чому́ ми не сіда́ємо? Усе́ вже на столі́. = Hanna, why aren't we sitting down? Everything is already on the table.
+      - Га́нна> Чека́ємо на пе́ршу зі́рку. Така́ тради́ція на Святве́чір. = We are waiting for the first star. That is the tradition on Christmas Eve.
+      - О́ля> Бабу́сю, я ба́чу зі́рку! Чи це не зі́рка? = Grandma, I can see a star! Or isn't that a star?
+      - Петро́> Зі́рка, зі́рка, бо я голо́дний. Ось сві́чка, сіда́йте. Христо́с народи́вся! = It's a star all right, because I am hungry. Here is the candle, sit down. Christ is born!
+      - Том> Славі́мо Його́! Скі́льки тут страв? = Let us praise Him! How many dishes are there?
+      - Га́нна> Двана́дцять, і всі без м'я́са. Це Свята́ вече́ря. Споча́тку кутя́, вона́ головна́. = Twelve, and all without meat. This is the Holy Supper. Kutia first, it is the main one.
+      - Том> Ду́же сма́чно! Зі свя́том вас! = It's delicious! Happy holiday to you!
+  - id: 6
+    say: f> Чека́ємо на пе́ршу зі́рку, така́ тради́ція.
+    en: We are waiting for the first star, that is the tradition.
+    ask: Why has supper not begun?
+    right: No star has appeared yet
+    wrong: [The first guest has not come, The candle is not lit]
+    why: Чека́ємо на takes the accusative, пе́ршу зі́рку.
+    grammar: accusative
+    culture: christmas
+  - id: 7
+    listen: На столі́ стої́ть сві́чка.
+    en: There is a candle on the table.
+    wrong: [На столі́ стої́ть скля́нка., На столі́ стоя́ть свічки́.]
+    why: A candle "stands" on the table. In the plural the stress moves, свічки́.
+    grammar: locative
+  - id: 8
+    fill: Бабу́ся готу́є _кутю́_ з ме́дом.
+    en: Grandma is making kutia with honey.
+    wrong:
+      кутя́: Кутя́ is the subject form, and here it is being made.
+      куте́ю: Куте́ю is the instrumental, as in з куте́ю.
+    why: Кутя́ is the object, so -я becomes -ю.
+    grammar: accusative
+  - id: 9
+    tiles: Це на́ша головна́ тради́ція.
+    also:
+      - Це головна́ на́ша тради́ція.
+    en: This is our main tradition.
+    extra: [головни́й, наш]
+    why: Тради́ція is feminine, so на́ша and головна́ both end in -а.
+    grammar: adjectives
+  - id: 10
+    type: З Різдво́м!
+    also:
+      - (|Віта́ю|Віта́ю вас|Віта́ю тебе́|Віта́ємо) з Різдво́м (|Христо́вим)!
+      - З Різдво́м (вас|тебе́)!
+      - (Весе́лого|Щасли́вого) Різдва́!
+    en: Merry Christmas!
+    why: The shortest Christmas greeting is just "with Christmas", in the instrumental.
+    mistakes:
+      З Різдво́: After з the holiday takes the instrumental, Різдво́м.
+  - id: 11
+    type: Різдво́ — (|це) моє́ (улю́блене|найулю́бленіше) свя́то.
+    also:
+      - Моє́ (улю́блене|найулю́бленіше) свя́то — (|це) Різдво́.
+    en: Christmas is my favourite holiday.
+    why: Свя́то is neuter, so it takes моє́ and улю́блене.
+    grammar: adjectives
+    mistakes:
+      Різдво́ — мій улю́блений свя́то: Свя́то is neuter, so it is моє́ улю́блене.
+  - id: 12
+    dictation: Христо́с народи́вся!
+    en: Christ is born!
+    why: This is the greeting from Christmas Eve onwards. Народи́вся is the past of народи́тися.

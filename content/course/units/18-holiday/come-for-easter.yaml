@@ -1,0 +1,122 @@
+title: Come for Easter
+situation: The tree is still up, but Grandma is already on the phone about the next holiday.
+grammar: imperative
+steps:
+  - words: [velykden, pryizhdzhaty, paska, pysanka, koshyk]
+  - pattern: Do come!
+    text: >-
+      A warm invitation uses the imperfective imperative, as in захо́дьте and сіда́йте.
+      So your host says **приїжджа́й** or **приїжджа́йте**.
+      Your promise is about one visit, so you answer with the perfective **приї́ду**.
+    examples:
+      - Приїжджа́йте до нас на Вели́кдень! = Come to us for Easter!
+      - Дя́кую, я обов'язко́во приї́ду. = Thank you, I will definitely come.
+      - Ді́ти ча́сто приїжджа́ють у село́. = The children often come to the village.
+  - id: 1
+    meaning: f> Приїжджа́й до нас на Вели́кдень!
+    en: Come to us for Easter!
+    wrong: [Come to us for Christmas!, We will come to you for Easter!, Come to us for the whole day!]
+    why: Вели́кдень, the "great day", is Easter, and приїжджа́й is an invitation to ти.
+  - id: 2
+    listen: У ко́шику па́ска і писанки́.
+    en: There is Easter bread in the basket, and decorated eggs.
+    wrong: [У ко́шику па́ска і ковбаса́., У ко́шику паски́ і пи́санка.]
+    why: Both nouns move their stress to the ending in the plural, паски́ and писанки́.
+    grammar: plurals
+  - id: 3
+    fill: Марі́я _приїжджа́є_ до бабу́сі ко́жного мі́сяця.
+    en: Mariia comes to see Grandma every month.
+    wrong:
+      приї́де: Приї́де is one future visit.
+      приїжджа́й: Приїжджа́й is an invitation, "do come".
+    why: A habit takes the imperfective. Ко́жного мі́сяця is in the genitive, like насту́пного мі́сяця.
+    grammar: aspect
+  - id: 4
+    tiles: <Покладі́ть ~ па́ску ~ в ко́шик>.
+    en: Put the Easter bread in the basket. (polite)
+    extra: [па́ска, ко́шику]
+    why: Покладі́ть is the ви imperative of покла́сти. The bread moves into the basket, so в takes the accusative.
+  - words: [khrystos-voskres, voistynu-voskres, boh]
+  - pattern: The Easter greeting
+    text: >-
+      At Easter this pair of phrases takes the place of hello.
+      You will also hear **Бог** in everyday phrases, from believers and others alike.
+    examples:
+      - Христо́с воскре́с! Воі́стину воскре́с! = Christ is risen! He is risen indeed!
+      - Якщо́ Бог дасть. = God willing.
+      - Хай Бог вас береже́! = May God keep you!
+  - id: 5
+    say: Христо́с воскре́с!
+    en: Christ is risen!
+    ask: What is the traditional reply?
+    right: Воі́стину воскре́с!
+    wrong: [Славі́мо Його́!, Бу́дьмо!]
+    why: The reply repeats воскре́с, "is risen". Славі́мо Його́ belongs to Christmas.
+    grammar: wishes
+    culture: easter
+  - dialogue: A rehearsal
+    lines:
+      - Га́нна> То́ме, приїжджа́й навесні́, на Вели́кдень! = Tom, come in the spring, for Easter!
+      - Том> З ра́дістю! А як ви святку́єте? = Gladly! And how do you celebrate?
+      - Га́нна> Ура́нці йдемо́ до це́ркви з ко́шиком. У ньо́му па́ска, я́йця, сир і ковбаса́. = In the morning we go to church with a basket. In it are Easter bread, eggs, cheese and sausage.
+      - Том> А писанки́? Їх мо́жна ї́сти? = And the decorated eggs? Can you eat them?
+      - Га́нна> Бо́же, ні! Пи́санка — це мисте́цтво. А тепе́р уро́к. Я кажу́ «Христо́с воскре́с!» А ти? = Heavens, no! A pysanka is art. And now a lesson. I say, "Christ is risen!" And you?
+      - Том> Воі́стину воскре́с! Пра́вильно? = He is risen indeed! Is that right?
+      - Га́нна> Пра́вильно. Якщо́ Бог дасть, бу́демо святкува́ти ра́зом. = That's right. God willing, we will celebrate together.
+  - id: 6
+    say: f> Ура́нці ми йдемо́ до це́ркви з ко́шиком.
+    en: In the morning we go to church with a basket.
+    ask: Where does the family take the basket?
+    right: To church
+    wrong: [To the market, To the neighbours]
+    why: The food is blessed at church, до це́ркви, before anyone eats it.
+    grammar: instrumental
+    culture: easter
+  - id: 7
+    meaning: f> Хай Бог тебе́ береже́!
+    en: May God keep you!
+    wrong: [May God forgive you!, God willing!, Take care of yourself!]
+    why: Береже́ is the he form of берегти́, and хай makes it a wish.
+    grammar: wishes
+  - id: 8
+    fill: Віта́ю з _Вели́коднем_!
+    en: Happy Easter!
+    wrong:
+      Вели́кдень: After з the holiday needs the instrumental.
+      Вели́кодня: Вели́кодня is the genitive, as in пі́сля Вели́кодня.
+    why: The word ends like з днем, and an о appears in the middle.
+    grammar: wishes
+  - id: 9
+    tiles: Якщо́ (я) змо́жу, (я) обов'язко́во приї́ду.
+    also:
+      - (Я) <обов'язко́во ~ приї́ду>, якщо́ (я) змо́жу.
+      - Якщо́ (я) змо́жу, (я) приї́ду обов'язко́во.
+    en: If I can, I will definitely come.
+    extra: [приїжджа́й, бу́ду]
+    why: Both halves look ahead, so both verbs are perfective futures.
+    grammar: linking
+  - id: 10
+    type: Приїжджа́йте до нас (улі́тку|лі́том)!
+    also:
+      - <(Приїжджа́йте|Приїзді́ть|Прихо́дьте|Приї́дьте) ~ до нас ~ улі́тку>!
+    en: Come to us in the summer! (polite)
+    why: An invitation takes the imperfective приїжджа́йте, and "to us" is до нас.
+    mistakes:
+      Приїжджа́єте до нас улі́тку: That ending makes a statement. The invitation ends in -йте.
+  - id: 11
+    type: (Ми) <(приї́демо|при́йдемо) ~ на Вели́кдень>.
+    also:
+      - На Вели́кдень ми (приї́демо|при́йдемо).
+      - (Ми) приї́демо на Па́сху.
+    en: We will come for Easter.
+    why: One visit takes the perfective, and "for" a holiday is на.
+    grammar: future
+    mistakes:
+      Ми приї́демо для Вели́кодня: Для is for someone's benefit. You come на Вели́кдень.
+  - id: 12
+    type: Христо́с воскре́с! Воі́стину воскре́с!
+    also:
+      - Христо́с (воскре́с|воскре́се)! Воі́стину (воскре́с|воскре́се)!
+    en: Christ is risen! He is risen indeed!
+    why: One person says the first half, and the other answers with the second.
+    grammar: wishes

@@ -1,0 +1,115 @@
+title: Your turn for a toast
+situation: At Christmas dinner everyone gives a toast in turn, and now they are all looking at Tom.
+grammar: wishes
+steps:
+  - words: [tost, budmo, shanovnyi, myr, peremoha]
+  - pattern: A toast in three steps
+    text: >-
+      Address the table, say what you are drinking to, and finish with **Бу́дьмо!**
+      "To" is **за** with the accusative.
+      Juice or узва́р in your glass will do just as well as wine.
+    examples:
+      - Шано́вні го́сті, я хо́чу сказа́ти тост. = Dear guests, I want to make a toast.
+      - За мир і перемо́гу! = To peace and victory!
+      - За ва́ше здоро́в'я! Бу́дьмо! = To your health! Cheers!
+  - id: 1
+    meaning: Шано́вні го́сті, у ме́не є тост.
+    en: Dear guests, I have a toast.
+    wrong: ["Dear guests, I have a cake.", "Dear parents, I have a toast.", "Dear guests, I have a question."]
+    why: Шано́вні is the respectful "dear" that opens a speech. A cake is торт.
+    grammar: vocative
+  - id: 2
+    fill: За _перемо́гу_!
+    en: To victory!
+    wrong:
+      перемо́га: After за the noun needs the accusative.
+      перемо́ги: Перемо́ги is the genitive, which follows бажа́ю.
+    why: In a toast за takes the accusative, so -а becomes -у.
+    grammar: accusative
+    culture: toasts
+  - id: 3
+    say: За мир! Бу́дьмо!
+    en: To peace! Cheers!
+    ask: You raise your glass. What do you say back?
+    right: Бу́дьмо!
+    wrong: [Будь ла́ска!, Ході́мо!]
+    why: Everyone answers a toast with Бу́дьмо, "let us be".
+    culture: toasts
+  - words: [khai, liubov, radist, kozhen]
+  - pattern: May there be
+    text: >-
+      **Хай** or **неха́й** before a verb in the he, she or they form makes a wish.
+      After бажа́ю, what you wish is in the genitive, **ми́ру, любо́ві, ра́дості**.
+      After хай бу́де it is the subject and does not change.
+    examples:
+      - Хай у ко́жному до́мі бу́де мир! = May there be peace in every home!
+      - Неха́й усі́ бу́дуть здоро́ві! = May everyone be healthy!
+      - Бажа́ю вам любо́ві й ра́дості! = I wish you love and joy!
+  - id: 4
+    listen: Хай ко́жен день бу́де щасли́вий!
+    en: May every day be a happy one!
+    wrong: [Хай ко́жен рік бу́де щасли́вий!, Хай ко́жен гість бу́де щасли́вий!]
+    why: Хай with бу́де means "may it be", and ко́жен agrees with день.
+  - id: 5
+    fill: Бажа́ю вам ща́стя і _ра́дості_!
+    en: I wish you happiness and joy!
+    wrong:
+      ра́дість: Бажа́ю needs the genitive.
+      ра́дістю: Ра́дістю is the instrumental, as in з ра́дістю, "gladly".
+    why: In the genitive, ра́дість changes its і to о and ends in -і.
+  - dialogue: Tom stands up
+    lines:
+      - Петро́> Пе́рший тост — за мир і на́шу перемо́гу. Бу́дьмо! = The first toast is to peace and to our victory. Cheers!
+      - Васи́ль> Бу́дьмо! А тепе́р хай ска́же Том. У нас ко́жен гість ка́же тост. = Cheers! And now let Tom speak. In our house every guest makes a toast.
+      - Том> Шано́вна па́ні Га́нно, шано́вний па́не Пе́тре! Я ще пога́но говорю́ украї́нською. = Dear Hanna, dear Petro! I still speak Ukrainian badly.
+      - Га́нна> До́бре гово́риш! Кажи́, кажи́. = You speak it well! Go on, go on.
+      - Том> Дя́кую вам за це свя́то. Хай у ва́шому до́мі за́вжди бу́де ра́дість. За вас! = Thank you for this celebration. May there always be joy in your home. To you!
+      - Тара́с> А тре́тій тост — за любо́в! Окса́но, чому́ ти така́ черво́на? = And the third toast is to love! Oksana, why are you so red?
+      - Окса́на> Тут ду́же те́пло. Бу́дьмо! = It's very warm in here. Cheers!
+  - id: 6
+    say: У нас ко́жен гість ка́же тост.
+    en: In our house every guest makes a toast.
+    ask: Who makes a toast in this family?
+    right: Every guest
+    wrong: [Only the oldest guest, Only the host]
+    why: Ко́жен means "every", and in Ukrainian you "say" a toast.
+    grammar: adjectives
+  - id: 7
+    fill: _Шано́вна_ па́ні Іри́но, за вас!
+    en: Dear Iryna, here's to you!
+    wrong:
+      Шано́вний: Шано́вний is for a man.
+      Шано́вні: Шано́вні is for several people.
+    why: Па́ні is feminine, so the adjective ends in -а. Only the name takes a vocative ending.
+    grammar: vocative
+  - id: 8
+    tiles: Хай <у ва́шій роди́ні ~ бу́де ~ любо́в>!
+    en: May there be love in your family!
+    extra: [любо́ві, бу́дете]
+    why: Любо́в is the subject of бу́де, so it keeps its dictionary form.
+  - id: 9
+    tiles: (Я) <бажа́ю ~ вам> ми́ру!
+    also:
+      - Ми́ру вам (бажа́ю)!
+      - Бажа́ю ми́ру вам!
+    en: I wish you peace! (polite)
+    extra: [ми́ром, вас]
+    why: The person is in the dative, вам, and the wish is in the genitive, ми́ру.
+  - id: 10
+    type: За (ва́шу|твою́) (роди́ну|сім'ю́)!
+    en: To your family!
+    why: За takes the accusative, so both words change their endings.
+    grammar: accusative
+    mistakes:
+      За ва́ша роди́на: After за both words take the accusative, ва́шу роди́ну.
+      До ва́шої роди́ни: До is for going somewhere. A toast is за.
+  - id: 11
+    type: За любо́в! Бу́дьмо!
+    also:
+      - За коха́ння! Бу́дьмо!
+    en: To love! Cheers!
+    why: Любо́в ends in a consonant, so its accusative looks like the dictionary form.
+  - id: 12
+    type: (Хай|Неха́й) <усе́ ~ бу́де> (до́бре|гара́зд)!
+    en: May all be well!
+    why: Хай turns the plain statement усе́ бу́де до́бре into a wish.

@@ -1,0 +1,9 @@
+title: The holiday table
+summary: Christmas and New Year with the family. Greet, wish, raise a toast, and help Tom with the biggest question of his life.
+lessons:
+  - christmas-eve
+  - raising-a-toast
+  - new-year
+  - come-for-easter
+  - the-big-question
+  - holiday-review
