@@ -1,0 +1,142 @@
+title: "Review: Sunday dinner"
+situation: Hanna has cooked all day and is sure that Tom is starving.
+grammar: genitive
+review: true
+steps:
+  - dialogue: To the table
+    lines:
+      - Іри́на> Вече́ря гото́ва! То́ме, мо́жеш покла́сти хліб на стіл? = Dinner is ready! Tom, can you put the bread on the table?
+      - Том> Так. Але́ в Тара́са нема́є ло́жки. = Yes. But Taras does not have a spoon.
+      - Іри́на> Ось чи́ста ло́жка. А що ти п'єш? Є пля́шка вина́. = Here is a clean spoon. And what are you drinking? There is a bottle of wine.
+      - Том> Дя́кую, мо́жна скля́нку узва́ру? = Thank you, could I have a glass of uzvar?
+      - Га́нна> Смачно́го! То́ме, чому́ ти їси́ борщ без смета́ни? = Enjoy your meal! Tom, why are you eating borshch without sour cream?
+      - Том> Ви́бачте! Окса́но, дай, будь ла́ска, смета́ну. = Sorry! Oksana, pass the sour cream, please.
+  - id: 1
+    say: У Тара́са нема́є ло́жки.
+    en: Taras does not have a spoon.
+    ask: What can Taras not eat yet?
+    right: Борщ.
+    wrong: [Хліб., Бутербро́д.]
+    why: Ло́жки is the genitive of ло́жка, and without a spoon there is no borshch.
+  - id: 2
+    say: f> Чому́ ти їси́ борщ без смета́ни?
+    en: Why are you eating borshch without sour cream?
+    ask: What is worrying Hanna?
+    right: Tom has no sour cream in his borshch.
+    wrong:
+      - Tom has taken too much sour cream.
+      - Tom is eating sour cream without borshch.
+    why: Без and the ending -и show which thing is missing.
+    culture: borshch
+  - id: 3
+    listen: f> Є пля́шка вина́.
+    en: There is a bottle of wine.
+    wrong: [Є пля́шка пи́ва., Є скля́нка вина́., Є пля́шка води́.]
+    why: Пля́шка is a bottle, and вина́ is "of wine".
+  - id: 4
+    fill: Дай, будь ла́ска, _серве́тку_.
+    en: Pass me a napkin, please.
+    wrong:
+      серве́тка: What you ask for ends in -у.
+      виде́лку: Виде́лку is a fork.
+    why: The napkin is the thing to be passed, so it is in the accusative.
+    grammar: accusative
+  - id: 5
+    fill: Е́мма їсть сала́т без _цибу́лі_.
+    en: Emma eats her salad without onion.
+    wrong:
+      цибу́лю: Цибу́лю is for buying or eating it. After без it ends in -і.
+      цибу́ля: Без takes the genitive.
+    why: After без, -я becomes -і.
+  - id: 6
+    tiles: Мо́жеш <покла́сти ~ хліб ~ на стіл>?
+    en: Can you put the bread on the table? (informal)
+    also:
+      - Хліб мо́жеш покла́сти на стіл?
+    extra: [стола́, мо́жу]
+    why: Мо́жеш takes the ending and покла́сти stays as it is. На стіл says where the bread goes.
+    grammar: modals
+  - id: 7
+    type: <У нас ~ нема́є ~ смета́ни>.
+    en: We have no sour cream.
+    also:
+      - (Ми) <не ма́ємо ~ смета́ни>.
+    why: After нема́є, смета́на becomes смета́ни.
+    mistakes:
+      У нас нема́є смета́ну: Смета́ну is for buying or passing it. After нема́є it is смета́ни.
+  - dialogue: No escape
+    lines:
+      - Том> Ду́же сма́чно! Па́ні Га́нно, мо́жна ваш реце́пт? = It is delicious! Ms Hanna, could I have your recipe?
+      - Га́нна> Мо́жна, але́ пі́сля вече́рі. Ти ду́же ма́ло їси́. Ось варе́ники. = You can, but after dinner. You are eating very little. Here are some varenyky.
+      - Том> Дя́кую, до́сить! Я бі́льше не мо́жу. = Thank you, that is enough! I cannot manage any more.
+      - Га́нна> А шмато́к ковбаси́? Мале́нький, без хлі́ба. = What about a piece of sausage? A small one, without bread.
+      - Том> Гара́зд, але́ тоді́ я сам ми́ю по́суд. = All right, but then I am washing up myself.
+      - Га́нна> Окса́но, яки́й га́рний хло́пець! І їсть, і допомага́є. = Oksana, what a fine young man! He eats, and he helps too.
+  - id: 8
+    say: f> Мо́жна, але́ пі́сля вече́рі.
+    en: You can, but after dinner.
+    ask: When will Tom get the recipe?
+    right: After dinner
+    wrong: [Before dinner, After breakfast, Tomorrow]
+    why: Пі́сля is "after", and вече́рі is the genitive of вече́ря.
+  - id: 9
+    meaning: f> Ти ду́же ма́ло їси́.
+    en: You are eating very little.
+    wrong:
+      - You are eating a great deal.
+      - You are eating very slowly.
+      - You are drinking very little.
+    why: Ма́ло is "too little". From a grandmother it means that more food is on its way.
+    grammar: adverbs
+    culture: second-helpings
+  - id: 10
+    fill: Тут бага́то _ма́сла_.
+    en: There is a lot of butter in this.
+    wrong:
+      ма́сло: After бага́то, -о becomes -а.
+      м'я́са: М'я́са is meat.
+    why: Бага́то takes the genitive, so ма́сло becomes ма́сла.
+  - id: 11
+    tiles: <Пі́сля вече́рі ~ (я) ми́ю по́суд>.
+    en: After dinner I wash up.
+    also:
+      - <Я ~ пі́сля вече́рі> <ми́ю ~ по́суд>.
+      - (Я) по́суд ми́ю пі́сля вече́рі.
+      - По́суд я ми́ю пі́сля вече́рі.
+      - Пі́сля вече́рі по́суд (ми́ю|ми́ю я|я ми́ю).
+      - (Я) ми́ю пі́сля вече́рі по́суд.
+    extra: [вече́ря, до, ма́ю]
+    why: Вече́рі is genitive after пі́сля, while по́суд is the object and does not change.
+  - id: 12
+    type: <Чай без цу́кру, ~ будь ла́ска>.
+    en: Tea without sugar, please.
+    also:
+      - (Мені́|Да́йте|Да́йте мені́|Мо́жна) чай без цу́кру, будь ла́ска.
+      - (Мені́|Да́йте|Да́йте мені́|Мо́жна), будь ла́ска, чай без цу́кру.
+      - Будь ла́ска, (мені́|да́йте|да́йте мені́) чай без цу́кру.
+      - Чай, будь ла́ска, без цу́кру.
+      - <Ча́ю без цу́кру, ~ будь ла́ска>.
+    why: Без takes the genitive, so цу́кор becomes цу́кру.
+    mistakes:
+      Чай без цу́кор, будь ла́ска: After без it is цу́кру, with the о dropped.
+  - id: 13
+    type: (Дя́кую|Ду́же дя́кую|Спаси́бі) (|вам|тобі́) за вече́рю!
+    en: Thank you for dinner!
+    why: Дя́кую за takes the accusative, so вече́ря becomes вече́рю. Say it as you get up from the table.
+    mistakes:
+      Дя́кую для вече́рі: 'Thanks "for" something is за with the accusative: за вече́рю.'
+    grammar: accusative
+    culture: second-helpings
+  - id: 14
+    type: (Я) <бі́льше ~ не мо́жу>.
+    en: I cannot manage any more.
+    also:
+      - Бі́льше я не мо́жу.
+      - (Я) <бі́льше ~ не мо́жу (ї́сти|з'ї́сти)>.
+      - (Я) вже (бі́льше) не мо́жу.
+    why: Бі́льше with не мо́жу is all that you need at the table.
+    grammar: modals
+  - id: 15
+    dictation: Тре́ба купи́ти пля́шку води́.
+    en: We need to buy a bottle of water.
+    why: Пля́шку is the thing bought, and води́ is "of water".

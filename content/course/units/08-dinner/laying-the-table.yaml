@@ -1,0 +1,118 @@
+title: Laying the table
+situation: Tom and Oksana lay the table and find out what is missing.
+grammar: genitive
+steps:
+  - words: [stil, tarilka, lozhka, vydelka, nizh]
+  - id: 1
+    meaning: Ось тарі́лка, а де ло́жка?
+    en: Here is the plate, but where is the spoon?
+    wrong:
+      - Here is the plate, but where is the fork?
+      - Here is the spoon, but where is the plate?
+      - Here is the table, but where is the spoon?
+    why: Тарі́лка is a plate or a soup bowl, and ло́жка is a spoon.
+    grammar: questions
+  - id: 2
+    listen: Де виде́лка й ніж?
+    en: Where are the fork and knife?
+    wrong:
+      - Де тарі́лка й ніж?
+      - Де виде́лка і стіл?
+    why: Виде́лка is a fork and ніж is a knife.
+    grammar: questions
+  - pattern: Missing things
+    text: "Masculine objects that you can count mostly add **-а** in the genitive. An і in the last syllable often turns into о: ніж becomes нож**а́**, and стіл becomes стол**а́**. People change too, so you can say who has no fork: у То́м**а**, в Окса́н**и**."
+    examples:
+      - У ме́не нема́є ножа́. = I do not have a knife.
+      - У То́ма нема́є виде́лки. = Tom does not have a fork.
+  - id: 3
+    fill: Тут нема́є _ножа́_.
+    en: There is no knife here.
+    wrong:
+      ніж: Ніж goes with є. After нема́є it is ножа́.
+      стола́: Стола́ is a table.
+    why: Ніж adds -а after нема́є, and its і turns into о.
+  - id: 4
+    fill: У _Тара́са_ нема́є тарі́лки.
+    en: Taras does not have a plate.
+    wrong:
+      Тара́с: After у, the owner is in the genitive.
+      Тара́се: Тара́се is for calling him.
+    why: "Both words are genitive: Тара́са after у, and тарі́лки after нема́є."
+  - id: 5
+    type: <У ме́не ~ нема́є ~ ло́жки>.
+    en: I do not have a spoon.
+    also:
+      - (Я) <не ма́ю ~ ло́жки>.
+    why: After нема́є, ло́жка becomes ло́жки.
+    mistakes:
+      У ме́не нема́є ло́жку: Ло́жку is for taking or putting one. After нема́є it is ло́жки.
+  - words: [servetka, stilets, chystyi, poklasty]
+  - pattern: Putting it on the table
+    text: "With **покла́сти**, the thing that you put is in the accusative, and so is the place after на: **на стіл**. Keep -у for what you handle and -и for what is missing. Стіле́ць loses its е in the genitive: нема́є **стільця́**."
+    examples:
+      - Тре́ба покла́сти серве́тку на стіл. = We need to put a napkin on the table.
+      - Нема́є серве́тки. = There is no napkin.
+      - Тут нема́є стільця́. = There is no chair here.
+  - dialogue: The last chair
+    lines:
+      - Окса́на> То́ме, мо́жеш покла́сти хліб на стіл? = Tom, can you put the bread on the table?
+      - Том> Звича́йно. Але́ тут нема́є виде́лки. = Of course. But there is no fork here.
+      - Окса́на> Ось чи́ста виде́лка, а ось серве́тка. Тепе́р усе́? = Here is a clean fork, and here is a napkin. Is that everything now?
+      - Том> Ні, у ме́не нема́є стільця́. = No, I do not have a chair.
+      - Окса́на> А ось ві́льний стіле́ць. = But here is a free chair.
+      - Том> Він не ві́льний. Там спить кіт. = It is not free. The cat is asleep there.
+  - id: 6
+    say: Там спить кіт.
+    en: The cat is asleep there.
+    ask: So what is Tom's problem?
+    right: У То́ма нема́є стільця́.
+    wrong: [У То́ма нема́є стола́., У То́ма нема́є ножа́.]
+    why: The cat has the last chair. Стільця́ comes from стіле́ць, a chair, and стола́ from стіл, a table.
+  - id: 7
+    fill: Мо́жна _чи́сту_ тарі́лку?
+    en: Could I have a clean plate?
+    wrong:
+      чи́ста: Чи́ста goes with тарі́лка. With тарі́лку it ends in -у too.
+      чи́стий: Чи́стий is masculine, for ніж or стіл.
+    why: What you ask for with мо́жна is in the accusative, adjective and all.
+    grammar: accusative
+  - id: 8
+    tiles: Тре́ба <покла́сти ~ ло́жку ~ на стіл>.
+    en: We need to put a spoon on the table.
+    also:
+      - Ло́жку тре́ба покла́сти на стіл.
+      - На стіл тре́ба покла́сти ло́жку.
+    extra: [ло́жка, стіле́ць]
+    why: The spoon is being put somewhere, so it is ло́жку. На стіл says where it goes.
+    grammar: accusative
+  - id: 9
+    tiles: <Це ~ твій ~ стіле́ць>.
+    en: This is your chair. (informal)
+    extra: [твоя́, стіл, стільця́]
+    why: Стіле́ць is masculine, so it takes твій, and after це nothing changes.
+    grammar: possessives
+  - id: 10
+    type: (|Чи) Мо́жна (|мені́) серве́тку?
+    en: Could I have a napkin?
+    also:
+      - (|Чи) Мо́жна (|мені́) серве́тку, будь ла́ска?
+      - (|Чи) Мо́жна (|мені́), будь ла́ска, серве́тку?
+      - Серве́тку мо́жна?
+      - (|Чи) (Мо́жна|Мо́жу я|Я мо́жу) (взя́ти|попроси́ти) серве́тку?
+      - Да́йте (|мені́) <серве́тку, ~ будь ла́ска>.
+    why: Мо́жна plus the accusative asks for a thing, so серве́тка becomes серве́тку.
+    mistakes:
+      Мо́жна серве́тка: "The napkin is what you are asking for, so it ends in -у: серве́тку."
+    grammar: accusative
+  - id: 11
+    type: <Тут ~ нема́є ~ виде́лки>.
+    en: There is no fork here.
+    why: What is missing is in the genitive, so виде́лка becomes виде́лки.
+    mistakes:
+      Тут нема́є виде́лка: "After нема́є, -а becomes -и: виде́лки."
+  - id: 12
+    dictation: Стіл уже́ чи́стий.
+    en: The table is already clean.
+    why: Стіл is masculine, so it is чи́стий. After a consonant, уже́ is smoother than вже.
+    grammar: adjectives

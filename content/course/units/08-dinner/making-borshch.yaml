@@ -1,0 +1,108 @@
+title: Grandmother's recipe
+situation: Tom helps Hanna to make borshch and tries to write the recipe down.
+grammar: genitive
+steps:
+  - words: [retsept, buriak, kapusta, morkva, tsybulia]
+  - id: 1
+    meaning: f> Це мій стари́й реце́пт.
+    en: This is my old recipe.
+    wrong: [This is my old receipt., This is my new recipe., This is my old restaurant.]
+    why: Реце́пт is a recipe. It only looks like "receipt".
+    grammar: adjectives
+    culture: borshch
+  - id: 2
+    say: Тре́ба купи́ти буря́к і капу́сту.
+    en: We need to buy beetroot and cabbage.
+    ask: What do you bring back from the shop?
+    right: Beetroot and cabbage
+    wrong: [Beetroot and potatoes, Carrots and cabbage]
+    why: Буря́к gives borshch its colour. Капу́ста ends in -у here because it is being bought.
+    grammar: accusative
+  - id: 3
+    fill: У нас нема́є _мо́ркви_.
+    en: We have no carrots.
+    wrong:
+      мо́ркву: Мо́ркву is for buying or eating them.
+      мо́рква: Мо́рква goes with є.
+    why: Мо́рква is singular for any amount, and after нема́є it ends in -и.
+  - id: 4
+    type: Де цибу́ля й мо́рква?
+    en: Where are the onions and carrots?
+    also:
+      - Де мо́рква й цибу́ля?
+      - Цибу́ля й мо́рква де?
+    why: Both words are singular in Ukrainian, and after де they keep their dictionary forms.
+    grammar: questions
+  - words: [bahato, malo, dopomahaty]
+  - pattern: A lot, a little, too little
+    text: "**Бага́то**, **тро́хи** and **ма́ло** take the genitive, just as нема́є does. Words in -я end in **-і**: цибу́л**і**, карто́пл**і**. Two to learn as they are: сіль becomes **со́лі**, and час becomes **ча́су**."
+    examples:
+      - Бага́то капу́сти. = A lot of cabbage.
+      - Тро́хи цибу́лі. = A little onion.
+      - Тут ма́ло со́лі. = There is not enough salt in this.
+  - dialogue: An exact recipe
+    lines:
+      - Га́нна> То́ме, ти сього́дні допомага́єш? Ось буря́к, ось мо́рква. = Tom, are you helping today? Here is the beetroot, and here are the carrots.
+      - Том> Так, па́ні Га́нно. А яки́й реце́пт? Я хо́чу все зна́ти. = Yes, Ms Hanna. And what is the recipe? I want to know everything.
+      - Га́нна> Бага́то капу́сти, тро́хи цибу́лі, тро́хи карто́плі. = A lot of cabbage, a little onion, a little potato.
+      - Том> А «тро́хи» — це як? = And how much is "a little"?
+      - Га́нна> Це не бага́то й не ма́ло. = It is not a lot and not too little.
+      - Том> Дя́кую, тепе́р я все розумі́ю! = Thank you, now I understand everything!
+  - id: 5
+    say: f> Тут ма́ло со́лі.
+    en: There is not enough salt in this.
+    ask: Hanna tastes the borshch and says this. What do you pass her?
+    right: Сіль.
+    wrong: [Во́ду., Цу́кор.]
+    why: Ма́ло means that there is too little, and со́лі is the genitive of сіль.
+    culture: borshch
+  - id: 6
+    fill: Тут бага́то _цибу́лі_.
+    en: There is a lot of onion in this.
+    wrong:
+      цибу́ля: After бага́то, the ending changes to -і.
+      цибу́лю: Цибу́лю is for buying or eating it.
+    why: Бага́то takes the genitive, where -я becomes -і.
+  - id: 7
+    fill: Тре́ба ще тро́хи _капу́сти_.
+    en: We need a little more cabbage.
+    wrong:
+      капу́ста: After тро́хи, -а becomes -и.
+      карто́плі: Карто́плі is potatoes.
+    why: Тро́хи is an amount, so капу́ста goes into the genitive.
+  - id: 8
+    tiles: Бабу́ся готу́є, а Том допомага́є.
+    en: Grandma is cooking, and Tom is helping.
+    also:
+      - <Бабу́ся ~ готу́є>, (а) <Том ~ допомага́є>.
+      - Том допомага́є, а бабу́ся готу́є.
+    extra: [допомага́ю, бабу́сю]
+    why: Допомага́ти follows the pattern of чита́ти, so with Том it is допомага́є.
+    grammar: first-conjugation
+  - id: 9
+    tiles: <У нас ~ ма́ло ~ ча́су>.
+    en: We do not have much time.
+    extra: [час, тро́хи]
+    why: Ма́ло already means "not much", so there is no не. Час becomes ча́су after it.
+  - id: 10
+    type: <Тут ~ бага́то ~ м'я́са>.
+    en: There is a lot of meat here.
+    also:
+      - Тут є бага́то м'я́са.
+    why: After бага́то, м'я́со becomes м'я́са.
+    mistakes:
+      Тут бага́то м'я́со: "Бага́то takes the genitive, where -о becomes -а: м'я́са."
+  - id: 11
+    type: <У ме́не ~ бага́то ~ робо́ти>.
+    en: I have a lot of work.
+    also:
+      - У ме́не є бага́то робо́ти.
+      - (Я) ма́ю бага́то робо́ти.
+    why: Робо́та becomes робо́ти after бага́то, and є is usually dropped before an amount.
+    mistakes:
+      У ме́не бага́то робо́та: "After бага́то, -а becomes -и: робо́ти."
+  - id: 12
+    type: <(Я) ~ ча́сто ~ допомага́ю>.
+    en: I often help.
+    why: Допомага́ю is the я form, and ча́сто usually stands before the verb.
+    grammar: first-conjugation

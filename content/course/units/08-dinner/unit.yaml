@@ -1,0 +1,10 @@
+title: Family dinner
+summary: Shop, cook and eat with the family while grandmother is visiting.
+lessons:
+  - empty-fridge
+  - making-borshch
+  - laying-the-table
+  - enjoy-your-meal
+  - a-glass-of
+  - washing-up
+  - dinner-review
