@@ -1,0 +1,30 @@
+смета́на: Sour cream is stressed on its second syllable in every form; the first-syllable stress is the composer's surname.
+смета́ни: Sour cream is stressed on its second syllable in every form; the first-syllable stress is the composer's surname.
+смета́ні: Sour cream is stressed on its second syllable in every form; the first-syllable stress is the composer's surname.
+смета́ну: Sour cream is stressed on its second syllable in every form; the first-syllable stress is the composer's surname.
+смета́ною: Sour cream is stressed on its second syllable in every form; the first-syllable stress is the composer's surname.
+смета́но: Sour cream is stressed on its second syllable in every form; the first-syllable stress is the composer's surname.
+реце́пту: Реце́пт also takes -у in the genitive when it means a way of making something; the tables list only -а.
+ножу́: Ніж is stressed on the ending in every form but the vocative, as one of the tables has it.
+ковба́со: The tables differ on this rare vocative; we draw the stress back from the ending, as in се́стро.
+само́: The neuter of сам is the same in the accusative as in the nominative, where both forms are standard.
+одинадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
+дванадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
+тринадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
+чотирнадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
+п'ятнадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
+шістнадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
+сімнадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
+вісімнадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
+дев'ятнадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
+пиріжо́к: The word is stressed on its last syllable, and on the ending in its other forms, as in пиріжки́.
+дві́сті: The accusative of the hundreds is the same as the nominative; the tables leave that cell out for this one.
+ці́ну: The accusative of ціна́ moves its stress to the stem, as in во́ду.
+ці́но: The vocative of ціна́ is stressed on the stem, like its accusative.
+п'ятьомаста́ми: Both halves of the hundreds decline, and the first takes either instrumental form of its simple numeral; the tables lack this one.
+шістьомаста́ми: Both halves of the hundreds decline, and the first takes either instrumental form of its simple numeral; the tables lack this one.
+сьомаста́ми: Both halves of the hundreds decline, and the first takes either instrumental form of its simple numeral; the tables lack this one.
+вісьмаста́ми: Both halves of the hundreds decline, and the first takes either instrumental form of its simple numeral; the tables lack this one.
+вісьмомаста́ми: Both halves of the hundreds decline, and the first takes either instrumental form of its simple numeral; the tables lack this one.
+до́рого: The adverb meaning dearly is stressed on its first syllable; it is not the vocative of доро́га, a road.
+вече́р: The soft sign is not written after a final р, as in бур from бу́ря; the spelling dictionary also refuses the tables' form.
