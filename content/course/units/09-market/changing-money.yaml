@@ -112,6 +112,6 @@ steps:
       Два ти́сячі гри́вень: Ти́сяча is feminine, so "two" is дві.
       Дві ти́сячі гри́вні: The last word of the number is ти́сячі, and it takes гри́вень.
   - id: 12
-    dictation: Ось дві́сті є́вро.
-    en: Here is two hundred euros.
-    why: Є́вро is the same after any number.
+    dictation: Ось вісімсо́т є́вро.
+    en: Here is eight hundred euros.
+    why: Ві́сім plus -со́т is eight hundred, and є́вро is the same after any number.

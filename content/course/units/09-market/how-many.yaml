@@ -116,3 +116,7 @@ steps:
       - Будь ла́ска, (мені́|да́йте|да́йте мені́) (оди́н) пиріжо́к.
       - <Оди́н пирі́г, ~ будь ла́ска>.
     why: After оди́н the noun stays singular, with its о in place.
+  - id: 13
+    dictation: У ме́не чотирна́дцять груш.
+    en: I have fourteen pears.
+    why: Чотирна́дцять takes the genitive plural, where гру́ша loses its ending.
