@@ -70,3 +70,18 @@ export interface Focus {
 
 /** Calls back on the hardware back button, or on Escape. Returns a function that stops listening. */
 export type OnDismissKey = (listener: () => void) => () => void;
+
+/** Reminders through Firebase Cloud Messaging. While unavailable, it has no permission and no token. */
+export interface Push {
+  /** Why this device cannot get reminders, in words for the learner. */
+  unavailableReason(): string | undefined;
+  /** Shows the system's prompt if it still can, and says whether notifications are allowed. */
+  requestPermission(): Promise<boolean>;
+  hasPermission(): Promise<boolean>;
+  /** Rejects if there is none to be had, as when offline. */
+  getToken(): Promise<string>;
+  deleteToken(): Promise<void>;
+  onTokenRefresh(listener: (token: string) => void): () => void;
+  /** Opens the system's settings for the app, where a refusal can be undone. */
+  openSettings(): Promise<void>;
+}
