@@ -25,8 +25,8 @@ export const countSyllables = (word: string): number =>
 
 export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
-const UKRAINIAN_RUN =
-  /([\u0400-\u04ff][\u0400-\u04ff\u0301]*(?:[\s,'’—-]+[\u0400-\u04ff][\u0400-\u04ff\u0301]*)*)/;
+const UKRAINIAN_WORD = '(?:[\\u0400-\\u04ff]\\u0301?)+';
+const UKRAINIAN_RUN = new RegExp(`(${UKRAINIAN_WORD}(?:[\\s,'’—-]+${UKRAINIAN_WORD})*)`);
 
 /** Cuts English prose at the Ukrainian inside it, so that each part can be tagged with its language. */
 export const splitByLanguage = (text: string): { text: string; ukrainian: boolean }[] =>
