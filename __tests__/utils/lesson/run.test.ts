@@ -1,0 +1,37 @@
+import { accuracyOf, advanceRun, latestAnswers, startRun } from '../../../src/utils/lesson/run';
+
+const exercises = [{ id: 'a' }, { id: 'b' }];
+const check = correct => ({ type: 'checked', answer: String(correct), verdict: { correct } });
+const leave = run => advanceRun(run, { type: 'left', index: run.index });
+const answer = (run, ...verdicts) =>
+  verdicts.reduce((now, correct) => leave(advanceRun(now, check(correct))), run);
+const namesOf = run => run.steps.map(step => step.exercise?.id ?? step.card.title);
+
+test('cards come where they were written', () => {
+  const cards = [0, 1, 2].map(position => ({ position, title: `card ${position}` }));
+  expect(namesOf(startRun(exercises, cards))).toEqual(['card 0', 'a', 'card 1', 'b', 'card 2']);
+});
+
+test('a missed exercise comes back once at the end, and does not change the accuracy', () => {
+  const run = answer(startRun(exercises), false, true, false);
+  expect(namesOf(run)).toEqual(['a', 'b', 'a']);
+  expect(accuracyOf(run.answers)).toBe(0.5);
+});
+
+test('a skipped exercise is not scored', () => {
+  expect(accuracyOf(answer(leave(startRun(exercises)), true).answers)).toBe(1);
+});
+
+test('a double tap checks once and moves on once', () => {
+  const checked = [check(false), check(true)].reduce(advanceRun, startRun(exercises));
+  const left = [0, 0].reduce((run, index) => advanceRun(run, { type: 'left', index }), checked);
+  expect(left).toMatchObject({ index: 1, answers: [{ verdict: { correct: false } }] });
+});
+
+test('the latest answer to each exercise is kept, and remembers that it was explained', () => {
+  const explained = [check(false), { type: 'explained' }].reduce(advanceRun, startRun(exercises));
+  expect(latestAnswers(answer(leave(explained), true, true).answers)).toMatchObject([
+    { exerciseId: 'a', answer: 'true', explained: true },
+    { exerciseId: 'b', explained: false },
+  ]);
+});
