@@ -1,0 +1,59 @@
+/** Android cannot read back an entry that is larger than SQLite's cursor window. */
+const MAX_ENTRY_BYTES = 2 * 1024 * 1024;
+
+const databases = new Map<string, Map<string, string>>();
+let failing: 'reads' | 'writes' | undefined;
+
+function entries(name: string): Map<string, string> {
+  const database = databases.get(name) ?? new Map<string, string>();
+  databases.set(name, database);
+  return database;
+}
+
+function open(name: string, access: 'reads' | 'writes') {
+  if (failing === access) throw new Error(`The disk refuses ${access}.`);
+  return entries(name);
+}
+
+export function createAsyncStorage(name: string) {
+  async function getMany(keys: string[]) {
+    const database = open(name, 'reads');
+    return Object.fromEntries(keys.map(key => [key, database.get(key) ?? null]));
+  }
+
+  async function setMany(values: Record<string, string>) {
+    const database = open(name, 'writes');
+    for (const [key, value] of Object.entries(values)) {
+      if (Buffer.byteLength(value) > MAX_ENTRY_BYTES) throw new Error(`"${key}" is over 2 MB.`);
+    }
+    for (const [key, value] of Object.entries(values)) database.set(key, value);
+  }
+
+  async function removeMany(keys: string[]) {
+    const database = open(name, 'writes');
+    for (const key of keys) database.delete(key);
+  }
+
+  return {
+    getMany,
+    setMany,
+    removeMany,
+    getItem: async (key: string) => (await getMany([key]))[key],
+    setItem: (key: string, value: string) => setMany({ [key]: value }),
+    removeItem: (key: string) => removeMany([key]),
+    getAllKeys: async () => [...open(name, 'reads').keys()],
+    clear: async () => open(name, 'writes').clear(),
+  };
+}
+
+/** What AsyncStorage keeps. */
+export const disk = {
+  /** One database, live: a test may read it, fill it or damage it. */
+  entries,
+  fail: (access: 'reads' | 'writes') => void (failing = access),
+  mend: () => void (failing = undefined),
+  reset() {
+    databases.clear();
+    disk.mend();
+  },
+};

@@ -1,0 +1,53 @@
+import { Platform } from 'react-native';
+
+const contents = new Map<string, Buffer>();
+const keptOutOfBackups = new Set<string>();
+
+const pathsAt = (path: string) =>
+  [...contents.keys()].filter(file => file === path || file.startsWith(`${path}/`));
+
+/** Like the library, it writes whatever arrives, whatever the status, and leaves it there on failure. */
+function download(path: string, method: string, url: string) {
+  const cancellation = new AbortController();
+  const task = fetch(url, { method, signal: cancellation.signal }).then(async response => {
+    contents.set(path, Buffer.alloc(0));
+    contents.set(path, Buffer.from(await response.arrayBuffer()));
+    return { info: () => ({ status: response.status }) };
+  });
+  return Object.assign(task, { cancel: () => cancellation.abort() });
+}
+
+export const blobUtil = {
+  config: ({ path }: { path: string }) => ({
+    fetch: (method: string, url: string) => download(path, method, url),
+  }),
+  fs: {
+    dirs: { DocumentDir: '/documents' },
+    exists: async (path: string) => pathsAt(path).length > 0,
+    unlink: async (path: string) => pathsAt(path).forEach(file => contents.delete(file)),
+    async mv(from: string, to: string) {
+      const content = contents.get(from);
+      if (!content) throw new Error(`${from} does not exist.`);
+      if (Platform.OS === 'ios' && contents.has(to)) throw new Error(`${to} already exists.`);
+      contents.set(to, content);
+      contents.delete(from);
+    },
+  },
+  ios: {
+    async excludeFromBackupKey(path: string) {
+      if (Platform.OS !== 'ios') throw new Error('Only iOS has this call.');
+      keptOutOfBackups.add(path);
+    },
+  },
+};
+
+/** What react-native-blob-util keeps. */
+export const files = {
+  /** By path. */
+  contents,
+  keptOutOfBackups,
+  reset() {
+    contents.clear();
+    keptOutOfBackups.clear();
+  },
+};

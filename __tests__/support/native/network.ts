@@ -1,0 +1,44 @@
+import { backendUrl } from '../../../app.json';
+
+type Listener = (state: { isConnected: boolean }) => void;
+
+const nodeFetch = globalThis.fetch;
+const listeners = new Set<Listener>();
+let isConnected = true;
+let server: string | undefined;
+
+export const netInfo = {
+  configure: () => undefined,
+  fetch: async () => ({ isConnected }),
+  addEventListener(listener: Listener) {
+    listeners.add(listener);
+    listener({ isConnected });
+    return () => void listeners.delete(listener);
+  },
+};
+
+/** Sends what the app asks of its backend to the test's server. A test's own requests pass as they are. */
+export const routedFetch: typeof fetch = async (input, init) => {
+  const url = input instanceof Request ? input.url : String(input);
+  if (!url.startsWith(`${backendUrl}/`)) return nodeFetch(input, init);
+  if (!isConnected || !server) throw new TypeError('Network request failed: failed to fetch');
+  const request = new Request(input, init);
+  const { method, headers, signal } = request;
+  const body = request.body && (await request.arrayBuffer());
+  return nodeFetch(server + url.slice(backendUrl.length), { method, headers, signal, body });
+};
+
+export const network = {
+  /** The address of the server that plays the backend. Without one, the backend is down. */
+  routeTo: (address: string | undefined) => void (server = address),
+  /** Offline, NetInfo says so, and requests and streams fail. */
+  setOnline(online: boolean) {
+    isConnected = online;
+    listeners.forEach(listener => listener({ isConnected }));
+  },
+  isOnline: () => isConnected,
+  reset() {
+    server = undefined;
+    network.setOnline(true);
+  },
+};

@@ -1,0 +1,149 @@
+import { DeviceEventEmitter } from 'react-native';
+
+import { files } from './files';
+import { network } from './network';
+
+interface NativeTrack {
+  url: string;
+  title?: string;
+  artist?: string;
+  pitchAlgorithm?: string;
+}
+
+const idle = () => ({
+  state: 'none',
+  track: undefined as NativeTrack | undefined,
+  positionSec: 0,
+  rate: 1,
+  /** How long every track is. */
+  durationSec: 600,
+  /** Tracks whose address matches cannot be loaded. */
+  broken: undefined as RegExp | undefined,
+  /** Each track that began to sound, in order. */
+  played: [] as (NativeTrack & { rate: number; startSec: number })[],
+  options: {} as { capabilities?: string[]; progressUpdateEventInterval?: number },
+});
+
+let playWhenReady = false;
+let sounded: NativeTrack | undefined;
+
+/** An event reaches JavaScript some time after the call that caused it has returned. */
+async function emit(event: string, body?: object) {
+  for (let turn = 0; turn < 20; turn++) await undefined;
+  DeviceEventEmitter.emit(event, body);
+}
+
+async function enter(...states: string[]) {
+  const events = states.flatMap(state => {
+    if (state === player.state) return [];
+    player.state = state;
+    return emit('playback-state', { state });
+  });
+  await Promise.all(events);
+}
+
+const canLoad = ({ url }: NativeTrack) =>
+  !player.broken?.test(url) &&
+  (url.startsWith('file://') ? files.contents.has(url.replace('file://', '')) : network.isOnline());
+
+/** Neither platform starts a track again that has ended, until it has been wound back. */
+function proceed() {
+  const { track, rate, positionSec } = player;
+  if (!track || !playWhenReady || positionSec >= player.durationSec) return;
+  if (!canLoad(track)) return void player.fail();
+  if (sounded !== track) player.played.push({ ...track, rate, startSec: positionSec });
+  sounded = track;
+  void enter('ready', 'playing');
+}
+
+function replaceTrack(track: NativeTrack | undefined) {
+  Object.assign(player, { track, positionSec: 0 });
+  void emit('playback-active-track-changed', { track });
+  void (track ? enter('loading', 'buffering') : enter('none'));
+  proceed();
+}
+
+function seekTo(positionSec: number) {
+  player.positionSec = Math.min(Math.max(positionSec, 0), player.durationSec);
+  if (player.state === 'ended') proceed();
+}
+
+function halt(state: string) {
+  playWhenReady = false;
+  if (player.track) void enter(state);
+}
+
+const progress = () => ({ position: player.positionSec, duration: player.durationSec });
+
+let isSetUp = false;
+
+const command =
+  <Args extends unknown[]>(action: (...args: Args) => unknown) =>
+  async (...args: Args) => {
+    if (!isSetUp) throw new Error('The player is not initialized. Call setupPlayer first.');
+    return action(...args);
+  };
+
+/** The native half of react-native-track-player. Its JavaScript half runs as it is. */
+export const nativePlayer = {
+  getConstants: () => ({
+    CAPABILITY_PLAY: 'play',
+    CAPABILITY_PAUSE: 'pause',
+    CAPABILITY_SEEK_TO: 'seek',
+    CAPABILITY_JUMP_FORWARD: 'jumpForward',
+    CAPABILITY_JUMP_BACKWARD: 'jumpBackward',
+    PITCH_ALGORITHM_VOICE: 'voice',
+  }),
+  addListener: () => undefined,
+  removeListeners: () => undefined,
+  async setupPlayer() {
+    if (isSetUp) {
+      throw Object.assign(new Error('Already set up.'), { code: 'player_already_initialized' });
+    }
+    isSetUp = true;
+  },
+  updateOptions: command((options: object) => (player.options = options)),
+  add: command(([track]: NativeTrack[]) => replaceTrack(track)),
+  setQueue: command(([track]: NativeTrack[]) => replaceTrack(track)),
+  reset: command(() => {
+    halt('stopped');
+    replaceTrack(undefined);
+  }),
+  play: command(() => {
+    playWhenReady = true;
+    if (player.state !== 'playing') proceed();
+  }),
+  pause: command(() => halt('paused')),
+  stop: command(() => halt('stopped')),
+  seekTo: command(seekTo),
+  seekBy: command((offsetSec: number) => seekTo(player.positionSec + offsetSec)),
+  setRate: command((rate: number) => (player.rate = rate)),
+  getProgress: command(progress),
+  getPlaybackState: command(() => ({ state: player.state })),
+};
+
+/** The controls resolve once the app has heard of the change. */
+export const player = {
+  ...idle(),
+  async advance(seconds: number) {
+    if (player.state !== 'playing') return;
+    seekTo(player.positionSec + seconds);
+    if (player.positionSec === player.durationSec) await player.end();
+    else if (player.options.progressUpdateEventInterval) {
+      await emit('playback-progress-updated', progress());
+    }
+  },
+  async end() {
+    player.positionSec = player.durationSec;
+    await enter('ended');
+  },
+  async fail() {
+    await Promise.all([emit('playback-error', { message: 'Source error' }), enter('error')]);
+  },
+  /** A button of the lock screen or the headphones, such as "remote-pause". */
+  press: emit,
+  reset() {
+    Object.assign(player, idle());
+    playWhenReady = false;
+  },
+};
