@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { Sheet } from '../../../src/components/sheet/Sheet';
@@ -26,6 +26,6 @@ test('the back button closes a sheet, and then belongs to the system again', asy
 
   await act(async () => expect(device.system.pressBack()).toBe(true));
 
-  expect(screen.queryByText('The ending changes.')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('The ending changes.')).not.toBeOnTheScreen());
   expect(device.system.pressBack()).toBe(false);
 });
