@@ -107,7 +107,7 @@ ni:
   uk: ні
   pos: particle
   en: ["no"]
-  example: Ні, він не там. = No, he is not there.
+  example: Ні, він там. = No, he is over there.
   note: The answer "no", the opposite of так. It sounds like "knee".
 brat:
   uk: брат

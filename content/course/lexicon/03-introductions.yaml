@@ -146,7 +146,7 @@ ssha:
   indeclinable: true
   en: [the USA]
   example: Мій друг зі США. = My friend is from the USA.
-  note: Usually said letter by letter, "se-she-A". It never changes.
+  note: Said letter by letter, "se-she-A", or run together as "ssha". It never changes.
 chy:
   uk: чи
   pos: conjunction
@@ -181,6 +181,7 @@ kanadets:
   sg: кана́дець, кана́дця, кана́дцеві|кана́дцю, кана́дця, кана́дцем, кана́дцеві|кана́дці|кана́дцю, кана́дцю
   pl: кана́дці, кана́дців, кана́дцям, кана́дців, кана́дцями, кана́дцях, кана́дці
   example: Мій друг — кана́дець. = My friend is Canadian.
+  note: A Canadian woman is кана́дка.
 brytanka:
   uk: брита́нка
   pos: noun
@@ -190,6 +191,7 @@ brytanka:
   sg: брита́нка, брита́нки, брита́нці, брита́нку, брита́нкою, брита́нці, брита́нко
   pl: брита́нки, брита́нок, брита́нкам, брита́нок, брита́нками, брита́нках, брита́нки
   example: Е́мма — брита́нка. = Emma is British.
+  note: A British man is брита́нець.
 inozemets:
   uk: інозе́мець
   pos: noun

@@ -10,7 +10,7 @@ steps:
       - Окса́на> Ні, тут ка́са. Ви́хід там. = No, the ticket office is here. The exit is over there.
       - Том> Ось ву́лиця. А це що? Кафе́? = Here is the street. And what is this? A café?
       - Окса́на> Це апте́ка. Ось кафе́. = That is a pharmacy. Here is the café.
-      - Том> «Відчи́нено». Так! = "Open". Yes!
+      - Том> Так, ось сло́во «відчи́нено»! = Yes, here is the word "open"!
   - id: 1
     say: Ні, тут ка́са. Ви́хід там.
     en: No, the ticket office is here. The exit is over there.
@@ -46,6 +46,9 @@ steps:
     why: Це names the place, and а не rules out the other one.
   - id: 6
     type: (Це|Ось) вокза́л.
+    also:
+      - (Це|Ось) залізни́чний вокза́л.
+      - (Це|Ось) (|залізни́чна) ста́нція.
     en: This is the railway station.
     why: Це вокза́л needs no word for "is" or "the".
   - dialogue: In the café

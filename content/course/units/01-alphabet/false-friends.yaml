@@ -93,12 +93,12 @@ steps:
       - Метро́ тут? = Is the metro here?
       - Ні, не тут. = No, not here.
   - id: 9
-    fill: Ні, сестра́ _не_ там.
-    en: No, my sister is not there.
+    fill: Ні, сестра́ _не_ тут, а там.
+    en: No, my sister is not here, but over there.
     wrong:
       ні: Ні is the answer "no". "Not" is не.
       так: Так means "yes".
-    why: The sentence opens with ні, "no", and не, "not", stands before там. With family, "my" often goes unsaid.
+    why: The sentence opens with ні, "no", and не, "not", stands before тут. With family, "my" often goes unsaid.
     grammar: negation
   - id: 10
     type: <Він ~ тут>.
@@ -108,6 +108,8 @@ steps:
       Вона́ тут: Вона́ is "she". "He" is він.
   - id: 11
     type: (|Чи) <Метро́ ~ там>?
+    also:
+      - (|Чи) <Метро́ ~ он там>?
     en: Is the metro over there?
     why: The question has the same words as the statement. Only your voice changes.
   - id: 12

@@ -101,6 +101,8 @@ steps:
       Там: Там means "there". "Yes" ends in к.
   - id: 12
     type: <(Та́то|Ба́тько) ~ там>.
+    also:
+      - <(Та́то|Ба́тько) ~ он там>.
     en: Dad is over there.
     why: Та́то там is "Dad there". That is a whole Ukrainian sentence, and you typed it.
     mistakes:

@@ -112,6 +112,8 @@ steps:
     why: Музе́й starts like "museum" and ends in the short й.
   - id: 11
     type: <Хто ~ це>?
+    also:
+      - Хто це (таки́й|така́)?
     en: Who is this?
     why: Хто starts with х, the "loch" sound, and це with ц.
     mistakes:
@@ -122,5 +124,7 @@ steps:
     why: The "ts" of цу́кор is the single letter ц.
   - id: 13
     type: (чай і хліб|хліб і чай)
+    also:
+      - чай з хлі́бом
     en: tea and bread
     why: Чай ends in й. Хліб ends in a real "b", which never fades to "p".

@@ -60,7 +60,9 @@ steps:
     why: Л is the "l" in молоко́, "mo-lo-KO".
   - id: 6
     tiles: <Суп ~ тут>. А де молоко́?
-    also: [<Суп ~ тут>. А молоко́ де?]
+    also:
+      - <Суп ~ тут>. А молоко́ де?
+      - <Суп ~ тут>. <Де ~ молоко́>?
     en: The soup is here. And where is the milk?
     extra: [вода́, парк]
     why: А turns to the next thing, and де молоко́ asks where it is.
@@ -87,7 +89,7 @@ steps:
     right: z as in zoo
     wrong: [s as in sun, e as in met]
     example: вокза́л = railway station
-    why: З is the "z" in вокза́л, "vok-ZAL".
+    why: З is the "z" in вокза́л, "vok-ZAL". In everyday speech it turns the к before it into a "g".
   - id: 9
     listen: Син тут.
     en: My son is here.
@@ -107,11 +109,16 @@ steps:
     why: Де asks "where", and тут adds "round here".
   - id: 11
     type: <Де ~ вокза́л>?
-    also: [Де тут вокза́л?]
+    also:
+      - Де тут вокза́л?
+      - Де (|тут) залізни́чний вокза́л?
+      - Де (|тут) (|залізни́чна) ста́нція?
     en: Where is the railway station?
-    why: Де вокза́л? is all that you need. The word has a "z", so it is spelt with з.
+    why: Де вокза́л? is all that you need. The middle of the word is spelt with к and then з.
   - id: 12
     type: <Банк ~ там>.
+    also:
+      - <Банк ~ он там>.
     en: The bank is over there.
     why: Банк starts with б, the real "b", and has н for its "n".
   - id: 13

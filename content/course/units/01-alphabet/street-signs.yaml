@@ -96,6 +96,8 @@ steps:
     why: Ву́лиця ends in я, which makes the ц soft.
   - id: 12
     type: <Апте́ка ~ там>.
+    also:
+      - <Апте́ка ~ он там>.
     en: The pharmacy is over there.
     why: Апте́ка is a cousin of the English "apothecary". Look for a green cross.
   - id: 13

@@ -100,6 +100,8 @@ steps:
     why: The unstressed о at the end of сло́во is as clear as the first.
   - id: 12
     type: <(Маши́на|Автомобі́ль|Авто́|Авті́вка) ~ там>.
+    also:
+      - <(Маши́на|Автомобі́ль|Авто́|Авті́вка) ~ он там>.
     en: The car is over there.
     why: Маши́на has и after ш, not the "ee" of the English "machine".
   - id: 13

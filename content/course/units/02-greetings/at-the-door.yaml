@@ -64,20 +64,29 @@ steps:
     why: Ще ра́но is "still early", with nothing for "it" or "is".
   - id: 7
     tiles: Де <вони́ ~ за́раз>?
-    also: [<Вони́ ~ за́раз> де?, Вони́ де за́раз?]
+    also:
+      - <Вони́ ~ за́раз> де?
+      - Вони́ де за́раз?
+      - За́раз де вони́?
     en: Where are they now?
     extra: [вона́, ра́но]
     why: Де opens the question, and за́раз means "at this moment".
     grammar: questions
   - id: 8
     tiles: Ми ще не вдо́ма.
-    also: [Ми не вдо́ма ще.]
+    also:
+      - Ми не вдо́ма ще.
+      - Ще ми не вдо́ма.
     en: We are not home yet.
     extra: [вже, ні]
     why: Ще не, "still not", is how Ukrainian says "not yet".
     grammar: negation
   - id: 9
     type: (|Чи) Ви вдо́ма?
+    also:
+      - Чи вдо́ма ви?
+      - А ви вдо́ма?
+      - (|Чи) Ви до́ма?
     en: Are you at home? (polite)
     why: Ви вдо́ма is "you at home". The question is all in the voice.
     grammar: questions
@@ -89,13 +98,17 @@ steps:
     why: The в of вже is quiet, close to a "w", but it is always written.
   - id: 11
     type: Ми <вже ~ тут>.
+    also:
+      - Вже ми тут.
     en: We are already here.
     why: Вже usually stands between the person and the place.
     mistakes:
       Ми ще тут: Ще means that we are still here. "Already" is вже.
   - id: 12
     type: (Ще|По́ки|По́ки що) ні.
-    also: ["Ні ще."]
+    also:
+      - Ні ще.
+      - Ні, (ще|по́ки|по́ки що) ні.
     en: Not yet. (as an answer)
     why: With nothing after it, "not" is ні, so the short answer is ще ні.
     grammar: negation

@@ -51,6 +51,9 @@ steps:
     why: Ви́бачте is the polite "sorry", and не stands right before the verb.
   - id: 6
     type: (|Чи) <Окса́на ~ вдо́ма>?
+    also:
+      - (|Чи) Окса́на до́ма?
+      - А Окса́на вдо́ма?
     en: Is Oksana at home?
     why: The name and вдо́ма are enough, with your voice rising on вдо́ма.
     grammar: questions
@@ -64,7 +67,7 @@ steps:
   - id: 7
     say: Дя́кую! Ви теж.
     en: Thank you! So do you.
-    ask: What has Tom just told his Ukrainian neighbour?
+    ask: Olena has praised Tom's Ukrainian. What does he tell her in return?
     right: That she speaks good Ukrainian too
     wrong: [That she speaks too fast, That she is late too]
     why: Ви теж, "you too", hands the compliment back. Olena teaches Ukrainian, and takes it well.
@@ -107,6 +110,10 @@ steps:
       - Будь ла́ска, <(говорі́ть|розмовля́йте) ~ (пові́льно|пові́льніше)>.
       - (Говорі́ть|Розмовля́йте), будь ла́ска, (пові́льно|пові́льніше).
       - (Пові́льно|Пові́льніше|Пові́льно говорі́ть), будь ла́ска.
+      - Будь ла́ска, говорі́ть пома́лу.
+      - Говорі́ть пома́лу, будь ла́ска.
+      - Говорі́ть (пові́льно|пові́льніше), про́шу.
+      - Про́шу, говорі́ть (пові́льно|пові́льніше).
     en: Please speak slowly. (polite)
     why: Говорі́ть is the request to someone you call ви, and пові́льно says how.
     mistakes:
@@ -114,6 +121,9 @@ steps:
       Гово́рите пові́льно, будь ла́ска: Гово́рите means "you speak". The request is говорі́ть.
   - id: 14
     type: (Дя́кую|Спаси́бі|Дя́кую вам), до поба́чення!
+    also:
+      - (Дя́кую|Спаси́бі|Дя́кую вам), (до зу́стрічі|на все до́бре|бува́йте)!
+      - До поба́чення, (дя́кую|спаси́бі)!
     en: Thank you, goodbye! (polite)
     why: These are the words to leave any shop, office or neighbour's doorstep with.
   - id: 15

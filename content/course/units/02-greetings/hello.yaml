@@ -90,6 +90,9 @@ steps:
     why: До зу́стрічі is two words, said in one breath.
   - id: 13
     type: (До поба́чення|До зу́стрічі|На все до́бре|Бува́йте)!
+    also:
+      - (Всього́|Усього́) найкра́щого!
+      - Бува́йте здоро́ві!
     en: Goodbye! (polite)
     why: До поба́чення is two words, with a double н near the end.
     mistakes:

@@ -39,7 +39,7 @@ steps:
       - Тара́с> Теж до́бре. = Fine too.
       - Оле́на> До́брого ра́нку! Як ви? = Good morning! How are you?
       - Том> Дя́кую, до́бре. А ви? = Fine, thank you. And you?
-      - Оле́на> Я теж, дя́кую. = So am I, thank you.
+      - Оле́на> Я теж до́бре, дя́кую. = I'm fine too, thank you.
   - id: 4
     say: Дя́кую, до́бре. А ви?
     en: Fine, thank you. And you?
@@ -65,7 +65,8 @@ steps:
     culture: ty-or-vy
   - id: 7
     tiles: Я теж тут.
-    also: [Я тут теж., Теж тут.]
+    also:
+      - Я тут теж.
     en: I am here too.
     extra: [ти, там]
     why: Теж comes straight after я, and there is no word for "am".
@@ -78,13 +79,22 @@ steps:
     grammar: no-to-be
   - id: 9
     type: Як (|у те́бе|у вас|твої́|ва́ші) спра́ви?
-    also: [Як (ти|ви)?, Як спра́ви (у те́бе|у вас)?]
+    also:
+      - Як (ти|ви)?
+      - Як спра́ви (у те́бе|у вас)?
+      - Як (життя́|іду́ть спра́ви)?
+      - (У те́бе|У вас) як спра́ви?
     en: How are things?
     why: Як спра́ви has no "you" in it, so it suits ти and ви alike.
     grammar: politeness
   - id: 10
     type: (Дя́кую|Спаси́бі), (|все|усе́) до́бре.
-    also: ["(|Все|Усе́) до́бре, (дя́кую|спаси́бі)."]
+    also:
+      - (|Все|Усе́) до́бре, (дя́кую|спаси́бі).
+      - Дя́кую (|вам|тобі́), (до́бре|норма́льно|непога́но|я до́бре).
+      - (До́бре|Норма́льно|Непога́но|Я до́бре), дя́кую (|вам|тобі́).
+      - Дя́кую, (|у ме́не) (все|усе́) (до́бре|гара́зд|норма́льно).
+      - (|У ме́не) (все|усе́) (до́бре|гара́зд|норма́льно), дя́кую.
     en: Fine, thank you.
     why: Дя́кую is "I thank", and can come before or after до́бре.
     grammar: politeness
@@ -95,7 +105,14 @@ steps:
     grammar: no-to-be
   - id: 12
     type: (А) <як ~ ви>?
-    also: [(А) як (у вас|ва́ші) спра́ви?, (А) як спра́ви у вас?, А ви?]
+    also:
+      - (А) як (у вас|ва́ші) спра́ви?
+      - (А) як спра́ви у вас?
+      - А ви?
+      - (А) як спра́ви?
+      - (А) у вас як (|спра́ви)?
+      - А (|як) у вас?
+      - (А) як (ви) пожива́єте?
     en: And how are you? (polite)
     why: Ви is the polite "you", and а hands the question back.
     mistakes:

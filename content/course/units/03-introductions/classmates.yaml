@@ -34,7 +34,7 @@ steps:
       - Е́мма> До́брого ра́нку! Це моя́ гру́па? = Good morning! Is this my group?
       - Оле́на> Так. Я ва́ша виклада́чка. Як вас зва́ти? = Yes. I am your teacher. What is your name?
       - Е́мма> Е́мма. Ду́же приє́мно! А зві́дки вони́? = Emma. Nice to meet you! And where are they from?
-      - Оле́на> Студе́нт — із По́льщі, а студе́нтка — з Фра́нції. = The young man is from Poland, and the young woman is from France.
+      - Оле́на> Студе́нт — із По́льщі, а студе́нтка — з Фра́нції. = The male student is from Poland, and the female student is from France.
       - Е́мма> А хто з Німе́ччини? = And who is from Germany?
       - Оле́на> Моя́ маши́на. = My car.
   - id: 4
@@ -72,6 +72,9 @@ steps:
     grammar: negation
   - id: 9
     type: (Мій) брат — студе́нт.
+    also:
+      - Брат мій — студе́нт.
+      - Мій брат є студе́нтом.
     en: My brother is a student.
     why: Брат takes мій, and a man is студе́нт.
     mistakes:
@@ -83,12 +86,16 @@ steps:
     why: Гру́па starts with the breathy г, not the hard "g" of "group".
   - id: 11
     type: (|Чи) Ти (теж|тако́ж) (студе́нтка|студе́нт)?
-    also: [(|Чи) Ти (студе́нтка|студе́нт) (теж|тако́ж)?]
+    also:
+      - (|Чи) Ти (студе́нтка|студе́нт) (теж|тако́ж)?
+      - (І ти|І ти теж|А ти теж) (студе́нтка|студе́нт)?
     en: Are you a student too? (informal)
     why: Теж follows ти. Ask a woman with студе́нтка and a man with студе́нт.
     grammar: questions
   - id: 12
     type: Вона́ (|ро́дом) з Фра́нції.
+    also:
+      - Вона́ з Фра́нції ро́дом.
     en: She is from France.
     why: After з, Фра́нція ends in -ї, so the word finishes with і and ї side by side.
     mistakes:

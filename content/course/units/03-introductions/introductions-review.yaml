@@ -41,13 +41,21 @@ steps:
     why: З takes Кана́ди, and в takes Ки́єві.
   - id: 5
     type: f> Мене́ (зва́ти|звуть) Е́мма.
-    also: [Моє́ ім'я́ — Е́мма., Я Е́мма.]
+    also:
+      - Моє́ ім'я́ — Е́мма.
+      - Я Е́мма.
+      - (Зва́ти|Звуть) мене́ Е́мма.
+      - Мене́ Е́мма (зва́ти|звуть).
+      - Мене́ (зва́ти|звуть) Е́ммою.
     en: My name is Emma.
     why: Мене́ зва́ти is the same for a woman as for a man.
     mistakes:
       Моя́ зва́ти Е́мма: The phrase has мене́, "me", not моя́, "my".
   - id: 6
     type: <Зві́дки ~ ви> (|ро́дом)?
+    also:
+      - Ви ро́дом зві́дки?
+      - <Звідкіля́ ~ ви>?
     en: Where are you from? (polite)
     why: Зві́дки is "where from", and ви keeps it polite.
     mistakes:
@@ -93,7 +101,9 @@ steps:
     why: With ти the verb is живе́ш.
   - id: 11
     tiles: Ти тури́ст чи студе́нт?
-    also: [Ти студе́нт чи тури́ст?]
+    also:
+      - Ти студе́нт чи тури́ст?
+      - Тури́ст ти чи студе́нт?
     en: Are you a tourist or a student?
     extra: [але́, тебе́]
     why: Чи stands between the two choices, and there is no word for "are" or "a".
@@ -111,7 +121,9 @@ steps:
     grammar: no-to-be
   - id: 14
     type: (Це|Ось) моя́ по́друга Окса́на.
-    also: ["(Це|Ось) Окса́на, моя́ по́друга."]
+    also:
+      - (Це|Ось) Окса́на, моя́ по́друга.
+      - (Це|Ось) моя́ (при́ятелька|по́дружка) Окса́на.
     en: This is my friend Oksana.
     why: A woman friend is по́друга, and takes моя́.
     grammar: possessives
@@ -119,6 +131,10 @@ steps:
       Це мій по́друга Окса́на: По́друга is a woman, so "my" is моя́.
   - id: 15
     type: (Я) <(живу́|ме́шкаю) ~ в Украї́ні>.
+    also:
+      - (Я) прожива́ю в Украї́ні.
+      - Живу́ я в Украї́ні.
+      - В Украї́ні я живу́.
     en: I live in Ukraine.
     why: '"In Ukraine" is в Украї́ні, with в before the vowel.'
     grammar: euphony

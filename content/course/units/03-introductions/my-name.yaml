@@ -91,7 +91,12 @@ steps:
     why: Questions about names start with як, "how". Прі́звище ends in -е, so it takes ва́ше.
   - id: 9
     type: Мене́ (зва́ти|звуть) Том.
-    also: [Моє́ ім'я́ — Том., Я Том.]
+    also:
+      - Моє́ ім'я́ — Том.
+      - Я Том.
+      - (Зва́ти|Звуть) мене́ Том.
+      - Мене́ Том (зва́ти|звуть).
+      - Мене́ (зва́ти|звуть) То́мом.
     en: My name is Tom.
     why: Мене́ зва́ти is followed by the name, with nothing for "is". Now say it aloud with your own.
     mistakes:
@@ -106,7 +111,11 @@ steps:
       Як вас зва́ти: Вас is the polite form. To a friend, say тебе́.
   - id: 11
     type: (Ду́же) приє́мно!
-    also: [(Ду́же) (приє́мно|ра́дий|ра́да) (познайо́митися|познайо́митись)!]
+    also:
+      - (Ду́же) (приє́мно|ра́дий|ра́да) (познайо́митися|познайо́митись)!
+      - Мені́ (ду́же) приє́мно!
+      - (Ду́же) (приє́мно|ра́дий|ра́да) <з (ва́ми|тобо́ю) ~ (познайо́митися|познайо́митись)>!
+      - (Ду́же) (ра́дий|ра́да) знайо́мству!
     en: Nice to meet you!
     why: Ду́же приє́мно is the same for men and women, ти and ви.
     grammar: politeness

@@ -74,6 +74,8 @@ steps:
     why: Але́ joins the two halves. Розумі́ю already says "I", so я is not needed again.
   - id: 8
     tiles: (Чи) ваш друг — тури́ст?
+    also:
+      - (Чи) тури́ст ваш друг?
     en: Is your friend a tourist?
     extra: [ва́ша, тури́стка]
     why: Чи announces the question. Друг is a man, so he takes ваш and тури́ст.
@@ -87,6 +89,8 @@ steps:
       Ви украї́нець: Украї́нець is a man. A woman is украї́нка.
   - id: 10
     type: Том — кана́дець.
+    also:
+      - Том є кана́дцем.
     en: Tom is Canadian.
     why: Кана́дець is a Canadian man. The dash stands for "is", and you need not type it.
     mistakes:

@@ -72,6 +72,8 @@ steps:
     grammar: negation
   - id: 10
     type: три, два, оди́н
+    also:
+      - три, два, раз
     en: three, two, one
     why: Три and оди́н are both spelt with и, the "i" of "bit".
   - id: 11
@@ -80,6 +82,8 @@ steps:
     why: Both words end in ь, and п'ять has an apostrophe too.
   - id: 12
     type: (|Це) Шість чи сім?
+    also:
+      - (|Це) Сім чи шість?
     en: Six or seven?
     why: Чи is the "or" of questions, and the quickest way to check a digit.
     mistakes:

@@ -74,12 +74,17 @@ steps:
     why: After з, both words of Вели́ка Брита́нія change their endings.
   - id: 8
     tiles: Він зі США, а я зі Льво́ва.
+    also:
+      - Я зі Льво́ва, а він зі США.
     en: He is from the USA, and I am from Lviv.
     extra: [Львів, вона́]
-    why: Both names start with several consonants, so both take зі. США never changes its ending.
+    why: Both names start with a cluster that is awkward after з, so both take зі. США never changes its ending.
     grammar: euphony
   - id: 9
     type: <Зві́дки ~ ти> (|ро́дом)?
+    also:
+      - Ти ро́дом зві́дки?
+      - <Звідкіля́ ~ ти>?
     en: Where are you from? (informal)
     why: Зві́дки already has the "from" in it, so two words are enough.
     mistakes:
@@ -87,6 +92,8 @@ steps:
       Зві́дки ви: Ви is polite or plural. A friend is ти.
   - id: 10
     type: Я (|ро́дом) з Кана́ди.
+    also:
+      - Я з Кана́ди ро́дом.
     en: I am from Canada.
     why: After з, Кана́да becomes Кана́ди.
     mistakes:
@@ -98,5 +105,7 @@ steps:
     grammar: possessives
   - id: 12
     type: (|Чи) Ви (|ро́дом) з Украї́ни?
+    also:
+      - (|Чи) Ви з Украї́ни ро́дом?
     en: Are you from Ukraine? (polite)
     why: Украї́на becomes Украї́ни after з, and your voice makes the question.

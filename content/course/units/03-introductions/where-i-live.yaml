@@ -23,6 +23,9 @@ steps:
     why: With ви the verb is живете́, stressed on the very last syllable.
   - id: 3
     tiles: (Ми) <живемо́ ~ ра́зом>.
+    also:
+      - Ра́зом ми живемо́.
+      - Живемо́ ми ра́зом.
     en: We live together.
     extra: [живете́, тепе́р]
     why: The ending -емо goes with ми, and ра́зом means "together".
@@ -66,7 +69,7 @@ steps:
     fill: Я живу́ в _Ки́єві_.
     en: I live in Kyiv.
     wrong:
-      Ки́їв: Where you live, the name changes to Ки́єві.
+      Ки́їв: After в, "in", the name changes to Ки́єві.
       Ки́єва: Ки́єва follows з, "from".
     why: '"In Kyiv" is в Ки́єві, while "from Kyiv" is з Ки́єва.'
   - id: 8
@@ -77,7 +80,11 @@ steps:
     grammar: no-to-be
   - id: 9
     type: Де (ти) (живе́ш|ме́шкаєш)?
-    also: [Ти де (живе́ш|ме́шкаєш)?, Де живе́ш ти?]
+    also:
+      - Ти де (живе́ш|ме́шкаєш)?
+      - Де живе́ш ти?
+      - Де (ти) прожива́єш?
+      - А де ти живе́ш?
     en: Where do you live? (informal)
     why: With ти the verb ends in -еш, and there is no word for "do".
     mistakes:
@@ -90,10 +97,17 @@ steps:
     grammar: no-to-be
   - id: 11
     type: (Я) <(живу́|ме́шкаю) ~ (ду́же|зо́всім) бли́зько>.
+    also:
+      - (Я) живу́ (зо́всім по́руч|зо́всім по́ряд|зо́всім недале́ко).
+      - Живу́ я ду́же бли́зько.
     en: I live very close.
     why: Живу́ is the я form, and бли́зько has a soft з, written with ь.
   - id: 12
     type: (Я) <(живу́|ме́шкаю) ~ в Кана́ді>.
+    also:
+      - (Я) прожива́ю в Кана́ді.
+      - Живу́ я в Кана́ді.
+      - В Кана́ді я живу́.
     en: I live in Canada.
     why: After в, Кана́да becomes Кана́ді. В flows well after the vowel of живу́.
     grammar: euphony
