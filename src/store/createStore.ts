@@ -21,9 +21,13 @@ export function createStore() {
     packs: new PackStore(createAsyncStorage('course')),
     ledgerOf: userId => new Ledger(userId, device),
     flush: () => persistor.flush(),
+    async reloadPreferences() {
+      await persistor.flush();
+      rehydrate(await preferences.read());
+    },
     async resetPreferences() {
       await preferences.setAside();
-      store.dispatch({ type: REHYDRATE, key: preferences.config.key });
+      rehydrate(undefined);
     },
   };
 
@@ -38,6 +42,8 @@ export function createStore() {
       }),
   });
   const persistor = persistStore(store);
+  const rehydrate = (payload: object | undefined) =>
+    store.dispatch({ type: REHYDRATE, key: preferences.config.key, payload });
   return store;
 }
 

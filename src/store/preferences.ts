@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import type { PersistConfig, PersistedState } from 'redux-persist';
+import { getStoredState, type PersistConfig, type PersistedState } from 'redux-persist';
 import * as z from 'zod';
 
 import { tabs } from '../utils/platform/tabs';
@@ -49,5 +49,7 @@ export function createPreferences() {
     writable = true;
   }
 
-  return { config, setAside };
+  const read = async () => storedSchema.optional().parse(await getStoredState(config));
+
+  return { config, read, setAside };
 }

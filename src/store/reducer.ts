@@ -5,6 +5,7 @@ import { courseSlice } from './course/slice';
 import { deviceSlice } from './device';
 import { progressSlice } from './progress/slice';
 import { settingsSlice } from './settings';
+import { syncSlice } from './sync/slice';
 
 export const rootReducer = combineSlices(
   accountSlice,
@@ -12,4 +13,5 @@ export const rootReducer = combineSlices(
   deviceSlice,
   progressSlice,
   settingsSlice,
+  syncSlice,
 );

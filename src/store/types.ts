@@ -12,6 +12,8 @@ export interface Services {
   ledgerOf: (userId: string) => Ledger;
   /** Resolves once the account and settings are on disk. */
   flush: () => Promise<unknown>;
+  /** Takes over the account and settings that another tab has saved. */
+  reloadPreferences: () => Promise<void>;
   /** Sets unreadable account and settings aside, and starts again from a guest's. */
   resetPreferences: () => Promise<void>;
 }

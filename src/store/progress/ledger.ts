@@ -5,11 +5,18 @@ import type { Ledger, LedgerUpdate, MakeRecords } from '../ledger/Ledger';
 import type { Thunk } from '../types';
 import { ledgerChanged, ledgerUnreadable } from './slice';
 
-/** Runs an operation on the signed-in user's ledger, and shows its outcome if they are still here. */
+interface Options {
+  /** Whose ledger, if the task began earlier. By default, the signed-in user's. */
+  userId?: string;
+  /** What the slice holds once this read has succeeded. */
+  status?: 'open' | 'complete';
+}
+
+/** Runs an operation on a user's ledger, and shows its outcome if they are still signed in. */
 export const withLedger =
-  (operate: (ledger: Ledger) => Promise<LedgerUpdate>, status?: 'open' | 'complete'): Thunk =>
+  (operate: (ledger: Ledger) => Promise<LedgerUpdate>, options: Options = {}): Thunk =>
   async (dispatch, getState, { ledgerOf }) => {
-    const userId = selectUserId(getState());
+    const { userId = selectUserId(getState()), status } = options;
     if (!userId) throw new Error('Please sign in again.');
     const isCurrent = () => selectUserId(getState()) === userId;
     try {
@@ -24,8 +31,8 @@ export const withLedger =
 
 /** Reads what Home needs first, and the rest behind it. A failure shows as the slice's status. */
 export const openLedger = (): Thunk => async dispatch => {
-  await dispatch(withLedger(ledger => ledger.open(), 'open'))
-    .then(() => dispatch(withLedger(ledger => ledger.readEdits(), 'complete')))
+  await dispatch(withLedger(ledger => ledger.open(), { status: 'open' }))
+    .then(() => dispatch(withLedger(ledger => ledger.readEdits(), { status: 'complete' })))
     .catch(() => undefined);
 };
 
