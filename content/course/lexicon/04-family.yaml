@@ -115,7 +115,6 @@ donka:
   gender: f
   animate: true
   en: [daughter]
-  twins: [дочка́]
   sg: до́нька, до́ньки, до́ньці, до́ньку, до́нькою, до́ньці, до́нько
   pl: до́ньки, до́ньок, до́нькам, до́ньок, до́ньками, до́ньках, до́ньки
   note: You will also hear дочка́, which means the same.
@@ -312,7 +311,7 @@ vnuchka:
   gender: f
   animate: true
   en: [granddaughter]
-  twins: [ону́ка, ону́чка]
+  twins: [ону́чка]
   sg: вну́чка, вну́чки, вну́чці, вну́чку, вну́чкою, вну́чці, вну́чко
   pl: вну́чки, вну́чок, вну́чкам, вну́чок, вну́чками, вну́чках, вну́чки
   note: You will also hear ону́ка and ону́чка.

@@ -153,7 +153,7 @@ pysaty:
   present: пишу́, пи́шеш, пи́ше, пи́шемо, пи́шете, пи́шуть
   past: писа́в, писа́ла, писа́ло, писа́ли
   imperative: пиши́, пиші́мо, пиші́ть
-  note: The с becomes ш in the present. Keep the stress of писа́ти on -а-, or it is a child's word for peeing.
+  note: The с becomes ш in the present, where only пишу́ is stressed on the ending.
   example: Я вже тро́хи пишу́ украї́нською. = I already write a little in Ukrainian.
 chomu:
   uk: чому́
@@ -233,7 +233,7 @@ vilnyi:
   uk: ві́льний
   pos: adjective
   en: [free (not busy), vacant]
-  note: Free as a person or a seat is, never free of charge.
+  note: Free as a person or a seat is. Free of charge is usually another word.
   example: Ти сього́дні ві́льна? = Are you free today?
 sohodni:
   uk: сього́дні
@@ -309,7 +309,7 @@ zazvychai:
   uk: зазвича́й
   pos: adverb
   en: [usually]
-  note: Not the same as звича́йно, of course.
+  note: It looks like звича́йно, which most often means "of course".
   example: Зазвича́й я працю́ю вдо́ма. = I usually work at home.
 den:
   uk: день

@@ -36,6 +36,8 @@ steps:
     why: The ending -ка makes the word for a woman, as in студе́нтка.
   - id: 4
     tiles: Мій партне́р — украї́нець.
+    also:
+      - Партне́р мій — украї́нець.
     en: My partner is Ukrainian. (a man)
     extra: [моя́, украї́нка]
     why: The partner is a man, so all three words are masculine.
@@ -95,7 +97,7 @@ steps:
       - У те́бе хло́пець є?
     en: Do you have a boyfriend? (informal)
     extra: [ти, ді́вчина]
-    why: When you ask whether someone has a хло́пець, it can only mean a boyfriend.
+    why: When you ask whether someone has a хло́пець, you are asking about a boyfriend.
     grammar: having
   - id: 10
     type: (Це|Ось) моя́ ді́вчина.
@@ -108,6 +110,7 @@ steps:
     type: Мій брат (одру́жений|жона́тий).
     also:
       - Брат (мій) одру́жений.
+      - <У ме́не ~ брат> одру́жений.
     en: My brother is married.
     why: Брат is masculine, so the word ends in -ий.
     mistakes:

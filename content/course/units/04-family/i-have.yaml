@@ -63,6 +63,7 @@ steps:
       - У ме́не є брат моло́дший.
       - Є у ме́не моло́дший брат.
       - Моло́дший брат у ме́не є.
+      - У ме́не моло́дший брат є.
     en: I have a younger brother.
     extra: [я, моло́дша]
     why: Брат is masculine, so it is моло́дший.
@@ -109,6 +110,9 @@ steps:
       - У нас є кіт тако́ж.
       - Кіт у нас тако́ж є.
       - У нас кіт тако́ж є.
+      - Є у нас тако́ж кіт.
+      - У нас тако́ж кіт є.
+      - Тако́ж (є) у нас кіт.
     en: We also have a cat.
     extra: [ми, ті́льки]
     why: Тако́ж after у нас says that we have one as well.
@@ -118,6 +122,7 @@ steps:
       - (Я) ма́ю сестру́.
       - Є в ме́не сестра́.
       - Сестра́ в ме́не є.
+      - У ме́не сестра́ є.
     en: I have a sister.
     why: У ме́не є means I have, and сестра́ follows unchanged.
     mistakes:
@@ -129,6 +134,8 @@ steps:
       - Чи ма́єте ви діте́й?
       - Ді́ти у вас є?
       - У вас ді́ти є?
+      - (|Чи) Є ді́ти у вас?
+      - Ма́єте ви діте́й?
     en: Do you have children? (polite)
     why: With ви the phrase is у вас є. Your voice makes it a question.
     mistakes:
@@ -139,5 +146,6 @@ steps:
       - (Ми) ма́ємо (до́ньку|дочку́).
       - Є в нас (до́нька|дочка́).
       - (До́нька|Дочка́) в нас є.
+      - У нас (до́нька|дочка́) є.
     en: We have a daughter.
     why: After у, ми becomes нас.

@@ -30,7 +30,7 @@ steps:
     grammar: gender
   - words: [khlopchyk, divchynka, malenkyi]
   - pattern: Little ones
-    text: 'The endings **-чик** and **-ка** make children of хло́пець and ді́вчина. "Little" matches its noun: мале́ньк**ий**, мале́ньк**а**, and мале́ньк**е** for a neuter one.'
+    text: 'The endings **-чик** and **-ка** turn хло́пець and ді́вчина into words for children. "Little" matches its noun: мале́ньк**ий**, мале́ньк**а**, and мале́ньк**е** for a neuter one.'
     examples:
       - Це мале́нький хло́пчик. = This is a little boy.
       - Це мале́нька ді́вчинка. = This is a little girl.
@@ -57,7 +57,8 @@ steps:
     tiles: Це хло́пчик чи ді́вчинка?
     also:
       - Це ді́вчинка чи хло́пчик?
-    en: Is it a boy or a girl? (about a baby)
+      - <Хло́пчик ~ (це)> чи ді́вчинка?
+    en: Is it a little boy or a little girl?
     extra: [хло́пець, ді́вчина]
     why: Чи offers a choice in a question. Both words are the ones for children.
     grammar: questions
@@ -93,6 +94,8 @@ steps:
       - Є у не́ї мале́нька вну́чка.
       - У не́ї (є) вну́чка мале́нька.
       - У не́ї мале́нька вну́чка.
+      - У не́ї мале́нька вну́чка є.
+      - Мале́нька вну́чка у не́ї є.
     en: She has a little granddaughter.
     extra: [ньо́го, мале́нький]
     why: У не́ї є means she has, and мале́нька matches вну́чка.
@@ -112,11 +115,16 @@ steps:
       - Чи ма́єте ви сад?
       - Сад у вас є?
       - У вас сад є?
+      - (|Чи) Є (сад|садо́к) у вас?
+      - Ма́єте ви сад?
     en: Do you have a garden? (polite)
     why: У вас є asks politely what someone has.
     grammar: having
   - id: 12
-    type: (Ї́хнє|Їх) село́ (мале́ньке|мале́|невели́ке).
+    type: (Ї́хнє|Їх) село́ (мале́ньке|мале́|невели́ке|невели́чке).
+    also:
+      - Село́ (ї́хнє|в них) (мале́ньке|мале́|невели́ке|невели́чке).
+      - У них <село́ ~ (мале́ньке|мале́|невели́ке|невели́чке)>.
     en: Their village is small.
     why: "Село́ is neuter, so both words match it: ї́хнє and мале́ньке."
     mistakes:

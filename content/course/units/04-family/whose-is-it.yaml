@@ -52,6 +52,7 @@ steps:
     also:
       - Це ключ не мій.
       - Не мій це ключ.
+      - Ключ це не мій.
     en: This is not my key.
     extra: [ні, моя́]
     why: Не stands before мій, the word that it denies.
@@ -91,6 +92,8 @@ steps:
     also:
       - Мабу́ть, це її́ окуля́ри.
       - Це її́ окуля́ри, мабу́ть.
+      - Це її́, мабу́ть, окуля́ри.
+      - <Це ~ окуля́ри>, мабу́ть, її́.
     en: These are probably her glasses.
     extra: [його́, вона́]
     why: Її́ stays the same before a plural, and мабу́ть can go first or second.
@@ -100,6 +103,7 @@ steps:
       - Це чия́ су́мка?
       - Чия́ ця су́мка?
       - Ця су́мка чия́?
+      - (Це) су́мка чия́?
     en: Whose bag is this?
     why: Су́мка is feminine, so "whose" is чия́.
     mistakes:

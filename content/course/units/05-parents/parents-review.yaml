@@ -101,6 +101,7 @@ steps:
     also:
       - То́ме, дя́кую за подару́нок!
       - Дя́кую, То́ме, за подару́нок!
+      - <То́ме, ~ за подару́нок дя́кую>!
     en: Thank you for the present, Tom!
     extra: [для, Том]
     why: Thanks take за, and Том becomes То́ме when you speak to him.
@@ -116,12 +117,16 @@ steps:
     type: (Кві́ти|Ці кві́ти|Це кві́ти) (для вас|вам).
     also:
       - (Для вас|Вам) кві́ти.
+      - Ось кві́ти (для вас|вам).
+      - Кві́ти — це (для вас|вам).
     en: The flowers are for you. (polite)
     why: Кві́ти is the everyday plural of кві́тка, and ви becomes вас after для.
     grammar: politeness
     culture: being-a-guest
   - id: 13
     type: Яке́ <(га́рне|краси́ве|прекра́сне|чудо́ве) ~ мі́сто>!
+    also:
+      - Що за (га́рне|краси́ве|прекра́сне|чудо́ве) мі́сто!
     en: What a beautiful city!
     why: Мі́сто is neuter, so both words before it end in -е.
     mistakes:

@@ -99,6 +99,8 @@ steps:
     why: Фо́то is neuter, so the adjective ends in -е.
   - id: 10
     type: Це (для вас|вам).
+    also:
+      - Ось (це) (для вас|вам).
     en: This is for you. (polite)
     why: Це для вас is all you need to say as you hand something over.
     mistakes:
@@ -107,6 +109,8 @@ steps:
     culture: being-a-guest
   - id: 11
     type: Яки́й <(чудо́вий|прекра́сний|чуде́сний) ~ торт>!
+    also:
+      - Що за (чудо́вий|прекра́сний) торт!
     en: What a wonderful cake!
     why: Торт is masculine, so яки́й and чудо́вий both end in -ий.
     mistakes:

@@ -45,11 +45,11 @@ steps:
     grammar: gender
   - words: [za, vechir, ves, shchaslyvyi]
   - pattern: Thank you for everything
-    text: 'To thank someone for a thing, say **дя́кую за** and name it. "The whole" matches its noun: **весь** ве́чір, **вся** роди́на. On their own, **все** is everything and **всі** is everyone.'
+    text: 'To thank someone for a thing, say **дя́кую за** and name it. Masculine and neuter things stay as they are, while words like ка́ва change their ending, as you will see later. "The whole" matches its noun: **весь** ве́чір, **вся** роди́на. On their own, **все** is everything and **всі** is everyone.'
     examples:
       - Дя́кую за чудо́вий ве́чір! = Thank you for a wonderful evening!
       - Дя́кую за все! = Thank you for everything!
-      - Всі гото́ві? = Is everyone ready?
+      - Уже́ всі гото́ві? = Is everyone ready now?
   - id: 5
     fill: Дя́кую _за_ чай і торт!
     en: Thank you for the tea and cake!
@@ -76,7 +76,7 @@ steps:
   - dialogue: The first goodbye
     lines:
       - Окса́на> Ма́мо, нам час. Том уже́ вто́млений. = Mum, it's time for us to go. Tom is tired now.
-      - Іри́на> Як шкода́! А ще чай? = What a pity! And more tea?
+      - Іри́на> Як шкода́! А чай? = What a pity! What about tea?
       - Окса́на> Таксі́ вже тут. То́ме, ти гото́вий? = The taxi is already here. Tom, are you ready?
       - Том> Гото́вий. Па́ні Іри́но, па́не Васи́лю, дя́кую за чудо́вий ве́чір! = Ready. Ms Iryna, Mr Vasyl, thank you for a wonderful evening!
       - Іри́на> Я щасли́ва, що вся роди́на ра́зом. Ось торт, це для вас. = I'm happy that the whole family is together. Here is some cake, it's for you.
@@ -95,6 +95,7 @@ steps:
     also:
       - (Спаси́бі|Дя́куємо) (|вам|тобі́) за (все|усе́)!
       - За (все|усе́) (|вам|тобі́) дя́кую!
+      - (Щи́ро дя́кую|Вели́ке спаси́бі) (|вам|тобі́) за все!
     en: Thank you for everything!
     why: Дя́кую takes за, and все on its own means everything.
     mistakes:
@@ -105,6 +106,7 @@ steps:
     also:
       - Окса́но, (|чи) гото́ва ти?
       - Окса́но, ти вже гото́ва?
+      - Ти вже гото́ва, Окса́но?
     en: Oksana, are you ready? (informal)
     why: You are speaking to her, so it is Окса́но, and гото́ва is feminine.
     mistakes:

@@ -104,6 +104,8 @@ steps:
     why: You are calling her, so ма́ма becomes ма́мо.
   - id: 10
     type: <Приві́т, ~ Окса́но>!
+    also:
+      - <Віта́ю, ~ Окса́но>!
     en: Hi, Oksana!
     why: A greeting is said to someone, so Окса́на becomes Окса́но.
     mistakes:
@@ -111,7 +113,7 @@ steps:
   - id: 11
     type: <Захо́дьте, ~ будь ла́ска>!
     also:
-      - <(Прохо́дьте|Зайді́ть|Увійді́ть) ~ будь ла́ска>
+      - <(Прохо́дьте|Зайді́ть|Увійді́ть|Ввійді́ть|Вхо́дьте) ~ будь ла́ска>
       - <Про́шу ~ (захо́дьте|прохо́дьте)>
     en: Come in, please! (polite)
     why: Захо́дьте ends in -те, like ви́бачте, because it is said to ви.
@@ -123,6 +125,7 @@ steps:
     also:
       - (Ми) ра́ді <вас ~ ба́чити>!
       - Приє́мно <вас ~ ба́чити>!
+      - Я вас (ра́дий|ра́да) ба́чити!
     en: Glad to see you! (polite)
     why: A man says ра́дий and a woman ра́да. The polite "you" here is вас.
     mistakes:

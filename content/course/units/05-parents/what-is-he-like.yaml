@@ -93,8 +93,9 @@ steps:
   - id: 10
     type: Він (до́бра|хоро́ша) люди́на.
     also:
-      - Він люди́на до́бра.
-      - Це до́бра люди́на.
+      - Він люди́на (до́бра|хоро́ша).
+      - Це (до́бра|хоро́ша) люди́на.
+      - Він до́брий чолові́к.
     en: He is a kind person.
     why: Люди́на is feminine, so it is до́бра even about a man.
     mistakes:
@@ -104,6 +105,8 @@ steps:
     also:
       - Яка́ вона́ люди́на?
       - Що вона́ за люди́на?
+      - Яка́ вона́ за хара́ктером?
+      - Яки́й у не́ї хара́ктер?
     en: What is she like?
     why: Яка́ asks for a description, and is feminine to match вона́.
     mistakes:
@@ -113,6 +116,7 @@ steps:
     type: Мій брат висо́кий і (розу́мний|кмітли́вий).
     also:
       - Мій брат розу́мний і висо́кий.
+      - (Брат мій|У ме́не брат) висо́кий і розу́мний.
     en: My brother is tall and clever.
     why: Both adjectives match брат and end in -ий.
   - id: 13

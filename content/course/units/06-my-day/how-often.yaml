@@ -83,6 +83,8 @@ steps:
       - <Сього́дні ~ (я)> <нічо́го ~ не роблю́>.
       - (Я) <нічо́го ~ не роблю́> сього́дні.
       - Я нічо́го сього́дні не роблю́.
+      - Нічо́го (я) сього́дні не роблю́.
+      - (Я) не роблю́ сього́дні нічо́го.
     en: Today I'm not doing anything.
     extra: [ніко́ли, ро́биш]
     why: Нічо́го needs не before the verb, just as ніко́ли does.
@@ -113,7 +115,7 @@ steps:
     en: Do you often cook? (informal)
     why: Готува́ти loses its -ва-, so the ти form is готу́єш.
   - id: 12
-    type: <(Ми) ~ (щодня́|ко́жного дня|ко́жен день) ~ прибира́ємо>.
+    type: <(Ми) ~ (щодня́|щоде́нно|ко́жного дня|ко́жен день|ко́жний день) ~ прибира́ємо>.
     en: We tidy up every day.
     why: Щодня́ is one word, and with ми the verb ends in -ємо.
     mistakes:

@@ -4,7 +4,7 @@ grammar: adverbs
 steps:
   - words: [urok, zavdannia, domashnii, vchytysia]
   - pattern: Two verbs for learning
-    text: "Вивча́ти needs a subject, such as a language. **Вчи́тися** is being a learner, or learning to do something: вч**у́ся**, вч**и́шся**, вч**и́ться**, вч**имо́ся**, вч**ите́ся**, вч**а́ться**. Homework is **дома́шнє завда́ння**, with the same soft ending as ї́хнє."
+    text: "Вивча́ти needs the thing that you learn, such as a language. **Вчи́тися** is being a learner, or learning to do something: вч**у́ся**, вч**и́шся**, вч**и́ться**, вч**имо́ся**, вч**ите́ся**, вч**а́ться**. Homework is **дома́шнє завда́ння**, with the same soft ending as ї́хнє."
     examples:
       - f> Я ще вчу́ся. = I'm still learning.
       - Ми вчимо́ся чита́ти. = We are learning to read.
@@ -30,7 +30,7 @@ steps:
     fill: Я _вчу́ся_ писа́ти украї́нською.
     en: I'm learning to write in Ukrainian.
     wrong:
-      вивча́ю: Вивча́ти takes a subject such as a language, not another verb.
+      вивча́ю: Вивча́ти takes a noun such as a language, not another verb.
       вчи́ться: Вчи́ться goes with він or вона́.
     why: Learning to do something is вчи́тися, and the я form is вчу́ся.
     grammar: reflexive-verbs
@@ -86,6 +86,7 @@ steps:
     also:
       - (Ви) <ду́же шви́дко ~ вчите́ся>.
       - Ду́же шви́дко ви вчите́ся.
+      - Вчите́ся ви ду́же шви́дко.
     en: You learn very quickly. (polite)
     extra: [вчи́шся, ва́жко]
     why: With ви the ending is -ите, and -ся follows it.
@@ -101,8 +102,11 @@ steps:
     why: Пра́вильно needs no verb, and your voice makes it a question.
   - id: 10
     type: (Я) (ще|все ще|до́сі|по́ки що) (вчу́ся|вчусь|навча́юся|навча́юсь).
+    also:
+      - (Я) (вчу́ся|вчусь) ще.
+      - (Я) (ще) ті́льки (вчу́ся|вчусь).
     en: I'm still learning.
-    why: No subject is named, so the verb is вчи́тися.
+    why: You are not saying what you learn, so the verb is вчи́тися.
     mistakes:
       Я ще вивча́ю: Вивча́ю needs the thing that you learn. On its own, use вчу́ся.
     grammar: reflexive-verbs
@@ -117,9 +121,9 @@ steps:
       Це ні ва́жко: Ні is the answer "no". "Not" is не.
     grammar: negation
   - id: 12
-    type: (|Я) (Дя́кую|Спаси́бі) (|вам|тобі́) за (уро́к|заня́ття)!
+    type: (|Я) (|ду́же) Дя́кую (|вам|тобі́) за (уро́к|заня́ття)!
     also:
-      - Ду́же дя́кую (|вам|тобі́) за уро́к!
+      - (Спаси́бі|Дя́куємо) (|вам|тобі́) за (уро́к|заня́ття)!
     en: Thank you for the lesson!
     why: Thanks take за, and уро́к does not change after it.
     mistakes:

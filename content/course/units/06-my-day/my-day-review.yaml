@@ -52,7 +52,7 @@ steps:
       - <Коли́ ~ (ти)> <вивча́єш ~ украї́нську (мо́ву)>?
     en: When do you learn Ukrainian? (informal)
     extra: [вчи́шся, украї́нською]
-    why: The subject is named, so the verb is вивча́ти.
+    why: The thing that you learn is named, so the verb is вивча́ти.
   - dialogue: The student
     lines:
       - Том> А ти працю́єш чи вчи́шся? = And do you work or study?
@@ -108,17 +108,20 @@ steps:
     grammar: second-conjugation
   - id: 11
     type: (Я) <працю́ю ~ в о́фісі>.
+    also:
+      - Працю́ю я в о́фісі.
     en: I work in an office.
     why: The я form is працю́ю, and в о́фісі says where.
     mistakes:
       Я працю́ю в о́фіс: "To say where, о́фіс adds -і: в о́фісі."
   - id: 12
-    type: <Що (ти) ро́биш ~ вве́чері>?
+    type: <Що (ти) ро́биш ~ уве́чері>?
     also:
       - Що (ти) (вве́чері|вечора́ми) ро́биш?
       - Що (ти) ро́биш вечора́ми?
       - Ти що <ро́биш ~ вве́чері>?
       - Ти вве́чері що ро́биш?
+      - Чим (ти) <займа́єшся ~ (вве́чері|вечора́ми)>?
     en: What do you do in the evening? (informal)
     why: Ро́биш covers both "do you do" and "are you doing".
     grammar: second-conjugation
@@ -127,6 +130,8 @@ steps:
     also:
       - <(Я) ~ (телеві́зор|телеві́зора)> ніко́ли не (дивлю́ся|дивлю́сь).
       - (Я) не (дивлю́ся|дивлю́сь) <(телеві́зор|телеві́зора) ~ ніко́ли>.
+      - Ніко́ли я не (дивлю́ся|дивлю́сь) (телеві́зор|телеві́зора).
+      - (Я) ніко́ли не (дивлю́ся|дивлю́сь) телеба́чення.
     en: I never watch television.
     why: Ніко́ли needs не, and the я form of диви́тися has an extra л.
     mistakes:
@@ -137,6 +142,7 @@ steps:
     also:
       - Украї́нською (|мо́вою) ми (розмовля́ємо|гово́римо).
       - (Ми) (розмовля́ємо|гово́римо) по-украї́нськи.
+      - (Ми) (спілку́ємося|спілку́ємось) украї́нською (|мо́вою).
     en: We speak Ukrainian.
     why: With ми the verb ends in -мо, and the language that you speak in ends in -ою.
     mistakes:

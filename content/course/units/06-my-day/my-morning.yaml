@@ -15,7 +15,7 @@ steps:
       - Of course I get up early.
       - I usually get up late.
       - I usually have breakfast early.
-    why: Зазвича́й means usually. Do not mix it up with звича́йно, of course.
+    why: Зазвича́й means usually. "Of course" is the similar звича́йно.
     grammar: first-conjugation
   - id: 2
     fill: Ти зазвича́й _сні́даєш_ удо́ма?
@@ -101,23 +101,26 @@ steps:
     why: Вра́нці is "in the morning" in one word, so it needs no preposition.
     grammar: first-conjugation
   - id: 10
-    type: (Я) <(прокида́юся|прокида́юсь|просина́юся) ~ ра́но>.
+    type: (Я) <(прокида́юся|прокида́юсь|просина́юся|просина́юсь) ~ ра́но>.
     also:
       - Ра́но я (прокида́юся|прокида́юсь).
+      - (Прокида́юся|Прокида́юсь) я ра́но.
     en: I wake up early.
     why: The я form is прокида́юся. In speech the last sound is often cut to -сь.
     mistakes:
       Я прокида́ю ра́но: "This verb always keeps its -ся: прокида́юся."
   - id: 11
-    type: <(Я) ~ (зазвича́й|звича́йно|перева́жно)> <встаю́ ~ пі́зно>.
+    type: <(Я) ~ (зазвича́й|звича́йно|перева́жно|як пра́вило)> <встаю́ ~ пі́зно>.
     also:
       - (Я) встаю́ зазвича́й пі́зно.
       - Зазвича́й встаю́ я пі́зно.
+      - Встаю́ я зазвича́й пі́зно.
+      - (Я) <встаю́ ~ пі́зно> зазвича́й.
     en: I usually get up late.
     why: Встава́ти loses its -ва-, so the я form is встаю́.
     grammar: first-conjugation
   - id: 12
-    type: (По́тім|Тоді́|Да́лі|Пі́сля цьо́го) (я) (одяга́юся|одяга́юсь|вдяга́юся|вдяга́юсь).
+    type: (|А) (По́тім|Тоді́|Да́лі|Пі́сля цьо́го) (я) (одяга́юся|одяга́юсь|вдяга́юся|вдяга́юсь|удяга́юся|удяга́юсь).
     also:
       - Я по́тім (одяга́юся|одяга́юсь|вдяга́юся|вдяга́юсь).
     en: Then I get dressed.

@@ -105,6 +105,8 @@ steps:
     also:
       - Ти що ро́биш?
       - Що ро́биш ти?
+      - Що (ти) ро́биш за́раз?
+      - Чим (ти) (|за́раз) займа́єшся?
     en: What are you doing? (informal)
     why: With ти, роби́ти ends in -иш.
     mistakes:
@@ -122,6 +124,8 @@ steps:
     grammar: first-conjugation
   - id: 12
     type: <Я ~ сього́дні ~ (за́йнятий|за́йнята)>.
+    also:
+      - <Сього́дні ~ (за́йнятий|за́йнята)>.
     en: I'm busy today.
     why: A man says за́йнятий and a woman за́йнята.
     grammar: adjectives

@@ -89,6 +89,8 @@ steps:
     tiles: Мій брат — програмі́ст, а я воді́й.
     also:
       - Я воді́й, а мій брат — програмі́ст.
+      - Брат (мій) — програмі́ст, а я воді́й.
+      - Я воді́й, а брат (мій) — програмі́ст.
     en: My brother is a programmer and I'm a driver.
     extra: [моя́, лі́кар]
     why: А sets two people side by side, and neither job needs a word for "is" or "a".
@@ -107,6 +109,7 @@ steps:
     also:
       - Вдо́ма я працю́ю.
       - (Я) працю́ю з до́му.
+      - Працю́ю я вдо́ма.
     en: I work at home.
     why: The -ва- of працюва́ти drops out, and the я form is працю́ю.
     mistakes:
