@@ -1,0 +1,4 @@
+import { readConfig } from '../config';
+import { serve } from './serve';
+
+serve('Stezhka', () => readConfig(process.env));

@@ -1,0 +1,51 @@
+import type { Kysely } from 'kysely';
+
+import type { DailyGoal } from '../../src/utils/contract/account';
+import type { Goal } from '../../src/utils/course/common';
+
+/** Instants are Unix milliseconds, dates are `yyyy-MM-dd`. Every `userId` goes when its user does. */
+export interface Tables {
+  secrets: { name: string; value: string };
+  users: {
+    id: string;
+    goal: Goal;
+    dailyGoalXp: DailyGoal;
+    reminderTime: string | null;
+    timezone: string;
+    createdAt: number;
+    nextReminderAt: number | null;
+    remindedOn: string | null;
+  };
+  passkeys: { id: string; userId: string; publicKey: string; counter: number };
+  ceremonies: {
+    id: string;
+    purpose: 'create' | 'signIn' | 'add';
+    challenge: string;
+    /** Who the passkey is for, who may not have an account yet. */
+    ownerId: string | null;
+    expiresAt: number;
+  };
+  sessions: { id: string; userId: string; generation: number; expiresAt: number };
+  /** The merged progress records, each numbered by the user's sequence when it last changed. */
+  records: { userId: string; key: string; seq: number; body: string };
+  /** A row for each write of records: where it left the sequence, and a tag chosen at random. */
+  checkpoints: { userId: string; seq: number; tag: string; recordCount: number };
+  pushDevices: {
+    sessionId: string;
+    userId: string;
+    tokenHash: string;
+    token: string;
+    /** A reminder that waits to be sent: when to try, for which date, and after how many failures. */
+    sendAt: number | null;
+    sendFor: string | null;
+    failures: number;
+  };
+}
+
+export type Queries = Kysely<Tables>;
+
+export interface Database {
+  queries: Queries;
+  /** Runs a transaction that no other transaction of this user overlaps, on any instance. */
+  forUser<Result>(userId: string, task: (queries: Queries) => Promise<Result>): Promise<Result>;
+}

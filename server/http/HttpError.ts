@@ -1,0 +1,27 @@
+import type * as z from 'zod';
+
+const MAX_PROBLEMS = 3;
+
+/** A refusal whose message is fit to show to the learner. */
+export class HttpError extends Error {
+  constructor(
+    readonly statusCode: number,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export const signedOut = () => new HttpError(401, 'Please sign in again.');
+
+export const describeProblems = ({ issues }: z.ZodError): string =>
+  issues
+    .slice(0, MAX_PROBLEMS)
+    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
+    .join('; ');
+
+export function parseBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {
+  const result = schema.safeParse(body);
+  if (result.success) return result.data;
+  throw new HttpError(400, `The request is not valid. ${describeProblems(result.error)}`);
+}

@@ -1,0 +1,42 @@
+import type { FastifyInstance } from 'fastify';
+
+import { pushRegistrationSchema } from '../../src/utils/contract/account';
+import type { Caller } from '../auth/Identity';
+import type { Context } from '../context';
+import { HttpError, parseBody } from '../http/HttpError';
+import { sha256 } from '../secrets';
+
+/** A token names an installation, so it leaves whichever session had it before. */
+function register({ db }: Context, caller: Caller, token: string): Promise<void> {
+  // A token may be longer than PostgreSQL can index.
+  const registration = { token, tokenHash: sha256(token) };
+  return db.forUser(caller.userId, async queries => {
+    await queries
+      .deleteFrom('pushDevices')
+      .where('tokenHash', '=', registration.tokenHash)
+      .where('sessionId', '!=', caller.sessionId)
+      .execute();
+    await queries
+      .insertInto('pushDevices')
+      .values({ ...caller, ...registration, failures: 0 })
+      .onConflict(conflict => conflict.column('sessionId').doUpdateSet(registration))
+      .execute();
+  });
+}
+
+export function addPushRoutes(app: FastifyInstance, context: Context): void {
+  app.put('/me/push', async ({ caller, body }, reply) => {
+    if (!context.config.firebase) {
+      throw new HttpError(409, 'Reminders are not set up on this server.');
+    }
+    const { fcmToken } = parseBody(pushRegistrationSchema, body);
+    if (!/^[!-~]+$/.test(fcmToken)) throw new HttpError(400, 'fcmToken: Expected an FCM token');
+    await register(context, caller, fcmToken);
+    return reply.code(204).send();
+  });
+  app.delete('/me/push', async ({ caller }, reply) => {
+    const { queries } = context.db;
+    await queries.deleteFrom('pushDevices').where('sessionId', '=', caller.sessionId).execute();
+    return reply.code(204).send();
+  });
+}

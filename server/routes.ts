@@ -1,0 +1,44 @@
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+
+import { addAccountRoutes } from './account/routes';
+import { addAssociationRoutes } from './auth/association';
+import type { Identity } from './auth/Identity';
+import { addPasskeyRoutes, addSessionRoutes, addSignInRoutes, requireCaller } from './auth/routes';
+import { addContentRoutes } from './content/routes';
+import type { Context } from './context';
+import { addLimited } from './http/createApp';
+import { HttpError } from './http/HttpError';
+import { addPushRoutes } from './reminders/routes';
+import { addSyncRoute } from './sync/routes';
+import { addWebRoutes } from './web/routes';
+
+export function addRoutes(app: FastifyInstance, context: Context, identity: Identity): void {
+  const { config, db } = context;
+  const { files, api, signIn } = config.requestsPerMinute;
+
+  addLimited(app, signIn, scope => addSignInRoutes(scope, identity));
+
+  addLimited(app, api, scope => {
+    addSessionRoutes(scope, identity.sessions);
+    scope.register(async signedIn => {
+      requireCaller(signedIn, identity.sessions);
+      addAccountRoutes(signedIn, context);
+      addPasskeyRoutes(signedIn, identity.ceremonies);
+      addSyncRoute(signedIn, context);
+      addPushRoutes(signedIn, context);
+    });
+  });
+
+  addLimited(app, files, scope => {
+    addContentRoutes(scope, context);
+    addAssociationRoutes(scope, config.apps);
+    addWebRoutes(scope, context);
+    scope.get('/health', async () => {
+      await sql`select 1`.execute(db.queries).catch(() => {
+        throw new HttpError(503, 'The database cannot be reached.');
+      });
+      return { status: 'ok' };
+    });
+  });
+}
