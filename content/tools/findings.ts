@@ -13,7 +13,11 @@ export interface Finding extends Place {
   word?: string;
   /** The check can be wrong, so an exception keyed by `word` settles it. */
   excusable?: boolean;
+  /** The line disagrees with an entry elsewhere, which may be the one at fault. */
+  mayEcho?: boolean;
 }
+
+const byPlace = (a: Place, b: Place): number => a.file.localeCompare(b.file) || a.line - b.line;
 
 /** In reading order, without repeats. */
 export function tidyFindings(findings: Finding[]): Finding[] {
@@ -22,7 +26,26 @@ export function tidyFindings(findings: Finding[]): Finding[] {
     const key = `${finding.file}:${finding.line}:${finding.word?.toLowerCase() ?? finding.message}`;
     if (!first.has(key)) first.set(key, finding);
   }
-  return [...first.values()].sort((a, b) => a.file.localeCompare(b.file) || a.line - b.line);
+  return foldEchoes([...first.values()].sort(byPlace)).sort(byPlace);
+}
+
+const MAX_ECHOES = 5;
+
+/** When many lines disagree with one entry in the same way, the first stands for them all. */
+function foldEchoes(findings: Finding[]): Finding[] {
+  const groups = new Map<unknown, Finding[]>();
+  for (const finding of findings) {
+    const key = finding.mayEcho ? finding.message.toLowerCase() : finding;
+    if (!groups.get(key)?.push(finding)) groups.set(key, [finding]);
+  }
+  return [...groups.values()].flatMap(group => {
+    const [first] = group;
+    if (!first || group.length <= MAX_ECHOES) return group;
+    return {
+      ...first,
+      message: `${first.message} The same holds for ${group.length - 1} more lines.`,
+    };
+  });
 }
 
 function shortPath(file: string): string {

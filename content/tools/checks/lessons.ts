@@ -28,7 +28,7 @@ function checkLesson({ field, steps, unitOrder }: LessonOutline, lexicon: Lexico
       .map(({ spelling }) => spelling.lexeme.id),
   );
   for (const { id, field: card } of newWords) {
-    if (practised.has(id) || !lexicon.words.get(id)?.lexeme.stressed) continue;
+    if (practised.has(id) || !lexicon.words.has(id)) continue;
     report(`No exercise of this lesson practises "${id}". Use it in a model answer.`, card);
   }
   return findings;

@@ -9,11 +9,11 @@ const PREPOSITIONS = new Set(
 );
 
 /** These always move their stress back after a preposition, and only there. */
-const ALWAYS_SHIFTED = new Map([
+const ALWAYS_SHIFTED: [usual: string, shifted: string][] = [
   ['мене́', 'ме́не'],
   ['тебе́', 'те́бе'],
   ['себе́', 'се́бе'],
-]);
+];
 
 const OFTEN_SHIFTED = new Set(
   'ко́го ко́му чо́го чо́му то́го то́му цьо́го цьо́му всьо́го всьо́му усьо́го усьо́му одно́го одно́му'.split(' '),
@@ -30,12 +30,9 @@ function findShiftFault({ word, previous, isQuoted }: RunningWord, shift: [strin
   return undefined;
 }
 
-function findFault(running: RunningWord, vocabulary: Vocabulary): string | undefined {
+function findLexiconFault(running: RunningWord, vocabulary: Vocabulary): string | undefined {
   const { word, previous, isQuoted } = running;
   const key = plain(word);
-  const shift = [...ALWAYS_SHIFTED].find(([usual]) => plain(usual) === key);
-  if (shift) return findShiftFault(running, shift);
-
   const written = word.toLowerCase();
   const mayShift = isQuoted || PREPOSITIONS.has(plain(previous ?? ''));
   if (mayShift && OFTEN_SHIFTED.has(written)) return undefined;
@@ -54,6 +51,7 @@ function findFault(running: RunningWord, vocabulary: Vocabulary): string | undef
 /** Running text must stress a word as the lexicon does. */
 export const checkStress = (running: RunningWord[], vocabulary: Vocabulary): Finding[] =>
   running.flatMap(each => {
-    const fault = findFault(each, vocabulary);
-    return fault ? aboutWord(each.field, each.word, fault) : [];
+    const shift = ALWAYS_SHIFTED.find(([usual]) => plain(usual) === plain(each.word));
+    const fault = shift ? findShiftFault(each, shift) : findLexiconFault(each, vocabulary);
+    return fault ? { ...aboutWord(each.field, each.word, fault), mayEcho: !shift } : [];
   });

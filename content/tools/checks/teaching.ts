@@ -53,7 +53,7 @@ export function checkWordOrder(outlines: LessonOutline[], lexicon: Lexicon): Fin
         const fault = next
           ? `comes before its card in ${next.lessonId}. Use a word that is taught, or move the card.`
           : describeUnknown(word, lexicon);
-        findings.push({ ...aboutWord(use.field, word, fault), excusable: !next });
+        findings.push({ ...aboutWord(use.field, word, fault), excusable: !next, mayEcho: true });
       }
     }
   }

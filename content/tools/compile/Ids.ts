@@ -55,7 +55,7 @@ export class Ids {
       if (this.declared.has(`${kind} ${id}`)) continue;
       const known = this.all.flatMap(line => line.split(`${kind} `)[1] ?? []);
       const fix = didYouMean(id, known) || ' Add it, or correct the id.';
-      field.report(`There is no ${kind} entry with the id "${id}".${fix}`);
+      field.report(`There is no ${kind} entry with the id "${id}".${fix}`, { mayEcho: true });
     }
   }
 }

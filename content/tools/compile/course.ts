@@ -45,7 +45,8 @@ export interface CompiledCourse {
 const readExceptions = (source: SourceFolder): Field[] =>
   source
     .yamlIn('exceptions')
-    .flatMap(({ root }) => (root.isEmpty ? [] : root.entries()))
+    .map(path => source.yaml(path))
+    .flatMap(root => (root.isEmpty ? [] : root.entries()))
     .flatMap(([word, reason]) => (reason.text() ? word : []));
 
 function reportStrayFiles(source: SourceFolder): void {

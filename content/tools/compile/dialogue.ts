@@ -12,7 +12,9 @@ function voiceOf(speaker: string, field: Field, { vocabulary }: Lexicon): Voice 
     .filter(lexeme => lexeme.gender);
   const person = nouns.find(({ lemma }) => normalize(lemma) === normalize(speaker)) ?? nouns[0];
   if (speaker && !person) {
-    field.report(`The speaker "${speaker}" has no voice. Use a name, or a noun of the lexicon.`);
+    field.report(`The speaker "${speaker}" has no voice. Use a name, or a noun of the lexicon.`, {
+      mayEcho: true,
+    });
   }
   return person?.gender === 'f' ? 'natalia' : 'anatol';
 }

@@ -9,19 +9,23 @@ import {
 import { countSyllables, removeStress } from '../../../src/utils/text/script';
 import type { Compilation } from '../compile/Compilation';
 import type { Field } from '../source/Field';
+import { findTokens } from '../text/tokens';
+import { declineAdjective } from './adjectives';
 import { readTable, type Row } from './tables';
 
 export interface Entry {
   field: Field;
   lexeme: Lexeme;
   rows: Row[];
-  /** Spellings of the word whose cells are not known. */
+  /** What a flawed entry probably means its forms to be, so that their uses are not findings too. */
   strays: string[];
 }
 
 export interface WordEntry extends Entry {
   lexeme: Omit<Word, 'lessonIds'>;
 }
+
+const NAMES = 'names.yaml';
 
 const COMMON_KEYS = ['uk', 'pos', 'en', 'example', 'governs', 'twins', 'note'];
 const NOUN_KEYS = ['gender', 'animate', 'sg', 'pl', 'indeclinable'];
@@ -69,7 +73,7 @@ function readEntry(id: string, field: Field, pos: PartOfSpeech, course: Compilat
       ?.items()
       .map(twin => twin.text()),
   };
-  return { field, lexeme, rows, strays: rows.flatMap(row => row.strays ?? []) };
+  return { field, lexeme, rows, strays: [] };
 }
 
 /** A lone consonant would be read as the letter's name, so в is heard as its twin у. */
@@ -96,23 +100,33 @@ function readName(id: string, field: Field, course: Compilation): Entry {
   return { ...entry, lexeme: { ...entry.lexeme, animate: true } };
 }
 
-export function readWords(course: Compilation): WordEntry[] {
-  return course.source
-    .yamlIn('lexicon')
-    .flatMap(({ root }) => root.entries())
-    .flatMap(([key, field]) => {
-      const id = course.ids.declare('word', key.text(), key);
-      return id ? readWord(id, field, course) : [];
-    });
+/** The forms that a flawed entry was probably meant to have. */
+const salvage = (typed: string, headword: string): string[] => [
+  ...findTokens(typed.replace(/^\s+(example|note):.*/gm, ''), 'en').map(({ word }) => word),
+  ...(declineAdjective(headword) ?? []).map(({ value }) => value),
+];
+
+function readFiles<T extends Entry>(
+  paths: string[],
+  kind: 'word' | 'name',
+  read: (id: string, field: Field, course: Compilation) => T,
+  course: Compilation,
+): T[] {
+  const { source, ids } = course;
+  return paths.flatMap(path =>
+    source.entries(path).flatMap(({ key, value, typed }) => {
+      const id = ids.declare(kind, key.text(), key);
+      if (!id) return [];
+      const findingsBefore = source.findings.length;
+      const entry = read(id, value, course);
+      const isFlawed = source.damaged.has(path) || source.findings.length > findingsBefore;
+      return isFlawed ? { ...entry, strays: salvage(typed, entry.lexeme.stressed) } : entry;
+    }),
+  );
 }
 
-export function readNames(course: Compilation): Entry[] {
-  if (!course.source.has('names.yaml')) return [];
-  return course.source
-    .yaml('names.yaml')
-    .entries()
-    .flatMap(([key, field]) => {
-      const id = course.ids.declare('name', key.text(), key);
-      return id ? readName(id, field, course) : [];
-    });
-}
+export const readWords = (course: Compilation): WordEntry[] =>
+  readFiles(course.source.yamlIn('lexicon'), 'word', readWord, course);
+
+export const readNames = (course: Compilation): Entry[] =>
+  readFiles(course.source.has(NAMES) ? [NAMES] : [], 'name', readName, course);

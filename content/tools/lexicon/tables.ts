@@ -19,8 +19,6 @@ export interface Row {
   forms: Form[];
   /** Worked out from the headword, not written by an editor. */
   isDerived?: boolean;
-  /** The words of a row too malformed to say which cells they are in. */
-  strays?: string[];
 }
 
 type Head = Pick<Lexeme, 'stressed' | 'pos' | 'aspect' | 'gender'>;
@@ -41,7 +39,7 @@ function writtenRow(field: Field, cells: Cell[]): Row {
   } else if (text) {
     field.report(`The ${malformed?.label} is not a word. Write the form alone, or "-".`);
   }
-  return { field, forms: [], strays: text.split(/[,|/+]/) };
+  return { field, forms: [] };
 }
 
 const writtenRows = (entry: Field, rows: Record<string, Cell[]>): Row[] =>

@@ -35,8 +35,8 @@ export class Field {
     return { file: this.document.file, line };
   }
 
-  report(message: string): void {
-    this.document.findings.push({ ...this.place(), message });
+  report(message: string, details: Pick<Finding, 'mayEcho'> = {}): void {
+    this.document.findings.push({ ...this.place(), message, ...details });
   }
 
   /** Reports a missing, surplus or misshapen value, unless that only echoes another finding. */
@@ -108,6 +108,8 @@ export class Field {
 
   text(): string {
     const value = isScalar(this.node) ? String(this.node.value ?? '').trim() : '';
+    // An unclosed quote swallows the lines below it.
+    if (this.document.damaged && /\s[a-z]+: /.test(value)) return '';
     if (value === '') {
       const quote = isNode(this.node) && !isScalar(this.node);
       return this.expected(quote ? 'text, in double quotes if it has ": " or "["' : 'text', '');

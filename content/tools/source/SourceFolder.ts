@@ -9,6 +9,11 @@ import { Field } from './Field';
 
 const INVISIBLE = /[\p{Cf}\p{Variation_Selector}]|\u034f|(?![ \t\n])[\p{Z}\p{Cc}]/gu;
 
+/** Every scalar stays text, so that `no`, `007` and `12-24` mean what they say. */
+const YAML_OPTIONS = { schema: 'failsafe', prettyErrors: false };
+
+const ENTRY_START = /^(?=[a-z\d-]+: *(?:[{#]|$))/m;
+
 const QUOTE_IT = 'Put a value in double quotes if it has ": " or starts with ", \', *, [ or -.';
 
 const describeSyntaxError = ({ code, message }: YAMLError): string =>
@@ -28,7 +33,7 @@ export class SourceFolder {
 
   constructor(
     readonly dir: string,
-    private readonly findings: Finding[],
+    readonly findings: Finding[],
   ) {
     this.paths = listFiles(dir);
   }
@@ -37,11 +42,9 @@ export class SourceFolder {
     return this.paths.includes(path);
   }
 
-  /** The YAML files directly inside `folder`, each with its name as an id. */
-  yamlIn(folder: string): { id: string; root: Field }[] {
-    return this.paths
-      .filter(path => path === `${folder}/${basename(path, '.yaml')}.yaml`)
-      .map(path => ({ id: basename(path, '.yaml'), root: this.yaml(path) }));
+  /** The YAML files directly inside `folder`. */
+  yamlIn(folder: string): string[] {
+    return this.paths.filter(path => path === `${folder}/${basename(path, '.yaml')}.yaml`);
   }
 
   unopened(): string[] {
@@ -66,26 +69,40 @@ export class SourceFolder {
       .join('\n');
   }
 
-  /** Every scalar stays text, so that `no`, `007` and `12-24` mean what they say. */
   yaml(path: string): Field {
-    const text = this.text(path);
+    return this.parse(path, this.text(path)).root;
+  }
+
+  /** The entries of a file that is one long map. A slip of syntax in one does not lose the others. */
+  entries(path: string): { key: Field; value: Field; typed: string }[] {
+    const pieces = this.text(path).split(ENTRY_START);
+    let linesAbove = '';
+    return pieces.flatMap(piece => {
+      const { root, damaged } = this.parse(path, linesAbove + piece);
+      linesAbove += piece.replace(/[^\n]/g, '');
+      const entries = root.isEmpty ? [] : root.entries().slice(0, damaged ? 1 : undefined);
+      return entries.map(([key, value]) => ({ key, value, typed: piece }));
+    });
+  }
+
+  private parse(path: string, text: string) {
     const lineCounter = new LineCounter();
-    const parsed = parseDocument(text, { schema: 'failsafe', lineCounter, prettyErrors: false });
+    const { contents, errors, warnings } = parseDocument(text, { ...YAML_OPTIONS, lineCounter });
     const lineAt = (offset: number) => lineCounter.linePos(offset).line;
 
     let lastLine = -1;
-    for (const error of [...parsed.errors, ...parsed.warnings]) {
-      const line = lineAt(error.pos[0]);
-      const isEcho = line === lastLine || line === lastLine + 1;
-      if (!isEcho) this.report(path, line, describeSyntaxError(error));
-      if (error.code !== 'DUPLICATE_KEY') this.damaged.add(path);
+    const faults = [...errors, ...warnings].sort((a, b) => a.pos[0] - b.pos[0]);
+    for (const fault of faults) {
+      const line = lineAt(fault.pos[0]);
+      const isEcho = line <= lastLine + 1;
+      if (!isEcho) this.report(path, line, describeSyntaxError(fault));
       lastLine = line;
     }
+    const damaged = faults.length > 0 || (contents === null && this.damaged.has(path));
+    if (damaged) this.damaged.add(path);
 
-    const file = join(this.dir, path);
-    const damaged = this.damaged.has(path);
-    const document = { file, text, lineAt, damaged, findings: this.findings };
-    return new Field(document, parsed.contents, basename(path), 0);
+    const document = { file: join(this.dir, path), text, lineAt, damaged, findings: this.findings };
+    return { root: new Field(document, contents, basename(path), 0), damaged };
   }
 
   private decode(path: string): string {

@@ -1,0 +1,18 @@
+import { checkCourse } from '../../content/tools/checks/checkCourse';
+import { loadSpeller } from '../../content/tools/checks/hunspell';
+import { compileCourse } from '../../content/tools/compile/course';
+import { formatFindings } from '../../content/tools/findings';
+import { runTool } from './support/courses';
+
+const AUDIO_BUDGET_MB = 45;
+
+test('the course compiles with no finding', async () => {
+  const { findings } = checkCourse(compileCourse(), { speller: await loadSpeller(), audio: false });
+  expect(formatFindings(findings)).toBe('');
+});
+
+test('every clip of the course decodes and is not silent, within the budget', () => {
+  const { status, output } = runTool('audio', ['--verify']);
+  expect({ status, output: output.slice(0, 2000) }).toMatchObject({ status: 0 });
+  expect(Number(/([\d.]+) MB/.exec(output)?.[1])).toBeLessThan(AUDIO_BUDGET_MB);
+}, 180_000);
