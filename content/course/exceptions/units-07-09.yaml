@@ -8,15 +8,15 @@
 ножу́: Ніж is stressed on the ending in every form but the vocative, as one of the tables has it.
 ковба́со: The tables differ on this rare vocative; we draw the stress back from the ending, as in се́стро.
 само́: The neuter of сам is the same in the accusative as in the nominative, where both forms are standard.
-одинадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
-дванадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
-тринадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
-чотирнадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
-п'ятнадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
-шістнадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
-сімнадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
-вісімнадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
-дев'ятнадцяти́: The teens move their stress to the ending when they decline, as де́сять does; the stem stress is Russian.
+одинадцяти́: The tables differ on the declined teens; we move the stress to the ending, as де́сять does.
+дванадцяти́: The tables differ on the declined teens; we move the stress to the ending, as де́сять does.
+тринадцяти́: The tables differ on the declined teens; we move the stress to the ending, as де́сять does.
+чотирнадцяти́: The tables differ on the declined teens; we move the stress to the ending, as де́сять does.
+п'ятнадцяти́: The tables differ on the declined teens; we move the stress to the ending, as де́сять does.
+шістнадцяти́: The tables differ on the declined teens; we move the stress to the ending, as де́сять does.
+сімнадцяти́: The tables differ on the declined teens; we move the stress to the ending, as де́сять does.
+вісімнадцяти́: The tables differ on the declined teens; we move the stress to the ending, as де́сять does.
+дев'ятнадцяти́: The tables differ on the declined teens; we move the stress to the ending, as де́сять does.
 пиріжо́к: The word is stressed on its last syllable, and on the ending in its other forms, as in пиріжки́.
 дві́сті: The accusative of the hundreds is the same as the nominative; the tables leave that cell out for this one.
 ці́ну: The accusative of ціна́ moves its stress to the stem, as in во́ду.

@@ -100,7 +100,7 @@ trynadtsiat:
   pos: numeral
   en: [thirteen]
   cases: трина́дцять, тринадцяти́|тринадцятьо́х, тринадцяти́|тринадцятьо́м, трина́дцять|тринадцятьо́х, тринадцятьма́|тринадцятьома́, тринадцяти́|тринадцятьо́х
-  example: Наш авто́бус — но́мер трина́дцять. = Our bus is number thirteen.
+  example: Тут трина́дцять пиріжкі́в. = There are thirteen pies here.
 chotyrnadtsiat:
   uk: чотирна́дцять
   pos: numeral
@@ -113,7 +113,6 @@ piatnadtsiat:
   en: [fifteen]
   cases: п'ятна́дцять, п'ятнадцяти́|п'ятнадцятьо́х, п'ятнадцяти́|п'ятнадцятьо́м, п'ятна́дцять|п'ятнадцятьо́х, п'ятнадцятьма́|п'ятнадцятьома́, п'ятнадцяти́|п'ятнадцятьо́х
   example: Тут п'ятна́дцять варе́ників. = There are fifteen varenyky here.
-  note: The first т is not pronounced.
 pyrizhok:
   uk: пиріжо́к
   pos: noun
@@ -203,7 +202,7 @@ piv:
   governs: [gen]
   en: [half]
   example: Пів кілогра́ма си́ру, будь ла́ска. = Half a kilo of cheese, please.
-  note: A separate word, always followed by a genitive singular.
+  note: A separate word. What you take half of is in the genitive singular.
 pomidor:
   uk: помідо́р
   pos: noun
@@ -234,7 +233,7 @@ piatdesiat:
   en: [fifty]
   cases: п'ятдеся́т, п'ятдесяти́|п'ятдесятьо́х, п'ятдесяти́|п'ятдесятьо́м, п'ятдеся́т|п'ятдесятьо́х, п'ятдесятьма́|п'ятдесятьома́, п'ятдесяти́|п'ятдесятьо́х
   example: Ка́ва ко́штує п'ятдеся́т гри́вень. = The coffee costs fifty hryvnias.
-  note: The first т is not pronounced.
+  note: The т and д in the middle merge into one long д.
 shistdesiat:
   uk: шістдеся́т
   pos: numeral

@@ -30,6 +30,8 @@ steps:
     en: I want coffee.
     also:
       - (Ка́ву|Ка́ви) я хо́чу.
+      - (Я) хо́чу ви́пити (ка́ви|ка́ву).
+      - (Мені́) хо́четься ка́ви.
     why: Ка́ва is what you want, so it becomes ка́ву. Хо́чу already shows who wants it, so я can be left out.
     mistakes:
       Я хо́чу ка́ва: "Ка́ва is the dictionary form. The thing you want goes into the accusative, where -а becomes -у: ка́ву."
@@ -107,6 +109,7 @@ steps:
       - <Ка́ву чо́рну з собо́ю, ~ будь ла́ска>.
       - Чо́рну ка́ву, будь ла́ска, з собо́ю.
       - З собо́ю <чо́рну ка́ву, ~ будь ла́ска>.
+      - Ка́ву чо́рну, будь ла́ска, з собо́ю.
     extra: [чо́рний, холо́дну]
     why: Я хо́чу is understood, so both чо́рну and ка́ву end in -у.
   - id: 11
@@ -116,6 +119,8 @@ steps:
       - (Ти) чай чи ка́ву хо́чеш?
       - Чай чи ка́ву ти хо́чеш?
       - (Ти) чай хо́чеш чи ка́ву?
+      - <(Ти) ~ ка́ву чи чай> хо́чеш?
+      - (Ти) ка́ву хо́чеш чи чай?
     extra: [ка́ва, хо́че]
     why: Чи offers the choice. Both drinks are in the accusative, but only ка́ва shows it.
   - id: 12

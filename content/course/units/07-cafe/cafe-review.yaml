@@ -62,6 +62,9 @@ steps:
   - id: 7
     type: (Я) <хо́чу ~ замо́вити ~ ри́бу>.
     en: I want to order the fish.
+    also:
+      - Ри́бу я хо́чу замо́вити.
+      - (Я) (хоті́в би|хоті́ла б) замо́вити ри́бу.
     why: Хо́чу takes the ending, замо́вити stays as it is, and ри́ба becomes ри́бу.
     mistakes:
       Я хо́чу замо́вити ри́ба: "The fish is what you order, so it ends in -у: ри́бу."
@@ -74,6 +77,7 @@ steps:
       - (Мені́|Да́йте|Да́йте мені́|Мо́жна), будь ла́ска, (холо́дну во́ду|холо́дної води́).
       - Будь ла́ска, (мені́|да́йте|да́йте мені́) (холо́дну во́ду|холо́дної води́).
       - <Холо́дна вода́, ~ будь ла́ска>.
+      - <(Во́ду холо́дну|Води́ холо́дної), ~ будь ла́ска>.
     why: "In an order both words take -у: холо́дну во́ду."
     mistakes:
       Холо́дна во́ду, будь ла́ска: "The adjective changes with its noun: холо́дну во́ду."
@@ -83,7 +87,7 @@ steps:
       - "Е́мма> Я ду́же люблю́ моро́зиво, але́ не мо́жу: на ме́не чека́є па́ні Оле́на. = I really love ice cream, but I cannot: Ms Olena is waiting for me."
       - Софі́я> Тоді́ ті́льки чо́рну ка́ву з собо́ю. І раху́нок, будь ла́ска. = Then just a black coffee to take away. And the bill, please.
       - Офіціа́нт> Ра́зом чи окре́мо? = Together or separately?
-      - Софі́я> Ра́зом. Е́ммо, я тебе́ запро́шую! Але́ де моя́ ка́ртка? = Together. Emma, it is my treat! But where is my card?
+      - Софі́я> Ра́зом. Е́ммо, сього́дні плачу́ я! Але́ де моя́ ка́ртка? = Together. Emma, I am paying today! But where is my card?
       - Е́мма> Мабу́ть, удо́ма. Нічо́го, я ма́ю готі́вку. = At home, probably. Never mind, I have cash.
   - id: 9
     say: f> На ме́не чека́є па́ні Оле́на.
@@ -101,11 +105,11 @@ steps:
     ask: How is the bill paid in the end?
     right: Е́мма пла́тить готі́вкою.
     wrong: [Софі́я пла́тить ка́рткою., Вони́ пла́тять окре́мо.]
-    why: Sofiia invites but cannot find her card, so Emma pays in cash.
+    why: Sofiia offers to pay but cannot find her card, so Emma pays in cash.
     culture: paying-and-tipping
   - id: 11
-    fill: Е́ммо, я _тебе́_ запро́шую!
-    en: Emma, it is my treat!
+    fill: Е́ммо, я запро́шую _тебе́_ на обі́д!
+    en: Emma, I am inviting you to lunch!
     wrong:
       ти: Ти is for the one who acts, and here Emma is being invited.
       мене́: Мене́ is "me".
@@ -125,6 +129,7 @@ steps:
     also:
       - Ти що п'єш?
       - Що п'єш ти?
+      - Що ти за́раз п'єш?
     why: П'єш is the ти form of пи́ти, with an apostrophe after п.
     grammar: first-conjugation
   - id: 14
@@ -133,6 +138,7 @@ steps:
     also:
       - (На) дру́га я чека́ю.
       - (Я) чека́ю (на) (това́риша|при́ятеля).
+      - (Я) чека́ю (на) свого́ дру́га.
     why: Друг is a man, so he adds -а after чека́ти на.
     mistakes:
       Я чека́ю на друг: "A masculine word for a person adds -а here: на дру́га."

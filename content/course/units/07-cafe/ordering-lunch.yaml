@@ -36,6 +36,9 @@ steps:
   - id: 4
     type: (Я) <хо́чу ~ (ї́сти|пої́сти)>.
     en: I want to eat.
+    also:
+      - Ї́сти я хо́чу.
+      - (Мені́) хо́четься (ї́сти|пої́сти).
     why: Хо́чу plus the dictionary form ї́сти. It is also an everyday way to say that you are hungry.
     mistakes:
       Я хо́чу їм: Only the first verb takes an ending. After хо́чу comes the dictionary form, ї́сти.
@@ -104,6 +107,7 @@ steps:
       - (Мені́|Да́йте|Да́йте мені́|Мо́жна), будь ла́ска, ку́рку й сала́т.
       - Будь ла́ска, (мені́|да́йте|да́йте мені́) ку́рку й сала́т.
       - <Ку́рка й сала́т, ~ будь ла́ска>.
+      - <(Сала́т і ку́рку|Ку́рятину й сала́т), ~ будь ла́ска>.
     why: An order is normally in the accusative, so ку́рка becomes ку́рку, while сала́т has nothing to change.
   - id: 11
     type: (|Чи) (Ти) (голо́дний|голо́дна)?
@@ -112,6 +116,9 @@ steps:
       - (|Чи) (Ти) <хо́чеш ~ ї́сти>?
       - (Голо́дний|Голо́дна) ти?
       - (|Чи) (Ти) (зголодні́в|зголодні́ла)?
+      - Чи (голо́дний|голо́дна) ти?
+      - Чи хо́чеш ти ї́сти?
+      - (Ти) не (голо́дний|голо́дна)?
     why: Ask a man ти голо́дний and a woman ти голо́дна. Хо́чеш ї́сти works for both.
     mistakes:
       Ти холо́дний: With х it means cold. Hungry is голо́дний, with г.

@@ -38,6 +38,7 @@ steps:
     also:
       - (Я) (ду́же люблю́|обо́жнюю) шокола́д.
       - Шокола́д я люблю́.
+      - Мені́ (ду́же) подо́бається шокола́д.
     why: "The я form has an extra л and is stressed on the ending: люблю́."
     mistakes:
       Я лю́бить шокола́д: Лю́бить goes with він or вона́. With я it is люблю́.
@@ -83,6 +84,8 @@ steps:
     en: We are having ice cream and coffee.
     also:
       - (Ми) беремо́ ка́ву й моро́зиво.
+      - (Ми) ка́ву й моро́зиво беремо́.
+      - (Моро́зиво й ка́ву|Ка́ву й моро́зиво) ми беремо́.
     extra: [ка́ва, берете́]
     why: Беремо́ is the ми form of бра́ти. Моро́зиво stays as it is, and ка́ва becomes ка́ву.
   - id: 9
@@ -91,6 +94,8 @@ steps:
     also:
       - <Вони́ ~ дома́шнє пе́чиво> ду́же лю́блять.
       - Вони́ ду́же лю́блять пе́чиво дома́шнє.
+      - Дома́шнє пе́чиво ду́же лю́блять.
+      - Ду́же лю́блять пе́чиво дома́шнє.
     extra: [лю́бить, дома́шній]
     why: "The extra л comes back with вони́: лю́блять. Дома́шнє is neuter, to match пе́чиво."
     grammar: second-conjugation
@@ -99,6 +104,8 @@ steps:
     en: I want something sweet.
     also:
       - (Мені́) хо́четься (щось соло́дке|чого́сь соло́дкого).
+      - (Я) хо́чу (чого́сь солоде́нького|що-не́будь соло́дке|чого́-не́будь соло́дкого|соло́дкого).
+      - (Щось соло́дке|Чого́сь соло́дкого) я хо́чу.
     why: "After щось the adjective is neuter: соло́дке."
     mistakes:
       Я хо́чу щось соло́дкий: "After щось, an adjective takes the neuter ending -е: соло́дке."
@@ -117,6 +124,7 @@ steps:
       - Чи лю́бите ви ка́ву?
       - Ка́ву ви лю́бите?
       - (|Чи) <Вам ~ подо́бається> ка́ва?
+      - (|Чи) <Вам ~ ка́ва> подо́бається?
     why: Лю́бите is the ви form, and ка́ва becomes ка́ву as the thing that is liked.
     mistakes:
       Ви лю́бите ка́ва: "What you like is in the accusative: ка́ву."

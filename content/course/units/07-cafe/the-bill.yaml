@@ -42,6 +42,8 @@ steps:
       - (Мені́|Да́йте|Да́йте мені́|Мо́жна), будь ла́ска, раху́нок.
       - Будь ла́ска, (мені́|да́йте|да́йте мені́) раху́нок.
       - Принесі́ть <раху́нок, ~ будь ла́ска>.
+      - Будь ла́ска, принесі́ть (|мені́|нам) раху́нок.
+      - (Принесі́ть мені́|Принесі́ть нам|Да́йте нам|Нам) <раху́нок, ~ будь ла́ска>.
     why: Раху́нок is a masculine thing, so it does not change when you ask for it.
   - id: 5
     type: (|Чи) Мо́жна <(плати́ти|заплати́ти|оплати́ти|розрахува́тися|) ~ ка́рткою>?
@@ -49,6 +51,10 @@ steps:
     also:
       - (|Чи) ((Я) мо́жу|Мо́жу я) <(плати́ти|заплати́ти|оплати́ти|розрахува́тися) ~ ка́рткою>?
       - Ка́рткою мо́жна (плати́ти|заплати́ти|оплати́ти|)?
+      - (|Чи) (Мо́жна|Я мо́жу|Мо́жу я) <(розрахува́тись|розплати́тися|розплати́тись|сплати́ти) ~ ка́рткою>?
+      - (|Чи) (Мо́жна мені́|Мені́ мо́жна|Мо́жна тут|Тут мо́жна|У вас мо́жна) (плати́ти|заплати́ти|оплати́ти|розрахува́тися) ка́рткою?
+      - Ка́рткою мо́жна (розрахува́тися|розрахува́тись)?
+      - <Ка́рткою ~ (плати́ти|заплати́ти)> мо́жна?
     why: The ending of ка́рткою does the work of "by", so no extra word is needed.
     mistakes:
       Мо́жна плати́ти ка́ртку: "The card is what you pay with, so it ends in -ою: ка́рткою."
@@ -65,17 +71,17 @@ steps:
       - Том> Перепро́шую! Раху́нок, будь ла́ска. = Excuse me! The bill, please.
       - Офіціа́нт> Ви пла́тите ра́зом чи окре́мо? = Are you paying together or separately?
       - Том> Ра́зом. Я плачу́ ка́рткою. = Together. I am paying by card.
-      - Васи́ль> Ні, То́ме! Ви наш гість. Я вас запро́шую. = No, Tom! You are our guest. It is my treat.
+      - Васи́ль> Ні, То́ме! Ви наш гість. Я запро́шую — я й плачу́. = No, Tom! You are our guest. I am the one inviting, so I am paying.
       - Том> Але́ я ма́ю гро́ші! = But I have money!
       - Васи́ль> Чудо́во. А я ма́ю готі́вку. Ось, будь ла́ска. = Wonderful. And I have cash. Here you are.
       - Офіціа́нт> Дя́кую. Ось ва́ша ре́шта. = Thank you. Here is your change.
   - id: 6
     say: Я вас запро́шую.
-    en: It is my treat.
-    ask: The bill has arrived, and Vasyl says this. What does he mean?
-    right: He is paying for you.
-    wrong: [He wants to split the bill., He is waiting for you to pay.]
-    why: The words are "I am inviting you", and the one who invites pays.
+    en: I am inviting you.
+    ask: Vasyl says this at the door of a restaurant. What can you expect?
+    right: He will pay for you.
+    wrong: [He will want to split the bill., He will wait for you to pay.]
+    why: The words are "I am inviting you", and the one who invites usually pays.
     grammar: object-pronouns
     culture: paying-and-tipping
   - id: 7
@@ -114,12 +120,16 @@ steps:
   - id: 11
     type: (Ми) <(пла́тимо|запла́тимо|розрахо́вуємося) ~ окре́мо>.
     en: We are paying separately.
+    also:
+      - (Ми) <(розрахо́вуємось|розраху́ємося|розраху́ємось|бу́демо плати́ти|плати́тимемо) ~ окре́мо>.
     why: Пла́тимо is the ми form, stressed at the front. Окре́мо is the opposite of ра́зом.
     grammar: second-conjugation
     culture: paying-and-tipping
   - id: 12
     type: <Сього́дні ~ (я) ~ (плачу́|заплачу́)>.
     en: I am paying today.
+    also:
+      - <Сього́дні ~ я ~ (бу́ду плати́ти|плати́тиму)>.
     why: The т of плати́ти turns into ч with я. Stress the ending, because пла́чу means "I am crying".
     mistakes:
       Сього́дні я пла́тить: Пла́тить goes with він or вона́. With я it is плачу́.

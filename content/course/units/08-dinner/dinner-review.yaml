@@ -53,6 +53,9 @@ steps:
     en: Can you put the bread on the table? (informal)
     also:
       - Хліб мо́жеш покла́сти на стіл?
+      - <Хліб ~ на стіл> мо́жеш покла́сти?
+      - Хліб мо́жеш на стіл покла́сти?
+      - На стіл мо́жеш покла́сти хліб?
     extra: [стола́, мо́жу]
     why: Мо́жеш takes the ending and покла́сти stays as it is. На стіл says where the bread goes.
     grammar: modals
@@ -61,6 +64,7 @@ steps:
     en: We have no sour cream.
     also:
       - (Ми) <не ма́ємо ~ смета́ни>.
+      - Смета́ни ми не ма́ємо.
     why: After нема́є, смета́на becomes смета́ни.
     mistakes:
       У нас нема́є смета́ну: Смета́ну is for buying or passing it. After нема́є it is смета́ни.
@@ -70,7 +74,7 @@ steps:
       - Га́нна> Мо́жна, але́ пі́сля вече́рі. Ти ду́же ма́ло їси́. Ось варе́ники. = You can, but after dinner. You are eating very little. Here are some varenyky.
       - Том> Дя́кую, до́сить! Я бі́льше не мо́жу. = Thank you, that is enough! I cannot manage any more.
       - Га́нна> А шмато́к ковбаси́? Мале́нький, без хлі́ба. = What about a piece of sausage? A small one, without bread.
-      - Том> Гара́зд, але́ тоді́ я сам ми́ю по́суд. = All right, but then I am washing up myself.
+      - Том> Гара́зд, але́ тоді́ я сам ми́ю по́суд. = All right, but then I am washing the dishes myself.
       - Га́нна> Окса́но, яки́й га́рний хло́пець! І їсть, і допомага́є. = Oksana, what a fine young man! He eats, and he helps too.
   - id: 8
     say: f> Мо́жна, але́ пі́сля вече́рі.
@@ -116,12 +120,17 @@ steps:
       - Будь ла́ска, (мені́|да́йте|да́йте мені́) чай без цу́кру.
       - Чай, будь ла́ска, без цу́кру.
       - <Ча́ю без цу́кру, ~ будь ла́ска>.
+      - Дай (|мені́) <(чай|ча́ю) без цу́кру, ~ будь ла́ска>.
+      - (Мені́|Да́йте|Да́йте мені́|Мо́жна) <ча́ю без цу́кру, ~ будь ла́ска>.
     why: Без takes the genitive, so цу́кор becomes цу́кру.
     mistakes:
       Чай без цу́кор, будь ла́ска: After без it is цу́кру, with the о dropped.
   - id: 13
     type: (Дя́кую|Ду́же дя́кую|Спаси́бі) (|вам|тобі́) за вече́рю!
     en: Thank you for dinner!
+    also:
+      - (Я дя́кую|Щи́ро дя́кую|Дя́куємо) (|вам|тобі́) за вече́рю!
+      - За вече́рю дя́кую!
     why: Дя́кую за takes the accusative, so вече́ря becomes вече́рю. Say it as you get up from the table.
     mistakes:
       Дя́кую для вече́рі: 'Thanks "for" something is за with the accusative: за вече́рю.'
@@ -129,11 +138,14 @@ steps:
     culture: second-helpings
   - id: 14
     type: (Я) <бі́льше ~ не мо́жу>.
-    en: I cannot manage any more.
+    en: I cannot manage any more. (you are full)
     also:
       - Бі́льше я не мо́жу.
       - (Я) <бі́льше ~ не мо́жу (ї́сти|з'ї́сти)>.
       - (Я) вже (бі́льше) не мо́жу.
+      - (Я) бі́льше (ї́сти|з'ї́сти) не мо́жу.
+      - (Я) вже не мо́жу бі́льше.
+      - (Я) бі́льше не з'їм.
     why: Бі́льше with не мо́жу is all that you need at the table.
     grammar: modals
   - id: 15

@@ -4,7 +4,7 @@ grammar: genitive
 steps:
   - words: [kholodylnyk, maslo, smetana, yaitse]
   - pattern: What there is none of
-    text: "After **нема́є**, the missing thing takes a new ending, called the genitive. Words in -а end in **-и**, and words in -о end in **-а**. Masculine words add **-а** or **-у**, and most foods and drinks take -у: хлі́б**а**, but си́р**у**, цу́кр**у**."
+    text: "After **нема́є**, the missing thing takes a new ending, called the genitive. Words in -а end in **-и**, and words in -о end in **-а**. Masculine words add **-а** or **-у**, and most foods and drinks take -у: си́р**у**, цу́кр**у**. Bread is an exception: хлі́б**а**."
     examples:
       - У нас нема́є смета́ни. = We have no sour cream.
       - Нема́є ма́сла. = There is no butter.
@@ -44,6 +44,7 @@ steps:
     en: We have no butter.
     also:
       - (Ми) <не ма́ємо ~ ма́сла>.
+      - Ма́сла ми не ма́ємо.
     why: Нема́є takes the place of є, and ма́сло becomes ма́сла.
     mistakes:
       У нас нема́є ма́сло: "After нема́є, -о becomes -а: ма́сла."
@@ -95,6 +96,8 @@ steps:
     also:
       - Хліб (|нам) тре́ба купи́ти.
       - (Ми) (ма́ємо|му́симо|пови́нні) купи́ти (хліб|хлі́ба).
+      - (Хліб|Хлі́ба) (|нам) <(тре́ба|потрі́бно) ~ купи́ти>.
+      - (|Нам) Необхі́дно купи́ти (хліб|хлі́ба).
     why: Тре́ба never changes, and it needs no word for "we".
     mistakes:
       Ми тре́ба купи́ти хліб: Тре́ба does not go with ми. Simply leave ми out.

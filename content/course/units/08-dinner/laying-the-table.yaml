@@ -44,6 +44,7 @@ steps:
     en: I do not have a spoon.
     also:
       - (Я) <не ма́ю ~ ло́жки>.
+      - Ло́жки я не ма́ю.
     why: After нема́є, ло́жка becomes ло́жки.
     mistakes:
       У ме́не нема́є ло́жку: Ло́жку is for taking or putting one. After нема́є it is ло́жки.
@@ -83,12 +84,17 @@ steps:
     also:
       - Ло́жку тре́ба покла́сти на стіл.
       - На стіл тре́ба покла́сти ло́жку.
+      - <Ло́жку ~ на стіл> <тре́ба ~ покла́сти>.
+      - Ло́жку тре́ба на стіл покла́сти.
+      - На стіл тре́ба ло́жку покла́сти.
     extra: [ло́жка, стіле́ць]
     why: The spoon is being put somewhere, so it is ло́жку. На стіл says where it goes.
     grammar: accusative
   - id: 9
-    tiles: <Це ~ твій ~ стіле́ць>.
+    tiles: Це <твій ~ стіле́ць>.
     en: This is your chair. (informal)
+    also:
+      - Твій це стіле́ць.
     extra: [твоя́, стіл, стільця́]
     why: Стіле́ць is masculine, so it takes твій, and after це nothing changes.
     grammar: possessives
@@ -101,6 +107,10 @@ steps:
       - Серве́тку мо́жна?
       - (|Чи) (Мо́жна|Мо́жу я|Я мо́жу) (взя́ти|попроси́ти) серве́тку?
       - Да́йте (|мені́) <серве́тку, ~ будь ла́ска>.
+      - Будь ла́ска, (мо́жна|дай|да́йте) (|мені́) серве́тку?
+      - (|Дай|Дай мені́|Пода́йте|Переда́йте) <серве́тку, ~ будь ла́ска>.
+      - (|Чи) (Мо́жна мені́|Мені́ мо́жна) (взя́ти) серве́тку?
+      - (|Чи) (Ви мо́жете|Мо́жете|Ти мо́жеш|Мо́жеш) да́ти (|мені́) серве́тку?
     why: Мо́жна plus the accusative asks for a thing, so серве́тка becomes серве́тку.
     mistakes:
       Мо́жна серве́тка: "The napkin is what you are asking for, so it ends in -у: серве́тку."

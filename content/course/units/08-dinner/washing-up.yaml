@@ -6,7 +6,7 @@ steps:
   - pattern: I'll do it myself
     text: "**Сам** agrees with the person: a man says я сам, a woman я **сама́**, and a group ми **самі́**. Ми́ти runs я **ми́ю**, ти **ми́єш**, він **ми́є**, and ми́ти по́суд is to wash up."
     examples:
-      - Я сам ми́ю по́суд. = I wash up myself.
+      - Я сам ми́ю по́суд. = I wash the dishes myself.
       - f> Не тре́ба, я сама́. = There is no need, I will do it myself.
   - id: 1
     meaning: Хто сього́дні ми́є по́суд?
@@ -36,6 +36,7 @@ steps:
     en: I am washing the dishes.
     also:
       - По́суд (ми́ю я|я ми́ю).
+      - (Я) ми́ю тарілки́.
     why: По́суд is a masculine singular, so it does not change as the object.
     mistakes:
       Я ма́ю по́суд: Ма́ю is "I have". "I wash" is ми́ю.
@@ -54,7 +55,7 @@ steps:
       - Том> Але́ вдо́ма я за́вжди ми́ю по́суд пі́сля вече́рі. = But at home I always wash up after dinner.
       - Іри́на> Тара́се, ти чу́єш? До́бре, То́ме. А що ти хо́чеш за́втра на сніда́нок? = Do you hear that, Taras? All right, Tom. And what do you want for breakfast tomorrow?
       - Том> Ті́льки бутербро́д і ка́ву. = Just a sandwich and coffee.
-      - Га́нна> Бутербро́д — це до сніда́нку. А на сніда́нок — варе́ники! = A sandwich is for before breakfast. For breakfast there are varenyky!
+      - Га́нна> Бутербро́д — це пі́сля сніда́нку. А на сніда́нок — варе́ники! = A sandwich is for after breakfast. For breakfast there are varenyky!
   - id: 5
     say: f> Не тре́ба, я сама́.
     en: There is no need, I will do it myself.
@@ -106,13 +107,14 @@ steps:
     also:
       - До зу́стрічі за́втра!
       - <(Поба́чимося|Поба́чимось) ~ за́втра>!
+      - <(Зустрі́немося|Зустрі́немось) ~ за́втра>!
     why: The words are "until tomorrow". За́втра has only this one form.
     grammar: politeness
   - id: 12
-    type: <По́суд ~ брудни́й>.
+    type: (|Цей) По́суд брудни́й.
     en: The dishes are dirty.
     also:
-      - <Тарілки́ ~ брудні́>.
+      - Тарілки́ брудні́.
     why: По́суд is masculine and singular, so the adjective is брудни́й.
     mistakes:
       По́суд брудні́: По́суд is singular in Ukrainian, so it is брудни́й.

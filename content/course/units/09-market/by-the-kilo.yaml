@@ -37,6 +37,8 @@ steps:
     en: Are the cucumbers fresh?
     also:
       - (|Чи) (Ці|У вас) огірки́ сві́жі?
+      - (|Чи) <Огірки́ ~ сві́жі> у вас?
+      - (|Чи) Огірки́ у вас сві́жі?
     why: Огіро́к loses its second о in the plural, огірки́.
     grammar: plurals
   - words: [sorok, piatdesiat, shistdesiat, simdesiat, visimdesiat]
@@ -65,7 +67,7 @@ steps:
     listen: f> Шістдеся́т гри́вень.
     en: Sixty hryvnias.
     wrong: [Шістна́дцять гри́вень., Сімдеся́т гри́вень.]
-    why: The tens are stressed at the end, on -деся́т, and the teens in the middle, on -на́-.
+    why: Fifty to eighty are stressed at the end, on -деся́т, and the teens in the middle, on -на́-.
   - id: 7
     say: f> Вісімдеся́т за кілогра́м.
     en: Eighty a kilo.
@@ -78,6 +80,7 @@ steps:
     en: The grapes cost seventy hryvnias.
     also:
       - Сімдеся́т гри́вень ко́штує виногра́д.
+      - Виногра́д сімдеся́т гри́вень ко́штує.
     extra: [сімна́дцять, ко́штують, гри́вні]
     why: Виногра́д is singular, so the verb is ко́штує. Сім plus -деся́т is seventy.
   - id: 9
@@ -107,6 +110,7 @@ steps:
       - (Мені́|Да́йте|Да́йте мені́|Мо́жна) (кілогра́м|оди́н кілогра́м|кіло́) я́блук, будь ла́ска.
       - (Мені́|Да́йте|Да́йте мені́|Мо́жна), будь ла́ска, (кілогра́м|оди́н кілогра́м|кіло́) я́блук.
       - Будь ла́ска, (мені́|да́йте|да́йте мені́) (кілогра́м|оди́н кілогра́м|кіло́) я́блук.
+      - <Я́блук (кілогра́м|оди́н кілогра́м|кіло́), ~ будь ла́ска>.
     why: After a weight, я́блуко takes its genitive plural, which has no ending.
     mistakes:
       Кілогра́м я́блука, будь ла́ска: '"Of apples" is я́блук, with no ending.'
@@ -116,4 +120,5 @@ steps:
     en: It costs forty hryvnias.
     also:
       - (Він|Вона́|Воно́) ко́штує со́рок гри́вень.
+      - (Це) со́рок гри́вень ко́штує.
     why: Со́рок is forty, and like all the round tens it takes гри́вень.

@@ -39,6 +39,8 @@ steps:
     also:
       - Чи міня́єте ви є́вро?
       - Є́вро ви міня́єте?
+      - Чи обмі́нюєте ви є́вро?
+      - (|Чи) У вас мо́жна (поміня́ти|обміня́ти) є́вро?
     why: Міня́єте is the ви form, and є́вро has no plural ending.
     grammar: first-conjugation
   - words: [piatsot, shistsot, simsot, visimsot, deviatsot]
@@ -84,6 +86,7 @@ steps:
     en: The backpack costs nine hundred hryvnias.
     also:
       - Дев'ятсо́т гри́вень ко́штує рюкза́к.
+      - Рюкза́к дев'ятсо́т гри́вень ко́штує.
     extra: [дев'яно́сто, гри́вні]
     why: Дев'ятсо́т is nine hundred. Дев'яно́сто, for all its -сто, is ninety.
   - id: 9
@@ -93,6 +96,9 @@ steps:
       - Де тут гро́ші міня́ють?
       - Де міня́ють гро́ші (тут)?
       - Тут де міня́ють гро́ші?
+      - Де гро́ші <тут ~ міня́ють>?
+      - Гро́ші <де ~ тут> міня́ють?
+      - Тут де гро́ші міня́ють?
     extra: [міня́ю, курс]
     why: Міня́ють with no вони́ means people in general, as продаю́ть does.
     grammar: first-conjugation

@@ -32,15 +32,17 @@ steps:
       літр: Літр is for one.
     why: After два, літр takes -и.
   - id: 4
-    type: <Дві́сті (гра́мів|грам) си́ру, ~ будь ла́ска>.
+    type: <Дві́сті гра́мів си́ру, ~ будь ла́ска>.
     en: Two hundred grams of cheese, please.
     also:
-      - (Мені́|Да́йте|Да́йте мені́|Мо́жна) дві́сті (гра́мів|грам) си́ру, будь ла́ска.
-      - (Мені́|Да́йте|Да́йте мені́|Мо́жна), будь ла́ска, дві́сті (гра́мів|грам) си́ру.
-      - Будь ла́ска, (мені́|да́йте|да́йте мені́) дві́сті (гра́мів|грам) си́ру.
+      - (Мені́|Да́йте|Да́йте мені́|Мо́жна) дві́сті гра́мів си́ру, будь ла́ска.
+      - (Мені́|Да́йте|Да́йте мені́|Мо́жна), будь ла́ска, дві́сті гра́мів си́ру.
+      - Будь ла́ска, (мені́|да́йте|да́йте мені́) дві́сті гра́мів си́ру.
+      - <Си́ру дві́сті гра́мів, ~ будь ла́ска>.
     why: Дві́сті takes гра́мів, and "of cheese" is си́ру.
     mistakes:
       Дві́сті гра́мів сир, будь ла́ска: "What is weighed is in the genitive: си́ру."
+      Дві́сті грам си́ру, будь ла́ска: You will hear грам in speech, but the standard form after дві́сті is гра́мів.
       Два сто гра́мів си́ру, будь ла́ска: Two hundred is a single word, дві́сті.
   - words: [trysta, chotyrysta, tsina, dorohyi, deshevyi]
   - dialogue: Her own honey
@@ -81,10 +83,10 @@ steps:
     why: A plural adjective ends in -і.
     grammar: plurals
   - id: 9
-    tiles: <Це ~ ціна́ за кілогра́м>?
+    tiles: (Це) ціна́ за кілогра́м?
     en: Is that the price per kilo?
     also:
-      - <Це ~ ціна́ ~ за кілогра́м>?
+      - Це за кілогра́м ціна́?
     extra: [кілогра́мів, для]
     why: '"Per" is за. It is worth asking, since some tags give the price of a hundred grams.'
     grammar: questions
@@ -94,6 +96,7 @@ steps:
     en: The cake costs three hundred and fifty hryvnias.
     also:
       - Три́ста п'ятдеся́т гри́вень ко́штує торт.
+      - Торт три́ста п'ятдеся́т гри́вень ко́штує.
     extra: [і, три́дцять, п'ятна́дцять]
     why: The hundreds come first and then the tens, with no "and" between them.
   - id: 11
@@ -103,6 +106,7 @@ steps:
       - (Мені́|Да́йте|Да́йте мені́|Мо́жна) (літр|оди́н літр) молока́, будь ла́ска.
       - (Мені́|Да́йте|Да́йте мені́|Мо́жна), будь ла́ска, (літр|оди́н літр) молока́.
       - Будь ла́ска, (мені́|да́йте|да́йте мені́) (літр|оди́н літр) молока́.
+      - <Молока́ (оди́н) літр, ~ будь ла́ска>.
     why: After літр, молоко́ becomes молока́.
     mistakes:
       Літр молоко́, будь ла́ска: '"Of milk" is the genitive, молока́.'
@@ -113,6 +117,7 @@ steps:
     also:
       - Цей мед ду́же дороги́й.
       - Мед ко́штує ду́же до́рого.
+      - (Цей) мед <ду́же до́рого ~ ко́штує>.
     why: Мед is masculine, so it is дороги́й.
     grammar: adjectives
   - id: 13

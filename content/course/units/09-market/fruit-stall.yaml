@@ -45,6 +45,7 @@ steps:
     also:
       - Фру́кти я люблю́.
       - (Я) (ду́же люблю́|обо́жнюю) фру́кти.
+      - Мені́ (ду́же) подо́баються фру́кти.
     why: Fruit in general is plural, фру́кти. Plural things do not change as the object.
     mistakes:
       Я люблю́ фрукт: Фрукт is a single piece. Fruit in general is фру́кти.
@@ -95,6 +96,7 @@ steps:
     also:
       - Сві́жі я́блука <тут ~ продаю́ть>.
       - Продаю́ть <тут ~ сві́жі я́блука>.
+      - Тут (сві́жі я́блука|я́блука сві́жі) продаю́ть.
     extra: [сві́жа, я́блуко]
     why: Продаю́ть with no вони́ means people in general. The plural of я́блуко is я́блука.
   - id: 10
@@ -104,6 +106,7 @@ steps:
       - (|Чи) (Є у вас гру́ші|Гру́ші у вас є|У вас гру́ші є|Є гру́ші|Гру́ші є)?
       - (|Чи) (Ви) <ма́єте ~ гру́ші>?
       - Чи ма́єте ви гру́ші?
+      - (|Чи) <Є ~ гру́ші> у вас?
     why: "After ш the plural ends in -і: гру́ші."
     mistakes:
       У вас є гро́ші: That asks whether they have money. Pears are гру́ші.
@@ -114,6 +117,8 @@ steps:
       - Ри́нок де?
       - Де є ри́нок?
       - Де база́р?
+      - Де (тут|є) база́р?
+      - Де розташо́ваний (ри́нок|база́р)?
     why: After де, ри́нок keeps its dictionary form.
     grammar: questions
   - id: 12

@@ -43,7 +43,7 @@ steps:
       Два гру́ші, будь ла́ска: With a feminine word, два becomes дві.
   - words: [odynadtsiat, dvanadtsiat, trynadtsiat, chotyrnadtsiat, piatnadtsiat]
   - pattern: Eleven to fifteen
-    text: Take the small number and add **-на́дцять**, which always carries the stress. Чоти́ри loses its last letter and п'ять its soft sign. All of these take the same form of the noun as п'ять, even twelve, thirteen and fourteen.
+    text: Take the small number and add **-на́дцять**, which always carries the stress. Одина́дцять has only one н, чоти́ри loses its last letter, and п'ять its soft sign. All of these take the same form of the noun as п'ять, even twelve, thirteen and fourteen.
     examples:
       - Одина́дцять я́блук. = Eleven apples.
       - Двана́дцять пиріжкі́в. = Twelve pies.
@@ -94,6 +94,8 @@ steps:
     also:
       - Ти скі́льки <пиріжкі́в ~ хо́чеш>?
       - Скі́льки ти пиріжкі́в хо́чеш?
+      - Скі́льки <пиріжкі́в ~ хо́чеш ти>?
+      - Пиріжкі́в <скі́льки ~ (ти)> хо́чеш?
     extra: [пиріжки́, хо́чу]
     why: "Скі́льки takes the same form as п'ять: пиріжкі́в."
   - id: 11

@@ -45,6 +45,7 @@ steps:
     en: How much does this cost?
     also:
       - Це скі́льки ко́штує?
+      - Скі́льки воно́ ко́штує?
     why: Це is one thing, so the verb is ко́штує. Point at anything and it works.
     mistakes:
       Як бага́то це ко́штує: '"How much" is a single word, скі́льки.'
@@ -83,6 +84,7 @@ steps:
     en: A lemon costs sixteen hryvnias.
     also:
       - Шістна́дцять гри́вень ко́штує лимо́н.
+      - Лимо́н шістна́дцять гри́вень ко́штує.
     extra: [гри́вні, ко́штують, шість]
     why: One lemon takes ко́штує, and every number in -на́дцять takes гри́вень.
   - id: 10
@@ -100,6 +102,8 @@ steps:
       - Я́блука скі́льки ко́штують?
       - (По скі́льки|По чо́му|Почі́м) я́блука?
       - Скі́льки ко́штують ці я́блука?
+      - Яка́ ціна́ (я́блук|на я́блука)?
+      - Скі́льки за я́блука?
     why: Я́блука is plural, so the verb ends in -ють.
     mistakes:
       Скі́льки ко́штує я́блука: With several things, the verb is ко́штують.
@@ -107,6 +111,8 @@ steps:
   - id: 12
     type: (Ось|Ось вам|Ось тобі́|Це|Тут) два́дцять гри́вень.
     en: Here is twenty hryvnias.
+    also:
+      - (От|Трима́йте|Візьмі́ть|Ось, будь ла́ска,) два́дцять гри́вень.
     why: Два́дцять takes the genitive plural, гри́вень.
     mistakes:
       Ось два́дцять гри́вні: Гри́вні only follows дві, три and чоти́ри. After два́дцять it is гри́вень.

@@ -42,13 +42,14 @@ steps:
     wrong:
       бана́нів: Бана́нів is for five or more.
       бана́н: Бана́н is for one.
-    why: Чоти́ри is the last number to take the plain plural ending.
+    why: Like два and три, чоти́ри takes the plain plural ending.
   - id: 5
     tiles: (Ви) <продаєте́ ~ сві́жі я́йця>?
     en: Do you sell fresh eggs?
     also:
       - Сві́жі я́йця ви продаєте́?
       - (Ви) продаєте́ я́йця сві́жі?
+      - (Ви) я́йця сві́жі продаєте́?
     extra: [яє́ць, купу́єте]
     why: With no number in front, eggs are я́йця, the plain plural.
     grammar: plurals
@@ -59,6 +60,8 @@ steps:
       - Помідо́ри скі́льки ко́штують?
       - (По скі́льки|По чо́му|Почі́м) помідо́ри?
       - Скі́льки ко́штують (ці помідо́ри|тома́ти)?
+      - Яка́ ціна́ (помідо́рів|на помідо́ри)?
+      - Скі́льки за помідо́ри?
     why: The tomatoes are doing the costing, so they are in the plain plural, with ко́штують.
     mistakes:
       Скі́льки ко́штують помідо́рів: Скі́льки asks about the money here, not the tomatoes, so they stay помідо́ри.
@@ -70,6 +73,7 @@ steps:
       - (Мені́|Да́йте|Да́йте мені́|Мо́жна) (кілогра́м|оди́н кілогра́м|кіло́) огіркі́в, будь ла́ска.
       - (Мені́|Да́йте|Да́йте мені́|Мо́жна), будь ла́ска, (кілогра́м|оди́н кілогра́м|кіло́) огіркі́в.
       - Будь ла́ска, (мені́|да́йте|да́йте мені́) (кілогра́м|оди́н кілогра́м|кіло́) огіркі́в.
+      - <Огіркі́в (кілогра́м|оди́н кілогра́м|кіло́), ~ будь ла́ска>.
     why: After a weight, огіро́к takes the genitive plural, огіркі́в.
     mistakes:
       Кілогра́м огірки́, будь ла́ска: '"Of cucumbers" ends in -ів: огіркі́в.'
@@ -79,7 +83,7 @@ steps:
       - Том> П'ятна́дцять яє́ць і паке́т, будь ла́ска. Скі́льки за все? = Fifteen eggs and a bag, please. How much for everything?
       - Продавчи́ня> Дві́сті сімдеся́т три гри́вні. = Two hundred and seventy-three hryvnias.
       - Том> Ви́бачте, у ме́не ті́льки ти́сяча. = Sorry, I only have a thousand.
-      - "Продавчи́ня> Нічо́го. Ось ре́шта: сімсо́т три́дцять. Три гри́вні не тре́ба. = Never mind. Here is your change: seven hundred and thirty. Forget the three hryvnias."
+      - "Продавчи́ня> Нічо́го. Ось ре́шта: сімсо́т три́дцять. А три гри́вні — це подару́нок. = Never mind. Here is your change: seven hundred and thirty. And the three hryvnias are a present."
       - Том> Дя́кую! Тепе́р я купу́ю о́вочі ті́льки тут. = Thank you! From now on I am only buying my vegetables here.
       - Продавчи́ня> Тоді́ ось пиріжо́к. Ви ду́же ма́ло їсте́, я ба́чу! = Then here is a pie. You eat very little, I can see!
   - id: 8
@@ -138,6 +142,8 @@ steps:
       - <(Я) ~ на ри́нку> купу́ю о́вочі.
       - (Я) купу́ю на ри́нку о́вочі.
       - (Я) купу́ю о́вочі на база́рі.
+      - <(Я) ~ о́вочі> купу́ю на база́рі.
+      - <(Я) ~ на база́рі> купу́ю о́вочі.
     why: It is a habit, so the verb is купу́ю, and "at the market" is на ри́нку.
     grammar: first-conjugation
   - id: 15
