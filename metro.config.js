@@ -1,3 +1,12 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
 
-module.exports = getDefaultConfig(__dirname);
+/** Folders that are large or change while Metro runs, and hold nothing that the app imports. */
+const NOT_THE_APP = ['content', 'coverage', 'data', 'dist', 'ios/Pods', 'vendor'];
+
+const within = folder =>
+  new RegExp(`^${path.join(__dirname, folder).replace(/\W/g, '\\$&')}[\\\\/]`);
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: NOT_THE_APP.map(within) },
+});
