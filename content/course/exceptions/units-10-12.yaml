@@ -6,3 +6,4 @@
 паспорта́м: The plural of па́спорт moves its stress to the ending; the tables keep the singular's stress.
 паспорта́ми: The plural of па́спорт moves its stress to the ending; the tables keep the singular's stress.
 паспорта́х: The plural of па́спорт moves its stress to the ending; the tables keep the singular's stress.
+знахо́диться: The present of знахо́дитися keeps its stress on -хо-; it is accepted in answers for "is located".

@@ -74,10 +74,16 @@ o:
   uk: о
   pos: preposition
   governs: [loc]
-  twins: [об]
   en: [at (a time)]
   example: Я встаю́ о шо́стій. = I get up at six.
   note: Before a vowel it is об, as in об одина́дцятій.
+ob:
+  uk: об
+  pos: preposition
+  governs: [loc]
+  en: ["at (a time, before a vowel)"]
+  example: Уро́к об одина́дцятій. = The lesson is at eleven.
+  note: Of the twelve hours only eleven starts with a vowel. All the others take о.
 khvylyna:
   uk: хвили́на
   pos: noun

@@ -60,6 +60,7 @@ steps:
     also:
       - (Є у вас|Є) і́нший ко́лір?
       - І́нший ко́лір (у вас є|є у вас)?
+      - (У вас) і́нший ко́лір є?
     extra: [і́нша, ви]
     why: Ко́лір is masculine, so it takes і́нший.
     grammar: having
@@ -70,7 +71,7 @@ steps:
       - Продавчи́ня> Вісімсо́т гри́вень. А сі́рий шарф — дві́сті. = Eight hundred hryvnias. And the grey scarf is two hundred.
       - Том> Беру́ ті́льки соро́чку, тому́ що шарф у ме́не вже є. = I'll take just the shirt, because I already have a scarf.
       - Окса́на> Тепе́р у те́бе є вишива́нка, соро́чка і те́плий о́дяг. = Now you have a vyshyvanka, a shirt and warm clothes.
-      - Том> Так. Ті́льки гроше́й нема́є! = Yes. Only there is no money left!
+      - Том> Так. Ті́льки гро́шей нема́є! = Yes. Only there is no money left!
   - id: 7
     say: f> Вісімсо́т гри́вень. А сі́рий шарф — дві́сті.
     en: Eight hundred hryvnias. And the grey scarf is two hundred.
@@ -107,6 +108,7 @@ steps:
       - Моя́ бабу́ся ча́сто вишива́нку одяга́є.
       - Моя́ бабу́ся одяга́є вишива́нку ча́сто.
       - Ча́сто моя́ бабу́ся одяга́є вишива́нку.
+      - Бабу́ся (|моя́) ча́сто одяга́є вишива́нку.
     extra: [одяга́ю, вишива́нка]
     why: Бабу́ся takes the form одяга́є, and what she puts on ends in -у.
     grammar: accusative
@@ -122,6 +124,7 @@ steps:
       - Покажі́ть мені́, будь ла́ска, той (светр|дже́мпер).
       - Будь ла́ска, покажі́ть (|мені́) той (светр|дже́мпер).
       - Покажі́ть (|мені́) той (светр|дже́мпер), будь ла́ска.
+      - Той светр покажі́ть, будь ла́ска.
     why: Покажі́ть is the polite request. A masculine thing such as той светр does not change as an object.
     mistakes:
       Покажі́ть, будь ла́ска, ту светр: Ту is feminine. Светр takes той.
@@ -131,12 +134,14 @@ steps:
     also:
       - Ця ку́ртка скі́льки ко́штує?
       - Почо́му ця ку́ртка?
+      - Скі́льки ця ку́ртка?
+      - Яка́ ціна́ ціє́ї ку́ртки?
     why: The jacket is the subject of ко́штує, so it stays as ця ку́ртка.
     mistakes:
       Скі́льки ко́штує цю ку́ртку: The jacket is what does the costing, so it keeps the form ця ку́ртка.
       Скі́льки ко́штує ця ку́рка: That asks the price of a chicken. A jacket is ку́ртка.
   - id: 14
-    type: Ці штани́ (ду́же до́вгі|до́вгі ду́же).
+    type: (Ці штани́|Штани́ ці) ду́же до́вгі.
     en: These trousers are very long.
     why: Both ці and до́вгі are plural, to match штани́.
     mistakes:

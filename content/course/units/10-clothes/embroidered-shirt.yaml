@@ -74,6 +74,7 @@ steps:
     also:
       - Я сього́дні одяга́ю вишива́нку.
       - (Сього́дні я|Я сього́дні|Сього́дні) вишива́нку одяга́ю.
+      - (Я) одяга́ю сього́дні вишива́нку.
     extra: [одяга́юся, вишива́нка]
     why: When you name the garment, the verb is одяга́ю, without -ся.
     grammar: accusative
@@ -83,6 +84,7 @@ steps:
     en: Because today is a special day.
     also:
       - Тому́ що (сього́дні день особли́вий|день сього́дні особли́вий).
+      - Тому́ що особли́вий <день ~ сього́дні>.
     extra: [чому́, особли́ва]
     why: Чому́ asks why, and тому́ що answers. День is masculine.
     grammar: linking
@@ -103,6 +105,8 @@ steps:
   - id: 11
     type: (Я) <шука́ю ~ (чолові́чу соро́чку|соро́чку чолові́чу)>.
     en: I am looking for a men's shirt.
+    also:
+      - (Я) шука́ю соро́чку для чолові́ка.
     why: Шука́ю needs no word for "for". Its object is чолові́чу соро́чку.
     mistakes:
       Я шука́ю для чолові́чу соро́чку: Шука́ю already means "I am looking for", so leave out для.
@@ -114,5 +118,7 @@ steps:
     also:
       - (Я) хо́чу (ось таки́й|отаки́й) светр.
       - (Я) хо́чу (таки́й светр|светр таки́й|светр), як (цей|оце́й).
+      - Таки́й светр я хо́чу.
+      - (Я) хо́чу (схо́жий|поді́бний) светр.
     why: The one word таки́й does the work of "like this", and it goes before the noun.
     grammar: this-that

@@ -46,9 +46,9 @@ steps:
     ask: What does the speaker want to know?
     right: Whether this man works in the shop
     wrong:
-      - Whether this woman works in the shop
+      - Whether this man wants to buy something
       - Whether the shop sells jumpers
-    why: Продаве́ць is a man who sells things. A woman is продавчи́ня.
+    why: Продаве́ць is someone who sells things. For a woman there is also the word продавчи́ня.
     grammar: questions
   - id: 5
     fill: Покажі́ть, будь ла́ска, _ту_ футбо́лку.
@@ -83,6 +83,7 @@ steps:
     also:
       - (Ви) мо́жете і́нший светр показа́ти?
       - Мо́жете ви показа́ти і́нший светр?
+      - І́нший светр (ви) мо́жете показа́ти?
     extra: [і́нша, цю]
     why: Мо́жете is followed by the infinitive показа́ти. Ukrainian needs no word for "me" here.
     grammar: modals
@@ -114,6 +115,9 @@ steps:
     also:
       - Той (светр|дже́мпер) скі́льки ко́штує?
       - Почо́му той (светр|дже́мпер)?
+      - Скі́льки ко́штує (ото́й|он той) светр?
+      - Скі́льки той светр?
+      - Яка́ ціна́ того́ све́тра?
     why: Светр is masculine, so "that" is той.
     mistakes:
       Скі́льки ко́штує те светр: Те is neuter. Светр needs той.
@@ -124,6 +128,10 @@ steps:
       - (|Чи) Є (у вас|) і́нша футбо́лка?
       - (|Чи) (Ви) ма́єте і́ншу футбо́лку?
       - І́нша футбо́лка (у вас є|є у вас)?
+      - У вас і́нша футбо́лка є?
+      - І́нша футбо́лка є?
+      - (|Чи) Ма́єте ви і́ншу футбо́лку?
+      - (У вас нема́є|Чи нема́є у вас) і́ншої футбо́лки?
     why: After у вас є the thing keeps its dictionary form, and і́нша agrees with it.
     mistakes:
       У вас є і́ншу футбо́лку: After є the ending stays as it is, і́нша футбо́лка.

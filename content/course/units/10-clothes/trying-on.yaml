@@ -98,13 +98,17 @@ steps:
     en: This is not my size.
     also:
       - Цей ро́змір не мій.
+      - Ро́змір не мій.
     why: Ро́змір is masculine, so "my" is мій. Не goes straight before it.
     mistakes:
       Це ні мій ро́змір: Ні is the answer "no". "Not" is не.
     grammar: negation
   - id: 11
-    type: Ця футбо́лка (мала́|замала́|(на́дто|зана́дто) (мала́|мале́нька)|мале́нька).
+    type: Ця футбо́лка (|мені́|на ме́не|для ме́не) (мала́|замала́|(на́дто|зана́дто) (мала́|мале́нька)|мале́нька).
     en: This T-shirt is too small.
+    also:
+      - Мені́ ця футбо́лка (мала́|замала́).
+      - Футбо́лка ця (мала́|замала́).
     why: Мала́ is the feminine of мали́й, and of clothes it already means "too small".
     mistakes:
       Ця футбо́лка мали́й: Футбо́лка is feminine, so it needs мала́.
@@ -115,6 +119,8 @@ steps:
       - (|Чи) (Я мо́жу|Мо́жу я|Мо́жу) (примі́ряти|помі́ряти) ці штани́?
       - Ці штани́ мо́жна (примі́ряти|помі́ряти)?
       - Мо́жна я (примі́ряю|помі́ряю) ці штани́?
+      - Ці штани́ (примі́ряти|помі́ряти) мо́жна?
+      - Мо́жна я ці штани́ (примі́ряю|помі́ряю)?
     why: Plural things do not change as objects, so ці штани́ stays as it is.
     mistakes:
       Мо́жна примі́ряти цей штани́: Штани́ is plural, so "these" is ці.

@@ -18,7 +18,7 @@ steps:
       - Це моя́ ку́рка.
       - Це моя́ ка́ртка.
       - Це моя́ ша́пка.
-    why: Ку́ртка is an outdoor jacket. Without its т it is a chicken, and with а it is a bank card.
+    why: Ку́ртка is an outdoor jacket. Without its т it is a chicken, and with а in place of у it is a bank card.
     grammar: possessives
   - id: 3
     fill: У ме́не нема́є _ша́пки_.
@@ -76,6 +76,9 @@ steps:
     en: I need to buy a warm jacket.
     also:
       - Те́плу ку́ртку тре́ба купи́ти.
+      - Купи́ти тре́ба те́плу ку́ртку.
+      - Те́плу ку́ртку купи́ти тре́ба.
+      - Тре́ба купи́ти ку́ртку те́плу.
     extra: [те́пла, ку́ртка]
     why: The jacket is what you buy, so те́пла ку́ртка becomes те́плу ку́ртку.
     grammar: accusative

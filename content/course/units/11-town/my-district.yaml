@@ -74,6 +74,8 @@ steps:
     en: There is a theatre in my neighbourhood.
     also:
       - Теа́тр є у моє́му райо́ні.
+      - Є <у моє́му райо́ні ~ теа́тр>.
+      - У моє́му райо́ні теа́тр є.
     extra: [мої́й, райо́н]
     why: Райо́н is masculine, so "in my neighbourhood" is у моє́му райо́ні.
     grammar: having
@@ -107,6 +109,8 @@ steps:
     mistakes:
       Ми живемо́ в центр: To say where you live, add -і to центр.
   - id: 12
-    type: (Я) (|за́раз) в суперма́ркеті.
+    type: Я (|за́раз) в суперма́ркеті.
     en: I am at the supermarket.
+    also:
+      - За́раз я в суперма́ркеті.
     why: '"At" a shop is в with the locative, and there is no word for "am".'

@@ -7,7 +7,7 @@ steps:
     lines:
       - Том> Е́ммо, я на ста́нції «Університе́т». Де твій буди́нок? = Emma, I am at Universytet station. Where is your building?
       - Е́мма> Бі́ля метро́ є зупи́нка. По́тім тре́ба йти пря́мо. = There is a stop by the metro. Then you need to go straight on.
-      - Том> Іду́. Злі́ва це́рква, спра́ва суперма́ркет. = I am walking. There is a church on the left and a supermarket on the right.
+      - Том> Іду́. Злі́ва це́рква, спра́ва суперма́ркет. = On my way. There is a church on the left and a supermarket on the right.
       - Е́мма> До́бре. На пло́щі тре́ба поверну́ти ліво́руч. = Good. At the square you need to turn left.
       - Том> Ба́чу жо́втий буди́нок. На яко́му ти по́версі? = I can see a yellow building. Which floor are you on?
       - Е́мма> На шо́стому. Ліфт наре́шті працю́є! = On the sixth. The lift is working at last!
@@ -60,6 +60,7 @@ steps:
     en: I can't find your building.
     also:
       - Твій буди́нок (я) не мо́жу знайти́.
+      - Я твій буди́нок не мо́жу знайти́.
     extra: [твоя́, по́верх]
     why: Знайти́ stays in the infinitive after мо́жу, and буди́нок does not change as an object.
     grammar: modals
@@ -118,16 +119,21 @@ steps:
       Ми живемо́ на тре́тій по́верх: To say where you live, use the locative, тре́тьому по́версі.
     grammar: ordinals-dates
   - id: 13
-    type: (Я) (|за́раз) на ста́нції метро́.
+    type: Я (|за́раз) на ста́нції метро́.
     en: I am at the metro station.
     also:
-      - (Я) (|за́раз) бі́ля ста́нції метро́.
+      - Я (|за́раз) бі́ля ста́нції метро́.
+      - За́раз я на ста́нції метро́.
     why: Ста́нція becomes ста́нції, and метро́ never changes.
     mistakes:
       Я на ста́нція метро́: After на, ста́нція takes the locative, ста́нції.
   - id: 14
     type: Іді́ть пря́мо, (|а|і) (по́тім|да́лі|тоді́) (|поверні́ть) (ліво́руч|налі́во|влі́во).
     en: Go straight on, then left. (polite)
+    also:
+      - Іді́ть пря́мо, (|а) по́тім (іді́ть|зверні́ть|поверта́йте) (ліво́руч|налі́во).
+      - (Будь ла́ска, іді́ть|Іді́ть, будь ла́ска,|Споча́тку іді́ть) пря́мо, (|а) по́тім ліво́руч.
+      - Іді́ть пря́мо, (|а) по́тім ліво́руч, будь ла́ска.
     why: One іді́ть serves for both directions, and по́тім puts them in order.
     grammar: politeness
   - id: 15

@@ -82,6 +82,7 @@ steps:
     en: There is a big bed in the bedroom.
     also:
       - Вели́ке лі́жко є у спа́льні.
+      - Є <у спа́льні ~ вели́ке лі́жко>.
     extra: [спа́льня, вели́кий]
     why: The place is у спа́льні. Лі́жко is neuter, so it takes вели́ке.
   - id: 9
@@ -96,6 +97,7 @@ steps:
       - (|Чи) Є <у кварти́рі ~ інтерне́т>?
       - (|Чи) Інтерне́т <у кварти́рі ~ є>?
       - (|Чи) У кварти́рі інтерне́т є?
+      - (|Чи) Кварти́ра ма́є інтерне́т?
     why: Кварти́ра becomes кварти́рі after у. Є asks whether the thing is there at all.
     mistakes:
       У кварти́ра є інтерне́т: To say where, change the -а of кварти́ра to -і.
@@ -104,6 +106,7 @@ steps:
     en: Emma is in the kitchen.
     also:
       - (На|У) ку́хні Е́мма.
+      - За́раз Е́мма (на|у) ку́хні.
     why: Ку́хня becomes ку́хні. На ку́хні is the usual phrase, and в ку́хні is right too.
     mistakes:
       Е́мма на ку́хня: After на, a place takes the locative, ку́хні.

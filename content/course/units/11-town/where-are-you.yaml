@@ -73,8 +73,13 @@ steps:
       це́ркві: У це́ркві means "in the church".
     why: The г of че́рга becomes з before the locative -і.
   - id: 7
-    tiles: <Зупи́нка ~ спра́ва, ~ бі́ля готе́лю>.
+    tiles: Зупи́нка спра́ва, бі́ля готе́лю.
     en: The stop is on the right, next to the hotel.
+    also:
+      - Зупи́нка бі́ля готе́лю, спра́ва.
+      - (Спра́ва, бі́ля готе́лю,|Бі́ля готе́лю, спра́ва,) зупи́нка.
+      - Спра́ва зупи́нка, бі́ля готе́лю.
+      - Бі́ля готе́лю зупи́нка, спра́ва.
     extra: [злі́ва, готе́лі]
     why: Спра́ва gives the side, and бі́ля takes the genitive, готе́лю.
     grammar: genitive
@@ -98,12 +103,16 @@ steps:
     also:
       - Я на зупи́нці чека́ю.
       - (Я) чека́ю бі́ля зупи́нки.
+      - (Я) за́раз чека́ю на зупи́нці.
     why: A stop takes на, and its locative is зупи́нці.
     mistakes:
       Я чека́ю на зупи́нку: На зупи́нку would mean waiting for the stop. At the stop is на зупи́нці.
   - id: 11
-    type: (Ми) (|за́раз) на Майда́ні.
+    type: Ми (|за́раз) на Майда́ні.
     en: We are on the Maidan.
+    also:
+      - За́раз ми на Майда́ні.
+      - Ми на Майда́ні Незале́жності.
     why: Майда́н is an open space, so it takes на and adds -і.
     mistakes:
       Ми на Майда́н: To say where you are, add -і to Майда́н.
@@ -112,5 +121,7 @@ steps:
     en: Our hotel is on the left.
     also:
       - (Злі́ва|Ліво́руч) наш готе́ль.
+      - Наш готе́ль (стої́ть|розташо́ваний|знахо́диться) (злі́ва|ліво́руч).
+      - Наш готе́ль з лі́вого бо́ку.
     why: Готе́ль is masculine, so it takes наш. Both злі́ва and ліво́руч can say where it is.
     grammar: adverbs

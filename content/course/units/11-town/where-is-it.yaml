@@ -99,6 +99,7 @@ steps:
       - (Я) не мо́жу знайти́ (|свого́|мого́) телефо́на.
       - (Я) не мо́жу (|свій|мій) телефо́н знайти́.
       - (|Свій|Мій) Телефо́н (я) не мо́жу знайти́.
+      - Я (|свій|мій) телефо́н не мо́жу знайти́.
     why: Не мо́жу is followed by the infinitive знайти́. "My" can be left out when it is obvious.
     mistakes:
       Я не мо́жу шука́ти телефо́н: Шука́ти is to look for. To find is знайти́.
@@ -106,6 +107,8 @@ steps:
   - id: 11
     type: <Ключі́ ~ (|лежа́ть) ~ на дива́ні>.
     en: The keys are on the sofa.
+    also:
+      - Ключі́ (|лежа́ть) на (кана́пі|софі́).
     why: Дива́н adds -і after на. You can put in лежа́ть or leave it out.
     mistakes:
       Ключі́ на дива́н: To say where they are, add -і to дива́н.

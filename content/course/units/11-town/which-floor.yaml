@@ -90,6 +90,7 @@ steps:
       - Ви <на яко́му по́версі ~ живете́>?
       - На яко́му ви по́версі живете́?
       - На яко́му по́версі живете́?
+      - Живете́ на яко́му по́версі?
     extra: [яки́й, по́верх]
     why: The question starts with на, and both яко́му and по́версі are locative.
     grammar: locative

@@ -71,8 +71,8 @@ steps:
       - Том> Ні, але́ я люблю́ подорожува́ти. А ви? = No, but I like travelling. And you?
       - Жі́нка> А я ї́жджу туди́ ду́же ча́сто. Там живе́ моя́ до́нька. = Well, I go there very often. My daughter lives there.
       - Том> Доро́га до́вга? = Is it a long journey?
-      - "Жі́нка> Ма́йже ві́сім годи́н. Хо́чете пиріжо́к? Ось фо́то: це мій пе́рший внук. = Almost eight hours. Would you like a pie? Here is a photo of my first grandson."
-      - Том> Дя́кую! Ско́ро двана́дцята. А скі́льки у вас вну́ків? = Thank you! It will soon be twelve. And how many grandchildren do you have?
+      - "Жі́нка> Ма́йже ві́сім годи́н. Хо́чете пиріжо́к? Ось фо́то: це мій пе́рший ону́к. = Almost eight hours. Would you like a pie? Here is a photo of my first grandson."
+      - Том> Дя́кую! Ско́ро двана́дцята. А скі́льки у вас ону́ків? = Thank you! It will soon be twelve. And how many grandchildren do you have?
       - Жі́нка> Сім! Але́ ї́хати ще до́вго. = Seven! But we have a long way to go yet.
   - id: 7
     say: f> А я ї́жджу туди́ ду́же ча́сто. Там живе́ моя́ до́нька.
@@ -95,6 +95,9 @@ steps:
     en: Do you often go to the theatre? (polite)
     also:
       - (Ви в теа́тр ча́сто хо́дите|Ви ча́сто в теа́тр хо́дите|Ви хо́дите в теа́тр ча́сто|Ча́сто ви хо́дите в теа́тр|Ча́сто хо́дите в теа́тр|В теа́тр ви ча́сто хо́дите)?
+      - (В теа́тр ча́сто|Ча́сто в теа́тр) хо́дите?
+      - Ви хо́дите ча́сто в теа́тр?
+      - Хо́дите <в теа́тр ~ ча́сто>?
     extra: [теа́трі, хо́диш]
     why: Ходи́ти is the usual verb for going out to places in town. The destination is in the accusative.
   - id: 10
@@ -107,6 +110,7 @@ steps:
     en: We are almost home.
     also:
       - Ми ма́йже вже вдо́ма.
+      - Ми (|вже) ма́йже до́ма.
     why: Ма́йже goes before the word that it limits. This is being home, so it is вдо́ма.
     mistakes:
       Ми ма́йже додо́му: Додо́му needs a verb of going. With "we are", use вдо́ма.
@@ -116,7 +120,7 @@ steps:
     en: I walk to work. (as a rule)
     also:
       - На робо́ту я ходжу́ (пі́шки).
-      - (Я) (зазвича́й|за́вжди) ходжу́ на робо́ту (пі́шки).
+      - (Я зазвича́й|Зазвича́й я|Зазвича́й) ходжу́ <на робо́ту ~ (пі́шки)>.
       - (Я) ходжу́ до робо́ти (пі́шки).
     why: A regular trip on foot is ходжу́, and пі́шки underlines the walking.
     mistakes:
@@ -129,6 +133,7 @@ steps:
       - (До Ки́єва|В Ки́їв) (я) (ї́жджу ча́сто|ча́сто ї́жджу).
       - (Я) (до Ки́єва|в Ки́їв) ча́сто ї́жджу.
       - (Я) ча́сто бува́ю в Ки́єві.
+      - (Ча́сто я ї́жджу|Я ї́жджу ча́сто) (до Ки́єва|в Ки́їв).
     why: A repeated trip on wheels is ї́здити, whose я form is ї́жджу.
     mistakes:
       Я ча́сто ї́ду до Ки́єва: Ї́ду is one trip. With ча́сто, use ї́жджу.

@@ -87,6 +87,7 @@ steps:
     en: Our train arrives in an hour.
     also:
       - Че́рез годи́ну <прибува́є ~ наш по́їзд>.
+      - Прибува́є наш по́їзд че́рез годи́ну.
     extra: [о, годи́на]
     why: Че́рез takes the accusative, and "an hour" needs no word for "one".
     grammar: time
@@ -104,7 +105,7 @@ steps:
     why: Обере́жно with a noun is a complete warning. You will hear it on the metro too.
     grammar: adverbs
   - id: 10
-    type: Де (|тут) (пе́рша платфо́рма|платфо́рма (|но́мер) оди́н)?
+    type: Де (|тут|є|знахо́диться) (пе́рша платфо́рма|платфо́рма (|но́мер) оди́н)?
     en: Where is platform one?
     also:
       - Пе́рша платфо́рма де?
@@ -117,13 +118,15 @@ steps:
     en: Is this your luggage?
     also:
       - (|Чи) Цей бага́ж (ваш|твій)?
+      - (Ваш|Твій) це бага́ж?
+      - Це бага́ж (ваш|твій)?
     why: Бага́ж is masculine and singular, however many bags there are.
     grammar: possessives
   - id: 12
-    type: (Я) <(ї́ду|йду|виїжджа́ю|відправля́юся|вихо́джу|від'їжджа́ю) ~ (че́рез|за) п'ять хвили́н>.
+    type: (Я) <(ї́ду|йду|виїжджа́ю|пої́ду|піду́|відправля́юся|відправля́юсь|вихо́джу|від'їжджа́ю) ~ (че́рез|за) п'ять хвили́н>.
     en: I am going in five minutes.
     also:
-      - (Че́рез|За) п'ять хвили́н я (ї́ду|йду|вихо́джу).
+      - (Че́рез|За) п'ять хвили́н я (ї́ду|йду|пої́ду|піду́|вихо́джу|виїжджа́ю).
     why: "\"In\" a time from now is че́рез, and п'ять is followed by хвили́н."
     mistakes:
       Я ї́ду в п'ять хвили́н: For "in" a time from now, use че́рез.

@@ -54,6 +54,7 @@ steps:
     fill: Авто́бус відправля́ється _об_ одина́дцятій.
     en: The bus leaves at eleven.
     wrong:
+      о: Одина́дцятій starts with a vowel, so о has to become об.
       в: В goes with days. Clock time takes о or об.
       че́рез: Че́рез goes with a length of time, such as годи́ну.
     why: '"At" a time is о, which becomes об before a vowel.'
@@ -119,12 +120,13 @@ steps:
     en: We are going to Lviv.
     also:
       - (До Льво́ва|У Львів) ми ї́демо.
+      - (Ми) пої́демо (до Льво́ва|у Львів).
     why: A trip between towns is ї́хати. After до, the і of Львів becomes о in Льво́ва.
     mistakes:
       Ми йдемо́ до Льво́ва: Йдемо́ means that you are walking there. By train it is ї́демо.
       Ми ї́демо у Льво́ві: У Льво́ві is "in Lviv". To Lviv is до Льво́ва.
   - id: 13
-    type: (О котрі́й (|годи́ні)|Коли́) <(прибува́є|приїжджа́є|прихо́дить) ~ (по́їзд|по́тяг)>?
+    type: (О котрі́й (|годи́ні)|Коли́) <(прибува́є|приїжджа́є|прихо́дить|прибу́де|приї́де) ~ (по́їзд|по́тяг)>?
     en: What time does the train arrive?
     also:
       - (По́їзд|По́тяг) <о котрі́й (|годи́ні) ~ (прибува́є|приїжджа́є|прихо́дить)>?
@@ -140,12 +142,17 @@ steps:
       - Я в неді́лю <(ї́ду|йду) ~ додо́му>.
       - Додо́му (я) (ї́ду|йду) в неді́лю.
       - <(Я) (пої́ду|піду́) додо́му ~ в неді́лю>.
+      - У неді́лю (я) додо́му (ї́ду|йду).
+      - Я в неді́лю (пої́ду|піду́) додо́му.
     why: Home as a direction is додо́му, and "on Sunday" is в неді́лю.
     mistakes:
       Я ї́ду вдо́ма в неді́лю: Вдо́ма is "at home". Heading home is додо́му.
   - id: 15
-    type: (Де моя́ валі́за|Моя́ валі́за де)?
+    type: Де моя́ (валі́за|валі́зка)?
     en: Where is my suitcase?
+    also:
+      - Моя́ (валі́за|валі́зка) де?
+      - Де мій чемода́н?
     why: You are asking where it is, not where it is going, so the word is де.
     mistakes:
       Куди́ моя́ валі́за: Куди́ asks where to. For a place, use де.

@@ -34,7 +34,7 @@ steps:
       сьо́мий: Сьо́мий is masculine, and годи́на is feminine.
     why: Seven o'clock is "the seventh hour", сьо́ма годи́на.
     grammar: ordinals-dates
-  - words: [desiatyi, odynadtsiatyi, dvanadtsiatyi, o, khvylyna]
+  - words: [desiatyi, odynadtsiatyi, dvanadtsiatyi, o, ob]
   - pattern: At what time?
     text: For "at", put **о** before the hour and change its ending to **-ій**. Before a vowel о becomes **об**. Minutes follow as a plain number, as on a digital clock.
     examples:
@@ -90,6 +90,8 @@ steps:
       - Ти <о котрі́й годи́ні ~ встає́ш>?
       - О котрі́й (ти встає́ш|встає́ш|годи́ні встає́ш ти)?
       - Ти <о котрі́й ~ встає́ш>?
+      - О котрі́й (встає́ш ти|ти годи́ні встає́ш)?
+      - Встає́ш о котрі́й (годи́ні)?
     extra: [котра́, годи́на]
     why: The question is really "at what time", so it needs о котрі́й годи́ні.
   - id: 9
@@ -104,15 +106,18 @@ steps:
     why: Ukrainian asks "which hour?", with котра́ agreeing with годи́на.
     mistakes:
       Яки́й час: Час is time in general. For the clock, ask котра́ годи́на.
+      Скі́льки ча́су: Скі́льки ча́су asks how much time. For the clock, ask котра́ годи́на.
+      Яка́ годи́на: Hours come in order, so the standard question has котра́.
   - id: 11
-    type: (Я) <(встаю́|прокида́юся) ~ о сьо́мій (|годи́ні)>.
+    type: (Я) <(встаю́|прокида́юся|прокида́юсь) ~ о сьо́мій (|годи́ні) (|ра́нку)>.
     en: I get up at seven.
     also:
-      - О сьо́мій (|годи́ні) я встаю́.
+      - О сьо́мій (|годи́ні) я (встаю́|прокида́юся|прокида́юсь).
     why: '"At seven" is о сьо́мій, with годи́ні understood.'
     mistakes:
       Я встаю́ о сім: The hour is "the seventh", so it is о сьо́мій.
       Я встаю́ в сім: Clock time takes о with the ending -ій, о сьо́мій.
+      Я встаю́ об сьо́мій: Об is used only before a vowel. Сьо́мій starts with a consonant, so it takes о.
   - id: 12
     type: (Уже́|За́раз уже́) дев'я́та (годи́на).
     en: It is already nine o'clock.

@@ -2,7 +2,7 @@ title: Where are you going?
 situation: Tom is off to the station, and meets Oksana's neighbour on the way out.
 grammar: motion
 steps:
-  - words: [kudy, tudy, dodomu, pishky]
+  - words: [kudy, tudy, dodomu, pishky, khvylyna]
   - pattern: Where to?
     text: "For a destination, **в** and **на** take the accusative, the form of objects: на робо́т**у**, not на робо́т**і**. You can also use **до** with the genitive, which is usual for towns and people. Іти́ goes я йду, ти йдеш, він іде́, ми йдемо́, ви йдете́, вони́ йдуть."
     examples:
@@ -33,6 +33,15 @@ steps:
       по́шта: A destination after на takes the accusative.
     why: The post office is your destination, so по́шта takes the accusative ending -у.
     grammar: accusative
+  - id: 13
+    meaning: Туди́ де́сять хвили́н пі́шки.
+    en: It is ten minutes' walk to get there.
+    wrong:
+      - It is nine minutes' walk to get there.
+      - It is ten minutes' walk to get home.
+      - It is ten minutes by taxi to get there.
+    why: After де́сять, хвили́на loses its ending and becomes хвили́н. Туди́ is "to there".
+    grammar: numbers
   - words: [yikhaty, avtobus, tramvai, transport]
   - pattern: On foot or on wheels
     text: "**Іти́** is going on foot, and **ї́хати** is going by any kind of wheels: ї́ду, ї́деш, ї́де, ї́демо, ї́дете, ї́дуть. Learn **авто́бусом** (by bus) and **трамва́єм** (by tram) as whole words for now."
@@ -61,7 +70,7 @@ steps:
       - Том> На зупи́нку. Я ї́ду на вокза́л. А ви? = To the stop. I am going to the station. And you?
       - Оле́на> А я вже йду додо́му. Ви ї́дете авто́бусом? = I am on my way home. Are you going by bus?
       - Том> Так. Або́ трамва́єм. = Yes. Or by tram.
-      - Оле́на> За́раз уве́сь тра́нспорт стої́ть. А вокза́л бли́зько. = All the transport is at a standstill just now. And the station is close.
+      - Оле́на> За́раз уве́сь тра́нспорт стої́ть. А до вокза́лу п'ятна́дцять хвили́н пі́шки. = All the transport is at a standstill just now. And the station is fifteen minutes' walk away.
       - Том> Тоді́ я йду туди́ пі́шки! = Then I am going there on foot!
   - id: 6
     say: Тоді́ я йду туди́ пі́шки!
@@ -86,6 +95,7 @@ steps:
     also:
       - На вокза́л (ї́де цей авто́бус|цей авто́бус ї́де)?
       - Ї́де цей авто́бус на вокза́л?
+      - Ї́де на вокза́л цей авто́бус?
     extra: [вокза́лі, ї́ду]
     why: The station is the destination, so вокза́л has no ending. На вокза́лі would be "at the station".
     grammar: accusative
@@ -106,6 +116,8 @@ steps:
   - id: 11
     type: (Я) <(йду|ї́ду) ~ додо́му>.
     en: I am going home.
+    also:
+      - Додо́му я (йду|ї́ду).
     why: Додо́му needs no preposition. Use йду if you are walking and ї́ду if you are riding.
     mistakes:
       Я йду вдо́ма: Вдо́ма is "at home". Heading home is додо́му.
