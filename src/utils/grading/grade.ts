@@ -1,28 +1,17 @@
-import type { Exercise } from '../course/lesson';
 import { isUkrainian, LATIN_LETTER } from '../text/script';
-import { normalize } from './normalize';
+import { normalize, normalizeWords, splitWords } from './normalize';
+import { inFrame, type Question, type Reading, readingsOf } from './readings';
+import { NO_TWINS, standsFor, type Twins } from './twins';
+
+export type { Question } from './readings';
+export { buildTwins, type Twins } from './twins';
 
 /** Longer answers are wrong without being read. */
 export const MAX_ANSWER_LENGTH = 300;
 
-/** Maps each interchangeable spelling to the first of its group. */
-export type Twins = ReadonlyMap<string, string>;
-
-const EUPHONY = [
-  ['у', 'в'],
-  ['і', 'й', 'та'],
-  ['з', 'із', 'зі'],
-];
-
-export const buildTwins = (groups: readonly (readonly string[])[]): Twins =>
-  new Map(
-    [...groups, ...EUPHONY].flatMap(group => group.map(word => [word, group[0] ?? word] as const)),
-  );
-
-export type Question = Pick<Exercise, 'accepted' | 'strict' | 'frame'>;
-
 export interface Swap {
   typed: string;
+  /** With its stress mark, if the accepted answer has one. */
   usual: string;
 }
 
@@ -30,40 +19,41 @@ export type Verdict =
   | { correct: true; matched: string; swaps: Swap[] }
   | { correct: false; reason: 'empty' | 'too-long' | 'latin' | 'different' };
 
-const EUPHONY_WORDS = new Set(EUPHONY.flat());
+/** Typed with no spaces around it, such a dash may stand for a hyphen or part two words. */
+const LONG_DASH = /[–—―]|--+/g;
 
-/** The twin spellings that turn `usual` into `typed`, or null if they differ in any other way. */
-function findSwaps(typed: string[], usual: string[], twins: Twins): Swap[] | null {
-  if (typed.length !== usual.length) return null;
-  const swaps: Swap[] = [];
-  for (const [index, word] of typed.entries()) {
-    const expected = usual[index] ?? '';
-    if (word === expected) continue;
-    if ((twins.get(word) ?? word) !== (twins.get(expected) ?? expected)) return null;
-    swaps.push({ typed: word, usual: expected });
-  }
-  return swaps;
+export const twinsFor = (question: Question, twins: Twins): Twins =>
+  question.strict ? NO_TWINS : twins;
+
+function findSwaps(typed: string[], { words, sentence }: Reading): Swap[] {
+  const written = splitWords(sentence.toLowerCase());
+  return typed.flatMap((word, index) =>
+    word === words[index] ? [] : { typed: word, usual: written[index] ?? '' },
+  );
+}
+
+/** The verdict for the reading that takes the fewest swaps, if any fits. */
+function match(question: Question, answer: string, twins: Twins): Verdict | undefined {
+  const typed = normalizeWords(inFrame(question, answer));
+  return readingsOf(question)
+    .filter(
+      reading =>
+        reading.words.length === typed.length &&
+        typed.every((word, index) => standsFor(word, reading, index, twins)),
+    )
+    .map(reading => ({ matched: reading.accepted, swaps: findSwaps(typed, reading) }))
+    .sort((a, b) => a.swaps.length - b.swaps.length)
+    .map(fit => ({ correct: true as const, ...fit }))[0];
 }
 
 export function grade(question: Question, answer: string, twins: Twins): Verdict {
   if (answer.length > MAX_ANSWER_LENGTH) return { correct: false, reason: 'too-long' };
-  const typed = normalize(answer);
-  if (typed === '') return { correct: false, reason: 'empty' };
+  if (normalize(answer) === '') return { correct: false, reason: 'empty' };
 
-  const keys = question.accepted.map(text => ({ text, key: normalize(text) }));
-  const exact = keys.find(({ key }) => key === typed);
-  if (exact) return { correct: true, matched: exact.text, swaps: [] };
-
-  const expectsCyrillic = keys.every(({ key }) => isUkrainian(key));
-  if (expectsCyrillic && LATIN_LETTER.test(typed)) return { correct: false, reason: 'latin' };
-
-  const isLoneLetter = EUPHONY_WORDS.has(typed) && !question.frame;
-  if (!question.strict && !isLoneLetter) {
-    const words = typed.split(' ');
-    for (const { text, key } of keys) {
-      const swaps = findSwaps(words, key.split(' '), twins);
-      if (swaps) return { correct: true, matched: text, swaps };
-    }
+  for (const spelling of new Set([answer, answer.replace(LONG_DASH, ' ')])) {
+    const verdict = match(question, spelling, twinsFor(question, twins));
+    if (verdict) return verdict;
   }
-  return { correct: false, reason: 'different' };
+  const isLatin = LATIN_LETTER.test(answer) && question.accepted.every(isUkrainian);
+  return { correct: false, reason: isLatin ? 'latin' : 'different' };
 }

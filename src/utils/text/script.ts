@@ -16,7 +16,7 @@ export const unifyApostrophes = (text: string): string => text.replace(/[’ʼ�
 
 export const hasCyrillic = (text: string): boolean => /[\u0400-\u04ff]/.test(text);
 
-export const LATIN_LETTER = /[a-zA-Z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f]/;
+export const LATIN_LETTER = /\p{Script=Latin}/u;
 
 export const isUkrainian = (text: string): boolean => hasCyrillic(text) && !LATIN_LETTER.test(text);
 
