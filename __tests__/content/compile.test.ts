@@ -150,6 +150,8 @@ test.each([
   ['curly apostrophes', text => text.replaceAll("'", '’')],
   ['modifier apostrophes', text => text.replaceAll("'", 'ʼ')],
   ['decomposed letters', text => text.normalize('NFD')],
+  ['a document marker', text => (text.includes(':') ? `# Ours\n---\n${text}` : text)],
+  ['capital booleans', text => text.replaceAll('true', 'TRUE')],
   ['trailing spaces', text => text.replaceAll('\n', '  \n')],
 ])('files saved with %s compile to the same pack', (_, save) => {
   const files = Object.entries(SAMPLE).map(([path, text]) => [path, save(text)]);

@@ -7,5 +7,7 @@ export const SETTINGS = {
   episodePauseSec: 1,
   sampleRate: 24_000,
   /** Constant, so that a clip's size gives its length and seeking is exact. */
-  bitsPerSec: 32_000,
+  bitsPerSec: 24_000,
+  /** At this bit rate the encoder would otherwise cut off the hiss of с and ц. */
+  cutoffHz: 8000,
 };

@@ -46,7 +46,7 @@ export class Field {
 
   /** A file with nothing but comments. */
   get isEmpty(): boolean {
-    return this.node === null;
+    return this.node === null || (isScalar(this.node) && !this.node.value);
   }
 
   get isMap(): boolean {
@@ -122,7 +122,7 @@ export class Field {
 
   oneOf<T extends string>(choices: readonly T[]): T | undefined {
     const text = this.text();
-    const choice = choices.find(candidate => candidate === text);
+    const choice = choices.find(candidate => candidate.toLowerCase() === text.toLowerCase());
     if (text && !choice) {
       this.report(`"${this.name}" cannot be "${text}". Use one of ${choices.join(', ')}.`);
     }
