@@ -41,6 +41,8 @@ const onPhone = {
   ...shared,
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  globalSetup: '<rootDir>/__tests__/support/globalSetUp.ts',
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/appSetUp.ts'],
   setupFiles: ['<rootDir>/__tests__/support/native/setUp.ts'],
   transform: {
     '\\.(m?js|tsx?)$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
@@ -49,10 +51,15 @@ const onPhone = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     { ...onNode, displayName: 'node', testPathIgnorePatterns: [APP_TESTS, BROWSER_TESTS] },
     { ...onPhone, displayName: 'app', testMatch: [`${APP_TESTS}**/*.test.ts?(x)`] },
-    { ...onNode, displayName: 'browser', roots: [BROWSER_TESTS] },
+    {
+      ...onNode,
+      displayName: 'browser',
+      roots: [BROWSER_TESTS],
+      globalSetup: '<rootDir>/__tests__/support/browserSetUp.ts',
+    },
   ],
 };

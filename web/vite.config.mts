@@ -2,6 +2,8 @@ import { transformAsync } from '@babel/core';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type Plugin } from 'vite';
 
+const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 
 const USES_WORKLETS =
@@ -33,12 +35,15 @@ const worklets = (): Plugin => ({
 });
 
 export default defineConfig({
-  root: fileURLToPath(new URL('.', import.meta.url)),
+  root: here('.'),
   plugins: [worklets()],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],
-    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: './exports/BackHandler', replacement: here('BackHandler.ts') },
+    ],
   },
   build: {
     outDir: '../dist/web',

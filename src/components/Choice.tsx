@@ -1,6 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,7 +12,7 @@ import { radius, size, space, useColors, type ColorName, type TypePreset } from 
 
 const LOOKS = {
   idle: { glyph: Circle, mark: 'edge', edge: 'line', fill: 'surface' },
-  selected: { glyph: CircleDot, mark: 'action', edge: 'action', fill: 'actionSoft' },
+  selected: { glyph: Circle, mark: 'action', edge: 'action', fill: 'actionSoft' },
   right: { glyph: CircleCheck, mark: 'correct', edge: 'correct', fill: 'correctSoft' },
   wrong: { glyph: CircleX, mark: 'viburnum', edge: 'viburnum', fill: 'viburnumSoft' },
 } satisfies Record<string, { glyph: Glyph; mark: ColorName; edge: ColorName; fill: ColorName }>;
@@ -48,7 +47,7 @@ export function Choice({
       onPress={() => onSelect()}
       style={[styles.choice, { borderColor: colors[edge], backgroundColor: colors[fill] }]}
     >
-      <Icon glyph={glyph} color={mark} />
+      <Icon glyph={glyph} color={mark} fill={selected && !outcome ? mark : undefined} />
       <Stack grow>
         <Text preset={preset}>{label}</Text>
         {detail !== undefined && (

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +28,8 @@ export function Screen({
 }: Props): ReactElement {
   const colors = useColors();
   const { top, left, right, bottom } = useSafeAreaInsets();
+  const [heights, setHeights] = useState({ frame: Infinity, body: 0 });
+  const runsUnderFooter = heights.body > heights.frame + space.xl;
   const homeBar = use(BottomTabBarHeightContext) === undefined ? bottom : 0;
 
   return (
@@ -45,6 +47,10 @@ export function Screen({
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            onLayout={({ nativeEvent: { layout } }) =>
+              setHeights(now => ({ ...now, frame: layout.height }))
+            }
+            onContentSizeChange={(_width, body) => setHeights(now => ({ ...now, body }))}
             contentContainerStyle={[
               styles.column,
               styles.body,
@@ -59,6 +65,8 @@ export function Screen({
           <View
             style={{
               backgroundColor: colors[footerColor],
+              borderTopWidth: 1,
+              borderColor: colors[runsUnderFooter ? 'line' : footerColor],
               paddingBottom: Math.max(homeBar, space.lg),
             }}
           >

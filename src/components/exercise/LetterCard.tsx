@@ -36,7 +36,7 @@ export function LetterCard({
 }
 
 const styles = StyleSheet.create({
-  letter: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  letter: { paddingHorizontal: space.lg, paddingVertical: space.md },
   shapes: { minWidth: 92 },
   sound: { minWidth: 140 },
 });

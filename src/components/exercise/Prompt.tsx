@@ -4,15 +4,13 @@ import type { Exercise } from '../../utils/course/lesson';
 import { hasCyrillic } from '../../utils/text/script';
 import { AudioButtons } from '../audio/AudioButtons';
 import type { Clip } from '../audio/useClip';
-import { Card } from '../Card';
 import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { fonts } from '../theme';
-
-const ENGLISH = { fontFamily: fonts.regular, fontSize: 19, lineHeight: 28 };
+import { space, themed } from '../theme';
 
 export function Prompt({ exercise, clip }: { exercise: Exercise; clip: Clip }): ReactElement {
+  const styles = useStyles();
   const { type, prompt, audioKey } = exercise;
 
   if (audioKey !== null) {
@@ -44,8 +42,17 @@ export function Prompt({ exercise, clip }: { exercise: Exercise; clip: Clip }): 
   }
 
   return (
-    <Card>
-      <Text style={ENGLISH}>{prompt}</Text>
-    </Card>
+    <Stack style={styles.quotation}>
+      <Text preset="lead">{prompt}</Text>
+    </Stack>
   );
 }
+
+const useStyles = themed(colors => ({
+  quotation: {
+    paddingLeft: space.lg,
+    paddingVertical: space.xs,
+    borderLeftWidth: 3,
+    borderColor: colors.sunflower,
+  },
+}));

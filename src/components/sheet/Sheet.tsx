@@ -2,7 +2,6 @@ import X from 'lucide-react-native/icons/x';
 import {
   use,
   useEffect,
-  useEffectEvent,
   useRef,
   type ComponentType,
   type ReactElement,
@@ -18,7 +17,6 @@ import { Portal } from 'react-native-portalize';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { onDismissKey } from '../../utils/platform/dismissKey';
 import { focus } from '../../utils/platform/focus';
 import { IconButton } from '../IconButton';
 import { Stack } from '../Stack';
@@ -45,17 +43,14 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
   const setOpenSheets = use(OpenSheetsContext);
   const modal = useRef<Modalize>(null);
   const dialog = useRef<View>(null);
-  const close = useEffectEvent(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     const restoreFocus = focus.moveTo(dialog.current);
-    const stopListening = onDismissKey(() => close());
     setOpenSheets(count => count + 1);
     modal.current?.open();
     return () => {
       setOpenSheets(count => count - 1);
-      stopListening();
       restoreFocus();
     };
   }, [setOpenSheets]);

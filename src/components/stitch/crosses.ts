@@ -5,7 +5,7 @@ const INSET = 0.19;
 const SPAN = 1 - 2 * INSET;
 
 /** Thread thickness, in cells. */
-export const THREAD = 0.3;
+export const THREAD = 0.35;
 
 /** One SVG path that puts a cross in each cell. */
 export const crosses = (cells: readonly Cell[]): string =>

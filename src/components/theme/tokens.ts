@@ -80,6 +80,7 @@ export const type = {
   display: face(fonts.serif, 30, 38),
   title: face(fonts.serif, 22, 30),
   heading: face(fonts.strong, 17, 24),
+  lead: face(fonts.regular, 19, 28),
   body: face(fonts.regular, 16, 25),
   small: face(fonts.regular, 14, 21),
   label: face(fonts.strong, 14, 21),

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { BackHandler } from 'react-native';
 
 import { StepHeading } from '../../components/exercise/StepHeading';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
-import { onDismissKey } from '../../utils/platform/dismissKey';
 
 interface Props {
   overline: string;
@@ -15,7 +15,15 @@ interface Props {
 }
 
 export function Question({ overline, title, onBack, action, children }: Props): ReactElement {
-  useFocusEffect(useCallback(() => onDismissKey(onBack), [onBack]));
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
   return (
     <Screen header={<TopBar onBack={onBack} />} footer={action}>
       <StepHeading overline={overline} title={title} />

@@ -52,7 +52,7 @@ export function Onboarding({ navigation }: ScreenProps<'Onboarding'>): ReactElem
         <Question
           key={step}
           overline="Step 2 of 2"
-          title="How much will you do each day?"
+          title="Choose a daily goal"
           onBack={() => setStep('goal')}
           action={<Button label="Continue" onPress={finish} />}
         >

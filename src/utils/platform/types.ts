@@ -68,9 +68,6 @@ export interface Focus {
   moveTo(view: View | null): () => void;
 }
 
-/** Calls back on the hardware back button, or on Escape. Returns a function that stops listening. */
-export type OnDismissKey = (listener: () => void) => () => void;
-
 /** Reminders through Firebase Cloud Messaging. While unavailable, it has no permission and no token. */
 export interface Push {
   /** Why this device cannot get reminders, in words for the learner. */

@@ -1,0 +1,102 @@
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+
+import { App } from '../../App';
+import { createAuthenticator } from './authenticator';
+import { startBackend } from './backend';
+import { device } from './native';
+import { upload } from './records';
+
+/** The server of this test file. */
+export const backend = { url: '' };
+
+/** Gives each test of the file a new phone, connected to a real server with the real course. */
+export function usePhone(settings = () => ({})) {
+  let server;
+  beforeAll(async () => {
+    server = await startBackend(settings());
+    backend.url = server.url;
+  });
+  afterAll(() => server.stop());
+  beforeEach(() => {
+    device.reset();
+    device.network.routeTo(backend.url);
+    device.passkeys.use(createAuthenticator(backend.url));
+  });
+}
+
+export const launch = () => void render(<App />);
+
+export async function restart() {
+  await screen.unmountAsync();
+  launch();
+}
+
+const tap = element => act(async () => fireEvent.press(element));
+
+/** Presses the last enabled button of that name: a sheet's comes after the screen's. */
+export const press = async name =>
+  tap((await screen.findAllByRole('button', { name, disabled: false })).at(-1));
+
+export const hands = {
+  press,
+  choose: async name => tap(await screen.findByRole('radio', { name })),
+  async takeTile(name) {
+    const bank = within(await screen.findByLabelText('Tiles'));
+    await tap(bank.getAllByRole('button', { name })[0]);
+  },
+  type: async text => fireEvent.changeText(await screen.findByLabelText('Your answer'), text),
+};
+
+export const openTab = async name => tap(await screen.findByLabelText(name));
+
+export const expectHome = () => screen.findByText(/XP today$/);
+
+/** Launches a fresh install and goes through onboarding to Sign-in. */
+export async function onboard({ goal = /Family/, dailyGoal = /20 XP/ } = {}) {
+  launch();
+  for (const label of ['Next', 'Next', 'Get started']) await press(label);
+  await hands.choose(goal);
+  await press('Continue');
+  await hands.choose(dailyGoal);
+  await press('Continue');
+}
+
+async function post(path, body) {
+  const headers = { 'content-type': 'application/json' };
+  return (
+    await fetch(backend.url + path, { method: 'POST', headers, body: JSON.stringify(body) })
+  ).json();
+}
+
+/** Makes an account elsewhere and gives it these records. This phone then has its passkey. */
+export async function createAccount(records = [], profile = {}) {
+  const authenticator = createAuthenticator(backend.url);
+  const { ceremonyId, options } = await post('/auth/passkey/options', { mode: 'create' });
+  const session = await post('/auth/passkey/verify', {
+    ceremonyId,
+    credential: await authenticator.create(options),
+    profile,
+  });
+  await upload(backend.url, session.accessToken, records);
+  device.passkeys.use(authenticator);
+  return { ...session, authenticator };
+}
+
+/** Resolves once the device has heard from the server and has nothing left to send. */
+export const expectSynced = userId =>
+  waitFor(() => {
+    const head = JSON.parse(device.disk.entries('progress').get(`${userId}/head`));
+    expect(head.cursor).not.toBeNull();
+    expect(Object.values(head.shards).filter(shard => shard.pending > 0)).toEqual([]);
+  });
+
+/** Launches a fresh install, and signs in to an account that has these records. It ends on Home. */
+export async function signInWith(records = [], profile = {}) {
+  const account = await createAccount(records, profile);
+  launch();
+  await press('I already have an account');
+  await press('Sign in with a passkey');
+  await expectHome();
+  await expectSynced(account.userId);
+  return account;
+}

@@ -1,0 +1,7 @@
+import { prepareCourse } from './course';
+import { prepareWeb } from './web';
+
+export default async function setUp() {
+  prepareWeb();
+  await prepareCourse();
+}

@@ -1,0 +1,3 @@
+import { prepareCourse } from './course';
+
+export default prepareCourse;
