@@ -1,9 +1,17 @@
-import { createContext, use, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -13,6 +21,7 @@ import { size } from './theme';
 export const PressableContext = createContext<ComponentType<PressableProps>>(Pressable);
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }

@@ -1,13 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, type View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Exercise } from '../../utils/course/lesson';
 import type { Verdict } from '../../utils/grading/grade';
 import { hintFor } from '../../utils/grading/hint';
-import { focus } from '../../utils/platform/focus';
 import { SpeakerBadge } from '../audio/SpeakerBadge';
 import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
@@ -16,6 +15,7 @@ import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { space } from '../theme';
+import { useFocusOnArrival } from '../useFocusOnArrival';
 
 interface Props {
   exercise: Exercise;
@@ -29,8 +29,7 @@ export function Feedback({ exercise, verdict, onExplain, onContinue }: Props): R
   const { phrase, audioKey } = exercise;
   const clip = useClip(phrase.audioKey, { autoplay: audioKey === null });
   const maxHeight = useWindowDimensions().height * 0.35;
-  const result = useRef<View>(null);
-  useEffect(() => void focus.moveTo(result.current), []);
+  const result = useFocusOnArrival();
 
   const tone = verdict.correct ? 'correct' : 'viburnum';
   const hint = hintFor(exercise, verdict);

@@ -1,8 +1,8 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { focus } from '../../utils/platform/focus';
 import { Text } from '../Text';
+import { useFocusOnArrival } from '../useFocusOnArrival';
 
 interface Props {
   title: string;
@@ -12,8 +12,7 @@ interface Props {
 
 /** Opens a step, and takes the focus so that screen readers and keyboards start from it. */
 export function StepHeading({ title, overline, large }: Props): ReactElement {
-  const view = useRef<View>(null);
-  useEffect(() => void focus.moveTo(view.current), []);
+  const view = useFocusOnArrival();
   return (
     <View ref={view} accessible role="heading" aria-level={1}>
       {overline !== undefined && (

@@ -3,8 +3,18 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** While rendered, asks before the screen is left by any means. `what` is "lesson", "quiz" and so on. */
-export function QuitGuard({ what }: { what: string }): ReactElement | null {
+interface Props {
+  /** "lesson", "quiz" and so on. */
+  what: string;
+  /** What quitting costs. */
+  message?: string;
+}
+
+/** While rendered, asks before the screen is left by any means. */
+export function QuitGuard({
+  what,
+  message = 'Your answers so far will not be kept.',
+}: Props): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(true, ({ data }) => setLeaving(data.action));
@@ -13,7 +23,7 @@ export function QuitGuard({ what }: { what: string }): ReactElement | null {
   return (
     <ConfirmSheet
       title={`Quit this ${what}?`}
-      message="Your answers so far will not be kept."
+      message={message}
       confirmLabel={`Quit ${what}`}
       cancelLabel="Keep going"
       onConfirm={() => navigation.dispatch(leaving)}

@@ -1,0 +1,11 @@
+import { useEffect, useRef, type RefObject } from 'react';
+import type { View } from 'react-native';
+
+import { focus } from '../utils/platform/focus';
+
+/** A ref for a view that screen readers and keyboards should start from when it appears. */
+export function useFocusOnArrival(): RefObject<View | null> {
+  const view = useRef<View>(null);
+  useEffect(() => void focus.moveTo(view.current), []);
+  return view;
+}

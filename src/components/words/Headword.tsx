@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { widestWord } from '../../utils/text/width';
+import { Transliteration } from '../audio/Transliteration';
+import { Text } from '../Text';
+import { size, space, type } from '../theme';
+
+const LINE_HEIGHT = 1.46;
+/** What the screen's gutters and a card's padding take from the line. */
+const MARGINS = 2 * (size.gutter + space.lg);
+
+/** A word as large as it can be without breaking, with its sounds beneath. */
+export function Headword({ children, heading }: { children: string; heading?: 1 }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const fitting = (Math.min(width, size.column) - MARGINS) / widestWord(children) / fontScale;
+  const fontSize = Math.min(Math.floor(fitting), type.ukrainianHero.fontSize ?? fitting);
+  return (
+    <>
+      <Text
+        preset="ukrainianHero"
+        heading={heading}
+        center
+        style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT }}
+      >
+        {children}
+      </Text>
+      <Transliteration of={children} center />
+    </>
+  );
+}
