@@ -1,6 +1,8 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 
 import { App } from '../../App';
+import { GUEST_ROUTES, LEARNER_ROUTES } from '../../src/navigation/screens';
+import { TABS } from '../../src/navigation/tabs';
 import { createAuthenticator } from './authenticator';
 import { startBackend } from './backend';
 import { device } from './native';
@@ -15,7 +17,10 @@ export function usePhone(settings = () => ({})) {
   beforeAll(async () => {
     server = await startBackend(settings());
     backend.url = server.url;
-  });
+    // With a cold Babel cache, loading a screen would outlast the wait for it.
+    const routes = Object.values({ ...GUEST_ROUTES, ...LEARNER_ROUTES, ...TABS });
+    await Promise.all(routes.map(route => route.screen.preload?.()));
+  }, 600_000);
   afterAll(() => server.stop());
   beforeEach(() => {
     device.reset();
