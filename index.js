@@ -2,7 +2,7 @@ import { AppRegistry } from 'react-native';
 
 import { App } from './App';
 import { name } from './app.json';
-import { registerRemoteControls } from './src/utils/platform/audio';
+import { registerPlaybackService } from './src/utils/platform/trackPlayer';
 
 AppRegistry.registerComponent(name, () => App);
-registerRemoteControls();
+registerPlaybackService();

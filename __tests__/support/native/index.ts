@@ -7,11 +7,18 @@ import { passkeys } from './passkeys';
 import { player } from './player';
 import { system } from './system';
 
+export const PHONES = ['ios', 'android'] as const;
+
 const parts = { disk, files, keychain, network, notifications, passkeys, player, system };
 
 /** The phone that the app runs on under Jest. It outlives the app, so mounting again is a restart. */
 export const device = {
   ...parts,
-  /** Makes it a new iPhone, online, with nothing stored. */
-  reset: () => Object.values(parts).forEach(part => part.reset()),
+  /** Makes it a new phone, online, with nothing stored. */
+  reset(os: (typeof PHONES)[number] = 'ios') {
+    Object.values(parts).forEach(part => part.reset());
+    system.become(os);
+  },
+  /** Waits for the native calls and events that are under way. */
+  settle: () => new Promise(resolve => setImmediate(resolve)),
 };

@@ -35,7 +35,6 @@ export const system = {
   pressBack: () => [...backListeners].some(listener => listener()),
   reset() {
     system.timeZone = 'Europe/Kyiv';
-    system.become('ios');
     appState.currentState = 'active';
   },
 };

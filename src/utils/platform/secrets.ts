@@ -12,7 +12,8 @@ export const secrets: Secrets = {
   async write(secret) {
     // Readable while locked, as an episode saves its place then; never copied into a backup.
     const accessible = Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
-    await Keychain.setGenericPassword('session', secret, { service, accessible });
+    const saved = await Keychain.setGenericPassword('session', secret, { service, accessible });
+    if (!saved) throw new Error('This device could not store the session.');
   },
   async clear() {
     await Keychain.resetGenericPassword({ service });

@@ -1,0 +1,60 @@
+import {
+  cpSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { fonts, PALETTES } from '../../../src/components/theme/tokens';
+
+const ROOT = path.join(__dirname, '../../..');
+const read = (file: string) => readFileSync(path.join(ROOT, file), 'utf8');
+
+test("both shells bundle exactly the theme's fonts", () => {
+  const files = Object.values(fonts)
+    .map(name => `${name}.ttf`)
+    .sort();
+
+  expect(readdirSync(path.join(ROOT, 'assets/fonts')).sort()).toEqual([...files, 'OFL.txt']);
+  expect(read('ios/Stezhka/Info.plist').match(/[\w-]+\.ttf/g)).toEqual(files);
+});
+
+test.each([
+  ['light', 'values', 0],
+  ['dark', 'values-night', 1],
+] as const)("the %s launch screens have the theme's ground", (scheme, folder, index) => {
+  const { ground, action } = PALETTES[scheme];
+  const android = read(`android/app/src/main/res/${folder}/colors.xml`);
+  const ios = JSON.parse(read('ios/Stezhka/Images.xcassets/Ground.colorset/Contents.json'));
+  const { red, green, blue } = ios.colors[index].color.components;
+
+  expect(android).toContain(`"ground">${ground}<`);
+  expect(android).toContain(`"action">${action}<`);
+  expect(`#${red}${green}${blue}`.replaceAll('0x', '')).toBe(ground);
+});
+
+test.each([
+  [[], { android: null, ios: null }],
+  [['android/app/google-services.json'], { ios: null }],
+  [['ios/Stezhka/GoogleService-Info.plist'], { android: null }],
+])('with %j, Firebase is left out of %j', (files, platforms) => {
+  const project = mkdtempSync(path.join(tmpdir(), 'stezhka-'));
+  const config = path.join(project, 'react-native.config.js');
+  cpSync(path.join(ROOT, 'react-native.config.js'), config);
+  for (const file of files.map(name => path.join(project, name))) {
+    mkdirSync(path.dirname(file), { recursive: true });
+    writeFileSync(file, '');
+  }
+  const { dependencies } = require(config);
+  rmSync(project, { recursive: true });
+
+  expect(dependencies).toEqual({
+    '@react-native-firebase/app': { platforms },
+    '@react-native-firebase/messaging': { platforms },
+  });
+});
