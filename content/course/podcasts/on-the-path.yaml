@@ -17,8 +17,8 @@ episodes:
       - Том> Кафе́ «Відчи́нено». Ось вхід, а ось сло́во «відчи́нено». = The Open Café. Here is the entrance, and here is the word "open".
       - Окса́на> А що там ще? = And what else is there?
       - Том> Апте́ка «Відчи́нено». І банк «Відчи́нено»! = The Open Pharmacy. And the Open Bank!
-      - Окса́на> А ти зна́єш, що це означа́є? = And do you know what that means?
-      - Том> Ні, не зна́ю. = No, I don't.
+      - Окса́на> А що це означа́є? = And what does that mean?
+      - Том> Не зна́ю. = I don't know.
       - Окса́на> «Відчи́нено» означа́є «мо́жна». А «зачи́нено» — «не мо́жна». = "Open" means "you may". And "closed" means "you may not".
       - Том> Розумі́ю! Дя́кую. = I understand! Thank you.
       - Окса́на> Чудо́во. А де ти? = Great. So where are you?
@@ -41,8 +41,8 @@ episodes:
       - Тара́с> Ду́же приє́мно! А Софі́я — ва́ша по́друга? = Pleased to meet you! And is Sofiia your friend?
       - Е́мма> По́друга й сусі́дка. Ми живемо́ ра́зом. = My friend and flatmate. We live together.
       - Тара́с> Вона́ з Оде́си? = Is she from Odesa?
-      - Е́мма> Так! Зві́дки ви зна́єте? = Yes! How do you know?
-      - Тара́с> Вона́ за́раз тут. Софі́я і моя́ сестра́ Окса́на. І чай. = She's here right now. Sofiia and my sister Oksana. And tea.
+      - Е́мма> Так, з Оде́си! = Yes, from Odesa!
+      - Тара́с> Я зна́ю, де вона́. Вона́ за́раз тут! І моя́ сестра́ Окса́на теж. = I know where she is. She's here right now! And so is my sister Oksana.
       - Е́мма> Чудо́во! Алло́! Це Софі́я? = Wonderful! Hello! Is that Sofiia?
       - Тара́с> Ні, це ще я. = No, it's still me.
   - id: path-family
