@@ -31,8 +31,11 @@ export function usePhone(settings = () => ({})) {
 
 export const launch = () => void render(<App />);
 
-export async function restart() {
+/** Kills the app, does something to the phone, and launches it again. */
+export async function restart(meanwhile = () => undefined) {
   await screen.unmountAsync();
+  device.disk.killApp();
+  meanwhile();
   launch();
 }
 

@@ -2,6 +2,7 @@
 const MAX_ENTRY_BYTES = 2 * 1024 * 1024;
 
 const databases = new Map<string, Map<string, string>>();
+let launches = 0;
 let failing: 'reads' | 'writes' | undefined;
 
 function entries(name: string): Map<string, string> {
@@ -10,19 +11,21 @@ function entries(name: string): Map<string, string> {
   return database;
 }
 
-function open(name: string, access: 'reads' | 'writes') {
-  if (failing === access) throw new Error(`The disk refuses ${access}.`);
-  return entries(name);
-}
-
 export function createAsyncStorage(name: string) {
+  const launch = launches;
+  function open(access: 'reads' | 'writes') {
+    if (launch !== launches) return new Map(entries(name));
+    if (failing === access) throw new Error(`The disk refuses ${access}.`);
+    return entries(name);
+  }
+
   async function getMany(keys: string[]) {
-    const database = open(name, 'reads');
+    const database = open('reads');
     return Object.fromEntries(keys.map(key => [key, database.get(key) ?? null]));
   }
 
   async function setMany(values: Record<string, string>) {
-    const database = open(name, 'writes');
+    const database = open('writes');
     for (const [key, value] of Object.entries(values)) {
       if (Buffer.byteLength(value) > MAX_ENTRY_BYTES) throw new Error(`"${key}" is over 2 MB.`);
     }
@@ -30,7 +33,7 @@ export function createAsyncStorage(name: string) {
   }
 
   async function removeMany(keys: string[]) {
-    const database = open(name, 'writes');
+    const database = open('writes');
     for (const key of keys) database.delete(key);
   }
 
@@ -41,8 +44,8 @@ export function createAsyncStorage(name: string) {
     getItem: async (key: string) => (await getMany([key]))[key],
     setItem: (key: string, value: string) => setMany({ [key]: value }),
     removeItem: (key: string) => removeMany([key]),
-    getAllKeys: async () => [...open(name, 'reads').keys()],
-    clear: async () => open(name, 'writes').clear(),
+    getAllKeys: async () => [...open('reads').keys()],
+    clear: async () => open('writes').clear(),
   };
 }
 
@@ -52,7 +55,10 @@ export const disk = {
   entries,
   fail: (access: 'reads' | 'writes') => void (failing = access),
   mend: () => void (failing = undefined),
+  /** Work that a closed app had begun cannot be stopped here, but it no longer reaches the disk. */
+  killApp: () => void launches++,
   reset() {
+    disk.killApp();
     databases.clear();
     disk.mend();
   },
