@@ -46,6 +46,13 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  {
+    // Node and browsers have it, so no test would notice.
+    files: ['App.tsx', 'src/**'],
+    rules: {
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+    },
+  },
   forbid(['src/**'], BEYOND_THE_APP),
   forbid(['src/components/**'], [...BEYOND_THE_APP, ...SCREENS]),
   forbid(['src/store/**'], [...BEYOND_THE_APP, ...INTERFACE]),
