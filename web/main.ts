@@ -6,3 +6,8 @@ import { App } from '../App';
 
 AppRegistry.registerComponent('Stezhka', () => App);
 AppRegistry.runApplication('Stezhka', { rootTag: document.getElementById('root') });
+
+// Without the worker the app still runs, only not offline.
+window.addEventListener('load', () =>
+  navigator.serviceWorker?.register('/sw.js').catch(() => undefined),
+);

@@ -26,3 +26,28 @@ body {
   outline: 3px solid light-dark(#1a4485, #9fc0f7);
   outline-offset: 1px;
 }
+
+/* The slider: a thin track, which it paints as its background, and a thumb in its colour. */
+input[type='range'] {
+  appearance: none;
+  width: 100%;
+  margin: 0;
+  background: transparent center / 100% 4px no-repeat;
+  touch-action: none;
+}
+
+input[type='range']::-webkit-slider-thumb {
+  appearance: none;
+  width: 18px;
+  height: 18px;
+  border-radius: 50%;
+  background: currentColor;
+}
+
+input[type='range']::-moz-range-thumb {
+  width: 18px;
+  height: 18px;
+  border: 0;
+  border-radius: 50%;
+  background: currentColor;
+}

@@ -1,6 +1,7 @@
 import { transformAsync } from '@babel/core';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type Plugin } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
@@ -34,9 +35,34 @@ const worklets = (): Plugin => ({
   },
 });
 
+/** Keeps the app itself for offline use. The course and its audio are stored by the app, as on phones. */
+const offline = () =>
+  VitePWA({
+    injectRegister: false,
+    manifest: {
+      name: 'Stezhka: Ukrainian for beginners',
+      short_name: 'Stezhka',
+      description: 'From the alphabet to everyday conversation.',
+      theme_color: '#F8F3E8',
+      background_color: '#F8F3E8',
+      icons: [192, 512].map(side => ({
+        src: `/icon-${side}.png`,
+        sizes: `${side}x${side}`,
+        type: 'image/png',
+      })),
+    },
+    workbox: {
+      globPatterns: ['**/*.{html,js,css,woff2,svg}'],
+      navigateFallbackDenylist: [/^\/(\.well-known|auth|content|health|me|media|standin)(\/|$)/],
+      inlineWorkboxRuntime: true,
+      skipWaiting: true,
+      clientsClaim: true,
+    },
+  });
+
 export default defineConfig({
   root: here('.'),
-  plugins: [worklets()],
+  plugins: [worklets(), offline()],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],
