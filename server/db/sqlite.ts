@@ -4,10 +4,13 @@ import type { DatabaseConnection, SqliteDatabase, SqliteDialectConfig } from 'ky
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { GroupCommit } from './GroupCommit';
 import { migrate } from './migrations';
 import type { Database, Tables } from './schema';
 
 export const SQLITE_FILE = 'stezhka.sqlite';
+/** Longer statements are those of large syncs, which come in too many sizes to keep. */
+const MAX_KEPT_STATEMENT = 1000;
 
 /** Takes the write lock at once, so that what a transaction has read stays true. */
 class ImmediateDriver extends SqliteDriver {
@@ -31,18 +34,32 @@ class Dialect extends SqliteDialect {
   override createAdapter = () => new AtomicMigrations();
 }
 
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(text) {
+      const statement = statements.get(text) ?? database.prepare(text);
+      if (text.length <= MAX_KEPT_STATEMENT) statements.set(text, statement);
+      return statement;
+    },
+  };
+}
+
 /** Opens a file whose every commit is on the disk before it returns. */
 export function connectSqlite<Schema>(file: string): Kysely<Schema> {
-  const database: SqliteDatabase & Sqlite.Database = new Sqlite(file);
+  const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  return new Kysely<Schema>({ dialect: new Dialect({ database }) });
+  database.pragma('temp_store = MEMORY');
+  return new Kysely<Schema>({ dialect: new Dialect({ database: keepingStatements(database) }) });
 }
 
 export async function openSqlite(dataDir: string): Promise<Database> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const queries = connectSqlite<Tables>(join(dataDir, SQLITE_FILE));
   await migrate(queries, 'sqlite');
-  return { queries, forUser: (_userId, task) => queries.transaction().execute(task) };
+  const commits = new GroupCommit(queries);
+  return { queries, forUser: (_userId, task) => commits.run(task) };
 }

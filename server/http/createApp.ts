@@ -4,7 +4,7 @@ import fastifyStatic from '@fastify/static';
 import fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
 
 import type { Config } from '../config';
-import { HttpError } from './HttpError';
+import { HttpError, signedOut } from './HttpError';
 import { securityHeaders } from './securityHeaders';
 
 const BODY_LIMIT = 64 * 1024;
@@ -12,7 +12,11 @@ const REQUEST_TIMEOUT_MS = 60_000;
 /** Longer than any id, so that a long one is answered by its route. */
 const MAX_PARAM_LENGTH = 256;
 
-function sendError(error: FastifyError, reply: FastifyReply): FastifyReply {
+/** A foreign key fails when the caller's account or session has gone during the request. */
+const FOREIGN_KEY_CODES = ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'];
+
+function sendError(failure: FastifyError, reply: FastifyReply): FastifyReply {
+  const error = FOREIGN_KEY_CODES.includes(failure.code) ? signedOut() : failure;
   const status = error.statusCode ?? 500;
   const isExpected = status < 500 || error instanceof HttpError;
   if (!isExpected) reply.log.error({ err: error }, 'A request failed');

@@ -9,17 +9,23 @@ import { sha256 } from '../secrets';
 /** A token names an installation, so it leaves whichever session had it before. */
 function register({ db }: Context, caller: Caller, token: string): Promise<void> {
   // A token may be longer than PostgreSQL can index.
-  const registration = { token, tokenHash: sha256(token) };
+  const tokenHash = sha256(token);
+  const registration = { ...caller, token, tokenHash, sendAt: null, sendFor: null, failures: 0 };
   return db.forUser(caller.userId, async queries => {
     await queries
       .deleteFrom('pushDevices')
-      .where('tokenHash', '=', registration.tokenHash)
-      .where('sessionId', '!=', caller.sessionId)
+      .where('sessionId', '=', caller.sessionId)
+      .where('tokenHash', '!=', tokenHash)
       .execute();
     await queries
       .insertInto('pushDevices')
-      .values({ ...caller, ...registration, failures: 0 })
-      .onConflict(conflict => conflict.column('sessionId').doUpdateSet(registration))
+      .values(registration)
+      .onConflict(conflict =>
+        conflict
+          .column('tokenHash')
+          .doUpdateSet(registration)
+          .where('pushDevices.sessionId', '!=', caller.sessionId),
+      )
       .execute();
   });
 }
