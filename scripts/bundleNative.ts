@@ -37,6 +37,7 @@ export function bundleNative(phone: (typeof PHONES)[number]): number {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${script}`,
+    `--assets-dest=${path.join(OUTPUT, phone)}`,
   ]);
   run(path.join(packageFolder('hermes-compiler'), 'hermesc', hermesc), [
     '-emit-binary',
