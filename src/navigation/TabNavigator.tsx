@@ -6,6 +6,7 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Icon } from '../components/Icon';
 import { fonts, radius, space, themed, useColors } from '../components/theme';
 import { Stack } from '../components/Stack';
+import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import { usePreloadedScreens } from './usePreloadedScreens';
 
@@ -21,6 +22,7 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tab.Navigator
+      tabBar={props => <TabBar {...props} />}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       screenOptions={{
         headerShown: false,

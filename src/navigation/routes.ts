@@ -24,6 +24,9 @@ export type LearnerParams = {
   WordDetail: ById;
   GrammarModule: ById;
   CultureNote: ById;
+  Podcasts: undefined;
+  PodcastShow: ById;
+  EpisodePlayer: ById;
 };
 
 export type RootParams = GuestParams &

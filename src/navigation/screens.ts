@@ -32,4 +32,19 @@ export const LEARNER_ROUTES: Partial<Routes<LearnerParams>> = {
     immersive: true,
     screen: lazyScreen(async () => (await import('../screens/Lesson')).LessonPlayer),
   },
+  Podcasts: {
+    path: 'podcasts',
+    title: 'Podcasts',
+    screen: lazyScreen(async () => (await import('../screens/Podcasts')).Podcasts),
+  },
+  PodcastShow: {
+    path: 'podcasts/:id',
+    title: 'Podcast',
+    screen: lazyScreen(async () => (await import('../screens/Podcasts/Show')).Show),
+  },
+  EpisodePlayer: {
+    path: 'episode/:id',
+    title: 'Episode',
+    screen: lazyScreen(async () => (await import('../screens/EpisodePlayer')).EpisodePlayer),
+  },
 };

@@ -3,6 +3,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { accountSlice } from './account/slice';
 import { courseSlice } from './course/slice';
 import { deviceSlice } from './device';
+import { playerSlice } from './podcasts/slice';
 import { progressSlice } from './progress/slice';
 import { settingsSlice } from './settings';
 import { syncSlice } from './sync/slice';
@@ -11,6 +12,7 @@ export const rootReducer = combineSlices(
   accountSlice,
   courseSlice,
   deviceSlice,
+  playerSlice,
   progressSlice,
   settingsSlice,
   syncSlice,

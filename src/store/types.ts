@@ -2,13 +2,15 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 
 import type { PackStore } from './course/PackStore';
 import type { Ledger } from './ledger/Ledger';
+import type { Turntable } from './podcasts/playback';
 import type { rootReducer } from './reducer';
 
 export type RootState = ReturnType<typeof rootReducer>;
 
-/** What thunks use to reach the disk. */
+/** What thunks use to reach the disk and the player. */
 export interface Services {
   packs: PackStore;
+  turntable: Turntable;
   ledgerOf: (userId: string) => Ledger;
   /** Resolves once the account and settings are on disk. */
   flush: () => Promise<unknown>;

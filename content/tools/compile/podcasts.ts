@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { levelSchema } from '../../../src/utils/course/common';
 import type { Episode, PodcastShow } from '../../../src/utils/course/library';
 import { SETTINGS } from '../audio/settings';
+import { isStreamable, MAX_DURATION_SEC, SOUNDS } from '../feeds/sounds';
 import type { Lexicon } from '../lexicon/Lexicon';
 import { audioDirOf } from '../paths';
 import type { Field } from '../source/Field';
@@ -11,10 +12,8 @@ import { readArticles } from './articles';
 import type { Compilation } from './Compilation';
 import { readDialogue } from './dialogue';
 
-const FEEDS = 'podcasts/feeds.json';
 const SHOW_KEYS = ['level', 'publisher', 'episodes', 'home', 'feed', 'appleId', 'prefix'];
 const EPISODE_KEYS = ['id', 'title', 'notes', 'unit', 'words'];
-const MAX_DURATION_SEC = 86_400;
 
 type Sound = Pick<Episode, 'audioUrl' | 'durationSec' | 'pageUrl' | 'transcript'>;
 
@@ -43,8 +42,9 @@ function readPublishedSound(episode: Field, found: Field | undefined, course: Co
     .get('number')
     .text();
   const duration = found?.optional('durationSec');
+  const audioUrl = found && course.url(found.get('audioUrl'));
   return {
-    audioUrl: found ? course.url(found.get('audioUrl')) : null,
+    audioUrl: audioUrl && isStreamable(audioUrl) ? audioUrl : null,
     durationSec:
       duration && duration.text() !== 'null' ? duration.integer(1, MAX_DURATION_SEC) : null,
     pageUrl: course.url(episode.get('page')),
@@ -53,7 +53,7 @@ function readPublishedSound(episode: Field, found: Field | undefined, course: Co
 }
 
 export function readPodcasts(course: Compilation, lexicon: Lexicon): PodcastShow[] {
-  const feeds = course.source.has(FEEDS) ? course.source.yaml(FEEDS) : undefined;
+  const feeds = course.source.has(SOUNDS) ? course.source.yaml(SOUNDS) : undefined;
 
   function readEpisode(episode: Field): Episode {
     const id = episode.get('id').text();

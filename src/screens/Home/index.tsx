@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { TopBar } from '../../components/TopBar';
 import { ContinueCard } from './ContinueCard';
+import { EpisodeCard } from './EpisodeCard';
 import { Today } from './Today';
 
 export function Home(): ReactElement {
@@ -26,6 +27,7 @@ export function Home(): ReactElement {
       <Stack gap="lg">
         <Today />
         <ContinueCard />
+        <EpisodeCard />
       </Stack>
     </Screen>
   );

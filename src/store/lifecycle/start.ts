@@ -3,6 +3,7 @@ import type { AppStore } from '../createStore';
 import { openLedger } from '../progress/ledger';
 import { ledgerClosed } from '../progress/slice';
 import { followDevice } from './followDevice';
+import { followListener } from './followListener';
 import { followOtherTabs } from './followOtherTabs';
 import { keepCourseFresh } from './keepCourseFresh';
 import { keepSynced } from './keepSynced';
@@ -12,6 +13,7 @@ import { stopAll, watch, type Stop } from './watch';
 export const start = (store: AppStore): Stop =>
   stopAll([
     followDevice(store),
+    followListener(store),
     followOtherTabs(store),
     keepCourseFresh(store),
     keepSynced(store),

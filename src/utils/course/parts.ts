@@ -1,6 +1,7 @@
-import type { Level, Motif } from './common';
+import { isPlayable, listEpisodes, type PlayableEpisode } from '../podcasts/listing';
+import type { Motif } from './common';
 import type { Lesson, Unit } from './lesson';
-import type { CultureItem, Episode } from './library';
+import type { CultureItem } from './library';
 import type { ContentPack } from './pack';
 
 export type LessonOutline = Pick<
@@ -16,11 +17,6 @@ export type SeasonOutline = Pick<
   motif: number;
 };
 
-export type EpisodeOutline = Pick<Episode, 'id' | 'title' | 'unitTag' | 'durationSec'> & {
-  showTitle: string;
-  level: Level;
-};
-
 /** What Home and the Course Map need: the only part that is read at start-up. */
 export interface Outline {
   version: number;
@@ -28,8 +24,7 @@ export interface Outline {
   lessons: LessonOutline[];
   seasons: SeasonOutline[];
   seasonMotifs: Motif[];
-  /** Only those that can be played. */
-  episodes: EpisodeOutline[];
+  episodes: PlayableEpisode[];
   twins: ContentPack['twins'];
 }
 
@@ -67,18 +62,7 @@ function outlineOf(pack: ContentPack): Outline {
       .map(({ cards, exercises, wordIds, xp, ...outline }) => outline),
     seasons,
     seasonMotifs,
-    episodes: pack.podcasts.flatMap(({ title: showTitle, level, episodes }) =>
-      episodes
-        .filter(episode => episode.audioUrl !== null)
-        .map(({ id, title, unitTag, durationSec }) => ({
-          id,
-          title,
-          unitTag,
-          durationSec,
-          showTitle,
-          level,
-        })),
-    ),
+    episodes: pack.podcasts.flatMap(listEpisodes).filter(isPlayable),
     twins: pack.twins,
   };
 }

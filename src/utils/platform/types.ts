@@ -82,3 +82,21 @@ export interface Push {
   /** Opens the system's settings for the app, where a refusal can be undone. */
   openSettings(): Promise<void>;
 }
+
+export interface SliderProps {
+  label: string;
+  /** From 0 to `max`. */
+  value: number;
+  max: number;
+  /** The value as a screen reader should say it. */
+  valueText: string;
+  /** How far an arrow key or a screen reader's swipe moves it, even past either end. */
+  stride: number;
+  disabled: boolean;
+  height: number;
+  color: string;
+  trackColor: string;
+  /** Follows a drag, which `onSet` ends. */
+  onSlide(value: number): void;
+  onSet(value: number): void;
+}

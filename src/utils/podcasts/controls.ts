@@ -1,1 +1,10 @@
 export const SKIP_SECONDS = 15;
+
+export const SPEEDS = [0.75, 1, 1.25] as const;
+export type Speed = (typeof SPEEDS)[number];
+
+const SAVE_EVERY_SEC = 10;
+
+/** After ten seconds of the episode or of the clock, whichever comes first, and after a jump. */
+export const isSaveDue = (savedSec: number, positionSec: number, speed: Speed): boolean =>
+  positionSec < savedSec || positionSec - savedSec >= SAVE_EVERY_SEC * Math.min(speed, 1);

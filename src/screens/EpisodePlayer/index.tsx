@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+
+import { PhraseList } from '../../components/audio/PhraseList';
+import { Loading } from '../../components/Loading';
+import { Markdown } from '../../components/Markdown';
+import { Missing } from '../../components/Missing';
+import { Cover } from '../../components/podcasts/Cover';
+import { OfflineNotice } from '../../components/podcasts/OfflineNotice';
+import { PublisherLink } from '../../components/podcasts/PublisherLink';
+import { Standing } from '../../components/podcasts/Standing';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { TopBar } from '../../components/TopBar';
+import type { ScreenProps } from '../../navigation/routes';
+import { useShows } from '../../store/podcasts/useShows';
+import { openLink } from '../../utils/platform/links';
+import { isPlayable, listingOf, withVoices } from '../../utils/podcasts/listing';
+import { Controls } from './Controls';
+import { KeyWords } from './KeyWords';
+
+export function EpisodePlayer({ route, navigation }: ScreenProps<'EpisodePlayer'>): ReactElement {
+  const shows = useShows();
+  if (!shows) return <Loading />;
+  const isThis = ({ id }: { id: string }) => id === route.params.id;
+  const show = shows.find(({ episodes }) => episodes.some(isThis));
+  const episode = show?.episodes.find(isThis);
+  if (!show || !episode) return <Missing what="episode" />;
+
+  const { pageUrl, keyWordIds, transcript } = episode;
+  const listing = listingOf(episode, show);
+  const playable = isPlayable(listing);
+  const footer = playable ? (
+    <Controls episode={listing} />
+  ) : (
+    pageUrl && (
+      <>
+        <OfflineNotice />
+        <PublisherLink kind="primary" label="Listen on the site" url={pageUrl} />
+      </>
+    )
+  );
+
+  return (
+    <Screen header={<TopBar />} footer={footer} footerColor={playable ? 'surface' : 'ground'}>
+      <Stack gap="sm" align="center">
+        <Cover unitTag={episode.unitTag} size={132} />
+        <Text preset="overline" color="muted" center>
+          {withVoices(show.title, show)}
+        </Text>
+        <Text preset="display" heading={1} center>
+          {episode.title}
+        </Text>
+        <Standing episode={listing} />
+      </Stack>
+      <Section title="Notes">
+        <Markdown onLink={target => void openLink(target)}>{episode.notes}</Markdown>
+      </Section>
+      {keyWordIds.length > 0 && <KeyWords ids={keyWordIds} />}
+      {transcript.length > 0 && (
+        <Section title="Transcript">
+          <PhraseList phrases={transcript} />
+        </Section>
+      )}
+      {playable && pageUrl && <PublisherLink label="Open the publisher's page" url={pageUrl} />}
+    </Screen>
+  );
+}

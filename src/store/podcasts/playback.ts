@@ -1,0 +1,200 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+
+import { audio } from '../../utils/platform/audio';
+import { BACKEND_URL } from '../../utils/platform/backend';
+import type { Playback, PlaybackEvent } from '../../utils/platform/types';
+import { isSaveDue, type Speed } from '../../utils/podcasts/controls';
+import type { PlayableEpisode } from '../../utils/podcasts/listing';
+import { commit } from '../progress/ledger';
+import type { RootState, Services } from '../types';
+import {
+  isRunning,
+  selectDuration,
+  selectPosition,
+  selectSavedPosition,
+  selectStatus,
+} from './selectors';
+import {
+  episodeClosed,
+  episodeOpened,
+  placeSaved,
+  playbackChanged,
+  playerReset,
+  speedChanged,
+} from './slice';
+
+/** The store's hold on the one player, which a word clip may take at any moment. */
+export interface Turntable {
+  playback?: Playback;
+  /** The place last sent to the disk, and how many are still on their way there. */
+  savedSec: number;
+  saving: number;
+}
+
+type Command = ThunkAction<void, RootState, Services, UnknownAction>;
+
+const save =
+  (episodeId: string, positionSec: number, finished = false): Command =>
+  (dispatch, _getState, { turntable }) => {
+    turntable.savedSec = positionSec;
+    turntable.saving++;
+    void dispatch(
+      commit(({ stamp }) => [{ kind: 'episode', episodeId, positionSec, finished, stamp }]),
+    )
+      .then(
+        () => dispatch(placeSaved(true)),
+        () => dispatch(placeSaved(false)),
+      )
+      .finally(() => turntable.saving--);
+  };
+
+/** An unchanged place is not saved again: its new stamp would beat another device's listening. */
+const savePlace =
+  (): Command =>
+  (dispatch, getState, { turntable }) => {
+    const { now, saveFailed } = getState().player;
+    if (now && (saveFailed || now.positionSec !== turntable.savedSec)) {
+      dispatch(save(now.id, now.positionSec));
+    }
+  };
+
+const release =
+  (): Command =>
+  (_dispatch, _getState, { turntable }) => {
+    const { playback } = turntable;
+    turntable.playback = undefined;
+    playback?.stop();
+  };
+
+const halt =
+  (status: 'paused' | 'failed'): Command =>
+  dispatch => {
+    dispatch(playbackChanged({ status }));
+    dispatch(savePlace());
+  };
+
+const finish =
+  (id: string): Command =>
+  dispatch => {
+    dispatch(release());
+    dispatch(episodeClosed());
+    dispatch(save(id, 0, true));
+  };
+
+const follow =
+  (event: PlaybackEvent): Command =>
+  (dispatch, getState, { turntable }) => {
+    const { now, speed } = getState().player;
+    if (!now || !turntable.playback) return;
+    switch (event.type) {
+      case 'progress': {
+        // A track that is loading may report 0 before it has wound to its place.
+        if (now.status === 'loading') return;
+        const positionSec = Math.floor(event.positionSec);
+        const durationSec = event.durationSec ? Math.ceil(event.durationSec) : now.durationSec;
+        if (positionSec === now.positionSec && durationSec === now.durationSec) return;
+        dispatch(playbackChanged({ positionSec, durationSec }));
+        if (isSaveDue(turntable.savedSec, positionSec, speed)) dispatch(savePlace());
+        return;
+      }
+      case 'loading':
+        // Seeking while paused buffers too.
+        if (isRunning(now.status)) dispatch(playbackChanged({ status: 'loading' }));
+        return;
+      case 'playing':
+        return dispatch(playbackChanged({ status: 'playing' }));
+      case 'paused':
+        return dispatch(halt('paused'));
+      case 'released':
+      case 'failed':
+        dispatch(release());
+        return dispatch(halt(event.type === 'failed' ? 'failed' : 'paused'));
+      case 'ended':
+        return dispatch(finish(now.id));
+    }
+  };
+
+export const closeEpisode = (): Command => dispatch => {
+  dispatch(savePlace());
+  dispatch(release());
+  dispatch(episodeClosed());
+};
+
+/** Makes an episode the one in progress, paused at the learner's place, unless it already is. */
+const open =
+  (episode: PlayableEpisode): Command =>
+  (dispatch, getState, { turntable }) => {
+    if (getState().player.now?.id === episode.id) return;
+    dispatch(closeEpisode());
+    const positionSec = selectSavedPosition(getState(), episode.id);
+    turntable.savedSec = positionSec;
+    dispatch(episodeOpened({ ...episode, status: 'paused', positionSec }));
+  };
+
+/** Plays an episode from the learner's place in it. It also resumes, and retries. */
+export const playEpisode =
+  (episode: PlayableEpisode): Command =>
+  (dispatch, getState, { turntable }) => {
+    const { id, title, showTitle, audioUrl } = episode;
+    if (isRunning(selectStatus(getState(), id))) return;
+    dispatch(open(episode));
+    dispatch(playbackChanged({ status: 'loading', audioUrl }));
+    if (turntable.playback) return turntable.playback.resume();
+    const track = {
+      url: audioUrl.startsWith('/') ? BACKEND_URL + audioUrl : audioUrl,
+      rate: getState().player.speed,
+      startSec: selectPosition(getState(), id),
+      nowPlaying: { title, artist: showTitle },
+    };
+    turntable.playback = audio.play(track, event => dispatch(follow(event)));
+  };
+
+export const pauseEpisode =
+  (): Command =>
+  (dispatch, _getState, { turntable }) => {
+    turntable.playback?.pause();
+    dispatch(halt('paused'));
+  };
+
+export const seekEpisode =
+  (episode: PlayableEpisode, targetSec: number): Command =>
+  (dispatch, getState, { turntable }) => {
+    dispatch(open(episode));
+    const positionSec = Math.max(0, Math.round(targetSec));
+    const durationSec = selectDuration(getState(), episode);
+    if (positionSec >= (durationSec ?? Infinity)) return dispatch(finish(episode.id));
+    dispatch(playbackChanged({ positionSec }));
+    turntable.playback?.seekTo(positionSec);
+    dispatch(savePlace());
+  };
+
+export const skipEpisode =
+  (episode: PlayableEpisode, offsetSec: number): Command =>
+  (dispatch, getState) =>
+    dispatch(seekEpisode(episode, selectPosition(getState(), episode.id) + offsetSec));
+
+export const changeSpeed =
+  (speed: Speed): Command =>
+  (dispatch, _getState, { turntable }) => {
+    dispatch(speedChanged(speed));
+    turntable.playback?.setRate(speed);
+  };
+
+/** A paused episode takes the place that another device or tab has saved since. */
+export const adoptSavedPlace =
+  (): Command =>
+  (dispatch, getState, { turntable }) => {
+    const { now, saveFailed } = getState().player;
+    if (!now || isRunning(now.status) || turntable.saving > 0 || saveFailed) return;
+    const positionSec = selectSavedPosition(getState(), now.id);
+    if (positionSec === turntable.savedSec) return;
+    turntable.savedSec = positionSec;
+    dispatch(release());
+    dispatch(playbackChanged({ positionSec }));
+  };
+
+/** Saves nothing, as the learner whose place it was has gone. */
+export const resetPlayer = (): Command => dispatch => {
+  dispatch(release());
+  dispatch(playerReset());
+};

@@ -1,0 +1,25 @@
+import type { Episode, PodcastShow } from '../course/library';
+
+/** An episode without its notes and transcript, and with what a list says of its show. */
+export type EpisodeListing = Pick<
+  Episode,
+  'id' | 'title' | 'unitTag' | 'audioUrl' | 'durationSec'
+> &
+  Pick<PodcastShow, 'level' | 'synthetic'> & { showTitle: string };
+
+export type PlayableEpisode = EpisodeListing & { audioUrl: string };
+
+export const isPlayable = (episode: EpisodeListing): episode is PlayableEpisode =>
+  episode.audioUrl !== null;
+
+export const listingOf = (
+  { id, title, unitTag, audioUrl, durationSec }: Episode,
+  { title: showTitle, level, synthetic }: PodcastShow,
+): EpisodeListing => ({ id, title, unitTag, audioUrl, durationSec, showTitle, level, synthetic });
+
+export const listEpisodes = (show: PodcastShow): EpisodeListing[] =>
+  show.episodes.map(episode => listingOf(episode, show));
+
+/** Says so wherever the voices are not people's. */
+export const withVoices = (text: string, { synthetic }: { synthetic: boolean }): string =>
+  synthetic ? `${text} · Synthetic voices` : text;
