@@ -18,6 +18,7 @@ interface Props {
   picture?: ReactNode;
   /** Stands where the chevron would. */
   trailing?: ReactNode;
+  disabled?: boolean;
 }
 
 /** A row of a `CardList` that leads somewhere. */
@@ -29,9 +30,10 @@ export function LinkRow({
   icon,
   picture,
   trailing,
+  disabled,
 }: Props): ReactElement {
   return (
-    <Tappable onPress={() => onPress()} style={styles.row}>
+    <Tappable disabled={disabled} onPress={() => onPress()} style={styles.row}>
       {picture ?? (icon && <Icon glyph={icon} color="action" />)}
       <Stack grow>
         {overline !== undefined && (

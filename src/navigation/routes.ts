@@ -22,6 +22,14 @@ export type LearnerParams = {
   Progress: undefined;
   Settings: undefined;
   WordDetail: ById;
+  Deck: ById;
+  DeckWords: ById;
+  SavedWords: undefined;
+  Flashcards: undefined;
+  CardRound: { source: 'saved' | 'deck' | 'unit'; id?: string };
+  WordMatch: { unitId: string };
+  Crossword: { unitId: string };
+  Review: undefined;
   GrammarModule: ById;
   CultureNote: ById;
   Podcasts: undefined;

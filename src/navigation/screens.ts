@@ -32,6 +32,37 @@ export const LEARNER_ROUTES: Partial<Routes<LearnerParams>> = {
     immersive: true,
     screen: lazyScreen(async () => (await import('../screens/Lesson')).LessonPlayer),
   },
+  WordDetail: {
+    path: 'words/:id',
+    title: 'Word',
+    screen: lazyScreen(async () => (await import('../screens/WordDetail')).WordDetail),
+  },
+  SavedWords: {
+    path: 'saved',
+    title: 'Saved words',
+    screen: lazyScreen(async () => (await import('../screens/Deck/SavedWords')).SavedWords),
+  },
+  Deck: {
+    path: 'decks/:id',
+    title: 'Deck',
+    screen: lazyScreen(async () => (await import('../screens/Deck')).Deck),
+  },
+  DeckWords: {
+    path: 'decks/:id/add',
+    title: 'Add words',
+    screen: lazyScreen(async () => (await import('../screens/Deck/DeckWords')).DeckWords),
+  },
+  Flashcards: {
+    path: 'flashcards',
+    title: 'Flashcards',
+    screen: lazyScreen(async () => (await import('../screens/Flashcards')).Flashcards),
+  },
+  CardRound: {
+    path: 'flashcards/:source/:id?',
+    title: 'Flashcards',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/Flashcards/CardRound')).CardRound),
+  },
   Podcasts: {
     path: 'podcasts',
     title: 'Podcasts',

@@ -1,4 +1,6 @@
+import BookA from 'lucide-react-native/icons/book-a';
 import House from 'lucide-react-native/icons/house';
+import Layers from 'lucide-react-native/icons/layers';
 import Route from 'lucide-react-native/icons/route';
 import type { ComponentType } from 'react';
 
@@ -21,5 +23,17 @@ export const TABS: Partial<Record<keyof TabParams, Tab>> = {
     title: 'Course',
     icon: Route,
     screen: lazyScreen(async () => (await import('../screens/CourseMap')).CourseMap),
+  },
+  Vocabulary: {
+    path: 'words',
+    title: 'Words',
+    icon: BookA,
+    screen: lazyScreen(async () => (await import('../screens/Vocabulary')).Vocabulary),
+  },
+  PracticeHub: {
+    path: 'practice',
+    title: 'Practice',
+    icon: Layers,
+    screen: lazyScreen(async () => (await import('../screens/Practice')).PracticeHub),
   },
 };

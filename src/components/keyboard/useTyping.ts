@@ -36,8 +36,12 @@ const replace = (text: string, { start, end }: Selection, insert: string): State
 });
 
 /** One text that the in-app, system and hardware keyboards all edit at the same caret. */
-export function useTyping(maxLength: number): Typing {
-  const [state, setState] = useState(EMPTY);
+export function useTyping(maxLength: number, initial = ''): Typing {
+  const [state, setState] = useState({
+    ...EMPTY,
+    text: initial,
+    selection: caretAt(initial.length),
+  });
 
   const onType = useCallback(
     (character: string) =>

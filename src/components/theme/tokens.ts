@@ -68,7 +68,11 @@ export const fonts = {
   serif: 'NotoSerif-SemiBold',
 } as const;
 
-const face = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
+const face = (
+  fontFamily: string,
+  fontSize: number,
+  lineHeight: number,
+): TextStyle & { fontSize: number } => ({
   fontFamily,
   fontSize,
   lineHeight,

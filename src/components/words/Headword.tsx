@@ -11,18 +11,13 @@ const LINE_HEIGHT = 1.46;
 const MARGINS = 2 * (size.gutter + space.lg);
 
 /** A word as large as it can be without breaking, with its sounds beneath. */
-export function Headword({ children, heading }: { children: string; heading?: 1 }): ReactElement {
+export function Headword({ children }: { children: string }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const fitting = (Math.min(width, size.column) - MARGINS) / widestWord(children) / fontScale;
-  const fontSize = Math.min(Math.floor(fitting), type.ukrainianHero.fontSize ?? fitting);
+  const fontSize = Math.min(Math.floor(fitting), type.ukrainianHero.fontSize);
   return (
     <>
-      <Text
-        preset="ukrainianHero"
-        heading={heading}
-        center
-        style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT }}
-      >
+      <Text preset="ukrainianHero" center style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT }}>
         {children}
       </Text>
       <Transliteration of={children} center />

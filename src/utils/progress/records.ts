@@ -4,6 +4,8 @@ import { idSchema } from '../course/common';
 import { MAX_ANSWER_LENGTH } from '../grading/grade';
 
 export const MAX_DECK_NAME_LENGTH = 40;
+/** The limit counts what a person sees as characters, and one emoji can take sixteen code units. */
+export const MAX_DECK_NAME_UNITS = MAX_DECK_NAME_LENGTH * 16;
 
 /** Made on the device, at random. */
 const randomId = z.string().regex(/^[\w-]{8,40}$/);
@@ -52,11 +54,7 @@ const attemptSchema = edit.extend({
 const deckSchema = edit.extend({
   kind: z.literal('deck'),
   id: randomId,
-  // The limit counts what a person sees as characters, and one emoji can take sixteen code units.
-  name: z
-    .string()
-    .min(1)
-    .max(MAX_DECK_NAME_LENGTH * 16),
+  name: z.string().min(1).max(MAX_DECK_NAME_UNITS),
   createdAt: instant,
   updatedAt: instant,
   deleted: z.boolean(),

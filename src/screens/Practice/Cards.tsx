@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { CardList } from '../../components/Card';
+import { LinkRow } from '../../components/LinkRow';
+import { Motif } from '../../components/stitch/Motif';
+import { CARDS, REVIEW } from './pictures';
+
+const PICTURE_SIZE = 52;
+
+export function Cards(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <CardList>
+      <LinkRow
+        title="Daily review"
+        detail="Cards that are due, and answers that you missed"
+        picture={<Motif rows={REVIEW} size={PICTURE_SIZE} />}
+        onPress={() => navigation.navigate('Review')}
+      />
+      <LinkRow
+        title="Flashcards"
+        detail="From your saved words, a deck or a unit"
+        picture={<Motif rows={CARDS} size={PICTURE_SIZE} />}
+        onPress={() => navigation.navigate('Flashcards')}
+      />
+    </CardList>
+  );
+}

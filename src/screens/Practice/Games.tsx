@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { Picker } from '../../components/Picker';
+import { Stack } from '../../components/Stack';
+import { Motif } from '../../components/stitch/Motif';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { radius, space, themed } from '../../components/theme';
+import { unitOption } from '../../components/words/unitOption';
+import { useAppSelector } from '../../store/hooks';
+import { selectCurrentUnit } from '../../store/progress/selectors';
+import { selectReachedUnits } from '../../store/words/selectors';
+import { GRID, PAIRS } from './pictures';
+
+const GAMES = [
+  { route: 'WordMatch', title: 'Word Match', detail: 'Six pairs, on the clock', picture: PAIRS },
+  { route: 'Crossword', title: 'Crossword', detail: 'Spell from English clues', picture: GRID },
+] as const;
+
+export function Games(): ReactElement | null {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const units = useAppSelector(selectReachedUnits);
+  const current = useAppSelector(selectCurrentUnit);
+  const [chosenId, setChosenId] = useState<string>();
+  const unit = units.find(({ id }) => id === chosenId) ?? current;
+  if (!unit) return null;
+
+  return (
+    <Stack gap="sm">
+      <Stack row wrap gap="sm" justify="space-between">
+        <Text preset="overline" color="muted" heading={2}>
+          Games
+        </Text>
+        <Picker
+          label="Unit for games"
+          options={units.map(unitOption)}
+          value={unit.id}
+          onChange={setChosenId}
+        />
+      </Stack>
+      <Stack row wrap gap="sm" align="stretch">
+        {GAMES.map(({ route, title, detail, picture }) => (
+          <Tappable
+            key={route}
+            onPress={() => navigation.navigate(route, { unitId: unit.id })}
+            style={styles.game}
+          >
+            <Motif rows={picture} size={52} />
+            <Stack>
+              <Text preset="heading" center>
+                {title}
+              </Text>
+              <Text preset="small" color="muted" center>
+                {detail}
+              </Text>
+            </Stack>
+          </Tappable>
+        ))}
+      </Stack>
+    </Stack>
+  );
+}
+
+const useStyles = themed(colors => ({
+  game: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.sm,
+    paddingVertical: space.lg,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+}));

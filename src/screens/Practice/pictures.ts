@@ -1,0 +1,65 @@
+import type { Motif } from '../../utils/course/common';
+
+export const REVIEW: Motif = [
+  '......y......',
+  '..y...y...y..',
+  '...y.....y...',
+  '.....yyy.....',
+  '....yyyyy....',
+  'yy.yyyyyyy.yy',
+  '...yyyyyyy...',
+  '.............',
+  'bbbbbbbbbbbbb',
+  '.............',
+  '..bbbbbbbbb..',
+  '.............',
+  '....bbbbb....',
+];
+
+export const CARDS: Motif = [
+  '....bbbbbbbbb',
+  '....b.......b',
+  'bbbbbbbbbbb.b',
+  'b.........b.b',
+  'b....r....b.b',
+  'b...r.r...b.b',
+  'b..r.y.r..b.b',
+  'b.r.yyy.r.b.b',
+  'b..r.y.r..b.b',
+  'b...r.r...b.b',
+  'b....r....bbb',
+  'b.........b..',
+  'bbbbbbbbbbb..',
+];
+
+export const PAIRS: Motif = [
+  'rrrrr...bbbbb',
+  'rrrrr...bbbbb',
+  'rrrrr...bbbbb',
+  '.............',
+  '.............',
+  'bbbbb...yyyyy',
+  'bbbbb...yyyyy',
+  'bbbbb...yyyyy',
+  '.............',
+  '.............',
+  'yyyyy...rrrrr',
+  'yyyyy...rrrrr',
+  'yyyyy...rrrrr',
+];
+
+export const GRID: Motif = [
+  '....bbbbb....',
+  '....b...b....',
+  '....b.y.b....',
+  '....b...b....',
+  'bbbbbbbbbbbbb',
+  'b...brrrb...b',
+  'b.y.brrrb.y.b',
+  'b...brrrb...b',
+  'bbbbbbbbbbbbb',
+  '....b...b....',
+  '....b.y.b....',
+  '....b...b....',
+  '....bbbbb....',
+];

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { AudioButtons } from '../../components/audio/AudioButtons';
+import { useClip } from '../../components/audio/useClip';
+import { Stack } from '../../components/Stack';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { Headword } from '../../components/words/Headword';
+import type { Word } from '../../utils/course/word';
+import { kindOf, meaningOf } from '../../utils/words/describe';
+
+/** The word, its sound and what it means. */
+export function Entry({ word }: { word: Word }): ReactElement {
+  const clip = useClip(word.audioKey, { autoplay: true });
+  return (
+    <Stack gap="lg">
+      <Stack gap="xs">
+        <Text preset="overline" color="sunflowerInk" center>
+          {kindOf(word)}
+        </Text>
+        <Stack role="heading" aria-level={1}>
+          <Tappable accessibilityHint="Plays the audio" onPress={clip.play}>
+            <Headword>{word.stressed}</Headword>
+          </Tappable>
+        </Stack>
+        <Text preset="title" center>
+          {meaningOf(word)}
+        </Text>
+      </Stack>
+      <AudioButtons clip={clip} />
+    </Stack>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { PhraseList } from '../../components/audio/PhraseList';
+import { Loading } from '../../components/Loading';
+import { Missing } from '../../components/Missing';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { TopBar } from '../../components/TopBar';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectWordsById } from '../../store/words/selectors';
+import { useLexicon } from '../../store/words/useLexicon';
+import { Actions } from './Actions';
+import { Entry } from './Entry';
+import { Forms } from './Forms';
+import { Lessons } from './Lessons';
+import { Usage } from './Usage';
+
+/** Opens for any word, reached or not, since reading guides link to words ahead. */
+export function WordDetail({ route: { params } }: ScreenProps<'WordDetail'>): ReactElement {
+  const lexicon = useLexicon();
+  const words = useAppSelector(state => lexicon && selectWordsById(state, lexicon));
+  if (!words) return <Loading />;
+  const word = words.get(params.id);
+  if (!word) return <Missing what="word" />;
+
+  return (
+    <Screen key={word.id} header={<TopBar />} footer={<Actions wordId={word.id} />}>
+      <Entry word={word} />
+      <Usage word={word} partner={word.partnerId ? words.get(word.partnerId) : undefined} />
+      <Section title={word.examples.length > 1 ? 'Examples' : 'Example'}>
+        <PhraseList phrases={word.examples} />
+      </Section>
+      <Forms word={word} />
+      <Lessons ids={word.lessonIds} />
+    </Screen>
+  );
+}
