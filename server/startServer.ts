@@ -12,7 +12,8 @@ import { createApp } from './http/createApp';
 import { addRoutes } from './routes';
 
 /** How long a shutdown waits for requests that are under way. */
-const GRACE_MS = 8000;
+const GRACE_MS = 5000;
+const DRAIN_EVERY_MS = 50;
 
 export interface ServerOptions {
   now?: () => number;
@@ -43,7 +44,9 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
 
   async function close(): Promise<void> {
     const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+    const drain = setInterval(() => app.server.closeIdleConnections(), DRAIN_EVERY_MS);
     await Promise.all([app.close(), chores.stop()]);
+    clearInterval(drain);
     clearTimeout(deadline);
     await db.queries.destroy();
   }

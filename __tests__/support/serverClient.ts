@@ -83,4 +83,5 @@ export const signUp = (server, { profile, authenticator } = {}) =>
   enter(server, 'create', authenticator ?? createAuthenticator(server.origin), profile);
 
 /** Another device of the user whose passkey the authenticator holds. */
-export const signIn = (server, authenticator) => enter(server, 'signIn', authenticator);
+export const signIn = (server, authenticator, profile) =>
+  enter(server, 'signIn', authenticator, profile);

@@ -1,13 +1,7 @@
 import { buildStale } from '../buildStale';
 import type { Config } from '../config';
 import { startServer, type ServerOptions } from '../startServer';
-
-function fail(error: unknown): void {
-  // A refused connection to a name with several addresses has no message of its own.
-  const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
-  console.error(cause instanceof Error ? cause.message : cause);
-  process.exitCode = 1;
-}
+import { fail } from './fail';
 
 async function run(name: string, readSettings: () => Config, options?: ServerOptions) {
   const config = readSettings();

@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import type { DatabaseConnection, SqliteDatabase, SqliteDialectConfig } from 'kysely';
-import { mkdirSync } from 'node:fs';
+import { chmodSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { GroupCommit } from './GroupCommit';
@@ -16,6 +16,11 @@ const MAX_KEPT_STATEMENT = 1000;
 class ImmediateDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  /** On a full disk SQLite has rolled back already, and its complaint would hide the cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    await super.rollbackTransaction(connection).catch(() => undefined);
   }
 }
 
@@ -49,15 +54,17 @@ function keepingStatements(database: Sqlite.Database): SqliteDatabase {
 /** Opens a file whose every commit is on the disk before it returns. */
 export function connectSqlite<Schema>(file: string): Kysely<Schema> {
   const database = new Sqlite(file);
+  chmodSync(file, 0o600);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  database.pragma('secure_delete = ON');
   database.pragma('temp_store = MEMORY');
   return new Kysely<Schema>({ dialect: new Dialect({ database: keepingStatements(database) }) });
 }
 
 export async function openSqlite(dataDir: string): Promise<Database> {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  mkdirSync(dataDir, { recursive: true });
   const queries = connectSqlite<Tables>(join(dataDir, SQLITE_FILE));
   await migrate(queries, 'sqlite');
   const commits = new GroupCommit(queries);

@@ -7,12 +7,14 @@ export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
     message: string,
+    readonly headers: Record<string, string> = {},
   ) {
     super(message);
   }
 }
 
-export const signedOut = () => new HttpError(401, 'Please sign in again.');
+export const signedOut = () =>
+  new HttpError(401, 'Please sign in again.', { 'www-authenticate': 'Bearer' });
 
 export const describeProblems = ({ issues }: z.ZodError): string =>
   issues

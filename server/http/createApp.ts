@@ -1,30 +1,28 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastifyStatic from '@fastify/static';
-import fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
+import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 
 import type { Config } from '../config';
-import { HttpError, signedOut } from './HttpError';
+import { HttpError } from './HttpError';
 import { securityHeaders } from './securityHeaders';
+import { sendError } from './sendError';
 
 const BODY_LIMIT = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
 /** Longer than any id, so that a long one is answered by its route. */
 const MAX_PARAM_LENGTH = 256;
 
-/** A foreign key fails when the caller's account or session has gone during the request. */
-const FOREIGN_KEY_CODES = ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'];
-
-function sendError(failure: FastifyError, reply: FastifyReply): FastifyReply {
-  const error = FOREIGN_KEY_CODES.includes(failure.code) ? signedOut() : failure;
-  const status = error.statusCode ?? 500;
-  const isExpected = status < 500 || error instanceof HttpError;
-  if (!isExpected) reply.log.error({ err: error }, 'A request failed');
-  if (status === 401) reply.header('www-authenticate', 'Bearer');
-  return reply
-    .code(status)
-    .header('cache-control', 'no-store')
-    .send({ message: isExpected ? error.message : 'Something went wrong on our side.' });
+/** Behind a proxy that is not trusted, every learner would share the proxy's rate limits. */
+function warnOfUntrustedProxy(app: FastifyInstance): void {
+  let hasWarned = false;
+  app.addHook('onRequest', ({ headers }, _reply, done) => {
+    if (!hasWarned && headers['x-forwarded-for']) {
+      hasWarned = true;
+      app.log.warn('A request came through a proxy. If it is yours, name it in TRUST_PROXY.');
+    }
+    done();
+  });
 }
 
 /** Fastify with what every route shares: headers, limits, errors and logs. */
@@ -49,10 +47,14 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => {
     throw new HttpError(404, 'There is nothing at this address.');
   });
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', ({ headers }, reply, done) => {
+    // Some clients name a type on every request, and Fastify would refuse a DELETE for its empty JSON.
+    const hasBody = Number(headers['content-length']) > 0 || headers['transfer-encoding'];
+    if (!hasBody) delete headers['content-type'];
     reply.header('cache-control', 'no-store');
     done();
   });
+  if (config.trustedProxies.length === 0) warnOfUntrustedProxy(app);
 
   await app.register(helmet, securityHeaders(config));
   await app.register(fastifyStatic, { serve: false, preCompressed: true, index: false });

@@ -1,0 +1,98 @@
+import { profileSchema } from '../../src/utils/contract/account';
+import { bodyOf, ENGINES, signIn, signUp, startTestServer } from '../support/server';
+import { startFakeFcm } from '../support/serverFakes';
+import { closingAfterEach, deck, dumpTables, sharedServer, xp } from './fixtures';
+
+const open = closingAfterEach();
+
+describe.each(ENGINES)('accounts on %s', engine => {
+  const server = sharedServer({ engine });
+  const profileOf = device => bodyOf(device.call('GET', '/me'));
+
+  test('a new account takes the profile, and a later sign-in leaves it alone', async () => {
+    const profile = { goal: 'family', dailyGoalXp: 50, timezone: 'Europe/Kyiv' };
+    const device = await signUp(server, { profile });
+    const again = await signIn(server, device.authenticator, { goal: 'travel' });
+    const stored = await profileOf(again);
+    expect(stored).toMatchObject({ ...profile, id: device.userId, reminderTime: null });
+    expect(profileSchema.strict().parse(stored)).toEqual(stored);
+  });
+
+  test('a zone that the server does not know stops nobody from signing up', async () => {
+    const device = await signUp(server, { profile: { timezone: 'Mars/Olympus' } });
+    expect((await profileOf(device)).timezone).toBe('UTC');
+  });
+
+  test('changes to different fields, made together, are all kept', async () => {
+    const device = await signUp(server);
+    const before = await profileOf(device);
+    const changes = [{ goal: 'travel' }, { dailyGoalXp: 10 }, { reminderTime: '07:30' }, {}];
+    const ignored = { id: 'someone-else', createdAt: '2000-01-01T00:00:00.000Z' };
+    await Promise.all([...changes, ignored].map(change => device.call('PUT', '/me', change)));
+    expect(await profileOf(device)).toEqual(Object.assign(before, ...changes));
+  });
+
+  test.each([
+    ['timezone', 'Kyiv'],
+    ['timezone', 'Europe/Kyiv\0'],
+    ['timezone', 'local'],
+    ['reminderTime', '24:00'],
+    ['dailyGoalXp', 15],
+    ['goal', null],
+  ])('refuses %s = %j by name, and changes nothing', async (field, value) => {
+    const device = await signUp(server);
+    const before = await profileOf(device);
+    const { status, body } = await device.call('PUT', '/me', { goal: 'culture', [field]: value });
+    expect([status, body.message]).toEqual([400, expect.stringContaining(field)]);
+    expect(await profileOf(device)).toEqual(before);
+  });
+
+  test("the same record ids, or another's cursor, reach nothing of another user", async () => {
+    const [anna, bohdan] = [await signUp(server), await signUp(server)];
+    const records = [deck('Anna'), xp()];
+    const { cursor } = await anna.sync(records);
+    expect((await bohdan.sync([deck('Bohdan', 9)], cursor)).records).toEqual([]);
+    expect(await anna.download()).toEqual(records);
+    expect(await bohdan.download()).toEqual([deck('Bohdan', 9)]);
+  });
+
+  test('deletion erases every row of the user and no other, and signs every device out', async () => {
+    const fcm = await open(startFakeFcm());
+    const own = await open(startTestServer({ engine, env: fcm.env }));
+    async function activeUser(fcmToken) {
+      const device = await signUp(own);
+      await device.sync([xp(), deck('Family')]);
+      await bodyOf(device.call('PUT', '/me/push', { fcmToken }));
+      await bodyOf(device.call('POST', '/me/passkeys/options', {}));
+      return device;
+    }
+    await activeUser('staying');
+    const before = await dumpTables(own.queries);
+    expect(Object.values(before)).not.toContainEqual([]);
+
+    const leaver = await activeUser('leaving');
+    const tablet = await signIn(own, leaver.authenticator);
+    expect((await leaver.call('DELETE', '/me')).status).toBe(204);
+    expect(await dumpTables(own.queries)).toEqual(before);
+    await expect(tablet.sync([xp()])).rejects.toThrow('401');
+    expect((await tablet.refresh()).status).toBe(401);
+    await expect(signIn(own, leaver.authenticator)).rejects.toThrow('401');
+  });
+
+  test('syncs that race a deletion leave nothing behind', async () => {
+    const device = await signUp(server);
+    const write = () => device.call('PUT', '/me/progress', { records: [xp()], cursor: null });
+    const replies = await Promise.all([write(), device.call('DELETE', '/me'), write(), write()]);
+    expect(replies.filter(({ status }) => ![200, 204, 401].includes(status))).toEqual([]);
+    expect(JSON.stringify(await dumpTables(server.queries))).not.toContain(device.userId);
+  });
+
+  test('with no Firebase project, says that reminders are not set up', async () => {
+    const device = await signUp(server);
+    expect(await device.call('PUT', '/me/push', { fcmToken: 'token' })).toMatchObject({
+      status: 409,
+      body: { message: 'Reminders are not set up on this server.' },
+    });
+    expect((await device.call('DELETE', '/me/push')).status).toBe(204);
+  });
+});
