@@ -62,9 +62,9 @@ describe('a recording', () => {
 
 test('verifying finds a clip that is missing, damaged or silent', () => {
   const { sourceDir, clips } = compileSample();
-  const silentFrame = Buffer.concat([Buffer.from('fff344c0', 'hex'), Buffer.alloc(92)]);
+  const silentFrame = Buffer.concat([Buffer.from('fff334c0', 'hex'), Buffer.alloc(68)]);
   writeFiles(audioDirOf(sourceDir), {
-    [clips[0].key]: 'not sound',
+    [clips[0].key]: 'not sound'.repeat(1000),
     [clips[1].key]: Buffer.concat(Array(20).fill(silentFrame)),
   });
   const { status, output } = runTool('audio', ['--source', sourceDir, '--verify']);

@@ -14,7 +14,7 @@ const MAX_PEAK = 0.85;
 
 const lengthOf = (seconds: number): number => Math.round(seconds * SETTINGS.sampleRate);
 
-export const peakOf = (samples: Samples): number =>
+const peakOf = (samples: Samples): number =>
   samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
 
 export const fromPcm16 = (bytes: Buffer): Samples =>

@@ -7,12 +7,26 @@ import { checkClips, describeClip, findMissingClips } from '../checks/clips';
 import type { CompiledCourse } from '../compile/course';
 import type { Finding } from '../findings';
 import { audioDirOf } from '../paths';
-import { peakOf, SILENCE } from './samples';
+import { SILENCE } from './samples';
+import { SETTINGS } from './settings';
 
-function findFault(decoder: MPEGDecoder, bytes: Uint8Array): string | undefined {
-  const { errors, samplesDecoded, channelData } = decoder.decode(bytes);
-  if (errors.length > 0 || samplesDecoded === 0 || !channelData[0]) return 'does not decode';
-  return peakOf(channelData[0]) < SILENCE ? 'is silent' : undefined;
+/** How much the end of one clip may spill into the next, in a decoder that reads both. */
+const SPILL_SEC = 0.1;
+
+function listen(decoder: MPEGDecoder, bytes: Uint8Array): string | undefined {
+  const { errors, channelData } = decoder.decode(bytes);
+  const [samples = new Float32Array()] = channelData;
+  const lostSec = (8 * bytes.length) / SETTINGS.bitsPerSec - samples.length / SETTINGS.sampleRate;
+  if (errors.length > 0 || samples.length === 0 || lostSec > SPILL_SEC) return 'does not decode';
+  const own = samples.subarray(SPILL_SEC * SETTINGS.sampleRate);
+  return own.some(sample => Math.abs(sample) >= SILENCE) ? undefined : 'is silent';
+}
+
+/** A reset takes twenty times as long as a clip, so only a doubtful clip gets a fresh decoder. */
+async function findFault(decoder: MPEGDecoder, bytes: Uint8Array): Promise<string | undefined> {
+  if (!listen(decoder, bytes)) return undefined;
+  await decoder.reset();
+  return listen(decoder, bytes);
 }
 
 /** Every clip must be there, decode and have sound in it. Needs neither RHVoice nor ffmpeg. */
@@ -22,12 +36,14 @@ export async function verifyClips(course: CompiledCourse): Promise<Finding[]> {
   const decoder = new MPEGDecoder();
   await decoder.ready;
   for (const clip of course.clips.filter(each => !missing.has(each))) {
-    const fault = findFault(decoder, readFileSync(join(audioDirOf(course.sourceDir), clip.key)));
+    const fault = await findFault(
+      decoder,
+      readFileSync(join(audioDirOf(course.sourceDir), clip.key)),
+    );
     if (fault) {
       const message = `The clip of ${describeClip(clip)} ${fault}. Delete ${clip.key} and make it again.`;
       findings.push({ ...clip.field.place(), message });
     }
-    await decoder.reset();
   }
   decoder.free();
   return findings;
