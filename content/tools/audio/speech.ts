@@ -16,6 +16,9 @@ export const splitVoice = (line: string, otherwise: Voice = 'anatol'): Speech =>
   voice: WOMAN.test(line) ? 'natalia' : otherwise,
 });
 
+/** Abbreviations that are said letter by letter, which the voices would run together. */
+const SPELLED_OUT: Record<string, string> = { США: 'се ше а' };
+
 /**
  * What the synthesizer is given. Texts that would sound the same become the same: it reads "!" as a
  * full stop and a dash as a comma.
@@ -23,6 +26,7 @@ export const splitVoice = (line: string, otherwise: Voice = 'anatol'): Speech =>
 export const toSpoken = (text: string): string =>
   capitalizeSentences(
     text
+      .replace(/\p{Lu}{2,}/gu, capitals => SPELLED_OUT[capitals] ?? capitals)
       .toLowerCase()
       .replace(/["«»“”„]/g, '')
       .replace(/\s*[.!?…]+/g, marks => (marks.includes('?') ? '?' : '.'))
