@@ -1,67 +1,140 @@
-import { memo, type ReactElement } from 'react';
-import { Text as NativeText } from 'react-native';
-import MarkdownDisplay, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
+import { useLinkProps } from '@react-navigation/native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { Text as Span, View, type GestureResponderEvent } from 'react-native';
+import MarkdownDisplay, {
+  MarkdownIt,
+  type ASTNode,
+  type RenderRules,
+} from 'react-native-markdown-display';
 
+import { openLink } from '../utils/platform/links';
+import { Stack } from './Stack';
 import { tagUkrainian, Text } from './Text';
-import { fonts, space, themed, type } from './theme';
+import { fonts, space, themed } from './theme';
 
-interface Props {
-  children: string;
-  /** Called with a link's target. Nothing opens by itself. */
-  onLink?: (target: string) => void;
-}
+type Styles = ReturnType<typeof useStyles>;
 
 /** The typographer is off because it would curl the apostrophes inside Ukrainian words. */
-const parser = MarkdownIt({ typographer: false }).disable(['image', 'table', 'code', 'fence']);
+const parser = MarkdownIt({ typographer: false }).disable([
+  'image',
+  'table',
+  'code',
+  'fence',
+  'backticks',
+]);
 
-const subheading: RenderRules['heading1'] = node => (
-  <Text key={node.key} preset="title" heading={2}>
-    {node.children[0]?.children.map(child => child.content).join('')}
-  </Text>
+/** A stress mark that is cut off from its vowel by the end of a bold run is drawn beside it. */
+const keepStressInPlace = (source: string) => source.replace(/(\*+)\u0301/g, '\u0301$1');
+
+function GlossedWord({ id, children }: { id: string; children: ReactNode }): ReactElement {
+  const link = useLinkProps({ screen: 'WordDetail', params: { id } });
+  return (
+    <Span {...link} accessibilityHint="Opens this word" style={useStyles().link}>
+      {children}
+    </Span>
+  );
+}
+
+function WebLink({ href, children }: { href: string; children: ReactNode }): ReactElement {
+  function open(event?: GestureResponderEvent) {
+    event?.preventDefault();
+    void openLink(href);
+  }
+  // In a browser the address makes it an anchor, which the keyboard can work.
+  return (
+    <Span role="link" {...{ href }} onPress={open} style={useStyles().link}>
+      {children}
+    </Span>
+  );
+}
+
+const link: RenderRules['link'] = ({ key, attributes }, children) => {
+  const href = String(attributes.href);
+  const id = /^word:(.+)/.exec(href)?.[1];
+  if (id) return <GlossedWord key={key} id={id} children={children} />;
+  if (/^https?:\/\//i.test(href)) return <WebLink key={key} href={href} children={children} />;
+  return <Span key={key}>{children}</Span>;
+};
+
+const list: RenderRules['bullet_list'] = ({ key }, children) => (
+  <Stack key={key} role="list" gap="sm">
+    {children}
+  </Stack>
 );
 
-const rules = (onLink: Props['onLink']): RenderRules => ({
-  heading1: subheading,
-  heading2: subheading,
-  heading3: subheading,
-  text: (node, _children, _parents, _styles, inherited: object) => (
-    <NativeText key={node.key} style={inherited}>
-      {tagUkrainian(node.content)}
-    </NativeText>
+const plain: RenderRules['paragraph'] = ({ key }, children) => <View key={key}>{children}</View>;
+
+const inHeading = (parents: ASTNode[]) => parents.some(({ type }) => type.startsWith('heading'));
+
+/** Bold is in blue, except among links, where blue has to mean that a word can be tapped. */
+const rules = (styles: Styles, hasLinks: boolean): RenderRules => ({
+  ...Object.fromEntries([1, 2, 3, 4, 5, 6].map(level => [`heading${level}`, plain])),
+  paragraph: plain,
+  bullet_list: list,
+  ordered_list: list,
+  link,
+  body: ({ key }, children) => (
+    <Stack key={key} gap="md">
+      {children}
+    </Stack>
   ),
-  softbreak: node => <NativeText key={node.key}> </NativeText>,
-  link: (node, children, _parents, styles) => (
-    <NativeText
-      key={node.key}
-      role="link"
-      style={styles.link}
-      onPress={() => onLink?.(String(node.attributes.href))}
+  blockquote: ({ key }, children) => (
+    <Stack key={key} gap="sm" style={styles.quote}>
+      {children}
+    </Stack>
+  ),
+  hr: ({ key }) => <View key={key} style={styles.rule} />,
+  list_item: ({ key, index }, children, [parent]) => (
+    <Stack key={key} role="listitem" row align="flex-start" gap="xs">
+      <Text color="muted" style={styles.marker}>
+        {parent?.type === 'ordered_list' ? `${Number(parent.attributes.start ?? 1) + index}.` : '•'}
+      </Text>
+      <Stack grow gap="sm">
+        {children}
+      </Stack>
+    </Stack>
+  ),
+  textgroup: ({ key }, children, parents) => (
+    <Text
+      key={key}
+      {...(inHeading(parents) && { preset: 'title', heading: 2, style: styles.heading })}
     >
       {children}
-    </NativeText>
+    </Text>
   ),
+  strong: ({ key }, children) => (
+    <Span key={key} style={[styles.strong, !hasLinks && styles.accent]}>
+      {children}
+    </Span>
+  ),
+  em: ({ key }, children) => (
+    <Span key={key} style={styles.italic}>
+      {children}
+    </Span>
+  ),
+  text: ({ key, content }, _children, parents) => (
+    <Span key={key}>{tagUkrainian(content, inHeading(parents))}</Span>
+  ),
+  softbreak: ({ key }) => <Span key={key}> </Span>,
 });
 
-export const Markdown = memo(function Markdown({ children, onLink }: Props): ReactElement {
+/** A `word:` link opens that word and a web link its page. Any other link, and HTML, is just text. */
+export const Markdown = memo(function Markdown({ children }: { children: string }): ReactElement {
   const styles = useStyles();
   return (
-    <MarkdownDisplay markdownit={parser} rules={rules(onLink)} style={styles}>
-      {children}
+    <MarkdownDisplay markdownit={parser} rules={rules(styles, children.includes(']('))}>
+      {keepStressInPlace(children)}
     </MarkdownDisplay>
   );
 });
 
 const useStyles = themed(colors => ({
-  body: { ...type.body, color: colors.ink, gap: space.md },
-  paragraph: { marginTop: 0, marginBottom: 0 },
-  strong: { fontFamily: fonts.strong, fontWeight: 'normal', color: colors.action },
-  em: { fontFamily: fonts.italic, fontStyle: 'normal' },
+  heading: { marginTop: space.md },
+  strong: { fontFamily: fonts.strong },
+  accent: { color: colors.action },
+  italic: { fontFamily: fonts.italic },
   link: { fontFamily: fonts.strong, color: colors.action, textDecorationLine: 'underline' },
-  bullet_list: { gap: space.xs },
-  ordered_list: { gap: space.xs },
-  blockquote: {
-    backgroundColor: 'transparent',
-    borderColor: colors.sunflower,
-    paddingLeft: space.md,
-  },
+  marker: { minWidth: space.lg },
+  quote: { borderLeftWidth: 3, borderColor: colors.sunflower, paddingLeft: space.md },
+  rule: { height: 1, backgroundColor: colors.line },
 }));

@@ -31,6 +31,7 @@ export type LearnerParams = {
   Crossword: { unitId: string };
   Review: undefined;
   GrammarModule: ById;
+  GrammarPractice: ById;
   CultureNote: ById;
   Podcasts: undefined;
   PodcastShow: ById;

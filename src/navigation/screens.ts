@@ -63,6 +63,22 @@ export const LEARNER_ROUTES: Partial<Routes<LearnerParams>> = {
     immersive: true,
     screen: lazyScreen(async () => (await import('../screens/Flashcards/CardRound')).CardRound),
   },
+  GrammarModule: {
+    path: 'grammar/:id',
+    title: 'Grammar',
+    screen: lazyScreen(async () => (await import('../screens/Grammar/Module')).GrammarModule),
+  },
+  GrammarPractice: {
+    path: 'grammar/:id/practice',
+    title: 'Grammar practice',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/Grammar/Practice')).GrammarPractice),
+  },
+  CultureNote: {
+    path: 'culture/:id',
+    title: 'Culture',
+    screen: lazyScreen(async () => (await import('../screens/Culture/Note')).CultureNote),
+  },
   Podcasts: {
     path: 'podcasts',
     title: 'Podcasts',

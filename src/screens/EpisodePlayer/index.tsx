@@ -15,12 +15,11 @@ import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import type { ScreenProps } from '../../navigation/routes';
 import { useShows } from '../../store/podcasts/useShows';
-import { openLink } from '../../utils/platform/links';
 import { isPlayable, listingOf, withVoices } from '../../utils/podcasts/listing';
 import { Controls } from './Controls';
 import { KeyWords } from './KeyWords';
 
-export function EpisodePlayer({ route, navigation }: ScreenProps<'EpisodePlayer'>): ReactElement {
+export function EpisodePlayer({ route }: ScreenProps<'EpisodePlayer'>): ReactElement {
   const shows = useShows();
   if (!shows) return <Loading />;
   const isThis = ({ id }: { id: string }) => id === route.params.id;
@@ -55,7 +54,7 @@ export function EpisodePlayer({ route, navigation }: ScreenProps<'EpisodePlayer'
         <Standing episode={listing} />
       </Stack>
       <Section title="Notes">
-        <Markdown onLink={target => void openLink(target)}>{episode.notes}</Markdown>
+        <Markdown>{episode.notes}</Markdown>
       </Section>
       {keyWordIds.length > 0 && <KeyWords ids={keyWordIds} />}
       {transcript.length > 0 && (

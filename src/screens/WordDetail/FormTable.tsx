@@ -1,29 +1,22 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
+import { Table, TableRow, useRowRoom } from '../../components/Table';
 import { Text } from '../../components/Text';
-import { radius, size, space, themed, type } from '../../components/theme';
+import { space, type } from '../../components/theme';
 import type { FittedTable, Room } from '../../utils/words/fitTable';
 import type { Usage } from '../../utils/words/tables';
 
-const PADDING = space.md;
-const GAP = space.sm;
-const BORDER = 1;
-
 export function useTableRoom(): Room {
-  const { width, fontScale } = useWindowDimensions();
-  const { left, right } = useSafeAreaInsets();
+  const { fontScale, ...room } = useRowRoom();
   return {
-    width: Math.min(width - left - right, size.column) - 2 * (size.gutter + PADDING + BORDER),
-    gap: GAP,
+    ...room,
     formSize: type.heading.fontSize * fontScale,
     titleSize: type.label.fontSize * fontScale,
   };
 }
 
 function Cell({ usages }: { usages: Usage[] }): ReactElement {
-  const styles = useStyles();
   return (
     <View role="cell" style={styles.cell}>
       {usages.length === 0 && (
@@ -50,15 +43,10 @@ function Cell({ usages }: { usages: Usage[] }): ReactElement {
 }
 
 export function FormTable({ table }: { table: FittedTable }): ReactElement {
-  const styles = useStyles();
   const { corner, rows, columns, shortTitles, titleWidth: width } = table;
   return (
-    <View
-      role="table"
-      aria-label={columns.map(({ title }) => title).join(', ')}
-      style={styles.table}
-    >
-      <View role="row" style={[styles.row, styles.head]}>
+    <Table label={columns.map(({ title }) => title).join(', ')}>
+      <TableRow head>
         <Text role="columnheader" preset="small" color="muted" style={{ width }}>
           {corner}
         </Text>
@@ -67,9 +55,9 @@ export function FormTable({ table }: { table: FittedTable }): ReactElement {
             {title}
           </Text>
         ))}
-      </View>
+      </TableRow>
       {rows.map(({ title, short }, index) => (
-        <View key={title} role="row" style={styles.row}>
+        <TableRow key={title}>
           <Text
             role="rowheader"
             aria-label={short && title}
@@ -82,29 +70,13 @@ export function FormTable({ table }: { table: FittedTable }): ReactElement {
           {columns.map(column => (
             <Cell key={column.title} usages={column.cells[index] ?? []} />
           ))}
-        </View>
+        </TableRow>
       ))}
-    </View>
+    </Table>
   );
 }
 
-const useStyles = themed(colors => ({
-  table: {
-    overflow: 'hidden',
-    borderRadius: radius.md,
-    borderWidth: BORDER,
-    borderColor: colors.line,
-    backgroundColor: colors.surface,
-  },
-  row: {
-    flexDirection: 'row',
-    gap: GAP,
-    paddingHorizontal: PADDING,
-    paddingVertical: space.sm,
-    borderTopWidth: BORDER,
-    borderColor: colors.line,
-  },
-  head: { borderTopWidth: 0, backgroundColor: colors.sunken },
+const styles = StyleSheet.create({
   title: { paddingTop: space.xxs },
   cell: { flex: 1, gap: space.xs },
-}));
+});
