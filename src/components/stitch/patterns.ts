@@ -169,3 +169,20 @@ export const BORDER: Motif = [
   '..rrr...k.',
   '...r......',
 ];
+
+/** The sun over water, for the daily review. */
+export const SUNRISE: Motif = [
+  '......y......',
+  '..y...y...y..',
+  '...y.....y...',
+  '.....yyy.....',
+  '....yyyyy....',
+  'yy.yyyyyyy.yy',
+  '...yyyyyyy...',
+  '.............',
+  'bbbbbbbbbbbbb',
+  '.............',
+  '..bbbbbbbbb..',
+  '.............',
+  '....bbbbb....',
+];

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { CardList } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { Motif } from '../../components/stitch/Motif';
-import { CARDS, REVIEW } from './pictures';
+import { SUNRISE } from '../../components/stitch/patterns';
+import { CARDS } from './pictures';
 
 const PICTURE_SIZE = 52;
 
@@ -15,7 +16,7 @@ export function Cards(): ReactElement {
       <LinkRow
         title="Daily review"
         detail="Cards that are due, and answers that you missed"
-        picture={<Motif rows={REVIEW} size={PICTURE_SIZE} />}
+        picture={<Motif rows={SUNRISE} size={PICTURE_SIZE} />}
         onPress={() => navigation.navigate('Review')}
       />
       <LinkRow

@@ -1,21 +1,5 @@
 import type { Motif } from '../../utils/course/common';
 
-export const REVIEW: Motif = [
-  '......y......',
-  '..y...y...y..',
-  '...y.....y...',
-  '.....yyy.....',
-  '....yyyyy....',
-  'yy.yyyyyyy.yy',
-  '...yyyyyyy...',
-  '.............',
-  'bbbbbbbbbbbbb',
-  '.............',
-  '..bbbbbbbbb..',
-  '.............',
-  '....bbbbb....',
-];
-
 export const CARDS: Motif = [
   '....bbbbbbbbb',
   '....b.......b',

@@ -1,8 +1,15 @@
-import { CASE_NAMES, GENDER_NAMES, type Lexeme } from '../course/word';
+import type { Phrase } from '../course/common';
+import { CASE_NAMES, GENDER_NAMES, type Lexeme, type Word } from '../course/word';
 
 const GENDERS = { ...GENDER_NAMES, mf: 'masculine or feminine', pl: 'plural' };
 
 export const meaningOf = ({ meanings }: Lexeme): string => meanings.join('; ');
+
+export const phraseOf = (word: Word): Phrase => ({
+  uk: word.stressed,
+  en: meaningOf(word),
+  audioKey: word.audioKey,
+});
 
 /** "feminine noun", "perfective verb", "adverb". */
 export const kindOf = ({ pos, gender, aspect }: Lexeme): string =>
