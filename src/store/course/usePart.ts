@@ -33,6 +33,16 @@ const loadPart =
     return loading;
   };
 
+/** Reads a part outside a component. */
+export const readPart =
+  <Name extends PartName>(name: Name): Thunk<CourseParts[Name] | undefined> =>
+  async (dispatch, getState) => {
+    const { slot } = getState().course;
+    if (!slot) return undefined;
+    await dispatch(loadPart(slot, name));
+    return shelves.get(slot)?.loaded[name] as CourseParts[Name] | undefined;
+  };
+
 /**
  * A part of the course, or undefined for the moment that it takes to read.
  * When a new pack arrives, the old part stays until the new one is ready.

@@ -6,8 +6,8 @@ import type { ContentPack } from './pack';
 
 export type LessonOutline = Pick<
   Lesson,
-  'id' | 'unitId' | 'order' | 'title' | 'situation' | 'review'
->;
+  'id' | 'unitId' | 'order' | 'title' | 'situation' | 'review' | 'wordIds'
+> & { exerciseIds: string[] };
 
 export type SeasonOutline = Pick<
   CultureItem,
@@ -59,7 +59,10 @@ function outlineOf(pack: ContentPack): Outline {
     units: pack.units,
     lessons: pack.units
       .flatMap(unit => unit.lessonIds.flatMap(id => lessons.get(id) ?? []))
-      .map(({ cards, exercises, wordIds, xp, ...outline }) => outline),
+      .map(({ cards, exercises, xp, ...outline }) => ({
+        ...outline,
+        exerciseIds: exercises.map(({ id }) => id),
+      })),
     seasons,
     seasonMotifs,
     episodes: pack.podcasts.flatMap(listEpisodes).filter(isPlayable),
