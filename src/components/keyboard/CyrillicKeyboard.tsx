@@ -14,6 +14,8 @@ interface Props {
   onDelete: () => void;
   /** Leaves out the hyphen and the space bar. */
   lettersOnly?: boolean;
+  /** Where height is short, narrows the keys until this many fit in a row. */
+  minColumns?: number;
 }
 
 const MAX_COLUMNS = 12;
@@ -24,10 +26,11 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
   onType,
   onDelete,
   lettersOnly,
+  minColumns = 1,
 }: Props): ReactElement {
   const styles = useStyles();
   const width = Math.min(useWindowDimensions().width, size.column) - 2 * space.xs;
-  const columns = Math.min(MAX_COLUMNS, Math.floor(width / size.target));
+  const columns = Math.min(MAX_COLUMNS, Math.max(minColumns, Math.floor(width / size.target)));
   const keyWidth = { width: `${Math.floor(10_000 / columns) / 100}%` } as const;
 
   const key = (
