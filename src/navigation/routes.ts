@@ -30,9 +30,14 @@ export type LearnerParams = {
   WordMatch: { unitId: string };
   Crossword: { unitId: string };
   Review: undefined;
+  GrammarList: undefined;
   GrammarModule: ById;
   GrammarPractice: ById;
+  GuideList: undefined;
+  ReadingGuide: ById;
+  CultureFeed: undefined;
   CultureNote: ById;
+  CultureExperience: ById;
   Podcasts: undefined;
   PodcastShow: ById;
   EpisodePlayer: ById;

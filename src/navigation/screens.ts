@@ -63,6 +63,11 @@ export const LEARNER_ROUTES: Partial<Routes<LearnerParams>> = {
     immersive: true,
     screen: lazyScreen(async () => (await import('../screens/Flashcards/CardRound')).CardRound),
   },
+  GrammarList: {
+    path: 'grammar',
+    title: 'Grammar',
+    screen: lazyScreen(async () => (await import('../screens/Grammar/List')).GrammarList),
+  },
   GrammarModule: {
     path: 'grammar/:id',
     title: 'Grammar',
@@ -74,10 +79,56 @@ export const LEARNER_ROUTES: Partial<Routes<LearnerParams>> = {
     immersive: true,
     screen: lazyScreen(async () => (await import('../screens/Grammar/Practice')).GrammarPractice),
   },
+  GuideList: {
+    path: 'reading',
+    title: 'Reading',
+    screen: lazyScreen(async () => (await import('../screens/Guides/List')).GuideList),
+  },
+  ReadingGuide: {
+    path: 'reading/:id',
+    title: 'Reading guide',
+    screen: lazyScreen(async () => (await import('../screens/Guides/Guide')).ReadingGuide),
+  },
+  CultureFeed: {
+    path: 'culture',
+    title: 'Culture',
+    screen: lazyScreen(async () => (await import('../screens/Culture/Feed')).CultureFeed),
+  },
+  CultureExperience: {
+    path: 'season/:id',
+    title: 'Season',
+    immersive: true,
+    screen: lazyScreen(
+      async () => (await import('../screens/Culture/Experience')).CultureExperience,
+    ),
+  },
   CultureNote: {
     path: 'culture/:id',
     title: 'Culture',
     screen: lazyScreen(async () => (await import('../screens/Culture/Note')).CultureNote),
+  },
+  WordMatch: {
+    path: 'word-match/:unitId',
+    title: 'Word Match',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/WordMatch')).WordMatch),
+  },
+  Crossword: {
+    path: 'crossword/:unitId',
+    title: 'Crossword',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/Crossword')).Crossword),
+  },
+  Review: {
+    path: 'review',
+    title: 'Daily review',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/Review')).Review),
+  },
+  Progress: {
+    path: 'progress',
+    title: 'Progress',
+    screen: lazyScreen(async () => (await import('../screens/Progress')).Progress),
   },
   Podcasts: {
     path: 'podcasts',

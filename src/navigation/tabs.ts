@@ -1,4 +1,5 @@
 import BookA from 'lucide-react-native/icons/book-a';
+import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import Route from 'lucide-react-native/icons/route';
@@ -35,5 +36,11 @@ export const TABS: Partial<Record<keyof TabParams, Tab>> = {
     title: 'Practice',
     icon: Layers,
     screen: lazyScreen(async () => (await import('../screens/Practice')).PracticeHub),
+  },
+  Explore: {
+    path: 'explore',
+    title: 'Explore',
+    icon: Compass,
+    screen: lazyScreen(async () => (await import('../screens/Explore')).Explore),
   },
 };

@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { SeasonsOn } from '../../components/SeasonsOn';
 import { Stack } from '../../components/Stack';
 import { TopBar } from '../../components/TopBar';
 import { ContinueCard } from './ContinueCard';
 import { EpisodeCard } from './EpisodeCard';
+import { ReviewCard } from './ReviewCard';
 import { Today } from './Today';
 
 export function Home(): ReactElement {
@@ -27,6 +29,8 @@ export function Home(): ReactElement {
       <Stack gap="lg">
         <Today />
         <ContinueCard />
+        <ReviewCard />
+        <SeasonsOn limit={1} />
         <EpisodeCard />
       </Stack>
     </Screen>

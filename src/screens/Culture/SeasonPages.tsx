@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PhraseList } from '../../components/audio/PhraseList';
+import { Button } from '../../components/Button';
+import { DoneMark } from '../../components/DoneMark';
+import { StepHeading } from '../../components/exercise/StepHeading';
+import { Markdown } from '../../components/Markdown';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { Border } from '../../components/stitch/Border';
+import { Motif } from '../../components/stitch/Motif';
+import { StitchBar } from '../../components/stitch/StitchBar';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { TopBar } from '../../components/TopBar';
+import { selectIsDone } from '../../store/explore';
+import { useAppSelector } from '../../store/hooks';
+import type { CultureItem, CulturePage } from '../../utils/course/library';
+import { AWARDS } from '../../utils/progress/awards';
+import { Heritage } from './Heritage';
+
+function Cover({ season, isDone }: { season: CultureItem; isDone: boolean }): ReactElement {
+  return (
+    <>
+      <Stack gap="md" align="center">
+        {season.motif && <Motif rows={season.motif} size={200} />}
+        <StepHeading title={season.title} large />
+        <Text color="muted" center>
+          {season.summary}
+        </Text>
+        {isDone && <DoneMark label="Quiz done this year" />}
+      </Stack>
+      <Border />
+      <Markdown>{season.body}</Markdown>
+      {season.heritageQuery !== null && <Heritage cultureId={season.id} />}
+    </>
+  );
+}
+
+function Page({ page, overline }: { page: CulturePage; overline: string }): ReactElement {
+  return (
+    <Stack gap="lg">
+      <StepHeading overline={overline} title={page.title} />
+      <Markdown>{page.body}</Markdown>
+      <PhraseList phrases={page.phrases} />
+    </Stack>
+  );
+}
+
+function PhraseCards({ phrases }: Pick<CultureItem, 'phrases'>): ReactElement {
+  return (
+    <Stack gap="md">
+      <StepHeading overline="Phrases to keep" title="Tap each one and say it back" />
+      {phrases.map((phrase, index) => (
+        <PhraseList key={index} phrases={[phrase]} large autoplay={index === 0} />
+      ))}
+    </Stack>
+  );
+}
+
+interface Props {
+  season: CultureItem;
+  onQuiz: () => void;
+}
+
+/** Everything before the quiz, a page at a time. */
+export function SeasonPages({ season, onQuiz }: Props): ReactElement {
+  const navigation = useNavigation();
+  const isDone = useAppSelector(selectIsDone)('culture', season.id);
+  const [index, setIndex] = useState(0);
+  const { pages, phrases, quiz } = season;
+
+  const leaves = [
+    <Cover season={season} isDone={isDone} />,
+    ...pages.map((page, before) => (
+      <Page page={page} overline={`Page ${before + 1} of ${pages.length}`} />
+    )),
+    ...(phrases.length > 0 ? [<PhraseCards phrases={phrases} />] : []),
+  ];
+
+  function forward() {
+    if (index < leaves.length - 1) {
+      return { label: index === 0 ? 'Begin' : 'Next', onPress: () => setIndex(index + 1) };
+    }
+    if (quiz.length === 0) return { label: 'Finish', onPress: navigation.goBack };
+    return { label: isDone ? 'Quiz again' : `Quiz for ${AWARDS.culture} XP`, onPress: onQuiz };
+  }
+
+  const header = (
+    <TopBar>
+      {index > 0 && (
+        <Stack grow style={styles.progress}>
+          <StitchBar label="Pages read" value={index} max={leaves.length - 1} />
+        </Stack>
+      )}
+    </TopBar>
+  );
+  const footer = (
+    <Stack row wrap gap="md">
+      {index > 0 && <Button label="Previous" kind="quiet" onPress={() => setIndex(index - 1)} />}
+      <Button {...forward()} style={styles.forward} />
+    </Stack>
+  );
+  return (
+    <Screen key={index} header={header} footer={footer}>
+      {leaves[index]}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingRight: space.md },
+  forward: { flexGrow: 1 },
+});

@@ -1,0 +1,80 @@
+import type { Motif } from '../../utils/course/common';
+
+/** Ї, the letter that only Ukrainian has, as a sampler would show it. */
+export const LETTER: Motif = [
+  '.....r.....r.....',
+  '....rrr...rrr....',
+  '.....r.....r.....',
+  '.................',
+  '....bbbbbbbbb....',
+  '......bbbbb......',
+  '.......bbb.......',
+  '..y....bbb....y..',
+  '.yyy...bbb...yyy.',
+  '..y....bbb....y..',
+  '..g....bbb....g..',
+  'g.g.g..bbb..g.g.g',
+  '.ggg...bbb...ggg.',
+  '..g....bbb....g..',
+  '..g....bbb....g..',
+  '......bbbbb......',
+  '....bbbbbbbbb....',
+];
+
+export const BOOK: Motif = [
+  '..kkkkk.....kkkkk..',
+  '.k.....kk.kk.....k.',
+  'bk.......k.......kb',
+  'bk.rr.kk.k...y...kb',
+  'bk.rr....k..yyy..kb',
+  'bk.......k.yyryy.kb',
+  'bk.kkkkk.k..yyy..kb',
+  'bk.......k...g...kb',
+  'bk.kkkkk.k.g.g.g.kb',
+  'bk.......k..ggg..kb',
+  'bk.......k.......kb',
+  'bkkkkkk..k..kkkkkkb',
+  'bbbbbbbkkkkkbbbbbbb',
+  '.......bbrbb.......',
+  '.........r.........',
+  '........r.r........',
+];
+
+/** A painted jug. */
+export const JUG: Motif = [
+  '...rrrrrrrrr.....',
+  '....rrrrrrr......',
+  '.....yyyyy.kkk...',
+  '.....rrrrr....k..',
+  '....rrrrrrr....k.',
+  '..rrrrrrrrrrr..k.',
+  '.rrrrrrrrrrrrr.k.',
+  '.r...y...y...rk..',
+  'rr.g.y.b.y.g.rr..',
+  'r.ggg.bbb.ggg.r..',
+  'rr.g.y.b.y.g.rr..',
+  '.r...y...y...r...',
+  '.rrrrrrrrrrrrr...',
+  '..rrrrrrrrrrr....',
+  '...yyyyyyyyy.....',
+  '....rrrrrrr......',
+  '...kkkkkkkkk.....',
+];
+
+export const HEADPHONES: Motif = [
+  '......bbbbb......',
+  '....bbbbbbbbb....',
+  '...bb.......bb...',
+  '..bb.........bb..',
+  '.bb...........bb.',
+  '.b.............b.',
+  '.b......y......b.',
+  '.b......y......b.',
+  '.brr..y.y.y..rrb.',
+  'bbrr..y.y.y..rrbb',
+  'bbrr..y.y.y..rrbb',
+  'bbrr..y.y.y..rrbb',
+  'bbrr....y....rrbb',
+  '.brr....y....rrb.',
+  '..rr.........rr..',
+];
