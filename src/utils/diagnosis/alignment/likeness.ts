@@ -1,0 +1,52 @@
+import type { Dictionary } from '../dictionary/Dictionary';
+import { type Entry, isPersonal } from '../dictionary/entry';
+import { arePartners, guessAspect } from '../mistakes/aspect';
+import { isNear } from '../mistakes/spelling';
+import { sharedStart } from '../spelling/letters';
+import { asCyrillic } from '../spelling/lookAlikes';
+
+/** What it costs to take one word for another. Leaving a word out, or adding one, costs 1. */
+export const COST = {
+  sameWord: 0.4,
+  kindredWord: 0.6,
+  samePart: 0.9,
+  unrelated: 1,
+};
+
+export type Likeness = (typed: string, expected: string) => number;
+
+const SHORTEST_ROOT = 3;
+
+function compare(typed: string, expected: string, own: Entry[], wanted: Entry[]): number {
+  const some = (test: (one: Entry, other: Entry) => boolean) =>
+    own.some(one => wanted.some(other => test(one, other)));
+  if (some((one, other) => one.lexeme === other.lexeme)) return COST.sameWord;
+  if (some((one, other) => arePartners(one, other) || (isPersonal(one) && isPersonal(other)))) {
+    return COST.kindredWord;
+  }
+  if (own.length === 0 || wanted.length === 0) {
+    if (asCyrillic(typed) === expected) return COST.sameWord;
+    if (expected.length > 2 && isNear(typed, expected)) return COST.sameWord + 0.1;
+    const root = Math.max(SHORTEST_ROOT, Math.min(typed.length, expected.length) - 3);
+    if (sharedStart(typed, expected) >= root || guessAspect(typed, expected))
+      return COST.kindredWord;
+  }
+  return some((one, other) => one.lexeme.pos === other.lexeme.pos) ? COST.samePart : COST.unrelated;
+}
+
+/** Remembers its answers, since an exercise's readings are the same few words in many orders. */
+export function createLikeness(dictionary: Dictionary): Likeness {
+  const costs = new Map<string, number>();
+  const entries = new Map<string, Entry[]>();
+  const lookUp = (key: string) => {
+    const found = entries.get(key) ?? dictionary.lookUp(key);
+    entries.set(key, found);
+    return found;
+  };
+  return (typed, expected) => {
+    const pair = `${typed} ${expected}`;
+    const cost = costs.get(pair) ?? compare(typed, expected, lookUp(typed), lookUp(expected));
+    costs.set(pair, cost);
+    return cost;
+  };
+}

@@ -1,0 +1,136 @@
+import { type Form, GENDERS, type Lexeme } from '../../course/word';
+import { countSyllables, removeStress, STRESS } from '../../text/script';
+import { type Entry, toEntry } from './entry';
+
+export type Lexicon = Record<'words' | 'names', readonly Lexeme[]>;
+
+/** A headword of several words, in one of its forms. */
+export interface Phrase {
+  keys: string[];
+  entry: Entry;
+}
+
+type Cell = Pick<Form, 'value' | 'tags'>;
+
+/** The lexicon is tidy, so this does what `normalize` would at a fraction of the cost. */
+export const keyOf = (value: string): string => value.replaceAll(STRESS, '').toLowerCase();
+
+const TWIN_LETTERS: Record<string, string> = { у: 'в', в: 'у', і: 'й', й: 'і' };
+const COMPOUND_FUTURE = /^бу\u0301д\S+ /;
+
+/** Respelling may add a syllable to a word that had no mark, or leave a marked one alone. */
+function restress(value: string): string {
+  if (countSyllables(value) < 2) return value.replace(STRESS, '');
+  return value.includes(STRESS) ? value : value.replace(/.*[аеєиіїоуюя]/, `$&${STRESS}`);
+}
+
+function cellsOf({ stressed, forms, twins = [] }: Lexeme): Cell[] {
+  const own = forms.length > 0 ? forms : [{ value: stressed, tags: [] }];
+  const headword = own.filter(({ value }) => value === stressed);
+  return [
+    ...own.filter(({ value }) => !COMPOUND_FUTURE.test(value)),
+    ...twins.flatMap(value => headword.map(({ tags }) => ({ value, tags }))),
+  ];
+}
+
+/** The words that inflect in зубна́ па́ста or займа́тися спо́ртом, though they are no headwords. */
+function partsOf(lexeme: Lexeme): Lexeme[] {
+  const cells = cellsOf(lexeme);
+  const gender = GENDERS.filter(each => each === lexeme.gender);
+  const parts = lexeme.stressed.split(' ').flatMap((stressed, index) => {
+    const forms = cells.map(cell => ({
+      ...cell,
+      label: '',
+      value: cell.value.split(' ')[index] ?? '',
+    }));
+    if (forms.every(({ value }) => value === stressed)) return [];
+    return { ...lexeme, lemma: removeStress(stressed), stressed, meanings: [], forms };
+  });
+  return parts.map((part, index) =>
+    index === parts.length - 1
+      ? part
+      : {
+          ...part,
+          pos: 'adjective',
+          gender: undefined,
+          forms: part.forms.map(form => ({ ...form, tags: [...form.tags, ...gender] })),
+        },
+  );
+}
+
+function add<Item>(index: Map<string, Item[]>, key: string, item: Item): void {
+  const items = index.get(key);
+  if (items) items.push(item);
+  else index.set(key, [item]);
+}
+
+/** Finds the words of the lexicon by any of their forms. */
+export class Dictionary {
+  private readonly cells = new Map<string, [Lexeme, Cell][]>();
+  private readonly phrases = new Map<string, Phrase[]>();
+
+  constructor({ words, names }: Lexicon) {
+    const lexemes = [...words, ...names];
+    for (const lexeme of lexemes) this.addLexeme(lexeme);
+    for (const part of lexemes.filter(({ lemma }) => lemma.includes(' ')).flatMap(partsOf)) {
+      if (!this.has(keyOf(part.lemma))) this.addLexeme(part);
+    }
+  }
+
+  /** Everything that a normalized word can be. */
+  lookUp(key: string): Entry[] {
+    const exact = this.entriesAt(key);
+    return exact.length > 0 ? exact : this.respelled(key);
+  }
+
+  phrasesFrom(firstKey: string): Phrase[] {
+    return this.phrases.get(firstKey) ?? [];
+  }
+
+  has(key: string): boolean {
+    return this.cells.has(key);
+  }
+
+  keys(): Iterable<string> {
+    return this.cells.keys();
+  }
+
+  private addLexeme(lexeme: Lexeme): void {
+    for (const cell of cellsOf(lexeme)) {
+      const key = keyOf(cell.value);
+      if (key.includes(' ')) {
+        const keys = key.split(/[ ,]+/);
+        add(this.phrases, keys[0] ?? '', { keys, entry: toEntry(lexeme, cell) });
+      } else {
+        add(this.cells, key, [lexeme, cell]);
+      }
+    }
+  }
+
+  private entriesAt(key: string): Entry[] {
+    return this.cells.get(key)?.map(([lexeme, cell]) => toEntry(lexeme, cell)) ?? [];
+  }
+
+  /** The spellings that tables leave out: вчусь for вчу́ся, and йду for іду́. */
+  private respelled(key: string): Entry[] {
+    if (/[аеиіоую]сь$/.test(key)) {
+      return this.lookUp(key.replace(/ь$/, 'я'))
+        .filter(({ tense }) => tense)
+        .map(entry => ({ ...entry, value: restress(entry.value.replace(/я$/, 'ь')) }));
+    }
+    const first = key.charAt(0);
+    const twinLetter = TWIN_LETTERS[first];
+    return (twinLetter ? this.entriesAt(twinLetter + key.slice(1)) : [])
+      .filter(({ lexeme }) => lexeme.twins?.some(twin => twin.startsWith(first)))
+      .map(entry => ({ ...entry, value: restress(first + entry.value.slice(1)) }));
+  }
+}
+
+const dictionaries = new WeakMap<Lexicon, Dictionary>();
+
+/** Built when first asked for, and kept for as long as its lexicon is. */
+export function dictionaryOf(lexicon: Lexicon): Dictionary {
+  const dictionary = dictionaries.get(lexicon) ?? new Dictionary(lexicon);
+  dictionaries.set(lexicon, dictionary);
+  return dictionary;
+}

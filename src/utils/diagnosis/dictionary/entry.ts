@@ -1,0 +1,111 @@
+import {
+  type Case,
+  CASES,
+  type Form,
+  type FormTag,
+  type Gender,
+  GENDERS,
+  type Lexeme,
+  NUMBERS,
+  PERSONS,
+  TENSES,
+} from '../../course/word';
+
+export type Tense = (typeof TENSES)[number];
+
+/** What a form says of itself. A feature that it lacks fits any value. */
+export interface Features {
+  case?: Case;
+  number?: (typeof NUMBERS)[number];
+  gender?: Gender;
+  person?: (typeof PERSONS)[number];
+  tense?: Tense;
+  animacy?: 'anim' | 'inan';
+}
+export type Feature = keyof Features;
+
+/** One thing that a spelling can be: a cell of one word's table. */
+export interface Entry extends Features {
+  lexeme: Lexeme;
+  /** With its stress mark. */
+  value: string;
+  /** Used only after a preposition: до ньо́го. */
+  needsPreposition: boolean;
+}
+
+const PERSONAL: Record<string, Features> = {
+  я: { person: '1', number: 'sg' },
+  ти: { person: '2', number: 'sg' },
+  він: { person: '3', number: 'sg', gender: 'm' },
+  вона: { person: '3', number: 'sg', gender: 'f' },
+  воно: { person: '3', number: 'sg', gender: 'n' },
+  ми: { person: '1', number: 'pl' },
+  ви: { person: '2', number: 'pl' },
+  вони: { person: '3', number: 'pl' },
+};
+
+export function toEntry(lexeme: Lexeme, { value, tags }: Pick<Form, 'value' | 'tags'>): Entry {
+  const tagOf = <Tag extends FormTag>(choices: readonly Tag[]) =>
+    choices.find(choice => tags.includes(choice));
+  const isNoun = lexeme.pos === 'noun';
+  return {
+    lexeme,
+    value,
+    needsPreposition: tags.includes('prep'),
+    case: tagOf(CASES),
+    number: tagOf(NUMBERS) ?? (lexeme.gender === 'pl' ? 'pl' : undefined),
+    gender: tagOf(GENDERS) ?? GENDERS.find(gender => gender === lexeme.gender),
+    person: tagOf(PERSONS),
+    tense: tagOf(TENSES),
+    animacy: tagOf(['anim', 'inan']) ?? (isNoun ? (lexeme.animate ? 'anim' : 'inan') : undefined),
+    ...PERSONAL[lexeme.lemma],
+  };
+}
+
+export const isPersonal = ({ lexeme }: Entry): boolean => lexeme.lemma in PERSONAL;
+
+export const isVerb = ({ tense }: Entry): boolean => tense !== undefined;
+
+export const isFinite = ({ tense }: Entry): boolean => tense !== undefined && tense !== 'inf';
+
+export const isNoun = ({ lexeme }: Entry): boolean => lexeme.pos === 'noun';
+
+export const isPreposition = ({ lexeme }: Entry): boolean => lexeme.pos === 'preposition';
+
+/** Its endings copy a noun's: нови́й, мій, цей, оди́н, пе́рший. Його́ and її́ never change. */
+export function isModifier(entry: Entry): boolean {
+  const { pos, gender, lemma, forms } = entry.lexeme;
+  if (forms.length === 0 && pos === 'pronoun') return lemma === 'його' || lemma === 'її';
+  const agrees = entry.case !== undefined && entry.number !== undefined;
+  return agrees && !gender && pos !== 'noun' && !isPersonal(entry) && !isCardinal(entry);
+}
+
+/** A number that sets the form of its noun. Оди́н and the ordinals copy their noun's instead. */
+export const isCardinal = ({ lexeme }: Entry): boolean =>
+  lexeme.lemma === 'тисяча' || (lexeme.pos === 'numeral' && !/(?:й|^один)$/.test(lexeme.lemma));
+
+/** It can be a subject or an object, or follow a preposition. */
+export const isNominal = (entry: Entry): boolean => isNoun(entry) || entry.case !== undefined;
+
+export const clash = (one: Features, other: Features, feature: Feature): boolean =>
+  one[feature] !== undefined && other[feature] !== undefined && one[feature] !== other[feature];
+
+/** A plural has no gender to agree in. */
+export const shareGenderAndNumber = (one: Features, other: Features): boolean =>
+  !clash(one, other, 'number') &&
+  (one.number === 'pl' || other.number === 'pl' || !clash(one, other, 'gender'));
+
+/** Only nouns have a vocative: what describes one stays nominative. */
+export const agreesWith = (modifier: Entry, noun: Entry): boolean =>
+  shareGenderAndNumber(modifier, noun) &&
+  !clash(modifier, noun, 'animacy') &&
+  !clash(modifier, noun.case === 'voc' ? { case: 'nom' } : noun, 'case');
+
+/** The value that all the entries share, if they do. */
+export function certain<Key extends keyof Entry>(
+  entries: readonly Entry[],
+  key: Key,
+): Entry[Key] | undefined {
+  const value = entries[0]?.[key];
+  return entries.every(entry => entry[key] === value) ? value : undefined;
+}

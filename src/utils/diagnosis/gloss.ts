@@ -1,0 +1,138 @@
+import { CASE_NAMES } from '../course/word';
+import { capitalize } from '../text/script';
+import type { Dictionary } from './dictionary/Dictionary';
+import { certain, type Entry, isCardinal, isModifier, isNoun, isVerb } from './dictionary/entry';
+import { parse } from './sentence/parse';
+import { isWord, readWords, type RoleName, type Token } from './sentence/token';
+import { agreementOf, nameVerbForm } from './wording/forms';
+import { reasonFor } from './wording/reasons';
+import { isHeadword, meaningOf, spell, spellAll } from './wording/words';
+
+/** One headword of a right sentence. */
+export interface Gloss {
+  word: string;
+  /** Unknown for a word that the lexicon lacks. */
+  meaning: string | undefined;
+  /** "From ка́ва: accusative, the object of п'ю". Nothing for a word that never changes. */
+  form: string | undefined;
+}
+
+export interface WordByWord {
+  glosses: Gloss[];
+  /** The rule behind the word that has changed the most. */
+  pattern: string | undefined;
+}
+
+/** `…` stands for the word that decides the form. */
+const USES: Partial<Record<RoleName, string>> = {
+  preposition: 'after …',
+  owner: 'after …, for having',
+  possession: 'what someone has',
+  count: 'after …',
+  quantity: 'with …',
+  absence: 'for what is missing',
+  of: 'for “of”',
+  address: 'for speaking to someone',
+  subject: 'the subject',
+  object: 'the object of …',
+  negated: 'the object after не',
+  age: 'for whose age it is',
+  feeling: 'with …',
+  liker: 'for the one who likes',
+  liked: 'what is liked',
+  means: 'for “by”',
+  time: 'for when',
+  date: 'in a date',
+  duration: 'for how long or how often',
+  request: 'as an object',
+  agrees: 'to match …',
+  infinitive: 'with …',
+};
+
+function nameForm(entries: Entry[]): (string | false | undefined)[] {
+  const [first] = entries;
+  if (!first) return [];
+  if (isVerb(first)) return [nameVerbForm(entries)];
+  const name = certain(entries, 'case');
+  const inCase = name && name !== 'nom' && CASE_NAMES[name];
+  if (isCardinal(first))
+    return [!isHeadword(first) && (first.lexeme.lemma === 'два' ? agreementOf(entries) : inCase)];
+  if (isModifier(first)) return [agreementOf(entries), inCase];
+  const isPlural = isNoun(first) && certain(entries, 'number') === 'pl';
+  const gender = isNoun(first) && !inCase && !isPlural && isHeadword(first) && agreementOf(entries);
+  return [gender, [inCase, isPlural && 'plural'].filter(Boolean).join(' ')];
+}
+
+function describeForm(entries: Entry[], { role }: Token): string | undefined {
+  const [first] = entries;
+  if (!first || !certain(entries, 'lexeme')) return undefined;
+  if (first.lexeme.forms.length === 0) return isNoun(first) ? 'Never changes' : undefined;
+  const use = role && USES[role.name];
+  const cause = role?.by && spell(role.by);
+  const details = [
+    ...nameForm(entries),
+    cause ? use?.replace('…', cause) : !use?.includes('…') && use,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const isTwin = first.lexeme.twins?.includes(first.value);
+  if (isHeadword(first) || isTwin) return capitalize(details) || undefined;
+  return `From ${first.lexeme.stressed}${details && `: ${details}`}`;
+}
+
+/** The meaning of в or з follows from the case after it. */
+const PREPOSITIONS: Record<string, string> = {
+  'з gen': 'from',
+  'з ins': 'with',
+  'в gen': 'at',
+};
+
+function glossWord(token: Token, tokens: Token[], english: string): Gloss {
+  const particle = token.key === 'є' && token.entries.filter(entry => !isVerb(entry));
+  const entries = particle && particle.length > 0 ? particle : token.entries;
+  const governed = tokens.find(({ role }) => role?.by === token);
+  const byCase = `${entries[0]?.lexeme.lemma} ${governed && certain(governed.entries, 'case')}`;
+  const meanings = new Set(entries.flatMap(entry => meaningOf(entry, english) ?? []));
+  const isThat = isWord(token, ['що']) && token.start > 0 && !token.isJoined;
+  return {
+    word: spell(token),
+    meaning: PREPOSITIONS[byCase] ?? ([...meanings].join(', or ') || undefined),
+    form: isThat ? undefined : describeForm(entries, token),
+  };
+}
+
+function glossPhrase({ tokens, entries }: NonNullable<Token['phrase']>, english: string): Gloss[] {
+  const head = tokens.filter(({ role }) => role?.name !== 'phrase').at(-1);
+  const fitting = entries.filter(
+    entry =>
+      head?.entries.some(own => own.case === entry.case && own.number === entry.number) ?? true,
+  );
+  const [first] = entries;
+  const form = head && describeForm(fitting.length > 0 ? fitting : entries, head);
+  return first ? [{ word: spellAll(tokens), meaning: meaningOf(first, english), form }] : [];
+}
+
+/** The roles that teach least come last. */
+const DULL_ROLES: RoleName[] = ['phrase', 'infinitive', 'agrees', 'doer', 'subject', 'naming'];
+
+function findPattern(tokens: Token[]): string | undefined {
+  const dullness = ({ role }: Token) => (role ? DULL_ROLES.indexOf(role.name) : Infinity);
+  const [token] = tokens.filter(({ role }) => role).sort((a, b) => dullness(a) - dullness(b));
+  const reason = token && reasonFor(token);
+  if (!token || !reason) return undefined;
+  return token.role?.name === 'phrase'
+    ? capitalize(reason)
+    : `Why ${spell(token)}? ${capitalize(reason)}`;
+}
+
+/** Reads a right sentence word by word. Its English, if given, picks among a word's meanings. */
+export function explainWords(text: string, dictionary: Dictionary, english = ''): WordByWord {
+  const sentence = readWords(text, dictionary);
+  parse(sentence, dictionary);
+  const { tokens } = sentence;
+  const glosses = tokens.flatMap(token => {
+    if (!token.phrase) return glossWord(token, tokens, english);
+    return token.phrase.tokens[0] === token ? glossPhrase(token.phrase, english) : [];
+  });
+  return { glosses, pattern: findPattern(tokens) };
+}

@@ -1,0 +1,135 @@
+import type { Lexeme } from '../../course/word';
+import { type Entry, isFinite, isVerb } from '../dictionary/entry';
+import { can, type Token } from '../sentence/token';
+import { isFutureHelper } from '../sentence/verbs';
+import { TENSE_NAMES } from '../wording/forms';
+import { say, spell, spellAll, spellTyped } from '../wording/words';
+import { type Check, type Context, type Difference, mistake, type Mistake } from './mistake';
+import { whyTense } from './verbs';
+
+type Aspect = NonNullable<Lexeme['aspect']>;
+
+const USES: Record<Aspect, string> = {
+  perfective: 'one complete action',
+  imperfective: 'an action that goes on or is repeated',
+};
+
+const PREFIX = /^(?:про|при|роз|під|по|на|за|ви|зі|з|с|у|в)$/;
+const VERB_ENDING = /(?:ти|[аиіяу](?:в|л[аои]))(?:с[яь])?$/;
+const LENGTHENED = /(?:[ую]ва|ва|ля|ча)(?=(?:ти|в|л[аои])(?:с[яь])?$)/;
+
+export const arePartners = ({ lexeme: one }: Entry, { lexeme: other }: Entry): boolean =>
+  one.partnerId === other.id || other.partnerId === one.id;
+
+const prefixOf = (long: string, short: string): string | undefined => {
+  const prefix = long.slice(0, long.length - short.length);
+  return long.endsWith(short) && short.length > 2 && PREFIX.test(prefix) ? prefix : undefined;
+};
+
+const isLengthened = (long: string, short: string): boolean =>
+  LENGTHENED.test(long) && ['', 'а', 'и'].some(vowel => long.replace(LENGTHENED, vowel) === short);
+
+/** By their shapes, for a pair of which the lexicon lacks one or both. */
+export function guessAspect(typed: string, expected: string): Aspect | undefined {
+  if (prefixOf(expected, typed) || isLengthened(typed, expected)) return 'perfective';
+  return prefixOf(typed, expected) || isLengthened(expected, typed) ? 'imperfective' : undefined;
+}
+
+/** The aspect that is needed, where the learner's verb has the other one. */
+function neededAspect(typed: Token, expected: Token): Aspect | undefined {
+  const wanted = expected.entries.find(isVerb);
+  if (wanted && can(typed, own => arePartners(own, wanted))) return wanted.lexeme.aspect;
+  if (wanted && typed.entries.length > 0) return undefined;
+
+  const known = wanted ?? typed.entries.find(isVerb);
+  const looksLikeVerb = expected.entries.length === 0 && VERB_ENDING.test(expected.key);
+  const guess = known || looksLikeVerb ? guessAspect(typed.key, expected.key) : undefined;
+  if (!known) return guess;
+  return (known.lexeme.aspect === guess) === (known === wanted) ? guess : undefined;
+}
+
+const neverAfter = (verb: string, helper: string): string =>
+  `${verb} is the verb for ${USES.perfective} (the perfective), and such a verb never follows ${helper}.`;
+
+function contrastAspects(typed: string, expected: string, needed: Aspect): string {
+  const other = needed === 'perfective' ? 'imperfective' : 'perfective';
+  return say(
+    `Ukrainian verbs come in pairs, and ${typed} is the one for ${USES[other]}.`,
+    `Here you need its partner, for ${USES[needed]} (the ${needed}): ${expected}.`,
+  );
+}
+
+export const wrongAspect: Check = (typed, expected, context) => {
+  const needed = neededAspect(typed, expected);
+  if (!needed) return undefined;
+  const [own, word] = [spellTyped(typed), spell(expected)];
+  const helper = context.sentence.find(t => t.clause === expected.clause && isFutureHelper(t));
+  if (helper && needed === 'imperfective' && !can(expected, isFinite)) {
+    return mistake('aspect', say(neverAfter(own, spell(helper)), `Use ${word}.`));
+  }
+  if (typed.entries.length === 0 || expected.entries.length === 0) {
+    const text = say(
+      `You wrote ${own}, and the verb here is ${word}.`,
+      `A change like this usually tells ${USES.perfective} from ${USES.imperfective}.`,
+    );
+    return mistake('aspect', text, 'word-choice');
+  }
+
+  const [had, wanted] = [typed, expected].map(token => token.entries.find(isVerb)?.tense);
+  const text = contrastAspects(own, word, needed);
+  if (had === wanted || !had) return mistake('aspect', text);
+  const tense = say(
+    `${own} is also ${had === 'inf' || had === 'imp' ? 'the' : 'in the'} ${TENSE_NAMES[had]}.`,
+    whyTense(expected, context),
+  );
+  return mistake('aspect', say(text, tense), 'tense');
+};
+
+/** Бу́ду чита́ти for one verb, or one verb for бу́ду чита́ти. */
+export function wrongCompound(
+  { typed, expected }: Difference,
+  context: Context,
+): Mistake | undefined {
+  const [own, wanted] = [typed, expected].map(side => side.at(-1));
+  const [helper] = typed.length > 1 ? typed : expected;
+  if (!own || !wanted || !helper || typed.length + expected.length !== 3) return undefined;
+  if (!can(helper, ({ lexeme }) => lexeme.lemma === 'бути')) return undefined;
+
+  const [theirs, ours] = [typed.map(spellTyped).join(' '), spellAll(expected)];
+  const isPerfective = (token: Token) => can(token, ({ lexeme }) => lexeme.aspect === 'perfective');
+  const isFuture = (token: Token) => can(token, ({ tense }) => tense === 'fut');
+  if (expected.length > 1) {
+    if (isPerfective(own) && isFuture(own)) {
+      return mistake('aspect', contrastAspects(theirs, ours, 'imperfective'));
+    }
+    if (isFuture(own))
+      return mistake(
+        'word-choice',
+        say(`${theirs} is a future too, but this exercise expects ${ours}.`),
+      );
+    const rule = `This future is made of ${spell(helper)} and the dictionary form: ${ours}.`;
+    return mistake('tense', say(whyTense(helper, context), rule));
+  }
+  if (isFutureHelper(helper) && isPerfective(own)) {
+    const fix = isFuture(wanted) ? 'Its own endings make the future' : 'Here it is';
+    const text = say(
+      neverAfter(spellTyped(own), spellTyped(helper)),
+      `${fix}${isFuture(wanted) ? ':' : ''} ${ours}.`,
+    );
+    return mistake('aspect', text, 'tense');
+  }
+  if (isFutureHelper(helper) && isFuture(wanted)) {
+    return isPerfective(wanted)
+      ? mistake('aspect', contrastAspects(theirs, ours, 'perfective'))
+      : mistake(
+          'word-choice',
+          say(`${theirs} is a future too, but this exercise expects ${ours}.`),
+        );
+  }
+  const text = say(
+    isFutureHelper(helper) && `${theirs} is the future.`,
+    whyTense(wanted, context),
+    `That takes just one word: ${ours}.`,
+  );
+  return mistake('tense', text, 'extra-word');
+}

@@ -1,0 +1,114 @@
+import { areTwins, buildTwins } from '../../grading/twins';
+import { type Entry, isModifier, isNoun, isPreposition } from '../dictionary/entry';
+import { can, isWord, must, type Token } from '../sentence/token';
+import { caseOf } from '../wording/forms';
+import { introduce, meaningOf, quote, say, spell, spellAll, withMeaning } from '../wording/words';
+import { type Check, type Context, type Difference, mistake, type Mistake } from './mistake';
+import { whereOrWhereTo } from './nominals';
+
+const EUPHONY = buildTwins([]);
+
+/** Where twins do count: in an exercise about them, and where та is "that". */
+export const wrongTwin: Check = (typed, expected, { sentence }) => {
+  if (!areTwins(typed.key, expected.key, EUPHONY) || sentence.length === 1) return undefined;
+  const text = must(expected, isModifier)
+    ? `Here та means ${quote('that')}, not ${quote('and')}, so ${typed.key} cannot replace it.`
+    : `${typed.key} and ${expected.key} mean the same, and Ukrainian picks the one that is easier ` +
+      `to say between the sounds around it. Here that is ${expected.key}.`;
+  return mistake('word-choice', say(text));
+};
+
+/** Pairs that English does not keep apart, each with what does. */
+const CONTRASTS: [string[], string][] = [
+  [
+    ['не', 'ні'],
+    `Ні is the answer ${quote('no')}. Не is ${quote('not')}, and stands before the word that it denies.`,
+  ],
+  [['і', 'а'], 'І adds one thing to another. А sets two things side by side, to compare them.'],
+  [['вдома', 'додому'], 'Вдо́ма says where you are, and додо́му where you are going.'],
+  [['де', 'куди'], 'Де asks where something is, and куди́ where it is going.'],
+  [['там', 'туди'], 'Там says where something is, and туди́ where it is going.'],
+  [
+    ['чи', 'або'],
+    `Чи is the ${quote('or')} of a question that offers a choice. Або́ is for statements.`,
+  ],
+];
+
+const withoutSex = (entry: Entry): string | undefined =>
+  /^(.+) \((?:man|woman|boy|girl)\)$/.exec(entry.lexeme.meanings[0] ?? '')?.[1];
+
+/** Студе́нт for студе́нтка. */
+export const wrongSex: Check = (typed, expected) => {
+  const [own, wanted] = [typed, expected].map(token => token.entries.find(isNoun));
+  const base = wanted && withoutSex(wanted);
+  if (!own || !base || withoutSex(own) !== base || own.gender === wanted.gender) return undefined;
+  const [has, needs] = wanted.gender === 'f' ? ['male', 'female'] : ['female', 'male'];
+  const text = `${own.value} is a ${has} ${base}. For a ${needs} one the word is ${spell(expected)}.`;
+  return mistake('gender', say(text), 'word-choice');
+};
+
+export const wrongPreposition: Check = (typed, expected, context) => {
+  const own = typed.entries.find(isPreposition);
+  const noun = context.sentence.find(({ role }) => role?.by === expected);
+  if (!own || !noun || !must(expected, isPreposition)) return undefined;
+  const words = context.sentence.filter(t => t.start >= expected.start && t.start <= noun.start);
+  const isGoal = isWord(expected, ['до']) && caseOf(noun) === 'gen' && isWord(typed, ['в', 'на']);
+  const isAlike = isWord(typed, ['в', 'на']) && isWord(expected, ['в', 'на']);
+  const text = say(
+    isAlike
+      ? `Some words go with на and others with в or у, and it is best to learn each with its own.`
+      : `You wrote ${withMeaning(own.value, own)}, but this needs ${introduce([expected])}.`,
+    isGoal && 'До is the word for going to a place or up to a time.',
+    isWord(typed, ['до']) && whereOrWhereTo(noun, context),
+    `Here it is ${spellAll(words)}.`,
+  );
+  return mistake('word-choice', text);
+};
+
+/** The -ся of a verb left off, or added. */
+export const wrongReflexive: Check = (typed, expected) => {
+  const bare = (key: string) => key.replace(/(?:ть)?ся$|сь$/, '').replace(/ть$/, '');
+  const isVerb = can(expected, ({ tense }) => tense !== undefined);
+  if (!isVerb || typed.entries.length > 0 || bare(typed.key) !== bare(expected.key))
+    return undefined;
+  const [has, needs] = [typed, expected].map(({ key }) => /с[яь]$/.test(key));
+  if (has === needs) return undefined;
+  const rule = needs ? 'This verb keeps -ся at the end of every form' : 'This verb has no -ся here';
+  return mistake('word-choice', `${rule}: ${spell(expected)}.`);
+};
+
+function describeTyped(typed: Token[], wanted: Entry | undefined): string {
+  const [first] = typed;
+  const isPhrase = first?.phrase?.tokens.length === typed.length;
+  const entries = isPhrase ? first.phrase?.entries : typed.length === 1 ? first?.entries : [];
+  const own = entries?.find(({ lexeme }) => lexeme.pos === wanted?.lexeme.pos) ?? entries?.[0];
+  if (own) return withMeaning(own.value, own);
+  return quote(typed.map(({ text }) => text).join(' '));
+}
+
+/** The plain comparison, for when nothing more is certain. */
+export function otherWord({ typed, expected }: Difference, { answer }: Context): Mistake {
+  const [own, wanted] = [typed[0], expected[0]];
+  if (own && /^\d+$/.test(own.key)) {
+    return mistake('word-choice', `Write the number out in words: ${spellAll(expected)}.`);
+  }
+  if (isWord(wanted, ['немає']) && answer.some(({ key }) => key === 'не')) {
+    const rule = `${quote('There is no')} and ${quote('do not have')} are one word, ${spellAll(expected)}, which takes the place of є.`;
+    return mistake('word-choice', rule);
+  }
+
+  const entry = wanted?.entries[0];
+  const contrast = CONTRASTS.find(([pair]) => isWord(own, pair) && isWord(wanted, pair));
+  if (contrast) return mistake('word-choice', `${contrast[1]} Here it is ${spellAll(expected)}.`);
+  const isSynonym =
+    entry && typed.length === 1 && can(own, it => meaningOf(it) === meaningOf(entry));
+  const isAdverb = entry?.lexeme.pos === 'adverb' && can(own, isModifier);
+  const isAdjective = can(wanted, isModifier) && can(own, ({ lexeme }) => lexeme.pos === 'adverb');
+  const isRelated = own?.key.slice(0, 4) === wanted?.key.slice(0, 4);
+  const text = say(
+    `You wrote ${describeTyped(typed, entry)}, but ${isSynonym ? 'this exercise expects' : 'here you need'} ${introduce(expected)}.`,
+    isRelated && isAdverb && 'It describes no noun here, so it has the ending that never changes.',
+    isRelated && isAdjective && 'It describes a noun here, so its ending must match that noun.',
+  );
+  return mistake('word-choice', text);
+}

@@ -1,0 +1,120 @@
+import { isGuessed } from '../dictionary/analogy';
+import { cutsOf } from '../dictionary/endings';
+import { certain, type Entry, isModifier, isNoun, isVerb } from '../dictionary/entry';
+import { isQuantity } from '../sentence/neighbours';
+import { can, must, type Token } from '../sentence/token';
+import { describeStemChange, findMissedChange, findRegularCut } from '../spelling/stems';
+import { describeChange } from '../wording/change';
+import { whyAgreement } from '../wording/reasons';
+import { isHeadword, quote, say, spell } from '../wording/words';
+import { nearestContrast } from './cells';
+import { type Check, type Context, type Kind, mistake, type Mistake } from './mistake';
+import { whyCase, wrongNominalForm } from './nominals';
+import { whyPerson, whyTense, wrongVerbForm } from './verbs';
+
+/** Two spellings of one cell: бра́тові and бра́ту, його́ and ньо́го. */
+function wrongVariant(own: Entry, wanted: Entry, expected: Token): Mistake {
+  const word = spell(expected);
+  if (own.needsPreposition === wanted.needsPreposition) {
+    const text = `${own.value} is the same word in another shape, but this exercise expects ${word}.`;
+    return mistake('word-choice', say(text));
+  }
+  const rule = 'The forms that start with н- are used after a preposition, and only there.';
+  return mistake('case', `${rule} So it is ${word}.`);
+}
+
+/** Another form of the right word. */
+export const wrongForm: Check = (typed, expected, context) => {
+  const contrast = nearestContrast(typed.entries, expected.entries);
+  if (!contrast) return undefined;
+  const explain = isVerb(contrast.expected) ? wrongVerbForm : wrongNominalForm;
+  return (
+    explain(contrast, typed, expected, context) ??
+    wrongVariant(contrast.typed, contrast.expected, expected)
+  );
+};
+
+/** Це stays the same when it means "this is". */
+export const changedThisIs: Check = (typed, expected) => {
+  if (expected.key !== 'це' || can(expected, isModifier)) return undefined;
+  if (!['цей', 'ця', 'ці'].includes(typed.key)) return undefined;
+  const text = `${typed.key} means ${quote('this')} right before a noun. For ${quote('this is')} or ${quote('it')}, use це, which stays the same whatever it points at.`;
+  return mistake(typed.key === 'ці' ? 'number' : 'gender', say(text), 'word-choice');
+};
+
+/** What the ending that was missed would have shown, and why it is needed. */
+function whyEnding(expected: Token, entry: Entry, context: Context): [Kind, string | undefined] {
+  if (isVerb(entry)) {
+    const isPersonal = entry.tense === 'pres' || entry.tense === 'fut';
+    return isPersonal ? ['person', whyPerson(expected)] : ['tense', whyTense(expected, context)];
+  }
+  const isPlain = certain(expected.entries, 'case') === 'nom' || entry.case === 'nom';
+  if (!isPlain) return ['case', whyCase(expected, context)];
+  if (isModifier(entry))
+    return [entry.number === 'pl' ? 'number' : 'gender', whyAgreement(expected)];
+  return [
+    'number',
+    expected.role?.name === 'count'
+      ? whyCase(expected, context)
+      : 'This sentence needs the plural.',
+  ];
+}
+
+const STEM_CHANGES = 'the part before the ending changes too';
+
+/** A regular ending on a stem that should have changed: Ки́їві, ру́кі, пи́саю. */
+export const unchangedStem: Check = (typed, expected, context) => {
+  const [entry] = expected.entries;
+  if (!entry || isHeadword(entry) || isGuessed(entry)) return undefined;
+  const cut = findRegularCut(typed.key, entry);
+  const cuts = cutsOf(expected.key, entry);
+  if (!cut || cutsOf(typed.key, entry).some(own => cuts.some(({ stem }) => stem === own.stem))) {
+    return undefined;
+  }
+  const isEndingRight = cuts.some(({ ending }) => ending === cut.ending);
+  if (typed.entries.length > 0 && !(isEndingRight && isNoun(entry))) return undefined;
+
+  const [kind, why] = whyEnding(expected, entry, context);
+  const change = isEndingRight && describeStemChange(typed.key, expected.key);
+  const { stressed } = entry.lexeme;
+  const fix = change
+    ? `You have the right ending, but in ${stressed} ${STEM_CHANGES}: ${change}.`
+    : `${stressed} does not just take an ending: the part before it changes too.`;
+  return mistake(kind, say(why, fix, `So it is ${spell(expected)}.`));
+};
+
+/** An ending that other words take, but not this one: цу́кра, гово́руть. */
+export const foreignEnding: Check = (typed, expected, context) => {
+  const [entry] = expected.entries;
+  if (!entry || typed.entries.length > 0 || isGuessed(entry)) return undefined;
+  const { forms, lemma, stressed } = entry.lexeme;
+  if (isNoun(entry) && forms.length === 0) {
+    const stems = [lemma, lemma.slice(0, -1)];
+    const hasEnding = cutsOf(typed.key, entry).some(cut => cut.ending && stems.includes(cut.stem));
+    const text = `${stressed} is one of the few nouns that never change their ending.`;
+    return hasEnding ? mistake('case', say(text)) : undefined;
+  }
+  const isPlain = isHeadword(entry) && (entry.case ?? 'nom') === 'nom';
+  if (isPlain || forms.length === 0 || !findRegularCut(typed.key, entry)) return undefined;
+  const [kind, why] = whyEnding(expected, entry, context);
+  const text = say(
+    `${quote(typed.text)} has an ending that does not fit ${stressed} here.`,
+    why,
+    describeChange(typed.key, expected),
+  );
+  return mistake(kind, text);
+};
+
+/** The same as `unchangedStem`, for a word that the lexicon lacks. */
+export const missedStemChange: Check = (typed, expected, { sentence }) => {
+  if (expected.entries.length > 0) return undefined;
+  const before = sentence[sentence.indexOf(expected) - 1];
+  const isGoverned =
+    must(before, ({ lexeme }) => ['preposition', 'numeral', 'adjective'].includes(lexeme.pos)) ||
+    (before !== undefined && (isQuantity(before) || must(before, isVerb)));
+  const part = findMissedChange(typed.key, expected.key, isGoverned);
+  if (!part) return undefined;
+  const change = describeStemChange(typed.key, expected.key);
+  const text = `In this form ${STEM_CHANGES}${change ? `: ${change}` : ''}. So it is ${spell(expected)}.`;
+  return mistake(part === 'noun' ? 'case' : 'person', text);
+};

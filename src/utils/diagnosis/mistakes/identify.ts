@@ -1,0 +1,73 @@
+import type { Token } from '../sentence/token';
+import { wrongAspect, wrongCompound } from './aspect';
+import { otherWord, wrongPreposition, wrongReflexive, wrongSex, wrongTwin } from './choice';
+import { falseFriend, latinWord, russianByEar, russianEnding, russianSpelling } from './foreign';
+import { changedThisIs, foreignEnding, missedStemChange, unchangedStem, wrongForm } from './forms';
+import { unsureEnding } from './guesses';
+import { type Check, type Context, type Difference, KINDS, type Mistake } from './mistake';
+import { wrongGreeting, wrongPronoun, wrongYou } from './register';
+import { closeLetter, misspelling, softenedAdjective, wrongSign, wrongSpacing } from './spelling';
+import { extraWords, missingWords } from './structure';
+
+type Rule = (difference: Difference, context: Context) => Mistake | undefined;
+
+const wordForWord =
+  (...checks: Check[]): Rule =>
+  ({ typed: [typed, ...moreTyped], expected: [expected, ...more] }, context) => {
+    if (!typed || !expected || moreTyped.length + more.length > 0) return undefined;
+    for (const check of checks) {
+      const found = check(typed, expected, context);
+      if (found) return found;
+    }
+    return undefined;
+  };
+
+/** The first that fits explains a difference, so the surer stand before the less sure. */
+const RULES: Rule[] = [
+  latinWord,
+  wrongSpacing,
+  russianSpelling,
+  wordForWord(wrongTwin, changedThisIs, softenedAdjective, wrongForm),
+  falseFriend,
+  wrongGreeting,
+  wrongCompound,
+  wordForWord(wrongYou, wrongPronoun, wrongSex, wrongPreposition, wrongSign, russianEnding),
+  wordForWord(unchangedStem, missedStemChange, closeLetter),
+  russianByEar,
+  wordForWord(wrongReflexive, wrongAspect, foreignEnding, unsureEnding, misspelling),
+];
+
+function identify(difference: Difference, context: Context): Mistake {
+  const { typed, expected } = difference;
+  if (typed.length === 0) return missingWords(expected, context);
+  for (const rule of RULES) {
+    const found = rule(difference, context);
+    if (found) return found;
+  }
+  return expected.length === 0 ? extraWords(typed, context) : otherWord(difference, context);
+}
+
+const DEPENDENT_ROLES = ['agrees', 'doer', 'preposition', 'count'];
+
+/** It may be wrong only because the word that decides its form is. */
+const followsFromAnother = ({ role }: Token, { missed }: Context): boolean =>
+  role?.by !== undefined && DEPENDENT_ROLES.includes(role.name) && missed.has(role.by);
+
+/** A mistake for each difference, the main one first. */
+export function identifyAll(
+  differences: Difference[],
+  context: Context,
+  ...more: Mistake[]
+): Mistake[] {
+  const rankOf = ({ kinds: [kind] }: Mistake) => KINDS.indexOf(kind);
+  const ranked = differences.map(difference => {
+    const found = identify(difference, context);
+    const [word] = difference.expected;
+    const isForeign = rankOf(found) <= KINDS.indexOf('russian');
+    const isSecondary = word && !isForeign && followsFromAnother(word, context);
+    return { found, rank: rankOf(found) + (isSecondary ? KINDS.length : 0) };
+  });
+  return [...ranked, ...more.map(found => ({ found, rank: rankOf(found) }))]
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ found }) => found);
+}

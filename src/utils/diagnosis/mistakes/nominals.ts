@@ -1,0 +1,95 @@
+import { isGuessed } from '../dictionary/analogy';
+import { certain, type Entry, isModifier } from '../dictionary/entry';
+import { isTime } from '../sentence/times';
+import { can, isWord, type Token } from '../sentence/token';
+import { isAction } from '../sentence/verbs';
+import { wordList } from '../wordList';
+import { describeChange } from '../wording/change';
+import { caseOf, explainCase, nameNominalForm } from '../wording/forms';
+import { reasonFor, whyAgreement } from '../wording/reasons';
+import { say, spell } from '../wording/words';
+import type { Contrast } from './cells';
+import { type Context, mistake, type Mistake } from './mistake';
+
+const GOING = wordList('іти піти ходити їхати поїхати їздити приїхати прийти летіти покласти');
+const STAYING = wordList('жити працювати лежати стояти сидіти спати гуляти вчитися');
+
+/** After в and на, the two cases tell "where" from "where to". */
+export function whereOrWhereTo(expected: Token, { sentence }: Context): string | undefined {
+  if (!isWord(expected.role?.by, ['в', 'на']) || isTime(expected)) return undefined;
+  const verbs = sentence.filter(token => token.clause === expected.clause && isAction(token));
+  const needed = caseOf(expected);
+  if (needed === 'loc' && verbs.every(verb => isWord(verb, STAYING))) {
+    return 'The sentence says where, not where to.';
+  }
+  const isGoal = needed === 'acc' && verbs.some(verb => isWord(verb, GOING));
+  return isGoal && !isWord(expected, DAYS) ? 'The sentence says where to, not where.' : undefined;
+}
+
+const DAYS = wordList("понеділок вівторок середа четвер п'ятниця субота неділя Великдень Різдво");
+
+function whyNumber(expected: Token, { sentence }: Context): string | undefined {
+  if (expected.role?.name === 'count') return reasonFor(expected);
+  const one = sentence.find(token => token.role?.by === expected && isWord(token, ['один']));
+  if (one) return `After ${spell(one)} a noun is singular, even at the end of a bigger number.`;
+  const number = certain(expected.entries, 'number');
+  if (!number) return undefined;
+  return number === 'pl'
+    ? 'This sentence needs the plural, the form for more than one.'
+    : 'This sentence needs the singular, the form for just one.';
+}
+
+/** Why a noun, a pronoun or a word that agrees with one is in its case. */
+export function whyCase(expected: Token, context: Context): string | undefined {
+  const { role } = expected;
+  const needed = caseOf(expected);
+  const head = role?.name === 'agrees' ? role.by : undefined;
+  if (head && needed && needed !== 'nom' && !context.missed.has(head) && head.role) {
+    const cause = head.role.by && `, because of ${spell(head.role.by)}`;
+    return `It goes with ${spell(head)}, which is in ${explainCase(needed)} here${cause ?? ''}, and the two must match.`;
+  }
+  return reasonFor(expected) ?? (needed && `Here it needs ${explainCase(needed)}.`);
+}
+
+function whyNeeded({ typed, features }: Contrast, expected: Token, context: Context): string {
+  const hasOne = context.sentence.some(t => t.role?.by === expected && isWord(t, ['один']));
+  const isCounted = expected.role?.name === 'count' || (hasOne && typed.number === 'pl');
+  if (expected.role?.name === 'phrase') return say(reasonFor(expected));
+  if (isCounted) return say(whyNumber(expected, context));
+
+  const isAgreeing = can(expected, isModifier) || features.includes('gender');
+  const isPlaceOrGoal = typed.case === 'acc' || typed.case === 'loc';
+  const hasCase = features.includes('case');
+  return say(
+    hasCase && isPlaceOrGoal && whereOrWhereTo(expected, context),
+    hasCase && whyCase(expected, context),
+    features.some(feature => feature !== 'case') &&
+      (isAgreeing ? whyAgreement(expected) : whyNumber(expected, context)),
+  );
+}
+
+function nameTyped(own: Entry, typed: Token, withAgreement: boolean): string | undefined {
+  if (isGuessed(own)) return undefined;
+  const same = typed.entries.filter(e => e.lexeme === own.lexeme && e.value === own.value);
+  const form = nameNominalForm(same, withAgreement);
+  return `${own.value} is ${form ?? `another form of ${own.lexeme.stressed}`}.`;
+}
+
+/** The wrong case, number or gender of the right word. */
+export function wrongNominalForm(
+  contrast: Contrast,
+  typed: Token,
+  expected: Token,
+  context: Context,
+): Mistake | undefined {
+  const [main, ...also] = contrast.features.filter(
+    feature => feature === 'case' || feature === 'number' || feature === 'gender',
+  );
+  if (!main) return undefined;
+  const text = say(
+    nameTyped(contrast.typed, typed, main !== 'case' || also.length > 0),
+    whyNeeded(contrast, expected, context),
+    describeChange(typed.key, expected),
+  );
+  return mistake(main, text, ...also);
+}

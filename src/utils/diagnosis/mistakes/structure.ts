@@ -1,0 +1,128 @@
+import { isModifier, isPreposition } from '../dictionary/entry';
+import { can, isWord, must, type Token } from '../sentence/token';
+import { isAction, isFutureHelper } from '../sentence/verbs';
+import { reasonFor } from '../wording/reasons';
+import { introduce, quote, say, spell, spellAll, spellTyped } from '../wording/words';
+import { type Context, mistake, type Mistake } from './mistake';
+
+const governedBy = (token: Token, { sentence }: Context): Token | undefined =>
+  sentence.find(({ role }) => role?.by === token);
+
+const through = (from: Token, to: Token, { sentence }: Context): string =>
+  spellAll(sentence.filter(({ start }) => start >= from.start && start <= to.start));
+
+function whyNeeded(word: Token, context: Context): string | undefined {
+  const { sentence } = context;
+  const noun = must(word, isPreposition) ? governedBy(word, context) : undefined;
+  if (word.phrase) return reasonFor({ ...word, role: { name: 'phrase' } });
+  if (noun?.role?.name === 'owner') return reasonFor(noun);
+  if (noun) return `The ending alone is not enough here: it is ${through(word, noun, context)}.`;
+  if (word.key === 'не') {
+    const other = sentence.find(token => isWord(token, ['ніколи', 'нічого']));
+    return other
+      ? `Ukrainian keeps не before the verb even with ${spell(other)}.`
+      : 'Without it the sentence says the opposite.';
+  }
+  if (word.key === 'є' || !isWord(word, ['бути'])) return undefined;
+  if (isFutureHelper(word)) return 'It is what puts the sentence in the future.';
+  return can(word, ({ tense }) => tense === 'past')
+    ? `Ukrainian leaves out ${quote('is')}, but not ${quote('was')}.`
+    : undefined;
+}
+
+export function missingWords(words: Token[], context: Context): Mistake {
+  const [first] = words;
+  const isWholePhrase = first?.phrase?.tokens.length === words.length;
+  const why = first && words.length === 1 && !isWholePhrase && whyNeeded(first, context);
+  const what = words.length === 1 ? 'word' : 'words';
+  const text = say(
+    `The ${what} ${introduce(words)} ${words.length === 1 ? 'is' : 'are'} missing.`,
+    why,
+  );
+  return mistake('missing-word', text);
+}
+
+function whyUnwanted(word: Token, context: Context): string | undefined {
+  const { answer, sentence } = context;
+  const next = answer[answer.indexOf(word) + 1];
+  const person = sentence.find(({ role }) => role?.name === 'age');
+  if (person && (word.key === 'є' || isWord(word, ['мати']))) {
+    return `Ukrainian gives an age with no verb at all.`;
+  }
+  if (word.key === 'є' && !sentence.some(({ role }) => role?.name === 'owner')) {
+    return sentence.some(isAction)
+      ? `One verb is enough: Ukrainian has no ${quote('am')} or ${quote('is')} to go with it.`
+      : `In the present, Ukrainian usually leaves out ${quote('am')}, ${quote('is')} and ${quote('are')}.`;
+  }
+  if (word.key === 'не' && !sentence.some(({ key }) => /^н[еі]/.test(key))) {
+    return 'With it the sentence says the opposite.';
+  }
+  const noun = must(word, isPreposition) && sentence.find(({ key }) => key === next?.key);
+  const isBare = noun && ['object', 'means', 'time', 'liker'].includes(noun.role?.name ?? '');
+  return isBare ? `${spell(noun)} needs no preposition before it here.` : undefined;
+}
+
+export function extraWords(words: Token[], context: Context): Mistake {
+  const [first] = words;
+  if (words.every(({ key }) => !/[\p{L}\p{N}]/u.test(key))) {
+    return mistake('extra-word', 'Leave out emoji and other symbols: only words count.');
+  }
+  const isRepeated =
+    words.length === 1 && context.answer.some(t => t !== first && t.key === first?.key);
+  const isKnown = words.every(({ entries }) => entries.length > 0);
+  const written = isKnown
+    ? words.map(spellTyped).join(' ')
+    : quote(words.map(({ text }) => text).join(' '));
+  const text = say(
+    isRepeated ? `You have ${written} once too often.` : `Leave out ${written}.`,
+    first &&
+      words.length === 1 &&
+      !isRepeated &&
+      (whyUnwanted(first, context) ?? 'This sentence does not need it.'),
+  );
+  return mistake('extra-word', text);
+}
+
+/** The word that should follow one that is tied to it, and the rule that ties them. */
+function ruleOfOrder(word: Token, next: Token): string | undefined {
+  if (word.key === 'не') return 'Не stands right before the word that it denies';
+  if (word.phrase && word.phrase === next.phrase) return 'A set phrase keeps its order';
+  if (must(word, isPreposition)) return `${spell(word)} stands before the words that it belongs to`;
+  if (word.key === 'дуже') return 'Ду́же stands before the word that it strengthens';
+  if (next.role?.name === 'count' && next.role.by === word)
+    return 'A number stands before what it counts';
+  if (word.role?.by === next && must(word, isModifier))
+    return 'A word that describes a noun usually stands before it';
+  return undefined;
+}
+
+/** `places` gives where in the answer each word of the right sentence stands. */
+export function wrongOrder(places: ReadonlyMap<Token, number>, { sentence }: Context): Mistake {
+  const rules = sentence.flatMap((word, index) => {
+    const next = sentence[index + 1];
+    const [here, there] = [places.get(word), next && places.get(next)];
+    const isParted = next && here !== undefined && there !== undefined && there !== here + 1;
+    const rule = isParted && next.clause === word.clause && ruleOfOrder(word, next);
+    return rule ? `${rule}: ${spellAll([word, next])}.` : [];
+  });
+  const [first] = sentence;
+  const isQuestion = isWord(first, [
+    'де',
+    'що',
+    'хто',
+    'як',
+    'коли',
+    'чому',
+    'куди',
+    'звідки',
+    'скільки',
+    'чи',
+  ]);
+  const opener =
+    first && isQuestion && places.get(first) !== 0 && `${spell(first)} usually opens its sentence.`;
+  const fallback = `Ukrainian lets words move, but that shifts the emphasis, and this exercise expects ${spellAll(sentence)}.`;
+  return mistake(
+    'word-order',
+    say('The order of the words is different.', rules[0] ?? (opener || fallback)),
+  );
+}

@@ -1,0 +1,97 @@
+import { isGuessed } from '../dictionary/analogy';
+import { certain, type Tense } from '../dictionary/entry';
+import { isWord, type Token } from '../sentence/token';
+import { isFutureHelper } from '../sentence/verbs';
+import { describeChange } from '../wording/change';
+import { agreementOf, sharedFeatures, subjectOf, TENSE_NAMES } from '../wording/forms';
+import { reasonFor, whyAgreement } from '../wording/reasons';
+import { introduce, quote, say, spell } from '../wording/words';
+import type { Contrast } from './cells';
+import { type Context, type Kind, mistake, type Mistake } from './mistake';
+import { explainRegister } from './register';
+
+const TIME_WORDS: Partial<Record<Tense, string[]>> = {
+  past: ['вчора', 'недавно', 'минулий'],
+  fut: ['завтра', 'скоро', 'наступний'],
+  pres: ['зараз', 'тепер'],
+};
+
+const NEEDS: Record<Tense, string> = {
+  inf: 'Here the verb stays in its dictionary form.',
+  pres: 'This sentence is in the present.',
+  past: 'This sentence is about the past.',
+  fut: 'This sentence is about the future.',
+  imp: 'This sentence asks or tells someone to do something, which takes the command form.',
+};
+
+export function whyTense(expected: Token, { sentence }: Context): string | undefined {
+  const tense = certain(expected.entries, 'tense');
+  if (!tense) return undefined;
+  if (expected.role?.name === 'phrase' || tense === 'inf')
+    return reasonFor(expected) ?? NEEDS[tense];
+  const clause = sentence.filter(token => token.clause === expected.clause);
+  const wish = clause.find(token => isWord(token, tense === 'past' ? ['б', 'щоб'] : ['хай']));
+  if (wish) return `With ${introduce([wish])} the verb takes its ${TENSE_NAMES[tense]} form.`;
+  const time = clause.find(token => isWord(token, TIME_WORDS[tense] ?? []));
+  return time ? `${introduce([time])} puts this in the ${TENSE_NAMES[tense]}.` : NEEDS[tense];
+}
+
+export function whyPerson(expected: Token): string | undefined {
+  if (expected.role) return reasonFor(expected);
+  if (certain(expected.entries, 'tense') === 'past') return whyAgreement(expected);
+  const subject = subjectOf(sharedFeatures(expected.entries));
+  return subject && `Here the verb needs its ${subject} form.`;
+}
+
+function nameTyped({ typed, features }: Contrast): string | undefined {
+  const { value, tense, lexeme } = typed;
+  if (isGuessed(typed) || !tense) return undefined;
+  if (tense === 'inf') {
+    const meaning = lexeme.meanings[0];
+    return `${value} is the dictionary form${meaning ? `, ${quote(meaning)}` : ''}.`;
+  }
+  if (features.includes('tense')) {
+    return `${value} is ${tense === 'imp' ? 'a command' : `in the ${TENSE_NAMES[tense]}`}.`;
+  }
+  return `${value} is the ${tense === 'past' ? agreementOf([typed]) : subjectOf(typed)} form.`;
+}
+
+/** A verb left in its dictionary form has not been given a person; its tense was never chosen. */
+function kindsOf({ typed, expected, features }: Contrast, token: Token): Kind[] {
+  const isUnconjugated = typed.tense === 'inf' && expected.tense === 'pres';
+  const isOverdone = expected.tense === 'inf' && typed.tense === 'pres';
+  if (isUnconjugated || (isOverdone && !isFutureHelper(token.role?.by))) return ['person', 'tense'];
+  const kinds = features.filter(feature => feature !== 'case' && feature !== 'animacy');
+  const isByPronoun = isWord(token.role?.by, ['я', 'ти', 'ми', 'ви']) && expected.tense !== 'past';
+  return kinds[0] === 'number' && isByPronoun ? ['person', 'number'] : kinds;
+}
+
+/** The wrong tense, person, number or gender of the right verb. */
+export function wrongVerbForm(
+  contrast: Contrast,
+  typed: Token,
+  expected: Token,
+  context: Context,
+): Mistake | undefined {
+  const [main, ...also] = kindsOf(contrast, expected);
+  if (!main) return undefined;
+  const subject = expected.role?.name === 'doer' ? expected.role.by : undefined;
+  const isAboutYou = contrast.typed.person === '2' && contrast.features.join() === 'number';
+  if (isAboutYou && !subject) {
+    return explainRegister(
+      contrast.typed.value,
+      spell(expected),
+      contrast.expected.number === 'pl',
+    );
+  }
+
+  const needsTense = main === 'tense' || contrast.expected.tense === 'inf';
+  const isAlsoPerson = main === 'tense' && also.length > 0;
+  const text = say(
+    nameTyped(contrast),
+    needsTense && whyTense(expected, context),
+    (!needsTense || isAlsoPerson) && whyPerson(expected),
+    describeChange(typed.key, expected),
+  );
+  return mistake(main, text, ...also);
+}

@@ -1,0 +1,100 @@
+import type { Case } from '../../course/word';
+import {
+  agreesWith,
+  type Entry,
+  isCardinal,
+  isModifier,
+  isNominal,
+  isNoun,
+} from '../dictionary/entry';
+import { can, isWord, must, narrow, type Role, type Token } from './token';
+
+/** A noun or pronoun with the words that describe it, or such words with no noun. */
+export interface Group {
+  head: Token;
+  modifiers: Token[];
+  /** The word just before it in its clause. */
+  before: Token | undefined;
+}
+
+const NOT_A_NOUN = /(?:ти|ться|тися)$/;
+
+/** It has no noun. Все and всі need none. */
+export const isBare = ({ head }: Group): boolean =>
+  must(head, isModifier) && !isWord(head, ['весь']);
+
+export const canBe = ({ head }: Group, name: Case): boolean =>
+  can(head, entry => entry.case === name || (isNoun(entry) && !entry.case));
+
+const fits = (modifier: Token, noun: Token): boolean =>
+  can(modifier, own => can(noun, it => agreesWith(own, it)));
+
+function harmonize({ head, modifiers }: Group): void {
+  for (const modifier of modifiers) narrow(head, it => can(modifier, own => agreesWith(own, it)));
+  for (const modifier of modifiers) narrow(modifier, own => can(head, it => agreesWith(own, it)));
+}
+
+/** Gives a group its role, if it can be what that role needs. */
+export function assign(group: Group, role: Role, test: (entry: Entry) => boolean): boolean {
+  if (!narrow(group.head, test)) return false;
+  group.head.role = role;
+  harmonize(group);
+  return true;
+}
+
+/** Tries the cases in turn. A noun that never changes is in any of them. */
+export const assignCase = (group: Group, role: Role, cases: readonly Case[]): boolean =>
+  cases.some(name => assign(group, role, entry => (entry.case ?? name) === name));
+
+/** The places of the modifiers that run on from `start`, stepping over ду́же and і. */
+function runOfModifiers(clause: Token[], start: number): number[] {
+  const run = [start];
+  for (let at = start + 1; clause[at]?.isJoined; at += 1) {
+    const [first, token] = [clause[start], clause[at]];
+    if (first && token && must(token, isModifier) && fits(first, token)) run.push(at);
+    else if (!isWord(token, ['дуже', 'і'])) break;
+  }
+  return run;
+}
+
+function readGroup(clause: Token[], start: number): Token[] {
+  const tokens = (places: number[]) => places.flatMap(at => clause[at] ?? []);
+  if (!must(clause[start], isModifier)) return tokens([start]);
+  const run = runOfModifiers(clause, start);
+  const modifiers = tokens(run);
+  const next = clause[(run.at(-1) ?? start) + 1];
+  if (!next?.isJoined) return tokens([start]);
+  const isHead =
+    next.entries.length === 0
+      ? !NOT_A_NOUN.test(next.key)
+      : must(next, isNounLike) && modifiers.every(modifier => fits(modifier, next));
+  return isHead ? [...modifiers, next] : tokens([start]);
+}
+
+const isNounLike = (entry: Entry): boolean =>
+  isNoun(entry) || (isCardinal(entry) && entry.lexeme.gender !== undefined);
+
+/** Cuts a clause into noun groups, and narrows the words of each to the forms that agree. */
+export function findGroups(clause: Token[]): Group[] {
+  const groups: Group[] = [];
+  for (let start = 0; start < clause.length; start += 1) {
+    const token = clause[start];
+    if (token?.role || !must(token, entry => isNominal(entry) || isModifier(entry))) continue;
+    // Скі́льки is no subject, and що after a comma may be just "that".
+    if (isWord(token, ['скільки']) || (token?.key === 'що' && start === 0 && token.start > 0))
+      continue;
+    const modifiers = readGroup(clause, start);
+    const head = modifiers.pop();
+    if (!head) continue;
+
+    const skipsVery = isWord(clause[start - 1], ['дуже']);
+    const group = { head, modifiers, before: clause[start - (skipsVery ? 2 : 1)] };
+    start = clause.indexOf(head);
+    // Of two words that the lexicon lacks, either may be the noun.
+    const isInDoubt = head.entries.length === 0 && clause[start + 1]?.entries.length === 0;
+    for (const each of modifiers) each.role = { name: 'agrees', by: isInDoubt ? undefined : head };
+    harmonize(group);
+    groups.push(group);
+  }
+  return groups;
+}

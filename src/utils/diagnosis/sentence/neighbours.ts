@@ -1,0 +1,89 @@
+import type { Case } from '../../course/word';
+import { type Entry, isCardinal, isNoun, isPreposition, isVerb } from '../dictionary/entry';
+import { wordList } from '../wordList';
+import { assign, assignCase, canBe, type Group, isBare } from './groups';
+import { can, isWord, must, narrow, type Token } from './token';
+
+export const FEW = ['два', 'три', 'чотири'];
+
+const MEASURES = wordList(`склянка чашка пляшка шматок кілограм грам літр пакет тарілка ложка
+  захід центр номер столиця`);
+const TITLES = ['пан', 'пані'];
+
+export const casesAfter = (token: Token | undefined): Case[] =>
+  token?.entries.flatMap(({ lexeme }) => lexeme.governs ?? []) ?? [];
+
+const isPerson = ({ head }: Group): boolean => !can(head, entry => entry.animacy === 'inan');
+
+function afterPreposition(group: Group, by: Token): boolean {
+  narrow(group.head, entry => entry.needsPreposition);
+  const isAt = isWord(by, ['в']);
+  if (isAt && isPerson(group) && !isBare(group) && !must(group.head, isCardinal)) {
+    const isOwner = !isWord(group.head, ['це', 'що', 'родина']);
+    if (isOwner && assignCase(group, { name: 'owner', by }, ['gen'])) return true;
+  }
+  const cases = casesAfter(by).filter(name => !isAt || name !== 'gen');
+  const role = { name: 'preposition', by } as const;
+  // A form that could be a place or a goal is nearly always the place: на пло́щі, в ліка́рні.
+  if (cases.includes('loc') && !isPerson(group)) return assignCase(group, role, cases);
+  if (isPerson(group) && cases.includes('acc') && cases.includes('loc')) {
+    return assignCase(group, role, ['acc', 'loc']);
+  }
+  return assign(group, role, entry => !entry.case || cases.includes(entry.case));
+}
+
+function afterNumber(group: Group, by: Token): boolean {
+  const role = { name: 'count', by } as const;
+  const isPlain = can(by, entry => (entry.case ?? 'nom') === 'nom' || entry.case === 'acc');
+  if (!isPlain || !must(group.head, entry => isNoun(entry) || !!entry.lexeme.gender)) return false;
+  if (isWord(by, ['пів'])) return assignCase(group, { name: 'quantity', by }, ['gen']);
+
+  const name = isWord(by, FEW) ? 'nom' : 'gen';
+  const isCounted = (entry: Entry) => !entry.case || (entry.number === 'pl' && entry.case === name);
+  return assign(group, role, isCounted);
+}
+
+function afterNoun(group: Group, previous: Group): boolean {
+  const by = previous.head;
+  if (!must(group.head, isNoun) || !must(by, isNoun) || !group.head.entries[0]?.case) return false;
+  const isOnlyGenitive = must(group.head, entry => entry.case === 'gen');
+  const isMeasured = isWord(by, MEASURES) && by.role?.name !== 'preposition';
+  const mayBeObject = can(by, entry => entry.animacy === 'anim' && entry.case === 'dat');
+  if (!isMeasured && (!isOnlyGenitive || mayBeObject)) return false;
+  return assignCase(group, { name: 'of', by }, ['gen']);
+}
+
+export const isQuantity = (token: Token): boolean =>
+  casesAfter(token).includes('gen') && !can(token, entry => isVerb(entry) || isPreposition(entry));
+
+/** A second noun takes the role of the first: чай і ка́ву, па́ні Іри́ни. */
+export function followOn(group: Group, previous: Group | undefined, clause: Token[]): boolean {
+  const { role, entries } = previous?.head ?? {};
+  if (!previous || !role || role.name === 'agrees' || group.head.role) return false;
+  const isLinked =
+    isWord(group.before, ['і', 'чи', 'або']) &&
+    clause[clause.indexOf(previous.head) + 1] === group.before;
+  const isTitled = group.before === previous.head && isWord(previous.head, TITLES);
+  if (!isLinked && !isTitled) return false;
+  const cases = entries?.flatMap(entry => entry.case ?? []) ?? [];
+  return assignCase(group, role, cases.length > 0 ? cases : casesAfter(role.by));
+}
+
+/** Settles the groups whose form is decided by the word just before them. */
+export function readNeighbours(groups: Group[], clause: Token[]): void {
+  groups.forEach((group, index) => {
+    const { before } = group;
+    const previous = groups[index - 1];
+    const first = group.modifiers[0] ?? group.head;
+    if (!before || !first.isJoined || group.head.role || followOn(group, previous, clause)) return;
+
+    if (must(before, isPreposition)) afterPreposition(group, before);
+    else if (must(before, isCardinal)) afterNumber(group, before);
+    else if (isQuantity(before) && canBe(group, 'gen') && !isBare(group)) {
+      const name = isWord(before, ['немає']) ? 'absence' : 'quantity';
+      if (must(group.head, isNoun) || name === 'absence') {
+        assignCase(group, { name, by: before }, ['gen']);
+      }
+    } else if (previous?.head === before) afterNoun(group, previous);
+  });
+}

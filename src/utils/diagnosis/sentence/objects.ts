@@ -1,0 +1,50 @@
+import type { Case } from '../../course/word';
+import { isCardinal, isNoun, isPersonal } from '../dictionary/entry';
+import { wordList } from '../wordList';
+import { assign, assignCase, canBe, type Group } from './groups';
+import { casesAfter } from './neighbours';
+import { can, isWord, must, type Token } from './token';
+import { isVerbToken, nearest } from './verbs';
+
+const MEANS = wordList(`автобус трамвай поїзд літак машина велосипед корабель транспорт картка
+  готівка сходи`);
+
+export const readMeans = (group: Group): boolean =>
+  isWord(group.head, MEANS) && assign(group, { name: 'means' }, entry => entry.case === 'ins');
+
+/** After не an object may be accusative or genitive, and some spellings could be either. */
+function readNegated(group: Group, by: Token): boolean {
+  if (!canBe(group, 'acc')) return assignCase(group, { name: 'negated', by }, ['gen']);
+  const isIn = (name: Case, number: string) =>
+    can(group.head, entry => entry.case === name && entry.number === number);
+  return isIn('gen', 'sg') && isIn('acc', 'pl') && !isIn('acc', 'sg');
+}
+
+/** Gives a group to the nearest verb that takes its case. */
+export function readObject(group: Group, clause: Token[]): boolean {
+  const verbs = clause.filter(token => isVerbToken(token) && casesAfter(token).length > 0);
+  const by = nearest(verbs, group.head);
+  if (!by || must(group.head, isCardinal)) return false;
+  if (isWord(by, ['подобатися'])) return assignCase(group, { name: 'liker', by }, ['dat']);
+
+  const isTaken = (name: Case) =>
+    clause.some(
+      token =>
+        token.role?.name === 'object' &&
+        token.role.by === by &&
+        must(token, it => it.case === name),
+    );
+  const cases = casesAfter(by).filter(name => !isTaken(name));
+  const role = { name: 'object', by } as const;
+  const isPerson = must(group.head, it => isPersonal(it) || (isNoun(it) && it.animacy === 'anim'));
+  const isNegated = clause.some(({ key }) => key === 'не') && cases.includes('acc');
+  return (
+    (isPerson && cases.includes('dat') && assignCase(group, role, ['dat'])) ||
+    (isNegated && readNegated(group, by)) ||
+    assignCase(
+      group,
+      role,
+      cases.filter(name => isPerson || name !== 'dat' || cases.length === 1),
+    )
+  );
+}

@@ -1,0 +1,30 @@
+import { type Dictionary, keyOf } from '../dictionary/Dictionary';
+import type { Token } from './token';
+
+/** Marks the headwords of several words. Those of their words that never change need no more reading. */
+export function markPhrases(tokens: Token[], dictionary: Dictionary): void {
+  tokens.forEach((first, start) => {
+    if (first.phrase) return;
+    const found = dictionary
+      .phrasesFrom(first.key)
+      .filter(({ keys }) =>
+        keys.every((key, offset) => {
+          const token = tokens[start + offset];
+          return token?.key === key && token.clause === first.clause;
+        }),
+      )
+      .sort((a, b) => b.keys.length - a.keys.length);
+    const length = found[0]?.keys.length ?? 0;
+    const phrase = {
+      tokens: tokens.slice(start, start + length),
+      entries: found.filter(({ keys }) => keys.length === length).map(({ entry }) => entry),
+    };
+    phrase.tokens.forEach((token, offset) => {
+      token.phrase = phrase;
+      const isFixed = phrase.entries[0]?.lexeme.forms.every(
+        ({ value, tags }) => tags.includes('fut') || keyOf(value).split(' ')[offset] === token.key,
+      );
+      if (isFixed) token.role = { name: 'phrase' };
+    });
+  });
+}

@@ -1,0 +1,42 @@
+import { type Entry, isCardinal, isNoun, isPersonal } from '../dictionary/entry';
+import { assign, type Group, isBare } from './groups';
+import { casesAfter } from './neighbours';
+import { can, isWord, must, narrow, type Token } from './token';
+import { canDo, nearest } from './verbs';
+
+const isNominative = (entry: Entry): boolean => entry.case === 'nom';
+
+/** A word that can only be nominative wins. One that could be the object must stand before the verb. */
+function findSubject(verb: Token, fitting: Group[]): Group | undefined {
+  const sure = fitting.filter(({ head }) => must(head, isNominative));
+  const mayTakeObject = casesAfter(verb).includes('acc') && !isWord(verb, ['коштувати']);
+  const likely = fitting.filter(
+    ({ head }) => !mayTakeObject || (head.start < verb.start && head.key !== 'що'),
+  );
+  const rivals = sure.length > 0 ? sure : likely;
+  const named = rivals.filter(({ head }) => can(head, it => isNoun(it) || isPersonal(it)));
+  const heads = (named.length > 0 ? named : rivals).map(({ head }) => head);
+  return rivals.find(({ head }) => head === nearest(heads, verb));
+}
+
+export function readSubject(verb: Token, groups: Group[]): void {
+  const agrees = (subject: Entry) => can(verb, entry => canDo(subject, entry));
+  const isOrder = must(verb, entry => entry.tense === 'imp');
+  const fitting = groups.filter(
+    ({ head }) =>
+      (head.role?.name ?? 'subject') === 'subject' &&
+      can(head, agrees) &&
+      !must(head, isCardinal) &&
+      (!isOrder || can(head, isPersonal)),
+  );
+  const subject = findSubject(
+    verb,
+    fitting.filter(group => !isBare(group)),
+  );
+  if (!subject) return;
+
+  const name = isWord(verb, ['подобатися']) ? 'liked' : 'subject';
+  assign(subject, subject.head.role ?? { name, by: verb }, agrees);
+  narrow(verb, entry => can(subject.head, it => canDo(it, entry)));
+  verb.role = { name: 'doer', by: subject.head };
+}

@@ -1,0 +1,96 @@
+import { type Case, CASE_NAMES, GENDER_NAMES } from '../../course/word';
+import { isGuessed } from '../dictionary/analogy';
+import { certain, type Entry, type Features, isModifier, type Tense } from '../dictionary/entry';
+import { casesAfter } from '../sentence/neighbours';
+import { can, type Token } from '../sentence/token';
+import { listOf, quote } from './words';
+
+export const TENSE_NAMES: Record<Tense, string> = {
+  inf: 'dictionary form',
+  pres: 'present',
+  past: 'past',
+  fut: 'future',
+  imp: 'command form',
+};
+
+const CASE_USES: Record<Exclude<Case, 'nom'>, string> = {
+  gen: `the ${quote('of')} form`,
+  dat: `the ${quote('to someone')} form`,
+  acc: 'the object form',
+  ins: `the ${quote('with')} or ${quote('by')} form`,
+  loc: 'the place form',
+  voc: 'the calling form',
+};
+
+/** "the genitive (the “of” form)". */
+export const explainCase = (name: Case): string =>
+  name === 'nom' ? 'its plain form' : `the ${CASE_NAMES[name]} (${CASE_USES[name]})`;
+
+/** A guessed table proves nothing, so the case of a word that we lack must follow from its role. */
+export function caseOf(token: Token): Case | undefined {
+  const name = certain(token.entries, 'case');
+  if (!can(token, isGuessed)) return name;
+  const { role } = token;
+  if (role?.name === 'agrees') return role.by && caseOf(role.by);
+  const isOpen = role?.name === 'preposition' && casesAfter(role.by).length > 1;
+  return role && !isOpen ? name : undefined;
+}
+
+const SUBJECTS = { sg: ['я', 'ти', 'він/вона́'], pl: ['ми', 'ви', 'вони́'] };
+
+/** The pronoun that a verb's form goes with. */
+export const subjectOf = ({ person, number }: Features): string | undefined =>
+  person && number && SUBJECTS[number][Number(person) - 1];
+
+/** "feminine" or "plural". */
+export function agreementOf(entries: Entry[]): string | undefined {
+  if (certain(entries, 'number') === 'pl') return 'plural';
+  const genders = [...new Set(entries.map(({ gender, number }) => number !== 'pl' && gender))];
+  const names = genders.flatMap(gender => (gender ? GENDER_NAMES[gender] : []));
+  return names.length === genders.length && names.length < 3 ? listOf(names, 'or') : undefined;
+}
+
+export const sharedFeatures = (entries: Entry[]): Features => ({
+  person: certain(entries, 'person'),
+  number: certain(entries, 'number'),
+  tense: certain(entries, 'tense'),
+});
+
+/** "past, feminine" or "present, the я form". */
+export function nameVerbForm(entries: Entry[]): string | undefined {
+  const features = sharedFeatures(entries);
+  const subject = subjectOf(features);
+  const who = features.tense === 'past' ? agreementOf(entries) : subject && `the ${subject} form`;
+  return (
+    [features.tense && TENSE_NAMES[features.tense], who].filter(Boolean).join(', ') || undefined
+  );
+}
+
+/** What the learner's word is, as far as that is certain: "the dictionary form", "the plural". */
+export function nameNominalForm(entries: Entry[], withAgreement: boolean): string | undefined {
+  const [first] = entries;
+  if (!first) return undefined;
+  const plain = entries.filter(entry => entry.case === 'nom');
+  if (plain.length > 0) {
+    const agreement = agreementOf(plain);
+    if (isModifier(first) && withAgreement) return agreement && `the ${agreement} form`;
+    if (first.value === first.lexeme.stressed) return 'the dictionary form';
+    if (isModifier(first)) return agreement && `the plain ${agreement} form`;
+    const isAlsoSingular = entries.some(entry => entry.number === 'sg');
+    return isAlsoSingular ? `the plural, or else the singular ${quote('of')} form` : 'the plural';
+  }
+
+  const called = entries.filter(entry => entry.case !== 'voc');
+  const usual = called.length > 0 ? called : entries;
+  const cases = [...new Set(usual.flatMap(entry => entry.case ?? []))];
+  const isPlural = certain(usual, 'number') === 'pl' && first.lexeme.pos !== 'pronoun';
+  const agreement = isModifier(first) && withAgreement ? agreementOf(usual) : isPlural && 'plural';
+  const [only] = cases;
+  if (cases.length === 1 && only && !agreement) return explainCase(only);
+  if (cases.length > 2 || !only) return agreement ? `a ${agreement} form` : undefined;
+  const names = listOf(
+    cases.map(name => CASE_NAMES[name]),
+    'or',
+  );
+  return agreement ? `a ${agreement} form, in the ${names}` : `the ${names} form`;
+}

@@ -1,0 +1,149 @@
+import { isGuessed } from '../dictionary/analogy';
+import { certain, isPersonal } from '../dictionary/entry';
+import { FEW } from '../sentence/neighbours';
+import { can, isWord, type RoleName, type Token } from '../sentence/token';
+import { isFutureHelper } from '../sentence/verbs';
+import { agreementOf, caseOf, explainCase, sharedFeatures, subjectOf } from './forms';
+import { introduce, quote, spell } from './words';
+
+interface Facts {
+  token: Token;
+  by: Token | undefined;
+  /** The word that decides the form, ready to quote. */
+  cause: string;
+  /** The case that is needed, in words. */
+  form: string;
+}
+
+const OF_FORM = explainCase('gen');
+
+function phrase({ token }: Facts): string {
+  const words = token.phrase?.tokens ?? [];
+  return words[1]?.key === 'звати'
+    ? `Мене́ зва́ти is literally ${quote('to call me')}, so it has ${quote('me')}, not ${quote('I')}.`
+    : `${introduce(words)} is a set phrase, to be learned whole.`;
+}
+
+function count({ by, cause }: Facts): string {
+  if (isWord(by, FEW))
+    return `After two, three and four (here ${cause}) a noun is in the plain plural.`;
+  const rule = isWord(by, ['нуль']) ? '' : ', as after most numbers from five up,';
+  return `After ${cause}${rule} a noun takes the genitive plural, as if ${quote('so many of them')}.`;
+}
+
+function object({ token, by, cause, form }: Facts): string {
+  const verb = by ? introduce([by]) : cause;
+  if (isWord(by, ['звати'])) {
+    return `Зва́ти means ${quote('to call')}, and the person who is called takes ${form}.`;
+  }
+  if (caseOf(token) === 'dat')
+    return `With ${verb}, the person on the receiving end takes ${form}.`;
+  if (caseOf(token) !== 'acc') return `Here ${verb} is followed by ${form}.`;
+  const isAnimate = can(token, entry => isPersonal(entry) || entry.animacy === 'anim');
+  const what = isAnimate && !can(token, isGuessed) ? 'one' : 'thing';
+  const isSame = can(token, ({ value, lexeme }) => value === lexeme.stressed);
+  return (
+    `Here it is the object of ${verb}: the ${what} that the action is aimed at. ` +
+    `An object takes the accusative${isSame ? ', which for this word is the dictionary form' : ''}.`
+  );
+}
+
+/** Why a word that agrees is masculine, feminine, neuter or plural. */
+export function whyAgreement(token: Token): string | undefined {
+  const by = token.role?.by;
+  const needed = agreementOf(token.entries);
+  const isVerb = can(token, entry => entry.tense !== undefined);
+  const what = isVerb ? 'a verb in the past' : 'a word that goes with it';
+  if (!by) return needed && `Here it needs the ${needed} form.`;
+  if (isWord(by, ['ви'])) return 'Ви always takes the plural, even when it means one person.';
+
+  const isCounted = by.role?.name === 'count' && by.role.by === token;
+  const nouns = isCounted ? by.entries.map(entry => ({ ...entry, number: undefined })) : by.entries;
+  const own = can(by, isGuessed) ? undefined : agreementOf(nouns);
+  if (own) {
+    const letter = /[ао]$/.exec(by.entries[0]?.lexeme.lemma ?? '')?.[0];
+    const despite = own === 'masculine' && letter && by.key.endsWith(letter);
+    return `${spell(by)} is ${own}${despite ? `, despite its -${letter}` : ''}, and ${what} must match.`;
+  }
+  if (!needed) return `It must match ${spell(by)}.`;
+  const person = { masculine: 'a man', feminine: 'a woman' }[needed];
+  return person && can(by, isPersonal)
+    ? `Here ${spell(by)} is ${person}, and ${what} shows it.`
+    : `It goes with ${spell(by)}, and so needs the ${needed} form.`;
+}
+
+function agrees({ token, by, cause, form }: Facts): string {
+  const noun = by ? cause : 'its noun';
+  return caseOf(token)
+    ? `It goes with ${noun}, and like that word it takes ${form} here.`
+    : `It goes with ${noun}, and its ending must match.`;
+}
+
+function doer({ token, by, cause }: Facts): string | undefined {
+  if (certain(token.entries, 'tense') === 'past') return whyAgreement(token);
+  const subject = subjectOf(sharedFeatures(token.entries));
+  if (!subject) return `The verb must match ${cause}.`;
+  if (by?.role?.name === 'liked') {
+    return `This verb means ${quote('to please')}, so it goes with what is liked, ${cause}, and takes the ${subject} form.`;
+  }
+  return subject === cause
+    ? `A verb's ending shows who acts, and here that is ${cause}.`
+    : `The verb goes with ${cause}, which calls for the ${subject} form.`;
+}
+
+const REASONS: Record<RoleName, (facts: Facts) => string | undefined> = {
+  phrase,
+  count,
+  object,
+  agrees,
+  doer,
+  preposition: ({ token, cause, form }) =>
+    caseOf(token)
+      ? `Here it follows ${cause}, which calls for ${form}.`
+      : `Here it follows ${cause}, which decides its ending.`,
+  owner: ({ cause }) =>
+    `Ukrainian says that someone has a thing by saying that it is ${quote('at')} them: ` +
+    `${cause}, then the person in ${OF_FORM}.`,
+  possession: () =>
+    `Ukrainian says ${quote('at me there is…')}, so what someone has is not an object and keeps its plain form.`,
+  quantity: ({ cause }) => `After a word for an amount, here ${cause}, a noun takes ${OF_FORM}.`,
+  absence: ({ by, cause }) =>
+    `With ${isWord(by, ['бути']) ? `не ${cause}` : cause}, whatever is missing takes ${OF_FORM}.`,
+  of: ({ cause }) => `It adds ${quote('of…')} to ${cause}, and the genitive is the form for that.`,
+  address: () => `When you speak to someone, the word for them takes ${explainCase('voc')}.`,
+  subject: ({ cause }) =>
+    `Here it is the subject, the word that the verb ${cause} goes with, and a subject keeps its plain form.`,
+  negated: ({ cause }) => `After не ${cause}, the object often takes ${OF_FORM}, as it does here.`,
+  age: () =>
+    `Ukrainian gives an age as ${quote('to me there are so many years')}, so the person takes ${explainCase('dat')}.`,
+  feeling: ({ cause }) => `With ${cause}, the person concerned takes ${explainCase('dat')}.`,
+  liker: ({ cause }) =>
+    `${cause} means that something is pleasing to someone, so the one who likes it takes ${explainCase('dat')}.`,
+  liked: ({ cause }) =>
+    `With ${cause}, what is liked does the pleasing: it is the subject, and keeps its plain form.`,
+  means: () =>
+    `How you travel or pay takes ${explainCase('ins')}, with no word for ${quote('by')}.`,
+  time: () =>
+    `To say when, as in ${quote('last week')} or ${quote('every day')}, both words take ${OF_FORM}.`,
+  date: ({ token }) =>
+    can(token, ({ lexeme }) => lexeme.pos === 'numeral')
+      ? `To say on which date, the number takes ${OF_FORM}.`
+      : `A date is the first or the tenth ${quote('of')} its month, so the month takes the genitive.`,
+  duration: () => `To say how long or how often, the words take ${explainCase('acc')}.`,
+  request: () =>
+    `A verb such as ${quote('give me')} is left unsaid, and this is still its object, so it takes the accusative.`,
+  naming: () => 'Here it just names someone or something, and so keeps its plain form.',
+  infinitive: ({ by, cause }) =>
+    isFutureHelper(by)
+      ? `In this future only ${cause} changes, and the verb with it stays in its dictionary form.`
+      : `With ${cause}, this verb stays in its dictionary form, like the English ${quote('to do')}.`,
+};
+
+/** Why a word of the right answer has its form, where its role is known. */
+export function reasonFor(token: Token): string | undefined {
+  if (!token.role) return undefined;
+  const { name, by } = token.role;
+  const needed = caseOf(token);
+  const form = needed ? explainCase(needed) : 'another ending';
+  return REASONS[name]({ token, by, cause: by ? spell(by) : '', form });
+}
