@@ -13,10 +13,16 @@ export interface Stat {
 
 export function Stats({ stats }: { stats: readonly Stat[] }): ReactElement {
   const styles = useStyles();
+  const inPairs = stats.length % 2 === 0;
   return (
     <Stack row wrap gap="sm" align="stretch">
       {stats.map(({ label, value, golden }) => (
-        <Stack key={label} accessible align="center" style={[styles.stat, golden && styles.golden]}>
+        <Stack
+          key={label}
+          accessible
+          align="center"
+          style={[styles.stat, inPairs && styles.half, golden && styles.golden]}
+        >
           <Text preset="title" color={golden ? 'sunflowerInk' : 'ink'} center>
             {value}
           </Text>
@@ -40,5 +46,6 @@ const useStyles = themed(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  half: { flexBasis: '45%' },
   golden: { borderColor: colors.sunflowerSoft, backgroundColor: colors.sunflowerSoft },
 }));

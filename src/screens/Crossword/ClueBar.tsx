@@ -1,0 +1,101 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import KeyboardIcon from 'lucide-react-native/icons/keyboard';
+import { useEffect, useState, type Dispatch, type ReactElement, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { radius, size, space, themed } from '../../components/theme';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectUsesAppKeyboard, settingsChanged } from '../../store/settings';
+import type { Move, Solving } from '../../utils/crossword/solving';
+import { KeyCatcher } from './KeyCatcher';
+import { RemarkLine } from './RemarkLine';
+import { meaningIn, nameOf, spokenClue } from './wording';
+
+/** A longer clue is set smaller, so that the bar keeps its height and the grid stays still. */
+const SHORT_CLUE = 18;
+
+interface Props {
+  state: Solving;
+  send: Dispatch<Move>;
+  /** The field that takes the system's and hardware keyboards. */
+  field: RefObject<TextInput | null>;
+}
+
+export function ClueBar({ state: { clue, remark }, send, field }: Props): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const usesAppKeyboard = useAppSelector(selectUsesAppKeyboard);
+  const [isFocused, setFocused] = useState(false);
+  const meaning = meaningIn(clue);
+
+  // The system shows or hides its keyboard only when a field gains focus.
+  useEffect(() => {
+    field.current?.blur();
+    field.current?.focus();
+  }, [field, usesAppKeyboard]);
+
+  const step = (by: 1 | -1) => {
+    send({ type: 'stepped', by });
+    field.current?.focus();
+  };
+
+  return (
+    <Stack row style={[styles.bar, isFocused && styles.focused]}>
+      <IconButton
+        glyph={ChevronLeft}
+        label="Previous clue"
+        color="action"
+        onPress={() => step(-1)}
+      />
+      <Stack grow justify="center" style={styles.clue}>
+        {remark ? (
+          <RemarkLine remark={remark} />
+        ) : (
+          <Text preset="label" color="muted" center>
+            {nameOf(clue)}
+          </Text>
+        )}
+        <Text
+          aria-live="polite"
+          preset={meaning.length > SHORT_CLUE ? 'label' : 'heading'}
+          center
+          style={meaning.length > SHORT_CLUE && styles.long}
+        >
+          {meaning}
+        </Text>
+        <KeyCatcher
+          ref={field}
+          aria-label={spokenClue(clue)}
+          inputMode={usesAppKeyboard ? 'none' : 'text'}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          send={send}
+        />
+      </Stack>
+      <IconButton glyph={ChevronRight} label="Next clue" color="action" onPress={() => step(1)} />
+      <IconButton
+        glyph={KeyboardIcon}
+        color="action"
+        label={usesAppKeyboard ? 'Use the system keyboard' : 'Use the Ukrainian keyboard'}
+        onPress={() => dispatch(settingsChanged({ keyboard: usesAppKeyboard ? 'system' : 'app' }))}
+      />
+    </Stack>
+  );
+}
+
+const useStyles = themed(colors => ({
+  bar: {
+    marginHorizontal: space.xs + space.xxs - size.gutter,
+    borderRadius: radius.md,
+    borderWidth: 1.5,
+    borderColor: colors.actionSoft,
+    backgroundColor: colors.actionSoft,
+  },
+  focused: { borderColor: colors.action },
+  clue: { minHeight: 57 },
+  long: { lineHeight: 17 },
+}));

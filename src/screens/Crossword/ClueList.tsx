@@ -1,0 +1,94 @@
+import { memo, type Dispatch, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CardList } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { radius, space, useColors } from '../../components/theme';
+import type { Clue } from '../../utils/crossword/puzzle';
+import type { Entry, Move, Solving } from '../../utils/crossword/solving';
+import { capitalize } from '../../utils/text/script';
+import { SquareFace } from './SquareFace';
+import { meaningIn, spokenClue, spokenEntry } from './wording';
+
+/** Ten of these fit a row on the narrowest phone. */
+const SQUARE_SIDE = 24;
+
+interface RowProps {
+  clue: Clue;
+  entries: Entry[];
+  isCurrent: boolean;
+  onChoose: () => void;
+}
+
+function ClueRow({ clue, entries, isCurrent, onChoose }: RowProps): ReactElement {
+  const colors = useColors();
+  const soFar = entries.some(({ letter }) => letter)
+    ? entries.map(spokenEntry).join(', ')
+    : 'Empty';
+  return (
+    <Tappable
+      aria-label={`${spokenClue(clue)}. ${soFar}`}
+      aria-current={isCurrent}
+      accessibilityState={{ selected: isCurrent }}
+      onPress={onChoose}
+      style={[
+        styles.row,
+        isCurrent && { borderColor: colors.action, backgroundColor: colors.actionSoft },
+      ]}
+    >
+      <Text>
+        <Text preset="heading" color="action">{`${clue.number}  `}</Text>
+        {meaningIn(clue)}
+      </Text>
+      <Stack row>
+        {entries.map((entry, index) => (
+          <Stack key={index} style={styles.square}>
+            <SquareFace entry={entry} side={SQUARE_SIDE} />
+          </Stack>
+        ))}
+      </Stack>
+    </Tappable>
+  );
+}
+
+interface Props {
+  state: Solving;
+  send: Dispatch<Move>;
+}
+
+/** Every clue with its letters so far. With the answer field, it is the whole game without the grid. */
+export const ClueList = memo(function ClueList({ state, send }: Props): ReactElement[] {
+  return (['across', 'down'] as const).map(direction => (
+    <Section key={direction} title={capitalize(direction)}>
+      <CardList>
+        {state.puzzle.clues
+          .filter(clue => clue.direction === direction)
+          .map(clue => (
+            <ClueRow
+              key={clue.number}
+              clue={clue}
+              entries={clue.squares.flatMap(square => state.entries[square] ?? [])}
+              isCurrent={clue === state.clue}
+              onChoose={() => send({ type: 'chose', clue })}
+            />
+          ))}
+      </CardList>
+    </Section>
+  ));
+});
+
+const styles = StyleSheet.create({
+  row: {
+    gap: space.xs,
+    paddingHorizontal: space.lg - 1.5,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  square: { width: SQUARE_SIDE },
+});

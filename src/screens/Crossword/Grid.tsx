@@ -1,0 +1,108 @@
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { radius, size, space, themed } from '../../components/theme';
+import type { Puzzle } from '../../utils/crossword/puzzle';
+import type { Entry, Solving } from '../../utils/crossword/solving';
+import { Canvas } from './Canvas';
+import { SquareFace, type Emphasis } from './SquareFace';
+import { nameOf, spokenEntry } from './wording';
+
+/** Below this the letters are too small to read, and the grid scrolls instead. */
+const MIN_SIDE = 21;
+const HEM = space.xs;
+
+interface SquareProps {
+  puzzle: Puzzle;
+  index: number;
+  entry: Entry;
+  side: number;
+  emphasis: Emphasis;
+  onTap: (square: number) => void;
+}
+
+/** Smaller than a thumb, as in any crossword. The clue bar and the clue list do the same at full size. */
+const GridSquare = memo(function GridSquare({ puzzle, index, onTap, ...face }: SquareProps) {
+  const { row = 0, col = 0, number } = puzzle.squares[index] ?? {};
+  const { side, emphasis, entry } = face;
+  const places = puzzle.clues
+    .filter(({ squares }) => squares.includes(index))
+    .map(clue => `${nameOf(clue)}, letter ${clue.squares.indexOf(index) + 1}`);
+  return (
+    <Pressable
+      role="button"
+      tabIndex={-1}
+      aria-label={`${places.join(' and ')}: ${spokenEntry(entry)}`}
+      onPress={() => onTap(index)}
+      style={[
+        layout.square,
+        { top: row * side, left: col * side, width: side, height: side },
+        emphasis !== 'none' && layout.raised,
+      ]}
+    >
+      <SquareFace number={number} {...face} />
+    </Pressable>
+  );
+});
+
+interface Props {
+  state: Solving;
+  /** Should keep its identity, so that a letter redraws only its own squares. */
+  onTap: (square: number) => void;
+}
+
+/** Takes the room that the keyboard leaves, and keeps the cursor in view if that is too little. */
+export function Grid({ state: { puzzle, entries, clue, cursor }, onTap }: Props): ReactElement {
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const [room, setRoom] = useState<{ width: number; height: number }>();
+  const { width = 0, height = 0 } = room ?? {};
+  const fitting = Math.min(
+    (width - 2 * (HEM + space.sm)) / puzzle.cols,
+    (height - 2 * HEM) / puzzle.rows,
+  );
+  const side = Math.max(MIN_SIDE, Math.min(size.control, Math.floor(fitting)));
+
+  const cursorY = HEM + ((puzzle.squares[cursor]?.row ?? 0) + 0.5) * side;
+  const offset = fitting < MIN_SIDE ? Math.max(0, cursorY - height / 2) : 0;
+  useEffect(() => scroller.current?.scrollTo({ y: offset, animated: false }), [offset]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="always"
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+      contentContainerStyle={[layout.room, !room && layout.unmeasured]}
+    >
+      <View role="group" aria-label="Grid" style={styles.cloth}>
+        <View style={{ width: puzzle.cols * side, height: puzzle.rows * side }}>
+          <Canvas puzzle={puzzle} />
+          {entries.map((entry, index) => (
+            <GridSquare
+              key={index}
+              puzzle={puzzle}
+              index={index}
+              entry={entry}
+              side={side}
+              emphasis={
+                index === cursor ? 'cursor' : clue.squares.includes(index) ? 'clue' : 'none'
+              }
+              onTap={onTap}
+            />
+          ))}
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const layout = StyleSheet.create({
+  room: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  unmeasured: { opacity: 0 },
+  square: { position: 'absolute' },
+  raised: { zIndex: 1 },
+});
+
+const useStyles = themed(colors => ({
+  cloth: { padding: HEM, borderRadius: radius.sm, backgroundColor: colors.sunken },
+}));

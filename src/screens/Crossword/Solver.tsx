@@ -1,0 +1,76 @@
+import { useCallback, useReducer, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+
+import { useEnding } from '../../components/games/useEnding';
+import { Screen } from '../../components/Screen';
+import { QuitGuard } from '../../components/sheet/QuitGuard';
+import { Stack } from '../../components/Stack';
+import type { Puzzle } from '../../utils/crossword/puzzle';
+import { advanceSolving, isSolved, startSolving, type Move } from '../../utils/crossword/solving';
+import { AnswerField } from './AnswerField';
+import { ClueBar } from './ClueBar';
+import { ClueList } from './ClueList';
+import { Grid } from './Grid';
+import { Keys } from './Keys';
+import { RemarkLine } from './RemarkLine';
+import { Tools } from './Tools';
+import { nameOf } from './wording';
+
+interface Props {
+  puzzle: Puzzle;
+  /** Is told how many letters were revealed. */
+  onFinish: (revealed: number) => void;
+}
+
+export function Solver({ puzzle, onFinish }: Props): ReactElement {
+  const [state, send] = useReducer(advanceSolving, puzzle, startSolving);
+  const [showsList, setShowsList] = useState(false);
+  const field = useRef<TextInput>(null);
+  const { entries, clue, remark } = state;
+
+  useEnding(isSolved(state), () =>
+    onFinish(entries.filter(({ mark }) => mark === 'revealed').length),
+  );
+
+  /** A click takes the focus from the field, and typing should go on after it. */
+  const sendAndRefocus = useCallback((move: Move) => {
+    send(move);
+    field.current?.focus();
+  }, []);
+  const onTap = useCallback(
+    (square: number) => sendAndRefocus({ type: 'tapped', square }),
+    [sendAndRefocus],
+  );
+  const onType = useCallback((text: string) => send({ type: 'typed', text }), []);
+  const onDelete = useCallback(() => send({ type: 'deleted' }), []);
+
+  const header = (
+    <Tools
+      showsList={showsList}
+      onSwitch={() => setShowsList(!showsList)}
+      onReveal={() => sendAndRefocus({ type: 'revealed' })}
+      onCheck={() => sendAndRefocus({ type: 'checked' })}
+    />
+  );
+
+  const footer = showsList ? (
+    <Stack gap="xs">
+      {remark && <RemarkLine remark={remark} />}
+      <AnswerField key={nameOf(clue)} clue={clue} send={send} />
+    </Stack>
+  ) : (
+    <Stack gap="xs">
+      <ClueBar state={state} send={send} field={field} />
+      <Keys onType={onType} onDelete={onDelete} />
+    </Stack>
+  );
+
+  return (
+    <Screen fixed={!showsList} header={header} footer={footer}>
+      {showsList ? <ClueList state={state} send={send} /> : <Grid state={state} onTap={onTap} />}
+      {entries.some(({ letter }) => letter) && (
+        <QuitGuard what="crossword" message="Your letters so far will not be kept." />
+      )}
+    </Screen>
+  );
+}

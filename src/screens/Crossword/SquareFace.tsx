@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components/Text';
+import { useColors, type ColorName } from '../../components/theme';
+import type { Entry } from '../../utils/crossword/solving';
+
+export type Emphasis = 'none' | 'clue' | 'cursor';
+
+interface Props {
+  entry: Entry;
+  side: number;
+  number?: number;
+  emphasis?: Emphasis;
+}
+
+function lookOf({ mark }: Entry, emphasis: Emphasis): { fill: ColorName; text: ColorName } {
+  const isWrong = mark === 'wrong';
+  if (emphasis === 'cursor') return { fill: isWrong ? 'viburnum' : 'action', text: 'onAction' };
+  if (isWrong) return { fill: 'viburnumSoft', text: 'viburnum' };
+  return { fill: emphasis === 'clue' ? 'actionSoft' : 'surface', text: 'ink' };
+}
+
+/** A wrong letter is struck through, and a revealed one has a knot in its corner. */
+export function SquareFace({ entry, side, number, emphasis = 'none' }: Props): ReactElement {
+  const colors = useColors();
+  const { fill, text } = lookOf(entry, emphasis);
+  const numberSize = Math.max(8, side * 0.28);
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.face,
+        // One more than the side, so that neighbours share an edge.
+        { width: side + 1, height: side + 1, backgroundColor: colors[fill] },
+        { borderColor: colors[emphasis === 'none' ? 'edge' : 'action'] },
+      ]}
+    >
+      {number !== undefined && (
+        <Text
+          preset="small"
+          color={text}
+          allowFontScaling={false}
+          style={[styles.number, { fontSize: numberSize, lineHeight: numberSize * 1.1 }]}
+        >
+          {number}
+        </Text>
+      )}
+      <Text
+        preset="ukrainian"
+        color={text}
+        allowFontScaling={false}
+        style={{ fontSize: side * 0.56, lineHeight: side * 0.84 }}
+      >
+        {entry.letter.toUpperCase()}
+      </Text>
+      {entry.mark && (
+        <View
+          style={
+            entry.mark === 'wrong'
+              ? [styles.strike, { backgroundColor: colors[text] }]
+              : [styles.knot, { backgroundColor: colors.sunflower }]
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { alignItems: 'center', justifyContent: 'flex-end', borderWidth: 1, overflow: 'hidden' },
+  number: { position: 'absolute', top: 0, left: 1 },
+  strike: {
+    position: 'absolute',
+    top: '48%',
+    width: '150%',
+    height: 1,
+    transform: [{ rotate: '-45deg' }],
+  },
+  knot: { position: 'absolute', top: 2, right: 2, width: 5, height: 5, borderRadius: 3 },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { Stats } from '../../components/Stats';
+import { TopBar } from '../../components/TopBar';
+import { useAppSelector } from '../../store/hooks';
+import { selectStreak } from '../../store/progress/selectors';
+import { countOf } from '../../utils/text/count';
+import { Calendar } from './Calendar';
+import { selectLearnedCount, selectTotalXp } from './selectors';
+import { Units } from './Units';
+
+export function Progress(): ReactElement {
+  const xp = useAppSelector(selectTotalXp);
+  const { current, best } = useAppSelector(selectStreak);
+  const words = useAppSelector(selectLearnedCount);
+  return (
+    <Screen header={<TopBar title="Progress" />}>
+      <Stack gap="sm">
+        <Stats
+          stats={[
+            { label: 'Current streak', value: countOf(current, 'day'), golden: true },
+            { label: 'Total XP', value: xp.toLocaleString('en'), golden: true },
+            { label: 'Best streak', value: countOf(best, 'day') },
+            { label: 'Words learned', value: String(words) },
+          ]}
+        />
+        <Calendar />
+      </Stack>
+      <Units />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { buildCrossword } from './build';
+export type { Direction, Placement } from './placement';

@@ -1,0 +1,86 @@
+import { shuffled, type Random } from '../chance/random';
+import type { Word } from '../course/word';
+import { distinctWords } from '../games/distinct';
+import { buildCrossword } from './build';
+import { gridSpelling, type Direction, type Placement } from './placement';
+
+export interface Square {
+  row: number;
+  col: number;
+  letter: string;
+  /** Where a word starts. */
+  number?: number;
+}
+
+export interface Clue {
+  number: number;
+  direction: Direction;
+  word: Word;
+  /** Indexes into the puzzle's squares. */
+  squares: number[];
+}
+
+export interface Puzzle {
+  rows: number;
+  cols: number;
+  /** In reading order. */
+  squares: Square[];
+  /** Across and then down, each by number. */
+  clues: [Clue, ...Clue[]];
+}
+
+const squaresOf = ({ word, row, col, direction }: Placement): Square[] =>
+  [...word].map((letter, step) =>
+    direction === 'across' ? { row, col: col + step, letter } : { row: row + step, col, letter },
+  );
+
+type Place = Pick<Square, 'row' | 'col'>;
+
+const compare = (a: Place, b: Place) => a.row - b.row || a.col - b.col;
+
+const inReadingOrder = <Item extends Place>(items: Item[]): Item[] =>
+  items
+    .filter((item, index) => items.findIndex(other => compare(item, other) === 0) === index)
+    .sort(compare);
+
+/** A numbered crossword of some of these words, no two with one meaning. Null if six will not cross. */
+export function makePuzzle(words: readonly Word[], random: Random): Puzzle | null {
+  const playable = words.filter(({ lemma }) => gridSpelling(lemma));
+  const usable = distinctWords(shuffled(playable, random));
+  const seed = Math.floor(random() * 2 ** 32);
+  const placements =
+    buildCrossword(
+      usable.map(({ lemma }) => lemma),
+      seed,
+    ) ?? [];
+
+  const starts = inReadingOrder(placements);
+  const numberAt = (place: Place) => starts.findIndex(start => compare(start, place) === 0) + 1;
+  const squares = inReadingOrder(placements.flatMap(squaresOf)).map(square => ({
+    ...square,
+    number: numberAt(square) || undefined,
+  }));
+
+  const [first, ...rest] = usable
+    .flatMap(word =>
+      placements
+        .filter(placement => placement.word === gridSpelling(word.lemma))
+        .map((placement): Clue => ({
+          word,
+          number: numberAt(placement),
+          direction: placement.direction,
+          squares: squaresOf(placement).map(own =>
+            squares.findIndex(square => compare(square, own) === 0),
+          ),
+        })),
+    )
+    .sort((a, b) => a.direction.localeCompare(b.direction) || a.number - b.number);
+  if (!first) return null;
+
+  return {
+    rows: Math.max(...squares.map(({ row }) => row)) + 1,
+    cols: Math.max(...squares.map(({ col }) => col)) + 1,
+    squares,
+    clues: [first, ...rest],
+  };
+}

@@ -1,0 +1,169 @@
+import { removeInvisible } from '../grading/normalize';
+import { ALPHABET, removeStress, unifyApostrophes } from '../text/script';
+import type { Clue, Puzzle } from './puzzle';
+
+/** What the learner has in a square. */
+export interface Entry {
+  letter: string;
+  /** `wrong` lasts until the letter changes. A `revealed` letter cannot be changed. */
+  mark?: 'wrong' | 'revealed';
+}
+
+/** What the last move has to tell the learner. */
+export type Remark =
+  | { kind: 'checked'; wrong: number }
+  | { kind: 'revealed'; letter: string }
+  | { kind: 'empty' | 'full' | 'foreign' };
+
+export interface Solving {
+  puzzle: Puzzle;
+  /** One for each of the puzzle's squares. */
+  entries: readonly Entry[];
+  clue: Clue;
+  /** The square that the next letter goes in. It is one of the clue's. */
+  cursor: number;
+  remark?: Remark;
+}
+
+export type Move =
+  | { type: 'typed'; text: string }
+  /** The whole answer to the current clue. */
+  | { type: 'answered'; text: string }
+  | { type: 'tapped'; square: number }
+  | { type: 'arrowed'; rows: number; cols: number }
+  | { type: 'chose'; clue: Clue }
+  | { type: 'stepped'; by: 1 | -1 }
+  | { type: 'deleted' | 'checked' | 'revealed' };
+
+const startOf = (clue: Clue) => ({ clue, cursor: clue.squares[0] ?? 0 });
+
+export const startSolving = (puzzle: Puzzle): Solving => ({
+  puzzle,
+  entries: puzzle.squares.map(() => ({ letter: '' })),
+  ...startOf(puzzle.clues[0]),
+});
+
+const isRight = ({ puzzle, entries }: Solving, square: number) =>
+  entries[square]?.letter === puzzle.squares[square]?.letter;
+
+export const isSolved = (state: Solving): boolean =>
+  state.entries.every((_, square) => isRight(state, square));
+
+/** Typed text as squares hold it, or undefined if it has a letter that Ukrainian lacks. */
+export function lettersOf(text: string): string[] | undefined {
+  const plain = unifyApostrophes(removeStress(removeInvisible(text))).toLowerCase();
+  const letters = plain.match(/[\p{L}']/gu) ?? [];
+  return letters.every(letter => `${ALPHABET}'`.includes(letter)) ? letters : undefined;
+}
+
+function write(state: Solving, square: number, entry: Entry): Solving {
+  const old = state.entries[square];
+  if (old?.mark === 'revealed' || old?.letter === entry.letter) return state;
+  return { ...state, entries: state.entries.map((each, at) => (at === square ? entry : each)) };
+}
+
+/** Every clue, from the one after the current round to the current. */
+function cluesAhead({ puzzle: { clues }, clue }: Solving): Clue[] {
+  const next = clues.indexOf(clue) + 1;
+  return [...clues.slice(next), ...clues.slice(0, next)];
+}
+
+/** Goes to the next clue that has a gap or a letter known to be wrong. */
+function moveOn(state: Solving): Solving {
+  const needsWork = (square: number) =>
+    !state.entries[square]?.letter || state.entries[square].mark === 'wrong';
+  const next = cluesAhead(state).find(({ squares }) => squares.some(needsWork));
+  return next ? { ...state, ...startOf(next) } : state;
+}
+
+/** A word that is not right keeps the cursor at its end, where Delete can reach the slip. */
+function type(state: Solving, letter: string): Solving {
+  const { squares } = state.clue;
+  const written = write(state, state.cursor, { letter });
+  const cursor = squares[squares.indexOf(state.cursor) + 1];
+  if (cursor !== undefined) return { ...written, cursor };
+  return squares.every(square => isRight(written, square)) ? moveOn(written) : written;
+}
+
+function answer(state: Solving, letters: string[]): Solving {
+  const put = (now: Solving, square: number, at: number) =>
+    write(now, square, { letter: letters[at] ?? '' });
+  return moveOn(state.clue.squares.reduce(put, state));
+}
+
+function erase(state: Solving): Solving {
+  const erased = write(state, state.cursor, { letter: '' });
+  if (erased !== state) return erased;
+  const { squares } = state.clue;
+  const cursor = squares[squares.indexOf(state.cursor) - 1] ?? state.cursor;
+  return { ...write(state, cursor, { letter: '' }), cursor };
+}
+
+/** Puts the cursor on a square, in the clue that is preferred if two cross there. */
+function goTo(state: Solving, cursor: number, prefers: (clue: Clue) => boolean): Solving {
+  const clues = state.puzzle.clues.filter(({ squares }) => squares.includes(cursor));
+  const clue = clues.find(prefers) ?? clues[0];
+  return clue ? { ...state, clue, cursor } : state;
+}
+
+/** A second tap on a crossing turns the corner. */
+function tap(state: Solving, square: number): Solving {
+  if (square === state.cursor) return goTo(state, square, clue => clue !== state.clue);
+  if (state.clue.squares.includes(square)) return { ...state, cursor: square };
+  return goTo(state, square, ({ squares }) => squares[0] === square);
+}
+
+function arrow(state: Solving, rows: number, cols: number): Solving {
+  const { squares } = state.puzzle;
+  const { row = 0, col = 0 } = squares[state.cursor] ?? {};
+  const next = squares.findIndex(square => square.row === row + rows && square.col === col + cols);
+  return goTo(state, next, ({ direction }) => direction === (rows === 0 ? 'across' : 'down'));
+}
+
+function check(state: Solving): Solving {
+  if (state.entries.every(({ letter }) => !letter)) return { ...state, remark: { kind: 'empty' } };
+  const entries = state.entries.map((entry, square): Entry =>
+    entry.letter && !isRight(state, square) ? { ...entry, mark: 'wrong' } : entry,
+  );
+  const wrong = entries.filter(({ mark }) => mark === 'wrong').length;
+  return { ...state, entries, remark: { kind: 'checked', wrong } };
+}
+
+/** Fills one square that is not right yet: the cursor's, or else the first in the nearest clue. */
+function reveal(state: Solving): Solving {
+  const squares = [state.clue, ...cluesAhead(state)].flatMap(clue => clue.squares);
+  const square = [state.cursor, ...squares].find(each => !isRight(state, each));
+  if (square === undefined) return state;
+  const letter = state.puzzle.squares[square]?.letter ?? '';
+  const written = write(state, square, { letter, mark: 'revealed' });
+  const there = goTo(written, square, clue => clue === state.clue);
+  return { ...type(there, letter), remark: { kind: 'revealed', letter } };
+}
+
+export function advanceSolving({ remark, ...state }: Solving, move: Move): Solving {
+  if (isSolved(state)) return state;
+  switch (move.type) {
+    case 'typed':
+    case 'answered': {
+      const letters = lettersOf(move.text);
+      if (!letters) return { ...state, remark: { kind: 'foreign' } };
+      const next = move.type === 'typed' ? letters.reduce(type, state) : answer(state, letters);
+      const isStuck = next.entries.every(({ letter }) => letter) && !isSolved(next);
+      return isStuck ? { ...next, remark: { kind: 'full' } } : next;
+    }
+    case 'deleted':
+      return erase(state);
+    case 'tapped':
+      return tap(state, move.square);
+    case 'arrowed':
+      return arrow(state, move.rows, move.cols);
+    case 'chose':
+      return { ...state, ...startOf(move.clue) };
+    case 'stepped':
+      return { ...state, ...startOf(cluesAhead(state).at(move.by > 0 ? 0 : -2) ?? state.clue) };
+    case 'checked':
+      return check(state);
+    case 'revealed':
+      return reveal(state);
+  }
+}
