@@ -4,7 +4,7 @@ grammar: wishes
 steps:
   - words: [vitaty, bazhaty, shchastia, zdorovia]
   - pattern: Congratulate, then wish
-    text: Learn **з днем наро́дження**, "happy birthday", as one piece; you can put віта́ю тебе́ or віта́ю вас before it. A wish always follows. After бажа́ю the person is in the dative (**тобі́**, **вам**) and the wish is in the genitive, which for ща́стя and здоро́в'я looks just like the dictionary form.
+    text: Learn **з днем наро́дження**, "happy birthday", as one piece; you can put віта́ю тебе́ or віта́ю вас before it. A wish usually follows. After бажа́ю the person is in the dative (**тобі́**, **вам**) and the wish is in the genitive, which for ща́стя and здоро́в'я looks just like the dictionary form.
     examples:
       - Віта́ю тебе́ з днем наро́дження! = Happy birthday to you!
       - Бажа́ю тобі́ ща́стя і здоро́в'я! = I wish you happiness and health!
@@ -82,11 +82,17 @@ steps:
     also:
       - (Я) вам бажа́ю га́рної вечі́рки!
       - Га́рної вечі́рки вам бажа́ю!
+      - Га́рної вам вечі́рки (|бажа́ю)!
+      - (Я) бажа́ю га́рної вечі́рки (|вам)!
+      - Га́рної вечі́рки (вам|бажа́ю вам|я вам бажа́ю)!
     why: What you wish is in the genitive, so га́рна вечі́рка becomes га́рної вечі́рки.
   - id: 9
     tiles: <Мені́ ~ ду́же подо́бається ~ ця пі́сня>.
     en: I really like this song.
     extra: [цю, пі́сню, я]
+    also:
+      - Ду́же мені́ подо́бається ця пі́сня.
+      - Ця пі́сня ду́же мені́ подо́бається.
     why: The song is the subject of подо́бається, so it stays ця пі́сня.
     grammar: liking
   - id: 10
@@ -97,6 +103,10 @@ steps:
       - Я (тебе́|вас) віта́ю з днем наро́дження!
       - Віта́ємо (|тебе́|вас) з днем наро́дження!
       - З днем наро́дження (тебе́|вас)!
+      - Ми віта́ємо (|тебе́|вас) з днем наро́дження!
+      - Поздоровля́ю (|тебе́|вас) з днем наро́дження!
+      - Віта́ння з днем наро́дження!
+      - (Щасли́вого|Га́рного) дня наро́дження!
     why: This is the short form, with віта́ю left unsaid. After з, день becomes днем.
     mistakes:
       Щасли́вий день наро́дження: That copies the English. Ukrainians say з днем наро́дження.
@@ -109,6 +119,9 @@ steps:
       - Я вам бажа́ю здоро́в'я!
       - (Я) бажа́ю здоро́в'я!
       - Здоро́в'я вам (|бажа́ю)!
+      - Вам бажа́ю здоро́в'я!
+      - Я вам зи́чу здоро́в'я!
+      - (Я) (бажа́ю|зи́чу) вам (міцно́го|до́брого) здоро́в'я!
     why: The person you wish it to is вам. A real birthday wish goes on for much longer than this.
     mistakes:
       Бажа́ю вас здоро́в'я: A wish goes "to you", which is вам.
@@ -119,5 +132,7 @@ steps:
     also:
       - Чи (ти хо́чеш|хо́чеш ти|хо́чеш) танцюва́ти?
       - (|Чи) (ти) хо́чеш потанцюва́ти?
+      - (Ти) потанцюва́ти хо́чеш?
+      - (|Чи) хо́чеш ти (танцюва́ти|потанцюва́ти)?
     why: After хо́чеш the second verb keeps its dictionary form.
     grammar: modals

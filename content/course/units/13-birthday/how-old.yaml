@@ -38,7 +38,7 @@ steps:
     grammar: numbers
   - words: [uchen, uchenytsia, klas, dytiachyi-sadok]
   - pattern: Names and nouns in the dative
-    text: "Words in -а or -я change that ending to **-і**: О́л**і**, ма́м**і**. Most words for men add **-ові** or, just as correctly, **-у**: Макси́м**ові** or Макси́м**у**."
+    text: "Words in -а or -я change that ending to **-і**: О́л**і**, ма́м**і**. After a vowel it is **-ї**: Марі́**ї**. Most words for men add **-ові** or, just as correctly, **-у**: Макси́м**ові** or Макси́м**у**."
     examples:
       - О́лі ві́сім рокі́в. = Olia is eight years old.
       - Макси́мові чоти́ри ро́ки. = Maksym is four years old.
@@ -61,6 +61,9 @@ steps:
     tiles: Макси́м <хо́дить ~ у дитя́чий садо́к>.
     en: Maksym goes to kindergarten.
     extra: [Макси́мові, садку́]
+    also:
+      - Макси́м <хо́дить ~ у садо́к>.
+      - У (|дитя́чий) садо́к <Макси́м ~ хо́дить>.
     why: Макси́м does the going, so his name has no ending. Going somewhere takes у with the accusative.
     grammar: motion
   - words: [pytaty, vidpovidaty]
@@ -86,7 +89,7 @@ steps:
     tiles: <Ма́ма ~ пита́є>, скі́льки <тобі́ ~ рокі́в>.
     en: Mum is asking how old you are. (informal)
     extra: [ти, ро́ки, відповіда́є]
-    why: Скі́льки is always followed by рокі́в, whatever the answer turns out to be.
+    why: With скі́льки the word for years is always рокі́в, whatever the answer turns out to be.
   - id: 9
     fill: О́ля вчи́ться в тре́тьому _кла́сі_.
     en: Olia is in the third year at school.

@@ -63,11 +63,13 @@ steps:
     extra: [ми, подо́баються, нас]
     also:
       - Ва́ше мі́сто нам ду́же подо́бається.
+      - Ва́ше мі́сто ду́же <нам ~ подо́бається>.
+      - Ду́же <нам ~ подо́бається> ва́ше мі́сто.
     why: Нам is "to us". There is one city, so the verb is подо́бається.
   - words: [naibilshe, napryklad]
   - dialogue: A quiet word with Andrii
     lines:
-      - Том> Андрі́ю, що лю́бить Марі́я? = Andrii, what does Mariia love?
+      - Том> Андрі́ю, що лю́бить Марі́я? = Andrii, what does Mariia like?
       - Андрі́й> Мисте́цтво. Вона́ чудо́во малю́є. = Art. She draws wonderfully.
       - Том> А кіно́ їй подо́бається? = And does she like cinema?
       - Андрі́й> Так, напри́клад, старі́ украї́нські фі́льми. = Yes, old Ukrainian films, for example.
@@ -84,6 +86,8 @@ steps:
     tiles: Що <тобі́ ~ подо́бається ~ найбі́льше>?
     en: What do you like most of all? (informal)
     extra: [ти, тебе́]
+    also:
+      - Тобі́ що <найбі́льше ~ подо́бається>?
     why: With подо́бається, ти becomes тобі́.
   - id: 9
     fill: Мені́ подо́бається _істо́рія_ Льво́ва.
@@ -103,6 +107,9 @@ steps:
       - Мисте́цтво мені́ подо́бається.
       - (Я) <люблю́ ~ мисте́цтво>.
       - Мені́ мисте́цтво подо́бається.
+      - Мисте́цтво (подо́бається мені́|я люблю́).
+      - Подо́бається мені́ мисте́цтво.
+      - Мені́ до вподо́би мисте́цтво.
     why: Мені́ is the person who likes, and мисте́цтво is the subject.
     mistakes:
       Я подо́баюся мисте́цтво: Я подо́баюся means that someone likes me. Start with мені́ and use подо́бається.
@@ -113,6 +120,8 @@ steps:
     also:
       - Чи <вам ~ подо́бається> цей фільм?
       - (|Чи) (ви) лю́бите цей фільм?
+      - Чи (цей фільм <вам ~ подо́бається>|вам цей фільм подо́бається)?
+      - (|Чи) <вам ~ подо́бається> це кіно́?
     why: Вам is the dative of ви. The verb agrees with фільм, not with you.
     mistakes:
       Ви подо́бається цей фільм: With подо́бається, ви becomes вам.
@@ -122,4 +131,6 @@ steps:
     also:
       - Малюва́ти йому́ не подо́бається.
       - (Він) <не лю́бить ~ малюва́ти>.
+      - (Йому́ не подо́бається|Він не лю́бить) малюва́ння.
+      - Малюва́ти він не лю́бить.
     why: Не stands right before the verb, and the activity stays in its dictionary form.

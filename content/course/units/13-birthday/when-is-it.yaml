@@ -109,15 +109,16 @@ steps:
     en: When is your birthday? (informal)
     also:
       - Коли́ день наро́дження в те́бе?
-      - (У те́бе|Твій) <коли́ ~ день наро́дження>?
+      - У те́бе <коли́ ~ день наро́дження>?
+      - Твій день наро́дження коли́?
       - Коли́ (ти) ма́єш день наро́дження?
+      - Коли́ (в те́бе бу́де|бу́де в те́бе|бу́де твій) день наро́дження?
+      - День наро́дження в те́бе коли́?
     why: В те́бе is the everyday way to ask, and твій is right too. Never congratulate anyone before the day itself.
     culture: birthdays
   - id: 12
     type: у кві́тні
     en: in April
-    also:
-      - у кві́тні мі́сяці
     why: Кві́тень drops its е and takes -і after у.
     mistakes:
       у кві́тень: '"In" a month takes the locative, у кві́тні.'

@@ -102,6 +102,8 @@ steps:
       - (|Чи) <мене́ ~ (чу́єш|чу́єте|чу́ти|чу́тно)>?
       - Чи (чу́єш/чу́єте) (ти/ви) мене́?
       - (|Чи) (ти/ви) (мо́жеш/мо́жете) <мене́ ~ (чу́ти|почу́ти)>?
+      - (|Чи) (тобі́|вам) <мене́ ~ (чу́ти|чу́тно)>?
+      - (Чу́єш/Чу́єте) (ти/ви) мене́?
     why: No word for "can" is needed. Мене́ is the direct object of чу́ти.
     mistakes:
       Ти мені́ чу́єш: Дзвони́ти takes мені́, but чу́ти takes мене́.
@@ -112,6 +114,7 @@ steps:
     en: That is not a problem.
     also:
       - То не пробле́ма.
+      - Це не є пробле́мою.
     why: Не denies what something is, and пробле́ма keeps its dictionary form.
     mistakes:
       Це нема́є пробле́ма: Нема́є means "there is no". "Is not" is just не.
@@ -122,6 +125,7 @@ steps:
     also:
       - Хто це <тобі́ ~ (дзво́нить|телефону́є)>?
       - Хто <до те́бе ~ (дзво́нить|телефону́є)>?
+      - Тобі́ хто (дзво́нить|телефону́є)?
     why: The person who gets the call is in the dative, тобі́.
     mistakes:
       Хто тебе́ дзво́нить: You ring "to" someone, so it is тобі́.

@@ -45,10 +45,10 @@ steps:
     why: For a woman the past ends in -ла, and -ся follows it.
   - id: 5
     meaning: Це було́ неда́вно.
-    en: That was recently.
+    en: That happened recently.
     wrong:
-      - That was long ago.
-      - That was not far away.
+      - That happened long ago.
+      - That happened not far away.
     why: 'Неда́вно is не and давно́ in one word: "not long ago".'
   - dialogue: Happy tears
     lines:
@@ -79,6 +79,9 @@ steps:
     tiles: Окса́на <бага́то ~ розка́зувала ~ про вас>.
     en: Oksana has talked a lot about you.
     extra: [розка́зував, вам]
+    also:
+      - Про вас Окса́на <бага́то ~ розка́зувала>.
+      - Бага́то <Окса́на ~ про вас> розка́зувала.
     why: Окса́на is a woman, so the past ends in -ла. One past tense covers "talked" and "has talked".
   - id: 9
     tiles: (Я) <давно́ ~ тебе́ ~ не ба́чив>.
@@ -86,10 +89,15 @@ steps:
     extra: [ба́чила, неда́вно, тобі́]
     also:
       - Давно́ я <тебе́ ~ не ба́чив>.
+      - Тебе́ я давно́ не ба́чив.
+      - Не ба́чив я <тебе́ ~ давно́>.
+      - Давно́ не ба́чив я тебе́.
     why: Давно́ with не and the past means that something has not happened for a long time.
   - id: 10
     type: Що (ста́лося|ста́лось|тра́пилося|тра́пилось)?
     en: What happened?
+    also:
+      - Що (відбуло́ся|відбуло́сь)?
     why: Ста́лося is a neuter past form, because що counts as neuter.
   - id: 11
     type: Де ви (народи́лися|народи́лись)?
@@ -107,6 +115,8 @@ steps:
     also:
       - (Це) (чудо́ва|прекра́сна) (новина́|зві́стка)!
       - (Це) (чудо́ві|прекра́сні) нови́ни!
+      - (Яка́|То) (чудо́ва|прекра́сна) новина́!
+      - (Це) чуде́сна новина́!
     why: One piece of news is новина́, which is feminine.
     mistakes:
       Це чудо́вий новина́: Новина́ is feminine, so the adjective is чудо́ва.

@@ -37,7 +37,7 @@ steps:
     why: О́сінь is feminine, so it takes була́ and те́пла.
   - words: [temperatura, hradus, minus, plius]
   - pattern: Degrees
-    text: 'Degrees are Celsius and are counted like years: 1 гра́дус, 2 to 4 гра́дус**и**, 5 and up гра́дус**ів**. In everyday talk people say only плюс or мі́нус and the number. "Outside" is **на ву́лиці**, literally "in the street".'
+    text: 'Degrees are Celsius and are counted like years: 1 гра́дус, 2 to 4 гра́дус**и**, 5 to 20 гра́дус**ів**. In everyday talk people say only плюс or мі́нус and the number. "Outside" is **на ву́лиці**, literally "in the street".'
     examples:
       - Яка́ у вас температу́ра? = What is the temperature where you are?
       - На ву́лиці плюс три гра́дуси. = It is plus three degrees outside.
@@ -56,7 +56,7 @@ steps:
     wrong:
       гра́дуси: Гра́дуси goes with 2, 3 and 4.
       гра́дус: Гра́дус goes with 1.
-    why: From five upwards the form is гра́дусів.
+    why: From five to twenty the form is гра́дусів.
     grammar: numbers
   - dialogue: Call that winter?
     lines:
@@ -90,6 +90,10 @@ steps:
       - <У Кана́ді ~ сні́гу> було́ бага́то.
       - У Кана́ді бага́то <сні́гу ~ було́>.
       - Бага́то сні́гу було́ в Кана́ді.
+      - Було́ в Кана́ді бага́то сні́гу.
+      - Сні́гу було́ бага́то в Кана́ді.
+      - У Кана́ді було́ сні́гу бага́то.
+      - Бага́то сні́гу в Кана́ді було́.
     why: Бага́то takes the genitive, сні́гу, and with a quantity "was" is було́.
   - id: 10
     dictation: Плюс два гра́дуси.
@@ -112,6 +116,8 @@ steps:
     also:
       - Мені́ (|ду́же) подо́бається зима́.
       - (Я) (ду́же люблю́|обо́жнюю) зи́му.
+      - Зи́му я люблю́.
+      - <Зима́ ~ мені́> (|ду́же) подо́бається.
     why: As an object зима́ becomes зи́му, and the stress moves to the front.
     mistakes:
       Я люблю́ зима́: After люблю́ you need the accusative, зи́му.
@@ -123,4 +129,8 @@ steps:
       - Вчо́ра (температу́ра була́|була́ температу́ра) мі́нус де́сять (|гра́дусів).
       - Вчо́ра було́ де́сять гра́дусів моро́зу.
       - Мі́нус де́сять (|гра́дусів) було́ вчо́ра.
+      - Вчо́ра (на ву́лиці|надво́рі) було́ мі́нус де́сять (|гра́дусів).
+      - (Було́|Температу́ра була́) вчо́ра мі́нус де́сять (|гра́дусів).
+      - Температу́ра вчо́ра була́ мі́нус де́сять (|гра́дусів).
+      - Вчо́ра мі́нус де́сять (|гра́дусів) було́.
     why: A temperature in the past takes було́, like хо́лодно.

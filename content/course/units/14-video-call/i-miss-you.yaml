@@ -110,6 +110,8 @@ steps:
       - (Я) <(ску́чив|ску́чила) ~ за тобо́ю>.
       - (Я) суму́ю (без те́бе|по тобі́).
       - Мені́ <тебе́ ~ (браку́є|не вистача́є)>.
+      - (Я) тужу́ за тобо́ю.
+      - За тобо́ю я суму́ю.
     why: "The person you miss comes after за: за тобо́ю."
     mistakes:
       Я суму́ю тебе́: Сумува́ти takes no direct object. Say за тобо́ю.
@@ -119,6 +121,8 @@ steps:
     en: Thank you for the message.
     also:
       - (Я) дя́кую (|тобі́|вам) за повідо́млення.
+      - (Дя́кую|Спаси́бі) (тобі́/вам) за (твоє́/ва́ше) повідо́млення.
+      - Спаси́бі (тобі́|вам) за повідо́млення.
     why: Thanks "for" something is за with the accusative, which here looks like the dictionary form.
     mistakes:
       Дя́кую для повідо́млення: Для is for who gets something. Thanks takes за.

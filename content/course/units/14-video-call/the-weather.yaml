@@ -91,6 +91,9 @@ steps:
       - <Вчо́ра ~ ві́тер> (був холо́дний|холо́дний був).
       - Холо́дний ві́тер був учо́ра.
       - Ві́тер був холо́дний учо́ра.
+      - Був учо́ра холо́дний ві́тер.
+      - <Вчо́ра ~ холо́дний ві́тер> був.
+      - Холо́дний <учо́ра ~ був> ві́тер.
     why: Here there is a subject, ві́тер, so both був and холо́дний are masculine.
     grammar: past
   - id: 9
@@ -100,6 +103,7 @@ steps:
     also:
       - <На не́бі ~ со́нця> нема́є.
       - <Нема́є ~ со́нця> на не́бі.
+      - Нема́є на не́бі со́нця.
     why: '"In the sky" is на не́бі, and нема́є puts со́нце in the genitive.'
     grammar: genitive
   - id: 10
@@ -108,6 +112,7 @@ steps:
     also:
       - Сього́дні яка́ пого́да?
       - Як <сього́дні ~ пого́да>?
+      - <Пого́да ~ сього́дні> яка́?
     why: Яка́ means "what kind of" and agrees with пого́да, so no word for "like" is needed.
     mistakes:
       Що сього́дні пого́да: To ask what something is like, use яка́.
@@ -117,6 +122,7 @@ steps:
     en: I am cold.
     also:
       - (Я) (заме́рз|заме́рзла|змерз|зме́рзла|ме́рзну).
+      - Мені́ зи́мно.
     why: Word for word, this is "to me it is cold".
     mistakes:
       Я холо́дний: That says you are cold to the touch, or cold-hearted. Feeling cold is мені́ хо́лодно.

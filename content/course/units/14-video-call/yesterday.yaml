@@ -20,12 +20,12 @@ steps:
     why: Була́ is the feminine past of бу́ти. A man would say я був.
   - id: 2
     fill: Дире́ктор учо́ра _був_ в о́фісі.
-    en: The director was in the office yesterday.
+    en: The director was in the office yesterday. (a man)
     wrong:
       була́: Була́ is feminine, and this director is a man.
       були́: Були́ is for plurals and for ви.
       бу́ти: That is the dictionary form, "to be".
-    why: Дире́ктор is masculine, so "was" is був.
+    why: This director is a man, so "was" is був.
   - id: 3
     fill: У ме́не _була́_ важли́ва зу́стріч.
     en: I had an important meeting.
@@ -84,6 +84,8 @@ steps:
     tiles: f> <Я ~ чека́ла ~ ці́лий день>.
     en: I waited all day. (a woman speaking)
     extra: [чека́в, ці́ла]
+    also:
+      - <Чека́ла ~ ці́лий день>.
     why: A woman says чека́ла. День is masculine, so "whole" is ці́лий.
   - id: 9
     tiles: <Мину́лого ро́ку ~ ми були́ в Оде́сі>.
@@ -92,15 +94,20 @@ steps:
     also:
       - Ми <мину́лого ро́ку ~ були́> в Оде́сі.
       - В Оде́сі ми були́ мину́лого ро́ку.
+      - <Мину́лого ро́ку ~ були́ в Оде́сі>.
+      - Мину́лого ро́ку ми в Оде́сі були́.
+      - Ми мину́лого ро́ку в Оде́сі були́.
     why: '"Last year" is in the genitive, with no preposition, and ми takes були́.'
   - id: 10
-    type: Де ти <(був|була́) ~ вчо́ра>?
+    type: Де ти <(був|була́) ~ учо́ра>?
     en: Where were you yesterday? (informal)
     also:
       - Де <(був|була́) ~ вчо́ра>?
       - Ти де <(був|була́) ~ вчо́ра>?
       - Де (вчо́ра (був|була́) ти|(був|була́) ти вчо́ра)?
       - (Ти вчо́ра|Вчо́ра ти) де (був|була́)?
+      - Вчо́ра де ти (був|була́)?
+      - Де вчо́ра ти (був|була́)?
     why: Ask a man де ти був and a woman де ти була́.
     mistakes:
       Де ти вчо́ра: The past needs its verb, був or була́.
@@ -108,6 +115,8 @@ steps:
   - id: 11
     type: (Я) <(забу́в|забу́ла) ~ (|свій|мій) телефо́н>.
     en: I forgot my phone.
+    also:
+      - (|Свій|Мій) телефо́н я (забу́в|забу́ла).
     why: A man says забу́в and a woman забу́ла. It is clear whose phone it is, so "my" can be left out.
     mistakes:
       Я забу́ти телефо́н: Take off -ти and add -в or -ла.

@@ -57,7 +57,7 @@ steps:
     grammar: locative
   - dialogue: A worthy opponent
     lines:
-      - Тара́с> Е́ммо, яке́ в те́бе хо́бі? Ти лю́биш футбо́л? = Emma, what is your hobby? Do you love football?
+      - Тара́с> Е́ммо, яке́ в те́бе хо́бі? Ти лю́биш футбо́л? = Emma, what is your hobby? Do you like football?
       - Е́мма> Не ду́же. Я гра́ю на піані́но. А ти? = Not very much. I play the piano. And you?
       - Тара́с> У ме́не є гіта́ра, але́ вона́ на ша́фі. = I have a guitar, but it is on top of the wardrobe.
       - Васи́ль> А в ша́хи ти гра́єш? Це чудо́ва гра. = And do you play chess? It is a wonderful game.
@@ -94,6 +94,9 @@ steps:
     extra: [в, гіта́ру, я]
     also:
       - Мені́ подо́бається на гіта́рі гра́ти.
+      - Мені́ гра́ти на гіта́рі подо́бається.
+      - Гра́ти на гіта́рі подо́бається мені́.
+      - На гіта́рі мені́ подо́бається гра́ти.
     why: Подо́бається is followed by the dictionary form, and an instrument takes на.
     grammar: liking
   - id: 10
@@ -102,6 +105,8 @@ steps:
     also:
       - Чи (ви гра́єте|гра́єте ви|гра́єте) в ша́хи?
       - В ша́хи ви гра́єте?
+      - Гра́єте ви в ша́хи?
+      - (|Чи) (ви) вмі́єте гра́ти в ша́хи?
     why: Chess is a game, so в comes before it.
     mistakes:
       Ви гра́єте ша́хи: A game needs в or у before it.
@@ -109,6 +114,9 @@ steps:
   - id: 11
     type: (Вона́) <гра́є ~ на (піані́но|фортепіа́но)>.
     en: She plays the piano.
+    also:
+      - На (піані́но|фортепіа́но) вона́ гра́є.
+      - (Вона́) гра́є на роя́лі.
     why: An instrument takes на, and піані́но keeps its ending.
     mistakes:
       Вона́ гра́є в піані́но: В is for games. An instrument takes на.
@@ -119,6 +127,10 @@ steps:
     also:
       - Му́зика — (|це) моє́ хо́бі.
       - Моє́ захо́плення — (|це) му́зика.
+      - Му́зика — (|це) моє́ захо́плення.
+      - Мої́м хо́бі є му́зика.
+      - Му́зика є мої́м хо́бі.
+      - У ме́не хо́бі — му́зика.
     why: Хо́бі is neuter, so "my" is моє́.
     mistakes:
       Мій хо́бі му́зика: Хо́бі is neuter and takes моє́.

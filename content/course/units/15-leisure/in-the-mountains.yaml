@@ -4,7 +4,7 @@ grammar: past
 steps:
   - words: [karpaty, pryroda, lis, ozero, povitria]
   - pattern: In the mountains
-    text: "In the plural, the locative ends in **-ах**: у го́р**ах**, у Карпа́т**ах**. Going there takes the accusative, which looks like the plain plural: у го́ри, у Карпа́ти. For a trip there and back, use the past of ї́здити or ходи́ти."
+    text: "In the plural, the locative ends in **-ах** (or -ях): у го́р**ах**, у Карпа́т**ах**. Going there takes the accusative, which looks like the plain plural: у го́ри, у Карпа́ти. For a trip there and back, use the past of ї́здити or ходи́ти."
     examples:
       - Влі́тку ми ї́здили в Карпа́ти. = In summer we went to the Carpathians.
       - У го́рах чи́сте пові́тря. = The air is clean in the mountains.
@@ -82,6 +82,8 @@ steps:
     extra: [со́нце, диви́вся]
     also:
       - На за́хід со́нця ми диви́лися.
+      - (Ми) диви́лися за́хід со́нця.
+      - Диви́лися ми на за́хід со́нця.
     why: A sunset is "the going down of the sun", so со́нця is in the genitive.
   - id: 9
     tiles: <Влі́тку ~ ми ї́здили в Карпа́ти>.
@@ -91,6 +93,9 @@ steps:
       - Ми <влі́тку ~ ї́здили> в Карпа́ти.
       - Влі́тку ї́здили в Карпа́ти.
       - В Карпа́ти ми ї́здили влі́тку.
+      - <Влі́тку ~ ми> в Карпа́ти ї́здили.
+      - Ї́здили <в Карпа́ти ~ влі́тку>.
+      - Ми в Карпа́ти ї́здили влі́тку.
     why: Ї́здили is a trip there and back, and where you went is in the accusative.
     grammar: motion
   - id: 10
@@ -100,6 +105,8 @@ steps:
       - (Ми) (погуля́ли|прогуля́лися) (в лі́сі|лі́сом).
       - (Ми) (ходи́ли|пішли́) (гуля́ти|погуля́ти|на прогу́лянку) в (ліс|лі́сі).
       - У лі́сі ми гуля́ли.
+      - (Ми) (прогуля́лись|прогу́лювалися|прогу́лювались) (в лі́сі|лі́сом).
+      - (Ми) (ходи́ли|пішли́) <(гуля́ти|погуля́ти|на прогу́лянку) ~ (в ліс|до лі́су)>.
     why: Ми takes -ли, and the place where you walked is in the locative.
     mistakes:
       Ми гуля́ли в ліс: The walk happened inside the forest, so it is в лі́сі.
@@ -110,6 +117,10 @@ steps:
       - (|Чи) мо́жна (|мені́) <тут ~ (фотографува́ти|пофотографува́ти|роби́ти фо́то)>?
       - Чи тут мо́жна фотографува́ти?
       - (|Чи) (я мо́жу|мо́жу я|мо́жу) <тут ~ (фотографува́ти|роби́ти фо́то)>?
+      - (|Чи) <тут ~ мо́жна> (|мені́) (роби́ти|зроби́ти) (фо́то|фотогра́фії)?
+      - (|Чи) мо́жна (|мені́) (роби́ти|зроби́ти) (фо́то|фотогра́фії) тут?
+      - (|Чи) мені́ <мо́жна ~ тут> фотографува́ти?
+      - (|Чи) мені́ мо́жна фотографува́ти тут?
     why: Мо́жна with the dictionary form asks permission, with no need for "I".
     grammar: modals
   - id: 12
@@ -118,6 +129,8 @@ steps:
     also:
       - Мені́ (|ду́же) подо́бається приро́да.
       - (Я) (ду́же люблю́|обо́жнюю) приро́ду.
+      - Приро́ду я люблю́.
+      - <Приро́да ~ мені́> (|ду́же) подо́бається.
     why: Приро́да is what you love, so it becomes приро́ду.
     mistakes:
       Я люблю́ приро́да: After люблю́ you need the accusative, приро́ду.
