@@ -19,6 +19,8 @@ interface Props {
 }
 
 const MAX_COLUMNS = 12;
+/** On a key narrower than this, щ needs a smaller size. */
+const NARROW_KEY = 34;
 const NAMES: Record<string, string> = { "'": 'Apostrophe', '-': 'Hyphen' };
 
 /** Every letter on one layer, in the alphabet's order: a beginner knows no other layout. */
@@ -31,6 +33,7 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
   const styles = useStyles();
   const width = Math.min(useWindowDimensions().width, size.column) - 2 * space.xs;
   const columns = Math.min(MAX_COLUMNS, Math.max(minColumns, Math.floor(width / size.target)));
+  const isNarrow = width / columns < NARROW_KEY;
   const keyWidth = { width: `${Math.floor(10_000 / columns) / 100}%` } as const;
 
   const key = (
@@ -57,7 +60,11 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
           letter,
           NAMES[letter],
           () => onType(letter),
-          <Text preset="ukrainian" maxFontSizeMultiplier={1.3}>
+          <Text
+            preset="ukrainian"
+            maxFontSizeMultiplier={isNarrow ? 1 : 1.3}
+            style={isNarrow && styles.narrowLetter}
+          >
             {letter}
           </Text>,
         ),
@@ -80,7 +87,7 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
 const useStyles = themed(colors => ({
   // It reaches past the screen's gutters, to give each key a thumb's width.
   keyboard: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: space.xs - size.gutter },
-  key: { height: size.target + space.xxs, padding: space.xxs },
+  key: { minWidth: 0, height: size.target + space.xxs, padding: space.xxs },
   cap: {
     flex: 1,
     alignItems: 'center',
@@ -90,5 +97,6 @@ const useStyles = themed(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  narrowLetter: { fontSize: 18 },
   wideCap: { backgroundColor: colors.sunken },
 }));

@@ -1,15 +1,10 @@
-import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
-import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
+import { KeyboardSwitch, type KeyboardChoice } from './KeyboardSwitch';
 
-interface Props extends ComponentProps<typeof TextField> {
-  /** Whether the screen is showing a `CyrillicKeyboard` for it. */
-  usesAppKeyboard: boolean;
-  onSwitch: (usesAppKeyboard: boolean) => void;
-}
+type Props = ComponentProps<typeof TextField> & KeyboardChoice;
 
 /** A field with the switch between the in-app keyboard and the system's. */
 export function SwitchingField({
@@ -34,12 +29,7 @@ export function SwitchingField({
     <TextField ref={input} inputMode={usesAppKeyboard ? 'none' : 'text'} {...props}>
       {children}
       {props.editable !== false && (
-        <IconButton
-          glyph={KeyboardIcon}
-          color="action"
-          label={usesAppKeyboard ? 'Use the system keyboard' : 'Use the Ukrainian keyboard'}
-          onPress={() => onSwitch(!usesAppKeyboard)}
-        />
+        <KeyboardSwitch usesAppKeyboard={usesAppKeyboard} onSwitch={onSwitch} />
       )}
     </TextField>
   );

@@ -1,0 +1,21 @@
+import KeyboardIcon from 'lucide-react-native/icons/keyboard';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '../IconButton';
+
+export interface KeyboardChoice {
+  /** Whether the screen is showing a `CyrillicKeyboard`. */
+  usesAppKeyboard: boolean;
+  onSwitch: (usesAppKeyboard: boolean) => void;
+}
+
+export function KeyboardSwitch({ usesAppKeyboard, onSwitch }: KeyboardChoice): ReactElement {
+  return (
+    <IconButton
+      glyph={KeyboardIcon}
+      color="action"
+      label={usesAppKeyboard ? 'Use the system keyboard' : 'Use the Ukrainian keyboard'}
+      onPress={() => onSwitch(!usesAppKeyboard)}
+    />
+  );
+}
