@@ -64,9 +64,13 @@ const list: RenderRules['bullet_list'] = ({ key }, children) => (
 
 const plain: RenderRules['paragraph'] = ({ key }, children) => <View key={key}>{children}</View>;
 
-const inHeading = (parents: ASTNode[]) => parents.some(({ type }) => type.startsWith('heading'));
+const within = (parents: ASTNode[], kind: string) =>
+  parents.some(({ type }) => type.startsWith(kind));
 
-/** Bold is in blue, except among links, where blue has to mean that a word can be tapped. */
+/**
+ * Ukrainian is set heavier than English, or Не would read as He, and so bold is in blue.
+ * Among links blue has to mean that a word can be tapped, and only bold is heavy.
+ */
 const rules = (styles: Styles, hasLinks: boolean): RenderRules => ({
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map(level => [`heading${level}`, plain])),
   paragraph: plain,
@@ -97,7 +101,7 @@ const rules = (styles: Styles, hasLinks: boolean): RenderRules => ({
   textgroup: ({ key }, children, parents) => (
     <Text
       key={key}
-      {...(inHeading(parents) && { preset: 'title', heading: 2, style: styles.heading })}
+      {...(within(parents, 'heading') && { preset: 'title', heading: 2, style: styles.heading })}
     >
       {children}
     </Text>
@@ -112,9 +116,10 @@ const rules = (styles: Styles, hasLinks: boolean): RenderRules => ({
       {children}
     </Span>
   ),
-  text: ({ key, content }, _children, parents) => (
-    <Span key={key}>{tagUkrainian(content, inHeading(parents))}</Span>
-  ),
+  text: ({ key, content }, _children, parents) => {
+    const isHeavy = within(parents, 'heading') || !(hasLinks || within(parents, 'em'));
+    return <Span key={key}>{tagUkrainian(content, isHeavy)}</Span>;
+  },
   softbreak: ({ key }) => <Span key={key}> </Span>,
 });
 

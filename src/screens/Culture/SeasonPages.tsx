@@ -54,7 +54,7 @@ function PhraseCards({ phrases }: Pick<CultureItem, 'phrases'>): ReactElement {
     <Stack gap="md">
       <StepHeading overline="Phrases to keep" title="Tap each one and say it back" />
       {phrases.map((phrase, index) => (
-        <PhraseList key={index} phrases={[phrase]} large autoplay={index === 0} />
+        <PhraseList key={index} phrases={[phrase]} autoplay={index === 0} />
       ))}
     </Stack>
   );

@@ -7,18 +7,28 @@ import { Table, TableRow, useRowRoom } from '../../components/Table';
 import { Text } from '../../components/Text';
 import { fonts, space, type } from '../../components/theme';
 import { fitColumns, type Column } from '../../utils/text/columns';
-import { isUkrainian } from '../../utils/text/script';
+import { isUkrainian, splitByLanguage } from '../../utils/text/script';
 
 interface Props {
   head: string[];
   rows: string[][];
 }
 
+/** The Ukrainian stands out from any English around it. */
 function Cell({ children }: { children: string }): ReactElement {
-  return isUkrainian(children) ? (
-    <Text style={styles.form}>{children}</Text>
-  ) : (
-    <Text preset="small">{children}</Text>
+  if (isUkrainian(children)) return <Text style={styles.form}>{children}</Text>;
+  return (
+    <Text preset="small" style={styles.cell}>
+      {splitByLanguage(children).map(({ text, ukrainian }, index) =>
+        ukrainian ? (
+          <Text key={index} style={styles.form}>
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
   );
 }
 
@@ -81,7 +91,11 @@ function Stacked({ head, rows }: Props): ReactElement {
 export function PatternTable({ head, rows }: Props): ReactElement {
   const { width, gap, fontScale } = useRowRoom();
   const em = type.body.fontSize * fontScale;
-  const parts = fitColumns([head, ...rows], { width: width / em, gap: gap / em });
+  const parts = fitColumns([head, ...rows], {
+    width: width / em,
+    gap: gap / em,
+    englishSize: type.small.fontSize / type.body.fontSize,
+  });
   if (!parts) return <Stacked head={head} rows={rows} />;
   return (
     <Stack gap="sm">
@@ -93,6 +107,7 @@ export function PatternTable({ head, rows }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  cell: { lineHeight: type.body.lineHeight },
   form: { fontFamily: fonts.strong },
   stacked: { padding: space.md },
 });

@@ -1,9 +1,11 @@
+import { hasCyrillic } from './script';
 import { widestWord } from './width';
 
-/** In ems of the table's type. */
+/** In ems of the table's Ukrainian. */
 export interface Room {
   width: number;
   gap: number;
+  englishSize: number;
 }
 
 export interface Column {
@@ -16,11 +18,24 @@ interface Need {
   index: number;
   /** With less, a word would break. */
   least: number;
-  /** With this, no cell wraps. */
+  /** With this, nothing but its heading wraps. */
   ideal: number;
 }
 
+const SPACE = 0.3;
+
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+function needOf(rows: readonly string[][], index: number, { englishSize }: Room): Need {
+  const cells = rows.map(row =>
+    (row[index] ?? '')
+      .split(' ')
+      .map(word => widestWord(word) * (hasCyrillic(word) ? 1 : englishSize)),
+  );
+  const least = Math.max(...cells.flat());
+  const lines = cells.slice(1).map(words => sum(words) + SPACE * (words.length - 1));
+  return { index, least, ideal: Math.max(least, ...lines) };
+}
 
 const spare = (needs: Need[], { width, gap }: Room) =>
   width - gap * (needs.length - 1) - sum(needs.map(({ least }) => least));
@@ -37,19 +52,12 @@ function share(needs: Need[], room: Room): Column[] {
 }
 
 /**
- * Lays out rows of text so that no word breaks and nothing scrolls sideways.
+ * Lays out a head and its rows so that no word breaks and nothing scrolls sideways.
  * A table that is too wide is cut into several, each of which repeats the first column.
  * The result is undefined where even two columns will not stand side by side.
  */
 export function fitColumns(rows: readonly string[][], room: Room): Column[][] | undefined {
-  const [first, ...rest] = (rows[0] ?? []).map((_, index): Need => {
-    const cells = rows.map(row => row[index] ?? '');
-    return {
-      index,
-      least: Math.max(...cells.map(widestWord)),
-      ideal: Math.max(...cells.map(cell => widestWord(cell.replaceAll(' ', '.')))),
-    };
-  });
+  const [first, ...rest] = (rows[0] ?? []).map((_, index) => needOf(rows, index, room));
   if (!first) return undefined;
 
   for (let count = 1; count <= rest.length; count++) {
