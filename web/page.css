@@ -22,7 +22,9 @@ body {
   outline: none;
 }
 
-:focus-visible {
+/* A switch's own input is invisible. */
+:focus-visible,
+:has(> [role='switch']:focus-visible) {
   outline: 3px solid light-dark(#1a4485, #9fc0f7);
   outline-offset: 1px;
 }

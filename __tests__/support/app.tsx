@@ -12,10 +12,10 @@ import { upload } from './records';
 export const backend = { url: '' };
 
 /** Gives each test of the file a new phone, connected to a real server with the real course. */
-export function usePhone(settings = () => ({})) {
+export function usePhone(settings = () => ({}), { standin = false } = {}) {
   let server;
   beforeAll(async () => {
-    server = await startBackend(settings());
+    server = await startBackend(await settings(), standin);
     backend.url = server.url;
     // With a cold Babel cache, loading a screen would outlast the wait for it.
     const routes = Object.values({ ...GUEST_ROUTES, ...LEARNER_ROUTES, ...TABS });

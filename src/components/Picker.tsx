@@ -1,37 +1,23 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 
-import { ChoiceGroup, type Option } from './ChoiceGroup';
 import { Icon } from './Icon';
-import { Sheet } from './sheet/Sheet';
+import { ChoiceSheet, type Choices } from './sheet/ChoiceSheet';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, themed } from './theme';
 
-interface Props<Value> {
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
+interface Props<Value> extends Choices<Value> {
   /** Marks a filter that is leaving something out. */
   active?: boolean;
 }
 
 /** Shows the chosen option, and opens a sheet of the others. */
-export function Picker<Value>({
-  label,
-  options,
-  value,
-  onChange,
-  active,
-}: Props<Value>): ReactElement {
+export function Picker<Value>({ active, ...choices }: Props<Value>): ReactElement {
+  const { label, options, value } = choices;
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
   const chosen = options.find(option => option.value === value)?.label;
-  const choose = (next: Value) => {
-    setOpen(false);
-    onChange(next);
-  };
 
   return (
     <>
@@ -45,11 +31,7 @@ export function Picker<Value>({
         </Text>
         <Icon glyph={ChevronDown} color="action" size={18} />
       </Tappable>
-      {isOpen && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
-          <ChoiceGroup label={label} options={options} value={value} onChange={choose} />
-        </Sheet>
-      )}
+      {isOpen && <ChoiceSheet {...choices} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Loading } from '../components/Loading';
 import { CourseDownload } from '../screens/CourseDownload';
 import { Recovery } from '../screens/Recovery';
+import { SigningOut } from '../screens/SigningOut';
 import { useAppSelector } from '../store/hooks';
 import { selectStage } from '../store/stage';
 import { GUEST_ROUTES, LEARNER_ROUTES } from './screens';
@@ -18,6 +19,7 @@ export function RootNavigator(): ReactElement {
 
   if (stage === 'starting') return <Loading />;
   if (stage === 'unreadable') return <Recovery />;
+  if (stage === 'signing-out') return <SigningOut />;
   if (stage === 'no-course') return <CourseDownload />;
 
   const isGuest = stage === 'guest';

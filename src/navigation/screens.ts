@@ -130,6 +130,16 @@ export const LEARNER_ROUTES: Partial<Routes<LearnerParams>> = {
     title: 'Progress',
     screen: lazyScreen(async () => (await import('../screens/Progress')).Progress),
   },
+  Settings: {
+    path: 'settings',
+    title: 'Settings',
+    screen: lazyScreen(async () => (await import('../screens/Settings')).Settings),
+  },
+  Credits: {
+    path: 'credits',
+    title: 'Credits',
+    screen: lazyScreen(async () => (await import('../screens/Credits')).Credits),
+  },
   Podcasts: {
     path: 'podcasts',
     title: 'Podcasts',

@@ -5,6 +5,7 @@ import { Button } from '../components/Button';
 import { FirstDownloadNotice } from '../components/FirstDownloadNotice';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
+import { ConfirmSheet } from '../components/sheet/ConfirmSheet';
 import { Stack } from '../components/Stack';
 import { Motif } from '../components/stitch/Motif';
 import { STAR } from '../components/stitch/patterns';
@@ -13,6 +14,7 @@ import { TopBar } from '../components/TopBar';
 import { useTask } from '../components/useTask';
 import type { ScreenProps } from '../navigation/routes';
 import { signIn } from '../store/account/signIn';
+import { signedOut } from '../store/account/slice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { CeremonyMode } from '../utils/contract/auth';
 
@@ -36,6 +38,26 @@ const INTRODUCTIONS = {
     message: 'Your progress is waiting on this device, and opens with your passkey.',
   },
 };
+
+/** The way out for data that will never be unlocked, as when its account was deleted elsewhere. */
+function EraseLockedData(): ReactElement {
+  const dispatch = useAppDispatch();
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <Button label="Erase it from this device" kind="quiet" onPress={() => setAsking(true)} />
+      {isAsking && (
+        <ConfirmSheet
+          title="Erase your progress from this device?"
+          message="Whatever has reached your account stays there. Anything that has not is lost."
+          confirmLabel="Erase"
+          onConfirm={() => dispatch(signedOut())}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
 
 export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -74,6 +96,7 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
           <Text color="muted" center>
             {INTRODUCTIONS[purpose].message}
           </Text>
+          {purpose === 'expired' && <EraseLockedData />}
         </Stack>
       </Stack>
     </Screen>

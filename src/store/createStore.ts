@@ -5,12 +5,15 @@ import { persistReducer, persistStore, REHYDRATE } from 'redux-persist';
 import { tabs } from '../utils/platform/tabs';
 import { PackStore } from './course/PackStore';
 import { Ledger } from './ledger/Ledger';
-import { createPreferences } from './preferences';
+import { Preferences } from './preferences';
 import { rootReducer } from './reducer';
 import type { RootState, Services } from './types';
 
 export function createStore() {
-  const preferences = createPreferences();
+  const preferences: Preferences = new Preferences(createAsyncStorage('preferences'), {
+    getState: () => store.getState(),
+    rehydrate: payload => store.dispatch({ type: REHYDRATE, key: preferences.config.key, payload }),
+  });
   const device = {
     storage: createAsyncStorage('progress'),
     exclusive: tabs.exclusive,
@@ -21,15 +24,7 @@ export function createStore() {
     packs: new PackStore(createAsyncStorage('course')),
     turntable: { savedSec: 0, saving: 0 },
     ledgerOf: userId => new Ledger(userId, device),
-    flush: () => persistor.flush(),
-    async reloadPreferences() {
-      await persistor.flush();
-      rehydrate(await preferences.read());
-    },
-    async resetPreferences() {
-      await preferences.setAside();
-      rehydrate(undefined);
-    },
+    preferences,
   };
 
   const store = configureStore({
@@ -42,9 +37,7 @@ export function createStore() {
         serializableCheck: false,
       }),
   });
-  const persistor = persistStore(store);
-  const rehydrate = (payload: object | undefined) =>
-    store.dispatch({ type: REHYDRATE, key: preferences.config.key, payload });
+  persistStore(store);
   return store;
 }
 

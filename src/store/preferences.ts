@@ -1,55 +1,114 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { getStoredState, type PersistConfig, type PersistedState } from 'redux-persist';
+import type { PersistConfig } from 'redux-persist';
 import * as z from 'zod';
 
 import { tabs } from '../utils/platform/tabs';
+import { parseStored, UnreadableData } from '../utils/storage/parseStored';
+import { rebase, sameJson } from '../utils/storage/rebase';
+import type { Storage } from '../utils/storage/Storage';
 import { accountSchema } from './account/slice';
+import { rootReducer } from './reducer';
+import { remindersSchema } from './reminders/slice';
 import { settingsSchema } from './settings';
 import type { RootState } from './types';
 
-const PREFERENCES_FORMAT = 1;
+const FORMAT = 1;
 const KEY = 'persist:root';
+const DAMAGED = 'damaged/';
 
-const storedSchema = z.object({
+const slicesSchema = z.object({
   account: accountSchema,
+  reminders: remindersSchema,
   settings: settingsSchema,
-  _persist: z.object({ version: z.literal(PREFERENCES_FORMAT), rehydrated: z.boolean() }),
 });
+type Slices = z.infer<typeof slicesSchema>;
 
-/** Persists the account and settings with redux-persist. Progress and packs have stores of their own. */
-export function createPreferences() {
-  const storage = createAsyncStorage('preferences');
-  // redux-persist saves defaults over whatever it failed to read, so writing waits for a good read.
-  let writable = false;
+const storedSchema = z.object({ format: z.literal(FORMAT), slices: slicesSchema });
 
-  const config: PersistConfig<RootState> = {
+const DEFAULTS = slicesSchema.parse(rootReducer(undefined, { type: 'preferences/defaults' }));
+
+interface Holder {
+  getState: () => RootState;
+  rehydrate: (slices: Slices) => void;
+}
+
+/** Keeps the account and settings on disk. Progress and packs have stores of their own. */
+export class Preferences {
+  /** What the disk held when this tab last looked. */
+  private base = DEFAULTS;
+
+  /**
+   * Left to itself, redux-persist hides a failed write, and saves over what it could not read and
+   * over what another tab has changed. So it says when to save, and `save` decides what.
+   */
+  readonly config: PersistConfig<RootState> = {
     key: 'root',
-    version: PREFERENCES_FORMAT,
-    whitelist: ['account', 'settings'],
+    version: FORMAT,
+    whitelist: Object.keys(DEFAULTS),
     timeout: 0,
+    serialize: false,
+    getStoredState: async () => ({
+      ...(this.base = await this.read()),
+      _persist: { version: FORMAT, rehydrated: false },
+    }),
     storage: {
-      getItem: key => storage.getItem(key),
-      removeItem: key => storage.removeItem(key),
-      async setItem(key, value) {
-        if (!writable || value === (await storage.getItem(key))) return;
-        await storage.setItem(key, value);
-        tabs.announce();
-      },
-    },
-    async migrate(stored): Promise<PersistedState> {
-      const state = stored && storedSchema.parse(stored);
-      writable = true;
-      return state;
+      getItem: async () => null,
+      removeItem: async () => undefined,
+      // The next save makes up for one that fails.
+      setItem: () => this.save().catch(() => undefined),
     },
   };
 
-  async function setAside(): Promise<void> {
-    await storage.setItem(`damaged/${Date.now()}`, (await storage.getItem(KEY)) ?? '');
-    await storage.removeItem(KEY);
-    writable = true;
+  constructor(
+    private readonly storage: Storage,
+    private readonly holder: Holder,
+  ) {}
+
+  /** Takes in what other tabs have saved, and resolves once this tab's changes are on disk. */
+  save(): Promise<void> {
+    return tabs.exclusive('preferences', async () => {
+      const stored = await this.read();
+      if (!sameJson(stored, this.base)) {
+        const isSameUser = stored.account.userId === this.base.account.userId;
+        this.holder.rehydrate(isSameUser ? rebase(this.base, this.current(), stored) : stored);
+        this.base = stored;
+      }
+      const slices = this.current();
+      if (sameJson(slices, stored)) return;
+      await this.storage.setMany({ [KEY]: JSON.stringify({ format: FORMAT, slices }) });
+      this.base = slices;
+      tabs.announce();
+    });
   }
 
-  const read = async () => storedSchema.optional().parse(await getStoredState(config));
+  /** Reads again, and starts from a guest's if what is stored still makes no sense. A copy is kept. */
+  repair(): Promise<void> {
+    return tabs.exclusive('preferences', async () => {
+      const text = await this.readText();
+      if (text !== null && !parseStored(storedSchema, text)) {
+        await this.storage.setMany({ [DAMAGED + Date.now()]: text });
+        await this.storage.removeMany([KEY]);
+      }
+      this.holder.rehydrate((this.base = await this.read()));
+    });
+  }
 
-  return { config, read, setAside };
+  async removeDamagedCopies(): Promise<void> {
+    const keys = await this.storage.getAllKeys();
+    await this.storage.removeMany(keys.filter(key => key.startsWith(DAMAGED)));
+  }
+
+  private current(): Slices {
+    return slicesSchema.parse(this.holder.getState());
+  }
+
+  private async readText(): Promise<string | null> {
+    return (await this.storage.getMany([KEY]))[KEY] ?? null;
+  }
+
+  private async read(): Promise<Slices> {
+    const text = await this.readText();
+    const slices = text === null ? DEFAULTS : parseStored(storedSchema, text)?.slices;
+    if (!slices) throw new UnreadableData(KEY);
+    return slices;
+  }
 }

@@ -5,6 +5,7 @@ import { courseSlice } from './course/slice';
 import { deviceSlice } from './device';
 import { playerSlice } from './podcasts/slice';
 import { progressSlice } from './progress/slice';
+import { remindersSlice } from './reminders/slice';
 import { settingsSlice } from './settings';
 import { syncSlice } from './sync/slice';
 
@@ -14,6 +15,7 @@ export const rootReducer = combineSlices(
   deviceSlice,
   playerSlice,
   progressSlice,
+  remindersSlice,
   settingsSlice,
   syncSlice,
 );

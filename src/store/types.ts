@@ -3,6 +3,7 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 import type { PackStore } from './course/PackStore';
 import type { Ledger } from './ledger/Ledger';
 import type { Turntable } from './podcasts/playback';
+import type { Preferences } from './preferences';
 import type { rootReducer } from './reducer';
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -12,12 +13,7 @@ export interface Services {
   packs: PackStore;
   turntable: Turntable;
   ledgerOf: (userId: string) => Ledger;
-  /** Resolves once the account and settings are on disk. */
-  flush: () => Promise<unknown>;
-  /** Takes over the account and settings that another tab has saved. */
-  reloadPreferences: () => Promise<void>;
-  /** Sets unreadable account and settings aside, and starts again from a guest's. */
-  resetPreferences: () => Promise<void>;
+  preferences: Preferences;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

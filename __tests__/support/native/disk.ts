@@ -4,6 +4,7 @@ const MAX_ENTRY_BYTES = 2 * 1024 * 1024;
 const databases = new Map<string, Map<string, string>>();
 let launches = 0;
 let failing: 'reads' | 'writes' | undefined;
+let afterWrite: (() => void) | undefined;
 
 function entries(name: string): Map<string, string> {
   const database = databases.get(name) ?? new Map<string, string>();
@@ -30,11 +31,13 @@ export function createAsyncStorage(name: string) {
       if (Buffer.byteLength(value) > MAX_ENTRY_BYTES) throw new Error(`"${key}" is over 2 MB.`);
     }
     for (const [key, value] of Object.entries(values)) database.set(key, value);
+    afterWrite?.();
   }
 
   async function removeMany(keys: string[]) {
     const database = open('writes');
     for (const key of keys) database.delete(key);
+    afterWrite?.();
   }
 
   return {
@@ -55,11 +58,13 @@ export const disk = {
   entries,
   fail: (access: 'reads' | 'writes') => void (failing = access),
   mend: () => void (failing = undefined),
+  onWrite: (listener: typeof afterWrite) => void (afterWrite = listener),
   /** Work that a closed app had begun cannot be stopped here, but it no longer reaches the disk. */
   killApp: () => void launches++,
   reset() {
     disk.killApp();
     databases.clear();
     disk.mend();
+    disk.onWrite(undefined);
   },
 };

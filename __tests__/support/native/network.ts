@@ -2,10 +2,14 @@ import { backendUrl } from '../../../app.json';
 
 type Listener = (state: { isConnected: boolean }) => void;
 
+/** Stands between the app and its backend. `call` is like `PUT /me`, and `send` lets it through. */
+type Interceptor = (call: string, send: () => Promise<Response>) => Promise<Response>;
+
 const nodeFetch = globalThis.fetch;
 const listeners = new Set<Listener>();
 let isConnected = true;
 let server: string | undefined;
+let interceptor: Interceptor | undefined;
 
 export const netInfo = {
   configure: () => undefined,
@@ -25,10 +29,17 @@ export const routedFetch: typeof fetch = async (input, init) => {
   const request = new Request(input, init);
   const { method, headers, signal } = request;
   const body = request.body && (await request.arrayBuffer());
-  return nodeFetch(server + url.slice(backendUrl.length), { method, headers, signal, body });
+  const path = url.slice(backendUrl.length);
+  const address = server + path;
+  const send = () => nodeFetch(address, { method, headers, signal, body });
+  network.calls.push(`${method} ${path}`);
+  return interceptor ? interceptor(`${method} ${path}`, send) : send();
 };
 
 export const network = {
+  /** What the app has asked of its backend, like `PUT /me`. */
+  calls: [] as string[],
+  intercept: (next: Interceptor | undefined) => void (interceptor = next),
   /** The address of the server that plays the backend. Without one, the backend is down. */
   routeTo: (address: string | undefined) => void (server = address),
   /** Offline, NetInfo says so, and requests and streams fail. */
@@ -39,6 +50,8 @@ export const network = {
   isOnline: () => isConnected,
   reset() {
     server = undefined;
+    interceptor = undefined;
+    network.calls = [];
     network.setOnline(true);
   },
 };

@@ -18,7 +18,7 @@ export const backHandler = {
   },
 };
 
-export const localize = { getTimeZone: () => system.timeZone };
+export const localize = { getTimeZone: () => system.timeZone, uses24HourClock: () => true };
 
 export const system = {
   /** The zone that the app is told. `Date` keeps the zone of the process. */

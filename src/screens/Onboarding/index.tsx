@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { ChoiceGroup, type Option } from '../../components/ChoiceGroup';
-import { DailyGoalPicker } from '../../components/DailyGoalPicker';
+import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { DAILY_GOAL_OPTIONS, GOAL_OPTIONS } from '../../components/goals';
 import type { ScreenProps } from '../../navigation/routes';
 import { onboardingFinished } from '../../store/account/slice';
 import { useAppDispatch } from '../../store/hooks';
@@ -10,14 +10,6 @@ import type { DailyGoal } from '../../utils/contract/account';
 import type { Goal } from '../../utils/course/common';
 import { Intro } from './Intro';
 import { Question } from './Question';
-
-const GOALS: Option<Goal>[] = [
-  { value: 'family', label: 'Family', detail: 'To talk with people I love' },
-  { value: 'travel', label: 'Travel', detail: 'To find my way in Ukraine' },
-  { value: 'culture', label: 'Culture', detail: 'For the songs, food and history' },
-  { value: 'curiosity', label: 'Curiosity', detail: 'To see how the language works' },
-  { value: 'other', label: 'Other', detail: 'A reason of my own' },
-];
 
 export function Onboarding({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -44,7 +36,7 @@ export function Onboarding({ navigation }: ScreenProps<'Onboarding'>): ReactElem
           onBack={() => setStep('intro')}
           action={<Button label="Continue" disabled={!goal} onPress={() => setStep('dailyGoal')} />}
         >
-          <ChoiceGroup label="Your goal" options={GOALS} value={goal} onChange={setGoal} />
+          <ChoiceGroup label="Your goal" options={GOAL_OPTIONS} value={goal} onChange={setGoal} />
         </Question>
       );
     case 'dailyGoal':
@@ -56,7 +48,12 @@ export function Onboarding({ navigation }: ScreenProps<'Onboarding'>): ReactElem
           onBack={() => setStep('goal')}
           action={<Button label="Continue" onPress={finish} />}
         >
-          <DailyGoalPicker value={dailyGoalXp} onChange={setDailyGoalXp} />
+          <ChoiceGroup
+            label="Daily goal"
+            options={DAILY_GOAL_OPTIONS}
+            value={dailyGoalXp}
+            onChange={setDailyGoalXp}
+          />
         </Question>
       );
   }

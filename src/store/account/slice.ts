@@ -14,6 +14,12 @@ export const accountSchema = z.object({
   userId: z.string().nullable(),
   /** The server ended the session. The user's data waits, locked, for them to sign in again. */
   expired: z.boolean(),
+  /** The user's earlier progress has not all reached this device yet. */
+  restoring: z.boolean(),
+  /** The server was asked to delete the account, and has not been heard from since. */
+  deletionInDoubt: z.boolean(),
+  /** A user who has signed out, and whose data has yet to be erased. */
+  erasing: z.string().nullable(),
   profile: profileSchema.nullable(),
   /** Changes to the profile that the server has not acknowledged. A guest's are their onboarding choices. */
   unsent: profileChangeSchema,
@@ -26,10 +32,20 @@ const initialState: AccountState = {
   onboarded: false,
   userId: null,
   expired: false,
+  restoring: false,
+  deletionInDoubt: false,
+  erasing: null,
   profile: null,
   unsent: {},
   keptOpen: [],
 };
+
+interface SignIn {
+  userId: string;
+  profile: UserProfile | null;
+  /** A new account, an old one that is new to this device, or the one whose data waited here. */
+  arrival: 'new' | 'newHere' | 'returning';
+}
 
 export const accountSlice = createSlice({
   name: 'account',
@@ -39,9 +55,9 @@ export const accountSlice = createSlice({
       state.onboarded = true;
       state.unsent = payload;
     },
-    signedIn(state, action: PayloadAction<{ userId: string; profile: UserProfile | null }>) {
-      const { userId, profile } = action.payload;
-      const account = state.userId === userId ? state : initialState;
+    signedIn(state, { payload: { userId, profile, arrival } }: PayloadAction<SignIn>) {
+      const account =
+        arrival === 'returning' ? state : { ...initialState, restoring: arrival === 'newHere' };
       return {
         ...account,
         onboarded: true,
@@ -50,10 +66,19 @@ export const accountSlice = createSlice({
         profile: profile ?? account.profile,
       };
     },
-    sessionExpired(state, { payload: userId }: PayloadAction<string>) {
-      if (state.userId === userId) state.expired = true;
+    caughtUp(state, { payload: userId }: PayloadAction<string>) {
+      if (state.userId !== userId) return;
+      state.restoring = false;
+      state.deletionInDoubt = false;
     },
-    signedOut: () => initialState,
+    sessionExpired(state) {
+      state.expired = true;
+    },
+    deletionDoubted(state, { payload }: PayloadAction<boolean>) {
+      state.deletionInDoubt = payload;
+    },
+    signedOut: ({ userId, erasing }) => ({ ...initialState, erasing: userId ?? erasing }),
+    erased: () => initialState,
     profileChanged(state, { payload }: PayloadAction<ProfileChange>) {
       Object.assign(state.unsent, payload);
     },
@@ -76,8 +101,11 @@ export const accountSlice = createSlice({
 export const {
   onboardingFinished,
   signedIn,
+  caughtUp,
   sessionExpired,
+  deletionDoubted,
   signedOut,
+  erased,
   profileChanged,
   profileSynced,
   lessonsKeptOpen,

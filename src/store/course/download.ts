@@ -3,11 +3,16 @@ import { storeClips } from '../../utils/api/clips';
 import { publicApi } from '../../utils/api/publicApi';
 import { clipsOfLesson } from '../../utils/course/clips';
 import { splitPack } from '../../utils/course/parts';
+import { clipFiles } from '../../utils/platform/clipFiles';
 import { tabs } from '../../utils/platform/tabs';
+import { selectUserId } from '../account/selectors';
 import { lessonsKeptOpen } from '../account/slice';
 import { selectCurrentUnit, selectLessonStates } from '../progress/selectors';
+import { saveChange } from '../saveChange';
 import type { Thunk } from '../types';
 import { courseMissing, courseOpened, downloadChanged } from './slice';
+
+type DownloadOutcome = 'idle' | 'unreachable' | 'refused';
 
 /** Opens the pack that is on the device. One that cannot be read counts as missing. */
 export const openCourse =
@@ -26,33 +31,38 @@ export const openCourse =
 
 const install =
   (packUrl: string): Thunk =>
-  async (dispatch, getState, { packs, flush }) => {
+  async (dispatch, getState, { packs }) => {
     const parts = splitPack(await publicApi.pack(packUrl));
     if (getState().course.slot && getState().progress.status !== 'closed') {
       const open = [...selectLessonStates(getState())].filter(([, state]) => state === 'open');
-      dispatch(lessonsKeptOpen(open.map(([id]) => id)));
-      await flush();
+      await dispatch(saveChange(lessonsKeptOpen(open.map(([id]) => id))));
     }
     const slot = await tabs.exclusive('pack', () => packs.install(parts));
     dispatch(courseOpened({ slot, outline: parts.outline }));
     tabs.announce();
   };
 
-/** Downloads the server's pack if it is newer, or `always`. On any failure the old one stays. */
-export const updateCourse =
-  (when: 'newer' | 'always' = 'newer'): Thunk =>
+const download =
+  (when: 'newer' | 'always'): Thunk<DownloadOutcome> =>
   async (dispatch, getState) => {
-    if (getState().course.download === 'running') return;
     dispatch(downloadChanged('running'));
+    let outcome: DownloadOutcome = 'idle';
     try {
       const { version, packUrl } = await publicApi.manifest();
       if (when === 'always' || version > getState().course.outline.version)
         await dispatch(install(packUrl));
-      dispatch(downloadChanged('idle'));
     } catch (error) {
-      const unreachable = error instanceof ApiError && error.kind !== 'malformed';
-      dispatch(downloadChanged(unreachable ? 'unreachable' : 'refused'));
+      outcome = error instanceof ApiError && error.kind !== 'malformed' ? 'unreachable' : 'refused';
     }
+    dispatch(downloadChanged(outcome));
+    return outcome;
+  };
+
+/** Downloads the server's pack if it is newer, or `always`. On any failure the old one stays. */
+export const updateCourse =
+  (when: 'newer' | 'always' = 'newer'): Thunk =>
+  async (dispatch, getState) => {
+    if (getState().course.download !== 'running') await dispatch(download(when));
   };
 
 /** Stores the audio of the current and the next unit, and says whether all of it arrived. */
@@ -65,5 +75,16 @@ export const fetchAudioAhead =
     const start = outline.units.indexOf(current);
     const units = outline.units.slice(start, start + 2);
     const lessons = await Promise.all(units.map(({ id }) => packs.read(slot, `unit/${id}`)));
-    return storeClips(lessons.flat().flatMap(clipsOfLesson));
+    const isWanted = () => selectUserId(getState()) !== null;
+    return storeClips(lessons.flat().flatMap(clipsOfLesson), isWanted);
   };
+
+export type Redownload = 'complete' | 'withoutAudio' | 'unreachable' | 'refused';
+
+/** Replaces the course and its audio. The stored audio goes only once the new pack has arrived. */
+export const redownloadCourse = (): Thunk<Redownload> => async dispatch => {
+  const outcome = await dispatch(download('always'));
+  if (outcome !== 'idle') return outcome;
+  await clipFiles.clear();
+  return (await dispatch(fetchAudioAhead())) ? 'complete' : 'withoutAudio';
+};

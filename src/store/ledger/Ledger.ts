@@ -51,6 +51,9 @@ function summarize(head: Head, edits: EditRecord[] = []): LedgerUpdate {
  * one write, so neither a crash nor a second tab can lose or double anything.
  */
 export class Ledger {
+  /** The head's `device` at the last `outgoing`. A wipe or a repair changes it. */
+  private asker?: string;
+
   constructor(
     readonly userId: string,
     private readonly device: LedgerDevice,
@@ -88,6 +91,7 @@ export class Ledger {
   /** The next request to the server. */
   outgoing(limit: number): Promise<{ records: ProgressRecord[]; cursor: string | null }> {
     return this.transact(async transaction => {
+      this.asker = transaction.head.device;
       const records: ProgressRecord[] = [];
       for (const [name, { pending }] of Object.entries(transaction.head.shards)) {
         if (pending === 0 || records.length >= limit) continue;
@@ -103,13 +107,9 @@ export class Ledger {
   /** Takes in the server's reply to the records that were `sent`. */
   settle(sent: readonly ProgressRecord[], reply: SyncReply): Promise<LedgerUpdate> {
     return this.transact(async transaction => {
-      if (reply.resend) {
-        const entries = await transaction.entriesOf(Object.keys(transaction.head.shards));
-        await transaction.mark(
-          entries.map(({ record }) => record),
-          'pending',
-        );
-      }
+      // Its cursor would vouch for records that this ledger has never had.
+      if (this.asker && this.asker !== transaction.head.device) return summarize(transaction.head);
+      if (reply.resend) await transaction.requeue('synced', 'refused');
       await transaction.mark(sent, 'synced');
       await transaction.mark(
         reply.refused.flatMap(({ index }) => sent[index] ?? []),
@@ -117,6 +117,16 @@ export class Ledger {
       );
       await transaction.merge(reply.records, 'synced');
       transaction.head.cursor = reply.cursor;
+      return this.write(transaction);
+    });
+  }
+
+  /** Makes the refused records pending again. */
+  retryRefused(): Promise<LedgerUpdate> {
+    return this.transact(async transaction => {
+      const summary = summarize(transaction.head);
+      if (summary.refused === 0) return summary;
+      await transaction.requeue('refused');
       return this.write(transaction);
     });
   }
@@ -142,7 +152,11 @@ export class Ledger {
   }
 
   wipe(): Promise<void> {
-    return this.locked(async () => this.device.storage.removeMany(await this.keys()));
+    return this.locked(async () => {
+      await this.device.storage.removeMany(await this.keys());
+      // In browsers, AsyncStorage does not wait for a removal to be committed.
+      if ((await this.keys()).length > 0) throw new Error('The progress could not be erased.');
+    });
   }
 
   private key(name: string): string {

@@ -55,6 +55,13 @@ export class Transaction {
     }
   }
 
+  /** Makes every record that is in one of these states pending. */
+  async requeue(...states: Entry['state'][]): Promise<void> {
+    for (const { record, state } of await this.entriesOf(Object.keys(this.head.shards))) {
+      if (states.includes(state)) this.put({ record, state: 'pending' });
+    }
+  }
+
   /** The entries to write, by name. */
   finish(): [name: string, value: Head | Entry[]][] {
     const shards = [...this.dirty].map((name): [string, Entry[]] => {

@@ -7,8 +7,8 @@ import type { Stop } from './watch';
 
 const reload =
   (): Thunk =>
-  async (dispatch, getState, { reloadPreferences }) => {
-    await reloadPreferences();
+  async (dispatch, getState, { preferences }) => {
+    await preferences.save();
     await dispatch(openCourse());
     if (getState().progress.status === 'complete')
       await dispatch(withLedger(ledger => ledger.readEdits()));

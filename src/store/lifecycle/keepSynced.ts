@@ -1,59 +1,40 @@
+import { push } from '../../utils/platform/push';
+import { selectUserId } from '../account/selectors';
 import type { AppStore } from '../createStore';
-import { selectOnline } from '../device';
+import { syncReminders } from '../reminders/registration';
+import { pushTokenRefreshed } from '../reminders/slice';
 import { selectPendingCount } from '../sync/slice';
 import { sync } from '../sync/sync';
-import type { RootState } from '../types';
-import { onForeground, stopAll, watch, type Stop } from './watch';
+import { keepTrying, type Errand } from './keepTrying';
+import { stopAll, watch, type Stop } from './watch';
 
-/** Changes made within this time go in one request. */
-const GATHER_MS = 300;
-const FIRST_RETRY_MS = 2000;
-const LONGEST_RETRY_MS = 5 * 60_000;
+const PROGRESS: Errand = {
+  selectOwner: state =>
+    state.device.online && state.progress.status === 'complete' ? selectUserId(state) : null,
+  selectUnsent: selectPendingCount,
+  attempt: sync,
+};
 
-const selectCanSync = (state: RootState) =>
-  state.progress.status === 'complete' && selectOnline(state);
+/** Apart from progress, so that a phone which cannot reach Firebase still syncs at once. */
+const REMINDERS: Errand = {
+  selectOwner: ({ device, account }) =>
+    device.online && !account.expired ? (account.userId ?? 'guest') : null,
+  selectUnsent: state => state.reminders.unsent,
+  attempt: syncReminders,
+};
 
-/** Syncs at launch, after each change, on reconnecting and on returning. It never gives up. */
-export function keepSynced(store: AppStore): Stop {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let failures = 0;
-  let state: 'waiting' | 'running' | 'stopped' = 'waiting';
-
-  function schedule(delayMs: number) {
-    clearTimeout(timer);
-    if (state === 'waiting' && selectCanSync(store.getState()))
-      timer = setTimeout(() => void run(), delayMs);
-  }
-
-  async function run() {
-    state = 'running';
-    const succeeded = await store.dispatch(sync());
-    if (state !== 'running') return;
-    state = 'waiting';
-    failures = succeeded ? 0 : failures + 1;
-    if (succeeded) return sendChanges();
-    // Randomised, so that devices do not all come back at once after an outage.
-    schedule(
-      Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) * (0.5 + Math.random() / 2),
-    );
-  }
-
-  function sendChanges() {
-    if (failures === 0 && selectPendingCount(store.getState()) > 0) schedule(GATHER_MS);
-  }
-
-  function startAfresh() {
-    failures = 0;
-    schedule(0);
-  }
-
-  return stopAll([
-    () => {
-      state = 'stopped';
-      clearTimeout(timer);
-    },
-    watch(store, selectCanSync, startAfresh),
-    watch(store, selectPendingCount, sendChanges),
-    onForeground(startAfresh),
-  ]);
+/** Listens only while reminders are on, as listening loads Firebase. */
+function followPushToken(store: AppStore): Stop {
+  let stopListening: Stop | undefined;
+  const listen = (on: boolean) => {
+    stopListening?.();
+    stopListening = on
+      ? push.onTokenRefresh(() => store.dispatch(pushTokenRefreshed()))
+      : undefined;
+  };
+  return stopAll([watch(store, state => state.reminders.on, listen), () => listen(false)]);
 }
+
+/** Keeps the server up to date with progress, the profile and this device's reminders. */
+export const keepSynced = (store: AppStore): Stop =>
+  stopAll([keepTrying(store, PROGRESS), keepTrying(store, REMINDERS), followPushToken(store)]);

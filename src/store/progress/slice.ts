@@ -2,7 +2,6 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import { EMPTY_DIGEST, type Digest } from '../../utils/progress/digest';
 import { recordId, type EditRecord, type RecordOf } from '../../utils/progress/records';
-import { signedOut } from '../account/slice';
 import type { LedgerUpdate } from '../ledger/Ledger';
 
 /** Each kind's records by `recordId`, tombstones included. */
@@ -50,7 +49,6 @@ export const progressSlice = createSlice({
     ledgerUnreadable: () => ({ ...initialState, status: 'unreadable' as const }),
     ledgerClosed: () => initialState,
   },
-  extraReducers: builder => builder.addCase(signedOut, () => initialState),
 });
 
 export const { ledgerChanged, ledgerUnreadable, ledgerClosed } = progressSlice.actions;

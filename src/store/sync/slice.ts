@@ -1,25 +1,32 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { signedOut } from '../account/slice';
+import { ledgerClosed } from '../progress/slice';
 import type { RootState } from '../types';
 
 interface SyncState {
-  status: 'idle' | 'running' | 'failed';
+  /** Why the last sync failed, in words for the learner. It stays while the next one runs. */
+  problem: string | null;
 }
 
-const initialState: SyncState = { status: 'idle' };
+const initialState: SyncState = { problem: null };
 
 export const syncSlice = createSlice({
   name: 'sync',
   initialState,
   reducers: {
-    syncChanged: (_state, { payload: status }: PayloadAction<SyncState['status']>) => ({ status }),
+    syncEnded(state, { payload }: PayloadAction<SyncState['problem']>) {
+      state.problem = payload;
+    },
   },
-  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+  extraReducers: builder => builder.addCase(ledgerClosed, () => initialState),
 });
 
-export const { syncChanged } = syncSlice.actions;
+export const { syncEnded } = syncSlice.actions;
 
 /** How many changes the server has yet to acknowledge. */
 export const selectPendingCount = ({ progress, account }: RootState): number =>
   progress.pending + Object.keys(account.unsent).length;
+
+/** How many changes exist on this device alone. */
+export const selectUnsyncedCount = (state: RootState): number =>
+  selectPendingCount(state) + state.progress.refused;

@@ -1,12 +1,19 @@
 import { getTimeZone } from 'react-native-localize';
 
+import { ApiError } from '../../utils/api/ApiError';
 import { SYNC_PAGE_SIZE } from '../../utils/contract/sync';
 import { tabs } from '../../utils/platform/tabs';
 import { withAccount } from '../account/api';
-import { profileSynced } from '../account/slice';
+import { selectUserId } from '../account/selectors';
+import { caughtUp, profileSynced } from '../account/slice';
 import { withLedger } from '../progress/ledger';
 import type { Thunk } from '../types';
-import { syncChanged } from './slice';
+import { syncEnded } from './slice';
+
+/** `changes` leaves the profile alone unless it has changed here, which saves a request. */
+export type SyncScope = 'everything' | 'changes';
+
+const NOT_STORED = 'This device could not store what it received. It may be out of space.';
 
 const exchangeRecords =
   (): Thunk =>
@@ -21,34 +28,49 @@ const exchangeRecords =
           if (request.records.length + reply.records.length > 0) tabs.announce();
           more = reply.more || getState().progress.pending > 0;
         }
+        dispatch(caughtUp(userId));
       }),
     );
 
-const exchangeProfile = (): Thunk => (dispatch, getState) =>
-  dispatch(
-    withAccount(async api => {
-      const sent = getState().account.unsent;
-      const profile = await (Object.keys(sent).length > 0
-        ? api.changeProfile(sent)
-        : api.profile());
-      dispatch(profileSynced({ profile, sent }));
+const exchangeProfile =
+  (scope: SyncScope): Thunk =>
+  (dispatch, getState) =>
+    dispatch(
+      withAccount(async api => {
+        const sent = getState().account.unsent;
+        const hasChanged = Object.keys(sent).length > 0;
+        if (!hasChanged && scope === 'changes') return;
+        const profile = await (hasChanged ? api.changeProfile(sent) : api.profile());
+        dispatch(profileSynced({ profile, sent }));
 
-      // Sent by itself, so that a zone which the server does not know holds nothing else up.
-      const timezone = getTimeZone();
-      if (profile.timezone !== timezone)
-        await api.changeProfile({ timezone }).catch(() => undefined);
-    }),
-  );
+        // Sent by itself, so that a zone which the server does not know holds nothing else up.
+        const timezone = getTimeZone();
+        if (profile.timezone === timezone) return;
+        await api.changeProfile({ timezone }).catch((error: unknown) => {
+          if (!(error instanceof ApiError && error.kind === 'rejected')) throw error;
+        });
+      }),
+    );
 
 /** Sends what is pending and fetches what is new, one sync at a time. It says whether all went well. */
-export const sync = (): Thunk<boolean> => dispatch =>
-  tabs.exclusive('sync', async () => {
-    dispatch(syncChanged('running'));
-    const outcomes = await Promise.allSettled([
-      dispatch(exchangeRecords()),
-      dispatch(exchangeProfile()),
-    ]);
-    const succeeded = outcomes.every(({ status }) => status === 'fulfilled');
-    dispatch(syncChanged(succeeded ? 'idle' : 'failed'));
-    return succeeded;
-  });
+export const sync =
+  (scope: SyncScope): Thunk<boolean> =>
+  (dispatch, getState) =>
+    tabs.exclusive('sync', async () => {
+      const userId = selectUserId(getState());
+      let problem: string | null = null;
+      // One after the other, so that a 401 costs one refresh, and neither is stopped by the other's failure.
+      for (const exchange of [exchangeProfile(scope), exchangeRecords()]) {
+        await dispatch(exchange).catch((error: unknown) => {
+          problem = error instanceof ApiError ? error.message : NOT_STORED;
+        });
+      }
+      if (selectUserId(getState()) === userId) dispatch(syncEnded(problem));
+      return problem === null;
+    });
+
+/** A sync that the learner asked for, which also offers the refused records again. */
+export const syncNow = (): Thunk<boolean> => async dispatch => {
+  await dispatch(withLedger(ledger => ledger.retryRefused()));
+  return dispatch(sync('everything'));
+};

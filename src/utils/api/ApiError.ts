@@ -30,5 +30,7 @@ export function toApiError(error: unknown): unknown {
     return new ApiError(code === 'ECONNABORTED' || code === 'ETIMEDOUT' ? 'timeout' : 'offline');
   if (response.status >= 500) return new ApiError('server');
   const message = refusalSchema.safeParse(response.data).data?.message;
+  // Too many requests: like a fault of the server's, it passes.
+  if (response.status === 429) return new ApiError('server', message);
   return new ApiError(response.status === 401 ? 'unauthorized' : 'rejected', message);
 }

@@ -27,7 +27,7 @@ export const startSession = (session: Session): Promise<void> =>
 /** Forgets the tokens, and tells the server if it can be reached. */
 export async function endSession(): Promise<void> {
   const session = await tabs.exclusive('session', async () => {
-    const stored = await readSession();
+    const stored = await readSession().catch(() => undefined);
     await secrets.clear();
     return stored;
   });
@@ -42,7 +42,11 @@ export const accessTokenOf = (userId: string, refused?: string): Promise<string>
     if (session.accessToken !== refused && Date.now() < session.refreshAt)
       return session.accessToken;
 
-    const renewed = await publicApi.refresh(session.refreshToken);
+    const renewed = await publicApi.refresh(session.refreshToken).catch(async (error: unknown) => {
+      // Refused tokens are of no more use, and another request must not try them again.
+      if (error instanceof ApiError && error.kind === 'unauthorized') await secrets.clear();
+      throw error;
+    });
     await store(renewed);
     return renewed.accessToken;
   });

@@ -100,3 +100,21 @@ export interface SliderProps {
   onSlide(value: number): void;
   onSet(value: number): void;
 }
+
+export interface TimePickerProps {
+  label: string;
+  /** `HH:mm` */
+  value: string;
+  onChange(value: string): void;
+  tint: string;
+  /** The field that shows the time, where the system draws none. */
+  style: {
+    color: string;
+    fontFamily: string;
+    fontSize: number;
+    padding: number;
+    borderColor: string;
+    borderRadius: number;
+    borderWidth: number;
+  };
+}

@@ -1,0 +1,65 @@
+import Compass from 'lucide-react-native/icons/compass';
+import Languages from 'lucide-react-native/icons/languages';
+import Target from 'lucide-react-native/icons/target';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactElement } from 'react';
+
+import { CardList } from '../../components/Card';
+import type { Option } from '../../components/ChoiceGroup';
+import { DAILY_GOAL_OPTIONS, GOAL_OPTIONS } from '../../components/goals';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { selectPreferences } from '../../store/account/selectors';
+import { profileChanged } from '../../store/account/slice';
+import { useAppSelector } from '../../store/hooks';
+import { settingsChanged, type Settings } from '../../store/settings';
+import { ChoiceRow } from './ChoiceRow';
+import { SwitchRow } from './SwitchRow';
+import { useSaving } from './useSaving';
+
+const TRANSLITERATION: Option<Settings['transliteration']>[] = [
+  { value: 'auto', label: 'In the first units', detail: 'Until you can read Cyrillic' },
+  { value: 'on', label: 'Always', detail: 'Latin letters under the Ukrainian' },
+  { value: 'off', label: 'Never', detail: 'Cyrillic alone' },
+];
+
+export function Learning(): ReactElement {
+  const { goal, dailyGoalXp } = useAppSelector(selectPreferences);
+  const { autoplay, transliteration } = useAppSelector(state => state.settings);
+  const { save, error } = useSaving();
+  return (
+    <Section title="Learning">
+      <CardList>
+        <ChoiceRow
+          icon={Target}
+          label="Daily goal"
+          options={DAILY_GOAL_OPTIONS}
+          value={dailyGoalXp}
+          onChange={value => save(profileChanged({ dailyGoalXp: value }))}
+        />
+        <ChoiceRow
+          icon={Compass}
+          label="Reason for learning"
+          options={GOAL_OPTIONS}
+          value={goal}
+          onChange={value => save(profileChanged({ goal: value }))}
+        />
+        <ChoiceRow
+          icon={Languages}
+          label="Transliteration"
+          options={TRANSLITERATION}
+          value={transliteration}
+          onChange={value => save(settingsChanged({ transliteration: value }))}
+        />
+        <SwitchRow
+          icon={Volume2}
+          title="Autoplay"
+          detail="Hear each word as it appears"
+          value={autoplay}
+          onChange={value => save(settingsChanged({ autoplay: value }))}
+        />
+      </CardList>
+      {error !== undefined && <Notice tone="error">{error}</Notice>}
+    </Section>
+  );
+}

@@ -1,0 +1,87 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { fonts, radius, space, useColors } from '../../components/theme';
+import { useTask } from '../../components/useTask';
+import { profileChanged } from '../../store/account/slice';
+import { selectOnline } from '../../store/device';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { ReminderProblem } from '../../store/reminders/slice';
+import { selectReminderTime, switchReminders } from '../../store/reminders/switchReminders';
+import { push } from '../../utils/platform/push';
+import { TimePicker } from '../../utils/platform/timePicker';
+import { Row } from './Row';
+import { SwitchRow } from './SwitchRow';
+import { useSaving } from './useSaving';
+
+const HINTS = {
+  permission:
+    'Stezhka is not allowed to notify you. Allow notifications in system settings, then turn the reminder on.',
+  token:
+    'This device could not be registered. Check your connection, allow notifications in system settings, and try again.',
+};
+
+function Problem({ problem }: { problem: ReminderProblem }): ReactElement {
+  const opening = useTask(push.openSettings);
+  if (problem.kind === 'server') return <Notice tone="error">{problem.reason}</Notice>;
+  return (
+    <>
+      <Notice tone="error">{HINTS[problem.kind]}</Notice>
+      <Button label="Open system settings" kind="secondary" onPress={opening.run} />
+    </>
+  );
+}
+
+export function Reminder(): ReactElement {
+  const colors = useColors();
+  const dispatch = useAppDispatch();
+  const { on, unsent, problem } = useAppSelector(state => state.reminders);
+  const time = useAppSelector(selectReminderTime);
+  const isOnline = useAppSelector(selectOnline);
+  const switching = useTask((wanted: boolean) => dispatch(switchReminders(wanted)));
+  const saving = useSaving();
+  const error = switching.error ?? saving.error;
+  const unavailable = push.unavailableReason();
+
+  return (
+    <Section title="Reminder">
+      <CardList>
+        <SwitchRow
+          icon={Bell}
+          title="Daily reminder"
+          detail={unavailable ?? 'On this device, on days when you have not studied yet'}
+          value={on && !unavailable}
+          disabled={unavailable !== undefined}
+          onChange={switching.run}
+        />
+        <Row icon={Clock} title="Time" detail="For all your devices">
+          <TimePicker
+            label="Reminder time"
+            value={time}
+            onChange={reminderTime => saving.save(profileChanged({ reminderTime }))}
+            tint={colors.action}
+            style={{
+              color: colors.action,
+              fontFamily: fonts.strong,
+              fontSize: 16,
+              padding: space.md,
+              borderColor: colors.edge,
+              borderRadius: radius.md,
+              borderWidth: 1,
+            }}
+          />
+        </Row>
+      </CardList>
+      {problem && !switching.busy && <Problem problem={problem} />}
+      {!problem && unsent > 0 && !isOnline && (
+        <Notice>This takes effect once you are online.</Notice>
+      )}
+      {error !== undefined && <Notice tone="error">{error}</Notice>}
+    </Section>
+  );
+}

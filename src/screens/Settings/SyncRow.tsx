@@ -1,0 +1,38 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactElement } from 'react';
+
+import { useTask } from '../../components/useTask';
+import { selectOnline } from '../../store/device';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectPendingCount } from '../../store/sync/slice';
+import { syncNow } from '../../store/sync/sync';
+import { countOf } from '../../utils/text/count';
+import { TaskRow } from './TaskRow';
+
+export function SyncRow(): ReactElement {
+  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectOnline);
+  const pending = useAppSelector(selectPendingCount);
+  const refused = useAppSelector(state => state.progress.refused);
+  const problem = useAppSelector(state => state.sync.problem);
+  const syncing = useTask(() => dispatch(syncNow()));
+
+  const report = [
+    isOnline ? problem : 'You are offline.',
+    pending > 0 && `${countOf(pending, 'change')} waiting to sync.`,
+    refused > 0 && `${countOf(refused, 'change')} refused by the server, and kept on this device.`,
+  ].filter(Boolean);
+  const onlineIcon = problem || refused > 0 ? CloudAlert : pending > 0 ? CloudUpload : CloudCheck;
+
+  return (
+    <TaskRow
+      icon={isOnline ? onlineIcon : CloudOff}
+      title="Sync now"
+      detail={report.join(' ') || 'Everything is saved to your account.'}
+      task={syncing}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { endSession } from '../../utils/api/session';
+import { clipFiles } from '../../utils/platform/clipFiles';
+import { tabs } from '../../utils/platform/tabs';
+import type { Thunk } from '../types';
+import { erased } from './slice';
+
+/**
+ * Removes everything of a learner who has signed out. The account names them until that is done,
+ * so after a crash it starts again. Any number of tabs may run it.
+ */
+export const eraseLearner =
+  (): Thunk =>
+  (dispatch, getState, { preferences, ledgerOf }) =>
+    tabs.exclusive('erase', async () => {
+      await preferences.save();
+      const userId = getState().account.erasing;
+      if (!userId) return;
+      await endSession();
+      await ledgerOf(userId).wipe();
+      await preferences.removeDamagedCopies();
+      // Which clips are stored tells how far the learner had come.
+      await clipFiles.clear();
+      dispatch(erased());
+      await preferences.save();
+    });
