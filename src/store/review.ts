@@ -74,8 +74,8 @@ export const dealReview = (): Thunk<ReviewRound> => async (dispatch, getState) =
   };
 };
 
-/** "3 cards and 1 missed exercise". */
+/** "3 cards and 1 mistake". */
 export const describeBacklog = ({ cards, exercises }: Backlog): string =>
-  [cards > 0 && countOf(cards, 'card'), exercises > 0 && countOf(exercises, 'missed exercise')]
+  [cards > 0 && countOf(cards, 'card'), exercises > 0 && countOf(exercises, 'mistake')]
     .filter(Boolean)
     .join(' and ');

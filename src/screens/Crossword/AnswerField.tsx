@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { UkrainianField } from '../../components/keyboard/UkrainianField';
 import { useTyping } from '../../components/keyboard/useTyping';
 import type { Clue } from '../../utils/crossword/puzzle';
-import { lettersOf, type Move } from '../../utils/crossword/solving';
+import { entriesOf, lettersOf, type Move, type Solving } from '../../utils/crossword/solving';
 import { Keys } from './Keys';
 import { describeRemark, lengthOf, spokenClue } from './wording';
 
@@ -18,8 +18,14 @@ function problemWith(text: string, clue: Clue): string | undefined {
   return letters.length === clue.squares.length ? undefined : `This word has ${lengthOf(clue)}`;
 }
 
-/** Takes the whole answer to one clue. */
-export function AnswerField({ clue, send }: { clue: Clue; send: Dispatch<Move> }): ReactElement {
+interface Props {
+  state: Solving;
+  send: Dispatch<Move>;
+}
+
+/** Takes the whole answer to the current clue. */
+export function AnswerField({ state, send }: Props): ReactElement {
+  const { clue } = state;
   const typing = useTyping(MAX_LENGTH);
   const [refused, setRefused] = useState<string>();
 
@@ -34,6 +40,9 @@ export function AnswerField({ clue, send }: { clue: Clue; send: Dispatch<Move> }
       <UkrainianField
         {...typing.field}
         label={spokenClue(clue)}
+        placeholder={entriesOf(state, clue)
+          .map(({ letter }) => letter || '_')
+          .join(' ')}
         error={refused === typing.text ? problemWith(refused, clue) : undefined}
         enterKeyHint="next"
         onSubmitEditing={enter}

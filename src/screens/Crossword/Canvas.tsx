@@ -5,7 +5,7 @@ import type { Cell } from '../../components/stitch/crosses';
 import { Stitches } from '../../components/stitch/Stitches';
 import type { Puzzle } from '../../utils/crossword/puzzle';
 
-const STITCHES_A_SQUARE = 3;
+const STITCHES_A_SQUARE = 2;
 
 /** The cloth behind the squares, worked all over in pale crosses. */
 export const Canvas = memo(function Canvas({ puzzle }: { puzzle: Puzzle }): ReactElement {

@@ -1,10 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import { useEffect, useState, type Dispatch, type ReactElement, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
+import { KeyboardSwitch } from '../../components/keyboard/KeyboardSwitch';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { radius, size, space, themed } from '../../components/theme';
@@ -77,11 +77,9 @@ export function ClueBar({ state: { clue, remark }, send, field }: Props): ReactE
         />
       </Stack>
       <IconButton glyph={ChevronRight} label="Next clue" color="action" onPress={() => step(1)} />
-      <IconButton
-        glyph={KeyboardIcon}
-        color="action"
-        label={usesAppKeyboard ? 'Use the system keyboard' : 'Use the Ukrainian keyboard'}
-        onPress={() => dispatch(settingsChanged({ keyboard: usesAppKeyboard ? 'system' : 'app' }))}
+      <KeyboardSwitch
+        usesAppKeyboard={usesAppKeyboard}
+        onSwitch={toApp => dispatch(settingsChanged({ keyboard: toApp ? 'app' : 'system' }))}
       />
     </Stack>
   );

@@ -1,4 +1,4 @@
-import { memo, type Dispatch, type ReactElement } from 'react';
+import type { Dispatch, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CardList } from '../../components/Card';
@@ -8,7 +8,7 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { radius, space, useColors } from '../../components/theme';
 import type { Clue } from '../../utils/crossword/puzzle';
-import type { Entry, Move, Solving } from '../../utils/crossword/solving';
+import { entriesOf, type Entry, type Move, type Solving } from '../../utils/crossword/solving';
 import { capitalize } from '../../utils/text/script';
 import { SquareFace } from './SquareFace';
 import { meaningIn, spokenClue, spokenEntry } from './wording';
@@ -60,7 +60,7 @@ interface Props {
 }
 
 /** Every clue with its letters so far. With the answer field, it is the whole game without the grid. */
-export const ClueList = memo(function ClueList({ state, send }: Props): ReactElement[] {
+export function ClueList({ state, send }: Props): ReactElement[] {
   return (['across', 'down'] as const).map(direction => (
     <Section key={direction} title={capitalize(direction)}>
       <CardList>
@@ -70,7 +70,7 @@ export const ClueList = memo(function ClueList({ state, send }: Props): ReactEle
             <ClueRow
               key={clue.number}
               clue={clue}
-              entries={clue.squares.flatMap(square => state.entries[square] ?? [])}
+              entries={entriesOf(state, clue)}
               isCurrent={clue === state.clue}
               onChoose={() => send({ type: 'chose', clue })}
             />
@@ -78,7 +78,7 @@ export const ClueList = memo(function ClueList({ state, send }: Props): ReactEle
       </CardList>
     </Section>
   ));
-});
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -31,7 +31,7 @@ const GridSquare = memo(function GridSquare({ puzzle, index, onTap, ...face }: S
   return (
     <Pressable
       role="button"
-      tabIndex={-1}
+      tabIndex={emphasis === 'cursor' ? 0 : -1}
       aria-label={`${places.join(' and ')}: ${spokenEntry(entry)}`}
       onPress={() => onTap(index)}
       style={[

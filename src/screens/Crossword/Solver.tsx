@@ -56,7 +56,7 @@ export function Solver({ puzzle, onFinish }: Props): ReactElement {
   const footer = showsList ? (
     <Stack gap="xs">
       {remark && <RemarkLine remark={remark} />}
-      <AnswerField key={nameOf(clue)} clue={clue} send={send} />
+      <AnswerField key={nameOf(clue)} state={state} send={send} />
     </Stack>
   ) : (
     <Stack gap="xs">

@@ -18,7 +18,7 @@ export function ReviewCard(): ReactElement | null {
       <LinkRow
         overline="Daily review"
         title={describeBacklog(backlog)}
-        detail={`${AWARDS.practice} XP for a short round`}
+        detail={`${AWARDS.practice} XP a round`}
         picture={<Motif rows={SUNRISE} size={56} />}
         onPress={() => navigation.navigate('Review')}
       />

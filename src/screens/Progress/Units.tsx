@@ -16,7 +16,7 @@ import { selectLessonStates } from '../../store/progress/selectors';
 import { countOf } from '../../utils/text/count';
 
 const PICTURE_SIZE = 44;
-const STITCH_SIZE = 13;
+const STITCH_SIZE = 10;
 
 /** A row for each unit, with a cross for each of its lessons. */
 export function Units(): ReactElement {

@@ -37,7 +37,7 @@ const LOOKS = {
 export type CardState = keyof typeof LOOKS;
 
 const EDGE = 1.5;
-const MAX_HEIGHT = 88;
+const MAX_HEIGHT = 100;
 /** About what the bars, the heading and the gaps take from the screen's height. */
 const CHROME = 220;
 export const CARD_GAP = space.sm;

@@ -9,7 +9,7 @@ const MAX_WORDS = 12;
  * How many times a word may be tried before the search settles. It is a count and not a time, so a
  * seed gives the same grid on any machine. The last word often cannot go in at all, and gets less.
  */
-const PATIENCE = { oneShort: 14_000, otherwise: 45_000 };
+const PATIENCE = { oneShort: 14_000, otherwise: 36_000 };
 
 /** Each round takes about this share of the words out again. */
 const THINNING = 0.35;

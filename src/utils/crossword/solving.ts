@@ -49,6 +49,9 @@ const isRight = ({ puzzle, entries }: Solving, square: number) =>
 export const isSolved = (state: Solving): boolean =>
   state.entries.every((_, square) => isRight(state, square));
 
+export const entriesOf = ({ entries }: Solving, { squares }: Clue): Entry[] =>
+  squares.flatMap(square => entries[square] ?? []);
+
 /** Typed text as squares hold it, or undefined if it has a letter that Ukrainian lacks. */
 export function lettersOf(text: string): string[] | undefined {
   const plain = unifyApostrophes(removeStress(removeInvisible(text))).toLowerCase();

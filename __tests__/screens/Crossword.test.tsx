@@ -1,0 +1,92 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { openTab, press, signInWith, usePhone } from '../support/app';
+import { course } from '../support/course';
+import { useEditedCourse } from '../support/editedCourse';
+import { answerTo, CLUE, wordsOf } from '../support/games';
+import { lessonsBefore } from '../support/records';
+
+const edited = useEditedCourse();
+usePhone(edited.settings);
+
+const { units, words } = course();
+const openLessons = units[0].lessonIds.slice(0, 4);
+
+const field = () => screen.getByLabelText(CLUE);
+const answer = () => answerTo(field().props['aria-label'], wordsOf(openLessons));
+const setText = text => act(async () => fireEvent.changeText(field(), text));
+const typeOnSystem = text => setText(field().props.value + text);
+const squares = state => screen.queryAllByLabelText(new RegExp(`letter \\d+: ${state}$`));
+
+async function openGame(records = lessonsBefore(openLessons.at(-1))) {
+  await signInWith(records);
+  await openTab('Practice');
+  await press(/Crossword/);
+}
+
+async function openGrid() {
+  await openGame();
+  await screen.findByLabelText(CLUE);
+}
+
+test('it is made of reached words, takes either keyboard, and pays 5 XP when solved', async () => {
+  await openGrid();
+  for (const letter of answer()) await press(letter === "'" ? 'Apostrophe' : letter);
+
+  await press('Use the system keyboard');
+  expect(screen.queryByLabelText('Ukrainian keyboard')).toBeNull();
+  while (squares('blank').length > 0) await typeOnSystem(answer().toUpperCase());
+
+  expect(await screen.findByText('Every letter your own.')).toBeOnTheScreen();
+  expect(screen.getByText('+5 XP')).toBeOnTheScreen();
+});
+
+test('Check names wrong letters, Reveal fills one square, and quitting asks first', async () => {
+  await openGrid();
+  await press('Check');
+  expect(screen.getByText('Type a word first')).toBeOnTheScreen();
+  await typeOnSystem('q');
+  expect(screen.getByText('Use Ukrainian letters')).toBeOnTheScreen();
+
+  const [first] = answer();
+  await typeOnSystem('ьь');
+  await setText(field().props.value.slice(0, -1));
+  await press('Check');
+  expect(screen.getByText('1 wrong letter')).toBeOnTheScreen();
+  expect(squares('ь \\(wrong\\)')).toHaveLength(1);
+
+  await press(/ь \(wrong\)$/);
+  await press('Reveal');
+  expect(squares('.*\\)')).toEqual(squares(`${first} \\(revealed\\)`));
+  expect(squares('.*\\)')).toHaveLength(1);
+
+  await press('Quit');
+  expect(await screen.findByText('Your letters so far will not be kept.')).toBeOnTheScreen();
+});
+
+test('the clue list alone is enough to solve it, mistakes included', async () => {
+  await openGrid();
+  await press('Clues');
+  const enter = async text => {
+    await setText(text);
+    await press('Enter answer');
+  };
+
+  await enter('ь');
+  expect(screen.getByText(/^This word has \d+ letters/)).toBeOnTheScreen();
+  await enter('ґ'.repeat(answer().length));
+  await press('Check');
+  await press(/Across: .*\. ґ \(wrong\), ґ \(wrong\)/);
+
+  while (screen.queryAllByLabelText(/Empty$|blank|wrong/).length > 0) await enter(answer());
+  expect(await screen.findByText('Crossword solved')).toBeOnTheScreen();
+});
+
+test('Word Match is offered where six words cannot be placed', async () => {
+  const short = wordsOf(openLessons.slice(0, 1));
+  const asPhrase = word => ({ ...word, lemma: `${word.lemma} ${word.lemma}` });
+  edited.publish({ words: words.map(word => (short.indexOf(word) > 4 ? asPhrase(word) : word)) });
+  await openGame([]);
+  await press('Play Word Match');
+  expect(await screen.findByText('Match the pairs')).toBeOnTheScreen();
+});
