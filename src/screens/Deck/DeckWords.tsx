@@ -58,7 +58,7 @@ export function DeckWords({ navigation, route }: ScreenProps<'DeckWords'>): Reac
       <Text preset="small" color="muted" center aria-live="polite">
         {`${countOf(deck.words.length, 'word')} in “${deck.title}”`}
       </Text>
-      <Button label="Done" onPress={() => navigation.popTo('Deck', { id })} />
+      <Button label="Done" onPress={navigation.goBack} />
     </>
   );
   return (

@@ -29,7 +29,7 @@ export function Deck({ navigation, route }: ScreenProps<'Deck'>): ReactElement {
 
   if (!sources) return <Loading />;
   const deck = findSource(sources, 'deck', id);
-  if (!deck) return sheet === 'delete' ? <Loading /> : <Missing what="deck" />;
+  if (!deck) return deletion.busy ? <Loading /> : <Missing what="deck" />;
 
   return (
     <>

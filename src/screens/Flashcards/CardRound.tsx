@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { EmptySource } from '../../components/flashcards/EmptySource';

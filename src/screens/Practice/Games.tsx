@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Picker } from '../../components/Picker';
 import { Stack } from '../../components/Stack';
@@ -14,13 +15,17 @@ import { selectReachedUnits } from '../../store/words/selectors';
 import { GRID, PAIRS } from './pictures';
 
 const GAMES = [
-  { route: 'WordMatch', title: 'Word Match', detail: 'Six pairs, on the clock', picture: PAIRS },
-  { route: 'Crossword', title: 'Crossword', detail: 'Spell from English clues', picture: GRID },
+  { route: 'WordMatch', title: 'Word Match', detail: 'Six quick pairs', picture: PAIRS },
+  { route: 'Crossword', title: 'Crossword', detail: 'From English clues', picture: GRID },
 ] as const;
+
+/** Larger text makes the tiles wider, until they stand one above the other. */
+const TILE_WIDTH = 128;
 
 export function Games(): ReactElement | null {
   const navigation = useNavigation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const units = useAppSelector(selectReachedUnits);
   const current = useAppSelector(selectCurrentUnit);
   const [chosenId, setChosenId] = useState<string>();
@@ -45,7 +50,7 @@ export function Games(): ReactElement | null {
           <Tappable
             key={route}
             onPress={() => navigation.navigate(route, { unitId: unit.id })}
-            style={styles.game}
+            style={[styles.game, { flexBasis: TILE_WIDTH * fontScale }]}
           >
             <Motif rows={picture} size={52} />
             <Stack>
@@ -65,7 +70,7 @@ export function Games(): ReactElement | null {
 
 const useStyles = themed(colors => ({
   game: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: space.sm,

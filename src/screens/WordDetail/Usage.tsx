@@ -8,11 +8,11 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import type { Word } from '../../utils/course/word';
-import { meaningOf, usageOf } from '../../utils/words/describe';
+import { adviceOn, meaningOf } from '../../utils/words/describe';
 
 export function Usage({ word, partner }: { word: Word; partner?: Word }): ReactElement | null {
   const navigation = useNavigation();
-  const advice = [word.note, ...usageOf(word)].filter(Boolean).join(' ');
+  const advice = adviceOn(word);
   if (!advice && !partner) return null;
 
   return (

@@ -1,5 +1,6 @@
 import type { Phrase } from '../course/common';
 import { CASE_NAMES, GENDER_NAMES, type Lexeme, type Word } from '../course/word';
+import { normalize } from '../grading/normalize';
 
 const GENDERS = { ...GENDER_NAMES, mf: 'masculine or feminine', pl: 'plural' };
 
@@ -15,11 +16,19 @@ export const phraseOf = (word: Word): Phrase => ({
 export const kindOf = ({ pos, gender, aspect }: Lexeme): string =>
   [gender && GENDERS[gender], aspect, pos].filter(Boolean).join(' ');
 
+/** "a", "a or b", "a, b or c". */
+const oneOf = (items: readonly string[]): string =>
+  items.join(', ').replace(/, ([^,]*)$/, ' or $1');
+
 /** What a learner needs besides its forms to put the word in a sentence. */
-export function usageOf({ governs = [], twins = [] }: Lexeme): string[] {
-  const cases = governs.map(name => `the ${CASE_NAMES[name]}`);
+export function adviceOn({ note = '', governs = [], twins = [] }: Word): string {
+  const noted = normalize(note).split(' ');
+  const others = twins.filter(twin => !noted.includes(normalize(twin)));
   return [
-    ...(cases.length > 0 ? [`It is used with ${cases.join(' or ')}.`] : []),
-    ...(twins.length > 0 ? [`It becomes ${twins.join(' or ')} where that is easier to say.`] : []),
-  ];
+    note,
+    governs.length > 0 && `It is used with the ${oneOf(governs.map(name => CASE_NAMES[name]))}.`,
+    others.length > 0 && `It becomes ${oneOf(others)} where that is easier to say.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -15,6 +15,9 @@ export interface FittedTable extends FormTable {
   titleWidth: number;
 }
 
+/** The share of the width that the rows' titles get beside a lone column that can spare it. */
+const TITLE_SHARE = 0.27;
+
 function fit(table: FormTable, room: Room, shortTitles: boolean): FittedTable[] {
   const widest = (texts: string[], size: number) => Math.max(...texts.map(widestWord)) * size;
   const usages = table.columns.flatMap(column => column.cells.flat());
@@ -32,11 +35,12 @@ function fit(table: FormTable, room: Room, shortTitles: boolean): FittedTable[] 
 
   const count = Math.ceil(table.columns.length / Math.max(1, fitting));
   const each = Math.ceil(table.columns.length / count);
+  const spare = each === 1 ? room.width - columnWidth - room.gap : 0;
   return Array.from({ length: count }, (_, index) => ({
     ...table,
     columns: table.columns.slice(index * each, (index + 1) * each),
     shortTitles,
-    titleWidth,
+    titleWidth: Math.max(titleWidth, Math.min(spare, room.width * TITLE_SHARE)),
   }));
 }
 

@@ -55,8 +55,8 @@ const PERSON_ROWS = [
 const PAST_ROWS = [line('він', 'm'), line('вона́', 'f'), line('воно́', 'n'), line('вони́', 'pl')];
 
 const CONDITIONS: Partial<Record<FormTag, string>> = {
-  inan: 'things',
-  anim: 'people, animals',
+  inan: 'for things',
+  anim: 'for people and animals',
   prep: 'after a preposition',
 };
 

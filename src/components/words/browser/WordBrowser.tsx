@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLexicon } from '../../../store/words/useLexicon';
 import { MAX_QUERY_LENGTH } from '../../../utils/search/wordSearch';
@@ -20,6 +20,9 @@ interface Props extends Pick<WordListProps, 'renderWord'> {
   footer?: ReactNode;
 }
 
+/** A shorter window has no room for a result between the header and the in-app keyboard. */
+const ROOMY_HEIGHT = 700;
+
 /** A whole screen that lists, filters and searches the reached words. */
 export function WordBrowser({ header, footer, renderWord }: Props): ReactElement {
   const lexicon = useLexicon();
@@ -27,18 +30,19 @@ export function WordBrowser({ header, footer, renderWord }: Props): ReactElement
   const query = useDeferredValue(typing.text.trim());
   const [filter, setFilter] = useState<Filter>({});
   const [usesAppKeyboard, setUsesAppKeyboard] = useState(false);
+  const isCramped = useWindowDimensions().height < ROOMY_HEIGHT && usesAppKeyboard;
 
   return (
     <Screen
       fixed
-      header={header}
+      header={!isCramped && header}
       footer={usesAppKeyboard ? <CyrillicKeyboard {...typing.keys} /> : footer}
     >
       <View style={styles.search}>
         <SwitchingField
           label="Search words"
           hideLabel
-          placeholder="Ukrainian or English"
+          placeholder="Search in either language"
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
