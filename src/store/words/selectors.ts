@@ -20,11 +20,6 @@ export const selectReachedWords = createSelector([wordsIn, selectLessonStates], 
   words.filter(word => (states.get(teachingLesson(word)) ?? 'locked') !== 'locked'),
 );
 
-/** The words whose lesson is done. */
-export const selectLearnedWords = createSelector([wordsIn, selectLessonStates], (words, states) =>
-  words.filter(word => states.get(teachingLesson(word)) === 'done'),
-);
-
 export const selectReachedUnits = createSelector(
   [selectOutline, selectLessonStates],
   ({ units }, states) =>
