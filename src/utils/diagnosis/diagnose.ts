@@ -8,17 +8,16 @@ import { COST, createLikeness } from './alignment/likeness';
 import { alignWithNearest } from './alignment/nearest';
 import type { Dictionary } from './dictionary/Dictionary';
 import { findMarks, type Span, toSpans } from './marks';
-import { inLatinLetters } from './mistakes/foreign';
+import { IN_LATIN_LETTERS } from './mistakes/foreign';
 import { guessForms } from './mistakes/guesses';
 import { identifyAll } from './mistakes/identify';
 import { type Context, type Kind, mistake, type Mistake } from './mistakes/mistake';
 import { wrongOrder } from './mistakes/structure';
 import { parse } from './sentence/parse';
 import { markPhrases } from './sentence/phrases';
-import { readWords, type Sentence, type Token } from './sentence/token';
+import { readWords, type Token } from './sentence/token';
 import { commonRun } from './spelling/letters';
 import { asCyrillic } from './spelling/lookAlikes';
-import { spellAll } from './wording/words';
 
 export interface Diagnosis {
   /** The learner's answer, and the right answer that is nearest to it. */
@@ -48,17 +47,17 @@ function summarize(answer: Span[], expected: Span[], mistakes: Mistake[]): Diagn
 }
 
 /** What is wrong with an answer that cannot be read word by word. */
-function findUnreadable(answer: string, model: Sentence): Mistake | undefined {
+function findUnreadable(answer: string, model: string): Mistake | undefined {
   if (answer.length > MAX_ANSWER_LENGTH) {
     return mistake('extra-word', `That is too long to check. ${TOO_LONG_HINT}`);
   }
   if (!/[\p{L}\p{N}]/u.test(answer))
     return mistake('missing-word', 'Your answer has no words in it.');
-  if (!hasCyrillic(model.text)) return mistake('word-choice', 'That is not the answer.');
+  if (!hasCyrillic(model)) return mistake('word-choice', 'That is not the answer.');
   if (hasCyrillic(answer) || (/\d/.test(answer) && !LATIN_LETTER.test(answer))) return undefined;
   if (!LATIN_LETTER.test(answer)) return mistake('letter', 'Those are not Ukrainian letters.');
   const looksCyrillic = !LATIN_LETTER.test(asCyrillic(answer));
-  return looksCyrillic ? undefined : inLatinLetters(`${spellAll(model.tokens)}.`);
+  return looksCyrillic ? undefined : IN_LATIN_LETTERS;
 }
 
 /** Where in the answer each word of the right sentence stands, and the words that are out of order. */
@@ -84,11 +83,10 @@ export function diagnose(
   dictionary: Dictionary,
   twins: Twins,
 ): Diagnosis {
-  const model = readWords(inFrame(question, question.accepted[0] ?? ''), dictionary);
-  markPhrases(model.tokens, dictionary);
+  const model = inFrame(question, question.accepted[0] ?? '');
   const unreadable = findUnreadable(answer, model);
   if (unreadable) {
-    return summarize(plain(answer.slice(0, MAX_ANSWER_LENGTH)), plain(model.text), [unreadable]);
+    return summarize(plain(answer.slice(0, MAX_ANSWER_LENGTH)), plain(model), [unreadable]);
   }
 
   const typed = readWords(inFrame(question, answer), dictionary);

@@ -3,10 +3,11 @@ import { capitalize } from '../text/script';
 import type { Dictionary } from './dictionary/Dictionary';
 import { certain, type Entry, isCardinal, isModifier, isNoun, isVerb } from './dictionary/entry';
 import { parse } from './sentence/parse';
-import { isWord, readWords, type RoleName, type Token } from './sentence/token';
+import { readWords, type RoleName, type Token } from './sentence/token';
 import { agreementOf, nameVerbForm } from './wording/forms';
+import { meaningOf } from './wording/meanings';
 import { reasonFor } from './wording/reasons';
-import { isHeadword, meaningOf, spell, spellAll } from './wording/words';
+import { isHeadword, spell, spellAll } from './wording/words';
 
 /** One headword of a right sentence. */
 export interface Gloss {
@@ -56,7 +57,7 @@ function nameForm(entries: Entry[]): (string | false | undefined)[] {
   const name = certain(entries, 'case');
   const inCase = name && name !== 'nom' && CASE_NAMES[name];
   if (isCardinal(first))
-    return [!isHeadword(first) && (first.lexeme.lemma === 'два' ? agreementOf(entries) : inCase)];
+    return [first.lexeme.lemma === 'два' && agreementOf(entries), !isHeadword(first) && inCase];
   if (isModifier(first)) return [agreementOf(entries), inCase];
   const isPlural = isNoun(first) && certain(entries, 'number') === 'pl';
   const gender = isNoun(first) && !inCase && !isPlural && isHeadword(first) && agreementOf(entries);
@@ -80,24 +81,18 @@ function describeForm(entries: Entry[], { role }: Token): string | undefined {
   return `From ${first.lexeme.stressed}${details && `: ${details}`}`;
 }
 
-/** The meaning of в or з follows from the case after it. */
-const PREPOSITIONS: Record<string, string> = {
-  'з gen': 'from',
-  'з ins': 'with',
-  'в gen': 'at',
-};
-
-function glossWord(token: Token, tokens: Token[], english: string): Gloss {
-  const particle = token.key === 'є' && token.entries.filter(entry => !isVerb(entry));
-  const entries = particle && particle.length > 0 ? particle : token.entries;
-  const governed = tokens.find(({ role }) => role?.by === token);
-  const byCase = `${entries[0]?.lexeme.lemma} ${governed && certain(governed.entries, 'case')}`;
-  const meanings = new Set(entries.flatMap(entry => meaningOf(entry, english) ?? []));
-  const isThat = isWord(token, ['що']) && token.start > 0 && !token.isJoined;
+function glossWord(token: Token, english: string): Gloss {
+  const word = spell(token);
+  if (token.key === 'що' && token.start > 0 && !token.isJoined) {
+    return { word, meaning: 'that, what', form: undefined };
+  }
+  const particle = token.entries.filter(entry => token.key === 'є' && !isVerb(entry));
+  const entries = particle.length > 0 ? particle : token.entries;
+  const meanings = new Set(entries.flatMap(entry => meaningOf(entry, token, english) ?? []));
   return {
-    word: spell(token),
-    meaning: PREPOSITIONS[byCase] ?? ([...meanings].join(', or ') || undefined),
-    form: isThat ? undefined : describeForm(entries, token),
+    word,
+    meaning: [...meanings].join(', or ') || undefined,
+    form: describeForm(entries, token),
   };
 }
 
@@ -109,7 +104,7 @@ function glossPhrase({ tokens, entries }: NonNullable<Token['phrase']>, english:
   );
   const [first] = entries;
   const form = head && describeForm(fitting.length > 0 ? fitting : entries, head);
-  return first ? [{ word: spellAll(tokens), meaning: meaningOf(first, english), form }] : [];
+  return first ? [{ word: spellAll(tokens), meaning: meaningOf(first, head, english), form }] : [];
 }
 
 /** The roles that teach least come last. */
@@ -131,7 +126,7 @@ export function explainWords(text: string, dictionary: Dictionary, english = '')
   parse(sentence, dictionary);
   const { tokens } = sentence;
   const glosses = tokens.flatMap(token => {
-    if (!token.phrase) return glossWord(token, tokens, english);
+    if (!token.phrase) return glossWord(token, english);
     return token.phrase.tokens[0] === token ? glossPhrase(token.phrase, english) : [];
   });
   return { glosses, pattern: findPattern(tokens) };

@@ -37,8 +37,8 @@ function belongTogether(
   if (one.isRelated || other.isRelated) return false;
   const isNegation = (lone: Piece, verb: Piece) =>
     lone.expected.length === 0 &&
-    lone.typed[0]?.key === 'не' &&
-    isWord(verb.expected[0], ['немає']);
+    isWord(verb.expected[0], ['немає']) &&
+    [...lone.typed, ...verb.typed].some(({ key }) => key === 'не');
   if (isNegation(one, other) || isNegation(other, one)) return true;
 
   return SIDES.some(side => {

@@ -1,5 +1,6 @@
 import type { Dictionary } from '../dictionary/Dictionary';
 import { type Entry, isPersonal } from '../dictionary/entry';
+import { readAsVerbs } from '../dictionary/verbShapes';
 import { arePartners, guessAspect } from '../mistakes/aspect';
 import { isNear } from '../mistakes/spelling';
 import { sharedStart } from '../spelling/letters';
@@ -28,7 +29,11 @@ function compare(typed: string, expected: string, own: Entry[], wanted: Entry[])
     if (asCyrillic(typed) === expected) return COST.sameWord;
     if (expected.length > 2 && isNear(typed, expected)) return COST.sameWord + 0.1;
     const root = Math.max(SHORTEST_ROOT, Math.min(typed.length, expected.length) - 3);
-    if (sharedStart(typed, expected) >= root || guessAspect(typed, expected))
+    if (
+      sharedStart(typed, expected) >= root ||
+      guessAspect(typed, expected) ||
+      readAsVerbs(typed, expected)
+    )
       return COST.kindredWord;
   }
   return some((one, other) => one.lexeme.pos === other.lexeme.pos) ? COST.samePart : COST.unrelated;

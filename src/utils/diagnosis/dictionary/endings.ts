@@ -11,7 +11,7 @@ const VERB =
   в ла ло ли й ймо йте и імо іть ь ьмо ьте те`);
 
 /** The regular endings of an entry's kind of word. */
-export const endingsFor = (entry: Entry): string[] =>
+const endingsFor = (entry: Entry): string[] =>
   isVerb(entry) ? VERB : isModifier(entry) ? MODIFIER : NOUN;
 
 export interface Cut {
@@ -19,28 +19,33 @@ export interface Cut {
   ending: string;
 }
 
-/** Every way to cut a word into a stem and a regular ending or none, the longest stem first. */
+const HEADWORD_ENDINGS = wordList('а я о е ь й и і ий ій ти');
+
+/** Every way to cut a word into a stem and a regular ending, or none, the longest stem first. */
 export function cutsOf(key: string, entry: Entry): Cut[] {
   const reflexive = (isVerb(entry) && /(?:ться|с[яь])$/.exec(key)?.[0]) || '';
   const rest = key.slice(0, key.length - reflexive.length);
-  const bare = reflexive === 'ться' ? [rest, `${rest}ть`] : [rest];
-  return bare
+  const isHeadword = key === entry.lexeme.lemma.toLowerCase();
+  const endings = endingsFor(entry).filter(
+    ending => !isHeadword || HEADWORD_ENDINGS.includes(ending),
+  );
+  return (reflexive === 'ться' ? [rest, `${rest}ть`] : [rest])
     .flatMap(word =>
-      ['', ...endingsFor(entry)]
+      (isVerb(entry) ? endings : ['', ...endings])
         .filter(ending => word.endsWith(ending) && word.length > ending.length)
         .map(ending => word.slice(0, word.length - ending.length)),
     )
-    .filter(stem => !isVerb(entry) || stem.length < rest.length)
     .sort((a, b) => b.length - a.length)
     .map(stem => ({ stem, ending: key.slice(stem.length) }));
 }
 
-/** The two endings, where two forms differ in nothing else. */
-export function findEndings(from: string, to: string, entry: Entry): [string, string] | undefined {
-  const targets = cutsOf(to, entry);
-  for (const { stem, ending } of cutsOf(from, entry)) {
-    const target = targets.find(cut => cut.stem === stem);
-    if (target && stem.length > 1) return [ending, target.ending];
-  }
-  return undefined;
-}
+/** Each way to cut one form with each way to cut another, the longest endings first. */
+export const cutsOfBoth = (from: string, to: string, entry: Entry): [Cut, Cut][] =>
+  cutsOf(from, entry)
+    .reverse()
+    .flatMap(one =>
+      cutsOf(to, entry)
+        .reverse()
+        .map((other): [Cut, Cut] => [one, other]),
+    )
+    .filter(pair => pair.every(({ stem }) => stem.length > 1));

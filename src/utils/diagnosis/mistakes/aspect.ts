@@ -1,8 +1,8 @@
 import type { Lexeme } from '../../course/word';
 import { type Entry, isFinite, isVerb } from '../dictionary/entry';
-import { can, type Token } from '../sentence/token';
+import { can, isWord, type Token } from '../sentence/token';
 import { isFutureHelper } from '../sentence/verbs';
-import { TENSE_NAMES } from '../wording/forms';
+import { nameTense } from '../wording/forms';
 import { say, spell, spellAll, spellTyped } from '../wording/words';
 import { type Check, type Context, type Difference, mistake, type Mistake } from './mistake';
 import { whyTense } from './verbs';
@@ -10,11 +10,11 @@ import { whyTense } from './verbs';
 type Aspect = NonNullable<Lexeme['aspect']>;
 
 const USES: Record<Aspect, string> = {
-  perfective: 'one complete action',
+  perfective: 'a single, complete action',
   imperfective: 'an action that goes on or is repeated',
 };
 
-const PREFIX = /^(?:про|при|роз|під|по|на|за|ви|зі|з|с|у|в)$/;
+const PREFIX = /^(?:про|при|роз|під|по|на|за|ви|зі|з'?|с|у|в)$/;
 const VERB_ENDING = /(?:ти|[аиіяу](?:в|л[аои]))(?:с[яь])?$/;
 const LENGTHENED = /(?:[ую]ва|ва|ля|ча)(?=(?:ти|в|л[аои])(?:с[яь])?$)/;
 
@@ -49,7 +49,7 @@ function neededAspect(typed: Token, expected: Token): Aspect | undefined {
 }
 
 const neverAfter = (verb: string, helper: string): string =>
-  `${verb} is the verb for ${USES.perfective} (the perfective), and such a verb never follows ${helper}.`;
+  `${verb} is a verb for ${USES.perfective} (a perfective), and such a verb never follows ${helper}.`;
 
 function contrastAspects(typed: string, expected: string, needed: Aspect): string {
   const other = needed === 'perfective' ? 'imperfective' : 'perfective';
@@ -65,7 +65,11 @@ export const wrongAspect: Check = (typed, expected, context) => {
   const [own, word] = [spellTyped(typed), spell(expected)];
   const helper = context.sentence.find(t => t.clause === expected.clause && isFutureHelper(t));
   if (helper && needed === 'imperfective' && !can(expected, isFinite)) {
-    return mistake('aspect', say(neverAfter(own, spell(helper)), `Use ${word}.`));
+    const rule =
+      typed.entries.length > 0
+        ? neverAfter(own, spell(helper))
+        : `${own} looks like a verb for ${USES.perfective} (a perfective), and those never follow ${spell(helper)}.`;
+    return mistake('aspect', say(rule, `Use ${word}.`));
   }
   if (typed.entries.length === 0 || expected.entries.length === 0) {
     const text = say(
@@ -78,11 +82,11 @@ export const wrongAspect: Check = (typed, expected, context) => {
   const [had, wanted] = [typed, expected].map(token => token.entries.find(isVerb)?.tense);
   const text = contrastAspects(own, word, needed);
   if (had === wanted || !had) return mistake('aspect', text);
-  const tense = say(
-    `${own} is also ${had === 'inf' || had === 'imp' ? 'the' : 'in the'} ${TENSE_NAMES[had]}.`,
-    whyTense(expected, context),
-  );
-  return mistake('aspect', say(text, tense), 'tense');
+  const tense = whyTense(expected, context);
+  // A perfective has no present: its future is what a learner takes for one.
+  return [had, wanted].every(each => each === 'pres' || each === 'fut')
+    ? mistake('aspect', say(text, tense), 'tense')
+    : mistake('tense', say(nameTense(own, had), tense, text), 'aspect');
 };
 
 /** Бу́ду чита́ти for one verb, or one verb for бу́ду чита́ти. */
@@ -93,7 +97,7 @@ export function wrongCompound(
   const [own, wanted] = [typed, expected].map(side => side.at(-1));
   const [helper] = typed.length > 1 ? typed : expected;
   if (!own || !wanted || !helper || typed.length + expected.length !== 3) return undefined;
-  if (!can(helper, ({ lexeme }) => lexeme.lemma === 'бути')) return undefined;
+  if (!isWord(helper, ['бути']) || helper.phrase) return undefined;
 
   const [theirs, ours] = [typed.map(spellTyped).join(' '), spellAll(expected)];
   const isPerfective = (token: Token) => can(token, ({ lexeme }) => lexeme.aspect === 'perfective');

@@ -1,34 +1,46 @@
-import { clash, type Entry, type Feature, isModifier, isVerb } from '../dictionary/entry';
+import type { Case } from '../../course/word';
+import { clash, type Entry, type Feature, isCardinal, isVerb } from '../dictionary/entry';
+
+type Category = Exclude<Feature, 'animacy'>;
 
 /** Two cells of one word's table, and what sets them apart. */
 export interface Contrast {
   typed: Entry;
   expected: Entry;
-  features: Feature[];
+  features: Category[];
 }
 
 export function contrast(typed: Entry, expected: Entry): Contrast {
   const differs = (feature: Feature) => clash(typed, expected, feature);
   const isPlural = typed.number === 'pl' || expected.number === 'pl';
-  const features: Feature[] = [];
+  const features: Category[] = [];
   if (differs('tense')) features.push('tense');
   if (differs('person')) features.push('person');
-  if (differs('case') || (isModifier(expected) && differs('animacy'))) features.push('case');
+  // The -ох of двох and п'ятьо́х is never just another way to say the number.
+  const isOblique = isCardinal(expected) && typed.case === 'acc' && typed.value.endsWith('х');
+  if (differs('case') || differs('animacy') || isOblique) features.push('case');
   if (differs('number')) features.push('number');
   if (differs('gender') && !isPlural) features.push('gender');
+  // A word left in its plain form has not been given a case. Any other was, and fails to match first.
+  if (features[0] === 'case' && typed.case !== 'nom') features.push(...features.splice(0, 1));
   return { typed, expected, features };
 }
 
-/** Of two readings that are equally near, the learner meant the plainer. */
-function oddness({ typed }: Contrast): number {
+/** Of two readings that are equally near, the learner meant the plainer, or one that the sentence could allow. */
+function oddness({ typed }: Contrast, allowed: Case[]): number {
   if (isVerb(typed)) return typed.tense === 'imp' ? 0.5 : 0;
   if (typed.case === 'nom') return 0;
-  return typed.case === 'acc' ? 0.1 : typed.case === 'voc' ? 0.5 : 0.2;
+  if (typed.case === 'acc' || allowed.some(name => name === typed.case)) return 0.1;
+  return typed.case === 'voc' ? 0.5 : 0.2;
 }
 
 /** The likeliest reading of a wrong form: the one nearest to what was needed. */
-export function nearestContrast(typed: Entry[], expected: Entry[]): Contrast | undefined {
-  const distance = (each: Contrast) => each.features.length + oddness(each);
+export function nearestContrast(
+  typed: Entry[],
+  expected: Entry[],
+  allowed: Case[] = [],
+): Contrast | undefined {
+  const distance = (each: Contrast) => each.features.length + oddness(each, allowed);
   return expected
     .flatMap(wanted =>
       typed.filter(({ lexeme }) => lexeme === wanted.lexeme).map(own => contrast(own, wanted)),

@@ -2,7 +2,8 @@ import { areTwins, buildTwins } from '../../grading/twins';
 import { type Entry, isModifier, isNoun, isPreposition } from '../dictionary/entry';
 import { can, isWord, must, type Token } from '../sentence/token';
 import { caseOf } from '../wording/forms';
-import { introduce, meaningOf, quote, say, spell, spellAll, withMeaning } from '../wording/words';
+import { meaningOf } from '../wording/meanings';
+import { introduce, quote, say, spell, spellAll, spellRun, withMeaning } from '../wording/words';
 import { type Check, type Context, type Difference, mistake, type Mistake } from './mistake';
 import { whereOrWhereTo } from './nominals';
 
@@ -49,9 +50,9 @@ export const wrongSex: Check = (typed, expected) => {
 
 export const wrongPreposition: Check = (typed, expected, context) => {
   const own = typed.entries.find(isPreposition);
-  const noun = context.sentence.find(({ role }) => role?.by === expected);
-  if (!own || !noun || !must(expected, isPreposition)) return undefined;
-  const words = context.sentence.filter(t => t.start >= expected.start && t.start <= noun.start);
+  const noun = expected.object;
+  if (!own || !noun) return undefined;
+
   const isGoal = isWord(expected, ['до']) && caseOf(noun) === 'gen' && isWord(typed, ['в', 'на']);
   const isAlike = isWord(typed, ['в', 'на']) && isWord(expected, ['в', 'на']);
   const text = say(
@@ -60,7 +61,7 @@ export const wrongPreposition: Check = (typed, expected, context) => {
       : `You wrote ${withMeaning(own.value, own)}, but this needs ${introduce([expected])}.`,
     isGoal && 'До is the word for going to a place or up to a time.',
     isWord(typed, ['до']) && whereOrWhereTo(noun, context),
-    `Here it is ${spellAll(words)}.`,
+    `Here it is ${spellRun(expected, noun, context.sentence)}.`,
   );
   return mistake('word-choice', text);
 };

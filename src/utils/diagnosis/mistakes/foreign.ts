@@ -15,11 +15,10 @@ const USE_CYRILLIC = 'Please use Cyrillic letters.';
 
 export const isLatin = ({ text }: Token): boolean => LATIN_LETTER.test(text);
 
-export const inLatinLetters = (wanted: string): Mistake =>
-  mistake(
-    'latin',
-    `That is written in Latin letters. ${USE_CYRILLIC} In Ukrainian it is: ${wanted}`,
-  );
+export const IN_LATIN_LETTERS = mistake(
+  'latin',
+  `That is written in Latin letters. ${USE_CYRILLIC}`,
+);
 
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth'];
 
@@ -33,7 +32,9 @@ function pointAtLetters({ text }: Token): string {
   const twins = strangers.flatMap(letter => cyrillicTwinOf(letter) ?? []);
   const isOne = strangers.length === 1;
   return say(
-    `In ${quote(text)}, ${which} ${isOne ? 'is' : 'are'} Latin.`,
+    letters.length === 1
+      ? `Your ${first} is a Latin letter.`
+      : `In ${quote(text)}, ${which} ${isOne ? 'is' : 'are'} Latin.`,
     twins.length === strangers.length &&
       `${isOne ? 'It only looks' : 'They only look'} like the Ukrainian ${listOf(twins)}.`,
   );

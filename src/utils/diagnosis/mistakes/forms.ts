@@ -1,15 +1,16 @@
 import { isGuessed } from '../dictionary/analogy';
 import { cutsOf } from '../dictionary/endings';
-import { certain, type Entry, isModifier, isNoun, isVerb } from '../dictionary/entry';
-import { isQuantity } from '../sentence/neighbours';
+import { certain, type Entry, isFinite, isModifier, isNoun, isVerb } from '../dictionary/entry';
+
 import { can, must, type Token } from '../sentence/token';
 import { describeStemChange, findMissedChange, findRegularCut } from '../spelling/stems';
 import { describeChange } from '../wording/change';
 import { whyAgreement } from '../wording/reasons';
-import { isHeadword, quote, say, spell } from '../wording/words';
+import { introduce, isHeadword, quote, say, spell, spellTyped } from '../wording/words';
 import { nearestContrast } from './cells';
+import { governsNext } from './guesses';
 import { type Check, type Context, type Kind, mistake, type Mistake } from './mistake';
-import { whyCase, wrongNominalForm } from './nominals';
+import { casesAllowed, whyCase, wrongNominalForm } from './nominals';
 import { whyPerson, whyTense, wrongVerbForm } from './verbs';
 
 /** Two spellings of one cell: бра́тові and бра́ту, його́ and ньо́го. */
@@ -17,7 +18,7 @@ function wrongVariant(own: Entry, wanted: Entry, expected: Token): Mistake {
   const word = spell(expected);
   if (own.needsPreposition === wanted.needsPreposition) {
     const text = `${own.value} is the same word in another shape, but this exercise expects ${word}.`;
-    return mistake('word-choice', say(text));
+    return mistake(isVerb(own) ? 'word-choice' : 'case', say(text));
   }
   const rule = 'The forms that start with н- are used after a preposition, and only there.';
   return mistake('case', `${rule} So it is ${word}.`);
@@ -25,7 +26,12 @@ function wrongVariant(own: Entry, wanted: Entry, expected: Token): Mistake {
 
 /** Another form of the right word. */
 export const wrongForm: Check = (typed, expected, context) => {
-  const contrast = nearestContrast(typed.entries, expected.entries);
+  // Of the guesses that the sentence leaves standing, the likeliest comes first.
+  const [first] = expected.entries;
+  const entries = expected.entries.filter(
+    entry => !isGuessed(entry) || entry.lexeme === first?.lexeme,
+  );
+  const contrast = nearestContrast(typed.entries, entries, casesAllowed(expected));
   if (!contrast) return undefined;
   const explain = isVerb(contrast.expected) ? wrongVerbForm : wrongNominalForm;
   return (
@@ -34,12 +40,19 @@ export const wrongForm: Check = (typed, expected, context) => {
   );
 };
 
-/** Це stays the same when it means "this is". */
-export const changedThisIs: Check = (typed, expected) => {
-  if (expected.key !== 'це' || can(expected, isModifier)) return undefined;
-  if (!['цей', 'ця', 'ці'].includes(typed.key)) return undefined;
-  const text = `${typed.key} means ${quote('this')} right before a noun. For ${quote('this is')} or ${quote('it')}, use це, which stays the same whatever it points at.`;
-  return mistake(typed.key === 'ці' ? 'number' : 'gender', say(text), 'word-choice');
+/** Це as "this is", or украї́нською as "in Ukrainian": one form of a word, frozen in a use of its own. */
+export const changedFrozenForm: Check = (typed, expected, { dictionary }) => {
+  const isThisIs = expected.key === 'це' && !can(expected, isModifier);
+  const isFrozen =
+    must(expected, ({ lexeme }) => lexeme.forms.length === 0) && !expected.key.endsWith('е');
+  if (!isThisIs && !isFrozen) return undefined;
+  const kin = dictionary.lookUp(expected.key).filter(entry => isModifier(entry) || isFinite(entry));
+  const [feature] = nearestContrast(typed.entries, kin)?.features ?? [];
+  if (!feature) return undefined;
+  const text = isThisIs
+    ? `${spellTyped(typed)} means ${quote('this')} beside a noun. For ${quote('this is')} or ${quote('it')}, use це, whatever it points at.`
+    : `In this use ${introduce([expected])} always has the same ending.`;
+  return mistake(feature, say(text), 'word-choice');
 };
 
 /** What the ending that was missed would have shown, and why it is needed. */
@@ -95,7 +108,9 @@ export const foreignEnding: Check = (typed, expected, context) => {
     return hasEnding ? mistake('case', say(text)) : undefined;
   }
   const isPlain = isHeadword(entry) && (entry.case ?? 'nom') === 'nom';
-  if (isPlain || forms.length === 0 || !findRegularCut(typed.key, entry)) return undefined;
+  // No ending starts with а or у after a vowel: зна́у is a slip of the letter.
+  const isRegular = findRegularCut(typed.key, entry) && !/[аеиіоуюя][ау]$/.test(typed.key);
+  if (isPlain || forms.length === 0 || !isRegular) return undefined;
   const [kind, why] = whyEnding(expected, entry, context);
   const text = say(
     `${quote(typed.text)} has an ending that does not fit ${stressed} here.`,
@@ -109,9 +124,7 @@ export const foreignEnding: Check = (typed, expected, context) => {
 export const missedStemChange: Check = (typed, expected, { sentence }) => {
   if (expected.entries.length > 0) return undefined;
   const before = sentence[sentence.indexOf(expected) - 1];
-  const isGoverned =
-    must(before, ({ lexeme }) => ['preposition', 'numeral', 'adjective'].includes(lexeme.pos)) ||
-    (before !== undefined && (isQuantity(before) || must(before, isVerb)));
+  const isGoverned = governsNext(before) || must(before, isVerb);
   const part = findMissedChange(typed.key, expected.key, isGoverned);
   if (!part) return undefined;
   const change = describeStemChange(typed.key, expected.key);

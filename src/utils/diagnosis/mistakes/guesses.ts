@@ -2,6 +2,7 @@ import { type Analogy, findAnalogies } from '../dictionary/analogy';
 import type { Dictionary } from '../dictionary/Dictionary';
 import {
   agreesWith,
+  type Entry,
   isCardinal,
   isModifier,
   isNoun,
@@ -9,58 +10,75 @@ import {
   isPreposition,
   isVerb,
 } from '../dictionary/entry';
+import { looksLikeVerb } from '../dictionary/verbShapes';
 import { isQuantity } from '../sentence/neighbours';
-import { can, must, type Token } from '../sentence/token';
+import { can, isWord, must, type Token } from '../sentence/token';
 import { canDo, isFiniteToken, isVerbToken, takesInfinitive } from '../sentence/verbs';
 import { quote, spell } from '../wording/words';
 import { nearestContrast } from './cells';
 import type { Check } from './mistake';
 
-const isOf = (test: typeof isVerb) => (analogy: Analogy) => analogy.expected.every(test);
+/** The analogies in which the expected word can pass a test, each cut down to the forms that do. */
+const where = (analogies: Analogy[], test: (entry: Entry) => boolean): Analogy[] =>
+  analogies.flatMap(analogy => {
+    const expected = analogy.expected.filter(test);
+    return expected.length > 0 ? { ...analogy, expected } : [];
+  });
+
+/** The word after this one takes its form from it. */
+export const governsNext = (token: Token | undefined): boolean =>
+  token !== undefined &&
+  (isQuantity(token) || must(token, it => isPreposition(it) || isCardinal(it) || isModifier(it)));
+
+function asVerb(analogies: Analogy[], typed: Token, expected: Token, clause: Token[]): Analogy[] {
+  const verbs = where(analogies, isVerb);
+  const isMarked = looksLikeVerb(typed.key) || looksLikeVerb(expected.key);
+  const mayDescribe = where(analogies, isModifier).length > 0;
+  const isSubject = (it: Entry) =>
+    it.case === 'nom' &&
+    (isMarked ? !isModifier(it) : isPersonal(it) && !(mayDescribe && it.person === '3'));
+  const agreeing = where(verbs, verb =>
+    verb.tense === 'inf'
+      ? clause.some(takesInfinitive)
+      : !clause.some(isFiniteToken) &&
+        clause.some(other => can(other, it => isSubject(it) && canDo(it, verb))),
+  );
+  if (agreeing.length > 0) return agreeing;
+  return isMarked && verbs.length === analogies.length ? verbs : [];
+}
 
 /** The analogies that the word's neighbours bear out, or none where they settle nothing. */
-function inContext(analogies: Analogy[], token: Token, sentence: Token[]): Analogy[] {
-  const clause = sentence.filter(other => other.clause === token.clause);
-  const [before, after] = [-1, 1].map(step => clause[clause.indexOf(token) + step]);
-  const [nouns, adjectives, verbs] = [isNoun, isModifier, isVerb].map(test =>
-    analogies.filter(isOf(test)),
-  ) as [Analogy[], Analogy[], Analogy[]];
-
-  const subjects = clause.filter(other => can(other, it => it.case === 'nom' && !isModifier(it)));
-  const agreeing = clause.some(isFiniteToken)
-    ? []
-    : verbs.filter(({ expected }) =>
-        expected.some(verb => subjects.some(subject => can(subject, it => canDo(it, verb)))),
-      );
-  const describing = adjectives.filter(({ expected }) =>
-    expected.some(own => can(after, it => isNoun(it) && agreesWith(own, it))),
-  );
-  const isGoverned =
-    before !== undefined &&
-    (isQuantity(before) ||
-      must(before, it => isPreposition(it) || isCardinal(it) || isModifier(it)));
-  const isAfterVerb = before !== undefined && isVerbToken(before) && !token.key.endsWith('о');
-  const mayDescribe = after?.entries.length === 0 && after.isJoined && adjectives.length > 0;
+function inContext(
+  analogies: Analogy[],
+  typed: Token,
+  expected: Token,
+  clause: Token[],
+): Analogy[] {
+  const [before, after] = [-1, 1].map(step => clause[clause.indexOf(expected) + step]);
+  const [nouns, adjectives] = [where(analogies, isNoun), where(analogies, isModifier)];
+  const isName = clause.length === 1 && expected.start > 0 && /^\p{Lu}/u.test(expected.text);
+  const isObject = before !== undefined && isVerbToken(before) && !expected.key.endsWith('о');
+  const mayDescribe = after?.entries.length === 0 && adjectives.length > 0;
 
   const choices = [
-    !isGoverned && subjects.some(subject => can(subject, isPersonal)) && agreeing,
-    describing,
-    (isGoverned || isAfterVerb) && !mayDescribe && nouns,
-    !isGoverned && agreeing,
-    clause.some(takesInfinitive) && verbs.filter(isOf(entry => entry.tense === 'inf')),
-    nouns.length === 0 && (verbs.length === 0 ? adjectives : adjectives.length === 0 && verbs),
+    isName && where(nouns, entry => entry.case === 'voc' && entry.animacy === 'anim'),
+    !governsNext(before) && asVerb(analogies, typed, expected, clause),
+    where(adjectives, own => can(after, it => isNoun(it) && agreesWith(own, it))),
+    (governsNext(before) || isObject) && !mayDescribe && nouns,
+    (isWord(before, ['дуже']) || adjectives.length === analogies.length) && adjectives,
   ];
   return choices.find((choice): choice is Analogy[] => !!choice && choice.length > 0) ?? [];
 }
 
-/** Gives two spellings of a word that the lexicon lacks the forms that they must be in their sentence. */
+/** Gives two spellings of a word that the lexicon lacks the forms that their sentence calls for. */
 export function guessForms(
   typed: Token,
   expected: Token,
   sentence: Token[],
   dictionary: Dictionary,
 ): void {
-  const analogies = inContext(findAnalogies(expected, typed, dictionary), expected, sentence);
+  const clause = sentence.filter(other => other.clause === expected.clause);
+  const analogies = inContext(findAnalogies(expected, typed, dictionary), typed, expected, clause);
   if (analogies.length === 0) return;
   expected.entries = analogies.flatMap(analogy => analogy.expected);
   typed.entries = analogies.flatMap(analogy => analogy.typed);
@@ -72,7 +90,7 @@ export const unsureEnding: Check = (typed, expected, { dictionary }) => {
   const [likeliest] = findAnalogies(expected, typed, dictionary);
   const [feature] =
     (likeliest && nearestContrast(likeliest.typed, likeliest.expected)?.features) ?? [];
-  if (!feature || feature === 'animacy') return undefined;
+  if (!feature) return undefined;
   const text = `Look at the end of the word: you wrote ${quote(typed.text)}, and here it is ${spell(expected)}.`;
   return { kinds: [feature], text, isGuess: true };
 };

@@ -2,7 +2,13 @@ import type { Token } from '../sentence/token';
 import { wrongAspect, wrongCompound } from './aspect';
 import { otherWord, wrongPreposition, wrongReflexive, wrongSex, wrongTwin } from './choice';
 import { falseFriend, latinWord, russianByEar, russianEnding, russianSpelling } from './foreign';
-import { changedThisIs, foreignEnding, missedStemChange, unchangedStem, wrongForm } from './forms';
+import {
+  changedFrozenForm,
+  foreignEnding,
+  missedStemChange,
+  unchangedStem,
+  wrongForm,
+} from './forms';
 import { unsureEnding } from './guesses';
 import { type Check, type Context, type Difference, KINDS, type Mistake } from './mistake';
 import { wrongGreeting, wrongPronoun, wrongYou } from './register';
@@ -27,7 +33,7 @@ const RULES: Rule[] = [
   latinWord,
   wrongSpacing,
   russianSpelling,
-  wordForWord(wrongTwin, changedThisIs, softenedAdjective, wrongForm),
+  wordForWord(wrongTwin, softenedAdjective, wrongForm, changedFrozenForm),
   falseFriend,
   wrongGreeting,
   wrongCompound,

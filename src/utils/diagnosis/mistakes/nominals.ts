@@ -1,5 +1,7 @@
+import type { Case } from '../../course/word';
 import { isGuessed } from '../dictionary/analogy';
 import { certain, type Entry, isModifier } from '../dictionary/entry';
+import { casesAfter } from '../sentence/neighbours';
 import { isTime } from '../sentence/times';
 import { can, isWord, type Token } from '../sentence/token';
 import { isAction } from '../sentence/verbs';
@@ -13,6 +15,10 @@ import { type Context, mistake, type Mistake } from './mistake';
 
 const GOING = wordList('іти піти ходити їхати поїхати їздити приїхати прийти летіти покласти');
 const STAYING = wordList('жити працювати лежати стояти сидіти спати гуляти вчитися');
+
+/** The cases that the word's preposition can take, one of which the learner probably meant. */
+export const casesAllowed = ({ role }: Token): Case[] =>
+  role?.name === 'preposition' ? casesAfter(role.by) : [];
 
 /** After в and на, the two cases tell "where" from "where to". */
 export function whereOrWhereTo(expected: Token, { sentence }: Context): string | undefined {
@@ -33,7 +39,7 @@ function whyNumber(expected: Token, { sentence }: Context): string | undefined {
   const one = sentence.find(token => token.role?.by === expected && isWord(token, ['один']));
   if (one) return `After ${spell(one)} a noun is singular, even at the end of a bigger number.`;
   const number = certain(expected.entries, 'number');
-  if (!number) return undefined;
+  if (!number || (can(expected, isGuessed) && !expected.role)) return undefined;
   return number === 'pl'
     ? 'This sentence needs the plural, the form for more than one.'
     : 'This sentence needs the singular, the form for just one.';
@@ -68,10 +74,18 @@ function whyNeeded({ typed, features }: Contrast, expected: Token, context: Cont
   );
 }
 
-function nameTyped(own: Entry, typed: Token, withAgreement: boolean): string | undefined {
+function nameTyped(
+  own: Entry,
+  typed: Token,
+  expected: Token,
+  withAgreement: boolean,
+): string | undefined {
+  const isAllowed = casesAllowed(expected).some(name => name === own.case);
   if (isGuessed(own)) return undefined;
   const same = typed.entries.filter(e => e.lexeme === own.lexeme && e.value === own.value);
-  const form = nameNominalForm(same, withAgreement);
+  const isPlain = same.some(entry => entry.case === 'nom');
+  const meant = same.filter(entry => isPlain || !isAllowed || entry.case === own.case);
+  const form = nameNominalForm(meant, withAgreement);
   return `${own.value} is ${form ?? `another form of ${own.lexeme.stressed}`}.`;
 }
 
@@ -82,12 +96,10 @@ export function wrongNominalForm(
   expected: Token,
   context: Context,
 ): Mistake | undefined {
-  const [main, ...also] = contrast.features.filter(
-    feature => feature === 'case' || feature === 'number' || feature === 'gender',
-  );
+  const [main, ...also] = contrast.features;
   if (!main) return undefined;
   const text = say(
-    nameTyped(contrast.typed, typed, main !== 'case' || also.length > 0),
+    nameTyped(contrast.typed, typed, expected, main !== 'case' || also.length > 0),
     whyNeeded(contrast, expected, context),
     describeChange(typed.key, expected),
   );

@@ -5,7 +5,7 @@ import { type Edit, findEdits, isTransposition } from '../spelling/letters';
 import { quote, say, spell, spellAll, withMeaning } from '../wording/words';
 import { type Check, type Difference, type Kind, mistake, type Mistake } from './mistake';
 
-const APOSTROPHE_SOUND = `It marks a tiny break, so that the next letter starts with a ${quote('y')} sound.`;
+const APOSTROPHE_SOUND = `The apostrophe is a tiny break, so that the next letter starts with a ${quote('y')} sound.`;
 
 const isAbout = (sign: string) => (edit: Edit) => edit.typed + edit.expected === sign;
 const isApostrophe = (edit: Edit): boolean => /^(?:ь?'|'ь)$/.test(edit.typed + edit.expected);
@@ -56,9 +56,13 @@ function explainEdit(edit: Edit, word: string): [Kind, string] {
       : ['soft-sign', `It has no soft sign ь ${place}.`];
   }
   if (isTransposition(edit)) {
-    const kind = typed.includes("'") ? 'apostrophe' : 'typo';
-    return [kind, `Two letters have changed places: it has ${expected}, not ${typed}.`];
+    if (typed.includes("'")) return ['apostrophe', 'The apostrophe is in the wrong place.'];
+    return ['typo', `Two letters have changed places: it has ${expected}, not ${typed}.`];
   }
+  if (!typed && expected === word.charAt(at[1] - 1))
+    return ['typo', `It has a double ${expected}.`];
+  if (!expected && typed === word.charAt(at[1] - 1))
+    return ['typo', `You have one ${typed} too many.`];
   if (!typed) return ['typo', `It needs ${expected === '-' ? 'a hyphen' : expected} ${place}.`];
   if (!expected) return ['typo', `You have an extra ${typed === '-' ? 'hyphen' : typed} ${place}.`];
   const isLetter = SOUNDS[typed] !== undefined && SOUNDS[expected] !== undefined;

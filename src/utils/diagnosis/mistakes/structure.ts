@@ -1,22 +1,14 @@
-import { isModifier, isPreposition } from '../dictionary/entry';
+import { isCardinal, isModifier, isPreposition } from '../dictionary/entry';
 import { can, isWord, must, type Token } from '../sentence/token';
 import { isAction, isFutureHelper } from '../sentence/verbs';
 import { reasonFor } from '../wording/reasons';
-import { introduce, quote, say, spell, spellAll, spellTyped } from '../wording/words';
+import { introduce, quote, say, spell, spellAll, spellRun, spellTyped } from '../wording/words';
 import { type Context, mistake, type Mistake } from './mistake';
 
-const governedBy = (token: Token, { sentence }: Context): Token | undefined =>
-  sentence.find(({ role }) => role?.by === token);
-
-const through = (from: Token, to: Token, { sentence }: Context): string =>
-  spellAll(sentence.filter(({ start }) => start >= from.start && start <= to.start));
-
-function whyNeeded(word: Token, context: Context): string | undefined {
-  const { sentence } = context;
-  const noun = must(word, isPreposition) ? governedBy(word, context) : undefined;
-  if (word.phrase) return reasonFor({ ...word, role: { name: 'phrase' } });
+function whyNeeded(word: Token, { sentence }: Context): string | undefined {
+  const noun = word.object;
   if (noun?.role?.name === 'owner') return reasonFor(noun);
-  if (noun) return `The ending alone is not enough here: it is ${through(word, noun, context)}.`;
+  if (noun) return `Ukrainian needs it here: ${spellRun(word, noun, sentence)}.`;
   if (word.key === 'не') {
     const other = sentence.find(token => isWord(token, ['ніколи', 'нічого']));
     return other
@@ -32,13 +24,10 @@ function whyNeeded(word: Token, context: Context): string | undefined {
 
 export function missingWords(words: Token[], context: Context): Mistake {
   const [first] = words;
-  const isWholePhrase = first?.phrase?.tokens.length === words.length;
-  const why = first && words.length === 1 && !isWholePhrase && whyNeeded(first, context);
-  const what = words.length === 1 ? 'word' : 'words';
-  const text = say(
-    `The ${what} ${introduce(words)} ${words.length === 1 ? 'is' : 'are'} missing.`,
-    why,
-  );
+
+  const why = first && words.length === 1 && !first.phrase && whyNeeded(first, context);
+
+  const text = say(`You left out ${introduce(words)}.`, why);
   return mistake('missing-word', text);
 }
 
@@ -88,6 +77,8 @@ function ruleOfOrder(word: Token, next: Token): string | undefined {
   if (word.key === 'не') return 'Не stands right before the word that it denies';
   if (word.phrase && word.phrase === next.phrase) return 'A set phrase keeps its order';
   if (must(word, isPreposition)) return `${spell(word)} stands before the words that it belongs to`;
+  if (must(word, isCardinal) && must(next, isCardinal))
+    return 'A number is said from its biggest part down';
   if (word.key === 'дуже') return 'Ду́же stands before the word that it strengthens';
   if (next.role?.name === 'count' && next.role.by === word)
     return 'A number stands before what it counts';

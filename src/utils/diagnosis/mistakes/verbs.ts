@@ -1,9 +1,9 @@
 import { isGuessed } from '../dictionary/analogy';
 import { certain, type Tense } from '../dictionary/entry';
-import { isWord, type Token } from '../sentence/token';
+import { can, isWord, type Token } from '../sentence/token';
 import { isFutureHelper } from '../sentence/verbs';
 import { describeChange } from '../wording/change';
-import { agreementOf, sharedFeatures, subjectOf, TENSE_NAMES } from '../wording/forms';
+import { agreementOf, nameTense, sharedFeatures, subjectOf, TENSE_NAMES } from '../wording/forms';
 import { reasonFor, whyAgreement } from '../wording/reasons';
 import { introduce, quote, say, spell } from '../wording/words';
 import type { Contrast } from './cells';
@@ -26,7 +26,9 @@ const NEEDS: Record<Tense, string> = {
 
 export function whyTense(expected: Token, { sentence }: Context): string | undefined {
   const tense = certain(expected.entries, 'tense');
-  if (!tense) return undefined;
+  // A perfective's future looks like a present, so a guess cannot tell them apart.
+  const isInDoubt = can(expected, isGuessed) && (tense === 'pres' || tense === 'fut');
+  if (!tense || isInDoubt) return undefined;
   if (expected.role?.name === 'phrase' || tense === 'inf')
     return reasonFor(expected) ?? NEEDS[tense];
   const clause = sentence.filter(token => token.clause === expected.clause);
@@ -45,14 +47,16 @@ export function whyPerson(expected: Token): string | undefined {
 
 function nameTyped({ typed, features }: Contrast): string | undefined {
   const { value, tense, lexeme } = typed;
-  if (isGuessed(typed) || !tense) return undefined;
+  if (!tense) return undefined;
+  if (isGuessed(typed) && tense !== 'inf') {
+    const which = tense === 'past' ? 'the past' : 'another tense';
+    return features.includes('tense') ? `${quote(value)} has an ending of ${which}.` : undefined;
+  }
   if (tense === 'inf') {
     const meaning = lexeme.meanings[0];
     return `${value} is the dictionary form${meaning ? `, ${quote(meaning)}` : ''}.`;
   }
-  if (features.includes('tense')) {
-    return `${value} is ${tense === 'imp' ? 'a command' : `in the ${TENSE_NAMES[tense]}`}.`;
-  }
+  if (features.includes('tense')) return nameTense(value, tense);
   return `${value} is the ${tense === 'past' ? agreementOf([typed]) : subjectOf(typed)} form.`;
 }
 
@@ -61,9 +65,9 @@ function kindsOf({ typed, expected, features }: Contrast, token: Token): Kind[] 
   const isUnconjugated = typed.tense === 'inf' && expected.tense === 'pres';
   const isOverdone = expected.tense === 'inf' && typed.tense === 'pres';
   if (isUnconjugated || (isOverdone && !isFutureHelper(token.role?.by))) return ['person', 'tense'];
-  const kinds = features.filter(feature => feature !== 'case' && feature !== 'animacy');
+
   const isByPronoun = isWord(token.role?.by, ['я', 'ти', 'ми', 'ви']) && expected.tense !== 'past';
-  return kinds[0] === 'number' && isByPronoun ? ['person', 'number'] : kinds;
+  return features[0] === 'number' && isByPronoun ? ['person', 'number'] : features;
 }
 
 /** The wrong tense, person, number or gender of the right verb. */

@@ -1,3 +1,4 @@
+import { isGuessed } from '../dictionary/analogy';
 import {
   agreesWith,
   type Entry,
@@ -73,7 +74,11 @@ function choose(token: Token, index: number, clause: Token[]): void {
     keep(entry => isModifier(entry) === isDemonstrative);
     return;
   }
-  const isGoverned = token.isJoined && (must(before, isPreposition) || must(before, isCardinal));
+  const isGoverned =
+    token.isJoined &&
+    (must(before, isPreposition) ||
+      must(before, isCardinal) ||
+      isWord(before, ['немає', 'багато']));
   if (describes(token, after) && !must(token, isNoun) && !must(before, isModifier)) {
     keep(isModifier);
   } else if (isGoverned || (must(before, isModifier) && describes(before, token))) {
@@ -109,7 +114,7 @@ export function resolveHomonyms(clause: Token[]): void {
   clause.forEach((token, index) => {
     const isShared = token.entries.some(({ lexeme }) => lexeme !== token.entries[0]?.lexeme);
     // Є is one word, which the lexicon lists both by itself and under бу́ти.
-    if (isShared && token.key !== 'є') choose(token, index, clause);
+    if (isShared && token.key !== 'є' && !can(token, isGuessed)) choose(token, index, clause);
     narrow(token, ({ lexeme }) => lexeme.lemma !== 'воно');
   });
 }

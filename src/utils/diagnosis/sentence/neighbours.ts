@@ -16,6 +16,7 @@ export const casesAfter = (token: Token | undefined): Case[] =>
 const isPerson = ({ head }: Group): boolean => !can(head, entry => entry.animacy === 'inan');
 
 function afterPreposition(group: Group, by: Token): boolean {
+  by.object = group.head;
   narrow(group.head, entry => entry.needsPreposition);
   const isAt = isWord(by, ['в']);
   if (isAt && isPerson(group) && !isBare(group) && !must(group.head, isCardinal)) {

@@ -48,6 +48,8 @@ export interface Token {
   /** What it may still be. Empty for a word that the lexicon lacks. */
   entries: Entry[];
   role?: Role;
+  /** For a preposition, the word that it leads to. */
+  object?: Token;
   /** The headword of several words that it belongs to. */
   phrase?: { tokens: Token[]; entries: Entry[] };
 }

@@ -32,6 +32,7 @@ export const isFalseFriend = (key: string, wanted: Entry[]): boolean =>
   wanted.some(({ lexeme }) => FALSE_FRIENDS.includes(`${key}/${lexeme.lemma}`));
 
 function russianEndingsFor(entry: Entry): RegExp | undefined {
+  if (entry.tense === 'inf') return /^ть(?:ся)?$/;
   if (entry.tense === 'past') return /^л(?:ся)?$/;
   if (isVerb(entry)) return /^(?:[еєи]шь(?:ся)?|[еє]т(?:ся)?)$/;
   if (isModifier(entry)) return /^(?:ая|яя|о[еє]|ее|ую|юю|и[еє]|ой)$/;

@@ -1,32 +1,37 @@
-import { cutsOf, findEndings } from '../dictionary/endings';
+import { type Cut, cutsOfBoth } from '../dictionary/endings';
+import { isNoun } from '../dictionary/entry';
 import type { Token } from '../sentence/token';
 import { describeStemChange } from '../spelling/stems';
 import { spell } from './words';
 
-/** Very short words change as wholes, and so do pronouns: nobody learns мій and мого́ by endings. */
-const SHORTEST = 4;
+/** The changes inside a noun that are worth knowing: стіл and стола́, день and дня, рука́ and руці́. */
+const INNER_CHANGE =
+  /^(?:[іїоеє] becomes [іїоеє]|[ое] (?:drops out|is added)|[кгхцзс] becomes [кгхцзс])$/;
 
-function describeEndings([from, to]: [string, string]): string {
+function describeEndings([{ ending: from }, { ending: to }]: [Cut, Cut]): string {
   if (!from) return `add -${to}`;
   return to ? `-${from} becomes -${to}` : `drop -${from}`;
 }
 
+function describeSteps(typed: string, { key, entries: [entry] }: Token): string | undefined {
+  // Nobody learns мій and мого́, or два and двох, by their endings.
+  if (!entry || entry.lexeme.pos === 'pronoun' || entry.lexeme.pos === 'numeral') return undefined;
+  const cuts = cutsOfBoth(typed, key, entry).filter(([from, to]) => from.ending !== to.ending);
+  const regular = cuts.find(([from, to]) => from.stem === to.stem);
+  if (regular) return describeEndings(regular);
+
+  for (const [from, to] of isNoun(entry) ? cuts : []) {
+    const inner = describeStemChange(from.stem, to.stem) ?? '';
+    const isInside = !from.stem.startsWith(to.stem) && !to.stem.startsWith(from.stem);
+    if (isInside && INNER_CHANGE.test(inner)) {
+      return `${describeEndings([from, to])}, and inside the word ${inner}`;
+    }
+  }
+  return undefined;
+}
+
 /** How the learner's form turns into the right one: "So -а becomes -у: ка́ву." */
 export function describeChange(typed: string, expected: Token): string {
-  const [entry] = expected.entries;
-  const word = spell(expected);
-  if (!entry || entry.lexeme.pos === 'pronoun' || entry.lexeme.pos === 'numeral') {
-    return `So it is ${word}.`;
-  }
-  const endings = findEndings(typed, expected.key, entry);
-  if (endings) return `So ${describeEndings(endings)}: ${word}.`;
-
-  const isLong = Math.max(typed.length, expected.key.length) >= SHORTEST;
-  const [from, to] = [typed, expected.key].map(key => cutsOf(key, entry).at(-1));
-  if (isLong && from && to && entry.lexeme.pos === 'noun' && from.ending !== to.ending) {
-    const inStem = describeStemChange(from.stem, to.stem);
-    const isPlain = inStem && from.stem.length > 2 && to.stem.length > 2;
-    if (isPlain) return `So ${describeEndings([from.ending, to.ending])}, and ${inStem}: ${word}.`;
-  }
-  return `So it is ${word}.`;
+  const steps = describeSteps(typed, expected);
+  return steps ? `So ${steps}: ${spell(expected)}.` : `So it is ${spell(expected)}.`;
 }

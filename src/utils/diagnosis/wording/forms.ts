@@ -10,8 +10,13 @@ export const TENSE_NAMES: Record<Tense, string> = {
   pres: 'present',
   past: 'past',
   fut: 'future',
-  imp: 'command form',
+  imp: 'command',
 };
+
+export function nameTense(word: string, tense: Tense): string {
+  if (tense === 'inf') return `${word} is the dictionary form.`;
+  return tense === 'imp' ? `${word} is a command.` : `${word} is in the ${TENSE_NAMES[tense]}.`;
+}
 
 const CASE_USES: Record<Exclude<Case, 'nom'>, string> = {
   gen: `the ${quote('of')} form`,
@@ -73,7 +78,13 @@ export function nameNominalForm(entries: Entry[], withAgreement: boolean): strin
   const plain = entries.filter(entry => entry.case === 'nom');
   if (plain.length > 0) {
     const agreement = agreementOf(plain);
-    if (isModifier(first) && withAgreement) return agreement && `the ${agreement} form`;
+    if ((isModifier(first) || first.lexeme.lemma === 'два') && withAgreement) {
+      const genders = agreementOf(
+        plain.map(entry => ({ ...entry, number: isModifier(entry) ? entry.number : undefined })),
+      );
+      return genders && `the ${genders} form`;
+    }
+
     if (first.value === first.lexeme.stressed) return 'the dictionary form';
     if (isModifier(first)) return agreement && `the plain ${agreement} form`;
     const isAlsoSingular = entries.some(entry => entry.number === 'sg');

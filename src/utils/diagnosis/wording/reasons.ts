@@ -1,5 +1,5 @@
 import { isGuessed } from '../dictionary/analogy';
-import { certain, isPersonal } from '../dictionary/entry';
+import { certain, isNoun, isPersonal } from '../dictionary/entry';
 import { FEW } from '../sentence/neighbours';
 import { can, isWord, type RoleName, type Token } from '../sentence/token';
 import { isFutureHelper } from '../sentence/verbs';
@@ -61,9 +61,11 @@ export function whyAgreement(token: Token): string | undefined {
   const nouns = isCounted ? by.entries.map(entry => ({ ...entry, number: undefined })) : by.entries;
   const own = can(by, isGuessed) ? undefined : agreementOf(nouns);
   if (own) {
-    const letter = /[ао]$/.exec(by.entries[0]?.lexeme.lemma ?? '')?.[0];
-    const despite = own === 'masculine' && letter && by.key.endsWith(letter);
-    return `${spell(by)} is ${own}${despite ? `, despite its -${letter}` : ''}, and ${what} must match.`;
+    const { lemma = '', stressed } = by.entries[0]?.lexeme ?? {};
+    const noun = own === 'plural' || !can(by, isNoun) ? spell(by) : stressed;
+    const letter = /[ао]$/.exec(lemma)?.[0];
+    const despite = own === 'masculine' && letter && can(by, isNoun);
+    return `${noun} is ${own}${despite ? `, despite its -${letter}` : ''}, and ${what} must match.`;
   }
   if (!needed) return `It must match ${spell(by)}.`;
   const person = { masculine: 'a man', feminine: 'a woman' }[needed];
@@ -128,7 +130,7 @@ const REASONS: Record<RoleName, (facts: Facts) => string | undefined> = {
   date: ({ token }) =>
     can(token, ({ lexeme }) => lexeme.pos === 'numeral')
       ? `To say on which date, the number takes ${OF_FORM}.`
-      : `A date is the first or the tenth ${quote('of')} its month, so the month takes the genitive.`,
+      : `As in ${quote('the first of May')}, the month of a date takes ${OF_FORM}.`,
   duration: () => `To say how long or how often, the words take ${explainCase('acc')}.`,
   request: () =>
     `A verb such as ${quote('give me')} is left unsaid, and this is still its object, so it takes the accusative.`,

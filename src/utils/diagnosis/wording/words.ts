@@ -1,7 +1,7 @@
-import { normalizeWords } from '../../grading/normalize';
 import { capitalize, STRESS } from '../../text/script';
-import { certain, type Entry, isPersonal } from '../dictionary/entry';
+import { certain, type Entry, isVerb } from '../dictionary/entry';
 import type { Token } from '../sentence/token';
+import { meaningOf } from './meanings';
 
 /** Joins sentences, leaving out those that there was nothing to say for. */
 export const say = (...sentences: (string | false | undefined)[]): string =>
@@ -26,52 +26,33 @@ export function spell(token: Token): string {
 
 export const spellAll = (tokens: Token[]): string => tokens.map(spell).join(' ');
 
+/** The words of a sentence from one to another. */
+export const spellRun = (from: Token, to: Token, sentence: Token[]): string =>
+  spellAll(sentence.filter(({ start }) => start >= from.start && start <= to.start));
+
 /** A word of the learner's, which gets a stress mark only if it is a word that we know. */
 export const spellTyped = ({ entries, text }: Token): string => entries[0]?.value ?? quote(text);
-
-// prettier-ignore
-const AS_OBJECT: Record<string, string> = {
-  я: 'me', він: 'him, it', вона: 'her, it', воно: 'it', ми: 'us', вони: 'them', хто: 'whom',
-};
-
-const withoutRemark = (meaning: string): string => meaning.replace(/^to |\s*\(.*\)/g, '');
-
-/** Whether the English sentence has this meaning in it, in any regular form. */
-function isUsedIn(meaning: string, english: string[]): boolean {
-  return normalizeWords(withoutRemark(meaning)).every(word =>
-    english.some(each => each === word || (word.length > 3 && each.startsWith(word.slice(0, -1)))),
-  );
-}
-
-/** What a word means. With the English of its sentence, the meaning that it has there. */
-export function meaningOf(entry: Entry, english = ''): string | undefined {
-  const { lemma, meanings, pos } = entry.lexeme;
-  const isObject = (isPersonal(entry) || lemma === 'хто') && entry.case !== 'nom';
-  if (isObject && lemma in AS_OBJECT) return AS_OBJECT[lemma];
-  const words = normalizeWords(english);
-  const used = english ? meanings.find(meaning => isUsedIn(meaning, words)) : undefined;
-  const isSlippery = pos === 'preposition' || pos === 'conjunction' || lemma === 'що';
-  return used ?? (isSlippery ? meanings.join(', ') : meanings[0]);
-}
 
 export const isHeadword = ({ value, lexeme }: Entry): boolean =>
   value === lexeme.stressed || lexeme.forms.length === 0;
 
 /** "чай (“tea”)" or "п'ю (from пи́ти, “to drink”)". */
-export function withMeaning(spelling: string, entry: Entry | undefined): string {
-  const meaning = entry && meaningOf(entry);
+export function withMeaning(spelling: string, entry: Entry | undefined, token?: Token): string {
+  const meaning = entry && meaningOf(entry, token);
   if (!entry || !meaning) return spelling;
-  const isPlain = isHeadword(entry) || entry.lexeme.pos !== 'verb';
+  const isPlain = isHeadword(entry) || !isVerb(entry);
   return `${spelling} (${isPlain ? '' : `from ${entry.lexeme.stressed}, `}${quote(meaning)})`;
 }
 
-/** Some words of the right answer, with their meaning if they are one headword. */
+/** Some words of the right answer, with their meaning if they are one headword or a part of one. */
 export function introduce(tokens: Token[]): string {
   const [first] = tokens;
-  if (first?.phrase?.tokens.length === tokens.length && first.phrase.tokens[0] === first) {
-    return withMeaning(spellAll(tokens), first.phrase.entries[0]);
+  const words = spellAll(tokens);
+  const { phrase } = first ?? {};
+  if (phrase && tokens.every(token => token.phrase === phrase)) {
+    const whole = withMeaning(spellAll(phrase.tokens), phrase.entries[0]);
+    return tokens.length === phrase.tokens.length ? whole : `${words}, as in ${whole}`;
   }
-  const isOneWord =
-    first && tokens.length === 1 && !first.phrase && certain(first.entries, 'lexeme');
-  return withMeaning(spellAll(tokens), isOneWord ? first.entries[0] : undefined);
+  const isOneWord = first && tokens.length === 1 && certain(first.entries, 'lexeme');
+  return isOneWord ? withMeaning(words, first.entries[0], first) : words;
 }

@@ -1,0 +1,44 @@
+import { normalizeWords } from '../../grading/normalize';
+import { certain, type Entry, isPersonal } from '../dictionary/entry';
+import type { Token } from '../sentence/token';
+
+// prettier-ignore
+const AS_OBJECT: Record<string, string[]> = {
+  я: ['me'], він: ['him', 'it'], вона: ['her', 'it'], воно: ['it'], ми: ['us'], вони: ['them'],
+};
+
+/** What these prepositions mean follows from the case after them. */
+const BY_CASE: Record<string, string[]> = {
+  'з gen': ['from'],
+  'з ins': ['with'],
+  'в gen': ['at'],
+  'в loc': ['in', 'at'],
+  'в acc': ['to', 'into', 'on'],
+  'на loc': ['on', 'at', 'in'],
+  'на acc': ['to', 'for', 'onto'],
+  'за acc': ['for'],
+  'за ins': ['behind', 'after'],
+};
+
+/** Whether the English sentence has this meaning in it, in any regular form. */
+function isUsedIn(meaning: string, english: string[]): boolean {
+  return normalizeWords(meaning.replace(/^to (?=\w)|\(.*\)/g, '')).every(word =>
+    english.some(each => each === word || (word.length > 3 && each.startsWith(word.slice(0, -1)))),
+  );
+}
+
+/** What a word means. The English of its sentence, if given, picks the meaning that it has there. */
+export function meaningOf(
+  entry: Entry,
+  { object }: Partial<Token> = {},
+  english = '',
+): string | undefined {
+  const { lemma, pos } = entry.lexeme;
+  const meanings =
+    (isPersonal(entry) && entry.case !== 'nom' ? AS_OBJECT[lemma] : undefined) ??
+    (object && BY_CASE[`${lemma} ${certain(object.entries, 'case')}`]) ??
+    entry.lexeme.meanings;
+  const words = normalizeWords(english);
+  const used = meanings.find(meaning => isUsedIn(meaning, words));
+  return used ?? (pos === 'preposition' ? meanings.join(', ') : meanings[0]);
+}
