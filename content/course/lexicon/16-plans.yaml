@@ -301,11 +301,16 @@ telefonuvaty:
   note: A little more formal than дзвони́ти.
 b:
   uk: б
-  twins: [би]
   pos: particle
-  en: [would]
-  example: Я хоті́в би ка́ву. = I would like a coffee.
-  note: It goes with a past form. Use би after a consonant (хоті́в би) and б after a vowel (хоті́ла б).
+  en: [would (after a vowel)]
+  example: f> Я хоті́ла б замо́вити ка́ву. = I would like to order a coffee.
+  note: The short form of би. It can only follow a vowel, as in хоті́ла б and хоті́ли б.
+by:
+  uk: би
+  pos: particle
+  en: [would (after a consonant)]
+  example: Я хоті́в би замо́вити чай. = I would like to order tea.
+  note: It goes with a past form, as in хоті́в би. After a vowel it usually shrinks to б.
 rushnyk:
   uk: рушни́к
   pos: noun

@@ -12,7 +12,7 @@ steps:
   - pattern: By plane, by train
     text: >-
       Авто́бусом, "by bus", is in the **instrumental** case, which says how or with what.
-      Masculine nouns end in **-ом**, or **-ем** and **-єм** if they are soft. Feminine nouns end in **-ою**.
+      Masculine nouns end in **-ом**, or **-ем** and **-єм** if they are soft. Most feminine nouns end in **-ою**.
       No word for "by" is needed.
     examples:
       - Я лечу́ літако́м. = I am going by plane.
@@ -31,6 +31,12 @@ steps:
     also:
       - Купи́ти квитки́ мо́жна на са́йті.
       - Мо́жна <квитки́ ~ на са́йті> купи́ти.
+      - Мо́жна на са́йті купи́ти квитки́.
+      - <Квитки́ ~ на са́йті> купи́ти мо́жна.
+      - Квитки́ купи́ти мо́жна на са́йті.
+      - Квитки́ мо́жна на са́йті купи́ти.
+      - На са́йті мо́жна квитки́ купи́ти.
+      - Купи́ти квитки́ на са́йті мо́жна.
     en: You can buy tickets on the website.
     extra: [са́йтом, літа́к]
     why: As in English, things are "on" a website, so it is на with the locative са́йті.
@@ -53,7 +59,7 @@ steps:
   - dialogue: The route
     lines:
       - Том> Я вже купи́в квито́к на са́йті. Лечу́ до По́льщі дев'я́того гру́дня. = I have already bought a ticket on the website. I fly to Poland on the ninth of December.
-      - Окса́на> Чудо́во! А ві́зу роби́ти не тре́ба? = Wonderful! And you don't need to get a visa?
+      - Окса́на> Чудо́во! А ві́зи не тре́ба? = Wonderful! And you don't need a visa?
       - Том> Ні, ті́льки па́спорт. З аеропо́рту я пої́ду на автовокза́л. = No, just a passport. From the airport I will go to the bus station.
       - Окса́на> А по́тім? = And then?
       - Том> По́тім авто́бусом до Льво́ва, а до Ки́єва — по́їздом. = Then by bus to Lviv, and to Kyiv by train.
@@ -103,6 +109,8 @@ steps:
       - (Ти/Ви) коли́ (приї́деш/приї́дете)?
       - Коли́ (ти/ви) (при́йдеш/при́йдете)?
       - Коли́ (ти/ви) (прибу́деш/прибу́дете)?
+      - Коли́ (при́йдеш|при́йдете|прибу́деш|прибу́дете)?
+      - Коли́ (приї́деш ти|приї́дете ви)?
     en: When will you arrive?
     why: Arriving is one complete action, so the perfective приї́хати gives the future in one word.
     mistakes:
@@ -111,6 +119,7 @@ steps:
     type: (Я) <пої́ду ~ (по́їздом|по́тягом|на по́їзді|на по́тязі)>.
     also:
       - (Я) (бу́ду ї́хати|ї́хатиму) (по́їздом|по́тягом|на по́їзді).
+      - (По́їздом|По́тягом) я пої́ду.
     en: I will go by train.
     why: По́їзд adds -ом to mean "by train".
     grammar: instrumental

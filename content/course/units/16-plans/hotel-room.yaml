@@ -2,7 +2,7 @@ title: A room for two nights
 situation: Tom rings a hotel in Lviv to book his stopover.
 grammar: modals
 steps:
-  - words: [telefonuvaty, zabroniuvaty, b]
+  - words: [telefonuvaty, zabroniuvaty, by, b]
   - pattern: I would like
     text: >-
       Put **би** or **б** after a past form, and it means "would". It makes хо́чу softer and more polite.
@@ -49,7 +49,7 @@ steps:
       - Жі́нка> Готе́ль «Зі́рка», слу́хаю вас. = Star Hotel, how can I help?
       - Том> До́брий день! Я телефону́ю з Кана́ди. Хоті́в би забронюва́ти но́мер на дві но́чі. = Hello! I am calling from Canada. I would like to book a room for two nights.
       - Жі́нка> Є но́мер зі сніда́нком, ти́сяча гри́вень за ніч. Коли́ ви приї́дете? = We have a room with breakfast, a thousand hryvnias a night. When will you arrive?
-      - Том> Деся́того гру́дня. Мо́жна спита́ти? Там є рушники́ і ми́ло? = On the tenth of December. May I ask something? Are there towels and soap?
+      - Том> Деся́того гру́дня. Мо́жна спита́ти? Там є рушники́ й ми́ло? = On the tenth of December. May I ask something? Are there towels and soap?
       - Жі́нка> Звича́йно. У вас є ще запита́ння? = Of course. Do you have any more questions?
       - Том> Так. Мо́жна дві поду́шки? Я бу́ду до́вго спа́ти. = Yes. May I have two pillows? I will be sleeping for a long time.
       - Жі́нка> Мо́жна на́віть три. Чека́ємо на вас! = You can even have three. We look forward to seeing you!
@@ -84,17 +84,20 @@ steps:
       - Я би хоті́в спита́ти про сніда́нок.
       - (Я) хоті́в би про сніда́нок спита́ти.
       - Про сніда́нок (я) хоті́в би спита́ти.
+      - Я би хоті́в про сніда́нок спита́ти.
     en: I would like to ask about breakfast.
     extra: [спита́в, запита́ння]
     why: Хоті́в ends in a consonant, so it is followed by the full form би.
   - id: 10
     type: (Я) (хоті́в би|хоті́ла б) (забронюва́ти|замо́вити) (но́мер|кімна́ту).
     also:
-      - Я б (хоті́в|хоті́ла) (забронюва́ти|замо́вити) (но́мер|кімна́ту).
-      - (Я) (хоті́в би|хоті́ла б) но́мер забронюва́ти.
+      - Я (б|би) (хоті́в|хоті́ла) <(забронюва́ти|замо́вити|зарезервува́ти) ~ (но́мер|кімна́ту)>.
+      - (Я) (хоті́в би|хоті́ла б|хоті́ла би) <(забронюва́ти|замо́вити|зарезервува́ти) ~ (но́мер|кімна́ту)>.
+      - (Мені́) хоті́лося б (забронюва́ти|замо́вити) (но́мер|кімна́ту).
     en: I would like to book a room.
     why: A man says хоті́в би and a woman хоті́ла б. The infinitive follows.
     mistakes:
+      Я хоті́в б забронюва́ти но́мер: Б can only follow a vowel. After хоті́в it is би.
       Я хо́чу б забронюва́ти но́мер: Б needs the past form, хоті́в би or хоті́ла б.
   - id: 11
     type: У но́мері нема́є рушника́.
@@ -109,6 +112,8 @@ steps:
     type: У ме́не (є) (запита́ння|пита́ння).
     also:
       - (Я) ма́ю (запита́ння|пита́ння).
+      - Є (запита́ння|пита́ння).
+      - У ме́не (є) одне́ (запита́ння|пита́ння).
     en: I have a question.
     why: Запита́ння is what you have, so it stays in its dictionary form after у ме́не є.
     grammar: having

@@ -35,13 +35,13 @@ steps:
     also:
       - О во́сьмій ми при́йдемо.
     en: We will come at eight.
-    extra: [бу́демо, прийшли́]
+    extra: [прийти́, прийшли́]
     why: При́йдемо is the future of прийти́, to come on foot, so it needs no бу́демо.
   - words: [khvyliuvatysia, zatory, dopomohty, zapamiataty, zrozumity]
   - pattern: Don't worry, I'll help
     text: >-
       Learn **не хвилю́йся** (to ти) and **не хвилю́йтеся** (to ви) whole, as "don't worry".
-      Допомогти́ changes like могти́, **допоможу́, допомо́жеш**.
+      In допомогти́ the г becomes ж, as in могти́, and the stress moves, **допоможу́, допомо́жеш**.
       To show that something has sunk in, use the past, **зрозумі́в** or **зрозумі́ла**.
     examples:
       - Не хвилю́йтеся, я вам допоможу́. = Don't worry, I will help you.
@@ -96,6 +96,9 @@ steps:
       - <На (вокза́лі|ста́нції) ~ я> <(тебе́|вас) ~ зустрі́ну>.
       - На (вокза́лі|ста́нції) <(тебе́|вас) ~ зустрі́ну>.
       - (Я) (зустрі́нуся|зустрі́нусь) з (тобо́ю|ва́ми) на (вокза́лі|ста́нції).
+      - (Я) (бу́ду зустріча́ти|зустріча́тиму) (тебе́|вас) на (вокза́лі|ста́нції).
+      - (Я) (тебе́|вас) на (вокза́лі|ста́нції) зустрі́ну.
+      - (Ми) (зустрі́немося|зустрі́немось) на (вокза́лі|ста́нції).
     en: I will meet you at the station.
     why: Meeting someone off a train is зустрі́ти, with no -ся and a direct object.
     mistakes:
@@ -104,6 +107,9 @@ steps:
     type: (Я) <(подзвоню́|зателефону́ю) ~ (тобі́|вам) ~ за́втра>.
     also:
       - За́втра я <(подзвоню́|зателефону́ю) ~ (тобі́|вам)>.
+      - (Я) <(подзвоню́|зателефону́ю) ~ за́втра>.
+      - За́втра я (подзвоню́|зателефону́ю).
+      - (Я) (подзвоню́|зателефону́ю) до (те́бе|вас) за́втра.
     en: I will give you a call tomorrow.
     why: One call takes the perfective подзвоню́, and the person called is in the dative.
     mistakes:

@@ -62,6 +62,7 @@ steps:
     also:
       - У п'я́тницю я приї́ду.
       - (Я) <(прийду́|прибу́ду) ~ в п'я́тницю>.
+      - У п'я́тницю я (прийду́|прибу́ду).
     en: I will arrive on Friday.
     why: Приї́ду is future by itself, and days take в with the accusative.
     mistakes:
@@ -100,6 +101,7 @@ steps:
     also:
       - Я би хоті́в <вам ~ допомогти́>.
       - Я вам хоті́в би допомогти́.
+      - Я (би вам|вам би) хоті́в допомогти́.
     en: I would like to help you.
     extra: [вас, допоможу́]
     why: You give help "to" someone, so допомогти́ takes the dative вам.
@@ -124,6 +126,9 @@ steps:
     why: Ї́сти is imperfective, so it follows бу́деш or бу́дете in the infinitive.
   - id: 14
     type: (Ми) <(пої́демо|пі́демо) ~ (|ра́зом) з ва́ми>.
+    also:
+      - (|Ра́зом) з ва́ми ми (пої́демо|пі́демо).
+      - Ми ра́зом (пої́демо|пі́демо) з ва́ми.
     en: We will go with you. (polite)
     why: After з meaning "with", ви becomes ва́ми.
     grammar: instrumental
@@ -134,6 +139,9 @@ steps:
     also:
       - (Я) візьму́ (|з собо́ю) (те́плі ре́чі|те́плий о́дяг).
       - (Я) візьму́ те́плі ре́чі з собо́ю.
+      - (Те́плі ре́чі|Те́плий о́дяг) я візьму́.
+      - (Я) з собо́ю візьму́ (те́плі ре́чі|те́плий о́дяг).
+      - (Я) (бу́ду бра́ти|бра́тиму) те́плі ре́чі.
     en: I will take warm things.
     why: Візьму́ is the irregular future of взя́ти.
     grammar: aspect

@@ -23,11 +23,11 @@ steps:
     wrong: [Я роблю́ спи́сок., Я зроби́в спи́сок.]
     why: One small з turns роблю́, "I am making", into зроблю́, "I will make".
   - id: 3
-    fill: Учо́ра я ці́лий ве́чір _чита́в_.
-    en: Yesterday I was reading all evening.
+    fill: Учо́ра я ці́лий ве́чір _роби́в_ дома́шнє завда́ння.
+    en: Yesterday I was doing my homework all evening.
     wrong:
-      прочита́в: Прочита́в reports a finished book or letter, not how an evening was spent.
-      прочита́ю: Прочита́ю is the future, "I will read".
+      зроби́в: Зроби́в reports a finished job, not how an evening was spent.
+      зроблю́: Зроблю́ is the future, "I will do".
     why: Ці́лий ве́чір says how long the activity went on, which calls for the imperfective.
   - words: [pereviryty, rozdrukuvaty, strakhovyi-polis, vziaty, rich]
   - pattern: Three more promises
@@ -65,6 +65,8 @@ steps:
     tiles: Тре́ба <роздрукува́ти ~ страхови́й по́ліс>.
     also:
       - Страхови́й по́ліс тре́ба роздрукува́ти.
+      - Страхови́й по́ліс роздрукува́ти тре́ба.
+      - Роздрукува́ти тре́ба страхови́й по́ліс.
     en: We need to print out the insurance policy.
     extra: [роздруку́ю, спи́сок]
     why: Тре́ба takes an infinitive. It is perfective because this is one job with a result.
@@ -85,6 +87,9 @@ steps:
     grammar: plurals
   - id: 9
     type: (Я) <переві́рю ~ спи́сок>.
+    also:
+      - Спи́сок я переві́рю.
+      - (Я) (бу́ду перевіря́ти|перевіря́тиму) спи́сок.
     en: I will check the list.
     why: One check with a result takes the perfective, переві́рю.
     mistakes:
@@ -92,8 +97,11 @@ steps:
   - id: 10
     type: (Чи) (ти) <(прочита́в|прочита́ла|чита́в|чита́ла) ~ мій (іме́йл|лист|електро́нний лист)>?
     also:
-      - (Ти) вже (прочита́в|прочита́ла) мій іме́йл?
       - (Ти) (прочита́в|прочита́ла) мого́ (іме́йла|листа́)?
+      - (Чи) (прочита́в|прочита́ла|чита́в|чита́ла) ти мій (іме́йл|лист|електро́нний лист)?
+      - Чи ти вже (прочита́в|прочита́ла) мій (іме́йл|лист)?
+      - (Ти) вже (прочита́в|прочита́ла|чита́в|чита́ла) мій (іме́йл|лист|електро́нний лист)?
+      - Чи ти (прочита́в|прочита́ла) мого́ (іме́йла|листа́)?
     en: Have you read my email? (informal)
     why: Ukrainian has no "have read". The perfective past asks whether it is done.
   - id: 11
@@ -101,6 +109,8 @@ steps:
     also:
       - За́втра я <це ~ зроблю́>.
       - Це я <зроблю́ ~ за́втра>.
+      - (Я) <зроблю́ ~ за́втра>.
+      - За́втра я зроблю́.
     en: I will get it done tomorrow.
     why: Зроблю́ promises a result. It has the same л as роблю́.
     mistakes:

@@ -35,6 +35,7 @@ steps:
     tiles: <Насту́пного мі́сяця ~ я бу́ду ~ в Украї́ні>.
     also:
       - (Я) <насту́пного мі́сяця ~ бу́ду ~ в Украї́ні>.
+      - Насту́пного мі́сяця я в Украї́ні бу́ду.
     en: Next month I will be in Ukraine.
     extra: [бу́де, мину́лого]
     why: Насту́пного мі́сяця is in the genitive because it says when. The present needs no "am", but the future needs бу́ду.
@@ -57,7 +58,7 @@ steps:
     text: English says "if it rains" even about tomorrow. After **якщо́** Ukrainian uses the future for the future, in both halves of the sentence.
     examples:
       - Якщо́ бу́де дощ, ми бу́демо вдо́ма. = If it rains, we will be at home.
-      - Якщо́ бу́де час, я бу́ду чита́ти. = If there is time, I will be reading.
+      - Якщо́ бу́де час, я бу́ду чита́ти. = If there is time, I will do some reading.
   - dialogue: December
     lines:
       - Окса́на> То́ме, які́ в те́бе пла́ни на гру́день? = Tom, what are your plans for December?
@@ -89,6 +90,7 @@ steps:
       - (Я) бу́ду вдо́ма обов'язко́во.
       - Обов'язко́во я бу́ду вдо́ма.
       - (Я) вдо́ма <обов'язко́во ~ бу́ду>.
+      - Вдо́ма я <обов'язко́во ~ бу́ду>.
     en: I will definitely be at home.
     extra: [можли́во, був]
     why: Обов'язко́во turns a plan into a promise. It usually stands just before the verb.
@@ -99,6 +101,8 @@ steps:
       - За́втра (що ти|що|ти що) (бу́деш роби́ти|роби́тимеш)?
       - Ти <що ~ за́втра> (бу́деш роби́ти|роби́тимеш)?
       - Ти що (бу́деш роби́ти|роби́тимеш) за́втра?
+      - Що за́втра ти (бу́деш роби́ти|роби́тимеш)?
+      - Чим (ти) <(бу́деш займа́тися|займа́тимешся) ~ за́втра>?
     en: What will you be doing tomorrow? (informal)
     why: Бу́деш shows who and when, so роби́ти stays in the infinitive.
     mistakes:
@@ -111,6 +115,8 @@ steps:
       - <Мені́ (тре́ба|потрі́бно) ~ в субо́ту> працюва́ти.
       - Мені́ (тре́ба|потрі́бно) працюва́ти в субо́ту.
       - Мені́ в субо́ту (тре́ба|потрі́бно) працюва́ти.
+      - (Тре́ба|Потрі́бно) <працюва́ти ~ в субо́ту>.
+      - Мені́ (доведе́ться|дово́диться) <працюва́ти ~ в субо́ту>.
     en: I have to work on Saturday.
     why: Му́шу is followed by an infinitive, just like хо́чу and мо́жу.
     grammar: modals
@@ -120,6 +126,9 @@ steps:
       - (Насту́пного ти́жня|На насту́пному ти́жні) (ми) бу́демо в Ки́єві.
       - (Ми) бу́демо в Ки́єві (насту́пного ти́жня|на насту́пному ти́жні).
       - У Ки́єві (ми) бу́демо насту́пного ти́жня.
+      - Бу́демо насту́пного ти́жня в Ки́єві.
+      - Насту́пного ти́жня ми в Ки́єві (бу́демо).
+      - Ми на насту́пному ти́жні бу́демо в Ки́єві.
     en: We will be in Kyiv next week.
     why: Ми takes бу́демо. Ти́ждень shrinks to ти́жня in the genitive.
     mistakes:

@@ -20,7 +20,8 @@ steps:
   - pattern: With whom?
     text: >-
       When **з** means "with", it takes the instrumental, as in ка́ва з молоко́м.
-      The endings are **-ом** or **-ем** for men, **-ою** or **-єю** for women, and **-ами** or **-ями** in the plural.
+      The usual endings are **-ом** for men, **-ою** for women and **-ами** in the plural.
+      Soft nouns have е, є or я instead, as in з Андрі́єм, з бабу́сею and з дру́зями.
       The pronouns are best learned whole, **зі мно́ю, з тобо́ю, з ним, з не́ю, з на́ми, з ва́ми, з ни́ми**.
     examples:
       - З ким ти пі́деш? = Who will you go with?
@@ -36,13 +37,16 @@ steps:
     why: After з meaning "with", the -а of по́друга becomes -ою.
   - id: 4
     tiles: (Ти) <пі́деш ~ зі мно́ю>?
+    also:
+      - Зі мно́ю ти пі́деш?
+      - Пі́деш ти зі мно́ю?
     en: Will you go with me?
     extra: [мене́, бу́деш]
     why: Пі́деш is the future of піти́. Before мно́ю, з grows into зі so that you can say it.
   - words: [zustritysia, pered, znaiomyi, zmohty]
   - pattern: Before, and in front of
     text: >-
-      **Пе́ред** takes the instrumental too, for both place and time. Masculine adjectives end in **-им** in this case.
+      **Пе́ред** takes the instrumental too, for both place and time. Most masculine adjectives end in **-им** in this case.
       The two new verbs are perfective, so **зустрі́немося** is "we will meet" and **змо́жу, змо́жеш** is "will be able to".
     examples:
       - Зустрі́немося пе́ред теа́тром. = We will meet in front of the theatre.
@@ -79,6 +83,8 @@ steps:
     why: Пе́ред takes the instrumental, and nouns in -ія end in -ією.
   - id: 8
     tiles: (Я) <хо́чу ~ зустрі́тися ~ з дру́зями>.
+    also:
+      - З дру́зями я хо́чу зустрі́тися.
     en: I want to meet up with friends.
     extra: [дру́зів, зустрі́немося]
     why: Зустрі́тися takes з and the instrumental, so дру́зі becomes дру́зями.
@@ -91,11 +97,18 @@ steps:
     why: Names change like other nouns, so Тара́с adds -ом.
   - id: 10
     type: Де (ми) (зустрі́немося|зустрі́немось)?
+    also:
+      - Ми де (зустрі́немося|зустрі́немось)?
+      - Де нам (зустрі́тися|зустрі́тись)?
+      - Де (ми) (зустріча́ємося|зустріча́ємось|бу́демо зустріча́тися)?
     en: Where shall we meet?
     why: Зустрі́немося is the perfective future, and its ending already says "we".
     grammar: future
   - id: 11
     type: (Я) <(піду́|пої́ду) ~ з тобо́ю>.
+    also:
+      - (Я) <(піду́|пої́ду) ~ ра́зом з тобо́ю>.
+      - З тобо́ю я (піду́|пої́ду).
     en: I will go with you. (informal)
     why: After з meaning "with", ти becomes тобо́ю.
     mistakes:
@@ -105,6 +118,11 @@ steps:
     also:
       - (Ви́бачте|Ви́бач|Перепро́шую|Проба́чте|Проба́ч), (я) <не змо́жу ~ за́втра>.
       - (Ви́бачте|Ви́бач|Перепро́шую|Проба́чте|Проба́ч), за́втра я не змо́жу.
+      - (Я) <не змо́жу ~ за́втра>, (ви́бачте|ви́бач|проба́чте|проба́ч).
+      - За́втра я не змо́жу, (ви́бачте|ви́бач|проба́чте|проба́ч).
+      - (Ви́бачте|Ви́бач), але́ (я) <не змо́жу ~ за́втра>.
+      - (На жаль|Шкода́), (я) <не змо́жу ~ за́втра>.
+      - (На жаль|Шкода́), за́втра я не змо́жу.
     en: Sorry, I won't be able to tomorrow.
     why: Не змо́жу is the polite, complete way to turn down a date. No second verb is needed.
     grammar: future

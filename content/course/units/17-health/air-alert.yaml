@@ -33,6 +33,8 @@ steps:
     grammar: instrumental
   - id: 4
     tiles: Ході́мо <вниз ~ в укриття́>.
+    also:
+      - <Вниз ~ в укриття́> ході́мо.
     en: Let's go down to the shelter.
     extra: [іді́ть, укритті́]
     why: В with the accusative укриття́ is "to the shelter". Once you are there, you are в укритті́.
@@ -87,6 +89,8 @@ steps:
     tiles: Ма́мо, бережи́ себе́.
     also:
       - Бережи́ себе́, ма́мо.
+      - Ма́мо, себе́ бережи́.
+      - Бережи́, ма́мо, себе́.
     en: Mum, take care of yourself.
     extra: [тебе́, бережу́]
     why: When the object is the same person as the doer, it is себе́, whoever they are.
@@ -96,6 +100,7 @@ steps:
       - Де (|тут) (є|розташо́ване) укриття́?
       - Укриття́ де?
       - Де (|тут) (схо́вище|бомбосхо́вище)?
+      - Де (|тут) знахо́диться укриття́?
     en: Where is the shelter?
     why: Ask this whenever you arrive somewhere new. Укриття́ is also the word on the signs.
     grammar: questions
@@ -111,6 +116,8 @@ steps:
     type: Бережі́ть себе́!
     also:
       - (Подба́йте|Дба́йте) про се́бе!
+      - Бережі́ться!
+      - Піклу́йтеся про се́бе!
     en: Take care of yourself! (polite)
     why: Бережі́ть is the ви imperative of берегти́, with ж in place of г.
     mistakes:

@@ -96,6 +96,7 @@ steps:
     type: Сіда́йте, будь ла́ска.
     also:
       - <(Сіда́йте|Ся́дьте|Прися́дьте) ~ (будь ла́ска|про́шу)>.
+      - Про́шу (сіда́ти|сі́сти).
     en: Take a seat, please. (polite)
     why: Сіда́йте is the usual invitation to sit, from a doctor or a host.
     mistakes:
@@ -107,6 +108,8 @@ steps:
       - Будь ла́ска, (відкри́йте|розтулі́ть) ро́та.
       - (Відкри́йте|Розтулі́ть), будь ла́ска, (рот|ро́та).
       - Відкри́йте (свій|ваш) рот, будь ла́ска.
+      - Будь ла́ска, відкри́йте ваш рот.
+      - <Відкри́йте (рот|ро́та) ~ про́шу>.
     en: Open your mouth, please. (polite)
     why: It is obvious whose mouth it is, so Ukrainian leaves out "your".
   - id: 12

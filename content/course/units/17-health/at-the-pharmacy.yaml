@@ -29,6 +29,7 @@ steps:
     tiles: У ме́не алергі́я на ри́бу.
     also:
       - <У ме́не ~ на ри́бу> алергі́я.
+      - Алергі́я <у ме́не ~ на ри́бу>.
     en: I am allergic to fish.
     extra: [від, ри́ба]
     why: You "have an allergy on" something, and на here takes the accusative ри́бу.
@@ -62,7 +63,7 @@ steps:
       - Том> До́брий день! Да́йте, будь ла́ска, щось від ка́шлю. = Hello! Please give me something for a cough.
       - Фармаце́вт> У вас є алергі́я на лі́ки? = Are you allergic to any medicines?
       - Том> Ні, ті́льки на коті́в. = No, only to cats.
-      - Фармаце́вт> Тоді́ візьмі́ть ці табле́тки. Прийма́йте одну́ три ра́зи на день. = Then have these pills. Take one three times a day.
+      - Фармаце́вт> Тоді́ візьмі́ть ось це. Прийма́йте одну́ табле́тку три ра́зи на день. = Then try this. Take one pill three times a day.
       - Том> Дя́кую. І ще зубну́ щі́тку та зубну́ па́сту. Їх не було́ в спи́ску. = Thank you. And a toothbrush and toothpaste as well. They weren't on the list.
       - Фармаце́вт> Дві́сті со́рок гри́вень. Оду́жуйте! = Two hundred and forty hryvnias. Get well soon!
   - id: 6
@@ -90,11 +91,13 @@ steps:
   - id: 9
     type: (Чи) у вас є (лі́ки|щось) (від|про́ти) ка́шлю?
     also:
-      - (Чи) <у (вас|те́бе) ~ є> (|які́сь) лі́ки (від|про́ти) ка́шлю?
+      - (Чи) <у вас ~ є> (|які́сь) лі́ки (від|про́ти) ка́шлю?
       - (Чи) (ви) ма́єте (|які́сь) лі́ки (від|про́ти) ка́шлю?
       - (Чи) є (у вас) щось від ка́шлю?
       - (Чи) (ви) ма́єте щось від ка́шлю?
       - Лі́ки від ка́шлю (у вас) є?
+      - Чи ма́єте ви (лі́ки|щось) від ка́шлю?
+      - У вас лі́ки від ка́шлю є?
     en: Do you have any cough medicine? (polite)
     why: It is medicine "from" a cough, and ка́шель loses its е in the genitive ка́шлю.
     grammar: genitive
@@ -105,6 +108,8 @@ steps:
     also:
       - Як (|мені́) ці (табле́тки|пігу́лки) (прийма́ти|пи́ти)?
       - Ці табле́тки як прийма́ти?
+      - Як я (ма́ю|му́шу|пови́нен|пови́нна) прийма́ти ці (табле́тки|пігу́лки)?
+      - Як (потрі́бно|пра́вильно) прийма́ти ці (табле́тки|пігу́лки)?
     en: How do I take these pills?
     why: Як with an infinitive asks "how should I", with no need for я.
     grammar: modals

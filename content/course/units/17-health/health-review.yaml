@@ -62,6 +62,9 @@ steps:
       - (|Мені́) <боли́ть ~ го́рло>.
       - Го́рло в ме́не боли́ть.
       - У ме́не (хво́ре го́рло|біль у го́рлі).
+      - Боли́ть <у ме́не ~ го́рло>.
+      - Го́рло боли́ть у ме́не.
+      - (Я) ма́ю біль у го́рлі.
     en: I have a sore throat.
     why: У ме́не names the sufferer, and го́рло is the subject of боли́ть.
     grammar: having
@@ -94,7 +97,7 @@ steps:
       хо́диш: Хо́диш is a statement, "you go".
       ході́ть: Ході́ть is for ви.
       ході́мо: Ході́мо means "let's go".
-    why: After a consonant, the ти imperative ends in -и.
+    why: The stem ход- ends in a consonant, and like most such verbs it adds -и for ти.
   - id: 11
     tiles: <Ході́мо ~ в поліклі́ніку ~ ра́зом>.
     en: Let's go to the clinic together.
@@ -114,6 +117,7 @@ steps:
       - У ме́не є алергі́я на мед.
       - <У ме́не ~ на мед> алергі́я.
       - (Я) ма́ю алергі́ю на мед.
+      - Алергі́я <у ме́не ~ на мед>.
     en: I am allergic to honey.
     why: Алергі́я takes на with the accusative, which leaves мед unchanged.
     grammar: having
@@ -133,5 +137,7 @@ steps:
     type: Бережи́ себе́!
     also:
       - (Подба́й|Дбай) про се́бе!
+      - (Бережи́ся|Бережи́сь)!
+      - Піклу́йся про се́бе!
     en: Take care of yourself! (informal)
     why: Бережи́ is the ти imperative, and себе́ is the same for everyone.

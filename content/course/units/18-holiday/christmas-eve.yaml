@@ -24,7 +24,7 @@ steps:
     ask: What is the traditional reply?
     right: Славі́мо Його́!
     wrong: [З днем наро́дження!, Ласка́во про́симо!]
-    why: The reply is always Славі́мо Його́, "Let us praise Him".
+    why: The set reply is Славі́мо Його́, "Let us praise Him".
     culture: christmas
   - id: 3
     fill: Віта́ю вас із _Різдво́м_!
@@ -39,6 +39,9 @@ steps:
       - Зі свя́том (тебе́)!
       - Віта́ю зі свя́том (тебе́)!
       - Зі свя́том тебе́ віта́ю!
+      - Я віта́ю зі свя́том (тебе́)!
+      - Зі свя́том (я) віта́ю (тебе́)!
+      - Зі свя́том я тебе́ віта́ю!
     en: Happy holiday to you! (informal)
     extra: [тобі́, свя́то]
     why: Віта́ю takes a direct object, тебе́. Before св-, з grows into зі.
@@ -95,6 +98,9 @@ steps:
       - (|Віта́ю|Віта́ю вас|Віта́ю тебе́|Віта́ємо) з Різдво́м (|Христо́вим)!
       - З Різдво́м (вас|тебе́)!
       - (Весе́лого|Щасли́вого) Різдва́!
+      - (Я віта́ю|Віта́ємо) (|вас|тебе́) з Різдво́м (|Христо́вим)!
+      - (Весе́лих|Щасли́вих) різдвя́них свят!
+      - Бажа́ю (|вам|тобі́) (весе́лого|щасли́вого) Різдва́!
     en: Merry Christmas!
     why: The shortest Christmas greeting is just "with Christmas", in the instrumental.
     mistakes:

@@ -92,13 +92,14 @@ steps:
       - (Я) <обов'язко́во ~ приї́ду>, якщо́ (я) змо́жу.
       - Якщо́ (я) змо́жу, (я) приї́ду обов'язко́во.
     en: If I can, I will definitely come.
-    extra: [приїжджа́й, бу́ду]
+    extra: [приїжджа́й, приї́хати]
     why: Both halves look ahead, so both verbs are perfective futures.
     grammar: linking
   - id: 10
     type: Приїжджа́йте до нас (улі́тку|лі́том)!
     also:
       - <(Приїжджа́йте|Приїзді́ть|Прихо́дьте|Приї́дьте) ~ до нас ~ улі́тку>!
+      - <(Приїжджа́йте|Приїзді́ть|Прихо́дьте) ~ до нас ~ лі́том>!
     en: Come to us in the summer! (polite)
     why: An invitation takes the imperfective приїжджа́йте, and "to us" is до нас.
     mistakes:

@@ -44,6 +44,8 @@ steps:
     grammar: linking
   - id: 5
     tiles: <Мої́ батьки́ ~ приї́дуть ~ на весі́лля>.
+    also:
+      - <Батьки́ (|мої́) ~ приї́дуть ~ на весі́лля>.
     en: My parents will come to the wedding.
     extra: [приї́хали, бу́дуть]
     why: One visit in the future is the perfective приї́дуть.
@@ -53,6 +55,7 @@ steps:
     also:
       - (Улі́тку|Лі́том) ми (одру́жимося|одру́жимось).
       - (Ми) (поберемо́ся|бу́демо одру́жуватися) влі́тку.
+      - (Улі́тку|Лі́том) (ми) поберемо́ся.
     en: We will get married in the summer.
     why: Одружи́тися is perfective, so одру́жимося is already the future.
     grammar: future
@@ -110,6 +113,8 @@ steps:
       - Ми́ру і любо́ві <вам ~ бажа́ю>!
       - Вам бажа́ю ми́ру і любо́ві!
       - Ми́ру вам і любо́ві!
+      - Бажа́ю (ми́ру і любо́ві|любо́ві і ми́ру) (вам)!
+      - Ми́ру і любо́ві вам!
     en: I wish you peace and love! (polite)
     extra: [ми́ром, вас]
     why: Everything that you wish goes into the genitive.
@@ -126,6 +131,8 @@ steps:
       - (Я) <(дя́кую|ду́же дя́кую) ~ (вам|тобі́)> за все!
       - (Дя́кую|Ду́же дя́кую|Спаси́бі) (|вам|тобі́) за все!
       - За все (|вам|тобі́) дя́кую!
+      - (Дя́куємо|Щи́ро дя́кую) (|вам|тобі́) за все!
+      - (Я) (|ду́же) дя́кую за все (вам)!
     en: Thank you for everything!
     why: You thank someone за something, and все is "everything".
     grammar: politeness
@@ -133,6 +140,8 @@ steps:
     type: (Я) <(говорю́|розмовля́ю) ~ украї́нською>!
     also:
       - (Я) (говорю́|розмовля́ю) (украї́нською мо́вою|по-украї́нськи|по-украї́нському)!
+      - (Я) (вмі́ю|умі́ю|мо́жу) (говори́ти|розмовля́ти) украї́нською!
+      - (Я) володі́ю украї́нською (мо́вою)!
     en: I speak Ukrainian!
     why: Украї́нською, one of your very first words, was an instrumental all along. And now the sentence is true.
     grammar: instrumental

@@ -84,6 +84,8 @@ steps:
     grammar: vocative
   - id: 8
     tiles: Хай <у ва́шій роди́ні ~ бу́де ~ любо́в>!
+    also:
+      - У ва́шій роди́ні хай бу́де любо́в!
     en: May there be love in your family!
     extra: [любо́ві, бу́дете]
     why: Любо́в is the subject of бу́де, so it keeps its dictionary form.
@@ -92,6 +94,9 @@ steps:
     also:
       - Ми́ру вам (бажа́ю)!
       - Бажа́ю ми́ру вам!
+      - (Я) бажа́ю ми́ру (вам)!
+      - Ми́ру (я) <бажа́ю ~ вам>!
+      - Вам я бажа́ю ми́ру!
     en: I wish you peace! (polite)
     extra: [ми́ром, вас]
     why: The person is in the dative, вам, and the wish is in the genitive, ми́ру.
@@ -111,5 +116,8 @@ steps:
     why: Любо́в ends in a consonant, so its accusative looks like the dictionary form.
   - id: 12
     type: (Хай|Неха́й) <усе́ ~ бу́де> (до́бре|гара́зд)!
-    en: May all be well!
+    also:
+      - (Хай|Неха́й) усе́ (до́бре|гара́зд) бу́де!
+      - (Хай|Неха́й) <усе́ ~ бу́де> в поря́дку!
+    en: May everything be all right!
     why: Хай turns the plain statement усе́ бу́де до́бре into a wish.

@@ -87,6 +87,7 @@ steps:
     type: (Ми) хо́чемо (одружи́тися|одружи́тись|побра́тися).
     also:
       - Ми (одружи́тися|одружи́тись) хо́чемо.
+      - (Ми) хо́чемо (взя́ти шлюб|побра́тись).
     en: We want to get married.
     why: The same people want and marry, so a plain infinitive follows, with no щоб.
     grammar: modals
