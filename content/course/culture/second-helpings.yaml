@@ -12,4 +12,4 @@ phrases:
   - f> Бері́ть ще! = Have some more!
   - Ду́же сма́чно, але́ я бі́льше не мо́жу. = It is delicious, but I can't eat any more.
   - Ті́льки тро́хи, будь ла́ска. = Just a little, please.
-  - Дя́кую, все було́ ду́же сма́чно. = Thank you, everything was delicious.
+  - Дя́кую, усе́ було́ ду́же сма́чно. = Thank you, everything was delicious.

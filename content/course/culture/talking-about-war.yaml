@@ -6,7 +6,7 @@ body: |
 
   Anyone you meet may have lost a person or a home, or have someone at the front or in captivity. Ask how they and their family are, and let them choose how much to say. Do not ask soldiers what they have seen, or anyone why they left, stayed or are not serving. Keep peace plans to yourself. If you hear of a death, **мої́ співчуття́** is enough.
 
-  At nine each morning there is a minute of silence for the dead. If people around you stop, stop too.
+  At nine each morning there is a minute of silence for those killed in the war. If people around you stop, stop too.
 
   **Сла́ва Украї́ні!** is answered with **Геро́ям сла́ва!** You may say both, sincerely and never as a joke.
 phrases:

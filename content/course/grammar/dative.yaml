@@ -16,10 +16,10 @@ blocks:
       - Що подарува́ти Марі́ї? = What shall we give Mariia?
       - f> Я допомага́ю бра́тові. = I am helping my brother.
   - text: |
-      Age uses the same form, as if the years were given to you. Say **рік** after 1, **ро́ки** after 2, 3 and 4, and **ро́ків** after the rest.
+      Age uses the same form, as if the years were given to you. The last word of the number picks the word for years: **рік** after оди́н, **ро́ки** after два, три and чоти́ри, and **рокі́в** after any other.
   - examples:
-      - f> Скі́льки тобі́ ро́ків? = How old are you?
-      - Мені́ три́дцять ро́ків. = I am thirty.
+      - f> Скі́льки тобі́ рокі́в? = How old are you?
+      - Мені́ три́дцять рокі́в. = I am thirty.
   - text: |
       **Watch out.** English hides the "to" in "thank you", "help me" and "phone Mum". In Ukrainian, **дя́кувати**, **допомага́ти** and **дзвони́ти** all take the dative: дя́кую **вам**, never вас.
 exercises:
@@ -38,14 +38,14 @@ exercises:
       ви: Ви is for the one who acts.
     why: You give thanks to someone, so ви becomes вам.
   - id: 3
-    fill: _Мені́_ два́дцять ро́ків.
+    fill: _Мені́_ два́дцять рокі́в.
     en: I am twenty.
     wrong:
       Я: Age is not said with я. The years are "to me".
       Мене́: Мене́ is for your name. Age takes "to me".
     why: Word for word this is "to me twenty years".
   - id: 4
-    fill: Скі́льки _йому́_ ро́ків?
+    fill: Скі́льки _йому́_ рокі́в?
     en: How old is he?
     wrong:
       він: Age takes "to him", not "he".
@@ -63,5 +63,5 @@ exercises:
     en: Maksym is four.
     wrong:
       рік: Рік follows one.
-      ро́ків: Ро́ків follows five and more.
+      рокі́в: Рокі́в follows five, six and so on.
     why: After two, three and four, the word is ро́ки. Макси́мові is the dative of his name.

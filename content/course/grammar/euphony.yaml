@@ -47,7 +47,7 @@ exercises:
     strict: true
   - id: 4
     fill: Це Том _і_ Тара́с.
-    en: These are Tom and Taras.
+    en: This is Tom and Taras.
     wrong:
       й: Й needs a vowel beside it, and here it has м and т.
       у: У means in, not and.

@@ -14,7 +14,7 @@ blocks:
       - in -я | бабу́ся, Марі́я | бабу́сею, Марі́єю
   - examples:
       - Я ї́ду по́їздом. = I am going by train.
-      - f> Я бу́ду з сестро́ю. = I will be with my sister.
+      - f> Я бу́ду із сестро́ю. = I will be with my sister.
       - Подзвони́ пе́ред обі́дом. = Ring before lunch.
   - text: |
       "With me" is **зі мно́ю**. The others are з тобо́ю, з ним, з не́ю, з на́ми, з ва́ми and з ни́ми. Plurals end in **-ами** or **-ями**: з батька́ми, з дру́зями.

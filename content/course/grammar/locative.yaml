@@ -16,7 +16,7 @@ blocks:
       - Ключі́ на столі́. = The keys are on the table.
       - f> Я за́раз в апте́ці. = I am at the pharmacy now.
   - text: |
-      Describing words end in **-ому**, or in **-ій** with a feminine word. Borrowed words such as метро́ and кафе́ never change.
+      Describing words end in **-ому**, or in **-ій** with a feminine word. A few borrowed words, such as метро́ and кафе́, never change.
   - examples:
       - Ми живемо́ в ново́му буди́нку. = We live in a new building.
       - Дива́н у вели́кій кімна́ті. = The sofa is in the big room.

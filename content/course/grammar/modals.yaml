@@ -43,7 +43,7 @@ exercises:
     fill: Сього́дні я не _мо́жу_.
     en: I can't today.
     wrong:
-      мо́жна: Мо́жна means it is allowed, and never goes with я.
+      мо́жна: Мо́жна means it is allowed. After я не, you need the я form of могти́.
       мо́же: Мо́же goes with він or вона́.
     why: The я form of могти́ is мо́жу.
   - id: 4

@@ -25,7 +25,7 @@ blocks:
       - у бабу́сі | до бабу́сі
       - вдо́ма | додо́му
   - text: |
-      **Watch out.** Я іду́ до Льво́ва says that you are walking all the way to Lviv. Listen for the y sound and the stress at the start of **ї́ду**. After a vowel, іду́ often shortens to **йду**.
+      **Watch out.** Іду́ до Льво́ва says that you are walking all the way to Lviv. Listen for the y sound and the stress at the start of **ї́ду**. After a vowel, іду́ often shortens to **йду**.
 exercises:
   - id: 1
     fill: Я _ї́ду_ до Льво́ва по́їздом.

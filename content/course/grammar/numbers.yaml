@@ -31,6 +31,8 @@ blocks:
       - Два́дцять оди́н до́лар. = Twenty-one dollars.
   - text: |
       **Watch out.** Go by the word, not the digit. 22 ends in the word дві, so it takes гри́вні. But 11, 12, 13 and 14 are single words of their own, so they take гри́вень.
+
+      The form after 2, 3 and 4 is spelt like the plural, but its stress can differ: се́стри, sisters, but дві сестри́.
 exercises:
   - id: 1
     fill: Оди́н, два, три, _чоти́ри_.
@@ -52,7 +54,7 @@ exercises:
     wrong:
       бана́н: Бана́н is the form after one.
       бана́нів: Бана́нів is the form after five and more.
-    why: "After two, three and four, use the ordinary plural: бана́ни."
+    why: "After two, three and four, use the plural ending: бана́ни."
   - id: 4
     fill: Це ко́штує п'ять _гри́вень_.
     en: It costs five hryvnias.
@@ -62,7 +64,7 @@ exercises:
     why: From five to twenty, the form is гри́вень.
   - id: 5
     fill: Ось два́дцять оди́н _до́лар_.
-    en: Here is twenty-one dollars.
+    en: Here are twenty-one dollars.
     wrong:
       до́лари: До́лари follows два, три or чоти́ри.
       до́ларів: До́ларів would follow два́дцять, but the last word here is оди́н.

@@ -1,5 +1,5 @@
 title: The past tense
-summary: Four endings, chosen by gender and number, cover everything that has happened.
+summary: Four endings, chosen by gender and number, say what happened.
 blocks:
   - text: |
       He worked: він працюва́**в**. She worked: вона́ працюва́**ла**. To talk about the past, take **-ти** off the dictionary form and add **-в** for a man, **-ла** for a woman, **-ло** for a neuter thing or **-ли** for several. One form covers "worked", "was working" and "used to work".

@@ -1,5 +1,5 @@
 title: Wishes and toasts
-summary: Four patterns that cover every birthday, holiday and raised glass.
+summary: Four patterns for birthdays, holidays and raised glasses.
 blocks:
   - text: |
       In Ukrainian you greet someone *with* an occasion: **З** Різдв**о́м**! is "Merry Christmas!" It is short for Віта́ю з Різдво́м, "I greet you with Christmas". Then comes a wish, and at the table a toast. Each opening word calls for its own ending.

@@ -17,7 +17,7 @@ body: |
 
   ## Where next
 
-  Lesya Ukrainka wrote **Наді́я**, "Hope", as a child, after her aunt was sent into exile. In its ten lines you will recognise [Украї́на](word:ukraina) and the [Дніпро́](word:dnipro). Shevchenko's **Запові́т**, "Testament", is harder, but you will hear it sung, and people often stand for it.
+  Lesya Ukrainka wrote **Наді́я**, "Hope", as a child, after her aunt was sent into exile. In its ten lines you will recognise [Украї́на](word:ukraina), in a poetic form that starts with В, and the [Дніпро́](word:dnipro). Shevchenko's **Запові́т**, "Testament", is harder, but you will hear it sung, and people often stand for it.
 
   The links below lead to old printed editions, whose spelling is not today's. Look at them as you would at a manuscript in a museum, and learn the words from a modern copy.
 excerpt: З пі́сні сло́ва не ви́кинеш. = You cannot drop a word from a song.

@@ -25,6 +25,6 @@ body: |
 
   ## The numbers
 
-  Most dishes have two. The one with **г** is the weight in [гра́мах](word:hram), and the one with **грн** is the price in [гри́внях](word:hryvnia). A weight such as 250/30 means the dish and then its sauce. Take care with grilled meat and fish, which are often priced for 100 grams. Your piece may weigh three times that, and so will the [раху́нок](word:rakhunok).
+  Most dishes have two. The one with **г** is the weight in [гра́мах](word:hram), and the one with **грн** is the price in [гри́внях](word:hryvnia). A weight such as 250/30 means the dish and then its sauce. Take care with grilled meat and fish, which are often priced for 100 grams. Your piece may weigh three times that, and cost three times as much on the [раху́нок](word:rakhunok).
 excerpt: Голо́дній кумі́ хліб на умі́. = A hungry godmother has bread on her mind.
 source: Ukrainian folk proverb

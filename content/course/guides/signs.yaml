@@ -23,7 +23,7 @@ body: |
 
   - [Ува́га](word:uvaha): attention.
   - [Обере́жно](word:oberezhno): take care.
-  - [Небезпе́чно](word:nebezpechno): danger. With **мі́ни**, mines, go no further, and leave the way you came.
+  - [Небезпе́чно](word:nebezpechno): danger. With **мі́ни**, mines, never go past the sign, and touch nothing. If you may already be beyond it, stand still and ring 101 or 112.
   - **Заборо́нено**: forbidden.
   - [Укриття́](word:ukryttia): shelter, usually with an arrow.
 

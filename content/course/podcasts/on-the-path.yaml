@@ -44,7 +44,7 @@ episodes:
       - Е́мма> Так, з Оде́си! = Yes, from Odesa!
       - Тара́с> Я зна́ю, де вона́. Вона́ за́раз тут! І моя́ сестра́ Окса́на теж. = I know where she is. She's here right now! And so is my sister Oksana.
       - Е́мма> Чудо́во! Алло́! Це Софі́я? = Wonderful! Hello! Is that Sofiia?
-      - Тара́с> Ні, це ще я. = No, it's still me.
+      - Тара́с> Ні, це все ще я. = No, it's still me.
   - id: path-family
     title: Olena's grandson
     unit: family
@@ -249,7 +249,7 @@ episodes:
       - Марі́я> І що ти відповіда́єш? = And what do you answer?
       - Петро́> Що двадця́те. = That it's the twentieth.
       - Марі́я> Діду́сю, це день ва́шого весі́лля! = Grandad, it's the day of your wedding!
-      - Петро́> Пра́вда! П'ятдеся́т ві́сім ро́ків ра́зом! А в ме́не нема́є подару́нка. = So it is! Fifty-eight years together! And I have no present.
+      - Петро́> Пра́вда! П'ятдеся́т ві́сім рокі́в ра́зом! А в ме́не нема́є подару́нка. = So it is! Fifty-eight years together! And I have no present.
       - Марі́я> Що їй найбі́льше подо́бається? = What does she like most?
       - Петро́> Кві́ти. І танцюва́ти. = Flowers. And dancing.
       - Марі́я> У те́бе є сад і му́зика. Що ще потрі́бно? = You have a garden and music. What else do you need?
@@ -352,7 +352,7 @@ episodes:
       - Том> Звича́йно. Що ста́лося? = Of course. What's happened?
       - Га́нна> Улі́тку весі́лля, приї́дуть твої́ батьки́. Я хо́чу сказа́ти тост англі́йською. = The wedding is in the summer, and your parents are coming. I want to give a toast in English.
       - Том> Ви вивча́єте англі́йську? = You're learning English?
-      - Га́нна> Ко́жен день, пі́сля вече́рі. Я вже зна́ю де́сять слів. = Every day, after supper. I know ten words already.
+      - Га́нна> Щодня́, пі́сля вече́рі. Я вже зна́ю де́сять слів. = Every day, after supper. I know ten words already.
       - Том> Це вели́кий у́спіх! Що ви хо́чете сказа́ти? = That's a great success! What do you want to say?
       - Га́нна> «Хай у ва́шому до́мі бу́дуть мир, любо́в і ра́дість». = "May there be peace, love and joy in your home."
       - Том> Чудо́вий тост. Я напишу́ його́ для вас. = A wonderful toast. I'll write it out for you.

@@ -27,7 +27,7 @@ pages:
     body: |
       An honoured guest is met at the door with a round loaf on an embroidered cloth, and a little dish of **сіль** (sil), salt, on top. If that guest is you, bow your head, break off a small piece, dip it in the salt and eat it.
 
-      The grandest loaf is the wedding **корова́й** (korovai), covered in birds, flowers and ears of wheat made of dough. By custom it is baked by happily married women, and every guest gets a share. The everyday round loaf is a **паляни́ця** (palianytsia). Its soft sounds are so hard for outsiders that in 2022 the word served as a password.
+      The grandest loaf is the wedding **корова́й** (korovai), covered in birds, flowers and ears of wheat made of dough. By custom it is baked by happily married women, and every guest gets a share. The everyday round loaf is a **паляни́ця** (palianytsia). People from Russia rarely say it as Ukrainians do, so in 2022 the word served as a password.
     phrases:
       - f> Ласка́во про́симо! = Welcome!
       - Дя́кую за хліб і сіль. = Thank you for the bread and salt.

@@ -5,7 +5,7 @@ heritage: Ukrainian girl wreath
 from: easter+51
 to: 06-30
 body: |
-  **Іва́на Купа́ла** (Ivana Kupala) joins the birthday of John the Baptist to the old customs of midsummer. It begins on the evening of 23 June and runs into the 24th. Before 2023 it was kept on the eve of 7 July, and in some places it still is.
+  **Іва́на Купа́ла** (Ivana Kupala) joins the birthday of John the Baptist to the old customs of midsummer. It begins on the evening of 23 June and runs into the 24th. By the old calendar it is the night before 7 July, and some places still keep it then.
 pages:
   - title: A wreath on the water
     body: |

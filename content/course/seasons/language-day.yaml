@@ -39,7 +39,7 @@ quiz:
   - id: 1
     say: f> Ми пи́шемо дикта́нт.
     en: We are writing a dictation.
-    ask: It is 27 October. Where is the text coming from?
+    ask: The whole country is writing it. Where is the text coming from?
     right: The radio
     wrong: [A church pulpit, The morning paper]
     why: The дикта́нт is read on the radio, so that everyone writes it at the same moment.

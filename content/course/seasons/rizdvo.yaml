@@ -27,7 +27,7 @@ pages:
     body: |
       After supper, or on Christmas Day, the carollers set out, carrying a big star on a pole. They ask at each door whether they may sing a **коля́дка** (koliadka), a carol, then wish the house well in verse and are paid in sweets or coins. Many collect for charity.
 
-      In the west you may meet a whole **верте́п** (vertep), a travelling nativity play with shepherds, angels, King Herod and a devil who gets the laughs. Carolling was punished in Soviet times, which is one reason why it is done so wholeheartedly now. For these days, hello gives way to "Christ is born", which has its own reply.
+      In the west you may meet a whole **верте́п** (vertep), a travelling nativity play with shepherds, angels, King Herod and a devil who gets the laughs. In Soviet times carolling was discouraged, and could get you into serious trouble. For these days, hello gives way to "Christ is born", which has its own reply.
     phrases:
       - f> Христо́с народи́вся! = Christ is born!
       - Славі́мо Його́! = Let us glorify Him!

@@ -5,7 +5,7 @@ heritage: Ukraine winter village church
 from: 01-02
 to: 01-07
 body: |
-  **Водо́хреще** (Vodokhreshche) recalls the baptism of Christ in the Jordan and closes the twelve days of Christmas. Most Ukrainians now keep it on 6 January. Until the calendar change of 2023 it fell on 19 January, and some families still keep that day.
+  **Водо́хреще** (Vodokhreshche) recalls the baptism of Christ in the Jordan and closes the twelve days of Christmas. It now falls on 6 January. Until the calendar change of 2023 it was 19 January, and some families and parishes still keep that day.
 pages:
   - title: The hungry supper
     body: |
