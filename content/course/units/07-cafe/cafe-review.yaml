@@ -64,7 +64,7 @@ steps:
     en: I want to order the fish.
     also:
       - Ри́бу я хо́чу замо́вити.
-      - (Я) (хоті́в би|хоті́ла б) замо́вити ри́бу.
+      - (Я) (хоті́в би|хоті́ла (б|би)) замо́вити ри́бу.
     why: Хо́чу takes the ending, замо́вити stays as it is, and ри́ба becomes ри́бу.
     mistakes:
       Я хо́чу замо́вити ри́ба: "The fish is what you order, so it ends in -у: ри́бу."
