@@ -1,3 +1,4 @@
+order: 7
 title: Small and dear
 summary: The little endings that turn a word into a hug, and how to see through them.
 body: |

@@ -1,3 +1,4 @@
+order: 3
 title: False friends
 summary: Words that look like English and mean something else.
 body: |

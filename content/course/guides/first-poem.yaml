@@ -1,3 +1,4 @@
+order: 14
 title: Your first poem
 summary: How to find your way through fifteen lines that most Ukrainians learned at school.
 body: |

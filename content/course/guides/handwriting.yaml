@@ -1,3 +1,4 @@
+order: 4
 title: Handwriting and italics
 summary: Why a birthday card looks like another alphabet, and how to crack it.
 body: |

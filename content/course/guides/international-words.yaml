@@ -1,3 +1,4 @@
+order: 2
 title: Words you already know
 summary: Hundreds of familiar words are hiding behind the new letters.
 body: |

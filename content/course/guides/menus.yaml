@@ -1,3 +1,4 @@
+order: 6
 title: Reading a menu
 summary: Find the section, spot the main word and see what comes with it.
 body: |

@@ -1,3 +1,4 @@
+order: 9
 title: A year in twelve words
 summary: The months are named after what is happening outside.
 body: |

@@ -1,3 +1,4 @@
+order: 5
 title: Names on the page
 summary: Tell the surname from the first name, and know a person when their ending changes.
 body: |

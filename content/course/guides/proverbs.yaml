@@ -1,3 +1,4 @@
+order: 13
 title: How proverbs work
 summary: Two halves, a rhyme and a missing verb make the shortest literature there is.
 body: |

@@ -1,3 +1,4 @@
+order: 11
 title: Reading a recipe
 summary: A list, a few verbs and a plate of curd cheese pancakes at the end.
 body: |

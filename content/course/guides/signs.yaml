@@ -1,3 +1,4 @@
+order: 1
 title: Reading signs
 summary: Doors, shop fronts and street names, a word or two at a time.
 body: |

@@ -1,3 +1,4 @@
+order: 8
 title: Reading the family chat
 summary: Missing words, stray brackets and the two-word message that matters most.
 body: |

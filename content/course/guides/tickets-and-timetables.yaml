@@ -1,3 +1,4 @@
+order: 10
 title: Tickets and timetables
 summary: The dozen words that get you into the right seat on the right train.
 body: |

@@ -1,3 +1,4 @@
+order: 12
 title: Taking long words apart
 summary: Find the root in the middle, and the pieces on either side will tell you the rest.
 body: |

@@ -2,9 +2,18 @@ import type { Guide } from '../../../src/utils/course/library';
 import { readArticles } from './articles';
 import type { Compilation } from './Compilation';
 
+const LAST = 1000;
+
 export function readGuides(course: Compilation): Guide[] {
-  return readArticles('guides', 'guide', ['body', 'excerpt', 'source', 'links'], course).map(
-    ([article, root]) => ({
+  const keys = ['order', 'body', 'excerpt', 'source', 'links'];
+  return readArticles('guides', 'guide', keys, course)
+    .map(([article, root]) => ({
+      article,
+      root,
+      order: root.optional('order')?.integer(1, LAST) ?? LAST,
+    }))
+    .sort((a, b) => a.order - b.order)
+    .map(({ article, root }) => ({
       ...article,
       body: course.markdown(root.get('body')),
       excerpt: { ...course.phrase(root.get('excerpt')), source: course.prose(root.get('source')) },
@@ -16,6 +25,5 @@ export function readGuides(course: Compilation): Guide[] {
           note: note && course.prose(note),
         };
       }),
-    }),
-  );
+    }));
 }

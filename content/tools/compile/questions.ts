@@ -140,7 +140,7 @@ const dictation = (source: Source): Question => ({
 
 const letter = ({ step, main, course }: Source): Question => ({
   type: 'letterSound',
-  instruction: 'Pick the sound of this letter',
+  instruction: 'How does this sound?',
   prompt: course.rough(main),
   accepted: [course.rough(step.get('right'))],
   phrase: course.phrase(step.get('example')),
@@ -149,7 +149,7 @@ const letter = ({ step, main, course }: Source): Question => ({
 
 const sound = (source: Source): Question => ({
   ...letter(source),
-  instruction: 'Pick the letter for this sound',
+  instruction: 'How is this sound written?',
   choices: 'letters',
 });
 
