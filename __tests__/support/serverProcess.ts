@@ -10,7 +10,7 @@ const PROJECT_DIR = resolve(__dirname, '../..');
  * Runs `npm start`'s command (or the stand-in's) as a process of its own, on SQLite unless `env` has
  * a DATABASE_URL. Give it WEB_DIR and CONTENT_DIR to serve something, or '' to have them built.
  */
-export async function spawnServer({ env: overrides, standin = false } = {}) {
+export async function spawnServer({ env: overrides = {}, standin = false } = {}) {
   const { env, remove } = scratchSettings(overrides);
   const entry = `server/cli/${standin ? 'standin' : 'start'}.ts`;
   const child = spawn(process.execPath, ['--import', 'tsx', entry], {
@@ -19,8 +19,8 @@ export async function spawnServer({ env: overrides, standin = false } = {}) {
   });
   const exited = once(child, 'close').finally(remove);
   let output = '';
-  const url = await new Promise((resolve, reject) => {
-    const read = chunk => {
+  const url = await new Promise<string>((resolve, reject) => {
+    const read = (chunk: Buffer) => {
       output += chunk;
       const [, address] = /running at (http:\/\/localhost:\d+)\D/.exec(output) ?? [];
       if (address) resolve(address);
@@ -38,7 +38,7 @@ export async function spawnServer({ env: overrides, standin = false } = {}) {
     env,
     output: () => output,
     /** Gives the exit code. */
-    async close(signal = 'SIGTERM') {
+    async close(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return (await exited)[0];
     },

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 
 export const UNLIMITED = '1000000000';
 
-export function writeFiles(folder, files) {
+export function writeFiles(folder: string, files: Record<string, string>) {
   for (const [name, content] of Object.entries(files)) {
     mkdirSync(dirname(join(folder, name)), { recursive: true });
     writeFileSync(join(folder, name), content);
@@ -12,7 +12,7 @@ export function writeFiles(folder, files) {
 }
 
 /** Settings for a server on a free port with a new folder, a blank page and an empty course. */
-export function scratchSettings(env = {}) {
+export function scratchSettings(env: Record<string, string> = {}) {
   const root = mkdtempSync(join(tmpdir(), 'stezhka-'));
   writeFiles(root, {
     'web/index.html': '<!doctype html><title>Stezhka</title>',
@@ -28,7 +28,7 @@ export function scratchSettings(env = {}) {
       RATE_LIMIT_API: UNLIMITED,
       RATE_LIMIT_SIGN_IN: UNLIMITED,
       ...env,
-    },
+    } as Record<string, string>,
     remove: () => rmSync(root, { recursive: true, force: true }),
   };
 }

@@ -22,9 +22,9 @@ function fingerprint(): string {
 }
 
 /** In a process of its own, so that the server does not keep Vite's memory. */
-async function runVite(outDir: string): Promise<void> {
+export async function runVite(outDir: string, config = 'web/vite.config.mts'): Promise<void> {
   const vite = join(dirname(require.resolve('vite/package.json')), 'bin/vite.js');
-  const options = ['--config', 'web/vite.config.mts', '--outDir', outDir, '--logLevel', 'error'];
+  const options = ['--config', config, '--outDir', outDir, '--logLevel', 'error'];
   await promisify(execFile)(process.execPath, [vite, 'build', ...options], {
     cwd: PROJECT_DIR,
     env: { ...process.env, NODE_ENV: 'production' },

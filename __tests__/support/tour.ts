@@ -1,0 +1,40 @@
+import { localDateAt } from '../../src/utils/calendar/localDate';
+import type { ContentPack } from '../../src/utils/course/pack';
+
+/** The address of every signed-in screen, for a learner who has done the first unit. */
+export function tourOf(pack: ContentPack, today = localDateAt(new Date())): Record<string, string> {
+  const unit = pack.units[0]?.id;
+  const show = pack.podcasts.find(({ synthetic }) => synthetic);
+  const season = pack.culture.find(
+    ({ activeFrom, activeTo }) => (activeFrom ?? '~') <= today && today <= (activeTo ?? ''),
+  );
+  return {
+    'Course Map': '/course',
+    'Lesson Player': `/lesson/${pack.lessons[0]?.id}`,
+    'Vocabulary Browser': '/words',
+    'Word Detail': `/words/${pack.words.find(({ pos }) => pos === 'verb')?.id}`,
+    'Practice Hub': '/practice',
+    'Saved words': '/saved',
+    'Flashcard sources': '/flashcards',
+    Flashcards: `/flashcards/unit/${unit}`,
+    'Word Match': `/word-match/${unit}`,
+    Crossword: `/crossword/${unit}`,
+    Review: '/review',
+    Explore: '/explore',
+    'Grammar list': '/grammar',
+    'Grammar Module': '/grammar/accusative',
+    'Grammar practice': '/grammar/accusative/practice',
+    'Reading list': '/reading',
+    'Reading Guide': `/reading/${pack.guides[0]?.id}`,
+    'Culture Feed': '/culture',
+    'Culture note': `/culture/${pack.culture[0]?.id}`,
+    ...(season && { 'Culture Experience': `/season/${season.id}` }),
+    Podcasts: '/podcasts',
+    'Podcast show': `/podcasts/${pack.podcasts.find(({ synthetic }) => !synthetic)?.id}`,
+    'Episode Player': `/episode/${show?.episodes[0]?.id}`,
+    Progress: '/progress',
+    Settings: '/settings',
+    Credits: '/credits',
+    Home: '/',
+  };
+}
