@@ -118,7 +118,7 @@ episodes:
       - Васи́ль> Сього́дні я хо́чу щось нове́. = Today I want something new.
       - Іри́на> Пра́вда? Ти за́вжди бере́ш борщ. = Really? You always have borshch.
       - Васи́ль> Не за́вжди! Що це на фо́то? = Not always! What's this in the photo?
-      - Іри́на> Це ри́ба і рис. Ду́же смачна́ стра́ва. = That's fish and rice. A very tasty dish.
+      - Іри́на> Це ри́ба й рис. Ду́же смачна́ стра́ва. = That's fish and rice. A very tasty dish.
       - Васи́ль> Вона́ гаря́ча? = Is it hot?
       - Іри́на> Ні, холо́дна. = No, it's cold.
       - Васи́ль> Холо́дна ри́ба? Ні, дя́кую. А це що? = Cold fish? No, thank you. And what's this?
@@ -144,7 +144,7 @@ episodes:
       - Петро́> Магази́н зачи́нено. Є яйце́, бо́рошно і тро́хи молока́. = The shop is closed. There's an egg, flour and a little milk.
       - Га́нна> Тоді́ мо́жеш готува́ти сам. Хо́чеш реце́пт? = Then you can cook for yourself. Do you want a recipe?
       - Петро́> Не мо́жу. У ме́не нема́є тарі́лки. = I can't. I have no plate.
-      - Га́нна> У нас бага́то по́суду! = We have lots of dishes!
+      - Га́нна> У нас бага́то по́суду! = We have lots of washing-up!
       - Петро́> Бага́то. Але́ він уве́сь брудни́й. = Lots. But they are all dirty.
       - Га́нна> По́суд тре́ба ми́ти, Пе́тре. = Dishes have to be washed, Petro.
       - Петро́> Зна́ю. Але́ без те́бе тут усе́ не так. І чай не соло́дкий. = I know. But without you nothing is right here. Even the tea isn't sweet.

@@ -38,13 +38,13 @@ steps:
     text: "**Бага́то**, **тро́хи** and **ма́ло** take the genitive, just as нема́є does. Words in -я end in **-і**: цибу́л**і**, карто́пл**і**. Two to learn as they are: сіль becomes **со́лі**, and час becomes **ча́су**."
     examples:
       - Бага́то капу́сти. = A lot of cabbage.
-      - Тро́хи цибу́лі. = A little onion.
+      - Тро́хи цибу́лі. = A bit of onion.
       - Тут ма́ло со́лі. = There is not enough salt in this.
   - dialogue: An exact recipe
     lines:
       - Га́нна> То́ме, ти сього́дні допомага́єш? Ось буря́к, ось мо́рква. = Tom, are you helping today? Here is the beetroot, and here are the carrots.
       - Том> Так, па́ні Га́нно. А яки́й реце́пт? Я хо́чу все зна́ти. = Yes, Ms Hanna. And what is the recipe? I want to know everything.
-      - Га́нна> Бага́то капу́сти, тро́хи цибу́лі, тро́хи карто́плі. = A lot of cabbage, a little onion, a little potato.
+      - Га́нна> Бага́то капу́сти, тро́хи цибу́лі, тро́хи карто́плі. = A lot of cabbage, a bit of onion, a bit of potato.
       - Том> А «тро́хи» — це як? = And how much is "a little"?
       - Га́нна> Це не бага́то й не ма́ло. = It is not a lot and not too little.
       - Том> Дя́кую, тепе́р я все розумі́ю! = Thank you, now I understand everything!

@@ -83,7 +83,7 @@ steps:
       - Том> П'ятна́дцять яє́ць і паке́т, будь ла́ска. Скі́льки за все? = Fifteen eggs and a bag, please. How much for everything?
       - Продавчи́ня> Дві́сті сімдеся́т три гри́вні. = Two hundred and seventy-three hryvnias.
       - Том> Ви́бачте, у ме́не ті́льки ти́сяча. = Sorry, I only have a thousand.
-      - "Продавчи́ня> Нічо́го. Ось ре́шта: сімсо́т три́дцять. А три гри́вні — це подару́нок. = Never mind. Here is your change: seven hundred and thirty. And the three hryvnias are a present."
+      - "Продавчи́ня> Нічо́го. Ось ре́шта: сімсо́т три́дцять. А три гри́вні — це подару́нок. = Never mind. Here is your change: seven hundred and thirty. And the three hryvnias are on me."
       - Том> Дя́кую! Тепе́р я купу́ю о́вочі ті́льки тут. = Thank you! From now on I am only buying my vegetables here.
       - Продавчи́ня> Тоді́ ось пиріжо́к. Ви ду́же ма́ло їсте́, я ба́чу! = Then here is a pie. You eat very little, I can see!
   - id: 8
