@@ -21,7 +21,9 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
           </View>
         </View>
       )}
-      <BottomTabBar {...props} />
+      <View role="navigation">
+        <BottomTabBar {...props} />
+      </View>
     </>
   );
 }

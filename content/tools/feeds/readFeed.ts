@@ -16,10 +16,10 @@ export interface Feed {
 }
 
 /** feedsmith drops a duration such as 1:02:03.5. */
-const DURATION_WITH_FRACTION = /(<itunes:duration>\s*(?:<!\[CDATA\[)?\d+:[\d:]+)\.\d+/g;
+const DURATION_WITH_FRACTION = /(<itunes:duration>\s*(?:<!\[CDATA\[\s*)?\d+:[\d:]+)\.\d+/g;
 
-/** Publishers leave the type out, or call their audio a mere file. */
-const MAY_BE_AUDIO = /^(audio\/|$|(application|binary)\/(octet-stream|ogg))/i;
+/** Publishers leave the type out, misspell it, or call their audio a mere file. */
+const MAY_BE_AUDIO = /audio|ogg|octet-stream|^$/i;
 
 function webAddress(text: string | undefined, base: string): string | undefined {
   if (!text || !URL.canParse(text, base)) return undefined;

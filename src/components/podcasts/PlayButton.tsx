@@ -1,6 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -16,7 +16,7 @@ const FACES = {
   paused: { verb: 'Play', glyph: Play },
   loading: { verb: 'Pause', glyph: Pause },
   playing: { verb: 'Pause', glyph: Pause },
-  failed: { verb: 'Retry', glyph: RotateCw },
+  failed: { verb: 'Retry', glyph: RefreshCw },
 };
 
 const PROMINENT_SIZE = 64;

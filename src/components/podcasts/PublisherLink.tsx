@@ -1,9 +1,8 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { openLink } from '../../utils/platform/links';
 import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { useWebLink } from '../useWebLink';
 
 interface Props {
   label: string;
@@ -12,16 +11,11 @@ interface Props {
 }
 
 export function PublisherLink({ label, url, kind = 'quiet' }: Props): ReactElement {
-  const [opened, setOpened] = useState(true);
+  const { open, failure } = useWebLink();
   return (
     <>
-      {!opened && <Notice tone="error">{`The page did not open. Its address is ${url}`}</Notice>}
-      <Button
-        kind={kind}
-        icon={ExternalLink}
-        label={label}
-        onPress={() => void openLink(url).then(setOpened)}
-      />
+      {failure}
+      <Button kind={kind} icon={ExternalLink} label={label} onPress={() => open(url)} />
     </>
   );
 }

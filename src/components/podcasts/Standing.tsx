@@ -3,12 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
-import {
-  selectDuration,
-  selectIsFinished,
-  selectPosition,
-  selectStatus,
-} from '../../store/podcasts/selectors';
+import { selectDuration, selectIsFinished, selectPosition } from '../../store/podcasts/selectors';
 import type { RootState } from '../../store/types';
 import { isPlayable, type EpisodeListing } from '../../utils/podcasts/listing';
 import { roughTime } from '../../utils/podcasts/time';
@@ -20,7 +15,6 @@ const FINISHED = 'Finished';
 
 function describe(state: RootState, episode: EpisodeListing): string | undefined {
   if (!isPlayable(episode)) return "On the publisher's site";
-  if (selectStatus(state, episode.id) === 'failed') return 'The audio did not load';
   const positionSec = selectPosition(state, episode.id);
   const durationSec = selectDuration(state, episode);
   if (positionSec > 0) {

@@ -94,7 +94,9 @@ const follow =
         const durationSec = event.durationSec ? Math.ceil(event.durationSec) : now.durationSec;
         if (positionSec === now.positionSec && durationSec === now.durationSec) return;
         dispatch(playbackChanged({ positionSec, durationSec }));
-        if (isSaveDue(turntable.savedSec, positionSec, speed)) dispatch(savePlace());
+        if (now.status === 'paused' || isSaveDue(turntable.savedSec, positionSec, speed)) {
+          dispatch(savePlace());
+        }
         return;
       }
       case 'loading':

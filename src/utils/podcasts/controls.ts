@@ -5,6 +5,6 @@ export type Speed = (typeof SPEEDS)[number];
 
 const SAVE_EVERY_SEC = 10;
 
-/** After ten seconds of the episode or of the clock, whichever comes first, and after a jump. */
+/** After ten seconds of the episode or of the clock, whichever comes first. */
 export const isSaveDue = (savedSec: number, positionSec: number, speed: Speed): boolean =>
-  positionSec < savedSec || positionSec - savedSec >= SAVE_EVERY_SEC * Math.min(speed, 1);
+  Math.abs(positionSec - savedSec) >= SAVE_EVERY_SEC * Math.min(speed, 1);
