@@ -6,6 +6,7 @@ import { expectHome, hands, openTab, press, restart, signInWith, usePhone } from
 import { course } from '../support/course';
 import { device } from '../support/native';
 import { daysAgo, lessonsBefore, OLD_STAMP } from '../support/records';
+import { cardRecord } from '../support/words';
 
 usePhone();
 
@@ -13,14 +14,7 @@ const { lessons, units, words, grammar } = course();
 const [early] = lessons;
 const later = lessons.find(({ unitId }) => unitId === units[1].id);
 
-const card = (wordId, dueDate) => ({
-  kind: 'card',
-  wordId,
-  ease: 2.5,
-  intervalDays: 4,
-  dueDate,
-  stamp: OLD_STAMP,
-});
+const card = (wordId, dueDate) => cardRecord(wordId, { dueDate });
 
 const attempt = ({ id }, correct = false) => ({
   kind: 'attempt',

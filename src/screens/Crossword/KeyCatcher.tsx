@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { IN_UKRAINIAN } from '../../components/Text';
 import type { Move } from '../../utils/crossword/solving';
+import { insertedInto } from '../../utils/text/inserted';
 
 /** Gives Delete something to remove, since not every keyboard reports it in an empty field. */
 const PADDING = '_'.repeat(16);
@@ -26,12 +27,9 @@ export function KeyCatcher({ send, ...props }: Props): ReactElement {
   const [text, setText] = useState(PADDING);
 
   function onChangeText(next: string) {
-    if (next.length < text.length && text.startsWith(next)) send({ type: 'deleted' });
-    else
-      send({
-        type: 'typed',
-        text: next.startsWith(text) ? next.slice(text.length) : next.slice(-1),
-      });
+    const inserted = insertedInto(text, next);
+    if (inserted) send({ type: 'typed', text: inserted });
+    else if (next !== text) send({ type: 'deleted' });
     setText(next.length < PADDING.length / 2 ? PADDING : next);
   }
 

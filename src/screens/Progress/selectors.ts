@@ -4,14 +4,16 @@ import { selectOutline } from '../../store/course/slice';
 import { selectToday } from '../../store/device';
 import { selectLessonStates, selectXpByDay } from '../../store/progress/selectors';
 import type { RootState } from '../../store/types';
-import { monthOf } from '../../utils/calendar/month';
+import { addMonths, monthOf } from '../../utils/calendar/month';
 import { totalXp } from '../../utils/progress/digest';
 
 export const selectTotalXp = createSelector([(state: RootState) => state.progress.digest], totalXp);
 
-/** The month of the first active day, or this one. */
+/** How far back the calendar turns: to the first active day, and always to last month. */
 export const selectFirstMonth = createSelector([selectXpByDay, selectToday], (xpByDay, today) =>
-  monthOf(Object.keys(xpByDay).reduce((first, date) => (date < first ? date : first), today)),
+  Object.keys(xpByDay)
+    .map(monthOf)
+    .reduce((first, month) => (month < first ? month : first), addMonths(monthOf(today), -1)),
 );
 
 /** The words that done lessons teach, counted from the outline so that the lexicon stays unread. */
