@@ -53,3 +53,9 @@ input[type='range']::-moz-range-thumb {
   border-radius: 50%;
   background: currentColor;
 }
+
+/* An underline marks the letters that differ, and must not vanish under the tail of у or р. */
+body {
+  text-decoration-skip-ink: none;
+  text-underline-offset: 0.25em;
+}

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { compileCourse } from '../../../content/tools/compile/course';
 import { buildTwins, grade } from '../../../src/utils/grading/grade';
 import { ALPHABET, isUkrainian } from '../../../src/utils/text/script';
+import { course } from '../../support/course';
 
-const { pack } = compileCourse();
+const pack = course();
 const twins = buildTwins(pack.twins);
 const answers = [
   ...pack.lessons.flatMap(lesson => lesson.exercises),

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { diagnose } from '../../../src/utils/diagnosis/diagnose';
 import { dictionaryOf } from '../../../src/utils/diagnosis/dictionary/Dictionary';
 import { explainWords, type Gloss } from '../../../src/utils/diagnosis/gloss';
+import { textOf } from '../../../src/utils/diagnosis/marks';
 import { grade, MAX_ANSWER_LENGTH } from '../../../src/utils/grading/grade';
 import { swapNote } from '../../../src/utils/grading/hint';
 import { normalize } from '../../../src/utils/grading/normalize';
@@ -57,7 +58,7 @@ function createTutor(): (line: Line) => object {
       return { correct: true, kinds: [], text: sentences.filter(Boolean).join(' ') };
     }
     const { kinds, mistakes, expected } = diagnose(question, answer, dictionary, swaps);
-    const right = `Right answer: ${expected.map(({ text }) => text).join('')}`;
+    const right = `Right answer: ${textOf(expected)}`;
     return { correct: false, kinds, text: [...mistakes.map(({ text }) => text), right].join(' ') };
   };
 }

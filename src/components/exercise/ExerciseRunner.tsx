@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Exercise, TeachingCard } from '../../utils/course/lesson';
 import { advanceRun, startRun, type Answer } from '../../utils/lesson/run';
+import { useExplanationsReady } from '../explanation/useExplanationsReady';
 import { QuitGuard } from '../sheet/QuitGuard';
 import { Stack } from '../Stack';
 import { StitchBar } from '../stitch/StitchBar';
@@ -25,6 +26,7 @@ export function ExerciseRunner({ what, exercises, cards, onFinish }: Props): Rea
   const [run, send] = useReducer(advanceRun, undefined, () => startRun(exercises, cards));
   const { steps, index, answers, checked } = run;
   const step = steps[index];
+  useExplanationsReady();
 
   const finish = useEffectEvent(() => onFinish(answers));
   useEffect(() => {

@@ -3,7 +3,8 @@ import { capitalize } from '../text/script';
 import type { Dictionary } from './dictionary/Dictionary';
 import { certain, type Entry, isCardinal, isModifier, isNoun, isVerb } from './dictionary/entry';
 import { parse } from './sentence/parse';
-import { readWords, type RoleName, type Token } from './sentence/token';
+import { readWords } from './sentence/read';
+import type { RoleName, Token } from './sentence/token';
 import { agreementOf, nameVerbForm } from './wording/forms';
 import { meaningOf } from './wording/meanings';
 import { reasonFor } from './wording/reasons';
@@ -83,9 +84,7 @@ function describeForm(entries: Entry[], { role }: Token): string | undefined {
 
 function glossWord(token: Token, english: string): Gloss {
   const word = spell(token);
-  if (token.key === 'що' && token.start > 0 && !token.isJoined) {
-    return { word, meaning: 'that, what', form: undefined };
-  }
+
   const particle = token.entries.filter(entry => token.key === 'є' && !isVerb(entry));
   const entries = particle.length > 0 ? particle : token.entries;
   const meanings = new Set(entries.flatMap(entry => meaningOf(entry, token, english) ?? []));
@@ -123,7 +122,7 @@ function findPattern(tokens: Token[]): string | undefined {
 /** Reads a right sentence word by word. Its English, if given, picks among a word's meanings. */
 export function explainWords(text: string, dictionary: Dictionary, english = ''): WordByWord {
   const sentence = readWords(text, dictionary);
-  parse(sentence, dictionary);
+  parse(sentence);
   const { tokens } = sentence;
   const glosses = tokens.flatMap(token => {
     if (!token.phrase) return glossWord(token, english);

@@ -1,6 +1,6 @@
 import { LATIN_LETTER } from '../text/script';
-import type { Difference } from './mistakes/mistake';
-import type { Sentence, Token } from './sentence/token';
+import { asWordForWord, type Difference } from './mistakes/mistake';
+import { can, type Sentence, type Token } from './sentence/token';
 import { findEdits, sharedStart } from './spelling/letters';
 
 /** A stretch of an answer, marked if the other answer differs there. */
@@ -8,6 +8,10 @@ export interface Span {
   text: string;
   isMarked: boolean;
 }
+
+export const unmarked = (text: string): Span[] => [{ text, isMarked: false }];
+
+export const textOf = (spans: Span[]): string => spans.map(({ text }) => text).join('');
 
 /** For each word that differs, the places of the letters that do. */
 export type Marks = Map<Token, (place: number) => boolean>;
@@ -19,8 +23,12 @@ const LETTER = /\P{M}\p{M}*/gu;
 function markLetters(typed: Token, expected: Token, marks: Marks): void {
   const edits = findEdits(typed.key, expected.key);
   const changed = edits.reduce((sum, edit) => sum + edit.expected.length, 0);
+  const isKin = typed.entries.some(own => can(expected, ({ lexeme }) => lexeme === own.lexeme));
+  const isKnown = typed.entries.length > 0 && expected.entries.length > 0;
+  const areTwoWords =
+    isKnown && !isKin && edits.reduce((sum, edit) => sum + edit.typed.length, changed) > 2;
   const start = sharedStart(typed.key, expected.key);
-  const isOtherWord = changed > expected.key.length / 2 || edits.length > 2;
+  const isUnlike = areTwoWords || changed > expected.key.length / 2 || edits.length > 2;
   const hasLookAlike = LATIN_LETTER.test(typed.key) && typed.key.length === expected.key.length;
 
   [typed, expected].forEach((token, side) => {
@@ -30,17 +38,19 @@ function markLetters(typed: Token, expected: Token, marks: Marks): void {
         return place >= from && place < from + (side ? edit.expected : edit.typed).length;
       });
     if (hasLookAlike) marks.set(token, place => typed.key[place] !== expected.key[place]);
-    else if (!isOtherWord) marks.set(token, isInEdit);
-    else marks.set(token, start > 1 ? place => place >= start : EVERY_LETTER);
+    else if (!isUnlike) marks.set(token, isInEdit);
+    else marks.set(token, isKin && start > 1 ? place => place >= start : EVERY_LETTER);
   });
 }
 
 export function findMarks(differences: Difference[], moved: Token[]): Marks {
   const marks: Marks = new Map(moved.map(token => [token, EVERY_LETTER]));
-  for (const { typed, expected } of differences) {
-    const [own, wanted] = [typed[0], expected[0]];
-    if (own && wanted && typed.length + expected.length === 2) markLetters(own, wanted, marks);
-    else for (const token of [...typed, ...expected]) marks.set(token, EVERY_LETTER);
+  for (const difference of differences) {
+    const words = asWordForWord(difference);
+    if (words) markLetters(...words, marks);
+    else
+      for (const token of [...difference.typed, ...difference.expected])
+        marks.set(token, EVERY_LETTER);
   }
   return marks;
 }

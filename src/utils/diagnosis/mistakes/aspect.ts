@@ -1,9 +1,9 @@
 import type { Lexeme } from '../../course/word';
 import { type Entry, isFinite, isVerb } from '../dictionary/entry';
-import { can, isWord, type Token } from '../sentence/token';
+import { can, isWord, must, type Token } from '../sentence/token';
 import { isFutureHelper } from '../sentence/verbs';
 import { nameTense } from '../wording/forms';
-import { say, spell, spellAll, spellTyped } from '../wording/words';
+import { introduce, say, spell, spellAll, spellTyped } from '../wording/words';
 import { type Check, type Context, type Difference, mistake, type Mistake } from './mistake';
 import { whyTense } from './verbs';
 
@@ -60,20 +60,25 @@ function contrastAspects(typed: string, expected: string, needed: Aspect): strin
 }
 
 export const wrongAspect: Check = (typed, expected, context) => {
-  const needed = neededAspect(typed, expected);
+  const helper =
+    !can(expected, isFinite) &&
+    context.sentence.find(token => token.clause === expected.clause && isFutureHelper(token));
+  const isBarred =
+    helper && must(expected, isVerb) && must(typed, ({ lexeme }) => lexeme.aspect === 'perfective');
+  const needed = isBarred ? 'imperfective' : neededAspect(typed, expected);
   if (!needed) return undefined;
   const [own, word] = [spellTyped(typed), spell(expected)];
-  const helper = context.sentence.find(t => t.clause === expected.clause && isFutureHelper(t));
-  if (helper && needed === 'imperfective' && !can(expected, isFinite)) {
+
+  if (helper && needed === 'imperfective') {
     const rule =
       typed.entries.length > 0
         ? neverAfter(own, spell(helper))
         : `${own} looks like a verb for ${USES.perfective} (a perfective), and those never follow ${spell(helper)}.`;
-    return mistake('aspect', say(rule, `Use ${word}.`));
+    return mistake('aspect', say(rule, `Use ${introduce([expected])}.`));
   }
   if (typed.entries.length === 0 || expected.entries.length === 0) {
     const text = say(
-      `You wrote ${own}, and the verb here is ${word}.`,
+      `You used ${own}, and the verb here is ${word}.`,
       `A change like this usually tells ${USES.perfective} from ${USES.imperfective}.`,
     );
     return mistake('aspect', text, 'word-choice');

@@ -10,8 +10,8 @@ import { whereOrWhereTo } from './nominals';
 const EUPHONY = buildTwins([]);
 
 /** Where twins do count: in an exercise about them, and where та is "that". */
-export const wrongTwin: Check = (typed, expected, { sentence }) => {
-  if (!areTwins(typed.key, expected.key, EUPHONY) || sentence.length === 1) return undefined;
+export const wrongTwin: Check = (typed, expected) => {
+  if (!areTwins(typed.key, expected.key, EUPHONY)) return undefined;
   const text = must(expected, isModifier)
     ? `Here та means ${quote('that')}, not ${quote('and')}, so ${typed.key} cannot replace it.`
     : `${typed.key} and ${expected.key} mean the same, and Ukrainian picks the one that is easier ` +
@@ -58,7 +58,7 @@ export const wrongPreposition: Check = (typed, expected, context) => {
   const text = say(
     isAlike
       ? `Some words go with на and others with в or у, and it is best to learn each with its own.`
-      : `You wrote ${withMeaning(own.value, own)}, but this needs ${introduce([expected])}.`,
+      : `You used ${withMeaning(own.value, own)}, but this needs ${introduce([expected])}.`,
     isGoal && 'До is the word for going to a place or up to a time.',
     isWord(typed, ['до']) && whereOrWhereTo(noun, context),
     `Here it is ${spellRun(expected, noun, context.sentence)}.`,
@@ -107,7 +107,7 @@ export function otherWord({ typed, expected }: Difference, { answer }: Context):
   const isAdjective = can(wanted, isModifier) && can(own, ({ lexeme }) => lexeme.pos === 'adverb');
   const isRelated = own?.key.slice(0, 4) === wanted?.key.slice(0, 4);
   const text = say(
-    `You wrote ${describeTyped(typed, entry)}, but ${isSynonym ? 'this exercise expects' : 'here you need'} ${introduce(expected)}.`,
+    `You used ${describeTyped(typed, entry)}, but ${isSynonym ? 'this exercise expects' : 'here you need'} ${introduce(expected)}.`,
     isRelated && isAdverb && 'It describes no noun here, so it has the ending that never changes.',
     isRelated && isAdjective && 'It describes a noun here, so its ending must match that noun.',
   );

@@ -18,7 +18,8 @@ function wrongVariant(own: Entry, wanted: Entry, expected: Token): Mistake {
   const word = spell(expected);
   if (own.needsPreposition === wanted.needsPreposition) {
     const text = `${own.value} is the same word in another shape, but this exercise expects ${word}.`;
-    return mistake(isVerb(own) ? 'word-choice' : 'case', say(text));
+    const isEnding = own.case !== undefined && own.value.charAt(0) === wanted.value.charAt(0);
+    return mistake(isEnding ? 'case' : 'word-choice', say(text));
   }
   const rule = 'The forms that start with н- are used after a preposition, and only there.';
   return mistake('case', `${rule} So it is ${word}.`);

@@ -1,5 +1,5 @@
 import { type Analogy, findAnalogies } from '../dictionary/analogy';
-import type { Dictionary } from '../dictionary/Dictionary';
+
 import {
   agreesWith,
   type Entry,
@@ -16,7 +16,7 @@ import { can, isWord, must, type Token } from '../sentence/token';
 import { canDo, isFiniteToken, isVerbToken, takesInfinitive } from '../sentence/verbs';
 import { quote, spell } from '../wording/words';
 import { nearestContrast } from './cells';
-import type { Check } from './mistake';
+import { asWordForWord, type Check, type Context, type Difference } from './mistake';
 
 /** The analogies in which the expected word can pass a test, each cut down to the forms that do. */
 const where = (analogies: Analogy[], test: (entry: Entry) => boolean): Analogy[] =>
@@ -71,12 +71,9 @@ function inContext(
 }
 
 /** Gives two spellings of a word that the lexicon lacks the forms that their sentence calls for. */
-export function guessForms(
-  typed: Token,
-  expected: Token,
-  sentence: Token[],
-  dictionary: Dictionary,
-): void {
+export function guessForms(difference: Difference, { sentence, dictionary }: Context): void {
+  const [typed, expected] = asWordForWord(difference) ?? [];
+  if (!typed || expected?.entries.length !== 0 || expected.phrase) return;
   const clause = sentence.filter(other => other.clause === expected.clause);
   const analogies = inContext(findAnalogies(expected, typed, dictionary), typed, expected, clause);
   if (analogies.length === 0) return;
@@ -91,6 +88,6 @@ export const unsureEnding: Check = (typed, expected, { dictionary }) => {
   const [feature] =
     (likeliest && nearestContrast(likeliest.typed, likeliest.expected)?.features) ?? [];
   if (!feature) return undefined;
-  const text = `Look at the end of the word: you wrote ${quote(typed.text)}, and here it is ${spell(expected)}.`;
+  const text = `Look at the end of the word: you have ${quote(typed.text)}, and here it is ${spell(expected)}.`;
   return { kinds: [feature], text, isGuess: true };
 };

@@ -10,19 +10,33 @@ import {
   wrongForm,
 } from './forms';
 import { unsureEnding } from './guesses';
-import { type Check, type Context, type Difference, KINDS, type Mistake } from './mistake';
+import {
+  asWordForWord,
+  type Check,
+  type Context,
+  type Difference,
+  KINDS,
+  type Mistake,
+} from './mistake';
 import { wrongGreeting, wrongPronoun, wrongYou } from './register';
-import { closeLetter, misspelling, softenedAdjective, wrongSign, wrongSpacing } from './spelling';
+import {
+  closeLetter,
+  loneLetter,
+  misspelling,
+  softenedAdjective,
+  wrongSign,
+  wrongSpacing,
+} from './spelling';
 import { extraWords, missingWords } from './structure';
 
 type Rule = (difference: Difference, context: Context) => Mistake | undefined;
 
 const wordForWord =
   (...checks: Check[]): Rule =>
-  ({ typed: [typed, ...moreTyped], expected: [expected, ...more] }, context) => {
-    if (!typed || !expected || moreTyped.length + more.length > 0) return undefined;
+  (difference, context) => {
+    const words = asWordForWord(difference);
     for (const check of checks) {
-      const found = check(typed, expected, context);
+      const found = words && check(...words, context);
       if (found) return found;
     }
     return undefined;
@@ -31,6 +45,7 @@ const wordForWord =
 /** The first that fits explains a difference, so the surer stand before the less sure. */
 const RULES: Rule[] = [
   latinWord,
+  wordForWord(loneLetter),
   wrongSpacing,
   russianSpelling,
   wordForWord(wrongTwin, softenedAdjective, wrongForm, changedFrozenForm),
@@ -63,7 +78,7 @@ const followsFromAnother = ({ role }: Token, { missed }: Context): boolean =>
 export function identifyAll(
   differences: Difference[],
   context: Context,
-  ...more: Mistake[]
+  more: Mistake[],
 ): Mistake[] {
   const rankOf = ({ kinds: [kind] }: Mistake) => KINDS.indexOf(kind);
   const ranked = differences.map(difference => {

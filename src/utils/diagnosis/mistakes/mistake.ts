@@ -42,6 +42,12 @@ export interface Difference {
   expected: Token[];
 }
 
+/** Its two words, if it is just one word for another. */
+export function asWordForWord({ typed, expected }: Difference): [Token, Token] | undefined {
+  const [own, wanted] = [typed[0], expected[0]];
+  return own && wanted && typed.length + expected.length === 2 ? [own, wanted] : undefined;
+}
+
 export interface Context {
   dictionary: Dictionary;
   /** All the words of the answer, and of the right sentence. */

@@ -1,7 +1,7 @@
 import type { Case } from '../../course/word';
 import { isGuessed } from '../dictionary/analogy';
 import { certain, type Entry, isModifier } from '../dictionary/entry';
-import { casesAfter } from '../sentence/neighbours';
+import { casesAfterPreposition } from '../sentence/neighbours';
 import { isTime } from '../sentence/times';
 import { can, isWord, type Token } from '../sentence/token';
 import { isAction } from '../sentence/verbs';
@@ -18,7 +18,7 @@ const STAYING = wordList('жити працювати лежати стояти 
 
 /** The cases that the word's preposition can take, one of which the learner probably meant. */
 export const casesAllowed = ({ role }: Token): Case[] =>
-  role?.name === 'preposition' ? casesAfter(role.by) : [];
+  role?.name === 'preposition' ? casesAfterPreposition(role.by) : [];
 
 /** After в and на, the two cases tell "where" from "where to". */
 export function whereOrWhereTo(expected: Token, { sentence }: Context): string | undefined {
@@ -54,17 +54,25 @@ export function whyCase(expected: Token, context: Context): string | undefined {
     const cause = head.role.by && `, because of ${spell(head.role.by)}`;
     return `It goes with ${spell(head)}, which is in ${explainCase(needed)} here${cause ?? ''}, and the two must match.`;
   }
-  return reasonFor(expected) ?? (needed && `Here it needs ${explainCase(needed)}.`);
+  const general = needed
+    ? `Here it needs ${explainCase(needed)}.`
+    : 'A word like this changes its ending to show its job in the sentence.';
+  return reasonFor(expected) ?? general;
 }
 
-function whyNeeded({ typed, features }: Contrast, expected: Token, context: Context): string {
+function whyNeeded(
+  { typed, features }: Contrast,
+  own: Token,
+  expected: Token,
+  context: Context,
+): string {
   const hasOne = context.sentence.some(t => t.role?.by === expected && isWord(t, ['один']));
   const isCounted = expected.role?.name === 'count' || (hasOne && typed.number === 'pl');
   if (expected.role?.name === 'phrase') return say(reasonFor(expected));
   if (isCounted) return say(whyNumber(expected, context));
 
   const isAgreeing = can(expected, isModifier) || features.includes('gender');
-  const isPlaceOrGoal = typed.case === 'acc' || typed.case === 'loc';
+  const isPlaceOrGoal = can(own, entry => entry.case === 'acc' || entry.case === 'loc');
   const hasCase = features.includes('case');
   return say(
     hasCase && isPlaceOrGoal && whereOrWhereTo(expected, context),
@@ -100,7 +108,7 @@ export function wrongNominalForm(
   if (!main) return undefined;
   const text = say(
     nameTyped(contrast.typed, typed, expected, main !== 'case' || also.length > 0),
-    whyNeeded(contrast, expected, context),
+    whyNeeded(contrast, typed, expected, context),
     describeChange(typed.key, expected),
   );
   return mistake(main, text, ...also);

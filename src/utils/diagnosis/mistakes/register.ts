@@ -54,7 +54,7 @@ export const wrongPronoun: Check = (typed, expected) => {
   const isPossessive = can(expected, ({ lexeme }) => ['його', 'її'].includes(lexeme.lemma));
   if (isPossessive && ['його', 'її'].includes(typed.key)) {
     const entry = typed.entries.find(({ lexeme }) => lexeme.lemma === typed.key);
-    const text = `You wrote ${withMeaning(spellTyped(typed), entry)}, but here it is ${introduce([expected])}.`;
+    const text = `You used ${withMeaning(spellTyped(typed), entry)}, but here it is ${introduce([expected])}.`;
     return mistake('gender', text, 'word-choice');
   }
   if (!own || !wanted) return undefined;
@@ -62,7 +62,7 @@ export const wrongPronoun: Check = (typed, expected) => {
   const kind =
     own.person !== wanted.person ? 'person' : own.number !== wanted.number ? 'number' : 'gender';
   const text = say(
-    `You wrote ${withMeaning(own.value, own)}, but here it is ${introduce([expected])}.`,
+    `You used ${withMeaning(own.value, own)}, but here it is ${introduce([expected])}.`,
     kind === 'gender' &&
       'For a thing too, the pronoun follows the gender of its word: він, вона́ or воно́.',
   );

@@ -68,9 +68,9 @@ function explainEdit(edit: Edit, word: string): [Kind, string] {
   const isLetter = SOUNDS[typed] !== undefined && SOUNDS[expected] !== undefined;
   if (areConfused(typed, expected) || (isLetter && !areNeighbouringKeys(typed, expected))) {
     const sound = (letter: string) => (SOUNDS[letter] ? `${letter} (${SOUNDS[letter]})` : letter);
-    return ['letter', `It has ${sound(expected)}, where you wrote ${sound(typed)}.`];
+    return ['letter', `It has ${sound(expected)}, where you have ${sound(typed)}.`];
   }
-  return ['typo', `It has ${expected}, where you wrote ${typed}.`];
+  return ['typo', `It has ${expected}, where you have ${typed}.`];
 }
 
 function explainSlips(typed: Token, expected: Token): Mistake | undefined {
@@ -115,15 +115,16 @@ export const softenedAdjective: Check = (typed, expected, context) =>
     ? closeLetter(typed, expected, context)
     : undefined;
 
-export const misspelling: Check = (typed, expected, { sentence }) => {
-  const isLoneLetter = sentence.length === 1 && typed.key.length === 1 && expected.key.length === 1;
-  if (isLoneLetter && typed.key in SOUNDS && expected.key in SOUNDS) {
-    const text = `The letter is ${expected.key} (${SOUNDS[expected.key]}), and you wrote ${typed.key} (${SOUNDS[typed.key]}).`;
-    return mistake('letter', text);
-  }
-  const isSlip = typed.entries.length === 0 && isNear(typed.key, expected.key);
-  return isSlip ? explainSlips(typed, expected) : undefined;
+export const loneLetter: Check = ({ key: own }, { key: wanted }, { sentence }) => {
+  const [has, needs] = [own, wanted].map(letter => letter.length === 1 && SOUNDS[letter]);
+  if (sentence.length > 1 || !has || !needs) return undefined;
+  return mistake('letter', `The letter is ${wanted} (${needs}), and you have ${own} (${has}).`);
 };
+
+export const misspelling: Check = (typed, expected) =>
+  typed.entries.length === 0 && isNear(typed.key, expected.key)
+    ? explainSlips(typed, expected)
+    : undefined;
 
 export const lettersOf = (keys: string[]): string => keys.join('').replace(/['-]/g, '');
 

@@ -7,7 +7,7 @@ import {
   isNominal,
   isNoun,
 } from '../dictionary/entry';
-import { can, isWord, must, narrow, type Role, type Token } from './token';
+import { can, isWord, mayMeanThat, must, narrow, type Role, type Token } from './token';
 
 /** A noun or pronoun with the words that describe it, or such words with no noun. */
 export interface Group {
@@ -80,9 +80,8 @@ export function findGroups(clause: Token[]): Group[] {
   for (let start = 0; start < clause.length; start += 1) {
     const token = clause[start];
     if (token?.role || !must(token, entry => isNominal(entry) || isModifier(entry))) continue;
-    // Скі́льки is no subject, and що after a comma may be just "that".
-    if (isWord(token, ['скільки']) || (token?.key === 'що' && start === 0 && token.start > 0))
-      continue;
+
+    if (isWord(token, ['скільки']) || (token && mayMeanThat(token))) continue;
     const modifiers = readGroup(clause, start);
     const head = modifiers.pop();
     if (!head) continue;

@@ -13,6 +13,10 @@ const TITLES = ['пан', 'пані'];
 export const casesAfter = (token: Token | undefined): Case[] =>
   token?.entries.flatMap(({ lexeme }) => lexeme.governs ?? []) ?? [];
 
+/** В takes the genitive only for an owner, which is a role of its own. */
+export const casesAfterPreposition = (token: Token | undefined): Case[] =>
+  casesAfter(token).filter(name => name !== 'gen' || !isWord(token, ['в']));
+
 const isPerson = ({ head }: Group): boolean => !can(head, entry => entry.animacy === 'inan');
 
 function afterPreposition(group: Group, by: Token): boolean {
@@ -23,7 +27,7 @@ function afterPreposition(group: Group, by: Token): boolean {
     const isOwner = !isWord(group.head, ['це', 'що', 'родина']);
     if (isOwner && assignCase(group, { name: 'owner', by }, ['gen'])) return true;
   }
-  const cases = casesAfter(by).filter(name => !isAt || name !== 'gen');
+  const cases = casesAfterPreposition(by);
   const role = { name: 'preposition', by } as const;
   // A form that could be a place or a goal is nearly always the place: на пло́щі, в ліка́рні.
   if (cases.includes('loc') && !isPerson(group)) return assignCase(group, role, cases);

@@ -1,10 +1,10 @@
 import { meansThat } from '../../grading/that';
-import type { Dictionary } from '../dictionary/Dictionary';
-import { type Entry, isModifier } from '../dictionary/entry';
+
+import { type Entry, isModifier, isNominal, isPreposition } from '../dictionary/entry';
 import { readClause } from './clause';
 import { resolveHomonyms } from './homonyms';
-import { markPhrases } from './phrases';
-import { can, narrow, type Sentence, type Token } from './token';
+
+import { can, must, narrow, type Sentence, type Token } from './token';
 
 const isCalling = ({ case: name, animacy, number }: Entry): boolean =>
   name === 'voc' && animacy === 'anim' && number === 'sg';
@@ -12,19 +12,32 @@ const isCalling = ({ case: name, animacy, number }: Entry): boolean =>
 /** These open a clause even where the comma before them was left out. */
 const CONJUNCTIONS = ['а', 'але', 'бо', 'щоб', 'якщо'];
 
+/** Дай, будь ла́ска, серве́тку: what follows the aside has no verb, and belongs to the one before it. */
+function resumes(clause: Token[], earlier: Token[], aside: Token[]): boolean {
+  const isAside = aside.every(token => token.role?.name === 'phrase' || must(token, isCalling));
+  const isOrder = earlier.some(token => can(token, ({ tense }) => tense === 'imp'));
+  const isObject = clause.every(token =>
+    can(token, entry => isNominal(entry) || isPreposition(entry)),
+  );
+  return isAside && isOrder && isObject;
+}
+
 function splitClauses(tokens: Token[]): Token[][] {
-  const clauses: Token[][] = [];
+  const pieces: Token[][] = [];
   tokens.forEach((token, index) => {
     const opens = token.clause !== tokens[index - 1]?.clause || CONJUNCTIONS.includes(token.key);
-    if (opens) clauses.push([]);
-    if (token.role?.name !== 'phrase') clauses.at(-1)?.push(token);
+    if (opens) pieces.push([]);
+    pieces.at(-1)?.push(token);
   });
-  return clauses;
+  pieces.forEach((piece, index) => {
+    const [earlier, aside] = [pieces[index - 2], pieces[index - 1]];
+    if (earlier && aside && resumes(piece, earlier, aside)) earlier.push(...piece.splice(0));
+  });
+  return pieces.map(piece => piece.filter(token => token.role?.name !== 'phrase'));
 }
 
 /** Narrows each word of a right sentence to what it is there, and finds why it has its form. */
-export function parse({ text, tokens }: Sentence, dictionary: Dictionary): void {
-  markPhrases(tokens, dictionary);
+export function parse({ text, tokens }: Sentence): void {
   // A word by itself shows nothing but its spelling, unless it calls someone.
   if (tokens.length === 1 && !can(tokens[0], isCalling)) return;
   tokens.forEach((token, index) => {

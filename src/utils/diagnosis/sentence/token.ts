@@ -1,6 +1,3 @@
-import { locateWords, normalize, removeInvisible } from '../../grading/normalize';
-import { capitalize, STRESS } from '../../text/script';
-import type { Dictionary } from '../dictionary/Dictionary';
 import type { Entry } from '../dictionary/entry';
 
 export type RoleName =
@@ -69,34 +66,13 @@ export const must = (token: Token | undefined, test: (entry: Entry) => boolean):
 export const isWord = (token: Token | undefined, lemmas: readonly string[]): boolean =>
   can(token, ({ lexeme }) => lemmas.includes(lexeme.lemma));
 
+/** Що after a comma may be "that" as well as "what". */
+export const mayMeanThat = ({ key, start, isJoined }: Token): boolean =>
+  key === 'що' && start > 0 && !isJoined;
+
 /** Keeps the entries that pass, unless none does. Says whether any did. */
 export function narrow(token: Token, test: (entry: Entry) => boolean): boolean {
   const kept = token.entries.filter(test);
   if (kept.length > 0) token.entries = kept;
   return kept.length > 0;
-}
-
-const isProper = ({ value }: Entry): boolean => value === capitalize(value);
-
-function readMarks(token: Token, opensSentence: boolean): void {
-  const written = token.text.toLowerCase();
-  if (written.includes(STRESS)) narrow(token, ({ value }) => value.toLowerCase() === written);
-  if (!opensSentence) narrow(token, entry => isProper(entry) === (token.text !== written));
-}
-
-/** The words of a text, each with all that its spelling, stress and capital allow it to be. */
-export function readWords(source: string, dictionary: Dictionary): Sentence {
-  const text = removeInvisible(source).normalize('NFC');
-  const tokens: Token[] = [];
-  for (const word of locateWords(text)) {
-    const key = normalize(word.text);
-    if (key === '') continue;
-    const last = tokens.at(-1);
-    const gap = last ? text.slice(last.start + last.text.length, word.start) : '.';
-    const clause = (last?.clause ?? 0) + (/[,.!?;:…]/.test(gap) ? 1 : 0);
-    const token = { ...word, key, clause, isJoined: !gap.trim(), entries: dictionary.lookUp(key) };
-    readMarks(token, /[.!?…]/.test(gap));
-    tokens.push(token);
-  }
-  return { text, tokens };
 }

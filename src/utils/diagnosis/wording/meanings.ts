@@ -1,6 +1,6 @@
 import { normalizeWords } from '../../grading/normalize';
 import { certain, type Entry, isPersonal } from '../dictionary/entry';
-import type { Token } from '../sentence/token';
+import { mayMeanThat, type Token } from '../sentence/token';
 
 // prettier-ignore
 const AS_OBJECT: Record<string, string[]> = {
@@ -28,12 +28,10 @@ function isUsedIn(meaning: string, english: string[]): boolean {
 }
 
 /** What a word means. The English of its sentence, if given, picks the meaning that it has there. */
-export function meaningOf(
-  entry: Entry,
-  { object }: Partial<Token> = {},
-  english = '',
-): string | undefined {
+export function meaningOf(entry: Entry, token?: Token, english = ''): string | undefined {
+  if (token && mayMeanThat(token)) return 'that, what';
   const { lemma, pos } = entry.lexeme;
+  const object = token?.object;
   const meanings =
     (isPersonal(entry) && entry.case !== 'nom' ? AS_OBJECT[lemma] : undefined) ??
     (object && BY_CASE[`${lemma} ${certain(object.entries, 'case')}`]) ??

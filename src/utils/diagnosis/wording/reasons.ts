@@ -88,7 +88,7 @@ function doer({ token, by, cause }: Facts): string | undefined {
   if (by?.role?.name === 'liked') {
     return `This verb means ${quote('to please')}, so it goes with what is liked, ${cause}, and takes the ${subject} form.`;
   }
-  return subject === cause
+  return can(by, isPersonal)
     ? `A verb's ending shows who acts, and here that is ${cause}.`
     : `The verb goes with ${cause}, which calls for the ${subject} form.`;
 }

@@ -53,6 +53,7 @@ export function introduce(tokens: Token[]): string {
     const whole = withMeaning(spellAll(phrase.tokens), phrase.entries[0]);
     return tokens.length === phrase.tokens.length ? whole : `${words}, as in ${whole}`;
   }
-  const isOneWord = first && tokens.length === 1 && certain(first.entries, 'lexeme');
+  const isOneWord =
+    first && tokens.length === 1 && (first.key === 'є' || certain(first.entries, 'lexeme'));
   return isOneWord ? withMeaning(words, first.entries[0], first) : words;
 }

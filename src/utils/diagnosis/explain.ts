@@ -1,0 +1,82 @@
+import type { Exercise } from '../course/lesson';
+import { lookUpExplanation } from '../grading/authored';
+import type { Twins, Verdict } from '../grading/grade';
+import { swapNote } from '../grading/hint';
+import { inFrame } from '../grading/readings';
+import { diagnose } from './diagnose';
+import type { Dictionary } from './dictionary/Dictionary';
+import { explainWords, type Gloss } from './gloss';
+import { type Span, textOf, unmarked } from './marks';
+import type { Kind } from './mistakes/mistake';
+
+/** One thing to tell the learner. Its kind is given only where that is certain. */
+export interface Remark {
+  kind?: Kind;
+  text: string;
+}
+
+/** All that the Explanation Sheet says about one answer. */
+export interface Explanation {
+  answer: Span[];
+  /** The nearest right answer, after a wrong one. */
+  expected: Span[] | undefined;
+  /** The answers are ways to say the exercise's sentence. */
+  isSentence: boolean;
+  remarks: Remark[];
+  pattern: string | undefined;
+  glosses: Gloss[];
+}
+
+export interface Attempt {
+  exercise: Exercise;
+  answer: string;
+  verdict: Verdict;
+}
+
+/** The answer is the exercise's own sentence, and not its English, a letter or a reply to it. */
+const asksForItsSentence = (exercise: Exercise): boolean =>
+  exercise.type !== 'letterSound' &&
+  inFrame(exercise, exercise.accepted[0] ?? '') === exercise.phrase.uk;
+
+/** Until the lexicon has been read there is no dictionary, and only what the author wrote. */
+export function explain(
+  { exercise, answer, verdict }: Attempt,
+  dictionary: Dictionary | undefined,
+  twins: Twins,
+): Explanation {
+  const { phrase, accepted, type } = exercise;
+  const { mistake, pattern } = lookUpExplanation(exercise, answer);
+  const isSentence = asksForItsSentence(exercise);
+  const glossesOf = (sentence: string) =>
+    dictionary && type !== 'letterSound'
+      ? explainWords(isSentence ? sentence : phrase.uk, dictionary, phrase.en).glosses
+      : [];
+
+  if (verdict.correct) {
+    const note = swapNote(verdict.swaps);
+    const matched = inFrame(exercise, verdict.matched);
+    return {
+      answer: unmarked(note ? inFrame(exercise, answer) : matched),
+      expected: undefined,
+      isSentence,
+      remarks: note ? [{ text: note }] : [],
+      pattern,
+      glosses: glossesOf(matched),
+    };
+  }
+
+  const diagnosis =
+    dictionary && isSentence ? diagnose(exercise, answer, dictionary, twins) : undefined;
+  const expected = diagnosis?.expected ?? unmarked(inFrame(exercise, accepted[0] ?? ''));
+  const diagnosed = diagnosis?.mistakes.map(({ kinds: [kind], text, isGuess }) =>
+    isGuess ? { text } : { kind, text },
+  );
+  return {
+    answer: diagnosis?.answer ?? unmarked(inFrame(exercise, answer)),
+    expected,
+    isSentence,
+    remarks: mistake === undefined ? (diagnosed ?? []) : [{ text: mistake }],
+    pattern,
+    glosses: glossesOf(textOf(expected)),
+  };
+}
