@@ -7,6 +7,7 @@ import { textOf } from '../../../src/utils/diagnosis/marks';
 import { grade, MAX_ANSWER_LENGTH } from '../../../src/utils/grading/grade';
 import { swapNote } from '../../../src/utils/grading/hint';
 import { normalize } from '../../../src/utils/grading/normalize';
+import { capitalize } from '../../../src/utils/text/script';
 import { Clips } from '../audio/Clips';
 import { Compilation } from '../compile/Compilation';
 import { readLexicon } from '../lexicon/Lexicon';
@@ -34,7 +35,7 @@ function readLine(text: string): Line {
 }
 
 const describe = ({ word, meaning, form }: Gloss): string =>
-  `${word}${meaning ? ` means “${meaning}”` : ' is not in the course'}.${form ? ` ${form}.` : ''}`;
+  `${capitalize(word)}${meaning ? ` means “${meaning}”` : ' is not in the course'}.${form ? ` ${form}.` : ''}`;
 
 /** Compiles only the lexicon, which is all that grading and diagnosis take from the course. */
 function createTutor(): (line: Line) => object {

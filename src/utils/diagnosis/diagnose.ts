@@ -54,11 +54,17 @@ function findUnreadable(answer: string, model: string): Mistake | undefined {
   return isReadable ? undefined : mistake('letter', 'Those are not Ukrainian letters.');
 }
 
-const isAnotherSentence = (links: Link[], mistakes: Mistake[]): boolean =>
-  links.length > 2 &&
-  mistakes.length > 1 &&
-  links.every(({ cost }) => cost >= COST.samePart) &&
-  mistakes.every(({ kinds }) => ['word-choice', 'missing-word', 'extra-word'].includes(kinds[0]));
+/** Foreign words are worth naming even where nothing else is recognizable. */
+function isAnotherSentence(links: Link[], mistakes: Mistake[]): boolean {
+  const countOf = (...kinds: Kind[]) =>
+    mistakes.filter(each => kinds.includes(each.kinds[0])).length;
+  return (
+    links.length > 2 &&
+    links.every(({ cost }) => cost >= COST.kindredWord) &&
+    countOf('word-choice', 'missing-word', 'extra-word') > 1 &&
+    countOf('latin', 'russian') === 0
+  );
+}
 
 /** Says what is wrong with an answer that `grade` refused, from the lexicon alone. */
 export function diagnose(

@@ -32,7 +32,7 @@ export function whyTense(expected: Token, { sentence }: Context): string | undef
   if (expected.role?.name === 'phrase' || tense === 'inf')
     return reasonFor(expected) ?? NEEDS[tense];
   const clause = sentence.filter(token => token.clause === expected.clause);
-  const wish = clause.find(token => isWord(token, tense === 'past' ? ['б', 'щоб'] : ['хай']));
+  const wish = clause.find(token => isWord(token, tense === 'past' ? ['б', 'би', 'щоб'] : ['хай']));
   if (wish) return `With ${introduce([wish])} the verb takes its ${TENSE_NAMES[tense]} form.`;
   const time = clause.find(token => isWord(token, TIME_WORDS[tense] ?? []));
   return time ? `${introduce([time])} puts this in the ${TENSE_NAMES[tense]}.` : NEEDS[tense];

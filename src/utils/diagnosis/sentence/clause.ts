@@ -100,7 +100,7 @@ function readTwo({ head }: Group, clause: Token[]): void {
 /** Finds the role of each word of a clause, from the surest clues to the least sure. */
 export function readClause(clause: Token[]): void {
   const groups = findGroups(clause);
-  readTimes(groups);
+  readTimes(groups, clause);
   readNeighbours(groups, clause);
   readInfinitives(clause);
   for (const group of groups) if (!group.head.role) readAddress(group, clause);

@@ -19,6 +19,9 @@ const INTENSIFIERS = ['дуже', 'трохи', 'досить'];
 const isUninflected = (entry: Entry): boolean =>
   !isNominal(entry) && !isVerb(entry) && !isModifier(entry);
 
+const isAmount = (entry: Entry): boolean =>
+  isUninflected(entry) && entry.lexeme.governs !== undefined;
+
 const describes = (modifier: Token | undefined, noun: Token | undefined): boolean =>
   (noun?.isJoined ?? false) &&
   can(modifier, own => isModifier(own) && can(noun, it => isDescribed(it) && agreesWith(own, it)));
@@ -79,7 +82,14 @@ function choose(token: Token, index: number, clause: Token[]): void {
     (must(before, isPreposition) ||
       must(before, isCardinal) ||
       isWord(before, ['немає', 'багато']));
-  if (describes(token, after) && !must(token, isNoun) && !must(before, isModifier)) {
+  const hasNounAhead = clause.slice(index + 1).some(other => can(other, isNoun));
+  if (can(after, entry => entry.case === 'gen') && keep(isAmount)) return;
+  if (
+    describes(token, after) &&
+    hasNounAhead &&
+    !must(token, isNoun) &&
+    !must(before, isModifier)
+  ) {
     keep(isModifier);
   } else if (isGoverned || (must(before, isModifier) && describes(before, token))) {
     if (describes(token, after)) keep(isModifier);

@@ -2,6 +2,7 @@ import { isModifier, isPreposition } from '../dictionary/entry';
 import { wordList } from '../wordList';
 import { assignCase, type Group } from './groups';
 import { can, isWord, must, type Token } from './token';
+import { isAction } from './verbs';
 
 const MONTHS = wordList(`січень лютий березень квітень травень червень липень серпень вересень
   жовтень листопад грудень`);
@@ -15,7 +16,7 @@ const isOrdinal = (token: Token | undefined): token is Token =>
   must(token, entry => entry.lexeme.pos === 'numeral' && isModifier(entry));
 
 /** Settles the groups that say when: пе́ршого тра́вня, мину́лого ро́ку, ці́лий день. */
-export function readTimes(groups: Group[]): void {
+export function readTimes(groups: Group[], clause: Token[]): void {
   for (const group of groups.filter(({ head }) => isTime(head))) {
     const { head, modifiers, before } = group;
     const last = modifiers.at(-1);
@@ -26,7 +27,8 @@ export function readTimes(groups: Group[]): void {
       assignCase(group, { name: isWord(head, MONTHS) ? 'date' : 'of', by: before }, ['gen']);
     } else if (!must(before, isPreposition)) {
       const isWhen = isWord(last, WHICH) && assignCase(group, { name: 'time' }, ['gen']);
-      if (!isWhen && isWord(last, WHOLE)) assignCase(group, { name: 'duration' }, ['acc']);
+      const isSpan = isWord(last, WHOLE) && (clause.some(isAction) || !isWord(last, ['кожен']));
+      if (!isWhen && isSpan) assignCase(group, { name: 'duration' }, ['acc']);
     }
   }
 }
