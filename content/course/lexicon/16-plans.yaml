@@ -301,6 +301,7 @@ telefonuvaty:
   note: A little more formal than дзвони́ти.
 b:
   uk: б
+  heard: хоті́ла б
   pos: particle
   en: [would (after a vowel)]
   example: f> Я хоті́ла б замо́вити ка́ву. = I would like to order a coffee.

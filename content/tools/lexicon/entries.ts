@@ -27,7 +27,7 @@ export interface WordEntry extends Entry {
 
 const NAMES = 'names.yaml';
 
-const COMMON_KEYS = ['uk', 'pos', 'en', 'example', 'governs', 'twins', 'note'];
+const COMMON_KEYS = ['uk', 'pos', 'en', 'example', 'governs', 'twins', 'note', 'heard'];
 const NOUN_KEYS = ['gender', 'animate', 'sg', 'pl', 'indeclinable'];
 const AGREEING_KEYS = ['m', 'f', 'n', 'pl', 'declension', 'indeclinable'];
 const VERB_KEYS = ['aspect', 'partner', 'present', 'future', 'past', 'imperative'];
@@ -82,12 +82,16 @@ const pronounceable = ({ stressed, twins = [] }: Lexeme): string =>
 
 function readWord(id: string, field: Field, course: Compilation): WordEntry {
   const pos = field.get('pos').oneOf(PARTS_OF_SPEECH);
+  const heard = field.optional('heard');
   field.allow([...new Set([...COMMON_KEYS, ...(pos ? (KEYS[pos] ?? []) : ANY_TABLE_KEYS)])]);
   const entry = readEntry(id, field, pos ?? 'phrase', course);
   const note = field.optional('note');
   const lexeme = {
     ...entry.lexeme,
-    audioKey: course.speak(field.get('uk'), { text: pronounceable(entry.lexeme), voice: 'anatol' }),
+    audioKey: course.speak(heard ?? field.get('uk'), {
+      text: heard ? course.rough(heard) : pronounceable(entry.lexeme),
+      voice: 'anatol',
+    }),
     examples: [course.phrase(field.get('example'))],
     note: note && course.prose(note),
   };
