@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useReducer, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { advanceRound, startRound } from '../../utils/cards/round';
 import type { Word } from '../../utils/course/word';
@@ -40,7 +41,7 @@ export function FlashcardRound({ what, words, onFinish }: Props): ReactElement |
   );
 
   return (
-    <>
+    <GestureHandlerRootView>
       <FlashcardStep
         key={ratings}
         header={header}
@@ -54,7 +55,7 @@ export function FlashcardRound({ what, words, onFinish }: Props): ReactElement |
           message="Your ratings are saved, but you earn XP only by finishing."
         />
       )}
-    </>
+    </GestureHandlerRootView>
   );
 }
 
