@@ -1,17 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import {
-  use,
-  useEffect,
-  useRef,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { Keyboard, Platform, Pressable, StyleSheet, View, type PressableProps } from 'react-native';
-import {
-  GestureHandlerRootView,
-  Pressable as GesturePressable,
-} from 'react-native-gesture-handler';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Modalize } from 'react-native-modalize';
 import { Portal } from 'react-native-portalize';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -24,6 +14,7 @@ import { PressableContext } from '../Tappable';
 import { Text } from '../Text';
 import { radius, size, space, themed } from '../theme';
 import { OpenSheetsContext } from './SheetHost';
+import { SheetPressable } from './SheetPressable';
 
 interface Props {
   title: string;
@@ -31,10 +22,6 @@ interface Props {
   /** Keep the state of a text field inside these: the portal passes props on a frame late. */
   children: ReactNode;
 }
-
-/** On Android, React Native's own Pressable gets no taps inside Modalize. */
-const SheetPressable =
-  Platform.OS === 'android' ? (GesturePressable as ComponentType<PressableProps>) : Pressable;
 
 function OpenSheet({ title, onClose, children }: Props): ReactElement {
   const styles = useStyles();
@@ -67,6 +54,8 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
   return (
     <View
       ref={dialog}
+      // A phone would drop a view that draws nothing, and with it the focus and VoiceOver's escape.
+      collapsable={false}
       role="dialog"
       aria-modal
       aria-label={title}
@@ -78,6 +67,8 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
           <Modalize
             ref={modal}
             adjustToContentHeight
+            // Drawn from edge to edge, Android no longer shrinks the window for its keyboard.
+            avoidKeyboardLikeIOS
             disableScrollIfPossible={false}
             tapGestureEnabled={false}
             handlePosition="inside"
