@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardEvent } from './keyboard/useKeyboardEvent';
 import { size, space, useColors, type ColorName } from './theme';
 
 interface Props {
@@ -15,6 +16,8 @@ interface Props {
   fixed?: boolean;
   /** Centres a short body between the header and the footer. */
   centered?: boolean;
+  /** Scrolls to the end of the body when the keyboard opens, which iOS does not do by itself. */
+  endsInField?: boolean;
 }
 
 /** Handles insets, the keyboard, scrolling and line length for every screen. */
@@ -25,12 +28,15 @@ export function Screen({
   footerColor = 'ground',
   fixed,
   centered,
+  endsInField,
 }: Props): ReactElement {
   const colors = useColors();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const [heights, setHeights] = useState({ frame: Infinity, body: 0 });
   const runsUnderFooter = heights.body > heights.frame + space.xl;
   const homeBar = use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  const scroller = useRef<ScrollView>(null);
+  useKeyboardEvent('keyboardDidShow', () => endsInField && scroller.current?.scrollToEnd());
 
   return (
     <KeyboardAvoidingView
@@ -46,6 +52,7 @@ export function Screen({
           <View style={[styles.fill, styles.column]}>{children}</View>
         ) : (
           <ScrollView
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             onLayout={({ nativeEvent: { layout } }) =>
               setHeights(now => ({ ...now, frame: layout.height }))

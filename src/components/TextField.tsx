@@ -28,6 +28,8 @@ export function TextField({
   const colors = useColors();
   const styles = useStyles();
   useAnnouncement(error);
+  // Given a line height, iOS sets a field's text too low and clips it.
+  const { lineHeight, ...face } = type[preset];
   return (
     <Stack gap="xs">
       {!hideLabel && <Text preset="label">{label}</Text>}
@@ -36,7 +38,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.muted}
           {...props}
-          style={[type[preset], styles.input, style]}
+          style={[face, styles.input, style]}
         />
         {children}
       </Stack>

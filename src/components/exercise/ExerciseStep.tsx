@@ -83,6 +83,7 @@ export function ExerciseStep({
     <Screen
       header={header}
       footer={footer}
+      endsInField={isTyped}
       footerColor={outcome && (outcome.verdict.correct ? 'correctSoft' : 'viburnumSoft')}
     >
       <StepHeading

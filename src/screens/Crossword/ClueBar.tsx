@@ -1,13 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useState, type Dispatch, type ReactElement, type RefObject } from 'react';
-import type { TextInput } from 'react-native';
+import { Platform, type TextInput } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { KeyboardSwitch } from '../../components/keyboard/KeyboardSwitch';
+import { useKeyboardEvent } from '../../components/keyboard/useKeyboardEvent';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { radius, size, space, themed } from '../../components/theme';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUsesAppKeyboard, settingsChanged } from '../../store/settings';
 import type { Move, Solving } from '../../utils/crossword/solving';
@@ -31,12 +33,18 @@ export function ClueBar({ state: { clue, remark }, send, field }: Props): ReactE
   const usesAppKeyboard = useAppSelector(selectUsesAppKeyboard);
   const [isFocused, setFocused] = useState(false);
   const meaning = meaningIn(clue);
+  useAnnouncement(spokenClue(clue));
 
   // The system shows or hides its keyboard only when a field gains focus.
   useEffect(() => {
     field.current?.blur();
     field.current?.focus();
   }, [field, usesAppKeyboard]);
+
+  // Android's back button hides the keyboard but leaves the focus, so no tap would bring it back.
+  useKeyboardEvent('keyboardDidHide', () => {
+    if (Platform.OS === 'android' && !usesAppKeyboard) field.current?.blur();
+  });
 
   const step = (by: 1 | -1) => {
     send({ type: 'stepped', by });
