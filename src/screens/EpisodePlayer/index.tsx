@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { PhraseList } from '../../components/audio/PhraseList';
 import { Loading } from '../../components/Loading';
@@ -19,7 +19,9 @@ import { isPlayable, listingOf, withVoices } from '../../utils/podcasts/listing'
 import { Controls } from './Controls';
 import { KeyWords } from './KeyWords';
 
-export function EpisodePlayer({ route }: ScreenProps<'EpisodePlayer'>): ReactElement {
+export function EpisodePlayer({ navigation, route }: ScreenProps<'EpisodePlayer'>): ReactElement {
+  // iOS 26 goes back on a swipe from anywhere, and would take a drag of the seek bar for one.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   const shows = useShows();
   if (!shows) return <Loading />;
   const isThis = ({ id }: { id: string }) => id === route.params.id;

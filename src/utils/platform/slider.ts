@@ -27,6 +27,8 @@ export function Slider(props: SliderProps): ReactElement {
       value,
       disabled,
       maximumValue: max,
+      // Without a step Android has 128 places, half a minute apart in an hour's episode.
+      step: 1,
       tapToSeek: true,
       importantForAccessibility: 'no-hide-descendants',
       thumbTintColor: color,
