@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { Text, UKRAINIAN_VOICE } from './Text';
 import { radius, size, space, useColors, type ColorName, type TypePreset } from './theme';
 
 const LOOKS = {
@@ -43,6 +43,7 @@ export function Choice({
     <Tappable
       role="radio"
       aria-checked={selected}
+      {...(preset === 'ukrainian' && UKRAINIAN_VOICE)}
       disabled={disabled}
       onPress={() => onSelect()}
       style={[styles.choice, { borderColor: colors[edge], backgroundColor: colors[fill] }]}

@@ -4,8 +4,11 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { hasCyrillic, splitByLanguage } from '../utils/text/script';
 import { fonts, type, useColors, type ColorName, type TypePreset } from './theme';
 
-/** Tells screen readers to change voice: the first on phones, the second in browsers. */
-export const IN_UKRAINIAN = { accessibilityLanguage: 'uk', lang: 'uk' };
+/** VoiceOver reads a control in one voice, and ignores the language of any text inside it. */
+export const UKRAINIAN_VOICE = { accessibilityLanguage: 'uk' };
+
+/** Tells screen readers to change voice, on iOS and in browsers. Android has no such prop. */
+export const IN_UKRAINIAN = { ...UKRAINIAN_VOICE, lang: 'uk' };
 
 export interface TextProps extends NativeTextProps {
   preset?: TypePreset;

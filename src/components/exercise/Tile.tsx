@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { Text, UKRAINIAN_VOICE } from '../Text';
 import { radius, size, space, themed } from '../theme';
 
 interface Props {
@@ -19,6 +19,7 @@ export function Tile({ word, onPress, disabled, placed, taken }: Props): ReactEl
   const styles = useStyles();
   return (
     <Tappable
+      {...UKRAINIAN_VOICE}
       aria-hidden={taken}
       accessibilityHint={placed ? 'Takes it out of your answer' : 'Adds it to your answer'}
       disabled={disabled || taken}

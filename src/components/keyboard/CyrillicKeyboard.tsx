@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { ALPHABET } from '../../utils/text/script';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { Text, UKRAINIAN_VOICE } from '../Text';
 import { radius, size, space, themed } from '../theme';
 
 interface Props {
@@ -46,6 +46,7 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
     <Tappable
       key={id}
       aria-label={name}
+      {...(name === undefined && UKRAINIAN_VOICE)}
       onPress={onPress}
       style={[styles.key, keyWidth, { flexGrow: grow }]}
     >

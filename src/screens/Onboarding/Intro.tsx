@@ -73,17 +73,19 @@ export function Intro({ onStart, onSignIn }: Props): ReactElement {
           onConfigurePanGesture={pan => pan.activeOffsetX([-10, 10])}
           onSnapToItem={setCurrent}
           renderItem={({ item, index }) => (
-            <ScrollView aria-hidden={index !== current} contentContainerStyle={styles.card}>
-              <Motif rows={item.picture} size={Math.min(250, window.height * 0.3)} />
-              <Stack gap="sm">
-                <Text preset="display" heading={1} center>
-                  {item.title}
-                </Text>
-                <Text color="muted" center>
-                  {item.text}
-                </Text>
-              </Stack>
-            </ScrollView>
+            <Stack grow aria-hidden={index !== current}>
+              <ScrollView contentContainerStyle={styles.card}>
+                <Motif rows={item.picture} size={Math.min(250, window.height * 0.3)} />
+                <Stack gap="sm">
+                  <Text preset="display" heading={1} center>
+                    {item.title}
+                  </Text>
+                  <Text color="muted" center>
+                    {item.text}
+                  </Text>
+                </Stack>
+              </ScrollView>
+            </Stack>
           )}
         />
       </GestureHandlerRootView>

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useClip } from '../../components/audio/useClip';
 import { Icon, type Glyph } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
+import { Text, UKRAINIAN_VOICE } from '../../components/Text';
 import { radius, size, space, type, useColors, type ColorName } from '../../components/theme';
 import type { Word } from '../../utils/course/word';
 import { PAIR_COUNT, type MatchEvent, type Side } from '../../utils/games/match';
@@ -66,6 +66,7 @@ export const PairCard = memo(function PairCard({ side, word, state, send }: Prop
   return (
     <Tappable
       aria-label={spoken && `${label}, ${spoken}`}
+      {...(isUkrainian && !spoken && UKRAINIAN_VOICE)}
       aria-pressed={state === 'picked'}
       accessibilityState={{ selected: state === 'picked' }}
       onPress={() => {
