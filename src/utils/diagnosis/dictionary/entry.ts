@@ -91,7 +91,7 @@ export const clash = (one: Features, other: Features, feature: Feature): boolean
   one[feature] !== undefined && other[feature] !== undefined && one[feature] !== other[feature];
 
 /** A plural has no gender to agree in. */
-export const shareGenderAndNumber = (one: Features, other: Features): boolean =>
+const shareGenderAndNumber = (one: Features, other: Features): boolean =>
   !clash(one, other, 'number') &&
   (one.number === 'pl' || other.number === 'pl' || !clash(one, other, 'gender'));
 
