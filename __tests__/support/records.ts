@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, localDateAt } from '../../src/utils/calendar/localDate';
+import { localDateAt } from '../../src/utils/calendar/clock';
+import { addDays } from '../../src/utils/calendar/localDate';
 import { SYNC_PAGE_SIZE, type SyncReply } from '../../src/utils/contract/sync';
 import type { ProgressRecord, Stamp } from '../../src/utils/progress/records';
 import { course } from './course';

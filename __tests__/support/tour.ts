@@ -1,4 +1,4 @@
-import { localDateAt } from '../../src/utils/calendar/localDate';
+import { localDateAt } from '../../src/utils/calendar/clock';
 import type { ContentPack } from '../../src/utils/course/pack';
 
 /** The address of every signed-in screen, for a learner who has done the first unit. */

@@ -3,15 +3,19 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Loading } from '../components/Loading';
-import { CourseDownload } from '../screens/CourseDownload';
-import { Recovery } from '../screens/Recovery';
-import { SigningOut } from '../screens/SigningOut';
 import { useAppSelector } from '../store/hooks';
 import { selectStage } from '../store/stage';
+import { lazyScreen } from './lazyScreen';
 import { GUEST_ROUTES, LEARNER_ROUTES } from './screens';
 import { TabNavigator } from './TabNavigator';
 
 const Root = createNativeStackNavigator();
+
+const CourseDownload = lazyScreen(
+  async () => (await import('../screens/CourseDownload')).CourseDownload,
+);
+const Recovery = lazyScreen(async () => (await import('../screens/Recovery')).Recovery);
+const SigningOut = lazyScreen(async () => (await import('../screens/SigningOut')).SigningOut);
 
 export function RootNavigator(): ReactElement {
   const stage = useAppSelector(selectStage);
@@ -25,6 +29,8 @@ export function RootNavigator(): ReactElement {
   const isGuest = stage === 'guest';
   return (
     <Root.Navigator
+      // A navigator reads its first route only once, and a session may end at any time.
+      key={stage}
       initialRouteName={isGuest ? (onboarded ? 'SignIn' : 'Onboarding') : 'Tabs'}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children, navigation }) => (

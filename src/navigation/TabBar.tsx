@@ -2,10 +2,15 @@ import { BottomTabBar, type BottomTabBarProps } from '@react-navigation/bottom-t
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { NowPlayingBar } from '../components/podcasts/NowPlayingBar';
 import { size, space, themed } from '../components/theme';
 import { useAppSelector } from '../store/hooks';
 import { selectHasEpisode } from '../store/podcasts/selectors';
+import { lazyScreen } from './lazyScreen';
+
+const NowPlayingBar = lazyScreen(
+  async () => (await import('../components/podcasts/NowPlayingBar')).NowPlayingBar,
+  null,
+);
 
 /** The tabs, with the episode in progress above them. */
 export function TabBar(props: BottomTabBarProps): ReactElement {

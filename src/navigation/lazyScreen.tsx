@@ -5,16 +5,17 @@ import { Loading } from '../components/Loading';
 export type LazyScreen<Props> = ComponentType<Props> & { preload: () => Promise<unknown> };
 
 /**
- * Keeps a screen's code out of start-up.
+ * Keeps the code of a screen, or of part of one, out of start-up.
  * `React.lazy` would do, but React holds a Suspense fallback for 300 ms however short the wait.
  */
 export function lazyScreen<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
+  fallback: ReactElement | null = <Loading />,
 ): LazyScreen<Props> {
   let loaded: ComponentType<Props> | undefined;
   const preload = async () => (loaded ??= await load());
 
-  function Lazy(props: Props): ReactElement {
+  function Lazy(props: Props): ReactElement | null {
     const [{ Component, error }, setState] = useState<{
       Component?: ComponentType<Props>;
       error?: unknown;
@@ -28,7 +29,7 @@ export function lazyScreen<Props extends object>(
     }, [Component]);
 
     if (error) throw error;
-    return Component ? <Component {...props} /> : <Loading />;
+    return Component ? <Component {...props} /> : fallback;
   }
 
   return Object.assign(Lazy, { preload });

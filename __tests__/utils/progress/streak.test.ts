@@ -12,7 +12,7 @@ const runUpTo = (last, length) => Array.from({ length }, (_, index) => addDays(l
 
 /** A process keeps its time zone, so each zone gets its own. */
 function localDatesIn(zone, ...instants) {
-  const script = `const { localDateAt } = require('./src/utils/calendar/localDate');
+  const script = `const { localDateAt } = require('./src/utils/calendar/clock');
     console.log(${JSON.stringify(instants)}.map(at => localDateAt(new Date(at))).join())`;
   const env = { ...process.env, TZ: zone };
   return execFileSync(process.execPath, ['-r', 'tsx/cjs', '-e', script], { env })

@@ -4,20 +4,21 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { SeasonsOn } from '../../components/SeasonsOn';
 import { Stack } from '../../components/Stack';
 import { TopBar } from '../../components/TopBar';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import { useAppSelector } from '../../store/hooks';
 import { ContinueCard } from './ContinueCard';
-import { EpisodeCard } from './EpisodeCard';
-import { Restoring } from './Restoring';
-import { ReviewCard } from './ReviewCard';
 import { SyncSign } from './SyncSign';
 import { Today } from './Today';
+
+const Restoring = lazyScreen(async () => (await import('./Restoring')).Restoring);
+const Suggestions = lazyScreen(async () => (await import('./Suggestions')).Suggestions, null);
 
 export function Home(): ReactElement {
   const navigation = useNavigation();
   const isRestoring = useAppSelector(state => state.account.restoring);
+  const hasEdits = useAppSelector(state => state.progress.status === 'complete');
   const header = (
     <TopBar kind="tab" title="Stezhka">
       <IconButton
@@ -41,9 +42,7 @@ export function Home(): ReactElement {
         <SyncSign />
         <Today />
         <ContinueCard />
-        <ReviewCard />
-        <SeasonsOn limit={1} />
-        <EpisodeCard />
+        {hasEdits && <Suggestions />}
       </Stack>
     </Screen>
   );

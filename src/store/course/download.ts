@@ -10,24 +10,9 @@ import { lessonsKeptOpen } from '../account/slice';
 import { selectCurrentUnit, selectLessonStates } from '../progress/selectors';
 import { saveChange } from '../saveChange';
 import type { Thunk } from '../types';
-import { courseMissing, courseOpened, downloadChanged } from './slice';
+import { courseOpened, downloadChanged } from './slice';
 
 type DownloadOutcome = 'idle' | 'unreachable' | 'refused';
-
-/** Opens the pack that is on the device. One that cannot be read counts as missing. */
-export const openCourse =
-  (): Thunk =>
-  async (dispatch, getState, { packs }) => {
-    try {
-      const slot = await packs.current();
-      if (!slot) dispatch(courseMissing());
-      else if (slot.id !== getState().course.slot?.id) {
-        dispatch(courseOpened({ slot, outline: await packs.read(slot, 'outline') }));
-      }
-    } catch {
-      dispatch(courseMissing());
-    }
-  };
 
 const install =
   (packUrl: string): Thunk =>

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import { localDateAt, msUntilTomorrow } from '../../utils/calendar/localDate';
+import { localDateAt, msUntilTomorrow } from '../../utils/calendar/clock';
 import type { AppStore } from '../createStore';
 import { connectionChanged, dateRead } from '../device';
 import { onForeground, stopAll, type Stop } from './watch';

@@ -1,5 +1,5 @@
 import { tabs } from '../../utils/platform/tabs';
-import { openCourse } from '../course/download';
+import { openCourse } from '../course/open';
 import type { AppStore } from '../createStore';
 import { withLedger } from '../progress/ledger';
 import type { Thunk } from '../types';

@@ -1,4 +1,4 @@
-import { fetchAudioAhead, openCourse, updateCourse } from '../course/download';
+import { fetchAudioAhead, updateCourse } from '../course/download';
 import type { AppStore } from '../createStore';
 import { selectOnline } from '../device';
 import { selectCurrentUnit } from '../progress/selectors';
@@ -14,7 +14,7 @@ const selectUnitToFetch = (state: RootState) =>
     ? selectCurrentUnit(state)
     : undefined;
 
-/** Opens the stored course, downloads newer ones, and stores audio ahead of the learner. */
+/** Downloads newer packs, and stores audio ahead of the learner. */
 export function keepCourseFresh(store: AppStore): Stop {
   const { dispatch, getState } = store;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -33,10 +33,10 @@ export function keepCourseFresh(store: AppStore): Stop {
     if (course.searched && (device.online || !course.slot)) void dispatch(updateCourse());
   }
 
-  void dispatch(openCourse()).then(update);
   return stopAll([
     () => clearTimeout(timer),
     watch(store, selectOnline, update),
+    watch(store, state => state.course.searched, update),
     watch(store, selectUnitToFetch, fetchAudioSoon),
     onForeground(update),
     onForeground(fetchAudioSoon),

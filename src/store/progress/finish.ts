@@ -1,4 +1,4 @@
-import { localDateAt } from '../../utils/calendar/localDate';
+import { localDateAt } from '../../utils/calendar/clock';
 import type { Lesson } from '../../utils/course/lesson';
 import { MAX_ANSWER_LENGTH } from '../../utils/grading/grade';
 import { accuracyOf, latestAnswers, type Answer } from '../../utils/lesson/run';

@@ -29,12 +29,12 @@ export const withLedger =
     }
   };
 
-/** Reads what Home needs first, and the rest behind it. A failure shows as the slice's status. */
-export const openLedger = (): Thunk => async dispatch => {
-  await dispatch(withLedger(ledger => ledger.open(), { status: 'open' }))
-    .then(() => dispatch(withLedger(ledger => ledger.readEdits(), { status: 'complete' })))
-    .catch(() => undefined);
-};
+/** Reads what Home needs. Here and in `completeLedger`, a failure shows as the slice's status. */
+export const openLedger = (): Thunk => dispatch =>
+  dispatch(withLedger(ledger => ledger.open(), { status: 'open' })).catch(() => undefined);
+
+export const completeLedger = (): Thunk => dispatch =>
+  dispatch(withLedger(ledger => ledger.readEdits(), { status: 'complete' })).catch(() => undefined);
 
 /** The only way to change progress. It resolves once the records are on disk. */
 export const commit =

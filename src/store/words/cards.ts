@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { localDateAt } from '../../utils/calendar/localDate';
+import { localDateAt } from '../../utils/calendar/clock';
 import { isDue, reschedule, type Rating } from '../../utils/cards/schedule';
 import { selectToday } from '../device';
 import type { RootState, Thunk } from '../types';

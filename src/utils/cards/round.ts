@@ -1,4 +1,5 @@
-import { dayNumber, type LocalDate } from '../calendar/localDate';
+import { dayNumber } from '../calendar/clock';
+import type { LocalDate } from '../calendar/localDate';
 import { shuffled, type Random } from '../chance/random';
 import type { Rating, Schedule } from './schedule';
 

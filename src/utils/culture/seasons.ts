@@ -1,4 +1,5 @@
-import { dayNumber, formatDate, type LocalDate } from '../calendar/localDate';
+import { dayNumber } from '../calendar/clock';
+import { formatDate, type LocalDate } from '../calendar/localDate';
 import type { CultureItem } from '../course/library';
 
 /** Both ends are inside it. A missing end is no limit. */

@@ -1,4 +1,5 @@
-import { dayNumber, type LocalDate } from '../calendar/localDate';
+import { dayNumber } from '../calendar/clock';
+import type { LocalDate } from '../calendar/localDate';
 
 export interface Streak {
   current: number;

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { SeasonsOn } from '../../components/SeasonsOn';
+import { EpisodeCard } from './EpisodeCard';
+import { ReviewCard } from './ReviewCard';
+
+/** What else there is to do today. It comes in all at once, just after the next lesson. */
+export function Suggestions(): ReactElement {
+  return (
+    <>
+      <ReviewCard />
+      <SeasonsOn limit={1} />
+      <EpisodeCard />
+    </>
+  );
+}

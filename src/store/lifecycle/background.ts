@@ -1,0 +1,9 @@
+import type { AppStore } from '../createStore';
+import { followListener } from './followListener';
+import { keepCourseFresh } from './keepCourseFresh';
+import { keepSynced } from './keepSynced';
+import { stopAll, type Stop } from './watch';
+
+/** The work that the first screen does not wait for. */
+export const startBackground = (store: AppStore): Stop =>
+  stopAll([followListener(store), keepCourseFresh(store), keepSynced(store)]);
