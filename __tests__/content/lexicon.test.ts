@@ -75,6 +75,14 @@ describe('twins', () => {
     ]);
   });
 
+  test("include a verb's -сь wherever it may stand for -ся", () => {
+    const verb = { ...lexeme('dyvytysia', 'дивлю́ся, ди́вишся, ди́виться, диви́вся', []), pos: 'verb' };
+    expect(findTwins([verb])).toEqual([
+      ['дивлюся', 'дивлюсь'],
+      ['дивився', 'дививсь'],
+    ]);
+  });
+
   test('never join two different words', () => {
     const grandson = lexeme('vnuk', 'внук, вну́ка', ['ону́к']);
     const granddaughter = lexeme('vnuchka', 'вну́чка, вну́чки', ['ону́ка']);

@@ -2,7 +2,7 @@ import type { Lexeme } from '../../../src/utils/course/word';
 import { normalize } from '../../../src/utils/grading/normalize';
 import { STRESS, VOWELS } from '../../../src/utils/text/script';
 import { withExplicitStress, withUsualStress } from '../text/stress';
-import { isCompoundFuture } from './verbs';
+import { isCompoundFuture, shortenReflexive } from './verbs';
 
 /** The twin of one form: вчи́теля → учи́теля, ішо́в → йшов. Візьму́ has none. */
 function twinOf(form: string, headword: string, twin: string): string[] {
@@ -24,14 +24,16 @@ export function spellingGroups({ stressed, forms, twins = [] }: Lexeme): string[
 }
 
 /**
- * The spellings that grading may swap. Two are twins only if exactly the same words have them:
+ * The spellings that grading may swap, вчу́ся and вчусь among them. Two are twins only if exactly the same words have them:
  * ону́ка is both a granddaughter and "of a grandson", so it stands in for neither.
  */
 export function findTwins(lexemes: Lexeme[]): string[][] {
   const owners = new Map<string, Set<Lexeme>>();
   const pairs: [string, string][] = [];
   for (const lexeme of lexemes) {
-    for (const [form = '', ...twins] of spellingGroups(lexeme).map(all => all.map(normalize))) {
+    for (const group of spellingGroups(lexeme)) {
+      const shortened = lexeme.pos === 'verb' ? group.map(shortenReflexive) : [];
+      const [form = '', ...twins] = [...group, ...shortened].map(normalize);
       for (const key of [form, ...twins]) owners.set(key, new Set(owners.get(key)).add(lexeme));
       for (const twin of twins) pairs.push([form, twin]);
     }

@@ -27,8 +27,8 @@ export function imperfectiveFuture(infinitive: string, present: Form[]): Form[] 
 export const isCompoundFuture = ({ value }: Form): boolean =>
   AUXILIARIES.some(auxiliary => value.startsWith(`${auxiliary} `));
 
-const LONG_REFLEXIVE = new RegExp(`^(\\S+[${VOWELS}]${STRESS}?)ся(?= |$)`);
+const LONG_REFLEXIVE = new RegExp(`^(\\S+[${VOWELS}в]${STRESS}?)ся(?= |$)`);
 
-/** вчу́ся → вчусь. Any other form comes back unchanged. */
+/** вчу́ся → вчусь, вчи́вся → вчивсь. Any other form comes back unchanged. */
 export const shortenReflexive = (form: string): string =>
   form.replace(LONG_REFLEXIVE, (_, stem: string) => withUsualStress(`${stem}сь`));
