@@ -11,6 +11,14 @@ const countThisTab = () =>
     void navigator.locks.request(OPEN_TAB, { mode: 'shared' }, () => new Promise(() => counted(0)));
   });
 
+/** Not once the learner has begun something, as a browser may be slow to hand over. */
+function reloadOnTakeover(): void {
+  const reload = () => location.reload();
+  const cancel = () => navigator.serviceWorker.removeEventListener('controllerchange', reload);
+  navigator.serviceWorker.addEventListener('controllerchange', reload);
+  for (const type of ['pointerdown', 'keydown']) addEventListener(type, cancel, { capture: true });
+}
+
 /**
  * Starts the service worker. A new version of the app waits for a launch with no other tab open,
  * as it removes the files that a running tab may yet need.
@@ -20,7 +28,7 @@ export async function keepForOffline(): Promise<void> {
   const [earlier] = await Promise.all([serviceWorker.getRegistration(), countThisTab()]);
   const update = earlier?.waiting;
   if (update && serviceWorker.controller && (await isOnlyTab())) {
-    serviceWorker.addEventListener('controllerchange', () => location.reload());
+    reloadOnTakeover();
     update.postMessage({ type: 'SKIP_WAITING' });
   } else await serviceWorker.register('/sw.js');
 }

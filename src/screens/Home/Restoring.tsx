@@ -18,7 +18,7 @@ export function Restoring(): ReactElement {
   if (problem === null) return <Loading message="Fetching your progress" />;
   return (
     <EmptyState
-      title="Your progress has not arrived yet"
+      title="Waiting for your progress"
       message={`${problem} Your streak and lessons are safe in your account, and Stezhka keeps trying.`}
     >
       <Button label="Try again" busy={syncing.busy} onPress={syncing.run} />

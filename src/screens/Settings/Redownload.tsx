@@ -24,7 +24,7 @@ export function Redownload(): ReactElement {
     <TaskRow
       icon={Download}
       title="Re-download content"
-      detail={downloading.busy ? 'Downloading…' : 'Fresh lessons and audio. Your progress stays.'}
+      detail={downloading.busy ? 'Downloading…' : 'Your progress stays as it is'}
       task={downloading}
       outcome={outcome}
     />

@@ -1,6 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
@@ -43,7 +43,11 @@ export function Reminder(): ReactElement {
   const { on, unsent, problem } = useAppSelector(state => state.reminders);
   const time = useAppSelector(selectReminderTime);
   const isOnline = useAppSelector(selectOnline);
-  const switching = useTask((wanted: boolean) => dispatch(switchReminders(wanted)));
+  const [wanted, setWanted] = useState(on);
+  const switching = useTask((value: boolean) => {
+    setWanted(value);
+    return dispatch(switchReminders(value));
+  });
   const saving = useSaving();
   const error = switching.error ?? saving.error;
   const unavailable = push.unavailableReason();
@@ -55,7 +59,7 @@ export function Reminder(): ReactElement {
           icon={Bell}
           title="Daily reminder"
           detail={unavailable ?? 'On this device, on days when you have not studied yet'}
-          value={on && !unavailable}
+          value={(switching.busy ? wanted : on) && !unavailable}
           disabled={unavailable !== undefined}
           onChange={switching.run}
         />

@@ -26,7 +26,7 @@ export function Settings(): ReactElement {
           <LinkRow
             icon={BookHeart}
             title="Credits"
-            detail="The voices, the writing, fonts and icons"
+            detail="Voices, writing, fonts and icons"
             onPress={() => navigation.navigate('Credits')}
           />
         </CardList>

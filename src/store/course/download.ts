@@ -70,6 +70,9 @@ export type Redownload = 'complete' | 'withoutAudio' | 'unreachable' | 'refused'
 export const redownloadCourse = (): Thunk<Redownload> => async dispatch => {
   const outcome = await dispatch(download('always'));
   if (outcome !== 'idle') return outcome;
-  await clipFiles.clear();
-  return (await dispatch(fetchAudioAhead())) ? 'complete' : 'withoutAudio';
+  const hasAudio = await clipFiles
+    .clear()
+    .then(() => dispatch(fetchAudioAhead()))
+    .catch(() => false);
+  return hasAudio ? 'complete' : 'withoutAudio';
 };

@@ -17,16 +17,17 @@ const NOT_STORED = 'This device could not store what it received. It may be out 
 
 const exchangeRecords =
   (): Thunk =>
-  (dispatch, getState, { ledgerOf }) =>
+  (dispatch, _getState, { ledgerOf }) =>
     dispatch(
       withAccount(async (api, userId) => {
         const ledger = ledgerOf(userId);
+        let request = await ledger.outgoing(SYNC_PAGE_SIZE);
         for (let more = true; more;) {
-          const request = await ledger.outgoing(SYNC_PAGE_SIZE);
           const reply = await api.sync(request);
           await dispatch(withLedger(() => ledger.settle(request.records, reply), { userId }));
           if (request.records.length + reply.records.length > 0) tabs.announce();
-          more = reply.more || getState().progress.pending > 0;
+          request = await ledger.outgoing(SYNC_PAGE_SIZE);
+          more = reply.more || request.records.length > 0 || request.cursor !== reply.cursor;
         }
         dispatch(caughtUp(userId));
       }),

@@ -3,6 +3,8 @@ import { BACKEND_URL } from '../platform/backend';
 import { clipFiles } from '../platform/clipFiles';
 
 const PARALLEL_DOWNLOADS = 3;
+/** Fewer may be clips that the server lacks. This many mean that the connection has gone. */
+const FAILURES_IN_A_ROW = 4;
 
 const remoteUrl = (audioKey: string) => BACKEND_URL + audioPath(audioKey);
 
@@ -10,16 +12,26 @@ const remoteUrl = (audioKey: string) => BACKEND_URL + audioPath(audioKey);
 export const locateClip = async (audioKey: string): Promise<string> =>
   (await clipFiles.find(audioKey).catch(() => undefined)) ?? remoteUrl(audioKey);
 
-/** Stores clips for offline use, in order. It gives up after a few failures, and says if all arrived. */
+/** Stores clips for offline use, in order, for as long as they are wanted. It says if all arrived. */
 export async function storeClips(
   audioKeys: readonly string[],
   isWanted: () => boolean,
 ): Promise<boolean> {
-  const queue = [...new Set(audioKeys)].reverse();
-  const download = async () => {
-    for (let key = queue.pop(); key && isWanted(); key = queue.pop())
-      await clipFiles.fetch(key, remoteUrl(key));
-  };
-  const outcomes = await Promise.allSettled(Array.from({ length: PARALLEL_DOWNLOADS }, download));
-  return outcomes.every(outcome => outcome.status === 'fulfilled');
+  const keys = new Set(audioKeys);
+  const queue = [...keys].reverse();
+  let stored = 0;
+  async function download() {
+    let failures = 0;
+    for (let key = queue.pop(); key && isWanted(); key = queue.pop()) {
+      try {
+        await clipFiles.fetch(key, remoteUrl(key));
+        stored++;
+        failures = 0;
+      } catch {
+        if (++failures === FAILURES_IN_A_ROW) return;
+      }
+    }
+  }
+  await Promise.all(Array.from({ length: PARALLEL_DOWNLOADS }, download));
+  return stored === keys.size;
 }

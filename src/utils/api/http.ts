@@ -4,7 +4,7 @@ import type * as z from 'zod';
 import { BACKEND_URL } from '../platform/backend';
 import { ApiError, toApiError } from './ApiError';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 
 /** Calls our own backend and nothing else, whatever address a request is given. */
 export const createHttp = (): AxiosInstance =>
