@@ -127,3 +127,21 @@ describe.each([
     expect((await ledgerOf().outgoing(10)).cursor).toBeNull();
   });
 });
+
+test('a refused record can be offered again, and is when the server has lost its data', async () => {
+  await ledgerOf().commit(() => [xp(1), xp(2)]);
+  const refuseFirst = async () =>
+    ledgerOf().settle([xp(1), xp(2)], reply({ refused: [{ index: 0, reason: 'No.' }] }));
+  await refuseFirst();
+  expect(await ledgerOf().retryRefused()).toMatchObject({ pending: 1, refused: 0 });
+  await refuseFirst();
+  expect(await ledgerOf().settle([], reply({ resend: true }))).toMatchObject({ pending: 2 });
+});
+
+test('a reply that was asked for before a repair does not move the new cursor', async () => {
+  const ledger = ledgerOf();
+  await ledger.outgoing(10);
+  await ledgerOf().repair();
+  await ledger.settle([], reply());
+  expect((await ledger.outgoing(10)).cursor).toBeNull();
+});

@@ -35,7 +35,19 @@ export interface Visitor extends Hands {
   heard(): Promise<string[]>;
   /** Goes from a first visit to Home, with an account that has these records. */
   signUp(records?: ProgressRecord[]): Promise<Session>;
+  /** Another tab of the same profile, at the front page. */
+  openTab(): Promise<Hands & { page: Page }>;
 }
+
+const named = (name: string) => ({ name, exact: true });
+
+const handsOn = (page: Page): Hands => ({
+  press: label => page.getByRole('button', named(label)).last().click(),
+  choose: option => page.getByRole('radio', named(option)).click(),
+  takeTile: word =>
+    page.getByRole('group', { name: 'Tiles' }).getByRole('button', named(word)).first().click(),
+  type: text => page.getByRole('textbox', { name: 'Your answer' }).fill(text),
+});
 
 /** A new browser profile the size of a phone, with a passkey authenticator of its own. */
 export async function visit(
@@ -73,8 +85,8 @@ export async function visit(
     },
   });
 
-  const named = (name: string) => ({ name, exact: true });
-  const press = (label: string) => page.getByRole('button', named(label)).last().click();
+  const hands = handsOn(page);
+  const { press } = hands;
 
   async function signUp(records: ProgressRecord[] = []) {
     let session: Session | undefined;
@@ -111,10 +123,11 @@ export async function visit(
     errors,
     heard: () => page.evaluate<string[]>('window.heard'),
     signUp,
-    press,
-    choose: option => page.getByRole('radio', named(option)).click(),
-    takeTile: word =>
-      page.getByRole('group', { name: 'Tiles' }).getByRole('button', named(word)).first().click(),
-    type: text => page.getByRole('textbox', { name: 'Your answer' }).fill(text),
+    ...hands,
+    async openTab() {
+      const tab = await context.newPage();
+      await tab.goto('/');
+      return { page: tab, ...handsOn(tab) };
+    },
   };
 }

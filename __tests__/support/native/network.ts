@@ -43,9 +43,9 @@ export const network = {
   /** The address of the server that plays the backend. Without one, the backend is down. */
   routeTo: (address: string | undefined) => void (server = address),
   /** Offline, NetInfo says so, and requests and streams fail. */
-  setOnline(online: boolean) {
+  setOnline(online: boolean, { silently = false } = {}) {
     isConnected = online;
-    listeners.forEach(listener => listener({ isConnected }));
+    if (!silently) listeners.forEach(listener => listener({ isConnected }));
   },
   isOnline: () => isConnected,
   reset() {

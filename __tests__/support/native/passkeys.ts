@@ -13,7 +13,11 @@ const ceremony = (kind: keyof Authenticator, without: string) => async (request:
   const failure = nextFailure;
   nextFailure = undefined;
   if (failure || !authenticator) throw nativeError(failure ?? without);
-  return JSON.stringify(await authenticator[kind](JSON.parse(request) as never));
+  try {
+    return JSON.stringify(await authenticator[kind](JSON.parse(request) as never));
+  } catch (refusal) {
+    throw nativeError((refusal as Error).message);
+  }
 };
 
 /** The native half of react-native-passkey. Its JavaScript half runs as it is. */
