@@ -3,6 +3,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 
 import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { ThemeProvider } from './src/components/theme/ThemeProvider';
 import { Navigation } from './src/navigation/Navigation';
 import { createStore } from './src/store/createStore';
 import { start } from './src/store/lifecycle/start';
@@ -14,9 +15,11 @@ export function App(): ReactElement {
   return (
     <Provider store={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ErrorBoundary>
-          <Navigation />
-        </ErrorBoundary>
+        <ThemeProvider>
+          <ErrorBoundary>
+            <Navigation />
+          </ErrorBoundary>
+        </ThemeProvider>
       </SafeAreaProvider>
     </Provider>
   );

@@ -88,6 +88,7 @@ export default defineConfig({
   resolve: {
     extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],
     alias: [
+      { find: /^react-native-svg$/, replacement: here('svg.ts') },
       { find: /^react-native$/, replacement: 'react-native-web' },
       { find: /^.*\/exports\/BackHandler$/, replacement: here('BackHandler.ts') },
     ],

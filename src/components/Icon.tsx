@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useColors, type ColorName } from './theme';
 
@@ -13,7 +13,12 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ glyph: Shape, color = 'ink', fill, size = 22 }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  glyph: Shape,
+  color = 'ink',
+  fill,
+  size = 22,
+}: Props): ReactElement {
   const colors = useColors();
   return (
     <Shape
@@ -24,4 +29,4 @@ export function Icon({ glyph: Shape, color = 'ink', fill, size = 22 }: Props): R
       strokeWidth={1.9}
     />
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { ComponentPropsWithRef, ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
-import { space } from './theme';
+import { space, variant } from './theme';
 
 interface Props extends ComponentPropsWithRef<typeof View> {
   gap?: keyof typeof space;
@@ -24,21 +24,16 @@ export function Stack({
   style,
   ...props
 }: Props): ReactElement {
-  const layout = {
-    gap: gap && space[gap],
-    alignItems: align ?? (row ? 'center' : undefined),
-    justifyContent: justify,
-  };
-  return (
-    <View
-      {...props}
-      style={[row && styles.row, wrap && styles.wrap, grow && styles.grow, layout, style]}
-    />
+  const layout = variant(
+    `stack ${[gap, row, wrap, grow, align, justify].join()}`,
+    (): ViewStyle => ({
+      flex: grow ? 1 : undefined,
+      flexDirection: row ? 'row' : undefined,
+      flexWrap: wrap ? 'wrap' : undefined,
+      gap: gap && space[gap],
+      alignItems: align ?? (row ? 'center' : undefined),
+      justifyContent: justify,
+    }),
   );
+  return <View {...props} style={[layout, style]} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  wrap: { flexWrap: 'wrap' },
-  grow: { flex: 1 },
-});

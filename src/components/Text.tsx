@@ -1,8 +1,21 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { hasCyrillic, splitByLanguage } from '../utils/text/script';
-import { fonts, type, useColors, type ColorName, type TypePreset } from './theme';
+import {
+  fonts,
+  maxScale,
+  type,
+  useColors,
+  variant,
+  type ColorName,
+  type TypePreset,
+} from './theme';
 
 /** VoiceOver reads a control in one voice, and ignores the language of any text inside it. */
 export const UKRAINIAN_VOICE = { accessibilityLanguage: 'uk' };
@@ -43,23 +56,26 @@ export function Text({
   children,
   ...props
 }: TextProps): ReactElement {
-  const colors = useColors();
+  const ink = useColors()[color];
+  const look = variant(`text ${preset} ${ink} ${center}`, (): TextStyle => ({
+    ...type[preset],
+    color: ink,
+    textAlign: center ? 'center' : undefined,
+  }));
   const isUkrainian = preset.startsWith('ukrainian');
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...(isUkrainian && IN_UKRAINIAN)}
+      maxFontSizeMultiplier={maxScale[preset]}
       {...props}
-      style={[presets[preset], { color: colors[color] }, center && styles.center, style]}
+      style={[look, style]}
     >
       {isUkrainian ? children : tagUkrainian(children, type[preset].fontFamily === fonts.serif)}
     </NativeText>
   );
 }
 
-const presets = StyleSheet.create(type);
-
 const styles = StyleSheet.create({
-  center: { textAlign: 'center' },
   sans: { fontFamily: fonts.strong },
 });

@@ -22,10 +22,18 @@ interface Props {
   faded?: boolean;
 }
 
-const cellsOf = (rows: Rows, thread: string): Cell[] =>
-  rows.flatMap((row, y) =>
-    [...row].flatMap((stitch, x): Cell[] => (stitch === thread ? [[x, y]] : [])),
-  );
+type Threads = Partial<Record<string, Cell[]>>;
+
+const sorted = new WeakMap<Rows, Threads>();
+
+function threadsOf(rows: Rows): Threads {
+  const known = sorted.get(rows);
+  if (known) return known;
+  const threads: Threads = {};
+  rows.forEach((row, y) => [...row].forEach((thread, x) => (threads[thread] ??= []).push([x, y])));
+  sorted.set(rows, threads);
+  return threads;
+}
 
 /** A cross-stitch picture. It is decoration, and hidden from screen readers. */
 export const Motif = memo(function Motif({ rows, size, faded }: Props): ReactElement {
@@ -39,7 +47,11 @@ export const Motif = memo(function Motif({ rows, size, faded }: Props): ReactEle
       viewBox={`0 0 ${columns} ${rows.length}`}
     >
       {Object.entries(THREADS).map(([thread, color]) => (
-        <Stitches key={thread} cells={cellsOf(rows, thread)} color={faded ? 'edge' : color} />
+        <Stitches
+          key={thread}
+          cells={threadsOf(rows)[thread] ?? []}
+          color={faded ? 'edge' : color}
+        />
       ))}
     </Svg>
   );

@@ -4,23 +4,20 @@ import { Path } from 'react-native-svg';
 import { useColors, type ColorName } from '../theme';
 import { crosses, THREAD, type Cell } from './crosses';
 
-/** Crosses in one thread, for an SVG whose unit is one cell. */
-export function Stitches({
-  cells,
-  color,
-}: {
+interface Props {
   cells: readonly Cell[];
   color: ColorName;
-}): ReactElement | null {
+}
+
+const paths = new WeakMap<readonly Cell[], string>();
+
+/** Crosses in one thread, for an SVG whose unit is one cell. */
+export function Stitches({ cells, color }: Props): ReactElement | null {
   const colors = useColors();
   if (cells.length === 0) return null;
+  const path = paths.get(cells) ?? crosses(cells);
+  paths.set(cells, path);
   return (
-    <Path
-      d={crosses(cells)}
-      stroke={colors[color]}
-      strokeWidth={THREAD}
-      strokeLinecap="round"
-      fill="none"
-    />
+    <Path d={path} stroke={colors[color]} strokeWidth={THREAD} strokeLinecap="round" fill="none" />
   );
 }
