@@ -15,6 +15,7 @@
   <body>
     <noscript>Stezhka needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="announcer" aria-live="polite"></div>
     <script type="module" src="./main.ts"></script>
   </body>
 </html>

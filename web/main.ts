@@ -3,7 +3,12 @@ import './setUp';
 import { AppRegistry } from 'react-native';
 
 import { App } from '../App';
+import { keepFocus } from './keepFocus';
+import { answerKeys } from './keyboard';
 import { keepForOffline } from './offline';
+
+answerKeys();
+keepFocus();
 
 AppRegistry.registerComponent('Stezhka', () => App);
 AppRegistry.runApplication('Stezhka', { rootTag: document.getElementById('root') });

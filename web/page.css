@@ -1,5 +1,10 @@
 @import './fonts.css';
 
+/* The build rewrites `light-dark()` for older browsers, and that works only with this declared. */
+:root {
+  color-scheme: light dark;
+}
+
 html,
 body,
 #root {
@@ -17,6 +22,28 @@ body {
   display: flex;
 }
 
+/* The navigator gives a covered screen no size, and a long list would lose its place. */
+@supports (content-visibility: hidden) {
+  [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    content-visibility: hidden;
+  }
+}
+
+/* A tab that was left only lies behind the current one, and would still take the focus. */
+[aria-hidden='true']:not([inert]) main {
+  content-visibility: hidden;
+}
+
+#announcer {
+  position: fixed;
+  top: 0;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+}
+
 /* Headings and dialogs take the focus so that reading starts there. They are not controls. */
 [tabindex='-1']:focus {
   outline: none;
@@ -27,6 +54,11 @@ body {
 :has(> [role='switch']:focus-visible) {
   outline: 3px solid light-dark(#1a4485, #9fc0f7);
   outline-offset: 1px;
+}
+
+/* These reach the edge of the window or of a scroller, which would cut a ring outside them. */
+:is([role='tab'], div[tabindex='0']:not([role])):focus-visible {
+  outline-offset: -3px;
 }
 
 /* The slider: a thin track, which it paints as its background, and a thumb in its colour. */

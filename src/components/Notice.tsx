@@ -8,7 +8,7 @@ import { Icon, type Glyph } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { radius, space, useColors, type ColorName } from './theme';
-import { useAnnouncement } from './useAnnouncement';
+import { useAlert } from './useAnnouncement';
 
 const LOOKS = {
   info: { glyph: Info, mark: 'muted', fill: 'sunken' },
@@ -27,7 +27,7 @@ export function Notice({ children, tone = 'info', icon }: Props): ReactElement {
   const colors = useColors();
   const { glyph, mark, fill } = LOOKS[tone];
   const isNews = tone !== 'info';
-  useAnnouncement(isNews ? children : undefined);
+  useAlert(isNews ? children : undefined);
   return (
     <Stack
       row

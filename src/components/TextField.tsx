@@ -3,7 +3,7 @@ import { TextInput } from 'react-native';
 
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useAlert } from './useAnnouncement';
 import { radius, size, space, themed, type, useColors, type TypePreset } from './theme';
 
 interface Props extends ComponentPropsWithRef<typeof TextInput> {
@@ -27,7 +27,7 @@ export function TextField({
 }: Props): ReactElement {
   const colors = useColors();
   const styles = useStyles();
-  useAnnouncement(error);
+  useAlert(error);
   // Given a line height, iOS sets a field's text too low and clips it.
   const { lineHeight, ...face } = type[preset];
   return (

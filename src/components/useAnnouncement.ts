@@ -1,9 +1,15 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { Platform } from 'react-native';
 
-/** Has a phone's screen reader say a message. Browsers need `role="alert"` on its view instead. */
+import { focus } from '../utils/platform/focus';
+
+/** Has the screen reader say a message, once each time that it changes. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) focus.announce(message);
   }, [message]);
 }
+
+/** The same for a message in a view with `role="alert"`, which only browsers say by themselves. */
+export const useAlert = (message: string | undefined): void =>
+  useAnnouncement(Platform.OS === 'web' ? undefined : message);

@@ -8,10 +8,14 @@ import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { space, themed } from '../theme';
+import { useAlert } from '../useAnnouncement';
+
+const NO_AUDIO = 'The audio did not load. Retry it, or skip this one: it will not count.';
 
 export function Prompt({ exercise, clip }: { exercise: Exercise; clip: Clip }): ReactElement {
   const styles = useStyles();
   const { type, prompt, audioKey } = exercise;
+  useAlert(clip.status === 'failed' ? NO_AUDIO : undefined);
 
   if (audioKey !== null) {
     return (
@@ -26,7 +30,7 @@ export function Prompt({ exercise, clip }: { exercise: Exercise; clip: Clip }): 
         <AudioButtons clip={clip} large={prompt === ''} />
         {clip.status === 'failed' && (
           <Text role="alert" preset="small" color="viburnum" center>
-            The audio did not load. Retry it, or skip this one: it will not count.
+            {NO_AUDIO}
           </Text>
         )}
       </Stack>

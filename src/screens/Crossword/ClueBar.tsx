@@ -68,7 +68,6 @@ export function ClueBar({ state: { clue, remark }, send, field }: Props): ReactE
           </Text>
         )}
         <Text
-          aria-live="polite"
           preset={meaning.length > SHORT_CLUE ? 'label' : 'heading'}
           center
           style={meaning.length > SHORT_CLUE && styles.long}

@@ -48,7 +48,7 @@ export function Calendar(): ReactElement {
           disabled={month <= firstMonth}
           onPress={() => setChosen(addMonths(month, -1))}
         />
-        <Stack grow aria-live="polite">
+        <Stack grow>
           <Text preset="title" heading={2} center>
             {title}
           </Text>

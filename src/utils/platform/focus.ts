@@ -8,4 +8,5 @@ export const focus: Focus = {
     // VoiceOver and TalkBack choose their own place when a view goes away.
     return () => undefined;
   },
+  announce: message => AccessibilityInfo.announceForAccessibility(message),
 };

@@ -1,6 +1,6 @@
 /** One contract for each capability. `x.ts` meets it on phones, and `x.web.ts` in browsers. */
 
-import type { View } from 'react-native';
+import type { GestureResponderEvent, View } from 'react-native';
 
 export interface Track {
   url: string;
@@ -63,9 +63,24 @@ export interface Tabs {
   onAnnounce(listener: () => void): () => void;
 }
 
+/** A browser's page can be reloaded or closed. A phone gives no such warning. */
+export interface Unload {
+  /** Has the browser ask first, until the returned function is called. */
+  askFirst(): () => void;
+}
+
+export interface Taps {
+  /** In milliseconds, from any fixed moment. */
+  timeOf(press: GestureResponderEvent): number;
+  /** False where the system knows that a press is not the second of a double tap. */
+  mayBeSecond(press: GestureResponderEvent): boolean;
+}
+
 export interface Focus {
   /** Moves the screen reader and the keyboard there, and returns a function that moves them back. */
   moveTo(view: View | null): () => void;
+  /** Has the screen reader say a message, without moving it. */
+  announce(message: string): void;
 }
 
 /** Reminders through Firebase Cloud Messaging. While unavailable, it has no permission and no token. */
