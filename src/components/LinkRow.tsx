@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type Glyph } from './Icon';
+import { useIsCrowded } from './room';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -32,9 +33,10 @@ export function LinkRow({
   trailing,
   disabled,
 }: Props): ReactElement {
+  const isCrowded = useIsCrowded();
   return (
     <Tappable disabled={disabled} onPress={() => onPress()} style={styles.row}>
-      {picture ?? (icon && <Icon glyph={icon} color="action" />)}
+      {!isCrowded && (picture ?? (icon && <Icon glyph={icon} color="action" />))}
       <Stack grow>
         {overline !== undefined && (
           <Text preset="overline" color="muted">
@@ -48,7 +50,7 @@ export function LinkRow({
           </Text>
         )}
       </Stack>
-      {trailing ?? <Icon glyph={ChevronRight} color="muted" size={20} />}
+      {trailing ?? (!isCrowded && <Icon glyph={ChevronRight} color="muted" size={20} />)}
     </Tappable>
   );
 }

@@ -1,9 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardEvent } from './keyboard/useKeyboardEvent';
+import { isSideways } from './room';
 import { size, space, useColors, type ColorName } from './theme';
 
 interface Props {
@@ -12,11 +19,13 @@ interface Props {
   /** Stays within thumb reach, above the keyboard and the home bar. */
   footer?: ReactNode;
   footerColor?: ColorName;
+  /** Stands the footer beside the body in a window that is wide and low. */
+  tallFooter?: boolean;
   /** Lets the body scroll itself, as a long list does. It then sets its own margins. */
   fixed?: boolean;
   /** Centres a short body between the header and the footer. */
   centered?: boolean;
-  /** Scrolls to the end of the body when the keyboard opens, which iOS does not do by itself. */
+  /** Keeps the end of the body in sight above either keyboard, which iOS does not do by itself. */
   endsInField?: boolean;
 }
 
@@ -26,6 +35,7 @@ export function Screen({
   header,
   footer,
   footerColor = 'ground',
+  tallFooter,
   fixed,
   centered,
   endsInField,
@@ -37,6 +47,10 @@ export function Screen({
   const homeBar = use(BottomTabBarHeightContext) === undefined ? bottom : 0;
   const scroller = useRef<ScrollView>(null);
   useKeyboardEvent('keyboardDidShow', () => endsInField && scroller.current?.scrollToEnd());
+  useEffect(() => {
+    if (endsInField && runsUnderFooter) scroller.current?.scrollToEnd({ animated: false });
+  }, [endsInField, runsUnderFooter]);
+  const isSplit = isSideways(useWindowDimensions()) && tallFooter;
 
   return (
     <KeyboardAvoidingView
@@ -45,37 +59,48 @@ export function Screen({
     >
       <View
         role="main"
-        style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+        style={[
+          styles.fill,
+          isSplit && styles.split,
+          { paddingTop: top, paddingLeft: left, paddingRight: right },
+        ]}
       >
-        <View style={styles.column}>{header}</View>
-        {fixed ? (
-          <View style={[styles.fill, styles.column]}>{children}</View>
-        ) : (
-          <ScrollView
-            ref={scroller}
-            keyboardShouldPersistTaps="handled"
-            onLayout={({ nativeEvent: { layout } }) =>
-              setHeights(now => ({ ...now, frame: layout.height }))
-            }
-            onContentSizeChange={(_width, body) => setHeights(now => ({ ...now, body }))}
-            contentContainerStyle={[
-              styles.column,
-              styles.body,
-              centered && styles.centered,
-              { paddingBottom: space.xl + (footer ? 0 : homeBar) },
-            ]}
-          >
-            {children}
-          </ScrollView>
-        )}
+        <View style={styles.fill}>
+          <View style={styles.column}>{header}</View>
+          {fixed ? (
+            <View style={[styles.fill, styles.column]}>{children}</View>
+          ) : (
+            <ScrollView
+              ref={scroller}
+              // A keyboard can scroll only what it can focus.
+              tabIndex={heights.body > heights.frame + 1 ? 0 : undefined}
+              keyboardShouldPersistTaps="handled"
+              onLayout={({ nativeEvent: { layout } }) =>
+                setHeights(now => ({ ...now, frame: layout.height }))
+              }
+              onContentSizeChange={(_width, body) => setHeights(now => ({ ...now, body }))}
+              contentContainerStyle={[
+                styles.column,
+                styles.body,
+                centered && styles.centered,
+                { paddingBottom: space.xl + (footer ? 0 : homeBar) },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </View>
         {Boolean(footer) && (
           <View
-            style={{
-              backgroundColor: colors[footerColor],
-              borderTopWidth: 1,
-              borderColor: colors[runsUnderFooter ? 'line' : footerColor],
-              paddingBottom: Math.max(homeBar, space.lg),
-            }}
+            style={[
+              isSplit && styles.side,
+              {
+                backgroundColor: colors[footerColor],
+                borderTopWidth: 1,
+                borderColor: colors[runsUnderFooter && !isSplit ? 'line' : footerColor],
+                paddingBottom: Math.max(homeBar, space.lg),
+              },
+            ]}
           >
             <View style={[styles.column, styles.footer]}>{footer}</View>
           </View>
@@ -87,6 +112,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  split: { flexDirection: 'row' },
+  side: { width: '50%', justifyContent: 'flex-end' },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   body: { flexGrow: 1, gap: space.xl, paddingHorizontal: size.gutter, paddingTop: space.sm },
   centered: { justifyContent: 'center' },

@@ -10,6 +10,7 @@ import type { SeasonOutline } from '../utils/course/parts';
 import { timeLeft } from '../utils/culture/seasons';
 import { DoneMark } from './DoneMark';
 import { Icon } from './Icon';
+import { useIsCrowded } from './room';
 import { Section } from './Section';
 import { Stack } from './Stack';
 import { Motif } from './stitch/Motif';
@@ -29,7 +30,7 @@ function SeasonCard({ season }: { season: SeasonOutline }): ReactElement {
       style={styles.card}
     >
       <Stack row gap="lg">
-        {motif.length > 0 && <Motif rows={motif} size={84} />}
+        {!useIsCrowded() && motif.length > 0 && <Motif rows={motif} size={84} />}
         <Stack grow gap="xxs">
           <Text preset="heading">{season.title}</Text>
           <Text preset="small" color="muted">

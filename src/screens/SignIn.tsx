@@ -86,7 +86,7 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   );
 
   return (
-    <Screen centered header={navigation.canGoBack() && <TopBar />} footer={footer}>
+    <Screen centered header={navigation.canGoBack() && <TopBar />} footer={footer} tallFooter>
       <Stack gap="xl" align="center">
         <Motif rows={STAR} size={168} />
         <Stack gap="sm">

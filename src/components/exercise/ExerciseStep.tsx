@@ -83,6 +83,7 @@ export function ExerciseStep({
     <Screen
       header={header}
       footer={footer}
+      tallFooter
       endsInField={isTyped}
       footerColor={outcome && (outcome.verdict.correct ? 'correctSoft' : 'viburnumSoft')}
     >

@@ -11,6 +11,7 @@ import { SpeakerBadge } from '../audio/SpeakerBadge';
 import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
+import { isSideways } from '../room';
 import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -28,7 +29,8 @@ interface Props {
 export function Feedback({ exercise, verdict, onExplain, onContinue }: Props): ReactElement {
   const { phrase, audioKey } = exercise;
   const clip = useClip(phrase.audioKey, { autoplay: audioKey === null });
-  const maxHeight = useWindowDimensions().height * 0.35;
+  const window = useWindowDimensions();
+  const maxHeight = window.height * (isSideways(window) ? 0.55 : 0.35);
   const result = useFocusOnArrival();
 
   const tone = verdict.correct ? 'correct' : 'viburnum';
@@ -36,7 +38,7 @@ export function Feedback({ exercise, verdict, onExplain, onContinue }: Props): R
   return (
     <>
       <ScrollView style={{ maxHeight }} contentContainerStyle={styles.summary}>
-        <Stack ref={result} accessible role="alert" gap="xs">
+        <Stack ref={result} accessible gap="xs">
           <Stack row gap="sm">
             <Icon glyph={verdict.correct ? CircleCheck : CircleX} color={tone} size={26} />
             <Text preset="title" color={tone}>

@@ -58,7 +58,7 @@ export function FlashcardStep({ header, word, left, onRated }: Props): ReactElem
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} tallFooter>
       <Stack gap="md" style={styles.table}>
         <Text preset="overline" color="muted" heading={1} center>
           {`${countOf(left, 'card')} left`}

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ALPHABET } from '../../utils/text/script';
 import { Icon } from '../Icon';
+import { paneWidth } from '../room';
 import { Tappable } from '../Tappable';
 import { Text, UKRAINIAN_VOICE } from '../Text';
 import { radius, size, space, themed } from '../theme';
@@ -19,6 +20,9 @@ interface Props {
 }
 
 const MAX_COLUMNS = 12;
+/** A shorter window gets four rows of narrower keys, so that the question stays in sight. */
+const SHORT_WINDOW = 660;
+const SHORT_COLUMNS = 10;
 /** On a key narrower than this, щ needs a smaller size. */
 const NARROW_KEY = 34;
 const NAMES: Record<string, string> = { "'": 'Apostrophe', '-': 'Hyphen' };
@@ -31,8 +35,13 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
   minColumns = 1,
 }: Props): ReactElement {
   const styles = useStyles();
-  const width = Math.min(useWindowDimensions().width, size.column) - 2 * space.xs;
-  const columns = Math.min(MAX_COLUMNS, Math.max(minColumns, Math.floor(width / size.target)));
+  const window = useWindowDimensions();
+  const width = paneWidth(window) - 2 * space.xs;
+  const fewest = window.height < SHORT_WINDOW ? SHORT_COLUMNS : 1;
+  const columns = Math.min(
+    MAX_COLUMNS,
+    Math.max(minColumns, fewest, Math.floor(width / size.target)),
+  );
   const isNarrow = width / columns < NARROW_KEY;
   const keyWidth = { width: `${Math.floor(10_000 / columns) / 100}%` } as const;
 
@@ -55,7 +64,7 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
   );
 
   return (
-    <View role="group" aria-label="Ukrainian keyboard" style={styles.keyboard}>
+    <View role="toolbar" aria-label="Ukrainian keyboard" style={styles.keyboard}>
       {[...ALPHABET, "'", ...(lettersOnly ? [] : ['-'])].map(letter =>
         key(
           letter,

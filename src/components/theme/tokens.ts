@@ -95,3 +95,10 @@ export const type = {
 } satisfies Record<string, TextStyle>;
 
 export type TypePreset = keyof typeof type;
+
+/** Text that is large already grows less with the phone's setting, as the system's own titles do. */
+export const maxScale: Partial<Record<TypePreset, number>> = {
+  display: 1.4,
+  title: 1.6,
+  ukrainianLarge: 1.5,
+};

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
+import { useIsCrowded } from '../../components/room';
 import { Stack } from '../../components/Stack';
 import { Motif } from '../../components/stitch/Motif';
 import { Text } from '../../components/Text';
@@ -11,7 +12,7 @@ export function UnitHeading({ row: { unit, done, locked } }: { row: UnitRow }): 
   return (
     <Card>
       <Stack row gap="lg">
-        <Motif rows={unit.motif} size={84} faded={locked} />
+        {!useIsCrowded() && <Motif rows={unit.motif} size={84} faded={locked} />}
         <Stack grow>
           <Text preset="overline" color="muted">{`Unit ${unit.order} · ${status}`}</Text>
           <Text preset="title" heading={2}>

@@ -66,7 +66,7 @@ export function Solver({ puzzle, onFinish }: Props): ReactElement {
   );
 
   return (
-    <Screen fixed={!showsList} header={header} footer={footer}>
+    <Screen fixed={!showsList} header={header} footer={footer} tallFooter>
       {showsList ? <ClueList state={state} send={send} /> : <Grid state={state} onTap={onTap} />}
       {entries.some(({ letter }) => letter) && (
         <QuitGuard what="crossword" message="Your letters so far will not be kept." />

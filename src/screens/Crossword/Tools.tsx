@@ -30,7 +30,13 @@ export function Tools({ showsList, onSwitch, onReveal, onCheck }: Props): ReactE
   );
   return (
     <TopBar kind="quit">
-      <Text preset="heading" heading={1} numberOfLines={1} style={styles.title}>
+      <Text
+        preset="heading"
+        heading={1}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        style={styles.title}
+      >
         Crossword
       </Text>
       <Stack row>

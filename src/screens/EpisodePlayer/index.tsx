@@ -44,7 +44,12 @@ export function EpisodePlayer({ navigation, route }: ScreenProps<'EpisodePlayer'
   );
 
   return (
-    <Screen header={<TopBar />} footer={footer} footerColor={playable ? 'surface' : 'ground'}>
+    <Screen
+      header={<TopBar />}
+      footer={footer}
+      tallFooter={playable}
+      footerColor={playable ? 'surface' : 'ground'}
+    >
       <Stack gap="sm" align="center">
         <Cover unitTag={episode.unitTag} size={132} />
         <Text preset="overline" color="muted" center>

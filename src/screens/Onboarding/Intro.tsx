@@ -5,12 +5,14 @@ import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { Button } from '../../components/Button';
 import { FirstDownloadNotice } from '../../components/FirstDownloadNotice';
+import { paneWidth } from '../../components/room';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Motif } from '../../components/stitch/Motif';
 import { FOOTPATH, NIGHTINGALE, SUNFLOWER } from '../../components/stitch/patterns';
 import { Text } from '../../components/Text';
-import { radius, size, space, themed } from '../../components/theme';
+import { radius, space, themed } from '../../components/theme';
+import { useAnnouncement } from '../../components/useAnnouncement';
 
 const CARDS = [
   {
@@ -38,10 +40,12 @@ interface Props {
 export function Intro({ onStart, onSignIn }: Props): ReactElement {
   const styles = useStyles();
   const window = useWindowDimensions();
-  const width = Math.min(window.width, size.column);
+  const width = paneWidth(window);
   const carousel = useRef<CarouselRef>(null);
   const [current, setCurrent] = useState(0);
   const isLast = current === CARDS.length - 1;
+  const card = CARDS[current];
+  useAnnouncement(card && current > 0 ? `${card.title}. ${card.text}` : undefined);
 
   function showNext() {
     carousel.current?.scrollTo({ index: current + 1, animated: true });
@@ -62,7 +66,7 @@ export function Intro({ onStart, onSignIn }: Props): ReactElement {
   );
 
   return (
-    <Screen fixed footer={footer}>
+    <Screen fixed footer={footer} tallFooter>
       <GestureHandlerRootView>
         <Carousel
           ref={carousel}
@@ -74,8 +78,11 @@ export function Intro({ onStart, onSignIn }: Props): ReactElement {
           onSnapToItem={setCurrent}
           renderItem={({ item, index }) => (
             <Stack grow aria-hidden={index !== current}>
-              <ScrollView contentContainerStyle={styles.card}>
-                <Motif rows={item.picture} size={Math.min(250, window.height * 0.3)} />
+              <ScrollView tabIndex={index === current ? 0 : -1} contentContainerStyle={styles.card}>
+                <Motif
+                  rows={item.picture}
+                  size={Math.min(250, (window.height * 0.3) / window.fontScale)}
+                />
                 <Stack gap="sm">
                   <Text preset="display" heading={1} center>
                     {item.title}

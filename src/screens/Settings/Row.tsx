@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type Glyph } from '../../components/Icon';
+import { useIsCrowded } from '../../components/room';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
@@ -17,7 +18,7 @@ export interface RowProps {
 export function Row({ icon, title, detail, children }: RowProps): ReactElement {
   return (
     <Stack row gap="lg" style={styles.row}>
-      <Icon glyph={icon} color="action" />
+      {!useIsCrowded() && <Icon glyph={icon} color="action" />}
       <Stack grow row wrap gap="sm">
         <Stack style={styles.words}>
           <Text preset="heading">{title}</Text>

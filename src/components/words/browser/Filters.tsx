@@ -16,13 +16,15 @@ interface Props {
   onChange: (filter: Filter) => void;
 }
 
+const SHRINKING = { flexShrink: 1 };
+
 export const Filters = memo(function Filters({ lexicon, filter, onChange }: Props): ReactElement {
   const units = useAppSelector(selectReachedUnits);
   const words = useAppSelector(state => selectReachedWords(state, lexicon));
   const kinds = PARTS_OF_SPEECH.filter(pos => words.some(word => word.pos === pos));
 
   return (
-    <Stack row wrap gap="sm">
+    <Stack row wrap gap="sm" style={SHRINKING}>
       <Picker
         label="Unit"
         options={[{ value: undefined, label: 'All units' }, ...units.map(unitOption)]}

@@ -35,6 +35,7 @@ export function WordBrowser({ header, footer, renderWord }: Props): ReactElement
   return (
     <Screen
       fixed
+      tallFooter
       header={!isCramped && header}
       footer={usesAppKeyboard ? <CyrillicKeyboard {...typing.keys} /> : footer}
     >
