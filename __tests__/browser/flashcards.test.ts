@@ -46,13 +46,13 @@ test('a round is played to its end by touch, swipes and the keyboard, and pays o
   await page.keyboard.press('Enter');
   await button('Hard, 5 days').tap();
 
-  await button('Flip').tap();
+  // Away from Hard, or the two would make a double tap.
+  await button('Flip').tap({ position: { x: 20, y: 20 } });
   await button('Good, 1 day').tap();
   await expectText(page, '2 of 3');
   await button('Done').tap();
 
-  expect(await page.pageErrors()).toEqual([]);
-
   await page.goto('/');
   await expectText(page, '5 of 20 XP today');
+  expect(learner.errors).toEqual([]);
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type Glyph } from './Icon';
+import { singleTap } from './singleTap';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, size, space, useColors, type ColorName } from './theme';
@@ -50,7 +51,7 @@ export function Button({
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={singleTap(onPress)}
       style={[
         styles.button,
         { backgroundColor: fill && colors[fill], borderColor: edge ? colors[edge] : 'transparent' },

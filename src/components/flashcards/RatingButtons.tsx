@@ -5,6 +5,7 @@ import { selectToday } from '../../store/device';
 import { useAppSelector } from '../../store/hooks';
 import { selectCards } from '../../store/words/cards';
 import { describeInterval, RATINGS, reschedule, type Rating } from '../../utils/cards/schedule';
+import { singleTap } from '../singleTap';
 import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -39,7 +40,7 @@ export function RatingButtons({ wordId, onRate }: Props): ReactElement {
           <Tappable
             key={rating}
             aria-label={`${label}, ${interval}`}
-            onPress={() => onRate(rating)}
+            onPress={singleTap(() => onRate(rating))}
             style={[styles.button, { borderColor: colors[ink], backgroundColor: colors[fill] }]}
           >
             <Text preset="heading" color={ink} center>

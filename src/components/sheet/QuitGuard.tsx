@@ -1,7 +1,9 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
+import { unload } from '../../utils/platform/unload';
 import { ConfirmSheet } from './ConfirmSheet';
+import { closeTopSheet } from './openSheets';
 
 interface Props {
   /** "lesson", "quiz" and so on. */
@@ -17,7 +19,9 @@ export function QuitGuard({
 }: Props): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(true, ({ data }) => setLeaving(data.action));
+  // A browser's Back button arrives here even while a sheet is open, and is meant for the sheet.
+  usePreventRemove(true, ({ data }) => closeTopSheet() || setLeaving(data.action));
+  useEffect(() => unload.askFirst(), []);
 
   if (!leaving) return null;
   return (

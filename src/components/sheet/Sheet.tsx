@@ -13,6 +13,7 @@ import { Stack } from '../Stack';
 import { PressableContext } from '../Tappable';
 import { Text } from '../Text';
 import { radius, size, space, themed } from '../theme';
+import { noteSheet } from './openSheets';
 import { OpenSheetsContext } from './SheetHost';
 import { SheetPressable } from './SheetPressable';
 
@@ -41,6 +42,8 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
       restoreFocus();
     };
   }, [setOpenSheets]);
+
+  useEffect(() => noteSheet(() => modal.current?.close()), []);
 
   const header = (
     <Stack row style={styles.header}>

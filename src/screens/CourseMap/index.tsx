@@ -6,9 +6,8 @@ import { Screen } from '../../components/Screen';
 import { size, space } from '../../components/theme';
 import { TopBar } from '../../components/TopBar';
 import { useAppSelector } from '../../store/hooks';
-import { selectCurrentUnit } from '../../store/progress/selectors';
 import { LessonStop } from './LessonStop';
-import { selectRows, type LessonRow, type UnitRow } from './rows';
+import { selectRows, selectStart, type LessonRow, type UnitRow } from './rows';
 import { UnitHeading } from './UnitHeading';
 
 const renderRow = ({ item }: { item: UnitRow | LessonRow }) =>
@@ -16,14 +15,13 @@ const renderRow = ({ item }: { item: UnitRow | LessonRow }) =>
 
 export function CourseMap(): ReactElement {
   const rows = useAppSelector(selectRows);
-  const currentUnit = useAppSelector(selectCurrentUnit);
-  const start = rows.findIndex(row => row.kind === 'unit' && row.unit === currentUnit);
+  const start = useAppSelector(selectStart);
 
   return (
     <Screen fixed header={<TopBar kind="tab" title="Course" />}>
       <FlashList
-        // Opens at the current unit, and again when the learner reaches the next.
-        key={currentUnit?.id}
+        // Opens anew as the learner moves on.
+        key={start}
         initialScrollIndex={start > 0 ? start : undefined}
         data={rows}
         renderItem={renderRow}

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectOutline } from '../../store/course/slice';
-import { selectLessonStates } from '../../store/progress/selectors';
+import { selectCurrentUnit, selectLessonStates } from '../../store/progress/selectors';
 import type { Unit } from '../../utils/course/lesson';
 import type { LessonOutline } from '../../utils/course/parts';
 import type { LessonState } from '../../utils/progress/unlocking';
@@ -48,3 +48,13 @@ export const selectRows = createSelector(
     });
   },
 );
+
+/** As many as leave room for the next lesson on a small phone. */
+const ROWS_ABOVE_NEXT = 3;
+
+/** The row to open the map at: the current unit's heading, unless that hides the next lesson. */
+export const selectStart = createSelector([selectRows, selectCurrentUnit], (rows, unit) => {
+  const heading = rows.findIndex(row => row.kind === 'unit' && row.unit === unit);
+  const next = rows.findIndex(row => row.kind === 'lesson' && row.state === 'open');
+  return Math.max(heading, next - ROWS_ABOVE_NEXT);
+});

@@ -1,0 +1,3 @@
+import type { Unload } from './types';
+
+export const unload: Unload = { askFirst: () => () => undefined };
