@@ -1,14 +1,12 @@
-import { useEffect, useEffectEvent, useReducer, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useEffect, useEffectEvent, useReducer, type ReactElement } from 'react';
 
 import type { Exercise, TeachingCard } from '../../utils/course/lesson';
+import type { Verdict } from '../../utils/grading/grade';
 import { advanceRun, startRun, type Answer } from '../../utils/lesson/run';
 import { useExplanationsReady } from '../explanation/useExplanationsReady';
+import { ProgressTopBar } from '../ProgressTopBar';
 import { QuitGuard } from '../sheet/QuitGuard';
-import { Stack } from '../Stack';
-import { StitchBar } from '../stitch/StitchBar';
-import { space } from '../theme';
-import { TopBar } from '../TopBar';
+import { useAfterPaint } from '../useAfterPaint';
 import { CardStep } from './CardStep';
 import { ExerciseStep } from './ExerciseStep';
 
@@ -32,16 +30,18 @@ export function ExerciseRunner({ what, exercises, cards, onFinish }: Props): Rea
   useEffect(() => {
     if (!step) finish();
   }, [step]);
+
+  const check = useCallback(
+    (answer: string, verdict: Verdict) => send({ type: 'checked', answer, verdict }),
+    [],
+  );
+  const explain = useCallback(() => send({ type: 'explained' }), []);
+  const leave = useCallback(() => send({ type: 'left', index }), [index]);
+  // A checked answer's stitch is sewn after its banner is up.
+  const done = Math.max(index, useAfterPaint(checked ? index + 1 : index));
   if (!step) return null;
 
-  const leave = () => send({ type: 'left', index });
-  const header = (
-    <TopBar kind="quit">
-      <Stack grow style={styles.progress}>
-        <StitchBar label="Progress" value={index + (checked ? 1 : 0)} max={steps.length} />
-      </Stack>
-    </TopBar>
-  );
+  const header = <ProgressTopBar value={done} max={steps.length} />;
 
   return (
     <>
@@ -54,8 +54,8 @@ export function ExerciseRunner({ what, exercises, cards, onFinish }: Props): Rea
           exercise={step.exercise}
           isSecondTry={!step.scored}
           outcome={checked ? answers[answers.length - 1] : undefined}
-          onCheck={(answer, verdict) => send({ type: 'checked', answer, verdict })}
-          onExplain={() => send({ type: 'explained' })}
+          onCheck={check}
+          onExplain={explain}
           onContinue={leave}
         />
       )}
@@ -63,5 +63,3 @@ export function ExerciseRunner({ what, exercises, cards, onFinish }: Props): Rea
     </>
   );
 }
-
-const styles = StyleSheet.create({ progress: { paddingRight: space.md } });

@@ -1,15 +1,14 @@
-import { useEffect, useEffectEvent, useReducer, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useReducer, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { advanceRound, startRound } from '../../utils/cards/round';
 import type { Word } from '../../utils/course/word';
+import { ProgressTopBar } from '../ProgressTopBar';
 import { QuitGuard } from '../sheet/QuitGuard';
-import { Stack } from '../Stack';
-import { StitchBar } from '../stitch/StitchBar';
-import { space } from '../theme';
-import { TopBar } from '../TopBar';
 import { FlashcardStep } from './FlashcardStep';
+
+/** Lets the screen slide in before anything is built ahead. */
+const ARRIVAL_MS = 700;
 
 interface Props {
   /** "round", "review" and so on. */
@@ -26,19 +25,19 @@ export function FlashcardRound({ what, words, onFinish }: Props): ReactElement |
   const { size, queue, forgotten, ratings } = round;
   const [word] = queue;
 
+  const [hasArrived, setHasArrived] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasArrived(true), ARRIVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const finish = useEffectEvent(() => onFinish(forgotten));
   useEffect(() => {
     if (!word) finish();
   }, [word]);
   if (!word) return null;
 
-  const header = (
-    <TopBar kind="quit">
-      <Stack grow style={styles.progress}>
-        <StitchBar label="Progress" value={size - queue.length} max={size} />
-      </Stack>
-    </TopBar>
-  );
+  const header = <ProgressTopBar value={size - queue.length} max={size} />;
 
   return (
     <GestureHandlerRootView>
@@ -47,6 +46,7 @@ export function FlashcardRound({ what, words, onFinish }: Props): ReactElement |
         header={header}
         word={word}
         left={queue.length}
+        prepares={hasArrived}
         onRated={advance}
       />
       {ratings > 0 && (
@@ -58,5 +58,3 @@ export function FlashcardRound({ what, words, onFinish }: Props): ReactElement |
     </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({ progress: { paddingRight: space.md } });

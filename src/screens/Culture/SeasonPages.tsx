@@ -7,13 +7,12 @@ import { Button } from '../../components/Button';
 import { DoneMark } from '../../components/DoneMark';
 import { StepHeading } from '../../components/exercise/StepHeading';
 import { Markdown } from '../../components/Markdown';
+import { ProgressTopBar } from '../../components/ProgressTopBar';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Border } from '../../components/stitch/Border';
 import { Motif } from '../../components/stitch/Motif';
-import { StitchBar } from '../../components/stitch/StitchBar';
 import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
 import { TopBar } from '../../components/TopBar';
 import { selectIsDone } from '../../store/explore';
 import { useAppSelector } from '../../store/hooks';
@@ -88,15 +87,12 @@ export function SeasonPages({ season, onQuiz }: Props): ReactElement {
     return { label: isDone ? 'Quiz again' : `Quiz for ${AWARDS.culture} XP`, onPress: onQuiz };
   }
 
-  const header = (
-    <TopBar>
-      {index > 0 && (
-        <Stack grow style={styles.progress}>
-          <StitchBar label="Pages read" value={index} max={leaves.length - 1} />
-        </Stack>
-      )}
-    </TopBar>
-  );
+  const header =
+    index === 0 ? (
+      <TopBar />
+    ) : (
+      <ProgressTopBar kind="back" label="Pages read" value={index} max={leaves.length - 1} />
+    );
   const footer = (
     <Stack row wrap gap="md">
       {index > 0 && <Button label="Previous" kind="quiet" onPress={() => setIndex(index - 1)} />}
@@ -110,7 +106,4 @@ export function SeasonPages({ season, onQuiz }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  progress: { paddingRight: space.md },
-  forward: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ forward: { flexGrow: 1 } });

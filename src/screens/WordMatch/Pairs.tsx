@@ -3,12 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { StepHeading } from '../../components/exercise/StepHeading';
 import { useEnding } from '../../components/games/useEnding';
+import { ProgressTopBar } from '../../components/ProgressTopBar';
 import { Screen } from '../../components/Screen';
 import { QuitGuard } from '../../components/sheet/QuitGuard';
 import { Stack } from '../../components/Stack';
-import { StitchBar } from '../../components/stitch/StitchBar';
-import { space } from '../../components/theme';
-import { TopBar } from '../../components/TopBar';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import {
   advanceMatch,
@@ -72,14 +70,9 @@ export function Pairs({ columns, onFinish }: Props): ReactElement {
   );
 
   const header = (
-    <TopBar kind="quit">
-      <Stack grow row gap="md" style={styles.status}>
-        <Stack grow>
-          <StitchBar label="Pairs matched" value={cleared.length} max={PAIR_COUNT} />
-        </Stack>
-        <Clock readSeconds={readSeconds} />
-      </Stack>
-    </TopBar>
+    <ProgressTopBar label="Pairs matched" value={cleared.length} max={PAIR_COUNT}>
+      <Clock readSeconds={readSeconds} />
+    </ProgressTopBar>
   );
 
   return (
@@ -97,6 +90,5 @@ export function Pairs({ columns, onFinish }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  status: { paddingRight: space.md },
   gaps: { gap: CARD_GAP },
 });
