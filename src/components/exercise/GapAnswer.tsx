@@ -3,7 +3,7 @@ import { Text as Span } from 'react-native';
 
 import { Text } from '../Text';
 import { themed } from '../theme';
-import type { ChoosingProps } from './choosing';
+import { toneOf, type ChoosingProps } from './choosing';
 import { TileBank } from './TileBank';
 
 export function GapAnswer({
@@ -19,7 +19,9 @@ export function GapAnswer({
     <>
       <Text preset="ukrainianLarge" center>
         {frame?.before}
-        <Span style={[styles.gap, word !== undefined && styles.filled]}>{word ?? '_____'}</Span>
+        <Span style={[styles[toneOf(verdict)], word !== undefined && styles.filled]}>
+          {word ?? '_____'}
+        </Span>
         {frame?.after}
       </Text>
       <TileBank
@@ -33,6 +35,8 @@ export function GapAnswer({
 }
 
 const useStyles = themed(colors => ({
-  gap: { color: colors.action },
+  action: { color: colors.action },
+  correct: { color: colors.correct },
+  viburnum: { color: colors.viburnum },
   filled: { textDecorationLine: 'underline' },
 }));

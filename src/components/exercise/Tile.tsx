@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { Tappable } from '../Tappable';
 import { Text, UKRAINIAN_VOICE } from '../Text';
 import { radius, size, space, themed } from '../theme';
+import type { Tone } from './choosing';
 
 interface Props {
   word: string;
   onPress: () => void;
   disabled: boolean;
-  /** It is in the answer. */
-  placed?: boolean;
+  /** It is in the answer, and has that colour. */
+  placed?: Tone;
   /** It has left the bank, and only holds its place there. */
   taken?: boolean;
 }
@@ -24,7 +25,7 @@ export function Tile({ word, onPress, disabled, placed, taken }: Props): ReactEl
       accessibilityHint={placed ? 'Takes it out of your answer' : 'Adds it to your answer'}
       disabled={disabled || taken}
       onPress={onPress}
-      style={[styles.tile, placed && styles.placed, taken && styles.taken]}
+      style={[styles.tile, placed && styles[placed], taken && styles.taken]}
     >
       <View style={taken && styles.unseen}>
         <Text preset="ukrainian" center>
@@ -45,7 +46,9 @@ const useStyles = themed(colors => ({
     borderColor: colors.edge,
     backgroundColor: colors.surface,
   },
-  placed: { borderColor: colors.action, backgroundColor: colors.actionSoft },
+  action: { borderColor: colors.action, backgroundColor: colors.actionSoft },
+  correct: { borderColor: colors.correct, backgroundColor: colors.correctSoft },
+  viburnum: { borderColor: colors.viburnum, backgroundColor: colors.viburnumSoft },
   taken: { borderColor: colors.sunken, backgroundColor: colors.sunken },
   unseen: { opacity: 0 },
 }));

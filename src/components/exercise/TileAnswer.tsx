@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { radius, space, themed } from '../theme';
-import type { ChoosingProps } from './choosing';
+import { toneOf, type ChoosingProps } from './choosing';
 import { Tile } from './Tile';
 import { TileBank } from './TileBank';
 
@@ -21,7 +21,7 @@ export function TileAnswer({ options, chosen, onChoose, verdict }: ChoosingProps
           <Tile
             key={index}
             word={options[index] ?? ''}
-            placed
+            placed={toneOf(verdict)}
             disabled={verdict !== undefined}
             onPress={() => onChoose(chosen.filter(other => other !== index))}
           />

@@ -1,6 +1,8 @@
 import type { Exercise } from '../../utils/course/lesson';
 import type { Verdict } from '../../utils/grading/grade';
 
+export type Tone = 'action' | 'correct' | 'viburnum';
+
 /** What every way of answering by tapping options is given. */
 export interface ChoosingProps {
   exercise: Exercise;
@@ -12,3 +14,7 @@ export interface ChoosingProps {
   /** Set once the answer has been checked, which freezes it. */
   verdict: Verdict | undefined;
 }
+
+/** The colours of the words that the learner has placed, before and after Check. */
+export const toneOf = (verdict: Verdict | undefined): Tone =>
+  verdict === undefined ? 'action' : verdict.correct ? 'correct' : 'viburnum';
