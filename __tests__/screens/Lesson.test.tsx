@@ -4,7 +4,7 @@ import { answer, play } from '../support/answers';
 import { expectHome, hands, press, restart, signInWith, usePhone } from '../support/app';
 import { course } from '../support/course';
 import { device } from '../support/native';
-import { resultOf } from '../support/records';
+import { lessonsBefore, resultOf } from '../support/records';
 
 usePhone();
 
@@ -28,11 +28,12 @@ test('a finished lesson pays, opens the next, and is still there after an offlin
   expect(screen.getByText(nextLesson.title)).toBeOnTheScreen();
 });
 
-test('a lesson that was tried before earns 5 XP', async () => {
+test('a lesson that was tried before earns 5 XP, and says why', async () => {
   await signInWith([{ ...resultOf(lesson.id), accuracy: 0.5 }]);
   await press(/^Continue/);
   await play(hands, lesson);
   expect(await screen.findByText('+5 XP')).toBeOnTheScreen();
+  expect(screen.getByText(/^Another go at a lesson/)).toBeOnTheScreen();
 });
 
 test('quitting asks first and keeps nothing; backgrounding keeps everything', async () => {
@@ -113,4 +114,29 @@ test('a crash in a lesson shows a way back', async () => {
   await press('Go back');
   expect(await expectHome()).toBeOnTheScreen();
   jest.restoreAllMocks();
+});
+
+test('a double tap on Check leaves the feedback up, and a later tap moves on', async () => {
+  const tapAt = async (name, timestamp) =>
+    fireEvent.press(await screen.findByRole('button', { name }), {
+      currentTarget: name,
+      nativeEvent: { timestamp },
+    });
+  await startLesson();
+  await play(hands, lesson, { until: isTyped });
+  await hands.type('ґ');
+
+  await tapAt('Check', 1000);
+  await tapAt('Continue', 1150);
+  expect(screen.getByText('Not quite')).toBeOnTheScreen();
+  await tapAt('Continue', 1500);
+  expect(screen.queryByText('Not quite')).toBeNull();
+});
+
+test('the last lesson ends the course, and not just its unit', async () => {
+  const last = course().lessons.at(-1);
+  await signInWith(lessonsBefore(last.id));
+  await press(/^Continue/);
+  await play(hands, last);
+  expect(await screen.findByRole('heading', { name: 'Course complete' })).toBeOnTheScreen();
 });

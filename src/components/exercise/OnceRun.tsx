@@ -28,7 +28,8 @@ export function OnceRun({ source, owner, exercises, picture, actions }: Props): 
       {({ reward, accuracy }) => (
         <Summary
           title={heading}
-          message={reward.xp > 0 ? owner.title : 'You earned the XP for this one the first time.'}
+          message={owner.title}
+          note={reward.xp > 0 ? undefined : 'You earned the XP for this one the first time.'}
           reward={reward}
           stat={accuracyStat(accuracy)}
           picture={picture}

@@ -23,6 +23,8 @@ interface Props {
   reward: Reward;
   /** Shown between the XP and the streak. */
   stat?: Stat;
+  /** Says why the figures are not what the learner might expect. */
+  note?: string;
   picture?: Rows;
   actions: ReactNode;
   children?: ReactNode;
@@ -40,6 +42,7 @@ export function Summary({
   message,
   reward,
   stat,
+  note,
   picture = SUNFLOWER,
   actions,
   children,
@@ -73,6 +76,11 @@ export function Summary({
             { label: 'Streak', value: countOf(streak, 'day') },
           ]}
         />
+        {note !== undefined && (
+          <Text preset="small" color="muted" center>
+            {note}
+          </Text>
+        )}
         {news.length > 0 && <Notice icon={Flame}>{news.join(' ')}</Notice>}
       </Stack>
       {children}

@@ -11,7 +11,9 @@ import { selectOutline } from '../../store/course/slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectLessonStates } from '../../store/progress/selectors';
 import type { Lesson } from '../../utils/course/lesson';
-import { PASS_ACCURACY, passes } from '../../utils/progress/awards';
+import { PASS_ACCURACY, passes, REPEAT_LIMIT } from '../../utils/progress/awards';
+
+const REPEAT_NOTE = `Another go at a lesson earns up to ${REPEAT_LIMIT} XP.`;
 
 export function LessonSummary({
   lesson,
@@ -20,7 +22,8 @@ export function LessonSummary({
   restart,
 }: RunResult & { lesson: Lesson }): ReactElement {
   const navigation = useNavigation();
-  const unit = useAppSelector(selectOutline).units.find(({ id }) => id === lesson.unitId);
+  const { units } = useAppSelector(selectOutline);
+  const unit = units.find(({ id }) => id === lesson.unitId);
   const isDone = useAppSelector(selectLessonStates).get(lesson.id) === 'done';
   const passed = passes(accuracy);
   const words = lesson.cards
@@ -29,16 +32,18 @@ export function LessonSummary({
   const leave = () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'CourseMap' }));
 
   const endsUnit = unit?.lessonIds[unit.lessonIds.length - 1] === lesson.id;
+  const finished = !endsUnit
+    ? { title: 'Lesson complete', message: lesson.title }
+    : unit === units[units.length - 1]
+      ? { title: 'Course complete', message: 'You have walked the whole path.' }
+      : { title: 'Unit complete', message: unit.title };
   const wording = passed
-    ? {
-        title: endsUnit ? 'Unit complete' : 'Lesson complete',
-        message: endsUnit ? unit.title : lesson.title,
-      }
+    ? finished
     : {
         title: 'Nearly there',
         message: isDone
           ? 'This lesson stays done. Another go will make it stick.'
-          : `Get ${PASS_ACCURACY * 100}% right first time to open the next lesson. It comes more easily the second time.`,
+          : `This lesson is done once ${PASS_ACCURACY * 100}% of your first answers are right. It comes more easily the second time.`,
       };
 
   const actions = passed ? (
@@ -55,6 +60,7 @@ export function LessonSummary({
       {...wording}
       reward={reward}
       stat={accuracyStat(accuracy)}
+      note={passed && reward.xp < lesson.xp ? REPEAT_NOTE : undefined}
       picture={passed ? unit?.motif : SPRIG}
       actions={actions}
     >

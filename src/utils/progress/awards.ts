@@ -1,7 +1,7 @@
 import type { RecordOf } from './records';
 
 export const PASS_ACCURACY = 0.8;
-const REPEAT_LIMIT = 5;
+export const REPEAT_LIMIT = 5;
 
 export const AWARDS = { practice: 5, grammar: 10, culture: 10 } as const satisfies Partial<
   Record<RecordOf<'xp'>['source'], number>
