@@ -40,7 +40,7 @@ export function Games(): ReactElement | null {
         </Text>
         <Picker
           label="Unit for games"
-          options={units.map(unitOption)}
+          options={units.map(unitOption).reverse()}
           value={unit.id}
           onChange={setChosenId}
         />

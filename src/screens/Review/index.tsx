@@ -22,7 +22,7 @@ function CaughtUp(): ReactElement {
     >
       <EmptyState
         title="Nothing to review today"
-        message="Flashcards come back here when they are due, and so do exercises that you miss in lessons."
+        message="Flashcards come back here when they are due, and so does any exercise that you miss twice in a lesson."
       />
     </Screen>
   );
