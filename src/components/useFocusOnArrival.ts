@@ -4,8 +4,10 @@ import type { View } from 'react-native';
 import { focus } from '../utils/platform/focus';
 
 /** A ref for a view that screen readers and keyboards should start from when it appears. */
-export function useFocusOnArrival(): RefObject<View | null> {
+export function useFocusOnArrival(hasArrived = true): RefObject<View | null> {
   const view = useRef<View>(null);
-  useEffect(() => void focus.moveTo(view.current), []);
+  useEffect(() => {
+    if (hasArrived) focus.moveTo(view.current);
+  }, [hasArrived]);
   return view;
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import { useAppSelector } from '../../store/hooks';
 import { locateClip } from '../../utils/api/clips';
@@ -58,5 +58,8 @@ export function useClip(audioKey: string | null, { autoplay, cue }: ClipOptions 
     };
   }, [playAt, playsUnasked]);
 
-  return { status, play: () => void playAt(1), playSlowly: () => void playAt(SLOW_RATE) };
+  return useMemo(
+    () => ({ status, play: () => void playAt(1), playSlowly: () => void playAt(SLOW_RATE) }),
+    [status, playAt],
+  );
 }

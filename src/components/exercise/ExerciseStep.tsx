@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { selectTwins } from '../../store/course/selectors';
 import { useAppSelector } from '../../store/hooks';
@@ -6,20 +7,19 @@ import { selectUsesAppKeyboard } from '../../store/settings';
 import { shuffled } from '../../utils/chance/random';
 import type { Exercise } from '../../utils/course/lesson';
 import { grade, MAX_ANSWER_LENGTH, type Verdict } from '../../utils/grading/grade';
+import { hintFor } from '../../utils/grading/hint';
 import type { Answer } from '../../utils/lesson/run';
 import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
 import { ExplanationSheet } from '../explanation/ExplanationSheet';
 import { CyrillicKeyboard } from '../keyboard/CyrillicKeyboard';
-import { UkrainianField } from '../keyboard/UkrainianField';
-import { useTyping } from '../keyboard/useTyping';
+import { useDraft, useFromText } from '../keyboard/useTyping';
 import { Screen } from '../Screen';
+import { Standby } from '../Standby';
+import { space } from '../theme';
+import { useAfterPaint } from '../useAfterPaint';
 import { Feedback } from './Feedback';
-import { GapAnswer } from './GapAnswer';
-import { PickAnswer } from './PickAnswer';
-import { Prompt } from './Prompt';
-import { StepHeading } from './StepHeading';
-import { TileAnswer } from './TileAnswer';
+import { Question } from './Question';
 
 interface Props {
   header: ReactNode;
@@ -45,38 +45,51 @@ export function ExerciseStep({
   const twins = useAppSelector(selectTwins);
   const usesAppKeyboard = useAppSelector(selectUsesAppKeyboard);
   const clip = useClip(exercise.audioKey, { autoplay: true });
-  const typing = useTyping(MAX_ANSWER_LENGTH);
+  const draft = useDraft(MAX_ANSWER_LENGTH);
   const [options] = useState(() => shuffled(exercise.options, Math.random));
   const [chosen, setChosen] = useState<number[]>([]);
   const [explaining, setExplaining] = useState(false);
 
   const isTyped = exercise.type === 'typeAnswer';
-  const answer = isTyped ? typing.text : chosen.map(index => options[index]).join(' ');
-  const hasAnswer = answer.trim() !== '';
-  const check = () => hasAnswer && onCheck(answer, grade(exercise, answer, twins));
+  const picked = chosen.map(index => options[index]).join(' ');
+  const hasAnswer = useFromText(draft, text => (isTyped ? text : picked).trim() !== '');
+  const check = useCallback(() => {
+    const answer = isTyped ? draft.read().text : picked;
+    if (hasAnswer) onCheck(answer, grade(exercise, answer, twins));
+  }, [isTyped, draft, picked, hasAnswer, onCheck, exercise, twins]);
+  const explain = useCallback(() => {
+    setExplaining(true);
+    onExplain();
+  }, [onExplain]);
 
-  const choosing = { exercise, options, chosen, onChoose: setChosen, verdict: outcome?.verdict };
-  const OptionAnswer =
-    exercise.type !== 'tileTranslate' ? PickAnswer : exercise.frame ? GapAnswer : TileAnswer;
+  // Check shows the banner alone, made ready beforehand. Marks, sound and focus come a frame later.
+  const likely = isTyped ? (exercise.accepted[0] ?? '') : picked;
+  const foreseen = useMemo(() => grade(exercise, likely, twins), [exercise, likely, twins]);
+  const verdict = outcome?.verdict ?? foreseen;
+  const marked = useAfterPaint(outcome?.verdict);
 
-  const footer = outcome ? (
-    <Feedback
-      exercise={exercise}
-      verdict={outcome.verdict}
-      onContinue={onContinue}
-      onExplain={() => {
-        setExplaining(true);
-        onExplain();
-      }}
-    />
-  ) : (
-    <>
-      {isTyped && usesAppKeyboard && <CyrillicKeyboard {...typing.keys} />}
-      {clip.status === 'failed' && (
-        <Button label="Skip this one" kind="quiet" onPress={onContinue} />
+  const footer = (
+    <View style={styles.footer}>
+      <Standby shown={outcome !== undefined} expected={hasAnswer} style={styles.footer}>
+        <Feedback
+          exercise={exercise}
+          correct={verdict.correct}
+          hint={hintFor(exercise, verdict)}
+          isSeen={marked !== undefined}
+          onExplain={explain}
+          onContinue={onContinue}
+        />
+      </Standby>
+      {!outcome && (
+        <>
+          {isTyped && usesAppKeyboard && <CyrillicKeyboard {...draft.keys} />}
+          {clip.status === 'failed' && (
+            <Button label="Skip this one" kind="quiet" onPress={onContinue} />
+          )}
+          <Button label="Check" disabled={!hasAnswer} onPress={check} />
+        </>
       )}
-      <Button label="Check" disabled={!hasAnswer} onPress={check} />
-    </>
+    </View>
   );
 
   return (
@@ -87,23 +100,17 @@ export function ExerciseStep({
       endsInField={isTyped}
       footerColor={outcome && (outcome.verdict.correct ? 'correctSoft' : 'viburnumSoft')}
     >
-      <StepHeading
-        overline={isSecondTry ? 'One more try' : undefined}
-        title={exercise.instruction}
+      <Question
+        exercise={exercise}
+        isSecondTry={isSecondTry}
+        clip={clip}
+        options={options}
+        chosen={chosen}
+        onChoose={setChosen}
+        draft={draft}
+        onSubmit={check}
+        verdict={marked}
       />
-      <Prompt exercise={exercise} clip={clip} />
-      {isTyped ? (
-        <UkrainianField
-          {...typing.field}
-          label="Your answer"
-          hideLabel
-          editable={!outcome}
-          enterKeyHint="done"
-          onSubmitEditing={check}
-        />
-      ) : (
-        <OptionAnswer {...choosing} />
-      )}
       {explaining && outcome && (
         <ExplanationSheet
           exercise={exercise}
@@ -115,3 +122,5 @@ export function ExerciseStep({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: space.md } });

@@ -1,12 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Exercise } from '../../utils/course/lesson';
-import type { Verdict } from '../../utils/grading/grade';
-import { hintFor } from '../../utils/grading/hint';
 import { SpeakerBadge } from '../audio/SpeakerBadge';
 import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
@@ -20,29 +18,38 @@ import { useFocusOnArrival } from '../useFocusOnArrival';
 
 interface Props {
   exercise: Exercise;
-  verdict: Verdict;
+  correct: boolean;
+  hint: string | undefined;
+  /** It is on the screen, and so may speak and take the focus. */
+  isSeen: boolean;
   onExplain: () => void;
   onContinue: () => void;
 }
 
 /** The banner under a checked answer. It takes the focus, which reads the result out. */
-export function Feedback({ exercise, verdict, onExplain, onContinue }: Props): ReactElement {
+export const Feedback = memo(function Feedback({
+  exercise,
+  correct,
+  hint,
+  isSeen,
+  onExplain,
+  onContinue,
+}: Props): ReactElement {
   const { phrase, audioKey } = exercise;
-  const clip = useClip(phrase.audioKey, { autoplay: audioKey === null });
+  const clip = useClip(phrase.audioKey, { autoplay: isSeen && audioKey === null });
   const window = useWindowDimensions();
   const maxHeight = window.height * (isSideways(window) ? 0.55 : 0.35);
-  const result = useFocusOnArrival();
+  const result = useFocusOnArrival(isSeen);
 
-  const tone = verdict.correct ? 'correct' : 'viburnum';
-  const hint = hintFor(exercise, verdict);
+  const tone = correct ? 'correct' : 'viburnum';
   return (
     <>
       <ScrollView style={{ maxHeight }} contentContainerStyle={styles.summary}>
         <Stack ref={result} accessible gap="xs">
           <Stack row gap="sm">
-            <Icon glyph={verdict.correct ? CircleCheck : CircleX} color={tone} size={26} />
+            <Icon glyph={correct ? CircleCheck : CircleX} color={tone} size={26} />
             <Text preset="title" color={tone}>
-              {verdict.correct ? 'Correct' : 'Not quite'}
+              {correct ? 'Correct' : 'Not quite'}
             </Text>
           </Stack>
           {hint !== undefined && <Text>{hint}</Text>}
@@ -69,7 +76,7 @@ export function Feedback({ exercise, verdict, onExplain, onContinue }: Props): R
       </Stack>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { gap: space.xs, paddingTop: space.xs },

@@ -44,14 +44,15 @@ export function CardFront({ word, onFlip }: { word: Word; onFlip?: () => void })
   );
 }
 
-export function CardBack({ word }: { word: Word }): ReactElement {
+/** Takes the focus once it `isSeen`, which reads the meaning out. */
+export function CardBack({ word, isSeen }: { word: Word; isSeen: boolean }): ReactElement {
   const styles = useStyles();
   const [example] = word.examples;
   return (
     <Face hint="Swipe left for Again, right for Good">
       <View style={styles.middle}>
         <Headword>{word.stressed}</Headword>
-        <Stack ref={useFocusOnArrival()} accessible style={styles.meaning}>
+        <Stack ref={useFocusOnArrival(isSeen)} accessible style={styles.meaning}>
           <Text preset="title" center>
             {meaningOf(word)}
           </Text>

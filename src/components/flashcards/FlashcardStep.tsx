@@ -1,5 +1,13 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  memo,
+  use,
+  useCallback,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useAppDispatch } from '../../store/hooks';
@@ -13,14 +21,17 @@ import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { Stack } from '../Stack';
+import { Standby } from '../Standby';
 import { Text } from '../Text';
+import { useAfterPaint } from '../useAfterPaint';
 import { useTask } from '../useTask';
 import { CardBack, CardFront } from './CardFaces';
 import { Flip } from './Flip';
 import { RATING_HEIGHT, RatingButtons } from './RatingButtons';
 import { Swipe } from './Swipe';
+import { Turning } from './turning';
 
-interface Props {
+interface CardProps {
   header: ReactNode;
   word: Word;
   /** Cards still in the round, with this one. */
@@ -29,12 +40,35 @@ interface Props {
   onRated: (rating: Rating) => void;
 }
 
-export function FlashcardStep({ header, word, left, onRated }: Props): ReactElement {
+interface TableProps extends CardProps {
+  /** The turn has begun on the screen. */
+  isTurning: boolean;
+  onFlip: () => void;
+}
+
+function Controls({ onFlip, ratings }: { onFlip: () => void; ratings: ReactNode }): ReactElement {
+  const { flipped, expected } = use(Turning);
+  return (
+    <View>
+      <Standby shown={flipped} expected={expected}>
+        {ratings}
+      </Standby>
+      {!flipped && <Button label="Flip" onPress={onFlip} style={styles.flip} />}
+    </View>
+  );
+}
+
+const Table = memo(function Table({
+  header,
+  word,
+  left,
+  onRated,
+  isTurning,
+  onFlip,
+}: TableProps): ReactElement {
   const dispatch = useAppDispatch();
-  const [flipped, setFlipped] = useState(false);
   const clip = useClip(word.audioKey, { autoplay: true });
   const offset = useSharedValue(0);
-  const flip = () => setFlipped(true);
 
   const rate = useTask(async (rating: Rating) => {
     try {
@@ -49,11 +83,7 @@ export function FlashcardStep({ header, word, left, onRated }: Props): ReactElem
   const footer = (
     <>
       {rate.error !== undefined && <Notice tone="error">{rate.error}</Notice>}
-      {flipped ? (
-        <RatingButtons wordId={word.id} onRate={rate.run} />
-      ) : (
-        <Button label="Flip" onPress={flip} style={styles.flip} />
-      )}
+      <Controls onFlip={onFlip} ratings={<RatingButtons wordId={word.id} onRate={rate.run} />} />
     </>
   );
 
@@ -63,16 +93,32 @@ export function FlashcardStep({ header, word, left, onRated }: Props): ReactElem
         <Text preset="overline" color="muted" heading={1} center>
           {`${countOf(left, 'card')} left`}
         </Text>
-        <Swipe offset={offset} rates={flipped} onFlip={flip} onRate={rate.run}>
+        <Swipe offset={offset} rates={isTurning} onFlip={onFlip} onRate={rate.run}>
           <Flip
-            flipped={flipped}
-            front={<CardFront word={word} onFlip={flipped ? undefined : flip} />}
-            back={<CardBack word={word} />}
+            front={<CardFront word={word} onFlip={isTurning ? undefined : onFlip} />}
+            back={<CardBack word={word} isSeen={isTurning} />}
           />
         </Swipe>
         <AudioButtons clip={clip} />
       </Stack>
     </Screen>
+  );
+});
+
+interface Props extends CardProps {
+  /** Lets the back and the ratings be built before they are asked for. */
+  prepares: boolean;
+}
+
+/** A flip starts the turn and shows the ratings. Swiping and the focus follow a frame later. */
+export function FlashcardStep({ prepares, ...card }: Props): ReactElement {
+  const [flipped, setFlipped] = useState(false);
+  const flip = useCallback(() => setFlipped(true), []);
+  const turning = useMemo(() => ({ flipped, expected: prepares }), [flipped, prepares]);
+  return (
+    <Turning value={turning}>
+      <Table {...card} isTurning={useAfterPaint(flipped)} onFlip={flip} />
+    </Turning>
   );
 }
 

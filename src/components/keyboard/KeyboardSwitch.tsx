@@ -1,5 +1,5 @@
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { IconButton } from '../IconButton';
 
@@ -9,7 +9,10 @@ export interface KeyboardChoice {
   onSwitch: (usesAppKeyboard: boolean) => void;
 }
 
-export function KeyboardSwitch({ usesAppKeyboard, onSwitch }: KeyboardChoice): ReactElement {
+export const KeyboardSwitch = memo(function KeyboardSwitch({
+  usesAppKeyboard,
+  onSwitch,
+}: KeyboardChoice): ReactElement {
   return (
     <IconButton
       glyph={KeyboardIcon}
@@ -18,4 +21,4 @@ export function KeyboardSwitch({ usesAppKeyboard, onSwitch }: KeyboardChoice): R
       onPress={() => onSwitch(!usesAppKeyboard)}
     />
   );
-}
+});

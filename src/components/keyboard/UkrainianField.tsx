@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { useCallback, type ComponentProps, type ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUsesAppKeyboard, settingsChanged } from '../../store/settings';
@@ -9,6 +9,10 @@ import { SwitchingField } from './SwitchingField';
 /** A field for Ukrainian alone. It remembers which keyboard the learner prefers. */
 export function UkrainianField(props: ComponentProps<typeof TextField>): ReactElement {
   const dispatch = useAppDispatch();
+  const onSwitch = useCallback(
+    (toApp: boolean) => dispatch(settingsChanged({ keyboard: toApp ? 'app' : 'system' })),
+    [dispatch],
+  );
   return (
     <SwitchingField
       preset="ukrainian"
@@ -18,7 +22,7 @@ export function UkrainianField(props: ComponentProps<typeof TextField>): ReactEl
       autoCorrect={false}
       spellCheck={false}
       usesAppKeyboard={useAppSelector(selectUsesAppKeyboard)}
-      onSwitch={toApp => dispatch(settingsChanged({ keyboard: toApp ? 'app' : 'system' }))}
+      onSwitch={onSwitch}
       {...IN_UKRAINIAN}
       {...props}
     />

@@ -1,18 +1,24 @@
-import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLexicon } from '../../../store/words/useLexicon';
 import { MAX_QUERY_LENGTH } from '../../../utils/search/wordSearch';
-import { IconButton } from '../../IconButton';
 import { CyrillicKeyboard } from '../../keyboard/CyrillicKeyboard';
-import { SwitchingField } from '../../keyboard/SwitchingField';
-import { useTyping } from '../../keyboard/useTyping';
+import type { Draft } from '../../keyboard/draft';
+import { useDraft, useFromText } from '../../keyboard/useTyping';
 import { Loading } from '../../Loading';
 import { Screen } from '../../Screen';
 import { size, space } from '../../theme';
+import { useAfterPaint } from '../../useAfterPaint';
 import type { WordListProps } from '../WordList';
 import { Results } from './Results';
+import { SearchField } from './SearchField';
 import type { Filter } from './useFoundWords';
 
 interface Props extends Pick<WordListProps, 'renderWord'> {
@@ -23,11 +29,19 @@ interface Props extends Pick<WordListProps, 'renderWord'> {
 /** A shorter window has no room for a result between the header and the in-app keyboard. */
 const ROOMY_HEIGHT = 700;
 
+/** The letter is shown first. The search follows, and gives way to the next letter. */
+function TrailingResults({
+  draft,
+  ...props
+}: Omit<ComponentProps<typeof Results>, 'query'> & { draft: Draft }): ReactElement {
+  const typed = useFromText(draft, text => text.trim());
+  return <Results {...props} query={useDeferredValue(useAfterPaint(typed))} />;
+}
+
 /** A whole screen that lists, filters and searches the reached words. */
 export function WordBrowser({ header, footer, renderWord }: Props): ReactElement {
   const lexicon = useLexicon();
-  const typing = useTyping(MAX_QUERY_LENGTH);
-  const query = useDeferredValue(typing.text.trim());
+  const draft = useDraft(MAX_QUERY_LENGTH);
   const [filter, setFilter] = useState<Filter>({});
   const [usesAppKeyboard, setUsesAppKeyboard] = useState(false);
   const isCramped = useWindowDimensions().height < ROOMY_HEIGHT && usesAppKeyboard;
@@ -37,30 +51,19 @@ export function WordBrowser({ header, footer, renderWord }: Props): ReactElement
       fixed
       tallFooter
       header={!isCramped && header}
-      footer={usesAppKeyboard ? <CyrillicKeyboard {...typing.keys} /> : footer}
+      footer={usesAppKeyboard ? <CyrillicKeyboard {...draft.keys} /> : footer}
     >
       <View style={styles.search}>
-        <SwitchingField
-          label="Search words"
-          hideLabel
-          placeholder="Search in either language"
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="search"
+        <SearchField
+          draft={draft}
           usesAppKeyboard={usesAppKeyboard}
           onSwitch={setUsesAppKeyboard}
-          {...typing.field}
-        >
-          {typing.text !== '' && (
-            <IconButton glyph={X} color="muted" label="Clear the search" onPress={typing.clear} />
-          )}
-        </SwitchingField>
+        />
       </View>
       {lexicon ? (
-        <Results
+        <TrailingResults
           lexicon={lexicon}
-          query={query}
+          draft={draft}
           filter={filter}
           onFilter={setFilter}
           renderWord={renderWord}

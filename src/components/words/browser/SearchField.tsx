@@ -1,0 +1,31 @@
+import X from 'lucide-react-native/icons/x';
+import { useMemo, type ReactElement } from 'react';
+
+import { IconButton } from '../../IconButton';
+import type { Draft } from '../../keyboard/draft';
+import type { KeyboardChoice } from '../../keyboard/KeyboardSwitch';
+import { SwitchingField } from '../../keyboard/SwitchingField';
+import { useField } from '../../keyboard/useTyping';
+
+export function SearchField({ draft, ...choice }: KeyboardChoice & { draft: Draft }): ReactElement {
+  const field = useField(draft);
+  const clear = useMemo(
+    () => <IconButton glyph={X} color="muted" label="Clear the search" onPress={draft.clear} />,
+    [draft],
+  );
+  return (
+    <SwitchingField
+      label="Search words"
+      hideLabel
+      placeholder="Search in either language"
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="search"
+      {...choice}
+      {...field}
+    >
+      {field.value !== '' && clear}
+    </SwitchingField>
+  );
+}
