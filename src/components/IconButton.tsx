@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type Glyph } from './Icon';
+import { singleTap } from './singleTap';
 import { Tappable } from './Tappable';
 import type { ColorName } from './theme';
 
@@ -19,7 +20,7 @@ export function IconButton({ glyph, label, onPress, color, fill, disabled }: Pro
     <Tappable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={singleTap(onPress)}
       style={styles.button}
     >
       <Icon glyph={glyph} color={disabled ? 'edge' : color} fill={fill} size={24} />

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, type Glyph } from './Icon';
 import { useIsCrowded } from './room';
+import { singleTap } from './singleTap';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -35,7 +36,7 @@ export function LinkRow({
 }: Props): ReactElement {
   const isCrowded = useIsCrowded();
   return (
-    <Tappable disabled={disabled} onPress={() => onPress()} style={styles.row}>
+    <Tappable disabled={disabled} onPress={singleTap(onPress)} style={styles.row}>
       {!isCrowded && (picture ?? (icon && <Icon glyph={icon} color="action" />))}
       <Stack grow>
         {overline !== undefined && (

@@ -16,7 +16,8 @@ export const singleTap =
     if (press) {
       const at = taps.timeOf(press);
       const control = press.currentTarget;
-      const follows = last && last.control !== control && at - last.at < DOUBLE_TAP_MS;
+      // Either way round, since presses in Android's sheets are timed by another clock.
+      const follows = last && last.control !== control && Math.abs(at - last.at) < DOUBLE_TAP_MS;
       if (follows && taps.mayBeSecond(press)) return;
       last = { at, control };
     }

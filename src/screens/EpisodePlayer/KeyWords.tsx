@@ -39,7 +39,7 @@ export function KeyWords({ ids }: { ids: readonly string[] }): ReactElement {
 const useStyles = themed(colors => ({
   word: {
     flexGrow: 1,
-    minWidth: '45%',
+    minWidth: '48%',
     maxWidth: '100%',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
