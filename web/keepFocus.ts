@@ -47,6 +47,8 @@ function settle() {
   if (!screen || (isHeld && screen === lastScreen) || !document.hasFocus()) return;
 
   const place = places.get(screen);
+  // A busy button is disabled only for a moment, and gets the focus back.
+  if (place?.element.isConnected && place.element.ariaBusy === 'true') return;
   focusOn((place && nearestTo(place)) ?? inReach(screen, 'h1')[0] ?? screen);
 }
 

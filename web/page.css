@@ -56,6 +56,11 @@ body {
   outline-offset: 1px;
 }
 
+/* A text field marks its whole frame instead. */
+input[autocapitalize]:focus-visible {
+  outline: none;
+}
+
 /* These reach the edge of the window or of a scroller, which would cut a ring outside them. */
 :is([role='tab'], div[tabindex='0']:not([role])):focus-visible {
   outline-offset: -3px;

@@ -1,4 +1,4 @@
-import type { ComponentPropsWithRef, ReactElement, ReactNode } from 'react';
+import { useState, type ComponentPropsWithRef, type ReactElement, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
 import { Stack } from './Stack';
@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { useAlert } from './useAnnouncement';
 import { radius, size, space, themed, type, useColors, type TypePreset } from './theme';
 
-interface Props extends ComponentPropsWithRef<typeof TextInput> {
+interface Props extends Omit<ComponentPropsWithRef<typeof TextInput>, 'onFocus' | 'onBlur'> {
   label: string;
   /** Leaves the label to screen readers, where the screen already says what the field is for. */
   hideLabel?: boolean;
@@ -27,17 +27,23 @@ export function TextField({
 }: Props): ReactElement {
   const colors = useColors();
   const styles = useStyles();
+  const [isFocused, setFocused] = useState(false);
   useAlert(error);
   // Given a line height, iOS sets a field's text too low and clips it.
   const { lineHeight, ...face } = type[preset];
   return (
     <Stack gap="xs">
       {!hideLabel && <Text preset="label">{label}</Text>}
-      <Stack row style={[styles.frame, error !== undefined && styles.invalid]}>
+      <Stack
+        row
+        style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
+      >
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
           {...props}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           style={[face, styles.input, style]}
         />
         {children}
@@ -58,7 +64,13 @@ const useStyles = themed(colors => ({
     borderRadius: radius.md,
     backgroundColor: colors.surface,
   },
-  invalid: { borderColor: colors.viburnum },
+  focused: {
+    borderColor: colors.action,
+    outlineColor: colors.action,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.viburnum, outlineColor: colors.viburnum },
   input: {
     flex: 1,
     minWidth: 0,

@@ -81,7 +81,12 @@ const useStyles = themed(colors => ({
     backgroundColor: colors.surface,
   },
   margin: { paddingHorizontal: space.lg },
-  middle: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.md },
+  middle: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+  },
   meaning: { marginTop: space.sm },
   example: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.line },
 }));

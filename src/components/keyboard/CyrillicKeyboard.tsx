@@ -57,7 +57,7 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
       aria-label={name}
       {...(name === undefined && UKRAINIAN_VOICE)}
       onPress={onPress}
-      style={[styles.key, keyWidth, { flexGrow: grow }]}
+      style={[styles.key, keyWidth, { flexGrow: grow }, id === 'space' && styles.spaceBar]}
     >
       <View style={[styles.cap, grow > 0 && styles.wideCap]}>{face}</View>
     </Tappable>
@@ -107,6 +107,7 @@ const useStyles = themed(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  spaceBar: { minWidth: '20%' },
   narrowLetter: { fontSize: 18 },
   wideCap: { backgroundColor: colors.sunken },
 }));
