@@ -27,6 +27,8 @@ async function openGame(records = lessonsBefore(openLessons.at(-1))) {
 async function openGrid() {
   await openGame();
   await screen.findByLabelText(CLUE);
+  const layout = { width: 390, height: 360 };
+  fireEvent(screen.getByTestId('grid-room'), 'layout', { nativeEvent: { layout } });
 }
 
 test('it is made of reached words, takes either keyboard, and pays 5 XP when solved', async () => {

@@ -57,11 +57,12 @@ async function expectNoPicture() {
 test.each(['family', 'travel'])('the feed puts the notes for %s first', async goal => {
   await openFeed({ goal });
   await screen.findByText(note.title);
-  const shown = screen
-    .getAllByRole('button')
-    .flatMap(row => notes().filter(({ title }) => within(row).queryByText(title)));
-  const serves = shown.map(({ goals }) => goals.includes(goal));
-  expect(shown).toHaveLength(notes().length);
+  const shown = () =>
+    screen
+      .getAllByRole('button')
+      .flatMap(row => notes().filter(({ title }) => within(row).queryByText(title)));
+  await waitFor(() => expect(shown()).toHaveLength(notes().length));
+  const serves = shown().map(({ goals }) => goals.includes(goal));
   expect(serves.lastIndexOf(true) + 1).toBe(serves.indexOf(false));
 });
 

@@ -27,7 +27,7 @@ test('a new learner can browse every module', async () => {
   await signInWith();
   await openList();
   await screen.findByText(`0 of ${grammar.length} done`);
-  for (const { title } of grammar) expect(screen.getByText(title)).toBeOnTheScreen();
+  for (const { title } of grammar) expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
 test('a module has a table whose cells say where they are, and examples that speak', async () => {

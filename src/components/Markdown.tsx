@@ -8,6 +8,7 @@ import MarkdownDisplay, {
 } from 'react-native-markdown-display';
 
 import { openLink } from '../utils/platform/links';
+import { Gradually } from './Gradually';
 import { Stack } from './Stack';
 import { tagUkrainian, Text } from './Text';
 import { fonts, space, themed } from './theme';
@@ -79,7 +80,7 @@ const rules = (styles: Styles, hasLinks: boolean): RenderRules => ({
   link,
   body: ({ key }, children) => (
     <Stack key={key} gap="md">
-      {children}
+      <Gradually first={5}>{children}</Gradually>
     </Stack>
   ),
   blockquote: ({ key }, children) => (

@@ -25,7 +25,7 @@ export const GUEST_ROUTES: Routes<GuestParams> = {
   },
 };
 
-export const LEARNER_ROUTES: Partial<Routes<LearnerParams>> = {
+export const LEARNER_ROUTES: Routes<LearnerParams> = {
   Lesson: {
     path: 'lesson/:id',
     title: 'Lesson',

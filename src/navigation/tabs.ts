@@ -17,7 +17,7 @@ interface Tab {
   screen: ComponentType & { preload?: () => Promise<unknown> };
 }
 
-export const TABS: Partial<Record<keyof TabParams, Tab>> = {
+export const TABS: Record<keyof TabParams, Tab> = {
   Home: { path: '', title: 'Home', icon: House, screen: Home },
   CourseMap: {
     path: 'course',

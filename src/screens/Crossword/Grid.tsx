@@ -64,41 +64,46 @@ export function Grid({ state: { puzzle, entries, clue, cursor }, onTap }: Props)
   const side = Math.max(MIN_SIDE, Math.min(size.control, Math.floor(fitting)));
 
   const cursorY = HEM + ((puzzle.squares[cursor]?.row ?? 0) + 0.5) * side;
-  const offset = fitting < MIN_SIDE ? Math.max(0, cursorY - height / 2) : 0;
-  useEffect(() => scroller.current?.scrollTo({ y: offset, animated: false }), [offset]);
+  const scrolls = room !== undefined && fitting < MIN_SIDE;
+  const offset = Math.max(0, cursorY - height / 2);
+  useEffect(() => {
+    if (scrolls) scroller.current?.scrollTo({ y: offset, animated: false });
+  }, [scrolls, offset]);
 
   return (
     <ScrollView
       ref={scroller}
+      testID="grid-room"
       keyboardShouldPersistTaps="always"
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
-      contentContainerStyle={[layout.room, !room && layout.unmeasured]}
+      contentContainerStyle={layout.room}
     >
-      <View role="group" aria-label="Grid" style={styles.cloth}>
-        <View style={{ width: puzzle.cols * side, height: puzzle.rows * side }}>
-          <Canvas puzzle={puzzle} />
-          {entries.map((entry, index) => (
-            <GridSquare
-              key={index}
-              puzzle={puzzle}
-              index={index}
-              entry={entry}
-              side={side}
-              emphasis={
-                index === cursor ? 'cursor' : clue.squares.includes(index) ? 'clue' : 'none'
-              }
-              onTap={onTap}
-            />
-          ))}
+      {room && (
+        <View role="group" aria-label="Grid" style={styles.cloth}>
+          <View style={{ width: puzzle.cols * side, height: puzzle.rows * side }}>
+            <Canvas puzzle={puzzle} />
+            {entries.map((entry, index) => (
+              <GridSquare
+                key={index}
+                puzzle={puzzle}
+                index={index}
+                entry={entry}
+                side={side}
+                emphasis={
+                  index === cursor ? 'cursor' : clue.squares.includes(index) ? 'clue' : 'none'
+                }
+                onTap={onTap}
+              />
+            ))}
+          </View>
         </View>
-      </View>
+      )}
     </ScrollView>
   );
 }
 
 const layout = StyleSheet.create({
   room: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  unmeasured: { opacity: 0 },
   square: { position: 'absolute' },
   raised: { zIndex: 1 },
 });

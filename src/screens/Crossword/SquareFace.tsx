@@ -46,14 +46,16 @@ export function SquareFace({ entry, side, number, emphasis = 'none' }: Props): R
           {number}
         </Text>
       )}
-      <Text
-        preset="ukrainian"
-        color={text}
-        allowFontScaling={false}
-        style={{ fontSize: side * 0.56, lineHeight: side * 0.84 }}
-      >
-        {entry.letter.toUpperCase()}
-      </Text>
+      {entry.letter !== '' && (
+        <Text
+          preset="ukrainian"
+          color={text}
+          allowFontScaling={false}
+          style={{ fontSize: side * 0.56, lineHeight: side * 0.84 }}
+        >
+          {entry.letter.toUpperCase()}
+        </Text>
+      )}
       {entry.mark && (
         <View
           style={

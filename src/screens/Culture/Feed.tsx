@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ArticleList } from '../../components/ArticleList';
 import { EmptyState } from '../../components/EmptyState';
+import { Gradually } from '../../components/Gradually';
 import { Loading } from '../../components/Loading';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -51,11 +52,16 @@ export function CultureFeed({ navigation }: ScreenProps<'CultureFeed'>): ReactEl
   return (
     <Screen header={<TopBar title="Culture" />}>
       <Seasons />
-      {groups.map(({ title, notes }) => (
-        <Section key={title} title={title}>
-          <ArticleList articles={notes} onOpen={id => navigation.navigate('CultureNote', { id })} />
-        </Section>
-      ))}
+      <Gradually first={1}>
+        {groups.map(({ title, notes }) => (
+          <Section key={title} title={title}>
+            <ArticleList
+              articles={notes}
+              onOpen={id => navigation.navigate('CultureNote', { id })}
+            />
+          </Section>
+        ))}
+      </Gradually>
       {groups.length === 0 && (
         <EmptyState title="No notes yet" message="Look again when the course has been updated." />
       )}

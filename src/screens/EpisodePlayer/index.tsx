@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { PhraseList } from '../../components/audio/PhraseList';
+import { Gradually } from '../../components/Gradually';
 import { Loading } from '../../components/Loading';
 import { Markdown } from '../../components/Markdown';
 import { Missing } from '../../components/Missing';
@@ -64,11 +65,13 @@ export function EpisodePlayer({ navigation, route }: ScreenProps<'EpisodePlayer'
         <Markdown>{episode.notes}</Markdown>
       </Section>
       {keyWordIds.length > 0 && <KeyWords ids={keyWordIds} />}
-      {transcript.length > 0 && (
-        <Section title="Transcript">
-          <PhraseList phrases={transcript} />
-        </Section>
-      )}
+      <Gradually first={0}>
+        {transcript.length > 0 && (
+          <Section title="Transcript">
+            <PhraseList phrases={transcript} />
+          </Section>
+        )}
+      </Gradually>
       {playable && pageUrl && <PublisherLink label="Open the publisher's page" url={pageUrl} />}
     </Screen>
   );

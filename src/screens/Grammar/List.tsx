@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ArticleList } from '../../components/ArticleList';
 import { EmptyState } from '../../components/EmptyState';
+import { Gradually } from '../../components/Gradually';
 import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -39,15 +40,17 @@ export function GrammarList({ navigation }: ScreenProps<'GrammarList'>): ReactEl
           <Text preset="label" color="muted">{`${done} of ${modules.length} done`}</Text>
         </Stack>
       )}
-      {groups.map(({ unit, members }) => (
-        <Section key={unit.id} title={`Unit ${unit.order} · ${unit.title}`}>
-          <ArticleList
-            articles={members}
-            isDone={id => isDone('grammar', id)}
-            onOpen={id => navigation.navigate('GrammarModule', { id })}
-          />
-        </Section>
-      ))}
+      <Gradually first={2}>
+        {groups.map(({ unit, members }) => (
+          <Section key={unit.id} title={`Unit ${unit.order} · ${unit.title}`}>
+            <ArticleList
+              articles={members}
+              isDone={id => isDone('grammar', id)}
+              onOpen={id => navigation.navigate('GrammarModule', { id })}
+            />
+          </Section>
+        ))}
+      </Gradually>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Article } from '../../components/Article';
 import { PhraseList } from '../../components/audio/PhraseList';
 import { Button } from '../../components/Button';
 import { DoneMark } from '../../components/DoneMark';
+import { Gradually } from '../../components/Gradually';
 import { Loading } from '../../components/Loading';
 import { Markdown } from '../../components/Markdown';
 import { Missing } from '../../components/Missing';
@@ -59,9 +60,11 @@ export function GrammarModule({ navigation, route }: ScreenProps<'GrammarModule'
       footer={action}
     >
       <Stack gap="lg">
-        {module.bodyBlocks.map((block, index) => (
-          <BodyBlock key={index} block={block} />
-        ))}
+        <Gradually first={3}>
+          {module.bodyBlocks.map((block, index) => (
+            <BodyBlock key={index} block={block} />
+          ))}
+        </Gradually>
       </Stack>
     </Article>
   );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Article } from '../../components/Article';
 import { PhraseList } from '../../components/audio/PhraseList';
 import { CardList } from '../../components/Card';
+import { Gradually } from '../../components/Gradually';
 import { Icon } from '../../components/Icon';
 import { LinkRow } from '../../components/LinkRow';
 import { Loading } from '../../components/Loading';
@@ -44,11 +45,13 @@ export function ReadingGuide({ route }: ScreenProps<'ReadingGuide'>): ReactEleme
   return (
     <Article key={guide.id} overline="Reading" title={guide.title} summary={guide.summary}>
       <Markdown>{guide.body}</Markdown>
-      <Section title="Read it aloud">
-        <PhraseList phrases={[guide.excerpt]} />
-        <Text preset="small" color="muted">{`Source: ${guide.excerpt.source}`}</Text>
-      </Section>
-      {guide.links.length > 0 && <Links links={guide.links} />}
+      <Gradually first={0}>
+        <Section title="Read it aloud">
+          <PhraseList phrases={[guide.excerpt]} />
+          <Text preset="small" color="muted">{`Source: ${guide.excerpt.source}`}</Text>
+        </Section>
+        {guide.links.length > 0 && <Links links={guide.links} />}
+      </Gradually>
     </Article>
   );
 }

@@ -23,7 +23,7 @@ function Episodes({ show }: { show: PodcastShow }): ReactElement {
   const episodes = useMemo(() => listEpisodes(show), [show]);
   return (
     <Section title={countOf(episodes.length, 'episode')}>
-      <CardList>
+      <CardList first={5}>
         {episodes.map(episode => (
           <EpisodeRow
             key={episode.id}

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { Gradually } from '../../components/Gradually';
 import { Notice } from '../../components/Notice';
 import { Cover } from '../../components/podcasts/Cover';
 import { PlayButton } from '../../components/podcasts/PlayButton';
@@ -50,9 +51,11 @@ export function Suggestions(): ReactElement {
   }
   return (
     <ScrollView horizontal style={styles.row} contentContainerStyle={styles.cards}>
-      {episodes.slice(0, SHOWN).map(episode => (
-        <Suggestion key={episode.id} episode={episode} />
-      ))}
+      <Gradually first={2}>
+        {episodes.slice(0, SHOWN).map(episode => (
+          <Suggestion key={episode.id} episode={episode} />
+        ))}
+      </Gradually>
     </ScrollView>
   );
 }

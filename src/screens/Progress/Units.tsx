@@ -24,7 +24,7 @@ export function Units(): ReactElement {
   const states = useAppSelector(selectLessonStates);
   return (
     <Section title="Lessons done">
-      <CardList>
+      <CardList first={4}>
         {units.map(({ id, title, motif, lessonIds }) => {
           const done = lessonIds.filter(lesson => states.get(lesson) === 'done').length;
           const locked = lessonIds.every(lesson => states.get(lesson) === 'locked');

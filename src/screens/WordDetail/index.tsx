@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PhraseList } from '../../components/audio/PhraseList';
+import { Gradually } from '../../components/Gradually';
 import { Loading } from '../../components/Loading';
 import { Missing } from '../../components/Missing';
 import { Screen } from '../../components/Screen';
@@ -32,7 +33,9 @@ export function WordDetail({ route: { params } }: ScreenProps<'WordDetail'>): Re
         <PhraseList phrases={word.examples} />
       </Section>
       <Forms word={word} />
-      <Lessons ids={word.lessonIds} />
+      <Gradually first={0}>
+        <Lessons ids={word.lessonIds} />
+      </Gradually>
     </Screen>
   );
 }
