@@ -4,6 +4,9 @@ import { cardRecord, savedRecord, wordOf } from '../support/words';
 
 const site = useSite();
 
+/** Away from the tap before, or the two would make a double tap. */
+const ASIDE = { position: { x: 20, y: 20 } };
+
 test('a round is played to its end by touch, swipes and the keyboard, and pays once', async () => {
   const learner = await site.open({ hasTouch: true });
   const { page, cdp } = learner;
@@ -29,7 +32,7 @@ test('a round is played to its end by touch, swipes and the keyboard, and pays o
   await page.getByRole('tab', { name: 'Practice' }).tap();
   await button('Flashcards').tap();
   await expectText(page, 'Your words');
-  await button('Saved words').tap();
+  await button('Saved words').tap(ASIDE);
 
   await page.getByRole('button', { name: cat.stressed }).tap();
   await button('Again, today').waitFor();
@@ -46,8 +49,7 @@ test('a round is played to its end by touch, swipes and the keyboard, and pays o
   await page.keyboard.press('Enter');
   await button('Hard, 5 days').tap();
 
-  // Away from Hard, or the two would make a double tap.
-  await button('Flip').tap({ position: { x: 20, y: 20 } });
+  await button('Flip').tap(ASIDE);
   await button('Good, 1 day').tap();
   await expectText(page, '2 of 3');
   await button('Done').tap();
