@@ -39,7 +39,6 @@ export function KeyWords({ ids }: { ids: readonly string[] }): ReactElement {
 const useStyles = themed(colors => ({
   word: {
     flexGrow: 1,
-    minWidth: '48%',
     maxWidth: '100%',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
