@@ -44,8 +44,7 @@ test('a learner finishes a grammar module, then opens glossed words by tap and b
   await expectText(page, second.examples[0].en);
   await page.goBack();
   await expectText(page, guide.excerpt.en);
-  // A sentence that has just been edited has no clip yet, which is not this journey's concern.
-  expect(learner.errors.filter(error => !error.includes('404'))).toEqual([]);
+  expect(learner.errors).toEqual([]);
 });
 
 test('a season is finished on its last day, and its link is closed the day after', async () => {
@@ -70,4 +69,5 @@ test('a season is finished on its last day, and its link is closed the day after
   await page.getByRole('heading', { name: 'Culture' }).waitFor();
   await page.goto(`/culture/${season.id}`);
   await expectText(page, 'This note is not here');
+  expect(learner.errors).toEqual([]);
 });
