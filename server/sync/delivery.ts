@@ -5,7 +5,7 @@ import { describeProblems } from '../http/HttpError';
 import type { Entry } from './RecordLog';
 
 /** As JSON. The longest deck name fits even if every character of it is escaped. */
-export const MAX_RECORD_LENGTH = 4500;
+const MAX_RECORD_LENGTH = 4500;
 
 type Refusals = SyncReply['refused'];
 

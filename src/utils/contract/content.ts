@@ -7,7 +7,6 @@ export const manifestSchema = z.object({
   version: z.int().min(1),
   packUrl: z.string().regex(/^\/(?![/\\])/, 'Expected a path on this server'),
 });
-export type Manifest = z.infer<typeof manifestSchema>;
 
 const heritageImageSchema = z.object({
   title: z.string(),

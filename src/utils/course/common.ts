@@ -33,4 +33,3 @@ export const goalSchema = z.enum(GOALS);
 export type Goal = z.infer<typeof goalSchema>;
 
 export const levelSchema = z.enum(['A1', 'A2', 'B1']);
-export type Level = z.infer<typeof levelSchema>;

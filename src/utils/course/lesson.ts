@@ -36,11 +36,10 @@ export const exerciseSchema = z.object({
 });
 export type Exercise = z.infer<typeof exerciseSchema>;
 
-export const taughtWordSchema = phraseSchema.extend({
+const taughtWordSchema = phraseSchema.extend({
   wordId: idSchema,
   note: textSchema.optional(),
 });
-export type TaughtWord = z.infer<typeof taughtWordSchema>;
 
 const taughtLetterSchema = z.object({
   letter: textSchema,

@@ -10,7 +10,7 @@ export interface Contrast {
   features: Category[];
 }
 
-export function contrast(typed: Entry, expected: Entry): Contrast {
+function contrast(typed: Entry, expected: Entry): Contrast {
   const differs = (feature: Feature) => clash(typed, expected, feature);
   const isPlural = typed.number === 'pl' || expected.number === 'pl';
   const features: Category[] = [];

@@ -13,7 +13,7 @@ import { type Check, type Difference, mistake, type Mistake } from './mistake';
 
 const USE_CYRILLIC = 'Please use Cyrillic letters.';
 
-export const isLatin = ({ text }: Token): boolean => LATIN_LETTER.test(text);
+const isLatin = ({ text }: Token): boolean => LATIN_LETTER.test(text);
 
 export const IN_LATIN_LETTERS = mistake(
   'latin',
