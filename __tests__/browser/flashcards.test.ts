@@ -34,6 +34,16 @@ test('a round is played to its end by touch, swipes and the keyboard, and pays o
   await expectText(page, 'Your words');
   await button('Saved words').tap(ASIDE);
 
+  // The back and the ratings are built ahead, out of sight and out of reach.
+  const hint = page.getByText('Swipe left for Again, right for Good');
+  await hint.waitFor({ state: 'attached' });
+  expect(await hint.isVisible()).toBe(false);
+  const takesFocus = await page.locator('[aria-label^="Again, "]').evaluate(again => {
+    again.focus();
+    return again.matches(':focus');
+  });
+  expect(takesFocus).toBe(false);
+
   await page.getByRole('button', { name: cat.stressed }).tap();
   await button('Again, today').waitFor();
   await swipe(-160);

@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { UNSEEN } from '../utils/platform/unseen';
 import { useAfterPaint } from './useAfterPaint';
 
 interface Props {
   shown: boolean;
   /** It will probably be shown soon. */
   expected: boolean;
+  /** What has the place until then. */
+  meanwhile?: ReactNode;
   style?: StyleProp<ViewStyle>;
-  /** Should be memoised, so that showing them does not draw them again. */
+  /** Like `meanwhile`, should be memoised, so that the change does not draw them again. */
   children: ReactNode;
 }
 
@@ -17,17 +18,38 @@ interface Props {
  * Builds what a tap will bring up while the learner is still thinking, so that the tap only has to
  * uncover it. Until then it takes no room, and neither eyes, keys nor screen readers can find it.
  */
-export function Standby({ shown, expected, style, children }: Props): ReactElement | null {
-  const isBuilt = useAfterPaint(expected, false);
-  if (!shown && !isBuilt) return null;
+export function Standby({ shown, expected, meanwhile, style, children }: Props): ReactElement {
+  const isBuilt = useAfterPaint(expected, false) || shown;
+  const isSettled = useAfterPaint(shown);
   return (
-    <View aria-hidden={!shown} collapsable={false} style={[style, !shown && styles.waiting]}>
-      {children}
-    </View>
+    <>
+      {isBuilt && (
+        <View
+          {...{ inert: !isSettled }}
+          aria-hidden={!shown}
+          collapsable={false}
+          style={[style, shown ? styles.shown : styles.waiting]}
+        >
+          {children}
+        </View>
+      )}
+      {meanwhile !== undefined && !isSettled && (
+        <View style={[style, shown && styles.gone]}>{meanwhile}</View>
+      )}
+    </>
   );
 }
 
-// Held by its foot, so that a tall one adds nothing to scroll to.
+// A browser's styles here are not inherited, so it does not have to restyle what is inside.
 const styles = StyleSheet.create({
-  waiting: { position: 'absolute', right: 0, bottom: 0, left: 0, ...UNSEEN },
+  waiting: {
+    position: 'absolute',
+    right: 0,
+    left: 0,
+    opacity: 0,
+    transform: [{ scale: 0 }],
+    ...(Platform.OS !== 'web' && { pointerEvents: 'none' }),
+  },
+  shown: { transform: [{ scale: 1 }] },
+  gone: { display: 'none' },
 });

@@ -68,9 +68,27 @@ export function ExerciseStep({
   const verdict = outcome?.verdict ?? foreseen;
   const marked = useAfterPaint(outcome?.verdict);
 
+  const showsKeys = isTyped && usesAppKeyboard;
+  const isSilent = clip.status === 'failed';
+  const controls = useMemo(
+    () => (
+      <>
+        {showsKeys && <CyrillicKeyboard {...draft.keys} />}
+        {isSilent && <Button label="Skip this one" kind="quiet" onPress={onContinue} />}
+        <Button label="Check" disabled={!hasAnswer} onPress={check} />
+      </>
+    ),
+    [showsKeys, draft, isSilent, onContinue, hasAnswer, check],
+  );
+
   const footer = (
-    <View style={styles.footer}>
-      <Standby shown={outcome !== undefined} expected={hasAnswer} style={styles.footer}>
+    <View>
+      <Standby
+        shown={outcome !== undefined}
+        expected={hasAnswer}
+        meanwhile={controls}
+        style={styles.footer}
+      >
         <Feedback
           exercise={exercise}
           correct={verdict.correct}
@@ -80,15 +98,6 @@ export function ExerciseStep({
           onContinue={onContinue}
         />
       </Standby>
-      {!outcome && (
-        <>
-          {isTyped && usesAppKeyboard && <CyrillicKeyboard {...draft.keys} />}
-          {clip.status === 'failed' && (
-            <Button label="Skip this one" kind="quiet" onPress={onContinue} />
-          )}
-          <Button label="Check" disabled={!hasAnswer} onPress={check} />
-        </>
-      )}
     </View>
   );
 

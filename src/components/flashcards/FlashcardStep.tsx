@@ -46,14 +46,13 @@ interface TableProps extends CardProps {
   onFlip: () => void;
 }
 
-function Controls({ onFlip, ratings }: { onFlip: () => void; ratings: ReactNode }): ReactElement {
+function Controls({ flip, ratings }: Record<'flip' | 'ratings', ReactNode>): ReactElement {
   const { flipped, expected } = use(Turning);
   return (
     <View>
-      <Standby shown={flipped} expected={expected}>
+      <Standby shown={flipped} expected={expected} meanwhile={flip}>
         {ratings}
       </Standby>
-      {!flipped && <Button label="Flip" onPress={onFlip} style={styles.flip} />}
     </View>
   );
 }
@@ -83,7 +82,10 @@ const Table = memo(function Table({
   const footer = (
     <>
       {rate.error !== undefined && <Notice tone="error">{rate.error}</Notice>}
-      <Controls onFlip={onFlip} ratings={<RatingButtons wordId={word.id} onRate={rate.run} />} />
+      <Controls
+        flip={<Button label="Flip" onPress={onFlip} style={styles.flip} />}
+        ratings={<RatingButtons wordId={word.id} onRate={rate.run} />}
+      />
     </>
   );
 

@@ -54,5 +54,5 @@ export function Flip({ front, back }: { front: ReactNode; back: ReactNode }): Re
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   side: { flexGrow: 1, backfaceVisibility: 'hidden' },
-  behind: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  behind: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
 });

@@ -1,2 +1,0 @@
-/** Unlike opacity, this also keeps it from Tab and from the browser's search. */
-export const UNSEEN = { visibility: 'hidden' };
