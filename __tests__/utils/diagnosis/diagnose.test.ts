@@ -35,6 +35,7 @@ const MISTAKES = {
     ['риба', 'рыба', 'ы, a Russian letter'],
     ['Він слухає', 'він слухает', 'the Russian ending -ет'],
     ['Це місто', 'це город', 'the Russian word for this'],
+    ['добрий вечір', 'добрий вечер', '“вечер” is the Russian word for this'],
   ],
   case: [
     ['Я їм рибу', 'я їм риба', 'Ри́ба is the dictionary form. Here it is the object of їм'],

@@ -1,3 +1,5 @@
+import { distance } from 'fastest-levenshtein';
+
 import { hasCyrillic, LATIN_LETTER } from '../../text/script';
 import type { Token } from '../sentence/token';
 import { asCyrillic, cyrillicTwinOf } from '../spelling/lookAlikes';
@@ -81,7 +83,10 @@ export function russianByEar({ typed, expected }: Difference): Mistake | undefin
 
 export function falseFriend({ typed, expected }: Difference): Mistake | undefined {
   const wanted = expected.flatMap(({ entries, phrase }) => phrase?.entries ?? entries);
-  const word = typed.find(({ key }) => isFalseFriend(key, wanted));
+  // вечер is also a form of вече́ря, but beside ве́чір it is the Russian.
+  const isRussianTwin = (key: string) =>
+    isRussianSpelling(key) && expected.some(token => distance(key, token.key) === 1);
+  const word = typed.find(({ key }) => isFalseFriend(key, wanted) || isRussianTwin(key));
   return (
     word &&
     mistake(
