@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { play } from '../support/answers';
 import {
+  backend,
   expectHome,
   hands,
   launch,
@@ -15,6 +16,7 @@ import { course } from '../support/course';
 import { useEditedCourse } from '../support/editedCourse';
 import { device } from '../support/native';
 import { resultOf } from '../support/records';
+import { request } from '../support/serverClient';
 
 const edited = useEditedCourse();
 usePhone(edited.settings);
@@ -90,6 +92,54 @@ test('a new pack neither changes the running lesson nor locks an open one', asyn
   await play(hands, second, { until: exercise => exercise === second.exercises.at(-1) });
 
   await restart();
+  await openTab('Course');
+  expect(await screen.findByLabelText('Inserted, open')).toBeEnabled();
+  expect(screen.getByLabelText(`${second.title}, open`)).toBeEnabled();
+});
+
+test('a running lesson is finished as it began when a new pack drops its unit', async () => {
+  await signInWith();
+  await press(/^Continue/);
+  await screen.findByText('New letters');
+
+  const before = storedPack();
+  const renamed = JSON.stringify(course()).replaceAll(`"${units[0].id}"`, '"renamed"');
+  edited.publish(JSON.parse(renamed));
+  returnToApp();
+  await waitFor(() => expect(storedPack()).not.toBe(before));
+  await play(hands, first);
+  expect(await screen.findByText('+10 XP')).toBeOnTheScreen();
+});
+
+test('a pack that is published while the session has ended locks no open lesson', async () => {
+  await signInWith([resultOf(first.id)]);
+  const { refreshToken } = JSON.parse([...device.keychain.items.values()][0].password);
+  await request(backend.url, 'POST', '/auth/sign-out', { body: { refreshToken } });
+  returnToApp();
+  await screen.findByText('Sign in with a passkey');
+
+  const before = storedPack();
+  edited.publish({
+    lessons: lessons.toSpliced(1, 0, {
+      ...second,
+      id: 'inserted',
+      title: 'Inserted',
+      exercises: [{ ...first.exercises[0], id: 'other' }],
+      cards: [],
+    }),
+    units: units.with(0, {
+      ...units[0],
+      lessonIds: units[0].lessonIds.toSpliced(1, 0, 'inserted'),
+    }),
+  });
+  await restart();
+  await screen.findByText('Sign in with a passkey');
+  // Time for a download, if one is to begin.
+  await act(() => new Promise(resolve => setTimeout(resolve, 3000)));
+  await press('Sign in with a passkey');
+  await expectHome();
+  await waitFor(() => expect(storedPack()).not.toBe(before));
+
   await openTab('Course');
   expect(await screen.findByLabelText('Inserted, open')).toBeEnabled();
   expect(screen.getByLabelText(`${second.title}, open`)).toBeEnabled();

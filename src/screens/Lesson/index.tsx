@@ -18,11 +18,13 @@ import { LessonSummary } from './LessonSummary';
 
 /** Holds on to the lesson that it began with, whatever pack arrives meanwhile. */
 function OpenLesson({ id, unitId }: Pick<LessonOutline, 'id' | 'unitId'>): ReactElement {
-  const stored = usePart(`unit/${unitId}`)?.find(lesson => lesson.id === id);
-  const [lesson, setLesson] = useState<Lesson | undefined>(stored);
+  const [lesson, setLesson] = useState<Lesson>();
+  // A later pack may not have this unit at all.
+  const stored = usePart(lesson ? undefined : `unit/${unitId}`);
   if (!lesson) {
-    if (stored) setLesson(stored);
-    return <Loading />;
+    const found = stored?.find(each => each.id === id);
+    if (found) setLesson(found);
+    return stored && !found ? <Missing what="lesson" /> : <Loading />;
   }
   return (
     <ScoredRun

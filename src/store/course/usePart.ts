@@ -45,16 +45,19 @@ export const readPart =
 
 /**
  * A part of the course, or undefined for the moment that it takes to read.
- * When a new pack arrives, the old part stays until the new one is ready.
+ * When a new pack arrives, the old part stays until the new one is ready. With no name it reads nothing.
  */
-export function usePart<Name extends PartName>(name: Name): CourseParts[Name] | undefined {
+export function usePart<Name extends PartName>(
+  name: Name | undefined,
+): CourseParts[Name] | undefined {
   const dispatch = useAppDispatch();
   const slot = useAppSelector(state => state.course.slot);
   const [settled, setSettled] = useState<{ slot?: Slot; error?: unknown }>({});
-  const partIn = (source?: Slot | null) => (source ? shelves.get(source)?.loaded[name] : undefined);
+  const partIn = (source?: Slot | null) =>
+    source && name ? shelves.get(source)?.loaded[name] : undefined;
 
   useEffect(() => {
-    if (!slot) return;
+    if (!slot || !name) return;
     dispatch(loadPart(slot, name)).then(
       () => setSettled({ slot }),
       (error: unknown) => setSettled({ error }),

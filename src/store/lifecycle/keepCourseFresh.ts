@@ -14,6 +14,10 @@ const selectUnitToFetch = (state: RootState) =>
     ? selectCurrentUnit(state)
     : undefined;
 
+/** A new pack must keep a learner's open lessons open, so it waits until they can be read. */
+const selectIsProgressHidden = ({ account, progress }: RootState) =>
+  account.expired || progress.status === 'unreadable';
+
 /** Downloads newer packs, and stores audio ahead of the learner. */
 export function keepCourseFresh(store: AppStore): Stop {
   const { dispatch, getState } = store;
@@ -30,13 +34,15 @@ export function keepCourseFresh(store: AppStore): Stop {
 
   function update() {
     const { course, device } = getState();
-    if (course.searched && (device.online || !course.slot)) void dispatch(updateCourse());
+    const mayReplace = device.online && !selectIsProgressHidden(getState());
+    if (course.searched && (mayReplace || !course.slot)) void dispatch(updateCourse());
   }
 
   return stopAll([
     () => clearTimeout(timer),
     watch(store, selectOnline, update),
     watch(store, state => state.course.searched, update),
+    watch(store, selectIsProgressHidden, update),
     watch(store, selectUnitToFetch, fetchAudioSoon),
     onForeground(update),
     onForeground(fetchAudioSoon),
