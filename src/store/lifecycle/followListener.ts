@@ -7,8 +7,13 @@ import { stopAll, watch, type Stop } from './watch';
 /** Stops the episode when its listener is signed out, and follows them from device to device. */
 export function followListener(store: AppStore): Stop {
   const reset = () => store.dispatch(resetPlayer());
+  // This may start after an episode has.
+  let listener = selectUserId(store.getState());
   return stopAll([
-    watch(store, selectUserId, reset),
+    watch(store, selectUserId, userId => {
+      if (userId === null || userId !== listener) reset();
+      listener = userId;
+    }),
     watch(
       store,
       state => selectKnowsPlaces(state) && state.progress.edits.episode,
