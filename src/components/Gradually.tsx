@@ -1,4 +1,6 @@
-import { Children, startTransition, useEffect, useState, type ReactNode } from 'react';
+import { Children, useDeferredValue, type ReactNode } from 'react';
+
+import { useAfterPaint } from './useAfterPaint';
 
 interface Props {
   /** How many children to draw at once: as many as a phone shows without scrolling. */
@@ -9,17 +11,6 @@ interface Props {
 /** Lets a long screen open with what is in view, and adds the rest just after its first frame. */
 export function Gradually({ first, children }: Props): ReactNode {
   const all = Children.toArray(children);
-  const [isWhole, setWhole] = useState(all.length <= first);
-  useEffect(() => {
-    if (isWhole) return undefined;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => startTransition(() => setWhole(true)));
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, [isWhole]);
+  const isWhole = useDeferredValue(useAfterPaint(true, all.length <= first));
   return isWhole ? all : all.slice(0, first);
 }

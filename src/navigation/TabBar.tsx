@@ -1,4 +1,4 @@
-import { BottomTabBar, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +6,8 @@ import { size, space, themed } from '../components/theme';
 import { useAppSelector } from '../store/hooks';
 import { selectHasEpisode } from '../store/podcasts/selectors';
 import { lazyScreen } from './lazyScreen';
+import type { TabParams } from './routes';
+import { TabButton } from './TabButton';
 
 const NowPlayingBar = lazyScreen(
   async () => (await import('../components/podcasts/NowPlayingBar')).NowPlayingBar,
@@ -13,10 +15,10 @@ const NowPlayingBar = lazyScreen(
 );
 
 /** The tabs, with the episode in progress above them. */
-export function TabBar(props: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const hasEpisode = useAppSelector(selectHasEpisode);
-  const { left, right } = props.insets;
+  const { left, right, bottom } = insets;
   return (
     <>
       {hasEpisode && (
@@ -26,8 +28,20 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
           </View>
         </View>
       )}
-      <View role="navigation">
-        <BottomTabBar {...props} />
+      <View
+        role="navigation"
+        style={[styles.shelf, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
+      >
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map(({ name }, index) => (
+            <TabButton
+              key={name}
+              name={name as keyof TabParams}
+              selected={index === state.index}
+              onSelect={navigation.navigate}
+            />
+          ))}
+        </View>
       </View>
     </>
   );
@@ -35,6 +49,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
 
 const useStyles = themed(colors => ({
   shelf: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: size.column, alignSelf: 'center' },
   column: {
     width: '100%',
     maxWidth: size.column,
