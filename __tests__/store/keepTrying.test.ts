@@ -50,6 +50,7 @@ test('failures are retried for ever, at doubling gaps of up to five minutes, wha
 
 test.each([
   ['returning to the app', () => device.system.setAppState('active')],
+  ['a sync by hand that gets through', () => [1, 0].forEach(unsent => set({ unsent }))],
   ['reconnecting', () => [null, 'olena'].forEach(owner => set({ owner }))],
 ])('%s cuts the wait short', async (_, event) => {
   outcome = async () => false;

@@ -1,7 +1,7 @@
 import type { Thunk } from '../types';
 import { courseMissing, courseOpened } from './slice';
 
-/** Opens the pack that is on the device. One that cannot be read counts as missing. */
+/** Opens the pack that is on the device. One that cannot be read counts as missing, unless another is open. */
 export const openCourse =
   (): Thunk =>
   async (dispatch, getState, { packs }) => {
@@ -12,6 +12,6 @@ export const openCourse =
         dispatch(courseOpened({ slot, outline: await packs.read(slot, 'outline') }));
       }
     } catch {
-      dispatch(courseMissing());
+      if (!getState().course.slot) dispatch(courseMissing());
     }
   };

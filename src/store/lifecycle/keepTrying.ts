@@ -61,7 +61,11 @@ export function keepTrying(store: AppStore, { selectOwner, selectUnsent, attempt
       clearTimeout(timer);
     },
     watch(store, selectOwner, startAfresh),
-    watch(store, selectUnsent, () => failures === 0 && plan()),
+    watch(store, selectUnsent, unsent => {
+      if (failures === 0) plan();
+      // Someone else has delivered it all, so the outage is over.
+      else if (unsent === 0 && state === 'waiting') startAfresh();
+    }),
     onForeground(startAfresh),
   ]);
 }
