@@ -1,4 +1,4 @@
-import { useLinkProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Text as Span, View, type GestureResponderEvent } from 'react-native';
 import MarkdownDisplay, {
@@ -27,23 +27,31 @@ const parser = MarkdownIt({ typographer: false }).disable([
 /** A stress mark that is cut off from its vowel by the end of a bold run is drawn beside it. */
 const keepStressInPlace = (source: string) => source.replace(/(\*+)\u0301/g, '\u0301$1');
 
-function GlossedWord({ id, children }: { id: string; children: ReactNode }): ReactElement {
-  const link = useLinkProps({ screen: 'WordDetail', params: { id } });
-  return (
-    <Span {...link} accessibilityHint="Opens this word" style={useStyles().link}>
-      {children}
-    </Span>
-  );
-}
-
-function WebLink({ href, children }: { href: string; children: ReactNode }): ReactElement {
+/** Opens a word of the course if it has a `wordId`, and otherwise a web page. */
+function Link({
+  href,
+  wordId,
+  children,
+}: {
+  href: string;
+  wordId?: string;
+  children: ReactNode;
+}): ReactElement {
+  const navigation = useNavigation();
   function open(event?: GestureResponderEvent) {
     event?.preventDefault();
-    void openLink(href);
+    if (wordId) navigation.navigate('WordDetail', { id: wordId });
+    else void openLink(href);
   }
   // In a browser the address makes it an anchor, which the keyboard can work.
   return (
-    <Span role="link" {...{ href }} onPress={open} style={useStyles().link}>
+    <Span
+      role="link"
+      {...{ href }}
+      accessibilityHint={wordId && 'Opens this word'}
+      onPress={open}
+      style={useStyles().link}
+    >
       {children}
     </Span>
   );
@@ -52,8 +60,8 @@ function WebLink({ href, children }: { href: string; children: ReactNode }): Rea
 const link: RenderRules['link'] = ({ key, attributes }, children) => {
   const href = String(attributes.href);
   const id = /^word:(.+)/.exec(href)?.[1];
-  if (id) return <GlossedWord key={key} id={id} children={children} />;
-  if (/^https?:\/\//i.test(href)) return <WebLink key={key} href={href} children={children} />;
+  if (id) return <Link key={key} href={`/words/${id}`} wordId={id} children={children} />;
+  if (/^https?:\/\//i.test(href)) return <Link key={key} href={href} children={children} />;
   return <Span key={key}>{children}</Span>;
 };
 

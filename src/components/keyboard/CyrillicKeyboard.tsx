@@ -1,13 +1,13 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { ALPHABET } from '../../utils/text/script';
 import { Icon } from '../Icon';
 import { paneWidth } from '../room';
 import { Tappable } from '../Tappable';
 import { Text, UKRAINIAN_VOICE } from '../Text';
-import { radius, size, space, themed } from '../theme';
+import { radius, size, space, themed, variant } from '../theme';
 
 interface Props {
   /** Both should keep their identity, so that typing does not redraw the keys. */
@@ -43,7 +43,11 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
     Math.max(minColumns, fewest, Math.floor(width / size.target)),
   );
   const isNarrow = width / columns < NARROW_KEY;
-  const keyWidth = { width: `${Math.floor(10_000 / columns) / 100}%` } as const;
+  const sizeOf = (flexGrow: number) =>
+    variant(`key ${columns} ${flexGrow}`, (): ViewStyle => ({
+      width: `${Math.floor(10_000 / columns) / 100}%`,
+      flexGrow,
+    }));
 
   const key = (
     id: string,
@@ -57,7 +61,7 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
       aria-label={name}
       {...(name === undefined && UKRAINIAN_VOICE)}
       onPress={onPress}
-      style={[styles.key, keyWidth, { flexGrow: grow }, id === 'space' && styles.spaceBar]}
+      style={[styles.key, sizeOf(grow), id === 'space' && styles.spaceBar]}
     >
       <View style={[styles.cap, grow > 0 && styles.wideCap]}>{face}</View>
     </Tappable>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { useColors, type ColorName } from '../../components/theme';
+import { useColors, variant, type ColorName } from '../../components/theme';
 import type { Entry } from '../../utils/crossword/solving';
 
 export type Emphasis = 'none' | 'clue' | 'cursor';
@@ -26,16 +26,16 @@ export function SquareFace({ entry, side, number, emphasis = 'none' }: Props): R
   const colors = useColors();
   const { fill, text } = lookOf(entry, emphasis);
   const numberSize = Math.max(8, side * 0.28);
+  const borderColor = colors[emphasis === 'none' ? 'edge' : 'action'];
+  // One more than the side, so that neighbours share an edge.
+  const face = variant(`square ${side} ${colors[fill]} ${borderColor}`, () => ({
+    width: side + 1,
+    height: side + 1,
+    backgroundColor: colors[fill],
+    borderColor,
+  }));
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.face,
-        // One more than the side, so that neighbours share an edge.
-        { width: side + 1, height: side + 1, backgroundColor: colors[fill] },
-        { borderColor: colors[emphasis === 'none' ? 'edge' : 'action'] },
-      ]}
-    >
+    <View aria-hidden style={[styles.face, face]}>
       {number !== undefined && (
         <Text
           preset="small"

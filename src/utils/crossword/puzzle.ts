@@ -74,7 +74,10 @@ export function makePuzzle(words: readonly Word[], random: Random): Puzzle | nul
           ),
         })),
     )
-    .sort((a, b) => a.direction.localeCompare(b.direction) || a.number - b.number);
+    .sort(
+      (a, b) =>
+        Number(a.direction === 'down') - Number(b.direction === 'down') || a.number - b.number,
+    );
   if (!first) return null;
 
   return {
