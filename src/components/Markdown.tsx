@@ -88,7 +88,7 @@ const rules = (styles: Styles, hasLinks: boolean): RenderRules => ({
   link,
   body: ({ key }, children) => (
     <Stack key={key} gap="md">
-      <Gradually first={5}>{children}</Gradually>
+      <Gradually first={8}>{children}</Gradually>
     </Stack>
   ),
   blockquote: ({ key }, children) => (
