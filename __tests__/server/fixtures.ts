@@ -66,3 +66,7 @@ export async function dumpTables(queries) {
   }
   return dump;
 }
+
+/** A subquery for the id of a user's log. */
+export const logOf = (queries, userId) =>
+  queries.selectFrom('logs').select('id').where('userId', '=', userId);

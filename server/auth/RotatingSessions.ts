@@ -1,11 +1,16 @@
 import type { Session } from '../../src/utils/contract/auth';
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import { signedOut } from '../http/HttpError';
 import { randomText, sha256 } from '../secrets';
 import type { Caller, Sessions } from './Identity';
 import type { Lineage, Tokens } from './Tokens';
 
 const IDLE_LIFETIME_MS = 180 * 86_400_000;
+
+const findSession = prepared((queries, id: string) =>
+  queries.selectFrom('sessions').select('id').where('id', '=', id),
+);
 
 /** Sessions whose refresh token is replaced by the next generation at each use. */
 export class RotatingSessions implements Sessions {
@@ -56,22 +61,18 @@ export class RotatingSessions implements Sessions {
   /** Asks the database each time, so that a sign-out or a deletion holds at once. */
   async authenticate(accessToken: string): Promise<Caller> {
     const { db, now } = this.context;
-    const caller = await this.tokens.readAccess(accessToken, now());
+    const caller = this.tokens.readAccess(accessToken, now());
     if (!caller) throw signedOut();
-    const session = await db.queries
-      .selectFrom('sessions')
-      .select('id')
-      .where('id', '=', caller.sessionId)
-      .executeTakeFirst();
+    const [session] = await findSession(db.queries, caller.sessionId);
     if (!session) throw signedOut();
     return caller;
   }
 
-  private async issue(userId: string, lineage: Lineage): Promise<Session> {
+  private issue(userId: string, lineage: Lineage): Session {
     const caller = { userId, sessionId: sha256(lineage.family) };
     return {
       userId,
-      accessToken: await this.tokens.access(caller, this.context.now()),
+      accessToken: this.tokens.access(caller, this.context.now()),
       refreshToken: this.tokens.refresh(lineage),
     };
   }

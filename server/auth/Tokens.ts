@@ -1,5 +1,5 @@
-import { jwtVerify, SignJWT } from 'jose';
-import { createHmac, createSecretKey, timingSafeEqual, type KeyObject } from 'node:crypto';
+import { createSigner, createVerifier } from 'fast-jwt';
+import { createHmac, timingSafeEqual } from 'node:crypto';
 
 import type { Caller } from './Identity';
 
@@ -13,32 +13,42 @@ export interface Lineage {
 
 const REFRESH_TOKEN = /^([\w-]{43})\.(0|[1-9]\d{0,8})\.[\w-]{43}$/;
 
+interface Claims {
+  sub: string;
+  sid: string;
+  iat: number;
+  exp: number;
+}
+
 const keyFor = (secret: string, purpose: string) =>
-  createSecretKey(createHmac('sha256', secret).update(purpose).digest());
+  createHmac('sha256', secret).update(purpose).digest();
 
 /** Writes and reads both kinds of token. It knows nothing of which are still in force. */
 export class Tokens {
-  private readonly accessKey: KeyObject;
-  private readonly refreshKey: KeyObject;
+  private readonly sign: (claims: Claims) => string;
+  private readonly verify: (token: string) => Claims;
+  private readonly refreshKey: Buffer;
 
   constructor(secret: string) {
-    this.accessKey = keyFor(secret, 'access');
+    const key = keyFor(secret, 'access');
+    this.sign = createSigner({ key, algorithm: 'HS256' });
+    // Expiry is judged by the time that `readAccess` is given.
+    this.verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
     this.refreshKey = keyFor(secret, 'refresh');
   }
 
-  access({ userId, sessionId }: Caller, now: number): Promise<string> {
+  access({ userId, sessionId }: Caller, now: number): string {
     const iat = Math.floor(now / 1000);
-    return new SignJWT({ sub: userId, sid: sessionId, iat, exp: iat + ACCESS_LIFETIME_SEC })
-      .setProtectedHeader({ alg: 'HS256', typ: 'JWT' })
-      .sign(this.accessKey);
+    return this.sign({ sub: userId, sid: sessionId, iat, exp: iat + ACCESS_LIFETIME_SEC });
   }
 
-  readAccess(token: string, now: number): Promise<Caller | undefined> {
-    const options = { algorithms: ['HS256'], currentDate: new Date(now) };
-    return jwtVerify<{ sub: string; sid: string }>(token, this.accessKey, options).then(
-      ({ payload }) => ({ userId: payload.sub, sessionId: payload.sid }),
-      () => undefined,
-    );
+  readAccess(token: string, now: number): Caller | undefined {
+    try {
+      const { sub, sid, exp } = this.verify(token);
+      return now < exp * 1000 ? { userId: sub, sessionId: sid } : undefined;
+    } catch {
+      return undefined;
+    }
   }
 
   refresh({ family, generation }: Lineage): string {

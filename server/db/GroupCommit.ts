@@ -1,11 +1,11 @@
-import { sql, type Kysely } from 'kysely';
+import { CompiledQuery, type Kysely } from 'kysely';
 
 /** Bounds how long one commit holds up everything else. */
 const MAX_GROUP = 64;
 
-const SAVEPOINT = sql`savepoint task`;
-const UNDO = sql`rollback to task`;
-const RELEASE = sql`release task`;
+const SAVEPOINT = CompiledQuery.raw('savepoint task');
+const UNDO = CompiledQuery.raw('rollback to task');
+const RELEASE = CompiledQuery.raw('release task');
 
 interface Job<Schema> {
   /** Runs the task, and gives what will tell its caller once the commit is on the disk. */
@@ -29,7 +29,7 @@ export class GroupCommit<Schema> {
           const result = await task(transaction);
           return () => resolve(result);
         } catch (error) {
-          await UNDO.execute(transaction).catch(() => Promise.reject(error));
+          await transaction.executeQuery(UNDO).catch(() => Promise.reject(error));
           return () => reject(error);
         }
       };
@@ -43,9 +43,9 @@ export class GroupCommit<Schema> {
     try {
       await this.db.transaction().execute(async transaction => {
         for (const job of jobs) {
-          await SAVEPOINT.execute(transaction);
+          await transaction.executeQuery(SAVEPOINT);
           answers.push(await job.run(transaction));
-          await RELEASE.execute(transaction);
+          await transaction.executeQuery(RELEASE);
         }
       });
     } catch (error) {

@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 import type { DailyGoal } from '../../src/utils/contract/account';
 import type { Goal } from '../../src/utils/course/common';
@@ -26,10 +26,12 @@ export interface Tables {
     expiresAt: number;
   };
   sessions: { id: string; userId: string; generation: number; expiresAt: number };
+  /** A user has one from their first record on. Its records and checkpoints go when it does. */
+  logs: { id: Generated<number>; userId: string };
   /** The merged progress records, each numbered by the user's sequence when it last changed. */
-  records: { userId: string; key: string; seq: number; body: string };
+  records: { logId: number; key: string; seq: number; body: string };
   /** A row for each write of records: where it left the sequence, and a tag chosen at random. */
-  checkpoints: { userId: string; seq: number; tag: string; recordCount: number };
+  checkpoints: { logId: number; seq: number; tag: string; recordCount: number };
   pushDevices: {
     sessionId: string;
     userId: string;

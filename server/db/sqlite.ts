@@ -11,6 +11,8 @@ import type { Database, Tables } from './schema';
 export const SQLITE_FILE = 'stezhka.sqlite';
 /** Longer statements are those of large syncs, which come in too many sizes to keep. */
 const MAX_KEPT_STATEMENT = 1000;
+/** 16 MB of log, in which a page that many syncs rewrite is copied to the database only once. */
+const WAL_PAGES = 4000;
 
 /** Takes the write lock at once, so that what a transaction has read stays true. */
 class ImmediateDriver extends SqliteDriver {
@@ -66,6 +68,7 @@ export function connectSqlite<Schema>(file: string): Kysely<Schema> {
 export async function openSqlite(dataDir: string): Promise<Database> {
   mkdirSync(dataDir, { recursive: true });
   const queries = connectSqlite<Tables>(join(dataDir, SQLITE_FILE));
+  await queries.executeQuery(CompiledQuery.raw(`pragma wal_autocheckpoint = ${WAL_PAGES}`));
   await migrate(queries, 'sqlite');
   const commits = new GroupCommit(queries);
   return { queries, forUser: (_userId, task) => commits.run(task) };

@@ -1,7 +1,7 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastifyStatic from '@fastify/static';
 import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 import type { Config } from '../config';
 import { HttpError } from './HttpError';
@@ -56,7 +56,9 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
   });
   if (config.trustedProxies.length === 0) warnOfUntrustedProxy(app);
 
-  await app.register(helmet, securityHeaders(config));
+  // Fastify's own plugin would work the headers out again for every request.
+  const secure = helmet(securityHeaders(config));
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(fastifyStatic, { serve: false, preCompressed: true, index: false });
   await app.register(rateLimit, {
     global: false,

@@ -1,11 +1,11 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { HelmetOptions } from 'helmet';
 
 import type { Config } from '../config';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
-export const securityHeaders = ({ publicUrl, europeana }: Config): FastifyHelmetOptions => ({
+export const securityHeaders = ({ publicUrl, europeana }: Config): HelmetOptions => ({
   strictTransportSecurity: publicUrl?.protocol === 'https:' && { includeSubDomains: false },
   xFrameOptions: { action: 'deny' },
   contentSecurityPolicy: {

@@ -1,4 +1,4 @@
-import { SignJWT } from 'jose';
+import { createSigner } from 'fast-jwt';
 import * as z from 'zod';
 
 import type { ServiceAccount } from './serviceAccount';
@@ -41,9 +41,8 @@ export class GoogleAuth {
     const { email, key, tokenUrl } = this.account;
     const iat = Math.floor(this.now() / 1000);
     const exp = iat + ASSERTION_LIFETIME_SEC;
-    const assertion = await new SignJWT({ iss: email, aud: tokenUrl, scope: SCOPE, iat, exp })
-      .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
-      .sign(key);
+    const sign = createSigner({ key, algorithm: 'RS256' });
+    const assertion = sign({ iss: email, aud: tokenUrl, scope: SCOPE, iat, exp });
     const response = await fetch(tokenUrl, {
       method: 'POST',
       body: new URLSearchParams({ grant_type: GRANT_TYPE, assertion }),

@@ -101,7 +101,8 @@ export class Reminders {
     const { db, now } = this.context;
     const user = await findUser(db.queries, userId);
     if (!user?.reminderTime || sendFor !== dateIn(user.timezone, now())) return undefined;
-    const hasStudied = await new RecordLog(db.queries, userId).hasXpOn(sendFor);
+    const log = await RecordLog.open(db.queries, userId);
+    const hasStudied = await log.hasXpOn(sendFor);
     return hasStudied ? undefined : midnightAfter(sendFor, user.timezone);
   }
 

@@ -18,7 +18,7 @@ export const serviceAccountFile = z.string().transform((path, context) => {
     return {
       projectId: file.project_id,
       email: file.client_email,
-      key: createPrivateKey(file.private_key),
+      key: createPrivateKey(file.private_key).export({ type: 'pkcs8', format: 'pem' }),
       tokenUrl: file.token_uri,
     };
   } catch {

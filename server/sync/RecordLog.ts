@@ -1,118 +1,99 @@
 import { randomUUID } from 'node:crypto';
 
 import type { LocalDate } from '../../src/utils/calendar/localDate';
-import type { ProgressRecord } from '../../src/utils/progress/records';
+import { recordKey, type ProgressRecord } from '../../src/utils/progress/records';
 import type { Queries } from '../db/schema';
 import { ORIGIN, type Checkpoint } from './cursor';
+import * as statements from './statements';
 
 /** A device that has missed more changes than this is asked to start again, which loses nothing. */
 export const CHECKPOINT_SPAN = 20_000;
 const PRUNE_EVERY = 1000;
 
-export interface Head extends Checkpoint {
+interface Head extends Checkpoint {
+  logId: number;
   recordCount: number;
 }
+
+/** The head of a user who has written nothing. No row has this id. */
+const EMPTY: Head = { ...ORIGIN, logId: 0, recordCount: 0 };
 
 export interface Entry {
   key: string;
   record: ProgressRecord;
+  /** The record as JSON, which escapes the NUL and lone surrogates that a database cannot hold. */
+  body: string;
 }
 
-/** JSON escapes NUL and lone surrogates, which the text of a database cannot hold. */
-const toBody = (record: ProgressRecord): string => JSON.stringify(record);
-const fromBody = (body: string): ProgressRecord => JSON.parse(body);
+export interface Numbered {
+  seq: number;
+  entry: Entry;
+}
 
-/** One user's records, in the order in which they last changed. Every query here follows an index. */
+export const toEntry = (record: ProgressRecord): Entry => ({
+  key: recordKey(record),
+  record,
+  body: JSON.stringify(record),
+});
+
+const fromRow = ({ key, body }: Omit<Entry, 'record'>): Entry => ({
+  key,
+  record: JSON.parse(body),
+  body,
+});
+
+/** One user's records, in the order in which they last changed, as they stood when it was opened. */
 export class RecordLog {
-  constructor(
+  private constructor(
     private readonly queries: Queries,
     private readonly userId: string,
+    readonly head: Head,
   ) {}
 
-  async head(): Promise<Head> {
-    const last = await this.checkpoints().orderBy('seq', 'desc').limit(1).executeTakeFirst();
-    return last ?? { ...ORIGIN, recordCount: 0 };
+  static async open(queries: Queries, userId: string): Promise<RecordLog> {
+    const [head = EMPTY] = await statements.headOf(queries, userId);
+    return new RecordLog(queries, userId, head);
   }
 
   async includes({ seq, tag }: Checkpoint): Promise<boolean> {
-    if (seq === ORIGIN.seq) return tag === ORIGIN.tag;
-    return (await this.checkpoints().where('seq', '=', seq).executeTakeFirst())?.tag === tag;
+    const known = [this.head, ORIGIN].find(checkpoint => checkpoint.seq === seq);
+    const [found] = known ? [known] : await statements.tagAt(this.queries, this.head.logId, seq);
+    return found?.tag === tag;
   }
 
-  async find(keys: string[]): Promise<Map<string, ProgressRecord>> {
-    if (keys.length === 0) return new Map();
-    const rows = await this.records().where('key', 'in', keys).execute();
-    return new Map(rows.map(({ key, body }) => [key, fromBody(body)]));
+  async find(keys: string[]): Promise<Entry[]> {
+    if (keys.length === 0) return [];
+    return (await statements.recordsWithKeys(this.queries, this.head.logId, keys)).map(fromRow);
   }
 
-  async between(after: number, upTo: number, limit: number): Promise<(Entry & { seq: number })[]> {
-    if (after >= upTo) return [];
-    const rows = await this.records()
-      .where('seq', '>', after)
-      .where('seq', '<=', upTo)
-      .orderBy('seq')
-      .limit(limit)
-      .execute();
-    return rows.map(({ key, seq, body }) => ({ key, seq, record: fromBody(body) }));
+  async after(position: number, limit: number): Promise<Numbered[]> {
+    const { logId, seq } = this.head;
+    if (position >= seq) return [];
+    const rows = await statements.recordsInOrder(this.queries, logId, position, seq, limit);
+    return rows.map(row => ({ seq: row.seq, entry: fromRow(row) }));
   }
 
   async hasXpOn(date: LocalDate): Promise<boolean> {
-    const first = await this.records()
-      .where('key', '>', `xp/${date}.`)
-      .where('key', '<', `xp/${date}/`)
-      .limit(1)
-      .executeTakeFirst();
-    return first !== undefined;
+    const range = [`xp/${date}.`, `xp/${date}/`] as const;
+    const rows = await statements.firstRecordBetweenKeys(this.queries, this.head.logId, ...range);
+    return rows.length > 0;
   }
 
-  /** Numbers the entries on from `head`. The caller holds the user's lock. */
-  async append(head: Head, entries: Entry[], recordCount: number): Promise<Head> {
+  /** Stores entries that are numbered on from the head. The caller holds the user's lock. */
+  async append(entries: Numbered[], added: number): Promise<Checkpoint> {
+    const { queries, userId, head } = this;
     if (entries.length === 0) return head;
-    const { queries, userId } = this;
-    const next = { seq: head.seq + entries.length, tag: randomUUID().slice(-12), recordCount };
-    await queries
-      .insertInto('records')
-      .values(
-        entries.map(({ key, record }, index) => ({
-          userId,
-          key,
-          seq: head.seq + index + 1,
-          body: toBody(record),
-        })),
-      )
-      .onConflict(conflict =>
-        conflict
-          .columns(['userId', 'key'])
-          .doUpdateSet(({ ref }) => ({ seq: ref('excluded.seq'), body: ref('excluded.body') })),
-      )
-      .execute();
-    await queries
-      .insertInto('checkpoints')
-      .values({ userId, ...next })
-      .execute();
-    if (next.seq % PRUNE_EVERY < entries.length) await this.prune(next.seq - CHECKPOINT_SPAN);
+    const logId = head === EMPTY ? (await statements.addLog(queries, userId)).id : head.logId;
+    const next = { seq: head.seq + entries.length, tag: randomUUID().slice(-12) };
+    await statements.putRecords(
+      queries,
+      logId,
+      entries.map(({ seq, entry }) => [entry.key, seq, entry.body]),
+    );
+    await statements.addCheckpoint(queries, logId, next.seq, next.tag, head.recordCount + added);
+    if (next.seq % PRUNE_EVERY < entries.length) {
+      await statements.dropCheckpointsBefore(queries, logId, next.seq - CHECKPOINT_SPAN);
+    }
     return next;
-  }
-
-  private async prune(before: number): Promise<void> {
-    await this.queries
-      .deleteFrom('checkpoints')
-      .where('userId', '=', this.userId)
-      .where('seq', '<', before)
-      .execute();
-  }
-
-  private records() {
-    return this.queries
-      .selectFrom('records')
-      .select(['key', 'seq', 'body'])
-      .where('userId', '=', this.userId);
-  }
-
-  private checkpoints() {
-    return this.queries
-      .selectFrom('checkpoints')
-      .select(['seq', 'tag', 'recordCount'])
-      .where('userId', '=', this.userId);
   }
 }

@@ -3,39 +3,31 @@ import type { Context } from '../context';
 import type { Queries } from '../db/schema';
 import { formatCursor, parseCursor } from './cursor';
 import { checkRecords, mergeSent, withoutEchoes } from './delivery';
-import { RecordLog, type Head } from './RecordLog';
-
-/** Where the device is in the log, unless the log no longer has what its cursor vouches for. */
-async function positionOf(text: string | null, log: RecordLog, head: Head) {
-  const cursor = parseCursor(text);
-  if (!cursor) return undefined;
-  const { position, checkpoint } = cursor;
-  const isHead = checkpoint.seq === head.seq && checkpoint.tag === head.tag;
-  return isHead || (await log.includes(checkpoint)) ? position : undefined;
-}
+import { RecordLog } from './RecordLog';
 
 /**
  * Stores what a device sends and gives it a page of what it has not seen. A user's writes take
  * their numbers and commit one at a time, so no record can appear behind a cursor.
  */
 export function sync(context: Context, userId: string, request: SyncRequest): Promise<SyncReply> {
-  const { maxRecords } = context.config;
+  const { db, config } = context;
+  const { maxRecords } = config;
   const { sent, invalid } = checkRecords(request.records);
+  const cursor = parseCursor(request.cursor);
 
   async function exchange(queries: Queries): Promise<SyncReply> {
-    const log = new RecordLog(queries, userId);
-    const before = await log.head();
-    const position = await positionOf(request.cursor, log, before);
+    const log = await RecordLog.open(queries, userId);
+    // Where the device is in the log, unless the log no longer has what its cursor vouches for.
+    const position =
+      cursor && (await log.includes(cursor.checkpoint)) ? cursor.position : undefined;
 
-    const stored = await log.find(sent.map(({ key }) => key));
-    const { changed, added, overflow } = mergeSent(sent, stored, maxRecords - before.recordCount);
-    const head = await log.append(before, changed, before.recordCount + added);
+    const stored = await log.find(sent.map(({ entry }) => entry.key));
+    const { changed, added, overflow } = mergeSent(sent, stored, maxRecords - log.head.recordCount);
+    const written = changed.map((entry, index) => ({ seq: log.head.seq + index + 1, entry }));
+    const head = await log.append(written, added);
 
-    const missed = await log.between(position ?? 0, before.seq, SYNC_PAGE_SIZE + 1);
-    const unseen = [
-      ...missed,
-      ...changed.map((entry, index) => ({ ...entry, seq: before.seq + index + 1 })),
-    ];
+    const missed = await log.after(position ?? 0, SYNC_PAGE_SIZE + 1);
+    const unseen = [...missed, ...written];
     const page = unseen.slice(0, SYNC_PAGE_SIZE);
     const next = unseen[SYNC_PAGE_SIZE];
     const reason = `An account holds ${maxRecords} records at most`;
@@ -50,5 +42,5 @@ export function sync(context: Context, userId: string, request: SyncRequest): Pr
     };
   }
 
-  return sent.length > 0 ? context.db.forUser(userId, exchange) : exchange(context.db.queries);
+  return sent.length > 0 ? db.forUser(userId, exchange) : exchange(db.queries);
 }

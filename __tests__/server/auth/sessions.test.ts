@@ -86,7 +86,7 @@ describe.each(ENGINES)('sessions on %s', engine => {
       'nonsense',
       `${header}.${encode({ ...claims, sub: victim.userId })}.${signature}`,
       `${encode({ alg: 'none' })}.${payload}.`,
-      await new Tokens('another secret').access(caller, clock.now()),
+      new Tokens('another secret').access(caller, clock.now()),
       device.refreshToken,
       FIXED_SESSION.accessToken,
     ]) {

@@ -10,7 +10,7 @@ import { closingAfterEach, dumpTables, manyXp } from '../fixtures';
 const open = closingAfterEach();
 const PUBLIC_URL = 'https://stezhka.example';
 /** In an order that their foreign keys allow. */
-const TABLES = ['secrets', 'users', 'passkeys', 'sessions', 'records', 'checkpoints'];
+const TABLES = ['secrets', 'users', 'passkeys', 'sessions', 'logs', 'records', 'checkpoints'];
 
 /** Takes a backup now, and gives what starts a server on it. */
 async function backUp(server, engine) {

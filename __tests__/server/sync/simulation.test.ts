@@ -3,13 +3,13 @@ import { totalXp } from '../../../src/utils/progress/digest';
 import { mergeRecord } from '../../../src/utils/progress/merge';
 import { recordKey } from '../../../src/utils/progress/records';
 import { ENGINES, signUp } from '../../support/server';
-import { DAY, deck, sharedServer, xp } from '../fixtures';
+import { DAY, deck, logOf, sharedServer, xp } from '../fixtures';
 import { SimulatedDevice } from './SimulatedDevice';
 
 const HISTORIES = Number(process.env.SIMULATED_HISTORIES ?? 200);
 const AT_ONCE = 16;
 const STEPS = 30;
-const TABLES = ['records', 'checkpoints'];
+const TABLES = ['logs', 'records', 'checkpoints'];
 
 const byKey = records => Object.fromEntries(records.map(record => [recordKey(record), record]));
 
@@ -22,12 +22,18 @@ function mergeAll(records) {
 /** Backs up one user's progress, so that histories can share a server. Gives what restores it. */
 async function backUp({ queries }, userId) {
   const read = table =>
-    queries.selectFrom(table).selectAll().where('userId', '=', userId).execute();
+    queries
+      .selectFrom(table)
+      .selectAll()
+      .where(...ofUser(table))
+      .execute();
+  const ofUser = table =>
+    table === 'logs' ? ['userId', '=', userId] : ['logId', '=', logOf(queries, userId)];
   const backup = await Promise.all(TABLES.map(async table => [table, await read(table)]));
   return () =>
     queries.transaction().execute(async transaction => {
+      await transaction.deleteFrom('logs').where('userId', '=', userId).execute();
       for (const [table, rows] of backup) {
-        await transaction.deleteFrom(table).where('userId', '=', userId).execute();
         if (rows.length > 0) await transaction.insertInto(table).values(rows).execute();
       }
     });

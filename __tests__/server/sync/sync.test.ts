@@ -6,7 +6,7 @@ import { EMPTY_DIGEST, extendDigest, totalXp } from '../../../src/utils/progress
 import { mergeRecord } from '../../../src/utils/progress/merge';
 import { streakOn } from '../../../src/utils/progress/streak';
 import { ENGINES, signUp, startTestServer } from '../../support/server';
-import { closingAfterEach, deck, manyXp, sharedServer, xp } from '../fixtures';
+import { closingAfterEach, deck, logOf, manyXp, sharedServer, xp } from '../fixtures';
 
 const open = closingAfterEach();
 
@@ -124,7 +124,7 @@ describe.each(ENGINES)('sync on %s', engine => {
     const muchLater = { seq: CHECKPOINT_SPAN + 999, tag: 'later', recordCount: 1 };
     await server.queries
       .insertInto('checkpoints')
-      .values({ userId: user.userId, ...muchLater })
+      .values({ logId: logOf(server.queries, user.userId), ...muchLater })
       .execute();
     expect((await user.sync([], cursor)).resend).toBe(false);
     await user.sync([deck('One more')]);

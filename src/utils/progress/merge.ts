@@ -8,8 +8,10 @@ function fingerprint(record: ProgressRecord, omitted: string[] = []): string {
   return JSON.stringify(record, fields.sort());
 }
 
-export const sameRecord = (a: ProgressRecord, b: ProgressRecord): boolean =>
-  fingerprint(a) === fingerprint(b);
+export function sameRecord(a: ProgressRecord, b: ProgressRecord): boolean {
+  if (isEdit(a) && isEdit(b) && a.stamp.time !== b.stamp.time) return false;
+  return a === b || fingerprint(a) === fingerprint(b);
+}
 
 function later(a: ProgressRecord, b: ProgressRecord): ProgressRecord {
   if (isEdit(a) && isEdit(b)) {

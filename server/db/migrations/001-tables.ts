@@ -1,25 +1,10 @@
-import { Migrator, sql, type ColumnDefinitionBuilder, type Migration } from 'kysely';
+import type { Migration } from 'kysely';
 
-import type { Queries } from './schema';
+import { ofUser, partsFor, primary, required, type Engine } from './parts';
 
-export type Engine = 'sqlite' | 'postgres';
-
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
-const primary = (column: ColumnDefinitionBuilder) => column.primaryKey().notNull();
-const ofUser = (column: ColumnDefinitionBuilder) =>
-  column.notNull().references('users.id').onDelete('cascade');
-
-const createTables = (engine: Engine): Migration => ({
+export const createTables = (engine: Engine): Migration => ({
   async up({ schema }) {
-    // Ranges of keys need byte order, which is SQLite's own.
-    const orderedText = engine === 'postgres' ? sql`text collate "C"` : 'text';
-    const clustered = sql.raw(engine === 'sqlite' ? 'without rowid' : '');
-    const index = (table: string, ...columns: string[]) =>
-      schema
-        .createIndex([table, ...columns].join('_'))
-        .on(table)
-        .columns(columns);
-
+    const { orderedText, clustered, index } = partsFor(engine, schema);
     const statements = [
       schema
         .createTable('secrets')
@@ -93,11 +78,3 @@ const createTables = (engine: Engine): Migration => ({
     for (const statement of statements) await statement.execute();
   },
 });
-
-/** Brings the tables up to date. Instances that start together take turns. */
-export async function migrate(db: Queries, engine: Engine): Promise<void> {
-  const migrations = { '001-tables': createTables(engine) };
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
-}
