@@ -1,4 +1,5 @@
 import { CompiledQuery, type Kysely } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
 
 /** Bounds how long one commit holds up everything else. */
 const MAX_GROUP = 64;
@@ -33,12 +34,23 @@ export class GroupCommit<Schema> {
           return () => reject(error);
         }
       };
-      if (this.waiting.push({ run, reject }) % MAX_GROUP === 1) setImmediate(() => this.commit());
+      if (this.waiting.push({ run, reject }) === 1) void this.gather();
     });
   }
 
-  private async commit(): Promise<void> {
+  /** Lets the group grow for as long as each turn of the event loop adds to it. */
+  private async gather(): Promise<void> {
+    let size: number;
+    do {
+      size = this.waiting.length;
+      await setImmediate();
+    } while (size < this.waiting.length && this.waiting.length < MAX_GROUP);
     const jobs = this.waiting.splice(0, MAX_GROUP);
+    if (this.waiting.length > 0) void this.gather();
+    await this.commit(jobs);
+  }
+
+  private async commit(jobs: Job<Schema>[]): Promise<void> {
     const answers: (() => void)[] = [];
     try {
       await this.db.transaction().execute(async transaction => {
