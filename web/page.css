@@ -22,17 +22,17 @@ body {
   display: flex;
 }
 
-/* The navigator gives a covered screen no size, and a long list would lose its place. */
-@supports (content-visibility: hidden) {
-  [aria-hidden='true'][style*='display: none'] {
-    display: flex !important;
-    content-visibility: hidden;
-  }
+[data-scene='behind'] {
+  display: none !important;
 }
 
-/* A tab that was left only lies behind the current one, and would still take the focus. */
-[aria-hidden='true']:not([inert]) main {
-  content-visibility: hidden;
+/* With no size, a long list would lose its place. */
+@supports (content-visibility: hidden) {
+  [data-scene='behind'] {
+    display: flex !important;
+    z-index: -1 !important;
+    content-visibility: hidden;
+  }
 }
 
 #announcer {

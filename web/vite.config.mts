@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
+import { narrowImports } from './narrowImports.mjs';
+
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
@@ -35,28 +37,6 @@ const worklets = (): Plugin => ({
   },
 });
 
-/**
- * A CommonJS package that requires `react-native` would bring all of react-native-web into the
- * start-up bundle. This has it require only the parts that it uses.
- */
-const narrowRequires = (): Plugin => ({
-  name: 'narrow-requires',
-  enforce: 'pre',
-  transform: {
-    filter: { id: /node_modules/, code: 'react_native_1 = require("react-native")' },
-    handler(code) {
-      const names = new Set([...code.matchAll(/react_native_1\.(\w+)/g)].map(([, name]) => name));
-      const parts = [...names].map(
-        name => `${name}: require("react-native-web/dist/exports/${name}").default`,
-      );
-      return {
-        code: code.replace('require("react-native")', `{ ${parts.join(', ')} }`),
-        map: null,
-      };
-    },
-  },
-});
-
 /** Keeps the app itself for offline use. The course and its audio are stored by the app, as on phones. */
 const offline = () =>
   VitePWA({
@@ -83,7 +63,7 @@ const offline = () =>
 
 export default defineConfig({
   root: here('.'),
-  plugins: [worklets(), narrowRequires(), offline()],
+  plugins: [worklets(), narrowImports(), offline()],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],

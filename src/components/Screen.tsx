@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,6 +11,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardEvent } from './keyboard/useKeyboardEvent';
 import { isSideways } from './room';
 import { size, space, useColors, type ColorName } from './theme';
+
+/** The tabs lie between such a screen and the home bar. */
+export const AboveTabsContext = createContext(false);
 
 interface Props {
   children: ReactNode;
@@ -44,7 +46,7 @@ export function Screen({
   const { top, left, right, bottom } = useSafeAreaInsets();
   const [heights, setHeights] = useState({ frame: Infinity, body: 0 });
   const runsUnderFooter = heights.body > heights.frame + space.xl;
-  const homeBar = use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  const homeBar = use(AboveTabsContext) ? 0 : bottom;
   const scroller = useRef<ScrollView>(null);
   useKeyboardEvent('keyboardDidShow', () => endsInField && scroller.current?.scrollToEnd());
   useEffect(() => {
