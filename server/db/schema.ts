@@ -1,7 +1,7 @@
 import type { Generated, Kysely } from 'kysely';
 
 import type { DailyGoal } from '../../src/utils/contract/account';
-import type { Goal } from '../../src/utils/course/common';
+import type { Goal } from '../../src/utils/course/goal';
 
 /** Instants are Unix milliseconds, dates are `yyyy-MM-dd`. Every `userId` goes when its user does. */
 export interface Tables {

@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 const MAX_PROBLEMS = 3;
 
@@ -16,14 +16,14 @@ export class HttpError extends Error {
 export const signedOut = () =>
   new HttpError(401, 'Please sign in again.', { 'www-authenticate': 'Bearer' });
 
-export const describeProblems = ({ issues }: z.ZodError): string =>
+export const describeProblems = ({ issues }: z.core.$ZodError): string =>
   issues
     .slice(0, MAX_PROBLEMS)
     .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
     .join('; ');
 
-export function parseBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {
-  const result = schema.safeParse(body);
+export function parseBody<Body>(schema: z.core.$ZodType<Body>, body: unknown): Body {
+  const result = z.safeParse(schema, body);
   if (result.success) return result.data;
   throw new HttpError(400, `The request is not valid. ${describeProblems(result.error)}`);
 }

@@ -1,5 +1,5 @@
 import { DAILY_GOALS, type DailyGoal } from '../utils/contract/account';
-import type { Goal } from '../utils/course/common';
+import type { Goal } from '../utils/course/goal';
 import type { Option } from './ChoiceGroup';
 
 export const GOAL_OPTIONS: Option<Goal>[] = [

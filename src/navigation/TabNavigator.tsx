@@ -12,7 +12,11 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}
-      screenLayout={({ children }) => (<AboveTabsContext value><ErrorBoundary>{children}</ErrorBoundary></AboveTabsContext>)}
+      screenLayout={({ children }) => (
+        <AboveTabsContext value>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </AboveTabsContext>
+      )}
       screenOptions={{ headerShown: false }}
     >
       {Object.entries(TABS).map(([name, { title, screen }]) => (

@@ -1,4 +1,4 @@
-import { GOALS } from '../../../src/utils/course/common';
+import { GOALS } from '../../../src/utils/course/goal';
 import type { CultureItem } from '../../../src/utils/course/library';
 import type { Lexicon } from '../lexicon/Lexicon';
 import type { Field } from '../source/Field';

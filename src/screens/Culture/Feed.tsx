@@ -17,7 +17,7 @@ import { usePart } from '../../store/course/usePart';
 import { selectToday } from '../../store/device';
 import { selectSeasonsOn } from '../../store/explore';
 import { useAppSelector } from '../../store/hooks';
-import type { Goal } from '../../utils/course/common';
+import type { Goal } from '../../utils/course/goal';
 import { orderNotes } from '../../utils/culture/notes';
 import { dayAndMonth, nextOpening } from '../../utils/culture/seasons';
 

@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { onboardingFinished } from '../../store/account/slice';
 import { useAppDispatch } from '../../store/hooks';
 import type { DailyGoal } from '../../utils/contract/account';
-import type { Goal } from '../../utils/course/common';
+import type { Goal } from '../../utils/course/goal';
 import { Intro } from './Intro';
 import { Question } from './Question';
 

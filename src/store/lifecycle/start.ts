@@ -16,7 +16,9 @@ const selectHasScreen = (state: RootState) => selectStage(state) !== 'starting';
 const selectNeedsEdits = (state: RootState) =>
   selectHasScreen(state) && state.progress.status === 'open';
 
-const afterNextFrame = (task: () => void) => requestAnimationFrame(() => setTimeout(task));
+/** The first frame shows the screen, and leaves the thread free for a tap. */
+const afterNextFrame = (task: () => void) =>
+  requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(task)));
 
 /** Loads the network's code and starts its work, once the first screen has been drawn. */
 function startBackgroundLater(store: AppStore): Stop {

@@ -32,7 +32,12 @@ function createAuthorizedHttp(userId: string): AxiosInstance {
 export function createAccountApi(userId: string, onSessionLost: () => void) {
   const http = createAuthorizedHttp(userId);
 
-  async function send<Reply>(method: Method, url: string, schema: z.ZodType<Reply>, data?: object) {
+  async function send<Reply>(
+    method: Method,
+    url: string,
+    schema: z.core.$ZodType<Reply>,
+    data?: object,
+  ) {
     try {
       return await call(http, { method, url, data }, schema);
     } catch (error) {

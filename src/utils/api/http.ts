@@ -1,5 +1,5 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { BACKEND_URL } from '../platform/backend';
 import { ApiError, toApiError } from './ApiError';
@@ -14,12 +14,12 @@ export const createHttp = (): AxiosInstance =>
 export async function call<Reply>(
   http: AxiosInstance,
   request: AxiosRequestConfig,
-  replySchema: z.ZodType<Reply>,
+  replySchema: z.core.$ZodType<Reply>,
 ): Promise<Reply> {
   const { data } = await http.request<unknown>(request).catch((error: unknown) => {
     throw toApiError(error);
   });
-  const reply = replySchema.safeParse(data);
+  const reply = z.safeParse(replySchema, data);
   if (!reply.success) throw new ApiError('malformed');
   return reply.data;
 }

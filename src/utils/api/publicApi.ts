@@ -14,7 +14,7 @@ const PACK_TIMEOUT_MS = 120_000;
 
 const http = createHttp();
 
-const post = <Reply>(url: string, data: object, schema: z.ZodType<Reply>) =>
+const post = <Reply>(url: string, data: object, schema: z.core.$ZodType<Reply>) =>
   call(http, { method: 'POST', url, data }, schema);
 
 /** The routes that need no access token. */

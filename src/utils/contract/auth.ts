@@ -17,7 +17,7 @@ export type Ceremony = z.infer<typeof ceremonySchema>;
 export const ceremonyAnswerSchema = z.object({
   ceremonyId: z.string().max(2048),
   credential: z.looseObject({ id: z.string().max(2048) }).nullable(),
-  profile: profileChangeSchema.optional(),
+  profile: z.optional(profileChangeSchema),
 });
 export type CeremonyAnswer = z.infer<typeof ceremonyAnswerSchema>;
 

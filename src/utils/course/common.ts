@@ -1,8 +1,5 @@
 import * as z from 'zod';
 
-/** An authored, permanent id. Exercise ids join their owner's id and their own with a dot. */
-export const idSchema = z.string().regex(/^[a-z0-9][a-z0-9.-]{0,119}$/);
-
 /** A clip's file name under `/media/audio/`. A changed clip gets a new key, so clips never expire. */
 export const audioKeySchema = z.string().regex(/^[a-f0-9]{16}\.mp3$/);
 
@@ -27,9 +24,5 @@ export const motifSchema = z
   .min(1)
   .max(41);
 export type Motif = z.infer<typeof motifSchema>;
-
-export const GOALS = ['family', 'travel', 'culture', 'curiosity', 'other'] as const;
-export const goalSchema = z.enum(GOALS);
-export type Goal = z.infer<typeof goalSchema>;
 
 export const levelSchema = z.enum(['A1', 'A2', 'B1']);

@@ -3,12 +3,12 @@ import * as z from 'zod';
 import {
   audioKeySchema,
   dialogueLineSchema,
-  idSchema,
   levelSchema,
   motifSchema,
   phraseSchema,
   textSchema,
 } from './common';
+import { idSchema } from './id';
 
 export const exerciseSchema = z.object({
   id: idSchema,
@@ -25,8 +25,8 @@ export const exerciseSchema = z.object({
   accepted: z.array(textSchema).min(1),
   /** `match` is a normalized wrong answer, or `*` for the pattern behind the right one. */
   explanations: z.array(z.object({ match: textSchema, text: textSchema })).min(1),
-  grammarId: idSchema.nullable(),
-  cultureId: idSchema.nullable(),
+  grammarId: z.nullable(idSchema),
+  cultureId: z.nullable(idSchema),
   /** The Ukrainian that the exercise is about, shown and spoken once it is answered. */
   phrase: phraseSchema,
   /** The sentence around the gap, when one tile fills one gap. `accepted` then holds the gap alone. */

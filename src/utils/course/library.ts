@@ -2,14 +2,14 @@ import * as z from 'zod';
 
 import {
   dialogueLineSchema,
-  goalSchema,
-  idSchema,
   levelSchema,
   motifSchema,
   phraseSchema,
   textSchema,
   webUrlSchema,
 } from './common';
+import { goalSchema } from './goal';
+import { idSchema } from './id';
 import { exerciseSchema } from './lesson';
 
 const blockSchema = z.discriminatedUnion('type', [
@@ -73,7 +73,7 @@ const episodeSchema = z.object({
     .union([webUrlSchema, z.string().regex(/^\/media\/audio\/[a-f0-9]{16}\.mp3$/)])
     .nullable(),
   durationSec: z.int().min(1).nullable(),
-  unitTag: idSchema.nullable(),
+  unitTag: z.nullable(idSchema),
   keyWordIds: z.array(idSchema),
   notes: textSchema,
   pageUrl: webUrlSchema.nullable(),

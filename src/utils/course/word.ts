@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { audioKeySchema, idSchema, phraseSchema, textSchema } from './common';
+import { audioKeySchema, phraseSchema, textSchema } from './common';
+import { idSchema } from './id';
 
 export const PARTS_OF_SPEECH = [
   'noun',
@@ -77,7 +78,7 @@ export const lexemeSchema = z.object({
   animate: z.boolean().optional(),
   aspect: z.enum(['imperfective', 'perfective']).optional(),
   /** The verb of the other aspect, where the course has it. */
-  partnerId: idSchema.optional(),
+  partnerId: z.optional(idSchema),
   /** The cases that follow this preposition, verb or quantity word. */
   governs: z.array(z.enum(CASES)).optional(),
   /** Other spellings of the headword that sound better beside some words (учо́ра, вчо́ра). */

@@ -1,4 +1,4 @@
-import type { Goal } from '../course/common';
+import type { Goal } from '../course/goal';
 import type { CultureItem } from '../course/library';
 
 /**
