@@ -9,7 +9,8 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Stezhka</title>
-    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <!-- Not an SVG, for which the browser would build a document during start-up. -->
+    <link rel="icon" href="/icon-46.png" type="image/png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

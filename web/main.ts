@@ -2,16 +2,38 @@ import './setUp';
 
 import { AppRegistry } from 'react-native';
 
-import { App } from '../App';
+import { AppView } from '../src/navigation/AppView';
+import { createStore } from '../src/store/createStore';
+import { start } from '../src/store/lifecycle/start';
+import { selectHasScreen } from '../src/store/stage';
 import { keepFocus } from './keepFocus';
 import { answerKeys } from './keyboard';
 import { keepForOffline } from './offline';
 
+/** Drawing a waiting screen would only delay the real one, unless the disk is this slow. */
+const PATIENCE_MS = 500;
+
+/** Few windows have an inset, and waiting to measure it would draw everything a pass later. */
+const NO_INSETS = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
+const store = createStore();
+start(store);
 answerKeys();
 keepFocus();
+keepForOffline();
 
-AppRegistry.registerComponent('Stezhka', () => App);
-AppRegistry.runApplication('Stezhka', { rootTag: document.getElementById('root') });
+AppRegistry.registerComponent('Stezhka', () => AppView);
+const stopWaiting = store.subscribe(() => selectHasScreen(store.getState()) && show());
+const timer = setTimeout(show, PATIENCE_MS);
 
-// Without the worker the app still runs, only not offline.
-window.addEventListener('load', () => keepForOffline().catch(() => undefined));
+function show(): void {
+  stopWaiting();
+  clearTimeout(timer);
+  AppRegistry.runApplication('Stezhka', {
+    rootTag: document.getElementById('root'),
+    initialProps: { store, metrics: NO_INSETS },
+  });
+}

@@ -13,3 +13,5 @@ export function selectStage(state: RootState): Stage {
   if (!course.searched || progress.status === 'closed') return 'starting';
   return course.slot ? 'learner' : 'no-course';
 }
+
+export const selectHasScreen = (state: RootState): boolean => selectStage(state) !== 'starting';

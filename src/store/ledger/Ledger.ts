@@ -60,7 +60,10 @@ export class Ledger {
   ) {}
 
   /** Reads the head alone, starting an empty ledger if the learner has none here. */
-  open(): Promise<LedgerUpdate> {
+  async open(): Promise<LedgerUpdate> {
+    // One entry is read whole, so only a write needs the lock.
+    const known = await this.readHead();
+    if (known) return summarize(known);
     return this.locked(async () => {
       const head = await this.readHead();
       return head ? summarize(head) : this.write(new Transaction(newHead(), this.readShards));

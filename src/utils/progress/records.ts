@@ -7,99 +7,103 @@ export const MAX_DECK_NAME_LENGTH = 40;
 /** The limit counts what a person sees as characters, and one emoji can take sixteen code units. */
 export const MAX_DECK_NAME_UNITS = MAX_DECK_NAME_LENGTH * 16;
 
-/** Made on the device, at random. */
-const randomId = z.string().check(z.regex(/^[\w-]{8,40}$/));
-const instant = z.iso.datetime();
+export function describeRecord() {
+  /** Made on the device, at random. */
+  const randomId = z.string().check(z.regex(/^[\w-]{8,40}$/));
+  const instant = z.iso.datetime();
 
-/** Orders edits. `time` follows the device's clock but always passes every time the device has seen. */
-const stampSchema = z.object({
-  time: z.int().check(z.gte(0), z.lte(2 ** 52)),
-  device: randomId,
-});
-export type Stamp = z.infer<typeof stampSchema>;
+  /** Orders edits. `time` follows the device's clock but always passes every time the device has seen. */
+  const stampSchema = z.object({
+    time: z.int().check(z.gte(0), z.lte(2 ** 52)),
+    device: randomId,
+  });
 
-const resultSchema = z.object({
-  kind: z.literal('result'),
-  id: randomId,
-  lessonId: idSchema,
-  completedAt: instant,
-  accuracy: z.number().check(z.gte(0), z.lte(1)),
-  xp: z.int().check(z.gte(0), z.lte(100)),
-});
+  const resultSchema = z.object({
+    kind: z.literal('result'),
+    id: randomId,
+    lessonId: idSchema,
+    completedAt: instant,
+    accuracy: z.number().check(z.gte(0), z.lte(1)),
+    xp: z.int().check(z.gte(0), z.lte(100)),
+  });
 
-const xpSchema = z.object({
-  kind: z.literal('xp'),
-  id: randomId,
-  source: z.enum(['lesson', 'practice', 'grammar', 'culture']),
-  amount: z.int().check(z.gte(0), z.lte(100)),
-  localDate: z.iso.date(),
-  /** The grammar module or quiz that this pays for. Each pays once, whichever device finished it. */
-  onceFor: z.optional(idSchema),
-});
+  const xpSchema = z.object({
+    kind: z.literal('xp'),
+    id: randomId,
+    source: z.enum(['lesson', 'practice', 'grammar', 'culture']),
+    amount: z.int().check(z.gte(0), z.lte(100)),
+    localDate: z.iso.date(),
+    /** The grammar module or quiz that this pays for. Each pays once, whichever device finished it. */
+    onceFor: z.optional(idSchema),
+  });
 
-const attemptSchema = z.object({
-  stamp: stampSchema,
-  kind: z.literal('attempt'),
-  exerciseId: idSchema,
-  answer: z.string().check(z.maxLength(MAX_ANSWER_LENGTH)),
-  correct: z.boolean(),
-  explained: z.boolean(),
-  at: instant,
-});
+  const attemptSchema = z.object({
+    stamp: stampSchema,
+    kind: z.literal('attempt'),
+    exerciseId: idSchema,
+    answer: z.string().check(z.maxLength(MAX_ANSWER_LENGTH)),
+    correct: z.boolean(),
+    explained: z.boolean(),
+    at: instant,
+  });
 
-const deckSchema = z.object({
-  stamp: stampSchema,
-  kind: z.literal('deck'),
-  id: randomId,
-  name: z.string().check(z.minLength(1), z.maxLength(MAX_DECK_NAME_UNITS)),
-  createdAt: instant,
-  updatedAt: instant,
-  deleted: z.boolean(),
-});
+  const deckSchema = z.object({
+    stamp: stampSchema,
+    kind: z.literal('deck'),
+    id: randomId,
+    name: z.string().check(z.minLength(1), z.maxLength(MAX_DECK_NAME_UNITS)),
+    createdAt: instant,
+    updatedAt: instant,
+    deleted: z.boolean(),
+  });
 
-const deckWordSchema = z.object({
-  stamp: stampSchema,
-  kind: z.literal('deckWord'),
-  deckId: randomId,
-  wordId: idSchema,
-  present: z.boolean(),
-});
+  const deckWordSchema = z.object({
+    stamp: stampSchema,
+    kind: z.literal('deckWord'),
+    deckId: randomId,
+    wordId: idSchema,
+    present: z.boolean(),
+  });
 
-const cardSchema = z.object({
-  stamp: stampSchema,
-  kind: z.literal('card'),
-  wordId: idSchema,
-  ease: z.number().check(z.gte(1.3), z.lte(10)),
-  intervalDays: z.int().check(z.gte(0)),
-  dueDate: z.iso.date(),
-});
+  const cardSchema = z.object({
+    stamp: stampSchema,
+    kind: z.literal('card'),
+    wordId: idSchema,
+    ease: z.number().check(z.gte(1.3), z.lte(10)),
+    intervalDays: z.int().check(z.gte(0)),
+    dueDate: z.iso.date(),
+  });
 
-const savedWordSchema = z.object({
-  stamp: stampSchema,
-  kind: z.literal('savedWord'),
-  wordId: idSchema,
-  savedAt: instant,
-  saved: z.boolean(),
-});
+  const savedWordSchema = z.object({
+    stamp: stampSchema,
+    kind: z.literal('savedWord'),
+    wordId: idSchema,
+    savedAt: instant,
+    saved: z.boolean(),
+  });
 
-const episodeSchema = z.object({
-  stamp: stampSchema,
-  kind: z.literal('episode'),
-  episodeId: idSchema,
-  positionSec: z.int().check(z.gte(0)),
-  finished: z.boolean(),
-});
+  const episodeSchema = z.object({
+    stamp: stampSchema,
+    kind: z.literal('episode'),
+    episodeId: idSchema,
+    positionSec: z.int().check(z.gte(0)),
+    finished: z.boolean(),
+  });
 
-export const recordSchema = z.discriminatedUnion('kind', [
-  resultSchema,
-  xpSchema,
-  attemptSchema,
-  deckSchema,
-  deckWordSchema,
-  cardSchema,
-  savedWordSchema,
-  episodeSchema,
-]);
+  return z.discriminatedUnion('kind', [
+    resultSchema,
+    xpSchema,
+    attemptSchema,
+    deckSchema,
+    deckWordSchema,
+    cardSchema,
+    savedWordSchema,
+    episodeSchema,
+  ]);
+}
+
+/** Built at its first use, which start-up does not wait for. */
+export const recordSchema = z.lazy(describeRecord);
 
 export type ProgressRecord = z.infer<typeof recordSchema>;
 export type RecordOf<Kind extends ProgressRecord['kind']> = Extract<ProgressRecord, { kind: Kind }>;
@@ -108,6 +112,8 @@ export type RecordOf<Kind extends ProgressRecord['kind']> = Extract<ProgressReco
 export type HistoryRecord = RecordOf<'result' | 'xp'>;
 /** Records that a later edit replaces. */
 export type EditRecord = Exclude<ProgressRecord, HistoryRecord>;
+
+export type Stamp = EditRecord['stamp'];
 
 export const isEdit = (record: ProgressRecord): record is EditRecord => 'stamp' in record;
 
