@@ -35,6 +35,16 @@ body {
   }
 }
 
+[data-key] {
+  cursor: pointer;
+  touch-action: manipulation;
+  user-select: none;
+}
+
+[data-key]:active {
+  opacity: 0.7;
+}
+
 #announcer {
   position: fixed;
   top: 0;

@@ -20,6 +20,7 @@ export default defineConfig({
       { find: /^react-native-svg$/, replacement: here('svg.ts') },
       { find: /^react-native$/, replacement: 'react-native-web' },
       { find: /^.*\/exports\/BackHandler$/, replacement: here('BackHandler.ts') },
+      { find: /^\.\/isLocaleRTL$/, replacement: here('isLocaleRTL.ts') },
     ],
   },
   build: {

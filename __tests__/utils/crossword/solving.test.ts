@@ -1,19 +1,21 @@
 import fc from 'fast-check';
 
 import { seededRandom } from '../../../src/utils/chance/random';
-import { makePuzzle } from '../../../src/utils/crossword/puzzle';
+import { composePuzzle } from '../../../src/utils/crossword/puzzle';
 import {
   advanceSolving,
   entriesOf,
   isSolved,
   startSolving,
 } from '../../../src/utils/crossword/solving';
+import { Job } from '../../../src/utils/steps/Job';
 import { SEEDED } from '../../support/arbitraries';
 
 const WORDS = "кава молоко м'ясо морква капуста вода масло яблуко"
   .split(' ')
   .map((lemma, index) => ({ lemma, meanings: [`food ${index}`] }));
 
+const makePuzzle = (words, random) => new Job(composePuzzle(words, random)).finish();
 const puzzle = makePuzzle(WORDS, seededRandom(1));
 const [first, second] = puzzle.clues;
 const after = (...moves) => moves.reduce(advanceSolving, startSolving(puzzle));

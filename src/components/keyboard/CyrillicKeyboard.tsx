@@ -5,9 +5,9 @@ import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { ALPHABET } from '../../utils/text/script';
 import { Icon } from '../Icon';
 import { paneWidth } from '../room';
-import { Tappable } from '../Tappable';
+import { SmallKey } from '../SmallKey';
 import { Text, UKRAINIAN_VOICE } from '../Text';
-import { radius, size, space, themed, variant } from '../theme';
+import { radius, size, space, themed, type, variant } from '../theme';
 
 interface Props {
   /** Both should keep their identity, so that typing does not redraw the keys. */
@@ -25,6 +25,9 @@ const SHORT_WINDOW = 660;
 const SHORT_COLUMNS = 10;
 /** On a key narrower than this, щ needs a smaller size. */
 const NARROW_KEY = 34;
+const NARROW_LETTER = 18;
+const MAX_SCALE = 1.3;
+const CAP_HEIGHT = size.target - space.xxs;
 const NAMES: Record<string, string> = { "'": 'Apostrophe', '-': 'Hyphen' };
 
 /** Every letter on one layer, in the alphabet's order: a beginner knows no other layout. */
@@ -43,6 +46,11 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
     Math.max(minColumns, fewest, Math.floor(width / size.target)),
   );
   const isNarrow = width / columns < NARROW_KEY;
+  const fontSize = isNarrow
+    ? NARROW_LETTER
+    : type.ukrainian.fontSize * Math.min(window.fontScale, MAX_SCALE);
+  // A letter is its own cap, which spares a view for each key. Its line fills the cap, to centre it.
+  const lettering = variant(`letter ${fontSize}`, () => ({ fontSize, lineHeight: CAP_HEIGHT - 2 }));
   const sizeOf = (flexGrow: number) =>
     variant(`key ${columns} ${flexGrow}`, (): ViewStyle => ({
       width: `${Math.floor(10_000 / columns) / 100}%`,
@@ -56,15 +64,15 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
     face: ReactNode,
     grow = 0,
   ) => (
-    <Tappable
+    <SmallKey
       key={id}
       aria-label={name}
       {...(name === undefined && UKRAINIAN_VOICE)}
       onPress={onPress}
       style={[styles.key, sizeOf(grow), id === 'space' && styles.spaceBar]}
     >
-      <View style={[styles.cap, grow > 0 && styles.wideCap]}>{face}</View>
-    </Tappable>
+      {grow > 0 ? <View style={[styles.cap, styles.wideCap]}>{face}</View> : face}
+    </SmallKey>
   );
 
   return (
@@ -74,11 +82,7 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
           letter,
           NAMES[letter],
           () => onType(letter),
-          <Text
-            preset="ukrainian"
-            maxFontSizeMultiplier={isNarrow ? 1 : 1.3}
-            style={isNarrow && styles.narrowLetter}
-          >
+          <Text preset="ukrainian" center allowFontScaling={false} style={[styles.cap, lettering]}>
             {letter}
           </Text>,
         ),
@@ -88,7 +92,7 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
           'space',
           'Space',
           () => onType(' '),
-          <Text preset="small" color="muted" maxFontSizeMultiplier={1.3}>
+          <Text preset="small" color="muted" maxFontSizeMultiplier={MAX_SCALE}>
             space
           </Text>,
           4,
@@ -101,17 +105,15 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
 const useStyles = themed(colors => ({
   // It reaches past the screen's gutters, to give each key a thumb's width.
   keyboard: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: space.xs - size.gutter },
-  key: { minWidth: 0, height: size.target + space.xxs, padding: space.xxs },
+  key: { padding: space.xxs },
   cap: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
+    height: CAP_HEIGHT,
+    overflow: 'hidden',
     borderRadius: radius.sm,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
   spaceBar: { minWidth: '20%' },
-  narrowLetter: { fontSize: 18 },
-  wideCap: { backgroundColor: colors.sunken },
+  wideCap: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.sunken },
 }));

@@ -1,5 +1,5 @@
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { memo, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radius, size, space, themed } from '../../components/theme';
 import type { Puzzle } from '../../utils/crossword/puzzle';
@@ -29,19 +29,20 @@ const GridSquare = memo(function GridSquare({ puzzle, index, onTap, ...face }: S
     .filter(({ squares }) => squares.includes(index))
     .map(clue => `${nameOf(clue)}, letter ${clue.squares.indexOf(index) + 1}`);
   return (
-    <Pressable
-      role="button"
-      tabIndex={emphasis === 'cursor' ? 0 : -1}
-      aria-label={`${places.join(' and ')}: ${spokenEntry(entry)}`}
-      onPress={() => onTap(index)}
-      style={[
-        layout.square,
-        { top: row * side, left: col * side, width: side, height: side },
-        emphasis !== 'none' && layout.raised,
-      ]}
-    >
-      <SquareFace number={number} {...face} />
-    </Pressable>
+    <SquareFace
+      {...face}
+      number={number}
+      button={{
+        tabIndex: emphasis === 'cursor' ? 0 : -1,
+        'aria-label': `${places.join(' and ')}: ${spokenEntry(entry)}`,
+        onPress: () => onTap(index),
+        style: [
+          layout.square,
+          { top: row * side, left: col * side },
+          emphasis !== 'none' && layout.raised,
+        ],
+      }}
+    />
   );
 });
 
@@ -56,6 +57,9 @@ export function Grid({ state: { puzzle, entries, clue, cursor }, onTap }: Props)
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const [room, setRoom] = useState<{ width: number; height: number }>();
+  const frame = useRef<View>(null);
+  // Measured before the first frame, which `onLayout` would leave without a grid.
+  useLayoutEffect(() => setRoom(frame.current?.getBoundingClientRect?.()), []);
   const { width = 0, height = 0 } = room ?? {};
   const fitting = Math.min(
     (width - 2 * (HEM + space.sm)) / puzzle.cols,
@@ -71,38 +75,44 @@ export function Grid({ state: { puzzle, entries, clue, cursor }, onTap }: Props)
   }, [scrolls, offset]);
 
   return (
-    <ScrollView
-      ref={scroller}
+    <View
+      ref={frame}
       testID="grid-room"
-      keyboardShouldPersistTaps="always"
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
-      contentContainerStyle={layout.room}
+      style={layout.frame}
     >
-      {room && (
-        <View role="group" aria-label="Grid" style={styles.cloth}>
-          <View style={{ width: puzzle.cols * side, height: puzzle.rows * side }}>
-            <Canvas puzzle={puzzle} />
-            {entries.map((entry, index) => (
-              <GridSquare
-                key={index}
-                puzzle={puzzle}
-                index={index}
-                entry={entry}
-                side={side}
-                emphasis={
-                  index === cursor ? 'cursor' : clue.squares.includes(index) ? 'clue' : 'none'
-                }
-                onTap={onTap}
-              />
-            ))}
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={layout.room}
+      >
+        {room && (
+          <View role="group" aria-label="Grid" style={styles.cloth}>
+            <View style={{ width: puzzle.cols * side, height: puzzle.rows * side }}>
+              <Canvas puzzle={puzzle} />
+              {entries.map((entry, index) => (
+                <GridSquare
+                  key={index}
+                  puzzle={puzzle}
+                  index={index}
+                  entry={entry}
+                  side={side}
+                  emphasis={
+                    index === cursor ? 'cursor' : clue.squares.includes(index) ? 'clue' : 'none'
+                  }
+                  onTap={onTap}
+                />
+              ))}
+            </View>
           </View>
-        </View>
-      )}
-    </ScrollView>
+        )}
+      </ScrollView>
+    </View>
   );
 }
 
 const layout = StyleSheet.create({
+  frame: { flex: 1 },
   room: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   square: { position: 'absolute' },
   raised: { zIndex: 1 },

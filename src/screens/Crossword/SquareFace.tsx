@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SmallKey, type SmallKeyProps } from '../../components/SmallKey';
 import { Text } from '../../components/Text';
 import { useColors, variant, type ColorName } from '../../components/theme';
 import type { Entry } from '../../utils/crossword/solving';
@@ -12,6 +13,8 @@ interface Props {
   side: number;
   number?: number;
   emphasis?: Emphasis;
+  /** Makes it a button. */
+  button?: Omit<SmallKeyProps, 'children'>;
 }
 
 function lookOf({ mark }: Entry, emphasis: Emphasis): { fill: ColorName; text: ColorName } {
@@ -22,7 +25,13 @@ function lookOf({ mark }: Entry, emphasis: Emphasis): { fill: ColorName; text: C
 }
 
 /** A wrong letter is struck through, and a revealed one has a knot in its corner. */
-export function SquareFace({ entry, side, number, emphasis = 'none' }: Props): ReactElement {
+export function SquareFace({
+  entry,
+  side,
+  number,
+  emphasis = 'none',
+  button,
+}: Props): ReactElement {
   const colors = useColors();
   const { fill, text } = lookOf(entry, emphasis);
   const numberSize = Math.max(8, side * 0.28);
@@ -34,8 +43,8 @@ export function SquareFace({ entry, side, number, emphasis = 'none' }: Props): R
     backgroundColor: colors[fill],
     borderColor,
   }));
-  return (
-    <View aria-hidden style={[styles.face, face]}>
+  const content = (
+    <>
       {number !== undefined && (
         <Text
           preset="small"
@@ -65,6 +74,15 @@ export function SquareFace({ entry, side, number, emphasis = 'none' }: Props): R
           }
         />
       )}
+    </>
+  );
+  return button ? (
+    <SmallKey {...button} style={[styles.face, face, button.style]}>
+      {content}
+    </SmallKey>
+  ) : (
+    <View aria-hidden style={[styles.face, face]}>
+      {content}
     </View>
   );
 }

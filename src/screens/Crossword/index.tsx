@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { takePuzzle, usePuzzleAhead } from '../../components/games/nextPuzzle';
 import { PracticeFinish } from '../../components/games/PracticeFinish';
 import { UnitGame, type GameProps } from '../../components/games/UnitGame';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import type { ScreenProps } from '../../navigation/routes';
-import { makePuzzle } from '../../utils/crossword/puzzle';
 import { countOf } from '../../utils/text/count';
 import { Solver } from './Solver';
 
@@ -30,8 +30,9 @@ function TooFewWords({ unitId }: { unitId: string }): ReactElement {
 }
 
 function Round({ unit, words, runId, restart }: GameProps): ReactElement {
-  const [puzzle] = useState(() => makePuzzle(words, Math.random));
+  const [puzzle] = useState(() => takePuzzle(words));
   const [revealed, setRevealed] = useState<number>();
+  usePuzzleAhead(revealed === undefined ? undefined : words);
 
   if (!puzzle) return <TooFewWords unitId={unit.id} />;
   if (revealed === undefined) return <Solver puzzle={puzzle} onFinish={setRevealed} />;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { usePuzzleAhead } from '../../components/games/nextPuzzle';
 import { Picker } from '../../components/Picker';
 import { Stack } from '../../components/Stack';
 import { Motif } from '../../components/stitch/Motif';
@@ -9,9 +10,10 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { radius, space, themed } from '../../components/theme';
 import { unitOption } from '../../components/words/unitOption';
+import { usePart } from '../../store/course/usePart';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentUnit } from '../../store/progress/selectors';
-import { selectReachedUnits } from '../../store/words/selectors';
+import { selectReachedUnits, selectWordsByUnit } from '../../store/words/selectors';
 import { GRID, PAIRS } from './pictures';
 
 const GAMES = [
@@ -30,6 +32,9 @@ export function Games(): ReactElement | null {
   const current = useAppSelector(selectCurrentUnit);
   const [chosenId, setChosenId] = useState<string>();
   const unit = units.find(({ id }) => id === chosenId) ?? current;
+  const lexicon = usePart('lexicon');
+  const byUnit = useAppSelector(state => lexicon && selectWordsByUnit(state, lexicon));
+  usePuzzleAhead(unit && byUnit?.get(unit.id));
   if (!unit) return null;
 
   return (

@@ -1,4 +1,5 @@
 import { seededRandom, shuffled } from '../chance/random';
+import { Job, type Steps } from '../steps/Job';
 import { Board, offerInTurns, type Word } from './Board';
 import { gridSpelling, type Placement } from './placement';
 
@@ -13,6 +14,9 @@ const PATIENCE = { oneShort: 14_000, otherwise: 36_000 };
 
 /** Each round takes about this share of the words out again. */
 const THINNING = 0.35;
+
+/** Few enough to fit in a frame. */
+const ROUNDS_A_STEP = 50;
 
 function encode(spellings: readonly string[]): { words: Word[]; alphabetSize: number } {
   const codes = new Map<string, number>();
@@ -32,7 +36,7 @@ function encode(spellings: readonly string[]): { words: Word[]; alphabetSize: nu
  * Each round thins the grid, refills it starting with the words that have waited longest, and is
  * kept unless it holds fewer words than before.
  */
-export function buildCrossword(words: string[], seed: number): Placement[] | null {
+export function* searchCrossword(words: string[], seed: number): Steps<Placement[] | null> {
   const random = seededRandom(seed);
   const spellings = new Set(words.flatMap(word => gridSpelling(word) ?? []));
   if (spellings.size < MIN_WORDS) return null;
@@ -49,7 +53,8 @@ export function buildCrossword(words: string[], seed: number): Placement[] | nul
   const patience = () =>
     best.wordCount === goal - 1 && goal > MIN_WORDS ? PATIENCE.oneShort : PATIENCE.otherwise;
 
-  while (best.wordCount < goal && tries < patience()) {
+  for (let round = 1; best.wordCount < goal && tries < patience(); round++) {
+    if (round % ROUNDS_A_STEP === 0) yield;
     const newcomers = waiting.splice(0, MAX_WORDS);
     const lost = draft.copyThinned(best, THINNING);
     const leftOut = offerInTurns(newcomers.concat(lost), tryWord);
@@ -59,3 +64,7 @@ export function buildCrossword(words: string[], seed: number): Placement[] | nul
   }
   return best.wordCount >= MIN_WORDS ? best.placements() : null;
 }
+
+/** The whole search at once. */
+export const buildCrossword = (words: string[], seed: number): Placement[] | null =>
+  new Job(searchCrossword(words, seed)).finish();

@@ -1,7 +1,8 @@
 import { shuffled, type Random } from '../chance/random';
 import type { Word } from '../course/word';
 import { distinctWords } from '../games/distinct';
-import { buildCrossword } from './build';
+import type { Steps } from '../steps/Job';
+import { searchCrossword } from './build';
 import { gridSpelling, type Direction, type Placement } from './placement';
 
 export interface Square {
@@ -44,15 +45,12 @@ const inReadingOrder = <Item extends Place>(items: Item[]): Item[] =>
     .sort(compare);
 
 /** A numbered crossword of some of these words, no two with one meaning. Null if six will not cross. */
-export function makePuzzle(words: readonly Word[], random: Random): Puzzle | null {
+export function* composePuzzle(words: readonly Word[], random: Random): Steps<Puzzle | null> {
   const playable = words.filter(({ lemma }) => gridSpelling(lemma));
   const usable = distinctWords(shuffled(playable, random));
   const seed = Math.floor(random() * 2 ** 32);
-  const placements =
-    buildCrossword(
-      usable.map(({ lemma }) => lemma),
-      seed,
-    ) ?? [];
+  const lemmas = usable.map(({ lemma }) => lemma);
+  const placements = (yield* searchCrossword(lemmas, seed)) ?? [];
 
   const starts = inReadingOrder(placements);
   const numberAt = (place: Place) => starts.findIndex(start => compare(start, place) === 0) + 1;
