@@ -23,7 +23,9 @@ const store = createStore();
 start(store);
 answerKeys();
 keepFocus();
-keepForOffline();
+
+// Without the worker the app still runs, only not offline.
+window.addEventListener('load', () => keepForOffline().catch(() => undefined));
 
 AppRegistry.registerComponent('Stezhka', () => AppView);
 const stopWaiting = store.subscribe(() => selectHasScreen(store.getState()) && show());

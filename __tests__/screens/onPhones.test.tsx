@@ -119,8 +119,11 @@ test('the crossword speaks its clue, and can get back a keyboard that Android ha
   );
   expect(screen.getByRole('button', { name: 'ї' })).toHaveProp('accessibilityLanguage', 'uk');
 
+  const { blur, focus } = field.parent.instance;
+  await waitFor(() => expect(focus).toHaveBeenCalled());
+  focus.mockClear();
   await press('Use the system keyboard');
-  const { blur } = field.parent.instance;
+  await waitFor(() => expect(focus).toHaveBeenCalled());
   blur.mockClear();
   await keyboard('keyboardDidHide');
   expect(blur).toHaveBeenCalledTimes(1);

@@ -4,7 +4,7 @@ import createElement from 'react-native-web/dist/exports/createElement';
 
 import type { SmallKeyProps } from './SmallKey';
 
-/** The browser's own button, at a third of a Pressable's cost. `page.css` shows it pressed. */
+/** The browser's own button, without a Pressable's hooks and listeners. `page.css` shows it pressed. */
 export function SmallKey({ onPress, style, tabIndex = 0, ...props }: SmallKeyProps): ReactElement {
   return createElement('button', {
     role: 'button',

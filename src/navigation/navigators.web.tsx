@@ -11,7 +11,7 @@ import type * as native from './navigators';
 import type { TabBarProps } from './TabBar';
 
 // The same routers as on phones. Their own views would bring headers, a tab bar and transitions
-// that a browser never shows, and those took a fifth of its start-up.
+// that a browser never shows, but would evaluate at every launch.
 
 type Props = Parameters<typeof useNavigationBuilder>[1];
 

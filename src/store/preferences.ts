@@ -26,8 +26,6 @@ const storedSchema = z.object({ format: z.literal(FORMAT), slices: slicesSchema 
 
 const DEFAULTS = slicesSchema.parse(rootReducer(undefined, { type: 'preferences/defaults' }));
 
-const SLICES = Object.keys(DEFAULTS) as (keyof Slices)[];
-
 interface Holder {
   getState: () => RootState;
   rehydrate: (slices: Slices) => void;
@@ -45,7 +43,7 @@ export class Preferences {
   readonly config: PersistConfig<RootState> = {
     key: 'root',
     version: FORMAT,
-    whitelist: SLICES,
+    whitelist: Object.keys(DEFAULTS),
     timeout: 0,
     serialize: false,
     getStoredState: async () => ({
@@ -56,7 +54,7 @@ export class Preferences {
       getItem: async () => null,
       removeItem: async () => undefined,
       // The next save makes up for one that fails.
-      setItem: async () => this.hasChanged() && this.save().catch(() => undefined),
+      setItem: () => this.save().catch(() => undefined),
     },
   };
 
@@ -97,11 +95,6 @@ export class Preferences {
   async removeDamagedCopies(): Promise<void> {
     const keys = await this.storage.getAllKeys();
     await this.storage.removeMany(keys.filter(key => key.startsWith(DAMAGED)));
-  }
-
-  private hasChanged(): boolean {
-    const state = this.holder.getState();
-    return SLICES.some(name => !sameJson(state[name], this.base[name]));
   }
 
   private current(): Slices {

@@ -9,6 +9,7 @@ import { useKeyboardEvent } from '../../components/keyboard/useKeyboardEvent';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { radius, size, space, themed } from '../../components/theme';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUsesAppKeyboard, settingsChanged } from '../../store/settings';
@@ -36,10 +37,12 @@ export function ClueBar({ state: { clue, remark }, send, field }: Props): ReactE
   useAnnouncement(spokenClue(clue));
 
   // The system shows or hides its keyboard only when a field gains focus.
+  const drawnKeyboard = useAfterPaint<boolean | null>(usesAppKeyboard, null);
   useEffect(() => {
+    if (drawnKeyboard === null) return;
     field.current?.blur();
     field.current?.focus();
-  }, [field, usesAppKeyboard]);
+  }, [field, drawnKeyboard]);
 
   // Android's back button hides the keyboard but leaves the focus, so no tap would bring it back.
   useKeyboardEvent('keyboardDidHide', () => {
