@@ -1,4 +1,4 @@
-import { singleTap } from '../../src/components/singleTap';
+import { singleTap, unlessStray } from '../../src/components/singleTap';
 
 /** Taps each control at its time, and returns those that were pressed. */
 function pressedOf(taps) {
@@ -31,4 +31,16 @@ test('a press timed by another clock blocks nothing after it', () => {
       ['Continue', 9000],
     ]),
   ).toEqual(['Close', 'Continue']);
+});
+
+test('a double tap does not reach the tab that it uncovers, but tabs can be switched quickly', () => {
+  const pressed = pressedOf([['Continue', 20_000]]);
+  for (const [currentTarget, timestamp] of [
+    ['Words', 20_200],
+    ['Course', 21_000],
+    ['Practice', 21_100],
+  ]) {
+    unlessStray(() => pressed.push(currentTarget))({ currentTarget, nativeEvent: { timestamp } });
+  }
+  expect(pressed).toEqual(['Continue', 'Course', 'Practice']);
 });

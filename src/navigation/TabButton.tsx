@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
+import { unlessStray } from '../components/singleTap';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { radius, space, themed } from '../components/theme';
@@ -30,7 +31,7 @@ export const TabButton = memo(function TabButton({
       aria-selected={selected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
-      onPress={() => onSelect(name)}
+      onPress={unlessStray(() => onSelect(name))}
       style={styles.tab}
     >
       <View style={[styles.icon, selected && styles.selected]}>
