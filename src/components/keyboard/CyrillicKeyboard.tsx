@@ -108,7 +108,6 @@ const useStyles = themed(colors => ({
   key: { padding: space.xxs },
   cap: {
     height: CAP_HEIGHT,
-    overflow: 'hidden',
     borderRadius: radius.sm,
     borderWidth: 1,
     borderColor: colors.line,

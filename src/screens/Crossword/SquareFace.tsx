@@ -37,9 +37,10 @@ export function SquareFace({
   const numberSize = Math.max(8, side * 0.28);
   const borderColor = colors[emphasis === 'none' ? 'edge' : 'action'];
   // One more than the side, so that neighbours share an edge.
-  const face = variant(`square ${side} ${colors[fill]} ${borderColor}`, () => ({
+  const face = variant(`square ${side} ${colors[fill]} ${borderColor} ${entry.mark}`, () => ({
     width: side + 1,
     height: side + 1,
+    overflow: entry.mark === 'wrong' ? ('hidden' as const) : undefined,
     backgroundColor: colors[fill],
     borderColor,
   }));
@@ -88,7 +89,7 @@ export function SquareFace({
 }
 
 const styles = StyleSheet.create({
-  face: { alignItems: 'center', justifyContent: 'flex-end', borderWidth: 1, overflow: 'hidden' },
+  face: { alignItems: 'center', justifyContent: 'flex-end', borderWidth: 1 },
   number: { position: 'absolute', top: 0, left: 1 },
   strike: {
     position: 'absolute',

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Outline } from '../../utils/course/parts';
+import { EMPTY_OUTLINE, type Outline } from '../../utils/course/parts';
 import type { RootState } from '../types';
 import type { Slot } from './PackStore';
 
@@ -9,21 +9,16 @@ interface CourseState {
   searched: boolean;
   slot: Slot | null;
   outline: Outline;
+  /** For a moment after launch, the outline is only the pack's sketch. */
+  isSketch: boolean;
   download: 'idle' | 'running' | 'unreachable' | 'refused';
 }
 
 const initialState: CourseState = {
   searched: false,
   slot: null,
-  outline: {
-    version: 0,
-    units: [],
-    lessons: [],
-    seasons: [],
-    seasonMotifs: [],
-    episodes: [],
-    twins: [],
-  },
+  outline: EMPTY_OUTLINE,
+  isSketch: false,
   download: 'idle',
 };
 
@@ -31,13 +26,17 @@ export const courseSlice = createSlice({
   name: 'course',
   initialState,
   reducers: {
-    courseOpened(state, { payload }: PayloadAction<{ slot: Slot; outline: Outline }>) {
+    courseOpened(
+      state,
+      { payload }: PayloadAction<{ slot: Slot; outline: Outline; isSketch?: boolean }>,
+    ) {
       // Frozen at the top, so that Immer does not walk the whole course to freeze it.
       return {
         ...state,
         searched: true,
         slot: payload.slot,
         outline: Object.freeze(payload.outline),
+        isSketch: payload.isSketch ?? false,
       };
     },
     courseMissing: ({ download }) => ({ ...initialState, searched: true, download }),

@@ -1,4 +1,5 @@
 import type { AppStore } from '../createStore';
+import { completeCourse } from '../course/open';
 import { completeLedger } from '../progress/ledger';
 import { selectHasScreen } from '../stage';
 import type { RootState } from '../types';
@@ -6,8 +7,11 @@ import { stopAll, watch, type Stop } from './watch';
 
 const RETRY_MS = 5000;
 
+const selectNeedsOutline = (state: RootState) => selectHasScreen(state) && state.course.isSketch;
+
+/** The edits come last, so whatever waits for them has the whole outline too. */
 const selectNeedsEdits = (state: RootState) =>
-  selectHasScreen(state) && state.progress.status === 'open';
+  selectHasScreen(state) && !state.course.isSketch && state.progress.status === 'open';
 
 /** The first frame shows the screen, and leaves the thread free for a tap. */
 const afterNextFrame = (task: () => void) =>
@@ -40,6 +44,11 @@ function startBackgroundLater(store: AppStore): Stop {
 /** Starts all that the first screen does not wait for, once that has been drawn. */
 export const carryOn = (store: AppStore): Stop =>
   stopAll([
+    watch(
+      store,
+      selectNeedsOutline,
+      needed => needed && afterNextFrame(() => void store.dispatch(completeCourse())),
+    ),
     watch(
       store,
       selectNeedsEdits,

@@ -41,7 +41,7 @@ export function keepCourseFresh(store: AppStore): Stop {
   return stopAll([
     () => clearTimeout(timer),
     watch(store, selectOnline, update),
-    watch(store, state => state.course.searched, update),
+    watch(store, ({ course }) => course.searched && (course.slot ? 'found' : 'missing'), update),
     watch(store, selectIsProgressHidden, update),
     watch(store, selectUnitToFetch, fetchAudioSoon),
     onForeground(update),

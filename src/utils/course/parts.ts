@@ -17,7 +17,7 @@ export type SeasonOutline = Pick<
   motif: number;
 };
 
-/** What Home and the Course Map need: the only part that is read at start-up. */
+/** What Home and the Course Map need. It is always in memory. */
 export interface Outline {
   version: number;
   units: Unit[];
@@ -28,6 +28,16 @@ export interface Outline {
   twins: ContentPack['twins'];
 }
 
+export const EMPTY_OUTLINE: Outline = {
+  version: 0,
+  units: [],
+  lessons: [],
+  seasons: [],
+  seasonMotifs: [],
+  episodes: [],
+  twins: [],
+};
+
 export type Lexicon = Pick<ContentPack, 'words' | 'names'>;
 
 /** The pieces in which a pack is stored and read. */
@@ -36,6 +46,8 @@ export type CourseParts = Pick<
   'grammar' | 'guides' | 'culture' | 'podcasts' | 'credits'
 > & {
   outline: Outline;
+  /** The outline with only the path itself, which is all that the first frame waits for. */
+  sketch: Outline;
   lexicon: Lexicon;
   [unit: `unit/${string}`]: Lesson[];
 };
@@ -70,10 +82,19 @@ function outlineOf(pack: ContentPack): Outline {
   };
 }
 
+const sketchOf = ({ version, units, lessons }: Outline): Outline => ({
+  ...EMPTY_OUTLINE,
+  version,
+  units,
+  lessons: lessons.map(lesson => ({ ...lesson, wordIds: [], exerciseIds: [] })),
+});
+
 export function splitPack(pack: ContentPack): CourseParts {
   const { grammar, guides, culture, podcasts, credits, words, names } = pack;
+  const outline = outlineOf(pack);
   const parts: CourseParts = {
-    outline: outlineOf(pack),
+    outline,
+    sketch: sketchOf(outline),
     lexicon: { words, names },
     grammar,
     guides,

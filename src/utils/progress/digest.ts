@@ -3,11 +3,17 @@ import * as z from 'zod/mini';
 import { passes } from './awards';
 import type { HistoryRecord, RecordOf } from './records';
 
+/** As `z.record`, which would copy years of entries one by one at every launch. */
+const tableOf = <Value>(isValue: (value: unknown) => value is Value) =>
+  z.custom<Record<string, Value>>(
+    table => z.core.util.isPlainObject(table) && Object.values(table).every(isValue),
+  );
+
 /** Everything the screens need from the history, so that they never have to read it. */
 export const digestSchema = z.object({
   /** Has an entry for every active day. */
-  xpByDay: z.record(z.string(), z.number()),
-  lessons: z.record(z.string(), z.enum(['tried', 'done'])),
+  xpByDay: tableOf(xp => typeof xp === 'number'),
+  lessons: tableOf(result => result === 'tried' || result === 'done'),
   /** The award that counts for each thing that pays once, by `onceKey`. */
   paid: z.record(z.string(), z.object({ localDate: z.string(), amount: z.number() })),
 });
