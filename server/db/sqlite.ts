@@ -70,6 +70,8 @@ export async function openSqlite(dataDir: string): Promise<Database> {
   const queries = connectSqlite<Tables>(join(dataDir, SQLITE_FILE));
   await queries.executeQuery(CompiledQuery.raw(`pragma wal_autocheckpoint = ${WAL_PAGES}`));
   await migrate(queries, 'sqlite');
+  // A migration leaves a copy of every record in the log, where it would outlast a deletion.
+  await queries.executeQuery(CompiledQuery.raw('pragma wal_checkpoint(truncate)'));
   const commits = new GroupCommit(queries);
   return { queries, forUser: (_userId, task) => commits.run(task) };
 }

@@ -1,4 +1,5 @@
 import { Kysely, Migrator, PostgresDialect } from 'kysely';
+import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { Pool } from 'pg';
 
@@ -46,6 +47,7 @@ async function firstDatabase(engine, recordsByUser) {
     await open({ close: () => latest.queries.destroy() });
     const context = { db: latest, config: { maxRecords: 4 } };
     return {
+      folder,
       queries: latest.queries,
       sync: (userId, records, cursor = null) => sync(context, userId, { records, cursor }),
     };
@@ -82,4 +84,9 @@ describe.each(ENGINES)('a database of version 1.0 on %s', engine => {
     await queries.deleteFrom('users').execute();
     expect(Object.values(await dumpTables(queries)).flat()).toEqual([]);
   });
+});
+
+test("no copy of the records stays in SQLite's log after a migration", async () => {
+  const { folder } = await (await firstDatabase('sqlite', { olha: manyXp(3) }))();
+  expect(statSync(join(folder, `${SQLITE_FILE}-wal`)).size).toBe(0);
 });
