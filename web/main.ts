@@ -1,14 +1,17 @@
 import './setUp';
 
-import { AppRegistry } from 'react-native';
+import { createElement } from 'react';
+import { createRoot } from 'react-dom/client';
 
 import { AppView } from '../src/navigation/AppView';
 import { createStore } from '../src/store/createStore';
+import { afterNextFrame } from '../src/store/lifecycle/afterNextFrame';
 import { start } from '../src/store/lifecycle/start';
 import { selectHasScreen } from '../src/store/stage';
 import { keepFocus } from './keepFocus';
 import { answerKeys } from './keyboard';
 import { keepForOffline } from './offline';
+import { keepStyles } from './styleCache';
 
 /** Drawing a waiting screen would only delay the real one, unless the disk is this slow. */
 const PATIENCE_MS = 500;
@@ -27,15 +30,13 @@ keepFocus();
 // Without the worker the app still runs, only not offline.
 window.addEventListener('load', () => keepForOffline().catch(() => undefined));
 
-AppRegistry.registerComponent('Stezhka', () => AppView);
 const stopWaiting = store.subscribe(() => selectHasScreen(store.getState()) && show());
 const timer = setTimeout(show, PATIENCE_MS);
 
 function show(): void {
   stopWaiting();
   clearTimeout(timer);
-  AppRegistry.runApplication('Stezhka', {
-    rootTag: document.getElementById('root'),
-    initialProps: { store, metrics: NO_INSETS },
-  });
+  const root = createRoot(document.getElementById('root') as HTMLElement);
+  root.render(createElement(AppView, { store, metrics: NO_INSETS }));
+  afterNextFrame(keepStyles);
 }

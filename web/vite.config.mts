@@ -4,6 +4,8 @@ import { defineConfig } from 'vite';
 import { inlineStyles } from './plugins/inlineStyles.mjs';
 import { narrowImports } from './plugins/narrowImports.mjs';
 import { offline } from './plugins/offline.mjs';
+import { reactAsModule } from './plugins/reactAsModule.mjs';
+import { standIns } from './plugins/standIns.mjs';
 import { worklets } from './plugins/worklets.mjs';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
@@ -12,7 +14,7 @@ const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 
 export default defineConfig({
   root: here('.'),
-  plugins: [worklets(), narrowImports(), inlineStyles(), offline()],
+  plugins: [worklets(), narrowImports(), reactAsModule(), standIns(), inlineStyles(), offline()],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],

@@ -3,6 +3,7 @@ import { completeCourse } from '../course/open';
 import { completeLedger } from '../progress/ledger';
 import { selectHasScreen } from '../stage';
 import type { RootState } from '../types';
+import { afterNextFrame } from './afterNextFrame';
 import { stopAll, watch, type Stop } from './watch';
 
 const RETRY_MS = 5000;
@@ -12,10 +13,6 @@ const selectNeedsOutline = (state: RootState) => selectHasScreen(state) && state
 /** The edits come last, so whatever waits for them has the whole outline too. */
 const selectNeedsEdits = (state: RootState) =>
   selectHasScreen(state) && !state.course.isSketch && state.progress.status === 'open';
-
-/** The first frame shows the screen, and leaves the thread free for a tap. */
-const afterNextFrame = (task: () => void) =>
-  requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(task)));
 
 /** Loads the network's code and starts its work, once the first screen has been drawn. */
 function startBackgroundLater(store: AppStore): Stop {
