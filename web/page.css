@@ -22,27 +22,50 @@ body {
   display: flex;
 }
 
-[data-scene='behind'] {
-  display: none !important;
+/* React Native's defaults for a view. With no specificity, they give way to any style. */
+:where(.box) {
+  position: relative;
+  z-index: 0;
+  display: flex;
+  flex: 0 0 auto;
+  flex-direction: column;
+  align-content: flex-start;
+  align-items: stretch;
+  box-sizing: border-box;
+  min-width: 0;
+  min-height: 0;
+  margin: 0;
+  padding: 0;
+  border: 0 solid black;
+  background-color: transparent;
 }
 
-/* With no size, a long list would lose its place. */
-@supports (content-visibility: hidden) {
-  [data-scene='behind'] {
-    display: flex !important;
-    z-index: -1 !important;
-    content-visibility: hidden;
-  }
-}
-
-[data-key] {
+.pressable:not([aria-disabled]) {
   cursor: pointer;
   touch-action: manipulation;
   user-select: none;
 }
 
-[data-key]:active {
+.pressable:not([aria-disabled]):active {
   opacity: 0.7;
+}
+
+.scene {
+  position: absolute;
+  inset: 0;
+}
+
+.behind {
+  display: none;
+}
+
+/* With no size, a long list would lose its place. */
+@supports (content-visibility: hidden) {
+  .behind {
+    display: flex;
+    z-index: -1;
+    content-visibility: hidden;
+  }
 }
 
 #announcer {

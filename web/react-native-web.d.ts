@@ -1,10 +1,3 @@
-declare module 'react-native-web/dist/exports/createElement' {
-  import type { ReactElement } from 'react';
-
-  /** Makes a DOM element that takes React Native's styles. */
-  export default function createElement(type: string, props: object): ReactElement;
-}
-
 declare module 'react-native-web/dist/exports/StyleSheet/compiler' {
   export type Classes = object;
   export type Compile = (style: object, name?: string) => [classes: Classes, rules: unknown[]];

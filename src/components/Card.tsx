@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
+import { Box } from './Box';
 import { Gradually } from './Gradually';
 import { radius, space, themed } from './theme';
 
@@ -11,7 +12,7 @@ interface Props {
 
 export function Card({ children, style }: Props): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.card, styles.padded, style]}>{children}</View>;
+  return <Box style={[styles.card, styles.padded, style]}>{children}</Box>;
 }
 
 const ROWS_IN_VIEW = 10;
@@ -24,16 +25,16 @@ export function CardList({
 }: Props & { first?: number }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.card, style]}>
+    <Box style={[styles.card, style]}>
       <Gradually first={first}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={isValidElement(row) ? row.key : index}>
-            {index > 0 && <View style={styles.rule} />}
+            {index > 0 && <Box style={styles.rule} />}
             {row}
           </Fragment>
         ))}
       </Gradually>
-    </View>
+    </Box>
   );
 }
 

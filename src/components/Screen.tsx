@@ -7,15 +7,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Box } from './Box';
 import { useKeyboardEvent } from './keyboard/useKeyboardEvent';
 import { isSideways } from './room';
 import { size, space, useColors, type ColorName } from './theme';
@@ -67,7 +62,7 @@ export function Screen({
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.ground }]}
     >
-      <View
+      <Box
         role="main"
         style={[
           styles.fill,
@@ -75,10 +70,10 @@ export function Screen({
           { paddingTop: top, paddingLeft: left, paddingRight: right },
         ]}
       >
-        <View style={styles.fill}>
-          <View style={styles.column}>{header}</View>
+        <Box style={styles.fill}>
+          <Box style={styles.column}>{header}</Box>
           {fixed ? (
-            <View style={[styles.fill, styles.column]}>{children}</View>
+            <Box style={[styles.fill, styles.column]}>{children}</Box>
           ) : (
             <ScrollView
               ref={scroller}
@@ -99,9 +94,9 @@ export function Screen({
               {children}
             </ScrollView>
           )}
-        </View>
+        </Box>
         {Boolean(footer) && (
-          <View
+          <Box
             style={[
               isSplit && styles.side,
               {
@@ -112,10 +107,10 @@ export function Screen({
               },
             ]}
           >
-            <View style={[styles.column, styles.footer]}>{footer}</View>
-          </View>
+            <Box style={[styles.column, styles.footer]}>{footer}</Box>
+          </Box>
         )}
-      </View>
+      </Box>
     </KeyboardAvoidingView>
   );
 }

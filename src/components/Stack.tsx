@@ -1,9 +1,10 @@
-import type { ComponentPropsWithRef, ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 
+import { Box, type BoxProps } from './Box';
 import { space, variant } from './theme';
 
-interface Props extends ComponentPropsWithRef<typeof View> {
+interface Props extends BoxProps {
   gap?: keyof typeof space;
   /** Lays the children side by side, centred on each other unless `align` says otherwise. */
   row?: boolean;
@@ -35,5 +36,5 @@ export function Stack({
       justifyContent: justify,
     }),
   );
-  return <View {...props} style={[layout, style]} />;
+  return <Box {...props} style={[layout, style]} />;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Box } from './Box';
 import { useAfterPaint } from './useAfterPaint';
 
 interface Props {
@@ -24,17 +25,17 @@ export function Standby({ shown, expected, meanwhile, style, children }: Props):
   return (
     <>
       {isBuilt && (
-        <View
-          {...{ inert: !isSettled }}
+        <Box
+          inert={!isSettled}
           aria-hidden={!shown}
           collapsable={false}
           style={[style, shown ? styles.shown : styles.waiting]}
         >
           {children}
-        </View>
+        </Box>
       )}
       {meanwhile !== undefined && !isSettled && (
-        <View style={[style, shown && styles.gone]}>{meanwhile}</View>
+        <Box style={[style, shown && styles.gone]}>{meanwhile}</Box>
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
+import { Box } from '../components/Box';
 import { Icon } from '../components/Icon';
 import { unlessStray } from '../components/singleTap';
 import { Tappable } from '../components/Tappable';
@@ -34,9 +35,9 @@ export const TabButton = memo(function TabButton({
       onPress={unlessStray(() => onSelect(name))}
       style={styles.tab}
     >
-      <View style={[styles.icon, selected && styles.selected]}>
+      <Box style={[styles.icon, selected && styles.selected]}>
         <Icon glyph={icon} color={color} />
-      </View>
+      </Box>
       <Text preset="label" color={color} allowFontScaling={false} style={styles.label}>
         {title}
       </Text>

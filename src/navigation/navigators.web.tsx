@@ -5,8 +5,9 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '../components/Box';
 import type * as native from './navigators';
 import type { TabBarProps } from './TabBar';
 
@@ -17,13 +18,9 @@ type Props = Parameters<typeof useNavigationBuilder>[1];
 
 /** A screen that is not in front keeps its state. `page.css` takes it out of sight and reach. */
 const Scene = ({ inFront, children }: { inFront: boolean; children: ReactNode }) => (
-  <View
-    {...{ dataSet: { scene: inFront ? 'front' : 'behind' } }}
-    aria-hidden={!inFront}
-    style={StyleSheet.absoluteFill}
-  >
+  <div className={`box scene ${inFront ? '' : 'behind'}`} aria-hidden={!inFront || undefined}>
     {children}
-  </View>
+  </div>
 );
 
 function RootNavigator(props: Props): ReactElement {
@@ -47,7 +44,7 @@ function TabNavigator({
   if (!visited.includes(front)) setVisited([...visited, front]);
   return render(
     <>
-      <View style={styles.scenes}>
+      <Box style={styles.scenes}>
         {state.routes
           .filter(({ key }) => visited.includes(key))
           .map(({ key }) => (
@@ -55,7 +52,7 @@ function TabNavigator({
               {descriptors[key]?.render()}
             </Scene>
           ))}
-      </View>
+      </Box>
       {tabBar({ state, navigation })}
     </>,
   );

@@ -1,5 +1,5 @@
 import { memo, use, useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -7,6 +7,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { Box } from '../Box';
 import { Standby } from '../Standby';
 import { Turning } from './turning';
 
@@ -36,18 +37,18 @@ export function Flip({ front, back }: { front: ReactNode; back: ReactNode }): Re
   }, [flipped, angle]);
 
   return (
-    <View style={styles.card}>
-      <View aria-hidden={flipped} collapsable={false} style={flipped ? styles.behind : styles.card}>
+    <Box style={styles.card}>
+      <Box aria-hidden={flipped} collapsable={false} style={flipped ? styles.behind : styles.card}>
         <Side angle={angle} facing={0}>
           {front}
         </Side>
-      </View>
+      </Box>
       <Standby shown={flipped} expected={expected} style={styles.card}>
         <Side angle={angle} facing={180}>
           {back}
         </Side>
       </Standby>
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { ALPHABET } from '../../utils/text/script';
+import { BareButton } from '../BareButton';
+import { Box } from '../Box';
 import { Icon } from '../Icon';
 import { paneWidth } from '../room';
-import { SmallKey } from '../SmallKey';
 import { Text, UKRAINIAN_VOICE } from '../Text';
 import { radius, size, space, themed, type, variant } from '../theme';
 
@@ -64,19 +65,19 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
     face: ReactNode,
     grow = 0,
   ) => (
-    <SmallKey
+    <BareButton
       key={id}
       aria-label={name}
       {...(name === undefined && UKRAINIAN_VOICE)}
       onPress={onPress}
       style={[styles.key, sizeOf(grow), id === 'space' && styles.spaceBar]}
     >
-      {grow > 0 ? <View style={[styles.cap, styles.wideCap]}>{face}</View> : face}
-    </SmallKey>
+      {grow > 0 ? <Box style={[styles.cap, styles.wideCap]}>{face}</Box> : face}
+    </BareButton>
   );
 
   return (
-    <View role="toolbar" aria-label="Ukrainian keyboard" style={styles.keyboard}>
+    <Box role="toolbar" aria-label="Ukrainian keyboard" style={styles.keyboard}>
       {[...ALPHABET, "'", ...(lettersOnly ? [] : ['-'])].map(letter =>
         key(
           letter,
@@ -98,7 +99,7 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
           4,
         )}
       {key('delete', 'Delete', onDelete, <Icon glyph={Delete} />, 1)}
-    </View>
+    </Box>
   );
 });
 

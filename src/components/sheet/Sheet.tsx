@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, type View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Modalize } from 'react-native-modalize';
 import { Portal } from 'react-native-portalize';
@@ -8,12 +8,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { focus } from '../../utils/platform/focus';
+import { Box } from '../Box';
 import { IconButton } from '../IconButton';
 import { Stack } from '../Stack';
-import { PressableContext } from '../Tappable';
 import { Text } from '../Text';
 import { radius, size, space, themed } from '../theme';
 import { noteSheet } from './openSheets';
+import { PressableContext } from './PressableContext';
 import { OpenSheetsContext } from './SheetHost';
 import { SheetPressable } from './SheetPressable';
 
@@ -55,7 +56,7 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
   );
 
   return (
-    <View
+    <Box
       ref={dialog}
       // A phone would drop a view that draws nothing, and with it the focus and VoiceOver's escape.
       collapsable={false}
@@ -86,13 +87,13 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
             HeaderComponent={header}
             onClosed={onClose}
           >
-            <View style={[styles.body, { paddingBottom: insets.bottom + space.xl }]}>
+            <Box style={[styles.body, { paddingBottom: insets.bottom + space.xl }]}>
               {children}
-            </View>
+            </Box>
           </Modalize>
         </PressableContext>
       </GestureHandlerRootView>
-    </View>
+    </Box>
   );
 }
 

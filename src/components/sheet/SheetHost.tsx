@@ -6,8 +6,10 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Host } from 'react-native-portalize';
+
+import { Box } from '../Box';
 
 export const OpenSheetsContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
 
@@ -18,9 +20,9 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <OpenSheetsContext value={setOpenSheets}>
       <Host>
-        <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} style={styles.app}>
+        <Box collapsable={false} aria-hidden={covered} inert={covered} style={styles.app}>
           {children}
-        </View>
+        </Box>
       </Host>
     </OpenSheetsContext>
   );

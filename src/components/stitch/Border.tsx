@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '../Box';
 import { size } from '../theme';
 import { Motif } from './Motif';
 import { BORDER } from './patterns';
@@ -12,9 +13,9 @@ const ROWS = BORDER.map(row => row.repeat(REPEATS));
 /** A band of embroidery across whatever width it is given, as on the edge of a towel. */
 export const Border = memo(function Border(): ReactElement {
   return (
-    <View style={styles.band}>
+    <Box style={styles.band}>
       <Motif rows={ROWS} size={(ROWS[0]?.length ?? 0) * CELL} />
-    </View>
+    </Box>
   );
 });
 

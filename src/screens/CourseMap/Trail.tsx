@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { Box } from '../../components/Box';
 import type { Cell } from '../../components/stitch/crosses';
 import { Stitches } from '../../components/stitch/Stitches';
 
@@ -39,7 +40,7 @@ interface Props {
 export const Trail = memo(function Trail({ place, reached, passed }: Props): ReactElement {
   const rows = 2 * REACH + 1;
   return (
-    <View style={styles.clip}>
+    <Box style={styles.clip}>
       <Svg
         aria-hidden
         width={TRAIL_WIDTH}
@@ -50,7 +51,7 @@ export const Trail = memo(function Trail({ place, reached, passed }: Props): Rea
         <Stitches cells={leg(place, -1)} color={reached ? 'viburnum' : 'line'} />
         <Stitches cells={leg(place, 1)} color={passed ? 'viburnum' : 'line'} />
       </Svg>
-    </View>
+    </Box>
   );
 });
 

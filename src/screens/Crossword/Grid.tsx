@@ -1,6 +1,7 @@
 import { memo, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Box } from '../../components/Box';
 import { radius, size, space, themed } from '../../components/theme';
 import type { Puzzle } from '../../utils/crossword/puzzle';
 import type { Entry, Solving } from '../../utils/crossword/solving';
@@ -87,8 +88,8 @@ export function Grid({ state: { puzzle, entries, clue, cursor }, onTap }: Props)
         contentContainerStyle={layout.room}
       >
         {room && (
-          <View role="group" aria-label="Grid" style={styles.cloth}>
-            <View style={{ width: puzzle.cols * side, height: puzzle.rows * side }}>
+          <Box role="group" aria-label="Grid" style={styles.cloth}>
+            <Box style={{ width: puzzle.cols * side, height: puzzle.rows * side }}>
               <Canvas puzzle={puzzle} />
               {entries.map((entry, index) => (
                 <GridSquare
@@ -103,8 +104,8 @@ export function Grid({ state: { puzzle, entries, clue, cursor }, onTap }: Props)
                   onTap={onTap}
                 />
               ))}
-            </View>
-          </View>
+            </Box>
+          </Box>
         )}
       </ScrollView>
     </View>

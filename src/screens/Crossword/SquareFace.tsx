@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { SmallKey, type SmallKeyProps } from '../../components/SmallKey';
+import { BareButton, type BareButtonProps } from '../../components/BareButton';
+import { Box } from '../../components/Box';
 import { Text } from '../../components/Text';
 import { useColors, variant, type ColorName } from '../../components/theme';
 import type { Entry } from '../../utils/crossword/solving';
@@ -14,7 +15,7 @@ interface Props {
   number?: number;
   emphasis?: Emphasis;
   /** Makes it a button. */
-  button?: Omit<SmallKeyProps, 'children'>;
+  button?: Omit<BareButtonProps, 'children'>;
 }
 
 function lookOf({ mark }: Entry, emphasis: Emphasis): { fill: ColorName; text: ColorName } {
@@ -67,7 +68,7 @@ export function SquareFace({
         </Text>
       )}
       {entry.mark && (
-        <View
+        <Box
           style={
             entry.mark === 'wrong'
               ? [styles.strike, { backgroundColor: colors[text] }]
@@ -78,13 +79,13 @@ export function SquareFace({
     </>
   );
   return button ? (
-    <SmallKey {...button} style={[styles.face, face, button.style]}>
+    <BareButton {...button} style={[styles.face, face, button.style]}>
       {content}
-    </SmallKey>
+    </BareButton>
   ) : (
-    <View aria-hidden style={[styles.face, face]}>
+    <Box aria-hidden style={[styles.face, face]}>
       {content}
-    </View>
+    </Box>
   );
 }
 

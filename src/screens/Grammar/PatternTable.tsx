@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '../../components/Box';
 import { CardList } from '../../components/Card';
 import { Stack } from '../../components/Stack';
 import { Table, TableRow, useRowRoom } from '../../components/Table';
@@ -51,7 +52,7 @@ function Grid({ head, rows, columns }: Props & { columns: Column[] }): ReactElem
       {rows.map((row, line) => (
         <TableRow key={line} align="center">
           {columns.map(({ index, width }) => (
-            <View
+            <Box
               key={index}
               accessible
               role={index === 0 ? 'rowheader' : 'cell'}
@@ -60,7 +61,7 @@ function Grid({ head, rows, columns }: Props & { columns: Column[] }): ReactElem
               style={{ flex: width }}
             >
               <Cell>{row[index] ?? ''}</Cell>
-            </View>
+            </Box>
           ))}
         </TableRow>
       ))}
@@ -75,12 +76,12 @@ function Stacked({ head, rows }: Props): ReactElement {
       {rows.map((row, line) => (
         <Stack key={line} gap="sm" style={styles.stacked}>
           {row.map((cell, index) => (
-            <View key={index} accessible>
+            <Box key={index} accessible>
               <Text preset="label" color="muted">
                 {head[index]}
               </Text>
               <Cell>{cell}</Cell>
-            </View>
+            </Box>
           ))}
         </Stack>
       ))}

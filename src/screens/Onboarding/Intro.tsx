@@ -1,8 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
+import { Box } from '../../components/Box';
 import { Button } from '../../components/Button';
 import { FirstDownloadNotice } from '../../components/FirstDownloadNotice';
 import { paneWidth } from '../../components/room';
@@ -56,7 +57,7 @@ export function Intro({ onStart, onSignIn }: Props): ReactElement {
     <>
       <Stack aria-hidden row gap="sm" justify="center">
         {CARDS.map(({ title }, index) => (
-          <View key={title} style={[styles.dot, index === current && styles.currentDot]} />
+          <Box key={title} style={[styles.dot, index === current && styles.currentDot]} />
         ))}
       </Stack>
       <FirstDownloadNotice />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '../../components/Box';
 import { Motif } from '../../components/stitch/Motif';
 import { Text } from '../../components/Text';
 import { radius, space, useColors } from '../../components/theme';
@@ -37,12 +38,12 @@ export function Day({ date, today, xp }: Props): ReactElement {
     isActive ? `active, ${xp} XP` : date <= today && 'no XP',
   ];
   return (
-    <View role="cell" accessible aria-label={label.filter(Boolean).join(', ')} style={styles.cell}>
-      <View style={[styles.day, isActive && { backgroundColor: colors.sunflowerSoft }]}>
+    <Box role="cell" accessible aria-label={label.filter(Boolean).join(', ')} style={styles.cell}>
+      <Box style={[styles.day, isActive && { backgroundColor: colors.sunflowerSoft }]}>
         {isActive && (
-          <View style={StyleSheet.absoluteFill}>
+          <Box style={StyleSheet.absoluteFill}>
             <Motif rows={WREATH} size={SIDE} />
-          </View>
+          </Box>
         )}
         <Text
           preset={isActive || date === today ? 'label' : 'small'}
@@ -51,9 +52,9 @@ export function Day({ date, today, xp }: Props): ReactElement {
         >
           {formatDate(date, 'D')}
         </Text>
-      </View>
-      <View style={[styles.underline, date === today && { backgroundColor: colors.action }]} />
-    </View>
+      </Box>
+      <Box style={[styles.underline, date === today && { backgroundColor: colors.action }]} />
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '../../components/Box';
 import { Table, TableRow, useRowRoom } from '../../components/Table';
 import { Text } from '../../components/Text';
 import { space, type } from '../../components/theme';
@@ -18,7 +19,7 @@ export function useTableRoom(): Room {
 
 function Cell({ usages }: { usages: Usage[] }): ReactElement {
   return (
-    <View role="cell" style={styles.cell}>
+    <Box role="cell" style={styles.cell}>
       {usages.length === 0 && (
         <Text role="img" aria-label="No such form" color="muted">
           —
@@ -26,7 +27,7 @@ function Cell({ usages }: { usages: Usage[] }): ReactElement {
       )}
       {usages.map(({ label, spellings: [usual, ...variants], when }) => (
         // A phone's screen reader knows nothing of tables, so each form names its own place.
-        <View key={label} accessible accessibilityHint={label}>
+        <Box key={label} accessible accessibilityHint={label}>
           <Text preset="heading">{usual}</Text>
           {variants.map(variant => (
             <Text key={variant} color="muted">{`or ${variant}`}</Text>
@@ -36,9 +37,9 @@ function Cell({ usages }: { usages: Usage[] }): ReactElement {
               {when}
             </Text>
           )}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
