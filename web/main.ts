@@ -27,16 +27,19 @@ start(store);
 answerKeys();
 keepFocus();
 
+const root = createRoot(document.getElementById('root') as HTMLElement);
+const drawn = new Promise<void>(resolve => {
+  const stopWaiting = store.subscribe(() => selectHasScreen(store.getState()) && show());
+  const timer = setTimeout(show, PATIENCE_MS);
+
+  function show() {
+    stopWaiting();
+    clearTimeout(timer);
+    root.render(createElement(AppView, { store, metrics: NO_INSETS }));
+    afterNextFrame(resolve);
+  }
+});
+void drawn.then(keepStyles);
+
 // Without the worker the app still runs, only not offline.
-window.addEventListener('load', () => keepForOffline().catch(() => undefined));
-
-const stopWaiting = store.subscribe(() => selectHasScreen(store.getState()) && show());
-const timer = setTimeout(show, PATIENCE_MS);
-
-function show(): void {
-  stopWaiting();
-  clearTimeout(timer);
-  const root = createRoot(document.getElementById('root') as HTMLElement);
-  root.render(createElement(AppView, { store, metrics: NO_INSETS }));
-  afterNextFrame(keepStyles);
-}
+keepForOffline(drawn).catch(() => undefined);

@@ -22,22 +22,31 @@ body {
   display: flex;
 }
 
-/* React Native's defaults for a view. With no specificity, they give way to any style. */
-:where(.box) {
+/* React Native's defaults for views and text. With no specificity, they give way to any style. */
+:where(.box, .text) {
   position: relative;
-  z-index: 0;
-  display: flex;
-  flex: 0 0 auto;
-  flex-direction: column;
-  align-content: flex-start;
-  align-items: stretch;
   box-sizing: border-box;
-  min-width: 0;
-  min-height: 0;
   margin: 0;
   padding: 0;
   border: 0 solid black;
   background-color: transparent;
+}
+
+:where(.box) {
+  z-index: 0;
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+}
+
+:where(.text) {
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
 }
 
 .pressable:not([aria-disabled]) {

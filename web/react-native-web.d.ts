@@ -16,3 +16,10 @@ declare module 'react-native-web/dist/exports/StyleSheet/dom' {
 
   export function createSheet(root?: Node, id?: string): Sheet;
 }
+
+declare module 'react-native-web/dist/exports/Text/TextAncestorContext' {
+  import type { Context } from 'react';
+
+  const TextAncestorContext: Context<boolean>;
+  export default TextAncestorContext;
+}

@@ -17,7 +17,7 @@ const keptSchema = z.object({
   build: z.literal(BUILD),
   css: z.string(),
   /** The classes of each style, by the style's JSON. */
-  classes: z.record(z.string(), z.custom<compiler.Classes>()),
+  classes: z.custom<Record<string, compiler.Classes>>(z.core.util.isPlainObject),
 });
 
 /** A browser may refuse its storage, and then each launch compiles. */

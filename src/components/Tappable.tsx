@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BareButton, type BareButtonProps } from './BareButton';
+import { BareButton, type BareButtonProps } from './bare/BareButton';
 import { size } from './theme';
 
 /** A button that is large enough for a thumb. */

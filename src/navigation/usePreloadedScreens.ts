@@ -9,13 +9,14 @@ const BETWEEN_SCREENS_MS = 100;
 /** Loads the other screens one by one once Home is up, so that each opens at once. */
 export function usePreloadedScreens(): void {
   useEffect(() => {
-    const timers = [...Object.values(LEARNER_ROUTES), ...Object.values(TABS)].map(
-      ({ screen }, index) =>
-        setTimeout(
-          () => screen.preload?.().catch(() => undefined),
-          AFTER_START_UP_MS + index * BETWEEN_SCREENS_MS,
-        ),
-    );
-    return () => timers.forEach(clearTimeout);
+    const waiting = [...Object.values(LEARNER_ROUTES), ...Object.values(TABS)];
+    let timer = setTimeout(function loadNext() {
+      waiting
+        .shift()
+        ?.screen.preload?.()
+        .catch(() => undefined);
+      if (waiting.length > 0) timer = setTimeout(loadNext, BETWEEN_SCREENS_MS);
+    }, AFTER_START_UP_MS);
+    return () => clearTimeout(timer);
   }, []);
 }

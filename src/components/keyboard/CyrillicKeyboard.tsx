@@ -3,7 +3,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { ALPHABET } from '../../utils/text/script';
-import { BareButton } from '../BareButton';
+import { BareButton } from '../bare/BareButton';
 import { Box } from '../Box';
 import { Icon } from '../Icon';
 import { paneWidth } from '../room';

@@ -87,9 +87,7 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
             HeaderComponent={header}
             onClosed={onClose}
           >
-            <Box style={[styles.body, { paddingBottom: insets.bottom + space.xl }]}>
-              {children}
-            </Box>
+            <Box style={[styles.body, { paddingBottom: insets.bottom + space.xl }]}>{children}</Box>
           </Modalize>
         </PressableContext>
       </GestureHandlerRootView>

@@ -6,7 +6,7 @@ import { meaningOf } from '../../utils/words/describe';
 import { SpeakerBadge } from '../audio/SpeakerBadge';
 import { useClip } from '../audio/useClip';
 import { Stack } from '../Stack';
-import type { BareButtonProps } from '../BareButton';
+import type { BareButtonProps } from '../bare/BareButton';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { space, themed } from '../theme';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BareButton, type BareButtonProps } from '../../components/BareButton';
+import { BareButton, type BareButtonProps } from '../../components/bare/BareButton';
 import { Box } from '../../components/Box';
 import { Text } from '../../components/Text';
 import { useColors, variant, type ColorName } from '../../components/theme';

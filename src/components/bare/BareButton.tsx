@@ -1,8 +1,8 @@
 import { use, type ReactElement } from 'react';
 import { StyleSheet, type GestureResponderEvent } from 'react-native';
 
-import type { BoxProps } from './Box';
-import { PressableContext } from './sheet/PressableContext';
+import type { BoxProps } from '../Box';
+import { PressableContext } from '../sheet/PressableContext';
 
 export interface BareButtonProps extends BoxProps {
   onPress?: (press: GestureResponderEvent) => void;

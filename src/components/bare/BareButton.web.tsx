@@ -1,7 +1,7 @@
 import { createElement, type ReactElement } from 'react';
 
 import type { BareButtonProps } from './BareButton';
-import { domProps } from './domProps.web';
+import { domProps } from './dom.web';
 
 /** The browser's own button, without a Pressable's hooks and listeners. `page.css` shows it pressed. */
 export function BareButton(props: BareButtonProps): ReactElement {
