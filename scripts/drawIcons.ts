@@ -85,7 +85,7 @@ const VECTORS = {
 };
 
 const BITMAPS = {
-  'web/public/icon-46.png': { size: 2 * CANVAS.tiny, picture: TINY_ICON },
+  'web/icon-46.png': { size: 2 * CANVAS.tiny, picture: TINY_ICON },
   'web/public/icon-192.png': { size: 192, picture: ICON },
   'web/public/icon-512.png': { size: 512, picture: ICON },
   'ios/Stezhka/Images.xcassets/AppIcon.appiconset/icon.png': { size: 1024, picture: ICON },

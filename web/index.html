@@ -9,8 +9,8 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Stezhka</title>
-    <!-- Not an SVG, for which the browser would build a document during start-up. -->
-    <link rel="icon" href="/icon-46.png" type="image/png" />
+    <!-- Inline, and no SVG: start-up would have to fetch it, or build a document for it. -->
+    <link rel="icon" href="./icon-46.png?inline" type="image/png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

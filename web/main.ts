@@ -16,12 +16,6 @@ import { keepStyles } from './styleCache';
 /** Drawing a waiting screen would only delay the real one, unless the disk is this slow. */
 const PATIENCE_MS = 500;
 
-/** Few windows have an inset, and waiting to measure it would draw everything a pass later. */
-const NO_INSETS = {
-  frame: { x: 0, y: 0, width: 0, height: 0 },
-  insets: { top: 0, right: 0, bottom: 0, left: 0 },
-};
-
 const store = createStore();
 start(store);
 answerKeys();
@@ -35,7 +29,7 @@ const drawn = new Promise<void>(resolve => {
   function show() {
     stopWaiting();
     clearTimeout(timer);
-    root.render(createElement(AppView, { store, metrics: NO_INSETS }));
+    root.render(createElement(AppView, { store }));
     afterNextFrame(resolve);
   }
 });

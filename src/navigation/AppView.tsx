@@ -1,9 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-  type Metrics,
-} from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
@@ -11,25 +6,20 @@ import { ThemeProvider } from '../components/theme/ThemeProvider';
 import type { AppStore } from '../store/createStore';
 import { carryOn } from '../store/lifecycle/carryOn';
 import { Navigation } from './Navigation';
-
-interface Props {
-  store: AppStore;
-  /** The safe area to draw in until it has been measured. */
-  metrics?: Metrics | null;
-}
+import { SafeArea } from './SafeArea';
 
 /** All that is on screen, for a store that has been started. */
-export function AppView({ store, metrics = initialWindowMetrics }: Props): ReactElement {
+export function AppView({ store }: { store: AppStore }): ReactElement {
   useEffect(() => carryOn(store), [store]);
   return (
     <Provider store={store}>
-      <SafeAreaProvider initialMetrics={metrics}>
+      <SafeArea>
         <ThemeProvider>
           <ErrorBoundary>
             <Navigation />
           </ErrorBoundary>
         </ThemeProvider>
-      </SafeAreaProvider>
+      </SafeArea>
     </Provider>
   );
 }
