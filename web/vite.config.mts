@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 
+import { compileEarly } from './plugins/compileEarly.mjs';
 import { inlineStyles } from './plugins/inlineStyles.mjs';
 import { narrowImports } from './plugins/narrowImports.mjs';
 import { offline } from './plugins/offline.mjs';
@@ -14,7 +15,15 @@ const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 
 export default defineConfig({
   root: here('.'),
-  plugins: [worklets(), narrowImports(), reactAsModule(), standIns(), inlineStyles(), offline()],
+  plugins: [
+    worklets(),
+    narrowImports(),
+    reactAsModule(),
+    standIns(),
+    compileEarly(),
+    inlineStyles(),
+    offline(),
+  ],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],

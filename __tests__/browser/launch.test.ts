@@ -84,6 +84,12 @@ test('styles that are damaged, another build’s or refused by the browser are c
   expect(learner.errors).toEqual([]);
 });
 
+test('the entry script begins by asking to be compiled whole', async () => {
+  const html = await (await fetch(site.url)).text();
+  const [, path] = /<script type="module"[^>]* src="([^"]+)"/.exec(html);
+  expect(await (await fetch(site.url + path)).text()).toMatch(/^\/\/# allFunctionsCalledOnLoad\n/);
+});
+
 test('Home keeps clear of a notch and a home bar, also when they change', async () => {
   const { page, cdp, press } = await signedIn();
   const edges = async () => {
