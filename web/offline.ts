@@ -20,8 +20,8 @@ function reloadOnTakeover(): void {
 }
 
 /**
- * Starts the service worker once the first screen is `drawn`. A new version of the app waits for a launch with no other tab open,
- * as it removes the files that a running tab may yet need.
+ * Starts the service worker once the first screen is `drawn`. A new version of the app waits for a
+ * launch with no other tab open, as it removes the files that a running tab may yet need.
  */
 export async function keepForOffline(drawn: Promise<void>): Promise<void> {
   const { serviceWorker } = navigator;
