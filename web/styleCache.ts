@@ -67,3 +67,5 @@ export function keepStyles(): void {
   const text = JSON.stringify({ build: BUILD, css: sheet.getTextContent(), classes });
   withStorage(storage => storage.setItem(KEY, text));
 }
+
+export const forgetStyles = (): void => withStorage(storage => storage.removeItem(KEY));
