@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 // zod would otherwise compile its parsers from text, which the page's security policy forbids.
 z.config({ jitless: true });

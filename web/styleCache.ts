@@ -1,6 +1,6 @@
 import * as compiler from 'react-native-web/dist/exports/StyleSheet/compiler';
 import * as dom from 'react-native-web/dist/exports/StyleSheet/dom';
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 import { parseStored } from '../src/utils/storage/parseStored';
 

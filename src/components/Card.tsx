@@ -1,7 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Box } from './Box';
 import { Gradually } from './Gradually';
 import { radius, space, themed } from './theme';
 
@@ -12,7 +11,7 @@ interface Props {
 
 export function Card({ children, style }: Props): ReactElement {
   const styles = useStyles();
-  return <Box style={[styles.card, styles.padded, style]}>{children}</Box>;
+  return <View style={[styles.card, styles.padded, style]}>{children}</View>;
 }
 
 const ROWS_IN_VIEW = 10;
@@ -25,16 +24,16 @@ export function CardList({
 }: Props & { first?: number }): ReactElement {
   const styles = useStyles();
   return (
-    <Box style={[styles.card, style]}>
+    <View style={[styles.card, style]}>
       <Gradually first={first}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={isValidElement(row) ? row.key : index}>
-            {index > 0 && <Box style={styles.rule} />}
+            {index > 0 && <View style={styles.rule} />}
             {row}
           </Fragment>
         ))}
       </Gradually>
-    </Box>
+    </View>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type Glyph } from './Icon';
-import { useIsCrowded } from './room';
+import { useIsCrowded } from './windowSize';
 import { singleTap } from './singleTap';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { Text as Span, type GestureResponderEvent } from 'react-native';
+import { Text as Span, View, type GestureResponderEvent } from 'react-native';
 import MarkdownDisplay, {
   MarkdownIt,
   type ASTNode,
@@ -8,7 +8,6 @@ import MarkdownDisplay, {
 } from 'react-native-markdown-display';
 
 import { openLink } from '../utils/platform/links';
-import { Box } from './Box';
 import { Gradually } from './Gradually';
 import { Stack } from './Stack';
 import { tagUkrainian, Text } from './Text';
@@ -72,7 +71,7 @@ const list: RenderRules['bullet_list'] = ({ key }, children) => (
   </Stack>
 );
 
-const plain: RenderRules['paragraph'] = ({ key }, children) => <Box key={key}>{children}</Box>;
+const plain: RenderRules['paragraph'] = ({ key }, children) => <View key={key}>{children}</View>;
 
 const within = (parents: ASTNode[], kind: string) =>
   parents.some(({ type }) => type.startsWith(kind));
@@ -97,7 +96,7 @@ const rules = (styles: Styles, hasLinks: boolean): RenderRules => ({
       {children}
     </Stack>
   ),
-  hr: ({ key }) => <Box key={key} style={styles.rule} />,
+  hr: ({ key }) => <View key={key} style={styles.rule} />,
   list_item: ({ key, index }, children, [parent]) => (
     <Stack key={key} role="listitem" row align="flex-start" gap="xs">
       <Text color="muted" style={styles.marker}>

@@ -7,12 +7,17 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Box } from './Box';
 import { useKeyboardEvent } from './keyboard/useKeyboardEvent';
-import { isSideways } from './room';
+import { isSideways } from './windowSize';
 import { size, space, useColors, type ColorName } from './theme';
 
 /** The tabs lie between such a screen and the home bar. */
@@ -62,7 +67,7 @@ export function Screen({
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.ground }]}
     >
-      <Box
+      <View
         role="main"
         style={[
           styles.fill,
@@ -70,10 +75,10 @@ export function Screen({
           { paddingTop: top, paddingLeft: left, paddingRight: right },
         ]}
       >
-        <Box style={styles.fill}>
-          <Box style={styles.column}>{header}</Box>
+        <View style={styles.fill}>
+          <View style={styles.column}>{header}</View>
           {fixed ? (
-            <Box style={[styles.fill, styles.column]}>{children}</Box>
+            <View style={[styles.fill, styles.column]}>{children}</View>
           ) : (
             <ScrollView
               ref={scroller}
@@ -94,9 +99,9 @@ export function Screen({
               {children}
             </ScrollView>
           )}
-        </Box>
+        </View>
         {Boolean(footer) && (
-          <Box
+          <View
             style={[
               isSplit && styles.side,
               {
@@ -107,10 +112,10 @@ export function Screen({
               },
             ]}
           >
-            <Box style={[styles.column, styles.footer]}>{footer}</Box>
-          </Box>
+            <View style={[styles.column, styles.footer]}>{footer}</View>
+          </View>
         )}
-      </Box>
+      </View>
     </KeyboardAvoidingView>
   );
 }

@@ -10,7 +10,7 @@ import type { SeasonOutline } from '../utils/course/parts';
 import { timeLeft } from '../utils/culture/seasons';
 import { DoneMark } from './DoneMark';
 import { Icon } from './Icon';
-import { useIsCrowded } from './room';
+import { useIsCrowded } from './windowSize';
 import { Section } from './Section';
 import { Stack } from './Stack';
 import { Motif } from './stitch/Motif';

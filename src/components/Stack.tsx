@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
-import type { ViewStyle } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
 
-import { Box, type BoxProps } from './Box';
 import { space, variant } from './theme';
 
-interface Props extends BoxProps {
+interface Props extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof space;
   /** Lays the children side by side, centred on each other unless `align` says otherwise. */
   row?: boolean;
@@ -36,5 +36,5 @@ export function Stack({
       justifyContent: justify,
     }),
   );
-  return <Box {...props} style={[layout, style]} />;
+  return <View {...props} style={[layout, style]} />;
 }

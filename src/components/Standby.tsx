@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Box } from './Box';
 import { useAfterPaint } from './useAfterPaint';
 
 interface Props {
@@ -25,17 +24,16 @@ export function Standby({ shown, expected, meanwhile, style, children }: Props):
   return (
     <>
       {isBuilt && (
-        <Box
-          inert={!isSettled}
+        <View
           aria-hidden={!shown}
           collapsable={false}
           style={[style, shown ? styles.shown : styles.waiting]}
         >
           {children}
-        </Box>
+        </View>
       )}
       {meanwhile !== undefined && !isSettled && (
-        <Box style={[style, shown && styles.gone]}>{meanwhile}</Box>
+        <View style={[style, shown && styles.gone]}>{meanwhile}</View>
       )}
     </>
   );

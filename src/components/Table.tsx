@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Box } from './Box';
 import { Stack } from './Stack';
 import { radius, size, space, themed } from './theme';
 
@@ -23,9 +22,9 @@ export function useRowRoom(): { width: number; gap: number; fontScale: number } 
 
 export function Table({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <Box role="table" aria-label={label} style={useStyles().table}>
+    <View role="table" aria-label={label} style={useStyles().table}>
       {children}
-    </Box>
+    </View>
   );
 }
 

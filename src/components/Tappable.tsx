@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BareButton, type BareButtonProps } from './bare/BareButton';
+import { Pressable, type PressableProps } from './Pressable';
 import { size } from './theme';
 
 /** A button that is large enough for a thumb. */
-export function Tappable({ style, ...props }: BareButtonProps): ReactElement {
-  return <BareButton {...props} style={[styles.target, style]} />;
+export function Tappable({ style, ...props }: PressableProps): ReactElement {
+  return <Pressable {...props} style={[styles.target, style]} />;
 }
 
 const styles = StyleSheet.create({

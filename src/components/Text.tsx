@@ -1,8 +1,12 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { hasCyrillic, splitByLanguage } from '../utils/text/script';
-import { BareText, type BareTextProps } from './bare/BareText';
 import {
   fonts,
   maxScale,
@@ -19,7 +23,7 @@ export const UKRAINIAN_VOICE = { accessibilityLanguage: 'uk' };
 /** Tells screen readers to change voice, on iOS and in browsers. Android has no such prop. */
 export const IN_UKRAINIAN = { ...UKRAINIAN_VOICE, lang: 'uk' };
 
-export interface TextProps extends BareTextProps {
+export interface TextProps extends NativeTextProps {
   preset?: TypePreset;
   color?: ColorName;
   center?: boolean;
@@ -60,7 +64,7 @@ export function Text({
   }));
   const isUkrainian = preset.startsWith('ukrainian');
   return (
-    <BareText
+    <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...(isUkrainian && IN_UKRAINIAN)}
       maxFontSizeMultiplier={maxScale[preset]}
@@ -68,7 +72,7 @@ export function Text({
       style={[look, style]}
     >
       {isUkrainian ? children : tagUkrainian(children, type[preset].fontFamily === fonts.serif)}
-    </BareText>
+    </NativeText>
   );
 }
 

@@ -4,13 +4,13 @@ import { Provider } from 'react-redux';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { ThemeProvider } from '../components/theme/ThemeProvider';
 import type { AppStore } from '../store/createStore';
-import { carryOn } from '../store/lifecycle/carryOn';
+import { finishStarting } from '../store/lifecycle/finishStarting';
 import { Navigation } from './Navigation';
 import { SafeArea } from './SafeArea';
 
 /** All that is on screen, for a store that has been started. */
 export function AppView({ store }: { store: AppStore }): ReactElement {
-  useEffect(() => carryOn(store), [store]);
+  useEffect(() => finishStarting(store), [store]);
   return (
     <Provider store={store}>
       <SafeArea>

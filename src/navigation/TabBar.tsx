@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Box } from '../components/Box';
 import { size, space, themed } from '../components/theme';
 import { useAppSelector } from '../store/hooks';
 import { selectHasEpisode } from '../store/podcasts/selectors';
@@ -27,17 +27,17 @@ export function TabBar({ state, navigation }: TabBarProps): ReactElement {
   return (
     <>
       {hasEpisode && (
-        <Box style={[styles.shelf, { paddingLeft: left, paddingRight: right }]}>
-          <Box style={styles.column}>
+        <View style={[styles.shelf, { paddingLeft: left, paddingRight: right }]}>
+          <View style={styles.column}>
             <NowPlayingBar />
-          </Box>
-        </Box>
+          </View>
+        </View>
       )}
-      <Box
+      <View
         role="navigation"
         style={[styles.shelf, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
       >
-        <Box role="tablist" style={styles.tabs}>
+        <View role="tablist" style={styles.tabs}>
           {state.routes.map(({ name }, index) => (
             <TabButton
               key={name}
@@ -46,8 +46,8 @@ export function TabBar({ state, navigation }: TabBarProps): ReactElement {
               onSelect={navigation.navigate}
             />
           ))}
-        </Box>
-      </Box>
+        </View>
+      </View>
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 
-import { Box } from '../components/Box';
 import { Icon } from '../components/Icon';
 import { unlessStray } from '../components/singleTap';
 import { Tappable } from '../components/Tappable';
@@ -35,9 +34,9 @@ export const TabButton = memo(function TabButton({
       onPress={unlessStray(() => onSelect(name))}
       style={styles.tab}
     >
-      <Box style={[styles.icon, selected && styles.selected]}>
+      <View style={[styles.icon, selected && styles.selected]}>
         <Icon glyph={icon} color={color} />
-      </Box>
+      </View>
       <Text preset="label" color={color} allowFontScaling={false} style={styles.label}>
         {title}
       </Text>

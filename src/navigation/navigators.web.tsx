@@ -5,9 +5,8 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Box } from '../components/Box';
 import type * as native from './navigators';
 import type { TabBarProps } from './TabBar';
 
@@ -44,7 +43,7 @@ function TabNavigator({
   if (!visited.includes(front)) setVisited([...visited, front]);
   return render(
     <>
-      <Box style={styles.scenes}>
+      <View style={styles.scenes}>
         {state.routes
           .filter(({ key }) => visited.includes(key))
           .map(({ key }) => (
@@ -52,7 +51,7 @@ function TabNavigator({
               {descriptors[key]?.render()}
             </Scene>
           ))}
-      </Box>
+      </View>
       {tabBar({ state, navigation })}
     </>,
   );

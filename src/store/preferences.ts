@@ -1,5 +1,5 @@
 import type { PersistConfig } from 'redux-persist';
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 import { tabs } from '../utils/platform/tabs';
 import { parseStored, UnreadableData } from '../utils/storage/parseStored';

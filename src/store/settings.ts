@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 import { signedOut } from './account/slice';
 import type { RootState } from './types';

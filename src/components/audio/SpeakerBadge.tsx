@@ -2,9 +2,8 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Box } from '../Box';
 import { Icon } from '../Icon';
 import { radius, useColors } from '../theme';
 import type { Clip } from './useClip';
@@ -24,13 +23,13 @@ export function SpeakerBadge({ status, size, prominent }: Props): ReactElement {
   const filled = prominent || status === 'playing';
   const backgroundColor = colors[failed ? 'viburnumSoft' : filled ? 'action' : 'actionSoft'];
   return (
-    <Box style={[styles.badge, { width: size, height: size, backgroundColor }]}>
+    <View style={[styles.badge, { width: size, height: size, backgroundColor }]}>
       <Icon
         glyph={GLYPHS[status]}
         color={failed ? 'viburnum' : filled ? 'onAction' : 'action'}
         size={size * 0.48}
       />
-    </Box>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { selectTwins } from '../../store/course/selectors';
 import { useAppSelector } from '../../store/hooks';
@@ -10,7 +10,6 @@ import { grade, MAX_ANSWER_LENGTH, type Verdict } from '../../utils/grading/grad
 import { hintFor } from '../../utils/grading/hint';
 import type { Answer } from '../../utils/lesson/run';
 import { useClip } from '../audio/useClip';
-import { Box } from '../Box';
 import { Button } from '../Button';
 import { ExplanationSheet } from '../explanation/ExplanationSheet';
 import { CyrillicKeyboard } from '../keyboard/CyrillicKeyboard';
@@ -83,7 +82,7 @@ export function ExerciseStep({
   );
 
   const footer = (
-    <Box>
+    <View>
       <Standby
         shown={outcome !== undefined}
         expected={hasAnswer}
@@ -99,7 +98,7 @@ export function ExerciseStep({
           onContinue={onContinue}
         />
       </Standby>
-    </Box>
+    </View>
   );
 
   return (

@@ -9,7 +9,7 @@ import { SpeakerBadge } from '../audio/SpeakerBadge';
 import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
-import { isSideways } from '../room';
+import { isSideways } from '../windowSize';
 import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';

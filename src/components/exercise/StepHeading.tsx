@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { Box } from '../Box';
 import { Text } from '../Text';
 import { useFocusOnArrival } from '../useFocusOnArrival';
 
@@ -14,7 +14,7 @@ interface Props {
 export function StepHeading({ title, overline, large }: Props): ReactElement {
   const view = useFocusOnArrival();
   return (
-    <Box ref={view} accessible role="heading" aria-level={1}>
+    <View ref={view} accessible role="heading" aria-level={1}>
       {overline !== undefined && (
         <Text preset="overline" color="sunflowerInk">
           {overline}
@@ -23,6 +23,6 @@ export function StepHeading({ title, overline, large }: Props): ReactElement {
       <Text preset={large ? 'display' : 'title'} center={large}>
         {title}
       </Text>
-    </Box>
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { Box } from '../Box';
 import { Tappable } from '../Tappable';
 import { Text, UKRAINIAN_VOICE } from '../Text';
 import { radius, size, space, themed } from '../theme';
@@ -27,11 +27,11 @@ export function Tile({ word, onPress, disabled, placed, taken }: Props): ReactEl
       onPress={onPress}
       style={[styles.tile, placed && styles[placed], taken && styles.taken]}
     >
-      <Box style={taken && styles.unseen}>
+      <View style={taken && styles.unseen}>
         <Text preset="ukrainian" center>
           {word}
         </Text>
-      </Box>
+      </View>
     </Tappable>
   );
 }

@@ -1,14 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as Letters } from 'react-native';
+import { StyleSheet, Text as Letters, View } from 'react-native';
 
 import type { Phrase } from '../../utils/course/common';
 import type { Explanation } from '../../utils/diagnosis/explain';
 import { type Span, textOf, unmarked } from '../../utils/diagnosis/marks';
 import { isUkrainian } from '../../utils/text/script';
 import { PhraseRow } from '../audio/PhraseRow';
-import { Box } from '../Box';
 import { CardList } from '../Card';
 import { Icon } from '../Icon';
 import { Stack } from '../Stack';
@@ -40,7 +39,7 @@ function AnswerRow({ label, spans, isRight, phrase }: RowProps): ReactElement {
   // English options may quote Ukrainian, and a Ukrainian answer may hide a Latin letter.
   const isInUkrainian = isUkrainian(text) || spans.some(({ isMarked }) => isMarked);
   return (
-    <Box>
+    <View>
       <Stack row gap="xs" style={styles.label}>
         {isRight !== undefined && (
           <Icon glyph={isRight ? CircleCheck : CircleX} color={tone} size={16} />
@@ -50,15 +49,15 @@ function AnswerRow({ label, spans, isRight, phrase }: RowProps): ReactElement {
         </Text>
       </Stack>
       {text === phrase.uk ? (
-        <Box style={styles.phrase}>
+        <View style={styles.phrase}>
           <PhraseRow phrase={phrase}>{letters}</PhraseRow>
-        </Box>
+        </View>
       ) : (
         <Text preset={isInUkrainian ? 'ukrainian' : 'heading'} style={styles.answer}>
           {letters}
         </Text>
       )}
-    </Box>
+    </View>
   );
 }
 

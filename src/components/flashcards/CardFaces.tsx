@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { Word } from '../../utils/course/word';
 import { kindOf, meaningOf } from '../../utils/words/describe';
 import { PhraseRow } from '../audio/PhraseRow';
-import { Box } from '../Box';
 import { Stack } from '../Stack';
 import { Border } from '../stitch/Border';
 import { Tappable } from '../Tappable';
@@ -15,15 +15,15 @@ import { Headword } from '../words/Headword';
 function Face({ hint, children }: { hint: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <Box style={styles.face}>
-      <Box style={styles.margin}>
+    <View style={styles.face}>
+      <View style={styles.margin}>
         <Border />
-      </Box>
+      </View>
       {children}
       <Text aria-hidden preset="small" color="muted" center style={styles.margin}>
         {hint}
       </Text>
-    </Box>
+    </View>
   );
 }
 
@@ -50,7 +50,7 @@ export function CardBack({ word, isSeen }: { word: Word; isSeen: boolean }): Rea
   const [example] = word.examples;
   return (
     <Face hint="Swipe left for Again, right for Good">
-      <Box style={styles.middle}>
+      <View style={styles.middle}>
         <Headword>{word.stressed}</Headword>
         <Stack ref={useFocusOnArrival(isSeen)} accessible style={styles.meaning}>
           <Text preset="title" center>
@@ -60,11 +60,11 @@ export function CardBack({ word, isSeen }: { word: Word; isSeen: boolean }): Rea
             {kindOf(word)}
           </Text>
         </Stack>
-      </Box>
+      </View>
       {example && (
-        <Box style={styles.example}>
+        <View style={styles.example}>
           <PhraseRow phrase={example} />
-        </Box>
+        </View>
       )}
     </Face>
   );

@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useAppDispatch } from '../../store/hooks';
@@ -17,7 +17,6 @@ import type { Word } from '../../utils/course/word';
 import { countOf } from '../../utils/text/count';
 import { AudioButtons } from '../audio/AudioButtons';
 import { useClip } from '../audio/useClip';
-import { Box } from '../Box';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
@@ -50,11 +49,11 @@ interface TableProps extends CardProps {
 function Controls({ flip, ratings }: Record<'flip' | 'ratings', ReactNode>): ReactElement {
   const { flipped, expected } = use(Turning);
   return (
-    <Box>
+    <View>
       <Standby shown={flipped} expected={expected} meanwhile={flip}>
         {ratings}
       </Standby>
-    </Box>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { memo, use, useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -7,7 +7,6 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { Box } from '../Box';
 import { Standby } from '../Standby';
 import { Turning } from './turning';
 
@@ -37,18 +36,18 @@ export function Flip({ front, back }: { front: ReactNode; back: ReactNode }): Re
   }, [flipped, angle]);
 
   return (
-    <Box style={styles.card}>
-      <Box aria-hidden={flipped} collapsable={false} style={flipped ? styles.behind : styles.card}>
+    <View style={styles.card}>
+      <View aria-hidden={flipped} collapsable={false} style={flipped ? styles.behind : styles.card}>
         <Side angle={angle} facing={0}>
           {front}
         </Side>
-      </Box>
+      </View>
       <Standby shown={flipped} expected={expected} style={styles.card}>
         <Side angle={angle} facing={180}>
           {back}
         </Side>
       </Standby>
-    </Box>
+    </View>
   );
 }
 

@@ -1,12 +1,11 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { ALPHABET } from '../../utils/text/script';
-import { BareButton } from '../bare/BareButton';
-import { Box } from '../Box';
+import { Pressable } from '../Pressable';
 import { Icon } from '../Icon';
-import { paneWidth } from '../room';
+import { paneWidth } from '../windowSize';
 import { Text, UKRAINIAN_VOICE } from '../Text';
 import { radius, size, space, themed, type, variant } from '../theme';
 
@@ -65,19 +64,19 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
     face: ReactNode,
     grow = 0,
   ) => (
-    <BareButton
+    <Pressable
       key={id}
       aria-label={name}
       {...(name === undefined && UKRAINIAN_VOICE)}
       onPress={onPress}
       style={[styles.key, sizeOf(grow), id === 'space' && styles.spaceBar]}
     >
-      {grow > 0 ? <Box style={[styles.cap, styles.wideCap]}>{face}</Box> : face}
-    </BareButton>
+      {grow > 0 ? <View style={[styles.cap, styles.wideCap]}>{face}</View> : face}
+    </Pressable>
   );
 
   return (
-    <Box role="toolbar" aria-label="Ukrainian keyboard" style={styles.keyboard}>
+    <View role="toolbar" aria-label="Ukrainian keyboard" style={styles.keyboard}>
       {[...ALPHABET, "'", ...(lettersOnly ? [] : ['-'])].map(letter =>
         key(
           letter,
@@ -99,7 +98,7 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
           4,
         )}
       {key('delete', 'Delete', onDelete, <Icon glyph={Delete} />, 1)}
-    </Box>
+    </View>
   );
 });
 

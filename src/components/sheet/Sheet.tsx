@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet, type View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Modalize } from 'react-native-modalize';
 import { Portal } from 'react-native-portalize';
@@ -8,7 +8,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { focus } from '../../utils/platform/focus';
-import { Box } from '../Box';
 import { IconButton } from '../IconButton';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -56,7 +55,7 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
   );
 
   return (
-    <Box
+    <View
       ref={dialog}
       // A phone would drop a view that draws nothing, and with it the focus and VoiceOver's escape.
       collapsable={false}
@@ -87,11 +86,13 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
             HeaderComponent={header}
             onClosed={onClose}
           >
-            <Box style={[styles.body, { paddingBottom: insets.bottom + space.xl }]}>{children}</Box>
+            <View style={[styles.body, { paddingBottom: insets.bottom + space.xl }]}>
+              {children}
+            </View>
           </Modalize>
         </PressableContext>
       </GestureHandlerRootView>
-    </Box>
+    </View>
   );
 }
 

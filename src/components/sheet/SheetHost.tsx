@@ -6,10 +6,8 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Host } from 'react-native-portalize';
-
-import { Box } from '../Box';
 
 export const OpenSheetsContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
 
@@ -20,9 +18,9 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <OpenSheetsContext value={setOpenSheets}>
       <Host>
-        <Box collapsable={false} aria-hidden={covered} inert={covered} style={styles.app}>
+        <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} style={styles.app}>
           {children}
-        </Box>
+        </View>
       </Host>
     </OpenSheetsContext>
   );

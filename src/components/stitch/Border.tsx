@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Box } from '../Box';
 import { size } from '../theme';
 import { Motif } from './Motif';
 import { BORDER } from './patterns';
@@ -13,9 +12,9 @@ const ROWS = BORDER.map(row => row.repeat(REPEATS));
 /** A band of embroidery across whatever width it is given, as on the edge of a towel. */
 export const Border = memo(function Border(): ReactElement {
   return (
-    <Box style={styles.band}>
+    <View style={styles.band}>
       <Motif rows={ROWS} size={(ROWS[0]?.length ?? 0) * CELL} />
-    </Box>
+    </View>
   );
 });
 

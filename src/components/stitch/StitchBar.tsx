@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { Box } from '../Box';
 import type { ColorName } from '../theme';
 import type { Cell } from './crosses';
 import { Stitches } from './Stitches';
@@ -27,7 +26,7 @@ export const StitchBar = memo(function StitchBar({
   const now = Math.min(value, max);
   const sewn = now > 0 ? Math.max(1, Math.floor((now / max) * LENGTH)) : 0;
   return (
-    <Box
+    <View
       accessible
       role="progressbar"
       aria-label={label}
@@ -40,7 +39,7 @@ export const StitchBar = memo(function StitchBar({
         <Stitches cells={CELLS.slice(sewn)} color="line" />
         <Stitches cells={CELLS.slice(0, sewn)} color={color} />
       </Svg>
-    </Box>
+    </View>
   );
 });
 

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { widestWord } from '../../utils/text/width';
 import { Transliteration } from '../audio/Transliteration';
-import { paneWidth } from '../room';
+import { paneWidth } from '../windowSize';
 import { Text } from '../Text';
 import { size, space, type } from '../theme';
 

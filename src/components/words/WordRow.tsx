@@ -6,12 +6,12 @@ import { meaningOf } from '../../utils/words/describe';
 import { SpeakerBadge } from '../audio/SpeakerBadge';
 import { useClip } from '../audio/useClip';
 import { Stack } from '../Stack';
-import type { BareButtonProps } from '../bare/BareButton';
+import type { PressableProps } from '../Pressable';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { space, themed } from '../theme';
 
-interface Props extends Hit<Word>, Pick<BareButtonProps, 'onPress' | 'role' | 'aria-checked'> {
+interface Props extends Hit<Word>, Pick<PressableProps, 'onPress' | 'role' | 'aria-checked'> {
   /** Inside the target, before the word. */
   leading?: ReactNode;
   /** Buttons after the one that plays the word. */

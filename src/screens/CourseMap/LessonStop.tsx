@@ -3,9 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Box } from '../../components/Box';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
@@ -35,14 +34,14 @@ export function LessonStop({ row: { lesson, state, place } }: { row: LessonRow }
     >
       <Stack align="center" justify="center" style={styles.trail}>
         <Trail place={place} reached={!locked} passed={state === 'done'} />
-        <Box
+        <View
           style={[
             styles.stop,
             { left: stopOffset(place), backgroundColor: colors[fill], borderColor: colors[edge] },
           ]}
         >
           <Icon glyph={glyph} color={mark} fill={state === 'open' ? mark : undefined} size={20} />
-        </Box>
+        </View>
       </Stack>
       <Stack grow style={styles.text}>
         <Text preset="heading" color={locked ? 'muted' : state === 'open' ? 'action' : 'ink'}>

@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { Box } from '../../components/Box';
 import type { Cell } from '../../components/stitch/crosses';
 import { Stitches } from '../../components/stitch/Stitches';
 
@@ -40,7 +39,7 @@ interface Props {
 export const Trail = memo(function Trail({ place, reached, passed }: Props): ReactElement {
   const rows = 2 * REACH + 1;
   return (
-    <Box style={styles.clip}>
+    <View style={styles.clip}>
       <Svg
         aria-hidden
         width={TRAIL_WIDTH}
@@ -51,7 +50,7 @@ export const Trail = memo(function Trail({ place, reached, passed }: Props): Rea
         <Stitches cells={leg(place, -1)} color={reached ? 'viburnum' : 'line'} />
         <Stitches cells={leg(place, 1)} color={passed ? 'viburnum' : 'line'} />
       </Svg>
-    </Box>
+    </View>
   );
 });
 

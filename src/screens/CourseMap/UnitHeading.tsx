@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
-import { useIsCrowded } from '../../components/room';
+import { useIsCrowded } from '../../components/windowSize';
 import { Stack } from '../../components/Stack';
 import { Motif } from '../../components/stitch/Motif';
 import { Text } from '../../components/Text';

@@ -1,7 +1,6 @@
 import { memo, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Box } from '../../components/Box';
 import { radius, size, space, themed } from '../../components/theme';
 import type { Puzzle } from '../../utils/crossword/puzzle';
 import type { Entry, Solving } from '../../utils/crossword/solving';
@@ -88,8 +87,8 @@ export function Grid({ state: { puzzle, entries, clue, cursor }, onTap }: Props)
         contentContainerStyle={layout.room}
       >
         {room && (
-          <Box role="group" aria-label="Grid" style={styles.cloth}>
-            <Box style={{ width: puzzle.cols * side, height: puzzle.rows * side }}>
+          <View role="group" aria-label="Grid" style={styles.cloth}>
+            <View style={{ width: puzzle.cols * side, height: puzzle.rows * side }}>
               <Canvas puzzle={puzzle} />
               {entries.map((entry, index) => (
                 <GridSquare
@@ -104,8 +103,8 @@ export function Grid({ state: { puzzle, entries, clue, cursor }, onTap }: Props)
                   onTap={onTap}
                 />
               ))}
-            </Box>
-          </Box>
+            </View>
+          </View>
         )}
       </ScrollView>
     </View>

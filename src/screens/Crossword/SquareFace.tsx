@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { BareButton, type BareButtonProps } from '../../components/bare/BareButton';
-import { Box } from '../../components/Box';
+import { Pressable, type PressableProps } from '../../components/Pressable';
 import { Text } from '../../components/Text';
 import { useColors, variant, type ColorName } from '../../components/theme';
 import type { Entry } from '../../utils/crossword/solving';
@@ -15,7 +14,7 @@ interface Props {
   number?: number;
   emphasis?: Emphasis;
   /** Makes it a button. */
-  button?: Omit<BareButtonProps, 'children'>;
+  button?: Omit<PressableProps, 'children'>;
 }
 
 function lookOf({ mark }: Entry, emphasis: Emphasis): { fill: ColorName; text: ColorName } {
@@ -68,7 +67,7 @@ export function SquareFace({
         </Text>
       )}
       {entry.mark && (
-        <Box
+        <View
           style={
             entry.mark === 'wrong'
               ? [styles.strike, { backgroundColor: colors[text] }]
@@ -79,13 +78,13 @@ export function SquareFace({
     </>
   );
   return button ? (
-    <BareButton {...button} style={[styles.face, face, button.style]}>
+    <Pressable {...button} style={[styles.face, face, button.style]}>
       {content}
-    </BareButton>
+    </Pressable>
   ) : (
-    <Box aria-hidden style={[styles.face, face]}>
+    <View aria-hidden style={[styles.face, face]}>
       {content}
-    </Box>
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Box } from '../../components/Box';
 import { CardList } from '../../components/Card';
 import { Stack } from '../../components/Stack';
 import { Table, TableRow, useRowRoom } from '../../components/Table';
@@ -52,7 +51,7 @@ function Grid({ head, rows, columns }: Props & { columns: Column[] }): ReactElem
       {rows.map((row, line) => (
         <TableRow key={line} align="center">
           {columns.map(({ index, width }) => (
-            <Box
+            <View
               key={index}
               accessible
               role={index === 0 ? 'rowheader' : 'cell'}
@@ -61,7 +60,7 @@ function Grid({ head, rows, columns }: Props & { columns: Column[] }): ReactElem
               style={{ flex: width }}
             >
               <Cell>{row[index] ?? ''}</Cell>
-            </Box>
+            </View>
           ))}
         </TableRow>
       ))}
@@ -76,12 +75,12 @@ function Stacked({ head, rows }: Props): ReactElement {
       {rows.map((row, line) => (
         <Stack key={line} gap="sm" style={styles.stacked}>
           {row.map((cell, index) => (
-            <Box key={index} accessible>
+            <View key={index} accessible>
               <Text preset="label" color="muted">
                 {head[index]}
               </Text>
               <Cell>{cell}</Cell>
-            </Box>
+            </View>
           ))}
         </Stack>
       ))}

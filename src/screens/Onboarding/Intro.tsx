@@ -1,12 +1,11 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
-import { Box } from '../../components/Box';
 import { Button } from '../../components/Button';
 import { FirstDownloadNotice } from '../../components/FirstDownloadNotice';
-import { paneWidth } from '../../components/room';
+import { paneWidth } from '../../components/windowSize';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Motif } from '../../components/stitch/Motif';
@@ -57,7 +56,7 @@ export function Intro({ onStart, onSignIn }: Props): ReactElement {
     <>
       <Stack aria-hidden row gap="sm" justify="center">
         {CARDS.map(({ title }, index) => (
-          <Box key={title} style={[styles.dot, index === current && styles.currentDot]} />
+          <View key={title} style={[styles.dot, index === current && styles.currentDot]} />
         ))}
       </Stack>
       <FirstDownloadNotice />

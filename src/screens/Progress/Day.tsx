@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Box } from '../../components/Box';
 import { Motif } from '../../components/stitch/Motif';
 import { Text } from '../../components/Text';
 import { radius, space, useColors } from '../../components/theme';
@@ -38,12 +37,12 @@ export function Day({ date, today, xp }: Props): ReactElement {
     isActive ? `active, ${xp} XP` : date <= today && 'no XP',
   ];
   return (
-    <Box role="cell" accessible aria-label={label.filter(Boolean).join(', ')} style={styles.cell}>
-      <Box style={[styles.day, isActive && { backgroundColor: colors.sunflowerSoft }]}>
+    <View role="cell" accessible aria-label={label.filter(Boolean).join(', ')} style={styles.cell}>
+      <View style={[styles.day, isActive && { backgroundColor: colors.sunflowerSoft }]}>
         {isActive && (
-          <Box style={StyleSheet.absoluteFill}>
+          <View style={StyleSheet.absoluteFill}>
             <Motif rows={WREATH} size={SIDE} />
-          </Box>
+          </View>
         )}
         <Text
           preset={isActive || date === today ? 'label' : 'small'}
@@ -52,9 +51,9 @@ export function Day({ date, today, xp }: Props): ReactElement {
         >
           {formatDate(date, 'D')}
         </Text>
-      </Box>
-      <Box style={[styles.underline, date === today && { backgroundColor: colors.action }]} />
-    </Box>
+      </View>
+      <View style={[styles.underline, date === today && { backgroundColor: colors.action }]} />
+    </View>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type Glyph } from '../../components/Icon';
-import { useIsCrowded } from '../../components/room';
+import { useIsCrowded } from '../../components/windowSize';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';

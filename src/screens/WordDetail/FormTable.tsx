@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Box } from '../../components/Box';
 import { Table, TableRow, useRowRoom } from '../../components/Table';
 import { Text } from '../../components/Text';
 import { space, type } from '../../components/theme';
@@ -19,7 +18,7 @@ export function useTableRoom(): Room {
 
 function Cell({ usages }: { usages: Usage[] }): ReactElement {
   return (
-    <Box role="cell" style={styles.cell}>
+    <View role="cell" style={styles.cell}>
       {usages.length === 0 && (
         <Text role="img" aria-label="No such form" color="muted">
           —
@@ -27,7 +26,7 @@ function Cell({ usages }: { usages: Usage[] }): ReactElement {
       )}
       {usages.map(({ label, spellings: [usual, ...variants], when }) => (
         // A phone's screen reader knows nothing of tables, so each form names its own place.
-        <Box key={label} accessible accessibilityHint={label}>
+        <View key={label} accessible accessibilityHint={label}>
           <Text preset="heading">{usual}</Text>
           {variants.map(variant => (
             <Text key={variant} color="muted">{`or ${variant}`}</Text>
@@ -37,9 +36,9 @@ function Cell({ usages }: { usages: Usage[] }): ReactElement {
               {when}
             </Text>
           )}
-        </Box>
+        </View>
       ))}
-    </Box>
+    </View>
   );
 }
 

@@ -1,10 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useClip } from '../../components/audio/useClip';
-import { Box } from '../../components/Box';
 import { Icon, type Glyph } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text, UKRAINIAN_VOICE } from '../../components/Text';
@@ -80,9 +79,9 @@ export const PairCard = memo(function PairCard({ side, word, state, send }: Prop
         {label}
       </Text>
       {mark && (
-        <Box style={styles.mark}>
+        <View style={styles.mark}>
           <Icon glyph={mark} color={text} size={16} />
-        </Box>
+        </View>
       )}
     </Tappable>
   );

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 import {
   profileChangeSchema,
@@ -11,7 +11,7 @@ import {
 export const accountSchema = z.object({
   onboarded: z.boolean(),
   /** Null for a guest. */
-  userId: z.nullable(z.string()),
+  userId: z.string().nullable(),
   /** The server ended the session. The user's data waits, locked, for them to sign in again. */
   expired: z.boolean(),
   /** The user's earlier progress has not all reached this device yet. */
@@ -19,8 +19,8 @@ export const accountSchema = z.object({
   /** The server was asked to delete the account, and has not been heard from since. */
   deletionInDoubt: z.boolean(),
   /** A user who has signed out, and whose data has yet to be erased. */
-  erasing: z.nullable(z.string()),
-  profile: z.nullable(profileSchema),
+  erasing: z.string().nullable(),
+  profile: profileSchema.nullable(),
   /** Changes to the profile that the server has not acknowledged. A guest's are their onboarding choices. */
   unsent: profileChangeSchema,
   /** Lessons that were open under an earlier pack. */

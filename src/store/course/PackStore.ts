@@ -1,5 +1,5 @@
 import { nanoid } from 'nanoid/non-secure';
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 import type { CourseParts, PartName } from '../../utils/course/parts';
 import { parseStored, UnreadableData } from '../../utils/storage/parseStored';

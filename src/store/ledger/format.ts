@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 import { digestSchema } from '../../utils/progress/digest';
 import { isEdit, recordId, recordSchema, type ProgressRecord } from '../../utils/progress/records';
@@ -11,7 +11,7 @@ export const headSchema = z.object({
   device: z.string(),
   /** The latest stamp time that this device has made or seen. */
   clock: z.number(),
-  cursor: z.nullable(z.string()),
+  cursor: z.string().nullable(),
   digest: digestSchema,
   /** Every shard that exists, with how many of its records the server does not have. */
   shards: z.record(z.string(), z.object({ pending: z.number(), refused: z.number() })),

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 import { signedIn, signedOut } from '../account/slice';
 
@@ -9,7 +9,7 @@ export type ReminderProblem = { kind: 'permission' | 'token' } | { kind: 'server
 export const remindersSchema = z.object({
   on: z.boolean(),
   /** Changes that the server and Firebase have yet to hear of. It outlasts a sign-out. */
-  unsent: z.int().check(z.gte(0)),
+  unsent: z.int().min(0),
 });
 type RemindersState = z.infer<typeof remindersSchema> & { problem?: ReminderProblem };
 

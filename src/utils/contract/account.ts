@@ -1,29 +1,27 @@
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 import { goalSchema } from '../course/goal';
 
 export const DAILY_GOALS = [10, 20, 50] as const;
 export type DailyGoal = (typeof DAILY_GOALS)[number];
 
-const timeSchema = z
-  .string()
-  .check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time as HH:mm'));
+const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time as HH:mm');
 
 export const profileSchema = z.object({
   id: z.string(),
   goal: goalSchema,
   dailyGoalXp: z.literal(DAILY_GOALS),
-  reminderTime: z.nullable(timeSchema),
-  timezone: z.string().check(z.minLength(1), z.maxLength(64)),
+  reminderTime: timeSchema.nullable(),
+  timezone: z.string().min(1).max(64),
   createdAt: z.iso.datetime(),
 });
 export type UserProfile = z.infer<typeof profileSchema>;
 
 /** `PUT /me` changes the fields that it is given, and answers with the whole profile. */
-export const profileChangeSchema = z.partial(z.omit(profileSchema, { id: true, createdAt: true }));
+export const profileChangeSchema = profileSchema.omit({ id: true, createdAt: true }).partial();
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
 /** `PUT /me/push` registers the device that holds the session. */
 export const pushRegistrationSchema = z.object({
-  fcmToken: z.string().check(z.minLength(1), z.maxLength(4096)),
+  fcmToken: z.string().min(1).max(4096),
 });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 /** Why someone is learning. */
 export const GOALS = ['family', 'travel', 'culture', 'curiosity', 'other'] as const;

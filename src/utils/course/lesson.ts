@@ -25,8 +25,8 @@ export const exerciseSchema = z.object({
   accepted: z.array(textSchema).min(1),
   /** `match` is a normalized wrong answer, or `*` for the pattern behind the right one. */
   explanations: z.array(z.object({ match: textSchema, text: textSchema })).min(1),
-  grammarId: z.nullable(idSchema),
-  cultureId: z.nullable(idSchema),
+  grammarId: idSchema.nullable(),
+  cultureId: idSchema.nullable(),
   /** The Ukrainian that the exercise is about, shown and spoken once it is answered. */
   phrase: phraseSchema,
   /** The sentence around the gap, when one tile fills one gap. `accepted` then holds the gap alone. */

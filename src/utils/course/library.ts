@@ -73,7 +73,7 @@ const episodeSchema = z.object({
     .union([webUrlSchema, z.string().regex(/^\/media\/audio\/[a-f0-9]{16}\.mp3$/)])
     .nullable(),
   durationSec: z.int().min(1).nullable(),
-  unitTag: z.nullable(idSchema),
+  unitTag: idSchema.nullable(),
   keyWordIds: z.array(idSchema),
   notes: textSchema,
   pageUrl: webUrlSchema.nullable(),

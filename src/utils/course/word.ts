@@ -78,7 +78,7 @@ export const lexemeSchema = z.object({
   animate: z.boolean().optional(),
   aspect: z.enum(['imperfective', 'perfective']).optional(),
   /** The verb of the other aspect, where the course has it. */
-  partnerId: z.optional(idSchema),
+  partnerId: idSchema.optional(),
   /** The cases that follow this preposition, verb or quantity word. */
   governs: z.array(z.enum(CASES)).optional(),
   /** Other spellings of the headword that sound better beside some words (учо́ра, вчо́ра). */

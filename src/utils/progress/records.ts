@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 import { idSchema } from '../course/id';
 import { MAX_ANSWER_LENGTH } from '../grading/grade';
@@ -9,12 +9,15 @@ export const MAX_DECK_NAME_UNITS = MAX_DECK_NAME_LENGTH * 16;
 
 export function describeRecord() {
   /** Made on the device, at random. */
-  const randomId = z.string().check(z.regex(/^[\w-]{8,40}$/));
+  const randomId = z.string().regex(/^[\w-]{8,40}$/);
   const instant = z.iso.datetime();
 
   /** Orders edits. `time` follows the device's clock but always passes every time the device has seen. */
   const stampSchema = z.object({
-    time: z.int().check(z.gte(0), z.lte(2 ** 52)),
+    time: z
+      .int()
+      .min(0)
+      .max(2 ** 52),
     device: randomId,
   });
 
@@ -23,25 +26,25 @@ export function describeRecord() {
     id: randomId,
     lessonId: idSchema,
     completedAt: instant,
-    accuracy: z.number().check(z.gte(0), z.lte(1)),
-    xp: z.int().check(z.gte(0), z.lte(100)),
+    accuracy: z.number().min(0).max(1),
+    xp: z.int().min(0).max(100),
   });
 
   const xpSchema = z.object({
     kind: z.literal('xp'),
     id: randomId,
     source: z.enum(['lesson', 'practice', 'grammar', 'culture']),
-    amount: z.int().check(z.gte(0), z.lte(100)),
+    amount: z.int().min(0).max(100),
     localDate: z.iso.date(),
     /** The grammar module or quiz that this pays for. Each pays once, whichever device finished it. */
-    onceFor: z.optional(idSchema),
+    onceFor: idSchema.optional(),
   });
 
   const attemptSchema = z.object({
     stamp: stampSchema,
     kind: z.literal('attempt'),
     exerciseId: idSchema,
-    answer: z.string().check(z.maxLength(MAX_ANSWER_LENGTH)),
+    answer: z.string().max(MAX_ANSWER_LENGTH),
     correct: z.boolean(),
     explained: z.boolean(),
     at: instant,
@@ -51,7 +54,7 @@ export function describeRecord() {
     stamp: stampSchema,
     kind: z.literal('deck'),
     id: randomId,
-    name: z.string().check(z.minLength(1), z.maxLength(MAX_DECK_NAME_UNITS)),
+    name: z.string().min(1).max(MAX_DECK_NAME_UNITS),
     createdAt: instant,
     updatedAt: instant,
     deleted: z.boolean(),
@@ -69,8 +72,8 @@ export function describeRecord() {
     stamp: stampSchema,
     kind: z.literal('card'),
     wordId: idSchema,
-    ease: z.number().check(z.gte(1.3), z.lte(10)),
-    intervalDays: z.int().check(z.gte(0)),
+    ease: z.number().min(1.3).max(10),
+    intervalDays: z.int().min(0),
     dueDate: z.iso.date(),
   });
 
@@ -86,7 +89,7 @@ export function describeRecord() {
     stamp: stampSchema,
     kind: z.literal('episode'),
     episodeId: idSchema,
-    positionSec: z.int().check(z.gte(0)),
+    positionSec: z.int().min(0),
     finished: z.boolean(),
   });
 

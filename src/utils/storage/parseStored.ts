@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type * as z from 'zod';
 
 /** Something on the device's disk is damaged, or was written by a newer app. */
 export class UnreadableData extends Error {
@@ -9,7 +9,7 @@ export class UnreadableData extends Error {
 
 /** The stored value, or undefined if the text is missing or is not what the schema describes. */
 export function parseStored<Value>(
-  schema: z.ZodMiniType<Value>,
+  schema: z.ZodType<Value>,
   text: string | null | undefined,
 ): Value | undefined {
   try {

@@ -5,11 +5,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLexicon } from '../../../store/words/useLexicon';
 import { MAX_QUERY_LENGTH } from '../../../utils/search/wordSearch';
-import { Box } from '../../Box';
 import { CyrillicKeyboard } from '../../keyboard/CyrillicKeyboard';
 import type { Draft } from '../../keyboard/draft';
 import { useDraft, useFromText } from '../../keyboard/useTyping';
@@ -54,13 +53,13 @@ export function WordBrowser({ header, footer, renderWord }: Props): ReactElement
       header={!isCramped && header}
       footer={usesAppKeyboard ? <CyrillicKeyboard {...draft.keys} /> : footer}
     >
-      <Box style={styles.search}>
+      <View style={styles.search}>
         <SearchField
           draft={draft}
           usesAppKeyboard={usesAppKeyboard}
           onSwitch={setUsesAppKeyboard}
         />
-      </Box>
+      </View>
       {lexicon ? (
         <TrailingResults
           lexicon={lexicon}

@@ -39,7 +39,7 @@ function startBackgroundLater(store: AppStore): Stop {
 }
 
 /** Starts all that the first screen does not wait for, once that has been drawn. */
-export const carryOn = (store: AppStore): Stop =>
+export const finishStarting = (store: AppStore): Stop =>
   stopAll([
     watch(
       store,
