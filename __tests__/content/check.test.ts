@@ -1,6 +1,6 @@
 import { checkCourse } from '../../content/tools/checks/checkCourse';
 import { loadSpeller } from '../../content/tools/checks/hunspell';
-import { recordIds } from '../../content/tools/checks/ledger';
+import { recordIds } from '../../content/tools/checks/publishedIds';
 import { loadReference } from '../../content/tools/checks/referenceTables';
 import { compileCourse } from '../../content/tools/compile/course';
 import {

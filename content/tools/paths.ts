@@ -7,4 +7,4 @@ export const audioDirOf = (sourceDir: string): string => resolve(sourceDir, '../
 export const recordingsDirOf = (sourceDir: string): string => resolve(sourceDir, '../recordings');
 
 /** In the source folder: every id that has been published. */
-export const LEDGER = 'ids.txt';
+export const IDS_FILE = 'ids.txt';

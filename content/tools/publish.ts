@@ -5,7 +5,7 @@ import { digest, listFiles } from './files';
 import { CourseError, type Finding } from './findings';
 import { audioDirOf, COURSE_DIR } from './paths';
 import { fingerprintOf } from './publishing/fingerprint';
-import { type Origin, Shelf } from './publishing/Shelf';
+import { type Origin, ContentFolder } from './publishing/ContentFolder';
 
 export interface PublishOptions {
   dataDir: string;
@@ -28,11 +28,11 @@ function prepare({ dataDir, sourceDir = COURSE_DIR, now = new Date() }: PublishO
     source: digest(resolve(sourceDir)),
     fingerprint: fingerprintOf(sourceDir, now),
   };
-  return { shelf: new Shelf(dataDir), sourceDir, now, identity };
+  return { folder: new ContentFolder(dataDir), sourceDir, now, identity };
 }
 
 async function publish(
-  { shelf, sourceDir, now, identity }: ReturnType<typeof prepare>,
+  { folder, sourceDir, now, identity }: ReturnType<typeof prepare>,
   by: Origin['by'],
   check?: Check,
 ): Promise<Publication> {
@@ -44,17 +44,17 @@ async function publish(
 
   const audioDir = audioDirOf(sourceDir);
   const made = new Set(listFiles(audioDir));
-  shelf.addClips(
+  folder.addClips(
     audioDir,
     course.clips.flatMap(({ key }) => (made.has(key) ? key : [])),
   );
 
   const content = digest(JSON.stringify({ ...course.pack, publishedAt: undefined }));
-  const { live } = shelf;
+  const { live } = folder;
   const isUnchanged = live?.origin.content === content;
-  const version = isUnchanged ? live.version : shelf.nextVersion(now);
-  shelf.recordOrigin(version, { ...identity, by, content });
-  if (!isUnchanged) shelf.switchTo(version, JSON.stringify({ ...course.pack, version }));
+  const version = isUnchanged ? live.version : folder.nextVersion(now);
+  folder.recordOrigin(version, { ...identity, by, content });
+  if (!isUnchanged) folder.switchTo(version, JSON.stringify({ ...course.pack, version }));
   return { version, status: isUnchanged ? 'unchanged' : 'published' };
 }
 
@@ -72,7 +72,7 @@ export const publishCourse = async (options: PublishOptions & { check?: Check })
  */
 export async function publishIfStale(options: PublishOptions): Promise<Publication> {
   const job = prepare(options);
-  const { live } = job.shelf;
+  const { live } = job.folder;
   if (!live) return publish(job, 'server');
 
   const { version, origin } = live;

@@ -2,7 +2,7 @@ import type { CompiledCourse } from '../compile/course';
 import { type Finding, tidyFindings } from '../findings';
 import { checkClips } from './clips';
 import type { Speller } from './hunspell';
-import { checkLedger } from './ledger';
+import { checkPublishedIds } from './publishedIds';
 import { checkLessons } from './lessons';
 import { checkOrthography } from './orthography';
 import { checkReference, type ReferenceShares } from './reference';
@@ -50,7 +50,7 @@ export function checkCourse(
     ...checkLetterOrder(outlines),
     ...checkWordOrder(outlines, lexicon),
     ...checkLessons(outlines, lexicon),
-    ...checkLedger(course),
+    ...checkPublishedIds(course),
     ...(compared?.findings ?? []),
     ...(audio ? checkClips(course) : []),
   ];

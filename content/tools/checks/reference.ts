@@ -2,7 +2,7 @@ import type { Form, FormTag } from '../../../src/utils/course/word';
 import { splitWords } from '../../../src/utils/grading/normalize';
 import { countSyllables } from '../../../src/utils/text/script';
 import type { Finding } from '../findings';
-import type { Entry } from '../lexicon/entries';
+import type { LexiconEntry } from '../lexicon/entries';
 import { isCompoundFuture } from '../lexicon/verbs';
 import { isWellWritten, type RunningWord } from './orthography';
 import type { ParadigmRow, ReferenceTables } from './referenceTables';
@@ -52,7 +52,7 @@ function compareStress(word: string, rows: ParadigmRow[], tables: ReferenceTable
 }
 
 /** The tables file some words under other lemmas than ours: лю́ди, о́вочі, учи́тель. */
-function findParadigm({ lexeme }: Entry, tables: ReferenceTables): ParadigmRow[] {
+function findParadigm({ lexeme }: LexiconEntry, tables: ReferenceTables): ParadigmRow[] {
   const nominatives = lexeme.forms
     .filter(form => form.tags.includes('nom'))
     .map(form => form.value);
@@ -83,7 +83,7 @@ function compareForm(form: Form, paradigm: ParadigmRow[], tables: ReferenceTable
   return { isConfirmed: false, faults: [[value, fault]] };
 }
 
-function compareEntry(entry: Entry, tables: ReferenceTables) {
+function compareEntry(entry: LexiconEntry, tables: ReferenceTables) {
   const { field, lexeme, rows } = entry;
   const paradigm = findParadigm(entry, tables);
   const headword = { label: 'headword', value: lexeme.stressed, tags: [] };
@@ -103,7 +103,7 @@ function compareEntry(entry: Entry, tables: ReferenceTables) {
 
 /** `unlisted` is the running text outside the lexicon, whose own words are compared at their entries. */
 export function checkReference(
-  entries: Entry[],
+  entries: LexiconEntry[],
   unlisted: RunningWord[],
   tables: ReferenceTables,
 ): { findings: Finding[]; shares: ReferenceShares } {

@@ -1,7 +1,7 @@
 import { splitWords } from '../../../src/utils/grading/normalize';
 import { countSyllables, removeStress } from '../../../src/utils/text/script';
 import type { Finding } from '../findings';
-import type { Entry } from '../lexicon/entries';
+import type { LexiconEntry } from '../lexicon/entries';
 import type { Field } from '../source/Field';
 import type { Speller } from './hunspell';
 import { isWellWritten, type RunningWord } from './orthography';
@@ -15,7 +15,7 @@ const isFragment = ({ word, isQuoted }: RunningWord): boolean =>
 
 /** `unlisted` is the running text outside the lexicon, whose own words are checked at their entries. */
 export function checkSpelling(
-  entries: Entry[],
+  entries: LexiconEntry[],
   unlisted: RunningWord[],
   spell: Speller,
 ): Finding[] {
@@ -26,7 +26,7 @@ export function checkSpelling(
       .filter(word => isWellWritten(word) && !isRight(word))
       .map(word => aboutWord(field, word, FAULT));
 
-  function checkEntry({ field, lexeme, rows }: Entry): Finding[] {
+  function checkEntry({ field, lexeme, rows }: LexiconEntry): Finding[] {
     const inHeadword = check(field.get('uk'), lexeme.stressed);
     // The dictionary would refuse every form of a word that it lacks.
     if (inHeadword.length > 0) return inHeadword;

@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { checkCourse } from '../checks/checkCourse';
 import { loadSpeller } from '../checks/hunspell';
-import { recordIds } from '../checks/ledger';
+import { recordIds } from '../checks/publishedIds';
 import { loadReference } from '../checks/referenceTables';
 import { publishCourse } from '../publish';
 import { run } from './command';

@@ -5,7 +5,7 @@ import { type Clip, Clips } from '../audio/Clips';
 import { readRecordings } from '../audio/recordings';
 import { type Finding, tidyFindings } from '../findings';
 import { type Lexicon, readLexicon } from '../lexicon/Lexicon';
-import { COURSE_DIR, LEDGER, recordingsDirOf } from '../paths';
+import { COURSE_DIR, IDS_FILE, recordingsDirOf } from '../paths';
 import type { Field } from '../source/Field';
 import { SourceFolder } from '../source/SourceFolder';
 import { Compilation, type Passage } from './Compilation';
@@ -34,8 +34,8 @@ export interface CompiledCourse {
   passages: Passage[];
   /** Lines of "kind id". */
   ids: string[];
-  /** The ids that the course has had, from its ledger. */
-  ledger: string[];
+  /** The ids that the course has had, from ids.txt. */
+  publishedIds: string[];
   /** The keys of the exceptions files. */
   exceptions: Field[];
   /** Every file could be read to its end. */
@@ -82,7 +82,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     credits: listCredits(recordings),
   };
   const exceptions = readExceptions(source);
-  const ledger = source.has(LEDGER) ? source.text(LEDGER).split('\n') : [];
+  const publishedIds = source.has(IDS_FILE) ? source.text(IDS_FILE).split('\n') : [];
 
   course.ids.reportDangling();
   reportStrayFiles(source);
@@ -103,7 +103,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     outlines,
     passages: course.passages,
     ids: course.ids.all,
-    ledger,
+    publishedIds,
     exceptions,
     isWhole: source.damaged.size === 0,
   };

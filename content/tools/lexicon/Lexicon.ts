@@ -1,14 +1,14 @@
 import { buildTwins, type Twins } from '../../../src/utils/grading/grade';
 import type { Compilation } from '../compile/Compilation';
-import { type Entry, readNames, readWords, type WordEntry } from './entries';
+import { type LexiconEntry, readNames, readWords, type WordEntry } from './entries';
 import { findTwins } from './twins';
 import { Vocabulary } from './Vocabulary';
 
 export interface Lexicon {
   words: Map<string, WordEntry>;
-  names: Entry[];
+  names: LexiconEntry[];
   /** Words, then names. */
-  entries: Entry[];
+  entries: LexiconEntry[];
   vocabulary: Vocabulary;
   twins: string[][];
   /** The twins as the grader takes them. */

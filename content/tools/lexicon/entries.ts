@@ -13,7 +13,7 @@ import { findTokens } from '../text/tokens';
 import { declineAdjective } from './adjectives';
 import { readTable, type Row } from './tables';
 
-export interface Entry {
+export interface LexiconEntry {
   field: Field;
   lexeme: Lexeme;
   rows: Row[];
@@ -21,7 +21,7 @@ export interface Entry {
   strays: string[];
 }
 
-export interface WordEntry extends Entry {
+export interface WordEntry extends LexiconEntry {
   lexeme: Omit<Word, 'lessonIds'>;
 }
 
@@ -42,7 +42,7 @@ const KEYS: Partial<Record<PartOfSpeech, string[]>> = {
   phrase: [...NOUN_KEYS, ...VERB_KEYS],
 };
 
-function readEntry(id: string, field: Field, pos: PartOfSpeech, course: Compilation): Entry {
+function readEntry(id: string, field: Field, pos: PartOfSpeech, course: Compilation): LexiconEntry {
   const stressed = field.get('uk').text();
   const given = (key: string, isRequired: boolean) =>
     isRequired ? field.get(key) : field.optional(key);
@@ -98,7 +98,7 @@ function readWord(id: string, field: Field, course: Compilation): WordEntry {
   return { ...entry, lexeme };
 }
 
-function readName(id: string, field: Field, course: Compilation): Entry {
+function readName(id: string, field: Field, course: Compilation): LexiconEntry {
   field.allow(['uk', 'en', 'gender', 'sg', 'indeclinable']);
   const entry = readEntry(id, field, 'noun', course);
   return { ...entry, lexeme: { ...entry.lexeme, animate: true } };
@@ -110,7 +110,7 @@ const salvage = (typed: string, headword: string): string[] => [
   ...(declineAdjective(headword) ?? []).map(({ value }) => value),
 ];
 
-function readFiles<T extends Entry>(
+function readFiles<T extends LexiconEntry>(
   paths: string[],
   kind: 'word' | 'name',
   read: (id: string, field: Field, course: Compilation) => T,
@@ -132,5 +132,5 @@ function readFiles<T extends Entry>(
 export const readWords = (course: Compilation): WordEntry[] =>
   readFiles(course.source.yamlIn('lexicon'), 'word', readWord, course);
 
-export const readNames = (course: Compilation): Entry[] =>
+export const readNames = (course: Compilation): LexiconEntry[] =>
   readFiles(course.source.has(NAMES) ? [NAMES] : [], 'name', readName, course);

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 import { digest, listFiles } from '../files';
-import { audioDirOf, LEDGER, recordingsDirOf } from '../paths';
+import { audioDirOf, IDS_FILE, recordingsDirOf } from '../paths';
 
 /** The compiler and the rules that it shares with the app. */
 const CODE_DIRS = [
@@ -12,7 +12,7 @@ const CODE_DIRS = [
 
 const contentsOf = (dir: string) =>
   listFiles(dir)
-    .filter(path => path !== LEDGER)
+    .filter(path => path !== IDS_FILE)
     .flatMap(path => [path, readFileSync(join(dir, path))]);
 
 /**

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { CompiledCourse } from '../compile/course';
 import { writeAtomically } from '../files';
 import type { Finding } from '../findings';
-import { LEDGER } from '../paths';
+import { IDS_FILE } from '../paths';
 
 /** An exercise that went with its lesson, module or season is not worth a finding of its own. */
 const ownerOf = (line: string): string =>
@@ -13,21 +13,26 @@ const ownerOf = (line: string): string =>
     .replace(/^exercise (.+)\.[^.]+$/, 'lesson $1');
 
 /** Learners' progress refers to ids, so none that was published may change or vanish. */
-export function checkLedger({ ledger, ids, sourceDir, isWhole }: CompiledCourse): Finding[] {
+export function checkPublishedIds({
+  publishedIds,
+  ids,
+  sourceDir,
+  isWhole,
+}: CompiledCourse): Finding[] {
   if (!isWhole) return [];
   const present = new Set(ids);
-  const recorded = new Set(ledger.map(line => line.trim()));
+  const recorded = new Set(publishedIds.map(line => line.trim()));
   const isGone = (id: string) => id !== '' && recorded.has(id) && !present.has(id);
-  return ledger.flatMap((line, index) => {
+  return publishedIds.flatMap((line, index) => {
     const id = line.trim();
     if (!isGone(id) || (ownerOf(id) !== id && isGone(ownerOf(id)))) return [];
     const message = `"${id}" was published and is gone. Restore the id, or delete this line to retire it.`;
-    return { file: join(sourceDir, LEDGER), line: index + 1, message };
+    return { file: join(sourceDir, IDS_FILE), line: index + 1, message };
   });
 }
 
-/** Adds the course's new ids to its ledger. */
-export function recordIds({ ledger, ids, sourceDir }: CompiledCourse): void {
-  const lines = new Set([...ledger.map(line => line.trim()).filter(Boolean), ...ids]);
-  writeAtomically(join(sourceDir, LEDGER), `${[...lines].sort().join('\n')}\n`);
+/** Adds the course's new ids to ids.txt. */
+export function recordIds({ publishedIds, ids, sourceDir }: CompiledCourse): void {
+  const lines = new Set([...publishedIds.map(line => line.trim()).filter(Boolean), ...ids]);
+  writeAtomically(join(sourceDir, IDS_FILE), `${[...lines].sort().join('\n')}\n`);
 }

@@ -31,7 +31,7 @@ function readJson<T>(file: string): Partial<T> | undefined {
 }
 
 /** The published course in a server's data folder. */
-export class Shelf {
+export class ContentFolder {
   private readonly dir: string;
 
   constructor(dataDir: string) {
