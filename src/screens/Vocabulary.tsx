@@ -7,14 +7,14 @@ import { WordRow } from '../components/words/WordRow';
 import type { Word } from '../utils/course/word';
 import type { Hit } from '../utils/search/wordSearch';
 
-const Entry = memo(function Entry(hit: Hit<Word>): ReactElement {
+const LinkedWordRow = memo(function LinkedWordRow(hit: Hit<Word>): ReactElement {
   const navigation = useNavigation();
   return (
     <WordRow {...hit} onPress={() => navigation.navigate('WordDetail', { id: hit.word.id })} />
   );
 });
 
-const renderWord = (hit: Hit<Word>) => <Entry {...hit} />;
+const renderWord = (hit: Hit<Word>) => <LinkedWordRow {...hit} />;
 
 export function Vocabulary(): ReactElement {
   return <WordBrowser header={<TopBar kind="tab" title="Words" />} renderWord={renderWord} />;

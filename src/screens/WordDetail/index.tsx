@@ -12,7 +12,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectWordsById } from '../../store/words/selectors';
 import { useLexicon } from '../../store/words/useLexicon';
 import { Actions } from './Actions';
-import { Entry } from './Entry';
+import { WordHeading } from './WordHeading';
 import { Forms } from './Forms';
 import { Lessons } from './Lessons';
 import { Usage } from './Usage';
@@ -27,7 +27,7 @@ export function WordDetail({ route: { params } }: ScreenProps<'WordDetail'>): Re
 
   return (
     <Screen key={word.id} header={<TopBar />} footer={<Actions wordId={word.id} />}>
-      <Entry word={word} />
+      <WordHeading word={word} />
       <Usage word={word} partner={word.partnerId ? words.get(word.partnerId) : undefined} />
       <Section title={word.examples.length > 1 ? 'Examples' : 'Example'}>
         <PhraseList phrases={word.examples} />

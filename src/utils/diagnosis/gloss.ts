@@ -1,7 +1,14 @@
 import { CASE_NAMES } from '../course/word';
 import { capitalize } from '../text/script';
 import type { Dictionary } from './dictionary/Dictionary';
-import { certain, type Entry, isCardinal, isModifier, isNoun, isVerb } from './dictionary/entry';
+import {
+  certain,
+  type Analysis,
+  isCardinal,
+  isModifier,
+  isNoun,
+  isVerb,
+} from './dictionary/analysis';
 import { parse } from './sentence/parse';
 import { readWords } from './sentence/read';
 import type { RoleName, Token } from './sentence/token';
@@ -51,28 +58,29 @@ const USES: Partial<Record<RoleName, string>> = {
   infinitive: 'with …',
 };
 
-function nameForm(entries: Entry[]): (string | false | undefined)[] {
-  const [first] = entries;
+function nameForm(analyses: Analysis[]): (string | false | undefined)[] {
+  const [first] = analyses;
   if (!first) return [];
-  if (isVerb(first)) return [nameVerbForm(entries)];
-  const name = certain(entries, 'case');
+  if (isVerb(first)) return [nameVerbForm(analyses)];
+  const name = certain(analyses, 'case');
   const inCase = name && name !== 'nom' && CASE_NAMES[name];
   if (isCardinal(first))
-    return [first.lexeme.lemma === 'два' && agreementOf(entries), !isHeadword(first) && inCase];
-  if (isModifier(first)) return [agreementOf(entries), inCase];
-  const isPlural = isNoun(first) && certain(entries, 'number') === 'pl';
-  const gender = isNoun(first) && !inCase && !isPlural && isHeadword(first) && agreementOf(entries);
+    return [first.lexeme.lemma === 'два' && agreementOf(analyses), !isHeadword(first) && inCase];
+  if (isModifier(first)) return [agreementOf(analyses), inCase];
+  const isPlural = isNoun(first) && certain(analyses, 'number') === 'pl';
+  const gender =
+    isNoun(first) && !inCase && !isPlural && isHeadword(first) && agreementOf(analyses);
   return [gender, [inCase, isPlural && 'plural'].filter(Boolean).join(' ')];
 }
 
-function describeForm(entries: Entry[], { role }: Token): string | undefined {
-  const [first] = entries;
-  if (!first || !certain(entries, 'lexeme')) return undefined;
+function describeForm(analyses: Analysis[], { role }: Token): string | undefined {
+  const [first] = analyses;
+  if (!first || !certain(analyses, 'lexeme')) return undefined;
   if (first.lexeme.forms.length === 0) return isNoun(first) ? 'Never changes' : undefined;
   const use = role && USES[role.name];
   const cause = role?.by && spell(role.by);
   const details = [
-    ...nameForm(entries),
+    ...nameForm(analyses),
     cause ? use?.replace('…', cause) : !use?.includes('…') && use,
   ]
     .filter(Boolean)
@@ -85,24 +93,25 @@ function describeForm(entries: Entry[], { role }: Token): string | undefined {
 function glossWord(token: Token, english: string): Gloss {
   const word = spell(token);
 
-  const particle = token.entries.filter(entry => token.key === 'є' && !isVerb(entry));
-  const entries = particle.length > 0 ? particle : token.entries;
-  const meanings = new Set(entries.flatMap(entry => meaningOf(entry, token, english) ?? []));
+  const particle = token.analyses.filter(analysis => token.key === 'є' && !isVerb(analysis));
+  const analyses = particle.length > 0 ? particle : token.analyses;
+  const meanings = new Set(analyses.flatMap(analysis => meaningOf(analysis, token, english) ?? []));
   return {
     word,
     meaning: [...meanings].join(', or ') || undefined,
-    form: describeForm(entries, token),
+    form: describeForm(analyses, token),
   };
 }
 
-function glossPhrase({ tokens, entries }: NonNullable<Token['phrase']>, english: string): Gloss[] {
+function glossPhrase({ tokens, analyses }: NonNullable<Token['phrase']>, english: string): Gloss[] {
   const head = tokens.filter(({ role }) => role?.name !== 'phrase').at(-1);
-  const fitting = entries.filter(
-    entry =>
-      head?.entries.some(own => own.case === entry.case && own.number === entry.number) ?? true,
+  const fitting = analyses.filter(
+    analysis =>
+      head?.analyses.some(own => own.case === analysis.case && own.number === analysis.number) ??
+      true,
   );
-  const [first] = entries;
-  const form = head && describeForm(fitting.length > 0 ? fitting : entries, head);
+  const [first] = analyses;
+  const form = head && describeForm(fitting.length > 0 ? fitting : analyses, head);
   return first ? [{ word: spellAll(tokens), meaning: meaningOf(first, head, english), form }] : [];
 }
 

@@ -23,8 +23,8 @@ const LETTER = /\P{M}\p{M}*/gu;
 function markLetters(typed: Token, expected: Token, marks: Marks): void {
   const edits = findEdits(typed.key, expected.key);
   const changed = edits.reduce((sum, edit) => sum + edit.expected.length, 0);
-  const isKin = typed.entries.some(own => can(expected, ({ lexeme }) => lexeme === own.lexeme));
-  const isKnown = typed.entries.length > 0 && expected.entries.length > 0;
+  const isKin = typed.analyses.some(own => can(expected, ({ lexeme }) => lexeme === own.lexeme));
+  const isKnown = typed.analyses.length > 0 && expected.analyses.length > 0;
   const areTwoWords =
     isKnown && !isKin && edits.reduce((sum, edit) => sum + edit.typed.length, changed) > 2;
   const start = sharedStart(typed.key, expected.key);

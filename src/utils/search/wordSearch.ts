@@ -14,13 +14,13 @@ const FORM_FIELDS: Field[] = ['form', 'formSound'];
 /** Fewer letters than this begin thousands of forms, and say little about any. */
 const FORM_PREFIX = 3;
 
-export interface Hit<Entry> {
-  word: Entry;
+export interface Hit<Item> {
+  word: Item;
   /** The form that was typed, where that is not the headword. */
   form?: Form;
 }
 
-export type WordSearch<Entry> = (query: string) => Hit<Entry>[];
+export type WordSearch<Item> = (query: string) => Hit<Item>[];
 
 const keysOf = (typed: string): [key: string, fields: Field[]][] =>
   hasCyrillic(typed)
@@ -54,13 +54,13 @@ async function indexWords(words: readonly Lexeme[]): Promise<MiniSearch> {
 }
 
 /** Finds words by any form, by meaning or by sound. It indexes in slices, so nothing stalls. */
-export async function createWordSearch<Entry extends Lexeme>(
-  words: readonly Entry[],
-): Promise<WordSearch<Entry>> {
+export async function createWordSearch<Item extends Lexeme>(
+  words: readonly Item[],
+): Promise<WordSearch<Item>> {
   const index = await indexWords(words);
 
   /** By field and then in course order: MiniSearch's own score favours words with many forms. */
-  const find = (typed: string, prefix: boolean): Hit<Entry>[] =>
+  const find = (typed: string, prefix: boolean): Hit<Item>[] =>
     keysOf(typed)
       .flatMap(([key, all]) => {
         const sparesForms = prefix && key.length < FORM_PREFIX;
@@ -82,7 +82,7 @@ export async function createWordSearch<Entry extends Lexeme>(
     const query = text.slice(0, MAX_QUERY_LENGTH);
     const asOne = [...find(query, false), ...find(query, true)];
     const hits = asOne.length > 0 ? asOne : query.split(/\s+/).flatMap(part => find(part, false));
-    const seen = new Set<Entry>();
+    const seen = new Set<Item>();
     return hits.filter(({ word }) => !seen.has(word) && seen.add(word));
   };
 }

@@ -7,9 +7,9 @@ const sortKey = (lemma: string): string =>
     .map(letter => String.fromCharCode(ALPHABET.indexOf(letter) + 1))
     .join('');
 
-export const inAlphabeticalOrder = <Entry extends Pick<Lexeme, 'lemma'>>(
-  words: readonly Entry[],
-): Entry[] =>
+export const inAlphabeticalOrder = <Item extends Pick<Lexeme, 'lemma'>>(
+  words: readonly Item[],
+): Item[] =>
   words
     .map(word => ({ word, key: sortKey(word.lemma) }))
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))

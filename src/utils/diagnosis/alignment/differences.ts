@@ -1,4 +1,4 @@
-import { isFinite } from '../dictionary/entry';
+import { isFinite } from '../dictionary/analysis';
 import type { Difference } from '../mistakes/mistake';
 import { can, isWord, type Token } from '../sentence/token';
 import type { Link } from './align';

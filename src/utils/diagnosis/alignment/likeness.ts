@@ -1,5 +1,5 @@
 import type { Dictionary } from '../dictionary/Dictionary';
-import { type Entry, isPersonal } from '../dictionary/entry';
+import { type Analysis, isPersonal } from '../dictionary/analysis';
 import { readAsVerbs } from '../dictionary/verbShapes';
 import { arePartners, guessAspect } from '../mistakes/aspect';
 import { isNear } from '../mistakes/spelling';
@@ -18,8 +18,8 @@ export type Likeness = (typed: string, expected: string) => number;
 
 const SHORTEST_ROOT = 3;
 
-function compare(typed: string, expected: string, own: Entry[], wanted: Entry[]): number {
-  const some = (test: (one: Entry, other: Entry) => boolean) =>
+function compare(typed: string, expected: string, own: Analysis[], wanted: Analysis[]): number {
+  const some = (test: (one: Analysis, other: Analysis) => boolean) =>
     own.some(one => wanted.some(other => test(one, other)));
   if (some((one, other) => one.lexeme === other.lexeme)) return COST.sameWord;
   if (some((one, other) => arePartners(one, other) || (isPersonal(one) && isPersonal(other)))) {
@@ -42,10 +42,10 @@ function compare(typed: string, expected: string, own: Entry[], wanted: Entry[])
 /** Remembers its answers, since an exercise's readings are the same few words in many orders. */
 export function createLikeness(dictionary: Dictionary): Likeness {
   const costs = new Map<string, number>();
-  const entries = new Map<string, Entry[]>();
+  const analyses = new Map<string, Analysis[]>();
   const lookUp = (key: string) => {
-    const found = entries.get(key) ?? dictionary.lookUp(key);
-    entries.set(key, found);
+    const found = analyses.get(key) ?? dictionary.lookUp(key);
+    analyses.set(key, found);
     return found;
   };
   return (typed, expected) => {

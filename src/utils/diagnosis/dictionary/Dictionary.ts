@@ -1,13 +1,13 @@
 import { type Form, GENDERS, type Lexeme } from '../../course/word';
 import { countSyllables, removeStress, STRESS } from '../../text/script';
-import { type Entry, toEntry } from './entry';
+import { type Analysis, toAnalysis } from './analysis';
 
 export type Lexicon = Record<'words' | 'names', readonly Lexeme[]>;
 
 /** A headword of several words, in one of its forms. */
 export interface Phrase {
   keys: string[];
-  entry: Entry;
+  analysis: Analysis;
 }
 
 type Cell = Pick<Form, 'value' | 'tags'>;
@@ -78,8 +78,8 @@ export class Dictionary {
   }
 
   /** Everything that a normalized word can be. */
-  lookUp(key: string): Entry[] {
-    const exact = this.entriesAt(key);
+  lookUp(key: string): Analysis[] {
+    const exact = this.analysesAt(key);
     return exact.length > 0 ? exact : this.respelled(key);
   }
 
@@ -100,29 +100,29 @@ export class Dictionary {
       const key = keyOf(cell.value);
       if (key.includes(' ')) {
         const keys = key.split(/[ ,]+/);
-        add(this.phrases, keys[0] ?? '', { keys, entry: toEntry(lexeme, cell) });
+        add(this.phrases, keys[0] ?? '', { keys, analysis: toAnalysis(lexeme, cell) });
       } else {
         add(this.cells, key, [lexeme, cell]);
       }
     }
   }
 
-  private entriesAt(key: string): Entry[] {
-    return this.cells.get(key)?.map(([lexeme, cell]) => toEntry(lexeme, cell)) ?? [];
+  private analysesAt(key: string): Analysis[] {
+    return this.cells.get(key)?.map(([lexeme, cell]) => toAnalysis(lexeme, cell)) ?? [];
   }
 
   /** The spellings that tables leave out: вчусь for вчу́ся, and йду for іду́. */
-  private respelled(key: string): Entry[] {
+  private respelled(key: string): Analysis[] {
     if (/[аеиіоую]сь$/.test(key)) {
       return this.lookUp(key.replace(/ь$/, 'я'))
         .filter(({ tense }) => tense)
-        .map(entry => ({ ...entry, value: restress(entry.value.replace(/я$/, 'ь')) }));
+        .map(analysis => ({ ...analysis, value: restress(analysis.value.replace(/я$/, 'ь')) }));
     }
     const first = key.charAt(0);
     const twinLetter = TWIN_LETTERS[first];
-    return (twinLetter ? this.entriesAt(twinLetter + key.slice(1)) : [])
+    return (twinLetter ? this.analysesAt(twinLetter + key.slice(1)) : [])
       .filter(({ lexeme }) => lexeme.twins?.some(twin => twin.startsWith(first)))
-      .map(entry => ({ ...entry, value: restress(first + entry.value.slice(1)) }));
+      .map(analysis => ({ ...analysis, value: restress(first + analysis.value.slice(1)) }));
   }
 }
 

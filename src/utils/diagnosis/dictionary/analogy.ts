@@ -1,13 +1,13 @@
 import type { Lexeme, PartOfSpeech } from '../../course/word';
 import { sharedStart } from '../spelling/letters';
 import type { Dictionary } from './Dictionary';
-import { type Entry, type Features, isVerb } from './entry';
+import { type Analysis, type Features, isVerb } from './analysis';
 import { readAsVerbs } from './verbShapes';
 
 /** One way in which two spellings could be forms of a single word. */
 export interface Analogy {
-  expected: Entry[];
-  typed: Entry[];
+  expected: Analysis[];
+  typed: Analysis[];
   /** How many words of the lexicon change in this way, with rare forms counting for less. */
   weight: number;
 }
@@ -26,9 +26,9 @@ const LONGEST_ENDING = 6;
 const ENOUGH_MODELS = 3;
 const RARE_FORM = 0.1;
 
-export const isGuessed = ({ lexeme }: Entry): boolean => lexeme.id === GUESSED;
+export const isGuessed = ({ lexeme }: Analysis): boolean => lexeme.id === GUESSED;
 
-const isRare = ({ case: name, number }: Entry): boolean =>
+const isRare = ({ case: name, number }: Analysis): boolean =>
   name === 'voc' || (number === 'pl' && name !== undefined && name !== 'nom');
 
 const isCommon = ({ expected, typed }: Model): boolean =>
@@ -41,8 +41,10 @@ function findModels(expectedEnding: string, typedEnding: string, dictionary: Dic
     const other = key.slice(0, key.length - expectedEnding.length) + typedEnding;
     if (!dictionary.has(other)) continue;
     const [all, others] = [dictionary.lookUp(key), dictionary.lookUp(other)];
-    const lexeme = all.find(entry => others.some(each => each.lexeme === entry.lexeme))?.lexeme;
-    const isOfIt = (entry: Entry) => entry.lexeme === lexeme;
+    const lexeme = all.find(analysis =>
+      others.some(each => each.lexeme === analysis.lexeme),
+    )?.lexeme;
+    const isOfIt = (analysis: Analysis) => analysis.lexeme === lexeme;
     if (lexeme?.pos === 'noun' || lexeme?.pos === 'adjective' || lexeme?.pos === 'verb') {
       models.push({ expected: all.filter(isOfIt), typed: others.filter(isOfIt) });
     }
@@ -77,14 +79,14 @@ function findBestModels(expected: string, typed: string, dictionary: Dictionary)
 
 function invent(pos: PartOfSpeech, words: [Word, Word], cells: [Features[], Features[]]): Model {
   const lexeme: Lexeme = { id: GUESSED, lemma: '', stressed: '', meanings: [], forms: [], pos };
-  const entriesOf = (side: 0 | 1) =>
+  const analysesOf = (side: 0 | 1) =>
     cells[side].map(cell => ({
       ...cell,
       lexeme,
       value: words[side].text,
       needsPreposition: false,
     }));
-  return { expected: entriesOf(0), typed: entriesOf(1) };
+  return { expected: analysesOf(0), typed: analysesOf(1) };
 }
 
 const signatureOf = ({ expected, typed }: Model): string =>

@@ -1,5 +1,5 @@
 import { wordList } from '../wordList';
-import { type Entry, isModifier, isVerb } from './entry';
+import { type Analysis, isModifier, isVerb } from './analysis';
 
 const NOUN = wordList(`а я и і ї у ю о е є ь й ою ею єю ом ем єм ові еві єві ів їв ей ам ям ами ями
   ах ях`);
@@ -10,9 +10,9 @@ const VERB =
   wordList(`ти у ю еш єш иш їш е є ить їть емо ємо имо їмо ете єте ите їте уть ють ать ять
   в ла ло ли й ймо йте и імо іть ь ьмо ьте те`);
 
-/** The regular endings of an entry's kind of word. */
-const endingsFor = (entry: Entry): string[] =>
-  isVerb(entry) ? VERB : isModifier(entry) ? MODIFIER : NOUN;
+/** The regular endings of an analysis's kind of word. */
+const endingsFor = (analysis: Analysis): string[] =>
+  isVerb(analysis) ? VERB : isModifier(analysis) ? MODIFIER : NOUN;
 
 export interface Cut {
   stem: string;
@@ -22,16 +22,16 @@ export interface Cut {
 const HEADWORD_ENDINGS = wordList('а я о е ь й и і ий ій ти');
 
 /** Every way to cut a word into a stem and a regular ending, or none, the longest stem first. */
-export function cutsOf(key: string, entry: Entry): Cut[] {
-  const reflexive = (isVerb(entry) && /(?:ться|с[яь])$/.exec(key)?.[0]) || '';
+export function cutsOf(key: string, analysis: Analysis): Cut[] {
+  const reflexive = (isVerb(analysis) && /(?:ться|с[яь])$/.exec(key)?.[0]) || '';
   const rest = key.slice(0, key.length - reflexive.length);
-  const isHeadword = key === entry.lexeme.lemma.toLowerCase();
-  const endings = endingsFor(entry).filter(
+  const isHeadword = key === analysis.lexeme.lemma.toLowerCase();
+  const endings = endingsFor(analysis).filter(
     ending => !isHeadword || HEADWORD_ENDINGS.includes(ending),
   );
   return (reflexive === 'ться' ? [rest, `${rest}ть`] : [rest])
     .flatMap(word =>
-      (isVerb(entry) ? endings : ['', ...endings])
+      (isVerb(analysis) ? endings : ['', ...endings])
         .filter(ending => word.endsWith(ending) && word.length > ending.length)
         .map(ending => word.slice(0, word.length - ending.length)),
     )
@@ -40,11 +40,11 @@ export function cutsOf(key: string, entry: Entry): Cut[] {
 }
 
 /** Each way to cut one form with each way to cut another, the longest endings first. */
-export const cutsOfBoth = (from: string, to: string, entry: Entry): [Cut, Cut][] =>
-  cutsOf(from, entry)
+export const cutsOfBoth = (from: string, to: string, analysis: Analysis): [Cut, Cut][] =>
+  cutsOf(from, analysis)
     .reverse()
     .flatMap(one =>
-      cutsOf(to, entry)
+      cutsOf(to, analysis)
         .reverse()
         .map((other): [Cut, Cut] => [one, other]),
     )

@@ -1,5 +1,5 @@
 import { sharedStart } from '../spelling/letters';
-import type { Features } from './entry';
+import type { Features } from './analysis';
 
 const PERSONS: Features[] = (['sg', 'pl'] as const).flatMap(number =>
   (['1', '2', '3'] as const).map(person => ({ person, number })),

@@ -1,5 +1,5 @@
 import type { Lexeme } from '../../course/word';
-import { type Entry, isFinite, isVerb } from '../dictionary/entry';
+import { type Analysis, isFinite, isVerb } from '../dictionary/analysis';
 import { can, isWord, must, type Token } from '../sentence/token';
 import { isFutureHelper } from '../sentence/verbs';
 import { nameTense } from '../wording/forms';
@@ -18,7 +18,7 @@ const PREFIX = /^(?:про|при|роз|під|по|на|за|ви|зі|з'?|с
 const VERB_ENDING = /(?:ти|[аиіяу](?:в|л[аои]))(?:с[яь])?$/;
 const LENGTHENED = /(?:[ую]ва|ва|ля|ча)(?=(?:ти|в|л[аои])(?:с[яь])?$)/;
 
-export const arePartners = ({ lexeme: one }: Entry, { lexeme: other }: Entry): boolean =>
+export const arePartners = ({ lexeme: one }: Analysis, { lexeme: other }: Analysis): boolean =>
   one.partnerId === other.id || other.partnerId === one.id;
 
 const prefixOf = (long: string, short: string): string | undefined => {
@@ -37,12 +37,12 @@ export function guessAspect(typed: string, expected: string): Aspect | undefined
 
 /** The aspect that is needed, where the learner's verb has the other one. */
 function neededAspect(typed: Token, expected: Token): Aspect | undefined {
-  const wanted = expected.entries.find(isVerb);
+  const wanted = expected.analyses.find(isVerb);
   if (wanted && can(typed, own => arePartners(own, wanted))) return wanted.lexeme.aspect;
-  if (wanted && typed.entries.length > 0) return undefined;
+  if (wanted && typed.analyses.length > 0) return undefined;
 
-  const known = wanted ?? typed.entries.find(isVerb);
-  const looksLikeVerb = expected.entries.length === 0 && VERB_ENDING.test(expected.key);
+  const known = wanted ?? typed.analyses.find(isVerb);
+  const looksLikeVerb = expected.analyses.length === 0 && VERB_ENDING.test(expected.key);
   const guess = known || looksLikeVerb ? guessAspect(typed.key, expected.key) : undefined;
   if (!known) return guess;
   return (known.lexeme.aspect === guess) === (known === wanted) ? guess : undefined;
@@ -71,12 +71,12 @@ export const wrongAspect: Check = (typed, expected, context) => {
 
   if (helper && needed === 'imperfective') {
     const rule =
-      typed.entries.length > 0
+      typed.analyses.length > 0
         ? neverAfter(own, spell(helper))
         : `${own} looks like a verb for ${USES.perfective} (a perfective), and those never follow ${spell(helper)}.`;
     return mistake('aspect', say(rule, `Use ${introduce([expected])}.`));
   }
-  if (typed.entries.length === 0 || expected.entries.length === 0) {
+  if (typed.analyses.length === 0 || expected.analyses.length === 0) {
     const text = say(
       `You used ${own}, and the verb here is ${word}.`,
       `A change like this usually tells ${USES.perfective} from ${USES.imperfective}.`,
@@ -84,7 +84,7 @@ export const wrongAspect: Check = (typed, expected, context) => {
     return mistake('aspect', text, 'word-choice');
   }
 
-  const [had, wanted] = [typed, expected].map(token => token.entries.find(isVerb)?.tense);
+  const [had, wanted] = [typed, expected].map(token => token.analyses.find(isVerb)?.tense);
   const text = contrastAspects(own, word, needed);
   if (had === wanted || !had) return mistake('aspect', text);
   const tense = whyTense(expected, context);

@@ -1,16 +1,16 @@
 import type { Case } from '../../course/word';
-import { clash, type Entry, type Feature, isCardinal, isVerb } from '../dictionary/entry';
+import { clash, type Analysis, type Feature, isCardinal, isVerb } from '../dictionary/analysis';
 
 type Category = Exclude<Feature, 'animacy'>;
 
 /** Two cells of one word's table, and what sets them apart. */
 export interface Contrast {
-  typed: Entry;
-  expected: Entry;
+  typed: Analysis;
+  expected: Analysis;
   features: Category[];
 }
 
-function contrast(typed: Entry, expected: Entry): Contrast {
+function contrast(typed: Analysis, expected: Analysis): Contrast {
   const differs = (feature: Feature) => clash(typed, expected, feature);
   const isPlural = typed.number === 'pl' || expected.number === 'pl';
   const features: Category[] = [];
@@ -36,8 +36,8 @@ function oddness({ typed }: Contrast, allowed: Case[]): number {
 
 /** The likeliest reading of a wrong form: the one nearest to what was needed. */
 export function nearestContrast(
-  typed: Entry[],
-  expected: Entry[],
+  typed: Analysis[],
+  expected: Analysis[],
   allowed: Case[] = [],
 ): Contrast | undefined {
   const distance = (each: Contrast) => each.features.length + oddness(each, allowed);

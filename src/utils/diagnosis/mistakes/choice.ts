@@ -1,5 +1,5 @@
 import { areTwins, buildTwins } from '../../grading/twins';
-import { type Entry, isModifier, isNoun, isPreposition } from '../dictionary/entry';
+import { type Analysis, isModifier, isNoun, isPreposition } from '../dictionary/analysis';
 import { can, isWord, must, type Token } from '../sentence/token';
 import { caseOf } from '../wording/forms';
 import { meaningOf } from '../wording/meanings';
@@ -35,12 +35,12 @@ const CONTRASTS: [string[], string][] = [
   ],
 ];
 
-const withoutSex = (entry: Entry): string | undefined =>
-  /^(.+) \((?:man|woman|boy|girl)\)$/.exec(entry.lexeme.meanings[0] ?? '')?.[1];
+const withoutSex = (analysis: Analysis): string | undefined =>
+  /^(.+) \((?:man|woman|boy|girl)\)$/.exec(analysis.lexeme.meanings[0] ?? '')?.[1];
 
 /** Студе́нт for студе́нтка. */
 export const wrongSex: Check = (typed, expected) => {
-  const [own, wanted] = [typed, expected].map(token => token.entries.find(isNoun));
+  const [own, wanted] = [typed, expected].map(token => token.analyses.find(isNoun));
   const base = wanted && withoutSex(wanted);
   if (!own || !base || withoutSex(own) !== base || own.gender === wanted.gender) return undefined;
   const [has, needs] = wanted.gender === 'f' ? ['male', 'female'] : ['female', 'male'];
@@ -49,7 +49,7 @@ export const wrongSex: Check = (typed, expected) => {
 };
 
 export const wrongPreposition: Check = (typed, expected, context) => {
-  const own = typed.entries.find(isPreposition);
+  const own = typed.analyses.find(isPreposition);
   const noun = expected.object;
   if (!own || !noun) return undefined;
 
@@ -70,7 +70,7 @@ export const wrongPreposition: Check = (typed, expected, context) => {
 export const wrongReflexive: Check = (typed, expected) => {
   const bare = (key: string) => key.replace(/(?:ть)?ся$|сь$/, '').replace(/ть$/, '');
   const isVerb = can(expected, ({ tense }) => tense !== undefined);
-  if (!isVerb || typed.entries.length > 0 || bare(typed.key) !== bare(expected.key))
+  if (!isVerb || typed.analyses.length > 0 || bare(typed.key) !== bare(expected.key))
     return undefined;
   const [has, needs] = [typed, expected].map(({ key }) => /с[яь]$/.test(key));
   if (has === needs) return undefined;
@@ -78,11 +78,11 @@ export const wrongReflexive: Check = (typed, expected) => {
   return mistake('word-choice', `${rule}: ${spell(expected)}.`);
 };
 
-function describeTyped(typed: Token[], wanted: Entry | undefined): string {
+function describeTyped(typed: Token[], wanted: Analysis | undefined): string {
   const [first] = typed;
   const isPhrase = first?.phrase?.tokens.length === typed.length;
-  const entries = isPhrase ? first.phrase?.entries : typed.length === 1 ? first?.entries : [];
-  const own = entries?.find(({ lexeme }) => lexeme.pos === wanted?.lexeme.pos) ?? entries?.[0];
+  const analyses = isPhrase ? first.phrase?.analyses : typed.length === 1 ? first?.analyses : [];
+  const own = analyses?.find(({ lexeme }) => lexeme.pos === wanted?.lexeme.pos) ?? analyses?.[0];
   if (own) return withMeaning(own.value, own);
   return quote(typed.map(({ text }) => text).join(' '));
 }
@@ -98,16 +98,16 @@ export function otherWord({ typed, expected }: Difference, { answer }: Context):
     return mistake('word-choice', rule);
   }
 
-  const entry = wanted?.entries[0];
+  const analysis = wanted?.analyses[0];
   const contrast = CONTRASTS.find(([pair]) => isWord(own, pair) && isWord(wanted, pair));
   if (contrast) return mistake('word-choice', `${contrast[1]} Here it is ${spellAll(expected)}.`);
   const isSynonym =
-    entry && typed.length === 1 && can(own, it => meaningOf(it) === meaningOf(entry));
-  const isAdverb = entry?.lexeme.pos === 'adverb' && can(own, isModifier);
+    analysis && typed.length === 1 && can(own, it => meaningOf(it) === meaningOf(analysis));
+  const isAdverb = analysis?.lexeme.pos === 'adverb' && can(own, isModifier);
   const isAdjective = can(wanted, isModifier) && can(own, ({ lexeme }) => lexeme.pos === 'adverb');
   const isRelated = own?.key.slice(0, 4) === wanted?.key.slice(0, 4);
   const text = say(
-    `You used ${describeTyped(typed, entry)}, but ${isSynonym ? 'this exercise expects' : 'here you need'} ${introduce(expected)}.`,
+    `You used ${describeTyped(typed, analysis)}, but ${isSynonym ? 'this exercise expects' : 'here you need'} ${introduce(expected)}.`,
     isRelated && isAdverb && 'It describes no noun here, so it has the ending that never changes.',
     isRelated && isAdjective && 'It describes a noun here, so its ending must match that noun.',
   );

@@ -64,7 +64,7 @@ const inRussian = (typed: Token[], expected: Token[]): Mistake =>
 
 /** A Russian letter, or a word that is spelled exactly as in Russian. */
 export function russianSpelling({ typed, expected }: Difference): Mistake | undefined {
-  const strangers = typed.filter(({ entries }) => entries.length === 0);
+  const strangers = typed.filter(({ analyses }) => analyses.length === 0);
   const words = strangers.filter(({ key }) => isRussianSpelling(key));
   if (words.length > 0) return inRussian(words, expected);
   const word = strangers.find(({ key }) => RUSSIAN_LETTER.test(key));
@@ -76,13 +76,13 @@ export function russianSpelling({ typed, expected }: Difference): Mistake | unde
 
 export function russianByEar({ typed, expected }: Difference): Mistake | undefined {
   const words = typed.filter(
-    ({ entries, key }) => entries.length === 0 && soundsRussian(key, expected[0]?.key),
+    ({ analyses, key }) => analyses.length === 0 && soundsRussian(key, expected[0]?.key),
   );
   return words.length > 0 ? inRussian(words, expected) : undefined;
 }
 
 export function falseFriend({ typed, expected }: Difference): Mistake | undefined {
-  const wanted = expected.flatMap(({ entries, phrase }) => phrase?.entries ?? entries);
+  const wanted = expected.flatMap(({ analyses, phrase }) => phrase?.analyses ?? analyses);
   // вечер is also a form of вече́ря, but beside ве́чір it is the Russian.
   const isRussianTwin = (key: string) =>
     isRussianSpelling(key) && expected.some(token => distance(key, token.key) === 1);
@@ -98,8 +98,8 @@ export function falseFriend({ typed, expected }: Difference): Mistake | undefine
 }
 
 export const russianEnding: Check = (typed, expected) => {
-  const [entry] = expected.entries;
-  const ending = entry && typed.entries.length === 0 && findRussianEnding(typed.key, entry);
+  const [analysis] = expected.analyses;
+  const ending = analysis && typed.analyses.length === 0 && findRussianEnding(typed.key, analysis);
   if (!ending) return undefined;
   const text = `${quote(typed.text)} has the Russian ending -${ending}.`;
   return mistake('russian', say(text, `In Ukrainian it is ${spell(expected)}.`));

@@ -1,6 +1,13 @@
 import { isGuessed } from '../dictionary/analogy';
 import { cutsOf } from '../dictionary/endings';
-import { certain, type Entry, isFinite, isModifier, isNoun, isVerb } from '../dictionary/entry';
+import {
+  certain,
+  type Analysis,
+  isFinite,
+  isModifier,
+  isNoun,
+  isVerb,
+} from '../dictionary/analysis';
 
 import { can, must, type Token } from '../sentence/token';
 import { describeStemChange, findMissedChange, findRegularCut } from '../spelling/stems';
@@ -14,7 +21,7 @@ import { casesAllowed, whyCase, wrongNominalForm } from './nominals';
 import { whyPerson, whyTense, wrongVerbForm } from './verbs';
 
 /** Two spellings of one cell: бра́тові and бра́ту, його́ and ньо́го. */
-function wrongVariant(own: Entry, wanted: Entry, expected: Token): Mistake {
+function wrongVariant(own: Analysis, wanted: Analysis, expected: Token): Mistake {
   const word = spell(expected);
   if (own.needsPreposition === wanted.needsPreposition) {
     const text = `${own.value} is the same word in another shape, but this exercise expects ${word}.`;
@@ -28,11 +35,11 @@ function wrongVariant(own: Entry, wanted: Entry, expected: Token): Mistake {
 /** Another form of the right word. */
 export const wrongForm: Check = (typed, expected, context) => {
   // Of the guesses that the sentence leaves standing, the likeliest comes first.
-  const [first] = expected.entries;
-  const entries = expected.entries.filter(
-    entry => !isGuessed(entry) || entry.lexeme === first?.lexeme,
+  const [first] = expected.analyses;
+  const analyses = expected.analyses.filter(
+    analysis => !isGuessed(analysis) || analysis.lexeme === first?.lexeme,
   );
-  const contrast = nearestContrast(typed.entries, entries, casesAllowed(expected));
+  const contrast = nearestContrast(typed.analyses, analyses, casesAllowed(expected));
   if (!contrast) return undefined;
   const explain = isVerb(contrast.expected) ? wrongVerbForm : wrongNominalForm;
   return (
@@ -47,8 +54,10 @@ export const changedFrozenForm: Check = (typed, expected, { dictionary }) => {
   const isFrozen =
     must(expected, ({ lexeme }) => lexeme.forms.length === 0) && !expected.key.endsWith('е');
   if (!isThisIs && !isFrozen) return undefined;
-  const kin = dictionary.lookUp(expected.key).filter(entry => isModifier(entry) || isFinite(entry));
-  const [feature] = nearestContrast(typed.entries, kin)?.features ?? [];
+  const kin = dictionary
+    .lookUp(expected.key)
+    .filter(analysis => isModifier(analysis) || isFinite(analysis));
+  const [feature] = nearestContrast(typed.analyses, kin)?.features ?? [];
   if (!feature) return undefined;
   const text = isThisIs
     ? `${spellTyped(typed)} means ${quote('this')} beside a noun. For ${quote('this is')} or ${quote('it')}, use це, whatever it points at.`
@@ -57,15 +66,19 @@ export const changedFrozenForm: Check = (typed, expected, { dictionary }) => {
 };
 
 /** What the ending that was missed would have shown, and why it is needed. */
-function whyEnding(expected: Token, entry: Entry, context: Context): [Kind, string | undefined] {
-  if (isVerb(entry)) {
-    const isPersonal = entry.tense === 'pres' || entry.tense === 'fut';
+function whyEnding(
+  expected: Token,
+  analysis: Analysis,
+  context: Context,
+): [Kind, string | undefined] {
+  if (isVerb(analysis)) {
+    const isPersonal = analysis.tense === 'pres' || analysis.tense === 'fut';
     return isPersonal ? ['person', whyPerson(expected)] : ['tense', whyTense(expected, context)];
   }
-  const isPlain = certain(expected.entries, 'case') === 'nom' || entry.case === 'nom';
+  const isPlain = certain(expected.analyses, 'case') === 'nom' || analysis.case === 'nom';
   if (!isPlain) return ['case', whyCase(expected, context)];
-  if (isModifier(entry))
-    return [entry.number === 'pl' ? 'number' : 'gender', whyAgreement(expected)];
+  if (isModifier(analysis))
+    return [analysis.number === 'pl' ? 'number' : 'gender', whyAgreement(expected)];
   return [
     'number',
     expected.role?.name === 'count'
@@ -78,19 +91,19 @@ const STEM_CHANGES = 'the part before the ending changes too';
 
 /** A regular ending on a stem that should have changed: Ки́їві, ру́кі, пи́саю. */
 export const unchangedStem: Check = (typed, expected, context) => {
-  const [entry] = expected.entries;
-  if (!entry || isHeadword(entry) || isGuessed(entry)) return undefined;
-  const cut = findRegularCut(typed.key, entry);
-  const cuts = cutsOf(expected.key, entry);
-  if (!cut || cutsOf(typed.key, entry).some(own => cuts.some(({ stem }) => stem === own.stem))) {
+  const [analysis] = expected.analyses;
+  if (!analysis || isHeadword(analysis) || isGuessed(analysis)) return undefined;
+  const cut = findRegularCut(typed.key, analysis);
+  const cuts = cutsOf(expected.key, analysis);
+  if (!cut || cutsOf(typed.key, analysis).some(own => cuts.some(({ stem }) => stem === own.stem))) {
     return undefined;
   }
   const isEndingRight = cuts.some(({ ending }) => ending === cut.ending);
-  if (typed.entries.length > 0 && !(isEndingRight && isNoun(entry))) return undefined;
+  if (typed.analyses.length > 0 && !(isEndingRight && isNoun(analysis))) return undefined;
 
-  const [kind, why] = whyEnding(expected, entry, context);
+  const [kind, why] = whyEnding(expected, analysis, context);
   const change = isEndingRight && describeStemChange(typed.key, expected.key);
-  const { stressed } = entry.lexeme;
+  const { stressed } = analysis.lexeme;
   const fix = change
     ? `You have the right ending, but in ${stressed} ${STEM_CHANGES}: ${change}.`
     : `${stressed} does not just take an ending: the part before it changes too.`;
@@ -99,20 +112,22 @@ export const unchangedStem: Check = (typed, expected, context) => {
 
 /** An ending that other words take, but not this one: цу́кра, гово́руть. */
 export const foreignEnding: Check = (typed, expected, context) => {
-  const [entry] = expected.entries;
-  if (!entry || typed.entries.length > 0 || isGuessed(entry)) return undefined;
-  const { forms, lemma, stressed } = entry.lexeme;
-  if (isNoun(entry) && forms.length === 0) {
+  const [analysis] = expected.analyses;
+  if (!analysis || typed.analyses.length > 0 || isGuessed(analysis)) return undefined;
+  const { forms, lemma, stressed } = analysis.lexeme;
+  if (isNoun(analysis) && forms.length === 0) {
     const stems = [lemma, lemma.slice(0, -1)];
-    const hasEnding = cutsOf(typed.key, entry).some(cut => cut.ending && stems.includes(cut.stem));
+    const hasEnding = cutsOf(typed.key, analysis).some(
+      cut => cut.ending && stems.includes(cut.stem),
+    );
     const text = `${stressed} is one of the few nouns that never change their ending.`;
     return hasEnding ? mistake('case', say(text)) : undefined;
   }
-  const isPlain = isHeadword(entry) && (entry.case ?? 'nom') === 'nom';
+  const isPlain = isHeadword(analysis) && (analysis.case ?? 'nom') === 'nom';
   // No ending starts with а or у after a vowel: зна́у is a slip of the letter.
-  const isRegular = findRegularCut(typed.key, entry) && !/[аеиіоуюя][ау]$/.test(typed.key);
+  const isRegular = findRegularCut(typed.key, analysis) && !/[аеиіоуюя][ау]$/.test(typed.key);
   if (isPlain || forms.length === 0 || !isRegular) return undefined;
-  const [kind, why] = whyEnding(expected, entry, context);
+  const [kind, why] = whyEnding(expected, analysis, context);
   const text = say(
     `${quote(typed.text)} has an ending that does not fit ${stressed} here.`,
     why,
@@ -123,7 +138,7 @@ export const foreignEnding: Check = (typed, expected, context) => {
 
 /** The same as `unchangedStem`, for a word that the lexicon lacks. */
 export const missedStemChange: Check = (typed, expected, { sentence }) => {
-  if (expected.entries.length > 0) return undefined;
+  if (expected.analyses.length > 0) return undefined;
   const before = sentence[sentence.indexOf(expected) - 1];
   const isGoverned = governsNext(before) || must(before, isVerb);
   const part = findMissedChange(typed.key, expected.key, isGoverned);

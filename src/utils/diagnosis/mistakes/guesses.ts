@@ -2,14 +2,14 @@ import { type Analogy, findAnalogies } from '../dictionary/analogy';
 
 import {
   agreesWith,
-  type Entry,
+  type Analysis,
   isCardinal,
   isModifier,
   isNoun,
   isPersonal,
   isPreposition,
   isVerb,
-} from '../dictionary/entry';
+} from '../dictionary/analysis';
 import { looksLikeVerb } from '../dictionary/verbShapes';
 import { isQuantity } from '../sentence/neighbours';
 import { can, isWord, must, type Token } from '../sentence/token';
@@ -19,7 +19,7 @@ import { nearestContrast } from './cells';
 import { asWordForWord, type Check, type Context, type Difference } from './mistake';
 
 /** The analogies in which the expected word can pass a test, each cut down to the forms that do. */
-const where = (analogies: Analogy[], test: (entry: Entry) => boolean): Analogy[] =>
+const where = (analogies: Analogy[], test: (analysis: Analysis) => boolean): Analogy[] =>
   analogies.flatMap(analogy => {
     const expected = analogy.expected.filter(test);
     return expected.length > 0 ? { ...analogy, expected } : [];
@@ -34,7 +34,7 @@ function asVerb(analogies: Analogy[], typed: Token, expected: Token, clause: Tok
   const verbs = where(analogies, isVerb);
   const isMarked = looksLikeVerb(typed.key) || looksLikeVerb(expected.key);
   const mayDescribe = where(analogies, isModifier).length > 0;
-  const isSubject = (it: Entry) =>
+  const isSubject = (it: Analysis) =>
     it.case === 'nom' &&
     (isMarked ? !isModifier(it) : isPersonal(it) && !(mayDescribe && it.person === '3'));
   const agreeing = where(verbs, verb =>
@@ -58,10 +58,10 @@ function inContext(
   const [nouns, adjectives] = [where(analogies, isNoun), where(analogies, isModifier)];
   const isName = clause.length === 1 && expected.start > 0 && /^\p{Lu}/u.test(expected.text);
   const isObject = before !== undefined && isVerbToken(before) && !expected.key.endsWith('о');
-  const mayDescribe = after?.entries.length === 0 && adjectives.length > 0;
+  const mayDescribe = after?.analyses.length === 0 && adjectives.length > 0;
 
   const choices = [
-    isName && where(nouns, entry => entry.case === 'voc' && entry.animacy === 'anim'),
+    isName && where(nouns, analysis => analysis.case === 'voc' && analysis.animacy === 'anim'),
     !governsNext(before) && asVerb(analogies, typed, expected, clause),
     where(adjectives, own => can(after, it => isNoun(it) && agreesWith(own, it))),
     (governsNext(before) || isObject) && !mayDescribe && nouns,
@@ -73,17 +73,17 @@ function inContext(
 /** Gives two spellings of a word that the lexicon lacks the forms that their sentence calls for. */
 export function guessForms(difference: Difference, { sentence, dictionary }: Context): void {
   const [typed, expected] = asWordForWord(difference) ?? [];
-  if (!typed || expected?.entries.length !== 0 || expected.phrase) return;
+  if (!typed || expected?.analyses.length !== 0 || expected.phrase) return;
   const clause = sentence.filter(other => other.clause === expected.clause);
   const analogies = inContext(findAnalogies(expected, typed, dictionary), typed, expected, clause);
   if (analogies.length === 0) return;
-  expected.entries = analogies.flatMap(analogy => analogy.expected);
-  typed.entries = analogies.flatMap(analogy => analogy.typed);
+  expected.analyses = analogies.flatMap(analogy => analogy.expected);
+  typed.analyses = analogies.flatMap(analogy => analogy.typed);
 }
 
 /** Two endings that words do alternate between, with nothing to say what they mean here. */
 export const unsureEnding: Check = (typed, expected, { dictionary }) => {
-  if (expected.entries.length > 0) return undefined;
+  if (expected.analyses.length > 0) return undefined;
   const [likeliest] = findAnalogies(expected, typed, dictionary);
   const [feature] =
     (likeliest && nearestContrast(likeliest.typed, likeliest.expected)?.features) ?? [];

@@ -1,6 +1,6 @@
 import type { Case } from '../../course/word';
 import { isGuessed } from '../dictionary/analogy';
-import { certain, type Entry, isModifier } from '../dictionary/entry';
+import { certain, type Analysis, isModifier } from '../dictionary/analysis';
 import { casesAfterPreposition } from '../sentence/neighbours';
 import { isTime } from '../sentence/times';
 import { can, isWord, type Token } from '../sentence/token';
@@ -38,7 +38,7 @@ function whyNumber(expected: Token, { sentence }: Context): string | undefined {
   if (expected.role?.name === 'count') return reasonFor(expected);
   const one = sentence.find(token => token.role?.by === expected && isWord(token, ['один']));
   if (one) return `After ${spell(one)} a noun is singular, even at the end of a bigger number.`;
-  const number = certain(expected.entries, 'number');
+  const number = certain(expected.analyses, 'number');
   if (!number || (can(expected, isGuessed) && !expected.role)) return undefined;
   return number === 'pl'
     ? 'This sentence needs the plural, the form for more than one.'
@@ -72,7 +72,7 @@ function whyNeeded(
   if (isCounted) return say(whyNumber(expected, context));
 
   const isAgreeing = can(expected, isModifier) || features.includes('gender');
-  const isPlaceOrGoal = can(own, entry => entry.case === 'acc' || entry.case === 'loc');
+  const isPlaceOrGoal = can(own, analysis => analysis.case === 'acc' || analysis.case === 'loc');
   const hasCase = features.includes('case');
   return say(
     hasCase && isPlaceOrGoal && whereOrWhereTo(expected, context),
@@ -83,16 +83,16 @@ function whyNeeded(
 }
 
 function nameTyped(
-  own: Entry,
+  own: Analysis,
   typed: Token,
   expected: Token,
   withAgreement: boolean,
 ): string | undefined {
   const isAllowed = casesAllowed(expected).some(name => name === own.case);
   if (isGuessed(own)) return undefined;
-  const same = typed.entries.filter(e => e.lexeme === own.lexeme && e.value === own.value);
-  const isPlain = same.some(entry => entry.case === 'nom');
-  const meant = same.filter(entry => isPlain || !isAllowed || entry.case === own.case);
+  const same = typed.analyses.filter(e => e.lexeme === own.lexeme && e.value === own.value);
+  const isPlain = same.some(analysis => analysis.case === 'nom');
+  const meant = same.filter(analysis => isPlain || !isAllowed || analysis.case === own.case);
   const form = nameNominalForm(meant, withAgreement);
   return `${own.value} is ${form ?? `another form of ${own.lexeme.stressed}`}.`;
 }

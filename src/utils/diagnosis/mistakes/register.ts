@@ -1,4 +1,4 @@
-import { isPersonal } from '../dictionary/entry';
+import { isPersonal } from '../dictionary/analysis';
 import { can, isWord, type Token } from '../sentence/token';
 import { introduce, say, spell, spellAll, spellTyped, withMeaning } from '../wording/words';
 import { type Check, type Difference, mistake, type Mistake } from './mistake';
@@ -32,7 +32,7 @@ const keysOf = (tokens: Token[]): string => tokens.map(({ key }) => key).join(' 
 
 export function wrongGreeting({ typed, expected }: Difference): Mistake | undefined {
   const [ours, theirs] = [keysOf(expected), keysOf(typed)];
-  const own = typed[0]?.phrase || typed[0]?.entries.length ? spellAll(typed) : `“${theirs}”`;
+  const own = typed[0]?.phrase || typed[0]?.analyses.length ? spellAll(typed) : `“${theirs}”`;
   if (GREETINGS.some(({ casual, polite }) => casual.test(theirs) && polite.test(ours))) {
     return mistake(
       'register',
@@ -50,11 +50,11 @@ export function wrongGreeting({ typed, expected }: Difference): Mistake | undefi
 
 /** Він for вона́, я for ми: the pronoun of another person. */
 export const wrongPronoun: Check = (typed, expected) => {
-  const [own, wanted] = [typed, expected].map(token => token.entries.find(isPersonal));
+  const [own, wanted] = [typed, expected].map(token => token.analyses.find(isPersonal));
   const isPossessive = can(expected, ({ lexeme }) => ['його', 'її'].includes(lexeme.lemma));
   if (isPossessive && ['його', 'її'].includes(typed.key)) {
-    const entry = typed.entries.find(({ lexeme }) => lexeme.lemma === typed.key);
-    const text = `You used ${withMeaning(spellTyped(typed), entry)}, but here it is ${introduce([expected])}.`;
+    const analysis = typed.analyses.find(({ lexeme }) => lexeme.lemma === typed.key);
+    const text = `You used ${withMeaning(spellTyped(typed), analysis)}, but here it is ${introduce([expected])}.`;
     return mistake('gender', text, 'word-choice');
   }
   if (!own || !wanted) return undefined;

@@ -1,4 +1,4 @@
-import { isModifier, isVerb } from '../dictionary/entry';
+import { isModifier, isVerb } from '../dictionary/analysis';
 import { can, must, type Token } from '../sentence/token';
 import { areClose, areConfused, areNeighbouringKeys, SOUNDS } from '../spelling/confusions';
 import { type Edit, findEdits, isTransposition } from '../spelling/letters';
@@ -80,7 +80,7 @@ function explainSlips(typed: Token, expected: Token): Mistake | undefined {
   const slips = edits.map(edit => explainEdit(edit, expected.key));
   const [first, ...others] = slips.map(([kind]) => kind);
   if (!first) return undefined;
-  const other = typed.entries.find(own => !can(expected, ({ lexeme }) => lexeme === own.lexeme));
+  const other = typed.analyses.find(own => !can(expected, ({ lexeme }) => lexeme === own.lexeme));
   const isScrambled = slips.length > 1 && slips.every(([kind]) => kind === 'typo');
   const text = say(
     `The word is ${spell(expected)}.`,
@@ -122,7 +122,7 @@ export const loneLetter: Check = ({ key: own }, { key: wanted }, { sentence }) =
 };
 
 export const misspelling: Check = (typed, expected) =>
-  typed.entries.length === 0 && isNear(typed.key, expected.key)
+  typed.analyses.length === 0 && isNear(typed.key, expected.key)
     ? explainSlips(typed, expected)
     : undefined;
 

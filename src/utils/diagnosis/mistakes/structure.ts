@@ -1,4 +1,4 @@
-import { isCardinal, isModifier, isPreposition } from '../dictionary/entry';
+import { isCardinal, isModifier, isPreposition } from '../dictionary/analysis';
 import { can, isWord, must, type Token } from '../sentence/token';
 import { isAction, isFutureHelper } from '../sentence/verbs';
 import { reasonFor } from '../wording/reasons';
@@ -58,7 +58,7 @@ export function extraWords(words: Token[], context: Context): Mistake {
   }
   const isRepeated =
     words.length === 1 && context.answer.some(t => t !== first && t.key === first?.key);
-  const isKnown = words.every(({ entries }) => entries.length > 0);
+  const isKnown = words.every(({ analyses }) => analyses.length > 0);
   const written = isKnown
     ? words.map(spellTyped).join(' ')
     : quote(words.map(({ text }) => text).join(' '));

@@ -1,5 +1,5 @@
 import { isGuessed } from '../dictionary/analogy';
-import { certain, type Tense } from '../dictionary/entry';
+import { certain, type Tense } from '../dictionary/analysis';
 import { can, isWord, type Token } from '../sentence/token';
 import { isFutureHelper } from '../sentence/verbs';
 import { describeChange } from '../wording/change';
@@ -25,7 +25,7 @@ const NEEDS: Record<Tense, string> = {
 };
 
 export function whyTense(expected: Token, { sentence }: Context): string | undefined {
-  const tense = certain(expected.entries, 'tense');
+  const tense = certain(expected.analyses, 'tense');
   // A perfective's future looks like a present, so a guess cannot tell them apart.
   const isInDoubt = can(expected, isGuessed) && (tense === 'pres' || tense === 'fut');
   if (!tense || isInDoubt) return undefined;
@@ -40,8 +40,8 @@ export function whyTense(expected: Token, { sentence }: Context): string | undef
 
 export function whyPerson(expected: Token): string | undefined {
   if (expected.role) return reasonFor(expected);
-  if (certain(expected.entries, 'tense') === 'past') return whyAgreement(expected);
-  const subject = subjectOf(sharedFeatures(expected.entries));
+  if (certain(expected.analyses, 'tense') === 'past') return whyAgreement(expected);
+  const subject = subjectOf(sharedFeatures(expected.analyses));
   return subject && `Here the verb needs its ${subject} form.`;
 }
 

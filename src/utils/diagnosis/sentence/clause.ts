@@ -2,12 +2,12 @@ import type { Case } from '../../course/word';
 import {
   agreesWith,
   clash,
-  type Entry,
+  type Analysis,
   isCardinal,
   isModifier,
   isNoun,
   isPersonal,
-} from '../dictionary/entry';
+} from '../dictionary/analysis';
 import { wordList } from '../wordList';
 import { assign, assignCase, canBe, findGroups, type Group, isBare } from './groups';
 import { followOn, readNeighbours } from './neighbours';
@@ -20,15 +20,15 @@ import { isAction, isFiniteToken, nearest, readInfinitives } from './verbs';
 const FEELINGS = wordList(`треба потрібно можна час холодно тепло важко легко приємно добре погано
   шкода краще смачно`);
 
-const isCase = (name: Case) => (entry: Entry) => entry.case === name;
+const isCase = (name: Case) => (analysis: Analysis) => analysis.case === name;
 
 function readAddress(group: Group, clause: Token[]): void {
   const { head } = group;
   const isAlone = clause.every(token => can(token, it => isNoun(it) || isModifier(it)));
   const isCalled = must(head, isCase('voc')) || (isAlone && !can(head, isCase('nom')));
-  const fits = (entry: Entry) => entry.case === 'voc' && entry.animacy === 'anim';
+  const fits = (analysis: Analysis) => analysis.case === 'voc' && analysis.animacy === 'anim';
   if (!isCalled || !assign(group, { name: 'address' }, fits)) {
-    narrow(head, entry => entry.case !== 'voc');
+    narrow(head, analysis => analysis.case !== 'voc');
   }
 }
 
@@ -40,12 +40,13 @@ function readMissing(group: Group, clause: Token[]): boolean {
   );
   if (absence) return assignCase(group, { name: 'absence', by: absence }, ['gen']);
   const by = clause.find(token => isWord(token, ['скільки']));
-  const isCounted = must(group.head, entry => isNoun(entry) && entry.case === 'gen');
+  const isCounted = must(group.head, analysis => isNoun(analysis) && analysis.case === 'gen');
   return !!by && isCounted && assignCase(group, { name: 'quantity', by }, ['gen']);
 }
 
 function readDative(group: Group, clause: Token[]): boolean {
-  if (!can(group.head, entry => entry.case === 'dat' && entry.animacy !== 'inan')) return false;
+  if (!can(group.head, analysis => analysis.case === 'dat' && analysis.animacy !== 'inan'))
+    return false;
   const hasYears = clause.some(token => isWord(token, ['рік']) && token.role?.name !== 'time');
   if (hasYears && !clause.some(isAction)) return assignCase(group, { name: 'age' }, ['dat']);
   const by = clause.find(token => isWord(token, FEELINGS) && !token.role);
@@ -59,14 +60,14 @@ function readVerbless(group: Group, clause: Token[]): boolean {
   if (must(head, isCardinal) || clause.some(token => isAction(token) && isFiniteToken(token))) {
     return false;
   }
-  const isSure = must(head, isCase('nom')) || clause.every(token => token.entries.length > 0);
+  const isSure = must(head, isCase('nom')) || clause.every(token => token.analyses.length > 0);
   if (!isSure) return false;
   if (!canBe(group, 'nom') && before && must(before, isNoun) && must(head, isNoun)) {
     return assignCase(group, { name: 'of', by: before }, ['gen']);
   }
   const isAskedFor = !canBe(group, 'nom') || clause.some(({ key }) => key === 'можна');
   if (isAskedFor && must(head, isNoun) && !clause.some(isAction)) {
-    const isOrder = !can(head, entry => entry.case === 'gen' || entry.case === 'dat');
+    const isOrder = !can(head, analysis => analysis.case === 'gen' || analysis.case === 'dat');
     if (isOrder && assignCase(group, { name: 'request' }, ['acc'])) return true;
   }
   const by = clause.find(token => token.role?.name === 'owner');
@@ -75,7 +76,7 @@ function readVerbless(group: Group, clause: Token[]): boolean {
 
 /** An adjective with no noun after it describes the subject: Ка́ва холо́дна, Чия́ це су́мка? */
 function readPredicate(group: Group, clause: Token[]): void {
-  const describes = (own: Entry, it: Entry) => own.case === 'nom' && agreesWith(own, it);
+  const describes = (own: Analysis, it: Analysis) => own.case === 'nom' && agreesWith(own, it);
   const subjects = clause.filter(
     token =>
       ['naming', 'subject', 'possession'].includes(token.role?.name ?? '') &&

@@ -1,12 +1,12 @@
 import type { Case } from '../../course/word';
 import {
   agreesWith,
-  type Entry,
+  type Analysis,
   isCardinal,
   isModifier,
   isNominal,
   isNoun,
-} from '../dictionary/entry';
+} from '../dictionary/analysis';
 import { can, isWord, mayMeanThat, must, narrow, type Role, type Token } from './token';
 
 /** A noun or pronoun with the words that describe it, or such words with no noun. */
@@ -24,7 +24,7 @@ export const isBare = ({ head }: Group): boolean =>
   must(head, isModifier) && !isWord(head, ['весь']);
 
 export const canBe = ({ head }: Group, name: Case): boolean =>
-  can(head, entry => entry.case === name || (isNoun(entry) && !entry.case));
+  can(head, analysis => analysis.case === name || (isNoun(analysis) && !analysis.case));
 
 const fits = (modifier: Token, noun: Token): boolean =>
   can(modifier, own => can(noun, it => agreesWith(own, it)));
@@ -35,7 +35,7 @@ function harmonize({ head, modifiers }: Group): void {
 }
 
 /** Gives a group its role, if it can be what that role needs. */
-export function assign(group: Group, role: Role, test: (entry: Entry) => boolean): boolean {
+export function assign(group: Group, role: Role, test: (analysis: Analysis) => boolean): boolean {
   if (!narrow(group.head, test)) return false;
   group.head.role = role;
   harmonize(group);
@@ -44,7 +44,7 @@ export function assign(group: Group, role: Role, test: (entry: Entry) => boolean
 
 /** Tries the cases in turn. A noun that never changes is in any of them. */
 export const assignCase = (group: Group, role: Role, cases: readonly Case[]): boolean =>
-  cases.some(name => assign(group, role, entry => (entry.case ?? name) === name));
+  cases.some(name => assign(group, role, analysis => (analysis.case ?? name) === name));
 
 /** The places of the modifiers that run on from `start`, stepping over ду́же and і. */
 function runOfModifiers(clause: Token[], start: number): number[] {
@@ -65,21 +65,22 @@ function readGroup(clause: Token[], start: number): Token[] {
   const next = clause[(run.at(-1) ?? start) + 1];
   if (!next?.isJoined) return tokens([start]);
   const isHead =
-    next.entries.length === 0
+    next.analyses.length === 0
       ? !NOT_A_NOUN.test(next.key)
       : must(next, isNounLike) && modifiers.every(modifier => fits(modifier, next));
   return isHead ? [...modifiers, next] : tokens([start]);
 }
 
-const isNounLike = (entry: Entry): boolean =>
-  isNoun(entry) || (isCardinal(entry) && entry.lexeme.gender !== undefined);
+const isNounLike = (analysis: Analysis): boolean =>
+  isNoun(analysis) || (isCardinal(analysis) && analysis.lexeme.gender !== undefined);
 
 /** Cuts a clause into noun groups, and narrows the words of each to the forms that agree. */
 export function findGroups(clause: Token[]): Group[] {
   const groups: Group[] = [];
   for (let start = 0; start < clause.length; start += 1) {
     const token = clause[start];
-    if (token?.role || !must(token, entry => isNominal(entry) || isModifier(entry))) continue;
+    if (token?.role || !must(token, analysis => isNominal(analysis) || isModifier(analysis)))
+      continue;
 
     if (isWord(token, ['скільки']) || (token && mayMeanThat(token))) continue;
     const modifiers = readGroup(clause, start);
@@ -90,7 +91,7 @@ export function findGroups(clause: Token[]): Group[] {
     const group = { head, modifiers, before: clause[start - (skipsVery ? 2 : 1)] };
     start = clause.indexOf(head);
     // Of two words that the lexicon lacks, either may be the noun.
-    const isInDoubt = head.entries.length === 0 && clause[start + 1]?.entries.length === 0;
+    const isInDoubt = head.analyses.length === 0 && clause[start + 1]?.analyses.length === 0;
     for (const each of modifiers) each.role = { name: 'agrees', by: isInDoubt ? undefined : head };
     harmonize(group);
     groups.push(group);

@@ -1,7 +1,7 @@
 import { isGuessed } from '../dictionary/analogy';
 import {
   agreesWith,
-  type Entry,
+  type Analysis,
   isCardinal,
   isFinite,
   isModifier,
@@ -10,23 +10,23 @@ import {
   isPersonal,
   isPreposition,
   isVerb,
-} from '../dictionary/entry';
+} from '../dictionary/analysis';
 import { can, isWord, must, narrow, type Token } from './token';
 import { canDo, isAction, takesInfinitive } from './verbs';
 
 const INTENSIFIERS = ['дуже', 'трохи', 'досить'];
 
-const isUninflected = (entry: Entry): boolean =>
-  !isNominal(entry) && !isVerb(entry) && !isModifier(entry);
+const isUninflected = (analysis: Analysis): boolean =>
+  !isNominal(analysis) && !isVerb(analysis) && !isModifier(analysis);
 
-const isAmount = (entry: Entry): boolean =>
-  isUninflected(entry) && entry.lexeme.governs !== undefined;
+const isAmount = (analysis: Analysis): boolean =>
+  isUninflected(analysis) && analysis.lexeme.governs !== undefined;
 
 const describes = (modifier: Token | undefined, noun: Token | undefined): boolean =>
   (noun?.isJoined ?? false) &&
   can(modifier, own => isModifier(own) && can(noun, it => isDescribed(it) && agreesWith(own, it)));
 
-const isDescribed = (entry: Entry): boolean => isNoun(entry) || isModifier(entry);
+const isDescribed = (analysis: Analysis): boolean => isNoun(analysis) || isModifier(analysis);
 
 const isObject = (token: Token): boolean =>
   can(
@@ -43,7 +43,7 @@ function fitsAsVerb(token: Token, clause: Token[]): boolean {
   }
   if (others.some(other => must(other, isVerb) && can(other, isFinite))) return false;
 
-  const agrees = (subject: Entry) => can(token, verb => canDo(subject, verb));
+  const agrees = (subject: Analysis) => can(token, verb => canDo(subject, verb));
   const subject = others.find(other => must(other, it => isPersonal(it) && it.case === 'nom'));
   const isCompleted = others.some(
     other => must(other, it => it.tense === 'inf') || isObject(other),
@@ -66,15 +66,18 @@ function opensNounPhrase(index: number, clause: Token[]): boolean {
 }
 
 const describesNeuter = (token: Token): boolean =>
-  can(token, entry => isModifier(entry) && entry.gender === 'n' && entry.case === 'nom');
+  can(
+    token,
+    analysis => isModifier(analysis) && analysis.gender === 'n' && analysis.case === 'nom',
+  );
 
 function choose(token: Token, index: number, clause: Token[]): void {
   const [before, after] = [clause[index - 1], clause[index + 1]];
-  const keep = (test: (entry: Entry) => boolean) => narrow(token, test);
+  const keep = (test: (analysis: Analysis) => boolean) => narrow(token, test);
 
   if (token.key === 'це') {
     const isDemonstrative = opensNounPhrase(index, clause);
-    keep(entry => isModifier(entry) === isDemonstrative);
+    keep(analysis => isModifier(analysis) === isDemonstrative);
     return;
   }
   const isGoverned =
@@ -83,7 +86,7 @@ function choose(token: Token, index: number, clause: Token[]): void {
       must(before, isCardinal) ||
       isWord(before, ['немає', 'багато']));
   const hasNounAhead = clause.slice(index + 1).some(other => can(other, isNoun));
-  if (can(after, entry => entry.case === 'gen') && keep(isAmount)) return;
+  if (can(after, analysis => analysis.case === 'gen') && keep(isAmount)) return;
   if (
     describes(token, after) &&
     hasNounAhead &&
@@ -93,19 +96,20 @@ function choose(token: Token, index: number, clause: Token[]): void {
     keep(isModifier);
   } else if (isGoverned || (must(before, isModifier) && describes(before, token))) {
     if (describes(token, after)) keep(isModifier);
-    if (!keep(isNoun) && !keep(entry => isNominal(entry) && !isModifier(entry))) keep(isNominal);
+    if (!keep(isNoun) && !keep(analysis => isNominal(analysis) && !isModifier(analysis)))
+      keep(isNominal);
   } else if (can(token, isVerb) && fitsAsVerb(token, clause)) {
     keep(isVerb);
   } else {
-    keep(entry => !isVerb(entry));
+    keep(analysis => !isVerb(analysis));
     const isVerbless = !clause.some(isAction);
     const hasSubject =
       isVerbless && clause.some(other => other !== token && isSubjectOf(token, other));
-    if (hasSubject && keep(entry => isModifier(entry) && entry.case === 'nom')) return;
-    if (isWord(before, INTENSIFIERS)) keep(entry => !isNoun(entry));
+    if (hasSubject && keep(analysis => isModifier(analysis) && analysis.case === 'nom')) return;
+    if (isWord(before, INTENSIFIERS)) keep(analysis => !isNoun(analysis));
     if (keep(isUninflected)) return;
-    if (clause.length < 3 && isVerbless) keep(entry => entry.case === 'nom');
-    keep(entry => !isModifier(entry));
+    if (clause.length < 3 && isVerbless) keep(analysis => analysis.case === 'nom');
+    keep(analysis => !isModifier(analysis));
   }
 }
 
@@ -122,7 +126,7 @@ const isSubjectOf = (adjective: Token, noun: Token): boolean =>
 /** Settles which word a spelling is, where it could be several: їм "I eat" or "to them". */
 export function resolveHomonyms(clause: Token[]): void {
   clause.forEach((token, index) => {
-    const isShared = token.entries.some(({ lexeme }) => lexeme !== token.entries[0]?.lexeme);
+    const isShared = token.analyses.some(({ lexeme }) => lexeme !== token.analyses[0]?.lexeme);
     // Є is one word, which the lexicon lists both by itself and under бу́ти.
     if (isShared && token.key !== 'є' && !can(token, isGuessed)) choose(token, index, clause);
     narrow(token, ({ lexeme }) => lexeme.lemma !== 'воно');

@@ -1,5 +1,5 @@
 import type { Case } from '../../course/word';
-import { type Entry, isCardinal, isNoun, isPreposition, isVerb } from '../dictionary/entry';
+import { type Analysis, isCardinal, isNoun, isPreposition, isVerb } from '../dictionary/analysis';
 import { wordList } from '../wordList';
 import { assign, assignCase, canBe, type Group, isBare } from './groups';
 import { can, isWord, must, narrow, type Token } from './token';
@@ -11,17 +11,17 @@ const MEASURES = wordList(`склянка чашка пляшка шматок �
 const TITLES = ['пан', 'пані'];
 
 export const casesAfter = (token: Token | undefined): Case[] =>
-  token?.entries.flatMap(({ lexeme }) => lexeme.governs ?? []) ?? [];
+  token?.analyses.flatMap(({ lexeme }) => lexeme.governs ?? []) ?? [];
 
 /** В takes the genitive only for an owner, which is a role of its own. */
 export const casesAfterPreposition = (token: Token | undefined): Case[] =>
   casesAfter(token).filter(name => name !== 'gen' || !isWord(token, ['в']));
 
-const isPerson = ({ head }: Group): boolean => !can(head, entry => entry.animacy === 'inan');
+const isPerson = ({ head }: Group): boolean => !can(head, analysis => analysis.animacy === 'inan');
 
 function afterPreposition(group: Group, by: Token): boolean {
   by.object = group.head;
-  narrow(group.head, entry => entry.needsPreposition);
+  narrow(group.head, analysis => analysis.needsPreposition);
   const isAt = isWord(by, ['в']);
   if (isAt && isPerson(group) && !isBare(group) && !must(group.head, isCardinal)) {
     const isOwner = !isWord(group.head, ['це', 'що', 'родина']);
@@ -34,43 +34,49 @@ function afterPreposition(group: Group, by: Token): boolean {
   if (isPerson(group) && cases.includes('acc') && cases.includes('loc')) {
     return assignCase(group, role, ['acc', 'loc']);
   }
-  return assign(group, role, entry => !entry.case || cases.includes(entry.case));
+  return assign(group, role, analysis => !analysis.case || cases.includes(analysis.case));
 }
 
 function afterNumber(group: Group, by: Token): boolean {
   const role = { name: 'count', by } as const;
-  const isPlain = can(by, entry => (entry.case ?? 'nom') === 'nom' || entry.case === 'acc');
-  if (!isPlain || !must(group.head, entry => isNoun(entry) || !!entry.lexeme.gender)) return false;
+  const isPlain = can(
+    by,
+    analysis => (analysis.case ?? 'nom') === 'nom' || analysis.case === 'acc',
+  );
+  if (!isPlain || !must(group.head, analysis => isNoun(analysis) || !!analysis.lexeme.gender))
+    return false;
   if (isWord(by, ['пів'])) return assignCase(group, { name: 'quantity', by }, ['gen']);
 
   const name = isWord(by, FEW) ? 'nom' : 'gen';
-  const isCounted = (entry: Entry) => !entry.case || (entry.number === 'pl' && entry.case === name);
+  const isCounted = (analysis: Analysis) =>
+    !analysis.case || (analysis.number === 'pl' && analysis.case === name);
   return assign(group, role, isCounted);
 }
 
 function afterNoun(group: Group, previous: Group): boolean {
   const by = previous.head;
-  if (!must(group.head, isNoun) || !must(by, isNoun) || !group.head.entries[0]?.case) return false;
-  const isOnlyGenitive = must(group.head, entry => entry.case === 'gen');
+  if (!must(group.head, isNoun) || !must(by, isNoun) || !group.head.analyses[0]?.case) return false;
+  const isOnlyGenitive = must(group.head, analysis => analysis.case === 'gen');
   const isMeasured = isWord(by, MEASURES) && by.role?.name !== 'preposition';
-  const mayBeObject = can(by, entry => entry.animacy === 'anim' && entry.case === 'dat');
+  const mayBeObject = can(by, analysis => analysis.animacy === 'anim' && analysis.case === 'dat');
   if (!isMeasured && (!isOnlyGenitive || mayBeObject)) return false;
   return assignCase(group, { name: 'of', by }, ['gen']);
 }
 
 export const isQuantity = (token: Token): boolean =>
-  casesAfter(token).includes('gen') && !can(token, entry => isVerb(entry) || isPreposition(entry));
+  casesAfter(token).includes('gen') &&
+  !can(token, analysis => isVerb(analysis) || isPreposition(analysis));
 
 /** A second noun takes the role of the first: чай і ка́ву, па́ні Іри́ни. */
 export function followOn(group: Group, previous: Group | undefined, clause: Token[]): boolean {
-  const { role, entries } = previous?.head ?? {};
+  const { role, analyses } = previous?.head ?? {};
   if (!previous || !role || role.name === 'agrees' || group.head.role) return false;
   const isLinked =
     isWord(group.before, ['і', 'чи', 'або']) &&
     clause[clause.indexOf(previous.head) + 1] === group.before;
   const isTitled = group.before === previous.head && isWord(previous.head, TITLES);
   if (!isLinked && !isTitled) return false;
-  const cases = entries?.flatMap(entry => entry.case ?? []) ?? [];
+  const cases = analyses?.flatMap(analysis => analysis.case ?? []) ?? [];
   return assignCase(group, role, cases.length > 0 ? cases : casesAfter(role.by));
 }
 

@@ -1,5 +1,5 @@
 import type { Case } from '../../course/word';
-import { isCardinal, isNoun, isPersonal } from '../dictionary/entry';
+import { isCardinal, isNoun, isPersonal } from '../dictionary/analysis';
 import { wordList } from '../wordList';
 import { assign, assignCase, canBe, type Group } from './groups';
 import { casesAfter } from './neighbours';
@@ -10,13 +10,14 @@ const MEANS = wordList(`автобус трамвай поїзд літак ма
   готівка сходи`);
 
 export const readMeans = (group: Group): boolean =>
-  isWord(group.head, MEANS) && assign(group, { name: 'means' }, entry => entry.case === 'ins');
+  isWord(group.head, MEANS) &&
+  assign(group, { name: 'means' }, analysis => analysis.case === 'ins');
 
 /** After не an object may be accusative or genitive, and some spellings could be either. */
 function readNegated(group: Group, by: Token): boolean {
   if (!canBe(group, 'acc')) return assignCase(group, { name: 'negated', by }, ['gen']);
   const isIn = (name: Case, number: string) =>
-    can(group.head, entry => entry.case === name && entry.number === number);
+    can(group.head, analysis => analysis.case === name && analysis.number === number);
   return isIn('gen', 'sg') && isIn('acc', 'pl') && !isIn('acc', 'sg');
 }
 

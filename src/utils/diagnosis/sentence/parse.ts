@@ -1,12 +1,12 @@
 import { meansThat } from '../../grading/that';
 
-import { type Entry, isModifier, isNominal, isPreposition } from '../dictionary/entry';
+import { type Analysis, isModifier, isNominal, isPreposition } from '../dictionary/analysis';
 import { readClause } from './clause';
 import { resolveHomonyms } from './homonyms';
 
 import { can, must, narrow, type Sentence, type Token } from './token';
 
-const isCalling = ({ case: name, animacy, number }: Entry): boolean =>
+const isCalling = ({ case: name, animacy, number }: Analysis): boolean =>
   name === 'voc' && animacy === 'anim' && number === 'sg';
 
 /** These open a clause even where the comma before them was left out. */
@@ -17,7 +17,7 @@ function resumes(clause: Token[], earlier: Token[], aside: Token[]): boolean {
   const isAside = aside.every(token => token.role?.name === 'phrase' || must(token, isCalling));
   const isOrder = earlier.some(token => can(token, ({ tense }) => tense === 'imp'));
   const isObject = clause.every(token =>
-    can(token, entry => isNominal(entry) || isPreposition(entry)),
+    can(token, analysis => isNominal(analysis) || isPreposition(analysis)),
   );
   return isAside && isOrder && isObject;
 }
@@ -41,7 +41,8 @@ export function parse({ text, tokens }: Sentence): void {
   // A word by itself shows nothing but its spelling, unless it calls someone.
   if (tokens.length === 1 && !can(tokens[0], isCalling)) return;
   tokens.forEach((token, index) => {
-    if (token.key === 'та') narrow(token, entry => isModifier(entry) === meansThat(text, index));
+    if (token.key === 'та')
+      narrow(token, analysis => isModifier(analysis) === meansThat(text, index));
   });
   for (const clause of splitClauses(tokens)) {
     resolveHomonyms(clause);

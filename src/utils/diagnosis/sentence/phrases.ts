@@ -17,11 +17,11 @@ export function markPhrases(tokens: Token[], dictionary: Dictionary): void {
     const length = found[0]?.keys.length ?? 0;
     const phrase = {
       tokens: tokens.slice(start, start + length),
-      entries: found.filter(({ keys }) => keys.length === length).map(({ entry }) => entry),
+      analyses: found.filter(({ keys }) => keys.length === length).map(({ analysis }) => analysis),
     };
     phrase.tokens.forEach((token, offset) => {
       token.phrase = phrase;
-      const isFixed = phrase.entries[0]?.lexeme.forms.every(
+      const isFixed = phrase.analyses[0]?.lexeme.forms.every(
         ({ value, tags }) => tags.includes('fut') || keyOf(value).split(' ')[offset] === token.key,
       );
       if (isFixed) token.role = { name: 'phrase' };

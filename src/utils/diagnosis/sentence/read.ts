@@ -1,16 +1,16 @@
 import { locateWords, normalize, removeInvisible } from '../../grading/normalize';
 import { capitalize, STRESS } from '../../text/script';
 import type { Dictionary } from '../dictionary/Dictionary';
-import type { Entry } from '../dictionary/entry';
+import type { Analysis } from '../dictionary/analysis';
 import { markPhrases } from './phrases';
 import { narrow, type Sentence, type Token } from './token';
 
-const isProper = ({ value }: Entry): boolean => value === capitalize(value);
+const isProper = ({ value }: Analysis): boolean => value === capitalize(value);
 
 function readMarks(token: Token, opensSentence: boolean): void {
   const written = token.text.toLowerCase();
   if (written.includes(STRESS)) narrow(token, ({ value }) => value.toLowerCase() === written);
-  if (!opensSentence) narrow(token, entry => isProper(entry) === (token.text !== written));
+  if (!opensSentence) narrow(token, analysis => isProper(analysis) === (token.text !== written));
 }
 
 /** The words of a text, each with all that its spelling, stress and capital allow it to be. */
@@ -23,7 +23,7 @@ export function readWords(source: string, dictionary: Dictionary): Sentence {
     const last = tokens.at(-1);
     const gap = last ? text.slice(last.start + last.text.length, word.start) : '.';
     const clause = (last?.clause ?? 0) + (/[,.!?;:…]/.test(gap) ? 1 : 0);
-    const token = { ...word, key, clause, isJoined: !gap.trim(), entries: dictionary.lookUp(key) };
+    const token = { ...word, key, clause, isJoined: !gap.trim(), analyses: dictionary.lookUp(key) };
     readMarks(token, /[.!?…]/.test(gap));
     tokens.push(token);
   }

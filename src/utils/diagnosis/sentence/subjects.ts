@@ -1,10 +1,10 @@
-import { type Entry, isCardinal, isNoun, isPersonal } from '../dictionary/entry';
+import { type Analysis, isCardinal, isNoun, isPersonal } from '../dictionary/analysis';
 import { assign, type Group, isBare } from './groups';
 import { casesAfter } from './neighbours';
 import { can, isWord, must, narrow, type Token } from './token';
 import { canDo, nearest } from './verbs';
 
-const isNominative = (entry: Entry): boolean => entry.case === 'nom';
+const isNominative = (analysis: Analysis): boolean => analysis.case === 'nom';
 
 /** A word that can only be nominative wins. One that could be the object must stand before the verb. */
 function findSubject(verb: Token, fitting: Group[]): Group | undefined {
@@ -20,8 +20,8 @@ function findSubject(verb: Token, fitting: Group[]): Group | undefined {
 }
 
 export function readSubject(verb: Token, groups: Group[]): void {
-  const agrees = (subject: Entry) => can(verb, entry => canDo(subject, entry));
-  const isOrder = must(verb, entry => entry.tense === 'imp');
+  const agrees = (subject: Analysis) => can(verb, analysis => canDo(subject, analysis));
+  const isOrder = must(verb, analysis => analysis.tense === 'imp');
   const fitting = groups.filter(
     ({ head }) =>
       (head.role?.name ?? 'subject') === 'subject' &&
@@ -37,6 +37,6 @@ export function readSubject(verb: Token, groups: Group[]): void {
 
   const name = isWord(verb, ['подобатися']) ? 'liked' : 'subject';
   assign(subject, subject.head.role ?? { name, by: verb }, agrees);
-  narrow(verb, entry => can(subject.head, it => canDo(it, entry)));
+  narrow(verb, analysis => can(subject.head, it => canDo(it, analysis)));
   verb.role = { name: 'doer', by: subject.head };
 }

@@ -1,4 +1,4 @@
-import { isModifier, isPreposition } from '../dictionary/entry';
+import { isModifier, isPreposition } from '../dictionary/analysis';
 import { wordList } from '../wordList';
 import { assignCase, type Group } from './groups';
 import { can, isWord, must, type Token } from './token';
@@ -13,14 +13,14 @@ const WHICH = ['минулий', 'наступний', 'цей', 'той', 'ко
 export const isTime = (token: Token): boolean => isWord(token, [...MONTHS, ...PERIODS]);
 
 const isOrdinal = (token: Token | undefined): token is Token =>
-  must(token, entry => entry.lexeme.pos === 'numeral' && isModifier(entry));
+  must(token, analysis => analysis.lexeme.pos === 'numeral' && isModifier(analysis));
 
 /** Settles the groups that say when: пе́ршого тра́вня, мину́лого ро́ку, ці́лий день. */
 export function readTimes(groups: Group[], clause: Token[]): void {
   for (const group of groups.filter(({ head }) => isTime(head))) {
     const { head, modifiers, before } = group;
     const last = modifiers.at(-1);
-    if (isWord(head, MONTHS) && isOrdinal(last) && can(head, entry => entry.case === 'gen')) {
+    if (isWord(head, MONTHS) && isOrdinal(last) && can(head, analysis => analysis.case === 'gen')) {
       assignCase(group, { name: 'date' }, ['gen']);
       last.role = { name: 'date' };
     } else if (!last && isOrdinal(before)) {

@@ -1,4 +1,4 @@
-import type { Entry } from '../dictionary/entry';
+import type { Analysis } from '../dictionary/analysis';
 
 export type RoleName =
   | 'phrase'
@@ -43,12 +43,12 @@ export interface Token {
   /** Nothing but space parts it from the word before. */
   isJoined: boolean;
   /** What it may still be. Empty for a word that the lexicon lacks. */
-  entries: Entry[];
+  analyses: Analysis[];
   role?: Role;
   /** For a preposition, the word that it leads to. */
   object?: Token;
   /** The headword of several words that it belongs to. */
-  phrase?: { tokens: Token[]; entries: Entry[] };
+  phrase?: { tokens: Token[]; analyses: Analysis[] };
 }
 
 export interface Sentence {
@@ -57,11 +57,11 @@ export interface Sentence {
   tokens: Token[];
 }
 
-export const can = (token: Token | undefined, test: (entry: Entry) => boolean): boolean =>
-  token?.entries.some(test) ?? false;
+export const can = (token: Token | undefined, test: (analysis: Analysis) => boolean): boolean =>
+  token?.analyses.some(test) ?? false;
 
-export const must = (token: Token | undefined, test: (entry: Entry) => boolean): boolean =>
-  can(token, test) && (token?.entries.every(test) ?? false);
+export const must = (token: Token | undefined, test: (analysis: Analysis) => boolean): boolean =>
+  can(token, test) && (token?.analyses.every(test) ?? false);
 
 export const isWord = (token: Token | undefined, lemmas: readonly string[]): boolean =>
   can(token, ({ lexeme }) => lemmas.includes(lexeme.lemma));
@@ -70,9 +70,9 @@ export const isWord = (token: Token | undefined, lemmas: readonly string[]): boo
 export const mayMeanThat = ({ key, start, isJoined }: Token): boolean =>
   key === 'що' && start > 0 && !isJoined;
 
-/** Keeps the entries that pass, unless none does. Says whether any did. */
-export function narrow(token: Token, test: (entry: Entry) => boolean): boolean {
-  const kept = token.entries.filter(test);
-  if (kept.length > 0) token.entries = kept;
+/** Keeps the analyses that pass, unless none does. Says whether any did. */
+export function narrow(token: Token, test: (analysis: Analysis) => boolean): boolean {
+  const kept = token.analyses.filter(test);
+  if (kept.length > 0) token.analyses = kept;
   return kept.length > 0;
 }

@@ -1,4 +1,4 @@
-import { clash, type Entry, isFinite, isVerb } from '../dictionary/entry';
+import { clash, type Analysis, isFinite, isVerb } from '../dictionary/analysis';
 import { wordList } from '../wordList';
 import { can, isWord, must, type Token } from './token';
 
@@ -19,7 +19,7 @@ export const isFiniteToken = (token: Token): boolean => isVerbToken(token) && ca
 export const isAction = (token: Token): boolean => isVerbToken(token) && !isWord(token, ['бути']);
 
 /** A noun is "he", "she", "it" or "they" to its verb. */
-export const canDo = (subject: Entry, verb: Entry): boolean =>
+export const canDo = (subject: Analysis, verb: Analysis): boolean =>
   isFinite(verb) &&
   (subject.case ?? 'nom') === 'nom' &&
   !clash(verb, { person: subject.person ?? '3' }, 'person') &&
@@ -34,7 +34,7 @@ export const nearest = (tokens: Token[], to: Token): Token | undefined =>
 export function readInfinitives(clause: Token[]): void {
   const helpers = clause.filter(takesInfinitive);
   for (const token of clause) {
-    const by = must(token, entry => entry.tense === 'inf') && nearest(helpers, token);
+    const by = must(token, analysis => analysis.tense === 'inf') && nearest(helpers, token);
     if (by && !token.role) token.role = { name: 'infinitive', by };
   }
 }

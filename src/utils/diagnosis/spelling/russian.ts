@@ -1,5 +1,5 @@
 import { cutsOf } from '../dictionary/endings';
-import { type Entry, isModifier, isNoun, isVerb } from '../dictionary/entry';
+import { type Analysis, isModifier, isNoun, isVerb } from '../dictionary/analysis';
 import { keyOf } from '../dictionary/Dictionary';
 import { FALSE_FRIENDS, STEMS, WORDS } from './russianWords';
 
@@ -28,21 +28,21 @@ export function soundsRussian(key: string, wanted = ''): boolean {
   );
 }
 
-export const isFalseFriend = (key: string, wanted: Entry[]): boolean =>
+export const isFalseFriend = (key: string, wanted: Analysis[]): boolean =>
   wanted.some(({ lexeme }) => FALSE_FRIENDS.includes(`${key}/${lexeme.lemma}`));
 
-function russianEndingsFor(entry: Entry): RegExp | undefined {
-  if (entry.tense === 'inf') return /^ть(?:ся)?$/;
-  if (entry.tense === 'past') return /^л(?:ся)?$/;
-  if (isVerb(entry)) return /^(?:[еєи]шь(?:ся)?|[еє]т(?:ся)?)$/;
-  if (isModifier(entry)) return /^(?:ая|яя|о[еє]|ее|ую|юю|и[еє]|ой)$/;
-  if (!isNoun(entry)) return undefined;
-  if (entry.case === 'ins') return /^(?:ой|ей)$/;
-  return entry.case === 'gen' && entry.number === 'pl' ? /^(?:ов|ев)$/ : undefined;
+function russianEndingsFor(analysis: Analysis): RegExp | undefined {
+  if (analysis.tense === 'inf') return /^ть(?:ся)?$/;
+  if (analysis.tense === 'past') return /^л(?:ся)?$/;
+  if (isVerb(analysis)) return /^(?:[еєи]шь(?:ся)?|[еє]т(?:ся)?)$/;
+  if (isModifier(analysis)) return /^(?:ая|яя|о[еє]|ее|ую|юю|и[еє]|ой)$/;
+  if (!isNoun(analysis)) return undefined;
+  if (analysis.case === 'ins') return /^(?:ой|ей)$/;
+  return analysis.case === 'gen' && analysis.number === 'pl' ? /^(?:ов|ев)$/ : undefined;
 }
 
 /** The Russian ending that stands on the wanted word's own stem: чита́ет, нова́я, з ма́мой. */
-export function findRussianEnding(key: string, wanted: Entry): string | undefined {
+export function findRussianEnding(key: string, wanted: Analysis): string | undefined {
   const endings = russianEndingsFor(wanted);
   return cutsOf(keyOf(wanted.value), wanted)
     .filter(({ stem }) => key.startsWith(stem))

@@ -1,23 +1,23 @@
 import { keyOf } from '../dictionary/Dictionary';
 import { type Cut, cutsOf } from '../dictionary/endings';
-import { type Entry, isVerb } from '../dictionary/entry';
+import { type Analysis, isVerb } from '../dictionary/analysis';
 import { findEdits } from './letters';
 
 const SHORTEST_STEM = 2;
 
-function stemsOf(entry: Entry): Set<string> {
-  const { forms, lemma } = entry.lexeme;
+function stemsOf(analysis: Analysis): Set<string> {
+  const { forms, lemma } = analysis.lexeme;
   const stems = forms
-    .flatMap(({ value }) => cutsOf(keyOf(value), entry))
+    .flatMap(({ value }) => cutsOf(keyOf(value), analysis))
     .flatMap(({ stem, ending }) => (ending && stem.length >= SHORTEST_STEM ? stem : []));
-  return new Set(isVerb(entry) ? stems : [...stems, lemma.toLowerCase()]);
+  return new Set(isVerb(analysis) ? stems : [...stems, lemma.toLowerCase()]);
 }
 
 /** A spelling that is no form of the word, but is one of its stems with a regular ending. */
-export function findRegularCut(key: string, entry: Entry): Cut | undefined {
-  const stems = stemsOf(entry);
-  const mayBeBare = entry.case === 'gen' && entry.number === 'pl';
-  return cutsOf(key, entry).find(({ stem, ending }) => stems.has(stem) && (ending || mayBeBare));
+export function findRegularCut(key: string, analysis: Analysis): Cut | undefined {
+  const stems = stemsOf(analysis);
+  const mayBeBare = analysis.case === 'gen' && analysis.number === 'pl';
+  return cutsOf(key, analysis).find(({ stem, ending }) => stems.has(stem) && (ending || mayBeBare));
 }
 
 /** Each is what the learner wrote, and what it turns into. */

@@ -1,5 +1,5 @@
 import { type Cut, cutsOfBoth } from '../dictionary/endings';
-import { isNoun } from '../dictionary/entry';
+import { isNoun } from '../dictionary/analysis';
 import type { Token } from '../sentence/token';
 import { describeStemChange } from '../spelling/stems';
 import { spell } from './words';
@@ -13,14 +13,15 @@ function describeEndings([{ ending: from }, { ending: to }]: [Cut, Cut]): string
   return to ? `-${from} becomes -${to}` : `drop -${from}`;
 }
 
-function describeSteps(typed: string, { key, entries: [entry] }: Token): string | undefined {
+function describeSteps(typed: string, { key, analyses: [analysis] }: Token): string | undefined {
   // Nobody learns мій and мого́, or два and двох, by their endings.
-  if (!entry || entry.lexeme.pos === 'pronoun' || entry.lexeme.pos === 'numeral') return undefined;
-  const cuts = cutsOfBoth(typed, key, entry).filter(([from, to]) => from.ending !== to.ending);
+  if (!analysis || analysis.lexeme.pos === 'pronoun' || analysis.lexeme.pos === 'numeral')
+    return undefined;
+  const cuts = cutsOfBoth(typed, key, analysis).filter(([from, to]) => from.ending !== to.ending);
   const regular = cuts.find(([from, to]) => from.stem === to.stem);
   if (regular) return describeEndings(regular);
 
-  for (const [from, to] of isNoun(entry) ? cuts : []) {
+  for (const [from, to] of isNoun(analysis) ? cuts : []) {
     const inner = describeStemChange(from.stem, to.stem) ?? '';
     const isInside = !from.stem.startsWith(to.stem) && !to.stem.startsWith(from.stem);
     if (isInside && INNER_CHANGE.test(inner)) {

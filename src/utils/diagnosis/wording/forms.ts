@@ -1,6 +1,12 @@
 import { type Case, CASE_NAMES, GENDER_NAMES } from '../../course/word';
 import { isGuessed } from '../dictionary/analogy';
-import { certain, type Entry, type Features, isModifier, type Tense } from '../dictionary/entry';
+import {
+  certain,
+  type Analysis,
+  type Features,
+  isModifier,
+  type Tense,
+} from '../dictionary/analysis';
 import { casesAfter } from '../sentence/neighbours';
 import { can, type Token } from '../sentence/token';
 import { listOf, quote } from './words';
@@ -33,7 +39,7 @@ export const explainCase = (name: Case): string =>
 
 /** A guessed table proves nothing, so the case of a word that we lack must follow from its role. */
 export function caseOf(token: Token): Case | undefined {
-  const name = certain(token.entries, 'case');
+  const name = certain(token.analyses, 'case');
   if (!can(token, isGuessed)) return name;
   const { role } = token;
   if (role?.name === 'agrees') return role.by && caseOf(role.by);
@@ -48,52 +54,55 @@ export const subjectOf = ({ person, number }: Features): string | undefined =>
   person && number && SUBJECTS[number][Number(person) - 1];
 
 /** "feminine" or "plural". */
-export function agreementOf(entries: Entry[]): string | undefined {
-  if (certain(entries, 'number') === 'pl') return 'plural';
-  const genders = [...new Set(entries.map(({ gender, number }) => number !== 'pl' && gender))];
+export function agreementOf(analyses: Analysis[]): string | undefined {
+  if (certain(analyses, 'number') === 'pl') return 'plural';
+  const genders = [...new Set(analyses.map(({ gender, number }) => number !== 'pl' && gender))];
   const names = genders.flatMap(gender => (gender ? GENDER_NAMES[gender] : []));
   return names.length === genders.length && names.length < 3 ? listOf(names, 'or') : undefined;
 }
 
-export const sharedFeatures = (entries: Entry[]): Features => ({
-  person: certain(entries, 'person'),
-  number: certain(entries, 'number'),
-  tense: certain(entries, 'tense'),
+export const sharedFeatures = (analyses: Analysis[]): Features => ({
+  person: certain(analyses, 'person'),
+  number: certain(analyses, 'number'),
+  tense: certain(analyses, 'tense'),
 });
 
 /** "past, feminine" or "present, the я form". */
-export function nameVerbForm(entries: Entry[]): string | undefined {
-  const features = sharedFeatures(entries);
+export function nameVerbForm(analyses: Analysis[]): string | undefined {
+  const features = sharedFeatures(analyses);
   const subject = subjectOf(features);
-  const who = features.tense === 'past' ? agreementOf(entries) : subject && `the ${subject} form`;
+  const who = features.tense === 'past' ? agreementOf(analyses) : subject && `the ${subject} form`;
   return (
     [features.tense && TENSE_NAMES[features.tense], who].filter(Boolean).join(', ') || undefined
   );
 }
 
 /** What the learner's word is, as far as that is certain: "the dictionary form", "the plural". */
-export function nameNominalForm(entries: Entry[], withAgreement: boolean): string | undefined {
-  const [first] = entries;
+export function nameNominalForm(analyses: Analysis[], withAgreement: boolean): string | undefined {
+  const [first] = analyses;
   if (!first) return undefined;
-  const plain = entries.filter(entry => entry.case === 'nom');
+  const plain = analyses.filter(analysis => analysis.case === 'nom');
   if (plain.length > 0) {
     const agreement = agreementOf(plain);
     if ((isModifier(first) || first.lexeme.lemma === 'два') && withAgreement) {
       const genders = agreementOf(
-        plain.map(entry => ({ ...entry, number: isModifier(entry) ? entry.number : undefined })),
+        plain.map(analysis => ({
+          ...analysis,
+          number: isModifier(analysis) ? analysis.number : undefined,
+        })),
       );
       return genders && `the ${genders} form`;
     }
 
     if (first.value === first.lexeme.stressed) return 'the dictionary form';
     if (isModifier(first)) return agreement && `the plain ${agreement} form`;
-    const isAlsoSingular = entries.some(entry => entry.number === 'sg');
+    const isAlsoSingular = analyses.some(analysis => analysis.number === 'sg');
     return isAlsoSingular ? `the plural, or else the singular ${quote('of')} form` : 'the plural';
   }
 
-  const called = entries.filter(entry => entry.case !== 'voc');
-  const usual = called.length > 0 ? called : entries;
-  const cases = [...new Set(usual.flatMap(entry => entry.case ?? []))];
+  const called = analyses.filter(analysis => analysis.case !== 'voc');
+  const usual = called.length > 0 ? called : analyses;
+  const cases = [...new Set(usual.flatMap(analysis => analysis.case ?? []))];
   const isPlural = certain(usual, 'number') === 'pl' && first.lexeme.pos !== 'pronoun';
   const agreement = isModifier(first) && withAgreement ? agreementOf(usual) : isPlural && 'plural';
   const [only] = cases;

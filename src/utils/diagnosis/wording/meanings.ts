@@ -1,5 +1,5 @@
 import { normalizeWords } from '../../grading/normalize';
-import { certain, type Entry, isPersonal } from '../dictionary/entry';
+import { certain, type Analysis, isPersonal } from '../dictionary/analysis';
 import { mayMeanThat, type Token } from '../sentence/token';
 
 // prettier-ignore
@@ -28,14 +28,14 @@ function isUsedIn(meaning: string, english: string[]): boolean {
 }
 
 /** What a word means. The English of its sentence, if given, picks the meaning that it has there. */
-export function meaningOf(entry: Entry, token?: Token, english = ''): string | undefined {
+export function meaningOf(analysis: Analysis, token?: Token, english = ''): string | undefined {
   if (token && mayMeanThat(token)) return 'that, what';
-  const { lemma, pos } = entry.lexeme;
+  const { lemma, pos } = analysis.lexeme;
   const object = token?.object;
   const meanings =
-    (isPersonal(entry) && entry.case !== 'nom' ? AS_OBJECT[lemma] : undefined) ??
-    (object && BY_CASE[`${lemma} ${certain(object.entries, 'case')}`]) ??
-    entry.lexeme.meanings;
+    (isPersonal(analysis) && analysis.case !== 'nom' ? AS_OBJECT[lemma] : undefined) ??
+    (object && BY_CASE[`${lemma} ${certain(object.analyses, 'case')}`]) ??
+    analysis.lexeme.meanings;
   const words = normalizeWords(english);
   const used = meanings.find(meaning => isUsedIn(meaning, words));
   return used ?? (pos === 'preposition' ? meanings.join(', ') : meanings[0]);

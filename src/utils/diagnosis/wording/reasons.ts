@@ -1,5 +1,5 @@
 import { isGuessed } from '../dictionary/analogy';
-import { certain, isNoun, isPersonal } from '../dictionary/entry';
+import { certain, isNoun, isPersonal } from '../dictionary/analysis';
 import { FEW } from '../sentence/neighbours';
 import { can, isWord, type RoleName, type Token } from '../sentence/token';
 import { isFutureHelper } from '../sentence/verbs';
@@ -39,7 +39,7 @@ function object({ token, by, cause, form }: Facts): string {
   if (caseOf(token) === 'dat')
     return `With ${verb}, the person on the receiving end takes ${form}.`;
   if (caseOf(token) !== 'acc') return `Here ${verb} is followed by ${form}.`;
-  const isAnimate = can(token, entry => isPersonal(entry) || entry.animacy === 'anim');
+  const isAnimate = can(token, analysis => isPersonal(analysis) || analysis.animacy === 'anim');
   const what = isAnimate && !can(token, isGuessed) ? 'one' : 'thing';
   const isSame = can(token, ({ value, lexeme }) => value === lexeme.stressed);
   return (
@@ -51,17 +51,19 @@ function object({ token, by, cause, form }: Facts): string {
 /** Why a word that agrees is masculine, feminine, neuter or plural. */
 export function whyAgreement(token: Token): string | undefined {
   const by = token.role?.by;
-  const needed = agreementOf(token.entries);
-  const isVerb = can(token, entry => entry.tense !== undefined);
+  const needed = agreementOf(token.analyses);
+  const isVerb = can(token, analysis => analysis.tense !== undefined);
   const what = isVerb ? 'a verb in the past' : 'a word that goes with it';
   if (!by) return needed && `Here it needs the ${needed} form.`;
   if (isWord(by, ['ви'])) return 'Ви always takes the plural, even when it means one person.';
 
   const isCounted = by.role?.name === 'count' && by.role.by === token;
-  const nouns = isCounted ? by.entries.map(entry => ({ ...entry, number: undefined })) : by.entries;
+  const nouns = isCounted
+    ? by.analyses.map(analysis => ({ ...analysis, number: undefined }))
+    : by.analyses;
   const own = can(by, isGuessed) ? undefined : agreementOf(nouns);
   if (own) {
-    const { lemma = '', stressed } = by.entries[0]?.lexeme ?? {};
+    const { lemma = '', stressed } = by.analyses[0]?.lexeme ?? {};
     const noun = own === 'plural' || !can(by, isNoun) ? spell(by) : stressed;
     const letter = /[ао]$/.exec(lemma)?.[0];
     const despite = own === 'masculine' && letter && can(by, isNoun);
@@ -82,8 +84,8 @@ function agrees({ token, by, cause, form }: Facts): string {
 }
 
 function doer({ token, by, cause }: Facts): string | undefined {
-  if (certain(token.entries, 'tense') === 'past') return whyAgreement(token);
-  const subject = subjectOf(sharedFeatures(token.entries));
+  if (certain(token.analyses, 'tense') === 'past') return whyAgreement(token);
+  const subject = subjectOf(sharedFeatures(token.analyses));
   if (!subject) return `The verb must match ${cause}.`;
   if (by?.role?.name === 'liked') {
     return `This verb means ${quote('to please')}, so it goes with what is liked, ${cause}, and takes the ${subject} form.`;

@@ -1,5 +1,5 @@
 import { capitalize, STRESS } from '../../text/script';
-import { certain, type Entry, isVerb } from '../dictionary/entry';
+import { certain, type Analysis, isVerb } from '../dictionary/analysis';
 import type { Token } from '../sentence/token';
 import { meaningOf } from './meanings';
 
@@ -14,10 +14,10 @@ export const listOf = (items: string[], and = 'and'): string =>
 
 /** A word of the right answer as prose should quote it: stressed, and capitalized only if a name. */
 export function spell(token: Token): string {
-  const { text, entries, phrase } = token;
-  const inPhrase = phrase?.entries[0]?.value.split(' ')[phrase.tokens.indexOf(token)];
-  const known = inPhrase ?? certain(entries, 'value');
-  const model = known ?? entries[0]?.value;
+  const { text, analyses, phrase } = token;
+  const inPhrase = phrase?.analyses[0]?.value.split(' ')[phrase.tokens.indexOf(token)];
+  const known = inPhrase ?? certain(analyses, 'value');
+  const model = known ?? analyses[0]?.value;
   if (model === undefined) return text;
   const written = text.includes(STRESS) ? text : (known ?? text);
   if (written === known) return known;
@@ -31,17 +31,21 @@ export const spellRun = (from: Token, to: Token, sentence: Token[]): string =>
   spellAll(sentence.filter(({ start }) => start >= from.start && start <= to.start));
 
 /** A word of the learner's, which gets a stress mark only if it is a word that we know. */
-export const spellTyped = ({ entries, text }: Token): string => entries[0]?.value ?? quote(text);
+export const spellTyped = ({ analyses, text }: Token): string => analyses[0]?.value ?? quote(text);
 
-export const isHeadword = ({ value, lexeme }: Entry): boolean =>
+export const isHeadword = ({ value, lexeme }: Analysis): boolean =>
   value === lexeme.stressed || lexeme.forms.length === 0;
 
 /** "чай (“tea”)" or "п'ю (from пи́ти, “to drink”)". */
-export function withMeaning(spelling: string, entry: Entry | undefined, token?: Token): string {
-  const meaning = entry && meaningOf(entry, token);
-  if (!entry || !meaning) return spelling;
-  const isPlain = isHeadword(entry) || !isVerb(entry);
-  return `${spelling} (${isPlain ? '' : `from ${entry.lexeme.stressed}, `}${quote(meaning)})`;
+export function withMeaning(
+  spelling: string,
+  analysis: Analysis | undefined,
+  token?: Token,
+): string {
+  const meaning = analysis && meaningOf(analysis, token);
+  if (!analysis || !meaning) return spelling;
+  const isPlain = isHeadword(analysis) || !isVerb(analysis);
+  return `${spelling} (${isPlain ? '' : `from ${analysis.lexeme.stressed}, `}${quote(meaning)})`;
 }
 
 /** Some words of the right answer, with their meaning if they are one headword or a part of one. */
@@ -50,10 +54,10 @@ export function introduce(tokens: Token[]): string {
   const words = spellAll(tokens);
   const { phrase } = first ?? {};
   if (phrase && tokens.every(token => token.phrase === phrase)) {
-    const whole = withMeaning(spellAll(phrase.tokens), phrase.entries[0]);
+    const whole = withMeaning(spellAll(phrase.tokens), phrase.analyses[0]);
     return tokens.length === phrase.tokens.length ? whole : `${words}, as in ${whole}`;
   }
   const isOneWord =
-    first && tokens.length === 1 && (first.key === 'є' || certain(first.entries, 'lexeme'));
-  return isOneWord ? withMeaning(words, first.entries[0], first) : words;
+    first && tokens.length === 1 && (first.key === 'є' || certain(first.analyses, 'lexeme'));
+  return isOneWord ? withMeaning(words, first.analyses[0], first) : words;
 }

@@ -25,7 +25,7 @@ export interface Features {
 export type Feature = keyof Features;
 
 /** One thing that a spelling can be: a cell of one word's table. */
-export interface Entry extends Features {
+export interface Analysis extends Features {
   lexeme: Lexeme;
   /** With its stress mark. */
   value: string;
@@ -44,7 +44,10 @@ const PERSONAL: Record<string, Features> = {
   вони: { person: '3', number: 'pl' },
 };
 
-export function toEntry(lexeme: Lexeme, { value, tags }: Pick<Form, 'value' | 'tags'>): Entry {
+export function toAnalysis(
+  lexeme: Lexeme,
+  { value, tags }: Pick<Form, 'value' | 'tags'>,
+): Analysis {
   const tagOf = <Tag extends FormTag>(choices: readonly Tag[]) =>
     choices.find(choice => tags.includes(choice));
   const isNoun = lexeme.pos === 'noun';
@@ -62,30 +65,31 @@ export function toEntry(lexeme: Lexeme, { value, tags }: Pick<Form, 'value' | 't
   };
 }
 
-export const isPersonal = ({ lexeme }: Entry): boolean => lexeme.lemma in PERSONAL;
+export const isPersonal = ({ lexeme }: Analysis): boolean => lexeme.lemma in PERSONAL;
 
-export const isVerb = ({ tense }: Entry): boolean => tense !== undefined;
+export const isVerb = ({ tense }: Analysis): boolean => tense !== undefined;
 
-export const isFinite = ({ tense }: Entry): boolean => tense !== undefined && tense !== 'inf';
+export const isFinite = ({ tense }: Analysis): boolean => tense !== undefined && tense !== 'inf';
 
-export const isNoun = ({ lexeme }: Entry): boolean => lexeme.pos === 'noun';
+export const isNoun = ({ lexeme }: Analysis): boolean => lexeme.pos === 'noun';
 
-export const isPreposition = ({ lexeme }: Entry): boolean => lexeme.pos === 'preposition';
+export const isPreposition = ({ lexeme }: Analysis): boolean => lexeme.pos === 'preposition';
 
 /** Its endings copy a noun's: нови́й, мій, цей, оди́н, пе́рший. Його́ and її́ never change. */
-export function isModifier(entry: Entry): boolean {
-  const { pos, gender, lemma, forms } = entry.lexeme;
+export function isModifier(analysis: Analysis): boolean {
+  const { pos, gender, lemma, forms } = analysis.lexeme;
   if (forms.length === 0 && pos === 'pronoun') return lemma === 'його' || lemma === 'її';
-  const agrees = entry.case !== undefined && entry.number !== undefined;
-  return agrees && !gender && pos !== 'noun' && !isPersonal(entry) && !isCardinal(entry);
+  const agrees = analysis.case !== undefined && analysis.number !== undefined;
+  return agrees && !gender && pos !== 'noun' && !isPersonal(analysis) && !isCardinal(analysis);
 }
 
 /** A number that sets the form of its noun. Оди́н and the ordinals copy their noun's instead. */
-export const isCardinal = ({ lexeme }: Entry): boolean =>
+export const isCardinal = ({ lexeme }: Analysis): boolean =>
   lexeme.lemma === 'тисяча' || (lexeme.pos === 'numeral' && !/(?:й|^один)$/.test(lexeme.lemma));
 
 /** It can be a subject or an object, or follow a preposition. */
-export const isNominal = (entry: Entry): boolean => isNoun(entry) || entry.case !== undefined;
+export const isNominal = (analysis: Analysis): boolean =>
+  isNoun(analysis) || analysis.case !== undefined;
 
 export const clash = (one: Features, other: Features, feature: Feature): boolean =>
   one[feature] !== undefined && other[feature] !== undefined && one[feature] !== other[feature];
@@ -96,16 +100,16 @@ const shareGenderAndNumber = (one: Features, other: Features): boolean =>
   (one.number === 'pl' || other.number === 'pl' || !clash(one, other, 'gender'));
 
 /** Only nouns have a vocative: what describes one stays nominative. */
-export const agreesWith = (modifier: Entry, noun: Entry): boolean =>
+export const agreesWith = (modifier: Analysis, noun: Analysis): boolean =>
   shareGenderAndNumber(modifier, noun) &&
   !clash(modifier, noun, 'animacy') &&
   !clash(modifier, noun.case === 'voc' ? { case: 'nom' } : noun, 'case');
 
-/** The value that all the entries share, if they do. */
-export function certain<Key extends keyof Entry>(
-  entries: readonly Entry[],
+/** The value that all the analyses share, if they do. */
+export function certain<Key extends keyof Analysis>(
+  analyses: readonly Analysis[],
   key: Key,
-): Entry[Key] | undefined {
-  const value = entries[0]?.[key];
-  return entries.every(entry => entry[key] === value) ? value : undefined;
+): Analysis[Key] | undefined {
+  const value = analyses[0]?.[key];
+  return analyses.every(analysis => analysis[key] === value) ? value : undefined;
 }

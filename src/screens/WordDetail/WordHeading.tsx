@@ -10,7 +10,7 @@ import type { Word } from '../../utils/course/word';
 import { kindOf, meaningOf } from '../../utils/words/describe';
 
 /** The word, its sound and what it means. */
-export function Entry({ word }: { word: Word }): ReactElement {
+export function WordHeading({ word }: { word: Word }): ReactElement {
   const clip = useClip(word.audioKey, { autoplay: true });
   return (
     <Stack gap="lg">
