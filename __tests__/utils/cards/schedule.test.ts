@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
+import { addDays } from '../../../src/utils/calendar/localDate';
 import {
+  daysUntilDue,
   describeInterval,
   MAX_INTERVAL_DAYS,
   RATINGS,
@@ -12,9 +14,10 @@ import { SEEDED } from '../../support/arbitraries';
 const TODAY = '2027-03-25';
 const card = (intervalDays, ease = 2.5) => ({ intervalDays, ease, dueDate: TODAY });
 
+/** Rates a new card each time that it falls due. */
 function history(ratings) {
   let latest;
-  return ratings.map(rating => (latest = reschedule(latest, rating, TODAY)));
+  return ratings.map(rating => (latest = reschedule(latest, rating, latest?.dueDate ?? TODAY)));
 }
 
 test('Good on 4 days at ease 2.5 is due in 10, across a change of the clocks', () => {
@@ -22,6 +25,7 @@ test('Good on 4 days at ease 2.5 is due in 10, across a change of the clocks', (
     ease: 2.5,
     intervalDays: 10,
     dueDate: '2027-04-04',
+    ratedOn: TODAY,
   });
 });
 
@@ -33,7 +37,7 @@ test.each([
 });
 
 test('Again is due today, and lowers the ease in exact steps to 1.3', () => {
-  expect(reschedule(card(40), 'again', TODAY)).toEqual(card(0, 2.3));
+  expect(reschedule(card(40), 'again', TODAY)).toEqual({ ...card(0, 2.3), ratedOn: TODAY });
   const eases = history(Array(7).fill('again')).map(each => each.ease);
   expect(eases).toEqual([2.3, 2.1, 1.9, 1.7, 1.5, 1.3, 1.3]);
 });
@@ -64,6 +68,61 @@ test('any ratings of any card leave one that can be stored', () => {
     ),
     SEEDED,
   );
+});
+
+describe('a card that is not due', () => {
+  /** As release 1.0.0 stored it, with no date of rating. */
+  const ratedAgo = (days, intervalDays) => ({
+    ease: 2.5,
+    intervalDays,
+    dueDate: addDays(TODAY, intervalDays - days),
+  });
+
+  test('is due tomorrow after five Goods on its first day', () => {
+    const last = Array(5)
+      .fill('good')
+      .reduce((now, rating) => reschedule(now, rating, TODAY), undefined);
+    expect(last).toMatchObject({ intervalDays: 1, dueDate: '2027-03-26' });
+  });
+
+  test.each([
+    ['good', 0, 20, 20],
+    ['good', 2, 18, 20],
+    ['good', 10, 25, 25],
+    ['hard', 10, 12, 20],
+    ['hard', 19, 23, 23],
+    ['again', 0, 0, 0],
+  ])('rated %s %i days into 20 is due in %i', (rating, passed, dueIn, intervalDays) => {
+    expect(reschedule(ratedAgo(passed, 20), rating, TODAY)).toMatchObject({
+      intervalDays,
+      dueDate: addDays(TODAY, dueIn),
+    });
+  });
+
+  test('counts no day twice', () => {
+    const first = reschedule(ratedAgo(10, 40), 'good', TODAY);
+    expect(reschedule(first, 'good', addDays(TODAY, 1)).dueDate).toBe(first.dueDate);
+  });
+
+  test('never comes nearer, and a second rating on one day changes nothing', () => {
+    const recalled = fc.constantFrom('hard', 'good');
+    fc.assert(
+      fc.property(
+        fc.integer({ min: -30, max: 400 }),
+        fc.nat(400),
+        recalled,
+        recalled,
+        (passed, interval, first, second) => {
+          const before = ratedAgo(passed, interval);
+          const after = reschedule(before, first, TODAY);
+          expect(daysUntilDue(after, before.dueDate)).toBeGreaterThanOrEqual(0);
+          expect(after.intervalDays).toBeGreaterThanOrEqual(interval);
+          expect(reschedule(after, second, TODAY)).toEqual(after);
+        },
+      ),
+      SEEDED,
+    );
+  });
 });
 
 test('intervals are spelt out', () => {

@@ -4,7 +4,13 @@ import { StyleSheet } from 'react-native';
 import { selectToday } from '../../store/device';
 import { useAppSelector } from '../../store/hooks';
 import { selectCards } from '../../store/words/cards';
-import { describeInterval, RATINGS, reschedule, type Rating } from '../../utils/cards/schedule';
+import {
+  daysUntilDue,
+  describeInterval,
+  RATINGS,
+  reschedule,
+  type Rating,
+} from '../../utils/cards/schedule';
 import { singleTap } from '../singleTap';
 import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
@@ -35,7 +41,7 @@ export function RatingButtons({ wordId, onRate }: Props): ReactElement {
     <Stack row wrap gap="sm" align="stretch">
       {RATINGS.map(rating => {
         const { label, ink, fill } = RATING_LOOKS[rating];
-        const interval = describeInterval(reschedule(card, rating, today).intervalDays);
+        const interval = describeInterval(daysUntilDue(reschedule(card, rating, today), today));
         return (
           <Tappable
             key={rating}

@@ -1,12 +1,23 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { localDateAt } from '../../utils/calendar/clock';
-import { isDue, reschedule, type Rating } from '../../utils/cards/schedule';
+import {
+  isDue,
+  newSchedule,
+  reschedule,
+  scheduleOf,
+  type Rating,
+  type Schedule,
+} from '../../utils/cards/schedule';
 import { selectToday } from '../device';
 import type { RootState, Thunk } from '../types';
 import { saveEdit } from './saveEdit';
 
-export const selectCards = (state: RootState) => state.progress.edits.card;
+/** The cards of the words that have a rating, by the word's id. */
+export const selectCards = createSelector(
+  [(state: RootState) => state.progress.edits.card],
+  cards => Object.fromEntries(Object.entries(cards).filter(([, card]) => !card.unrated)),
+);
 
 /** The words whose cards are due, longest overdue first. The pack may no longer have them all. */
 export const selectDueCardIds = createSelector([selectCards, selectToday], (cards, today) =>
@@ -22,3 +33,11 @@ export const rateCard =
     const schedule = reschedule(selectCards(getState())[wordId], rating, localDateAt(new Date()));
     return dispatch(saveEdit(({ stamp }) => [{ kind: 'card', wordId, ...schedule, stamp }]));
   };
+
+/** Undoes a rating, given the schedule from before it. A word that had none is unrated again. */
+export function restoreCard(wordId: string, before: Schedule | undefined): Thunk {
+  const schedule = before
+    ? scheduleOf(before)
+    : { ...newSchedule(localDateAt(new Date())), unrated: true };
+  return saveEdit(({ stamp }) => [{ kind: 'card', wordId, ...schedule, stamp }]);
+}

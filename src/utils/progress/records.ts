@@ -75,6 +75,10 @@ export function describeRecord() {
     ease: z.number().min(1.3).max(10),
     intervalDays: z.int().min(0),
     dueDate: z.iso.date(),
+    /** Release 1.0.0 did not store this. */
+    ratedOn: z.iso.date().optional(),
+    /** A tombstone: the word's only rating was undone, so the other fields mean nothing. */
+    unrated: z.boolean().optional(),
   });
 
   const savedWordSchema = z.object({
