@@ -1,12 +1,27 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
 
-import { AppView } from './src/navigation/AppView';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { ThemeProvider } from './src/components/theme/ThemeProvider';
+import { Navigation } from './src/navigation/Navigation';
 import { createStore } from './src/store/createStore';
+import { finishStarting } from './src/store/lifecycle/finishStarting';
 import { start } from './src/store/lifecycle/start';
 
-/** The app on a phone. A browser has its own way in, `web/main.ts`. */
 export function App(): ReactElement {
   const [store] = useState(createStore);
   useEffect(() => start(store), [store]);
-  return <AppView store={store} />;
+  useEffect(() => finishStarting(store), [store]);
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider>
+          <ErrorBoundary>
+            <Navigation />
+          </ErrorBoundary>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </Provider>
+  );
 }

@@ -64,14 +64,13 @@ const ICON = svg(
   ),
 );
 
-const TINY_ICON = svg(CANVAS.tiny, 4, [
-  `<path fill="${viburnum}" d="${filled('r', CANVAS.tiny)}"/>`,
-  `<path fill="${sunflower}" d="${filled('y', CANVAS.tiny)}"/>`,
-]);
-
 const DRAWABLES = 'android/app/src/main/res/drawable';
 
 const VECTORS = {
+  'web/public/icon.svg': svg(CANVAS.tiny, 4, [
+    `<path fill="${viburnum}" d="${filled('r', CANVAS.tiny)}"/>`,
+    `<path fill="${sunflower}" d="${filled('y', CANVAS.tiny)}"/>`,
+  ]),
   [`${DRAWABLES}/ic_launcher_foreground.xml`]: vectorDrawable(
     108,
     CANVAS.adaptive,
@@ -84,11 +83,10 @@ const VECTORS = {
   [`${DRAWABLES}/ic_notification.xml`]: silhouette(24, CANVAS.tiny),
 };
 
-const BITMAPS = {
-  'web/icon-46.png': { size: 2 * CANVAS.tiny, picture: TINY_ICON },
-  'web/public/icon-192.png': { size: 192, picture: ICON },
-  'web/public/icon-512.png': { size: 512, picture: ICON },
-  'ios/Stezhka/Images.xcassets/AppIcon.appiconset/icon.png': { size: 1024, picture: ICON },
+const BITMAP_SIZES = {
+  'web/public/icon-192.png': 192,
+  'web/public/icon-512.png': 512,
+  'ios/Stezhka/Images.xcassets/AppIcon.appiconset/icon.png': 1024,
 };
 
 function save(file: string, content: string | Buffer): void {
@@ -103,10 +101,10 @@ async function main(): Promise<void> {
   const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
   const browser = await chromium.launch({ executablePath });
   try {
-    for (const [file, { size, picture }] of Object.entries(BITMAPS)) {
+    for (const [file, size] of Object.entries(BITMAP_SIZES)) {
       const page = await browser.newPage({ viewport: { width: size, height: size } });
-      await page.goto(`data:image/svg+xml,${encodeURIComponent(picture)}`);
-      save(file, await page.screenshot({ omitBackground: picture === TINY_ICON }));
+      await page.goto(`data:image/svg+xml,${encodeURIComponent(ICON)}`);
+      save(file, await page.screenshot());
     }
   } finally {
     await browser.close();

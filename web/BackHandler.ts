@@ -9,8 +9,8 @@ document.addEventListener(
   true,
 );
 
-/** Escape does in a browser what the back button does on Android. It replaces react-native-web's stub. */
-export default {
+/** Escape does in a browser what the back button does on Android. react-native-web has only a stub. */
+export const BackHandler = {
   addEventListener(_event: string, listener: Listener): { remove: () => void } {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };

@@ -9,8 +9,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Stezhka</title>
-    <!-- Inline, and no SVG: start-up would have to fetch it, or build a document for it. -->
-    <link rel="icon" href="./icon-46.png?inline" type="image/png" />
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -4,6 +4,8 @@ import { comesAfter, stopsIn } from './reach';
 const GROUP = '[role=radiogroup], [role=tablist], [role=toolbar]';
 const MEMBER = ':is([role=radio], [role=tab], [role=button]):not([aria-disabled=true])';
 const CHOSEN = '[aria-checked=true], [aria-selected=true]';
+/** react-native-web lets Space press only buttons. */
+const TAKES_SPACE = '[role=radio], [role=checkbox], [role=tab]';
 
 const STEPS: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
@@ -78,17 +80,20 @@ function goToTabs() {
 }
 
 function onKeyDown(event: KeyboardEvent) {
-  const { key, target, altKey, ctrlKey, metaKey, isComposing } = event;
+  const { key, target, altKey, ctrlKey, metaKey, repeat, isComposing } = event;
   if (altKey || ctrlKey || metaKey || isComposing || !(target instanceof HTMLElement)) return;
   if (key === 'Tab') {
     leaveOneStopInEachGroup();
     followRowsAsShown(event, target);
   } else if (key === 'Escape') goToTabs();
-  else moveWithinGroup(event, target);
+  else if (key === ' ' && target.matches(TAKES_SPACE)) {
+    event.preventDefault();
+    if (!repeat) target.click();
+  } else moveWithinGroup(event, target);
 }
 
-/** Gives radios, tabs and the on-screen keyboard the keys that a browser's own have. */
+/** Gives radios, checkboxes, tabs and the on-screen keyboard the keys that a browser's own have. */
 export function answerKeys(): void {
-  // Captured, because a text field keeps its key events from bubbling.
+  // Captured, because controls keep their key events from bubbling.
   document.addEventListener('keydown', onKeyDown, true);
 }

@@ -20,15 +20,15 @@ function reloadOnTakeover(): void {
 }
 
 /**
- * Starts the service worker once the first screen is `drawn`. A new version of the app waits for a
- * launch with no other tab open, as it removes the files that a running tab may yet need.
+ * Starts the service worker. A new version of the app waits for a launch with no other tab open,
+ * because it removes the files that a running tab may yet need.
  */
-export async function keepForOffline(drawn: Promise<void>): Promise<void> {
+export async function keepForOffline(): Promise<void> {
   const { serviceWorker } = navigator;
   const [earlier] = await Promise.all([serviceWorker.getRegistration(), countThisTab()]);
   const update = earlier?.waiting;
   if (update && serviceWorker.controller && (await isOnlyTab())) {
     reloadOnTakeover();
     update.postMessage({ type: 'SKIP_WAITING' });
-  } else await drawn.then(() => serviceWorker.register('/sw.js'));
+  } else await serviceWorker.register('/sw.js');
 }

@@ -22,59 +22,17 @@ body {
   display: flex;
 }
 
-/* React Native's defaults for views and text. With no specificity, they give way to any style. */
-:where(.box, .text) {
-  position: relative;
-  box-sizing: border-box;
-  margin: 0;
-  padding: 0;
-  border: 0 solid black;
-  background-color: transparent;
-}
-
-:where(.box) {
-  z-index: 0;
-  display: flex;
-  flex-direction: column;
-  flex-shrink: 0;
-  align-content: flex-start;
-  align-items: stretch;
-  min-width: 0;
-  min-height: 0;
-}
-
-:where(.text) {
-  text-align: start;
-  white-space: pre-wrap;
-  overflow-wrap: break-word;
-}
-
-.pressable:not([aria-disabled]) {
-  cursor: pointer;
-  touch-action: manipulation;
-  user-select: none;
-}
-
-.pressable:not([aria-disabled]):active {
-  opacity: 0.7;
-}
-
-.scene {
-  position: absolute;
-  inset: 0;
-}
-
-.behind {
-  display: none;
-}
-
-/* With no size, a long list would lose its place. */
+/* The stack gives a covered screen no size, which would make a long list lose its place. */
 @supports (content-visibility: hidden) {
-  .behind {
-    display: flex;
-    z-index: -1;
+  [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
     content-visibility: hidden;
   }
+}
+
+/* A tab that was left only lies behind the current one, and would still take the focus. */
+[aria-hidden='true']:not([inert]) main {
+  content-visibility: hidden;
 }
 
 #announcer {

@@ -17,7 +17,12 @@ export interface PressableProps
 export function Pressable({ style, role = 'button', ...props }: PressableProps): ReactElement {
   const Base = use(PressableContext);
   return (
-    <Base role={role} {...props} style={({ pressed }) => [style, pressed && styles.pressed]} />
+    <Base
+      role={role}
+      delayPressIn={0}
+      {...props}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    />
   );
 }
 

@@ -1,12 +1,5 @@
-import {
-  createContext,
-  use,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -19,9 +12,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardEvent } from './keyboard/useKeyboardEvent';
 import { isSideways } from './windowSize';
 import { size, space, useColors, type ColorName } from './theme';
-
-/** The tabs lie between such a screen and the home bar. */
-export const AboveTabsContext = createContext(false);
 
 interface Props {
   children: ReactNode;
@@ -54,7 +44,8 @@ export function Screen({
   const { top, left, right, bottom } = useSafeAreaInsets();
   const [heights, setHeights] = useState({ frame: Infinity, body: 0 });
   const runsUnderFooter = heights.body > heights.frame + space.xl;
-  const homeBar = use(AboveTabsContext) ? 0 : bottom;
+  const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const homeBar = isAboveTabs ? 0 : bottom;
   const scroller = useRef<ScrollView>(null);
   useKeyboardEvent('keyboardDidShow', () => endsInField && scroller.current?.scrollToEnd());
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
@@ -5,9 +6,10 @@ import { Loading } from '../components/Loading';
 import { useAppSelector } from '../store/hooks';
 import { selectStage } from '../store/stage';
 import { lazyScreen } from './lazyScreen';
-import { Root } from './navigators';
 import { GUEST_ROUTES, LEARNER_ROUTES } from './screens';
 import { TabNavigator } from './TabNavigator';
+
+const Root = createNativeStackNavigator();
 
 const CourseDownload = lazyScreen(
   async () => (await import('../screens/CourseDownload')).CourseDownload,

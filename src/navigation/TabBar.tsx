@@ -1,6 +1,6 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space, themed } from '../components/theme';
 import { useAppSelector } from '../store/hooks';
@@ -14,16 +14,11 @@ const NowPlayingBar = lazyScreen(
   null,
 );
 
-export interface TabBarProps {
-  state: { index: number; routes: { name: string }[] };
-  navigation: { navigate: (name: string) => void };
-}
-
 /** The tabs, with the episode in progress above them. */
-export function TabBar({ state, navigation }: TabBarProps): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const hasEpisode = useAppSelector(selectHasEpisode);
-  const { left, right, bottom } = useSafeAreaInsets();
+  const { left, right, bottom } = insets;
   return (
     <>
       {hasEpisode && (

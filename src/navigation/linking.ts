@@ -1,4 +1,4 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { LinkingOptions } from '@react-navigation/native';
 
 import type { RootParams } from './routes';
 import { GUEST_ROUTES, LEARNER_ROUTES } from './screens';
@@ -9,11 +9,6 @@ const pathsOf = (routes: Record<string, { path: string }>) =>
 
 export const linking: LinkingOptions<RootParams> = {
   prefixes: [],
-  // Nearly every launch is at the front page, which needs none of the other patterns compiled.
-  getStateFromPath: (path, config) =>
-    path === '/'
-      ? { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Home', path }] } }] }
-      : getStateFromPath(path, config),
   config: {
     // A link into the app still has somewhere to go back to.
     initialRouteName: 'Tabs',

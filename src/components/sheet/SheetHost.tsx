@@ -18,7 +18,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <OpenSheetsContext value={setOpenSheets}>
       <Host>
-        <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} style={styles.app}>
+        <View collapsable={false} aria-hidden={covered} inert={covered} style={styles.app}>
           {children}
         </View>
       </Host>

@@ -1,0 +1,14 @@
+import 'react-native';
+
+// Props that react-native-web reads, and that phones ignore.
+declare module 'react-native' {
+  interface ViewProps {
+    /** Keeps the keyboard's focus out of the view, which `aria-hidden` alone does not. */
+    inert?: boolean;
+  }
+
+  interface PressableProps {
+    /** How long a press lasts before it shows. The default is 50 ms, and on phones none. */
+    delayPressIn?: number;
+  }
+}
