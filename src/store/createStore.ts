@@ -25,7 +25,7 @@ export function createStore() {
 
   const services: Services = {
     packs: new PackStore(createAsyncStorage('course')),
-    turntable: { savedSec: 0, saving: 0 },
+    episodeSession: { savedSec: 0, saving: 0 },
     ledgerOf: userId => new Ledger(userId, device),
     preferences,
   };

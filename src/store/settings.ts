@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 
+import { SPEEDS } from '../utils/podcasts/controls';
 import { signedOut } from './account/slice';
 import type { RootState } from './types';
 
@@ -9,10 +10,19 @@ export const settingsSchema = z.object({
   /** `auto` shows it in the first units only. */
   transliteration: z.enum(['auto', 'on', 'off']),
   keyboard: z.enum(['app', 'system']),
+  episodeSpeed: z.literal(SPEEDS).default(1),
+  /** The language that a flashcard shows first. */
+  cardFront: z.enum(['ukrainian', 'english']).default('ukrainian'),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-const initialState: Settings = { autoplay: true, transliteration: 'auto', keyboard: 'app' };
+const initialState: Settings = {
+  autoplay: true,
+  transliteration: 'auto',
+  keyboard: 'app',
+  episodeSpeed: 1,
+  cardFront: 'ukrainian',
+};
 
 /** Choices that belong to this device. */
 export const settingsSlice = createSlice({

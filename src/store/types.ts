@@ -2,7 +2,7 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 
 import type { PackStore } from './course/PackStore';
 import type { Ledger } from './ledger/Ledger';
-import type { Turntable } from './podcasts/playback';
+import type { EpisodeSession } from './podcasts/playback';
 import type { Preferences } from './preferences';
 import type { rootReducer } from './reducer';
 
@@ -11,7 +11,7 @@ export type RootState = ReturnType<typeof rootReducer>;
 /** What thunks use to reach the disk and the player. */
 export interface Services {
   packs: PackStore;
-  turntable: Turntable;
+  episodeSession: EpisodeSession;
   ledgerOf: (userId: string) => Ledger;
   preferences: Preferences;
 }

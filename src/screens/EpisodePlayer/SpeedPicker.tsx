@@ -11,7 +11,7 @@ import { SPEEDS } from '../../utils/podcasts/controls';
 export function SpeedPicker(): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const chosen = useAppSelector(state => state.player.speed);
+  const chosen = useAppSelector(state => state.settings.episodeSpeed);
   return (
     <Stack row gap="sm" justify="center" role="radiogroup" aria-label="Speed">
       {SPEEDS.map(speed => (

@@ -6,6 +6,7 @@ import type { Playback, PlaybackEvent } from '../../utils/platform/types';
 import { isSaveDue, type Speed } from '../../utils/podcasts/controls';
 import type { PlayableEpisode } from '../../utils/podcasts/listing';
 import { commit } from '../progress/ledger';
+import { settingsChanged } from '../settings';
 import type { RootState, Services } from '../types';
 import {
   isRunning,
@@ -14,20 +15,15 @@ import {
   selectSavedPosition,
   selectStatus,
 } from './selectors';
-import {
-  episodeClosed,
-  episodeOpened,
-  placeSaved,
-  playbackChanged,
-  playerReset,
-  speedChanged,
-} from './slice';
+import { episodeClosed, episodeOpened, placeSaved, playbackChanged, playerReset } from './slice';
 
-/** The store's hold on the one player, which a word clip may take at any moment. */
-export interface Turntable {
+/** What playing an episode needs outside Redux. */
+export interface EpisodeSession {
+  /** Absent while the episode does not have the app's one player, which a word clip may take. */
   playback?: Playback;
-  /** The place last sent to the disk, and how many are still on their way there. */
+  /** The place that was last sent to the disk. */
   savedSec: number;
+  /** How many saves have not finished. */
   saving: number;
 }
 
@@ -35,9 +31,9 @@ type Command = ThunkAction<void, RootState, Services, UnknownAction>;
 
 const save =
   (episodeId: string, positionSec: number, finished = false): Command =>
-  (dispatch, _getState, { turntable }) => {
-    turntable.savedSec = positionSec;
-    turntable.saving++;
+  (dispatch, _getState, { episodeSession }) => {
+    episodeSession.savedSec = positionSec;
+    episodeSession.saving++;
     void dispatch(
       commit(({ stamp }) => [{ kind: 'episode', episodeId, positionSec, finished, stamp }]),
     )
@@ -45,24 +41,24 @@ const save =
         () => dispatch(placeSaved(true)),
         () => dispatch(placeSaved(false)),
       )
-      .finally(() => turntable.saving--);
+      .finally(() => episodeSession.saving--);
   };
 
 /** An unchanged place is not saved again: its new stamp would beat another device's listening. */
 const savePlace =
   (): Command =>
-  (dispatch, getState, { turntable }) => {
+  (dispatch, getState, { episodeSession }) => {
     const { now, saveFailed } = getState().player;
-    if (now && (saveFailed || now.positionSec !== turntable.savedSec)) {
+    if (now && (saveFailed || now.positionSec !== episodeSession.savedSec)) {
       dispatch(save(now.id, now.positionSec));
     }
   };
 
 const release =
   (): Command =>
-  (_dispatch, _getState, { turntable }) => {
-    const { playback } = turntable;
-    turntable.playback = undefined;
+  (_dispatch, _getState, { episodeSession }) => {
+    const { playback } = episodeSession;
+    episodeSession.playback = undefined;
     playback?.stop();
   };
 
@@ -83,9 +79,12 @@ const finish =
 
 const follow =
   (event: PlaybackEvent): Command =>
-  (dispatch, getState, { turntable }) => {
-    const { now, speed } = getState().player;
-    if (!now || !turntable.playback) return;
+  (dispatch, getState, { episodeSession }) => {
+    const {
+      player: { now },
+      settings,
+    } = getState();
+    if (!now || !episodeSession.playback) return;
     switch (event.type) {
       case 'progress': {
         // A track that is loading may report 0 before it has wound to its place.
@@ -94,7 +93,10 @@ const follow =
         const durationSec = event.durationSec ? Math.ceil(event.durationSec) : now.durationSec;
         if (positionSec === now.positionSec && durationSec === now.durationSec) return;
         dispatch(playbackChanged({ positionSec, durationSec }));
-        if (now.status === 'paused' || isSaveDue(turntable.savedSec, positionSec, speed)) {
+        if (
+          now.status === 'paused' ||
+          isSaveDue(episodeSession.savedSec, positionSec, settings.episodeSpeed)
+        ) {
           dispatch(savePlace());
         }
         return;
@@ -125,48 +127,48 @@ export const closeEpisode = (): Command => dispatch => {
 /** Makes an episode the one in progress, paused at the learner's place, unless it already is. */
 const open =
   (episode: PlayableEpisode): Command =>
-  (dispatch, getState, { turntable }) => {
+  (dispatch, getState, { episodeSession }) => {
     if (getState().player.now?.id === episode.id) return;
     dispatch(closeEpisode());
     const positionSec = selectSavedPosition(getState(), episode.id);
-    turntable.savedSec = positionSec;
+    episodeSession.savedSec = positionSec;
     dispatch(episodeOpened({ ...episode, status: 'paused', positionSec }));
   };
 
 /** Plays an episode from the learner's place in it. It also resumes, and retries. */
 export const playEpisode =
   (episode: PlayableEpisode): Command =>
-  (dispatch, getState, { turntable }) => {
+  (dispatch, getState, { episodeSession }) => {
     const { id, title, showTitle, audioUrl } = episode;
     if (isRunning(selectStatus(getState(), id))) return;
     dispatch(open(episode));
     dispatch(playbackChanged({ status: 'loading', audioUrl }));
-    if (turntable.playback) return turntable.playback.resume();
+    if (episodeSession.playback) return episodeSession.playback.resume();
     const track = {
       url: audioUrl.startsWith('/') ? BACKEND_URL + audioUrl : audioUrl,
-      rate: getState().player.speed,
+      rate: getState().settings.episodeSpeed,
       startSec: selectPosition(getState(), id),
       nowPlaying: { title, artist: showTitle },
     };
-    turntable.playback = audio.play(track, event => dispatch(follow(event)));
+    episodeSession.playback = audio.play(track, event => dispatch(follow(event)));
   };
 
 export const pauseEpisode =
   (): Command =>
-  (dispatch, _getState, { turntable }) => {
-    turntable.playback?.pause();
+  (dispatch, _getState, { episodeSession }) => {
+    episodeSession.playback?.pause();
     dispatch(halt('paused'));
   };
 
 export const seekEpisode =
   (episode: PlayableEpisode, targetSec: number): Command =>
-  (dispatch, getState, { turntable }) => {
+  (dispatch, getState, { episodeSession }) => {
     dispatch(open(episode));
     const positionSec = Math.max(0, Math.round(targetSec));
     const durationSec = selectDuration(getState(), episode);
     if (positionSec >= (durationSec ?? Infinity)) return dispatch(finish(episode.id));
     dispatch(playbackChanged({ positionSec }));
-    turntable.playback?.seekTo(positionSec);
+    episodeSession.playback?.seekTo(positionSec);
     dispatch(savePlace());
   };
 
@@ -177,20 +179,20 @@ export const skipEpisode =
 
 export const changeSpeed =
   (speed: Speed): Command =>
-  (dispatch, _getState, { turntable }) => {
-    dispatch(speedChanged(speed));
-    turntable.playback?.setRate(speed);
+  (dispatch, _getState, { episodeSession }) => {
+    dispatch(settingsChanged({ episodeSpeed: speed }));
+    episodeSession.playback?.setRate(speed);
   };
 
 /** A paused episode takes the place that another device or tab has saved since. */
 export const adoptSavedPlace =
   (): Command =>
-  (dispatch, getState, { turntable }) => {
+  (dispatch, getState, { episodeSession }) => {
     const { now, saveFailed } = getState().player;
-    if (!now || isRunning(now.status) || turntable.saving > 0 || saveFailed) return;
+    if (!now || isRunning(now.status) || episodeSession.saving > 0 || saveFailed) return;
     const positionSec = selectSavedPosition(getState(), now.id);
-    if (positionSec === turntable.savedSec) return;
-    turntable.savedSec = positionSec;
+    if (positionSec === episodeSession.savedSec) return;
+    episodeSession.savedSec = positionSec;
     dispatch(release());
     dispatch(playbackChanged({ positionSec }));
   };

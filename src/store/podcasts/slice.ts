@@ -1,9 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Speed } from '../../utils/podcasts/controls';
 import type { PlayableEpisode } from '../../utils/podcasts/listing';
 
-/** It keeps its own copy of the episode, whatever pack arrives meanwhile. */
+/** A copy of the episode, so that a course update cannot change it while it plays. */
 export interface NowPlaying extends PlayableEpisode {
   status: 'loading' | 'playing' | 'paused' | 'failed';
   positionSec: number;
@@ -11,11 +10,10 @@ export interface NowPlaying extends PlayableEpisode {
 
 interface PlayerState {
   now: NowPlaying | null;
-  speed: Speed;
   saveFailed: boolean;
 }
 
-const initialState: PlayerState = { now: null, speed: 1, saveFailed: false };
+const initialState: PlayerState = { now: null, saveFailed: false };
 
 export const playerSlice = createSlice({
   name: 'player',
@@ -30,9 +28,6 @@ export const playerSlice = createSlice({
     episodeClosed(state) {
       state.now = null;
     },
-    speedChanged(state, { payload }: PayloadAction<Speed>) {
-      state.speed = payload;
-    },
     placeSaved(state, { payload: succeeded }: PayloadAction<boolean>) {
       state.saveFailed = !succeeded;
     },
@@ -40,11 +35,5 @@ export const playerSlice = createSlice({
   },
 });
 
-export const {
-  episodeOpened,
-  playbackChanged,
-  episodeClosed,
-  speedChanged,
-  placeSaved,
-  playerReset,
-} = playerSlice.actions;
+export const { episodeOpened, playbackChanged, episodeClosed, placeSaved, playerReset } =
+  playerSlice.actions;
