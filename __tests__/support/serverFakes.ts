@@ -1,4 +1,4 @@
-import { jwtVerify } from 'jose';
+import { createVerifier } from 'fast-jwt';
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
@@ -51,14 +51,17 @@ export async function startFakeFcm({ now = Date.now } = {}) {
   const fcm = { tried: [], delivered: [], script: [], grants: [], grantScript: [] };
 
   async function grant(form) {
-    const expected = {
-      issuer: email,
-      audience: `${google.url}/token`,
-      currentDate: new Date(now()),
-    };
-    const claims = await jwtVerify(form.get('assertion'), publicKey, expected).catch(() => null);
+    const verify = createVerifier({
+      key: async () => publicKey.export({ type: 'spki', format: 'pem' }),
+      algorithms: ['RS256'],
+      allowedIss: email,
+      allowedAud: `${google.url}/token`,
+      requiredClaims: ['iss', 'aud', 'exp'],
+      clockTimestamp: now(),
+    });
+    const claims = await verify(form.get('assertion')).catch(() => null);
     const isValid =
-      claims?.payload.scope === 'https://www.googleapis.com/auth/firebase.messaging' &&
+      claims?.scope === 'https://www.googleapis.com/auth/firebase.messaging' &&
       form.get('grant_type') === 'urn:ietf:params:oauth:grant-type:jwt-bearer';
     if (!isValid) return { status: 400, body: { error: 'invalid_grant' } };
     fcm.grants.push({ token: `granted-${fcm.grants.length}`, expiresAt: now() + 3_599_000 });
