@@ -68,7 +68,8 @@ describe.each(ENGINES)('accounts on %s', engine => {
     }
     await activeUser('staying');
     const before = await dumpTables(own.queries);
-    expect(Object.values(before)).not.toContainEqual([]);
+    const { recoveryKeys, deletedAccounts, ...used } = before;
+    expect(Object.values(used)).not.toContainEqual([]);
 
     const leaver = await activeUser('leaving');
     const tablet = await signIn(own, leaver.authenticator);

@@ -17,11 +17,15 @@ export interface Tables {
     remindedOn: string | null;
   };
   passkeys: { id: string; userId: string; publicKey: string; counter: number };
+  /** A `shown` key works beside the `kept` one, and replaces it once the learner has saved it. */
+  recoveryKeys: { hash: string; userId: string; state: 'shown' | 'kept' };
+  /** The hash of each deleted account's id, so that its other devices can be told to erase it. */
+  deletedAccounts: { hash: string };
   ceremonies: {
     id: string;
-    purpose: 'create' | 'signIn' | 'add';
+    purpose: 'create' | 'signIn' | 'add' | 'createWithKey';
     challenge: string;
-    /** Who the passkey is for, who may not have an account yet. */
+    /** Who the passkey or key is for, who may not have an account yet. */
     ownerId: string | null;
     expiresAt: number;
   };
