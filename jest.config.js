@@ -20,6 +20,7 @@ const NOT_COMMONJS = [
 const shared = {
   roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/server', '<rootDir>/content/tools'],
   testMatch: ['**/*.test.ts?(x)'],
+  globalSetup: '<rootDir>/__tests__/support/globalSetUp.ts',
 };
 
 const onNode = {
@@ -41,7 +42,6 @@ const onPhone = {
   ...shared,
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  globalSetup: '<rootDir>/__tests__/support/globalSetUp.ts',
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/appSetUp.ts'],
   setupFiles: ['<rootDir>/__tests__/support/native/setUp.ts'],
   transform: {

@@ -1,15 +1,21 @@
 import type { Exercise, Lesson } from '../../src/utils/course/lesson';
+import { kindOf } from '../../src/utils/exercise/kinds';
 import { normalize } from '../../src/utils/grading/normalize';
 import { startRun } from '../../src/utils/lesson/run';
 
 const WRONG_TEXT = 'ґґґ';
 
 /** The options to tap, in order, for a right or a wrong answer. */
-export function tapsFor({ type, frame, options, accepted }: Exercise, wrong = false): string[] {
+export function tapsFor(exercise: Exercise, wrong = false): string[] {
+  const { options, accepted } = exercise;
+  const { answered, frame } = kindOf(exercise);
   const isRight = (option: string) =>
-    accepted.some(answer => normalize(answer) === normalize(option));
+    answered === 'choice'
+      ? accepted.includes(option)
+      : accepted.some(answer => normalize(answer) === normalize(option));
   if (wrong) return options.filter(option => !isRight(option)).slice(0, 1);
-  if (type !== 'tileTranslate' || frame) return options.filter(isRight).slice(0, 1);
+  if (answered === 'choice' || (frame && !frame.between))
+    return options.filter(isRight).slice(0, 1);
 
   const bank = [...options];
   return normalize(accepted[0] ?? '')
@@ -35,11 +41,11 @@ export async function answer(
   given: boolean | string = true,
 ): Promise<void> {
   if (typeof given === 'string') await hands.type(given);
-  else if (exercise.type === 'typeAnswer')
+  else if (kindOf(exercise).answered === 'typing')
     await hands.type(given ? normalize(exercise.accepted[0] ?? '') : WRONG_TEXT);
   else {
     for (const option of tapsFor(exercise, !given)) {
-      await (exercise.type === 'tileTranslate' ? hands.takeTile(option) : hands.choose(option));
+      await (kindOf(exercise).answered === 'tiles' ? hands.takeTile(option) : hands.choose(option));
     }
   }
   await hands.press('Check');

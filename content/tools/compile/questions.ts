@@ -1,4 +1,4 @@
-import type { Exercise } from '../../../src/utils/course/lesson';
+import type { Exercise, Frame } from '../../../src/utils/course/lesson';
 import { MAX_ANSWER_LENGTH } from '../../../src/utils/grading/grade';
 import { normalize } from '../../../src/utils/grading/normalize';
 import { hasCyrillic, LATIN_LETTER } from '../../../src/utils/text/script';
@@ -11,8 +11,9 @@ import type { Compilation } from './Compilation';
 /** What sets one kind of exercise apart from the others. */
 export interface Question extends Pick<
   Exercise,
-  'type' | 'instruction' | 'prompt' | 'accepted' | 'phrase' | 'frame'
+  'type' | 'instruction' | 'prompt' | 'accepted' | 'phrase'
 > {
+  frame?: Frame;
   /** The clip is part of the question. */
   isHeard?: boolean;
   /** What its options are, if it has any. */

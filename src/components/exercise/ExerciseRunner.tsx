@@ -6,7 +6,6 @@ import { advanceRun, startRun, type Answer } from '../../utils/lesson/run';
 import { useExplanationsReady } from '../explanation/useExplanationsReady';
 import { ProgressTopBar } from '../ProgressTopBar';
 import { QuitGuard } from '../sheet/QuitGuard';
-import { useAfterPaint } from '../useAfterPaint';
 import { CardStep } from './CardStep';
 import { ExerciseStep } from './ExerciseStep';
 
@@ -37,11 +36,9 @@ export function ExerciseRunner({ what, exercises, cards, onFinish }: Props): Rea
   );
   const explain = useCallback(() => send({ type: 'explained' }), []);
   const leave = useCallback(() => send({ type: 'left', index }), [index]);
-  // A checked answer's stitch is sewn after its banner is up.
-  const done = Math.max(index, useAfterPaint(checked ? index + 1 : index));
   if (!step) return null;
 
-  const header = <ProgressTopBar value={done} max={steps.length} />;
+  const header = <ProgressTopBar value={checked ? index + 1 : index} max={steps.length} />;
 
   return (
     <>

@@ -1,13 +1,12 @@
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 
 import { selectTwins } from '../../store/course/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectUsesAppKeyboard } from '../../store/settings';
 import { shuffled } from '../../utils/chance/random';
 import type { Exercise } from '../../utils/course/lesson';
-import { grade, MAX_ANSWER_LENGTH, type Verdict } from '../../utils/grading/grade';
-import { hintFor } from '../../utils/grading/hint';
+import { gradeExercise, kindOf } from '../../utils/exercise/kinds';
+import { MAX_ANSWER_LENGTH, type Verdict } from '../../utils/grading/grade';
 import type { Answer } from '../../utils/lesson/run';
 import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
@@ -15,9 +14,6 @@ import { ExplanationSheet } from '../explanation/ExplanationSheet';
 import { CyrillicKeyboard } from '../keyboard/CyrillicKeyboard';
 import { useDraft, useFromText } from '../keyboard/useTyping';
 import { Screen } from '../Screen';
-import { Standby } from '../Standby';
-import { space } from '../theme';
-import { useAfterPaint } from '../useAfterPaint';
 import { Feedback } from './Feedback';
 import { Question } from './Question';
 
@@ -50,55 +46,33 @@ export function ExerciseStep({
   const [chosen, setChosen] = useState<number[]>([]);
   const [explaining, setExplaining] = useState(false);
 
-  const isTyped = exercise.type === 'typeAnswer';
+  const isTyped = kindOf(exercise).answered === 'typing';
   const picked = chosen.map(index => options[index]).join(' ');
   const hasAnswer = useFromText(draft, text => (isTyped ? text : picked).trim() !== '');
   const check = useCallback(() => {
     const answer = isTyped ? draft.read().text : picked;
-    if (hasAnswer) onCheck(answer, grade(exercise, answer, twins));
+    if (hasAnswer) onCheck(answer, gradeExercise(exercise, answer, twins));
   }, [isTyped, draft, picked, hasAnswer, onCheck, exercise, twins]);
-  const explain = useCallback(() => {
+  const explain = () => {
     setExplaining(true);
     onExplain();
-  }, [onExplain]);
+  };
 
-  // Check shows the banner alone, made ready beforehand. Marks, sound and focus come a frame later.
-  const likely = isTyped ? (exercise.accepted[0] ?? '') : picked;
-  const foreseen = useMemo(() => grade(exercise, likely, twins), [exercise, likely, twins]);
-  const verdict = outcome?.verdict ?? foreseen;
-  const marked = useAfterPaint(outcome?.verdict);
-
-  const showsKeys = isTyped && usesAppKeyboard;
-  const isSilent = clip.status === 'failed';
-  const controls = useMemo(
-    () => (
-      <>
-        {showsKeys && <CyrillicKeyboard {...draft.keys} />}
-        {isSilent && <Button label="Skip this one" kind="quiet" onPress={onContinue} />}
-        <Button label="Check" disabled={!hasAnswer} onPress={check} />
-      </>
-    ),
-    [showsKeys, draft, isSilent, onContinue, hasAnswer, check],
-  );
-
-  const footer = (
-    <View>
-      <Standby
-        shown={outcome !== undefined}
-        expected={hasAnswer}
-        meanwhile={controls}
-        style={styles.footer}
-      >
-        <Feedback
-          exercise={exercise}
-          correct={verdict.correct}
-          hint={hintFor(exercise, verdict)}
-          isSeen={marked !== undefined}
-          onExplain={explain}
-          onContinue={onContinue}
-        />
-      </Standby>
-    </View>
+  const footer = outcome ? (
+    <Feedback
+      exercise={exercise}
+      verdict={outcome.verdict}
+      onExplain={explain}
+      onContinue={onContinue}
+    />
+  ) : (
+    <>
+      {isTyped && usesAppKeyboard && <CyrillicKeyboard {...draft.keys} />}
+      {clip.status === 'failed' && (
+        <Button label="Skip this one" kind="quiet" onPress={onContinue} />
+      )}
+      <Button label="Check" disabled={!hasAnswer} onPress={check} />
+    </>
   );
 
   return (
@@ -118,7 +92,7 @@ export function ExerciseStep({
         onChoose={setChosen}
         draft={draft}
         onSubmit={check}
-        verdict={marked}
+        verdict={outcome?.verdict}
       />
       {explaining && outcome && (
         <ExplanationSheet
@@ -131,5 +105,3 @@ export function ExerciseStep({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ footer: { gap: space.md } });

@@ -1,10 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Exercise } from '../../utils/course/lesson';
+import type { Verdict } from '../../utils/grading/grade';
+import { hintFor } from '../../utils/grading/hint';
 import { SpeakerBadge } from '../audio/SpeakerBadge';
 import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
@@ -18,28 +20,20 @@ import { useFocusOnArrival } from '../useFocusOnArrival';
 
 interface Props {
   exercise: Exercise;
-  correct: boolean;
-  hint: string | undefined;
-  /** It is on the screen, and so may speak and take the focus. */
-  isSeen: boolean;
+  verdict: Verdict;
   onExplain: () => void;
   onContinue: () => void;
 }
 
 /** The banner under a checked answer. It takes the focus, which reads the result out. */
-export const Feedback = memo(function Feedback({
-  exercise,
-  correct,
-  hint,
-  isSeen,
-  onExplain,
-  onContinue,
-}: Props): ReactElement {
+export function Feedback({ exercise, verdict, onExplain, onContinue }: Props): ReactElement {
+  const { correct } = verdict;
+  const hint = hintFor(exercise, verdict);
   const { phrase, audioKey } = exercise;
-  const clip = useClip(phrase.audioKey, { autoplay: isSeen && audioKey === null });
+  const clip = useClip(phrase.audioKey, { autoplay: audioKey === null });
   const window = useWindowDimensions();
   const maxHeight = window.height * (isSideways(window) ? 0.55 : 0.35);
-  const result = useFocusOnArrival(isSeen);
+  const result = useFocusOnArrival();
 
   const tone = correct ? 'correct' : 'viburnum';
   return (
@@ -76,7 +70,7 @@ export const Feedback = memo(function Feedback({
       </Stack>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   summary: { gap: space.xs, paddingTop: space.xs },

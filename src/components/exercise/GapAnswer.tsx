@@ -1,42 +1,36 @@
 import type { ReactElement } from 'react';
-import { Text as Span } from 'react-native';
 
-import { Text } from '../Text';
-import { themed } from '../theme';
-import { toneOf, type ChoosingProps } from './choosing';
+import type { Frame } from '../../utils/course/lesson';
+import { Button } from '../Button';
+import type { AnsweringProps } from './answering';
+import { Gaps } from './Gaps';
 import { TileBank } from './TileBank';
 
+/** Tiles fill the gaps in order. Once all are full, another tile replaces the last. */
 export function GapAnswer({
-  exercise: { frame },
+  frame,
   options,
   chosen,
   onChoose,
   verdict,
-}: ChoosingProps): ReactElement {
-  const styles = useStyles();
-  const word = options[chosen[0] ?? -1];
+}: AnsweringProps & { frame: Frame }): ReactElement {
+  const earlierGaps = frame.between?.length ?? 0;
   return (
     <>
-      <Text preset="ukrainianLarge" center>
-        {frame?.before}
-        <Span style={[styles[toneOf(verdict)], word !== undefined && styles.filled]}>
-          {word ?? '_____'}
-        </Span>
-        {frame?.after}
-      </Text>
+      <Gaps
+        frame={frame}
+        answer={chosen.map(index => options[index]).join(' ')}
+        verdict={verdict}
+      />
       <TileBank
         options={options}
         chosen={chosen}
         verdict={verdict}
-        onTake={index => onChoose([index])}
+        onTake={index => onChoose([...chosen.slice(0, earlierGaps), index])}
       />
+      {earlierGaps > 0 && chosen.length > 0 && !verdict && (
+        <Button label="Take one back" kind="quiet" onPress={() => onChoose(chosen.slice(0, -1))} />
+      )}
     </>
   );
 }
-
-const useStyles = themed(colors => ({
-  action: { color: colors.action },
-  correct: { color: colors.correct },
-  viburnum: { color: colors.viburnum },
-  filled: { textDecorationLine: 'underline' },
-}));

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { isUkrainian } from '../../utils/text/script';
 import { Choice } from '../Choice';
 import { Stack } from '../Stack';
-import type { ChoosingProps } from './choosing';
+import type { AnsweringProps } from './answering';
 
 export function PickAnswer({
   exercise,
@@ -11,7 +11,7 @@ export function PickAnswer({
   chosen,
   onChoose,
   verdict,
-}: ChoosingProps): ReactElement {
+}: AnsweringProps): ReactElement {
   const preset = options.every(isUkrainian) ? 'ukrainian' : 'heading';
   return (
     <Stack role="radiogroup" aria-label="Answers" gap="sm">

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Exercise } from '../../utils/course/lesson';
+import { kindOf } from '../../utils/exercise/kinds';
 import { hasCyrillic } from '../../utils/text/script';
 import { AudioButtons } from '../audio/AudioButtons';
 import type { Clip } from '../audio/useClip';
@@ -14,10 +15,11 @@ const NO_AUDIO = 'The audio did not load. Retry it, or skip this one: it will no
 
 export function Prompt({ exercise, clip }: { exercise: Exercise; clip: Clip }): ReactElement {
   const styles = useStyles();
-  const { type, prompt, audioKey } = exercise;
+  const { prompt } = exercise;
+  const { shown } = kindOf(exercise);
   useAlert(clip.status === 'failed' ? NO_AUDIO : undefined);
 
-  if (audioKey !== null) {
+  if (shown === 'clip') {
     return (
       <Stack gap="md">
         {prompt !== '' && (
@@ -37,7 +39,7 @@ export function Prompt({ exercise, clip }: { exercise: Exercise; clip: Clip }): 
     );
   }
 
-  if (type === 'letterSound') {
+  if (shown === 'letter') {
     return (
       <Text preset={hasCyrillic(prompt) ? 'ukrainianHero' : 'display'} color="action" center>
         {prompt}

@@ -1,54 +1,33 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 
+import { kindOf, type Kind } from '../../utils/exercise/kinds';
 import type { Clip } from '../audio/useClip';
-import type { Draft } from '../keyboard/draft';
-import { UkrainianField } from '../keyboard/UkrainianField';
-import { useField } from '../keyboard/useTyping';
-import type { ChoosingProps } from './choosing';
-import { GapAnswer } from './GapAnswer';
+import type { AnsweringProps } from './answering';
 import { PickAnswer } from './PickAnswer';
 import { Prompt } from './Prompt';
 import { StepHeading } from './StepHeading';
 import { TileAnswer } from './TileAnswer';
+import { TypedAnswer } from './TypedAnswer';
 
-interface TypingProps {
-  draft: Draft;
-  onSubmit: () => void;
-}
+const ANSWERS: Record<Kind['answered'], ComponentType<AnsweringProps>> = {
+  choice: PickAnswer,
+  tiles: TileAnswer,
+  typing: TypedAnswer,
+};
 
-interface Props extends ChoosingProps, TypingProps {
+interface Props extends AnsweringProps {
   isSecondTry: boolean;
   clip: Clip;
-}
-
-function TypedAnswer({
-  draft,
-  onSubmit,
-  editable,
-}: TypingProps & { editable: boolean }): ReactElement {
-  return (
-    <UkrainianField
-      {...useField(draft)}
-      label="Your answer"
-      hideLabel
-      editable={editable}
-      enterKeyHint="done"
-      onSubmitEditing={onSubmit}
-    />
-  );
 }
 
 /** The body of an exercise: what is asked, and the place to answer it. */
 export const Question = memo(function Question({
   isSecondTry,
   clip,
-  draft,
-  onSubmit,
-  ...choosing
+  ...answering
 }: Props): ReactElement {
-  const { exercise, verdict } = choosing;
-  const OptionAnswer =
-    exercise.type !== 'tileTranslate' ? PickAnswer : exercise.frame ? GapAnswer : TileAnswer;
+  const { exercise } = answering;
+  const Answer = ANSWERS[kindOf(exercise).answered];
   return (
     <>
       <StepHeading
@@ -56,11 +35,7 @@ export const Question = memo(function Question({
         title={exercise.instruction}
       />
       <Prompt exercise={exercise} clip={clip} />
-      {exercise.type === 'typeAnswer' ? (
-        <TypedAnswer draft={draft} onSubmit={onSubmit} editable={!verdict} />
-      ) : (
-        <OptionAnswer {...choosing} />
-      )}
+      <Answer {...answering} />
     </>
   );
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Tappable } from '../Tappable';
 import { Text, UKRAINIAN_VOICE } from '../Text';
 import { radius, size, space, themed } from '../theme';
-import type { Tone } from './choosing';
+import type { Tone } from './answering';
 
 interface Props {
   word: string;

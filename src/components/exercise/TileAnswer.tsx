@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
 
+import { kindOf } from '../../utils/exercise/kinds';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { radius, space, themed } from '../theme';
-import { toneOf, type ChoosingProps } from './choosing';
+import { toneOf, type AnsweringProps } from './answering';
+import { GapAnswer } from './GapAnswer';
 import { Tile } from './Tile';
 import { TileBank } from './TileBank';
 
-export function TileAnswer({ options, chosen, onChoose, verdict }: ChoosingProps): ReactElement {
+export function TileAnswer(props: AnsweringProps): ReactElement {
   const styles = useStyles();
+  const { exercise, options, chosen, onChoose, verdict } = props;
+  const { frame } = kindOf(exercise);
+  if (frame) return <GapAnswer {...props} frame={frame} />;
   return (
     <>
       <Stack role="group" aria-label="Your answer" row wrap gap="sm" style={styles.cloth}>

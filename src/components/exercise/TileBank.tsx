@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Stack } from '../Stack';
-import type { ChoosingProps } from './choosing';
+import type { AnsweringProps } from './answering';
 import { Tile } from './Tile';
 
-type Props = Pick<ChoosingProps, 'options' | 'chosen' | 'verdict'> & {
+type Props = Pick<AnsweringProps, 'options' | 'chosen' | 'verdict'> & {
   onTake: (index: number) => void;
 };
 

@@ -10,9 +10,8 @@ import {
 } from './common';
 import { idSchema } from './id';
 
-export const exerciseSchema = z.object({
+const exerciseBase = z.object({
   id: idSchema,
-  type: z.enum(['listenPick', 'tileTranslate', 'typeAnswer', 'letterSound']),
   /** What to do: "Write this in Ukrainian". */
   instruction: textSchema,
   /** What it is done to: an English sentence, Ukrainian or a letter. Empty when it is only heard. */
@@ -29,12 +28,28 @@ export const exerciseSchema = z.object({
   cultureId: idSchema.nullable(),
   /** The Ukrainian that the exercise is about, shown and spoken once it is answered. */
   phrase: phraseSchema,
-  /** The sentence around the gap, when one tile fills one gap. `accepted` then holds the gap alone. */
-  frame: z.object({ before: z.string(), after: z.string() }).optional(),
   /** The exercise is about у/в, і/й or з/із/зі, so they are not interchangeable in it. */
   strict: z.boolean().optional(),
 });
+
+/** The sentence around a gap. `accepted` then holds only what fills it. */
+const frameSchema = z.object({
+  before: z.string(),
+  /** What parts one gap from the next, where there are several. Each then takes one word. */
+  between: z.array(z.string()).optional(),
+  after: z.string(),
+});
+export type Frame = z.infer<typeof frameSchema>;
+
+/** `utils/exercise/kinds.ts` says how each type is shown, answered, graded and explained. */
+export const exerciseSchema = z.discriminatedUnion('type', [
+  exerciseBase.extend({ type: z.literal('listenPick') }),
+  exerciseBase.extend({ type: z.literal('tileTranslate'), frame: frameSchema.optional() }),
+  exerciseBase.extend({ type: z.literal('typeAnswer'), frame: frameSchema.optional() }),
+  exerciseBase.extend({ type: z.literal('letterSound') }),
+]);
 export type Exercise = z.infer<typeof exerciseSchema>;
+export type ExerciseOf<Type extends Exercise['type']> = Extract<Exercise, { type: Type }>;
 
 const taughtWordSchema = phraseSchema.extend({
   wordId: idSchema,

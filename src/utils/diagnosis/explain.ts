@@ -1,4 +1,5 @@
 import type { Exercise } from '../course/lesson';
+import { kindOf } from '../exercise/kinds';
 import { lookUpExplanation } from '../grading/authored';
 import type { Twins, Verdict } from '../grading/grade';
 import { swapNote } from '../grading/hint';
@@ -33,22 +34,18 @@ export interface Attempt {
   verdict: Verdict;
 }
 
-/** The answer is the exercise's own sentence, and not its English, a letter or a reply to it. */
-const asksForItsSentence = (exercise: Exercise): boolean =>
-  exercise.type !== 'letterSound' &&
-  inFrame(exercise, exercise.accepted[0] ?? '') === exercise.phrase.uk;
-
 /** Until the lexicon has been read there is no dictionary, and only what the author wrote. */
 export function explain(
   { exercise, answer, verdict }: Attempt,
   dictionary: Dictionary | undefined,
   twins: Twins,
 ): Explanation {
-  const { phrase, accepted, type } = exercise;
+  const { phrase, accepted } = exercise;
   const { mistake, pattern } = lookUpExplanation(exercise, answer);
-  const isSentence = asksForItsSentence(exercise);
+  const { explained } = kindOf(exercise);
+  const isSentence = explained === 'answer';
   const glossesOf = (sentence: string) =>
-    dictionary && type !== 'letterSound'
+    dictionary && explained !== 'letter'
       ? explainWords(isSentence ? sentence : phrase.uk, dictionary, phrase.en).glosses
       : [];
 

@@ -57,3 +57,9 @@ export function grade(question: Question, answer: string, twins: Twins): Verdict
   const isLatin = LATIN_LETTER.test(answer) && question.accepted.every(isUkrainian);
   return { correct: false, reason: isLatin ? 'latin' : 'different' };
 }
+
+/** An option is right only if it is an accepted one, so two may differ in nothing but stress. */
+export const gradeChoice = ({ accepted }: Question, answer: string): Verdict =>
+  accepted.includes(answer)
+    ? { correct: true, matched: answer, swaps: [] }
+    : { correct: false, reason: 'different' };

@@ -1,4 +1,5 @@
 import type { Exercise } from '../course/lesson';
+import { kindOf } from '../exercise/kinds';
 import { countSyllables } from '../text/script';
 import { MAX_ANSWER_LENGTH, type Swap, type Verdict } from './grade';
 
@@ -19,7 +20,7 @@ export function hintFor(exercise: Exercise, verdict: Verdict): string | undefine
   if (verdict.reason === 'too-long') return TOO_LONG_HINT;
 
   const [model] = exercise.accepted;
-  const isPicked = exercise.type === 'listenPick' || exercise.type === 'letterSound';
+  const isPicked = kindOf(exercise).answered === 'choice';
   const isShown = model === exercise.phrase.uk || model === exercise.phrase.en;
   return isPicked && !isShown ? `The answer is: ${model}` : undefined;
 }

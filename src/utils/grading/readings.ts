@@ -1,7 +1,12 @@
-import type { Exercise } from '../course/lesson';
+import type { Frame } from '../course/lesson';
 import { normalizeWords } from './normalize';
 
-export type Question = Pick<Exercise, 'accepted' | 'strict' | 'frame'>;
+/** What grading needs of an exercise. */
+export interface Question {
+  accepted: string[];
+  strict?: boolean;
+  frame?: Frame;
+}
 
 /** One right answer. */
 export interface Reading {
@@ -13,8 +18,18 @@ export interface Reading {
   words: string[];
 }
 
-export const inFrame = ({ frame }: Question, text: string): string =>
-  frame ? frame.before + text + frame.after : text;
+/** What an answer puts in each gap: a word in each, and all that is left in the last. */
+export function fillGaps({ between = [] }: Frame, answer: string): string[] {
+  const words = answer.trim().split(/\s+/);
+  return [...between.map((_, gap) => words[gap] ?? ''), words.slice(between.length).join(' ')];
+}
+
+/** The sentence that an answer makes. */
+export function inFrame({ frame }: Question, answer: string): string {
+  if (!frame) return answer;
+  const filled = fillGaps(frame, answer).map((word, gap) => word + (frame.between?.[gap] ?? ''));
+  return frame.before + filled.join('') + frame.after;
+}
 
 const known = new WeakMap<Question, Reading[]>();
 

@@ -1,0 +1,41 @@
+import { Fragment, type ReactElement } from 'react';
+import { Text as Span } from 'react-native';
+
+import type { Frame } from '../../utils/course/lesson';
+import type { Verdict } from '../../utils/grading/grade';
+import { fillGaps } from '../../utils/grading/readings';
+import { Text } from '../Text';
+import { themed } from '../theme';
+import { toneOf } from './answering';
+
+interface Props {
+  frame: Frame;
+  answer: string;
+  verdict: Verdict | undefined;
+}
+
+/** A sentence with gaps, filled as far as the learner has got. */
+export function Gaps({ frame, answer, verdict }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text preset="ukrainianLarge" center>
+      {frame.before}
+      {fillGaps(frame, answer).map((word, gap) => (
+        <Fragment key={gap}>
+          <Span style={[styles[toneOf(verdict)], word !== '' && styles.filled]}>
+            {word || '_____'}
+          </Span>
+          {frame.between?.[gap]}
+        </Fragment>
+      ))}
+      {frame.after}
+    </Text>
+  );
+}
+
+const useStyles = themed(colors => ({
+  action: { color: colors.action },
+  correct: { color: colors.correct },
+  viburnum: { color: colors.viburnum },
+  filled: { textDecorationLine: 'underline' },
+}));
