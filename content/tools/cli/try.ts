@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { diagnose } from '../../../src/utils/diagnosis/diagnose';
+import { diagnose, MOST_SHOWN } from '../../../src/utils/diagnosis/diagnose';
 import { dictionaryOf } from '../../../src/utils/diagnosis/dictionary/Dictionary';
 import { explainWords, type Gloss } from '../../../src/utils/diagnosis/gloss';
 import { textOf } from '../../../src/utils/diagnosis/marks';
@@ -60,7 +60,8 @@ function createTutor(): (line: Line) => object {
     }
     const { kinds, mistakes, expected } = diagnose(question, answer, dictionary, swaps);
     const right = `Right answer: ${textOf(expected)}`;
-    return { correct: false, kinds, text: [...mistakes.map(({ text }) => text), right].join(' ') };
+    const shown = mistakes.slice(0, MOST_SHOWN).map(({ text }) => text);
+    return { correct: false, kinds, text: [...shown, right].join(' ') };
   };
 }
 

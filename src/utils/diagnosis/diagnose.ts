@@ -12,33 +12,80 @@ import { findMarks, type Span, toSpans, unmarked } from './marks';
 import { IN_LATIN_LETTERS } from './mistakes/foreign';
 import { guessForms } from './mistakes/guesses';
 import { identifyAll } from './mistakes/identify';
+import { type Finding, type Miss, missingAll } from './mistakes/misses';
 import { type Context, type Kind, mistake, type Mistake } from './mistakes/mistake';
 import { wrongOrder } from './mistakes/structure';
 import { parse } from './sentence/parse';
 import { readWords } from './sentence/read';
+import type { Sentence } from './sentence/token';
+import { type SentenceWord, toSentenceWord } from './sentenceWords';
 import { asCyrillic } from './spelling/lookAlikes';
+
+/** A word of the right sentence that a mistake concerns, and what the learner had in its place. */
+export interface MissedWord extends SentenceWord {
+  /** Its place in the diagnosis's `words`. */
+  index: number;
+  miss: Miss;
+}
+
+export interface DiagnosedMistake extends Mistake {
+  /** Usually one. An extra word concerns none, and a phrase that was left out several. */
+  words: MissedWord[];
+}
 
 export interface Diagnosis {
   /** The learner's answer, and the right answer that is nearest to it. */
   answer: Span[];
   expected: Span[];
-  /** The main one first. */
-  mistakes: Mistake[];
+  /** The words of that right answer. For a gap, those of its whole sentence. */
+  words: SentenceWord[];
+  /** Every mistake, the main one first. */
+  mistakes: DiagnosedMistake[];
   /** The kinds of all the mistakes, the main one first. */
   kinds: Kind[];
 }
 
-/** More than this is a list that nobody reads. The rest are still marked. */
-const MOST_MISTAKES = 4;
+/** How many mistakes are explained to the learner. The rest are only underlined. */
+export const MOST_SHOWN = 4;
 
 const ANOTHER_SENTENCE = mistake(
   'word-choice',
   'Your answer has none of the words of this sentence. Compare the two, a word at a time.',
 );
 
-function summarize(answer: Span[], expected: Span[], all: Mistake[]): Diagnosis {
-  const kinds = new Set([...all.map(each => each.kinds[0]), ...all.flatMap(each => each.kinds)]);
-  return { answer, expected, mistakes: all.slice(0, MOST_MISTAKES), kinds: [...kinds] };
+function summarize(
+  spans: Pick<Diagnosis, 'answer' | 'expected'>,
+  { tokens }: Sentence,
+  findings: Finding[],
+): Diagnosis {
+  const mistakes = findings.map(({ mistake: found, misses }) => ({
+    ...found,
+    words: misses.map(([token, miss]) => ({
+      ...toSentenceWord(token),
+      index: tokens.indexOf(token),
+      miss,
+    })),
+  }));
+  const mainKinds = mistakes.map(({ kinds }) => kinds[0]);
+  const kinds = [...new Set([...mainKinds, ...mistakes.flatMap(each => each.kinds)])];
+  return { ...spans, words: tokens.map(toSentenceWord), mistakes, kinds };
+}
+
+/** With nothing to align, every word that the learner had to write is missing. */
+function diagnoseUnreadable(
+  found: Mistake,
+  { frame }: Question,
+  answer: string,
+  model: Sentence,
+): Diagnosis {
+  parse(model);
+  const [from, to] = [frame?.before.length ?? 0, model.text.length - (frame?.after.length ?? 0)];
+  const asked = model.tokens.filter(({ start, text }) => start + text.length > from && start < to);
+  return summarize(
+    { answer: unmarked(answer.slice(0, MAX_ANSWER_LENGTH)), expected: unmarked(model.text) },
+    model,
+    [missingAll(found, asked, 'word')],
+  );
 }
 
 /** What is wrong with an answer that cannot be read word by word. */
@@ -55,9 +102,9 @@ function findUnreadable(answer: string, model: string): Mistake | undefined {
 }
 
 /** Foreign words are worth naming even where nothing else is recognizable. */
-function isAnotherSentence(links: Link[], mistakes: Mistake[]): boolean {
+function isAnotherSentence(links: Link[], findings: Finding[]): boolean {
   const countOf = (...kinds: Kind[]) =>
-    mistakes.filter(each => kinds.includes(each.kinds[0])).length;
+    findings.filter(each => kinds.includes(each.mistake.kinds[0])).length;
   return (
     links.length > 2 &&
     links.every(({ cost }) => cost >= COST.kindredWord) &&
@@ -76,7 +123,7 @@ export function diagnose(
   const model = inFrame(question, question.accepted[0] ?? '');
   const unreadable = findUnreadable(answer, model);
   if (unreadable) {
-    return summarize(unmarked(answer.slice(0, MAX_ANSWER_LENGTH)), unmarked(model), [unreadable]);
+    return diagnoseUnreadable(unreadable, question, answer, readWords(model, dictionary));
   }
 
   const typed = readWords(inFrame(question, answer), dictionary);
@@ -94,15 +141,18 @@ export function diagnose(
   parse(right);
 
   const order = isReordered ? readOrder(links, typed.tokens, right.tokens) : undefined;
-  const mistakes = identifyAll(
+  const moved = right.tokens.filter(token => order?.moved.includes(token));
+  const findings = identifyAll(
     differences,
     context,
-    order ? [wrongOrder(order.places, context)] : [],
+    order ? [missingAll(wrongOrder(order.places, context), moved, 'order')] : [],
   );
   const marks = findMarks(differences, order?.moved ?? []);
   return summarize(
-    toSpans(typed, marks),
-    toSpans(right, marks),
-    isAnotherSentence(links, mistakes) ? [ANOTHER_SENTENCE] : mistakes,
+    { answer: toSpans(typed, marks), expected: toSpans(right, marks) },
+    right,
+    isAnotherSentence(links, findings)
+      ? [missingAll(ANOTHER_SENTENCE, right.tokens, 'word')]
+      : findings,
   );
 }

@@ -4,7 +4,7 @@ import { lookUpExplanation } from '../grading/authored';
 import type { Twins, Verdict } from '../grading/grade';
 import { swapNote } from '../grading/hint';
 import { inFrame } from '../grading/readings';
-import { diagnose } from './diagnose';
+import { diagnose, MOST_SHOWN } from './diagnose';
 import type { Dictionary } from './dictionary/Dictionary';
 import { explainWords, type Gloss } from './gloss';
 import { type Span, textOf, unmarked } from './marks';
@@ -65,9 +65,9 @@ export function explain(
   const diagnosis =
     dictionary && isSentence ? diagnose(exercise, answer, dictionary, twins) : undefined;
   const expected = diagnosis?.expected ?? unmarked(inFrame(exercise, accepted[0] ?? ''));
-  const diagnosed = diagnosis?.mistakes.map(({ kinds: [kind], text, isGuess }) =>
-    isGuess ? { text } : { kind, text },
-  );
+  const diagnosed = diagnosis?.mistakes
+    .slice(0, MOST_SHOWN)
+    .map(({ kinds: [kind], text, isGuess }) => (isGuess ? { text } : { kind, text }));
   return {
     answer: diagnosis?.answer ?? unmarked(inFrame(exercise, answer)),
     expected,

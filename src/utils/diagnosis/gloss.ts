@@ -12,6 +12,7 @@ import {
 import { parse } from './sentence/parse';
 import { readWords } from './sentence/read';
 import type { RoleName, Token } from './sentence/token';
+import { analysesOf } from './sentenceWords';
 import { agreementOf, nameVerbForm } from './wording/forms';
 import { meaningOf } from './wording/meanings';
 import { reasonFor } from './wording/reasons';
@@ -92,9 +93,7 @@ function describeForm(analyses: Analysis[], { role }: Token): string | undefined
 
 function glossWord(token: Token, english: string): Gloss {
   const word = spell(token);
-
-  const particle = token.analyses.filter(analysis => token.key === 'є' && !isVerb(analysis));
-  const analyses = particle.length > 0 ? particle : token.analyses;
+  const analyses = analysesOf(token);
   const meanings = new Set(analyses.flatMap(analysis => meaningOf(analysis, token, english) ?? []));
   return {
     word,

@@ -84,6 +84,7 @@ function invent(pos: PartOfSpeech, words: [Word, Word], cells: [Features[], Feat
       ...cell,
       lexeme,
       value: words[side].text,
+      tags: [],
       needsPreposition: false,
     }));
   return { expected: analysesOf(0), typed: analysesOf(1) };

@@ -29,6 +29,7 @@ export interface Analysis extends Features {
   lexeme: Lexeme;
   /** With its stress mark. */
   value: string;
+  tags: FormTag[];
   /** Used only after a preposition: до ньо́го. */
   needsPreposition: boolean;
 }
@@ -54,6 +55,7 @@ export function toAnalysis(
   return {
     lexeme,
     value,
+    tags,
     needsPreposition: tags.includes('prep'),
     case: tagOf(CASES),
     number: tagOf(NUMBERS) ?? (lexeme.gender === 'pl' ? 'pl' : undefined),

@@ -10,6 +10,7 @@ import {
   wrongForm,
 } from './forms';
 import { unsureEnding } from './guesses';
+import { type Finding, findingOf } from './misses';
 import {
   asWordForWord,
   type Check,
@@ -74,15 +75,15 @@ const DEPENDENT_ROLES = ['agrees', 'doer', 'preposition', 'count'];
 const followsFromAnother = ({ role }: Token, { missed }: Context): boolean =>
   role?.by !== undefined && DEPENDENT_ROLES.includes(role.name) && missed.has(role.by);
 
-/** A mistake for each difference, the main one first. */
+/** A finding for each difference, the main one first. */
 export function identifyAll(
   differences: Difference[],
   context: Context,
-  more: Mistake[],
-): Mistake[] {
-  const rankOf = ({ kinds: [kind] }: Mistake) => KINDS.indexOf(kind);
+  more: Finding[],
+): Finding[] {
+  const rankOf = ({ mistake }: Finding) => KINDS.indexOf(mistake.kinds[0]);
   const ranked = differences.map(difference => {
-    const found = identify(difference, context);
+    const found = findingOf(identify(difference, context), difference);
     const [word] = difference.expected;
     const isForeign = rankOf(found) <= KINDS.indexOf('russian');
     const isSecondary = word && !isForeign && followsFromAnother(word, context);

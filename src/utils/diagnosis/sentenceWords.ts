@@ -1,0 +1,141 @@
+import type { Case, FormTag } from '../course/word';
+import { isGuessed } from './dictionary/analogy';
+import { type Analysis, certain, isPersonal, isVerb } from './dictionary/analysis';
+import type { Dictionary } from './dictionary/Dictionary';
+import { parse } from './sentence/parse';
+import { readWords } from './sentence/read';
+import { isWord, must, type RoleName, type Token } from './sentence/token';
+
+/**
+ * Why a word has its form. The values may be stored, so none is ever renamed. A reason settles only
+ * its own feature: a direct object could still be plural, and a verb's person be in another tense.
+ */
+export const REASONS = [
+  'after-v-na', // в па́рку, на робо́ту
+  'preposition-genitive', // до Ки́єва, без цу́кру
+  'preposition-instrumental', // з дру́гом
+  'preposition-other', // про ма́му, о пе́ршій
+  'owner', // у ме́не є
+  'after-number', // три столи́, п'ять гри́вень
+  'quantity', // бага́то води́
+  'absence', // нема́є ча́су
+  'of', // ча́шка ка́ви
+  'vocative', // Ма́мо!
+  'nominative', // a subject, or what is only named
+  'direct-object', // п'ю ка́ву
+  'genitive-object', // бою́ся соба́к, не п'ю ка́ви
+  'dative', // дзвоню́ ма́мі, мені́ хо́лодно
+  'instrumental', // ї́ду авто́бусом
+  'time', // мину́лого ро́ку, пе́ршого тра́вня
+  'agreement', // нова́ кни́жка
+  'person', // ми чита́ємо
+  'past-gender', // вона́ чита́ла, ми чита́ли
+  'infinitive', // хо́чу чита́ти
+] as const;
+export type Reason = (typeof REASONS)[number];
+
+export interface SentenceWord {
+  /** As written. It is `sentence.slice(start, end)`, in a sentence of the course. */
+  text: string;
+  start: number;
+  end: number;
+  /**
+   * Every word of a longer headword (до́брий день) has that headword's id. There is none for a word
+   * that the lexicon lacks, or that could be either of two words here.
+   */
+  lexemeId: string | undefined;
+  /** The form's tags in its word's table, as far as the sentence settles them. */
+  tags: FormTag[];
+  /** None for a word that never changes, or where the sentence does not settle the form. */
+  reason: Reason | undefined;
+}
+
+type ByCase = Partial<Record<Case, Reason>>;
+
+const AFTER_PREPOSITION: ByCase = {
+  gen: 'preposition-genitive',
+  ins: 'preposition-instrumental',
+  acc: 'preposition-other',
+  loc: 'preposition-other',
+};
+
+const AFTER_VERB: ByCase = {
+  acc: 'direct-object',
+  gen: 'genitive-object',
+  dat: 'dative',
+  ins: 'instrumental',
+};
+
+function byCase(reasons: ByCase, { analyses }: Token): Reason | undefined {
+  const name = certain(analyses, 'case');
+  return name && reasons[name];
+}
+
+/** Я and ти may be a man or a woman, so they settle no gender. */
+const hidesGender = (token: Token | undefined): boolean =>
+  must(token, it => isPersonal(it) && it.number === 'sg' && !it.gender);
+
+function reasonOfVerb({ analyses, role }: Token): Reason | undefined {
+  if (certain(analyses, 'tense') !== 'past') return 'person';
+  return hidesGender(role?.by) ? undefined : 'past-gender';
+}
+
+const BY_ROLE: Record<RoleName, Reason | ((token: Token) => Reason | undefined) | undefined> = {
+  phrase: undefined,
+  preposition: token =>
+    isWord(token.role?.by, ['в', 'на']) ? 'after-v-na' : byCase(AFTER_PREPOSITION, token),
+  owner: 'owner',
+  count: 'after-number',
+  quantity: 'quantity',
+  absence: 'absence',
+  of: 'of',
+  address: 'vocative',
+  subject: 'nominative',
+  possession: 'nominative',
+  liked: 'nominative',
+  naming: 'nominative',
+  object: token => byCase(AFTER_VERB, token),
+  request: 'direct-object',
+  negated: 'genitive-object',
+  age: 'dative',
+  feeling: 'dative',
+  liker: 'dative',
+  means: 'instrumental',
+  time: 'time',
+  date: 'time',
+  duration: 'time',
+  agrees: ({ role }) => (hidesGender(role?.by) ? undefined : 'agreement'),
+  doer: reasonOfVerb,
+  infinitive: 'infinitive',
+};
+
+/** What a parsed word can still be. The lexicon lists є by itself and under бу́ти: the first counts. */
+export function analysesOf({ key, analyses }: Token): Analysis[] {
+  const particle = analyses.filter(analysis => key === 'є' && !isVerb(analysis));
+  return particle.length > 0 ? particle : analyses;
+}
+
+/** What a parsed word shows of itself outside the diagnosis. */
+export function toSentenceWord(token: Token): SentenceWord {
+  const { text, start, phrase, role } = token;
+  const known = analysesOf(token).filter(analysis => !isGuessed(analysis));
+  const lexeme = certain(known, 'lexeme');
+  const changes = lexeme !== undefined && lexeme.forms.length > 0 && role?.name !== 'phrase';
+  const tags = changes ? (known[0]?.tags ?? []) : [];
+  const reason = changes && role ? BY_ROLE[role.name] : undefined;
+  return {
+    text,
+    start,
+    end: start + text.length,
+    lexemeId: (phrase?.analyses[0]?.lexeme ?? lexeme)?.id,
+    tags: tags.filter(tag => known.every(analysis => analysis.tags.includes(tag))),
+    reason: typeof reason === 'function' ? reason(token) : reason,
+  };
+}
+
+/** The words of a right sentence in their order, each with its lexeme, its form and the reason for it. */
+export function sentenceWords(sentence: string, dictionary: Dictionary): SentenceWord[] {
+  const read = readWords(sentence, dictionary);
+  parse(read);
+  return read.tokens.map(toSentenceWord);
+}
