@@ -54,3 +54,13 @@ test('what a newer app in another tab has stored is not overwritten', async () =
   await expect(first.save(settingsChanged({ autoplay: false }))).rejects.toThrow('could not save');
   expect(stored.get('persist:root')).toBe('{"format":2}');
 });
+
+test('a field or a slice that an older app did not store takes its default', async () => {
+  const slices = { account: { onboarded: true, userId: 'olena' }, settings: { autoplay: false } };
+  device.disk.entries('preferences').set('persist:root', JSON.stringify({ format: 1, slices }));
+  expect((await openTab()).state()).toMatchObject({
+    account: { userId: 'olena', unsent: {} },
+    settings: { autoplay: false, transliteration: 'auto' },
+    reminders: { on: false },
+  });
+});

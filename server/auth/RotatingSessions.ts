@@ -1,6 +1,6 @@
 import type { Session } from '../../src/utils/contract/auth';
 import type { Context } from '../context';
-import { prepared } from '../db/prepared';
+import type { Queries } from '../db/schema';
 import { signedOut } from '../http/HttpError';
 import { randomText, sha256 } from '../secrets';
 import type { Caller, Sessions } from './Identity';
@@ -8,9 +8,8 @@ import type { Lineage, Tokens } from './Tokens';
 
 const IDLE_LIFETIME_MS = 180 * 86_400_000;
 
-const findSession = prepared((queries, id: string) =>
-  queries.selectFrom('sessions').select('id').where('id', '=', id),
-);
+const findSession = (queries: Queries, id: string) =>
+  queries.selectFrom('sessions').select('id').where('id', '=', id).execute();
 
 /** Sessions whose refresh token is replaced by the next generation at each use. */
 export class RotatingSessions implements Sessions {

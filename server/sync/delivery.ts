@@ -2,14 +2,14 @@ import * as z from 'zod';
 
 import type { SyncReply } from '../../src/utils/contract/sync';
 import { mergeRecord, sameRecord } from '../../src/utils/progress/merge';
-import { describeRecord, type ProgressRecord } from '../../src/utils/progress/records';
+import { recordSchema, type ProgressRecord } from '../../src/utils/progress/records';
 import { describeProblems } from '../http/HttpError';
 import { toEntry, type Entry, type Numbered } from './RecordLog';
 
 /** As JSON. The longest deck name fits even if every character of it is escaped. */
 const MAX_RECORD_LENGTH = 4500;
 
-const compiledSchema = z.compile(describeRecord());
+const compiledSchema = z.compile(recordSchema);
 
 type Refusals = SyncReply['refused'];
 

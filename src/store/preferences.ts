@@ -22,11 +22,20 @@ const slicesSchema = z.object({
 });
 type Slices = z.infer<typeof slicesSchema>;
 
-const storedSchema = z.object({ format: z.literal(FORMAT), slices: slicesSchema });
-
 const DEFAULTS = slicesSchema.parse(rootReducer(undefined, { type: 'preferences/defaults' }));
 
-interface Holder {
+/** A field or a slice that the disk lacks takes its initial state, so adding one needs no migration. */
+const withDefaults = (stored: Record<string, object>): unknown =>
+  Object.fromEntries(
+    Object.entries(DEFAULTS).map(([name, initial]) => [name, { ...initial, ...stored[name] }]),
+  );
+
+const storedSchema = z.object({
+  format: z.literal(FORMAT),
+  slices: z.record(z.string(), z.looseObject({})).transform(withDefaults).pipe(slicesSchema),
+});
+
+interface StoreAccess {
   getState: () => RootState;
   rehydrate: (slices: Slices) => void;
 }
@@ -37,8 +46,9 @@ export class Preferences {
   private base = DEFAULTS;
 
   /**
-   * Left to itself, redux-persist hides a failed write, and saves over what it could not read and
-   * over what another tab has changed. So it says when to save, and `save` decides what.
+   * redux-persist loads the slices at launch and notices when they change, but `save` does the
+   * writing. Its own writer has three faults that would lose data: it does not tell the caller of a
+   * failed write, it replaces unreadable data with defaults, and it overwrites another tab's changes.
    */
   readonly config: PersistConfig<RootState> = {
     key: 'root',
@@ -60,7 +70,7 @@ export class Preferences {
 
   constructor(
     private readonly storage: Storage,
-    private readonly holder: Holder,
+    private readonly store: StoreAccess,
   ) {}
 
   /** Takes in what other tabs have saved, and resolves once this tab's changes are on disk. */
@@ -69,7 +79,7 @@ export class Preferences {
       const stored = await this.read();
       if (!sameJson(stored, this.base)) {
         const isSameUser = stored.account.userId === this.base.account.userId;
-        this.holder.rehydrate(isSameUser ? rebase(this.base, this.current(), stored) : stored);
+        this.store.rehydrate(isSameUser ? rebase(this.base, this.current(), stored) : stored);
         this.base = stored;
       }
       const slices = this.current();
@@ -80,7 +90,7 @@ export class Preferences {
     });
   }
 
-  /** Reads again, and starts from a guest's if what is stored still makes no sense. A copy is kept. */
+  /** Reads again. If what is stored is still unreadable, it keeps a copy and starts as a guest. */
   repair(): Promise<void> {
     return tabs.exclusive('preferences', async () => {
       const text = await this.readText();
@@ -88,7 +98,7 @@ export class Preferences {
         await this.storage.setMany({ [DAMAGED + Date.now()]: text });
         await this.storage.removeMany([KEY]);
       }
-      this.holder.rehydrate((this.base = await this.read()));
+      this.store.rehydrate((this.base = await this.read()));
     });
   }
 
@@ -98,7 +108,7 @@ export class Preferences {
   }
 
   private current(): Slices {
-    return slicesSchema.parse(this.holder.getState());
+    return slicesSchema.parse(this.store.getState());
   }
 
   private async readText(): Promise<string | null> {

@@ -52,7 +52,7 @@ function summarize(head: Head, edits: EditRecord[] = []): LedgerUpdate {
  */
 export class Ledger {
   /** The head's `device` at the last `outgoing`. A wipe or a repair changes it. */
-  private asker?: string;
+  private requestedAs?: string;
 
   constructor(
     readonly userId: string,
@@ -73,7 +73,7 @@ export class Ledger {
   /** Reads every deck, card, saved word, attempt and episode position. */
   readEdits(): Promise<LedgerUpdate> {
     return this.transact(async transaction => {
-      const entries = await transaction.entriesOf(
+      const entries = await transaction.recordsIn(
         Object.keys(transaction.head.shards).filter(isEditShard),
       );
       return summarize(transaction.head, entries.map(entry => entry.record).filter(isEdit));
@@ -94,11 +94,11 @@ export class Ledger {
   /** The next request to the server. */
   outgoing(limit: number): Promise<{ records: ProgressRecord[]; cursor: string | null }> {
     return this.transact(async transaction => {
-      this.asker = transaction.head.device;
+      this.requestedAs = transaction.head.device;
       const records: ProgressRecord[] = [];
       for (const [name, { pending }] of Object.entries(transaction.head.shards)) {
         if (pending === 0 || records.length >= limit) continue;
-        const entries = await transaction.entriesOf([name]);
+        const entries = await transaction.recordsIn([name]);
         records.push(
           ...entries.filter(({ state }) => state === 'pending').map(({ record }) => record),
         );
@@ -111,7 +111,8 @@ export class Ledger {
   settle(sent: readonly ProgressRecord[], reply: SyncReply): Promise<LedgerUpdate> {
     return this.transact(async transaction => {
       // Its cursor would vouch for records that this ledger has never had.
-      if (this.asker && this.asker !== transaction.head.device) return summarize(transaction.head);
+      if (this.requestedAs && this.requestedAs !== transaction.head.device)
+        return summarize(transaction.head);
       if (reply.resend) await transaction.requeue('synced', 'refused');
       await transaction.mark(sent, 'synced');
       await transaction.mark(

@@ -7,15 +7,15 @@ import {
   type HistoryRecord,
   type ProgressRecord,
 } from '../../utils/progress/records';
-import { shardOf, type Entry, type Head } from './format';
+import { shardOf, type StoredRecord, type Head } from './format';
 
-export type ReadShards = (names: string[]) => Promise<[name: string, entries: Entry[]][]>;
+export type ReadShards = (names: string[]) => Promise<[name: string, entries: StoredRecord[]][]>;
 
 /** Changes to one learner's records, gathered in memory so that they can be written at once. */
 export class Transaction {
   /** The edits whose merged value changed. */
   readonly edits: EditRecord[] = [];
-  private readonly shards = new Map<string, Map<string, Entry>>();
+  private readonly shards = new Map<string, Map<string, StoredRecord>>();
   private readonly dirty = new Set<string>();
 
   constructor(
@@ -23,7 +23,7 @@ export class Transaction {
     private readonly readShards: ReadShards,
   ) {}
 
-  async entriesOf(names: string[]): Promise<Entry[]> {
+  async recordsIn(names: string[]): Promise<StoredRecord[]> {
     await this.load(names);
     return names.flatMap(name => [...(this.shards.get(name)?.values() ?? [])]);
   }
@@ -47,7 +47,7 @@ export class Transaction {
   }
 
   /** Sets the state of these records, unless they have been edited since. */
-  async mark(records: readonly ProgressRecord[], state: Entry['state']): Promise<void> {
+  async mark(records: readonly ProgressRecord[], state: StoredRecord['state']): Promise<void> {
     await this.load(records.map(shardOf));
     for (const record of records) {
       const known = this.get(record);
@@ -56,17 +56,17 @@ export class Transaction {
   }
 
   /** Makes every record that is in one of these states pending. */
-  async requeue(...states: Entry['state'][]): Promise<void> {
-    for (const { record, state } of await this.entriesOf(Object.keys(this.head.shards))) {
+  async requeue(...states: StoredRecord['state'][]): Promise<void> {
+    for (const { record, state } of await this.recordsIn(Object.keys(this.head.shards))) {
       if (states.includes(state)) this.put({ record, state: 'pending' });
     }
   }
 
   /** The entries to write, by name. */
-  finish(): [name: string, value: Head | Entry[]][] {
-    const shards = [...this.dirty].map((name): [string, Entry[]] => {
+  finish(): [name: string, value: Head | StoredRecord[]][] {
+    const shards = [...this.dirty].map((name): [string, StoredRecord[]] => {
       const entries = [...(this.shards.get(name)?.values() ?? [])];
-      const count = (state: Entry['state']) =>
+      const count = (state: StoredRecord['state']) =>
         entries.filter(entry => entry.state === state).length;
       this.head.shards[name] = { pending: count('pending'), refused: count('refused') };
       return [name, entries];
@@ -84,11 +84,11 @@ export class Transaction {
     }
   }
 
-  private get(record: ProgressRecord): Entry | undefined {
+  private get(record: ProgressRecord): StoredRecord | undefined {
     return this.shards.get(shardOf(record))?.get(recordKey(record));
   }
 
-  private put(entry: Entry): void {
+  private put(entry: StoredRecord): void {
     const name = shardOf(entry.record);
     this.shards.get(name)?.set(recordKey(entry.record), entry);
     this.dirty.add(name);

@@ -18,13 +18,13 @@ export const headSchema = z.object({
 });
 export type Head = z.infer<typeof headSchema>;
 
-const entrySchema = z.object({
+const storedRecordSchema = z.object({
   record: recordSchema,
   state: z.enum(['pending', 'synced', 'refused']),
 });
-export type Entry = z.infer<typeof entrySchema>;
+export type StoredRecord = z.infer<typeof storedRecordSchema>;
 
-export const shardSchema = z.array(entrySchema);
+export const shardSchema = z.array(storedRecordSchema);
 
 const EDIT_SHARDS = 32;
 

@@ -1,7 +1,7 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import { EMPTY_DIGEST, type Digest } from '../../utils/progress/digest';
-import { recordId, type EditRecord, type RecordOf } from '../../utils/progress/records';
+import { EDIT_KINDS, recordId, type EditRecord, type RecordOf } from '../../utils/progress/records';
 import type { LedgerUpdate } from '../ledger/Ledger';
 
 /** Each kind's records by `recordId`, tombstones included. */
@@ -19,7 +19,7 @@ interface ProgressState {
 const initialState: ProgressState = {
   status: 'closed',
   digest: EMPTY_DIGEST,
-  edits: { attempt: {}, deck: {}, deckWord: {}, card: {}, savedWord: {}, episode: {} },
+  edits: Object.fromEntries(EDIT_KINDS.map(kind => [kind, {}])) as Edits,
   pending: 0,
   refused: 0,
 };

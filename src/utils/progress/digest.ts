@@ -3,17 +3,11 @@ import * as z from 'zod';
 import { passes } from './awards';
 import type { HistoryRecord, RecordOf } from './records';
 
-/** As `z.record`, which would copy years of entries one by one at every launch. */
-const tableOf = <Value>(isValue: (value: unknown) => value is Value) =>
-  z.custom<Record<string, Value>>(
-    table => z.core.util.isPlainObject(table) && Object.values(table).every(isValue),
-  );
-
 /** Everything the screens need from the history, so that they never have to read it. */
 export const digestSchema = z.object({
   /** Has an entry for every active day. */
-  xpByDay: tableOf(xp => typeof xp === 'number'),
-  lessons: tableOf(result => result === 'tried' || result === 'done'),
+  xpByDay: z.record(z.string(), z.number()),
+  lessons: z.record(z.string(), z.enum(['tried', 'done'])),
   /** The award that counts for each thing that pays once, by `onceKey`. */
   paid: z.record(z.string(), z.object({ localDate: z.string(), amount: z.number() })),
 });
@@ -50,7 +44,7 @@ export function extendDigest(digest: Digest, records: readonly HistoryRecord[]):
   };
   for (const record of records) {
     if (record.kind === 'xp') addXp(next, record);
-    else if (next.lessons[record.lessonId] !== 'done') {
+    else if (record.kind === 'result' && next.lessons[record.lessonId] !== 'done') {
       next.lessons[record.lessonId] = passes(record.accuracy) ? 'done' : 'tried';
     }
   }

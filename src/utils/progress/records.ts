@@ -7,120 +7,123 @@ export const MAX_DECK_NAME_LENGTH = 40;
 /** The limit counts what a person sees as characters, and one emoji can take sixteen code units. */
 export const MAX_DECK_NAME_UNITS = MAX_DECK_NAME_LENGTH * 16;
 
-export function describeRecord() {
-  /** Made on the device, at random. */
-  const randomId = z.string().regex(/^[\w-]{8,40}$/);
-  const instant = z.iso.datetime();
+/** Made on the device, at random. */
+const randomId = z.string().regex(/^[\w-]{8,40}$/);
+const instant = z.iso.datetime();
 
-  /** Orders edits. `time` follows the device's clock but always passes every time the device has seen. */
-  const stampSchema = z.object({
-    time: z
-      .int()
-      .min(0)
-      .max(2 ** 52),
-    device: randomId,
-  });
+/** Orders edits. `time` follows the device's clock but always passes every time the device has seen. */
+const stampSchema = z.object({
+  time: z
+    .int()
+    .min(0)
+    .max(2 ** 52),
+  device: randomId,
+});
 
-  const resultSchema = z.object({
-    kind: z.literal('result'),
-    id: randomId,
-    lessonId: idSchema,
-    completedAt: instant,
-    accuracy: z.number().min(0).max(1),
-    xp: z.int().min(0).max(100),
-  });
+const resultSchema = z.object({
+  kind: z.literal('result'),
+  id: randomId,
+  lessonId: idSchema,
+  completedAt: instant,
+  accuracy: z.number().min(0).max(1),
+  xp: z.int().min(0).max(100),
+});
 
-  const xpSchema = z.object({
-    kind: z.literal('xp'),
-    id: randomId,
-    source: z.enum(['lesson', 'practice', 'grammar', 'culture']),
-    amount: z.int().min(0).max(100),
-    localDate: z.iso.date(),
-    /** The grammar module or quiz that this pays for. Each pays once, whichever device finished it. */
-    onceFor: idSchema.optional(),
-  });
+const xpSchema = z.object({
+  kind: z.literal('xp'),
+  id: randomId,
+  source: z.enum(['lesson', 'practice', 'grammar', 'culture']),
+  amount: z.int().min(0).max(100),
+  localDate: z.iso.date(),
+  /** The grammar module or quiz that this pays for. Each pays once, whichever device finished it. */
+  onceFor: idSchema.optional(),
+});
 
-  const attemptSchema = z.object({
-    stamp: stampSchema,
-    kind: z.literal('attempt'),
-    exerciseId: idSchema,
-    answer: z.string().max(MAX_ANSWER_LENGTH),
-    correct: z.boolean(),
-    explained: z.boolean(),
-    at: instant,
-  });
+const attemptSchema = z.object({
+  stamp: stampSchema,
+  kind: z.literal('attempt'),
+  exerciseId: idSchema,
+  answer: z.string().max(MAX_ANSWER_LENGTH),
+  correct: z.boolean(),
+  explained: z.boolean(),
+  at: instant,
+});
 
-  const deckSchema = z.object({
-    stamp: stampSchema,
-    kind: z.literal('deck'),
-    id: randomId,
-    name: z.string().min(1).max(MAX_DECK_NAME_UNITS),
-    createdAt: instant,
-    updatedAt: instant,
-    deleted: z.boolean(),
-  });
+const deckSchema = z.object({
+  stamp: stampSchema,
+  kind: z.literal('deck'),
+  id: randomId,
+  name: z.string().min(1).max(MAX_DECK_NAME_UNITS),
+  createdAt: instant,
+  updatedAt: instant,
+  deleted: z.boolean(),
+});
 
-  const deckWordSchema = z.object({
-    stamp: stampSchema,
-    kind: z.literal('deckWord'),
-    deckId: randomId,
-    wordId: idSchema,
-    present: z.boolean(),
-  });
+const deckWordSchema = z.object({
+  stamp: stampSchema,
+  kind: z.literal('deckWord'),
+  deckId: randomId,
+  wordId: idSchema,
+  present: z.boolean(),
+});
 
-  const cardSchema = z.object({
-    stamp: stampSchema,
-    kind: z.literal('card'),
-    wordId: idSchema,
-    ease: z.number().min(1.3).max(10),
-    intervalDays: z.int().min(0),
-    dueDate: z.iso.date(),
-    /** Release 1.0.0 did not store this. */
-    ratedOn: z.iso.date().optional(),
-    /** A tombstone: the word's only rating was undone, so the other fields mean nothing. */
-    unrated: z.boolean().optional(),
-  });
+const cardSchema = z.object({
+  stamp: stampSchema,
+  kind: z.literal('card'),
+  wordId: idSchema,
+  ease: z.number().min(1.3).max(10),
+  intervalDays: z.int().min(0),
+  dueDate: z.iso.date(),
+  /** Release 1.0.0 did not store this. */
+  ratedOn: z.iso.date().optional(),
+  /** A tombstone: the word's only rating was undone, so the other fields mean nothing. */
+  unrated: z.boolean().optional(),
+});
 
-  const savedWordSchema = z.object({
-    stamp: stampSchema,
-    kind: z.literal('savedWord'),
-    wordId: idSchema,
-    savedAt: instant,
-    saved: z.boolean(),
-  });
+const savedWordSchema = z.object({
+  stamp: stampSchema,
+  kind: z.literal('savedWord'),
+  wordId: idSchema,
+  savedAt: instant,
+  saved: z.boolean(),
+});
 
-  const episodeSchema = z.object({
-    stamp: stampSchema,
-    kind: z.literal('episode'),
-    episodeId: idSchema,
-    positionSec: z.int().min(0),
-    finished: z.boolean(),
-  });
+const episodeSchema = z.object({
+  stamp: stampSchema,
+  kind: z.literal('episode'),
+  episodeId: idSchema,
+  positionSec: z.int().min(0),
+  finished: z.boolean(),
+});
 
-  return z.discriminatedUnion('kind', [
-    resultSchema,
-    xpSchema,
-    attemptSchema,
-    deckSchema,
-    deckWordSchema,
-    cardSchema,
-    savedWordSchema,
-    episodeSchema,
-  ]);
-}
-
-/** Built at its first use, which start-up does not wait for. */
-export const recordSchema = z.lazy(describeRecord);
+/**
+ * To add a kind, list its schema here and give it an id in `recordId`. A kind with a `stamp` is an
+ * edit. Older apps tolerate a new kind, optional field or enum value, but no other change.
+ */
+export const recordSchema = z.discriminatedUnion('kind', [
+  resultSchema,
+  xpSchema,
+  attemptSchema,
+  deckSchema,
+  deckWordSchema,
+  cardSchema,
+  savedWordSchema,
+  episodeSchema,
+]);
 
 export type ProgressRecord = z.infer<typeof recordSchema>;
 export type RecordOf<Kind extends ProgressRecord['kind']> = Extract<ProgressRecord, { kind: Kind }>;
 
-/** Records that only accumulate. */
-export type HistoryRecord = RecordOf<'result' | 'xp'>;
-/** Records that a later edit replaces. */
-export type EditRecord = Exclude<ProgressRecord, HistoryRecord>;
+export type Stamp = z.infer<typeof stampSchema>;
 
-export type Stamp = EditRecord['stamp'];
+/** Records that a later edit replaces. */
+export type EditRecord = Extract<ProgressRecord, { stamp: Stamp }>;
+/** Records that only accumulate. */
+export type HistoryRecord = Exclude<ProgressRecord, EditRecord>;
+
+export const EDIT_KINDS = recordSchema.options.flatMap(({ shape }) =>
+  'stamp' in shape ? shape.kind.value : [],
+);
 
 export const isEdit = (record: ProgressRecord): record is EditRecord => 'stamp' in record;
 
