@@ -20,9 +20,6 @@ export function createStore() {
     now: Date.now,
   };
 
-  // Opens the database now, and not only once the preferences have named the user.
-  device.storage.getMany([]).catch(() => undefined);
-
   const services: Services = {
     packs: new PackStore(createAsyncStorage('course')),
     episodeSession: { savedSec: 0, saving: 0 },

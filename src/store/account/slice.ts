@@ -23,6 +23,8 @@ export const accountSchema = z.object({
   profile: profileSchema.nullable(),
   /** Changes to the profile that the server has not acknowledged. A guest's are their onboarding choices. */
   unsent: profileChangeSchema,
+  /** When this device last changed each field of the profile, and the `changedAt` that it had then. */
+  editedAt: z.record(z.string(), z.object({ time: z.number(), replaces: z.number() })),
   /** Lessons that were open under an earlier pack. */
   keptOpen: z.array(z.string()),
 });
@@ -37,6 +39,7 @@ const initialState: AccountState = {
   erasing: null,
   profile: null,
   unsent: {},
+  editedAt: {},
   keptOpen: [],
 };
 
@@ -79,8 +82,13 @@ export const accountSlice = createSlice({
     },
     signedOut: ({ userId, erasing }) => ({ ...initialState, erasing: userId ?? erasing }),
     erased: () => initialState,
-    profileChanged(state, { payload }: PayloadAction<ProfileChange>) {
-      Object.assign(state.unsent, payload);
+    profileChanged: {
+      prepare: (change: ProfileChange) => ({ payload: change, meta: Date.now() }),
+      reducer(state, { payload, meta: time }: PayloadAction<ProfileChange, string, number>) {
+        Object.assign(state.unsent, payload);
+        for (const field of Object.keys(payload))
+          state.editedAt[field] = { time, replaces: state.profile?.changedAt?.[field] ?? 0 };
+      },
     },
     profileSynced(state, action: PayloadAction<{ profile: UserProfile; sent: ProfileChange }>) {
       const { profile, sent } = action.payload;

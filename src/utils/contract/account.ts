@@ -14,12 +14,22 @@ export const profileSchema = z.object({
   reminderTime: timeSchema.nullable(),
   timezone: z.string().min(1).max(64),
   createdAt: z.iso.datetime(),
+  /** When each field was last changed, in the server's Unix milliseconds. */
+  changedAt: z.record(z.string(), z.int()).optional(),
 });
 export type UserProfile = z.infer<typeof profileSchema>;
 
-/** `PUT /me` changes the fields that it is given, and answers with the whole profile. */
-export const profileChangeSchema = profileSchema.omit({ id: true, createdAt: true }).partial();
+export const profileChangeSchema = profileSchema
+  .omit({ id: true, createdAt: true, changedAt: true })
+  .partial();
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
+
+/** `PUT /me` changes the fields that it is given, and answers with the whole profile. */
+export const profileRequestSchema = profileChangeSchema.extend({
+  /** For each change that has waited on a device: how long, and the `changedAt` that it replaces. */
+  waited: z.record(z.string(), z.object({ ms: z.int(), replaces: z.int() })).optional(),
+});
+export type ProfileRequest = z.infer<typeof profileRequestSchema>;
 
 /** `PUT /me/push` registers the device that holds the session. */
 export const pushRegistrationSchema = z.object({
