@@ -1,10 +1,15 @@
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 
-import { addAccountRoutes } from './account/routes';
+import { addAccountRoutes, addStatusRoute } from './account/routes';
 import { addAssociationRoutes } from './auth/association';
 import type { Identity } from './auth/Identity';
-import { addPasskeyRoutes, addSessionRoutes, addSignInRoutes, requireCaller } from './auth/routes';
+import {
+  addCredentialRoutes,
+  addSessionRoutes,
+  addSignInRoutes,
+  requireCaller,
+} from './auth/routes';
 import { addContentRoutes } from './content/routes';
 import type { Context } from './context';
 import { addLimited } from './http/createApp';
@@ -21,10 +26,11 @@ export function addRoutes(app: FastifyInstance, context: Context, identity: Iden
 
   addLimited(app, api, scope => {
     addSessionRoutes(scope, identity.sessions);
+    addStatusRoute(scope, context);
     scope.register(async signedIn => {
       requireCaller(signedIn, identity.sessions);
       addAccountRoutes(signedIn, context);
-      addPasskeyRoutes(signedIn, identity.ceremonies);
+      addCredentialRoutes(signedIn, identity);
       addSyncRoute(signedIn, context);
       addPushRoutes(signedIn, context);
     });

@@ -53,9 +53,3 @@ export async function changeProfile({ db, now }: Context, userId: string, change
     return toProfile(changed);
   });
 }
-
-export const deleteAccount = ({ db }: Context, userId: string): Promise<void> =>
-  db.forUser(userId, async queries => {
-    await queries.deleteFrom('ceremonies').where('ownerId', '=', userId).execute();
-    await queries.deleteFrom('users').where('id', '=', userId).execute();
-  });

@@ -1,9 +1,17 @@
 import type { FastifyInstance } from 'fastify';
 
 import { profileChangeSchema } from '../../src/utils/contract/account';
+import { statusRequestSchema } from '../../src/utils/contract/auth';
 import type { Context } from '../context';
 import { parseBody } from '../http/HttpError';
-import { changeProfile, deleteAccount, readProfile } from './profiles';
+import { deleteAccount, statusOf } from './deletion';
+import { changeProfile, readProfile } from './profiles';
+
+export function addStatusRoute(app: FastifyInstance, context: Context): void {
+  app.post('/auth/status', async ({ body }) => ({
+    status: await statusOf(context, parseBody(statusRequestSchema, body).userId),
+  }));
+}
 
 export function addAccountRoutes(app: FastifyInstance, context: Context): void {
   app.get('/me', async ({ caller }) => readProfile(context, caller.userId));

@@ -3,7 +3,9 @@ import type {
   CeremonyAnswer,
   CeremonyMode,
   Session,
+  SignOutRequest,
 } from '../../src/utils/contract/auth';
+import type { RecoveryKeys } from './RecoveryKeys';
 
 /** A signed-in device. */
 export interface Caller {
@@ -20,16 +22,17 @@ export interface Ceremonies {
   finishAdding(userId: string, answer: CeremonyAnswer): Promise<void>;
 }
 
-/** Keeps them signed in. */
+/** Keeps a user's devices signed in. */
 export interface Sessions {
   start(userId: string): Promise<Session>;
   refresh(refreshToken: string): Promise<Session>;
-  end(refreshToken: string): Promise<void>;
+  end(request: SignOutRequest): Promise<void>;
   authenticate(accessToken: string): Promise<Caller>;
 }
 
 /** The one part in which the stand-in differs from the real server. */
 export interface Identity {
   ceremonies: Ceremonies;
+  keys: RecoveryKeys;
   sessions: Sessions;
 }

@@ -18,7 +18,7 @@ const expired = () => new HttpError(400, 'That passkey request has expired. Try 
 const passkeysOf = (queries: Queries, userId: string) =>
   queries.selectFrom('passkeys').select('id').where('userId', '=', userId).execute();
 
-function requireRoom(passkeys: unknown[]): void {
+function requireBelowLimit(passkeys: unknown[]): void {
   if (passkeys.length < MAX_PASSKEYS) return;
   throw new HttpError(409, `An account can have ${MAX_PASSKEYS} passkeys at most.`);
 }
@@ -43,7 +43,8 @@ export class PasskeyCeremonies implements Ceremonies {
   async begin(mode: CeremonyMode): Promise<Ceremony> {
     if (mode === 'signIn') return this.open(mode, null, await this.party.requestOptions());
     const userId = randomUUID();
-    return this.open(mode, userId, await this.party.creationOptions(userId, []));
+    const options = await this.party.creationOptions(userId, []);
+    return { ...(await this.open(mode, userId, options)), userId };
   }
 
   async finish({ ceremonyId, credential, profile }: CeremonyAnswer): Promise<string> {
@@ -64,7 +65,7 @@ export class PasskeyCeremonies implements Ceremonies {
 
   async beginAdding(userId: string): Promise<Ceremony> {
     const known = await passkeysOf(this.context.db.queries, userId);
-    requireRoom(known);
+    requireBelowLimit(known);
     const ids = known.map(({ id }) => id);
     return this.open('add', userId, await this.party.creationOptions(userId, ids));
   }
@@ -74,7 +75,7 @@ export class PasskeyCeremonies implements Ceremonies {
     if (ownerId !== userId) throw expired();
     const passkey = await this.party.verifyCreation(credential, challenge);
     await this.context.db.forUser(userId, async queries => {
-      requireRoom(await passkeysOf(queries, userId));
+      requireBelowLimit(await passkeysOf(queries, userId));
       await savePasskey(queries, { ...passkey, userId });
     });
   }

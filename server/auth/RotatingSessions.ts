@@ -1,4 +1,4 @@
-import type { Session } from '../../src/utils/contract/auth';
+import type { Session, SignOutRequest } from '../../src/utils/contract/auth';
 import type { Context } from '../context';
 import type { Queries } from '../db/schema';
 import { signedOut } from '../http/HttpError';
@@ -6,6 +6,7 @@ import { randomText, sha256 } from '../secrets';
 import type { Caller, Sessions } from './Identity';
 import type { Lineage, Tokens } from './Tokens';
 
+export const MAX_SESSIONS = 50;
 const IDLE_LIFETIME_MS = 180 * 86_400_000;
 
 const findSession = (queries: Queries, id: string) =>
@@ -18,19 +19,34 @@ export class RotatingSessions implements Sessions {
     private readonly tokens: Tokens,
   ) {}
 
+  /** Past the limit, the session that has been idle longest ends, so nobody is locked out. */
   async start(userId: string): Promise<Session> {
     const { db, now } = this.context;
     const family = randomText(32);
-    await db.queries
-      .insertInto('sessions')
-      .values({ id: sha256(family), userId, generation: 0, expiresAt: now() + IDLE_LIFETIME_MS })
-      .execute();
+    await db.forUser(userId, async queries => {
+      const latest = queries
+        .selectFrom('sessions')
+        .select('id')
+        .where('userId', '=', userId)
+        .orderBy('expiresAt', 'desc')
+        .limit(MAX_SESSIONS - 1);
+      await queries
+        .deleteFrom('sessions')
+        .where('userId', '=', userId)
+        .where('id', 'not in', latest)
+        .execute();
+      await queries
+        .insertInto('sessions')
+        .values({ id: sha256(family), userId, generation: 0, expiresAt: now() + IDLE_LIFETIME_MS })
+        .execute();
+    });
     return this.issue(userId, { family, generation: 0 });
   }
 
   /**
-   * The token before the newest is answered again, since its reply may have been lost. One newer
-   * than any on record is too: the database was restored. An older one was copied, and ends the session.
+   * Accepts the token before the newest too, since its reply may have been lost, and a token newer
+   * than any on record, since the database may have been restored. An older token must be a stolen
+   * copy, and ends the session.
    */
   async refresh(refreshToken: string): Promise<Session> {
     const { db, now } = this.context;
@@ -46,15 +62,13 @@ export class RotatingSessions implements Sessions {
       .returning('userId')
       .executeTakeFirst();
     if (session) return this.issue(session.userId, { ...lineage, generation });
-    await this.end(refreshToken);
+    await this.end({ refreshToken });
     throw signedOut();
   }
 
-  async end(refreshToken: string): Promise<void> {
-    const lineage = this.tokens.readRefresh(refreshToken);
-    if (!lineage) return;
-    const { queries } = this.context.db;
-    await queries.deleteFrom('sessions').where('id', '=', sha256(lineage.family)).execute();
+  async end(request: SignOutRequest): Promise<void> {
+    const id = 'sessionId' in request ? request.sessionId : this.sessionIdOf(request.refreshToken);
+    if (id) await this.context.db.queries.deleteFrom('sessions').where('id', '=', id).execute();
   }
 
   /** Asks the database each time, so that a sign-out or a deletion holds at once. */
@@ -65,6 +79,11 @@ export class RotatingSessions implements Sessions {
     const [session] = await findSession(db.queries, caller.sessionId);
     if (!session) throw signedOut();
     return caller;
+  }
+
+  private sessionIdOf(refreshToken: string): string | undefined {
+    const lineage = this.tokens.readRefresh(refreshToken);
+    return lineage && sha256(lineage.family);
   }
 
   private issue(userId: string, lineage: Lineage): Session {

@@ -3,10 +3,13 @@ import type { FastifyInstance } from 'fastify';
 import {
   ceremonyAnswerSchema,
   ceremonyRequestSchema,
+  keySchema,
+  keySignInSchema,
   refreshRequestSchema,
+  signOutRequestSchema,
 } from '../../src/utils/contract/auth';
 import { parseBody, signedOut } from '../http/HttpError';
-import type { Caller, Ceremonies, Identity, Sessions } from './Identity';
+import type { Caller, Identity, Sessions } from './Identity';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -15,12 +18,17 @@ declare module 'fastify' {
   }
 }
 
-export function addSignInRoutes(app: FastifyInstance, { ceremonies, sessions }: Identity): void {
+export function addSignInRoutes(app: FastifyInstance, identity: Identity): void {
+  const { ceremonies, keys, sessions } = identity;
   app.post('/auth/passkey/options', async ({ body }) =>
     ceremonies.begin(parseBody(ceremonyRequestSchema, body).mode),
   );
   app.post('/auth/passkey/verify', async ({ body }) =>
     sessions.start(await ceremonies.finish(parseBody(ceremonyAnswerSchema, body))),
+  );
+  app.post('/auth/key/options', async () => ({ key: await keys.offer() }));
+  app.post('/auth/key/verify', async ({ body }) =>
+    sessions.start(await keys.signIn(parseBody(keySignInSchema, body))),
   );
 }
 
@@ -29,7 +37,7 @@ export function addSessionRoutes(app: FastifyInstance, sessions: Sessions): void
     sessions.refresh(parseBody(refreshRequestSchema, body).refreshToken),
   );
   app.post('/auth/sign-out', async ({ body }, reply) => {
-    await sessions.end(parseBody(refreshRequestSchema, body).refreshToken);
+    await sessions.end(parseBody(signOutRequestSchema, body));
     return reply.code(204).send();
   });
 }
@@ -44,10 +52,16 @@ export function requireCaller(scope: FastifyInstance, sessions: Sessions): void 
   });
 }
 
-export function addPasskeyRoutes(app: FastifyInstance, ceremonies: Ceremonies): void {
+export function addCredentialRoutes(app: FastifyInstance, { ceremonies, keys }: Identity): void {
   app.post('/me/passkeys/options', async ({ caller }) => ceremonies.beginAdding(caller.userId));
   app.post('/me/passkeys', async ({ caller, body }, reply) => {
     await ceremonies.finishAdding(caller.userId, parseBody(ceremonyAnswerSchema, body));
+    return reply.code(204).send();
+  });
+  app.get('/me/recovery-key', async ({ caller }) => ({ exists: await keys.exists(caller.userId) }));
+  app.post('/me/recovery-key', async ({ caller }) => ({ key: await keys.show(caller.userId) }));
+  app.put('/me/recovery-key', async ({ caller, body }, reply) => {
+    await keys.keep(caller.userId, parseBody(keySchema, body).key);
     return reply.code(204).send();
   });
 }

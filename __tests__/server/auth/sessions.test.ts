@@ -1,11 +1,25 @@
 import { jwtDecode } from 'jwt-decode';
 
+import { MAX_SESSIONS } from '../../../server/auth/RotatingSessions';
 import { Tokens } from '../../../server/auth/Tokens';
 import { FIXED_SESSION } from '../../../server/standin/FixedIdentity';
 import { ENGINES, signIn, signUp } from '../../support/server';
 import { createClock, DAY, dumpTables, MINUTE, sharedServer } from '../fixtures';
 
 const encode = value => Buffer.from(JSON.stringify(value)).toString('base64url');
+
+test('the tokens that version 1.0.0 issued still hold', () => {
+  const tokens = new Tokens('the secret of a released server');
+  const access =
+    'eyJhbGciOiJIUzI1NiIsInR5cCI6IkpXVCJ9.eyJzdWIiOiJvbGhhIiwic2lkIjoicGhvbmUiLCJpYXQiOjE4MDAwMDAwMDAsImV4cCI6MTgwMDAwMDkwMH0.2hJBfV-qd0yzbeFGc3F40hW9Fyt9VpDSDQO68ZvtfL8';
+  const refresh =
+    'fffffffffffffffffffffffffffffffffffffffffff.3.2e_XgwdJBUcBz6F_4Dy6Mx78aKYBwSyzajWhzxXEFOI';
+  expect(tokens.readAccess(access, 1_800_000_000_000)).toEqual({
+    userId: 'olha',
+    sessionId: 'phone',
+  });
+  expect(tokens.readRefresh(refresh)).toEqual({ family: 'f'.repeat(43), generation: 3 });
+});
 
 describe.each(ENGINES)('sessions on %s', engine => {
   const clock = createClock();
@@ -53,6 +67,29 @@ describe.each(ENGINES)('sessions on %s', engine => {
     expect(await statusWith(device.accessToken)).toBe(401);
     expect((await device.refresh()).status).toBe(401);
     expect(await statusWith(other.accessToken)).toBe(200);
+  });
+
+  test("a session's id ends it, and opens nothing", async () => {
+    const device = await signUp(server);
+    const sessionId = jwtDecode(device.accessToken).sid;
+    expect([await statusWith(sessionId), (await post('/auth/refresh', sessionId)).status]).toEqual([
+      401, 401,
+    ]);
+    await server.request('POST', '/auth/sign-out', { body: { sessionId } });
+    expect((await device.refresh()).status).toBe(401);
+  });
+
+  test('past the limit, a sign-in ends the session that has been idle longest', async () => {
+    const [stranger, daily] = [await signUp(server), await signUp(server)];
+    const idle = await signIn(server, daily.authenticator);
+    clock.advance(MINUTE);
+    for (let count = 2; count < MAX_SESSIONS; count++) await signIn(server, daily.authenticator);
+    await daily.refresh();
+    expect(await statusWith(idle.accessToken)).toBe(200);
+
+    const newest = await signIn(server, daily.authenticator);
+    const statuses = [idle, daily, newest, stranger].map(each => statusWith(each.accessToken));
+    expect(await Promise.all(statuses)).toEqual([401, 200, 200, 200]);
   });
 
   test('a session lasts while it is used, and ends after 180 idle days', async () => {
