@@ -1,9 +1,10 @@
 import type { AppStore } from '../createStore';
 import { followListener } from './followListener';
 import { keepCourseFresh } from './keepCourseFresh';
+import { keepStorage } from './keepStorage';
 import { keepSynced } from './keepSynced';
 import { stopAll, type Stop } from './watch';
 
 /** The work that the first screen does not wait for. */
 export const startBackground = (store: AppStore): Stop =>
-  stopAll([followListener(store), keepCourseFresh(store), keepSynced(store)]);
+  stopAll([followListener(store), keepCourseFresh(store), keepStorage(store), keepSynced(store)]);

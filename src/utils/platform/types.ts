@@ -69,6 +69,11 @@ export interface Unload {
   askFirst(): () => void;
 }
 
+/** A browser may delete a site's data when the disk is full or the site is unused. A phone does not. */
+export interface Storage {
+  askToKeep(): void;
+}
+
 export interface Taps {
   /** In milliseconds, from any fixed moment. */
   timeOf(press: GestureResponderEvent): number;

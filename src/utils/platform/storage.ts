@@ -1,0 +1,3 @@
+import type { Storage } from './types';
+
+export const storage: Storage = { askToKeep: () => undefined };
