@@ -32,13 +32,13 @@ test('every lesson can be played in turn, and the whole course unlocks', () => {
   const ids = parts.outline.lessons.map(({ id }) => id);
   let digest = EMPTY_DIGEST;
   for (const { id, unitId } of parts.outline.lessons) {
-    const open = [...lessonStates(ids, digest.lessons)].filter(([, state]) => state === 'open');
+    const open = [...lessonStates(ids, digest)].filter(([, state]) => state === 'open');
     expect(open).toEqual([[id, 'open']]);
     const accuracy = play(parts[`unit/${unitId}`].find(lesson => lesson.id === id));
     expect([id, accuracy]).toEqual([id, 1]);
     digest = extendDigest(digest, [{ kind: 'result', lessonId: id, accuracy }]);
   }
-  expect(new Set(lessonStates(ids, digest.lessons).values())).toEqual(new Set(['done']));
+  expect(new Set(lessonStates(ids, digest).values())).toEqual(new Set(['done']));
   expect(ids.length).toBeGreaterThanOrEqual(100);
 });
 

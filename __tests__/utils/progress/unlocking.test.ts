@@ -1,6 +1,12 @@
-import { lessonStates } from '../../../src/utils/progress/unlocking';
+import fc from 'fast-check';
 
-const statesOf = (...args) => [...lessonStates(...args).values()];
+import { lessonStates, lessonsToKeepOpen } from '../../../src/utils/progress/unlocking';
+
+const progressOf = (lessons, kept = []) => ({
+  lessons,
+  keptOpen: Object.fromEntries(kept.map(id => [id, true])),
+});
+const statesOf = (ids, ...progress) => [...lessonStates(ids, progressOf(...progress)).values()];
 
 test('only the first lesson is open at the start', () => {
   expect(statesOf(['a', 'b', 'c'], {})).toEqual(['open', 'locked', 'locked']);
@@ -10,7 +16,30 @@ test('a lesson opens when the one before is done, not when it was only tried', (
   expect(statesOf(['a', 'b', 'c'], { a: 'done', b: 'tried' })).toEqual(['done', 'open', 'locked']);
 });
 
-test('a lesson inserted by a new pack locks nothing that was open', () => {
-  const states = statesOf(['a', 'new', 'b', 'newer', 'c', 'd'], { a: 'done', b: 'done' }, ['c']);
-  expect(states).toEqual(['done', 'open', 'done', 'open', 'open', 'locked']);
+test('lessons added behind the learner are all open', () => {
+  const states = statesOf(['a', 'new', 'newer', 'b', 'c', 'd'], { a: 'done', b: 'done' });
+  expect(states).toEqual(['done', 'open', 'open', 'done', 'open', 'locked']);
+});
+
+test('a lesson that was kept open opens those added just before it', () => {
+  const states = statesOf(['a', 'new', 'newer', 'b', 'c'], { a: 'done' }, ['b']);
+  expect(states).toEqual(['done', 'open', 'open', 'open', 'locked']);
+});
+
+test('no series of edits to a course locks a lesson that was open', () => {
+  const course = fc.shuffledSubarray([...'abcdefgh'], { minLength: 1 });
+  const results = fc.dictionary(fc.constantFrom(...'abcd'), fc.constantFrom('tried', 'done'));
+  fc.assert(
+    fc.property(course, fc.array(course), results, (first, later, lessons) => {
+      const kept = [];
+      let before = lessonStates(first, progressOf(lessons));
+      for (const ids of later) {
+        const open = [...before.keys()].filter(id => before.get(id) === 'open');
+        kept.push(...lessonsToKeepOpen(open, ids, progressOf(lessons, kept)));
+        before = lessonStates(ids, progressOf(lessons, kept));
+        expect(open.filter(id => before.get(id) === 'locked')).toEqual([]);
+      }
+    }),
+    { seed: 1 },
+  );
 });

@@ -1,7 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectOutline } from '../../store/course/slice';
-import { selectCurrentUnit, selectLessonStates } from '../../store/progress/selectors';
+import {
+  selectLessonStates,
+  selectNextLesson,
+  selectUnitToContinue,
+} from '../../store/progress/selectors';
 import type { Unit } from '../../utils/course/lesson';
 import type { LessonOutline } from '../../utils/course/parts';
 import type { LessonState } from '../../utils/progress/unlocking';
@@ -53,8 +57,11 @@ export const selectRows = createSelector(
 const ROWS_ABOVE_NEXT = 3;
 
 /** The row to open the map at: the current unit's heading, unless that hides the next lesson. */
-export const selectStart = createSelector([selectRows, selectCurrentUnit], (rows, unit) => {
-  const heading = rows.findIndex(row => row.kind === 'unit' && row.unit === unit);
-  const next = rows.findIndex(row => row.kind === 'lesson' && row.state === 'open');
-  return Math.max(heading, next - ROWS_ABOVE_NEXT);
-});
+export const selectStart = createSelector(
+  [selectRows, selectUnitToContinue, selectNextLesson],
+  (rows, unit, lesson) => {
+    const heading = rows.findIndex(row => row.kind === 'unit' && row.unit === unit);
+    const next = rows.findIndex(row => row.kind === 'lesson' && row.lesson === lesson);
+    return Math.max(heading, next - ROWS_ABOVE_NEXT);
+  },
+);

@@ -8,11 +8,11 @@ import { Border } from '../../components/stitch/Border';
 import { Motif } from '../../components/stitch/Motif';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
-import { selectCurrentUnit, selectNextLesson } from '../../store/progress/selectors';
+import { selectNextLesson, selectUnitToContinue } from '../../store/progress/selectors';
 
 export function ContinueCard(): ReactElement | null {
   const navigation = useNavigation();
-  const unit = useAppSelector(selectCurrentUnit);
+  const unit = useAppSelector(selectUnitToContinue);
   const lesson = useAppSelector(selectNextLesson);
   if (!unit) return null;
 

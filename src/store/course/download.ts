@@ -6,10 +6,9 @@ import { splitPack } from '../../utils/course/parts';
 import { clipFiles } from '../../utils/platform/clipFiles';
 import { tabs } from '../../utils/platform/tabs';
 import { selectUserId } from '../account/selectors';
-import { lessonsKeptOpen } from '../account/slice';
-import { selectCurrentUnit, selectLessonStates } from '../progress/selectors';
-import { saveChange } from '../saveChange';
+import { selectCurrentUnit } from '../progress/selectors';
 import type { Thunk } from '../types';
+import { keepLessonsOpen } from './keepOpen';
 import { courseOpened, downloadChanged } from './slice';
 
 type DownloadOutcome = 'idle' | 'unreachable' | 'refused';
@@ -18,10 +17,8 @@ const install =
   (packUrl: string): Thunk =>
   async (dispatch, getState, { packs }) => {
     const parts = splitPack(await publicApi.pack(packUrl));
-    if (getState().course.slot && getState().progress.status !== 'closed') {
-      const open = [...selectLessonStates(getState())].filter(([, state]) => state === 'open');
-      await dispatch(saveChange(lessonsKeptOpen(open.map(([id]) => id))));
-    }
+    if (getState().course.slot && getState().progress.status !== 'closed')
+      await dispatch(keepLessonsOpen(parts.outline));
     const slot = await tabs.exclusive('pack', () => packs.install(parts));
     dispatch(courseOpened({ slot, outline: parts.outline }));
     tabs.announce();

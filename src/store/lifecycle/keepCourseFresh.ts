@@ -1,4 +1,5 @@
 import { fetchAudioAhead, updateCourse } from '../course/download';
+import { moveKeptOpenToProgress } from '../course/keepOpen';
 import type { AppStore } from '../createStore';
 import { selectOnline } from '../device';
 import { selectCurrentUnit } from '../progress/selectors';
@@ -17,6 +18,9 @@ const selectUnitToFetch = (state: RootState) =>
 /** A new pack must keep a learner's open lessons open, so it waits until they can be read. */
 const selectIsProgressHidden = ({ account, progress }: RootState) =>
   account.expired || progress.status === 'unreadable';
+
+const selectHasKeptOpenToMove = ({ account, course, progress }: RootState) =>
+  account.keptOpen.length > 0 && course.slot !== null && progress.status === 'complete';
 
 /** Downloads newer packs, and stores audio ahead of the learner. */
 export function keepCourseFresh(store: AppStore): Stop {
@@ -44,6 +48,12 @@ export function keepCourseFresh(store: AppStore): Stop {
     watch(store, ({ course }) => course.searched && (course.slot ? 'found' : 'missing'), update),
     watch(store, selectIsProgressHidden, update),
     watch(store, selectUnitToFetch, fetchAudioSoon),
+    // If the write fails, the lessons stay in the account's state until the next launch.
+    watch(
+      store,
+      selectHasKeptOpenToMove,
+      has => has && dispatch(moveKeptOpenToProgress()).catch(() => undefined),
+    ),
     onForeground(update),
     onForeground(fetchAudioSoon),
   ]);

@@ -19,26 +19,42 @@ export const selectLessonStates = createSelector(
   [
     selectOutline,
     (state: RootState) => state.progress.digest.lessons,
+    (state: RootState) => state.progress.digest.keptOpen,
+    // Empty once `moveKeptOpenToProgress` has run.
     (state: RootState) => state.account.keptOpen,
   ],
-  ({ lessons }, results, keptOpen) =>
+  (outline, lessons, keptOpen, keptOnDevice) =>
     lessonStates(
-      lessons.map(({ id }) => id),
-      results,
-      keptOpen,
+      outline.lessons.map(({ id }) => id),
+      {
+        lessons,
+        keptOpen: { ...keptOpen, ...Object.fromEntries(keptOnDevice.map(id => [id, true])) },
+      },
     ),
 );
 
-/** The lesson to continue with, or undefined once the course is done. */
-export const selectNextLesson = createSelector(
+const selectFurthestLesson = createSelector(
   [selectOutline, selectLessonStates],
-  ({ lessons }, states) => lessons.find(({ id }) => states.get(id) === 'open'),
+  ({ lessons }, states) => lessons.filter(({ id }) => states.get(id) !== 'locked').pop(),
 );
 
-/** The unit of the next lesson, or the last unit once the course is done. */
+/** The furthest lesson reached. After the last one, any that were added behind it, then undefined. */
+export const selectNextLesson = createSelector(
+  [selectOutline, selectLessonStates, selectFurthestLesson],
+  ({ lessons }, states, furthest) =>
+    [furthest, ...lessons].find(lesson => lesson && states.get(lesson.id) === 'open'),
+);
+
+/** The furthest unit reached. */
 export const selectCurrentUnit = createSelector(
-  [selectOutline, selectNextLesson],
-  ({ units }, next) => units.find(({ id }) => id === next?.unitId) ?? units[units.length - 1],
+  [selectOutline, selectFurthestLesson],
+  ({ units }, furthest) => units.find(({ id }) => id === furthest?.unitId),
+);
+
+/** The unit of the next lesson, or the last unit once every lesson is done. */
+export const selectUnitToContinue = createSelector(
+  [selectOutline, selectNextLesson, selectCurrentUnit],
+  ({ units }, next, current) => units.find(({ id }) => id === next?.unitId) ?? current,
 );
 
 const TRANSLITERATED_UNITS = 3;

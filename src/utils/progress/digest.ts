@@ -8,12 +8,14 @@ export const digestSchema = z.object({
   /** Has an entry for every active day. */
   xpByDay: z.record(z.string(), z.number()),
   lessons: z.record(z.string(), z.enum(['tried', 'done'])),
+  /** The lessons that stay open whatever a pack puts before them. */
+  keptOpen: z.record(z.string(), z.literal(true)).default({}),
   /** The award that counts for each thing that pays once, by `onceKey`. */
   paid: z.record(z.string(), z.object({ localDate: z.string(), amount: z.number() })),
 });
 export type Digest = z.infer<typeof digestSchema>;
 
-export const EMPTY_DIGEST: Digest = { xpByDay: {}, lessons: {}, paid: {} };
+export const EMPTY_DIGEST: Digest = { xpByDay: {}, lessons: {}, keptOpen: {}, paid: {} };
 
 export const onceKey = (source: RecordOf<'xp'>['source'], id: string): string => `${source}/${id}`;
 
@@ -40,10 +42,12 @@ export function extendDigest(digest: Digest, records: readonly HistoryRecord[]):
   const next: Digest = {
     xpByDay: { ...digest.xpByDay },
     lessons: { ...digest.lessons },
+    keptOpen: { ...digest.keptOpen },
     paid: { ...digest.paid },
   };
   for (const record of records) {
     if (record.kind === 'xp') addXp(next, record);
+    else if (record.kind === 'keptOpen') next.keptOpen[record.lessonId] = true;
     else if (record.kind === 'result' && next.lessons[record.lessonId] !== 'done') {
       next.lessons[record.lessonId] = passes(record.accuracy) ? 'done' : 'tried';
     }

@@ -29,6 +29,14 @@ const resultSchema = z.object({
   xp: z.int().min(0).max(100),
 });
 
+/** A new pack would have locked this lesson, which the learner had reached. */
+const keptOpenSchema = z.object({
+  kind: z.literal('keptOpen'),
+  id: randomId,
+  lessonId: idSchema,
+  at: instant,
+});
+
 const xpSchema = z.object({
   kind: z.literal('xp'),
   id: randomId,
@@ -102,6 +110,7 @@ const episodeSchema = z.object({
  */
 export const recordSchema = z.discriminatedUnion('kind', [
   resultSchema,
+  keptOpenSchema,
   xpSchema,
   attemptSchema,
   deckSchema,
@@ -132,6 +141,8 @@ export function recordId(record: ProgressRecord): string {
   switch (record.kind) {
     case 'result':
       return `${record.completedAt.slice(0, 10)}.${record.id}`;
+    case 'keptOpen':
+      return `${record.at.slice(0, 10)}.${record.id}`;
     case 'xp':
       return `${record.localDate}.${record.id}`;
     case 'attempt':

@@ -2,22 +2,36 @@ import type { Digest } from './digest';
 
 export type LessonState = 'locked' | 'open' | 'done';
 
+type Progress = Pick<Digest, 'lessons' | 'keptOpen'>;
+
 /**
- * Each lesson opens when the one before it is done, across units too.
- * `keptOpen` were open under an earlier pack, and stay so whatever now comes before them.
+ * Every lesson is open up to the furthest one reached, so a lesson that is added behind the learner
+ * blocks nothing. A lesson is reached when it follows a done one, was tried, or was kept open.
  */
 export function lessonStates(
   lessonIds: readonly string[],
-  results: Digest['lessons'],
-  keptOpen: readonly string[] = [],
+  { lessons, keptOpen }: Progress,
 ): Map<string, LessonState> {
-  const states = new Map<string, LessonState>();
-  let followsDone = true;
-  for (const id of lessonIds) {
-    const done = results[id] === 'done';
-    const open = followsDone || results[id] === 'tried' || keptOpen.includes(id);
-    states.set(id, done ? 'done' : open ? 'open' : 'locked');
-    followsDone = done;
-  }
-  return states;
+  const furthest = lessonIds.reduce((reached, id, index) => {
+    if (lessons[id] === 'done') return index + 1;
+    return lessons[id] === 'tried' || keptOpen[id] === true ? index : reached;
+  }, 0);
+  return new Map(
+    lessonIds.map((id, index) => [
+      id,
+      lessons[id] === 'done' ? 'done' : index <= furthest ? 'open' : 'locked',
+    ]),
+  );
+}
+
+/** Those of `openIds` that a course of `lessonIds` would not leave open or done by itself. */
+export function lessonsToKeepOpen(
+  openIds: readonly string[],
+  lessonIds: readonly string[],
+  progress: Progress,
+): string[] {
+  const states = lessonStates(lessonIds, progress);
+  return openIds.filter(
+    id => progress.keptOpen[id] !== true && (states.get(id) ?? 'locked') === 'locked',
+  );
 }
