@@ -5,7 +5,7 @@ import { Reminders } from './reminders/Reminders';
 
 const INTERVAL_MS = 15_000;
 
-/** What the server does unasked: it sends reminders and forgets what has expired. */
+/** What the server does unasked: it sends reminders, and removes expired and deleted data. */
 export class Chores {
   private readonly reminders?: Reminders;
   private readonly stopping = new AbortController();
@@ -29,6 +29,7 @@ export class Chores {
     this.round = this.round
       .then(() => forgetExpired(this.context))
       .then(() => this.reminders?.sendDue(this.stopping.signal))
+      .then(() => this.context.db.scrub())
       .catch((err: unknown) => this.context.log.error({ err }, 'Background work failed'));
     return this.round;
   }

@@ -6,6 +6,7 @@ import { passkeyIdentity } from './auth/passkeyIdentity';
 import { Chores } from './Chores';
 import type { Config } from './config';
 import type { Context } from './context';
+import { refuseUnmovedAccounts } from './db/moveToPostgres';
 import { openPostgres } from './db/postgres';
 import { openSqlite } from './db/sqlite';
 import { createApp } from './http/createApp';
@@ -52,6 +53,7 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
   }
 
   try {
+    if (config.databaseUrl) await refuseUnmovedAccounts(config.dataDir, db.queries);
     addRoutes(app, context, await createIdentity(context, app));
     await app.listen({ port: config.port, host: config.host });
   } catch (error) {

@@ -5,7 +5,7 @@ import { findUser } from './profiles';
 
 /** Erases the user's rows. Only a hash of their id stays, for `statusOf`. */
 export const deleteAccount = ({ db }: Context, userId: string): Promise<void> =>
-  db.forUser(userId, async queries => {
+  db.eraseUser(userId, async queries => {
     await queries.deleteFrom('ceremonies').where('ownerId', '=', userId).execute();
     await queries.deleteFrom('users').where('id', '=', userId).execute();
     await queries

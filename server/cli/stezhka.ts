@@ -2,11 +2,14 @@
 import { join } from 'node:path';
 
 import { readConfig } from '../config';
+import { fail } from './fail';
+import { move } from './move';
 import { serve } from './serve';
 
-const USAGE = `Usage: stezhka
+const USAGE = `Usage: stezhka                    serves the Ukrainian course and its web app
+       stezhka move-to-postgres   copies the SQLite database in DATA_DIR to DATABASE_URL
 
-Serves the Ukrainian course and its web app. It takes no arguments; settings come from the environment:
+Settings come from the environment:
 
   PORT        the port (3000)
   HOST        the interface (127.0.0.1)
@@ -21,8 +24,9 @@ const folders = {
   CONTENT_DIR: CONTENT_DIR || join(__dirname, 'content'),
 };
 
-const [argument] = process.argv.slice(2);
-if (argument === undefined) serve('Stezhka', () => readConfig({ ...process.env, ...folders }));
+const argument = process.argv.slice(2).join(' ');
+if (argument === '') serve('Stezhka', () => readConfig({ ...process.env, ...folders }));
+else if (argument === 'move-to-postgres') move(process.env).catch(fail);
 else if (argument === '--help' || argument === '-h') console.log(USAGE);
 else {
   console.error(USAGE);

@@ -5,6 +5,7 @@ import type { Goal } from '../../src/utils/course/goal';
 
 /** Instants are Unix milliseconds, dates are `yyyy-MM-dd`. Every `userId` goes when its user does. */
 export interface Tables {
+  /** The server's own values: the token secret, and which course it serves. */
   secrets: { name: string; value: string };
   users: {
     id: string;
@@ -54,4 +55,8 @@ export interface Database {
   queries: Queries;
   /** Runs a transaction that no other transaction of this user overlaps, on any instance. */
   forUser<Result>(userId: string, task: (queries: Queries) => Promise<Result>): Promise<Result>;
+  /** `forUser` for a task that deletes the user, after which their rows must not stay readable. */
+  eraseUser(userId: string, task: (queries: Queries) => Promise<void>): Promise<void>;
+  /** Finishes what `eraseUser` had to leave for later. */
+  scrub(): Promise<void>;
 }

@@ -7,8 +7,11 @@ import { join } from 'node:path';
 import { GroupCommit } from './GroupCommit';
 import { migrate } from './migrations';
 import type { Database, Tables } from './schema';
+import { Scrubber } from './Scrubber';
 
 export const SQLITE_FILE = 'stezhka.sqlite';
+export const sqliteFileIn = (dataDir: string): string => join(dataDir, SQLITE_FILE);
+
 /** Longer statements are those of large syncs, which come in too many sizes to keep. */
 const MAX_KEPT_STATEMENT = 1000;
 /** 16 MB of log, in which a page that many syncs rewrite is copied to the database only once. */
@@ -54,7 +57,7 @@ function keepingStatements(database: Sqlite.Database): SqliteDatabase {
 }
 
 /** Opens a file whose every commit is on the disk before it returns. */
-export function connectSqlite<Schema>(file: string): Kysely<Schema> {
+function openFile(file: string): Sqlite.Database {
   const database = new Sqlite(file);
   chmodSync(file, 0o600);
   database.pragma('journal_mode = WAL');
@@ -62,16 +65,38 @@ export function connectSqlite<Schema>(file: string): Kysely<Schema> {
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
   database.pragma('temp_store = MEMORY');
-  return new Kysely<Schema>({ dialect: new Dialect({ database: keepingStatements(database) }) });
+  return database;
 }
+
+const queriesOn = <Schema>(database: Sqlite.Database) =>
+  new Kysely<Schema>({ dialect: new Dialect({ database: keepingStatements(database) }) });
+
+export const connectSqlite = <Schema>(file: string) => queriesOn<Schema>(openFile(file));
 
 export async function openSqlite(dataDir: string): Promise<Database> {
   mkdirSync(dataDir, { recursive: true });
-  const queries = connectSqlite<Tables>(join(dataDir, SQLITE_FILE));
-  await queries.executeQuery(CompiledQuery.raw(`pragma wal_autocheckpoint = ${WAL_PAGES}`));
+  const file = openFile(sqliteFileIn(dataDir));
+  file.pragma(`wal_autocheckpoint = ${WAL_PAGES}`);
+  const queries = queriesOn<Tables>(file);
   await migrate(queries, 'sqlite');
-  // A migration leaves a copy of every record in the log, where it would outlast a deletion.
-  await queries.executeQuery(CompiledQuery.raw('pragma wal_checkpoint(truncate)'));
+  // A migration may leave a copy of every record in the log.
+  file.pragma('wal_checkpoint(truncate)');
+
   const commits = new GroupCommit(queries);
-  return { queries, forUser: (_userId, task) => commits.run(task) };
+  const scrubber = new Scrubber(file);
+  // Holding the connection keeps transactions out.
+  const scrub = () => queries.connection().execute(async () => scrubber.scrub());
+  return {
+    queries,
+    scrub,
+    forUser: (_userId, task) => commits.run(task),
+    async eraseUser(_userId, task) {
+      await commits.run(transaction => {
+        scrubber.noteDeletion();
+        return task(transaction);
+      });
+      // The deletion stands. Chores tries the scrub again, and logs its failure.
+      await scrub().catch(() => undefined);
+    },
+  };
 }

@@ -1,0 +1,4 @@
+import { fail } from './fail';
+import { move } from './move';
+
+move(process.env).catch(fail);
