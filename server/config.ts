@@ -7,6 +7,8 @@ export type Environment = Record<string, string | undefined>;
 
 export const PROJECT_DIR = resolve(__dirname, '..');
 
+const LOOPBACK = /^(localhost|(::ffff:)?127(\.\d+){3}|[0:]+:0*1)$/i;
+
 const whole = (least: number, most = 1e9) =>
   z
     .string()
@@ -92,6 +94,8 @@ export function readConfig(environment: Environment) {
     host: settings.HOST,
     publicUrl: settings.PUBLIC_URL,
     trustedProxies: settings.TRUST_PROXY,
+    /** This server speaks no https, so only a proxy on the same machine can be serving it. */
+    hasLocalProxy: settings.PUBLIC_URL?.protocol === 'https:' && LOOPBACK.test(settings.HOST),
     dataDir: settings.DATA_DIR,
     webDir: settings.WEB_DIR ?? join(PROJECT_DIR, 'dist/web'),
     contentDir: settings.CONTENT_DIR ?? join(settings.DATA_DIR, 'content'),

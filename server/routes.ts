@@ -1,5 +1,4 @@
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
 
 import { addAccountRoutes, addStatusRoute } from './account/routes';
 import { addAssociationRoutes } from './auth/association';
@@ -13,14 +12,15 @@ import {
 import { addContentRoutes } from './content/routes';
 import type { Context } from './context';
 import { addLimited } from './http/createApp';
-import { HttpError } from './http/HttpError';
+import { watchHealth } from './http/health';
 import { addPushRoutes } from './reminders/routes';
 import { addSyncRoute } from './sync/routes';
 import { addWebRoutes } from './web/routes';
 
 export function addRoutes(app: FastifyInstance, context: Context, identity: Identity): void {
-  const { config, db } = context;
+  const { config } = context;
   const { files, api, signIn } = config.requestsPerMinute;
+  const health = watchHealth(app, context);
 
   addLimited(app, signIn, scope => addSignInRoutes(scope, identity));
 
@@ -40,11 +40,6 @@ export function addRoutes(app: FastifyInstance, context: Context, identity: Iden
     addContentRoutes(scope, context);
     addAssociationRoutes(scope, config.apps);
     addWebRoutes(scope, context);
-    scope.get('/health', async () => {
-      await sql`select 1`.execute(db.queries).catch(() => {
-        throw new HttpError(503, 'The database cannot be reached.');
-      });
-      return { status: 'ok' };
-    });
+    scope.get('/health', health);
   });
 }

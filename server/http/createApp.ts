@@ -5,6 +5,7 @@ import helmet from 'helmet';
 
 import type { Config } from '../config';
 import { HttpError } from './HttpError';
+import { trustedProxies, warnOfProxyMismatch } from './proxies';
 import { securityHeaders } from './securityHeaders';
 import { sendError } from './sendError';
 
@@ -13,25 +14,13 @@ const REQUEST_TIMEOUT_MS = 60_000;
 /** Longer than any id, so that a long one is answered by its route. */
 const MAX_PARAM_LENGTH = 256;
 
-/** Behind a proxy that is not trusted, every learner would share the proxy's rate limits. */
-function warnOfUntrustedProxy(app: FastifyInstance): void {
-  let hasWarned = false;
-  app.addHook('onRequest', ({ headers }, _reply, done) => {
-    if (!hasWarned && headers['x-forwarded-for']) {
-      hasWarned = true;
-      app.log.warn('A request came through a proxy. If it is yours, name it in TRUST_PROXY.');
-    }
-    done();
-  });
-}
-
 /** Fastify with what every route shares: headers, limits, errors and logs. */
 export async function createApp(config: Config): Promise<FastifyInstance> {
   const app = fastify({
     bodyLimit: BODY_LIMIT,
     requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
-    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    trustProxy: trustedProxies(config),
     frameworkErrors: (error, _request, reply) => sendError(error, reply),
     logger: {
       level: config.logLevel,
@@ -54,7 +43,7 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
     reply.header('cache-control', 'no-store');
     done();
   });
-  if (config.trustedProxies.length === 0) warnOfUntrustedProxy(app);
+  warnOfProxyMismatch(app, config);
 
   // Fastify's own plugin would work the headers out again for every request.
   const secure = helmet(securityHeaders(config));
