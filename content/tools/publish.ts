@@ -28,7 +28,7 @@ function prepare({ dataDir, sourceDir = COURSE_DIR, now = new Date() }: PublishO
     source: digest(resolve(sourceDir)),
     fingerprint: fingerprintOf(sourceDir, now),
   };
-  return { folder: new ContentFolder(dataDir), sourceDir, now, identity };
+  return { folder: new ContentFolder(resolve(dataDir, 'content')), sourceDir, now, identity };
 }
 
 async function publish(
@@ -53,7 +53,8 @@ async function publish(
   const { live } = folder;
   const isUnchanged = live?.origin.content === content;
   const version = isUnchanged ? live.version : folder.nextVersion(now);
-  folder.recordOrigin(version, { ...identity, by, content });
+  const isCustom = by === 'editor' && resolve(sourceDir) !== COURSE_DIR;
+  folder.recordOrigin(version, { ...identity, by, isCustom, content });
   if (!isUnchanged) folder.switchTo(version, JSON.stringify({ ...course.pack, version }));
   return { version, status: isUnchanged ? 'unchanged' : 'published' };
 }

@@ -1,15 +1,18 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
-import { listFiles, writeAtomically } from '../files';
+import { digest, listFiles, writeAtomically } from '../files';
+import { COURSE_DIR } from '../paths';
 
-/** Where a published pack came from. Hashes only. */
+/** Where a published pack came from. The strings other than `by` are hashes. */
 export interface Origin {
   /** Of the source folder's path. */
   source: string;
   /** An editor's command, or a server starting up. */
   by: 'editor' | 'server';
+  /** An editor named a source other than the project's own course. Release 1.0.0 left this out. */
+  isCustom: boolean;
   /** Of everything that the pack was made from. */
   fingerprint: string;
   /** Of the pack without its version and date. */
@@ -32,20 +35,18 @@ function readJson<T>(file: string): Partial<T> | undefined {
 
 /** The published course in a server's data folder. */
 export class ContentFolder {
-  private readonly dir: string;
-
-  constructor(dataDir: string) {
-    this.dir = resolve(dataDir, 'content');
-  }
+  constructor(private readonly dir: string) {}
 
   /** The pack that the manifest names, if it is there to be served. */
-  get live(): { version: number; origin: Partial<Origin> } | undefined {
+  get live(): { version: number; origin: Partial<Origin>; isCustom: boolean } | undefined {
     const version = readJson<{ version: number }>(this.path('manifest.json'))?.version;
     if (!version || !existsSync(this.path(`packs/${version}.json`))) return undefined;
-    return { version, origin: readJson<Origin>(this.path(`origins/${version}.json`)) ?? {} };
+    const origin = readJson<Origin>(this.path(`origins/${version}.json`)) ?? {};
+    const { by, source, isCustom = by === 'editor' && source !== digest(COURSE_DIR) } = origin;
+    return { version, origin, isCustom };
   }
 
-  /** The time makes versions grow even across a wiped folder; the rest, despite a wrong clock. */
+  /** The time, which grows across a wiped folder, or more if the clock has gone back. */
   nextVersion(now: Date): number {
     return Math.max(now.getTime(), ...this.versions().map(version => version + 1));
   }
