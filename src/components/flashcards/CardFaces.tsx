@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { englishPrompt } from '../../utils/cards/prompt';
 import type { Word } from '../../utils/course/word';
 import { kindOf, meaningOf } from '../../utils/words/describe';
 import { PhraseRow } from '../audio/PhraseRow';
@@ -27,38 +28,64 @@ function Face({ hint, children }: { hint: string; children: ReactNode }): ReactE
   );
 }
 
-export function CardFront({ word, onFlip }: { word: Word; onFlip?: () => void }): ReactElement {
-  const styles = useStyles();
+function Meaning({ word, text }: { word: Word; text: string }): ReactElement {
   return (
-    <Face hint="Recall the meaning, then flip">
+    <>
+      <Text preset="title" center>
+        {text}
+      </Text>
+      <Text preset="small" color="muted" center>
+        {kindOf(word)}
+      </Text>
+    </>
+  );
+}
+
+interface FrontProps {
+  word: Word;
+  inEnglish: boolean;
+  onFlip?: () => void;
+}
+
+export function CardFront({ word, inEnglish, onFlip }: FrontProps): ReactElement {
+  const styles = useStyles();
+  const asked = inEnglish ? 'the Ukrainian' : 'the meaning';
+  return (
+    <Face hint={`Recall ${asked}, then flip`}>
       <Tappable
         ref={useFocusOnArrival()}
-        accessibilityHint="Shows the meaning"
+        accessibilityHint={`Shows ${asked}`}
         disabled={!onFlip}
         onPress={onFlip}
         style={styles.middle}
       >
-        <Headword>{word.stressed}</Headword>
+        {inEnglish ? (
+          <Meaning word={word} text={englishPrompt(word)} />
+        ) : (
+          <Headword>{word.stressed}</Headword>
+        )}
       </Tappable>
     </Face>
   );
 }
 
-/** Takes the focus once it `isSeen`, which reads the meaning out. */
-export function CardBack({ word, isSeen }: { word: Word; isSeen: boolean }): ReactElement {
+interface BackProps {
+  word: Word;
+  answersInUkrainian: boolean;
+}
+
+/** The answer takes the focus, so that a screen reader reads it out. */
+export function CardBack({ word, answersInUkrainian }: BackProps): ReactElement {
   const styles = useStyles();
   const [example] = word.examples;
   return (
     <Face hint="Swipe left for Again, right for Good">
       <View style={styles.middle}>
-        <Headword>{word.stressed}</Headword>
-        <Stack ref={useFocusOnArrival(isSeen)} accessible style={styles.meaning}>
-          <Text preset="title" center>
-            {meaningOf(word)}
-          </Text>
-          <Text preset="small" color="muted" center>
-            {kindOf(word)}
-          </Text>
+        <Stack ref={useFocusOnArrival(answersInUkrainian)} accessible>
+          <Headword>{word.stressed}</Headword>
+        </Stack>
+        <Stack ref={useFocusOnArrival(!answersInUkrainian)} accessible style={styles.meaning}>
+          <Meaning word={word} text={meaningOf(word)} />
         </Stack>
       </View>
       {example && (

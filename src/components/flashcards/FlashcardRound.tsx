@@ -1,43 +1,43 @@
-import { useEffect, useEffectEvent, useReducer, useState, type ReactElement } from 'react';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { advanceRound, startRound } from '../../utils/cards/round';
 import type { Word } from '../../utils/course/word';
+import { IconButton } from '../IconButton';
 import { ProgressTopBar } from '../ProgressTopBar';
 import { QuitGuard } from '../sheet/QuitGuard';
 import { FlashcardStep } from './FlashcardStep';
+import { useRound, type RoundInPlay } from './useRound';
 
-/** Lets the screen slide in before anything is built ahead. */
-const ARRIVAL_MS = 700;
+export const UNDO_LABEL = 'Undo last rating';
 
 interface Props {
   /** "round", "review" and so on. */
   what: string;
-  /** Read once, and shown in this order. */
+  /** Shown in this order. They must stay the same throughout the round. */
   words: readonly Word[];
-  /** Is given the words that were rated Again on the way. */
-  onFinish: (forgotten: readonly Word[]) => void;
+  /** What follows the last card. Undo brings that card back. */
+  children: (round: RoundInPlay) => ReactElement;
 }
 
-/** Plays cards as a whole screen, saving each rating as it is given. XP is for `onFinish`. */
-export function FlashcardRound({ what, words, onFinish }: Props): ReactElement | null {
-  const [round, advance] = useReducer(advanceRound<Word>, words, startRound);
-  const { size, queue, forgotten, ratings } = round;
+/** Plays cards as a whole screen, saving each rating as it is given. */
+export function FlashcardRound({ what, words, children }: Props): ReactElement {
+  const round = useRound(words);
+  const { size, queue, ratings, rate, undo, error } = round;
   const [word] = queue;
+  if (!word) return children(round);
 
-  const [hasArrived, setHasArrived] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasArrived(true), ARRIVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  const finish = useEffectEvent(() => onFinish(forgotten));
-  useEffect(() => {
-    if (!word) finish();
-  }, [word]);
-  if (!word) return null;
-
-  const header = <ProgressTopBar value={size - queue.length} max={size} />;
+  const header = (
+    <ProgressTopBar value={size - queue.length} max={size}>
+      <IconButton
+        glyph={Undo2}
+        label={UNDO_LABEL}
+        color="action"
+        disabled={!undo}
+        onPress={() => undo?.()}
+      />
+    </ProgressTopBar>
+  );
 
   return (
     <GestureHandlerRootView>
@@ -46,8 +46,8 @@ export function FlashcardRound({ what, words, onFinish }: Props): ReactElement |
         header={header}
         word={word}
         left={queue.length}
-        prepares={hasArrived}
-        onRated={advance}
+        error={error}
+        onRate={rate}
       />
       {ratings > 0 && (
         <QuitGuard

@@ -1,17 +1,8 @@
-import {
-  memo,
-  use,
-  useCallback,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { useAppDispatch } from '../../store/hooks';
-import { rateCard } from '../../store/words/cards';
+import { useAppSelector } from '../../store/hooks';
 import type { Rating } from '../../utils/cards/schedule';
 import type { Word } from '../../utils/course/word';
 import { countOf } from '../../utils/text/count';
@@ -21,71 +12,45 @@ import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { Stack } from '../Stack';
-import { Standby } from '../Standby';
 import { Text } from '../Text';
-import { useAfterPaint } from '../useAfterPaint';
-import { useTask } from '../useTask';
+import { size } from '../theme';
 import { CardBack, CardFront } from './CardFaces';
 import { Flip } from './Flip';
 import { RATING_HEIGHT, RatingButtons } from './RatingButtons';
 import { Swipe } from './Swipe';
-import { Turning } from './turning';
 
-interface CardProps {
+interface Props {
   header: ReactNode;
   word: Word;
   /** Cards still in the round, with this one. */
   left: number;
-  /** Called once the rating is on disk. */
-  onRated: (rating: Rating) => void;
+  /** Why the last rating or Undo was not saved. */
+  error: string | undefined;
+  onRate: (rating: Rating) => void;
 }
 
-interface TableProps extends CardProps {
-  /** The turn has begun on the screen. */
-  isTurning: boolean;
-  onFlip: () => void;
-}
+/** One card as a whole screen: flip it, then rate it. */
+export function FlashcardStep({ header, word, left, error, onRate }: Props): ReactElement {
+  const [flipped, setFlipped] = useState(false);
+  const flip = () => setFlipped(true);
+  const inEnglish = useAppSelector(state => state.settings.cardFront === 'english');
+  const showsUkrainian = flipped || !inEnglish;
+  const clip = useClip(word.audioKey, { autoplay: showsUkrainian });
 
-function Controls({ flip, ratings }: Record<'flip' | 'ratings', ReactNode>): ReactElement {
-  const { flipped, expected } = use(Turning);
-  return (
-    <View>
-      <Standby shown={flipped} expected={expected} meanwhile={flip}>
-        {ratings}
-      </Standby>
-    </View>
-  );
-}
-
-const Table = memo(function Table({
-  header,
-  word,
-  left,
-  onRated,
-  isTurning,
-  onFlip,
-}: TableProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const clip = useClip(word.audioKey, { autoplay: true });
+  // A card that was swiped away comes back if its rating was not saved.
   const offset = useSharedValue(0);
-
-  const rate = useTask(async (rating: Rating) => {
-    try {
-      await dispatch(rateCard(word.id, rating));
-    } catch (error) {
-      offset.set(withTiming(0));
-      throw error;
-    }
-    onRated(rating);
-  });
+  useEffect(() => {
+    if (error !== undefined) offset.set(withTiming(0));
+  }, [error, offset]);
 
   const footer = (
     <>
-      {rate.error !== undefined && <Notice tone="error">{rate.error}</Notice>}
-      <Controls
-        flip={<Button label="Flip" onPress={onFlip} style={styles.flip} />}
-        ratings={<RatingButtons wordId={word.id} onRate={rate.run} />}
-      />
+      {error !== undefined && <Notice tone="error">{error}</Notice>}
+      {flipped ? (
+        <RatingButtons wordId={word.id} onRate={onRate} />
+      ) : (
+        <Button label="Flip" onPress={flip} style={styles.flip} />
+      )}
     </>
   );
 
@@ -95,36 +60,24 @@ const Table = memo(function Table({
         <Text preset="overline" color="muted" heading={1} center>
           {`${countOf(left, 'card')} left`}
         </Text>
-        <Swipe offset={offset} rates={isTurning} onFlip={onFlip} onRate={rate.run}>
+        <Swipe offset={offset} rates={flipped} onFlip={flip} onRate={onRate}>
           <Flip
-            front={<CardFront word={word} onFlip={isTurning ? undefined : onFlip} />}
-            back={<CardBack word={word} isSeen={isTurning} />}
+            flipped={flipped}
+            front={
+              <CardFront word={word} inEnglish={inEnglish} onFlip={flipped ? undefined : flip} />
+            }
+            back={<CardBack word={word} answersInUkrainian={inEnglish} />}
           />
         </Swipe>
-        <AudioButtons clip={clip} />
+        <Stack style={styles.audio}>{showsUkrainian && <AudioButtons clip={clip} />}</Stack>
       </Stack>
     </Screen>
-  );
-});
-
-interface Props extends CardProps {
-  /** Lets the back and the ratings be built before they are asked for. */
-  prepares: boolean;
-}
-
-/** A flip starts the turn and shows the ratings. Swiping and the focus follow a frame later. */
-export function FlashcardStep({ prepares, ...card }: Props): ReactElement {
-  const [flipped, setFlipped] = useState(false);
-  const flip = useCallback(() => setFlipped(true), []);
-  const turning = useMemo(() => ({ flipped, expected: prepares }), [flipped, prepares]);
-  return (
-    <Turning value={turning}>
-      <Table {...card} isTurning={useAfterPaint(flipped)} onFlip={flip} />
-    </Turning>
   );
 }
 
 const styles = StyleSheet.create({
   table: { flexGrow: 1, justifyContent: 'center' },
   flip: { minHeight: RATING_HEIGHT },
+  // Kept while the buttons are absent, so that the card does not move as it flips.
+  audio: { minHeight: size.control },
 });

@@ -1,4 +1,4 @@
-import { memo, use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -7,29 +7,31 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { Standby } from '../Standby';
-import { Turning } from './turning';
-
 const FLIP_MS = 260;
 const PERSPECTIVE = 1200;
 
 interface SideProps {
   angle: SharedValue<number>;
-  /** The angle at which it faces the learner. */
+  /** The angle at which this side faces the learner. */
   facing: number;
   children: ReactNode;
 }
 
-const Side = memo(function Side({ angle, facing, children }: SideProps): ReactElement {
+function Side({ angle, facing, children }: SideProps): ReactElement {
   const turned = useAnimatedStyle(() => ({
     transform: [{ perspective: PERSPECTIVE }, { rotateY: `${angle.get() - facing}deg` }],
   }));
   return <Animated.View style={[styles.side, turned]}>{children}</Animated.View>;
-});
+}
 
-/** Turns a card over, once. */
-export function Flip({ front, back }: { front: ReactNode; back: ReactNode }): ReactElement {
-  const { flipped, expected } = use(Turning);
+interface Props {
+  flipped: boolean;
+  front: ReactNode;
+  back: ReactNode;
+}
+
+/** Turns a card over, once. The back is not rendered before then. */
+export function Flip({ flipped, front, back }: Props): ReactElement {
   const angle = useSharedValue(0);
   useEffect(() => {
     if (flipped) angle.set(withTiming(180, { duration: FLIP_MS }));
@@ -42,11 +44,11 @@ export function Flip({ front, back }: { front: ReactNode; back: ReactNode }): Re
           {front}
         </Side>
       </View>
-      <Standby shown={flipped} expected={expected} style={styles.card}>
+      {flipped && (
         <Side angle={angle} facing={180}>
           {back}
         </Side>
-      </Standby>
+      )}
     </View>
   );
 }

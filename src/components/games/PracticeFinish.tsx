@@ -13,7 +13,7 @@ import { Section } from '../Section';
 
 interface Props extends Pick<
   ComponentProps<typeof Summary>,
-  'title' | 'message' | 'stat' | 'picture'
+  'title' | 'message' | 'stat' | 'picture' | 'children'
 > {
   what: string;
   run: Parameters<typeof finishPractice>[0];
@@ -30,6 +30,7 @@ export function PracticeFinish({
   words,
   wordsTitle,
   again,
+  children,
   ...summary
 }: Props): ReactElement {
   const navigation = useNavigation();
@@ -44,6 +45,7 @@ export function PracticeFinish({
     <Finish what={what} save={() => dispatch(finishPractice(run))}>
       {reward => (
         <Summary {...summary} reward={reward} actions={actions}>
+          {children}
           {words.length > 0 && (
             <Section title={wordsTitle}>
               <PhraseList phrases={words.map(phraseOf)} />

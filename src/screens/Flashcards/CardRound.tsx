@@ -1,11 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 
+import { Button } from '../../components/Button';
 import { EmptySource } from '../../components/flashcards/EmptySource';
-import { FlashcardRound } from '../../components/flashcards/FlashcardRound';
+import { FlashcardRound, UNDO_LABEL } from '../../components/flashcards/FlashcardRound';
 import { PracticeFinish } from '../../components/games/PracticeFinish';
 import { Loading } from '../../components/Loading';
 import { Missing } from '../../components/Missing';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useRunId } from '../../components/useRunId';
@@ -16,7 +19,6 @@ import { selectCards } from '../../store/words/cards';
 import { findSource, type Source } from '../../store/words/sources';
 import { useSources } from '../../store/words/useSources';
 import { dealRound } from '../../utils/cards/round';
-import type { Word } from '../../utils/course/word';
 
 interface Props extends ReturnType<typeof useRunId> {
   source: Source;
@@ -26,21 +28,29 @@ function Round({ source, runId, restart }: Props): ReactElement {
   const cards = useAppSelector(selectCards);
   const today = useAppSelector(selectToday);
   const [words] = useState(() => dealRound(source.words, cards, today, Math.random));
-  const [forgotten, setForgotten] = useState<readonly Word[]>();
 
-  if (!forgotten) return <FlashcardRound what="round" words={words} onFinish={setForgotten} />;
   return (
-    <PracticeFinish
-      what="round"
-      run={{ runId }}
-      title="Round complete"
-      message={source.title}
-      picture={source.motif}
-      stat={{ label: 'Recalled', value: `${words.length - forgotten.length} of ${words.length}` }}
-      words={forgotten}
-      wordsTitle="Worth another look"
-      again={{ label: 'Another round', onPress: restart }}
-    />
+    <FlashcardRound what="round" words={words}>
+      {({ forgotten, undo, error }) => (
+        <PracticeFinish
+          what="round"
+          run={{ runId }}
+          title="Round complete"
+          message={source.title}
+          picture={source.motif}
+          stat={{
+            label: 'Recalled',
+            value: `${words.length - forgotten.length} of ${words.length}`,
+          }}
+          words={forgotten}
+          wordsTitle="Worth another look"
+          again={{ label: 'Another round', onPress: restart }}
+        >
+          {error !== undefined && <Notice tone="error">{error}</Notice>}
+          {undo && <Button kind="quiet" icon={Undo2} label={UNDO_LABEL} onPress={undo} />}
+        </PracticeFinish>
+      )}
+    </FlashcardRound>
   );
 }
 

@@ -12,14 +12,25 @@ import type { Answer } from '../../utils/lesson/run';
 
 type Props = ReviewRound & ReturnType<typeof useRunId>;
 
-/** The cards, then the exercises, and one award for both. */
-export function Round({ words, exercises, runId, restart }: Props): ReactElement {
+/** The cards, then the exercises, and one award for both. Either part may be empty. */
+export function Round(props: Props): ReactElement {
+  return (
+    <FlashcardRound what="review" words={props.words}>
+      {({ forgotten }) => <AfterCards {...props} forgotten={forgotten} />}
+    </FlashcardRound>
+  );
+}
+
+function AfterCards({
+  words,
+  exercises,
+  runId,
+  restart,
+  forgotten,
+}: Props & { forgotten: readonly Word[] }): ReactElement {
   const backlog = useAppSelector(selectBacklog);
-  const [forgotten, setForgotten] = useState<readonly Word[]>();
   const [answers, setAnswers] = useState<Answer[]>();
 
-  // Either finishes at once if it is given nothing.
-  if (!forgotten) return <FlashcardRound what="review" words={words} onFinish={setForgotten} />;
   if (!answers) return <ExerciseRunner what="review" exercises={exercises} onFinish={setAnswers} />;
 
   const mended = answers.filter(({ scored, verdict }) => scored && verdict.correct).length;

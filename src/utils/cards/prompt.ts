@@ -1,0 +1,9 @@
+import type { Word } from '../course/word';
+import { splitByLanguage } from '../text/script';
+import { meaningOf } from '../words/describe';
+
+/** A word's meaning with any Ukrainian in it blanked out, since that could give the word away. */
+export const englishPrompt = (word: Word): string =>
+  splitByLanguage(meaningOf(word))
+    .map(({ text, ukrainian }) => (ukrainian ? '…' : text))
+    .join('');
