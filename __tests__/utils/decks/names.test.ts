@@ -22,6 +22,10 @@ test.each([
   [' family ', 'Family'],
   ['ЇЖА', 'їжа'],
   ['чаи\u0306', 'Чай'],
+  ["Сім'я", 'Сім’я'],
+  ['сімʼя', 'Сім`я'],
+  ['My  \u00a0words', 'My words'],
+  ['Fam\u200bily', 'Family'],
   ['STRASSE', 'Straße'],
 ])('%j repeats %j', (name, other) => {
   expect(problemWithName(name, ['Verbs', other])).toContain(`“${other}”`);
@@ -48,9 +52,33 @@ test('the oldest deck keeps a name, and the others get numbers that are free', (
   ]);
 });
 
+test('no deck can be called Saved words', () => {
+  expect(problemWithName('saved  WORDS', [])).toMatch(/Choose another name/);
+});
+
+test('stored names that look alike, or like the saved words, are numbered', () => {
+  expect(namesOf(decksNamed(["Сім'я", 'Сім’я', 'Saved words', 'saved  words']))).toEqual([
+    "Сім'я",
+    'Сім’я (2)',
+    'Saved words (2)',
+    'saved  words (3)',
+  ]);
+});
+
 test('whatever order decks arrive in, they get the same names, each of them valid', () => {
   const long = FAMILY.repeat(39);
-  const name = fc.constantFrom('a', 'A', 'a (2)', 'a (3)', 'b', `${long}x`, `${long}y`);
+  const name = fc.constantFrom(
+    'a',
+    'A',
+    'a (2)',
+    'a (3)',
+    'a  (2)',
+    'b',
+    'Saved words',
+    'Saved words (2)',
+    `${long}x`,
+    `${long}y`,
+  );
   fc.assert(
     fc.property(fc.array(name, { maxLength: 12 }).map(decksNamed), decks => {
       expect(withDistinctNames([...decks].reverse())).toEqual(withDistinctNames(decks));

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { Motif } from '../../utils/course/common';
 import type { Word } from '../../utils/course/word';
+import { SAVED_WORDS } from '../../utils/decks/names';
 import { selectDecks } from './decks';
 import { selectSavedIds } from './saved';
 import { selectReachedUnits, selectWordsById, selectWordsByUnit } from './selectors';
@@ -22,7 +23,7 @@ export const selectSources = createSelector(
   (byId, byUnit, savedIds, decks, units): Source[] => {
     const known = (ids: string[]) => ids.flatMap(id => byId.get(id) ?? []);
     return [
-      { kind: 'saved', title: 'Saved words', words: known(savedIds) },
+      { kind: 'saved', title: SAVED_WORDS, words: known(savedIds) },
       ...decks.map(({ id, name, wordIds }): Source => ({
         kind: 'deck',
         id,
