@@ -84,6 +84,25 @@ test('the clue list alone is enough to solve it, mistakes included', async () =>
   expect(await screen.findByText('Crossword solved')).toBeOnTheScreen();
 });
 
+test('Check, and going back to the grid, take in the word that is in the answer field', async () => {
+  await openGrid();
+  await press('Clues');
+  await setText('ь');
+  await press('Check');
+  expect(screen.getByText(/^This word has \d+ letters/)).toBeOnTheScreen();
+
+  const { length } = answer();
+  await setText('ґ'.repeat(length));
+  await press('Check');
+  expect(screen.getByText(`${length} wrong letters`)).toBeOnTheScreen();
+  expect(field().props.value).toBe('');
+
+  await setText('щ'.repeat(answer().length));
+  await press('Grid');
+  await press('Clues');
+  expect(screen.getByLabelText(/\. щ, щ, щ/)).toBeOnTheScreen();
+});
+
 test('Word Match is offered where six words cannot be placed', async () => {
   const short = wordsOf(openLessons.slice(0, 1));
   const asPhrase = word => ({ ...word, lemma: `${word.lemma} ${word.lemma}` });

@@ -4,7 +4,7 @@ import { seededRandom } from '../../../src/utils/chance/random';
 import { composePuzzle } from '../../../src/utils/crossword/puzzle';
 import {
   advanceSolving,
-  entriesOf,
+  guessesOf,
   isSolved,
   startSolving,
 } from '../../../src/utils/crossword/solving';
@@ -21,7 +21,7 @@ const [first, second] = puzzle.clues;
 const after = (...moves) => moves.reduce(advanceSolving, startSolving(puzzle));
 const typed = text => ({ type: 'typed', text });
 const written = (state, clue) =>
-  entriesOf(state, clue)
+  guessesOf(state, clue)
     .map(({ letter }) => letter || '_')
     .join('');
 
@@ -60,11 +60,11 @@ test('Check marks wrong letters but not gaps, and a mark goes with its letter', 
   const checked = after(typed(`${first.word.lemma[0]}ж`), { type: 'checked' });
   expect(checked.remark).toEqual({ kind: 'checked', wrong: 1 });
   expect(
-    entriesOf(checked, first)
+    guessesOf(checked, first)
       .slice(0, 3)
       .map(({ mark }) => mark),
   ).toEqual([undefined, 'wrong', undefined]);
-  expect(advanceSolving(checked, { type: 'deleted' }).entries.some(({ mark }) => mark)).toBe(false);
+  expect(advanceSolving(checked, { type: 'deleted' }).guesses.some(({ mark }) => mark)).toBe(false);
 });
 
 test('a second tap on a crossing turns the corner', () => {
@@ -94,8 +94,8 @@ test('whatever was done before, each Reveal mends one square for good, until it 
     step.map(rows => ({ type: 'arrowed', rows, cols: 0 })),
     step.map(cols => ({ type: 'arrowed', rows: 0, cols })),
   );
-  const unsolved = ({ entries }) =>
-    entries.filter(({ letter }, square) => letter !== puzzle.squares[square].letter);
+  const unsolved = ({ guesses }) =>
+    guesses.filter(({ letter }, square) => letter !== puzzle.squares[square].letter);
 
   fc.assert(
     fc.property(fc.array(move, { maxLength: 60, size: 'max' }), moves => {

@@ -1,55 +1,39 @@
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
-import { useState, type Dispatch, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { IconButton } from '../../components/IconButton';
 import { UkrainianField } from '../../components/keyboard/UkrainianField';
-import { useTyping } from '../../components/keyboard/useTyping';
-import type { Clue } from '../../utils/crossword/puzzle';
-import { entriesOf, lettersOf, type Move, type Solving } from '../../utils/crossword/solving';
+import { useField } from '../../components/keyboard/useTyping';
+import { guessesOf, type Solving } from '../../utils/crossword/solving';
 import { Keys } from './Keys';
-import { describeRemark, lengthOf, spokenClue } from './wording';
-
-/** Leaves room for stress marks, and for a slip. */
-const MAX_LENGTH = 24;
-
-function problemWith(text: string, clue: Clue): string | undefined {
-  const letters = lettersOf(text);
-  if (!letters) return describeRemark({ kind: 'foreign' }).text;
-  return letters.length === clue.squares.length ? undefined : `This word has ${lengthOf(clue)}`;
-}
+import type { Answer } from './useAnswer';
+import { spokenClue } from './wording';
 
 interface Props {
   state: Solving;
-  send: Dispatch<Move>;
+  answer: Answer;
 }
 
 /** Takes the whole answer to the current clue. */
-export function AnswerField({ state, send }: Props): ReactElement {
+export function AnswerField({ state, answer: { draft, refusal, enter } }: Props): ReactElement {
   const { clue } = state;
-  const typing = useTyping(MAX_LENGTH);
-  const [refused, setRefused] = useState<string>();
-
-  function enter() {
-    if (problemWith(typing.text, clue)) return setRefused(typing.text);
-    send({ type: 'answered', text: typing.text });
-    typing.clear();
-  }
+  const field = useField(draft);
 
   return (
     <>
       <UkrainianField
-        {...typing.field}
+        {...field}
         label={spokenClue(clue)}
-        placeholder={entriesOf(state, clue)
+        placeholder={guessesOf(state, clue)
           .map(({ letter }) => letter || '_')
           .join(' ')}
-        error={refused === typing.text ? problemWith(refused, clue) : undefined}
+        error={refusal?.text === field.value ? refusal?.reason : undefined}
         enterKeyHint="next"
         onSubmitEditing={enter}
       >
         <IconButton glyph={CornerDownLeft} label="Enter answer" color="action" onPress={enter} />
       </UkrainianField>
-      <Keys {...typing.keys} />
+      <Keys {...draft.keys} />
     </>
   );
 }

@@ -8,25 +8,25 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { radius, space, useColors } from '../../components/theme';
 import type { Clue } from '../../utils/crossword/puzzle';
-import { entriesOf, type Entry, type Move, type Solving } from '../../utils/crossword/solving';
+import { guessesOf, type Guess, type Move, type Solving } from '../../utils/crossword/solving';
 import { capitalize } from '../../utils/text/script';
 import { SquareFace } from './SquareFace';
-import { meaningIn, spokenClue, spokenEntry } from './wording';
+import { meaningIn, spokenClue, spokenGuess } from './wording';
 
 /** Ten of these fit a row on the narrowest phone. */
 const SQUARE_SIDE = 24;
 
 interface RowProps {
   clue: Clue;
-  entries: Entry[];
+  guesses: Guess[];
   isCurrent: boolean;
   onChoose: () => void;
 }
 
-function ClueRow({ clue, entries, isCurrent, onChoose }: RowProps): ReactElement {
+function ClueRow({ clue, guesses, isCurrent, onChoose }: RowProps): ReactElement {
   const colors = useColors();
-  const soFar = entries.some(({ letter }) => letter)
-    ? entries.map(spokenEntry).join(', ')
+  const soFar = guesses.some(({ letter }) => letter)
+    ? guesses.map(spokenGuess).join(', ')
     : 'Empty';
   return (
     <Tappable
@@ -44,9 +44,9 @@ function ClueRow({ clue, entries, isCurrent, onChoose }: RowProps): ReactElement
         {meaningIn(clue)}
       </Text>
       <Stack row>
-        {entries.map((entry, index) => (
+        {guesses.map((guess, index) => (
           <Stack key={index} style={styles.square}>
-            <SquareFace entry={entry} side={SQUARE_SIDE} />
+            <SquareFace guess={guess} side={SQUARE_SIDE} />
           </Stack>
         ))}
       </Stack>
@@ -70,7 +70,7 @@ export function ClueList({ state, send }: Props): ReactElement[] {
             <ClueRow
               key={clue.number}
               clue={clue}
-              entries={entriesOf(state, clue)}
+              guesses={guessesOf(state, clue)}
               isCurrent={clue === state.clue}
               onChoose={() => send({ type: 'chose', clue })}
             />

@@ -14,6 +14,7 @@ import { Grid } from './Grid';
 import { Keys } from './Keys';
 import { RemarkLine } from './RemarkLine';
 import { Tools } from './Tools';
+import { useAnswer } from './useAnswer';
 import { nameOf } from './wording';
 
 interface Props {
@@ -26,10 +27,10 @@ export function Solver({ puzzle, onFinish }: Props): ReactElement {
   const [state, send] = useReducer(advanceSolving, puzzle, startSolving);
   const [showsList, setShowsList] = useState(false);
   const field = useRef<TextInput>(null);
-  const { entries, clue, remark } = state;
+  const { guesses, clue, remark } = state;
 
   useEnding(isSolved(state), () =>
-    onFinish(entries.filter(({ mark }) => mark === 'revealed').length),
+    onFinish(guesses.filter(({ mark }) => mark === 'revealed').length),
   );
 
   /** A click takes the focus from the field, and typing should go on after it. */
@@ -44,19 +45,31 @@ export function Solver({ puzzle, onFinish }: Props): ReactElement {
   const onType = useCallback((text: string) => send({ type: 'typed', text }), []);
   const onDelete = useCallback(() => send({ type: 'deleted' }), []);
 
+  const answer = useAnswer(clue, send);
+  const hasDraft = () => showsList && answer.draft.read().text.trim() !== '';
+
+  function check() {
+    if (!hasDraft() || answer.enter()) sendAndRefocus({ type: 'checked' });
+  }
+
+  function switchView() {
+    if (hasDraft()) answer.enter();
+    setShowsList(!showsList);
+  }
+
   const header = (
     <Tools
       showsList={showsList}
-      onSwitch={() => setShowsList(!showsList)}
+      onSwitch={switchView}
       onReveal={() => sendAndRefocus({ type: 'revealed' })}
-      onCheck={() => sendAndRefocus({ type: 'checked' })}
+      onCheck={check}
     />
   );
 
   const footer = showsList ? (
     <Stack gap="xs">
       {remark && <RemarkLine remark={remark} />}
-      <AnswerField key={nameOf(clue)} state={state} send={send} />
+      <AnswerField key={nameOf(clue)} state={state} answer={answer} />
     </Stack>
   ) : (
     <Stack gap="xs">
@@ -68,7 +81,7 @@ export function Solver({ puzzle, onFinish }: Props): ReactElement {
   return (
     <Screen fixed={!showsList} header={header} footer={footer} tallFooter>
       {showsList ? <ClueList state={state} send={send} /> : <Grid state={state} onTap={onTap} />}
-      {entries.some(({ letter }) => letter) && (
+      {guesses.some(({ letter }) => letter) && (
         <QuitGuard what="crossword" message="Your letters so far will not be kept." />
       )}
     </Screen>

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Pressable, type PressableProps } from '../../components/Pressable';
 import { Text } from '../../components/Text';
 import { useColors, variant, type ColorName } from '../../components/theme';
-import type { Entry } from '../../utils/crossword/solving';
+import type { Guess } from '../../utils/crossword/solving';
 
 export type Emphasis = 'none' | 'clue' | 'cursor';
 
 interface Props {
-  entry: Entry;
+  guess: Guess;
   side: number;
   number?: number;
   emphasis?: Emphasis;
@@ -17,7 +17,7 @@ interface Props {
   button?: Omit<PressableProps, 'children'>;
 }
 
-function lookOf({ mark }: Entry, emphasis: Emphasis): { fill: ColorName; text: ColorName } {
+function lookOf({ mark }: Guess, emphasis: Emphasis): { fill: ColorName; text: ColorName } {
   const isWrong = mark === 'wrong';
   if (emphasis === 'cursor') return { fill: isWrong ? 'viburnum' : 'action', text: 'onAction' };
   if (isWrong) return { fill: 'viburnumSoft', text: 'viburnum' };
@@ -26,21 +26,21 @@ function lookOf({ mark }: Entry, emphasis: Emphasis): { fill: ColorName; text: C
 
 /** A wrong letter is struck through, and a revealed one has a knot in its corner. */
 export function SquareFace({
-  entry,
+  guess,
   side,
   number,
   emphasis = 'none',
   button,
 }: Props): ReactElement {
   const colors = useColors();
-  const { fill, text } = lookOf(entry, emphasis);
+  const { fill, text } = lookOf(guess, emphasis);
   const numberSize = Math.max(8, side * 0.28);
   const borderColor = colors[emphasis === 'none' ? 'edge' : 'action'];
   // One more than the side, so that neighbours share an edge.
-  const face = variant(`square ${side} ${colors[fill]} ${borderColor} ${entry.mark}`, () => ({
+  const face = variant(`square ${side} ${colors[fill]} ${borderColor} ${guess.mark}`, () => ({
     width: side + 1,
     height: side + 1,
-    overflow: entry.mark === 'wrong' ? ('hidden' as const) : undefined,
+    overflow: guess.mark === 'wrong' ? ('hidden' as const) : undefined,
     backgroundColor: colors[fill],
     borderColor,
   }));
@@ -56,20 +56,20 @@ export function SquareFace({
           {number}
         </Text>
       )}
-      {entry.letter !== '' && (
+      {guess.letter !== '' && (
         <Text
           preset="ukrainian"
           color={text}
           allowFontScaling={false}
           style={{ fontSize: side * 0.56, lineHeight: side * 0.84 }}
         >
-          {entry.letter.toUpperCase()}
+          {guess.letter.toUpperCase()}
         </Text>
       )}
-      {entry.mark && (
+      {guess.mark && (
         <View
           style={
-            entry.mark === 'wrong'
+            guess.mark === 'wrong'
               ? [styles.strike, { backgroundColor: colors[text] }]
               : [styles.knot, { backgroundColor: colors.sunflower }]
           }

@@ -1,5 +1,5 @@
 import type { Clue } from '../../utils/crossword/puzzle';
-import type { Entry, Remark } from '../../utils/crossword/solving';
+import type { Guess, Remark } from '../../utils/crossword/solving';
 import { countOf } from '../../utils/text/count';
 import { capitalize } from '../../utils/text/script';
 
@@ -20,7 +20,7 @@ export const spokenClue = (clue: Clue): string =>
 
 const spokenLetter = (letter: string) => (letter === "'" ? 'apostrophe' : letter || 'blank');
 
-export const spokenEntry = ({ letter, mark }: Entry): string =>
+export const spokenGuess = ({ letter, mark }: Guess): string =>
   mark ? `${spokenLetter(letter)} (${mark})` : spokenLetter(letter);
 
 export function describeRemark(remark: Remark): { text: string; isTrouble: boolean } {

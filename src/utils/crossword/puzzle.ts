@@ -44,10 +44,18 @@ const inReadingOrder = <Item extends Place>(items: Item[]): Item[] =>
     .filter((item, index) => items.findIndex(other => compare(item, other) === 0) === index)
     .sort(compare);
 
-/** A numbered crossword of some of these words, no two with one meaning. Null if six will not cross. */
+/** The words that a crossword chooses from, shuffled: each fits a grid, and no two share a meaning. */
+export const usableWords = (words: readonly Word[], random: Random): Word[] =>
+  distinctWords(
+    shuffled(
+      words.filter(({ lemma }) => gridSpelling(lemma)),
+      random,
+    ),
+  );
+
+/** A numbered crossword of some of these words. Null if six will not cross. */
 export function* composePuzzle(words: readonly Word[], random: Random): Steps<Puzzle | null> {
-  const playable = words.filter(({ lemma }) => gridSpelling(lemma));
-  const usable = distinctWords(shuffled(playable, random));
+  const usable = usableWords(words, random);
   const seed = Math.floor(random() * 2 ** 32);
   const lemmas = usable.map(({ lemma }) => lemma);
   const placements = (yield* searchCrossword(lemmas, seed)) ?? [];

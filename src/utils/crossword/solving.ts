@@ -3,7 +3,7 @@ import { ALPHABET, removeStress, unifyApostrophes } from '../text/script';
 import type { Clue, Puzzle } from './puzzle';
 
 /** What the learner has in a square. */
-export interface Entry {
+export interface Guess {
   letter: string;
   /** `wrong` lasts until the letter changes. A `revealed` letter cannot be changed. */
   mark?: 'wrong' | 'revealed';
@@ -18,7 +18,7 @@ export type Remark =
 export interface Solving {
   puzzle: Puzzle;
   /** One for each of the puzzle's squares. */
-  entries: readonly Entry[];
+  guesses: readonly Guess[];
   clue: Clue;
   /** The square that the next letter goes in. It is one of the clue's. */
   cursor: number;
@@ -39,18 +39,18 @@ const startOf = (clue: Clue) => ({ clue, cursor: clue.squares[0] ?? 0 });
 
 export const startSolving = (puzzle: Puzzle): Solving => ({
   puzzle,
-  entries: puzzle.squares.map(() => ({ letter: '' })),
+  guesses: puzzle.squares.map(() => ({ letter: '' })),
   ...startOf(puzzle.clues[0]),
 });
 
-const isRight = ({ puzzle, entries }: Solving, square: number) =>
-  entries[square]?.letter === puzzle.squares[square]?.letter;
+const isRight = ({ puzzle, guesses }: Solving, square: number) =>
+  guesses[square]?.letter === puzzle.squares[square]?.letter;
 
 export const isSolved = (state: Solving): boolean =>
-  state.entries.every((_, square) => isRight(state, square));
+  state.guesses.every((_, square) => isRight(state, square));
 
-export const entriesOf = ({ entries }: Solving, { squares }: Clue): Entry[] =>
-  squares.flatMap(square => entries[square] ?? []);
+export const guessesOf = ({ guesses }: Solving, { squares }: Clue): Guess[] =>
+  squares.flatMap(square => guesses[square] ?? []);
 
 /** Typed text as squares hold it, or undefined if it has a letter that Ukrainian lacks. */
 export function lettersOf(text: string): string[] | undefined {
@@ -59,10 +59,10 @@ export function lettersOf(text: string): string[] | undefined {
   return letters.every(letter => `${ALPHABET}'`.includes(letter)) ? letters : undefined;
 }
 
-function write(state: Solving, square: number, entry: Entry): Solving {
-  const old = state.entries[square];
-  if (old?.mark === 'revealed' || old?.letter === entry.letter) return state;
-  return { ...state, entries: state.entries.map((each, at) => (at === square ? entry : each)) };
+function write(state: Solving, square: number, guess: Guess): Solving {
+  const old = state.guesses[square];
+  if (old?.mark === 'revealed' || old?.letter === guess.letter) return state;
+  return { ...state, guesses: state.guesses.map((each, at) => (at === square ? guess : each)) };
 }
 
 /** Every clue, from the one after the current round to the current. */
@@ -74,7 +74,7 @@ function cluesAhead({ puzzle: { clues }, clue }: Solving): Clue[] {
 /** Goes to the next clue that has a gap or a letter known to be wrong. */
 function moveOn(state: Solving): Solving {
   const needsWork = (square: number) =>
-    !state.entries[square]?.letter || state.entries[square].mark === 'wrong';
+    !state.guesses[square]?.letter || state.guesses[square].mark === 'wrong';
   const next = cluesAhead(state).find(({ squares }) => squares.some(needsWork));
   return next ? { ...state, ...startOf(next) } : state;
 }
@@ -124,12 +124,12 @@ function arrow(state: Solving, rows: number, cols: number): Solving {
 }
 
 function check(state: Solving): Solving {
-  if (state.entries.every(({ letter }) => !letter)) return { ...state, remark: { kind: 'empty' } };
-  const entries = state.entries.map((entry, square): Entry =>
-    entry.letter && !isRight(state, square) ? { ...entry, mark: 'wrong' } : entry,
+  if (state.guesses.every(({ letter }) => !letter)) return { ...state, remark: { kind: 'empty' } };
+  const guesses = state.guesses.map((guess, square): Guess =>
+    guess.letter && !isRight(state, square) ? { ...guess, mark: 'wrong' } : guess,
   );
-  const wrong = entries.filter(({ mark }) => mark === 'wrong').length;
-  return { ...state, entries, remark: { kind: 'checked', wrong } };
+  const wrong = guesses.filter(({ mark }) => mark === 'wrong').length;
+  return { ...state, guesses, remark: { kind: 'checked', wrong } };
 }
 
 /** Fills one square that is not right yet: the cursor's, or else the first in the nearest clue. */
@@ -151,7 +151,7 @@ export function advanceSolving({ remark, ...state }: Solving, move: Move): Solvi
       const letters = lettersOf(move.text);
       if (!letters) return { ...state, remark: { kind: 'foreign' } };
       const next = move.type === 'typed' ? letters.reduce(type, state) : answer(state, letters);
-      const isStuck = next.entries.every(({ letter }) => letter) && !isSolved(next);
+      const isStuck = next.guesses.every(({ letter }) => letter) && !isSolved(next);
       return isStuck ? { ...next, remark: { kind: 'full' } } : next;
     }
     case 'deleted':
