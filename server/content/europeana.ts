@@ -20,13 +20,21 @@ const first = (schema: z.ZodType<string>) =>
   z.tuple([schema], z.unknown()).transform(([value]) => value);
 const firstIfValid = (schema: z.ZodType<string>) => first(schema).optional().catch(undefined);
 
+const LINK = /^(?:\w+:\/\/|www\.|urn:|#)\S+$/i;
+const isName = (value: unknown) => typeof value === 'string' && !LINK.test(value.trim());
+/** Europeana lists people and institutions both by name and by the address of their record. */
+const firstName = z
+  .array(z.unknown())
+  .transform((values): unknown => values.find(isName))
+  .pipe(text);
+
 const itemSchema = z.object({
   id: z.string().regex(/^(\/[\w-]+)+$/),
   edmPreview: first(webUrlSchema),
   rights: first(webUrlSchema),
-  dataProvider: first(text),
+  dataProvider: firstName,
   title: firstIfValid(text),
-  dcCreator: firstIfValid(text),
+  dcCreator: firstName.optional().catch(undefined),
   edmIsShownAt: firstIfValid(webUrlSchema),
 });
 const replySchema = z.object({ items: z.array(z.unknown()).default([]) });

@@ -44,6 +44,8 @@ const messageFor = (token: string, expiresAt: number, now: number) => ({
       'apns-expiration': String(Math.floor(expiresAt / 1000)),
       'apns-collapse-id': COLLAPSE_KEY,
     },
+    // Without a sound, iOS delivers a notification silently.
+    payload: { aps: { sound: 'default' } },
   },
 });
 

@@ -74,6 +74,15 @@ test('does without the fields that a credit can spare', async () => {
   });
 });
 
+test.each([
+  [['http://data.europeana.eu/agent/base/1', 'A weaver'], 'A weaver'],
+  [['https://viaf.org/viaf/1', '#agent-1'], null],
+])('the creator of %j is %j, and never an address', async (dcCreator, creator) => {
+  const dataProvider = ['http://data.europeana.eu/organization/1', 'A museum'];
+  const { image } = await setUp([{ ...SHIRT, dcCreator, dataProvider }]);
+  expect(await image()).toMatchObject({ creator, institution: 'A museum' });
+});
+
 test('passes over items that are not open, cannot be shown or credited, or hold the key', async () => {
   const unfit = [
     { rights: [`${CC}/licenses/by-nc/4.0/`] },

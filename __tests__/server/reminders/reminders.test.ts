@@ -53,7 +53,10 @@ describe.each(ENGINES)('reminders on %s', engine => {
       token: 'phone',
       notification: { title: expect.any(String), body: expect.any(String) },
       android: { ttl: '18000s' },
-      apns: { headers: { 'apns-expiration': String(Date.parse('2026-06-10T21:00Z') / 1000) } },
+      apns: {
+        headers: { 'apns-expiration': String(Date.parse('2026-06-10T21:00Z') / 1000) },
+        payload: { aps: { sound: 'default' } },
+      },
     });
   });
 
