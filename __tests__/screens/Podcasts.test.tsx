@@ -2,11 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { backendUrl } from '../../app.json';
+import { STALL_MS } from '../../src/utils/platform/audioStalls';
 import { backend, hands, press, restart, signInWith, usePhone } from '../support/app';
 import { course } from '../support/course';
 import { device } from '../support/native';
 import { listenFor, openPodcasts, PHRASE, useShows } from '../support/podcasts';
 import { OLD_STAMP, upload } from '../support/records';
+import { stored } from '../support/wordScreens';
 
 usePhone(useShows());
 
@@ -142,6 +144,79 @@ test('a stream that fails offers a retry, which goes on from the same place', as
   expect(await screen.findByText(/Retry to go on/)).toBeOnTheScreen();
   await expectPlaysFrom(42, 'Retry');
   expect(screen.queryByText(/Retry to go on/)).toBeNull();
+});
+
+test('a stream that stalls offers a retry, which goes on from the same place', async () => {
+  await startListening();
+  await listenFor(42);
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'Date'] });
+  await act(() => player.stall());
+  await act(() => jest.advanceTimersByTimeAsync(STALL_MS));
+  jest.useRealTimers();
+
+  expect(screen.getByText(/Retry to go on/)).toBeOnTheScreen();
+  player.stalled = false;
+  await expectPlaysFrom(42, 'Retry');
+});
+
+const slideTo = seconds =>
+  act(async () => {
+    const bar = screen.getByRole('adjustable', { name: 'Position' });
+    fireEvent(
+      bar.find(({ props }) => props.onSlidingComplete),
+      'slidingComplete',
+      seconds,
+    );
+  });
+
+test.each([
+  ['the end of the seek bar', () => slideTo(600)],
+  ['a skip past the end', () => press('Forward 15 seconds')],
+  ['a skip on the lock screen', () => act(() => player.emit('remote-jump-forward'))],
+  ['a seek on the lock screen', () => act(() => player.emit('remote-seek', { position: 600 }))],
+])('%s pauses just before the end, and only listening on finishes it', async (_name, seek) => {
+  await startListening([placeAt(589)]);
+  await listenFor(1);
+  await seek();
+  await expectSaved(595);
+  expect(player).toMatchObject({ state: 'paused', positionSec: 595 });
+  expect(stored('episode')).toMatchObject([{ finished: false }]);
+
+  await press('Play');
+  await listenFor(5);
+  expect(await screen.findByText('Finished')).toBeOnTheScreen();
+});
+
+test('an episode that is shorter than its feed says is not finished by starting beyond its end', async () => {
+  await signInWith([placeAt(590)]);
+  player.durationSec = 588;
+  await press('Play: First steps');
+  await expectSaved(585);
+  expect(stored('episode')).toMatchObject([{ finished: false }]);
+});
+
+test('the speed is remembered after a restart', async () => {
+  await startListening();
+  await hands.choose('1.25×');
+  await restart();
+  await expectPlaysFrom(0);
+  expect(player.rate).toBe(1.25);
+});
+
+test('the episode heard last is on Home, and every started one is in Podcasts, once', async () => {
+  const later = { ...placeAt(120, { ...OLD_STAMP, time: 2 }), episodeId: 'later' };
+  await signInWith([placeAt(60), later]);
+  await screen.findByText('Continue listening');
+  expect(screen.getByText('8 minutes left')).toBeOnTheScreen();
+  expect(screen.queryByText('First steps')).toBeNull();
+
+  await openPodcasts();
+  const buttons = screen.getAllByRole('button', { name: /^Play: / });
+  expect(buttons.map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Play: For later',
+    'Play: First steps',
+  ]);
+  await expectPlaysFrom(60);
 });
 
 test("an episode without an address is not suggested, and links to its publisher's page", async () => {

@@ -19,6 +19,9 @@ const idle = () => ({
   durationSec: 600,
   /** Tracks whose address matches cannot be loaded. */
   broken: undefined as RegExp | undefined,
+  /** While true, the network delivers nothing and reports no error. */
+  stalled: false,
+  holdsWakeLock: false,
   /** Each track that began to sound, in order. */
   played: [] as (NativeTrack & { rate: number; startSec: number })[],
   options: {} as { capabilities?: string[]; progressUpdateEventInterval?: number },
@@ -49,8 +52,10 @@ const canLoad = ({ url }: NativeTrack) =>
 /** Neither platform starts a track again that has ended, until it has been wound back. */
 function proceed() {
   const { track, rate, positionSec } = player;
-  if (!track || !playWhenReady || positionSec >= player.durationSec) return;
+  if (!track || !playWhenReady) return;
+  if (positionSec >= player.durationSec) return void enter('ended');
   if (!canLoad(track)) return void player.fail();
+  if (player.stalled) return void enter('buffering');
   if (sounded !== track) player.played.push({ ...track, rate, startSec: positionSec });
   sounded = track;
   void enter('ready', 'playing');
@@ -117,6 +122,8 @@ export const nativePlayer = {
   }),
   pause: command(() => halt('paused')),
   stop: command(() => halt('stopped')),
+  acquireWakeLock: command(() => (player.holdsWakeLock = true)),
+  abandonWakeLock: command(() => (player.holdsWakeLock = false)),
   seekTo: command(seekTo),
   setRate: command((rate: number) => (player.rate = rate)),
 };
@@ -125,7 +132,7 @@ export const nativePlayer = {
 export const player = {
   ...idle(),
   /** Like the app's own note of it, this lasts as long as the process. */
-  setUpWith: undefined as object | undefined,
+  setUpWith: undefined as { autoHandleInterruptions?: boolean } | undefined,
   async advance(seconds: number) {
     if (player.state !== 'playing') return;
     seekTo(player.positionSec + seconds);
@@ -143,6 +150,19 @@ export const player = {
   },
   async fail() {
     await Promise.all([emit('playback-error', { message: 'Source error' }), enter('error')]);
+  },
+  async stall() {
+    player.stalled = true;
+    await enter('buffering');
+  },
+  /** A call on iOS. The system pauses the player, and the library reports both. */
+  async startCall() {
+    halt('paused');
+    await emit('remote-duck', { paused: true });
+  },
+  async endCall({ mayResume = true } = {}) {
+    if (mayResume && player.setUpWith?.autoHandleInterruptions) await nativePlayer.play();
+    await emit('remote-duck', mayResume ? { paused: false } : { paused: true, permanent: true });
   },
   /** The system pauses it, as when the headphones are pulled out. */
   interrupt: () => halt('paused'),

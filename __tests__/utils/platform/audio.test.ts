@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { audio } from '../../../src/utils/platform/audio';
+import { STALL_MS } from '../../../src/utils/platform/audioStalls';
 import type { PlaybackEvent, Track } from '../../../src/utils/platform/types';
 import { device, PHONES } from '../../support/native';
 
@@ -185,5 +186,68 @@ describe.each(PHONES)('on %s', os => {
       expect(last.state()).not.toBe('loading');
     });
     await fc.assert(property, { seed: 1, numRuns: 300 });
+  });
+});
+
+describe('as time passes on iOS', () => {
+  beforeEach(() => {
+    device.reset('ios');
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  });
+  afterEach(() => jest.useRealTimers());
+
+  async function takeCall(ending?: { mayResume: boolean }) {
+    await player.startCall();
+    await jest.advanceTimersByTimeAsync(60_000);
+    await player.endCall(ending);
+    await settle();
+  }
+
+  test.each([
+    [true, 'playing'],
+    [false, 'paused'],
+  ])('after a call that allows resuming: %s, a playing episode is %s', async (mayResume, state) => {
+    const episode = await start(EPISODE);
+    await takeCall({ mayResume });
+    expect([episode.state(), player.state]).toEqual([state, state]);
+  });
+
+  test('a call does not start an episode that the learner had paused', async () => {
+    (await start(EPISODE)).pause();
+    await settle();
+    await takeCall();
+    expect(player.state).toBe('paused');
+  });
+
+  test('a call does not start an episode whose headphones were pulled out earlier', async () => {
+    await start(EPISODE);
+    player.interrupt();
+    await jest.advanceTimersByTimeAsync(5000);
+    await takeCall();
+    expect(player.state).toBe('paused');
+  });
+
+  test.each([CLIP, EPISODE])('$url fails if it never loads', async track => {
+    player.stalled = true;
+    const playback = await start(track);
+    await jest.advanceTimersByTimeAsync(STALL_MS - 1);
+    expect(playback.state()).toBe('loading');
+    await jest.advanceTimersByTimeAsync(1);
+    await settle();
+    expect(playback.types()).toContain('failed');
+    expect(player.track).toBeUndefined();
+  });
+
+  test('a stalled episode does not fail while paused, but does if it is resumed in vain', async () => {
+    const episode = await start(EPISODE);
+    await jest.advanceTimersByTimeAsync(2 * STALL_MS);
+    await player.stall();
+    episode.pause();
+    await jest.advanceTimersByTimeAsync(2 * STALL_MS);
+    expect(episode.types()).not.toContain('failed');
+
+    episode.resume();
+    await jest.advanceTimersByTimeAsync(2 * STALL_MS);
+    expect(episode.types()).toContain('failed');
   });
 });

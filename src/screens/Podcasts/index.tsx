@@ -4,6 +4,7 @@ import { CardList } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { LinkRow } from '../../components/LinkRow';
 import { Loading } from '../../components/Loading';
+import { StartedEpisodes } from '../../components/podcasts/StartedEpisodes';
 import { Section } from '../../components/Section';
 import type { ScreenProps } from '../../navigation/routes';
 import { useShows } from '../../store/podcasts/useShows';
@@ -24,6 +25,7 @@ export function Podcasts({ navigation }: ScreenProps<'Podcasts'>): ReactElement 
         <EmptyState title="No shows yet" message="They will arrive with an update of the course." />
       ) : (
         <>
+          <StartedEpisodes limit={5} />
           <Section title="Suggested for you">
             <Suggestions />
           </Section>

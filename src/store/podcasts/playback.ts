@@ -3,7 +3,7 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { audio } from '../../utils/platform/audio';
 import { BACKEND_URL } from '../../utils/platform/backend';
 import type { Playback, PlaybackEvent } from '../../utils/platform/types';
-import { isSaveDue, type Speed } from '../../utils/podcasts/controls';
+import { isSaveDue, lastSeekableSec, type Speed } from '../../utils/podcasts/controls';
 import type { PlayableEpisode } from '../../utils/podcasts/listing';
 import { commit } from '../progress/ledger';
 import { settingsChanged } from '../settings';
@@ -21,6 +21,8 @@ import { episodeClosed, episodeOpened, placeSaved, playbackChanged, playerReset 
 export interface EpisodeSession {
   /** Absent while the episode does not have the app's one player, which a word clip may take. */
   playback?: Playback;
+  /** Whether `playback` has played at all. */
+  hasPlayed?: boolean;
   /** The place that was last sent to the disk. */
   savedSec: number;
   /** How many saves have not finished. */
@@ -88,8 +90,8 @@ const follow =
     switch (event.type) {
       case 'progress': {
         // A track that is loading may report 0 before it has wound to its place.
-        if (now.status === 'loading') return;
-        const positionSec = Math.floor(event.positionSec);
+        const positionSec =
+          now.status === 'loading' ? now.positionSec : Math.floor(event.positionSec);
         const durationSec = event.durationSec ? Math.ceil(event.durationSec) : now.durationSec;
         if (positionSec === now.positionSec && durationSec === now.durationSec) return;
         dispatch(playbackChanged({ positionSec, durationSec }));
@@ -106,6 +108,7 @@ const follow =
         if (isRunning(now.status)) dispatch(playbackChanged({ status: 'loading' }));
         return;
       case 'playing':
+        episodeSession.hasPlayed = true;
         return dispatch(playbackChanged({ status: 'playing' }));
       case 'paused':
         return dispatch(halt('paused'));
@@ -114,7 +117,15 @@ const follow =
         dispatch(release());
         return dispatch(halt(event.type === 'failed' ? 'failed' : 'paused'));
       case 'ended':
-        return dispatch(finish(now.id));
+        if (episodeSession.hasPlayed) return dispatch(finish(now.id));
+        // It was started beyond its end, since its feed overstates its length.
+        dispatch(release());
+        dispatch(
+          playbackChanged({
+            positionSec: lastSeekableSec(Math.min(now.positionSec, now.durationSec ?? Infinity)),
+          }),
+        );
+        return dispatch(halt('paused'));
     }
   };
 
@@ -150,6 +161,7 @@ export const playEpisode =
       startSec: selectPosition(getState(), id),
       nowPlaying: { title, artist: showTitle },
     };
+    episodeSession.hasPlayed = false;
     episodeSession.playback = audio.play(track, event => dispatch(follow(event)));
   };
 
@@ -160,16 +172,16 @@ export const pauseEpisode =
     dispatch(halt('paused'));
   };
 
+/** A seek to the very end pauses just before it, so that a slip cannot finish the episode. */
 export const seekEpisode =
   (episode: PlayableEpisode, targetSec: number): Command =>
   (dispatch, getState, { episodeSession }) => {
     dispatch(open(episode));
-    const positionSec = Math.max(0, Math.round(targetSec));
-    const durationSec = selectDuration(getState(), episode);
-    if (positionSec >= (durationSec ?? Infinity)) return dispatch(finish(episode.id));
+    const lastSec = lastSeekableSec(selectDuration(getState(), episode));
+    const positionSec = Math.min(Math.max(0, Math.round(targetSec)), lastSec);
     dispatch(playbackChanged({ positionSec }));
+    dispatch(positionSec === lastSec ? pauseEpisode() : savePlace());
     episodeSession.playback?.seekTo(positionSec);
-    dispatch(savePlace());
   };
 
 export const skipEpisode =

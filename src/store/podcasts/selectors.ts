@@ -45,6 +45,7 @@ export function selectDuration(state: RootState, episode: EpisodeListing): numbe
 export const selectIsFinished = (state: RootState, id: string): boolean =>
   selectPlaces(state)[id]?.finished === true;
 
+/** Leaves out the episodes that are started, which have a list of their own. */
 export const selectSuggestions = createSelector(
   [selectOutline, selectCurrentUnit, selectLessonStates, selectPlaces],
   ({ episodes, units }, unit, lessonStates, places) =>
@@ -53,5 +54,16 @@ export const selectSuggestions = createSelector(
       currentUnitId: unit?.id,
       isLessonDone: id => lessonStates.get(id) === 'done',
       isFinished: id => places[id]?.finished === true,
-    }),
+    }).filter(({ id }) => !places[id]?.positionSec),
+);
+
+/** The episodes that the learner is part-way through, the one heard last first. */
+export const selectStartedEpisodes = createSelector(
+  [selectOutline, selectPlaces],
+  ({ episodes }, places) => {
+    const heardAt = ({ id }: EpisodeListing) => places[id]?.stamp.time ?? 0;
+    return episodes
+      .filter(({ id }) => places[id]?.positionSec)
+      .sort((a, b) => heardAt(b) - heardAt(a));
+  },
 );

@@ -1,11 +1,17 @@
+import { lastSeekableSec } from '../podcasts/controls';
+import { failingOnStall } from './audioStalls';
 import * as player from './trackPlayer';
 import type { AudioPlayer, Playback, PlaybackEvent, Track } from './types';
 
+/** The track that has the app's one player. */
 interface Holder extends Playback {
   hear(event: player.PlayerEvent): void;
   obey(command: player.RemoteCommand): void;
   release(): void;
 }
+
+/** iOS may report the pause that a call causes up to this long before the call itself. */
+const INTERRUPTION_LAG_MS = 1000;
 
 let holder: Holder | undefined;
 let commands: Promise<unknown> = Promise.resolve();
@@ -26,6 +32,10 @@ function hold(track: Track, listener: (event: PlaybackEvent) => void): Holder {
   let durationSec: number | null = null;
   /** Unloaded before it starts and once it has ended or failed: events are then about another track. */
   let status: 'unloaded' | 'running' | 'paused' = 'unloaded';
+  let pausedAt = -Infinity;
+  /** False once the learner has paused it. A pause by the system leaves it true. */
+  let wantsToPlay = true;
+  let resumesAfterInterruption = false;
 
   const whileHeld = (action: () => unknown) =>
     enqueue(
@@ -40,8 +50,27 @@ function hold(track: Track, listener: (event: PlaybackEvent) => void): Holder {
     listener({ type });
   }
 
+  /** Only a track that a call has silenced goes on after it. */
+  function followInterruption({ phase }: player.Interruption) {
+    if (phase === 'began') {
+      const wasSounding = status === 'running' || Date.now() - pausedAt < INTERRUPTION_LAG_MS;
+      resumesAfterInterruption ||= wantsToPlay && wasSounding;
+      return;
+    }
+    if (phase === 'ended' && resumesAfterInterruption) self.resume();
+    resumesAfterInterruption = false;
+  }
+
+  /** As in the app, a seek to the very end pauses just before it. */
+  function seekRemotely(seconds: number) {
+    const lastSec = lastSeekableSec(durationSec);
+    if (seconds >= lastSec) self.pause();
+    self.seekTo(Math.min(seconds, lastSec));
+  }
+
   const self: Holder = {
     resume() {
+      wantsToPlay = true;
       if (holder === self && status === 'unloaded') listener({ type: 'loading' });
       whileHeld(async () => {
         if (status === 'unloaded') {
@@ -54,7 +83,11 @@ function hold(track: Track, listener: (event: PlaybackEvent) => void): Holder {
       });
     },
 
-    pause: () => whileHeld(() => status === 'running' && player.pause()),
+    pause() {
+      wantsToPlay = false;
+      resumesAfterInterruption = false;
+      whileHeld(() => status === 'running' && player.pause());
+    },
 
     seekTo: seconds =>
       whileHeld(() => {
@@ -83,6 +116,8 @@ function hold(track: Track, listener: (event: PlaybackEvent) => void): Holder {
 
     hear(event) {
       if (status === 'unloaded') return;
+      if (event.type === 'interruption') return followInterruption(event);
+      if (event.type === 'paused' && status === 'running') pausedAt = Date.now();
       if (event.type === 'ended' || event.type === 'failed') return finish(event.type);
       // After a seek while paused, Android buffers and never says that it is paused again.
       if (event.type === 'loading' && status === 'paused') return;
@@ -94,8 +129,8 @@ function hold(track: Track, listener: (event: PlaybackEvent) => void): Holder {
     obey(command) {
       // A press on the headphones must not replay a clip that is long over.
       if (!track.nowPlaying) return;
-      if (command.type === 'seekTo') self.seekTo(command.seconds);
-      else if (command.type === 'seekBy') self.seekTo(positionSec + command.seconds);
+      if (command.type === 'seekTo') seekRemotely(command.seconds);
+      else if (command.type === 'seekBy') seekRemotely(positionSec + command.seconds);
       else if (command.type === 'toggle') self[status === 'running' ? 'pause' : 'resume']();
       else self[command.type]();
     },
@@ -103,7 +138,7 @@ function hold(track: Track, listener: (event: PlaybackEvent) => void): Holder {
   return self;
 }
 
-export const audio: AudioPlayer = {
+export const audio: AudioPlayer = failingOnStall({
   play(track, listener) {
     holder?.release();
     const playback = hold(track, listener);
@@ -111,4 +146,4 @@ export const audio: AudioPlayer = {
     playback.resume();
     return playback;
   },
-};
+});

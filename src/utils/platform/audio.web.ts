@@ -1,3 +1,4 @@
+import { failingOnStall } from './audioStalls';
 import type { AudioPlayer, PlaybackEvent } from './types';
 
 /** One element for everything: Safari lets an element play unprompted only after a tap has played it. */
@@ -11,7 +12,7 @@ const EVENTS = {
   error: 'failed',
 } as const;
 
-export const audio: AudioPlayer = {
+export const audio: AudioPlayer = failingOnStall({
   play({ url, rate, startSec = 0, nowPlaying }, listener) {
     release?.();
     const lifetime = new AbortController();
@@ -68,4 +69,4 @@ export const audio: AudioPlayer = {
       stop,
     };
   },
-};
+});
