@@ -58,3 +58,11 @@ test.each([
     '@react-native-firebase/messaging': { platforms },
   });
 });
+
+test('every iOS build needs version 16, the first with passkeys', () => {
+  const targets = read('ios/Stezhka.xcodeproj/project.pbxproj').match(
+    /(?<=DEPLOYMENT_TARGET = )[\d.]+/g,
+  );
+  expect(new Set(targets)).toEqual(new Set(['16.0']));
+  expect(read('ios/Podfile')).toContain("platform :ios, '16.0'");
+});
