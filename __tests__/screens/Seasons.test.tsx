@@ -65,6 +65,22 @@ test("the quiz pays once, whatever last year's paid", async () => {
   }
 });
 
+test('a quiz of nothing but skips has no score, pays nothing and is not done', async () => {
+  const season = seasonFrom('plum', 0, 9);
+  const quiz = season.quiz.map(exercise => ({ ...exercise, audioKey: exercise.phrase.audioKey }));
+  publish({ ...season, quiz });
+  await signInWith();
+  device.player.broken = /mp3/;
+  await readThrough(season);
+  await press('Quiz for 10 XP');
+  for (let left = quiz.length; left > 0; left--) await press('Skip this one');
+
+  await screen.findByText('Nothing was answered');
+  await press('Not now');
+  expect(await screen.findByText('0 of 20 XP today')).toBeOnTheScreen();
+  expect(screen.queryByText('Quiz done')).toBeNull();
+});
+
 test('a season begun on its last day is finished after midnight, and its XP stays', async () => {
   const season = seasonFrom('plum', -7, 0);
   publish(season);

@@ -31,7 +31,7 @@ test('a double tap checks once and moves on once', () => {
 test('the latest answer to each exercise is kept, and remembers that it was explained', () => {
   const explained = [check(false), { type: 'explained' }].reduce(advanceRun, startRun(exercises));
   expect(latestAnswers(answer(leave(explained), true, true).answers)).toMatchObject([
-    { exerciseId: 'a', answer: 'true', explained: true },
-    { exerciseId: 'b', explained: false },
+    { exercise: { id: 'a' }, answer: 'true', explained: true },
+    { exercise: { id: 'b' }, explained: false },
   ]);
 });

@@ -12,12 +12,13 @@ import { useTask } from '../useTask';
 interface Props {
   what: string;
   save: () => Promise<Reward>;
+  onQuit?: () => void;
   /** The summary, shown only once the result is on disk. */
   children: (reward: Reward) => ReactElement;
 }
 
 /** Saves a finished lesson, quiz or game. If that fails, it keeps the result and offers a retry. */
-export function Finish({ what, save, children }: Props): ReactElement {
+export function Finish({ what, save, onQuit, children }: Props): ReactElement {
   const [reward, setReward] = useState<Reward>();
   const saving = useTask(async () => setReward(await save()));
   const start = useEffectEvent(saving.run);
@@ -36,7 +37,7 @@ export function Finish({ what, save, children }: Props): ReactElement {
         title={`Your ${what} is not saved yet`}
         message="This device would not store it. If it is out of space, free some and save again."
       />
-      <QuitGuard what={what} />
+      <QuitGuard what={what} onQuit={onQuit} />
     </Screen>
   );
 }

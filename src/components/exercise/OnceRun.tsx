@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { selectIsDone } from '../../store/explore';
+import { useAppSelector } from '../../store/hooks';
 import { finishOnce } from '../../store/progress/finish';
 import type { Motif } from '../../utils/course/common';
 import type { Exercise } from '../../utils/course/lesson';
@@ -23,8 +25,15 @@ interface Props {
 /** The exercises of a grammar module or a season, which pay the first time only. */
 export function OnceRun({ source, owner, exercises, picture, actions }: Props): ReactElement {
   const { what, heading } = WORDING[source];
+  const isDone = useAppSelector(selectIsDone)(source, owner.id);
   return (
-    <ScoredRun what={what} exercises={exercises} save={run => finishOnce(source, owner.id, run)}>
+    <ScoredRun
+      what={what}
+      id={owner.id}
+      standing={isDone ? 'done' : 'new'}
+      exercises={exercises}
+      save={run => finishOnce(source, owner.id, run)}
+    >
       {({ reward, accuracy }) => (
         <Summary
           title={heading}

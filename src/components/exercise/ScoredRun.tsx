@@ -1,37 +1,101 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { nanoid } from 'nanoid/non-secure';
+import { useEffect, useEffectEvent, useReducer, useState, type ReactElement } from 'react';
+import * as z from 'zod';
 
 import { useAppDispatch } from '../../store/hooks';
-import type { Reward } from '../../store/progress/finish';
+import type { FinishedRun, Reward } from '../../store/progress/finish';
 import type { Thunk } from '../../store/types';
-import { accuracyOf, type Answer } from '../../utils/lesson/run';
-import { useRunId } from '../useRunId';
+import { useUnfinished, type Unfinished } from '../../store/unfinished/useUnfinished';
+import type { Exercise, TeachingCard } from '../../utils/course/lesson';
+import {
+  accuracyOf,
+  advanceRun,
+  isFinished,
+  runSchema,
+  startRun,
+  type Answer,
+} from '../../utils/lesson/run';
+import { Loading } from '../Loading';
+import { QuitGuard } from '../sheet/QuitGuard';
+import { AllSkipped } from './AllSkipped';
 import { ExerciseRunner } from './ExerciseRunner';
 import { Finish } from './Finish';
 
+const keptSchema = z.object({ runId: z.string(), standing: z.string(), run: runSchema });
+type Kept = z.infer<typeof keptSchema>;
+
 export interface RunResult {
   reward: Reward;
+  answers: Answer[];
   accuracy: number;
   restart: () => void;
 }
 
-interface Props extends Omit<ComponentProps<typeof ExerciseRunner>, 'onFinish'> {
-  save: (run: { runId: string; answers: Answer[] }) => Thunk<Reward>;
+interface Props {
+  /** "lesson", "quiz" and so on. */
+  what: string;
+  /** Which one. A run that was left unfinished under this id is resumed. */
+  id: string;
+  /** Changes when it is finished on another device, so that a run from before then is not resumed. */
+  standing: string;
+  /** Read once: a run never changes under the learner. */
+  exercises: readonly Exercise[];
+  cards?: readonly TeachingCard[];
+  save: (run: Required<FinishedRun>) => Thunk<Reward>;
   /** The summary. */
   children: (result: RunResult) => ReactElement;
 }
 
-/** Plays exercises, saves the result, and then shows a summary. */
-export function ScoredRun({ save, children, ...runner }: Props): ReactElement {
-  const dispatch = useAppDispatch();
-  const { runId, restart } = useRunId();
-  const [finished, setFinished] = useState<{ runId: string; answers: Answer[] }>();
+interface PassProps extends Props {
+  name: string;
+  unfinished: Unfinished<Kept>;
+  restart: () => void;
+}
 
-  if (finished?.runId !== runId) {
-    return <ExerciseRunner {...runner} onFinish={answers => setFinished({ runId, answers })} />;
+function Pass({ what, name, unfinished, save, restart, children, ...given }: PassProps) {
+  const dispatch = useAppDispatch();
+  const { kept, keep, discard } = unfinished;
+  const [start] = useState((): Kept => {
+    const { standing, exercises, cards } = given;
+    if (kept?.standing === standing) return kept;
+    return { runId: nanoid(), standing, run: startRun(exercises, cards) };
+  });
+  const [run, send] = useReducer(advanceRun, start.run);
+  const { answers } = run;
+
+  const record = useEffectEvent(() => {
+    if (!isFinished(run)) keep({ ...start, run });
+    else if (answers.length === 0) discard();
+  });
+  useEffect(() => {
+    if (run !== start.run) record();
+  }, [run, start]);
+
+  if (!isFinished(run)) {
+    return (
+      <>
+        <ExerciseRunner run={run} send={send} />
+        <QuitGuard what={what} onQuit={discard} />
+      </>
+    );
   }
+  if (answers.length === 0) return <AllSkipped what={what} onRetry={restart} />;
+  const { runId } = start;
   return (
-    <Finish what={runner.what} save={() => dispatch(save(finished))}>
-      {reward => children({ reward, accuracy: accuracyOf(finished.answers), restart })}
+    <Finish what={what} save={() => dispatch(save({ runId, name, answers }))} onQuit={discard}>
+      {reward => children({ reward, answers, accuracy: accuracyOf(answers), restart })}
     </Finish>
   );
+}
+
+function Resumed(props: Omit<PassProps, 'unfinished'>): ReactElement {
+  const unfinished = useUnfinished(props.name, keptSchema);
+  return unfinished ? <Pass {...props} unfinished={unfinished} /> : <Loading />;
+}
+
+/** Plays exercises from where they were left, saves the result, and then shows a summary. */
+export function ScoredRun(props: Props): ReactElement {
+  const [passes, restart] = useReducer((count: number) => count + 1, 0);
+  const name = `${props.what}/${props.id}`;
+  return <Resumed key={`${name}/${passes}`} {...props} name={name} restart={restart} />;
 }

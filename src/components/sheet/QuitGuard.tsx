@@ -10,12 +10,14 @@ interface Props {
   what: string;
   /** What quitting costs. */
   message?: string;
+  onQuit?: () => void;
 }
 
 /** While rendered, asks before the screen is left by any means. */
 export function QuitGuard({
   what,
   message = 'Your answers so far will not be kept.',
+  onQuit,
 }: Props): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
@@ -30,7 +32,10 @@ export function QuitGuard({
       message={message}
       confirmLabel={`Quit ${what}`}
       cancelLabel="Keep going"
-      onConfirm={() => navigation.dispatch(leaving)}
+      onConfirm={() => {
+        onQuit?.();
+        navigation.dispatch(leaving);
+      }}
       onCancel={() => setLeaving(undefined)}
     />
   );

@@ -21,6 +21,7 @@ function OpenLesson({ id, unitId }: Pick<LessonOutline, 'id' | 'unitId'>): React
   const [lesson, setLesson] = useState<Lesson>();
   // A later pack may not have this unit at all.
   const stored = usePart(lesson ? undefined : `unit/${unitId}`);
+  const standing = useAppSelector(state => state.progress.digest.lessons[id] ?? 'new');
   if (!lesson) {
     const found = stored?.find(each => each.id === id);
     if (found) setLesson(found);
@@ -29,6 +30,8 @@ function OpenLesson({ id, unitId }: Pick<LessonOutline, 'id' | 'unitId'>): React
   return (
     <ScoredRun
       what="lesson"
+      id={id}
+      standing={standing}
       exercises={lesson.exercises}
       cards={lesson.cards}
       save={run => finishLesson(lesson, run)}

@@ -1,14 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { ExerciseRunner } from '../../components/exercise/ExerciseRunner';
+import { ScoredRun } from '../../components/exercise/ScoredRun';
 import { FlashcardRound } from '../../components/flashcards/FlashcardRound';
 import { PracticeFinish } from '../../components/games/PracticeFinish';
 import { SUNRISE } from '../../components/stitch/patterns';
 import type { useRunId } from '../../components/useRunId';
 import { useAppSelector } from '../../store/hooks';
+import { finishPractice } from '../../store/progress/finish';
 import { describeBacklog, selectBacklog, type ReviewRound } from '../../store/review';
 import type { Word } from '../../utils/course/word';
-import type { Answer } from '../../utils/lesson/run';
 
 type Props = ReviewRound & ReturnType<typeof useRunId>;
 
@@ -29,23 +29,38 @@ function AfterCards({
   forgotten,
 }: Props & { forgotten: readonly Word[] }): ReactElement {
   const backlog = useAppSelector(selectBacklog);
-  const [answers, setAnswers] = useState<Answer[]>();
 
-  if (!answers) return <ExerciseRunner what="review" exercises={exercises} onFinish={setAnswers} />;
-
-  const mended = answers.filter(({ scored, verdict }) => scored && verdict.correct).length;
-  const recalled = words.length - forgotten.length + mended;
-  return (
+  const message = backlog
+    ? `Still waiting: ${describeBacklog(backlog)}.`
+    : 'You are all caught up.';
+  const finish = (mended: number) => (
     <PracticeFinish
       what="review"
-      run={{ runId, answers }}
+      run={{ runId }}
       title="Review complete"
-      message={backlog ? `Still waiting: ${describeBacklog(backlog)}.` : 'You are all caught up.'}
+      message={message}
       picture={SUNRISE}
-      stat={{ label: 'Recalled', value: `${recalled} of ${words.length + exercises.length}` }}
+      stat={{
+        label: 'Recalled',
+        value: `${words.length - forgotten.length + mended} of ${words.length + exercises.length}`,
+      }}
       words={forgotten}
       wordsTitle="Worth another look"
       again={backlog && { label: 'Review more', onPress: restart }}
     />
+  );
+  if (exercises.length === 0) return finish(0);
+  return (
+    <ScoredRun
+      what="review"
+      id="daily"
+      standing={runId}
+      exercises={exercises}
+      save={run => finishPractice({ ...run, runId })}
+    >
+      {({ answers }) =>
+        finish(answers.filter(({ scored, verdict }) => scored && verdict.correct).length)
+      }
+    </ScoredRun>
   );
 }

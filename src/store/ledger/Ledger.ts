@@ -31,6 +31,8 @@ export interface LedgerDevice {
 
 export type MakeRecords = (context: { digest: Digest; stamp: Stamp }) => ProgressRecord[];
 
+const UNFINISHED = 'unfinished/';
+
 const newHead = (): Head => ({
   format: LEDGER_FORMAT,
   device: nanoid(12),
@@ -80,15 +82,29 @@ export class Ledger {
     });
   }
 
-  /** Resolves once the records are on disk. */
-  commit(makeRecords: MakeRecords): Promise<LedgerUpdate> {
+  /** Resolves once the records are on disk. The same write ends the work that they have `finished`. */
+  commit(makeRecords: MakeRecords, finished?: string): Promise<LedgerUpdate> {
     return this.transact(async transaction => {
       const { digest, clock, device } = transaction.head;
       const stamp = { time: Math.max(this.device.now(), clock + 1), device };
       const records = makeRecords({ digest, stamp }).map(record => recordSchema.parse(record));
       await transaction.merge(records, 'pending');
-      return this.write(transaction);
+      return this.write(transaction, finished ? { [this.key(UNFINISHED + finished)]: '' } : {});
     });
+  }
+
+  /** A half-done lesson or game. It stays on this device, and is erased with the progress. */
+  readUnfinished(name: string): Promise<string | null | undefined> {
+    const key = this.key(UNFINISHED + name);
+    return this.locked(async () => (await this.device.storage.getMany([key]))[key]);
+  }
+
+  writeUnfinished(name: string, text: string | undefined): Promise<void> {
+    const { storage } = this.device;
+    const key = this.key(UNFINISHED + name);
+    return this.transact(() =>
+      text ? storage.setMany({ [key]: text }) : storage.removeMany([key]),
+    );
   }
 
   /** The next request to the server. */
@@ -138,7 +154,9 @@ export class Ledger {
   /** Sets unreadable entries aside, rebuilds from the rest, and leaves the server to fill the gaps. */
   repair(): Promise<LedgerUpdate> {
     return this.locked(async () => {
-      const keys = (await this.keys()).filter(key => !key.startsWith(this.key('damaged/')));
+      const keys = (await this.keys()).filter(key =>
+        ['damaged/', UNFINISHED].every(folder => !key.startsWith(this.key(folder))),
+      );
       const transaction = new Transaction(newHead(), this.readShards);
       const damaged: Record<string, string> = {};
       for (const [key, text] of Object.entries(await this.device.storage.getMany(keys))) {
@@ -202,11 +220,14 @@ export class Ledger {
     });
   };
 
-  private async write(transaction: Transaction): Promise<LedgerUpdate> {
+  private async write(
+    transaction: Transaction,
+    also: Record<string, string> = {},
+  ): Promise<LedgerUpdate> {
     const entries = transaction
       .finish()
       .map(([name, value]) => [this.key(name), JSON.stringify(value)]);
-    await this.device.storage.setMany(Object.fromEntries(entries));
+    await this.device.storage.setMany({ ...Object.fromEntries(entries), ...also });
     return summarize(transaction.head, transaction.edits);
   }
 }

@@ -9,10 +9,12 @@ import { dateRead } from '../device';
 import type { Thunk } from '../types';
 import { commit } from './ledger';
 
-interface FinishedRun {
+export interface FinishedRun {
   /** Made when the run began, so that finishing it twice pays once. */
   runId: string;
   answers?: readonly Answer[];
+  /** The name under which it was kept while unfinished. */
+  name?: string;
 }
 
 export interface Reward {
@@ -25,9 +27,9 @@ type Award = Pick<RecordOf<'xp'>, 'source' | 'amount' | 'onceFor'>;
 type Settle = (digest: Digest, at: string) => { award?: Award; result?: RecordOf<'result'> };
 
 const attemptsOf = (answers: readonly Answer[], at: string, stamp: Stamp): ProgressRecord[] =>
-  latestAnswers(answers).map(({ exerciseId, answer, verdict, explained }) => ({
+  latestAnswers(answers).map(({ exercise, answer, verdict, explained }) => ({
     kind: 'attempt',
-    exerciseId,
+    exerciseId: exercise.id,
     answer: answer.slice(0, MAX_ANSWER_LENGTH),
     correct: verdict.correct,
     explained,
@@ -37,7 +39,7 @@ const attemptsOf = (answers: readonly Answer[], at: string, stamp: Stamp): Progr
 
 /** Saves a run's attempts, result and XP together, deciding the XP from what is on disk. */
 const finish =
-  ({ runId, answers = [] }: FinishedRun, settle: Settle): Thunk<Reward> =>
+  ({ runId, answers = [], name }: FinishedRun, settle: Settle): Thunk<Reward> =>
   async dispatch => {
     const now = new Date();
     const localDate = localDateAt(now);
@@ -52,7 +54,7 @@ const finish =
           reward = { xp: award.amount, extendedStreak: !(localDate in digest.xpByDay) };
         }
         return records;
-      }),
+      }, name),
     );
     dispatch(dateRead(localDate));
     return reward;

@@ -38,8 +38,8 @@ export const completeLedger = (): Thunk => dispatch =>
 
 /** The only way to change progress. It resolves once the records are on disk. */
 export const commit =
-  (makeRecords: MakeRecords): Thunk =>
+  (makeRecords: MakeRecords, finished?: string): Thunk =>
   async dispatch => {
-    await dispatch(withLedger(ledger => ledger.commit(makeRecords)));
+    await dispatch(withLedger(ledger => ledger.commit(makeRecords, finished)));
     tabs.announce();
   };

@@ -67,7 +67,7 @@ export type TaughtLetter = z.infer<typeof taughtLetterSchema>;
 /** `position` is the number of exercises that come before the card. */
 const cardBase = z.object({ position: z.int().min(0) });
 
-const cardSchema = z.discriminatedUnion('kind', [
+export const cardSchema = z.discriminatedUnion('kind', [
   cardBase.extend({ kind: z.literal('letters'), letters: z.array(taughtLetterSchema).min(1) }),
   cardBase.extend({ kind: z.literal('words'), words: z.array(taughtWordSchema).min(1) }),
   cardBase.extend({

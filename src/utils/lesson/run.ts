@@ -1,27 +1,41 @@
-import type { Exercise, TeachingCard } from '../course/lesson';
+import * as z from 'zod';
+
+import { cardSchema, exerciseSchema, type Exercise, type TeachingCard } from '../course/lesson';
 import type { Verdict } from '../grading/grade';
 
-export type Step =
-  { kind: 'card'; card: TeachingCard } | { kind: 'exercise'; exercise: Exercise; scored: boolean };
+const stepSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('card'), card: cardSchema }),
+  z.object({ kind: z.literal('exercise'), exercise: exerciseSchema, scored: z.boolean() }),
+]);
+export type Step = z.infer<typeof stepSchema>;
 
-export interface Answer {
-  exerciseId: string;
-  answer: string;
-  verdict: Verdict;
-  scored: boolean;
-  explained: boolean;
-}
+const answerSchema = z.object({
+  /** As it was asked. */
+  exercise: exerciseSchema,
+  answer: z.string(),
+  verdict: z.custom<Verdict>(verdict => typeof verdict === 'object' && verdict !== null),
+  /** A first answer, and not the second try at the end. */
+  scored: z.boolean(),
+  hinted: z.boolean(),
+  explained: z.boolean(),
+});
+export type Answer = z.infer<typeof answerSchema>;
 
 /** One pass through a lesson, quiz or review. It is finished when `index` passes the last step. */
-export interface Run {
-  steps: Step[];
-  index: number;
-  answers: Answer[];
+export const runSchema = z.object({
+  steps: z.array(stepSchema),
+  index: z.int().min(0),
+  /** A skipped exercise has none. */
+  answers: z.array(answerSchema),
   /** The current step has been answered: its answer is the last of `answers`. */
-  checked: boolean;
-}
+  checked: z.boolean(),
+  /** The current step's hint has been shown. */
+  hinted: z.boolean(),
+});
+export type Run = z.infer<typeof runSchema>;
 
 export type RunEvent =
+  | { type: 'hinted' }
   | { type: 'checked'; answer: string; verdict: Verdict }
   | { type: 'explained' }
   /** Names the step that it leaves, so that a double tap moves on once. */
@@ -37,12 +51,16 @@ export function startRun(exercises: readonly Exercise[], cards: readonly Teachin
     ]),
     ...cardsWhere(position => position >= exercises.length),
   ];
-  return { steps, index: 0, answers: [], checked: false };
+  return { steps, index: 0, answers: [], checked: false, hinted: false };
 }
+
+export const isFinished = ({ steps, index }: Run): boolean => index >= steps.length;
 
 export function advanceRun(run: Run, event: RunEvent): Run {
   const step = run.steps[run.index];
   switch (event.type) {
+    case 'hinted':
+      return run.checked ? run : { ...run, hinted: true };
     case 'checked': {
       if (run.checked || step?.kind !== 'exercise') return run;
       const { answer, verdict } = event;
@@ -54,7 +72,7 @@ export function advanceRun(run: Run, event: RunEvent): Run {
         steps: comesBack ? [...run.steps, { ...step, scored: false }] : run.steps,
         answers: [
           ...run.answers,
-          { exerciseId: exercise.id, answer, verdict, scored, explained: false },
+          { exercise, answer, verdict, scored, hinted: run.hinted, explained: false },
         ],
       };
     }
@@ -64,24 +82,23 @@ export function advanceRun(run: Run, event: RunEvent): Run {
       return { ...run, answers: [...run.answers.slice(0, -1), { ...last, explained: true }] };
     }
     case 'left':
-      return event.index === run.index ? { ...run, index: run.index + 1, checked: false } : run;
+      if (event.index !== run.index) return run;
+      return { ...run, index: run.index + 1, checked: false, hinted: false };
   }
 }
 
 /** The share of first answers that were right. Skipped exercises do not count. */
 export function accuracyOf(answers: readonly Answer[]): number {
   const scored = answers.filter(answer => answer.scored);
-  return scored.length === 0
-    ? 1
-    : scored.filter(({ verdict }) => verdict.correct).length / scored.length;
+  return scored.filter(({ verdict }) => verdict.correct).length / Math.max(1, scored.length);
 }
 
 /** The last answer to each exercise, marked as explained if any answer to it was. */
 export function latestAnswers(answers: readonly Answer[]): Answer[] {
   const latest = new Map<string, Answer>();
   for (const answer of answers) {
-    const explained = answer.explained || latest.get(answer.exerciseId)?.explained === true;
-    latest.set(answer.exerciseId, { ...answer, explained });
+    const explained = answer.explained || latest.get(answer.exercise.id)?.explained === true;
+    latest.set(answer.exercise.id, { ...answer, explained });
   }
   return [...latest.values()];
 }
