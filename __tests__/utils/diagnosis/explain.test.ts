@@ -37,6 +37,11 @@ test('a right answer shows its own reading, and no mistake', () => {
   ]);
 });
 
+test('the gloss shows the twin that was typed', () => {
+  const { answer, glosses } = explanationOf(typed, 'в парку я');
+  expect([textOf(answer), glosses[0].word]).toEqual(['В па́рку я.', 'в']);
+});
+
 test('a gap is diagnosed inside its sentence', () => {
   const gap = { ...typed, accepted: ['па́рку'], frame: { before: 'Я в ', after: '.' } };
   const { answer, remarks } = explanationOf(gap, 'па́рком');

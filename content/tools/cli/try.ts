@@ -7,6 +7,7 @@ import { textOf } from '../../../src/utils/diagnosis/marks';
 import { grade, MAX_ANSWER_LENGTH } from '../../../src/utils/grading/grade';
 import { swapNote } from '../../../src/utils/grading/hint';
 import { normalize } from '../../../src/utils/grading/normalize';
+import { withSwaps } from '../../../src/utils/grading/swaps';
 import { capitalize } from '../../../src/utils/text/script';
 import { Clips } from '../audio/Clips';
 import { Compilation } from '../compile/Compilation';
@@ -49,7 +50,10 @@ function createTutor(): (line: Line) => object {
   return ({ answer, ...question }) => {
     const verdict = grade(question, answer, swaps);
     if (verdict.correct) {
-      const { glosses, pattern } = explainWords(verdict.matched, dictionary);
+      const { glosses, pattern } = explainWords(
+        withSwaps(verdict.matched, verdict.swaps),
+        dictionary,
+      );
       const sentences = [
         'That is right.',
         swapNote(verdict.swaps),

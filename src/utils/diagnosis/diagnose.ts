@@ -1,5 +1,6 @@
 import { MAX_ANSWER_LENGTH, type Question, type Twins, twinsFor } from '../grading/grade';
 import { TOO_LONG_HINT } from '../grading/hint';
+import { normalizeWords } from '../grading/normalize';
 import { inFrame, readingsOf } from '../grading/readings';
 import { hasCyrillic, LATIN_LETTER } from '../text/script';
 import type { Link } from './alignment/align';
@@ -80,7 +81,10 @@ function diagnoseUnreadable(
 ): Diagnosis {
   parse(model);
   const [from, to] = [frame?.before.length ?? 0, model.text.length - (frame?.after.length ?? 0)];
-  const asked = model.tokens.filter(({ start, text }) => start + text.length > from && start < to);
+  const given = frame?.between?.flatMap(normalizeWords) ?? [];
+  const asked = model.tokens.filter(
+    ({ key, start, text }) => start + text.length > from && start < to && !given.includes(key),
+  );
   return summarize(
     { answer: unmarked(answer.slice(0, MAX_ANSWER_LENGTH)), expected: unmarked(model.text) },
     model,

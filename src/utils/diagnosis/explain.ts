@@ -4,6 +4,7 @@ import { lookUpExplanation } from '../grading/authored';
 import type { Twins, Verdict } from '../grading/grade';
 import { swapNote } from '../grading/hint';
 import { inFrame } from '../grading/readings';
+import { withSwaps } from '../grading/swaps';
 import { diagnose, MOST_SHOWN } from './diagnose';
 import type { Dictionary } from './dictionary/Dictionary';
 import { explainWords, type Gloss } from './gloss';
@@ -34,7 +35,7 @@ export interface Attempt {
   verdict: Verdict;
 }
 
-/** Until the lexicon has been read there is no dictionary, and only what the author wrote. */
+/** While the dictionary is still being opened, the explanation has only what the author wrote. */
 export function explain(
   { exercise, answer, verdict }: Attempt,
   dictionary: Dictionary | undefined,
@@ -51,14 +52,14 @@ export function explain(
 
   if (verdict.correct) {
     const note = swapNote(verdict.swaps);
-    const matched = inFrame(exercise, verdict.matched);
+    const typed = withSwaps(inFrame(exercise, verdict.matched), verdict.swaps);
     return {
-      answer: unmarked(note ? inFrame(exercise, answer) : matched),
+      answer: unmarked(typed),
       expected: undefined,
       isSentence,
       remarks: note ? [{ text: note }] : [],
       pattern,
-      glosses: glossesOf(matched),
+      glosses: glossesOf(typed),
     };
   }
 

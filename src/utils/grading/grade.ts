@@ -1,6 +1,7 @@
 import { isUkrainian, LATIN_LETTER } from '../text/script';
-import { normalize, normalizeWords, splitWords } from './normalize';
-import { inFrame, type Question, type Reading, readingsOf } from './readings';
+import { normalize, normalizeWords } from './normalize';
+import { inFrame, type Question, readingsOf } from './readings';
+import { findSwaps, type Swap } from './swaps';
 import { NO_TWINS, standsFor, type Twins } from './twins';
 
 export type { Question } from './readings';
@@ -8,12 +9,6 @@ export { buildTwins, type Twins } from './twins';
 
 /** Longer answers are wrong without being read. */
 export const MAX_ANSWER_LENGTH = 300;
-
-export interface Swap {
-  typed: string;
-  /** With its stress mark, if the accepted answer has one. */
-  usual: string;
-}
 
 export type Verdict =
   | { correct: true; matched: string; swaps: Swap[] }
@@ -24,13 +19,6 @@ const LONG_DASH = /[–—―]|--+/g;
 
 export const twinsFor = (question: Question, twins: Twins): Twins =>
   question.strict ? NO_TWINS : twins;
-
-function findSwaps(typed: string[], { words, sentence }: Reading): Swap[] {
-  const written = splitWords(sentence.toLowerCase());
-  return typed.flatMap((word, index) =>
-    word === words[index] ? [] : { typed: word, usual: written[index] ?? '' },
-  );
-}
 
 /** The verdict for the reading that takes the fewest swaps, if any fits. */
 function match(question: Question, answer: string, twins: Twins): Verdict | undefined {

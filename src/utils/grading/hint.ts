@@ -1,15 +1,17 @@
 import type { Exercise } from '../course/lesson';
 import { kindOf } from '../exercise/kinds';
 import { countSyllables } from '../text/script';
-import { MAX_ANSWER_LENGTH, type Swap, type Verdict } from './grade';
+import { MAX_ANSWER_LENGTH, type Verdict } from './grade';
+import type { Swap } from './swaps';
 
 export const TOO_LONG_HINT = `An answer can have up to ${MAX_ANSWER_LENGTH} characters.`;
 
-/** The note on a right answer that has у for в, or another twin for the usual spelling. */
+/** The note on a right answer that has a twin where the neighbouring sounds prefer the other. */
 export function swapNote(swaps: Swap[]): string | undefined {
-  const notes = swaps.map(({ typed, usual }) =>
-    countSyllables(typed) > 1 ? `${usual} is more usual` : `${usual} is more usual than ${typed}`,
-  );
+  const notes = swaps.flatMap(({ typed, better }) => {
+    if (!better) return [];
+    return `${better} is more usual${countSyllables(typed) > 1 ? '' : ` than ${typed}`}`;
+  });
   return notes.length > 0 ? `Here ${[...new Set(notes)].join(', and ')}.` : undefined;
 }
 

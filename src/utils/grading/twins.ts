@@ -1,14 +1,10 @@
+import { EUPHONY } from './euphony';
 import type { Reading } from './readings';
 import { meansThat } from './that';
 
 /** Maps each interchangeable spelling to the first of its group. */
 export type Twins = ReadonlyMap<string, string>;
 
-const EUPHONY = [
-  ['у', 'в'],
-  ['і', 'й', 'та'],
-  ['з', 'із', 'зі'],
-];
 const LINKING_WORDS = new Set(EUPHONY.flat());
 
 export const NO_TWINS: Twins = new Map();
