@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
 import { compileCourse } from '../../../content/tools/compile/course';
-import { createWordSearch } from '../../../src/utils/search/wordSearch';
+import { meaningKey } from '../../../src/utils/search/keys';
+import { searchJob } from '../../../src/utils/search/wordSearch';
 import { removeStress } from '../../../src/utils/text/script';
 import { transliterate } from '../../../src/utils/text/transliterate';
 import { SEEDED } from '../../support/arbitraries';
 
 const { words } = compileCourse().pack;
-let search;
-beforeAll(async () => void (search = await createWordSearch(words)));
+const search = searchJob(words).finish();
 
 const lemmasFor = query => search(query).map(({ word }) => word.lemma);
 
@@ -53,11 +53,58 @@ test.each([
 });
 
 test('a sentence finds each of its words, and names the forms', () => {
-  expect(search('Я хочу каву.').map(({ word, form }) => [word.lemma, form?.label])).toEqual([
+  expect(
+    search('Я хочу каву.').map(({ word, captions }) => [word.lemma, captions[0]?.label]),
+  ).toEqual([
     ['я', undefined],
     ['хотіти', 'present, я'],
     ['кава', 'accusative singular'],
   ]);
+});
+
+const captionsOf = (query, lemma) =>
+  search(query).find(({ word }) => word.lemma === lemma).captions ?? [];
+
+test.each([
+  ['mami', 'мама', ['ма́мі · dative or locative singular']],
+  ['kavi', 'кава', ['ка́ві · dative or locative singular']],
+  ['mamy', 'мама', ['ма́ми · genitive singular; nominative or vocative plural']],
+  ['mama', 'мама', []],
+  ['novi', 'новий', ['нові́ · nominative plural; accusative plural, things']],
+  ['novii', 'новий', ['нові́й · dative or locative feminine']],
+  ['novyi', 'новий', []],
+  ['сестри́', 'сестра', ['сестри́ · genitive singular']],
+  ['сестри', 'сестра', ['сестри́ · genitive singular', 'се́стри · nominative or vocative plural']],
+  ['вчусь', 'вчитися', ['вчусь · present, я']],
+])('%s is captioned as a form of %s', (query, lemma, captions) => {
+  expect(captionsOf(query, lemma).map(it => `${it.value} · ${it.label}`)).toEqual(captions);
+});
+
+test.each([
+  ['Cyrillic', removeStress],
+  ['Latin', value => transliterate(removeStress(value))],
+  ['stressed Cyrillic', value => value],
+  ['stressed Latin', transliterate],
+])('every form typed in %s letters is captioned with its own readings, all of them', (_, spell) => {
+  const wrong = words.flatMap(word => {
+    const headwords = [word.stressed, ...(word.twins ?? [])].map(spell);
+    const forms = word.forms.filter(({ value }) => !/^бу\u0301д\S+ /.test(value));
+    return forms.flatMap(({ value, label }) => {
+      const query = spell(value);
+      const { captions = [] } = search(query).find(hit => hit.word === word);
+      const [first, ...rest] = label.split(/(?=[ ,])/);
+      const isNamed = it =>
+        it.value === value &&
+        it.label.split('; ').some(part => part.includes(first) && part.endsWith(rest.join('')));
+      const isMeaning = word.meanings.map(meaningKey).includes(meaningKey(query));
+      const isRight =
+        isMeaning || headwords.includes(query)
+          ? captions.length === 0
+          : captions.some(isNamed) && captions.every(it => spell(it.value) === query);
+      return isRight ? [] : `${query}: ${JSON.stringify(captions)}`;
+    });
+  });
+  expect(wrong).toEqual([]);
 });
 
 test.each(['', '  ', '?!', '(*', '🙂', 'qqq', 'constructor', '__proto__', 'ж'.repeat(100_000)])(

@@ -18,6 +18,21 @@ test('a job gives the same result however many steps were taken ahead', () => {
   );
 });
 
+test('a job in slices lets other work run meanwhile, however many wait for it', async () => {
+  let turns = 0;
+  function* untilOthersRan() {
+    while (turns < 3) yield;
+    return 'done';
+  }
+  const timer = setInterval(() => turns++, 0);
+  const job = new Job(untilOthersRan());
+  const results = [job.finishInSlices(), job.finishInSlices()];
+  expect(job.result).toBeUndefined();
+  expect(await Promise.all(results)).toEqual(['done', 'done']);
+  clearInterval(timer);
+  expect(job.result).toBe('done');
+});
+
 test('a long search comes in many steps, and keeps its result after the last', () => {
   const job = new Job(searchCrossword(WORDS, 1));
   let steps = 0;

@@ -1,9 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { selectTwins } from '../../store/course/selectors';
-import { usePart } from '../../store/course/usePart';
 import { useAppSelector } from '../../store/hooks';
-import { dictionaryOf } from '../../utils/diagnosis/dictionary/Dictionary';
+import { useDictionary } from '../../store/words/useDictionary';
 import { type Attempt, explain } from '../../utils/diagnosis/explain';
 import { Section } from '../Section';
 import { Sheet } from '../sheet/Sheet';
@@ -18,11 +17,11 @@ interface Props extends Attempt {
 }
 
 export function ExplanationSheet({ exercise, answer, verdict, onClose }: Props): ReactElement {
-  const lexicon = usePart('lexicon');
+  const dictionary = useDictionary();
   const twins = useAppSelector(selectTwins);
   const explanation = useMemo(
-    () => explain({ exercise, answer, verdict }, lexicon && dictionaryOf(lexicon), twins),
-    [exercise, answer, verdict, lexicon, twins],
+    () => explain({ exercise, answer, verdict }, dictionary, twins),
+    [exercise, answer, verdict, dictionary, twins],
   );
   const { remarks, pattern, glosses } = explanation;
 

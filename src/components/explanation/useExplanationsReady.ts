@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { readPart } from '../../store/course/usePart';
 import { useAppDispatch } from '../../store/hooks';
-import { dictionaryOf } from '../../utils/diagnosis/dictionary/Dictionary';
+import { dictionaryJob } from '../../utils/diagnosis/dictionary/Dictionary';
 
 const AFTER_ARRIVAL_MS = 700;
 
@@ -15,7 +15,7 @@ export function useExplanationsReady(): void {
   useEffect(() => {
     async function prepare() {
       const lexicon = await dispatch(readPart('lexicon'));
-      if (lexicon) dictionaryOf(lexicon);
+      if (lexicon) await dictionaryJob(lexicon).finishInSlices();
       await dispatch(readPart('grammar'));
       await dispatch(readPart('culture'));
     }

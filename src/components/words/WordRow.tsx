@@ -32,7 +32,7 @@ function Speaker({ word }: { word: Word }): ReactElement {
   );
 }
 
-export function WordRow({ word, form, leading, children, ...target }: Props): ReactElement {
+export function WordRow({ word, captions, leading, children, ...target }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Stack row style={styles.row}>
@@ -43,9 +43,9 @@ export function WordRow({ word, form, leading, children, ...target }: Props): Re
           <Text preset="small" color="muted">
             {meaningOf(word)}
           </Text>
-          {form && (
-            <Text preset="small" color="sunflowerInk">{`${form.value} · ${form.label}`}</Text>
-          )}
+          {captions?.map(({ value, label }) => (
+            <Text key={value} preset="small" color="sunflowerInk">{`${value} · ${label}`}</Text>
+          ))}
         </Stack>
       </Tappable>
       {/* Keyed, because a list reuses its rows and a failed clip must not pass to the next word. */}

@@ -1,4 +1,5 @@
 import { type Form, GENDERS, type Lexeme } from '../../course/word';
+import { jobForEach, type Steps } from '../../steps/Job';
 import { countSyllables, removeStress, STRESS } from '../../text/script';
 import { type Analysis, toAnalysis } from './analysis';
 
@@ -15,7 +16,8 @@ type Cell = Pick<Form, 'value' | 'tags'>;
 /** The lexicon is tidy, so this does what `normalize` would at a fraction of the cost. */
 export const keyOf = (value: string): string => value.replaceAll(STRESS, '').toLowerCase();
 
-const TWIN_LETTERS: Record<string, string> = { у: 'в', в: 'у', і: 'й', й: 'і' };
+/** The letters that may stand for each first letter: учи́тель and вчи́тель, ону́к and внук. */
+const TWIN_LETTERS: Record<string, string> = { у: 'в', о: 'в', в: 'уо', і: 'й', й: 'і' };
 const COMPOUND_FUTURE = /^бу\u0301д\S+ /;
 
 /** Respelling may add a syllable to a word that had no mark, or leave a marked one alone. */
@@ -69,12 +71,23 @@ export class Dictionary {
   private readonly cells = new Map<string, [Lexeme, Cell][]>();
   private readonly phrases = new Map<string, Phrase[]>();
 
-  constructor({ words, names }: Lexicon) {
+  private constructor() {}
+
+  /** Indexes one word in each step. */
+  static *build({ words, names }: Lexicon): Steps<Dictionary> {
+    const dictionary = new Dictionary();
     const lexemes = [...words, ...names];
-    for (const lexeme of lexemes) this.addLexeme(lexeme);
-    for (const part of lexemes.filter(({ lemma }) => lemma.includes(' ')).flatMap(partsOf)) {
-      if (!this.has(keyOf(part.lemma))) this.addLexeme(part);
+    for (const lexeme of lexemes) {
+      dictionary.addLexeme(lexeme);
+      yield;
     }
+    for (const lexeme of lexemes) {
+      for (const part of lexeme.lemma.includes(' ') ? partsOf(lexeme) : []) {
+        if (!dictionary.has(keyOf(part.lemma))) dictionary.addLexeme(part);
+      }
+      yield;
+    }
+    return dictionary;
   }
 
   /** Everything that a normalized word can be. */
@@ -113,24 +126,21 @@ export class Dictionary {
 
   /** The spellings that tables leave out: вчусь for вчу́ся, and йду for іду́. */
   private respelled(key: string): Analysis[] {
-    if (/[аеиіоую]сь$/.test(key)) {
+    if (/[авеиійоуюя]сь$/.test(key)) {
       return this.lookUp(key.replace(/ь$/, 'я'))
         .filter(({ tense }) => tense)
         .map(analysis => ({ ...analysis, value: restress(analysis.value.replace(/я$/, 'ь')) }));
     }
     const first = key.charAt(0);
-    const twinLetter = TWIN_LETTERS[first];
-    return (twinLetter ? this.analysesAt(twinLetter + key.slice(1)) : [])
+    return [...(TWIN_LETTERS[first] ?? '')]
+      .flatMap(letter => this.analysesAt(letter + key.slice(1)))
       .filter(({ lexeme }) => lexeme.twins?.some(twin => twin.startsWith(first)))
       .map(analysis => ({ ...analysis, value: restress(first + analysis.value.slice(1)) }));
   }
 }
 
-const dictionaries = new WeakMap<Lexicon, Dictionary>();
+/** The work of building a lexicon's dictionary, which is done once. The app finishes it in slices. */
+export const dictionaryJob = jobForEach(Dictionary.build);
 
-/** Built when first asked for, and kept for as long as its lexicon is. */
-export function dictionaryOf(lexicon: Lexicon): Dictionary {
-  const dictionary = dictionaries.get(lexicon) ?? new Dictionary(lexicon);
-  dictionaries.set(lexicon, dictionary);
-  return dictionary;
-}
+/** Builds all that is left at once, which would freeze a screen: this is for tools and tests. */
+export const dictionaryOf = (lexicon: Lexicon): Dictionary => dictionaryJob(lexicon).finish();
