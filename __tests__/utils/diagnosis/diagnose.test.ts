@@ -158,6 +158,53 @@ describe('a word that the course lacks', () => {
   });
 });
 
+test.each([
+  ['на ринку', 'на ринці', 'case', 'change к to ц, but this form of ри́нок keeps its к'],
+  ['у ліжку', 'у ліжці', 'case', 'keeps its к'],
+  ['у ставку', 'у ставці', 'case', 'keeps its к'],
+  ['з другом', 'з друзом', 'case', 'keeps its г'],
+  ['Дякую, батьку!', 'дякую батьче', 'case', 'change к to ч'],
+  ['Ти любиш', 'ти люблиш', 'person', 'change б to бл'],
+  ['Я пишу', 'я пису', 'person', 'с becomes ш'],
+  ['з татом', 'з татою', 'case', 'does not fit та́то'],
+  ['багато людей', 'багато людів', 'case', '-ів becomes -ей'],
+])('%s as %s borrows from other words, and is a wrong %s', (accepted, answer, kind, words) => {
+  const { kinds, mistakes } = diagnosisOf(accepted, answer);
+  expect(kinds).toEqual([kind]);
+  expect(mistakes[0].text).toContain(words);
+  expect(mistakes[0].words[0].miss).toBe('form');
+});
+
+test.each([
+  ['Дякую за вечерю', 'дякую за вечері', 'case'],
+  ['Я йду на роботу', 'я йду на роботи', 'case'],
+  ['Я п’ю каву', 'я п’ю кави', 'case'],
+  ['Я в школі', 'я в школи', 'case'],
+  ['Це книжка', 'це книжки', 'number'],
+  ['Я бачу готель', 'я бачу готелі', 'number'],
+  ['Я в школі', 'я в школах', 'number'],
+])('%s as %s is read in the number that was meant, as a wrong %s', (accepted, answer, kind) => {
+  expect(diagnosisOf(accepted, answer).kinds).toEqual([kind]);
+});
+
+test.each([
+  ['Я чекаю на друга', 'я чекаю на другу', 'Чека́ти на means “to wait for”'],
+  ['На кого ти чекаєш?', 'на кому ти чекаєш', 'Чека́ти на'],
+  ['Я чекаю на маму', 'я чекаю для мами', 'чека́ти на'],
+  ['Я чекаю на нового вчителя', 'я чекаю на новому вчителя', 'because of чека́ти на'],
+  ['Я дивлюся на море', 'я дивлюся в море', 'диви́тися на'],
+  ['Я граю у футбол', 'я граю футбол', 'Гра́ти в'],
+  ['Я граю на гітарі', 'я граю на гітару', 'Гра́ти на'],
+  ['Я сумую за тобою', 'я сумую за тебе', 'Сумува́ти за'],
+  ['Я спитав у мами', 'я спитав у мамі', 'Спита́ти в'],
+  ['Я чекаю на зупинці', 'я чекаю на зупинку', 'Here it follows на'],
+  ['Я чекаю на площі', 'я чекаю на площу', 'calls for the locative'],
+  ['Я чекаю автобус на Львів', 'я чекаю автобус на Львові', 'Here it follows на'],
+  ['Я граю в суботу', 'я граю в суботі', 'Here it follows в'],
+])('%s as %s names the verb only if the preposition is its own', (accepted, answer, words) => {
+  expect(textOf(diagnosisOf(accepted, answer))).toContain(words);
+});
+
 test('several mistakes are each explained, and one that follows from another comes after it', () => {
   const { kinds, mistakes } = diagnosisOf('Вона п’є холодну воду', 'вона п’ю холодна вода');
   expect(kinds).toEqual(['case', 'person']);

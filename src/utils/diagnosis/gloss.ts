@@ -16,7 +16,7 @@ import { analysesOf } from './sentenceWords';
 import { agreementOf, nameVerbForm } from './wording/forms';
 import { meaningOf } from './wording/meanings';
 import { reasonFor } from './wording/reasons';
-import { isHeadword, spell, spellAll } from './wording/words';
+import { describePair, isHeadword, spell, spellAll, spellCause } from './wording/words';
 
 /** One headword of a right sentence. */
 export interface Gloss {
@@ -79,7 +79,7 @@ function describeForm(analyses: Analysis[], { role }: Token): string | undefined
   if (!first || !certain(analyses, 'lexeme')) return undefined;
   if (first.lexeme.forms.length === 0) return isNoun(first) ? 'Never changes' : undefined;
   const use = role && USES[role.name];
-  const cause = role?.by && spell(role.by);
+  const cause = role?.by && spellCause(role.by);
   const details = [
     ...nameForm(analyses),
     cause ? use?.replace('…', cause) : !use?.includes('…') && use,
@@ -98,7 +98,7 @@ function glossWord(token: Token, english: string): Gloss {
   return {
     word,
     meaning: [...meanings].join(', or ') || undefined,
-    form: describeForm(analyses, token),
+    form: capitalize(describePair(token) ?? '') || describeForm(analyses, token),
   };
 }
 

@@ -1,5 +1,12 @@
 import type { Case } from '../../course/word';
-import { clash, type Analysis, type Feature, isCardinal, isVerb } from '../dictionary/analysis';
+import {
+  clash,
+  type Analysis,
+  type Feature,
+  isCardinal,
+  isNoun,
+  isVerb,
+} from '../dictionary/analysis';
 
 type Category = Exclude<Feature, 'animacy'>;
 
@@ -34,13 +41,21 @@ function oddness({ typed }: Contrast, allowed: Case[]): number {
   return typed.case === 'voc' ? 0.5 : 0.2;
 }
 
+/**
+ * Whoever has to give a word an ending knows how many are meant, so за вече́рі is a singular in the
+ * wrong case. Where the dictionary form would have done, the likelier reason to change it is a plural.
+ */
+const changesNumber = ({ expected, features }: Contrast): boolean =>
+  features.includes('number') && isNoun(expected) && expected.value !== expected.lexeme.stressed;
+
 /** The likeliest reading of a wrong form: the one nearest to what was needed. */
 export function nearestContrast(
   typed: Analysis[],
   expected: Analysis[],
   allowed: Case[] = [],
 ): Contrast | undefined {
-  const distance = (each: Contrast) => each.features.length + oddness(each, allowed);
+  const distance = (each: Contrast) =>
+    each.features.length + oddness(each, allowed) + (changesNumber(each) ? 0.3 : 0);
   return expected
     .flatMap(wanted =>
       typed.filter(({ lexeme }) => lexeme === wanted.lexeme).map(own => contrast(own, wanted)),

@@ -3,7 +3,16 @@ import { type Analysis, isModifier, isNoun, isPreposition } from '../dictionary/
 import { can, isWord, must, type Token } from '../sentence/token';
 import { caseOf } from '../wording/forms';
 import { meaningOf } from '../wording/meanings';
-import { introduce, quote, say, spell, spellAll, spellRun, withMeaning } from '../wording/words';
+import {
+  describePair,
+  introduce,
+  quote,
+  say,
+  spell,
+  spellAll,
+  spellRun,
+  withMeaning,
+} from '../wording/words';
 import { type Check, type Context, type Difference, mistake, type Mistake } from './mistake';
 import { whereOrWhereTo } from './nominals';
 
@@ -53,6 +62,13 @@ export const wrongPreposition: Check = (typed, expected, context) => {
   const noun = expected.object;
   if (!own || !noun) return undefined;
 
+  const right = `Here it is ${spellRun(expected, noun, context.sentence)}.`;
+  const pair = describePair(expected);
+  if (pair) {
+    const rule = `You used ${own.value}, but this verb has a preposition of its own: ${pair}.`;
+    return mistake('word-choice', say(rule, right));
+  }
+
   const isGoal = isWord(expected, ['до']) && caseOf(noun) === 'gen' && isWord(typed, ['в', 'на']);
   const isAlike = isWord(typed, ['в', 'на']) && isWord(expected, ['в', 'на']);
   const text = say(
@@ -61,7 +77,7 @@ export const wrongPreposition: Check = (typed, expected, context) => {
       : `You used ${withMeaning(own.value, own)}, but this needs ${introduce([expected])}.`,
     isGoal && 'До is the word for going to a place or up to a time.',
     isWord(typed, ['до']) && whereOrWhereTo(noun, context),
-    `Here it is ${spellRun(expected, noun, context.sentence)}.`,
+    right,
   );
   return mistake('word-choice', text);
 };

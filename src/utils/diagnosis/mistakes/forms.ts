@@ -10,7 +10,14 @@ import {
 } from '../dictionary/analysis';
 
 import { can, must, type Token } from '../sentence/token';
-import { describeStemChange, findMissedChange, findRegularCut } from '../spelling/stems';
+import {
+  type Alternation,
+  describeStemChange,
+  findMissedChange,
+  findNeedlessChange,
+  findRegularCut,
+  guessNeedlessChange,
+} from '../spelling/stems';
 import { describeChange } from '../wording/change';
 import { whyAgreement } from '../wording/reasons';
 import { introduce, isHeadword, quote, say, spell, spellTyped } from '../wording/words';
@@ -88,6 +95,29 @@ function whyEnding(
 }
 
 const STEM_CHANGES = 'the part before the ending changes too';
+
+const keepsConsonant = ({ from, to }: Alternation, word: string): string =>
+  `Some forms change ${from} to ${to}, but this form of ${word} keeps its ${from}.`;
+
+/** A change of consonant that other words or other forms have: на ри́нці, like на рі́чці. */
+export const needlessChange: Check = (typed, expected, context) => {
+  const [analysis] = expected.analyses;
+  if (!analysis || isGuessed(analysis) || (isHeadword(analysis) && analysis.case !== 'acc'))
+    return undefined;
+  const change = findNeedlessChange(typed.key, analysis);
+  if (!change || (typed.analyses.length > 0 && !isNoun(analysis))) return undefined;
+  const [kind, why] = whyEnding(expected, analysis, context);
+  const rule = keepsConsonant(change, analysis.lexeme.stressed);
+  return mistake(kind, say(why, rule, `So it is ${spell(expected)}.`));
+};
+
+/** The same, for a word that the lexicon lacks. */
+export const guessedNeedlessChange: Check = (typed, expected) => {
+  const isUnknown = [typed, expected].every(({ analyses }) => analyses.every(isGuessed));
+  const change = isUnknown && guessNeedlessChange(typed.key, expected.key);
+  if (!change) return undefined;
+  return mistake('case', say(keepsConsonant(change, 'the word'), `So it is ${spell(expected)}.`));
+};
 
 /** A regular ending on a stem that should have changed: Ки́їві, ру́кі, пи́саю. */
 export const unchangedStem: Check = (typed, expected, context) => {

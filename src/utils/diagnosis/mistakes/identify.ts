@@ -5,7 +5,9 @@ import { falseFriend, latinWord, russianByEar, russianEnding, russianSpelling } 
 import {
   changedFrozenForm,
   foreignEnding,
+  guessedNeedlessChange,
   missedStemChange,
+  needlessChange,
   unchangedStem,
   wrongForm,
 } from './forms';
@@ -49,12 +51,12 @@ const RULES: Rule[] = [
   wordForWord(loneLetter),
   wrongSpacing,
   russianSpelling,
-  wordForWord(wrongTwin, softenedAdjective, wrongForm, changedFrozenForm),
+  wordForWord(wrongTwin, softenedAdjective, guessedNeedlessChange, wrongForm, changedFrozenForm),
   falseFriend,
   wrongGreeting,
   wrongCompound,
   wordForWord(wrongYou, wrongPronoun, wrongSex, wrongPreposition, wrongSign, russianEnding),
-  wordForWord(unchangedStem, missedStemChange, closeLetter),
+  wordForWord(needlessChange, unchangedStem, missedStemChange, closeLetter),
   russianByEar,
   wordForWord(wrongReflexive, wrongAspect, foreignEnding, unsureEnding, misspelling),
 ];

@@ -1,15 +1,15 @@
 import type { Case } from '../../course/word';
 import { isGuessed } from '../dictionary/analogy';
-import { certain, type Analysis, isModifier } from '../dictionary/analysis';
+import { certain, type Analysis, isModifier, isNoun } from '../dictionary/analysis';
 import { casesAfterPreposition } from '../sentence/neighbours';
-import { isTime } from '../sentence/times';
+import { isDay, isTime } from '../sentence/times';
 import { can, isWord, type Token } from '../sentence/token';
 import { isAction } from '../sentence/verbs';
 import { wordList } from '../wordList';
 import { describeChange } from '../wording/change';
 import { caseOf, explainCase, nameNominalForm } from '../wording/forms';
 import { reasonFor, whyAgreement } from '../wording/reasons';
-import { say, spell } from '../wording/words';
+import { say, spell, spellCause } from '../wording/words';
 import type { Contrast } from './cells';
 import { type Context, mistake, type Mistake } from './mistake';
 
@@ -22,17 +22,16 @@ export const casesAllowed = ({ role }: Token): Case[] =>
 
 /** After в and на, the two cases tell "where" from "where to". */
 export function whereOrWhereTo(expected: Token, { sentence }: Context): string | undefined {
-  if (!isWord(expected.role?.by, ['в', 'на']) || isTime(expected)) return undefined;
+  const by = expected.role?.by;
+  if (!isWord(by, ['в', 'на']) || by?.pair || isTime(expected)) return undefined;
   const verbs = sentence.filter(token => token.clause === expected.clause && isAction(token));
   const needed = caseOf(expected);
   if (needed === 'loc' && verbs.every(verb => isWord(verb, STAYING))) {
     return 'The sentence says where, not where to.';
   }
   const isGoal = needed === 'acc' && verbs.some(verb => isWord(verb, GOING));
-  return isGoal && !isWord(expected, DAYS) ? 'The sentence says where to, not where.' : undefined;
+  return isGoal && !isDay(expected) ? 'The sentence says where to, not where.' : undefined;
 }
-
-const DAYS = wordList("понеділок вівторок середа четвер п'ятниця субота неділя Великдень Різдво");
 
 function whyNumber(expected: Token, { sentence }: Context): string | undefined {
   if (expected.role?.name === 'count') return reasonFor(expected);
@@ -51,7 +50,7 @@ export function whyCase(expected: Token, context: Context): string | undefined {
   const needed = caseOf(expected);
   const head = role?.name === 'agrees' ? role.by : undefined;
   if (head && needed && needed !== 'nom' && !context.missed.has(head) && head.role) {
-    const cause = head.role.by && `, because of ${spell(head.role.by)}`;
+    const cause = head.role.by && `, because of ${spellCause(head.role.by)}`;
     return `It goes with ${spell(head)}, which is in ${explainCase(needed)} here${cause ?? ''}, and the two must match.`;
   }
   const general = needed
@@ -72,7 +71,10 @@ function whyNeeded(
   if (isCounted) return say(whyNumber(expected, context));
 
   const isAgreeing = can(expected, isModifier) || features.includes('gender');
-  const isPlaceOrGoal = can(own, analysis => analysis.case === 'acc' || analysis.case === 'loc');
+  const isPlaceOrGoal = can(
+    own,
+    it => it.number === typed.number && (it.case === 'acc' || it.case === 'loc'),
+  );
   const hasCase = features.includes('case');
   return say(
     hasCase && isPlaceOrGoal && whereOrWhereTo(expected, context),
@@ -82,19 +84,26 @@ function whyNeeded(
   );
 }
 
+/** Names the learner's form. Where it could be singular or plural, the number that was meant leads. */
 function nameTyped(
-  own: Analysis,
+  { typed: own, features }: Contrast,
   typed: Token,
   expected: Token,
-  withAgreement: boolean,
 ): string | undefined {
-  const isAllowed = casesAllowed(expected).some(name => name === own.case);
   if (isGuessed(own)) return undefined;
-  const same = typed.analyses.filter(e => e.lexeme === own.lexeme && e.value === own.value);
+  const readings = typed.analyses.filter(({ lexeme }) => lexeme === own.lexeme);
+  const isSingular = isNoun(own) && own.number === 'sg' && !features.includes('number');
+  const same = readings.filter(it => it.value === own.value && (!isSingular || it.number === 'sg'));
+  const isAllowed = casesAllowed(expected).some(name => name === own.case);
   const isPlain = same.some(analysis => analysis.case === 'nom');
   const meant = same.filter(analysis => isPlain || !isAllowed || analysis.case === own.case);
-  const form = nameNominalForm(meant, withAgreement);
-  return `${own.value} is ${form ?? `another form of ${own.lexeme.stressed}`}.`;
+  const form = nameNominalForm(meant, features.join() !== 'case');
+  const plural = readings.find(
+    it => isSingular && !isPlain && it.number === 'pl' && it.case === 'nom',
+  );
+  const aside =
+    plural && `, ${plural.value === own.value ? 'and also' : `and ${plural.value} is`} the plural`;
+  return `${own.value} is ${form ?? `another form of ${own.lexeme.stressed}`}${aside ?? ''}.`;
 }
 
 /** The wrong case, number or gender of the right word. */
@@ -107,7 +116,7 @@ export function wrongNominalForm(
   const [main, ...also] = contrast.features;
   if (!main) return undefined;
   const text = say(
-    nameTyped(contrast.typed, typed, expected, main !== 'case' || also.length > 0),
+    nameTyped(contrast, typed, expected),
     whyNeeded(contrast, typed, expected, context),
     describeChange(typed.key, expected),
   );

@@ -2,12 +2,24 @@ import { isCardinal, isModifier, isPreposition } from '../dictionary/analysis';
 import { can, isWord, must, type Token } from '../sentence/token';
 import { isAction, isFutureHelper } from '../sentence/verbs';
 import { reasonFor } from '../wording/reasons';
-import { introduce, quote, say, spell, spellAll, spellRun, spellTyped } from '../wording/words';
+import {
+  describePair,
+  introduce,
+  quote,
+  say,
+  spell,
+  spellAll,
+  spellRun,
+  spellTyped,
+} from '../wording/words';
 import { type Context, mistake, type Mistake } from './mistake';
 
 function whyNeeded(word: Token, { sentence }: Context): string | undefined {
   const noun = word.object;
   if (noun?.role?.name === 'owner') return reasonFor(noun);
+  if (noun && word.pair) {
+    return `${describePair(word)}, so it is ${spellRun(word, noun, sentence)}.`;
+  }
   if (noun) return `Ukrainian needs it here: ${spellRun(word, noun, sentence)}.`;
   if (word.key === 'не') {
     const other = sentence.find(token => isWord(token, ['ніколи', 'нічого']));
@@ -27,7 +39,7 @@ export function missingWords(words: Token[], context: Context): Mistake {
 
   const why = first && words.length === 1 && !first.phrase && whyNeeded(first, context);
 
-  const text = say(`You left out ${introduce(words)}.`, why);
+  const text = say(`You left out ${why && first?.pair ? spell(first) : introduce(words)}.`, why);
   return mistake('missing-word', text);
 }
 

@@ -3,6 +3,7 @@ import { type Analysis, isCardinal, isNoun, isPreposition, isVerb } from '../dic
 import { wordList } from '../wordList';
 import { assign, assignCase, canBe, type Group, isBare } from './groups';
 import { can, isWord, must, narrow, type Token } from './token';
+import { findVerbOf } from './verbPrepositions';
 
 export const FEW = ['два', 'три', 'чотири'];
 
@@ -19,16 +20,21 @@ export const casesAfterPreposition = (token: Token | undefined): Case[] =>
 
 const isPerson = ({ head }: Group): boolean => !can(head, analysis => analysis.animacy === 'inan');
 
-function afterPreposition(group: Group, by: Token): boolean {
+function afterPreposition(group: Group, by: Token, clause: Token[]): boolean {
   by.object = group.head;
   narrow(group.head, analysis => analysis.needsPreposition);
+  const role = { name: 'preposition', by } as const;
+  const pair = findVerbOf(by, group, clause);
+  if (pair) {
+    by.pair = pair;
+    return assignCase(group, role, [pair.name]);
+  }
   const isAt = isWord(by, ['в']);
   if (isAt && isPerson(group) && !isBare(group) && !must(group.head, isCardinal)) {
     const isOwner = !isWord(group.head, ['це', 'що', 'родина']);
     if (isOwner && assignCase(group, { name: 'owner', by }, ['gen'])) return true;
   }
   const cases = casesAfterPreposition(by);
-  const role = { name: 'preposition', by } as const;
   // A form that could be a place or a goal is nearly always the place: на пло́щі, в ліка́рні.
   if (cases.includes('loc') && !isPerson(group)) return assignCase(group, role, cases);
   if (isPerson(group) && cases.includes('acc') && cases.includes('loc')) {
@@ -88,7 +94,7 @@ export function readNeighbours(groups: Group[], clause: Token[]): void {
     const first = group.modifiers[0] ?? group.head;
     if (!before || !first.isJoined || group.head.role || followOn(group, previous, clause)) return;
 
-    if (must(before, isPreposition)) afterPreposition(group, before);
+    if (must(before, isPreposition)) afterPreposition(group, before, clause);
     else if (must(before, isCardinal)) afterNumber(group, before);
     else if (isQuantity(before) && canBe(group, 'gen') && !isBare(group)) {
       const name = isWord(before, ['немає']) ? 'absence' : 'quantity';

@@ -7,10 +7,13 @@ import { isAction } from './verbs';
 const MONTHS = wordList(`січень лютий березень квітень травень червень липень серпень вересень
   жовтень листопад грудень`);
 const PERIODS = wordList('рік місяць тиждень день ніч ранок вечір година хвилина літо зима');
+const DAYS = wordList("понеділок вівторок середа четвер п'ятниця субота неділя Великдень Різдво");
 const WHOLE = ['цілий', 'весь', 'кожен'];
 const WHICH = ['минулий', 'наступний', 'цей', 'той', 'кожен'];
 
 export const isTime = (token: Token): boolean => isWord(token, [...MONTHS, ...PERIODS]);
+
+export const isDay = (token: Token): boolean => isWord(token, DAYS);
 
 const isOrdinal = (token: Token | undefined): token is Token =>
   must(token, analysis => analysis.lexeme.pos === 'numeral' && isModifier(analysis));

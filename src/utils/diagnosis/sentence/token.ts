@@ -47,6 +47,8 @@ export interface Token {
   role?: Role;
   /** For a preposition, the word that it leads to. */
   object?: Token;
+  /** For a preposition that is learned with its verb: that verb, and what the two mean together. */
+  pair?: { verb: Token; meaning: string };
   /** The headword of several words that it belongs to. */
   phrase?: { tokens: Token[]; analyses: Analysis[] };
 }

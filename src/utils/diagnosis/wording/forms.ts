@@ -107,7 +107,7 @@ export function nameNominalForm(analyses: Analysis[], withAgreement: boolean): s
   const agreement = isModifier(first) && withAgreement ? agreementOf(usual) : isPlural && 'plural';
   const [only] = cases;
   if (cases.length === 1 && only && !agreement) return explainCase(only);
-  if (cases.length > 2 || !only) return agreement ? `a ${agreement} form` : undefined;
+  if (cases.length > 3 || !only) return agreement ? `a ${agreement} form` : undefined;
   const names = listOf(
     cases.map(name => CASE_NAMES[name]),
     'or',

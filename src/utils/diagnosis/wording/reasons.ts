@@ -4,7 +4,7 @@ import { FEW } from '../sentence/neighbours';
 import { can, isWord, type RoleName, type Token } from '../sentence/token';
 import { isFutureHelper } from '../sentence/verbs';
 import { agreementOf, caseOf, explainCase, sharedFeatures, subjectOf } from './forms';
-import { introduce, quote, spell } from './words';
+import { describePair, introduce, quote, spell } from './words';
 
 interface Facts {
   token: Token;
@@ -29,6 +29,14 @@ function count({ by, cause }: Facts): string {
     return `After two, three and four (here ${cause}) a noun is in the plain plural.`;
   const rule = isWord(by, ['нуль']) ? '' : ', as after most numbers from five up,';
   return `After ${cause}${rule} a noun takes the genitive plural, as if ${quote('so many of them')}.`;
+}
+
+function preposition({ token, by, cause, form }: Facts): string {
+  const pair = describePair(by);
+  if (pair) return `${pair}, and the word after it takes ${form}.`;
+  return caseOf(token)
+    ? `Here it follows ${cause}, which calls for ${form}.`
+    : `Here it follows ${cause}, which decides its ending.`;
 }
 
 function object({ token, by, cause, form }: Facts): string {
@@ -101,10 +109,7 @@ const REASONS: Record<RoleName, (facts: Facts) => string | undefined> = {
   object,
   agrees,
   doer,
-  preposition: ({ token, cause, form }) =>
-    caseOf(token)
-      ? `Here it follows ${cause}, which calls for ${form}.`
-      : `Here it follows ${cause}, which decides its ending.`,
+  preposition,
   owner: ({ cause }) =>
     `Ukrainian says that someone has a thing by saying that it is ${quote('at')} them: ` +
     `${cause}, then the person in ${OF_FORM}.`,

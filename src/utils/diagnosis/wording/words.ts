@@ -30,6 +30,16 @@ export const spellAll = (tokens: Token[]): string => tokens.map(spell).join(' ')
 export const spellRun = (from: Token, to: Token, sentence: Token[]): string =>
   spellAll(sentence.filter(({ start }) => start >= from.start && start <= to.start));
 
+/** The word that decides a form. A preposition comes with the verb that it is learned with: чека́ти на. */
+export const spellCause = (token: Token): string =>
+  token.pair
+    ? [token.pair.verb, token].map(({ analyses }) => analyses[0]?.lexeme.stressed).join(' ')
+    : spell(token);
+
+/** "чека́ти на means “to wait for”", for a preposition that is learned with its verb. */
+export const describePair = (token: Token | undefined): string | undefined =>
+  token?.pair && `${spellCause(token)} means ${quote(token.pair.meaning)}`;
+
 /** A word of the learner's, which gets a stress mark only if it is a word that we know. */
 export const spellTyped = ({ analyses, text }: Token): string => analyses[0]?.value ?? quote(text);
 
