@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Word } from '../../utils/course/word';
@@ -19,6 +19,14 @@ export interface WordListProps {
   query?: string;
 }
 
+/** A word that stays in the list as a search narrows is not drawn again. */
+const Row = memo(function Row({
+  renderWord,
+  ...hit
+}: Hit<Word> & Pick<WordListProps, 'renderWord'>) {
+  return renderWord(hit);
+});
+
 /** Draws only the rows on screen, however many words there are. */
 export function WordList({ items, renderWord, header, empty, query }: WordListProps): ReactElement {
   const list = useRef<FlashListRef<ListItem>>(null);
@@ -34,7 +42,7 @@ export function WordList({ items, renderWord, header, empty, query }: WordListPr
             {item}
           </Text>
         ) : (
-          renderWord(item)
+          <Row {...item} renderWord={renderWord} />
         )
       }
       keyExtractor={item => (typeof item === 'string' ? item : item.word.id)}

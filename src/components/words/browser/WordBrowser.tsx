@@ -15,7 +15,6 @@ import { useDraft, useFromText } from '../../keyboard/useTyping';
 import { Loading } from '../../Loading';
 import { Screen } from '../../Screen';
 import { size, space } from '../../theme';
-import { useAfterPaint } from '../../useAfterPaint';
 import type { WordListProps } from '../WordList';
 import { Results } from './Results';
 import { SearchField } from './SearchField';
@@ -35,7 +34,7 @@ function TrailingResults({
   ...props
 }: Omit<ComponentProps<typeof Results>, 'query'> & { draft: Draft }): ReactElement {
   const typed = useFromText(draft, text => text.trim());
-  return <Results {...props} query={useDeferredValue(useAfterPaint(typed))} />;
+  return <Results {...props} query={useDeferredValue(typed)} />;
 }
 
 /** A whole screen that lists, filters and searches the reached words. */
