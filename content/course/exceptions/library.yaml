@@ -5,3 +5,5 @@
 печі́: The locative of піч is на печі́, which the proverb rhymes with калачі́; пе́чі is the genitive.
 вул: The usual abbreviation of ву́лиця on signs and in addresses.
 пожне́ш: The ти form of пожа́ти, to reap, as the proverb has it; the dictionary lacks this verb form.
+вече́рять: The clipped infinitive of вече́ряти, as Shevchenko's poem has it.
+ті́лько: The older form of ті́льки, as Shevchenko's poem has it.
