@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 
@@ -7,7 +7,7 @@ import { audioDirOf } from '../../content/tools/paths';
 import { publishCourse, publishIfStale } from '../../content/tools/publish';
 import { packSchema } from '../../src/utils/course/pack';
 import { type Edits, makeFolder, NOW, runTool, writeCourse, writeFiles } from './support/courses';
-import { COFFEE } from './support/sample';
+import { COFFEE, SAMPLE } from './support/sample';
 
 const retitled = (title: string): Edits => ({ [COFFEE]: ['title: Coffee', `title: ${title}`] });
 
@@ -126,6 +126,6 @@ describe('content:publish', () => {
       output: expect.stringContaining('spelling dictionary'),
     });
     expect(readdirSync(dataDir)).toEqual([]);
-    expect(existsSync(join(sourceDir, 'ids.txt'))).toBe(false);
+    expect(readFileSync(join(sourceDir, 'ids.txt'), 'utf8')).toBe(SAMPLE['ids.txt']);
   });
 });

@@ -15,6 +15,8 @@ export interface Finding extends Place {
   excusable?: boolean;
   /** The line disagrees with an entry elsewhere, which may be the one at fault. */
   mayEcho?: boolean;
+  /** A whole file could not be read, so whatever relies on it looks wrong until it is mended. */
+  hidesOthers?: boolean;
 }
 
 const byPlace = (a: Place, b: Place): number => a.file.localeCompare(b.file) || a.line - b.line;
@@ -27,6 +29,12 @@ export function tidyFindings(findings: Finding[]): Finding[] {
     if (!first.has(key)) first.set(key, finding);
   }
   return foldEchoes([...first.values()].sort(byPlace)).sort(byPlace);
+}
+
+/** Only the files that could not be read, if there are any. */
+export function causesFirst(findings: Finding[]): Finding[] {
+  const causes = findings.filter(({ hidesOthers }) => hidesOthers);
+  return causes.length > 0 ? causes : findings;
 }
 
 const MAX_ECHOES = 5;

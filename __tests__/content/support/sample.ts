@@ -181,6 +181,7 @@ prefix: TS
 episodes:
   - { id: theirs-1, number: 1, page: "https://example.org/1", title: One, notes: First., unit: cafe }
 `,
+  'ids.txt': 'unit alphabet\n',
   'motifs/alphabet.txt': MOTIF,
   'motifs/cafe.txt': MOTIF,
   'motifs/winter.txt': MOTIF,

@@ -1,8 +1,8 @@
 import type { CompiledCourse } from '../compile/course';
-import { type Finding, tidyFindings } from '../findings';
+import { causesFirst, type Finding, tidyFindings } from '../findings';
 import { checkClips } from './clips';
 import type { Speller } from './hunspell';
-import { checkPublishedIds } from './publishedIds';
+import { checkIdsFile, checkPublishedIds } from './publishedIds';
 import { checkLessons } from './lessons';
 import { checkOrthography } from './orthography';
 import { checkReference, type ReferenceShares } from './reference';
@@ -16,6 +16,8 @@ export interface CheckOptions {
   reference?: ReferenceTables;
   /** False leaves out missing clips. */
   audio?: boolean;
+  /** True lets ids.txt be missing, since it is about to be written. */
+  recordsIds?: boolean;
 }
 
 function applyExceptions(findings: Finding[], course: CompiledCourse, allChecksRan: boolean) {
@@ -36,7 +38,7 @@ function applyExceptions(findings: Finding[], course: CompiledCourse, allChecksR
 /** Every mistake in the course, the compiler's included. */
 export function checkCourse(
   course: CompiledCourse,
-  { speller, reference, audio = true }: CheckOptions = {},
+  { speller, reference, audio = true, recordsIds = false }: CheckOptions = {},
 ): { findings: Finding[]; shares?: ReferenceShares } {
   const { lexicon, outlines } = course;
   const { findings: miswritten, running } = checkOrthography(course);
@@ -50,13 +52,14 @@ export function checkCourse(
     ...checkLetterOrder(outlines),
     ...checkWordOrder(outlines, lexicon),
     ...checkLessons(outlines, lexicon),
+    ...(recordsIds ? [] : checkIdsFile(course)),
     ...checkPublishedIds(course),
     ...(compared?.findings ?? []),
     ...(audio ? checkClips(course) : []),
   ];
   const allChecksRan = Boolean(speller && reference) && course.isWhole;
   return {
-    findings: tidyFindings(applyExceptions(findings, course, allChecksRan)),
+    findings: tidyFindings(causesFirst(applyExceptions(findings, course, allChecksRan))),
     shares: compared?.shares,
   };
 }

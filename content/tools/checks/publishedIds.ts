@@ -12,6 +12,14 @@ const ownerOf = (line: string): string =>
     .replace(/^exercise quiz\.(.+)\.[^.]+$/, 'season $1')
     .replace(/^exercise (.+)\.[^.]+$/, 'lesson $1');
 
+/** Without the file, nothing would notice a published id that has gone. */
+export function checkIdsFile({ publishedIds, sourceDir }: CompiledCourse): Finding[] {
+  if (publishedIds.length > 0) return [];
+  const message =
+    'The list of published ids is missing. Restore it or, for a course that was never published, run content:check with --record-ids.';
+  return [{ file: join(sourceDir, IDS_FILE), line: 1, message }];
+}
+
 /** Learners' progress refers to ids, so none that was published may change or vanish. */
 export function checkPublishedIds({
   publishedIds,

@@ -24,6 +24,7 @@ run(async () => {
     speller: await loadSpeller(),
     reference: values.reference ? loadReference(values.reference) : undefined,
     audio: !values['no-audio'],
+    recordsIds: values['record-ids'],
   });
 
   reportFindings(findings);

@@ -45,7 +45,7 @@ export class Ids {
     return fullId;
   }
 
-  refer(kind: IdKind, field: Field, id = field.text()): string {
+  refer(kind: IdKind, field: Field, id = field.token()): string {
     if (id) this.references.push({ kind, id, field });
     return id;
   }

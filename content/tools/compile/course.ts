@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 import { type ContentPack, PACK_FORMAT, packSchema } from '../../../src/utils/course/pack';
 import { type Clip, Clips } from '../audio/Clips';
 import { readRecordings } from '../audio/recordings';
-import { type Finding, tidyFindings } from '../findings';
+import { causesFirst, type Finding, tidyFindings } from '../findings';
 import { type Lexicon, readLexicon } from '../lexicon/Lexicon';
 import { COURSE_DIR, IDS_FILE, recordingsDirOf } from '../paths';
 import type { Field } from '../source/Field';
@@ -34,7 +34,7 @@ export interface CompiledCourse {
   passages: Passage[];
   /** Lines of "kind id". */
   ids: string[];
-  /** The ids that the course has had, from ids.txt. */
+  /** The ids that the course has had, from ids.txt. Empty only if that file is missing. */
   publishedIds: string[];
   /** The keys of the exceptions files. */
   exceptions: Field[];
@@ -49,19 +49,14 @@ const readExceptions = (source: SourceFolder): Field[] =>
     .flatMap(root => (root.isEmpty ? [] : root.entries()))
     .flatMap(([word, reason]) => (reason.text() ? word : []));
 
-function reportStrayFiles(source: SourceFolder): void {
-  for (const path of source.unopened().filter(each => /\.(ya?ml|txt|json)$/i.test(each))) {
-    source.report(path, 1, 'Nothing in the course reads this file. Check its folder and name.');
-  }
-}
-
 /** Turns the course's YAML into a pack, and reports whatever stands in the way of a valid one. */
 export function compileCourse(options: CompileOptions = {}): CompiledCourse {
   const sourceDir = resolve(options.sourceDir ?? COURSE_DIR);
   const now = options.now ?? new Date();
   const findings: Finding[] = [];
   const source = new SourceFolder(sourceDir, findings);
-  const recordings = readRecordings(new SourceFolder(recordingsDirOf(sourceDir), findings));
+  const recordingsFolder = new SourceFolder(recordingsDirOf(sourceDir), findings);
+  const recordings = readRecordings(recordingsFolder);
   const course = new Compilation(source, new Clips(recordings));
 
   const lexicon = readLexicon(course);
@@ -85,7 +80,8 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
   const publishedIds = source.has(IDS_FILE) ? source.text(IDS_FILE).split('\n') : [];
 
   course.ids.reportDangling();
-  reportStrayFiles(source);
+  source.reportStrayFiles();
+  recordingsFolder.reportStrayFiles();
   for (const { field } of recordings.filter(each => !course.clips.isPlayed(each))) {
     field.report('This recording replaces no clip. Copy the text with its stress marks and "f> ".');
   }
@@ -96,7 +92,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
 
   return {
     pack,
-    findings: tidyFindings(findings),
+    findings: tidyFindings(causesFirst(findings)),
     sourceDir,
     clips: course.clips.all,
     lexicon,

@@ -34,7 +34,7 @@ export const readNotes = (course: Compilation): CultureItem[] =>
   );
 
 function readDay(field: Field) {
-  const text = field.text();
+  const text = field.token();
   const day = parseYearlyDay(text);
   if (text && !day) {
     field.report(`"${text}" is not a day of every year. Write it like 12-24 or easter-7.`);

@@ -63,7 +63,7 @@ function findUses(step: Field, main: Field, question: Question, distractors: Wro
 }
 
 export function readExercise(step: Field, owner: Owner, course: Compilation, lexicon: Lexicon) {
-  const id = course.ids.declare('exercise', step.get('id').text(), step, owner.id) ?? owner.id;
+  const id = course.ids.declare('exercise', step.get('id').token(), step, owner.id) ?? owner.id;
   const [kind, ...others] = Object.entries(KINDS).filter(([key]) => step.has(key));
   if (!kind || others.length > 0) {
     step.reportShape(`An exercise needs exactly one of ${EXERCISE_KINDS.join(', ')}.`);

@@ -40,13 +40,13 @@ function readPublishedSound(episode: Field, found: Field | undefined, course: Co
   episode
     .allow([...EPISODE_KEYS, 'number', 'page'])
     .get('number')
-    .text();
+    .token();
   const duration = found?.optional('durationSec');
   const audioUrl = found && course.url(found.get('audioUrl'));
   return {
     audioUrl: audioUrl && isStreamable(audioUrl) ? audioUrl : null,
     durationSec:
-      duration && duration.text() !== 'null' ? duration.integer(1, MAX_DURATION_SEC) : null,
+      duration && duration.token() !== 'null' ? duration.integer(1, MAX_DURATION_SEC) : null,
     pageUrl: course.url(episode.get('page')),
     transcript: [],
   };
@@ -56,7 +56,7 @@ export function readPodcasts(course: Compilation, lexicon: Lexicon): PodcastShow
   const feeds = course.source.has(SOUNDS) ? course.source.yaml(SOUNDS) : undefined;
 
   function readEpisode(episode: Field): Episode {
-    const id = episode.get('id').text();
+    const id = episode.get('id').token();
     course.ids.declare('episode', id, episode);
     const unit = episode.optional('unit');
     return {

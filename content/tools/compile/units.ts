@@ -33,7 +33,7 @@ function readUnit({ folder, id, order }: UnitFolder, course: Compilation, lexico
   const lessons: Lesson[] = [];
   const outlines: LessonOutline[] = [];
   for (const field of root.get('lessons').items()) {
-    const lessonId = field.text();
+    const lessonId = field.token();
     const path = `${folder}/${lessonId}.yaml`;
     if (listed.has(lessonId)) {
       field.report(`The lesson "${lessonId}" is listed twice. Remove one.`);

@@ -11,10 +11,17 @@ export interface WrongAnswer {
   explanation?: string;
 }
 
+/** An id or a flag, as in `culture: coffee` or `strict: true`. No explanation looks like one. */
+const SETTING = /^[a-z0-9-]+$/;
+
 export const readExplained = (map: Field, course: Compilation): WrongAnswer[] =>
-  map
-    .entries()
-    .map(([field, why]) => ({ field, text: field.text(), explanation: course.prose(why) }));
+  map.entries().map(([field, why]) => {
+    const [text, explanation] = [field.text(), course.prose(why)];
+    if (SETTING.test(text) && SETTING.test(explanation)) {
+      field.report(`"${text}" is read as a wrong answer. Line it up with "${map.name}".`);
+    }
+    return { field, text, explanation };
+  });
 
 /** `wrong` is a list of options, or a map from each to its explanation. */
 export function readWrongOptions(wrong: Field, right: string, course: Compilation): WrongAnswer[] {

@@ -69,9 +69,9 @@ async function refreshShow(show: Field, sounds: Map<string, Sound>, options: Opt
   const items = prefix ? await fetchItems(show, options) : undefined;
   if (!items) return;
   for (const episode of show.list('episodes').filter(each => !each.has('lines'))) {
-    const id = episode.get('id').text();
+    const id = episode.get('id').token();
     const number = episode.get('number').integer(0, MAX_NUMBER);
-    if (!id || number !== Number(episode.get('number').text() || NaN)) continue;
+    if (!id || number !== Number(episode.get('number').token() || NaN)) continue;
     const pageUrl = episode.get('page').text();
     const candidates = candidatesFor({ number, pageUrl }, items, prefix);
     const { sound, problem } = settle(candidates, sounds.get(id));

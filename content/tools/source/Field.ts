@@ -1,4 +1,4 @@
-import { isMap, isNode, isScalar, isSeq } from 'yaml';
+import { isMap, isNode, isScalar, isSeq, Scalar } from 'yaml';
 
 import { unifyApostrophes } from '../../../src/utils/text/script';
 import type { Finding, Place } from '../findings';
@@ -10,6 +10,8 @@ export interface Document {
   lineAt(offset: number): number;
   /** Its syntax is wrong, so its shape says nothing about what the editor meant. */
   damaged: boolean;
+  /** Nodes that already have a finding for a slip in their YAML. */
+  spoiled: Set<unknown>;
   findings: Finding[];
 }
 
@@ -41,7 +43,8 @@ export class Field {
 
   /** Reports a missing, surplus or misshapen value, unless that only echoes another finding. */
   reportShape(message: string): void {
-    if (!this.muted && !this.document.damaged) this.report(message);
+    const { damaged, spoiled } = this.document;
+    if (!this.muted && !damaged && !spoiled.has(this.node)) this.report(message);
   }
 
   /** A file with nothing but comments. */
@@ -106,7 +109,28 @@ export class Field {
     return this.optional(key)?.items(0) ?? [];
   }
 
+  /** Free text, in which what YAML takes for a comment or for nothing is more likely a slip. */
   text(): string {
+    const text = this.token();
+    if (isScalar(this.node) && this.node.type === Scalar.PLAIN && text !== '') {
+      const after = this.document.text.slice(this.node.range?.[1]);
+      if (/^[ \t]+#/.test(after)) {
+        this.reportShape(
+          'YAML drops the text after " #". Put the value in double quotes, or the comment on a line of its own.',
+        );
+      } else if (/^(~|null)$/i.test(text)) {
+        this.reportShape(
+          `"${text}" would be shown as it is. Leave "${this.name}" out, or quote it.`,
+        );
+      } else if (/\d$/.test(text) && /^,\d{3}/.test(after)) {
+        this.reportShape(`A comma cuts a number at "${text}". Put the value in double quotes.`);
+      }
+    }
+    return text;
+  }
+
+  /** An id, a number or one of a few choices, which a comment may follow. */
+  token(): string {
     const value = isScalar(this.node) ? String(this.node.value ?? '').trim() : '';
     // An unclosed quote swallows the lines below it.
     if (this.document.damaged && /\s[a-z]+: /.test(value)) return '';
@@ -114,14 +138,11 @@ export class Field {
       const quote = isNode(this.node) && !isScalar(this.node);
       return this.expected(quote ? 'text, in double quotes if it has ": " or "["' : 'text', '');
     }
-    if (isScalar(this.node) && /^\S/.test(this.node.comment ?? '')) {
-      this.reportShape('YAML drops the text after " #". Put the value in double quotes.');
-    }
     return unifyApostrophes(value);
   }
 
   oneOf<T extends string>(choices: readonly T[]): T | undefined {
-    const text = this.text();
+    const text = this.token();
     const choice = choices.find(candidate => candidate.toLowerCase() === text.toLowerCase());
     if (text && !choice) {
       this.report(`"${this.name}" cannot be "${text}". Use one of ${choices.join(', ')}.`);
@@ -134,7 +155,7 @@ export class Field {
   }
 
   integer(min: number, max: number): number {
-    const text = this.text();
+    const text = this.token();
     if (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) return Number(text);
     if (text) this.report(`"${this.name}" must be a whole number from ${min} to ${max}.`);
     return min;
