@@ -130,3 +130,10 @@ test('a missing ids.txt is a finding until an editor starts one', () => {
   expect(runTool('check', ['--source', sourceDir, '--no-audio', '--record-ids']).status).toBe(0);
   expect(findings()).toEqual([]);
 });
+
+test('two units with one number are a finding', () => {
+  const unit = SAMPLE['units/02-cafe/unit.yaml'];
+  expect(check({ 'units/02-tea/unit.yaml': unit })).toContain(
+    'units/02-tea/unit.yaml:1: units/02-cafe has the same number. Renumber one.',
+  );
+});

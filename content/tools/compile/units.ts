@@ -12,6 +12,8 @@ const UNIT_FILE = /^units\/(\d+)-([^/]+)\/unit\.yaml$/;
 interface UnitFolder {
   folder: string;
   id: string;
+  /** As in the folder's name. */
+  number: number;
   order: number;
 }
 
@@ -19,9 +21,9 @@ function findUnits(paths: string[]): UnitFolder[] {
   return paths
     .flatMap(path => {
       const [, number, id] = UNIT_FILE.exec(path) ?? [];
-      return id ? { folder: `units/${number}-${id}`, id, order: Number(number) } : [];
+      return id ? { folder: `units/${number}-${id}`, id, number: Number(number) } : [];
     })
-    .sort((a, b) => a.order - b.order)
+    .sort((a, b) => a.number - b.number)
     .map((unit, index) => ({ ...unit, order: index + 1 }));
 }
 
@@ -71,8 +73,23 @@ function readUnlistedLessons(course: Compilation, lexicon: Lexicon): void {
   }
 }
 
+/** Two units with one number would be ordered by their names, which nobody chose. */
+function reportSharedNumbers(units: UnitFolder[], { source }: Compilation): void {
+  for (const [index, { folder, number }] of units.entries()) {
+    const previous = units[index - 1];
+    if (previous?.number !== number) continue;
+    source.report(
+      `${folder}/unit.yaml`,
+      1,
+      `${previous.folder} has the same number. Renumber one.`,
+    );
+  }
+}
+
 export function readUnits(course: Compilation, lexicon: Lexicon) {
-  const read = findUnits(course.source.paths).map(unit => readUnit(unit, course, lexicon));
+  const folders = findUnits(course.source.paths);
+  reportSharedNumbers(folders, course);
+  const read = folders.map(unit => readUnit(unit, course, lexicon));
   if (read.length === 0) {
     course.source.report('units', 1, 'The course has no units. Add units/01-<id>/unit.yaml.');
   }
