@@ -24,7 +24,7 @@ test('each line gets its verdict, kinds and explanation', () => {
     stderr: '',
     replies: [
       { correct: false, kinds: ['case'], text: expect.stringContaining('-а becomes -у: ри́бу') },
-      { correct: true, kinds: [], text: expect.stringContaining('Вчо́ра means “yesterday”') },
+      { correct: true, kinds: [], text: expect.stringContaining('Учо́ра means “yesterday”') },
       { correct: false, kinds: ['extra-word'], text: expect.stringContaining('300 characters') },
     ],
   });

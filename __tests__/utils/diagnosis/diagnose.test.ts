@@ -168,6 +168,7 @@ test.each([
   ['Я пишу', 'я пису', 'person', 'с becomes ш'],
   ['з татом', 'з татою', 'case', 'does not fit та́то'],
   ['багато людей', 'багато людів', 'case', '-ів becomes -ей'],
+  ['багато книжок', 'багато книжоків', 'case', 'drop -ів'],
 ])('%s as %s borrows from other words, and is a wrong %s', (accepted, answer, kind, words) => {
   const { kinds, mistakes } = diagnosisOf(accepted, answer);
   expect(kinds).toEqual([kind]);

@@ -1,6 +1,6 @@
 import type { Case } from '../../course/word';
 import { isGuessed } from '../dictionary/analogy';
-import { certain, type Analysis, isModifier, isNoun } from '../dictionary/analysis';
+import { certain, isModifier, isNoun } from '../dictionary/analysis';
 import { casesAfterPreposition } from '../sentence/neighbours';
 import { isDay, isTime } from '../sentence/times';
 import { can, isWord, type Token } from '../sentence/token';

@@ -29,7 +29,11 @@ function stemsOf(analysis: Analysis): Set<string> {
   const stems = forms
     .flatMap(({ value }) => cutsOf(keyOf(value), analysis))
     .flatMap(({ stem, ending }) => (ending && stem.length >= SHORTEST_STEM ? stem : []));
-  if (!isVerb(analysis)) return new Set([...stems, lemma.toLowerCase()]);
+  if (!isVerb(analysis)) {
+    // A form with no ending may have a stem of its own: стіл beside стола́, книжо́к beside кни́жки.
+    const bare = forms.map(({ value }) => keyOf(value)).filter(key => /[кцнрл]$/.test(key));
+    return new Set([...stems, ...bare, lemma.toLowerCase()]);
+  }
   // Писа́ти has пиш- before every personal ending, but a learner may well start from пис-.
   const unchanged = stems.flatMap(stem =>
     VERB_ALTERNATIONS.flatMap(each => undo(stem, each) ?? []),
