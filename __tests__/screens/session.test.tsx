@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { answerGoalQuestions } from '../support/accounts';
 import { play } from '../support/answers';
 import {
   backend,
@@ -95,7 +96,8 @@ test('after a final 401 the data waits for its owner, and another user neither s
   await restart();
   device.passkeys.use(createAuthenticator(backend.url));
   await press('Create an account');
-  await screen.findByText('0 of 20 XP today');
+  await answerGoalQuestions();
+  await screen.findByText('0 of 10 XP today');
   const other = JSON.parse(storedSession().password);
   await expectSynced(other.userId);
   const everything = { records: [], cursor: null };

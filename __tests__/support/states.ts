@@ -45,6 +45,8 @@ async function asGuest({ page, press, choose }, look) {
   await look('Daily goal');
   await page.goto('/sign-in');
   await look('Sign in');
+  await press('Use a recovery key');
+  await look('Enter a recovery key');
 }
 
 async function inLessons(learner, look) {
@@ -116,6 +118,11 @@ const FURTHER = {
   async Crossword({ press }, look) {
     await press('Clues');
     await look('Crossword clues');
+  },
+  async 'Recovery key'({ page, press }, look) {
+    await press('Make a recovery key');
+    await page.getByText('Save your recovery key').waitFor();
+    await look('New recovery key');
   },
   async Settings(learner, look) {
     await lookAtSheet(learner, look, 'Choice', () => learner.press(/^Daily goal/));

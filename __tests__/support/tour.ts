@@ -34,6 +34,7 @@ export function tourOf(pack: ContentPack, today = localDateAt(new Date())): Reco
     'Episode Player': `/episode/${show?.episodes[0]?.id}`,
     Progress: '/progress',
     Settings: '/settings',
+    'Recovery key': '/settings/recovery-key',
     Credits: '/credits',
     Home: '/',
   };

@@ -21,6 +21,7 @@ export type LearnerParams = {
   Lesson: ById;
   Progress: undefined;
   Settings: undefined;
+  RecoveryKey: undefined;
   Credits: undefined;
   WordDetail: ById;
   Deck: ById;

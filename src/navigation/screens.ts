@@ -135,6 +135,11 @@ export const LEARNER_ROUTES: Routes<LearnerParams> = {
     title: 'Settings',
     screen: lazyScreen(async () => (await import('../screens/Settings')).Settings),
   },
+  RecoveryKey: {
+    path: 'settings/recovery-key',
+    title: 'Recovery key',
+    screen: lazyScreen(async () => (await import('../screens/RecoveryKey')).RecoveryKey),
+  },
   Credits: {
     path: 'credits',
     title: 'Credits',

@@ -24,6 +24,7 @@ export function createStore() {
     packs: new PackStore(createAsyncStorage('course')),
     episodeSession: { savedSec: 0, saving: 0 },
     ledgerOf: userId => new Ledger(userId, device),
+    ledgerOwners: () => Ledger.owners(device),
     preferences,
   };
 

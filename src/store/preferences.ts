@@ -5,6 +5,7 @@ import { tabs } from '../utils/platform/tabs';
 import { parseStored, UnreadableData } from '../utils/storage/parseStored';
 import { rebase, sameJson } from '../utils/storage/rebase';
 import type { Storage } from '../utils/storage/Storage';
+import { signOutsSchema } from './account/signOutsSlice';
 import { accountSchema } from './account/slice';
 import { rootReducer } from './reducer';
 import { remindersSchema } from './reminders/slice';
@@ -19,6 +20,7 @@ const slicesSchema = z.object({
   account: accountSchema,
   reminders: remindersSchema,
   settings: settingsSchema,
+  signOuts: signOutsSchema,
 });
 type Slices = z.infer<typeof slicesSchema>;
 

@@ -1,5 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
+import { lockedSlice } from './account/lockedSlice';
+import { signOutsSlice } from './account/signOutsSlice';
 import { accountSlice } from './account/slice';
 import { courseSlice } from './course/slice';
 import { deviceSlice } from './device';
@@ -13,9 +15,11 @@ export const rootReducer = combineSlices(
   accountSlice,
   courseSlice,
   deviceSlice,
+  lockedSlice,
   playerSlice,
   progressSlice,
   remindersSlice,
   settingsSlice,
+  signOutsSlice,
   syncSlice,
 );

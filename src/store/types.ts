@@ -13,6 +13,7 @@ export interface Services {
   packs: PackStore;
   episodeSession: EpisodeSession;
   ledgerOf: (userId: string) => Ledger;
+  ledgerOwners: () => Promise<string[]>;
   preferences: Preferences;
 }
 

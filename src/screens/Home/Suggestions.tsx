@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SeasonsOn } from '../../components/SeasonsOn';
+import { AccountOffers } from './AccountOffers';
 import { EpisodeCard } from './EpisodeCard';
 import { ReviewCard } from './ReviewCard';
 
@@ -8,6 +9,7 @@ import { ReviewCard } from './ReviewCard';
 export function Suggestions(): ReactElement {
   return (
     <>
+      <AccountOffers />
       <ReviewCard />
       <SeasonsOn limit={1} />
       <EpisodeCard />

@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 
 import { useTask } from '../../components/useTask';
-import { addPasskey } from '../../store/account/addPasskey';
+import { addPasskey } from '../../store/account/credentials';
 import { useAppDispatch } from '../../store/hooks';
 import { TaskRow } from './TaskRow';
 
@@ -17,7 +17,7 @@ export function AddPasskey(): ReactElement {
     <TaskRow
       icon={KeyRound}
       title="Add a passkey"
-      detail="If you lose your passkey, a spare is the only way to recover your account. Keep it on another device."
+      detail="For this device, or as a spare on another"
       task={adding}
       outcome={outcome}
     />

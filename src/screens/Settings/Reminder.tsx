@@ -26,6 +26,10 @@ const HINTS = {
     'This device could not be registered. Check your connection, allow notifications in system settings, and try again.',
 };
 
+const NOT_REGISTERED =
+  'This device could not be registered, so reminders may not arrive. Stezhka keeps trying.';
+const NOT_REMOVED = 'Reminders could not be turned off yet. Stezhka keeps trying.';
+
 function Problem({ problem }: { problem: ReminderProblem }): ReactElement {
   const opening = useTask(push.openSettings);
   if (problem.kind === 'server') return <Notice tone="error">{problem.reason}</Notice>;
@@ -40,7 +44,7 @@ function Problem({ problem }: { problem: ReminderProblem }): ReactElement {
 export function Reminder(): ReactElement {
   const colors = useColors();
   const dispatch = useAppDispatch();
-  const { on, unsent, problem } = useAppSelector(state => state.reminders);
+  const { on, unsent, problem, isFailing } = useAppSelector(state => state.reminders);
   const time = useAppSelector(selectReminderTime);
   const isOnline = useAppSelector(selectOnline);
   const [wanted, setWanted] = useState(on);
@@ -51,6 +55,7 @@ export function Reminder(): ReactElement {
   const saving = useSaving();
   const error = switching.error ?? saving.error;
   const unavailable = push.unavailableReason();
+  const isWaiting = on && unsent > 0;
 
   return (
     <Section title="Reminder">
@@ -58,7 +63,10 @@ export function Reminder(): ReactElement {
         <SwitchRow
           icon={Bell}
           title="Daily reminder"
-          detail={unavailable ?? 'On this device, on days when you have not studied yet'}
+          detail={
+            unavailable ??
+            (isWaiting ? 'Not active yet' : 'On this device, on days when you have not studied yet')
+          }
           value={(switching.busy ? wanted : on) && !unavailable}
           disabled={unavailable !== undefined}
           onChange={switching.run}
@@ -84,6 +92,9 @@ export function Reminder(): ReactElement {
       {problem && !switching.busy && <Problem problem={problem} />}
       {!problem && unsent > 0 && !isOnline && (
         <Notice>This takes effect once you are online.</Notice>
+      )}
+      {!problem && isFailing && isOnline && (on || unsent > 0) && (
+        <Notice tone="error">{on ? NOT_REGISTERED : NOT_REMOVED}</Notice>
       )}
       {error !== undefined && <Notice tone="error">{error}</Notice>}
     </Section>

@@ -18,14 +18,17 @@ export function SyncRow(): ReactElement {
   const pending = useAppSelector(selectPendingCount);
   const refused = useAppSelector(state => state.progress.refused);
   const problem = useAppSelector(state => state.sync.problem);
+  const isInDoubt = useAppSelector(state => state.account.deletionInDoubt);
   const syncing = useTask(() => dispatch(syncNow()));
 
   const report = [
+    isInDoubt && 'Your account may have been deleted. The next sync will tell.',
     isOnline ? problem : 'You are offline.',
     pending > 0 && `${countOf(pending, 'change')} waiting to sync.`,
     refused > 0 && `${countOf(refused, 'change')} refused by the server, and kept on this device.`,
   ].filter(Boolean);
-  const onlineIcon = problem || refused > 0 ? CloudAlert : pending > 0 ? CloudUpload : CloudCheck;
+  const onlineIcon =
+    problem || isInDoubt || refused > 0 ? CloudAlert : pending > 0 ? CloudUpload : CloudCheck;
 
   return (
     <TaskRow

@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import BookHeart from 'lucide-react-native/icons/book-heart';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 
+import { EarlierProgress } from '../../components/account/EarlierProgress';
 import { CardList } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
+import { selectEarlierUsers } from '../../store/account/lockedSlice';
+import { useAppSelector } from '../../store/hooks';
 import { AddPasskey } from './AddPasskey';
 import { Learning } from './Learning';
 import { Leaving } from './Leaving';
@@ -16,6 +20,7 @@ import { SyncRow } from './SyncRow';
 
 export function Settings(): ReactElement {
   const navigation = useNavigation();
+  const earlierUsers = useAppSelector(selectEarlierUsers);
   return (
     <Screen header={<TopBar title="Settings" />}>
       <Learning />
@@ -35,7 +40,16 @@ export function Settings(): ReactElement {
         <CardList>
           <SyncRow />
           <AddPasskey />
+          <LinkRow
+            icon={LifeBuoy}
+            title="Recovery key"
+            detail="A way in without a passkey"
+            onPress={() => navigation.navigate('RecoveryKey')}
+          />
         </CardList>
+        {earlierUsers.map(user => (
+          <EarlierProgress key={user.userId} {...user} />
+        ))}
       </Section>
       <Leaving />
     </Screen>

@@ -1,7 +1,7 @@
-import { endSession } from '../../utils/api/session';
 import { clipFiles } from '../../utils/platform/clipFiles';
 import { tabs } from '../../utils/platform/tabs';
 import type { Thunk } from '../types';
+import { leaveSession } from './signOuts';
 import { erased } from './slice';
 
 /**
@@ -15,7 +15,7 @@ export const eraseLearner =
       await preferences.save();
       const userId = getState().account.erasing;
       if (!userId) return;
-      await endSession();
+      await dispatch(leaveSession());
       await ledgerOf(userId).wipe();
       await preferences.removeDamagedCopies();
       // Which clips are stored tells how far the learner had come. Some browsers store none.

@@ -38,24 +38,24 @@ export const signOut = (): Thunk<boolean> => async (dispatch, getState) => {
   return true;
 };
 
-const wasAnswered = (error: unknown) =>
-  !(error instanceof ApiError) || (error.kind !== 'offline' && error.kind !== 'timeout');
+/** A 5xx is no refusal: a proxy may have sent it while the server went on with the request. */
+const wasRefused = (error: unknown) => !(error instanceof ApiError) || error.kind === 'rejected';
 
 /**
  * Deletes the account, and only then the device's data. If the answer is lost, to the network or to
- * a crash, the doubt stays on disk until the session turns out to be alive or dead.
+ * a crash, the doubt stays on disk until the next sync shows whether the account still exists.
  */
 export const deleteAccount = (): Thunk => dispatch =>
   tabs.exclusive('sync', () =>
     dispatch(
       withAccount(async api => {
-        // A session that had merely expired must not pass for a deleted account.
+        // A server that is out of reach fails this request, and leaves nothing in doubt.
         await api.profile();
         try {
           await dispatch(saveChange(deletionDoubted(true)));
           await api.deleteAccount();
         } catch (error) {
-          if (wasAnswered(error)) dispatch(deletionDoubted(false));
+          if (wasRefused(error)) dispatch(deletionDoubted(false));
           throw error;
         }
         dispatch(signedOut());

@@ -7,6 +7,13 @@ import {
   type ProfileChange,
   type UserProfile,
 } from '../../utils/contract/account';
+import { ceremonyAnswerSchema } from '../../utils/contract/auth';
+
+const signUpSchema = z.object({ userId: z.string(), answer: ceremonyAnswerSchema });
+export type SignUp = z.infer<typeof signUpSchema>;
+
+const offerSchema = z.enum(['recoveryKey', 'passkey']).nullable();
+export type Offer = z.infer<typeof offerSchema>;
 
 export const accountSchema = z.object({
   onboarded: z.boolean(),
@@ -20,6 +27,10 @@ export const accountSchema = z.object({
   deletionInDoubt: z.boolean(),
   /** A user who has signed out, and whose data has yet to be erased. */
   erasing: z.string().nullable(),
+  /** A sign-up that has made its passkey, and has not yet been given a session. */
+  signUp: signUpSchema.nullable(),
+  /** The second way into the account that Home may still offer. */
+  offer: offerSchema,
   profile: profileSchema.nullable(),
   /** Changes to the profile that the server has not acknowledged. A guest's are their onboarding choices. */
   unsent: profileChangeSchema,
@@ -37,6 +48,8 @@ const initialState: AccountState = {
   restoring: false,
   deletionInDoubt: false,
   erasing: null,
+  signUp: null,
+  offer: 'recoveryKey',
   profile: null,
   unsent: {},
   editedAt: {},
@@ -48,6 +61,7 @@ interface SignIn {
   profile: UserProfile | null;
   /** A new account, an old one that is new to this device, or the one whose data waited here. */
   arrival: 'new' | 'newHere' | 'returning';
+  offer: Offer;
 }
 
 export const accountSlice = createSlice({
@@ -58,7 +72,10 @@ export const accountSlice = createSlice({
       state.onboarded = true;
       state.unsent = payload;
     },
-    signedIn(state, { payload: { userId, profile, arrival } }: PayloadAction<SignIn>) {
+    passkeyMade(state, { payload }: PayloadAction<SignUp>) {
+      state.signUp = payload;
+    },
+    signedIn(state, { payload: { userId, profile, arrival, offer } }: PayloadAction<SignIn>) {
       const account =
         arrival === 'returning' ? state : { ...initialState, restoring: arrival === 'newHere' };
       return {
@@ -66,8 +83,13 @@ export const accountSlice = createSlice({
         onboarded: true,
         userId,
         expired: false,
+        signUp: null,
+        offer,
         profile: profile ?? account.profile,
       };
+    },
+    offerClosed(state, { payload }: PayloadAction<Offer>) {
+      if (state.offer === payload) state.offer = null;
     },
     caughtUp(state, { payload: userId }: PayloadAction<string>) {
       if (state.userId !== userId) return;
@@ -108,7 +130,9 @@ export const accountSlice = createSlice({
 
 export const {
   onboardingFinished,
+  passkeyMade,
   signedIn,
+  offerClosed,
   caughtUp,
   sessionExpired,
   deletionDoubted,

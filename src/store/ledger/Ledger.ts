@@ -61,6 +61,12 @@ export class Ledger {
     private readonly device: LedgerDevice,
   ) {}
 
+  /** The ids of the users who have anything stored on this device. */
+  static async owners({ storage }: LedgerDevice): Promise<string[]> {
+    const keys = await storage.getAllKeys();
+    return [...new Set(keys.map(key => key.slice(0, key.indexOf('/'))))];
+  }
+
   /** Reads the head alone, starting an empty ledger if the learner has none here. */
   async open(): Promise<LedgerUpdate> {
     // One entry is read whole, so only a write needs the lock.
@@ -79,6 +85,14 @@ export class Ledger {
         Object.keys(transaction.head.shards).filter(isEditShard),
       );
       return summarize(transaction.head, entries.map(entry => entry.record).filter(isEdit));
+    });
+  }
+
+  /** Reads every record, the history included. */
+  readAll(): Promise<ProgressRecord[]> {
+    return this.transact(async transaction => {
+      const stored = await transaction.recordsIn(Object.keys(transaction.head.shards));
+      return stored.map(({ record }) => record);
     });
   }
 

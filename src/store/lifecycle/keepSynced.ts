@@ -1,5 +1,7 @@
 import { push } from '../../utils/platform/push';
+import { checkLockedProgress } from '../account/locked';
 import { selectUserId } from '../account/selectors';
+import { sendSignOuts } from '../account/signOuts';
 import type { AppStore } from '../createStore';
 import { syncReminders } from '../reminders/registration';
 import { pushTokenRefreshed } from '../reminders/slice';
@@ -23,6 +25,20 @@ const REMINDERS: Errand = {
   attempt: syncReminders,
 };
 
+const SIGN_OUTS: Errand = {
+  selectOwner: ({ device }) => (device.online ? 'device' : null),
+  selectUnsent: state => state.signOuts.sessionIds.length,
+  attempt: sendSignOuts,
+};
+
+/** Runs offline too, to list the locked progress, and again whenever the user or the connection changes. */
+const LOCKED_PROGRESS: Errand = {
+  selectOwner: ({ account, device }) =>
+    account.erasing ? null : [account.userId, account.expired, device.online].join(),
+  selectUnsent: () => 0,
+  attempt: checkLockedProgress,
+};
+
 /** Listens only while reminders are on, as listening loads Firebase. */
 function followPushToken(store: AppStore): Stop {
   let stopListening: Stop | undefined;
@@ -35,6 +51,12 @@ function followPushToken(store: AppStore): Stop {
   return stopAll([watch(store, state => state.reminders.on, listen), () => listen(false)]);
 }
 
-/** Keeps the server up to date with progress, the profile and this device's reminders. */
+/** Keeps the device and the server agreed on progress, the profile, reminders and sessions. */
 export const keepSynced = (store: AppStore): Stop =>
-  stopAll([keepTrying(store, PROGRESS), keepTrying(store, REMINDERS), followPushToken(store)]);
+  stopAll([
+    keepTrying(store, PROGRESS),
+    keepTrying(store, REMINDERS),
+    keepTrying(store, SIGN_OUTS),
+    keepTrying(store, LOCKED_PROGRESS),
+    followPushToken(store),
+  ]);

@@ -4,7 +4,7 @@ import { tabs } from '../../utils/platform/tabs';
 import { withAccount } from '../account/api';
 import { selectUserId } from '../account/selectors';
 import type { Thunk } from '../types';
-import { permissionRestored, remindersRefused, remindersSynced } from './slice';
+import { permissionRestored, remindersFailed, remindersRefused, remindersSynced } from './slice';
 
 const register = (): Thunk => async dispatch => {
   if (!(await push.hasPermission())) return void dispatch(remindersRefused({ kind: 'permission' }));
@@ -36,5 +36,8 @@ export const syncReminders = (): Thunk<boolean> => (dispatch, getState) =>
     })
     .then(
       () => true,
-      () => false,
+      () => {
+        dispatch(remindersFailed());
+        return false;
+      },
     );

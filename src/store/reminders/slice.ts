@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { signedIn, signedOut } from '../account/slice';
 
-/** Why reminders went off by themselves: the system's doing, or the server's, in its words. */
+/** Why reminders were switched off: no permission, no push token, or the server's refusal. */
 export type ReminderProblem = { kind: 'permission' | 'token' } | { kind: 'server'; reason: string };
 
 export const remindersSchema = z.object({
@@ -11,7 +11,11 @@ export const remindersSchema = z.object({
   /** Changes that the server and Firebase have yet to hear of. It outlasts a sign-out. */
   unsent: z.int().min(0),
 });
-type RemindersState = z.infer<typeof remindersSchema> & { problem?: ReminderProblem };
+type RemindersState = z.infer<typeof remindersSchema> & {
+  problem?: ReminderProblem;
+  /** The last try to tell the server failed, and another will follow. */
+  isFailing?: boolean;
+};
 
 const initialState: RemindersState = { on: false, unsent: 0 };
 
@@ -42,6 +46,10 @@ export const remindersSlice = createSlice({
     },
     remindersSynced(state, { payload: sent }: PayloadAction<number>) {
       state.unsent = Math.max(0, state.unsent - sent);
+      delete state.isFailing;
+    },
+    remindersFailed(state) {
+      state.isFailing = true;
     },
   },
   extraReducers: builder =>
@@ -58,4 +66,5 @@ export const {
   permissionRestored,
   pushTokenRefreshed,
   remindersSynced,
+  remindersFailed,
 } = remindersSlice.actions;

@@ -2,7 +2,7 @@ import { isAxiosError, type AxiosInstance, type Method } from 'axios';
 import * as z from 'zod';
 
 import { profileSchema, type ProfileChange } from '../contract/account';
-import { ceremonySchema, type CeremonyAnswer } from '../contract/auth';
+import { ceremonySchema, keySchema, keyStatusSchema, type CeremonyAnswer } from '../contract/auth';
 import { syncReplySchema, type SyncRequest } from '../contract/sync';
 import { ApiError } from './ApiError';
 import { call, createHttp } from './http';
@@ -29,7 +29,7 @@ function createAuthorizedHttp(userId: string): AxiosInstance {
 }
 
 /** The routes of one user. It never uses another's tokens, even if they have signed in since. */
-export function createAccountApi(userId: string, onSessionLost: () => void) {
+export function createAccountApi(userId: string, onSessionLost: () => Promise<void>) {
   const http = createAuthorizedHttp(userId);
 
   async function send<Reply>(
@@ -41,7 +41,7 @@ export function createAccountApi(userId: string, onSessionLost: () => void) {
     try {
       return await call(http, { method, url, data }, schema);
     } catch (error) {
-      if (error instanceof ApiError && error.kind === 'unauthorized') onSessionLost();
+      if (error instanceof ApiError && error.kind === 'unauthorized') await onSessionLost();
       throw error;
     }
   }
@@ -52,6 +52,9 @@ export function createAccountApi(userId: string, onSessionLost: () => void) {
     sync: (request: SyncRequest) => send('PUT', '/me/progress', syncReplySchema, request),
     beginAddingPasskey: () => send('POST', '/me/passkeys/options', ceremonySchema, {}),
     addPasskey: (answer: CeremonyAnswer) => send('POST', '/me/passkeys', z.unknown(), answer),
+    keyStatus: () => send('GET', '/me/recovery-key', keyStatusSchema),
+    makeKey: () => send('POST', '/me/recovery-key', keySchema, {}),
+    keepKey: (key: string) => send('PUT', '/me/recovery-key', z.unknown(), { key }),
     registerPush: (fcmToken: string) => send('PUT', '/me/push', z.unknown(), { fcmToken }),
     removePush: () => send('DELETE', '/me/push', z.unknown()),
     deleteAccount: () => send('DELETE', '/me', z.unknown()),

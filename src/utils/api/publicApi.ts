@@ -2,9 +2,12 @@ import * as z from 'zod';
 
 import {
   ceremonySchema,
+  keySchema,
   sessionSchema,
+  statusSchema,
   type CeremonyAnswer,
   type CeremonyMode,
+  type KeySignIn,
 } from '../contract/auth';
 import { heritageReplySchema, manifestSchema } from '../contract/content';
 import { packSchema } from '../course/pack';
@@ -21,8 +24,11 @@ const post = <Reply>(url: string, data: object, schema: z.core.$ZodType<Reply>) 
 export const publicApi = {
   beginCeremony: (mode: CeremonyMode) => post('/auth/passkey/options', { mode }, ceremonySchema),
   finishCeremony: (answer: CeremonyAnswer) => post('/auth/passkey/verify', answer, sessionSchema),
+  offerKey: () => post('/auth/key/options', {}, keySchema),
+  verifyKey: (request: KeySignIn) => post('/auth/key/verify', request, sessionSchema),
+  accountStatus: (userId: string) => post('/auth/status', { userId }, statusSchema),
   refresh: (refreshToken: string) => post('/auth/refresh', { refreshToken }, sessionSchema),
-  signOut: (refreshToken: string) => post('/auth/sign-out', { refreshToken }, z.unknown()),
+  signOut: (sessionId: string) => post('/auth/sign-out', { sessionId }, z.unknown()),
   manifest: () => call(http, { url: '/content/manifest' }, manifestSchema),
   pack: (url: string) => call(http, { url, timeout: PACK_TIMEOUT_MS }, packSchema),
   heritage: (cultureId: string) =>

@@ -24,15 +24,13 @@ async function store(session: Session): Promise<void> {
 export const startSession = (session: Session): Promise<void> =>
   tabs.exclusive('session', () => store(session));
 
-/** Forgets the tokens, and tells the server if it can be reached. */
-export async function endSession(): Promise<void> {
-  const session = await tabs.exclusive('session', async () => {
-    const stored = await readSession().catch(() => undefined);
-    await secrets.clear();
-    return stored;
-  });
-  if (session) publicApi.signOut(session.refreshToken).catch(() => undefined);
-}
+export const clearSession = (): Promise<void> => tabs.exclusive('session', secrets.clear);
+
+/** The id of the stored session, if there is one that can be read. */
+export const readSessionId = (): Promise<string | undefined> =>
+  readSession()
+    .then(session => session && jwtDecode<{ sid?: string }>(session.accessToken).sid)
+    .catch(() => undefined);
 
 /** An access token of this user, refreshed if it is about to expire or is the one just `refused`. */
 export const accessTokenOf = (userId: string, refused?: string): Promise<string> =>

@@ -1,8 +1,9 @@
 const MESSAGES = {
   cancelled: 'The passkey prompt closed before it finished.',
-  missing: 'This device has no Stezhka passkey yet. Create an account to make one.',
+  missing: 'This device has no Stezhka passkey. Use your recovery key, or create an account.',
   exists: 'This device already has a passkey for your account.',
-  unsupported: 'This device cannot use passkeys. It needs a screen lock and a password manager.',
+  unsupported:
+    'This device cannot keep a passkey. That takes a screen lock and a password manager, or a security key with a PIN.',
   failed: 'The passkey could not be used.',
 };
 

@@ -1,5 +1,6 @@
 import {
   browserSupportsWebAuthn,
+  platformAuthenticatorIsAvailable,
   startAuthentication,
   startRegistration,
   type PublicKeyCredentialCreationOptionsJSON,
@@ -16,15 +17,19 @@ const PROBLEMS: Record<string, PasskeyProblem> = {
   NotSupportedError: 'unsupported',
 };
 
+/** A browser reports a device with no usable authenticator as it does a prompt that was closed. */
+async function problemOf(failure: unknown): Promise<PasskeyProblem> {
+  const problem = PROBLEMS[failure instanceof Error ? failure.name : ''] ?? 'failed';
+  if (problem !== 'cancelled') return problem;
+  return (await platformAuthenticatorIsAvailable()) ? problem : 'unsupported';
+}
+
 async function prompt(ceremony: () => Promise<PasskeyCredential>): Promise<PasskeyCredential> {
   if (!browserSupportsWebAuthn()) throw new PasskeyError('unsupported');
   try {
     return await ceremony();
   } catch (failure) {
-    throw new PasskeyError(
-      PROBLEMS[failure instanceof Error ? failure.name : ''] ?? 'failed',
-      failure,
-    );
+    throw new PasskeyError(await problemOf(failure), failure);
   }
 }
 

@@ -47,6 +47,14 @@ export interface Passkeys {
   get(options: PasskeyOptions): Promise<PasskeyCredential>;
 }
 
+/** Hands text to the learner to keep outside the app. */
+export interface TextExport {
+  /** What its button says. */
+  label: string;
+  /** Gives a confirmation to show, unless the system shows its own. */
+  send(text: string): Promise<string | undefined>;
+}
+
 /** Holds the session's tokens. */
 export interface Secrets {
   read(): Promise<string | null>;

@@ -2,19 +2,20 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { BackHandler } from 'react-native';
 
-import { StepHeading } from '../../components/exercise/StepHeading';
-import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
+import { StepHeading } from '../exercise/StepHeading';
+import { Screen } from '../Screen';
+import { TopBar } from '../TopBar';
 
 interface Props {
-  overline: string;
+  overline?: string;
   title: string;
   onBack: () => void;
-  action: ReactNode;
+  footer: ReactNode;
   children: ReactNode;
 }
 
-export function Question({ overline, title, onBack, action, children }: Props): ReactElement {
+/** A page within a screen. Both Back buttons lead to the page before it. */
+export function Step({ overline, title, onBack, footer, children }: Props): ReactElement {
   useFocusEffect(
     useCallback(() => {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -25,7 +26,7 @@ export function Question({ overline, title, onBack, action, children }: Props): 
     }, [onBack]),
   );
   return (
-    <Screen header={<TopBar onBack={onBack} />} footer={action}>
+    <Screen header={<TopBar onBack={onBack} />} footer={footer}>
       <StepHeading overline={overline} title={title} />
       {children}
     </Screen>
