@@ -1,10 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { openTab, press, signInWith, usePhone } from '../support/app';
+import { backend, openTab, press, restart, signInWith, usePhone } from '../support/app';
 import { course } from '../support/course';
 import { useEditedCourse } from '../support/editedCourse';
 import { answerTo, CLUE, wordsOf } from '../support/games';
+import { device } from '../support/native';
 import { lessonsBefore } from '../support/records';
+import { request } from '../support/serverClient';
+import { returnToApp } from '../support/settings';
 
 const edited = useEditedCourse();
 usePhone(edited.settings);
@@ -110,4 +113,72 @@ test('Word Match is offered where six words cannot be placed', async () => {
   await openGame([]);
   await press('Play Word Match');
   expect(await screen.findByText('Match the pairs')).toBeOnTheScreen();
+});
+
+describe('a half-solved crossword', () => {
+  const everyClue = () =>
+    screen
+      .getAllByRole('button', { name: /^\d+ (Across|Down): / })
+      .map(({ props }) => props.accessibilityLabel);
+
+  async function reopen() {
+    await openTab('Practice');
+    await press(/Crossword/);
+    await press('Clues');
+  }
+
+  /** Three words right, a letter revealed, and a wrong one marked. */
+  async function leaveHalfWay() {
+    await openGrid();
+    for (let word = 0; word < 3; word++) await typeOnSystem(answer());
+    await press('Reveal');
+    await typeOnSystem('ґ');
+    await press('Check');
+    await press('Clues');
+    await device.settle();
+    return { clues: everyClue(), current: field().props['aria-label'] };
+  }
+
+  async function endSession() {
+    const { refreshToken } = JSON.parse([...device.keychain.items.values()][0].password);
+    await request(backend.url, 'POST', '/auth/sign-out', { body: { refreshToken } });
+    await returnToApp();
+    await press('Sign in with a passkey');
+  }
+
+  test.each([
+    ['a restart', () => restart()],
+    ['an ended session', endSession],
+  ])('has the same grid, letters and clue after %s', async (_name, interrupt) => {
+    const { clues, current } = await leaveHalfWay();
+    expect(clues.join()).toMatch(/revealed.*wrong|wrong.*revealed/);
+    await interrupt();
+    await reopen();
+    expect(everyClue()).toEqual(clues);
+    expect(field().props['aria-label']).toBe(current);
+  });
+
+  test('is discarded by Quit', async () => {
+    await leaveHalfWay();
+    await press('Quit');
+    await press('Quit crossword');
+    await reopen();
+    expect(everyClue().filter(clue => !clue.endsWith('Empty'))).toEqual([]);
+  });
+
+  test('does not come back once it is finished', async () => {
+    await leaveHalfWay();
+    await restart();
+    await reopen();
+    while (screen.queryAllByLabelText(/Empty$|blank|wrong/).length > 0) {
+      await setText(answer());
+      await press('Enter answer');
+    }
+    await screen.findByText('With 1 letter revealed.');
+
+    await restart();
+    await screen.findByText('5 of 20 XP today');
+    await reopen();
+    expect(everyClue().filter(clue => !clue.endsWith('Empty'))).toEqual([]);
+  });
 });

@@ -9,7 +9,7 @@ import { Stack } from '../Stack';
 import { Border } from '../stitch/Border';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { radius, space, themed } from '../theme';
+import { radius, space, themed, type TypePreset } from '../theme';
 import { useFocusOnArrival } from '../useFocusOnArrival';
 import { Headword } from '../words/Headword';
 
@@ -28,10 +28,16 @@ function Face({ hint, children }: { hint: string; children: ReactNode }): ReactE
   );
 }
 
-function Meaning({ word, text }: { word: Word; text: string }): ReactElement {
+interface MeaningProps {
+  word: Word;
+  text: string;
+  preset: TypePreset;
+}
+
+function Meaning({ word, text, preset }: MeaningProps): ReactElement {
   return (
     <>
-      <Text preset="title" center>
+      <Text preset={preset} center>
         {text}
       </Text>
       <Text preset="small" color="muted" center>
@@ -60,7 +66,7 @@ export function CardFront({ word, inEnglish, onFlip }: FrontProps): ReactElement
         style={styles.middle}
       >
         {inEnglish ? (
-          <Meaning word={word} text={englishPrompt(word)} />
+          <Meaning word={word} text={englishPrompt(word)} preset="display" />
         ) : (
           <Headword>{word.stressed}</Headword>
         )}
@@ -85,7 +91,7 @@ export function CardBack({ word, answersInUkrainian }: BackProps): ReactElement 
           <Headword>{word.stressed}</Headword>
         </Stack>
         <Stack ref={useFocusOnArrival(!answersInUkrainian)} accessible style={styles.meaning}>
-          <Meaning word={word} text={meaningOf(word)} />
+          <Meaning word={word} text={meaningOf(word)} preset="title" />
         </Stack>
       </View>
       {example && (

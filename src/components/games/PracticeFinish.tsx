@@ -3,8 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { useAppDispatch } from '../../store/hooks';
 import { finishPractice } from '../../store/progress/finish';
-import type { Word } from '../../utils/course/word';
-import { phraseOf } from '../../utils/words/describe';
+import { phraseOf, type SpokenWord } from '../../utils/words/describe';
 import { PhraseList } from '../audio/PhraseList';
 import { Button } from '../Button';
 import { Finish } from '../exercise/Finish';
@@ -18,8 +17,10 @@ interface Props extends Pick<
   what: string;
   run: Parameters<typeof finishPractice>[0];
   /** Listed under the figures. */
-  words: readonly Word[];
+  words: readonly SpokenWord[];
   wordsTitle: string;
+  /** Called if the learner quits while the result cannot be saved. */
+  onQuit?: () => void;
   again?: { label: string; onPress: () => void };
 }
 
@@ -30,6 +31,7 @@ export function PracticeFinish({
   words,
   wordsTitle,
   again,
+  onQuit,
   children,
   ...summary
 }: Props): ReactElement {
@@ -42,7 +44,7 @@ export function PracticeFinish({
     </>
   );
   return (
-    <Finish what={what} save={() => dispatch(finishPractice(run))}>
+    <Finish what={what} save={() => dispatch(finishPractice(run))} onQuit={onQuit}>
       {reward => (
         <Summary {...summary} reward={reward} actions={actions}>
           {children}

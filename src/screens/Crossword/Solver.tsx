@@ -1,12 +1,25 @@
-import { useCallback, useReducer, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useReducer,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import type { TextInput } from 'react-native';
 
 import { useEnding } from '../../components/games/useEnding';
 import { Screen } from '../../components/Screen';
 import { QuitGuard } from '../../components/sheet/QuitGuard';
 import { Stack } from '../../components/Stack';
-import type { Puzzle } from '../../utils/crossword/puzzle';
-import { advanceSolving, isSolved, startSolving, type Move } from '../../utils/crossword/solving';
+import {
+  advanceSolving,
+  hasLetters,
+  isSolved,
+  type Move,
+  type Solving,
+} from '../../utils/crossword/solving';
 import { AnswerField } from './AnswerField';
 import { ClueBar } from './ClueBar';
 import { ClueList } from './ClueList';
@@ -18,16 +31,24 @@ import { useAnswer } from './useAnswer';
 import { nameOf } from './wording';
 
 interface Props {
-  puzzle: Puzzle;
+  start: Solving;
+  /** Called after each move. */
+  onChange: (state: Solving) => void;
+  onQuit: () => void;
   /** Is told how many letters were revealed. */
   onFinish: (revealed: number) => void;
 }
 
-export function Solver({ puzzle, onFinish }: Props): ReactElement {
-  const [state, send] = useReducer(advanceSolving, puzzle, startSolving);
+export function Solver({ start, onChange, onQuit, onFinish }: Props): ReactElement {
+  const [state, send] = useReducer(advanceSolving, start);
   const [showsList, setShowsList] = useState(false);
   const field = useRef<TextInput>(null);
   const { guesses, clue, remark } = state;
+
+  const report = useEffectEvent(onChange);
+  useEffect(() => {
+    if (state !== start) report(state);
+  }, [state, start]);
 
   useEnding(isSolved(state), () =>
     onFinish(guesses.filter(({ mark }) => mark === 'revealed').length),
@@ -81,8 +102,12 @@ export function Solver({ puzzle, onFinish }: Props): ReactElement {
   return (
     <Screen fixed={!showsList} header={header} footer={footer} tallFooter>
       {showsList ? <ClueList state={state} send={send} /> : <Grid state={state} onTap={onTap} />}
-      {guesses.some(({ letter }) => letter) && (
-        <QuitGuard what="crossword" message="Your letters so far will not be kept." />
+      {hasLetters(state) && (
+        <QuitGuard
+          what="crossword"
+          message="Your letters so far will not be kept."
+          onQuit={onQuit}
+        />
       )}
     </Screen>
   );

@@ -13,13 +13,15 @@ import { selectToday } from '../../store/device';
 import { useAppSelector } from '../../store/hooks';
 import { isOn } from '../../utils/culture/seasons';
 import { SeasonPages } from './SeasonPages';
+import { useBookmark } from './useBookmark';
 
 function Experience({ navigation, route }: ScreenProps<'CultureExperience'>): ReactElement {
   const season = useItem('culture', route.params.id);
   const today = useAppSelector(selectToday);
   const [openedOn] = useState(today);
   const [inQuiz, setInQuiz] = useState(false);
-  if (season === undefined) return <Loading />;
+  const bookmark = useBookmark(route.params.id);
+  if (season === undefined || !bookmark) return <Loading />;
   if (season?.kind !== 'seasonal') return <Missing what="season" />;
 
   // One that was opened on its last day can still be finished after midnight.
@@ -38,14 +40,27 @@ function Experience({ navigation, route }: ScreenProps<'CultureExperience'>): Re
       </Screen>
     );
   }
-  if (!inQuiz) return <SeasonPages season={season} onQuiz={() => setInQuiz(true)} />;
+
+  const finish = () => {
+    bookmark.remove();
+    navigation.goBack();
+  };
+  if (!inQuiz)
+    return (
+      <SeasonPages
+        season={season}
+        bookmark={bookmark}
+        onQuiz={() => setInQuiz(true)}
+        onFinish={finish}
+      />
+    );
   return (
     <OnceRun
       source="culture"
       owner={season}
       exercises={season.quiz}
       picture={season.motif ?? undefined}
-      actions={<Button label="Continue" onPress={navigation.goBack} />}
+      actions={<Button label="Continue" onPress={finish} />}
     />
   );
 }

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PhraseList } from '../../components/audio/PhraseList';
@@ -19,6 +18,7 @@ import { useAppSelector } from '../../store/hooks';
 import type { CultureItem, CulturePage } from '../../utils/course/library';
 import { AWARDS } from '../../utils/progress/awards';
 import { Heritage } from './Heritage';
+import type { Bookmark } from './useBookmark';
 
 function Cover({ season, isDone }: { season: CultureItem; isDone: boolean }): ReactElement {
   return (
@@ -61,14 +61,15 @@ function PhraseCards({ phrases }: Pick<CultureItem, 'phrases'>): ReactElement {
 
 interface Props {
   season: CultureItem;
+  bookmark: Bookmark;
   onQuiz: () => void;
+  /** Ends a season that has no quiz. */
+  onFinish: () => void;
 }
 
 /** Everything before the quiz, a page at a time. */
-export function SeasonPages({ season, onQuiz }: Props): ReactElement {
-  const navigation = useNavigation();
+export function SeasonPages({ season, bookmark, onQuiz, onFinish }: Props): ReactElement {
   const isDone = useAppSelector(selectIsDone)('culture', season.id);
-  const [index, setIndex] = useState(0);
   const { pages, phrases, quiz } = season;
 
   const leaves = [
@@ -78,12 +79,14 @@ export function SeasonPages({ season, onQuiz }: Props): ReactElement {
     )),
     ...(phrases.length > 0 ? [<PhraseCards phrases={phrases} />] : []),
   ];
+  // A course update may have shortened the season.
+  const index = Math.min(bookmark.page, leaves.length - 1);
 
   function forward() {
     if (index < leaves.length - 1) {
-      return { label: index === 0 ? 'Begin' : 'Next', onPress: () => setIndex(index + 1) };
+      return { label: index === 0 ? 'Begin' : 'Next', onPress: () => bookmark.turnTo(index + 1) };
     }
-    if (quiz.length === 0) return { label: 'Finish', onPress: navigation.goBack };
+    if (quiz.length === 0) return { label: 'Finish', onPress: onFinish };
     return { label: isDone ? 'Quiz again' : `Quiz for ${AWARDS.culture} XP`, onPress: onQuiz };
   }
 
@@ -95,7 +98,9 @@ export function SeasonPages({ season, onQuiz }: Props): ReactElement {
     );
   const footer = (
     <Stack row wrap gap="md">
-      {index > 0 && <Button label="Previous" kind="quiet" onPress={() => setIndex(index - 1)} />}
+      {index > 0 && (
+        <Button label="Previous" kind="quiet" onPress={() => bookmark.turnTo(index - 1)} />
+      )}
       <Button {...forward()} style={styles.forward} />
     </Stack>
   );

@@ -1,34 +1,42 @@
+import * as z from 'zod';
+
 import { shuffled, type Random } from '../chance/random';
-import type { Word } from '../course/word';
+import { wordSchema, type Word } from '../course/word';
 import { distinctWords } from '../games/distinct';
 import type { Steps } from '../steps/Job';
 import { searchCrossword } from './build';
-import { gridSpelling, type Direction, type Placement } from './placement';
+import { gridSpelling, type Placement } from './placement';
 
-export interface Square {
-  row: number;
-  col: number;
-  letter: string;
+const indexSchema = z.int().min(0);
+
+const squareSchema = z.object({
+  row: indexSchema,
+  col: indexSchema,
+  letter: z.string(),
   /** Where a word starts. */
-  number?: number;
-}
+  number: z.int().optional(),
+});
+export type Square = z.infer<typeof squareSchema>;
 
-export interface Clue {
-  number: number;
-  direction: Direction;
-  word: Word;
+const clueSchema = z.object({
+  number: z.int(),
+  direction: z.enum(['across', 'down']),
+  word: wordSchema.pick({ lemma: true, stressed: true, meanings: true, audioKey: true }),
   /** Indexes into the puzzle's squares. */
-  squares: number[];
-}
+  squares: z.array(indexSchema),
+});
+export type Clue = z.infer<typeof clueSchema>;
 
-export interface Puzzle {
-  rows: number;
-  cols: number;
+/** A puzzle holds all that it needs of its words, so a course update cannot change it. */
+export const puzzleSchema = z.object({
+  rows: z.int(),
+  cols: z.int(),
   /** In reading order. */
-  squares: Square[];
+  squares: z.array(squareSchema),
   /** Across and then down, each by number. */
-  clues: [Clue, ...Clue[]];
-}
+  clues: z.tuple([clueSchema], clueSchema),
+});
+export type Puzzle = z.infer<typeof puzzleSchema>;
 
 const squaresOf = ({ word, row, col, direction }: Placement): Square[] =>
   [...word].map((letter, step) =>
@@ -68,11 +76,11 @@ export function* composePuzzle(words: readonly Word[], random: Random): Steps<Pu
   }));
 
   const [first, ...rest] = usable
-    .flatMap(word =>
+    .flatMap(({ lemma, stressed, meanings, audioKey }) =>
       placements
-        .filter(placement => placement.word === gridSpelling(word.lemma))
+        .filter(placement => placement.word === gridSpelling(lemma))
         .map((placement): Clue => ({
-          word,
+          word: { lemma, stressed, meanings, audioKey },
           number: numberAt(placement),
           direction: placement.direction,
           squares: squaresOf(placement).map(own =>

@@ -1,13 +1,16 @@
+import * as z from 'zod';
+
 import { removeInvisible } from '../grading/normalize';
 import { ALPHABET, removeStress, unifyApostrophes } from '../text/script';
-import type { Clue, Puzzle } from './puzzle';
+import { puzzleSchema, type Clue, type Puzzle } from './puzzle';
 
 /** What the learner has in a square. */
-export interface Guess {
-  letter: string;
+const guessSchema = z.object({
+  letter: z.string(),
   /** `wrong` lasts until the letter changes. A `revealed` letter cannot be changed. */
-  mark?: 'wrong' | 'revealed';
-}
+  mark: z.enum(['wrong', 'revealed']).optional(),
+});
+export type Guess = z.infer<typeof guessSchema>;
 
 /** What the last move has to tell the learner. */
 export type Remark =
@@ -42,6 +45,33 @@ export const startSolving = (puzzle: Puzzle): Solving => ({
   guesses: puzzle.squares.map(() => ({ letter: '' })),
   ...startOf(puzzle.clues[0]),
 });
+
+/** A half-solved crossword as it is stored. */
+export const snapshotSchema = z
+  .object({
+    puzzle: puzzleSchema,
+    guesses: z.array(guessSchema).readonly(),
+    clueIndex: z.int(),
+    cursor: z.int(),
+  })
+  .refine(({ puzzle, guesses }) => guesses.length === puzzle.squares.length);
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+export const snapshotOf = ({ puzzle, guesses, clue, cursor }: Solving): Snapshot => ({
+  puzzle,
+  guesses,
+  clueIndex: puzzle.clues.indexOf(clue),
+  cursor,
+});
+
+export const resumeSolving = ({ puzzle, guesses, clueIndex, cursor }: Snapshot): Solving => ({
+  puzzle,
+  guesses,
+  clue: puzzle.clues[clueIndex] ?? puzzle.clues[0],
+  cursor,
+});
+
+export const hasLetters = ({ guesses }: Solving): boolean => guesses.some(({ letter }) => letter);
 
 const isRight = ({ puzzle, guesses }: Solving, square: number) =>
   guesses[square]?.letter === puzzle.squares[square]?.letter;
@@ -124,7 +154,7 @@ function arrow(state: Solving, rows: number, cols: number): Solving {
 }
 
 function check(state: Solving): Solving {
-  if (state.guesses.every(({ letter }) => !letter)) return { ...state, remark: { kind: 'empty' } };
+  if (!hasLetters(state)) return { ...state, remark: { kind: 'empty' } };
   const guesses = state.guesses.map((guess, square): Guess =>
     guess.letter && !isRight(state, square) ? { ...guess, mark: 'wrong' } : guess,
   );

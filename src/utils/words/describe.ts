@@ -4,9 +4,11 @@ import { normalize } from '../grading/normalize';
 
 const GENDERS = { ...GENDER_NAMES, mf: 'masculine or feminine', pl: 'plural' };
 
-export const meaningOf = ({ meanings }: Lexeme): string => meanings.join('; ');
+export const meaningOf = ({ meanings }: Pick<Lexeme, 'meanings'>): string => meanings.join('; ');
 
-export const phraseOf = (word: Word): Phrase => ({
+export type SpokenWord = Pick<Word, 'stressed' | 'meanings' | 'audioKey'>;
+
+export const phraseOf = (word: SpokenWord): Phrase => ({
   uk: word.stressed,
   en: meaningOf(word),
   audioKey: word.audioKey,
