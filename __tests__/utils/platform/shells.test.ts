@@ -66,3 +66,10 @@ test('every iOS build needs version 16, the first with passkeys', () => {
   expect(new Set(targets)).toEqual(new Set(['16.0']));
   expect(read('ios/Podfile')).toContain("platform :ios, '16.0'");
 });
+
+test.each(['app', 'messaging'])('Firebase %s asks for no Kotlin other than ours', name => {
+  const [, ours] = /kotlinVersion = "(.+)"/.exec(read('android/build.gradle'));
+  const gradle = read(`node_modules/@react-native-firebase/${name}/android/build.gradle`);
+  const asked = gradle.match(/(?<=kotlin-gradle-plugin.*)\d+\.\d+\.\d+/g) ?? [];
+  expect(asked.filter(version => version !== ours)).toEqual([]);
+});
