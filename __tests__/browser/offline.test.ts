@@ -2,7 +2,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:f
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { clipsOfLesson } from '../../src/utils/course/clips';
+import { clipsIn } from '../../src/utils/course/clips';
 import { play } from '../support/answers';
 import { course } from '../support/course';
 import { daysAgo, xpOn } from '../support/records';
@@ -23,7 +23,7 @@ async function until(page, question, argument) {
 
 async function becomeReadyForOffline(page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  const clips = [...new Set(clipsOfLesson(first))];
+  const clips = clipsIn(first);
   await until(
     page,
     `caches.open('clips').then(cache => cache.keys()).then(stored =>

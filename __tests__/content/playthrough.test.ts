@@ -5,10 +5,11 @@ import { normalize } from '../../src/utils/grading/normalize';
 import { accuracyOf, advanceRun, startRun } from '../../src/utils/lesson/run';
 import { EMPTY_DIGEST, extendDigest } from '../../src/utils/progress/digest';
 import { lessonStates } from '../../src/utils/progress/unlocking';
+import { Job } from '../../src/utils/steps/Job';
 import { tapsFor } from '../support/answers';
 
 const { pack } = compileCourse();
-const parts = splitPack(pack);
+const parts = new Job(splitPack(pack)).finish();
 const twins = buildTwins(pack.twins);
 
 /** Answers as the screen would: by typing, or with the options that are on offer. */

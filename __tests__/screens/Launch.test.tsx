@@ -1,17 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { expectHome, restart, signInWith, usePhone } from '../support/app';
+import { openTab, restart, signInWith, usePhone } from '../support/app';
+import { course } from '../support/course';
 import { device } from '../support/native';
+import { setOnline } from '../support/settings';
 
 usePhone();
 
 const entries = () => device.disk.entries('course');
-
-/** Home suggests an episode only once it has the whole outline. */
-async function expectWholeHome() {
-  await expectHome();
-  expect(await screen.findByText('Suggested episode')).toBeOnTheScreen();
-}
+const storedSlot = () => JSON.parse(entries().get('current'));
 
 const damage = part => {
   for (const key of entries().keys()) if (key.includes(`/${part}/`)) entries().set(key, '{');
@@ -19,23 +16,28 @@ const damage = part => {
 
 beforeEach(() => signInWith([]));
 
-test('Home opens offline from the sketch, and then fills in', async () => {
-  await restart(() => device.network.setOnline(false));
-  await expectWholeHome();
-});
-
-test('a course that was stored with no sketch opens offline', async () => {
+test('a course that an earlier app stored opens offline, and is fetched again at the same version', async () => {
+  const { format, id, entries: parts } = storedSlot();
   await restart(() => {
     device.network.setOnline(false);
-    damage('sketch');
-    const slot = JSON.parse(entries().get('current'));
-    delete slot.entries.sketch;
-    entries().set('current', JSON.stringify(slot));
+    delete parts.guides;
+    entries().set('current', JSON.stringify({ format, id, entries: parts }));
   });
-  await expectWholeHome();
+  await screen.findByText('Suggested episode');
+  await openTab('Course');
+  await screen.findByLabelText(`${course().lessons[0].title}, open`);
+
+  await setOnline(true);
+  await waitFor(() => expect(storedSlot().entries.guides).toBe(1));
 });
 
-test.each(['sketch', 'outline'])('a damaged %s is downloaded again', async part => {
-  await restart(() => damage(part));
+test('a damaged outline is downloaded again', async () => {
+  await restart(() => damage('outline'));
   expect(await screen.findByText('Suggested episode')).toBeOnTheScreen();
+});
+
+test('a damaged part is downloaded again', async () => {
+  const { id } = storedSlot();
+  await restart(() => damage(`unit/${course().units[0].id}`));
+  await waitFor(() => expect(storedSlot().id).not.toBe(id));
 });

@@ -85,8 +85,10 @@ test('a failed re-download keeps what there is, and says what is missing', async
   expect(device.files.contents.size).toBeGreaterThan(0);
 
   failCalls(/media/, 503);
+  const clips = [...device.files.contents.keys()].filter(path => path.endsWith('.mp3'));
   await press(/^Re-download content/);
   expect(await screen.findByText(/not all of its audio/)).toBeOnTheScreen();
+  expect([...device.files.contents.keys()]).toEqual(expect.arrayContaining(clips));
 });
 
 test('a second passkey opens the same account, and the first cannot be added twice', async () => {

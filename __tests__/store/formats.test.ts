@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { splitPack } from '../../src/utils/course/parts';
+import { Job } from '../../src/utils/steps/Job';
 import { play } from '../support/answers';
 import { hands, launch, openTab, press, usePhone } from '../support/app';
 import { course } from '../support/course';
@@ -30,10 +31,10 @@ test('a phone in format 1 opens offline with its course, account and progress', 
   expect(await screen.findByText('2 of 2 lessons')).toBeOnTheScreen();
 });
 
-test('the outline has the fields that format 1 stored', () => {
-  const fieldsOf = outline =>
-    [outline, outline.units[0], outline.lessons[0]].map(part => Object.keys(part).sort());
-  expect(fieldsOf(splitPack(course()).outline)).toEqual(
+test("the outline's units and lessons have the fields that format 1 stored", () => {
+  const fieldsOf = ({ units, lessons }) =>
+    [units[0], lessons[0]].map(item => Object.keys(item).sort());
+  expect(fieldsOf(new Job(splitPack(course())).finish().outline)).toEqual(
     fieldsOf(FORMAT_1.course['slot/outline/0']),
   );
 });

@@ -15,5 +15,6 @@ export function useEditedCourse() {
   publish();
   beforeEach(() => publish());
   afterAll(() => rmSync(dir, { recursive: true }));
-  return { publish, settings: () => ({ CONTENT_DIR: dir }) };
+  const rollBack = () => servePack(dir, { ...course(), version: 1 });
+  return { publish, rollBack, settings: () => ({ CONTENT_DIR: dir }) };
 }

@@ -4,6 +4,7 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Loading } from '../components/Loading';
 import { Screen } from '../components/Screen';
+import { useTask } from '../components/useTask';
 import { updateCourse } from '../store/course/download';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 
@@ -23,14 +24,12 @@ const PROBLEMS = {
 export function CourseDownload(): ReactElement {
   const dispatch = useAppDispatch();
   const download = useAppSelector(state => state.course.download);
-  if (download === 'idle' || download === 'running')
+  const retry = useTask(() => dispatch(updateCourse()));
+  if (retry.busy || download === undefined || download === 'current')
     return <Loading message="Downloading the course" />;
   return (
-    <Screen
-      centered
-      footer={<Button label="Try again" onPress={() => void dispatch(updateCourse())} />}
-    >
-      <EmptyState heading={1} {...PROBLEMS[download]} />
+    <Screen centered footer={<Button label="Try again" onPress={() => retry.run()} />}>
+      <EmptyState heading={1} {...PROBLEMS[download === 'refused' ? 'refused' : 'unreachable']} />
     </Screen>
   );
 }

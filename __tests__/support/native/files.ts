@@ -24,6 +24,7 @@ export const blobUtil = {
   fs: {
     dirs: { DocumentDir: '/documents' },
     exists: async (path: string) => pathsAt(path).length > 0,
+    ls: async (path: string) => pathsAt(path).map(file => file.slice(path.length + 1)),
     unlink: async (path: string) => pathsAt(path).forEach(file => contents.delete(file)),
     async mv(from: string, to: string) {
       const content = contents.get(from);

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { useRunningRound } from '../../store/course/useRunningRound';
 import { unload } from '../../utils/platform/unload';
 import { ConfirmSheet } from './ConfirmSheet';
 import { closeTopSheet } from './openSheets';
@@ -13,7 +14,7 @@ interface Props {
   onQuit?: () => void;
 }
 
-/** While rendered, asks before the screen is left by any means. */
+/** While rendered, asks before the screen is left by any means, and holds back course updates. */
 export function QuitGuard({
   what,
   message = 'Your answers so far will not be kept.',
@@ -24,6 +25,7 @@ export function QuitGuard({
   // A browser's Back button arrives here even while a sheet is open, and is meant for the sheet.
   usePreventRemove(true, ({ data }) => closeTopSheet() || setLeaving(data.action));
   useEffect(() => unload.askFirst(), []);
+  useRunningRound();
 
   if (!leaving) return null;
   return (

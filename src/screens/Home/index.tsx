@@ -9,6 +9,7 @@ import { TopBar } from '../../components/TopBar';
 import { lazyScreen } from '../../navigation/lazyScreen';
 import { useAppSelector } from '../../store/hooks';
 import { ContinueCard } from './ContinueCard';
+import { DownloadNotice } from './DownloadNotice';
 import { SyncSign } from './SyncSign';
 import { Today } from './Today';
 
@@ -42,6 +43,7 @@ export function Home(): ReactElement {
         <SyncSign />
         <Today />
         <ContinueCard />
+        <DownloadNotice />
         {hasEdits && <Suggestions />}
       </Stack>
     </Screen>

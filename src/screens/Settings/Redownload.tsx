@@ -6,18 +6,25 @@ import { redownloadCourse } from '../../store/course/download';
 import { useAppDispatch } from '../../store/hooks';
 import { TaskRow } from './TaskRow';
 
+const NOT_DOWNLOADED =
+  'The course could not be downloaded. Check your connection. Your copy is as it was.';
+
 const FAILURES = {
-  unreachable: 'The course could not be downloaded. Check your connection. Your copy is as it was.',
+  unreachable: NOT_DOWNLOADED,
+  interrupted: NOT_DOWNLOADED,
   refused: 'The download was damaged, or there is no room for it. Your copy is as it was.',
-  withoutAudio: 'The course arrived, but not all of its audio. Try again before you go offline.',
 };
+
+const WITHOUT_AUDIO =
+  'The course arrived, but not all of its audio. The audio that you had still plays.';
 
 export function Redownload(): ReactElement {
   const dispatch = useAppDispatch();
   const [outcome, setOutcome] = useState<string>();
   const downloading = useTask(async () => {
-    const result = await dispatch(redownloadCourse());
-    if (result !== 'complete') throw new Error(FAILURES[result]);
+    const { download, audio } = await dispatch(redownloadCourse());
+    if (download !== 'current') throw new Error(FAILURES[download]);
+    if (audio !== 'complete') throw new Error(WITHOUT_AUDIO);
     setOutcome('The course is up to date. This unit and the next will play offline.');
   });
   return (

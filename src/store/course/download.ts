@@ -1,75 +1,90 @@
 import { ApiError } from '../../utils/api/ApiError';
-import { storeClips } from '../../utils/api/clips';
+import type { ClipsOutcome } from '../../utils/api/clips';
 import { publicApi } from '../../utils/api/publicApi';
-import { clipsOfLesson } from '../../utils/course/clips';
+import { computeCutId } from '../../utils/course/cutId';
 import { splitPack } from '../../utils/course/parts';
-import { clipFiles } from '../../utils/platform/clipFiles';
+import { readPack } from '../../utils/course/readPack';
 import { tabs } from '../../utils/platform/tabs';
-import { selectUserId } from '../account/selectors';
-import { selectCurrentUnit } from '../progress/selectors';
-import type { Thunk } from '../types';
+import { Job, type Pause } from '../../utils/steps/Job';
+import type { RootState, Thunk } from '../types';
+import { fetchAudio, fetchReplacementAudio } from './audio';
 import { keepLessonsOpen } from './keepOpen';
-import { courseOpened, downloadChanged } from './slice';
+import { openCourse } from './open';
+import { courseOpened, downloadEnded, type DownloadOutcome } from './slice';
 
-type DownloadOutcome = 'idle' | 'unreachable' | 'refused';
+type When = 'ifChanged' | 'always';
+
+const ROUND_POLL_MS = 500;
+
+const cutIdJob = new Job(computeCutId());
+
+/** Lets the screen draw, and then waits for as long as a lesson or other round is running. */
+const pauseForRounds =
+  (getState: () => RootState): Pause =>
+  async () => {
+    const wait = (ms: number) => new Promise<void>(resume => setTimeout(resume, ms));
+    await wait(0);
+    while (getState().course.runningRounds > 0) await wait(ROUND_POLL_MS);
+  };
+
+/** A new pack must keep a learner's open lessons open, so it waits until their progress can be read. */
+export const selectMayReplaceCourse = ({ account, course, progress }: RootState): boolean =>
+  course.slot === null || account.userId === null || progress.status === 'complete';
 
 const install =
-  (packUrl: string): Thunk =>
+  (packUrl: string, cutId: number): Thunk<DownloadOutcome> =>
   async (dispatch, getState, { packs }) => {
-    const parts = splitPack(await publicApi.pack(packUrl));
-    if (getState().course.slot && getState().progress.status !== 'closed')
-      await dispatch(keepLessonsOpen(parts.outline));
-    const slot = await tabs.exclusive('pack', () => packs.install(parts));
+    const pause = pauseForRounds(getState);
+    await pause();
+    const text = await publicApi.pack(packUrl);
+    await pause();
+    const pack = await new Job(readPack(JSON.parse(text))).finishInSlices(pause);
+    const parts = await new Job(splitPack(pack)).finishInSlices(pause);
+    if ((await dispatch(fetchReplacementAudio(pack, pause))) === 'interrupted')
+      return 'interrupted';
+    const slot = await packs.write(parts, cutId, pause);
+
+    await pause();
+    if (!selectMayReplaceCourse(getState())) return 'interrupted';
+    if (getState().account.userId !== null) await dispatch(keepLessonsOpen(parts.outline));
+    await packs.switchTo(slot);
     dispatch(courseOpened({ slot, outline: parts.outline }));
     tabs.announce();
+    return 'current';
   };
 
 const download =
-  (when: 'newer' | 'always'): Thunk<DownloadOutcome> =>
+  (when: When): Thunk<DownloadOutcome> =>
   async (dispatch, getState) => {
-    dispatch(downloadChanged('running'));
-    let outcome: DownloadOutcome = 'idle';
-    try {
-      const { version, packUrl } = await publicApi.manifest();
-      if (when === 'always' || version > getState().course.outline.version)
-        await dispatch(install(packUrl));
-    } catch (error) {
-      outcome = error instanceof ApiError && error.kind !== 'malformed' ? 'unreachable' : 'refused';
-    }
-    dispatch(downloadChanged(outcome));
-    return outcome;
+    const manifest = await publicApi.manifest().catch(() => undefined);
+    if (!manifest) return 'unreachable';
+    const cutId = await cutIdJob.finishInSlices();
+    // Another tab may have stored this pack already.
+    await dispatch(openCourse());
+    const { slot, outline, isDamaged } = getState().course;
+    // An older version counts as a change too: the operator has rolled back, or restored a backup.
+    const isCurrent = outline.version === manifest.version && slot?.cutId === cutId && !isDamaged;
+    return isCurrent && when === 'ifChanged'
+      ? 'current'
+      : dispatch(install(manifest.packUrl, cutId));
   };
 
-/** Downloads the server's pack if it is newer, or `always`. On any failure the old one stays. */
+/** Gives the device the course that the server serves. On any failure the stored one stays. */
 export const updateCourse =
-  (when: 'newer' | 'always' = 'newer'): Thunk =>
-  async (dispatch, getState) => {
-    if (getState().course.download !== 'running') await dispatch(download(when));
+  (when: When = 'ifChanged'): Thunk<DownloadOutcome> =>
+  dispatch =>
+    tabs.exclusive('pack', async () => {
+      const outcome = await dispatch(download(when)).catch((error: unknown) =>
+        error instanceof ApiError ? 'interrupted' : 'refused',
+      );
+      dispatch(downloadEnded(outcome));
+      return outcome;
+    });
+
+/** Replaces the course and each stored clip. Nothing goes before its replacement has arrived. */
+export const redownloadCourse =
+  (): Thunk<{ download: DownloadOutcome; audio?: ClipsOutcome }> => async dispatch => {
+    const download = await dispatch(updateCourse('always'));
+    if (download !== 'current') return { download };
+    return { download, audio: await dispatch(fetchAudio({ replace: true })) };
   };
-
-/** Stores the audio of the current and the next unit, and says whether all of it arrived. */
-export const fetchAudioAhead =
-  (): Thunk<boolean> =>
-  async (_dispatch, getState, { packs }) => {
-    const { slot, outline } = getState().course;
-    const current = selectCurrentUnit(getState());
-    if (!slot || !current) return false;
-    const start = outline.units.indexOf(current);
-    const units = outline.units.slice(start, start + 2);
-    const lessons = await Promise.all(units.map(({ id }) => packs.read(slot, `unit/${id}`)));
-    const isWanted = () => selectUserId(getState()) !== null;
-    return storeClips(lessons.flat().flatMap(clipsOfLesson), isWanted);
-  };
-
-export type Redownload = 'complete' | 'withoutAudio' | 'unreachable' | 'refused';
-
-/** Replaces the course and its audio. The stored audio goes only once the new pack has arrived. */
-export const redownloadCourse = (): Thunk<Redownload> => async dispatch => {
-  const outcome = await dispatch(download('always'));
-  if (outcome !== 'idle') return outcome;
-  const hasAudio = await clipFiles
-    .clear()
-    .then(() => dispatch(fetchAudioAhead()))
-    .catch(() => false);
-  return hasAudio ? 'complete' : 'withoutAudio';
-};

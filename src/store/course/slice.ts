@@ -1,51 +1,83 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { ClipsOutcome } from '../../utils/api/clips';
 import { EMPTY_OUTLINE, type Outline } from '../../utils/course/parts';
 import type { RootState } from '../types';
 import type { Slot } from './PackStore';
+
+/**
+ * `current`: the device has the course that the server serves. `unreachable`: the server did not say
+ * which that is. `interrupted`: it, or audio that it replaces, did not arrive. `refused`: it arrived
+ * damaged, or could not be stored.
+ */
+export type DownloadOutcome = 'current' | 'unreachable' | 'interrupted' | 'refused';
 
 interface CourseState {
   /** The device has been searched for a stored pack. */
   searched: boolean;
   slot: Slot | null;
   outline: Outline;
-  /** For a moment after launch, the outline is only the pack's sketch. */
-  isSketch: boolean;
-  download: 'idle' | 'running' | 'unreachable' | 'refused';
+  /** A part of the stored pack could not be read. */
+  isDamaged: boolean;
+  /** How the last try at updating the course ended, and the last at storing its audio. */
+  download?: DownloadOutcome;
+  audio?: ClipsOutcome;
+  /** How many lessons, rounds and games are being played. */
+  runningRounds: number;
 }
 
 const initialState: CourseState = {
   searched: false,
   slot: null,
   outline: EMPTY_OUTLINE,
-  isSketch: false,
-  download: 'idle',
+  isDamaged: false,
+  runningRounds: 0,
 };
 
 export const courseSlice = createSlice({
   name: 'course',
   initialState,
   reducers: {
-    courseOpened(
-      state,
-      { payload }: PayloadAction<{ slot: Slot; outline: Outline; isSketch?: boolean }>,
-    ) {
+    courseOpened: (
+      { runningRounds },
+      { payload }: PayloadAction<{ slot: Slot; outline: Outline }>,
+    ) => ({
+      ...initialState,
+      runningRounds,
+      searched: true,
+      slot: payload.slot,
       // Frozen at the top, so that Immer does not walk the whole course to freeze it.
-      return {
-        ...state,
-        searched: true,
-        slot: payload.slot,
-        outline: Object.freeze(payload.outline),
-        isSketch: payload.isSketch ?? false,
-      };
+      outline: Object.freeze(payload.outline),
+    }),
+    courseMissing(state) {
+      state.searched = true;
     },
-    courseMissing: ({ download }) => ({ ...initialState, searched: true, download }),
-    downloadChanged(state, { payload }: PayloadAction<CourseState['download']>) {
+    damageFound(state, { payload: slot }: PayloadAction<Slot>) {
+      if (slot.id === state.slot?.id) state.isDamaged = true;
+    },
+    downloadEnded(state, { payload }: PayloadAction<DownloadOutcome>) {
       state.download = payload;
+    },
+    audioFetched(state, { payload }: PayloadAction<ClipsOutcome>) {
+      state.audio = payload;
+    },
+    roundStarted(state) {
+      state.runningRounds++;
+    },
+    roundEnded(state) {
+      state.runningRounds--;
     },
   },
 });
 
-export const { courseOpened, courseMissing, downloadChanged } = courseSlice.actions;
+export const {
+  courseOpened,
+  courseMissing,
+  damageFound,
+  downloadEnded,
+  audioFetched,
+  roundStarted,
+  roundEnded,
+} = courseSlice.actions;
 
 export const selectOutline = (state: RootState): Outline => state.course.outline;

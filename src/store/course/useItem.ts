@@ -3,13 +3,13 @@ import { useState } from 'react';
 import type { CourseParts } from '../../utils/course/parts';
 import { usePart } from './usePart';
 
-type Shelf = 'grammar' | 'guides' | 'culture';
+type ArticleList = 'grammar' | 'guides' | 'culture';
 
 /**
  * A module, guide or culture item: undefined while it is read, and null if the course has none.
  * Once found it stays as it is, so that a new pack changes nothing under the reader.
  */
-export function useItem<Name extends Shelf>(
+export function useItem<Name extends ArticleList>(
   name: Name,
   id: string,
 ): CourseParts[Name][number] | null | undefined {

@@ -3,33 +3,33 @@ import { useEffect, useState } from 'react';
 import type { CourseParts, PartName } from '../../utils/course/parts';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import type { Thunk } from '../types';
-import { updateCourse } from './download';
 import type { Slot } from './PackStore';
+import { damageFound } from './slice';
 
-interface Shelf {
+interface PartCache {
   loading: Map<PartName, Promise<unknown>>;
   loaded: Partial<CourseParts>;
 }
 
-/** Parts are large and never change, so they live beside the store, for as long as their pack does. */
-const shelves = new WeakMap<Slot, Shelf>();
+/** Parts are large and never change, so they are cached outside Redux until their pack is replaced. */
+const partCaches = new WeakMap<Slot, PartCache>();
 
 const loadPart =
   (slot: Slot, name: PartName): Thunk<unknown> =>
   (dispatch, _getState, { packs }) => {
-    const shelf: Shelf = shelves.get(slot) ?? { loading: new Map(), loaded: {} };
-    shelves.set(slot, shelf);
+    const cache: PartCache = partCaches.get(slot) ?? { loading: new Map(), loaded: {} };
+    partCaches.set(slot, cache);
     const loading =
-      shelf.loading.get(name) ??
+      cache.loading.get(name) ??
       packs.read(slot, name).then(
-        part => Object.assign(shelf.loaded, { [name]: part }),
+        part => Object.assign(cache.loaded, { [name]: part }),
         (error: unknown) => {
-          shelf.loading.delete(name);
-          void dispatch(updateCourse('always'));
+          cache.loading.delete(name);
+          dispatch(damageFound(slot));
           throw error;
         },
       );
-    shelf.loading.set(name, loading);
+    cache.loading.set(name, loading);
     return loading;
   };
 
@@ -40,7 +40,7 @@ export const readPart =
     const { slot } = getState().course;
     if (!slot) return undefined;
     await dispatch(loadPart(slot, name));
-    return shelves.get(slot)?.loaded[name] as CourseParts[Name] | undefined;
+    return partCaches.get(slot)?.loaded[name] as CourseParts[Name] | undefined;
   };
 
 /**
@@ -54,7 +54,7 @@ export function usePart<Name extends PartName>(
   const slot = useAppSelector(state => state.course.slot);
   const [settled, setSettled] = useState<{ slot?: Slot; error?: unknown }>({});
   const partIn = (source?: Slot | null) =>
-    source && name ? shelves.get(source)?.loaded[name] : undefined;
+    source && name ? partCaches.get(source)?.loaded[name] : undefined;
 
   useEffect(() => {
     if (!slot || !name) return;

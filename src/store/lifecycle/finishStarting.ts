@@ -1,5 +1,4 @@
 import type { AppStore } from '../createStore';
-import { completeCourse } from '../course/open';
 import { completeLedger } from '../progress/ledger';
 import { selectHasScreen } from '../stage';
 import type { RootState } from '../types';
@@ -8,11 +7,8 @@ import { stopAll, watch, type Stop } from './watch';
 
 const RETRY_MS = 5000;
 
-const selectNeedsOutline = (state: RootState) => selectHasScreen(state) && state.course.isSketch;
-
-/** The edits come last, so whatever waits for them has the whole outline too. */
 const selectNeedsEdits = (state: RootState) =>
-  selectHasScreen(state) && !state.course.isSketch && state.progress.status === 'open';
+  selectHasScreen(state) && state.progress.status === 'open';
 
 /** Loads the network's code and starts its work, once the first screen has been drawn. */
 function startBackgroundLater(store: AppStore): Stop {
@@ -41,11 +37,6 @@ function startBackgroundLater(store: AppStore): Stop {
 /** Starts all that the first screen does not wait for, once that has been drawn. */
 export const finishStarting = (store: AppStore): Stop =>
   stopAll([
-    watch(
-      store,
-      selectNeedsOutline,
-      needed => needed && afterNextFrame(() => void store.dispatch(completeCourse())),
-    ),
     watch(
       store,
       selectNeedsEdits,

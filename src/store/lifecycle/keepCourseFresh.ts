@@ -1,60 +1,50 @@
-import { fetchAudioAhead, updateCourse } from '../course/download';
+import { selectUserId } from '../account/selectors';
+import { fetchAudio } from '../course/audio';
+import { selectMayReplaceCourse, updateCourse } from '../course/download';
 import { moveKeptOpenToProgress } from '../course/keepOpen';
+import { selectWantedClipsKey } from '../course/wantedClips';
 import type { AppStore } from '../createStore';
-import { selectOnline } from '../device';
-import { selectCurrentUnit } from '../progress/selectors';
 import type { RootState } from '../types';
-import { onForeground, stopAll, watch, type Stop } from './watch';
+import { keepTrying, type Errand } from './keepTrying';
+import { stopAll, watch, type Stop } from './watch';
 
-/** Background downloads wait this long, to leave start-up and the next screen alone. */
-const SETTLE_MS = 1500;
+const COURSE: Errand = {
+  selectOwner(state) {
+    const { course, device } = state;
+    if (!course.searched || !selectMayReplaceCourse(state)) return null;
+    // A device with no course tries while offline too, so that its screen can say what is wrong.
+    return device.online ? 'online' : course.slot ? null : 'offline';
+  },
+  selectUnsent: ({ course: { isDamaged, download = 'current' } }) =>
+    Number(isDamaged || download !== 'current'),
+  attempt: () => async dispatch => (await dispatch(updateCourse())) === 'current',
+};
 
-/** The current unit, while there is a connection to fetch its audio over. */
-const selectUnitToFetch = (state: RootState) =>
-  state.progress.status === 'complete' && selectOnline(state)
-    ? selectCurrentUnit(state)
-    : undefined;
-
-/** A new pack must keep a learner's open lessons open, so it waits until they can be read. */
-const selectIsProgressHidden = ({ account, progress }: RootState) =>
-  account.expired || progress.status === 'unreadable';
+const AUDIO: Errand = {
+  selectOwner(state) {
+    const { course, device, progress } = state;
+    if (!device.online || !course.slot || progress.status !== 'complete') return null;
+    // Unused clips are removed only from a current course, so becoming current calls for a new run.
+    return [selectUserId(state), selectWantedClipsKey(state), course.download === 'current'].join();
+  },
+  selectUnsent: ({ course }) => Number(course.audio === 'interrupted'),
+  attempt: () => async dispatch => (await dispatch(fetchAudio())) !== 'interrupted',
+  // Leaves start-up and the next screen alone.
+  delayMs: 1500,
+};
 
 const selectHasKeptOpenToMove = ({ account, course, progress }: RootState) =>
   account.keptOpen.length > 0 && course.slot !== null && progress.status === 'complete';
 
-/** Downloads newer packs, and stores audio ahead of the learner. */
-export function keepCourseFresh(store: AppStore): Stop {
-  const { dispatch, getState } = store;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let fetching: Promise<unknown> = Promise.resolve();
-
-  function fetchAudioSoon() {
-    clearTimeout(timer);
-    if (!selectUnitToFetch(getState())) return;
-    timer = setTimeout(() => {
-      fetching = fetching.then(() => dispatch(fetchAudioAhead())).catch(() => undefined);
-    }, SETTLE_MS);
-  }
-
-  function update() {
-    const { course, device } = getState();
-    const mayReplace = device.online && !selectIsProgressHidden(getState());
-    if (course.searched && (mayReplace || !course.slot)) void dispatch(updateCourse());
-  }
-
-  return stopAll([
-    () => clearTimeout(timer),
-    watch(store, selectOnline, update),
-    watch(store, ({ course }) => course.searched && (course.slot ? 'found' : 'missing'), update),
-    watch(store, selectIsProgressHidden, update),
-    watch(store, selectUnitToFetch, fetchAudioSoon),
+/** Follows the server's course, and stores audio ahead of the learner. */
+export const keepCourseFresh = (store: AppStore): Stop =>
+  stopAll([
+    keepTrying(store, COURSE),
+    keepTrying(store, AUDIO),
     // If the write fails, the lessons stay in the account's state until the next launch.
     watch(
       store,
       selectHasKeptOpenToMove,
-      has => has && dispatch(moveKeptOpenToProgress()).catch(() => undefined),
+      has => has && store.dispatch(moveKeptOpenToProgress()).catch(() => undefined),
     ),
-    onForeground(update),
-    onForeground(fetchAudioSoon),
   ]);
-}

@@ -18,10 +18,15 @@ export interface Errand {
   selectUnsent: (state: RootState) => number;
   /** Says whether it succeeded. */
   attempt: (scope: SyncScope) => Thunk<boolean>;
+  /** How long it waits once it has become able to run. */
+  delayMs?: number;
 }
 
 /** Runs an errand whenever it becomes able to, on returning to the app, and after each change. It never gives up. */
-export function keepTrying(store: AppStore, { selectOwner, selectUnsent, attempt }: Errand): Stop {
+export function keepTrying(
+  store: AppStore,
+  { selectOwner, selectUnsent, attempt, delayMs = 0 }: Errand,
+): Stop {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let state: 'waiting' | 'running' | 'stopped' = 'waiting';
   let failures = 0;
@@ -30,13 +35,13 @@ export function keepTrying(store: AppStore, { selectOwner, selectUnsent, attempt
   function plan() {
     clearTimeout(timer);
     if (state !== 'waiting' || selectOwner(store.getState()) === null) return;
-    if (isDue) runIn(0, 'everything');
+    if (isDue) runIn(delayMs, 'everything');
     else if (failures > 0) runIn(backoffMs(failures), 'everything');
     else if (selectUnsent(store.getState()) > 0) runIn(GATHER_MS, 'changes');
   }
 
-  function runIn(delayMs: number, scope: SyncScope) {
-    timer = setTimeout(() => void run(scope), delayMs);
+  function runIn(waitMs: number, scope: SyncScope) {
+    timer = setTimeout(() => void run(scope), waitMs);
   }
 
   async function run(scope: SyncScope) {

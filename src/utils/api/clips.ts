@@ -3,7 +3,7 @@ import { BACKEND_URL } from '../platform/backend';
 import { clipFiles } from '../platform/clipFiles';
 
 const PARALLEL_DOWNLOADS = 3;
-/** Fewer may be clips that the server lacks. This many mean that the connection has gone. */
+/** This many mean that the connection or the server has gone. */
 const FAILURES_IN_A_ROW = 4;
 
 const remoteUrl = (audioKey: string) => BACKEND_URL + audioPath(audioKey);
@@ -12,26 +12,46 @@ const remoteUrl = (audioKey: string) => BACKEND_URL + audioPath(audioKey);
 export const locateClip = async (audioKey: string): Promise<string> =>
   (await clipFiles.find(audioKey).catch(() => undefined)) ?? remoteUrl(audioKey);
 
-/** Stores clips for offline use, in order, for as long as they are wanted. It says if all arrived. */
+/** The keys of the clips on the device, or undefined in a browser that cannot store any. */
+export const storedClips = (): Promise<Set<string> | undefined> =>
+  clipFiles.list().then(
+    keys => new Set(keys),
+    () => undefined,
+  );
+
+/** Trying again may help after `interrupted`, but not after `unavailable`: the server lacks a clip, or the browser stores none. */
+export type ClipsOutcome = 'complete' | 'unavailable' | 'interrupted';
+
+interface Options {
+  /** Asked before each download. */
+  isWanted: () => boolean;
+  /** Downloads a clip even if it is stored. */
+  replace?: boolean;
+}
+
+/** Stores clips for offline use, in order. */
 export async function storeClips(
   audioKeys: readonly string[],
-  isWanted: () => boolean,
-): Promise<boolean> {
-  const keys = new Set(audioKeys);
-  const queue = [...keys].reverse();
-  let stored = 0;
-  async function download() {
+  { isWanted, replace }: Options,
+): Promise<ClipsOutcome> {
+  const stored = await storedClips();
+  if (!stored) return 'unavailable';
+  const queue = [...new Set(audioKeys)].filter(key => replace || !stored.has(key)).reverse();
+  let unanswered = queue.length;
+  let isAnyMissing = false;
+
+  async function work() {
     let failures = 0;
     for (let key = queue.pop(); key && isWanted(); key = queue.pop()) {
-      try {
-        await clipFiles.fetch(key, remoteUrl(key));
-        stored++;
+      const status = await clipFiles.download(key, remoteUrl(key)).catch(() => undefined);
+      if (status === 200 || status === 404) {
+        isAnyMissing ||= status === 404;
+        unanswered--;
         failures = 0;
-      } catch {
-        if (++failures === FAILURES_IN_A_ROW) return;
-      }
+      } else if (++failures === FAILURES_IN_A_ROW) return;
     }
   }
-  await Promise.all(Array.from({ length: PARALLEL_DOWNLOADS }, download));
-  return stored === keys.size;
+  await Promise.all(Array.from({ length: PARALLEL_DOWNLOADS }, work));
+  if (unanswered > 0) return 'interrupted';
+  return isAnyMissing ? 'unavailable' : 'complete';
 }

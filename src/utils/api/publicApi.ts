@@ -10,7 +10,6 @@ import {
   type KeySignIn,
 } from '../contract/auth';
 import { heritageReplySchema, manifestSchema } from '../contract/content';
-import { packSchema } from '../course/pack';
 import { call, createHttp } from './http';
 
 const PACK_TIMEOUT_MS = 120_000;
@@ -30,7 +29,9 @@ export const publicApi = {
   refresh: (refreshToken: string) => post('/auth/refresh', { refreshToken }, sessionSchema),
   signOut: (sessionId: string) => post('/auth/sign-out', { sessionId }, z.unknown()),
   manifest: () => call(http, { url: '/content/manifest' }, manifestSchema),
-  pack: (url: string) => call(http, { url, timeout: PACK_TIMEOUT_MS }, packSchema),
+  /** As text, so that the caller chooses when to spend the time on parsing it. */
+  pack: (url: string) =>
+    call(http, { url, timeout: PACK_TIMEOUT_MS, responseType: 'text' }, z.string()),
   heritage: (cultureId: string) =>
     call(http, { url: `/content/heritage/${encodeURIComponent(cultureId)}` }, heritageReplySchema),
 };

@@ -1,24 +1,12 @@
-import type { Phrase } from './common';
-import type { Lesson, TeachingCard } from './lesson';
+import { forEachField } from './fields';
 
-export function phrasesOfCard(card: TeachingCard): Phrase[] {
-  switch (card.kind) {
-    case 'letters':
-      return card.letters.map(letter => letter.example);
-    case 'words':
-      return card.words;
-    case 'pattern':
-      return card.examples;
-    case 'dialogue':
-      return card.lines;
-  }
+/** The key of every clip in a piece of the course. A clip's field is `audioKey` or `…AudioKey`. */
+export function clipsIn(content: unknown): string[] {
+  const keys = new Set<string>();
+  forEachField(content, (field, owner) => {
+    const key = owner[field];
+    if (typeof key === 'string' && (field === 'audioKey' || field.endsWith('AudioKey')))
+      keys.add(key);
+  });
+  return [...keys];
 }
-
-/** The key of every clip that a lesson can play. */
-export const clipsOfLesson = (lesson: Lesson): string[] => [
-  ...lesson.cards.flatMap(phrasesOfCard).map(phrase => phrase.audioKey),
-  ...lesson.exercises.flatMap(({ audioKey, phrase }) => [
-    audioKey ?? phrase.audioKey,
-    phrase.audioKey,
-  ]),
-];

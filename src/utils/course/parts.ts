@@ -1,7 +1,10 @@
 import { isPlayable, listEpisodes, type PlayableEpisode } from '../podcasts/listing';
+import type { Steps } from '../steps/Job';
+import { clipsIn } from './clips';
 import type { Motif } from './common';
 import type { Lesson, Unit } from './lesson';
 import type { CultureItem } from './library';
+import { itemsOf } from './links';
 import type { ContentPack } from './pack';
 
 export type LessonOutline = Pick<
@@ -40,68 +43,90 @@ export const EMPTY_OUTLINE: Outline = {
 
 export type Lexicon = Pick<ContentPack, 'words' | 'names'>;
 
-/** The pieces in which a pack is stored and read. */
-export type CourseParts = Pick<
-  ContentPack,
-  'grammar' | 'guides' | 'culture' | 'podcasts' | 'credits'
-> & {
+/** Each other field of the pack is stored as a part of its own, under its name. */
+type OwnParts = Omit<ContentPack, 'format' | 'publishedAt' | keyof Outline | keyof Lexicon>;
+
+interface NamedParts extends OwnParts {
   outline: Outline;
-  /** The outline with only the path itself, which is all that the first frame waits for. */
-  sketch: Outline;
   lexicon: Lexicon;
-  [unit: `unit/${string}`]: Lesson[];
-};
-export type PartName = keyof CourseParts;
-
-function outlineOf(pack: ContentPack): Outline {
-  const pictures = new Map<string, number>();
-  const seasonMotifs: Motif[] = [];
-  const seasons = pack.culture
-    .filter(item => item.kind === 'seasonal')
-    .map(({ id, title, summary, activeFrom, activeTo, motif }) => {
-      const picture = String(motif);
-      const index = pictures.get(picture) ?? seasonMotifs.push(motif ?? []) - 1;
-      pictures.set(picture, index);
-      return { id, title, summary, activeFrom, activeTo, motif: index };
-    });
-
-  const lessons = new Map(pack.lessons.map(lesson => [lesson.id, lesson]));
-  return {
-    version: pack.version,
-    units: pack.units,
-    lessons: pack.units
-      .flatMap(unit => unit.lessonIds.flatMap(id => lessons.get(id) ?? []))
-      .map(({ cards, exercises, xp, ...outline }) => ({
-        ...outline,
-        exerciseIds: exercises.map(({ id }) => id),
-      })),
-    seasons,
-    seasonMotifs,
-    episodes: pack.podcasts.flatMap(listEpisodes).filter(isPlayable),
-    twins: pack.twins,
-  };
+  /** The key of every clip in the course. */
+  clips: string[];
 }
 
-const sketchOf = ({ version, units, lessons }: Outline): Outline => ({
-  ...EMPTY_OUTLINE,
-  version,
-  units,
-  lessons: lessons.map(lesson => ({ ...lesson, wordIds: [], exerciseIds: [] })),
-});
+/** The pieces in which a pack is stored and read. */
+export interface CourseParts extends NamedParts {
+  [unit: `unit/${string}`]: Lesson[];
+}
+export type PartName = keyof CourseParts;
 
-export function splitPack(pack: ContentPack): CourseParts {
-  const { grammar, guides, culture, podcasts, credits, words, names } = pack;
-  const outline = outlineOf(pack);
+/** What each part reads as, in a course that was stored by an app that did not have that part. */
+export const EMPTY_PARTS: NamedParts = {
+  outline: EMPTY_OUTLINE,
+  lexicon: { words: [], names: [] },
+  clips: [],
+  grammar: [],
+  guides: [],
+  culture: [],
+  podcasts: [],
+  credits: [],
+};
+
+/**
+ * Raise this when `splitPack` fills an existing part differently, so that devices cut their course
+ * again. A change to the pack's schema or to `EMPTY_PARTS` has that effect by itself.
+ */
+export const CUT_REVISION = 1;
+
+function* seasonsOf({ culture }: ContentPack): Steps<Pick<Outline, 'seasons' | 'seasonMotifs'>> {
+  const pictures = new Map<string, number>();
+  const seasons: SeasonOutline[] = [];
+  const seasonMotifs: Motif[] = [];
+  for (const { kind, id, title, summary, activeFrom, activeTo, motif } of culture) {
+    if (kind !== 'seasonal') continue;
+    const picture = String(motif);
+    const index = pictures.get(picture) ?? seasonMotifs.push(motif ?? []) - 1;
+    pictures.set(picture, index);
+    seasons.push({ id, title, summary, activeFrom, activeTo, motif: index });
+    yield;
+  }
+  return { seasons, seasonMotifs };
+}
+
+/** Numbers the lessons afresh, as `readPack` may have left some out. */
+function* lessonsOf(pack: ContentPack): Steps<LessonOutline[]> {
+  const byId = new Map(pack.lessons.map(lesson => [lesson.id, lesson]));
+  const outlines: LessonOutline[] = [];
+  for (const unit of pack.units) {
+    const lessons = unit.lessonIds.flatMap(id => byId.get(id) ?? []);
+    lessons.forEach(({ cards, exercises, xp, ...outline }, index) =>
+      outlines.push({ ...outline, order: index + 1, exerciseIds: exercises.map(({ id }) => id) }),
+    );
+    yield;
+  }
+  return outlines;
+}
+
+function* clipsOf(pack: ContentPack): Steps<string[]> {
+  const keys = new Set<string>();
+  for (const [, item] of itemsOf(pack)) yield clipsIn(item).forEach(key => keys.add(key));
+  return [...keys];
+}
+
+export function* splitPack(pack: ContentPack): Steps<CourseParts> {
+  const { format, publishedAt, version, units, lessons, twins, words, names, ...ownParts } = pack;
   const parts: CourseParts = {
-    outline,
-    sketch: sketchOf(outline),
+    ...ownParts,
+    outline: {
+      version,
+      units,
+      lessons: yield* lessonsOf(pack),
+      ...(yield* seasonsOf(pack)),
+      episodes: pack.podcasts.flatMap(listEpisodes).filter(isPlayable),
+      twins,
+    },
     lexicon: { words, names },
-    grammar,
-    guides,
-    culture,
-    podcasts,
-    credits,
+    clips: yield* clipsOf(pack),
   };
-  for (const lesson of pack.lessons) (parts[`unit/${lesson.unitId}`] ??= []).push(lesson);
+  for (const lesson of lessons) (parts[`unit/${lesson.unitId}`] ??= []).push(lesson);
   return parts;
 }

@@ -58,7 +58,7 @@ const formTagSchema = z.enum([
 export type FormTag = z.infer<typeof formTagSchema>;
 
 /** One spelling of one cell. A cell with variants repeats its label, the usual form first. */
-const formSchema = z.object({
+export const formSchema = z.object({
   label: textSchema,
   value: textSchema,
   tags: z.array(formTagSchema),
@@ -83,6 +83,8 @@ export const lexemeSchema = z.object({
   governs: z.array(z.enum(CASES)).optional(),
   /** Other spellings of the headword that sound better beside some words (учо́ра, вчо́ра). */
   twins: z.array(textSchema).optional(),
+  /** Set by an app that left out some of this word's grammar. The diagnosis then does not rely on it. */
+  incomplete: z.boolean().optional(),
 });
 export type Lexeme = z.infer<typeof lexemeSchema>;
 

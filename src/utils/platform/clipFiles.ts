@@ -12,36 +12,48 @@ const { fs } = BlobUtil;
 const folder = () => `${fs.dirs.DocumentDir}/clips`;
 const pathOf = (audioKey: string) => `${folder()}/${audioKey}`;
 
-async function download(url: string, path: string): Promise<void> {
+const PARTIAL = '.part';
+
+async function downloadTo(path: string, url: string): Promise<number> {
   const task = BlobUtil.config({ path }).fetch('GET', url);
   // On Android the library's own timeout covers only connecting, so a stalled download never ends.
   const timer = setTimeout(() => void task.cancel(), TIMEOUT_MS);
   try {
-    const { status } = (await task).info();
-    if (status !== 200) throw new Error(`${url} came back with status ${status}.`);
-  } catch (failure) {
-    await fs.unlink(path).catch(() => undefined);
-    throw failure;
+    return (await task).info().status;
   } finally {
     clearTimeout(timer);
   }
+}
+
+async function removePath(path: string): Promise<void> {
+  if (await fs.exists(path)) await fs.unlink(path);
 }
 
 export const clipFiles: ClipFiles = {
   async find(audioKey) {
     return (await fs.exists(pathOf(audioKey))) ? `file://${pathOf(audioKey)}` : undefined;
   },
-  fetch: (audioKey, url) =>
-    tabs.exclusive(`clip/${audioKey}`, async () => {
-      if (await fs.exists(pathOf(audioKey))) return;
-      // Only a whole download gets the clip's name.
-      const partial = `${pathOf(audioKey)}.part`;
-      await download(url, partial);
-      // Apple asks that what can be downloaded again stay out of iCloud.
-      if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(folder());
-      await fs.mv(partial, pathOf(audioKey));
-    }),
-  async clear() {
-    if (await fs.exists(folder())) await fs.unlink(folder());
+  async list() {
+    const names = (await fs.exists(folder())) ? await fs.ls(folder()) : [];
+    return names.filter(name => !name.endsWith(PARTIAL));
   },
+  download: (audioKey, url) =>
+    tabs.exclusive(`clip/${audioKey}`, async () => {
+      // Only a whole download gets the clip's name.
+      const partial = pathOf(audioKey) + PARTIAL;
+      try {
+        const status = await downloadTo(partial, url);
+        if (status !== 200) return status;
+        // Apple asks that what can be downloaded again stay out of iCloud.
+        if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(folder());
+        // iOS does not move a file onto another.
+        await removePath(pathOf(audioKey));
+        await fs.mv(partial, pathOf(audioKey));
+        return status;
+      } finally {
+        await removePath(partial);
+      }
+    }),
+  remove: audioKey => removePath(pathOf(audioKey)),
+  clear: () => removePath(folder()),
 };

@@ -33,8 +33,11 @@ export interface AudioPlayer {
 export interface ClipFiles {
   /** An address of the stored clip, or undefined if it is not stored. */
   find(audioKey: string): Promise<string | undefined>;
-  /** Downloads a clip unless it is stored already. */
-  fetch(audioKey: string, url: string): Promise<void>;
+  /** The keys of the stored clips. */
+  list(): Promise<string[]>;
+  /** Gives the HTTP status. Only a whole reply with status 200 is stored, in place of any old copy. */
+  download(audioKey: string, url: string): Promise<number>;
+  remove(audioKey: string): Promise<void>;
   clear(): Promise<void>;
 }
 

@@ -1,6 +1,11 @@
 /** Long work, written as a generator that pauses wherever it may be left for later. */
 export type Steps<Result> = Generator<void, Result>;
 
+/** What long work waits for before each slice. */
+export type Pause = () => Promise<void>;
+
+export const nextTurn: Pause = () => new Promise(resume => setTimeout(resume, 0));
+
 /** Half a frame, which leaves the other half for drawing. */
 const SLICE_MS = 8;
 
@@ -28,13 +33,13 @@ export class Job<Result> {
   }
 
   /** Finishes in the background: the screen can draw and take a touch between any two slices. */
-  finishInSlices(): Promise<Result> {
-    return (this.slicing ??= this.slice());
+  finishInSlices(pause = nextTurn): Promise<Result> {
+    return (this.slicing ??= this.slice(pause));
   }
 
-  private async slice(): Promise<Result> {
+  private async slice(pause: Pause): Promise<Result> {
     while (!this.last?.done) {
-      await new Promise<void>(resume => setTimeout(resume, 0));
+      await pause();
       const start = Date.now();
       while (this.advance() && Math.abs(Date.now() - start) < SLICE_MS);
     }

@@ -76,7 +76,7 @@ export class Dictionary {
   /** Indexes one word in each step. */
   static *build({ words, names }: Lexicon): Steps<Dictionary> {
     const dictionary = new Dictionary();
-    const lexemes = [...words, ...names];
+    const lexemes = [...words, ...names].filter(({ incomplete }) => !incomplete);
     for (const lexeme of lexemes) {
       dictionary.addLexeme(lexeme);
       yield;
