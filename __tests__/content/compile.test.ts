@@ -159,3 +159,12 @@ test.each([
   expect(saved.findings).toEqual([]);
   expect(saved.pack).toEqual(pack);
 });
+
+test("a unit's level is the one in its unit.yaml, or A1", () => {
+  const withLevel = level =>
+    compileSample({ 'units/02-cafe/unit.yaml': ['lessons:', `level: ${level}\nlessons:`] });
+  expect(withLevel('A2').pack.units.map(({ level }) => level)).toEqual(['A1', 'A2']);
+  expect(withLevel('A9').findings).toMatchObject([
+    { line: 3, message: expect.stringMatching(/A9/) },
+  ]);
+});

@@ -1,5 +1,6 @@
 import { basename } from 'node:path';
 
+import { levelSchema } from '../../../src/utils/course/common';
 import type { Lesson, Unit } from '../../../src/utils/course/lesson';
 import type { Lexicon } from '../lexicon/Lexicon';
 import type { Compilation } from './Compilation';
@@ -28,7 +29,9 @@ function findUnits(paths: string[]): UnitFolder[] {
 }
 
 function readUnit({ folder, id, order }: UnitFolder, course: Compilation, lexicon: Lexicon) {
-  const root = course.source.yaml(`${folder}/unit.yaml`).allow(['title', 'summary', 'lessons']);
+  const root = course.source
+    .yaml(`${folder}/unit.yaml`)
+    .allow(['title', 'summary', 'level', 'lessons']);
   course.ids.declare('unit', id, root);
 
   const listed = new Set<string>();
@@ -56,7 +59,7 @@ function readUnit({ folder, id, order }: UnitFolder, course: Compilation, lexico
     order,
     title: course.prose(root.get('title')),
     summary: course.prose(root.get('summary')),
-    level: 'A1',
+    level: root.optional('level')?.oneOf(levelSchema.options) ?? 'A1',
     motif: readMotif(id, root, course.source),
     lessonIds: lessons.map(lesson => lesson.id),
   };

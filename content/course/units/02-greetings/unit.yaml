@@ -1,5 +1,6 @@
 title: Hello and thank you
 summary: It is Tom's first day in Kyiv. Greet people, thank them, apologise and ask them to say it again.
+level: A1
 lessons:
   - hello
   - how-are-you

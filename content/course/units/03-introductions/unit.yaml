@@ -1,5 +1,6 @@
 title: Introducing yourself
 summary: Tom and Emma meet Oksana's friends. Say who you are, where you are from and where you live.
+level: A1
 lessons:
   - my-name
   - where-from

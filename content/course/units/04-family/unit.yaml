@@ -1,5 +1,6 @@
 title: Family photos
 summary: Oksana and Tom show each other their families, and you learn to say who is who, whose is whose and whom you have at home.
+level: A1
 lessons:
   - family-photo
   - i-have

@@ -1,5 +1,6 @@
 title: Meeting the parents
 summary: "Tom's first evening with Oksana's parents: calling people by name, paying compliments and leaving politely."
+level: A1
 lessons:
   - welcome-in
   - small-gift

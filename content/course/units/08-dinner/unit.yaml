@@ -1,5 +1,6 @@
 title: Family dinner
 summary: Shop, cook and eat with the family while grandmother is visiting.
+level: A1
 lessons:
   - empty-fridge
   - making-borshch

@@ -1,5 +1,6 @@
 title: At the market
 summary: Numbers, plurals and prices among the stalls.
+level: A1
 lessons:
   - fruit-stall
   - how-many

@@ -1,5 +1,6 @@
 title: Clothes and colours
 summary: Emma and Tom shop for autumn and for an embroidered shirt.
+level: A1
 lessons:
   - this-one
   - colours

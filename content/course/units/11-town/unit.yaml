@@ -1,5 +1,6 @@
 title: Home and town
 summary: Emma rents a flat and finds her way around Kyiv.
+level: A1
 lessons:
   - viewing-a-flat
   - where-is-it

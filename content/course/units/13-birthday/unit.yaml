@@ -1,5 +1,6 @@
 title: A birthday
 summary: Likes, ages, dates and presents for Mariia's birthday in Lviv.
+level: A1
 lessons:
   - i-like-it
   - how-old

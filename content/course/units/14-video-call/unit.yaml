@@ -1,5 +1,6 @@
 title: A video call
 summary: Tom is back in Canada and calls to swap news and weather, in the past tense.
+level: A1
 lessons:
   - can-you-hear-me
   - yesterday

@@ -1,5 +1,6 @@
 title: Free time and nature
 summary: Friends swap hobbies and stories of holidays in the mountains and by the sea.
+level: A1
 lessons:
   - hobbies
   - keeping-fit

@@ -1,5 +1,6 @@
 title: The holiday table
 summary: Christmas and New Year with the family. Greet, wish, raise a toast, and help Tom with the biggest question of his life.
+level: A1
 lessons:
   - christmas-eve
   - raising-a-toast
