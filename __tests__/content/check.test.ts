@@ -6,6 +6,7 @@ import { compileCourse } from '../../content/tools/compile/course';
 import {
   asLines,
   at,
+  checkSample,
   compileSample,
   type Edits,
   makeFolder,
@@ -20,13 +21,7 @@ beforeAll(async () => {
   speller = await loadSpeller();
 });
 
-function check(edits: Edits, options = {}): string[] {
-  const course = compileSample(edits);
-  return asLines(
-    checkCourse(course, { speller, audio: false, ...options }).findings,
-    course.sourceDir,
-  );
-}
+const check = (edits: Edits, options = {}) => checkSample(edits, { speller, ...options });
 
 const SEASON = 'seasons/winter.yaml';
 

@@ -2,16 +2,11 @@ import fc from 'fast-check';
 
 import { checkCourse } from '../../content/tools/checks/checkCourse';
 import { compileCourse } from '../../content/tools/compile/course';
-import { asLines, compileSample, type Edits, runTool, writeCourse } from './support/courses';
+import { asLines, checkSample, compileSample, runTool, writeCourse } from './support/courses';
 import { COFFEE, LEXICON, SAMPLE } from './support/sample';
 
 const GUIDE = 'guides/menus.yaml';
 const NOTE = 'culture/coffee.yaml';
-
-function check(edits: Edits): string[] {
-  const course = compileSample(edits);
-  return asLines(checkCourse(course, { audio: false }).findings, course.sourceDir);
-}
 
 /** The arrow marks the line that the finding must name. */
 test.each([
@@ -43,7 +38,7 @@ test.each([
 ])('in %s, %j written as %j is one finding', (path, from, marked, cause) => {
   const text = SAMPLE[path].replace(from, marked);
   const line = text.slice(0, text.indexOf('→')).split('\n').length;
-  const findings = check({ [path]: text.replace('→', '') });
+  const findings = checkSample({ [path]: text.replace('→', '') });
   expect(findings).toEqual([expect.stringContaining(cause)]);
   expect(findings[0]).toContain(`${path}:${line}: `);
 });
@@ -94,14 +89,14 @@ test.each([
   'new.docx',
   '../recordings/kava.aac',
 ])('the stray file %s is a finding', path => {
-  expect(check({ [path]: 'title: New' })).toEqual([
+  expect(checkSample({ [path]: 'title: New' })).toEqual([
     expect.stringContaining(`${path}:1: Nothing in the course reads this file`),
   ]);
 });
 
 test.each(['README.md', '.DS_Store', 'lexicon/Thumbs.db', `${LEXICON}~`])(
   '%s is not course source',
-  path => expect(check({ [path]: 'Anything' })).toEqual([]),
+  path => expect(checkSample({ [path]: 'Anything' })).toEqual([]),
 );
 
 describe.each([LEXICON, 'names.yaml', COFFEE, 'units/02-cafe/unit.yaml', 'ids.txt'])('%s', path => {
@@ -111,14 +106,14 @@ describe.each([LEXICON, 'names.yaml', COFFEE, 'units/02-cafe/unit.yaml', 'ids.tx
     ['emptied', '', 'is empty'],
     ['left blank', '\ufeff\r\n \n', 'is empty'],
   ])('%s is the only finding', (_, content, cause) => {
-    expect(check({ [path]: content })).toEqual([
+    expect(checkSample({ [path]: content })).toEqual([
       expect.stringContaining(`${path}:1: This file ${cause}`),
     ]);
   });
 });
 
 test('a lexicon file with only comments left is the only finding', () => {
-  expect(check({ [LEXICON]: '# Words\n' })).toEqual([expect.stringContaining('is empty')]);
+  expect(checkSample({ [LEXICON]: '# Words\n' })).toEqual([expect.stringContaining('is empty')]);
 });
 
 test('a missing ids.txt is a finding until an editor starts one', () => {
@@ -133,7 +128,7 @@ test('a missing ids.txt is a finding until an editor starts one', () => {
 
 test('two units with one number are a finding', () => {
   const unit = SAMPLE['units/02-cafe/unit.yaml'];
-  expect(check({ 'units/02-tea/unit.yaml': unit })).toContain(
+  expect(checkSample({ 'units/02-tea/unit.yaml': unit })).toContain(
     'units/02-tea/unit.yaml:1: units/02-cafe has the same number. Renumber one.',
   );
 });

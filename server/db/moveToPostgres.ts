@@ -1,4 +1,4 @@
-import { Kysely, sql } from 'kysely';
+import { type Kysely, sql } from 'kysely';
 import { existsSync } from 'node:fs';
 
 import { migrate } from './migrations';

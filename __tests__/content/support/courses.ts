@@ -3,6 +3,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join, relative, resolve } from 'node:path';
 
+import { checkCourse } from '../../../content/tools/checks/checkCourse';
 import { compileCourse } from '../../../content/tools/compile/course';
 import type { Finding } from '../../../content/tools/findings';
 import { SAMPLE } from './sample';
@@ -40,6 +41,11 @@ export const compileSample = (edits?: Edits) =>
 
 export const asLines = (findings: Finding[], sourceDir: string): string[] =>
   findings.map(({ file, line, message }) => `${relative(sourceDir, file)}:${line}: ${message}`);
+
+export function checkSample(edits: Edits, options = {}): string[] {
+  const course = compileSample(edits);
+  return asLines(checkCourse(course, { audio: false, ...options }).findings, course.sourceDir);
+}
 
 /** `path:line:` of the first line of a sample file that has `text`. */
 export const at = (path: string, text: string): string =>
