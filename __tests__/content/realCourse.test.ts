@@ -11,6 +11,11 @@ test('the course compiles with no finding', async () => {
   expect(formatFindings(findings)).toBe('');
 });
 
+test('the guide to a first poem shows its fifteen lines', () => {
+  const { body } = compileCourse().pack.guides.find(({ id }) => id === 'first-poem');
+  expect(body.match(/^> \S/gm)).toHaveLength(15);
+});
+
 test('every clip of the course decodes and is not silent, within the budget', () => {
   const { status, output } = runTool('audio', ['--verify']);
   expect({ status, output: output.slice(0, 2000) }).toMatchObject({ status: 0 });

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { digest } from '../files';
@@ -34,7 +33,7 @@ export function readRecordings(folder: SourceFolder): Recording[] {
         text: toSpoken(text),
         voice,
         file,
-        digest: digest(readFileSync(file)),
+        digest: digest(folder.bytes(path)),
         credit,
         field,
       };

@@ -78,6 +78,11 @@ export class SourceFolder {
     for (const path of this.unopened()) this.report(path, 1, message);
   }
 
+  bytes(path: string): Buffer {
+    this.opened.add(path);
+    return readFileSync(join(this.dir, path));
+  }
+
   text(path: string): string {
     return this.decode(path)
       .normalize('NFC')
@@ -147,8 +152,7 @@ export class SourceFolder {
   }
 
   private decode(path: string): string {
-    this.opened.add(path);
-    const bytes = readFileSync(join(this.dir, path));
+    const bytes = this.bytes(path);
     if (!isUtf8(bytes) || bytes.includes(0)) return this.reportUnreadable(path, NOT_UTF8);
     const text = new TextDecoder().decode(bytes);
     return text.trim() === '' ? this.reportUnreadable(path, EMPTY) : text;
