@@ -2,9 +2,9 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { encodeMp3 } from '../../content/tools/audio/ffmpeg';
-import { findMisstress } from '../../content/tools/audio/heardStress';
-import { SETTINGS } from '../../content/tools/audio/settings';
+import { decodeSound, encodeMp3 } from '../../content/tools/audio/ffmpeg';
+import { findMisstress, readVowels } from '../../content/tools/audio/heardStress';
+import { FORMATS } from '../../content/tools/audio/settings';
 import { toSpoken } from '../../content/tools/audio/speech';
 import { hasVoices } from '../../content/tools/audio/Synthesizer';
 import { compileCourse } from '../../content/tools/compile/course';
@@ -33,7 +33,7 @@ test.each([
   ['в', '1', '1 syllables instead of 0'],
 ])('%s heard with stresses %s', (text, stresses, fault) => {
   const labels = [...stresses].map(stress => `0 1 x^d-a+x=x@2_1/A:0_x_0/B:${stress}-x-2@1-1`);
-  expect(findMisstress(text, labels.join('\n')) ?? 'right').toContain(fault);
+  expect(findMisstress(text, readVowels(labels.join('\n'))) ?? 'right').toContain(fault);
 });
 
 describe('a recording', () => {
@@ -102,17 +102,22 @@ const canMakeClips = hasVoices() && !spawnSync('ffmpeg', ['-version']).error;
     expect(durationSec).toBe(Math.round(pcm.length / 8000));
   });
 
-  test('a recording replaces the synthetic clip', async () => {
+  test('a recording replaces the synthetic clip, and keeps its high frequencies', async () => {
     const synthetic = coffeeKey(compileCourse({ sourceDir }));
-    const tone = new Float32Array(2 * SETTINGS.sampleRate).map((_, time) => Math.sin(time / 9) / 2);
+    const { sampleRate, bitsPerSec } = FORMATS.recorded;
+    const tone = new Float32Array(2 * sampleRate).map(
+      (_, time) => Math.sin((2 * Math.PI * 12_500 * time) / sampleRate) / 2,
+    );
     writeFiles(sourceDir, {
-      '../recordings/kava.mp3': await encodeMp3(tone),
+      '../recordings/kava.mp3': await encodeMp3(tone, FORMATS.recorded),
       '../recordings/kava.yaml': 'text: ка́ва\ncredit: A tuning fork',
     });
     expect(make().output).toContain('Made 1 clip and removed 1.');
     expect(readdirSync(audioDir)).not.toContain(synthetic);
-    const { length } = readFileSync(join(audioDir, coffeeKey(compileCourse({ sourceDir }))));
-    expect(Math.round((8 * length) / SETTINGS.bitsPerSec)).toBe(2);
+    const file = join(audioDir, coffeeKey(compileCourse({ sourceDir })));
+    expect(Math.round((8 * readFileSync(file).length) / bitsPerSec)).toBe(2);
+    const middle = (await decodeSound(file, sampleRate)).subarray(sampleRate, sampleRate + 100);
+    expect(Math.max(...middle)).toBeGreaterThan(0.1);
   });
 
   test('a text that the voice misreads gets no clip, and a broken file loses none', () => {

@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 /** Sorted paths below `dir`, with forward slashes and without hidden files. */
@@ -20,6 +22,15 @@ export function writeAtomically(file: string, data: string | Uint8Array, flush =
   const draft = `${file}.${process.pid}.tmp`;
   writeFileSync(draft, data, { flush });
   renameSync(draft, file);
+}
+
+export async function inTemporaryFolder<T>(work: (dir: string) => Promise<T>): Promise<T> {
+  const dir = await mkdtemp(join(tmpdir(), 'stezhka-'));
+  try {
+    return await work(dir);
+  } finally {
+    await rm(dir, { recursive: true, force: true });
+  }
 }
 
 /** Sixteen hex digits that change when any part does. */

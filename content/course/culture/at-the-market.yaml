@@ -10,7 +10,7 @@ body: |
   Bargaining is gentle. You might ask for a little off if you are buying a lot, or late in the day, but not from a pensioner selling a few bunches of dill. Bring small notes and your own bag.
 phrases:
   - Хто оста́нній? = Who is last in the queue?
-  - f> Мо́жна скуштува́ти? = May I have a taste?
+  - f> ^Мо́жна скуштува́ти? = May I have a taste?
   - Скі́льки ко́штує кілогра́м? = How much is a kilo?
   - f> Пів кілогра́ма, будь ла́ска. = Half a kilo, please.
   - А мо́жна тро́хи деше́вше? = Could you make it a little cheaper?

@@ -9,7 +9,7 @@ body: |
 
   In-laws have different names on each side. A wife's parents are **тесть** and **те́ща**, and a husband's are **све́кор** and **свекру́ха**. These words are for talking about them. To their faces, use their names, or ма́мо and та́ту if they invite you to after the wedding.
 phrases:
-  - У вас вели́ка роди́на? = Do you have a big family?
+  - У вас ^вели́ка роди́на? = Do you have a big family?
   - f> Це мій двою́рідний брат. = This is my cousin.
   - Це моя́ рі́дна сестра́. = This is my own sister.
   - f> Це на́ша кума́. = This is our child's godmother.

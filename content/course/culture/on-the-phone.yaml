@@ -9,7 +9,7 @@ body: |
   Calls tend to end in a run of small words, such as до́бре, все and **дава́й**. That last one is literally "give", but between friends it is a casual "bye, then". With older people, send greetings to the family and finish with до поба́чення.
 phrases:
   - f> Алло́, слу́хаю. = Hello, I am listening.
-  - До́брий день, це Том. Вам зру́чно говори́ти? = Hello, it's Tom. Is this a good time to talk?
+  - До́брий день, це Том. Вам ^зру́чно говори́ти? = Hello, it's Tom. Is this a good time to talk?
   - f> Вас пога́но чу́ти. = I can't hear you well.
   - Я передзвоню́. = I will ring back.
   - f> Передава́йте всім приві́т! = Say hello to everyone!

@@ -10,6 +10,6 @@ body: |
   Greet your neighbours as you come in. By day it is usual to let those with upper berths sit below, and at bedtime to step out while others change. Food and talk are often shared. Some passengers are travelling to or from hard things, so let them decide how much to tell.
 phrases:
   - До́брий ве́чір! Це моє́ мі́сце. = Good evening! This is my place.
-  - f> Мо́жна чай, будь ла́ска? = May I have some tea, please?
+  - f> Мо́жна ^чай, будь ла́ска? = May I have some tea, please?
   - Коли́ ми бу́демо у Льво́ві? = When will we be in Lviv?
   - f> Пригоща́йтеся! = Help yourself!

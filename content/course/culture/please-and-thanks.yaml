@@ -11,5 +11,5 @@ phrases:
   - Ка́ву, будь ла́ска. = A coffee, please.
   - f> Щи́ро дя́кую! = Thank you so much!
   - Нема́ за що. = Don't mention it.
-  - f> Перепро́шую, мо́жна пройти́? = Excuse me, may I get past?
+  - f> Перепро́шую, ^мо́жна пройти́? = Excuse me, may I get past?
   - Мені́ ду́же шкода́. = I am so sorry to hear that.

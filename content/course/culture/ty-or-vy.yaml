@@ -8,7 +8,7 @@ body: |
 
   The older or more senior person offers the switch. Between equals, either may ask **Мо́жна на ти?** Once you have agreed, stay with it, because going back to ви can sound chilly. If you slip, a quick ви́бачте puts it right.
 phrases:
-  - Мо́жна на ти? = May I call you ти?
+  - ^Мо́жна на ти? = May I call you ти?
   - f> Так, звича́йно! = Yes, of course!
   - Перейді́мо на ти. = Let's switch to ти.
   - f> До́бре, дя́кую. А ви? = Fine, thank you. And you?

@@ -11,5 +11,5 @@ body: |
 phrases:
   - Яка́ га́рна вишива́нка! = What a beautiful embroidered shirt!
   - f> Вам ду́же ли́чить. = It really suits you.
-  - Це ручна́ робо́та? = Is it handmade?
+  - Це ^ручна́ робо́та? = Is it handmade?
   - f> Її́ ви́шила моя́ бабу́ся. = My grandmother embroidered it.

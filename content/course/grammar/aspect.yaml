@@ -63,7 +63,7 @@ exercises:
       напи́шемо: Напи́шемо is a future by itself, for one finished letter.
     why: A habit in the future takes бу́демо and the imperfective.
   - id: 6
-    fill: Ти вже _прочита́в_ іме́йл?
+    fill: Ти вже _^прочита́в_ іме́йл?
     en: Have you finished reading the email? (informal, to a man)
     wrong:
       чита́єш: Чита́єш asks whether he is reading it now.

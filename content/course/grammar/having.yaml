@@ -14,7 +14,7 @@ blocks:
       - у них є | they have
   - examples:
       - У ме́не є сестра́. = I have a sister.
-      - f> У вас є соба́ка? = Do you have a dog?
+      - f> У вас ^є соба́ка? = Do you have a dog?
       - Тут є парк. = There is a park here.
   - text: |
       Without an owner, є means "there is". Its opposite is **нема́є**, and either can be a whole answer. When the point is what something is like, є drops out.
@@ -35,7 +35,7 @@ exercises:
       мій: Мій means my, and needs a thing after it.
     why: У ме́не є is the everyday way to say I have.
   - id: 2
-    fill: У _те́бе_ є сестра́?
+    fill: У _те́бе_ ^є сестра́?
     en: Do you have a sister? (informal)
     wrong:
       ти: Ти cannot follow у. It becomes те́бе.
@@ -56,7 +56,7 @@ exercises:
       маши́ну: The thing you have does not change its ending after є.
     why: Word for word this is "by us there is a car", so маши́на keeps its dictionary form.
   - id: 5
-    fill: Тут _є_ апте́ка?
+    fill: Тут _^є_ апте́ка?
     en: Is there a pharmacy here?
     wrong:
       це: Це points at something. It does not say that it exists.

@@ -43,7 +43,7 @@ exercises:
       лимо́н: The dictionary form cannot follow з here.
     why: An ingredient takes з and the instrumental.
   - id: 4
-    fill: Ти пі́деш зі _мно́ю_?
+    fill: Ти ^пі́деш зі _мно́ю_?
     en: Will you go with me? (informal)
     wrong:
       мені́: Мені́ means to me.

@@ -14,7 +14,7 @@ blocks:
       - they | їм подо́бається
   - examples:
       - Мені́ подо́бається ця пі́сня. = I like this song.
-      - f> Тобі́ подо́баються ці кві́ти? = Do you like these flowers?
+      - f> Тобі́ ^подо́баються ці кві́ти? = Do you like these flowers?
       - Їй подо́бається малюва́ти. = She likes drawing.
   - text: |
       **Люби́ти** works the English way round: я люблю́ му́зик**у**. It is for lasting tastes and for people dear to you. For a first impression, such as a dish you have just tried, use подо́бається.
@@ -39,7 +39,7 @@ exercises:
       подо́баюся: Подо́баюся would mean that I am the one who is liked.
     why: The verb matches the films, so it is plural.
   - id: 3
-    fill: Тобі́ подо́бається ця _пі́сня_?
+    fill: Тобі́ ^подо́бається ця _пі́сня_?
     en: Do you like this song? (informal)
     wrong:
       пі́сню: Пі́сню would follow люблю́. Here the song does the pleasing.

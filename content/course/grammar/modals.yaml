@@ -13,7 +13,7 @@ blocks:
       - вони́ | хо́чуть | мо́жуть | му́сять
   - examples:
       - Я хо́чу замо́вити сала́т. = I want to order a salad.
-      - f> Ви мо́жете повтори́ти? = Can you say that again?
+      - f> Ви ^мо́жете повтори́ти? = Can you say that again?
   - text: |
       Three words never change at all: **мо́жна** (it is allowed), and **тре́ба** and **потрі́бно** (it is necessary). To say for whom, add мені́, "for me", or вам, "for you".
 

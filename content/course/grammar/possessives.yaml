@@ -14,7 +14,7 @@ blocks:
   - examples:
       - Це моя́ ма́ма, а це мій та́то. = This is my mum, and this is my dad.
       - f> Чия́ це су́мка? = Whose bag is this?
-      - Це ва́ші окуля́ри? = Are these your glasses?
+      - Це ^ва́ші окуля́ри? = Are these your glasses?
   - text: |
       Use твій with someone you call ти, and ваш with ви. Two words never change at all: **його́** (his) and **її́** (her).
 
@@ -34,7 +34,7 @@ exercises:
       моє́: Моє́ is for neuter words, such as мі́сто.
     why: Сестра́ is feminine, so everyone says моя́ сестра́.
   - id: 2
-    fill: Це _твій_ рюкза́к?
+    fill: Це _^твій_ рюкза́к?
     en: Is this your backpack? (informal)
     wrong:
       твоя́: Твоя́ needs a feminine word, even if the owner is a woman.

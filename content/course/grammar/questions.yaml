@@ -8,7 +8,7 @@ blocks:
   - examples:
       - Ти вдо́ма. = You are at home.
       - Ти вдо́ма? = Are you at home?
-      - Чи ви гово́рите англі́йською? = Do you speak English?
+      - Чи ви ^гово́рите англі́йською? = Do you speak English?
       - Чай чи ка́ва? = Tea or coffee?
   - text: |
       For any other answer, start with a question word and lean on it with your voice.

@@ -57,7 +57,7 @@ exercises:
       сплю: Сплю goes with я.
     why: Батьки́ are they, so the verb ends in -ять, with an л after п.
   - id: 5
-    fill: Ви _ба́чите_ парк?
+    fill: Ви _^ба́чите_ парк?
     en: Can you see the park? (polite)
     wrong:
       ба́чиш: Ба́чиш goes with ти.

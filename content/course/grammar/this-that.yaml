@@ -14,7 +14,7 @@ blocks:
   - examples:
       - Скі́льки ко́штує цей светр? = How much is this jumper?
       - f> Покажі́ть, будь ла́ска, ту су́кню. = Please show me that dress.
-      - У вас є така́ соро́чка? = Do you have a shirt like this?
+      - У вас ^є така́ соро́чка? = Do you have a shirt like this?
   - text: |
       **Watch out.** The **це** that means "this is" never changes, and makes a whole sentence. **Цей** and **ця** only pick one thing out, and the sentence goes on.
   - examples:

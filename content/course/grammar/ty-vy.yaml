@@ -20,7 +20,7 @@ blocks:
       - your | твій | ваш
   - examples:
       - Ти розумі́єш? = Do you understand?
-      - Ви гово́рите англі́йською? = Do you speak English?
+      - Ви ^гово́рите англі́йською? = Do you speak English?
   - text: |
       **Watch out.** Stay with your choice through the whole sentence. Ви takes its own ending even when you are talking to just one person.
 exercises:
@@ -53,7 +53,7 @@ exercises:
       розумі́ю: Розумі́ю means I understand.
     why: After ви the verb ends in -те.
   - id: 5
-    fill: Ти _гово́риш_ украї́нською?
+    fill: Ти _^гово́риш_ украї́нською?
     en: Do you speak Ukrainian? (informal)
     wrong:
       гово́рите: The ending -те goes with ви.

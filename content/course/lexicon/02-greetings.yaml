@@ -277,7 +277,7 @@ anhliiskoiu:
   uk: англі́йською
   pos: adverb
   en: [in English]
-  example: Ви гово́рите англі́йською? = Do you speak English?
+  example: Ви ^гово́рите англі́йською? = Do you speak English?
 trokhy:
   uk: тро́хи
   pos: adverb

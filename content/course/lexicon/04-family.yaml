@@ -398,7 +398,7 @@ riukzak:
   en: [rucksack, backpack]
   sg: рюкза́к, рюкзака́, рюкзаку́|рюкзако́ві, рюкза́к, рюкзако́м, рюкзаку́, рюкзаку́
   pl: рюкзаки́, рюкзакі́в, рюкзака́м, рюкзаки́, рюкзака́ми, рюкзака́х, рюкзаки́
-  example: Це твій рюкза́к? = Is this your rucksack?
+  example: Це ^твій рюкза́к? = Is this your rucksack?
 kliuch:
   uk: ключ
   pos: noun
@@ -414,7 +414,7 @@ hamanets:
   en: [wallet, purse]
   sg: гамане́ць, гаманця́, гаманцю́|гаманце́ві, гамане́ць, гаманце́м, гаманці́, гаманцю́
   pl: гаманці́, гаманці́в, гаманця́м, гаманці́, гаманця́ми, гаманця́х, гаманці́
-  example: Ви́бачте, це ваш гамане́ць? = Excuse me, is this your wallet?
+  example: Ви́бачте, це ^ваш гамане́ць? = Excuse me, is this your wallet?
 okuliary:
   uk: окуля́ри
   pos: noun
@@ -431,7 +431,7 @@ parasolia:
   sg: парасо́ля, парасо́лі, парасо́лі, парасо́лю, парасо́лею, парасо́лі, парасо́ле
   pl: парасо́лі, парасо́ль, парасо́лям, парасо́лі, парасо́лями, парасо́лях, парасо́лі
   note: For rain as well as sun. Парасо́лька is just as common.
-  example: У те́бе є парасо́ля? = Have you got an umbrella?
+  example: У те́бе ^є парасо́ля? = Have you got an umbrella?
 nomer:
   uk: но́мер
   pos: noun

@@ -34,7 +34,7 @@ zelenyi:
   uk: зеле́ний
   pos: adjective
   en: [green]
-  example: У вас є зеле́ний чай? = Do you have green tea?
+  example: У вас ^є зеле́ний чай? = Do you have green tea?
 hariachyi:
   uk: гаря́чий
   pos: adjective
@@ -68,7 +68,7 @@ stolyk:
   en: [café table, small table]
   sg: сто́лик, сто́лика, сто́лику|сто́ликові, сто́лик, сто́ликом, сто́лику|сто́ликові, сто́лику
   pl: сто́лики, сто́ликів, сто́ликам, сто́лики, сто́ликами, сто́ликах, сто́лики
-  example: У вас є ві́льний сто́лик? = Do you have a free table?
+  example: У вас ^є ві́льний сто́лик? = Do you have a free table?
 mistse:
   uk: мі́сце
   pos: noun
@@ -187,7 +187,7 @@ ryba:
   en: [fish]
   sg: ри́ба, ри́би, ри́бі, ри́бу, ри́бою, ри́бі, ри́бо
   pl: ри́би, риб, ри́бам, риб|ри́би, ри́бами, ри́бах, ри́би
-  example: Ви їсте́ ри́бу? = Do you eat fish?
+  example: Ви ^їсте́ ри́бу? = Do you eat fish?
 kurka:
   uk: ку́рка
   pos: noun
@@ -226,7 +226,7 @@ vehetarianskyi:
   uk: вегетаріа́нський
   pos: adjective
   en: [vegetarian]
-  example: У вас є вегетаріа́нське меню́? = Do you have a vegetarian menu?
+  example: У вас ^є вегетаріа́нське меню́? = Do you have a vegetarian menu?
   note: It describes food. About yourself, say я не їм м'я́са.
 ovochi:
   uk: о́вочі
@@ -277,7 +277,7 @@ mohty:
   en: [to be able, can]
   present: мо́жу, мо́жеш, мо́же, мо́жемо, мо́жете, мо́жуть
   past: міг, могла́, могло́, могли́
-  example: Ви мо́жете повтори́ти? = Can you repeat that?
+  example: Ви ^мо́жете повтори́ти? = Can you repeat that?
   note: The г turns into ж all through the present, as in я мо́жу, ти мо́жеш.
 todi:
   uk: тоді́
@@ -397,7 +397,7 @@ maty-verb:
   present: ма́ю, ма́єш, ма́є, ма́ємо, ма́єте, ма́ють
   past: мав, ма́ла, ма́ло, ма́ли
   imperative: май, ма́ймо, ма́йте
-  example: Ти ма́єш час? = Do you have time?
+  example: Ти ^ма́єш час? = Do you have time?
   note: Я ма́ю means the same as у ме́не є. The dictionary form looks just like ма́ти, mother.
 reshta:
   uk: ре́шта

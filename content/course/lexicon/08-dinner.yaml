@@ -110,7 +110,7 @@ tsybulia:
   gender: f
   en: [onions, onion]
   sg: цибу́ля, цибу́лі, цибу́лі, цибу́лю, цибу́лею, цибу́лі, цибу́ле
-  example: У вас є зеле́на цибу́ля? = Do you have spring onions?
+  example: У вас ^є зеле́на цибу́ля? = Do you have spring onions?
   note: Singular for any amount, like карто́пля.
 bahato:
   uk: бага́то
@@ -296,7 +296,7 @@ chashka:
   en: [cup]
   sg: ча́шка, ча́шки, ча́шці, ча́шку, ча́шкою, ча́шці, ча́шко
   pl: чашки́, чашо́к, чашка́м, чашки́, чашка́ми, чашка́х, чашки́
-  example: Хо́чеш ча́шку ча́ю? = Would you like a cup of tea?
+  example: ^Хо́чеш ча́шку ча́ю? = Would you like a cup of tea?
 pliashka:
   uk: пля́шка
   pos: noun
@@ -319,7 +319,7 @@ pyvo:
   gender: n
   en: [beer]
   sg: пи́во, пи́ва, пи́ву, пи́во, пи́вом, пи́ві, пи́во
-  example: У вас є холо́дне пи́во? = Do you have cold beer?
+  example: У вас ^є холо́дне пи́во? = Do you have cold beer?
 bez:
   uk: без
   pos: preposition

@@ -281,7 +281,7 @@ sto:
   pos: numeral
   en: [a hundred]
   cases: сто, ста, ста, сто, ста, ста
-  example: У те́бе є сто гри́вень? = Do you have a hundred hryvnias?
+  example: У те́бе ^є сто гри́вень? = Do you have a hundred hryvnias?
 dvisti:
   uk: дві́сті
   pos: numeral
@@ -328,7 +328,7 @@ miniaty:
   present: міня́ю, міня́єш, міня́є, міня́ємо, міня́єте, міня́ють
   past: міня́в, міня́ла, міня́ло, міня́ли
   imperative: міня́й, міня́ймо, міня́йте
-  example: Ви міня́єте до́лари? = Do you change dollars?
+  example: Ви ^міня́єте до́лари? = Do you change dollars?
 dolar:
   uk: до́лар
   pos: noun

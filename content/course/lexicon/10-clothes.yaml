@@ -51,13 +51,13 @@ pokazaty:
   future: покажу́, пока́жеш, пока́же, пока́жемо, пока́жете, пока́жуть
   past: показа́в, показа́ла, показа́ло, показа́ли
   imperative: покажи́, покажі́мо, покажі́ть
-  example: Ви мо́жете показа́ти меню́? = Can you show me the menu?
+  example: Ви ^мо́жете показа́ти меню́? = Can you show me the menu?
   note: The polite request is покажі́ть, будь ла́ска.
 inshyi:
   uk: і́нший
   pos: adjective
   en: [different, other, another]
-  example: У вас є і́нший сир? = Do you have a different cheese?
+  example: У вас ^є і́нший сир? = Do you have a different cheese?
   note: It is "another" in the sense of a different one. One more of the same is ще оди́н.
 prodavets:
   uk: продаве́ць
@@ -90,7 +90,7 @@ bilyi:
   uk: бі́лий
   pos: adjective
   en: [white]
-  example: У вас є бі́лий хліб? = Do you have white bread?
+  example: У вас ^є бі́лий хліб? = Do you have white bread?
 chervonyi:
   uk: черво́ний
   pos: adjective
@@ -100,7 +100,7 @@ synii:
   uk: си́ній
   pos: adjective
   en: [blue, dark blue]
-  example: Це твій си́ній светр? = Is this your blue jumper?
+  example: Це ^твій си́ній светр? = Is this your blue jumper?
   note: Its endings are soft, as in си́ня, си́нє, си́ні. It is a deep blue; pale blue has a word of its own.
 zhovtyi:
   uk: жо́втий
@@ -119,7 +119,7 @@ suknia:
   en: [dress]
   sg: су́кня, су́кні, су́кні, су́кню, су́кнею, су́кні, су́кне
   pl: су́кні, су́конь, су́кням, су́кні, су́княми, су́княх, су́кні
-  example: У те́бе нова́ су́кня? = Have you got a new dress?
+  example: У те́бе ^нова́ су́кня? = Have you got a new dress?
 spidnytsia:
   uk: спідни́ця
   pos: noun
@@ -137,7 +137,7 @@ prymiriaty:
   future: примі́ряю, примі́ряєш, примі́ряє, примі́ряємо, примі́ряєте, примі́ряють
   past: примі́ряв, примі́ряла, примі́ряло, примі́ряли
   imperative: примі́ряй, примі́ряймо, примі́ряйте
-  example: Мо́жна примі́ряти цей светр? = May I try on this jumper?
+  example: Мо́жна ^примі́ряти цей светр? = May I try on this jumper?
   note: It is only for things you wear, never for tasting food.
 rozmir:
   uk: ро́змір
@@ -198,7 +198,7 @@ palto:
   en: [coat, overcoat]
   sg: пальто́, пальта́, пальту́, пальто́, пальто́м, пальті́, пальто́
   pl: па́льта, пальт, па́льтам, па́льта, па́льтами, па́льтах, па́льта
-  example: Це ва́ше пальто́? = Is this your coat?
+  example: Це ^ва́ше пальто́? = Is this your coat?
   note: Unlike метро́, it takes endings, as in без пальта́.
 kurtka:
   uk: ку́ртка
@@ -262,7 +262,7 @@ sorochka:
   en: [shirt]
   sg: соро́чка, соро́чки, соро́чці, соро́чку, соро́чкою, соро́чці, соро́чко
   pl: сорочки́, сорочо́к, сорочка́м, сорочки́, сорочка́ми, сорочка́х, сорочки́
-  example: У те́бе є чи́ста соро́чка? = Do you have a clean shirt?
+  example: У те́бе ^є чи́ста соро́чка? = Do you have a clean shirt?
   note: The stress moves to the ending in the plural, сорочки́.
 cholovichyi:
   uk: чолові́чий

@@ -162,7 +162,7 @@ lift:
   en: [lift, elevator]
   sg: ліфт, лі́фта, лі́фту|лі́фтові, ліфт, лі́фтом, лі́фті, лі́фте
   pl: лі́фти, лі́фтів, лі́фтам, лі́фти, лі́фтами, лі́фтах, лі́фти
-  example: Тут є ліфт? = Is there a lift here?
+  example: Тут ^є ліфт? = Is there a lift here?
 dveri:
   uk: две́рі
   pos: noun
@@ -257,7 +257,7 @@ teatr:
   en: [theatre]
   sg: теа́тр, теа́тру, теа́тру|теа́трові, теа́тр, теа́тром, теа́трі, теа́тре
   pl: теа́три, теа́трів, теа́трам, теа́три, теа́трами, теа́трах, теа́три
-  example: Ви лю́бите теа́тр? = Do you like the theatre?
+  example: Ви ^лю́бите теа́тр? = Do you like the theatre?
 universytet:
   uk: університе́т
   pos: noun
@@ -336,7 +336,7 @@ karta:
   en: [map]
   sg: ка́рта, ка́рти, ка́рті, ка́рту, ка́ртою, ка́рті, ка́рто
   pl: ка́рти, карт, ка́ртам, ка́рти, ка́ртами, ка́ртах, ка́рти
-  example: У вас є ка́рта? = Do you have a map?
+  example: У вас ^є ка́рта? = Do you have a map?
   note: The card that you pay with is ка́ртка.
 po:
   uk: по

@@ -221,7 +221,7 @@ poizd:
   en: [train]
   sg: по́їзд, по́їзда, по́їзду|по́їздові, по́їзд, по́їздом, по́їзді, по́їзде
   pl: поїзди́, поїзді́в, поїзда́м, поїзди́, поїзда́ми, поїзда́х, поїзди́
-  example: Це наш по́їзд? = Is this our train?
+  example: Це ^наш по́їзд? = Is this our train?
   note: You will also hear по́тяг, which means the same.
 vahon:
   uk: ваго́н
@@ -327,7 +327,7 @@ bahazh:
   gender: m
   en: [luggage]
   sg: бага́ж, багажу́, багажу́|багаже́ві, бага́ж, багаже́м, багажі́, бага́же
-  example: Це ваш бага́ж? = Is this your luggage?
+  example: Це ^ваш бага́ж? = Is this your luggage?
 vazhkyi:
   uk: важки́й
   pos: adjective
@@ -362,7 +362,7 @@ yizdyty:
   present: ї́жджу, ї́здиш, ї́здить, ї́здимо, ї́здите, ї́здять
   past: ї́здив, ї́здила, ї́здило, ї́здили
   imperative: їздь, ї́здьмо, ї́здьте
-  example: Ви ча́сто ї́здите до Льво́ва? = Do you often go to Lviv?
+  example: Ви ^ча́сто ї́здите до Льво́ва? = Do you often go to Lviv?
   note: It is for repeated trips. One trip in one direction is ї́хати.
 khodyty:
   uk: ходи́ти

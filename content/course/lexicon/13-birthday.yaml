@@ -280,7 +280,7 @@ pamiataty:
   present: пам'ята́ю, пам'ята́єш, пам'ята́є, пам'ята́ємо, пам'ята́єте, пам'ята́ють
   past: пам'ята́в, пам'ята́ла, пам'ята́ло, пам'ята́ли
   imperative: пам'ята́й, пам'ята́ймо, пам'ята́йте
-  example: Ти пам'ята́єш мою́ адре́су? = Do you remember my address?
+  example: Ти ^пам'ята́єш мою́ адре́су? = Do you remember my address?
 vazhlyvyi:
   uk: важли́вий
   pos: adjective
@@ -355,7 +355,7 @@ ruchka:
   en: [pen, handle]
   sg: ру́чка, ру́чки, ру́чці, ру́чку, ру́чкою, ру́чці, ру́чко
   pl: ру́чки|ручки́, ру́чок|ручо́к, ру́чкам|ручка́м, ру́чки|ручки́, ру́чками|ручка́ми, ру́чках|ручка́х, ру́чки|ручки́
-  example: У вас є ру́чка? = Do you have a pen?
+  example: У вас ^є ру́чка? = Do you have a pen?
 vitaty:
   uk: віта́ти
   pos: verb
@@ -418,7 +418,7 @@ tantsiuvaty:
   present: танцю́ю, танцю́єш, танцю́є, танцю́ємо, танцю́єте, танцю́ють
   past: танцюва́в, танцюва́ла, танцюва́ло, танцюва́ли
   imperative: танцю́й, танцю́ймо, танцю́йте
-  example: Ти лю́биш танцюва́ти? = Do you like dancing?
+  example: Ти ^лю́биш танцюва́ти? = Do you like dancing?
 pisnia:
   uk: пі́сня
   pos: noun

@@ -37,7 +37,7 @@ shakhy:
   gender: pl
   en: [chess]
   pl: ша́хи, ша́хів, ша́хам, ша́хи, ша́хами, ша́хах, ша́хи
-  example: Ви гра́єте в ша́хи? = Do you play chess?
+  example: Ви ^гра́єте в ша́хи? = Do you play chess?
   note: Always plural, like гро́ші.
 hitara:
   uk: гіта́ра
@@ -60,7 +60,7 @@ sport:
   gender: m
   en: [sport]
   sg: спорт, спо́рту, спо́рту|спо́ртові, спорт, спо́ртом, спо́рті, спо́рте
-  example: Ти лю́биш спорт? = Do you like sport?
+  example: Ти ^лю́биш спорт? = Do you like sport?
 zaimatysia-sportom:
   uk: займа́тися спо́ртом
   pos: verb
@@ -98,7 +98,7 @@ basein:
   en: [swimming pool]
   sg: басе́йн, басе́йну, басе́йну|басе́йнові, басе́йн, басе́йном, басе́йні, басе́йне
   pl: басе́йни, басе́йнів, басе́йнам, басе́йни, басе́йнами, басе́йнах, басе́йни
-  example: У готе́лі є басе́йн? = Is there a swimming pool in the hotel?
+  example: У готе́лі ^є басе́йн? = Is there a swimming pool in the hotel?
 stadion:
   uk: стадіо́н
   pos: noun
@@ -232,7 +232,7 @@ fotohrafuvaty:
   present: фотографу́ю, фотографу́єш, фотографу́є, фотографу́ємо, фотографу́єте, фотографу́ють
   past: фотографува́в, фотографува́ла, фотографува́ло, фотографува́ли
   imperative: фотографу́й, фотографу́ймо, фотографу́йте
-  example: Тут мо́жна фотографува́ти? = May I take photos here?
+  example: Тут ^мо́жна фотографува́ти? = May I take photos here?
   note: Always ask first. In wartime, never photograph soldiers, checkpoints or air defence.
 zirka:
   uk: зі́рка
@@ -299,7 +299,7 @@ korabel:
   en: [ship]
   sg: корабе́ль, корабля́, кораблю́|корабле́ві, корабе́ль, корабле́м, кораблі́, кораблю́
   pl: кораблі́, кораблі́в, корабля́м, кораблі́, корабля́ми, корабля́х, кораблі́
-  example: Ба́чиш бі́лий корабе́ль? = Can you see the white ship?
+  example: ^Ба́чиш бі́лий корабе́ль? = Can you see the white ship?
 vidpustka:
   uk: відпу́стка
   pos: noun

@@ -67,7 +67,7 @@ aeroport:
   en: [airport]
   sg: аеропо́рт, аеропо́рту, аеропо́рту|аеропо́ртові, аеропо́рт, аеропо́ртом, аеропорту́|аеропо́рті, аеропо́рте
   pl: аеропорти́, аеропорті́в, аеропорта́м, аеропорти́, аеропорта́ми, аеропорта́х, аеропорти́
-  example: Цей авто́бус ї́де в аеропо́рт? = Does this bus go to the airport?
+  example: Цей авто́бус ^ї́де в аеропо́рт? = Does this bus go to the airport?
   note: At the airport is в аеропорту́, with the stress on the ending.
 kordon:
   uk: кордо́н
@@ -167,7 +167,7 @@ strakhovyi-polis:
   en: [insurance policy]
   sg: страхови́й по́ліс, страхово́го по́ліса, страхово́му по́лісу|страхово́му по́лісові, страхови́й по́ліс, страхови́м по́лісом, страхово́му по́лісі, страхови́й по́лісе
   pl: страхові́ по́ліси, страхови́х по́лісів, страхови́м по́лісам, страхові́ по́ліси, страхови́ми по́лісами, страхови́х по́лісах, страхові́ по́ліси
-  example: У вас є страхови́й по́ліс? = Do you have an insurance policy?
+  example: У вас ^є страхови́й по́ліс? = Do you have an insurance policy?
   note: Nothing to do with the police.
 vziaty:
   uk: взя́ти
@@ -189,7 +189,7 @@ rich:
   en: [thing]
   sg: річ, ре́чі, ре́чі, річ, рі́ччю, ре́чі, ре́че
   pl: ре́чі, рече́й, реча́м, ре́чі, реча́ми, реча́х, ре́чі
-  example: Це ва́ші ре́чі? = Are these your things?
+  example: Це ^ва́ші ре́чі? = Are these your things?
   note: Feminine, despite its ending. The plural ре́чі also means belongings or clothes.
 prochytaty:
   uk: прочита́ти
@@ -354,7 +354,7 @@ spytaty:
   future: спита́ю, спита́єш, спита́є, спита́ємо, спита́єте, спита́ють
   past: спита́в, спита́ла, спита́ло, спита́ли
   imperative: спита́й, спита́ймо, спита́йте
-  example: Мо́жна вас спита́ти? = May I ask you something?
+  example: ^Мо́жна вас спита́ти? = May I ask you something?
   note: For asking a question, not for asking for something.
 zustrity:
   uk: зустрі́ти
@@ -409,7 +409,7 @@ dopomohty:
   future: допоможу́, допомо́жеш, допомо́же, допомо́жемо, допомо́жете, допомо́жуть
   past: допомі́г, допомогла́, допомогло́, допомогли́
   imperative: допоможи́, допоможі́мо, допоможі́ть
-  example: Ви мо́жете мені́ допомогти́? = Can you help me?
+  example: Ви ^мо́жете мені́ допомогти́? = Can you help me?
 khvyliuvatysia:
   uk: хвилюва́тися
   pos: verb

@@ -389,7 +389,7 @@ svitlo:
   gender: n
   en: [light, electricity]
   sg: сві́тло, сві́тла, сві́тлу, сві́тло, сві́тлом, сві́тлі, сві́тло
-  example: У вас є сві́тло? = Do you have power?
+  example: У вас ^є сві́тло? = Do you have power?
   note: Also the everyday word for mains power. Нема́є сві́тла means a power cut.
 viina:
   uk: війна́

@@ -51,7 +51,7 @@ episodes:
     words: [fotohrafiia, donka, vnuk, khlopchyk, sobaka]
     notes: Tom picks up a photograph that his neighbour has dropped on the stairs. One member of her family is hard to find in it. Listen for the ways of saying who has what.
     lines:
-      - Том> До́брий день! Це ва́ша фотогра́фія? = Hello! Is this your photograph?
+      - Том> До́брий день! Це ^ва́ша фотогра́фія? = Hello! Is this your photograph?
       - Оле́на> Так, моя́. Дя́кую! Це моя́ роди́на. = Yes, it's mine. Thank you! That's my family.
       - Том> Це, мабу́ть, ва́ша до́нька? = This must be your daughter?
       - Оле́на> Так. Вона́ замі́жня. А це її́ чолові́к. = Yes. She is married. And that's her husband.
@@ -104,7 +104,7 @@ episodes:
       - Марі́я> Ніко́ли? = Never?
       - Андрі́й> І́ноді слу́хають. Коли́ я говорю́ непра́вильно. = Sometimes they do. When I say something wrong.
       - Марі́я> Розумі́ю. Але́ за́раз ти шви́дко одяга́єшся, а по́тім ми сні́даємо. = I understand. But now you get dressed quickly, and then we have breakfast.
-      - Андрі́й> А мо́жна сього́дні сиді́ти вдо́ма? = Can't I stay at home today?
+      - Андрі́й> А ^мо́жна сього́дні сиді́ти вдо́ма? = Can't I stay at home today?
       - Марі́я> Не мо́жна. = You can't.
       - Андрі́й> Чому́? = Why not?
       - Марі́я> Бо ти вчи́тель, Андрі́ю! = Because you're the teacher, Andrii!
@@ -142,7 +142,7 @@ episodes:
       - Петро́> Є мале́нький шмато́к. Але́ нема́є хлі́ба. = There's a small piece. But there's no bread.
       - Га́нна> Пе́тре, хліб тре́ба купи́ти. = Petro, bread has to be bought.
       - Петро́> Магази́н зачи́нено. Є яйце́, бо́рошно і тро́хи молока́. = The shop is closed. There's an egg, flour and a little milk.
-      - Га́нна> Тоді́ мо́жеш готува́ти сам. Хо́чеш реце́пт? = Then you can cook for yourself. Do you want a recipe?
+      - Га́нна> Тоді́ мо́жеш готува́ти сам. ^Хо́чеш реце́пт? = Then you can cook for yourself. Do you want a recipe?
       - Петро́> Не мо́жу. У ме́не нема́є тарі́лки. = I can't. I have no plate.
       - Га́нна> У нас бага́то по́суду! = We have lots of washing-up!
       - Петро́> Бага́то. Але́ він уве́сь брудни́й. = Lots. But they are all dirty.
@@ -178,7 +178,7 @@ episodes:
     words: [sorochka, shtany, pidzhak, rozmir, sharf, osoblyvyi]
     notes: Taras is dressing up for once, and wants his sister's opinion. Listen for the colours, and count how many of the clothes are his.
     lines:
-      - Тара́с> Окса́но, ця бі́ла соро́чка чи та си́ня? = Oksana, this white shirt or that blue one?
+      - Тара́с> Окса́но, ця ^бі́ла соро́чка чи та си́ня? = Oksana, this white shirt or that blue one?
       - Окса́на> Си́ня. А чому́ соро́чка? Ти за́вжди одяга́єш футбо́лку. = The blue one. But why a shirt? You always put on a T-shirt.
       - Тара́с> Тому́ що сього́дні особли́вий ве́чір. = Because tonight is a special evening.
       - Окса́на> Як її́ зва́ти? = What's her name?
@@ -205,7 +205,7 @@ episodes:
       - Іри́на> Ми за́раз бі́ля суперма́ркету. Тут її́ нема́є. = We are by the supermarket now. It isn't here.
       - Васи́ль> Тоді́ вона́ на пло́щі. Тре́ба йти пря́мо, а по́тім поверну́ти ліво́руч. = Then it's in the square. We need to go straight on, and then turn left.
       - Іри́на> Ось пло́ща. Злі́ва теа́тр, спра́ва готе́ль. А маши́на? = Here is the square. The theatre is on the left, the hotel on the right. And the car?
-      - Васи́ль> Мабу́ть, на і́ншій ву́лиці. У те́бе є ка́рта? = In another street, I suppose. Have you got a map?
+      - Васи́ль> Мабу́ть, на і́ншій ву́лиці. У те́бе ^є ка́рта? = In another street, I suppose. Have you got a map?
       - Іри́на> Є, у телефо́ні. Але́ на ка́рті маши́ни теж нема́є. = Yes, on my phone. But the car isn't on the map either.
       - Васи́ль> І ключі́ я не мо́жу знайти́. Вони́ не в су́мці? = And I can't find the keys. Aren't they in your bag?
       - Іри́на> Ні. За́раз… Тара́с пи́ше, що твої́ ключі́ лежа́ть на столі́. = No. Just a moment… Taras writes that your keys are lying on the table.
@@ -302,19 +302,19 @@ episodes:
     words: [zmohty, dopomohty, rich, zapytannia, khvyliuvatysia, zustrity]
     notes: Tom rings Oksana's sister about some shopping that he has to do in Lviv. He never says what it is. See whether you can guess before Mariia does.
     lines:
-      - Том> Марі́є, я бу́ду у Льво́ві оди́н день. Ти змо́жеш мені́ допомогти́? = Mariia, I'll be in Lviv for one day. Will you be able to help me?
-      - Марі́я> Звича́йно. Хо́чеш піти́ на екску́рсію? = Of course. Do you want to go on a tour?
+      - Том> Марі́є, я бу́ду у Льво́ві оди́н день. Ти ^змо́жеш мені́ допомогти́? = Mariia, I'll be in Lviv for one day. Will you be able to help me?
+      - Марі́я> Звича́йно. ^Хо́чеш піти́ на екску́рсію? = Of course. Do you want to go on a tour?
       - Том> Ні, я му́шу купи́ти подару́нок для Окса́ни. = No, I have to buy a present for Oksana.
       - Марі́я> До́бре. Я подзвоню́ їй і спита́ю, що вона́ хо́че. = Fine. I'll ring her and ask what she wants.
       - Том> Ні! Їй не тре́ба про це зна́ти. = No! She mustn't know about it.
-      - Марі́я> Чому́? Це вели́ка річ? = Why? Is it something big?
+      - Марі́я> Чому́? Це ^вели́ка річ? = Why? Is it something big?
       - Том> Ні, ду́же мале́нька. Але́ ду́же важли́ва. = No, very small. But very important.
       - Марі́я> І дорога́? = And expensive?
       - Том> Так. І мені́ потрі́бно зна́ти ро́змір. = Yes. And I need to know the size.
       - Марі́я> Мале́нька, дорога́, ро́змір… То́ме! Я зрозумі́ла! = Small, expensive, the size… Tom! I've got it!
       - Том> У ме́не бу́де до не́ї одне́ запита́ння. Я ду́же хвилю́юся. = I'll have one question for her. I'm very nervous.
       - Марі́я> Не хвилю́йся. Я зустрі́ну тебе́ на автовокза́лі, і ми пі́демо ра́зом. = Don't worry. I'll meet you at the bus station, and we'll go together.
-      - Том> Дя́кую! Ти не ска́жеш ма́мі? = Thank you! You won't tell your mum?
+      - Том> Дя́кую! Ти не ^ска́жеш ма́мі? = Thank you! You won't tell your mum?
       - Марі́я> Не скажу́. І бабу́сі не скажу́. = I won't. And I won't tell Grandma.
       - Том> Але́ ти журналі́стка… = But you're a journalist…
       - Марі́я> Так. Це бу́де ду́же важки́й мі́сяць! = Yes. It's going to be a very hard month!
@@ -351,7 +351,7 @@ episodes:
       - Га́нна> То́ме, допоможи́ мені́. Ті́льки ти́хо, щоб діду́сь не чув. = Tom, help me. But quietly, so that Grandad doesn't hear.
       - Том> Звича́йно. Що ста́лося? = Of course. What's happened?
       - Га́нна> Улі́тку весі́лля, приї́дуть твої́ батьки́. Я хо́чу сказа́ти тост англі́йською. = The wedding is in the summer, and your parents are coming. I want to give a toast in English.
-      - Том> Ви вивча́єте англі́йську? = You're learning English?
+      - Том> Ви ^вивча́єте англі́йську? = You're learning English?
       - Га́нна> Щодня́, пі́сля вече́рі. Я вже зна́ю де́сять слів. = Every day, after supper. I know ten words already.
       - Том> Це вели́кий у́спіх! Що ви хо́чете сказа́ти? = That's a great success! What do you want to say?
       - Га́нна> «Хай у ва́шому до́мі бу́дуть мир, любо́в і ра́дість». = "May there be peace, love and joy in your home."

@@ -31,7 +31,7 @@ pages:
     phrases:
       - f> Христо́с народи́вся! = Christ is born!
       - Славі́мо Його́! = Let us glorify Him!
-      - f> Мо́жна колядува́ти? = May we sing you a carol?
+      - f> ^Мо́жна колядува́ти? = May we sing you a carol?
 phrases:
   - З Різдво́м! = Merry Christmas!
   - f> Христо́с народи́вся! = Christ is born!
@@ -60,7 +60,7 @@ quiz:
     wrong: [Tiny mushroom dumplings, Roast goose]
     why: Кутя́ is the first of the twelve meatless dishes.
   - id: 4
-    meaning: f> Мо́жна колядува́ти?
+    meaning: f> ^Мо́жна колядува́ти?
     en: May we sing you a carol?
     wrong: [May we start eating?, Can you see a star?]
     why: Колядува́ти is to go carolling, and a коля́дка is a carol.

@@ -13,7 +13,7 @@ pages:
 
       Ukraine is one of Europe's great honey producers. At a market you will be offered tastes: pale acacia, golden sunflower, fragrant lime and dark, strong buckwheat.
     phrases:
-      - Мо́жна скуштува́ти? = May I have a taste?
+      - ^Мо́жна скуштува́ти? = May I have a taste?
       - f> Це наш мед. = This is our honey.
   - title: The first apple
     body: |
@@ -34,11 +34,11 @@ pages:
       - Ско́ро о́сінь. = It will soon be autumn.
 phrases:
   - Зі Спа́сом! = Happy Spas!
-  - Мо́жна скуштува́ти? = May I have a taste?
+  - ^Мо́жна скуштува́ти? = May I have a taste?
   - f> Візьмі́ть я́блуко! = Take an apple!
 quiz:
   - id: 1
-    meaning: Мо́жна скуштува́ти?
+    meaning: ^Мо́жна скуштува́ти?
     en: May I have a taste?
     wrong: [Is this your honey?, May I take an apple?]
     why: Скуштува́ти is "to taste", and honey sellers expect to be asked.

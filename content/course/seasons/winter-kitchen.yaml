@@ -13,7 +13,7 @@ pages:
 
       Nobody makes just a few. One person rolls the dough, another cuts circles with a drinking glass, and everyone else pinches the edges shut. Spare ones go into the freezer. It is the easiest way into a Ukrainian kitchen, since even a lopsided dumpling tastes right. Just seal it well, or it will burst in the pot.
     phrases:
-      - Мо́жна допомогти́? = May I help?
+      - ^Мо́жна допомогти́? = May I help?
       - f> Це варе́ники з карто́плею. = These are varenyky with potato.
   - title: Straight from the pan
     body: |
@@ -33,12 +33,12 @@ pages:
       - Мо́жна ще узва́ру? = May I have some more uzvar?
       - f> Ось чай з ме́дом. = Here is some tea with honey.
 phrases:
-  - Мо́жна допомогти́? = May I help?
+  - ^Мо́жна допомогти́? = May I help?
   - f> Смачно́го! = Enjoy your meal!
   - Ду́же сма́чно! = It's delicious!
 quiz:
   - id: 1
-    meaning: Мо́жна допомогти́?
+    meaning: ^Мо́жна допомогти́?
     en: May I help?
     wrong: [May I have some more?, Is it ready?]
     why: Мо́жна asks "may I?", and допомогти́ is "to help".

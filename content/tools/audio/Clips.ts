@@ -1,23 +1,39 @@
 import { digest } from '../files';
 import type { Field } from '../source/Field';
+import { ENGLISH_VOICE, toSpokenEnglish } from './english';
+import { FOCUS, removeFocus } from './focus';
 import type { Recording } from './recordings';
-import { SETTINGS } from './settings';
-import { type Speech, toSpoken } from './speech';
+import { type Format, FORMATS, PACE, RISE } from './settings';
+import { type Speech, toIntoned, type Voice } from './speech';
 
-export interface Utterance extends Speech {
-  /** The file of an editor's recording, which is used in place of the synthesizer. */
-  recording?: string;
+export interface Utterance {
+  /** As the voice is given it, with a focus mark wherever a question rises. */
+  text: string;
+  voice: Voice | typeof ENGLISH_VOICE;
+  /** An editor's recording, which is used in place of the synthesizer. */
+  recording?: Recording;
 }
 
 export interface Clip {
   key: string;
+  /** A `clip` is a Ukrainian word or phrase, and a `cue` an English one. */
+  kind: 'clip' | 'episode' | 'cue';
   /** Where the course first asks for it. */
   field: Field;
   utterances: Utterance[];
-  isEpisode: boolean;
+  format: Format;
 }
 
-const keyOf = (...parts: string[]): string => `${digest(JSON.stringify(SETTINGS), ...parts)}.mp3`;
+/** The widest band that any of the voices has. */
+function formatOf(utterances: Utterance[]): Format {
+  if (utterances.some(({ recording }) => recording)) return FORMATS.recorded;
+  return utterances.some(({ voice }) => voice === 'natalia') ? FORMATS.wide : FORMATS.narrow;
+}
+
+function identify({ text, voice, recording }: Utterance): string {
+  if (recording) return recording.digest;
+  return `${voice} ${text}${text.includes(FOCUS) ? JSON.stringify(RISE) : ''}`;
+}
 
 /** The clips that a course needs, each named after what is heard in it. */
 export class Clips {
@@ -38,27 +54,32 @@ export class Clips {
   }
 
   add(field: Field, speech: Speech): string {
-    return this.register(field, [speech], false);
+    return this.register('clip', field, [this.utter(speech)]).key;
   }
 
-  addEpisode(field: Field, lines: Speech[]): string {
-    return this.register(field, lines, true);
+  addCue(field: Field, english: string): string {
+    const text = toSpokenEnglish(english);
+    return this.register('cue', field, [{ text, voice: ENGLISH_VOICE }]).key;
   }
 
-  private register(field: Field, lines: Speech[], isEpisode: boolean): string {
-    const heard = lines.map(({ text, voice }) => {
-      const spoken = toSpoken(text);
-      const recording = this.recordings.get(`${voice} ${spoken}`);
-      if (recording) this.played.add(recording);
-      return {
-        utterance: { text: spoken, voice, recording: recording?.file },
-        identity: recording?.digest ?? `${voice} ${spoken}`,
-      };
-    });
-    const key = keyOf(isEpisode ? 'episode' : 'clip', ...heard.map(each => each.identity));
-    if (!this.byKey.has(key)) {
-      this.byKey.set(key, { key, field, utterances: heard.map(each => each.utterance), isEpisode });
-    }
-    return key;
+  addEpisode(field: Field, lines: Speech[]): Clip {
+    const utterances = lines.map(line => this.utter(line));
+    return this.register('episode', field, utterances);
+  }
+
+  private utter(speech: Speech): Utterance {
+    const text = toIntoned(speech);
+    const recording = this.recordings.get(`${speech.voice} ${removeFocus(text)}`);
+    if (recording) this.played.add(recording);
+    return { text, voice: speech.voice, recording };
+  }
+
+  private register(kind: Clip['kind'], field: Field, utterances: Utterance[]): Clip {
+    const format = formatOf(utterances);
+    const settings = JSON.stringify({ ...PACE, ...format });
+    const key = `${digest(settings, kind, ...utterances.map(identify))}.mp3`;
+    const clip = this.byKey.get(key) ?? { key, kind, field, utterances, format };
+    this.byKey.set(key, clip);
+    return clip;
   }
 }

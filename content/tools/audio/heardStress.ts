@@ -1,15 +1,29 @@
 import { countSyllables, STRESS } from '../../../src/utils/text/script';
 import { findTokens } from '../text/tokens';
 
-/** In RHVoice's labels: the phoneme, and whether its syllable is stressed. */
-const VOWEL_LABEL = /^\S+ \S+ [^-]*-(?:a|e|i|ii|o|u)\+.*\/B:([01])-/gm;
+export interface Vowel {
+  startSec: number;
+  endSec: number;
+  isStressed: boolean;
+}
+
+/** In RHVoice's labels: a vowel's start and end, and whether its syllable is stressed. */
+const VOWEL_LABEL = /^(\S+) (\S+) [^-]*-(?:a|e|i|ii|o|u)\+.*\/B:([01])-/gm;
+const TICKS_PER_SEC = 1e7;
+
+export const readVowels = (labels: string): Vowel[] =>
+  [...labels.matchAll(VOWEL_LABEL)].map(([, start, end, stress]) => ({
+    startSec: Number(start) / TICKS_PER_SEC,
+    endSec: Number(end) / TICKS_PER_SEC,
+    isStressed: stress === '1',
+  }));
 
 /**
  * How the synthesizer's phonemes depart from the text's stress marks, if they do. A word of one
  * syllable may be strong or lean on its neighbour.
  */
-export function findMisstress(sentence: string, labels: string): string | undefined {
-  const heard = [...labels.matchAll(VOWEL_LABEL)].map(([, stress]) => stress === '1');
+export function findMisstress(sentence: string, vowels: Vowel[]): string | undefined {
+  const heard = vowels.map(({ isStressed }) => isStressed);
   const words = findTokens(sentence, 'uk').flatMap(({ word }) => word.split('-'));
   const written = countSyllables(sentence);
   if (heard.length !== written) {

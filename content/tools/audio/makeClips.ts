@@ -9,47 +9,25 @@ import type { CompiledCourse } from '../compile/course';
 import { listFiles, writeAtomically } from '../files';
 import type { Finding } from '../findings';
 import { audioDirOf } from '../paths';
-import type { Clip, Utterance } from './Clips';
-import { decodeRecording, encodeMp3 } from './ffmpeg';
+import type { Clip } from './Clips';
 import { SetupError } from './programs';
-import { joinWithPauses, type Samples, trimAndLevel } from './samples';
-import { SETTINGS } from './settings';
-import { splitSentences } from './speech';
-import { Synthesizer } from './Synthesizer';
+import { Studio } from './Studio';
 
 /** Clips, and the drafts that an interrupted run leaves. */
 const OUR_FILE = /^[a-f0-9]{16}\.mp3(\.\d+\.tmp)?$/;
+/** Few enough that the working files stay small, and that an interrupted run loses little. */
+const BATCH_SIZE = 100;
 
-async function utter(utterance: Utterance, rate: number, synthesizer: () => Synthesizer) {
-  if (utterance.recording) return trimAndLevel(await decodeRecording(utterance.recording));
-  const sentences: Samples[] = [];
-  for (const text of splitSentences(utterance.text)) {
-    sentences.push(trimAndLevel(await synthesizer().say({ ...utterance, text }, rate)));
-  }
-  return joinWithPauses(sentences, SETTINGS.sentencePauseSec);
-}
-
-async function render({ utterances, isEpisode }: Clip, synthesizer: () => Synthesizer) {
-  const rate = isEpisode ? SETTINGS.episodeRate : SETTINGS.rate;
-  const lines: Samples[] = [];
-  for (const utterance of utterances) lines.push(await utter(utterance, rate, synthesizer));
-  return encodeMp3(joinWithPauses(lines, SETTINGS.episodePauseSec));
-}
-
-/** Makes the clips that are missing. One that fails is a finding, and the others are still made. */
-export async function makeMissingClips(course: CompiledCourse) {
-  const audioDir = audioDirOf(course.sourceDir);
-  mkdirSync(audioDir, { recursive: true });
-  const missing = findMissingClips(course);
+async function makeBatch(clips: Clip[], audioDir: string): Promise<Finding[]> {
+  const cues = clips.filter(({ kind }) => kind === 'cue');
+  const studio = new Studio(cues.flatMap(cue => cue.utterances.map(({ text }) => text)));
   const findings: Finding[] = [];
-  let started: Synthesizer | undefined;
   let setupError: SetupError | undefined;
-  const synthesizer = () => (started ??= new Synthesizer());
 
   async function make(clip: Clip): Promise<void> {
     if (setupError) return;
     try {
-      writeAtomically(join(audioDir, clip.key), await render(clip, synthesizer));
+      writeAtomically(join(audioDir, clip.key), await studio.render(clip));
     } catch (error) {
       if (error instanceof SetupError) setupError = error;
       const cause = error instanceof Error ? error.message : String(error);
@@ -61,9 +39,22 @@ export async function makeMissingClips(course: CompiledCourse) {
   }
 
   const limit = pLimit(availableParallelism());
-  await Promise.all(missing.map(clip => limit(make, clip)));
-  started?.close();
+  await Promise.all(clips.map(clip => limit(make, clip)));
+  studio.close();
   if (setupError) throw setupError;
+  return findings;
+}
+
+/** Makes the clips that are missing. One that fails is a finding, and the others are still made. */
+export async function makeMissingClips(course: CompiledCourse) {
+  const audioDir = audioDirOf(course.sourceDir);
+  mkdirSync(audioDir, { recursive: true });
+  // Cues go together, so that few batches have to start Piper.
+  const missing = findMissingClips(course).sort((a, b) => a.kind.localeCompare(b.kind));
+  const findings: Finding[] = [];
+  for (let start = 0; start < missing.length; start += BATCH_SIZE) {
+    findings.push(...(await makeBatch(missing.slice(start, start + BATCH_SIZE), audioDir)));
+  }
   return { made: missing.length - findings.length, findings };
 }
 

@@ -1,13 +1,33 @@
-/** How clips are made. These go into every key, so a change here remakes them all. */
-export const SETTINGS = {
+/** Everything here goes into the keys of the clips that it affects, so a change remakes those. */
+
+export const PACE = {
   /** Percent of the voice's natural speed. */
   rate: 85,
   episodeRate: 70,
   sentencePauseSec: 0.35,
   episodePauseSec: 1,
-  sampleRate: 24_000,
+};
+
+export interface Format {
+  sampleRate: number;
   /** Constant, so that a clip's size gives its length and seeking is exact. */
-  bitsPerSec: 24_000,
-  /** At this bit rate the encoder would otherwise cut off the hiss of с and ц. */
-  cutoffHz: 8000,
+  bitsPerSec: number;
+  /** The highest frequency kept. The encoder's own choice would cut off the hiss of с and ц. */
+  cutoffHz: number;
+}
+
+export const FORMATS = {
+  /** For Anatol, who has 1% of the energy of his с above 8 kHz, and for the English cues. */
+  narrow: { sampleRate: 24_000, bitsPerSec: 24_000, cutoffHz: 8000 },
+  /** For Natalia, who has 74% of hers there. */
+  wide: { sampleRate: 24_000, bitsPerSec: 40_000, cutoffHz: 11_500 },
+  recorded: { sampleRate: 48_000, bitsPerSec: 80_000, cutoffHz: 16_000 },
+} satisfies Record<string, Format>;
+
+/** The peak of a question, in semitones. The higher of the two applies. */
+export const RISE = {
+  /** Over the median pitch of the sentence. */
+  overSentence: 6,
+  /** Over the same vowel in a statement. */
+  overStatement: 5,
 };

@@ -1,4 +1,5 @@
 import { capitalizeSentences } from '../text/readings';
+import { placeFocus } from './focus';
 
 export const VOICES = ['anatol', 'natalia'] as const;
 export type Voice = (typeof VOICES)[number];
@@ -6,6 +7,8 @@ export type Voice = (typeof VOICES)[number];
 export interface Speech {
   text: string;
   voice: Voice;
+  /** The words that the source marks as asked about. */
+  focus?: string[];
 }
 
 const WOMAN = /^f>\s*/;
@@ -37,3 +40,9 @@ export const toSpoken = (text: string): string =>
   );
 
 export const splitSentences = (spoken: string): string[] => spoken.split(/(?<=[.?]) /);
+
+/** The spoken text, with a mark before each word on which a question rises. */
+export const toIntoned = ({ text, focus = [] }: Speech): string =>
+  splitSentences(toSpoken(text))
+    .map(sentence => placeFocus(sentence, focus))
+    .join(' ');

@@ -8,25 +8,25 @@ import type { CompiledCourse } from '../compile/course';
 import type { Finding } from '../findings';
 import { audioDirOf } from '../paths';
 import { SILENCE } from './samples';
-import { SETTINGS } from './settings';
+import type { Format } from './settings';
 
 /** How much the end of one clip may spill into the next, in a decoder that reads both. */
 const SPILL_SEC = 0.1;
 
-function listen(decoder: MPEGDecoder, bytes: Uint8Array): string | undefined {
+function listen(decoder: MPEGDecoder, bytes: Uint8Array, format: Format): string | undefined {
   const { errors, channelData } = decoder.decode(bytes);
   const [samples = new Float32Array()] = channelData;
-  const lostSec = (8 * bytes.length) / SETTINGS.bitsPerSec - samples.length / SETTINGS.sampleRate;
+  const lostSec = (8 * bytes.length) / format.bitsPerSec - samples.length / format.sampleRate;
   if (errors.length > 0 || samples.length === 0 || lostSec > SPILL_SEC) return 'does not decode';
-  const own = samples.subarray(SPILL_SEC * SETTINGS.sampleRate);
+  const own = samples.subarray(SPILL_SEC * format.sampleRate);
   return own.some(sample => Math.abs(sample) >= SILENCE) ? undefined : 'is silent';
 }
 
 /** A reset takes twenty times as long as a clip, so only a doubtful clip gets a fresh decoder. */
-async function findFault(decoder: MPEGDecoder, bytes: Uint8Array): Promise<string | undefined> {
-  if (!listen(decoder, bytes)) return undefined;
+async function findFault(decoder: MPEGDecoder, bytes: Uint8Array, format: Format) {
+  if (!listen(decoder, bytes, format)) return undefined;
   await decoder.reset();
-  return listen(decoder, bytes);
+  return listen(decoder, bytes, format);
 }
 
 /** Every clip must be there, decode and have sound in it. Needs neither RHVoice nor ffmpeg. */
@@ -39,6 +39,7 @@ export async function verifyClips(course: CompiledCourse): Promise<Finding[]> {
     const fault = await findFault(
       decoder,
       readFileSync(join(audioDirOf(course.sourceDir), clip.key)),
+      clip.format,
     );
     if (fault) {
       const message = `The clip of ${describeClip(clip)} ${fault}. Delete ${clip.key} and make it again.`;

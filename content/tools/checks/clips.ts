@@ -9,8 +9,8 @@ export function findMissingClips({ clips, sourceDir }: CompiledCourse): Clip[] {
   return clips.filter(({ key }) => !present.has(key));
 }
 
-export const describeClip = ({ isEpisode, utterances }: Clip): string =>
-  isEpisode ? 'this episode' : `"${utterances[0]?.text}"`;
+export const describeClip = ({ kind, utterances }: Clip): string =>
+  kind === 'episode' ? 'this episode' : `"${utterances[0]?.text}"`;
 
 export const checkClips = (course: CompiledCourse): Finding[] =>
   findMissingClips(course).map(clip => ({

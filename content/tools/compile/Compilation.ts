@@ -1,7 +1,8 @@
 import { type Phrase, webUrlSchema } from '../../../src/utils/course/common';
 import { hasCyrillic } from '../../../src/utils/text/script';
 import type { Clips } from '../audio/Clips';
-import { type Speech, splitVoice, type Voice } from '../audio/speech';
+import { findMarkedWords, FOCUS } from '../audio/focus';
+import { type Speech, splitVoice, toIntoned, type Voice } from '../audio/speech';
 import type { Field } from '../source/Field';
 import type { SourceFolder } from '../source/SourceFolder';
 import { Ids } from './Ids';
@@ -15,7 +16,7 @@ export interface Passage {
   isRough?: boolean;
 }
 
-const UNSPEAKABLE = /[\d()<>|/~_*=[\]]/;
+const UNSPEAKABLE = /[\d()<>|/~_*^=[\]]/;
 const LINK = /\]\(([^)]*)\)/g;
 
 /** What every part of the compiler shares, and the readers of the kinds of text that all parts have. */
@@ -71,7 +72,21 @@ export class Compilation {
     if (symbol) {
       field.report(`"${symbol}" cannot be read aloud. Write plain words, and spell numbers out.`);
     }
-    return this.clips.add(field, { text: this.ukrainian(field, text), voice });
+    const speech = { text: this.ukrainian(field, text), voice, focus: field.focus };
+    const rising = speech.focus.length > 0 ? findMarkedWords(toIntoned(speech)) : [];
+    if (speech.focus.some(word => !rising.includes(word))) {
+      field.report(`Put "${FOCUS}" before one word of a question, and nowhere else.`);
+    }
+    return this.clips.add(field, speech);
+  }
+
+  /** English that is heard. Returns the key of its clip. */
+  cue(field: Field, text = field.text()): string {
+    if (text === '') return '';
+    if (hasCyrillic(text)) {
+      field.report(`The English voice cannot read "${text}". Write it without Cyrillic.`);
+    }
+    return this.clips.addCue(field, text);
   }
 
   /** `Ukrainian = English`. */

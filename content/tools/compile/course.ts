@@ -74,7 +74,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     guides: readGuides(course),
     culture: [...readNotes(course), ...readSeasons(now.getUTCFullYear(), course, lexicon)],
     podcasts: readPodcasts(course, lexicon),
-    credits: listCredits(recordings),
+    credits: listCredits(course.clips.all, recordings),
   };
   const exceptions = readExceptions(source);
   const publishedIds = source.has(IDS_FILE) ? source.text(IDS_FILE).split('\n') : [];

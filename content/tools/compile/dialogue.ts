@@ -27,6 +27,6 @@ export function readDialogue(lines: Field, course: Compilation, lexicon: Lexicon
     if (text && !speaker) field.reportShape('Start the line with its speaker: "Том> …".');
     const { voice } = splitVoice(rest, voiceOf(course.ukrainian(field, speaker), field, lexicon));
     const line = { speaker, ...course.phrase(field, rest, voice) };
-    return { field, line, speech: { text: line.uk, voice } };
+    return { field, line, speech: { text: line.uk, voice, focus: field.focus } };
   });
 }

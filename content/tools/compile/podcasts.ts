@@ -3,7 +3,6 @@ import { join } from 'node:path';
 
 import { levelSchema } from '../../../src/utils/course/common';
 import type { Episode, PodcastShow } from '../../../src/utils/course/library';
-import { SETTINGS } from '../audio/settings';
 import { isStreamable, MAX_DURATION_SEC, SOUNDS } from '../feeds/sounds';
 import type { Lexicon } from '../lexicon/Lexicon';
 import { audioDirOf } from '../paths';
@@ -23,14 +22,14 @@ function readOwnSound(episode: Field, course: Compilation, lexicon: Lexicon): So
     course,
     lexicon,
   );
-  const key = course.clips.addEpisode(
+  const { key, format } = course.clips.addEpisode(
     episode,
     lines.map(({ speech }) => speech),
   );
   const clip = statSync(join(audioDirOf(course.source.dir), key), { throwIfNoEntry: false });
   return {
     audioUrl: clip ? `/media/audio/${key}` : null,
-    durationSec: clip ? Math.max(1, Math.round((clip.size * 8) / SETTINGS.bitsPerSec)) : null,
+    durationSec: clip ? Math.max(1, Math.round((clip.size * 8) / format.bitsPerSec)) : null,
     pageUrl: null,
     transcript: lines.map(({ line }) => line),
   };

@@ -1,6 +1,7 @@
 import { isMap, isNode, isScalar, isSeq, Scalar } from 'yaml';
 
 import { unifyApostrophes } from '../../../src/utils/text/script';
+import { findMarkedWords, removeFocus } from '../audio/focus';
 import type { Finding, Place } from '../findings';
 import { didYouMean } from './suggest';
 
@@ -50,6 +51,11 @@ export class Field {
   /** A file with nothing but comments. */
   get isEmpty(): boolean {
     return this.node === null || (isScalar(this.node) && !this.node.value);
+  }
+
+  /** The words that have a focus mark, which `text` leaves out. */
+  get focus(): string[] {
+    return findMarkedWords(unifyApostrophes(this.scalar));
   }
 
   get isMap(): boolean {
@@ -111,7 +117,7 @@ export class Field {
 
   /** Free text, in which what YAML takes for a comment or for nothing is more likely a slip. */
   text(): string {
-    const text = this.token();
+    const text = removeFocus(this.token());
     if (isScalar(this.node) && this.node.type === Scalar.PLAIN && text !== '') {
       const after = this.document.text.slice(this.node.range?.[1]);
       if (/^[ \t]+#/.test(after)) {
@@ -131,7 +137,7 @@ export class Field {
 
   /** An id, a number or one of a few choices, which a comment may follow. */
   token(): string {
-    const value = isScalar(this.node) ? String(this.node.value ?? '').trim() : '';
+    const value = this.scalar.trim();
     // An unclosed quote swallows the lines below it.
     if (this.document.damaged && /\s[a-z]+: /.test(value)) return '';
     if (value === '') {
@@ -159,6 +165,10 @@ export class Field {
     if (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) return Number(text);
     if (text) this.report(`"${this.name}" must be a whole number from ${min} to ${max}.`);
     return min;
+  }
+
+  private get scalar(): string {
+    return isScalar(this.node) ? String(this.node.value ?? '') : '';
   }
 
   private child(node: unknown, name: string, anchor: unknown): Field {

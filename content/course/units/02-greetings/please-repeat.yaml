@@ -30,7 +30,7 @@ steps:
       - Говорі́ть пові́льно, будь ла́ска. = Please speak slowly.
       - Я тро́хи говорю́ украї́нською. = I speak a little Ukrainian.
   - id: 3
-    meaning: Ви гово́рите англі́йською?
+    meaning: Ви ^гово́рите англі́йською?
     en: Do you speak English?
     wrong: [Do you speak Ukrainian?, Do you understand English?]
     why: Англі́йською is "in English", and the question needs no word for "do".

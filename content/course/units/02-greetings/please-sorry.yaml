@@ -37,7 +37,7 @@ steps:
     text: Say **Мо́жна?** at a door or beside an empty chair, and it means "May I?" Add **будь ла́ска** to ask for something. The same будь ла́ска answers a thank-you.
     examples:
       - Мо́жна? — Так, мо́жна. = May I? — Yes, you may.
-      - Мо́жна меню́, будь ла́ска? = May I have the menu, please?
+      - Мо́жна ^меню́, будь ла́ска? = May I have the menu, please?
       - Ду́же дя́кую! — Будь ла́ска. = Thank you very much! — You're welcome.
   - dialogue: A crowded café
     lines:
@@ -69,7 +69,7 @@ steps:
     wrong: ["Звича́йно, до зу́стрічі!", "Гара́зд, до поба́чення!"]
     why: Гара́зд agrees to a plan, like "OK".
   - id: 7
-    tiles: Мо́жна меню́, будь ла́ска?
+    tiles: Мо́жна ^меню́, будь ла́ска?
     also:
       - Мо́жна, будь ла́ска, меню́?
       - Будь ла́ска, мо́жна меню́?

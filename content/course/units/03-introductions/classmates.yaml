@@ -31,7 +31,7 @@ steps:
       - Вони́ з Фра́нції. = They are from France.
   - dialogue: The first class
     lines:
-      - Е́мма> До́брого ра́нку! Це моя́ гру́па? = Good morning! Is this my group?
+      - Е́мма> До́брого ра́нку! Це ^моя́ гру́па? = Good morning! Is this my group?
       - Оле́на> Так. Я ва́ша виклада́чка. Як вас зва́ти? = Yes. I am your teacher. What is your name?
       - Е́мма> Е́мма. Ду́же приє́мно! А зві́дки вони́? = Emma. Nice to meet you! And where are they from?
       - Оле́на> Студе́нт — із По́льщі, а студе́нтка — з Фра́нції. = The male student is from Poland, and the female student is from France.
@@ -85,7 +85,7 @@ steps:
     en: This is your group.
     why: Гру́па starts with the breathy г, not the hard "g" of "group".
   - id: 11
-    type: (|Чи) Ти (теж|тако́ж) (студе́нтка|студе́нт)?
+    type: (|Чи) Ти (^теж|тако́ж) (студе́нтка|студе́нт)?
     also:
       - (|Чи) Ти (студе́нтка|студе́нт) (теж|тако́ж)?
       - (І ти|І ти теж|А ти теж) (студе́нтка|студе́нт)?

@@ -90,7 +90,7 @@ steps:
       одру́жена: That is one married woman.
     why: Ми is plural, so the word ends in -і.
   - id: 9
-    tiles: f> У те́бе є хло́пець?
+    tiles: f> У те́бе ^є хло́пець?
     also:
       - Є у те́бе хло́пець?
       - Хло́пець у те́бе є?

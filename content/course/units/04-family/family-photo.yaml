@@ -42,7 +42,7 @@ steps:
       твоє́: Твоє́ is for neuter nouns such as ім'я́.
     why: Ма́ти is feminine, so твій becomes твоя́.
   - id: 5
-    tiles: Це твоя́ бабу́ся на фо́то?
+    tiles: Це твоя́ ^бабу́ся на фо́то?
     also:
       - Це на фо́то твоя́ бабу́ся?
       - На фо́то це твоя́ бабу́ся?

@@ -55,9 +55,9 @@ steps:
     lines:
       - Окса́на> А це чиє́ весі́лля? = And whose wedding is this?
       - Том> Це мій дя́дько і його́ дружи́на. Вона́ украї́нка. = That's my uncle and his wife. She is Ukrainian.
-      - Окса́на> Пра́вда? А в них є ді́ти? = Really? And do they have children?
+      - Окса́на> Пра́вда? А в них ^є ді́ти? = Really? And do they have children?
       - Том> Є. Ті́льки одна́ до́нька. = They do. Just one daughter.
-      - Окса́на> А мале́нький хло́пчик — це, мабу́ть, ти? Це твої́ окуля́ри? = And the little boy is you, I suppose? Are those your glasses?
+      - Окса́на> А мале́нький хло́пчик — це, мабу́ть, ти? Це ^твої́ окуля́ри? = And the little boy is you, I suppose? Are those your glasses?
       - Том> Так, це я. А окуля́ри не мої́. Ось діду́сь, вони́ його́! = Yes, that's me. But the glasses aren't mine. Here is Grandad, they're his!
   - id: 6
     say: Це мій дя́дько і його́ дружи́на. Вона́ украї́нка.

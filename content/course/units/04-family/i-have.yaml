@@ -7,7 +7,7 @@ steps:
     text: 'To say that you have something, say **у ме́не є**, literally "by me there is", and then name it. For "you have" it is **у те́бе є** or **у вас є**, and for "we have" **у нас є**. The short answers are **є** and **нема́є**. After a vowel у usually turns into в: а в те́бе?'
     examples:
       - У ме́не є сестра́. А в те́бе? = I have a sister. What about you?
-      - У вас є кіт? Ні, нема́є. = Do you have a cat? No, we don't.
+      - У вас ^є кіт? Ні, нема́є. = Do you have a cat? No, we don't.
       - У нас є соба́ка. = We have a dog.
   - id: 1
     meaning: У ме́не є соба́ка.
@@ -18,7 +18,7 @@ steps:
       - This is my dog.
     why: У ме́не є is "by me there is", the everyday way to say "I have".
   - id: 2
-    fill: У _те́бе_ є брат?
+    fill: У _те́бе_ ^є брат?
     en: Do you have a brother? (informal)
     wrong:
       ти: Ти cannot follow у. It changes to те́бе.
@@ -71,7 +71,7 @@ steps:
   - pattern: A child, children
     text: One child is дити́на, and children are **ді́ти**. Expect the question У вас є ді́ти? early in any acquaintance.
     examples:
-      - У вас є ді́ти? = Do you have children?
+      - У вас ^є ді́ти? = Do you have children?
       - Так, одна́ дити́на. = Yes, one child.
   - id: 7
     meaning: f> У нас одна́ дити́на, до́нька.
@@ -83,10 +83,10 @@ steps:
     why: Є can drop out when the point is how many. Дити́на is feminine, so one is одна́.
   - dialogue: Who have you got?
     lines:
-      - Том> У те́бе є брат? = Do you have a brother?
+      - Том> У те́бе ^є брат? = Do you have a brother?
       - Окса́на> Є. Моло́дший брат, Тара́с. А тако́ж ста́рша сестра́, Марі́я. = I do. A younger brother, Taras. And also an older sister, Mariia.
       - Том> Вона́ вже ма́ма? = Is she a mum yet?
-      - Окса́на> Так, у не́ї є до́нька і син. А в те́бе є брат? = Yes, she has a daughter and a son. And do you have a brother?
+      - Окса́на> Так, у не́ї є до́нька і син. А в те́бе ^є брат? = Yes, she has a daughter and a son. And do you have a brother?
       - Том> Нема́є. Ті́льки моло́дша сестра́ і соба́ка. = I don't. Only a younger sister and a dog.
       - Окса́на> Соба́ка — це тако́ж роди́на! = A dog is family too!
   - pattern: He has, she has, they have
@@ -128,7 +128,7 @@ steps:
     mistakes:
       Я є сестра́: That would be "I am a sister". Having starts with у ме́не.
   - id: 11
-    type: (|Чи) <У вас ~ є> ді́ти?
+    type: (|Чи) <У вас ~ ^є> ді́ти?
     also:
       - (|Чи) (Ви) ма́єте діте́й?
       - Чи ма́єте ви діте́й?

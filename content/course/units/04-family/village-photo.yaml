@@ -75,7 +75,7 @@ steps:
   - dialogue: One summer long ago
     lines:
       - Окса́на> Це на́ше село́. Ось бабу́ся і діду́сь. = This is our village. Here are Granny and Grandad.
-      - Том> Це ї́хній дім? = Is this their house?
+      - Том> Це ^ї́хній дім? = Is this their house?
       - Окса́на> Так, а там сад. Ось моє́ де́рево. = Yes, and the garden is over there. Here is my tree.
       - Том> А мале́нький хло́пчик — хто це? = And the little boy, who is that?
       - Окса́на> Ї́хній ону́к Тара́с. А ді́вчинка — ї́хня вну́чка. = Their grandson Taras. And the little girl is their granddaughter.
@@ -109,7 +109,7 @@ steps:
     mistakes:
       Це наш вдо́ма: Вдо́ма means at home. The house itself is дім.
   - id: 11
-    type: (|Чи) <У вас ~ є> (сад|садо́к)?
+    type: (|Чи) <У вас ~ ^є> (сад|садо́к)?
     also:
       - (|Чи) (Ви) ма́єте (сад|садо́к)?
       - Чи ма́єте ви сад?

@@ -64,7 +64,7 @@ steps:
       - Окса́на> Так. Ось Марі́я, а ось її́ чолові́к Андрі́й. = Yes. Here is Mariia, and here is her husband Andrii.
       - Том> А жі́нка там — його́ ма́ма? = And is the woman over there his mum?
       - Окса́на> Ні, це на́ша ті́тка. А це наш дя́дько. = No, that's our aunt. And this is our uncle.
-      - Том> А це ї́хній син? = And is this their son?
+      - Том> А це ^ї́хній син? = And is this their son?
       - Окса́на> Ні. Я не зна́ю, хто це. Але́ він і тут, і тут, і тут! = No. I don't know who that is. But he's here, and here, and here!
   - id: 7
     tiles: Це мій дя́дько і його́ дружи́на.

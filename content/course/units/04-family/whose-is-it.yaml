@@ -34,7 +34,7 @@ steps:
     why: Моя́ means both my and mine, and matches су́мка.
   - words: [kliuch, hamanets, okuliary]
   - id: 4
-    listen: Ви́бачте, це ваш гамане́ць?
+    listen: Ви́бачте, це ^ваш гамане́ць?
     en: Excuse me, is this your wallet?
     wrong:
       - Ви́бачте, це ваш рюкза́к?
@@ -73,12 +73,12 @@ steps:
       - Окса́на> Чия́ це парасо́ля? = Whose umbrella is this?
       - Е́мма> Моя́, дя́кую. І су́мка теж моя́. = Mine, thanks. And the bag is mine too.
       - Окса́на> А чий це телефо́н? = And whose phone is this?
-      - Е́мма> Не зна́ю. А де Тара́с? У те́бе є його́ но́мер? = I don't know. And where is Taras? Do you have his number?
+      - Е́мма> Не зна́ю. А де Тара́с? У те́бе ^є його́ но́мер? = I don't know. And where is Taras? Do you have his number?
       - Окса́на> Є. За́раз… Алло́? = I do. One moment… Hello?
       - Том> Алло́, це Том. Телефо́н, мабу́ть, його́. = Hello, this is Tom. The phone is probably his.
       - Окса́на> І рюкза́к його́, і ключ, і гамане́ць! = And so are the rucksack, the key and the wallet!
   - id: 8
-    tiles: У те́бе є мій но́мер?
+    tiles: У те́бе ^є мій но́мер?
     also:
       - Є у те́бе мій но́мер?
       - Мій но́мер у те́бе є?

@@ -64,7 +64,7 @@ steps:
       - Іри́на> Ось на́ша кварти́ра. Тут ку́хня. = Here is our flat. The kitchen is here.
       - Том> Яка́ сві́тла! І вікно́ вели́ке. = How bright it is! And the window is big.
       - Іри́на> Вікно́ нове́. А це вели́ка кімна́та. = The window is new. And this is the big room.
-      - Том> Яке́ га́рне дзе́ркало! Теж нове́? = What a beautiful mirror! Is it new too?
+      - Том> Яке́ га́рне дзе́ркало! ^Теж нове́? = What a beautiful mirror! Is it new too?
       - Іри́на> Ні, воно́ ду́же старе́. = No, it's very old.
       - Том> А там чия́ кімна́та? = And whose room is that?
       - Тара́с> Моя́! Не захо́дьте! = Mine! Don't come in!

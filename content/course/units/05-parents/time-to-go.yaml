@@ -81,7 +81,7 @@ steps:
       - Том> Гото́вий. Па́ні Іри́но, па́не Васи́лю, дя́кую за чудо́вий ве́чір! = Ready. Ms Iryna, Mr Vasyl, thank you for a wonderful evening!
       - Іри́на> Я щасли́ва, що вся роди́на ра́зом. Ось торт, це для вас. = I'm happy that the whole family is together. Here is some cake, it's for you.
       - Том> Дя́кую за все! На добра́ніч! = Thank you for everything! Good night!
-      - Васи́ль> Як? Весь торт? = What? The whole cake?
+      - Васи́ль> Як? ^Весь торт? = What? The whole cake?
   - id: 8
     tiles: Дя́кую за чудо́вий ве́чір!
     also:

@@ -98,7 +98,7 @@ steps:
     mistakes:
       Львів — ціка́вий мі́сто: Львів is masculine, but the adjective belongs to the neuter мі́сто.
   - id: 11
-    type: (|Чи) <Там ~ є> (рі́чка|ріка́)?
+    type: (|Чи) <Там ~ ^є> (рі́чка|ріка́)?
     also:
       - (Рі́чка|Ріка́) <там ~ є>?
       - Там (рі́чка|ріка́) є?

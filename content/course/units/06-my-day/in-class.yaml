@@ -74,7 +74,7 @@ steps:
       - Оле́на> Нічо́го. Вра́нці ми сні́даємо. Ба́чите, це ле́гко. = Never mind. In the morning we have breakfast. You see, it's easy.
       - Е́мма> Тепе́р розумі́ю. Дя́кую за уро́к! = Now I understand. Thank you for the lesson!
   - id: 7
-    tiles: Я пра́вильно говорю́?
+    tiles: Я ^пра́вильно говорю́?
     also:
       - <Я ~ пра́вильно ~ говорю́>?
       - Пра́вильно говорю́?

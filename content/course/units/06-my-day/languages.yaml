@@ -27,7 +27,7 @@ steps:
     why: With я the verb ends in -ю. Say this and people will gladly slow down for you.
     culture: asking-for-ukrainian
   - id: 3
-    fill: Ви розмовля́єте _англі́йською_?
+    fill: Ви ^розмовля́єте _англі́йською_?
     en: Do you speak English? (polite)
     wrong:
       англі́йська: Англі́йська only names the language.
@@ -114,7 +114,7 @@ steps:
       Я вивча́ю украї́нською: Украї́нською means "in Ukrainian". The thing that you learn is украї́нську мо́ву.
       Я вивча́ю украї́нська мо́ва: "After вивча́ю both words end in -у: украї́нську мо́ву."
   - id: 11
-    type: (|Чи) (Ти) <(розмовля́єш|гово́риш) ~ англі́йською (|мо́вою)>?
+    type: (|Чи) (Ти) <(^розмовля́єш|гово́риш) ~ англі́йською (|мо́вою)>?
     also:
       - (|Чи) (Розмовля́єш|Гово́риш) ти англі́йською (|мо́вою)?
       - (|Чи) (Ти) (розмовля́єш|гово́риш) по-англі́йськи?

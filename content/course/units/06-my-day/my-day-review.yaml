@@ -7,7 +7,7 @@ steps:
     lines:
       - Тара́с> То́ме, ти сього́дні за́йнятий? Що ти ро́биш? = Tom, are you busy today? What are you doing?
       - Том> Працю́ю. Я програмі́ст, і мій о́фіс — це ку́хня. = Working. I'm a programmer, and my office is the kitchen.
-      - Тара́с> Ти ра́но встає́ш? = Do you get up early?
+      - Тара́с> Ти ^ра́но встає́ш? = Do you get up early?
       - Том> Рі́дко. Зазвича́й я працю́ю вдень і вве́чері, бо Кана́да вра́нці ще спить. = Rarely. I usually work in the afternoon and evening, because in the morning Canada is still asleep.
       - Тара́с> А коли́ ти вивча́єш украї́нську мо́ву? = And when do you learn Ukrainian?
       - Том> Щодня́, коли́ сні́даю. Чита́ти вже ле́гко, а розмовля́ти ще ва́жко. = Every day when I have breakfast. Reading is easy now, but talking is still hard.
@@ -32,7 +32,7 @@ steps:
     why: Вже ле́гко is "easy by now", and ще ва́жко is "still hard".
     grammar: adverbs
   - id: 3
-    fill: Ти ра́но _встає́ш_?
+    fill: Ти ^ра́но _встає́ш_?
     en: Do you get up early? (informal)
     wrong:
       встаю́: Встаю́ goes with я.
@@ -57,7 +57,7 @@ steps:
     lines:
       - Том> А ти працю́єш чи вчи́шся? = And do you work or study?
       - Тара́с> Вчу́ся. Прокида́юся, шви́дко одяга́юся, а по́тім уве́сь день сиджу́ й слу́хаю. = I study. I wake up, get dressed quickly, and then sit and listen all day.
-      - Том> А вве́чері ро́биш дома́шнє завда́ння? = And in the evening you do your homework?
+      - Том> А вве́чері ^ро́биш дома́шнє завда́ння? = And in the evening you do your homework?
       - Тара́с> І́ноді. Споча́тку вече́ряю й дивлю́ся телеві́зор, по́тім відпочива́ю. = Sometimes. First I have dinner and watch television, then I rest.
       - Том> А хто у вас готу́є й прибира́є? = And who cooks and tidies up at your place?
       - Тара́с> Ма́ма і та́то. Я ніко́ли не готу́ю, бо я ду́же за́йнятий! = Mum and Dad. I never cook, because I'm very busy!

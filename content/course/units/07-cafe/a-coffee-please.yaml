@@ -7,7 +7,7 @@ steps:
     text: "Хоті́ти runs я хо́чу, ти хо́чеш, він хо́че, ми хо́чемо, ви хо́чете. When a word in **-а** is the thing you want, it ends in **-у**: ка́ва becomes ка́в**у**. This form is called the accusative, and words like чай, сік and молоко́ do not change in it. To order, you can simply name the drink in this form and add будь ла́ска."
     examples:
       - Я хо́чу ка́ву. = I want coffee.
-      - Ти хо́чеш чай? = Do you want tea?
+      - Ти ^хо́чеш чай? = Do you want tea?
       - Во́ду, будь ла́ска. = Water, please.
   - id: 1
     meaning: Що ви хо́чете?

@@ -4,7 +4,7 @@ grammar: accusative
 steps:
   - words: [stolyk, mistse, poruch, restoran]
   - id: 1
-    say: Ви́бачте, у вас є ві́льний сто́лик?
+    say: Ви́бачте, у вас ^є ві́льний сто́лик?
     en: Excuse me, do you have a free table?
     ask: Who is this said to?
     right: A waiter, as you come in
@@ -70,12 +70,12 @@ steps:
       - Вона́ шука́є свою́ су́мку. = She is looking for her bag.
   - dialogue: A table for two
     lines:
-      - Е́мма> До́брий день! У вас є ві́льний сто́лик? = Hello! Do you have a free table?
+      - Е́мма> До́брий день! У вас ^є ві́льний сто́лик? = Hello! Do you have a free table?
       - Офіціа́нт> Так, ось тут. А це меню́. = Yes, right here. And this is the menu.
       - Е́мма> Дя́кую. Я чека́ю на по́другу. = Thank you. I am waiting for a friend.
       - Софі́я> Алло́, Е́ммо! Де ти? Я тебе́ шука́ю. = Hello, Emma! Where are you? I am looking for you.
       - Е́мма> Я по́руч! Я тебе́ ба́чу. = I am right next to you! I can see you.
-      - Софі́я> Наре́шті! Це моє́ мі́сце? = At last! Is this my seat?
+      - Софі́я> Наре́шті! Це ^моє́ мі́сце? = At last! Is this my seat?
   - id: 7
     meaning: Окса́на вас шука́є.
     en: Oksana is looking for you.

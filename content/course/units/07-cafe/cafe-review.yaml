@@ -8,7 +8,7 @@ steps:
       - Софі́я> До́брий день! Ми шука́ємо ві́льний сто́лик. = Hello! We are looking for a free table.
       - Офіціа́нт> Ось сто́лик, а ось меню́. Що ви хо́чете замо́вити? = Here is a table, and here is the menu. What would you like to order?
       - Софі́я> Я ду́же голо́дна. Мені́, будь ла́ска, ку́рку й карто́плю. = I am very hungry. Chicken and potatoes for me, please.
-      - Е́мма> А я не їм м'я́са. У вас є щось вегетаріа́нське? = And I do not eat meat. Do you have anything vegetarian?
+      - Е́мма> А я не їм м'я́са. У вас ^є щось вегетаріа́нське? = And I do not eat meat. Do you have anything vegetarian?
       - Офіціа́нт> Так, ви мо́жете замо́вити рис і о́вочі. Це ду́же смачна́ стра́ва. = Yes, you can order rice and vegetables. It is a very tasty dish.
       - Е́мма> До́бре, тоді́ я беру́ рис. І холо́дну во́ду, будь ла́ска. = Good, then I will have the rice. And cold water, please.
   - id: 1
@@ -19,7 +19,7 @@ steps:
     wrong: [Fish and potatoes, Chicken and pasta, Coffee and cake]
     why: Ку́рку and карто́плю are ку́рка and карто́пля as things ordered.
   - id: 2
-    say: f> У вас є щось вегетаріа́нське?
+    say: f> У вас ^є щось вегетаріа́нське?
     en: Do you have anything vegetarian?
     ask: Which answer will please Emma?
     right: Так, рис і о́вочі.
@@ -83,7 +83,7 @@ steps:
       Холо́дна во́ду, будь ла́ска: "The adjective changes with its noun: холо́дну во́ду."
   - dialogue: Dessert and the bill
     lines:
-      - Офіціа́нт> Хо́чете щось соло́дке? Є моро́зиво й пе́чиво. = Would you like something sweet? There is ice cream and there are biscuits.
+      - Офіціа́нт> ^Хо́чете щось соло́дке? Є моро́зиво й пе́чиво. = Would you like something sweet? There is ice cream and there are biscuits.
       - "Е́мма> Я ду́же люблю́ моро́зиво, але́ не мо́жу: на ме́не чека́є па́ні Оле́на. = I really love ice cream, but I cannot: Ms Olena is waiting for me."
       - Софі́я> Тоді́ ті́льки чо́рну ка́ву з собо́ю. І раху́нок, будь ла́ска. = Then just a black coffee to take away. And the bill, please.
       - Офіціа́нт> Ра́зом чи окре́мо? = Together or separately?

@@ -9,7 +9,7 @@ steps:
       - f> Я не їм м'я́са. = I do not eat meat.
       - Як це назива́ється? = What is this called?
   - id: 1
-    meaning: f> Це вегетаріа́нська стра́ва?
+    meaning: f> Це ^вегетаріа́нська стра́ва?
     en: Is this a vegetarian dish?
     wrong:
       - Is this a vegetarian restaurant?
@@ -50,7 +50,7 @@ steps:
       - Я не мо́жу ї́сти сир. = I cannot eat cheese.
   - dialogue: Only a little meat
     lines:
-      - Е́мма> Перепро́шую, борщ — це вегетаріа́нська стра́ва? = Excuse me, is the borshch a vegetarian dish?
+      - Е́мма> Перепро́шую, борщ — це ^вегетаріа́нська стра́ва? = Excuse me, is the borshch a vegetarian dish?
       - Офіціа́нт> Так! Там о́вочі й ті́льки тро́хи м'я́са. = Yes! It has vegetables and only a little meat.
       - Е́мма> Ви́бачте, я не їм м'я́са. = Sorry, I do not eat meat.
       - Офіціа́нт> Тоді́ ви мо́жете замо́вити рис або́ макаро́ни. = Then you can order rice or pasta.
@@ -109,7 +109,7 @@ steps:
       Що це назива́ється: Ukrainian asks how a thing is called, so start with як.
     grammar: reflexive-verbs
   - id: 11
-    type: (|Чи) (Ви) мо́жете (|це) повтори́ти?
+    type: (|Чи) (Ви) ^мо́жете (|це) повтори́ти?
     en: Can you repeat that? (polite)
     also:
       - (|Чи) (Ви) мо́жете повтори́ти це?
@@ -122,7 +122,7 @@ steps:
     why: Мо́жете is the ви form of могти́, and повтори́ти follows in its dictionary form.
     grammar: modals
   - id: 12
-    dictation: У вас є вегетаріа́нське меню́?
+    dictation: У вас ^є вегетаріа́нське меню́?
     en: Do you have a vegetarian menu?
     why: Меню́ is neuter, so the adjective ends in -е.
     grammar: having

@@ -73,7 +73,7 @@ steps:
       ку́рку: Ку́рку is chicken.
     why: Карто́пля ends in -я, so as the thing eaten it is карто́плю. It is singular in Ukrainian.
   - id: 7
-    fill: Ви _їсте́_ ри́бу?
+    fill: Ви _^їсте́_ ри́бу?
     en: Do you eat fish?
     wrong:
       їси́: Їси́ goes with ти.

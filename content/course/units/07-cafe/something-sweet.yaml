@@ -7,7 +7,7 @@ steps:
     text: Люби́ти covers both "love" and "like". It runs я **люблю́**, ти **лю́биш**, він **лю́бить**, ми **лю́бимо**, ви **лю́бите**, вони́ **лю́блять**. Follow it with a thing in the accusative or with a verb in its dictionary form.
     examples:
       - Я люблю́ соло́дку ка́ву. = I like sweet coffee.
-      - Ти лю́биш готува́ти? = Do you like cooking?
+      - Ти ^лю́биш готува́ти? = Do you like cooking?
   - id: 1
     meaning: Ма́ма ду́же лю́бить чо́рний шокола́д.
     en: Mum really loves dark chocolate.
@@ -17,7 +17,7 @@ steps:
       - Mum really loves black coffee.
     why: Dark chocolate is "black" in Ukrainian, and ду́же before лю́бить means "very much".
   - id: 2
-    fill: Ти _лю́биш_ моро́зиво?
+    fill: Ти _^лю́биш_ моро́зиво?
     en: Do you like ice cream?
     wrong:
       люблю́: Люблю́ goes with я.
@@ -48,10 +48,10 @@ steps:
     text: 'In a café, people "take" what they choose: я **беру́**, ти **бере́ш**, він **бере́**, ми **беремо́**, ви **берете́**, вони́ **беру́ть**. After **щось**, an adjective has the neuter ending **-е**.'
     examples:
       - Я беру́ торт. = I am having the cake.
-      - Хо́чеш щось соло́дке? = Do you want something sweet?
+      - ^Хо́чеш щось соло́дке? = Do you want something sweet?
   - dialogue: Nothing for me
     lines:
-      - Том> Окса́но, хо́чеш щось соло́дке? = Oksana, do you want something sweet?
+      - Том> Окса́но, ^хо́чеш щось соло́дке? = Oksana, do you want something sweet?
       - Окса́на> Ні, дя́кую. А що ти бере́ш? = No, thank you. What are you having?
       - Том> Я беру́ моро́зиво й пе́чиво. = I am having ice cream and biscuits.
       - Окса́на> Моро́зиво смачне́? Мо́жна тро́хи? = Is the ice cream good? Can I have a little?
@@ -118,7 +118,7 @@ steps:
     why: Торт is masculine, so it is смачни́й. Ду́же смачни́й is the usual way to say "delicious".
     grammar: adjectives
   - id: 12
-    type: (|Чи) (Ви) <лю́бите ~ ка́ву>?
+    type: (|Чи) (Ви) <^лю́бите ~ ка́ву>?
     en: Do you like coffee? (polite)
     also:
       - Чи лю́бите ви ка́ву?

@@ -65,7 +65,7 @@ steps:
     examples:
       - У ме́не є ка́ртка. = I have a card.
       - Я ма́ю ка́ртку. = I have a card.
-      - Ти ма́єш готі́вку? = Do you have cash?
+      - Ти ^ма́єш готі́вку? = Do you have cash?
   - dialogue: My treat
     lines:
       - Том> Перепро́шую! Раху́нок, будь ла́ска. = Excuse me! The bill, please.

@@ -8,7 +8,7 @@ steps:
     examples:
       - Ось пля́шка вина́. = Here is a bottle of wine.
       - Мо́жна скля́нку води́? = Could I have a glass of water?
-      - Хо́чеш ча́шку ча́ю? = Would you like a cup of tea?
+      - ^Хо́чеш ча́шку ча́ю? = Would you like a cup of tea?
   - id: 1
     meaning: У нас є пля́шка пи́ва.
     en: We have a bottle of beer.
@@ -90,7 +90,7 @@ steps:
       цу́кру: Цу́кру is sugar.
     why: Без takes the genitive, and лимо́н adds -а.
   - id: 9
-    tiles: У вас є суп без м'я́са?
+    tiles: У вас ^є суп без м'я́са?
     en: Do you have a soup without meat?
     also:
       - <У вас ~ є ~ суп без м'я́са>?
@@ -108,7 +108,7 @@ steps:
     mistakes:
       Я п'ю ка́ву без цу́кор: Без takes the genitive, and цу́кор becomes цу́кру.
   - id: 11
-    type: (|Чи) (Ти) хо́чеш (ча́шку|ча́шечку|горня́тко|горня́) ча́ю?
+    type: (|Чи) (Ти) ^хо́чеш (ча́шку|ча́шечку|горня́тко|горня́) ча́ю?
     en: Do you want a cup of tea? (informal)
     also:
       - <(Ти) ~ ча́шку ча́ю> хо́чеш?

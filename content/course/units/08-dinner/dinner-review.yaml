@@ -5,7 +5,7 @@ review: true
 steps:
   - dialogue: To the table
     lines:
-      - Іри́на> Вече́ря гото́ва! То́ме, мо́жеш покла́сти хліб на стіл? = Dinner is ready! Tom, can you put the bread on the table?
+      - Іри́на> Вече́ря гото́ва! То́ме, ^мо́жеш покла́сти хліб на стіл? = Dinner is ready! Tom, can you put the bread on the table?
       - Том> Так. Але́ в Тара́са нема́є ло́жки. = Yes. But Taras does not have a spoon.
       - Іри́на> Ось чи́ста ло́жка. А що ти п'єш? Є пля́шка вина́. = Here is a clean spoon. And what are you drinking? There is a bottle of wine.
       - Том> Дя́кую, мо́жна скля́нку узва́ру? = Thank you, could I have a glass of uzvar?
@@ -49,7 +49,7 @@ steps:
       цибу́ля: Без takes the genitive.
     why: After без, -я becomes -і.
   - id: 6
-    tiles: Мо́жеш <покла́сти ~ хліб ~ на стіл>?
+    tiles: ^Мо́жеш <покла́сти ~ хліб ~ на стіл>?
     en: Can you put the bread on the table? (informal)
     also:
       - Хліб мо́жеш покла́сти на стіл?

@@ -57,7 +57,7 @@ steps:
       - Нема́є олі́ї. = There is no oil.
   - dialogue: Who ate it all?
     lines:
-      - Іри́на> То́ме, сього́дні бабу́ся готу́є борщ. У нас є смета́на? = Tom, Grandma is making borshch today. Do we have sour cream?
+      - Іри́на> То́ме, сього́дні бабу́ся готу́є борщ. У нас ^є смета́на? = Tom, Grandma is making borshch today. Do we have sour cream?
       - Том> Ні, смета́ни нема́є. І ма́сла теж нема́є. = No, there is no sour cream. And there is no butter either.
       - Іри́на> А бо́рошно? А олі́я? = What about flour? And oil?
       - Том> Бо́рошно є, а олі́ї нема́є. = There is flour, but there is no oil.
@@ -77,7 +77,7 @@ steps:
     why: "Oil is the thing to be bought, so it is in the accusative: олі́ю."
     grammar: accusative
   - id: 8
-    tiles: Тут по́руч є магази́н?
+    tiles: Тут по́руч ^є магази́н?
     en: Is there a shop near here?
     also:
       - <Тут ~ по́руч ~ (є) ~ магази́н>?

@@ -52,7 +52,7 @@ steps:
     text: 'Ask for things with **дай** to ти or **да́йте** to ви, plus будь ла́ска. After **шмато́к**, the food is in the genitive, and the genitive by itself means "some": борщ**у́**, some borshch. To stop the flow, say дя́кую and then **до́сить** or **я бі́льше не мо́жу**.'
     examples:
       - Да́йте, будь ла́ска, шмато́к хлі́ба. = Pass me a piece of bread, please.
-      - Хо́чеш ще борщу́? = Do you want some more borshch?
+      - ^Хо́чеш ще борщу́? = Do you want some more borshch?
       - Дя́кую, я бі́льше не мо́жу. = Thank you, I cannot manage any more.
   - dialogue: The third helping
     lines:

@@ -57,7 +57,7 @@ steps:
       - Тут нема́є стільця́. = There is no chair here.
   - dialogue: The last chair
     lines:
-      - Окса́на> То́ме, мо́жеш покла́сти хліб на стіл? = Tom, can you put the bread on the table?
+      - Окса́на> То́ме, ^мо́жеш покла́сти хліб на стіл? = Tom, can you put the bread on the table?
       - Том> Звича́йно. Але́ тут нема́є виде́лки. = Of course. But there is no fork here.
       - Окса́на> Ось чи́ста виде́лка, а ось серве́тка. Тепе́р усе́? = Here is a clean fork, and here is a napkin. Is that everything now?
       - Том> Ні, у ме́не нема́є стільця́. = No, I do not have a chair.

@@ -34,7 +34,7 @@ steps:
       ти́сяча: Ти́сяча is for one.
     why: Чоти́ри makes it ти́сячі, and the thousands in turn take гри́вень.
   - id: 4
-    type: (|Чи) (Ви) <(міня́єте|обмі́нюєте) ~ є́вро>?
+    type: (|Чи) (Ви) <(^міня́єте|обмі́нюєте) ~ є́вро>?
     en: Do you change euros? (polite)
     also:
       - Чи міня́єте ви є́вро?
@@ -51,7 +51,7 @@ steps:
       - Ти́сяча дев'ятсо́т гри́вень. = One thousand nine hundred hryvnias.
   - dialogue: At the booth
     lines:
-      - Том> До́брий день! Ви міня́єте до́лари? = Hello! Do you change dollars?
+      - Том> До́брий день! Ви ^міня́єте до́лари? = Hello! Do you change dollars?
       - Жі́нка> Так, до́лари і є́вро. = Yes, dollars and euros.
       - Том> А яки́й сього́дні курс? = And what is the rate today?
       - Жі́нка> Со́рок гри́вень за до́лар. Скі́льки у вас? = Forty hryvnias to the dollar. How much do you have?

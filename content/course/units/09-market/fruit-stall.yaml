@@ -18,7 +18,7 @@ steps:
       - The pears are still green.
     why: The -и of бана́ни and the -і of зеле́ні both show that there are several.
   - id: 2
-    listen: Це ва́ші гру́ші?
+    listen: Це ^ва́ші гру́ші?
     en: Are these your pears?
     wrong:
       Це ва́ші гро́ші?: Гро́ші, with о, is money.
@@ -60,7 +60,7 @@ steps:
       - Окса́на> Ось наш ри́нок. Я за́вжди купу́ю тут фру́кти. = Here is our market. I always buy fruit here.
       - Том> До́брий день! Гру́ші сві́жі? = Hello! Are the pears fresh?
       - Продавчи́ня> Звича́йно! І гру́ші, і я́блука, і виногра́д. Усе́ дома́шнє! = Of course! The pears, the apples and the grapes. It is all home-grown!
-      - Том> А бана́ни теж дома́шні? = And are the bananas home-grown too?
+      - Том> А бана́ни ^теж дома́шні? = And are the bananas home-grown too?
       - Продавчи́ня> Ні, бана́ни я ті́льки продаю́. = No, the bananas I only sell.
       - Том> Тоді́ ми беремо́ гру́ші. = Then we will take the pears.
   - id: 6
@@ -100,7 +100,7 @@ steps:
     extra: [сві́жа, я́блуко]
     why: Продаю́ть with no вони́ means people in general. The plural of я́блуко is я́блука.
   - id: 10
-    type: (|Чи) У вас є гру́ші?
+    type: (|Чи) У вас ^є гру́ші?
     en: Do you have pears? (polite)
     also:
       - (|Чи) (Є у вас гру́ші|Гру́ші у вас є|У вас гру́ші є|Є гру́ші|Гру́ші є)?

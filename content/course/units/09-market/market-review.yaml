@@ -44,7 +44,7 @@ steps:
       бана́н: Бана́н is for one.
     why: Like два and три, чоти́ри takes the plain plural ending.
   - id: 5
-    tiles: (Ви) <продаєте́ ~ сві́жі я́йця>?
+    tiles: (Ви) <^продаєте́ ~ сві́жі я́йця>?
     en: Do you sell fresh eggs?
     also:
       - Сві́жі я́йця ви продаєте́?

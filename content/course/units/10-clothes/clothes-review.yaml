@@ -10,7 +10,7 @@ steps:
       - Продавчи́ня> Ви́бачте, але́ це коро́тка су́кня. = Sorry, but that is a short dress.
       - Том> Тоді́ цю, си́ню. Вона́ чолові́ча? = Then this one, the blue one. Is it a men's one?
       - Продавчи́ня> Так. Яки́й у вас ро́змір? = Yes. What size are you?
-      - Том> Не зна́ю. Мо́жна примі́ряти? = I don't know. May I try it on?
+      - Том> Не зна́ю. ^Мо́жна примі́ряти? = I don't know. May I try it on?
   - id: 1
     say: f> Ви́бачте, але́ це коро́тка су́кня.
     en: Sorry, but that is a short dress.
@@ -39,7 +39,7 @@ steps:
       - Покажі́ть ту роже́ву соро́чку.
     why: Ту is "that" for a feminine object, and цю is "this".
   - id: 4
-    fill: Мо́жна примі́ряти _це_ пальто́?
+    fill: Мо́жна ^примі́ряти _це_ пальто́?
     en: May I try on this coat?
     wrong:
       цей: Цей is masculine, and пальто́ is neuter.
@@ -55,7 +55,7 @@ steps:
     why: Штани́ is always plural, so its adjective ends in -і.
     grammar: adjectives
   - id: 6
-    tiles: У вас є і́нший ко́лір?
+    tiles: У вас ^є і́нший ко́лір?
     en: Do you have a different colour?
     also:
       - (Є у вас|Є) і́нший ко́лір?

@@ -8,7 +8,7 @@ steps:
     examples:
       - Яко́го ко́льору твоя́ су́мка? = What colour is your bag?
       - Су́мка си́ня, а рюкза́к жо́втий. = The bag is blue, and the backpack is yellow.
-      - Бі́ле вино́ чи черво́не? = White wine or red?
+      - ^Бі́ле вино́ чи черво́не? = White wine or red?
   - id: 1
     meaning: f> Мій улю́блений ко́лір — жо́втий.
     en: My favourite colour is yellow.

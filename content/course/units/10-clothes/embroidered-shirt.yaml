@@ -19,7 +19,7 @@ steps:
       - Де тут жіно́че взуття́?
     why: Жіно́чий comes from жі́нка, and чолові́чий from чолові́к.
   - id: 3
-    fill: Це _чолові́ча_ соро́чка?
+    fill: Це _^чолові́ча_ соро́чка?
     en: Is this a men's shirt?
     wrong:
       чолові́чий: Соро́чка is feminine, whoever wears it.
@@ -30,7 +30,7 @@ steps:
     text: '**Таки́й** means "like this" or "like that", and has adjective endings: так**а́**, так**е́**, так**і́**. Point and say it, and you can buy anything. Before another adjective it means "so".'
     examples:
       - Я хо́чу таку́ вишива́нку. = I want a vyshyvanka like this.
-      - У вас є таки́й шарф? = Do you have a scarf like this?
+      - У вас ^є таки́й шарф? = Do you have a scarf like this?
       - Вона́ така́ га́рна! = It is so beautiful!
   - id: 4
     meaning: Ця соро́чка проста́, а та особли́ва.

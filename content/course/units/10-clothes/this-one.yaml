@@ -78,7 +78,7 @@ steps:
       - It has been sold
     why: Це мій светр is a whole sentence, "it is my jumper". This це never changes for gender.
   - id: 7
-    tiles: (Ви) мо́жете показа́ти і́нший светр?
+    tiles: (Ви) ^мо́жете показа́ти і́нший светр?
     en: Can you show me a different jumper?
     also:
       - (Ви) мо́жете і́нший светр показа́ти?
@@ -122,7 +122,7 @@ steps:
     mistakes:
       Скі́льки ко́штує те светр: Те is neuter. Светр needs той.
   - id: 12
-    type: (У|Чи у) вас є і́нша футбо́лка?
+    type: (У|Чи у) вас ^є і́нша футбо́лка?
     en: Do you have a different T-shirt? (polite)
     also:
       - (|Чи) Є (у вас|) і́нша футбо́лка?

@@ -4,7 +4,7 @@ grammar: adjectives
 steps:
   - words: [prymiriaty, rozmir, shtany, pidzhak]
   - id: 1
-    meaning: Мо́жна примі́ряти цей піджа́к?
+    meaning: Мо́жна ^примі́ряти цей піджа́к?
     en: May I try on this jacket?
     wrong:
       - May I buy this jacket?
@@ -57,11 +57,11 @@ steps:
     grammar: plurals
   - dialogue: Through the curtain
     lines:
-      - Том> Ви́бачте, мо́жна примі́ряти ці штани́ й піджа́к? = Excuse me, may I try on these trousers and the jacket?
+      - Том> Ви́бачте, мо́жна ^примі́ряти ці штани́ й піджа́к? = Excuse me, may I try on these trousers and the jacket?
       - Продаве́ць> Звича́йно. Ось дзе́ркало. = Of course. Here is the mirror.
       - Том> Штани́ широ́кі, але́ коро́ткі. = The trousers are wide, but short.
       - Продаве́ць> Так, я ба́чу. А як піджа́к? = Yes, I can see. And how is the jacket?
-      - Том> Мали́й. У вас є і́нший ро́змір? = Too small. Do you have another size?
+      - Том> Мали́й. У вас ^є і́нший ро́змір? = Too small. Do you have another size?
       - Продаве́ць> Є, але́ ті́льки роже́вий. = We do, but only in pink.
       - Том> Дя́кую. У ме́не ще є стари́й піджа́к. = Thank you. I still have my old jacket.
   - id: 6
@@ -113,7 +113,7 @@ steps:
     mistakes:
       Ця футбо́лка мали́й: Футбо́лка is feminine, so it needs мала́.
   - id: 12
-    type: (Мо́жна|Чи мо́жна) (|мені́) <(примі́ряти|помі́ряти) ~ ці штани́>?
+    type: (Мо́жна|Чи мо́жна) (|мені́) <(^примі́ряти|помі́ряти) ~ ці штани́>?
     en: May I try on these trousers?
     also:
       - (|Чи) (Я мо́жу|Мо́жу я|Мо́жу) (примі́ряти|помі́ряти) ці штани́?

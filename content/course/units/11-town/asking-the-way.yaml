@@ -8,7 +8,7 @@ steps:
     examples:
       - Скажі́ть, будь ла́ска, де метро́? = Could you tell me where the metro is, please?
       - Іді́ть пря́мо, по́тім ліво́руч. = Go straight on, then left.
-      - Я пра́вильно йду? = Am I going the right way?
+      - Я ^пра́вильно йду? = Am I going the right way?
   - id: 1
     meaning: Іді́ть пря́мо, по́тім право́руч.
     en: Go straight on, then right.
@@ -59,7 +59,7 @@ steps:
     grammar: locative
   - dialogue: A confident walk the wrong way
     lines:
-      - Е́мма> Перепро́шую! Скажі́ть, будь ла́ска, де теа́тр? Я пра́вильно йду? = Excuse me! Could you tell me where the theatre is? Am I going the right way?
+      - Е́мма> Перепро́шую! Скажі́ть, будь ла́ска, де теа́тр? Я ^пра́вильно йду? = Excuse me! Could you tell me where the theatre is? Am I going the right way?
       - Чолові́к> Ні, тре́ба йти наза́д. = No, you need to go back.
       - Е́мма> Але́ на ка́рті він тут! = But on the map it is here!
       - Чолові́к> Це ка́рта Льво́ва. = That is a map of Lviv.

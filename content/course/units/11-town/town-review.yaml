@@ -71,7 +71,7 @@ steps:
       - Том> Яка́ сві́тла кварти́ра! А де Тара́с? = What a bright flat! And where is Taras?
       - Е́мма> Лежи́ть на дива́ні. Він мій пе́рший гість. = Lying on the sofa. He is my first guest.
       - Том> А чому́ ва́нна стої́ть на балко́ні? = And why is there a bath standing on the balcony?
-      - Е́мма> Це мій сад. Хо́чеш помідо́р? = That is my garden. Would you like a tomato?
+      - Е́мма> Це мій сад. ^Хо́чеш помідо́р? = That is my garden. Would you like a tomato?
   - id: 7
     say: f> Окса́на на балко́ні, а Софі́я на ку́хні.
     en: Oksana is on the balcony, and Sofiia is in the kitchen.

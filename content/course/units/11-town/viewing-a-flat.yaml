@@ -91,7 +91,7 @@ steps:
     why: Оре́нда is feminine, so the adjective is дорога́.
     grammar: adjectives
   - id: 10
-    type: (У|Чи у) кварти́рі є інтерне́т?
+    type: (У|Чи у) кварти́рі ^є інтерне́т?
     en: Is there internet in the flat?
     also:
       - (|Чи) Є <у кварти́рі ~ інтерне́т>?

@@ -65,7 +65,7 @@ steps:
       - Е́мма> На шо́стому. У ме́не зеле́ні две́рі. = On the sixth. I have a green door.
       - Окса́на> А ліфт є? = And is there a lift?
       - Е́мма> Є, ду́же га́рний. Але́ він не працю́є. = There is, a very nice one. But it does not work.
-      - Окса́на> Е́ммо, я вже на п'я́тому. У те́бе є вода́? = Emma, I am on the fifth already. Have you got any water?
+      - Окса́на> Е́ммо, я вже на п'я́тому. У те́бе ^є вода́? = Emma, I am on the fifth already. Have you got any water?
   - id: 6
     say: f> На шо́стому. У ме́не зеле́ні две́рі.
     en: On the sixth. I have a green door.
@@ -109,7 +109,7 @@ steps:
       Я живу́ на п'я́тий по́верх: To say where you live, both words take the locative, п'я́тому по́версі.
     grammar: locative
   - id: 11
-    type: (Тут|Чи тут) є ліфт?
+    type: (Тут|Чи тут) ^є ліфт?
     en: Is there a lift here?
     also:
       - (|Чи) Є <тут ~ ліфт>?

@@ -66,7 +66,7 @@ steps:
       - Том> На ве́чір. О котрі́й відправля́ється по́їзд? = For the evening. What time does the train leave?
       - Жі́нка> О деся́тій. Прибува́є о шо́стій ра́нку. Ва́ші докуме́нти? = At ten. It arrives at six in the morning. Your documents?
       - Том> Ось мій па́спорт. = Here is my passport.
-      - Жі́нка> Це ви на фо́то? Ду́же молоди́й! Сьо́мий ваго́н. = Is that you in the photo? Very young! Carriage seven.
+      - Жі́нка> Це ^ви на фо́то? Ду́же молоди́й! Сьо́мий ваго́н. = Is that you in the photo? Very young! Carriage seven.
   - id: 6
     say: f> По́їзд прибува́є о шо́стій ра́нку.
     en: The train arrives at six in the morning.

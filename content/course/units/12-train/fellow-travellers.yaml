@@ -10,7 +10,7 @@ steps:
       - Я ча́сто ї́жджу до Льво́ва. = I often go to Lviv.
       - Я ходжу́ на робо́ту пі́шки. = I walk to work.
   - id: 1
-    meaning: f> Ви лю́бите подорожува́ти?
+    meaning: f> Ви ^лю́бите подорожува́ти?
     en: Do you like travelling?
     wrong:
       - Do you like walking?
@@ -49,7 +49,7 @@ steps:
       - Щасли́вої доро́ги! = Have a good journey!
       - Доро́га до́вга, але́ не дорога́. = The journey is long, but not expensive.
   - id: 5
-    meaning: Ще до́вго ї́хати?
+    meaning: Ще ^до́вго ї́хати?
     en: Is there still a long way to go?
     wrong:
       - Are we going soon?
@@ -67,11 +67,11 @@ steps:
     grammar: time
   - dialogue: Tea for the road
     lines:
-      - Жі́нка> Ви ча́сто ї́здите до Льво́ва? = Do you often go to Lviv?
+      - Жі́нка> Ви ^ча́сто ї́здите до Льво́ва? = Do you often go to Lviv?
       - Том> Ні, але́ я люблю́ подорожува́ти. А ви? = No, but I like travelling. And you?
       - Жі́нка> А я ї́жджу туди́ ду́же ча́сто. Там живе́ моя́ до́нька. = Well, I go there very often. My daughter lives there.
       - Том> Доро́га до́вга? = Is it a long journey?
-      - "Жі́нка> Ма́йже ві́сім годи́н. Хо́чете пиріжо́к? Ось фо́то: це мій пе́рший ону́к. = Almost eight hours. Would you like a pie? Here is a photo of my first grandson."
+      - "Жі́нка> Ма́йже ві́сім годи́н. ^Хо́чете пиріжо́к? Ось фо́то: це мій пе́рший ону́к. = Almost eight hours. Would you like a pie? Here is a photo of my first grandson."
       - Том> Дя́кую! Ско́ро двана́дцята. А скі́льки у вас ону́ків? = Thank you! It will soon be twelve. And how many grandchildren do you have?
       - Жі́нка> Сім! Але́ ї́хати ще до́вго. = Seven! But we have a long way to go yet.
   - id: 7
@@ -91,7 +91,7 @@ steps:
     why: До́вга describes the noun доро́га. До́вго would describe an action.
     grammar: adjectives
   - id: 9
-    tiles: Ви ча́сто хо́дите в теа́тр?
+    tiles: Ви ^ча́сто хо́дите в теа́тр?
     en: Do you often go to the theatre? (polite)
     also:
       - (Ви в теа́тр ча́сто хо́дите|Ви ча́сто в теа́тр хо́дите|Ви хо́дите в теа́тр ча́сто|Ча́сто ви хо́дите в теа́тр|Ча́сто хо́дите в теа́тр|В теа́тр ви ча́сто хо́дите)?

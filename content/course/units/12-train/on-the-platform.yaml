@@ -114,7 +114,7 @@ steps:
       Де пе́рший платфо́рма: Платфо́рма is feminine, so it takes пе́рша.
     grammar: ordinals-dates
   - id: 11
-    type: (Це|Чи це) (ваш|твій) бага́ж?
+    type: (Це|Чи це) (^ваш|твій) бага́ж?
     en: Is this your luggage?
     also:
       - (|Чи) Цей бага́ж (ваш|твій)?

@@ -8,7 +8,7 @@ steps:
       - Жі́нка> До́брий день! Куди́ ви ї́дете? = Hello! Where are you going?
       - Том> До Льво́ва. Два квитки́ на п'я́тницю, будь ла́ска. = To Lviv. Two tickets for Friday, please.
       - Жі́нка> Є швидки́й по́їзд. Відправля́ється о деся́тій ве́чора. = There is a fast train. It leaves at ten in the evening.
-      - Том> А до́вго ї́хати? = And does it take long?
+      - Том> А ^до́вго ї́хати? = And does it take long?
       - Жі́нка> Усю́ ніч. Ось ва́ші квитки́ й докуме́нти. Сьо́мий ваго́н. = All night. Here are your tickets and documents. Carriage seven.
       - Том> Дя́кую! А яка́ платфо́рма? = Thank you! And which platform?
       - Жі́нка> Сього́дні ті́льки середа́, па́не! Я ще не зна́ю. = It is only Wednesday today, sir! I don't know yet.

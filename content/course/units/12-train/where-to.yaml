@@ -90,7 +90,7 @@ steps:
       їмо́: Їмо́ means "we are eating".
     why: A tram has wheels, so the verb is ї́хати, here in its ми form.
   - id: 8
-    tiles: Цей авто́бус <ї́де ~ на вокза́л>?
+    tiles: Цей авто́бус <^ї́де ~ на вокза́л>?
     en: Does this bus go to the station?
     also:
       - На вокза́л (ї́де цей авто́бус|цей авто́бус ї́де)?

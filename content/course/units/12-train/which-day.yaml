@@ -52,7 +52,7 @@ steps:
     grammar: accusative
   - dialogue: A doctor's week
     lines:
-      - Том> Ось ро́зклад. Ї́демо до Льво́ва у вівто́рок? = Here is the timetable. Shall we go to Lviv on Tuesday?
+      - Том> Ось ро́зклад. ^Ї́демо до Льво́ва у вівто́рок? = Here is the timetable. Shall we go to Lviv on Tuesday?
       - Окса́на> Не мо́жу. У вівто́рок і в се́реду я в ліка́рні. = I can't. On Tuesday and Wednesday I am at the hospital.
       - Том> А в четве́р? = What about Thursday?
       - Окса́на> Теж. Таки́й у ме́не ти́ждень! = Then too. That is the kind of week I have!

@@ -54,7 +54,7 @@ steps:
       - Том> Марі́є, віта́ю тебе́ з днем наро́дження! = Mariia, happy birthday!
       - Марі́я> Що? Тут усі́ ду́же го́лосно співа́ють! = What? Everyone is singing very loudly here!
       - Том> Бажа́ю тобі́ ща́стя і здоро́в'я! = I wish you happiness and health!
-      - Марі́я> Дя́кую, То́ме! Тобі́ подо́бається вечі́рка? = Thank you, Tom! Are you enjoying the party?
+      - Марі́я> Дя́кую, То́ме! Тобі́ ^подо́бається вечі́рка? = Thank you, Tom! Are you enjoying the party?
       - Том> Ду́же! А яка́ це пі́сня? = Very much! And what song is this?
       - Марі́я> Моя́ улю́блена. Ти співа́єш чи танцю́єш? = My favourite. Do you sing or dance?
       - Том> Я їм торт. = I eat cake.
@@ -127,7 +127,7 @@ steps:
       Бажа́ю вас здоро́в'я: A wish goes "to you", which is вам.
     culture: birthdays
   - id: 12
-    type: (Ти) <хо́чеш ~ танцюва́ти>?
+    type: (Ти) <^хо́чеш ~ танцюва́ти>?
     en: Do you want to dance? (informal)
     also:
       - Чи (ти хо́чеш|хо́чеш ти|хо́чеш) танцюва́ти?

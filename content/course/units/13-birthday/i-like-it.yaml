@@ -7,8 +7,8 @@ steps:
     text: "To say that you like something, say that it appeals *to you*: **мені́** (to me), **тобі́** or **вам** (to you). The thing you like is the subject, so it keeps its dictionary form. One thing подо́ба**ється**; several things подо́ба**ються**."
     examples:
       - Мені́ подо́бається Львів. = I like Lviv.
-      - Тобі́ подо́бається цей фільм? = Do you like this film?
-      - Вам подо́баються ці кві́ти? = Do you like these flowers?
+      - Тобі́ ^подо́бається цей фільм? = Do you like this film?
+      - Вам ^подо́баються ці кві́ти? = Do you like these flowers?
   - id: 1
     meaning: Мені́ подо́бається цей фільм.
     en: I like this film.
@@ -18,7 +18,7 @@ steps:
       - I like these films.
     why: Word for word, this is "to me appeals this film".
   - id: 2
-    listen: Тобі́ подо́бається украї́нське кіно́?
+    listen: Тобі́ ^подо́бається украї́нське кіно́?
     en: Do you like Ukrainian cinema?
     wrong:
       - Вам подо́бається украї́нське кіно́?
@@ -115,7 +115,7 @@ steps:
       Я подо́баюся мисте́цтво: Я подо́баюся means that someone likes me. Start with мені́ and use подо́бається.
       Я подо́бається мисте́цтво: With подо́бається, я becomes мені́.
   - id: 12
-    type: <Вам ~ подо́бається ~ цей фільм>?
+    type: <Вам ~ ^подо́бається ~ цей фільм>?
     en: Do you like this film? (polite)
     also:
       - Чи <вам ~ подо́бається> цей фільм?

@@ -56,7 +56,7 @@ steps:
       - Я ї́ду додо́му пе́ршого листопа́да. = I am going home on the first of November.
   - dialogue: Only eight days left
     lines:
-      - Окса́на> Ти пам'ята́єш, коли́ в бабу́сі день наро́дження? = Do you remember when Grandma's birthday is?
+      - Окса́на> Ти ^пам'ята́єш, коли́ в бабу́сі день наро́дження? = Do you remember when Grandma's birthday is?
       - Том> Так, тридця́того ли́пня. = Yes, on the thirtieth of July.
       - Окса́на> Пра́вильно. Це ду́же важли́ва да́та. А в Марі́ї? = Right. It is a very important date. And Mariia's?
       - Том> Двадця́того жо́втня. А яке́ сього́дні число́? = On the twentieth of October. And what is the date today?
@@ -103,7 +103,7 @@ steps:
     mistakes:
       Що сього́дні число́: Ukrainian asks "which number", with яке́.
   - id: 11
-    type: (Ти/Ви) (пам'ята́єш/пам'ята́єте) да́ту?
+    type: (Ти/Ви) (^пам'ята́єш/пам'ята́єте) да́ту?
     en: Do you remember the date?
     also:
       - (|Чи) (ти/ви) (пам'ята́єш/пам'ята́єте) (да́ту|число́)?

@@ -64,7 +64,7 @@ steps:
       - Васи́ль> Уже́? А яка́ температу́ра? = Already? And what is the temperature?
       - Том> За́раз мі́нус п'ять, а вночі́ було́ мі́нус двана́дцять. = Minus five now, and in the night it was minus twelve.
       - Васи́ль> А в нас ще о́сінь, плюс чоти́ри гра́дуси. = And here it is still autumn, plus four degrees.
-      - Том> Вам подо́бається зима́? = Do you like winter?
+      - Том> Вам ^подо́бається зима́? = Do you like winter?
       - Васи́ль> Я воді́й, То́ме. Я люблю́ сніг ті́льки на фо́то. = I am a driver, Tom. I love snow only in photos.
   - id: 7
     say: За́раз мі́нус п'ять, а вночі́ було́ мі́нус двана́дцять.

@@ -59,7 +59,7 @@ steps:
       - Іри́на> Неда́вно дзвони́ла бабу́ся. Вона́ пита́ла про те́бе. = Grandma rang recently. She was asking about you.
       - Том> Я написа́в їй листа́ мину́лого ти́жня. = I wrote her a letter last week.
       - Окса́на> Вона́ вже чита́ла його́ всім сусі́дам. На́віть пла́кала. = She has already read it to all the neighbours. She even cried.
-      - Том> Чому́? Там було́ бага́то помило́к? = Why? Were there a lot of mistakes in it?
+      - Том> Чому́? Там було́ ^бага́то помило́к? = Why? Were there a lot of mistakes in it?
       - Окса́на> Ні, ти написа́в, що суму́єш за не́ю. = No, you wrote that you miss her.
       - Том> Це пра́вда. І за ва́ми теж. Обійма́ю всіх! = It is true. And I miss you too. Hugs to everyone!
       - Васи́ль> До зв'язку́, То́ме! = Speak soon, Tom!

@@ -59,7 +59,7 @@ steps:
     lines:
       - Окса́на> Де ти вчо́ра був? Я дзвони́ла тобі́ ці́лий ве́чір. = Where were you yesterday? I was ringing you all evening.
       - Том> У те́бе був ве́чір, а в ме́не — день. Я працюва́в. = It was evening for you, but daytime for me. I was working.
-      - Окса́на> Зно́ву нови́й проє́кт? = A new project again?
+      - Окса́на> ^Зно́ву нови́й проє́кт? = A new project again?
       - Том> Так, у нас була́ зу́стріч. Дире́ктор говори́в три годи́ни. = Yes, we had a meeting. The director talked for three hours.
       - Окса́на> А твій телефо́н? = And your phone?
       - Том> Я забу́в його́ вдо́ма. = I left it at home.

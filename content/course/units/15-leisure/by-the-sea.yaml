@@ -57,7 +57,7 @@ steps:
     why: Being on leave is у with the locative, where к becomes ц.
   - dialogue: Sofiia's sea
     lines:
-      - Е́мма> Софі́є, ти ча́сто відпочива́ла за кордо́ном? = Sofiia, did you often go on holiday abroad?
+      - Е́мма> Софі́є, ти ^ча́сто відпочива́ла за кордо́ном? = Sofiia, did you often go on holiday abroad?
       - Софі́я> Рі́дко. Я з Оде́си, у нас є Чо́рне мо́ре! = Rarely. I am from Odesa, we have the Black Sea!
       - Софі́я> А коли́ в батькі́в була́ відпу́стка, ми ї́здили в Крим. = And when my parents had their holiday, we used to go to Crimea.
       - Е́мма> Що ти пам'ята́єш? = What do you remember?

@@ -7,7 +7,7 @@ steps:
     text: 'You play "into" a game: гра́ти **у** or **в** with the accusative, which for these games looks like the dictionary form. Choose whichever is easier to say; before ф it is always у.'
     examples:
       - Тара́с гра́є у футбо́л. = Taras plays football.
-      - Ви гра́єте в ша́хи? = Do you play chess?
+      - Ви ^гра́єте в ша́хи? = Do you play chess?
   - id: 1
     meaning: Яке́ в те́бе хо́бі?
     en: What is your hobby?
@@ -48,7 +48,7 @@ steps:
     why: Гра́ю is the present. Піані́но has four syllables, with the stress on the third.
     grammar: locative
   - id: 5
-    fill: Ти гра́єш на _гіта́рі_?
+    fill: Ти ^гра́єш на _гіта́рі_?
     en: Do you play the guitar?
     wrong:
       гіта́ру: An instrument is not a direct object. You play "on" it.
@@ -57,7 +57,7 @@ steps:
     grammar: locative
   - dialogue: A worthy opponent
     lines:
-      - Тара́с> Е́ммо, яке́ в те́бе хо́бі? Ти лю́биш футбо́л? = Emma, what is your hobby? Do you like football?
+      - Тара́с> Е́ммо, яке́ в те́бе хо́бі? Ти ^лю́биш футбо́л? = Emma, what is your hobby? Do you like football?
       - Е́мма> Не ду́же. Я гра́ю на піані́но. А ти? = Not very much. I play the piano. And you?
       - Тара́с> У ме́не є гіта́ра, але́ вона́ на ша́фі. = I have a guitar, but it is on top of the wardrobe.
       - Васи́ль> А в ша́хи ти гра́єш? Це чудо́ва гра. = And do you play chess? It is a wonderful game.
@@ -100,7 +100,7 @@ steps:
     why: Подо́бається is followed by the dictionary form, and an instrument takes на.
     grammar: liking
   - id: 10
-    type: (Ви) <гра́єте ~ в ша́хи>?
+    type: (Ви) <^гра́єте ~ в ша́хи>?
     en: Do you play chess? (polite)
     also:
       - Чи (ви гра́єте|гра́єте ви|гра́єте) в ша́хи?

@@ -39,7 +39,7 @@ steps:
     text: Боя́тися goes я бо**ю́ся**, ти бо**ї́шся**, він бо**ї́ться**. What you fear is in the genitive, with no word for "of". In the plural, nouns in -а lose that ending (твари́н, соба́к) and most nouns that end in a consonant add **-ів** (птах**і́в**).
     examples:
       - Я бою́ся соба́к. = I am afraid of dogs.
-      - Ти бої́шся птахі́в? = Are you afraid of birds?
+      - Ти ^бої́шся птахі́в? = Are you afraid of birds?
       - f> Я не боя́лася твари́н. = I wasn't afraid of the animals.
   - id: 4
     listen: Вра́нці співа́ли птахи́.
@@ -126,7 +126,7 @@ steps:
       Я не бою́ся соба́ки: Соба́ки here would be one dog. "Of dogs" is соба́к.
     grammar: genitive
   - id: 12
-    type: (Ти/Ви) <(лю́биш/лю́бите) ~ твари́н>?
+    type: (Ти/Ви) <(^лю́биш/лю́бите) ~ твари́н>?
     en: Do you like animals?
     also:
       - (|Чи) (лю́биш|лю́бите) твари́н?

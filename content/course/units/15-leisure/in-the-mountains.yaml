@@ -17,7 +17,7 @@ steps:
     why: Приро́да is feminine and пові́тря is neuter, so they take яка́ and яке́.
     grammar: adjectives
   - id: 2
-    fill: Ви вже були́ в _Карпа́тах_?
+    fill: Ви вже ^були́ в _Карпа́тах_?
     en: Have you been to the Carpathians yet?
     wrong:
       Карпа́ти: В Карпа́ти follows a verb of going. Були́ says where you were.
@@ -111,7 +111,7 @@ steps:
     mistakes:
       Ми гуля́ли в ліс: The walk happened inside the forest, so it is в лі́сі.
   - id: 11
-    type: <Тут ~ мо́жна ~ фотографува́ти>?
+    type: <Тут ~ ^мо́жна ~ фотографува́ти>?
     en: May I take photos here?
     also:
       - (|Чи) мо́жна (|мені́) <тут ~ (фотографува́ти|пофотографува́ти|роби́ти фо́то)>?

@@ -6,7 +6,7 @@ steps:
   - pattern: Doing sport
     text: "In займа́тися спо́ртом only the verb changes: я займа́**юся**, ти займа́**єшся**, ви займа́**єтеся**. The past is займа́**вся** or займа́**лася**. Спо́ртом always stays as it is."
     examples:
-      - Ти займа́єшся спо́ртом? = Do you do any sport?
+      - Ти ^займа́єшся спо́ртом? = Do you do any sport?
       - f> У шко́лі я займа́лася спо́ртом. = I did sport at school.
   - id: 1
     meaning: Я люблю́ спорт, але́ ті́льки по телеві́зору.
@@ -59,7 +59,7 @@ steps:
     grammar: past
   - dialogue: Seven in the morning
     lines:
-      - Тара́с> Е́ммо, ти займа́єшся спо́ртом? = Emma, do you do any sport?
+      - Тара́с> Е́ммо, ти ^займа́єшся спо́ртом? = Emma, do you do any sport?
       - Е́мма> Я ї́жджу на велосипе́ді. І́ноді. У магази́н. = I ride a bike. Sometimes. To the shop.
       - Тара́с> Це не спорт! Я щодня́ бі́гаю на стадіо́ні. = That is not sport! I run at the stadium every day.
       - Е́мма> У листопа́ді? Ти ду́же си́льний, а мені́ хо́лодно. = In November? You are very strong, but I get cold.
@@ -106,7 +106,7 @@ steps:
     why: With вона́ the past has -ла before -ся.
     grammar: past
   - id: 10
-    type: (Ти) <займа́єшся ~ спо́ртом>?
+    type: (Ти) <^займа́єшся ~ спо́ртом>?
     en: Do you do sport? (informal)
     also:
       - Чи (ти займа́єшся|займа́єшся ти|займа́єшся) спо́ртом?

@@ -7,7 +7,7 @@ steps:
     lines:
       - Андрі́й> Зно́ву дощ! Е́ммо, що ти роби́ла влі́тку? = Rain again! Emma, what did you do in the summer?
       - Е́мма> У ме́не були́ кані́кули, і ми ї́здили в Оде́су. = I had my holidays, and we went to Odesa.
-      - Андрі́й> Ти пла́вала в Чо́рному мо́рі? = Did you swim in the Black Sea?
+      - Андрі́й> Ти ^пла́вала в Чо́рному мо́рі? = Did you swim in the Black Sea?
       - Е́мма> Ні, я бою́ся холо́дної води́. Я гуля́ла і фотографува́ла мі́сто. = No, I am afraid of cold water. I went for walks and photographed the city.
       - Андрі́й> А ти займа́лася спо́ртом? = And did you do any sport?
       - Е́мма> Звича́йно! Я гра́ла в ша́хи на пля́жі. = Of course! I played chess on the beach.
@@ -31,7 +31,7 @@ steps:
     why: "After бою́ся both words are in the genitive: холо́дної води́."
     grammar: genitive
   - id: 3
-    fill: Ти пла́вала в Чо́рному _мо́рі_?
+    fill: Ти ^пла́вала в Чо́рному _мо́рі_?
     en: Did you swim in the Black Sea?
     wrong:
       мо́ре: Чо́рному is in the locative, and the noun must match it.
@@ -61,7 +61,7 @@ steps:
     lines:
       - Е́мма> А де ви були́ у відпу́стці? За кордо́ном? = And where were you all on holiday? Abroad?
       - Андрі́й> Ні, у Карпа́тах. Ми жили́ в лі́сі, бі́ля о́зера. = No, in the Carpathians. We stayed in the forest, by a lake.
-      - Е́мма> Там були́ твари́ни? = Were there any animals there?
+      - Е́мма> Там ^були́ твари́ни? = Were there any animals there?
       - Андрі́й> Були́ рі́зні птахи́. Але́ вве́чері я грав на гіта́рі і співа́в. = There were all sorts of birds. But in the evening I played the guitar and sang.
       - Е́мма> І що? = And then?
       - Андрі́й> І вра́нці птахі́в уже́ не було́. = And in the morning there were no birds any more.

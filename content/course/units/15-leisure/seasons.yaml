@@ -54,7 +54,7 @@ steps:
       - Е́мма> Лі́то, бо влі́тку в ме́не кані́кули. = Summer, because I have my holidays in summer.
       - Оле́на> А весна́? Що ви ро́бите навесні́? = And spring? What do you do in spring?
       - Е́мма> Бага́то гуля́ю. А взи́мку сиджу́ вдо́ма і п'ю чай. = I go for a lot of walks. And in winter I stay at home and drink tea.
-      - Оле́на> А восени́, коли́ йде дощ? = And in autumn, when it rains?
+      - Оле́на> А ^восени́, коли́ йде дощ? = And in autumn, when it rains?
       - Е́мма> Теж гуля́ю. Я брита́нка, для ме́не це га́рна пого́да. = I go for walks then too. I am British, so for me that is nice weather.
   - id: 6
     say: f> Навесні́ я гуля́ю, а взи́мку сиджу́ вдо́ма.

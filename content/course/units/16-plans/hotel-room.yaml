@@ -31,7 +31,7 @@ steps:
       хоті́в: Хоті́в is for a man, and it would be followed by би.
     why: Б goes with the past form, which shows that the speaker is a woman.
   - id: 4
-    fill: У вас є но́мер з _балко́ном_?
+    fill: У вас ^є но́мер з _балко́ном_?
     en: Do you have a room with a balcony?
     wrong:
       балко́н: After з the noun needs an ending.
@@ -40,7 +40,7 @@ steps:
     grammar: instrumental
   - words: [zapytannia, spytaty, rushnyk, podushka, mylo]
   - id: 5
-    meaning: Мо́жна спита́ти? У ме́не є запита́ння.
+    meaning: ^Мо́жна спита́ти? У ме́не є запита́ння.
     en: May I ask? I have a question.
     wrong: [May I book? I have a question., May I ask? I have a task., May I ask? I have a message.]
     why: Спита́ти is to ask once, and запита́ння is the question itself. Both come from пита́ти.
@@ -49,8 +49,8 @@ steps:
       - Жі́нка> Готе́ль «Зі́рка», слу́хаю вас. = Star Hotel, how can I help?
       - Том> До́брий день! Я телефону́ю з Кана́ди. Хоті́в би забронюва́ти но́мер на дві но́чі. = Hello! I am calling from Canada. I would like to book a room for two nights.
       - Жі́нка> Є но́мер зі сніда́нком, ти́сяча гри́вень за ніч. Коли́ ви приї́дете? = We have a room with breakfast, a thousand hryvnias a night. When will you arrive?
-      - Том> Деся́того гру́дня. Мо́жна спита́ти? Там є рушники́ й ми́ло? = On the tenth of December. May I ask something? Are there towels and soap?
-      - Жі́нка> Звича́йно. У вас є ще запита́ння? = Of course. Do you have any more questions?
+      - Том> Деся́того гру́дня. ^Мо́жна спита́ти? Там ^є рушники́ й ми́ло? = On the tenth of December. May I ask something? Are there towels and soap?
+      - Жі́нка> Звича́йно. У вас ^є ще запита́ння? = Of course. Do you have any more questions?
       - Том> Так. Мо́жна дві поду́шки? Я бу́ду до́вго спа́ти. = Yes. May I have two pillows? I will be sleeping for a long time.
       - Жі́нка> Мо́жна на́віть три. Чека́ємо на вас! = You can even have three. We look forward to seeing you!
   - id: 6

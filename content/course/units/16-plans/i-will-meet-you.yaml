@@ -10,7 +10,7 @@ steps:
       Two have stems of their own, **зустрі́ну, зустрі́неш** and **прийду́, при́йдеш**.
     examples:
       - Я зустрі́ну тебе́ на вокза́лі. = I will meet you at the station.
-      - Ти подзво́ниш мені́? = Will you give me a call?
+      - Ти ^подзво́ниш мені́? = Will you give me a call?
       - Тара́с при́йде о сьо́мій. = Taras will come at seven.
   - id: 1
     meaning: Та́то зустрі́не тебе́ на платфо́рмі.

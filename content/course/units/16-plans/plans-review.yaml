@@ -69,7 +69,7 @@ steps:
       Я бу́ду приї́хати в п'я́тницю: Приї́хати is perfective, so its future is just приї́ду.
   - dialogue: The welcome
     lines:
-      - Васи́ль> Я зустрі́ну тебе́ на вокза́лі. У те́бе бага́то рече́й? = I will meet you at the station. Do you have a lot of things?
+      - Васи́ль> Я зустрі́ну тебе́ на вокза́лі. У те́бе ^бага́то рече́й? = I will meet you at the station. Do you have a lot of things?
       - Том> Дві валі́зи. Одна́ з подару́нками. = Two suitcases. One with presents.
       - Іри́на> А що ти бу́деш ї́сти? Пропону́ю борщ, варе́ники і ку́рку з карто́плею. = And what will you eat? I suggest borshch, varenyky and chicken with potatoes.
       - Том> На сніда́нок? Я не про́ти. Але́ я хоті́в би вам допомогти́. = For breakfast? I don't mind. But I would like to help you.

@@ -35,10 +35,10 @@ steps:
     examples:
       - Я переві́рю адре́су. = I will check the address.
       - Я роздруку́ю квито́к. = I will print out the ticket.
-      - Ти ві́зьмеш те́плі ре́чі? = Will you take warm things?
+      - Ти ^ві́зьмеш те́плі ре́чі? = Will you take warm things?
   - dialogue: Tom's list
     lines:
-      - Окса́на> Ти прочита́в мій іме́йл? Там спи́сок. = Have you read my email? There's a list in it.
+      - Окса́на> Ти ^прочита́в мій іме́йл? Там спи́сок. = Have you read my email? There's a list in it.
       - Том> Я чита́в його́ годи́ну. Він ду́же до́вгий! = I spent an hour reading it. It's very long!
       - Окса́на> І що ти вже зроби́в? = And what have you got done so far?
       - Том> Переві́рив па́спорт і купи́в страхови́й по́ліс. = I have checked my passport and bought an insurance policy.
@@ -95,7 +95,7 @@ steps:
     mistakes:
       Я бу́ду переві́рити спи́сок: Переві́рити is perfective. Its future is one word, переві́рю.
   - id: 10
-    type: (Чи) (ти) <(прочита́в|прочита́ла|чита́в|чита́ла) ~ мій (іме́йл|лист|електро́нний лист)>?
+    type: (Чи) (ти) <(^прочита́в|прочита́ла|чита́в|чита́ла) ~ мій (іме́йл|лист|електро́нний лист)>?
     also:
       - (Ти) (прочита́в|прочита́ла) мого́ (іме́йла|листа́)?
       - (Чи) (прочита́в|прочита́ла|чита́в|чита́ла) ти мій (іме́йл|лист|електро́нний лист)?

@@ -66,7 +66,7 @@ steps:
       - Окса́на> Пра́вда? Ти бу́деш тут ці́лий мі́сяць? = Really? Will you be here a whole month?
       - Том> Можли́во. Якщо́ мій дире́ктор бу́де до́брий. = Possibly. If my director is kind.
       - Окса́на> У ме́не бу́де ті́льки п'ять робо́чих днів. Що ми бу́демо роби́ти? = I will have only five working days. What shall we do?
-      - Том> Бу́демо гуля́ти. А твоя́ бабу́ся бу́де готува́ти варе́ники? = We will go for walks. And will your grandma be making varenyky?
+      - Том> Бу́демо гуля́ти. А твоя́ бабу́ся ^бу́де готува́ти варе́ники? = We will go for walks. And will your grandma be making varenyky?
       - Окса́на> Обов'язко́во! Тепе́р я зна́ю твій план. = Definitely! Now I know your plan.
   - id: 7
     say: Споча́тку я му́шу працюва́ти, а по́тім бу́ду в Украї́ні.

@@ -36,7 +36,7 @@ steps:
       по́друзі: По́друзі is the dative, "to a friend".
     why: After з meaning "with", the -а of по́друга becomes -ою.
   - id: 4
-    tiles: (Ти) <пі́деш ~ зі мно́ю>?
+    tiles: (Ти) <^пі́деш ~ зі мно́ю>?
     also:
       - Зі мно́ю ти пі́деш?
       - Пі́деш ти зі мно́ю?
@@ -54,8 +54,8 @@ steps:
       - Він бу́де зі знайо́мим. = He will be with an acquaintance.
   - dialogue: An outing
     lines:
-      - Е́мма> То́ме, пропону́ю піти́ на екску́рсію. Ти змо́жеш у субо́ту? = Tom, I suggest going on a guided tour. Can you make Saturday?
-      - Том> Змо́жу. А Окса́на мо́же піти́ з на́ми? = I can. And can Oksana go with us?
+      - Е́мма> То́ме, пропону́ю піти́ на екску́рсію. Ти ^змо́жеш у субо́ту? = Tom, I suggest going on a guided tour. Can you make Saturday?
+      - Том> Змо́жу. А Окса́на ^мо́же піти́ з на́ми? = I can. And can Oksana go with us?
       - Е́мма> Звича́йно! Я бу́ду із Софі́єю. І зі знайо́мим, якщо́ ти не про́ти. = Of course! I will be with Sofiia. And with an acquaintance, if you don't mind.
       - Том> Зі знайо́мим? Хто він? = With an acquaintance? Who is he?
       - Е́мма> Оди́н студе́нт. Ми з ним гра́ємо в ша́хи. Ті́льки в ша́хи! = A student. He and I play chess. Only chess!

@@ -8,7 +8,7 @@ steps:
       **Від** means "from" and takes the genitive. Medicine is not "for" an illness but "from" it, because it takes the illness away.
       An allergy is **на** something, with the accusative.
     examples:
-      - У вас є лі́ки від ка́шлю? = Do you have any medicine for a cough?
+      - У вас ^є лі́ки від ка́шлю? = Do you have any medicine for a cough?
       - Да́йте, будь ла́ска, щось від алергі́ї. = Please give me something for an allergy.
       - У ме́не алергі́я на мед. = I am allergic to honey.
   - id: 1
@@ -18,7 +18,7 @@ steps:
     why: Табле́тки від ка́шлю are pills against a cough, and мені́ shows who got them.
     grammar: genitive
   - id: 2
-    fill: У вас є щось від _алергі́ї_?
+    fill: У вас ^є щось від _алергі́ї_?
     en: Do you have anything for an allergy?
     wrong:
       алергі́я: Від needs the genitive, not the dictionary form.
@@ -61,7 +61,7 @@ steps:
   - dialogue: At the counter
     lines:
       - Том> До́брий день! Да́йте, будь ла́ска, щось від ка́шлю. = Hello! Please give me something for a cough.
-      - Фармаце́вт> У вас є алергі́я на лі́ки? = Are you allergic to any medicines?
+      - Фармаце́вт> У вас ^є алергі́я на лі́ки? = Are you allergic to any medicines?
       - Том> Ні, ті́льки на коті́в. = No, only to cats.
       - Фармаце́вт> Тоді́ візьмі́ть ось це. Прийма́йте одну́ табле́тку три ра́зи на день. = Then try this. Take one pill three times a day.
       - Том> Дя́кую. І ще зубну́ щі́тку та зубну́ па́сту. Їх не було́ в спи́ску. = Thank you. And a toothbrush and toothpaste as well. They weren't on the list.
@@ -89,7 +89,7 @@ steps:
       прийма́йте: Прийма́йте is for ви.
     why: For ти the imperative ends in -й, and не turns it into "don't".
   - id: 9
-    type: (Чи) у вас є (лі́ки|щось) (від|про́ти) ка́шлю?
+    type: (Чи) у вас ^є (лі́ки|щось) (від|про́ти) ка́шлю?
     also:
       - (Чи) <у вас ~ є> (|які́сь) лі́ки (від|про́ти) ка́шлю?
       - (Чи) (ви) ма́єте (|які́сь) лі́ки (від|про́ти) ка́шлю?

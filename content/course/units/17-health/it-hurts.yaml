@@ -31,7 +31,7 @@ steps:
     why: The verb agrees with the teeth, not with Grandma.
     grammar: second-conjugation
   - id: 4
-    fill: У те́бе боли́ть _голова́_?
+    fill: У те́бе ^боли́ть _голова́_?
     en: Do you have a headache?
     wrong:
       го́лову: Го́лову is the object form, but here the head is the subject.

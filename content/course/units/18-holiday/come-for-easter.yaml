@@ -59,7 +59,7 @@ steps:
       - Га́нна> То́ме, приїжджа́й навесні́, на Вели́кдень! = Tom, come in the spring, for Easter!
       - Том> З ра́дістю! А як ви святку́єте? = Gladly! And how do you celebrate?
       - Га́нна> Ура́нці йдемо́ до це́ркви з ко́шиком. У ньо́му па́ска, я́йця, сир і ковбаса́. = In the morning we go to church with a basket. In it are Easter bread, eggs, cheese and sausage.
-      - Том> А писанки́? Їх мо́жна ї́сти? = And the decorated eggs? Can you eat them?
+      - Том> А писанки́? Їх ^мо́жна ї́сти? = And the decorated eggs? Can you eat them?
       - Га́нна> Бо́же, ні! Пи́санка — це мисте́цтво. А тепе́р уро́к. Я кажу́ «Христо́с воскре́с!» А ти? = Heavens, no! A pysanka is art. And now a lesson. I say, "Christ is risen!" And you?
       - Том> Воі́стину воскре́с! Пра́вильно? = He is risen indeed! Is that right?
       - Га́нна> Пра́вильно. Якщо́ Бог дасть, бу́демо святкува́ти ра́зом. = That's right. God willing, we will celebrate together.

@@ -1,0 +1,56 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import type { Clip, Utterance } from './Clips';
+import { ENGLISH_VOICE } from './english';
+import { decodeSound, encodeMp3 } from './ffmpeg';
+import { sayInEnglish } from './piper';
+import { joinWithPauses, type Samples, trimAndLevel } from './samples';
+import { PACE } from './settings';
+import { splitSentences } from './speech';
+import { Synthesizer } from './Synthesizer';
+
+/** Turns clips into MP3. It starts a speech engine only when a clip needs it. */
+export class Studio {
+  private readonly dir = mkdtempSync(join(tmpdir(), 'stezhka-studio-'));
+  private synthesizer?: Synthesizer;
+  private englishFiles?: Promise<string[]>;
+
+  /** `english` is every English line that will be asked for. */
+  constructor(private readonly english: string[] = []) {}
+
+  async render({ kind, utterances, format }: Clip): Promise<Buffer> {
+    const { sampleRate } = format;
+    const rate = kind === 'episode' ? PACE.episodeRate : PACE.rate;
+    const lines: Samples[] = [];
+    for (const utterance of utterances) {
+      const sentences: Samples[] = [];
+      for (const file of await this.utter(utterance, rate)) {
+        sentences.push(trimAndLevel(await decodeSound(file, sampleRate), sampleRate));
+      }
+      lines.push(joinWithPauses(sentences, PACE.sentencePauseSec, sampleRate));
+    }
+    return encodeMp3(joinWithPauses(lines, PACE.episodePauseSec, sampleRate), format);
+  }
+
+  close(): void {
+    this.synthesizer?.close();
+    rmSync(this.dir, { recursive: true, force: true });
+  }
+
+  private async utter({ text, voice, recording }: Utterance, rate: number): Promise<string[]> {
+    if (recording) return [recording.file];
+    if (voice === ENGLISH_VOICE) {
+      const files = await (this.englishFiles ??= sayInEnglish(this.english, this.dir));
+      const index = this.english.indexOf(text);
+      return files.slice(index, index + 1);
+    }
+    this.synthesizer ??= new Synthesizer();
+    const files: string[] = [];
+    for (const sentence of splitSentences(text)) {
+      files.push((await this.synthesizer.say(sentence, voice, rate)).file);
+    }
+    return files;
+  }
+}
