@@ -33,7 +33,7 @@ export const selectKnownGoals = createSelector(
 const withTimezone = (goals?: ProfileChange) => ({ ...goals, timezone: getTimeZone() });
 
 const enter =
-  (session: Session, { isNew, offer }: { isNew: boolean; offer: Offer }): Thunk =>
+  (session: Session, { isNew, offer }: { isNew: boolean; offer?: Offer }): Thunk =>
   async (dispatch, getState) => {
     await dispatch(leaveSession());
     await startSession(session);
@@ -90,11 +90,11 @@ export const signUpWithPasskey =
     const { signUp } = getState().account;
     const session =
       (signUp && (await resumeSignUp(signUp))) ?? (await dispatch(beginSignUp(goals)));
-    await dispatch(enter(session, { isNew: true, offer: 'recoveryKey' }));
+    await dispatch(enter(session, { isNew: true }));
   };
 
 export const signInWithPasskey = (): Thunk => async dispatch =>
-  dispatch(enter(await provePasskey(), { isNew: false, offer: 'recoveryKey' }));
+  dispatch(enter(await provePasskey(), { isNew: false }));
 
 /** Takes a key that the server has offered. Sending it twice makes one account. */
 export const signUpWithKey =

@@ -61,7 +61,7 @@ interface SignIn {
   profile: UserProfile | null;
   /** A new account, an old one that is new to this device, or the one whose data waited here. */
   arrival: 'new' | 'newHere' | 'returning';
-  offer: Offer;
+  offer?: Offer;
 }
 
 export const accountSlice = createSlice({
@@ -75,7 +75,8 @@ export const accountSlice = createSlice({
     passkeyMade(state, { payload }: PayloadAction<SignUp>) {
       state.signUp = payload;
     },
-    signedIn(state, { payload: { userId, profile, arrival, offer } }: PayloadAction<SignIn>) {
+    signedIn(state, { payload }: PayloadAction<SignIn>) {
+      const { userId, profile, arrival, offer = initialState.offer } = payload;
       const account =
         arrival === 'returning' ? state : { ...initialState, restoring: arrival === 'newHere' };
       return {
