@@ -78,6 +78,7 @@ const settingsSchema = z.object({
   RATE_LIMIT_API: whole(1).default(3000),
   RATE_LIMIT_SIGN_IN: whole(1).default(300),
   MAX_RECORDS: whole(1).default(200_000),
+  MAX_ACCOUNT_MB: whole(1).default(30),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });
 
@@ -118,6 +119,7 @@ export function readConfig(environment: Environment) {
       signIn: settings.RATE_LIMIT_SIGN_IN,
     },
     maxRecords: settings.MAX_RECORDS,
+    maxAccountMegabytes: settings.MAX_ACCOUNT_MB,
     logLevel: settings.LOG_LEVEL,
   };
 }

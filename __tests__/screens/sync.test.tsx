@@ -191,3 +191,15 @@ test('a time zone that the server does not know holds nothing up', async () => {
   await press('Settings');
   expect(await screen.findByText('Everything is saved to your account.')).toBeOnTheScreen();
 });
+
+test('a daily goal that was changed offline does not replace one that was chosen later', async () => {
+  const account = await signInWith();
+  await setOnline(false);
+  await changeDailyGoal(10);
+  await askServer(account, 'PUT', '/me', { dailyGoalXp: 50 });
+  setClock(new Date(Date.now() + 60_000));
+  await setOnline(true);
+  await screen.findByText('0 of 50 XP today');
+  await changeDailyGoal(20);
+  await expectProfile(account, { dailyGoalXp: 20 });
+});

@@ -2,7 +2,7 @@ import { sha256 } from '../../server/secrets';
 import { profileSchema } from '../../src/utils/contract/account';
 import { bodyOf, ENGINES, signIn, signUp, startTestServer } from '../support/server';
 import { startFakeFcm } from '../support/serverFakes';
-import { closingAfterEach, deck, dumpTables, sharedServer, xp } from './fixtures';
+import { closingAfterEach, DAY, deck, dumpTables, sharedServer, xp } from './fixtures';
 
 const open = closingAfterEach();
 
@@ -30,7 +30,41 @@ describe.each(ENGINES)('accounts on %s', engine => {
     const changes = [{ goal: 'travel' }, { dailyGoalXp: 10 }, { reminderTime: '07:30' }, {}];
     const ignored = { id: 'someone-else', createdAt: '2000-01-01T00:00:00.000Z' };
     await Promise.all([...changes, ignored].map(change => device.call('PUT', '/me', change)));
-    expect(await profileOf(device)).toEqual(Object.assign(before, ...changes));
+    expect(await profileOf(device)).toEqual(
+      Object.assign(before, ...changes, { changedAt: expect.any(Object) }),
+    );
+  });
+
+  test("a device's second change wins, though its first was longer on the way", async () => {
+    const device = await signUp(server);
+    const change = (dailyGoalXp, ms) =>
+      bodyOf(
+        device.call('PUT', '/me', {
+          dailyGoalXp,
+          waited: { dailyGoalXp: { ms, replaces: 0, device: 'phone' } },
+        }),
+      );
+    await change(10, 0);
+    expect((await change(50, 5000)).dailyGoalXp).toBe(50);
+  });
+
+  test('a change that waited offline replaces what its device had seen, and nothing later', async () => {
+    const device = await signUp(server);
+    const change = (fields, ms, replaces = 0) => {
+      const waited = Object.fromEntries(Object.keys(fields).map(name => [name, { ms, replaces }]));
+      return bodyOf(device.call('PUT', '/me', { ...fields, waited }));
+    };
+    const { changedAt } = await change({ dailyGoalXp: 50 }, DAY);
+    expect(await change({ dailyGoalXp: 10, goal: 'travel' }, 4 * DAY)).toMatchObject({
+      dailyGoalXp: 50,
+      goal: 'travel',
+    });
+    // The device's clock was set back, and then forward, while these waited.
+    expect((await change({ dailyGoalXp: 10 }, -DAY)).dailyGoalXp).toBe(50);
+    expect((await change({ dailyGoalXp: 20 }, 9999 * DAY, changedAt.dailyGoalXp)).dailyGoalXp).toBe(
+      20,
+    );
+    expect((await change({ dailyGoalXp: 10 }, 0)).dailyGoalXp).toBe(10);
   });
 
   test.each([

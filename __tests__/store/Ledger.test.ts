@@ -1,3 +1,4 @@
+import { OFFER_AGAIN_MS } from '../../src/store/ledger/exchange';
 import { Ledger } from '../../src/store/ledger/Ledger';
 import { addDays } from '../../src/utils/calendar/localDate';
 import { tabs } from '../../src/utils/platform/tabs';
@@ -25,6 +26,7 @@ const reply = fields => ({
   cursor: 'next',
   more: false,
   resend: false,
+  now,
   ...fields,
 });
 
@@ -69,7 +71,7 @@ test('a record edited while it was being sent stays pending', async () => {
   expect((await ledgerOf().settle(records, reply())).pending).toBe(1);
 });
 
-test('a refused record is kept and counted, and is not sent again', async () => {
+test('a refused record is kept and counted, and is offered again only after an hour', async () => {
   await ledgerOf().commit(() => [xp(1), xp(2)]);
   const { records } = await ledgerOf().outgoing(10);
   const update = await ledgerOf().settle(
@@ -78,6 +80,8 @@ test('a refused record is kept and counted, and is not sent again', async () => 
   );
   expect([update.pending, update.refused, totalXp(update.digest)]).toEqual([0, 1, 10]);
   expect(await ledgerOf().outgoing(10)).toEqual({ records: [], cursor: 'next' });
+  now += OFFER_AGAIN_MS;
+  expect((await ledgerOf().outgoing(10)).records).toEqual([records[0]]);
 });
 
 test("one learner never sees or wipes another's records", async () => {
@@ -124,7 +128,7 @@ describe.each([
       expect.any(String),
       '{"half',
     ]);
-    expect((await ledgerOf().outgoing(10)).cursor).toBeNull();
+    expect((await ledgerOf().outgoing(10)).cursor).toBe('');
   });
 });
 
@@ -143,5 +147,13 @@ test('a reply that was asked for before a repair does not move the new cursor', 
   await ledger.outgoing(10);
   await ledgerOf().repair();
   await ledger.settle([], reply());
-  expect((await ledger.outgoing(10)).cursor).toBeNull();
+  expect((await ledger.outgoing(10)).cursor).toBe('');
+});
+
+test('records carried from another ledger keep what a newer app wrote, and beat no later edit', async () => {
+  await ledgerOf().commit(save(false));
+  const earlier = save(true)({ stamp: { time: 1, device: 'other-device' } });
+  const newer = { ...xp(1), source: 'karaoke', song: 'shchedryk' };
+  await ledgerOf().adopt([...earlier, newer]);
+  expect((await ledgerOf().outgoing(10)).records).toMatchObject([{ saved: false }, newer]);
 });

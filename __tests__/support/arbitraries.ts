@@ -3,10 +3,14 @@ import fc from 'fast-check';
 export const SEEDED = { seed: 2027, numRuns: 200 };
 
 /** Few ids and few times, so that records collide and tie often. */
-const stamp = fc.record({
-  time: fc.integer({ min: 0, max: 3 }),
-  device: fc.constantFrom('device-a', 'device-b'),
-});
+const stamp = fc.record(
+  {
+    time: fc.constantFrom(0, 1, 2, 2 ** 52),
+    tick: fc.constantFrom(0, 1, 2 ** 52),
+    device: fc.constantFrom('device-a', 'device-b'),
+  },
+  { requiredKeys: ['time', 'device'] },
+);
 const instant = fc.constant('2027-01-05T10:00:00.000Z');
 
 export const deck = fc.record({

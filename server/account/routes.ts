@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import { profileChangeSchema } from '../../src/utils/contract/account';
+import { profileRequestSchema } from '../../src/utils/contract/account';
 import { statusRequestSchema } from '../../src/utils/contract/auth';
 import type { Context } from '../context';
 import { parseBody } from '../http/HttpError';
@@ -16,7 +16,7 @@ export function addStatusRoute(app: FastifyInstance, context: Context): void {
 export function addAccountRoutes(app: FastifyInstance, context: Context): void {
   app.get('/me', async ({ caller }) => readProfile(context, caller.userId));
   app.put('/me', async ({ caller, body }) =>
-    changeProfile(context, caller.userId, parseBody(profileChangeSchema, body)),
+    changeProfile(context, caller.userId, parseBody(profileRequestSchema, body)),
   );
   app.delete('/me', async ({ caller }, reply) => {
     await deleteAccount(context, caller.userId);

@@ -16,6 +16,8 @@ export interface Tables {
     createdAt: number;
     nextReminderAt: number | null;
     remindedOn: string | null;
+    /** JSON: when each field of the profile last changed, and on which device. */
+    lastChanges: string;
   };
   passkeys: { id: string; userId: string; publicKey: string; counter: number };
   /** A `shown` key works beside the `kept` one, and replaces it once the learner has saved it. */
@@ -35,8 +37,15 @@ export interface Tables {
   logs: { id: Generated<number>; userId: string };
   /** The merged progress records, each numbered by the user's sequence when it last changed. */
   records: { logId: number; key: string; seq: number; body: string };
-  /** A row for each write of records: where it left the sequence, and a tag chosen at random. */
-  checkpoints: { logId: number; seq: number; tag: string; recordCount: number };
+  /** A row for each write of records: where it left the sequence, a random tag, and the log's size. */
+  checkpoints: {
+    logId: number;
+    seq: number;
+    tag: string;
+    recordCount: number;
+    byteCount: number;
+    deckCount: number;
+  };
   pushDevices: {
     sessionId: string;
     userId: string;

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { parseBody } from '../http/HttpError';
 import { sync } from './sync';
 
-/** Room for a full page of the longest records. */
+/** Fits a full page of the longest records. */
 const BODY_LIMIT = 2.5 * 1024 * 1024;
 
 export function addSyncRoute(app: FastifyInstance, context: Context): void {

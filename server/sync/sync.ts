@@ -11,34 +11,32 @@ import { RecordLog } from './RecordLog';
  */
 export function sync(context: Context, userId: string, request: SyncRequest): Promise<SyncReply> {
   const { db, config } = context;
-  const { maxRecords } = config;
-  const { sent, invalid } = checkRecords(request.records);
+  const now = context.now();
+  const { sent, invalid } = checkRecords(request.records, now);
   const cursor = parseCursor(request.cursor);
 
   async function exchange(queries: Queries): Promise<SyncReply> {
     const log = await RecordLog.open(queries, userId);
-    // Where the device is in the log, unless the log no longer has what its cursor vouches for.
-    const position =
-      cursor && (await log.includes(cursor.checkpoint)) ? cursor.position : undefined;
+    const isCursorKnown = cursor !== undefined && (await log.includes(cursor.checkpoint));
+    const position = isCursorKnown && !request.rewind ? cursor.position : 0;
 
-    const stored = await log.find(sent.map(({ entry }) => entry.key));
-    const { changed, added, overflow } = mergeSent(sent, stored, maxRecords - log.head.recordCount);
-    const written = changed.map((entry, index) => ({ seq: log.head.seq + index + 1, entry }));
-    const head = await log.append(written, added);
+    const found = await log.find(sent.map(({ row }) => row.key));
+    const account = { found, usage: log.usage, limits: config };
+    const { changed, usage, overLimit } = mergeSent(sent, account, now);
+    const written = changed.map((row, index) => ({ seq: log.head.seq + index + 1, row }));
+    const head = await log.append(written, usage);
 
-    const missed = await log.after(position ?? 0, SYNC_PAGE_SIZE + 1);
+    const missed = await log.after(position, SYNC_PAGE_SIZE + 1);
     const unseen = [...missed, ...written];
     const page = unseen.slice(0, SYNC_PAGE_SIZE);
     const next = unseen[SYNC_PAGE_SIZE];
-    const reason = `An account holds ${maxRecords} records at most`;
     return {
-      refused: [...invalid, ...overflow.map(index => ({ index, reason }))].sort(
-        (a, b) => a.index - b.index,
-      ),
+      refused: [...invalid, ...overLimit].sort((a, b) => a.index - b.index),
       records: withoutEchoes(page, sent),
       cursor: formatCursor({ position: next ? next.seq - 1 : head.seq, checkpoint: head }),
       more: next !== undefined,
-      resend: position === undefined,
+      resend: !isCursorKnown,
+      now,
     };
   }
 

@@ -45,7 +45,11 @@ async function firstDatabase(engine, recordsByUser) {
       ? openSqlite(folder)
       : openPostgres(env.DATABASE_URL, () => undefined));
     await open({ close: () => latest.queries.destroy() });
-    const context = { db: latest, config: { maxRecords: 4 } };
+    const context = {
+      db: latest,
+      config: { maxRecords: 4, maxAccountMegabytes: 1 },
+      now: Date.now,
+    };
     return {
       folder,
       queries: latest.queries,

@@ -5,13 +5,16 @@ class PowerCut extends Error {}
 /** The app's own ledger, on a disk that can lose power just before or just after a write. */
 export class SimulatedDevice {
   clockError = 0;
-  /** Everything of its own that reached the disk. */
+  /** Every record that was on the disk after a change of its own. */
   written = [];
-  private disk = new Map();
+  readonly disk = new Map();
   private cut;
-  private writing = [];
+  private isCommitting = false;
 
-  constructor(private readonly user) {
+  constructor(
+    private readonly user,
+    private readonly trueTime,
+  ) {
     this.boot();
   }
 
@@ -21,9 +24,8 @@ export class SimulatedDevice {
   }
 
   commit(makeRecords) {
-    return this.surviving(() =>
-      this.ledger.commit(context => (this.writing = makeRecords(context))),
-    );
+    this.isCommitting = true;
+    return this.surviving(() => this.ledger.commit(makeRecords));
   }
 
   /** One request and its reply. `meanwhile` happens between them, and may lose the reply. */
@@ -56,7 +58,7 @@ export class SimulatedDevice {
       this.boot();
       return undefined;
     } finally {
-      this.writing = [];
+      this.isCommitting = false;
     }
   }
 
@@ -68,12 +70,13 @@ export class SimulatedDevice {
         this.cut = undefined;
         if (cut !== 'before') {
           for (const [key, text] of Object.entries(entries)) this.disk.set(key, text);
-          this.written.push(...this.writing);
+          if (this.isCommitting) this.written.push(...this.records());
         }
         if (cut) throw new PowerCut();
       },
+      getAllKeys: async () => [...this.disk.keys()],
     };
-    const now = () => Date.parse('2027-01-04') + this.clockError;
+    const now = () => this.trueTime() + this.clockError;
     this.ledger = new Ledger(this.user.userId, {
       storage,
       now,

@@ -3,13 +3,15 @@ import { totalXp } from '../../../src/utils/progress/digest';
 import { mergeRecord } from '../../../src/utils/progress/merge';
 import { recordKey } from '../../../src/utils/progress/records';
 import { ENGINES, signUp } from '../../support/server';
-import { DAY, deck, logOf, sharedServer, xp } from '../fixtures';
+import { createClock, DAY, deck, logOf, sharedServer, xp } from '../fixtures';
 import { SimulatedDevice } from './SimulatedDevice';
 
 const HISTORIES = Number(process.env.SIMULATED_HISTORIES ?? 200);
 const AT_ONCE = 16;
 const STEPS = 30;
 const TABLES = ['logs', 'records', 'checkpoints'];
+
+const clock = createClock();
 
 const byKey = records => Object.fromEntries(records.map(record => [recordKey(record), record]));
 
@@ -43,10 +45,11 @@ async function playHistory(server, seed) {
   const random = seededRandom(seed);
   const pick = (...options) => options[Math.floor(random() * options.length)];
   const user = await signUp(server);
-  const devices = [0, 1, 2].map(() => new SimulatedDevice(user));
+  const devices = [0, 1, 2].map(() => new SimulatedDevice(user, clock.now));
   for (const { ledger } of devices) await ledger.open();
   const delayed = [];
   const backups = [];
+  const hasWrongClocks = seed % 2 === 0;
   let earned = 0;
 
   const earn = device =>
@@ -94,18 +97,27 @@ async function playHistory(server, seed) {
       return request && user.sync(request.records, request.cursor);
     },
     device => device.cutPower(pick('before', 'after')),
-    device => (device.clockError = pick(-3650, -1, 0, 1, 3650) * DAY),
+    device => (device.clockError = hasWrongClocks ? pick(-3650, -1, 0, 1, 3650) * DAY : 0),
     async () => backups.push(await backUp(server, user.userId)),
     restore,
   ];
   for (let step = 0; step < STEPS; step++) await pick(...events)(pick(...devices));
   for (const device of [...devices, ...devices]) await device.syncFully();
 
-  const written = devices.flatMap(device => device.written);
+  const written = mergeAll(devices.flatMap(device => device.written));
+  const onServer = byKey(await user.download());
+  // A wrong clock's stamps are corrected after they were written, which can change the winner.
+  const lasting = records =>
+    Object.entries(records)
+      .map(([key, { deleted, finished }]) => [key, deleted ?? finished])
+      .sort();
+  expect(lasting(onServer)).toEqual(lasting(written));
+  if (!hasWrongClocks) expect(onServer).toEqual(written);
+
   const expected = {
     seed,
-    records: mergeAll(written),
-    xp: written.reduce((sum, { amount = 0 }) => sum + amount, 0),
+    records: onServer,
+    xp: Object.values(written).reduce((sum, { amount = 0 }) => sum + amount, 0),
     refused: 0,
   };
   for (const device of devices) {
@@ -114,11 +126,10 @@ async function playHistory(server, seed) {
       expected,
     );
   }
-  expect(byKey(await user.download())).toEqual(expected.records);
 }
 
 describe.each(ENGINES)('three devices on %s', engine => {
-  const server = sharedServer({ engine });
+  const server = sharedServer({ engine, now: clock.now });
 
   test(
     `converge with no XP lost or doubled, in ${HISTORIES} histories of faults`,

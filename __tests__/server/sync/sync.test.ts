@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { MAX_DECKS } from '../../../server/sync/limits';
 import { CHECKPOINT_SPAN } from '../../../server/sync/RecordLog';
 import { SYNC_PAGE_SIZE, syncReplySchema } from '../../../src/utils/contract/sync';
 import { EMPTY_DIGEST, extendDigest, totalXp } from '../../../src/utils/progress/digest';
@@ -21,7 +22,11 @@ describe.each(ENGINES)('sync on %s', engine => {
     expect((await user.sync([second])).records).toEqual([first]);
     const later = await user.sync([], phone.cursor);
     expect(later.records).toEqual([second]);
-    expect(await user.sync([], later.cursor)).toEqual({ ...later, records: [] });
+    expect(await user.sync([], later.cursor)).toEqual({
+      ...later,
+      records: [],
+      now: expect.any(Number),
+    });
   });
 
   test('sends back a record that the merge changed', async () => {
@@ -90,9 +95,11 @@ describe.each(ENGINES)('sync on %s', engine => {
       { kind: 'gem' },
       xp({ localDate: '2027-02-30' }),
       endless,
+      xp({ gems: 3 }),
+      deck('From the future', 2 ** 52),
     ];
     const { refused } = await user.sync([good[0], ...bad, good[1]]);
-    expect(refused.map(({ index }) => index)).toEqual([1, 2, 3, 4, 5]);
+    expect(refused.map(({ index }) => index)).toEqual([1, 2, 3, 4, 5, 6, 7]);
     expect(refused[0].reason).toMatch('amount');
     expect(await user.download()).toEqual(good);
   });
@@ -101,7 +108,7 @@ describe.each(ENGINES)('sync on %s', engine => {
     const user = await signUp(server);
     const names = ['a\0b', '\ud800', "'); --", '<b>Сім’я́</b> 👨‍👩‍👧', '\\u0000'];
     const decks = Array.from({ length: SYNC_PAGE_SIZE }, (_, index) =>
-      deck(names[index] ?? '\0'.repeat(640), 2 ** 52, { id: String(index).padEnd(40, '-') }),
+      deck(names[index] ?? '\0'.repeat(640), 10 ** 12, { id: String(index).padEnd(40, '-') }),
     );
     expect((await user.sync(decks)).refused).toEqual([]);
     expect(await user.download()).toEqual(decks);
@@ -141,5 +148,51 @@ describe.each(ENGINES)('sync on %s', engine => {
     ]);
     expect((await user.sync([c, deck('New', 2), a])).refused).toEqual([{ index: 0, ...refusal }]);
     expect(await user.download()).toEqual([a, b, deck('New', 2)]);
+  });
+
+  const decks = (from, name) =>
+    Array.from({ length: SYNC_PAGE_SIZE }, (_, index) =>
+      deck(name, 1, { id: `deck-no-${from + index}` }),
+    );
+
+  test('an account holds a bounded number of decks, and goes on taking everything else', async () => {
+    const user = await signUp(server);
+    for (let from = 0; from < MAX_DECKS; from += SYNC_PAGE_SIZE)
+      expect((await user.sync(decks(from, 'Deck'))).refused).toEqual([]);
+    const renamed = deck('Renamed', 2, { id: 'deck-no-0' });
+    expect((await user.sync([xp(), deck('One more'), renamed])).refused).toEqual([
+      { index: 1, reason: 'An account holds 2000 decks at most, deleted ones included' },
+    ]);
+  });
+
+  test('neither new records nor growing edits take an account far past its bytes', async () => {
+    const env = { MAX_ACCOUNT_MB: '1' };
+    const user = await signUp(await open(startTestServer({ engine, env })));
+    const bytes = async () =>
+      Buffer.byteLength((await user.download()).map(each => JSON.stringify(each)).join(''));
+    const long = '\0'.repeat(640);
+    const short = decks(0, 'Short');
+    await user.sync(short);
+    const { refused } = await user.sync(decks(SYNC_PAGE_SIZE, long));
+    expect(refused[0].reason).toBe('An account holds 1 MB at most');
+    expect(await bytes()).toBeGreaterThan(995_000);
+    expect(await bytes()).toBeLessThanOrEqual(1_000_000);
+
+    const grown = await user.sync(short.map(({ id }) => deck(long, 2, { id })));
+    expect(grown.refused[0].index).toBeGreaterThan(0);
+    expect(await bytes()).toBeLessThanOrEqual(1_100_000);
+    expect((await user.sync([deck('Shrunk', 3, { id: short[0].id })])).refused).toEqual([]);
+  });
+
+  test('a rewind gives every record again, and still notices a cursor that is lost', async () => {
+    const user = await signUp(server);
+    const records = manyXp(2);
+    const rewind = async cursor =>
+      (await user.call('PUT', '/me/progress', { records: [], cursor, rewind: true })).body;
+    expect(await rewind((await user.sync(records)).cursor)).toMatchObject({
+      records,
+      resend: false,
+    });
+    expect(await rewind('2.2.lost')).toMatchObject({ records, resend: true });
   });
 });

@@ -53,3 +53,9 @@ test('a finished episode stays finished while its position moves on', () => {
   const replayed = { ...finished, positionSec: 40, finished: false, ...at(2) };
   expect(mergeRecord(finished, replayed)).toMatchObject({ positionSec: 40, finished: true });
 });
+
+test('a copy that an older app stripped of a field loses to the whole record', () => {
+  const stripped = { kind: 'savedWord', wordId: 'kava', saved: true, ...at(1) };
+  const whole = { ...stripped, note: { text: 'with milk' } };
+  expect([mergeRecord(stripped, whole), mergeRecord(whole, stripped)]).toEqual([whole, whole]);
+});

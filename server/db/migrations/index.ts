@@ -4,6 +4,7 @@ import type { Queries } from '../schema';
 import { createTables } from './001-tables';
 import { numberLogs } from './002-logs';
 import { addRecovery } from './003-recovery';
+import { countUsage } from './004-usage';
 import type { Engine } from './parts';
 
 /** Brings the tables up to date. Instances that start together take turns. */
@@ -12,6 +13,7 @@ export async function migrate(db: Queries, engine: Engine): Promise<void> {
     '001-tables': createTables(engine),
     '002-logs': numberLogs(engine),
     '003-recovery': addRecovery(engine),
+    '004-usage': countUsage,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

@@ -17,6 +17,7 @@ export function SyncRow(): ReactElement {
   const isOnline = useAppSelector(selectOnline);
   const pending = useAppSelector(selectPendingCount);
   const refused = useAppSelector(state => state.progress.refused);
+  const refusal = useAppSelector(state => state.progress.refusal);
   const problem = useAppSelector(state => state.sync.problem);
   const isInDoubt = useAppSelector(state => state.account.deletionInDoubt);
   const syncing = useTask(() => dispatch(syncNow()));
@@ -26,6 +27,7 @@ export function SyncRow(): ReactElement {
     isOnline ? problem : 'You are offline.',
     pending > 0 && `${countOf(pending, 'change')} waiting to sync.`,
     refused > 0 && `${countOf(refused, 'change')} refused by the server, and kept on this device.`,
+    refused > 0 && refusal && `${refusal}.`,
   ].filter(Boolean);
   const onlineIcon =
     problem || isInDoubt || refused > 0 ? CloudAlert : pending > 0 ? CloudUpload : CloudCheck;

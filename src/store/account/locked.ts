@@ -1,6 +1,6 @@
 import { publicApi } from '../../utils/api/publicApi';
 import { UnreadableData } from '../../utils/storage/parseStored';
-import { commit, withLedger } from '../progress/ledger';
+import { withLedger } from '../progress/ledger';
 import type { Thunk } from '../types';
 import { lockedProgressRemoved, lockedUsersFound, statusHeard } from './lockedSlice';
 import { selectUserId } from './selectors';
@@ -57,6 +57,6 @@ export const carryProgress =
       return lost.readAll();
     });
     await dispatch(withLedger(ledger => ledger.open()));
-    await dispatch(commit(() => records));
+    await dispatch(withLedger(ledger => ledger.adopt(records)));
     await dispatch(eraseLocked(lostUserId));
   };

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 
 import {
@@ -34,8 +34,11 @@ export const accountSchema = z.object({
   profile: profileSchema.nullable(),
   /** Changes to the profile that the server has not acknowledged. A guest's are their onboarding choices. */
   unsent: profileChangeSchema,
-  /** When this device last changed each field of the profile, and the `changedAt` that it had then. */
-  editedAt: z.record(z.string(), z.object({ time: z.number(), replaces: z.number() })),
+  /** When each field was last changed here, its `changedAt` then, and a random name for this device. */
+  editedAt: z.record(
+    z.string(),
+    z.object({ time: z.number(), replaces: z.number(), device: z.string() }),
+  ),
   /** Lessons that were open under an earlier pack. */
   keptOpen: z.array(z.string()),
 });
@@ -106,11 +109,21 @@ export const accountSlice = createSlice({
     signedOut: ({ userId, erasing }) => ({ ...initialState, erasing: userId ?? erasing }),
     erased: () => initialState,
     profileChanged: {
-      prepare: (change: ProfileChange) => ({ payload: change, meta: Date.now() }),
-      reducer(state, { payload, meta: time }: PayloadAction<ProfileChange, string, number>) {
+      prepare: (change: ProfileChange) => ({
+        payload: change,
+        meta: { time: Date.now(), id: nanoid(12) },
+      }),
+      reducer(
+        state,
+        { payload, meta }: PayloadAction<ProfileChange, string, { time: number; id: string }>,
+      ) {
         Object.assign(state.unsent, payload);
         for (const field of Object.keys(payload))
-          state.editedAt[field] = { time, replaces: state.profile?.changedAt?.[field] ?? 0 };
+          state.editedAt[field] = {
+            time: meta.time,
+            replaces: state.profile?.changedAt?.[field] ?? 0,
+            device: state.editedAt[field]?.device ?? meta.id,
+          };
       },
     },
     profileSynced(state, action: PayloadAction<{ profile: UserProfile; sent: ProfileChange }>) {

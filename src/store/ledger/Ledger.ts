@@ -3,15 +3,16 @@ import { nanoid } from 'nanoid/non-secure';
 import type { SyncReply } from '../../utils/contract/sync';
 import { EMPTY_DIGEST, type Digest } from '../../utils/progress/digest';
 import {
-  isEdit,
   recordSchema,
   type EditRecord,
   type ProgressRecord,
   type Stamp,
 } from '../../utils/progress/records';
+import { estimateTime, stampAfter } from '../../utils/progress/stamps';
 import { parseStored, UnreadableData } from '../../utils/storage/parseStored';
 import type { Storage } from '../../utils/storage/Storage';
-import { headSchema, isEditShard, LEDGER_FORMAT, shardSchema, type Head } from './format';
+import { nextRequest, prepareRequest, takeReply, type Outgoing } from './exchange';
+import { headSchema, LEDGER_FORMAT, schemaHash, shardSchema, type Head } from './format';
 import { Transaction, type ReadShards } from './Transaction';
 
 export interface LedgerUpdate {
@@ -20,6 +21,8 @@ export interface LedgerUpdate {
   /** Records that the server has not acknowledged, and those that it would not take. */
   pending: number;
   refused: number;
+  /** The server's last reason for refusing one. */
+  refusal: string | undefined;
 }
 
 export interface LedgerDevice {
@@ -40,12 +43,19 @@ const newHead = (): Head => ({
   cursor: null,
   digest: EMPTY_DIGEST,
   shards: {},
+  schemaHash: schemaHash(),
 });
 
 function summarize(head: Head, edits: EditRecord[] = []): LedgerUpdate {
   const total = (state: 'pending' | 'refused') =>
     Object.values(head.shards).reduce((sum, shard) => sum + shard[state], 0);
-  return { digest: head.digest, edits, pending: total('pending'), refused: total('refused') };
+  return {
+    digest: head.digest,
+    edits,
+    pending: total('pending'),
+    refused: total('refused'),
+    refusal: head.refusal?.reason,
+  };
 }
 
 /**
@@ -54,7 +64,7 @@ function summarize(head: Head, edits: EditRecord[] = []): LedgerUpdate {
  */
 export class Ledger {
   /** The head's `device` at the last `outgoing`. A wipe or a repair changes it. */
-  private requestedAs?: string;
+  private deviceAtRequest?: string;
 
   constructor(
     readonly userId: string,
@@ -78,13 +88,11 @@ export class Ledger {
     });
   }
 
-  /** Reads every deck, card, saved word, attempt and episode position. */
+  /** Reads every record that is not history: decks, cards, attempts and the like. */
   readEdits(): Promise<LedgerUpdate> {
     return this.transact(async transaction => {
-      const entries = await transaction.recordsIn(
-        Object.keys(transaction.head.shards).filter(isEditShard),
-      );
-      return summarize(transaction.head, entries.map(entry => entry.record).filter(isEdit));
+      const edits = (await transaction.allEdits()).map(({ record }) => record);
+      return summarize(transaction.head, edits);
     });
   }
 
@@ -96,13 +104,20 @@ export class Ledger {
     });
   }
 
+  /** Merges in another ledger's records as they are, with their stamps and any unknown fields. */
+  adopt(records: readonly ProgressRecord[]): Promise<LedgerUpdate> {
+    return this.transact(async transaction => {
+      await transaction.restore(records.map(record => ({ record, state: 'pending' })));
+      return this.write(transaction);
+    });
+  }
+
   /** Resolves once the records are on disk. The same write ends the work that they have `finished`. */
   commit(makeRecords: MakeRecords, finished?: string): Promise<LedgerUpdate> {
     return this.transact(async transaction => {
-      const { digest, clock, device } = transaction.head;
-      const stamp = { time: Math.max(this.device.now(), clock + 1), device };
-      const records = makeRecords({ digest, stamp }).map(record => recordSchema.parse(record));
-      await transaction.merge(records, 'pending');
+      const { digest, lastSync, device } = transaction.head;
+      const stamp = stampAfter(undefined, estimateTime(this.device.now(), lastSync), device);
+      await transaction.add(makeRecords({ digest, stamp }).map(made => recordSchema.parse(made)));
       return this.write(transaction, finished ? { [this.key(UNFINISHED + finished)]: '' } : {});
     });
   }
@@ -122,35 +137,22 @@ export class Ledger {
   }
 
   /** The next request to the server. */
-  outgoing(limit: number): Promise<{ records: ProgressRecord[]; cursor: string | null }> {
+  outgoing(limit: number): Promise<Outgoing> {
     return this.transact(async transaction => {
-      this.requestedAs = transaction.head.device;
-      const records: ProgressRecord[] = [];
-      for (const [name, { pending }] of Object.entries(transaction.head.shards)) {
-        if (pending === 0 || records.length >= limit) continue;
-        const entries = await transaction.recordsIn([name]);
-        records.push(
-          ...entries.filter(({ state }) => state === 'pending').map(({ record }) => record),
-        );
-      }
-      return { records: records.slice(0, limit), cursor: transaction.head.cursor };
+      this.deviceAtRequest = transaction.head.device;
+      if (await prepareRequest(transaction, this.device.now())) await this.write(transaction);
+      return nextRequest(transaction, limit);
     });
   }
 
   /** Takes in the server's reply to the records that were `sent`. */
   settle(sent: readonly ProgressRecord[], reply: SyncReply): Promise<LedgerUpdate> {
+    const receivedAt = this.device.now();
     return this.transact(async transaction => {
-      // Its cursor would vouch for records that this ledger has never had.
-      if (this.requestedAs && this.requestedAs !== transaction.head.device)
-        return summarize(transaction.head);
-      if (reply.resend) await transaction.requeue('synced', 'refused');
-      await transaction.mark(sent, 'synced');
-      await transaction.mark(
-        reply.refused.flatMap(({ index }) => sent[index] ?? []),
-        'refused',
-      );
-      await transaction.merge(reply.records, 'synced');
-      transaction.head.cursor = reply.cursor;
+      const { head } = transaction;
+      // After a wipe or a repair, the reply's cursor would skip records that this ledger lacks.
+      if (this.deviceAtRequest && this.deviceAtRequest !== head.device) return summarize(head);
+      await takeReply(transaction, sent, reply, receivedAt);
       return this.write(transaction);
     });
   }
@@ -171,15 +173,12 @@ export class Ledger {
       const keys = (await this.keys()).filter(key =>
         ['damaged/', UNFINISHED].every(folder => !key.startsWith(this.key(folder))),
       );
-      const transaction = new Transaction(newHead(), this.readShards);
+      // No server knows this cursor, so the next sync sends and fetches everything.
+      const transaction = new Transaction({ ...newHead(), cursor: '' }, this.readShards);
       const damaged: Record<string, string> = {};
       for (const [key, text] of Object.entries(await this.device.storage.getMany(keys))) {
-        const entries = parseStored(shardSchema, text);
-        if (entries)
-          await transaction.merge(
-            entries.map(({ record }) => record),
-            'pending',
-          );
+        const stored = parseStored(shardSchema, text);
+        if (stored) await transaction.restore(stored);
         else damaged[this.key(`damaged/${this.device.now()}/${key}`)] = text ?? '';
       }
       await this.device.storage.setMany(damaged);
@@ -228,9 +227,9 @@ export class Ledger {
     if (names.length === 0) return [];
     const texts = await this.device.storage.getMany(names.map(name => this.key(name)));
     return names.map(name => {
-      const entries = parseStored(shardSchema, texts[this.key(name)]);
-      if (!entries) throw new UnreadableData(this.key(name));
-      return [name, entries];
+      const stored = parseStored(shardSchema, texts[this.key(name)]);
+      if (!stored) throw new UnreadableData(this.key(name));
+      return [name, stored];
     });
   };
 

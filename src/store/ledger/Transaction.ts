@@ -1,5 +1,6 @@
-import { extendDigest } from '../../utils/progress/digest';
+import { EMPTY_DIGEST, extendDigest } from '../../utils/progress/digest';
 import { mergeRecord, sameRecord } from '../../utils/progress/merge';
+import { unknownFieldsOf } from '../../utils/progress/newerRecords';
 import {
   isEdit,
   recordKey,
@@ -7,13 +8,17 @@ import {
   type HistoryRecord,
   type ProgressRecord,
 } from '../../utils/progress/records';
-import { shardOf, type StoredRecord, type Head } from './format';
+import { discountFuture, isFromFuture, isFuture, stampAfter } from '../../utils/progress/stamps';
+import { isEditShard, shardOf, type Head, type StoredRecord } from './format';
 
-export type ReadShards = (names: string[]) => Promise<[name: string, entries: StoredRecord[]][]>;
+export type ReadShards = (names: string[]) => Promise<[name: string, stored: StoredRecord[]][]>;
+
+type State = StoredRecord['state'];
+type StoredEdit = { record: EditRecord; state: State };
 
 /** Changes to one learner's records, gathered in memory so that they can be written at once. */
 export class Transaction {
-  /** The edits whose merged value changed. */
+  /** The edits whose stored value changed. */
   readonly edits: EditRecord[] = [];
   private readonly shards = new Map<string, Map<string, StoredRecord>>();
   private readonly dirty = new Set<string>();
@@ -28,26 +33,64 @@ export class Transaction {
     return names.flatMap(name => [...(this.shards.get(name)?.values() ?? [])]);
   }
 
+  async allEdits(): Promise<StoredEdit[]> {
+    const stored = await this.recordsIn(Object.keys(this.head.shards).filter(isEditShard));
+    return stored.filter((each): each is StoredEdit => isEdit(each.record));
+  }
+
+  /** Adds records that were just made here. An edit is stamped after the version that it replaces. */
+  async add(records: readonly ProgressRecord[]): Promise<void> {
+    await this.load(records.map(shardOf));
+    const stamped = records.map(record => {
+      const replaced = this.get(record)?.record;
+      if (!replaced || !isEdit(replaced) || !isEdit(record)) return record;
+      const stamp = stampAfter(replaced.stamp, record.stamp.time, record.stamp.device);
+      return { ...unknownFieldsOf(replaced), ...record, stamp };
+    });
+    await this.merge(stamped, 'pending');
+  }
+
+  /** Merges the server's records. One with a future stamp beats no change that has yet to be sent. */
+  async receive(records: readonly ProgressRecord[], serverTime: number): Promise<void> {
+    await this.load(records.map(shardOf));
+    const believed = records.map(record =>
+      this.get(record)?.state === 'synced' ? record : discountFuture(record, serverTime),
+    );
+    await this.merge(believed, 'synced');
+    await this.replaceFutureEdits(serverTime, ({ record, state }) => ({
+      record: discountFuture(record, serverTime),
+      state,
+    }));
+  }
+
+  /** Merges records that were stored before. Synced ones stay so, and the rest become pending. */
+  async restore(stored: readonly StoredRecord[]): Promise<void> {
+    const recordsThat = (areSynced: boolean) =>
+      stored.filter(({ state }) => (state === 'synced') === areSynced).map(({ record }) => record);
+    await this.merge(recordsThat(true), 'synced');
+    await this.merge(recordsThat(false), 'pending');
+  }
+
   /** Merges records that were made here (`pending`) or came from the server (`synced`). */
-  async merge(records: readonly ProgressRecord[], state: 'pending' | 'synced'): Promise<void> {
+  private async merge(
+    records: readonly ProgressRecord[],
+    state: 'pending' | 'synced',
+  ): Promise<void> {
     await this.load(records.map(shardOf));
     const history: HistoryRecord[] = [];
     for (const incoming of records) {
       const known = this.get(incoming);
       const record = mergeRecord(known?.record, incoming);
       if (known && sameRecord(record, known.record)) continue;
-      // A merge that differs from the server's version is news to the server.
-      this.put({ record, state: sameRecord(record, incoming) ? state : 'pending' });
-      if (isEdit(record)) {
-        this.edits.push(record);
-        this.head.clock = Math.max(this.head.clock, record.stamp.time);
-      } else if (!known) history.push(record);
+      // A merged record that differs from the server's version has to be sent back.
+      this.change({ record, state: sameRecord(record, incoming) ? state : 'pending' });
+      if (!known && !isEdit(record)) history.push(record);
     }
     this.head.digest = extendDigest(this.head.digest, history);
   }
 
   /** Sets the state of these records, unless they have been edited since. */
-  async mark(records: readonly ProgressRecord[], state: StoredRecord['state']): Promise<void> {
+  async mark(records: readonly ProgressRecord[], state: State): Promise<void> {
     await this.load(records.map(shardOf));
     for (const record of records) {
       const known = this.get(record);
@@ -56,20 +99,49 @@ export class Transaction {
   }
 
   /** Makes every record that is in one of these states pending. */
-  async requeue(...states: StoredRecord['state'][]): Promise<void> {
-    for (const { record, state } of await this.recordsIn(Object.keys(this.head.shards))) {
-      if (states.includes(state)) this.put({ record, state: 'pending' });
+  async requeue(...states: Exclude<State, 'pending'>[]): Promise<void> {
+    const names = Object.entries(this.head.shards)
+      .filter(([, { refused }]) => refused > 0 || states.includes('synced'))
+      .map(([name]) => name);
+    for (const { record, state } of await this.recordsIn(names)) {
+      if (state !== 'pending' && states.includes(state)) this.put({ record, state: 'pending' });
+    }
+    if (states.includes('refused')) delete this.head.refusal;
+  }
+
+  /** Replaces each edit whose stamp is in the future. Where there is none, it reads nothing. */
+  async replaceFutureEdits(
+    serverTime: number,
+    replace: (edit: StoredEdit) => StoredRecord,
+  ): Promise<void> {
+    if (!isFuture(this.head.clock, serverTime)) return;
+    this.head.clock = 0;
+    for (const edit of await this.allEdits()) {
+      if (isFromFuture(edit.record, serverTime)) this.change(replace(edit));
+      else this.head.clock = Math.max(this.head.clock, edit.record.stamp.time);
     }
   }
 
-  /** The entries to write, by name. */
+  /** Counts the history again, a month at a time so that the app does not freeze. */
+  async rebuildDigest(): Promise<void> {
+    let digest = EMPTY_DIGEST;
+    for (const name of Object.keys(this.head.shards).filter(shard => !isEditShard(shard))) {
+      const stored = await this.recordsIn([name]);
+      digest = extendDigest(
+        digest,
+        stored.flatMap(({ record }) => (isEdit(record) ? [] : record)),
+      );
+    }
+    this.head.digest = digest;
+  }
+
+  /** The storage entries to write, by name. */
   finish(): [name: string, value: Head | StoredRecord[]][] {
     const shards = [...this.dirty].map((name): [string, StoredRecord[]] => {
-      const entries = [...(this.shards.get(name)?.values() ?? [])];
-      const count = (state: StoredRecord['state']) =>
-        entries.filter(entry => entry.state === state).length;
+      const stored = [...(this.shards.get(name)?.values() ?? [])];
+      const count = (state: State) => stored.filter(each => each.state === state).length;
       this.head.shards[name] = { pending: count('pending'), refused: count('refused') };
-      return [name, entries];
+      return [name, stored];
     });
     return [...shards, ['head', this.head]];
   }
@@ -77,10 +149,10 @@ export class Transaction {
   private async load(names: string[]): Promise<void> {
     const wanted = [...new Set(names)].filter(name => !this.shards.has(name));
     for (const name of wanted) this.shards.set(name, new Map());
-    for (const [name, entries] of await this.readShards(
+    for (const [name, stored] of await this.readShards(
       wanted.filter(name => name in this.head.shards),
     )) {
-      this.shards.set(name, new Map(entries.map(entry => [recordKey(entry.record), entry])));
+      this.shards.set(name, new Map(stored.map(each => [recordKey(each.record), each])));
     }
   }
 
@@ -88,9 +160,18 @@ export class Transaction {
     return this.shards.get(shardOf(record))?.get(recordKey(record));
   }
 
-  private put(entry: StoredRecord): void {
-    const name = shardOf(entry.record);
-    this.shards.get(name)?.set(recordKey(entry.record), entry);
+  /** Stores a record whose value, and not only whose state, is new. */
+  private change(stored: StoredRecord): void {
+    const { record } = stored;
+    this.put(stored);
+    if (!isEdit(record)) return;
+    this.edits.push(record);
+    this.head.clock = Math.max(this.head.clock, record.stamp.time);
+  }
+
+  private put(stored: StoredRecord): void {
+    const name = shardOf(stored.record);
+    this.shards.get(name)?.set(recordKey(stored.record), stored);
     this.dirty.add(name);
   }
 }

@@ -14,6 +14,7 @@ interface ProgressState {
   edits: Edits;
   pending: number;
   refused: number;
+  refusal?: string;
 }
 
 const initialState: ProgressState = {

@@ -1,11 +1,12 @@
 import { getTimeZone } from 'react-native-localize';
 
 import { ApiError } from '../../utils/api/ApiError';
+import type { ProfileRequest } from '../../utils/contract/account';
 import { SYNC_PAGE_SIZE } from '../../utils/contract/sync';
 import { tabs } from '../../utils/platform/tabs';
 import { withAccount } from '../account/api';
 import { selectUserId } from '../account/selectors';
-import { caughtUp, profileSynced } from '../account/slice';
+import { caughtUp, profileSynced, type AccountState } from '../account/slice';
 import { withLedger } from '../progress/ledger';
 import type { Thunk } from '../types';
 import { syncEnded } from './slice';
@@ -33,15 +34,26 @@ const exchangeRecords =
       }),
     );
 
+/** The unsent changes, each with how long it has waited, so that it cannot replace a later one. */
+function profileRequestOf({ unsent, editedAt }: AccountState): ProfileRequest {
+  const waited = Object.entries(editedAt)
+    .filter(([field]) => field in unsent)
+    .map(([field, { time, ...rest }]) => [field, { ms: Date.now() - time, ...rest }]);
+  return { ...unsent, waited: Object.fromEntries(waited) };
+}
+
 const exchangeProfile =
   (scope: SyncScope): Thunk =>
   (dispatch, getState) =>
     dispatch(
       withAccount(async api => {
-        const sent = getState().account.unsent;
+        const { account } = getState();
+        const sent = account.unsent;
         const hasChanged = Object.keys(sent).length > 0;
         if (!hasChanged && scope === 'changes') return;
-        const profile = await (hasChanged ? api.changeProfile(sent) : api.profile());
+        const profile = await (hasChanged
+          ? api.changeProfile(profileRequestOf(account))
+          : api.profile());
         dispatch(profileSynced({ profile, sent }));
 
         // Sent by itself, so that a zone which the server does not know holds nothing else up.

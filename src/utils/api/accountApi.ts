@@ -1,7 +1,7 @@
 import { isAxiosError, type AxiosInstance, type Method } from 'axios';
 import * as z from 'zod';
 
-import { profileSchema, type ProfileChange } from '../contract/account';
+import { profileSchema, type ProfileRequest } from '../contract/account';
 import { ceremonySchema, keySchema, keyStatusSchema, type CeremonyAnswer } from '../contract/auth';
 import { syncReplySchema, type SyncRequest } from '../contract/sync';
 import { ApiError } from './ApiError';
@@ -48,7 +48,7 @@ export function createAccountApi(userId: string, onSessionLost: () => Promise<vo
 
   return {
     profile: () => send('GET', '/me', profileSchema),
-    changeProfile: (change: ProfileChange) => send('PUT', '/me', profileSchema, change),
+    changeProfile: (change: ProfileRequest) => send('PUT', '/me', profileSchema, change),
     sync: (request: SyncRequest) => send('PUT', '/me/progress', syncReplySchema, request),
     beginAddingPasskey: () => send('POST', '/me/passkeys/options', ceremonySchema, {}),
     addPasskey: (answer: CeremonyAnswer) => send('POST', '/me/passkeys', z.unknown(), answer),

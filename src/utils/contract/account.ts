@@ -26,8 +26,13 @@ export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
 /** `PUT /me` changes the fields that it is given, and answers with the whole profile. */
 export const profileRequestSchema = profileChangeSchema.extend({
-  /** For each change that has waited on a device: how long, and the `changedAt` that it replaces. */
-  waited: z.record(z.string(), z.object({ ms: z.int(), replaces: z.int() })).optional(),
+  /** For each change that has waited on a device: how long, where, and the `changedAt` that it replaces. */
+  waited: z
+    .record(
+      z.string(),
+      z.object({ ms: z.int(), device: z.string().max(40).optional(), replaces: z.int() }),
+    )
+    .optional(),
 });
 export type ProfileRequest = z.infer<typeof profileRequestSchema>;
 

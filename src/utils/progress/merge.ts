@@ -1,24 +1,28 @@
 import { isEdit, type ProgressRecord } from './records';
+import { compareStamps } from './stamps';
 
 /** Flags that stay set once any device has set them. */
 const STICKY = ['deleted', 'finished'];
 
+/** The record as JSON that does not depend on the order of its fields, at any depth. */
 function fingerprint(record: ProgressRecord, omitted: string[] = []): string {
-  const fields = [...Object.keys(record), 'time', 'device'].filter(key => !omitted.includes(key));
-  return JSON.stringify(record, fields.sort());
+  const names = new Set<string>();
+  JSON.stringify(record, (name, value: unknown) => (names.add(name), value));
+  return JSON.stringify(record, [...names].filter(name => !omitted.includes(name)).sort());
 }
 
 export function sameRecord(a: ProgressRecord, b: ProgressRecord): boolean {
-  if (isEdit(a) && isEdit(b) && a.stamp.time !== b.stamp.time) return false;
+  if (isEdit(a) && isEdit(b) && compareStamps(a.stamp, b.stamp) !== 0) return false;
   return a === b || fingerprint(a) === fingerprint(b);
 }
 
 function later(a: ProgressRecord, b: ProgressRecord): ProgressRecord {
-  if (isEdit(a) && isEdit(b)) {
-    if (a.stamp.time !== b.stamp.time) return a.stamp.time > b.stamp.time ? a : b;
-    if (a.stamp.device !== b.stamp.device) return a.stamp.device > b.stamp.device ? a : b;
-  }
-  return fingerprint(a, STICKY) >= fingerprint(b, STICKY) ? a : b;
+  const order = isEdit(a) && isEdit(b) ? compareStamps(a.stamp, b.stamp) : 0;
+  if (order !== 0) return order > 0 ? a : b;
+  // The longer wins a tie, since release 1.0.0 drops the fields that it does not know.
+  const [first, second] = [fingerprint(a, STICKY), fingerprint(b, STICKY)];
+  if (first.length !== second.length) return first.length > second.length ? a : b;
+  return first >= second ? a : b;
 }
 
 /** Joins two versions of one record. Order and repetition cannot change the result. */

@@ -11,14 +11,11 @@ export const MAX_DECK_NAME_UNITS = MAX_DECK_NAME_LENGTH * 16;
 const randomId = z.string().regex(/^[\w-]{8,40}$/);
 const instant = z.iso.datetime();
 
-/** Orders edits. `time` follows the device's clock but always passes every time the device has seen. */
-const stampSchema = z.object({
-  time: z
-    .int()
-    .min(0)
-    .max(2 ** 52),
-  device: randomId,
-});
+export const MAX_STAMP_TIME = 2 ** 52;
+const stampTime = z.int().min(0).max(MAX_STAMP_TIME);
+
+/** Orders the edits of one record: by `time`, then `tick`, then `device`. See `stamps.ts`. */
+const stampSchema = z.object({ time: stampTime, tick: stampTime.optional(), device: randomId });
 
 const resultSchema = z.object({
   kind: z.literal('result'),
