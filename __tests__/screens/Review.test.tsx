@@ -1,90 +1,153 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { MAX_EXERCISES } from '../../src/store/review';
 import { play } from '../support/answers';
-import { expectHome, hands, openTab, press, restart, signInWith, usePhone } from '../support/app';
+import { expectSynced, hands, openTab, press, restart, signInWith, usePhone } from '../support/app';
 import { course } from '../support/course';
 import { device } from '../support/native';
-import { daysAgo, lessonsBefore, OLD_STAMP } from '../support/records';
-import { cardRecord } from '../support/words';
+import { daysAgo, lessonsBefore, OLD_STAMP, resultOf } from '../support/records';
+import { askServer, returnToApp, setClock, setOnline } from '../support/settings';
+import { answerReview, cardsWithOnlyDue } from '../support/review';
+import { cardRecord, wordOf } from '../support/words';
 
 usePhone();
+afterEach(() => jest.useRealTimers());
 
-const { lessons, units, words, grammar } = course();
-const [early] = lessons;
-const later = lessons.find(({ unitId }) => unitId === units[1].id);
+const DAY_MS = 24 * 3_600_000;
+const { lessons } = course();
+const coffee = wordOf('кава');
+const SIXTY_LESSONS = () => lessonsBefore(lessons[60].id);
 
-const card = (wordId, dueDate) => cardRecord(wordId, { dueDate });
+/** The learner has done sixty lessons, and only "coffee" is due. */
+const signInWithCoffeeAt = intervalDays =>
+  signInWith([...SIXTY_LESSONS(), ...cardsWithOnlyDue(60, { [coffee.id]: intervalDays })]);
 
-const attempt = ({ id }, correct = false) => ({
-  kind: 'attempt',
-  exerciseId: id,
-  answer: 'ґ',
-  correct,
-  explained: false,
-  at: `${daysAgo(2)}T12:00:00.000Z`,
-  stamp: OLD_STAMP,
-});
-
-const NOT_FOR_REVIEW = [
-  card(words[5].id, daysAgo(-1)),
-  card('a-word-that-was-removed', daysAgo(3)),
-  attempt(early.exercises.at(-1), true),
-  attempt({ id: `${early.id}.removed` }),
-  attempt(grammar[0].miniExercises[0]),
-];
-
-test('due cards and missed exercises make one round, which pays once and clears the card', async () => {
-  const exercises = [early.exercises[0], later.exercises[0]];
-  await signInWith([
-    ...lessonsBefore(later.id),
-    ...NOT_FOR_REVIEW,
-    card(words[0].id, daysAgo(0)),
-    card(words[1].id, daysAgo(9)),
-    ...exercises.map(exercise => attempt(exercise)),
-  ]);
-  await press(/2 cards and 2 mistakes/);
-  for (const { stressed } of [words[1], words[0]]) {
-    await screen.findAllByText(stressed);
-    await press('Flip');
-    await press(/^Good/);
+async function cardOnServer(account, wordId) {
+  await expectSynced(account.userId);
+  const records = [];
+  for (let reply = { cursor: null, more: true }; reply.more; records.push(...reply.records)) {
+    reply = await askServer(account, 'PUT', '/me/progress', { records: [], cursor: reply.cursor });
   }
-  await play(hands, { exercises }, { mistakes: 1 });
+  return records.findLast(record => record.kind === 'card' && record.wordId === wordId);
+}
 
-  expect(await screen.findByText('You are all caught up.')).toBeOnTheScreen();
-  expect(screen.getByText('3 of 4')).toBeOnTheScreen();
+test("a finished lesson's words come back the next day, by ear, with nothing to set up", async () => {
+  const account = await signInWith();
+  await press(/^Continue/);
+  await play(hands, lessons[0]);
+  await press('Continue');
+  await openTab('Home');
+  expect(screen.queryByText('Daily review')).toBeNull();
+  expect(await cardOnServer(account, lessons[0].wordIds[0])).toMatchObject({
+    dueDate: daysAgo(-1),
+  });
+
+  setClock(Date.now() + DAY_MS);
+  await returnToApp();
+  await screen.findByText(/^About \d minutes?$/);
+  await press('Start the review');
+  await screen.findByRole('button', { name: 'Show the text' });
+  await answerReview();
+  await screen.findByText('You are all caught up.');
   await press('Done');
   expect(await screen.findByText('5 of 20 XP today')).toBeOnTheScreen();
   expect(screen.queryByText('Daily review')).toBeNull();
 });
 
-test('a long backlog is taken in rounds', async () => {
-  const missed = lessons.flatMap(({ exercises }) => exercises).slice(0, MAX_EXERCISES + 1);
-  await signInWith(missed.map(exercise => attempt(exercise)));
-  await press(new RegExp(`${missed.length} mistakes`));
-  await play(hands, { exercises: missed.slice(0, -1) });
-  await screen.findByText('Still waiting: 1 mistake.');
+test('lessons from before the schedule give a short welcome back, and never a count', async () => {
+  await signInWith(SIXTY_LESSONS());
+  await screen.findByText('About 3 minutes on your most useful words');
+  await press('Start the review');
+  expect((await answerReview()).length).toBeLessThanOrEqual(10);
+  await screen.findByText(/^That is enough for today/);
+  await press('Done');
+  await screen.findByText('5 of 20 XP today');
+  expect(screen.queryByText('Start the review')).toBeNull();
 
-  await press('Review more');
-  await play(hands, { exercises: missed.slice(-1) });
-  expect(await screen.findByText('You are all caught up.')).toBeOnTheScreen();
+  await press(/day streak/);
+  expect(await screen.findByText('Some each day')).toBeOnTheScreen();
 });
 
-test('with nothing to review, Home has no card and the screen says where to go', async () => {
-  await signInWith(NOT_FOR_REVIEW);
-  expect(screen.queryByText('Daily review')).toBeNull();
-  await openTab('Practice');
-  await press(/Daily review/);
-  expect(await screen.findByText('Nothing to review today')).toBeOnTheScreen();
-});
+test.each([
+  ['a right answer', {}, 50],
+  ['a hint', { withHints: true }, 24],
+  ['a wrong word', { wrong: true }, 1],
+])(
+  'after %s, a strong word has the interval that the rule gives',
+  async (_, manner, intervalDays) => {
+    const account = await signInWithCoffeeAt(20);
+    await press('Start the review');
+    await screen.findByRole('heading', { name: /^Write/ });
+    await answerReview(manner);
+    await screen.findByText('Review complete');
+    expect(await cardOnServer(account, coffee.id)).toMatchObject({ intervalDays });
+  },
+);
 
-test('Home counts the review from the outline alone', async () => {
-  await signInWith([card(words[0].id, daysAgo(1)), attempt(early.exercises[0])]);
+test('offline, a sentence whose clip is not on the device is read instead', async () => {
+  await signInWithCoffeeAt(1);
   await restart(() => {
     device.network.setOnline(false);
-    const entries = device.disk.entries('course');
-    for (const key of entries.keys()) if (/\/(lexicon|unit)\//.test(key)) entries.delete(key);
+    device.files.reset();
   });
-  await expectHome();
-  expect(await screen.findByText('1 card and 1 mistake')).toBeOnTheScreen();
+  await press('Start the review');
+  await screen.findByRole('heading', { name: 'Pick the meaning' });
+  expect(screen.queryByRole('button', { name: 'Play audio' })).toBeNull();
+  await answerReview();
+  expect(await screen.findByText('100%')).toBeOnTheScreen();
+});
+
+test("the review's clips are fetched ahead, so offline it is still heard", async () => {
+  await signInWithCoffeeAt(1);
+  await waitFor(() => expect(device.network.calls.some(call => call.endsWith('.mp3'))).toBe(true), {
+    timeout: 20_000,
+  });
+  await act(device.settle);
+  await waitFor(() =>
+    expect(device.network.calls.filter(call => call.endsWith('.mp3')).length).toBeGreaterThan(9),
+  );
+  await setOnline(false);
+  await press('Start the review');
+  await waitFor(() => expect(device.player.played.at(-1)?.url).toMatch(/^file:/));
+});
+
+test('a round of skips fails no word and pays nothing', async () => {
+  const account = await signInWithCoffeeAt(1);
+  device.player.broken = /mp3/;
+  await press('Start the review');
+  await press('Skip this one');
+  await screen.findByText('Nothing was answered');
+  await press('Not now');
+  expect(await screen.findByText('0 of 20 XP today')).toBeOnTheScreen();
+  expect(await cardOnServer(account, coffee.id)).toMatchObject({ ease: 2.5, intervalDays: 1 });
+});
+
+test('a review that another device finished today is not offered again', async () => {
+  await signInWith([...SIXTY_LESSONS(), { kind: 'review', date: daysAgo(0), stamp: OLD_STAMP }]);
+  await screen.findByText('Suggested episode');
+  expect(screen.queryByText('Start the review')).toBeNull();
+});
+
+test('with nothing due the screen says so, and it notices midnight', async () => {
+  const cards = lessons[0].wordIds.map(id =>
+    cardRecord(id, { intervalDays: 1, dueDate: daysAgo(-1) }),
+  );
+  await signInWith([resultOf(lessons[0].id), ...cards, cardRecord('a-word-that-was-removed')]);
+  await openTab('Practice');
+  await press(/Daily review/);
+  await screen.findByText('Nothing to review today');
+
+  setClock(Date.now() + DAY_MS);
+  await returnToApp();
+  expect(await screen.findByRole('heading', { name: 'Pick the meaning' })).toBeOnTheScreen();
+});
+
+test('Word Detail says how well a word is holding', async () => {
+  await signInWith([
+    ...SIXTY_LESSONS(),
+    cardRecord(coffee.id, { intervalDays: 20, dueDate: daysAgo(-12) }),
+  ]);
+  await openTab('Words');
+  fireEvent.changeText(await screen.findByLabelText(/^Search/), 'кава');
+  await press(new RegExp(`^${coffee.stressed}`));
+  expect(await screen.findByText('Strong · back in 12 days')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { readRecordings } from '../audio/recordings';
 import { causesFirst, type Finding, tidyFindings } from '../findings';
 import { type Lexicon, readLexicon } from '../lexicon/Lexicon';
 import { COURSE_DIR, IDS_FILE, recordingsDirOf } from '../paths';
+import { listSentences } from '../review/sentences';
 import type { Field } from '../source/Field';
 import { SourceFolder } from '../source/SourceFolder';
 import { Compilation, type Passage } from './Compilation';
@@ -61,19 +62,22 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
 
   const lexicon = readLexicon(course);
   const { units, lessons, outlines } = readUnits(course, lexicon);
+  const words = linkWords(outlines, lexicon);
+  const names = lexicon.names.map(({ lexeme }) => lexeme);
   const pack: ContentPack = {
     format: PACK_FORMAT,
     version: 1,
     publishedAt: now.toISOString(),
     units,
     lessons,
-    words: linkWords(outlines, lexicon),
-    names: lexicon.names.map(({ lexeme }) => lexeme),
+    words,
+    names,
     twins: lexicon.twins,
     grammar: readGrammar(lessons, course, lexicon),
     guides: readGuides(course),
     culture: [...readNotes(course), ...readSeasons(now.getUTCFullYear(), course, lexicon)],
     podcasts: readPodcasts(course, lexicon),
+    sentences: findings.length > 0 ? [] : listSentences({ lessons, words, names }),
     credits: listCredits(course.clips.all, recordings),
   };
   const exceptions = readExceptions(source);

@@ -22,6 +22,7 @@ export function ExerciseRunner({ run, send }: Props): ReactElement | null {
     (answer: string, verdict: Verdict) => send({ type: 'checked', answer, verdict }),
     [send],
   );
+  const hint = useCallback(() => send({ type: 'hinted' }), [send]);
   if (!step) return null;
 
   const leave = () => send({ type: 'left', index });
@@ -36,6 +37,8 @@ export function ExerciseRunner({ run, send }: Props): ReactElement | null {
       exercise={step.exercise}
       isSecondTry={!step.scored}
       outcome={checked ? answers[answers.length - 1] : undefined}
+      hinted={run.hinted}
+      onHint={hint}
       onCheck={check}
       onExplain={() => send({ type: 'explained' })}
       onContinue={leave}

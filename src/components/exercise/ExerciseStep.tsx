@@ -23,6 +23,8 @@ interface Props {
   isSecondTry: boolean;
   /** The answer, once it has been checked. */
   outcome: Answer | undefined;
+  hinted: boolean;
+  onHint: () => void;
   onCheck: (answer: string, verdict: Verdict) => void;
   onExplain: () => void;
   /** Also skips an exercise that cannot be heard. */
@@ -34,6 +36,8 @@ export function ExerciseStep({
   exercise,
   isSecondTry,
   outcome,
+  hinted,
+  onHint,
   onCheck,
   onExplain,
   onContinue,
@@ -87,6 +91,8 @@ export function ExerciseStep({
         exercise={exercise}
         isSecondTry={isSecondTry}
         clip={clip}
+        hinted={hinted}
+        onHint={onHint}
         options={options}
         chosen={chosen}
         onChoose={setChosen}

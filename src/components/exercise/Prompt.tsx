@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Exercise } from '../../utils/course/lesson';
 import { kindOf } from '../../utils/exercise/kinds';
-import { hasCyrillic } from '../../utils/text/script';
+import { hasCyrillic, isUkrainian } from '../../utils/text/script';
 import { AudioButtons } from '../audio/AudioButtons';
 import type { Clip } from '../audio/useClip';
 import { Stack } from '../Stack';
@@ -13,45 +13,61 @@ import { useAlert } from '../useAnnouncement';
 
 const NO_AUDIO = 'The audio did not load. Retry it, or skip this one: it will not count.';
 
-export function Prompt({ exercise, clip }: { exercise: Exercise; clip: Clip }): ReactElement {
-  const styles = useStyles();
-  const { prompt } = exercise;
-  const { shown } = kindOf(exercise);
+interface Props {
+  exercise: Exercise;
+  clip: Clip;
+}
+
+function Heard({ clip, caption }: { clip: Clip; caption?: string }): ReactElement {
   useAlert(clip.status === 'failed' ? NO_AUDIO : undefined);
-
-  if (shown === 'clip') {
-    return (
-      <Stack gap="md">
-        {prompt !== '' && (
-          <Tappable accessibilityHint="Plays the audio" onPress={clip.play}>
-            <Text preset="ukrainianLarge" center>
-              {prompt}
-            </Text>
-          </Tappable>
-        )}
-        <AudioButtons clip={clip} large={prompt === ''} />
-        {clip.status === 'failed' && (
-          <Text role="alert" preset="small" color="viburnum" center>
-            {NO_AUDIO}
-          </Text>
-        )}
-      </Stack>
-    );
-  }
-
-  if (shown === 'letter') {
-    return (
-      <Text preset={hasCyrillic(prompt) ? 'ukrainianHero' : 'display'} color="action" center>
-        {prompt}
-      </Text>
-    );
-  }
-
   return (
-    <Stack style={styles.quotation}>
-      <Text preset="lead">{prompt}</Text>
+    <Stack gap="md">
+      {caption !== undefined && (
+        <Tappable accessibilityHint="Plays the audio" onPress={clip.play}>
+          <Text preset="ukrainianLarge" center>
+            {caption}
+          </Text>
+        </Tappable>
+      )}
+      <AudioButtons clip={clip} large={caption === undefined} />
+      {clip.status === 'failed' && (
+        <Text role="alert" preset="small" color="viburnum" center>
+          {NO_AUDIO}
+        </Text>
+      )}
     </Stack>
   );
+}
+
+function Line({ text }: { text: string }): ReactElement {
+  const styles = useStyles();
+  return isUkrainian(text) ? (
+    <Text preset="ukrainianLarge" center>
+      {text}
+    </Text>
+  ) : (
+    <Stack style={styles.quotation}>
+      <Text preset="lead">{text}</Text>
+    </Stack>
+  );
+}
+
+export function Prompt({ exercise, clip }: Props): ReactElement {
+  const { prompt } = exercise;
+  switch (kindOf(exercise).shown) {
+    case 'clip':
+      return <Heard clip={clip} />;
+    case 'captioned':
+      return <Heard clip={clip} caption={prompt} />;
+    case 'letter':
+      return (
+        <Text preset={hasCyrillic(prompt) ? 'ukrainianHero' : 'display'} color="action" center>
+          {prompt}
+        </Text>
+      );
+    case 'line':
+      return <Line text={prompt} />;
+  }
 }
 
 const useStyles = themed(colors => ({

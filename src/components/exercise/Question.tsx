@@ -3,6 +3,7 @@ import { memo, type ComponentType, type ReactElement } from 'react';
 import { kindOf, type Kind } from '../../utils/exercise/kinds';
 import type { Clip } from '../audio/useClip';
 import type { AnsweringProps } from './answering';
+import { Hint } from './Hint';
 import { PickAnswer } from './PickAnswer';
 import { Prompt } from './Prompt';
 import { StepHeading } from './StepHeading';
@@ -18,16 +19,21 @@ const ANSWERS: Record<Kind['answered'], ComponentType<AnsweringProps>> = {
 interface Props extends AnsweringProps {
   isSecondTry: boolean;
   clip: Clip;
+  hinted: boolean;
+  onHint: () => void;
 }
 
 /** The body of an exercise: what is asked, and the place to answer it. */
 export const Question = memo(function Question({
   isSecondTry,
   clip,
+  hinted,
+  onHint,
   ...answering
 }: Props): ReactElement {
-  const { exercise } = answering;
-  const Answer = ANSWERS[kindOf(exercise).answered];
+  const { exercise, verdict } = answering;
+  const { answered, hint } = kindOf(exercise);
+  const Answer = ANSWERS[answered];
   return (
     <>
       <StepHeading
@@ -35,6 +41,7 @@ export const Question = memo(function Question({
         title={exercise.instruction}
       />
       <Prompt exercise={exercise} clip={clip} />
+      {hint && <Hint {...hint} isShown={hinted} onAsk={verdict ? undefined : onHint} />}
       <Answer {...answering} />
     </>
   );

@@ -10,17 +10,18 @@ import { Text } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
 import { selectNextLesson, selectUnitToContinue } from '../../store/progress/selectors';
 
-export function ContinueCard(): ReactElement | null {
+export function ContinueCard({ isSecond }: { isSecond: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const unit = useAppSelector(selectUnitToContinue);
   const lesson = useAppSelector(selectNextLesson);
   if (!unit) return null;
 
+  const kind = isSecond ? 'secondary' : 'primary';
   return (
     <Card>
       <Border />
       <Stack gap="md" align="center">
-        <Motif rows={unit.motif} size={124} />
+        <Motif rows={unit.motif} size={isSecond ? 72 : 124} />
         <Stack gap="xxs">
           <Text preset="overline" color="muted" center>
             {lesson
@@ -39,12 +40,14 @@ export function ContinueCard(): ReactElement | null {
       {lesson ? (
         <Button
           label="Continue"
+          kind={kind}
           spokenLabel={`Continue: ${lesson.title}`}
           onPress={() => navigation.navigate('Lesson', { id: lesson.id })}
         />
       ) : (
         <Button
           label="Practise"
+          kind={kind}
           onPress={() => navigation.navigate('Tabs', { screen: 'PracticeHub' })}
         />
       )}

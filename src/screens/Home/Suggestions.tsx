@@ -3,14 +3,12 @@ import type { ReactElement } from 'react';
 import { SeasonsOn } from '../../components/SeasonsOn';
 import { AccountOffers } from './AccountOffers';
 import { EpisodeCard } from './EpisodeCard';
-import { ReviewCard } from './ReviewCard';
 
 /** What else there is to do today. It comes in all at once, just after the next lesson. */
 export function Suggestions(): ReactElement {
   return (
     <>
       <AccountOffers />
-      <ReviewCard />
       <SeasonsOn limit={1} />
       <EpisodeCard />
     </>

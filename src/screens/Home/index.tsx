@@ -8,10 +8,10 @@ import { Stack } from '../../components/Stack';
 import { TopBar } from '../../components/TopBar';
 import { lazyScreen } from '../../navigation/lazyScreen';
 import { useAppSelector } from '../../store/hooks';
-import { ContinueCard } from './ContinueCard';
 import { DownloadNotice } from './DownloadNotice';
 import { SyncSign } from './SyncSign';
 import { Today } from './Today';
+import { TodaysWork } from './TodaysWork';
 
 const Restoring = lazyScreen(async () => (await import('./Restoring')).Restoring);
 const Suggestions = lazyScreen(async () => (await import('./Suggestions')).Suggestions, null);
@@ -42,7 +42,7 @@ export function Home(): ReactElement {
       <Stack gap="lg">
         <SyncSign />
         <Today />
-        <ContinueCard />
+        <TodaysWork />
         <DownloadNotice />
         {hasEdits && <Suggestions />}
       </Stack>

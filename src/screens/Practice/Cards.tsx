@@ -15,7 +15,7 @@ export function Cards(): ReactElement {
     <CardList>
       <LinkRow
         title="Daily review"
-        detail="Cards that are due, and mistakes still to mend"
+        detail="The words that are due, in sentences"
         picture={<Motif rows={SUNRISE} size={PICTURE_SIZE} />}
         onPress={() => navigation.navigate('Review')}
       />

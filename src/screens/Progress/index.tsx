@@ -6,15 +6,17 @@ import { Stats } from '../../components/Stats';
 import { TopBar } from '../../components/TopBar';
 import { useAppSelector } from '../../store/hooks';
 import { selectStreak } from '../../store/progress/selectors';
+import { selectLearnedWordIds } from '../../store/review/selectors';
 import { countOf } from '../../utils/text/count';
 import { Calendar } from './Calendar';
-import { selectLearnedCount, selectTotalXp } from './selectors';
+import { selectTotalXp } from './selectors';
 import { Units } from './Units';
+import { Words } from './Words';
 
 export function Progress(): ReactElement {
   const xp = useAppSelector(selectTotalXp);
   const { current, best } = useAppSelector(selectStreak);
-  const words = useAppSelector(selectLearnedCount);
+  const words = useAppSelector(selectLearnedWordIds).length;
   return (
     <Screen header={<TopBar title="Progress" />}>
       <Stack gap="sm">
@@ -28,6 +30,7 @@ export function Progress(): ReactElement {
         />
         <Calendar />
       </Stack>
+      <Words />
       <Units />
     </Screen>
   );

@@ -1,18 +1,34 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useReducer, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ScoredRun } from '../../components/exercise/ScoredRun';
 import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
-import { useRunId } from '../../components/useRunId';
+import { selectToday } from '../../store/device';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { dealReview, type ReviewRound } from '../../store/review';
-import { Round } from './Round';
+import { finishReview } from '../../store/progress/finish';
+import { dealReview } from '../../store/review/deal';
+import { selectDueWords, selectLastReviewOn } from '../../store/review/selectors';
+import type { Exercise } from '../../utils/course/lesson';
+import { ReviewSummary } from './ReviewSummary';
 
-function CaughtUp(): ReactElement {
+const NOTHING_DUE = {
+  title: 'Nothing to review today',
+  message:
+    'The words of every lesson that you finish come back here, in sentences, before they fade.',
+};
+
+const NO_SENTENCES = {
+  title: 'The review needs a newer course',
+  message: 'Connect to the internet, and Stezhka fetches it. Flashcards work meanwhile.',
+};
+
+function NoReview(): ReactElement {
   const navigation = useNavigation();
+  const hasDueWords = useAppSelector(state => selectDueWords(state).limit > 0);
   const openFlashcards = () => navigation.dispatch(StackActions.replace('Flashcards'));
   return (
     <Screen
@@ -20,35 +36,49 @@ function CaughtUp(): ReactElement {
       header={<TopBar title="Daily review" />}
       footer={<Button label="Open flashcards" onPress={openFlashcards} />}
     >
-      <EmptyState
-        title="Nothing to review today"
-        message="Flashcards come back here when they are due, and so does any exercise that you miss twice in a lesson."
-      />
+      <EmptyState {...(hasDueWords ? NO_SENTENCES : NOTHING_DUE)} />
     </Screen>
   );
 }
 
-function Deal(run: ReturnType<typeof useRunId>): ReactElement {
+function Round({ onMore }: { onMore: () => void }): ReactElement {
   const dispatch = useAppDispatch();
-  const [{ round, error }, setDealt] = useState<{ round?: ReviewRound; error?: unknown }>({});
-  useEffect(() => {
-    dispatch(dealReview()).then(
-      round => setDealt({ round }),
-      (error: unknown) => setDealt({ error }),
-    );
-  }, [dispatch]);
+  const today = useAppSelector(selectToday);
+  const lastReviewOn = useAppSelector(selectLastReviewOn);
+  const dueWords = useAppSelector(selectDueWords);
+  const slot = useAppSelector(state => state.course.slot);
+  const [dealt, setDealt] = useState<{ exercises?: Exercise[]; error?: unknown }>({});
+  const hasBegun = Boolean(dealt.exercises?.length);
 
-  if (error) throw error;
-  if (!round) return <Loading />;
-  return round.words.length + round.exercises.length > 0 ? (
-    <Round {...round} {...run} />
-  ) : (
-    <CaughtUp />
+  // Until there is a round, midnight, a sync or a new course may bring one.
+  useEffect(() => {
+    if (hasBegun) return;
+    let isCurrent = true;
+    dispatch(dealReview()).then(
+      exercises => isCurrent && setDealt({ exercises }),
+      (error: unknown) => isCurrent && setDealt({ error }),
+    );
+    return () => void (isCurrent = false);
+  }, [dispatch, hasBegun, dueWords, slot]);
+
+  if (dealt.error) throw dealt.error;
+  if (!dealt.exercises) return <Loading />;
+  if (!hasBegun) return <NoReview />;
+  return (
+    <ScoredRun
+      what="review"
+      id="daily"
+      standing={`${today} ${lastReviewOn}`}
+      exercises={dealt.exercises}
+      save={finishReview}
+    >
+      {result => <ReviewSummary {...result} onMore={onMore} />}
+    </ScoredRun>
   );
 }
 
 export function Review(): ReactElement {
-  const run = useRunId();
+  const [rounds, onMore] = useReducer((count: number) => count + 1, 0);
   const isReady = useAppSelector(state => state.progress.status === 'complete');
-  return isReady ? <Deal key={run.runId} {...run} /> : <Loading />;
+  return isReady ? <Round key={rounds} onMore={onMore} /> : <Loading />;
 }

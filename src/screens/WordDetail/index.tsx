@@ -6,6 +6,7 @@ import { Loading } from '../../components/Loading';
 import { Missing } from '../../components/Missing';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
 import { TopBar } from '../../components/TopBar';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
@@ -15,6 +16,7 @@ import { Actions } from './Actions';
 import { WordHeading } from './WordHeading';
 import { Forms } from './Forms';
 import { Lessons } from './Lessons';
+import { Strength } from './Strength';
 import { Usage } from './Usage';
 
 /** Opens for any word, reached or not, since reading guides link to words ahead. */
@@ -27,7 +29,10 @@ export function WordDetail({ route: { params } }: ScreenProps<'WordDetail'>): Re
 
   return (
     <Screen key={word.id} header={<TopBar />} footer={<Actions wordId={word.id} />}>
-      <WordHeading word={word} />
+      <Stack gap="sm">
+        <WordHeading word={word} />
+        <Strength wordId={word.id} />
+      </Stack>
       <Usage word={word} partner={word.partnerId ? words.get(word.partnerId) : undefined} />
       <Section title={word.examples.length > 1 ? 'Examples' : 'Example'}>
         <PhraseList phrases={word.examples} />

@@ -1,5 +1,8 @@
 import { clipsIn } from '../../utils/course/clips';
+import { selectToday } from '../device';
 import { selectCurrentUnit, selectUnitToContinue } from '../progress/selectors';
+import { reviewClips } from '../review/deal';
+import { selectLastReviewOn, selectLearnedWordIds } from '../review/selectors';
 import type { RootState, Thunk } from '../types';
 import { readPart } from './usePart';
 
@@ -17,10 +20,16 @@ function selectWantedUnitIds(state: RootState): string[] {
 
 /** Changes whenever `wantedClips` may give something else, which makes the app fetch again. */
 export const selectWantedClipsKey = (state: RootState): string =>
-  [state.course.slot?.id, ...selectWantedUnitIds(state)].join();
+  [
+    state.course.slot?.id,
+    ...selectWantedUnitIds(state),
+    selectToday(state),
+    selectLastReviewOn(state),
+    selectLearnedWordIds(state).length,
+  ].join();
 
 /** The clips to keep on the device for offline use, the most urgent first. */
-export const wantedClips = (): Thunk<string[]> => async (dispatch, getState) =>
-  clipsIn(
-    await Promise.all(selectWantedUnitIds(getState()).map(id => dispatch(readPart(`unit/${id}`)))),
-  );
+export const wantedClips = (): Thunk<string[]> => async (dispatch, getState) => {
+  const units = selectWantedUnitIds(getState()).map(id => dispatch(readPart(`unit/${id}`)));
+  return [...(await dispatch(reviewClips())), ...clipsIn(await Promise.all(units))];
+};

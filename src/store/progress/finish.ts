@@ -1,13 +1,17 @@
 import { localDateAt } from '../../utils/calendar/clock';
+import type { LocalDate } from '../../utils/calendar/localDate';
 import type { Lesson } from '../../utils/course/lesson';
 import { MAX_ANSWER_LENGTH } from '../../utils/grading/grade';
 import { accuracyOf, latestAnswers, type Answer } from '../../utils/lesson/run';
-import { AWARDS, lessonAward } from '../../utils/progress/awards';
+import { AWARDS, lessonAward, passes } from '../../utils/progress/awards';
 import { onceKey, type Digest } from '../../utils/progress/digest';
 import type { ProgressRecord, RecordOf, Stamp } from '../../utils/progress/records';
+import { creditWords } from '../../utils/review/credit';
 import { dateRead } from '../device';
+import { readOutcomes } from '../review/outcomes';
+import { selectMemory } from '../review/selectors';
 import type { Thunk } from '../types';
-import { commit } from './ledger';
+import { commit, completeLedger } from './ledger';
 
 export interface FinishedRun {
   /** Made when the run began, so that finishing it twice pays once. */
@@ -23,8 +27,18 @@ export interface Reward {
   extendedStreak: boolean;
 }
 
-type Award = Pick<RecordOf<'xp'>, 'source' | 'amount' | 'onceFor'>;
-type Settle = (digest: Digest, at: string) => { award?: Award; result?: RecordOf<'result'> };
+interface Settlement {
+  award?: Pick<RecordOf<'xp'>, 'source' | 'amount' | 'onceFor'>;
+  records?: ProgressRecord[];
+  /** The words that this run puts on the schedule. */
+  taught?: readonly string[];
+}
+type Settle = (context: {
+  digest: Digest;
+  stamp: Stamp;
+  at: string;
+  today: LocalDate;
+}) => Settlement;
 
 const attemptsOf = (answers: readonly Answer[], at: string, stamp: Stamp): ProgressRecord[] =>
   latestAnswers(answers).map(({ exercise, answer, verdict, explained }) => ({
@@ -37,45 +51,61 @@ const attemptsOf = (answers: readonly Answer[], at: string, stamp: Stamp): Progr
     stamp,
   }));
 
-/** Saves a run's attempts, result and XP together, deciding the XP from what is on disk. */
+/** Saves a run's attempts, result, XP and cards together, deciding the XP from what is on disk. */
 const finish =
   ({ runId, answers = [], name }: FinishedRun, settle: Settle): Thunk<Reward> =>
-  async dispatch => {
+  async (dispatch, getState) => {
     const now = new Date();
-    const localDate = localDateAt(now);
+    const [at, today] = [now.toISOString(), localDateAt(now)];
+    const outcomes = await dispatch(readOutcomes(answers));
+    // A schedule builds on the card before it.
+    if (getState().progress.status === 'open') await dispatch(completeLedger());
+
     let reward: Reward = { xp: 0, extendedStreak: false };
     await dispatch(
       commit(({ digest, stamp }) => {
-        const { award, result } = settle(digest, now.toISOString());
-        const records = attemptsOf(answers, now.toISOString(), stamp);
-        if (result) records.push(result);
-        if (award) {
-          records.push({ kind: 'xp', id: runId, localDate, ...award });
-          reward = { xp: award.amount, extendedStreak: !(localDate in digest.xpByDay) };
+        const { award, records = [], taught } = settle({ digest, stamp, at, today });
+        const { learned, cards } = selectMemory(getState());
+        for (const [wordId, card] of creditWords(outcomes, { learned, taught }, cards, today)) {
+          records.push({ kind: 'card', wordId, ...card, stamp });
         }
-        return records;
+        if (award) {
+          records.push({ kind: 'xp', id: runId, localDate: today, ...award });
+          reward = { xp: award.amount, extendedStreak: !(today in digest.xpByDay) };
+        }
+        return [...attemptsOf(answers, at, stamp), ...records];
       }, name),
     );
-    dispatch(dateRead(localDate));
+    dispatch(dateRead(today));
     return reward;
   };
 
 export const finishLesson = (
-  lesson: Pick<Lesson, 'id' | 'xp'>,
+  lesson: Pick<Lesson, 'id' | 'xp' | 'wordIds'>,
   run: Required<FinishedRun>,
 ): Thunk<Reward> =>
-  finish(run, (digest, completedAt) => {
+  finish(run, ({ digest, at: completedAt }) => {
+    const before = digest.lessons[lesson.id];
     const accuracy = accuracyOf(run.answers);
-    const xp = lessonAward(lesson.xp, accuracy, digest.lessons[lesson.id] !== undefined);
+    const xp = lessonAward(lesson.xp, accuracy, before !== undefined);
     return {
       award: { source: 'lesson', amount: xp },
-      result: { kind: 'result', id: run.runId, lessonId: lesson.id, completedAt, accuracy, xp },
+      records: [{ kind: 'result', id: run.runId, lessonId: lesson.id, completedAt, accuracy, xp }],
+      taught: before !== 'done' && passes(accuracy) ? lesson.wordIds : [],
     };
   });
 
+const PRACTICE_AWARD = { source: 'practice', amount: AWARDS.practice } as const;
+
+export const finishReview = (run: FinishedRun): Thunk<Reward> =>
+  finish(run, ({ stamp, today }) => ({
+    award: PRACTICE_AWARD,
+    records: [{ kind: 'review', date: today, stamp }],
+  }));
+
 /** A practice round pays each time it is finished. */
 export const finishPractice = (run: FinishedRun): Thunk<Reward> =>
-  finish(run, () => ({ award: { source: 'practice', amount: AWARDS.practice } }));
+  finish(run, () => ({ award: PRACTICE_AWARD }));
 
 /** A grammar module or a culture quiz pays the first time only. */
 export const finishOnce = (
@@ -83,6 +113,6 @@ export const finishOnce = (
   id: string,
   run: FinishedRun,
 ): Thunk<Reward> =>
-  finish(run, ({ paid }) =>
+  finish(run, ({ digest: { paid } }) =>
     paid[onceKey(source, id)] ? {} : { award: { source, amount: AWARDS[source], onceFor: id } },
   );

@@ -2,14 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { localDateAt } from '../../utils/calendar/clock';
 import {
-  isDue,
   newSchedule,
   reschedule,
   scheduleOf,
   type Rating,
   type Schedule,
 } from '../../utils/cards/schedule';
-import { selectToday } from '../device';
 import type { RootState, Thunk } from '../types';
 import { saveEdit } from './saveEdit';
 
@@ -17,14 +15,6 @@ import { saveEdit } from './saveEdit';
 export const selectCards = createSelector(
   [(state: RootState) => state.progress.edits.card],
   cards => Object.fromEntries(Object.entries(cards).filter(([, card]) => !card.unrated)),
-);
-
-/** The words whose cards are due, longest overdue first. The pack may no longer have them all. */
-export const selectDueCardIds = createSelector([selectCards, selectToday], (cards, today) =>
-  Object.values(cards)
-    .filter(card => isDue(card, today))
-    .sort((a, b) => Date.parse(a.dueDate) - Date.parse(b.dueDate))
-    .map(card => card.wordId),
 );
 
 export const rateCard =

@@ -23,7 +23,7 @@ const exerciseBase = z.object({
   /** Every right answer, the model one first. */
   accepted: z.array(textSchema).min(1),
   /** `match` is a normalized wrong answer, or `*` for the pattern behind the right one. */
-  explanations: z.array(z.object({ match: textSchema, text: textSchema })).min(1),
+  explanations: z.array(z.object({ match: textSchema, text: textSchema })),
   grammarId: idSchema.nullable(),
   cultureId: idSchema.nullable(),
   /** The Ukrainian that the exercise is about, shown and spoken once it is answered. */
@@ -43,9 +43,18 @@ export type Frame = z.infer<typeof frameSchema>;
 
 /** `utils/exercise/kinds.ts` says how each type is shown, answered, graded and explained. */
 export const exerciseSchema = z.discriminatedUnion('type', [
-  exerciseBase.extend({ type: z.literal('listenPick') }),
+  exerciseBase.extend({
+    type: z.literal('listenPick'),
+    /** The prompt is the clip's text, and is hidden until the learner asks for it. */
+    byEar: z.boolean().optional(),
+  }),
   exerciseBase.extend({ type: z.literal('tileTranslate'), frame: frameSchema.optional() }),
-  exerciseBase.extend({ type: z.literal('typeAnswer'), frame: frameSchema.optional() }),
+  exerciseBase.extend({
+    type: z.literal('typeAnswer'),
+    frame: frameSchema.optional(),
+    /** The start of the answer, shown if the learner asks for it. */
+    hint: textSchema.optional(),
+  }),
   exerciseBase.extend({ type: z.literal('letterSound') }),
 ]);
 export type Exercise = z.infer<typeof exerciseSchema>;

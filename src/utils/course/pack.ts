@@ -5,6 +5,7 @@ import { textSchema } from './common';
 import { lessonSchema, unitSchema } from './lesson';
 import { cultureItemSchema, grammarModuleSchema, guideSchema, podcastShowSchema } from './library';
 import { findBrokenLinks } from './links';
+import { sentenceSchema } from './sentence';
 import { lexemeSchema, wordSchema } from './word';
 
 export const PACK_FORMAT = 1;
@@ -26,6 +27,8 @@ export const packShape = z.object({
   guides: z.array(guideSchema),
   culture: z.array(cultureItemSchema),
   podcasts: z.array(podcastShowSchema),
+  /** What the review asks about. The compiler derives them from the lessons and the examples. */
+  sentences: z.array(sentenceSchema).default([]),
   /** Who made the voices, recordings and other borrowed work. */
   credits: z.array(z.object({ title: textSchema, text: textSchema })),
 });

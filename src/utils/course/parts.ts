@@ -6,6 +6,7 @@ import type { Lesson, Unit } from './lesson';
 import type { CultureItem } from './library';
 import { itemsOf } from './links';
 import type { ContentPack } from './pack';
+import type { Sentence } from './sentence';
 
 export type LessonOutline = Pick<
   Lesson,
@@ -44,7 +45,10 @@ export const EMPTY_OUTLINE: Outline = {
 export type Lexicon = Pick<ContentPack, 'words' | 'names'>;
 
 /** Each other field of the pack is stored as a part of its own, under its name. */
-type OwnParts = Omit<ContentPack, 'format' | 'publishedAt' | keyof Outline | keyof Lexicon>;
+type OwnParts = Omit<
+  ContentPack,
+  'format' | 'publishedAt' | 'sentences' | keyof Outline | keyof Lexicon
+>;
 
 interface NamedParts extends OwnParts {
   outline: Outline;
@@ -56,6 +60,7 @@ interface NamedParts extends OwnParts {
 /** The pieces in which a pack is stored and read. */
 export interface CourseParts extends NamedParts {
   [unit: `unit/${string}`]: Lesson[];
+  [sentencesOfUnit: `sentences/${string}`]: Sentence[];
 }
 export type PartName = keyof CourseParts;
 
@@ -113,7 +118,18 @@ function* clipsOf(pack: ContentPack): Steps<string[]> {
 }
 
 export function* splitPack(pack: ContentPack): Steps<CourseParts> {
-  const { format, publishedAt, version, units, lessons, twins, words, names, ...ownParts } = pack;
+  const {
+    format,
+    publishedAt,
+    version,
+    units,
+    lessons,
+    twins,
+    words,
+    names,
+    sentences,
+    ...ownParts
+  } = pack;
   const parts: CourseParts = {
     ...ownParts,
     outline: {
@@ -128,5 +144,10 @@ export function* splitPack(pack: ContentPack): Steps<CourseParts> {
     clips: yield* clipsOf(pack),
   };
   for (const lesson of lessons) (parts[`unit/${lesson.unitId}`] ??= []).push(lesson);
+  const unitOf = new Map(lessons.map(({ id, unitId }) => [id, unitId]));
+  for (const sentence of sentences) {
+    (parts[`sentences/${unitOf.get(sentence.lessonId)}`] ??= []).push(sentence);
+    yield;
+  }
   return parts;
 }

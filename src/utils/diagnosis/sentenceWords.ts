@@ -44,6 +44,8 @@ export interface SentenceWord {
    * that the lexicon lacks, or that could be either of two words here.
    */
   lexemeId: string | undefined;
+  /** That word's meanings. */
+  meanings: string[];
   /** The form's tags in its word's table, as far as the sentence settles them. */
   tags: FormTag[];
   /** None for a word that never changes, or where the sentence does not settle the form. */
@@ -120,6 +122,7 @@ export function toSentenceWord(token: Token): SentenceWord {
   const { text, start, phrase, role } = token;
   const known = analysesOf(token).filter(analysis => !isGuessed(analysis));
   const lexeme = certain(known, 'lexeme');
+  const headword = phrase?.analyses[0]?.lexeme ?? lexeme;
   const changes = lexeme !== undefined && lexeme.forms.length > 0 && role?.name !== 'phrase';
   const tags = changes ? (known[0]?.tags ?? []) : [];
   const reason = changes && role ? BY_ROLE[role.name] : undefined;
@@ -127,7 +130,8 @@ export function toSentenceWord(token: Token): SentenceWord {
     text,
     start,
     end: start + text.length,
-    lexemeId: (phrase?.analyses[0]?.lexeme ?? lexeme)?.id,
+    lexemeId: headword?.id,
+    meanings: headword?.meanings ?? [],
     tags: tags.filter(tag => known.every(analysis => analysis.tags.includes(tag))),
     reason: typeof reason === 'function' ? reason(token) : reason,
   };

@@ -31,6 +31,17 @@ export function inFrame({ frame }: Question, answer: string): string {
   return frame.before + filled.join('') + frame.after;
 }
 
+/** Where the answer's own words start and end in that sentence. */
+export function gapsIn({ frame }: Question, answer: string): [number, number][] {
+  if (!frame) return [[0, answer.length]];
+  let start = frame.before.length;
+  return fillGaps(frame, answer).map((word, gap) => {
+    const place: [number, number] = [start, start + word.length];
+    start += word.length + (frame.between?.[gap]?.length ?? 0);
+    return place;
+  });
+}
+
 const known = new WeakMap<Question, Reading[]>();
 
 /** An exercise may have hundreds, so they are normalized once for its grading and its diagnosis. */

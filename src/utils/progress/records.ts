@@ -101,6 +101,13 @@ const episodeSchema = z.object({
   finished: z.boolean(),
 });
 
+/** The day on which the daily review was last finished. */
+const reviewSchema = z.object({
+  stamp: stampSchema,
+  kind: z.literal('review'),
+  date: z.iso.date(),
+});
+
 /**
  * To add a kind, list its schema here and give it an id in `recordId`. A kind with a `stamp` is an
  * edit. Older apps tolerate a new kind, optional field or enum value, but no other change.
@@ -115,6 +122,7 @@ export const recordSchema = z.discriminatedUnion('kind', [
   cardSchema,
   savedWordSchema,
   episodeSchema,
+  reviewSchema,
 ]);
 
 export type ProgressRecord = z.infer<typeof recordSchema>;
@@ -153,6 +161,8 @@ export function recordId(record: ProgressRecord): string {
       return record.wordId;
     case 'episode':
       return record.episodeId;
+    case 'review':
+      return 'daily';
   }
 }
 

@@ -1,4 +1,5 @@
 import { normalizeWords } from '../../grading/normalize';
+import { isUsedIn } from '../../text/english';
 import { certain, type Analysis, isPersonal } from '../dictionary/analysis';
 import { mayMeanThat, type Token } from '../sentence/token';
 
@@ -19,13 +20,6 @@ const BY_CASE: Record<string, string[]> = {
   'за acc': ['for'],
   'за ins': ['behind', 'after'],
 };
-
-/** Whether the English sentence has this meaning in it, in any regular form. */
-function isUsedIn(meaning: string, english: string[]): boolean {
-  return normalizeWords(meaning.replace(/^to (?=\w)|\(.*\)/g, '')).every(word =>
-    english.some(each => each === word || (word.length > 3 && each.startsWith(word.slice(0, -1)))),
-  );
-}
 
 /** What a word means. The English of its sentence, if given, picks the meaning that it has there. */
 export function meaningOf(analysis: Analysis, token?: Token, english = ''): string | undefined {

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../Button';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { useFocusOnArrival } from '../useFocusOnArrival';
+
+interface Props {
+  label: string;
+  text: string;
+  isShown: boolean;
+  /** Left out once it is too late to ask. */
+  onAsk?: () => void;
+}
+
+/** Help that waits behind a button. */
+export function Hint({ label, text, isShown, onAsk }: Props): ReactElement {
+  const view = useFocusOnArrival(isShown);
+  return isShown ? (
+    <Stack ref={view} accessible>
+      <Text preset="ukrainian" center>
+        {text}
+      </Text>
+    </Stack>
+  ) : (
+    <Button label={label} kind="quiet" disabled={!onAsk} onPress={() => onAsk?.()} />
+  );
+}

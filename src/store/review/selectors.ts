@@ -1,0 +1,37 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { dueWords, type Memory } from '../../utils/review/due';
+import { strengthOf, type Strength } from '../../utils/review/stage';
+import { selectOutline } from '../course/slice';
+import { selectToday } from '../device';
+import { selectLessonStates } from '../progress/selectors';
+import type { RootState } from '../types';
+import { selectCards } from '../words/cards';
+
+/** The words of the lessons that are done, in the course's order. */
+export const selectLearnedWordIds = createSelector(
+  [selectOutline, selectLessonStates],
+  ({ lessons }, states) => [
+    ...new Set(lessons.flatMap(({ id, wordIds }) => (states.get(id) === 'done' ? wordIds : []))),
+  ],
+);
+
+export const selectLastReviewOn = (state: RootState) => state.progress.edits.review.daily?.date;
+
+export const selectMemory = createSelector(
+  [selectLearnedWordIds, selectCards, selectLastReviewOn],
+  (learned, cards, lastReviewOn): Memory => ({ learned, cards, lastReviewOn }),
+);
+
+export const selectDueWords = createSelector([selectMemory, selectToday], dueWords);
+
+/** One round is a day's work. Whatever it leaves waits for tomorrow, unless the learner asks. */
+export const selectIsReviewDue = (state: RootState): boolean =>
+  selectLastReviewOn(state) !== selectToday(state) && selectDueWords(state).limit > 0;
+
+/** How many of the learned words are strong, fading and due. */
+export const selectStrengths = createSelector([selectMemory, selectToday], (memory, today) => {
+  const counts: Record<Strength, number> = { strong: 0, fading: 0, due: 0 };
+  for (const id of memory.learned) counts[strengthOf(memory.cards[id], today)]++;
+  return counts;
+});
