@@ -43,7 +43,6 @@ function stemsOf(analysis: Analysis): Set<string> {
 
 /** The change of consonant that a spelling has and the right form does not: ри́нці, лю́блиш. */
 export function findNeedlessChange(key: string, wanted: Analysis): Alternation | undefined {
-  const stems = stemsOf(wanted);
   const [own = [], right = []] = [key, keyOf(wanted.value)].map(word =>
     cutsOf(word, wanted).filter(({ ending }) => ending),
   );
@@ -51,7 +50,9 @@ export function findNeedlessChange(key: string, wanted: Analysis): Alternation |
   return alternationsOf(wanted).find(
     change =>
       right.some(({ stem }) => stem.endsWith(change.from)) &&
-      own.some(({ stem }) => stems.has(undo(stem, change) ?? '')),
+      own.some(
+        ({ stem }) => stem.endsWith(change.to) && stemsOf(wanted).has(undo(stem, change) ?? ''),
+      ),
   );
 }
 
