@@ -223,14 +223,16 @@ export class Ledger {
     return head;
   }
 
+  /** One at a time, so that checking years of records never holds up a frame for long. */
   private readonly readShards: ReadShards = async names => {
-    if (names.length === 0) return [];
-    const texts = await this.device.storage.getMany(names.map(name => this.key(name)));
-    return names.map(name => {
-      const stored = parseStored(shardSchema, texts[this.key(name)]);
-      if (!stored) throw new UnreadableData(this.key(name));
-      return [name, stored];
-    });
+    const shards: Awaited<ReturnType<ReadShards>> = [];
+    for (const name of names) {
+      const key = this.key(name);
+      const stored = parseStored(shardSchema, (await this.device.storage.getMany([key]))[key]);
+      if (!stored) throw new UnreadableData(key);
+      shards.push([name, stored]);
+    }
+    return shards;
   };
 
   private async write(
