@@ -108,6 +108,8 @@ test("two tabs keep each other's progress and settings, and sign out together", 
   const two = await one.openTab();
 
   await two.press(`Continue: ${first.title}`);
+  // Opened any later, this tab would resume the other's run.
+  await two.page.getByRole('button', { name: 'Quit' }).waitFor();
   // A tab in the background draws about once a second.
   await one.page.bringToFront();
   await finish(one, first);
