@@ -7,6 +7,8 @@ import type { RootState } from './types';
 
 export const settingsSchema = z.object({
   autoplay: z.boolean(),
+  /** Whether lessons and conversations ask the learner to speak. */
+  speaking: z.boolean().default(true),
   /** `auto` shows it in the first units only. */
   transliteration: z.enum(['auto', 'on', 'off']),
   keyboard: z.enum(['app', 'system']),
@@ -18,6 +20,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 const initialState: Settings = {
   autoplay: true,
+  speaking: true,
   transliteration: 'auto',
   keyboard: 'app',
   episodeSpeed: 1,

@@ -22,7 +22,7 @@ export const blobUtil = {
     fetch: (method: string, url: string) => download(path, method, url),
   }),
   fs: {
-    dirs: { DocumentDir: '/documents' },
+    dirs: { DocumentDir: '/documents', CacheDir: '/cache' },
     exists: async (path: string) => pathsAt(path).length > 0,
     ls: async (path: string) => pathsAt(path).map(file => file.slice(path.length + 1)),
     unlink: async (path: string) => pathsAt(path).forEach(file => contents.delete(file)),

@@ -1,6 +1,7 @@
 import { disk } from './disk';
 import { files } from './files';
 import { keychain } from './keychain';
+import { microphone } from './microphone';
 import { network } from './network';
 import { notifications } from './notifications';
 import { passkeys } from './passkeys';
@@ -9,7 +10,17 @@ import { system } from './system';
 
 export const PHONES = ['ios', 'android'] as const;
 
-const parts = { disk, files, keychain, network, notifications, passkeys, player, system };
+const parts = {
+  disk,
+  files,
+  keychain,
+  microphone,
+  network,
+  notifications,
+  passkeys,
+  player,
+  system,
+};
 
 /** The phone that the app runs on under Jest. It outlives the app, so mounting again is a restart. */
 export const device = {

@@ -56,14 +56,11 @@ export const firebaseMessaging = {
   },
 };
 
-export const permissionsAndroid = {
-  PERMISSIONS: { POST_NOTIFICATIONS: 'android.permission.POST_NOTIFICATIONS' },
-  async request() {
-    if (Number(Platform.Version) < 33) return 'never_ask_again';
-    prompt();
-    return notifications.allowed ? 'granted' : 'denied';
-  },
-};
+export function requestNotificationsOnAndroid() {
+  if (Number(Platform.Version) < 33) return 'never_ask_again';
+  prompt();
+  return notifications.allowed ? 'granted' : 'denied';
+}
 
 export const notifications = {
   ...newInstall(),

@@ -13,6 +13,7 @@ jest.mock('@react-native-firebase/messaging', () => require('./notifications').f
 jest.mock('react-native-blob-util', () => require('./files').blobUtil);
 jest.mock('react-native-keychain', () => require('./keychain').keychainModule);
 jest.mock('react-native-localize', () => require('./system').localize);
+jest.mock('react-native-nitro-modules', () => require('./microphone').nitroModules);
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -24,7 +25,7 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () => ({
   default: require('./system').backHandler,
 }));
 jest.mock('react-native/Libraries/PermissionsAndroid/PermissionsAndroid', () => ({
-  default: require('./notifications').permissionsAndroid,
+  default: require('./permissions').permissionsAndroid,
 }));
 // The carousel passes dependency lists that only browsers need, and Reanimated warns of each.
 jest.mock('react-native-reanimated', () => {

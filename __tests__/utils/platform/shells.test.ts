@@ -73,3 +73,12 @@ test.each(['app', 'messaging'])('Firebase %s asks for no Kotlin other than ours'
   const asked = gradle.match(/(?<=kotlin-gradle-plugin.*)\d+\.\d+\.\d+/g) ?? [];
   expect(asked.filter(version => version !== ours)).toEqual([]);
 });
+
+test('both shells may ask for the microphone, and neither requires one', () => {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  expect(manifest).toContain('<uses-permission android:name="android.permission.RECORD_AUDIO" />');
+  expect(manifest).toContain('"android.hardware.microphone" android:required="false"');
+  expect(read('ios/Stezhka/Info.plist')).toMatch(
+    /<key>NSMicrophoneUsageDescription<\/key>\s*<string>.+<\/string>/,
+  );
+});

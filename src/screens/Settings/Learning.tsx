@@ -1,5 +1,6 @@
 import Compass from 'lucide-react-native/icons/compass';
 import Languages from 'lucide-react-native/icons/languages';
+import Mic from 'lucide-react-native/icons/mic';
 import Target from 'lucide-react-native/icons/target';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
@@ -25,7 +26,7 @@ const TRANSLITERATION: Option<Settings['transliteration']>[] = [
 
 export function Learning(): ReactElement {
   const { goal, dailyGoalXp } = useAppSelector(selectPreferences);
-  const { autoplay, transliteration } = useAppSelector(state => state.settings);
+  const { autoplay, speaking, transliteration } = useAppSelector(state => state.settings);
   const { save, error } = useSaving();
   return (
     <Section title="Learning">
@@ -57,6 +58,13 @@ export function Learning(): ReactElement {
           detail="Hear each word as it appears"
           value={autoplay}
           onChange={value => save(settingsChanged({ autoplay: value }))}
+        />
+        <SwitchRow
+          icon={Mic}
+          title="Speaking"
+          detail="Be asked to say phrases aloud"
+          value={speaking}
+          onChange={value => save(settingsChanged({ speaking: value }))}
         />
       </CardList>
       {error !== undefined && <Notice tone="error">{error}</Notice>}

@@ -14,11 +14,18 @@ interface Holder extends Playback {
 const INTERRUPTION_LAG_MS = 1000;
 
 let holder: Holder | undefined;
+let takeBackAudio: (() => Promise<void>) | undefined;
 let commands: Promise<unknown> = Promise.resolve();
 
 /** Native calls run one at a time. */
 function enqueue(action: () => unknown, onFailure = (): void => undefined): void {
   commands = commands.then(action).catch(onFailure);
+}
+
+/** On iOS a recorder that stops switches the audio session off, so the player waits for it. */
+function endLoan(): void {
+  if (takeBackAudio) enqueue(takeBackAudio);
+  takeBackAudio = undefined;
 }
 
 const setUp = () =>
@@ -140,10 +147,18 @@ function hold(track: Track, listener: (event: PlaybackEvent) => void): Holder {
 
 export const audio: AudioPlayer = failingOnStall({
   play(track, listener) {
+    endLoan();
     holder?.release();
     const playback = hold(track, listener);
     holder = playback;
     playback.resume();
     return playback;
+  },
+
+  async lend(takeBack) {
+    endLoan();
+    holder?.stop();
+    takeBackAudio = takeBack;
+    await commands;
   },
 });

@@ -3,7 +3,8 @@ import type { AudioPlayer, PlaybackEvent } from './types';
 
 /** One element for everything: Safari lets an element play unprompted only after a tap has played it. */
 const element = new Audio();
-let release: (() => void) | undefined;
+/** Stops the track or the recording that has the audio. */
+let release: (() => unknown) | undefined;
 
 const EVENTS = {
   waiting: 'loading',
@@ -68,5 +69,10 @@ export const audio: AudioPlayer = failingOnStall({
       setRate: whileHeld(setRate),
       stop,
     };
+  },
+
+  async lend(takeBack) {
+    release?.();
+    release = takeBack;
   },
 });

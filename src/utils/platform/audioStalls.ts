@@ -4,6 +4,7 @@ export const STALL_MS = 20_000;
 
 /** Fails a track that has been loading for too long. No platform's player does so by itself. */
 export const failingOnStall = (player: AudioPlayer): AudioPlayer => ({
+  ...player,
   play(track, listener) {
     let timer: ReturnType<typeof setTimeout> | undefined;
     let latest: PlaybackEvent['type'] = 'loading';

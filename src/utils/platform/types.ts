@@ -28,6 +28,35 @@ export interface Playback {
 /** There is one player: starting a track releases the one before. */
 export interface AudioPlayer {
   play(track: Track, listener: (event: PlaybackEvent) => void): Playback;
+  /**
+   * Empties the player, so that the microphone can have the device's audio. `takeBack` is called
+   * when the audio is next wanted, by a track or another borrower, and must stop the recording.
+   */
+  lend(takeBack: () => Promise<void>): Promise<void>;
+}
+
+/** A finished recording. It exists only on this device, until it is erased. */
+export interface Take {
+  url: string;
+  erase(): Promise<void>;
+}
+
+export interface Capture {
+  /** Gives up the microphone. There is no take if no sound had arrived yet. */
+  stop(): Promise<Take | undefined>;
+}
+
+/** Screens record through `record` in `recording.ts`, which adds the rules that platforms share. */
+export interface Microphone {
+  /**
+   * Shows the system's prompt if it has to, and rejects if the microphone is busy or missing.
+   * `onLost` is called if the system takes the microphone away, as for a call.
+   */
+  start(onLost: () => void): Promise<Capture | 'refused'>;
+  /** Erases the takes that a crash left behind. */
+  eraseLeftovers(): Promise<void>;
+  /** Opens the system's settings, where a refusal can be undone. A web page cannot. */
+  openSettings?: () => Promise<void>;
 }
 
 export interface ClipFiles {

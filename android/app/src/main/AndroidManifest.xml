@@ -3,6 +3,10 @@
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <uses-permission android:name="android.permission.RECORD_AUDIO" />
+
+    <!-- Without this, Google Play hides the app from devices that have no microphone. -->
+    <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
     <!-- Libraries ask for these, for features that the app does not use. -->
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
