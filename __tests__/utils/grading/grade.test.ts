@@ -131,3 +131,14 @@ test('the look-up takes the first explanation that matches the normalized answer
   });
   expect(lookUpExplanation({ explanations }, 'вода').mistake).toBeUndefined();
 });
+
+test.each([
+  ['сестра каву', true],
+  ["Сестра п'є каву", true],
+  ['каву сестра', false],
+  ['сестра', false],
+  ['сестра каву каву', false],
+])('for a sentence with two gaps, "%s" is right: %s', (answer, correct) => {
+  const frame = { before: '', between: [" п'є "], after: '.' };
+  expect(verdictOf('Сестра́ ка́ву', answer, { frame }).correct).toBe(correct);
+});

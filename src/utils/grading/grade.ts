@@ -21,8 +21,8 @@ export const twinsFor = (question: Question, twins: Twins): Twins =>
   question.strict ? NO_TWINS : twins;
 
 /** The verdict for the reading that takes the fewest swaps, if any fits. */
-function match(question: Question, answer: string, twins: Twins): Verdict | undefined {
-  const typed = normalizeWords(inFrame(question, answer));
+function match(question: Question, sentence: string, twins: Twins): Verdict | undefined {
+  const typed = normalizeWords(sentence);
   return readingsOf(question)
     .filter(
       reading =>
@@ -38,8 +38,10 @@ export function grade(question: Question, answer: string, twins: Twins): Verdict
   if (answer.length > MAX_ANSWER_LENGTH) return { correct: false, reason: 'too-long' };
   if (normalize(answer) === '') return { correct: false, reason: 'empty' };
 
-  for (const spelling of new Set([answer, answer.replace(LONG_DASH, ' ')])) {
-    const verdict = match(question, spelling, twinsFor(question, twins));
+  // Someone asked for the gaps of a sentence may write all of it.
+  const spellings = [answer, answer.replace(LONG_DASH, ' ')];
+  for (const sentence of new Set(spellings.flatMap(text => [inFrame(question, text), text]))) {
+    const verdict = match(question, sentence, twinsFor(question, twins));
     if (verdict) return verdict;
   }
   const isLatin = LATIN_LETTER.test(answer) && question.accepted.every(isUkrainian);

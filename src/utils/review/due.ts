@@ -19,8 +19,8 @@ export const WELCOME_WORDS = 20;
 /** A word that has waited this long has dropped out of the daily rhythm. */
 const BREAK_DAYS = 4;
 
-/** From the benchmark's simulation, and a guess at a learner's pace. */
-const WORDS_A_MINUTE = 7;
+/** An exercise has about one and a half due words, and we guess that it takes 18 seconds. */
+const WORDS_A_MINUTE = 5;
 
 export interface DueWords {
   /** Those that fell due in the last few days, which come first. */
