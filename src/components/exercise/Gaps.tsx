@@ -4,6 +4,7 @@ import { Text as Span } from 'react-native';
 import type { Frame } from '../../utils/course/lesson';
 import type { Verdict } from '../../utils/grading/grade';
 import { fillGaps } from '../../utils/grading/readings';
+import { capitalize } from '../../utils/text/script';
 import { Text } from '../Text';
 import { themed } from '../theme';
 import { toneOf } from './answering';
@@ -14,6 +15,10 @@ interface Props {
   verdict: Verdict | undefined;
 }
 
+/** Tiles have no capitals, which would give their places away. A word by itself stays that way. */
+const opensSentence = ({ before, between = [], after }: Frame, gap: number): boolean =>
+  gap === 0 && before === '' ? after !== '' : /[.!?]\s$/.test(between[gap - 1] ?? before);
+
 /** A sentence with gaps, filled as far as the learner has got. */
 export function Gaps({ frame, answer, verdict }: Props): ReactElement {
   const styles = useStyles();
@@ -23,7 +28,7 @@ export function Gaps({ frame, answer, verdict }: Props): ReactElement {
       {fillGaps(frame, answer).map((word, gap) => (
         <Fragment key={gap}>
           <Span style={[styles[toneOf(verdict)], word !== '' && styles.filled]}>
-            {word || '_____'}
+            {(opensSentence(frame, gap) ? capitalize(word) : word) || '_____'}
           </Span>
           {frame.between?.[gap]}
         </Fragment>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../Button';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
+import { size } from '../theme';
 import { useFocusOnArrival } from '../useFocusOnArrival';
 
 interface Props {
@@ -13,11 +14,13 @@ interface Props {
   onAsk?: () => void;
 }
 
+const AS_TALL_AS_THE_BUTTON = { minHeight: size.control };
+
 /** Help that waits behind a button. */
 export function Hint({ label, text, isShown, onAsk }: Props): ReactElement {
   const view = useFocusOnArrival(isShown);
   return isShown ? (
-    <Stack ref={view} accessible>
+    <Stack ref={view} accessible justify="center" style={AS_TALL_AS_THE_BUTTON}>
       <Text preset="ukrainian" center>
         {text}
       </Text>
