@@ -4,7 +4,7 @@ import { simulateCards, simulateReviews } from '../../../bench/review/simulation
 import { addDays } from '../../../src/utils/calendar/localDate';
 import { seededRandom } from '../../../src/utils/chance/random';
 import { chooseTasks } from '../../../src/utils/review/choose';
-import { DAILY_WORDS, dueWords, WELCOME_WORDS } from '../../../src/utils/review/due';
+import { BACKLOG_WORDS, DAILY_WORDS, dueWords, WELCOME_WORDS } from '../../../src/utils/review/due';
 import { strengthOf } from '../../../src/utils/review/stage';
 import { Job } from '../../../src/utils/steps/Job';
 import { card, idOf, pack, TODAY } from './support';
@@ -67,7 +67,7 @@ test('lessons from before the schedule give a short welcome-back round of the co
 test('after that round the backlog is taken a day at a time, behind the words that have just fallen due', () => {
   const rare = pack.lessons[59].wordIds[0];
   const learner = learnerAfter(60, id => card(3, id === rare ? TODAY : addDays(TODAY, -14)));
-  expect(dueWords(learner, TODAY)).toMatchObject({ isAfterBreak: false, limit: DAILY_WORDS });
+  expect(dueWords(learner, TODAY)).toMatchObject({ isAfterBreak: false, limit: BACKLOG_WORDS + 1 });
   expect(deal(learner).flatMap(({ wordIds }) => wordIds)).toContain(rare);
 });
 

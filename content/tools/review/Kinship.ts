@@ -33,16 +33,18 @@ export class Kinship {
   private readonly sharingKeyword;
   private readonly kin = new Map<string, Set<string>>();
 
-  constructor(lexemes: readonly Lexeme[]) {
+  constructor(private readonly lexemes: readonly Lexeme[]) {
     this.sharingSense = indexBy(lexemes, sensesOf);
     this.sharingKeyword = indexBy(lexemes, keywordsOf);
   }
 
-  /** Another word could translate its part of this English, and a learner might rightly write that. */
-  hasSynonymIn(english: string, lexeme: Lexeme): boolean {
-    const meanings = sensesOf(lexeme).filter(sense => translates(english, { meanings: [sense] }));
-    return this.sharingSense({ ...lexeme, meanings }).some(
-      ({ id }) => id !== lexeme.id && id !== lexeme.partnerId,
+  /** The other words that could translate its part of this English, its other aspect included. */
+  synonymsIn(english: string, lexeme: Lexeme): Lexeme[] {
+    const senses = sensesOf(lexeme);
+    const used = senses.filter(sense => translates(english, { meanings: [sense] }));
+    const alike = this.sharingKeyword({ ...lexeme, meanings: used.length > 0 ? used : senses });
+    return [...alike, ...this.lexemes.filter(({ id }) => id === lexeme.partnerId)].filter(
+      ({ id }) => id !== lexeme.id,
     );
   }
 

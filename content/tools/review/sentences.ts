@@ -6,9 +6,10 @@ import type { Sentence } from '../../../src/utils/course/sentence';
 import { dictionaryOf } from '../../../src/utils/diagnosis/dictionary/Dictionary';
 import { parse } from '../../../src/utils/diagnosis/sentence/parse';
 import { readWords } from '../../../src/utils/diagnosis/sentence/read';
-import type { Token } from '../../../src/utils/diagnosis/sentence/token';
+import { must, type Token } from '../../../src/utils/diagnosis/sentence/token';
 import { kindOf } from '../../../src/utils/exercise/kinds';
 import { normalize } from '../../../src/utils/grading/normalize';
+import { translates } from '../../../src/utils/text/english';
 import { phraseOf } from '../../../src/utils/words/describe';
 import { digest } from '../files';
 import { Kinship } from './Kinship';
@@ -22,6 +23,8 @@ interface Source extends Pick<Sentence, 'builtIn' | 'writtenIn'> {
   phrase: Phrase;
   /** The place of its lesson in the course. */
   place: number;
+  /** A dialogue's line, whose English may lean on the line before it. */
+  isReply?: boolean;
 }
 
 function sourcesIn({ exercises, cards }: Lesson, place: number): Source[] {
@@ -34,14 +37,22 @@ function sourcesIn({ exercises, cards }: Lesson, place: number): Source[] {
       ...(tests === 'production' && !frame && { [role]: exercise.id }),
     };
   });
-  const shown = cards.flatMap((card): Phrase[] =>
-    card.kind === 'dialogue' ? card.lines : card.kind === 'pattern' ? card.examples : [],
-  );
-  return [
-    ...asked,
-    ...shown.map(({ uk, en, audioKey }) => ({ phrase: { uk, en, audioKey }, place })),
-  ];
+  const shown = cards.flatMap((card): Source[] => {
+    const isReply = card.kind === 'dialogue';
+    const phrases = isReply ? card.lines : card.kind === 'pattern' ? card.examples : [];
+    return phrases.map(({ uk, en, audioKey }) => ({
+      phrase: { uk, en, audioKey },
+      place,
+      isReply,
+    }));
+  });
+  return [...asked, ...shown];
 }
+
+/** English answers "I do" where Ukrainian repeats the verb, so such a line is no translation alone. */
+const leansOnContext = ({ en }: Phrase, tokens: Token[]): boolean =>
+  /\b(?:do|does|did|can|am|are|is|have|will|very well)(?:n?'t| not)?[.,!]/i.test(en) &&
+  tokens.some(token => must(token, it => !translates(en, it.lexeme)));
 
 /** Every sentence of the lessons and of the words' examples, and every word by itself. */
 export function listSentences(pack: Pick<ContentPack, 'lessons' | 'words' | 'names'>): Sentence[] {
@@ -71,6 +82,7 @@ export function listSentences(pack: Pick<ContentPack, 'lessons' | 'words' | 'nam
       return { ...source, ...read, place: Math.max(source.place, ...read.tokens.map(knownFrom)) };
     })
     .filter(({ tokens, text, phrase }) => tokens.length <= MOST_WORDS && text === phrase.uk)
+    .filter(({ isReply, phrase, tokens }) => !(isReply && leansOnContext(phrase, tokens)))
     .sort((a, b) => a.place - b.place);
 
   const metBy = lessons.map((_, place) => pack.words.filter(({ id }) => placeOf(id) <= place));

@@ -1,9 +1,9 @@
 import type { Phrase } from '../../../src/utils/course/common';
 import type { WordInSentence } from '../../../src/utils/course/sentence';
 import type { Form, Lexeme, Word } from '../../../src/utils/course/word';
-import type { Analysis } from '../../../src/utils/diagnosis/dictionary/analysis';
+import { type Analysis, isFinite } from '../../../src/utils/diagnosis/dictionary/analysis';
 import { keyOf } from '../../../src/utils/diagnosis/dictionary/Dictionary';
-import type { Token } from '../../../src/utils/diagnosis/sentence/token';
+import { can, type Token } from '../../../src/utils/diagnosis/sentence/token';
 import {
   type Reason,
   type SentenceWord,
@@ -29,9 +29,6 @@ const MOST_WRONG_FORMS = 3;
 
 /** Where a second case is as right as the sentence's own: не п'ю ка́ви, не п'ю ка́ву. */
 const TWO_CASES: Reason = 'genitive-object';
-
-/** These stay before the word that they go with, as they do in English. */
-const LEADING = ['preposition', 'adjective', 'numeral', 'verb', 'conjunction', 'particle'];
 
 /** The parts of speech whose words are too alike to be wrong for each other take these instead. */
 const STAND_INS: Partial<Record<Lexeme['pos'], Lexeme['pos']>> = {
@@ -87,12 +84,17 @@ function findWrongWords(own: Word, cells: (Analysis | undefined)[], setting: Set
   ].slice(0, wanted);
 }
 
-/** The ways to write a word, if its English leaves no choice of word and its sentence none of form. */
+/** The ways to write a word, if its English and its first letter leave no choice of word or form. */
 function findSpellings(own: Word, token: Token, word: SentenceWord, setting: Setting) {
   const { phrase, kinship, tokens } = setting;
-  const hasTwoAspects = own.partnerId !== undefined && !word.tags.includes('pres');
-  if (hasTwoAspects || !translates(phrase.en, own) || kinship.hasSynonymIn(phrase.en, own))
-    return undefined;
+  const hasRival = kinship
+    .synonymsIn(phrase.en, own)
+    .some(
+      ({ id, lemma }) =>
+        lemma.startsWith(token.key.charAt(0)) &&
+        !(id === own.partnerId && word.tags.includes('pres')),
+    );
+  if (token.key.length === 1 || hasRival) return undefined;
   const isAlone = phrase.uk === own.stressed;
   if (own.forms.length === 0 || isAlone) return [word.text];
 
@@ -111,10 +113,17 @@ function findSpellings(own: Word, token: Token, word: SentenceWord, setting: Set
   return [word.text, ...new Set(variants.map(spell))];
 }
 
-function isMovable(own: Word, word: SentenceWord, next: Token | undefined): boolean {
-  if (!next?.isJoined || toSentenceWord(next).lexemeId === own.id) return false;
-  const isSubject = word.reason === 'nominative' && next.role?.name === 'doer';
-  return !(LEADING.includes(own.pos) || word.reason === 'agreement' || isSubject);
+/** A word stays before the next if it governs it, is of one headword with it, or describes it. */
+function isMovable(own: Word, token: Token, next: Token | undefined, { tokens }: Setting): boolean {
+  if (!next?.isJoined) return true;
+  // With no verb, either order is a sentence: си́льний ві́тер, ві́тер си́льний.
+  const describes =
+    token.role?.name === 'agrees' && token.role.by === next && tokens.some(it => can(it, isFinite));
+  const governs =
+    own.pos === 'preposition' ||
+    own.lemma === 'не' ||
+    (next.role?.by === token && next.role.name === 'count');
+  return !(describes || governs || toSentenceWord(next).lexemeId === own.id);
 }
 
 /** The course's words in a sentence, each with what may and may not stand in its place. */
@@ -141,7 +150,7 @@ export function describeWords(setting: Setting): WordInSentence[] {
       wrongForms: wrong.length > 0 ? wrong.map(spell) : undefined,
       wrongWords: wrongWords.length > 0 ? wrongWords : undefined,
       spellings: findSpellings(own, token, word, setting),
-      movable: isMovable(own, word, tokens[index + 1]) || undefined,
+      movable: isMovable(own, token, tokens[index + 1], setting) || undefined,
     };
   });
 }

@@ -81,6 +81,8 @@ function ruleFor(token: Token, right: Analysis, reason: Reason, english: string)
         tempts: cell => cell.person !== undefined && cell.tense !== 'imp' && cell.number === 'sg',
       };
     default:
+      // People order in the nominative too: Пля́шка води́, будь ла́ска.
+      if (token.role?.name === 'request') return undefined;
       return certain(token.analyses, 'case') && caseRule(right, reason, english);
   }
 }

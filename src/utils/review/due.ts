@@ -16,6 +16,9 @@ export interface Memory {
 export const DAILY_WORDS = 60;
 export const WELCOME_WORDS = 20;
 
+/** How much of a backlog a day takes on, besides the words that have just fallen due. */
+export const BACKLOG_WORDS = 20;
+
 /** A word that has waited this long has dropped out of the daily rhythm. */
 const BREAK_DAYS = 4;
 
@@ -44,7 +47,7 @@ export function dueWords({ learned, cards, lastReviewOn }: Memory, today: LocalD
   const isAfterBreak = wasAway && overdue.length > 0;
   const limit = Math.min(
     recent.length + overdue.length,
-    isAfterBreak ? WELCOME_WORDS : DAILY_WORDS,
+    isAfterBreak ? WELCOME_WORDS : Math.min(DAILY_WORDS, recent.length + BACKLOG_WORDS),
   );
   return { recent, overdue, limit, isAfterBreak };
 }

@@ -77,12 +77,14 @@ function typedGapExercise(sentence: Sentence, gaps: readonly WordInSentence[]): 
   };
 }
 
-/** The start of each word: a third of it, and at least its first letter. */
+/** The first half of each word. */
 function withHint(exercise: Exercise): Exercise {
   if (exercise.type !== 'typeAnswer') return exercise;
   const starts = splitWords(exercise.accepted[0] ?? '').map(word => {
     const letters = word.match(/\P{M}\p{M}*/gu) ?? [];
-    return `${letters.slice(0, Math.ceil(letters.length / 3)).join('')}${letters.length > 1 ? '…' : ''}`;
+    return letters.length > 1
+      ? `${letters.slice(0, Math.ceil(letters.length / 2)).join('')}…`
+      : word;
   });
   return { ...exercise, hint: starts.join(' ') };
 }

@@ -16,11 +16,13 @@ const MOST_GAPS = 4;
 
 const idsOf = (words: readonly WordInSentence[]) => [...new Set(words.map(({ id }) => id))];
 
-/** Whether a learner could put two of these gaps in either order. */
-const hasFreeOrder = ({ words }: Sentence, gaps: readonly WordInSentence[]): boolean =>
-  words.some((word, index) => {
-    const next = words[index + 1];
-    return word.movable && next !== undefined && gaps.includes(word) && gaps.includes(next);
+const NOTHING_OR_AND = /^[\s,—]*(?:(?:і|й|та|чи|або\u0301) )?$/;
+
+/** Whether the tiles for two of these gaps could go in either order. */
+const hasFreeOrder = ({ phrase }: Sentence, gaps: readonly WordInSentence[]): boolean =>
+  gaps.some(({ movable, at: [, end] }, index) => {
+    const next = gaps[index + 1];
+    return movable && next !== undefined && NOTHING_OR_AND.test(phrase.uk.slice(end, next.at[0]));
   });
 
 /** Leaves out as many of these words as it can, the first of them first. */
@@ -33,8 +35,12 @@ function chooseGaps(
   for (const id of wordIds) {
     const own = sentence.words.filter(word => word.id === id);
     const more = sentence.words.filter(word => own.includes(word) || gaps.includes(word));
-    const isAskable = own.every(word => (stage === 'write' ? word.spellings : word.wrongWords));
-    if (isAskable && more.length <= MOST_GAPS && !hasFreeOrder(sentence, more)) gaps = more;
+    // A written gap shows its first letter, which settles the order.
+    const isFair =
+      stage === 'write'
+        ? own.every(word => word.spellings)
+        : own.every(word => word.wrongWords) && !hasFreeOrder(sentence, more);
+    if (isFair && more.length <= MOST_GAPS) gaps = more;
   }
   return gaps;
 }
