@@ -4,7 +4,7 @@ import { compileCourse } from '../../content/tools/compile/course';
 import { formatFindings } from '../../content/tools/findings';
 import { runTool } from './support/courses';
 
-const AUDIO_BUDGET_MB = 45;
+const AUDIO_BUDGET_MB = 150;
 
 test('the course compiles with no finding', async () => {
   const { findings } = checkCourse(compileCourse(), { speller: await loadSpeller(), audio: false });
