@@ -8,6 +8,7 @@ import { FORMATS } from '../../content/tools/audio/settings';
 import { toSpoken } from '../../content/tools/audio/speech';
 import { hasVoices } from '../../content/tools/audio/Synthesizer';
 import { compileCourse } from '../../content/tools/compile/course';
+import { measureRises } from '../../content/tools/measure/rise';
 import { audioDirOf } from '../../content/tools/paths';
 import { asLines, compileSample, runTool, writeCourse, writeFiles } from './support/courses';
 import { COFFEE } from './support/sample';
@@ -80,9 +81,10 @@ test('without RHVoice, content:audio says what to install', () => {
   expect(result).toEqual({ status: 1, output: expect.stringContaining('is not installed') });
 });
 
-const canMakeClips = hasVoices() && !spawnSync('ffmpeg', ['-version']).error;
+const canMakeClips =
+  hasVoices() && ['ffmpeg', 'praat_nogui'].every(name => !spawnSync(name, ['--version']).error);
 
-(canMakeClips ? describe : describe.skip)('with RHVoice and ffmpeg', () => {
+(canMakeClips ? describe : describe.skip)('with RHVoice, Praat and ffmpeg', () => {
   const sourceDir = writeCourse();
   const audioDir = audioDirOf(sourceDir);
   const make = (...args: string[]) => runTool('audio', ['--source', sourceDir, ...args]);
@@ -119,6 +121,24 @@ const canMakeClips = hasVoices() && !spawnSync('ffmpeg', ['-version']).error;
     const middle = (await decodeSound(file, sampleRate)).subarray(sampleRate, sampleRate + 100);
     expect(Math.max(...middle)).toBeGreaterThan(0.1);
   });
+
+  test.each([
+    ['anatol', "Так. Я ^п'ю ка́ву?"],
+    ['natalia', "f> Я п'ю ка́ву?"],
+  ] as const)(
+    'in the voice of %s, %s rises and is not cut short of its band',
+    async (voice, line) => {
+      writeFiles(sourceDir, { 'culture/coffee.yaml': ["Я п'ю ка́ву.", line] });
+      expect(make().status).toBe(0);
+      const clip = compileCourse({ sourceDir }).clips.find(each =>
+        each.utterances[0].text.includes('^'),
+      );
+      const [{ semitones }] = await measureRises(clip, join(audioDir, clip.key), voice);
+      expect(semitones).toBeGreaterThan(3);
+      expect(clip.format.cutoffHz > 8000).toBe(voice === 'natalia');
+    },
+    60_000,
+  );
 
   test('a text that the voice misreads gets no clip, and a broken file loses none', () => {
     const before = readdirSync(audioDir);
