@@ -50,6 +50,15 @@ test('quitting asks first and keeps nothing; backgrounding keeps everything', as
   expect([...device.disk.entries('progress').keys()]).toEqual([expect.stringMatching(/head$/)]);
 });
 
+test('a letter says its sound and its name', async () => {
+  await startLesson();
+  const [{ letter, soundAudioKey, nameAudioKey }] = lesson.cards[0].letters;
+  for (const [label, key] of Object.entries({ Sound: soundAudioKey, Name: nameAudioKey })) {
+    await press(`${label} of ${letter}`);
+    await waitFor(() => expect(device.player.played.at(-1).url).toContain(key));
+  }
+});
+
 test('a clip plays on arrival, and can be replayed at full speed and slowly', async () => {
   await startLesson();
   const { audioKey } = await play(hands, lesson, { until: isHeard });

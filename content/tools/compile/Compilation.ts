@@ -80,6 +80,12 @@ export class Compilation {
     return this.clips.add(field, speech);
   }
 
+  /** Syllables or a letter's name, which need not be words. Returns the key of their clip. */
+  speakRough(field: Field): string {
+    const { text, voice } = splitVoice(field.text());
+    return this.clips.add(field, { text: this.rough(field, text), voice });
+  }
+
   /** English that is heard. Returns the key of its clip. */
   cue(field: Field, text = field.text()): string {
     if (text === '') return '';

@@ -3,7 +3,7 @@ import type { Lexicon } from '../lexicon/Lexicon';
 import type { Field } from '../source/Field';
 import type { Compilation } from './Compilation';
 import { readDialogue } from './dialogue';
-import type { StepOutline } from './outline';
+import type { StepOutline, Use } from './outline';
 
 type CardReader = (
   step: Field,
@@ -27,10 +27,15 @@ const words: CardReader = (step, position, course, lexicon) => {
   return { card: { kind: 'words', position, words: taught }, newWords, uses: [] };
 };
 
+const LETTER_KEYS = ['letter', 'name', 'heard', 'sound', 'hint', 'example'];
+
 const letters: CardReader = (step, position, course) => {
   const items = step.allow(['letters']).get('letters').items();
+  const voice = (field?: Field) => field && course.speakRough(field);
   const taught = items.map(item => ({
-    letter: course.rough(item.allow(['letter', 'sound', 'hint', 'example']).get('letter')),
+    letter: course.rough(item.allow(LETTER_KEYS).get('letter')),
+    nameAudioKey: voice(item.optional('name')),
+    soundAudioKey: voice(item.optional('heard')),
     sound: course.prose(item.get('sound')),
     hint: course.prose(item.get('hint')),
     example: course.phrase(item.get('example')),
@@ -46,15 +51,18 @@ const letters: CardReader = (step, position, course) => {
   };
 };
 
-const pattern: CardReader = (step, position, course) => {
-  const title = course.prose(step.allow(['pattern', 'text', 'examples']).get('pattern'));
-  const text = course.markdown(step.get('text'));
-  const examples = step.list('examples').map(field => ({ field, phrase: course.phrase(field) }));
-  return {
-    card: { kind: 'pattern', position, title, text, examples: examples.map(each => each.phrase) },
-    uses: examples.map(({ field, phrase }) => ({ field, text: phrase.uk, as: 'phrases' })),
+/** A title under `key`, a text and examples, which need their `phrases` or only their `letters` taught. */
+const explaining =
+  (key: string, as: Use['as']): CardReader =>
+  (step, position, course) => {
+    const title = course.prose(step.allow([key, 'text', 'examples']).get(key));
+    const text = course.markdown(step.get('text'));
+    const examples = step.list('examples').map(field => ({ field, phrase: course.phrase(field) }));
+    return {
+      card: { kind: 'pattern', position, title, text, examples: examples.map(each => each.phrase) },
+      uses: examples.map(({ field, phrase }) => ({ field, text: phrase.uk, as })),
+    };
   };
-};
 
 const dialogue: CardReader = (step, position, course, lexicon) => {
   const title = course.prose(step.allow(['dialogue', 'lines']).get('dialogue'));
@@ -66,4 +74,10 @@ const dialogue: CardReader = (step, position, course, lexicon) => {
 };
 
 /** By the key that names the kind. */
-export const CARD_READERS = { words, letters, pattern, dialogue };
+export const CARD_READERS = {
+  words,
+  letters,
+  pattern: explaining('pattern', 'phrases'),
+  pairs: explaining('pairs', 'letters'),
+  dialogue,
+};

@@ -9,6 +9,7 @@ import { shuffle, shuffleTiles } from './shuffle';
 import {
   readExplained,
   readWrongOptions,
+  verifyPair,
   verifyWrongAnswers,
   type WrongAnswer,
 } from './wrongAnswers';
@@ -43,6 +44,10 @@ function arrangeOptions({ choices, tiles, accepted }: Question, wrong: string[],
 
 function findUses(step: Field, main: Field, question: Question, distractors: WrongAnswer[]): Use[] {
   const { type, phrase, choices, accepted } = question;
+  if (choices === 'pair') {
+    const words = [{ field: main, text: phrase.uk }, ...distractors];
+    return words.map(({ field, text }) => ({ field, text, as: 'letters' }));
+  }
   const isAboutLetters = type === 'letterSound';
   const uses: Use[] = [
     {
@@ -101,7 +106,8 @@ export function readExercise(step: Field, owner: Owner, course: Compilation, lex
       `The answer "${right}" has no letters, so it cannot be graded. Write it as a word.`,
     );
   }
-  if (!tiles) verifyWrongAnswers(exercise, distractors, lexicon.swaps);
+  if (choices === 'pair') verifyPair(exercise, distractors);
+  else if (!tiles) verifyWrongAnswers(exercise, distractors, lexicon.swaps);
   verifyWrongAnswers(exercise, mistakes, lexicon.swaps);
   return { exercise, uses: findUses(step, main, question, distractors) };
 }

@@ -17,7 +17,7 @@ export interface Question extends Pick<
   /** The clip is part of the question. */
   isHeard?: boolean;
   /** What its options are, if it has any. */
-  choices?: 'english' | 'phrases' | 'tiles' | 'letters';
+  choices?: 'english' | 'phrases' | 'tiles' | 'letters' | 'pair';
   /** The options that make up the right answer, where that takes several. */
   tiles?: string[];
 }
@@ -70,6 +70,9 @@ function listen(source: Source): Question {
   const heard = { type: 'listenPick', instruction, isHeard: true, phrase } as const;
   return { ...heard, prompt: '', accepted: [phrase.uk], choices: 'phrases' };
 }
+
+/** Words that sound nearly alike. They train the ear, so only their letters need to be taught. */
+const pair = (source: Source): Question => ({ ...listen(source), choices: 'pair' });
 
 function meaning(source: Source): Question {
   const heard = listen(source);
@@ -157,6 +160,7 @@ const sound = (source: Source): Question => ({
 /** By the key that names the kind: its reader and its other keys. */
 export const KINDS: Record<string, { read(source: Source): Question; keys: string[] }> = {
   listen: { read: listen, keys: ['en', 'wrong'] },
+  pair: { read: pair, keys: ['en', 'wrong'] },
   meaning: { read: meaning, keys: ['en', 'wrong'] },
   say: { read: say, keys: ['en', 'ask', 'right', 'wrong'] },
   fill: { read: fill, keys: ['en', 'wrong'] },

@@ -1,6 +1,7 @@
 import type { Exercise } from '../../../src/utils/course/lesson';
 import { grade, type Twins } from '../../../src/utils/grading/grade';
 import { normalize } from '../../../src/utils/grading/normalize';
+import { toSpoken } from '../audio/speech';
 import type { Field } from '../source/Field';
 import { endsSentence } from '../text/readings';
 import type { Compilation } from './Compilation';
@@ -57,5 +58,15 @@ export function verifyWrongAnswers(exercise: Exercise, answers: WrongAnswer[], t
       field.report(`"${text}" is listed twice, apart from stress and punctuation. Remove one.`);
     }
     seen.add(key);
+  }
+}
+
+/** The words of a pair may differ in nothing but stress, as long as they sound different. */
+export function verifyPair({ phrase }: Exercise, options: WrongAnswer[]): void {
+  const heard = new Set([toSpoken(phrase.uk)]);
+  for (const { field, text } of options) {
+    if (heard.has(toSpoken(text)))
+      field.report(`"${text}" sounds like another option. Replace it.`);
+    heard.add(toSpoken(text));
   }
 }

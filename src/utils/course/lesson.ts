@@ -69,6 +69,10 @@ const taughtLetterSchema = z.object({
   letter: textSchema,
   sound: textSchema,
   hint: textSchema,
+  /** The clip of its name. */
+  nameAudioKey: audioKeySchema.optional(),
+  /** The clip of its sound, which for a consonant is in syllables. */
+  soundAudioKey: audioKeySchema.optional(),
   example: phraseSchema,
 });
 export type TaughtLetter = z.infer<typeof taughtLetterSchema>;

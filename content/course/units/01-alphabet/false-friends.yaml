@@ -4,10 +4,14 @@ grammar: letters
 steps:
   - letters:
       - letter: н
+        name: ен
+        heard: на, ан
         sound: "n"
         hint: It looks like H, but it is the "n" in "net".
         example: ні = no
       - letter: в
+        name: ве
+        heard: ва, ав
         sound: v
         hint: It looks like B, but it is a light "v". Before a consonant or at the end of a word it is close to "w".
         example: він = he
@@ -35,10 +39,14 @@ steps:
     why: Вона́, "she", reads "vo-NA". Він, "he", has only one syllable.
   - letters:
       - letter: с
+        name: ес
+        heard: са, ас
         sound: s
         hint: It looks like C, and is always the "s" in "sun", never a "k".
         example: сік = juice
       - letter: у
+        name: у
+        heard: у
         sound: oo
         hint: It looks like Y, but it is the "oo" in "boot", only shorter.
         example: тут = here
@@ -64,10 +72,14 @@ steps:
     why: Тут is "here" and там is "there". А is the "and" that sets one thing against another.
   - letters:
       - letter: е
+        name: е
+        heard: е
         sound: e
         hint: Like the "e" in "met". It is never silent, even at the end of a word.
         example: не = not
       - letter: р
+        name: ер
+        heard: ра, ар
         sound: r
         hint: It looks like P, but it is a rolled "r". One tap of the tongue is enough.
         example: метро́ = metro

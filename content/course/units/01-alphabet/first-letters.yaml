@@ -4,14 +4,20 @@ grammar: letters
 steps:
   - letters:
       - letter: м
+        name: ем
+        heard: ма, ам
         sound: m
         hint: Like the "m" in "map". The small letter is simply a small capital M.
         example: ма́ма = mum
       - letter: а
+        name: а
+        heard: а
         sound: a
         hint: Like the "a" in "father", only shorter. A mark above a vowel shows where the stress falls.
         example: ма́ма = mum
       - letter: т
+        name: те
+        heard: та, ат
         sound: t
         hint: Like the "t" in "stop", with your tongue against your teeth. It looks like a small capital T.
         example: там = there
@@ -35,14 +41,20 @@ steps:
     why: Т is the "t" at the start of там.
   - letters:
       - letter: о
+        name: о
+        heard: о
         sound: o
         hint: Like the "o" in "more", only shorter, with rounded lips.
         example: та́то = dad
       - letter: к
+        name: ка
+        heard: ка, ак
         sound: k
         hint: Like the "k" in "skin".
         example: так = yes
       - letter: і
+        name: f> і
+        heard: f> і
         sound: ee
         hint: Like the "ee" in "see", only shorter. It never sounds like "eye".
         example: кіт = cat

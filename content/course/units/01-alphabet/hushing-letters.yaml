@@ -4,10 +4,14 @@ grammar: letters
 steps:
   - letters:
       - letter: ц
+        name: це
+        heard: ца, ац
         sound: ts
         hint: Like the "ts" in "cats", even at the start of a word. Note its little tail.
         example: цу́кор = sugar
       - letter: х
+        name: ха
+        heard: ха, ах
         sound: kh
         hint: It looks like X, but it is the "ch" in the Scottish "loch".
         example: хліб = bread
@@ -39,14 +43,20 @@ steps:
     why: Хто asks "who", and це points at the person.
   - letters:
       - letter: ч
+        name: че
+        heard: ча, ач
         sound: ch
         hint: Like the "ch" in "chair". It looks like a 4.
         example: чай = tea
       - letter: й
+        name: йот
+        heard: ай, ой
         sound: "y"
         hint: An и with a curve on top is the short "y" in "boy". Alone, it is another way to say і, "and".
         example: музе́й = museum
       - letter: г
+        name: ге
+        heard: га, аг
         sound: h
         hint: An "h" with your voice switched on, as in "ahead". It is not the "g" in "go".
         example: гора́ = mountain
@@ -73,12 +83,35 @@ steps:
     en: This is tea, not coffee.
     extra: [хто, цу́кор]
     why: Чай starts with "ch" and rhymes with "eye". А не sets it against what it is not.
+  - pairs: Г or х?
+    text: Put a hand on your throat. It hums for **г**, and stays still for **х**, which is only breath. Train your ear on these; you need not learn them.
+    examples:
+      - f> го́лод = hunger
+      - f> хо́лод = the cold
+      - f> гід = guide
+      - f> хід = a move
+  - id: 14
+    pair: f> хо́лод
+    en: the cold
+    wrong:
+      го́лод: Го́лод, "hunger", hums from its very start.
+    why: Хо́лод starts with breath alone. The voice comes in only with the о.
+  - id: 15
+    pair: f> гід
+    en: guide
+    wrong:
+      хід: Хід, "a move", starts with breath alone.
+    why: Гід starts with the voice already on, so its first letter is г.
   - letters:
       - letter: ш
+        name: ша
+        heard: ша, аш
         sound: sh
         hint: Like the "sh" in "shop", a little deeper. It has three prongs.
         example: шко́ла = school
       - letter: ж
+        name: же
+        heard: жа, аж
         sound: zh
         hint: Like the "s" in "pleasure". It looks like a beetle, and it buzzes like one.
         example: кни́жка = book

@@ -4,10 +4,14 @@ grammar: letters
 steps:
   - letters:
       - letter: щ
+        name: ща
+        heard: ща, ащ
         sound: shch
         hint: A ш with a tail. Say "sh" and "ch" together, as in "fresh cheese".
         example: борщ = borshch
       - letter: ф
+        name: еф
+        heard: фа, аф
         sound: f
         hint: Like the "f" in "fan". It looks like someone with both hands on their hips.
         example: кафе́ = café
@@ -26,6 +30,25 @@ steps:
     wrong: [в, х, ю]
     example: фо́то = photo
     why: Ф stands for both the "f" of "café" and the "ph" of "photo".
+  - pairs: Ш or щ?
+    text: "**Ш** is one smooth hush. In **щ** the hush stops and starts again as \"ch\". Train your ear on these; you need not learn them."
+    examples:
+      - f> куш = jackpot
+      - f> кущ = bush
+      - f> па́ша = pasture
+      - f> па́ща = an animal's jaws
+  - id: 13
+    pair: f> кущ
+    en: bush
+    wrong:
+      куш: Куш, "jackpot", ends in one smooth "sh".
+    why: Кущ ends in two sounds, "sh" and then "ch".
+  - id: 14
+    pair: f> па́ша
+    en: pasture
+    wrong:
+      па́ща: Па́ща, "jaws", has "sh" and then "ch".
+    why: Па́ша has one smooth "sh", with no break in it.
   - pattern: What is this?
     text: Point at anything and ask **Що це?** It is the quickest way to collect new words. For people and animals, keep to **Хто це?**
     examples:
@@ -45,10 +68,14 @@ steps:
     why: Кафе́ has ф and is stressed at the end, "ka-FE".
   - letters:
       - letter: ґ
+        name: ґе
+        heard: ґа, аґ
         sound: g
         hint: A г with its tip turned up is the hard "g" in "go". It is the rarest letter of all.
         example: ґу́дзик = button
       - letter: "'"
+        name: апо́строф
+        heard: ря, р'я
         sound: apostrophe
         hint: Not a letter, but part of the spelling. It keeps the consonant before it hard, so the vowel after it starts with a full "y".
         example: м'я́со = meat
@@ -61,6 +88,27 @@ steps:
       к: К is "k", with no voice.
     example: ґу́дзик = button
     why: Ґ is the hard "g" of ґу́дзик. With that you have met all 33 letters.
+  - pairs: Г, ґ or х?
+    text: "**Г** lets the air flow, with the voice on. **Ґ** stops the air for a moment. **Х** lets it flow with no voice. Train your ear on these; you need not learn them."
+    examples:
+      - гніт = oppression
+      - ґніт = wick
+      - гу = "hoo", with the voice on
+      - ґу = "goo"
+      - ху = "khoo"
+  - id: 15
+    pair: ґніт
+    en: wick
+    wrong:
+      гніт: Гніт, "oppression", starts with a breathy hum and no stop.
+    why: Ґніт starts with the hard "g" of "go".
+  - id: 16
+    pair: гу
+    en: '"hoo", with the voice on'
+    wrong:
+      ґу: Ґу starts with the short, hard "g" of "go".
+      ху: Ху starts with breath alone.
+    why: Гу starts with a long, breathy hum, which is г.
   - id: 6
     say: сім'я́
     en: family

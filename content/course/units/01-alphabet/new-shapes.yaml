@@ -4,10 +4,14 @@ grammar: letters
 steps:
   - letters:
       - letter: б
+        name: бе
+        heard: ба, аб
         sound: b
         hint: Here is the real "b", as in "bat". The small letter looks like a 6.
         example: брат = brother
       - letter: д
+        name: де
+        heard: да, ад
         sound: d
         hint: Like the "d" in "door", with your tongue against your teeth. Picture a doorway on two feet.
         example: вода́ = water
@@ -34,10 +38,14 @@ steps:
     why: Де asks "where", and needs only a noun after it. With family, "your" often goes unsaid.
   - letters:
       - letter: п
+        name: пе
+        heard: па, ап
         sound: p
         hint: Here is the real "p", as in "spin". Think of the Greek letter pi.
         example: парк = park
       - letter: л
+        name: ел
+        heard: ла, ал
         sound: l
         hint: A deep "l", as in "ball". Its left leg curls outwards, where п stands straight.
         example: молоко́ = milk
@@ -68,10 +76,14 @@ steps:
     why: А turns to the next thing, and де молоко́ asks where it is.
   - letters:
       - letter: и
+        name: f> и
+        heard: f> и
         sound: ih
         hint: A backwards N, close to the "i" in "bit". It is lower and more relaxed than і.
         example: син = son
       - letter: з
+        name: зе
+        heard: за, аз
         sound: z
         hint: Like the "z" in "zoo". It looks like a 3.
         example: вокза́л = railway station
@@ -95,6 +107,25 @@ steps:
     en: My son is here.
     wrong: [Сік тут., Суп тут., Він тут.]
     why: Син has the relaxed и. Сік and він have the brighter і.
+  - pairs: И or і?
+    text: One vowel changes the word. **И** is lower and more relaxed. **І** is bright, and softens the consonant before it. Train your ear on these; you need not learn them.
+    examples:
+      - f> кит = whale
+      - f> кіт = cat
+      - f> дим = smoke
+      - f> дім = house
+  - id: 14
+    pair: f> кит
+    en: whale
+    wrong:
+      кіт: Кіт, "cat", has the bright "ee".
+    why: Кит has the relaxed и, close to the English "kit".
+  - id: 15
+    pair: f> дім
+    en: house
+    wrong:
+      дим: Дим, "smoke", has the relaxed "i" of "bit".
+    why: Дім has the bright і, close to the English "deem".
   - pattern: Asking the way
     text: "**Де** and the name of a place make a whole question. Add **тут** to mean \"round here\"."
     examples:

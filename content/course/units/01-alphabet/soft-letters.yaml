@@ -4,10 +4,14 @@ grammar: letters
 steps:
   - letters:
       - letter: я
+        name: я
+        heard: я, ня
         sound: ya
         hint: A backwards R, said like the "ya" in "yard". After a consonant it softens that consonant and adds "a".
         example: я́блуко = apple
       - letter: ю
+        name: ю
+        heard: ю, ню
         sound: yu
         hint: Like the word "you". After a consonant it softens that consonant and adds "oo".
         example: меню́ = menu
@@ -33,14 +37,20 @@ steps:
     why: Я is also a whole word, "I". Це я is what you say when you spot yourself in a photo.
   - letters:
       - letter: ї
+        name: ї
+        heard: ї
         sound: yi
         hint: Two dots make it "yee", as in "yield", wherever it stands.
         example: Украї́на = Ukraine
       - letter: є
+        name: є
+        heard: є, нє
         sound: ye
         hint: A rounded е, said like the "ye" in "yes".
         example: Євро́па = Europe
       - letter: ь
+        name: м'яки́й знак
+        heard: ан, ань
         sound: soft sign
         hint: It has no sound of its own. It softens the consonant before it, as if a "y" were about to follow.
         example: Львів = Lviv
@@ -89,6 +99,27 @@ steps:
     en: Here is the salt.
     wrong: [Ось сік., Ось син., Ось хліб.]
     why: Both words end softly, ось with a soft с and сіль with a soft л.
+    grammar: soft-sign-apostrophe
+  - pairs: Hard or soft?
+    text: A soft consonant can change the word. Listen for a hint of "y" as it opens into the vowel. Train your ear on these; you need not learn them.
+    examples:
+      - лук = archer's bow
+      - люк = hatch
+      - рад = glad
+      - ряд = row of seats
+  - id: 14
+    pair: люк
+    en: hatch
+    wrong:
+      лук: Лук, "archer's bow", has a deep, hard л.
+    why: The ю of люк makes its л soft and light.
+    grammar: soft-sign-apostrophe
+  - id: 15
+    pair: рад
+    en: glad
+    wrong:
+      ряд: Ряд, "row", has a soft р, with a hint of "y" after it.
+    why: The р of рад is hard, and opens straight into а.
     grammar: soft-sign-apostrophe
   - id: 9
     fill: Ось Євро́па, а ось _Украї́на_.

@@ -50,12 +50,33 @@ steps:
     right: At the end
     wrong: [At the start, In the middle]
     why: English stresses the start of "telephone". Телефо́н leans on the end.
+  - pairs: Stress changes the word
+    text: Some words differ in nothing but stress. Listen for the longer vowel. Train your ear on these; you need not learn them.
+    examples:
+      - за́мок = castle
+      - замо́к = lock
+      - о́рган = organ of the body
+      - орга́н = pipe organ
+  - id: 14
+    pair: замо́к
+    en: lock
+    wrong:
+      за́мок: За́мок, "castle", leans on its first syllable.
+    why: Замо́к hurries over the а and leans on the о, "za-MOK".
+  - id: 15
+    pair: о́рган
+    en: organ of the body
+    wrong:
+      орга́н: Орга́н, "pipe organ", leans on its last syllable.
+    why: О́рган leans on the о and hurries over the а, "OR-han".
   - letters:
       - letter: дж
+        heard: джа, адж
         sound: j
         hint: Two letters for one sound, the "j" in "jam".
         example: джи́нси = jeans
       - letter: дз
+        heard: дза, адз
         sound: dz
         hint: Two letters for one sound, the "ds" in "goods". You have heard it in ґу́дзик.
         example: дзе́ркало = mirror
