@@ -22,7 +22,10 @@ export function launchChromium(): Promise<Browser> {
     .flatMap(folder => NAMES.map(name => join(folder, name)))
     .find(existsSync);
   if (!executablePath) throw new Error('Install Chromium, and put it on PATH.');
-  return chromium.launch({ executablePath, args: ['--disable-quic'] });
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-quic', '--use-fake-device-for-media-stream'],
+  });
 }
 
 export interface Visitor extends Hands {

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Phrase } from '../../utils/course/common';
+import { SayIt } from '../speaking/SayIt';
+import { useLastTapped } from '../speaking/useLastTapped';
 import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -17,38 +19,47 @@ interface Props extends ClipOptions {
   children?: ReactNode;
 }
 
-/** A row of a `CardList`: Ukrainian with its meaning, which speaks when tapped. */
+/** A row of a `CardList`: Ukrainian with its meaning, which speaks when tapped and can then be said back. */
 export function PhraseRow({ phrase, large, children, ...options }: Props): ReactElement {
   const clip = useClip(phrase.audioKey, options);
   const failed = clip.status === 'failed';
+  const [isLastTapped, noteTap] = useLastTapped(options.autoplay);
   return (
-    <Tappable
-      accessibilityHint={failed ? 'Retries the audio' : 'Plays the audio'}
-      onPress={clip.play}
-      style={styles.row}
-    >
-      <Stack grow>
-        {phrase.speaker !== undefined && (
-          <Text preset="label" color="muted">
-            {phrase.speaker}
-          </Text>
-        )}
-        <Text preset={large ? 'ukrainianLarge' : 'ukrainian'}>{children ?? phrase.uk}</Text>
-        <Transliteration of={phrase.uk} />
-        <Text>{phrase.en}</Text>
-        {phrase.note !== undefined && (
-          <Text preset="small" color="muted" style={styles.note}>
-            {phrase.note}
-          </Text>
-        )}
-        {failed && (
-          <Text preset="small" color="viburnum">
-            The audio did not load. Tap to retry.
-          </Text>
-        )}
-      </Stack>
-      <SpeakerBadge status={clip.status} size={40} />
-    </Tappable>
+    <View>
+      <Tappable
+        accessibilityHint={
+          failed ? 'Retries the audio' : 'Plays the audio, and offers to record you'
+        }
+        onPress={() => {
+          clip.play();
+          noteTap();
+        }}
+        style={styles.row}
+      >
+        <Stack grow>
+          {phrase.speaker !== undefined && (
+            <Text preset="label" color="muted">
+              {phrase.speaker}
+            </Text>
+          )}
+          <Text preset={large ? 'ukrainianLarge' : 'ukrainian'}>{children ?? phrase.uk}</Text>
+          <Transliteration of={phrase.uk} />
+          <Text>{phrase.en}</Text>
+          {phrase.note !== undefined && (
+            <Text preset="small" color="muted" style={styles.note}>
+              {phrase.note}
+            </Text>
+          )}
+          {failed && (
+            <Text preset="small" color="viburnum">
+              The audio did not load. Tap to retry.
+            </Text>
+          )}
+        </Stack>
+        <SpeakerBadge status={clip.status} size={40} />
+      </Tappable>
+      {isLastTapped && <SayIt audioKey={phrase.audioKey} style={styles.sayIt} />}
+    </View>
   );
 }
 
@@ -60,5 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  sayIt: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   note: { marginTop: space.xs },
 });

@@ -12,6 +12,8 @@ import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { isSideways } from '../windowSize';
+import { SayIt } from '../speaking/SayIt';
+import { useLastTapped } from '../speaking/useLastTapped';
 import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -31,6 +33,7 @@ export function Feedback({ exercise, verdict, onExplain, onContinue }: Props): R
   const hint = hintFor(exercise, verdict);
   const { phrase, audioKey } = exercise;
   const clip = useClip(phrase.audioKey, { autoplay: audioKey === null });
+  const [isLastTapped, noteTap] = useLastTapped();
   const window = useWindowDimensions();
   const maxHeight = window.height * (isSideways(window) ? 0.55 : 0.35);
   const result = useFocusOnArrival();
@@ -48,7 +51,14 @@ export function Feedback({ exercise, verdict, onExplain, onContinue }: Props): R
           </Stack>
           {hint !== undefined && <Text>{hint}</Text>}
         </Stack>
-        <Tappable accessibilityHint="Plays the audio" onPress={clip.play} style={styles.phrase}>
+        <Tappable
+          accessibilityHint="Plays the audio, and offers to record you"
+          onPress={() => {
+            clip.play();
+            noteTap();
+          }}
+          style={styles.phrase}
+        >
           <Stack grow>
             <Text preset="ukrainian">{phrase.uk}</Text>
             <Text preset="small" color="muted">
@@ -57,6 +67,7 @@ export function Feedback({ exercise, verdict, onExplain, onContinue }: Props): R
           </Stack>
           <SpeakerBadge status={clip.status} size={40} />
         </Tappable>
+        {isLastTapped && <SayIt audioKey={phrase.audioKey} />}
       </ScrollView>
       <Stack row wrap gap="md">
         <Button

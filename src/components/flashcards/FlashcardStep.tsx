@@ -6,11 +6,11 @@ import { useAppSelector } from '../../store/hooks';
 import type { Rating } from '../../utils/cards/schedule';
 import type { Word } from '../../utils/course/word';
 import { countOf } from '../../utils/text/count';
-import { AudioButtons } from '../audio/AudioButtons';
 import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
+import { HearAndSay } from '../speaking/HearAndSay';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { size } from '../theme';
@@ -69,7 +69,9 @@ export function FlashcardStep({ header, word, left, error, onRate }: Props): Rea
             back={<CardBack word={word} answersInUkrainian={inEnglish} />}
           />
         </Swipe>
-        <Stack style={styles.audio}>{showsUkrainian && <AudioButtons clip={clip} />}</Stack>
+        <Stack style={styles.audio}>
+          {showsUkrainian && <HearAndSay audioKey={word.audioKey} clip={clip} />}
+        </Stack>
       </Stack>
     </Screen>
   );

@@ -1,11 +1,13 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { microphone } from '../../utils/platform/microphone';
 import type { RecordingProblem } from '../../utils/platform/recording';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Stack } from '../Stack';
+import { space } from '../theme';
 import { useAnnouncement } from '../useAnnouncement';
 
 const GO_ON = 'Say it aloud anyway, then listen to the model.';
@@ -21,7 +23,7 @@ export function MicrophoneNotice({ problem }: { problem: RecordingProblem }): Re
   const { openSettings } = microphone;
   useAnnouncement(MESSAGES[problem]);
   return (
-    <Stack>
+    <Stack style={styles.notice}>
       <Notice icon={MicOff}>{MESSAGES[problem]}</Notice>
       {problem === 'refused' && openSettings && (
         <Button kind="quiet" label="Allow it in Settings" onPress={() => void openSettings()} />
@@ -29,3 +31,5 @@ export function MicrophoneNotice({ problem }: { problem: RecordingProblem }): Re
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingVertical: space.sm } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { AudioButtons } from '../../components/audio/AudioButtons';
 import { useClip } from '../../components/audio/useClip';
+import { HearAndSay } from '../../components/speaking/HearAndSay';
 import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
@@ -27,7 +27,7 @@ export function WordHeading({ word }: { word: Word }): ReactElement {
           {meaningOf(word)}
         </Text>
       </Stack>
-      <AudioButtons clip={clip} />
+      <HearAndSay audioKey={word.audioKey} clip={clip} />
     </Stack>
   );
 }

@@ -1,0 +1,107 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { answer, play } from '../support/answers';
+import { expectHome, hands, press, restart, signInWith, usePhone } from '../support/app';
+import { course } from '../support/course';
+import { device, PHONES } from '../support/native';
+import { savedRecord, wordOf } from '../support/words';
+import { openWord, startCards } from '../support/wordScreens';
+
+usePhone();
+
+const { microphone, player } = device;
+const [lesson] = course().lessons;
+const cat = wordOf('кіт');
+
+const microphones = () => screen.queryAllByRole('button', { name: /^Say it/ });
+const expectSounding = ending =>
+  waitFor(() =>
+    expect(player).toMatchObject({
+      state: 'playing',
+      track: { url: expect.stringMatching(`${ending}$`) },
+    }),
+  );
+const expectNothingKept = () =>
+  waitFor(() => expect([microphone.path, microphone.recordings()]).toEqual([undefined, []]));
+
+async function sayIt() {
+  await press('Say it');
+  await press('Stop recording');
+  await screen.findByRole('button', { name: 'Hear both' });
+}
+
+describe.each(PHONES)('on %s', os => {
+  beforeEach(() => device.system.become(os));
+
+  test('a word is recorded, heard after the model, and erased on leaving', async () => {
+    await signInWith();
+    await openWord(cat);
+    expect(microphone.prompts).toBe(0);
+
+    await sayIt();
+    await expectSounding(cat.audioKey);
+    await act(player.end);
+    await expectSounding(microphone.recordings()[0]);
+    expect(screen.getByText('You')).toBeOnTheScreen();
+
+    await press('Say it again');
+    await screen.findByRole('button', { name: 'Stop recording' });
+    expect(microphone.recordings()).toEqual([microphone.path]);
+    await press('Back');
+    await expectNothingKept();
+    expect(microphone).toMatchObject({ prompts: 1, clashes: 0 });
+  });
+});
+
+test('a recording stops when another screen covers its own', async () => {
+  await signInWith();
+  await openWord(cat);
+  await press('Say it');
+  await screen.findByRole('button', { name: 'Stop recording' });
+  await press(new RegExp(lesson.title));
+  await expectNothingKept();
+});
+
+test('the learner still hears their voice when the model cannot be played', async () => {
+  await signInWith([savedRecord(cat.id)]);
+  player.broken = /\.mp3$/;
+  await startCards(/^Saved words/);
+  await sayIt();
+  await expectSounding(microphone.recordings()[0]);
+});
+
+test('a recording that a crash left is erased at the next launch', async () => {
+  await signInWith();
+  await restart(() => device.files.contents.set('/cache/take-1.m4a', Buffer.from('a voice')));
+  await expectHome();
+  await expectNothingKept();
+});
+
+test('of a list of phrases, only the one tapped last offers the microphone', async () => {
+  const { words } = lesson.cards[1];
+  await signInWith();
+  await press(/^Continue/);
+  await screen.findByText('New letters');
+  await press('Continue');
+  await screen.findByText('Tap each one and say it back');
+  expect(microphones()).toHaveLength(1);
+
+  await press(words[1].uk);
+  expect(microphones()).toHaveLength(1);
+  await sayIt();
+  await expectSounding(words[1].audioKey);
+
+  await press(words[0].uk);
+  await expectNothingKept();
+});
+
+test("an answer's phrase can be said back from the feedback", async () => {
+  await signInWith();
+  await press(/^Continue/);
+  const exercise = await play(hands, lesson, { until: ({ type }) => type === 'typeAnswer' });
+  await answer(hands, exercise);
+  expect(microphones()).toEqual([]);
+  await press(exercise.phrase.uk);
+  await sayIt();
+  await expectSounding(exercise.phrase.audioKey);
+});
