@@ -69,7 +69,7 @@ export async function play(
   const { steps } = startRun(exercises, cards);
   const missed = exercises.slice(0, mistakes);
   const start = steps.findIndex(
-    step => !from || (step.kind === 'exercise' && step.exercise === from),
+    step => !from || (step.kind === 'exercise' && step.exercise.id === from.id),
   );
   for (const step of [...steps.slice(start), ...startRun(missed).steps]) {
     if (step.kind === 'exercise') {

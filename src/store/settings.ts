@@ -7,6 +7,8 @@ import type { RootState } from './types';
 
 export const settingsSchema = z.object({
   autoplay: z.boolean(),
+  /** Off, every exercise is asked in writing. */
+  listening: z.boolean().default(true),
   /** Whether lessons and conversations ask the learner to speak. */
   speaking: z.boolean().default(true),
   /** `auto` shows it in the first units only. */
@@ -20,6 +22,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 const initialState: Settings = {
   autoplay: true,
+  listening: true,
   speaking: true,
   transliteration: 'auto',
   keyboard: 'app',

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 
-import { useAppSelector } from '../../store/hooks';
 import { locateClip } from '../../utils/api/clips';
+import { useAutoplay } from './useAutoplay';
 import { useSound, type Sound, type SoundEnding } from './useSound';
 
 const SLOW_RATE = 0.65;
@@ -20,9 +20,7 @@ export interface ClipOptions {
 }
 
 export function useClip(audioKey: string | null, { autoplay, cue }: ClipOptions = {}): Clip {
-  const playsUnasked = useAppSelector(
-    state => cue !== undefined || (autoplay === true && state.settings.autoplay),
-  );
+  const playsUnasked = (useAutoplay() && autoplay === true) || cue !== undefined;
   const { status, play, stop } = useSound();
 
   const playAt = useCallback(

@@ -1,21 +1,28 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 
 import type { TeachingCard } from '../../utils/course/lesson';
+import type { Skill } from '../../utils/lesson/run';
 import { PhraseList } from '../audio/PhraseList';
-import { Button } from '../Button';
+import { ListeningContext } from '../audio/useAutoplay';
 import { Markdown } from '../Markdown';
 import { Screen } from '../Screen';
 import { Stack } from '../Stack';
 import { Dialogue } from './Dialogue';
 import { LetterCard } from './LetterCard';
+import { PutOffButton } from './PutOffButton';
+import { StepActions } from './StepActions';
 import { StepHeading } from './StepHeading';
 
-function CardBody({ card }: { card: TeachingCard }): ReactElement {
+function CardBody({ card, byEar }: Pick<Props, 'card' | 'byEar'>): ReactElement {
+  const canListen = use(ListeningContext);
   switch (card.kind) {
     case 'letters':
       return (
         <>
-          <StepHeading overline="New letters" title="Look, then tap to listen" />
+          <StepHeading
+            overline="New letters"
+            title={canListen ? 'Look, then tap to listen' : 'Look at each one'}
+          />
           {card.letters.map((letter, index) => (
             <LetterCard key={letter.letter} {...letter} autoplay={index === 0} />
           ))}
@@ -24,7 +31,10 @@ function CardBody({ card }: { card: TeachingCard }): ReactElement {
     case 'words':
       return (
         <>
-          <StepHeading overline="New words" title="Tap each one and say it back" />
+          <StepHeading
+            overline="New words"
+            title={canListen ? 'Tap each one and say it back' : 'Read each one'}
+          />
           <PhraseList phrases={card.words} large autoplay />
         </>
       );
@@ -39,8 +49,8 @@ function CardBody({ card }: { card: TeachingCard }): ReactElement {
     case 'dialogue':
       return (
         <>
-          <StepHeading overline="Conversation" title={card.title} />
-          <Dialogue lines={card.lines} />
+          <StepHeading overline={byEar ? 'Conversation' : 'What they said'} title={card.title} />
+          <Dialogue lines={card.lines} byEar={byEar} />
         </>
       );
   }
@@ -49,14 +59,24 @@ function CardBody({ card }: { card: TeachingCard }): ReactElement {
 interface Props {
   header: ReactNode;
   card: TeachingCard;
+  /** A dialogue's first hearing. */
+  byEar?: boolean;
+  onPutOff: (skill: Skill) => void;
   onContinue: () => void;
 }
 
-export function CardStep({ header, card, onContinue }: Props): ReactElement {
+export function CardStep({ header, card, byEar, onPutOff, onContinue }: Props): ReactElement {
+  const canListen = use(ListeningContext);
+  const isHeard = card.kind === 'dialogue' ? byEar : card.kind !== 'pattern';
+  const footer = (
+    <StepActions label="Continue" onPress={onContinue}>
+      {canListen && isHeard && <PutOffButton skill="listening" onPutOff={onPutOff} />}
+    </StepActions>
+  );
   return (
-    <Screen header={header} footer={<Button label="Continue" onPress={onContinue} />}>
+    <Screen header={header} footer={footer}>
       <Stack gap="lg">
-        <CardBody card={card} />
+        <CardBody key={String(canListen)} card={card} byEar={byEar} />
       </Stack>
     </Screen>
   );

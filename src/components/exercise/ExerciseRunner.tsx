@@ -1,11 +1,13 @@
 import { useCallback, type ReactElement } from 'react';
 
 import type { Verdict } from '../../utils/grading/grade';
-import type { Run, RunEvent } from '../../utils/lesson/run';
+import { isSecondTry, type Run, type RunEvent, type Skill } from '../../utils/lesson/run';
+import { ListeningContext } from '../audio/useAutoplay';
 import { useExplanationsReady } from '../explanation/useExplanationsReady';
 import { ProgressTopBar } from '../ProgressTopBar';
 import { CardStep } from './CardStep';
 import { ExerciseStep } from './ExerciseStep';
+import { useSkill } from './useSkill';
 
 interface Props {
   run: Run;
@@ -16,6 +18,7 @@ interface Props {
 export function ExerciseRunner({ run, send }: Props): ReactElement | null {
   const { steps, index, answers, checked } = run;
   const step = steps[index];
+  const canListen = useSkill(run, 'listening');
   useExplanationsReady();
 
   const check = useCallback(
@@ -27,21 +30,24 @@ export function ExerciseRunner({ run, send }: Props): ReactElement | null {
 
   const leave = () => send({ type: 'left', index });
   const header = <ProgressTopBar value={checked ? index + 1 : index} max={steps.length} />;
-  if (step.kind === 'card') {
-    return <CardStep key={index} header={header} card={step.card} onContinue={leave} />;
-  }
+  const putOff = (skill: Skill) => send({ type: 'putOff', skill });
+  const shared = { header, onPutOff: putOff, onContinue: leave };
   return (
-    <ExerciseStep
-      key={index}
-      header={header}
-      exercise={step.exercise}
-      isSecondTry={!step.scored}
-      outcome={checked ? answers[answers.length - 1] : undefined}
-      hinted={run.hinted}
-      onHint={hint}
-      onCheck={check}
-      onExplain={() => send({ type: 'explained' })}
-      onContinue={leave}
-    />
+    <ListeningContext key={index} value={canListen}>
+      {step.kind === 'card' ? (
+        <CardStep {...shared} card={step.card} byEar={step.byEar} />
+      ) : (
+        <ExerciseStep
+          {...shared}
+          exercise={step.exercise}
+          isSecondTry={isSecondTry(run)}
+          outcome={checked ? answers[answers.length - 1] : undefined}
+          hinted={run.hinted}
+          onHint={hint}
+          onCheck={check}
+          onExplain={() => send({ type: 'explained' })}
+        />
+      )}
+    </ListeningContext>
   );
 }

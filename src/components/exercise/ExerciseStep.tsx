@@ -1,13 +1,14 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { selectTwins } from '../../store/course/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectUsesAppKeyboard } from '../../store/settings';
 import { shuffled } from '../../utils/chance/random';
 import type { Exercise } from '../../utils/course/lesson';
-import { gradeExercise, kindOf } from '../../utils/exercise/kinds';
+import { gradeExercise, inWriting, kindOf } from '../../utils/exercise/kinds';
 import { MAX_ANSWER_LENGTH, type Verdict } from '../../utils/grading/grade';
-import type { Answer } from '../../utils/lesson/run';
+import type { Answer, Skill } from '../../utils/lesson/run';
+import { ListeningContext } from '../audio/useAutoplay';
 import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
 import { ExplanationSheet } from '../explanation/ExplanationSheet';
@@ -15,7 +16,9 @@ import { CyrillicKeyboard } from '../keyboard/CyrillicKeyboard';
 import { useDraft, useFromText } from '../keyboard/useTyping';
 import { Screen } from '../Screen';
 import { Feedback } from './Feedback';
+import { PutOffButton } from './PutOffButton';
 import { Question } from './Question';
+import { StepActions } from './StepActions';
 
 interface Props {
   header: ReactNode;
@@ -27,6 +30,7 @@ interface Props {
   onHint: () => void;
   onCheck: (answer: string, verdict: Verdict) => void;
   onExplain: () => void;
+  onPutOff: (skill: Skill) => void;
   /** Also skips an exercise that cannot be heard. */
   onContinue: () => void;
 }
@@ -40,16 +44,20 @@ export function ExerciseStep({
   onHint,
   onCheck,
   onExplain,
+  onPutOff,
   onContinue,
 }: Props): ReactElement {
   const twins = useAppSelector(selectTwins);
   const usesAppKeyboard = useAppSelector(selectUsesAppKeyboard);
-  const clip = useClip(exercise.audioKey, { autoplay: true });
+  const canListen = use(ListeningContext);
+  const shown = useMemo(() => (canListen ? exercise : inWriting(exercise)), [canListen, exercise]);
+  const clip = useClip(shown.audioKey, { autoplay: true });
   const draft = useDraft(MAX_ANSWER_LENGTH);
   const [options] = useState(() => shuffled(exercise.options, Math.random));
   const [chosen, setChosen] = useState<number[]>([]);
   const [explaining, setExplaining] = useState(false);
 
+  const isHeard = shown.audioKey !== null;
   const isTyped = kindOf(exercise).answered === 'typing';
   const picked = chosen.map(index => options[index]).join(' ');
   const hasAnswer = useFromText(draft, text => (isTyped ? text : picked).trim() !== '');
@@ -72,10 +80,12 @@ export function ExerciseStep({
   ) : (
     <>
       {isTyped && usesAppKeyboard && <CyrillicKeyboard {...draft.keys} />}
-      {clip.status === 'failed' && (
-        <Button label="Skip this one" kind="quiet" onPress={onContinue} />
-      )}
-      <Button label="Check" disabled={!hasAnswer} onPress={check} />
+      <StepActions label="Check" disabled={!hasAnswer} onPress={check}>
+        {isHeard && clip.status === 'failed' && (
+          <Button label="Skip this one" kind="quiet" onPress={onContinue} />
+        )}
+        {isHeard && <PutOffButton skill="listening" onPutOff={onPutOff} />}
+      </StepActions>
     </>
   );
 
@@ -88,7 +98,9 @@ export function ExerciseStep({
       footerColor={outcome && (outcome.verdict.correct ? 'correctSoft' : 'viburnumSoft')}
     >
       <Question
-        exercise={exercise}
+        // A new heading takes the focus from the button that has gone.
+        key={String(isHeard)}
+        exercise={shown}
         isSecondTry={isSecondTry}
         clip={clip}
         hinted={hinted}

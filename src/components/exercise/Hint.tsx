@@ -18,7 +18,7 @@ const AS_TALL_AS_THE_BUTTON = { minHeight: size.control };
 
 /** Help that waits behind a button. */
 export function Hint({ label, text, isShown, onAsk }: Props): ReactElement {
-  const view = useFocusOnArrival(isShown);
+  const view = useFocusOnArrival(isShown && onAsk !== undefined);
   return isShown ? (
     <Stack ref={view} accessible justify="center" style={AS_TALL_AS_THE_BUTTON}>
       <Text preset="ukrainian" center>

@@ -4,6 +4,7 @@ import type { Exercise } from '../../utils/course/lesson';
 import { kindOf } from '../../utils/exercise/kinds';
 import { hasCyrillic, isUkrainian } from '../../utils/text/script';
 import { AudioButtons } from '../audio/AudioButtons';
+import { useAutoplay } from '../audio/useAutoplay';
 import type { Clip } from '../audio/useClip';
 import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
@@ -11,7 +12,8 @@ import { Text } from '../Text';
 import { space, themed } from '../theme';
 import { useAlert } from '../useAnnouncement';
 
-const NO_AUDIO = 'The audio did not load. Retry it, or skip this one: it will not count.';
+const NO_AUDIO =
+  'The audio did not load. Retry it, go on without sound, or skip this one: a skip will not count.';
 
 interface Props {
   exercise: Exercise;
@@ -19,6 +21,7 @@ interface Props {
 }
 
 function Heard({ clip, caption }: { clip: Clip; caption?: string }): ReactElement {
+  const waitsForTap = !useAutoplay() && caption === undefined && clip.status !== 'failed';
   useAlert(clip.status === 'failed' ? NO_AUDIO : undefined);
   return (
     <Stack gap="md">
@@ -30,6 +33,11 @@ function Heard({ clip, caption }: { clip: Clip; caption?: string }): ReactElemen
         </Tappable>
       )}
       <AudioButtons clip={clip} large={caption === undefined} />
+      {waitsForTap && (
+        <Text color="muted" center>
+          Tap the speaker to listen
+        </Text>
+      )}
       {clip.status === 'failed' && (
         <Text role="alert" preset="small" color="viburnum" center>
           {NO_AUDIO}

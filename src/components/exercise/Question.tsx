@@ -33,6 +33,7 @@ export const Question = memo(function Question({
 }: Props): ReactElement {
   const { exercise, verdict } = answering;
   const { answered, hint } = kindOf(exercise);
+  const showsAnsweredText = verdict !== undefined && hint?.text === exercise.prompt;
   const Answer = ANSWERS[answered];
   return (
     <>
@@ -41,7 +42,13 @@ export const Question = memo(function Question({
         title={exercise.instruction}
       />
       <Prompt exercise={exercise} clip={clip} />
-      {hint && <Hint {...hint} isShown={hinted} onAsk={verdict ? undefined : onHint} />}
+      {hint && (
+        <Hint
+          {...hint}
+          isShown={hinted || showsAnsweredText}
+          onAsk={verdict ? undefined : onHint}
+        />
+      )}
       <Answer {...answering} />
     </>
   );

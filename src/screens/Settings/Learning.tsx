@@ -1,4 +1,5 @@
 import Compass from 'lucide-react-native/icons/compass';
+import Ear from 'lucide-react-native/icons/ear';
 import Languages from 'lucide-react-native/icons/languages';
 import Mic from 'lucide-react-native/icons/mic';
 import Target from 'lucide-react-native/icons/target';
@@ -26,7 +27,9 @@ const TRANSLITERATION: Option<Settings['transliteration']>[] = [
 
 export function Learning(): ReactElement {
   const { goal, dailyGoalXp } = useAppSelector(selectPreferences);
-  const { autoplay, speaking, transliteration } = useAppSelector(state => state.settings);
+  const { autoplay, listening, speaking, transliteration } = useAppSelector(
+    state => state.settings,
+  );
   const { save, error } = useSaving();
   return (
     <Section title="Learning">
@@ -58,6 +61,13 @@ export function Learning(): ReactElement {
           detail="Hear each word as it appears"
           value={autoplay}
           onChange={value => save(settingsChanged({ autoplay: value }))}
+        />
+        <SwitchRow
+          icon={Ear}
+          title="Listening"
+          detail="Turn off to do exercises in writing"
+          value={listening}
+          onChange={value => save(settingsChanged({ listening: value }))}
         />
         <SwitchRow
           icon={Mic}

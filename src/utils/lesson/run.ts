@@ -2,19 +2,29 @@ import * as z from 'zod';
 
 import { cardSchema, exerciseSchema, type Exercise, type TeachingCard } from '../course/lesson';
 import type { Verdict } from '../grading/grade';
+import { countQuestions, questionOn } from './dialogueQuestions';
+
+/** What a learner cannot do everywhere. Each has a setting of the same name. */
+const skillSchema = z.enum(['listening', 'speaking']);
+export type Skill = z.infer<typeof skillSchema>;
 
 const stepSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('card'), card: cardSchema }),
+  z.object({
+    kind: z.literal('card'),
+    card: cardSchema,
+    /** A dialogue's first hearing, before its questions. */
+    byEar: z.boolean().optional(),
+  }),
   z.object({ kind: z.literal('exercise'), exercise: exerciseSchema, scored: z.boolean() }),
 ]);
 export type Step = z.infer<typeof stepSchema>;
 
 const answerSchema = z.object({
-  /** As it was asked. */
+  /** As the course has it, even if it was asked in writing. */
   exercise: exerciseSchema,
   answer: z.string(),
   verdict: z.custom<Verdict>(verdict => typeof verdict === 'object' && verdict !== null),
-  /** A first answer, and not the second try at the end. */
+  /** False for a second try, and for a question that the run made for a dialogue. */
   scored: z.boolean(),
   hinted: z.boolean(),
   explained: z.boolean(),
@@ -31,6 +41,8 @@ export const runSchema = z.object({
   checked: z.boolean(),
   /** The current step's hint has been shown. */
   hinted: z.boolean(),
+  /** What the learner has said they cannot do for the rest of this run. */
+  putOff: z.array(skillSchema).default([]),
 });
 export type Run = z.infer<typeof runSchema>;
 
@@ -38,20 +50,46 @@ export type RunEvent =
   | { type: 'hinted' }
   | { type: 'checked'; answer: string; verdict: Verdict }
   | { type: 'explained' }
+  | { type: 'putOff'; skill: Skill }
   /** Names the step that it leaves, so that a double tap moves on once. */
   | { type: 'left'; index: number };
 
-export function startRun(exercises: readonly Exercise[], cards: readonly TeachingCard[] = []): Run {
-  const cardsWhere = (test: (position: number) => boolean): Step[] =>
-    cards.filter(card => test(card.position)).map(card => ({ kind: 'card', card }));
-  const steps: Step[] = [
-    ...exercises.flatMap((exercise, index): Step[] => [
-      ...cardsWhere(position => position === index),
-      { kind: 'exercise', exercise, scored: true },
-    ]),
-    ...cardsWhere(position => position >= exercises.length),
+type Dialogue = Extract<TeachingCard, { kind: 'dialogue' }>;
+
+const scoredStep = (exercise: Exercise): Step => ({ kind: 'exercise', exercise, scored: true });
+
+/** A dialogue is heard, then asked about, and only then translated. */
+function dialogueSteps(card: Dialogue, following: readonly Exercise[], id: string): Step[] {
+  const count = countQuestions(card.lines, following);
+  const standIn = count === 0 && questionOn(card.lines, id);
+  return [
+    { kind: 'card', card, byEar: true },
+    ...following.slice(0, count).map(scoredStep),
+    ...(standIn ? [{ kind: 'exercise', exercise: standIn, scored: false } as const] : []),
+    { kind: 'card', card },
+    ...following.slice(count).map(scoredStep),
   ];
-  return { steps, index: 0, answers: [], checked: false, hinted: false };
+}
+
+export function startRun(exercises: readonly Exercise[], cards: readonly TeachingCard[] = []): Run {
+  const ordered = [...cards].sort((a, b) => a.position - b.position);
+  const steps: Step[] = [
+    ...exercises.slice(0, ordered[0]?.position).map(scoredStep),
+    ...ordered.flatMap((card, index): Step[] => {
+      const following = exercises.slice(card.position, ordered[index + 1]?.position);
+      return card.kind === 'dialogue'
+        ? dialogueSteps(card, following, `${exercises[0]?.id}.dialogue-${index}`)
+        : [{ kind: 'card', card }, ...following.map(scoredStep)];
+    }),
+  ];
+  return { steps, index: 0, answers: [], checked: false, hinted: false, putOff: [] };
+}
+
+/** The current step is a missed exercise that has come back. */
+export function isSecondTry({ steps, index }: Run): boolean {
+  const idOf = (step?: Step) => step?.kind === 'exercise' && step.exercise.id;
+  const id = idOf(steps[index]);
+  return id !== false && steps.slice(0, index).some(step => idOf(step) === id);
 }
 
 export const isFinished = ({ steps, index }: Run): boolean => index >= steps.length;
@@ -81,6 +119,8 @@ export function advanceRun(run: Run, event: RunEvent): Run {
       if (!run.checked || !last) return run;
       return { ...run, answers: [...run.answers.slice(0, -1), { ...last, explained: true }] };
     }
+    case 'putOff':
+      return { ...run, putOff: [...new Set([...run.putOff, event.skill])] };
     case 'left':
       if (event.index !== run.index) return run;
       return { ...run, index: run.index + 1, checked: false, hinted: false };
