@@ -10,7 +10,7 @@ const GAP = space.sm;
 const BORDER = 1;
 
 /** The points that a row has for its cells, on a screen with the usual margins. */
-export function useRowRoom(): { width: number; gap: number; fontScale: number } {
+export function useRowMeasures(): { width: number; gap: number; fontScale: number } {
   const { width, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   return {

@@ -22,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <>
       {hasEpisode && (
-        <View style={[styles.shelf, { paddingLeft: left, paddingRight: right }]}>
+        <View style={[styles.ground, { paddingLeft: left, paddingRight: right }]}>
           <View style={styles.column}>
             <NowPlayingBar />
           </View>
@@ -30,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       )}
       <View
         role="navigation"
-        style={[styles.shelf, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
+        style={[styles.ground, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
       >
         <View role="tablist" style={styles.tabs}>
           {state.routes.map(({ name }, index) => (
@@ -48,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const useStyles = themed(colors => ({
-  shelf: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },
+  ground: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: size.column, alignSelf: 'center' },
   column: {
     width: '100%',

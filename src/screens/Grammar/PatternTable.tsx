@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardList } from '../../components/Card';
 import { Stack } from '../../components/Stack';
-import { Table, TableRow, useRowRoom } from '../../components/Table';
+import { Table, TableRow, useRowMeasures } from '../../components/Table';
 import { Text } from '../../components/Text';
 import { fonts, space, type } from '../../components/theme';
 import { fitColumns, type Column } from '../../utils/text/columns';
@@ -89,7 +89,7 @@ function Stacked({ head, rows }: Props): ReactElement {
 }
 
 export function PatternTable({ head, rows }: Props): ReactElement {
-  const { width, gap, fontScale } = useRowRoom();
+  const { width, gap, fontScale } = useRowMeasures();
   const em = type.body.fontSize * fontScale;
   const parts = fitColumns([head, ...rows], {
     width: width / em,

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Table, TableRow, useRowRoom } from '../../components/Table';
+import { Table, TableRow, useRowMeasures } from '../../components/Table';
 import { Text } from '../../components/Text';
 import { space, type } from '../../components/theme';
-import type { FittedTable, Room } from '../../utils/words/fitTable';
+import type { FittedTable, Measures } from '../../utils/words/fitTable';
 import type { Usage } from '../../utils/words/tables';
 
-export function useTableRoom(): Room {
-  const { fontScale, ...room } = useRowRoom();
+export function useTableMeasures(): Measures {
+  const { fontScale, ...measures } = useRowMeasures();
   return {
-    ...room,
+    ...measures,
     formSize: type.heading.fontSize * fontScale,
     titleSize: type.label.fontSize * fontScale,
   };

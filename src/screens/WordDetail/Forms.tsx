@@ -5,11 +5,11 @@ import { Text } from '../../components/Text';
 import type { Word } from '../../utils/course/word';
 import { fitTable } from '../../utils/words/fitTable';
 import { tablesOf } from '../../utils/words/tables';
-import { FormTable, useTableRoom } from './FormTable';
+import { FormTable, useTableMeasures } from './FormTable';
 
 export function Forms({ word }: { word: Word }): ReactElement | null {
-  const room = useTableRoom();
-  const tables = tablesOf(word).flatMap(table => fitTable(table, room));
+  const measures = useTableMeasures();
+  const tables = tablesOf(word).flatMap(table => fitTable(table, measures));
   if (tables.length === 0 && word.pos === 'phrase') return null;
 
   return (

@@ -2,7 +2,7 @@ import { hasCyrillic } from './script';
 import { widestWord } from './width';
 
 /** In ems of the table's Ukrainian. */
-export interface Room {
+export interface Measures {
   width: number;
   gap: number;
   englishSize: number;
@@ -10,7 +10,7 @@ export interface Room {
 
 export interface Column {
   index: number;
-  /** In ems. A table's columns and gaps add up to its room. */
+  /** In ems. A table's columns and gaps add up to its width. */
   width: number;
 }
 
@@ -26,7 +26,7 @@ const SPACE = 0.3;
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
-function needOf(rows: readonly string[][], index: number, { englishSize }: Room): Need {
+function needOf(rows: readonly string[][], index: number, { englishSize }: Measures): Need {
   const cells = rows.map(row =>
     (row[index] ?? '')
       .split(' ')
@@ -37,12 +37,12 @@ function needOf(rows: readonly string[][], index: number, { englishSize }: Room)
   return { index, least, ideal: Math.max(least, ...lines) };
 }
 
-const spare = (needs: Need[], { width, gap }: Room) =>
+const spare = (needs: Need[], { width, gap }: Measures) =>
   width - gap * (needs.length - 1) - sum(needs.map(({ least }) => least));
 
 /** What is spare goes first to the columns that wrap, and then to all alike. */
-function share(needs: Need[], room: Room): Column[] {
-  const extra = spare(needs, room);
+function share(needs: Need[], measures: Measures): Column[] {
+  const extra = spare(needs, measures);
   const wanted = sum(needs.map(({ least, ideal }) => ideal - least));
   const given = Math.min(extra, wanted);
   return needs.map(({ index, least, ideal }) => ({
@@ -56,8 +56,8 @@ function share(needs: Need[], room: Room): Column[] {
  * A table that is too wide is cut into several, each of which repeats the first column.
  * The result is undefined where even two columns will not stand side by side.
  */
-export function fitColumns(rows: readonly string[][], room: Room): Column[][] | undefined {
-  const [first, ...rest] = (rows[0] ?? []).map((_, index) => needOf(rows, index, room));
+export function fitColumns(rows: readonly string[][], measures: Measures): Column[][] | undefined {
+  const [first, ...rest] = (rows[0] ?? []).map((_, index) => needOf(rows, index, measures));
   if (!first) return undefined;
 
   for (let count = 1; count <= rest.length; count++) {
@@ -66,7 +66,8 @@ export function fitColumns(rows: readonly string[][], room: Room): Column[][] | 
       first,
       ...rest.slice(part * each, (part + 1) * each),
     ]);
-    if (parts.every(part => spare(part, room) >= 0)) return parts.map(part => share(part, room));
+    if (parts.every(part => spare(part, measures) >= 0))
+      return parts.map(part => share(part, measures));
   }
   return undefined;
 }
