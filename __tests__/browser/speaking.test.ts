@@ -1,3 +1,5 @@
+import { playSteps, stepsOf } from '../support/answers';
+import { course } from '../support/course';
 import { expectText, useSite } from '../support/site';
 import { wordOf } from '../support/words';
 
@@ -57,4 +59,28 @@ test('a word is recorded, played after the model, sent nowhere, and not kept', a
   await page.waitForFunction(() => window.streams.every(stream => !stream.active));
   expect(await page.evaluate(canPlay, take)).toBe(false);
   expect(uploads).toEqual([]);
+});
+
+test('with the microphone refused, a turn is said aloud and the lesson is passed', async () => {
+  const learner = await site.open();
+  const { page, press, errors } = learner;
+  const [lesson] = course().lessons;
+  const steps = stepsOf(lesson);
+  const index = steps.findIndex(step => step.recall);
+  // Whatever is not granted is refused.
+  await page.context().grantPermissions([]);
+  await learner.signUp();
+  await press(`Continue: ${lesson.title}`);
+  await playSteps(learner, steps.slice(0, index));
+
+  await press('Say it');
+  await expectText(page, /not allowed to use the microphone/);
+  await page.evaluate('heard.length = 0');
+  await press('Hear the answer');
+  await expectText(page, steps[index].phrase.uk);
+  await page.waitForFunction('heard.length > 0');
+
+  await playSteps(learner, steps.slice(index));
+  await expectText(page, '100%');
+  expect(errors).toEqual([]);
 });

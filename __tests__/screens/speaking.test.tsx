@@ -1,6 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { answer, play } from '../support/answers';
+import { answer, play, playSteps, stepsOf } from '../support/answers';
 import { expectHome, hands, press, restart, signInWith, usePhone } from '../support/app';
 import { course } from '../support/course';
 import { device, PHONES } from '../support/native';
@@ -104,4 +104,73 @@ test("an answer's phrase can be said back from the feedback", async () => {
   await press(exercise.phrase.uk);
   await sayIt();
   await expectSounding(exercise.phrase.audioKey);
+});
+
+describe('in a lesson', () => {
+  const steps = stepsOf(lesson);
+  const turns = steps.filter(step => step.kind === 'speak');
+
+  async function reach(turn) {
+    await signInWith();
+    await press(/^Continue/);
+    await playSteps(hands, steps.slice(0, steps.indexOf(turn)));
+    await screen.findByText('Your turn');
+  }
+
+  test('a turn to recall hides the Ukrainian until the learner has spoken', async () => {
+    const turn = turns.find(({ recall }) => recall);
+    await reach(turn);
+    expect(screen.getByText(turn.phrase.en)).toBeOnTheScreen();
+    expect(screen.queryByText(turn.phrase.uk)).toBeNull();
+    expect(player.track).toBeUndefined();
+
+    await sayIt();
+    expect(screen.getByText(turn.phrase.uk)).toBeOnTheScreen();
+    await expectSounding(turn.phrase.audioKey);
+    await press('Continue');
+    await expectNothingKept();
+  });
+
+  test('a busy microphone and a call leave the lesson to be finished in full', async () => {
+    await reach(turns[0]);
+    microphone.busy = true;
+    await press('Say it');
+    await screen.findByText(/busy or missing/);
+
+    microphone.busy = false;
+    await press('Say it');
+    await screen.findByRole('button', { name: 'Stop recording' });
+    await act(async () => device.system.setAppState('background'));
+    await screen.findByRole('button', { name: 'Hear both' });
+    expect(player.track).toBeUndefined();
+
+    await act(async () => device.system.setAppState('active'));
+    await playSteps(hands, steps.slice(steps.indexOf(turns[0])));
+    expect(await screen.findByText('100%')).toBeOnTheScreen();
+  });
+
+  test('"Can\'t speak now" drops the other turns, also after a restart', async () => {
+    await reach(turns[0]);
+    await press("Can't speak now");
+    await waitFor(() => expect(screen.queryByText('Your turn')).toBeNull());
+    await act(device.settle);
+    await restart();
+    await press(/^Continue:/);
+    await playSteps(
+      hands,
+      steps.slice(steps.indexOf(turns[0])).filter(step => !turns.includes(step)),
+    );
+    expect(await screen.findByText('100%')).toBeOnTheScreen();
+  });
+
+  test('with Speaking off there are no turns', async () => {
+    await signInWith();
+    await press('Settings');
+    const speaking = await screen.findByRole('switch', { name: 'Speaking' });
+    await act(async () => fireEvent(speaking, 'valueChange', false));
+    await press('Back');
+    await press(/^Continue/);
+    await play(hands, lesson, { spoken: false });
+    expect(await screen.findByText('100%')).toBeOnTheScreen();
+  });
 });

@@ -1,7 +1,8 @@
 import type { Exercise, Lesson } from '../../src/utils/course/lesson';
 import { kindOf } from '../../src/utils/exercise/kinds';
 import { normalize } from '../../src/utils/grading/normalize';
-import { startRun } from '../../src/utils/lesson/run';
+import { startRun, type Step } from '../../src/utils/lesson/run';
+import { addSpokenTurns } from '../../src/utils/lesson/spokenTurns';
 
 const WRONG_TEXT = 'ґґґ';
 
@@ -58,16 +59,26 @@ export interface PlayOptions {
   until?: (exercise: Exercise) => boolean;
   /** Starts with this exercise, which is on the screen. */
   from?: Exercise;
+  /** False for a learner who cannot speak or listen, and so gets no spoken turns. */
+  spoken?: boolean;
+}
+
+type Playable = Pick<Lesson, 'exercises'> & Partial<Pick<Lesson, 'cards'>>;
+
+/** Only lessons have cards, and only they have spoken turns. */
+export function stepsOf({ exercises, cards }: Playable): Step[] {
+  const run = startRun(exercises, cards);
+  return (cards ? addSpokenTurns(run) : run).steps;
 }
 
 /** Plays a lesson, grammar module or quiz that has just begun. */
 export async function play(
   hands: Hands,
-  { exercises, cards }: Pick<Lesson, 'exercises'> & Partial<Pick<Lesson, 'cards'>>,
-  { mistakes = 0, until, from }: PlayOptions = {},
+  content: Playable,
+  { mistakes = 0, until, from, spoken = true }: PlayOptions = {},
 ): Promise<Exercise | undefined> {
-  const { steps } = startRun(exercises, cards);
-  const missed = exercises.slice(0, mistakes);
+  const steps = stepsOf(content).filter(step => spoken || step.kind !== 'speak');
+  const missed = content.exercises.slice(0, mistakes);
   const start = steps.findIndex(
     step => !from || (step.kind === 'exercise' && step.exercise.id === from.id),
   );
@@ -79,4 +90,12 @@ export async function play(
     await hands.press('Continue');
   }
   return undefined;
+}
+
+/** Goes through some of a run's steps, with right answers. */
+export async function playSteps(hands: Hands, steps: readonly Step[]): Promise<void> {
+  for (const step of steps) {
+    if (step.kind === 'exercise') await answer(hands, step.exercise);
+    await hands.press('Continue');
+  }
 }

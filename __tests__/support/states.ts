@@ -1,5 +1,4 @@
-import { startRun } from '../../src/utils/lesson/run';
-import { answer } from './answers';
+import { answer, stepsOf } from './answers';
 import { course } from './course';
 import { daysAgo, xpOn } from './records';
 import { tourOf } from './tour';
@@ -7,10 +6,10 @@ import { cardRecord, deckRecords, everyLessonDone, firstWords } from './words';
 
 const DECK = '11111111-1111-4111-8111-111111111111';
 
-const kindOf = ({ card, exercise }) =>
-  card ? `${card.kind} card` : exercise.frame ? 'gap' : exercise.type;
-
-export const stepsOf = ({ exercises, cards }) => startRun(exercises, cards).steps;
+const kindOf = ({ card, exercise, recall }) => {
+  if (exercise) return exercise.frame ? 'gap' : exercise.type;
+  return card ? `${card.kind} card` : `turn to ${recall ? 'recall' : 'repeat'}`;
+};
 
 /** The fewest lessons, near enough, that have every kind of card and exercise between them. */
 export function lessonsOfEveryKind() {

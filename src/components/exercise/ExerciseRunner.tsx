@@ -7,6 +7,7 @@ import { useExplanationsReady } from '../explanation/useExplanationsReady';
 import { ProgressTopBar } from '../ProgressTopBar';
 import { CardStep } from './CardStep';
 import { ExerciseStep } from './ExerciseStep';
+import { SpeakStep } from './SpeakStep';
 import { useSkill } from './useSkill';
 
 interface Props {
@@ -14,7 +15,7 @@ interface Props {
   send: (event: RunEvent) => void;
 }
 
-/** Shows a run's current card or exercise as a whole screen. */
+/** Shows a run's current step as a whole screen. */
 export function ExerciseRunner({ run, send }: Props): ReactElement | null {
   const { steps, index, answers, checked } = run;
   const step = steps[index];
@@ -32,6 +33,9 @@ export function ExerciseRunner({ run, send }: Props): ReactElement | null {
   const header = <ProgressTopBar value={checked ? index + 1 : index} max={steps.length} />;
   const putOff = (skill: Skill) => send({ type: 'putOff', skill });
   const shared = { header, onPutOff: putOff, onContinue: leave };
+  if (step.kind === 'speak') {
+    return <SpeakStep key={index} {...shared} phrase={step.phrase} recall={step.recall} />;
+  }
   return (
     <ListeningContext key={index} value={canListen}>
       {step.kind === 'card' ? (

@@ -2,7 +2,7 @@ import { nanoid } from 'nanoid/non-secure';
 import { useEffect, useEffectEvent, useReducer, useState, type ReactElement } from 'react';
 import * as z from 'zod';
 
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { FinishedRun, Reward } from '../../store/progress/finish';
 import type { Thunk } from '../../store/types';
 import { useUnfinished, type Unfinished } from '../../store/unfinished/useUnfinished';
@@ -10,11 +10,13 @@ import type { Exercise, TeachingCard } from '../../utils/course/lesson';
 import {
   accuracyOf,
   advanceRun,
+  dropSpokenTurns,
   isFinished,
   runSchema,
   startRun,
   type Answer,
 } from '../../utils/lesson/run';
+import { addSpokenTurns } from '../../utils/lesson/spokenTurns';
 import { Loading } from '../Loading';
 import { QuitGuard } from '../sheet/QuitGuard';
 import { AllSkipped } from './AllSkipped';
@@ -41,6 +43,8 @@ interface Props {
   /** Read once: a run never changes under the learner. */
   exercises: readonly Exercise[];
   cards?: readonly TeachingCard[];
+  /** Adds turns to speak, unless the learner has switched speaking or listening off. */
+  spoken?: boolean;
   save: (run: Required<FinishedRun>) => Thunk<Reward>;
   /** The summary. */
   children: (result: RunResult) => ReactElement;
@@ -55,10 +59,13 @@ interface PassProps extends Props {
 function Pass({ what, name, unfinished, save, restart, children, ...given }: PassProps) {
   const dispatch = useAppDispatch();
   const { kept, keep, discard } = unfinished;
+  const canSpeak = useAppSelector(({ settings }) => settings.speaking && settings.listening);
   const [start] = useState((): Kept => {
-    const { standing, exercises, cards } = given;
-    if (kept?.standing === standing) return kept;
-    return { runId: nanoid(), standing, run: startRun(exercises, cards) };
+    const { standing, exercises, cards, spoken } = given;
+    if (kept?.standing === standing)
+      return canSpeak ? kept : { ...kept, run: dropSpokenTurns(kept.run) };
+    const run = startRun(exercises, cards);
+    return { runId: nanoid(), standing, run: spoken && canSpeak ? addSpokenTurns(run) : run };
   });
   const [run, send] = useReducer(advanceRun, start.run);
   const { answers } = run;

@@ -34,6 +34,7 @@ function OpenLesson({ id, unitId }: Pick<LessonOutline, 'id' | 'unitId'>): React
       standing={standing}
       exercises={lesson.exercises}
       cards={lesson.cards}
+      spoken
       save={run => finishLesson(lesson, run)}
     >
       {result => <LessonSummary lesson={lesson} {...result} />}

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { phraseSchema } from '../course/common';
 import { cardSchema, exerciseSchema, type Exercise, type TeachingCard } from '../course/lesson';
 import type { Verdict } from '../grading/grade';
 import { countQuestions, questionOn } from './dialogueQuestions';
@@ -16,6 +17,12 @@ const stepSchema = z.discriminatedUnion('kind', [
     byEar: z.boolean().optional(),
   }),
   z.object({ kind: z.literal('exercise'), exercise: exerciseSchema, scored: z.boolean() }),
+  z.object({
+    kind: z.literal('speak'),
+    phrase: phraseSchema,
+    /** The learner says it from the English, instead of repeating it. */
+    recall: z.boolean(),
+  }),
 ]);
 export type Step = z.infer<typeof stepSchema>;
 
@@ -94,6 +101,12 @@ export function isSecondTry({ steps, index }: Run): boolean {
 
 export const isFinished = ({ steps, index }: Run): boolean => index >= steps.length;
 
+/** Takes out the spoken turns that are still to come. A turn needs both skills, as it plays the model. */
+export const dropSpokenTurns = (run: Run): Run => ({
+  ...run,
+  steps: run.steps.filter((step, index) => index < run.index || step.kind !== 'speak'),
+});
+
 export function advanceRun(run: Run, event: RunEvent): Run {
   const step = run.steps[run.index];
   switch (event.type) {
@@ -120,7 +133,7 @@ export function advanceRun(run: Run, event: RunEvent): Run {
       return { ...run, answers: [...run.answers.slice(0, -1), { ...last, explained: true }] };
     }
     case 'putOff':
-      return { ...run, putOff: [...new Set([...run.putOff, event.skill])] };
+      return { ...dropSpokenTurns(run), putOff: [...new Set([...run.putOff, event.skill])] };
     case 'left':
       if (event.index !== run.index) return run;
       return { ...run, index: run.index + 1, checked: false, hinted: false };
