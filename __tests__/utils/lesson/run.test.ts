@@ -1,4 +1,11 @@
-import { accuracyOf, advanceRun, latestAnswers, startRun } from '../../../src/utils/lesson/run';
+import {
+  accuracyOf,
+  advanceRun,
+  isSecondTry,
+  latestAnswers,
+  runSchema,
+  startRun,
+} from '../../../src/utils/lesson/run';
 
 const exercises = [{ id: 'a' }, { id: 'b' }];
 const check = correct => ({ type: 'checked', answer: String(correct), verdict: { correct } });
@@ -34,4 +41,39 @@ test('the latest answer to each exercise is kept, and remembers that it was expl
     { exercise: { id: 'a' }, answer: 'true', explained: true },
     { exercise: { id: 'b' }, explained: false },
   ]);
+});
+
+describe('a dialogue', () => {
+  const lines = [
+    { uk: 'Ти вдо́ма?', en: 'Are you at home?', audioKey: 'one' },
+    { uk: 'Так, я вже вдо́ма.', en: 'Yes, I am home already.', audioKey: 'two' },
+    { uk: 'До́бре.', en: 'Good.', audioKey: 'three' },
+  ];
+  const cards = [{ kind: 'dialogue', position: 0, title: 'talk', lines }];
+  const about = (id, uk, type = 'listenPick') => ({ id, type, phrase: { uk } });
+
+  test('is heard, asked about, and then translated', () => {
+    const following = [
+      about('a', 'Я вдо́ма.'),
+      about('b', 'Це ка́ва.'),
+      about('c', 'До́бре.', 'typeAnswer'),
+    ];
+    const run = startRun(following, cards);
+    expect(namesOf(run)).toEqual(['talk', 'a', 'talk', 'b', 'c']);
+    expect([run.steps[0].byEar, run.steps[2].byEar]).toEqual([true, undefined]);
+  });
+
+  test('with no question of its own gets an unscored one', () => {
+    const run = leave(startRun([about('a', 'Це ка́ва.')], cards));
+    expect(run.steps[1].exercise).toMatchObject({ audioKey: 'one', accepted: [lines[0].en] });
+    expect(isSecondTry(run)).toBe(false);
+    const finished = answer(leave(answer(run, false)), true);
+    expect(namesOf(finished)).toEqual(['talk', 'a.dialogue-0', 'talk', 'a']);
+    expect(accuracyOf(finished.answers)).toBe(1);
+  });
+});
+
+test('a run that release 1.0.0 stored has put nothing off', () => {
+  const stored = { steps: [], index: 0, answers: [], checked: false, hinted: false };
+  expect(runSchema.parse(stored).putOff).toEqual([]);
 });

@@ -52,6 +52,7 @@ exercises:
     why: Телефо́н is te-le-FON, unlike the English word.
   - id: 4
     say: Украї́на
+    written: true
     en: Ukraine
     ask: How many syllables does it have?
     right: Four
@@ -61,6 +62,7 @@ exercises:
     why: "There is a syllable for each vowel: u-kra-YI-na."
   - id: 5
     say: молоко́
+    written: true
     en: milk
     ask: How do the first two vowels sound?
     right: Like a clear o

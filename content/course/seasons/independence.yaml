@@ -40,6 +40,7 @@ phrases:
 quiz:
   - id: 1
     say: З Днем Незале́жності!
+    written: true
     en: Happy Independence Day!
     ask: On which date do you send this message?
     right: 24 August

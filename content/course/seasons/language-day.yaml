@@ -57,6 +57,7 @@ quiz:
     why: Сло́во, said "slovo", is a word.
   - id: 4
     say: Ґу́дзик.
+    written: true
     en: A button.
     ask: What happened to the first letter of this word?
     right: It was banned in 1933 and came back in 1990

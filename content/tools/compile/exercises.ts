@@ -18,9 +18,11 @@ export interface Owner {
   /** What its exercises' ids start with. */
   id: string;
   grammarId: string | null;
+  /** It teaches reading, so its questions of meaning show their text. */
+  teachesReading?: boolean;
 }
 
-const COMMON_KEYS = ['id', 'why', 'mistakes', 'grammar', 'culture', 'strict'];
+const COMMON_KEYS = ['id', 'why', 'mistakes', 'grammar', 'culture', 'strict', 'written'];
 
 export const EXERCISE_KINDS = Object.keys(KINDS);
 
@@ -67,6 +69,15 @@ function findUses(step: Field, main: Field, question: Question, distractors: Wro
   return [...uses, ...distractors.map(({ field, text }) => ({ field, text, as: choices }))];
 }
 
+/** A question of meaning is asked by ear, unless it is about how something is written. */
+function isByEar(step: Field, { isHeard, prompt }: Question, owner: Owner): boolean {
+  const isAboutMeaning = isHeard === true && prompt !== '';
+  if (!isAboutMeaning && step.has('written')) {
+    step.get('written').report('Only "meaning" and "say" can be "written". Remove it.');
+  }
+  return isAboutMeaning && !step.flag('written') && !owner.teachesReading;
+}
+
 export function readExercise(step: Field, owner: Owner, course: Compilation, lexicon: Lexicon) {
   const id = course.ids.declare('exercise', step.get('id').token(), step, owner.id) ?? owner.id;
   const [kind, ...others] = Object.entries(KINDS).filter(([key]) => step.has(key));
@@ -92,6 +103,7 @@ export function readExercise(step: Field, owner: Owner, course: Compilation, lex
   const exercise: Exercise = {
     id,
     ...shown,
+    ...(isByEar(step, question, owner) && { byEar: true }),
     audioKey: isHeard ? question.phrase.audioKey : null,
     options: arrangeOptions(question, wrong, id),
     explanations: [...foreseen, { match: '*', text: course.prose(step.get('why')) }],

@@ -12,12 +12,17 @@ export function readLesson(
   place: Pick<Lesson, 'id' | 'unitId' | 'order'>,
   course: Compilation,
   lexicon: Lexicon,
+  { teachesReading = false } = {},
 ): { lesson: Lesson; outline: Omit<LessonOutline, 'unitOrder'> } {
   const root = course.source.yaml(path);
   root.allow(['title', 'situation', 'grammar', 'review', 'xp', 'steps']);
   course.ids.declare('lesson', place.id, root);
   const grammar = root.optional('grammar');
-  const owner = { id: place.id, grammarId: grammar ? course.ids.refer('grammar', grammar) : null };
+  const owner = {
+    id: place.id,
+    grammarId: grammar ? course.ids.refer('grammar', grammar) : null,
+    teachesReading,
+  };
   const cards: Lesson['cards'] = [];
   const exercises: Lesson['exercises'] = [];
 

@@ -44,7 +44,9 @@ function readUnit({ folder, id, order }: UnitFolder, course: Compilation, lexico
       field.report(`The lesson "${lessonId}" is listed twice. Remove one.`);
     } else if (course.source.has(path)) {
       const place = { id: lessonId, unitId: id, order: lessons.length + 1 };
-      const { lesson, outline } = readLesson(path, place, course, lexicon);
+      const { lesson, outline } = readLesson(path, place, course, lexicon, {
+        teachesReading: order === 1,
+      });
       lessons.push(lesson);
       outlines.push({ ...outline, unitOrder: order });
     } else {

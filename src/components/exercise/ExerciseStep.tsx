@@ -2,6 +2,7 @@ import { use, useCallback, useMemo, useState, type ReactElement, type ReactNode 
 
 import { selectTwins } from '../../store/course/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { selectShowsTransliteration } from '../../store/progress/selectors';
 import { selectUsesAppKeyboard } from '../../store/settings';
 import { shuffled } from '../../utils/chance/random';
 import type { Exercise } from '../../utils/course/lesson';
@@ -50,7 +51,11 @@ export function ExerciseStep({
   const twins = useAppSelector(selectTwins);
   const usesAppKeyboard = useAppSelector(selectUsesAppKeyboard);
   const canListen = use(ListeningContext);
-  const shown = useMemo(() => (canListen ? exercise : inWriting(exercise)), [canListen, exercise]);
+  const readsCyrillic = !useAppSelector(selectShowsTransliteration);
+  const shown = useMemo(
+    () => (canListen ? exercise : inWriting(exercise, { readsCyrillic })),
+    [canListen, exercise, readsCyrillic],
+  );
   const clip = useClip(shown.audioKey, { autoplay: true });
   const draft = useDraft(MAX_ANSWER_LENGTH);
   const [options] = useState(() => shuffled(exercise.options, Math.random));

@@ -47,15 +47,21 @@ function Heard({ clip, caption }: { clip: Clip; caption?: string }): ReactElemen
   );
 }
 
+/** The first line is the question, and a second one helps with it. */
 function Line({ text }: { text: string }): ReactElement {
   const styles = useStyles();
-  return isUkrainian(text) ? (
-    <Text preset="ukrainianLarge" center>
-      {text}
-    </Text>
-  ) : (
-    <Stack style={styles.quotation}>
-      <Text preset="lead">{text}</Text>
+  const [line = '', ...help] = text.split('\n');
+  const isLarge = isUkrainian(line);
+  return (
+    <Stack gap="xs" style={!isLarge && styles.quotation}>
+      <Text preset={isLarge ? 'ukrainianLarge' : 'lead'} center={isLarge}>
+        {line}
+      </Text>
+      {help.length > 0 && (
+        <Text color="muted" center={isLarge}>
+          {help.join(' ')}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import type { Exercise, ExerciseOf, Frame } from '../course/lesson';
 import { grade, gradeChoice, type Question, type Twins, type Verdict } from '../grading/grade';
-import { transliterate } from '../text/transliterate';
+import { fromMeaning, fromSounds, type Written } from './written';
 
 /** How an exercise is played. The screens and Explain read this, and never the exercise's type. */
 export interface Kind {
@@ -9,7 +9,7 @@ export interface Kind {
   /** Ukrainian that the learner may ask to see, and the button that asks. */
   hint?: { label: string; text: string };
   /** What to show instead of the clip to someone who cannot listen. */
-  inWriting?: Pick<Exercise, 'instruction' | 'prompt'>;
+  inWriting?: (readsCyrillic: boolean) => Written;
   answered: 'choice' | 'tiles' | 'typing';
   /** The sentence whose gaps the tiles or the typed words fill. */
   frame?: Frame;
@@ -20,14 +20,16 @@ export interface Kind {
   tests: 'production' | 'meaning' | 'other';
 }
 
-/** Spelled for an English reader, the sounds still have just one right answer. */
-const soundsOf = ({ phrase }: Exercise) => `“${transliterate(phrase.uk)}” (${phrase.en})`;
-
-function howShown(exercise: Exercise, fromSounds: string): Pick<Kind, 'shown' | 'inWriting'> {
+function howShown(exercise: Exercise, withoutClip: string): Pick<Kind, 'shown' | 'inWriting'> {
   const { audioKey, instruction, prompt } = exercise;
   if (audioKey === null) return { shown: 'line' };
-  if (prompt !== '') return { shown: 'captioned', inWriting: { instruction, prompt } };
-  return { shown: 'clip', inWriting: { instruction: fromSounds, prompt: soundsOf(exercise) } };
+  if (prompt !== '') return { shown: 'captioned', inWriting: () => ({ instruction, prompt }) };
+  return {
+    shown: 'clip',
+    inWriting: readsCyrillic =>
+      (readsCyrillic && exercise.type === 'typeAnswer' && fromMeaning(exercise)) ||
+      fromSounds(exercise, withoutClip),
+  };
 }
 
 const KINDS: { [Type in Exercise['type']]: (exercise: ExerciseOf<Type>) => Kind } = {
@@ -77,7 +79,7 @@ export const gradeExercise = (exercise: Exercise, answer: string, twins: Twins):
   kindOf(exercise).grade(exercise, answer, twins);
 
 /** The exercise as it is shown with no sound. It has the same answers. */
-export function inWriting(exercise: Exercise): Exercise {
-  const written = kindOf(exercise).inWriting;
+export function inWriting(exercise: Exercise, { readsCyrillic = false } = {}): Exercise {
+  const written = kindOf(exercise).inWriting?.(readsCyrillic);
   return written ? { ...exercise, ...written, audioKey: null } : exercise;
 }

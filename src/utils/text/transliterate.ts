@@ -16,6 +16,6 @@ export const transliterate = (text: string): string =>
       const sounds = [...word.toLowerCase()].map(letter => SOUNDS[letter] ?? letter).join('');
       if (word === word.toLowerCase()) return sounds;
       const isSign = word === word.toUpperCase() && /\p{Lu}.*\p{Lu}/u.test(word);
-      return isSign ? sounds.toUpperCase() : sounds.replace(/[a-z]/, capitalize);
+      return isSign ? sounds.toUpperCase() : sounds.replace(/[a-zĭ]/, capitalize);
     })
     .normalize('NFC');

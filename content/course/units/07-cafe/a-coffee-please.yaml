@@ -57,6 +57,7 @@ steps:
     why: П'ю is the я form of пи́ти, and ка́ва becomes ка́ву because it is what you drink.
   - id: 6
     say: Ка́ва — мій улю́блений напі́й.
+    written: true
     en: Coffee is my favourite drink.
     ask: Why is it ка́ва here, and not ка́ву?
     right: Nobody is wanting or drinking it in this sentence.

@@ -11,6 +11,7 @@ steps:
       - Де ви були́? = Where were you?
   - id: 1
     say: f> Вчо́ра я була́ на зу́стрічі.
+    written: true
     en: I was at a meeting yesterday.
     ask: What does була́ tell you?
     right: A woman is talking about the past
