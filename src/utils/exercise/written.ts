@@ -5,7 +5,7 @@ import { transliterate } from '../text/transliterate';
 export type Written = Pick<Exercise, 'instruction' | 'prompt'>;
 
 /** Between two letters whose Latin spellings would run into one: з and г are not ж. */
-const FALSE_JOIN = /([зксц](?=г)|т(?=с)|ш(?=ч)|и(?=[аеуі]))/giu;
+const FALSE_JOIN = /([зксц](?=г)|т(?=[сшщ])|ш(?=ч)|и(?=[аеуі]))/giu;
 
 const KEY: [RegExp, string][] = [
   [/й/i, 'ĭ is the y of “boy”'],
@@ -28,7 +28,7 @@ export function fromSounds({ phrase: { uk, en } }: Exercise, instruction: string
 
 /** The vowel after a word's opening consonants, unless it is near enough the end to be grammar. */
 const STEM_VOWEL =
-  /(?<![\p{L}\p{M}'-])([бвгґджзйклмнпрстфхцчшщь']+)[аеєиіїоуюя]\u0301?(?=(?:\p{L}\u0301?){2})/giu;
+  /(?<![\p{L}\p{M}'-])([бвгґджзйклмнпрстфхцчшщь']+)[аеєиіїоуюя]\u0301?(?!ся)(?=(?:\p{L}\u0301?){2})/giu;
 
 /**
  * The English, and the Ukrainian with a vowel missing from its longer words. The English alone would
