@@ -2,7 +2,7 @@ import { shuffle, shuffleTiles } from '../../content/tools/compile/shuffle';
 import { packSchema } from '../../src/utils/course/pack';
 import { buildTwins, grade } from '../../src/utils/grading/grade';
 import { compileSample } from './support/courses';
-import { SAMPLE } from './support/sample';
+import { LEXICON, SAMPLE } from './support/sample';
 
 const { pack, findings, clips } = compileSample();
 const exercises = pack.lessons.flatMap(lesson => lesson.exercises);
@@ -167,4 +167,15 @@ test("a unit's level is the one in its unit.yaml, or A1", () => {
   expect(withLevel('A9').findings).toMatchObject([
     { line: 3, message: expect.stringMatching(/A9/) },
   ]);
+});
+
+test("a word's further examples follow its first, are voiced and reach the review", () => {
+  const first = '  example: Ма́ма там. = Mum is there.\n';
+  const more = `${first}  moreExamples:\n    - Ма́ма вдо́ма, я там. = Mum is at home, I am there.\n`;
+  const course = compileSample({ [LEXICON]: [first, more] });
+  const { examples } = byId(course.pack.words, 'mama');
+  expect(course.findings).toEqual([]);
+  expect(examples.map(({ uk }) => uk)).toEqual(['Ма́ма там.', 'Ма́ма вдо́ма, я там.']);
+  expect(course.clips).toHaveLength(clips.length + 1);
+  expect(course.pack.sentences.map(({ phrase }) => phrase)).toContainEqual(examples[1]);
 });

@@ -127,6 +127,8 @@ syn:
   sg: син, си́на, си́нові|си́ну, си́на, си́ном, си́нові|си́ні|си́ну, си́ну
   pl: сини́, сині́в, сина́м, сині́в, сина́ми, сина́х, сини́
   example: Там та́то і син. = A dad and his son are over there.
+  moreExamples:
+    - Син тут, а де брат? = My son is here, but where is my brother?
 voda:
   uk: вода́
   pos: noun
@@ -142,6 +144,8 @@ moloko:
   en: [milk]
   sg: молоко́, молока́, молоку́, молоко́, молоко́м, молоці́, молоко́
   example: Тут ка́ва, а там молоко́. = The coffee is here, and the milk is over there.
+  moreExamples:
+    - Тут молоко́, а там вода́. = There is milk here, and water over there.
   note: Every о stays a clear "o", stressed or not.
 sup:
   uk: суп
@@ -167,6 +171,8 @@ bank:
   sg: банк, ба́нку, ба́нку|ба́нкові, банк, ба́нком, ба́нку, ба́нку
   pl: ба́нки, ба́нків, ба́нкам, ба́нки, ба́нками, ба́нках, ба́нки
   example: Де тут банк? = Where is there a bank round here?
+  moreExamples:
+    - Банк там, а де вокза́л? = The bank is over there, but where is the railway station?
 vokzal:
   uk: вокза́л
   pos: noun
@@ -217,6 +223,8 @@ tsukor:
   en: [sugar]
   sg: цу́кор, цу́кру, цу́кру|цу́крові, цу́кор, цу́кром, цу́крі, цу́кре
   example: Де цу́кор? = Where is the sugar?
+  moreExamples:
+    - Чай тут, а де цу́кор? = The tea is here, but where is the sugar?
 shkola:
   uk: шко́ла
   pos: noun
@@ -271,6 +279,8 @@ kyiv:
   en: [Kyiv]
   sg: Ки́їв, Ки́єва, Ки́єву, Ки́їв, Ки́євом, Ки́єві, Ки́єве
   example: Ось Ки́їв. = Here is Kyiv.
+  moreExamples:
+    - Ось Ки́їв, а ось Львів. = Here is Kyiv, and here is Lviv.
   note: Two syllables, and the в at the end is close to an English "w".
 lviv:
   uk: Львів
@@ -309,6 +319,8 @@ sil:
   en: [salt]
   sg: сіль, со́лі, со́лі, сіль, сі́ллю, со́лі, со́ле
   example: Це сіль, а не цу́кор. = This is salt, not sugar.
+  moreExamples:
+    - Ось меню́, а ось сіль. = Here is the menu, and here is the salt.
 os:
   uk: ось
   pos: particle
@@ -362,6 +374,8 @@ simia:
   sg: сім'я́, сім'ї́, сім'ї́, сім'ю́, сім'є́ю, сім'ї́, сім'є́
   pl: сі́м'ї, сіме́й, сі́м'ям, сі́м'ї, сі́м'ями, сі́м'ях, сі́м'ї
   example: "Це сім'я́: ма́ма, та́то і син. = This is a family: mum, dad and son."
+  moreExamples:
+    - "Ось фо́то: це сім'я́, а це кафе́. = Here is a photo. This is the family, and this is the café."
 miaso:
   uk: м'я́со
   pos: noun
@@ -369,6 +383,8 @@ miaso:
   en: [meat]
   sg: м'я́со, м'я́са, м'я́су, м'я́со, м'я́сом, м'я́сі, м'я́со
   example: Це м'я́со? = Is this meat?
+  moreExamples:
+    - Що це, борщ? А де м'я́со? = What is this, borshch? And where is the meat?
 miach:
   uk: м'яч
   pos: noun
@@ -384,6 +400,8 @@ dzhynsy:
   en: [jeans]
   pl: джи́нси, джи́нсів, джи́нсам, джи́нси, джи́нсами, джи́нсах, джи́нси
   example: Де тут джи́нси? = Where are the jeans in here?
+  moreExamples:
+    - Дзе́ркало тут, а джи́нси там. = The mirror is here, and the jeans are over there.
   note: Always plural, as in English.
 dzerkalo:
   uk: дзе́ркало
@@ -416,6 +434,8 @@ bukva:
   sg: бу́ква, бу́кви, бу́кві, бу́кву, бу́квою, бу́кві, бу́кво
   pl: бу́кви, букв, бу́квам, бу́кви, бу́квами, бу́квах, бу́кви
   example: Це бу́ква «а». = This is the letter "a".
+  moreExamples:
+    - Це не сло́во, це бу́ква. = This is not a word, it is a letter.
 alfavit:
   uk: алфаві́т
   pos: noun
@@ -441,6 +461,8 @@ mashyna:
   sg: маши́на, маши́ни, маши́ні, маши́ну, маши́ною, маши́ні, маши́но
   pl: маши́ни, маши́н, маши́нам, маши́ни, маши́нами, маши́нах, маши́ни
   example: Маши́на там. = The car is over there.
+  moreExamples:
+    - Маши́на тут, а де телефо́н? = The car is here, but where is the phone?
   note: It looks like "machine", but on its own it nearly always means a car.
 vkhid:
   uk: вхід
@@ -458,6 +480,8 @@ vykhid:
   sg: ви́хід, ви́ходу, ви́ходу|ви́ходові, ви́хід, ви́ходом, ви́ході, ви́ходе
   pl: ви́ходи, ви́ходів, ви́ходам, ви́ходи, ви́ходами, ви́ходах, ви́ходи
   example: Де ви́хід? = Where is the exit?
+  moreExamples:
+    - Ось ви́хід, а там ву́лиця. = Here is the exit, and the street is over there.
   note: One letter longer than вхід. The longer word is the way out.
 apteka:
   uk: апте́ка
@@ -484,6 +508,8 @@ tualet:
   sg: туале́т, туале́ту, туале́ту|туале́тові, туале́т, туале́том, туале́ті, туале́те
   pl: туале́ти, туале́тів, туале́там, туале́ти, туале́тами, туале́тах, туале́ти
   example: Де тут туале́т? = Where is the toilet here?
+  moreExamples:
+    - Ка́са тут, а де туале́т? = The till is here, but where is the toilet?
   note: The doors are often marked Ж for women and Ч for men.
 poshta:
   uk: по́шта
@@ -492,6 +518,8 @@ poshta:
   en: [post office, post, mail]
   sg: по́шта, по́шти, по́шті, по́шту, по́штою, по́шті, по́што
   example: Це по́шта, а не банк. = This is a post office, not a bank.
+  moreExamples:
+    - Апте́ка тут, а по́шта там. = The pharmacy is here, and the post office is over there.
 vulytsia:
   uk: ву́лиця
   pos: noun
@@ -506,6 +534,8 @@ vidchyneno:
   pos: adverb
   en: [open (on a sign)]
   example: Кафе́ відчи́нено. = The café is open.
+  moreExamples:
+    - Тут зачи́нено, а там відчи́нено. = It is closed here, but open over there.
 zachyneno:
   uk: зачи́нено
   pos: adverb

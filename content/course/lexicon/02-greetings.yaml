@@ -15,22 +15,30 @@ dobroho-ranku:
   pos: phrase
   en: [good morning]
   example: До́брого ра́нку! Ось ка́ва. = Good morning! Here is your coffee.
+  moreExamples:
+    - Приві́т! — До́брого ра́нку! Ось чай. = Hi! — Good morning! Here is some tea.
 dobryi-vechir:
   uk: до́брий ве́чір
   pos: phrase
   en: [good evening]
   example: До́брий ве́чір! Ось меню́. = Good evening! Here is the menu.
+  moreExamples:
+    - До́брий день! Ні, до́брий ве́чір! = Good afternoon! No, good evening!
 do-pobachennia:
   uk: до поба́чення
   pos: phrase
   en: [goodbye]
   example: Дя́кую, до поба́чення! = Thank you, goodbye!
+  moreExamples:
+    - До поба́чення і на добра́ніч! = Goodbye and good night!
   note: Polite and right for anyone. Hold the double н a little longer.
 pa-pa:
   uk: па-па́
   pos: interjection
   en: [bye, bye-bye]
   example: Па-па́! До зу́стрічі! = Bye! See you!
+  moreExamples:
+    - Па-па́! — До поба́чення, до зу́стрічі! = Bye-bye! — Goodbye, see you!
   note: Only for people close to you. It has nothing to do with Dad, who is та́то.
 na-dobranich:
   uk: на добра́ніч
@@ -68,6 +76,8 @@ yak-spravy:
   pos: phrase
   en: ["how are things?", "how are you?"]
   example: Приві́т! Як спра́ви? = Hi! How are things?
+  moreExamples:
+    - Як спра́ви? — Дя́кую, чудо́во! = How are things? — Great, thank you!
   note: A real question, for people you know.
 dobre:
   uk: до́бре
@@ -95,6 +105,8 @@ pohano:
   pos: adverb
   en: [badly, bad]
   example: Це пога́но. = That is bad.
+  moreExamples:
+    - Пога́но. А ти як? = Bad. And how are you? (informal)
 tezh:
   uk: теж
   pos: adverb
@@ -123,6 +135,8 @@ pereproshuiu:
   pos: interjection
   en: [excuse me, I beg your pardon]
   example: Перепро́шую, де ви́хід? = Excuse me, where is the exit?
+  moreExamples:
+    - Перепро́шую, ^мо́жна меню́? — Звича́йно! = Excuse me, could I have the menu? — Of course!
   note: A courteous way to get attention or get past. It is the same with ти and ви.
 duzhe:
   uk: ду́же
@@ -135,6 +149,8 @@ nichoho:
   indeclinable: true
   en: [nothing, never mind, that's all right]
   example: Ви́бачте! — Нічо́го. = Sorry! — That's all right.
+  moreExamples:
+    - Ви́бачте, будь ла́ска! — Нічо́го. = Please forgive me! — Never mind.
   note: On its own it is the usual answer to an apology.
 mozhna:
   uk: мо́жна
@@ -152,11 +168,15 @@ harazd:
   pos: adverb
   en: [all right, OK, agreed]
   example: Гара́зд, до зу́стрічі! = All right, see you!
+  moreExamples:
+    - Гара́зд, ка́ва. Ду́же дя́кую! = All right, coffee. Thank you very much!
 allo:
   uk: алло́
   pos: interjection
   en: [hello (on the phone)]
   example: Алло́! Хто це? = Hello! Who is this?
+  moreExamples:
+    - Алло́! Ви за́раз удо́ма? = Hello! Are you at home right now? (polite)
   note: Only on the phone or an intercom.
 my:
   uk: ми
@@ -207,6 +227,8 @@ pizno:
   pos: adverb
   en: [late]
   example: Вже ду́же пі́зно. = It's already very late.
+  moreExamples:
+    - Вже пі́зно, а вони́ ще там. = It is already late, and they are still there.
 rozumity:
   uk: розумі́ти
   pos: verb
@@ -266,6 +288,8 @@ oznachaty:
   present: означа́ю, означа́єш, означа́є, означа́ємо, означа́єте, означа́ють
   past: означа́в, означа́ла, означа́ло, означа́ли
   example: Що означа́є це сло́во? = What does this word mean?
+  moreExamples:
+    - Я не зна́ю, що це означа́є. = I don't know what this means.
   note: For what a word or sign means, not for what a person means.
 ukrainskoiu:
   uk: украї́нською
@@ -278,6 +302,9 @@ anhliiskoiu:
   pos: adverb
   en: [in English]
   example: Ви ^гово́рите англі́йською? = Do you speak English?
+  moreExamples:
+    - Я не розумі́ю, повторі́ть англі́йською, будь ла́ска. = I don't understand, please repeat that in English.
+    - Ви ^гово́рите англі́йською? — Так, тро́хи. = Do you speak English? — Yes, a little.
 trokhy:
   uk: тро́хи
   pos: adverb

@@ -20,6 +20,9 @@ pryiemno:
   pos: adverb
   en: [nice (to meet you), pleasantly]
   example: Ду́же приє́мно! = Nice to meet you!
+  moreExamples:
+    - Ду́же приє́мно! А мене́ зва́ти Тара́с. = Nice to meet you! And my name is Taras.
+    - Як вас зва́ти? — Тара́с. Ду́же приє́мно! = What is your name? — Taras. Nice to meet you! (polite)
   note: Ду́же приє́мно, "very pleasant", is what you say on hearing someone's name.
 imia:
   uk: ім'я́
@@ -29,6 +32,8 @@ imia:
   sg: ім'я́, і́мені|ім'я́, і́мені, ім'я́, і́менем|ім'я́м, і́мені, ім'я́
   pl: імена́, іме́н, імена́м, імена́, імена́ми, імена́х, імена́
   example: Тара́с — це ім'я́. = Taras is a first name.
+  moreExamples:
+    - Це ва́ше ім'я́, а прі́звище? = That is your first name, but what about your surname? (polite)
   note: "Neuter, although it ends in -я: моє́ ім'я́."
 prizvyshche:
   uk: прі́звище
@@ -76,6 +81,8 @@ druh:
   sg: друг, дру́га, дру́гові|дру́гу, дру́га, дру́гом, дру́гові|дру́гу, дру́же
   pl: дру́зі, дру́зів, дру́зям, дру́зів, дру́зями, дру́зях, дру́зі
   example: Це мій друг Том. = This is my friend Tom.
+  moreExamples:
+    - Твоя́ по́друга тут, а мій друг там. = Your friend is here, and my friend is over there. (informal)
   note: The plural, дру́зі, covers friends of both sexes.
 podruha:
   uk: по́друга
@@ -108,6 +115,8 @@ kraina:
   sg: краї́на, краї́ни, краї́ні, краї́ну, краї́ною, краї́ні, краї́но
   pl: краї́ни, краї́н, краї́нам, краї́ни, краї́нами, краї́нах, краї́ни
   example: Кана́да — моя́ краї́на. = Canada is my country.
+  moreExamples:
+    - Кана́да — моя́ краї́на, а Ки́їв — моє́ мі́сто. = Canada is my country, and Kyiv is my city.
 misto:
   uk: мі́сто
   pos: noun
@@ -131,6 +140,8 @@ ameryka:
   en: [America]
   sg: Аме́рика, Аме́рики, Аме́риці, Аме́рику, Аме́рикою, Аме́риці, Аме́рико
   example: Ви з Аме́рики? = Are you from America?
+  moreExamples:
+    - Зві́дки твій друг? З Аме́рики? = Where is your friend from? America? (informal)
 velyka-brytaniia:
   uk: Вели́ка Брита́нія
   pos: noun
@@ -138,6 +149,8 @@ velyka-brytaniia:
   en: [Great Britain, the UK]
   sg: Вели́ка Брита́нія, Вели́кої Брита́нії, Вели́кій Брита́нії, Вели́ку Брита́нію, Вели́кою Брита́нією, Вели́кій Брита́нії, Вели́ка Брита́ніє
   example: Е́мма з Вели́кої Брита́нії. = Emma is from Great Britain.
+  moreExamples:
+    - Він зі США, а вона́ з Вели́кої Брита́нії. = He is from the USA, and she is from Great Britain.
   note: The everyday name for the whole United Kingdom. Both words change their endings.
 ssha:
   uk: США
@@ -181,6 +194,8 @@ kanadets:
   sg: кана́дець, кана́дця, кана́дцеві|кана́дцю, кана́дця, кана́дцем, кана́дцеві|кана́дці|кана́дцю, кана́дцю
   pl: кана́дці, кана́дців, кана́дцям, кана́дців, кана́дцями, кана́дцях, кана́дці
   example: Мій друг — кана́дець. = My friend is Canadian.
+  moreExamples:
+    - Я кана́дець, але́ моя́ ма́ма — украї́нка. = I am Canadian, but my mum is Ukrainian. (a man speaking)
   note: A Canadian woman is кана́дка.
 brytanka:
   uk: брита́нка
@@ -201,6 +216,8 @@ inozemets:
   sg: інозе́мець, інозе́мця, інозе́мцеві|інозе́мцю, інозе́мця, інозе́мцем, інозе́мцеві|інозе́мці|інозе́мцю, інозе́мцю
   pl: інозе́мці, інозе́мців, інозе́мцям, інозе́мців, інозе́мцями, інозе́мцях, інозе́мці
   example: Я інозе́мець, але́ тро́хи розумі́ю. = I am a foreigner, but I understand a little.
+  moreExamples:
+    - Він інозе́мець, але́ не тури́ст. = He is a foreigner, but not a tourist.
   note: A neutral word, with nothing unfriendly about it.
 inozemka:
   uk: інозе́мка
@@ -211,6 +228,8 @@ inozemka:
   sg: інозе́мка, інозе́мки, інозе́мці, інозе́мку, інозе́мкою, інозе́мці, інозе́мко
   pl: інозе́мки, інозе́мок, інозе́мкам, інозе́мок, інозе́мками, інозе́мках, інозе́мки
   example: Вона́ теж інозе́мка. = She is a foreigner too.
+  moreExamples:
+    - Вона́ украї́нка чи інозе́мка? = Is she Ukrainian or a foreigner?
 turyst:
   uk: тури́ст
   pos: noun
@@ -229,6 +248,8 @@ turystka:
   sg: тури́стка, тури́стки, тури́стці, тури́стку, тури́сткою, тури́стці, тури́стко
   pl: тури́стки, тури́сток, тури́сткам, тури́сток, тури́стками, тури́стках, тури́стки
   example: f> Ні, я не тури́стка. = No, I am not a tourist.
+  moreExamples:
+    - Ви тури́стка? — Так, я брита́нка. = Are you a tourist? — Yes, I am British. (two women speaking)
 ale:
   uk: але́
   pos: conjunction
@@ -244,6 +265,8 @@ student:
   sg: студе́нт, студе́нта, студе́нтові|студе́нту, студе́нта, студе́нтом, студе́нтові|студе́нті, студе́нте
   pl: студе́нти, студе́нтів, студе́нтам, студе́нтів, студе́нтами, студе́нтах, студе́нти
   example: Мій брат — студе́нт. = My brother is a student.
+  moreExamples:
+    - Я студе́нт із Німе́ччини, а ви? = I am a student from Germany, and you? (a man speaking)
   note: At a university or college, never a child at school.
 studentka:
   uk: студе́нтка
@@ -262,6 +285,8 @@ hrupa:
   sg: гру́па, гру́пи, гру́пі, гру́пу, гру́пою, гру́пі, гру́по
   pl: гру́пи, груп, гру́пам, гру́пи, гру́пами, гру́пах, гру́пи
   example: Це моя́ гру́па. = This is my group.
+  moreExamples:
+    - Ось моя́ гру́па, а це виклада́чка. = Here is my group, and this is the teacher.
 vykladachka:
   uk: виклада́чка
   pos: noun
@@ -294,6 +319,8 @@ frantsiia:
   en: [France]
   sg: Фра́нція, Фра́нції, Фра́нції, Фра́нцію, Фра́нцією, Фра́нції, Фра́нціє
   example: Вони́ з Фра́нції. = They are from France.
+  moreExamples:
+    - Виклада́чка з По́льщі чи з Фра́нції? = Is the teacher from Poland or from France?
 zhyty:
   uk: жи́ти
   pos: verb
@@ -332,6 +359,9 @@ susid:
   sg: сусі́д, сусі́да, сусі́дові|сусі́ду, сусі́да, сусі́дом, сусі́дові|сусі́ді, сусі́де
   pl: сусі́ди, сусі́дів, сусі́дам, сусі́дів, сусі́дами, сусі́дах, сусі́ди
   example: Я ваш сусі́д. = I am your neighbour.
+  moreExamples:
+    - Мій сусі́д тепе́р живе́ дале́ко. = My neighbour lives far away now.
+    - Тепе́р я ваш сусі́д. Ось моя́ адре́са. = Now I am your neighbour. Here is my address. (a man speaking)
 susidka:
   uk: сусі́дка
   pos: noun
@@ -341,6 +371,8 @@ susidka:
   sg: сусі́дка, сусі́дки, сусі́дці, сусі́дку, сусі́дкою, сусі́дці, сусі́дко
   pl: сусі́дки, сусі́док, сусі́дкам, сусі́док, сусі́дками, сусі́дках, сусі́дки
   example: Оле́на — моя́ сусі́дка. = Olena is my neighbour.
+  moreExamples:
+    - Ви моя́ сусі́дка? Ви ^теж тут живете́? = Are you my neighbour? Do you live here too? (to a woman)
   note: Also a woman you share a flat with.
 daleko:
   uk: дале́ко
@@ -412,6 +444,8 @@ shist:
   en: [six]
   cases: шість, шести́|шістьо́х, шести́|шістьо́м, шість|шістьо́х, шістьма́|шістьома́, шести́|шістьо́х
   example: Ні, не сім, а шість. = No, not seven but six.
+  moreExamples:
+    - Не ві́сім, а шість. Шість, п'ять, два. = Not eight but six. Six, five, two.
 sim:
   uk: сім
   pos: numeral
@@ -434,3 +468,5 @@ deviat:
   en: [nine]
   cases: де́в'ять, дев'яти́|дев'ятьо́х, дев'яти́|дев'ятьо́м, де́в'ять|дев'ятьо́х, дев'ятьма́|дев'ятьома́, дев'яти́|дев'ятьо́х
   example: Так, це де́в'ять. = Yes, that is a nine.
+  moreExamples:
+    - "Мій телефо́н: нуль, де́в'ять, сім, чоти́ри… = My phone number is zero, nine, seven, four…"

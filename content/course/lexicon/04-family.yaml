@@ -25,6 +25,8 @@ batky:
   pl: батьки́, батькі́в, батька́м, батькі́в, батька́ми, батька́х, батьки́
   note: It is the plural of ба́тько, but means mother and father together.
   example: Мої́ батьки́ вдо́ма. = My parents are at home.
+  moreExamples:
+    - Мої́ батьки́ тут, а бабу́ся й діду́сь удо́ма. = My parents are here, but Grandma and Grandad are at home.
 batko:
   uk: ба́тько
   pos: noun
@@ -44,6 +46,8 @@ maty-noun:
   pl: матері́, матері́в, матеря́м, матері́в, матеря́ми, матеря́х, матері́
   note: More formal than ма́ма, which is what most adults say about their own.
   example: Моя́ ма́ти — украї́нка. = My mother is Ukrainian.
+  moreExamples:
+    - Мій ба́тько зі Льво́ва, а ма́ти з Ки́єва. = My father is from Lviv, and my mother is from Kyiv.
 babusia:
   uk: бабу́ся
   pos: noun
@@ -71,6 +75,8 @@ fotohrafiia:
   pl: фотогра́фії, фотогра́фій, фотогра́фіям, фотогра́фії, фотогра́фіями, фотогра́фіях, фотогра́фії
   note: Фотогра́фія is feminine, while the short фо́то is neuter.
   example: Ось на́ша фотогра́фія. = Here is our photograph.
+  moreExamples:
+    - Тут на фотогра́фії мої́ батьки́. = Here in the photograph are my parents.
 vono:
   uk: воно́
   pos: pronoun
@@ -78,6 +84,8 @@ vono:
   cases: воно́, його́|+ньо́го, йому́, його́|+ньо́го, ним, ньо́му
   note: Only for neuter nouns. A masculine thing is він and a feminine thing is вона́.
   example: Де молоко́? Ось воно́. = Where is the milk? Here it is.
+  moreExamples:
+    - Де на́ше фо́то? Ось воно́! = Where is our photo? Here it is!
 na:
   uk: на
   pos: preposition
@@ -119,6 +127,8 @@ donka:
   pl: до́ньки, до́ньок, до́нькам, до́ньок, до́ньками, до́ньках, до́ньки
   note: You will also hear дочка́, which means the same.
   example: У нас є син і до́нька. = We have a son and a daughter.
+  moreExamples:
+    - У вас ^є ді́ти? — Ті́льки до́нька. = Do you have children? — Only a daughter.
 sobaka:
   uk: соба́ка
   pos: noun
@@ -139,6 +149,8 @@ molodshyi:
   pos: adjective
   en: [younger]
   example: Тара́с — мій моло́дший брат. = Taras is my younger brother.
+  moreExamples:
+    - Моя́ до́нька ста́рша, а син моло́дший. = My daughter is the older one, and my son is the younger.
 tilky:
   uk: ті́льки
   pos: particle
@@ -151,6 +163,8 @@ takozh:
   en: [also, as well]
   note: The same as теж, and a little more formal.
   example: Моя́ сестра́ тако́ж студе́нтка. = My sister is also a student.
+  moreExamples:
+    - Мій ста́рший брат тако́ж живе́ тут. = My older brother also lives here.
 cholovik:
   uk: чолові́к
   pos: noun
@@ -181,6 +195,8 @@ zhinka:
   pl: жінки́, жіно́к, жінка́м, жіно́к, жінка́ми, жінка́х, жінки́
   note: Моя́ жі́нка is a casual way to say my wife. Дружи́на is more courteous.
   example: Жі́нка на фо́то — моя́ ма́ма. = The woman in the photo is my mum.
+  moreExamples:
+    - Жі́нка на фо́то — моя́ ті́тка, а це її́ чолові́к. = The woman in the photo is my aunt, and this is her husband.
 yoho-possessive:
   uk: його́
   pos: pronoun
@@ -219,6 +235,8 @@ titka:
   sg: ті́тка, ті́тки, ті́тці, ті́тку, ті́ткою, ті́тці, ті́тко
   pl: тітки́, тіто́к, тітка́м, тіто́к, тітка́ми, тітка́х, тітки́
   example: Моя́ ті́тка з Кана́ди. = My aunt is from Canada.
+  moreExamples:
+    - Це ї́хнє весі́лля, а ось моя́ ті́тка. = This is their wedding, and here is my aunt.
 diadko:
   uk: дя́дько
   pos: noun
@@ -228,6 +246,8 @@ diadko:
   sg: дя́дько, дя́дька, дя́дькові|дя́дьку, дя́дька, дя́дьком, дя́дькові|дя́дьку, дя́дьку
   pl: дядьки́, дядькі́в, дядька́м, дядькі́в, дядька́ми, дядька́х, дядьки́
   example: Це мій дя́дько і його́ дружи́на. = This is my uncle and his wife.
+  moreExamples:
+    - Мій дя́дько і його́ дружи́на живу́ть дале́ко. = My uncle and his wife live far away.
 khlopets:
   uk: хло́пець
   pos: noun
@@ -248,6 +268,8 @@ divchyna:
   pl: дівча́та, дівча́т, дівча́там, дівча́т, дівча́тами, дівча́тах, дівча́та
   note: On its own it is any young woman. Моя́ ді́вчина is my girlfriend.
   example: Окса́на — моя́ ді́вчина. = Oksana is my girlfriend.
+  moreExamples:
+    - Це мій хло́пець, а це твоя́ ді́вчина? = This is my boyfriend, and is this your girlfriend? (informal)
 odruzhenyi:
   uk: одру́жений
   pos: adjective
@@ -259,6 +281,8 @@ neodruzhenyi:
   pos: adjective
   en: [unmarried, single]
   example: Тара́с ще неодру́жений. = Taras is still single.
+  moreExamples:
+    - Він неодру́жений, але́ в ньо́го є партне́рка. = He is not married, but he has a partner.
 zamizhnia:
   uk: замі́жня
   pos: adjective
@@ -267,6 +291,8 @@ zamizhnia:
   pl: замі́жні, замі́жніх, замі́жнім, замі́жні/замі́жніх, замі́жніми, замі́жніх
   note: Said only of women. The opposite is незамі́жня.
   example: Моя́ ста́рша сестра́ замі́жня. = My older sister is married.
+  moreExamples:
+    - Твій брат одру́жений, а сестра́ замі́жня, пра́вда? = Your brother is married, and so is your sister, right? (informal)
 partner:
   uk: партне́р
   pos: noun
@@ -277,6 +303,8 @@ partner:
   pl: партне́ри, партне́рів, партне́рам, партне́рів, партне́рами, партне́рах, партне́ри
   note: Older people may think first of a business partner.
   example: Мій партне́р — украї́нець. = My partner is Ukrainian.
+  moreExamples:
+    - f> Я не замі́жня, але́ в ме́не є партне́р. = I am not married, but I have a partner. (a woman speaking)
 partnerka:
   uk: партне́рка
   pos: noun
@@ -326,6 +354,8 @@ divchynka:
   pl: дівча́тка, дівча́ток, дівча́ткам, дівча́ток, дівча́тками, дівча́тках, дівча́тка
   note: A child. One letter less, ді́вчина, and she is grown up.
   example: Ді́вчинка на фо́то — моя́ сестра́. = The little girl in the photo is my sister.
+  moreExamples:
+    - Моя́ вну́чка — ще мале́нька ді́вчинка. = My granddaughter is still a little girl.
 khlopchyk:
   uk: хло́пчик
   pos: noun
@@ -335,6 +365,8 @@ khlopchyk:
   sg: хло́пчик, хло́пчика, хло́пчикові|хло́пчику, хло́пчика, хло́пчиком, хло́пчикові|хло́пчику, хло́пчику
   pl: хло́пчики, хло́пчиків, хло́пчикам, хло́пчиків, хло́пчиками, хло́пчиках, хло́пчики
   example: Це хло́пчик чи ді́вчинка? = Is it a boy or a girl?
+  moreExamples:
+    - Хло́пчик на фо́то — ваш внук? = Is the little boy in the photo your grandson? (polite)
 selo:
   uk: село́
   pos: noun
@@ -352,6 +384,8 @@ dim:
   pl: доми́, домі́в, дома́м, доми́, дома́ми, дома́х, доми́
   note: The place where you live. "At home" is вдо́ма.
   example: Ось наш дім. = Here is our house.
+  moreExamples:
+    - Ось наш дім, а там мале́нький сад. = Here is our house, and over there is a small garden.
 sad:
   uk: сад
   pos: noun
@@ -369,6 +403,8 @@ derevo:
   sg: де́рево, де́рева, де́реву, де́рево, де́ревом, де́реві, де́рево
   pl: дере́ва, дере́в, дере́вам, дере́ва, дере́вами, дере́вах, дере́ва
   example: Це на́ше де́рево. = This is our tree.
+  moreExamples:
+    - Це на́ше село́, а ось моє́ де́рево. = This is our village, and here is my tree.
 malenkyi:
   uk: мале́нький
   pos: adjective
@@ -407,6 +443,8 @@ kliuch:
   sg: ключ, ключа́, ключу́|ключе́ві, ключ, ключе́м, ключі́, клю́чу
   pl: ключі́, ключі́в, ключа́м, ключі́, ключа́ми, ключа́х, ключі́
   example: Ось ваш ключ. = Here is your key.
+  moreExamples:
+    - Ось ваш ключ, но́мер сім. = Here is your key, number seven.
 hamanets:
   uk: гамане́ць
   pos: noun
@@ -415,6 +453,8 @@ hamanets:
   sg: гамане́ць, гаманця́, гаманцю́|гаманце́ві, гамане́ць, гаманце́м, гаманці́, гаманцю́
   pl: гаманці́, гаманці́в, гаманця́м, гаманці́, гаманця́ми, гаманця́х, гаманці́
   example: Ви́бачте, це ^ваш гамане́ць? = Excuse me, is this your wallet?
+  moreExamples:
+    - Рюкза́к тут, а де гамане́ць і окуля́ри? = The rucksack is here, but where are the wallet and the glasses?
 okuliary:
   uk: окуля́ри
   pos: noun
@@ -423,6 +463,8 @@ okuliary:
   pl: окуля́ри, окуля́рів, окуля́рам, окуля́ри, окуля́рами, окуля́рах, окуля́ри
   note: Always plural, as in English.
   example: Де мої́ окуля́ри? = Where are my glasses?
+  moreExamples:
+    - Чия́ це су́мка? Тут окуля́ри й ключ. = Whose bag is this? There are glasses and a key in it.
 parasolia:
   uk: парасо́ля
   pos: noun
@@ -432,6 +474,8 @@ parasolia:
   pl: парасо́лі, парасо́ль, парасо́лям, парасо́лі, парасо́лями, парасо́лях, парасо́лі
   note: For rain as well as sun. Парасо́лька is just as common.
   example: У те́бе ^є парасо́ля? = Have you got an umbrella?
+  moreExamples:
+    - Чия́ це парасо́ля? Мабу́ть, твоя́. = Whose umbrella is this? Probably yours. (informal)
 nomer:
   uk: но́мер
   pos: noun

@@ -8,6 +8,8 @@ pan:
   pl: пани́, пані́в, пана́м, пані́в, пана́ми, пана́х, пано́ве|пани́
   note: Unlike Mr, it often goes with a first name. To the man himself say па́не.
   example: До́брий день, па́не Васи́лю! = Good afternoon, Mr Vasyl!
+  moreExamples:
+    - Захо́дьте, па́не Пе́тре, ви наш гість! = Come in, Mr Petro, you are our guest!
 pani:
   uk: па́ні
   pos: noun
@@ -57,6 +59,8 @@ hostia:
   sg: го́стя, го́сті, го́сті, го́стю, го́стею, го́сті, го́сте
   note: Several guests, men or women, are го́сті.
   example: Е́мма — на́ша го́стя. = Emma is our guest.
+  moreExamples:
+    - Ось і на́ша го́стя! Ласка́во про́симо! = And here is our guest! Welcome! (to a woman)
 zakhodyty:
   uk: захо́дити
   pos: verb
@@ -72,6 +76,8 @@ nareshti:
   pos: adverb
   en: [at last, finally]
   example: Наре́шті ми вдо́ма! = We're home at last!
+  moreExamples:
+    - f> Па́ні Оле́но, наре́шті! Ра́да вас ба́чити. = Ms Olena, at last! Glad to see you. (a woman speaking)
 podarunok:
   uk: подару́нок
   pos: noun
@@ -89,6 +95,8 @@ kvitka:
   pl: кві́ти|квітки́, кві́тів|квіто́к, кві́там|квітка́м, кві́ти|квітки́, кві́тами|квітка́ми, кві́тах|квітка́х, кві́ти|квітки́
   note: Flowers are кві́ти. The longer plural is for counting single ones.
   example: Яка́ га́рна кві́тка! = What a beautiful flower!
+  moreExamples:
+    - Мої́ улю́блені кві́ти! Яки́й чудо́вий подару́нок! = My favourite flowers! What a wonderful present!
 tsukerka:
   uk: цуке́рка
   pos: noun
@@ -98,6 +106,8 @@ tsukerka:
   pl: цуке́рки, цуке́рок, цуке́ркам, цуке́рки, цуке́рками, цуке́рках, цуке́рки
   note: From цу́кор, sugar. A box of chocolates is цуке́рки too.
   example: Це мої́ улю́блені цуке́рки. = These are my favourite sweets.
+  moreExamples:
+    - Цуке́рки для вас, а торт для ме́не! = The sweets are for you, and the cake is for me!
 tort:
   uk: торт
   pos: noun
@@ -157,6 +167,8 @@ kukhnia:
   sg: ку́хня, ку́хні, ку́хні, ку́хню, ку́хнею, ку́хні, ку́хне
   pl: ку́хні, ку́хонь, ку́хням, ку́хні, ку́хнями, ку́хнях, ку́хні
   example: На́ша ку́хня мале́нька. = Our kitchen is small.
+  moreExamples:
+    - Це стара́ кварти́ра, але́ ку́хня тут вели́ка. = It is an old flat, but the kitchen here is big.
 velykyi:
   uk: вели́кий
   pos: adjective
@@ -186,6 +198,8 @@ vikno:
   sg: вікно́, вікна́, вікну́, вікно́, вікно́м, вікні́, вікно́
   pl: ві́кна, ві́кон, ві́кнам, ві́кна, ві́кнами, ві́кнах, ві́кна
   example: Тут вели́ке вікно́. = There is a big window here.
+  moreExamples:
+    - Тут вели́ке вікно́, і кімна́та ду́же сві́тла. = There is a big window here, and the room is very bright.
 liudyna:
   uk: люди́на
   pos: noun
@@ -205,6 +219,8 @@ kharakter:
   pl: хара́ктери, хара́ктерів, хара́ктерам, хара́ктери, хара́ктерами, хара́ктерах, хара́ктери
   note: Someone's nature, not a character in a film.
   example: У не́ї чудо́вий хара́ктер. = She has a wonderful personality.
+  moreExamples:
+    - У не́ї до́брий і весе́лий хара́ктер. = She has a kind and cheerful personality.
 dobryi:
   uk: до́брий
   pos: adjective
@@ -232,22 +248,30 @@ molodyi:
   en: [young]
   note: Compare моло́дший, younger.
   example: Він ще молоди́й. = He is still young.
+  moreExamples:
+    - Він молоди́й, але́ ду́же спокі́йний і розу́мний. = He is young, but very calm and clever.
 vysokyi:
   uk: висо́кий
   pos: adjective
   en: [tall, high]
   example: Твій брат ду́же висо́кий. = Your brother is very tall.
+  moreExamples:
+    - Висо́кий молоди́й чолові́к на фо́то — мій брат. = The tall young man in the photo is my brother.
 pryiemnyi:
   uk: приє́мний
   pos: adjective
   en: [pleasant, nice]
   example: На́ша сусі́дка — приє́мна жі́нка. = Our neighbour is a pleasant woman.
+  moreExamples:
+    - Ваш діду́сь — приє́мна й весе́ла люди́на. = Your grandad is a pleasant and cheerful person. (polite)
 ridnyi:
   uk: рі́дний
   pos: adjective
   en: [native, home (of a town), one's own]
   note: A warm word for what you were born to. Рі́дне мі́сто is your home town.
   example: f> Ки́їв — моє́ рі́дне мі́сто. = Kyiv is my home town.
+  moreExamples:
+    - Моє́ рі́дне мі́сто ти́хе, але́ ціка́ве. = My home town is quiet but interesting.
 stolytsia:
   uk: столи́ця
   pos: noun
@@ -256,6 +280,8 @@ stolytsia:
   sg: столи́ця, столи́ці, столи́ці, столи́цю, столи́цею, столи́ці, столи́це
   pl: столи́ці, столи́ць, столи́цям, столи́ці, столи́цями, столи́цях, столи́ці
   example: Ки́їв — на́ша столи́ця. = Kyiv is our capital.
+  moreExamples:
+    - На́ша столи́ця — суча́сне й відо́ме мі́сто. = Our capital is a modern and famous city.
 suchasnyi:
   uk: суча́сний
   pos: adjective
@@ -292,6 +318,8 @@ dnipro:
   sg: Дніпро́, Дніпра́, Дніпру́|Дніпро́ві, Дніпро́, Дніпро́м, Дніпрі́, Дні́пре
   note: The river is masculine in spite of its -о. A city on it has the same name.
   example: Дніпро́ — вели́ка рі́чка. = The Dnipro is a big river.
+  moreExamples:
+    - Дніпро́ — ду́же відо́ма рі́чка. = The Dnipro is a very famous river.
 vechir:
   uk: ве́чір
   pos: noun
@@ -339,11 +367,15 @@ vtomlenyi:
   en: [tired]
   twins: [уто́млений]
   example: Я тро́хи вто́млений. = I'm a little tired.
+  moreExamples:
+    - Я вто́млений, але́ ду́же щасли́вий. = I am tired, but very happy. (a man speaking)
 hotovyi:
   uk: гото́вий
   pos: adjective
   en: [ready]
   example: Ви гото́ві? = Are you ready?
+  moreExamples:
+    - Ми гото́ві. Дя́куємо за все! = We are ready. Thank you for everything!
 taksi:
   uk: таксі́
   pos: noun
@@ -352,6 +384,8 @@ taksi:
   en: [taxi]
   note: Neuter, and it never changes. The stress is at the end.
   example: На́ше таксі́ вже тут. = Our taxi is already here.
+  moreExamples:
+    - Шкода́, але́ таксі́ вже тут, нам час. = It's a pity, but the taxi is already here, it's time for us to go.
 shchaslyvyi:
   uk: щасли́вий
   pos: adjective

@@ -34,6 +34,8 @@ likarka:
   sg: лі́карка, лі́карки, лі́карці, лі́карку, лі́каркою, лі́карці, лі́карко
   pl: лі́карки, лі́карок, лі́каркам, лі́карок, лі́карками, лі́карках, лі́карки
   example: Окса́на — лі́карка. = Oksana is a doctor.
+  moreExamples:
+    - Вона́ лі́карка, а її́ чолові́к — воді́й. = She is a doctor, and her husband is a driver.
 vchytel:
   uk: вчи́тель
   pos: noun
@@ -44,6 +46,8 @@ vchytel:
   sg: вчи́тель, вчи́теля, вчи́телеві|вчи́телю, вчи́теля, вчи́телем, вчи́телеві|вчи́телю|вчи́телі, вчи́телю
   pl: вчителі́, вчителі́в, вчителя́м, вчителі́в, вчителя́ми, вчителя́х, вчителі́
   example: Я вчи́тель, а ви? = I'm a teacher. And you?
+  moreExamples:
+    - Я вчи́тель, і в ме́не ціка́ва робо́та. = I am a teacher, and I have an interesting job. (a man speaking)
 vchytelka:
   uk: вчи́телька
   pos: noun
@@ -55,6 +59,8 @@ vchytelka:
   pl: вчительки́, вчительо́к, вчителька́м, вчительо́к, вчителька́ми, вчителька́х, вчительки́
   note: She teaches children. At a university or on a course she is a виклада́чка.
   example: Це на́ша нова́ вчи́телька. = This is our new teacher.
+  moreExamples:
+    - Мій ба́тько — лі́кар, а ма́ти — вчи́телька. = My father is a doctor, and my mother is a teacher.
 prohramist:
   uk: програмі́ст
   pos: noun
@@ -75,6 +81,8 @@ zhurnalistka:
   pl: журналі́стки, журналі́сток, журналі́сткам, журналі́сток, журналі́стками, журналі́стках, журналі́стки
   note: A man is a журналі́ст.
   example: Її́ сестра́ — відо́ма журналі́стка. = Her sister is a well-known journalist.
+  moreExamples:
+    - "Вона́ журналі́стка й працю́є вдо́ма: там її́ о́фіс. = She is a journalist and works at home: her office is there."
 vodii:
   uk: воді́й
   pos: noun
@@ -121,6 +129,9 @@ rozmovliaty:
   imperative: розмовля́й, розмовля́ймо, розмовля́йте
   note: With a language, розмовля́ти and говори́ти are both right.
   example: Вдо́ма ми розмовля́ємо украї́нською. = At home we speak Ukrainian.
+  moreExamples:
+    - Чому́ ви не розмовля́єте? — Бо я чита́ю. = Why aren't you talking? — Because I am reading.
+    - Ми розмовля́ємо украї́нською, бо це її́ рі́дна мо́ва. = We speak Ukrainian because it is her native language.
 vyvchaty:
   uk: вивча́ти
   pos: verb
@@ -155,6 +166,8 @@ pysaty:
   imperative: пиши́, пиші́мо, пиші́ть
   note: The с becomes ш in the present, where only пишу́ is stressed on the ending.
   example: Я вже тро́хи пишу́ украї́нською. = I already write a little in Ukrainian.
+  moreExamples:
+    - Я вже чита́ю украї́нською, але́ ще не пишу́. = I already read in Ukrainian, but I don't write yet.
 chomu:
   uk: чому́
   pos: adverb
@@ -208,6 +221,8 @@ slukhaty:
   imperative: слу́хай, слу́хаймо, слу́хайте
   note: No word for "to" follows it. Слу́хаю is also a way to answer the phone.
   example: Я вас слу́хаю. = I'm listening to you.
+  moreExamples:
+    - Ти слу́хаєш, але́ не чу́єш! = You are listening, but you don't hear! (informal)
 muzyka:
   uk: му́зика
   pos: noun
@@ -224,11 +239,15 @@ dumaty:
   past: ду́мав, ду́мала, ду́мало, ду́мали
   imperative: ду́май, ду́маймо, ду́майте
   example: Я ду́маю, що він удо́ма. = I think that he is at home.
+  moreExamples:
+    - Я сього́дні ві́льний, сиджу́ й ду́маю про те́бе. = I am free today, I am sitting and thinking about you. (a man speaking)
 zainiatyi:
   uk: за́йнятий
   pos: adjective
   en: [busy, taken (of a seat)]
   example: Ви́бачте, я за́раз за́йнятий. = Sorry, I'm busy now.
+  moreExamples:
+    - Що ти сього́дні ро́биш? Ти за́йнята? = What are you doing today? Are you busy? (to a woman)
 vilnyi:
   uk: ві́льний
   pos: adjective
@@ -272,6 +291,8 @@ prokydatysia:
   past: прокида́вся, прокида́лася, прокида́лося, прокида́лися
   imperative: прокида́йся, прокида́ймося, прокида́йтеся
   example: Я прокида́юся ра́но. = I wake up early.
+  moreExamples:
+    - Вра́нці я прокида́юся ра́но, але́ встаю́ пі́зно. = In the morning I wake up early, but get up late.
 odiahatysia:
   uk: одяга́тися
   pos: verb
@@ -281,6 +302,8 @@ odiahatysia:
   past: одяга́вся, одяга́лася, одяга́лося, одяга́лися
   imperative: одяга́йся, одяга́ймося, одяга́йтеся
   example: Він ще одяга́ється. = He is still getting dressed.
+  moreExamples:
+    - Вже день, а він ті́льки встає́ й одяга́ється. = It is already daytime, and he is only just getting up and getting dressed.
 snidaty:
   uk: сні́дати
   pos: verb
@@ -295,6 +318,8 @@ spochatku:
   pos: adverb
   en: [at first, first of all]
   example: Споча́тку ка́ва, по́тім робо́та. = First coffee, then work.
+  moreExamples:
+    - Споча́тку прокида́ється кіт, а по́тім я. = First the cat wakes up, and then I do.
 potim:
   uk: по́тім
   pos: adverb
@@ -305,6 +330,8 @@ shvydko:
   pos: adverb
   en: [quickly, fast]
   example: Ви гово́рите ду́же шви́дко. = You speak very fast.
+  moreExamples:
+    - Вра́нці я зазвича́й шви́дко сні́даю. = In the morning I usually have a quick breakfast.
 zazvychai:
   uk: зазвича́й
   pos: adverb
@@ -325,6 +352,8 @@ vden:
   en: [in the daytime, in the afternoon]
   twins: [уде́нь]
   example: Вдень я працю́ю. = I work in the daytime.
+  moreExamples:
+    - Він працю́є вночі́, а вдень спить. = He works at night and sleeps in the daytime.
 vvecheri:
   uk: вве́чері
   pos: adverb
@@ -352,6 +381,8 @@ obidaty:
   past: обі́дав, обі́дала, обі́дало, обі́дали
   imperative: обі́дай, обі́даймо, обі́дайте
   example: Я обі́даю в кафе́. = I have lunch in a café.
+  moreExamples:
+    - Коли́ ти обі́даєш, а коли́ відпочива́єш? = When do you have lunch, and when do you rest? (informal)
 vecheriaty:
   uk: вече́ряти
   pos: verb
@@ -361,6 +392,8 @@ vecheriaty:
   past: вече́ряв, вече́ряла, вече́ряло, вече́ряли
   imperative: вече́ряй, вече́ряймо, вече́ряйте
   example: Ми вече́ряємо вдо́ма. = We have dinner at home.
+  moreExamples:
+    - Вве́чері ми вече́ряємо й ди́вимося телеві́зор. = In the evening we have dinner and watch television.
 vidpochyvaty:
   uk: відпочива́ти
   pos: verb
@@ -415,11 +448,15 @@ inodi:
   pos: adverb
   en: [sometimes]
   example: І́ноді я працю́ю вдо́ма. = Sometimes I work at home.
+  moreExamples:
+    - Та́то і́ноді готу́є, але́ ніко́ли не прибира́є. = Dad sometimes cooks, but never tidies up.
 ridko:
   uk: рі́дко
   pos: adverb
   en: [rarely, seldom]
   example: Я рі́дко дивлю́ся телеві́зор. = I rarely watch television.
+  moreExamples:
+    - Бабу́ся готу́є щодня́, а я рі́дко. = Grandma cooks every day, but I rarely do.
 nikoly:
   uk: ніко́ли
   pos: adverb
@@ -451,6 +488,8 @@ prybyraty:
   past: прибира́в, прибира́ла, прибира́ло, прибира́ли
   imperative: прибира́й, прибира́ймо, прибира́йте
   example: Хто сього́дні прибира́є? = Who is tidying up today?
+  moreExamples:
+    - Я ча́сто прибира́ю, а готу́є за́вжди ма́ма. = I often tidy up, but it is always Mum who cooks.
 vchytysia:
   uk: вчи́тися
   pos: verb
@@ -479,6 +518,8 @@ zavdannia:
   pl: завда́ння, завда́нь, завда́нням, завда́ння, завда́ннями, завда́ннях, завда́ння
   note: Neuter, like весі́лля.
   example: Це ціка́ве завда́ння. = This is an interesting task.
+  moreExamples:
+    - Сього́дні уро́к, а де моє́ дома́шнє завда́ння? = There is a lesson today, but where is my homework?
 domashnii:
   uk: дома́шній
   pos: adjective
@@ -495,6 +536,8 @@ nepravylno:
   pos: adverb
   en: [incorrectly, that's wrong]
   example: Ні, це непра́вильно. = No, that's wrong.
+  moreExamples:
+    - Я ще вчу́ся й ча́сто пишу́ непра́вильно. = I am still learning, and I often write things wrong.
 pomylka:
   uk: поми́лка
   pos: noun
@@ -504,11 +547,15 @@ pomylka:
   pl: помилки́, помило́к, помилка́м, помилки́, помилка́ми, помилка́х, помилки́
   note: Stressing the first syllable is also correct.
   example: Тут одна́ мале́нька поми́лка. = There is one small mistake here.
+  moreExamples:
+    - Це пра́вильно чи тут поми́лка? = Is this right, or is there a mistake here?
 vazhko:
   uk: ва́жко
   pos: adverb
   en: [it's hard, with difficulty]
   example: Говори́ти шви́дко ще ва́жко. = Speaking fast is still hard.
+  moreExamples:
+    - Говори́ти ле́гко, а говори́ти пра́вильно ва́жко. = Speaking is easy, but speaking correctly is hard.
 lehko:
   uk: ле́гко
   pos: adverb

@@ -24,6 +24,8 @@ abo:
   pos: conjunction
   en: [or]
   example: Вра́нці я п'ю чай або́ ка́ву. = In the morning I drink tea or coffee.
+  moreExamples:
+    - Вве́чері я п'ю зеле́ний чай або́ во́ду. = In the evening I drink green tea or water.
   note: For statements. A question that offers a choice uses чи.
 chornyi:
   uk: чо́рний
@@ -54,12 +56,16 @@ napii:
   sg: напі́й, напо́ю, напо́ю|напо́єві, напі́й, напо́єм, напо́ї|напо́ю, напо́ю
   pl: напо́ї, напо́їв, напо́ям, напо́ї, напо́ями, напо́ях, напо́ї
   example: Ка́ва — мій улю́блений напі́й. = Coffee is my favourite drink.
+  moreExamples:
+    - Ви хо́чете гаря́чий напі́й чи холо́дний? = Would you like a hot drink or a cold one?
   note: On a menu, look for the plural, напо́ї.
 z-soboiu:
   uk: з собо́ю
   pos: phrase
   en: [to take away, to go]
   example: Ка́ву з собо́ю, будь ла́ска. = A coffee to take away, please.
+  moreExamples:
+    - Я хо́чу гаря́чу ка́ву з собо́ю. = I want a hot coffee to take away.
   note: Literally "with oneself". You will also hear із собо́ю.
 stolyk:
   uk: сто́лик
@@ -77,6 +83,8 @@ mistse:
   sg: мі́сце, мі́сця, мі́сцю, мі́сце, мі́сцем, мі́сці|мі́сцю, мі́сце
   pl: місця́, місць, місця́м, місця́, місця́ми, місця́х, місця́
   example: Ви́бачте, це моє́ мі́сце. = Excuse me, this is my seat.
+  moreExamples:
+    - Я шука́ю своє́ мі́сце. — Воно́ тут, по́руч. = I am looking for my seat. — It's right here, close by.
   note: Keep it apart from мі́сто, a city.
 chekaty:
   uk: чека́ти
@@ -109,6 +117,8 @@ koleha:
   sg: коле́га, коле́ги, коле́зі, коле́гу, коле́гою, коле́зі, коле́го
   pl: коле́ги, коле́г, коле́гам, коле́г, коле́гами, коле́гах, коле́ги
   example: Це мій нови́й коле́га. = This is my new colleague.
+  moreExamples:
+    - Мій коле́га шука́є рестора́н по́руч. = My colleague is looking for a restaurant nearby.
   note: A man is мій коле́га and a woman моя́ коле́га.
 ofitsiant:
   uk: офіціа́нт
@@ -119,6 +129,8 @@ ofitsiant:
   sg: офіціа́нт, офіціа́нта, офіціа́нтові|офіціа́нту, офіціа́нта, офіціа́нтом, офіціа́нтові|офіціа́нті|офіціа́нту, офіціа́нте
   pl: офіціа́нти, офіціа́нтів, офіціа́нтам, офіціа́нтів, офіціа́нтами, офіціа́нтах, офіціа́нти
   example: Де наш офіціа́нт? = Where is our waiter?
+  moreExamples:
+    - Офіціа́нт шука́є сто́лик, а ми чека́ємо. = The waiter is looking for a table, and we are waiting.
   note: To call one over, say перепро́шую, not his job title.
 poruch:
   uk: по́руч
@@ -170,6 +182,8 @@ holodnyi:
   pos: adjective
   en: [hungry]
   example: Я ду́же голо́дний. = I am very hungry.
+  moreExamples:
+    - Я ду́же голо́дний і хо́чу замо́вити обі́д. = I am very hungry and want to order lunch. (a man speaking)
   note: One letter away from холо́дний, cold. The г is voiced and the х is not.
 salat:
   uk: сала́т
@@ -179,6 +193,8 @@ salat:
   sg: сала́т, сала́ту, сала́ту|сала́тові, сала́т, сала́том, сала́ті, сала́те
   pl: сала́ти, сала́тів, сала́там, сала́ти, сала́тами, сала́тах, сала́ти
   example: Суп і сала́т, будь ла́ска. = Soup and a salad, please.
+  moreExamples:
+    - Ви голо́дні? У нас є карто́пля і сала́т. = Are you hungry? We have potatoes and salad.
 ryba:
   uk: ри́ба
   pos: noun
@@ -188,6 +204,8 @@ ryba:
   sg: ри́ба, ри́би, ри́бі, ри́бу, ри́бою, ри́бі, ри́бо
   pl: ри́би, риб, ри́бам, риб|ри́би, ри́бами, ри́бах, ри́би
   example: Ви ^їсте́ ри́бу? = Do you eat fish?
+  moreExamples:
+    - Ти їси́ ри́бу чи ті́льки ку́рку? = Do you eat fish, or only chicken? (informal)
 kurka:
   uk: ку́рка
   pos: noun
@@ -235,6 +253,8 @@ ovochi:
   en: [vegetables]
   pl: о́вочі, о́вочів, о́вочам, о́вочі, о́вочами, о́вочах, о́вочі
   example: Я щодня́ їм о́вочі. = I eat vegetables every day.
+  moreExamples:
+    - Я не їм си́ру, але́ мо́жу ї́сти о́вочі. = I don't eat cheese, but I can eat vegetables.
   note: Nearly always plural. One vegetable is о́воч.
 rys:
   uk: рис
@@ -243,6 +263,8 @@ rys:
   en: [rice]
   sg: рис, ри́су, ри́су|ри́сові, рис, ри́сом, ри́сі, ри́се
   example: Ви хо́чете рис чи карто́плю? = Would you like rice or potatoes?
+  moreExamples:
+    - Тоді́ я мо́жу замо́вити рис і о́вочі. = Then I can order rice and vegetables.
 makarony:
   uk: макаро́ни
   pos: noun
@@ -268,6 +290,9 @@ nazyvatysia:
   present: назива́юся, назива́єшся, назива́ється, назива́ємося, назива́єтеся, назива́ються
   past: назива́вся, назива́лася, назива́лося, назива́лися
   example: Як це назива́ється? = What is this called?
+  moreExamples:
+    - Як назива́ється ва́ша вегетаріа́нська стра́ва? = What is your vegetarian dish called?
+    - Як назива́ється сир? Він ду́же до́брий. = What is the cheese called? It is very good.
   note: For things and places. For people, use зва́ти.
 mohty:
   uk: могти́
@@ -326,6 +351,8 @@ morozyvo:
   en: [ice cream]
   sg: моро́зиво, моро́зива, моро́зиву, моро́зиво, моро́зивом, моро́зиві, моро́зиво
   example: Хто хо́че моро́зиво? = Who wants ice cream?
+  moreExamples:
+    - Я беру́ моро́зиво, бо люблю́ соло́дке. = I'll have ice cream, because I love sweet things.
 shokolad:
   uk: шокола́д
   pos: noun
@@ -340,12 +367,16 @@ pechyvo:
   en: [biscuits, cookies]
   sg: пе́чиво, пе́чива, пе́чиву, пе́чиво, пе́чивом, пе́чиві, пе́чиво
   example: Це дома́шнє пе́чиво. = These are home-made biscuits.
+  moreExamples:
+    - Пе́чиво смачне́, але́ я люблю́ шокола́д. = The biscuits are tasty, but I love chocolate.
   note: Singular, for one biscuit or a whole plateful.
 smachnyi:
   uk: смачни́й
   pos: adjective
   en: [tasty, delicious]
   example: Борщ ду́же смачни́й. = The borshch is delicious.
+  moreExamples:
+    - Хо́чу щось смачне́, але́ не ду́же соло́дке. = I want something tasty, but not too sweet.
 rakhunok:
   uk: раху́нок
   pos: noun
@@ -354,6 +385,9 @@ rakhunok:
   sg: раху́нок, раху́нку|раху́нка, раху́нку|раху́нкові, раху́нок, раху́нком, раху́нку|раху́нкові, раху́нку
   pl: раху́нки, раху́нків, раху́нкам, раху́нки, раху́нками, раху́нках, раху́нки
   example: Раху́нок, будь ла́ска. = The bill, please.
+  moreExamples:
+    - Ось ваш раху́нок, а ось ре́шта. = Here is your bill, and here is the change.
+    - Мо́жна раху́нок? Я плачу́ готі́вкою. = Could I have the bill? I am paying in cash.
 platyty:
   uk: плати́ти
   pos: verb
@@ -387,6 +421,8 @@ hroshi:
   en: [money]
   pl: гро́ші, гро́шей, гро́шам, гро́ші, гроши́ма|грі́шми, гро́шах, гро́ші
   example: Де мої́ гро́ші? = Where is my money?
+  moreExamples:
+    - Гро́ші вдо́ма, але́ я ма́ю ка́ртку. = My money is at home, but I have a card.
   note: Always plural, so it is мої́ гро́ші, ва́ші гро́ші.
 maty-verb:
   uk: ма́ти
@@ -411,6 +447,8 @@ okremo:
   pos: adverb
   en: [separately]
   example: Ми пла́тимо окре́мо. = We are paying separately.
+  moreExamples:
+    - Я запро́шую, а ти хо́чеш плати́ти окре́мо? = It's my treat, and you want to pay separately? (informal)
 zaproshuvaty:
   uk: запро́шувати
   pos: verb

@@ -6,6 +6,8 @@ kholodylnyk:
   sg: холоди́льник, холоди́льника, холоди́льнику|холоди́льникові, холоди́льник, холоди́льником, холоди́льнику|холоди́льникові, холоди́льнику
   pl: холоди́льники, холоди́льників, холоди́льникам, холоди́льники, холоди́льниками, холоди́льниках, холоди́льники
   example: У нас нови́й холоди́льник. = We have a new fridge.
+  moreExamples:
+    - Ось холоди́льник. А чому́ нема́є ма́сла? = Here is the fridge. But why is there no butter?
 maslo:
   uk: ма́сло
   pos: noun
@@ -29,6 +31,8 @@ boroshno:
   en: [flour]
   sg: бо́рошно, бо́рошна, бо́рошну, бо́рошно, бо́рошном, бо́рошні, бо́рошно
   example: Ма́мо, де бо́рошно? = Mum, where is the flour?
+  moreExamples:
+    - Бо́рошно є, а смета́ни й олі́ї нема́є. = There is flour, but there is no sour cream or oil.
 oliia:
   uk: олі́я
   pos: noun
@@ -53,6 +57,8 @@ mahazyn:
   sg: магази́н, магази́ну, магази́ну|магази́нові, магази́н, магази́ном, магази́ні, магази́не
   pl: магази́ни, магази́нів, магази́нам, магази́ни, магази́нами, магази́нах, магази́ни
   example: Магази́н ще працю́є? = Is the shop still open?
+  moreExamples:
+    - Де магази́н? Тре́ба купи́ти я́йця. = Where is the shop? We need to buy eggs.
   note: A false friend. It is never a magazine that you read.
 treba:
   uk: тре́ба
@@ -89,6 +95,8 @@ buriak:
   sg: буря́к, буряка́|буряку́, буряку́|буряко́ві, буря́к, буряко́м, буряку́|буряко́ві, буряку́
   pl: буряки́, бурякі́в, буряка́м, буряки́, буряка́ми, буряка́х, буряки́
   example: Тре́ба купи́ти буря́к на борщ. = We need to buy beetroot for the borshch.
+  moreExamples:
+    - Буря́к є, а мо́ркви ду́же ма́ло. = There is beetroot, but there are very few carrots.
 kapusta:
   uk: капу́ста
   pos: noun
@@ -124,6 +132,9 @@ malo:
   governs: [gen]
   en: [not much, too little, few]
   example: У нас ма́ло ча́су. = We do not have much time.
+  moreExamples:
+    - "Ось мій реце́пт: бага́то капу́сти й ма́ло цибу́лі. = Here is my recipe: a lot of cabbage and not much onion."
+    - Внук бага́то їсть, але́ ма́ло допомага́є. = My grandson eats a lot, but does not help much.
   note: Ма́ло hints that it is not enough. A neutral "a little" is тро́хи.
 dopomahaty:
   uk: допомага́ти
@@ -177,6 +188,8 @@ nizh:
   sg: ніж, ножа́, ножу́|ноже́ві, ніж, ноже́м, ножі́|ножу́, но́же
   pl: ножі́, ножі́в, ножа́м, ножі́, ножа́ми, ножа́х, ножі́
   example: Де вели́кий ніж? = Where is the big knife?
+  moreExamples:
+    - Тре́ба покла́сти на стіл ніж і виде́лку. = We need to put a knife and a fork on the table.
   note: The і becomes о when an ending is added, as in нема́є ножа́.
 servetka:
   uk: серве́тка
@@ -186,6 +199,8 @@ servetka:
   sg: серве́тка, серве́тки, серве́тці, серве́тку, серве́ткою, серве́тці, серве́тко
   pl: серве́тки, серве́ток, серве́ткам, серве́тки, серве́тками, серве́тках, серве́тки
   example: Мо́жна серве́тку? = Could I have a napkin?
+  moreExamples:
+    - Ло́жка є, а серве́тки нема́є. = There is a spoon, but there is no napkin.
 stilets:
   uk: стіле́ць
   pos: noun
@@ -194,6 +209,8 @@ stilets:
   sg: стіле́ць, стільця́, стільцю́|стільце́ві, стіле́ць, стільце́м, стільці́|стільцю́, стільцю́
   pl: стільці́, стільці́в, стільця́м, стільці́, стільця́ми, стільця́х, стільці́
   example: Тут є ві́льний стіле́ць. = There is a free chair here.
+  moreExamples:
+    - Ось ваш стіле́ць і чи́ста тарі́лка. = Here is your chair and a clean plate. (polite)
 chystyi:
   uk: чи́стий
   pos: adjective
@@ -215,6 +232,8 @@ smachnoho:
   pos: interjection
   en: [enjoy your meal]
   example: Ось ваш борщ. Смачно́го! = Here is your borshch. Enjoy your meal!
+  moreExamples:
+    - "Ось ва́ша вече́ря: варе́ники. Смачно́го! = Here is your dinner: varenyky. Enjoy your meal!"
   note: Said to anyone who is eating or about to. The answer is дя́кую.
 smachno:
   uk: сма́чно
@@ -251,6 +270,8 @@ dosyt:
   governs: [gen]
   en: [enough, quite]
   example: Дя́кую, до́сить. = Thank you, that is enough.
+  moreExamples:
+    - Ду́же сма́чно, але́ до́сить, я бі́льше не мо́жу. = It's delicious, but that's enough, I can't eat any more.
   note: At the table, soften it with дя́кую. On its own it can sound like "Stop it!"
 shmatok:
   uk: шмато́к
@@ -268,6 +289,8 @@ kovbasa:
   sg: ковбаса́, ковбаси́, ковбасі́, ковбасу́, ковбасо́ю, ковбасі́, ковба́со
   pl: ковба́си, ковба́с, ковба́сам, ковба́си, ковба́сами, ковба́сах, ковба́си
   example: Це дома́шня ковбаса́. = This is home-made sausage.
+  moreExamples:
+    - Да́йте, будь ла́ска, ще шмато́к ковбаси́. = Please give me another piece of sausage.
 daty:
   uk: да́ти
   pos: verb
@@ -288,6 +311,8 @@ sklianka:
   sg: скля́нка, скля́нки, скля́нці, скля́нку, скля́нкою, скля́нці, скля́нко
   pl: склянки́, скляно́к, склянка́м, склянки́, склянка́ми, склянка́х, склянки́
   example: Мо́жна скля́нку води́? = Could I have a glass of water?
+  moreExamples:
+    - Вам ча́шку ча́ю чи скля́нку узва́ру? = Would you like a cup of tea or a glass of uzvar?
   note: A glass without a stem, for water, juice or milk.
 chashka:
   uk: ча́шка
@@ -320,6 +345,8 @@ pyvo:
   en: [beer]
   sg: пи́во, пи́ва, пи́ву, пи́во, пи́вом, пи́ві, пи́во
   example: У вас ^є холо́дне пи́во? = Do you have cold beer?
+  moreExamples:
+    - Пи́ва нема́є, але́ є пля́шка вина́. = There is no beer, but there is a bottle of wine.
 bez:
   uk: без
   pos: preposition
@@ -334,6 +361,8 @@ lymon:
   sg: лимо́н, лимо́на, лимо́ну|лимо́нові, лимо́н, лимо́ном, лимо́ні, лимо́не
   pl: лимо́ни, лимо́нів, лимо́нам, лимо́ни, лимо́нами, лимо́нах, лимо́ни
   example: Чай без лимо́на, будь ла́ска. = Tea without lemon, please.
+  moreExamples:
+    - Чай без лимо́на, але́ мо́жна тро́хи ме́ду? = Tea without lemon, but could I have a little honey?
 med:
   uk: мед
   pos: noun
@@ -385,6 +414,8 @@ brudnyi:
   pos: adjective
   en: [dirty]
   example: Ви́бачте, моя́ виде́лка брудна́. = Excuse me, my fork is dirty.
+  moreExamples:
+    - По́суд брудни́й, а до вече́рі ма́ло ча́су. = The dishes are dirty, and there is not much time before dinner.
 sam:
   uk: сам
   pos: pronoun
@@ -394,6 +425,8 @@ sam:
   n: само́|саме́, само́го, само́му, само́|саме́, сами́м, само́му|самі́м
   pl: самі́, сами́х, сами́м, самі́/сами́х, сами́ми, сами́х
   example: Дя́кую, я сам. = Thank you, I will do it myself.
+  moreExamples:
+    - Пі́сля сніда́нку я сам ми́ю по́суд. = After breakfast I wash the dishes myself. (a man speaking)
   note: A man says я сам, a woman я сама́, and a group ми самі́.
 zavtra:
   uk: за́втра
@@ -416,4 +449,6 @@ buterbrod:
   sg: бутербро́д, бутербро́да, бутербро́ду|бутербро́дові, бутербро́д, бутербро́дом, бутербро́ді, бутербро́де
   pl: бутербро́ди, бутербро́дів, бутербро́дам, бутербро́ди, бутербро́дами, бутербро́дах, бутербро́ди
   example: На сніда́нок я їм бутербро́д. = I eat a sandwich for breakfast.
+  moreExamples:
+    - За́втра на сніда́нок ті́льки бутербро́д і чай. = Tomorrow there is only a sandwich and tea for breakfast.
   note: Usually one slice of bread with something on top.

@@ -15,6 +15,8 @@ frukt:
   sg: фрукт, фру́кта, фру́кту|фру́ктові, фрукт, фру́ктом, фру́кті, фру́кте
   pl: фру́кти, фру́ктів, фру́ктам, фру́кти, фру́ктами, фру́ктах, фру́кти
   example: Я люблю́ фру́кти. = I love fruit.
+  moreExamples:
+    - Які́ фру́кти ти купу́єш, гру́ші чи бана́ни? = Which fruit are you buying, pears or bananas? (informal)
   note: Fruit in general is the plural, фру́кти.
 hrusha:
   uk: гру́ша
@@ -40,6 +42,8 @@ vynohrad:
   en: [grapes]
   sg: виногра́д, виногра́ду, виногра́ду|виногра́дові, виногра́д, виногра́дом, виногра́ді, виногра́де
   example: Виногра́д соло́дкий? = Are the grapes sweet?
+  moreExamples:
+    - Ри́нок бли́зько, там продаю́ть сві́жий виногра́д. = The market is close by, they sell fresh grapes there.
   note: Singular, for a bunch or a whole crate.
 svizhyi:
   uk: сві́жий
@@ -68,6 +72,8 @@ kupuvaty:
   past: купува́в, купува́ла, купува́ло, купува́ли
   imperative: купу́й, купу́ймо, купу́йте
   example: Я купу́ю о́вочі на ри́нку. = I buy vegetables at the market.
+  moreExamples:
+    - Я купу́ю ті́льки сві́жі фру́кти. = I only buy fresh fruit.
   note: For what you buy as a rule or are buying now. One purchase that you plan is купи́ти.
 skilky:
   uk: скі́льки
@@ -88,6 +94,8 @@ odynadtsiat:
   en: [eleven]
   cases: одина́дцять, одинадцяти́|одинадцятьо́х, одинадцяти́|одинадцятьо́м, одина́дцять|одинадцятьо́х, одинадцятьма́|одинадцятьома́, одинадцяти́|одинадцятьо́х
   example: Тут ті́льки одина́дцять яє́ць. = There are only eleven eggs here.
+  moreExamples:
+    - Скі́льки пиріжкі́в, одина́дцять чи двана́дцять? = How many pies, eleven or twelve?
   note: All the numbers from eleven to nineteen are stressed on -на́-.
 dvanadtsiat:
   uk: двана́дцять
@@ -101,12 +109,16 @@ trynadtsiat:
   en: [thirteen]
   cases: трина́дцять, тринадцяти́|тринадцятьо́х, тринадцяти́|тринадцятьо́м, трина́дцять|тринадцятьо́х, тринадцятьма́|тринадцятьома́, тринадцяти́|тринадцятьо́х
   example: Тут трина́дцять пиріжкі́в. = There are thirteen pies here.
+  moreExamples:
+    - Де́сять пиріжкі́в — це ма́ло, да́йте трина́дцять. = Ten pies is not enough, give me thirteen.
 chotyrnadtsiat:
   uk: чотирна́дцять
   pos: numeral
   en: [fourteen]
   cases: чотирна́дцять, чотирнадцяти́|чотирнадцятьо́х, чотирнадцяти́|чотирнадцятьо́м, чотирна́дцять|чотирнадцятьо́х, чотирнадцятьма́|чотирнадцятьома́, чотирнадцяти́|чотирнадцятьо́х
   example: Це кварти́ра но́мер чотирна́дцять. = This is flat number fourteen.
+  moreExamples:
+    - Тут чотирна́дцять яє́ць, а тре́ба п'ятна́дцять. = There are fourteen eggs here, but we need fifteen.
 piatnadtsiat:
   uk: п'ятна́дцять
   pos: numeral
@@ -153,6 +165,8 @@ simnadtsiat:
   en: [seventeen]
   cases: сімна́дцять, сімнадцяти́|сімнадцятьо́х, сімнадцяти́|сімнадцятьо́м, сімна́дцять|сімнадцятьо́х, сімнадцятьма́|сімнадцятьома́, сімнадцяти́|сімнадцятьо́х
   example: Ва́ша ре́шта — сімна́дцять гри́вень. = Your change is seventeen hryvnias.
+  moreExamples:
+    - З вас сімна́дцять гри́вень. — Ось два́дцять. = That will be seventeen hryvnias. — Here is twenty.
 visimnadtsiat:
   uk: вісімна́дцять
   pos: numeral
@@ -165,6 +179,8 @@ deviatnadtsiat:
   en: [nineteen]
   cases: дев'ятна́дцять, дев'ятнадцяти́|дев'ятнадцятьо́х, дев'ятнадцяти́|дев'ятнадцятьо́м, дев'ятна́дцять|дев'ятнадцятьо́х, дев'ятнадцятьма́|дев'ятнадцятьома́, дев'ятнадцяти́|дев'ятнадцятьо́х
   example: У ме́не ті́льки дев'ятна́дцять гри́вень. = I only have nineteen hryvnias.
+  moreExamples:
+    - Пиріжо́к ко́штує вісімна́дцять чи дев'ятна́дцять? = Does a pie cost eighteen or nineteen?
 dvadtsiat:
   uk: два́дцять
   pos: numeral
@@ -185,6 +201,8 @@ paket:
   sg: паке́т, паке́та, паке́ту|паке́тові, паке́т, паке́том, паке́ті, паке́те
   pl: паке́ти, паке́тів, паке́там, паке́ти, паке́тами, паке́тах, паке́ти
   example: Мо́жна паке́т? = Could I have a bag?
+  moreExamples:
+    - Хліб ко́штує три́дцять гри́вень, а паке́т — дві. = The bread costs thirty hryvnias, and a bag costs two.
   note: A plastic or paper bag. The one you bring from home is су́мка.
 kilohram:
   uk: кілогра́м
@@ -202,6 +220,8 @@ piv:
   governs: [gen]
   en: [half]
   example: Пів кілогра́ма си́ру, будь ла́ска. = Half a kilo of cheese, please.
+  moreExamples:
+    - Пів кілогра́ма виногра́ду — п'ятдеся́т гри́вень. = Half a kilo of grapes is fifty hryvnias.
   note: A separate word. What you take half of is in the genitive singular.
 pomidor:
   uk: помідо́р
@@ -240,6 +260,8 @@ shistdesiat:
   en: [sixty]
   cases: шістдеся́т, шістдесяти́|шістдесятьо́х, шістдесяти́|шістдесятьо́м, шістдеся́т|шістдесятьо́х, шістдесятьма́|шістдесятьома́, шістдесяти́|шістдесятьо́х
   example: Ось шістдеся́т гри́вень. = Here is sixty hryvnias.
+  moreExamples:
+    - Помідо́ри ко́штують шістдеся́т, а огірки́ — со́рок. = The tomatoes cost sixty, and the cucumbers forty.
   note: It sounds like "shizdesiat".
 simdesiat:
   uk: сімдеся́т
@@ -253,6 +275,8 @@ visimdesiat:
   en: [eighty]
   cases: вісімдеся́т, вісімдесяти́|вісімдесятьо́х, вісімдесяти́|вісімдесятьо́м, вісімдеся́т|вісімдесятьо́х, вісімдесятьма́|вісімдесятьома́, вісімдесяти́|вісімдесятьо́х
   example: Виногра́д ко́штує вісімдеся́т гри́вень. = The grapes cost eighty hryvnias.
+  moreExamples:
+    - Кілогра́м ко́штує вісімдеся́т? А мо́жна за сімдеся́т? = A kilo costs eighty? Could I have it for seventy?
 hram:
   uk: грам
   pos: noun
@@ -275,6 +299,8 @@ devianosto:
   en: [ninety]
   cases: дев'яно́сто, дев'яно́ста, дев'яно́ста, дев'яно́сто, дев'яно́ста, дев'яно́ста
   example: Ма́сло ко́штує дев'яно́сто гри́вень. = The butter costs ninety hryvnias.
+  moreExamples:
+    - Літр олі́ї — дев'яно́сто гри́вень? Це до́бра ціна́. = A litre of oil is ninety hryvnias? That is a good price.
   note: It ends in -сто, but it is ninety, not nine hundred.
 sto:
   uk: сто
@@ -300,6 +326,8 @@ chotyrysta:
   en: [four hundred]
   cases: чоти́риста, чотирьохсо́т, чотирьомста́м, чоти́риста, чотирмаста́ми, чотирьохста́х
   example: Мед ко́штує чоти́риста гри́вень. = The honey costs four hundred hryvnias.
+  moreExamples:
+    - Вам три́ста гра́мів чи чоти́риста? = Would you like three hundred grams or four hundred?
 tsina:
   uk: ціна́
   pos: noun
@@ -308,6 +336,8 @@ tsina:
   sg: ціна́, ціни́, ціні́, ці́ну, ціно́ю, ціні́, ці́но
   pl: ці́ни, цін, ці́нам, ці́ни, ці́нами, ці́нах, ці́ни
   example: Це ціна́ за кілогра́м? = Is that the price per kilo?
+  moreExamples:
+    - Дві́сті гри́вень за сто гра́мів? Яка́ ціна́! = Two hundred hryvnias for a hundred grams? What a price!
 dorohyi:
   uk: дороги́й
   pos: adjective
@@ -319,6 +349,8 @@ deshevyi:
   pos: adjective
   en: [cheap]
   example: Капу́ста за́раз деше́ва. = Cabbage is cheap at the moment.
+  moreExamples:
+    - Сир дороги́й, а молоко́ деше́ве. = The cheese is expensive, but the milk is cheap.
 miniaty:
   uk: міня́ти
   pos: verb
@@ -353,6 +385,8 @@ kurs:
   sg: курс, ку́рсу, ку́рсу|ку́рсові, курс, ку́рсом, ку́рсі, ку́рсе
   pl: ку́рси, ку́рсів, ку́рсам, ку́рси, ку́рсами, ку́рсах, ку́рси
   example: Яки́й сього́дні курс? = What is the rate today?
+  moreExamples:
+    - Я міня́ю п'ятсо́т є́вро. Яки́й курс? = I am changing five hundred euros. What is the rate?
 piatsot:
   uk: п'ятсо́т
   pos: numeral
@@ -365,6 +399,8 @@ shistsot:
   en: [six hundred]
   cases: шістсо́т, шестисо́т, шестиста́м, шістсо́т, шістьмаста́ми|шістьомаста́ми, шестиста́х
   example: Обі́д ко́штує шістсо́т гри́вень. = Lunch costs six hundred hryvnias.
+  moreExamples:
+    - Ось ти́сяча. — Ва́ша ре́шта — шістсо́т гри́вень. = Here is a thousand. — Your change is six hundred hryvnias.
   note: It sounds like "shissot".
 simsot:
   uk: сімсо́т
@@ -378,12 +414,16 @@ visimsot:
   en: [eight hundred]
   cases: вісімсо́т, восьмисо́т, восьмиста́м, вісімсо́т, вісьмаста́ми|вісьмомаста́ми, восьмиста́х
   example: Рюкза́к ко́штує вісімсо́т гри́вень. = The backpack costs eight hundred hryvnias.
+  moreExamples:
+    - У ме́не сімсо́т до́ларів, а не вісімсо́т. = I have seven hundred dollars, not eight hundred.
 deviatsot:
   uk: дев'ятсо́т
   pos: numeral
   en: [nine hundred]
   cases: дев'ятсо́т, дев'ятисо́т, дев'ятиста́м, дев'ятсо́т, дев'ятьмаста́ми|дев'ятьомаста́ми, дев'ятиста́х
   example: Джи́нси ко́штують дев'ятсо́т гри́вень. = The jeans cost nine hundred hryvnias.
+  moreExamples:
+    - Тут дев'ятсо́т гри́вень, а тре́ба ти́сячу. = There are nine hundred hryvnias here, but we need a thousand.
 tysiacha:
   uk: ти́сяча
   pos: noun

@@ -25,6 +25,8 @@ odiah:
   en: [clothes, clothing]
   sg: о́дяг, о́дягу, о́дягу|о́дягові, о́дяг, о́дягом, о́дязі|о́дягу, о́дягу
   example: Де мій о́дяг? = Where are my clothes?
+  moreExamples:
+    - "Тут деше́вий о́дяг: футбо́лка ко́штує дві́сті гри́вень. = The clothes here are cheap: a T-shirt costs two hundred hryvnias."
   note: It is singular, like the English "clothing".
 futbolka:
   uk: футбо́лка
@@ -58,6 +60,8 @@ inshyi:
   pos: adjective
   en: [different, other, another]
   example: У вас ^є і́нший сир? = Do you have a different cheese?
+  moreExamples:
+    - Цей светр дороги́й, покажі́ть і́нший. = This jumper is expensive, show me a different one.
   note: It is "another" in the sense of a different one. One more of the same is ще оди́н.
 prodavets:
   uk: продаве́ць
@@ -68,6 +72,8 @@ prodavets:
   sg: продаве́ць, продавця́, продавце́ві|продавцю́, продавця́, продавце́м, продавце́ві|продавцю́|продавці́, продавцю́
   pl: продавці́, продавці́в, продавця́м, продавці́в, продавця́ми, продавця́х, продавці́
   example: Ви́бачте, ви продаве́ць? = Excuse me, are you a shop assistant?
+  moreExamples:
+    - Цей продаве́ць за́йнятий, а та продавчи́ня ві́льна. = This shop assistant is busy, but that one is free. (a man, then a woman)
 prodavchynia:
   uk: продавчи́ня
   pos: noun
@@ -85,6 +91,9 @@ kolir:
   sg: ко́лір, ко́льору, ко́льору|ко́льорові, ко́лір, ко́льором, ко́льорі, ко́льоре
   pl: кольори́, кольорі́в, кольора́м, кольори́, кольора́ми, кольора́х, кольори́
   example: Яки́й твій улю́блений ко́лір? = What is your favourite colour?
+  moreExamples:
+    - Яко́го ко́льору су́кня, черво́на чи роже́ва? = What colour is the dress, red or pink?
+    - Жо́втий і си́ній — мої́ улю́блені кольори́. = Yellow and blue are my favourite colours.
   note: The stem changes before an ending, as in ко́льору and кольори́.
 bilyi:
   uk: бі́лий
@@ -128,6 +137,8 @@ spidnytsia:
   sg: спідни́ця, спідни́ці, спідни́ці, спідни́цю, спідни́цею, спідни́ці, спідни́це
   pl: спідни́ці, спідни́ць, спідни́цям, спідни́ці, спідни́цями, спідни́цях, спідни́ці
   example: Скі́льки ко́штує ця спідни́ця? = How much is this skirt?
+  moreExamples:
+    - Я беру́ си́ню спідни́цю й бі́лу футбо́лку. = I'll take the blue skirt and the white T-shirt.
 prymiriaty:
   uk: примі́ряти
   pos: verb
@@ -147,6 +158,8 @@ rozmir:
   sg: ро́змір, ро́зміру, ро́зміру|ро́змірові, ро́змір, ро́зміром, ро́змірі, ро́зміре
   pl: ро́зміри, ро́змірів, ро́змірам, ро́зміри, ро́змірами, ро́змірах, ро́зміри
   example: Це не мій ро́змір. = This is not my size.
+  moreExamples:
+    - Це мій ро́змір, але́ штани́ до́вгі. = It is my size, but the trousers are too long.
 shtany:
   uk: штани́
   pos: noun
@@ -180,11 +193,15 @@ shyrokyi:
   pos: adjective
   en: [wide, loose]
   example: Дніпро́ ду́же широ́кий. = The Dnipro is very wide.
+  moreExamples:
+    - Ці штани́ коро́ткі й ду́же широ́кі. = These trousers are short and very wide.
 malyi:
   uk: мали́й
   pos: adjective
   en: [small (in size), too small]
   example: Цей светр мали́й. = This jumper is too small.
+  moreExamples:
+    - Піджа́к мали́й, мо́жна примі́ряти і́нший ро́змір? = The jacket is too small, may I try on another size?
   note: Said of clothes, it usually means that they do not fit. Мале́нький is simply "little".
 teplyi:
   uk: те́плий
@@ -199,6 +216,8 @@ palto:
   sg: пальто́, пальта́, пальту́, пальто́, пальто́м, пальті́, пальто́
   pl: па́льта, пальт, па́льтам, па́льта, па́льтами, па́льтах, па́льта
   example: Це ^ва́ше пальто́? = Is this your coat?
+  moreExamples:
+    - Я шука́ю те́плу ку́ртку або́ пальто́. = I am looking for a warm jacket or a coat.
   note: Unlike метро́, it takes endings, as in без пальта́.
 kurtka:
   uk: ку́ртка
@@ -241,12 +260,16 @@ vzuttia:
   en: [shoes, footwear]
   sg: взуття́, взуття́, взуттю́, взуття́, взуття́м, взутті́|взуттю́, взуття́
   example: Де моє́ взуття́? = Where are my shoes?
+  moreExamples:
+    - Мені́ тре́ба те́пле взуття́ й шкарпе́тки. = I need warm shoes and socks.
   note: Neuter and singular, like the English "footwear".
 siryi:
   uk: сі́рий
   pos: adjective
   en: [grey]
   example: У нас є сі́рий кіт. = We have a grey cat.
+  moreExamples:
+    - Де моя́ сі́ра ша́пка й шарф? = Where are my grey hat and my scarf?
 vyshyvanka:
   uk: вишива́нка
   pos: noun
@@ -275,6 +298,8 @@ zhinochyi:
   pos: adjective
   en: ["women's", female]
   example: Тут ті́льки жіно́чий о́дяг. = There are only women's clothes here.
+  moreExamples:
+    - Ця вишива́нка жіно́ча чи чолові́ча? = Is this embroidered shirt for women or for men?
   note: A Ж on a toilet door stands for this word.
 odiahaty:
   uk: одяга́ти
@@ -286,6 +311,8 @@ odiahaty:
   past: одяга́в, одяга́ла, одяга́ло, одяга́ли
   imperative: одяга́й, одяга́ймо, одяга́йте
   example: Я рі́дко одяга́ю піджа́к. = I rarely put on a suit jacket.
+  moreExamples:
+    - Я одяга́ю вишива́нку, тому́ що сього́дні особли́вий день. = I am putting on an embroidered shirt because today is a special day.
   note: Name the garment after it. With no garment, "to get dressed" is одяга́тися.
 osoblyvyi:
   uk: особли́вий
@@ -297,6 +324,8 @@ prostyi:
   pos: adjective
   en: [simple, plain]
   example: Це ду́же прости́й реце́пт. = This is a very simple recipe.
+  moreExamples:
+    - Я хо́чу таку́ соро́чку, бі́лу й просту́. = I want a shirt like this, white and simple.
   note: Stressing the first syllable is also correct.
 takyi:
   uk: таки́й

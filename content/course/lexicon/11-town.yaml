@@ -5,6 +5,8 @@ orenda:
   en: [rent, rental]
   sg: оре́нда, оре́нди, оре́нді, оре́нду, оре́ндою, оре́нді, оре́ндо
   example: Оре́нда тут дорога́. = Rent is expensive here.
+  moreExamples:
+    - Оре́нда дорога́, але́ є ме́блі й інтерне́т. = The rent is expensive, but there is furniture and internet.
 spalnia:
   uk: спа́льня
   pos: noun
@@ -13,6 +15,8 @@ spalnia:
   sg: спа́льня, спа́льні, спа́льні, спа́льню, спа́льнею, спа́льні, спа́льне
   pl: спа́льні, спа́лень, спа́льням, спа́льні, спа́льнями, спа́льнях, спа́льні
   example: Спа́льня мале́нька, але́ сві́тла. = The bedroom is small but bright.
+  moreExamples:
+    - У спа́льні є вели́ке лі́жко й балко́н. = The bedroom has a big bed and a balcony.
 vanna:
   uk: ва́нна
   pos: noun
@@ -29,6 +33,8 @@ dush:
   en: [shower]
   sg: душ, ду́шу, ду́шу|ду́шеві, душ, ду́шем, ду́ші, ду́шу
   example: Де у вас душ? = Where is your shower?
+  moreExamples:
+    - Ва́нни нема́є, але́ душ нови́й. = There is no bath, but the shower is new.
 balkon:
   uk: балко́н
   pos: noun
@@ -121,6 +127,8 @@ stina:
   sg: стіна́, стіни́, стіні́, стіну́, стіно́ю, стіні́, сті́но
   pl: сті́ни, стін, сті́нам, сті́ни, сті́нами, сті́нах, сті́ни
   example: На стіні́ на́ше фо́то. = Our photo is on the wall.
+  moreExamples:
+    - Крі́сло стої́ть бі́ля стіни́, а не бі́ля дива́на. = The armchair stands by the wall, not by the sofa.
 znaity:
   uk: знайти́
   pos: verb
@@ -131,6 +139,9 @@ znaity:
   past: знайшо́в, знайшла́, знайшло́, знайшли́
   imperative: знайди́, знайді́мо, знайді́ть
   example: Я не мо́жу знайти́ ключ. = I cannot find the key.
+  moreExamples:
+    - Не мо́жу знайти́ ключі́. — Вони́ лежа́ть бі́ля ла́мпи. = I can't find the keys. — They are lying next to the lamp.
+    - Не мо́жу знайти́ шарф. Мабу́ть, він у ша́фі. = I can't find my scarf. It is probably in the wardrobe.
 bilia:
   uk: бі́ля
   pos: preposition
@@ -163,6 +174,8 @@ lift:
   sg: ліфт, лі́фта, лі́фту|лі́фтові, ліфт, лі́фтом, лі́фті, лі́фте
   pl: лі́фти, лі́фтів, лі́фтам, лі́фти, лі́фтами, лі́фтах, лі́фти
   example: Тут ^є ліфт? = Is there a lift here?
+  moreExamples:
+    - Ліфт не працю́є, а ми на шо́стому по́версі. = The lift is not working, and we are on the sixth floor.
 dveri:
   uk: две́рі
   pos: noun
@@ -170,6 +183,9 @@ dveri:
   en: [door]
   pl: две́рі, двере́й, две́рям, две́рі, двери́ма|дверми́, две́рях, две́рі
   example: Це на́ші две́рі. = This is our door.
+  moreExamples:
+    - Наш буди́нок тре́тій, две́рі зеле́ні. = Our building is the third one, the door is green.
+    - Ліфт на пе́ршому по́версі, бі́ля двере́й. = The lift is on the first floor, by the door.
   note: Always plural, even for a single door.
 pershyi:
   uk: пе́рший
@@ -190,6 +206,8 @@ tretii:
   declension: adjective
   en: [third]
   example: Це вже тре́тій пиріжо́к! = That is the third pie already!
+  moreExamples:
+    - Тре́тій по́верх чи шо́стий? Я не зна́ю. = The third floor or the sixth? I don't know.
   note: Its endings are soft, like those of си́ній.
 chetvertyi:
   uk: четве́ртий
@@ -197,6 +215,8 @@ chetvertyi:
   declension: adjective
   en: [fourth]
   example: Наш буди́нок четве́ртий. = Our building is the fourth one.
+  moreExamples:
+    - Ви живете́ на четве́ртому по́версі чи на п'я́тому? = Do you live on the fourth floor or on the fifth?
 piatyi:
   uk: п'я́тий
   pos: numeral
@@ -225,6 +245,9 @@ tsentr:
   sg: центр, це́нтру, це́нтру|це́нтрові, центр, це́нтром, це́нтрі, це́нтре
   pl: це́нтри, це́нтрів, це́нтрам, це́нтри, це́нтрами, це́нтрах, це́нтри
   example: Центр дале́ко? = Is the centre far?
+  moreExamples:
+    - Теа́тр у це́нтрі, на пло́щі. = The theatre is in the centre, on the square.
+    - Суперма́ркет бі́ля це́ркви, а не в це́нтрі. = The supermarket is by the church, not in the centre.
 ploshcha:
   uk: пло́ща
   pos: noun
@@ -274,6 +297,8 @@ likarnia:
   sg: ліка́рня, ліка́рні, ліка́рні, ліка́рню, ліка́рнею, ліка́рні, ліка́рне
   pl: ліка́рні, ліка́рень, ліка́рням, ліка́рні, ліка́рнями, ліка́рнях, ліка́рні
   example: Окса́на працю́є в ліка́рні. = Oksana works at a hospital.
+  moreExamples:
+    - У на́шому райо́ні є університе́т і ліка́рня. = There is a university and a hospital in our neighbourhood.
   note: It comes from лі́кар, but the stress moves along one syllable.
 skazaty:
   uk: сказа́ти
@@ -304,6 +329,8 @@ priamo:
   pos: adverb
   en: [straight on]
   example: Іді́ть пря́мо. = Go straight on.
+  moreExamples:
+    - Іді́ть пря́мо, а по́тім поверні́ть ліво́руч. = Go straight on, and then turn left.
 livoruch:
   uk: ліво́руч
   pos: adverb
@@ -314,6 +341,8 @@ pravoruch:
   pos: adverb
   en: [to the right, on the right]
   example: Ка́са право́руч. = The ticket office is to the right.
+  moreExamples:
+    - Скажі́ть, мені́ ліво́руч чи право́руч? = Tell me, do I go left or right?
 povernuty:
   uk: поверну́ти
   pos: verb
@@ -329,6 +358,8 @@ nazad:
   pos: adverb
   en: [back, backwards]
   example: Тре́ба йти наза́д. = We need to go back.
+  moreExamples:
+    - Де ка́рта? Мабу́ть, тре́ба йти наза́д. = Where is the map? We probably need to go back.
 karta:
   uk: ка́рта
   pos: noun
@@ -337,6 +368,8 @@ karta:
   sg: ка́рта, ка́рти, ка́рті, ка́рту, ка́ртою, ка́рті, ка́рто
   pl: ка́рти, карт, ка́ртам, ка́рти, ка́ртами, ка́ртах, ка́рти
   example: У вас ^є ка́рта? = Do you have a map?
+  moreExamples:
+    - Скажі́ть, будь ла́ска, де ми на ка́рті? = Could you tell me where we are on the map, please?
   note: The card that you pay with is ка́ртка.
 po:
   uk: по
@@ -353,6 +386,8 @@ zupynka:
   sg: зупи́нка, зупи́нки, зупи́нці, зупи́нку, зупи́нкою, зупи́нці, зупи́нко
   pl: зупи́нки, зупи́нок, зупи́нкам, зупи́нки, зупи́нками, зупи́нках, зупи́нки
   example: Це моя́ зупи́нка. = This is my stop.
+  moreExamples:
+    - Я на зупи́нці бі́ля готе́лю, а ти? = I am at the stop by the hotel, and you? (informal)
 stantsiia:
   uk: ста́нція
   pos: noun
@@ -370,6 +405,8 @@ maidan:
   sg: майда́н, майда́ну, майда́ну|майда́нові, майда́н, майда́ном, майда́ні, майда́не
   pl: майда́ни, майда́нів, майда́нам, майда́ни, майда́нами, майда́нах, майда́ни
   example: Майда́н у це́нтрі Ки́єва. = The Maidan is in the centre of Kyiv.
+  moreExamples:
+    - Ста́нція злі́ва, а майда́н спра́ва. = The station is on the left, and the square is on the right.
   note: In Kyiv, Майда́н on its own means Independence Square.
 hotel:
   uk: готе́ль
@@ -397,6 +434,8 @@ vseredyni:
   twins: [усере́дині]
   en: [inside]
   example: Що там усере́дині? = What is inside?
+  moreExamples:
+    - Всере́дині вели́ка че́рга, я чека́ю на зупи́нці. = There is a long queue inside, I am waiting at the stop.
 cherha:
   uk: че́рга
   pos: noun

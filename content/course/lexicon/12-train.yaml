@@ -3,6 +3,9 @@ kudy:
   pos: adverb
   en: [where to]
   example: Куди́ ти йдеш? = Where are you going?
+  moreExamples:
+    - Куди́ ї́де цей трамва́й? = Where is this tram going?
+    - Куди́ ви ї́дете? Додо́му? = Where are you going? Home?
   note: Де asks where something is; куди́ asks where it is heading.
 yikhaty:
   uk: ї́хати
@@ -20,6 +23,8 @@ tudy:
   pos: adverb
   en: [to there, that way]
   example: Я теж іду́ туди́. = I am going there too.
+  moreExamples:
+    - Туди́ тре́ба ї́хати де́сять хвили́н. = It is a ten-minute ride to get there.
   note: Там is being there; туди́ is going there.
 dodomu:
   uk: додо́му
@@ -55,6 +60,8 @@ transport:
   en: [transport]
   sg: тра́нспорт, тра́нспорту, тра́нспорту|тра́нспортові, тра́нспорт, тра́нспортом, тра́нспорті, тра́нспорте
   example: Тра́нспорт тут деше́вий. = Transport is cheap here.
+  moreExamples:
+    - Тра́нспорту нема́є, і ми йдемо́ додо́му пі́шки. = There is no transport, so we are going home on foot.
 kotryi:
   uk: котри́й
   pos: pronoun
@@ -83,6 +90,8 @@ ob:
   governs: [loc]
   en: ["at (a time, before a vowel)"]
   example: Уро́к об одина́дцятій. = The lesson is at eleven.
+  moreExamples:
+    - Вже деся́та годи́на, а уро́к об одина́дцятій. = It is already ten o'clock, and the lesson is at eleven.
   note: Of the twelve hours only eleven starts with a vowel. All the others take о.
 khvylyna:
   uk: хвили́на
@@ -104,12 +113,16 @@ vosmyi:
   declension: adjective
   en: [eighth]
   example: Ось во́сьмий трамва́й. = Here is the number eight tram.
+  moreExamples:
+    - О котрі́й вече́ря, о сьо́мій чи о во́сьмій? = What time is dinner, at seven or at eight?
 deviatyi:
   uk: дев'я́тий
   pos: numeral
   declension: adjective
   en: [ninth]
   example: Дев'я́тий по́верх, а ліфт не працю́є! = The ninth floor, and the lift is not working!
+  moreExamples:
+    - Сніда́нок о дев'я́тій, а обі́д о двана́дцятій. = Breakfast is at nine, and lunch is at twelve.
 desiatyi:
   uk: деся́тий
   pos: numeral
@@ -136,6 +149,8 @@ ponedilok:
   sg: понеді́лок, понеді́лка, понеді́лку|понеді́лкові, понеді́лок, понеді́лком, понеді́лку, понеді́лку
   pl: понеді́лки, понеді́лків, понеді́лкам, понеді́лки, понеді́лками, понеді́лках, понеді́лки
   example: Сього́дні понеді́лок. = Today is Monday.
+  moreExamples:
+    - У понеді́лок я працю́ю, а в четве́р відпочива́ю. = On Monday I work, and on Thursday I rest.
   note: The days of the week have no capital letter.
 vivtorok:
   uk: вівто́рок
@@ -171,6 +186,8 @@ piatnytsia:
   sg: п'я́тниця, п'я́тниці, п'я́тниці, п'я́тницю, п'я́тницею, п'я́тниці, п'я́тнице
   pl: п'я́тниці, п'я́тниць, п'я́тницям, п'я́тниці, п'я́тницями, п'я́тницях, п'я́тниці
   example: Наре́шті п'я́тниця! = Friday at last!
+  moreExamples:
+    - Ти ї́деш у п'я́тницю чи в субо́ту? = Are you going on Friday or on Saturday? (informal)
 subota:
   uk: субо́та
   pos: noun
@@ -205,6 +222,9 @@ rozklad:
   sg: ро́зклад, ро́зкладу, ро́зкладу|ро́зкладові, ро́зклад, ро́зкладом, ро́зкладі, ро́зкладе
   pl: ро́зклади, ро́зкладів, ро́зкладам, ро́зклади, ро́зкладами, ро́зкладах, ро́зклади
   example: Ось наш нови́й ро́зклад. = Here is our new timetable.
+  moreExamples:
+    - У неді́лю я пишу́ ро́зклад на ти́ждень. = On Sunday I write the timetable for the week.
+    - У вівто́рок і се́реду в ме́не і́нший ро́зклад. = On Tuesday and Wednesday I have a different timetable.
 kvytok:
   uk: квито́к
   pos: noun
@@ -231,11 +251,16 @@ vahon:
   sg: ваго́н, ваго́на, ваго́ну|ваго́нові, ваго́н, ваго́ном, ваго́ні, ваго́не
   pl: ваго́ни, ваго́нів, ваго́нам, ваго́ни, ваго́нами, ваго́нах, ваго́ни
   example: Де п'я́тий ваго́н? = Where is carriage five?
+  moreExamples:
+    - Ваш квито́к і па́спорт, будь ла́ска. Ваго́н шо́стий. = Your ticket and passport, please. Carriage six.
+    - Мої́ докуме́нти й квито́к у ваго́ні. = My documents and my ticket are in the carriage.
 shvydkyi:
   uk: швидки́й
   pos: adjective
   en: [fast, quick]
   example: Тут швидки́й інтерне́т. = The internet is fast here.
+  moreExamples:
+    - Швидки́й по́їзд прибува́є о сьо́мій ра́нку. = The fast train arrives at seven in the morning.
 pasport:
   uk: па́спорт
   pos: noun
@@ -279,6 +304,8 @@ vidpravliatysia:
   past: відправля́вся, відправля́лася, відправля́лося, відправля́лися
   imperative: відправля́йся, відправля́ймося, відправля́йтеся
   example: Коли́ відправля́ється авто́бус? = When does the bus leave?
+  moreExamples:
+    - По́їзд відправля́ється о пе́ршій но́чі. = The train leaves at one in the morning.
   note: The word of timetables and announcements, used of trains and buses.
 prybuvaty:
   uk: прибува́ти
@@ -296,6 +323,8 @@ uvaha:
   en: [attention]
   sg: ува́га, ува́ги, ува́зі, ува́гу, ува́гою, ува́зі, ува́го
   example: Ува́га! Ліфт не працю́є. = Attention! The lift is not working.
+  moreExamples:
+    - Ува́га! По́їзд прибува́є на пе́ршу платфо́рму, дру́га ко́лія. = Attention! The train is arriving at platform one, track two.
 platforma:
   uk: платфо́рма
   pos: noun
@@ -328,11 +357,15 @@ bahazh:
   en: [luggage]
   sg: бага́ж, багажу́, багажу́|багаже́ві, бага́ж, багаже́м, багажі́, бага́же
   example: Це ^ваш бага́ж? = Is this your luggage?
+  moreExamples:
+    - Таксі́ че́рез п'ять хвили́н, я вже несу́ бага́ж. = The taxi is in five minutes, I am bringing the luggage now.
 vazhkyi:
   uk: важки́й
   pos: adjective
   en: [heavy, difficult]
   example: Твій рюкза́к ду́же важки́й. = Your backpack is very heavy.
+  moreExamples:
+    - Обере́жно, ця валі́за ду́же важка́! = Careful, this suitcase is very heavy!
 nesty:
   uk: нести́
   pos: verb
@@ -383,6 +416,8 @@ podorozhuvaty:
   past: подорожува́в, подорожува́ла, подорожува́ло, подорожува́ли
   imperative: подорожу́й, подорожу́ймо, подорожу́йте
   example: Ми лю́бимо подорожува́ти. = We love to travel.
+  moreExamples:
+    - Ско́ро в доро́гу! Я люблю́ подорожува́ти. = We'll soon be on the road! I love to travel.
 doroha:
   uk: доро́га
   pos: noun
@@ -397,6 +432,8 @@ dovho:
   pos: adverb
   en: [for a long time]
   example: У неді́лю я до́вго сплю. = On Sunday I sleep for a long time.
+  moreExamples:
+    - Доро́га га́рна, але́ ї́хати до́вго. = The road is beautiful, but it takes a long time.
 skoro:
   uk: ско́ро
   pos: adverb
@@ -407,3 +444,6 @@ maizhe:
   pos: adverb
   en: [almost, nearly]
   example: Ми ма́йже вдо́ма. = We are almost home.
+  moreExamples:
+    - Я ма́йже не ї́жджу авто́бусом, я ходжу́ пі́шки. = I almost never go by bus, I walk.
+    - Ще до́вго? — Ні, ми вже ма́йже вдо́ма. = Is it much longer? — No, we are almost home.

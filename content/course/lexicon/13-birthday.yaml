@@ -16,6 +16,8 @@ film:
   sg: фільм, фі́льму, фі́льму|фі́льмові, фільм, фі́льмом, фі́льмі, фі́льме
   pl: фі́льми, фі́льмів, фі́льмам, фі́льми, фі́льмами, фі́льмах, фі́льми
   example: Це мій улю́блений фільм. = This is my favourite film.
+  moreExamples:
+    - Мені́ найбі́льше подо́баються фі́льми про мисте́цтво. = I like films about art most of all.
 kino:
   uk: кіно́
   pos: noun
@@ -23,6 +25,8 @@ kino:
   indeclinable: true
   en: [cinema, the movies]
   example: Сього́дні ми йдемо́ в кіно́. = We are going to the cinema today.
+  moreExamples:
+    - Тобі́ подо́бається малюва́ти чи ходи́ти в кіно́? = Do you like drawing or going to the cinema? (informal)
   note: Like метро́, it never changes its ending.
 mystetstvo:
   uk: мисте́цтво
@@ -60,6 +64,8 @@ napryklad:
   pos: adverb
   en: [for example]
   example: Я люблю́ фру́кти, напри́клад я́блука. = I love fruit, for example apples.
+  moreExamples:
+    - Мені́ подо́бається істо́рія, напри́клад істо́рія Ки́єва. = I like history, for example the history of Kyiv.
 rik:
   uk: рік
   pos: noun
@@ -74,6 +80,8 @@ doroslyi:
   pos: adjective
   en: [grown-up, adult]
   example: Наш син уже́ доро́слий. = Our son is already grown up.
+  moreExamples:
+    - Доро́слі за́вжди пита́ють, скі́льки мені́ рокі́в. = Grown-ups always ask how old I am.
 uchen:
   uk: у́чень
   pos: noun
@@ -83,6 +91,8 @@ uchen:
   sg: у́чень, у́чня, у́чневі|у́чню, у́чня, у́чнем, у́чневі|у́чні|у́чню, у́чню
   pl: у́чні, у́чнів, у́чням, у́чнів, у́чнями, у́чнях, у́чні
   example: Це наш нови́й у́чень. = This is our new pupil.
+  moreExamples:
+    - Учи́тель пита́є, а у́чень відповіда́є. = The teacher asks, and the pupil answers.
   note: A child at school is never студе́нт. That word is for university and college.
 uchenytsia:
   uk: учени́ця
@@ -93,6 +103,8 @@ uchenytsia:
   sg: учени́ця, учени́ці, учени́ці, учени́цю, учени́цею, учени́ці, учени́це
   pl: учени́ці, учени́ць, учени́цям, учени́ць, учени́цями, учени́цях, учени́ці
   example: О́ля вже учени́ця. = Olia is already a schoolgirl.
+  moreExamples:
+    - До́нька вже учени́ця, хо́дить у пе́рший клас. = My daughter is a schoolgirl now, she is in the first year.
 klas:
   uk: клас
   pos: noun
@@ -110,6 +122,8 @@ dytiachyi-sadok:
   sg: дитя́чий садо́к, дитя́чого садка́, дитя́чому садку́|дитя́чому садко́ві, дитя́чий садо́к, дитя́чим садко́м, дитя́чому садку́, дитя́чий садку́
   pl: дитя́чі садки́, дитя́чих садкі́в, дитя́чим садка́м, дитя́чі садки́, дитя́чими садка́ми, дитя́чих садка́х, дитя́чі садки́
   example: Макси́м хо́дить у дитя́чий садо́к. = Maksym goes to kindergarten.
+  moreExamples:
+    - Йому́ чоти́ри ро́ки, він хо́дить у дитя́чий садо́к. = He is four years old, he goes to nursery school.
   note: Literally "children's garden". Parents often drop the first word.
 pytaty:
   uk: пита́ти
@@ -167,6 +181,8 @@ sichen:
   en: [January]
   sg: сі́чень, сі́чня, сі́чню|сі́чневі, сі́чень, сі́чнем, сі́чні, сі́чню
   example: Сі́чень — пе́рший мі́сяць ро́ку. = January is the first month of the year.
+  moreExamples:
+    - Мій день наро́дження двадця́того сі́чня. = My birthday is on the twentieth of January.
   note: Months are written with a small letter.
 liutyi:
   uk: лю́тий
@@ -175,6 +191,8 @@ liutyi:
   en: [February]
   sg: лю́тий, лю́того, лю́тому, лю́тий, лю́тим, лю́тому|лю́тім, лю́тий
   example: Лю́тий — коро́ткий мі́сяць. = February is a short month.
+  moreExamples:
+    - У лю́тому я працю́ю, а в тра́вні подорожу́ю. = In February I am working, and in May I am travelling.
   note: "It means \"fierce\" and takes adjective endings: у лю́тому."
 berezen:
   uk: бе́резень
@@ -183,6 +201,8 @@ berezen:
   en: [March]
   sg: бе́резень, бе́резня, бе́резню|бе́резневі, бе́резень, бе́резнем, бе́резні, бе́резню
   example: Мій день наро́дження в бе́резні. = My birthday is in March.
+  moreExamples:
+    - Бе́резень ще холо́дний, а кві́тень — те́плий мі́сяць. = March is still cold, but April is a warm month.
   note: The month of the birch tree.
 kviten:
   uk: кві́тень
@@ -207,6 +227,8 @@ cherven:
   en: [June]
   sg: че́рвень, че́рвня, че́рвню|че́рвневі, че́рвень, че́рвнем, че́рвні, че́рвню
   example: У че́рвні ми ї́демо в село́. = In June we are going to the village.
+  moreExamples:
+    - Яка́ да́та весі́лля? — Тре́тього че́рвня. = What is the date of the wedding? — The third of June.
   note: It shares a root with черво́ний, red.
 dvadtsiatyi:
   uk: двадця́тий
@@ -221,6 +243,8 @@ lypen:
   en: [July]
   sg: ли́пень, ли́пня, ли́пню|ли́пневі, ли́пень, ли́пнем, ли́пні, ли́пню
   example: У ли́пні я не працю́ю. = I don't work in July.
+  moreExamples:
+    - У ли́пні й се́рпні ми живемо́ в селі́. = In July and August we live in the village.
   note: The month when lime trees flower.
 serpen:
   uk: се́рпень
@@ -237,6 +261,8 @@ veresen:
   en: [September]
   sg: ве́ресень, ве́ресня, ве́ресню|ве́ресневі, ве́ресень, ве́реснем, ве́ресні, ве́ресню
   example: У ве́ресні ді́ти йдуть до шко́ли. = In September children start school.
+  moreExamples:
+    - Весі́лля у ве́ресні чи в жо́втні? Не пам'ята́ю. = Is the wedding in September or in October? I don't remember.
   note: The month of heather. Keep it apart from бе́резень, March.
 zhovten:
   uk: жо́втень
@@ -253,6 +279,8 @@ lystopad:
   en: [November]
   sg: листопа́д, листопа́да, листопа́ду|листопа́дові, листопа́д, листопа́дом, листопа́ді, листопа́де
   example: У листопа́ді Том ї́де додо́му. = In November Tom is going home.
+  moreExamples:
+    - У листопа́ді й гру́дні в нас важли́ві да́ти. = We have important dates in November and December.
   note: Literally "leaf fall".
 hruden:
   uk: гру́день
@@ -270,6 +298,8 @@ chyslo:
   sg: число́, числа́, числу́, число́, число́м, числі́, число́
   pl: чи́сла, чи́сел, чи́слам, чи́сла, чи́слами, чи́слах, чи́сла
   example: Яке́ сього́дні число́? = What is the date today?
+  moreExamples:
+    - Ти ^пам'ята́єш, яке́ сього́дні число́? Тридця́те се́рпня! = Do you remember what the date is today? The thirtieth of August! (informal)
   note: The number of a phone, a flat or a bus is но́мер.
 pamiataty:
   uk: пам'ята́ти
@@ -304,6 +334,8 @@ daruvaty:
   past: дарува́в, дарува́ла, дарува́ло, дарува́ли
   imperative: дару́й, дару́ймо, дару́йте
   example: Та́то ча́сто дару́є ма́мі кві́ти. = Dad often gives Mum flowers.
+  moreExamples:
+    - Що ти дару́єш ма́мі? У те́бе ^є іде́я? = What are you giving Mum? Do you have an idea? (informal)
 podaruvaty:
   uk: подарува́ти
   pos: verb
@@ -327,6 +359,9 @@ davaty:
   past: дава́в, дава́ла, дава́ло, дава́ли
   imperative: дава́й, дава́ймо, дава́йте
   example: Бабу́ся за́вжди дає́ нам я́блука. = Grandma always gives us apples.
+  moreExamples:
+    - Мо́же, не потрі́бно дава́ти ді́тям цуке́рки? = Maybe there is no need to give the children sweets?
+    - Бабу́ся за́вжди дає́ гро́ші, а я дару́ю кві́ти. = Grandma always gives money, and I give flowers.
   note: "It loses -ва- in the present: даю́, дає́ш."
 potribno:
   uk: потрі́бно
@@ -339,6 +374,8 @@ mozhe:
   pos: particle
   en: [maybe, how about]
   example: Мо́же, ка́ви? = How about some coffee?
+  moreExamples:
+    - Мо́же, подарува́ти та́тові ру́чку? = Maybe we could give Dad a pen?
   note: Handy for making a suggestion. A comma sets it apart from він мо́же, he can.
 ideia:
   uk: іде́я
@@ -392,6 +429,8 @@ zdorovia:
   en: [health]
   sg: здоро́в'я, здоро́в'я, здоро́в'ю, здоро́в'я, здоро́в'ям, здоро́в'ї, здоро́в'я
   example: Як ва́ше здоро́в'я? = How is your health?
+  moreExamples:
+    - Віта́ю і бажа́ю вам здоро́в'я! = Congratulations, and I wish you good health! (polite)
 vechirka:
   uk: вечі́рка
   pos: noun
@@ -419,6 +458,8 @@ tantsiuvaty:
   past: танцюва́в, танцюва́ла, танцюва́ло, танцюва́ли
   imperative: танцю́й, танцю́ймо, танцю́йте
   example: Ти ^лю́биш танцюва́ти? = Do you like dancing?
+  moreExamples:
+    - На вечі́рці всі танцю́ють і віта́ють Марі́ю. = At the party everyone is dancing and congratulating Mariia.
 pisnia:
   uk: пі́сня
   pos: noun
@@ -433,3 +474,5 @@ holosno:
   pos: adverb
   en: [loudly]
   example: Діду́сь гово́рить ду́же го́лосно. = Grandpa speaks very loudly.
+  moreExamples:
+    - Го́сті го́лосно співа́ють мою́ улю́блену пі́сню. = The guests are loudly singing my favourite song.

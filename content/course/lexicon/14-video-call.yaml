@@ -17,6 +17,8 @@ video:
   indeclinable: true
   en: [video]
   example: У ме́не не працю́є ві́део. = My video isn't working.
+  moreExamples:
+    - Ти гово́риш ду́же ти́хо. Без ві́део кра́ще? = You are speaking very quietly. Is it better without video? (informal)
 kompiuter:
   uk: комп'ю́тер
   pos: noun
@@ -33,11 +35,15 @@ problema:
   sg: пробле́ма, пробле́ми, пробле́мі, пробле́му, пробле́мою, пробле́мі, пробле́мо
   pl: пробле́ми, пробле́м, пробле́мам, пробле́ми, пробле́мами, пробле́мах, пробле́ми
   example: Це не пробле́ма. = That is not a problem.
+  moreExamples:
+    - "У ме́не пробле́ма: комп'ю́тер зно́ву не працю́є. = I have a problem: the computer is not working again."
 znovu:
   uk: зно́ву
   pos: adverb
   en: [again]
   example: Кіт зно́ву спить. = The cat is asleep again.
+  moreExamples:
+    - Я дзвоню́ зно́ву, бо нема́є зв'язку́. = I am ringing again because there is no connection.
 tykho:
   uk: ти́хо
   pos: adverb
@@ -79,6 +85,8 @@ mynulyi:
   pos: adjective
   en: [last (previous), past]
   example: Мину́лого ро́ку я був у Льво́ві. = Last year I was in Lviv.
+  moreExamples:
+    - Мину́лий ти́ждень був ду́же важки́й. = Last week was very hard.
   note: "To say when, use the genitive: мину́лого ти́жня, мину́лого ро́ку."
 zustrich:
   uk: зу́стріч
@@ -88,6 +96,9 @@ zustrich:
   sg: зу́стріч, зу́стрічі, зу́стрічі, зу́стріч, зу́стріччю, зу́стрічі, зу́стріче
   pl: зу́стрічі, зу́стрічей, зу́стрічам, зу́стрічі, зу́стрічами, зу́стрічах, зу́стрічі
   example: Сього́дні в ме́не важли́ва зу́стріч. = I have an important meeting today.
+  moreExamples:
+    - Дире́ктор забу́в про на́шу зу́стріч. = The director forgot about our meeting.
+    - Вчо́ра дире́ктор ці́лий день був на зу́стрічі. = Yesterday the director was at a meeting all day.
   note: Feminine, like ніч. You know it from до зу́стрічі.
 dyrektor:
   uk: дире́ктор
@@ -107,6 +118,8 @@ proiekt:
   sg: проє́кт, проє́кту, проє́кту|проє́ктові, проє́кт, проє́ктом, проє́кті, проє́кте
   pl: проє́кти, проє́ктів, проє́ктам, проє́кти, проє́ктами, проє́ктах, проє́кти
   example: У нас нови́й проє́кт. = We have a new project.
+  moreExamples:
+    - Вчо́ра ми ці́лий день говори́ли про проє́кт. = Yesterday we talked about the project all day.
   note: Books from before 2019 spell it with е in place of є.
 tsilyi:
   uk: ці́лий
@@ -131,6 +144,9 @@ pohoda:
   en: [weather]
   sg: пого́да, пого́ди, пого́ді, пого́ду, пого́дою, пого́ді, пого́до
   example: Яка́ сього́дні пого́да? = What is the weather like today?
+  moreExamples:
+    - "Пого́да пога́на: хо́лодно, і йде дощ. = The weather is bad: it is cold, and it is raining."
+    - Яка́ га́рна пого́да! Те́пло, і нема́є ві́тру. = What lovely weather! It is warm, and there is no wind.
 teplo:
   uk: те́пло
   pos: adverb
@@ -147,6 +163,8 @@ khmarno:
   pos: adverb
   en: [it is cloudy]
   example: У Льво́ві сього́дні хма́рно. = It is cloudy in Lviv today.
+  moreExamples:
+    - Вра́нці було́ хма́рно, а тепе́р со́нце й те́пло. = It was cloudy in the morning, but now it is sunny and warm.
 sontse:
   uk: со́нце
   pos: noun
@@ -178,6 +196,8 @@ nebo:
   en: [sky]
   sg: не́бо, не́ба, не́бу, не́бо, не́бом, не́бі, не́бо
   example: Яке́ си́нє не́бо! = What a blue sky!
+  moreExamples:
+    - Не́бо си́нє, але́ ві́тер холо́дний. = The sky is blue, but the wind is cold.
 pohanyi:
   uk: пога́ний
   pos: adjective
@@ -209,6 +229,8 @@ temperatura:
   sg: температу́ра, температу́ри, температу́рі, температу́ру, температу́рою, температу́рі, температу́ро
   pl: температу́ри, температу́р, температу́рам, температу́ри, температу́рами, температу́рах, температу́ри
   example: Яка́ за́раз температу́ра? = What is the temperature now?
+  moreExamples:
+    - Температу́ра па́дає, уже́ мі́нус п'ять гра́дусів. = The temperature is falling, it is already minus five degrees.
 hradus:
   uk: гра́дус
   pos: noun
@@ -242,6 +264,8 @@ zyma:
   sg: зима́, зими́, зимі́, зи́му, зимо́ю, зимі́, зи́мо
   pl: зи́ми, зим, зи́мам, зи́ми, зи́мами, зи́мах, зи́ми
   example: У Кана́ді до́вга зима́. = Winter is long in Canada.
+  moreExamples:
+    - Яка́ це зима́? Плюс сім і нема́є сні́гу! = What kind of winter is this? Plus seven and no snow!
   note: "The stress moves back in the accusative: люблю́ зи́му."
 osin:
   uk: о́сінь
@@ -250,6 +274,8 @@ osin:
   en: [autumn, fall]
   sg: о́сінь, о́сені, о́сені, о́сінь, о́сінню, о́сені, о́сене
   example: Яка́ те́пла о́сінь! = What a warm autumn!
+  moreExamples:
+    - Ще о́сінь, а вночі́ вже мі́нус. = It is still autumn, but at night it is already below zero.
   note: Feminine, like сіль.
 novyna:
   uk: новина́
@@ -279,11 +305,15 @@ nedavno:
   pos: adverb
   en: [recently, not long ago]
   example: Ми неда́вно були́ у Льво́ві. = We were in Lviv recently.
+  moreExamples:
+    - "Є новина́: у сестри́ неда́вно народи́вся син! = There is news: my sister recently had a son!"
 davno:
   uk: давно́
   pos: adverb
   en: [long ago, for a long time now]
   example: Це було́ давно́. = That was long ago.
+  moreExamples:
+    - Ма́ма ка́же, що давно́ так не смія́лася. = Mum says that she has not laughed like that for a long time.
 kazaty:
   uk: каза́ти
   pos: verb
@@ -306,6 +336,9 @@ rozkazuvaty:
   past: розка́зував, розка́зувала, розка́зувало, розка́зували
   imperative: розка́зуй, розка́зуймо, розка́зуйте
   example: Діду́сь розка́зує ціка́ві істо́рії. = Grandpa tells interesting stories.
+  moreExamples:
+    - Ми давно́ не розмовля́ли. Розка́зуй, що ста́лося! = We haven't talked for ages. Tell me what happened! (informal)
+    - Вона́ на́віть пла́кала, коли́ розка́зувала цю новину́. = She even cried when she was telling this news.
 plakaty:
   uk: пла́кати
   pos: verb
@@ -340,6 +373,9 @@ kokhaty:
   past: коха́в, коха́ла, коха́ло, коха́ли
   imperative: коха́й, коха́ймо, коха́йте
   example: Я тебе́ коха́ю. = I love you.
+  moreExamples:
+    - Я тебе́ коха́ю і ду́же суму́ю. = I love you and miss you very much.
+    - Він написа́в у листі́, що коха́є мене́. = He wrote in the letter that he loves me.
   note: Only for the person you are in love with. For family, friends and borshch, use люби́ти.
 sumuvaty:
   uk: сумува́ти
@@ -361,6 +397,8 @@ tsiluvaty:
   past: цілува́в, цілува́ла, цілува́ло, цілува́ли
   imperative: цілу́й, цілу́ймо, цілу́йте
   example: Цілу́ю, до за́втра! = Kisses, see you tomorrow!
+  moreExamples:
+    - Я ду́же суму́ю. Цілу́ю й обійма́ю! = I miss you very much. Kisses and hugs!
 obiimaty:
   uk: обійма́ти
   pos: verb
@@ -399,6 +437,8 @@ otrymuvaty:
   past: отри́мував, отри́мувала, отри́мувало, отри́мували
   imperative: отри́муй, отри́муймо, отри́муйте
   example: Я люблю́ отри́мувати подару́нки. = I love getting presents.
+  moreExamples:
+    - Я люблю́ отри́мувати твої́ листи́ й повідо́млення. = I love getting your letters and messages. (informal)
 napysaty:
   uk: написа́ти
   pos: verb

@@ -5,6 +5,8 @@ khobi:
   indeclinable: true
   en: [hobby]
   example: Му́зика — моє́ хо́бі. = Music is my hobby.
+  moreExamples:
+    - Моє́ хо́бі — гра́ти на гіта́рі. = My hobby is playing the guitar.
 hraty:
   uk: гра́ти
   pos: verb
@@ -23,6 +25,8 @@ hra:
   sg: гра, гри, грі, гру, гро́ю, грі, гро
   pl: і́гри, і́гор, і́грам, і́гри, і́грами, і́грах, і́гри
   example: Це ду́же ціка́ва гра. = It is a very interesting game.
+  moreExamples:
+    - Ша́хи — ціка́ва гра, але́ я люблю́ футбо́л. = Chess is an interesting game, but I love football.
   note: The plural is і́гри.
 futbol:
   uk: футбо́л
@@ -54,6 +58,8 @@ pianino:
   indeclinable: true
   en: [piano]
   example: У кімна́ті стої́ть старе́ піані́но. = There is an old piano in the room.
+  moreExamples:
+    - Син гра́є в ша́хи, а до́нька — на піані́но. = My son plays chess, and my daughter plays the piano.
 sport:
   uk: спорт
   pos: noun
@@ -61,6 +67,8 @@ sport:
   en: [sport]
   sg: спорт, спо́рту, спо́рту|спо́ртові, спорт, спо́ртом, спо́рті, спо́рте
   example: Ти ^лю́биш спорт? = Do you like sport?
+  moreExamples:
+    - Яки́й спорт тобі́ подо́бається? — Я люблю́ бі́гати. = What sport do you like? — I love running. (informal)
 zaimatysia-sportom:
   uk: займа́тися спо́ртом
   pos: verb
@@ -99,6 +107,8 @@ basein:
   sg: басе́йн, басе́йну, басе́йну|басе́йнові, басе́йн, басе́йном, басе́йні, басе́йне
   pl: басе́йни, басе́йнів, басе́йнам, басе́йни, басе́йнами, басе́йнах, басе́йни
   example: У готе́лі ^є басе́йн? = Is there a swimming pool in the hotel?
+  moreExamples:
+    - Він си́льний, бо щодня́ пла́ває в басе́йні. = He is strong because he swims in the pool every day.
 stadion:
   uk: стадіо́н
   pos: noun
@@ -107,6 +117,8 @@ stadion:
   sg: стадіо́н, стадіо́ну, стадіо́ну|стадіо́нові, стадіо́н, стадіо́ном, стадіо́ні, стадіо́не
   pl: стадіо́ни, стадіо́нів, стадіо́нам, стадіо́ни, стадіо́нами, стадіо́нах, стадіо́ни
   example: Тара́с за́раз на стадіо́ні. = Taras is at the stadium right now.
+  moreExamples:
+    - Ми займа́ємося спо́ртом на стадіо́ні. = We do sport at the stadium.
   note: It takes на. A school's running track is a стадіо́н too.
 velosyped:
   uk: велосипе́д
@@ -116,6 +128,8 @@ velosyped:
   sg: велосипе́д, велосипе́да, велосипе́ду|велосипе́дові, велосипе́д, велосипе́дом, велосипе́ді, велосипе́де
   pl: велосипе́ди, велосипе́дів, велосипе́дам, велосипе́ди, велосипе́дами, велосипе́дах, велосипе́ди
   example: Я ї́жджу на велосипе́ді. = I ride a bike.
+  moreExamples:
+    - "Я займа́юся спо́ртом: бі́гаю та ї́жджу на велосипе́ді. = I do sport: I run and ride a bike."
 sylnyi:
   uk: си́льний
   pos: adjective
@@ -138,6 +152,8 @@ vesna:
   sg: весна́, весни́, весні́, ве́сну|весну́, весно́ю, весні́, ве́сно
   pl: ве́сни, ве́сен, ве́снам, ве́сни, ве́снами, ве́снах, ве́сни
   example: Наре́шті весна́! = Spring at last!
+  moreExamples:
+    - Моя́ улю́блена пора́ ро́ку — весна́, а не лі́то. = My favourite season is spring, not summer.
 lito:
   uk: лі́то
   pos: noun
@@ -161,6 +177,9 @@ voseny:
   pos: adverb
   en: [in autumn]
   example: Восени́ ча́сто йде дощ. = It often rains in autumn.
+  moreExamples:
+    - Восени́ й навесні́ ми бага́то гуля́ємо. = In autumn and spring we go for a lot of walks.
+    - Влі́тку я гуля́ю щодня́, а восени́ рі́дко. = In summer I go for walks every day, but in autumn I rarely do.
 vzymku:
   uk: взи́мку
   pos: adverb
@@ -184,6 +203,8 @@ kanikuly:
   en: [school holidays, university vacation]
   pl: кані́кули, кані́кул, кані́кулам, кані́кули, кані́кулами, кані́кулах, кані́кули
   example: У нас ско́ро кані́кули. = Our school holidays start soon.
+  moreExamples:
+    - У діте́й кані́кули влі́тку і взи́мку. = The children have holidays in summer and in winter.
   note: Always plural, and for pupils and students, not for leave from a job.
 karpaty:
   uk: Карпа́ти
@@ -223,6 +244,8 @@ povitria:
   en: [air]
   sg: пові́тря, пові́тря, пові́трю, пові́тря, пові́трям, пові́трі, пові́тря
   example: Тут сві́же пові́тря. = The air is fresh here.
+  moreExamples:
+    - У Карпа́тах чудо́ва приро́да й чи́сте пові́тря. = The Carpathians have wonderful nature and clean air.
 fotohrafuvaty:
   uk: фотографува́ти
   pos: verb
@@ -233,6 +256,8 @@ fotohrafuvaty:
   past: фотографува́в, фотографува́ла, фотографува́ло, фотографува́ли
   imperative: фотографу́й, фотографу́ймо, фотографу́йте
   example: Тут ^мо́жна фотографува́ти? = May I take photos here?
+  moreExamples:
+    - Ми фотографува́ли за́хід со́нця бі́ля о́зера. = We photographed the sunset by the lake.
   note: Always ask first. In wartime, never photograph soldiers, checkpoints or air defence.
 zirka:
   uk: зі́рка
@@ -251,6 +276,9 @@ khmara:
   sg: хма́ра, хма́ри, хма́рі, хма́ру, хма́рою, хма́рі, хма́ро
   pl: хма́ри, хмар, хма́рам, хма́ри, хма́рами, хма́рах, хма́ри
   example: Яка́ чо́рна хма́ра! = What a black cloud!
+  moreExamples:
+    - Я фотографува́в о́зеро, ліс і хма́ри. = I photographed the lake, the forest and the clouds. (a man speaking)
+    - Хмар нема́є, і ми ба́чимо зірки́. = There are no clouds, and we can see the stars.
 zakhid:
   uk: за́хід
   pos: noun
@@ -276,6 +304,8 @@ chorne-more:
   en: [the Black Sea]
   sg: Чо́рне мо́ре, Чо́рного мо́ря, Чо́рному мо́рю, Чо́рне мо́ре, Чо́рним мо́рем, Чо́рному мо́рі, Чо́рне мо́ре
   example: Оде́са — мі́сто на Чо́рному мо́рі. = Odesa is a city on the Black Sea.
+  moreExamples:
+    - Я пам'ята́ю Крим і Чо́рне мо́ре. = I remember Crimea and the Black Sea.
 krym:
   uk: Крим
   pos: noun
@@ -300,6 +330,8 @@ korabel:
   sg: корабе́ль, корабля́, кораблю́|корабле́ві, корабе́ль, корабле́м, кораблі́, кораблю́
   pl: кораблі́, кораблі́в, корабля́м, кораблі́, корабля́ми, корабля́х, кораблі́
   example: ^Ба́чиш бі́лий корабе́ль? = Can you see the white ship?
+  moreExamples:
+    - Ми лежа́ли на пля́жі й диви́лися на кораблі́. = We lay on the beach and looked at the ships.
 vidpustka:
   uk: відпу́стка
   pos: noun
@@ -314,6 +346,8 @@ za-kordonom:
   pos: phrase
   en: [abroad]
   example: Мій брат живе́ за кордо́ном. = My brother lives abroad.
+  moreExamples:
+    - У відпу́стці ми були́ на мо́рі за кордо́ном. = On holiday we were at the seaside abroad.
   note: Literally "beyond the border". It says where someone is, not where they are going.
 vykhidnyi:
   uk: вихідни́й
@@ -332,6 +366,8 @@ pole:
   sg: по́ле, по́ля, по́лю, по́ле, по́лем, по́лі, по́ле
   pl: поля́, полі́в, поля́м, поля́, поля́ми, поля́х, поля́
   example: Бі́ля села́ є вели́ке по́ле. = There is a big field near the village.
+  moreExamples:
+    - У вихідні́ ми працюва́ли в по́лі. = At the weekend we worked in the field.
 zemlia:
   uk: земля́
   pos: noun
@@ -340,6 +376,8 @@ zemlia:
   sg: земля́, землі́, землі́, зе́млю, земле́ю, землі́, зе́мле
   pl: зе́млі, земе́ль, зе́млям, зе́млі, зе́млями, зе́млях, зе́млі
   example: Я́блука лежа́ть на землі́. = The apples are lying on the ground.
+  moreExamples:
+    - Птах сиди́ть на землі́ й не бої́ться нас. = The bird is sitting on the ground and is not afraid of us.
 podviria:
   uk: подві́р'я
   pos: noun
@@ -348,6 +386,8 @@ podviria:
   sg: подві́р'я, подві́р'я, подві́р'ю, подві́р'я, подві́р'ям, подві́р'ї, подві́р'я
   pl: подві́р'я, подві́р'їв, подві́р'ям, подві́р'я, подві́р'ями, подві́р'ях, подві́р'я
   example: Соба́ка спить на подві́р'ї. = The dog is asleep in the yard.
+  moreExamples:
+    - У вихідні́ ми обі́даємо на подві́р'ї. = At the weekend we have lunch in the yard.
 tvaryna:
   uk: твари́на
   pos: noun
@@ -357,6 +397,8 @@ tvaryna:
   sg: твари́на, твари́ни, твари́ні, твари́ну, твари́ною, твари́ні, твари́но
   pl: твари́ни, твари́н, твари́нам, твари́н, твари́нами, твари́нах, твари́ни
   example: Кіт — розу́мна твари́на. = A cat is a clever animal.
+  moreExamples:
+    - Ді́ти боя́ться вели́ких твари́н. = Children are afraid of big animals.
 ptakh:
   uk: птах
   pos: noun
@@ -383,4 +425,6 @@ riznyi:
   pos: adjective
   en: [different, various]
   example: Мої́ се́стри ду́же рі́зні. = My sisters are very different.
+  moreExamples:
+    - На подві́р'ї співа́ють рі́зні птахи́. = All sorts of birds are singing in the yard.
   note: For things that differ from each other. "A different one" is і́нший.

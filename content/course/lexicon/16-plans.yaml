@@ -16,6 +16,8 @@ mozhlyvo:
   pos: adverb
   en: [possibly, perhaps]
   example: Можли́во, вона́ ще на робо́ті. = Perhaps she is still at work.
+  moreExamples:
+    - Які́ пла́ни на насту́пний ти́ждень? Можли́во, кіно́? = What are the plans for next week? The cinema, perhaps?
 musyty:
   uk: му́сити
   pos: verb
@@ -36,11 +38,17 @@ robochyi:
   pos: adjective
   en: [working, work-related]
   example: Це мій робо́чий телефо́н. = This is my work phone.
+  moreExamples:
+    - За́втра робо́чий день, і я му́шу ра́но встава́ти. = Tomorrow is a working day, and I have to get up early.
+    - Можли́во, насту́пна субо́та бу́де робо́ча. = Next Saturday may be a working day.
+    - Якщо́ це робо́чий день, я му́шу бу́ти в о́фісі. = If it is a working day, I have to be at the office.
 oboviazkovo:
   uk: обов'язко́во
   pos: adverb
   en: [definitely, without fail]
   example: Я обов'язко́во бу́ду вдо́ма. = I will definitely be at home.
+  moreExamples:
+    - Якщо́ бу́де со́нце, ми обов'язко́во бу́демо гуля́ти. = If it is sunny, we will definitely go for a walk.
   note: On its own it is a warm promise. Не обов'язко́во means "not necessarily".
 litak:
   uk: літа́к
@@ -50,6 +58,9 @@ litak:
   sg: літа́к, літака́, літаку́|літако́ві, літа́к, літако́м, літаку́|літако́ві, літаку́
   pl: літаки́, літакі́в, літака́м, літаки́, літака́ми, літака́х, літаки́
   example: Мій літа́к о сьо́мій годи́ні. = My plane is at seven o'clock.
+  moreExamples:
+    - Я лечу́ літако́м, а по́тім пої́ду авто́бусом. = I am flying by plane, and then I will go by bus.
+    - Літа́к уже́ в аеропорту́, я ско́ро приї́ду. = The plane is already at the airport, I will come soon.
 letity:
   uk: леті́ти
   pos: verb
@@ -68,6 +79,8 @@ aeroport:
   sg: аеропо́рт, аеропо́рту, аеропо́рту|аеропо́ртові, аеропо́рт, аеропо́ртом, аеропорту́|аеропо́рті, аеропо́рте
   pl: аеропорти́, аеропорті́в, аеропорта́м, аеропорти́, аеропорта́ми, аеропорта́х, аеропорти́
   example: Цей авто́бус ^ї́де в аеропо́рт? = Does this bus go to the airport?
+  moreExamples:
+    - Ти приї́деш в аеропо́рт чи на автовокза́л? = Will you come to the airport or to the bus station? (informal)
   note: At the airport is в аеропорту́, with the stress on the ending.
 kordon:
   uk: кордо́н
@@ -121,6 +134,8 @@ sait:
   sg: сайт, са́йту, са́йту|са́йтові, сайт, са́йтом, са́йті, са́йте
   pl: са́йти, са́йтів, са́йтам, са́йти, са́йтами, са́йтах, са́йти
   example: Квитки́ мо́жна купи́ти на са́йті. = You can buy tickets on the website.
+  moreExamples:
+    - На са́йті пи́шуть, що на кордо́ні ві́зи не тре́ба. = The website says that no visa is needed at the border.
 spysok:
   uk: спи́сок
   pos: noun
@@ -129,6 +144,8 @@ spysok:
   sg: спи́сок, спи́ску, спи́ску|спи́скові, спи́сок, спи́ском, спи́ску, спи́ску
   pl: спи́ски, спи́сків, спи́скам, спи́ски, спи́сками, спи́сках, спи́ски
   example: Ось спи́сок, а ось гро́ші. = Here is the list, and here is the money.
+  moreExamples:
+    - Я зроблю́ спи́сок і переві́рю всі ре́чі. = I will make a list and check all my things.
 zrobyty:
   uk: зроби́ти
   pos: verb
@@ -168,6 +185,8 @@ strakhovyi-polis:
   sg: страхови́й по́ліс, страхово́го по́ліса, страхово́му по́лісу|страхово́му по́лісові, страхови́й по́ліс, страхови́м по́лісом, страхово́му по́лісі, страхови́й по́лісе
   pl: страхові́ по́ліси, страхови́х по́лісів, страхови́м по́лісам, страхові́ по́ліси, страхови́ми по́лісами, страхови́х по́лісах, страхові́ по́ліси
   example: У вас ^є страхови́й по́ліс? = Do you have an insurance policy?
+  moreExamples:
+    - Тре́ба роздрукува́ти страхови́й по́ліс і взя́ти па́спорт. = I need to print out the insurance policy and take my passport.
   note: Nothing to do with the police.
 vziaty:
   uk: взя́ти
@@ -210,6 +229,8 @@ imeil:
   sg: іме́йл, іме́йла|іме́йлу, іме́йлу|іме́йлові, іме́йл, іме́йлом, іме́йлі, іме́йле
   pl: іме́йли, іме́йлів, іме́йлам, іме́йли, іме́йлами, іме́йлах, іме́йли
   example: Яки́й у вас іме́йл? = What is your email?
+  moreExamples:
+    - f> Я прочита́ла іме́йл і вже все зроби́ла. = I have read the email and have already done everything. (a woman speaking)
   note: Both the message and the address.
 pity:
   uk: піти́
@@ -256,12 +277,17 @@ proponuvaty:
   past: пропонува́в, пропонува́ла, пропонува́ло, пропонува́ли
   imperative: пропону́й, пропону́ймо, пропону́йте
   example: Що ти пропону́єш? = What do you suggest?
+  moreExamples:
+    - Мій знайо́мий пропону́є зустрі́тися пе́ред теа́тром. = An acquaintance of mine suggests meeting in front of the theatre.
 proty:
   uk: про́ти
   pos: preposition
   governs: [gen]
   en: [against]
   example: Я не про́ти. = I don't mind.
+  moreExamples:
+    - Ти не ^про́ти піти́ на екску́рсію? = Do you mind going on a guided tour? (informal)
+    - Я не про́ти, але́ змо́жу ті́льки вве́чері. = I don't mind, but I will only be able to in the evening.
   note: Я не про́ти, "I am not against", is a friendly yes.
 pered:
   uk: пе́ред
@@ -298,6 +324,9 @@ telefonuvaty:
   past: телефонува́в, телефонува́ла, телефонува́ло, телефонува́ли
   imperative: телефону́й, телефону́ймо, телефону́йте
   example: Я телефону́ю з Кана́ди. = I am calling from Canada.
+  moreExamples:
+    - Я телефону́ю, бо хоті́в би забронюва́ти но́мер. = I am calling because I would like to book a room. (a man speaking)
+    - Якщо́ бу́дуть запита́ння, мо́жете телефонува́ти. = If you have any questions, you can call.
   note: A little more formal than дзвони́ти.
 b:
   uk: б
@@ -329,6 +358,8 @@ podushka:
   sg: поду́шка, поду́шки, поду́шці, поду́шку, поду́шкою, поду́шці, поду́шко
   pl: подушки́, подушо́к, подушка́м, подушки́, подушка́ми, подушка́х, подушки́
   example: Кіт спить на поду́шці. = The cat is sleeping on the pillow.
+  moreExamples:
+    - f> Я хоті́ла б ще поду́шку й рушни́к. = I would like another pillow and a towel. (a woman speaking)
 mylo:
   uk: ми́ло
   pos: noun
@@ -336,6 +367,8 @@ mylo:
   en: [soap]
   sg: ми́ло, ми́ла, ми́лу, ми́ло, ми́лом, ми́лі, ми́ло
   example: У нас нема́є ми́ла. = We have no soap.
+  moreExamples:
+    - Мо́жна спита́ти, де ми́ло й рушники́? = May I ask where the soap and towels are?
 zapytannia:
   uk: запита́ння
   pos: noun
@@ -366,6 +399,8 @@ zustrity:
   past: зустрі́в, зустрі́ла, зустрі́ло, зустрі́ли
   imperative: зустрі́нь, зустрі́ньмо, зустрі́ньте
   example: Я зустрі́ну вас на вокза́лі. = I will meet you at the station.
+  moreExamples:
+    - Не хвилю́йся, я тебе́ зустрі́ну й допоможу́. = Don't worry, I will meet you and help. (informal)
   note: You meet someone off a train, or by chance. Getting together by agreement is зустрі́тися.
 podzvonyty:
   uk: подзвони́ти
@@ -399,6 +434,8 @@ pryity:
   past: прийшо́в, прийшла́, прийшло́, прийшли́
   imperative: прийди́, прийді́мо, прийді́ть
   example: Го́сті при́йдуть о шо́стій. = The guests will come at six.
+  moreExamples:
+    - Ти при́йдеш і все поба́чиш. = You will come and see everything. (informal)
 dopomohty:
   uk: допомогти́
   pos: verb
@@ -426,6 +463,8 @@ zatory:
   en: [traffic jams]
   pl: зато́ри, зато́рів, зато́рам, зато́ри, зато́рами, зато́рах, зато́ри
   example: Ура́нці в це́нтрі зато́ри. = There are traffic jams in the centre in the morning.
+  moreExamples:
+    - Не хвилю́йтеся, тут зато́ри. Я ще подзвоню́. = Don't worry, there are traffic jams here. I will ring again.
   note: Usually heard in the plural. A single jam is зато́р.
 zapamiataty:
   uk: запам'ята́ти
@@ -437,6 +476,8 @@ zapamiataty:
   past: запам'ята́в, запам'ята́ла, запам'ята́ло, запам'ята́ли
   imperative: запам'ята́й, запам'ята́ймо, запам'ята́йте
   example: Це сло́во ле́гко запам'ята́ти. = This word is easy to remember.
+  moreExamples:
+    - Я все зрозумі́в і запам'ята́в адре́су. = I have understood everything and memorised the address. (a man speaking)
   note: To put something into your memory. Keeping it there is пам'ята́ти.
 zrozumity:
   uk: зрозумі́ти
@@ -449,4 +490,6 @@ zrozumity:
   past: зрозумі́в, зрозумі́ла, зрозумі́ло, зрозумі́ли
   imperative: зрозумі́й, зрозумі́ймо, зрозумі́йте
   example: Ви́бачте, я не зрозумі́в. = Sorry, I didn't understand.
+  moreExamples:
+    - Я не зрозумі́в, хто нас зустрі́не. = I didn't understand who will meet us. (a man speaking)
   note: For "Got it!" a man says Зрозумі́в and a woman Зрозумі́ла.

@@ -23,6 +23,8 @@ horlo:
   en: [throat]
   sg: го́рло, го́рла, го́рлу, го́рло, го́рлом, го́рлі, го́рло
   example: У дити́ни черво́не го́рло. = The child's throat is red.
+  moreExamples:
+    - Го́рло вже не боли́ть, але́ ка́шель ще є. = My throat no longer hurts, but I still have a cough.
 zhyvit:
   uk: живі́т
   pos: noun
@@ -39,6 +41,8 @@ zub:
   sg: зуб, зу́ба, зу́бу|зу́бові, зуб, зу́бом, зу́бі, зу́бе
   pl: зу́би, зубі́в, зуба́м, зу́би, зуба́ми, зуба́х, зу́би
   example: Яки́й зуб боли́ть? = Which tooth hurts?
+  moreExamples:
+    - У ме́не боли́ть зуб і тро́хи го́рло. = My tooth hurts, and so does my throat a little.
 spyna:
   uk: спи́на
   pos: noun
@@ -47,12 +51,16 @@ spyna:
   sg: спи́на, спи́ни, спи́ні, спи́ну, спи́ною, спи́ні, спи́но
   pl: спи́ни, спин, спи́нам, спи́ни, спи́нами, спи́нах, спи́ни
   example: У дідуся́ боли́ть спи́на. = Grandpa's back hurts.
+  moreExamples:
+    - Як ви почува́єтеся? Спи́на ще ^боли́ть? = How are you feeling? Does your back still hurt? (polite)
   note: The whole back, not just the spine.
 khvoryi:
   uk: хво́рий
   pos: adjective
   en: [ill, sick]
   example: Мій син хво́рий. = My son is ill.
+  moreExamples:
+    - Вчо́ра я був хво́рий, а сього́дні вже здоро́вий. = Yesterday I was ill, but today I am well again. (a man speaking)
 zdorovyi:
   uk: здоро́вий
   pos: adjective
@@ -68,6 +76,8 @@ pochuvatysia:
   past: почува́вся, почува́лася|почува́лась, почува́лося|почува́лось, почува́лися|почува́лись
   imperative: почува́йся, почува́ймося|почува́ймось, почува́йтеся|почува́йтесь
   example: Як ви почува́єтеся? = How are you feeling?
+  moreExamples:
+    - "Я пога́но почува́юся: боли́ть голова́ й живі́т. = I feel unwell: my head and stomach hurt."
 kashel:
   uk: ка́шель
   pos: noun
@@ -92,6 +102,8 @@ kabinet:
   sg: кабіне́т, кабіне́ту, кабіне́ту|кабіне́тові, кабіне́т, кабіне́том, кабіне́ті, кабіне́те
   pl: кабіне́ти, кабіне́тів, кабіне́там, кабіне́ти, кабіне́тами, кабіне́тах, кабіне́ти
   example: Лі́кар у кабіне́ті. = The doctor is in the consulting room.
+  moreExamples:
+    - Захо́дьте в кабіне́т, сіда́йте й відкри́йте рот. = Come into the consulting room, sit down and open your mouth.
   note: A room, never a cupboard.
 sidaty:
   uk: сіда́ти
@@ -130,6 +142,8 @@ nis:
   sg: ніс, но́са, но́су|но́сові, ніс|но́са, но́сом, но́сі, но́се
   pl: носи́, носі́в, носа́м, носи́, носа́ми, носа́х, носи́
   example: У соба́ки холо́дний ніс. = The dog has a cold nose.
+  moreExamples:
+    - У поліклі́ніці лі́кар переві́рив мені́ ву́ха й ніс. = At the clinic the doctor checked my ears and nose.
 vukho:
   uk: ву́хо
   pos: noun
@@ -138,6 +152,8 @@ vukho:
   sg: ву́хо, ву́ха, ву́ху, ву́хо, ву́хом, ву́сі, ву́хо
   pl: ву́ха, вух, ву́хам, ву́ха, ву́хами, ву́хах, ву́ха
   example: У ме́не боли́ть ву́хо. = I have earache.
+  moreExamples:
+    - Сіда́йте, будь ла́ска. Яке́ ву́хо боли́ть? = Take a seat, please. Which ear hurts?
 oko:
   uk: о́ко
   pos: noun
@@ -155,6 +171,8 @@ sertse:
   sg: се́рце, се́рця, се́рцю, се́рце, се́рцем, се́рці|се́рцю, се́рце
   pl: серця́, серде́ць, серця́м, серця́, серця́ми, серця́х, серця́
   example: У бабу́сі до́бре се́рце. = Grandma has a kind heart.
+  moreExamples:
+    - Не курі́ть, це пога́но для се́рця. = Don't smoke, it is bad for the heart.
 kuryty:
   uk: кури́ти
   pos: verb
@@ -174,6 +192,8 @@ farmatsevt:
   sg: фармаце́вт, фармаце́вта, фармаце́втові|фармаце́вту, фармаце́вта, фармаце́втом, фармаце́втові|фармаце́вті|фармаце́вту, фармаце́вте
   pl: фармаце́вти, фармаце́втів, фармаце́втам, фармаце́втів, фармаце́втами, фармаце́втах, фармаце́вти
   example: Фармаце́вт працю́є в апте́ці. = A pharmacist works in a pharmacy.
+  moreExamples:
+    - Фармаце́вт пропону́є табле́тки від алергі́ї. = The pharmacist suggests some allergy pills.
 liky:
   uk: лі́ки
   pos: noun
@@ -205,6 +225,8 @@ raz:
   sg: раз, ра́зу, ра́зу|ра́зові, раз, ра́зом, ра́зі, ра́зе
   pl: рази́|ра́зи, разі́в, раза́м, рази́|ра́зи, раза́ми, раза́х, рази́
   example: Повторі́ть ще раз, будь ла́ска. = Say it once more, please.
+  moreExamples:
+    - Прийма́йте ці лі́ки два ра́зи на день. Оду́жуйте! = Take this medicine twice a day. Get well soon!
   note: Count оди́н раз, два ра́зи, п'ять разі́в. The stress ра́зи is only for counting after два, три and чоти́ри. Time on the clock is час.
 pryimaty:
   uk: прийма́ти
@@ -232,6 +254,8 @@ zubna-pasta:
   en: [toothpaste]
   sg: зубна́ па́ста, зубно́ї па́сти, зубні́й па́сті, зубну́ па́сту, зубно́ю па́стою, зубні́й па́сті, зубна́ па́сто
   example: Де на́ша зубна́ па́ста? = Where is our toothpaste?
+  moreExamples:
+    - Я забу́в зубну́ щі́тку й зубну́ па́сту. = I forgot my toothbrush and toothpaste. (a man speaking)
 zubna-shchitka:
   uk: зубна́ щі́тка
   pos: noun
@@ -249,6 +273,8 @@ oduzhuvaty:
   past: оду́жував, оду́жувала, оду́жувало, оду́жували
   imperative: оду́жуй, оду́жуймо, оду́жуйте
   example: Діду́сь уже́ оду́жує. = Grandpa is already getting better.
+  moreExamples:
+    - Та́то прийма́є табле́тки й уже́ оду́жує. = Dad is taking the pills and is already getting better.
   note: Оду́жуй or Оду́жуйте is how you say "Get well soon".
 shvydka-dopomoha:
   uk: швидка́ допомо́га
@@ -257,6 +283,8 @@ shvydka-dopomoha:
   en: [ambulance]
   sg: швидка́ допомо́га, швидко́ї допомо́ги, швидкі́й допомо́зі, швидку́ допомо́гу, швидко́ю допомо́гою, швидкі́й допомо́зі, швидка́ допомо́го
   example: Швидка́ допомо́га вже ї́де. = The ambulance is on its way.
+  moreExamples:
+    - Бабу́ся впа́ла, ви́кличте швидку́ допомо́гу! = Grandma has fallen, call an ambulance!
   note: Literally "fast help", often cut to швидка́. Dial 103, or 112 for any emergency.
 politsiia:
   uk: полі́ція
@@ -265,6 +293,8 @@ politsiia:
   en: [police]
   sg: полі́ція, полі́ції, полі́ції, полі́цію, полі́цією, полі́ції, полі́ціє
   example: Полі́ція вже тут. = The police are already here.
+  moreExamples:
+    - Тут небезпе́чно, тре́ба ви́кликати полі́цію. = It is dangerous here, we need to call the police.
   note: Singular in Ukrainian. Dial 102.
 vyklykaty:
   uk: ви́кликати
@@ -321,6 +351,8 @@ krov:
   en: [blood]
   sg: кров, кро́ві, кро́ві, кров, кро́в'ю, кро́ві, кро́ве
   example: Яка́ у вас гру́па кро́ві? = What is your blood group?
+  moreExamples:
+    - У ме́не кров на па́льці, але́ рука́ не боли́ть. = I have blood on my finger, but my hand does not hurt.
   note: Feminine, like сіль and ніч.
 travma:
   uk: тра́вма
@@ -330,6 +362,8 @@ travma:
   sg: тра́вма, тра́вми, тра́вмі, тра́вму, тра́вмою, тра́вмі, тра́вмо
   pl: тра́вми, травм, тра́вмам, тра́вми, тра́вмами, тра́вмах, тра́вми
   example: У ньо́го тра́вма ноги́. = He has a leg injury.
+  moreExamples:
+    - Я впав, і тепе́р у ме́не тра́вма ноги́. = I fell, and now I have a leg injury. (a man speaking)
   note: The ordinary word for any injury, even a small one.
 nebezpechno:
   uk: небезпе́чно
@@ -344,6 +378,8 @@ tryvoha:
   sg: триво́га, триво́ги, триво́зі, триво́гу, триво́гою, триво́зі, триво́го
   pl: триво́ги, триво́г, триво́гам, триво́ги, триво́гами, триво́гах, триво́ги
   example: Уночі́ була́ триво́га. = There was an alert in the night.
+  moreExamples:
+    - Коли́ триво́га, ми йдемо́ вниз, в укриття́. = When there is an alert, we go down to the shelter.
   note: Announcements give it in full as пові́тряна триво́га, air alert.
 ukryttia:
   uk: укриття́
@@ -361,6 +397,8 @@ vidbii:
   en: [all-clear]
   sg: відбі́й, відбо́ю, відбо́ю|відбо́єві, відбі́й, відбо́єм, відбо́ї, відбо́ю
   example: Уже́ відбі́й, мо́жна йти додо́му. = It's the all-clear, we can go home.
+  moreExamples:
+    - Відбі́й триво́ги, ми в безпе́ці. = The alert is over, we are safe.
   note: Announced as Відбі́й пові́тряної триво́ги.
 bezpeka:
   uk: безпе́ка
@@ -376,6 +414,8 @@ skhody:
   en: [stairs]
   pl: схо́ди, схо́дів, схо́дам, схо́ди, схо́дами, схо́дах, схо́ди
   example: Схо́ди бі́ля лі́фта. = The stairs are by the lift.
+  moreExamples:
+    - Сві́тла нема́є, іді́ть схо́дами вниз. = The power is off, go down by the stairs.
 vnyz:
   uk: вниз
   twins: [уни́з]
@@ -399,6 +439,9 @@ viina:
   sg: війна́, війни́, війні́, війну́, війно́ю, війні́, ві́йно
   pl: ві́йни, во́єн|війн, ві́йнам, ві́йни, ві́йнами, ві́йнах, ві́йни
   example: До війни́ вони́ жили́ в Криму́. = Before the war they lived in Crimea.
+  moreExamples:
+    - Іде́ війна́, бережі́ть себе́. = There is a war on, take care of yourselves.
+    - За́раз війна́, і я ду́маю про ва́шу безпе́ку. = There is a war on now, and I am thinking about your safety.
 berehty:
   uk: берегти́
   pos: verb

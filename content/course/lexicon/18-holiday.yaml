@@ -27,6 +27,8 @@ sviatyi:
   pos: adjective
   en: [holy, saint]
   example: Бабу́ся готу́є Святу́ вече́рю. = Grandma is making the Holy Supper.
+  moreExamples:
+    - Свята́ вече́ря — на́ша стара́ тради́ція. = The Holy Supper is an old tradition of ours.
 kutia:
   uk: кутя́
   pos: noun
@@ -43,6 +45,9 @@ svichka:
   sg: сві́чка, сві́чки, сві́чці, сві́чку, сві́чкою, сві́чці, сві́чко
   pl: свічки́, свічо́к, свічка́м, свічки́, свічка́ми, свічка́х, свічки́
   example: На столі́ стої́ть сві́чка. = There is a candle on the table.
+  moreExamples:
+    - На Святве́чір на столі́ кутя́ і сві́чка. = On Christmas Eve there is kutia and a candle on the table.
+    - Сві́чка на вікні́ — це тради́ція на Різдво́. = A candle in the window is a Christmas tradition.
 tradytsiia:
   uk: тради́ція
   pos: noun
@@ -56,12 +61,16 @@ holovnyi:
   pos: adjective
   en: [main, most important]
   example: Де головни́й вхід? = Where is the main entrance?
+  moreExamples:
+    - Різдво́ — головне́ свя́то в на́шій роди́ні. = Christmas is the main holiday in our family.
   note: On its own, головне́ means "the main thing".
 khrystos-narodyvsia:
   uk: Христо́с народи́вся
   pos: phrase
   en: [Christ is born (Christmas greeting)]
   example: Христо́с народи́вся, па́ні Га́нно! = Christ is born, Hanna!
+  moreExamples:
+    - Зі свя́том! Христо́с народи́вся! — Славі́мо Його́! = Happy holiday! Christ is born! — Let us praise Him!
   note: In western Ukraine you will also hear Христо́с рожда́ється. The reply is the same.
 slavimo-yoho:
   uk: славі́мо Його́
@@ -87,6 +96,8 @@ shanovnyi:
   pos: adjective
   en: [dear (formal), respected]
   example: Шано́вні го́сті, ласка́во про́симо! = Dear guests, welcome!
+  moreExamples:
+    - Шано́вні го́сті, мій тост — за любо́в! = Dear guests, my toast is to love!
   note: For speeches and formal letters. People close to you are дорогі́.
 liubov:
   uk: любо́в
@@ -102,6 +113,8 @@ radist:
   en: [joy]
   sg: ра́дість, ра́дості, ра́дості, ра́дість, ра́дістю, ра́дості, ра́досте
   example: Ді́ти — це вели́ка ра́дість. = Children are a great joy.
+  moreExamples:
+    - Хай ко́жен день дару́є вам ра́дість! = May every day bring you joy!
 myr:
   uk: мир
   pos: noun
@@ -117,6 +130,8 @@ peremoha:
   sg: перемо́га, перемо́ги, перемо́зі, перемо́гу, перемо́гою, перемо́зі, перемо́го
   pl: перемо́ги, перемо́г, перемо́гам, перемо́ги, перемо́гами, перемо́гах, перемо́ги
   example: Це на́ша пе́рша перемо́га. = This is our first victory.
+  moreExamples:
+    - За мир і за перемо́гу! Бу́дьмо! = To peace and to victory! Cheers!
 khai:
   uk: хай
   twins: [неха́й]
@@ -164,6 +179,8 @@ pid:
   governs: [ins, acc]
   en: [under]
   example: Кіт спить під столо́м. = The cat is sleeping under the table.
+  moreExamples:
+    - Найкра́щий подару́нок лежи́ть під яли́нкою. = The best present is lying under the Christmas tree.
 mriia:
   uk: мрі́я
   pos: noun
@@ -172,6 +189,8 @@ mriia:
   sg: мрі́я, мрі́ї, мрі́ї, мрі́ю, мрі́єю, мрі́ї, мрі́є
   pl: мрі́ї, мрій, мрі́ям, мрі́ї, мрі́ями, мрі́ях, мрі́ї
   example: Моя́ мрі́я — жи́ти бі́ля мо́ря. = My dream is to live by the sea.
+  moreExamples:
+    - Моя́ мрі́я — святкува́ти Нови́й рік у Карпа́тах. = My dream is to celebrate New Year in the Carpathians.
   note: Something you long for, never what you see in your sleep.
 zhyttia:
   uk: життя́
@@ -181,6 +200,8 @@ zhyttia:
   sg: життя́, життя́, життю́, життя́, життя́м, житті́|життю́, життя́
   pl: життя́, житті́в, життя́м, життя́, життя́ми, життя́х, життя́
   example: У не́ї ціка́ве життя́. = She has an interesting life.
+  moreExamples:
+    - Хай насту́пний рік бу́де кра́щий, а життя́ — спокі́йне! = May next year be better, and life be calm!
 uspikh:
   uk: у́спіх
   pos: noun
@@ -189,6 +210,9 @@ uspikh:
   sg: у́спіх, у́спіху, у́спіху|у́спіхові, у́спіх, у́спіхом, у́спіху|у́спіхові, у́спіху
   pl: у́спіхи, у́спіхів, у́спіхам, у́спіхи, у́спіхами, у́спіхах, у́спіхи
   example: Бажа́ю вам у́спіху! = I wish you success!
+  moreExamples:
+    - Це чудо́ва мрі́я, бажа́ю тобі́ у́спіху! = That is a wonderful dream, I wish you success! (informal)
+    - Твій у́спіх — найкра́щий подару́нок для ме́не. = Your success is the best present for me. (informal)
   note: У́спіхів! on its own means "Good luck!"
 krashchyi:
   uk: кра́щий
@@ -216,6 +240,9 @@ paska:
   sg: па́ска, па́ски, па́сці, па́ску, па́скою, па́сці, па́ско
   pl: паски́, пасо́к, паска́м, паски́, паска́ми, паска́х, паски́
   example: Яка́ смачна́ па́ска! = What delicious Easter bread!
+  moreExamples:
+    - Приїжджа́йте на Вели́кдень, бу́дуть паски́ й писанки́. = Come for Easter, there will be Easter bread and decorated eggs.
+    - Дя́кувати Бо́гу, па́ска вже в ко́шику. = Thank God, the Easter bread is already in the basket.
 pysanka:
   uk: пи́санка
   pos: noun
@@ -246,6 +273,8 @@ khrystos-voskres:
   pos: phrase
   en: [Christ is risen (Easter greeting)]
   example: Христо́с воскре́с, бабу́сю! = Christ is risen, Grandma!
+  moreExamples:
+    - Христо́с воскре́с! — Воі́стину воскре́с! Ось вам пи́санка. = Christ is risen! — He is risen indeed! Here is a decorated egg for you.
 voistynu-voskres:
   uk: воі́стину воскре́с
   pos: phrase
@@ -281,6 +310,8 @@ narechenyi:
   sg: нарече́ний, нарече́ного, нарече́ному, нарече́ного, нарече́ним, нарече́ному, нарече́ний
   pl: нарече́ні, нарече́них, нарече́ним, нарече́них, нарече́ними, нарече́них, нарече́ні
   example: Її́ нарече́ний з Кана́ди. = Her fiancé is from Canada.
+  moreExamples:
+    - Нарече́ний про́сить, щоб ми мовча́ли. = The groom is asking us to keep quiet.
   note: It takes adjective endings. The couple together are нарече́ні.
 narechena:
   uk: нарече́на
@@ -291,6 +322,8 @@ narechena:
   sg: нарече́на, нарече́ної, нарече́ній, нарече́ну, нарече́ною, нарече́ній, нарече́на
   pl: нарече́ні, нарече́них, нарече́ним, нарече́них, нарече́ними, нарече́них, нарече́ні
   example: Яка́ га́рна нарече́на! = What a beautiful bride!
+  moreExamples:
+    - Ми з нарече́ною хо́чемо одружи́тися влі́тку. = My fiancée and I want to get married in the summer.
 vidpovid:
   uk: ві́дповідь
   pos: noun
@@ -299,6 +332,8 @@ vidpovid:
   sg: ві́дповідь, ві́дповіді, ві́дповіді, ві́дповідь, ві́дповіддю, ві́дповіді, ві́дповіде
   pl: ві́дповіді, ві́дповідей, ві́дповідям, ві́дповіді, ві́дповідями, ві́дповідях, ві́дповіді
   example: Дя́кую за ві́дповідь. = Thank you for your reply.
+  moreExamples:
+    - Чому́ ви мовчите́? Я прошу́ да́ти ві́дповідь. = Why are you silent? I am asking you to give an answer.
 movchaty:
   uk: мовча́ти
   pos: verb
@@ -339,3 +374,5 @@ vdiachnyi:
   pos: adjective
   en: [grateful]
   example: Ми вам ду́же вдя́чні. = We are very grateful to you.
+  moreExamples:
+    - Я ду́же вдя́чний, що ви зго́дні. = I am very grateful that you agree. (a man speaking)

@@ -27,7 +27,17 @@ export interface WordEntry extends LexiconEntry {
 
 const NAMES = 'names.yaml';
 
-const COMMON_KEYS = ['uk', 'pos', 'en', 'example', 'governs', 'twins', 'note', 'heard'];
+const COMMON_KEYS = [
+  'uk',
+  'pos',
+  'en',
+  'example',
+  'moreExamples',
+  'governs',
+  'twins',
+  'note',
+  'heard',
+];
 const NOUN_KEYS = ['gender', 'animate', 'sg', 'pl', 'indeclinable'];
 const AGREEING_KEYS = ['m', 'f', 'n', 'pl', 'declension', 'indeclinable'];
 const VERB_KEYS = ['aspect', 'partner', 'present', 'future', 'past', 'imperative'];
@@ -92,7 +102,7 @@ function readWord(id: string, field: Field, course: Compilation): WordEntry {
       text: heard ? course.rough(heard) : pronounceable(entry.lexeme),
       voice: 'anatol',
     }),
-    examples: [course.phrase(field.get('example'))],
+    examples: course.phrases([field.get('example'), ...field.list('moreExamples')]),
     note: note && course.prose(note),
   };
   return { ...entry, lexeme };
@@ -106,7 +116,9 @@ function readName(id: string, field: Field, course: Compilation): LexiconEntry {
 
 /** The forms that a flawed entry was probably meant to have. */
 const salvage = (typed: string, headword: string): string[] => [
-  ...findTokens(typed.replace(/^\s+(example|note):.*/gm, ''), 'en').map(({ word }) => word),
+  ...findTokens(typed.replace(/^\s+((example|moreExamples|note):|- .* = ).*/gm, ''), 'en').map(
+    ({ word }) => word,
+  ),
   ...(declineAdjective(headword) ?? []).map(({ value }) => value),
 ];
 
