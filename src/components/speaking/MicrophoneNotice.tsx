@@ -32,4 +32,4 @@ export function MicrophoneNotice({ problem }: { problem: RecordingProblem }): Re
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({ notice: { alignSelf: 'stretch', paddingVertical: space.sm } });

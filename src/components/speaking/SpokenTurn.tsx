@@ -82,8 +82,8 @@ export function SpokenTurn({ phrase, recall = false, onSpoken }: Props): ReactEl
             </Text>
           )}
           <CompareButton sayIt={sayIt} />
+          {sayIt.problem && <MicrophoneNotice problem={sayIt.problem} />}
         </Stack>
-        {sayIt.problem && <MicrophoneNotice problem={sayIt.problem} />}
       </Stack>
     </Stack>
   );
