@@ -17,11 +17,13 @@ export interface Utterance {
 export interface Clip {
   key: string;
   /** A `clip` is a Ukrainian word or phrase, and a `cue` an English one. */
-  kind: 'clip' | 'episode' | 'cue';
+  kind: 'clip' | 'episode' | 'cue' | 'silence';
   /** Where the course first asks for it. */
   field: Field;
   utterances: Utterance[];
   format: Format;
+  /** How long a `silence` lasts. It has no utterances. */
+  silentSec?: number;
 }
 
 /** The widest band that any of the voices has. */
@@ -49,6 +51,10 @@ export class Clips {
     return [...this.byKey.values()];
   }
 
+  get(key: string): Clip | undefined {
+    return this.byKey.get(key);
+  }
+
   isPlayed(recording: Recording): boolean {
     return this.played.has(recording);
   }
@@ -60,6 +66,13 @@ export class Clips {
   addCue(field: Field, english: string): string {
     const text = toSpokenEnglish(english);
     return this.register('cue', field, [{ text, voice: ENGLISH_VOICE }]).key;
+  }
+
+  addSilence(field: Field, silentSec: number): string {
+    const format = FORMATS.narrow;
+    const key = `${digest(JSON.stringify(format), 'silence', String(silentSec))}.mp3`;
+    this.byKey.set(key, { key, kind: 'silence', field, utterances: [], format, silentSec });
+    return key;
   }
 
   addEpisode(field: Field, lines: Speech[]): Clip {

@@ -20,8 +20,9 @@ export class Studio {
   /** `english` is every English line that will be asked for. */
   constructor(private readonly english: string[] = []) {}
 
-  async render({ kind, utterances, format }: Clip): Promise<Buffer> {
+  async render({ kind, utterances, format, silentSec }: Clip): Promise<Buffer> {
     const { sampleRate } = format;
+    if (silentSec) return encodeMp3(new Float32Array(silentSec * sampleRate), format);
     const rate = kind === 'episode' ? PACE.episodeRate : PACE.rate;
     const lines: Samples[] = [];
     for (const utterance of utterances) {

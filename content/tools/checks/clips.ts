@@ -9,8 +9,10 @@ export function findMissingClips({ clips, sourceDir }: CompiledCourse): Clip[] {
   return clips.filter(({ key }) => !present.has(key));
 }
 
-export const describeClip = ({ kind, utterances }: Clip): string =>
-  kind === 'episode' ? 'this episode' : `"${utterances[0]?.text}"`;
+export function describeClip({ kind, utterances, silentSec }: Clip): string {
+  if (kind === 'silence') return `${silentSec} seconds of silence`;
+  return kind === 'episode' ? 'this episode' : `"${utterances[0]?.text}"`;
+}
 
 export const checkClips = (course: CompiledCourse): Finding[] =>
   findMissingClips(course).map(clip => ({

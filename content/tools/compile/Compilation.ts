@@ -1,8 +1,12 @@
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { type Phrase, webUrlSchema } from '../../../src/utils/course/common';
 import { hasCyrillic } from '../../../src/utils/text/script';
 import type { Clips } from '../audio/Clips';
 import { findMarkedWords, FOCUS } from '../audio/focus';
 import { type Speech, splitVoice, toIntoned, type Voice } from '../audio/speech';
+import { audioDirOf } from '../paths';
 import type { Field } from '../source/Field';
 import type { SourceFolder } from '../source/SourceFolder';
 import { Ids } from './Ids';
@@ -93,6 +97,13 @@ export class Compilation {
       field.report(`The English voice cannot read "${text}". Write it without Cyrillic.`);
     }
     return this.clips.addCue(field, text);
+  }
+
+  /** How long a clip lasts, once it has been made. */
+  secondsOf(key: string): number | undefined {
+    const clip = this.clips.get(key);
+    const file = statSync(join(audioDirOf(this.source.dir), key), { throwIfNoEntry: false });
+    return clip && file && (file.size * 8) / clip.format.bitsPerSec;
   }
 
   /** `Ukrainian = English`. */

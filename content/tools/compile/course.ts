@@ -14,6 +14,7 @@ import { listCredits } from './credits';
 import { readNotes, readSeasons } from './culture';
 import { readGrammar } from './grammar';
 import { readGuides } from './guides';
+import { listCues } from './handsFree';
 import type { LessonOutline } from './outline';
 import { readPodcasts } from './podcasts';
 import { readUnits } from './units';
@@ -78,6 +79,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     culture: [...readNotes(course), ...readSeasons(now.getUTCFullYear(), course, lexicon)],
     podcasts: readPodcasts(course, lexicon),
     sentences: findings.length > 0 ? [] : listSentences({ lessons, words, names }),
+    ...listCues({ lessons, words, names }, outlines, course),
     credits: listCredits(course.clips.all, recordings),
   };
   const exceptions = readExceptions(source);

@@ -1,11 +1,7 @@
-import { statSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { levelSchema } from '../../../src/utils/course/common';
 import type { Episode, PodcastShow } from '../../../src/utils/course/library';
 import { isStreamable, MAX_DURATION_SEC, SOUNDS } from '../feeds/sounds';
 import type { Lexicon } from '../lexicon/Lexicon';
-import { audioDirOf } from '../paths';
 import type { Field } from '../source/Field';
 import { readArticles } from './articles';
 import type { Compilation } from './Compilation';
@@ -22,14 +18,14 @@ function readOwnSound(episode: Field, course: Compilation, lexicon: Lexicon): So
     course,
     lexicon,
   );
-  const { key, format } = course.clips.addEpisode(
+  const { key } = course.clips.addEpisode(
     episode,
     lines.map(({ speech }) => speech),
   );
-  const clip = statSync(join(audioDirOf(course.source.dir), key), { throwIfNoEntry: false });
+  const seconds = course.secondsOf(key);
   return {
-    audioUrl: clip ? `/media/audio/${key}` : null,
-    durationSec: clip ? Math.max(1, Math.round((clip.size * 8) / format.bitsPerSec)) : null,
+    audioUrl: seconds ? `/media/audio/${key}` : null,
+    durationSec: seconds ? Math.max(1, Math.round(seconds)) : null,
     pageUrl: null,
     transcript: lines.map(({ line }) => line),
   };

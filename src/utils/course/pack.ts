@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { Job } from '../steps/Job';
 import { textSchema } from './common';
+import { cuedPhraseSchema, silenceSchema } from './handsFree';
 import { lessonSchema, unitSchema } from './lesson';
 import { cultureItemSchema, grammarModuleSchema, guideSchema, podcastShowSchema } from './library';
 import { findBrokenLinks } from './links';
@@ -29,6 +30,9 @@ export const packShape = z.object({
   podcasts: z.array(podcastShowSchema),
   /** What the review asks about. The compiler derives them from the lessons and the examples. */
   sentences: z.array(sentenceSchema).default([]),
+  /** What a hands-free round asks for, in course order, and the pauses that it can make. */
+  cuedPhrases: z.array(cuedPhraseSchema).default([]),
+  silences: z.array(silenceSchema).default([]),
   /** Who made the voices, recordings and other borrowed work. */
   credits: z.array(z.object({ title: textSchema, text: textSchema })),
 });

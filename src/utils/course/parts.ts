@@ -73,6 +73,8 @@ export const EMPTY_PARTS: NamedParts = {
   guides: [],
   culture: [],
   podcasts: [],
+  cuedPhrases: [],
+  silences: [],
   credits: [],
 };
 
