@@ -14,6 +14,7 @@ export function tourOf(pack: ContentPack, today = localDateAt(new Date())): Reco
     'Vocabulary Browser': '/words',
     'Word Detail': `/words/${pack.words.find(({ pos }) => pos === 'verb')?.id}`,
     'Practice Hub': '/practice',
+    'Hands-free': '/hands-free',
     'Saved words': '/saved',
     'Flashcard sources': '/flashcards',
     Flashcards: `/flashcards/unit/${unit}`,

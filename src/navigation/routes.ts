@@ -27,6 +27,7 @@ export type LearnerParams = {
   Deck: ById;
   DeckWords: ById;
   SavedWords: undefined;
+  HandsFree: undefined;
   Flashcards: undefined;
   CardRound: { source: 'saved' | 'deck' | 'unit'; id?: string };
   WordMatch: { unitId: string };

@@ -63,6 +63,12 @@ export const LEARNER_ROUTES: Routes<LearnerParams> = {
     immersive: true,
     screen: lazyScreen(async () => (await import('../screens/Flashcards/CardRound')).CardRound),
   },
+  HandsFree: {
+    path: 'hands-free',
+    title: 'Hands-free',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/HandsFree')).HandsFree),
+  },
   GrammarList: {
     path: 'grammar',
     title: 'Grammar',

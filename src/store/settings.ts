@@ -15,6 +15,8 @@ export const settingsSchema = z.object({
   transliteration: z.enum(['auto', 'on', 'off']),
   keyboard: z.enum(['app', 'system']),
   episodeSpeed: z.literal(SPEEDS).default(1),
+  /** Whether our own podcast goes on from one episode to the next. */
+  playOn: z.boolean().default(false),
   /** The language that a flashcard shows first. */
   cardFront: z.enum(['ukrainian', 'english']).default('ukrainian'),
 });
@@ -27,6 +29,7 @@ const initialState: Settings = {
   transliteration: 'auto',
   keyboard: 'app',
   episodeSpeed: 1,
+  playOn: false,
   cardFront: 'ukrainian',
 };
 

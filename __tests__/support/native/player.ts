@@ -13,6 +13,8 @@ interface NativeTrack {
 const idle = () => ({
   state: 'none',
   track: undefined as NativeTrack | undefined,
+  /** Every track that was added, those that have played included. */
+  queue: [] as NativeTrack[],
   positionSec: 0,
   rate: 1,
   /** How long every track is. */
@@ -58,14 +60,28 @@ function proceed() {
   if (player.stalled) return void enter('buffering');
   if (sounded !== track) player.played.push({ ...track, rate, startSec: positionSec });
   sounded = track;
-  void enter('ready', 'playing');
+  if (player.state !== 'playing') void enter('ready', 'playing');
 }
 
-function replaceTrack(track: NativeTrack | undefined) {
+/** Within a queue, Android goes on playing without a change of state. iOS loads each track anew. */
+async function moveTo(index: number, isSeamless = false) {
+  const track = player.queue[index];
   Object.assign(player, { track, positionSec: 0 });
-  void emit('playback-active-track-changed', { track });
-  void (track ? enter('loading', 'buffering') : enter('none'));
+  const heard = emit('playback-active-track-changed', track ? { track, index } : {});
+  if (!isSeamless) void (track ? enter('loading', 'buffering') : enter('none'));
   proceed();
+  await heard;
+}
+
+function replaceQueue(tracks: NativeTrack[]) {
+  player.queue = tracks;
+  void moveTo(0);
+}
+
+function skip(index: number) {
+  if (!player.queue[index]) throw new Error('The track index is out of bounds');
+  if (Platform.OS === 'ios') setPlayWhenReady(player.state === 'playing');
+  void moveTo(index);
 }
 
 function seekTo(positionSec: number) {
@@ -101,6 +117,7 @@ export const nativePlayer = {
     CAPABILITY_SEEK_TO: 'seek',
     CAPABILITY_JUMP_FORWARD: 'jumpForward',
     CAPABILITY_JUMP_BACKWARD: 'jumpBackward',
+    CAPABILITY_SKIP_TO_NEXT: 'next',
     PITCH_ALGORITHM_VOICE: 'voice',
   }),
   addListener: () => undefined,
@@ -110,11 +127,12 @@ export const nativePlayer = {
     player.setUpWith = options;
   },
   updateOptions: command((options: object) => (player.options = options)),
-  add: command(([track]: NativeTrack[]) => replaceTrack(track)),
-  setQueue: command(([track]: NativeTrack[]) => replaceTrack(track)),
+  add: command(replaceQueue),
+  setQueue: command(replaceQueue),
+  skip: command(skip),
   reset: command(() => {
     halt('stopped');
-    replaceTrack(undefined);
+    replaceQueue([]);
   }),
   play: command(() => {
     setPlayWhenReady(true);
@@ -144,7 +162,10 @@ export const player = {
       });
     }
   },
+  /** Plays the track to its end, and goes on with the next if there is one. */
   async end() {
+    const next = player.queue.findIndex(track => track === player.track) + 1;
+    if (next < player.queue.length) return moveTo(next, Platform.OS === 'android');
     player.positionSec = player.durationSec;
     await enter('ended');
   },

@@ -13,7 +13,11 @@ import { SILENCE } from './samples';
 /** How much the end of one clip may spill into the next, in a decoder that reads both. */
 const SPILL_SEC = 0.1;
 
-function listen(decoder: MPEGDecoder, bytes: Uint8Array, { kind, format }: Clip): string | undefined {
+function listen(
+  decoder: MPEGDecoder,
+  bytes: Uint8Array,
+  { kind, format }: Clip,
+): string | undefined {
   const { errors, channelData } = decoder.decode(bytes);
   const [samples = new Float32Array()] = channelData;
   const lostSec = (8 * bytes.length) / format.bitsPerSec - samples.length / format.sampleRate;

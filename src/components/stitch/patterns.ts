@@ -171,6 +171,21 @@ export const BORDER: Motif = [
 ];
 
 /** The sun over water, for the daily review. */
+export const HEADPHONES: Motif = [
+  '....bbbbb....',
+  '..bb.....bb..',
+  '.b.........b.',
+  '.b.........b.',
+  'b...........b',
+  'b.....y.....b',
+  'b.....y.....b',
+  'brr.y.y.y.rrb',
+  'rrr.y.y.y.rrr',
+  'rrr.y.y.y.rrr',
+  'rrr...y...rrr',
+  '.rr...y...rr.',
+];
+
 export const SUNRISE: Motif = [
   '......y......',
   '..y...y...y..',

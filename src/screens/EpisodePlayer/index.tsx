@@ -19,10 +19,13 @@ import { useShows } from '../../store/podcasts/useShows';
 import { isPlayable, listingOf, withVoices } from '../../utils/podcasts/listing';
 import { Controls } from './Controls';
 import { KeyWords } from './KeyWords';
+import { PlayOn } from './PlayOn';
+import { useNextEpisode } from './useNextEpisode';
 
 export function EpisodePlayer({ navigation, route }: ScreenProps<'EpisodePlayer'>): ReactElement {
   // iOS 26 goes back on a swipe from anywhere, and would take a drag of the seek bar for one.
   useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+  useNextEpisode(route.params.id, id => navigation.setParams({ id }));
   const shows = useShows();
   if (!shows) return <Loading />;
   const isThis = ({ id }: { id: string }) => id === route.params.id;
@@ -61,6 +64,7 @@ export function EpisodePlayer({ navigation, route }: ScreenProps<'EpisodePlayer'
         </Text>
         <Standing episode={listing} />
       </Stack>
+      <PlayOn episode={listing} />
       <Section title="Notes">
         <Markdown>{episode.notes}</Markdown>
       </Section>

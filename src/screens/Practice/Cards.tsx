@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { CardList } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { Motif } from '../../components/stitch/Motif';
-import { SUNRISE } from '../../components/stitch/patterns';
+import { HEADPHONES, SUNRISE } from '../../components/stitch/patterns';
 import { CARDS } from './pictures';
 
 const PICTURE_SIZE = 52;
@@ -24,6 +24,12 @@ export function Cards(): ReactElement {
         detail="From your saved words, a deck or a unit"
         picture={<Motif rows={CARDS} size={PICTURE_SIZE} />}
         onPress={() => navigation.navigate('Flashcards')}
+      />
+      <LinkRow
+        title="Hands-free"
+        detail="Answer aloud, with the screen off"
+        picture={<Motif rows={HEADPHONES} size={PICTURE_SIZE} />}
+        onPress={() => navigation.navigate('HandsFree')}
       />
     </CardList>
   );

@@ -11,12 +11,12 @@ import type { Option } from '../../components/ChoiceGroup';
 import { DAILY_GOAL_OPTIONS, GOAL_OPTIONS } from '../../components/goals';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/settings/SwitchRow';
 import { selectPreferences } from '../../store/account/selectors';
 import { profileChanged } from '../../store/account/slice';
 import { useAppSelector } from '../../store/hooks';
 import { settingsChanged, type Settings } from '../../store/settings';
 import { ChoiceRow } from './ChoiceRow';
-import { SwitchRow } from './SwitchRow';
 import { useSaving } from './useSaving';
 
 const TRANSLITERATION: Option<Settings['transliteration']>[] = [

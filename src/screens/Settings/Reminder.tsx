@@ -6,6 +6,8 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
+import { Row } from '../../components/settings/Row';
+import { SwitchRow } from '../../components/settings/SwitchRow';
 import { fonts, radius, space, useColors } from '../../components/theme';
 import { useTask } from '../../components/useTask';
 import { profileChanged } from '../../store/account/slice';
@@ -15,8 +17,6 @@ import type { ReminderProblem } from '../../store/reminders/slice';
 import { selectReminderTime, switchReminders } from '../../store/reminders/switchReminders';
 import { push } from '../../utils/platform/push';
 import { TimePicker } from '../../utils/platform/timePicker';
-import { Row } from './Row';
-import { SwitchRow } from './SwitchRow';
 import { useSaving } from './useSaving';
 
 const HINTS = {

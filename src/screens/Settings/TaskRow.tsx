@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Notice } from '../../components/Notice';
+import { Row, type RowProps } from '../../components/settings/Row';
 import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { space, useColors } from '../../components/theme';
 import type { Task } from '../../components/useTask';
-import { Row, type RowProps } from './Row';
 
 interface Props extends RowProps {
   task: Task<[]>;

@@ -1,5 +1,6 @@
 import { clipsIn } from '../../utils/course/clips';
 import { selectToday } from '../device';
+import { handsFreeClips } from '../handsFree/deal';
 import { selectCurrentUnit, selectUnitToContinue } from '../progress/selectors';
 import { reviewClips } from '../review/deal';
 import { selectLastReviewOn, selectLearnedWordIds } from '../review/selectors';
@@ -30,6 +31,10 @@ export const selectWantedClipsKey = (state: RootState): string =>
 
 /** The clips to keep on the device for offline use, the most urgent first. */
 export const wantedClips = (): Thunk<string[]> => async (dispatch, getState) => {
-  const units = selectWantedUnitIds(getState()).map(id => dispatch(readPart(`unit/${id}`)));
-  return [...(await dispatch(reviewClips())), ...clipsIn(await Promise.all(units))];
+  const unitIds = selectWantedUnitIds(getState());
+  return [
+    ...(await dispatch(reviewClips())),
+    ...clipsIn(await Promise.all(unitIds.map(id => dispatch(readPart(`unit/${id}`))))),
+    ...(await dispatch(handsFreeClips(unitIds))),
+  ];
 };

@@ -2,9 +2,9 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 
 import { audio } from '../../utils/platform/audio';
 import { BACKEND_URL } from '../../utils/platform/backend';
-import type { Playback, PlaybackEvent } from '../../utils/platform/types';
+import type { Playback, PlaybackEvent, QueuedTrack } from '../../utils/platform/types';
 import { isSaveDue, lastSeekableSec, type Speed } from '../../utils/podcasts/controls';
-import type { PlayableEpisode } from '../../utils/podcasts/listing';
+import { episodesAfter, type PlayableEpisode } from '../../utils/podcasts/listing';
 import { commit } from '../progress/ledger';
 import { settingsChanged } from '../settings';
 import type { RootState, Services } from '../types';
@@ -79,8 +79,19 @@ const finish =
     dispatch(save(id, 0, true));
   };
 
+/** The player has gone on by itself from the end of one episode to the start of the next. */
+const playOn =
+  (endedId: string, next: PlayableEpisode): Command =>
+  (dispatch, getState, { episodeSession }) => {
+    dispatch(save(endedId, 0, true));
+    const positionSec = selectSavedPosition(getState(), next.id);
+    episodeSession.savedSec = positionSec;
+    dispatch(episodeOpened({ ...next, status: 'playing', positionSec }));
+    if (positionSec > 0) episodeSession.playback?.seekTo(positionSec);
+  };
+
 const follow =
-  (event: PlaybackEvent): Command =>
+  (event: PlaybackEvent, queue: PlayableEpisode[]): Command =>
   (dispatch, getState, { episodeSession }) => {
     const {
       player: { now },
@@ -102,6 +113,10 @@ const follow =
           dispatch(savePlace());
         }
         return;
+      }
+      case 'advanced': {
+        const next = queue[event.index];
+        return next && dispatch(playOn(now.id, next));
       }
       case 'loading':
         // Seeking while paused buffers too.
@@ -146,23 +161,32 @@ const open =
     dispatch(episodeOpened({ ...episode, status: 'paused', positionSec }));
   };
 
+const trackOf = ({ title, showTitle, audioUrl }: PlayableEpisode): QueuedTrack => ({
+  url: audioUrl.startsWith('/') ? BACKEND_URL + audioUrl : audioUrl,
+  nowPlaying: { title, artist: showTitle },
+});
+
 /** Plays an episode from the learner's place in it. It also resumes, and retries. */
 export const playEpisode =
   (episode: PlayableEpisode): Command =>
   (dispatch, getState, { episodeSession }) => {
-    const { id, title, showTitle, audioUrl } = episode;
+    const { id, audioUrl } = episode;
     if (isRunning(selectStatus(getState(), id))) return;
     dispatch(open(episode));
     dispatch(playbackChanged({ status: 'loading', audioUrl }));
     if (episodeSession.playback) return episodeSession.playback.resume();
+    const { settings, course } = getState();
+    const later = settings.playOn ? episodesAfter(episode, course.outline.episodes) : [];
     const track = {
-      url: audioUrl.startsWith('/') ? BACKEND_URL + audioUrl : audioUrl,
-      rate: getState().settings.episodeSpeed,
+      ...trackOf(episode),
+      rate: settings.episodeSpeed,
       startSec: selectPosition(getState(), id),
-      nowPlaying: { title, artist: showTitle },
+      followedBy: later.map(trackOf),
     };
     episodeSession.hasPlayed = false;
-    episodeSession.playback = audio.play(track, event => dispatch(follow(event)));
+    episodeSession.playback = audio.play(track, event =>
+      dispatch(follow(event, [episode, ...later])),
+    );
   };
 
 export const pauseEpisode =
@@ -194,6 +218,19 @@ export const changeSpeed =
   (dispatch, _getState, { episodeSession }) => {
     dispatch(settingsChanged({ episodeSpeed: speed }));
     episodeSession.playback?.setRate(speed);
+  };
+
+/** The player's queue is set when an episode starts, so one that is sounding starts again at its place. */
+export const changePlayOn =
+  (isOn: boolean): Command =>
+  (dispatch, getState) => {
+    dispatch(settingsChanged({ playOn: isOn }));
+    const { now } = getState().player;
+    if (!now?.synthetic) return;
+    dispatch(release());
+    if (!isRunning(now.status)) return;
+    dispatch(halt('paused'));
+    dispatch(playEpisode(now));
   };
 
 /** A paused episode takes the place that another device or tab has saved since. */

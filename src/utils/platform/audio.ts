@@ -37,6 +37,9 @@ const setUp = () =>
 function hold(track: Track, listener: (event: PlaybackEvent) => void): Holder {
   let { rate, startSec: positionSec = 0 } = track;
   let durationSec: number | null = null;
+  const queue = [track, ...(track.followedBy ?? [])];
+  /** The current track of the queue, and the one that the native player's own queue begins with. */
+  let [index, firstLoaded] = [0, 0];
   /** Unloaded before it starts and once it has ended or failed: events are then about another track. */
   let status: 'unloaded' | 'running' | 'paused' = 'unloaded';
   let pausedAt = -Infinity;
@@ -55,6 +58,18 @@ function hold(track: Track, listener: (event: PlaybackEvent) => void): Holder {
     if (type === 'ended') positionSec = 0;
     enqueue(() => holder === self && status === 'unloaded' && player.unload());
     listener({ type });
+  }
+
+  function advance(to: number) {
+    if (to <= index) return;
+    [index, positionSec, durationSec] = [to, 0, null];
+    listener({ type: 'advanced', index });
+  }
+
+  function load() {
+    firstLoaded = index;
+    const [current, ...followedBy] = queue.slice(index);
+    return player.load({ ...track, ...current, followedBy, rate, startSec: positionSec });
   }
 
   /** Only a track that a call has silenced goes on after it. */
@@ -82,7 +97,7 @@ function hold(track: Track, listener: (event: PlaybackEvent) => void): Holder {
       whileHeld(async () => {
         if (status === 'unloaded') {
           await setUp();
-          await player.load({ ...track, rate, startSec: positionSec });
+          await load();
           if (holder !== self) return;
         }
         status = 'running';
@@ -104,6 +119,16 @@ function hold(track: Track, listener: (event: PlaybackEvent) => void): Holder {
         return status !== 'unloaded' && player.seekTo(positionSec);
       }),
 
+    skipTo(to) {
+      whileHeld(() => {
+        if (to <= index) return;
+        advance(to);
+        return status !== 'unloaded' && player.skip(to - firstLoaded);
+      });
+      // iOS pauses at a skip that comes while it is loading.
+      self.resume();
+    },
+
     setRate: speed =>
       whileHeld(() => {
         rate = speed;
@@ -124,6 +149,7 @@ function hold(track: Track, listener: (event: PlaybackEvent) => void): Holder {
     hear(event) {
       if (status === 'unloaded') return;
       if (event.type === 'interruption') return followInterruption(event);
+      if (event.type === 'advanced') return advance(firstLoaded + event.index);
       if (event.type === 'paused' && status === 'running') pausedAt = Date.now();
       if (event.type === 'ended' || event.type === 'failed') return finish(event.type);
       // After a seek while paused, Android buffers and never says that it is paused again.
@@ -138,6 +164,7 @@ function hold(track: Track, listener: (event: PlaybackEvent) => void): Holder {
       if (!track.nowPlaying) return;
       if (command.type === 'seekTo') seekRemotely(command.seconds);
       else if (command.type === 'seekBy') seekRemotely(positionSec + command.seconds);
+      else if (command.type === 'next') track.onNext?.();
       else if (command.type === 'toggle') self[status === 'running' ? 'pause' : 'resume']();
       else self[command.type]();
     },

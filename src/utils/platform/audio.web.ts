@@ -1,5 +1,5 @@
 import { failingOnStall } from './audioStalls';
-import type { AudioPlayer, PlaybackEvent } from './types';
+import type { AudioPlayer, PlaybackEvent, QueuedTrack } from './types';
 
 /** One element for everything: Safari lets an element play unprompted only after a tap has played it. */
 const element = new Audio();
@@ -9,12 +9,13 @@ let release: (() => unknown) | undefined;
 const EVENTS = {
   waiting: 'loading',
   playing: 'playing',
-  ended: 'ended',
   error: 'failed',
 } as const;
 
 export const audio: AudioPlayer = failingOnStall({
-  play({ url, rate, startSec = 0, nowPlaying }, listener) {
+  play(track, listener) {
+    const queue = [track, ...(track.followedBy ?? [])];
+    let index = 0;
     release?.();
     const lifetime = new AbortController();
     const { signal } = lifetime;
@@ -28,6 +29,7 @@ export const audio: AudioPlayer = failingOnStall({
       element.addEventListener(name, handler, { signal });
 
     for (const [name, type] of Object.entries(EVENTS)) on(name, () => emit({ type }));
+    on('ended', () => (index + 1 < queue.length ? skipTo(index + 1) : emit({ type: 'ended' })));
     on('pause', () => {
       if (element.paused && !element.ended) emit({ type: 'paused' });
     });
@@ -53,12 +55,28 @@ export const audio: AudioPlayer = failingOnStall({
     });
     release = stop;
 
-    element.src = url;
-    element.currentTime = startSec;
-    setRate(rate);
-    if ('mediaSession' in navigator) {
+    function load({ url, nowPlaying }: QueuedTrack) {
+      element.src = url;
+      if (!('mediaSession' in navigator)) return;
       navigator.mediaSession.metadata = nowPlaying ? new MediaMetadata(nowPlaying) : null;
+      navigator.mediaSession.setActionHandler(
+        'nexttrack',
+        track.onNext ? whileHeld(track.onNext) : null,
+      );
     }
+
+    function skipTo(to: number) {
+      const next = queue[to];
+      if (!next) return;
+      index = to;
+      load(next);
+      resume();
+      emit({ type: 'advanced', index });
+    }
+
+    load(track);
+    element.currentTime = track.startSec ?? 0;
+    setRate(track.rate);
     emit({ type: 'loading' });
     resume();
 
@@ -66,6 +84,7 @@ export const audio: AudioPlayer = failingOnStall({
       pause: whileHeld(() => element.pause()),
       resume: whileHeld(resume),
       seekTo: whileHeld((positionSec: number) => (element.currentTime = positionSec)),
+      skipTo: whileHeld(skipTo),
       setRate: whileHeld(setRate),
       stop,
     };

@@ -23,6 +23,7 @@ export const failingOnStall = (player: AudioPlayer): AudioPlayer => ({
     }
 
     const playback = player.play(track, event => {
+      if (event.type === 'advanced') return listener(event);
       if (event.type !== 'progress') {
         latest = event.type;
         if (event.type === 'loading') wait();

@@ -4,16 +4,20 @@ import type { ClipFiles } from './types';
 const CACHE = 'clips';
 const TIMEOUT_MS = 30_000;
 
-/** One clip plays at a time, so one object URL is enough. */
-let lastUrl = '';
+/** A clip keeps its address until it is replaced or removed, since a queue may be holding it. */
+const urls = new Map<string, string>();
+
+function revokeUrl(audioKey: string): void {
+  URL.revokeObjectURL(urls.get(audioKey) ?? '');
+  urls.delete(audioKey);
+}
 
 export const clipFiles: ClipFiles = {
   async find(audioKey) {
     const clip = await (await caches.match(audioPath(audioKey), { cacheName: CACHE }))?.blob();
     if (!clip) return undefined;
-    URL.revokeObjectURL(lastUrl);
-    lastUrl = URL.createObjectURL(clip);
-    return lastUrl;
+    if (!urls.has(audioKey)) urls.set(audioKey, URL.createObjectURL(clip));
+    return urls.get(audioKey);
   },
   async list() {
     if (!(await caches.has(CACHE))) return [];
@@ -28,13 +32,17 @@ export const clipFiles: ClipFiles = {
       cache: isReplacement ? 'reload' : 'default',
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
-    if (response.status === 200) await cache.put(audioPath(audioKey), response);
+    if (response.status !== 200) return response.status;
+    await cache.put(audioPath(audioKey), response);
+    revokeUrl(audioKey);
     return response.status;
   },
   async remove(audioKey) {
     await (await caches.open(CACHE)).delete(audioPath(audioKey));
+    revokeUrl(audioKey);
   },
   async clear() {
     await caches.delete(CACHE);
+    [...urls.keys()].forEach(revokeUrl);
   },
 };

@@ -6,21 +6,31 @@ export interface Track {
   url: string;
   rate: number;
   startSec?: number;
-  /** Episodes are named on the lock screen and can be controlled from it; clips are not. */
+  /** Episodes and rounds are named on the lock screen and can be controlled from it; clips are not. */
   nowPlaying?: { title: string; artist: string };
+  /** The rest of a queue, which the player goes through by itself. Only its last track has `ended`. */
+  followedBy?: QueuedTrack[];
+  /** Gives the lock screen a Next button, in place of seeking. */
+  onNext?: () => void;
 }
+
+export type QueuedTrack = Pick<Track, 'url' | 'nowPlaying'>;
 
 export type PlaybackEvent =
   | { type: 'loading' | 'playing' | 'paused' | 'ended' | 'failed' }
   /** Stopped, or replaced by another track. No event follows it. */
   | { type: 'released' }
+  /** The queue has moved on to this track. The first is 0. */
+  | { type: 'advanced'; index: number }
   | { type: 'progress'; positionSec: number; durationSec: number | null };
 
-/** Controls one track, and does nothing once that has been released. */
+/** Controls one track or queue, and does nothing once that has been released. */
 export interface Playback {
   pause(): void;
   resume(): void;
   seekTo(positionSec: number): void;
+  /** Plays a later track of the queue. */
+  skipTo(index: number): void;
   setRate(rate: number): void;
   stop(): void;
 }

@@ -20,6 +20,16 @@ export const listingOf = (
 export const listEpisodes = (show: PodcastShow): EpisodeListing[] =>
   show.episodes.map(episode => listingOf(episode, show));
 
+/** The later episodes of our own show. Another publisher's are long, and are chosen one by one. */
+export function episodesAfter(
+  { id, showTitle, synthetic }: EpisodeListing,
+  episodes: readonly PlayableEpisode[],
+): PlayableEpisode[] {
+  const own = episodes.filter(episode => synthetic && episode.showTitle === showTitle);
+  const place = own.findIndex(episode => episode.id === id);
+  return place < 0 ? [] : own.slice(place + 1);
+}
+
 /** Says so wherever the voices are not people's. */
 export const withVoices = (text: string, { synthetic }: { synthetic: boolean }): string =>
   synthetic ? `${text} · Synthetic voices` : text;

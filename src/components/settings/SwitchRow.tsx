@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, Switch } from 'react-native';
 
-import { useColors, useScheme } from '../../components/theme';
+import { useColors, useScheme } from '../theme';
 import { Row, type RowProps } from './Row';
 
 interface Props extends RowProps {

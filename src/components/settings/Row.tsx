@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type Glyph } from '../../components/Icon';
-import { useIsCrowded } from '../../components/windowSize';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
+import { Icon, type Glyph } from '../Icon';
+import { useIsCrowded } from '../windowSize';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { space } from '../theme';
 
 export interface RowProps {
   icon: Glyph;
