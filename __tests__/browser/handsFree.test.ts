@@ -11,7 +11,9 @@ test('a ten-minute round plays to its end offline, and pays', async () => {
   const learner = await site.open();
   const { page, press } = learner;
   await learner.signUp(lessonsBefore(lessons[2].id));
-  const known = cuedPhrases.filter(({ lessonId }) => lessons.slice(0, 2).some(({ id }) => id === lessonId));
+  const known = cuedPhrases.filter(({ lessonId }) =>
+    lessons.slice(0, 2).some(({ id }) => id === lessonId),
+  );
   const isStored = `caches.open('clips').then(cache => cache.keys()).then(stored =>
     ${JSON.stringify(clipsIn([known, silences]))}.every(key => stored.some(({ url }) => url.endsWith(key))))`;
   await page.waitForFunction(() => navigator.serviceWorker.controller);

@@ -160,7 +160,9 @@ test('the clips of a long round are fetched ahead, so that it starts offline', a
   await signInAfter(40);
   await waitFor(() => expect(screen.getAllByRole('radio')).toHaveLength(3));
   const coming = cuedPhrases.filter(({ lessonId }) => lessonId === lessons[40].id);
-  await waitFor(() => expect(clipsIn(coming).every(key => files.contents.has(pathOf(key)))).toBe(true));
+  await waitFor(() =>
+    expect(clipsIn(coming).every(key => files.contents.has(pathOf(key)))).toBe(true),
+  );
   await happen(() => network.setOnline(false));
   await hands.choose('30 minutes');
   await play();

@@ -19,7 +19,10 @@ const anyRound = (fewestLessons = 1) =>
   fc
     .record({
       done: fc.integer({ min: fewestLessons, max: lessons.length }),
-      due: fc.subarray(words.map(({ id }) => id), { maxLength: 60 }),
+      due: fc.subarray(
+        words.map(({ id }) => id),
+        { maxLength: 60 },
+      ),
       minutes: fc.constantFrom(...LENGTHS),
       seed: fc.nat(),
     })

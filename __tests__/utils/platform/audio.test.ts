@@ -251,3 +251,36 @@ describe('as time passes on iOS', () => {
     expect(episode.types()).toContain('failed');
   });
 });
+
+describe.each(PHONES)('a queue on %s', os => {
+  beforeEach(() => device.reset(os));
+
+  const urls = ['a', 'b', 'c', 'd'].map(name => `https://podcast.test/${name}.mp3`);
+  const QUEUE = { ...EPISODE, url: urls[0], followedBy: urls.slice(1).map(url => ({ url })) };
+  const indexesIn = ({ events }) => events.flatMap(({ index }) => index ?? []);
+
+  test('it reports each track once, and ends only after the last', async () => {
+    const queue = await start(QUEUE);
+    await player.end();
+    queue.skipTo(3);
+    await settle();
+    expect(queue.state()).toBe('playing');
+    await player.end();
+
+    expect(player.played.map(({ url }) => url)).toEqual([urls[0], urls[1], urls[3]]);
+    expect(indexesIn(queue)).toEqual([1, 3]);
+    expect(queue.types().filter(type => type === 'ended')).toHaveLength(1);
+  });
+
+  test('after a failure it resumes at the track that broke, and counts on from there', async () => {
+    const queue = await start(QUEUE);
+    await player.end();
+    await player.fail();
+    queue.resume();
+    await settle();
+    expect(player.track.url).toBe(urls[1]);
+    await player.end();
+
+    expect(indexesIn(queue)).toEqual([1, 2]);
+  });
+});

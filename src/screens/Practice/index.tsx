@@ -2,15 +2,18 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
-import { Cards } from './Cards';
+import { DailyReview } from './DailyReview';
 import { Decks } from './Decks';
-import { Games } from './Games';
+import { Speaking } from './Speaking';
+import { WordPlay } from './WordPlay';
 
+/** One thing to do today, then a short list for the ear and the voice, and a row for words. */
 export function PracticeHub(): ReactElement {
   return (
     <Screen header={<TopBar kind="tab" title="Practice" />}>
-      <Cards />
-      <Games />
+      <DailyReview />
+      <Speaking />
+      <WordPlay />
       <Decks />
     </Screen>
   );

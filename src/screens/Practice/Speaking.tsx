@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { CardList } from '../../components/Card';
+import { LinkRow } from '../../components/LinkRow';
+import { Section } from '../../components/Section';
+import { Motif } from '../../components/stitch/Motif';
+import { HEADPHONES } from '../../components/stitch/patterns';
+
+const ENTRIES = [
+  {
+    route: 'HandsFree',
+    title: 'Hands-free',
+    detail: 'Aloud, with the screen off',
+    picture: HEADPHONES,
+  },
+] as const;
+
+export function Speaking(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Section title="Listen and speak">
+      <CardList>
+        {ENTRIES.map(({ route, picture, ...words }) => (
+          <LinkRow
+            key={route}
+            {...words}
+            picture={<Motif rows={picture} size={44} />}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+      </CardList>
+    </Section>
+  );
+}
