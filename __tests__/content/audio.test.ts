@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { decodeSound, encodeMp3 } from '../../content/tools/audio/ffmpeg';
 import { findMisstress, readVowels } from '../../content/tools/audio/heardStress';
+import { hasEnglishVoice } from '../../content/tools/audio/piper';
 import { FORMATS } from '../../content/tools/audio/settings';
 import { toSpoken } from '../../content/tools/audio/speech';
 import { hasVoices } from '../../content/tools/audio/Synthesizer';
@@ -47,6 +48,7 @@ describe('a recording', () => {
     expect(new Set(courses.map(coffeeKey)).size).toBe(3);
     expect(courses[1].pack.credits.map(({ text }) => text)).toEqual([
       expect.stringContaining('RHVoice'),
+      expect.stringContaining('Piper'),
       'Read by a friend',
     ]);
   });
@@ -82,9 +84,11 @@ test('without RHVoice, content:audio says what to install', () => {
 });
 
 const canMakeClips =
-  hasVoices() && ['ffmpeg', 'praat_nogui'].every(name => !spawnSync(name, ['--version']).error);
+  hasVoices() &&
+  hasEnglishVoice() &&
+  ['ffmpeg', 'praat_nogui'].every(name => !spawnSync(name, ['--version']).error);
 
-(canMakeClips ? describe : describe.skip)('with RHVoice, Praat and ffmpeg', () => {
+(canMakeClips ? describe : describe.skip)('with RHVoice, Praat, Piper and ffmpeg', () => {
   const sourceDir = writeCourse();
   const audioDir = audioDirOf(sourceDir);
   const make = (...args: string[]) => runTool('audio', ['--source', sourceDir, ...args]);

@@ -35,9 +35,16 @@ const happen = event =>
     await device.settle();
   });
 
-async function hear(clips) {
-  for (let count = 0; count < clips && player.track; count++) await happen(player.end);
-}
+/** The screen is redrawn only afterwards, as it might be on a locked phone. */
+const repeat = (times, event) =>
+  happen(async () => {
+    for (let count = 0; count < times && player.track; count++) {
+      await event();
+      await device.settle();
+    }
+  });
+
+const hear = clips => repeat(clips, player.end);
 
 async function open() {
   await openTab('Practice');
@@ -101,7 +108,7 @@ describe.each(PHONES)('on %s', os => {
     expect(player.state).toBe('playing');
     expect(screen.getByText(phraseOf(queue[12]).en)).toBeOnTheScreen();
 
-    while (player.track) await happen(() => player.emit('remote-next'));
+    await repeat(Infinity, () => player.emit('remote-next'));
     await screen.findByText(/heard at least half/);
     expect(payments()).toEqual([]);
   });
