@@ -69,11 +69,11 @@ export function SetUp({ onDealt }: { onDealt: (round: Round) => void }): ReactEl
       <Stack gap="md" align="center">
         <Motif rows={HEADPHONES} size={120} />
         <Text preset="title" heading={2} center>
-          Hear the English, say the Ukrainian
+          Practise on the move
         </Text>
         <Text color="muted" center>
-          Answer aloud in the pause, then hear the phrase and repeat it. You can lock the screen and
-          put the phone away.
+          Hear the English and say it in Ukrainian. Then hear the answer, and repeat it. You can
+          lock the screen and put the phone away.
         </Text>
       </Stack>
       <Stack gap="sm">

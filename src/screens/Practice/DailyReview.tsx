@@ -24,7 +24,7 @@ const selectIsDue = (state: RootState) =>
 function selectStanding(state: RootState): string {
   if (state.progress.status !== 'complete') return 'Your words, in sentences';
   if (selectIsDue(state)) return `About ${countOf(minutesFor(selectDueWords(state)), 'minute')}`;
-  if (selectLearnedWordIds(state).length === 0) return 'Begins after your first lesson';
+  if (selectLearnedWordIds(state).length === 0) return 'After your first lesson';
   return selectLastReviewOn(state) === selectToday(state) ? 'Done for today' : 'Nothing due today';
 }
 

@@ -11,7 +11,7 @@ const ENTRIES = [
   {
     route: 'HandsFree',
     title: 'Hands-free',
-    detail: 'Aloud, with the screen off',
+    detail: 'Speak as you walk',
     picture: HEADPHONES,
   },
 ] as const;

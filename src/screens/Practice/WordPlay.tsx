@@ -49,7 +49,7 @@ export function WordPlay(): ReactElement {
       {unit && units.length > 1 && (
         <Stack row wrap gap="sm" justify="space-between">
           <Text preset="small" color="muted">
-            Games use
+            Unit for games
           </Text>
           <Picker
             label="Unit for games"
