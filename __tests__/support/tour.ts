@@ -25,6 +25,7 @@ export function tourOf(pack: ContentPack, today = localDateAt(new Date())): Reco
     'Grammar list': '/grammar',
     'Grammar Module': '/grammar/accusative',
     'Grammar practice': '/grammar/accusative/practice',
+    Drill: '/grammar/accusative/drill',
     'Reading list': '/reading',
     'Reading Guide': `/reading/${pack.guides[0]?.id}`,
     'Culture Feed': '/culture',

@@ -36,6 +36,7 @@ export type LearnerParams = {
   GrammarList: undefined;
   GrammarModule: ById;
   GrammarPractice: ById;
+  Drill: ById;
   GuideList: undefined;
   ReadingGuide: ById;
   CultureFeed: undefined;

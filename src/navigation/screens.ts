@@ -85,6 +85,12 @@ export const LEARNER_ROUTES: Routes<LearnerParams> = {
     immersive: true,
     screen: lazyScreen(async () => (await import('../screens/Grammar/Practice')).GrammarPractice),
   },
+  Drill: {
+    path: 'grammar/:id/drill',
+    title: 'Drill',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/Drill')).Drill),
+  },
   GuideList: {
     path: 'reading',
     title: 'Reading',

@@ -1,5 +1,11 @@
 title: The accusative
 summary: The thing you want, see or love often changes its ending.
+pattern:
+  name: Endings for what you want, see or go to
+  uses:
+    - reasons: [direct-object, preposition-other, after-v-na]
+      tags: [acc]
+      pos: noun
 blocks:
   - text: |
       Це ка́в**а**, but Я хо́чу ка́в**у**. English does this with a few words: "he" becomes "him" in "I see him". Ukrainian does it with names of people and things as well.

@@ -1,5 +1,10 @@
 title: Adjectives
 summary: Describing words change their ending to match what they describe.
+pattern:
+  name: Endings of describing words
+  uses:
+    - reasons: [agreement]
+      pos: adjective
 blocks:
   - text: |
       A lovely present is га́рн**ий** подару́нок, a lovely flat is га́рн**а** кварти́ра, and a lovely city is га́рн**е** мі́сто. A describing word, or **adjective**, takes its ending from the thing it describes. Dictionaries list the masculine form.

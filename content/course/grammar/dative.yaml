@@ -1,5 +1,9 @@
 title: "To whom: the dative"
 summary: The form for the person you give to, phone, help or thank.
+pattern:
+  name: Forms for "to me" and "to Mum"
+  uses:
+    - reasons: [dative]
 blocks:
   - text: |
       Я дару́ю кві́ти ма́м**і** means "I am giving flowers to Mum". There is no word for "to", because the ending says it. The form for the person who receives something is the **dative** case.

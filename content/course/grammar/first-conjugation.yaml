@@ -1,5 +1,11 @@
 title: "Present tense: -еш and -єш verbs"
 summary: The ending of an action word tells you who is doing it.
+pattern:
+  name: Endings of verbs like чита́ти
+  uses:
+    - reasons: [person]
+      tags: [pres]
+      endings: [еш, єш]
 blocks:
   - text: |
       Чита́**ю** is "I read" and чита́**єш** is "you read". An action word, or **verb**, has an ending for each person. One form covers both "I read" and "I am reading".

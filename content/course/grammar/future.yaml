@@ -1,5 +1,10 @@
 title: The future
 summary: Бу́ду and a dictionary form will take you a long way.
+pattern:
+  name: Verb endings in the future
+  uses:
+    - reasons: [person]
+      tags: [fut]
 blocks:
   - text: |
       **Я бу́ду вдо́ма** means "I will be at home". Add the dictionary form of a verb and you can say what you will be doing: я бу́ду **працюва́ти**. Only the first word changes.

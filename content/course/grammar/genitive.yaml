@@ -1,5 +1,10 @@
 title: The genitive
 summary: One set of endings for "of", "none of", "without" and "from".
+pattern:
+  name: Endings for "of", "from" and "none of"
+  uses:
+    - reasons: [of, absence, quantity, preposition-genitive, genitive-object]
+      pos: noun
 blocks:
   - text: |
       Water is вод**а́**. A glass *of* water is скля́нка вод**и́**. Ukrainian has no word for "of", and changes the ending instead. This form is the **genitive** case. It also shows the owner: брат Окса́н**и** is Oksana's brother.

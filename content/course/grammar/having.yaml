@@ -1,5 +1,9 @@
 title: Having
 summary: Ukrainian says "by me there is" where English says "I have".
+pattern:
+  name: The owner in у ме́не є
+  uses:
+    - reasons: [owner]
 blocks:
   - text: |
       **У ме́не є брат** means "I have a brother". Word for word it is "by me there-is brother". The word **є** never changes, and the thing you have keeps its dictionary form. Only the owner changes.

@@ -1,5 +1,9 @@
 title: "With and by: the instrumental"
 summary: One ending says who you are with, and how you travel or pay.
+pattern:
+  name: Endings for "with" and "by"
+  uses:
+    - reasons: [instrumental, preposition-instrumental]
 blocks:
   - text: |
       You have been using it since your first coffee: з молок**о́м**, with milk, and ка́ртк**ою**, by card. This is the **instrumental** case, named after the instrument you do something with.

@@ -1,5 +1,11 @@
 title: "Where: the locative"
 summary: After "in" and "on", the name of a place changes its ending.
+pattern:
+  name: Endings after на and в
+  uses:
+    - reasons: [after-v-na]
+      tags: [loc]
+      pos: noun
 blocks:
   - text: |
       A flat is кварти́р**а**, and "in the flat" is у кварти́р**і**. To say where something is, use **у** or **в** (in) or **на** (on, at), and change the ending, usually to **-і**. This is the **locative** case. It also follows **по** (along, around) and gives the month: у тра́вн**і**.

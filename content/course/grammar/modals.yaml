@@ -1,5 +1,11 @@
 title: Want, can, must
 summary: Put one small word before the dictionary form of any verb.
+pattern:
+  name: Verbs with "want", "can" and "must"
+  uses:
+    - reasons: [infinitive]
+    - reasons: [person]
+      words: [khotity, mohty, musyty]
 blocks:
   - text: |
       Я хо́чу **пи́ти** is "I want to drink". The first word changes for the person, and the second keeps its dictionary form in **-ти**, called the **infinitive**. "Can" and "must" work in the same way.

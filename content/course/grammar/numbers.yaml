@@ -1,5 +1,11 @@
 title: Numbers with nouns
 summary: Count to a thousand, and give the thing you count the right ending.
+pattern:
+  name: Endings with numbers
+  uses:
+    - reasons: [after-number]
+    - reasons: [agreement]
+      words: [odyn, dva]
 blocks:
   - text: |
       Learn 0 to 10 and you can see the rest being built: нуль, оди́н, два, три, чоти́ри, п'ять, шість, сім, ві́сім, де́в'ять, де́сять.

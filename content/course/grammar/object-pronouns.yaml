@@ -1,5 +1,10 @@
 title: Me, you, him, her
 summary: The forms of I, you, he and she that follow an action or a word such as "for".
+pattern:
+  name: Forms for "me", "you", "him" and "her"
+  uses:
+    - reasons: [direct-object, preposition-genitive, preposition-other, after-v-na]
+      words: [ya, ty, vin, vona, vono, my, vy, vony]
 blocks:
   - text: |
       "I see her" and "she sees me": English changes these little words, called **pronouns**, when the action is aimed at them. So does Ukrainian. You already know one from **мене́** зва́ти.

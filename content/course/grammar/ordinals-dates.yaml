@@ -1,5 +1,11 @@
 title: Ordinals and dates
 summary: "First, second, third: for floors, platforms and days of the month."
+pattern:
+  name: Endings of "first", "second" and dates
+  uses:
+    - reasons: [agreement, time]
+      pos: numeral
+      endings: [ий, ього]
 blocks:
   - text: |
       П'ять is five, and п'я́т**ий** is fifth. Words that give a place in a row are **ordinals**. They change like any describing word: пе́рш**ий** по́верх, пе́рш**а** зупи́нка, пе́рш**е** мі́сце. Only тре́тій has soft endings: тре́тя, тре́тє.

@@ -1,5 +1,9 @@
 title: The past tense
 summary: Four endings, chosen by gender and number, say what happened.
+pattern:
+  name: Verb endings in the past
+  uses:
+    - reasons: [past-gender]
 blocks:
   - text: |
       He worked: він працюва́**в**. She worked: вона́ працюва́**ла**. To talk about the past, take **-ти** off the dictionary form and add **-в** for a man, **-ла** for a woman, **-ло** for a neuter thing or **-ли** for several. One form covers "worked", "was working" and "used to work".

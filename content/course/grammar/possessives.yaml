@@ -1,5 +1,10 @@
 title: My, your, our
 summary: Words for whose something is match the thing owned, not its owner.
+pattern:
+  name: Forms of "my", "your" and "our"
+  uses:
+    - reasons: [agreement]
+      words: [mii, tvii, nash, vash, yikhnii, svii, chyi]
 blocks:
   - text: |
       Tom and Oksana both say **мій** брат and **моя́** сестра́. The word for "my" matches the person or thing that comes after it, whoever is speaking. So do "your", "our", "their" and the question "whose?"

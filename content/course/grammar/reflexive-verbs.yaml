@@ -1,5 +1,11 @@
 title: Verbs in -ся
 summary: Some verbs carry an extra syllable after their usual ending.
+pattern:
+  name: Endings of verbs in -ся
+  uses:
+    - reasons: [person]
+      tags: [pres]
+      endings: [ся]
 blocks:
   - text: |
       Я одяга́ю**ся** means "I get dressed". It is an ordinary verb form, одяга́ю, with **-ся** stuck on the end. That syllable once meant "oneself", so these are called **reflexive verbs**. In many of them, such as диви́тися, to watch, it is simply part of the word.

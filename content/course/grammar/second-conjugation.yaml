@@ -1,5 +1,11 @@
 title: "Present tense: -иш and -їш verbs"
 summary: The second set of verb endings, and the я form that often surprises.
+pattern:
+  name: Endings of verbs like говори́ти
+  uses:
+    - reasons: [person]
+      tags: [pres]
+      endings: [иш, їш]
 blocks:
   - text: |
       You say ти чита́**єш**, but ти гово́р**иш**. Verbs like говори́ти have **и** in most endings, or **ї** after a vowel, and they end in **-ять** or **-ать** with вони́. This pattern is the **second conjugation**. Many of its verbs end in -ити or -іти in the dictionary.

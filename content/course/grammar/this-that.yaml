@@ -1,5 +1,10 @@
 title: This and that
 summary: Цей points at something near, той at something further off.
+pattern:
+  name: Forms of "this" and "that"
+  uses:
+    - reasons: [agreement]
+      words: [tsei, toi]
 blocks:
   - text: |
       **Цей** светр is "this jumper", the one in your hand. **Той** светр is "that jumper", over on the shelf. Like мій, both match the thing they point at. So does **таки́й**, "one like this" or "such a".

@@ -1,5 +1,13 @@
 title: Telling the time and the day
 summary: "How to say when: the part of the day, the hour, the weekday and the season."
+pattern:
+  name: Endings of hours and weekdays
+  uses:
+    - reasons: [preposition-other]
+      tags: [loc]
+      pos: numeral
+    - reasons: [after-v-na]
+      words: [ponedilok, vivtorok, sereda, chetver, piatnytsia, subota, nedilia]
 blocks:
   - text: |
       "In the morning" is one word, **вра́нці**. So are вдень (in the daytime), вве́чері (in the evening) and вночі́ (at night). The seasons work the same way: навесні́, влі́тку, восени́, взи́мку.

@@ -1,5 +1,9 @@
 title: "Calling someone: the vocative"
 summary: A name changes its ending when you speak to its owner.
+pattern:
+  name: Endings for calling someone
+  uses:
+    - reasons: [vocative]
 blocks:
   - text: |
       Talking *about* her, you say Окса́н**а**. Talking *to* her, you say Окса́н**о**! Names and family words have a special form for calling, greeting and thanking someone. It is called the **vocative**, and people notice with pleasure when a learner uses it.

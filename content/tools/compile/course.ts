@@ -16,6 +16,7 @@ import { readGrammar } from './grammar';
 import { readGuides } from './guides';
 import { listCues } from './handsFree';
 import type { LessonOutline } from './outline';
+import { Patterns } from './Patterns';
 import { readPodcasts } from './podcasts';
 import { readUnits } from './units';
 import { linkWords } from './words';
@@ -65,6 +66,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
   const { units, lessons, outlines } = readUnits(course, lexicon);
   const words = linkWords(outlines, lexicon);
   const names = lexicon.names.map(({ lexeme }) => lexeme);
+  const patterns = new Patterns(course);
   const pack: ContentPack = {
     format: PACK_FORMAT,
     version: 1,
@@ -74,7 +76,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     words,
     names,
     twins: lexicon.twins,
-    grammar: readGrammar(lessons, course, lexicon),
+    grammar: readGrammar(lessons, course, lexicon, patterns),
     guides: readGuides(course),
     culture: [...readNotes(course), ...readSeasons(now.getUTCFullYear(), course, lexicon)],
     podcasts: readPodcasts(course, lexicon),
@@ -86,6 +88,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
   const publishedIds = source.has(IDS_FILE) ? source.text(IDS_FILE).split('\n') : [];
 
   course.ids.reportDangling();
+  if (findings.length === 0) patterns.markGaps(pack);
   source.reportStrayFiles();
   recordingsFolder.reportStrayFiles();
   for (const { field } of recordings.filter(each => !course.clips.isPlayed(each))) {

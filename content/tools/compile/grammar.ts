@@ -5,6 +5,7 @@ import type { Field } from '../source/Field';
 import { readArticles } from './articles';
 import type { Compilation } from './Compilation';
 import { readExercises } from './exercises';
+import type { Patterns } from './Patterns';
 
 /** A bar with no space beside it separates variants within a cell. */
 const CELL_BORDER = /(?<=^|\s)\|(?=\s|$)/;
@@ -45,8 +46,9 @@ export function readGrammar(
   lessons: Lesson[],
   course: Compilation,
   lexicon: Lexicon,
+  patterns: Patterns,
 ): GrammarModule[] {
-  return readArticles('grammar', 'grammar', ['blocks', 'exercises'], course)
+  return readArticles('grammar', 'grammar', ['pattern', 'blocks', 'exercises'], course)
     .map(([article, root]) => {
       const first = lessons.findIndex(lesson =>
         lesson.exercises.some(exercise => exercise.grammarId === article.id),
@@ -61,6 +63,7 @@ export function readGrammar(
           .items()
           .flatMap(block => readBlock(block, course)),
         miniExercises: readExercises(root.get('exercises'), owner, course, lexicon),
+        pattern: patterns.read(article.id, root.optional('pattern')),
       };
       return { first, module };
     })

@@ -1,11 +1,14 @@
 import { useNavigationState } from '@react-navigation/native';
+import Target from 'lucide-react-native/icons/target';
 import { memo, type ReactElement } from 'react';
 
 import { Article } from '../../components/Article';
 import { PhraseList } from '../../components/audio/PhraseList';
 import { Button } from '../../components/Button';
+import { CardList } from '../../components/Card';
 import { DoneMark } from '../../components/DoneMark';
 import { Gradually } from '../../components/Gradually';
+import { LinkRow } from '../../components/LinkRow';
 import { Loading } from '../../components/Loading';
 import { Markdown } from '../../components/Markdown';
 import { Missing } from '../../components/Missing';
@@ -37,7 +40,8 @@ export function GrammarModule({ navigation, route }: ScreenProps<'GrammarModule'
   const isDone = useAppSelector(selectIsDone)('grammar', id);
   const isLookedUp = useNavigationState(({ routes }) => {
     const below = routes[routes.findIndex(({ key }) => key === route.key) - 1];
-    return below?.name === 'GrammarPractice' && (below.params as { id: string }).id === id;
+    const isExercises = below?.name === 'GrammarPractice' || below?.name === 'Drill';
+    return isExercises && (below.params as { id: string }).id === id;
   });
   if (module === undefined) return <Loading />;
   if (module === null) return <Missing what="grammar module" />;
@@ -64,6 +68,16 @@ export function GrammarModule({ navigation, route }: ScreenProps<'GrammarModule'
           {module.bodyBlocks.map((block, index) => (
             <BodyBlock key={index} block={block} />
           ))}
+          {!isLookedUp && (
+            <CardList>
+              <LinkRow
+                icon={Target}
+                title="Start a drill"
+                detail="A short round, drawn from the lessons you have done"
+                onPress={() => navigation.navigate('Drill', { id })}
+              />
+            </CardList>
+          )}
         </Gradually>
       </Stack>
     </Article>

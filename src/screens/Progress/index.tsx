@@ -11,6 +11,7 @@ import { countOf } from '../../utils/text/count';
 import { Calendar } from './Calendar';
 import { selectTotalXp } from './selectors';
 import { Units } from './Units';
+import { WeakSpots } from './WeakSpots';
 import { Words } from './Words';
 
 export function Progress(): ReactElement {
@@ -30,6 +31,7 @@ export function Progress(): ReactElement {
         />
         <Calendar />
       </Stack>
+      <WeakSpots />
       <Words />
       <Units />
     </Screen>

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { PhraseList } from '../../components/audio/PhraseList';
 import { Button } from '../../components/Button';
+import { MissedPhrases } from '../../components/exercise/MissedPhrases';
 import type { RunResult } from '../../components/exercise/ScoredRun';
 import { accuracyStat, Summary } from '../../components/exercise/Summary';
-import { Section } from '../../components/Section';
 import { SUNRISE } from '../../components/stitch/patterns';
 import { useAppSelector } from '../../store/hooks';
 import { selectDueWords } from '../../store/review/selectors';
@@ -18,7 +17,6 @@ export function ReviewSummary({
 }: RunResult & { onMore: () => void }): ReactElement {
   const navigation = useNavigation();
   const hasMore = useAppSelector(state => selectDueWords(state).limit > 0);
-  const missed = answers.filter(({ scored, verdict }) => scored && !verdict.correct);
   const actions = (
     <>
       <Button label="Done" onPress={navigation.goBack} />
@@ -38,11 +36,7 @@ export function ReviewSummary({
       picture={SUNRISE}
       actions={actions}
     >
-      {missed.length > 0 && (
-        <Section title="Worth another look">
-          <PhraseList phrases={missed.map(({ exercise }) => exercise.phrase)} />
-        </Section>
-      )}
+      <MissedPhrases answers={answers} />
     </Summary>
   );
 }

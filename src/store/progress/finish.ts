@@ -6,6 +6,7 @@ import { accuracyOf, latestAnswers, type Answer } from '../../utils/lesson/run';
 import { AWARDS, lessonAward, passes } from '../../utils/progress/awards';
 import { onceKey, type Digest } from '../../utils/progress/digest';
 import type { ProgressRecord, RecordOf, Stamp } from '../../utils/progress/records';
+import { tallyRun } from '../../utils/progress/tally';
 import { creditWords } from '../../utils/review/credit';
 import { dateRead } from '../device';
 import { readOutcomes } from '../review/outcomes';
@@ -32,6 +33,8 @@ interface Settlement {
   records?: ProgressRecord[];
   /** The words that this run puts on the schedule. */
   taught?: readonly string[];
+  /** False where the answers show nothing of how well their words are remembered. */
+  ratesWords?: boolean;
 }
 type Settle = (context: {
   digest: Digest;
@@ -51,7 +54,7 @@ const attemptsOf = (answers: readonly Answer[], at: string, stamp: Stamp): Progr
     stamp,
   }));
 
-/** Saves a run's attempts, result, XP and cards together, deciding the XP from what is on disk. */
+/** Saves a run's attempts, result, XP, cards and tallies together, deciding the XP from what is on disk. */
 const finish =
   ({ runId, answers = [], name }: FinishedRun, settle: Settle): Thunk<Reward> =>
   async (dispatch, getState) => {
@@ -64,11 +67,19 @@ const finish =
     let reward: Reward = { xp: 0, extendedStreak: false };
     await dispatch(
       commit(({ digest, stamp }) => {
-        const { award, records = [], taught } = settle({ digest, stamp, at, today });
+        const {
+          award,
+          records = [],
+          taught,
+          ratesWords = true,
+        } = settle({ digest, stamp, at, today });
         const { learned, cards } = selectMemory(getState());
-        for (const [wordId, card] of creditWords(outcomes, { learned, taught }, cards, today)) {
+        const rated = ratesWords ? outcomes : [];
+        for (const [wordId, card] of creditWords(rated, { learned, taught }, cards, today)) {
           records.push({ kind: 'card', wordId, ...card, stamp });
         }
+        const uses = outcomes.flatMap(outcome => outcome.uses);
+        records.push(...tallyRun(runId, uses, getState().progress.edits.tally, stamp));
         if (award) {
           records.push({ kind: 'xp', id: runId, localDate: today, ...award });
           reward = { xp: award.amount, extendedStreak: !(today in digest.xpByDay) };
@@ -106,6 +117,10 @@ export const finishReview = (run: FinishedRun): Thunk<Reward> =>
 /** A practice round pays each time it is finished. */
 export const finishPractice = (run: FinishedRun): Thunk<Reward> =>
   finish(run, () => ({ award: PRACTICE_AWARD }));
+
+/** A drill pays as a practice round. Its tiles give its words away, so it moves no word's schedule. */
+export const finishDrill = (run: FinishedRun): Thunk<Reward> =>
+  finish(run, () => ({ award: PRACTICE_AWARD, ratesWords: false }));
 
 /** A grammar module or a culture quiz pays the first time only. */
 export const finishOnce = (

@@ -11,6 +11,7 @@ import {
 import { goalSchema } from './goal';
 import { idSchema } from './id';
 import { exerciseSchema } from './lesson';
+import { patternSchema } from './pattern';
 
 const blockSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('text'), markdown: textSchema }),
@@ -30,6 +31,8 @@ export const grammarModuleSchema = articleSchema.extend({
   unitId: idSchema,
   bodyBlocks: z.array(blockSchema).min(1),
   miniExercises: z.array(exerciseSchema).min(1),
+  /** Only a module that teaches endings has one. */
+  pattern: patternSchema.optional(),
 });
 export type GrammarModule = z.infer<typeof grammarModuleSchema>;
 

@@ -9,6 +9,7 @@ const LINKS = new Map([
   ['wordIds', 'words'],
   ['keyWordIds', 'words'],
   ['grammarId', 'grammar'],
+  ['grammarIds', 'grammar'],
   ['cultureId', 'culture'],
 ]);
 

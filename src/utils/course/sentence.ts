@@ -12,6 +12,8 @@ const sentenceWordSchema = z.object({
   tile: textSchema.optional(),
   /** Other forms of the word, each of which is wrong here. */
   wrongForms: z.array(textSchema).optional(),
+  /** The modules whose drills may ask for its form. */
+  grammarIds: z.array(idSchema).optional(),
   /** Another word in the same form, and then in the first of those wrong forms. */
   wrongWords: z.array(textSchema).optional(),
   /** Only where the English leaves no choice of word or form: the ways to write it. */

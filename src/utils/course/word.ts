@@ -45,7 +45,7 @@ export const PERSONS = ['1', '2', '3'] as const;
 export const TENSES = ['inf', 'pres', 'past', 'fut', 'imp'] as const;
 
 /** `anim` and `inan` split an accusative by what it describes; `prep` follows a preposition (до ньо́го). */
-const formTagSchema = z.enum([
+export const formTagSchema = z.enum([
   ...CASES,
   ...GENDERS,
   ...NUMBERS,

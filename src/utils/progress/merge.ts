@@ -1,8 +1,9 @@
 import { isEdit, type ProgressRecord } from './records';
 import { compareStamps } from './stamps';
+import { joinRuns } from './tally';
 
-/** Flags that stay set once any device has set them. */
-const STICKY = ['deleted', 'finished'];
+/** Fields that take something from both versions, and so have no say in which is the later. */
+const JOINED = ['deleted', 'finished', 'runs'];
 
 /** The record as JSON that does not depend on the order of its fields, at any depth. */
 function fingerprint(record: ProgressRecord, omitted: string[] = []): string {
@@ -20,7 +21,7 @@ function later(a: ProgressRecord, b: ProgressRecord): ProgressRecord {
   const order = isEdit(a) && isEdit(b) ? compareStamps(a.stamp, b.stamp) : 0;
   if (order !== 0) return order > 0 ? a : b;
   // The longer wins a tie, since release 1.0.0 drops the fields that it does not know.
-  const [first, second] = [fingerprint(a, STICKY), fingerprint(b, STICKY)];
+  const [first, second] = [fingerprint(a, JOINED), fingerprint(b, JOINED)];
   if (first.length !== second.length) return first.length > second.length ? a : b;
   return first >= second ? a : b;
 }
@@ -37,6 +38,9 @@ export function mergeRecord(
   }
   if (winner.kind === 'episode' && known.kind === 'episode' && incoming.kind === 'episode') {
     return { ...winner, finished: known.finished || incoming.finished };
+  }
+  if (winner.kind === 'tally' && known.kind === 'tally' && incoming.kind === 'tally') {
+    return { ...winner, runs: joinRuns(known.runs, incoming.runs) };
   }
   return winner;
 }

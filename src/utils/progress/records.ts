@@ -108,6 +108,26 @@ const reviewSchema = z.object({
   date: z.iso.date(),
 });
 
+/** How many of a pattern's latest uses are kept. */
+export const TALLY_LENGTH = 10;
+
+/** The latest uses of a grammar module's pattern. Two versions merge run by run: see `tally.ts`. */
+const tallySchema = z.object({
+  stamp: stampSchema,
+  kind: z.literal('tally'),
+  grammarId: idSchema,
+  /** Oldest first. `right` has a value for each of the run's answers that used the pattern. */
+  runs: z
+    .array(
+      z.object({
+        id: randomId,
+        time: stampTime,
+        right: z.array(z.boolean()).min(1).max(TALLY_LENGTH),
+      }),
+    )
+    .max(TALLY_LENGTH),
+});
+
 /**
  * To add a kind, list its schema here and give it an id in `recordId`. A kind with a `stamp` is an
  * edit. Older apps tolerate a new kind, optional field or enum value, but no other change.
@@ -123,6 +143,7 @@ export const recordSchema = z.discriminatedUnion('kind', [
   savedWordSchema,
   episodeSchema,
   reviewSchema,
+  tallySchema,
 ]);
 
 export type ProgressRecord = z.infer<typeof recordSchema>;
@@ -163,6 +184,8 @@ export function recordId(record: ProgressRecord): string {
       return record.episodeId;
     case 'review':
       return 'daily';
+    case 'tally':
+      return record.grammarId;
   }
 }
 
