@@ -249,7 +249,7 @@ turystka:
   pl: тури́стки, тури́сток, тури́сткам, тури́сток, тури́стками, тури́стках, тури́стки
   example: f> Ні, я не тури́стка. = No, I am not a tourist.
   moreExamples:
-    - Ви тури́стка? — Так, я брита́нка. = Are you a tourist? — Yes, I am British. (two women speaking)
+    - f> Ви тури́стка? — Так, я брита́нка. = Are you a tourist? — Yes, I am British. (two women speaking)
 ale:
   uk: але́
   pos: conjunction

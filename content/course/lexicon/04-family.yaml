@@ -366,7 +366,7 @@ khlopchyk:
   pl: хло́пчики, хло́пчиків, хло́пчикам, хло́пчиків, хло́пчиками, хло́пчиках, хло́пчики
   example: Це хло́пчик чи ді́вчинка? = Is it a boy or a girl?
   moreExamples:
-    - Хло́пчик на фо́то — ваш внук? = Is the little boy in the photo your grandson? (polite)
+    - Хло́пчик на фо́то — ваш ону́к? = Is the little boy in the photo your grandson? (polite)
 selo:
   uk: село́
   pos: noun

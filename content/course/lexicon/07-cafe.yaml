@@ -448,7 +448,7 @@ okremo:
   en: [separately]
   example: Ми пла́тимо окре́мо. = We are paying separately.
   moreExamples:
-    - Я запро́шую, а ти хо́чеш плати́ти окре́мо? = It's my treat, and you want to pay separately? (informal)
+    - Я запро́шую, а ти хо́чеш плати́ти окре́мо? = I am inviting you, and you want to pay separately? (informal)
 zaproshuvaty:
   uk: запро́шувати
   pos: verb

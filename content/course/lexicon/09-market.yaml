@@ -16,7 +16,7 @@ frukt:
   pl: фру́кти, фру́ктів, фру́ктам, фру́кти, фру́ктами, фру́ктах, фру́кти
   example: Я люблю́ фру́кти. = I love fruit.
   moreExamples:
-    - Які́ фру́кти ти купу́єш, гру́ші чи бана́ни? = Which fruit are you buying, pears or bananas? (informal)
+    - "Які́ фру́кти ти купу́єш: гру́ші чи бана́ни? = Which fruit are you buying, pears or bananas? (informal)"
   note: Fruit in general is the plural, фру́кти.
 hrusha:
   uk: гру́ша
@@ -95,7 +95,7 @@ odynadtsiat:
   cases: одина́дцять, одинадцяти́|одинадцятьо́х, одинадцяти́|одинадцятьо́м, одина́дцять|одинадцятьо́х, одинадцятьма́|одинадцятьома́, одинадцяти́|одинадцятьо́х
   example: Тут ті́льки одина́дцять яє́ць. = There are only eleven eggs here.
   moreExamples:
-    - Скі́льки пиріжкі́в, одина́дцять чи двана́дцять? = How many pies, eleven or twelve?
+    - "Скі́льки пиріжкі́в: одина́дцять чи двана́дцять? = How many pies, eleven or twelve?"
   note: All the numbers from eleven to nineteen are stressed on -на́-.
 dvanadtsiat:
   uk: двана́дцять

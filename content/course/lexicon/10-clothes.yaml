@@ -92,7 +92,7 @@ kolir:
   pl: кольори́, кольорі́в, кольора́м, кольори́, кольора́ми, кольора́х, кольори́
   example: Яки́й твій улю́блений ко́лір? = What is your favourite colour?
   moreExamples:
-    - Яко́го ко́льору су́кня, черво́на чи роже́ва? = What colour is the dress, red or pink?
+    - "Яко́го ко́льору су́кня: черво́на чи роже́ва? = What colour is the dress, red or pink?"
     - Жо́втий і си́ній — мої́ улю́блені кольори́. = Yellow and blue are my favourite colours.
   note: The stem changes before an ending, as in ко́льору and кольори́.
 bilyi:
@@ -159,7 +159,7 @@ rozmir:
   pl: ро́зміри, ро́змірів, ро́змірам, ро́зміри, ро́змірами, ро́змірах, ро́зміри
   example: Це не мій ро́змір. = This is not my size.
   moreExamples:
-    - Це мій ро́змір, але́ штани́ до́вгі. = It is my size, but the trousers are too long.
+    - Це мій ро́змір, але́ штани́ до́вгі. = It is my size, but the trousers are long.
 shtany:
   uk: штани́
   pos: noun
@@ -201,7 +201,7 @@ malyi:
   en: [small (in size), too small]
   example: Цей светр мали́й. = This jumper is too small.
   moreExamples:
-    - Піджа́к мали́й, мо́жна примі́ряти і́нший ро́змір? = The jacket is too small, may I try on another size?
+    - Піджа́к мали́й, ^мо́жна примі́ряти і́нший ро́змір? = The jacket is too small, may I try on another size?
   note: Said of clothes, it usually means that they do not fit. Мале́нький is simply "little".
 teplyi:
   uk: те́плий
@@ -261,7 +261,7 @@ vzuttia:
   sg: взуття́, взуття́, взуттю́, взуття́, взуття́м, взутті́|взуттю́, взуття́
   example: Де моє́ взуття́? = Where are my shoes?
   moreExamples:
-    - Мені́ тре́ба те́пле взуття́ й шкарпе́тки. = I need warm shoes and socks.
+    - Мені́ тре́ба купи́ти те́пле взуття́ й шкарпе́тки. = I need to buy warm shoes and socks.
   note: Neuter and singular, like the English "footwear".
 siryi:
   uk: сі́рий
@@ -269,7 +269,7 @@ siryi:
   en: [grey]
   example: У нас є сі́рий кіт. = We have a grey cat.
   moreExamples:
-    - Де моя́ сі́ра ша́пка й шарф? = Where are my grey hat and my scarf?
+    - Де мій шарф і моя́ сі́ра ша́пка? = Where are my scarf and my grey hat?
 vyshyvanka:
   uk: вишива́нка
   pos: noun

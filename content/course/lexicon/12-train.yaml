@@ -114,7 +114,7 @@ vosmyi:
   en: [eighth]
   example: Ось во́сьмий трамва́й. = Here is the number eight tram.
   moreExamples:
-    - О котрі́й вече́ря, о сьо́мій чи о во́сьмій? = What time is dinner, at seven or at eight?
+    - "О котрі́й вече́ря: о сьо́мій чи о во́сьмій? = What time is dinner, at seven or at eight?"
 deviatyi:
   uk: дев'я́тий
   pos: numeral

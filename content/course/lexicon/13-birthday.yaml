@@ -228,7 +228,7 @@ cherven:
   sg: че́рвень, че́рвня, че́рвню|че́рвневі, че́рвень, че́рвнем, че́рвні, че́рвню
   example: У че́рвні ми ї́демо в село́. = In June we are going to the village.
   moreExamples:
-    - Яка́ да́та весі́лля? — Тре́тього че́рвня. = What is the date of the wedding? — The third of June.
+    - Яка́ да́та весі́лля? — Тре́тє че́рвня. = What is the date of the wedding? — The third of June.
   note: It shares a root with черво́ний, red.
 dvadtsiatyi:
   uk: двадця́тий

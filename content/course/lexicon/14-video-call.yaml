@@ -43,7 +43,7 @@ znovu:
   en: [again]
   example: Кіт зно́ву спить. = The cat is asleep again.
   moreExamples:
-    - Я дзвоню́ зно́ву, бо нема́є зв'язку́. = I am ringing again because there is no connection.
+    - Я дзвоню́, але́ зно́ву нема́є зв'язку́. = I am ringing, but again there is no connection.
 tykho:
   uk: ти́хо
   pos: adverb

@@ -59,7 +59,7 @@ litak:
   pl: літаки́, літакі́в, літака́м, літаки́, літака́ми, літака́х, літаки́
   example: Мій літа́к о сьо́мій годи́ні. = My plane is at seven o'clock.
   moreExamples:
-    - Я лечу́ літако́м, а по́тім пої́ду авто́бусом. = I am flying by plane, and then I will go by bus.
+    - Споча́тку я лечу́ літако́м, а по́тім ї́ду авто́бусом. = First I am going by plane, and then by bus.
     - Літа́к уже́ в аеропорту́, я ско́ро приї́ду. = The plane is already at the airport, I will come soon.
 letity:
   uk: леті́ти
@@ -359,7 +359,7 @@ podushka:
   pl: подушки́, подушо́к, подушка́м, подушки́, подушка́ми, подушка́х, подушки́
   example: Кіт спить на поду́шці. = The cat is sleeping on the pillow.
   moreExamples:
-    - f> Я хоті́ла б ще поду́шку й рушни́к. = I would like another pillow and a towel. (a woman speaking)
+    - f> Я хоті́ла б ще одну́ поду́шку й рушни́к. = I would like another pillow and a towel. (a woman speaking)
 mylo:
   uk: ми́ло
   pos: noun
@@ -368,7 +368,7 @@ mylo:
   sg: ми́ло, ми́ла, ми́лу, ми́ло, ми́лом, ми́лі, ми́ло
   example: У нас нема́є ми́ла. = We have no soap.
   moreExamples:
-    - Мо́жна спита́ти, де ми́ло й рушники́? = May I ask where the soap and towels are?
+    - ^Мо́жна спита́ти, де ми́ло й рушники́? = May I ask where the soap and towels are?
 zapytannia:
   uk: запита́ння
   pos: noun
@@ -464,7 +464,7 @@ zatory:
   pl: зато́ри, зато́рів, зато́рам, зато́ри, зато́рами, зато́рах, зато́ри
   example: Ура́нці в це́нтрі зато́ри. = There are traffic jams in the centre in the morning.
   moreExamples:
-    - Не хвилю́йтеся, тут зато́ри. Я ще подзвоню́. = Don't worry, there are traffic jams here. I will ring again.
+    - Тут зато́ри, але́ не хвилю́йтеся. Я ще подзвоню́. = There are traffic jams here, but don't worry. I will ring again.
   note: Usually heard in the plural. A single jam is зато́р.
 zapamiataty:
   uk: запам'ята́ти

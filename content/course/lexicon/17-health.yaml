@@ -77,7 +77,7 @@ pochuvatysia:
   imperative: почува́йся, почува́ймося|почува́ймось, почува́йтеся|почува́йтесь
   example: Як ви почува́єтеся? = How are you feeling?
   moreExamples:
-    - "Я пога́но почува́юся: боли́ть голова́ й живі́т. = I feel unwell: my head and stomach hurt."
+    - "Я пога́но почува́юся: боля́ть голова́ й живі́т. = I feel unwell: my head and stomach hurt."
 kashel:
   uk: ка́шель
   pos: noun
