@@ -1,3 +1,4 @@
+import { KATE } from './aboutYou';
 import { answer, stepsOf } from './answers';
 import { course } from './course';
 import { daysAgo, xpOn } from './records';
@@ -135,6 +136,7 @@ export async function throughEveryState(learner, look) {
   await asGuest(learner, look);
   await learner.signUp([
     ...everyLessonDone(),
+    ...KATE,
     ...deckRecords(DECK, 'Words for the kitchen', words),
     ...words.map(id => cardRecord(id)),
     xpOn(daysAgo(1)),

@@ -1,6 +1,8 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -25,9 +27,11 @@ interface Props {
   preset?: TypePreset;
   disabled?: boolean;
   outcome?: 'right' | 'wrong';
+  /** Others in its group can be chosen too. */
+  multiple?: boolean;
 }
 
-/** One option of a radio group. */
+/** One option of a radio group, or a checkbox. */
 export function Choice({
   label,
   selected,
@@ -36,19 +40,24 @@ export function Choice({
   preset = 'heading',
   disabled,
   outcome,
+  multiple,
 }: Props): ReactElement {
   const colors = useColors();
   const { glyph, mark, edge, fill } = LOOKS[outcome ?? (selected ? 'selected' : 'idle')];
   return (
     <Tappable
-      role="radio"
+      role={multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
       {...(preset === 'ukrainian' && UKRAINIAN_VOICE)}
       disabled={disabled}
       onPress={() => onSelect()}
       style={[styles.choice, { borderColor: colors[edge], backgroundColor: colors[fill] }]}
     >
-      <Icon glyph={glyph} color={mark} fill={selected && !outcome ? mark : undefined} />
+      {multiple ? (
+        <Icon glyph={selected ? SquareCheck : Square} color={mark} />
+      ) : (
+        <Icon glyph={glyph} color={mark} fill={selected && !outcome ? mark : undefined} />
+      )}
       <Stack grow>
         <Text preset={preset}>{label}</Text>
         {detail !== undefined && (

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Way } from '../utils/aboutYou/rehearsal';
+
 export type TabParams = {
   Home: undefined;
   CourseMap: undefined;
@@ -33,6 +35,9 @@ export type LearnerParams = {
   WordMatch: { unitId: string };
   Crossword: { unitId: string };
   Review: undefined;
+  AboutYou: undefined;
+  AboutYouTopic: ById;
+  AboutYouRound: { way: Way };
   GrammarList: undefined;
   GrammarModule: ById;
   GrammarPractice: ById;

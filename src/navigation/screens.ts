@@ -137,6 +137,22 @@ export const LEARNER_ROUTES: Routes<LearnerParams> = {
     immersive: true,
     screen: lazyScreen(async () => (await import('../screens/Review')).Review),
   },
+  AboutYou: {
+    path: 'about-you',
+    title: 'About you',
+    screen: lazyScreen(async () => (await import('../screens/AboutYou')).AboutYou),
+  },
+  AboutYouTopic: {
+    path: 'about-you/topic/:id',
+    title: 'About you',
+    screen: lazyScreen(async () => (await import('../screens/AboutYou/Topic')).AboutYouTopic),
+  },
+  AboutYouRound: {
+    path: 'about-you/rehearse/:way',
+    title: 'Rehearsal',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/AboutYou/Round')).AboutYouRound),
+  },
   Progress: {
     path: 'progress',
     title: 'Progress',

@@ -5,6 +5,7 @@ import Sqlite from 'better-sqlite3';
 
 import { SQLITE_FILE } from '../../../server/db/sqlite';
 import { seededRandom } from '../../../src/utils/chance/random';
+import { aboutRecord } from '../../support/aboutYou';
 import { signUp, startTestServer } from '../../support/server';
 import { closingAfterEach, deck } from '../fixtures';
 
@@ -33,6 +34,16 @@ test("a deleted account's deck names are in no file, even after they moved betwe
   expect((await leaver.call('DELETE', '/me')).status).toBe(204);
   expect(filesWith('Leaving', server)).toEqual([]);
   expect(await stayer.download()).toEqual(kept);
+});
+
+test('the name that a learner gave About you is deleted with their account', async () => {
+  const server = await open(startTestServer());
+  const leaver = await signUp(server);
+  await leaver.sync([aboutRecord('name', ['my-name'], 'Гвендолін')]);
+  expect(filesWith('Гвендолін', server)).not.toEqual([]);
+
+  expect((await leaver.call('DELETE', '/me')).status).toBe(204);
+  expect(filesWith('Гвендолін', server)).toEqual([]);
 });
 
 test('a deletion during a backup succeeds, and is scrubbed once the backup ends', async () => {

@@ -1,5 +1,6 @@
 import type { CompiledCourse } from '../compile/course';
 import { causesFirst, type Finding, tidyFindings } from '../findings';
+import { Vocabulary } from '../lexicon/Vocabulary';
 import { checkClips } from './clips';
 import type { Speller } from './hunspell';
 import { checkIdsFile, checkPublishedIds } from './publishedIds';
@@ -40,21 +41,25 @@ export function checkCourse(
   course: CompiledCourse,
   { speller, reference, audio = true, recordsIds = false }: CheckOptions = {},
 ): { findings: Finding[]; shares?: ReferenceShares } {
-  const { lexicon, outlines } = course;
+  const { lexicon, untaught, outlines } = course;
+  const entries = [...lexicon.entries, ...untaught];
+  const vocabulary = new Vocabulary(entries);
   const { findings: miswritten, running } = checkOrthography(course);
-  const unlisted = running.filter(({ word }) => lexicon.vocabulary.containing(word).length === 0);
+  const unlisted = running.filter(({ word }) => vocabulary.containing(word).length === 0);
   const compared = reference && checkReference(lexicon.entries, unlisted, reference);
   const findings = [
     ...course.findings,
     ...miswritten,
-    ...(speller ? checkSpelling(lexicon.entries, unlisted, speller) : []),
-    ...checkStress(running, lexicon.vocabulary),
+    ...(speller ? checkSpelling(entries, unlisted, speller) : []),
+    ...checkStress(running, vocabulary),
     ...checkLetterOrder(outlines),
     ...checkWordOrder(outlines, lexicon),
     ...checkLessons(outlines, lexicon),
     ...(recordsIds ? [] : checkIdsFile(course)),
     ...checkPublishedIds(course),
     ...(compared?.findings ?? []),
+    // Compared apart, so that the shares count only what is taught.
+    ...(reference ? checkReference(untaught, [], reference).findings : []),
     ...(audio ? checkClips(course) : []),
   ];
   const allChecksRan = Boolean(speller && reference) && course.isWhole;

@@ -9,11 +9,15 @@ export type IdKind =
   | 'exercise'
   | 'word'
   | 'name'
+  | 'untaught'
   | 'grammar'
   | 'guide'
   | 'culture'
   | 'season'
   | 'podcast'
+  | 'topic'
+  | 'question'
+  | 'option'
   | 'episode';
 
 const ID = /^[a-z0-9][a-z0-9-]{0,49}$/;

@@ -4,11 +4,13 @@ import { type ContentPack, PACK_FORMAT, packSchema } from '../../../src/utils/co
 import { type Clip, Clips } from '../audio/Clips';
 import { readRecordings } from '../audio/recordings';
 import { causesFirst, type Finding, tidyFindings } from '../findings';
+import type { LexiconEntry } from '../lexicon/entries';
 import { type Lexicon, readLexicon } from '../lexicon/Lexicon';
 import { COURSE_DIR, IDS_FILE, recordingsDirOf } from '../paths';
 import { listSentences } from '../review/sentences';
 import type { Field } from '../source/Field';
 import { SourceFolder } from '../source/SourceFolder';
+import { readAboutYou } from './aboutYou';
 import { Compilation, type Passage } from './Compilation';
 import { listCredits } from './credits';
 import { readNotes, readSeasons } from './culture';
@@ -33,6 +35,8 @@ export interface CompiledCourse {
   sourceDir: string;
   clips: Clip[];
   lexicon: Lexicon;
+  /** The words of About you that the lexicon lacks. No lesson may use them. */
+  untaught: LexiconEntry[];
   outlines: LessonOutline[];
   passages: Passage[];
   /** Lines of "kind id". */
@@ -67,6 +71,11 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
   const words = linkWords(outlines, lexicon);
   const names = lexicon.names.map(({ lexeme }) => lexeme);
   const patterns = new Patterns(course);
+  const { topics, untaught } = readAboutYou(
+    lessons.map(({ id }) => id),
+    course,
+    lexicon,
+  );
   const pack: ContentPack = {
     format: PACK_FORMAT,
     version: 1,
@@ -74,11 +83,12 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     units,
     lessons,
     words,
-    names,
+    names: [...names, ...untaught.map(({ lexeme }) => lexeme)],
     twins: lexicon.twins,
     grammar: readGrammar(lessons, course, lexicon, patterns),
     guides: readGuides(course),
     culture: [...readNotes(course), ...readSeasons(now.getUTCFullYear(), course, lexicon)],
+    aboutYou: topics,
     podcasts: readPodcasts(course, lexicon),
     sentences: findings.length > 0 ? [] : listSentences({ lessons, words, names }),
     ...listCues({ lessons, words, names }, outlines, course),
@@ -105,6 +115,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     sourceDir,
     clips: course.clips.all,
     lexicon,
+    untaught,
     outlines,
     passages: course.passages,
     ids: course.ids.all,

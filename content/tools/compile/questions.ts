@@ -35,6 +35,16 @@ function readPhrase({ step, main, course }: Source, speech = splitVoice(main.tex
   return { uk: speech.text, en, audioKey: course.speak(main, speech) };
 }
 
+export function verifyReadings(main: Field, accepted: string[]): void {
+  if (accepted.length > MAX_READINGS) main.report(TOO_MANY_READINGS);
+  if (main.text() && accepted.some(reading => normalize(reading) === '')) {
+    main.report('One reading has no words at all. Make some part of it required.');
+  }
+  if (accepted.some(reading => reading.length > MAX_ANSWER_LENGTH)) {
+    main.report(`No answer over ${MAX_ANSWER_LENGTH} characters is graded. Shorten it.`);
+  }
+}
+
 function expand(field: Field): string[] {
   try {
     return expandNotation(splitVoice(field.text()).text);
@@ -53,13 +63,7 @@ function readTranslation(source: Source) {
     return readings;
   });
   const accepted = tidyReadings(raw, startsProper);
-  if (accepted.length > MAX_READINGS) main.report(TOO_MANY_READINGS);
-  if (main.text() && accepted.some(reading => normalize(reading) === '')) {
-    main.report('One reading has no words at all. Make some part of it required.');
-  }
-  if (accepted.some(reading => reading.length > MAX_ANSWER_LENGTH)) {
-    main.report(`No answer over ${MAX_ANSWER_LENGTH} characters is graded. Shorten it.`);
-  }
+  verifyReadings(main, accepted);
   const phrase = readPhrase(source, { ...splitVoice(main.text()), text: accepted[0] ?? '' });
   return { prompt: phrase.en, accepted, phrase };
 }

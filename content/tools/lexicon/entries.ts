@@ -52,6 +52,9 @@ const KEYS: Partial<Record<PartOfSpeech, string[]>> = {
   phrase: [...NOUN_KEYS, ...VERB_KEYS],
 };
 
+const tableKeysOf = (pos: PartOfSpeech | undefined): string[] =>
+  pos ? (KEYS[pos] ?? []) : ANY_TABLE_KEYS;
+
 function readEntry(id: string, field: Field, pos: PartOfSpeech, course: Compilation): LexiconEntry {
   const stressed = field.get('uk').text();
   const given = (key: string, isRequired: boolean) =>
@@ -93,7 +96,7 @@ const pronounceable = ({ stressed, twins = [] }: Lexeme): string =>
 function readWord(id: string, field: Field, course: Compilation): WordEntry {
   const pos = field.get('pos').oneOf(PARTS_OF_SPEECH);
   const heard = field.optional('heard');
-  field.allow([...new Set([...COMMON_KEYS, ...(pos ? (KEYS[pos] ?? []) : ANY_TABLE_KEYS)])]);
+  field.allow([...new Set([...COMMON_KEYS, ...tableKeysOf(pos)])]);
   const entry = readEntry(id, field, pos ?? 'phrase', course);
   const note = field.optional('note');
   const lexeme = {
@@ -114,6 +117,12 @@ function readName(id: string, field: Field, course: Compilation): LexiconEntry {
   return { ...entry, lexeme: { ...entry.lexeme, animate: true } };
 }
 
+function readUntaughtWord(id: string, field: Field, course: Compilation): LexiconEntry {
+  const pos = field.get('pos').oneOf(PARTS_OF_SPEECH);
+  field.allow(['uk', 'pos', 'en', 'governs', ...tableKeysOf(pos).filter(key => key !== 'partner')]);
+  return readEntry(`untaught.${id}`, field, pos ?? 'phrase', course);
+}
+
 /** The forms that a flawed entry was probably meant to have. */
 const salvage = (typed: string, headword: string): string[] => [
   ...findTokens(typed.replace(/^\s+((example|moreExamples|note):|- .* = ).*/gm, ''), 'en').map(
@@ -124,7 +133,7 @@ const salvage = (typed: string, headword: string): string[] => [
 
 function readFiles<T extends LexiconEntry>(
   paths: string[],
-  kind: 'word' | 'name',
+  kind: 'word' | 'name' | 'untaught',
   read: (id: string, field: Field, course: Compilation) => T,
   course: Compilation,
 ): T[] {
@@ -143,6 +152,10 @@ function readFiles<T extends LexiconEntry>(
 
 export const readWords = (course: Compilation): WordEntry[] =>
   readFiles(course.source.yamlIn('lexicon'), 'word', readWord, course);
+
+/** Words that Explain must know, though no lesson teaches them. Like names, they have no clip. */
+export const readUntaught = (path: string, course: Compilation): LexiconEntry[] =>
+  readFiles([path], 'untaught', readUntaughtWord, course);
 
 export const readNames = (course: Compilation): LexiconEntry[] =>
   readFiles(course.source.has(NAMES) ? [NAMES] : [], 'name', readName, course);

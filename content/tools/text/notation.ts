@@ -107,8 +107,8 @@ function expand(sequence: Sequence, side: number): string[] {
   return combine(choices, '');
 }
 
-/** Every reading as written, untidied, the model one first. */
-export function expandNotation(source: string): string[] {
+/** The readings for each side of the `/` groups, untidied. With no such group there is one side. */
+export function expandSides(source: string): string[][] {
   if (source.length > MAX_LENGTH) {
     throw new NotationError(`This is over ${MAX_LENGTH} characters long. Split it with "also".`);
   }
@@ -116,5 +116,8 @@ export function expandNotation(source: string): string[] {
   const sides = Array.from({ length: countSides(sequence) }, (_, side) => side);
   const total = sides.reduce((sum, side) => sum + count(sequence, side), 0);
   if (total > MAX_EXPANSIONS) throw new NotationError(TOO_MANY_READINGS);
-  return sides.flatMap(side => expand(sequence, side));
+  return sides.map(side => expand(sequence, side));
 }
+
+/** Every reading as written, untidied, the model one first. */
+export const expandNotation = (source: string): string[] => expandSides(source).flat();

@@ -12,6 +12,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectLessonStates } from '../../store/progress/selectors';
 import type { Lesson } from '../../utils/course/lesson';
 import { PASS_ACCURACY, passes, REPEAT_LIMIT } from '../../utils/progress/awards';
+import { AboutYouInvitation } from './AboutYouInvitation';
 
 const REPEAT_NOTE = `Another go at a lesson earns up to ${REPEAT_LIMIT} XP.`;
 
@@ -20,7 +21,8 @@ export function LessonSummary({
   reward,
   accuracy,
   restart,
-}: RunResult & { lesson: Lesson }): ReactElement {
+  wasDone,
+}: RunResult & { lesson: Lesson; wasDone: boolean }): ReactElement {
   const navigation = useNavigation();
   const { units } = useAppSelector(selectOutline);
   const unit = units.find(({ id }) => id === lesson.unitId);
@@ -64,6 +66,7 @@ export function LessonSummary({
       picture={passed ? unit?.motif : SPRIG}
       actions={actions}
     >
+      {passed && !wasDone && <AboutYouInvitation lessonId={lesson.id} />}
       {words.length > 0 && (
         <Section title="New words">
           <PhraseList phrases={words} />

@@ -22,6 +22,7 @@ function OpenLesson({ id, unitId }: Pick<LessonOutline, 'id' | 'unitId'>): React
   // A later pack may not have this unit at all.
   const stored = usePart(lesson ? undefined : `unit/${unitId}`);
   const standing = useAppSelector(state => state.progress.digest.lessons[id] ?? 'new');
+  const [wasDone] = useState(standing === 'done');
   if (!lesson) {
     const found = stored?.find(each => each.id === id);
     if (found) setLesson(found);
@@ -37,7 +38,7 @@ function OpenLesson({ id, unitId }: Pick<LessonOutline, 'id' | 'unitId'>): React
       spoken
       save={run => finishLesson(lesson, run)}
     >
-      {result => <LessonSummary lesson={lesson} {...result} />}
+      {result => <LessonSummary lesson={lesson} wasDone={wasDone} {...result} />}
     </ScoredRun>
   );
 }

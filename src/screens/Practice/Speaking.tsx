@@ -5,7 +5,7 @@ import { CardList } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { Section } from '../../components/Section';
 import { Motif } from '../../components/stitch/Motif';
-import { HEADPHONES } from '../../components/stitch/patterns';
+import { HEADPHONES, SPRIG } from '../../components/stitch/patterns';
 
 const ENTRIES = [
   {
@@ -13,6 +13,12 @@ const ENTRIES = [
     title: 'Hands-free',
     detail: 'Speak as you walk',
     picture: HEADPHONES,
+  },
+  {
+    route: 'AboutYou',
+    title: 'About you',
+    detail: 'Your own introduction',
+    picture: SPRIG,
   },
 ] as const;
 

@@ -1,4 +1,5 @@
 import { clipsIn } from '../../utils/course/clips';
+import { aboutYouClips, selectGender } from '../aboutYou/learner';
 import { selectToday } from '../device';
 import { handsFreeClips } from '../handsFree/deal';
 import { selectCurrentUnit, selectUnitToContinue } from '../progress/selectors';
@@ -27,6 +28,7 @@ export const selectWantedClipsKey = (state: RootState): string =>
     selectToday(state),
     selectLastReviewOn(state),
     selectLearnedWordIds(state).length,
+    selectGender(state),
   ].join();
 
 /** The clips to keep on the device for offline use, the most urgent first. */
@@ -36,5 +38,6 @@ export const wantedClips = (): Thunk<string[]> => async (dispatch, getState) => 
     ...(await dispatch(reviewClips())),
     ...clipsIn(await Promise.all(unitIds.map(id => dispatch(readPart(`unit/${id}`))))),
     ...(await dispatch(handsFreeClips(unitIds))),
+    ...(await dispatch(aboutYouClips(unitIds))),
   ];
 };

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { Job } from '../steps/Job';
+import { topicSchema } from './aboutYou';
 import { textSchema } from './common';
 import { cuedPhraseSchema, silenceSchema } from './handsFree';
 import { lessonSchema, unitSchema } from './lesson';
@@ -20,7 +21,7 @@ export const packShape = z.object({
   /** In course order. */
   lessons: z.array(lessonSchema).min(1),
   words: z.array(wordSchema),
-  /** People in the sentences: inflected like words, but never taught or listed. */
+  /** People, and the words that only About you has: inflected like words, but never taught or listed. */
   names: z.array(lexemeSchema),
   /** Groups of unstressed lower-case spellings that may stand for each other (йду, іду). */
   twins: z.array(z.array(textSchema).min(2)),
@@ -33,6 +34,8 @@ export const packShape = z.object({
   /** What a hands-free round asks for, in course order, and the pauses that it can make. */
   cuedPhrases: z.array(cuedPhraseSchema).default([]),
   silences: z.array(silenceSchema).default([]),
+  /** What the learner can say about themselves, in the order of an introduction. */
+  aboutYou: z.array(topicSchema).default([]),
   /** Who made the voices, recordings and other borrowed work. */
   credits: z.array(z.object({ title: textSchema, text: textSchema })),
 });

@@ -30,6 +30,8 @@ export interface Outline {
   seasonMotifs: Motif[];
   episodes: PlayableEpisode[];
   twins: ContentPack['twins'];
+  /** The lesson that opens About you. */
+  aboutYouLessonId: string | null;
 }
 
 export const EMPTY_OUTLINE: Outline = {
@@ -40,6 +42,7 @@ export const EMPTY_OUTLINE: Outline = {
   seasonMotifs: [],
   episodes: [],
   twins: [],
+  aboutYouLessonId: null,
 };
 
 export type Lexicon = Pick<ContentPack, 'words' | 'names'>;
@@ -76,6 +79,7 @@ export const EMPTY_PARTS: NamedParts = {
   cuedPhrases: [],
   silences: [],
   credits: [],
+  aboutYou: [],
 };
 
 /**
@@ -141,6 +145,7 @@ export function* splitPack(pack: ContentPack): Steps<CourseParts> {
       ...(yield* seasonsOf(pack)),
       episodes: pack.podcasts.flatMap(listEpisodes).filter(isPlayable),
       twins,
+      aboutYouLessonId: pack.aboutYou[0]?.questions[0]?.lessonId ?? null,
     },
     lexicon: { words, names },
     clips: yield* clipsOf(pack),

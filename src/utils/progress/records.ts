@@ -7,6 +7,9 @@ export const MAX_DECK_NAME_LENGTH = 40;
 /** The limit counts what a person sees as characters, and one emoji can take sixteen code units. */
 export const MAX_DECK_NAME_UNITS = MAX_DECK_NAME_LENGTH * 16;
 
+export const MAX_CHOICES = 5;
+export const MAX_OWN_TEXT_UNITS = 200;
+
 /** Made on the device, at random. */
 const randomId = z.string().regex(/^[\w-]{8,40}$/);
 const instant = z.iso.datetime();
@@ -128,6 +131,16 @@ const tallySchema = z.object({
     .max(TALLY_LENGTH),
 });
 
+/** The learner's answer to one topic of About you. With no choices, the topic is left out. */
+const aboutSchema = z.object({
+  stamp: stampSchema,
+  kind: z.literal('about'),
+  topicId: idSchema,
+  choices: z.array(idSchema).max(MAX_CHOICES),
+  /** The learner's name, in the topic that asks for it. */
+  text: z.string().max(MAX_OWN_TEXT_UNITS).optional(),
+});
+
 /**
  * To add a kind, list its schema here and give it an id in `recordId`. A kind with a `stamp` is an
  * edit. Older apps tolerate a new kind, optional field or enum value, but no other change.
@@ -144,6 +157,7 @@ export const recordSchema = z.discriminatedUnion('kind', [
   episodeSchema,
   reviewSchema,
   tallySchema,
+  aboutSchema,
 ]);
 
 export type ProgressRecord = z.infer<typeof recordSchema>;
@@ -186,6 +200,8 @@ export function recordId(record: ProgressRecord): string {
       return 'daily';
     case 'tally':
       return record.grammarId;
+    case 'about':
+      return record.topicId;
   }
 }
 

@@ -7,9 +7,19 @@ import { narrow, type Sentence, type Token } from './token';
 
 const isProper = ({ value }: Analysis): boolean => value === capitalize(value);
 
-function readMarks(token: Token, opensSentence: boolean): void {
+/** After these a plural takes the stress of its genitive singular, which no table lists: два бра́ти. */
+const SMALL_COUNTS = ['два', 'дві', 'три', 'чотири'];
+
+function readMarks(token: Token, opensSentence: boolean, isCounted: boolean): void {
   const written = token.text.toLowerCase();
-  if (written.includes(STRESS)) narrow(token, ({ value }) => value.toLowerCase() === written);
+  if (written.includes(STRESS)) {
+    narrow(
+      token,
+      it =>
+        it.value.toLowerCase() === written ||
+        (isCounted && it.number === 'pl' && it.case === 'nom'),
+    );
+  }
   if (!opensSentence) narrow(token, analysis => isProper(analysis) === (token.text !== written));
 }
 
@@ -24,7 +34,7 @@ export function readWords(source: string, dictionary: Dictionary): Sentence {
     const gap = last ? text.slice(last.start + last.text.length, word.start) : '.';
     const clause = (last?.clause ?? 0) + (/[,.!?;:…]/.test(gap) ? 1 : 0);
     const token = { ...word, key, clause, isJoined: !gap.trim(), analyses: dictionary.lookUp(key) };
-    readMarks(token, /[.!?…]/.test(gap));
+    readMarks(token, /[.!?…]/.test(gap), token.isJoined && SMALL_COUNTS.includes(last?.key ?? ''));
     tokens.push(token);
   }
   markPhrases(tokens, dictionary);

@@ -27,6 +27,7 @@ export function readSubject(verb: Token, groups: Group[]): void {
       (head.role?.name ?? 'subject') === 'subject' &&
       can(head, agrees) &&
       !must(head, isCardinal) &&
+      !isWord(head, ['раз']) &&
       (!isOrder || can(head, isPersonal)),
   );
   const subject = findSubject(

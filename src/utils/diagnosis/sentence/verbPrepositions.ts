@@ -62,7 +62,10 @@ export function findVerbOf(
 ): { verb: Token; name: Case; meaning: string } | undefined {
   const { head } = group;
   const isPlace = isWord(head, PLACES) && canBe(group, 'loc');
-  if (isWord(preposition, ['в', 'на']) && (isPlace || isTime(head) || isDay(head)))
+  if (
+    isWord(preposition, ['в', 'на']) &&
+    (isPlace || isTime(head) || isDay(head) || isWord(head, ['час']))
+  )
     return undefined;
   const before = clause[clause.indexOf(preposition) - 1];
   const followsThing = must(before, isNoun) && !can(before, it => it.animacy === 'anim');
