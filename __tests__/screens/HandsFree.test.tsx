@@ -207,11 +207,11 @@ test('a result that cannot be saved waits on the screen, and then pays once', as
 
 test('before the first lesson it says what to do', async () => {
   await signInAfter(0);
-  await screen.findByText('Finish a lesson first');
+  expect(await screen.findByText('Finish a lesson first')).toBeOnTheScreen();
 });
 
 test('a course from before the cues asks for its update', async () => {
   publish({ cuedPhrases: undefined, silences: undefined });
   await signInAfter(2);
-  await screen.findByText('Hands-free needs a newer course');
+  expect(await screen.findByText('Hands-free needs a newer course')).toBeOnTheScreen();
 });

@@ -133,6 +133,10 @@ export class RoundPlayer {
       case 'playing':
       case 'paused':
         return this.update({ status: event.type });
+      case 'loading':
+      case 'progress':
+        // Each clip loads for a moment, which the screen need not show.
+        return;
     }
   }
 
