@@ -40,7 +40,7 @@ test('a cue with Ukrainian in it is refused', () => {
 
 test('the English voice is credited only where it is heard', () => {
   const titles = ({ clips }) => listCredits(clips, []).map(({ title }) => title);
-  expect(titles(compileSample())).toEqual(['Voices']);
+  expect(titles(askFor())).toEqual(['Voices']);
   expect(titles(askFor('Yes.'))).toEqual(['Voices', 'English voice']);
 });
 
