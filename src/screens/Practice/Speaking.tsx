@@ -5,7 +5,8 @@ import { CardList } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { Section } from '../../components/Section';
 import { Motif } from '../../components/stitch/Motif';
-import { HEADPHONES, SPRIG } from '../../components/stitch/patterns';
+import { HEADPHONES } from '../../components/stitch/patterns';
+import { PORTRAIT } from './pictures';
 
 const ENTRIES = [
   {
@@ -18,7 +19,7 @@ const ENTRIES = [
     route: 'AboutYou',
     title: 'About you',
     detail: 'Your own introduction',
-    picture: SPRIG,
+    picture: PORTRAIT,
   },
 ] as const;
 

@@ -16,6 +16,22 @@ export const CARDS: Motif = [
   'bbbbbbbbbbb..',
 ];
 
+export const PORTRAIT: Motif = [
+  '.....yyy.....',
+  '....yyyyy....',
+  '....yyyyy....',
+  '....yyyyy....',
+  '.....yyy.....',
+  '.............',
+  '...bbr.rbb...',
+  '.bb...r...bb.',
+  'b....r.r....b',
+  'b.....r.....b',
+  'b.r..r.r..r.b',
+  'b.....r.....b',
+  'bbbbbbbbbbbbb',
+];
+
 export const PAIRS: Motif = [
   'rrrrr...bbbbb',
   'rrrrr...bbbbb',
