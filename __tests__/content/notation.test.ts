@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
-import { expandNotation, NotationError } from '../../content/tools/text/notation';
+import { expandSides, NotationError } from '../../content/tools/text/notation';
 import { cutIntoTiles, tidyReadings } from '../../content/tools/text/readings';
 import { normalize } from '../../src/utils/grading/normalize';
 
 const startsProper = (text: string) => text.startsWith('Том');
+const expandNotation = (source: string) => expandSides(source).flat();
 const read = (source: string) => tidyReadings(expandNotation(source), startsProper);
 
 test.each([

@@ -111,6 +111,24 @@ const FURTHER = {
     await page.getByRole('region', { name: 'Now playing' }).waitFor();
     await look('Now playing');
   },
+  async Conversation({ page, press, choose, type }, look) {
+    const answerBy = async how => {
+      await press(/^How to answer/);
+      await choose(how);
+    };
+    await press('Start');
+    await page.getByRole('radio').first().click();
+    await look('Conversation, with tiles');
+    await answerBy(/^Aloud/);
+    await page.getByRole('radiogroup', { name: 'Your reply' }).getByRole('radio').first().click();
+    await look('Conversation, aloud');
+    await answerBy(/^By typing/);
+    await type('так');
+    await look('Conversation, typed');
+    await press('Check');
+    await look('Conversation, checked');
+    for (const label of ['Quit', 'Quit conversation']) await press(label);
+  },
   async Flashcards({ press }, look) {
     await press('Flip');
     await look('Flashcard, flipped');

@@ -38,6 +38,9 @@ export type LearnerParams = {
   AboutYou: undefined;
   AboutYouTopic: ById;
   AboutYouRound: { way: Way };
+  Conversations: undefined;
+  Conversation: ById;
+  RolePlay: ById;
   GrammarList: undefined;
   GrammarModule: ById;
   GrammarPractice: ById;

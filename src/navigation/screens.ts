@@ -119,6 +119,25 @@ export const LEARNER_ROUTES: Routes<LearnerParams> = {
     title: 'Culture',
     screen: lazyScreen(async () => (await import('../screens/Culture/Note')).CultureNote),
   },
+  Conversations: {
+    path: 'conversations',
+    title: 'Conversations',
+    screen: lazyScreen(async () => (await import('../screens/Conversations/List')).Conversations),
+  },
+  Conversation: {
+    path: 'conversations/:id',
+    title: 'Conversation',
+    immersive: true,
+    screen: lazyScreen(
+      async () => (await import('../screens/Conversations/Conversation')).Conversation,
+    ),
+  },
+  RolePlay: {
+    path: 'role-play/:id',
+    title: 'Role-play',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/Conversations/RolePlay')).RolePlay),
+  },
   WordMatch: {
     path: 'word-match/:unitId',
     title: 'Word Match',

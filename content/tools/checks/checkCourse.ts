@@ -47,13 +47,16 @@ export function checkCourse(
   const { findings: miswritten, running } = checkOrthography(course);
   const unlisted = running.filter(({ word }) => vocabulary.containing(word).length === 0);
   const compared = reference && checkReference(lexicon.entries, unlisted, reference);
+  const inOrder = [...outlines, ...course.conversationOutlines].sort(
+    (a, b) => a.unitOrder - b.unitOrder,
+  );
   const findings = [
     ...course.findings,
     ...miswritten,
     ...(speller ? checkSpelling(entries, unlisted, speller) : []),
     ...checkStress(running, vocabulary),
     ...checkLetterOrder(outlines),
-    ...checkWordOrder(outlines, lexicon),
+    ...checkWordOrder(inOrder, lexicon),
     ...checkLessons(outlines, lexicon),
     ...(recordsIds ? [] : checkIdsFile(course)),
     ...checkPublishedIds(course),

@@ -7,6 +7,7 @@ export type IdKind =
   | 'unit'
   | 'lesson'
   | 'exercise'
+  | 'conversation'
   | 'word'
   | 'name'
   | 'untaught'

@@ -12,6 +12,7 @@ import type { Field } from '../source/Field';
 import { SourceFolder } from '../source/SourceFolder';
 import { readAboutYou } from './aboutYou';
 import { Compilation, type Passage } from './Compilation';
+import { readConversations } from './conversations';
 import { listCredits } from './credits';
 import { readNotes, readSeasons } from './culture';
 import { readGrammar } from './grammar';
@@ -38,6 +39,8 @@ export interface CompiledCourse {
   /** The words of About you that the lexicon lacks. No lesson may use them. */
   untaught: LexiconEntry[];
   outlines: LessonOutline[];
+  /** What each conversation needs taught by the end of its unit. */
+  conversationOutlines: LessonOutline[];
   passages: Passage[];
   /** Lines of "kind id". */
   ids: string[];
@@ -76,6 +79,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     course,
     lexicon,
   );
+  const { conversations, conversationOutlines } = readConversations(units, course, lexicon);
   const pack: ContentPack = {
     format: PACK_FORMAT,
     version: 1,
@@ -85,6 +89,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     words,
     names: [...names, ...untaught.map(({ lexeme }) => lexeme)],
     twins: lexicon.twins,
+    conversations,
     grammar: readGrammar(lessons, course, lexicon, patterns),
     guides: readGuides(course),
     culture: [...readNotes(course), ...readSeasons(now.getUTCFullYear(), course, lexicon)],
@@ -117,6 +122,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     lexicon,
     untaught,
     outlines,
+    conversationOutlines,
     passages: course.passages,
     ids: course.ids.all,
     publishedIds,

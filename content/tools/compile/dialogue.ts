@@ -19,14 +19,19 @@ function voiceOf(speaker: string, field: Field, { vocabulary }: Lexicon): Voice 
   return person?.gender === 'f' ? 'natalia' : 'anatol';
 }
 
-/** `Speaker> Ukrainian = English`, for each of at least two lines. */
-export function readDialogue(lines: Field, course: Compilation, lexicon: Lexicon) {
-  return lines.items(2).map((field): { field: Field; line: DialogueLine; speech: Speech } => {
-    const text = field.text();
-    const [, speaker = '', rest = text] = /^([^>=]+)>\s*(.*)$/s.exec(text) ?? [];
-    if (text && !speaker) field.reportShape('Start the line with its speaker: "Том> …".');
-    const { voice } = splitVoice(rest, voiceOf(course.ukrainian(field, speaker), field, lexicon));
-    const line = { speaker, ...course.phrase(field, rest, voice) };
-    return { field, line, speech: { text: line.uk, voice, focus: field.focus } };
-  });
+/** `Speaker> Ukrainian = English`. */
+export function readLine(
+  field: Field,
+  course: Compilation,
+  lexicon: Lexicon,
+): { field: Field; line: DialogueLine; speech: Speech } {
+  const text = field.text();
+  const [, speaker = '', rest = text] = /^([^>=]+)>\s*(.*)$/s.exec(text) ?? [];
+  if (text && !speaker) field.reportShape('Start the line with its speaker: "Том> …".');
+  const { voice } = splitVoice(rest, voiceOf(course.ukrainian(field, speaker), field, lexicon));
+  const line = { speaker, ...course.phrase(field, rest, voice) };
+  return { field, line, speech: { text: line.uk, voice, focus: field.focus } };
 }
+
+export const readDialogue = (lines: Field, course: Compilation, lexicon: Lexicon) =>
+  lines.items(2).map(field => readLine(field, course, lexicon));

@@ -4,7 +4,7 @@ import { normalize } from '../../../src/utils/grading/normalize';
 import { hasCyrillic, LATIN_LETTER } from '../../../src/utils/text/script';
 import { splitVoice } from '../audio/speech';
 import type { Field } from '../source/Field';
-import { expandNotation, MAX_READINGS, NotationError, TOO_MANY_READINGS } from '../text/notation';
+import { expandSides, MAX_READINGS, NotationError, TOO_MANY_READINGS } from '../text/notation';
 import { cutIntoTiles, type StartsProper, tidyReadings } from '../text/readings';
 import type { Compilation } from './Compilation';
 
@@ -45,9 +45,10 @@ export function verifyReadings(main: Field, accepted: string[]): void {
   }
 }
 
-function expand(field: Field): string[] {
+/** The readings of a value in the answer notation, side by side. */
+export function readSides(field: Field): string[][] {
   try {
-    return expandNotation(splitVoice(field.text()).text);
+    return expandSides(splitVoice(field.text()).text);
   } catch (error) {
     if (!(error instanceof NotationError)) throw error;
     field.report(error.message);
@@ -55,10 +56,10 @@ function expand(field: Field): string[] {
   }
 }
 
-function readTranslation(source: Source) {
+export function readTranslation(source: Source) {
   const { step, main, course, startsProper } = source;
   const raw = [main, ...step.list('also')].flatMap(field => {
-    const readings = expand(field);
+    const readings = readSides(field).flat();
     readings.forEach(reading => course.ukrainian(field, reading));
     return readings;
   });

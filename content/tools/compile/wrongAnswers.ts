@@ -1,5 +1,5 @@
 import type { Exercise } from '../../../src/utils/course/lesson';
-import { grade, type Twins } from '../../../src/utils/grading/grade';
+import { grade, type Question, type Twins } from '../../../src/utils/grading/grade';
 import { normalize } from '../../../src/utils/grading/normalize';
 import { toSpoken } from '../audio/speech';
 import type { Field } from '../source/Field';
@@ -41,7 +41,7 @@ export function readWrongOptions(wrong: Field, right: string, course: Compilatio
 }
 
 /** Wrong answers must be wrong to the real grader, and tell apart from each other. */
-export function verifyWrongAnswers(exercise: Exercise, answers: WrongAnswer[], twins: Twins): void {
+export function verifyWrongAnswers(exercise: Question, answers: WrongAnswer[], twins: Twins): void {
   const seen = new Set<string>();
   for (const { field, text } of answers.filter(answer => answer.text !== '')) {
     const verdict = grade(exercise, text, twins);

@@ -118,6 +118,3 @@ export function expandSides(source: string): string[][] {
   if (total > MAX_EXPANSIONS) throw new NotationError(TOO_MANY_READINGS);
   return sides.map(side => expand(sequence, side));
 }
-
-/** Every reading as written, untidied, the model one first. */
-export const expandNotation = (source: string): string[] => expandSides(source).flat();

@@ -17,9 +17,14 @@ export interface ClipOptions {
   autoplay?: boolean;
   /** Plays it now, and is then told whether it was heard to its end. */
   cue?: (heard: boolean) => void;
+  /** What `autoplay` or `cue` starts is played slowly. */
+  slowly?: boolean;
 }
 
-export function useClip(audioKey: string | null, { autoplay, cue }: ClipOptions = {}): Clip {
+export function useClip(
+  audioKey: string | null,
+  { autoplay, cue, slowly }: ClipOptions = {},
+): Clip {
   const playsUnasked = (useAutoplay() && autoplay === true) || cue !== undefined;
   const { status, play, stop } = useSound();
 
@@ -32,9 +37,9 @@ export function useClip(audioKey: string | null, { autoplay, cue }: ClipOptions 
 
   const onOver = useEffectEvent((ending: SoundEnding) => cue?.(ending === 'ended'));
   useEffect(() => {
-    if (playsUnasked) playAt(1, ending => onOver(ending));
+    if (playsUnasked) playAt(slowly ? SLOW_RATE : 1, ending => onOver(ending));
     return stop;
-  }, [playAt, playsUnasked, stop]);
+  }, [playAt, playsUnasked, slowly, stop]);
 
   return useMemo(
     () => ({ status, play: () => playAt(1), playSlowly: () => playAt(SLOW_RATE) }),

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -10,27 +11,54 @@ import { hintFor } from '../../utils/grading/hint';
 import { SpeakerBadge } from '../audio/SpeakerBadge';
 import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
-import { Icon } from '../Icon';
+import { Icon, type Glyph } from '../Icon';
 import { isSideways } from '../windowSize';
 import { SayIt } from '../speaking/SayIt';
 import { useLastTapped } from '../speaking/useLastTapped';
 import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { space } from '../theme';
+import { space, type ColorName } from '../theme';
 import { useFocusOnArrival } from '../useFocusOnArrival';
 
 interface Props {
   exercise: Exercise;
   verdict: Verdict;
+  /** The character whose line the answer differs from, where that does not make it wrong. */
+  comparedWith?: string;
   onExplain: () => void;
   onContinue: () => void;
 }
 
+interface Look {
+  glyph: Glyph;
+  tone: ColorName;
+  title: string;
+  note?: string;
+}
+
+function lookOf({ correct }: Verdict, comparedWith?: string): Look {
+  if (correct) return { glyph: CircleCheck, tone: 'correct', title: 'Correct' };
+  if (comparedWith === undefined) return { glyph: CircleX, tone: 'viburnum', title: 'Not quite' };
+  const title = `${comparedWith} said it this way`;
+  return {
+    glyph: MessageCircle,
+    tone: 'ink',
+    title,
+    note: 'Yours may be right too. Compare them.',
+  };
+}
+
 /** The banner under a checked answer. It takes the focus, which reads the result out. */
-export function Feedback({ exercise, verdict, onExplain, onContinue }: Props): ReactElement {
-  const { correct } = verdict;
-  const hint = hintFor(exercise, verdict);
+export function Feedback({
+  exercise,
+  verdict,
+  comparedWith,
+  onExplain,
+  onContinue,
+}: Props): ReactElement {
+  const { glyph, tone, title, note } = lookOf(verdict, comparedWith);
+  const hint = hintFor(exercise, verdict) ?? note;
   const { phrase, audioKey } = exercise;
   const clip = useClip(phrase.audioKey, { autoplay: audioKey === null });
   const [isLastTapped, noteTap] = useLastTapped();
@@ -38,15 +66,14 @@ export function Feedback({ exercise, verdict, onExplain, onContinue }: Props): R
   const maxHeight = window.height * (isSideways(window) ? 0.55 : 0.35);
   const result = useFocusOnArrival();
 
-  const tone = correct ? 'correct' : 'viburnum';
   return (
     <>
       <ScrollView style={{ maxHeight }} contentContainerStyle={styles.summary}>
         <Stack ref={result} accessible gap="xs">
           <Stack row gap="sm">
-            <Icon glyph={correct ? CircleCheck : CircleX} color={tone} size={26} />
-            <Text preset="title" color={tone}>
-              {correct ? 'Correct' : 'Not quite'}
+            <Icon glyph={glyph} color={tone} size={26} />
+            <Text preset="title" color={tone} style={styles.title}>
+              {title}
             </Text>
           </Stack>
           {hint !== undefined && <Text>{hint}</Text>}
@@ -86,5 +113,6 @@ export function Feedback({ exercise, verdict, onExplain, onContinue }: Props): R
 const styles = StyleSheet.create({
   summary: { gap: space.xs, paddingTop: space.xs },
   phrase: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  title: { flexShrink: 1 },
   action: { flexGrow: 1 },
 });

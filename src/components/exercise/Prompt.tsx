@@ -9,8 +9,8 @@ import type { Clip } from '../audio/useClip';
 import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { space, themed } from '../theme';
 import { useAlert } from '../useAnnouncement';
+import { Quotation } from './Quotation';
 
 const NO_AUDIO =
   'The audio did not load. Retry it, go on without sound, or skip this one: a skip will not count.';
@@ -49,20 +49,22 @@ function Heard({ clip, caption }: { clip: Clip; caption?: string }): ReactElemen
 
 /** The first line is the question, and a second one helps with it. */
 function Line({ text }: { text: string }): ReactElement {
-  const styles = useStyles();
   const [line = '', ...help] = text.split('\n');
   const isLarge = isUkrainian(line);
-  return (
-    <Stack gap="xs" style={!isLarge && styles.quotation}>
-      <Text preset={isLarge ? 'ukrainianLarge' : 'lead'} center={isLarge}>
+  const note = help.length > 0 && (
+    <Text color="muted" center={isLarge}>
+      {help.join(' ')}
+    </Text>
+  );
+  return isLarge ? (
+    <Stack gap="xs">
+      <Text preset="ukrainianLarge" center>
         {line}
       </Text>
-      {help.length > 0 && (
-        <Text color="muted" center={isLarge}>
-          {help.join(' ')}
-        </Text>
-      )}
+      {note}
     </Stack>
+  ) : (
+    <Quotation text={line}>{note}</Quotation>
   );
 }
 
@@ -83,12 +85,3 @@ export function Prompt({ exercise, clip }: Props): ReactElement {
       return <Line text={prompt} />;
   }
 }
-
-const useStyles = themed(colors => ({
-  quotation: {
-    paddingLeft: space.lg,
-    paddingVertical: space.xs,
-    borderLeftWidth: 3,
-    borderColor: colors.sunflower,
-  },
-}));

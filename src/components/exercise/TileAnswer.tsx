@@ -11,7 +11,7 @@ import { TileBank } from './TileBank';
 
 export function TileAnswer(props: AnsweringProps): ReactElement {
   const styles = useStyles();
-  const { exercise, options, chosen, onChoose, verdict } = props;
+  const { exercise, options, chosen, onChoose, verdict, isCompared } = props;
   const { frame } = kindOf(exercise);
   if (frame) return <GapAnswer {...props} frame={frame} />;
   return (
@@ -26,7 +26,7 @@ export function TileAnswer(props: AnsweringProps): ReactElement {
           <Tile
             key={index}
             word={options[index] ?? ''}
-            placed={toneOf(verdict)}
+            placed={isCompared ? 'action' : toneOf(verdict)}
             disabled={verdict !== undefined}
             onPress={() => onChoose(chosen.filter(other => other !== index))}
           />

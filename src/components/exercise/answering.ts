@@ -17,6 +17,8 @@ export interface AnsweringProps {
   onSubmit: () => void;
   /** Set once the answer has been checked, which freezes it. */
   verdict: Verdict | undefined;
+  /** The answer is only compared with the model, so it is not coloured as wrong. */
+  isCompared?: boolean;
 }
 
 /** The colours of the words that the learner has placed, before and after Check. */

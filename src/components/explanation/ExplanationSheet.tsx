@@ -4,6 +4,7 @@ import { selectTwins } from '../../store/course/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { useDictionary } from '../../store/words/useDictionary';
 import { type Attempt, explain } from '../../utils/diagnosis/explain';
+import { PhraseList } from '../audio/PhraseList';
 import { Section } from '../Section';
 import { Sheet } from '../sheet/Sheet';
 import { Text } from '../Text';
@@ -13,21 +14,42 @@ import { Remarks } from './Remarks';
 import { WordByWord } from './WordByWord';
 
 interface Props extends Attempt {
+  /** The character whose line the answer differs from. The line is explained, and the answer is not judged. */
+  comparedWith?: string;
   onClose: () => void;
 }
 
-export function ExplanationSheet({ exercise, answer, verdict, onClose }: Props): ReactElement {
+const modelAttempt = (exercise: Attempt['exercise']): Attempt => ({
+  exercise,
+  answer: exercise.phrase.uk,
+  verdict: { correct: true, matched: exercise.phrase.uk, swaps: [] },
+});
+
+export function ExplanationSheet({
+  exercise,
+  answer,
+  verdict,
+  comparedWith,
+  onClose,
+}: Props): ReactElement {
   const dictionary = useDictionary();
   const twins = useAppSelector(selectTwins);
+  const isJudged = comparedWith === undefined;
   const explanation = useMemo(
-    () => explain({ exercise, answer, verdict }, dictionary, twins),
-    [exercise, answer, verdict, dictionary, twins],
+    () =>
+      explain(isJudged ? { exercise, answer, verdict } : modelAttempt(exercise), dictionary, twins),
+    [isJudged, exercise, answer, verdict, dictionary, twins],
   );
   const { remarks, pattern, glosses } = explanation;
+  const judgement = verdict.correct ? 'Why it is right' : 'What went wrong';
 
   return (
-    <Sheet title={verdict.correct ? 'Why it is right' : 'What went wrong'} onClose={onClose}>
-      <Answers explanation={explanation} phrase={exercise.phrase} />
+    <Sheet title={isJudged ? judgement : `What ${comparedWith} said`} onClose={onClose}>
+      {isJudged ? (
+        <Answers explanation={explanation} phrase={exercise.phrase} />
+      ) : (
+        <PhraseList phrases={[exercise.phrase]} />
+      )}
       <Remarks remarks={remarks} />
       {pattern !== undefined && (
         <Section title="The pattern">

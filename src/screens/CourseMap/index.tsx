@@ -6,12 +6,12 @@ import { Screen } from '../../components/Screen';
 import { size, space } from '../../components/theme';
 import { TopBar } from '../../components/TopBar';
 import { useAppSelector } from '../../store/hooks';
-import { LessonStop } from './LessonStop';
-import { selectRows, selectStart, type LessonRow, type UnitRow } from './rows';
+import { selectRows, selectStart, type Row } from './rows';
+import { Stop } from './Stop';
 import { UnitHeading } from './UnitHeading';
 
-const renderRow = ({ item }: { item: UnitRow | LessonRow }) =>
-  item.kind === 'unit' ? <UnitHeading row={item} /> : <LessonStop row={item} />;
+const renderRow = ({ item }: { item: Row }) =>
+  item.kind === 'unit' ? <UnitHeading row={item} /> : <Stop row={item} />;
 
 export function CourseMap(): ReactElement {
   const rows = useAppSelector(selectRows);

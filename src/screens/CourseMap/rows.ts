@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { selectConversations } from '../../store/conversations/selectors';
 import { selectOutline } from '../../store/course/slice';
 import {
   selectLessonStates,
@@ -7,7 +8,7 @@ import {
   selectUnitToContinue,
 } from '../../store/progress/selectors';
 import type { Unit } from '../../utils/course/lesson';
-import type { LessonOutline } from '../../utils/course/parts';
+import type { ConversationOutline, LessonOutline } from '../../utils/course/parts';
 import type { LessonState } from '../../utils/progress/unlocking';
 
 export interface UnitRow {
@@ -27,9 +28,20 @@ export interface LessonRow {
   place: number;
 }
 
+/** A unit's conversation: a stop at its end that no lesson waits for. */
+export interface ConversationRow {
+  kind: 'conversation';
+  key: string;
+  conversation: ConversationOutline;
+  state: LessonState;
+  place: number;
+}
+
+export type Row = UnitRow | LessonRow | ConversationRow;
+
 export const selectRows = createSelector(
-  [selectOutline, selectLessonStates],
-  ({ units, lessons }, states) => {
+  [selectOutline, selectLessonStates, selectConversations],
+  ({ units, lessons }, states, conversations): Row[] => {
     const lessonsById = new Map(lessons.map(lesson => [lesson.id, lesson]));
     return units.flatMap(unit => {
       const rows = unit.lessonIds
@@ -48,7 +60,16 @@ export const selectRows = createSelector(
         done: rows.filter(row => row.state === 'done').length,
         locked: rows.every(row => row.state === 'locked'),
       };
-      return [heading, ...rows];
+      const talks = conversations
+        .filter(({ unitId }) => unitId === unit.id)
+        .map((conversation, index): ConversationRow => ({
+          kind: 'conversation',
+          key: `conversation/${conversation.id}`,
+          conversation,
+          state: conversation.state,
+          place: rows.length + index,
+        }));
+      return [heading, ...rows, ...talks];
     });
   },
 );

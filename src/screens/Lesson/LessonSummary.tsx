@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import type { RunResult } from '../../components/exercise/ScoredRun';
 import { accuracyStat, Summary } from '../../components/exercise/Summary';
 import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
 import { SPRIG } from '../../components/stitch/patterns';
 import { selectOutline } from '../../store/course/slice';
 import { useAppSelector } from '../../store/hooks';
@@ -24,7 +25,7 @@ export function LessonSummary({
   wasDone,
 }: RunResult & { lesson: Lesson; wasDone: boolean }): ReactElement {
   const navigation = useNavigation();
-  const { units } = useAppSelector(selectOutline);
+  const { units, conversations } = useAppSelector(selectOutline);
   const unit = units.find(({ id }) => id === lesson.unitId);
   const isDone = useAppSelector(selectLessonStates).get(lesson.id) === 'done';
   const passed = passes(accuracy);
@@ -48,8 +49,19 @@ export function LessonSummary({
           : `This lesson is done once ${PASS_ACCURACY * 100}% of your first answers are right. It comes more easily the second time.`,
       };
 
+  const conversation = conversations.find(({ unitId }) => endsUnit && unitId === lesson.unitId);
+  const converse = (id: string) => {
+    leave();
+    navigation.navigate('Conversation', { id });
+  };
+
   const actions = passed ? (
-    <Button label="Continue" onPress={leave} />
+    <>
+      {conversation && (
+        <Button label="Have the conversation" onPress={() => converse(conversation.id)} />
+      )}
+      <Button label="Continue" kind={conversation ? 'quiet' : 'primary'} onPress={leave} />
+    </>
   ) : (
     <>
       <Button label="Try again" onPress={restart} />
@@ -67,6 +79,12 @@ export function LessonSummary({
       actions={actions}
     >
       {passed && !wasDone && <AboutYouInvitation lessonId={lesson.id} />}
+      {passed && conversation && (
+        <Section title="Put it to use">
+          <Text preset="heading">{conversation.title}</Text>
+          <Text color="muted">{conversation.situation}</Text>
+        </Section>
+      )}
       {words.length > 0 && (
         <Section title="New words">
           <PhraseList phrases={words} />

@@ -6,9 +6,15 @@ import { LinkRow } from '../../components/LinkRow';
 import { Section } from '../../components/Section';
 import { Motif } from '../../components/stitch/Motif';
 import { HEADPHONES } from '../../components/stitch/patterns';
-import { PORTRAIT } from './pictures';
+import { PORTRAIT, SPEECH } from './pictures';
 
 const ENTRIES = [
+  {
+    route: 'Conversations',
+    title: 'Conversations',
+    detail: 'Take your turn',
+    picture: SPEECH,
+  },
   {
     route: 'HandsFree',
     title: 'Hands-free',

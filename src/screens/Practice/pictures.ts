@@ -63,3 +63,19 @@ export const GRID: Motif = [
   '....b...b....',
   '....bbbbb....',
 ];
+
+export const SPEECH: Motif = [
+  '.bbbbbbb.....',
+  'b.......b....',
+  'b.y.y.y.b....',
+  'b.......b....',
+  '.bbbbbbb.....',
+  '.bb..........',
+  '.b...rrrrrrr.',
+  '....r.......r',
+  '....r.y.y.y.r',
+  '....r.......r',
+  '.....rrrrrrr.',
+  '..........rr.',
+  '...........r.',
+];

@@ -20,6 +20,17 @@ function selectWantedUnitIds(state: RootState): string[] {
   return [...new Set(wanted.flatMap(unit => unit?.id ?? []))];
 }
 
+/** A conversation opens just as the learner leaves its unit, so the unit before counts too. */
+function selectTalkUnitIds(state: RootState): string[] {
+  const { units } = state.course.outline;
+  const wanted = selectWantedUnitIds(state);
+  return units
+    .filter((unit, index) =>
+      [unit, units[index + 1]].some(each => each && wanted.includes(each.id)),
+    )
+    .map(({ id }) => id);
+}
+
 /** Changes whenever `wantedClips` may give something else, which makes the app fetch again. */
 export const selectWantedClipsKey = (state: RootState): string =>
   [
@@ -34,9 +45,12 @@ export const selectWantedClipsKey = (state: RootState): string =>
 /** The clips to keep on the device for offline use, the most urgent first. */
 export const wantedClips = (): Thunk<string[]> => async (dispatch, getState) => {
   const unitIds = selectWantedUnitIds(getState());
+  const talks = selectTalkUnitIds(getState()).map(id => dispatch(readPart(`conversations/${id}`)));
+  const units = unitIds.map(id => dispatch(readPart(`unit/${id}`)));
+  const parts = await Promise.all([...units, ...talks]);
   return [
     ...(await dispatch(reviewClips())),
-    ...clipsIn(await Promise.all(unitIds.map(id => dispatch(readPart(`unit/${id}`))))),
+    ...clipsIn(parts),
     ...(await dispatch(handsFreeClips(unitIds))),
     ...(await dispatch(aboutYouClips(unitIds))),
   ];

@@ -114,6 +114,17 @@ export const finishReview = (run: FinishedRun): Thunk<Reward> =>
     records: [{ kind: 'review', date: today, stamp }],
   }));
 
+/** Pays as a practice round, and notes how much help the learner managed with. */
+export const finishConversation = (
+  scriptId: string,
+  stage: RecordOf<'conversation'>['stage'],
+  run: FinishedRun,
+): Thunk<Reward> =>
+  finish(run, ({ stamp }) => ({
+    award: PRACTICE_AWARD,
+    records: [{ kind: 'conversation', scriptId, stage, stamp }],
+  }));
+
 /** A practice round pays each time it is finished. */
 export const finishPractice = (run: FinishedRun): Thunk<Reward> =>
   finish(run, () => ({ award: PRACTICE_AWARD }));

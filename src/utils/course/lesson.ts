@@ -10,7 +10,7 @@ import {
 } from './common';
 import { idSchema } from './id';
 
-const exerciseBase = z.object({
+export const exerciseBase = z.object({
   id: idSchema,
   /** What to do: "Write this in Ukrainian". */
   instruction: textSchema,

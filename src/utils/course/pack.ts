@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { Job } from '../steps/Job';
 import { topicSchema } from './aboutYou';
 import { textSchema } from './common';
+import { conversationSchema } from './conversation';
 import { cuedPhraseSchema, silenceSchema } from './handsFree';
 import { lessonSchema, unitSchema } from './lesson';
 import { cultureItemSchema, grammarModuleSchema, guideSchema, podcastShowSchema } from './library';
@@ -25,6 +26,8 @@ export const packShape = z.object({
   names: z.array(lexemeSchema),
   /** Groups of unstressed lower-case spellings that may stand for each other (йду, іду). */
   twins: z.array(z.array(textSchema).min(2)),
+  /** In course order. */
+  conversations: z.array(conversationSchema).default([]),
   grammar: z.array(grammarModuleSchema),
   guides: z.array(guideSchema),
   culture: z.array(cultureItemSchema),

@@ -2,6 +2,7 @@ import { isPlayable, listEpisodes, type PlayableEpisode } from '../podcasts/list
 import type { Steps } from '../steps/Job';
 import { clipsIn } from './clips';
 import type { Motif } from './common';
+import type { Conversation } from './conversation';
 import type { Lesson, Unit } from './lesson';
 import type { CultureItem } from './library';
 import { itemsOf } from './links';
@@ -21,11 +22,14 @@ export type SeasonOutline = Pick<
   motif: number;
 };
 
+export type ConversationOutline = Pick<Conversation, 'id' | 'unitId' | 'title' | 'situation'>;
+
 /** What Home and the Course Map need. It is always in memory. */
 export interface Outline {
   version: number;
   units: Unit[];
   lessons: LessonOutline[];
+  conversations: ConversationOutline[];
   seasons: SeasonOutline[];
   seasonMotifs: Motif[];
   episodes: PlayableEpisode[];
@@ -38,6 +42,7 @@ export const EMPTY_OUTLINE: Outline = {
   version: 0,
   units: [],
   lessons: [],
+  conversations: [],
   seasons: [],
   seasonMotifs: [],
   episodes: [],
@@ -63,6 +68,7 @@ interface NamedParts extends OwnParts {
 /** The pieces in which a pack is stored and read. */
 export interface CourseParts extends NamedParts {
   [unit: `unit/${string}`]: Lesson[];
+  [unit: `conversations/${string}`]: Conversation[];
   [sentencesOfUnit: `sentences/${string}`]: Sentence[];
 }
 export type PartName = keyof CourseParts;
@@ -134,6 +140,7 @@ export function* splitPack(pack: ContentPack): Steps<CourseParts> {
     words,
     names,
     sentences,
+    conversations,
     ...ownParts
   } = pack;
   const parts: CourseParts = {
@@ -142,6 +149,7 @@ export function* splitPack(pack: ContentPack): Steps<CourseParts> {
       version,
       units,
       lessons: yield* lessonsOf(pack),
+      conversations: conversations.map(({ informal, opening, turns, ...outline }) => outline),
       ...(yield* seasonsOf(pack)),
       episodes: pack.podcasts.flatMap(listEpisodes).filter(isPlayable),
       twins,
@@ -156,5 +164,6 @@ export function* splitPack(pack: ContentPack): Steps<CourseParts> {
     (parts[`sentences/${unitOf.get(sentence.lessonId)}`] ??= []).push(sentence);
     yield;
   }
+  for (const each of conversations) (parts[`conversations/${each.unitId}`] ??= []).push(each);
   return parts;
 }

@@ -6,7 +6,7 @@ import type { Verdict } from '../grading/grade';
 import { countQuestions, questionOn } from './dialogueQuestions';
 
 /** What a learner cannot do everywhere. Each has a setting of the same name. */
-const skillSchema = z.enum(['listening', 'speaking']);
+export const skillSchema = z.enum(['listening', 'speaking']);
 export type Skill = z.infer<typeof skillSchema>;
 
 const stepSchema = z.discriminatedUnion('kind', [
@@ -26,7 +26,7 @@ const stepSchema = z.discriminatedUnion('kind', [
 ]);
 export type Step = z.infer<typeof stepSchema>;
 
-const answerSchema = z.object({
+export const answerSchema = z.object({
   /** As the course has it, even if it was asked in writing. */
   exercise: exerciseSchema,
   answer: z.string(),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { STAGES } from '../conversation/stages';
 import { idSchema } from '../course/id';
 import { MAX_ANSWER_LENGTH } from '../grading/grade';
 
@@ -141,6 +142,14 @@ const aboutSchema = z.object({
   text: z.string().max(MAX_OWN_TEXT_UNITS).optional(),
 });
 
+/** A conversation, or a part in a dialogue, was finished at this stage. Each stage has its own record. */
+const conversationSchema = z.object({
+  stamp: stampSchema,
+  kind: z.literal('conversation'),
+  scriptId: idSchema,
+  stage: z.enum(STAGES),
+});
+
 /**
  * To add a kind, list its schema here and give it an id in `recordId`. A kind with a `stamp` is an
  * edit. Older apps tolerate a new kind, optional field or enum value, but no other change.
@@ -158,6 +167,7 @@ export const recordSchema = z.discriminatedUnion('kind', [
   reviewSchema,
   tallySchema,
   aboutSchema,
+  conversationSchema,
 ]);
 
 export type ProgressRecord = z.infer<typeof recordSchema>;
@@ -196,6 +206,8 @@ export function recordId(record: ProgressRecord): string {
       return record.wordId;
     case 'episode':
       return record.episodeId;
+    case 'conversation':
+      return `${record.scriptId}.${record.stage}`;
     case 'review':
       return 'daily';
     case 'tally':

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { radius, size, space, useColors } from '../../components/theme';
-import type { LessonRow } from './rows';
+import type { ConversationRow, LessonRow } from './rows';
 import { stopOffset, Trail, TRAIL_WIDTH } from './Trail';
 
 const LOOKS = {
@@ -19,37 +20,54 @@ const LOOKS = {
   done: { glyph: Check, mark: 'sunflowerInk', fill: 'sunflowerSoft', edge: 'sunflower' },
 } as const;
 
-export function LessonStop({ row: { lesson, state, place } }: { row: LessonRow }): ReactElement {
+/** Lighter than an open lesson, which stays the main thing to do. */
+const WAITING_TALK = {
+  glyph: MessagesSquare,
+  mark: 'action',
+  fill: 'actionSoft',
+  edge: 'action',
+} as const;
+
+/** A lesson on the path, or the conversation that ends a unit. */
+export function Stop({ row }: { row: LessonRow | ConversationRow }): ReactElement {
+  const { state, place } = row;
+  const isLesson = row.kind === 'lesson';
+  const { id, title, situation } = isLesson ? row.lesson : row.conversation;
   const navigation = useNavigation();
   const colors = useColors();
-  const { glyph, mark, fill, edge } = LOOKS[state];
+  const { glyph, mark, fill, edge } = !isLesson && state === 'open' ? WAITING_TALK : LOOKS[state];
   const locked = state === 'locked';
 
   return (
     <Tappable
-      aria-label={`${lesson.title}, ${state}`}
+      aria-label={`${isLesson ? '' : 'Conversation: '}${title}, ${state}`}
       disabled={locked}
-      onPress={() => navigation.navigate('Lesson', { id: lesson.id })}
+      onPress={() => navigation.navigate(isLesson ? 'Lesson' : 'Conversation', { id })}
       style={styles.row}
     >
       <Stack align="center" justify="center" style={styles.trail}>
-        <Trail place={place} reached={!locked} passed={state === 'done'} />
+        <Trail place={place} reached={!locked} passed={isLesson ? state === 'done' : !locked} />
         <View
           style={[
             styles.stop,
             { left: stopOffset(place), backgroundColor: colors[fill], borderColor: colors[edge] },
           ]}
         >
-          <Icon glyph={glyph} color={mark} fill={state === 'open' ? mark : undefined} size={20} />
+          <Icon glyph={glyph} color={mark} fill={glyph === Play ? mark : undefined} size={20} />
         </View>
       </Stack>
       <Stack grow style={styles.text}>
+        {!isLesson && (
+          <Text preset="overline" color="muted">
+            Conversation
+          </Text>
+        )}
         <Text preset="heading" color={locked ? 'muted' : state === 'open' ? 'action' : 'ink'}>
-          {lesson.title}
+          {title}
         </Text>
         {state === 'open' && (
           <Text preset="small" color="muted">
-            {lesson.situation}
+            {situation}
           </Text>
         )}
       </Stack>

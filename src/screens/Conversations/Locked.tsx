@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+
+export function Locked({ what, message }: { what: string; message: string }): ReactElement {
+  return (
+    <Screen centered header={<TopBar />}>
+      <EmptyState heading={1} title={`This ${what} is still locked`} message={message} />
+    </Screen>
+  );
+}
