@@ -57,7 +57,7 @@ async function aboutOnServer(account) {
 test('before its lesson it says when it opens', async () => {
   await signInWith();
   await open();
-  await screen.findByText(/opens after “My name is”, in unit 3/);
+  expect(await screen.findByText(/opens after “My name is”, in unit 3/)).toBeOnTheScreen();
 });
 
 test('the lesson that teaches introducing oneself invites the learner, the first time only', async () => {
@@ -229,5 +229,7 @@ test('a course from before About you still opens', async () => {
   edited.publish({ aboutYou: undefined });
   await signInWith([...EARLY, ...KATE]);
   await open();
-  await screen.findByText('This arrives with the next update of the course.');
+  expect(
+    await screen.findByText('This arrives with the next update of the course.'),
+  ).toBeOnTheScreen();
 });
