@@ -29,6 +29,7 @@ test.each(Object.entries(SETTINGS))(
   async (_, { axe, textScale, ...options }) => {
     const learner = await site.open({
       ...options,
+      permissions: ['microphone'],
       reducedMotion: 'reduce',
       serviceWorkers: 'block',
     });

@@ -6,8 +6,8 @@ import { course } from '../support/course';
 import { device } from '../support/native';
 import { daysAgo, lessonsBefore, OLD_STAMP, resultOf } from '../support/records';
 import { askServer, returnToApp, setClock, setOnline } from '../support/settings';
-import { answerReview, cardsWithOnlyDue } from '../support/review';
-import { cardRecord, wordOf } from '../support/words';
+import { answerReview } from '../support/review';
+import { cardRecord, cardsWithOnlyDue, wordOf } from '../support/words';
 
 usePhone();
 afterEach(() => jest.useRealTimers());

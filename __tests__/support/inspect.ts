@@ -14,6 +14,20 @@ export async function settled(page) {
   });
 }
 
+/** The exercise that the page asks, read from React's tree, or undefined at the round's summary. */
+export async function exerciseOn(page) {
+  const found = await page.waitForFunction(() => {
+    const heading = document.querySelector('h1:not([aria-hidden=true] *)') ?? {};
+    const key = Object.keys(heading).find(name => name.startsWith('__reactFiber'));
+    for (let fiber = heading[key]; fiber; fiber = fiber.return) {
+      const { exercise, reward } = fiber.memoizedProps ?? {};
+      if (exercise || reward) return { exercise };
+    }
+    return undefined;
+  });
+  return (await found.jsonValue()).exercise;
+}
+
 /**
  * Scales text as a phone's setting does: the app is told the scale, and each text grows by it
  * unless its props set a limit. It needs service workers to be blocked.

@@ -3,23 +3,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Question } from '../../src/components/exercise/Question';
 import { answer } from './answers';
 import { hands, press } from './app';
-import { course } from './course';
-import { daysAgo } from './records';
-import { cardRecord } from './words';
-
-/** A card for each word of the first lessons: far off, or due today at the interval given for it. */
-export const cardsWithOnlyDue = (lessonCount, intervals) =>
-  course()
-    .lessons.slice(0, lessonCount)
-    .flatMap(({ wordIds }) => wordIds)
-    .map(id =>
-      cardRecord(
-        id,
-        id in intervals
-          ? { intervalDays: intervals[id] }
-          : { intervalDays: 400, dueDate: daysAgo(-399) },
-      ),
-    );
 
 /** The exercise that is on the screen, or undefined once the round's summary is. */
 export const exerciseOnScreen = () =>

@@ -1,16 +1,21 @@
 import { KATE } from './aboutYou';
 import { answer, stepsOf } from './answers';
 import { course } from './course';
+import { exerciseOn } from './inspect';
 import { daysAgo, xpOn } from './records';
 import { tourOf } from './tour';
-import { cardRecord, deckRecords, everyLessonDone, firstWords } from './words';
+import { cardsWithOnlyDue, deckRecords, everyLessonDone, firstWords, wordOf } from './words';
 
 const DECK = '11111111-1111-4111-8111-111111111111';
 
-const kindOf = ({ card, exercise, recall }) => {
-  if (exercise) return exercise.frame ? 'gap' : exercise.type;
-  return card ? `${card.kind} card` : `turn to ${recall ? 'recall' : 'repeat'}`;
-};
+/** Intervals in days that have the review ask for a meaning, for tiles and for typing. */
+const DUE = { аптека: 1, квиток: 4, дощ: 30 };
+
+function kindOf({ card, exercise, recall, byEar = exercise?.byEar }) {
+  const manner = byEar ? ' by ear' : '';
+  if (exercise) return `${exercise.type}${exercise.frame ? ' gap' : ''}${manner}`;
+  return card ? `${card.kind} card${manner}` : `turn to ${recall ? 'recall' : 'repeat'}`;
+}
 
 /** The fewest lessons, near enough, that have every kind of card and exercise between them. */
 export function lessonsOfEveryKind() {
@@ -49,6 +54,30 @@ async function asGuest({ page, press, choose }, look) {
   await look('Enter a recovery key');
 }
 
+/** Plays a round that the app has dealt, missing its first exercise, and returns what was asked. */
+async function throughRound(learner, look, name) {
+  const asked = [];
+  for (let exercise; (exercise = await exerciseOn(learner.page)); asked.push(exercise)) {
+    const kind = kindOf({ exercise });
+    const isNew = !asked.some(earlier => kindOf({ exercise: earlier }) === kind);
+    if (isNew) await look(`${name}, ${kind}`);
+    if (isNew && exercise.hint) await learner.press('Hint');
+    await answer(learner, exercise, asked.length > 0);
+    if (isNew) await look(`${name}, ${kind}, checked`);
+    await learner.press('Continue');
+  }
+  await look(`${name} summary`);
+  return asked;
+}
+
+/** What a step shows once the learner has asked for more: the buttons to press, in turn. */
+const ON_REQUEST = {
+  'dialogue card by ear': ['Show the text', 'Show the English'],
+  'listenPick by ear': ['Show the text'],
+  'turn to recall': ['Hear the answer'],
+  'turn to repeat': ['Say it', 'Stop recording'],
+};
+
 async function inLessons(learner, look) {
   const { page, press } = learner;
   const seen = new Set();
@@ -60,6 +89,10 @@ async function inLessons(learner, look) {
       const isNew = !seen.has(kind);
       seen.add(kind);
       if (isNew) await look(kind);
+      for (const label of (isNew && ON_REQUEST[kind]) || []) {
+        await press(label);
+        await look(`${kind}, after ${label}`);
+      }
       const isMissed = isNew && kind === 'typeAnswer';
       if (isMissed) missed.push(step.exercise);
       if (step.exercise) await answer(learner, step.exercise, !isMissed);
@@ -95,16 +128,23 @@ const FURTHER = {
       for (const label of ['New deck', 'Create deck']) await learner.press(label);
       await learner.page.getByRole('alert').waitFor();
     }),
-  async Review({ page, press }, look) {
-    for (let left = firstWords().length; left > 0; left--) {
-      await page.getByText(new RegExp(`^${left} cards? left`)).waitFor();
-      await press('Flip');
-      await press(/^Good/);
-    }
-    await page.getByText('Earned').waitFor();
-    await look('Review summary');
-    await page.reload();
+  async Review(learner, look) {
+    const asked = await throughRound(learner, look, 'Review');
+    expect(new Set(asked.map(({ type }) => type))).toEqual(
+      new Set(['listenPick', 'tileTranslate', 'typeAnswer']),
+    );
+    await learner.page.reload();
+    await learner.page.getByText('Nothing to review today').waitFor();
     await look('Nothing to review');
+  },
+  Drill: (learner, look) => throughRound(learner, look, 'Drill'),
+  async 'Hands-free'(learner, look) {
+    for (const label of ['Start', 'Pause']) await learner.press(label);
+    await look('Hands-free, paused');
+    await lookAtSheet(learner, look, 'Quit round', () => learner.press('Quit round'));
+  },
+  async 'About you'(learner, look) {
+    await lookAtSheet(learner, look, 'Rehearse', () => learner.press('Rehearse'));
   },
   async 'Episode Player'({ page, press }, look) {
     for (const label of ['Play', 'Pause', 'Back']) await press(label);
@@ -151,14 +191,20 @@ const FURTHER = {
 /** Takes a new visitor through every screen and its states, calling `look` with the name of each. */
 export async function throughEveryState(learner, look) {
   const words = firstWords().map(({ id }) => id);
+  const due = [
+    ...words.map(id => [id, 4]),
+    ...Object.entries(DUE).map(([lemma, days]) => [wordOf(lemma).id, days]),
+  ];
   await asGuest(learner, look);
   await learner.signUp([
     ...everyLessonDone(),
     ...KATE,
     ...deckRecords(DECK, 'Words for the kitchen', words),
-    ...words.map(id => cardRecord(id)),
+    ...cardsWithOnlyDue(Infinity, Object.fromEntries(due)),
     xpOn(daysAgo(1)),
   ]);
+  await learner.page.getByRole('button', { name: 'Start the review' }).waitFor();
+  await look('Home, with a review');
   const addresses = {
     ...tourOf(course()),
     Deck: `/decks/${DECK}`,

@@ -29,6 +29,20 @@ export const cardRecord = (wordId, schedule = {}) => ({
   ...schedule,
 });
 
+/** A card for each word of the first lessons: far off, or due today at the interval given for it. */
+export const cardsWithOnlyDue = (lessonCount, intervals) =>
+  course()
+    .lessons.slice(0, lessonCount)
+    .flatMap(({ wordIds }) => wordIds)
+    .map(id =>
+      cardRecord(
+        id,
+        id in intervals
+          ? { intervalDays: intervals[id] }
+          : { intervalDays: 400, dueDate: daysAgo(-399) },
+      ),
+    );
+
 export const deckRecords = (id, name, wordIds = []) => [
   {
     kind: 'deck',
