@@ -31,28 +31,32 @@ async function compare(
   const rises: Rise[] = [];
   let sentenceStartSec = 0;
 
+  /** A sentence as it stands in a clip, with its vowels timed from its start. */
+  async function say(sentence: string) {
+    const { file: wav, vowels } = await synthesizer.say(sentence, voice, PACE.rate);
+    const samples = await decodeSound(wav, sampleRate);
+    const trimmedSec = findSound(samples, sampleRate).start / sampleRate;
+    return { sound: trimAndLevel(samples, sampleRate), vowels, trimmedSec };
+  }
+
   for (const sentence of sentences.slice(0, last + 1)) {
+    const asked = await say(sentence);
     const rising = findRisingVowel(sentence);
-    const text = rising === undefined ? sentence : toStatement(sentence);
-    const take = await synthesizer.say(text, voice, PACE.rate);
-    const samples = await decodeSound(take.file, sampleRate);
-    const sound = trimAndLevel(samples, sampleRate);
-    const vowel = rising === undefined ? undefined : take.vowels[rising];
+    const vowel = rising === undefined ? undefined : asked.vowels[rising];
     if (vowel) {
-      const trimmedSec = findSound(samples, sampleRate).start / sampleRate;
       const pitchIn = (mp3: string, shiftSec: number) =>
         measurePitch(mp3, voice, {
           startSec: vowel.startSec + shiftSec,
           endSec: vowel.endSec + shiftSec,
         });
-      writeFileSync(statement, await encodeMp3(sound, clip.format));
-      const asked = await pitchIn(file, sentenceStartSec - trimmedSec);
-      rises.push({
-        question: sentence,
-        semitones: asked - (await pitchIn(statement, -trimmedSec)),
-      });
+      const stated = await say(toStatement(sentence));
+      writeFileSync(statement, await encodeMp3(stated.sound, clip.format));
+      const semitones =
+        (await pitchIn(file, sentenceStartSec - asked.trimmedSec)) -
+        (await pitchIn(statement, -stated.trimmedSec));
+      rises.push({ question: sentence, semitones });
     }
-    sentenceStartSec += sound.length / sampleRate + PACE.sentencePauseSec;
+    sentenceStartSec += asked.sound.length / sampleRate + PACE.sentencePauseSec;
   }
   return rises;
 }
