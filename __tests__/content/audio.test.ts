@@ -38,6 +38,15 @@ test.each([
   expect(findMisstress(text, readVowels(labels.join('\n'))) ?? 'right').toContain(fault);
 });
 
+test('Natalia reads the headwords that start with a voiceless consonant', () => {
+  const { pack, clips } = compileSample();
+  const voiceOf = id => {
+    const { audioKey } = pack.words.find(word => word.id === id);
+    return clips.find(({ key }) => key === audioKey).utterances[0].voice;
+  };
+  expect(['kava', 'tam', 'mama'].map(voiceOf)).toEqual(['natalia', 'natalia', 'anatol']);
+});
+
 describe('a recording', () => {
   const recorded = (label: string | null, sound = 'take one') =>
     compileSample({ '../recordings/kava.wav': sound, '../recordings/kava.yaml': label });

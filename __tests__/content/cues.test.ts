@@ -44,14 +44,12 @@ test('the English voice is credited only where it is heard', () => {
   expect(titles(askFor('Yes.'))).toEqual(['Voices', 'English voice']);
 });
 
-(hasEnglishVoice() ? test : test.skip)(
-  'each cue gets its own sound',
-  async () => {
+(hasEnglishVoice() ? describe : describe.skip)('with Piper', () => {
+  test('each cue gets its own sound', async () => {
     const { keys, ...cues } = askFor('Ask the waiter for two coffees and the bill.', 'Yes.');
     const course = { ...compileSample(), ...cues };
     expect(await makeMissingClips(course)).toEqual({ made: 2, findings: [] });
     const [long, short] = keys.map(key => readFileSync(join(audioDirOf(course.sourceDir), key)));
     expect(long.length).toBeGreaterThan(2 * short.length);
-  },
-  60_000,
-);
+  }, 60_000);
+});

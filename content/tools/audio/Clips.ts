@@ -4,7 +4,7 @@ import { ENGLISH_VOICE, toSpokenEnglish } from './english';
 import { FOCUS, removeFocus } from './focus';
 import type { Recording } from './recordings';
 import { type Format, FORMATS, PACE, RISE } from './settings';
-import { type Speech, toIntoned, type Voice } from './speech';
+import { type Speech, toIntoned, toSpoken, type Voice } from './speech';
 
 export interface Utterance {
   /** As the voice is given it, with a focus mark wherever a question rises. */
@@ -25,6 +25,9 @@ export interface Clip {
   /** How long a `silence` lasts. It has no utterances. */
   silentSec?: number;
 }
+
+/** A word on its own that starts with a voiceless consonant: his парк sounds like "хварк". */
+const BLURRED_BY_ANATOL = /^[кпстфхцчшщ]\S*$/i;
 
 /** The widest band that any of the voices has. */
 function formatOf(utterances: Utterance[]): Format {
@@ -57,6 +60,13 @@ export class Clips {
 
   isPlayed(recording: Recording): boolean {
     return this.played.has(recording);
+  }
+
+  /** Natalia reads the words that Anatol blurs, unless a recording has taken his place. */
+  voiceForHeadword(text: string): Voice {
+    const spoken = toSpoken(text);
+    const isRecorded = this.recordings.has(`anatol ${spoken}`);
+    return BLURRED_BY_ANATOL.test(spoken) && !isRecorded ? 'natalia' : 'anatol';
   }
 
   add(field: Field, speech: Speech): string {

@@ -99,11 +99,12 @@ function readWord(id: string, field: Field, course: Compilation): WordEntry {
   field.allow([...new Set([...COMMON_KEYS, ...tableKeysOf(pos)])]);
   const entry = readEntry(id, field, pos ?? 'phrase', course);
   const note = field.optional('note');
+  const text = heard ? course.rough(heard) : pronounceable(entry.lexeme);
   const lexeme = {
     ...entry.lexeme,
     audioKey: course.speak(heard ?? field.get('uk'), {
-      text: heard ? course.rough(heard) : pronounceable(entry.lexeme),
-      voice: 'anatol',
+      text,
+      voice: course.clips.voiceForHeadword(text),
     }),
     examples: course.phrases([field.get('example'), ...field.list('moreExamples')]),
     note: note && course.prose(note),

@@ -39,8 +39,8 @@ steps:
     why: Вона́, "she", reads "vo-NA". Він, "he", has only one syllable.
   - letters:
       - letter: с
-        name: ес
-        heard: са, ас
+        name: f> ес
+        heard: f> са, ас
         sound: s
         hint: It looks like C, and is always the "s" in "sun", never a "k".
         example: сік = juice

@@ -16,8 +16,8 @@ steps:
         hint: Like the "a" in "father", only shorter. A mark above a vowel shows where the stress falls.
         example: ма́ма = mum
       - letter: т
-        name: те
-        heard: та, ат
+        name: f> те
+        heard: f> та, ат
         sound: t
         hint: Like the "t" in "stop", with your tongue against your teeth. It looks like a small capital T.
         example: там = there
@@ -47,8 +47,8 @@ steps:
         hint: Like the "o" in "more", only shorter, with rounded lips.
         example: та́то = dad
       - letter: к
-        name: ка
-        heard: ка, ак
+        name: f> ка
+        heard: f> ка, ак
         sound: k
         hint: Like the "k" in "skin".
         example: так = yes

@@ -4,14 +4,14 @@ grammar: letters
 steps:
   - letters:
       - letter: ц
-        name: це
-        heard: ца, ац
+        name: f> це
+        heard: f> ца, ац
         sound: ts
         hint: Like the "ts" in "cats", even at the start of a word. Note its little tail.
         example: цу́кор = sugar
       - letter: х
-        name: ха
-        heard: ха, ах
+        name: f> ха
+        heard: f> ха, ах
         sound: kh
         hint: It looks like X, but it is the "ch" in the Scottish "loch".
         example: хліб = bread
@@ -43,8 +43,8 @@ steps:
     why: Хто asks "who", and це points at the person.
   - letters:
       - letter: ч
-        name: че
-        heard: ча, ач
+        name: f> че
+        heard: f> ча, ач
         sound: ch
         hint: Like the "ch" in "chair". It looks like a 4.
         example: чай = tea
@@ -91,21 +91,21 @@ steps:
       - f> гід = guide
       - f> хід = a move
   - id: 14
-    pair: f> хо́лод
-    en: the cold
+    pair: f> го́лод
+    en: hunger
     wrong:
-      го́лод: Го́лод, "hunger", hums from its very start.
-    why: Хо́лод starts with breath alone. The voice comes in only with the о.
+      хо́лод: Хо́лод, "the cold", starts with breath alone.
+    why: Го́лод starts with the voice already on, so its first letter is г.
   - id: 15
-    pair: f> гід
-    en: guide
+    pair: f> хід
+    en: a move
     wrong:
-      хід: Хід, "a move", starts with breath alone.
-    why: Гід starts with the voice already on, so its first letter is г.
+      гід: Гід, "guide", hums from its very start.
+    why: Хід starts with breath alone. The voice comes in only with the і.
   - letters:
       - letter: ш
-        name: ша
-        heard: ша, аш
+        name: f> ша
+        heard: f> ша, аш
         sound: sh
         hint: Like the "sh" in "shop", a little deeper. It has three prongs.
         example: шко́ла = school

@@ -4,14 +4,14 @@ grammar: letters
 steps:
   - letters:
       - letter: щ
-        name: ща
-        heard: ща, ащ
+        name: f> ща
+        heard: f> ща, ащ
         sound: shch
         hint: A ш with a tail. Say "sh" and "ch" together, as in "fresh cheese".
         example: борщ = borshch
       - letter: ф
-        name: еф
-        heard: фа, аф
+        name: f> еф
+        heard: f> фа, аф
         sound: f
         hint: Like the "f" in "fan". It looks like someone with both hands on their hips.
         example: кафе́ = café

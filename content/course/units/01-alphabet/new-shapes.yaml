@@ -38,8 +38,8 @@ steps:
     why: Де asks "where", and needs only a noun after it. With family, "your" often goes unsaid.
   - letters:
       - letter: п
-        name: пе
-        heard: па, ап
+        name: f> пе
+        heard: f> па, ап
         sound: p
         hint: Here is the real "p", as in "spin". Think of the Greek letter pi.
         example: парк = park
