@@ -5,7 +5,6 @@ import { useSite } from '../support/site';
 import { throughEveryState } from '../support/states';
 
 const site = useSite();
-jest.setTimeout(400_000);
 
 const sized = (width, height) => ({ viewport: { width, height } });
 
@@ -24,24 +23,29 @@ async function violationsOn(page) {
   return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
-test.each(Object.entries(SETTINGS))(
-  'every screen and state is sound, with no console error, %s',
-  async (_, { axe, textScale, ...options }) => {
-    const learner = await site.open({
-      ...options,
-      permissions: ['microphone'],
-      reducedMotion: 'reduce',
-      serviceWorkers: 'block',
-    });
-    const { page, errors } = learner;
-    if (textScale) await scaleText(page, textScale);
+async function faultsOfTour([setting, { axe, textScale, ...options }]) {
+  const learner = await site.open({
+    ...options,
+    permissions: ['microphone'],
+    reducedMotion: 'reduce',
+    serviceWorkers: 'block',
+  });
+  const { page, errors } = learner;
+  if (textScale) await scaleText(page, textScale);
 
-    const found = [];
-    await throughEveryState(learner, async name => {
-      await settled(page);
-      const faults = [...(await faultsOn(page)), ...(axe ? await violationsOn(page) : [])];
-      found.push(...[...faults, ...errors.splice(0)].map(fault => `${name}: ${fault}`));
-    });
-    expect(found).toEqual([]);
-  },
-);
+  const found = [];
+  let reached = 'The start';
+  await throughEveryState(learner, async name => {
+    reached = `${name}, ${setting}`;
+    await settled(page);
+    const faults = [...(await faultsOn(page)), ...(axe ? await violationsOn(page) : [])];
+    found.push(...[...faults, ...errors.splice(0)].map(fault => `${reached}: ${fault}`));
+  }).catch(error => found.push(`${reached}: the tour stopped here. ${error.stack}`));
+  return found;
+}
+
+// The tours spend much of their time waiting, so they run side by side.
+test('every screen and state is sound, with no console error, in each setting', async () => {
+  const found = await Promise.all(Object.entries(SETTINGS).map(faultsOfTour));
+  expect(found.flat()).toEqual([]);
+}, 1_200_000);

@@ -25,8 +25,10 @@ test('a double tap, the Back button and a reload do not cost a learner their pla
   const exercise = await play(learner, lesson, { until: ({ type }) => type === 'listenPick' });
 
   await learner.choose(tapsFor(exercise, true)[0]);
-  // On the side where Continue is about to be.
-  await page.getByRole('button', { name: 'Check' }).dblclick({ position: { x: 280, y: 25 } });
+  // At its right end, where Continue is about to be.
+  const check = page.getByRole('button', { name: 'Check' });
+  const { width } = await check.boundingBox();
+  await check.dblclick({ position: { x: width - 40, y: 25 } });
   await learner.press('Explain');
   await expectInView(page.getByRole('button', { name: 'Close' }));
 

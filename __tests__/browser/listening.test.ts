@@ -1,8 +1,7 @@
-import { answer, play } from '../support/answers';
+import { play, playSteps, stepsOf } from '../support/answers';
 import { lessonById } from '../support/course';
 import { lessonsBefore } from '../support/records';
 import { expectText, useSite } from '../support/site';
-import { stepsOf } from '../support/states';
 
 const site = useSite();
 const lesson = lessonById('hello');
@@ -18,7 +17,7 @@ test('with every clip blocked, a lesson is passed with full marks', async () => 
   await page.getByRole('button', { name: 'Skip this one' }).waitFor();
   await press("Can't listen now");
   await expectText(page, from.prompt);
-  await play(learner, lesson, { from });
+  await play(learner, lesson, { from, spoken: false });
   await expectText(page, '100%');
   await expectText(page, '+10 XP');
   expect(await learner.heard()).toEqual([]);
@@ -32,10 +31,7 @@ test('a dialogue plays through unseen, and then shows its text and its English',
 
   const steps = stepsOf(lesson);
   const dialogue = steps.find(({ byEar }) => byEar);
-  for (const { exercise } of steps.slice(0, steps.indexOf(dialogue))) {
-    if (exercise) await answer(learner, exercise);
-    await press('Continue');
-  }
+  await playSteps(learner, steps.slice(0, steps.indexOf(dialogue)));
   const [first, second] = dialogue.card.lines;
   await expectText(page, first.speaker);
   const heardBefore = (await learner.heard()).length;

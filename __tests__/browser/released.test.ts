@@ -35,11 +35,11 @@ test.each(ENGINES)(
       '20 of 50 XP today',
       '3 day streak',
       'New shapes',
-      /1 card/,
+      'Daily review',
       '16 changes waiting to sync',
     );
     await openTab('Practice');
-    for (const text of ['Сім’я́', '2 words', 'Trip']) await expectText(page, text);
+    for (const text of ['Сім’я́', '2 words · 1 due', 'Trip']) await expectText(page, text);
     await see('/saved', 'ма́ма');
     await see('/settings');
     await page.getByRole('switch', { name: 'Autoplay', checked: false }).waitFor();

@@ -1,5 +1,6 @@
 import { KATE } from './aboutYou';
 import { answer, stepsOf } from './answers';
+import { buildReply, routeThrough } from './conversations';
 import { course } from './course';
 import { exerciseOn } from './inspect';
 import { daysAgo, xpOn } from './records';
@@ -151,13 +152,25 @@ const FURTHER = {
     await page.getByRole('region', { name: 'Now playing' }).waitFor();
     await look('Now playing');
   },
-  async Conversation({ page, press, choose, type }, look) {
+  async Conversation(learner, look) {
+    const { page, press, choose, type } = learner;
     const answerBy = async how => {
       await press(/^How to answer/);
       await choose(how);
     };
     await press('Start');
-    await page.getByRole('radio').first().click();
+    for (const reply of routeThrough(course().conversations[0], 'first')) {
+      await buildReply(learner, reply);
+      await press('Continue');
+    }
+    await look('Conversation, at its end');
+    await press('Finish');
+    await page.getByText('Earned').waitFor();
+    await look('Conversation summary');
+    await press('Again, with less help');
+    await press('Start');
+    await answerBy(/^With tiles/);
+    await page.getByRole('radiogroup', { name: 'Your reply' }).getByRole('radio').first().click();
     await look('Conversation, with tiles');
     await answerBy(/^Aloud/);
     await page.getByRole('radiogroup', { name: 'Your reply' }).getByRole('radio').first().click();
