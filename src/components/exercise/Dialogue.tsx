@@ -1,5 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { use, useState, type ReactElement } from 'react';
 
 import type { DialogueLine } from '../../utils/course/common';
@@ -31,7 +31,7 @@ export function Dialogue({ lines, byEar = false }: Props): ReactElement {
       <Stack gap="xs">
         <Button
           kind="secondary"
-          icon={isPlaying ? Square : Play}
+          icon={isPlaying ? CircleStop : Play}
           label={isPlaying ? 'Stop' : 'Play the conversation'}
           onPress={() => setCued(isPlaying ? undefined : 0)}
         />

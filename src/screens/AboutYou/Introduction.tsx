@@ -1,5 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { PhraseRow } from '../../components/audio/PhraseRow';
@@ -32,7 +32,7 @@ export function Introduction({ lines }: { lines: readonly Line[] }): ReactElemen
     <Section title="Your introduction">
       <Button
         kind="secondary"
-        icon={isPlaying ? Square : Play}
+        icon={isPlaying ? CircleStop : Play}
         label={isPlaying ? 'Stop' : 'Hear it through'}
         onPress={() => setPlace(isPlaying ? undefined : { index: 0 })}
       />
