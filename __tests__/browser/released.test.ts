@@ -35,7 +35,7 @@ test.each(ENGINES)(
       '20 of 50 XP today',
       '3 day streak',
       'New shapes',
-      'Daily review',
+      'Start the review',
       '16 changes waiting to sync',
     );
     await openTab('Practice');
