@@ -11,16 +11,16 @@ questions:
 options:
   not-yet:
     label: Not yet
-    been: (|Ні,) (я) ще (|ніко́ли) <не (був/була́) ~ в Украї́ні>. = I have not been to Ukraine yet.
+    been: (|Ні,) ((я) ще (|ніко́ли) <не (був/була́) ~ (в Украї́ні)>|ще ні). = I have not been to Ukraine yet.
   once:
     label: Once
-    been: (|Так,) (я) (|вже) <(був/була́) в Украї́ні ~ (оди́н) раз>. = I have been to Ukraine once.
+    been: (|Так,) ((я) (|вже) <(був/була́) в Украї́ні ~ (оди́н) раз>|(я (був/була́)|(був/була́)|) оди́н раз). = I have been to Ukraine once.
   twice:
     label: Twice
-    been: (|Так,) (я) (|вже) <(був/була́) в Украї́ні ~ (два ра́зи|дві́чі)>. = I have been to Ukraine twice.
+    been: (|Так,) ((я) (|вже) <(був/була́) в Украї́ні ~ (два ра́зи|дві́чі)>|(я (був/була́)|(був/була́)|) (два ра́зи|дві́чі)). = I have been to Ukraine twice.
   often:
     label: Many times
-    been: (|Так,) (я) (|вже) <(був/була́) в Украї́ні ~ бага́то разі́в>. = I have been to Ukraine many times.
+    been: (|Так,) ((я) (|вже) <(був/була́) в Украї́ні ~ бага́то разі́в>|(я (був/була́)|(був/була́)|) бага́то разі́в). = I have been to Ukraine many times.
   lived:
     label: I used to live there
     been:

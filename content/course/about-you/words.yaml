@@ -592,3 +592,37 @@ ranishe:
   uk: рані́ше
   pos: adverb
   en: [earlier, in the past]
+vchyty:
+  uk: вчи́ти
+  pos: verb
+  aspect: imperfective
+  en: [to learn, to teach]
+  governs: [acc]
+  present: вчу, вчиш, вчить, вчимо́, вчите́, вчать
+  past: вчив, вчи́ла, вчи́ло, вчи́ли
+spilkuvatysia:
+  uk: спілкува́тися
+  pos: verb
+  aspect: imperfective
+  en: [to talk, to communicate]
+  present: спілку́юся, спілку́єшся, спілку́ється, спілку́ємося, спілку́єтеся, спілку́ються
+  past: спілкува́вся, спілкува́лася, спілкува́лося, спілкува́лися
+katatysia:
+  uk: ката́тися
+  pos: verb
+  aspect: imperfective
+  en: [to ride for pleasure]
+  present: ката́юся, ката́єшся, ката́ється, ката́ємося, ката́єтеся, ката́ються
+  past: ката́вся, ката́лася, ката́лося, ката́лися
+lovyty:
+  uk: лови́ти
+  pos: verb
+  aspect: imperfective
+  en: [to catch]
+  governs: [acc]
+  present: ловлю́, ло́виш, ло́вить, ло́вимо, ло́вите, ло́влять
+  past: лови́в, лови́ла, лови́ло, лови́ли
+krasyvyi:
+  uk: краси́вий
+  pos: adjective
+  en: [beautiful]

@@ -125,7 +125,7 @@ options:
     job: (Я) ((офіціа́нт|працю́ю офіціа́нтом)/(офіціа́нтка|працю́ю офіціа́нткою)). = I am a (waiter/waitress).
   writer:
     label: Writer
-    job: (Я) ((письме́нник|працю́ю письме́нником)/(письме́нниця|працю́ю письме́нницею|письме́нник|працю́ю письме́нником)). = I am a writer.
+    job: (Я) (письме́нник/(письме́нниця|письме́нник)). = I am a writer.
   office:
     label: In an office
     job:
@@ -144,7 +144,7 @@ options:
   police:
     label: In the police
     job:
-      say: (Я) (працю́ю|служу́) в полі́ції. = I work in the police.
+      say: (Я) (працю́ю|служу́) в полі́ції. = I work for the police.
       why: After в or у, "in", the place goes into the locative.
   army:
     label: In the army
