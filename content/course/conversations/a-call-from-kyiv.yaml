@@ -5,16 +5,17 @@ informal: true
 opening: Тара́с> Алло́! Приві́т! Ти мене́ ^чу́єш? = Hello! Hi! Can you hear me?
 turns:
   hear:
-    - say: (|Приві́т!) (Так,) (я) (тебе́ до́бре|до́бре тебе́|до́бре|тебе́|) (чу́ю і ба́чу|ба́чу і чу́ю).
+    - say: (|Приві́т!) (Так,) (я) (тебе́ до́бре|до́бре тебе́|до́бре|тебе́|) (чу́ю й ба́чу|ба́чу й чу́ю).
       also:
         - (|Приві́т!) Так(|, чу́ю|, до́бре чу́ю).
+        - (|Приві́т!) (Так,) (я) (до́бре чу́ю (й ба́чу) тебе́|чу́ю (й ба́чу) (тебе́) до́бре|(тебе́ до́бре|до́бре тебе́) чу́ю).
       en: Yes, I can hear and see you well.
       why: Ukrainian needs no "can" with чу́ю and ба́чу.
       response: Тара́с> Наре́шті! Я вчо́ра дзвони́в тобі́ ці́лий ве́чір! = At last! I was ringing you all evening yesterday!
       next: yesterday
     - say: (|Приві́т!) (|Так,) (Чу́ю|Я тебе́ чу́ю|Я чу́ю), але́ (ду́же) ти́хо. (У нас|У ме́не|Тут|) (зно́ву) пога́ний зв'язо́к.
       also:
-        - (Чу́ю, але́|) (ду́же) ти́хо.
+        - (Чу́ю, але́ (ду́же) (ти́хо|пога́но)|Ду́же ти́хо).
       en: I can hear you, but very faintly. We have a bad connection again.
       why: Пога́ний agrees with the masculine зв'язо́к.
       response: Тара́с> За́раз, одну́ хвили́ну. А так кра́ще? = Hold on, one minute. Is that better?
@@ -26,20 +27,20 @@ turns:
       response: Тара́с> Я вчо́ра дзвони́в тобі́ ці́лий ве́чір! = I was ringing you all evening yesterday!
       next: yesterday
   yesterday:
-    - say: (Ви́бач,) (вчо́ра) (я) (ці́лий день (працюва́в/працюва́ла)|(працюва́в/працюва́ла) ці́лий день).
+    - say: (Ви́бач,) (учо́ра) (я) ((ці́лий|весь) день (працюва́в/працюва́ла)|(працюва́в/працюва́ла) (ці́лий|весь) день).
       also:
-        - (Ви́бач,) я вчо́ра (ці́лий день (працюва́в/працюва́ла)|(працюва́в/працюва́ла) (ці́лий день)).
+        - (Ви́бач,) я вчо́ра ((ці́лий|весь) день (працюва́в/працюва́ла)|(працюва́в/працюва́ла) (ці́лий день)).
       en: Sorry, yesterday I worked all day.
       why: In the past a man says працюва́в and a woman працюва́ла.
       response: Тара́с> ^Зно́ву нови́й проє́кт? = A new project again?
       next: project
-    - say: (Ви́бач,) (я) (забу́в/забу́ла) (|свій) телефо́н (в о́фісі|на робо́ті).
+    - say: (Ви́бач,) (я) ((забу́в/забу́ла)|(зали́шив/зали́шила)) (|свій) телефо́н (в о́фісі|на робо́ті).
       en: Sorry, I left my phone at the office.
       why: In the past a man says забу́в and a woman забу́ла.
       response: Тара́с> Нічо́го. А яка́ у вас сього́дні пого́да? = Never mind. And what's the weather like where you are today?
       next: weather
   project:
-    - say: (Так,) (і|) (в нас|в ме́не) була́ (ду́же) до́вга зу́стріч.
+    - say: (Так,) (і|) (в нас|в ме́не) була́ (ду́же) до́вга (зу́стріч|нара́да).
       also:
         - Так(|, зно́ву|, нови́й проє́кт).
       en: Yes, and we had a very long meeting.
@@ -53,7 +54,7 @@ turns:
       response: Тара́с> Уже́ сніг? А яка́ температу́ра? = Snow already? And what's the temperature?
       next: degrees
     - say: (У нас|Тут|Сього́дні|) те́пло, але́ (ці́лий день (іде́|па́дає) дощ|(іде́|па́дає) дощ (ці́лий день)|дощ іде́ ці́лий день).
-      en: It's warm here, but it's raining all day.
+      en: It's warm here, but it's been raining all day.
       why: 'In Ukrainian, rain "walks": іде́ дощ.'
       response: "Тара́с> А в нас со́нце. І новина́: у Софі́ї народи́лася до́нька! = We have sun. And some news: Sofiia has had a daughter!"
       next: news
@@ -69,7 +70,7 @@ turns:
       why: Народи́лася agrees with вона́.
       response: Тара́с> Учо́ра вра́нці. Ка́жуть, що пла́кав на́віть та́то! = Yesterday morning. They say that even the father cried!
       next: bye
-    - say: (Я) (вже) зна́ю! (Софі́я|Вона́) (неда́вно|вже|) (написа́ла мені́|мені́ написа́ла) (повідо́млення).
+    - say: (Я) (вже) зна́ю! (Софі́я|Вона́) (неда́вно|нещода́вно|вже|) (написа́ла мені́|мені́ написа́ла) (повідо́млення).
       en: I already know! Sofiia wrote me a message recently.
       why: Написа́ла is a finished action by a woman.
       response: Тара́с> Усі́ зна́ли, ті́льки я не знав! = Everyone knew but me!
@@ -78,6 +79,7 @@ turns:
     - say: (Ви́бач,) мені́ (|вже) (час|пора́). (Обійма́ю|Цілу́ю) (|тебе́|вас|усі́х), (я|) (ду́же) суму́ю!
       also:
         - (Ви́бач,) мені́ (час|пора́). (Обійма́ю|Па-па́|До зу́стрічі)!
+        - (Ви́бач,) мені́ (час|пора́|тре́ба йти). Обійма́ю, (я) (ду́же) <суму́ю ~ за (тобо́ю|ва́ми)>!
       en: Sorry, I have to go. Hugs, I miss you very much!
       why: Обійма́ю, "I hug", closes a call with someone close.
       response: Тара́с> Ми теж суму́ємо. Дзвони́! = We miss you too. Call us!

@@ -12,8 +12,8 @@ turns:
       why: "Займа́тися takes the instrumental: спо́ртом."
       response: Андрі́й> Чудо́во! А у футбо́л ти ^гра́єш? = Great! And do you play football?
       next: football
-    - say: (Я) (люблю́ гра́ти|гра́ю) на гіта́рі(, але́ не ду́же до́бре).
-      en: I like playing the guitar, but not very well.
+    - say: (Я) (гра́ю на гіта́рі(, але́ не ду́же до́бре)|люблю́ гра́ти на гіта́рі(|, але́ гра́ю не ду́же до́бре)).
+      en: I play the guitar, but not very well.
       why: An instrument takes на and the locative.
       response: Андрі́й> Пра́вда? А ти ^давно́ гра́єш? = Really? Have you been playing long?
       next: guitar
@@ -32,12 +32,14 @@ turns:
       next: summer
   guitar:
     - say: (Ні,) (ті́льки|лише́) (оди́н) рік. (|А) (у шко́лі я|я в шко́лі|у шко́лі) (грав/гра́ла) на піані́но.
+      also:
+        - (Ні,) (ті́льки|лише́) (оди́н) рік.
       en: No, only one year. At school I played the piano.
       why: Піані́но never changes its ending.
       response: Андрі́й> Чудо́во! А де тобі́ подо́бається відпочива́ти влі́тку? = Great! And where do you like to spend the summer?
       next: summer
   summer:
-    - say: (Влі́тку) (я) (зазвича́й|) ї́жджу на мо́ре, (бо|тому́ що) (|я) (люблю́|мені́ подо́бається) пла́вати.
+    - say: (Улі́тку я|Улі́тку|Я влі́тку|Я|) (зазвича́й|) ї́жджу на мо́ре, (бо|тому́ що) ((|я) люблю́|мені́ подо́бається) пла́вати.
       also:
         - (Мені́ подо́бається відпочива́ти|Я люблю́ відпочива́ти|) на мо́рі.
       en: In summer I usually go to the sea, because I love swimming.
@@ -57,7 +59,7 @@ turns:
         - (Мені́ (найбі́льше) подо́бається|) Чо́рне (мо́ре).
       en: The Black Sea. Last year I was in Odesa.
       why: A man says був and a woman була́.
-      response: Андрі́й> Мо́ре дале́ко, але́ бі́ля Льво́ва є ліс і о́зеро. Хо́чеш туди́ в субо́ту? = The sea is far, but there's a forest and a lake near Lviv. Do you want to go on Saturday?
+      response: Андрі́й> Мо́ре дале́ко, але́ бі́ля Льво́ва є ліс і о́зеро. ^Хо́чеш туди́ в субо́ту? = The sea is far, but there's a forest and a lake near Lviv. Do you want to go on Saturday?
       next: invite
   animals:
     - say: (Ні,) (я) (ду́же) люблю́ фотографува́ти (твари́н і птахі́в|птахі́в і твари́н).
@@ -65,12 +67,12 @@ turns:
         - Ні(|, не бою́ся).
       en: No, I love photographing animals and birds.
       why: Living things as objects take the genitive's ending in the plural.
-      response: Андрі́й> Бі́ля Льво́ва є ліс і о́зеро. Хо́чеш туди́ в субо́ту? = There's a forest and a lake near Lviv. Do you want to go on Saturday?
+      response: Андрі́й> Бі́ля Льво́ва є ліс і о́зеро. ^Хо́чеш туди́ в субо́ту? = There's a forest and a lake near Lviv. Do you want to go on Saturday?
       next: invite
     - say: (|Ні,) (Я) бою́ся (ті́льки|лише́|) вели́ких соба́к.
       en: I'm only afraid of big dogs.
       why: Боя́тися takes the genitive.
-      response: Андрі́й> Бі́ля Льво́ва є ти́хе о́зеро, і там нема́є соба́к. Хо́чеш туди́ в субо́ту? = There's a quiet lake near Lviv, and no dogs there. Do you want to go on Saturday?
+      response: Андрі́й> Бі́ля Льво́ва є ти́хе о́зеро, і там нема́є соба́к. ^Хо́чеш туди́ в субо́ту? = There's a quiet lake near Lviv, and no dogs there. Do you want to go on Saturday?
       next: invite
   invite:
     - say: (Так,|Звича́йно,|Так, хо́чу,|) (це) чудо́ва іде́я! (Ми мо́жемо|Мо́жемо|Мо́жна) (ї́хати|пої́хати) (туди́) (на велосипе́дах|велосипе́дами).

@@ -69,12 +69,12 @@ turns:
       response: Оле́на> А сього́дні вве́чері ви ві́льні? = And are you free this evening?
       next: free
   evening:
-    - say: (Вве́чері|) (я) (чита́ю і слу́хаю му́зику|слу́хаю му́зику і чита́ю).
+    - say: (Уве́чері я|Уве́чері|Я вве́чері|Я|) (чита́ю і слу́хаю му́зику|слу́хаю му́зику і чита́ю).
       en: In the evening I read and listen to music.
       why: Слу́хати needs no word for "to".
       response: Оле́на> Я теж! А сього́дні вве́чері ви ві́льні? = Me too! And are you free this evening?
       next: free
-    - say: (Вве́чері|) (я) (|зазвича́й) дивлю́ся телеві́зор.
+    - say: (Уве́чері я|Уве́чері|Я вве́чері|Я|) (|зазвича́й) дивлю́ся телеві́зор.
       en: In the evening I watch television.
       why: Диви́тися gains an л in the я form.
       response: Оле́на> Я теж! А сього́дні вве́чері ви ві́льні? = Me too! And are you free this evening?
@@ -82,14 +82,14 @@ turns:
   free:
     - say: (Так,) (сього́дні (|вве́чері)|вве́чері|) (я) (ві́льний/ві́льна).
       also:
-        - Так(|, я сього́дні (ві́льний/ві́льна)).
+        - Так(|, я (сього́дні (|вве́чері)|вве́чері) (ві́льний/ві́льна)).
       en: Yes, I'm free today.
       why: A man says ві́льний and a woman ві́льна.
       response: Оле́на> Чудо́во! Захо́дьте, сього́дні я готу́ю борщ. = Wonderful! Come round, I'm making borshch today.
       ending: You are invited to dinner next door.
-    - say: (Ви́бачте,|Ні,|Ні, ви́бачте,|) (сього́дні (|вве́чері)|вве́чері|) (я) (за́йнятий/за́йнята).
+    - say: (Ви́бачте,|Ні,|Ні, ви́бачте,|На жаль,|) (сього́дні (|вве́чері)|вве́чері|) (я) (за́йнятий/за́йнята).
       also:
-        - (Ви́бачте,|Ні,|) я сього́дні (за́йнятий/за́йнята).
+        - (Ви́бачте,|Ні,|На жаль,|) я (сього́дні (|вве́чері)|вве́чері) (за́йнятий/за́йнята).
       en: Sorry, I'm busy today.
       why: A man says за́йнятий and a woman за́йнята.
       response: Оле́на> Шкода́! До зу́стрічі! = What a pity! See you!

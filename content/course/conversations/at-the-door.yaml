@@ -19,18 +19,20 @@ turns:
       response: Іри́на> Ні, він ще не вдо́ма. = No, he isn't home yet.
       next: sister
   sister:
-    - say: (А|І|) (Окса́на|сестра́) (|вже) (|вдо́ма)?
+    - say: (А|І|) (Окса́на|сестра́) (|вдо́ма|вже вдо́ма)?
       en: And Oksana?
       why: А turns the same question to someone else.
       response: Іри́на> Окса́на вдо́ма. Як спра́ви? = Oksana is at home. How are things?
       next: how
   how:
     - say: <(До́бре|Ду́же до́бре|Чудо́во|Усе́ до́бре|Усе́ гара́зд) ~(, дя́кую,)>.
+      also:
+        - <(До́бре|Ду́же до́бре|Чудо́во|Усе́ до́бре|Усе́ гара́зд) ~(, дя́кую,)>. А у вас?
       en: Fine, thank you.
       why: До́бре is the everyday answer to Як спра́ви?
       response: Іри́на> Чудо́во! Чай? Ка́ва? = Great! Tea? Coffee?
       next: drink
-    - say: (|Ду́же|Тро́хи) пога́но.
+    - say: (|Ду́же) пога́но.
       also:
         - Не ду́же (|до́бре).
       en: Bad.
@@ -66,19 +68,19 @@ turns:
   praise:
     - say: (Ду́же) дя́кую (|вам)!
       also:
-        - Дя́кую, (|я) (|говорю́) тро́хи.
+        - Дя́кую, (тро́хи|(я) <тро́хи ~ говорю́>).
       en: Thank you very much!
       why: Ду́же goes before дя́кую.
-      response: Іри́на> Будь ла́ска. А вже пі́зно! = You're welcome. But it's late already!
+      response: Іри́на> Ще ча́ю? Со́ку? = More tea? Juice?
       next: bye
   bye:
-    - say: (|Так,|Дя́кую,) (до поба́чення|до зу́стрічі)!
-      en: Goodbye!
+    - say: (Ні, дя́кую.|Дя́кую.|) (Вже пі́зно.) (До поба́чення|До зу́стрічі)!
+      en: No, thank you. It's late already. Goodbye!
       why: До поба́чення suits anyone, at any hour.
       response: Іри́на> До поба́чення! = Goodbye!
       ending: You paid your first visit, all in Ukrainian.
-    - say: (|Так,|Дя́кую,) (на) добра́ніч!
-      en: Good night!
+    - say: (Ні, дя́кую.|Дя́кую.|) (|Вже пі́зно.) (На добра́ніч|Добра́ніч)!
+      en: No, thank you. Good night!
       why: На добра́ніч is for parting late in the evening.
       response: Іри́на> На добра́ніч! До зу́стрічі! = Good night! See you!
       ending: You stayed late, and left on good terms.

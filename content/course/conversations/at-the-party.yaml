@@ -1,28 +1,28 @@
 unit: birthday
 title: At the party
-situation: It is Mariia's birthday, and she opens the door to you. You are friends, so say ти.
+situation: It is Mariia's birthday, in October, and she opens the door to you. You are friends, so say ти.
 informal: true
 opening: Марі́я> Приві́т! Наре́шті! Захо́дь! = Hi! At last! Come in!
 turns:
   wish:
-    - say: (|Приві́т!) (|Марі́є,) (|віта́ю) з днем наро́дження! (|Я) бажа́ю (тобі́) (ща́стя і здоро́в'я|здоро́в'я і ща́стя)!
+    - say: (|Приві́т!) (|Марі́є,) (|віта́ю|віта́ю тебе́) з днем наро́дження! (|Я) бажа́ю (тобі́) (ща́стя і здоро́в'я|здоро́в'я і ща́стя)!
       also:
-        - (|Приві́т!) (|Віта́ю) з днем наро́дження!
+        - (|Приві́т!) (|Віта́ю|Віта́ю тебе́) з днем наро́дження!
       en: Happy birthday! I wish you happiness and health!
       why: Бажа́ти takes the dative for the person, and the genitive for the wish.
       response: Марі́я> Дя́кую! А це ^мені́? = Thank you! And is that for me?
       next: present
   present:
-    - say: (Так,) (це тобі́|це для те́бе|це|тобі́|) кни́жка про мисте́цтво.
+    - say: (Так,) (це тобі́|це для те́бе|це|тобі́|) (кни́жка|кни́га) про мисте́цтво.
       also:
-        - (Так,) (я) дару́ю тобі́ кни́жку про мисте́цтво.
+        - (Так,) (я) дару́ю тобі́ (кни́жку|кни́гу) про мисте́цтво.
       en: Yes, it's a book about art for you.
       why: Тобі́ alone means "for you".
       response: Марі́я> Чудо́вий подару́нок! А ти ^лю́биш малюва́ти? = A wonderful present! And do you like drawing?
       next: draw
-    - say: (Так,) (я) дару́ю тобі́ квитки́ (в|на) кіно́.
+    - say: (Так,) (я) дару́ю тобі́ квитки́ в кіно́.
       also:
-        - (Так,) (це тобі́|це|тобі́) квитки́ (в|на) кіно́.
+        - (Так,) (це тобі́|це|тобі́) квитки́ в кіно́.
       en: Yes, I'm giving you cinema tickets.
       why: "The person who gets the present is in the dative: тобі́."
       response: Марі́я> Чудо́ва іде́я! А які́ фі́льми тобі́ подо́баються? = A wonderful idea! And what films do you like?
@@ -64,6 +64,8 @@ turns:
       response: Марі́я> Тра́вень — чудо́вий мі́сяць! Хо́чеш танцюва́ти? = May is a wonderful month! Do you want to dance?
       next: dance
     - say: (У ме́не день наро́дження|Мій день наро́дження|День наро́дження в ме́не|У ме́не|) (теж|тако́ж) у жо́втні.
+      also:
+        - У ме́не (теж|тако́ж) день наро́дження в жо́втні.
       en: My birthday is in October too.
       why: A month with no day takes у and the locative.
       response: Марі́я> Пра́вда? А яко́го числа́? = Really? On which date?
@@ -74,7 +76,7 @@ turns:
         - Тридця́того (жо́втня).
       en: On the thirtieth of October. I'm inviting you to the party!
       why: '"On the thirtieth" is the genitive, тридця́того.'
-      response: Марі́я> Дя́кую! А тепе́р хо́чеш танцюва́ти? = Thank you! And now, do you want to dance?
+      response: Марі́я> Чудо́во! А тепе́р ^хо́чеш танцюва́ти? = Wonderful! And now, do you want to dance?
       next: dance
   dance:
     - say: (Так,|Звича́йно,|Так, хо́чу,|) (мені́ (ду́же) подо́бається ця пі́сня|ця пі́сня мені́ (ду́же) подо́бається)!

@@ -6,7 +6,7 @@ turns:
   where:
     - say: (|До́брий день!) (|Мені́|Да́йте|Мо́жна) (Оди́н) квито́к (до Льво́ва|у Львів), (будь ла́ска).
       also:
-        - (|До́брий день!) (Я ї́ду|Ї́ду|) (до Льво́ва|у Львів)(|, будь ла́ска).
+        - (|До́брий день!) ((Я) ї́ду (до Льво́ва|у Львів)|(до Льво́ва|у Львів)(|, будь ла́ска)).
       en: One ticket to Lviv, please.
       why: До takes the genitive, and Львів becomes Льво́ва.
       response: Жі́нка> На яки́й день? = For which day?
@@ -32,42 +32,42 @@ turns:
       response: Жі́нка> Є по́їзд о деся́тій ве́чора. = There's a train at ten in the evening.
       next: time
   night:
-    - say: (До́бре.|Гара́зд.|) (А) (о котрі́й (|годи́ні)|коли́) (він|по́їзд|) прибува́є (до Оде́си|в Оде́су|)?
+    - say: (До́бре.|Гара́зд.|) (А) (о котрі́й (|годи́ні)|коли́) (він|по́їзд|по́тяг|) прибува́є (до Оде́си|в Оде́су|)?
       en: Fine. And at what time does it arrive in Odesa?
       why: О котрі́й asks for the time of an event.
       response: Жі́нка> О во́сьмій ра́нку. Ва́ші докуме́нти, будь ла́ска. = At eight in the morning. Your documents, please.
       next: papers
-    - say: (Це) (ду́же) пі́зно. (А) (на за́втра є квитки́|є квитки́ на за́втра|квитки́ на за́втра є|на за́втра є|на за́втра)?
+    - say: (Це) (ду́же) пі́зно. (А) (на за́втра ^є квитки́|є квитки́ на за́втра|квитки́ на за́втра є|на за́втра є|на за́втра)?
       en: That's very late. And are there tickets for tomorrow?
       why: За́втра never changes, even after на.
       response: Жі́нка> Є, о дев'я́тій ра́нку. Ва́ші докуме́нти, будь ла́ска. = Yes, at nine in the morning. Your documents, please.
       next: papers
   time:
-    - say: (Чудо́во.|До́бре.|) (А) (скі́льки ко́штує (квито́к|він|)|скі́льки квито́к ко́штує)?
+    - say: (Чудо́во.|До́бре.|) (А) (скі́льки ко́штує (квито́к|)|скі́льки (квито́к|він|це) ко́штує)?
       en: Great. And how much is the ticket?
       why: One ticket, so the verb is ко́штує.
       response: Жі́нка> Шістсо́т гри́вень. Ваш па́спорт, будь ла́ска. = Six hundred hryvnias. Your passport, please.
       next: papers
-    - say: (До́бре.|Чудо́во.|) (А) <до́вго ~ ї́хати> (до Льво́ва|туди́|)?
+    - say: (До́бре.|Чудо́во.|) (А) (^до́вго ї́хати (до Льво́ва|туди́|)|(до Льво́ва|туди́|) (до́вго ї́хати|ї́хати до́вго))?
       en: Fine. And is it a long journey to Lviv?
       why: До́вго ї́хати is literally "long to ride".
       response: Жі́нка> Шість годи́н. Ваш па́спорт, будь ла́ска. = Six hours. Your passport, please.
       next: papers
   papers:
-    - say: (Ось|Будь ла́ска, ось) (мій) па́спорт(|, будь ла́ска).
+    - say: (Ось (мій) па́спорт(|, будь ла́ска)|(Будь ла́ска, ось|Ось, будь ла́ска,) (мій) па́спорт).
       also:
         - Ось(|, будь ла́ска).
       en: Here is my passport.
       why: Ось goes with handing something over.
       response: Жі́нка> Дя́кую. Ваго́н но́мер п'ять. Ще щось? = Thank you. Carriage number five. Anything else?
       next: else
-    - say: (Хвили́ну|Одну́ хвили́ну|Хвили́нку|За́раз), (будь ла́ска), (|мій) па́спорт у (|мої́й) валі́зі.
+    - say: ((Хвили́ну|Одну́ хвили́ну|Хвили́нку|Хвили́ночку), (будь ла́ска)|За́раз), (|мій) па́спорт у (|мої́й) валі́зі.
       en: One minute, please, my passport is in the suitcase.
       why: After у, валі́за becomes валі́зі.
-      response: Жі́нка> Нічо́го, я чека́ю. Дя́кую! Ваго́н но́мер п'ять. Ще щось? = That's fine, I'll wait. Thank you! Carriage number five. Anything else?
+      response: Жі́нка> Нічо́го. Дя́кую! Ваго́н но́мер п'ять. Ще щось? = That's fine. Thank you! Carriage number five. Anything else?
       next: else
   else:
-    - say: (|Так.) (|А|Скажі́ть, будь ла́ска,) з яко́ї (ко́лії|платфо́рми) (відправля́ється по́їзд|по́їзд відправля́ється|він відправля́ється|відправля́ється)?
+    - say: (|Так.) (|А|Скажі́ть, будь ла́ска,) з яко́ї (ко́лії|платфо́рми) ((відправля́ється|відхо́дить|вируша́є) (по́їзд|по́тяг|)|(по́їзд|по́тяг|він) (відправля́ється|відхо́дить|вируша́є))?
       en: Which track does the train leave from?
       why: "З takes the genitive: з яко́ї ко́лії."
       response: Жі́нка> Зазвича́й із тре́тьої. Ро́зклад там, право́руч. = Usually from track three. The timetable is over there, on the right.

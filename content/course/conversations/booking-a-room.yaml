@@ -1,6 +1,6 @@
 unit: plans
 title: Booking a room
-situation: You ring a small hotel in Lviv about your visit next month.
+situation: You ring a small hotel in Lviv about your coming visit.
 opening: Жі́нка> Готе́ль «Зі́рка», до́брий день! Слу́хаю вас. = Hotel Zirka, hello! How can I help?
 turns:
   want:
@@ -17,12 +17,12 @@ turns:
       response: Жі́нка> За́раз переві́рю. На яке́ число́? = I'll check now. For which date?
       next: check
   when:
-    - say: (Я) (приї́ду|бу́ду|) деся́того гру́дня, (вра́нці|зра́нку).
+    - say: ((Я) (приї́ду|бу́ду)|) деся́того гру́дня, (вра́нці|зра́нку).
       en: I'll arrive on the tenth of December, in the morning.
       why: Приї́ду is perfective, so it is future without бу́ду.
       response: Жі́нка> Є ві́льний но́мер. Ви бу́дете сні́дати в готе́лі? = We have a room free. Will you have breakfast at the hotel?
       next: breakfast
-    - say: (Я) (приї́ду|бу́ду|) (насту́пної п'я́тниці|в насту́пну п'я́тницю), (пі́зно вве́чері|вве́чері).
+    - say: ((Я) (приї́ду|бу́ду)|) (насту́пної п'я́тниці|в насту́пну п'я́тницю), (пі́зно вве́чері|вве́чері).
       en: I'll arrive next Friday, late in the evening.
       why: '"Next Friday" is in the genitive, with no preposition.'
       response: Жі́нка> Нічо́го, ми працю́ємо і вночі́. Ви бу́дете сні́дати в готе́лі? = That's fine, we're open at night too. Will you have breakfast at the hotel?
@@ -31,10 +31,10 @@ turns:
     - say: На деся́те гру́дня(, на дві но́чі).
       en: For the tenth of December, for two nights.
       why: After на the day is in the accusative, and the month stays in the genitive.
-      response: Жі́нка> Не хвилю́йтеся, ваш но́мер є. Ви бу́дете сні́дати в готе́лі? = Don't worry, your room is there. Will you have breakfast at the hotel?
+      response: Жі́нка> Не хвилю́йтеся, усе́ гара́зд. Ви бу́дете сні́дати в готе́лі? = Don't worry, everything is in order. Will you have breakfast at the hotel?
       next: breakfast
   breakfast:
-    - say: (Так,) (я) ((хоті́в би/хоті́ла б)|хо́чу|) (но́мер) зі сніда́нком(|, будь ла́ска).
+    - say: (Так,) ((я) ((хоті́в би/хоті́ла б)|хо́чу)|) (но́мер) зі сніда́нком(|, будь ла́ска).
       also:
         - Так(|, бу́ду|, будь ла́ска).
       en: Yes, I would like a room with breakfast.
@@ -54,7 +54,7 @@ turns:
       why: The instrumental, авто́бусом, says what you travel by.
       response: Жі́нка> Автовокза́л дале́ко. Наш воді́й мо́же вас зустрі́ти. = The bus station is a long way off. Our driver can meet you.
       next: driver
-    - say: (Я) (пої́ду|приї́ду|ї́ду|бу́ду ї́хати|) (по́їздом|по́тягом) з Ки́єва.
+    - say: (Я) (приї́ду|пої́ду|ї́ду|бу́ду ї́хати|) (по́їздом|по́тягом) із Ки́єва.
       en: I'll come by train from Kyiv.
       why: The instrumental, по́їздом, says what you travel by.
       response: Жі́нка> Ми бі́ля вокза́лу, п'ять хвили́н пі́шки. У вас ^є запита́ння? = We're near the station, five minutes on foot. Do you have any questions?
@@ -65,18 +65,20 @@ turns:
       why: After коли́, Ukrainian uses the future where English has the present.
       response: Жі́нка> Воді́й бу́де чека́ти. До зу́стрічі у Льво́ві! = The driver will be waiting. See you in Lviv!
       next: bye
-    - say: (Дя́кую,|Ні, дя́кую,|Не тре́ба,|) (але́) (мене́ зустрі́не (|мій) (друг|знайо́мий)|(|мій) (друг|знайо́мий) (мене́ зустрі́не|зустрі́не мене́)).
+    - say: (Дя́кую, (але́)|Ні, дя́кую,|Не тре́ба,|) (мене́ зустрі́не (|мій) (друг|знайо́мий)|(|мій) (друг|знайо́мий) (мене́ зустрі́не|зустрі́не мене́)).
+      also:
+        - (Дя́кую, (але́)|Ні, дя́кую,) (мене́ зустрі́не (|моя́) по́друга|(|моя́) по́друга <мене́ ~ зустрі́не>).
       en: Thank you, but a friend will meet me.
       why: Зустрі́не is perfective, so it is future without бу́де.
       response: Жі́нка> Чудо́во. Тоді́ до зу́стрічі у Льво́ві! = Excellent. See you in Lviv, then!
       next: bye
   question:
-    - say: (Так.) (|Чи) (у но́мері бу́дуть|бу́дуть у но́мері|у но́мері є) (рушники́ і ми́ло|ми́ло і рушники́)?
+    - say: (Так.) (|Чи) (у но́мері ^бу́дуть|бу́дуть у но́мері|у но́мері є) (рушники́ й ми́ло|ми́ло й рушники́)?
       en: Yes. Will there be towels and soap in the room?
       why: Бу́дуть agrees with the two things that will be there.
       response: Жі́нка> Звича́йно, усе́ бу́де. До зу́стрічі у Льво́ві! = Of course, everything will be there. See you in Lviv!
       next: bye
-    - say: (Ні,|Ні, дя́кую,|) (я) все (зрозумі́в/зрозумі́ла)(, дя́кую).
+    - say: ((Ні,) ((я) все (зрозумі́в/зрозумі́ла)|все зрозумі́ло)(, дя́кую)|Ні, дя́кую, ((я) все (зрозумі́в/зрозумі́ла)|все зрозумі́ло)).
       also:
         - Ні(|, дя́кую|, нема́є).
       en: No, I've understood everything, thank you.

@@ -1,7 +1,7 @@
 unit: town
 title: Finding the way
-situation: Your phone has died in the middle of town. You stop a man in the street.
-opening: Чолові́к> До́брий день! Ви ^щось шука́єте? = Hello! Are you looking for something?
+situation: Your phone has died in the middle of town. A man sees that you are lost.
+opening: Чолові́к> До́брий день! Ви щось шука́єте? = Hello! Are you looking for something?
 turns:
   where:
     - say: (|Так.|До́брий день!) (Скажі́ть, будь ла́ска,|Скажі́ть,|Перепро́шую,|Ви́бачте,|) де (|тут) ста́нція метро́?
@@ -49,20 +49,20 @@ turns:
       why: Saying the directions back is the surest way to keep them.
       response: Чолові́к> Пра́вильно! Ще щось? = That's right! Anything else?
       next: else
-    - say: (|Ви́бачте,|Перепро́шую,) (А) де (ця|тут|) це́рква? (Я) не ба́чу (|її́).
+    - say: (|Ви́бачте,|Перепро́шую,) (А) де (ця|тут|) це́рква? (Я) (її́ не ба́чу|не ба́чу (|її́)).
       en: And where is this church? I can't see it.
       why: Ця agrees with the feminine це́рква.
       response: Чолові́к> Ось вона́, бі́ла, бі́ля па́рку. Ще щось? = There it is, the white one, by the park. Anything else?
       next: else
   else:
-    - say: (|Так.) (А) (на цій ву́лиці|тут|там) є апте́ка?
+    - say: (|Так.) (А) (на цій ву́лиці|тут|там) ^є апте́ка?
       also:
         - (|Так.) (А|Чи|) є (апте́ка на цій ву́лиці|на цій ву́лиці апте́ка|тут апте́ка)?
       en: And is there a pharmacy in this street?
       why: "Ву́лиця takes на: на цій ву́лиці."
       response: Чолові́к> Є, у суперма́ркеті, на дру́гому по́версі. = Yes, in the supermarket, on floor two.
       next: lift
-    - say: (Ні,) (дя́кую,) (це все). Ви (до́бре|ду́же до́бре|) зна́єте (цей райо́н|райо́н)!
+    - say: (Ні,) (дя́кую,) (це все). Ви (до́бре|ду́же до́бре) зна́єте (цей райо́н|райо́н)!
       also:
         - Ні(|, дя́кую)(|, це все).
       en: No, thank you, that's all. You know this district well!
@@ -70,7 +70,7 @@ turns:
       response: Чолові́к> Звича́йно, я тут живу́. А ви де живете́? = Of course, I live here. And where do you live?
       next: live
   lift:
-    - say: (А) (в суперма́ркеті|там) є ліфт?
+    - say: (А) (в суперма́ркеті|там) ^є ліфт?
       also:
         - (А) ліфт (у суперма́ркеті|там|) є?
       en: And is there a lift in the supermarket?
@@ -78,9 +78,9 @@ turns:
       response: Чолові́к> Є, злі́ва, бі́ля ка́си. = Yes, on the left, next to the till.
       next: thanks
   live:
-    - say: (За́раз|Тепе́р|) (я) (живу́) в готе́лі, але́ шука́ю кварти́ру.
+    - say: ((За́раз|Тепе́р|) (я)|Я за́раз) (живу́) в готе́лі, але́ шука́ю кварти́ру.
       also:
-        - (Я) живу́ в готе́лі.
+        - (Я) (|за́раз) живу́ в готе́лі.
       en: I'm living in a hotel now, but I'm looking for a flat.
       why: Where you live is in the locative, and what you look for is in the accusative.
       response: Чолові́к> У на́шому буди́нку є ві́льна кварти́ра! Ось адре́са. = There's a flat free in our building! Here's the address.

@@ -5,6 +5,8 @@ opening: Іри́на> Наре́шті! Ласка́во про́симо, за
 turns:
   hello:
     - say: ((До́брий ве́чір|До́брий день)!|Дя́кую!|) (|Я) (|ду́же) (ра́дий/ра́да) <вас ~ ба́чити>(|, па́ні Іри́но).
+      also:
+        - (До́брий ве́чір!) ((|Я) (|ду́же) (ра́дий/ра́да)|Приє́мно) (|з ва́ми) познайо́митися.
       en: Good evening! Glad to see you.
       why: A man says ра́дий and a woman ра́да.
       response: Іри́на> Я теж ра́да. А це що? = I'm glad too. And what's this?
@@ -21,10 +23,10 @@ turns:
       response: Іри́на> Мій улю́блений торт! Дя́кую! Ось на́ша ку́хня. = My favourite cake! Thank you! Here is our kitchen.
       next: kitchen
   flat:
-    - say: У вас (ду́же) (га́рна|чудо́ва|краси́ва) кварти́ра!
+    - say: У вас ((ду́же) (га́рна|краси́ва)|чудо́ва) кварти́ра!
       also:
-        - (Ва́ша кварти́ра|Кварти́ра) (ду́же) (га́рна|чудо́ва|краси́ва)!
-        - (Яка́|Ду́же|) (га́рна|чудо́ва|краси́ва) (|у вас) кварти́ра!
+        - (Ва́ша кварти́ра|Кварти́ра) ((ду́же) (га́рна|краси́ва)|чудо́ва)!
+        - ((Яка́|Ду́же|) (га́рна|краси́ва)|(Яка́|) чудо́ва) (|у вас) кварти́ра!
       en: You have a very lovely flat!
       why: Кварти́ра is feminine, so it is га́рна.
       response: Іри́на> Дя́кую. А яке́ ва́ше рі́дне мі́сто? = Thank you. And what is your home town like?
@@ -52,12 +54,12 @@ turns:
     - say: (Ні,) (але́) (воно́|це мі́сто|мі́сто) (ду́же) відо́ме.
       en: No, but it's very famous.
       why: Воно́ stands for мі́сто, which is neuter.
-      response: Іри́на> Чудо́во! Ще чай? = Wonderful! More tea?
+      response: Іри́на> Чудо́во! Ще ча́ю? = Wonderful! More tea?
       next: leave
     - say: Так(, це столи́ця|, столи́ця|).
       en: Yes, it's the capital.
       why: Це needs no word for "is".
-      response: Іри́на> Чудо́во! Ще чай? = Wonderful! More tea?
+      response: Іри́на> Чудо́во! Ще ча́ю? = Wonderful! More tea?
       next: leave
   river:
     - say: (Так,|Є,|Так, є,|) (і|) (вона́|рі́чка|) (ду́же) (га́рна|краси́ва).
@@ -65,10 +67,12 @@ turns:
         - (Так|Є|Так, є).
       en: Yes, and it's very beautiful.
       why: Рі́чка is feminine, so "it" is вона́.
-      response: Іри́на> А в нас Дніпро́! Ще чай? = And we have the Dnipro! More tea?
+      response: Іри́на> А в нас Дніпро́! Ще ча́ю? = And we have the Dnipro! More tea?
       next: leave
   leave:
     - say: (Дя́кую,|Ні, дя́кую,|Ви́бачте,|) (але́) мені́ (|вже) (час|пора́) (|іти́).
+      also:
+        - (Дя́кую,|Ні, дя́кую,|Ви́бачте,) (але́) мені́ (|вже) тре́ба йти.
       en: Thank you, but it's time for me to go.
       why: Мені́ час is literally "to me it is time".
       response: Іри́на> Шкода́! Ви ду́же приє́мна люди́на. = What a pity! You are a very nice person.

@@ -4,7 +4,9 @@ situation: Hanna has cooked for ten and there are four of you. Be a good guest, 
 opening: Га́нна> Вече́ря гото́ва! Хо́чете борщу́ чи варе́ників? = Dinner is ready! Would you like some borshch or some varenyky?
 turns:
   dish:
-    - say: (Да́йте, будь ла́ска,|Да́йте мені́, будь ла́ска,|Да́йте (|мені́)|Мо́жна|Мені́|(Я) хо́чу|) (тро́хи) борщу́(|, будь ла́ска).
+    - say: (Да́йте (|мені́), будь ла́ска,|Мені́, будь ла́ска,|Будь ла́ска, (|да́йте (|мені́))|Мо́жна (|мені́)|Мені́|(Я) хо́чу|) (тро́хи) борщу́.
+      also:
+        - (Да́йте (|мені́)|Мо́жна (|мені́)|Мені́|) (тро́хи) борщу́, будь ла́ска.
       en: Give me a little borshch, please.
       why: After тро́хи, борщ becomes борщу́.
       response: Га́нна> Ось борщ. Да́ти смета́ни? = Here's the borshch. Shall I give you some sour cream?
@@ -20,35 +22,43 @@ turns:
         - Так(|, тро́хи)(, будь ла́ска|, дя́кую|).
       en: Yes, a little sour cream, please.
       why: After тро́хи, смета́на becomes смета́ни.
-      response: Га́нна> Смачно́го! А що ви п'єте́? = Enjoy! And what are you drinking?
+      response: Га́нна> Смачно́го! А що ви хо́чете пи́ти? = Enjoy! And what would you like to drink?
       next: drink
     - say: (Ні, дя́кую,|Ні,|Дя́кую,|) (я їм|мені́|мо́жна|) (борщ) без смета́ни.
       also:
         - Ні, дя́кую.
       en: No, thank you, I eat borshch without sour cream.
       why: "Без takes the genitive: без смета́ни."
-      response: Га́нна> Без смета́ни? Гара́зд. А що ви п'єте́? = Without sour cream? All right. And what are you drinking?
+      response: Га́нна> Без смета́ни? Гара́зд. А що ви хо́чете пи́ти? = Without sour cream? All right. And what would you like to drink?
       next: drink
   onion:
     - say: (Так,) (я) (ду́же) люблю́ цибу́лю.
       also:
-        - Так(|, їм).
+        - Так(|, їм|, (ду́же) люблю́).
       en: Yes, I really like onion.
       why: Цибу́ля becomes цибу́лю after люблю́.
-      response: Га́нна> Тоді́ смачно́го! А що ви п'єте́? = Then enjoy! And what are you drinking?
+      response: Га́нна> Тоді́ смачно́го! А що ви хо́чете пи́ти? = Then enjoy! And what would you like to drink?
       next: drink
     - say: (Ні,) (мені́|мо́жна|) (|варе́ники) без цибу́лі(, будь ла́ска).
       en: No, without onion for me, please.
       why: "Без takes the genitive: без цибу́лі."
-      response: Га́нна> Гара́зд, смачно́го! А що ви п'єте́? = All right, enjoy! And what are you drinking?
+      response: Га́нна> Гара́зд, смачно́го! А що ви хо́чете пи́ти? = All right, enjoy! And what would you like to drink?
       next: drink
   drink:
-    - say: (Мо́жна|Мені́|Да́йте|(Я) хо́чу|) скля́нку узва́ру(|, будь ла́ска)?
+    - say: ^Мо́жна (|мені́) скля́нку узва́ру(|, будь ла́ска)?
+      also:
+        - (Мені́|(Я) хо́чу|) скля́нку узва́ру(|, будь ла́ска).
+        - (Да́йте (|мені́)|Мені́), будь ла́ска, скля́нку узва́ру.
+        - Да́йте (|мені́) скля́нку узва́ру, будь ла́ска.
       en: May I have a glass of uzvar?
       why: "What fills the glass is in the genitive: узва́ру."
       response: Га́нна> Звича́йно. Да́ти ще шмато́к ковбаси́? = Of course. Shall I give you another piece of sausage?
       next: more
-    - say: (Мо́жна|Мені́|Да́йте|(Я) хо́чу|) ча́шку ча́ю без цу́кру(|, будь ла́ска)?
+    - say: ^Мо́жна (|мені́) ча́шку ча́ю без цу́кру(|, будь ла́ска)?
+      also:
+        - (Мені́|(Я) хо́чу|) ча́шку ча́ю без цу́кру(|, будь ла́ска).
+        - (Да́йте (|мені́)|Мені́), будь ла́ска, ча́шку ча́ю без цу́кру.
+        - Да́йте (|мені́) ча́шку ча́ю без цу́кру, будь ла́ска.
       en: May I have a cup of tea without sugar?
       why: Both ча́ю and цу́кру are in the genitive.
       response: Га́нна> Звича́йно. Да́ти ще шмато́к ковбаси́? = Of course. Shall I give you another piece of sausage?
@@ -59,7 +69,7 @@ turns:
       why: Сма́чно praises the food in one word.
       response: Га́нна> Тоді́ ось ще два шматки́! І хліб! = Then here are two more pieces! And bread!
       next: enough
-    - say: (Дя́кую,|Ні, дя́кую,|Ні,|) (|мені́|вже) до́сить. (Усе́|Було́|) ду́же сма́чно!
+    - say: (Дя́кую,|Ні, дя́кую,) (|мені́|вже) до́сить. (Усе́|Було́|) ду́же сма́чно!
       en: Thank you, that's enough. Everything is very tasty!
       why: Praise softens до́сить.
       response: Га́нна> Ви ма́ло їсте́! А тепе́р тре́ба ми́ти по́суд. = You don't eat much! And now the dishes need washing.
@@ -67,7 +77,7 @@ turns:
   enough:
     - say: (Дя́кую,|Ні, дя́кую,|Ні,|Ви́бачте,|) (я) (бі́льше не мо́жу|не мо́жу бі́льше) (|ї́сти)!
       also:
-        - (Дя́кую,) (|мені́|вже) до́сить!
+        - (|Ні,) дя́кую, (|мені́|вже) до́сить!
       en: Thank you, I can't eat any more!
       why: Бі́льше не мо́жу is the last defence at a Ukrainian table.
       response: Га́нна> Гара́зд. А тепе́р тре́ба ми́ти по́суд. = All right. And now the dishes need washing.

@@ -1,16 +1,16 @@
 unit: introductions
 title: New in the group
-situation: It is your first day at a language school in Kyiv. Play Tom from Canada or Emma from Britain.
+situation: It is your first day at a language club in Kyiv. Play Tom from Canada or Emma from Britain.
 informal: true
 opening: Софі́я> Приві́т! Мене́ зва́ти Софі́я. А як тебе́ зва́ти? = Hi! My name is Sofiia. And what's your name?
 turns:
   name:
-    - say: (|Приві́т!) (Мене́ зва́ти|Мене́ звуть|Я|Моє́ ім'я́|) Том. (|Ду́же приє́мно!)
+    - say: (|Приві́т!) (Мене́ зва́ти|Мене́ звуть|Я|Моє́ ім'я́|) Том. (|Ду́же приє́мно!|Приє́мно познайо́митися!)
       en: My name is Tom.
       why: Мене́ зва́ти is literally "to call me".
       response: Софі́я> Ду́же приє́мно! Ти зі США? = Nice to meet you! Are you from the USA?
       next: canada
-    - say: f> (|Приві́т!) (Мене́ зва́ти|Мене́ звуть|Я|Моє́ ім'я́|) Е́мма. (|Ду́же приє́мно!)
+    - say: f> (|Приві́т!) (Мене́ зва́ти|Мене́ звуть|Я|Моє́ ім'я́|) Е́мма. (|Ду́же приє́мно!|Приє́мно познайо́митися!)
       en: My name is Emma.
       why: Мене́ зва́ти is literally "to call me".
       response: Софі́я> Ду́же приє́мно! Зві́дки ти? = Nice to meet you! Where are you from?
@@ -32,18 +32,18 @@ turns:
       response: Софі́я> Чудо́во! Ти тут студе́нтка чи тури́стка? = Great! Are you a student here or a tourist?
       next: role
   role:
-    - say: (Я) (|тут) (студе́нт/студе́нтка).
+    - say: (Я|Я тут|) (студе́нт/студе́нтка).
       en: I'm a student.
       why: A man is студе́нт and a woman студе́нтка.
       response: Софі́я> Я теж студе́нтка. Ти живе́ш дале́ко? = I'm a student too. Do you live far away?
       next: home
-    - say: (Я) (|тут) (тури́ст/тури́стка).
+    - say: (Я|Я тут|) (тури́ст/тури́стка).
       en: I'm a tourist.
       why: A man is тури́ст and a woman тури́стка.
       response: Софі́я> А я студе́нтка. Ти живе́ш дале́ко? = And I'm a student. Do you live far away?
       next: home
   home:
-    - say: (Ні,) (я живу́|живу́|) (|ду́же) (бли́зько|недале́ко|не дале́ко).
+    - say: (Ні,) (я живу́|живу́|) (бли́зько|ду́же бли́зько|недале́ко|не дале́ко|по́руч).
       en: No, I live nearby.
       why: Живу́ is the я form of жи́ти.
       response: Софі́я> Я теж! Ось моя́ адре́са. = Me too! Here's my address.
@@ -66,7 +66,7 @@ turns:
       response: Софі́я> Дя́кую! До зу́стрічі! = Thanks! See you!
       next: bye
   bye:
-    - say: (Ду́же приє́мно!) (До зу́стрічі|До поба́чення|Па-па́|Бува́й)!
+    - say: (Ду́же приє́мно!|(|Було́) приє́мно познайо́митися!|) (До зу́стрічі|До поба́чення|Па-па́|Бува́й)!
       en: Nice to meet you! See you!
       why: До зу́стрічі is for someone you expect to meet again.
       response: Софі́я> Па-па́! = Bye-bye!

@@ -22,7 +22,8 @@ turns:
       next: siblings
     - say: (Ми) живемо́ ра́зом.
       also:
-        - Ми ра́зом (|живемо́).
+        - Ми ра́зом живемо́.
+        - (Вони́) живу́ть зі мно́ю.
       en: We live together.
       why: Живемо́ is the ми form of жи́ти.
       response: Га́нна> Це до́бре! А у вас ^є брат чи сестра́? = That's good! And do you have a brother or a sister?
@@ -59,6 +60,8 @@ turns:
       next: sister
   brother:
     - say: (Так,) (ось|це) його́ (дружи́на|жі́нка).
+      also:
+        - Так(|, (він) одру́жений). (|(Ось|Це) його́ (дружи́на|жі́нка).)
       en: Yes, here is his wife.
       why: Його́ never changes its form.
       response: Га́нна> А це чий соба́ка? = And whose dog is this?
@@ -72,11 +75,16 @@ turns:
       next: dog
   sister:
     - say: (Ні,) (але́) в не́ї (є) хло́пець.
+      also:
+        - (Ні|Ще ні), (але́) (вона́) ма́є хло́пця.
+        - Ще ні, але́ в не́ї (є) хло́пець.
       en: No, but she has a boyfriend.
       why: After у or в, "her" is не́ї.
       response: Га́нна> Чудо́во. А це чий соба́ка? = Lovely. And whose dog is this?
       next: dog
     - say: (Так,) (ось|це) її́ чолові́к.
+      also:
+        - Так(|, (вона́) замі́жня). (|(Ось|Це) її́ чолові́к.)
       en: Yes, here is her husband.
       why: Її́ never changes its form.
       response: Га́нна> Чудо́во. А це чий соба́ка? = Lovely. And whose dog is this?
@@ -85,6 +93,7 @@ turns:
     - say: (Це) (наш|мій) (соба́ка|пес).
       also:
         - (Це|Він|) (наш|мій).
+        - (Це) (на́ша|моя́) соба́ка.
       en: It's our dog.
       why: Соба́ка is masculine despite its ending, so it takes наш.
       response: Га́нна> Дя́кую! Тепе́р я зна́ю, хто є хто. = Thank you! Now I know who is who.

@@ -4,42 +4,44 @@ situation: You feel unwell and have come to the clinic. The doctor calls you in.
 opening: Лі́карка> Захо́дьте, сіда́йте. Що у вас боли́ть? = Come in, sit down. Where does it hurt?
 turns:
   pain:
-    - say: (|До́брий день!) (Я пога́но почува́юся.|) (У ме́не) (боля́ть|боли́ть) (го́рло і голова́|голова́ і го́рло).
+    - say: (|До́брий день!) (Я пога́но почува́юся.|) (У ме́не) (боля́ть|боли́ть) (го́рло й голова́|голова́ й го́рло).
       en: I feel unwell. My throat and my head hurt.
       why: What hurts is the subject, and you are у ме́не.
       response: Лі́карка> А температу́ра у вас ^є? = And do you have a temperature?
       next: fever
-    - say: (|До́брий день!) (Я) (впав/впа́ла) на (ву́лиці|схо́дах), (і тепе́р|і|тепе́р|) (у ме́не) (ду́же) боли́ть нога́.
+    - say: (|До́брий день!) (Я) (впав/впа́ла) на ву́лиці, (і тепе́р|і|тепе́р|) (у ме́не) (ду́же) боли́ть нога́.
       en: I fell in the street, and now my leg hurts a lot.
       why: A man says впав and a woman впа́ла.
       response: Лі́карка> Коли́ це було́? Ви ^мо́жете ходи́ти? = When was that? Can you walk?
       next: leg
   fever:
-    - say: (Так,) (вночі́|) (в ме́не) (була́ температу́ра|було́|була́|) три́дцять ві́сім (|гра́дусів).
+    - say: (Так,) (уночі́|) (в ме́не) (була́ температу́ра|було́|була́|) три́дцять ві́сім (|гра́дусів).
       en: Yes, in the night I had a temperature of thirty-eight.
       why: Була́ agrees with the feminine температу́ра.
       response: Лі́карка> Відкри́йте рот. Так, го́рло черво́не. У вас ^є алергі́я на лі́ки? = Open your mouth. Yes, your throat is red. Are you allergic to any medicine?
       next: allergy
-    - say: (Ні,) (температу́ри (нема́є|нема́)|нема́є температу́ри|нема́є), але́ (в ме́не є|в ме́не|є) (си́льний) ка́шель.
+    - say: (Ні,) (температу́ри (нема́є|нема́)|нема́є температу́ри|нема́є), але́ (в ме́не|в ме́не є|є) (си́льний) ка́шель.
       en: No, I have no temperature, but I have a bad cough.
       why: After нема́є, температу́ра becomes температу́ри.
       response: Лі́карка> Так, я чу́ю. У вас ^є алергі́я на лі́ки? = Yes, I can hear it. Are you allergic to any medicine?
       next: allergy
   leg:
-    - say: (|Це було́|Це ста́лося) вчо́ра (вве́чері). (Я) (мо́жу ходи́ти|ходи́ти мо́жу), але́ (ті́льки|ду́же|) пові́льно.
+    - say: (|Це було́|Це ста́лося) учо́ра (вве́чері). (Я) (мо́жу ходи́ти|ходи́ти мо́жу), але́ (ті́льки|ду́же|) пові́льно.
       en: Yesterday evening. I can walk, but only slowly.
       why: Ходи́ти is walking in general, with no one direction.
       response: Лі́карка> Покажі́ть но́гу. Так, це тра́вма. У вас ^є алергі́я на лі́ки? = Show me your leg. Yes, it's an injury. Are you allergic to any medicine?
       next: allergy
   allergy:
-    - say: (Ні,) (у ме́не нема́є алергі́ї|алергі́ї (у ме́не) нема́є|нема́є алергі́ї) (на лі́ки).
+    - say: (Ні,) ((у ме́не) нема́є алергі́ї (на лі́ки)|алергі́ї (на лі́ки) (у ме́не) нема́є|у ме́не алергі́ї (на лі́ки) нема́є).
       also:
         - Ні(|, нема́є).
       en: No, I have no allergy to medicines.
       why: After нема́є, алергі́я becomes алергі́ї.
       response: Лі́карка> До́бре. Тоді́ прийма́йте ці табле́тки. = Good. Then take these tablets.
       next: tablets
-    - say: (На лі́ки (нема́є|ні), але́|Ні, але́|Ні, ті́льки|) (в ме́не (є)|є|) алергі́я на мед.
+    - say: (На лі́ки (нема́є|ні), але́|Ні, але́|) (в ме́не (є)|є|) алергі́я на мед.
+      also:
+        - (Ні,) (ті́льки|лише́) (алергі́я) на мед.
       en: Not to medicines, but I have an allergy to honey.
       why: Алергі́я на takes the accusative.
       response: Лі́карка> Тоді́ ось табле́тки без ме́ду. = Then here are some tablets without honey.
@@ -50,16 +52,16 @@ turns:
       why: After скі́льки, раз becomes разі́в.
       response: Лі́карка> Три ра́зи на день. І відпочива́йте вдо́ма. = Three times a day. And rest at home.
       next: rest
-    - say: (|А) (Їх тре́ба|Тре́ба їх|Їх|Тре́ба|) (прийма́ти|пи́ти|) до чи пі́сля (сніда́нку|ї́жі)?
+    - say: (|А) ((Їх тре́ба|Тре́ба їх|Їх|Тре́ба|Мені́ їх|) (прийма́ти|пи́ти)|) (до чи пі́сля (сніда́нку|ї́жі)|(до (сніда́нку|ї́жі)|пе́ред сніда́нком) чи пі́сля)?
       en: Do I need to take them before or after breakfast?
       why: Both до and пі́сля take the genitive.
       response: Лі́карка> Пі́сля сніда́нку. Чу́єте? Це триво́га. = After breakfast. Do you hear that? It's an air-raid alert.
       next: alert
   rest:
-    - say: (|А) (Мо́жна мені́|Чи мо́жна мені́|Я мо́жу|Мені́ мо́жна|Мо́жна) (за́втра (піти́|йти) на робо́ту|(піти́|йти) на робо́ту за́втра|(піти́|йти) за́втра на робо́ту|за́втра працюва́ти)?
+    - say: (|А) (^Мо́жна мені́|Чи мо́жна мені́|Я мо́жу|Мені́ мо́жна|Мо́жна) (за́втра (піти́|йти) на робо́ту|(піти́|йти) на робо́ту за́втра|(піти́|йти) за́втра на робо́ту|за́втра працюва́ти)?
       en: May I go to work tomorrow?
       why: "Мо́жна takes the dative: мені́."
-      response: Лі́карка> Ні, не працю́йте три дні. Оду́жуйте! = No, stay off work for three days. Get well soon!
+      response: Лі́карка> Ні, відпочива́йте три дні. Оду́жуйте! = No, rest for three days. Get well soon!
       next: bye
     - say: (До́бре,|Гара́зд,|) ((я) бу́ду відпочива́ти (|вдо́ма).|) (А) де (|тут) (мо́жна купи́ти (ці) (лі́ки|табле́тки)|апте́ка)?
       en: All right, I'll rest. And where can I buy this medicine?

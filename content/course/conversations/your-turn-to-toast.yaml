@@ -1,18 +1,18 @@
 unit: holiday
 title: New Year with the family
 situation: The whole family is at the New Year table, and the father, Vasyl, turns to you.
-opening: Васи́ль> З Нови́м ро́ком! Як вам подо́бається на́ше свя́то? = Happy New Year! How do you like our celebration?
+opening: Васи́ль> З Нови́м ро́ком! Вам ^подо́бається на́ше свя́то? = Happy New Year! Do you like our celebration?
 turns:
   feast:
-    - say: (І вас) з Нови́м ро́ком! Це (найкра́ще свя́то в моє́му житті́|моє́ найкра́ще свя́то|найкра́ще свя́то).
+    - say: (І вас із|З) Нови́м ро́ком! (|Так,|Ду́же!) Це (найкра́ще свя́то в моє́му житті́|моє́ найкра́ще свя́то|найкра́ще свя́то).
       en: Happy New Year to you too! It's the best celebration of my life.
       why: Найкра́ще agrees with the neuter свя́то.
       response: Васи́ль> Приє́мно чу́ти! А як святку́ють у ва́шій краї́ні? = That's good to hear! And how do people celebrate in your country?
       next: home
-    - say: (|З Нови́м ро́ком!|Ду́же!) (Мені́ ду́же подо́баються|Мені́ подо́баються) ва́ші тради́ції, (а найбі́льше|найбі́льше|особли́во) кутя́.
+    - say: (|З Нови́м ро́ком!|Ду́же!|Так,|Так, ду́же!) (Мені́ ду́же подо́баються|Мені́ подо́баються) ва́ші тради́ції, (а найбі́льше|найбі́льше|особли́во) кутя́.
       en: I really like your traditions, and kutia most of all.
       why: Тради́ції is plural, so the verb is подо́баються.
-      response: Васи́ль> Кутю́ готува́ла бабу́ся. А ви ^зна́єте, коли́ її́ їдя́ть? = Grandmother made the kutia. And do you know when it is eaten?
+      response: Васи́ль> Кутю́ готува́ла бабу́ся. А ви ^зна́єте, коли́ ще її́ їдя́ть? = Grandmother made the kutia. And do you know when else it is eaten?
       next: kutia
   home:
     - say: (У нас|Для нас|У мої́й краї́ні|) головне́ свя́то — (це|) Різдво́. (Ми) святку́ємо (|його́) (вдо́ма з роди́ною|з роди́ною вдо́ма|з роди́ною|вдо́ма з сім'є́ю|з сім'є́ю).
@@ -28,7 +28,7 @@ turns:
       response: Васи́ль> А в нас під яли́нкою кіт! Тепе́р ваш тост. За що п'ємо́? = And under our tree there's a cat! Now it's your toast. What shall we drink to?
       next: toast
   kutia:
-    - say: (Так,|Зна́ю,|Так, зна́ю,|) (її́|кутю́|) (їдя́ть) на Святве́чір, (пе́ред Різдво́м).
+    - say: (Так,|Зна́ю,|Так, зна́ю,|) ((її́|кутю́|) їдя́ть|) на Святве́чір, (пе́ред Різдво́м).
       en: Yes, it's eaten on Christmas Eve, before Christmas.
       why: На names the holiday on which something happens.
       response: Васи́ль> Пра́вильно! А тепе́р ваш тост. За що п'ємо́? = That's right! And now it's your toast. What shall we drink to?
@@ -36,6 +36,7 @@ turns:
     - say: (Ні,|Не зна́ю,|Ні, не зна́ю,) (але́) (я) (ду́же) хо́чу, щоб ви (мені́) (сказа́ли|розказа́ли|розповіли́).
       also:
         - Ні(|, не зна́ю).
+        - (Ні,|Не зна́ю,|Ні, не зна́ю,) (розкажі́ть|скажі́ть) (|мені́), будь ла́ска.
       en: No, but I'd really like you to tell me.
       why: After щоб, the verb takes its past form.
       response: Васи́ль> На Святве́чір, пе́ред Різдво́м. А тепе́р ваш тост. За що п'ємо́? = On Christmas Eve, before Christmas. And now it's your toast. What shall we drink to?
@@ -74,7 +75,7 @@ turns:
       why: "Приї́ду is perfective: one arrival, in the future."
       response: Васи́ль> І па́ску теж поба́чите! Ще куті́? = You'll see the paska too! More kutia?
       next: more
-    - say: (Я) (ще) не зна́ю, але́ (|я) (приї́ду, якщо́ (в ме́не) бу́де відпу́стка|якщо́ (в ме́не) бу́де відпу́стка, (|то) приї́ду).
+    - say: (Я) (ще) не зна́ю, але́ ((|я) приї́ду, якщо́ (в ме́не) бу́де відпу́стка|якщо́ (в ме́не) бу́де відпу́стка, (|то) (|я) приї́ду).
       en: I don't know yet, but I'll come if I have a holiday.
       why: After якщо́, Ukrainian uses the future where English has the present.
       response: Васи́ль> Бу́демо чека́ти! Ще куті́? = We'll be waiting! More kutia?
@@ -85,7 +86,7 @@ turns:
       why: What you wish is in the genitive.
       response: Васи́ль> І вам! З Нови́м ро́ком! = And to you! Happy New Year!
       ending: You gave a toast at a Ukrainian family table.
-    - say: (Дя́кую,|Ні, дя́кую,|) (|мені́) до́сить. (Хай|Неха́й) (цей|нови́й|цей нови́й) рік бу́де (для вас) (щасли́вим|щасли́вий)!
+    - say: (Дя́кую,|Ні, дя́кую,) (|мені́) до́сить. (Хай|Неха́й) (цей|нови́й|цей нови́й) рік бу́де (для вас) (щасли́вим|щасли́вий)!
       en: Thank you, that's enough. May this year be a happy one for you!
       why: Хай and a future verb make a wish.
       response: Васи́ль> Хай бу́де так! З Нови́м ро́ком! = May it be so! Happy New Year!
