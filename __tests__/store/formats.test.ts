@@ -20,7 +20,7 @@ test('a phone in format 1 opens offline with its course, account and progress', 
   device.network.setOnline(false);
   launch();
   expect(await screen.findByText('0 of 50 XP today')).toBeOnTheScreen();
-  expect(await screen.findByText('1 card and 1 mistake')).toBeOnTheScreen();
+  expect(await screen.findByText('Start the review')).toBeOnTheScreen();
 
   await press('Continue: Thanks');
   await play(hands, FORMAT_1.course['slot/unit/greetings/0'][1]);

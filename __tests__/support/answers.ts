@@ -14,6 +14,7 @@ export function tapsFor(exercise: Exercise, wrong = false): string[] {
     answered === 'choice'
       ? accepted.includes(option)
       : accepted.some(answer => normalize(answer) === normalize(option));
+  if (wrong && frame?.between) return tapsFor(exercise).reverse();
   if (wrong) return options.filter(option => !isRight(option)).slice(0, 1);
   if (answered === 'choice' || (frame && !frame.between))
     return options.filter(isRight).slice(0, 1);
@@ -42,6 +43,8 @@ export async function answer(
   given: boolean | string = true,
 ): Promise<void> {
   if (typeof given === 'string') await hands.type(given);
+  else if (kindOf(exercise).answered === 'digits')
+    await hands.type(given ? (exercise.accepted[0] ?? '') : '0');
   else if (kindOf(exercise).answered === 'typing')
     await hands.type(given ? normalize(exercise.accepted[0] ?? '') : WRONG_TEXT);
   else {

@@ -29,6 +29,8 @@ export function tourOf(pack: ContentPack, today = localDateAt(new Date())): Reco
     Conversations: '/conversations',
     Conversation: `/conversations/${pack.conversations[0]?.id}`,
     'Role-play': `/role-play/${pack.units[1]?.lessonIds[0]}.1`,
+    Numbers: '/numbers',
+    'A round of numbers': '/numbers/round',
     Explore: '/explore',
     'Grammar list': '/grammar',
     'Grammar Module': '/grammar/accusative',

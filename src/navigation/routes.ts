@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Way } from '../utils/aboutYou/rehearsal';
 
+import type { NumberTopic } from '../utils/course/numbers';
+
 export type TabParams = {
   Home: undefined;
   CourseMap: undefined;
@@ -35,6 +37,8 @@ export type LearnerParams = {
   WordMatch: { unitId: string };
   Crossword: { unitId: string };
   Review: undefined;
+  Numbers: undefined;
+  NumberRound: { topic?: NumberTopic } | undefined;
   AboutYou: undefined;
   AboutYouTopic: ById;
   AboutYouRound: { way: Way };

@@ -172,6 +172,17 @@ export const LEARNER_ROUTES: Routes<LearnerParams> = {
     immersive: true,
     screen: lazyScreen(async () => (await import('../screens/AboutYou/Round')).AboutYouRound),
   },
+  Numbers: {
+    path: 'numbers',
+    title: 'Numbers',
+    screen: lazyScreen(async () => (await import('../screens/Numbers')).Numbers),
+  },
+  NumberRound: {
+    path: 'numbers/round/:topic?',
+    title: 'Numbers',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/Numbers/NumberRound')).NumberRound),
+  },
   Progress: {
     path: 'progress',
     title: 'Progress',

@@ -4,7 +4,6 @@ import { REASONS } from '../../../src/utils/course/reasons';
 import { formTagSchema, PARTS_OF_SPEECH } from '../../../src/utils/course/word';
 import { dictionaryOf, keyOf } from '../../../src/utils/diagnosis/dictionary/Dictionary';
 import { fitsRule, settledForms } from '../../../src/utils/patterns/forms';
-import { fairForms } from '../review/fairForms';
 import type { Field } from '../source/Field';
 import type { Compilation } from './Compilation';
 
@@ -40,9 +39,7 @@ export class Patterns {
         const fitting = this.rules.filter(({ rule }) => fitsRule(form, rule));
         fitting.forEach(rule => unused.delete(rule));
         const word = words.find(({ at: [start] }) => start === form.start);
-        const wrongForms = fairForms(word?.wrongForms ?? [], form, phrase.en);
-        if (!word || fitting.length === 0 || wrongForms.length === 0) continue;
-        word.wrongForms = wrongForms;
+        if (!word?.wrongForms || fitting.length === 0) continue;
         word.grammarIds = [...new Set(fitting.map(({ grammarId }) => grammarId))];
       }
     }

@@ -6,6 +6,7 @@ import { readRecordings } from '../audio/recordings';
 import { causesFirst, type Finding, tidyFindings } from '../findings';
 import type { LexiconEntry } from '../lexicon/entries';
 import { type Lexicon, readLexicon } from '../lexicon/Lexicon';
+import { readNumbers } from '../numbers/readNumbers';
 import { COURSE_DIR, IDS_FILE, recordingsDirOf } from '../paths';
 import { listSentences } from '../review/sentences';
 import type { Field } from '../source/Field';
@@ -97,6 +98,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     podcasts: readPodcasts(course, lexicon),
     sentences: findings.length > 0 ? [] : listSentences({ lessons, words, names }),
     ...listCues({ lessons, words, names }, outlines, course),
+    numbers: readNumbers(lessons, words, course),
     credits: listCredits(course.clips.all, recordings),
   };
   const exceptions = readExceptions(source);

@@ -118,7 +118,9 @@ function isMovable(own: Word, token: Token, next: Token | undefined, { tokens }:
   if (!next?.isJoined) return true;
   // With no verb, either order is a sentence: си́льний ві́тер, ві́тер си́льний.
   const describes =
-    token.role?.name === 'agrees' && token.role.by === next && tokens.some(it => can(it, isFinite));
+    token.role?.name === 'agrees' &&
+    token.role.by === next &&
+    tokens.some(it => it.clause === token.clause && can(it, isFinite));
   const governs =
     own.pos === 'preposition' ||
     own.lemma === 'не' ||
@@ -140,7 +142,7 @@ export function describeWords(setting: Setting): WordInSentence[] {
       0,
       MOST_WRONG_FORMS,
     );
-    const isProper = token.analyses.some(({ value }) => value === capitalize(value));
+    const isProper = own.lemma === capitalize(own.lemma);
     const tile = isProper ? word.text : word.text.toLowerCase();
     const wrongWords = findWrongWords(own, [token.analyses[0], ...wrong.slice(0, 1)], setting);
     return {

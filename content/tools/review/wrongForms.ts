@@ -101,10 +101,27 @@ export function cellsOf({ lexeme }: Pick<Analysis, 'lexeme'>): Analysis[] {
 /** Learners fall back on the cases that they met first. */
 const MOST_TEMPTING: (Case | undefined)[] = ['nom', 'acc', 'gen', 'loc', 'ins', 'dat'];
 
+/** People also leave these bare after a number: дві́сті грам, п'ять раз. */
+const COUNTED_BARE = ['грам', 'кілограм', 'раз', 'чоловік'];
+
+/** Whether people say this cell in the right one's place, although its table has it elsewhere. */
+function isAlsoSaid(cell: Analysis, right: Analysis, reason: Reason, english: string): boolean {
+  // На for an occasion takes either case: на Вели́кдень, на Вели́кодні.
+  if (reason === 'after-v-na' && cell.case === 'loc' && /\bfor\b/i.test(english)) return true;
+  // A noun's dative often serves as its locative: у па́ркові.
+  if (isNoun(right) && (right.case === 'loc' || reason === 'after-v-na')) {
+    return cell.case === 'dat' && cell.number === 'sg';
+  }
+  const spelling = keyOf(cell.value);
+  if (reason === 'after-number') return right.case === 'gen' && COUNTED_BARE.includes(spelling);
+  // Це and те also mean "this is" and "that is": Це лист для те́бе.
+  return right.case === 'nom' && ['це', 'те'].includes(spelling);
+}
+
 export interface Place {
   /** Whether a cell of the word, in any reading of its spelling, could be right in this place. */
   admits: (cell: Analysis) => boolean;
-  /** The word's cells that cannot be right here, one for each spelling. */
+  /** The word's cells that cannot be right here, in their usual spellings and none alike. */
   wrongCells: Analysis[];
 }
 
@@ -112,16 +129,19 @@ export interface Place {
 export function placeOf(token: Token, reason: Reason | undefined, english: string): Place {
   const [right] = token.analyses;
   const rule = right && reason && ruleFor(token, right, reason, english);
-  if (!right || !rule) return { admits: () => true, wrongCells: [] };
+  if (!right || !reason || !rule) return { admits: () => true, wrongCells: [] };
 
-  const fitting = new Set(
-    cellsOf(right)
-      .filter(rule.fits)
-      .map(({ value }) => keyOf(value)),
-  );
+  const cells = cellsOf(right);
+  const spellingsOf = (some: Analysis[]) => new Set(some.map(({ value }) => keyOf(value)));
+  const fitting = spellingsOf(cells.filter(rule.fits));
+  const doubtful = spellingsOf(cells.filter(cell => isAlsoSaid(cell, right, reason, english)));
   const admits = ({ value }: Analysis) => fitting.has(keyOf(value));
-  const wrong = cellsOf(right)
-    .filter(cell => rule.tempts(cell) && !admits(cell) && keyOf(cell.value) !== token.key)
+  // Two spellings of one cell would show that neither is the answer.
+  const isUsual = (cell: Analysis) =>
+    cells.find(({ tags }) => String(tags) === String(cell.tags)) === cell;
+  const wrong = cells
+    .filter(cell => rule.tempts(cell) && isUsual(cell) && !admits(cell))
+    .filter(({ value }) => keyOf(value) !== token.key && !doubtful.has(keyOf(value)))
     .sort((a, b) => MOST_TEMPTING.indexOf(a.case) - MOST_TEMPTING.indexOf(b.case));
   const wrongCells = wrong.filter(
     (cell, index) => wrong.findIndex(({ value }) => keyOf(value) === keyOf(cell.value)) === index,

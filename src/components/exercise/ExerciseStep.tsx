@@ -63,9 +63,12 @@ export function ExerciseStep({
   const [explaining, setExplaining] = useState(false);
 
   const isHeard = shown.audioKey !== null;
-  const isTyped = kindOf(exercise).answered === 'typing';
+  const { answered, frame } = kindOf(exercise);
+  const isTyped = answered === 'typing' || answered === 'digits';
   const picked = chosen.map(index => options[index]).join(' ');
-  const hasAnswer = useFromText(draft, text => (isTyped ? text : picked).trim() !== '');
+  const hasAnswer = useFromText(draft, text =>
+    isTyped ? text.trim() !== '' : chosen.length > (frame?.between?.length ?? 0),
+  );
   const check = useCallback(() => {
     const answer = isTyped ? draft.read().text : picked;
     if (hasAnswer) onCheck(answer, gradeExercise(exercise, answer, twins));
@@ -84,7 +87,7 @@ export function ExerciseStep({
     />
   ) : (
     <>
-      {isTyped && usesAppKeyboard && <CyrillicKeyboard {...draft.keys} />}
+      {answered === 'typing' && usesAppKeyboard && <CyrillicKeyboard {...draft.keys} />}
       <StepActions label="Check" disabled={!hasAnswer} onPress={check}>
         {isHeard && clip.status === 'failed' && (
           <Button label="Skip this one" kind="quiet" onPress={onContinue} />

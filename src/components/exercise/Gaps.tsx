@@ -12,8 +12,8 @@ import { toneOf } from './answering';
 interface Props {
   frame: Frame;
   answer: string;
-  /** What each empty gap starts with. */
-  starts?: readonly string[];
+  /** What stands in each gap while it is empty. */
+  blanks?: readonly string[];
   verdict: Verdict | undefined;
 }
 
@@ -22,7 +22,7 @@ const opensSentence = ({ before, between = [], after }: Frame, gap: number): boo
   gap === 0 && before === '' ? after !== '' : /[.!?]\s$/.test(between[gap - 1] ?? before);
 
 /** A sentence with gaps, filled as far as the learner has got. */
-export function Gaps({ frame, answer, starts, verdict }: Props): ReactElement {
+export function Gaps({ frame, answer, blanks, verdict }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Text preset="ukrainianLarge" center>
@@ -30,7 +30,7 @@ export function Gaps({ frame, answer, starts, verdict }: Props): ReactElement {
       {fillGaps(frame, answer).map((word, gap) => (
         <Fragment key={gap}>
           <Span style={[styles[toneOf(verdict)], word !== '' && styles.filled]}>
-            {(opensSentence(frame, gap) ? capitalize(word) : word) || `${starts?.[gap] ?? '_'}____`}
+            {(opensSentence(frame, gap) ? capitalize(word) : word) || (blanks?.[gap] ?? '_____')}
           </Span>
           {frame.between?.[gap]}
         </Fragment>

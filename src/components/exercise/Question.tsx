@@ -3,6 +3,7 @@ import { memo, type ComponentType, type ReactElement } from 'react';
 import { kindOf, type Kind } from '../../utils/exercise/kinds';
 import type { Clip } from '../audio/useClip';
 import type { AnsweringProps } from './answering';
+import { DigitsAnswer } from './DigitsAnswer';
 import { Hint } from './Hint';
 import { PickAnswer } from './PickAnswer';
 import { Prompt } from './Prompt';
@@ -14,6 +15,7 @@ const ANSWERS: Record<Kind['answered'], ComponentType<AnsweringProps>> = {
   choice: PickAnswer,
   tiles: TileAnswer,
   typing: TypedAnswer,
+  digits: DigitsAnswer,
 };
 
 interface Props extends AnsweringProps {

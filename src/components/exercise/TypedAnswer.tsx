@@ -2,19 +2,22 @@ import type { ReactElement } from 'react';
 
 import { kindOf } from '../../utils/exercise/kinds';
 import { fillGaps } from '../../utils/grading/readings';
+import { removeStress } from '../../utils/text/script';
 import { UkrainianField } from '../keyboard/UkrainianField';
 import { useField } from '../keyboard/useTyping';
 import type { AnsweringProps } from './answering';
 import { Gaps } from './Gaps';
 
+/** A word's first letter and length rule out the synonyms that a gap's answers cannot list. */
+const outlineOf = (word: string): string => removeStress(word).replace(/(?!^)./g, '\u202f_');
+
 export function TypedAnswer({ exercise, draft, onSubmit, verdict }: AnsweringProps): ReactElement {
   const field = useField(draft);
   const { frame } = kindOf(exercise);
-  // First letters rule out the synonyms and other word orders that a gap's answers cannot list.
-  const starts = frame && fillGaps(frame, exercise.accepted[0] ?? '').map(word => word.charAt(0));
+  const blanks = frame && fillGaps(frame, exercise.accepted[0] ?? '').map(outlineOf);
   return (
     <>
-      {frame && <Gaps frame={frame} starts={starts} answer={field.value ?? ''} verdict={verdict} />}
+      {frame && <Gaps frame={frame} blanks={blanks} answer={field.value ?? ''} verdict={verdict} />}
       <UkrainianField
         {...field}
         label="Your answer"

@@ -201,3 +201,17 @@ export const SUNRISE: Motif = [
   '.............',
   '....bbbbb....',
 ];
+
+export const DIGITS: Motif = [
+  'y.y.y.y.y.y.y',
+  '.............',
+  '.b..rrr..bbb.',
+  'bb....r....b.',
+  '.b....r....b.',
+  '.b..rrr...bb.',
+  '.b..r......b.',
+  '.b..r......b.',
+  'bbb.rrr..bbb.',
+  '.............',
+  'y.y.y.y.y.y.y',
+];

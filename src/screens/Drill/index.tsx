@@ -1,33 +1,21 @@
-import { useEffect, useReducer, useState, type ReactElement } from 'react';
+import { useReducer, type ReactElement } from 'react';
 
 import { ScoredRun } from '../../components/exercise/ScoredRun';
+import { useDealt } from '../../components/exercise/useDealt';
 import { Loading } from '../../components/Loading';
 import { Missing } from '../../components/Missing';
 import type { ScreenProps } from '../../navigation/routes';
 import { useItem } from '../../store/course/useItem';
 import { selectToday } from '../../store/device';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { dealDrill } from '../../store/patterns/dealDrill';
 import { finishDrill } from '../../store/progress/finish';
-import type { Exercise } from '../../utils/course/lesson';
 import type { GrammarModule } from '../../utils/course/library';
 import { DrillSummary } from './DrillSummary';
 
 function Round({ module, onAgain }: { module: GrammarModule; onAgain: () => void }): ReactElement {
-  const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const [{ exercises, error }, setDealt] = useState<{ exercises?: Exercise[]; error?: unknown }>(
-    {},
-  );
-
-  useEffect(() => {
-    dispatch(dealDrill(module)).then(
-      dealt => setDealt({ exercises: dealt }),
-      (reason: unknown) => setDealt({ error: reason }),
-    );
-  }, [dispatch, module]);
-
-  if (error) throw error;
+  const exercises = useDealt(() => dealDrill(module));
   if (!exercises) return <Loading />;
   return (
     <ScoredRun

@@ -5,7 +5,7 @@ import { CardList } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { Section } from '../../components/Section';
 import { Motif } from '../../components/stitch/Motif';
-import { HEADPHONES } from '../../components/stitch/patterns';
+import { DIGITS, HEADPHONES } from '../../components/stitch/patterns';
 import { PORTRAIT, SPEECH } from './pictures';
 
 const ENTRIES = [
@@ -27,6 +27,7 @@ const ENTRIES = [
     detail: 'Your own introduction',
     picture: PORTRAIT,
   },
+  { route: 'Numbers', title: 'Numbers', detail: 'Prices, times and dates', picture: DIGITS },
 ] as const;
 
 export function Speaking(): ReactElement {

@@ -1,18 +1,18 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useReducer, useState, type ReactElement } from 'react';
+import { useReducer, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScoredRun } from '../../components/exercise/ScoredRun';
+import { useDealt } from '../../components/exercise/useDealt';
 import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { selectToday } from '../../store/device';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { finishReview } from '../../store/progress/finish';
 import { dealReview } from '../../store/review/deal';
 import { selectDueWords, selectLastReviewOn } from '../../store/review/selectors';
-import type { Exercise } from '../../utils/course/lesson';
 import { ReviewSummary } from './ReviewSummary';
 
 const NOTHING_DUE = {
@@ -42,34 +42,19 @@ function NoReview(): ReactElement {
 }
 
 function Round({ onMore }: { onMore: () => void }): ReactElement {
-  const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const lastReviewOn = useAppSelector(selectLastReviewOn);
-  const dueWords = useAppSelector(selectDueWords);
-  const slot = useAppSelector(state => state.course.slot);
-  const [dealt, setDealt] = useState<{ exercises?: Exercise[]; error?: unknown }>({});
-  const hasBegun = Boolean(dealt.exercises?.length);
-
   // Until there is a round, midnight, a sync or a new course may bring one.
-  useEffect(() => {
-    if (hasBegun) return;
-    let isCurrent = true;
-    dispatch(dealReview()).then(
-      exercises => isCurrent && setDealt({ exercises }),
-      (error: unknown) => isCurrent && setDealt({ error }),
-    );
-    return () => void (isCurrent = false);
-  }, [dispatch, hasBegun, dueWords, slot]);
+  const exercises = useDealt(dealReview, useAppSelector(selectDueWords));
 
-  if (dealt.error) throw dealt.error;
-  if (!dealt.exercises) return <Loading />;
-  if (!hasBegun) return <NoReview />;
+  if (!exercises) return <Loading />;
+  if (exercises.length === 0) return <NoReview />;
   return (
     <ScoredRun
       what="review"
       id="daily"
       standing={`${today} ${lastReviewOn}`}
-      exercises={dealt.exercises}
+      exercises={exercises}
       save={finishReview}
     >
       {result => <ReviewSummary {...result} onMore={onMore} />}

@@ -2,6 +2,7 @@ import { clipsIn } from '../../utils/course/clips';
 import { aboutYouClips, selectGender } from '../aboutYou/learner';
 import { selectToday } from '../device';
 import { handsFreeClips } from '../handsFree/deal';
+import { readTaughtNumbers } from '../numbers';
 import { selectCurrentUnit, selectUnitToContinue } from '../progress/selectors';
 import { reviewClips } from '../review/deal';
 import { selectLastReviewOn, selectLearnedWordIds } from '../review/selectors';
@@ -53,5 +54,6 @@ export const wantedClips = (): Thunk<string[]> => async (dispatch, getState) => 
     ...clipsIn(parts),
     ...(await dispatch(handsFreeClips(unitIds))),
     ...(await dispatch(aboutYouClips(unitIds))),
+    ...clipsIn(await dispatch(readTaughtNumbers())),
   ];
 };

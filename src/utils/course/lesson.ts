@@ -55,6 +55,8 @@ export const exerciseSchema = z.discriminatedUnion('type', [
     /** The start of the answer, shown if the learner asks for it. */
     hint: textSchema.optional(),
   }),
+  /** A number is heard, and typed in digits. The prompt is the clip's text. */
+  exerciseBase.extend({ type: z.literal('typeDigits') }),
   exerciseBase.extend({ type: z.literal('letterSound') }),
 ]);
 export type Exercise = z.infer<typeof exerciseSchema>;

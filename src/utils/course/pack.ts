@@ -8,6 +8,7 @@ import { cuedPhraseSchema, silenceSchema } from './handsFree';
 import { lessonSchema, unitSchema } from './lesson';
 import { cultureItemSchema, grammarModuleSchema, guideSchema, podcastShowSchema } from './library';
 import { findBrokenLinks } from './links';
+import { numberItemSchema } from './numbers';
 import { sentenceSchema } from './sentence';
 import { lexemeSchema, wordSchema } from './word';
 
@@ -39,6 +40,7 @@ export const packShape = z.object({
   silences: z.array(silenceSchema).default([]),
   /** What the learner can say about themselves, in the order of an introduction. */
   aboutYou: z.array(topicSchema).default([]),
+  numbers: z.array(numberItemSchema).default([]),
   /** Who made the voices, recordings and other borrowed work. */
   credits: z.array(z.object({ title: textSchema, text: textSchema })),
 });

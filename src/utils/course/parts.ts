@@ -84,6 +84,7 @@ export const EMPTY_PARTS: NamedParts = {
   podcasts: [],
   cuedPhrases: [],
   silences: [],
+  numbers: [],
   credits: [],
   aboutYou: [],
 };

@@ -1,4 +1,5 @@
 import type { Exercise, ExerciseOf, Frame } from '../course/lesson';
+import { gradeDigits } from '../grading/digits';
 import { grade, gradeChoice, type Question, type Twins, type Verdict } from '../grading/grade';
 import { fromMeaning, fromSounds, type Written } from './written';
 
@@ -10,7 +11,7 @@ export interface Kind {
   hint?: { label: string; text: string };
   /** What to show instead of the clip to someone who cannot listen. */
   inWriting?: (readsCyrillic: boolean) => Written;
-  answered: 'choice' | 'tiles' | 'typing';
+  answered: 'choice' | 'tiles' | 'typing' | 'digits';
   /** The sentence whose gaps the tiles or the typed words fill. */
   frame?: Frame;
   grade: (question: Question, answer: string, twins: Twins) => Verdict;
@@ -32,14 +33,13 @@ function howShown(exercise: Exercise, withoutClip: string): Pick<Kind, 'shown' |
   };
 }
 
+const hidingText = ({ audioKey, prompt }: Exercise): Partial<Kind> =>
+  audioKey === null ? {} : { shown: 'clip', hint: { label: 'Show the text', text: prompt } };
+
 const KINDS: { [Type in Exercise['type']]: (exercise: ExerciseOf<Type>) => Kind } = {
   listenPick: exercise => ({
     ...howShown(exercise, 'Pick how this is written'),
-    ...(exercise.byEar &&
-      exercise.audioKey !== null && {
-        shown: 'clip',
-        hint: { label: 'Show the text', text: exercise.prompt },
-      }),
+    ...(exercise.byEar && hidingText(exercise)),
     answered: 'choice',
     grade: gradeChoice,
     explained: exercise.accepted[0] === exercise.phrase.uk ? 'answer' : 'phrase',
@@ -61,6 +61,14 @@ const KINDS: { [Type in Exercise['type']]: (exercise: ExerciseOf<Type>) => Kind 
     grade,
     explained: 'answer',
     tests: exercise.audioKey === null ? 'production' : 'other',
+  }),
+  typeDigits: exercise => ({
+    ...howShown(exercise, exercise.instruction),
+    ...hidingText(exercise),
+    answered: 'digits',
+    grade: gradeDigits,
+    explained: 'phrase',
+    tests: 'other',
   }),
   letterSound: () => ({
     shown: 'letter',
