@@ -1,6 +1,7 @@
 import { compileCourse } from '../../content/tools/compile/course';
 import { splitPack } from '../../src/utils/course/parts';
-import { buildTwins, grade } from '../../src/utils/grading/grade';
+import { gradeExercise } from '../../src/utils/exercise/kinds';
+import { buildTwins } from '../../src/utils/grading/grade';
 import { normalize } from '../../src/utils/grading/normalize';
 import { accuracyOf, advanceRun, startRun } from '../../src/utils/lesson/run';
 import { EMPTY_DIGEST, extendDigest } from '../../src/utils/progress/digest';
@@ -22,7 +23,11 @@ function play({ exercises, cards }) {
         exercise.type === 'typeAnswer'
           ? normalize(exercise.accepted[0])
           : tapsFor(exercise).join(' ');
-      run = advanceRun(run, { type: 'checked', answer, verdict: grade(exercise, answer, twins) });
+      run = advanceRun(run, {
+        type: 'checked',
+        answer,
+        verdict: gradeExercise(exercise, answer, twins),
+      });
     }
     run = advanceRun(run, { type: 'left', index: run.index });
   }
@@ -46,7 +51,7 @@ test('every lesson can be played in turn, and the whole course unlocks', () => {
 test('every grammar module and quiz can be finished without a mistake', () => {
   const runs = [
     ...pack.grammar.map(module => module.miniExercises),
-    ...pack.culture.map(item => item.quiz),
+    ...pack.culture.map(item => item.quiz).filter(quiz => quiz.length > 0),
   ];
   expect(new Set(runs.map(exercises => play({ exercises })))).toEqual(new Set([1]));
 });
