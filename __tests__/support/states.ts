@@ -9,8 +9,11 @@ import { cardsWithOnlyDue, deckRecords, everyLessonDone, firstWords, wordOf } fr
 
 const DECK = '11111111-1111-4111-8111-111111111111';
 
-/** Intervals in days that have the review ask for a meaning, for tiles and for typing. */
-const DUE = { аптека: 1, квиток: 4, дощ: 30 };
+/**
+ * Intervals in days at which the review asks for a word's meaning, or has it typed. There are
+ * several of each, because a day's deal may slip one into a sentence that is built from tiles.
+ */
+const DUE = { аптека: 1, весілля: 1, сир: 1, дощ: 30, валіза: 30, лікар: 30, квиток: 30 };
 
 function kindOf({ card, exercise, recall, byEar = exercise?.byEar }) {
   const manner = byEar ? ' by ear' : '';
@@ -139,6 +142,7 @@ const FURTHER = {
     await look('Nothing to review');
   },
   Drill: (learner, look) => throughRound(learner, look, 'Drill'),
+  'A round of numbers': (learner, look) => throughRound(learner, look, 'Numbers'),
   async 'Hands-free'(learner, look) {
     for (const label of ['Start', 'Pause']) await learner.press(label);
     await look('Hands-free, paused');
