@@ -1,4 +1,4 @@
-/** Waits until the screen has its heading and fonts, and nothing has changed for a moment. */
+/** Waits until the screen has its heading and fonts, shows no spinner, and has been still for a moment. */
 export async function settled(page) {
   await page.getByRole('heading').first().waitFor();
   await page.waitForLoadState();
@@ -12,6 +12,10 @@ export async function settled(page) {
       }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['style'] });
     });
   });
+  const spinner = page.getByRole('progressbar', { name: 'Loading' }).first();
+  if (!(await spinner.isVisible())) return;
+  await spinner.waitFor({ state: 'hidden' });
+  await settled(page);
 }
 
 /** The exercise that the page asks, read from React's tree, or undefined at the round's summary. */
