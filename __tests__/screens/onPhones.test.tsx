@@ -5,6 +5,7 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 import { Loading } from '../../src/components/Loading';
 import { linking } from '../../src/navigation/linking';
 import { openTab, press, restart, signInWith, usePhone } from '../support/app';
+import { KATE } from '../support/aboutYou';
 import { course } from '../support/course';
 import { CLUE } from '../support/games';
 import { device, PHONES } from '../support/native';
@@ -20,9 +21,9 @@ const KEYBOARD = { endCoordinates: { screenX: 0, screenY: 500, width: 390, heigh
 beforeAll(() => linking.prefixes.push(SCHEME));
 afterEach(() => Linking.getInitialURL.mockReset());
 
-async function signInOn(os) {
+async function signInOn(os, records = lessonsBefore(course().units[1].lessonIds[0])) {
   device.system.become(os);
-  await signInWith(lessonsBefore(course().units[1].lessonIds[0]));
+  await signInWith(records);
 }
 
 async function launchAt(address) {
@@ -65,7 +66,7 @@ test.each(PHONES)(
       jest.spyOn(console, level).mockImplementation(text => faults.push(`${current}: ${text}`)),
     );
     try {
-      await signInOn(os);
+      await signInOn(os, [...lessonsBefore(course().lessons.at(-1).id), ...KATE]);
       for (const [name, address] of Object.entries(TOUR)) {
         current = name;
         await launchAt(address);

@@ -168,7 +168,7 @@ test('refused records are kept, reported, offered again on request, and asked ab
   );
   await finish(lessons[0]);
   await expectSynced(userId);
-  const refused = lessons[0].exercises.length + 1;
+  const refused = lessons[0].exercises.length + lessons[0].wordIds.length + 1;
   await press(`${refused} changes kept on this device only`);
   await screen.findByText(new RegExp(`^${refused} changes refused by the server`));
 

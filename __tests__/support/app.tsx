@@ -11,11 +11,16 @@ import { upload } from './records';
 /** The server of this test file. */
 export const backend = { url: '' };
 
+/** The real course as a phone stores it. Taking it in takes seconds, so a file does that once. */
+const storedCourse = { isReal: true, entries: [] };
+
 /** Gives each test of the file a new phone, connected to a real server with the real course. */
 export function usePhone(settings = () => ({}), { standin = false } = {}) {
   let server;
   beforeAll(async () => {
-    server = await startBackend(await settings(), standin);
+    const given = await settings();
+    storedCourse.isReal = !given.CONTENT_DIR;
+    server = await startBackend(given, standin);
     backend.url = server.url;
     // With a cold Babel cache, loading a screen would outlast the wait for it.
     const routes = Object.values({ ...GUEST_ROUTES, ...LEARNER_ROUTES, ...TABS });
@@ -98,13 +103,16 @@ export const expectSynced = userId =>
     expect(Object.values(head.shards).filter(shard => shard.pending > 0)).toEqual([]);
   });
 
-/** Launches a fresh install, and signs in to an account that has these records. It ends on Home. */
+/** Launches a phone with no account on it, and signs in to an account that has these records. It ends on Home. */
 export async function signInWith(records = [], profile = {}) {
   const account = await createAccount(records, profile);
+  const onDisk = device.disk.entries('course');
+  if (onDisk.size === 0) for (const [key, text] of storedCourse.entries) onDisk.set(key, text);
   launch();
   await press('I already have an account');
   await press('Sign in with a passkey');
   await expectHome();
+  if (storedCourse.isReal) storedCourse.entries = [...onDisk];
   await expectSynced(account.userId);
   return account;
 }

@@ -44,7 +44,8 @@ test('a word swapped for another of its forms is diagnosed as a form, in well-ma
 
 test('every sentence of the course is read word by word, with nothing lost', () => {
   // The alphabet's listening pairs (кит, кіт) train the ear with words that are not taught.
-  const isPair = ({ options, phrase }) => options.length === 2 && !phrase.uk.includes(' ');
+  const isPair = ({ type, prompt, phrase }) =>
+    type === 'listenPick' && prompt === '' && !phrase.uk.includes(' ');
   const sentences = exercises.filter(each => each.type !== 'letterSound' && !isPair(each));
   for (const { phrase } of sentences) {
     const { glosses } = explainWords(phrase.uk, dictionary, phrase.en);
