@@ -34,7 +34,7 @@ describe('without sound', () => {
     await restart();
     await press(/^Continue/);
     await screen.findByText('Pick how this is written');
-    await play(hands, lesson, { from: exercise });
+    await play(hands, lesson, { from: exercise, spoken: false });
     expect(await screen.findByText('100%')).toBeOnTheScreen();
     expect(device.player.played).toHaveLength(played);
   });
@@ -46,7 +46,7 @@ describe('without sound', () => {
     await device.settle();
     await restart();
     await press(/^Continue/);
-    const exercise = await play(hands, lesson, { until });
+    const exercise = await play(hands, lesson, { until, spoken: false });
     expect(screen.getByText('Pick how this is written')).toBeOnTheScreen();
     await answer(hands, exercise);
     expect(screen.getByText('Correct')).toBeOnTheScreen();

@@ -9,37 +9,36 @@ import { SUNRISE } from '../../components/stitch/patterns';
 import { Text } from '../../components/Text';
 import { useIsCrowded } from '../../components/windowSize';
 import { useAppSelector } from '../../store/hooks';
+import { selectStreak } from '../../store/progress/selectors';
 import { selectDueWords } from '../../store/review/selectors';
 import { minutesFor, type DueWords } from '../../utils/review/due';
 import { countOf } from '../../utils/text/count';
 
-function describe(due: DueWords | undefined): { title: string; detail: string } {
-  if (!due) return { title: 'Daily review', detail: 'Your words, in sentences' };
+function describe(due: DueWords | undefined): string {
+  if (!due) return 'Your words, in sentences';
   const length = `About ${countOf(minutesFor(due), 'minute')}`;
-  return due.isAfterBreak
-    ? { title: 'Welcome back', detail: `${length} on your most useful words` }
-    : { title: 'Daily review', detail: length };
+  return due.isAfterBreak ? `${length} on your most useful words` : length;
 }
 
 /** It never says how many words are waiting. */
 export function ReviewCard(): ReactElement {
   const navigation = useNavigation();
   const isCrowded = useIsCrowded();
-  const { title, detail } = describe(
-    useAppSelector(state =>
-      state.progress.status === 'complete' ? selectDueWords(state) : undefined,
-    ),
+  const due = useAppSelector(state =>
+    state.progress.status === 'complete' ? selectDueWords(state) : undefined,
   );
+  // Someone who kept up their lessons but not the review has not been away.
+  const isBack = useAppSelector(selectStreak).current === 0 && due?.isAfterBreak;
   return (
     <Card>
       <Stack row gap="md">
         {!isCrowded && <Motif rows={SUNRISE} size={56} />}
         <Stack grow>
           <Text preset="title" heading={2}>
-            {title}
+            {isBack ? 'Welcome back' : 'Daily review'}
           </Text>
           <Text preset="small" color="muted">
-            {detail}
+            {describe(due)}
           </Text>
         </Stack>
       </Stack>
