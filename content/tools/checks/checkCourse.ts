@@ -1,6 +1,7 @@
 import type { CompiledCourse } from '../compile/course';
 import { causesFirst, type Finding, tidyFindings } from '../findings';
 import { Vocabulary } from '../lexicon/Vocabulary';
+import { checkWordings } from './better';
 import { checkClips } from './clips';
 import type { Speller } from './hunspell';
 import { checkIdsFile, checkPublishedIds } from './publishedIds';
@@ -55,6 +56,7 @@ export function checkCourse(
     ...miswritten,
     ...(speller ? checkSpelling(entries, unlisted, speller) : []),
     ...checkStress(running, vocabulary),
+    ...checkWordings(course),
     ...checkLetterOrder(outlines),
     ...checkWordOrder(inOrder, lexicon),
     ...checkLessons(outlines, lexicon),

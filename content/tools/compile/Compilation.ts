@@ -18,6 +18,8 @@ export interface Passage {
   language: 'uk' | 'en';
   /** A foreseen mistake or a piece of a word, which need not be spelled or stressed as a word is. */
   isRough?: boolean;
+  /** A line that the course shows and says, unlike a further answer or a wrong option. */
+  isSpoken?: boolean;
 }
 
 const UNSPEAKABLE = /[\d()<>|/~_*^=[\]]/;
@@ -76,7 +78,8 @@ export class Compilation {
     if (symbol) {
       field.report(`"${symbol}" cannot be read aloud. Write plain words, and spell numbers out.`);
     }
-    const speech = { text: this.ukrainian(field, text), voice, focus: field.focus };
+    this.passages.push({ field, text, language: 'uk', isSpoken: true });
+    const speech = { text, voice, focus: field.focus };
     const rising = speech.focus.length > 0 ? findMarkedWords(toIntoned(speech)) : [];
     if (speech.focus.some(word => !rising.includes(word))) {
       field.report(`Put "${FOCUS}" before one word of a question, and nowhere else.`);

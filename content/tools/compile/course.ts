@@ -12,6 +12,7 @@ import { listSentences } from '../review/sentences';
 import type { Field } from '../source/Field';
 import { SourceFolder } from '../source/SourceFolder';
 import { readAboutYou } from './aboutYou';
+import { readBetter } from './better';
 import { Compilation, type Passage } from './Compilation';
 import { readConversations } from './conversations';
 import { listCredits } from './credits';
@@ -90,6 +91,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     words,
     names: [...names, ...untaught.map(({ lexeme }) => lexeme)],
     twins: lexicon.twins,
+    better: readBetter(course),
     conversations,
     grammar: readGrammar(lessons, course, lexicon, patterns),
     guides: readGuides(course),

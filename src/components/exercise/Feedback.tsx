@@ -5,6 +5,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { selectBetter } from '../../store/course/selectors';
+import { useAppSelector } from '../../store/hooks';
 import type { Exercise } from '../../utils/course/lesson';
 import type { Verdict } from '../../utils/grading/grade';
 import { hintFor } from '../../utils/grading/hint';
@@ -58,7 +60,8 @@ export function Feedback({
   onContinue,
 }: Props): ReactElement {
   const { glyph, tone, title, note } = lookOf(verdict, comparedWith);
-  const hint = hintFor(exercise, verdict) ?? note;
+  const better = useAppSelector(selectBetter);
+  const hint = hintFor(exercise, verdict, better) ?? note;
   const { phrase, audioKey } = exercise;
   const clip = useClip(phrase.audioKey, { autoplay: audioKey === null });
   const [isLastTapped, noteTap] = useLastTapped();

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { selectTwins } from '../../store/course/selectors';
+import { selectBetter, selectTwins } from '../../store/course/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { useDictionary } from '../../store/words/useDictionary';
 import { type Attempt, explain } from '../../utils/diagnosis/explain';
@@ -34,11 +34,17 @@ export function ExplanationSheet({
 }: Props): ReactElement {
   const dictionary = useDictionary();
   const twins = useAppSelector(selectTwins);
+  const better = useAppSelector(selectBetter);
   const isJudged = comparedWith === undefined;
   const explanation = useMemo(
     () =>
-      explain(isJudged ? { exercise, answer, verdict } : modelAttempt(exercise), dictionary, twins),
-    [isJudged, exercise, answer, verdict, dictionary, twins],
+      explain(
+        isJudged ? { exercise, answer, verdict } : modelAttempt(exercise),
+        dictionary,
+        twins,
+        better,
+      ),
+    [isJudged, exercise, answer, verdict, dictionary, twins, better],
   );
   const { remarks, pattern, glosses } = explanation;
   const judgement = verdict.correct ? 'Why it is right' : 'What went wrong';

@@ -14,6 +14,13 @@ import { lexemeSchema, wordSchema } from './word';
 
 export const PACK_FORMAT = 1;
 
+const betterWordingSchema = z.object({
+  /** Normalized words or runs of words. */
+  forms: z.array(textSchema).min(1),
+  note: textSchema,
+});
+export type BetterWording = z.infer<typeof betterWordingSchema>;
+
 /** Give a new list `.default([])`, as a server may still serve a pack from before it. */
 export const packShape = z.object({
   format: z.literal(PACK_FORMAT),
@@ -27,6 +34,8 @@ export const packShape = z.object({
   names: z.array(lexemeSchema),
   /** Groups of unstressed lower-case spellings that may stand for each other (йду, іду). */
   twins: z.array(z.array(textSchema).min(2)),
+  /** Wordings that are accepted, with what a teacher would say instead. */
+  better: z.array(betterWordingSchema).default([]),
   /** In course order. */
   conversations: z.array(conversationSchema).default([]),
   grammar: z.array(grammarModuleSchema),

@@ -34,6 +34,7 @@ export interface Outline {
   seasonMotifs: Motif[];
   episodes: PlayableEpisode[];
   twins: ContentPack['twins'];
+  better: ContentPack['better'];
   /** The lesson that opens About you. */
   aboutYouLessonId: string | null;
 }
@@ -47,6 +48,7 @@ export const EMPTY_OUTLINE: Outline = {
   seasonMotifs: [],
   episodes: [],
   twins: [],
+  better: [],
   aboutYouLessonId: null,
 };
 
@@ -138,6 +140,7 @@ export function* splitPack(pack: ContentPack): Steps<CourseParts> {
     units,
     lessons,
     twins,
+    better,
     words,
     names,
     sentences,
@@ -154,6 +157,7 @@ export function* splitPack(pack: ContentPack): Steps<CourseParts> {
       ...(yield* seasonsOf(pack)),
       episodes: pack.podcasts.flatMap(listEpisodes).filter(isPlayable),
       twins,
+      better,
       aboutYouLessonId: pack.aboutYou[0]?.questions[0]?.lessonId ?? null,
     },
     lexicon: { words, names },

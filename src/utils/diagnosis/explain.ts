@@ -1,8 +1,9 @@
 import type { Exercise } from '../course/lesson';
+import type { BetterWording } from '../course/pack';
 import { kindOf } from '../exercise/kinds';
 import { lookUpExplanation } from '../grading/authored';
 import type { Twins, Verdict } from '../grading/grade';
-import { swapNote } from '../grading/hint';
+import { noteOnRight } from '../grading/hint';
 import { inFrame } from '../grading/readings';
 import { withSwaps } from '../grading/swaps';
 import { diagnose, MOST_SHOWN } from './diagnose';
@@ -40,6 +41,7 @@ export function explain(
   { exercise, answer, verdict }: Attempt,
   dictionary: Dictionary | undefined,
   twins: Twins,
+  better: BetterWording[] = [],
 ): Explanation {
   const { phrase, accepted } = exercise;
   const { mistake, pattern } = lookUpExplanation(exercise, answer);
@@ -51,7 +53,7 @@ export function explain(
       : [];
 
   if (verdict.correct) {
-    const note = swapNote(verdict.swaps);
+    const note = noteOnRight(exercise, verdict, better);
     const typed = withSwaps(inFrame(exercise, verdict.matched), verdict.swaps);
     return {
       answer: unmarked(typed),
