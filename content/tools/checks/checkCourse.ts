@@ -1,17 +1,19 @@
 import type { CompiledCourse } from '../compile/course';
 import { causesFirst, type Finding, tidyFindings } from '../findings';
 import { Vocabulary } from '../lexicon/Vocabulary';
+import { type Figures, measureTeaching } from '../teaching/figures';
 import { checkWordings } from './better';
 import { checkClips } from './clips';
 import type { Speller } from './hunspell';
 import { checkIdsFile, checkPublishedIds } from './publishedIds';
 import { checkLessons } from './lessons';
+import { checkLetterOrder, checkWordOrder } from './order';
 import { checkOrthography } from './orthography';
 import { checkReference, type ReferenceShares } from './reference';
 import type { ReferenceTables } from './referenceTables';
 import { checkSpelling } from './spelling';
 import { checkStress } from './stress';
-import { checkLetterOrder, checkWordOrder } from './teaching';
+import { checkTeaching } from './teaching';
 
 export interface CheckOptions {
   speller?: Speller;
@@ -41,7 +43,7 @@ function applyExceptions(findings: Finding[], course: CompiledCourse, allChecksR
 export function checkCourse(
   course: CompiledCourse,
   { speller, reference, audio = true, recordsIds = false }: CheckOptions = {},
-): { findings: Finding[]; shares?: ReferenceShares } {
+): { findings: Finding[]; figures: Figures; shares?: ReferenceShares } {
   const { lexicon, untaught, outlines } = course;
   const entries = [...lexicon.entries, ...untaught];
   const vocabulary = new Vocabulary(entries);
@@ -51,6 +53,7 @@ export function checkCourse(
   const inOrder = [...outlines, ...course.conversationOutlines].sort(
     (a, b) => a.unitOrder - b.unitOrder,
   );
+  const figures = measureTeaching(course);
   const findings = [
     ...course.findings,
     ...miswritten,
@@ -60,6 +63,7 @@ export function checkCourse(
     ...checkLetterOrder(outlines),
     ...checkWordOrder(inOrder, lexicon),
     ...checkLessons(outlines, lexicon),
+    ...checkTeaching(course, figures),
     ...(recordsIds ? [] : checkIdsFile(course)),
     ...checkPublishedIds(course),
     ...(compared?.findings ?? []),
@@ -70,6 +74,7 @@ export function checkCourse(
   const allChecksRan = Boolean(speller && reference) && course.isWhole;
   return {
     findings: tidyFindings(causesFirst(applyExceptions(findings, course, allChecksRan))),
+    figures,
     shares: compared?.shares,
   };
 }

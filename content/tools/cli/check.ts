@@ -5,22 +5,21 @@ import { loadSpeller } from '../checks/hunspell';
 import { recordIds } from '../checks/publishedIds';
 import { loadReference } from '../checks/referenceTables';
 import { compileCourse } from '../compile/course';
+import { describeFigures, describeUnits, share } from '../teaching/describe';
 import { count, reportFindings, run } from './command';
-
-const share = (part: number, whole: number): string =>
-  `${part} of ${whole} (${((100 * part) / (whole || 1)).toFixed(1)}%)`;
 
 run(async () => {
   const { values } = parseArgs({
     options: {
       source: { type: 'string' },
       reference: { type: 'string' },
+      unit: { type: 'string', multiple: true },
       'no-audio': { type: 'boolean' },
       'record-ids': { type: 'boolean' },
     },
   });
   const course = compileCourse({ sourceDir: values.source });
-  const { findings, shares } = checkCourse(course, {
+  const { findings, figures, shares } = checkCourse(course, {
     speller: await loadSpeller(),
     reference: values.reference ? loadReference(values.reference) : undefined,
     audio: !values['no-audio'],
@@ -37,9 +36,11 @@ run(async () => {
     count(course.clips.length, 'clip'),
   ];
   console.log(`Checked ${sizes.join(', ')}.`);
+  console.log(describeFigures(figures).join('\n'));
   if (shares) {
     console.log(`Forms that the tables confirm: ${share(shares.confirmedForms, shares.forms)}.`);
     console.log(`A1 words covered: ${share(shares.coveredA1Words, shares.a1Words)}.`);
   }
+  if (values.unit) console.log(describeUnits(values.unit, course, figures).join('\n'));
   if (values['record-ids'] && findings.length === 0) recordIds(course);
 });

@@ -1,5 +1,6 @@
 import { basename } from 'node:path';
 
+import type { Place } from '../findings';
 import type { Field } from '../source/Field';
 import { didYouMean } from '../source/suggest';
 
@@ -40,7 +41,7 @@ export class Ids {
       field.report(`"${id}" cannot be an id. Use up to 50 of a-z, 0-9 and hyphens.`);
     }
     const fullId = owner ? `${owner}.${id}` : id;
-    const first = this.declared.get(`${kind} ${fullId}`)?.place();
+    const first = this.placeOf(kind, fullId);
     if (first) {
       const where = `${basename(first.file)}, line ${first.line}`;
       field.report(`The ${kind} id "${id}" is already used in ${where}. Choose another.`);
@@ -49,6 +50,9 @@ export class Ids {
     this.declared.set(`${kind} ${fullId}`, field);
     return fullId;
   }
+
+  readonly placeOf = (kind: IdKind, id: string): Place | undefined =>
+    this.declared.get(`${kind} ${id}`)?.place();
 
   refer(kind: IdKind, field: Field, id = field.token()): string {
     if (id) this.references.push({ kind, id, field });

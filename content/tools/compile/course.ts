@@ -20,6 +20,7 @@ import { readNotes, readSeasons } from './culture';
 import { readGrammar } from './grammar';
 import { readGuides } from './guides';
 import { listCues } from './handsFree';
+import type { Ids } from './Ids';
 import type { LessonOutline } from './outline';
 import { Patterns } from './Patterns';
 import { readPodcasts } from './podcasts';
@@ -46,6 +47,7 @@ export interface CompiledCourse {
   passages: Passage[];
   /** Lines of "kind id". */
   ids: string[];
+  placeOf: Ids['placeOf'];
   /** The ids that the course has had, from ids.txt. Empty only if that file is missing. */
   publishedIds: string[];
   /** The keys of the exceptions files. */
@@ -129,6 +131,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     conversationOutlines,
     passages: course.passages,
     ids: course.ids.all,
+    placeOf: course.ids.placeOf,
     publishedIds,
     exceptions,
     isWhole: source.damaged.size === 0,

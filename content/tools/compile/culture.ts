@@ -55,6 +55,10 @@ function readWindows(root: Field, thisYear: number) {
   return windows;
 }
 
+/** An exercise's id as its source has it. A season's quiz is in the pack once for each year. */
+export const authoredId = (exerciseId: string): string =>
+  exerciseId.replace(/^(quiz\..+)-\d{4}\./, '$1.');
+
 /** One item a year, so that each year's quiz is new. */
 export function readSeasons(
   thisYear: number,
