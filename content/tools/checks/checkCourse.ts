@@ -9,8 +9,10 @@ import { checkIdsFile, checkPublishedIds } from './publishedIds';
 import { checkLessons } from './lessons';
 import { checkLetterOrder, checkWordOrder } from './order';
 import { checkOrthography } from './orthography';
+import { checkRecalls } from './recalls';
 import { checkReference, type ReferenceShares } from './reference';
 import type { ReferenceTables } from './referenceTables';
+import { checkRules } from './rules';
 import { checkSpelling } from './spelling';
 import { checkStress } from './stress';
 import { checkTeaching } from './teaching';
@@ -60,6 +62,8 @@ export function checkCourse(
     ...(speller ? checkSpelling(entries, unlisted, speller) : []),
     ...checkStress(running, vocabulary),
     ...checkWordings(course),
+    ...checkRules(course),
+    ...checkRecalls(course),
     ...checkLetterOrder(outlines),
     ...checkWordOrder(inOrder, lexicon),
     ...checkLessons(outlines, lexicon),
