@@ -69,7 +69,7 @@ turns:
       response: Оле́на> А сього́дні вве́чері ви ві́льні? = And are you free this evening?
       next: free
   evening:
-    - say: (Уве́чері я|Уве́чері|Я вве́чері|Я|) (чита́ю і слу́хаю му́зику|слу́хаю му́зику і чита́ю).
+    - say: (Уве́чері я|Уве́чері|Я вве́чері|Я|) (чита́ю й слу́хаю му́зику|слу́хаю му́зику і чита́ю).
       en: In the evening I read and listen to music.
       why: Слу́хати needs no word for "to".
       response: Оле́на> Я теж! А сього́дні вве́чері ви ві́льні? = Me too! And are you free this evening?

@@ -9,7 +9,7 @@ turns:
         - (|До́брий день!) Мені́ потрі́бна те́пла ку́ртка.
       en: I'm looking for a warm jacket.
       why: Шука́ти takes the accusative, with no word for "for".
-      response: Продавчи́ня> Є си́ня і сі́ра. Яку́ показа́ти? = There's a blue one and a grey one. Which shall I show you?
+      response: Продавчи́ня> Є си́ня й сі́ра. Яку́ показа́ти? = There's a blue one and a grey one. Which shall I show you?
       next: jacket
     - say: (|До́брий день!) (Я хо́чу купи́ти|Хо́чу купи́ти|(Я) хо́чу|(Я) шука́ю|) вишива́нку.
       en: I want to buy an embroidered shirt.

@@ -54,7 +54,7 @@ turns:
         - За ва́шу (роди́ну|сім'ю́)! (|Бу́дьмо!)
       en: To your family! I'm very grateful to you for everything.
       why: A man says вдя́чний and a woman вдя́чна.
-      response: Васи́ль> Тепе́р це і ва́ша роди́на. Бу́дьмо! Ви ^приї́дете на Вели́кдень? = It's your family too now. Cheers! Will you come for Easter?
+      response: Васи́ль> Тепе́р це й ва́ша роди́на. Бу́дьмо! Ви ^приї́дете на Вели́кдень? = It's your family too now. Cheers! Will you come for Easter?
       next: easter
   dream:
     - say: (Я хо́чу|Хо́чу|Моя́ мрі́я —|Я мрі́ю) (до́бре|кра́ще) (говори́ти|розмовля́ти) украї́нською, щоб (розумі́ти (вас|всіх|все)|(вас|всіх|все) розумі́ти).
@@ -81,7 +81,7 @@ turns:
       response: Васи́ль> Бу́демо чека́ти! Ще куті́? = We'll be waiting! More kutia?
       next: more
   more:
-    - say: (Так,) (тро́хи,) (будь ла́ска|дя́кую). (Бажа́ю|Я бажа́ю) (вам) (усі́м|) (ща́стя і здоро́в'я|здоро́в'я і ща́стя) (в ново́му ро́ці)!
+    - say: (Так,) (тро́хи,) (будь ла́ска|дя́кую). (Бажа́ю|Я бажа́ю) (вам) (усі́м|) (ща́стя й здоро́в'я|здоро́в'я і ща́стя) (в ново́му ро́ці)!
       en: Yes, a little, please. I wish you all happiness and health in the new year!
       why: What you wish is in the genitive.
       response: Васи́ль> І вам! З Нови́м ро́ком! = And to you! Happy New Year!

@@ -11,6 +11,6 @@ body: |
   Some also keep a name day, **імени́ни** or **день а́нгела**, on the feast of the saint whose name they share. Many churches moved these feasts 13 days earlier in 2023, so ask which date the person keeps.
 phrases:
   - З днем наро́дження! = Happy birthday!
-  - f> Бажа́ю ща́стя, здоро́в'я і любо́ві! = I wish you happiness, health and love!
+  - f> Бажа́ю ща́стя, здоро́в'я й любо́ві! = I wish you happiness, health and love!
   - Дя́кую за привіта́ння! = Thank you for your good wishes!
   - f> З днем а́нгела! = Happy name day!

@@ -6,7 +6,7 @@ blocks:
 
       English "and" has two translations. **І** adds more of the same. **А** sets two different things side by side, like "whereas". **Але́** is a real "but", for something you would not expect.
   - examples:
-      - Я чита́ю і пишу́ украї́нською. = I read and write in Ukrainian.
+      - Я чита́ю й пишу́ украї́нською. = I read and write in Ukrainian.
       - Я працю́ю, а він відпочива́є. = I am working, and he is resting.
       - Це ва́жко, але́ я розумі́ю. = It is hard, but I understand.
   - table:

@@ -17,7 +17,7 @@ blocks:
 
       Between two naming words (nouns), writing often shows the gap with a dash: Ки́їв — мі́сто, "Kyiv is a city".
   - examples:
-      - Це ма́ма і та́то. = This is Mum and Dad.
+      - Це ма́ма й та́то. = This is Mum and Dad.
       - Це не чай, це ка́ва. = It isn't tea, it's coffee.
       - Ще ра́но. = It is still early.
   - text: |

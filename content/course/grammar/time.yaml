@@ -32,7 +32,7 @@ blocks:
       - Sat | субо́та | у субо́ту
       - Sun | неді́ля | у неді́лю
   - examples:
-      - Вве́чері я вдо́ма. = I am at home in the evening.
+      - Уве́чері я вдо́ма. = I am at home in the evening.
       - f> Котра́ годи́на? = What time is it?
       - По́їзд у субо́ту о сьо́мій. = The train is on Saturday at seven.
   - text: |

@@ -8,7 +8,7 @@ blocks:
   - examples:
       - Приві́т! Як ти? = Hi! How are you?
       - f> До́брий день! Як ви? = Hello! How are you?
-      - Ма́ма і та́то тут. А ви де? = Mum and Dad are here. And where are you?
+      - Ма́ма й та́то тут. А ви де? = Mum and Dad are here. And where are you?
   - text: |
       The choice shows in other words too. After ти, an action word (a verb) ends in **-ш**. After ви, it ends in **-те**.
   - table:

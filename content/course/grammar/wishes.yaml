@@ -13,7 +13,7 @@ blocks:
       After **з** comes the "with" form (the instrumental), often in **-ом** or **-ем**. After **бажа́ю** comes the "of" form (the genitive): ми́р**у**, ра́дост**і**, любо́в**і**. Ща́стя and здоро́в'я happen to look unchanged. After **за** comes the form you use after хо́чу (the accusative).
   - examples:
       - З днем наро́дження! = Happy birthday!
-      - f> Бажа́ю вам ща́стя і здоро́в'я! = I wish you happiness and health!
+      - f> Бажа́ю вам ща́стя й здоро́в'я! = I wish you happiness and health!
       - За ва́шу роди́ну! = To your family!
       - Хай усе́ бу́де до́бре! = May all be well!
   - text: |

@@ -98,7 +98,7 @@ episodes:
       - Марі́я> Про що ти ду́маєш? = What are you thinking about?
       - Андрі́й> Про уро́к. Сього́дні я не встаю́. = About the lesson. I'm not getting up today.
       - Марі́я> Чому́? Зазвича́й ти встає́ш ра́но. = Why? You usually get up early.
-      - Андрі́й> Бо шко́ла — це ва́жко. Вра́нці уро́к, уде́нь уро́к, а вве́чері дома́шнє завда́ння. = Because school is hard. A lesson in the morning, a lesson in the afternoon, and homework in the evening.
+      - Андрі́й> Бо шко́ла — це ва́жко. Ура́нці уро́к, уде́нь уро́к, а вве́чері дома́шнє завда́ння. = Because school is hard. A lesson in the morning, a lesson in the afternoon, and homework in the evening.
       - Марі́я> Але́ там ді́ти. Вони́ весе́лі й розу́мні. = But the children are there. They are cheerful and clever.
       - Андрі́й> Я говорю́, а вони́ не слу́хають. = I talk, and they don't listen.
       - Марі́я> Ніко́ли? = Never?
@@ -141,7 +141,7 @@ episodes:
       - Га́нна> А ковбаса́? = What about the sausage?
       - Петро́> Є мале́нький шмато́к. Але́ нема́є хлі́ба. = There's a small piece. But there's no bread.
       - Га́нна> Пе́тре, хліб тре́ба купи́ти. = Petro, bread has to be bought.
-      - Петро́> Магази́н зачи́нено. Є яйце́, бо́рошно і тро́хи молока́. = The shop is closed. There's an egg, flour and a little milk.
+      - Петро́> Магази́н зачи́нено. Є яйце́, бо́рошно й тро́хи молока́. = The shop is closed. There's an egg, flour and a little milk.
       - Га́нна> Тоді́ мо́жеш готува́ти сам. ^Хо́чеш реце́пт? = Then you can cook for yourself. Do you want a recipe?
       - Петро́> Не мо́жу. У ме́не нема́є тарі́лки. = I can't. I have no plate.
       - Га́нна> У нас бага́то по́суду! = We have lots of washing-up!
@@ -225,7 +225,7 @@ episodes:
       - Окса́на> О шо́стій? Та́ту, туди́ ї́хати два́дцять хвили́н! = At six? Dad, it's a twenty-minute drive!
       - Васи́ль> У п'я́тницю весь тра́нспорт стої́ть. = On a Friday all the traffic is at a standstill.
       - Окса́на> Гара́зд, со́рок хвили́н. = All right, forty minutes.
-      - Васи́ль> По́тім тре́ба знайти́ платфо́рму і ваго́н. А валі́за важка́. = Then you have to find the platform and the carriage. And the suitcase is heavy.
+      - Васи́ль> По́тім тре́ба знайти́ платфо́рму й ваго́н. А валі́за важка́. = Then you have to find the platform and the carriage. And the suitcase is heavy.
       - Окса́на> Це ще де́сять хвили́н. = That's another ten minutes.
       - Васи́ль> А квитки́? А па́спорт? = And the tickets? And your passport?
       - Окса́на> Квитки́ в телефо́ні, па́спорт у су́мці. Що роби́ти на вокза́лі три годи́ни? = The tickets are on my phone and the passport is in my bag. What is there to do at the station for three hours?
@@ -245,7 +245,7 @@ episodes:
       - Марі́я> А в ме́не день наро́дження в жо́втні. = But my birthday is in October.
       - Петро́> У жо́втні? Але́ сього́дні теж важли́вий день. Бабу́ся готу́є торт. = In October? But today is an important day too. Your grandmother is making a cake.
       - Марі́я> Мо́же, у вас го́сті? = Perhaps you are having guests?
-      - Петро́> Ні. Вона́ співа́є і весь час пита́є, яке́ сього́дні число́. = No. She is singing, and she keeps asking what the date is.
+      - Петро́> Ні. Вона́ співа́є й весь час пита́є, яке́ сього́дні число́. = No. She is singing, and she keeps asking what the date is.
       - Марі́я> І що ти відповіда́єш? = And what do you answer?
       - Петро́> Що двадця́те. = That it's the twentieth.
       - Марі́я> Діду́сю, це день ва́шого весі́лля! = Grandad, it's the day of your wedding!
@@ -273,7 +273,7 @@ episodes:
       - Окса́на> Що на́віть ма́ма давно́ йому́ так не писа́ла. = That even Mum hasn't written to him like that for a long time.
       - Том> За́раз… У ме́не нове́ повідо́млення. Це він! = Just a moment… I have a new message. It's him!
       - Окса́на> І що він пи́ше? = And what does he say?
-      - Том> «У нас плюс два і дощ. Я теж суму́ю. Цілува́ти не тре́ба». = "It's plus two here, and raining. I miss you too. No need for kisses."
+      - Том> «У нас плюс два й дощ. Я теж суму́ю. Цілува́ти не тре́ба». = "It's plus two here, and raining. I miss you too. No need for kisses."
   - id: path-leisure
     title: Grandmother needs exercise
     unit: leisure

@@ -4,6 +4,7 @@ import { Vocabulary } from '../lexicon/Vocabulary';
 import { type Figures, measureTeaching } from '../teaching/figures';
 import { checkWordings } from './better';
 import { checkClips } from './clips';
+import { checkEuphony } from './euphony';
 import type { Speller } from './hunspell';
 import { checkIdsFile, checkPublishedIds } from './publishedIds';
 import { checkLessons } from './lessons';
@@ -62,6 +63,7 @@ export function checkCourse(
     ...(speller ? checkSpelling(entries, unlisted, speller) : []),
     ...checkStress(running, vocabulary),
     ...checkWordings(course),
+    ...checkEuphony(course),
     ...checkRules(course),
     ...checkRecalls(course),
     ...checkLetterOrder(outlines),
