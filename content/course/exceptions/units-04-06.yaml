@@ -20,3 +20,4 @@
 торта́ми: The tables differ and both stresses are heard in the plural of торт; we give the one on the ending.
 торта́х: The tables differ and both stresses are heard in the plural of торт; we give the one on the ending.
 Дні́пре: The vocative of Дніпро́ draws its stress back to the stem, as Петро́ gives Пе́тре.
+дочо́к: The genitive plural of дочка́ is stressed on its last syllable; the tables carry over the stress of до́чки.

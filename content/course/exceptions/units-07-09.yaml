@@ -28,3 +28,15 @@
 вісьмомаста́ми: Both halves of the hundreds decline, and the first takes either instrumental form of its simple numeral; the tables lack this one.
 до́рого: The adverb meaning dearly is stressed on its first syllable; it is not the vocative of доро́га, a road.
 вече́р: The soft sign is not written after a final р, as in бур from бу́ря; the spelling dictionary also refuses the tables' form.
+пирога́: Пирі́г is stressed on its endings, as one of the tables has it.
+пирогу́: Пирі́г is stressed on its endings, as one of the tables has it.
+пирого́ві: Пирі́г is stressed on its endings, as one of the tables has it.
+пирого́м: Пирі́г is stressed on its endings, as one of the tables has it.
+пирозі́: Пирі́г is stressed on its endings, as one of the tables has it.
+пироги́: Пирі́г is stressed on its endings, as one of the tables has it.
+пирогі́в: Пирі́г is stressed on its endings, as one of the tables has it.
+пирога́м: Пирі́г is stressed on its endings, as one of the tables has it.
+пирога́ми: Пирі́г is stressed on its endings, as one of the tables has it.
+пирога́х: Пирі́г is stressed on its endings, as one of the tables has it.
+пиро́гу: The vocative of пирі́г keeps the stress on the stem, as one of the tables has it.
+тра́во: The vocative of трава́ moves the stress to the stem, as in во́до and се́стро.

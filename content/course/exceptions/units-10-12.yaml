@@ -7,3 +7,7 @@
 паспорта́ми: The plural of па́спорт moves its stress to the ending; the tables keep the singular's stress.
 паспорта́х: The plural of па́спорт moves its stress to the ending; the tables keep the singular's stress.
 знахо́диться: The present of знахо́дитися keeps its stress on -хо-; it is accepted in answers for "is located".
+чве́ртей: Чверть keeps the stress on its stem in the plural, as one of the tables has it.
+чве́ртям: Чверть keeps the stress on its stem in the plural, as one of the tables has it.
+чве́ртями: Чверть keeps the stress on its stem in the plural, as one of the tables has it.
+чве́ртях: Чверть keeps the stress on its stem in the plural, as one of the tables has it.

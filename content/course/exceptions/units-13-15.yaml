@@ -10,3 +10,6 @@
 зи́мами: The plural of зима́ is stressed on the stem in every case.
 зи́мах: The plural of зима́ is stressed on the stem in every case.
 нови́но: The tables differ on this rare vocative; we draw the stress back from the ending, as in се́стро and ве́сно.
+світа́м: The plural of світ is stressed on its endings, as in світи́ and світі́в.
+світа́ми: The plural of світ is stressed on its endings, as in світи́ and світі́в.
+світа́х: The plural of світ is stressed on its endings, as in світи́ and світі́в.

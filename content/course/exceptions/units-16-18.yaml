@@ -47,3 +47,14 @@
 Вели́кодні: Вели́кдень declines like день, whose usual locative is дні; the tables list only the variant in -ю.
 нарече́ному: The noun нарече́ний, a fiancé, keeps its stress throughout; the tables give that of the participle, named.
 нарече́ним: The noun нарече́ний, a fiancé, keeps its stress throughout; the tables give that of the participle, named.
+зали́шитися: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.
+зали́шуся: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.
+зали́шишся: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.
+зали́шиться: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.
+зали́шимося: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.
+зали́шитеся: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.
+зали́шаться: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.
+зали́шився: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.
+зали́шилася: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.
+зали́шилося: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.
+зали́шилися: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.

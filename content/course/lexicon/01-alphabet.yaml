@@ -542,3 +542,27 @@ zachyneno:
   en: [closed (on a sign)]
   example: Музе́й зачи́нено. = The museum is closed.
   note: "Only the start tells the two signs apart: від- is open, за- is closed."
+pitsa:
+  uk: пі́ца
+  pos: noun
+  gender: f
+  en: [pizza]
+  sg: пі́ца, пі́ци, пі́ці, пі́цу, пі́цою, пі́ці, пі́цо
+  pl: пі́ци, піц, пі́цам, пі́ци, пі́цами, пі́цах, пі́ци
+  example: Це пі́ца, а це суп. = This is pizza, and this is soup.
+yohurt:
+  uk: йо́гурт
+  pos: noun
+  gender: m
+  en: [yoghurt]
+  sg: йо́гурт, йо́гурту, йо́гурту|йо́гуртові, йо́гурт, йо́гуртом, йо́гурті, йо́гурте
+  pl: йо́гурти, йо́гуртів, йо́гуртам, йо́гурти, йо́гуртами, йо́гуртах, йо́гурти
+  example: Це не молоко́, це йо́гурт. = This isn't milk, it's yoghurt.
+kiosk:
+  uk: кіо́ск
+  pos: noun
+  gender: m
+  en: [kiosk, street stall]
+  sg: кіо́ск, кіо́ску, кіо́ску|кіо́скові, кіо́ск, кіо́ском, кіо́ску, кіо́ску
+  pl: кіо́ски, кіо́сків, кіо́скам, кіо́ски, кіо́сками, кіо́сках, кіо́ски
+  example: Де тут кіо́ск? = Where is there a kiosk around here?

@@ -311,3 +311,124 @@ trokhy:
   governs: [gen]
   en: [a little, a bit]
   example: Я тро́хи розумі́ю. = I understand a little.
+dopomohty:
+  uk: допомогти́
+  pos: verb
+  aspect: perfective
+  partner: dopomahaty
+  governs: [dat]
+  en: [to help (once), to give a hand]
+  future: допоможу́, допомо́жеш, допомо́же, допомо́жемо, допомо́жете, допомо́жуть
+  past: допомі́г, допомогла́, допомогло́, допомогли́
+  imperative: допоможи́, допоможі́мо, допоможі́ть
+  example: Допоможі́ть, будь ла́ска! = Help me, please!
+  moreExamples:
+    - Ви ^мо́жете мені́ допомогти́? = Can you help me?
+vyklykaty:
+  uk: ви́кликати
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to call out, to send for]
+  future: ви́кличу, ви́кличеш, ви́кличе, ви́кличемо, ви́кличете, ви́кличуть
+  past: ви́кликав, ви́кликала, ви́кликало, ви́кликали
+  imperative: ви́клич, ви́кличмо, ви́кличте
+  example: Ви́кличте полі́цію! = Call the police!
+  moreExamples:
+    - Тре́ба ви́кликати таксі́. = We need to call a taxi.
+  note: For calling someone to come, such as a doctor, the police or a taxi.
+politsiia:
+  uk: полі́ція
+  pos: noun
+  gender: f
+  en: [police]
+  sg: полі́ція, полі́ції, полі́ції, полі́цію, полі́цією, полі́ції, полі́ціє
+  example: Полі́ція вже тут. = The police are already here.
+  moreExamples:
+    - Тут небезпе́чно, тре́ба ви́кликати полі́цію. = It is dangerous here, we need to call the police.
+  note: Singular in Ukrainian. Dial 102.
+shvydka-dopomoha:
+  uk: швидка́ допомо́га
+  pos: noun
+  gender: f
+  en: [ambulance]
+  sg: швидка́ допомо́га, швидко́ї допомо́ги, швидкі́й допомо́зі, швидку́ допомо́гу, швидко́ю допомо́гою, швидкі́й допомо́зі, швидка́ допомо́го
+  example: Ви́кличте швидку́ допомо́гу! = Call an ambulance!
+  moreExamples:
+    - Бабу́ся впа́ла, ви́кличте швидку́ допомо́гу! = Grandma has fallen, call an ambulance!
+  note: Literally "fast help", often cut to швидка́. Dial 103, or 112 for any emergency.
+oberezhno:
+  uk: обере́жно
+  pos: adverb
+  en: [carefully, be careful]
+  example: Обере́жно, маши́на! = Careful, a car!
+  moreExamples:
+    - Обере́жно, чай гаря́чий! = Careful, the tea is hot!
+normalno:
+  uk: норма́льно
+  pos: adverb
+  en: [fine, OK]
+  example: Як спра́ви? — Норма́льно. = How are you? — Fine.
+  note: The most usual answer among friends. It means that all is well, not just "normal".
+zrozumilo:
+  uk: зрозумі́ло
+  pos: adverb
+  en: [I see, got it, it's clear]
+  example: Зрозумі́ло, дя́кую! = Got it, thanks!
+  note: The same whether a man or a woman says it.
+zovsim:
+  uk: зо́всім
+  pos: adverb
+  en: [at all, completely]
+  example: Я зо́всім не розумі́ю. = I don't understand at all.
+  note: Зо́всім не is "not at all", but не зо́всім is "not quite".
+po-ukrainsky:
+  uk: по-украї́нськи
+  pos: adverb
+  en: [in Ukrainian, the Ukrainian way]
+  example: Як це по-украї́нськи? = What is this in Ukrainian?
+  note: For the language, it means the same as украї́нською.
+sekunda:
+  uk: секу́нда
+  pos: noun
+  gender: f
+  en: [second (of time)]
+  sg: секу́нда, секу́нди, секу́нді, секу́нду, секу́ндою, секу́нді, секу́ндо
+  pl: секу́нди, секу́нд, секу́ндам, секу́нди, секу́ндами, секу́ндах, секу́нди
+  example: Секу́нду, будь ла́ска! = Just a second, please!
+  note: To ask someone to wait, say секу́нду.
+dopomoha:
+  uk: допомо́га
+  pos: noun
+  gender: f
+  en: [help]
+  sg: допомо́га, допомо́ги, допомо́зі, допомо́гу, допомо́гою, допомо́зі, допомо́го
+  example: Дя́кую, допомо́га вже тут. = Thank you, help is already here.
+stop:
+  uk: стоп
+  pos: interjection
+  en: [stop]
+  example: Стоп! Обере́жно, маши́на! = Stop! Careful, a car!
+siudy:
+  uk: сюди́
+  pos: adverb
+  en: [this way, to here, over here]
+  example: Сюди́, будь ла́ска! = This way, please!
+  note: For moving towards the speaker. Being here already is тут.
+oi:
+  uk: ой
+  pos: interjection
+  en: [oh, oops, ouch]
+  example: Ой, ви́бачте! = Oops, sorry!
+nu:
+  uk: ну
+  pos: particle
+  en: [well, so, come on]
+  example: Ну, як спра́ви? = So, how are things?
+  note: Starts a remark, or fills a pause while you think.
+aha:
+  uk: ага́
+  pos: particle
+  en: [yeah, uh-huh, aha]
+  example: Ти вдо́ма? — Ага́. = Are you at home? — Yeah.
+  note: A casual yes. With older people and strangers, say так.

@@ -470,3 +470,117 @@ deviat:
   example: Так, це де́в'ять. = Yes, that is a nine.
   moreExamples:
     - "Мій телефо́н: нуль, де́в'ять, сім, чоти́ри… = My phone number is zero, nine, seven, four…"
+desiat:
+  uk: де́сять
+  pos: numeral
+  en: [ten]
+  cases: де́сять, десяти́|десятьо́х, десяти́|десятьо́м, де́сять|десятьо́х, десятьма́|десятьома́, десяти́|десятьо́х
+  example: Це но́мер де́сять. = This is number ten.
+  moreExamples:
+    - Де́сять яє́ць, будь ла́ска. = Ten eggs, please.
+odynadtsiat:
+  uk: одина́дцять
+  pos: numeral
+  en: [eleven]
+  cases: одина́дцять, одинадцяти́|одинадцятьо́х, одинадцяти́|одинадцятьо́м, одина́дцять|одинадцятьо́х, одинадцятьма́|одинадцятьома́, одинадцяти́|одинадцятьо́х
+  example: Де но́мер одина́дцять? = Where is number eleven?
+  moreExamples:
+    - "Скі́льки пиріжкі́в: одина́дцять чи двана́дцять? = How many pies, eleven or twelve?"
+  note: All the numbers from eleven to nineteen are stressed on -на́-.
+dvanadtsiat:
+  uk: двана́дцять
+  pos: numeral
+  en: [twelve]
+  cases: двана́дцять, дванадцяти́|дванадцятьо́х, дванадцяти́|дванадцятьо́м, двана́дцять|дванадцятьо́х, дванадцятьма́|дванадцятьома́, дванадцяти́|дванадцятьо́х
+  example: Ось но́мер двана́дцять. = Here is number twelve.
+  moreExamples:
+    - У нас двана́дцять таріло́к. = We have twelve plates.
+trynadtsiat:
+  uk: трина́дцять
+  pos: numeral
+  en: [thirteen]
+  cases: трина́дцять, тринадцяти́|тринадцятьо́х, тринадцяти́|тринадцятьо́м, трина́дцять|тринадцятьо́х, тринадцятьма́|тринадцятьома́, тринадцяти́|тринадцятьо́х
+  example: Це но́мер трина́дцять? = Is this number thirteen?
+  moreExamples:
+    - Де́сять пиріжкі́в — це ма́ло, да́йте трина́дцять. = Ten pies is not enough, give me thirteen.
+chotyrnadtsiat:
+  uk: чотирна́дцять
+  pos: numeral
+  en: [fourteen]
+  cases: чотирна́дцять, чотирнадцяти́|чотирнадцятьо́х, чотирнадцяти́|чотирнадцятьо́м, чотирна́дцять|чотирнадцятьо́х, чотирнадцятьма́|чотирнадцятьома́, чотирнадцяти́|чотирнадцятьо́х
+  example: Но́мер чотирна́дцять ось тут. = Number fourteen is right here.
+  moreExamples:
+    - Тут чотирна́дцять яє́ць, а тре́ба п'ятна́дцять. = There are fourteen eggs here, but we need fifteen.
+piatnadtsiat:
+  uk: п'ятна́дцять
+  pos: numeral
+  en: [fifteen]
+  cases: п'ятна́дцять, п'ятнадцяти́|п'ятнадцятьо́х, п'ятнадцяти́|п'ятнадцятьо́м, п'ятна́дцять|п'ятнадцятьо́х, п'ятнадцятьма́|п'ятнадцятьома́, п'ятнадцяти́|п'ятнадцятьо́х
+  example: Но́мер п'ятна́дцять ще дале́ко. = Number fifteen is still a long way off.
+  moreExamples:
+    - Тут п'ятна́дцять варе́ників. = There are fifteen varenyky here.
+shistnadtsiat:
+  uk: шістна́дцять
+  pos: numeral
+  en: [sixteen]
+  cases: шістна́дцять, шістнадцяти́|шістнадцятьо́х, шістнадцяти́|шістнадцятьо́м, шістна́дцять|шістнадцятьо́х, шістнадцятьма́|шістнадцятьома́, шістнадцяти́|шістнадцятьо́х
+  example: Шість чи шістна́дцять? = Six or sixteen?
+  moreExamples:
+    - Лимо́н ко́штує шістна́дцять гри́вень. = A lemon costs sixteen hryvnias.
+  note: The first т is not pronounced.
+simnadtsiat:
+  uk: сімна́дцять
+  pos: numeral
+  en: [seventeen]
+  cases: сімна́дцять, сімнадцяти́|сімнадцятьо́х, сімнадцяти́|сімнадцятьо́м, сімна́дцять|сімнадцятьо́х, сімнадцятьма́|сімнадцятьома́, сімнадцяти́|сімнадцятьо́х
+  example: Не сім, а сімна́дцять. = Not seven but seventeen.
+  moreExamples:
+    - З вас сімна́дцять гри́вень. — Ось два́дцять. = That will be seventeen hryvnias. — Here is twenty.
+visimnadtsiat:
+  uk: вісімна́дцять
+  pos: numeral
+  en: [eighteen]
+  cases: вісімна́дцять, вісімнадцяти́|вісімнадцятьо́х, вісімнадцяти́|вісімнадцятьо́м, вісімна́дцять|вісімнадцятьо́х, вісімнадцятьма́|вісімнадцятьома́, вісімнадцяти́|вісімнадцятьо́х
+  example: Ви́бачте, де но́мер вісімна́дцять? = Excuse me, where is number eighteen?
+  moreExamples:
+    - Вода́ ко́штує вісімна́дцять гри́вень. = The water costs eighteen hryvnias.
+deviatnadtsiat:
+  uk: дев'ятна́дцять
+  pos: numeral
+  en: [nineteen]
+  cases: дев'ятна́дцять, дев'ятнадцяти́|дев'ятнадцятьо́х, дев'ятнадцяти́|дев'ятнадцятьо́м, дев'ятна́дцять|дев'ятнадцятьо́х, дев'ятнадцятьма́|дев'ятнадцятьома́, дев'ятнадцяти́|дев'ятнадцятьо́х
+  example: Мій но́мер — дев'ятна́дцять. = My number is nineteen.
+  moreExamples:
+    - Пиріжо́к ко́штує вісімна́дцять чи дев'ятна́дцять? = Does a pie cost eighteen or nineteen?
+nomer:
+  uk: но́мер
+  pos: noun
+  gender: m
+  en: [number (of a phone or house), hotel room]
+  sg: но́мер, но́мера, но́меру|но́мерові, но́мер, но́мером, но́мері, но́мере
+  pl: номери́, номері́в, номера́м, номери́, номера́ми, номера́х, номери́
+  example: Ось мій но́мер. = Here is my number.
+navzaiem:
+  uk: навза́єм
+  pos: adverb
+  en: [likewise, the same to you]
+  example: Ду́же приє́мно! — Навза́єм! = Very nice to meet you! — Likewise!
+klub:
+  uk: клуб
+  pos: noun
+  gender: m
+  en: [club]
+  sg: клуб, клу́бу, клу́бу|клу́бові, клуб, клу́бом, клу́бі, клу́бе
+  pl: клу́би, клу́бів, клу́бам, клу́би, клу́бами, клу́бах, клу́би
+  example: Ви́бачте, де тут клуб? = Excuse me, where is the club?
+prosto:
+  uk: про́сто
+  pos: adverb
+  en: [just, simply, it's simple]
+  example: Він про́сто мій друг. = He is just my friend.
+zvisno:
+  uk: зві́сно
+  pos: adverb
+  en: [of course, sure]
+  example: Мо́жна? — Зві́сно! = May I? — Of course!
+  note: Means the same as звича́йно.

@@ -476,17 +476,117 @@ parasolia:
   example: У те́бе ^є парасо́ля? = Have you got an umbrella?
   moreExamples:
     - Чия́ це парасо́ля? Мабу́ть, твоя́. = Whose umbrella is this? Probably yours. (informal)
-nomer:
-  uk: но́мер
-  pos: noun
-  gender: m
-  en: [number (of a phone or house), hotel room]
-  sg: но́мер, но́мера, но́меру|но́мерові, но́мер, но́мером, но́мері, но́мере
-  pl: номери́, номері́в, номера́м, номери́, номера́ми, номера́х, номери́
-  example: Ось мій но́мер. = Here is my number.
 mabut:
   uk: мабу́ть
   pos: adverb
   en: [probably, I suppose]
   note: It is set off by commas. Stressing the first syllable is also correct.
   example: Вона́, мабу́ть, удо́ма. = She is probably at home.
+skilky:
+  uk: скі́льки
+  pos: pronoun
+  governs: [gen]
+  en: [how many, how much]
+  cases: скі́льки, скілько́х, скілько́м, скі́льки|скілько́х, скількома́, скілько́х
+  example: Скі́льки тобі́ рокі́в? = How old are you?
+  moreExamples:
+    - Скі́льки цу́кру ти хо́чеш? = How much sugar do you want?
+rik:
+  uk: рік
+  pos: noun
+  gender: m
+  en: [year]
+  sg: рік, ро́ку, ро́ку|ро́кові, рік, ро́ком, ро́ці, ро́че
+  pl: ро́ки|роки́, рокі́в|ро́ків, рока́м|ро́кам, ро́ки|роки́, рока́ми|ро́ками, рока́х|ро́ках, ро́ки|роки́
+  example: Мені́ три́дцять рокі́в. = I am thirty years old.
+  moreExamples:
+    - Макси́мові чоти́ри ро́ки. = Maksym is four years old.
+  note: Оди́н рік, два ро́ки, п'ять рокі́в. You will also hear ро́ків.
+dvadtsiat:
+  uk: два́дцять
+  pos: numeral
+  en: [twenty]
+  cases: два́дцять, двадцяти́|двадцятьо́х, двадцяти́|двадцятьо́м, два́дцять|двадцятьо́х, двадцятьма́|двадцятьома́, двадцяти́|двадцятьо́х
+  example: Йому́ два́дцять рокі́в. = He is twenty.
+  moreExamples:
+    - Ось два́дцять гри́вень. = Here is twenty hryvnias.
+trydtsiat:
+  uk: три́дцять
+  pos: numeral
+  en: [thirty]
+  cases: три́дцять, тридцяти́|тридцятьо́х, тридцяти́|тридцятьо́м, три́дцять|тридцятьо́х, тридцятьма́|тридцятьома́, тридцяти́|тридцятьо́х
+  example: Їй уже́ три́дцять. = She is already thirty.
+  moreExamples:
+    - Хліб ко́штує три́дцять гри́вень. = The bread costs thirty hryvnias.
+sorok:
+  uk: со́рок
+  pos: numeral
+  en: [forty]
+  cases: со́рок, сорока́, сорока́, со́рок, сорока́, сорока́
+  example: Йому́ со́рок рокі́в. = He is forty.
+  moreExamples:
+    - Чай ко́штує со́рок гри́вень. = The tea costs forty hryvnias.
+  note: The odd one out, with no trace of чоти́ри in it.
+piatdesiat:
+  uk: п'ятдеся́т
+  pos: numeral
+  en: [fifty]
+  cases: п'ятдеся́т, п'ятдесяти́|п'ятдесятьо́х, п'ятдесяти́|п'ятдесятьо́м, п'ятдеся́т|п'ятдесятьо́х, п'ятдесятьма́|п'ятдесятьома́, п'ятдесяти́|п'ятдесятьо́х
+  example: Це моя́ ма́ма, їй п'ятдеся́т. = This is my mum. She is fifty.
+  moreExamples:
+    - Ка́ва ко́штує п'ятдеся́т гри́вень. = The coffee costs fifty hryvnias.
+  note: The т and д in the middle merge into one long д.
+shistdesiat:
+  uk: шістдеся́т
+  pos: numeral
+  en: [sixty]
+  cases: шістдеся́т, шістдесяти́|шістдесятьо́х, шістдесяти́|шістдесятьо́м, шістдеся́т|шістдесятьо́х, шістдесятьма́|шістдесятьома́, шістдесяти́|шістдесятьо́х
+  example: Це мій та́то, йому́ шістдеся́т. = This is my dad. He is sixty.
+  moreExamples:
+    - Помідо́ри ко́штують шістдеся́т, а огірки́ — со́рок. = The tomatoes cost sixty, and the cucumbers forty.
+  note: It sounds like "shizdesiat".
+simdesiat:
+  uk: сімдеся́т
+  pos: numeral
+  en: [seventy]
+  cases: сімдеся́т, сімдесяти́|сімдесятьо́х, сімдесяти́|сімдесятьо́м, сімдеся́т|сімдесятьо́х, сімдесятьма́|сімдесятьома́, сімдесяти́|сімдесятьо́х
+  example: Їй сімдеся́т п'ять рокі́в. = She is seventy-five.
+  moreExamples:
+    - Гру́ші ко́штують сімдеся́т гри́вень. = The pears cost seventy hryvnias.
+visimdesiat:
+  uk: вісімдеся́т
+  pos: numeral
+  en: [eighty]
+  cases: вісімдеся́т, вісімдесяти́|вісімдесятьо́х, вісімдесяти́|вісімдесятьо́м, вісімдеся́т|вісімдесятьо́х, вісімдесятьма́|вісімдесятьома́, вісімдесяти́|вісімдесятьо́х
+  example: Це діду́сь, йому́ вісімдеся́т. = This is Grandpa. He is eighty.
+  moreExamples:
+    - Кілогра́м ко́штує вісімдеся́т? А мо́жна за сімдеся́т? = A kilo costs eighty? Could I have it for seventy?
+dochka:
+  uk: дочка́
+  pos: noun
+  gender: f
+  animate: true
+  en: [daughter]
+  sg: дочка́, дочки́, дочці́, дочку́, дочко́ю, дочці́, до́чко
+  pl: до́чки, дочо́к, до́чкам, дочо́к, до́чками, до́чках, до́чки
+  example: У них є син і дочка́. = They have a son and a daughter.
+  note: Means the same as до́нька, which sounds a little warmer.
+spravdi:
+  uk: спра́вді
+  pos: adverb
+  en: [really, indeed]
+  example: Це ^спра́вді ваш соба́ка? = Is that really your dog?
+  note: On its own, Спра́вді? shows interest or surprise.
+khiba:
+  uk: хіба́
+  pos: particle
+  en: [really (in doubt), surely not]
+  example: Хіба́ це твій ключ? = Is that really your key?
+  note: Opens a question when you thought otherwise.
+zh:
+  uk: ж
+  pos: particle
+  twins: [же]
+  en: [after all, you know]
+  example: Це ж моя́ су́мка! = But that's my bag!
+  note: Follows a word to insist on it. After a consonant it is usually же.

@@ -65,6 +65,7 @@ zakhodyty:
   uk: захо́дити
   pos: verb
   aspect: imperfective
+  partner: zaity
   en: [to come in, to go in, to drop by]
   present: захо́джу, захо́диш, захо́дить, захо́димо, захо́дите, захо́дять
   past: захо́див, захо́дила, захо́дило, захо́дили
@@ -392,3 +393,71 @@ shchaslyvyi:
   en: [happy, lucky]
   note: Deeply happy. For "happy to see you" use ра́дий.
   example: Вони́ ду́же щасли́ві ра́зом. = They are very happy together.
+buty:
+  uk: бу́ти
+  pos: verb
+  aspect: imperfective
+  en: [to be]
+  present: є, є, є, є, є, є
+  future: бу́ду, бу́деш, бу́де, бу́демо, бу́дете, бу́дуть
+  past: був, була́, було́, були́
+  imperative: будь, бу́дьмо, бу́дьте
+  example: Я вже був у Льво́ві. = I have already been to Lviv.
+  moreExamples:
+    - Я хо́чу бу́ти тут. = I want to be here.
+  note: Usually left out in the present, but needed in the past and the future.
+vchora:
+  uk: вчо́ра
+  pos: adverb
+  twins: [учо́ра]
+  en: [yesterday]
+  example: Де ти вчо́ра був? = Where were you yesterday?
+ranishe:
+  uk: рані́ше
+  pos: adverb
+  en: [before, earlier, in the past]
+  example: Рані́ше тут був парк. = There used to be a park here.
+vpershe:
+  uk: впе́рше
+  pos: adverb
+  twins: [упе́рше]
+  en: [for the first time]
+  example: Я тут упе́рше. = It's my first time here.
+kolys:
+  uk: коли́сь
+  pos: adverb
+  en: [once, ever, some day]
+  example: Ви коли́сь ^були́ в Оде́сі? = Have you ever been to Odesa?
+tsikavo:
+  uk: ціка́во
+  pos: adverb
+  en: [it's interesting, I wonder]
+  example: Було́ ду́же ціка́во. = It was very interesting.
+harno:
+  uk: га́рно
+  pos: adverb
+  en: [beautifully, it's lovely]
+  example: Як тут га́рно! = How lovely it is here!
+normalnyi:
+  uk: норма́льний
+  pos: adjective
+  en: [normal, decent, all right]
+  example: Він норма́льний хло́пець. = He is a decent guy.
+  note: Of a person or a thing, this is mild praise.
+klasno:
+  uk: кла́сно
+  pos: adverb
+  en: [great, cool]
+  example: У вас тут кла́сно! = It's great here at your place!
+  note: Informal, and heard all the time.
+ot:
+  uk: от
+  pos: particle
+  en: [there, so, that's]
+  example: От і все. = And that's all.
+  note: A chatty ось that often sums things up.
+osoblyvo:
+  uk: особли́во
+  pos: adverb
+  en: [especially]
+  example: Тут га́рно, особли́во за́раз. = It's lovely here, especially now.

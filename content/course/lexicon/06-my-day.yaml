@@ -234,6 +234,7 @@ dumaty:
   uk: ду́мати
   pos: verb
   aspect: imperfective
+  partner: podumaty
   en: [to think]
   present: ду́маю, ду́маєш, ду́має, ду́маємо, ду́маєте, ду́мають
   past: ду́мав, ду́мала, ду́мало, ду́мали
@@ -408,6 +409,7 @@ dyvytysia:
   uk: диви́тися
   pos: verb
   aspect: imperfective
+  partner: podyvytysia
   governs: [acc]
   en: [to watch, to look]
   present: дивлю́ся, ди́вишся, ди́виться, ди́вимося, ди́витеся, ди́вляться
@@ -561,3 +563,225 @@ lehko:
   pos: adverb
   en: [it's easy, easily]
   example: Чита́ти украї́нською ле́гко. = Reading in Ukrainian is easy.
+ruchka:
+  uk: ру́чка
+  pos: noun
+  gender: f
+  en: [pen, handle]
+  sg: ру́чка, ру́чки, ру́чці, ру́чку, ру́чкою, ру́чці, ру́чко
+  pl: ру́чки|ручки́, ру́чок|ручо́к, ру́чкам|ручка́м, ру́чки|ручки́, ру́чками|ручка́ми, ру́чках|ручка́х, ру́чки|ручки́
+  example: У те́бе ^є ру́чка? = Do you have a pen?
+  moreExamples:
+    - У вас ^є ру́чка? = Do you have a pen?
+rosiiskyi:
+  uk: росі́йський
+  pos: adjective
+  en: [Russian]
+  example: Це украї́нське сло́во чи росі́йське? = Is this word Ukrainian or Russian?
+inozemnyi:
+  uk: інозе́мний
+  pos: adjective
+  en: [foreign]
+  example: Це інозе́мна му́зика. = This is foreign music.
+polskyi:
+  uk: по́льський
+  pos: adjective
+  en: [Polish]
+  example: Я ду́маю, це по́льська му́зика. = I think this is Polish music.
+nimetskyi:
+  uk: німе́цький
+  pos: adjective
+  en: [German]
+  example: Це німе́цьке сло́во? = Is that a German word?
+pytannia:
+  uk: пита́ння
+  pos: noun
+  gender: n
+  en: [question, issue]
+  sg: пита́ння, пита́ння, пита́нню, пита́ння, пита́нням, пита́нні, пита́ння
+  pl: пита́ння, пита́нь, пита́нням, пита́ння, пита́ннями, пита́ннях, пита́ння
+  example: У ме́не є пита́ння. = I have a question.
+  note: In speech it is any question. Careful speakers call one that you ask запита́ння.
+zoshyt:
+  uk: зо́шит
+  pos: noun
+  gender: m
+  en: [exercise book]
+  sg: зо́шит, зо́шита, зо́шиту|зо́шитові, зо́шит, зо́шитом, зо́шиті, зо́шите
+  pl: зо́шити, зо́шитів, зо́шитам, зо́шити, зо́шитами, зо́шитах, зо́шити
+  example: Чий це зо́шит? = Whose exercise book is this?
+olivets:
+  uk: оліве́ць
+  pos: noun
+  gender: m
+  en: [pencil]
+  sg: оліве́ць, олівця́, олівцю́|олівце́ві, оліве́ць, олівце́м, олівці́, олівцю́
+  pl: олівці́, олівці́в, олівця́м, олівці́, олівця́ми, олівця́х, олівці́
+  example: Мо́жна твій оліве́ць? = May I borrow your pencil?
+slovnyk:
+  uk: словни́к
+  pos: noun
+  gender: m
+  en: [dictionary]
+  sg: словни́к, словника́, словнику́|словнико́ві, словни́к, словнико́м, словнику́, словнику́
+  pl: словники́, словникі́в, словника́м, словники́, словника́ми, словника́х, словники́
+  example: У вас ^є словни́к? = Do you have a dictionary?
+storinka:
+  uk: сторі́нка
+  pos: noun
+  gender: f
+  en: [page]
+  sg: сторі́нка, сторі́нки, сторі́нці, сторі́нку, сторі́нкою, сторі́нці, сторі́нко
+  pl: сторінки́, сторіно́к, сторінка́м, сторінки́, сторінка́ми, сторінка́х, сторінки́
+  example: Ви́бачте, яка́ сторі́нка? = Sorry, which page?
+vprava:
+  uk: впра́ва
+  pos: noun
+  gender: f
+  en: [exercise]
+  sg: впра́ва, впра́ви, впра́ві, впра́ву, впра́вою, впра́ві, впра́во
+  pl: впра́ви, вправ, впра́вам, впра́ви, впра́вами, впра́вах, впра́ви
+  example: Сторі́нка де́сять, впра́ва три. = Page ten, exercise three.
+tekst:
+  uk: текст
+  pos: noun
+  gender: m
+  en: [text]
+  sg: текст, те́ксту, те́ксту|те́кстові, текст, те́кстом, те́ксті, те́ксте
+  pl: те́ксти, те́кстів, те́кстам, те́ксти, те́кстами, те́кстах, те́ксти
+  example: Ми чита́ємо нови́й текст. = We are reading a new text.
+  note: A text on your phone is повідо́млення.
+pryklad:
+  uk: при́клад
+  pos: noun
+  gender: m
+  en: [example]
+  sg: при́клад, при́кладу, при́кладу|при́кладові, при́клад, при́кладом, при́кладі, при́кладе
+  pl: при́клади, при́кладів, при́кладам, при́клади, при́кладами, при́кладах, при́клади
+  example: Ось ще оди́н при́клад. = Here is one more example.
+pereklasty:
+  uk: перекла́сти
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to translate]
+  future: перекладу́, перекладе́ш, перекладе́, перекладемо́, перекладете́, перекладу́ть
+  past: перекла́в, перекла́ла, перекла́ло, перекла́ли
+  imperative: переклади́, перекладі́мо, перекладі́ть
+  example: Як перекла́сти це сло́во? = How do you translate this word?
+vykladach:
+  uk: виклада́ч
+  pos: noun
+  gender: m
+  animate: true
+  en: [teacher (of adults), lecturer]
+  sg: виклада́ч, викладача́, викладаче́ві|викладачу́, викладача́, викладаче́м, викладаче́ві|викладачі́, виклада́чу
+  pl: викладачі́, викладачі́в, викладача́м, викладачі́в, викладача́ми, викладача́х, викладачі́
+  example: Це наш нови́й виклада́ч. = This is our new teacher.
+pochynaty:
+  uk: почина́ти
+  pos: verb
+  aspect: imperfective
+  partner: pochaty
+  governs: [acc]
+  en: [to begin, to start]
+  present: почина́ю, почина́єш, почина́є, почина́ємо, почина́єте, почина́ють
+  past: почина́в, почина́ла, почина́ло, почина́ли
+  imperative: почина́й, почина́ймо, почина́йте
+  example: Я почина́ю працюва́ти ра́но. = I start work early.
+zakinchuvaty:
+  uk: закі́нчувати
+  pos: verb
+  aspect: imperfective
+  partner: zakinchyty
+  governs: [acc]
+  en: [to finish]
+  present: закі́нчую, закі́нчуєш, закі́нчує, закі́нчуємо, закі́нчуєте, закі́нчують
+  past: закі́нчував, закі́нчувала, закі́нчувало, закі́нчували
+  imperative: закі́нчуй, закі́нчуймо, закі́нчуйте
+  example: Коли́ ти закі́нчуєш працюва́ти? = When do you finish work?
+pererva:
+  uk: пере́рва
+  pos: noun
+  gender: f
+  en: [break, pause]
+  sg: пере́рва, пере́рви, пере́рві, пере́рву, пере́рвою, пере́рві, пере́рво
+  pl: пере́рви, пере́рв, пере́рвам, пере́рви, пере́рвами, пере́рвах, пере́рви
+  example: У ме́не за́раз пере́рва. = I am on a break now.
+kompaniia:
+  uk: компа́нія
+  pos: noun
+  gender: f
+  en: [company]
+  sg: компа́нія, компа́нії, компа́нії, компа́нію, компа́нією, компа́нії, компа́ніє
+  pl: компа́нії, компа́ній, компа́ніям, компа́нії, компа́ніями, компа́ніях, компа́нії
+  example: Це вели́ка компа́нія? = Is it a big company?
+  note: Both a firm and a group of friends.
+biznes:
+  uk: бі́знес
+  pos: noun
+  gender: m
+  en: [business]
+  sg: бі́знес, бі́знесу, бі́знесу|бі́знесові, бі́знес, бі́знесом, бі́знесі, бі́знесе
+  example: У них мале́нький бі́знес. = They have a small business.
+kliient:
+  uk: кліє́нт
+  pos: noun
+  gender: m
+  animate: true
+  en: [client, customer]
+  sg: кліє́нт, кліє́нта, кліє́нтові|кліє́нту, кліє́нта, кліє́нтом, кліє́нтові|кліє́нті, кліє́нте
+  pl: кліє́нти, кліє́нтів, кліє́нтам, кліє́нтів, кліє́нтами, кліє́нтах, кліє́нти
+  example: Це наш нови́й кліє́нт. = This is our new client.
+zarplata:
+  uk: зарпла́та
+  pos: noun
+  gender: f
+  en: [salary, pay]
+  sg: зарпла́та, зарпла́ти, зарпла́ті, зарпла́ту, зарпла́тою, зарпла́ті, зарпла́то
+  pl: зарпла́ти, зарпла́т, зарпла́там, зарпла́ти, зарпла́тами, зарпла́тах, зарпла́ти
+  example: Робо́та ціка́ва, і зарпла́та норма́льна. = The work is interesting, and the pay is decent.
+onlain:
+  uk: онла́йн
+  pos: adverb
+  en: [online]
+  example: Я працю́ю онла́йн. = I work online.
+prohrama:
+  uk: програ́ма
+  pos: noun
+  gender: f
+  en: [program, app, programme]
+  sg: програ́ма, програ́ми, програ́мі, програ́му, програ́мою, програ́мі, програ́мо
+  pl: програ́ми, програ́м, програ́мам, програ́ми, програ́мами, програ́мах, програ́ми
+  example: Моя́ програ́ма не працю́є. = This program doesn't work.
+vykorystovuvaty:
+  uk: використо́вувати
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to use]
+  present: використо́вую, використо́вуєш, використо́вує, використо́вуємо, використо́вуєте, використо́вують
+  past: використо́вував, використо́вувала, використо́вувало, використо́вували
+  imperative: використо́вуй, використо́вуймо, використо́вуйте
+  example: Я не використо́вую телефо́н для робо́ти. = I do not use my phone for work.
+zhurnalist:
+  uk: журналі́ст
+  pos: noun
+  gender: m
+  animate: true
+  en: [journalist]
+  sg: журналі́ст, журналі́ста, журналі́стові|журналі́сту, журналі́ста, журналі́стом, журналі́стові|журналі́сті, журналі́сте
+  pl: журналі́сти, журналі́стів, журналі́стам, журналі́стів, журналі́стами, журналі́стах, журналі́сти
+  example: Я журналі́ст. Мо́жна одне́ пита́ння? = I am a journalist. May I ask one question?
+vzahali:
+  uk: взагалі́
+  pos: adverb
+  twins: [узагалі́]
+  en: [in general, at all, actually]
+  example: Я взагалі́ не сні́даю. = I don't have breakfast at all.
+tomu:
+  uk: тому́
+  pos: adverb
+  en: [so, that's why, ago]
+  example: Я живу́ дале́ко, тому́ встаю́ ра́но. = I live far away, so I get up early.
+  note: After a length of time it means "ago", as in рік тому́.

@@ -159,6 +159,7 @@ zamovyty:
   uk: замо́вити
   pos: verb
   aspect: perfective
+  partner: zamovliaty
   governs: [acc]
   en: [to order]
   future: замо́влю, замо́виш, замо́вить, замо́вимо, замо́вите, замо́влять
@@ -460,3 +461,77 @@ zaproshuvaty:
   imperative: запро́шуй, запро́шуймо, запро́шуйте
   example: Я запро́шую тебе́ на ка́ву. = I am inviting you for coffee.
   note: Whoever says я запро́шую usually means to pay.
+bez:
+  uk: без
+  pos: preposition
+  governs: [gen]
+  en: [without]
+  example: Я п'ю ка́ву без цу́кру. = I drink coffee without sugar.
+lymon:
+  uk: лимо́н
+  pos: noun
+  gender: m
+  en: [lemon]
+  sg: лимо́н, лимо́на, лимо́ну|лимо́нові, лимо́н, лимо́ном, лимо́ні, лимо́не
+  pl: лимо́ни, лимо́нів, лимо́нам, лимо́ни, лимо́нами, лимо́нах, лимо́ни
+  example: Чай без лимо́на, будь ла́ска. = Tea without lemon, please.
+  moreExamples:
+    - Чай без лимо́на, але́ мо́жна тро́хи ме́ду? = Tea without lemon, but could I have a little honey?
+zachekaty:
+  uk: зачека́ти
+  pos: verb
+  aspect: perfective
+  en: [to wait (a while)]
+  future: зачека́ю, зачека́єш, зачека́є, зачека́ємо, зачека́єте, зачека́ють
+  past: зачека́в, зачека́ла, зачека́ло, зачека́ли
+  imperative: зачека́й, зачека́ймо, зачека́йте
+  example: Зачека́йте, будь ла́ска. = Wait a moment, please.
+sprobuvaty:
+  uk: спро́бувати
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to try, to taste]
+  future: спро́бую, спро́буєш, спро́бує, спро́буємо, спро́буєте, спро́бують
+  past: спро́бував, спро́бувала, спро́бувало, спро́бували
+  imperative: спро́буй, спро́буймо, спро́буйте
+  example: Мо́жна спро́бувати? = May I try it?
+poradyty:
+  uk: пора́дити
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to recommend, to advise]
+  future: пора́джу, пора́диш, пора́дить, пора́димо, пора́дите, пора́дять
+  past: пора́див, пора́дила, пора́дило, пора́дили
+  imperative: пора́дь, пора́дьмо, пора́дьте
+  example: Що ви мо́жете пора́дити? = What can you recommend?
+zadovolenyi:
+  uk: задово́лений
+  pos: adjective
+  en: [pleased, satisfied]
+  example: Дя́кую, ми ду́же задово́лені. = Thank you, we are very pleased.
+zamovliaty:
+  uk: замовля́ти
+  pos: verb
+  aspect: imperfective
+  partner: zamovyty
+  governs: [acc]
+  en: ["to order (as a rule, or right now)"]
+  present: замовля́ю, замовля́єш, замовля́є, замовля́ємо, замовля́єте, замовля́ють
+  past: замовля́в, замовля́ла, замовля́ло, замовля́ли
+  imperative: замовля́й, замовля́ймо, замовля́йте
+  example: Ми ча́сто замовля́ємо пі́цу. = We often order pizza.
+yizha:
+  uk: ї́жа
+  pos: noun
+  gender: f
+  en: [food]
+  sg: ї́жа, ї́жі, ї́жі, ї́жу, ї́жею, ї́жі, ї́же
+  example: Тут смачна́ ї́жа. = The food is tasty here.
+to:
+  uk: то
+  pos: particle
+  en: [so, then, that is]
+  example: То що ти хо́чеш? = So what do you want?
+  note: Picks up the talk, or points to something further off than це.

@@ -347,22 +347,6 @@ pyvo:
   example: У вас ^є холо́дне пи́во? = Do you have cold beer?
   moreExamples:
     - Пи́ва нема́є, але́ є пля́шка вина́. = There is no beer, but there is a bottle of wine.
-bez:
-  uk: без
-  pos: preposition
-  governs: [gen]
-  en: [without]
-  example: Я п'ю ка́ву без цу́кру. = I drink coffee without sugar.
-lymon:
-  uk: лимо́н
-  pos: noun
-  gender: m
-  en: [lemon]
-  sg: лимо́н, лимо́на, лимо́ну|лимо́нові, лимо́н, лимо́ном, лимо́ні, лимо́не
-  pl: лимо́ни, лимо́нів, лимо́нам, лимо́ни, лимо́нами, лимо́нах, лимо́ни
-  example: Чай без лимо́на, будь ла́ска. = Tea without lemon, please.
-  moreExamples:
-    - Чай без лимо́на, але́ мо́жна тро́хи ме́ду? = Tea without lemon, but could I have a little honey?
 med:
   uk: мед
   pos: noun
@@ -452,3 +436,80 @@ buterbrod:
   moreExamples:
     - За́втра на сніда́нок ті́льки бутербро́д і чай. = Tomorrow there is only a sandwich and tea for breakfast.
   note: Usually one slice of bread with something on top.
+smittia:
+  uk: сміття́
+  pos: noun
+  gender: n
+  en: [rubbish]
+  sg: сміття́, сміття́, сміттю́, сміття́, сміття́м, смітті́, сміття́
+  example: Це сміття́? = Is this rubbish?
+khtos:
+  uk: хтось
+  pos: pronoun
+  en: [someone, anyone]
+  cases: хтось, кого́сь, кому́сь, кого́сь, ки́мось|кимсь, ко́мусь
+  example: Хтось ^хо́че чай? = Does anyone want tea?
+nikhto:
+  uk: ніхто́
+  pos: pronoun
+  en: [nobody]
+  cases: ніхто́, ніко́го, ніко́му, ніко́го, ніки́м, -
+  example: Ніхто́ не зна́є. = Nobody knows.
+  note: The verb still needs не. A preposition splits the word, as in ні в ко́го.
+des:
+  uk: десь
+  pos: adverb
+  en: [somewhere, roughly]
+  example: Він десь тут. = It's here somewhere.
+pyrih:
+  uk: пирі́г
+  pos: noun
+  gender: m
+  en: [pie]
+  sg: пирі́г, пирога́, пирогу́|пирого́ві, пирі́г, пирого́м, пирозі́|пирогу́, пиро́гу
+  pl: пироги́, пирогі́в, пирога́м, пироги́, пирога́ми, пирога́х, пироги́
+  example: Де мій пирі́г? = Where is my pie?
+  note: A big one that is cut into slices. A small one is пиріжо́к.
+chainyk:
+  uk: ча́йник
+  pos: noun
+  gender: m
+  en: [kettle, teapot]
+  sg: ча́йник, ча́йника, ча́йнику|ча́йникові, ча́йник, ча́йником, ча́йнику, ча́йнику
+  pl: ча́йники, ча́йників, ча́йникам, ча́йники, ча́йниками, ча́йниках, ча́йники
+  example: Ча́йник ще гаря́чий. = The kettle is still hot.
+nepravda:
+  uk: непра́вда
+  pos: noun
+  gender: f
+  en: [untruth, it's not true]
+  sg: непра́вда, непра́вди, непра́вді, непра́вду, непра́вдою, непра́вді, непра́вдо
+  example: Це непра́вда! = That's not true!
+zdaietsia:
+  uk: здає́ться
+  pos: particle
+  en: [it seems, I think]
+  example: Здає́ться, тут хтось був. = I think someone has been here.
+tochno:
+  uk: то́чно
+  pos: adverb
+  en: [definitely, exactly]
+  example: Це то́чно не я. = It's definitely not me.
+trava:
+  uk: трава́
+  pos: noun
+  gender: f
+  en: [grass]
+  sg: трава́, трави́, траві́, траву́, траво́ю, траві́, тра́во
+  pl: тра́ви, трав, тра́вам, тра́ви, тра́вами, тра́вах, тра́ви
+  example: Трава́ ще холо́дна. = The grass is still cold.
+same:
+  uk: са́ме
+  pos: particle
+  en: [exactly, just]
+  example: Що са́ме тре́ба купи́ти? = What exactly do we need to buy?
+na-zhal:
+  uk: на жаль
+  pos: phrase
+  en: [unfortunately, I'm afraid]
+  example: На жаль, хлі́ба нема́є. = I'm afraid there is no bread.

@@ -75,56 +75,6 @@ kupuvaty:
   moreExamples:
     - Я купу́ю ті́льки сві́жі фру́кти. = I only buy fresh fruit.
   note: For what you buy as a rule or are buying now. One purchase that you plan is купи́ти.
-skilky:
-  uk: скі́льки
-  pos: pronoun
-  governs: [gen]
-  en: [how many, how much]
-  cases: скі́льки, скілько́х, скілько́м, скі́льки|скілько́х, скількома́, скілько́х
-  example: Скі́льки цу́кру ти хо́чеш? = How much sugar do you want?
-desiat:
-  uk: де́сять
-  pos: numeral
-  en: [ten]
-  cases: де́сять, десяти́|десятьо́х, десяти́|десятьо́м, де́сять|десятьо́х, десятьма́|десятьома́, десяти́|десятьо́х
-  example: Де́сять яє́ць, будь ла́ска. = Ten eggs, please.
-odynadtsiat:
-  uk: одина́дцять
-  pos: numeral
-  en: [eleven]
-  cases: одина́дцять, одинадцяти́|одинадцятьо́х, одинадцяти́|одинадцятьо́м, одина́дцять|одинадцятьо́х, одинадцятьма́|одинадцятьома́, одинадцяти́|одинадцятьо́х
-  example: Тут ті́льки одина́дцять яє́ць. = There are only eleven eggs here.
-  moreExamples:
-    - "Скі́льки пиріжкі́в: одина́дцять чи двана́дцять? = How many pies, eleven or twelve?"
-  note: All the numbers from eleven to nineteen are stressed on -на́-.
-dvanadtsiat:
-  uk: двана́дцять
-  pos: numeral
-  en: [twelve]
-  cases: двана́дцять, дванадцяти́|дванадцятьо́х, дванадцяти́|дванадцятьо́м, двана́дцять|дванадцятьо́х, дванадцятьма́|дванадцятьома́, дванадцяти́|дванадцятьо́х
-  example: У нас двана́дцять таріло́к. = We have twelve plates.
-trynadtsiat:
-  uk: трина́дцять
-  pos: numeral
-  en: [thirteen]
-  cases: трина́дцять, тринадцяти́|тринадцятьо́х, тринадцяти́|тринадцятьо́м, трина́дцять|тринадцятьо́х, тринадцятьма́|тринадцятьома́, тринадцяти́|тринадцятьо́х
-  example: Тут трина́дцять пиріжкі́в. = There are thirteen pies here.
-  moreExamples:
-    - Де́сять пиріжкі́в — це ма́ло, да́йте трина́дцять. = Ten pies is not enough, give me thirteen.
-chotyrnadtsiat:
-  uk: чотирна́дцять
-  pos: numeral
-  en: [fourteen]
-  cases: чотирна́дцять, чотирнадцяти́|чотирнадцятьо́х, чотирнадцяти́|чотирнадцятьо́м, чотирна́дцять|чотирнадцятьо́х, чотирнадцятьма́|чотирнадцятьома́, чотирнадцяти́|чотирнадцятьо́х
-  example: Це кварти́ра но́мер чотирна́дцять. = This is flat number fourteen.
-  moreExamples:
-    - Тут чотирна́дцять яє́ць, а тре́ба п'ятна́дцять. = There are fourteen eggs here, but we need fifteen.
-piatnadtsiat:
-  uk: п'ятна́дцять
-  pos: numeral
-  en: [fifteen]
-  cases: п'ятна́дцять, п'ятнадцяти́|п'ятнадцятьо́х, п'ятнадцяти́|п'ятнадцятьо́м, п'ятна́дцять|п'ятнадцятьо́х, п'ятнадцятьма́|п'ятнадцятьома́, п'ятнадцяти́|п'ятнадцятьо́х
-  example: Тут п'ятна́дцять варе́ників. = There are fifteen varenyky here.
 pyrizhok:
   uk: пиріжо́к
   pos: noun
@@ -152,47 +102,6 @@ hryvnia:
   pl: гри́вні, гри́вень, гри́вням, гри́вні, гри́внями, гри́внях, гри́вні
   example: Це ко́штує де́сять гри́вень. = This costs ten hryvnias.
   note: Ukraine's currency. Price tags shorten it to three letters or the sign ₴.
-shistnadtsiat:
-  uk: шістна́дцять
-  pos: numeral
-  en: [sixteen]
-  cases: шістна́дцять, шістнадцяти́|шістнадцятьо́х, шістнадцяти́|шістнадцятьо́м, шістна́дцять|шістнадцятьо́х, шістнадцятьма́|шістнадцятьома́, шістнадцяти́|шістнадцятьо́х
-  example: Лимо́н ко́штує шістна́дцять гри́вень. = A lemon costs sixteen hryvnias.
-  note: The first т is not pronounced.
-simnadtsiat:
-  uk: сімна́дцять
-  pos: numeral
-  en: [seventeen]
-  cases: сімна́дцять, сімнадцяти́|сімнадцятьо́х, сімнадцяти́|сімнадцятьо́м, сімна́дцять|сімнадцятьо́х, сімнадцятьма́|сімнадцятьома́, сімнадцяти́|сімнадцятьо́х
-  example: Ва́ша ре́шта — сімна́дцять гри́вень. = Your change is seventeen hryvnias.
-  moreExamples:
-    - З вас сімна́дцять гри́вень. — Ось два́дцять. = That will be seventeen hryvnias. — Here is twenty.
-visimnadtsiat:
-  uk: вісімна́дцять
-  pos: numeral
-  en: [eighteen]
-  cases: вісімна́дцять, вісімнадцяти́|вісімнадцятьо́х, вісімнадцяти́|вісімнадцятьо́м, вісімна́дцять|вісімнадцятьо́х, вісімнадцятьма́|вісімнадцятьома́, вісімнадцяти́|вісімнадцятьо́х
-  example: Вода́ ко́штує вісімна́дцять гри́вень. = The water costs eighteen hryvnias.
-deviatnadtsiat:
-  uk: дев'ятна́дцять
-  pos: numeral
-  en: [nineteen]
-  cases: дев'ятна́дцять, дев'ятнадцяти́|дев'ятнадцятьо́х, дев'ятнадцяти́|дев'ятнадцятьо́м, дев'ятна́дцять|дев'ятнадцятьо́х, дев'ятнадцятьма́|дев'ятнадцятьома́, дев'ятнадцяти́|дев'ятнадцятьо́х
-  example: У ме́не ті́льки дев'ятна́дцять гри́вень. = I only have nineteen hryvnias.
-  moreExamples:
-    - Пиріжо́к ко́штує вісімна́дцять чи дев'ятна́дцять? = Does a pie cost eighteen or nineteen?
-dvadtsiat:
-  uk: два́дцять
-  pos: numeral
-  en: [twenty]
-  cases: два́дцять, двадцяти́|двадцятьо́х, двадцяти́|двадцятьо́м, два́дцять|двадцятьо́х, двадцятьма́|двадцятьома́, двадцяти́|двадцятьо́х
-  example: Ось два́дцять гри́вень. = Here is twenty hryvnias.
-trydtsiat:
-  uk: три́дцять
-  pos: numeral
-  en: [thirty]
-  cases: три́дцять, тридцяти́|тридцятьо́х, тридцяти́|тридцятьо́м, три́дцять|тридцятьо́х, тридцятьма́|тридцятьома́, тридцяти́|тридцятьо́х
-  example: Хліб ко́штує три́дцять гри́вень. = The bread costs thirty hryvnias.
 paket:
   uk: паке́т
   pos: noun
@@ -240,43 +149,6 @@ ohirok:
   pl: огірки́, огіркі́в, огірка́м, огірки́, огірка́ми, огірка́х, огірки́
   example: Огірки́ сві́жі? = Are the cucumbers fresh?
   note: The second о drops out in огірки́ and огіркі́в.
-sorok:
-  uk: со́рок
-  pos: numeral
-  en: [forty]
-  cases: со́рок, сорока́, сорока́, со́рок, сорока́, сорока́
-  example: Чай ко́штує со́рок гри́вень. = The tea costs forty hryvnias.
-  note: The odd one out, with no trace of чоти́ри in it.
-piatdesiat:
-  uk: п'ятдеся́т
-  pos: numeral
-  en: [fifty]
-  cases: п'ятдеся́т, п'ятдесяти́|п'ятдесятьо́х, п'ятдесяти́|п'ятдесятьо́м, п'ятдеся́т|п'ятдесятьо́х, п'ятдесятьма́|п'ятдесятьома́, п'ятдесяти́|п'ятдесятьо́х
-  example: Ка́ва ко́штує п'ятдеся́т гри́вень. = The coffee costs fifty hryvnias.
-  note: The т and д in the middle merge into one long д.
-shistdesiat:
-  uk: шістдеся́т
-  pos: numeral
-  en: [sixty]
-  cases: шістдеся́т, шістдесяти́|шістдесятьо́х, шістдесяти́|шістдесятьо́м, шістдеся́т|шістдесятьо́х, шістдесятьма́|шістдесятьома́, шістдесяти́|шістдесятьо́х
-  example: Ось шістдеся́т гри́вень. = Here is sixty hryvnias.
-  moreExamples:
-    - Помідо́ри ко́штують шістдеся́т, а огірки́ — со́рок. = The tomatoes cost sixty, and the cucumbers forty.
-  note: It sounds like "shizdesiat".
-simdesiat:
-  uk: сімдеся́т
-  pos: numeral
-  en: [seventy]
-  cases: сімдеся́т, сімдесяти́|сімдесятьо́х, сімдесяти́|сімдесятьо́м, сімдеся́т|сімдесятьо́х, сімдесятьма́|сімдесятьома́, сімдесяти́|сімдесятьо́х
-  example: Гру́ші ко́штують сімдеся́т гри́вень. = The pears cost seventy hryvnias.
-visimdesiat:
-  uk: вісімдеся́т
-  pos: numeral
-  en: [eighty]
-  cases: вісімдеся́т, вісімдесяти́|вісімдесятьо́х, вісімдесяти́|вісімдесятьо́м, вісімдеся́т|вісімдесятьо́х, вісімдесятьма́|вісімдесятьома́, вісімдесяти́|вісімдесятьо́х
-  example: Виногра́д ко́штує вісімдеся́т гри́вень. = The grapes cost eighty hryvnias.
-  moreExamples:
-    - Кілогра́м ко́штує вісімдеся́т? А мо́жна за сімдеся́т? = A kilo costs eighty? Could I have it for seventy?
 hram:
   uk: грам
   pos: noun
@@ -434,3 +306,150 @@ tysiacha:
   pl: ти́сячі, ти́сяч, ти́сячам, ти́сячі, ти́сячами, ти́сячах, ти́сячі
   example: Ось ти́сяча гри́вень. = Here is a thousand hryvnias.
   note: It is counted like any feminine noun, as in дві ти́сячі, п'ять ти́сяч.
+apelsyn:
+  uk: апельси́н
+  pos: noun
+  gender: m
+  en: [orange (fruit)]
+  sg: апельси́н, апельси́на, апельси́ну|апельси́нові, апельси́н, апельси́ном, апельси́ні, апельси́не
+  pl: апельси́ни, апельси́нів, апельси́нам, апельси́ни, апельси́нами, апельси́нах, апельси́ни
+  example: Апельси́ни ^соло́дкі? = Are the oranges sweet?
+kilka:
+  uk: кі́лька
+  pos: numeral
+  governs: [gen]
+  en: [a few, several]
+  cases: кі́лька, кілько́х, кілько́м, кі́лька|кілько́х, кількома́, кілько́х
+  example: Да́йте кі́лька пиріжкі́в, будь ла́ска. = Give me a few pies, please.
+  note: What follows has the same form as after п'ять.
+para:
+  uk: па́ра
+  pos: noun
+  gender: f
+  en: [pair, couple]
+  sg: па́ра, па́ри, па́рі, па́ру, па́рою, па́рі, па́ро
+  pl: па́ри, пар, па́рам, па́ри, па́рами, па́рах, па́ри
+  example: Да́йте па́ру пиріжкі́в. = Give me a couple of pies.
+korobka:
+  uk: коро́бка
+  pos: noun
+  gender: f
+  en: [box]
+  sg: коро́бка, коро́бки, коро́бці, коро́бку, коро́бкою, коро́бці, коро́бко
+  pl: коро́бки, коро́бок, коро́бкам, коро́бки, коро́бками, коро́бках, коро́бки
+  example: Одну́ коро́бку цуке́рок, будь ла́ска. = One box of sweets, please.
+kopiika:
+  uk: копі́йка
+  pos: noun
+  gender: f
+  en: [kopiika (a hundredth of a hryvnia)]
+  sg: копі́йка, копі́йки, копі́йці, копі́йку, копі́йкою, копі́йці, копі́йко
+  pl: копійки́, копійо́к, копійка́м, копійки́, копійка́ми, копійка́х, копійки́
+  example: У вас ^є п'ятдеся́т копійо́к? = Do you have fifty kopiikas?
+lyshe:
+  uk: лише́
+  pos: particle
+  en: [only, just]
+  example: Паке́т ко́штує лише́ дві гри́вні. = A bag costs only two hryvnias.
+  note: Means the same as ті́льки.
+menshe:
+  uk: ме́нше
+  pos: adverb
+  governs: [gen]
+  en: [less, fewer]
+  example: Тро́хи ме́нше, будь ла́ска. = A little less, please.
+pryblyzno:
+  uk: прибли́зно
+  pos: adverb
+  en: [about, roughly]
+  example: Тут прибли́зно кілогра́м. = There is about a kilo here.
+perets:
+  uk: пе́рець
+  pos: noun
+  gender: m
+  en: [pepper]
+  sg: пе́рець, пе́рцю, пе́рцю|пе́рцеві, пе́рець, пе́рцем, пе́рці, пе́рцю
+  pl: пе́рці, пе́рців, пе́рцям, пе́рці, пе́рцями, пе́рцях, пе́рці
+  example: Скі́льки ко́штує пе́рець? = How much are the peppers?
+  note: Both the vegetable and the spice.
+potribnyi:
+  uk: потрі́бний
+  pos: adjective
+  en: [needed, necessary]
+  m: потрі́бний|потрі́бен, потрі́бного, потрі́бному, потрі́бний|потрі́бен/потрі́бного, потрі́бним, потрі́бному|потрі́бнім
+  f: потрі́бна, потрі́бної, потрі́бній, потрі́бну, потрі́бною, потрі́бній
+  n: потрі́бне, потрі́бного, потрі́бному, потрі́бне, потрі́бним, потрі́бному|потрі́бнім
+  pl: потрі́бні, потрі́бних, потрі́бним, потрі́бні/потрі́бних, потрі́бними, потрі́бних
+  example: Мені́ потрі́бен паке́т. = I need a bag.
+  note: It matches the thing you need. With a masculine word, people usually say потрі́бен.
+hazeta:
+  uk: газе́та
+  pos: noun
+  gender: f
+  en: [newspaper]
+  sg: газе́та, газе́ти, газе́ті, газе́ту, газе́тою, газе́ті, газе́то
+  pl: газе́ти, газе́т, газе́там, газе́ти, газе́тами, газе́тах, газе́ти
+  example: Мені́ потрі́бна сві́жа газе́та. = I need today's paper.
+bloknot:
+  uk: блокно́т
+  pos: noun
+  gender: m
+  en: [notepad]
+  sg: блокно́т, блокно́та, блокно́ту|блокно́тові, блокно́т, блокно́том, блокно́ті, блокно́те
+  pl: блокно́ти, блокно́тів, блокно́там, блокно́ти, блокно́тами, блокно́тах, блокно́ти
+  example: Скі́льки ко́штує блокно́т? = How much is the notepad?
+papir:
+  uk: папі́р
+  pos: noun
+  gender: m
+  en: [paper]
+  sg: папі́р, папе́ру, папе́ру|папе́рові, папі́р, папе́ром, папе́рі, папе́ре
+  pl: папе́ри, папе́рів, папе́рам, папе́ри, папе́рами, папе́рах, папе́ри
+  example: Мені́ потрі́бні папі́р і ру́чка. = I need paper and a pen.
+shampun:
+  uk: шампу́нь
+  pos: noun
+  gender: m
+  en: [shampoo]
+  sg: шампу́нь, шампу́ню, шампу́ню|шампу́неві, шампу́нь, шампу́нем, шампу́ні, шампу́ню
+  pl: шампу́ні, шампу́нів, шампу́ням, шампу́ні, шампу́нями, шампу́нях, шампу́ні
+  example: У вас ^є шампу́нь? = Do you have any shampoo?
+krem:
+  uk: крем
+  pos: noun
+  gender: m
+  en: [cream (for skin or cakes)]
+  sg: крем, кре́му, кре́му|кре́мові, крем, кре́мом, кре́мі, кре́ме
+  pl: кре́ми, кре́мів, кре́мам, кре́ми, кре́мами, кре́мах, кре́ми
+  example: Мені́ потрі́бен крем. = I need some cream.
+mobilnyi:
+  uk: мобі́льний
+  pos: adjective
+  en: [mobile, mobile phone]
+  example: Де мій мобі́льний? = Where is my mobile?
+  note: People often leave out телефо́н.
+zvychainyi:
+  uk: звича́йний
+  pos: adjective
+  en: [ordinary, regular]
+  example: Мені́ потрі́бен звича́йний оліве́ць. = I need an ordinary pencil.
+knyha:
+  uk: кни́га
+  pos: noun
+  gender: f
+  en: [book]
+  sg: кни́га, кни́ги, кни́зі, кни́гу, кни́гою, кни́зі, кни́го
+  pl: кни́ги, книг, кни́гам, кни́ги, кни́гами, кни́гах, кни́ги
+  example: Це ду́же стара́ кни́га. = This is a very old book.
+  note: A little more formal than кни́жка.
+yakyis:
+  uk: яки́йсь
+  pos: pronoun
+  declension: adjective
+  en: [some, any, some kind of]
+  example: У вас ^є яки́йсь словни́к? = Do you have a dictionary of any kind?
+khocha:
+  uk: хоча́
+  pos: conjunction
+  en: [although, though]
+  example: Беру́, хоча́ кни́га дорога́. = I'll take it, although the book is expensive.

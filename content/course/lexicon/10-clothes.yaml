@@ -340,3 +340,97 @@ tomu-shcho:
   en: [because, for the reason that]
   example: Я вдо́ма, тому́ що сього́дні не працю́ю. = I am at home because I am not working today.
   note: It means the same as бо, and is the usual way to begin an answer to чому́.
+holubyi:
+  uk: голуби́й
+  pos: adjective
+  en: [light blue]
+  example: Я хо́чу голубу́ су́кню. = I want a light blue dress.
+  note: A different colour from си́ній. Блаки́тний means the same.
+korychnevyi:
+  uk: кори́чневий
+  pos: adjective
+  en: [brown]
+  example: У ме́не є кори́чнева су́мка. = I have a brown bag.
+vuzkyi:
+  uk: вузьки́й
+  pos: adjective
+  en: [narrow, tight]
+  example: Ці штани́ тро́хи вузькі́. = These trousers are a bit tight.
+serednii:
+  uk: сере́дній
+  pos: adjective
+  en: [medium, middle, average]
+  example: У вас ^є сере́дній ро́змір? = Do you have a medium size?
+rukavytsia:
+  uk: рукави́ця
+  pos: noun
+  gender: f
+  en: [mitten, glove]
+  sg: рукави́ця, рукави́ці, рукави́ці, рукави́цю, рукави́цею, рукави́ці, рукави́це
+  pl: рукави́ці, рукави́ць, рукави́цям, рукави́ці, рукави́цями, рукави́цях, рукави́ці
+  example: Мені́ потрі́бні те́плі рукави́ці. = I need warm mittens.
+lehkyi:
+  uk: легки́й
+  pos: adjective
+  en: [light (in weight), easy]
+  example: Ку́ртка легка́, але́ те́пла. = The jacket is light but warm.
+lychyty:
+  uk: ли́чити
+  pos: verb
+  aspect: imperfective
+  governs: [dat]
+  en: [to suit, to look good on]
+  present: ли́чу, ли́чиш, ли́чить, ли́чимо, ли́чите, ли́чать
+  past: ли́чив, ли́чила, ли́чило, ли́чили
+  example: Тобі́ ду́же ли́чить! = It really suits you!
+kostium:
+  uk: костю́м
+  pos: noun
+  gender: m
+  en: [suit]
+  sg: костю́м, костю́ма, костю́му|костю́мові, костю́м, костю́мом, костю́мі, костю́ме
+  pl: костю́ми, костю́мів, костю́мам, костю́ми, костю́мами, костю́мах, костю́ми
+  example: Вам ли́чить цей костю́м. = This suit looks good on you.
+bluzka:
+  uk: блу́зка
+  pos: noun
+  gender: f
+  en: [blouse]
+  sg: блу́зка, блу́зки, блу́зці, блу́зку, блу́зкою, блу́зці, блу́зко
+  pl: блу́зки, блу́зок, блу́зкам, блу́зки, блу́зками, блу́зках, блу́зки
+  example: Мо́жна примі́ряти цю блу́зку? = May I try on this blouse?
+zanadto:
+  uk: зана́дто
+  pos: adverb
+  en: [too, too much]
+  example: Спідни́ця зана́дто до́вга. = The skirt is too long.
+temnyi:
+  uk: те́мний
+  pos: adjective
+  en: [dark]
+  example: Цей ко́лір зана́дто те́мний. = This colour is too dark.
+krasyvyi:
+  uk: краси́вий
+  pos: adjective
+  en: [beautiful, handsome]
+  example: Яка́ краси́ва су́кня! = What a beautiful dress!
+perukarnia:
+  uk: перука́рня
+  pos: noun
+  gender: f
+  en: [hairdresser's, barber's]
+  sg: перука́рня, перука́рні, перука́рні, перука́рню, перука́рнею, перука́рні, перука́рне
+  pl: перука́рні, перука́рень, перука́рням, перука́рні, перука́рнями, перука́рнях, перука́рні
+  example: Де тут перука́рня? = Where is there a hairdresser's around here?
+volossia:
+  uk: воло́сся
+  pos: noun
+  gender: n
+  en: [hair]
+  sg: воло́сся, воло́сся, воло́ссю, воло́сся, воло́ссям, воло́ссі, воло́сся
+  example: У не́ї до́вге те́мне воло́сся. = She has long dark hair.
+yakraz:
+  uk: якра́з
+  pos: adverb
+  en: [just right, just now]
+  example: Дя́кую, так якра́з до́бре. = Thanks, that's just right.

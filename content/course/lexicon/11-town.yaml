@@ -444,3 +444,126 @@ cherha:
   sg: че́рга, че́рги, че́рзі, че́ргу, че́ргою, че́рзі, че́рго
   pl: че́рги, черг, че́ргам, че́рги, че́ргами, че́ргах, че́рги
   example: Яка́ до́вга че́рга! = What a long queue!
+korydor:
+  uk: коридо́р
+  pos: noun
+  gender: m
+  en: [hallway, corridor]
+  sg: коридо́р, коридо́ру, коридо́ру|коридо́рові, коридо́р, коридо́ром, коридо́рі, коридо́ре
+  pl: коридо́ри, коридо́рів, коридо́рам, коридо́ри, коридо́рами, коридо́рах, коридо́ри
+  example: Дзе́ркало в коридо́рі. = The mirror is in the hallway.
+kovdra:
+  uk: ко́вдра
+  pos: noun
+  gender: f
+  en: [blanket, duvet]
+  sg: ко́вдра, ко́вдри, ко́вдрі, ко́вдру, ко́вдрою, ко́вдрі, ко́вдро
+  pl: ко́вдри, ковдр, ко́вдрам, ко́вдри, ко́вдрами, ко́вдрах, ко́вдри
+  example: Ко́вдра на лі́жку. = The blanket is on the bed.
+kartyna:
+  uk: карти́на
+  pos: noun
+  gender: f
+  en: [picture, painting]
+  sg: карти́на, карти́ни, карти́ні, карти́ну, карти́ною, карти́ні, карти́но
+  pl: карти́ни, карти́н, карти́нам, карти́ни, карти́нами, карти́нах, карти́ни
+  example: На стіні́ га́рна карти́на. = There is a lovely painting on the wall.
+pidizd:
+  uk: під'ї́зд
+  pos: noun
+  gender: m
+  en: [entrance (of a block of flats)]
+  sg: під'ї́зд, під'ї́зду, під'ї́зду|під'ї́здові, під'ї́зд, під'ї́здом, під'ї́зді, під'ї́зде
+  pl: під'ї́зди, під'ї́здів, під'ї́здам, під'ї́зди, під'ї́здами, під'ї́здах, під'ї́зди
+  example: Це дру́гий під'ї́зд? = Is this the second entrance?
+  note: A block has several, each with its own stairs, so an address often names one.
+ostannii:
+  uk: оста́нній
+  pos: adjective
+  en: [last]
+  example: Мій буди́нок оста́нній. = My building is the last one.
+biblioteka:
+  uk: бібліоте́ка
+  pos: noun
+  gender: f
+  en: [library]
+  sg: бібліоте́ка, бібліоте́ки, бібліоте́ці, бібліоте́ку, бібліоте́кою, бібліоте́ці, бібліоте́ко
+  pl: бібліоте́ки, бібліоте́к, бібліоте́кам, бібліоте́ки, бібліоте́ками, бібліоте́ках, бібліоте́ки
+  example: Я ча́сто працю́ю в бібліоте́ці. = I often work in the library.
+zupynyty:
+  uk: зупини́ти
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to stop (something)]
+  future: зупиню́, зупи́ниш, зупи́нить, зупи́нимо, зупи́ните, зупи́нять
+  past: зупини́в, зупини́ла, зупини́ло, зупини́ли
+  imperative: зупини́, зупині́мо, зупині́ть
+  example: Зупині́ть тут, будь ла́ска. = Stop here, please.
+prospekt:
+  uk: проспе́кт
+  pos: noun
+  gender: m
+  en: [avenue]
+  sg: проспе́кт, проспе́кту, проспе́кту|проспе́ктові, проспе́кт, проспе́ктом, проспе́кті, проспе́кте
+  pl: проспе́кти, проспе́ктів, проспе́ктам, проспе́кти, проспе́ктами, проспе́ктах, проспе́кти
+  example: Це ву́лиця чи проспе́кт? = Is it a street or an avenue?
+vpered:
+  uk: впере́д
+  pos: adverb
+  twins: [упере́д]
+  en: [forward, ahead]
+  example: Ще тро́хи впере́д, будь ла́ска. = A little further forward, please.
+dali:
+  uk: да́лі
+  pos: adverb
+  en: [further, next]
+  example: Да́лі пря́мо. = Then straight on.
+livyi:
+  uk: лі́вий
+  pos: adjective
+  en: [left]
+  example: Мій буди́нок з лі́вого бо́ку. = My building is on the left side.
+pravyi:
+  uk: пра́вий
+  pos: adjective
+  en: [right (not left)]
+  example: Апте́ка з пра́вого бо́ку. = The pharmacy is on the right side.
+  note: "\"You are right\" is ви ма́єте ра́цію."
+bik:
+  uk: бік
+  pos: noun
+  gender: m
+  en: [side]
+  sg: бік, бо́ку, бо́ку|бо́кові, бік, бо́ком, бо́ці, бо́ку
+  pl: боки́, бокі́в, бока́м, боки́, бока́ми, бока́х, боки́
+  example: З яко́го бо́ку вхід? = Which side is the entrance on?
+metr:
+  uk: метр
+  pos: noun
+  gender: m
+  en: [metre]
+  sg: метр, ме́тра, ме́тру|ме́трові, метр, ме́тром, ме́трі, ме́тре
+  pl: ме́три, ме́трів, ме́трам, ме́три, ме́трами, ме́трах, ме́три
+  example: Ще сто ме́трів. = Another hundred metres.
+zvidsy:
+  uk: зві́дси
+  pos: adverb
+  en: [from here]
+  example: Це ^дале́ко зві́дси? = Is it far from here?
+nide:
+  uk: ніде́
+  pos: adverb
+  en: [nowhere, not anywhere]
+  example: Кота́ ніде́ нема́є. = The cat is nowhere to be found.
+on:
+  uk: он
+  pos: particle
+  en: [over there, look]
+  example: Он він, на де́реві! = There he is, in the tree!
+  note: Points at something far off, as ось does at something near.
+slava-bohu:
+  uk: сла́ва Бо́гу
+  pos: phrase
+  en: [thank God, thank goodness]
+  example: Сла́ва Бо́гу, він удо́ма! = Thank goodness, he is at home!

@@ -382,11 +382,6 @@ cherez:
   governs: [acc]
   en: [through, across, in (a time from now)]
   example: Уро́к че́рез п'ять хвили́н. = The lesson is in five minutes.
-oberezhno:
-  uk: обере́жно
-  pos: adverb
-  en: [carefully, be careful]
-  example: Обере́жно, чай гаря́чий! = Careful, the tea is hot!
 yizdyty:
   uk: ї́здити
   pos: verb
@@ -447,3 +442,163 @@ maizhe:
   moreExamples:
     - Я ма́йже не ї́жджу авто́бусом, я ходжу́ пі́шки. = I almost never go by bus, I walk.
     - Ще до́вго? — Ні, ми вже ма́йже вдо́ма. = Is it much longer? — No, we are almost home.
+nastupnyi:
+  uk: насту́пний
+  pos: adjective
+  en: [next, following]
+  example: Яка́ насту́пна зупи́нка? = What is the next stop?
+  moreExamples:
+    - Яка́ насту́пна зупи́нка? = What is the next stop?
+dvadtsiatyi:
+  uk: двадця́тий
+  pos: numeral
+  declension: adjective
+  en: [twentieth]
+  example: По́їзд відправля́ється о двадця́тій. = The train leaves at 20:00.
+  moreExamples:
+    - Сього́дні двадця́те тра́вня. = Today is the twentieth of May.
+troleibus:
+  uk: троле́йбус
+  pos: noun
+  gender: m
+  en: [trolleybus]
+  sg: троле́йбус, троле́йбуса, троле́йбусу|троле́йбусові, троле́йбус, троле́йбусом, троле́йбусі, троле́йбусе
+  pl: троле́йбуси, троле́йбусів, троле́йбусам, троле́йбуси, троле́йбусами, троле́йбусах, троле́йбуси
+  example: Куди́ ї́де цей троле́йбус? = Where does this trolleybus go?
+vykhodyty:
+  uk: вихо́дити
+  pos: verb
+  aspect: imperfective
+  partner: vyity
+  en: [to get off, to go out]
+  present: вихо́джу, вихо́диш, вихо́дить, вихо́димо, вихо́дите, вихо́дять
+  past: вихо́див, вихо́дила, вихо́дило, вихо́дили
+  imperative: вихо́дь, вихо́дьмо, вихо́дьте
+  example: Ви ^вихо́дите на насту́пній? = Are you getting off at the next stop?
+  note: On a crowded bus, this is how you ask someone to let you past.
+vyity:
+  uk: ви́йти
+  pos: verb
+  aspect: perfective
+  partner: vykhodyty
+  en: [to get off (once), to step out]
+  future: ви́йду, ви́йдеш, ви́йде, ви́йдемо, ви́йдете, ви́йдуть
+  past: ви́йшов, ви́йшла, ви́йшло, ви́йшли
+  imperative: ви́йди, ви́йдімо, ви́йдіть
+  example: Де мені́ тре́ба ви́йти? = Where do I need to get off?
+avtomat:
+  uk: автома́т
+  pos: noun
+  gender: m
+  en: [ticket machine, vending machine]
+  sg: автома́т, автома́та, автома́ту|автома́тові, автома́т, автома́том, автома́ті, автома́те
+  pl: автома́ти, автома́тів, автома́там, автома́ти, автома́тами, автома́тах, автома́ти
+  example: Автома́т не працю́є. = The machine isn't working.
+shtraf:
+  uk: штраф
+  pos: noun
+  gender: m
+  en: [fine (penalty)]
+  sg: штраф, штра́фу, штра́фу|штра́фові, штраф, штра́фом, штра́фі, штра́фе
+  pl: штра́фи, штра́фів, штра́фам, штра́фи, штра́фами, штра́фах, штра́фи
+  example: Тре́ба плати́ти штраф? = Do I have to pay a fine?
+piv-na:
+  uk: пів на
+  pos: phrase
+  en: [half past (half towards the next hour)]
+  example: За́раз пів на сьо́му. = It is half past six.
+  note: It names the hour that is coming, so пів на сьо́му is 6:30.
+chvert:
+  uk: чверть
+  pos: noun
+  gender: f
+  en: [quarter]
+  sg: чверть, чве́рті, чве́рті, чверть, чве́ртю, чве́рті, чве́рте
+  pl: чве́рті, чве́ртей, чве́ртям, чве́рті, чве́ртями, чве́ртях, чве́рті
+  example: За́раз чверть на во́сьму. = It is a quarter past seven.
+  note: Чверть на во́сьму is 7:15, and за чверть во́сьма is 7:45.
+pochynatysia:
+  uk: почина́тися
+  pos: verb
+  aspect: imperfective
+  en: [to begin (of an event)]
+  present: почина́юся, почина́єшся, почина́ється, почина́ємося, почина́єтеся, почина́ються
+  past: почина́вся, почина́лася, почина́лося, почина́лися
+  imperative: почина́йся, почина́ймося, почина́йтеся
+  example: Уро́к почина́ється о пів на деся́ту. = The lesson begins at half past nine.
+zapizniuvatysia:
+  uk: запі́знюватися
+  pos: verb
+  aspect: imperfective
+  en: [to be late]
+  present: запі́знююся, запі́знюєшся, запі́знюється, запі́знюємося, запі́знюєтеся, запі́знюються
+  past: запі́знювався, запі́знювалася, запі́знювалося, запі́знювалися
+  imperative: запі́знюйся, запі́знюймося, запі́знюйтеся
+  example: Ви́бач, я запі́знююся. = Sorry, I'm running late.
+vchasno:
+  uk: вча́сно
+  pos: adverb
+  en: [on time]
+  example: Ти якра́з вча́сно! = You are just in time!
+piznishe:
+  uk: пізні́ше
+  pos: adverb
+  en: [later]
+  example: Мо́жна тро́хи пізні́ше? = Could we make it a bit later?
+trynadtsiatyi:
+  uk: трина́дцятий
+  pos: numeral
+  declension: adjective
+  en: [thirteenth]
+  example: По́їзд о трина́дцятій годи́ні. = The train is at 13:00.
+chotyrnadtsiatyi:
+  uk: чотирна́дцятий
+  pos: numeral
+  declension: adjective
+  en: [fourteenth]
+  example: За́раз чотирна́дцята три́дцять. = It is 14:30 now.
+piatnadtsiatyi:
+  uk: п'ятна́дцятий
+  pos: numeral
+  declension: adjective
+  en: [fifteenth]
+  example: По́їзд відправля́ється о п'ятна́дцятій. = The train leaves at 15:00.
+shistnadtsiatyi:
+  uk: шістна́дцятий
+  pos: numeral
+  declension: adjective
+  en: [sixteenth]
+  example: Наш по́їзд о шістна́дцятій де́сять. = Our train is at 16:10.
+simnadtsiatyi:
+  uk: сімна́дцятий
+  pos: numeral
+  declension: adjective
+  en: [seventeenth]
+  example: Авто́бус відправля́ється о сімна́дцятій. = The bus leaves at 17:00.
+visimnadtsiatyi:
+  uk: вісімна́дцятий
+  pos: numeral
+  declension: adjective
+  en: [eighteenth]
+  example: Вісімна́дцята — це шо́ста ве́чора. = 18:00 is six in the evening.
+deviatnadtsiatyi:
+  uk: дев'ятна́дцятий
+  pos: numeral
+  declension: adjective
+  en: [nineteenth]
+  example: Оста́нній по́їзд о дев'ятна́дцятій. = The last train is at 19:00.
+yasno:
+  uk: я́сно
+  pos: adverb
+  en: [I see, it's clear]
+  example: Я́сно, це не наш ваго́н. = I see, this isn't our carriage.
+tobto:
+  uk: то́бто
+  pos: conjunction
+  en: [that is, I mean, so]
+  example: О вісімна́дцятій, то́бто о шо́стій. = At 18:00, that is, at six.
+nichoho-strashnoho:
+  uk: нічо́го страшно́го
+  pos: phrase
+  en: [no harm done, it's no big deal]
+  example: Ви́бачте! — Нічо́го страшно́го. = Sorry! — No harm done.

@@ -66,15 +66,6 @@ napryklad:
   example: Я люблю́ фру́кти, напри́клад я́блука. = I love fruit, for example apples.
   moreExamples:
     - Мені́ подо́бається істо́рія, напри́клад істо́рія Ки́єва. = I like history, for example the history of Kyiv.
-rik:
-  uk: рік
-  pos: noun
-  gender: m
-  en: [year]
-  sg: рік, ро́ку, ро́ку|ро́кові, рік, ро́ком, ро́ці, ро́че
-  pl: ро́ки|роки́, рокі́в|ро́ків, рока́м|ро́кам, ро́ки|роки́, рока́ми|ро́ками, рока́х|ро́ках, ро́ки|роки́
-  example: Макси́мові чоти́ри ро́ки. = Maksym is four years old.
-  note: Оди́н рік, два ро́ки, п'ять рокі́в. You will also hear ро́ків.
 doroslyi:
   uk: доро́слий
   pos: adjective
@@ -230,12 +221,6 @@ cherven:
   moreExamples:
     - Яка́ да́та весі́лля? — Тре́тє че́рвня. = What is the date of the wedding? — The third of June.
   note: It shares a root with черво́ний, red.
-dvadtsiatyi:
-  uk: двадця́тий
-  pos: numeral
-  declension: adjective
-  en: [twentieth]
-  example: Сього́дні двадця́те тра́вня. = Today is the twentieth of May.
 lypen:
   uk: ли́пень
   pos: noun
@@ -385,14 +370,6 @@ ideia:
   sg: іде́я, іде́ї, іде́ї, іде́ю, іде́єю, іде́ї, іде́є
   pl: іде́ї, іде́й, іде́ям, іде́ї, іде́ями, іде́ях, іде́ї
   example: Це чудо́ва іде́я! = That is a wonderful idea!
-ruchka:
-  uk: ру́чка
-  pos: noun
-  gender: f
-  en: [pen, handle]
-  sg: ру́чка, ру́чки, ру́чці, ру́чку, ру́чкою, ру́чці, ру́чко
-  pl: ру́чки|ручки́, ру́чок|ручо́к, ру́чкам|ручка́м, ру́чки|ручки́, ру́чками|ручка́ми, ру́чках|ручка́х, ру́чки|ручки́
-  example: У вас ^є ру́чка? = Do you have a pen?
 vitaty:
   uk: віта́ти
   pos: verb
@@ -476,3 +453,82 @@ holosno:
   example: Діду́сь гово́рить ду́же го́лосно. = Grandpa speaks very loudly.
   moreExamples:
     - Го́сті го́лосно співа́ють мою́ улю́блену пі́сню. = The guests are loudly singing my favourite song.
+skhozhyi:
+  uk: схо́жий
+  pos: adjective
+  en: [alike, similar]
+  example: Ти схо́жа на ма́му. = You look like your mum.
+  note: The person you look like follows на, in the accusative.
+oblychchia:
+  uk: обли́ччя
+  pos: noun
+  gender: n
+  en: [face]
+  sg: обли́ччя, обли́ччя, обли́ччю, обли́ччя, обли́ччям, обли́ччі, обли́ччя
+  pl: обли́ччя, обли́ч, обли́ччям, обли́ччя, обли́ччями, обли́ччях, обли́ччя
+  example: У не́ї до́бре обли́ччя. = She has a kind face.
+nyzkyi:
+  uk: низьки́й
+  pos: adjective
+  en: [low, short (in height)]
+  example: У ньо́го низьки́й го́лос. = He has a deep voice.
+  note: Of a person, невисо́кий is kinder.
+holos:
+  uk: го́лос
+  pos: noun
+  gender: m
+  en: [voice]
+  sg: го́лос, го́лосу, го́лосу|го́лосові, го́лос, го́лосом, го́лосі, го́лосе
+  pl: голоси́, голосі́в, голоса́м, голоси́, голоса́ми, голоса́х, голоси́
+  example: У те́бе га́рний го́лос. = You have a lovely voice.
+khoroshyi:
+  uk: хоро́ший
+  pos: adjective
+  en: [good, nice]
+  example: Він хоро́ша люди́на. = He is a good person.
+aktyvnyi:
+  uk: акти́вний
+  pos: adjective
+  en: [active, lively]
+  example: Макси́м ду́же акти́вний хло́пчик. = Maksym is a very lively boy.
+did:
+  uk: дід
+  pos: noun
+  gender: m
+  animate: true
+  en: [grandfather, old man]
+  sg: дід, ді́да, ді́дові|ді́ду, ді́да, ді́дом, ді́дові|ді́ді, ді́ду
+  pl: діди́, діді́в, діда́м, діді́в, діда́ми, діда́х, діди́
+  example: Він схо́жий на ді́да. = He looks like his grandfather.
+  note: Plainer than діду́сь.
+spravzhnii:
+  uk: спра́вжній
+  pos: adjective
+  en: [real, true]
+  example: Ти спра́вжній друг! = You are a true friend!
+davnii:
+  uk: да́вній
+  pos: adjective
+  en: [long-standing, old, ancient]
+  example: Це моя́ да́вня по́друга. = This is an old friend of mine.
+matematyka:
+  uk: матема́тика
+  pos: noun
+  gender: f
+  en: [maths]
+  sg: матема́тика, матема́тики, матема́тиці, матема́тику, матема́тикою, матема́тиці, матема́тико
+  example: О́лі подо́бається матема́тика. = Olia likes maths.
+tsyfra:
+  uk: ци́фра
+  pos: noun
+  gender: f
+  en: [digit, figure]
+  sg: ци́фра, ци́фри, ци́фрі, ци́фру, ци́фрою, ци́фрі, ци́фро
+  pl: ци́фри, цифр, ци́фрам, ци́фри, ци́фрами, ци́фрах, ци́фри
+  example: Яка́ це ци́фра? = What digit is this?
+molodets:
+  uk: молоде́ць
+  pos: interjection
+  en: [well done, good for you]
+  example: Пра́вильно, молоде́ць! = That's right, well done!
+  note: Said to a man, a woman or a child. To several people, say молодці́.

@@ -63,23 +63,6 @@ zviazok:
   pl: зв'язки́, зв'язкі́в, зв'язка́м, зв'язки́, зв'язка́ми, зв'язка́х, зв'язки́
   example: Тут нема́є зв'язку́. = There is no signal here.
   note: До зв'язку́! ends a call, like "Speak soon!"
-buty:
-  uk: бу́ти
-  pos: verb
-  aspect: imperfective
-  en: [to be]
-  present: є, є, є, є, є, є
-  future: бу́ду, бу́деш, бу́де, бу́демо, бу́дете, бу́дуть
-  past: був, була́, було́, були́
-  imperative: будь, бу́дьмо, бу́дьте
-  example: Я хо́чу бу́ти тут. = I want to be here.
-  note: Usually left out in the present, but needed in the past and the future.
-vchora:
-  uk: вчо́ра
-  pos: adverb
-  twins: [учо́ра]
-  en: [yesterday]
-  example: Де ти вчо́ра був? = Where were you yesterday?
 mynulyi:
   uk: мину́лий
   pos: adjective
@@ -431,6 +414,7 @@ otrymuvaty:
   uk: отри́мувати
   pos: verb
   aspect: imperfective
+  partner: otrymaty
   governs: [acc]
   en: [to receive, to get]
   present: отри́мую, отри́муєш, отри́мує, отри́муємо, отри́муєте, отри́мують
@@ -451,3 +435,138 @@ napysaty:
   imperative: напиши́, напиші́мо|напиші́м, напиші́ть
   example: Мені́ тре́ба написа́ти ма́мі. = I need to write to Mum.
   note: Писа́ти is the activity. Написа́ти is writing something to the end.
+planshet:
+  uk: планше́т
+  pos: noun
+  gender: m
+  en: [tablet (computer)]
+  sg: планше́т, планше́та, планше́ту|планше́тові, планше́т, планше́том, планше́ті, планше́те
+  pl: планше́ти, планше́тів, планше́там, планше́ти, планше́тами, планше́тах, планше́ти
+  example: Мій планше́т не працю́є. = My tablet isn't working.
+pochaty:
+  uk: поча́ти
+  pos: verb
+  aspect: perfective
+  partner: pochynaty
+  governs: [acc]
+  en: [to begin (once), to start]
+  future: почну́, почне́ш, почне́, почнемо́, почнете́, почну́ть
+  past: поча́в, почала́, почало́, почали́
+  imperative: почни́, почні́мо, почні́ть
+  example: Вчо́ра я поча́в нови́й проє́кт. = Yesterday I started a new project.
+zakinchyty:
+  uk: закі́нчити
+  pos: verb
+  aspect: perfective
+  partner: zakinchuvaty
+  governs: [acc]
+  en: [to finish (once), to complete]
+  future: закі́нчу, закі́нчиш, закі́нчить, закі́нчимо, закі́нчите, закі́нчать
+  past: закі́нчив, закі́нчила, закі́нчило, закі́нчили
+  imperative: закінчи́, закінчі́мо, закінчі́ть
+  example: Я вже закі́нчив робо́ту. = I have already finished work.
+povernutysia:
+  uk: поверну́тися
+  pos: verb
+  aspect: perfective
+  partner: povertatysia
+  en: [to come back, to return]
+  future: поверну́ся, пове́рнешся, пове́рнеться, пове́рнемося, пове́рнетеся, пове́рнуться
+  past: поверну́вся, поверну́лася, поверну́лося, поверну́лися
+  imperative: поверни́ся, поверні́мося, поверні́ться
+  example: Я поверну́вся додо́му пі́зно. = I got back home late.
+zalyshyty:
+  uk: зали́шити
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to leave (something somewhere)]
+  future: зали́шу, зали́шиш, зали́шить, зали́шимо, зали́шите, зали́шать
+  past: зали́шив, зали́шила, зали́шило, зали́шили
+  imperative: зали́ш, зали́шмо, зали́ште
+  example: Я зали́шив телефо́н удо́ма. = I left my phone at home.
+zahubyty:
+  uk: загуби́ти
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to lose]
+  future: загублю́, загу́биш, загу́бить, загу́бимо, загу́бите, загу́блять
+  past: загуби́в, загуби́ла, загуби́ло, загуби́ли
+  imperative: загуби́, загубі́мо, загубі́ть
+  example: Я загуби́в ключі́. = I have lost my keys.
+vyrishyty:
+  uk: ви́рішити
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to decide, to solve]
+  future: ви́рішу, ви́рішиш, ви́рішить, ви́рішимо, ви́рішите, ви́рішать
+  past: ви́рішив, ви́рішила, ви́рішило, ви́рішили
+  imperative: ви́ріши, ви́рішімо, ви́рішіть
+  example: Я ви́рішив іти́ пі́шки. = I decided to walk.
+staty:
+  uk: ста́ти
+  pos: verb
+  aspect: perfective
+  en: [to become, to get]
+  future: ста́ну, ста́неш, ста́не, ста́немо, ста́нете, ста́нуть
+  past: став, ста́ла, ста́ло, ста́ли
+  imperative: стань, ста́ньмо, ста́ньте
+  example: Уве́чері ста́ло хо́лодно. = It got cold in the evening.
+kinets:
+  uk: кіне́ць
+  pos: noun
+  gender: m
+  en: [end]
+  sg: кіне́ць, кінця́, кінцю́|кінце́ві, кіне́ць, кінце́м, кінці́, кінцю́
+  pl: кінці́, кінці́в, кінця́м, кінці́, кінця́ми, кінця́х, кінці́
+  example: І це ще не кіне́ць! = And that's not the end of it!
+otrymaty:
+  uk: отри́мати
+  pos: verb
+  aspect: perfective
+  partner: otrymuvaty
+  governs: [acc]
+  en: [to get, to receive (once)]
+  future: отри́маю, отри́маєш, отри́має, отри́маємо, отри́маєте, отри́мають
+  past: отри́мав, отри́мала, отри́мало, отри́мали
+  imperative: отри́май, отри́маймо, отри́майте
+  example: Ти ^отри́мала моє́ повідо́млення? = Did you get my message?
+shchoino:
+  uk: що́йно
+  pos: adverb
+  en: [just now]
+  example: Я що́йно написа́в тобі́. = I have just written to you.
+vidkryvaty:
+  uk: відкрива́ти
+  pos: verb
+  aspect: imperfective
+  partner: vidkryty
+  governs: [acc]
+  en: ["to open (as a rule, or right now)"]
+  present: відкрива́ю, відкрива́єш, відкрива́є, відкрива́ємо, відкрива́єте, відкрива́ють
+  past: відкрива́в, відкрива́ла, відкрива́ло, відкрива́ли
+  imperative: відкрива́й, відкрива́ймо, відкрива́йте
+  example: Я якра́з відкрива́ю твоє́ фо́то. = I am just opening your photo.
+uiavliaty:
+  uk: уявля́ти
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to imagine]
+  present: уявля́ю, уявля́єш, уявля́є, уявля́ємо, уявля́єте, уявля́ють
+  past: уявля́в, уявля́ла, уявля́ло, уявля́ли
+  imperative: уявля́й, уявля́ймо, уявля́йте
+  example: Уявля́єш, тут уже́ сніг! = Can you imagine, there is snow here already!
+  note: Уявля́єш opens a piece of news, like "guess what".
+naspravdi:
+  uk: наспра́вді
+  pos: adverb
+  en: [actually, in fact]
+  example: Наспра́вді все до́бре. = Actually, everything is fine.
+dosi:
+  uk: до́сі
+  pos: adverb
+  en: [still, until now]
+  example: Інтерне́т до́сі не працю́є. = The internet still isn't working.

@@ -428,3 +428,92 @@ riznyi:
   moreExamples:
     - На подві́р'ї співа́ють рі́зні птахи́. = All sorts of birds are singing in the yard.
   note: For things that differ from each other. "A different one" is і́нший.
+basketbol:
+  uk: баскетбо́л
+  pos: noun
+  gender: m
+  en: [basketball]
+  sg: баскетбо́л, баскетбо́лу, баскетбо́лу|баскетбо́лові, баскетбо́л, баскетбо́лом, баскетбо́лі, баскетбо́ле
+  example: Тара́с гра́є в баскетбо́л. = Taras plays basketball.
+komanda:
+  uk: кома́нда
+  pos: noun
+  gender: f
+  en: [team]
+  sg: кома́нда, кома́нди, кома́нді, кома́нду, кома́ндою, кома́нді, кома́ндо
+  pl: кома́нди, кома́нд, кома́ндам, кома́нди, кома́ндами, кома́ндах, кома́нди
+  example: Це моя́ улю́блена кома́нда. = This is my favourite team.
+pivnich:
+  uk: пі́вніч
+  pos: noun
+  gender: f
+  en: [north, midnight]
+  sg: пі́вніч, пі́вночі, пі́вночі, пі́вніч, пі́вніччю, пі́вночі, пі́вноче
+  example: Ки́їв на пі́вночі Украї́ни. = Kyiv is in the north of Ukraine.
+pivden:
+  uk: пі́вдень
+  pos: noun
+  gender: m
+  en: [south]
+  sg: пі́вдень, пі́вдня, пі́вдню|пі́вдневі, пі́вдень, пі́вднем, пі́вдні, пі́вдню
+  example: Оде́са на пі́вдні. = Odesa is in the south.
+skhid:
+  uk: схід
+  pos: noun
+  gender: m
+  en: [east, sunrise]
+  sg: схід, схо́ду, схо́ду|схо́дові, схід, схо́дом, схо́ді, схо́де
+  example: Моя́ по́друга живе́ на схо́ді. = My friend lives in the east.
+kilometr:
+  uk: кіломе́тр
+  pos: noun
+  gender: m
+  en: [kilometre]
+  sg: кіломе́тр, кіломе́тра, кіломе́тру|кіломе́трові, кіломе́тр, кіломе́тром, кіломе́трі, кіломе́тре
+  pl: кіломе́три, кіломе́трів, кіломе́трам, кіломе́три, кіломе́трами, кіломе́трах, кіломе́три
+  example: До мо́ря п'ятсо́т кіломе́трів. = It is five hundred kilometres to the sea.
+ostriv:
+  uk: о́стрів
+  pos: noun
+  gender: m
+  en: [island]
+  sg: о́стрів, о́строва, о́строву, о́стрів, о́стровом, о́строві, о́строве
+  pl: острови́, острові́в, острова́м, острови́, острова́ми, острова́х, острови́
+  example: На Дніпрі́ є вели́кий о́стрів. = There is a big island in the Dnipro.
+svit:
+  uk: світ
+  pos: noun
+  gender: m
+  en: [world]
+  sg: світ, сві́ту, сві́ту|сві́тові, світ, сві́том, сві́ті, сві́те
+  pl: світи́, світі́в, світа́м, світи́, світа́ми, світа́х, світи́
+  example: Це моє́ улю́блене мі́сце у сві́ті. = This is my favourite place in the world.
+buvaty:
+  uk: бува́ти
+  pos: verb
+  aspect: imperfective
+  en: [to visit (now and then), to happen]
+  present: бува́ю, бува́єш, бува́є, бува́ємо, бува́єте, бува́ють
+  past: бува́в, бува́ла, бува́ло, бува́ли
+  imperative: бува́й, бува́ймо, бува́йте
+  example: Ти ^ча́сто бува́єш у Льво́ві? = Are you often in Lviv?
+  note: On its own, Бува́є means "it happens", and Бува́й is a friendly goodbye.
+zoopark:
+  uk: зоопа́рк
+  pos: noun
+  gender: m
+  en: [zoo]
+  sg: зоопа́рк, зоопа́рку, зоопа́рку|зоопа́ркові, зоопа́рк, зоопа́рком, зоопа́рку, зоопа́рку
+  pl: зоопа́рки, зоопа́рків, зоопа́ркам, зоопа́рки, зоопа́рками, зоопа́рках, зоопа́рки
+  example: Учо́ра ми були́ в зоопа́рку. = We were at the zoo yesterday.
+super:
+  uk: су́пер
+  pos: interjection
+  en: [great, brilliant]
+  example: Су́пер, я теж хо́чу! = Great, I want to as well!
+navishcho:
+  uk: наві́що
+  pos: adverb
+  en: [what for, why]
+  example: Наві́що тобі́ парасо́ля? = What do you need an umbrella for?
+  note: Asks about a purpose, where чому́ asks about a cause.

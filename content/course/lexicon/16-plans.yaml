@@ -6,11 +6,6 @@ plan:
   sg: план, пла́ну, пла́ну|пла́нові, план, пла́ном, пла́ні, пла́не
   pl: пла́ни, пла́нів, пла́нам, пла́ни, пла́нами, пла́нах, пла́ни
   example: Які́ у вас пла́ни на за́втра? = What are your plans for tomorrow?
-nastupnyi:
-  uk: насту́пний
-  pos: adjective
-  en: [next, following]
-  example: Яка́ насту́пна зупи́нка? = What is the next stop?
 mozhlyvo:
   uk: можли́во
   pos: adverb
@@ -436,17 +431,6 @@ pryity:
   example: Го́сті при́йдуть о шо́стій. = The guests will come at six.
   moreExamples:
     - Ти при́йдеш і все поба́чиш. = You will come and see everything. (informal)
-dopomohty:
-  uk: допомогти́
-  pos: verb
-  aspect: perfective
-  partner: dopomahaty
-  governs: [dat]
-  en: [to help (once), to give a hand]
-  future: допоможу́, допомо́жеш, допомо́же, допомо́жемо, допомо́жете, допомо́жуть
-  past: допомі́г, допомогла́, допомогло́, допомогли́
-  imperative: допоможи́, допоможі́мо, допоможі́ть
-  example: Ви ^мо́жете мені́ допомогти́? = Can you help me?
 khvyliuvatysia:
   uk: хвилюва́тися
   pos: verb
@@ -493,3 +477,94 @@ zrozumity:
   moreExamples:
     - Я не зрозумі́в, хто нас зустрі́не. = I didn't understand who will meet us. (a man speaking)
   note: For "Got it!" a man says Зрозумі́в and a woman Зрозумі́ла.
+mizhnarodnyi:
+  uk: міжнаро́дний
+  pos: adjective
+  en: [international]
+  example: Це міжнаро́дний по́їзд. = This is an international train.
+zbyratysia:
+  uk: збира́тися
+  pos: verb
+  aspect: imperfective
+  en: [to be going to, to get ready]
+  present: збира́юся, збира́єшся, збира́ється, збира́ємося, збира́єтеся, збира́ються
+  past: збира́вся, збира́лася, збира́лося, збира́лися
+  imperative: збира́йся, збира́ймося, збира́йтеся
+  example: Що ти збира́єшся роби́ти? = What are you going to do?
+spodivatysia:
+  uk: сподіва́тися
+  pos: verb
+  aspect: imperfective
+  en: [to hope]
+  present: сподіва́юся, сподіва́єшся, сподіва́ється, сподіва́ємося, сподіва́єтеся, сподіва́ються
+  past: сподіва́вся, сподіва́лася, сподіва́лося, сподіва́лися
+  imperative: сподіва́йся, сподіва́ймося, сподіва́йтеся
+  example: Сподіва́юся, все бу́де до́бре. = I hope everything will be fine.
+zalyshytysia:
+  uk: зали́шитися
+  pos: verb
+  aspect: perfective
+  en: [to stay, to be left]
+  future: зали́шуся, зали́шишся, зали́шиться, зали́шимося, зали́шитеся, зали́шаться
+  past: зали́шився, зали́шилася, зали́шилося, зали́шилися
+  imperative: зали́шся, зали́шмося, зали́штеся
+  example: Я хо́чу зали́шитися на мі́сяць. = I want to stay for a month.
+povertatysia:
+  uk: поверта́тися
+  pos: verb
+  aspect: imperfective
+  partner: povernutysia
+  en: [to be going back, to return (as a rule)]
+  present: поверта́юся, поверта́єшся, поверта́ється, поверта́ємося, поверта́єтеся, поверта́ються
+  past: поверта́вся, поверта́лася, поверта́лося, поверта́лися
+  imperative: поверта́йся, поверта́ймося, поверта́йтеся
+  example: Коли́ ти поверта́єшся в Кана́ду? = When are you going back to Canada?
+podumaty:
+  uk: поду́мати
+  pos: verb
+  aspect: perfective
+  partner: dumaty
+  en: [to have a think]
+  future: поду́маю, поду́маєш, поду́має, поду́маємо, поду́маєте, поду́мають
+  past: поду́мав, поду́мала, поду́мало, поду́мали
+  imperative: поду́май, поду́маймо, поду́майте
+  example: Мені́ тре́ба поду́мати. = I need to think about it.
+napevno:
+  uk: напе́вно
+  pos: adverb
+  en: [probably, for certain]
+  example: Напе́вно, я приї́ду в субо́ту. = I will probably arrive on Saturday.
+  note: Set off by a comma, it means "probably".
+poky:
+  uk: по́ки
+  pos: conjunction
+  en: [while, for now]
+  example: Я по́ки не зна́ю. = I don't know yet.
+  note: По́ки що also means "for now". It is not a way to say goodbye.
+vpevnenyi:
+  uk: впе́внений
+  pos: adjective
+  twins: [упе́внений]
+  en: [sure, confident]
+  example: Я ще не впе́внений. = I am not sure yet.
+pidpys:
+  uk: пі́дпис
+  pos: noun
+  gender: m
+  en: [signature]
+  sg: пі́дпис, пі́дпису, пі́дпису|пі́дписові, пі́дпис, пі́дписом, пі́дписі, пі́дписе
+  pl: пі́дписи, пі́дписів, пі́дписам, пі́дписи, пі́дписами, пі́дписах, пі́дписи
+  example: Тут потрі́бен ваш пі́дпис. = Your signature is needed here.
+informatsiia:
+  uk: інформа́ція
+  pos: noun
+  gender: f
+  en: [information]
+  sg: інформа́ція, інформа́ції, інформа́ції, інформа́цію, інформа́цією, інформа́ції, інформа́ціє
+  example: Уся́ інформа́ція є на са́йті. = All the information is on the website.
+domovylysia:
+  uk: домо́вилися
+  pos: interjection
+  twins: [домо́вились]
+  en: [it's a deal, agreed]
+  example: За́втра о деся́тій? — Домо́вилися! = Tomorrow at ten? — It's a deal!

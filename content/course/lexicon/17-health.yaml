@@ -119,6 +119,7 @@ vidkryty:
   uk: відкри́ти
   pos: verb
   aspect: perfective
+  partner: vidkryvaty
   governs: [acc]
   en: [to open]
   future: відкри́ю, відкри́єш, відкри́є, відкри́ємо, відкри́єте, відкри́ють
@@ -276,37 +277,6 @@ oduzhuvaty:
   moreExamples:
     - Та́то прийма́є табле́тки й уже́ оду́жує. = Dad is taking the pills and is already getting better.
   note: Оду́жуй or Оду́жуйте is how you say "Get well soon".
-shvydka-dopomoha:
-  uk: швидка́ допомо́га
-  pos: noun
-  gender: f
-  en: [ambulance]
-  sg: швидка́ допомо́га, швидко́ї допомо́ги, швидкі́й допомо́зі, швидку́ допомо́гу, швидко́ю допомо́гою, швидкі́й допомо́зі, швидка́ допомо́го
-  example: Швидка́ допомо́га вже ї́де. = The ambulance is on its way.
-  moreExamples:
-    - Бабу́ся впа́ла, ви́кличте швидку́ допомо́гу! = Grandma has fallen, call an ambulance!
-  note: Literally "fast help", often cut to швидка́. Dial 103, or 112 for any emergency.
-politsiia:
-  uk: полі́ція
-  pos: noun
-  gender: f
-  en: [police]
-  sg: полі́ція, полі́ції, полі́ції, полі́цію, полі́цією, полі́ції, полі́ціє
-  example: Полі́ція вже тут. = The police are already here.
-  moreExamples:
-    - Тут небезпе́чно, тре́ба ви́кликати полі́цію. = It is dangerous here, we need to call the police.
-  note: Singular in Ukrainian. Dial 102.
-vyklykaty:
-  uk: ви́кликати
-  pos: verb
-  aspect: perfective
-  governs: [acc]
-  en: [to call out, to send for]
-  future: ви́кличу, ви́кличеш, ви́кличе, ви́кличемо, ви́кличете, ви́кличуть
-  past: ви́кликав, ви́кликала, ви́кликало, ви́кликали
-  imperative: ви́клич, ви́кличмо, ви́кличте
-  example: Тре́ба ви́кликати таксі́. = We need to call a taxi.
-  note: For calling someone to come, such as a doctor, the police or a taxi.
 vpasty:
   uk: впа́сти
   twins: [упа́сти]
@@ -459,3 +429,99 @@ sebe:
   cases: "-, себе́|+се́бе, собі́, себе́|+се́бе, собо́ю, собі́"
   example: Бережі́ть себе́! = Take care of yourself!
   note: One word for myself, yourself, ourselves and the rest. You know it from з собо́ю.
+pleche:
+  uk: плече́
+  pos: noun
+  gender: n
+  en: [shoulder]
+  sg: плече́, плеча́, плечу́, плече́, плече́м, плечі́, плече́
+  pl: пле́чі, плече́й, плеча́м, пле́чі, плечи́ма, плеча́х, пле́чі
+  example: У ньо́го боли́ть плече́. = His shoulder hurts.
+hrudy:
+  uk: гру́ди
+  pos: noun
+  gender: pl
+  en: [chest]
+  pl: гру́ди, груде́й, гру́дям, гру́ди, грудьми́, гру́дях, гру́ди
+  example: У ме́не боли́ть у гру́дях. = I have a pain in my chest.
+prynesty:
+  uk: принести́
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to bring]
+  future: принесу́, принесе́ш, принесе́, принесемо́, принесете́, принесу́ть
+  past: прині́с, принесла́, принесло́, принесли́
+  imperative: принеси́, принесі́мо, принесі́ть
+  example: Принеси́ мені́ води́, будь ла́ска. = Bring me some water, please.
+zabraty:
+  uk: забра́ти
+  pos: verb
+  aspect: perfective
+  governs: [acc]
+  en: [to take away, to pick up]
+  future: заберу́, забере́ш, забере́, заберемо́, заберете́, заберу́ть
+  past: забра́в, забра́ла, забра́ло, забра́ли
+  imperative: забери́, забері́мо, забері́ть
+  example: Забери́ мої́ лі́ки з апте́ки. = Pick up my medicine from the pharmacy.
+trymaty:
+  uk: трима́ти
+  pos: verb
+  aspect: imperfective
+  governs: [acc]
+  en: [to hold]
+  present: трима́ю, трима́єш, трима́є, трима́ємо, трима́єте, трима́ють
+  past: трима́в, трима́ла, трима́ло, трима́ли
+  imperative: трима́й, трима́ймо, трима́йте
+  example: Трима́й, це твій чай. = Here you are, this is your tea.
+  note: Трима́й is what you say as you hand something over.
+podyvytysia:
+  uk: подиви́тися
+  pos: verb
+  aspect: perfective
+  partner: dyvytysia
+  en: [to take a look, to watch (once)]
+  future: подивлю́ся, поди́вишся, поди́виться, поди́вимося, поди́витеся, поди́вляться
+  past: подиви́вся, подиви́лася, подиви́лося, подиви́лися
+  imperative: подиви́ся, подиві́мося, подиві́ться
+  example: Подиви́ся, яка́ в ме́не температу́ра. = Have a look at what my temperature is.
+zaity:
+  uk: зайти́
+  pos: verb
+  aspect: perfective
+  partner: zakhodyty
+  en: [to drop in, to come in (once)]
+  future: зайду́, за́йдеш, за́йде, за́йдемо, за́йдете, за́йдуть
+  past: зайшо́в, зайшла́, зайшло́, зайшли́
+  imperative: зайди́, зайді́мо, зайді́ть
+  example: Зайди́ в апте́ку, будь ла́ска. = Drop in at the pharmacy, please.
+pohovoryty:
+  uk: поговори́ти
+  pos: verb
+  aspect: perfective
+  en: [to have a talk]
+  future: поговорю́, погово́риш, погово́рить, погово́римо, погово́рите, погово́рять
+  past: поговори́в, поговори́ла, поговори́ло, поговори́ли
+  imperative: поговори́, поговорі́мо, поговорі́ть
+  example: Поговори́ з лі́карем. = Have a word with the doctor.
+rezultat:
+  uk: результа́т
+  pos: noun
+  gender: m
+  en: [result]
+  sg: результа́т, результа́ту, результа́ту|результа́тові, результа́т, результа́том, результа́ті, результа́те
+  pl: результа́ти, результа́тів, результа́там, результа́ти, результа́тами, результа́тах, результа́ти
+  example: Коли́ бу́де результа́т? = When will the result be ready?
+maska:
+  uk: ма́ска
+  pos: noun
+  gender: f
+  en: [mask]
+  sg: ма́ска, ма́ски, ма́сці, ма́ску, ма́скою, ма́сці, ма́ско
+  pl: ма́ски, ма́сок, ма́скам, ма́ски, ма́сками, ма́сках, ма́ски
+  example: Мені́ ^потрі́бна ма́ска? = Do I need a mask?
+seriozno:
+  uk: серйо́зно
+  pos: adverb
+  en: [seriously, it's serious]
+  example: Це серйо́зно? = Is it serious?

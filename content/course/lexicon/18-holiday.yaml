@@ -376,3 +376,76 @@ vdiachnyi:
   example: Ми вам ду́же вдя́чні. = We are very grateful to you.
   moreExamples:
     - Я ду́же вдя́чний, що ви зго́дні. = I am very grateful that you agree. (a man speaking)
+spivchuvaty:
+  uk: співчува́ти
+  pos: verb
+  aspect: imperfective
+  governs: [dat]
+  en: [to sympathise, to be sorry for a loss]
+  present: співчува́ю, співчува́єш, співчува́є, співчува́ємо, співчува́єте, співчува́ють
+  past: співчува́в, співчува́ла, співчува́ло, співчува́ли
+  imperative: співчува́й, співчува́ймо, співчува́йте
+  example: Я вам ду́же співчува́ю. = I am so sorry for your loss.
+pomerty:
+  uk: поме́рти
+  pos: verb
+  aspect: perfective
+  en: [to die]
+  future: помру́, помре́ш, помре́, помремо́, помрете́, помру́ть
+  past: поме́р, поме́рла, поме́рло, поме́рли
+  imperative: помри́, помрі́мо, помрі́ть
+  example: Її́ сестра́ поме́рла рік тому́. = Her sister died a year ago.
+zahynuty:
+  uk: заги́нути
+  pos: verb
+  aspect: perfective
+  en: [to be killed, to lose one's life]
+  future: заги́ну, заги́неш, заги́не, заги́немо, заги́нете, заги́нуть
+  past: заги́нув, заги́нула, заги́нуло, заги́нули
+  example: Він заги́нув на війні́. = He was killed in the war.
+  note: Used of war and accidents. For illness or old age, use поме́рти.
+pamiat:
+  uk: па́м'ять
+  pos: noun
+  gender: f
+  en: [memory]
+  sg: па́м'ять, па́м'яті, па́м'яті, па́м'ять, па́м'яттю, па́м'яті, па́м'яте
+  example: Сві́тла па́м'ять. = May they rest in peace.
+  note: Сві́тла па́м'ять, "bright memory", is said of someone who has died.
+zhyvyi:
+  uk: живи́й
+  pos: adjective
+  en: [alive, living]
+  example: Сла́ва Бо́гу, він живи́й і здоро́вий. = Thank God, he is alive and well.
+viiskovyi:
+  uk: військо́вий
+  pos: adjective
+  en: [military, serving in the forces]
+  example: Її́ син військо́вий. = Her son is in the forces.
+viryty:
+  uk: ві́рити
+  pos: verb
+  aspect: imperfective
+  governs: [dat]
+  en: [to believe]
+  present: ві́рю, ві́риш, ві́рить, ві́римо, ві́рите, ві́рять
+  past: ві́рив, ві́рила, ві́рило, ві́рили
+  imperative: вір, ві́рмо, ві́рте
+  example: Я ві́рю, що він пове́рнеться. = I believe that he will come back.
+slava-ukraini:
+  uk: Сла́ва Украї́ні
+  pos: phrase
+  en: [glory to Ukraine]
+  example: Сла́ва Украї́ні! — Геро́ям сла́ва! = Glory to Ukraine! — Glory to the heroes!
+  note: The national salute. It is said with feeling, not as an everyday hello.
+heroiam-slava:
+  uk: Геро́ям сла́ва
+  pos: phrase
+  en: [glory to the heroes]
+  example: Геро́ям сла́ва! Дя́куємо вам! = Glory to the heroes! Thank you!
+  note: The answer to Сла́ва Украї́ні.
+shchyro:
+  uk: щи́ро
+  pos: adverb
+  en: [sincerely, warmly]
+  example: Щи́ро дя́кую! = Thank you so much!

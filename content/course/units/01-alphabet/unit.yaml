@@ -10,4 +10,5 @@ lessons:
   - last-letters
   - word-stress
   - street-signs
+  - at-the-food-court
   - alphabet-review

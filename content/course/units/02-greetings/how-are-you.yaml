@@ -25,7 +25,7 @@ steps:
     why: Пога́но is "bad" or "badly". Among friends it is a perfectly good answer.
     grammar: politeness
     culture: how-are-you
-  - words: [ty, vy, yak, tezh]
+  - words: [ty, vy, yak, tezh, normalno]
   - pattern: Two words for "you"
     text: Say **ти** to one friend, relative or child. Say **ви** to a stranger, to someone older, and to any two or more people. When in doubt, choose **ви**. Neither needs a word for "are".
     examples:

@@ -2,7 +2,6 @@ title: Please repeat
 situation: Oksana talks too fast. Tom learns the phrases that keep a conversation going in Ukrainian.
 grammar: politeness
 steps:
-  - words: [rozumity, znaty, trokhy]
   - pattern: I don't understand
     text: A dictionary lists a verb with **-ти**. For "I", these two end in **-ю**, and for ви in **-єте**. To say "don't", just put **не** in front.
     examples:
@@ -22,7 +21,7 @@ steps:
       розумі́ю: Не розумі́ю would say that you did not understand the question.
     why: With я the verb is зна́ю, and не in front makes it "don't know".
     grammar: negation
-  - words: [hovoryty, povtoryty, povilno, ukrainskoiu, anhliiskoiu]
+  - words: [povtoryty, povilno]
   - pattern: Slowly, please
     text: Learn these whole. Повтор**і́ть** and говор**і́ть** are requests to someone you call ви; to a friend, say повтор**и́** and говор**и́**. "I speak" is я говор**ю́**, and "you speak" is ви гово́р**ите**.
     examples:
@@ -52,7 +51,7 @@ steps:
     extra: [говорю́, англі́йською]
     why: Говорі́ть is the polite request. You will need it when people kindly switch to English.
     culture: asking-for-ukrainian
-  - words: [oznachaty]
+  - words: [oznachaty, po-ukrainsky, sekunda]
   - pattern: Asking about a word
     text: The form that you need is **означа́є**, "it means". With these questions, everyone you meet becomes a dictionary.
     examples:

@@ -6,5 +6,8 @@ lessons:
   - how-are-you
   - please-sorry
   - at-the-door
+  - i-dont-understand
   - please-repeat
+  - help
+  - stuck-in-the-lift
   - greetings-review

@@ -2,7 +2,6 @@ title: My name is
 situation: Oksana takes Tom to her friend Sofiia's party, where he knows nobody's name.
 grammar: questions
 steps:
-  - words: [mene-zvaty, zvaty, pryiemno]
   - pattern: How to call you?
     text: Ukrainian asks "how to call you", and answers "me to call". In this question ти becomes **тебе́** and ви becomes **вас**. The name itself stays as it is.
     examples:

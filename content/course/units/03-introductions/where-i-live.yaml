@@ -44,7 +44,7 @@ steps:
     why: У gives your tongue a vowel between брат and Льво́ві.
     grammar: euphony
     strict: true
-  - words: [susid, susidka, daleko, blyzko, adresa]
+  - words: [susid, susidka, daleko, blyzko, adresa, nomer]
   - dialogue: The same way home
     lines:
       - Софі́я> Де ти тепе́р живе́ш? Дале́ко? = Where do you live now? Far away?

@@ -2,7 +2,6 @@ title: I have a sister
 situation: On a walk, Oksana and Tom count up their brothers, sisters and pets.
 grammar: having
 steps:
-  - words: [ye, nemaie, sobaka]
   - pattern: '"By me there is"'
     text: 'To say that you have something, say **у ме́не є**, literally "by me there is", and then name it. For "you have" it is **у те́бе є** or **у вас є**, and for "we have" **у нас є**. The short answers are **є** and **нема́є**. After a vowel у usually turns into в: а в те́бе?'
     examples:
@@ -35,7 +34,7 @@ steps:
       - Both
       - Neither
     why: Нема́є says no to the cat, and є says yes to the dog.
-  - words: [starshyi, molodshyi, tilky, takozh]
+  - words: [starshyi, molodshyi]
   - pattern: Older and younger
     text: These two words match the person, as наш does. They end in **-ий** for a brother or a son and in **-а** for a sister.
     examples:
@@ -67,7 +66,7 @@ steps:
     en: I have a younger brother.
     extra: [я, моло́дша]
     why: Брат is masculine, so it is моло́дший.
-  - words: [dytyna, donka]
+  - words: [dytyna, donka, dochka]
   - pattern: A child, children
     text: One child is дити́на, and children are **ді́ти**. Expect the question У вас є ді́ти? early in any acquaintance.
     examples:

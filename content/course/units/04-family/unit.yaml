@@ -3,9 +3,12 @@ summary: Oksana and Tom show each other their families, and you learn to say who
 level: A1
 lessons:
   - family-photo
+  - any-pets
   - i-have
   - wedding-photo
   - are-you-married
   - village-photo
+  - how-old-is-she
   - whose-is-it
+  - a-walk-in-the-park
   - family-review

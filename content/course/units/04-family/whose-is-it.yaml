@@ -57,7 +57,7 @@ steps:
     extra: [ні, моя́]
     why: Не stands before мій, the word that it denies.
     grammar: negation
-  - words: [mabut, nomer]
+  - words: [mabut]
   - id: 7
     say: f> Гамане́ць, мабу́ть, удо́ма.
     en: The wallet is probably at home.

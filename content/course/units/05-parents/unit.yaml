@@ -7,5 +7,7 @@ lessons:
   - lovely-flat
   - what-is-he-like
   - your-home-town
+  - been-here-before
   - time-to-go
+  - tea-next-door
   - parents-review

@@ -31,7 +31,7 @@ steps:
       Він моло́дший і висо́кий.: Моло́дший means younger.
       Він молоди́й і вели́кий.: Вели́кий means big.
     why: Молоди́й, young, is stressed at the end.
-  - words: [kharakter, dobryi, rozumnyi, veselyi, spokiinyi]
+  - words: [kharakter, dobryi, rozumnyi, veselyi, spokiinyi, normalnyi]
   - id: 4
     say: f> У ньо́го спокі́йний хара́ктер.
     en: He has a calm personality.

@@ -34,7 +34,7 @@ steps:
       вчи́ться: Вчи́ться goes with він or вона́.
     why: Learning to do something is вчи́тися, and the я form is вчу́ся.
     grammar: reflexive-verbs
-  - words: [pravylno, nepravylno, pomylka, vazhko, lehko]
+  - words: [pravylno, nepravylno, pomylka, vazhko, lehko, pytannia]
   - pattern: A whole sentence in -о
     text: Words in **-о** say how something is done, and they can also be a sentence with no "it is". Add the dictionary form of a verb to say what is easy or hard.
     examples:

@@ -33,7 +33,7 @@ steps:
       англі́йська: Англі́йська only names the language.
       англі́йську: Англі́йську is for learning it, not for speaking in it.
     why: The language that you speak in ends in -ою.
-  - words: [chytaty, pysaty, chomu, bo]
+  - words: [chytaty, pysaty, chomu, bo, rosiiskyi]
   - pattern: Reading and writing
     text: 'Чита́ти works like вивча́ти. Писа́ти changes с to ш, and after a consonant the endings have **у** and **е**: пиш**у́**, пи́ш**еш**, пи́ш**е**, пи́ш**емо**, пи́ш**ете**, пи́ш**уть**. You have met the same set in живу́ and живе́ш, and "he lives" is живе́.'
     examples:

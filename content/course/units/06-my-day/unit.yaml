@@ -4,9 +4,13 @@ level: A1
 lessons:
   - what-do-you-do
   - languages
+  - listening-to-music
   - what-are-you-doing
   - my-morning
   - my-evening
+  - working-from-home
   - how-often
   - in-class
+  - borrowing-a-pen
+  - a-street-interview
   - my-day-review

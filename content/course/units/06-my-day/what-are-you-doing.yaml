@@ -31,7 +31,6 @@ steps:
       ро́биш: Ро́биш goes with ти.
       ро́блять: Ро́блять goes with вони́.
     why: Taras is він, so the verb ends in -ить.
-  - words: [chuty, slukhaty, muzyka, dumaty, pro]
   - pattern: Hearing, listening, thinking
     text: 'These three take the first set of endings: чу́**ю**, слу́ха**ю**, ду́ма**ю**; чу́**єш**, слу́ха**єш**, ду́ма**єш**. Learn **слу́хати му́зику** and **про те́бе** whole. On the phone you need **мене́** (me) and **тебе́** (you), and no word for "can".'
     examples:

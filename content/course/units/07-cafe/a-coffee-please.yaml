@@ -2,7 +2,6 @@ title: A coffee, please
 situation: Tom and Oksana order drinks at the counter of a Kyiv coffee house.
 grammar: accusative
 steps:
-  - words: [khotity, pyty, abo, napii]
   - pattern: What you want changes its ending
     text: "Хоті́ти runs я хо́чу, ти хо́чеш, він хо́че, ми хо́чемо, ви хо́чете. When a word in **-а** is the thing you want, it ends in **-у**: ка́ва becomes ка́в**у**. This form is called the accusative, and words like чай, сік and молоко́ do not change in it. To order, you can simply name the drink in this form and add будь ла́ска."
     examples:

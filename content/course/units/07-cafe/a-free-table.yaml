@@ -2,7 +2,6 @@ title: Is this seat free?
 situation: Emma gets a table at a busy restaurant and says who she is waiting for.
 grammar: accusative
 steps:
-  - words: [stolyk, mistse, poruch, restoran]
   - id: 1
     say: Ви́бачте, у вас ^є ві́льний сто́лик?
     en: Excuse me, do you have a free table?
@@ -33,7 +32,7 @@ steps:
       Ви́бачте, це моє́ мі́сто: That claims the whole city. A seat is мі́сце.
       Ви́бачте, це мій мі́сце: Мі́сце ends in -е and is neuter, so it takes моє́.
     grammar: possessives
-  - words: [chekaty, shukaty, koleha, ofitsiant, svii]
+  - words: [chekaty, shukaty, koleha, svii]
   - pattern: Looking for someone, waiting for someone
     text: "After шука́ти and чека́ти на, words in -а take **-у** as usual. A man whose word ends in a consonant adds **-а**: друг becomes дру́г**а**, and Том becomes То́м**а**. Masculine things, such as сто́лик, do not change."
     examples:

@@ -2,7 +2,7 @@ title: I don't eat meat
 situation: Emma finds something on the menu that a vegetarian can eat.
 grammar: accusative
 steps:
-  - words: [strava, vehetarianskyi, nazyvatysia, ovochi]
+  - words: [vehetarianskyi, ovochi]
   - pattern: Saying what you do not eat
     text: "Learn **я не їм м'я́са** whole. After не, the thing often takes a different ending, which you will meet properly in the next unit: м'я́с**а**, ри́б**и**. People also say не їм м'я́со, and either will be understood. To ask the name of a dish, use **назива́ється**."
     examples:
@@ -42,7 +42,7 @@ steps:
     mistakes:
       Я ні їм м'я́са: Ні is the answer "no". Before a verb, use не.
     grammar: negation
-  - words: [rys, makarony, syr, mohty, todi]
+  - words: [rys, makarony, syr]
   - pattern: Can
     text: Могти́ runs я **мо́жу**, ти **мо́жеш**, він **мо́же**, ми **мо́жемо**, ви **мо́жете**, вони́ **мо́жуть**. Like хоті́ти, it is followed by a verb in its dictionary form. Plural things, such as о́вочі and макаро́ни, do not change when you order them.
     examples:

@@ -59,7 +59,7 @@ steps:
     mistakes:
       Мо́жна плати́ти ка́ртку: "The card is what you pay with, so it ends in -ою: ка́рткою."
     grammar: modals
-  - words: [maty-verb, reshta, okremo, zaproshuvaty]
+  - words: [maty-verb, reshta, okremo, zaproshuvaty, zadovolenyi]
   - pattern: Another way to have
     text: "Besides у ме́не є, there is an ordinary verb: я **ма́ю**, ти **ма́єш**, він **ма́є**, ми **ма́ємо**, ви **ма́єте**. The two mean the same, but only ма́ти puts the thing in the accusative."
     examples:

@@ -52,7 +52,7 @@ steps:
     why: Скля́нку is what you are asking for, and води́ is "of water".
     mistakes:
       Скля́нку во́ду, будь ла́ска: Only the glass takes -у. "Of water" is води́.
-  - words: [bez, lymon, med, uzvar]
+  - words: [med, uzvar]
   - pattern: Without
     text: "**Без** always takes the genitive: без лимо́н**а**, без ме́д**у**, без молок**а́**. The genitive is also the classic case for what you do not eat or drink, as in не їм м'я́са."
     examples:

@@ -8,4 +8,6 @@ lessons:
   - enjoy-your-meal
   - a-glass-of
   - washing-up
+  - who-ate-the-pie
+  - a-picnic
   - dinner-review

@@ -41,7 +41,7 @@ steps:
     mistakes:
       Я ма́ю по́суд: Ма́ю is "I have". "I wash" is ми́ю.
     grammar: first-conjugation
-  - words: [pislia, do, zavtra, snidanok, buterbrod]
+  - words: [pislia, do, zavtra, snidanok, buterbrod, smittia]
   - pattern: Before and after
     text: '**Пі́сля** and **до** both take the genitive: пі́сля вече́р**і**, пі́сля обі́д**у**, до сніда́нк**у**. До means "before" or "until", and you have been saying it all along in до поба́чення. За́втра never changes.'
     examples:

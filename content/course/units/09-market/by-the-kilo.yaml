@@ -3,6 +3,7 @@ situation: Tom buys vegetables by weight for Hanna's salad.
 grammar: numbers
 steps:
   - words: [kilohram, piv, pomidor, ohirok]
+  - words: [menshe, pryblyzno, perets]
   - pattern: By weight
     text: "What is weighed is in the genitive: plural for things that you can count, as in помідо́р**ів** and огірк**і́в**, and singular for words like карто́пл**і**. The kilos follow the number: два кілогра́м**и**, п'ять кілогра́м**ів**. Half a kilo is **пів кілогра́ма**."
     examples:
@@ -41,7 +42,6 @@ steps:
       - (|Чи) Огірки́ у вас сві́жі?
     why: Огіро́к loses its second о in the plural, огірки́.
     grammar: plurals
-  - words: [sorok, piatdesiat, shistdesiat, simdesiat, visimdesiat]
   - pattern: Forty to eighty
     text: From fifty to eighty, add **-деся́т** to the small number and stress the very end. There is no soft sign in these words. Forty, **со́рок**, just has to be learned.
     examples:

@@ -49,7 +49,7 @@ steps:
     why: Fruit in general is plural, фру́кти. Plural things do not change as the object.
     mistakes:
       Я люблю́ фрукт: Фрукт is a single piece. Fruit in general is фру́кти.
-  - words: [rynok, prodavaty, kupuvaty]
+  - words: [rynok, prodavaty, kupuvaty, apelsyn]
   - pattern: Buying and selling
     text: 'Both verbs lose -ва- in the present: я **купу́ю**, ти **купу́єш**, and я **продаю́**, ви **продаєте́**, вони́ **продаю́ть**. Купува́ти is what you do as a rule, while купи́ти is one purchase. Learn **на ри́нку**, "at the market", as it is.'
     examples:

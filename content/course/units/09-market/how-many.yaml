@@ -2,7 +2,7 @@ title: How many eggs?
 situation: Tom buys eggs and hot pies by the piece.
 grammar: numbers
 steps:
-  - words: [skilky, desiat, pyrizhok]
+  - words: [pyrizhok, kilka, para, korobka]
   - pattern: One, a few, many
     text: "After оди́н a noun is singular. After **два, три, чоти́ри** it takes the plural ending: два пиріжк**и́**, and with feminine words два is **дві**. From **п'ять** up, and after **скі́льки**, it takes the genitive plural: masculine words add **-ів**, and most others lose their ending, as in **груш**, **я́блук** and **яє́ць**."
     examples:
@@ -41,7 +41,6 @@ steps:
     why: Гру́ша is feminine, so "two" is дві.
     mistakes:
       Два гру́ші, будь ла́ска: With a feminine word, два becomes дві.
-  - words: [odynadtsiat, dvanadtsiat, trynadtsiat, chotyrnadtsiat, piatnadtsiat]
   - pattern: Eleven to fifteen
     text: Take the small number and add **-на́дцять**, which always carries the stress. Одина́дцять has only one н, чоти́ри loses its last letter, and п'ять its soft sign. All of these take the same form of the noun as п'ять, even twelve, thirteen and fourteen.
     examples:

@@ -2,7 +2,7 @@ title: How much is it?
 situation: Tom asks the price of a few small things and counts his change.
 grammar: numbers
 steps:
-  - words: [koshtuvaty, hryvnia, paket, dvadtsiat, trydtsiat]
+  - words: [koshtuvaty, hryvnia, paket, kopiika, lyshe]
   - pattern: Asking the price
     text: "Ask **скі́льки ко́штує** about one thing and **скі́льки ко́штують** about several. In the answer, the last word of the number picks the form: одна́ **гри́вня**, дві, три or чоти́ри **гри́вні**, and otherwise **гри́вень**."
     examples:
@@ -50,7 +50,6 @@ steps:
     mistakes:
       Як бага́то це ко́штує: '"How much" is a single word, скі́льки.'
     grammar: questions
-  - words: [shistnadtsiat, simnadtsiat, visimnadtsiat, deviatnadtsiat]
   - dialogue: Small change
     lines:
       - Том> Скі́льки ко́штує лимо́н? = How much is a lemon?

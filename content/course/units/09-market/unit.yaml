@@ -7,5 +7,7 @@ lessons:
   - how-much
   - by-the-kilo
   - cheese-and-honey
+  - at-the-kiosk
   - changing-money
+  - the-book-market
   - market-review

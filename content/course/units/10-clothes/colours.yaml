@@ -42,7 +42,7 @@ steps:
     extra: [твоя́, яка́]
     why: Яко́го ко́льору stays the same whatever you are asking about.
     grammar: questions
-  - words: [rozhevyi, suknia, spidnytsia]
+  - words: [rozhevyi, suknia, spidnytsia, holubyi, korychnevyi]
   - pattern: I'll take the blue one
     text: "When a feminine thing is the object, its colour changes with it: -а becomes **-у** and -я becomes **-ю**. There is no word for \"one\" in \"the blue one\", since the ending shows what you mean. **Я беру́** is how you say \"I'll take it\"."
     examples:

@@ -31,7 +31,7 @@ steps:
       ті: Ті is plural, but it means "those".
     why: Штани́ is always plural, so it takes ці and the plural verb ко́штують.
     grammar: this-that
-  - words: [dovhyi, korotkyi, shyrokyi, malyi]
+  - words: [dovhyi, korotkyi, shyrokyi, malyi, vuzkyi, serednii]
   - pattern: When it does not fit
     text: 'In a fitting room a plain adjective is enough: **мали́й** is understood as "too small" and **вели́кий** as "too big". Add **тро́хи** for "a bit". With штани́ and джи́нси the adjective is plural and ends in **-і**.'
     examples:

@@ -6,5 +6,7 @@ lessons:
   - colours
   - trying-on
   - warm-things
+  - it-suits-you
   - embroidered-shirt
+  - a-haircut
   - clothes-review

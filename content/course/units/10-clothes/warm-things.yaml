@@ -28,7 +28,7 @@ steps:
       ша́пку: Ша́пку is the object form, as after хо́чу.
     why: Нема́є takes the genitive, so ша́пка becomes ша́пки.
     grammar: genitive
-  - words: [sharf, shkarpetka, vzuttia, siryi]
+  - words: [sharf, shkarpetka, vzuttia, siryi, rukavytsia, lehkyi]
   - pattern: One or many?
     text: Socks come in the plural, **шкарпе́тки**, with adjectives in **-і**. But **взуття́**, the word for shoes of every kind, is singular and neuter, so its adjectives end in **-е**. Remember that о́дяг is singular too.
     examples:

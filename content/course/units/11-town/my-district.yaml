@@ -32,7 +32,7 @@ steps:
       ти́хому: The ending -ому is masculine or neuter, and ву́лиця is feminine.
       ти́ха: The adjective has to be locative, like ву́лиці.
     why: Ву́лиця is feminine, so its adjective ends in -ій in the locative.
-  - words: [tserkva, teatr, universytet, likarnia]
+  - words: [tserkva, teatr, universytet, likarnia, biblioteka]
   - id: 4
     meaning: Бі́ля теа́тру є стара́ це́рква.
     en: There is an old church next to the theatre.

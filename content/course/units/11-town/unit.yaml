@@ -4,8 +4,11 @@ level: A1
 lessons:
   - viewing-a-flat
   - where-is-it
+  - which-building
   - which-floor
   - my-district
   - asking-the-way
+  - in-a-taxi
   - where-are-you
+  - the-lost-cat
   - town-review

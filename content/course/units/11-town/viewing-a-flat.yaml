@@ -40,7 +40,7 @@ steps:
       спа́льня: Спа́льня is the dictionary form. After у, a place needs the locative.
       спа́льню: Спа́льню is the object form, as after ба́чу.
     why: In the locative the -я of спа́льня gives way to -і.
-  - words: [mebli, lizhko, internet, orenda]
+  - words: [mebli, lizhko, internet, orenda, korydor, kovdra]
   - id: 5
     say: Скі́льки ко́штує оре́нда?
     en: How much is the rent?

@@ -33,7 +33,7 @@ steps:
       лежа́ти: Лежа́ти is the infinitive, "to lie".
     why: Окуля́ри is plural, so the verb takes the вони́ form, лежа́ть.
     grammar: second-conjugation
-  - words: [lampa, stina, bilia, znaity]
+  - words: [lampa, stina, bilia, znaity, kartyna]
   - pattern: In, on or next to
     text: "Before the locative -і, к turns into **ц**, so су́мка becomes у су́м**ці**. Most masculine and neuter nouns with к at the end of the stem keep it and take **-у**: на лі́жк**у**, у рюкзак**у́**. **Бі́ля** is different, since it takes the genitive, like без."
     examples:

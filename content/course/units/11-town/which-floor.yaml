@@ -2,7 +2,7 @@ title: Which floor?
 situation: Oksana comes to see the new flat, and Emma talks her up the stairs.
 grammar: ordinals-dates
 steps:
-  - words: [budynok, poverkh, pershyi, druhyi, tretii]
+  - words: [poverkh]
   - pattern: First, second, third
     text: "Words for order are adjectives: пе́рш**ий**, пе́рш**а**, пе́рш**е**. Тре́тій has soft endings, like си́ній: тре́т**я**, тре́т**є**. Floors are counted from the street, so пе́рший по́верх is the one you walk in on. The English here counts them the Ukrainian way."
     examples:
@@ -34,7 +34,7 @@ steps:
       тре́тій: Тре́тій is masculine, and кварти́ра is feminine.
       три: Три counts things. For order you need "third".
     why: Кварти́ра is feminine, and the soft feminine ending is -я.
-  - words: [chetvertyi, piatyi, shostyi, lift, dveri]
+  - words: [chetvertyi, piatyi, shostyi, lift]
   - pattern: On which floor?
     text: In the locative, masculine and neuter adjectives end in **-ому**, and the soft тре́тій in **-ьому**. По́верх becomes на по́вер**сі**, because х turns into с before -і.
     examples:

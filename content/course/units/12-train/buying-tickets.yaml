@@ -2,7 +2,7 @@ title: Two tickets to Lviv
 situation: At the station window, Tom buys the tickets himself.
 grammar: motion
 steps:
-  - words: [kvytok, poizd, vahon, shvydkyi]
+  - words: [kvytok, vahon, shvydkyi]
   - pattern: Asking for a ticket
     text: "A ticket is **до** a town, with the genitive, and **на** a day or a train, with the accusative. Квито́к drops its о before an ending: два квит**ки́**. Carriages go by order, so carriage seven is сьо́мий ваго́н."
     examples:
@@ -34,7 +34,7 @@ steps:
       кві́ти: Кві́ти are flowers.
     why: After два, квито́к drops its о and takes -и.
     grammar: numbers
-  - words: [vidpravliatysia, prybuvaty, ranok, nich]
+  - words: [prybuvaty, ranok, nich]
   - pattern: Morning or evening?
     text: "After the hour, add the part of the day in the genitive: **ра́нку** (in the morning), **дня** (in the afternoon), **ве́чора** (in the evening) or **но́чі** (at night). A train **відправля́ється** (departs) and **прибува́є** (arrives)."
     examples:

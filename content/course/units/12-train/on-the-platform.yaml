@@ -37,7 +37,7 @@ steps:
       платфо́рма: A destination after на takes the accusative.
     why: The platform is the destination, so it is на дру́гу платфо́рму.
     grammar: accusative
-  - words: [valiza, bahazh, vazhkyi, nesty, oberezhno]
+  - words: [valiza, bahazh, vazhkyi, nesty]
   - pattern: Who carries what
     text: "**Нести́** has the same endings as іти́: я нес**у́**, ти нес**е́ш**, він нес**е́**, ми нес**емо́**. What you carry is in the accusative."
     examples:

@@ -2,7 +2,7 @@ title: What shall we give her?
 situation: In a Lviv gift shop you decide who gives what to whom.
 grammar: dative
 steps:
-  - words: [daruvaty, podaruvaty, ruchka]
+  - words: [daruvaty, podaruvaty]
   - pattern: Giving something to someone
     text: 'The present is in the accusative and the person who gets it is in the dative, with no word for "to": ма́м**і**, Марі́**ї**, бра́т**ові**. Дарува́ти is for what people give in general or are giving now. For one present that you are planning, use подарува́ти.'
     examples:
@@ -35,7 +35,7 @@ steps:
       - Їй я хо́чу подарува́ти ру́чку.
       - (Я) хо́чу ру́чку подарува́ти їй.
     why: She gets it, so she is їй. The pen is the thing given, so it is ру́чку.
-  - words: [potribno, mozhe, ideia, davaty]
+  - words: [potribno, mozhe, ideia, davaty, davnii]
   - pattern: I need to, and I give
     text: '**Потрі́бно** and тре́ба take the dative too: мені́ потрі́бно is "I need to". **Дава́ти** is plain giving, with no ribbon on it. It loses -ва- in the present: да**ю́**, да**є́ш**, да**є́**.'
     examples:

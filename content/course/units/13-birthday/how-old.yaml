@@ -2,7 +2,7 @@ title: How old is she?
 situation: You meet Mariia's children, Olia and Maksym, and ask how old they are.
 grammar: dative
 steps:
-  - words: [rik, doroslyi]
+  - words: [doroslyi]
   - pattern: To me, thirty years
     text: "Age uses the same dative as liking: **мені́**, **тобі́**, **їй**, **йому́**. The word for years follows the last part of the number: 1 **рік**; 2, 3 or 4 **ро́ки**; everything else, including 11 to 14, **рокі́в**."
     examples:

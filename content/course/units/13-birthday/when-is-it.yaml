@@ -32,7 +32,7 @@ steps:
     also:
       - Пе́рший мі́сяць ро́ку — сі́чень.
     why: Мі́сяць is masculine, so it takes пе́рший. Ро́ку means "of the year".
-  - words: [kviten, traven, cherven, data, dvadtsiatyi]
+  - words: [kviten, traven, cherven, data]
   - pattern: On the sixth of May
     text: 'To say on which date something happens, put the day and the month in the genitive: шо́ст**ого** тра́в**ня**. There is no word for "on". In 21 to 29 only the last word changes: два́дцять пе́рш**ого**.'
     examples:

@@ -34,7 +34,7 @@ steps:
       - The phone
     why: А ві́део — ні saves saying не працю́є in full.
     grammar: negation
-  - words: [znovu, tykho, krashche, zviazok]
+  - words: [znovu, tykho, krashche, zviazok, planshet]
   - pattern: Better
     text: '**Кра́ще**, better, belongs with до́бре. Like ти́хо and го́лосно, it never changes. Ukrainian needs no "can" for hearing and seeing, so "I can hear you" is simply я тебе́ чу́ю.'
     examples:

@@ -35,7 +35,6 @@ steps:
       тобі́: These verbs take a direct object, not the dative.
       тобо́ю: Тобо́ю belongs after за, with суму́ю.
     why: Word for word, this is "I hug and kiss you", and тебе́ is the object of both.
-  - words: [lyst, povidomlennia, otrymuvaty, napysaty]
   - pattern: Was writing, or wrote it?
     text: "**Писа́в** tells of the activity, and **написа́в** tells that the thing got written. The person you write to is in the dative. As an object, лист often takes -а: написа́ти лист**а́**."
     examples:

@@ -7,5 +7,8 @@ lessons:
   - the-weather
   - first-snow
   - family-news
+  - what-a-day
+  - did-you-get-my-message
   - i-miss-you
+  - after-the-power-cut
   - video-call-review

@@ -2,7 +2,7 @@ title: Where were you yesterday?
 situation: You missed Oksana's call and have some explaining to do.
 grammar: past
 steps:
-  - words: [buty, vchora, zustrich, dyrektor]
+  - words: [zustrich, dyrektor]
   - pattern: Was and were
     text: '"To be" is silent in the present but not in the past. The form depends on gender and number: **був** for a man or a masculine noun, **була́** for feminine, **було́** for neuter, **були́** for plurals and for ви. So я and ти take був or була́, depending on who is meant.'
     examples:

@@ -33,7 +33,7 @@ steps:
       - Neither of them
     why: Улю́блена гра is "favourite game", and the dash stands for "is".
     grammar: liking
-  - words: [hitara, pianino]
+  - words: [hitara, pianino, basketbol, komanda]
   - pattern: Playing an instrument
     text: 'You play "on" an instrument: гра́ти **на** with the locative. Гіта́ра becomes гіта́р**і**. Піані́но never changes.'
     examples:

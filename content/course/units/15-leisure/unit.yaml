@@ -7,5 +7,7 @@ lessons:
   - seasons
   - in-the-mountains
   - by-the-sea
+  - on-the-map
   - in-the-country
+  - a-day-at-the-zoo
   - leisure-review

@@ -2,7 +2,7 @@ title: How will you get here?
 situation: There are no flights to Kyiv, so Tom and Oksana work out a route through Poland.
 grammar: future
 steps:
-  - words: [litak, letity, aeroport, sait]
+  - words: [sait]
   - id: 1
     meaning: Мій літа́к уже́ в аеропорту́.
     en: My plane is already at the airport.
@@ -41,7 +41,7 @@ steps:
     extra: [са́йтом, літа́к]
     why: As in English, things are "on" a website, so it is на with the locative са́йті.
     grammar: locative
-  - words: [poikhaty, pryikhaty, avtovokzal, kordon, viza]
+  - words: [poikhaty, pryikhaty, viza]
   - pattern: A future without бу́ду
     text: >-
       **Пої́хати** (set off) and **приї́хати** (arrive) are **perfective** verbs, each naming one complete action.

@@ -37,7 +37,7 @@ steps:
     en: We will come at eight.
     extra: [прийти́, прийшли́]
     why: При́йдемо is the future of прийти́, to come on foot, so it needs no бу́демо.
-  - words: [khvyliuvatysia, zatory, dopomohty, zapamiataty, zrozumity]
+  - words: [khvyliuvatysia, zatory, zapamiataty, zrozumity]
   - pattern: Don't worry, I'll help
     text: >-
       Learn **не хвилю́йся** (to ти) and **не хвилю́йтеся** (to ви) whole, as "don't worry".

@@ -2,7 +2,7 @@ title: What will you do?
 situation: It is November, and Oksana wants to know what Tom is doing next month.
 grammar: future
 steps:
-  - words: [plan, nastupnyi, robochyi]
+  - words: [plan, robochyi]
   - id: 1
     meaning: Які́ в те́бе пла́ни на насту́пний ти́ждень?
     en: What are your plans for next week?

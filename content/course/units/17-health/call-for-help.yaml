@@ -23,7 +23,7 @@ steps:
       рука́: Рука́ is an arm or a hand.
     why: Нога́ covers both leg and foot.
     grammar: having
-  - words: [vyklykaty, shvydka-dopomoha, politsiia, krov, travma]
+  - words: [krov, travma, pleche, hrudy]
   - pattern: Words for an emergency
     text: >-
       For help right now, use a perfective imperative. Learn **допоможі́ть** and **ви́кличте** by heart.

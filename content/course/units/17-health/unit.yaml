@@ -5,6 +5,8 @@ lessons:
   - it-hurts
   - at-the-doctor
   - at-the-pharmacy
+  - do-me-a-favour
   - call-for-help
   - air-alert
+  - back-for-the-results
   - health-review
