@@ -14,9 +14,10 @@ blocks:
   - table:
       - Kind of word | Це... | Я ба́чу...
       - in -а | ри́ба | ри́бу
-      - in -я | карто́пля | карто́плю
+      - feminine in -я | карто́пля | карто́плю
       - masculine thing | сала́т | сала́т
       - neuter thing | моро́зиво | моро́зиво
+      - feminine in a consonant or -ь | сіль | сіль
       - man or male animal | брат, лі́кар | бра́та, лі́каря
   - examples:
       - Я хо́чу чо́рну ка́ву. = I want a black coffee.
@@ -29,6 +30,14 @@ blocks:
       - Я ду́маю про робо́ту. = I am thinking about work.
   - text: |
       **Watch out.** A masculine *thing* stays as it is, but a masculine *person* changes: я ба́чу парк, я ба́чу То́м**а**. And an order keeps the ending even with no "I want": Ка́в**у**, будь ла́ска.
+rules:
+  - { words: noun, from: -а, form: acc sg, to: -у }
+  - { words: noun f, from: -я, form: acc sg, to: -ю }
+  - { words: noun m inanimate, from: consonant -й -ь, form: acc sg, to: same }
+  - { words: noun n, from: -о -е -я, form: acc sg, to: same }
+  - { words: noun m animate, from: consonant -й -ь -о, form: acc sg, to: -а -я }
+  - { words: noun f, from: consonant -ь, form: acc sg, to: same }
+  - { words: adjective, from: -ий, form: acc f, to: -у }
 exercises:
   - id: 1
     fill: Я п'ю _ка́ву_.
@@ -43,7 +52,7 @@ exercises:
     wrong:
       карто́пля: Карто́пля is the dictionary form. What you love has to change.
       карто́плею: Карто́плею is for "with potatoes", after з.
-    why: A word in -я ends in -ю when the action is aimed at it.
+    why: A feminine word in -я ends in -ю when the action is aimed at it.
   - id: 3
     fill: Вона́ лю́бить _шокола́д_.
     en: She loves chocolate.

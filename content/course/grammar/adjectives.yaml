@@ -29,6 +29,12 @@ blocks:
       - Ми живемо́ у вели́кому мі́сті. = We live in a big city.
   - text: |
       **Watch out.** The endings match in gender, and need not rhyme: до́бр**ий** та́т**о**. About yourself, say ра́д**ий** if you are a man and ра́д**а** if you are a woman. Polite ви normally takes the plural: Ви гото́в**і**?
+rules:
+  - { words: adjective, from: -ий, form: nom f, to: -а }
+  - { words: adjective, from: -ий, form: nom n, to: -е }
+  - { words: adjective, from: -ій, form: nom f, to: -я }
+  - { words: adjective, from: -ій, form: nom n, to: -є }
+  - { words: adjective, from: -ий -ій, form: nom pl, to: -і }
 exercises:
   - id: 1
     fill: Це _нова́_ кварти́ра.

@@ -2,7 +2,7 @@ title: How and how often
 summary: Words that say how something is done, and never change their ending.
 blocks:
   - text: |
-      A train is швидк**и́й**, fast. You speak шви́дк**о**, quickly. Swap the ending of a describing word for **-о** and it tells you *how*, like English "-ly". Such a word is an **adverb**, and it stays the same whoever is acting. One common adverb ends in **-е**: до́бре.
+      A train is швидк**и́й**, fast. You speak шви́дк**о**, quickly. Swap the ending of most describing words for **-о** and the new word tells you *how*, like English "-ly". Such a word is an **adverb**, and it stays the same whoever is acting. One common adverb ends in **-е**: до́бре.
   - table:
       - What kind? | How?
       - чудо́вий (wonderful) | чудо́во

@@ -8,14 +8,14 @@ blocks:
   - text: |
       Я дару́ю кві́ти ма́м**і** means "I am giving flowers to Mum". There is no word for "to", because the ending says it. The form for the person who receives something is the **dative** case.
 
-      You know one already: **мені́**, to me. The others are **тобі́** (to you), **йому́** (to him), **їй** (to her), **нам** (to us), **вам** (to you) and **їм** (to them).
+      The one you will need most is **мені́**, to me. The others are **тобі́** (to you), **йому́** (to him), **їй** (to her), **нам** (to us), **вам** (to you) and **їм** (to them).
   - table:
       - Ending | Who | To whom
       - -а, -я become -і | ма́ма, бабу́ся | ма́мі, бабу́сі
-      - -ія becomes -ії | Марі́я | Марі́ї
-      - -ка becomes -ці | ті́тка | ті́тці
+      - -ї after a vowel or ' | Марі́я, сім'я́ | Марі́ї, сім'ї́
+      - -ка, -га become -ці, -зі | ті́тка, по́друга | ті́тці, по́друзі
       - men take -ові or -у | брат | бра́тові, бра́ту
-      - or, if soft, -еві, -єві or -ю | Андрі́й | Андрі́єві, Андрі́ю
+      - or, if soft, -еві, -єві or -ю | лі́кар, Андрі́й | лі́кареві, Андрі́єві, Андрі́ю
   - examples:
       - Що подарува́ти Марі́ї? = What shall we give Mariia?
       - f> Я допомага́ю бра́тові. = I am helping my brother.
@@ -26,6 +26,14 @@ blocks:
       - Мені́ три́дцять рокі́в. = I am thirty.
   - text: |
       **Watch out.** English hides the "to" in "thank you", "help me" and "phone Mum". In Ukrainian, **дя́кувати**, **допомага́ти** and **дзвони́ти** all take the dative: дя́кую **вам**, never вас.
+rules:
+  - { words: noun, from: -а, form: dat sg, to: -і }
+  - { words: noun f, from: -я, form: dat sg, to: -і }
+  - { words: noun f, from: -ія -ея -'я, form: dat sg, to: -ї }
+  - { words: noun, from: -ка, form: dat sg, to: -ці }
+  - { words: noun, from: -га, form: dat sg, to: -зі }
+  - { words: noun m animate, from: consonant -о, form: dat sg, to: -ові -у }
+  - { words: noun m animate, from: -й -ь, form: dat sg, to: -еві -єві -ю }
 exercises:
   - id: 1
     fill: Я дару́ю кві́ти _ма́мі_.

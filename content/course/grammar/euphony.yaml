@@ -8,7 +8,7 @@ blocks:
       - у (in) | between consonants | він у Ки́єві
       - в (in) | before a vowel, and usually after one | вона́ в Оде́сі
       - і (and) | between consonants | брат і сестра́
-      - й (and) | between vowels | Окса́на й Е́мма
+      - й (and) | between vowels, and usually after one | ма́ма й та́то
       - з (from) | most of the time | я з Кана́ди
       - із (from) | between consonants | він із Ки́єва
       - зі (from) | before clusters such as шк, ст, льв | я зі Льво́ва
@@ -17,9 +17,9 @@ blocks:
       - Це брат і сестра́. = They are brother and sister.
       - f> Я зі Льво́ва. = I am from Lviv.
   - text: |
-      Some longer words have twins too: він **у**до́ма, but вона́ **в**до́ма. You will also hear **та** for "and".
+      Some longer words have twins too: він **у**до́ма, but вона́ **в**до́ма, and він **і**де́, but вона́ **й**де. A sentence usually starts with the vowel: **У**чо́ра був дощ. You will also hear **та** for "and".
 
-      **Watch out.** Before в, ф and clusters such as льв, use **у** even after a vowel: живу́ **у** Льво́ві. Before я, ю, є and ї, use **і**: ти **і** я. If you pick the other twin, people will still understand you.
+      **Watch out.** Before в, ф and clusters such as льв, use **у** even after a vowel: живу́ **у** Льво́ві. Before й, я, ю, є and ї, use **і**: ти **і** я. If you pick the other twin, people will still understand you.
 exercises:
   - id: 1
     fill: Він _у_ Ки́єві.

@@ -10,7 +10,7 @@ blocks:
   - text: |
       Чита́**ю** is "I read" and чита́**єш** is "you read". An action word, or **verb**, has an ending for each person. One form covers both "I read" and "I am reading".
 
-      Dictionaries list the form in **-ти**: чита́ти, to read. Verbs follow one of two patterns. This one, the **first conjugation**, has **є** or **е** in most endings.
+      Dictionaries list the form in **-ти**: чита́ти, to read. Almost all verbs follow one of two patterns. This one, the **first conjugation**, has **є** or **е** in most endings.
   - table:
       - Who | чита́ти | жи́ти
       - я | чита́ю | живу́
@@ -32,7 +32,10 @@ blocks:
       - f> Де ви працю́єте? = Where do you work?
       - Ми живемо́ ра́зом. = We live together.
   - text: |
-      **Watch out.** Verbs in **-увати** and **-ювати** lose their **-ва-** in the present: готува́ти gives готу́ю. And never add a word for "am": "I am working" is just я працю́ю.
+      **Watch out.** Most verbs in **-увати** and **-ювати** lose their **-ва-** in the present: готува́ти gives готу́ю. And never add a word for "am": "I am working" is just я працю́ю.
+rules:
+  - { words: verb imperfective, from: -увати -ювати, form: pres 1 sg, to: -ую -юю, most: true }
+  - { words: verb imperfective, from: -ти, form: pres 1 pl, to: -мо }
 exercises:
   - id: 1
     fill: Я _працю́ю_ в о́фісі.

@@ -17,7 +17,7 @@ blocks:
   - text: |
       **Watch out.** With people, the person counts for more than the ending: та́т**о**, ба́тьк**о** and дя́дьк**о** are masculine, and ма́т**и** is feminine.
 
-      A few words in **-я** are neuter: ім'я́, and many with a doubled letter, such as весі́лля. Words in **-ь** can go either way, so learn them one by one: день is masculine, сіль is feminine.
+      A few words in **-я** are neuter: ім'я́, and many with a doubled letter, such as весі́лля. Words in **-ь** can go either way, so learn them one by one: день is masculine, сіль is feminine. A few that end in another consonant are feminine too, such as ніч and любо́в.
 exercises:
   - id: 1
     fill: Де ка́ва? Ось _вона́_.

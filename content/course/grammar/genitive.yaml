@@ -11,9 +11,12 @@ blocks:
   - table:
       - Kind of word | Є... | Нема́є...
       - in -а | ка́ва | ка́ви
-      - in -я | цибу́ля | цибу́лі
+      - in -жа, -ча, -ша, -ща | гру́ша | гру́ші
+      - feminine in -я | цибу́ля, олі́я, сім'я́ | цибу́лі, олі́ї, сім'ї́
+      - feminine in a consonant or -ь | сіль | со́лі
       - in -о | молоко́ | молока́
-      - men, most objects | брат, лимо́н | бра́та, лимо́на
+      - neuter in -я | взуття́ | взуття́
+      - men, most objects | брат, лимо́н, стіле́ць | бра́та, лимо́на, стільця́
       - most masculine substances | цу́кор, чай | цу́кру, ча́ю
   - text: |
       You need it in three more places:
@@ -26,6 +29,16 @@ blocks:
       - Це реце́пт бабу́сі. = This is Grandma's recipe.
   - text: |
       **Watch out.** No simple rule settles **-а** or **-у** for masculine words. Bread is хлі́б**а** and borshch is борщ**у́**, so learn each in a phrase. And з takes this case only when it means "from". З молоко́м, "with milk", is another case.
+rules:
+  - { words: noun, from: -а, form: gen sg, to: -и }
+  - { words: noun, from: -жа -ча -ша -ща, form: gen sg, to: -і }
+  - { words: noun f, from: -я, form: gen sg, to: -і }
+  - { words: noun f, from: -ія -ея -'я, form: gen sg, to: -ї }
+  - { words: noun, from: -о, form: gen sg, to: -а }
+  - { words: noun n, from: -я, form: gen sg, to: same }
+  - { words: noun f, from: consonant -ь, form: gen sg, to: -і }
+  - { words: noun m animate, from: consonant -й -ь, form: gen sg, to: -а -я }
+  - { words: noun m inanimate, from: consonant -й -ь, form: gen sg, to: -а -я -у -ю }
 exercises:
   - id: 1
     fill: У нас нема́є _смета́ни_.

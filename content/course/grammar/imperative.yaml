@@ -2,9 +2,9 @@ title: Requests and commands
 summary: How to ask someone to do something, or not to.
 blocks:
   - text: |
-      You have said **ви́бачте** and **повторі́ть** from the start. The form that asks or tells someone to act is the **imperative**. With будь ла́ска it is perfectly polite, and needs no "could you".
+      You have said **[ви́бачте](lesson:please-sorry)** and **[повторі́ть](lesson:please-repeat)** from the start. The form that asks or tells someone to act is the **imperative**. With будь ла́ска it is perfectly polite, and needs no "could you".
 
-      Start from the вони́ form and take off its ending. After a vowel, add **-й**: чита́ють gives чита́й. After a consonant, you often add **-и**: ска́жуть gives скажи́. For ви, -й becomes **-йте** and -и becomes **-іть**.
+      Start from the вони́ form and take off its ending. After a vowel, add **-й**: чита́ють gives чита́й. A lost -ва- comes back after а: даю́ть gives дава́й. After a consonant, you often add **-и**: ска́жуть gives скажи́. For ви, -й becomes **-йте** and -и becomes **-іть**.
   - table:
       - Meaning | Ти | Ви
       - wait | чека́й | чека́йте
@@ -24,6 +24,11 @@ blocks:
       - Ході́мо в укриття́! = Let's go to the shelter!
   - text: |
       **Watch out.** The request is not the ordinary ви form. Ви гово́р**ите** says that you speak, while говор**і́ть** asks you to.
+rules:
+  - { words: verb, base: pres 3 pl, from: -ють, form: imp 2 sg, to: -й }
+  - { words: verb, base: pres 3 pl, from: -уть -ать -ять, form: imp 2 sg, to: -и, most: true }
+  - { words: verb, base: imp 2 sg, from: -й, form: imp 2 pl, to: -йте }
+  - { words: verb, base: imp 2 sg, from: -и, form: imp 2 pl, to: -іть }
 exercises:
   - id: 1
     fill: _Скажі́ть_, будь ла́ска, де апте́ка?

@@ -6,24 +6,39 @@ pattern:
     - reasons: [instrumental, preposition-instrumental]
 blocks:
   - text: |
-      You have been using it since your first coffee: з молок**о́м**, with milk, and ка́ртк**ою**, by card. This is the **instrumental** case, named after the instrument you do something with.
+      Ка́ва з молок**о́м** is coffee with milk, and плати́ти ка́ртк**ою** is to pay by card. These endings belong to the **instrumental** case, named after the instrument you do something with.
 
       On its own it means "by" or "using". After **з** it means "together with". It also follows **пе́ред**, before or in front of.
   - table:
       - Kind of word | Word | With, by
       - hard consonant or -о | по́їзд, молоко́ | по́їздом, молоко́м
-      - soft, or ж, ч, ш, щ | учи́тель, ніж | учи́телем, ноже́м
+      - soft, or ж, ч, ш, щ | лі́кар, мо́ре, ніж | лі́карем, мо́рем, ноже́м
       - in -й | трамва́й | трамва́єм
       - in -а | сестра́ | сестро́ю
-      - in -я | бабу́ся, Марі́я | бабу́сею, Марі́єю
+      - in -жа, -ча, -ша, -ща | пло́ща | пло́щею
+      - feminine in -я | бабу́ся, Марі́я | бабу́сею, Марі́єю
+      - feminine in a consonant or -ь | сіль | сі́ллю
+      - neuter in -я | ща́стя, ім'я́ | ща́стям, ім'я́м
   - examples:
       - Я ї́ду по́їздом. = I am going by train.
       - f> Я бу́ду із сестро́ю. = I will be with my sister.
       - Подзвони́ пе́ред обі́дом. = Ring before lunch.
   - text: |
-      "With me" is **зі мно́ю**. The others are з тобо́ю, з ним, з не́ю, з на́ми, з ва́ми and з ни́ми. Plurals end in **-ами** or **-ями**: з батька́ми, з дру́зями.
+      "With me" is **зі мно́ю**. The others are з тобо́ю, з ним, з не́ю, з на́ми, з ва́ми and з ни́ми. Most plurals end in **-ами** or **-ями**: з батька́ми, з дру́зями, but з ді́тьми.
 
       **Watch out.** Use з for company or an ingredient, never for a tool or transport. You eat борщ **зі** смета́ною, but you eat it ло́жкою, with no з.
+rules:
+  - { words: noun m, from: consonant, form: ins sg, to: -ом }
+  - { words: noun, from: -о, form: ins sg, to: -ом }
+  - { words: noun n, from: -е, form: ins sg, to: -ем }
+  - { words: noun n, from: -я, form: ins sg, to: -ям }
+  - { words: noun f, from: consonant -ь, form: ins sg, to: -ю }
+  - { words: noun m, from: -ь -ж -ч -ш -щ, form: ins sg, to: -ем }
+  - { words: noun, from: -й, form: ins sg, to: -єм }
+  - { words: noun, from: -а, form: ins sg, to: -ою }
+  - { words: noun, from: -жа -ча -ша -ща, form: ins sg, to: -ею }
+  - { words: noun f, from: -я, form: ins sg, to: -ею -єю }
+  - { words: noun, from: consonant -й -ь -а -я -о -е -и -і, form: ins pl, to: -ами -ями, most: true }
 exercises:
   - id: 1
     fill: Ми ї́демо _авто́бусом_.
@@ -38,7 +53,7 @@ exercises:
     wrong:
       Окса́ни: After з, this ending would mean from.
       Окса́ну: Окса́ну is for seeing or meeting her.
-    why: After з, meaning with, -а becomes -ою.
+    why: After з, meaning with, the -а of this word becomes -ою.
   - id: 3
     fill: Чай з _лимо́ном_, будь ла́ска.
     en: Tea with lemon, please.

@@ -15,7 +15,7 @@ blocks:
       - -ія becomes -ії | ста́нція | на ста́нції
       - -ка becomes -ці | апте́ка | в апте́ці
       - -га becomes -зі | че́рга | у че́рзі
-      - х becomes с | по́верх | на по́версі
+      - х often becomes с | по́верх | на по́версі
       - many in -к, -ко take -у | парк, лі́жко | у па́рку, у лі́жку
       - і may become о or е | стіл, Ки́їв | на столі́, у Ки́єві
   - examples:
@@ -28,6 +28,15 @@ blocks:
       - Дива́н у вели́кій кімна́ті. = The sofa is in the big room.
   - text: |
       **Watch out.** Some places take **на** where English has "at" or "in": на робо́ті, на вокза́лі, на по́шті, на ву́лиці. Learn the two words together.
+rules:
+  - { words: noun, from: consonant -й -ь -а -я -о -е, form: loc sg, to: -і, most: true }
+  - { words: noun f, from: -ія, form: loc sg, to: -ії }
+  - { words: noun, from: -ка, form: loc sg, to: -ці }
+  - { words: noun, from: -га, form: loc sg, to: -зі }
+  - { words: noun inanimate, from: -х -ха -хо, form: loc sg, to: -сі, most: true }
+  - { words: noun, from: -к -ко, form: loc sg, to: -у, most: true }
+  - { words: adjective, from: -ий -ій, form: loc m, to: -ому }
+  - { words: adjective, from: -ий -ій, form: loc f, to: -ій }
 exercises:
   - id: 1
     fill: Я живу́ в _це́нтрі_.

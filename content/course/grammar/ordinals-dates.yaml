@@ -32,6 +32,10 @@ blocks:
       - f> Мій день наро́дження двадця́того жо́втня. = My birthday is on the twentieth of October.
   - text: |
       **Watch out.** A date needs no word for "on". And floors are counted from the street, so пе́рший по́верх, "first floor", is the British ground floor.
+rules:
+  - { words: numeral, from: -ий, form: nom f, to: -а }
+  - { words: numeral, from: -ий, form: nom n, to: -е }
+  - { words: numeral, from: -ий -ій, form: gen m, to: -ого }
 exercises:
   - id: 1
     fill: Це _дру́гий_ по́верх.

@@ -22,10 +22,19 @@ blocks:
   - table:
       - Irregular | він | вона́ | вони́
       - іти́ | ішо́в | ішла́ | ішли́
-      - могти́ | міг | могла́ | могли́
+      - могти́, and all in -гти | міг | могла́ | могли́
+      - нести́ | ніс | несла́ | несли́
       - ї́сти | їв | ї́ла | ї́ли
   - text: |
       **Watch out.** Я and ти have no ending of their own here: it depends on whether the person is a man or a woman. Polite **ви** always takes **-ли**, even for one person.
+rules:
+  - { words: verb, from: -ти, form: past m, to: -в }
+  - { words: verb, from: -гти, form: past m, to: -г }
+  - { words: verb, from: -ти, form: past f, to: -ла }
+  - { words: verb, from: -ти, form: past n, to: -ло }
+  - { words: verb, from: -ти, form: past pl, to: -ли }
+  - { words: verb, from: -тися, form: past m, to: -вся }
+  - { words: verb, from: -тися, form: past f, to: -лася }
 exercises:
   - id: 1
     fill: f> Учо́ра я _працюва́ла_.

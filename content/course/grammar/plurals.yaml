@@ -7,7 +7,8 @@ blocks:
       - Rule | One | Several
       - add -и | помідо́р | помідо́ри
       - -а becomes -и | ри́ба | ри́би
-      - -я becomes -і | гри́вня | гри́вні
+      - add -і if soft | лі́кар, день | лікарі́, дні
+      - feminine -я becomes -і or -ї | гри́вня, ста́нція | гри́вні, ста́нції
       - -і after ж, ч, ш, щ | гру́ша | гру́ші
       - -о becomes -а | я́блуко | я́блука
   - text: |
@@ -20,12 +21,21 @@ blocks:
       - друг | дру́зі | friends
       - дити́на | ді́ти | children
       - люди́на | лю́ди | people
+      - ді́вчина, ді́вчинка | дівча́та, дівча́тка | girls
+      - о́ко | о́чі | eyes
   - examples:
       - Помідо́ри сві́жі? = Are the tomatoes fresh?
       - f> Це мої́ дру́зі. = These are my friends.
       - Де на́ші гро́ші? = Where is our money?
   - text: |
       **Watch out.** **Гро́ші** (money), **две́рі** (door) and **окуля́ри** (glasses) are always plural. But **карто́пля**, **мо́рква** and **виногра́д** stay singular for a whole bagful of potatoes, carrots or grapes.
+rules:
+  - { words: noun m, from: consonant, form: nom pl, to: -и }
+  - { words: noun, from: -а, form: nom pl, to: -и }
+  - { words: noun f, from: -я, form: nom pl, to: -і }
+  - { words: noun f, from: -ія -ея -'я, form: nom pl, to: -ї }
+  - { words: noun, from: -ь -ж -ч -ш -щ -жа -ча -ша -ща, form: nom pl, to: -і }
+  - { words: noun n, from: -о, form: nom pl, to: -а }
 exercises:
   - id: 1
     fill: Це сві́жі _бана́ни_.
@@ -33,14 +43,14 @@ exercises:
     wrong:
       бана́н: Бана́н is one banana.
       бана́на: Бана́на means of a banana. The plural in -а is for neuter words.
-    why: A word that ends in a hard consonant adds -и.
+    why: Most words that end in a hard consonant add -и.
   - id: 2
     fill: Які́ га́рні _я́блука_!
     en: What lovely apples!
     wrong:
       я́блуко: Я́блуко is one apple.
       я́блук: Я́блук is for after five or бага́то.
-    why: Neuter words change -о to -а.
+    why: Most neuter words change -о to -а.
   - id: 3
     fill: _Гру́ші_ ду́же соло́дкі.
     en: The pears are very sweet.

@@ -26,7 +26,9 @@ blocks:
       - f> Де ти вчи́шся? = Where do you study?
       - Він ди́виться телеві́зор. = He is watching television.
   - text: |
-      **Watch out.** A він or вона́ form in -є gains **-ть-** before -ся: одяга́є, but одяга́є**ться**. That makes it look like the вони́ form, so check the vowel: одяга́**є**ться is one person, одяга́**ю**ться is several.
+      **Watch out.** A він or вона́ form in -є or -е gains **-ть-** before -ся: одяга́є, but одяга́є**ться**. That makes it look like the вони́ form, so check the vowel: одяга́**є**ться is one person, одяга́**ю**ться is several.
+rules:
+  - { words: verb, base: pres 2 sg, from: -єшся -ешся, form: pres 3 sg, to: -ється -еться }
 exercises:
   - id: 1
     fill: Я _прокида́юся_ ра́но.

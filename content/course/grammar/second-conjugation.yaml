@@ -18,7 +18,7 @@ blocks:
       - ви | гово́рите | стоїте́
       - вони́ | гово́рять | стоя́ть
   - text: |
-      The **я** form often changes a sound: д becomes **дж**, and т becomes **ч**. After б, п, в and м an **л** slips in, and it does so with вони́ as well.
+      The **я** form often changes a sound: д becomes **дж**, т becomes **ч**, and с becomes **ш**. After б, п, в and м an **л** slips in, and it does so with вони́ as well.
   - table:
       - я | ти | вони́
       - роблю́ (do) | ро́биш | ро́блять
@@ -33,6 +33,14 @@ blocks:
       **Watch out.** Here він and вона́ end in **-ть** too, so listen to the vowel: він гово́р**ить**, вони́ гово́р**ять**.
 
       Ї́сти, to eat, follows neither pattern: я їм, ти їси́, він їсть, ми їмо́, ви їсте́, вони́ їдя́ть.
+rules:
+  - { words: verb, base: pres 2 sg, from: -иш -їш, form: pres 3 pl, to: -ять -ать }
+  - { words: verb, base: pres 2 sg, from: -иш -їш, form: pres 3 sg, to: -ть }
+  - { words: verb, base: pres 2 sg, from: -диш, form: pres 1 sg, to: -джу }
+  - { words: verb, base: pres 2 sg, from: -сиш, form: pres 1 sg, to: -шу }
+  - { words: verb, base: pres 2 sg, from: -тиш, form: pres 1 sg, to: -чу }
+  - { words: verb, base: pres 2 sg, from: -биш -пиш -виш -миш, form: pres 1 sg, to: -лю }
+  - { words: verb, base: pres 2 sg, from: -биш -пиш -виш -миш, form: pres 3 pl, to: -лять }
 exercises:
   - id: 1
     fill: Що ти _ро́биш_?

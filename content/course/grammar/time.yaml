@@ -37,14 +37,16 @@ blocks:
       - По́їзд у субо́ту о сьо́мій. = The train is on Saturday at seven.
   - text: |
       **Watch out.** Дру́га годи́на is two o'clock, but дві годи́ни is two hours. "In two hours", counted from now, is **че́рез** дві годи́ни.
+rules:
+  - { words: numeral, from: -ий -ій, form: loc f, to: -ій }
 exercises:
   - id: 1
-    fill: _Вра́нці_ я сні́даю.
+    fill: _Ура́нці_ я сні́даю.
     en: In the morning I have breakfast.
     wrong:
-      Вве́чері: Вве́чері means in the evening.
+      Уве́чері: Уве́чері means in the evening.
       Ра́нок: Ра́нок names the morning, but does not say when.
-    why: Вра́нці is "in the morning", all in one word.
+    why: Ура́нці, or вра́нці, is "in the morning", all in one word.
   - id: 2
     fill: За́раз _дру́га_ годи́на.
     en: It is two o'clock now.

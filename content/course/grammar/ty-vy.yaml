@@ -10,7 +10,7 @@ blocks:
       - f> До́брий день! Як ви? = Hello! How are you?
       - Ма́ма й та́то тут. А ви де? = Mum and Dad are here. And where are you?
   - text: |
-      The choice shows in other words too. After ти, an action word (a verb) ends in **-ш**. After ви, it ends in **-те**.
+      The choice shows in other words too. After ти, an action word (a verb) usually ends in **-ш**. After ви, it ends in **-те**.
   - table:
       - Meaning | Ти | Ви
       - you know | зна́єш | зна́єте
@@ -23,6 +23,9 @@ blocks:
       - Ви ^гово́рите англі́йською? = Do you speak English?
   - text: |
       **Watch out.** Stay with your choice through the whole sentence. Ви takes its own ending even when you are talking to just one person.
+rules:
+  - { words: verb, from: -ти, form: pres 2 sg, to: -ш, most: true }
+  - { words: verb, from: -ти, form: pres 2 pl, to: -те, most: true }
 exercises:
   - id: 1
     fill: Приві́т! Як _ти_?

@@ -14,7 +14,7 @@ blocks:
       - fond -я becomes -ю | бабу́ся, О́ля | бабу́сю, О́лю
       - most consonants add -е | Том, Тара́с | То́ме, Тара́се
       - -й, -ь become -ю | Андрі́й, Васи́ль | Андрі́ю, Васи́лю
-      - learn these whole | та́то, син, друг | та́ту, си́ну, дру́же
+      - learn these whole | та́то, син, друг, хло́пець | та́ту, си́ну, дру́же, хло́пче
   - examples:
       - Приві́т, Окса́но! = Hi, Oksana!
       - f> Ма́мо, та́ту, це Том. = Mum, Dad, this is Tom.
@@ -26,6 +26,12 @@ blocks:
       - До поба́чення, па́не Васи́лю! = Goodbye, Vasyl!
   - text: |
       **Watch out.** Use this form only for the person who is listening. Introducing someone is talking about them: Це Окса́н**а**.
+rules:
+  - { words: noun animate, from: -а, form: voc sg, to: -о }
+  - { words: noun animate, from: -ія, form: voc sg, to: -іє }
+  - { words: noun animate, from: -ся -ля, form: voc sg, to: -ю }
+  - { words: noun m animate, from: consonant, form: voc sg, to: -е, most: true }
+  - { words: noun m animate, from: -й -ь, form: voc sg, to: -ю }
 exercises:
   - id: 1
     fill: Приві́т, _Окса́но_!
