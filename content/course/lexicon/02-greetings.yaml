@@ -30,7 +30,7 @@ do-pobachennia:
   en: [goodbye]
   example: Дя́кую, до поба́чення! = Thank you, goodbye!
   moreExamples:
-    - До поба́чення і на добра́ніч! = Goodbye and good night!
+    - До поба́чення й на добра́ніч! = Goodbye and good night!
   note: Polite and right for anyone. Hold the double н a little longer.
 pa-pa:
   uk: па-па́

@@ -271,7 +271,7 @@ vrantsi:
   pos: adverb
   en: [in the morning]
   twins: [ура́нці]
-  example: Вра́нці я вдо́ма. = I'm at home in the morning.
+  example: Ура́нці я вдо́ма. = I'm at home in the morning.
 vstavaty:
   uk: встава́ти
   pos: verb
@@ -293,7 +293,7 @@ prokydatysia:
   imperative: прокида́йся, прокида́ймося, прокида́йтеся
   example: Я прокида́юся ра́но. = I wake up early.
   moreExamples:
-    - Вра́нці я прокида́юся ра́но, але́ встаю́ пі́зно. = In the morning I wake up early, but get up late.
+    - Ура́нці я прокида́юся ра́но, але́ встаю́ пі́зно. = In the morning I wake up early, but get up late.
 odiahatysia:
   uk: одяга́тися
   pos: verb
@@ -332,7 +332,7 @@ shvydko:
   en: [quickly, fast]
   example: Ви гово́рите ду́же шви́дко. = You speak very fast.
   moreExamples:
-    - Вра́нці я зазвича́й шви́дко сні́даю. = In the morning I usually have a quick breakfast.
+    - Ура́нці я зазвича́й шви́дко сні́даю. = In the morning I usually have a quick breakfast.
 zazvychai:
   uk: зазвича́й
   pos: adverb
@@ -352,7 +352,7 @@ vden:
   pos: adverb
   en: [in the daytime, in the afternoon]
   twins: [уде́нь]
-  example: Вдень я працю́ю. = I work in the daytime.
+  example: Уде́нь я працю́ю. = I work in the daytime.
   moreExamples:
     - Він працю́є вночі́, а вдень спить. = He works at night and sleeps in the daytime.
 vvecheri:
@@ -394,7 +394,7 @@ vecheriaty:
   imperative: вече́ряй, вече́ряймо, вече́ряйте
   example: Ми вече́ряємо вдо́ма. = We have dinner at home.
   moreExamples:
-    - Вве́чері ми вече́ряємо й ди́вимося телеві́зор. = In the evening we have dinner and watch television.
+    - Уве́чері ми вече́ряємо й ди́вимося телеві́зор. = In the evening we have dinner and watch television.
 vidpochyvaty:
   uk: відпочива́ти
   pos: verb

@@ -17,15 +17,15 @@ pyty:
   present: п'ю, п'єш, п'є, п'ємо́, п'єте́, п'ють
   past: пив, пила́, пило́, пили́
   imperative: пий, пи́ймо, пи́йте
-  example: Вра́нці я п'ю чай. = In the morning I drink tea.
+  example: Ура́нці я п'ю чай. = In the morning I drink tea.
   note: Every form of the present has an apostrophe, as in я п'ю, ти п'єш.
 abo:
   uk: або́
   pos: conjunction
   en: [or]
-  example: Вра́нці я п'ю чай або́ ка́ву. = In the morning I drink tea or coffee.
+  example: Ура́нці я п'ю чай або́ ка́ву. = In the morning I drink tea or coffee.
   moreExamples:
-    - Вве́чері я п'ю зеле́ний чай або́ во́ду. = In the evening I drink green tea or water.
+    - Уве́чері я п'ю зеле́ний чай або́ во́ду. = In the evening I drink green tea or water.
   note: For statements. A question that offers a choice uses чи.
 chornyi:
   uk: чо́рний
@@ -195,7 +195,7 @@ salat:
   pl: сала́ти, сала́тів, сала́там, сала́ти, сала́тами, сала́тах, сала́ти
   example: Суп і сала́т, будь ла́ска. = Soup and a salad, please.
   moreExamples:
-    - Ви голо́дні? У нас є карто́пля і сала́т. = Are you hungry? We have potatoes and salad.
+    - Ви голо́дні? У нас є карто́пля й сала́т. = Are you hungry? We have potatoes and salad.
 ryba:
   uk: ри́ба
   pos: noun

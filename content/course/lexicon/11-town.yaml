@@ -24,7 +24,7 @@ vanna:
   en: [bath, bathtub]
   sg: ва́нна, ва́нни, ва́нні, ва́нну, ва́нною, ва́нні, ва́нно
   pl: ва́нни, ванн, ва́ннам, ва́нни, ва́ннами, ва́ннах, ва́нни
-  example: У нас є ва́нна і душ. = We have a bath and a shower.
+  example: У нас є ва́нна й душ. = We have a bath and a shower.
   note: Hold the double н. The bathroom is ва́нна кімна́та, or just ва́нна for short.
 dush:
   uk: душ
@@ -523,7 +523,7 @@ livyi:
   uk: лі́вий
   pos: adjective
   en: [left]
-  example: Мій буди́нок з лі́вого бо́ку. = My building is on the left side.
+  example: Мій буди́нок із лі́вого бо́ку. = My building is on the left side.
 pravyi:
   uk: пра́вий
   pos: adjective

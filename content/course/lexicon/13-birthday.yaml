@@ -407,7 +407,7 @@ zdorovia:
   sg: здоро́в'я, здоро́в'я, здоро́в'ю, здоро́в'я, здоро́в'ям, здоро́в'ї, здоро́в'я
   example: Як ва́ше здоро́в'я? = How is your health?
   moreExamples:
-    - Віта́ю і бажа́ю вам здоро́в'я! = Congratulations, and I wish you good health! (polite)
+    - Віта́ю й бажа́ю вам здоро́в'я! = Congratulations, and I wish you good health! (polite)
 vechirka:
   uk: вечі́рка
   pos: noun

@@ -81,7 +81,7 @@ zustrich:
   example: Сього́дні в ме́не важли́ва зу́стріч. = I have an important meeting today.
   moreExamples:
     - Дире́ктор забу́в про на́шу зу́стріч. = The director forgot about our meeting.
-    - Вчо́ра дире́ктор ці́лий день був на зу́стрічі. = Yesterday the director was at a meeting all day.
+    - Учо́ра дире́ктор ці́лий день був на зу́стрічі. = Yesterday the director was at a meeting all day.
   note: Feminine, like ніч. You know it from до зу́стрічі.
 dyrektor:
   uk: дире́ктор
@@ -102,7 +102,7 @@ proiekt:
   pl: проє́кти, проє́ктів, проє́ктам, проє́кти, проє́ктами, проє́ктах, проє́кти
   example: У нас нови́й проє́кт. = We have a new project.
   moreExamples:
-    - Вчо́ра ми ці́лий день говори́ли про проє́кт. = Yesterday we talked about the project all day.
+    - Учо́ра ми ці́лий день говори́ли про проє́кт. = Yesterday we talked about the project all day.
   note: Books from before 2019 spell it with е in place of є.
 tsilyi:
   uk: ці́лий
@@ -147,7 +147,7 @@ khmarno:
   en: [it is cloudy]
   example: У Льво́ві сього́дні хма́рно. = It is cloudy in Lviv today.
   moreExamples:
-    - Вра́нці було́ хма́рно, а тепе́р со́нце й те́пло. = It was cloudy in the morning, but now it is sunny and warm.
+    - Ура́нці було́ хма́рно, а тепе́р со́нце й те́пло. = It was cloudy in the morning, but now it is sunny and warm.
 sontse:
   uk: со́нце
   pos: noun
@@ -357,7 +357,7 @@ kokhaty:
   imperative: коха́й, коха́ймо, коха́йте
   example: Я тебе́ коха́ю. = I love you.
   moreExamples:
-    - Я тебе́ коха́ю і ду́же суму́ю. = I love you and miss you very much.
+    - Я тебе́ коха́ю й ду́же суму́ю. = I love you and miss you very much.
     - Він написа́в у листі́, що коха́є мене́. = He wrote in the letter that he loves me.
   note: Only for the person you are in love with. For family, friends and borshch, use люби́ти.
 sumuvaty:
@@ -453,7 +453,7 @@ pochaty:
   future: почну́, почне́ш, почне́, почнемо́, почнете́, почну́ть
   past: поча́в, почала́, почало́, почали́
   imperative: почни́, почні́мо, почні́ть
-  example: Вчо́ра я поча́в нови́й проє́кт. = Yesterday I started a new project.
+  example: Учо́ра я поча́в нови́й проє́кт. = Yesterday I started a new project.
 zakinchyty:
   uk: закі́нчити
   pos: verb

@@ -179,7 +179,7 @@ voseny:
   example: Восени́ ча́сто йде дощ. = It often rains in autumn.
   moreExamples:
     - Восени́ й навесні́ ми бага́то гуля́ємо. = In autumn and spring we go for a lot of walks.
-    - Влі́тку я гуля́ю щодня́, а восени́ рі́дко. = In summer I go for walks every day, but in autumn I rarely do.
+    - Улі́тку я гуля́ю щодня́, а восени́ рі́дко. = In summer I go for walks every day, but in autumn I rarely do.
 vzymku:
   uk: взи́мку
   pos: adverb
@@ -212,7 +212,7 @@ karpaty:
   gender: pl
   en: [the Carpathians]
   pl: Карпа́ти, Карпа́т, Карпа́там, Карпа́ти, Карпа́тами, Карпа́тах, Карпа́ти
-  example: Влі́тку ми були́ в Карпа́тах. = In summer we were in the Carpathians.
+  example: Улі́тку ми були́ в Карпа́тах. = In summer we were in the Carpathians.
 pryroda:
   uk: приро́да
   pos: noun

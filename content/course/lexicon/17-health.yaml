@@ -60,7 +60,7 @@ khvoryi:
   en: [ill, sick]
   example: Мій син хво́рий. = My son is ill.
   moreExamples:
-    - Вчо́ра я був хво́рий, а сього́дні вже здоро́вий. = Yesterday I was ill, but today I am well again. (a man speaking)
+    - Учо́ра я був хво́рий, а сього́дні вже здоро́вий. = Yesterday I was ill, but today I am well again. (a man speaking)
 zdorovyi:
   uk: здоро́вий
   pos: adjective
@@ -210,7 +210,7 @@ tabletka:
   en: [pill, tablet (medicine)]
   sg: табле́тка, табле́тки, табле́тці, табле́тку, табле́ткою, табле́тці, табле́тко
   pl: табле́тки, табле́ток, табле́ткам, табле́тки, табле́тками, табле́тках, табле́тки
-  example: Ось табле́тка і вода́. = Here is a pill and some water.
+  example: Ось табле́тка й вода́. = Here is a pill and some water.
 vid:
   uk: від
   pos: preposition
@@ -287,7 +287,7 @@ vpasty:
   future: впаду́, впаде́ш, впаде́, впадемо́, впадете́, впаду́ть
   past: впав, впа́ла, впа́ло, впа́ли
   imperative: впади́, впаді́мо, впаді́ть
-  example: Дити́на впа́ла і пла́че. = The child has fallen over and is crying.
+  example: Дити́на впа́ла й пла́че. = The child has fallen over and is crying.
 ruka:
   uk: рука́
   pos: noun

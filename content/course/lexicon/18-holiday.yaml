@@ -46,7 +46,7 @@ svichka:
   pl: свічки́, свічо́к, свічка́м, свічки́, свічка́ми, свічка́х, свічки́
   example: На столі́ стої́ть сві́чка. = There is a candle on the table.
   moreExamples:
-    - На Святве́чір на столі́ кутя́ і сві́чка. = On Christmas Eve there is kutia and a candle on the table.
+    - На Святве́чір на столі́ кутя́ й сві́чка. = On Christmas Eve there is kutia and a candle on the table.
     - Сві́чка на вікні́ — це тради́ція на Різдво́. = A candle in the window is a Christmas tradition.
 tradytsiia:
   uk: тради́ція
@@ -367,7 +367,7 @@ zghoden:
   f: зго́дна, зго́дної, зго́дній, зго́дну, зго́дною, зго́дній
   n: зго́дне, зго́дного, зго́дному, зго́дне, зго́дним, зго́дному|зго́днім
   pl: зго́дні, зго́дних, зго́дним, зго́дні/зго́дних, зго́дними, зго́дних
-  example: Я зго́ден з ва́ми. = I agree with you.
+  example: Я зго́ден із ва́ми. = I agree with you.
   note: For "I agree" a man says Я зго́ден and a woman Я зго́дна.
 vdiachnyi:
   uk: вдя́чний
