@@ -24,6 +24,8 @@ blocks:
       - іти́ | ішо́в | ішла́ | ішли́
       - могти́, and all in -гти | міг | могла́ | могли́
       - нести́ | ніс | несла́ | несли́
+      - принести́ | прині́с | принесла́ | принесли́
+      - поме́рти | поме́р | поме́рла | поме́рли
       - ї́сти | їв | ї́ла | ї́ли
   - text: |
       **Watch out.** Я and ти have no ending of their own here: it depends on whether the person is a man or a woman. Polite **ви** always takes **-ли**, even for one person.
