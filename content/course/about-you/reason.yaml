@@ -17,43 +17,43 @@ questions:
 options:
   wife:
     label: My wife
-    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) моя́ (дружи́на|жі́нка) (з Украї́ни|украї́нка). = I am learning Ukrainian because my wife is from Ukraine.
+    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) (моя́|в ме́не|) (дружи́на|жі́нка) (з Украї́ни|украї́нка). = I am learning Ukrainian because my wife is from Ukraine.
     purpose: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) щоб (розмовля́ти|говори́ти|спілкува́тися) (з|зі своє́ю|з моє́ю) дружи́ною та її́ (роди́ною|сім'є́ю). = I am learning Ukrainian to talk with my wife and her family.
   husband:
     label: My husband
-    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) мій чолові́к (з Украї́ни|украї́нець). = I am learning Ukrainian because my husband is from Ukraine.
+    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) (мій|в ме́не|) чолові́к (з Украї́ни|украї́нець). = I am learning Ukrainian because my husband is from Ukraine.
     purpose: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) щоб (розмовля́ти|говори́ти|спілкува́тися) (з|зі свої́м|з мої́м) чолові́ком та його́ (роди́ною|сім'є́ю). = I am learning Ukrainian to talk with my husband and his family.
   girlfriend:
     label: My girlfriend
-    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) моя́ ді́вчина (з Украї́ни|украї́нка). = I am learning Ukrainian because my girlfriend is from Ukraine.
+    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) (моя́|в ме́не|) ді́вчина (з Украї́ни|украї́нка). = I am learning Ukrainian because my girlfriend is from Ukraine.
     purpose: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) щоб (розмовля́ти|говори́ти|спілкува́тися) (зі своє́ю|з моє́ю|з) ді́вчиною та її́ (роди́ною|сім'є́ю). = I am learning Ukrainian to talk with my girlfriend and her family.
   boyfriend:
     label: My boyfriend
-    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) мій хло́пець (з Украї́ни|украї́нець). = I am learning Ukrainian because my boyfriend is from Ukraine.
+    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) (мій|в ме́не|) хло́пець (з Украї́ни|украї́нець). = I am learning Ukrainian because my boyfriend is from Ukraine.
     purpose: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) щоб (розмовля́ти|говори́ти|спілкува́тися) (зі свої́м|з мої́м|з) хло́пцем та його́ (роди́ною|сім'є́ю). = I am learning Ukrainian to talk with my boyfriend and his family.
   fiancee:
     label: My fiancée
-    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) моя́ нарече́на (з Украї́ни|украї́нка). = I am learning Ukrainian because my fiancée is from Ukraine.
+    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) (моя́|в ме́не|) нарече́на (з Украї́ни|украї́нка). = I am learning Ukrainian because my fiancée is from Ukraine.
     purpose: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) щоб (розмовля́ти|говори́ти|спілкува́тися) (зі своє́ю|з моє́ю|з) нарече́ною та її́ (роди́ною|сім'є́ю). = I am learning Ukrainian to talk with my fiancée and her family.
   fiance:
     label: My fiancé
-    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) мій нарече́ний (з Украї́ни|украї́нець). = I am learning Ukrainian because my fiancé is from Ukraine.
+    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) (мій|в ме́не|) нарече́ний (з Украї́ни|украї́нець). = I am learning Ukrainian because my fiancé is from Ukraine.
     purpose: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) щоб (розмовля́ти|говори́ти|спілкува́тися) (зі свої́м|з мої́м|з) нарече́ним та його́ (роди́ною|сім'є́ю). = I am learning Ukrainian to talk with my fiancé and his family.
   partner-f:
     label: My partner (a woman)
-    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) моя́ партне́рка (з Украї́ни|украї́нка). = I am learning Ukrainian because my partner is from Ukraine.
+    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) (моя́|в ме́не|) партне́рка (з Украї́ни|украї́нка). = I am learning Ukrainian because my partner is from Ukraine.
     purpose: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) щоб (розмовля́ти|говори́ти|спілкува́тися) (зі своє́ю|з моє́ю|з) партне́ркою та її́ (роди́ною|сім'є́ю). = I am learning Ukrainian to talk with my partner and her family.
   partner-m:
     label: My partner (a man)
-    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) мій партне́р (з Украї́ни|украї́нець). = I am learning Ukrainian because my partner is from Ukraine.
+    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) (мій|в ме́не|) партне́р (з Украї́ни|украї́нець). = I am learning Ukrainian because my partner is from Ukraine.
     purpose: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) щоб (розмовля́ти|говори́ти|спілкува́тися) (зі свої́м|з мої́м|з) партне́ром та його́ (роди́ною|сім'є́ю). = I am learning Ukrainian to talk with my partner and his family.
   roots:
     label: My roots
-    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) моя́ (роди́на|сім'я́) (|ро́дом) з Украї́ни. = I am learning Ukrainian because my family is from Ukraine.
+    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) (моя́|в ме́не|) (роди́на|сім'я́) (|ро́дом) з Украї́ни. = I am learning Ukrainian because my family is from Ukraine.
     purpose: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) щоб кра́ще (зна́ти|розумі́ти) істо́рію (своє́ї|моє́ї) (роди́ни|сім'ї́). = I am learning Ukrainian to know my family's history better.
   friends:
     label: My friends
-    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) мої́ дру́зі з Украї́ни. = I am learning Ukrainian because my friends are from Ukraine.
+    because: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) (бо|тому́ що) (мої́|в ме́не|) дру́зі з Украї́ни. = I am learning Ukrainian because my friends are from Ukraine.
     purpose: ((Я) вивча́ю украї́нську (|мо́ву),|Я вчу украї́нську,|) щоб (розмовля́ти|говори́ти|спілкува́тися) (з|зі свої́ми|з мої́ми) дру́зями. = I am learning Ukrainian to talk with my friends.
   travel:
     label: To travel

@@ -12,6 +12,7 @@ turns:
     - say: (|До́брий день!) (Я) (вивча́ю|вчу) (украї́нську мо́ву|украї́нську).
       also:
         - (Я) вчу́ся(|, (вивча́ю|вчу) украї́нську (|мо́ву)).
+        - (|Я) навча́юся(|, (вивча́ю|вчу) украї́нську).
       en: I'm learning Ukrainian.
       why: Вивча́ти always names what is being learned.
       response: Оле́на> Чудо́во! А чому́ украї́нську? = Wonderful! And why Ukrainian?
@@ -48,6 +49,7 @@ turns:
     - say: (Так,) (я) за́вжди <(встаю́|прокида́юся) ~ ра́но>.
       also:
         - Так(|, за́вжди) (|ра́но).
+        - (Ра́но|Ду́же ра́но|Так, ду́же ра́но|Так, встаю́ ра́но).
       en: Yes, I always get up early.
       why: "Встава́ти loses -ва- in the present: встаю́."
       response: Оле́на> І що ви ро́бите вра́нці? = And what do you do in the morning?
@@ -56,6 +58,7 @@ turns:
       also:
         - Ні(|, зазвича́й пі́зно|, пі́зно).
         - (Ні,) зазвича́й я <(встаю́|прокида́юся) ~ пі́зно>.
+        - (Пі́зно|Не ду́же|Ні, не ду́же|Ні, встаю́ пі́зно).
       en: No, I usually get up late.
       why: "Встава́ти loses -ва- in the present: встаю́."
       response: Оле́на> А що ви ро́бите вве́чері? = And what do you do in the evening?
@@ -64,6 +67,7 @@ turns:
     - say: Споча́тку (я) сні́даю, (а|) по́тім (|я) працю́ю.
       also:
         - (Я) (|споча́тку) сні́даю, (а|і|) по́тім працю́ю.
+        - (|Я) сні́даю й працю́ю.
       en: First I have breakfast, and then I work.
       why: Споча́тку and по́тім put things in order.
       response: Оле́на> А сього́дні вве́чері ви ві́льні? = And are you free this evening?
@@ -75,6 +79,8 @@ turns:
       response: Оле́на> Я теж! А сього́дні вве́чері ви ві́льні? = Me too! And are you free this evening?
       next: free
     - say: (Уве́чері я|Уве́чері|Я вве́чері|Я|) (|зазвича́й) дивлю́ся телеві́зор.
+      also:
+        - (|Уве́чері) (|я) телеві́зор дивлю́ся.
       en: In the evening I watch television.
       why: Диви́тися gains an л in the я form.
       response: Оле́на> Я теж! А сього́дні вве́чері ви ві́льні? = Me too! And are you free this evening?
@@ -90,6 +96,8 @@ turns:
     - say: (Ви́бачте,|Ні,|Ні, ви́бачте,|На жаль,|) (сього́дні (|вве́чері)|вве́чері|) (я) (за́йнятий/за́йнята).
       also:
         - (Ви́бачте,|Ні,|На жаль,|) я (сього́дні (|вве́чері)|вве́чері) (за́йнятий/за́йнята).
+        - (Ні|На жаль, ні).
+        - (Ви́бачте,|Ні,|На жаль,|) (|сього́дні) не мо́жу.
       en: Sorry, I'm busy today.
       why: A man says за́йнятий and a woman за́йнята.
       response: Оле́на> Шкода́! До зу́стрічі! = What a pity! See you!

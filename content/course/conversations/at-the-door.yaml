@@ -11,11 +11,11 @@ turns:
       why: Your voice alone makes Окса́на вдо́ма a question.
       response: Іри́на> Так, вона́ вже вдо́ма. Як спра́ви? = Yes, she's home already. How are things?
       next: how
-    - say: (До́брий ве́чір|До́брий день|До́брого ве́чора)! Тара́с (|вже) вдо́ма?
+    - say: (До́брий ве́чір|До́брий день|До́брого ве́чора)! Тара́с (удо́ма|уже́ вдо́ма)?
       also:
         - (|Ви́бачте,|Перепро́шую,) (|чи) Тара́с (|вже) вдо́ма?
       en: Good evening! Is Taras at home?
-      why: Your voice alone makes Тара́с вдо́ма a question.
+      why: Your voice alone makes Тара́с удо́ма a question.
       response: Іри́на> Ні, він ще не вдо́ма. = No, he isn't home yet.
       next: sister
   sister:
@@ -28,6 +28,8 @@ turns:
     - say: <(До́бре|Ду́же до́бре|Чудо́во|Усе́ до́бре|Усе́ гара́зд) ~(, дя́кую,)>.
       also:
         - <(До́бре|Ду́же до́бре|Чудо́во|Усе́ до́бре|Усе́ гара́зд) ~(, дя́кую,)>. А у вас?
+        - (Норма́льно|Непога́но|Усе́ норма́льно|Потро́ху|Усе́ в поря́дку)(|, дя́кую). (|А у вас?|А ви як?)
+        - Дя́кую, (норма́льно|непога́но|потро́ху). (|А у вас?)
       en: Fine, thank you.
       why: До́бре is the everyday answer to Як спра́ви?
       response: Іри́на> Чудо́во! Чай? Ка́ва? = Great! Tea? Coffee?
@@ -35,6 +37,7 @@ turns:
     - say: (|Ду́же) пога́но.
       also:
         - Не ду́же (|до́бре).
+        - (Так собі́|Не ду́же, дя́кую).
       en: Bad.
       why: Пога́но is the opposite of до́бре.
       response: Іри́на> Пога́но? Чай? Ка́ва? = Bad? Some tea? Coffee?
@@ -43,6 +46,7 @@ turns:
     - say: (|Так,) <чай ~(, будь ла́ска,|, дя́кую,|)>.
       also:
         - Мо́жна (чай|ча́ю)(|, будь ла́ска)?
+        - Ча́ю(|, будь ла́ска|, дя́кую).
       en: Tea, please.
       why: Name the thing and add будь ла́ска.
       response: Іри́на> Ось чай. Цу́кор? = Here's your tea. Sugar?
@@ -61,6 +65,8 @@ turns:
       response: Іри́на> Ось цу́кор. Ви до́бре гово́рите украї́нською! = Here's the sugar. You speak Ukrainian well!
       next: praise
     - say: <Ні ~(, дя́кую,)>.
+      also:
+        - (Без цу́кру|Не тре́ба)(|, дя́кую).
       en: No, thank you.
       why: Ні, дя́кую turns an offer down politely.
       response: Іри́на> Гара́зд. Ви до́бре гово́рите украї́нською! = All right. You speak Ukrainian well!
@@ -80,6 +86,8 @@ turns:
       response: Іри́на> До поба́чення! = Goodbye!
       ending: You paid your first visit, all in Ukrainian.
     - say: (Ні, дя́кую.|Дя́кую.|) (|Вже пі́зно.) (На добра́ніч|Добра́ніч)!
+      also:
+        - (|Ні, дя́кую.) (|Вже пі́зно.) (До́брої|Спокі́йної) но́чі!
       en: No, thank you. Good night!
       why: На добра́ніч is for parting late in the evening.
       response: Іри́на> На добра́ніч! До зу́стрічі! = Good night! See you!

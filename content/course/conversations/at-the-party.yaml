@@ -16,6 +16,8 @@ turns:
     - say: (Так,) (це тобі́|це для те́бе|це|тобі́|) (кни́жка|кни́га) про мисте́цтво.
       also:
         - (Так,) (я) дару́ю тобі́ (кни́жку|кни́гу) про мисте́цтво.
+        - Так(|, тобі́|, це тобі́), це кни́жка.
+        - (|Так,) (|це) тобі́.
       en: Yes, it's a book about art for you.
       why: Тобі́ alone means "for you".
       response: Марі́я> Чудо́вий подару́нок! А ти ^лю́биш малюва́ти? = A wonderful present! And do you like drawing?
@@ -23,6 +25,7 @@ turns:
     - say: (Так,) (я) дару́ю тобі́ квитки́ в кіно́.
       also:
         - (Так,) (це тобі́|це|тобі́) квитки́ в кіно́.
+        - (|Так,) квитки́ в кіно́.
       en: Yes, I'm giving you cinema tickets.
       why: "The person who gets the present is in the dative: тобі́."
       response: Марі́я> Чудо́ва іде́я! А які́ фі́льми тобі́ подо́баються? = A wonderful idea! And what films do you like?
@@ -31,6 +34,7 @@ turns:
     - say: (Так,) мені́ (ду́же) подо́бається малюва́ти.
       also:
         - (Так,) (я) (ду́же) люблю́ (малюва́ти).
+        - (Так|Ду́же|Так, ду́же).
       en: Yes, I really like drawing.
       why: "With подо́бається, the one who likes is in the dative: мені́."
       response: Марі́я> Мені́ теж! А коли́ в те́бе день наро́дження? = Me too! And when is your birthday?
@@ -38,6 +42,7 @@ turns:
     - say: (Ні,|Не ду́же,|) мені́ (бі́льше|) подо́бається істо́рія.
       also:
         - (Ні,|Не ду́же,) (я) (бі́льше|) люблю́ істо́рію.
+        - (Ні|Не ду́же).
       en: No, I like history more.
       why: The thing that is liked is the subject, so істо́рія does not change.
       response: Марі́я> Тоді́ Львів — твоє́ мі́сто! А коли́ в те́бе день наро́дження? = Then Lviv is your city! And when is your birthday?
@@ -66,6 +71,8 @@ turns:
     - say: (У ме́не день наро́дження|Мій день наро́дження|День наро́дження в ме́не|У ме́не|) (теж|тако́ж) у жо́втні.
       also:
         - У ме́не (теж|тако́ж) день наро́дження в жо́втні.
+        - У жо́втні (теж|тако́ж).
+        - У жо́втні.
       en: My birthday is in October too.
       why: A month with no day takes у and the locative.
       response: Марі́я> Пра́вда? А яко́го числа́? = Really? On which date?
@@ -82,11 +89,15 @@ turns:
     - say: (Так,|Звича́йно,|Так, хо́чу,|) (мені́ (ду́же) подо́бається ця пі́сня|ця пі́сня мені́ (ду́же) подо́бається)!
       also:
         - (Так,|Звича́йно,) (я) (ду́же) люблю́ цю пі́сню!
+        - (Так|Хо́чу|Так, хо́чу|Звича́йно|Дава́й|Залюбки́)!
       en: Yes, I really like this song!
       why: Ця пі́сня is the subject of подо́бається.
       response: Марі́я> І мені́! Андрі́ю, му́зику! = So do I! Andrii, music!
       ending: You gave your present and danced with the host.
     - say: (Ви́бач,|Ні,|Ні, дя́кую,|) (я) не (танцю́ю|люблю́ танцюва́ти), але́ (|я) (люблю́|мо́жу) співа́ти.
+      also:
+        - (Ви́бач,|Ні,|Ні, дя́кую,|) (|я) не танцю́ю.
+        - Ні, дя́кую.
       en: Sorry, I don't dance, but I love singing.
       why: Танцюва́ти has танцю́ю for я.
       response: Марі́я> Тоді́ співа́ємо ра́зом, і ду́же го́лосно! = Then we'll sing together, and very loudly!

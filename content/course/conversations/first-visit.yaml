@@ -41,17 +41,23 @@ turns:
       next: town
   town:
     - say: (Воно́|Моє́ мі́сто|Моє́ рі́дне мі́сто|) (вели́ке й суча́сне|суча́сне й вели́ке).
+      also:
+        - (Вели́ке|Суча́сне).
       en: It's big and modern.
       why: Мі́сто is neuter, so its adjectives end in -е.
       response: Іри́на> Це столи́ця? = Is it the capital?
       next: capital
     - say: (Воно́|Моє́ мі́сто|Моє́ рі́дне мі́сто|) ((мале́ньке|мале́|невели́ке) й (ти́хе|спокі́йне)|ти́хе й мале́ньке).
+      also:
+        - (Мале́ньке|Невели́ке|Ти́хе).
       en: It's small and quiet.
       why: Мі́сто is neuter, so its adjectives end in -е.
       response: Іри́на> А рі́чка там ^є? = And is there a river there?
       next: river
   capital:
     - say: (Ні,) (але́) (воно́|це мі́сто|мі́сто) (ду́же) відо́ме.
+      also:
+        - Ні(|, не столи́ця).
       en: No, but it's very famous.
       why: Воно́ stands for мі́сто, which is neuter.
       response: Іри́на> Чудо́во! Ще ча́ю? = Wonderful! More tea?
@@ -73,12 +79,16 @@ turns:
     - say: (Дя́кую,|Ні, дя́кую,|Ви́бачте,|) (але́) мені́ (|вже) (час|пора́) (|іти́).
       also:
         - (Дя́кую,|Ні, дя́кую,|Ви́бачте,) (але́) мені́ (|вже) тре́ба йти.
+        - Ні, дя́кую.
+        - (Дя́кую,|Ні, дя́кую,|) (|вже) (пора́|час іти́|му́шу йти).
       en: Thank you, but it's time for me to go.
       why: Мені́ час is literally "to me it is time".
       response: Іри́на> Шкода́! Ви ду́же приє́мна люди́на. = What a pity! You are a very nice person.
       next: thanks
   thanks:
     - say: (|Ду́же) дя́кую (|вам) за (чудо́вий|га́рний|приє́мний) ве́чір! (|До поба́чення!|На добра́ніч!)
+      also:
+        - (|Ду́же) дя́кую (|вам) (|за все|за ве́чір)! (|До поба́чення!)
       en: Thank you for a wonderful evening!
       why: Дя́кую за names what you are thankful for.
       response: Іри́на> До зу́стрічі! На добра́ніч! = See you! Good night!

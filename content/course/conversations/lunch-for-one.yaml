@@ -5,6 +5,8 @@ opening: Офіціа́нт> До́брий день! Що ви хо́чете �
 turns:
   order:
     - say: (|До́брий день!) ((Мені́, будь ла́ска,|Будь ла́ска,) ку́рку (й рис|з ри́сом)|(Мені́|(Я) хо́чу (|замо́вити)|Я бу́ду|Я візьму́|Мо́жна|) ку́рку (й рис|з ри́сом)(|, будь ла́ска)).
+      also:
+        - (|До́брий день!) (Да́йте|Принесі́ть)(|, будь ла́ска,) ку́рку з ри́сом.
       en: The chicken and rice for me, please.
       why: What you order is in the accusative, so ку́рка becomes ку́рку.
       response: Офіціа́нт> Ви́бачте, ку́рка ще не гото́ва. Є ри́ба. = Sorry, the chicken isn't ready yet. There is fish.
@@ -12,6 +14,7 @@ turns:
     - say: (|Ви́бачте,) (я) не їм (м'я́са|м'я́со).
       also:
         - (Я) м'я́са не їм.
+        - (|Я) (вегетаріа́нець/вегетаріа́нка).
       en: I don't eat meat.
       why: After не їм, м'я́со usually becomes м'я́са.
       response: Офіціа́нт> Тоді́ ви мо́жете замо́вити сала́т або́ макаро́ни. = Then you can order a salad or pasta.
@@ -20,6 +23,7 @@ turns:
     - say: (Тоді́|До́бре, тоді́|Гара́зд, тоді́|До́бре,|) (|мені́|я беру́|я хо́чу) ри́бу(, будь ла́ска).
       also:
         - (|Тоді́) (Мені́, будь ла́ска,|Будь ла́ска,|Я бу́ду|(Я) візьму́) ри́бу.
+        - (|Тоді́|До́бре,) (дава́йте|мо́жна) ри́бу.
       en: Then the fish, please.
       why: Ри́ба becomes ри́бу when you order it.
       response: Офіціа́нт> До́бре. А що ви хо́чете пи́ти? = Good. And what would you like to drink?
@@ -74,6 +78,8 @@ turns:
       next: sweet
   sweet:
     - say: (Ні, дя́кую.|Ні.|Дя́кую, ні.|) (Раху́нок|Мо́жна раху́нок|Ті́льки раху́нок)(, будь ла́ска).
+      also:
+        - Ні, дя́кую.
       en: No, thank you. The bill, please.
       why: Раху́нок, будь ла́ска is all you need to ask for the bill.
       response: Офіціа́нт> Ви пла́тите ка́рткою чи готі́вкою? = Are you paying by card or in cash?

@@ -19,6 +19,7 @@ turns:
     - say: (Ні,) (я) з Кана́ди.
       also:
         - (Ні,) я кана́дець.
+        - Ні, не зі США, (|я) з Кана́ди.
       en: No, I'm from Canada.
       why: After з, Кана́да ends in -и.
       response: Софі́я> Чудо́во! Ти тут студе́нт чи тури́ст? = Great! Are you a student here or a tourist?
@@ -44,14 +45,18 @@ turns:
       next: home
   home:
     - say: (Ні,) (я живу́|живу́|) (бли́зько|ду́же бли́зько|недале́ко|не дале́ко|по́руч).
+      also:
+        - (Ні|Не ду́же).
       en: No, I live nearby.
       why: Живу́ is the я form of жи́ти.
       response: Софі́я> Я теж! Ось моя́ адре́са. = Me too! Here's my address.
       next: neighbour
     - say: (Так,) (я живу́|живу́|) (|ду́же) дале́ко.
+      also:
+        - Так.
       en: Yes, I live far away.
       why: Живу́ is the я form of жи́ти.
-      response: Софі́я> А я живу́ бли́зько. Мо́жна твій телефо́н? = And I live nearby. May I have your number?
+      response: Софі́я> А я живу́ бли́зько. Мо́жна твій но́мер? = And I live nearby. May I have your number?
       next: phone
   neighbour:
     - say: (|Чудо́во!|Це моя́ ву́лиця!) (Ти моя́ сусі́дка|Ми сусі́ди|Я твій сусі́д|Я твоя́ сусі́дка)!

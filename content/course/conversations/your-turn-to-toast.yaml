@@ -5,6 +5,8 @@ opening: Васи́ль> З Нови́м ро́ком! Вам ^подо́бає�
 turns:
   feast:
     - say: (І вас із|З) Нови́м ро́ком! (|Так,|Ду́же!) Це (найкра́ще свя́то в моє́му житті́|моє́ найкра́ще свя́то|найкра́ще свя́то).
+      also:
+        - (І вас|І вас із Нови́м ро́ком|З Нови́м ро́ком)! (|Так,) (|ду́же) подо́бається.
       en: Happy New Year to you too! It's the best celebration of my life.
       why: Найкра́ще agrees with the neuter свя́то.
       response: Васи́ль> Приє́мно чу́ти! А як святку́ють у ва́шій краї́ні? = That's good to hear! And how do people celebrate in your country?
@@ -29,6 +31,8 @@ turns:
       next: toast
   kutia:
     - say: (Так,|Зна́ю,|Так, зна́ю,|) ((її́|кутю́|) їдя́ть|) на Святве́чір, (пе́ред Різдво́м).
+      also:
+        - (|Так,) (пе́ред Різдво́м|на Різдво́).
       en: Yes, it's eaten on Christmas Eve, before Christmas.
       why: На names the holiday on which something happens.
       response: Васи́ль> Пра́вильно! А тепе́р ваш тост. За що п'ємо́? = That's right! And now it's your toast. What shall we drink to?
@@ -58,6 +62,8 @@ turns:
       next: easter
   dream:
     - say: (Я хо́чу|Хо́чу|Моя́ мрі́я —|Я мрі́ю) (до́бре|кра́ще) (говори́ти|розмовля́ти) украї́нською, щоб (розумі́ти (вас|всіх|все)|(вас|всіх|все) розумі́ти).
+      also:
+        - (|Я) (хо́чу|мрі́ю) (|до́бре|кра́ще) (говори́ти|розмовля́ти) украї́нською.
       en: I want to speak Ukrainian well, in order to understand you.
       why: Щоб and an infinitive give the purpose.
       response: Васи́ль> Ви вже чудо́во гово́рите! Ще куті́? = You already speak wonderfully! More kutia?
@@ -71,22 +77,30 @@ turns:
     - say: (|Так,) (Обов'язко́во|Звича́йно|) приї́ду! (Я) хо́чу (поба́чити|подиви́тися), як (ви) (ро́бите|малю́єте|пи́шете) писанки́.
       also:
         - (Так,) (обов'язко́во|звича́йно) (|приї́ду)!
+        - (Так|Приї́ду|Так, приї́ду)!
       en: I'll definitely come! I want to see how you make pysanky.
       why: "Приї́ду is perfective: one arrival, in the future."
       response: Васи́ль> І па́ску теж поба́чите! Ще куті́? = You'll see the paska too! More kutia?
       next: more
     - say: (Я) (ще) не зна́ю, але́ ((|я) приї́ду, якщо́ (в ме́не) бу́де відпу́стка|якщо́ (в ме́не) бу́де відпу́стка, (|то) (|я) приї́ду).
+      also:
+        - (|Я) (|ще) не зна́ю.
+        - (|Приї́ду,) якщо́ бу́де відпу́стка.
       en: I don't know yet, but I'll come if I have a holiday.
       why: After якщо́, Ukrainian uses the future where English has the present.
       response: Васи́ль> Бу́демо чека́ти! Ще куті́? = We'll be waiting! More kutia?
       next: more
   more:
     - say: (Так,) (тро́хи,) (будь ла́ска|дя́кую). (Бажа́ю|Я бажа́ю) (вам) (усі́м|) (ща́стя й здоро́в'я|здоро́в'я і ща́стя) (в ново́му ро́ці)!
+      also:
+        - (Так|Тро́хи|Тро́шки|Так, тро́хи)(|, будь ла́ска|, дя́кую).
       en: Yes, a little, please. I wish you all happiness and health in the new year!
       why: What you wish is in the genitive.
       response: Васи́ль> І вам! З Нови́м ро́ком! = And to you! Happy New Year!
       ending: You gave a toast at a Ukrainian family table.
     - say: (Дя́кую,|Ні, дя́кую,) (|мені́) до́сить. (Хай|Неха́й) (цей|нови́й|цей нови́й) рік бу́де (для вас) (щасли́вим|щасли́вий)!
+      also:
+        - (Ні, дя́кую|Дя́кую, (|мені́) (до́сить|ви́стачить)).
       en: Thank you, that's enough. May this year be a happy one for you!
       why: Хай and a future verb make a wish.
       response: Васи́ль> Хай бу́де так! З Нови́м ро́ком! = May it be so! Happy New Year!

@@ -29,6 +29,6 @@ body: |
 
   ## Try it
 
-  Here are five words that this course does not teach: **інформа́ція**, **культу́ра**, **демокра́тія**, **конце́рт**, **еконо́міка**. They are information, culture, democracy, concert and economy. Next, open a Ukrainian news page and count the words you can catch in the headlines. A few look-alikes will mislead you, and they have a guide of their own, but most are just what they seem.
+  Here are five more to sound out: **інформа́ція**, **культу́ра**, **демокра́тія**, **конце́рт**, **еконо́міка**. They are information, culture, democracy, concert and economy. Next, open a Ukrainian news page and count the words you can catch in the headlines. A few look-alikes will mislead you, and they have a guide of their own, but most are just what they seem.
 excerpt: Не святі́ го́рщики лі́плять. = It is not saints who make pots, so anyone can learn.
 source: Ukrainian folk proverb

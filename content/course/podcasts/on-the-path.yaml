@@ -74,11 +74,11 @@ episodes:
       - Окса́на> То́ме, ти гото́вий? = Tom, are you ready?
       - Том> Так. Ні. Не зна́ю! = Yes. No. I don't know!
       - Окса́на> Гара́зд. За́раз я ма́ма. До́брий ве́чір, То́ме! = All right. I'm Mum now. Good evening, Tom!
-      - Том> До́брий ве́чір, па́не Іри́но! = Good evening, Mr Iryna!
-      - Окса́на> Па́ні Іри́но. Пан — це та́то. = Mrs Iryna. Mr is Dad.
-      - Том> Па́ні Іри́но, ра́дий вас ба́чити! Це кві́ти для вас. = Mrs Iryna, I'm glad to see you! These flowers are for you.
+      - Том> До́брий ве́чір, па́не Іри́но! = Good evening, Iryna, sir!
+      - Окса́на> Па́ні Іри́но. Пан — це та́то. = You mean "madam". "Sir" is for Dad.
+      - Том> Па́ні Іри́но, ра́дий вас ба́чити! Це кві́ти для вас. = Iryna, I'm glad to see you! These flowers are for you.
       - Окса́на> Які́ га́рні! А тепе́р я та́то. = How lovely! And now I'm Dad.
-      - Том> Па́не Васи́лю, яка́ у вас нова́ кварти́ра! = Mr Vasyl, what a new flat you have!
+      - Том> Па́не Васи́лю, яка́ у вас нова́ кварти́ра! = Vasyl, what a new flat you have!
       - Окса́на> Вона́ стара́, То́ме. = It's old, Tom.
       - Том> Яка́ у вас стара́ кварти́ра! = What an old flat you have!
       - Окса́на> Ні, ні! Га́рна. Сві́тла. = No, no! Lovely. Bright.
@@ -144,7 +144,7 @@ episodes:
       - Петро́> Магази́н зачи́нено. Є яйце́, бо́рошно й тро́хи молока́. = The shop is closed. There's an egg, flour and a little milk.
       - Га́нна> Тоді́ мо́жеш готува́ти сам. ^Хо́чеш реце́пт? = Then you can cook for yourself. Do you want a recipe?
       - Петро́> Не мо́жу. У ме́не нема́є тарі́лки. = I can't. I have no plate.
-      - Га́нна> У нас бага́то по́суду! = We have lots of washing-up!
+      - Га́нна> У нас бага́то по́суду! = We have lots of dishes!
       - Петро́> Бага́то. Але́ він уве́сь брудни́й. = Lots. But they are all dirty.
       - Га́нна> По́суд тре́ба ми́ти, Пе́тре. = Dishes have to be washed, Petro.
       - Петро́> Зна́ю. Але́ без те́бе тут усе́ не так. І чай не соло́дкий. = I know. But without you nothing is right here. Even the tea isn't sweet.
