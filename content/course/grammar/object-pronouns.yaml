@@ -7,7 +7,7 @@ pattern:
       words: [ya, ty, vin, vona, vono, my, vy, vony]
 blocks:
   - text: |
-      "I see her" and "she sees me": English changes these little words, called **pronouns**, when the action is aimed at them. So does Ukrainian. You already know one from [**мене́** зва́ти](lesson:my-name).
+      "I see her" and "she sees me": English changes these little words, called **pronouns**, when the action is aimed at them. So does Ukrainian. You already know one from [**мене́** зва́ти](lesson:nice-to-meet-you).
   - table:
       - Who | After a verb | After для
       - я | мене́ | для ме́не

@@ -34,7 +34,7 @@ tam:
   uk: там
   pos: adverb
   en: [there, over there]
-  example: Кіт там. = The cat is over there.
+  example: Ма́ма там. = Mum is over there.
 i:
   uk: і
   pos: conjunction
@@ -53,7 +53,7 @@ vin:
   pos: pronoun
   en: [he, it (masculine)]
   cases: він, його́|+ньо́го, йому́, його́|+ньо́го, ним, ньо́му|нім
-  example: Він тут. = He is here.
+  example: Він там. = He is over there.
 vona:
   uk: вона́
   pos: pronoun
@@ -76,7 +76,7 @@ kava:
   en: [coffee]
   sg: ка́ва, ка́ви, ка́ві, ка́ву, ка́вою, ка́ві, ка́во
   pl: ка́ви, кав, ка́вам, ка́ви, ка́вами, ка́вах, ка́ви
-  example: Ка́ва тут. = The coffee is here.
+  example: Ка́ва там. = The coffee is over there.
 sik:
   uk: сік
   pos: noun
@@ -303,7 +303,7 @@ meniu:
   gender: n
   indeclinable: true
   en: [menu]
-  example: Ось меню́. = Here is the menu.
+  example: Де меню́? = Where is the menu?
 yabluko:
   uk: я́блуко
   pos: noun
@@ -311,7 +311,7 @@ yabluko:
   en: [apple]
   sg: я́блуко, я́блука, я́блуку, я́блуко, я́блуком, я́блуку|я́блуці, я́блуко
   pl: я́блука, я́блук, я́блукам, я́блука, я́блуками, я́блуках, я́блука
-  example: Ось я́блуко і сік. = Here is an apple and some juice.
+  example: Тут я́блуко й сік. = There is an apple and some juice here.
 sil:
   uk: сіль
   pos: noun

@@ -398,7 +398,7 @@ nul:
   governs: [gen]
   en: [zero, nought]
   cases: нуль, нуля́, нулю́|нуле́ві, нуль, нуле́м, нулі́
-  example: "Мій телефо́н: нуль, шість, сім… = My number is zero, six, seven…"
+  example: "Мій но́мер — нуль, шість, сім… = My number is zero, six, seven…"
 odyn:
   uk: оди́н
   pos: numeral

@@ -12,21 +12,21 @@ steps:
       - Окса́на> Це апте́ка. Ось кафе́. = That is a pharmacy. Here is the café.
       - Том> Так, ось сло́во «відчи́нено»! = Yes, here is the word "open"!
   - id: 1
-    say: Ні, тут ка́са. Ви́хід там.
+    say: f> Ні, тут ка́са. Ви́хід там.
     en: No, the ticket office is here. The exit is over there.
-    ask: What did Tom take for the exit?
+    ask: What is here, beside the speaker?
     right: The ticket office
-    wrong: [The café, The entrance]
-    why: Тут ка́са tells him that he is standing at the ticket office.
+    wrong: [The way to the street]
+    why: Тут ка́са says that the ticket office is here. Ви́хід, the way out, is там.
   - id: 2
     listen: ВІДЧИ́НЕНО
     en: open
-    wrong: [ЗАЧИ́НЕНО, ВИ́ХІД, ВУ́ЛИЦЯ]
+    wrong: [ЗАЧИ́НЕНО]
     why: The café's sign starts with від-, so lunch is on.
   - id: 3
     letter: Р
     right: a rolled r
-    wrong: [p as in spin, ya as in yard]
+    wrong: [a plain p, a short ya]
     example: ПАРК = park
     why: In ПАРК the "p" is П, and Р is the "r".
   - id: 4
@@ -60,12 +60,12 @@ steps:
       - Окса́на> Ні, ні! Це сіль! = No, no! That is salt!
       - Том> Де вода́? = Where is the water?
   - id: 7
-    say: Ні, ні! Це сіль!
+    say: f> Ні, ні! Це сіль!
     en: No, no! That is salt!
-    ask: What has Tom put in his tea?
+    ask: What is it?
     right: Salt
-    wrong: [Sugar, Juice, Milk]
-    why: Сіль is salt. He was after цу́кор, and now he needs вода́.
+    wrong: [Soup, Juice, Tea]
+    why: Сіль is salt, which nobody wants in their tea. Sugar is цу́кор.
   - id: 8
     sound: shch as in fresh cheese
     right: щ
@@ -76,7 +76,7 @@ steps:
     letter: г
     right: h as in ahead
     wrong:
-      g as in go: That is ґ, with its tip turned up.
+      g as in garden: That is ґ, with its tip turned up.
       ch as in loch: That is х, which has no voice.
     example: гора́ = mountain
     why: Г is the breathy, voiced "h" of гора́.
@@ -85,9 +85,14 @@ steps:
     en: milk
     ask: Which is the right way to say it?
     right: mo-lo-KO
-    wrong: [ma-la-KO, muh-luh-KO]
+    wrong: [ma-la-KO]
     why: The stress is on the last syllable, and о stays clear all three times.
     grammar: stress
+  - id: 16
+    tiles: Ось алфаві́т. <Де ~ бу́ква «я»>?
+    en: Here is the alphabet. Where is the letter "ya"?
+    extra: [сло́во, це]
+    why: Бу́ква is a letter, and я is the very last one in the алфаві́т.
   - id: 11
     fill: Ось борщ і _м'я́со_.
     en: Here is the borshch and the meat.
@@ -96,11 +101,6 @@ steps:
       сім'я́: Сім'я́ is a family.
     why: In м'я́со the apostrophe keeps the м hard before a full "ya".
     grammar: soft-sign-apostrophe
-  - id: 12
-    tiles: <Де ~ (хліб і сіль|сіль і хліб)>?
-    en: Where are the bread and the salt?
-    extra: [сік, що]
-    why: Де serves for "where is" and "where are" alike.
   - id: 13
     dictation: Ось меню́.
     en: Here is the menu.
@@ -113,6 +113,11 @@ steps:
     mistakes:
       Це ні цу́кор: Ні is the answer "no". "Not" is не.
     grammar: negation
+  - id: 12
+    tiles: <Де ~ (хліб і сіль|сіль і хліб)>?
+    en: Where are the bread and the salt?
+    extra: [сік, що]
+    why: Де serves for "where is" and "where are" alike.
   - id: 15
     type: (Це|Ось) Украї́на.
     en: This is Ukraine.

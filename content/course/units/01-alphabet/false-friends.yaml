@@ -35,8 +35,8 @@ steps:
   - id: 3
     listen: Вона́ там.
     en: She is over there.
-    wrong: [Він там., Ка́ва там.]
-    why: Вона́, "she", reads "vo-NA". Він, "he", has only one syllable.
+    wrong: [Ка́ва там.]
+    why: Вона́, "she", reads "vo-NA". Its first letter is "v" and its third is "n".
   - letters:
       - letter: с
         name: f> ес
@@ -88,16 +88,15 @@ steps:
     letter: р
     right: a rolled r
     wrong:
-      p as in pen: Р only looks like the English P.
-      b as in bat: Р is made with the tip of the tongue, not the lips.
+      a plain p: Р only looks like the English P.
     example: метро́ = metro
     why: Р is "r", and with that метро́ turns into a word you know.
   - id: 8
     say: сестра́
     en: sister
-    ask: How would you spell this sound in English letters?
+    ask: How would you spell this word in English letters?
     right: sestra
-    wrong: [cectpa, sestpa, kestra]
+    wrong: [cectpa, sestpa, cectra]
     why: С is "s" and р is "r", so сестра́ is "ses-TRA", not far from "sister".
   - pattern: No and not
     text: "**Ні** is the answer \"no\". **Не** means \"not\", and stands right before the word that it denies. To ask a question, keep the same words and let your voice rise."
@@ -109,7 +108,6 @@ steps:
     en: No, my sister is not here, but over there.
     wrong:
       ні: Ні is the answer "no". "Not" is не.
-      так: Так means "yes".
     why: The sentence opens with ні, "no", and не, "not", stands before тут. With family, "my" often goes unsaid.
     grammar: negation
   - id: 10
@@ -130,3 +128,11 @@ steps:
     why: Ні answers "no", and вона́ тут is "she here".
     mistakes:
       Не, вона́ тут: Не means "not". The answer "no" is ні.
+  - id: 13
+    say: Сестра́ тут?
+    en: Is your sister here?
+    ask: Which answer fits the question?
+    right: Так, вона́ тут.
+    wrong:
+      Так, він тут.: Він is "he", and the question is about a sister.
+    why: The question is about сестра́, so the answer has вона́, "she".

@@ -77,7 +77,6 @@ steps:
     en: yes
     wrong:
       там: Там is "there". It ends in м.
-      кіт: Кіт is "cat". It starts with к and ends in т.
     why: Так, "yes", ends in к. One letter tells it from там.
   - pattern: Two words make a sentence
     text: Ukrainian has no "a" or "the", and it usually leaves out "is". So two words are already a whole sentence. When you type, never mind the stress mark, which is only there to help you read.
@@ -100,11 +99,6 @@ steps:
     en: Mum and Dad
     extra: [кіт, там]
     why: The letter і is a whole word on its own, "and".
-  - id: 10
-    meaning: Та́то там. А кіт?
-    en: Dad is over there. And the cat?
-    wrong: [Mum is over there. And the cat?, The cat is over there. And Dad?]
-    why: А turns to someone else, so А кіт? asks "And what about the cat?"
   - id: 11
     type: Так.
     en: Yes.
@@ -119,3 +113,8 @@ steps:
     why: Та́то там is "Dad there". That is a whole Ukrainian sentence, and you typed it.
     mistakes:
       Та́то так: Так means "yes". "There" ends in м.
+  - id: 10
+    meaning: Кіт там. А ма́ма?
+    en: The cat is over there. And Mum?
+    wrong: [Mum is over there. And Dad?, Dad is over there. And the cat?]
+    why: А turns to someone else, so А ма́ма? asks "And what about Mum?"

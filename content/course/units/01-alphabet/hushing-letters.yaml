@@ -26,8 +26,8 @@ steps:
     letter: х
     right: ch as in loch
     wrong:
-      x as in box: Х only looks like the English X.
-      k as in skin: The "k" is к. For х the air keeps flowing.
+      x as in boxes: Х only looks like the English X.
+      ch as in chin: Х has no "t" at its start. It is all breath.
     example: хліб = bread
     why: Х is a rough breath at the back of the mouth, so хліб is "khleeb".
   - id: 2
@@ -39,7 +39,7 @@ steps:
   - id: 3
     meaning: Хто це? Це сестра́?
     en: Who is this? Is it your sister?
-    wrong: [Where is this? Is your sister there?, Who is here? Is it your brother?]
+    wrong: [Who is this? Is it your brother?, Who is there? Is it your sister?, Who is there? Is it your brother?]
     why: Хто asks "who", and це points at the person.
   - letters:
       - letter: ч
@@ -65,8 +65,8 @@ steps:
     letter: г
     right: h as in ahead
     wrong:
-      g as in go: Г is a breathy sound. The hard "g" has a rare letter of its own.
-      r as in red: Г looks a little like "r", but that sound is р.
+      g as in garden: Г is a breathy sound. The hard "g" has a rare letter of its own.
+      r as in rabbit: Г looks a little like "r", but that sound is р.
     example: гора́ = mountain
     why: Г is a voiced "h", so гора́ is "ho-RA".
   - id: 5
@@ -119,7 +119,7 @@ steps:
   - id: 7
     letter: ж
     right: s as in pleasure
-    wrong: [sh as in shop, j as in jam, ch as in loch]
+    wrong: [sh as in shopping, j as in jam, ch as in cheese]
     example: кни́жка = book
     why: Ж is "zh", and it keeps its buzz even before к. Sound the first к too, "KNIZH-ka".
   - id: 8
@@ -131,17 +131,12 @@ steps:
       ж: Ж is the buzzing "zh" in кни́жка.
     example: шко́ла = school
     why: Ш is "sh", so шко́ла is "SHKO-la".
-  - id: 9
-    listen: Там гора́.
-    en: There is a mountain over there.
-    wrong: [Там шко́ла., Там вода́., Там кни́жка.]
-    why: Гора́ starts with the breathy г and has a rolled р.
   - id: 10
     fill: Це не шко́ла, це _музе́й_.
     en: That is not a school, it is a museum.
     wrong:
       метро́: Метро́ is the metro.
-      чай: Чай also ends in й, but it is tea.
+      вокза́л: Вокза́л is a railway station.
     why: Музе́й starts like "museum" and ends in the short й.
   - id: 11
     type: <Хто ~ це>?
@@ -161,3 +156,8 @@ steps:
       - чай з хлі́бом
     en: tea and bread
     why: Чай ends in й. Хліб ends in a real "b", which never fades to "p".
+  - id: 9
+    listen: Там гора́.
+    en: There is a mountain over there.
+    wrong: [Там вода́., Тут гора́., Тут вода́.]
+    why: Гора́ starts with the breathy г and has a rolled р.

@@ -20,8 +20,7 @@ steps:
     letter: щ
     right: shch as in fresh cheese
     wrong:
-      sh as in shop: That is ш, without the tail.
-      ts as in cats: That is ц, with a tail but only two prongs.
+      sh as in fresh fish: That is ш, without the tail.
     example: борщ = borshch
     why: Щ is two sounds in one letter. English needs seven letters for борщ, and Ukrainian four.
   - id: 2
@@ -57,14 +56,15 @@ steps:
   - id: 3
     meaning: Що це? Суп?
     en: What is this? Soup?
-    wrong: [Who is this? Your son?, Where is it? The soup?]
+    wrong: [What is this? Juice?, What is there? Soup?, What is there? Juice?]
     why: Що asks about a thing, as хто asks about a person.
   - id: 4
     listen: Де кафе́?
     en: Where is the café?
     wrong:
       Де ка́ва?: Ка́ва, with в, is the drink.
-      Де фо́то?: Фо́то is a photo.
+      Це кафе́?: That asks "Is this a café?" You heard де, "where".
+      Це ка́ва?: That asks "Is this coffee?" Listen for де and for ф.
     why: Кафе́ has ф and is stressed at the end, "ka-FE".
   - letters:
       - letter: ґ
@@ -112,24 +112,17 @@ steps:
   - id: 6
     say: сім'я́
     en: family
-    ask: What does the apostrophe do here?
-    right: It keeps м hard, and я is a full "ya".
-    wrong: [It stands for a missing letter., It shows where the stress falls.]
+    ask: How does this word end?
+    right: With "m" and then a full "ya"
+    wrong: [With "m" and then a plain "a"]
     why: Finish the м, then say "ya" with no pause, "seem-YA".
     grammar: soft-sign-apostrophe
   - id: 7
     listen: Це м'яч.
     en: This is a ball.
-    wrong: [Це м'я́со., Це чай., Це сім'я́.]
+    wrong: [Це м'я́со., Ось м'яч., Ось м'я́со.]
     why: М'яч is one syllable, "myach". М'я́со starts the same way and has two.
     grammar: soft-sign-apostrophe
-  - id: 8
-    fill: Це не м'я́со, це _ґу́дзик_!
-    en: That is not meat, it is a button!
-    wrong:
-      цу́кор: Цу́кор is sugar.
-      музе́й: Музе́й is a museum.
-    why: Ґу́дзик is a button, and has no business in your borshch.
   - id: 9
     tiles: Ось фо́то. Це сім'я́.
     en: Here is a photo. It is a family.
@@ -150,3 +143,10 @@ steps:
     type: Так, це борщ.
     en: Yes, this is borshch.
     why: Борщ ends in щ, the letter with three prongs and a tail.
+  - id: 8
+    fill: Це не м'я́со, це _ґу́дзик_!
+    en: That is not meat, it is a button!
+    wrong:
+      цу́кор: Цу́кор is sugar.
+      я́блуко: Я́блуко is an apple.
+    why: Ґу́дзик is a button, and has no business in your borshch.

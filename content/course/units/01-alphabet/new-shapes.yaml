@@ -29,12 +29,13 @@ steps:
     en: The water is over there.
     wrong:
       Вона́ там.: Вона́, with н, is "she".
-      Брат там.: Брат is "brother", and starts with б.
+      Вода́ тут.: Тут is "here". You heard там, "over there".
+      Вона́ тут.: That is "She is here". Listen for the д of вода́.
     why: Вода́ has д in the middle. One letter tells it from вона́.
   - id: 3
     meaning: Де брат?
     en: Where is your brother?
-    wrong: [Where is the bank?, Is your brother here?]
+    wrong: [Where is the bank?, Is your brother here?, Is the bank here?]
     why: Де asks "where", and needs only a noun after it. With family, "your" often goes unsaid.
   - letters:
       - letter: п
@@ -54,7 +55,7 @@ steps:
     letter: п
     right: p as in spin
     wrong:
-      n as in net: П looks a little like "n", but that sound is н.
+      n as in nine: П looks a little like "n", but that sound is н.
       l as in ball: The "l" is л, with a curled leg.
     example: суп = soup
     why: П is "p", so суп sounds like a short "soup".
@@ -66,14 +67,6 @@ steps:
       д: Д, on two little feet, is "d".
     example: молоко́ = milk
     why: Л is the "l" in молоко́, "mo-lo-KO".
-  - id: 6
-    tiles: <Суп ~ тут>. А де молоко́?
-    also:
-      - <Суп ~ тут>. А молоко́ де?
-      - <Суп ~ тут>. <Де ~ молоко́>?
-    en: The soup is here. And where is the milk?
-    extra: [вода́, парк]
-    why: А turns to the next thing, and де молоко́ asks where it is.
   - letters:
       - letter: и
         name: f> и
@@ -105,8 +98,8 @@ steps:
   - id: 9
     listen: Син тут.
     en: My son is here.
-    wrong: [Сік тут., Суп тут., Він тут.]
-    why: Син has the relaxed и. Сік and він have the brighter і.
+    wrong: [Сік тут., Суп тут.]
+    why: Син has the relaxed и. Сік has the brighter і, and суп has у.
   - pairs: И or і?
     text: One vowel changes the word. **И** is lower and more relaxed. **І** is bright, and softens the consonant before it. Train your ear on these; you need not learn them.
     examples:
@@ -152,6 +145,14 @@ steps:
       - <Банк ~ он там>.
     en: The bank is over there.
     why: Банк starts with б, the real "b", and has н for its "n".
+  - id: 6
+    tiles: <Суп ~ тут>. А де молоко́?
+    also:
+      - <Суп ~ тут>. А молоко́ де?
+      - <Суп ~ тут>. <Де ~ молоко́>?
+    en: The soup is here. And where is the milk?
+    extra: [вода́, парк]
+    why: А turns to the next thing, and де молоко́ asks where it is.
   - id: 13
     type: <Де ~ вода́>?
     en: Where is the water?

@@ -20,7 +20,7 @@ steps:
     letter: я
     right: ya as in yard
     wrong:
-      a rolled r: Я only looks like an R. The "r" is р.
+      r as in river: Я only looks like an R. The "r" is р.
       yu as in you: The "yu" is ю.
     example: я́блуко = apple
     why: Я is "ya", so я́блуко is "YA-bloo-ko".
@@ -33,7 +33,7 @@ steps:
   - id: 3
     meaning: Це я.
     en: It's me.
-    wrong: [It's an apple., I am here.]
+    wrong: [It's him., It's her.]
     why: Я is also a whole word, "I". Це я is what you say when you spot yourself in a photo.
   - letters:
       - letter: ї
@@ -59,8 +59,8 @@ steps:
     letter: ї
     right: yi as in yield
     wrong:
-      ee as in see: With one dot, і is "ee". Two dots add a "y".
-      i as in bit: That is и.
+      ee as in cheese: With one dot, і is "ee". Two dots add a "y".
+      ye as in yellow: That is є.
     example: Ки́їв = Kyiv
     why: Ки́їв has и and then ї, so it is two syllables, "KIH-yeev".
     culture: kyiv-not-kiev
@@ -72,12 +72,6 @@ steps:
       з: З faces the other way and is "z".
     example: Євро́па = Europe
     why: Є is "ye", so Євро́па starts like "yes".
-  - id: 6
-    tiles: Це Ки́їв, а це Львів.
-    en: This is Kyiv, and this is Lviv.
-    extra: [Украї́на, Євро́па]
-    why: The English spellings Kyiv and Lviv follow the Ukrainian names Ки́їв and Львів.
-    culture: kyiv-not-kiev
   - words: [sil, os]
   - pattern: Soft consonants
     text: Many consonants have a soft version, made with the middle of your tongue raised as if for "ee". **Ь** asks for it and adds no vowel. **Я**, **ю** and **є** ask for it too when they come straight after a consonant.
@@ -87,17 +81,17 @@ steps:
       - меню́ = menu
   - id: 7
     letter: ь
-    right: no sound, it softens the letter before
+    right: no sound, it softens
     wrong:
-      b as in bat: The "b" is б, with a flag on top.
-      v as in van: The "v" is в, with two loops.
+      b as in bat, but softer: The "b" is б, with a flag on top.
+      a short v, as in van: The "v" is в, with two loops.
     example: сіль = salt
     why: Сіль has four letters and three sounds. The ь only makes the л soft.
     grammar: soft-sign-apostrophe
   - id: 8
     listen: Ось сіль.
     en: Here is the salt.
-    wrong: [Ось сік., Ось син., Ось хліб.]
+    wrong: [Ось сік., Ось хліб.]
     why: Both words end softly, ось with a soft с and сіль with a soft л.
     grammar: soft-sign-apostrophe
   - pairs: Hard or soft?
@@ -145,3 +139,9 @@ steps:
     type: <Де ~ Ки́їв>?
     en: Where is Kyiv?
     why: Ки́їв has two different vowels side by side, first и and then ї.
+  - id: 6
+    tiles: Це Ки́їв, а це Львів.
+    en: This is Kyiv, and this is Lviv.
+    extra: [Украї́на, Євро́па]
+    why: The English spellings Kyiv and Lviv follow the Ukrainian names Ки́їв and Львів.
+    culture: kyiv-not-kiev

@@ -21,7 +21,6 @@ steps:
     en: ticket office
     wrong:
       КА́ВА: КА́ВА, with В, is coffee.
-      КАФЕ́: КАФЕ́ is a café.
     why: С is "s" in capitals too, so КА́СА is "KA-sa".
   - id: 3
     letter: Н
@@ -53,14 +52,14 @@ steps:
     ask: On a chalkboard, this word seems to have an English "m" in it. How does that letter sound?
     right: t as in stop
     wrong:
-      m as in map: The real м keeps its pointed shape in italics.
+      m as in moon: The real м keeps its pointed shape in italics.
       p as in spin: Italic п looks like an "n".
     why: Italic т has three legs, like an "m". It is still the "t" of "ap-TE-ka".
   - id: 6
     say: ву́лиця
     en: street
     ask: In italics, the fourth letter of this word looks just like an English "u". How does it sound?
-    right: i as in bit
+    right: i as in little
     wrong:
       oo as in boot: That is у, which keeps its tail in italics.
       ee as in see: That is і, which keeps its dot in italics.
@@ -78,12 +77,11 @@ steps:
     en: closed
     wrong:
       open: Open is ВІДЧИ́НЕНО, which starts with В.
-      exit: The exit is ВИ́ХІД.
     why: A door sign that starts with за- means that you will have to come back later.
   - id: 9
     listen: Кафе́ відчи́нено.
     en: The café is open.
-    wrong: [Кафе́ зачи́нено., Метро́ відчи́нено.]
+    wrong: [Кафе́ зачи́нено., Метро́ відчи́нено., Метро́ зачи́нено.]
     why: Відчи́нено starts with від-, and means that you can go in.
   - id: 10
     type: <Де ~ (туале́т|вбира́льня)>?
@@ -94,6 +92,14 @@ steps:
     dictation: Ось ву́лиця.
     en: Here is the street.
     why: Ву́лиця ends in я, which makes the ц soft.
+  - id: 14
+    tiles: Це шко́ла, а не музе́й.
+    also:
+      - Це не музе́й, а шко́ла.
+      - Це шко́ла, не музе́й.
+    en: This is a school, not a museum.
+    extra: [по́шта, ні]
+    why: The sign says ШКО́ЛА, and а не rules out the other building.
   - id: 12
     type: <Апте́ка ~ там>.
     also:
@@ -107,3 +113,11 @@ steps:
     why: Ви́хід is the longer of the two words, with и after the в.
     mistakes:
       Де вхід: Вхід is the entrance. The exit has one more letter, и.
+  - id: 15
+    say: Це вхід?
+    en: Is this the entrance?
+    ask: Which answer makes sense?
+    right: Ні, це ви́хід.
+    wrong:
+      Так, це ви́хід.: You were asked about вхід, the way in, so you cannot agree and call it the way out.
+    why: Вхід, with one syllable, is the way in. Ви́хід, with two, is the way out.

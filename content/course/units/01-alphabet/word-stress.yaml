@@ -41,7 +41,7 @@ steps:
     en: Odesa
     ask: How does the first vowel sound?
     right: A clear "o"
-    wrong: [Like "a" in "father", Like "uh"]
+    wrong: [A clear "a"]
     why: The stress is on е, but the О before it is still a clear "o".
   - id: 5
     say: телефо́н
@@ -94,14 +94,14 @@ steps:
   - id: 7
     letter: дз
     right: ds as in goods
-    wrong: [j as in jam, ts as in cats]
+    wrong: [j as in jacket, ts as in cats]
     example: дзе́ркало = mirror
     why: Дз is one buzzing sound with no vowel inside it, so дзе́ркало is "DZER-ka-lo".
     grammar: letters
   - id: 8
     meaning: Ось джи́нси. А де дзе́ркало?
     en: Here are the jeans. And where is the mirror?
-    wrong: [Here is the mirror. And where are the jeans?, Here are the jeans. And where is the button?]
+    wrong: [Here are the jeans. And where is the button?, Here is the book. And where is the mirror?, Here is the book. And where is the button?]
     why: Джи́нси and дзе́ркало are both stressed on the first syllable.
   - id: 9
     fill: Це не Львів, це _Оде́са_.
@@ -119,13 +119,16 @@ steps:
     dictation: Це сло́во.
     en: This is a word.
     why: The unstressed о at the end of сло́во is as clear as the first.
+  - id: 13
+    tiles: Оде́са — це Украї́на, а Украї́на — це Євро́па.
+    also:
+      - Оде́са — (|це) Украї́на, а Украї́на — (|це) Євро́па.
+    en: Odesa is Ukraine, and Ukraine is Europe.
+    extra: [Ки́їв, не]
+    why: Оде́са, Украї́на and Євро́па are all stressed on the last syllable but one. The dash and це stand for "is".
   - id: 12
     type: <(Маши́на|Автомобі́ль|Авто́|Авті́вка) ~ там>.
     also:
       - <(Маши́на|Автомобі́ль|Авто́|Авті́вка) ~ он там>.
     en: The car is over there.
     why: Маши́на has и after ш, not the "ee" of the English "machine".
-  - id: 13
-    type: (|Чи) Це Оде́са?
-    en: Is this Odesa?
-    why: Оде́са is written as it sounds, with О at the start and a single с.

@@ -12,20 +12,19 @@ steps:
   - id: 1
     meaning: Алло́! Ти вдо́ма?
     en: Hello! Are you at home?
-    wrong: [Hello! Are they at home?, Hello! Where are you?]
+    wrong: [Hello! Are they at home?, Hello! Is she at home?]
     why: Алло́ is the hello for the phone, and the rising voice makes ти вдо́ма a question.
     grammar: questions
   - id: 2
     listen: Ми вдо́ма.
     en: We are at home.
-    wrong: [Ви вдо́ма., Ти вдо́ма., Вони́ вдо́ма.]
+    wrong: [Ви вдо́ма., Ти вдо́ма.]
     why: Ми, ви and ти all rhyme. The one with м is "we".
   - id: 3
-    fill: Де ма́ма і та́то? — _Вони́_ вдо́ма.
+    fill: Де ма́ма й та́то? — _Вони́_ вдо́ма.
     en: Where are Mum and Dad? — They are at home.
     wrong:
       Вона́: Вона́ is "she", just one person.
-      Ми: Ми is "we".
     why: Вони́ is "they", for men, women and things alike.
   - words: [zaraz, vzhe, shche, rano, pizno]
   - pattern: Already, still, not yet
@@ -44,23 +43,22 @@ steps:
       - Том> Ви́бач! Мо́жна? = Sorry! May we come in?
       - Окса́на> Звича́йно. За́раз! = Of course. Just a moment!
   - id: 4
-    say: Ра́но? Вже ду́же пі́зно!
+    say: f> Ра́но? Вже ду́же пі́зно!
     en: Early? It's already very late!
-    ask: What does Oksana think of their timing?
-    right: They are very late.
-    wrong: [They are very early., They are right on time.]
+    ask: What does she think of the time?
+    right: It is very late.
+    wrong: [It is very early.]
     why: She echoes ра́но, "early", only to correct it to пі́зно, "late".
   - id: 5
     fill: Я _ще_ вдо́ма.
     en: I am still at home.
     wrong:
       вже: Вже would mean that you are already home.
-      що: Що, with о, means "what".
     why: Ще is "still". You have not left yet.
   - id: 6
     listen: Ще ра́но.
     en: It's still early.
-    wrong: [Вже пі́зно., Це ра́но., Ще ні.]
+    wrong: [Це ра́но.]
     why: Ще ра́но is "still early", with nothing for "it" or "is".
   - id: 7
     tiles: Де <вони́ ~ за́раз>?
@@ -104,6 +102,13 @@ steps:
     why: Вже usually stands between the person and the place.
     mistakes:
       Ми ще тут: Ще means that we are still here. "Already" is вже.
+  - id: 13
+    tiles: Ще ра́но, <банк ~ зачи́нено>.
+    also:
+      - <Банк ~ зачи́нено>, ще ра́но.
+    en: It's still early, the bank is closed.
+    extra: [вже, відчи́нено]
+    why: Ще ра́но is what you say when something has not opened or started yet.
   - id: 12
     type: (Ще|По́ки|По́ки що) ні.
     also:
@@ -114,3 +119,13 @@ steps:
     grammar: negation
     mistakes:
       Ще не: Не needs a word after it. On its own, say ще ні.
+  - id: 14
+    say: f> Алло́! Ма́ма й та́то вже вдо́ма?
+    en: Hello! Are Mum and Dad home yet?
+    ask: Which answer fits the question?
+    right: Так, вони́ вже тут.
+    wrong:
+      Так, вона́ вже тут.: Вона́ is one woman, and the question is about two people.
+      Ні, вони́ вже тут.: If they are already here, the answer is так.
+      Ні, вона́ вже тут.: The question is about two people, and "already here" needs так.
+    why: Ма́ма й та́то are вони́. After a vowel, і is usually said and written й.

@@ -10,24 +10,25 @@ steps:
       - До́брий день! = Good afternoon!
       - До́брий ве́чір! = Good evening!
   - id: 1
-    meaning: До́брого ра́нку!
-    en: Good morning!
-    wrong: [Good evening!, Good afternoon!]
+    meaning: До́брого ра́нку! Ось сік.
+    en: Good morning! Here is some juice.
+    wrong: [Good evening! Here is some juice., Good morning! Here is some bread., Good evening! Here is some bread.]
     why: До́брого ра́нку wishes someone a good morning, and serves until about noon.
   - id: 2
-    listen: До́брий ве́чір!
-    en: Good evening!
-    wrong: [До́брий день!, До́брого ра́нку!]
+    listen: До́брий ве́чір! Де вхід?
+    en: Good evening! Where is the entrance?
+    wrong: [До́брий день! Де вхід?, До́брий ве́чір! Де ви́хід?, До́брий день! Де ви́хід?]
     why: The evening greeting starts like the daytime one, so listen for its second word.
   - id: 3
-    say: До́брий день!
-    en: Good afternoon!
-    ask: An older neighbour says this to you. What do you answer?
-    right: До́брий день!
+    say: До́брий день! Це банк?
+    en: Good afternoon! Is this a bank?
+    ask: An older stranger stops you. Greet him back, and tell him that he is right.
+    right: До́брий день! Так, це банк.
     wrong:
-      Приві́т!: Приві́т is too familiar for an older neighbour.
-      До́брий ве́чір!: That is for the evening, and she has just wished you a good day.
-    why: Give a polite greeting back in the same words.
+      Приві́т! Так, це банк.: Приві́т is too familiar for an older stranger.
+      До́брий день! Так, це парк.: He asked about банк, not парк.
+      Приві́т! Так, це парк.: Приві́т is too familiar, and he asked about банк.
+    why: Give a polite greeting back in the same words, and then answer.
     culture: greeting-by-time
   - id: 4
     type: Приві́т
@@ -45,27 +46,26 @@ steps:
   - id: 5
     meaning: Па-па́! До зу́стрічі!
     en: Bye! See you!
-    wrong: [Dad! Good morning!, Hi! Good to see you!]
+    wrong: [Bye! Good night!]
     why: Па-па́ is a friendly "bye", and до зу́стрічі means "until we meet".
   - id: 6
     say: На добра́ніч!
     en: Good night!
     ask: When would you say this?
     right: As you go off to bed
-    wrong: [As you arrive for dinner, As you come down to breakfast]
+    wrong: [As you get out of bed]
     why: На добра́ніч is only a goodbye. To greet someone after dark, say до́брий ве́чір.
     culture: greeting-by-time
   - id: 7
     listen: До поба́чення!
     en: Goodbye!
-    wrong: [До зу́стрічі!, На добра́ніч!]
+    wrong: [До зу́стрічі!]
     why: До поба́чення, "until we see each other", is the goodbye that suits everyone.
   - id: 8
     fill: _Приві́т_! Це я, Том.
     en: Hi! It's me, Tom.
     wrong:
       Па-па́: Па-па́ ends a conversation.
-      Так: Так means "yes".
     why: Приві́т opens a chat with a friend, and це я says who is speaking.
   - id: 9
     tiles: До́брий ве́чір! Де тут метро́?
@@ -74,10 +74,10 @@ steps:
     extra: [приві́т, там]
     why: Greet a stranger before you ask anything. After about six, that means до́брий ве́чір.
   - id: 10
-    tiles: До́брого ра́нку! Ось ка́ва.
-    en: Good morning! Here is some coffee.
+    tiles: До́брого ра́нку! Ось (йо́гурт і ка́ва|ка́ва і йо́гурт).
+    en: Good morning! Here is some yoghurt and coffee.
     extra: [кафе́, па-па́]
-    why: До́брого ра́нку works at home as well as with strangers, all the better with coffee.
+    why: До́брого ра́нку works at home as well as with strangers, all the better with breakfast.
   - id: 11
     type: (До́брий день|Добри́день|До́брого дня)!
     en: Good afternoon!
@@ -97,3 +97,11 @@ steps:
     why: До поба́чення is two words, with a double н near the end.
     mistakes:
       Па-па́: Па-па́ is for people close to you. The polite goodbye is до поба́чення.
+  - id: 14
+    say: f> Ось вокза́л. Па-па́!
+    en: Here is the station. Bye!
+    ask: What do you answer?
+    right: До зу́стрічі!
+    wrong:
+      До́брого ра́нку!: That is a hello, and she is saying goodbye.
+    why: Па-па́ is a goodbye, so answer it with another one.

@@ -4,16 +4,16 @@ grammar: ty-vy
 steps:
   - words: [yak-spravy, dobre, chudovo, pohano, diakuvaty]
   - id: 1
-    meaning: Приві́т! Як спра́ви?
-    en: Hi! How are things?
-    wrong: [Hi! Who is this?, Bye! See you!]
+    meaning: До́брого ра́нку! Як спра́ви?
+    en: Good morning! How are things?
+    wrong: [Good evening! How are things?, Good morning! Who is there?, Good evening! Who is there?]
     why: Як спра́ви is word for word "how affairs". Ask it of people you know, and expect a real answer.
     grammar: politeness
     culture: how-are-you
   - id: 2
     listen: Дя́кую, чудо́во!
     en: Great, thank you!
-    wrong: ["Дя́кую, до́бре!", "Дя́кую, пога́но!"]
+    wrong: ["Дя́кую, до́бре!"]
     why: Чудо́во is a step up from до́бре. Дя́кую thanks the person for asking.
     grammar: politeness
   - id: 3
@@ -36,31 +36,29 @@ steps:
     lines:
       - Тара́с> Приві́т! Як спра́ви? = Hi! How are things?
       - Том> Чудо́во! А ти як? = Great! And how are you?
-      - Тара́с> Теж до́бре. = Fine too.
+      - Тара́с> Норма́льно, дя́кую. = Fine, thanks.
       - Оле́на> До́брого ра́нку! Як ви? = Good morning! How are you?
       - Том> Дя́кую, до́бре. А ви? = Fine, thank you. And you?
       - Оле́на> Я теж до́бре, дя́кую. = I'm fine too, thank you.
   - id: 4
     say: Дя́кую, до́бре. А ви?
     en: Fine, thank you. And you?
-    ask: Who is Tom most likely talking to?
+    ask: Who is the speaker most likely talking to?
     right: An older neighbour
-    wrong: [His girlfriend, A small child]
-    why: Ви shows respect. His girlfriend and a child would both be ти.
+    wrong: [A younger brother]
+    why: Ви shows respect. A brother would be ти.
     culture: ty-or-vy
   - id: 5
     fill: Приві́т! Як _ти_?
     en: Hi! How are you? (to your sister)
     wrong:
       ви: Ви would sound oddly formal to your own sister.
-      він: Він means "he".
     why: One close person is ти.
   - id: 6
     fill: Ма́ма тут. А де _ви_?
     en: Mum is here. And where are you? (to your two brothers)
     wrong:
       ти: Ти is only ever one person.
-      вона́: Вона́ means "she".
     why: Two or more people are ви, however well you know them.
     culture: ty-or-vy
   - id: 7
@@ -72,7 +70,7 @@ steps:
     why: Теж comes straight after я, and there is no word for "am".
     grammar: no-to-be
   - id: 8
-    tiles: (А) <як ~ (ма́ма і та́то|та́то і ма́ма)>?
+    tiles: (А) <як ~ (ма́ма й та́то|та́то й ма́ма)>?
     en: And how are Mum and Dad?
     extra: [де, теж]
     why: Як and a person asks how they are. Asking after the family always goes down well.
@@ -118,3 +116,18 @@ steps:
     mistakes:
       А як ти: Ти is for someone close. The polite word is ви.
       А ти як: Ти is for someone close. The polite word is ви.
+  - id: 13
+    tiles: Норма́льно. (А) <як ~ сім'я́>?
+    en: Fine. And how is the family?
+    extra: [пога́но, син]
+    why: Норма́льно is the everyday "fine". It is not a complaint, as "just normal" might be.
+    culture: how-are-you
+  - id: 14
+    say: Приві́т! Як син?
+    en: Hi! How is your son?
+    ask: Which answer fits the question?
+    right: Він норма́льно, дя́кую.
+    wrong:
+      Я норма́льно, дя́кую.: That is about you, and the question is about your son.
+    why: Як син asks after your son, so the answer is about він.
+    grammar: no-to-be

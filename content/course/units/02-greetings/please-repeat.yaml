@@ -2,43 +2,32 @@ title: Please repeat
 situation: Oksana talks too fast. Tom learns the phrases that keep a conversation going in Ukrainian.
 grammar: politeness
 steps:
-  - pattern: I don't understand
-    text: A dictionary lists a verb with **-ти**. For "I", these two end in **-ю**, and for ви in **-єте**. To say "don't", just put **не** in front.
-    examples:
-      - Я не розумі́ю. = I don't understand.
-      - Я не зна́ю. = I don't know.
-      - Ви розумі́єте? = Do you understand?
-  - id: 1
-    meaning: Я тро́хи розумі́ю.
-    en: I understand a little.
-    wrong: [I don't understand., I understand too.]
-    why: Тро́хи is "a little", and usually comes before the verb.
-  - id: 2
-    fill: Де банк? — Ви́бачте, я не _зна́ю_.
-    en: Where is the bank? — Sorry, I don't know.
-    wrong:
-      зна́ти: Зна́ти is the dictionary form, "to know".
-      розумі́ю: Не розумі́ю would say that you did not understand the question.
-    why: With я the verb is зна́ю, and не in front makes it "don't know".
-    grammar: negation
-  - words: [povtoryty, povilno]
+  - words: [povtoryty, povilno, sekunda]
   - pattern: Slowly, please
-    text: Learn these whole. Повтор**і́ть** and говор**і́ть** are requests to someone you call ви; to a friend, say повтор**и́** and говор**и́**. "I speak" is я говор**ю́**, and "you speak" is ви гово́р**ите**.
+    text: Learn these whole. Повтор**і́ть** and говор**і́ть** are requests to someone you call ви. To a friend, say повтор**и́** and говор**и́**. **Секу́нду** buys you a moment to think.
     examples:
       - Повторі́ть, будь ла́ска. = Please say that again.
       - Говорі́ть пові́льно, будь ла́ска. = Please speak slowly.
-      - Я тро́хи говорю́ украї́нською. = I speak a little Ukrainian.
-  - id: 3
-    meaning: Ви ^гово́рите англі́йською?
-    en: Do you speak English?
-    wrong: [Do you speak Ukrainian?, Do you understand English?]
-    why: Англі́йською is "in English", and the question needs no word for "do".
-    grammar: questions
+      - Секу́нду, я не розумі́ю. = Just a second, I don't understand.
+  - id: 1
+    meaning: Секу́нду! Говорі́ть англі́йською.
+    en: Just a second! Speak English.
+    wrong: [Just a second! Speak Ukrainian., Excuse me! Speak English., Excuse me! Speak Ukrainian.]
+    why: Секу́нду stops the other person for a moment, and говорі́ть asks them to speak.
   - id: 4
     listen: Повторі́ть пові́льно, будь ла́ска.
     en: Please repeat that slowly.
-    wrong: ["Говорі́ть пові́льно, будь ла́ска.", "Повторі́ть англі́йською, будь ла́ска."]
+    wrong: ["Говорі́ть пові́льно, будь ла́ска.", "Повторі́ть англі́йською, будь ла́ска.", "Говорі́ть англі́йською, будь ла́ска."]
     why: Повторі́ть asks to hear it again, and пові́льно asks for it slowly.
+  - id: 2
+    fill: Ви́бач, _повтори́_ це сло́во.
+    en: Sorry, say that word again. (to a friend)
+    wrong:
+      повторі́ть: Повторі́ть is for someone you call ви.
+      говори́: Говори́ is just "speak", with no "again".
+      говорі́ть: Говорі́ть is "speak", to someone you call ви.
+    why: Ви́бач is for a friend, and so is повтори́.
+    grammar: ty-vy
   - id: 5
     tiles: Говорі́ть украї́нською, будь ла́ска.
     also:
@@ -51,17 +40,25 @@ steps:
     extra: [говорю́, англі́йською]
     why: Говорі́ть is the polite request. You will need it when people kindly switch to English.
     culture: asking-for-ukrainian
-  - words: [oznachaty, po-ukrainsky, sekunda]
+  - words: [oznachaty, po-ukrainsky]
   - pattern: Asking about a word
-    text: The form that you need is **означа́є**, "it means". With these questions, everyone you meet becomes a dictionary.
+    text: The form that you need is **означа́є**, "it means". For "in Ukrainian", украї́нською and по-украї́нськи are equally good. With these questions, everyone you meet becomes a dictionary.
     examples:
       - Що це означа́є? = What does this mean?
       - Що означа́є «вхід»? = What does "vkhid" mean?
       - Як це украї́нською? = What is this in Ukrainian?
+  - id: 3
+    say: f> Що означа́є «гора́»?
+    en: What does "hora" mean?
+    ask: Answer her in English.
+    right: Mountain
+    wrong: [Mirror, Railway station, Street]
+    why: Що означа́є asks what a word means, and гора́ is a mountain.
+    grammar: questions
   - dialogue: Too fast
     lines:
       - Окса́на> Вже пі́зно, кафе́ зачи́нено. = It's late, the café is closed.
-      - Том> Я не розумі́ю. Повтори́, будь ла́ска. = I don't understand. Please say that again.
+      - Том> Секу́нду! Повтори́, будь ла́ска. = Just a second! Please say that again.
       - Окса́на> Кафе́ зачи́нено. = The café is closed.
       - Том> Що означа́є «зачи́нено»? = What does "zachyneno" mean?
       - Окса́на> Англі́йською? = In English?
@@ -70,18 +67,19 @@ steps:
   - id: 6
     say: Ні, украї́нською! І пові́льно.
     en: No, in Ukrainian! And slowly.
-    ask: How does Tom want the word explained?
+    ask: How does he want it explained?
     right: Slowly, in Ukrainian
-    wrong: ["Slowly, in English", "Quickly, in Ukrainian"]
+    wrong: ["Slowly, in English", "Quickly, in Ukrainian", "Quickly, in English"]
     why: Украї́нською means "in Ukrainian". He would rather go slowly than switch.
     culture: asking-for-ukrainian
   - id: 7
-    fill: Я тро́хи _говорю́_ украї́нською.
-    en: I speak a little Ukrainian.
+    fill: Як це по-украї́нськи? — _Ґу́дзик_.
+    en: What is this in Ukrainian? — A button.
     wrong:
-      гово́рите: Гово́рите goes with ви.
-      говорі́ть: Говорі́ть asks someone else to speak.
-    why: With я the verb is говорю́, stressed on the ending.
+      Дзе́ркало: Дзе́ркало is a mirror.
+      Джи́нси: Джи́нси are jeans.
+    why: Point and ask як це по-украї́нськи, and one word is answer enough. A button is ґу́дзик.
+    grammar: questions
   - id: 8
     tiles: Що <це ~ означа́є>?
     also: [Це що означа́є?]
@@ -90,18 +88,19 @@ steps:
     why: Що це означа́є is "what this means", with no word for "does".
     grammar: questions
   - id: 9
-    type: (Я) не розумі́ю.
-    en: I don't understand.
-    why: Не goes right before розумі́ю. The ending already says "I", so я may be left out.
-    grammar: negation
+    type: Що (означа́є|зна́чить) це сло́во?
+    also:
+      - Що це сло́во (означа́є|зна́чить)?
+      - Це сло́во що (означа́є|зна́чить)?
+    en: What does this word mean?
+    why: Що означа́є comes first, and це сло́во, "this word", follows.
+    grammar: questions
     mistakes:
-      Я ні розумі́ю: Ні is the answer "no". Before a verb, use не.
-      Я не розумі́ти: Розумі́ти is the dictionary form. With я it is розумі́ю.
+      Що означа́ти це сло́во: Означа́ти is the dictionary form. "It means" is означа́є.
   - id: 10
-    dictation: Я не зна́ю.
-    en: I don't know.
-    why: Не зна́ю sounds like one word, but is written as two.
-    grammar: negation
+    dictation: Секу́нду, будь ла́ска!
+    en: Just a second, please!
+    why: When you ask for a second, секу́нда ends in -у.
   - id: 11
     type: Повторі́ть, (будь ла́ска|про́шу).
     also:
@@ -116,6 +115,13 @@ steps:
     why: Повторі́ть is the request for someone you call ви.
     mistakes:
       Повтори́, будь ла́ска: Повтори́ goes with ти. The polite request is повторі́ть.
+  - id: 13
+    tiles: <По-украї́нськи ~ це «м'яч»>.
+    also:
+      - Це по-украї́нськи «м'яч».
+    en: In Ukrainian this is "miach", a ball.
+    extra: [англі́йською, м'я́со]
+    why: По-украї́нськи says which language you mean, and це gives the word.
   - id: 12
     type: Як це (|бу́де|сказа́ти) украї́нською (|мо́вою)?
     also:

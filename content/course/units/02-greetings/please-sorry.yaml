@@ -12,24 +12,22 @@ steps:
   - id: 1
     meaning: Перепро́шую, де вхід?
     en: Excuse me, where is the entrance?
-    wrong: ["Excuse me, where is the exit?", "Thank you, the entrance is here."]
+    wrong: ["Excuse me, where is the exit?", "Excuse me, is this the entrance?", "Excuse me, is this the exit?"]
     why: Перепро́шую stops a stranger politely before you ask.
   - id: 2
     say: Ви́бачте!
     en: Sorry!
-    ask: Someone bumps into you and says this. What do you answer?
+    ask: A stranger says this to you. What do you answer?
     right: Нічо́го.
     wrong:
-      Дя́кую.: Дя́кую would thank them for the bump.
-      Пога́но.: Пога́но means "bad", which is a little harsh.
-    why: Нічо́го is "nothing", as in "it's nothing".
+      Чудо́во.: Чудо́во, "great", is no answer to an apology.
+    why: Ви́бачте is an apology. Нічо́го is "nothing", as in "it's nothing".
     culture: please-and-thanks
   - id: 3
     fill: _Ви́бачте_, це по́шта?
     en: Excuse me, is this the post office? (to a stranger)
     wrong:
       Ви́бач: Ви́бач is for someone you call ти.
-      Нічо́го: Нічо́го is the answer to an apology.
     why: A stranger is ви, so the word ends in -те.
     grammar: ty-vy
   - words: [bud-laska, duzhe, mozhna, zvychaino, harazd]
@@ -49,24 +47,23 @@ steps:
       - Оле́на> Будь ла́ска. Чай? = You're welcome. Tea?
       - Том> Гара́зд, чай. = All right, tea.
   - id: 4
-    meaning: Мо́жна? — Звича́йно!
-    en: May I? — Of course!
-    wrong: [Sorry? — Never mind!, How are things? — Great!]
-    why: Мо́жна asks permission, and звича́йно gives it gladly.
+    meaning: Це ви! До́брий день! Мо́жна?
+    en: It's you! Hello! May I?
+    wrong: [It's you! Hello! Tea?]
+    why: Це ви is "it's you". Beside an empty chair, мо́жна asks whether you may sit down.
   - id: 5
-    say: Ду́же дя́кую!
-    en: Thank you very much!
-    ask: You held the door and hear this. What do you answer?
+    say: f> Ось ви́хід! Ду́же дя́кую!
+    en: Here is the exit! Thank you very much!
+    ask: What do you answer?
     right: Будь ла́ска.
     wrong:
-      Ви́бачте.: Ви́бачте is an apology.
-      Мо́жна?: Мо́жна asks permission.
+      Перепро́шую.: Перепро́шую is "excuse me", and she has only thanked you.
     why: After a thank-you, будь ла́ска means "you're welcome".
     culture: please-and-thanks
   - id: 6
     listen: Гара́зд, до зу́стрічі!
     en: All right, see you!
-    wrong: ["Звича́йно, до зу́стрічі!", "Гара́зд, до поба́чення!"]
+    wrong: ["Звича́йно, до зу́стрічі!", "Гара́зд, до поба́чення!", "Звича́йно, до поба́чення!"]
     why: Гара́зд agrees to a plan, like "OK".
   - id: 7
     tiles: Мо́жна ^меню́, будь ла́ска?
@@ -112,17 +109,6 @@ steps:
     dictation: Так, звича́йно.
     en: Yes, of course.
     why: Звича́йно has й after the stressed а, so its middle rhymes with чай.
-  - id: 12
-    type: (Ви́бачте|Перепро́шую|Проба́чте|Дару́йте), <де ~ метро́>?
-    also:
-      - (Ви́бачте|Перепро́шую|Проба́чте|Дару́йте), де тут метро́?
-      - Де метро́, (ви́бачте|перепро́шую)?
-      - (Ви́бачте|Перепро́шую|Проба́чте), (|а|скажі́ть, будь ла́ска,) де (|тут) (|ста́нція) метро́?
-      - (Ви́бачте|Проба́чте), будь ла́ска, де (|тут) метро́?
-    en: Excuse me, where is the metro? (to a stranger)
-    why: Either ви́бачте or перепро́шую opens a question to a stranger.
-    mistakes:
-      Ви́бач, де метро́: Ви́бач goes with ти. A stranger gets ви́бачте.
   - id: 13
     type: Нічо́го.
     also:
@@ -138,3 +124,20 @@ steps:
     why: One word does it. Нічо́го is said as it is spelt, with a breathy г.
     mistakes:
       Будь ла́ска: Будь ла́ска answers a thank-you. The usual answer to an apology is нічо́го.
+  - id: 14
+    tiles: (Суп і сік|Сік і суп), будь ла́ска.
+    also:
+      - Будь ла́ска, (суп і сік|сік і суп).
+    en: Soup and juice, please.
+    extra: [сіль, гара́зд]
+    why: Join what you want with і, and add будь ла́ска.
+  - id: 12
+    type: (Перепро́шую|Ви́бачте|Проба́чте|Дару́йте), <де ~ (туале́т|вбира́льня)>?
+    also:
+      - Де (|тут) туале́т, (ви́бачте|перепро́шую)?
+      - (Ви́бачте|Перепро́шую|Проба́чте|Дару́йте), (|а|скажі́ть, будь ла́ска,) де (|тут|у вас) (туале́т|вбира́льня)?
+      - (Ви́бачте|Проба́чте), будь ла́ска, де (|тут) туале́т?
+    en: Excuse me, where is the toilet? (to a stranger)
+    why: Either перепро́шую or ви́бачте opens a question to a stranger.
+    mistakes:
+      Ви́бач, де туале́т: Ви́бач goes with ти. A stranger gets ви́бачте.

@@ -12,21 +12,19 @@ steps:
   - id: 1
     meaning: Він кана́дець, а вона́ брита́нка.
     en: He is Canadian, and she is British.
-    wrong: ["He is British, and she is Canadian.", "He is Canadian, and she is Ukrainian."]
+    wrong: ["He is British, and she is Canadian."]
     why: Кана́дець has the man's ending, -ець, and брита́нка the woman's, -ка.
   - id: 2
     fill: Моя́ по́друга — _украї́нка_.
     en: My friend is Ukrainian.
     wrong:
       украї́нець: Украї́нець is a man, and по́друга is a woman.
-      Украї́на: Украї́на is the country.
-      украї́нською: Украї́нською means "in Ukrainian".
     why: По́друга is a woman, so she is украї́нка.
   - words: [turyst, turystka, inozemets, inozemka]
   - id: 3
     listen: Вона́ інозе́мка.
     en: She is a foreigner.
-    wrong: [Він інозе́мець., Вона́ украї́нка., Вона́ тури́стка.]
+    wrong: [Вона́ украї́нка., Вона́ тури́стка.]
     why: Інозе́мка is a woman from another land. A man is інозе́мець.
   - id: 4
     fill: f> Я не _тури́стка_.
@@ -53,7 +51,7 @@ steps:
   - id: 5
     say: f> Я брита́нка, але́ не тури́стка.
     en: I'm British, but not a tourist.
-    ask: Which word fits Emma?
+    ask: She is in Kyiv. Which word fits her?
     right: інозе́мка
     wrong:
       тури́стка: She says не тури́стка.
@@ -64,7 +62,7 @@ steps:
     en: Are you from Canada or from America?
     wrong:
       але́: Але́ means "but".
-      що: Що means "what".
+      теж: Теж means "too".
     why: Чи offers the choice, and з is repeated before each country.
     grammar: questions
   - id: 7
@@ -80,6 +78,16 @@ steps:
     extra: [ва́ша, тури́стка]
     why: Чи announces the question. Друг is a man, so he takes ваш and тури́ст.
     grammar: questions
+  - id: 15
+    say: f> Що означа́є «інозе́мець»? Говорі́ть по-украї́нськи.
+    en: What does "inozemets" mean? Speak Ukrainian.
+    ask: You are in Kyiv. Which explanation is right?
+    right: Він не з Украї́ни.
+    wrong:
+      Вона́ не з Украї́ни.: A woman from abroad is інозе́мка.
+      Він з Украї́ни.: That man is украї́нець.
+      Вона́ з Украї́ни.: That woman is украї́нка.
+    why: Інозе́мець ends in -ець, so it is a man, and one from another country.
   - id: 9
     type: (|Чи) Ви украї́нка?
     en: Are you Ukrainian? (polite, to a woman)
@@ -88,19 +96,32 @@ steps:
     mistakes:
       Ви украї́нець: Украї́нець is a man. A woman is украї́нка.
   - id: 10
-    type: Том — кана́дець.
-    also:
-      - Том є кана́дцем.
-    en: Tom is Canadian.
-    why: Кана́дець is a Canadian man. The dash stands for "is", and you need not type it.
+    type: Том — кана́дець, (а|і) Окса́на — украї́нка.
+    en: Tom is Canadian, and Oksana is Ukrainian.
+    why: He has the man's ending, -ець, and she has the woman's, -ка. You need not type the dashes.
     mistakes:
-      Том Кана́да: Кана́да is the country. A Canadian man is кана́дець.
+      Том Кана́да, а Окса́на украї́нка: Кана́да is the country. A Canadian man is кана́дець.
   - id: 11
     dictation: Мій друг — украї́нець.
     en: My friend is Ukrainian.
     why: The ending -ець has a soft ц, so it is written with ь.
+  - id: 14
+    fill: Я украї́нець, і це моя́ _краї́на_.
+    en: I am Ukrainian, and this is my country.
+    wrong:
+      Украї́на: Украї́на is the name of the country, one letter longer.
+    why: Краї́на ends in -а and takes моя́, even when a man says it.
+    grammar: possessives
   - id: 12
     type: Ні, я не (тури́ст|тури́стка).
     en: No, I am not a tourist.
     why: Ні answers the question and не denies the noun. A man says тури́ст and a woman тури́стка.
+    grammar: negation
+  - id: 13
+    tiles: f> Я не зі США, а з Вели́кої Брита́нії.
+    also:
+      - Я з Вели́кої Брита́нії, (|а) не зі США.
+    en: I am not from the USA, but from Great Britain.
+    extra: [чи, брита́нка]
+    why: When you put a wrong guess right, "but" is а and not але́.
     grammar: negation

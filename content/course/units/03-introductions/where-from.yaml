@@ -13,13 +13,14 @@ steps:
     meaning: Зві́дки ви?
     en: Where are you from?
     wrong:
-      Where are you?: That is Де ви?
-      How are you?: That is Як ви?
+      Where are they from?: That is Зві́дки вони́?
+      Where are you now?: That is Де ви за́раз?
+      Where are they now?: That is Де вони́ за́раз?
     why: Зві́дки asks where someone comes from, and де where they are.
   - id: 2
     listen: Вони́ з Аме́рики.
     en: They are from America.
-    wrong: [Вона́ з Аме́рики., Вони́ з Кана́ди.]
+    wrong: [Вона́ з Аме́рики., Вони́ з Кана́ди., Вона́ з Кана́ди.]
     why: З leans on the next word, so з Аме́рики sounds like one word.
   - id: 3
     fill: Мій друг із _Кана́ди_.
@@ -27,6 +28,7 @@ steps:
     wrong:
       Кана́да: After "from", the final -а becomes -и.
       Аме́рики: That would be "from America".
+      Аме́рика: That is America, and its ending has not changed.
     why: Кана́да becomes Кана́ди after "from". Between two consonants, з is easier to say as із.
   - words: [kraina, misto, velyka-brytaniia, ssha]
   - pattern: З, із or зі
@@ -47,14 +49,14 @@ steps:
   - id: 4
     say: f> Ні, моє́ мі́сто — Оде́са.
     en: No, my city is Odesa.
-    ask: How else could Sofiia say this?
+    ask: How else could she say this?
     right: Я з Оде́си.
-    wrong: [Я з Ки́єва., Я не з Оде́си.]
+    wrong: [Я з Ки́єва., Я зі США.]
     why: Мі́сто is a city. If Odesa is her city, she is з Оде́си.
   - id: 5
     meaning: Це не мі́сто, це краї́на.
     en: That is not a city, it is a country.
-    wrong: ["That is not a country, it is a city.", "That is not a city, it is Ukraine."]
+    wrong: ["That is not a country, it is a city."]
     why: Краї́на is any country. It is one letter short of Украї́на.
     grammar: negation
   - id: 6
@@ -62,7 +64,6 @@ steps:
     en: Sofiia is from Odesa.
     wrong:
       зі: Зі is for clusters of consonants, and Оде́си starts with a vowel.
-      і: І means "and".
     why: Between two vowels, plain з is the easiest to say.
     grammar: euphony
     strict: true
@@ -91,21 +92,37 @@ steps:
       Де ти: Де ти asks where someone is. "Where from" is зві́дки.
       Зві́дки ви: Ви is polite or plural. A friend is ти.
   - id: 10
-    type: Я (|ро́дом) з Кана́ди.
+    type: Я (|ро́дом) з Кана́ди. А (ти|ти зві́дки|зві́дки ти)?
     also:
-      - Я з Кана́ди ро́дом.
-    en: I am from Canada.
-    why: After з, Кана́да becomes Кана́ди.
+      - Я з Кана́ди ро́дом. А ти?
+    en: I am from Canada. And you? (informal)
+    why: After з, Кана́да becomes Кана́ди, and а ти hands the question back.
     mistakes:
-      Я з Кана́да: After з, the final -а becomes -и.
+      Я з Кана́да. А ти: After з, the final -а becomes -и.
   - id: 11
     dictation: Це моє́ мі́сто.
     en: This is my city.
     why: Мі́сто ends in -о, so "my" is моє́.
     grammar: possessives
+  - id: 13
+    fill: Ось моя́ краї́на, а ось _Євро́па_.
+    en: Here is my country, and here is Europe.
+    wrong:
+      Аме́рика: Аме́рика is America.
+      Оде́са: Оде́са is a city.
+    why: Nothing here follows з, so both words keep their final -а.
+    grammar: no-to-be
   - id: 12
     type: (|Чи) Ви (|ро́дом) з Украї́ни?
     also:
       - (|Чи) Ви з Украї́ни ро́дом?
     en: Are you from Ukraine? (polite)
     why: Украї́на becomes Украї́ни after з, and your voice makes the question.
+  - id: 14
+    say: f> Ну, а ти зві́дки? З Кана́ди?
+    en: So, where are you from? Canada?
+    ask: Which answer makes sense?
+    right: Ні, я зі США.
+    wrong:
+      Так, я зі США.: She guessed Canada, so you cannot agree and name the USA.
+    why: She guesses з Кана́ди. Ні turns the guess down, and зі США puts it right.

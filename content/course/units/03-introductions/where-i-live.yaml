@@ -12,7 +12,7 @@ steps:
   - id: 1
     meaning: Тепе́р я живу́ в Украї́ні.
     en: I live in Ukraine now.
-    wrong: [I am from Ukraine too., We live in Ukraine together.]
+    wrong: [We live in Ukraine now.]
     why: Тепе́р is the "now" that hints at a change. Until lately, the speaker lived somewhere else.
   - id: 2
     fill: Де ви _живете́_?
@@ -40,7 +40,6 @@ steps:
     en: My brother is in Lviv.
     wrong:
       в: В would pile up four consonants in a row.
-      зі: Зі means "from", and needs the form Льво́ва.
     why: У gives your tongue a vowel between брат and Льво́ві.
     grammar: euphony
     strict: true
@@ -48,23 +47,25 @@ steps:
   - dialogue: The same way home
     lines:
       - Софі́я> Де ти тепе́р живе́ш? Дале́ко? = Where do you live now? Far away?
-      - Том> Ні, ду́же бли́зько. Ось моя́ адре́са. = No, very close. Here is my address.
+      - Том> Ні, зо́всім бли́зько, там, де кіо́ск. Ось моя́ адре́са. = No, really close, by the kiosk. Here is my address.
       - Софі́я> Це моя́ ву́лиця! Ти мій сусі́д! = That's my street! You are my neighbour!
       - Том> Чудо́во! А Е́мма? = Great! And Emma?
       - Софі́я> Вона́ теж твоя́ сусі́дка. Ми живемо́ ра́зом. = She is your neighbour too. We live together.
+      - Софі́я> Ось мій но́мер. Ну, па-па́! = Here is my number. Well, bye!
+      - Том> Дя́кую! До зу́стрічі! = Thanks! See you!
   - id: 5
     say: f> Це моя́ ву́лиця! Ти мій сусі́д!
     en: That's my street! You are my neighbour!
-    ask: What has Sofiia found out?
-    right: Tom lives on her street.
-    wrong: [Tom lives far away., Tom has the wrong address.]
-    why: Сусі́д is a man who lives near you.
+    ask: What has she found out about the two of you?
+    right: You share a street.
+    wrong: [You share a surname., You share a teacher.]
+    why: Це моя́ ву́лиця is "that's my street", and сусі́д is a man who lives near you.
     grammar: no-to-be
   - id: 6
     listen: Це дале́ко чи бли́зько?
     en: Is it far or near?
-    wrong: [Це ра́но чи пі́зно?, Це ду́же бли́зько?]
-    why: Дале́ко is "far" and бли́зько is "near", with чи to offer the choice.
+    wrong: [Це бли́зько чи дале́ко?]
+    why: Дале́ко is "far" and бли́зько is "near", with чи to offer the choice. Here "far" comes first.
   - id: 7
     fill: Я живу́ в _Ки́єві_.
     en: I live in Kyiv.
@@ -77,6 +78,14 @@ steps:
     en: Hello! I am your neighbour. (a woman speaking)
     extra: [ваш, сусі́д]
     why: A woman is сусі́дка, and ва́ша matches her, whoever she is talking to.
+    grammar: no-to-be
+  - id: 15
+    fill: Моя́ сусі́дка — _брита́нка_.
+    en: My neighbour is British.
+    wrong:
+      украї́нка: Украї́нка is a Ukrainian woman.
+      студе́нтка: Студе́нтка is a student.
+    why: Сусі́дка is a woman, so her nationality ends in -ка too.
     grammar: no-to-be
   - id: 9
     type: Де (ти) (живе́ш|ме́шкаєш)?
@@ -102,6 +111,22 @@ steps:
       - Живу́ я ду́же бли́зько.
     en: I live very close.
     why: Живу́ is the я form, and бли́зько has a soft з, written with ь.
+  - id: 13
+    tiles: Це моя́ адре́са, а це мій но́мер.
+    also:
+      - Це мій но́мер, а це моя́ адре́са.
+    en: This is my address, and this is my number.
+    extra: [моє́, але́]
+    why: Адре́са ends in -а and takes моя́. Но́мер ends in a consonant and takes мій.
+    grammar: possessives
+  - id: 14
+    say: f> Ви живете́ дале́ко?
+    en: Do you live far away?
+    ask: Which answer makes sense?
+    right: Ні, ду́же бли́зько.
+    wrong:
+      Так, ду́же бли́зько.: Так would agree that it is far, and бли́зько says that it is near.
+    why: She asks whether it is дале́ко. If it is бли́зько, the answer starts with ні.
   - id: 12
     type: (Я) <(живу́|ме́шкаю) ~ в Кана́ді>.
     also:
