@@ -55,6 +55,16 @@ describe('a focus mark in the source', () => {
     expect(first.audioKey).not.toBe(unmarked.audioKey);
   });
 
+  test('may stand before a gap', () => {
+    const { pack, clips, findings } = compileSample({
+      [COFFEE]: ["Я п'ю _ка́ву_.", "Я ^_п'ю_ ка́ву?"],
+    });
+    const { frame, phrase } = pack.lessons[1].exercises[3];
+    expect(findings).toEqual([]);
+    expect(frame).toEqual({ before: 'Я ', after: ' ка́ву?' });
+    expect(clips.find(({ key }) => key === phrase.audioKey).utterances[0].text).toContain("^п'ю");
+  });
+
   test.each(["Я ^п'ю ка́ву.", "^Я ^п'ю ка́ву?", "Я п'ю ка́^ву?"])('is refused in %s', line => {
     const { findings, sourceDir } = asking(line);
     expect(asLines(findings, sourceDir)).toEqual([expect.stringContaining('Put "^" before')]);

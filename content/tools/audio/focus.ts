@@ -3,7 +3,8 @@ import { countSyllables, removeStress, STRESS } from '../../../src/utils/text/sc
 /** Stands before the word that a question asks about, in the source and in spoken text. */
 export const FOCUS = '^';
 
-const MARK = /\^(?=\p{Script=Cyrillic})/gu;
+/** The word may be a gap: `Це ^_твоя́_ пі́ца?` */
+const MARK = /\^(?=_?\p{Script=Cyrillic})/gu;
 const WORD = /\p{L}[\p{L}\p{M}'-]*/gu;
 const QUESTION_WORD = new RegExp(
   `^(?:${[

@@ -61,7 +61,7 @@ steps:
     why: Твоя́ is "your" to a friend, in the form for a woman.
     grammar: possessives
   - id: 2
-    fill: Ой, ви́бач! Це _твоя́_ пі́ца?
+    fill: Ой, ви́бач! Це ^_твоя́_ пі́ца?
     en: Oops, sorry! Is this your pizza? (informal)
     wrong:
       твій: Твій goes with a man, or a word like телефо́н.
