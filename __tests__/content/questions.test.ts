@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { findMarkedWords, findRisingVowel, removeFocus } from '../../content/tools/audio/focus';
 import { toIntoned, toSpoken } from '../../content/tools/audio/speech';
 import { asLines, compileSample } from './support/courses';
+import { COFFEE } from './support/sample';
 
 const intone = (line: string) =>
   toIntoned({ text: removeFocus(line), voice: 'anatol', focus: findMarkedWords(line) });
