@@ -13,8 +13,7 @@ steps:
     en: Oksana is my girlfriend.
     wrong:
       Oksana is my daughter.: A daughter is до́нька.
-      Oksana is my wife.: A wife is дружи́на.
-      Oksana is my child.: A child is дити́на.
+      Oksana is my neighbour.: A neighbour is сусі́дка.
     why: With моя́, ді́вчина is a girlfriend.
     culture: partner-words
   - id: 2
@@ -33,6 +32,7 @@ steps:
     wrong:
       партне́р: Партне́р is masculine and goes with мій.
       по́друга: По́друга is a woman friend.
+      друг: Друг is a male friend.
     why: The ending -ка makes the word for a woman, as in студе́нтка.
   - id: 4
     tiles: Мій партне́р — украї́нець.
@@ -54,6 +54,7 @@ steps:
     wrong:
       одру́жений: That ending is for a man. A woman could be одру́жена.
       неодру́жена: With не- in front it means unmarried.
+      неодру́жений: That is an unmarried man.
     why: Замі́жня is the word for a married woman.
     culture: partner-words
   - id: 6
@@ -62,6 +63,7 @@ steps:
     wrong:
       Тара́с уже́ одру́жений.: That says that he is already married.
       Тара́с теж неодру́жений.: That says that he is single too.
+      Тара́с теж одру́жений.: That says that he is married too.
     why: Ще means still, and не- turns married into unmarried.
   - dialogue: On the landing
     lines:
@@ -79,7 +81,7 @@ steps:
     wrong:
       - You're single, aren't you?
       - They're married, aren't they?
-      - You're friends, aren't you?
+      - They're single, aren't they?
     why: Пра́вда at the end asks you to agree, like "aren't you?" or "isn't it?".
     grammar: questions
   - id: 8
@@ -100,21 +102,12 @@ steps:
     why: When you ask whether someone has a хло́пець, you are asking about a boyfriend.
     grammar: having
   - id: 10
-    type: (Це|Ось) моя́ ді́вчина.
-    en: This is my girlfriend.
+    type: (Це|Ось) моя́ ді́вчина, вона́ (брита́нка|англі́йка|з Вели́кої Брита́нії|з Брита́нії).
+    en: This is my girlfriend, she's British.
     why: Моя́ ді́вчина is the woman you are going out with.
     mistakes:
-      Це моя́ по́друга: По́друга is usually just a friend. A girlfriend is ді́вчина.
+      Це моя́ по́друга, вона́ брита́нка: По́друга is usually just a friend. A girlfriend is ді́вчина.
     grammar: possessives
-  - id: 11
-    type: Мій брат (одру́жений|жона́тий).
-    also:
-      - Брат (мій) одру́жений.
-      - <У ме́не ~ брат> одру́жений.
-    en: My brother is married.
-    why: Брат is masculine, so the word ends in -ий.
-    mistakes:
-      Мій брат замі́жня: Замі́жня is only for women. A man is одру́жений.
   - id: 12
     type: Так, (це) пра́вда.
     also:
@@ -127,3 +120,23 @@ steps:
     en: Tom is my boyfriend.
     why: Хло́пець ends in a soft ц, so it is written with ь.
     grammar: possessives
+  - id: 11
+    type: (Мій) ста́рший брат (одру́жений|жона́тий).
+    also:
+      - Ста́рший (мій брат|брат мій) одру́жений.
+      - <У ме́не ~ ста́рший брат> одру́жений.
+    en: My older brother is married.
+    why: Брат is masculine, so both words end in -ий.
+    mistakes:
+      Мій ста́рший брат замі́жня: Замі́жня is only for women. A man is одру́жений.
+  - id: 14
+    say: f> Ваш син одру́жений?
+    en: Is your son married?
+    ask: He isn't, but he has a girlfriend. What do you answer?
+    right: Ні, але́ в ньо́го є ді́вчина.
+    wrong:
+      - Ні, але́ в ньо́го є дити́на.
+      - Ні, але́ в не́ї є ді́вчина.
+      - Ні, але́ в не́ї є дити́на.
+    why: В ньо́го є is "he has", and the ді́вчина that someone has is a girlfriend.
+    grammar: having

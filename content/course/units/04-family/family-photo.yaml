@@ -8,8 +8,8 @@ steps:
     en: This is our family.
     wrong:
       - This is your family.
-      - This is our country.
       - This is our photograph.
+      - This is your photograph.
     why: Роди́на is the family with all its relatives, and наш becomes на́ша to match it.
     culture: family-words
   - id: 2
@@ -18,6 +18,7 @@ steps:
     wrong:
       Що це на фо́то?: Що asks about a thing. Хто asks about a person.
       Хто ще на фо́то?: With ще this asks who else is in the photo.
+      Що ще на фо́то?: That asks what else is in the photo.
     why: In Ukrainian people are "on" a photo, so it is на фо́то.
     grammar: questions
   - words: [batko, maty-noun, babusia, didus]
@@ -63,6 +64,7 @@ steps:
     wrong:
       він: Він stands for a masculine noun such as телефо́н.
       вона́: Вона́ would stand for фотогра́фія, but the short word фо́то is neuter.
+      вони́: Вони́ means they, and there is one photo.
     why: Фо́то is neuter, so "it" is воно́.
   - id: 7
     fill: Де фотогра́фія? Ось _вона́_.
@@ -77,16 +79,16 @@ steps:
       - Том> Це твої́ батьки́? = Are these your parents?
       - Окса́на> Так. Мій ба́тько — Васи́ль, а ма́ти — Іри́на. = Yes. My father is Vasyl and my mother is Iryna.
       - Том> А хто ще на фо́то? = And who else is in the photo?
-      - Окса́на> Бабу́ся Га́нна і діду́сь Петро́. = Granny Hanna and Grandad Petro.
+      - Окса́на> Бабу́ся Га́нна й діду́сь Петро́. = Granny Hanna and Grandad Petro.
       - Том> А це що? = And what is this?
       - Окса́на> Не що, а хто! Це наш кіт. = Not what but who! That's our cat.
   - id: 8
     say: f> Мій ба́тько — Васи́ль, а діду́сь — Петро́.
     en: My father is Vasyl and my grandfather is Petro.
-    ask: Who is Petro?
-    right: Her grandfather
+    ask: Who is Vasyl?
+    right: Her father
     wrong:
-      - Her father
+      - Her grandfather
       - Her brother
     why: Діду́сь is a grandfather and ба́тько is a father.
   - id: 9
@@ -102,20 +104,36 @@ steps:
     mistakes:
       Це мій бабу́ся: Мій is masculine. A grandmother is моя́ бабу́ся.
   - id: 11
-    type: Де наш (діду́сь|дід)?
+    type: Наш (діду́сь|дід) (|ро́дом) із По́льщі.
     also:
-      - Наш (діду́сь|дід) де?
-    en: Where is our grandfather?
+      - (Діду́сь|Дід) (наш|у нас) (|ро́дом) з По́льщі.
+      - У нас (діду́сь|дід) (|ро́дом) з По́льщі.
+    en: Our grandfather is from Poland.
     why: Діду́сь is masculine, so наш has no ending.
     mistakes:
-      Де на́ша діду́сь: На́ша is feminine. A grandfather is наш діду́сь.
-  - id: 12
-    type: (Це|Ось) на́ша (роди́на|сім'я́).
-    en: This is our family.
-    why: Роди́на and сім'я́ are both feminine, so either takes на́ша.
-    culture: family-words
+      На́ша діду́сь з По́льщі: На́ша is feminine. A grandfather is наш діду́сь.
   - id: 13
     dictation: Мої́ батьки́ вдо́ма.
     en: My parents are at home.
     why: Батьки́ is stressed at the end, unlike ба́тько.
     grammar: possessives
+  - id: 12
+    type: (Це|Ось) на́ша (роди́на|сім'я́).
+    en: This is our family.
+    why: Роди́на and сім'я́ are both feminine, so either takes на́ша.
+    culture: family-words
+  - id: 14
+    type: (Мій) (ба́тько|та́то) — кана́дець, (а|і) (|моя́) (ма́ти|ма́ма) — украї́нка.
+    also:
+      - У ме́не (ба́тько|та́то) — кана́дець, (а|і) (ма́ти|ма́ма) — украї́нка.
+    en: My father is Canadian and my mother is Ukrainian.
+    why: Ба́тько is a man despite his -о, so he takes мій. There is no need to say "my" twice.
+  - id: 15
+    say: f> Це твої́ батьки́ на фо́то?
+    en: Are those your parents in the photo?
+    ask: They are. What do you answer?
+    right: Так, це вони́.
+    wrong:
+      - Так, це вона́.
+      - Так, це воно́.
+    why: Батьки́ is plural, so the answer has вони́.

@@ -12,31 +12,31 @@ steps:
       - Окса́на> Вона́ замі́жня? = Is she married?
       - Том> Ні, але́ в не́ї є хло́пець. Ось він. = No, but she has a boyfriend. Here he is.
   - id: 1
-    say: Ні, але́ в не́ї є хло́пець.
-    en: No, but she has a boyfriend.
-    ask: Oksana asked whether Tom's sister is married. What do you learn?
-    right: She has a boyfriend
+    say: Моя́ сестра́ неодру́жена, але́ в не́ї є хло́пець.
+    en: My sister isn't married, but she has a boyfriend.
+    ask: Who does his sister have?
+    right: A boyfriend
     wrong:
-      - She has a husband
-      - She has a little boy
-    why: Tom says ні to замі́жня, and в не́ї є means she has.
+      - A young daughter
+    why: Неодру́жена rules out a husband, and the хло́пець that someone has is a boyfriend.
     grammar: having
   - id: 2
-    meaning: f> У вас тако́ж є сад!
-    en: You have a garden too!
+    meaning: f> У них тако́ж є сад і маши́на.
+    en: They also have a garden and a car.
     wrong:
-      - We have a garden too!
-      - You only have a garden!
-      - You have a son too!
-    why: У вас here is the whole family, since вас is also the plural "you".
+      - They only have a garden and a car.
+      - We also have a garden and a car.
+      - We only have a garden and a car.
+    why: У них є is "they have", and тако́ж means also.
     grammar: having
   - id: 3
-    fill: Це _моя́_ моло́дша сестра́.
-    en: This is my younger sister.
+    fill: Це моя́ сестра́, а це її́ _партне́р_.
+    en: This is my sister, and this is her partner. (a man)
     wrong:
-      мій: Мій would suit a brother.
-      мої́: Мої́ is plural, as in мої́ батьки́.
-    why: Сестра́ is feminine, so both моя́ and моло́дша match it.
+      партне́рка: Партне́рка is a woman.
+      дя́дько: Дя́дько is an uncle.
+      ті́тка: Ті́тка is an aunt.
+    why: A man is партне́р, with no -ка. Її́ stays the same before it.
     grammar: gender
   - id: 4
     tiles: Ось мої́ батьки́ і ї́хній дім.
@@ -49,7 +49,7 @@ steps:
     wrong:
       - Це її́ ті́тка.
       - Це його́ жі́нка.
-      - Це його́ дя́дько.
+      - Це її́ жі́нка.
     why: Його́ means his, whatever the gender of the relative.
   - dialogue: One more photo
     lines:
@@ -65,22 +65,22 @@ steps:
     ask: Who is Ukrainian?
     right: His uncle's wife
     wrong:
-      - His uncle
-      - His grandmother
-      - His uncle's girlfriend
+      - His uncle's daughter
+      - His brother's wife
+      - His brother's daughter
     why: Вона́ points back to його́ дружи́на, the uncle's wife.
     culture: family-words
   - id: 7
-    say: У них ті́льки одна́ до́нька.
-    en: They have just one daughter.
-    ask: What children do they have?
-    right: One daughter
+    say: Це мій ба́тько, йому́ шістдеся́т три.
+    en: This is my father, he is sixty-three.
+    ask: How old is his father?
+    right: Sixty-three
     wrong:
-      - One son
-      - A son and a daughter
-      - None
-    why: Ті́льки одна́ means only one, and до́нька is a daughter.
-    grammar: having
+      - Seventy-three
+      - Sixty-four
+      - Seventy-four
+    why: Шістдеся́т is built on шість, and три follows it.
+    grammar: numbers
   - id: 8
     fill: f> _Чиє́_ це весі́лля?
     en: Whose wedding is this?
@@ -95,19 +95,19 @@ steps:
     wrong:
       його́: Його́ means his. "He has" needs the form with н-.
       не́ї: У не́ї є is "she has".
+      її́: Її́ means her.
     why: '"He has" is у ньо́го є.'
     grammar: having
   - id: 10
-    tiles: Мале́нький хло́пчик — це я.
+    tiles: Це ж наш сад і на́ше де́рево!
     also:
-      - Це я — мале́нький хло́пчик.
-      - Мале́нький хло́пчик — я.
-    en: The little boy is me.
-    extra: [мале́нька, ді́вчинка]
-    why: Це links the two halves where English says "is".
+      - Це ж на́ше де́рево і наш сад!
+    en: But that's our garden and our tree!
+    extra: [на́ша, на́ші]
+    why: Сад is masculine and де́рево is neuter. Ж follows the first word to insist.
     grammar: gender
   - id: 11
-    type: (Це|Ось) мої́ (бабу́ся і діду́сь|діду́сь і бабу́ся).
+    type: (Це|Ось) мої́ (бабу́ся й діду́сь|діду́сь і бабу́ся).
     also:
       - (Це|Ось) моя́ бабу́ся і (мій) діду́сь.
       - (Це|Ось) мій діду́сь і (моя́) бабу́ся.
@@ -118,17 +118,14 @@ steps:
     en: These are my grandmother and grandfather.
     why: Two people together take the plural мої́.
   - id: 12
-    type: У ме́не (є) ста́рший брат.
+    type: (Мій) моло́дший брат (неодру́жений|не одру́жений|нежона́тий).
     also:
-      - (Я) ма́ю ста́ршого бра́та.
-      - Є в ме́не ста́рший брат.
-      - У ме́не є брат ста́рший.
-      - <У ме́не ~ ста́рший брат> є.
-    en: I have an older brother.
-    why: У ме́не є means I have, and ста́рший matches брат.
+      - <У ме́не ~ моло́дший брат> (неодру́жений|не одру́жений).
+    en: My younger brother is unmarried.
+    why: Both words end in -ий to match брат.
     mistakes:
-      У ме́не є ста́рша брат: Брат is masculine, so it is ста́рший.
-    grammar: having
+      Мій моло́дша брат неодру́жений: Брат is masculine, so it is моло́дший.
+    grammar: gender
   - id: 13
     type: (|Чи) (Твоя́|Ва́ша) сестра́ (замі́жня|одру́жена)?
     also:
@@ -140,18 +137,6 @@ steps:
     mistakes:
       Твоя́ сестра́ одру́жений: Одру́жений is for a man. A woman is замі́жня or одру́жена.
     grammar: gender
-  - id: 14
-    type: (Чий|Чия́) (це) соба́ка?
-    also:
-      - Чий (це) пес?
-      - Це (чий|чия́) соба́ка?
-      - Це чий пес?
-      - Чий цей (соба́ка|пес)?
-      - Чия́ ця соба́ка?
-      - Цей (соба́ка|пес) чий?
-      - Ця соба́ка чия́?
-    en: Whose dog is this?
-    why: Соба́ка is usually masculine in spite of its -а, so it takes чий.
   - id: 15
     type: У них (є) (мале́нька|мала́) дити́на.
     also:
@@ -168,3 +153,11 @@ steps:
     en: This is my family.
     why: Роди́на is stressed in the middle, and its о stays a clear о.
     culture: family-words
+  - id: 14
+    tiles: Мені́ два́дцять де́в'ять, а їй три́дцять.
+    also:
+      - Їй три́дцять, а мені́ два́дцять де́в'ять.
+    en: I am twenty-nine and she is thirty.
+    extra: [я, вона́, дев'ятна́дцять]
+    why: With an age, я becomes мені́ and вона́ becomes їй.
+    grammar: numbers

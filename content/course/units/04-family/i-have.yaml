@@ -1,71 +1,47 @@
 title: I have a sister
-situation: On a walk, Oksana and Tom count up their brothers, sisters and pets.
+situation: On a walk, Oksana and Tom count up their brothers, sisters, nieces and nephews.
 grammar: having
 steps:
-  - pattern: '"By me there is"'
-    text: 'To say that you have something, say **у ме́не є**, literally "by me there is", and then name it. For "you have" it is **у те́бе є** or **у вас є**, and for "we have" **у нас є**. The short answers are **є** and **нема́є**. After a vowel у usually turns into в: а в те́бе?'
-    examples:
-      - У ме́не є сестра́. А в те́бе? = I have a sister. What about you?
-      - У вас ^є кіт? Ні, нема́є. = Do you have a cat? No, we don't.
-      - У нас є соба́ка. = We have a dog.
-  - id: 1
-    meaning: У ме́не є соба́ка.
-    en: I have a dog.
-    wrong:
-      - You have a dog.
-      - We have a dog.
-      - This is my dog.
-    why: У ме́не є is "by me there is", the everyday way to say "I have".
-  - id: 2
-    fill: У _те́бе_ ^є брат?
-    en: Do you have a brother? (informal)
-    wrong:
-      ти: Ти cannot follow у. It changes to те́бе.
-      твій: Твій means your, as in твій брат.
-      нас: У нас є is "we have".
-    why: After у, ти becomes те́бе.
-  - id: 3
-    say: Кіт? Ні, нема́є. А соба́ка є.
-    en: A cat? No, I haven't got one. But I have got a dog.
-    ask: Which pet does he have?
-    right: A dog
-    wrong:
-      - A cat
-      - Both
-      - Neither
-    why: Нема́є says no to the cat, and є says yes to the dog.
   - words: [starshyi, molodshyi]
   - pattern: Older and younger
     text: These two words match the person, as наш does. They end in **-ий** for a brother or a son and in **-а** for a sister.
     examples:
       - Це мій ста́рший брат. = This is my older brother.
       - Це моя́ моло́дша сестра́. = This is my younger sister.
+  - id: 1
+    meaning: У ме́не є ста́рша сестра́.
+    en: I have an older sister.
+    wrong:
+      - I have a younger sister.
+      - I have an older brother.
+      - I have a younger brother.
+    why: Ста́рша means older, and ends in -а to match сестра́.
   - id: 4
     fill: f> Марі́я — моя́ _ста́рша_ сестра́.
     en: Mariia is my older sister.
     wrong:
       ста́рший: Ста́рший is masculine and would suit a brother.
       моло́дша: Моло́дша means younger.
+      моло́дший: Моло́дший is a younger brother.
     why: Сестра́ is feminine, so ста́рший becomes ста́рша.
     grammar: gender
   - id: 5
-    listen: У ме́не є ті́льки сестра́.
-    en: I only have a sister.
+    listen: У ме́не тако́ж ста́рший брат.
+    en: I have an older brother too.
     wrong:
-      У ме́не тако́ж є сестра́.: Тако́ж means also.
-      У ме́не є ста́рша сестра́.: Ста́рша means older.
-    why: Ті́льки means only, and stands before the word that it limits.
-  - id: 6
-    tiles: f> У ме́не є моло́дший брат.
-    also:
-      - У ме́не моло́дший брат.
-      - У ме́не є брат моло́дший.
-      - Є у ме́не моло́дший брат.
-      - Моло́дший брат у ме́не є.
-      - У ме́не моло́дший брат є.
-    en: I have a younger brother.
-    extra: [я, моло́дша]
-    why: Брат is masculine, so it is моло́дший.
+      - У ме́не тако́ж моло́дший брат.
+      - У ме́не ті́льки ста́рший брат.
+      - У ме́не ті́льки моло́дший брат.
+    why: Тако́ж means too, and ста́рший is older.
+  - id: 2
+    fill: f> Мій _ста́рший_ брат у Кана́ді.
+    en: My older brother is in Canada.
+    wrong:
+      ста́рша: Ста́рша is feminine and would suit a sister.
+      моло́дший: Моло́дший means younger.
+      моло́дша: Моло́дша is a younger sister.
+    why: Брат is masculine, so the word ends in -ий.
+    grammar: gender
   - words: [dytyna, donka, dochka]
   - pattern: A child, children
     text: One child is дити́на, and children are **ді́ти**. Expect the question У вас є ді́ти? early in any acquaintance.
@@ -78,15 +54,24 @@ steps:
     wrong:
       - We have one child, a son.
       - You have one child, a daughter.
-      - We have a dog and a daughter.
+      - You have one child, a son.
     why: Є can drop out when the point is how many. Дити́на is feminine, so one is одна́.
+  - id: 6
+    tiles: f> Моя́ моло́дша дочка́ — студе́нтка.
+    also:
+      - Моя́ дочка́ моло́дша — студе́нтка.
+      - Моло́дша (моя́) дочка́ — студе́нтка.
+    en: My younger daughter is a student.
+    extra: [моло́дший, студе́нт]
+    why: Дочка́ is another word for до́нька. It is feminine, so it takes моя́ and моло́дша.
+    grammar: gender
   - dialogue: Who have you got?
     lines:
       - Том> У те́бе ^є брат? = Do you have a brother?
       - Окса́на> Є. Моло́дший брат, Тара́с. А тако́ж ста́рша сестра́, Марі́я. = I do. A younger brother, Taras. And also an older sister, Mariia.
       - Том> Вона́ вже ма́ма? = Is she a mum yet?
-      - Окса́на> Так, у не́ї є до́нька і син. А в те́бе ^є брат? = Yes, she has a daughter and a son. And do you have a brother?
-      - Том> Нема́є. Ті́льки моло́дша сестра́ і соба́ка. = I don't. Only a younger sister and a dog.
+      - Окса́на> Так, у не́ї є до́нька й син. А в те́бе ^є брат? = Yes, she has a daughter and a son. And do you have a brother?
+      - Том> Нема́є. Ті́льки моло́дша сестра́ й соба́ка. = I don't. Only a younger sister and a dog.
       - Окса́на> Соба́ка — це тако́ж роди́на! = A dog is family too!
   - pattern: He has, she has, they have
     text: Oksana said **у не́ї є**, "she has". "He has" is **у ньо́го є**, and "they have" is **у них є**.
@@ -100,21 +85,25 @@ steps:
     wrong:
       ньо́го: У ньо́го є is "he has".
       вона́: Вона́ cannot follow у. It changes to не́ї.
+      він: Він means he, and it cannot follow у.
     why: After у, вона́ becomes не́ї.
+  - id: 3
+    say: У ме́не є син, а в не́ї — дочка́.
+    en: I have a son, and she has a daughter.
+    ask: Who has a daughter?
+    right: The woman he mentions
+    wrong:
+      - The man who is speaking
+    why: В не́ї points to a woman, and дочка́ follows it. The dash saves repeating є.
   - id: 9
-    tiles: У нас тако́ж є кіт.
+    tiles: У них є син і дочка́.
     also:
-      - У нас (є) тако́ж кіт.
-      - Тако́ж у нас є кіт.
-      - У нас є кіт тако́ж.
-      - Кіт у нас тако́ж є.
-      - У нас кіт тако́ж є.
-      - Є у нас тако́ж кіт.
-      - У нас тако́ж кіт є.
-      - Тако́ж (є) у нас кіт.
-    en: We also have a cat.
-    extra: [ми, ті́льки]
-    why: Тако́ж after у нас says that we have one as well.
+      - У них (є) дочка́ і син.
+      - У них син і дочка́.
+      - Є у них син і дочка́.
+    en: They have a son and a daughter.
+    extra: [вони́, ньо́го]
+    why: After у, вони́ becomes них.
   - id: 10
     type: У ме́не (є) сестра́.
     also:
@@ -140,11 +129,24 @@ steps:
     mistakes:
       Ви є ді́ти: That would be "are you children?". Having starts with у вас.
   - id: 12
-    type: У нас (є) (до́нька|дочка́).
+    type: У ньо́го (є) (до́нька|дочка́).
     also:
-      - (Ми) ма́ємо (до́ньку|дочку́).
-      - Є в нас (до́нька|дочка́).
-      - (До́нька|Дочка́) в нас є.
-      - У нас (до́нька|дочка́) є.
-    en: We have a daughter.
-    why: After у, ми becomes нас.
+      - (Він) ма́є (до́ньку|дочку́).
+      - Є в ньо́го (до́нька|дочка́).
+      - <У ньо́го ~ (до́нька|дочка́)> є.
+    en: He has a daughter.
+    why: After у, він becomes ньо́го.
+    mistakes:
+      У він є до́нька: Він cannot follow у. It changes to ньо́го.
+  - id: 13
+    say: f> А в них ^є ді́ти?
+    en: And do they have children?
+    ask: They have one child, a girl. What do you answer?
+    right: Є, одна́ дочка́.
+    wrong:
+      - Є, оди́н син.
+    why: Є answers the question, and одна́ дочка́ is one daughter.
+  - id: 14
+    dictation: У не́ї ті́льки одна́ дити́на.
+    en: She has only one child.
+    why: Дити́на is feminine, so one is одна́.

@@ -9,6 +9,7 @@ steps:
     wrong:
       Це на́ше мі́сто.: Мі́сто is a town or city.
       Це ва́ше село́.: Ва́ше means your.
+      Це ва́ше мі́сто.: That is "your town".
     why: Село́ ends in -о and is neuter, so it takes на́ше.
     grammar: gender
   - id: 2
@@ -16,8 +17,8 @@ steps:
     en: They have a house and a garden.
     wrong:
       - We have a house and a garden.
-      - They have a house and a son.
-      - They have a tree and a garden.
+      - They have a house and a car.
+      - We have a house and a car.
     why: У них є means they have. A сад is a garden with trees.
     grammar: having
   - id: 3
@@ -30,7 +31,7 @@ steps:
     grammar: gender
   - words: [khlopchyk, divchynka, malenkyi]
   - pattern: Little ones
-    text: 'The endings **-чик** and **-ка** turn хло́пець and ді́вчина into words for children. "Little" matches its noun: мале́ньк**ий**, мале́ньк**а**, and мале́ньк**е** for a neuter one.'
+    text: 'A young man is хло́пець, but a little boy is **хло́пчик**. A young woman is ді́вчина, but a little girl is **ді́вчинка**. "Little" matches its noun: мале́ньк**ий**, мале́ньк**а**, and мале́ньк**е** for a neuter one.'
     examples:
       - Це мале́нький хло́пчик. = This is a little boy.
       - Це мале́нька ді́вчинка. = This is a little girl.
@@ -38,11 +39,10 @@ steps:
   - id: 4
     say: f> Ді́вчинка на фо́то — це я.
     en: The little girl in the photo is me.
-    ask: What was she when the photo was taken?
+    ask: How does she describe herself in the photo?
     right: A little girl
     wrong:
       A young woman: A young woman is ді́вчина, without the к.
-      A wife: A wife is дружи́на.
     why: Ді́вчинка, with its extra к, is a child.
     grammar: gender
   - id: 5
@@ -67,14 +67,14 @@ steps:
     meaning: f> У ме́не є внук і вну́чка.
     en: I have a grandson and a granddaughter.
     wrong:
+      - I have a son and a granddaughter.
+      - I have a grandson and a daughter.
       - I have a son and a daughter.
-      - I have a grandfather and a grandmother.
-      - I have an uncle and an aunt.
     why: Внук is a grandson, and вну́чка is a granddaughter.
     grammar: having
   - dialogue: One summer long ago
     lines:
-      - Окса́на> Це на́ше село́. Ось бабу́ся і діду́сь. = This is our village. Here are Granny and Grandad.
+      - Окса́на> Це на́ше село́. Ось бабу́ся й діду́сь. = This is our village. Here are Granny and Grandad.
       - Том> Це ^ї́хній дім? = Is this their house?
       - Окса́на> Так, а там сад. Ось моє́ де́рево. = Yes, and the garden is over there. Here is my tree.
       - Том> А мале́нький хло́пчик — хто це? = And the little boy, who is that?
@@ -87,6 +87,7 @@ steps:
     wrong:
       внук: Внук is a grandson and would take ї́хній.
       до́нька: До́нька is a daughter.
+      син: Син is a son.
     why: A granddaughter is вну́чка, which is feminine like ї́хня.
   - id: 9
     tiles: У не́ї є мале́нька вну́чка.
@@ -101,13 +102,14 @@ steps:
     why: У не́ї є means she has, and мале́нька matches вну́чка.
     grammar: having
   - id: 10
-    type: (Це|Ось) наш (дім|буди́нок).
+    type: (Це|Ось) наш (дім|буди́нок), (а|і) (там|он там|он) (|на́ша) шко́ла.
     also:
-      - (Це|Ось) на́ша ха́та.
-    en: This is our house.
+      - (Це|Ось) наш (дім|буди́нок), (а|і) шко́ла (там|он там).
+      - (Це|Ось) на́ша ха́та, (а|і) (там|он там|он) шко́ла.
+    en: This is our house, and over there is the school.
     why: Дім ends in a consonant and is masculine, so it takes наш.
     mistakes:
-      Це наш вдо́ма: Вдо́ма means at home. The house itself is дім.
+      Це наш вдо́ма, а там шко́ла: Вдо́ма means at home. The house itself is дім.
   - id: 11
     type: (|Чи) <У вас ~ ^є> (сад|садо́к)?
     also:
@@ -120,6 +122,10 @@ steps:
     en: Do you have a garden? (polite)
     why: У вас є asks politely what someone has.
     grammar: having
+  - id: 13
+    dictation: f> Це моя́ вну́чка.
+    en: This is my granddaughter.
+    why: Вну́чка is feminine, so it takes моя́.
   - id: 12
     type: (Ї́хнє|Їх) село́ (мале́ньке|мале́|невели́ке|невели́чке).
     also:
@@ -131,7 +137,13 @@ steps:
       Ї́хнє село́ мале́нький: Село́ is neuter, so "small" is мале́ньке.
       Ї́хній село́ мале́ньке: Село́ is neuter, so "their" is ї́хнє.
     grammar: gender
-  - id: 13
-    dictation: f> Це моя́ вну́чка.
-    en: This is my granddaughter.
-    why: Вну́чка is feminine, so it takes моя́.
+  - id: 14
+    tiles: Ї́хнє село́ дале́ко чи бли́зько?
+    also:
+      - Ї́хнє село́ бли́зько чи дале́ко?
+      - Село́ ї́хнє дале́ко чи бли́зько?
+      - Дале́ко чи бли́зько ї́хнє село́?
+      - Дале́ко ї́хнє село́ чи бли́зько?
+    en: Is their village far away or close by?
+    extra: [ї́хній, ї́хня]
+    why: Село́ is neuter, so "their" is ї́хнє.

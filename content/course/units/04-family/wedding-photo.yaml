@@ -8,8 +8,8 @@ steps:
     en: This is my husband.
     wrong:
       - This is my father.
-      - This is my wife.
-      - This is my friend.
+      - This is my grandfather.
+      - This is my neighbour.
     why: Чолові́к is any man, but with мій he is a husband.
   - id: 2
     listen: Це моя́ дружи́на.
@@ -39,6 +39,7 @@ steps:
     wrong:
       його́: Його́ means his. The owner decides, and she is a woman.
       вона́: Вона́ means she, not her.
+      він: Він means he.
     why: He is Mariia's, so the word is її́, even though чолові́к is masculine.
   - id: 5
     fill: Макси́м — _ї́хній_ син.
@@ -80,31 +81,40 @@ steps:
     meaning: Його́ дружи́на — украї́нка.
     en: His wife is Ukrainian.
     wrong:
-      - Her friend is Ukrainian.
+      - My daughter is Ukrainian.
+      - His daughter is Ukrainian.
       - My wife is Ukrainian.
-      - Their aunt is Ukrainian.
     why: Його́ means his, and stays the same before a feminine noun.
   - id: 10
-    type: (|Чи) Це її́ чолові́к?
-    en: Is this her husband?
+    type: Це її́ чолові́к чи (про́сто|лише́|ті́льки) друг?
+    also:
+      - Він її́ чолові́к чи (про́сто|лише́|ті́льки) друг?
+    en: Is this her husband or just a friend?
     why: Її́ means her, and never changes.
     mistakes:
-      Це його́ чолові́к: Його́ means his. "Her" is її́, even before a masculine noun.
+      Це його́ чолові́к чи про́сто друг: Його́ means his. "Her" is її́, even before a masculine noun.
   - id: 11
-    type: Моя́ (дружи́на|жі́нка) з Кана́ди.
+    type: Моя́ (дружи́на|жі́нка) (|ро́дом) (з Аме́рики|зі США).
     also:
-      - Моя́ (дружи́на|жі́нка) ро́дом з Кана́ди.
-      - Дружи́на моя́ з Кана́ди.
-      - <У ме́не ~ (дружи́на|жі́нка)> з Кана́ди.
-    en: My wife is from Canada.
+      - (Дружи́на|Жі́нка) (моя́) (|ро́дом) (з Аме́рики|зі США).
+      - <У ме́не ~ (дружи́на|жі́нка)> (з Аме́рики|зі США).
+    en: My wife is from America.
     why: Дружи́на is feminine, so it takes моя́.
+  - id: 13
+    dictation: Де ваш чолові́к?
+    en: Where is your husband? (polite)
+    why: Чолові́к has two clear о sounds, although the stress is at the end.
   - id: 12
     type: (Це|Ось) (ї́хня|їх) (до́нька|дочка́).
     en: This is their daughter.
     why: До́нька is feminine, so "their" is ї́хня.
     mistakes:
       Це ї́хній до́нька: Ї́хній is masculine. With до́нька it is ї́хня.
-  - id: 13
-    dictation: Де ваш чолові́к?
-    en: Where is your husband? (polite)
-    why: Чолові́к has two clear о sounds, although the stress is at the end.
+  - id: 14
+    tiles: Жі́нка на фо́то — на́ша виклада́чка.
+    also:
+      - На́ша виклада́чка — жі́нка на фо́то.
+    en: The woman in the photo is our teacher.
+    extra: [наш, дружи́на]
+    why: With no "my" or "his" before it, жі́нка is simply a woman.
+    grammar: gender

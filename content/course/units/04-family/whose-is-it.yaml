@@ -10,21 +10,20 @@ steps:
       - Чия́ це су́мка? Моя́. = Whose bag is this? Mine.
       - Чиє́ це я́блуко? Моє́. = Whose apple is this? Mine.
   - id: 1
-    meaning: Чия́ це парасо́ля?
-    en: Whose umbrella is this?
+    meaning: f> А парасо́ля чия́?
+    en: And whose is the umbrella?
     wrong:
-      - Where is the umbrella?
-      - Is this your umbrella?
-      - Whose bag is this?
+      - And where is the umbrella?
+      - And whose is the rucksack?
+      - And where is the rucksack?
     why: Чия́ asks whose, and is feminine like парасо́ля.
   - id: 2
-    fill: _Чий_ це рюкза́к?
-    en: Whose rucksack is this?
+    fill: _Чий_ це м'яч?
+    en: Whose ball is this?
     wrong:
       Чия́: Чия́ is for feminine nouns such as су́мка.
       Чиє́: Чиє́ is for neuter nouns such as фо́то.
-      Чи: Чи, without й, starts a yes-or-no question.
-    why: Рюкза́к ends in a consonant and is masculine, so it takes чий.
+    why: М'яч ends in a consonant and is masculine, so it takes чий.
   - id: 3
     fill: f> Су́мка? Так, вона́ _моя́_.
     en: The bag? Yes, it's mine.
@@ -39,6 +38,7 @@ steps:
     wrong:
       - Ви́бачте, це ваш рюкза́к?
       - Ви́бачте, це наш гамане́ць?
+      - Ви́бачте, це наш рюкза́к?
     why: Гамане́ць is a wallet or a purse, and it is masculine.
   - id: 5
     fill: Де _мої́_ окуля́ри?
@@ -62,10 +62,10 @@ steps:
     say: f> Гамане́ць, мабу́ть, удо́ма.
     en: The wallet is probably at home.
     ask: How sure is she that the wallet is at home?
-    right: She thinks it probably is
+    right: She thinks so
     wrong:
       - She is certain
-      - She knows that it isn't
+      - She doubts it
     why: Мабу́ть marks a guess that you think is right.
     grammar: no-to-be
   - dialogue: By the door
@@ -78,25 +78,14 @@ steps:
       - Том> Алло́, це Том. Телефо́н, мабу́ть, його́. = Hello, this is Tom. The phone is probably his.
       - Окса́на> І рюкза́к його́, і ключ, і гамане́ць! = And so are the rucksack, the key and the wallet!
   - id: 8
-    tiles: У те́бе ^є мій но́мер?
+    tiles: Ой, це не моя́ парасо́ля!
     also:
-      - Є у те́бе мій но́мер?
-      - Мій но́мер у те́бе є?
-      - У те́бе мій но́мер є?
-    en: Do you have my number? (informal)
-    extra: [моя́, ти]
-    why: Но́мер on its own is enough for a phone number.
-    grammar: having
-  - id: 9
-    tiles: Це, мабу́ть, її́ окуля́ри.
-    also:
-      - Мабу́ть, це її́ окуля́ри.
-      - Це її́ окуля́ри, мабу́ть.
-      - Це її́, мабу́ть, окуля́ри.
-      - <Це ~ окуля́ри>, мабу́ть, її́.
-    en: These are probably her glasses.
-    extra: [його́, вона́]
-    why: Її́ stays the same before a plural, and мабу́ть can go first or second.
+      - Ой, <це ~ парасо́ля> не моя́!
+      - Ой, не моя́ це парасо́ля!
+    en: Oh, this isn't my umbrella!
+    extra: [мій, ні]
+    why: Парасо́ля is feminine, so it takes моя́, and не stands before that.
+    grammar: negation
   - id: 10
     type: Чия́ (це) (су́мка|су́мочка|то́рба)?
     also:
@@ -109,19 +98,40 @@ steps:
     mistakes:
       Чий це су́мка: Чий is masculine. With су́мка it is чия́.
   - id: 11
-    type: <Де ~ мій гамане́ць>?
-    en: Where is my wallet?
-    why: Гамане́ць ends in a soft consonant and is masculine, so it takes мій.
-    mistakes:
-      Де моя́ гамане́ць: Гамане́ць is masculine, so it takes мій.
-  - id: 12
-    type: (Ось|От|Це) (твій|ваш) ключ.
+    type: Де мій рюкза́к і (|мій) гамане́ць?
     also:
-      - Ось і (твій|ваш) ключ.
-      - <Тут ~ (твій|ваш) ключ>.
-    en: Here is your key.
-    why: Ось is the word for handing something over. Ключ is masculine, so it takes твій or ваш.
+      - Де мої́ (рюкза́к і гамане́ць|гамане́ць і рюкза́к)?
+      - Де мій (наплі́чник|рюкза́к) і (|мій) гамане́ць?
+      - Де мій гамане́ць і (|мій) рюкза́к?
+    en: Where are my rucksack and wallet?
+    why: Both words end in a consonant and are masculine, so they take мій.
+    mistakes:
+      Де моя́ рюкза́к і гамане́ць: Рюкза́к is masculine, so it takes мій.
   - id: 13
     dictation: Чиї́ це окуля́ри?
     en: Whose glasses are these?
     why: Окуля́ри is plural, so "whose" is чиї́, with ї at the end.
+  - id: 12
+    type: (Секу́нду|Секу́ндочку|Одну́ секу́нду|Хвили́нку), (ось|от) (твій|ваш) ключ.
+    en: Just a second, here is your key.
+    why: Ось is the word for handing something over. Ключ is masculine, so it takes твій or ваш.
+  - id: 9
+    tiles: Це, мабу́ть, її́ окуля́ри.
+    also:
+      - Мабу́ть, це її́ окуля́ри.
+      - Це її́ окуля́ри, мабу́ть.
+      - Це її́, мабу́ть, окуля́ри.
+      - <Це ~ окуля́ри>, мабу́ть, її́.
+    en: These are probably her glasses.
+    extra: [його́, вона́]
+    why: Її́ stays the same before a plural, and мабу́ть can go first or second.
+  - id: 14
+    say: f> Чий це ґу́дзик?
+    en: Whose button is this?
+    ask: You think that it is probably yours. What do you answer?
+    right: Мабу́ть, мій.
+    wrong:
+      - Мабу́ть, моя́.
+      - Мабу́ть, моє́.
+      - Мабу́ть, мої́.
+    why: Чий shows that ґу́дзик is masculine, so "mine" is мій.
