@@ -7,9 +7,9 @@ pan:
   sg: пан, па́на, па́нові|па́ну, па́на, па́ном, па́нові|па́ну, па́не
   pl: пани́, пані́в, пана́м, пані́в, пана́ми, пана́х, пано́ве|пани́
   note: Unlike Mr, it often goes with a first name. To the man himself say па́не.
-  example: До́брий день, па́не Васи́лю! = Good afternoon, Mr Vasyl!
+  example: До́брий день, па́не Васи́лю! = Good afternoon, Vasyl!
   moreExamples:
-    - Захо́дьте, па́не Пе́тре, ви наш гість! = Come in, Mr Petro, you are our guest!
+    - Захо́дьте, па́не Пе́тре, ви наш гість! = Come in, Petro, you are our guest!
 pani:
   uk: па́ні
   pos: noun
@@ -18,7 +18,7 @@ pani:
   indeclinable: true
   en: [Ms, Mrs, madam]
   note: For any adult woman, married or not, and often with her first name. It never changes.
-  example: Це па́ні Іри́на. = This is Ms Iryna.
+  example: Це па́ні Іри́на. = This is Iryna.
 laskavo-prosymo:
   uk: ласка́во про́симо
   pos: phrase
@@ -78,7 +78,7 @@ nareshti:
   en: [at last, finally]
   example: Наре́шті ми вдо́ма! = We're home at last!
   moreExamples:
-    - f> Па́ні Оле́но, наре́шті! Ра́да вас ба́чити. = Ms Olena, at last! Glad to see you. (a woman speaking)
+    - f> Па́ні Оле́но, наре́шті! Ра́да вас ба́чити. = Olena, at last! Glad to see you. (a woman speaking)
 podarunok:
   uk: подару́нок
   pos: noun

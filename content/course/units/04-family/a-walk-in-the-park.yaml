@@ -122,6 +122,6 @@ steps:
     ask: What do you answer?
     right: До поба́чення!
     wrong:
-      - До́брого ра́нку!
+      - До́брий день!
     why: До зу́стрічі is a goodbye, so you say goodbye too.
     grammar: politeness

@@ -73,7 +73,7 @@ steps:
     ask: You have a cat and no other pets. What do you answer?
     right: Ні, ті́льки кіт.
     wrong:
-      - Так, а тако́ж кіт.
+      - Так, і кіт.
     why: Ні says no to the dog, and ті́льки кіт is "only a cat".
   - id: 8
     tiles: У нас тако́ж є кіт.

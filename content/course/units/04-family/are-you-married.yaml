@@ -20,7 +20,7 @@ steps:
     say: f> Він не мій хло́пець, він ті́льки друг.
     en: He isn't my boyfriend, he's only a friend.
     ask: What is he to her?
-    right: A friend
+    right: Just a friend
     wrong:
       - Her boyfriend
       - Her husband

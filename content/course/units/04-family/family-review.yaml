@@ -17,7 +17,7 @@ steps:
     ask: Who does his sister have?
     right: A boyfriend
     wrong:
-      - A young daughter
+      - A husband
     why: Неодру́жена rules out a husband, and the хло́пець that someone has is a boyfriend.
     grammar: having
   - id: 2
@@ -34,8 +34,8 @@ steps:
     en: This is my sister, and this is her partner. (a man)
     wrong:
       партне́рка: Партне́рка is a woman.
-      дя́дько: Дя́дько is an uncle.
-      ті́тка: Ті́тка is an aunt.
+      сусі́д: Сусі́д is a neighbour.
+      сусі́дка: Сусі́дка is a woman who lives next door.
     why: A man is партне́р, with no -ка. Її́ stays the same before it.
     grammar: gender
   - id: 4
@@ -65,9 +65,9 @@ steps:
     ask: Who is Ukrainian?
     right: His uncle's wife
     wrong:
-      - His uncle's daughter
-      - His brother's wife
-      - His brother's daughter
+      - His uncle's mum
+      - His dad's wife
+      - His dad's mum
     why: Вона́ points back to його́ дружи́на, the uncle's wife.
     culture: family-words
   - id: 7

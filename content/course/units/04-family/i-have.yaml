@@ -91,7 +91,7 @@ steps:
     say: У ме́не є син, а в не́ї — дочка́.
     en: I have a son, and she has a daughter.
     ask: Who has a daughter?
-    right: The woman he mentions
+    right: A woman that he mentions
     wrong:
       - The man who is speaking
     why: В не́ї points to a woman, and дочка́ follows it. The dash saves repeating є.

@@ -9,7 +9,7 @@ steps:
     wrong:
       - You have a lovely room.
       - We have a lovely flat.
-      - You have a lovely kitchen.
+      - We have a lovely room.
     why: Є drops out when the point is what a thing is like, not whether you have one.
     grammar: having
     culture: being-a-guest
@@ -18,7 +18,6 @@ steps:
     en: The kitchen is here and the room is over there.
     wrong:
       - Тут кімна́та, а там ку́хня.
-      - Тут ку́хня, а там кварти́ра.
     why: Ку́хня is the kitchen. Ukrainians do not count it as a кімна́та.
     grammar: no-to-be
   - id: 3
@@ -42,7 +41,7 @@ steps:
     right: The kitchen
     wrong:
       - The flat
-      - The window
+      - The living room
     why: Нова́ follows ку́хня, and стара́ follows кварти́ра.
   - id: 5
     fill: Ку́хня ду́же _сві́тла_.
@@ -72,17 +71,18 @@ steps:
     meaning: f> Дзе́ркало старе́, але́ га́рне.
     en: The mirror is old but beautiful.
     wrong:
-      - The mirror is new and beautiful.
+      - The tree is old but big.
       - The mirror is old but big.
       - The tree is old but beautiful.
     why: Дзе́ркало is neuter, so both adjectives end in -е.
   - id: 8
-    fill: Це наш _стари́й_ кіт.
-    en: This is our old cat.
+    fill: Там наш сад і _старе́_ де́рево.
+    en: Over there are our garden and an old tree.
     wrong:
       стара́: That ending is feminine.
-      ста́рший: Ста́рший means older, as in an older brother.
-    why: Кіт is masculine, so it takes стари́й.
+      стари́й: That ending is masculine and would suit сад.
+      старі́: That ending is plural.
+    why: Де́рево is neuter, so it takes старе́.
   - id: 9
     tiles: Яка́ сві́тла кімна́та!
     also:
@@ -106,21 +106,38 @@ steps:
     mistakes:
       У вас га́рний кварти́ра: Кварти́ра is feminine, so the adjective ends in -а.
     culture: being-a-guest
-  - id: 11
-    type: На́ша ку́хня (мале́нька|мала́|невели́ка|невели́чка).
+  - id: 14
+    tiles: Перепро́шую, а де у вас туале́т?
     also:
-      - <У нас ~ ку́хня> (мале́нька|мала́|невели́ка|невели́чка).
-      - У нас (мале́нька|мала́|невели́ка|невели́чка) ку́хня.
-      - Ку́хня на́ша (мале́нька|мала́|невели́ка|невели́чка).
-    en: Our kitchen is small.
-    why: The adjective still matches ку́хня when it comes after it.
-  - id: 12
-    type: (Це|Ось) мій нови́й телефо́н.
-    en: This is my new phone.
-    why: Телефо́н is masculine, so it takes мій and нови́й.
-    mistakes:
-      Це мій нова́ телефо́н: Телефо́н is masculine, so it is нови́й.
+      - А де у вас туале́т, перепро́шую?
+      - Перепро́шую, (а) де <у вас ~ туале́т>?
+      - Перепро́шую, (а) <туале́т ~ у вас> де?
+    en: Excuse me, where is your toilet? (polite)
+    extra: [ви, ва́ша]
+    why: У вас also means "at your place", and a guest asks this way.
+    grammar: having
+  - id: 11
+    type: На́ша ку́хня (мале́нька|мала́|невели́ка|невели́чка), (але́|проте́|зате́) сві́тла.
+    also:
+      - <У нас ~ ку́хня> (мале́нька|мала́|невели́ка|невели́чка), (але́|проте́|зате́) сві́тла.
+      - У нас (мале́нька|мала́|невели́ка|невели́чка), (але́|проте́|зате́) сві́тла ку́хня.
+      - Ку́хня на́ша (мале́нька|мала́|невели́ка|невели́чка), (але́|проте́|зате́) сві́тла.
+    en: Our kitchen is small but bright.
+    why: Both adjectives still match ку́хня when they come after it.
   - id: 13
     dictation: Яка́ вели́ка ку́хня!
     en: What a big kitchen!
     why: Ку́хня ends in -я, but its adjectives end in -а like any feminine ones.
+  - id: 12
+    type: (Це|Ось) моя́ нова́ адре́са.
+    en: This is my new address.
+    why: Адре́са is feminine, so it takes моя́ and нова́.
+    mistakes:
+      Це мій нови́й адре́са: Адре́са is feminine, so it is моя́ нова́ адре́са.
+  - id: 15
+    tiles: Ї́хня кварти́ра зо́всім нова́.
+    also:
+      - Кварти́ра ї́хня зо́всім нова́.
+    en: Their flat is brand new.
+    extra: [ї́хній, нове́]
+    why: Зо́всім means completely, and both of the other words match кварти́ра.

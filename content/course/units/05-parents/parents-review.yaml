@@ -6,34 +6,34 @@ steps:
   - dialogue: Arriving
     lines:
       - Іри́на> Наре́шті! Ласка́во про́симо! Захо́дьте! = At last! Welcome! Come in!
-      - Том> До́брий ве́чір, па́ні Іри́но! Це кві́ти для вас. = Good evening, Ms Iryna! These flowers are for you.
+      - Том> До́брий ве́чір, па́ні Іри́но! Це кві́ти для вас. = Good evening, Iryna! These flowers are for you.
       - Іри́на> Мої́ улю́блені! Васи́лю, наш гість уже́ тут! = My favourites! Vasyl, our guest is here!
       - Васи́ль> Ра́дий вас ба́чити, То́ме. Яки́й ви висо́кий! = Glad to see you, Tom. How tall you are!
-      - Том> Я теж ра́дий, па́не Васи́лю. У вас ду́же сві́тла кварти́ра. = I'm glad too, Mr Vasyl. You have a very bright flat.
+      - Том> Я теж ра́дий, па́не Васи́лю. У вас ду́же сві́тла кварти́ра. = I'm glad too, Vasyl. You have a very bright flat.
       - Васи́ль> Вона́ стара́, але́ ти́ха. А ось вікно́, і там Дніпро́! = It's old but quiet. And here is the window, and there is the Dnipro!
   - id: 1
-    say: f> Мої́ улю́блені! Васи́лю, наш гість уже́ тут!
-    en: My favourites! Vasyl, our guest is here!
-    ask: Who is Iryna calling?
-    right: Vasyl
+    say: f> Васи́лю, на́ша го́стя вже тут!
+    en: Vasyl, our guest is here!
+    ask: Who has arrived?
+    right: A woman
     wrong:
-      - Tom
-      - Oksana
-    why: Васи́лю is the calling form, so she is speaking to her husband.
+      - A man
+      - A couple
+    why: На́ша го́стя is a woman. Васи́лю is the calling form, so he is the one being told.
     grammar: vocative
   - id: 2
-    say: Кварти́ра стара́, але́ ти́ха.
-    en: The flat is old but quiet.
-    ask: What is the flat like?
+    say: Дім стари́й, але́ ти́хий, і метро́ бли́зько.
+    en: The building is old but quiet, and the metro is close.
+    ask: What is the building like?
     right: Old but quiet
     wrong:
       - New and quiet
-      - Old but bright
-      - Small but modern
-    why: Стара́ is old and ти́ха is quiet. Both match кварти́ра.
+      - Old but big
+      - New and big
+    why: Стари́й is old and ти́хий is quiet. Both match дім.
   - id: 3
     fill: До́брий ве́чір, па́не _Васи́лю_!
-    en: Good evening, Mr Vasyl!
+    en: Good evening, Vasyl! (polite)
     wrong:
       Васи́ль: Васи́ль is for talking about him.
       Василя́: That form means "of Vasyl". The calling form ends in -ю.
@@ -48,14 +48,14 @@ steps:
     why: A new guest is ви, so the word ends in -те.
     grammar: ty-vy
   - id: 5
-    tiles: У вас ду́же сві́тла кварти́ра.
+    tiles: Ваш ону́к — ду́же розу́мний хло́пчик.
     also:
-      - <У вас ~ кварти́ра> ду́же сві́тла.
-      - Ду́же сві́тла у вас кварти́ра.
-    en: You have a very bright flat. (polite)
-    extra: [сві́тле, ви]
-    why: Сві́тла matches кварти́ра, and a compliment like this needs no є.
-    culture: being-a-guest
+      - Ону́к ваш — ду́же розу́мний хло́пчик.
+      - Ваш ону́к — хло́пчик ду́же розу́мний.
+      - Ду́же розу́мний хло́пчик ваш ону́к.
+    en: Your grandson is a very clever little boy.
+    extra: [розу́мна, ді́вчинка]
+    why: Розу́мний matches хло́пчик. Ону́к is the twin of внук.
   - dialogue: Three hours later
     lines:
       - Васи́ль> А яке́ ва́ше рі́дне мі́сто? = And what is your home town like?
@@ -67,18 +67,20 @@ steps:
   - id: 6
     say: Моє́ мі́сто мале́ньке й спокі́йне.
     en: My town is small and peaceful.
-    ask: What is Tom's town like?
+    ask: What is his town like?
     right: Small and peaceful
     wrong:
       - Big and modern
-      - Small and famous
+      - Small and modern
+      - Big and peaceful
     why: Спокі́йний suits a place as well as a person. Here it ends in -е to match мі́сто.
   - id: 7
-    meaning: На добра́ніч! Захо́дьте ще!
-    en: Good night! Come round again!
+    meaning: Було́ кла́сно, захо́дьте ще!
+    en: It was great! Come round again!
     wrong:
-      - Good evening! Come in at last!
-      - Good night! It's time to go!
+      - It was interesting! Come round again!
+      - It was great! Say that again!
+      - It was interesting! Say that again!
     why: At a goodbye, захо́дьте ще invites you back. The evening has gone well.
     grammar: politeness
   - id: 8
@@ -86,7 +88,8 @@ steps:
     en: Dad, we're ready now.
     wrong:
       - Та́ту, ми вже вто́млені.
-      - Та́ту, ви вже гото́ві?
+      - Ма́мо, ми вже гото́ві.
+      - Ма́мо, ми вже вто́млені.
     why: Та́ту is the calling form of та́то, and гото́ві is plural.
     grammar: vocative
   - id: 9
@@ -97,18 +100,16 @@ steps:
       весе́ле: Весе́ле would suit a neuter noun such as весі́лля.
     why: Хло́пець is masculine, so both adjectives end in -ий.
   - id: 10
-    tiles: Дя́кую за подару́нок, То́ме!
+    tiles: Па́не Васи́лю, хіба́ вам шістдеся́т?
     also:
-      - То́ме, дя́кую за подару́нок!
-      - Дя́кую, То́ме, за подару́нок!
-      - <То́ме, ~ за подару́нок дя́кую>!
-    en: Thank you for the present, Tom!
-    extra: [для, Том]
-    why: Thanks take за, and Том becomes То́ме when you speak to him.
-    grammar: vocative
+      - <Па́не Васи́лю, ~ <хіба́ ~ вам> шістдеся́т>?
+    en: Vasyl, are you really sixty? (polite)
+    extra: [пан, ви, шістна́дцять]
+    why: Хіба́ shows that you can hardly believe it. An age takes вам.
+    grammar: numbers
   - id: 11
     type: <(До́брий ве́чір|До́брого ве́чора|Добри́вечір), ~ па́ні Іри́но>!
-    en: Good evening, Ms Iryna!
+    en: Good evening, Iryna! (polite)
     why: Па́ні never changes, but Іри́на takes its calling form.
     mistakes:
       До́брий ве́чір, па́ні Іри́на: "When you speak to her, the name ends in -о: Іри́но."
@@ -131,16 +132,23 @@ steps:
     why: Мі́сто is neuter, so both words before it end in -е.
     mistakes:
       Яки́й га́рний мі́сто: "Мі́сто is neuter: яке́ га́рне мі́сто."
+  - id: 16
+    fill: На́ше таксі́ вже тут. Ви _гото́ві_?
+    en: Our taxi is here. Are you ready? (to several people)
+    wrong:
+      гото́ва: Гото́ва is one woman.
+      гото́вий: Гото́вий is one man.
+      гото́ве: Гото́ве would suit a neuter thing.
+    why: For several people the adjective ends in -і.
   - id: 14
-    type: Ми ра́ді <(вас|тебе́) ~ ба́чити>.
+    type: Ми (спра́вді|ді́йсно|пра́вда) ра́ді <(вас|тебе́) ~ ба́чити>.
     also:
-      - Ра́ді <(вас|тебе́) ~ ба́чити>.
-      - Ми (вас|тебе́) ра́ді ба́чити.
-      - Нам приє́мно <(вас|тебе́) ~ ба́чити>.
-    en: We are glad to see you.
-    why: With ми the word is ра́ді.
+      - (Ми) (спра́вді|ді́йсно|ду́же|щи́ро) ра́ді <(вас|тебе́) ~ ба́чити>.
+      - Нам (спра́вді|ді́йсно|ду́же) приє́мно <(вас|тебе́) ~ ба́чити>.
+    en: We really are glad to see you.
+    why: With ми the word is ра́ді, and спра́вді goes before it.
     mistakes:
-      Ми ра́дий вас ба́чити: Ра́дий is one man. Several people are ра́ді.
+      Ми спра́вді ра́дий вас ба́чити: Ра́дий is one man. Several people are ра́ді.
   - id: 15
     dictation: У вас чудо́ва роди́на.
     en: You have a wonderful family.

@@ -12,19 +12,19 @@ steps:
     meaning: Ви́бачте, нам уже́ час.
     en: Sorry, it's time for us to go.
     wrong:
-      - Sorry, we still have time.
-      - Sorry, we are already tired.
-      - Sorry, our taxi is here.
+      - Sorry, we still have some time.
+      - Sorry, it's time for you to go.
+      - Sorry, you still have some time.
     why: Нам час is the polite signal that you are leaving. Expect to say it more than once.
     culture: long-goodbyes
   - id: 2
     say: f> Уже́? Як шкода́!
     en: Already? What a pity!
-    ask: How does Iryna feel about their leaving?
-    right: She is sorry
+    ask: How does she feel about the news?
+    right: Sorry
     wrong:
-      - She is glad
-      - She is tired
+      - Glad
+      - Tired
     why: Шкода́ means it's a pity, and як makes it stronger.
   - id: 3
     fill: f> Я тро́хи _вто́млена_.
@@ -54,23 +54,25 @@ steps:
     fill: Дя́кую _за_ чай і торт!
     en: Thank you for the tea and cake!
     wrong:
-      для: Для says who a thing is meant for. It never follows дя́кую to give the reason.
+      для: Для says who a thing is meant for. It does not give the reason for your thanks.
       на: На means on.
-    why: Thanks are always за something.
+    why: The thing that you are thanking someone for follows за.
   - id: 6
     fill: f> _Вся_ роди́на ра́да вас ба́чити.
     en: The whole family is glad to see you.
     wrong:
       Весь: Весь is masculine, as in весь ве́чір.
       Всі: Всі is plural and means everyone.
+      Все: Все is neuter, and on its own means everything.
     why: Роди́на is feminine, so "the whole" is вся.
     grammar: adjectives
   - id: 7
     listen: f> Я ду́же щасли́ва.
     en: I am very happy.
     wrong:
-      - Я ду́же щасли́вий.
       - Я ду́же вто́млена.
+      - Я вже щасли́ва.
+      - Я вже вто́млена.
     why: Щасли́ва is a woman who is deeply happy, more than ра́да.
     grammar: adjectives
   - dialogue: The first goodbye
@@ -78,29 +80,19 @@ steps:
       - Окса́на> Ма́мо, нам час. Том уже́ вто́млений. = Mum, it's time for us to go. Tom is tired now.
       - Іри́на> Як шкода́! А чай? = What a pity! What about tea?
       - Окса́на> Таксі́ вже тут. То́ме, ти гото́вий? = The taxi is already here. Tom, are you ready?
-      - Том> Гото́вий. Па́ні Іри́но, па́не Васи́лю, дя́кую за чудо́вий ве́чір! = Ready. Ms Iryna, Mr Vasyl, thank you for a wonderful evening!
+      - Том> Гото́вий. Па́ні Іри́но, па́не Васи́лю, дя́кую за чудо́вий ве́чір! = Ready. Iryna, Vasyl, thank you for a wonderful evening!
       - Іри́на> Я щасли́ва, що вся роди́на ра́зом. Ось торт, це для вас. = I'm happy that the whole family is together. Here is some cake, it's for you.
       - Том> Дя́кую за все! На добра́ніч! = Thank you for everything! Good night!
       - Васи́ль> Як? ^Весь торт? = What? The whole cake?
-  - id: 8
-    tiles: Дя́кую за чудо́вий ве́чір!
+  - id: 13
+    tiles: Секу́нду! Де мої́ окуля́ри й парасо́ля?
     also:
-      - За чудо́вий ве́чір дя́кую!
-    en: Thank you for a wonderful evening!
-    extra: [для, чудо́ва]
-    why: Ве́чір is masculine, and neither it nor чудо́вий changes after дя́кую за.
-    culture: long-goodbyes
-  - id: 9
-    type: (|Я) (|ду́же) Дя́кую (|вам|тобі́) за (все|усе́)!
-    also:
-      - (Спаси́бі|Дя́куємо) (|вам|тобі́) за (все|усе́)!
-      - За (все|усе́) (|вам|тобі́) дя́кую!
-      - (Щи́ро дя́кую|Вели́ке спаси́бі) (|вам|тобі́) за все!
-    en: Thank you for everything!
-    why: Дя́кую takes за, and все on its own means everything.
-    mistakes:
-      Дя́кую для все: Thanks take за. Для is for the person who gets a present.
-      Дя́кую за всі: Всі means everyone. Everything is все.
+      - Секу́нду! Де мої́ парасо́ля й окуля́ри?
+      - Де мої́ (окуля́ри й парасо́ля|парасо́ля й окуля́ри)? Секу́нду!
+    en: Just a second! Where are my glasses and umbrella?
+    extra: [мій, моє́]
+    why: Окуля́ри is plural, so it takes мої́.
+    grammar: possessives
   - id: 10
     type: <Окса́но, ~ (|чи) (ти) гото́ва>?
     also:
@@ -113,12 +105,40 @@ steps:
       Окса́на, ти гото́ва: "When you speak to her, the name ends in -о: Окса́но."
       Окса́но, ти гото́вий: Гото́вий is for a man. She is гото́ва.
     grammar: vocative
-  - id: 11
-    type: Ми ду́же (щасли́ві|ра́ді).
-    en: We are very happy.
-    why: Ми is plural, so the adjective ends in -і.
-    grammar: adjectives
+  - id: 8
+    tiles: Дя́кую за ве́чір, було́ ду́же приє́мно!
+    also:
+      - Дя́кую за ве́чір, ду́же приє́мно було́!
+      - Було́ ду́же приє́мно, дя́кую за ве́чір!
+    en: Thank you for the evening, it was a real pleasure!
+    extra: [для, була́]
+    why: Ве́чір does not change after дя́кую за, and "it was" is було́.
+    culture: long-goodbyes
   - id: 12
     dictation: Шкода́, але́ нам час.
     en: It's a pity, but it's time for us to go.
     why: Starting with шкода́ shows that you would rather stay.
+  - id: 9
+    type: (|Я) (|ду́же) Дя́кую (|вам|тобі́) за (все|усе́)!
+    also:
+      - (Спаси́бі|Дя́куємо) (|вам|тобі́) за (все|усе́)!
+      - За (все|усе́) (|вам|тобі́) дя́кую!
+      - (Щи́ро дя́кую|Вели́ке спаси́бі) (|вам|тобі́) за все!
+    en: Thank you for everything!
+    why: Дя́кую takes за, and все on its own means everything.
+    mistakes:
+      Дя́кую для все: Thanks take за. Для is for the person who gets a present.
+      Дя́кую за всі: Всі means everyone. Everything is все.
+  - id: 11
+    type: Ми (вто́млені|сто́млені|втоми́лися), (але́|проте́|зате́) (щасли́ві|ра́ді).
+    en: We are tired but happy.
+    why: Ми is plural, so both adjectives end in -і.
+    grammar: adjectives
+  - id: 14
+    say: f> То́ме, це ж ваш гамане́ць! І ключ!
+    en: Tom, but this is your wallet! And your key!
+    ask: What do you answer?
+    right: Ой, спра́вді! Дя́кую!
+    wrong:
+      - Ой, шкода́! Навза́єм!
+    why: Спра́вді agrees that it really is so. Шкода́ would say that you are sorry to get them back.

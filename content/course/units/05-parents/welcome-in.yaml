@@ -7,20 +7,23 @@ steps:
     meaning: f> Ласка́во про́симо! Захо́дьте!
     en: Welcome! Come in!
     wrong:
-      - Goodbye! Come again!
-      - Please! Say it again!
-      - Excuse me! May I come in?
+      - Welcome! Say it again!
+      - Good evening! Come in!
+      - Good evening! Say it again!
     why: Ласка́во про́симо greets someone arriving, and захо́дьте is the polite "come in".
     grammar: politeness
   - pattern: Names change when you call someone
     text: When you speak to someone, their name takes a calling form, the vocative. A name in -а ends in **-о**, a man's name in a hard consonant usually adds **-е**, and Васи́ль becomes Васи́**лю**. Пан becomes па́н**е**, while па́ні never changes. At home it is ма́м**о** and та́т**у**.
     examples:
-      - До́брий ве́чір, па́ні Іри́но! = Good evening, Ms Iryna!
-      - До́брий ве́чір, па́не Васи́лю! = Good evening, Mr Vasyl!
+      - До́брий ве́чір, па́ні Іри́но! = Good evening, Iryna!
+      - До́брий ве́чір, па́не Васи́лю! = Good evening, Vasyl!
       - f> Захо́дьте, То́ме! = Come in, Tom!
+    rules:
+      - { words: noun animate, from: -а, form: voc sg, to: -о }
+      - { words: noun m animate, from: consonant, form: voc sg, to: -е, most: true }
   - id: 2
-    fill: До́брий ве́чір, па́ні _Іри́но_!
-    en: Good evening, Ms Iryna!
+    fill: Як спра́ви, па́ні _Іри́но_?
+    en: How are things, Iryna? (polite)
     wrong:
       Іри́на: Іри́на is for talking about her, not to her.
       Іри́ни: That form means "of Iryna". The calling form ends in -о.
@@ -28,7 +31,7 @@ steps:
     culture: pan-and-pani
   - id: 3
     fill: Дя́кую, _па́не_ Васи́лю!
-    en: Thank you, Mr Vasyl!
+    en: Thank you, Vasyl! (polite)
     wrong:
       пан: "Пан is for talking about him: це пан Васи́ль."
       па́ні: Па́ні is for a woman.
@@ -45,10 +48,10 @@ steps:
     say: f> Наре́шті! Ми ду́же ра́ді вас ба́чити!
     en: At last! We are very glad to see you!
     ask: How does she feel?
-    right: Pleased, after a long wait
+    right: Glad, after a long wait
     wrong:
       - Sorry that it is so late
-      - Surprised that he is early
+      - Sad to see you go
     why: Наре́шті means at last, and ра́ді is plural because she speaks for both of them.
     grammar: politeness
   - id: 5
@@ -65,7 +68,8 @@ steps:
     en: Tom is our guest.
     wrong:
       - Том — ваш гість.
-      - Там на́ша го́стя.
+      - Там наш гість.
+      - Там ваш гість.
     why: A man is a гість. You are talking about Tom here, so his name does not change.
     grammar: gender
   - id: 7
@@ -81,19 +85,18 @@ steps:
       - Окса́на> Ма́мо, та́ту, це Том! = Mum, Dad, this is Tom!
       - Іри́на> Наре́шті! Ласка́во про́симо, То́ме! = At last! Welcome, Tom!
       - Том> До́брий ве́чір, Іри́но Петрі́вно! Ра́дий вас ба́чити. = Good evening, Iryna Petrivna! Glad to see you.
-      - Іри́на> Я теж ра́да. Мо́жна «па́ні Іри́но». = I'm glad too. You can say "Ms Iryna".
+      - Іри́на> Я теж ра́да. Мо́жна «па́ні Іри́но». = I'm glad too. You can just say "pani Iryno".
       - Васи́ль> Захо́дьте, будь ла́ска. Ви наш гість. = Come in, please. You are our guest.
-      - Том> Дя́кую, па́не Васи́лю! = Thank you, Mr Vasyl!
+      - Том> Дя́кую, па́не Васи́лю! = Thank you, Vasyl!
       - Васи́ль> І ти захо́дь, Окса́но. Ти тепе́р теж го́стя! = You come in too, Oksana. You're a guest as well these days!
   - id: 8
-    say: До́брий ве́чір, Іри́но Петрі́вно!
-    en: Good evening, Iryna Petrivna!
-    ask: How is Tom addressing Oksana's mother?
-    right: Formally, by name and patronymic
+    say: До́брий день, Васи́лю Іва́новичу!
+    en: Good afternoon, Vasyl Ivanovych!
+    ask: How is the man being addressed?
+    right: By first name and patronymic
     wrong:
-      - By name and surname
-      - By a family nickname
-    why: Петрі́вна is made from her father's name, Петро́. A first name with this patronymic is formal, and both take the calling form.
+      - By first name and surname
+    why: Іва́нович is a patronymic, made from his father's name. Using it is formal, and both names take the calling form.
     culture: names-and-patronymics
   - id: 9
     tiles: f> Ма́мо, ми наре́шті вдо́ма!
@@ -103,13 +106,13 @@ steps:
     extra: [ма́ма, дім]
     why: You are calling her, so ма́ма becomes ма́мо.
   - id: 10
-    type: <Приві́т, ~ Окса́но>!
+    type: <Приві́т, ~ Окса́но>! Як (|твої́|у те́бе) спра́ви?
     also:
-      - <Віта́ю, ~ Окса́но>!
-    en: Hi, Oksana!
+      - <(Приві́т|Віта́ю), ~ Окса́но>! Як (ти|життя́|спра́ви)?
+    en: Hi, Oksana! How are things?
     why: A greeting is said to someone, so Окса́на becomes Окса́но.
     mistakes:
-      Приві́т, Окса́на: "When you speak to her, the -а becomes -о: Окса́но."
+      Приві́т, Окса́на! Як спра́ви: "When you speak to her, the -а becomes -о: Окса́но."
   - id: 11
     type: <Захо́дьте, ~ будь ла́ска>!
     also:
@@ -120,6 +123,11 @@ steps:
     mistakes:
       Захо́дь, будь ла́ска: Захо́дь is for someone you call ти. The polite form adds -те.
     grammar: ty-vy
+  - id: 13
+    dictation: Ласка́во про́симо!
+    en: Welcome!
+    why: Word for word it is "we kindly ask", an invitation to come in.
+    grammar: politeness
   - id: 12
     type: (|Я) (Ра́дий|Ра́да) <вас ~ ба́чити>!
     also:
@@ -131,8 +139,21 @@ steps:
     mistakes:
       Ра́дий ви ба́чити: Ви becomes вас when you are the one being seen.
     grammar: politeness
-  - id: 13
-    dictation: Ласка́во про́симо!
-    en: Welcome!
-    why: Word for word it is "we kindly ask", an invitation to come in.
-    grammar: politeness
+  - id: 14
+    tiles: f> Та́ту, це мій хло́пець, Том.
+    also:
+      - Та́ту, це Том, мій хло́пець.
+      - Це мій хло́пець, Том, та́ту.
+      - Та́ту, Том — це мій хло́пець.
+    en: Dad, this is my boyfriend, Tom.
+    extra: [То́ме, моя́]
+    why: She is calling her dad, so it is та́ту. She is only talking about Tom, so his name stays as it is.
+  - id: 15
+    say: Ра́ді вас ба́чити! Захо́дьте!
+    en: We're glad to see you! Come in!
+    ask: Tom is at the door. What does he answer?
+    right: Дя́кую, я тако́ж ра́дий.
+    wrong:
+      - Дя́кую, я тако́ж ра́да.
+    why: Tom is a man, so he says ра́дий.
+    grammar: adjectives

@@ -14,7 +14,7 @@ steps:
     en: What is he like, Oksana?
     wrong:
       How is he, Oksana?: That would be як він.
-      Who is he, Oksana?: That would be хто він.
+      Where is he from, Oksana?: That would be зві́дки він.
     why: Яки́й asks for a description.
     grammar: questions
   - id: 2
@@ -25,12 +25,13 @@ steps:
       приє́мно: Приє́мно is what you say on meeting someone. It cannot describe a noun.
     why: The adjective matches люди́на, which is feminine, and not та́то.
   - id: 3
-    listen: Він молоди́й і висо́кий.
-    en: He is young and tall.
+    listen: Її́ чолові́к молоди́й і висо́кий.
+    en: Her husband is young and tall.
     wrong:
-      Він моло́дший і висо́кий.: Моло́дший means younger.
-      Він молоди́й і вели́кий.: Вели́кий means big.
-    why: Молоди́й, young, is stressed at the end.
+      Її́ чолові́к молоди́й і вели́кий.: Вели́кий means big.
+      Її́ хло́пець молоди́й і висо́кий.: Її́ хло́пець is her boyfriend.
+      Її́ хло́пець молоди́й і вели́кий.: That has хло́пець, a boyfriend, and вели́кий, big.
+    why: Висо́кий is tall, and вели́кий is big.
   - words: [kharakter, dobryi, rozumnyi, veselyi, spokiinyi, normalnyi]
   - id: 4
     say: f> У ньо́го спокі́йний хара́ктер.
@@ -39,7 +40,7 @@ steps:
     right: His calm nature
     wrong:
       - His cheerful nature
-      - His height
+      - His good looks
       - His brains
     why: Хара́ктер is someone's nature, and спокі́йний means calm.
     grammar: having
@@ -65,15 +66,15 @@ steps:
       - Іри́на> Приє́мний хло́пець. І висо́кий! = A pleasant young man. And tall!
       - Окса́на> А ще він розу́мний і весе́лий. = And he's clever and fun too.
       - Іри́на> Так, до́бра люди́на… То́ме! Ви тут? Ви розумі́єте, так? = Yes, a kind person… Tom! You're here? You understand, do you?
-      - Том> Тро́хи розумі́ю, па́ні Іри́но. Ду́же дя́кую! = I understand a little, Ms Iryna. Thank you very much!
+      - Том> Тро́хи розумі́ю, па́ні Іри́но. Ду́же дя́кую! = I understand a little, Iryna. Thank you very much!
   - id: 7
-    meaning: f> Він до́брий і спокі́йний.
-    en: He is kind and calm.
+    meaning: f> Мій ба́тько до́брий, а ма́ти весе́ла.
+    en: My father is kind, and my mother is cheerful.
     wrong:
-      - He is well and happy.
-      - He is clever and calm.
-      - He is kind and cheerful.
-    why: Said of a person, до́брий means kind.
+      - My father is clever, and my mother is cheerful.
+      - My father is kind, and my mother is calm.
+      - My father is clever, and my mother is calm.
+    why: Said of a person, до́брий means kind. Весе́ла ends in -а to match ма́ти.
   - id: 8
     tiles: У не́ї чудо́вий хара́ктер.
     also:
@@ -83,43 +84,58 @@ steps:
     extra: [чудо́ва, ньо́го]
     why: Чудо́вий matches хара́ктер, which is masculine whoever it belongs to.
   - id: 9
-    fill: f> _Ма́мо_, він ще молоди́й!
-    en: Mum, he's still young!
+    fill: f> Та́ту, він _норма́льний_ хло́пець!
+    en: Dad, he's a decent guy!
     wrong:
-      Ма́ма: Ма́ма is for talking about her.
-      Ма́ми: That form means "Mum's" or "mums". The calling form ends in -о.
-    why: She is speaking to her mother, so ма́ма becomes ма́мо.
-    grammar: vocative
+      норма́льна: Норма́льна would suit люди́на or ді́вчина.
+      норма́льно: Норма́льно says how things are going. It cannot describe a noun.
+    why: "Норма́льний is mild praise: there is nothing wrong with him. It matches хло́пець."
   - id: 10
-    type: Він (до́бра|хоро́ша) люди́на.
+    type: Мій (ба́тько|та́то) — (|це) (до́бра|хоро́ша) люди́на.
     also:
-      - Він люди́на (до́бра|хоро́ша).
-      - Це (до́бра|хоро́ша) люди́на.
-      - Він до́брий чолові́к.
-    en: He is a kind person.
+      - (Ба́тько|Та́то) (мій) — (до́бра|хоро́ша) люди́на.
+      - (Мій) (ба́тько|та́то) — люди́на (до́бра|хоро́ша).
+      - У ме́не (ба́тько|та́то) — (до́бра|хоро́ша) люди́на.
+    en: My father is a kind person.
     why: Люди́на is feminine, so it is до́бра even about a man.
     mistakes:
-      Він до́брий люди́на: The adjective matches люди́на, not він, so it is до́бра.
+      Мій ба́тько до́брий люди́на: The adjective matches люди́на, not ба́тько, so it is до́бра.
   - id: 11
-    type: <Яка́ ~ вона́>?
+    type: Яки́й у не́ї хара́ктер?
     also:
-      - Яка́ вона́ люди́на?
-      - Що вона́ за люди́на?
-      - Яка́ вона́ за хара́ктером?
-      - Яки́й у не́ї хара́ктер?
-    en: What is she like?
-    why: Яка́ asks for a description, and is feminine to match вона́.
+      - <Яки́й ~ у не́ї> хара́ктер?
+      - Яки́й (хара́ктер у не́ї|її́ хара́ктер)?
+      - Яка́ вона́ (за хара́ктером|люди́на)?
+    en: What is her personality like?
+    why: Яки́й asks for a description, and matches хара́ктер, whoever it belongs to.
     mistakes:
-      Як вона́: Як вона́? asks how she is. For what she is like, use яка́.
+      Яка́ у не́ї хара́ктер: Хара́ктер is masculine, so it takes яки́й.
     grammar: questions
-  - id: 12
-    type: Мій брат висо́кий і (розу́мний|кмітли́вий).
+  - id: 14
+    tiles: Твоя́ ма́ти — ду́же приє́мна жі́нка.
     also:
-      - Мій брат розу́мний і висо́кий.
-      - (Брат мій|У ме́не брат) висо́кий і розу́мний.
-    en: My brother is tall and clever.
-    why: Both adjectives match брат and end in -ий.
+      - Ма́ти твоя́ — ду́же приє́мна жі́нка.
+      - Твоя́ ма́ти — жі́нка ду́же приє́мна.
+      - Ду́же приє́мна жі́нка твоя́ ма́ти.
+    en: Your mother is a very pleasant woman. (informal)
+    extra: [твій, приє́мно]
+    why: Приє́мна matches жі́нка.
+  - id: 12
+    type: (Мій) ста́рший брат висо́кий і (розу́мний|кмітли́вий).
+    also:
+      - (Мій) ста́рший брат розу́мний і висо́кий.
+      - У ме́не ста́рший брат висо́кий і розу́мний.
+    en: My older brother is tall and clever.
+    why: All three adjectives match брат and end in -ий.
   - id: 13
-    dictation: f> Моя́ бабу́ся ду́же весе́ла.
-    en: My grandmother is very cheerful.
-    why: Весе́ла ends in -а to match бабу́ся.
+    dictation: f> У не́ї норма́льний хара́ктер, вона́ спокі́йна.
+    en: She's easy enough to get on with, she's calm.
+    why: Норма́льний matches хара́ктер, and спокі́йна matches вона́.
+  - id: 15
+    say: f> А яка́ його́ партне́рка?
+    en: And what is his partner like?
+    ask: What could you answer?
+    right: Молода́ й весе́ла.
+    wrong:
+      - Молоди́й і весе́лий.
+    why: Яка́ and партне́рка are both feminine, so the answer ends in -а too.

@@ -8,16 +8,15 @@ steps:
     en: Kyiv is my home town.
     wrong:
       - Kyiv is my favourite city.
-      - Kyiv is my new city.
-      - Kyiv is my capital.
+      - Kyiv is our home town.
+      - Kyiv is our favourite city.
     why: Рі́дне мі́сто is the town where you were born or grew up.
   - id: 2
     listen: Дніпро́ — вели́ка рі́чка.
     en: The Dnipro is a big river.
     wrong:
       - Дніпро́ — вели́ке мі́сто.
-      - Дніпро́ — мале́нька рі́чка.
-    why: Вели́ка matches рі́чка, which is feminine.
+    why: Вели́ка matches рі́чка, which is feminine. There is a city called Dnipro too.
   - id: 3
     fill: Ки́їв — _на́ша_ столи́ця.
     en: Kyiv is our capital.
@@ -44,11 +43,11 @@ steps:
   - id: 5
     say: Моє́ мі́сто не ду́же відо́ме, але́ ціка́ве.
     en: My town isn't very famous, but it's interesting.
-    ask: What does Tom claim for his town?
+    ask: What does he claim for his town?
     right: It is interesting
     wrong:
       - It is very famous
-      - It is modern
+      - It is very modern
       - It is quiet
     why: Не ду́же plays down відо́ме, famous, and але́ brings in the good news.
   - id: 6
@@ -82,12 +81,22 @@ steps:
     en: Kyiv is a big modern city.
     extra: [вели́кий, суча́сний]
     why: Both adjectives match мі́сто, so they end in -е.
+  - id: 13
+    tiles: Кана́да — вели́ка краї́на, пра́вда?
+    also:
+      - Кана́да — краї́на вели́ка, пра́вда?
+      - Пра́вда, Кана́да — вели́ка краї́на?
+    en: Canada is a big country, isn't it?
+    extra: [вели́кий, вели́ке]
+    why: Краї́на is feminine, so it is вели́ка.
   - id: 9
-    type: (Це|Ось) моє́ рі́дне мі́сто.
-    en: This is my home town.
+    type: Моє́ рі́дне мі́сто — (|це) Оде́са.
+    also:
+      - Оде́са — (|це) моє́ рі́дне мі́сто.
+    en: My home town is Odesa.
     why: Мі́сто is neuter, so it takes моє́ and рі́дне.
     mistakes:
-      Це мій рі́дний мі́сто: "Мі́сто is neuter: моє́ рі́дне мі́сто."
+      Мій рі́дний мі́сто — Оде́са: "Мі́сто is neuter: моє́ рі́дне мі́сто."
   - id: 10
     type: Львів — (|це) ціка́ве мі́сто.
     also:
@@ -97,6 +106,14 @@ steps:
     why: The adjective matches мі́сто, not Львів.
     mistakes:
       Львів — ціка́вий мі́сто: Львів is masculine, but the adjective belongs to the neuter мі́сто.
+  - id: 14
+    meaning: f> Моє́ рі́дне село́ дале́ко, але́ воно́ ду́же га́рне.
+    en: My home village is far away, but it is very beautiful.
+    wrong:
+      - My home village is close by, and it is very quiet.
+      - My home village is far away, but it is very quiet.
+      - My home village is close by, and it is very beautiful.
+    why: Рі́дне suits a village as well as a town, and воно́ stands for село́.
   - id: 11
     type: (|Чи) <Там ~ ^є> (рі́чка|ріка́)?
     also:
@@ -106,6 +123,16 @@ steps:
     en: Is there a river there?
     why: Є asks whether something exists, and там says where.
     grammar: having
+  - id: 15
+    say: Яка́ ва́ша столи́ця?
+    en: What is your capital like?
+    ask: What could you answer?
+    right: Ти́ха й суча́сна.
+    wrong:
+      - Ти́хе й суча́сне.
+      - Ти́хий і суча́сний.
+      - Ти́хі й суча́сні.
+    why: Столи́ця is feminine, so its adjectives end in -а.
   - id: 12
     dictation: Ки́їв — це столи́ця.
     en: Kyiv is the capital.
