@@ -61,8 +61,7 @@ steps:
     fill: _Хіба́_ це ва́ші окуля́ри?
     en: Are these really your glasses? I thought they weren't.
     wrong:
-      Чиї́: Чиї́ asks whose, and ва́ші has already said whose.
-      Скі́льки: Скі́льки asks how many.
+      Зві́дки: Зві́дки asks where from.
     why: Хіба́ shows that you doubt it.
     grammar: questions
   - id: 7

@@ -41,7 +41,6 @@ steps:
     right: The kitchen
     wrong:
       - The flat
-      - The living room
     why: Нова́ follows ку́хня, and стара́ follows кварти́ра.
   - id: 5
     fill: Ку́хня ду́же _сві́тла_.

@@ -17,8 +17,7 @@ steps:
     ask: Who has arrived?
     right: A woman
     wrong:
-      - A man
-      - A couple
+      - A young couple
     why: На́ша го́стя is a woman. Васи́лю is the calling form, so he is the one being told.
     grammar: vocative
   - id: 2
@@ -44,7 +43,6 @@ steps:
     en: Come in, please! (polite)
     wrong:
       Захо́дь: Захо́дь is for someone you call ти.
-      Захо́дити: That is the dictionary form, "to come in".
     why: A new guest is ви, so the word ends in -те.
     grammar: ty-vy
   - id: 5

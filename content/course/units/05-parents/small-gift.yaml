@@ -68,7 +68,6 @@ steps:
     ask: What has she been given?
     right: Her favourite sweets
     wrong:
-      - Her favourite cake
       - Her favourite flowers
     why: Улю́блені means favourite, and is plural to match цуке́рки.
   - dialogue: In the hall

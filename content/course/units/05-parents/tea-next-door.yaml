@@ -27,7 +27,6 @@ steps:
     right: The kitchen
     wrong:
       - The window
-      - The living room
     why: Особли́во means especially, and picks out ку́хня.
   - id: 4
     listen: От і чай. Захо́дьте!

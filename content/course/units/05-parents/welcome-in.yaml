@@ -51,7 +51,6 @@ steps:
     right: Glad, after a long wait
     wrong:
       - Sorry that it is so late
-      - Sad to see you go
     why: Наре́шті means at last, and ра́ді is plural because she speaks for both of them.
     grammar: politeness
   - id: 5

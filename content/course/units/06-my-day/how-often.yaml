@@ -9,19 +9,20 @@ steps:
       - f> Я щодня́ готу́ю. = I cook every day.
       - Він за́вжди прибира́є. = He always tidies up.
   - id: 1
-    meaning: f> Я готу́ю щодня́.
-    en: I cook every day.
+    meaning: f> Моя́ ма́ти щодня́ прибира́є.
+    en: My mother tidies up every day.
     wrong:
-      - I'm cooking today.
-      - I tidy up every day.
-      - I cook in the daytime.
+      - My mother cooks every day.
+      - My mother is tidying up today.
+      - My mother is cooking today.
     why: Щодня́ is built on день and means every day.
   - id: 2
     fill: Бабу́ся _готу́є_ чудо́вий борщ.
     en: Granny makes wonderful borshch.
     wrong:
       готу́ю: Готу́ю goes with я.
-      гото́ва: Гото́ва means ready.
+      готу́єш: Готу́єш goes with ти.
+      готу́ють: Готу́ють goes with вони́.
     why: Бабу́ся is вона́, so the verb is готу́є.
     grammar: first-conjugation
   - id: 3
@@ -33,7 +34,7 @@ steps:
     why: За́вжди straight before я puts the weight on "me".
   - words: [chasto, inodi, ridko, nikoly]
   - pattern: Never takes two words
-    text: '**Ніко́ли** cannot do the job alone: the verb still needs **не**. The same goes for **нічо́го**, which you know as "never mind" and which literally means "nothing".'
+    text: '**Ніко́ли** cannot do the job alone: the verb still needs **не**. The same goes for **нічо́го**, which you know as ["never mind"](lesson:please-sorry) and which literally means "nothing".'
     examples:
       - Я ніко́ли не готу́ю. = I never cook.
       - f> Ти нічо́го не ро́биш! = You don't do anything!
@@ -42,23 +43,22 @@ steps:
     en: We often have dinner together.
     wrong:
       Ми рі́дко вече́ряємо ра́зом.: Рі́дко means rarely.
-      Ми за́вжди вече́ряємо ра́зом.: За́вжди means always.
+      Ми ча́сто обі́даємо ра́зом.: Обі́даємо is having lunch.
+      Ми рі́дко обі́даємо ра́зом.: That is "we rarely have lunch together".
     why: Ча́сто means often.
   - id: 5
     say: Я рі́дко готу́ю, але́ ча́сто прибира́ю.
     en: I rarely cook, but I often tidy up.
     ask: Which does he do more?
-    right: Tidying up
+    right: He tidies up
     wrong:
-      - Cooking
-      - He does both every day
+      - He cooks
     why: Рі́дко goes with готу́ю, and ча́сто with прибира́ю.
   - id: 6
     fill: Тара́с ніко́ли _не_ прибира́є.
     en: Taras never tidies up.
     wrong:
       ні: Ні is the answer "no". Before a verb it is не.
-      нема́є: Нема́є means "there isn't", and cannot stand before a verb.
     why: Ніко́ли always needs не before the verb.
     grammar: negation
   - dialogue: Whose turn is it?
@@ -69,13 +69,14 @@ steps:
       - Е́мма> Але́ я ча́сто готу́ю. = But I often cook.
       - Софі́я> Що ти готу́єш? = What do you make?
       - Е́мма> Чай. І він за́вжди чудо́вий! = Tea. And it's always wonderful!
+      - Софі́я> Ну й хара́ктер! Гара́зд, де твій чай? = You're impossible! All right, where's this tea of yours?
   - id: 7
     meaning: І́ноді я обі́даю вдо́ма.
     en: Sometimes I have lunch at home.
     wrong:
-      - I never have lunch at home.
-      - I usually have lunch at home.
+      - I always have lunch at home.
       - Sometimes I have dinner at home.
+      - I always have dinner at home.
     why: І́ноді means sometimes, and often opens the sentence.
   - id: 8
     tiles: Сього́дні я нічо́го не роблю́.
@@ -90,23 +91,34 @@ steps:
     why: Нічо́го needs не before the verb, just as ніко́ли does.
     grammar: negation
   - id: 9
-    tiles: Вони́ рі́дко ди́вляться телеві́зор.
+    tiles: Рані́ше тут за́вжди було́ кла́сно.
     also:
-      - Вони́ <рі́дко ~ ди́вляться ~ телеві́зор>.
-      - Телеві́зор вони́ <рі́дко ~ ди́вляться>.
-      - Рі́дко вони́ ди́вляться телеві́зор.
-    en: They rarely watch television.
-    extra: [не, ди́виться]
-    why: Рі́дко is not a negative word, so there is no не.
+      - <Рані́ше ~ тут> <за́вжди ~ було́> кла́сно.
+      - <Тут ~ за́вжди> було́ кла́сно рані́ше.
+      - Рані́ше за́вжди <тут ~ було́> кла́сно.
+    en: It always used to be great here.
+    extra: [ніко́ли, був]
+    why: За́вжди is not a negative word, so there is no не.
   - id: 10
-    type: (Я) <ніко́ли ~ не сні́даю>.
+    type: (Я) ніко́ли не сні́даю, бо (|я) <встаю́ ~ пі́зно>.
     also:
-      - Ніко́ли я не сні́даю.
-    en: I never have breakfast.
+      - (Я) <ніко́ли ~ не сні́даю>, (бо|тому́ що) (я) <встаю́ ~ пі́зно>.
+    en: I never have breakfast because I get up late.
     why: '"Never" takes two words, ніко́ли and не.'
     mistakes:
-      Я ніко́ли сні́даю: "The verb still needs не: ніко́ли не сні́даю."
+      Я ніко́ли сні́даю, бо встаю́ пі́зно: "The verb still needs не: ніко́ли не сні́даю."
     grammar: negation
+  - id: 14
+    tiles: У ньо́го спокі́йний хара́ктер, але́ не за́вжди.
+    also:
+      - <У ньо́го ~ хара́ктер> спокі́йний, але́ не за́вжди.
+    en: He has a calm personality, but not always.
+    extra: [ніко́ли, спокі́йна]
+    why: Не за́вжди is "not always", which is far milder than ніко́ли.
+  - id: 13
+    dictation: Він за́вжди за́йнятий.
+    en: He is always busy.
+    why: "За́вжди has three consonants in a row: в, ж, д."
   - id: 11
     type: (|Чи) (Ти) <^ча́сто ~ готу́єш>?
     also:
@@ -115,12 +127,18 @@ steps:
     en: Do you often cook? (informal)
     why: Готува́ти loses its -ва-, so the ти form is готу́єш.
   - id: 12
-    type: <(Ми) ~ (щодня́|щоде́нно|ко́жного дня|ко́жен день|ко́жний день) ~ прибира́ємо>.
-    en: We tidy up every day.
-    why: Щодня́ is one word, and with ми the verb ends in -ємо.
+    type: (Ми) <(щодня́|щоде́нно|ко́жного дня|ко́жен день) ~ готу́ємо>, (але́|а|проте́) <рі́дко ~ прибира́ємо>.
+    also:
+      - (Щодня́|Ко́жного дня) ми готу́ємо, (але́|а|проте́) <рі́дко ~ прибира́ємо>.
+    en: We cook every day but rarely tidy up.
+    why: Щодня́ is one word, and with ми both verbs end in -ємо.
     mistakes:
-      Ми сього́дні прибира́ємо: Сього́дні is today. Every day is щодня́.
-  - id: 13
-    dictation: Він за́вжди за́йнятий.
-    en: He is always busy.
-    why: "За́вжди has three consonants in a row: в, ж, д."
+      Ми сього́дні готу́ємо, але́ рі́дко прибира́ємо: Сього́дні is today. Every day is щодня́.
+  - id: 15
+    say: Ти ча́сто ди́вишся телеві́зор?
+    en: Do you often watch television?
+    ask: You watch it now and then. What do you answer?
+    right: Ні, ті́льки і́ноді.
+    wrong:
+      - Ні, ніко́ли.
+    why: І́ноді is sometimes, and ніко́ли would be never.

@@ -13,17 +13,18 @@ steps:
     meaning: f> Сього́дні в ме́не уро́к.
     en: I have a lesson today.
     wrong:
-      - I have homework today.
       - I have a lesson every day.
       - You have a lesson today.
+      - You have a lesson every day.
     why: Уро́к is a lesson. With an event like this, є is usually left out.
     grammar: having
   - id: 2
-    fill: f> Ось моє́ _дома́шнє_ завда́ння.
-    en: Here is my homework.
+    fill: f> От моє́ _дома́шнє_ завда́ння.
+    en: Here's my homework.
     wrong:
       дома́шня: The -я looks feminine, but завда́ння is neuter.
       дома́шній: Дома́шній is masculine, as in a home-made торт.
+      дома́шні: Дома́шні is plural.
     why: Завда́ння is neuter like весі́лля, and the soft neuter ending is -є.
     grammar: adjectives
   - id: 3
@@ -32,6 +33,7 @@ steps:
     wrong:
       вивча́ю: Вивча́ти takes a noun such as a language, not another verb.
       вчи́ться: Вчи́ться goes with він or вона́.
+      вивча́є: Вивча́є goes with він or вона́, and takes a noun.
     why: Learning to do something is вчи́тися, and the я form is вчу́ся.
     grammar: reflexive-verbs
   - words: [pravylno, nepravylno, pomylka, vazhko, lehko, pytannia]
@@ -45,26 +47,32 @@ steps:
     listen: f> Ні, це непра́вильно.
     en: No, that's wrong.
     wrong:
-      - Так, це пра́вильно.
       - Ні, це пра́вильно.
     why: Не- in front turns пра́вильно into its opposite.
   - id: 5
-    say: f> Чита́ти ле́гко, а говори́ти ва́жко.
-    en: Reading is easy, but speaking is hard.
-    ask: What does Emma find hard?
-    right: Speaking
+    say: f> Писа́ти ле́гко, а розумі́ти ва́жко.
+    en: Writing is easy, but understanding is hard.
+    ask: What does she find hard?
+    right: Understanding
     wrong:
-      - Reading
       - Writing
-    why: Ва́жко means hard, and it follows говори́ти.
+    why: Ва́жко means hard, and it follows розумі́ти.
   - id: 6
     fill: f> Тут одна́ мале́нька _поми́лка_.
     en: There is one small mistake here.
     wrong:
       завда́ння: Завда́ння is a task, and it is neuter.
-      непра́вильно: Непра́вильно means "incorrectly". It is not a noun.
+      пита́ння: Пита́ння is a question, and it is neuter.
     why: Поми́лка is a mistake. It is feminine, like одна́ and мале́нька.
     grammar: gender
+  - id: 14
+    tiles: "У ме́не пита́ння: що означа́є «столи́ця»?"
+    also:
+      - "У ме́не пита́ння: що «столи́ця» означа́є?"
+    en: 'I have a question: what does "stolytsia" mean?'
+    extra: [поми́лка, як]
+    why: У ме́не пита́ння is how you put your hand up in words.
+    grammar: questions
   - dialogue: One small mistake
     lines:
       - Оле́на> Е́ммо, де ва́ше дома́шнє завда́ння? = Emma, where is your homework?
@@ -73,6 +81,8 @@ steps:
       - Е́мма> Це непра́вильно? Ви́бачте, я ще вчу́ся. Це ва́жко! = Is that wrong? Sorry, I'm still learning. It's hard!
       - Оле́на> Нічо́го. Вра́нці ми сні́даємо. Ба́чите, це ле́гко. = Never mind. In the morning we have breakfast. You see, it's easy.
       - Е́мма> Тепе́р розумі́ю. Дя́кую за уро́к! = Now I understand. Thank you for the lesson!
+      - Оле́на> А пита́ння у вас є? = And do you have any questions?
+      - "Е́мма> Ті́льки одне́ пита́ння: коли́ пере́рва? = Only one question: when is the break?"
   - id: 7
     tiles: Я ^пра́вильно говорю́?
     also:
@@ -92,34 +102,38 @@ steps:
     why: With ви the ending is -ите, and -ся follows it.
     grammar: reflexive-verbs
   - id: 9
-    type: (|Чи) (Це) пра́вильно?
+    type: (Це) пра́вильно чи (непра́вильно|ні)?
     also:
-      - (|Чи) Пра́вильно це?
-      - (|Чи) Це (так|пра́вда)?
-      - Пра́вда?
-      - Чи так це?
-    en: Is that right?
-    why: Пра́вильно needs no verb, and your voice makes it a question.
+      - Пра́вильно це чи (непра́вильно|ні)?
+    en: Is that right or wrong?
+    why: Neither word needs a verb, and чи offers the choice.
   - id: 10
-    type: (Я) (ще|все ще|до́сі|по́ки що) (вчу́ся|вчусь|навча́юся|навча́юсь).
+    type: (Ви́бачте|Перепро́шую|Проба́чте|Ви́бач), (я) (ще|все ще|до́сі|по́ки що) (вчу́ся|навча́юся).
     also:
-      - (Я) (вчу́ся|вчусь) ще.
-      - (Я) (ще) ті́льки (вчу́ся|вчусь).
-    en: I'm still learning.
+      - (Ви́бачте|Перепро́шую|Проба́чте|Ви́бач), (я) (ще) ті́льки вчу́ся.
+    en: Sorry, I'm still learning.
     why: You are not saying what you learn, so the verb is вчи́тися.
     mistakes:
-      Я ще вивча́ю: Вивча́ю needs the thing that you learn. On its own, use вчу́ся.
+      Ви́бачте, я ще вивча́ю: Вивча́ю needs the thing that you learn. On its own, use вчу́ся.
     grammar: reflexive-verbs
+  - id: 13
+    dictation: Це ду́же ле́гко.
+    en: It's very easy.
+    why: Ле́гко is spelt with г, although before к it sounds like х.
   - id: 11
-    type: Це не (ва́жко|скла́дно|тя́жко).
-    also:
-      - (Це) (нева́жко|нескла́дно).
-      - Не (ва́жко|скла́дно).
-    en: It isn't hard.
-    why: Не goes straight before ва́жко, with no word for "is".
+    type: (Це) (ва́жко|скла́дно|тя́жко), (але́|проте́|зате́) (|це) ціка́во.
+    en: It's hard, but interesting.
+    why: Words in -о make a whole sentence, with no word for "is".
     mistakes:
-      Це ні ва́жко: Ні is the answer "no". "Not" is не.
-    grammar: negation
+      Це ва́жко, але́ ціка́вий: "There is no noun to describe, so the word ends in -о: ціка́во."
+  - id: 15
+    say: f> Ні, тут поми́лка. Зрозумі́ло?
+    en: No, there's a mistake here. Is that clear?
+    ask: You still don't see it. What do you answer?
+    right: Не зо́всім. А як пра́вильно?
+    wrong:
+      - Так, дя́кую. Це ле́гко.
+    why: Не зо́всім is "not quite", and а як пра́вильно? asks for the right way to say it.
   - id: 12
     type: (|Я) (|ду́же) Дя́кую (|вам|тобі́) за (уро́к|заня́ття)!
     also:
@@ -129,7 +143,3 @@ steps:
     mistakes:
       Дя́кую для уро́к: Thanks take за, not для.
     grammar: politeness
-  - id: 13
-    dictation: Це ду́же ле́гко.
-    en: It's very easy.
-    why: Ле́гко is spelt with г, although before к it sounds like х.

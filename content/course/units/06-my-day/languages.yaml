@@ -4,7 +4,7 @@ grammar: first-conjugation
 steps:
   - words: [mova, ukrainskyi, anhliiskyi, vyvchaty, rozmovliaty]
   - pattern: Learning it and speaking it
-    text: "Вивча́ти and розмовля́ти drop **-ти** and take the endings you know: вивча́**ю**, вивча́**єш**, вивча́**є**, вивча́**ємо**, вивча́**єте**, вивча́**ють**. You learn **украї́нську мо́ву** or **англі́йську мо́ву**, but you speak **украї́нською** or **англі́йською**. Take these as whole phrases for now."
+    text: "Вивча́ти and розмовля́ти drop **-ти** and take the same endings as [працю́ю](lesson:what-do-you-do): вивча́**ю**, вивча́**єш**, вивча́**є**, вивча́**ємо**, вивча́**єте**, вивча́**ють**. You learn **украї́нську мо́ву** or **англі́йську мо́ву**, but you speak **украї́нською** or **англі́йською**. Take these as whole phrases for now."
     examples:
       - Англі́йська — моя́ рі́дна мо́ва. = English is my native language.
       - Я вивча́ю украї́нську мо́ву. = I am learning Ukrainian.
@@ -15,16 +15,17 @@ steps:
     wrong:
       - My favourite language is English.
       - My native language is Ukrainian.
-      - My new language is English.
+      - My favourite language is Ukrainian.
     why: Англі́йська is feminine because it describes мо́ва.
     grammar: adjectives
   - id: 2
-    fill: Я _вивча́ю_ украї́нську мо́ву.
-    en: I am learning Ukrainian.
+    fill: Ми тако́ж _вивча́ємо_ украї́нську мо́ву.
+    en: We are learning Ukrainian too.
     wrong:
-      вивча́є: Вивча́є goes with він or вона́.
+      вивча́єте: Вивча́єте goes with ви.
+      вивча́ють: Вивча́ють goes with вони́.
       вивча́єш: Вивча́єш goes with ти.
-    why: With я the verb ends in -ю. Say this and people will gladly slow down for you.
+    why: With ми the verb ends in -ємо. Say this and people will gladly slow down for you.
     culture: asking-for-ukrainian
   - id: 3
     fill: Ви ^розмовля́єте _англі́йською_?
@@ -35,18 +36,19 @@ steps:
     why: The language that you speak in ends in -ою.
   - words: [chytaty, pysaty, chomu, bo, rosiiskyi]
   - pattern: Reading and writing
-    text: 'Чита́ти works like вивча́ти. Писа́ти changes с to ш, and after a consonant the endings have **у** and **е**: пиш**у́**, пи́ш**еш**, пи́ш**е**, пи́ш**емо**, пи́ш**ете**, пи́ш**уть**. You have met the same set in живу́ and живе́ш, and "he lives" is живе́.'
+    text: 'Чита́ти works like вивча́ти. Писа́ти changes с to ш, and after a consonant the endings have **у** and **е**: пиш**у́**, пи́ш**еш**, пи́ш**е**, пи́ш**емо**, пи́ш**ете**, пи́ш**уть**. You have met the same set in [живу́](lesson:where-i-live) and [живе́ш](lesson:where-i-live), and "he lives" is живе́.'
     examples:
       - Я чита́ю й пишу́ украї́нською. = I read and write in Ukrainian.
       - Що ти пи́шеш? = What are you writing?
       - f> Чому́? Бо тут живе́ моя́ по́друга. = Why? Because my friend lives here.
+      - Ви́бачте, я не розмовля́ю росі́йською. = Sorry, I don't speak Russian.
   - id: 4
     listen: Що ти чита́єш?
     en: What are you reading?
     wrong:
       - Що ти вивча́єш?
       - Що ви чита́єте?
-      - Що ти пи́шеш?
+      - Що ви вивча́єте?
     why: The ending -єш goes with ти.
   - id: 5
     fill: Вона́ до́бре _пи́ше_ украї́нською.
@@ -55,6 +57,15 @@ steps:
       пишу́: Пишу́ goes with я.
       пи́шуть: Пи́шуть goes with вони́.
     why: With вона́, писа́ти becomes пи́ше.
+  - id: 14
+    meaning: Це сло́во украї́нське чи росі́йське?
+    en: Is this word Ukrainian or Russian?
+    wrong:
+      - Is this word English or Russian?
+      - Is this surname Ukrainian or Russian?
+      - Is this surname English or Russian?
+    why: Сло́во is neuter, so both adjectives end in -е.
+    grammar: adjectives
   - dialogue: Why Ukrainian?
     lines:
       - Оле́на> Е́ммо, яка́ ва́ша рі́дна мо́ва? = Emma, what is your native language?
@@ -66,12 +77,12 @@ steps:
   - id: 6
     say: Я вивча́ю украї́нську мо́ву, бо моя́ ді́вчина — украї́нка.
     en: I am learning Ukrainian because my girlfriend is Ukrainian.
-    ask: Why is Tom learning Ukrainian?
+    ask: Why is he learning Ukrainian?
     right: His girlfriend is Ukrainian
     wrong:
       - His grandmother is Ukrainian
-      - He works in Ukraine
-      - The language is beautiful
+      - His wife is Ukrainian
+      - His teacher is Ukrainian
     why: The reason comes after бо, because.
     grammar: linking
   - id: 7
@@ -79,7 +90,6 @@ steps:
     en: Why don't you write? (informal)
     wrong:
       Бо: Бо means because, and starts the answer.
-      Чий: Чий means whose.
     why: Чому́ asks for a reason.
     grammar: questions
   - id: 8
@@ -95,10 +105,10 @@ steps:
     why: With ми the verb ends in -ємо, and the language spoken ends in -ою.
     culture: asking-for-ukrainian
   - id: 9
-    tiles: Я чита́ю пові́льно, бо це нова́ мо́ва.
+    tiles: Я чита́ю пові́льно, бо алфаві́т нови́й.
     also:
-      - (Я) <чита́ю ~ пові́льно>, бо це <нова́ ~ мо́ва>.
-    en: I read slowly because it's a new language.
+      - (Я) <чита́ю ~ пові́льно>, бо <алфаві́т ~ нови́й>.
+    en: I read slowly because the alphabet is new.
     extra: [чому́, чита́є]
     why: Бо joins the reason on, with a comma before it.
     grammar: linking
@@ -123,18 +133,26 @@ steps:
       - (|Чи) (Ти) володі́єш англі́йською (|мо́вою)?
     en: Do you speak English? (informal)
     why: With ти the verb ends in -єш, and "in English" is англі́йською.
-  - id: 12
-    type: (Я) <пишу́ ~ пові́льно>.
-    also:
-      - Пові́льно я пишу́.
-      - Пишу́ я пові́льно.
-      - (Я) <пишу́ ~ (пома́лу|пово́лі)>.
-    en: I write slowly.
-    why: "Писа́ти changes с to ш, and the я form is stressed at the end: пишу́."
-    mistakes:
-      Я пи́ше пові́льно: Пи́ше goes with він or вона́. With я it is пишу́.
   - id: 13
     dictation: Украї́нська мо́ва ду́же га́рна.
     en: The Ukrainian language is very beautiful.
     why: Украї́нська has ї in the middle and a soft sign after the с.
+    grammar: adjectives
+  - id: 12
+    type: (Я) пишу́ (ті́льки|лише́) англі́йською (|мо́вою).
+    also:
+      - (Я) пишу́ (ті́льки|лише́) по-англі́йськи.
+      - (Я) (ті́льки|лише́) англі́йською (|мо́вою) пишу́.
+    en: I write only in English.
+    why: "Писа́ти changes с to ш, and the я form is stressed at the end: пишу́."
+    mistakes:
+      Я пи́ше ті́льки англі́йською: Пи́ше goes with він or вона́. With я it is пишу́.
+  - id: 15
+    tiles: Моя́ рі́дна мо́ва — не росі́йська.
+    also:
+      - Росі́йська — не моя́ рі́дна мо́ва.
+      - Рі́дна моя́ мо́ва — не росі́йська.
+    en: My native language is not Russian.
+    extra: [росі́йською, рі́дне]
+    why: You are naming the language, so росі́йська matches мо́ва.
     grammar: adjectives

@@ -8,24 +8,25 @@ steps:
     en: Today I'm working at night.
     wrong:
       - Today I'm working in the evening.
-      - Today I'm working in the morning.
-      - Today I'm working in the daytime.
+      - Today I'm working all day.
+      - Today I'm working at home.
     why: Вночі́ is the night proper, when other people are asleep.
   - id: 2
     say: Вдень я за́йнятий, а вве́чері ві́льний.
     en: I'm busy in the daytime, but free in the evening.
-    ask: When can you meet him?
+    ask: When is he free?
     right: In the evening
     wrong:
       - In the daytime
       - In the morning
+      - At night
     why: Вве́чері comes from ве́чір, and вдень from день.
   - id: 3
     fill: _Коли́_ ти вдо́ма?
     en: When are you at home? (informal)
     wrong:
       Чому́: Чому́ asks why.
-      Де: Де asks where.
+      Хіба́: Хіба́ asks in surprise whether it is so.
     why: Коли́ asks about time.
     grammar: questions
   - words: [obidaty, vecheriaty, vidpochyvaty]
@@ -80,6 +81,7 @@ steps:
       - Том> Вона́ за́раз працю́є вночі́, а вдень спить. = She's working nights at the moment, and sleeps in the daytime.
       - Тара́с> А коли́ ви ра́зом? = So when are you together?
       - Том> Коли́ я сні́даю, а вона́ вече́ряє! = When I'm having breakfast and she's having dinner!
+      - Тара́с> Ціка́во! Яка́ суча́сна сім'я́! = Interesting! What a modern family!
   - id: 8
     tiles: Вве́чері ми ди́вимося телеві́зор.
     also:
@@ -92,13 +94,22 @@ steps:
     why: With ми the ending is -имо, and -ся follows it.
     grammar: reflexive-verbs
   - id: 9
-    tiles: Вдень кіт спить.
+    tiles: Уночі́ Дніпро́ особли́во га́рний.
     also:
-      - <Вдень ~ кіт ~ спить>.
-    en: In the daytime the cat sleeps.
-    extra: [сплю, день]
-    why: Кіт is він, so the verb is спить.
-    grammar: second-conjugation
+      - Дніпро́ <вночі́ ~ особли́во га́рний>.
+      - Особли́во га́рний Дніпро́ вночі́.
+    en: At night the Dnipro is especially beautiful.
+    extra: [вдень, га́рне]
+    why: Уночі́ is "at night" in one word. Дніпро́ is masculine, so it is га́рний.
+  - id: 14
+    say: f> Ви вже вече́ряєте?
+    en: Are you having dinner already?
+    ask: The two of you haven't started. You are watching television. What do you answer?
+    right: Ще ні, ди́вимося телеві́зор.
+    wrong:
+      - Ще ні, ди́вляться телеві́зор.
+    why: You are speaking for two, so the verb has the ми ending, -имо, before -ся.
+    grammar: reflexive-verbs
   - id: 10
     type: Коли́ (ти/ви) (вече́ряєш/вече́ряєте)?
     also:
@@ -111,27 +122,32 @@ steps:
     why: 'Вече́ряти is "have dinner" in one word: ти вече́ряєш, ви вече́ряєте.'
     grammar: first-conjugation
   - id: 11
-    type: <Вве́чері ~ (я) відпочива́ю>.
+    type: <Уве́чері ~ я> про́сто відпочива́ю.
     also:
-      - Я вве́чері відпочива́ю.
-      - (Вечора́ми|Вве́чері) (я) (відпочива́ю|розслабля́юся|розслабля́юсь).
-      - (Я) <(відпочива́ю|розслабля́юся|розслабля́юсь) ~ (вве́чері|вечора́ми)>.
-    en: In the evening I relax.
-    why: Вве́чері starts with a double в and needs no preposition.
-    mistakes:
-      Ве́чір я відпочива́ю: Ве́чір is the noun. "In the evening" is вве́чері.
-  - id: 12
-    type: (Я) <(дивлю́ся|дивлю́сь) ~ телеві́зор>.
-    also:
-      - <(Я) ~ за́раз> (дивлю́ся|дивлю́сь) телеві́зор.
-      - (Я) (дивлю́ся|дивлю́сь) телеба́чення.
-    en: I'm watching television.
-    why: The я form of диви́тися has an extra л.
-    mistakes:
-      Я ба́чу телеві́зор: Ба́чу is "I see". To watch is диви́тися.
-    grammar: reflexive-verbs
+      - <(Вве́чері|Вечора́ми) ~ (я)> (про́сто|ті́льки|лише́) (відпочива́ю|розслабля́юся).
+      - (Я) (про́сто|ті́льки|лише́) (відпочива́ю|розслабля́юся) (вве́чері|вечора́ми).
+    en: In the evening I just relax.
+    why: Уве́чері needs no preposition, and відпочива́ти keeps its -ва-.
   - id: 13
     dictation: Ді́ти вже сплять.
     en: The children are already asleep.
     why: "With вони́, спа́ти adds л: сплять."
+    grammar: second-conjugation
+  - id: 12
+    type: (Я) дивлю́ся телеві́зор, коли́ (|я) обі́даю.
+    also:
+      - Коли́ (я) обі́даю, (|то) (я) дивлю́ся телеві́зор.
+      - (Я) дивлю́ся телеві́зор (за обі́дом|під час обі́ду).
+    en: I watch television when I have lunch.
+    why: The я form of диви́тися has an extra л. Коли́ joins two clauses, as "when" does.
+    mistakes:
+      Я ба́чу телеві́зор, коли́ обі́даю: Ба́чу is "I see". To watch is диви́тися.
+    grammar: reflexive-verbs
+  - id: 15
+    tiles: Уде́нь ді́вчинка спить.
+    also:
+      - <Уде́нь ~ ді́вчинка ~ спить>.
+    en: The little girl sleeps in the daytime.
+    extra: [сплю, день]
+    why: Ді́вчинка is вона́, so the verb is спить.
     grammar: second-conjugation

@@ -14,7 +14,7 @@ steps:
     wrong:
       - Of course I get up early.
       - I usually get up late.
-      - I usually have breakfast early.
+      - Of course I get up late.
     why: Зазвича́й means usually. "Of course" is the similar звича́йно.
     grammar: first-conjugation
   - id: 2
@@ -22,7 +22,7 @@ steps:
     en: Do you usually have breakfast at home? (informal)
     wrong:
       сні́даю: Сні́даю goes with я.
-      сні́даєте: Сні́даєте goes with ви.
+      сні́дає: Сні́дає goes with він or вона́.
     why: With ти the verb ends in -єш.
     grammar: first-conjugation
   - id: 3
@@ -30,22 +30,26 @@ steps:
     en: It's a lovely day today.
     wrong:
       - Сього́дні га́рний ве́чір.
-      - Сього́дні нови́й день.
-    why: День is masculine, as you know from до́брий день.
+      - Сього́дні ти́хий день.
+      - Сього́дні ти́хий ве́чір.
+    why: День is masculine, as you know from [до́брий день](lesson:hello).
     grammar: adjectives
   - words: [prokydatysia, odiahatysia]
   - pattern: Verbs with -ся
-    text: 'Some verbs carry **-ся** after the usual ending: прокида́ю**ся**, прокида́єш**ся**, прокида́ємо**ся**, прокида́єте**ся**, прокида́ють**ся**. The він and вона́ form gains -ть- before it: прокида́є**ться**. Say -ться as a soft "tsia" and -шся as a soft "sia".'
+    text: 'Some verbs carry **-ся** after the usual ending: прокида́ю**ся**, прокида́єш**ся**, прокида́ємо**ся**, прокида́єте**ся**, прокида́ють**ся**. A він or вона́ form in -є gains -ть- before it: прокида́є**ться**. Say -ться as a soft "tsia" and -шся as a soft "sia".'
     examples:
       - Я прокида́юся пі́зно. = I wake up late.
       - Ти вже одяга́єшся? = Are you getting dressed yet?
       - Вона́ прокида́ється ра́но. = She wakes up early.
+    rules:
+      - { words: verb, base: pres 2 sg, from: -єшся, form: pres 3 sg, to: -ється }
   - id: 4
-    fill: Я _прокида́юся_ пі́зно.
-    en: I wake up late.
+    fill: Зазвича́й я _прокида́юся_ ду́же ра́но.
+    en: I usually wake up very early.
     wrong:
       прокида́ється: That form goes with він or вона́.
       прокида́єшся: That form goes with ти.
+      прокида́ємося: That form goes with ми.
     why: The я ending -ю comes first, and -ся follows it.
   - id: 5
     fill: f> Том ще _одяга́ється_.
@@ -62,7 +66,6 @@ steps:
     right: She gets dressed
     wrong:
       - She has breakfast
-      - She wakes Tom up
     why: Споча́тку marks the first step, and по́тім the next.
   - dialogue: The lark and the owl
     lines:
@@ -74,20 +77,18 @@ steps:
       - Окса́на> А по́тім? = And then?
       - Том> А по́тім уже́ день! = And by then it's afternoon!
   - id: 7
-    meaning: Споча́тку ка́ва, по́тім робо́та.
-    en: First coffee, then work.
+    meaning: Споча́тку робо́та, по́тім му́зика.
+    en: First work, then music.
     wrong:
-      - First work, then coffee.
-      - Usually coffee, sometimes work.
-      - Quick coffee, quick work.
+      - First music, then work.
     why: Споча́тку and по́тім put things in order, even without a verb.
     grammar: time
   - id: 8
-    tiles: Вона́ шви́дко одяга́ється.
+    tiles: На́ша го́стя шви́дко одяга́ється.
     also:
-      - <Вона́ ~ шви́дко ~ одяга́ється>.
-    en: She gets dressed quickly.
-    extra: [одяга́юся, пові́льно]
+      - <На́ша го́стя ~ шви́дко ~ одяга́ється>.
+    en: Our guest gets dressed quickly. (a woman)
+    extra: [одяга́юся, гість]
     why: With вона́ the verb ends in -ється. Шви́дко is the opposite of пові́льно.
   - id: 9
     tiles: Вра́нці ми сні́даємо ра́зом.
@@ -100,15 +101,23 @@ steps:
     extra: [сні́дають, по́тім]
     why: Вра́нці is "in the morning" in one word, so it needs no preposition.
     grammar: first-conjugation
-  - id: 10
-    type: (Я) <(прокида́юся|прокида́юсь|просина́юся|просина́юсь) ~ ра́но>.
+  - id: 14
+    tiles: Таксі́ вже тут, а ти ще одяга́єшся!
     also:
-      - Ра́но я (прокида́юся|прокида́юсь).
-      - (Прокида́юся|Прокида́юсь) я ра́но.
-    en: I wake up early.
+      - <Таксі́ ~ вже> тут, а ти ще одяга́єшся!
+      - Ти ще одяга́єшся, а таксі́ вже тут!
+    en: The taxi is already here, and you're still getting dressed! (informal)
+    extra: [одяга́ється, по́тім]
+    why: The ти ending -єш comes first, and -ся follows it.
+  - id: 10
+    type: (Я) <(прокида́юся|просина́юся) ~ ра́но>, бо кімна́та сві́тла.
+    also:
+      - (Я) <(прокида́юся|просина́юся) ~ ра́но>, (бо|тому́ що) <кімна́та ~ сві́тла>.
+      - (Я) <(прокида́юся|просина́юся) ~ ра́но>, (бо|тому́ що) в кімна́ті сві́тло.
+    en: I wake up early because the room is bright.
     why: The я form is прокида́юся. In speech the last sound is often cut to -сь.
     mistakes:
-      Я прокида́ю ра́но: "This verb always keeps its -ся: прокида́юся."
+      Я прокида́ю ра́но, бо кімна́та сві́тла: "This verb always keeps its -ся: прокида́юся."
   - id: 11
     type: <(Я) ~ (зазвича́й|звича́йно|перева́жно|як пра́вило)> <встаю́ ~ пі́зно>.
     also:
@@ -119,15 +128,27 @@ steps:
     en: I usually get up late.
     why: Встава́ти loses its -ва-, so the я form is встаю́.
     grammar: first-conjugation
-  - id: 12
-    type: (|А) (По́тім|Тоді́|Да́лі|Пі́сля цьо́го) (я) (одяга́юся|одяга́юсь|вдяга́юся|вдяга́юсь|удяга́юся|удяга́юсь).
-    also:
-      - Я по́тім (одяга́юся|одяга́юсь|вдяга́юся|вдяга́юсь).
-    en: Then I get dressed.
-    why: The -ся means that you dress yourself.
-    mistakes:
-      По́тім я одяга́ється: Одяга́ється goes with він or вона́. With я it is одяга́юся.
   - id: 13
     dictation: Він прокида́ється пі́зно.
     en: He wakes up late.
     why: The end of the verb sounds like "tsia" but is spelt -ться.
+  - id: 12
+    type: Споча́тку (я) сні́даю, (а) (по́тім|тоді́|да́лі) (|я) (одяга́юся|вдяга́юся).
+    also:
+      - (Спе́ршу|Споча́тку) (я) сні́даю, (а|і) (по́тім|тоді́) (|вже) (одяга́юся|вдяга́юся).
+      - Я (споча́тку|спе́ршу) сні́даю, (|а|і) (по́тім|тоді́) (одяга́юся|вдяга́юся).
+    en: First I have breakfast, and then I get dressed.
+    why: Споча́тку and по́тім put the steps in order. The -ся means that you dress yourself.
+    mistakes:
+      Споча́тку я сні́даю, а по́тім одяга́ється: Одяга́ється goes with він or вона́. With я it is одяга́юся.
+  - id: 15
+    say: f> До́брого ра́нку! Ти вже встає́ш?
+    en: Good morning! Are you getting up?
+    ask: You are. What do you answer?
+    right: Ага́, встаю́.
+    wrong:
+      - Ага́, встає́.
+      - Ага́, встає́ш.
+      - Ага́, встаю́ть.
+    why: She asks with ти, and you answer with the я form, встаю́.
+    grammar: first-conjugation

@@ -10,16 +10,16 @@ steps:
       - Я сиджу́ вдо́ма. = I'm sitting at home.
       - Сього́дні ми сидимо́ вдо́ма. = We are staying in today.
   - id: 1
-    meaning: f> Що ти сього́дні ро́биш?
-    en: What are you doing today?
+    meaning: f> Що він сього́дні ро́бить?
+    en: What is he doing today?
     wrong:
-      - Where are you working today?
-      - What is he doing today?
+      - What are you doing today?
+      - What is he reading today?
       - What are you reading today?
-    why: Ро́биш is the ти form of роби́ти, to do.
+    why: Ро́бить is the він form of роби́ти, to do.
   - id: 2
-    fill: Я _сиджу́_ вдо́ма.
-    en: I'm sitting at home.
+    fill: Я _сиджу́_ в метро́ й чита́ю.
+    en: I'm sitting on the metro and reading.
     wrong:
       сиди́ш: Сиди́ш goes with ти.
       сиди́ть: Сиди́ть goes with він or вона́.
@@ -30,47 +30,43 @@ steps:
     wrong:
       ро́биш: Ро́биш goes with ти.
       ро́блять: Ро́блять goes with вони́.
+      роблю́: Роблю́ goes with я.
     why: Taras is він, so the verb ends in -ить.
-  - pattern: Hearing, listening, thinking
-    text: 'These three take the first set of endings: чу́**ю**, слу́ха**ю**, ду́ма**ю**; чу́**єш**, слу́ха**єш**, ду́ма**єш**. Learn **слу́хати му́зику** and **про те́бе** whole. On the phone you need **мене́** (me) and **тебе́** (you), and no word for "can".'
-    examples:
-      - Ти мене́ чу́єш? = Can you hear me?
-      - f> Я слу́хаю му́зику. = I'm listening to music.
-      - Я ду́маю про те́бе. = I'm thinking about you.
   - id: 4
-    listen: Алло́! Я тебе́ не чу́ю.
-    en: Hello! I can't hear you.
+    listen: Ти ба́чиш таксі́?
+    en: Can you see the taxi?
     wrong:
-      - Алло́! Я тебе́ не ба́чу.
-      - Алло́! Ти мене́ не чу́єш.
-    why: Чу́ю is "I hear", and Ukrainian adds no word for "can".
-    grammar: negation
+      - Ви ба́чите таксі́?
+      - Ти ба́чиш парк?
+      - Ви ба́чите парк?
+    why: Ба́чиш has the same -иш as ро́биш, and needs no word for "can".
   - id: 5
-    fill: f> Я _слу́хаю_ му́зику.
-    en: I'm listening to music.
+    fill: f> Ви ду́же га́рно _гово́рите_!
+    en: You speak beautifully! (polite)
     wrong:
-      чу́ю: Чу́ю is "I hear", whether I want to or not.
-      слу́хає: Слу́хає goes with він or вона́.
-    why: Слу́хати is to listen on purpose, and it needs no word for "to".
-    grammar: first-conjugation
+      гово́риш: Гово́риш goes with ти.
+      гово́римо: Гово́римо goes with ми.
+      гово́рять: Гово́рять goes with вони́.
+    why: With ви, a verb of this set ends in -ите.
   - id: 6
-    tiles: Я ду́маю про те́бе.
+    tiles: Що тут ро́бить мій гамане́ць?
     also:
-      - <Я ~ ду́маю ~ про те́бе>.
-      - <Ду́маю ~ про те́бе>.
-    en: I'm thinking about you. (informal)
-    extra: [для, ду́маєш]
-    why: Про means about, and after it ти becomes те́бе.
-    grammar: first-conjugation
+      - Що <мій гамане́ць ~ тут> ро́бить?
+      - Що (мій гамане́ць ро́бить|ро́бить мій гамане́ць) тут?
+      - Що ро́бить тут мій гамане́ць?
+    en: What is my wallet doing here?
+    extra: [ро́биш, моя́]
+    why: Гамане́ць is він, so the verb ends in -ить.
   - words: [zainiatyi, vilnyi]
   - id: 7
     say: Ви́бач, за́раз я за́йнятий.
     en: Sorry, I'm busy now.
-    ask: Can he talk?
-    right: No, he is busy
+    ask: What is he telling you?
+    right: He is busy
     wrong:
-      - Yes, he is free
-      - No, he is tired
+      - He is free
+      - He is tired
+      - He is out
     why: За́йнятий means busy, and ви́бач is "sorry" to someone you call ти.
     grammar: adjectives
   - dialogue: Terribly busy
@@ -84,11 +80,12 @@ steps:
       - Софі́я> А я сиджу́ в кафе́, і тут є торт. = Well, I'm sitting in a café, and there is cake here.
       - Е́мма> Я вже ві́льна! = I'm free now!
   - id: 8
-    fill: Окса́но, ти сього́дні _ві́льна_?
-    en: Oksana, are you free today?
+    fill: Софі́є, ти за́раз _ві́льна_?
+    en: Sofiia, are you free now?
     wrong:
       ві́льний: Ві́льний is for a man.
       за́йнята: За́йнята is the opposite, busy.
+      за́йнятий: За́йнятий is a busy man.
     why: The question is to a woman, so the adjective ends in -а.
     grammar: adjectives
   - id: 9
@@ -112,23 +109,30 @@ steps:
       Що ти ро́бить: Ро́бить goes with він or вона́. With ти it is ро́биш.
       Що ти працю́єш: Працюва́ти is to work. To do is роби́ти.
   - id: 11
-    type: (|Чи) (Ви) <мене́ ~ чу́єте>?
+    type: <Сього́дні ~ (ми)> <сидимо́ ~ вдо́ма>, бо (|ми) (вто́млені|втоми́лися|сто́млені).
     also:
-      - (|Чи) Чу́єте ви мене́?
-      - (|Чи) (Вам) <мене́ ~ чу́ти>?
-    en: Can you hear me? (polite)
-    why: Ukrainian just asks "do you hear me?", and with ви the verb ends in -єте.
-    mistakes:
-      Ви мене́ слу́хаєте: That asks "are you listening to me?". To hear is чу́ти.
-    grammar: first-conjugation
-  - id: 12
-    type: <Я ~ сього́дні ~ (за́йнятий|за́йнята)>.
-    also:
-      - <Сього́дні ~ (за́йнятий|за́йнята)>.
-    en: I'm busy today.
-    why: A man says за́йнятий and a woman за́йнята.
-    grammar: adjectives
+      - <Сього́дні ~ (ми)> (залиша́ємося вдо́ма|вдо́ма), бо (ми) (вто́млені|втоми́лися|сто́млені).
+      - (Ми) сидимо́ <вдо́ма ~ сього́дні>, бо (ми) (вто́млені|втоми́лися|сто́млені).
+    en: Today we are staying in because we are tired.
+    why: Сиді́ти вдо́ма is to stay in, and with ми the verb ends in -имо.
   - id: 13
     dictation: Що ви ро́бите сього́дні?
     en: What are you doing today?
     why: Сього́дні starts with a soft с, so there is a soft sign before the о.
+  - id: 12
+    type: (Шкода́|На жаль|Жаль), (але́) <сього́дні ~ я> (за́йнятий|за́йнята).
+    also:
+      - (Шкода́|На жаль|Жаль), (але́) (я) (за́йнятий|за́йнята) сього́дні.
+      - (Шкода́|На жаль|Жаль), (але́) сього́дні (за́йнятий|за́йнята).
+    en: It's a pity, but I'm busy today.
+    why: A man says за́йнятий and a woman за́йнята.
+    grammar: adjectives
+  - id: 14
+    say: f> То́ме, ти сього́дні ві́льний?
+    en: Tom, are you free today?
+    ask: Tom would like to meet. What does he answer?
+    right: Так, сього́дні я не працю́ю.
+    wrong:
+      - Так, я ду́же за́йнятий.
+    why: Ві́льний is free, so a yes cannot go with за́йнятий, busy.
+    grammar: adjectives

@@ -8,24 +8,26 @@ steps:
     en: I'm a teacher, and my husband is a driver.
     wrong:
       - I'm a doctor, and my husband is a driver.
-      - I'm a driver, and my husband is a teacher.
-      - I'm a teacher, and my husband is a doctor.
+      - I'm a teacher, and my boyfriend is a driver.
+      - I'm a doctor, and my boyfriend is a driver.
     why: A job needs no word for "am" or "a". Вчи́телька is a woman who teaches at a school.
     grammar: no-to-be
   - id: 2
-    fill: Моя́ ді́вчина — _лі́карка_.
-    en: My girlfriend is a doctor.
+    fill: Моя́ партне́рка — _лі́карка_.
+    en: My partner is a doctor. (a woman)
     wrong:
       вчи́телька: Вчи́телька is a teacher.
       лікарі́: Лікарі́ are several doctors.
+      вчителі́: Вчителі́ are several teachers.
     why: Лі́карка is a woman doctor. Many jobs make the woman's word with -ка.
     grammar: gender
   - id: 3
     listen: Він лі́кар чи вчи́тель?
     en: Is he a doctor or a teacher?
     wrong:
-      - Вона́ лі́карка чи вчи́телька?
-      - Він лі́кар чи воді́й?
+      - Він воді́й чи вчи́тель?
+      - Він лі́кар чи студе́нт?
+      - Він воді́й чи студе́нт?
     why: Лі́кар and вчи́тель have no -ка, so they are about a man.
     grammar: no-to-be
   - words: [prohramist, zhurnalistka, robota, ofis, pratsiuvaty]
@@ -36,18 +38,20 @@ steps:
       - Я працю́ю в о́фісі. = I work in an office.
       - Вона́ працю́є вдо́ма. = She works at home.
   - id: 4
-    fill: Я _працю́ю_ в о́фісі.
-    en: I work in an office.
+    fill: Я програмі́ст, _працю́ю_ вдо́ма.
+    en: I am a programmer, and I work at home.
     wrong:
       працю́є: Працю́є goes with він or вона́.
-      працюва́ти: That is the dictionary form, "to work".
-    why: With я the verb ends in -ю.
+      працю́єш: Працю́єш goes with ти.
+      працю́ємо: Працю́ємо goes with ми.
+    why: With я the verb ends in -ю, so there is no need to repeat я.
   - id: 5
     fill: Мої́ батьки́ ще _працю́ють_.
     en: My parents still work.
     wrong:
       працю́є: Працю́є is for one person.
       працю́ємо: Працю́ємо goes with ми.
+      працю́єте: Працю́єте goes with ви.
     why: Батьки́ are вони́, so the verb ends in -ють.
   - id: 6
     say: f> Марі́я — журналі́стка. У не́ї ціка́ва робо́та.
@@ -57,7 +61,7 @@ steps:
     wrong:
       - It is new
       - It is quiet
-      - It is in an office
+      - It is well known
     why: Робо́та is a job, and ціка́ва matches it.
     grammar: having
   - dialogue: A useful man to know
@@ -69,32 +73,30 @@ steps:
       - Іри́на> У нас є лі́карка, є журналі́стка, а тепе́р і програмі́ст! = We have a doctor, we have a journalist, and now a programmer too!
       - Васи́ль> Чудо́во! То́ме, у ме́не телефо́н не працю́є… = Wonderful! Tom, my phone isn't working…
   - id: 7
-    meaning: Мій телефо́н не працю́є.
-    en: My phone isn't working.
+    meaning: Діду́сь не працю́є, йому́ вже вісімдеся́т.
+    en: Grandad doesn't work, he's eighty now.
     wrong:
-      - I don't work on the phone.
-      - My phone isn't new.
-      - My phone is at work.
-    why: Machines "work" in Ukrainian too, with the same ending as він.
+      - Grandad doesn't work, he's seventy now.
+      - Dad doesn't work, he's eighty now.
+      - Dad doesn't work, he's seventy now.
+    why: Діду́сь is він, so the verb ends in -є.
     grammar: negation
   - id: 8
-    tiles: Ми працю́ємо ра́зом.
+    tiles: Моя́ ді́вчина — відо́ма журналі́стка.
     also:
-      - <Ми ~ працю́ємо ~ ра́зом>.
-      - Працю́ємо ра́зом.
-    en: We work together.
-    extra: [працю́ють, працю́єте]
-    why: With ми the verb ends in -ємо.
+      - Ді́вчина моя́ — відо́ма журналі́стка.
+    en: My girlfriend is a well-known journalist.
+    extra: [відо́мий, вчи́телька]
+    why: Журналі́стка is the word for a woman, so відо́ма ends in -а.
+    grammar: adjectives
   - id: 9
-    tiles: Мій брат — програмі́ст, а я воді́й.
+    tiles: О́фіс суча́сний, і вікно́ вели́ке.
     also:
-      - Я воді́й, а мій брат — програмі́ст.
-      - Брат (мій) — програмі́ст, а я воді́й.
-      - Я воді́й, а брат (мій) — програмі́ст.
-    en: My brother is a programmer and I'm a driver.
-    extra: [моя́, лі́кар]
-    why: А sets two people side by side, and neither job needs a word for "is" or "a".
-    grammar: no-to-be
+      - Вікно́ вели́ке, і о́фіс суча́сний.
+    en: The office is modern, and the window is big.
+    extra: [суча́сне, вели́кий]
+    why: О́фіс is masculine and вікно́ is neuter, and each adjective matches its own noun.
+    grammar: adjectives
   - id: 10
     type: Де (ви) працю́єте?
     also:
@@ -105,24 +107,33 @@ steps:
     mistakes:
       Де ви працю́єш: Працю́єш goes with ти. With ви it is працю́єте.
   - id: 11
-    type: (Я) <працю́ю ~ вдо́ма>.
+    type: Мій чолові́к (тако́ж|теж) <працю́є ~ вдо́ма>.
     also:
-      - Вдо́ма я працю́ю.
-      - (Я) працю́ю з до́му.
-      - Працю́ю я вдо́ма.
-    en: I work at home.
-    why: The -ва- of працюва́ти drops out, and the я form is працю́ю.
+      - (Чолові́к|Чолові́к мій) (тако́ж|теж) <працю́є ~ вдо́ма>.
+      - (Мій) чолові́к (тако́ж|теж) працю́є з до́му.
+      - (Мій) чолові́к працю́є (вдо́ма|з до́му) (тако́ж|теж).
+    en: My husband also works at home.
+    why: The -ва- of працюва́ти drops out, and the він form is працю́є.
     mistakes:
-      Я робо́та вдо́ма: Робо́та is the noun, a job. "I work" is працю́ю.
+      Мій чолові́к тако́ж робо́та вдо́ма: Робо́та is the noun, a job. "Works" is працю́є.
+  - id: 13
+    dictation: Він програмі́ст і працю́є в о́фісі.
+    en: He is a programmer and works in an office.
+    why: The little в runs into о́фісі, but it is written as a word of its own.
   - id: 12
-    type: У ме́не (|є) нова́ робо́та.
+    type: Наре́шті в ме́не (|є) нова́ робо́та!
     also:
-      - (Я) ма́ю нову́ робо́ту.
-      - <У ме́не ~ робо́та> нова́.
-    en: I have a new job.
+      - У ме́не наре́шті (є) нова́ робо́та!
+      - <Наре́шті ~ (я)> ма́ю нову́ робо́ту!
+      - У ме́не (є) нова́ робо́та, наре́шті!
+    en: At last I have a new job!
     why: Робо́та is feminine, so it takes нова́.
     grammar: having
-  - id: 13
-    dictation: Вона́ працю́є в о́фісі.
-    en: She works in an office.
-    why: The little в runs into о́фісі, but it is written as a word of its own.
+  - id: 14
+    say: f> Ви працю́єте в о́фісі?
+    en: Do you work in an office?
+    ask: You and your wife work at home. What do you answer?
+    right: Ні, ми працю́ємо вдо́ма.
+    wrong:
+      - Ні, вони́ працю́ють удо́ма.
+    why: You are speaking for two, so the verb ends in -ємо.
