@@ -40,8 +40,8 @@ steps:
     lines:
       - Том> Ой! Чий це соба́ка? І чия́ це парасо́ля? = Oh! Whose dog is this? And whose umbrella is this?
       - Жі́нка> Стоп! Сюди́! Ви́бачте, соба́ка мій. А парасо́ля хіба́ не ва́ша? = Stop! Come here! Sorry, the dog is mine. But isn't the umbrella yours?
-      - Том> Ні. Я не зна́ю, чия́ вона́. Мене́ зва́ти Том, я з Кана́ди. = No. I don't know whose it is. My name is Tom, I'm from Canada.
-      - Жі́нка> Спра́вді? Мій син тако́ж у Кана́ді! Там його́ дружи́на й ді́ти. = Really? My son is in Canada too! His wife and children are there.
+      - Том> Ні. Я не зна́ю, чия́ вона́. Мене́ зва́ти Том, я кана́дець. = No. I don't know whose it is. My name is Tom, I'm Canadian.
+      - Жі́нка> Спра́вді? А мій син у Кана́ді! Там його́ дружи́на й ді́ти. = Really? My son is in Canada! His wife and children are there.
       - Том> Хіба́ ви вже бабу́ся? = Surely you aren't a grandmother already?
       - Жі́нка> Мені́ ж шістдеся́т! Є внук і вну́чка. Ось фотогра́фія. = I'm sixty, you know! I have a grandson and a granddaughter. Here is a photograph.
       - Том> Хло́пчик і ді́вчинка… А скі́льки їй рокі́в? = A little boy and a little girl… And how old is she?
@@ -121,6 +121,6 @@ steps:
     ask: What do you answer?
     right: До поба́чення!
     wrong:
-      - До́брий день!
+      - До́брого ра́нку!
     why: До зу́стрічі is a goodbye, so you say goodbye too.
     grammar: politeness

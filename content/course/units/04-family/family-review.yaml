@@ -154,10 +154,8 @@ steps:
     why: Роди́на is stressed in the middle, and its о stays a clear о.
     culture: family-words
   - id: 14
-    tiles: Мені́ два́дцять де́в'ять, а їй три́дцять.
-    also:
-      - Їй три́дцять, а мені́ два́дцять де́в'ять.
-    en: I am twenty-nine and she is thirty.
-    extra: [я, вона́, дев'ятна́дцять]
-    why: With an age, я becomes мені́ and вона́ becomes їй.
+    tiles: Це моя́ сестра́, їй дев'ятна́дцять.
+    en: This is my sister, she is nineteen.
+    extra: [йому́, вона́, де́в'ять]
+    why: With an age, вона́ becomes їй.
     grammar: numbers

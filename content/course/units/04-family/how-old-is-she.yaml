@@ -92,11 +92,11 @@ steps:
     mistakes:
       Скі́льки ти рокі́в: With an age, ти becomes тобі́.
   - id: 9
-    tiles: Їй одина́дцять, а йому́ чотирна́дцять.
+    tiles: Їй двана́дцять, а йому́ сімна́дцять.
     also:
-      - Йому́ чотирна́дцять, а їй одина́дцять.
-    en: She is eleven and he is fourteen.
-    extra: [вона́, він, со́рок]
+      - Йому́ сімна́дцять, а їй двана́дцять.
+    en: She is twelve and he is seventeen.
+    extra: [вона́, він, сімдеся́т]
     why: "Each age needs its own word for the person: їй for her, and йому́ for him."
   - id: 10
     type: Мені́ со́рок (рокі́в).

@@ -91,9 +91,9 @@ steps:
     say: У ме́не є син, а в не́ї — дочка́.
     en: I have a son, and she has a daughter.
     ask: Who has a daughter?
-    right: A woman that he mentions
+    right: A woman
     wrong:
-      - The man who is speaking
+      - The speaker
     why: В не́ї points to a woman, and дочка́ follows it. The dash saves repeating є.
   - id: 9
     tiles: У них є син і дочка́.

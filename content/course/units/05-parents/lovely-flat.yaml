@@ -40,7 +40,7 @@ steps:
     ask: What is new?
     right: The kitchen
     wrong:
-      - The flat
+      - The whole flat
     why: Нова́ follows ку́хня, and стара́ follows кварти́ра.
   - id: 5
     fill: Ку́хня ду́же _сві́тла_.

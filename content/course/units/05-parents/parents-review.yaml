@@ -11,6 +11,7 @@ steps:
       - Васи́ль> Ра́дий вас ба́чити, То́ме. Яки́й ви висо́кий! = Glad to see you, Tom. How tall you are!
       - Том> Я теж ра́дий, па́не Васи́лю. У вас ду́же сві́тла кварти́ра. = I'm glad too, Vasyl. You have a very bright flat.
       - Васи́ль> Вона́ стара́, але́ ти́ха. А ось вікно́, і там Дніпро́! = It's old but quiet. And here is the window, and there is the Dnipro!
+      - Том> І яке́ висо́ке де́рево! Ду́же га́рно. = And what a tall tree! It's very beautiful.
   - id: 1
     say: f> Васи́лю, на́ша го́стя вже тут!
     en: Vasyl, our guest is here!
@@ -58,6 +59,9 @@ steps:
     lines:
       - Васи́ль> А яке́ ва́ше рі́дне мі́сто? = And what is your home town like?
       - Том> Мале́ньке й спокі́йне. Вся моя́ роди́на там. = Small and peaceful. My whole family is there.
+      - Іри́на> А ва́ша сестра́ замі́жня? = And is your sister married?
+      - Том> Ні, неодру́жена, але́ в не́ї є партне́р. = No, she's unmarried, but she has a partner.
+      - Іри́на> А в нас уже́ є вну́чка. Ду́же весе́ла ді́вчинка! = We already have a granddaughter. A very cheerful little girl!
       - Окса́на> Та́ту, уже́ пі́зно. Нам час, таксі́ тут. = Dad, it's late. Time for us to go, the taxi is here.
       - Іри́на> Шкода́! То́ме, ви ду́же приє́мна люди́на. = What a pity! Tom, you are a very pleasant person.
       - Том> Дя́кую за чудо́вий ве́чір! = Thank you for a wonderful evening!

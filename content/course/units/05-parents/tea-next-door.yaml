@@ -26,7 +26,7 @@ steps:
     ask: What does she like most?
     right: The kitchen
     wrong:
-      - The window
+      - The living room
     why: Особли́во means especially, and picks out ку́хня.
   - id: 4
     listen: От і чай. Захо́дьте!

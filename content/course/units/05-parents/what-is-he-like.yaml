@@ -40,8 +40,6 @@ steps:
     right: His calm nature
     wrong:
       - His cheerful nature
-      - His good looks
-      - His brains
     why: Хара́ктер is someone's nature, and спокі́йний means calm.
     grammar: having
   - id: 5

@@ -39,7 +39,7 @@ steps:
     grammar: linking
   - dialogue: One minute on the radio
     lines:
-      - Журналі́ст> До́брий день! Я журналі́ст. Як вас зва́ти? Ви тури́стка? = Good afternoon! I'm a journalist. What is your name? Are you a tourist?
+      - Журналі́ст> До́брий день! Я журналі́ст. Як ва́ше ім'я́? Ви тури́стка зі США? = Good afternoon! I'm a journalist. What is your name? Are you a tourist from the USA?
       - Е́мма> Е́мма. Ні, я з Вели́кої Брита́нії, але́ вчу́ся тут. Мені́ два́дцять оди́н. = Emma. No, I'm from Great Britain, but I study here. I'm twenty-one.
       - Журналі́ст> Ціка́во! А рані́ше ви коли́сь ^були́ в Украї́ні? = Interesting! And had you ever been to Ukraine before?
       - Е́мма> Ніко́ли. Я тут упе́рше, тому́ щодня́ роблю́ дома́шнє завда́ння. = Never. It's my first time here, so I do my homework every day.

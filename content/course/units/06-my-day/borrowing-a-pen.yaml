@@ -74,7 +74,7 @@ steps:
       - Е́мма> Тако́ж удо́ма. І словни́к, і окуля́ри. Яка́ сторі́нка? = At home too. So are my dictionary and my glasses. Which page?
       - Виклада́ч> Трина́дцять. Текст «На́ша столи́ця», по́тім впра́ва оди́н. = Thirteen. The text "Our Capital", then exercise one.
       - Е́мма> А як перекла́сти «відо́мий»? Мо́жна при́клад? = And how do you translate "vidomyi"? May I have an example?
-      - "Виклада́ч> От при́клад: «Дніпро́ — відо́ма рі́чка». А ви ^на́ша студе́нтка? Це гру́па шістна́дцять. = Here's an example: \"The Dnipro is a famous river\". And are you our student? This is group sixteen."
+      - "Виклада́ч> От при́клад: «Дніпро́ — відо́ма рі́чка». А ви ^на́ша студе́нтка? Як ва́ше прі́звище? Це гру́па шістна́дцять. = Here's an example: \"The Dnipro is a famous river\". And are you our student? What is your surname? This is group sixteen."
       - Е́мма> Шістна́дцять? Ой! Моя́ гру́па — п'ятна́дцять! = Sixteen? Oh! My group is fifteen!
   - id: 7
     say: f> Ви́бач, у те́бе ^є словни́к?

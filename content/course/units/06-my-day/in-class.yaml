@@ -79,7 +79,7 @@ steps:
       - Е́мма> Ось воно́. Тут усе́ пра́вильно? = Here it is. Is everything right here?
       - 'Оле́на> Є одна́ поми́лка. Ви пи́шете: «Вра́нці я вече́ряю». = There is one mistake. You write, "In the morning I have dinner."'
       - Е́мма> Це непра́вильно? Ви́бачте, я ще вчу́ся. Це ва́жко! = Is that wrong? Sorry, I'm still learning. It's hard!
-      - Оле́на> Нічо́го. Вра́нці ми сні́даємо. Ба́чите, це ле́гко. = Never mind. In the morning we have breakfast. You see, it's easy.
+      - Оле́на> Нічо́го. Ура́нці ми сні́даємо. Ба́чите, це ле́гко. = Never mind. In the morning we have breakfast. You see, it's easy.
       - Е́мма> Тепе́р розумі́ю. Дя́кую за уро́к! = Now I understand. Thank you for the lesson!
       - Оле́на> А пита́ння у вас є? = And do you have any questions?
       - "Е́мма> Ті́льки одне́ пита́ння: коли́ пере́рва? = Only one question: when is the break?"

@@ -74,6 +74,7 @@ steps:
       - Е́мма> Бо вона́ ду́же га́рна, і я тут живу́. = Because it is very beautiful, and I live here.
       - Оле́на> Ви вже чита́єте й пи́шете? = Do you read and write yet?
       - Е́мма> Пишу́ пові́льно, а чита́ю до́бре. Меню́ — ду́же до́бре! = I write slowly, but I read well. Menus I read very well!
+      - Оле́на> І гово́рите ви га́рно, особли́во сло́во «цуке́рки»! = And you speak beautifully, especially the word "sweets"!
   - id: 6
     say: Я вивча́ю украї́нську мо́ву, бо моя́ ді́вчина — украї́нка.
     en: I am learning Ukrainian because my girlfriend is Ukrainian.

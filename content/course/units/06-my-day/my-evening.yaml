@@ -12,7 +12,7 @@ steps:
       - Today I'm working at home.
     why: Вночі́ is the night proper, when other people are asleep.
   - id: 2
-    say: Вдень я за́йнятий, а вве́чері ві́льний.
+    say: Уде́нь я за́йнятий, а вве́чері ві́льний.
     en: I'm busy in the daytime, but free in the evening.
     ask: When is he free?
     right: In the evening
@@ -33,8 +33,8 @@ steps:
   - pattern: A verb for every meal
     text: 'Like сні́дати, these need no word for "have": обі́да**ю** is "I have lunch" and вече́ря**ю** "I have dinner". Відпочива́ти takes the same endings and keeps its -ва-.'
     examples:
-      - Вдень я обі́даю в кафе́. = In the daytime I have lunch in a café.
-      - Вве́чері ми вече́ряємо й відпочива́ємо. = In the evening we have dinner and relax.
+      - Уде́нь я обі́даю в кафе́. = In the daytime I have lunch in a café.
+      - Уве́чері ми вече́ряємо й відпочива́ємо. = In the evening we have dinner and relax.
   - id: 4
     listen: Коли́ ви обі́даєте?
     en: When do you have lunch?
@@ -44,7 +44,7 @@ steps:
     why: Обі́дати is to have the meal in the middle of the day.
     grammar: first-conjugation
   - id: 5
-    fill: Вве́чері батьки́ _відпочива́ють_.
+    fill: Уве́чері батьки́ _відпочива́ють_.
     en: In the evening the parents relax.
     wrong:
       відпочива́є: That form is for one person.
@@ -66,7 +66,7 @@ steps:
     why: Та́то is він, so the form is ди́виться, with no л.
     grammar: reflexive-verbs
   - id: 7
-    fill: Вночі́ я _сплю_.
+    fill: Уночі́ я _сплю_.
     en: At night I sleep.
     wrong:
       спить: Спить goes with він or вона́.
@@ -83,7 +83,7 @@ steps:
       - Том> Коли́ я сні́даю, а вона́ вече́ряє! = When I'm having breakfast and she's having dinner!
       - Тара́с> Ціка́во! Яка́ суча́сна сім'я́! = Interesting! What a modern family!
   - id: 8
-    tiles: Вве́чері ми ди́вимося телеві́зор.
+    tiles: Уве́чері ми ди́вимося телеві́зор.
     also:
       - <Вве́чері ~ (ми) ди́вимося телеві́зор>.
       - Ми <вве́чері ~ ди́вимося> телеві́зор.

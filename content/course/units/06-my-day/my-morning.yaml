@@ -7,7 +7,7 @@ steps:
     text: 'Встава́ти loses its **-ва-**, as працюва́ти does, and is stressed on the ending: вста**ю́**, вста**є́ш**, вста**є́**, вста**ємо́**, вста**єте́**, вста**ю́ть**. Сні́дати is regular, and says "have breakfast" in one word.'
     examples:
       - f> Я встаю́ ра́но. = I get up early.
-      - Вра́нці ми сні́даємо ра́зом. = In the morning we have breakfast together.
+      - Ура́нці ми сні́даємо ра́зом. = In the morning we have breakfast together.
   - id: 1
     meaning: f> Зазвича́й я встаю́ ра́но.
     en: I usually get up early.
@@ -69,6 +69,8 @@ steps:
     why: Споча́тку marks the first step, and по́тім the next.
   - dialogue: The lark and the owl
     lines:
+      - Том> До́брого ра́нку… Яка́ ти весе́ла! Хіба́ ти не вто́млена? = Good morning… How cheerful you are! Aren't you tired?
+      - Окса́на> Ні! Кімна́та сві́тла, день чудо́вий. = No! The room is bright, and it's a wonderful day.
       - Том> Ти зазвича́й прокида́єшся ра́но? = Do you usually wake up early?
       - Окса́на> Так. Шви́дко встаю́, одяга́юся й сні́даю. А ти? = Yes. I quickly get up, get dressed and have breakfast. And you?
       - Том> Я теж прокида́юся ра́но. Але́ не встаю́. = I wake up early too. But I don't get up.
@@ -91,7 +93,7 @@ steps:
     extra: [одяга́юся, гість]
     why: With вона́ the verb ends in -ється. Шви́дко is the opposite of пові́льно.
   - id: 9
-    tiles: Вра́нці ми сні́даємо ра́зом.
+    tiles: Ура́нці ми сні́даємо ра́зом.
     also:
       - <Вра́нці ~ (ми) сні́даємо ра́зом>.
       - <Вра́нці ~ ми> <ра́зом ~ сні́даємо>.

@@ -66,12 +66,13 @@ steps:
     grammar: having
   - dialogue: A useful man to know
     lines:
+      - Іри́на> Ласка́во про́симо, То́ме! Ра́ді вас ба́чити. = Welcome, Tom! We're glad to see you.
       - Васи́ль> То́ме, а яка́ у вас робо́та? = Tom, what job do you do?
       - Том> Я програмі́ст. А ви? = I'm a programmer. And you?
       - Васи́ль> Я воді́й, а Іри́на — вчи́телька. Ви працю́єте в о́фісі? = I'm a driver, and Iryna is a teacher. Do you work in an office?
       - Том> Ні, за́раз я працю́ю вдо́ма. = No, at the moment I work at home.
       - Іри́на> У нас є лі́карка, є журналі́стка, а тепе́р і програмі́ст! = We have a doctor, we have a journalist, and now a programmer too!
-      - Васи́ль> Чудо́во! То́ме, у ме́не телефо́н не працю́є… = Wonderful! Tom, my phone isn't working…
+      - Васи́ль> Чудо́во! То́ме, ви ж розу́мна люди́на. У ме́не телефо́н не працю́є… = Wonderful! Tom, you're a clever person. My phone isn't working…
   - id: 7
     meaning: Діду́сь не працю́є, йому́ вже вісімдеся́т.
     en: Grandad doesn't work, he's eighty now.
@@ -130,9 +131,9 @@ steps:
     why: Робо́та is feminine, so it takes нова́.
     grammar: having
   - id: 14
-    say: f> Ви працю́єте в о́фісі?
-    en: Do you work in an office?
-    ask: You and your wife work at home. What do you answer?
+    say: f> А ва́ша дружи́на працю́є в о́фісі?
+    en: And does your wife work in an office?
+    ask: You and she both work at home. What do you answer?
     right: Ні, ми працю́ємо вдо́ма.
     wrong:
       - Ні, вони́ працю́ють удо́ма.

@@ -66,8 +66,8 @@ steps:
       - Том> Я вже працю́ю, онла́йн. Про́сто за́раз пере́рва. = I'm already working, online. It's just that I'm on a break now.
       - Васи́ль> Хіба́ це робо́та? А де компа́нія? Де кліє́нт? = You call that a job? Where is the company? Where is the client?
       - Том> Компа́нія в Кана́ді. Кліє́нт тако́ж, у ньо́го там бі́знес. = The company is in Canada. So is the client, he has a business there.
-      - Васи́ль> Ціка́во. А це що? = Interesting. And what is that?
-      - Том> Це моя́ програ́ма. Я закі́нчую працюва́ти вночі́, але́ зарпла́та норма́льна. = That is my program. I finish work at night, but the pay is decent.
+      - Васи́ль> Ціка́во. А що ви використо́вуєте? Ті́льки телефо́н? = Interesting. And what do you use? Only a phone?
+      - Том> Ні, у ме́не є програ́ма. Закі́нчую я пі́зно, але́ зарпла́та норма́льна. = No, I have a program. I finish late, but the pay is decent.
       - Васи́ль> Є зарпла́та? От тепе́р я ба́чу, що це робо́та! = There's pay? Now I can see that it's a job!
   - id: 7
     say: f> Коли́ ви закі́нчуєте?
