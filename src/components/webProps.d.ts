@@ -5,6 +5,8 @@ declare module 'react-native' {
   interface ViewProps {
     /** Keeps the keyboard's focus out of the view, which `aria-hidden` alone does not. */
     inert?: boolean;
+    /** A mouse wheel or trackpad scrolls something inside the view. */
+    onWheel?: () => void;
   }
 
   interface PressableProps {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Phrase } from '../../utils/course/common';
+import { Glossed } from '../gloss/Glossed';
 import { SayIt } from '../speaking/SayIt';
 import { useLastTapped } from '../speaking/useLastTapped';
 import { Stack } from '../Stack';
@@ -24,16 +25,17 @@ export function PhraseRow({ phrase, large, children, ...options }: Props): React
   const clip = useClip(phrase.audioKey, options);
   const failed = clip.status === 'failed';
   const [isLastTapped, noteTap] = useLastTapped(options.autoplay);
+  const speak = () => {
+    clip.play();
+    noteTap();
+  };
   return (
     <View>
       <Tappable
         accessibilityHint={
           failed ? 'Retries the audio' : 'Plays the audio, and offers to record you'
         }
-        onPress={() => {
-          clip.play();
-          noteTap();
-        }}
+        onPress={speak}
         style={styles.row}
       >
         <Stack grow>
@@ -42,7 +44,9 @@ export function PhraseRow({ phrase, large, children, ...options }: Props): React
               {phrase.speaker}
             </Text>
           )}
-          <Text preset={large ? 'ukrainianLarge' : 'ukrainian'}>{children ?? phrase.uk}</Text>
+          <Text preset={large ? 'ukrainianLarge' : 'ukrainian'}>
+            {children ?? <Glossed text={phrase.uk} english={phrase.en} onTap={speak} />}
+          </Text>
           <Transliteration of={phrase.uk} />
           <Text>{phrase.en}</Text>
           {phrase.note !== undefined && (

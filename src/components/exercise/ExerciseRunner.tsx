@@ -4,6 +4,8 @@ import type { Verdict } from '../../utils/grading/grade';
 import { isSecondTry, type Run, type RunEvent, type Skill } from '../../utils/lesson/run';
 import { ListeningContext } from '../audio/useAutoplay';
 import { useExplanationsReady } from '../explanation/useExplanationsReady';
+import { GlossHost } from '../gloss/GlossHost';
+import { WordListButton } from '../gloss/WordListButton';
 import { ProgressTopBar } from '../ProgressTopBar';
 import { CardStep } from './CardStep';
 import { ExerciseStep } from './ExerciseStep';
@@ -30,28 +32,38 @@ export function ExerciseRunner({ run, send }: Props): ReactElement | null {
   if (!step) return null;
 
   const leave = () => send({ type: 'left', index });
-  const header = <ProgressTopBar value={checked ? index + 1 : index} max={steps.length} />;
+  const header = (
+    <ProgressTopBar value={checked ? index + 1 : index} max={steps.length}>
+      <WordListButton />
+    </ProgressTopBar>
+  );
   const putOff = (skill: Skill) => send({ type: 'putOff', skill });
   const shared = { header, onPutOff: putOff, onContinue: leave };
   if (step.kind === 'speak') {
-    return <SpeakStep key={index} {...shared} phrase={step.phrase} recall={step.recall} />;
+    return (
+      <GlossHost key={index}>
+        <SpeakStep {...shared} phrase={step.phrase} recall={step.recall} />
+      </GlossHost>
+    );
   }
   return (
-    <ListeningContext key={index} value={canListen}>
-      {step.kind === 'card' ? (
-        <CardStep {...shared} card={step.card} byEar={step.byEar} />
-      ) : (
-        <ExerciseStep
-          {...shared}
-          exercise={step.exercise}
-          isSecondTry={isSecondTry(run)}
-          outcome={checked ? answers[answers.length - 1] : undefined}
-          hinted={run.hinted}
-          onHint={hint}
-          onCheck={check}
-          onExplain={() => send({ type: 'explained' })}
-        />
-      )}
-    </ListeningContext>
+    <GlossHost key={index}>
+      <ListeningContext value={canListen}>
+        {step.kind === 'card' ? (
+          <CardStep {...shared} card={step.card} byEar={step.byEar} />
+        ) : (
+          <ExerciseStep
+            {...shared}
+            exercise={step.exercise}
+            isSecondTry={isSecondTry(run)}
+            outcome={checked ? answers[answers.length - 1] : undefined}
+            hinted={run.hinted}
+            onHint={hint}
+            onCheck={check}
+            onExplain={() => send({ type: 'explained' })}
+          />
+        )}
+      </ListeningContext>
+    </GlossHost>
   );
 }
