@@ -7,7 +7,7 @@ import { selectUsesAppKeyboard } from '../../store/settings';
 import { shuffled } from '../../utils/chance/random';
 import type { Exercise } from '../../utils/course/lesson';
 import { gradeExercise, inWriting, kindOf } from '../../utils/exercise/kinds';
-import { MAX_ANSWER_LENGTH, type Verdict } from '../../utils/grading/grade';
+import { DONT_KNOW, isDontKnow, MAX_ANSWER_LENGTH, type Verdict } from '../../utils/grading/grade';
 import type { Answer, Skill } from '../../utils/lesson/run';
 import { ListeningContext } from '../audio/useAutoplay';
 import { useClip } from '../audio/useClip';
@@ -16,6 +16,7 @@ import { ExplanationSheet } from '../explanation/ExplanationSheet';
 import { CyrillicKeyboard } from '../keyboard/CyrillicKeyboard';
 import { useDraft, useFromText } from '../keyboard/useTyping';
 import { Screen } from '../Screen';
+import type { ColorName } from '../theme';
 import { Feedback } from './Feedback';
 import { PutOffButton } from './PutOffButton';
 import { Question } from './Question';
@@ -35,6 +36,9 @@ interface Props {
   /** Also skips an exercise that cannot be heard. */
   onContinue: () => void;
 }
+
+const bannerColor = (verdict: Verdict): ColorName =>
+  verdict.correct ? 'correctSoft' : isDontKnow(verdict) ? 'sunken' : 'viburnumSoft';
 
 export function ExerciseStep({
   header,
@@ -77,6 +81,11 @@ export function ExerciseStep({
     setExplaining(true);
     onExplain();
   };
+  const giveUp = () => {
+    setChosen([]);
+    onCheck('', DONT_KNOW);
+    explain();
+  };
 
   const footer = outcome ? (
     <Feedback
@@ -89,10 +98,12 @@ export function ExerciseStep({
     <>
       {answered === 'typing' && usesAppKeyboard && <CyrillicKeyboard {...draft.keys} />}
       <StepActions label="Check" disabled={!hasAnswer} onPress={check}>
-        {isHeard && clip.status === 'failed' && (
-          <Button label="Skip this one" kind="quiet" onPress={onContinue} />
-        )}
         {isHeard && <PutOffButton skill="listening" onPutOff={onPutOff} />}
+        {isHeard && clip.status === 'failed' ? (
+          <Button label="Skip this one" kind="quiet" onPress={onContinue} />
+        ) : (
+          <Button label="I don't know" kind="quiet" onPress={giveUp} />
+        )}
       </StepActions>
     </>
   );
@@ -103,7 +114,7 @@ export function ExerciseStep({
       footer={footer}
       tallFooter
       endsInField={isTyped}
-      footerColor={outcome && (outcome.verdict.correct ? 'correctSoft' : 'viburnumSoft')}
+      footerColor={outcome && bannerColor(outcome.verdict)}
     >
       <Question
         // A new heading takes the focus from the button that has gone.

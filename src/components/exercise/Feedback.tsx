@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Eye from 'lucide-react-native/icons/eye';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
@@ -8,7 +9,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { selectBetter } from '../../store/course/selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { Exercise } from '../../utils/course/lesson';
-import type { Verdict } from '../../utils/grading/grade';
+import { isDontKnow, type Verdict } from '../../utils/grading/grade';
 import { hintFor } from '../../utils/grading/hint';
 import { SpeakerBadge } from '../audio/SpeakerBadge';
 import { useClip } from '../audio/useClip';
@@ -39,8 +40,9 @@ interface Look {
   note?: string;
 }
 
-function lookOf({ correct }: Verdict, comparedWith?: string): Look {
-  if (correct) return { glyph: CircleCheck, tone: 'correct', title: 'Correct' };
+function lookOf(verdict: Verdict, comparedWith?: string): Look {
+  if (verdict.correct) return { glyph: CircleCheck, tone: 'correct', title: 'Correct' };
+  if (isDontKnow(verdict)) return { glyph: Eye, tone: 'ink', title: 'Here is the answer' };
   if (comparedWith === undefined) return { glyph: CircleX, tone: 'viburnum', title: 'Not quite' };
   const title = `${comparedWith} said it this way`;
   return {

@@ -1,5 +1,5 @@
 import type { Exercise } from '../../utils/course/lesson';
-import type { Verdict } from '../../utils/grading/grade';
+import { isDontKnow, type Verdict } from '../../utils/grading/grade';
 import type { Draft } from '../keyboard/draft';
 
 export type Tone = 'action' | 'correct' | 'viburnum';
@@ -23,4 +23,8 @@ export interface AnsweringProps {
 
 /** The colours of the words that the learner has placed, before and after Check. */
 export const toneOf = (verdict: Verdict | undefined): Tone =>
-  verdict === undefined ? 'action' : verdict.correct ? 'correct' : 'viburnum';
+  verdict === undefined || isDontKnow(verdict)
+    ? 'action'
+    : verdict.correct
+      ? 'correct'
+      : 'viburnum';

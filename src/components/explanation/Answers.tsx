@@ -64,15 +64,22 @@ function AnswerRow({ label, spans, isRight, phrase }: RowProps): ReactElement {
 interface Props {
   explanation: Explanation;
   phrase: Phrase;
+  /** The learner gave no answer, and is shown the right one. */
+  isShown?: boolean;
 }
 
 /** The learner's answer above the right one, and the recorded sentence if it is neither. */
-export function Answers({ explanation, phrase }: Props): ReactElement {
+export function Answers({ explanation, phrase, isShown }: Props): ReactElement {
   const { answer, expected, isSentence } = explanation;
   const right = textOf(expected ?? answer);
   return (
     <CardList>
-      <AnswerRow label="Your answer" spans={answer} isRight={!expected} phrase={phrase} />
+      <AnswerRow
+        label={isShown ? 'Correct answer' : 'Your answer'}
+        spans={answer}
+        isRight={!expected}
+        phrase={phrase}
+      />
       {expected && <AnswerRow label="Correct answer" spans={expected} isRight phrase={phrase} />}
       {right !== phrase.uk && (
         <AnswerRow

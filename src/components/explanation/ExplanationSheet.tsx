@@ -4,6 +4,7 @@ import { selectBetter, selectTwins } from '../../store/course/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { useDictionary } from '../../store/words/useDictionary';
 import { type Attempt, explain } from '../../utils/diagnosis/explain';
+import { isDontKnow } from '../../utils/grading/grade';
 import { PhraseList } from '../audio/PhraseList';
 import { Section } from '../Section';
 import { Sheet } from '../sheet/Sheet';
@@ -19,10 +20,10 @@ interface Props extends Attempt {
   onClose: () => void;
 }
 
-const modelAttempt = (exercise: Attempt['exercise']): Attempt => ({
+const rightAttempt = (exercise: Attempt['exercise'], answer: string): Attempt => ({
   exercise,
-  answer: exercise.phrase.uk,
-  verdict: { correct: true, matched: exercise.phrase.uk, swaps: [] },
+  answer,
+  verdict: { correct: true, matched: answer, swaps: [] },
 });
 
 export function ExplanationSheet({
@@ -36,23 +37,29 @@ export function ExplanationSheet({
   const twins = useAppSelector(selectTwins);
   const better = useAppSelector(selectBetter);
   const isJudged = comparedWith === undefined;
+  const isShown = isDontKnow(verdict);
+  const model = !isJudged ? exercise.phrase.uk : isShown ? exercise.accepted[0] : undefined;
   const explanation = useMemo(
     () =>
       explain(
-        isJudged ? { exercise, answer, verdict } : modelAttempt(exercise),
+        model ? rightAttempt(exercise, model) : { exercise, answer, verdict },
         dictionary,
         twins,
         better,
       ),
-    [isJudged, exercise, answer, verdict, dictionary, twins, better],
+    [model, exercise, answer, verdict, dictionary, twins, better],
   );
   const { remarks, pattern, glosses } = explanation;
-  const judgement = verdict.correct ? 'Why it is right' : 'What went wrong';
+  const judgement = isShown
+    ? 'The answer, explained'
+    : verdict.correct
+      ? 'Why it is right'
+      : 'What went wrong';
 
   return (
     <Sheet title={isJudged ? judgement : `What ${comparedWith} said`} onClose={onClose}>
       {isJudged ? (
-        <Answers explanation={explanation} phrase={exercise.phrase} />
+        <Answers explanation={explanation} phrase={exercise.phrase} isShown={isShown} />
       ) : (
         <PhraseList phrases={[exercise.phrase]} />
       )}

@@ -12,7 +12,13 @@ export const MAX_ANSWER_LENGTH = 300;
 
 export type Verdict =
   | { correct: true; matched: string; swaps: Swap[] }
-  | { correct: false; reason: 'empty' | 'too-long' | 'latin' | 'different' };
+  | { correct: false; reason: 'empty' | 'too-long' | 'latin' | 'different' | 'unknown' };
+
+/** The verdict on "I don't know": a miss, with no answer to find a mistake in. */
+export const DONT_KNOW: Verdict = { correct: false, reason: 'unknown' };
+
+export const isDontKnow = (verdict: Verdict | undefined): boolean =>
+  verdict?.correct === false && verdict.reason === 'unknown';
 
 /** Typed with no spaces around it, such a dash may stand for a hyphen or part two words. */
 const LONG_DASH = /[–—―]|--+/g;

@@ -60,13 +60,14 @@ function ofSentence(
   if (verdict.correct) return { produced: suppliedIn(exercise, verdict.matched, dictionary) };
   // The wrong keyboard says nothing of the words.
   if (verdict.reason === 'latin') return {};
+  const asked = suppliedIn(exercise, exercise.accepted[0] ?? '', dictionary);
+  if (verdict.reason === 'unknown') return { suspected: asked };
 
   const missed = diagnose(exercise, answer, dictionary, twins).mistakes.flatMap(
     ({ words }) => words,
   );
   const failed = idsOf(missed.filter(({ miss }) => miss === 'word' || miss === 'spelling'));
   if (!kindOf(exercise).frame) return { failed };
-  const asked = suppliedIn(exercise, exercise.accepted[0] ?? '', dictionary);
   return { failed: failed.filter(id => asked.includes(id)) };
 }
 
