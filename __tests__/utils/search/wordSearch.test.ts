@@ -3,12 +3,14 @@ import fc from 'fast-check';
 import { compileCourse } from '../../../content/tools/compile/course';
 import { meaningKey } from '../../../src/utils/search/keys';
 import { searchJob } from '../../../src/utils/search/wordSearch';
-import { removeStress } from '../../../src/utils/text/script';
+import { ALPHABET, removeStress } from '../../../src/utils/text/script';
 import { transliterate } from '../../../src/utils/text/transliterate';
 import { SEEDED } from '../../support/arbitraries';
 
 const { words } = compileCourse().pack;
 const search = searchJob(words).finish();
+
+const LATIN = 'abcdefghijklmnopqrstuvwxyz';
 
 const lemmasFor = query => search(query).map(({ word }) => word.lemma);
 
@@ -50,6 +52,72 @@ test.each([
   ['буду', 'бути'],
 ])('%s finds %s first', (query, lemma) => {
   expect(lemmasFor(query)[0]).toBe(lemma);
+});
+
+test.each(
+  Object.entries({
+    'irregular plurals':
+      'children дитина, people людина, feet нога, teeth зуб, knives ніж, men чоловік',
+    'irregular verbs': 'went іти, ate їсти, bought купити, slept спати, was бути, got up вставати',
+    comparatives: 'worse поганий, bigger великий, happiest щасливий, further далеко, best добрий',
+    'regular forms': 'cities місто, potato картопля, lying лежати, swimming плавати, cried плакати',
+    'American words': 'bathroom туалет, subway метро, candy цукерка, pants штани, mom мама',
+    'American spellings': 'color колір, center центр, traveled подорожувати, gray сірий',
+    'family and everyday words': 'grandma бабуся, grandpa дідусь, kids дитина, thanks дякувати',
+    'Latin spellings':
+      'borscht борщ, boršč борщ, groshi гроші, govoryty говорити, xlib хліб, chlib хліб, scho що, ' +
+      'szczo що, cukor цукор, woda вода, zhytia життя, mojna можна, preeveet привіт, Kiev Київ',
+    digits: "5 п'ять, 20 двадцять, 2nd другий, 300 триста, 0 нуль, 1.000 тисяча",
+  }),
+)('search knows %s', (_kind, cases) => {
+  const misses = cases.split(', ').filter(pair => {
+    const [, query, lemma] = /^(.+) (\S+)$/.exec(pair);
+    const best = search(query).slice(0, 3);
+    return !best.some(({ word, kind }) => word.lemma === lemma && kind === 'whole');
+  });
+  expect(misses).toEqual([]);
+});
+
+test.each([
+  ['125', ['сто', 'двадцять', "п'ять"]],
+  ['21st', ['двадцять', 'перший']],
+  ['twenty-one', ['двадцять', 'один']],
+  ['I slept', ['я', 'спати']],
+])('%s is found in its parts', (query, lemmas) => {
+  expect(lemmasFor(query)).toEqual(expect.arrayContaining(lemmas));
+  expect(lemmasFor(query)[0]).toBe(lemmas[0]);
+});
+
+const SLIPS = [
+  (text, at, letter) => text.slice(0, at) + letter + text.slice(at),
+  (text, at) => text.slice(0, at) + text.slice(at + 1),
+  (text, at, letter) => text.slice(0, at) + letter + text.slice(at + 1),
+  (text, at) => text.slice(0, at) + text.charAt(at + 1) + text[at] + text.slice(at + 2),
+];
+
+test.each([
+  ['Cyrillic', ALPHABET, word => removeStress(word.forms.at(-1)?.value ?? word.lemma)],
+  ['English', LATIN, word => word.meanings[0].replace(/^to /, '')],
+  ['Latin letters', LATIN, word => transliterate(word.lemma)],
+])('one slip in %s is forgiven, unless it spells something else', (_script, letters, spell) => {
+  const slip = fc.record({
+    word: fc.constantFrom(...words.filter(word => /^\p{L}{5,}$/u.test(spell(word)))),
+    make: fc.constantFrom(...SLIPS),
+    at: fc.nat(),
+    letter: fc.constantFrom(...letters),
+  });
+  fc.assert(
+    fc.property(slip, ({ word, make, at, letter }) => {
+      const query = make(spell(word), at % spell(word).length, letter);
+      const hits = search(query);
+      const kinds = hits.map(({ kind }) => kind);
+      const isRight = kinds.includes('whole')
+        ? !kinds.includes('slip')
+        : hits.some(hit => hit.word === word);
+      expect({ query, isRight }).toEqual({ query, isRight: true });
+    }),
+    { ...SEEDED, numRuns: 1000 },
+  );
 });
 
 test('a sentence finds each of its words, and names the forms', () => {

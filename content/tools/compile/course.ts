@@ -3,6 +3,7 @@ import { join, resolve } from 'node:path';
 import { type ContentPack, PACK_FORMAT, packSchema } from '../../../src/utils/course/pack';
 import { type Clip, Clips } from '../audio/Clips';
 import { readRecordings } from '../audio/recordings';
+import { English } from '../english/English';
 import { causesFirst, type Finding, tidyFindings } from '../findings';
 import type { LexiconEntry } from '../lexicon/entries';
 import { type Lexicon, readLexicon } from '../lexicon/Lexicon';
@@ -73,7 +74,8 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
 
   const lexicon = readLexicon(course);
   const { units, lessons, outlines } = readUnits(course, lexicon);
-  const words = linkWords(outlines, lexicon);
+  const english = new English(source);
+  const words = linkWords(outlines, lexicon, english);
   const names = lexicon.names.map(({ lexeme }) => lexeme);
   const patterns = new Patterns(course);
   const { topics, untaught } = readAboutYou(

@@ -1,4 +1,5 @@
 import type { Word } from '../../../src/utils/course/word';
+import type { English } from '../english/English';
 import type { WordEntry } from '../lexicon/entries';
 import type { Lexicon } from '../lexicon/Lexicon';
 import type { LessonOutline } from './outline';
@@ -13,7 +14,7 @@ function reportUntaught(untaught: WordEntry[]): void {
 }
 
 /** Gives each word the lesson that teaches it, and then the later ones that use it. */
-export function linkWords(outlines: LessonOutline[], lexicon: Lexicon): Word[] {
+export function linkWords(outlines: LessonOutline[], lexicon: Lexicon, english: English): Word[] {
   const lessonsOf = new Map<string, Set<string>>();
   for (const lesson of outlines) {
     for (const { newWords = [], uses } of lesson.steps) {
@@ -32,6 +33,6 @@ export function linkWords(outlines: LessonOutline[], lexicon: Lexicon): Word[] {
 
   return [...lessonsOf].flatMap(([id, lessonIds]) => {
     const word = lexicon.words.get(id)?.lexeme;
-    return word ? { ...word, lessonIds: [...lessonIds] } : [];
+    return word ? { ...word, lessonIds: [...lessonIds], keywords: english.keywordsOf(word) } : [];
   });
 }

@@ -94,5 +94,7 @@ export const wordSchema = lexemeSchema.extend({
   /** Every lesson that uses the word, starting with the one that teaches it. */
   lessonIds: z.array(idSchema).min(1),
   note: textSchema.optional(),
+  /** Other English that search finds it by: forms, synonyms, American spellings and digits. */
+  keywords: z.array(textSchema).optional(),
 });
 export type Word = z.infer<typeof wordSchema>;

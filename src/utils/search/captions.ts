@@ -2,8 +2,8 @@ import type { Form, Lexeme } from '../course/word';
 import { normalize } from '../grading/normalize';
 import { hasCyrillic, removeStress } from '../text/script';
 import { transliterate } from '../text/transliterate';
-import { soundKey, spellingKey } from './keys';
-import { searchedForms } from './terms';
+import { soundKey, soundKeys, spellingKey } from './keys';
+import { searchedForms } from './forms';
 
 /** A form that was typed, and all that it can be: ма́мі, "dative or locative singular". */
 export type Caption = Pick<Form, 'value' | 'label'>;
@@ -51,9 +51,9 @@ export function captionsFor(word: Lexeme, query: string): Caption[] {
   const headwords = [word.stressed, ...(word.twins ?? [])];
   const isCyrillic = hasCyrillic(query);
   const keyOf = isCyrillic ? spellingKey : soundKey;
-  const key = keyOf(query);
+  const keys = isCyrillic ? [spellingKey(query)] : soundKeys(query);
   const spellings = new Set([...headwords, ...forms.map(({ value }) => value)]);
-  const alike = [...spellings].filter(spelling => keyOf(spelling) === key);
+  const alike = [...spellings].filter(spelling => keys.includes(keyOf(spelling)));
 
   const hasStress = removeStress(query) !== query.normalize('NFC');
   const exactestFirst = [

@@ -1,81 +1,70 @@
-import MiniSearch from 'minisearch';
-
 import type { Word } from '../course/word';
 import { jobForEach, type Steps } from '../steps/Job';
-import { hasCyrillic } from '../text/script';
 import { type Caption, captionsFor } from './captions';
-import { meaningKey, soundKey, spellingKey } from './keys';
-import { FIELDS, termsOf, type Field } from './terms';
+import { searchedForms } from './forms';
+import { distinct, type Match, Matcher, MAX_QUERY_LENGTH } from './Matcher';
+import type { Entry, Field } from './terms';
 
-export const MAX_QUERY_LENGTH = 60;
-
-const SEPARATOR = '\n';
-const FORM_FIELDS: Field[] = ['form', 'formSound'];
-const SPELLING_FIELDS: Field[] = ['headword', 'headwordSound', ...FORM_FIELDS];
-/** Fewer letters than this begin thousands of forms, and say little about any. */
-const FORM_PREFIX = 3;
+/** A keyword may be a form as well: "mam" is English for ма́ма, and its genitive plural. */
+const SPELLING_FIELDS: Field[] = ['headword', 'headwordSound', 'form', 'formSound', 'keyword'];
 
 export interface Hit<Item> {
   word: Item;
+  kind?: Match<Item>['kind'];
   /** The forms that the query spells, unless it spells the headword. */
   captions?: Caption[];
 }
 
 export type WordSearch<Item> = (query: string) => Hit<Item>[];
 
-const keysOf = (typed: string): [key: string, fields: Field[]][] =>
-  hasCyrillic(typed)
-    ? [[spellingKey(typed), ['headword', 'form', 'part']]]
-    : [
-        [meaningKey(typed), ['meaning', 'part']],
-        [soundKey(typed), ['headwordSound', 'formSound']],
-      ];
+const entryOf = (word: Word): Entry => ({
+  ukrainian: [word.lemma, ...(word.twins ?? [])],
+  forms: searchedForms(word).map(({ value }) => value),
+  english: word.meanings,
+  keywords: word.keywords,
+});
 
-/** Finds words by any form, by meaning or by sound. */
-function searchIn(index: MiniSearch, words: readonly Word[]): WordSearch<Word> {
-  /** By field and then in course order: MiniSearch's own score favours words with many forms. */
-  const find = (typed: string, prefix: boolean): Hit<Word>[] =>
-    keysOf(typed)
-      .flatMap(([key, all]) => {
-        const sparesForms = prefix && key.length < FORM_PREFIX;
-        const fields = sparesForms ? all.filter(field => !FORM_FIELDS.includes(field)) : all;
-        return index.search(key, { fields, prefix });
-      })
-      .map(({ id, match }) => {
-        const matched = Object.values(match).flat();
-        return { place: Number(id), rank: FIELDS.findIndex(field => matched.includes(field)) };
-      })
-      .sort((a, b) => a.rank - b.rank || a.place - b.place)
-      .flatMap(({ place, rank }) => {
-        const word = words[place];
-        const isSpelled = !prefix && SPELLING_FIELDS.some(field => field === FIELDS[rank]);
-        return word ? { word, captions: isSpelled ? captionsFor(word, typed) : undefined } : [];
-      });
+/** A number is said in parts: 125 as 100, 20 and 5, and 21st as 20 and 1st. */
+function partsOfNumber(text: string): string[] {
+  const [, digits, suffix = ''] = /^(\d{1,4})(st|nd|rd|th)?$/i.exec(text) ?? [];
+  if (!digits) return [text];
+  const number = Number(digits);
+  const [thousands, rest] = [Math.floor(number / 1000), number % 100];
+  const parts = [
+    thousands > 1 ? thousands : 0,
+    thousands > 0 ? 1000 : 0,
+    (number % 1000) - rest,
+    ...(rest < 20 ? [rest] : [rest - (rest % 10), rest % 10]),
+  ].filter(part => part > 0);
+  return parts.map((part, index) => (index === parts.length - 1 ? part + suffix : String(part)));
+}
 
-  return text => {
-    const query = text.slice(0, MAX_QUERY_LENGTH);
-    const asOne = [...find(query, false), ...find(query, true)];
-    const hits = asOne.length > 0 ? asOne : query.split(/\s+/).flatMap(part => find(part, false));
-    const seen = new Set<Word>();
-    return hits.filter(({ word }) => !seen.has(word) && seen.add(word));
+/** Finds words by any form, by meaning or by sound. Of a sentence, it finds each word. */
+function searchWith(matcher: Matcher<Word>): WordSearch<Word> {
+  const find = (typed: string) => matcher.find(typed).map(match => ({ ...match, typed }));
+
+  function findAll(query: string) {
+    const asOne = find(query);
+    if (asOne.some(({ kind }) => kind !== 'slip')) return asOne;
+    const parts = (query.match(/[^\s-]+/g) ?? []).flatMap(partsOfNumber);
+    if (parts.join() === query.trim()) return asOne;
+    const each = parts.flatMap(find).filter(({ kind }) => kind !== 'start');
+    // "I went" is two words as it stands, and so no slip for "went".
+    const isSpelled = (part: string) => each.some(it => it.typed === part && it.kind === 'whole');
+    return parts.every(isSpelled) ? each : [...asOne, ...each];
+  }
+
+  return query => {
+    const found = query.length > MAX_QUERY_LENGTH ? [] : findAll(query);
+    return distinct(found).map(({ item: word, field, kind, typed }) => {
+      const isSpelled = kind === 'whole' && SPELLING_FIELDS.includes(field);
+      return { word, kind, captions: isSpelled ? captionsFor(word, typed) : undefined };
+    });
   };
 }
 
 function* indexWords(words: readonly Word[]): Steps<WordSearch<Word>> {
-  const index = new MiniSearch({
-    fields: [...FIELDS],
-    tokenize: text => text.split(SEPARATOR),
-    processTerm: term => term,
-  });
-  for (const [place, word] of words.entries()) {
-    const fields = Object.entries(termsOf(word)).map(([name, terms]) => [
-      name,
-      terms.join(SEPARATOR),
-    ]);
-    index.add({ id: place, ...Object.fromEntries(fields) });
-    yield;
-  }
-  return searchIn(index, words);
+  return searchWith(yield* Matcher.build(words, entryOf));
 }
 
 /** The work of indexing some words for search, which is done once. */

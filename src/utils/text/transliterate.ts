@@ -8,12 +8,15 @@ const SOUNDS: Record<string, string> = {
   "'": '-',
 };
 
+/** A small letter in Latin letters. Any other character stays as it is. */
+export const soundOf = (letter: string): string => SOUNDS[letter] ?? letter;
+
 /** Spells Ukrainian for an English reader to say, keeping its stress: дя́кую is dyákuyu. */
 export const transliterate = (text: string): string =>
   text
     .normalize('NFC')
     .replace(/\S+/g, word => {
-      const sounds = [...word.toLowerCase()].map(letter => SOUNDS[letter] ?? letter).join('');
+      const sounds = [...word.toLowerCase()].map(soundOf).join('');
       if (word === word.toLowerCase()) return sounds;
       const isSign = word === word.toUpperCase() && /\p{Lu}.*\p{Lu}/u.test(word);
       return isSign ? sounds.toUpperCase() : sounds.replace(/[a-zĭ]/, capitalize);

@@ -8,7 +8,7 @@ import {
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLexicon } from '../../../store/words/useLexicon';
-import { MAX_QUERY_LENGTH } from '../../../utils/search/wordSearch';
+import { MAX_QUERY_LENGTH } from '../../../utils/search/Matcher';
 import { CyrillicKeyboard } from '../../keyboard/CyrillicKeyboard';
 import type { Draft } from '../../keyboard/draft';
 import { useDraft, useFromText } from '../../keyboard/useTyping';

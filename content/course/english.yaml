@@ -1,0 +1,456 @@
+# Other ways to type the course's English, for search. Regular forms and spellings need no line.
+
+verbs:
+  - be, am, is, are, was, were, been
+  - bear, bore, born
+  - beat, beaten
+  - become, became
+  - begin, began, begun
+  - bend, bent
+  - bite, bit, bitten
+  - bleed, bled
+  - blow, blew, blown
+  - break, broke, broken
+  - bring, brought
+  - build, built
+  - burn, burnt, burned
+  - buy, bought
+  - catch, caught
+  - choose, chose, chosen
+  - come, came
+  - cost, costs
+  - cut, cuts
+  - dig, dug
+  - do, did, done
+  - draw, drew, drawn
+  - dream, dreamt, dreamed
+  - drink, drank, drunk
+  - drive, drove, driven
+  - eat, ate, eaten
+  - fall, fell, fallen
+  - feed, fed
+  - feel, felt
+  - fight, fought
+  - find, found
+  - flee, fled
+  - fly, flew, flown
+  - forbid, forbade, forbidden
+  - forget, forgot, forgotten
+  - forgive, forgave, forgiven
+  - freeze, froze, frozen
+  - get, got, gotten
+  - give, gave, given
+  - go, went, gone
+  - grow, grew, grown
+  - hang, hung
+  - have, has, had
+  - hear, heard
+  - hide, hid, hidden
+  - hit, hits
+  - hold, held
+  - hurt, hurts
+  - keep, kept
+  - know, knew, known
+  - lay, laid
+  - lead, led
+  - learn, learnt, learned
+  - leave, left
+  - lend, lent
+  - let, lets
+  - lie, lay, lain, lied
+  - light, lit
+  - lose, lost
+  - make, made
+  - mean, meant
+  - meet, met
+  - pay, paid
+  - put, puts
+  - read, reads
+  - ride, rode, ridden
+  - ring, rang, rung
+  - rise, rose, risen
+  - run, ran
+  - say, said
+  - see, saw, seen
+  - seek, sought
+  - sell, sold
+  - send, sent
+  - set, sets
+  - sew, sewed, sewn
+  - shake, shook, shaken
+  - shine, shone
+  - shoot, shot
+  - show, showed, shown
+  - shut, shuts
+  - sing, sang, sung
+  - sink, sank, sunk
+  - sit, sat
+  - sleep, slept
+  - smell, smelt, smelled
+  - speak, spoke, spoken
+  - spell, spelt, spelled
+  - spend, spent
+  - stand, stood
+  - steal, stole, stolen
+  - sweep, swept
+  - swim, swam, swum
+  - take, took, taken
+  - teach, taught
+  - tear, tore, torn
+  - tell, told
+  - think, thought
+  - throw, threw, thrown
+  - understand, understood
+  - wake, woke, woken
+  - wear, wore, worn
+  - weep, wept
+  - win, won
+  - write, wrote, written
+
+plurals:
+  - child, children
+  - grandchild, grandchildren
+  - person, people
+  - man, men
+  - woman, women
+  - gentleman, gentlemen
+  - businessman, businessmen
+  - businesswoman, businesswomen
+  - policeman, policemen
+  - policewoman, policewomen
+  - postman, postmen
+  - salesman, salesmen
+  - saleswoman, saleswomen
+  - foot, feet
+  - tooth, teeth
+  - goose, geese
+  - mouse, mice
+  - half, halves
+  - knife, knives
+  - leaf, leaves
+  - life, lives
+  - loaf, loaves
+  - scarf, scarves
+  - shelf, shelves
+  - thief, thieves
+  - wife, wives
+  - wolf, wolves
+  - crisis, crises
+  - movie, movies
+  - cookie, cookies
+  - shoe, shoes
+
+comparatives:
+  - good, better, best
+  - well, better, best
+  - bad, worse, worst
+  - badly, worse, worst
+  - ill, worse, worst
+  - far, farther, farthest, further, furthest
+  - little, smaller, less, least
+  - many, more, most
+  - much, more, most
+  - old, older, oldest, elder, eldest
+  - older, oldest
+  - elder, eldest
+  - younger, youngest
+  - early, earlier, earliest
+  - fast, faster, fastest
+  - soon, sooner, soonest
+  - late, later, latest
+  - near, nearer, nearest
+  - close, closer, closest
+  - few, fewer, fewest
+  - slowly, slower, slowest
+  - quickly, quicker, quickest
+  - loudly, louder, loudest
+  - easily, easier, easiest
+  - friendly, friendlier, friendliest
+  - lovely, lovelier, loveliest
+  - ugly, uglier, ugliest
+
+synonyms:
+  # Family and people
+  - mum, mom, mummy, mommy, mama, mamma, momma, mam, ma, mother
+  - dad, daddy, papa, pa, pop, father
+  - grandmother, grandma, granny, gran, nan, nana, nanna, grandmom, grandmum, babushka, baba
+  - grandfather, grandpa, grandad, granddad, gramps, grandpop, dido
+  - parents, folks
+  - brother, bro, sibling
+  - sister, sis, sibling
+  - aunt, auntie, aunty
+  - husband, hubby, spouse
+  - wife, spouse
+  - child, kid, kiddo, baby, toddler
+  - grandson, grandchild, grandkid
+  - granddaughter, grandchild, grandkid
+  - family, relatives
+  - friend, buddy, pal, mate, bestie
+  - boyfriend, bf
+  - girlfriend, gf
+  - lad, guy, bloke, dude, chap
+  - woman, lady
+  - person, human
+  - bridegroom, groom
+  - fiancé, fiance
+  - fiancée, fiancee
+  - colleague, coworker, co-worker, workmate
+  - doctor, physician, doc, dr, gp, medic
+  - lecturer, professor, tutor
+  - programmer, developer, coder, software engineer
+  - journalist, reporter
+  - waiter, waitress, server
+  - shop assistant, sales clerk, clerk, salesperson, salesman, saleswoman, cashier
+  - director, manager, principal
+  - police, cops, policeman, police officer
+  - pharmacist, chemist, druggist
+  - mr, mister
+  - ms, miss, ma'am
+  - cat, kitty, kitten
+  - dog, doggy, puppy
+  - animal, pet
+
+  # Home and town
+  - toilet, bathroom, restroom, washroom, lavatory, loo, wc
+  - bath, bathroom, tub
+  - flat, apartment, condo
+  - block of flats, apartment building, apartment block
+  - lift, elevator
+  - storey, story
+  - sofa, couch, settee
+  - wardrobe, closet
+  - cupboard, cabinet
+  - fridge, refrigerator
+  - cooker, stove
+  - tap, faucet
+  - rubbish, trash, garbage
+  - bin, trash can
+  - torch, flashlight
+  - garden, yard, backyard
+  - stairs, staircase, steps
+  - television, tv, telly
+  - phone, mobile, mobile phone, cell, cellphone, cell phone, smartphone
+  - computer, laptop, pc
+  - internet, wifi, wi-fi, web
+  - website, site
+  - email, e-mail
+  - message, text, sms
+  - photo, photograph, picture, pic
+  - shop, store
+  - supermarket, grocery store, grocery
+  - shopping centre, mall
+  - pharmacy, drugstore, drug store, chemist
+  - city centre, downtown, town centre
+  - café, cafe, coffee shop
+  - café table, cafe table
+  - cinema, movie theatre
+  - university, uni, college
+  - kindergarten, preschool, daycare, nursery
+  - postcode, zip code
+  - pavement, sidewalk
+  - queue, line
+  - till, cash register
+  - bill, check, cheque
+  - card, credit card, debit card
+  - cash machine, atm
+  - dollar, buck
+  - hryvnia, uah, grivna, hryvna
+  - shelter, bomb shelter, bunker, air-raid shelter
+  - alert, air raid, air alert, siren
+
+  # Travel
+  - metro, subway, tube
+  - railway station, train station, railroad station
+  - railway, railroad
+  - tram, streetcar, trolley
+  - taxi, cab
+  - car, automobile, auto
+  - lorry, truck
+  - petrol, gas, gasoline, fuel
+  - motorway, highway, freeway
+  - car park, parking lot, parking
+  - carriage, train car, wagon
+  - transport, transportation, transit
+  - plane, airplane, aircraft
+  - ship, boat
+  - luggage, baggage
+  - journey, trip
+  - holiday, vacation
+  - abroad, overseas
+  - traffic jams, traffic
+  - sea, ocean
+  - straight on, straight ahead, straight
+  - kyiv, kiev
+  - lviv, lvov
+  - odesa, odessa
+  - dnipro, dnieper
+  - usa, us, united states, states
+  - uk, britain, united kingdom, england
+
+  # Food
+  - borshch, borscht, borsch, borsht, beet soup
+  - varenyky, pierogi, perogies, vareniki
+  - beetroot, beet
+  - aubergine, eggplant
+  - courgette, zucchini
+  - sweet, candy
+  - biscuits, cookies
+  - chips, fries
+  - jam, jelly
+  - porridge, oatmeal
+  - vegetables, veggies, veg
+  - vegetarian, veggie
+  - potatoes, spuds
+  - pasta, noodles, spaghetti, macaroni
+  - curd cheese, cottage cheese
+  - napkin, serviette
+  - cup, mug
+  - to take away, takeaway, takeout, to take out
+  - tasty, yummy
+  - enjoy your meal, bon appetit
+
+  # Clothes and things
+  - trousers, pants, slacks
+  - jumper, pullover
+  - trainers, sneakers
+  - pyjamas, pajamas
+  - t-shirt, tshirt, tee
+  - woolly hat, beanie, cap
+  - anorak, parka
+  - handbag, purse, pocketbook
+  - carrier bag, plastic bag, shopping bag
+  - glasses, eyeglasses, specs
+  - nappy, diaper
+  - tyre, tire
+  - licence, license
+  - jewellery, jewelry
+  - grey, gray
+  - cosy, cozy
+  - maths, math
+  - kilogram, kg
+  - christmas, xmas
+  - birthday, bday
+  - autumn, fall
+
+  # Health
+  - ill, sick, unwell, poorly
+  - stomach, tummy
+  - medicine, meds, drug
+  - plaster, band-aid
+  - injury, wound
+  - ambulance, paramedics
+  - hospital, emergency room
+  - tired, exhausted, sleepy
+
+  # Everyday words
+  - hi, hey, hiya, howdy
+  - goodbye, bye, farewell
+  - bye-bye, cya, so long
+  - good night, goodnight
+  - how are things, what's up, how's it going
+  - to thank, thanks, thank you, thx
+  - excuse me, sorry, pardon
+  - to forgive, sorry
+  - please, pls, plz
+  - you're welcome, no problem
+  - yes, yeah, yep, yup
+  - no, nope, nah
+  - ok, okay, alright, all right
+  - of course, sure
+  - great, awesome, cool
+  - maybe, perhaps
+  - big, huge
+  - small, tiny
+  - beautiful, pretty, handsome, lovely, cute
+  - clever, smart
+  - cheerful, happy
+  - expensive, pricey
+  - cheap, inexpensive
+  - difficult, hard
+  - simple, easy
+  - a lot, lots
+  - a bit, a tad
+  - backwards, backward
+  - afterwards, afterward
+  - film, movie
+  - to begin, to start
+  - to finish, to end
+  - to buy, to purchase
+  - to want, wanna, would like
+  - to look for, to search, to seek
+  - to ring, to dial
+  - to hug, to embrace, to cuddle
+  - to run, to jog
+  - to rest, to chill
+  - to sleep, to nap
+  - to talk, to chat
+  - to get married, to marry, to wed
+  - to be afraid, to be scared
+  - to be able, could
+  - to have to, should, gotta
+  - to tidy up, to clean up
+  - to practise, to practice
+  - to close, to shut
+
+  # Numbers
+  - zero, 0
+  - one, 1
+  - two, 2
+  - three, 3
+  - four, 4
+  - five, 5
+  - six, 6
+  - seven, 7
+  - eight, 8
+  - nine, 9
+  - ten, 10
+  - eleven, 11
+  - twelve, 12
+  - thirteen, 13
+  - fourteen, 14
+  - fifteen, 15
+  - sixteen, 16
+  - seventeen, 17
+  - eighteen, 18
+  - nineteen, 19
+  - twenty, 20
+  - thirty, 30
+  - forty, 40
+  - fifty, 50
+  - sixty, 60
+  - seventy, 70
+  - eighty, 80
+  - ninety, 90
+  - hundred, one hundred, 100
+  - two hundred, 200
+  - three hundred, 300
+  - four hundred, 400
+  - five hundred, 500
+  - six hundred, 600
+  - seven hundred, 700
+  - eight hundred, 800
+  - nine hundred, 900
+  - thousand, one thousand, 1000
+  - million, one million, 1000000
+  - half, 1/2
+  - first, 1st
+  - second, 2nd
+  - third, 3rd
+  - fourth, 4th
+  - fifth, 5th
+  - sixth, 6th
+  - seventh, 7th
+  - eighth, 8th
+  - ninth, 9th
+  - tenth, 10th
+  - eleventh, 11th
+  - twelfth, 12th
+  - thirteenth, 13th
+  - fourteenth, 14th
+  - fifteenth, 15th
+  - sixteenth, 16th
+  - seventeenth, 17th
+  - eighteenth, 18th
+  - nineteenth, 19th
+  - twentieth, 20th
+  - thirtieth, 30th
