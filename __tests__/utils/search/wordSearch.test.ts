@@ -175,7 +175,7 @@ test.each([
   expect(wrong).toEqual([]);
 });
 
-test.each(['', '  ', '?!', '(*', '🙂', 'qqq', 'constructor', '__proto__', 'ж'.repeat(100_000)])(
+test.each(['', '  ', '?!', '(*', '🙂', 'qqq', 'constructor', 'hasOwnProperty', 'ж'.repeat(100_000)])(
   'nonsense %# finds nothing',
   query => {
     expect(search(query)).toEqual([]);
