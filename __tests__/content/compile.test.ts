@@ -23,7 +23,7 @@ test.each([
   ['letters.2', 'letterSound', 't', false, ['т'], 'а м т'],
   ['coffee.1', 'listenPick', '', true, ['До́брий день!'], 'До́брий день! Ма́ма там. Я вдо́ма.'],
   ['coffee.2', 'listenPick', 'Я вдо́ма.', true, ['I am at home.'], 'I am at home. I am there.'],
-  ['coffee.3', 'listenPick', 'Ма́ма у ме́не.', true, ['With me'], 'At home With me'],
+  ['coffee.3', 'listenPick', 'Ма́ма в ме́не.', true, ['With me'], 'At home With me'],
   ['coffee.4', 'tileTranslate', 'I drink coffee.', false, ['ка́ву'], 'ка́ва ка́ву'],
   [
     'coffee.5',

@@ -40,6 +40,19 @@ test('an accusative is split by what it describes', () => {
 });
 
 describe('the imperfective future', () => {
+  test.each([
+    ['іти́', 'йти', 'бу́ду йти, бу́деш іти́, бу́де йти, бу́демо йти, бу́дете йти, бу́дуть іти́'],
+    [
+      'вчи́ти',
+      'учи́ти',
+      'бу́ду вчи́ти, бу́деш учи́ти, бу́де вчи́ти, бу́демо вчи́ти, бу́дете вчи́ти, бу́дуть учи́ти',
+    ],
+  ])('of %s has the twin that is easier after each auxiliary', (infinitive, twin, expected) => {
+    const future = imperfectiveFuture(infinitive, present('а,а,а,а,а,а'), [twin]);
+    const compound = future.map(({ value }) => value).filter(value => value.includes(' '));
+    expect(compound.join(', ')).toBe(expected);
+  });
+
   const present = (row = 'а,а,а,а,а,а') => readRow(row.split(','), VERB_CELLS.present);
 
   test.each([

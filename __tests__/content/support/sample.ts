@@ -95,7 +95,7 @@ steps:
     wrong: [I am there.]
     why: Вдо́ма is at home.
   - id: 3
-    say: Ма́ма у ме́не.
+    say: Ма́ма в ме́не.
     en: Mum is at my place.
     ask: Where is Mum?
     right: With me

@@ -60,12 +60,13 @@ function verbRows(entry: Field, { stressed, aspect }: Head): Row[] {
   const now = writtenRows(entry, { present });
   const presentForms = now.flatMap(row => row.forms);
   const derivesFuture = aspect === 'imperfective' && !entry.has('future');
+  const twins = entry.list('twins').map(twin => twin.text());
   return [
     { field, forms: readCell(stressed, INFINITIVE) },
     ...now,
     writtenRow(entry.get('past'), past),
     ...(derivesFuture
-      ? [{ field, forms: imperfectiveFuture(stressed, presentForms), isDerived: true }]
+      ? [{ field, forms: imperfectiveFuture(stressed, presentForms, twins), isDerived: true }]
       : writtenRows(entry, { future })),
     ...writtenRows(entry, { imperative }),
   ];

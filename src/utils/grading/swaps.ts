@@ -1,5 +1,5 @@
 import { capitalize } from '../text/script';
-import { easyToSay } from './euphony';
+import { easyToSay, type Neighbours } from './euphony';
 import { locateWords, type PlacedWord } from './normalize';
 import type { Reading } from './readings';
 
@@ -16,20 +16,27 @@ const PAUSE = /[,.!?;:…—–()]|\s-\s/;
 
 const endOf = ({ start, text }: PlacedWord): number => start + text.length;
 
-/** The sounds are the learner's own. The pauses are the reading's, as few learners type commas. */
-export function findSwaps(typed: string[], { words, sentence }: Reading): Swap[] {
+/** The neighbours that each of these normalized words has, given the pauses of a sentence as long. */
+export function neighboursIn(sentence: string, words: string[]): (index: number) => Neighbours {
   const written = locateWords(sentence);
   const runsOn = (index: number) => {
     const [word, next] = [written[index], written[index + 1]];
     return word && next && !PAUSE.test(sentence.slice(endOf(word), next.start));
   };
+  return index => ({
+    before: runsOn(index - 1) ? (words[index - 1] ?? '') : '',
+    after: runsOn(index) ? (words[index + 1] ?? '') : '',
+  });
+}
+
+/** The sounds are the learner's own. The pauses are the reading's, as few learners type commas. */
+export function findSwaps(typed: string[], { words, sentence }: Reading): Swap[] {
+  const written = locateWords(sentence);
+  const neighboursAt = neighboursIn(sentence, typed);
   return typed.flatMap((word, index) => {
     const twin = words[index] ?? word;
     if (word === twin) return [];
-    const easy = easyToSay(word, twin, {
-      before: runsOn(index - 1) ? (typed[index - 1] ?? '') : '',
-      after: runsOn(index) ? (typed[index + 1] ?? '') : '',
-    });
+    const easy = easyToSay(word, twin, neighboursAt(index));
     const best = easy.includes(twin) ? written[index]?.text.toLowerCase() : easy[0];
     return { index, typed: word, better: easy.includes(word) ? undefined : best };
   });
