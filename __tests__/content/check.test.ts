@@ -111,7 +111,12 @@ test.each<[string, Edits, string[]]>([
   ],
   [
     'a twin among the options',
-    { [COFFEE]: ['listen: До́брий день!', 'listen: Я удо́ма.'] },
+    {
+      [COFFEE]: [
+        'До́брий день!\n    en: Hello!\n    wrong: [Я вдо́ма.',
+        'Я вдо́ма.\n    en: Hello!\n    wrong: [Я удо́ма.',
+      ],
+    },
     ['practises "dobryi-den"', 'add "strict: true"'],
   ],
   ['a missing lesson', { [LETTERS]: null }, ['There is no letters.yaml']],

@@ -7,8 +7,10 @@ import type { Speller } from './hunspell';
 import { checkIdsFile, checkPublishedIds } from './publishedIds';
 import { checkLessons } from './lessons';
 import { checkOrthography } from './orthography';
+import { checkRecalls } from './recalls';
 import { checkReference, type ReferenceShares } from './reference';
 import type { ReferenceTables } from './referenceTables';
+import { checkRules } from './rules';
 import { checkSpelling } from './spelling';
 import { checkStress } from './stress';
 import { checkLetterOrder, checkWordOrder } from './teaching';
@@ -57,6 +59,8 @@ export function checkCourse(
     ...(speller ? checkSpelling(entries, unlisted, speller) : []),
     ...checkStress(running, vocabulary),
     ...checkWordings(course),
+    ...checkRules(course),
+    ...checkRecalls(course),
     ...checkLetterOrder(outlines),
     ...checkWordOrder(inOrder, lexicon),
     ...checkLessons(outlines, lexicon),

@@ -10,6 +10,7 @@ import { audioDirOf } from '../paths';
 import type { Field } from '../source/Field';
 import type { SourceFolder } from '../source/SourceFolder';
 import { Ids } from './Ids';
+import type { StatedRules } from './rules';
 
 /** Running text, kept for the checks of its Ukrainian. */
 export interface Passage {
@@ -22,6 +23,14 @@ export interface Passage {
   isSpoken?: boolean;
 }
 
+/** A claim that the learner has met `text` in a lesson. */
+export interface Recall {
+  field: Field;
+  lessonId: string;
+  text: string;
+}
+
+const RECALL = /\[([^\][]+)\]\(lesson:([^)]*)\)/g;
 const UNSPEAKABLE = /[\d()<>|/~_*^=[\]]/;
 const LINK = /\]\(([^)]*)\)/g;
 
@@ -29,14 +38,20 @@ const LINK = /\]\(([^)]*)\)/g;
 export class Compilation {
   readonly ids = new Ids();
   readonly passages: Passage[] = [];
+  readonly recalls: Recall[] = [];
+  readonly statedRules: StatedRules[] = [];
 
   constructor(
     readonly source: SourceFolder,
     readonly clips: Clips,
   ) {}
 
-  /** English, which may quote Ukrainian. */
-  prose(field: Field, text = field.text()): string {
+  /** English, which may quote Ukrainian. Of `[ка́ву](lesson:coffee)`, learners see only ка́ву. */
+  prose(field: Field, written = field.text()): string {
+    const text = written.replace(RECALL, (_, recalled: string, id: string) => {
+      this.recalls.push({ field, lessonId: this.ids.refer('lesson', field, id), text: recalled });
+      return recalled;
+    });
     this.passages.push({ field, text, language: 'en' });
     return text;
   }

@@ -4,6 +4,7 @@ import type { Field } from '../source/Field';
 import type { Compilation } from './Compilation';
 import { readDialogue } from './dialogue';
 import type { StepOutline, Use } from './outline';
+import { withRules } from './rules';
 
 type CardReader = (
   step: Field,
@@ -54,15 +55,24 @@ const letters: CardReader = (step, position, course) => {
 /** A title under `key`, a text and examples, which need their `phrases` or only their `letters` taught. */
 const explaining =
   (key: string, as: Use['as']): CardReader =>
-  (step, position, course) => {
-    const title = course.prose(step.allow([key, 'text', 'examples']).get(key));
-    const text = course.markdown(step.get('text'));
-    const examples = step.list('examples').map(field => ({ field, phrase: course.phrase(field) }));
-    return {
-      card: { kind: 'pattern', position, title, text, examples: examples.map(each => each.phrase) },
-      uses: examples.map(({ field, phrase }) => ({ field, text: phrase.uk, as })),
-    };
-  };
+  (step, position, course) =>
+    withRules(step, course, () => {
+      const title = course.prose(step.allow([key, 'text', 'examples', 'rules']).get(key));
+      const text = course.markdown(step.get('text'));
+      const examples = step
+        .list('examples')
+        .map(field => ({ field, phrase: course.phrase(field) }));
+      return {
+        card: {
+          kind: 'pattern',
+          position,
+          title,
+          text,
+          examples: examples.map(each => each.phrase),
+        },
+        uses: examples.map(({ field, phrase }) => ({ field, text: phrase.uk, as })),
+      };
+    });
 
 const dialogue: CardReader = (step, position, course, lexicon) => {
   const title = course.prose(step.allow(['dialogue', 'lines']).get('dialogue'));

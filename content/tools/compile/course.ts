@@ -14,7 +14,7 @@ import type { Field } from '../source/Field';
 import { SourceFolder } from '../source/SourceFolder';
 import { readAboutYou } from './aboutYou';
 import { readBetter } from './better';
-import { Compilation, type Passage } from './Compilation';
+import { Compilation, type Passage, type Recall } from './Compilation';
 import { readConversations } from './conversations';
 import { listCredits } from './credits';
 import { readNotes, readSeasons } from './culture';
@@ -24,6 +24,7 @@ import { listCues } from './handsFree';
 import type { LessonOutline } from './outline';
 import { Patterns } from './Patterns';
 import { readPodcasts } from './podcasts';
+import type { StatedRules } from './rules';
 import { readUnits } from './units';
 import { linkWords } from './words';
 
@@ -45,6 +46,8 @@ export interface CompiledCourse {
   /** What each conversation needs taught by the end of its unit. */
   conversationOutlines: LessonOutline[];
   passages: Passage[];
+  recalls: Recall[];
+  statedRules: StatedRules[];
   /** Lines of "kind id". */
   ids: string[];
   /** The ids that the course has had, from ids.txt. Empty only if that file is missing. */
@@ -130,6 +133,8 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     outlines,
     conversationOutlines,
     passages: course.passages,
+    recalls: course.recalls,
+    statedRules: course.statedRules,
     ids: course.ids.all,
     publishedIds,
     exceptions,

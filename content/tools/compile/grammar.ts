@@ -6,6 +6,7 @@ import { readArticles } from './articles';
 import type { Compilation } from './Compilation';
 import { readExercises } from './exercises';
 import type { Patterns } from './Patterns';
+import { withRules } from './rules';
 
 /** A bar with no space beside it separates variants within a cell. */
 const CELL_BORDER = /(?<=^|\s)\|(?=\s|$)/;
@@ -48,7 +49,7 @@ export function readGrammar(
   lexicon: Lexicon,
   patterns: Patterns,
 ): GrammarModule[] {
-  return readArticles('grammar', 'grammar', ['pattern', 'blocks', 'exercises'], course)
+  return readArticles('grammar', 'grammar', ['pattern', 'rules', 'blocks', 'exercises'], course)
     .map(([article, root]) => {
       const first = lessons.findIndex(lesson =>
         lesson.exercises.some(exercise => exercise.grammarId === article.id),
@@ -58,10 +59,12 @@ export function readGrammar(
       const module = {
         ...article,
         unitId: lessons[first]?.unitId ?? '',
-        bodyBlocks: root
-          .get('blocks')
-          .items()
-          .flatMap(block => readBlock(block, course)),
+        bodyBlocks: withRules(root, course, () =>
+          root
+            .get('blocks')
+            .items()
+            .flatMap(block => readBlock(block, course)),
+        ),
         miniExercises: readExercises(root.get('exercises'), owner, course, lexicon),
         pattern: patterns.read(article.id, root.optional('pattern')),
       };
