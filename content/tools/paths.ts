@@ -8,3 +8,6 @@ export const recordingsDirOf = (sourceDir: string): string => resolve(sourceDir,
 
 /** In the source folder: every id that has been published. */
 export const IDS_FILE = 'ids.txt';
+
+/** The role that the diagnosis finds for each word of each sentence of the course. */
+export const ROLES_FILE = resolve(__dirname, '../../__tests__/utils/diagnosis/roles.txt');
