@@ -50,6 +50,7 @@ v: { uk: в, pos: preposition, twins: [у], governs: [loc], en: [in], example: �
 novyi: { uk: нови́й, pos: adjective, en: [new], example: Нова́ ка́ва. = New coffee. }
 dobryi-den: { uk: до́брий день, pos: phrase, en: [hello], example: До́брий день! = Hello! }
 `,
+  'diagnosis/classes.yaml': 'in: [v]\n',
   'names.yaml': `tom:
   uk: Том
   gender: m

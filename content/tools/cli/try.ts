@@ -41,10 +41,10 @@ const describe = ({ word, meaning, form }: Gloss): string =>
 /** Compiles only the lexicon, which is all that grading and diagnosis take from the course. */
 function createTutor(): (line: Line) => object {
   const source = new SourceFolder(COURSE_DIR, []);
-  const { words, names, swaps } = readLexicon(new Compilation(source, new Clips([])));
+  const { words, names, untaught, swaps } = readLexicon(new Compilation(source, new Clips([])));
   const dictionary = dictionaryOf({
     words: [...words.values()].map(({ lexeme }) => lexeme),
-    names: names.map(({ lexeme }) => lexeme),
+    names: [...names, ...untaught].map(({ lexeme }) => lexeme),
   });
 
   return ({ answer, ...question }) => {

@@ -11,6 +11,7 @@ export type IdKind =
   | 'word'
   | 'name'
   | 'untaught'
+  | 'known'
   | 'grammar'
   | 'guide'
   | 'culture'
@@ -28,9 +29,9 @@ export class Ids {
   private readonly declared = new Map<string, Field>();
   private readonly references: { kind: IdKind; id: string; field: Field }[] = [];
 
-  /** Lines of "kind id". */
+  /** Lines of "kind id". No progress refers to a word that only the diagnosis knows. */
   get all(): string[] {
-    return [...this.declared.keys()];
+    return [...this.declared.keys()].filter(line => !line.startsWith('known '));
   }
 
   /** The id, behind its owner's if it has one. Undefined if it is absent or taken. */

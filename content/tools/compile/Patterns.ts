@@ -4,6 +4,7 @@ import { REASONS } from '../../../src/utils/course/reasons';
 import { formTagSchema, PARTS_OF_SPEECH } from '../../../src/utils/course/word';
 import { dictionaryOf, keyOf } from '../../../src/utils/diagnosis/dictionary/Dictionary';
 import { fitsRule, settledForms } from '../../../src/utils/patterns/forms';
+import { CLASSES_FILE } from '../lexicon/classes';
 import type { Field } from '../source/Field';
 import type { Compilation } from './Compilation';
 
@@ -33,6 +34,10 @@ export class Patterns {
   /** Marks the words that each module's drill may ask for, and reports a rule that fits no word. */
   markGaps(pack: Pick<ContentPack, 'sentences' | 'words' | 'names'>): void {
     const dictionary = dictionaryOf(pack);
+    if (dictionary.lacksClasses) {
+      this.rules[0]?.field.report(`A pattern needs the word classes. Add ${CLASSES_FILE}.`);
+      return;
+    }
     const unused = new Set(this.rules);
     for (const { phrase, words } of pack.sentences) {
       for (const form of settledForms(phrase.uk, dictionary)) {

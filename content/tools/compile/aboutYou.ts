@@ -7,15 +7,14 @@ import {
   type TopicOption,
 } from '../../../src/utils/course/aboutYou';
 import { MAX_CHOICES } from '../../../src/utils/progress/records';
-import { type LexiconEntry, readUntaught } from '../lexicon/entries';
 import type { Lexicon } from '../lexicon/Lexicon';
+import { ABOUT_YOU_WORDS } from '../lexicon/untaught';
 import { Vocabulary } from '../lexicon/Vocabulary';
 import type { Field } from '../source/Field';
 import type { Compilation } from './Compilation';
 import { readAsked, readOwnSentence, type Reading } from './ownSentences';
 
 const FOLDER = 'about-you';
-const WORDS = `${FOLDER}/words.yaml`;
 const LAST = 1000;
 
 interface Context extends Reading {
@@ -96,24 +95,12 @@ function readTopic(path: string, context: Context): { topic: Topic; order: numbe
   return { topic, order: root.optional('order')?.integer(1, LAST) ?? LAST };
 }
 
-/** Leaves out a word once the lexicon has it, so that a new lesson may teach any of them. */
-function readOwnWords(course: Compilation, { entries }: Lexicon): LexiconEntry[] {
-  if (!course.source.has(WORDS)) return [];
-  const headwords = new Set(
-    entries.flatMap(({ lexeme }) => [lexeme.stressed, ...(lexeme.twins ?? [])]),
-  );
-  return readUntaught(WORDS, course).filter(({ lexeme }) => !headwords.has(lexeme.stressed));
-}
-
-/** The topics of About you, and the words that they need beyond the lexicon. */
-export function readAboutYou(lessonIds: string[], course: Compilation, lexicon: Lexicon) {
-  const untaught = readOwnWords(course, lexicon);
-  const vocabulary = new Vocabulary([...lexicon.entries, ...untaught]);
-  const topics = course.source
+export function readAboutYou(lessonIds: string[], course: Compilation, lexicon: Lexicon): Topic[] {
+  const vocabulary = new Vocabulary([...lexicon.entries, ...lexicon.untaught]);
+  return course.source
     .yamlIn(FOLDER)
-    .filter(path => path !== WORDS)
+    .filter(path => path !== ABOUT_YOU_WORDS)
     .map(path => readTopic(path, { course, vocabulary, lessonIds }))
     .sort((a, b) => a.order - b.order)
     .map(({ topic }) => topic);
-  return { topics, untaught };
 }

@@ -40,7 +40,7 @@ export interface CompiledCourse {
   sourceDir: string;
   clips: Clip[];
   lexicon: Lexicon;
-  /** The words of About you that the lexicon lacks. No lesson may use them. */
+  /** The words that Explain knows, and that no lesson may use. */
   untaught: LexiconEntry[];
   outlines: LessonOutline[];
   /** What each conversation needs taught by the end of its unit. */
@@ -81,7 +81,8 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
   const words = linkWords(outlines, lexicon, english);
   const names = lexicon.names.map(({ lexeme }) => lexeme);
   const patterns = new Patterns(course);
-  const { topics, untaught } = readAboutYou(
+  const { untaught } = lexicon;
+  const topics = readAboutYou(
     lessons.map(({ id }) => id),
     course,
     lexicon,

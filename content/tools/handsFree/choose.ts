@@ -4,7 +4,7 @@ import type { ContentPack } from '../../../src/utils/course/pack';
 import { dictionaryOf } from '../../../src/utils/diagnosis/dictionary/Dictionary';
 import { parse } from '../../../src/utils/diagnosis/sentence/parse';
 import { readWords } from '../../../src/utils/diagnosis/sentence/read';
-import { isWord, must, type Token } from '../../../src/utils/diagnosis/sentence/token';
+import { isOf, must, type Token } from '../../../src/utils/diagnosis/sentence/token';
 import { toSentenceWord } from '../../../src/utils/diagnosis/sentenceWords';
 import { kindOf } from '../../../src/utils/exercise/kinds';
 import { normalize } from '../../../src/utils/grading/normalize';
@@ -28,7 +28,7 @@ const STANDS_ALONE = /^(?!(?:А|І|Але́|Так,|Ні,) )[^.!?…«:;]+[.!?]$
 /** A cue must say when it wants ти. Будь ла́ска has the form of ти, but is said to anyone. */
 function isInformal(token: Token): boolean {
   if (token.phrase?.analyses[0]?.lexeme.lemma === 'будь ласка') return false;
-  return isWord(token, ['твій']) || must(token, it => it.person === '2' && it.number === 'sg');
+  return isOf(token, 'familiar') || must(token, it => it.person === '2' && it.number === 'sg');
 }
 
 const translationsIn = ({ exercises }: Lesson): Phrase[] =>

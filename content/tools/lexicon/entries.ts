@@ -8,6 +8,7 @@ import {
 } from '../../../src/utils/course/word';
 import { countSyllables, removeStress } from '../../../src/utils/text/script';
 import type { Compilation } from '../compile/Compilation';
+import type { IdKind } from '../compile/Ids';
 import type { Field } from '../source/Field';
 import { findTokens } from '../text/tokens';
 import { declineAdjective } from './adjectives';
@@ -121,7 +122,7 @@ function readName(id: string, field: Field, course: Compilation): LexiconEntry {
 function readUntaughtWord(id: string, field: Field, course: Compilation): LexiconEntry {
   const pos = field.get('pos').oneOf(PARTS_OF_SPEECH);
   field.allow(['uk', 'pos', 'en', 'governs', ...tableKeysOf(pos).filter(key => key !== 'partner')]);
-  return readEntry(`untaught.${id}`, field, pos ?? 'phrase', course);
+  return readEntry(id, field, pos ?? 'phrase', course);
 }
 
 /** The forms that a flawed entry was probably meant to have. */
@@ -134,7 +135,7 @@ const salvage = (typed: string, headword: string): string[] => [
 
 function readFiles<T extends LexiconEntry>(
   paths: string[],
-  kind: 'word' | 'name' | 'untaught',
+  kind: IdKind,
   read: (id: string, field: Field, course: Compilation) => T,
   course: Compilation,
 ): T[] {
@@ -155,8 +156,13 @@ export const readWords = (course: Compilation): WordEntry[] =>
   readFiles(course.source.yamlIn('lexicon'), 'word', readWord, course);
 
 /** Words that Explain must know, though no lesson teaches them. Like names, they have no clip. */
-export const readUntaught = (path: string, course: Compilation): LexiconEntry[] =>
-  readFiles([path], 'untaught', readUntaughtWord, course);
+export const readUntaught = (path: string, kind: IdKind, course: Compilation): LexiconEntry[] =>
+  readFiles(
+    course.source.has(path) ? [path] : [],
+    kind,
+    (id, field) => readUntaughtWord(`${kind}.${id}`, field, course),
+    course,
+  );
 
 export const readNames = (course: Compilation): LexiconEntry[] =>
   readFiles(course.source.has(NAMES) ? [NAMES] : [], 'name', readName, course);

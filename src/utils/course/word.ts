@@ -65,6 +65,9 @@ export const formSchema = z.object({
 });
 export type Form = z.infer<typeof formSchema>;
 
+/** A preposition with one of its cases, before any noun or `only` those of one class. */
+const useSchema = z.object({ case: z.enum(CASES), only: textSchema.optional() });
+
 /** What the diagnosis needs of any word, people's names included. */
 export const lexemeSchema = z.object({
   id: idSchema,
@@ -81,6 +84,18 @@ export const lexemeSchema = z.object({
   partnerId: idSchema.optional(),
   /** The cases that follow this preposition, verb or quantity word. */
   governs: z.array(z.enum(CASES)).optional(),
+  /** Names from `WORD_CLASSES`. They are plain text, so that an app ignores those that it lacks. */
+  classes: z.array(textSchema).optional(),
+  /** The prepositions that are learned with this verb, and what it means with each. */
+  prepositions: z
+    .array(useSchema.extend({ prepositionId: idSchema, meaning: textSchema }))
+    .optional(),
+  /** What this preposition means before each case. The first that fits counts. */
+  senses: z.array(useSchema.extend({ meanings: z.array(textSchema).min(1) })).optional(),
+  /** The words that learners take this one for, and what tells them apart. */
+  contrasts: z
+    .array(z.object({ otherIds: z.array(idSchema), only: textSchema.optional(), text: textSchema }))
+    .optional(),
   /** Other spellings of the headword that sound better beside some words (учо́ра, вчо́ра). */
   twins: z.array(textSchema).optional(),
   /** Set by an app that left out some of this word's grammar. The diagnosis then does not rely on it. */

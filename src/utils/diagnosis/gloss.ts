@@ -1,14 +1,15 @@
 import { CASE_NAMES } from '../course/word';
 import { capitalize } from '../text/script';
-import type { Dictionary } from './dictionary/Dictionary';
 import {
-  certain,
   type Analysis,
+  certain,
+  inClass,
   isCardinal,
   isModifier,
   isNoun,
   isVerb,
 } from './dictionary/analysis';
+import type { Dictionary } from './dictionary/Dictionary';
 import { parse } from './sentence/parse';
 import { readWords } from './sentence/read';
 import type { RoleName, Token } from './sentence/token';
@@ -66,7 +67,7 @@ function nameForm(analyses: Analysis[]): (string | false | undefined)[] {
   const name = certain(analyses, 'case');
   const inCase = name && name !== 'nom' && CASE_NAMES[name];
   if (isCardinal(first))
-    return [first.lexeme.lemma === 'два' && agreementOf(analyses), !isHeadword(first) && inCase];
+    return [inClass(first, 'two') && agreementOf(analyses), !isHeadword(first) && inCase];
   if (isModifier(first)) return [agreementOf(analyses), inCase];
   const isPlural = isNoun(first) && certain(analyses, 'number') === 'pl';
   const gender =

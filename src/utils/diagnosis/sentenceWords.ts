@@ -5,7 +5,8 @@ import { type Analysis, certain, isPersonal, isVerb } from './dictionary/analysi
 import type { Dictionary } from './dictionary/Dictionary';
 import { parse } from './sentence/parse';
 import { readWords } from './sentence/read';
-import { isWord, must, type RoleName, type Token } from './sentence/token';
+import { isOf, must, type RoleName, type Token } from './sentence/token';
+import { THERE_IS } from './spellings';
 
 export type Reason = (typeof REASONS)[number];
 
@@ -60,7 +61,7 @@ function reasonOfVerb({ analyses, role }: Token): Reason | undefined {
 const BY_ROLE: Record<RoleName, Reason | ((token: Token) => Reason | undefined) | undefined> = {
   phrase: undefined,
   preposition: token =>
-    isWord(token.role?.by, ['в', 'на']) ? 'after-v-na' : byCase(AFTER_PREPOSITION, token),
+    isOf(token.role?.by, 'in', 'on') ? 'after-v-na' : byCase(AFTER_PREPOSITION, token),
   owner: 'owner',
   count: 'after-number',
   quantity: 'quantity',
@@ -88,7 +89,7 @@ const BY_ROLE: Record<RoleName, Reason | ((token: Token) => Reason | undefined) 
 
 /** What a parsed word can still be. The lexicon lists є by itself and under бу́ти: the first counts. */
 export function analysesOf({ key, analyses }: Token): Analysis[] {
-  const particle = analyses.filter(analysis => key === 'є' && !isVerb(analysis));
+  const particle = analyses.filter(analysis => key === THERE_IS && !isVerb(analysis));
   return particle.length > 0 ? particle : analyses;
 }
 

@@ -1,6 +1,7 @@
 import { isFinite } from '../dictionary/analysis';
 import type { Difference } from '../mistakes/mistake';
-import { can, isWord, type Token } from '../sentence/token';
+import { can, isOf, type Token } from '../sentence/token';
+import { NOT, THERE_IS } from '../spellings';
 import type { Link } from './align';
 import { COST } from './likeness';
 
@@ -19,7 +20,7 @@ function isCompoundTense(lone: Piece, verb: Piece): boolean {
   return SIDES.some(side => {
     const other = side === 'typed' ? 'expected' : 'typed';
     const [helper] = lone[side];
-    const isHelper = lone[other].length === 0 && isWord(helper, ['бути']) && helper?.key !== 'є';
+    const isHelper = lone[other].length === 0 && isOf(helper, 'be') && helper?.key !== THERE_IS;
     const isSimple = verb.isRelated && verb.typed.length === 1 && verb.expected.length === 1;
     const isConjugated = can(verb[other][0], isFinite) || !isInfinitive(verb[other][0]);
     return (
@@ -37,8 +38,8 @@ function belongTogether(
   if (one.isRelated || other.isRelated) return false;
   const isNegation = (lone: Piece, verb: Piece) =>
     lone.expected.length === 0 &&
-    isWord(verb.expected[0], ['немає']) &&
-    [...lone.typed, ...verb.typed].some(({ key }) => key === 'не');
+    isOf(verb.expected[0], 'absence') &&
+    [...lone.typed, ...verb.typed].some(({ key }) => key === NOT);
   if (isNegation(one, other) || isNegation(other, one)) return true;
 
   return SIDES.some(side => {

@@ -71,12 +71,13 @@ export class Dictionary {
   private readonly cells = new Map<string, [Lexeme, Cell][]>();
   private readonly phrases = new Map<string, Phrase[]>();
 
-  private constructor() {}
+  /** `lacksClasses` holds for a course that an earlier version stored, until its next download. */
+  private constructor(readonly lacksClasses: boolean) {}
 
   /** Indexes one word in each step. */
   static *build({ words, names }: Lexicon): Steps<Dictionary> {
-    const dictionary = new Dictionary();
     const lexemes = [...words, ...names].filter(({ incomplete }) => !incomplete);
+    const dictionary = new Dictionary(!lexemes.some(({ classes }) => classes));
     for (const lexeme of lexemes) {
       dictionary.addLexeme(lexeme);
       yield;

@@ -10,6 +10,8 @@ import {
   PERSONS,
   TENSES,
 } from '../../course/word';
+import type { WordClass } from '../../course/wordClasses';
+import { PERSONAL } from './personal';
 
 export type Tense = (typeof TENSES)[number];
 
@@ -34,17 +36,6 @@ export interface Analysis extends Features {
   needsPreposition: boolean;
 }
 
-const PERSONAL: Record<string, Features> = {
-  я: { person: '1', number: 'sg' },
-  ти: { person: '2', number: 'sg' },
-  він: { person: '3', number: 'sg', gender: 'm' },
-  вона: { person: '3', number: 'sg', gender: 'f' },
-  воно: { person: '3', number: 'sg', gender: 'n' },
-  ми: { person: '1', number: 'pl' },
-  ви: { person: '2', number: 'pl' },
-  вони: { person: '3', number: 'pl' },
-};
-
 export function toAnalysis(
   lexeme: Lexeme,
   { value, tags }: Pick<Form, 'value' | 'tags'>,
@@ -63,11 +54,20 @@ export function toAnalysis(
     person: tagOf(PERSONS),
     tense: tagOf(TENSES),
     animacy: tagOf(['anim', 'inan']) ?? (isNoun ? (lexeme.animate ? 'anim' : 'inan') : undefined),
-    ...PERSONAL[lexeme.lemma],
+    ...PERSONAL.get(lexeme.lemma)?.features,
   };
 }
 
-export const isPersonal = ({ lexeme }: Analysis): boolean => lexeme.lemma in PERSONAL;
+export const isPersonal = ({ lexeme }: Analysis): boolean => PERSONAL.has(lexeme.lemma);
+
+/** Я, ти, ми or ви. */
+export const isSpeaker = (analysis: Analysis): boolean =>
+  isPersonal(analysis) && analysis.person !== '3';
+
+export const inClass = ({ lexeme }: Analysis, name: WordClass): boolean =>
+  lexeme.classes?.includes(name) ?? false;
+
+export const isCase = (name: Case) => (analysis: Analysis) => analysis.case === name;
 
 export const isVerb = ({ tense }: Analysis): boolean => tense !== undefined;
 
@@ -79,15 +79,17 @@ export const isPreposition = ({ lexeme }: Analysis): boolean => lexeme.pos === '
 
 /** Its endings copy a noun's: нови́й, мій, цей, оди́н, пе́рший. Його́ and її́ never change. */
 export function isModifier(analysis: Analysis): boolean {
-  const { pos, gender, lemma, forms } = analysis.lexeme;
-  if (forms.length === 0 && pos === 'pronoun') return lemma === 'його' || lemma === 'її';
+  const { pos, gender, forms } = analysis.lexeme;
+  if (forms.length === 0 && pos === 'pronoun') return inClass(analysis, 'fixed-possessive');
   const agrees = analysis.case !== undefined && analysis.number !== undefined;
   return agrees && !gender && pos !== 'noun' && !isPersonal(analysis) && !isCardinal(analysis);
 }
 
 /** A number that sets the form of its noun. Оди́н and the ordinals copy their noun's instead. */
-export const isCardinal = ({ lexeme }: Analysis): boolean =>
-  lexeme.lemma === 'тисяча' || (lexeme.pos === 'numeral' && !/(?:й|^один)$/.test(lexeme.lemma));
+export const isCardinal = (analysis: Analysis): boolean =>
+  analysis.lexeme.pos === 'numeral'
+    ? !analysis.lexeme.lemma.endsWith('й') && !inClass(analysis, 'one')
+    : inClass(analysis, 'number-noun');
 
 /** It can be a subject or an object, or follow a preposition. */
 export const isNominal = (analysis: Analysis): boolean =>

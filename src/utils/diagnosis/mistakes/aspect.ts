@@ -1,10 +1,10 @@
 import type { Lexeme } from '../../course/word';
 import { type Analysis, isFinite, isVerb } from '../dictionary/analysis';
-import { can, isWord, must, type Token } from '../sentence/token';
+import { can, isOf, must, type Token } from '../sentence/token';
 import { isFutureHelper } from '../sentence/verbs';
 import { nameTense } from '../wording/forms';
 import { introduce, say, spell, spellAll, spellTyped } from '../wording/words';
-import { type Check, type Context, type Difference, mistake, type Mistake } from './mistake';
+import { type Check, type Context, type Difference, type Mistake, mistake } from './mistake';
 import { whyTense } from './verbs';
 
 type Aspect = NonNullable<Lexeme['aspect']>;
@@ -102,7 +102,7 @@ export function wrongCompound(
   const [own, wanted] = [typed, expected].map(side => side.at(-1));
   const [helper] = typed.length > 1 ? typed : expected;
   if (!own || !wanted || !helper || typed.length + expected.length !== 3) return undefined;
-  if (!isWord(helper, ['бути']) || helper.phrase) return undefined;
+  if (!isOf(helper, 'be') || helper.phrase) return undefined;
 
   const [theirs, ours] = [typed.map(spellTyped).join(' '), spellAll(expected)];
   const isPerfective = (token: Token) => can(token, ({ lexeme }) => lexeme.aspect === 'perfective');

@@ -1,6 +1,7 @@
 import { areTwins, buildTwins } from '../../grading/twins';
 import { type Analysis, isModifier, isNoun, isPreposition } from '../dictionary/analysis';
-import { can, isWord, must, type Token } from '../sentence/token';
+import { can, fitsOnly, isOf, must, type Token } from '../sentence/token';
+import { NOT } from '../spellings';
 import { caseOf } from '../wording/forms';
 import { meaningOf } from '../wording/meanings';
 import {
@@ -13,7 +14,7 @@ import {
   spellRun,
   withMeaning,
 } from '../wording/words';
-import { type Check, type Context, type Difference, mistake, type Mistake } from './mistake';
+import { type Check, type Context, type Difference, type Mistake, mistake } from './mistake';
 import { whereOrWhereTo } from './nominals';
 
 const EUPHONY = buildTwins([]);
@@ -28,21 +29,14 @@ export const wrongTwin: Check = (typed, expected) => {
   return mistake('word-choice', say(text));
 };
 
-/** Pairs that English does not keep apart, each with what does. */
-const CONTRASTS: [string[], string][] = [
-  [
-    ['не', 'ні'],
-    `Ні is the answer ${quote('no')}. Не is ${quote('not')}, and stands before the word that it denies.`,
-  ],
-  [['і', 'а'], 'І adds one thing to another. А sets two things side by side, to compare them.'],
-  [['вдома', 'додому'], 'Вдо́ма says where you are, and додо́му where you are going.'],
-  [['де', 'куди'], 'Де asks where something is, and куди́ where it is going.'],
-  [['там', 'туди'], 'Там says where something is, and туди́ where it is going.'],
-  [
-    ['чи', 'або'],
-    `Чи is the ${quote('or')} of a question that offers a choice. Або́ is for statements.`,
-  ],
-];
+/** What tells apart two words that English does not. */
+const contrastOf = (typed: Token | undefined, expected: Token | undefined): string | undefined =>
+  expected?.analyses
+    .flatMap(({ lexeme }) => lexeme.contrasts ?? [])
+    .find(
+      ({ otherIds, only }) =>
+        can(typed, ({ lexeme }) => otherIds.includes(lexeme.id)) && fitsOnly(expected.object, only),
+    )?.text;
 
 const withoutSex = (analysis: Analysis): string | undefined =>
   /^(.+) \((?:man|woman|boy|girl)\)$/.exec(analysis.lexeme.meanings[0] ?? '')?.[1];
@@ -69,14 +63,14 @@ export const wrongPreposition: Check = (typed, expected, context) => {
     return mistake('word-choice', say(rule, right));
   }
 
-  const isGoal = isWord(expected, ['до']) && caseOf(noun) === 'gen' && isWord(typed, ['в', 'на']);
-  const isAlike = isWord(typed, ['в', 'на']) && isWord(expected, ['в', 'на']);
+  const isGoal = isOf(expected, 'up-to') && caseOf(noun) === 'gen' && isOf(typed, 'in', 'on');
+  const isAlike = isOf(typed, 'in', 'on') && isOf(expected, 'in', 'on');
   const text = say(
     isAlike
       ? `Some words go with на and others with в or у, and it is best to learn each with its own.`
       : `You used ${withMeaning(own.value, own)}, but this needs ${introduce([expected])}.`,
     isGoal && 'До is the word for going to a place or up to a time.',
-    isWord(typed, ['до']) && whereOrWhereTo(noun, context),
+    isOf(typed, 'up-to') && whereOrWhereTo(noun, context),
     right,
   );
   return mistake('word-choice', text);
@@ -109,14 +103,14 @@ export function otherWord({ typed, expected }: Difference, { answer }: Context):
   if (own && /^\d+$/.test(own.key)) {
     return mistake('word-choice', `Write the number out in words: ${spellAll(expected)}.`);
   }
-  if (isWord(wanted, ['немає']) && answer.some(({ key }) => key === 'не')) {
+  if (isOf(wanted, 'absence') && answer.some(({ key }) => key === NOT)) {
     const rule = `${quote('There is no')} and ${quote('do not have')} are one word, ${spellAll(expected)}, which takes the place of є.`;
     return mistake('word-choice', rule);
   }
 
   const analysis = wanted?.analyses[0];
-  const contrast = CONTRASTS.find(([pair]) => isWord(own, pair) && isWord(wanted, pair));
-  if (contrast) return mistake('word-choice', `${contrast[1]} Here it is ${spellAll(expected)}.`);
+  const contrast = contrastOf(own, wanted);
+  if (contrast) return mistake('word-choice', `${contrast} Here it is ${spellAll(expected)}.`);
   const isSynonym =
     analysis && typed.length === 1 && can(own, it => meaningOf(it) === meaningOf(analysis));
   const isAdverb = analysis?.lexeme.pos === 'adverb' && can(own, isModifier);

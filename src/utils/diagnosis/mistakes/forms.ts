@@ -1,14 +1,13 @@
 import { isGuessed } from '../dictionary/analogy';
-import { cutsOf } from '../dictionary/endings';
 import {
-  certain,
   type Analysis,
+  certain,
   isFinite,
   isModifier,
   isNoun,
   isVerb,
 } from '../dictionary/analysis';
-
+import { cutsOf } from '../dictionary/endings';
 import { can, must, type Token } from '../sentence/token';
 import {
   type Alternation,
@@ -18,12 +17,13 @@ import {
   findRegularCut,
   guessNeedlessChange,
 } from '../spelling/stems';
+import { THIS_IS } from '../spellings';
 import { describeChange } from '../wording/change';
 import { whyAgreement } from '../wording/reasons';
 import { introduce, isHeadword, quote, say, spell, spellTyped } from '../wording/words';
 import { nearestContrast } from './cells';
 import { governsNext } from './guesses';
-import { type Check, type Context, type Kind, mistake, type Mistake } from './mistake';
+import { type Check, type Context, type Kind, type Mistake, mistake } from './mistake';
 import { casesAllowed, whyCase, wrongNominalForm } from './nominals';
 import { whyPerson, whyTense, wrongVerbForm } from './verbs';
 
@@ -57,7 +57,7 @@ export const wrongForm: Check = (typed, expected, context) => {
 
 /** Це as "this is", or украї́нською as "in Ukrainian": one form of a word, frozen in a use of its own. */
 export const changedFrozenForm: Check = (typed, expected, { dictionary }) => {
-  const isThisIs = expected.key === 'це' && !can(expected, isModifier);
+  const isThisIs = expected.key === THIS_IS && !can(expected, isModifier);
   const isFrozen =
     must(expected, ({ lexeme }) => lexeme.forms.length === 0) && !expected.key.endsWith('е');
   if (!isThisIs && !isFrozen) return undefined;

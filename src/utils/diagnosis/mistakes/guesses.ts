@@ -1,5 +1,4 @@
 import { type Analogy, findAnalogies } from '../dictionary/analogy';
-
 import {
   agreesWith,
   type Analysis,
@@ -12,9 +11,9 @@ import {
 } from '../dictionary/analysis';
 import { looksLikeVerb } from '../dictionary/verbShapes';
 import { isQuantity } from '../sentence/neighbours';
-import { can, isWord, must, type Token } from '../sentence/token';
+import { can, isOf, must, type Token } from '../sentence/token';
 import { canDo, isFiniteToken, isVerbToken, takesInfinitive } from '../sentence/verbs';
-import { quote, spell } from '../wording/words';
+import { quote, spell, spellAll } from '../wording/words';
 import { nearestContrast } from './cells';
 import { asWordForWord, type Check, type Context, type Difference } from './mistake';
 
@@ -65,7 +64,7 @@ function inContext(
     !governsNext(before) && asVerb(analogies, typed, expected, clause),
     where(adjectives, own => can(after, it => isNoun(it) && agreesWith(own, it))),
     (governsNext(before) || isObject) && !mayDescribe && nouns,
-    (isWord(before, ['дуже']) || adjectives.length === analogies.length) && adjectives,
+    (isOf(before, 'very') || adjectives.length === analogies.length) && adjectives,
   ];
   return choices.find((choice): choice is Analogy[] => !!choice && choice.length > 0) ?? [];
 }
@@ -91,3 +90,12 @@ export const unsureEnding: Check = (typed, expected, { dictionary }) => {
   const text = `Look at the end of the word: you have ${quote(typed.text)}, and here it is ${spell(expected)}.`;
   return { kinds: [feature], text, isGuess: true };
 };
+
+/** Says what differs, and nothing of why. */
+export function compareWords({ typed, expected }: Difference): string {
+  const [theirs, ours] = [quote(typed.map(({ text }) => text).join(' ')), spellAll(expected)];
+  if (typed.length === 0) return `You left out ${ours}.`;
+  return expected.length === 0
+    ? `Leave out ${theirs}.`
+    : `You have ${theirs}, and here it is ${ours}.`;
+}

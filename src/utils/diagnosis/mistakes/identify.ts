@@ -11,7 +11,7 @@ import {
   unchangedStem,
   wrongForm,
 } from './forms';
-import { unsureEnding } from './guesses';
+import { compareWords, unsureEnding } from './guesses';
 import { type Finding, findingOf } from './misses';
 import {
   asWordForWord,
@@ -71,6 +71,16 @@ function identify(difference: Difference, context: Context): Mistake {
   return expected.length === 0 ? extraWords(typed, context) : otherWord(difference, context);
 }
 
+/** Any other mistake lies within its word, and is explained without the grammar of the sentence. */
+const GRAMMAR_KINDS = KINDS.slice(KINDS.indexOf('register'), KINDS.indexOf('letter'));
+
+/** With no word classes, a rule may fit where its reason is false. */
+function identifySafely(difference: Difference, context: Context): Mistake {
+  const found = identify(difference, context);
+  const isSafe = !context.dictionary.lacksClasses || !GRAMMAR_KINDS.includes(found.kinds[0]);
+  return isSafe ? found : { ...found, text: compareWords(difference), isGuess: true };
+}
+
 const DEPENDENT_ROLES = ['agrees', 'doer', 'preposition', 'count'];
 
 /** It may be wrong only because the word that decides its form is. */
@@ -85,7 +95,7 @@ export function identifyAll(
 ): Finding[] {
   const rankOf = ({ mistake }: Finding) => KINDS.indexOf(mistake.kinds[0]);
   const ranked = differences.map(difference => {
-    const found = findingOf(identify(difference, context), difference);
+    const found = findingOf(identifySafely(difference, context), difference);
     const [word] = difference.expected;
     const isForeign = rankOf(found) <= KINDS.indexOf('russian');
     const isSecondary = word && !isForeign && followsFromAnother(word, context);

@@ -2,19 +2,15 @@ import type { Case } from '../../course/word';
 import { isGuessed } from '../dictionary/analogy';
 import { certain, isModifier, isNoun } from '../dictionary/analysis';
 import { casesAfterPreposition } from '../sentence/neighbours';
-import { isDay, isTime } from '../sentence/times';
-import { can, isWord, type Token } from '../sentence/token';
+import { isTime } from '../sentence/times';
+import { can, isOf, type Token } from '../sentence/token';
 import { isAction } from '../sentence/verbs';
-import { wordList } from '../wordList';
 import { describeChange } from '../wording/change';
 import { caseOf, explainCase, nameNominalForm } from '../wording/forms';
 import { reasonFor, whyAgreement } from '../wording/reasons';
 import { say, spell, spellCause } from '../wording/words';
 import type { Contrast } from './cells';
-import { type Context, mistake, type Mistake } from './mistake';
-
-const GOING = wordList('іти піти ходити їхати поїхати їздити приїхати прийти летіти покласти');
-const STAYING = wordList('жити працювати лежати стояти сидіти спати гуляти вчитися');
+import { type Context, type Mistake, mistake } from './mistake';
 
 /** The cases that the word's preposition can take, one of which the learner probably meant. */
 export const casesAllowed = ({ role }: Token): Case[] =>
@@ -23,19 +19,19 @@ export const casesAllowed = ({ role }: Token): Case[] =>
 /** After в and на, the two cases tell "where" from "where to". */
 export function whereOrWhereTo(expected: Token, { sentence }: Context): string | undefined {
   const by = expected.role?.by;
-  if (!isWord(by, ['в', 'на']) || by?.pair || isTime(expected)) return undefined;
+  if (!isOf(by, 'in', 'on') || by?.pair || isTime(expected)) return undefined;
   const verbs = sentence.filter(token => token.clause === expected.clause && isAction(token));
   const needed = caseOf(expected);
-  if (needed === 'loc' && verbs.every(verb => isWord(verb, STAYING))) {
+  if (needed === 'loc' && verbs.every(verb => isOf(verb, 'staying'))) {
     return 'The sentence says where, not where to.';
   }
-  const isGoal = needed === 'acc' && verbs.some(verb => isWord(verb, GOING));
-  return isGoal && !isDay(expected) ? 'The sentence says where to, not where.' : undefined;
+  const isGoal = needed === 'acc' && verbs.some(verb => isOf(verb, 'going'));
+  return isGoal && !isOf(expected, 'day') ? 'The sentence says where to, not where.' : undefined;
 }
 
 function whyNumber(expected: Token, { sentence }: Context): string | undefined {
   if (expected.role?.name === 'count') return reasonFor(expected);
-  const one = sentence.find(token => token.role?.by === expected && isWord(token, ['один']));
+  const one = sentence.find(token => token.role?.by === expected && isOf(token, 'one'));
   if (one) return `After ${spell(one)} a noun is singular, even at the end of a bigger number.`;
   const number = certain(expected.analyses, 'number');
   if (!number || (can(expected, isGuessed) && !expected.role)) return undefined;
@@ -65,7 +61,7 @@ function whyNeeded(
   expected: Token,
   context: Context,
 ): string {
-  const hasOne = context.sentence.some(t => t.role?.by === expected && isWord(t, ['один']));
+  const hasOne = context.sentence.some(t => t.role?.by === expected && isOf(t, 'one'));
   const isCounted = expected.role?.name === 'count' || (hasOne && typed.number === 'pl');
   if (expected.role?.name === 'phrase') return say(reasonFor(expected));
   if (isCounted) return say(whyNumber(expected, context));

@@ -1,5 +1,5 @@
-import { isPersonal } from '../dictionary/analysis';
-import { can, isWord, type Token } from '../sentence/token';
+import { inClass, isPersonal } from '../dictionary/analysis';
+import { can, isOf, type Token } from '../sentence/token';
 import { introduce, say, spell, spellAll, spellTyped, withMeaning } from '../wording/words';
 import { type Check, type Difference, mistake, type Mistake } from './mistake';
 
@@ -12,15 +12,11 @@ export function explainRegister(typed: string, expected: string, needsPolite: bo
   return mistake('register', text);
 }
 
-const YOU = [
-  ['ти', 'ви'],
-  ['твій', 'ваш'],
-];
-
 export const wrongYou: Check = (typed, expected) => {
-  const pair = YOU.find(both => isWord(typed, both) && isWord(expected, both));
-  if (!pair) return undefined;
-  return explainRegister(spellTyped(typed), spell(expected), isWord(expected, pair.slice(1)));
+  const needsPolite = isOf(typed, 'familiar') && isOf(expected, 'polite');
+  const isOther = needsPolite || (isOf(typed, 'polite') && isOf(expected, 'familiar'));
+  if (!isOther || can(typed, isPersonal) !== can(expected, isPersonal)) return undefined;
+  return explainRegister(spellTyped(typed), spell(expected), needsPolite);
 };
 
 const GREETINGS = [
@@ -51,9 +47,8 @@ export function wrongGreeting({ typed, expected }: Difference): Mistake | undefi
 /** Він for вона́, я for ми: the pronoun of another person. */
 export const wrongPronoun: Check = (typed, expected) => {
   const [own, wanted] = [typed, expected].map(token => token.analyses.find(isPersonal));
-  const isPossessive = can(expected, ({ lexeme }) => ['його', 'її'].includes(lexeme.lemma));
-  if (isPossessive && ['його', 'її'].includes(typed.key)) {
-    const analysis = typed.analyses.find(({ lexeme }) => lexeme.lemma === typed.key);
+  const analysis = typed.analyses.find(it => inClass(it, 'fixed-possessive'));
+  if (analysis && isOf(expected, 'fixed-possessive')) {
     const text = `You used ${withMeaning(spellTyped(typed), analysis)}, but here it is ${introduce([expected])}.`;
     return mistake('gender', text, 'word-choice');
   }

@@ -1,6 +1,7 @@
 import { isCardinal, isModifier, isPreposition } from '../dictionary/analysis';
-import { can, isWord, must, type Token } from '../sentence/token';
+import { can, isOf, must, type Token } from '../sentence/token';
 import { isAction, isFutureHelper } from '../sentence/verbs';
+import { NOT, THERE_IS } from '../spellings';
 import { reasonFor } from '../wording/reasons';
 import {
   describePair,
@@ -21,13 +22,13 @@ function whyNeeded(word: Token, { sentence }: Context): string | undefined {
     return `${describePair(word)}, so it is ${spellRun(word, noun, sentence)}.`;
   }
   if (noun) return `Ukrainian needs it here: ${spellRun(word, noun, sentence)}.`;
-  if (word.key === 'не') {
-    const other = sentence.find(token => isWord(token, ['ніколи', 'нічого']));
+  if (word.key === NOT) {
+    const other = sentence.find(token => isOf(token, 'negative'));
     return other
       ? `Ukrainian keeps не before the verb even with ${spell(other)}.`
       : 'Without it the sentence says the opposite.';
   }
-  if (word.key === 'є' || !isWord(word, ['бути'])) return undefined;
+  if (word.key === THERE_IS || !isOf(word, 'be')) return undefined;
   if (isFutureHelper(word)) return 'It is what puts the sentence in the future.';
   return can(word, ({ tense }) => tense === 'past')
     ? `Ukrainian leaves out ${quote('is')}, but not ${quote('was')}.`
@@ -47,15 +48,15 @@ function whyUnwanted(word: Token, context: Context): string | undefined {
   const { answer, sentence } = context;
   const next = answer[answer.indexOf(word) + 1];
   const person = sentence.find(({ role }) => role?.name === 'age');
-  if (person && (word.key === 'є' || isWord(word, ['мати']))) {
+  if (person && (word.key === THERE_IS || isOf(word, 'have'))) {
     return `Ukrainian gives an age with no verb at all.`;
   }
-  if (word.key === 'є' && !sentence.some(({ role }) => role?.name === 'owner')) {
+  if (word.key === THERE_IS && !sentence.some(({ role }) => role?.name === 'owner')) {
     return sentence.some(isAction)
       ? `One verb is enough: Ukrainian has no ${quote('am')} or ${quote('is')} to go with it.`
       : `In the present, Ukrainian usually leaves out ${quote('am')}, ${quote('is')} and ${quote('are')}.`;
   }
-  if (word.key === 'не' && !sentence.some(({ key }) => /^н[еі]/.test(key))) {
+  if (word.key === NOT && !sentence.some(({ key }) => /^н[еі]/.test(key))) {
     return 'With it the sentence says the opposite.';
   }
   const noun = must(word, isPreposition) && sentence.find(({ key }) => key === next?.key);
@@ -86,12 +87,12 @@ export function extraWords(words: Token[], context: Context): Mistake {
 
 /** The word that should follow one that is tied to it, and the rule that ties them. */
 function ruleOfOrder(word: Token, next: Token): string | undefined {
-  if (word.key === 'не') return 'Не stands right before the word that it denies';
+  if (word.key === NOT) return 'Не stands right before the word that it denies';
   if (word.phrase && word.phrase === next.phrase) return 'A set phrase keeps its order';
   if (must(word, isPreposition)) return `${spell(word)} stands before the words that it belongs to`;
   if (must(word, isCardinal) && must(next, isCardinal))
     return 'A number is said from its biggest part down';
-  if (word.key === 'дуже') return 'Ду́же stands before the word that it strengthens';
+  if (isOf(word, 'very')) return 'Ду́же stands before the word that it strengthens';
   if (next.role?.name === 'count' && next.role.by === word)
     return 'A number stands before what it counts';
   if (word.role?.by === next && must(word, isModifier))
@@ -109,18 +110,7 @@ export function wrongOrder(places: ReadonlyMap<Token, number>, { sentence }: Con
     return rule ? `${rule}: ${spellAll([word, next])}.` : [];
   });
   const [first] = sentence;
-  const isQuestion = isWord(first, [
-    'де',
-    'що',
-    'хто',
-    'як',
-    'коли',
-    'чому',
-    'куди',
-    'звідки',
-    'скільки',
-    'чи',
-  ]);
+  const isQuestion = isOf(first, 'question');
   const opener =
     first && isQuestion && places.get(first) !== 0 && `${spell(first)} usually opens its sentence.`;
   const fallback = `Ukrainian lets words move, but that shifts the emphasis, and this exercise expects ${spellAll(sentence)}.`;

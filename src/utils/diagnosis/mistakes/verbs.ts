@@ -1,6 +1,7 @@
+import type { WordClass } from '../../course/wordClasses';
 import { isGuessed } from '../dictionary/analogy';
-import { certain, type Tense } from '../dictionary/analysis';
-import { can, isWord, type Token } from '../sentence/token';
+import { certain, isSpeaker, type Tense } from '../dictionary/analysis';
+import { can, isOf, type Token } from '../sentence/token';
 import { isFutureHelper } from '../sentence/verbs';
 import { describeChange } from '../wording/change';
 import { agreementOf, nameTense, sharedFeatures, subjectOf, TENSE_NAMES } from '../wording/forms';
@@ -10,10 +11,10 @@ import type { Contrast } from './cells';
 import { type Context, type Kind, mistake, type Mistake } from './mistake';
 import { explainRegister } from './register';
 
-const TIME_WORDS: Partial<Record<Tense, string[]>> = {
-  past: ['вчора', 'недавно', 'минулий'],
-  fut: ['завтра', 'скоро', 'наступний'],
-  pres: ['зараз', 'тепер'],
+const TIME_WORDS: Partial<Record<Tense, WordClass>> = {
+  past: 'past-time',
+  fut: 'future-time',
+  pres: 'present-time',
 };
 
 const NEEDS: Record<Tense, string> = {
@@ -32,9 +33,12 @@ export function whyTense(expected: Token, { sentence }: Context): string | undef
   if (expected.role?.name === 'phrase' || tense === 'inf')
     return reasonFor(expected) ?? NEEDS[tense];
   const clause = sentence.filter(token => token.clause === expected.clause);
-  const wish = clause.find(token => isWord(token, tense === 'past' ? ['б', 'би', 'щоб'] : ['хай']));
+  const wish = clause.find(token =>
+    tense === 'past' ? isOf(token, 'would', 'so-that') : isOf(token, 'let'),
+  );
   if (wish) return `With ${introduce([wish])} the verb takes its ${TENSE_NAMES[tense]} form.`;
-  const time = clause.find(token => isWord(token, TIME_WORDS[tense] ?? []));
+  const timeWord = TIME_WORDS[tense];
+  const time = timeWord && clause.find(token => isOf(token, timeWord));
   return time ? `${introduce([time])} puts this in the ${TENSE_NAMES[tense]}.` : NEEDS[tense];
 }
 
@@ -66,7 +70,7 @@ function kindsOf({ typed, expected, features }: Contrast, token: Token): Kind[] 
   const isOverdone = expected.tense === 'inf' && typed.tense === 'pres';
   if (isUnconjugated || (isOverdone && !isFutureHelper(token.role?.by))) return ['person', 'tense'];
 
-  const isByPronoun = isWord(token.role?.by, ['я', 'ти', 'ми', 'ви']) && expected.tense !== 'past';
+  const isByPronoun = can(token.role?.by, isSpeaker) && expected.tense !== 'past';
   return features[0] === 'number' && isByPronoun ? ['person', 'number'] : features;
 }
 

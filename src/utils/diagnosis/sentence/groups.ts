@@ -7,7 +7,7 @@ import {
   isNominal,
   isNoun,
 } from '../dictionary/analysis';
-import { can, isWord, mayMeanThat, must, narrow, type Role, type Token } from './token';
+import { can, isOf, mayMeanThat, must, narrow, type Role, type Token } from './token';
 
 /** A noun or pronoun with the words that describe it, or such words with no noun. */
 export interface Group {
@@ -20,8 +20,7 @@ export interface Group {
 const NOT_A_NOUN = /(?:ти|ться|тися)$/;
 
 /** It has no noun. Все and всі need none. */
-export const isBare = ({ head }: Group): boolean =>
-  must(head, isModifier) && !isWord(head, ['весь']);
+export const isBare = ({ head }: Group): boolean => must(head, isModifier) && !isOf(head, 'all');
 
 export const canBe = ({ head }: Group, name: Case): boolean =>
   can(head, analysis => analysis.case === name || (isNoun(analysis) && !analysis.case));
@@ -52,7 +51,7 @@ function runOfModifiers(clause: Token[], start: number): number[] {
   for (let at = start + 1; clause[at]?.isJoined; at += 1) {
     const [first, token] = [clause[start], clause[at]];
     if (first && token && must(token, isModifier) && fits(first, token)) run.push(at);
-    else if (!isWord(token, ['дуже', 'і'])) break;
+    else if (!isOf(token, 'very', 'and')) break;
   }
   return run;
 }
@@ -82,12 +81,12 @@ export function findGroups(clause: Token[]): Group[] {
     if (token?.role || !must(token, analysis => isNominal(analysis) || isModifier(analysis)))
       continue;
 
-    if (isWord(token, ['скільки']) || (token && mayMeanThat(token))) continue;
+    if (isOf(token, 'how-many') || (token && mayMeanThat(token))) continue;
     const modifiers = readGroup(clause, start);
     const head = modifiers.pop();
     if (!head) continue;
 
-    const skipsVery = isWord(clause[start - 1], ['дуже']);
+    const skipsVery = isOf(clause[start - 1], 'very');
     const group = { head, modifiers, before: clause[start - (skipsVery ? 2 : 1)] };
     start = clause.indexOf(head);
     // Of two words that the lexicon lacks, either may be the noun.

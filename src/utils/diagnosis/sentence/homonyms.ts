@@ -1,3 +1,4 @@
+import { meansThat } from '../../grading/that';
 import { isGuessed } from '../dictionary/analogy';
 import {
   agreesWith,
@@ -11,10 +12,9 @@ import {
   isPreposition,
   isVerb,
 } from '../dictionary/analysis';
-import { can, isWord, must, narrow, type Token } from './token';
+import { AND_OR_THAT, THERE_IS, THIS_IS } from '../spellings';
+import { can, isOf, must, narrow, type Sentence, type Token } from './token';
 import { canDo, isAction, takesInfinitive } from './verbs';
-
-const INTENSIFIERS = ['дуже', 'трохи', 'досить'];
 
 const isUninflected = (analysis: Analysis): boolean =>
   !isNominal(analysis) && !isVerb(analysis) && !isModifier(analysis);
@@ -75,16 +75,14 @@ function choose(token: Token, index: number, clause: Token[]): void {
   const [before, after] = [clause[index - 1], clause[index + 1]];
   const keep = (test: (analysis: Analysis) => boolean) => narrow(token, test);
 
-  if (token.key === 'це') {
+  if (token.key === THIS_IS) {
     const isDemonstrative = opensNounPhrase(index, clause);
     keep(analysis => isModifier(analysis) === isDemonstrative);
     return;
   }
   const isGoverned =
     token.isJoined &&
-    (must(before, isPreposition) ||
-      must(before, isCardinal) ||
-      isWord(before, ['немає', 'багато']));
+    (must(before, isPreposition) || must(before, isCardinal) || isOf(before, 'absence', 'much'));
   const hasNounAhead = clause.slice(index + 1).some(other => can(other, isNoun));
   if (can(after, analysis => analysis.case === 'gen') && keep(isAmount)) return;
   if (
@@ -106,7 +104,7 @@ function choose(token: Token, index: number, clause: Token[]): void {
     const hasSubject =
       isVerbless && clause.some(other => other !== token && isSubjectOf(token, other));
     if (hasSubject && keep(analysis => isModifier(analysis) && analysis.case === 'nom')) return;
-    if (isWord(before, INTENSIFIERS)) keep(analysis => !isNoun(analysis));
+    if (isOf(before, 'intensifier')) keep(analysis => !isNoun(analysis));
     if (keep(isUninflected)) return;
     if (clause.length < 3 && isVerbless) keep(analysis => analysis.case === 'nom');
     keep(analysis => !isModifier(analysis));
@@ -128,7 +126,14 @@ export function resolveHomonyms(clause: Token[]): void {
   clause.forEach((token, index) => {
     const isShared = token.analyses.some(({ lexeme }) => lexeme !== token.analyses[0]?.lexeme);
     // Є is one word, which the lexicon lists both by itself and under бу́ти.
-    if (isShared && token.key !== 'є' && !can(token, isGuessed)) choose(token, index, clause);
-    narrow(token, ({ lexeme }) => lexeme.lemma !== 'воно');
+    if (isShared && token.key !== THERE_IS && !can(token, isGuessed)) choose(token, index, clause);
+    narrow(token, it => !isPersonal(it) || it.gender !== 'n');
+  });
+}
+
+/** Settles the conjunctions that are spelled like another word: та "and" or "that". */
+export function resolveConjunctions({ text, tokens }: Sentence): void {
+  tokens.forEach((token, index) => {
+    if (token.key === AND_OR_THAT) narrow(token, it => isModifier(it) === meansThat(text, index));
   });
 }

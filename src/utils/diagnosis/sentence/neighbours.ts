@@ -1,22 +1,15 @@
 import type { Case } from '../../course/word';
 import { type Analysis, isCardinal, isNoun, isPreposition, isVerb } from '../dictionary/analysis';
-import { wordList } from '../wordList';
 import { assign, assignCase, canBe, type Group, isBare } from './groups';
-import { can, isWord, must, narrow, type Token } from './token';
+import { can, isOf, must, narrow, type Token } from './token';
 import { findVerbOf } from './verbPrepositions';
-
-export const FEW = ['два', 'три', 'чотири'];
-
-const MEASURES = wordList(`склянка чашка пляшка шматок кілограм грам літр пакет тарілка ложка
-  захід центр номер столиця`);
-const TITLES = ['пан', 'пані'];
 
 export const casesAfter = (token: Token | undefined): Case[] =>
   token?.analyses.flatMap(({ lexeme }) => lexeme.governs ?? []) ?? [];
 
 /** В takes the genitive only for an owner, which is a role of its own. */
 export const casesAfterPreposition = (token: Token | undefined): Case[] =>
-  casesAfter(token).filter(name => name !== 'gen' || !isWord(token, ['в']));
+  casesAfter(token).filter(name => name !== 'gen' || !isOf(token, 'in'));
 
 const isPerson = ({ head }: Group): boolean => !can(head, analysis => analysis.animacy === 'inan');
 
@@ -29,9 +22,9 @@ function afterPreposition(group: Group, by: Token, clause: Token[]): boolean {
     by.pair = pair;
     return assignCase(group, role, [pair.name]);
   }
-  const isAt = isWord(by, ['в']);
+  const isAt = isOf(by, 'in');
   if (isAt && isPerson(group) && !isBare(group) && !must(group.head, isCardinal)) {
-    const isOwner = !isWord(group.head, ['це', 'що', 'родина']);
+    const isOwner = !isOf(group.head, 'never-owner');
     if (isOwner && assignCase(group, { name: 'owner', by }, ['gen'])) return true;
   }
   const cases = casesAfterPreposition(by);
@@ -51,9 +44,9 @@ function afterNumber(group: Group, by: Token): boolean {
   );
   if (!isPlain || !must(group.head, analysis => isNoun(analysis) || !!analysis.lexeme.gender))
     return false;
-  if (isWord(by, ['пів'])) return assignCase(group, { name: 'quantity', by }, ['gen']);
+  if (isOf(by, 'half')) return assignCase(group, { name: 'quantity', by }, ['gen']);
 
-  const name = isWord(by, FEW) ? 'nom' : 'gen';
+  const name = isOf(by, 'few') ? 'nom' : 'gen';
   const isCounted = (analysis: Analysis) =>
     !analysis.case || (analysis.number === 'pl' && analysis.case === name);
   return assign(group, role, isCounted);
@@ -63,7 +56,7 @@ function afterNoun(group: Group, previous: Group): boolean {
   const by = previous.head;
   if (!must(group.head, isNoun) || !must(by, isNoun) || !group.head.analyses[0]?.case) return false;
   const isOnlyGenitive = must(group.head, analysis => analysis.case === 'gen');
-  const isMeasured = isWord(by, MEASURES) && by.role?.name !== 'preposition';
+  const isMeasured = isOf(by, 'measure') && by.role?.name !== 'preposition';
   const mayBeObject = can(by, analysis => analysis.animacy === 'anim' && analysis.case === 'dat');
   if (!isMeasured && (!isOnlyGenitive || mayBeObject)) return false;
   return assignCase(group, { name: 'of', by }, ['gen']);
@@ -78,16 +71,15 @@ export function followOn(group: Group, previous: Group | undefined, clause: Toke
   const { role, analyses } = previous?.head ?? {};
   if (!previous || !role || role.name === 'agrees' || group.head.role) return false;
   const isLinked =
-    isWord(group.before, ['і', 'чи', 'або']) &&
-    clause[clause.indexOf(previous.head) + 1] === group.before;
-  const isTitled = group.before === previous.head && isWord(previous.head, TITLES);
+    isOf(group.before, 'linking') && clause[clause.indexOf(previous.head) + 1] === group.before;
+  const isTitled = group.before === previous.head && isOf(previous.head, 'title');
   if (!isLinked && !isTitled) return false;
   const cases = analyses?.flatMap(analysis => analysis.case ?? []) ?? [];
   return assignCase(group, role, cases.length > 0 ? cases : casesAfter(role.by));
 }
 
 /** Settles the groups whose form is decided by the word just before them. */
-export function readNeighbours(groups: Group[], clause: Token[]): void {
+export function readNeighbours(clause: Token[], groups: Group[]): void {
   groups.forEach((group, index) => {
     const { before } = group;
     const previous = groups[index - 1];
@@ -97,7 +89,7 @@ export function readNeighbours(groups: Group[], clause: Token[]): void {
     if (must(before, isPreposition)) afterPreposition(group, before, clause);
     else if (must(before, isCardinal)) afterNumber(group, before);
     else if (isQuantity(before) && canBe(group, 'gen') && !isBare(group)) {
-      const name = isWord(before, ['немає']) ? 'absence' : 'quantity';
+      const name = isOf(before, 'absence') ? 'absence' : 'quantity';
       if (must(group.head, isNoun) || name === 'absence') {
         assignCase(group, { name, by: before }, ['gen']);
       }

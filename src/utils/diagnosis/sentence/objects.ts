@@ -1,16 +1,13 @@
 import type { Case } from '../../course/word';
 import { isCardinal, isNoun, isPersonal } from '../dictionary/analysis';
-import { wordList } from '../wordList';
+import { NOT } from '../spellings';
 import { assign, assignCase, canBe, type Group } from './groups';
 import { casesAfter } from './neighbours';
-import { can, isWord, must, type Token } from './token';
+import { can, isOf, must, type Token } from './token';
 import { isVerbToken, nearest } from './verbs';
 
-const MEANS = wordList(`автобус трамвай поїзд літак машина велосипед корабель транспорт картка
-  готівка сходи`);
-
 export const readMeans = (group: Group): boolean =>
-  isWord(group.head, MEANS) &&
+  isOf(group.head, 'means') &&
   assign(group, { name: 'means' }, analysis => analysis.case === 'ins');
 
 /** After не an object may be accusative or genitive, and some spellings could be either. */
@@ -26,7 +23,7 @@ export function readObject(group: Group, clause: Token[]): boolean {
   const verbs = clause.filter(token => isVerbToken(token) && casesAfter(token).length > 0);
   const by = nearest(verbs, group.head);
   if (!by || must(group.head, isCardinal)) return false;
-  if (isWord(by, ['подобатися'])) return assignCase(group, { name: 'liker', by }, ['dat']);
+  if (isOf(by, 'pleasing')) return assignCase(group, { name: 'liker', by }, ['dat']);
 
   const isTaken = (name: Case) =>
     clause.some(
@@ -38,7 +35,7 @@ export function readObject(group: Group, clause: Token[]): boolean {
   const cases = casesAfter(by).filter(name => !isTaken(name));
   const role = { name: 'object', by } as const;
   const isPerson = must(group.head, it => isPersonal(it) || (isNoun(it) && it.animacy === 'anim'));
-  const isNegated = clause.some(({ key }) => key === 'не') && cases.includes('acc');
+  const isNegated = clause.some(({ key }) => key === NOT) && cases.includes('acc');
   return (
     (isPerson && cases.includes('dat') && assignCase(group, role, ['dat'])) ||
     (isNegated && readNegated(group, by)) ||

@@ -1,51 +1,54 @@
-import { meansThat } from '../../grading/that';
+import { readAddresses } from './addresses';
+import { isCalling, splitClauses } from './clauses';
+import { findGroups, type Group } from './groups';
+import { resolveConjunctions, resolveHomonyms } from './homonyms';
+import { readNeighbours } from './neighbours';
+import { readPredicates } from './predicates';
+import { readRemaining } from './remaining';
+import { readSubjects } from './subjects';
+import { readTimes } from './times';
+import { can, type Sentence, type Token } from './token';
+import { readInfinitives } from './verbs';
 
-import { type Analysis, isModifier, isNominal, isPreposition } from '../dictionary/analysis';
-import { readClause } from './clause';
-import { resolveHomonyms } from './homonyms';
+/**
+ * A pass may drop analyses of a word, and give a role to one that has none. So each sees only what
+ * those before it have left, and the surest clues come first.
+ */
+type Pass = (clause: Token[], groups: Group[]) => void;
 
-import { can, must, narrow, type Sentence, type Token } from './token';
-
-const isCalling = ({ case: name, animacy, number }: Analysis): boolean =>
-  name === 'voc' && animacy === 'anim' && number === 'sg';
-
-/** These open a clause even where the comma before them was left out. */
-const CONJUNCTIONS = ['а', 'але', 'бо', 'щоб', 'якщо'];
-
-/** Дай, будь ла́ска, серве́тку: what follows the aside has no verb, and belongs to the one before it. */
-function resumes(clause: Token[], earlier: Token[], aside: Token[]): boolean {
-  const isAside = aside.every(token => token.role?.name === 'phrase' || must(token, isCalling));
-  const isOrder = earlier.some(token => can(token, ({ tense }) => tense === 'imp'));
-  const isObject = clause.every(token =>
-    can(token, analysis => isNominal(analysis) || isPreposition(analysis)),
-  );
-  return isAside && isOrder && isObject;
-}
-
-function splitClauses(tokens: Token[]): Token[][] {
-  const pieces: Token[][] = [];
-  tokens.forEach((token, index) => {
-    const opens = token.clause !== tokens[index - 1]?.clause || CONJUNCTIONS.includes(token.key);
-    if (opens) pieces.push([]);
-    pieces.at(-1)?.push(token);
-  });
-  pieces.forEach((piece, index) => {
-    const [earlier, aside] = [pieces[index - 2], pieces[index - 1]];
-    if (earlier && aside && resumes(piece, earlier, aside)) earlier.push(...piece.splice(0));
-  });
-  return pieces.map(piece => piece.filter(token => token.role?.name !== 'phrase'));
-}
+const PASSES: Pass[] = [
+  // Reads words for time and what describes them. Settles dates, and groups that say when or how
+  // long. It is early because a date's genitive would otherwise pass for "of" or for an object.
+  readTimes,
+  // Reads the word before each group. Settles what follows a preposition, a number, an amount or
+  // a noun, so that no later pass takes it for a subject or an object.
+  readNeighbours,
+  // Reads the words that take an infinitive. Settles which of them each infinitive depends on.
+  readInfinitives,
+  // Reads the groups with no role yet. Settles who is spoken to, and drops every other vocative,
+  // which the next pass needs in order to see that a word can only be nominative.
+  readAddresses,
+  // Reads the finite verbs. Settles each one's subject, and narrows both to the forms that agree.
+  readSubjects,
+  // Reads the roles found so far. Settles each noun that is left: an object, a dative, a mere name.
+  readRemaining,
+  // Reads the subjects and names. Settles the adjectives that have no noun of their own.
+  readPredicates,
+];
 
 /** Narrows each word of a right sentence to what it is there, and finds why it has its form. */
-export function parse({ text, tokens }: Sentence): void {
+export function parse(sentence: Sentence): void {
+  const { tokens, lacksClasses } = sentence;
   // A word by itself shows nothing but its spelling, unless it calls someone.
-  if (tokens.length === 1 && !can(tokens[0], isCalling)) return;
-  tokens.forEach((token, index) => {
-    if (token.key === 'та')
-      narrow(token, analysis => isModifier(analysis) === meansThat(text, index));
-  });
+  if (lacksClasses || (tokens.length === 1 && !can(tokens[0], isCalling))) return;
+
+  // Reads the whole sentence. Settles the words on which the cut into clauses depends.
+  resolveConjunctions(sentence);
   for (const clause of splitClauses(tokens)) {
+    // Reads spellings only. Settles which word each is, since every pass asks what a word must be.
     resolveHomonyms(clause);
-    readClause(clause);
+    // Reads parts of speech. Settles which words describe which noun, and narrows them to agree.
+    const groups = findGroups(clause);
+    for (const pass of PASSES) pass(clause, groups);
   }
 }

@@ -1,14 +1,15 @@
 import { locateWords, normalize, removeInvisible } from '../../grading/normalize';
 import { capitalize, STRESS } from '../../text/script';
+import { type Analysis, inClass } from '../dictionary/analysis';
 import type { Dictionary } from '../dictionary/Dictionary';
-import type { Analysis } from '../dictionary/analysis';
 import { markPhrases } from './phrases';
-import { narrow, type Sentence, type Token } from './token';
+import { can, narrow, type Sentence, type Token } from './token';
 
 const isProper = ({ value }: Analysis): boolean => value === capitalize(value);
 
 /** After these a plural takes the stress of its genitive singular, which no table lists: два бра́ти. */
-const SMALL_COUNTS = ['два', 'дві', 'три', 'чотири'];
+const isSmallCount = (analysis: Analysis): boolean =>
+  inClass(analysis, 'few') && analysis.case === 'nom';
 
 function readMarks(token: Token, opensSentence: boolean, isCounted: boolean): void {
   const written = token.text.toLowerCase();
@@ -34,9 +35,9 @@ export function readWords(source: string, dictionary: Dictionary): Sentence {
     const gap = last ? text.slice(last.start + last.text.length, word.start) : '.';
     const clause = (last?.clause ?? 0) + (/[,.!?;:…]/.test(gap) ? 1 : 0);
     const token = { ...word, key, clause, isJoined: !gap.trim(), analyses: dictionary.lookUp(key) };
-    readMarks(token, /[.!?…]/.test(gap), token.isJoined && SMALL_COUNTS.includes(last?.key ?? ''));
+    readMarks(token, /[.!?…]/.test(gap), token.isJoined && can(last, isSmallCount));
     tokens.push(token);
   }
   markPhrases(tokens, dictionary);
-  return { text, tokens };
+  return { text, tokens, lacksClasses: dictionary.lacksClasses };
 }

@@ -1,17 +1,16 @@
-import { type Analysis, isCardinal, isNoun, isPersonal } from '../dictionary/analysis';
+import { type Analysis, isCardinal, isCase, isNoun, isPersonal } from '../dictionary/analysis';
+import { WHAT_OR_THAT } from '../spellings';
 import { assign, type Group, isBare } from './groups';
 import { casesAfter } from './neighbours';
-import { can, isWord, must, narrow, type Token } from './token';
-import { canDo, nearest } from './verbs';
-
-const isNominative = (analysis: Analysis): boolean => analysis.case === 'nom';
+import { can, isOf, must, narrow, type Token } from './token';
+import { canDo, isFiniteToken, nearest } from './verbs';
 
 /** A word that can only be nominative wins. One that could be the object must stand before the verb. */
 function findSubject(verb: Token, fitting: Group[]): Group | undefined {
-  const sure = fitting.filter(({ head }) => must(head, isNominative));
-  const mayTakeObject = casesAfter(verb).includes('acc') && !isWord(verb, ['коштувати']);
+  const sure = fitting.filter(({ head }) => must(head, isCase('nom')));
+  const mayTakeObject = casesAfter(verb).includes('acc') && !isOf(verb, 'costing');
   const likely = fitting.filter(
-    ({ head }) => !mayTakeObject || (head.start < verb.start && head.key !== 'що'),
+    ({ head }) => !mayTakeObject || (head.start < verb.start && head.key !== WHAT_OR_THAT),
   );
   const rivals = sure.length > 0 ? sure : likely;
   const named = rivals.filter(({ head }) => can(head, it => isNoun(it) || isPersonal(it)));
@@ -19,7 +18,7 @@ function findSubject(verb: Token, fitting: Group[]): Group | undefined {
   return rivals.find(({ head }) => head === nearest(heads, verb));
 }
 
-export function readSubject(verb: Token, groups: Group[]): void {
+function readSubject(verb: Token, groups: Group[]): void {
   const agrees = (subject: Analysis) => can(verb, analysis => canDo(subject, analysis));
   const isOrder = must(verb, analysis => analysis.tense === 'imp');
   const fitting = groups.filter(
@@ -27,7 +26,7 @@ export function readSubject(verb: Token, groups: Group[]): void {
       (head.role?.name ?? 'subject') === 'subject' &&
       can(head, agrees) &&
       !must(head, isCardinal) &&
-      !isWord(head, ['раз']) &&
+      !isOf(head, 'occasion') &&
       (!isOrder || can(head, isPersonal)),
   );
   const subject = findSubject(
@@ -36,8 +35,12 @@ export function readSubject(verb: Token, groups: Group[]): void {
   );
   if (!subject) return;
 
-  const name = isWord(verb, ['подобатися']) ? 'liked' : 'subject';
+  const name = isOf(verb, 'pleasing') ? 'liked' : 'subject';
   assign(subject, subject.head.role ?? { name, by: verb }, agrees);
   narrow(verb, analysis => can(subject.head, it => canDo(it, analysis)));
   verb.role = { name: 'doer', by: subject.head };
+}
+
+export function readSubjects(clause: Token[], groups: Group[]): void {
+  for (const verb of clause.filter(isFiniteToken)) readSubject(verb, groups);
 }

@@ -1,4 +1,6 @@
-import type { Analysis } from '../dictionary/analysis';
+import type { WordClass } from '../../course/wordClasses';
+import { type Analysis, inClass } from '../dictionary/analysis';
+import { WHAT_OR_THAT } from '../spellings';
 
 export type RoleName =
   | 'phrase'
@@ -57,6 +59,8 @@ export interface Sentence {
   /** What the tokens' places refer to. */
   text: string;
   tokens: Token[];
+  /** Its dictionary has no word classes, so no role can be found safely. */
+  lacksClasses?: boolean;
 }
 
 export const can = (token: Token | undefined, test: (analysis: Analysis) => boolean): boolean =>
@@ -65,12 +69,17 @@ export const can = (token: Token | undefined, test: (analysis: Analysis) => bool
 export const must = (token: Token | undefined, test: (analysis: Analysis) => boolean): boolean =>
   can(token, test) && (token?.analyses.every(test) ?? false);
 
-export const isWord = (token: Token | undefined, lemmas: readonly string[]): boolean =>
-  can(token, ({ lexeme }) => lemmas.includes(lexeme.lemma));
+/** Whether it can be a word of any of these classes. */
+export const isOf = (token: Token | undefined, ...names: WordClass[]): boolean =>
+  can(token, analysis => names.some(name => inClass(analysis, name)));
+
+/** Whether a row of the lexicon's relations, which may hold for `only` one class, holds for a word. */
+export const fitsOnly = (token: Token | undefined, only: string | undefined): boolean =>
+  only === undefined || can(token, ({ lexeme }) => lexeme.classes?.includes(only) ?? false);
 
 /** Що after a comma may be "that" as well as "what". */
 export const mayMeanThat = ({ key, start, isJoined }: Token): boolean =>
-  key === 'що' && start > 0 && !isJoined;
+  key === WHAT_OR_THAT && start > 0 && !isJoined;
 
 /** Keeps the analyses that pass, unless none does. Says whether any did. */
 export function narrow(token: Token, test: (analysis: Analysis) => boolean): boolean {

@@ -1,22 +1,24 @@
-import { clash, type Analysis, isFinite, isVerb } from '../dictionary/analysis';
-import { wordList } from '../wordList';
-import { can, isWord, must, type Token } from './token';
-
-const HELPERS = wordList(`хотіти могти змогти мусити любити подобатися вчитися забути боятися
-  пропонувати просити мати іти треба потрібно можна час радий готовий приємно важко легко`);
+import { type Analysis, clash, inClass, isFinite, isVerb } from '../dictionary/analysis';
+import { can, isOf, must, type Token } from './token';
 
 export const isFutureHelper = (token: Token | undefined): boolean =>
-  can(token, ({ lexeme, tense }) => lexeme.lemma === 'бути' && tense === 'fut');
+  can(token, it => inClass(it, 'be') && it.tense === 'fut');
+
+/** Було́ or бу́де: the forms of "to be" that can do without a subject. */
+export const isItWas = (it: Analysis): boolean =>
+  inClass(it, 'be') &&
+  (it.gender === 'n' || (it.tense === 'fut' && it.person === '3' && it.number === 'sg'));
 
 export const takesInfinitive = (token: Token): boolean =>
-  isFutureHelper(token) || (isWord(token, HELPERS) && !can(token, it => it.animacy === 'anim'));
+  isFutureHelper(token) ||
+  (isOf(token, 'takes-infinitive') && !can(token, it => it.animacy === 'anim'));
 
 export const isVerbToken = (token: Token): boolean => must(token, isVerb);
 
 export const isFiniteToken = (token: Token): boolean => isVerbToken(token) && can(token, isFinite);
 
 /** A verb other than "to be". */
-export const isAction = (token: Token): boolean => isVerbToken(token) && !isWord(token, ['бути']);
+export const isAction = (token: Token): boolean => isVerbToken(token) && !isOf(token, 'be');
 
 /** A noun is "he", "she", "it" or "they" to its verb. */
 export const canDo = (subject: Analysis, verb: Analysis): boolean =>

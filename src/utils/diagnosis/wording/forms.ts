@@ -1,9 +1,10 @@
 import { type Case, CASE_NAMES, GENDER_NAMES } from '../../course/word';
 import { isGuessed } from '../dictionary/analogy';
 import {
-  certain,
   type Analysis,
+  certain,
   type Features,
+  inClass,
   isModifier,
   type Tense,
 } from '../dictionary/analysis';
@@ -84,7 +85,7 @@ export function nameNominalForm(analyses: Analysis[], withAgreement: boolean): s
   const plain = analyses.filter(analysis => analysis.case === 'nom');
   if (plain.length > 0) {
     const agreement = agreementOf(plain);
-    if ((isModifier(first) || first.lexeme.lemma === 'два') && withAgreement) {
+    if ((isModifier(first) || inClass(first, 'two')) && withAgreement) {
       const genders = agreementOf(
         plain.map(analysis => ({
           ...analysis,

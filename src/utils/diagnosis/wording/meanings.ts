@@ -1,25 +1,15 @@
 import { normalizeWords } from '../../grading/normalize';
 import { isUsedIn } from '../../text/english';
-import { certain, type Analysis, isPersonal } from '../dictionary/analysis';
-import { mayMeanThat, type Token } from '../sentence/token';
+import { type Analysis, certain } from '../dictionary/analysis';
+import { PERSONAL } from '../dictionary/personal';
+import { fitsOnly, mayMeanThat, type Token } from '../sentence/token';
 
-// prettier-ignore
-const AS_OBJECT: Record<string, string[]> = {
-  я: ['me'], він: ['him', 'it'], вона: ['her', 'it'], воно: ['it'], ми: ['us'], вони: ['them'],
-};
-
-/** What these prepositions mean follows from the case after them. */
-const BY_CASE: Record<string, string[]> = {
-  'з gen': ['from'],
-  'з ins': ['with'],
-  'в gen': ['at'],
-  'в loc': ['in', 'at'],
-  'в acc': ['to', 'into', 'on'],
-  'на loc': ['on', 'at', 'in'],
-  'на acc': ['to', 'for', 'onto'],
-  'за acc': ['for'],
-  'за ins': ['behind', 'after'],
-};
+/** What a preposition means before the word that it leads to. */
+function senseOf({ lexeme }: Analysis, object: Token): string[] | undefined {
+  const name = certain(object.analyses, 'case');
+  return lexeme.senses?.find(sense => sense.case === name && fitsOnly(object, sense.only))
+    ?.meanings;
+}
 
 /** What a word means. The English of its sentence, if given, picks the meaning that it has there. */
 export function meaningOf(analysis: Analysis, token?: Token, english = ''): string | undefined {
@@ -27,8 +17,8 @@ export function meaningOf(analysis: Analysis, token?: Token, english = ''): stri
   const { lemma, pos } = analysis.lexeme;
   const object = token?.object;
   const meanings =
-    (isPersonal(analysis) && analysis.case !== 'nom' ? AS_OBJECT[lemma] : undefined) ??
-    (object && BY_CASE[`${lemma} ${certain(object.analyses, 'case')}`]) ??
+    (analysis.case === 'nom' ? undefined : PERSONAL.get(lemma)?.asObject) ??
+    (object && senseOf(analysis, object)) ??
     analysis.lexeme.meanings;
   const words = normalizeWords(english);
   const used = meanings.find(meaning => isUsedIn(meaning, words));

@@ -1,7 +1,6 @@
 import { isGuessed } from '../dictionary/analogy';
 import { certain, isNoun, isPersonal } from '../dictionary/analysis';
-import { FEW } from '../sentence/neighbours';
-import { can, isWord, type RoleName, type Token } from '../sentence/token';
+import { can, isOf, type RoleName, type Token } from '../sentence/token';
 import { isFutureHelper } from '../sentence/verbs';
 import { agreementOf, caseOf, explainCase, sharedFeatures, subjectOf } from './forms';
 import { describePair, introduce, quote, spell } from './words';
@@ -19,15 +18,15 @@ const OF_FORM = explainCase('gen');
 
 function phrase({ token }: Facts): string {
   const words = token.phrase?.tokens ?? [];
-  return words[1]?.key === 'звати'
+  return isOf(words[1], 'calling')
     ? `Мене́ зва́ти is literally ${quote('to call me')}, so it has ${quote('me')}, not ${quote('I')}.`
     : `${introduce(words)} is a set phrase, to be learned whole.`;
 }
 
 function count({ by, cause }: Facts): string {
-  if (isWord(by, FEW))
+  if (isOf(by, 'few'))
     return `After two, three and four (here ${cause}) a noun is in the plain plural.`;
-  const rule = isWord(by, ['нуль']) ? '' : ', as after most numbers from five up,';
+  const rule = isOf(by, 'zero') ? '' : ', as after most numbers from five up,';
   return `After ${cause}${rule} a noun takes the genitive plural, as if ${quote('so many of them')}.`;
 }
 
@@ -41,7 +40,7 @@ function preposition({ token, by, cause, form }: Facts): string {
 
 function object({ token, by, cause, form }: Facts): string {
   const verb = by ? introduce([by]) : cause;
-  if (isWord(by, ['звати'])) {
+  if (isOf(by, 'calling')) {
     return `Зва́ти means ${quote('to call')}, and the person who is called takes ${form}.`;
   }
   if (caseOf(token) === 'dat')
@@ -63,7 +62,7 @@ export function whyAgreement(token: Token): string | undefined {
   const isVerb = can(token, analysis => analysis.tense !== undefined);
   const what = isVerb ? 'a verb in the past' : 'a word that goes with it';
   if (!by) return needed && `Here it needs the ${needed} form.`;
-  if (isWord(by, ['ви'])) return 'Ви always takes the plural, even when it means one person.';
+  if (isOf(by, 'polite')) return 'Ви always takes the plural, even when it means one person.';
 
   const isCounted = by.role?.name === 'count' && by.role.by === token;
   const nouns = isCounted
@@ -117,7 +116,7 @@ const REASONS: Record<RoleName, (facts: Facts) => string | undefined> = {
     `Ukrainian says ${quote('at me there is…')}, so what someone has is not an object and keeps its plain form.`,
   quantity: ({ cause }) => `After a word for an amount, here ${cause}, a noun takes ${OF_FORM}.`,
   absence: ({ by, cause }) =>
-    `With ${isWord(by, ['бути']) ? `не ${cause}` : cause}, whatever is missing takes ${OF_FORM}.`,
+    `With ${isOf(by, 'be') ? `не ${cause}` : cause}, whatever is missing takes ${OF_FORM}.`,
   of: ({ cause }) => `It adds ${quote('of…')} to ${cause}, and the genitive is the form for that.`,
   address: () => `When you speak to someone, the word for them takes ${explainCase('voc')}.`,
   subject: ({ cause }) =>

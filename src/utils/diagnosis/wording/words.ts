@@ -1,6 +1,7 @@
 import { capitalize, STRESS } from '../../text/script';
-import { certain, type Analysis, isVerb } from '../dictionary/analysis';
+import { type Analysis, certain, isVerb } from '../dictionary/analysis';
 import type { Token } from '../sentence/token';
+import { THERE_IS } from '../spellings';
 import { meaningOf } from './meanings';
 
 /** Joins sentences, leaving out those that there was nothing to say for. */
@@ -68,6 +69,6 @@ export function introduce(tokens: Token[]): string {
     return tokens.length === phrase.tokens.length ? whole : `${words}, as in ${whole}`;
   }
   const isOneWord =
-    first && tokens.length === 1 && (first.key === 'є' || certain(first.analyses, 'lexeme'));
+    first && tokens.length === 1 && (first.key === THERE_IS || certain(first.analyses, 'lexeme'));
   return isOneWord ? withMeaning(words, first.analyses[0], first) : words;
 }
