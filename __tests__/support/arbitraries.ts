@@ -41,6 +41,13 @@ export const savedWord = fc.record({
 
 const localDate = fc.constantFrom('2026-12-31', '2027-01-01', '2027-01-02');
 
+export const testedOut = fc.record({
+  kind: fc.constant('testedOut'),
+  id: fc.constant('tested-out'),
+  lessonId: fc.constantFrom('hello', 'goodbye'),
+  localDate,
+});
+
 export const history = fc
   .array(
     fc.oneof(
@@ -61,6 +68,7 @@ export const history = fc
         accuracy: fc.constantFrom(0.5, 0.8, 1),
         xp: fc.constant(5),
       }),
+      testedOut,
     ),
   )
   .map(records => records.map((record, index) => ({ ...record, id: `record-${index}` })));

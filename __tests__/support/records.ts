@@ -28,6 +28,13 @@ export const resultOf = (lessonId: string, localDate = daysAgo(30)): ProgressRec
   xp: 10,
 });
 
+/** What a test leaves that skipped the course's first so many units. */
+export const unitsTestedOut = (count: number, localDate = daysAgo(1)): ProgressRecord[] =>
+  course()
+    .units.slice(0, count)
+    .flatMap(({ lessonIds }) => lessonIds)
+    .map(lessonId => ({ kind: 'testedOut', id: randomUUID(), lessonId, localDate }));
+
 /** The results that make this lesson the next one. */
 export function lessonsBefore(lessonId: string): ProgressRecord[] {
   const ids = course().lessons.map(({ id }) => id);

@@ -11,6 +11,7 @@ export function tourOf(pack: ContentPack, today = localDateAt(new Date())): Reco
   return {
     'Course Map': '/course',
     'Lesson Player': `/lesson/${pack.lessons[0]?.id}`,
+    Placement: '/placement',
     'Vocabulary Browser': '/words',
     'Word Detail': `/words/${pack.words.find(({ pos }) => pos === 'verb')?.id}`,
     'Practice Hub': '/practice',

@@ -23,6 +23,8 @@ export type GuestParams = {
 /** The screens that open above the tabs. */
 export type LearnerParams = {
   Lesson: ById;
+  /** With a unit, it tests into that one. */
+  Placement: { unitId?: string } | undefined;
   Progress: undefined;
   Settings: undefined;
   RecoveryKey: undefined;

@@ -32,6 +32,12 @@ export const LEARNER_ROUTES: Routes<LearnerParams> = {
     immersive: true,
     screen: lazyScreen(async () => (await import('../screens/Lesson')).LessonPlayer),
   },
+  Placement: {
+    path: 'placement/:unitId?',
+    title: 'Placement test',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/Placement')).Placement),
+  },
   WordDetail: {
     path: 'words/:id',
     title: 'Word',

@@ -26,6 +26,16 @@ test('a module finished on two devices pays once, and both days are active', () 
   expect(digest.xpByDay).toEqual({ '2027-01-01': 10, '2027-01-02': 0 });
 });
 
+test('testing out leaves no run and no XP, and keeps its first day', () => {
+  const record = { kind: 'testedOut', lessonId: 'hello' };
+  const days = ['2027-01-02', '2027-01-01', '2027-01-03'];
+  const digest = extendDigest(
+    EMPTY_DIGEST,
+    days.map(localDate => ({ ...record, localDate })),
+  );
+  expect(digest).toEqual({ ...EMPTY_DIGEST, testedOut: { hello: '2027-01-01' } });
+});
+
 test('a lesson is done at 80%, and stays done after a worse run', () => {
   const after = (...accuracies) =>
     extendDigest(

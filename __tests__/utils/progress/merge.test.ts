@@ -1,11 +1,18 @@
 import fc from 'fast-check';
 
 import { mergeRecord } from '../../../src/utils/progress/merge';
-import { deck, episode, savedWord, SEEDED, withShuffle } from '../../support/arbitraries';
+import {
+  deck,
+  episode,
+  savedWord,
+  SEEDED,
+  testedOut,
+  withShuffle,
+} from '../../support/arbitraries';
 
 const mergeAll = records => records.reduce(mergeRecord, undefined);
 
-describe.each(Object.entries({ deck, episode, savedWord }))(
+describe.each(Object.entries({ deck, episode, savedWord, testedOut }))(
   'versions of one %s',
   (_kind, record) => {
     test('merge to the same record in any order, however often they are delivered', () => {

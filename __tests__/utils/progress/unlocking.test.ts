@@ -2,8 +2,9 @@ import fc from 'fast-check';
 
 import { lessonStates, lessonsToKeepOpen } from '../../../src/utils/progress/unlocking';
 
-const progressOf = (lessons, kept = []) => ({
+const progressOf = (lessons, kept = [], testedOut = []) => ({
   lessons,
+  testedOut: Object.fromEntries(testedOut.map(id => [id, '2027-01-05'])),
   keptOpen: Object.fromEntries(kept.map(id => [id, true])),
 });
 const statesOf = (ids, ...progress) => [...lessonStates(ids, progressOf(...progress)).values()];
@@ -14,6 +15,11 @@ test('only the first lesson is open at the start', () => {
 
 test('a lesson opens when the one before is done, not when it was only tried', () => {
   expect(statesOf(['a', 'b', 'c'], { a: 'done', b: 'tried' })).toEqual(['done', 'open', 'locked']);
+});
+
+test('a lesson that was tested out is done, even after a failed run of it', () => {
+  const states = statesOf(['a', 'b', 'c', 'd'], { b: 'tried' }, [], ['a', 'b']);
+  expect(states).toEqual(['done', 'done', 'open', 'locked']);
 });
 
 test('lessons added behind the learner are all open', () => {

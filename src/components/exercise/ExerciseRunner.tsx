@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { Fragment, useCallback, type ReactElement } from 'react';
 
 import type { Verdict } from '../../utils/grading/grade';
 import { isSecondTry, type Run, type RunEvent, type Skill } from '../../utils/lesson/run';
@@ -15,10 +15,12 @@ import { useSkill } from './useSkill';
 interface Props {
   run: Run;
   send: (event: RunEvent) => void;
+  /** Makes it a test, which is this far along from 0 to 1. A test looks up no word. */
+  testProgress?: number;
 }
 
 /** Shows a run's current step as a whole screen. */
-export function ExerciseRunner({ run, send }: Props): ReactElement | null {
+export function ExerciseRunner({ run, send, testProgress }: Props): ReactElement | null {
   const { steps, index, answers, checked } = run;
   const step = steps[index];
   const canListen = useSkill(run, 'listening');
@@ -32,7 +34,11 @@ export function ExerciseRunner({ run, send }: Props): ReactElement | null {
   if (!step) return null;
 
   const leave = () => send({ type: 'left', index });
-  const header = (
+  const isTest = testProgress !== undefined;
+  const Host = isTest ? Fragment : GlossHost;
+  const header = isTest ? (
+    <ProgressTopBar value={Math.round(testProgress * 100)} max={100} />
+  ) : (
     <ProgressTopBar value={checked ? index + 1 : index} max={steps.length}>
       <WordListButton />
     </ProgressTopBar>
@@ -47,7 +53,7 @@ export function ExerciseRunner({ run, send }: Props): ReactElement | null {
     );
   }
   return (
-    <GlossHost key={index}>
+    <Host key={index}>
       <ListeningContext value={canListen}>
         {step.kind === 'card' ? (
           <CardStep {...shared} card={step.card} byEar={step.byEar} />
@@ -58,12 +64,13 @@ export function ExerciseRunner({ run, send }: Props): ReactElement | null {
             isSecondTry={isSecondTry(run)}
             outcome={checked ? answers[answers.length - 1] : undefined}
             hinted={run.hinted}
+            checkLabel={isTest ? 'Next' : undefined}
             onHint={hint}
             onCheck={check}
             onExplain={() => send({ type: 'explained' })}
           />
         )}
       </ListeningContext>
-    </GlossHost>
+    </Host>
   );
 }

@@ -29,6 +29,7 @@ interface Props {
   /** The answer, once it has been checked. */
   outcome: Answer | undefined;
   hinted: boolean;
+  checkLabel?: string;
   onHint: () => void;
   onCheck: (answer: string, verdict: Verdict) => void;
   onExplain: () => void;
@@ -46,6 +47,7 @@ export function ExerciseStep({
   isSecondTry,
   outcome,
   hinted,
+  checkLabel = 'Check',
   onHint,
   onCheck,
   onExplain,
@@ -97,7 +99,7 @@ export function ExerciseStep({
   ) : (
     <>
       {answered === 'typing' && usesAppKeyboard && <CyrillicKeyboard {...draft.keys} />}
-      <StepActions label="Check" disabled={!hasAnswer} onPress={check}>
+      <StepActions label={checkLabel} disabled={!hasAnswer} onPress={check}>
         {isHeard && <PutOffButton skill="listening" onPutOff={onPutOff} />}
         {isHeard && clip.status === 'failed' ? (
           <Button label="Skip this one" kind="quiet" onPress={onContinue} />

@@ -2,15 +2,14 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAppDispatch } from '../../store/hooks';
 import type { Thunk } from '../../store/types';
-import type { Exercise } from '../../utils/course/lesson';
 
 /**
  * Deals a round, and is undefined until it has. A round with exercises stays as it is; an empty one
  * is dealt again whenever `source` changes.
  */
-export function useDealt(deal: () => Thunk<Exercise[]>, source?: unknown): Exercise[] | undefined {
+export function useDealt<Item>(deal: () => Thunk<Item[]>, source?: unknown): Item[] | undefined {
   const dispatch = useAppDispatch();
-  const [dealt, setDealt] = useState<{ exercises?: Exercise[]; error?: unknown }>({});
+  const [dealt, setDealt] = useState<{ exercises?: Item[]; error?: unknown }>({});
   const hasBegun = Boolean(dealt.exercises?.length);
   const start = useEffectEvent(() => dispatch(deal()));
 

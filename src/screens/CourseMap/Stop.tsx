@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Play from 'lucide-react-native/icons/play';
@@ -18,6 +19,7 @@ const LOOKS = {
   locked: { glyph: Lock, mark: 'edge', fill: 'sunken', edge: 'line' },
   open: { glyph: Play, mark: 'onAction', fill: 'action', edge: 'action' },
   done: { glyph: Check, mark: 'sunflowerInk', fill: 'sunflowerSoft', edge: 'sunflower' },
+  'tested out': { glyph: ChevronsRight, mark: 'sunflowerInk', fill: 'surface', edge: 'sunflower' },
 } as const;
 
 /** Lighter than an open lesson, which stays the main thing to do. */
@@ -35,12 +37,14 @@ export function Stop({ row }: { row: LessonRow | ConversationRow }): ReactElemen
   const { id, title, situation } = isLesson ? row.lesson : row.conversation;
   const navigation = useNavigation();
   const colors = useColors();
-  const { glyph, mark, fill, edge } = !isLesson && state === 'open' ? WAITING_TALK : LOOKS[state];
+  const standing = isLesson && row.isTestedOut ? 'tested out' : state;
+  const { glyph, mark, fill, edge } =
+    !isLesson && state === 'open' ? WAITING_TALK : LOOKS[standing];
   const locked = state === 'locked';
 
   return (
     <Tappable
-      aria-label={`${isLesson ? '' : 'Conversation: '}${title}, ${state}`}
+      aria-label={`${isLesson ? '' : 'Conversation: '}${title}, ${standing}`}
       disabled={locked}
       onPress={() => navigation.navigate(isLesson ? 'Lesson' : 'Conversation', { id })}
       style={styles.row}
@@ -65,9 +69,9 @@ export function Stop({ row }: { row: LessonRow | ConversationRow }): ReactElemen
         <Text preset="heading" color={locked ? 'muted' : state === 'open' ? 'action' : 'ink'}>
           {title}
         </Text>
-        {state === 'open' && (
+        {(standing === 'open' || standing === 'tested out') && (
           <Text preset="small" color="muted">
-            {situation}
+            {standing === 'open' ? situation : 'Tested out'}
           </Text>
         )}
       </Stack>

@@ -5,6 +5,7 @@ import { selectOutline } from '../../store/course/slice';
 import {
   selectLessonStates,
   selectNextLesson,
+  selectTestedOut,
   selectUnitToContinue,
 } from '../../store/progress/selectors';
 import type { Unit } from '../../utils/course/lesson';
@@ -16,6 +17,8 @@ export interface UnitRow {
   key: string;
   unit: Unit;
   done: number;
+  /** Every lesson was tested out, and none has been finished since. */
+  isTestedOut: boolean;
   locked: boolean;
 }
 
@@ -24,6 +27,7 @@ export interface LessonRow {
   key: string;
   lesson: LessonOutline;
   state: LessonState;
+  isTestedOut: boolean;
   /** Its place in the unit, which sets where the path bends. */
   place: number;
 }
@@ -40,8 +44,8 @@ export interface ConversationRow {
 export type Row = UnitRow | LessonRow | ConversationRow;
 
 export const selectRows = createSelector(
-  [selectOutline, selectLessonStates, selectConversations],
-  ({ units, lessons }, states, conversations): Row[] => {
+  [selectOutline, selectLessonStates, selectTestedOut, selectConversations],
+  ({ units, lessons }, states, testedOut, conversations): Row[] => {
     const lessonsById = new Map(lessons.map(lesson => [lesson.id, lesson]));
     return units.flatMap(unit => {
       const rows = unit.lessonIds
@@ -52,12 +56,14 @@ export const selectRows = createSelector(
           lesson,
           place,
           state: states.get(lesson.id) ?? 'locked',
+          isTestedOut: testedOut.has(lesson.id),
         }));
       const heading: UnitRow = {
         kind: 'unit',
         key: `unit/${unit.id}`,
         unit,
         done: rows.filter(row => row.state === 'done').length,
+        isTestedOut: rows.every(row => row.isTestedOut),
         locked: rows.every(row => row.state === 'locked'),
       };
       const talks = conversations

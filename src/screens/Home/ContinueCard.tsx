@@ -8,12 +8,14 @@ import { Border } from '../../components/stitch/Border';
 import { Motif } from '../../components/stitch/Motif';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
+import { selectOffersPlacement } from '../../store/placement/selectors';
 import { selectNextLesson, selectUnitToContinue } from '../../store/progress/selectors';
 
 export function ContinueCard({ isSecond }: { isSecond: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const unit = useAppSelector(selectUnitToContinue);
   const lesson = useAppSelector(selectNextLesson);
+  const offersPlacement = useAppSelector(selectOffersPlacement);
   if (!unit) return null;
 
   const kind = isSecond ? 'secondary' : 'primary';
@@ -49,6 +51,13 @@ export function ContinueCard({ isSecond }: { isSecond: boolean }): ReactElement 
           label="Practise"
           kind={kind}
           onPress={() => navigation.navigate('Tabs', { screen: 'PracticeHub' })}
+        />
+      )}
+      {offersPlacement && (
+        <Button
+          label="I already know some"
+          kind="quiet"
+          onPress={() => navigation.navigate('Placement')}
         />
       )}
     </Card>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../store/hooks';
 import { selectTodayXp } from '../../store/progress/selectors';
-import { selectIsReviewDue, selectLearnedWordIds } from '../../store/review/selectors';
+import { selectIsReviewDue, selectMayHaveReview } from '../../store/review/selectors';
 import type { RootState } from '../../store/types';
 import { ContinueCard } from './ContinueCard';
 import { ReviewCard } from './ReviewCard';
@@ -11,7 +11,7 @@ import { ReviewCard } from './ReviewCard';
 const selectShowsReview = (state: RootState): boolean =>
   state.progress.status === 'complete'
     ? selectIsReviewDue(state)
-    : selectTodayXp(state) === 0 && selectLearnedWordIds(state).length > 0;
+    : selectTodayXp(state) === 0 && selectMayHaveReview(state);
 
 /** The review while one is due, and the next lesson. The first of them is the main action. */
 export function TodaysWork(): ReactElement {

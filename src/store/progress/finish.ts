@@ -73,9 +73,9 @@ const finish =
           taught,
           ratesWords = true,
         } = settle({ digest, stamp, at, today });
-        const { learned, cards } = selectMemory(getState());
+        const { cards, ...words } = selectMemory(getState());
         const rated = ratesWords ? outcomes : [];
-        for (const [wordId, card] of creditWords(rated, { learned, taught }, cards, today)) {
+        for (const [wordId, card] of creditWords(rated, { ...words, taught }, cards, today)) {
           records.push({ kind: 'card', wordId, ...card, stamp });
         }
         const uses = outcomes.flatMap(outcome => outcome.uses);

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { LocalDate } from '../../utils/calendar/localDate';
 import { streakOn } from '../../utils/progress/streak';
 import { lessonStates } from '../../utils/progress/unlocking';
 import { selectOutline } from '../course/slice';
@@ -20,17 +21,29 @@ export const selectLessonStates = createSelector(
     selectOutline,
     (state: RootState) => state.progress.digest.lessons,
     (state: RootState) => state.progress.digest.keptOpen,
+    (state: RootState) => state.progress.digest.testedOut,
     // Empty once `moveKeptOpenToProgress` has run.
     (state: RootState) => state.account.keptOpen,
   ],
-  (outline, lessons, keptOpen, keptOnDevice) =>
+  (outline, lessons, keptOpen, testedOut, keptOnDevice) =>
     lessonStates(
       outline.lessons.map(({ id }) => id),
       {
         lessons,
+        testedOut,
         keptOpen: { ...keptOpen, ...Object.fromEntries(keptOnDevice.map(id => [id, true])) },
       },
     ),
+);
+
+/** The lessons that are done only because they were tested out, each with the day of that test. */
+export const selectTestedOut = createSelector(
+  [
+    (state: RootState) => state.progress.digest.testedOut,
+    (state: RootState) => state.progress.digest.lessons,
+  ],
+  (testedOut, lessons): ReadonlyMap<string, LocalDate> =>
+    new Map(Object.entries(testedOut).filter(([id]) => lessons[id] !== 'done')),
 );
 
 const selectFurthestLesson = createSelector(

@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { LocalDate } from '../../utils/calendar/localDate';
 import { dueWords, type Memory } from '../../utils/review/due';
 import { strengthOf, type Strength } from '../../utils/review/stage';
 import { selectOutline } from '../course/slice';
 import { selectToday } from '../device';
-import { selectLessonStates } from '../progress/selectors';
+import { selectLessonStates, selectTestedOut } from '../progress/selectors';
 import type { RootState } from '../types';
 import { selectCards } from '../words/cards';
 
@@ -16,11 +17,27 @@ export const selectLearnedWordIds = createSelector(
   ],
 );
 
+const selectTestedOutWords = createSelector(
+  [selectOutline, selectTestedOut],
+  ({ lessons }, testedOut): ReadonlyMap<string, LocalDate> =>
+    new Map(
+      lessons.flatMap(({ id, wordIds }) => {
+        const day = testedOut.get(id);
+        return day ? wordIds.map(wordId => [wordId, day] as const) : [];
+      }),
+    ),
+);
+
 export const selectLastReviewOn = (state: RootState) => state.progress.edits.review.daily?.date;
 
 export const selectMemory = createSelector(
-  [selectLearnedWordIds, selectCards, selectLastReviewOn],
-  (learned, cards, lastReviewOn): Memory => ({ learned, cards, lastReviewOn }),
+  [selectLearnedWordIds, selectCards, selectLastReviewOn, selectTestedOutWords],
+  (learned, cards, lastReviewOn, testedOut): Memory => ({
+    learned,
+    cards,
+    lastReviewOn,
+    testedOut,
+  }),
 );
 
 export const selectDueWords = createSelector([selectMemory, selectToday], dueWords);
@@ -28,6 +45,12 @@ export const selectDueWords = createSelector([selectMemory, selectToday], dueWor
 /** One round is a day's work. Whatever it leaves waits for tomorrow, unless the learner asks. */
 export const selectIsReviewDue = (state: RootState): boolean =>
   selectLastReviewOn(state) !== selectToday(state) && selectDueWords(state).limit > 0;
+
+/** Known before the cards are read: some word is learned, and was not tested out only today. */
+export function selectMayHaveReview(state: RootState): boolean {
+  const testedOut = selectTestedOutWords(state);
+  return selectLearnedWordIds(state).some(id => testedOut.get(id) !== selectToday(state));
+}
 
 /** How many of the learned words are strong, fading and due. */
 export const selectStrengths = createSelector([selectMemory, selectToday], (memory, today) => {

@@ -7,8 +7,8 @@ const NOT_SAVED =
 
 /** A `commit` that fails in words that a learner can act on. */
 export const saveEdit =
-  (makeRecords: MakeRecords): Thunk =>
+  (makeRecords: MakeRecords, finished?: string): Thunk =>
   dispatch =>
-    dispatch(commit(makeRecords)).catch((cause: unknown) => {
+    dispatch(commit(makeRecords, finished)).catch((cause: unknown) => {
       throw new Error(NOT_SAVED, { cause });
     });

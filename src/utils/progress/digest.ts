@@ -10,12 +10,20 @@ export const digestSchema = z.object({
   lessons: z.record(z.string(), z.enum(['tried', 'done'])),
   /** The lessons that stay open whatever a pack puts before them. */
   keptOpen: z.record(z.string(), z.literal(true)).default({}),
+  /** The day on which each lesson was first tested out. It says nothing of runs, which `lessons` has. */
+  testedOut: z.record(z.string(), z.string()).default({}),
   /** The award that counts for each thing that pays once, by `onceKey`. */
   paid: z.record(z.string(), z.object({ localDate: z.string(), amount: z.number() })),
 });
 export type Digest = z.infer<typeof digestSchema>;
 
-export const EMPTY_DIGEST: Digest = { xpByDay: {}, lessons: {}, keptOpen: {}, paid: {} };
+export const EMPTY_DIGEST: Digest = {
+  xpByDay: {},
+  lessons: {},
+  keptOpen: {},
+  testedOut: {},
+  paid: {},
+};
 
 export const onceKey = (source: RecordOf<'xp'>['source'], id: string): string => `${source}/${id}`;
 
@@ -36,6 +44,11 @@ function addXp({ xpByDay, paid }: Digest, { source, amount, localDate, onceFor }
   if (dropped) credit(dropped.localDate, -dropped.amount);
 }
 
+function addTestedOut({ testedOut }: Digest, { lessonId, localDate }: RecordOf<'testedOut'>) {
+  const known = testedOut[lessonId];
+  if (known === undefined || localDate < known) testedOut[lessonId] = localDate;
+}
+
 /** Takes in records that the digest has not seen before, in any order. */
 export function extendDigest(digest: Digest, records: readonly HistoryRecord[]): Digest {
   if (records.length === 0) return digest;
@@ -43,11 +56,13 @@ export function extendDigest(digest: Digest, records: readonly HistoryRecord[]):
     xpByDay: { ...digest.xpByDay },
     lessons: { ...digest.lessons },
     keptOpen: { ...digest.keptOpen },
+    testedOut: { ...digest.testedOut },
     paid: { ...digest.paid },
   };
   for (const record of records) {
     if (record.kind === 'xp') addXp(next, record);
     else if (record.kind === 'keptOpen') next.keptOpen[record.lessonId] = true;
+    else if (record.kind === 'testedOut') addTestedOut(next, record);
     else if (record.kind === 'result' && next.lessons[record.lessonId] !== 'done') {
       next.lessons[record.lessonId] = passes(record.accuracy) ? 'done' : 'tried';
     }

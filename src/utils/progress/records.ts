@@ -38,6 +38,14 @@ const keptOpenSchema = z.object({
   at: instant,
 });
 
+/** A test showed that the learner knows this lesson, which they had not finished. */
+const testedOutSchema = z.object({
+  kind: z.literal('testedOut'),
+  id: randomId,
+  lessonId: idSchema,
+  localDate: z.iso.date(),
+});
+
 const xpSchema = z.object({
   kind: z.literal('xp'),
   id: randomId,
@@ -157,6 +165,7 @@ const conversationSchema = z.object({
 export const recordSchema = z.discriminatedUnion('kind', [
   resultSchema,
   keptOpenSchema,
+  testedOutSchema,
   xpSchema,
   attemptSchema,
   deckSchema,
@@ -193,6 +202,7 @@ export function recordId(record: ProgressRecord): string {
       return `${record.completedAt.slice(0, 10)}.${record.id}`;
     case 'keptOpen':
       return `${record.at.slice(0, 10)}.${record.id}`;
+    case 'testedOut':
     case 'xp':
       return `${record.localDate}.${record.id}`;
     case 'attempt':

@@ -2,7 +2,11 @@ import type { Digest } from './digest';
 
 export type LessonState = 'locked' | 'open' | 'done';
 
-type Progress = Pick<Digest, 'lessons' | 'keptOpen'>;
+type Progress = Pick<Digest, 'lessons' | 'keptOpen' | 'testedOut'>;
+
+/** A lesson that was tested out counts as done. */
+export const isLessonDone = ({ lessons, testedOut }: Progress, id: string): boolean =>
+  lessons[id] === 'done' || typeof testedOut[id] === 'string';
 
 /**
  * Every lesson is open up to the furthest one reached, so a lesson that is added behind the learner
@@ -10,17 +14,16 @@ type Progress = Pick<Digest, 'lessons' | 'keptOpen'>;
  */
 export function lessonStates(
   lessonIds: readonly string[],
-  { lessons, keptOpen }: Progress,
+  progress: Progress,
 ): Map<string, LessonState> {
+  const { lessons, keptOpen } = progress;
+  const isDone = (id: string) => isLessonDone(progress, id);
   const furthest = lessonIds.reduce((reached, id, index) => {
-    if (lessons[id] === 'done') return index + 1;
+    if (isDone(id)) return index + 1;
     return lessons[id] === 'tried' || keptOpen[id] === true ? index : reached;
   }, 0);
   return new Map(
-    lessonIds.map((id, index) => [
-      id,
-      lessons[id] === 'done' ? 'done' : index <= furthest ? 'open' : 'locked',
-    ]),
+    lessonIds.map((id, index) => [id, isDone(id) ? 'done' : index <= furthest ? 'open' : 'locked']),
   );
 }
 

@@ -3,7 +3,7 @@ import { daysUntilDue } from '../cards/schedule';
 import { shuffled, type Random } from '../chance/random';
 import type { Sentence } from '../course/sentence';
 import type { Steps } from '../steps/Job';
-import { dueWords, type Cards, type Memory } from './due';
+import { dueWords, withPresumedCards, type Cards, type Memory } from './due';
 import { stageOf, STAGES, stagesFor, type Stage } from './stage';
 import { tasksFor, type Task } from './tasks';
 
@@ -150,19 +150,27 @@ export function* chooseTasks(
   const byWord = yield* indexByWord(sentences);
   const usesOf = (id: string) => byWord.get(id)?.length ?? 0;
   const mostUsedFirst = (ids: string[]) => ids.sort((a, b) => usesOf(b) - usesOf(a));
-  const { recent, overdue, limit, isAfterBreak } = dueWords(learner, today);
+  const { recent, overdue, presumed, limit, presumedLimit, isAfterBreak } = dueWords(
+    learner,
+    today,
+  );
   yield;
   const due = isAfterBreak
     ? mostUsedFirst([...recent, ...overdue])
     : [...mostUsedFirst(recent), ...mostUsedFirst(overdue)];
-  const wordIds = due.filter(id => byWord.has(id)).slice(0, limit);
+  const first = (count: number, ids: string[]) => ids.filter(id => byWord.has(id)).slice(0, count);
+  const wordIds = [
+    ...first(limit - presumedLimit, due),
+    ...first(presumedLimit, mostUsedFirst(presumed)),
+  ];
+  yield;
 
   const worth = yield* weighNearlyDue(learner, today);
   for (const id of due) worth.set(id, WORTH.waiting);
   for (const id of wordIds) worth.set(id, 1);
 
   // Rare words go first, as the common ones come along with them.
-  const round = new Round(learner, worth, random);
+  const round = new Round({ ...learner, cards: withPresumedCards(learner, today) }, worth, random);
   wordIds.sort((a, b) => usesOf(a) - usesOf(b));
   for (const id of wordIds) yield* round.cover(id, byWord.get(id) ?? []);
   return shuffled(round.tasks, random).sort(

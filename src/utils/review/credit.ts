@@ -1,7 +1,7 @@
 import type { LocalDate } from '../calendar/localDate';
 import { reschedule, type Rating, type Schedule } from '../cards/schedule';
 import type { Answer } from '../lesson/run';
-import type { Cards } from './due';
+import { withPresumedCards, type Cards, type Memory } from './due';
 import type { Evidence } from './evidence';
 import { stageOf } from './stage';
 
@@ -36,7 +36,7 @@ function applyRatings(card: Schedule | undefined, ratings: Rating[], today: Loca
   return ratings.at(-1) === 'again' ? lapsed : reschedule(lapsed, 'hard', today);
 }
 
-interface Words {
+interface Words extends Pick<Memory, 'testedOut'> {
   /** The words of finished lessons. Others are left alone, unless they have a card. */
   learned: readonly string[];
   /** The words of the lesson that this run has finished for the first time. */
@@ -46,14 +46,15 @@ interface Words {
 /** The schedules that a finished run changes, by word. */
 export function creditWords(
   outcomes: readonly Outcome[],
-  { learned, taught = [] }: Words,
+  { learned, testedOut, taught = [] }: Words,
   cards: Cards,
   today: LocalDate,
 ): Map<string, Schedule> {
   const isLearned = new Set(learned);
   const changed = new Map<string, Schedule>();
-  for (const [id, ratings] of rateWords(outcomes, cards)) {
-    if (cards[id] || isLearned.has(id)) changed.set(id, applyRatings(cards[id], ratings, today));
+  const before = withPresumedCards({ cards, testedOut }, today);
+  for (const [id, ratings] of rateWords(outcomes, before)) {
+    if (cards[id] || isLearned.has(id)) changed.set(id, applyRatings(before[id], ratings, today));
   }
   for (const id of taught) if (!cards[id]) changed.set(id, reschedule(undefined, 'good', today));
   return changed;
