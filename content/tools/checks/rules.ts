@@ -13,6 +13,11 @@ const LEAST_SHARE_OF_MOST = 2 / 3;
 const formsOf = ({ forms }: Lexeme, tags: FormTag[]): Form[] =>
   forms.filter(form => tags.every(tag => form.tags.includes(tag)));
 
+/** Нарече́ний and вихідни́й change as adjectives do, so no rule about nouns is meant for them. */
+const isAdjectiveAsNoun = (lexeme: Lexeme): boolean =>
+  lexeme.pos === 'noun' &&
+  formsOf(lexeme, ['gen']).some(({ value }) => /(ого|ої|их)$/.test(plain(value)));
+
 const baseOf = (lexeme: Lexeme, { base }: Rule): string =>
   plain(base.length > 0 ? (formsOf(lexeme, base)[0]?.value ?? '') : lexeme.stressed);
 
@@ -64,7 +69,9 @@ function findFault(
 
 /** A stated rule holds for every word that has a table, or its text gives the form that breaks it. */
 export function checkRules({ statedRules, lexicon }: CompiledCourse): Finding[] {
-  const lexemes = lexicon.entries.map(({ lexeme }) => lexeme);
+  const lexemes = lexicon.entries
+    .map(({ lexeme }) => lexeme)
+    .filter(each => !isAdjectiveAsNoun(each));
   return statedRules.flatMap(stated =>
     stated.rules.flatMap(rule => {
       const message = findFault(rule, stated, lexemes);
