@@ -41,3 +41,8 @@
   src: url('@fontsource/noto-serif/files/noto-serif-latin-600-normal.woff2');
   unicode-range: U+0000-00FF, U+02BB-02BC, U+2000-206F, U+20AC, U+2212;
 }
+@font-face {
+  font-family: MarckScript-Regular;
+  font-display: swap;
+  src: url('../assets/fonts/MarckScript-Regular.ttf');
+}

@@ -20,7 +20,7 @@ const MATERIALS = [
   },
   {
     title: 'Fonts',
-    text: 'Noto Sans and Noto Serif, by the Noto Project Authors, under the SIL Open Font License 1.1.',
+    text: 'Noto Sans and Noto Serif, by the Noto Project Authors, and Marck Script, by Denis Masharov and Marck Fogel, all under the SIL Open Font License 1.1.',
   },
   {
     title: 'Icons',

@@ -18,7 +18,7 @@ export const offline = (): Plugin[] =>
       })),
     },
     workbox: {
-      globPatterns: ['**/*.{html,js,css,woff2,svg}'],
+      globPatterns: ['**/*.{html,js,css,woff2,ttf,svg}'],
       navigateFallbackDenylist: [/^\/(\.well-known|auth|content|health|me|media|standin)(\/|$)/],
       inlineWorkboxRuntime: true,
       clientsClaim: true,

@@ -66,6 +66,8 @@ export const fonts = {
   strong: 'NotoSans-SemiBold',
   italic: 'NotoSans-Italic',
   serif: 'NotoSerif-SemiBold',
+  /** Ukrainian as it is written by hand. It has no stress mark. */
+  handwriting: 'MarckScript-Regular',
 } as const;
 
 const face = (
@@ -91,6 +93,7 @@ export const type = {
   overline: { ...face(fonts.strong, 12, 18), letterSpacing: 1.1, textTransform: 'uppercase' },
   ukrainianHero: face(fonts.strong, 48, 70),
   ukrainianLarge: face(fonts.strong, 28, 42),
+  ukrainianByHand: face(fonts.handwriting, 34, 48),
   ukrainian: face(fonts.strong, 21, 32),
 } satisfies Record<string, TextStyle>;
 
@@ -101,4 +104,5 @@ export const maxScale: Partial<Record<TypePreset, number>> = {
   display: 1.4,
   title: 1.6,
   ukrainianLarge: 1.5,
+  ukrainianByHand: 1.4,
 };

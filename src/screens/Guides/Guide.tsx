@@ -16,6 +16,7 @@ import { useWebLink } from '../../components/useWebLink';
 import type { ScreenProps } from '../../navigation/routes';
 import { useItem } from '../../store/course/useItem';
 import type { Guide } from '../../utils/course/library';
+import { AlphabetByHand, ByHand } from './Handwriting';
 
 function Links({ links }: Pick<Guide, 'links'>): ReactElement {
   const { open, failure } = useWebLink();
@@ -44,8 +45,10 @@ export function ReadingGuide({ route }: ScreenProps<'ReadingGuide'>): ReactEleme
 
   return (
     <Article key={guide.id} overline="Reading" title={guide.title} summary={guide.summary}>
+      {guide.handwriting && <AlphabetByHand />}
       <Markdown>{guide.body}</Markdown>
       <Gradually first={0}>
+        {guide.handwriting && <ByHand phrases={guide.handwriting} />}
         <Section title="Read it aloud">
           <PhraseList phrases={[guide.excerpt]} />
           <Text preset="small" color="muted">{`Source: ${guide.excerpt.source}`}</Text>

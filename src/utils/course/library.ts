@@ -39,6 +39,8 @@ export type GrammarModule = z.infer<typeof grammarModuleSchema>;
 export const guideSchema = articleSchema.extend({
   /** Markdown, in which `[ка́ву](word:kava)` glosses a word. */
   body: textSchema,
+  /** Phrases to show in handwriting, after the whole alphabet in it. */
+  handwriting: z.array(phraseSchema.omit({ audioKey: true })).optional(),
   excerpt: phraseSchema.extend({ source: textSchema }),
   links: z.array(z.object({ title: textSchema, url: webUrlSchema, note: textSchema.optional() })),
 });
