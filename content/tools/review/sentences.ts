@@ -97,7 +97,7 @@ export function listSentences(pack: Pick<ContentPack, 'lessons' | 'words' | 'nam
     const hash = digest(key, builtIn ?? writtenIn ?? '').slice(0, 8);
     const met = metBy[place] ?? [];
     const random = seededRandom(parseInt(hash, 16));
-    const described = describeWords({ phrase, tokens, words, met, kinship, random });
+    const described = describeWords({ phrase, tokens, words, met, kinship, dictionary, random });
     if (described.length === 0) return [];
     return [
       {

@@ -2,7 +2,7 @@ import type { Phrase } from '../../../src/utils/course/common';
 import type { WordInSentence } from '../../../src/utils/course/sentence';
 import type { Form, Lexeme, Word } from '../../../src/utils/course/word';
 import { type Analysis, isFinite } from '../../../src/utils/diagnosis/dictionary/analysis';
-import { keyOf } from '../../../src/utils/diagnosis/dictionary/Dictionary';
+import { type Dictionary, keyOf } from '../../../src/utils/diagnosis/dictionary/Dictionary';
 import { can, type Token } from '../../../src/utils/diagnosis/sentence/token';
 import {
   type Reason,
@@ -22,6 +22,7 @@ export interface Setting {
   words: ReadonlyMap<string, Word>;
   met: readonly Word[];
   kinship: Kinship;
+  dictionary: Dictionary;
   random: Random;
 }
 
@@ -128,6 +129,19 @@ function isMovable(own: Word, token: Token, next: Token | undefined, { tokens }:
   return !(describes || governs || toSentenceWord(next).lexemeId === own.id);
 }
 
+/** The parser's choice between two words that look alike counts only where the English bears it out. */
+function mayBeHomonym(own: Word, token: Token, { phrase, dictionary }: Setting): boolean {
+  if (token.phrase) return false;
+  const rivals = dictionary
+    .lookUp(token.key)
+    .filter(
+      ({ lexeme, value }) =>
+        lexeme.id !== own.id && value.toLowerCase() === token.text.toLowerCase(),
+    );
+  const isMeant = (lexeme: Lexeme) => translates(phrase.en, lexeme);
+  return rivals.length > 0 && (!isMeant(own) || rivals.some(({ lexeme }) => isMeant(lexeme)));
+}
+
 /** The course's words in a sentence, each with what may and may not stand in its place. */
 export function describeWords(setting: Setting): WordInSentence[] {
   const { phrase, tokens, words, random } = setting;
@@ -153,6 +167,7 @@ export function describeWords(setting: Setting): WordInSentence[] {
       wrongWords: wrongWords.length > 0 ? wrongWords : undefined,
       spellings: findSpellings(own, token, word, setting),
       movable: isMovable(own, token, tokens[index + 1], setting) || undefined,
+      homonym: mayBeHomonym(own, token, setting) || undefined,
     };
   });
 }

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { PhraseList } from '../../components/audio/PhraseList';
 import { Gradually } from '../../components/Gradually';
 import { Loading } from '../../components/Loading';
 import { Missing } from '../../components/Missing';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { TopBar } from '../../components/TopBar';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,6 +11,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectWordsById } from '../../store/words/selectors';
 import { useLexicon } from '../../store/words/useLexicon';
 import { Actions } from './Actions';
+import { Examples } from './Examples';
 import { WordHeading } from './WordHeading';
 import { Forms } from './Forms';
 import { Lessons } from './Lessons';
@@ -34,11 +33,9 @@ export function WordDetail({ route: { params } }: ScreenProps<'WordDetail'>): Re
         <Strength wordId={word.id} />
       </Stack>
       <Usage word={word} partner={word.partnerId ? words.get(word.partnerId) : undefined} />
-      <Section title={word.examples.length > 1 ? 'Examples' : 'Example'}>
-        <PhraseList phrases={word.examples} />
-      </Section>
-      <Forms word={word} />
+      <Examples word={word} />
       <Gradually first={0}>
+        <Forms word={word} />
         <Lessons ids={word.lessonIds} />
       </Gradually>
     </Screen>

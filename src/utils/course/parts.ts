@@ -1,5 +1,6 @@
 import { isPlayable, listEpisodes, type PlayableEpisode } from '../podcasts/listing';
 import type { Steps } from '../steps/Job';
+import { collectExamples, type WordExamples } from '../words/examples';
 import { clipsIn } from './clips';
 import type { Motif } from './common';
 import type { Conversation } from './conversation';
@@ -72,6 +73,8 @@ export interface CourseParts extends NamedParts {
   [unit: `unit/${string}`]: Lesson[];
   [unit: `conversations/${string}`]: Conversation[];
   [sentencesOfUnit: `sentences/${string}`]: Sentence[];
+  /** Of the words that a unit teaches. */
+  [unit: `examples/${string}`]: WordExamples[];
 }
 export type PartName = keyof CourseParts;
 
@@ -95,7 +98,7 @@ export const EMPTY_PARTS: NamedParts = {
  * Raise this when `splitPack` fills an existing part differently, so that devices cut their course
  * again. A change to the pack's schema or to `EMPTY_PARTS` has that effect by itself.
  */
-export const CUT_REVISION = 1;
+export const CUT_REVISION = 2;
 
 function* seasonsOf({ culture }: ContentPack): Steps<Pick<Outline, 'seasons' | 'seasonMotifs'>> {
   const pictures = new Map<string, number>();
@@ -167,6 +170,17 @@ export function* splitPack(pack: ContentPack): Steps<CourseParts> {
   const unitOf = new Map(lessons.map(({ id, unitId }) => [id, unitId]));
   for (const sentence of sentences) {
     (parts[`sentences/${unitOf.get(sentence.lessonId)}`] ??= []).push(sentence);
+    yield;
+  }
+  const examples = yield* collectExamples(pack);
+  for (const {
+    id,
+    lessonIds: [taughtIn = ''],
+  } of words) {
+    (parts[`examples/${unitOf.get(taughtIn)}`] ??= []).push({
+      id,
+      examples: examples.get(id) ?? [],
+    });
     yield;
   }
   for (const each of conversations) (parts[`conversations/${each.unitId}`] ??= []).push(each);

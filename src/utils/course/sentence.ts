@@ -20,6 +20,8 @@ const sentenceWordSchema = z.object({
   spellings: z.array(textSchema).optional(),
   /** It could as well follow the next word, so the two are never both gaps. */
   movable: z.boolean().optional(),
+  /** Another word is spelled the same, and the English does not rule that one out. */
+  homonym: z.boolean().optional(),
 });
 export type WordInSentence = z.infer<typeof sentenceWordSchema>;
 
