@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { Job } from '../../src/utils/steps/Job';
+import { chooseExamples, collectExamples } from '../../src/utils/words/examples';
 import { hands, openTab, press, signInWith, usePhone } from '../support/app';
 import { course, lessonById } from '../support/course';
 import { device } from '../support/native';
@@ -15,13 +17,21 @@ const listed = () =>
     .map(button => button.props.accessibilityLabel.slice('Play '.length));
 const lemmas = words => words.map(word => word.lemma).sort(new Intl.Collator('uk').compare);
 
-test('only reached words are listed or found, in alphabetical order', async () => {
+test('only reached words are listed, and a search says where a later word is taught', async () => {
   await signInWith();
   await openTab('Words');
   await waitFor(() => expect(listed()).toEqual(lemmas(firstWords())));
 
   await fill('Search words', 'стола');
-  expect(await screen.findByText(/once you reach its lesson/)).toBeOnTheScreen();
+  const table = wordOf('стіл');
+  const unit = course().units.find(({ lessonIds }) => lessonIds.includes(table.lessonIds[0]));
+  await screen.findByText('Not reached yet');
+  expect(screen.getAllByText(`Unit ${unit.order}: ${unit.title}`)[0]).toBeOnTheScreen();
+  expect(listed()[0]).toBe('стіл');
+
+  await fill('Search words', 'tabel');
+  await screen.findByText(/near match/);
+  expect(listed()).toContain('стіл');
   await press('Clear the search');
   expect(await screen.findByText(`${firstWords().length} words`)).toBeOnTheScreen();
 });
@@ -58,7 +68,7 @@ test('Word Detail has the sound, meaning, example, forms and lessons, and opens 
   await openWord(word);
 
   for (const text of ['imperfective verb', 'to read', word.examples[0].en, 'чита́ємо', 'чита́ла']) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
+    expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
   }
   expect(screen.getByRole('button', { name: lesson.title })).toBeEnabled();
   await waitFor(() => expect(device.player.played.at(-1).url).toContain(word.audioKey));
@@ -66,6 +76,21 @@ test('Word Detail has the sound, meaning, example, forms and lessons, and opens 
   await press(partner.stressed);
   await screen.findByText('perfective verb');
   expect(screen.getByRole('button', { name: /Taught here/ })).toBeDisabled();
+});
+
+test('Word Detail shows five examples of a common word, each with its sound', async () => {
+  const word = wordOf('кава');
+  const examples = chooseExamples(
+    new Job(collectExamples(course())).finish().get(word.id),
+    () => true,
+  );
+  await signInWith(everyLessonDone());
+  await openWord(word);
+
+  expect(examples).toHaveLength(5);
+  for (const { en } of examples) await screen.findAllByText(en);
+  await press(examples[4].uk);
+  await waitFor(() => expect(device.player.played.at(-1).url).toContain(examples[4].audioKey));
 });
 
 test('a save that fails says so, and Save toggles', async () => {

@@ -14,6 +14,8 @@ export function tourOf(pack: ContentPack, today = localDateAt(new Date())): Reco
     Placement: '/placement',
     'Vocabulary Browser': '/words',
     'Word Detail': `/words/${pack.words.find(({ pos }) => pos === 'verb')?.id}`,
+    Reader: '/read',
+    Handwriting: `/reading/${pack.guides.find(({ handwriting }) => handwriting)?.id}`,
     'Practice Hub': '/practice',
     'Hands-free': '/hands-free',
     'Saved words': '/saved',

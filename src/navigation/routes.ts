@@ -30,6 +30,7 @@ export type LearnerParams = {
   RecoveryKey: undefined;
   Credits: undefined;
   WordDetail: ById;
+  Reader: undefined;
   Deck: ById;
   DeckWords: ById;
   SavedWords: undefined;

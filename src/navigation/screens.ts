@@ -43,6 +43,11 @@ export const LEARNER_ROUTES: Routes<LearnerParams> = {
     title: 'Word',
     screen: lazyScreen(async () => (await import('../screens/WordDetail')).WordDetail),
   },
+  Reader: {
+    path: 'read',
+    title: 'Read a message',
+    screen: lazyScreen(async () => (await import('../screens/Reader')).Reader),
+  },
   SavedWords: {
     path: 'saved',
     title: 'Saved words',

@@ -1,21 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { memo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
+import { Button } from '../components/Button';
+import { IconButton } from '../components/IconButton';
 import { TopBar } from '../components/TopBar';
 import { WordBrowser } from '../components/words/browser/WordBrowser';
+import type { Listed } from '../components/words/WordList';
 import { WordRow } from '../components/words/WordRow';
-import type { Word } from '../utils/course/word';
-import type { Hit } from '../utils/search/wordSearch';
 
-const LinkedWordRow = memo(function LinkedWordRow(hit: Hit<Word>): ReactElement {
+const LinkedWordRow = memo(function LinkedWordRow(hit: Listed): ReactElement {
   const navigation = useNavigation();
   return (
     <WordRow {...hit} onPress={() => navigation.navigate('WordDetail', { id: hit.word.id })} />
   );
 });
 
-const renderWord = (hit: Hit<Word>) => <LinkedWordRow {...hit} />;
+const renderWord = (hit: Listed) => <LinkedWordRow {...hit} />;
+
+/** What the title and the button's label need side by side, at the usual size of text. */
+const ROOM_FOR_LABEL = 300;
+
+function ReaderButton(): ReactElement {
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const props = { label: 'Read a message', onPress: () => navigation.navigate('Reader') };
+  return width / fontScale < ROOM_FOR_LABEL ? (
+    <IconButton {...props} glyph={MessageSquareText} color="action" />
+  ) : (
+    <Button {...props} kind="quiet" />
+  );
+}
 
 export function Vocabulary(): ReactElement {
-  return <WordBrowser header={<TopBar kind="tab" title="Words" />} renderWord={renderWord} />;
+  const header = (
+    <TopBar kind="tab" title="Words">
+      <ReaderButton />
+    </TopBar>
+  );
+  return <WordBrowser header={header} renderWord={renderWord} />;
 }

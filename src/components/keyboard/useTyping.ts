@@ -26,7 +26,7 @@ export function useField(draft: Draft): Field {
   const { text, selection, steering } = useSyncExternalStore(draft.subscribe, draft.read);
   return {
     value: text,
-    maxLength: draft.maxLength,
+    maxLength: Number.isFinite(draft.maxLength) ? draft.maxLength : undefined,
     selection: steering ? selection : undefined,
     onChangeText: draft.setText,
     onSelectionChange: ({ nativeEvent }) => draft.select(nativeEvent.selection),

@@ -7,12 +7,15 @@ import type { Hit } from '../../utils/search/wordSearch';
 import { Text } from '../Text';
 import { size, space } from '../theme';
 
-/** A word, or the letter that the words after it begin with. */
-export type ListItem = Hit<Word> | string;
+/** A word of a list, with whatever else should be said of it there. */
+export type Listed = Hit<Word> & { note?: string };
+
+/** A word, the letter that the words after it begin with, or a title for them. */
+export type ListItem = Listed | string | { title: string };
 
 export interface WordListProps {
   items: readonly ListItem[];
-  renderWord: (hit: Hit<Word>) => ReactElement;
+  renderWord: (hit: Listed) => ReactElement;
   header?: ReactElement;
   empty?: ReactElement;
   /** The list goes back to its top when this changes. */
@@ -20,10 +23,7 @@ export interface WordListProps {
 }
 
 /** A word that stays in the list as a search narrows is not drawn again. */
-const Row = memo(function Row({
-  renderWord,
-  ...hit
-}: Hit<Word> & Pick<WordListProps, 'renderWord'>) {
+const Row = memo(function Row({ renderWord, ...hit }: Listed & Pick<WordListProps, 'renderWord'>) {
   return renderWord(hit);
 });
 
@@ -41,12 +41,18 @@ export function WordList({ items, renderWord, header, empty, query }: WordListPr
           <Text preset="ukrainian" color="viburnum" heading={2} style={styles.letter}>
             {item}
           </Text>
+        ) : 'title' in item ? (
+          <Text preset="overline" color="muted" heading={2} style={styles.title}>
+            {item.title}
+          </Text>
         ) : (
           <Row {...item} renderWord={renderWord} />
         )
       }
-      keyExtractor={item => (typeof item === 'string' ? item : item.word.id)}
-      getItemType={item => typeof item}
+      keyExtractor={item =>
+        typeof item === 'string' ? item : 'title' in item ? item.title : item.word.id
+      }
+      getItemType={item => (typeof item !== 'string' && 'word' in item ? 'word' : 'heading')}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -58,5 +64,6 @@ export function WordList({ items, renderWord, header, empty, query }: WordListPr
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: size.gutter, paddingBottom: space.xl },
+  title: { paddingTop: space.lg, paddingBottom: space.xs },
   letter: { paddingTop: space.md },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Word } from '../../utils/course/word';
-import type { Hit } from '../../utils/search/wordSearch';
 import { meaningOf } from '../../utils/words/describe';
 import { SpeakerBadge } from '../audio/SpeakerBadge';
 import { useClip } from '../audio/useClip';
@@ -10,8 +9,9 @@ import type { PressableProps } from '../Pressable';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { space, themed } from '../theme';
+import type { Listed } from './WordList';
 
-interface Props extends Hit<Word>, Pick<PressableProps, 'onPress' | 'role' | 'aria-checked'> {
+interface Props extends Listed, Pick<PressableProps, 'onPress' | 'role' | 'aria-checked'> {
   /** Inside the target, before the word. */
   leading?: ReactNode;
   /** Buttons after the one that plays the word. */
@@ -32,7 +32,15 @@ function Speaker({ word }: { word: Word }): ReactElement {
   );
 }
 
-export function WordRow({ word, captions, leading, children, ...target }: Props): ReactElement {
+export function WordRow({
+  word,
+  kind,
+  captions,
+  note,
+  leading,
+  children,
+  ...target
+}: Props): ReactElement {
   const styles = useStyles();
   return (
     <Stack row style={styles.row}>
@@ -46,6 +54,11 @@ export function WordRow({ word, captions, leading, children, ...target }: Props)
           {captions?.map(({ value, label }) => (
             <Text key={value} preset="small" color="sunflowerInk">{`${value} · ${label}`}</Text>
           ))}
+          {note !== undefined && (
+            <Text preset="small" color="action">
+              {note}
+            </Text>
+          )}
         </Stack>
       </Tappable>
       {/* Keyed, because a list reuses its rows and a failed clip must not pass to the next word. */}

@@ -1,8 +1,25 @@
+import { useEffect, useState } from 'react';
+
 import type { Lexicon } from '../../utils/course/parts';
 import type { Word } from '../../utils/course/word';
 import { searchJob, type WordSearch } from '../../utils/search/wordSearch';
 import { useJobResult } from './useJobResult';
 
-/** Searches every word of the course. It is undefined for the moment that indexing takes. */
-export const useWordSearch = ({ words }: Lexicon): WordSearch<Word> | undefined =>
-  useJobResult(searchJob(words));
+/** Indexing would slow the list's first frames, and nobody types sooner than this. */
+const AFTER_ARRIVAL_MS = 600;
+
+/**
+ * Searches every word of the course. It is undefined for the moment that indexing takes,
+ * which starts when it is wanted, or else once the screen has settled.
+ */
+export function useWordSearch(
+  { words }: Lexicon,
+  { isWanted = true } = {},
+): WordSearch<Word> | undefined {
+  const [hasSettled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), AFTER_ARRIVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return useJobResult(isWanted || hasSettled ? searchJob(words) : undefined);
+}

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Lexicon } from '../../../utils/course/parts';
+import { MAX_QUERY_LENGTH } from '../../../utils/search/Matcher';
 import { countOf } from '../../../utils/text/count';
 import { Button } from '../../Button';
 import { EmptyState } from '../../EmptyState';
@@ -11,6 +12,7 @@ import { Text } from '../../Text';
 import { space } from '../../theme';
 import { WordList, type WordListProps } from '../WordList';
 import { Filters } from './Filters';
+import { LongText } from './LongText';
 import { useFoundWords, type Filter } from './useFoundWords';
 
 interface Props extends Pick<WordListProps, 'renderWord'> {
@@ -28,13 +30,16 @@ export const Results = memo(function Results({
   renderWord,
 }: Props): ReactElement {
   const found = useFoundWords(lexicon, query, filter);
+  if (query.length > MAX_QUERY_LENGTH) return <LongText text={query} />;
   if (!found) return <Loading message="Searching" />;
 
   const header = (
     <Stack row wrap gap="sm" justify="space-between" style={styles.header}>
       <Filters lexicon={lexicon} filter={filter} onChange={onFilter} />
       <Text preset="small" color="muted" aria-live="polite">
-        {countOf(found.count, 'word')}
+        {found.isGuess
+          ? countOf(found.count, 'near match', 'near matches')
+          : countOf(found.count, 'word')}
       </Text>
     </Stack>
   );
@@ -47,7 +52,7 @@ export const Results = memo(function Results({
     ) : (
       <EmptyState
         title="No words found"
-        message="Try another spelling, in Ukrainian or English. A word appears here once you reach its lesson."
+        message="Try another spelling or another word, in Ukrainian or English."
       />
     );
 

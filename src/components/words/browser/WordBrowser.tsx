@@ -8,7 +8,6 @@ import {
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLexicon } from '../../../store/words/useLexicon';
-import { MAX_QUERY_LENGTH } from '../../../utils/search/Matcher';
 import { CyrillicKeyboard } from '../../keyboard/CyrillicKeyboard';
 import type { Draft } from '../../keyboard/draft';
 import { useDraft, useFromText } from '../../keyboard/useTyping';
@@ -40,7 +39,8 @@ function TrailingResults({
 /** A whole screen that lists, filters and searches the reached words. */
 export function WordBrowser({ header, footer, renderWord }: Props): ReactElement {
   const lexicon = useLexicon();
-  const draft = useDraft(MAX_QUERY_LENGTH);
+  // A pasted message is kept whole, for the reader.
+  const draft = useDraft(Infinity);
   const [filter, setFilter] = useState<Filter>({});
   const [usesAppKeyboard, setUsesAppKeyboard] = useState(false);
   const isCramped = useWindowDimensions().height < ROOMY_HEIGHT && usesAppKeyboard;

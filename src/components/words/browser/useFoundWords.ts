@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 
+import { selectOutline } from '../../../store/course/slice';
 import { useAppSelector } from '../../../store/hooks';
-import { selectReachedWords, selectWordsByUnit } from '../../../store/words/selectors';
+import { selectReachedWords } from '../../../store/words/selectors';
 import { useWordSearch } from '../../../store/words/useWordSearch';
+import type { Unit } from '../../../utils/course/lesson';
 import type { Lexicon } from '../../../utils/course/parts';
 import type { PartOfSpeech, Word } from '../../../utils/course/word';
 import { inAlphabeticalOrder } from '../../../utils/words/order';
@@ -16,7 +18,14 @@ export interface Filter {
 export interface Found {
   items: ListItem[];
   count: number;
+  /** Nothing is spelled as the query is, and these are one slip away. */
+  isGuess?: boolean;
 }
+
+/** More would make a search of one letter into a list of the words that are not reached. */
+const MOST_AHEAD = 8;
+
+const placeOf = (unit: Unit | undefined) => unit && `Unit ${unit.order}: ${unit.title}`;
 
 const initialOf = (word: Word | undefined) => word?.lemma.charAt(0).toUpperCase();
 
@@ -26,28 +35,46 @@ const underInitials = (words: readonly Word[]): ListItem[] =>
     return initial && initial !== initialOf(sorted[index - 1]) ? [initial, { word }] : { word };
   });
 
-/** The reached words that pass a filter and match a query. Undefined while the index is built. */
+/**
+ * The reached words that pass a filter and match a query, and then a few matches from further on.
+ * Undefined while the index is built.
+ */
 export function useFoundWords(
   lexicon: Lexicon,
   query: string,
   { unitId, pos }: Filter,
 ): Found | undefined {
-  const search = useWordSearch(lexicon);
-  const words = useAppSelector(state =>
-    unitId ? selectWordsByUnit(state, lexicon).get(unitId) : selectReachedWords(state, lexicon),
-  );
+  const search = useWordSearch(lexicon, { isWanted: query !== '' });
+  const { units } = useAppSelector(selectOutline);
+  const reached = useAppSelector(state => selectReachedWords(state, lexicon));
 
-  const { allowed, all } = useMemo(() => {
-    const passing = words?.filter(word => !pos || word.pos === pos) ?? [];
+  const { unitOf, passes, isReached, all } = useMemo(() => {
+    const byLesson = new Map(units.flatMap(unit => unit.lessonIds.map(id => [id, unit] as const)));
+    const teacherOf = ({ lessonIds: [id = ''] }: Word) => byLesson.get(id);
+    const isLetThrough = (word: Word) =>
+      (!pos || word.pos === pos) && (!unitId || teacherOf(word)?.id === unitId);
+    const passing = reached.filter(isLetThrough);
     return {
-      allowed: new Set(passing),
+      unitOf: teacherOf,
+      passes: isLetThrough,
+      isReached: new Set(reached),
       all: { items: underInitials(passing), count: passing.length },
     };
-  }, [words, pos]);
+  }, [units, reached, unitId, pos]);
 
   return useMemo(() => {
     if (query === '') return all;
-    const items = search?.(query).filter(hit => allowed.has(hit.word));
-    return items && { items, count: items.length };
-  }, [search, query, allowed, all]);
+    const hits = search?.(query).filter(({ word }) => passes(word));
+    if (!hits) return undefined;
+    const here = hits.filter(({ word }) => isReached.has(word));
+    const ahead = hits
+      .filter(({ word }) => !isReached.has(word))
+      .slice(0, MOST_AHEAD)
+      .map(hit => ({ ...hit, note: placeOf(unitOf(hit.word)) }));
+    return {
+      items: ahead.length > 0 ? [...here, { title: 'Not reached yet' }, ...ahead] : here,
+      count: here.length + ahead.length,
+      isGuess: hits[0]?.kind === 'slip',
+    };
+  }, [search, query, unitOf, passes, isReached, all]);
 }

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useSaveButton } from '../../components/words/useSaveButton';
+import { useAppSelector } from '../../store/hooks';
+import { selectWordsById } from '../../store/words/selectors';
+import { useDictionary } from '../../store/words/useDictionary';
+import { useLexicon } from '../../store/words/useLexicon';
+import type { Word } from '../../utils/course/word';
+import type { PlacedGloss } from '../../utils/gloss/lookUp';
+import { normalize } from '../../utils/grading/normalize';
+import { meaningOf } from '../../utils/words/describe';
+
+interface Props {
+  gloss: PlacedGloss;
+  /** Opens a word's own screen. */
+  onOpen?: (word: Word) => void;
+}
+
+function Buttons({ word, onOpen }: Pick<Props, 'onOpen'> & { word: Word }): ReactElement {
+  const { error, button } = useSaveButton(word.id);
+  return (
+    <>
+      {error !== undefined && <Notice tone="error">{error}</Notice>}
+      <Stack row wrap>
+        <Button {...button} kind="quiet" />
+        {onOpen && <Button label="Look up" kind="quiet" onPress={() => onOpen(word)} />}
+      </Stack>
+    </>
+  );
+}
+
+/** Saves the word that was tapped. Where it could be either of two, each can be saved. */
+export function WordActions({ gloss, onOpen }: Props): ReactElement[] {
+  const lexicon = useLexicon();
+  const dictionary = useDictionary();
+  const byId = useAppSelector(state => lexicon && selectWordsById(state, lexicon));
+  const ids = gloss.lexemeId
+    ? [gloss.lexemeId]
+    : dictionary?.lookUp(normalize(gloss.word)).map(({ lexeme }) => lexeme.id);
+  const words = gloss.meaning ? [...new Set(ids)].flatMap(id => byId?.get(id) ?? []) : [];
+
+  return words.map(word => (
+    <Stack key={word.id}>
+      {words.length > 1 && <Text preset="small">{`${word.stressed}: ${meaningOf(word)}`}</Text>}
+      <Buttons word={word} onOpen={onOpen} />
+    </Stack>
+  ));
+}
