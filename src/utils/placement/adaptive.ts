@@ -27,8 +27,9 @@ const SURE = { toStay: 0.98, toSkip: 0.93 };
 /** Skipping cannot be undone, so luck must be ruled out for the first unit and unlikely for the others. */
 const KNOWN = { first: 0.9998, later: 0.55 };
 
-/** A test that starts with the alphabet opens with this many letters. */
+/** A test that starts with the alphabet opens with this many letters, and keeps this long for more. */
 const WARM_UP = 2;
+const CLOSING_SECONDS = 90;
 
 /** Sentences are asked in this order, over and over. Building and writing tell the most. */
 const ROTATION: Manner[] = ['meaning', 'build', 'write', 'build', 'gap', 'write', 'build', 'write'];
@@ -78,6 +79,25 @@ function pick(questions: readonly Question[], wanted: Manner, random: Random) {
   return shuffled(questions, random).sort((a, b) => worth(b) - worth(a))[0];
 }
 
+/** The unit that has a question left, and whose answer should tell the most for its time. */
+function mostTellingUnit(
+  belief: Belief,
+  unseen: Test['units'],
+  wanted: Manner,
+): number | undefined {
+  const rated = unseen.flatMap(([first], unit) => {
+    if (!first) return [];
+    const { luck, seconds } = MANNERS[first.manner === 'letter' ? 'letter' : wanted];
+    return { unit, rate: informationOf(belief, { unit, luck }) / seconds };
+  });
+  return rated.sort((a, b) => b.rate - a.rate)[0]?.unit;
+}
+
+/** Letters open the test, and close it for someone whose reading is not yet beyond doubt. */
+const wantsLetter = (belief: Belief, asked: readonly Asked[]): boolean =>
+  asked.length < WARM_UP ||
+  (secondsOf(asked) > MOST_SECONDS - CLOSING_SECONDS && unitsKnown(belief) === 0);
+
 /** The question whose answer should tell the most, or undefined once the test is over. */
 export function nextQuestion(
   test: Test,
@@ -94,17 +114,10 @@ export function nextQuestion(
   );
   const sentences = asked.filter(({ manner }) => manner !== 'letter').length;
   const wanted = ROTATION[sentences % ROTATION.length] ?? 'build';
-  const lucks = unseen.map(
-    ([first]) => MANNERS[first?.manner === 'letter' ? 'letter' : wanted].luck,
-  );
-  const [mostTelling] = lucks
-    .map((luck, unit) => ({ unit, bits: informationOf(belief, { unit, luck }) }))
-    .filter(({ unit }) => unseen[unit]?.length)
-    .sort((a, b) => b.bits - a.bits);
-  if (!mostTelling) return undefined;
-
-  const isWarmingUp = asked.length < WARM_UP && unseen[0]?.[0]?.manner === 'letter';
-  return pick(unseen[isWarmingUp ? 0 : mostTelling.unit] ?? [], wanted, random);
+  const isAboutLetters = unseen[0]?.[0]?.manner === 'letter';
+  const unit =
+    isAboutLetters && wantsLetter(belief, asked) ? 0 : mostTellingUnit(belief, unseen, wanted);
+  return unit === undefined ? undefined : pick(unseen[unit] ?? [], wanted, random);
 }
 
 /** How many of the tested units the replies show to be known. */
