@@ -83,7 +83,7 @@ const MISTAKES = {
   ],
   aspect: [
     ['Ми будемо брати', 'ми будемо взяти', 'never follows бу́демо'],
-    ['Я буду їсти', "я буду з'їсти", 'looks like a verb for a single, complete action'],
+    ['Я буду плакати', 'я буду проплакати', 'looks like a verb for a single, complete action'],
     ['Я куплю хліб', 'я буду купити хліб', 'Its own endings make the future'],
     ['Я написав лист', 'я писав лист', 'its partner'],
   ],
@@ -100,7 +100,8 @@ const MISTAKES = {
     ['Дякую', 'будь ласка', 'будь ла́ска (“please”)'],
     ["Я п'ю сік", 'сьогодні ми довго гуляли', 'none of the words'],
     ['сім днів', '7 днів', 'in words: сім'],
-    ['Я думаю, що так', 'я думаю щоб так', 'що (“that, what”)'],
+    ['Я думаю, що так', 'я думаю бо так', 'що (“that, what”)'],
+    ['Я думаю, що так', 'я думаю щоб так', 'Що reports a fact'],
   ],
   'missing-word': [
     ['Я ніколи не курю', 'я ніколи курю', 'even with ніко́ли'],

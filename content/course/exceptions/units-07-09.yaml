@@ -26,5 +26,4 @@
 сьомаста́ми: Both halves of the hundreds decline, and the first takes either instrumental form of its simple numeral; the tables lack this one.
 вісьмаста́ми: Both halves of the hundreds decline, and the first takes either instrumental form of its simple numeral; the tables lack this one.
 вісьмомаста́ми: Both halves of the hundreds decline, and the first takes either instrumental form of its simple numeral; the tables lack this one.
-до́рого: The adverb meaning dearly is stressed on its first syllable; it is not the vocative of доро́га, a road.
 вече́р: The soft sign is not written after a final р, as in бур from бу́ря; the spelling dictionary also refuses the tables' form.

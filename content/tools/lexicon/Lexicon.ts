@@ -4,7 +4,7 @@ import { readClasses } from './classes';
 import { type LexiconEntry, readNames, readWords, type WordEntry } from './entries';
 import { readRelations } from './relations';
 import { findTwins } from './twins';
-import { readUntaughtWords } from './untaught';
+import { linkPartners, readUntaughtWords } from './untaught';
 import { Vocabulary } from './Vocabulary';
 import { WordIds } from './WordIds';
 
@@ -28,6 +28,7 @@ export function readLexicon(course: Compilation): Lexicon {
   const untaught = readUntaughtWords(course, entries);
   const taught = words.map(({ lexeme }) => [lexeme.id, lexeme] as const);
   const ids = new WordIds(new Map([...taught, ...untaught.byId]), course);
+  linkPartners(untaught, ids);
   readClasses(course, ids);
   readRelations(course, ids);
   const twins = findTwins(entries.map(entry => entry.lexeme));

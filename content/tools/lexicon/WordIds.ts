@@ -16,12 +16,13 @@ export class WordIds {
   }
 
   words(list: Field, atLeast = 1): Lexeme[] {
-    const words = new Set<Lexeme>();
-    for (const item of list.items(atLeast)) {
-      const word = this.word(item);
-      if (word && words.has(word)) item.report(`${word.stressed} is listed twice. Remove one.`);
-      if (word) words.add(word);
-    }
-    return [...words];
+    const listed = new Set<string>();
+    const words = list.items(atLeast).flatMap(item => {
+      const id = item.token();
+      if (listed.has(id)) item.report(`"${id}" is listed twice. Remove one.`);
+      listed.add(id);
+      return this.word(item) ?? [];
+    });
+    return [...new Set(words)];
   }
 }

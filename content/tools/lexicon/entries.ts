@@ -63,7 +63,6 @@ function readEntry(id: string, field: Field, pos: PartOfSpeech, course: Compilat
   const gender = given('gender', pos === 'noun')?.oneOf([...GENDERS, 'mf', 'pl']);
   const aspect = given('aspect', pos === 'verb')?.oneOf(['imperfective', 'perfective']);
   const rows = readTable(field, { stressed, pos, gender, aspect });
-  const partner = field.optional('partner');
   const lexeme = {
     id,
     lemma: removeStress(stressed),
@@ -77,7 +76,6 @@ function readEntry(id: string, field: Field, pos: PartOfSpeech, course: Compilat
     gender,
     animate: pos === 'noun' ? field.flag('animate') : undefined,
     aspect,
-    partnerId: partner && course.ids.refer('word', partner),
     governs: field
       .optional('governs')
       ?.items()
@@ -99,10 +97,11 @@ function readWord(id: string, field: Field, course: Compilation): WordEntry {
   const heard = field.optional('heard');
   field.allow([...new Set([...COMMON_KEYS, ...tableKeysOf(pos)])]);
   const entry = readEntry(id, field, pos ?? 'phrase', course);
-  const note = field.optional('note');
+  const [note, partner] = [field.optional('note'), field.optional('partner')];
   const text = heard ? course.rough(heard) : pronounceable(entry.lexeme);
   const lexeme = {
     ...entry.lexeme,
+    partnerId: partner && course.ids.refer('word', partner),
     audioKey: course.speak(heard ?? field.get('uk'), {
       text,
       voice: course.clips.voiceForHeadword(text),
@@ -121,7 +120,7 @@ function readName(id: string, field: Field, course: Compilation): LexiconEntry {
 
 function readUntaughtWord(id: string, field: Field, course: Compilation): LexiconEntry {
   const pos = field.get('pos').oneOf(PARTS_OF_SPEECH);
-  field.allow(['uk', 'pos', 'en', 'governs', ...tableKeysOf(pos).filter(key => key !== 'partner')]);
+  field.allow(['uk', 'pos', 'en', 'governs', ...tableKeysOf(pos)]);
   return readEntry(id, field, pos ?? 'phrase', course);
 }
 

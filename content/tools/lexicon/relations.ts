@@ -1,4 +1,4 @@
-import { CASE_NAMES, CASES, type Lexeme } from '../../../src/utils/course/word';
+import { CASE_NAMES, CASES, DEGREES, type Lexeme } from '../../../src/utils/course/word';
 import { WORD_CLASSES } from '../../../src/utils/course/wordClasses';
 import type { Compilation } from '../compile/Compilation';
 import type { Field } from '../source/Field';
@@ -7,7 +7,7 @@ import type { WordIds } from './WordIds';
 const RELATIONS_FILE = 'diagnosis/relations.yaml';
 
 /** Reads one row of a list, and writes what it says on the words that it names. */
-type Reader = (row: Field, ids: WordIds, course: Compilation) => void;
+type Reader = (row: Field, ids: WordIds, course: Compilation, root: Field) => void;
 
 const onlyIn = (row: Field) => row.optional('only')?.oneOf(WORD_CLASSES);
 
@@ -57,13 +57,38 @@ const contrasts: Reader = (row, ids, course) => {
   }
 };
 
-const READERS = { prepositions, senses, contrasts };
+const degrees: Reader = (row, ids) => {
+  const base = ids.word(row.allow(['plain', ...DEGREES]).get('plain'));
+  for (const degree of DEGREES.filter(each => each === 'comparative' || row.has(each))) {
+    const word = ids.word(row.get(degree));
+    if (word?.comparison) row.report(`${word.stressed} is already a degree of a word. Remove one.`);
+    if (word && base) word.comparison = { baseId: base.id, degree };
+  }
+};
+
+/** One manner of moving: its two plain verbs, and by prefix those that are made from them. */
+const motion: Reader = (row, ids, course, root) => {
+  const manner = course.prose(row.allow(['en', 'one-way', 'any-way', 'prefixed']).get('en'));
+  for (const path of ['one-way', 'any-way'] as const) {
+    for (const verb of verbsAmong([ids.word(row.get(path))], row)) verb.motion = { manner, path };
+  }
+  for (const [key, list] of row.optional('prefixed')?.entries() ?? []) {
+    const text = key.token();
+    const meaning = root.get('prefixes').optional(text)?.text();
+    if (!meaning) key.report(`Say what ${text} means, under "prefixes".`);
+    for (const verb of verbsAmong(ids.words(list), list)) {
+      verb.motion = { manner, prefix: meaning ? { text, meaning } : undefined };
+    }
+  }
+};
+
+const READERS = { prepositions, senses, contrasts, degrees, motion };
 
 /** Gives each word its relations to others. */
 export function readRelations(course: Compilation, ids: WordIds): void {
   if (!course.source.has(RELATIONS_FILE)) return;
-  const root = course.source.yaml(RELATIONS_FILE).allow(Object.keys(READERS));
+  const root = course.source.yaml(RELATIONS_FILE).allow([...Object.keys(READERS), 'prefixes']);
   for (const [list, read] of Object.entries(READERS)) {
-    for (const row of root.list(list)) read(row, ids, course);
+    for (const row of root.list(list)) read(row, ids, course, root);
   }
 }

@@ -41,6 +41,7 @@ export const GENDER_NAMES: Record<Gender, string> = {
 };
 
 export const NUMBERS = ['sg', 'pl'] as const;
+export const DEGREES = ['comparative', 'superlative'] as const;
 export const PERSONS = ['1', '2', '3'] as const;
 export const TENSES = ['inf', 'pres', 'past', 'fut', 'imp'] as const;
 
@@ -96,12 +97,24 @@ export const lexemeSchema = z.object({
   contrasts: z
     .array(z.object({ otherIds: z.array(idSchema), only: textSchema.optional(), text: textSchema }))
     .optional(),
+  /** For a comparative or a superlative: the plain word that it is a degree of. */
+  comparison: z.object({ baseId: idSchema, degree: z.enum(DEGREES) }).optional(),
+  /** For a verb of motion. One with no prefix has a `path`. */
+  motion: z
+    .object({
+      /** "going on foot" */
+      manner: textSchema,
+      path: z.enum(['one-way', 'any-way']).optional(),
+      prefix: z.object({ text: textSchema, meaning: textSchema }).optional(),
+    })
+    .optional(),
   /** Other spellings of the headword that sound better beside some words (учо́ра, вчо́ра). */
   twins: z.array(textSchema).optional(),
   /** Set by an app that left out some of this word's grammar. The diagnosis then does not rely on it. */
   incomplete: z.boolean().optional(),
 });
 export type Lexeme = z.infer<typeof lexemeSchema>;
+export type Motion = NonNullable<Lexeme['motion']>;
 
 export const wordSchema = lexemeSchema.extend({
   audioKey: audioKeySchema,

@@ -10,12 +10,19 @@ export const WORD_CLASSES = [
   'calling', // Its object is the person who has the name.
   'costing', // Its object is a price, so a noun after it may still be its subject.
   'paying', // It has a thing of its own before its preposition.
-  'going', // After it, в and на lead to a goal.
+  'going', // After it, as after a verb of motion, в and на lead to a goal.
   'staying', // After it, they lead to a place.
+  'becoming', // What someone is or becomes is instrumental after it.
+  'working', // So is a job, and only that.
+  'phase', // It begins or ends an action, whose verb is imperfective.
+  'telling', // What follows it may be reported words or a question.
+  'lasting', // It takes an object, but a length of time after it says how long.
   'takes-infinitive', // Adverbs and adjectives too.
+  'keeps-object', // Its object stays its own, even beside an infinitive.
 
   // Sentences with no subject
   'feeling', // The person concerned is dative.
+  'modal', // It has no subject in any tense.
   'may', // It asks for a thing with no verb.
   'absence',
 
@@ -32,12 +39,16 @@ export const WORD_CLASSES = [
   'month',
   'day',
   'period',
+  'span', // A period that measures time.
   'year',
   'time',
   'occasion', // It counts how many times, and is never a subject.
   'which-time', // With a period, it says when in the genitive.
   'whole-time', // With a period, it says how long or how often in the accusative.
   'each',
+  'habit', // It says that something is repeated.
+  'long', // It says that something goes on.
+  'ago',
   'past-time',
   'present-time',
   'future-time',
@@ -57,6 +68,11 @@ export const WORD_CLASSES = [
   'familiar',
   'polite',
   'fixed-possessive',
+  'possessive', // Each but свій.
+  'third-person', // A possessive whose owner is never the subject.
+  'own',
+  'self',
+  'relative',
   'question',
   'negative', // Its verb needs не as well.
 
@@ -64,11 +80,19 @@ export const WORD_CLASSES = [
   'in',
   'on',
   'up-to',
+  'place-or-goal', // Its accusative says where to, and its other case where.
+  'compares', // A preposition that means "than" after a comparative.
+  'than',
+  'more', // It makes a comparative of a plain word.
+  'as',
   'and',
   'linking', // The noun after it has the role of the one before.
   'opens-clause', // Even where the comma before it was left out.
   'very',
   'intensifier',
+  'if-real',
+  'if-unreal',
+  'when',
   'would',
   'so-that',
   'let',

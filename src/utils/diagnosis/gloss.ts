@@ -38,6 +38,9 @@ export interface WordByWord {
 const USES: Partial<Record<RoleName, string>> = {
   preposition: 'after …',
   owner: 'after …, for having',
+  host: 'after …',
+  compared: 'after …, for “than”',
+  complement: 'for what someone is, with …',
   possession: 'what someone has',
   count: 'after …',
   quantity: 'with …',
@@ -54,6 +57,9 @@ const USES: Partial<Record<RoleName, string>> = {
   means: 'for “by”',
   time: 'for when',
   date: 'in a date',
+  year: 'for the year',
+  ago: 'with …',
+  impersonal: 'for the tense of …',
   duration: 'for how long or how often',
   request: 'as an object',
   agrees: 'to match …',
@@ -116,7 +122,15 @@ function glossPhrase({ tokens, analyses }: NonNullable<Token['phrase']>, english
 }
 
 /** The roles that teach least come last. */
-const DULL_ROLES: RoleName[] = ['phrase', 'infinitive', 'agrees', 'doer', 'subject', 'naming'];
+const DULL_ROLES: RoleName[] = [
+  'phrase',
+  'unchanged',
+  'infinitive',
+  'agrees',
+  'doer',
+  'subject',
+  'naming',
+];
 
 function findPattern(tokens: Token[]): string | undefined {
   const dullness = ({ role }: Token) => (role ? DULL_ROLES.indexOf(role.name) : Infinity);

@@ -1,7 +1,14 @@
 import type { REASONS } from '../course/reasons';
 import type { Case, FormTag } from '../course/word';
 import { isGuessed } from './dictionary/analogy';
-import { type Analysis, certain, isPersonal, isVerb } from './dictionary/analysis';
+import {
+  type Analysis,
+  certain,
+  isCase,
+  isPersonal,
+  isPreposition,
+  isVerb,
+} from './dictionary/analysis';
 import type { Dictionary } from './dictionary/Dictionary';
 import { parse } from './sentence/parse';
 import { readWords } from './sentence/read';
@@ -63,6 +70,11 @@ const BY_ROLE: Record<RoleName, Reason | ((token: Token) => Reason | undefined) 
   preposition: token =>
     isOf(token.role?.by, 'in', 'on') ? 'after-v-na' : byCase(AFTER_PREPOSITION, token),
   owner: 'owner',
+  host: 'owner',
+  compared: token =>
+    must(token.role?.by, isPreposition) ? byCase(AFTER_PREPOSITION, token) : undefined,
+  // The plain form is heard here too, so no drill may call it wrong.
+  complement: undefined,
   count: 'after-number',
   quantity: 'quantity',
   absence: 'absence',
@@ -80,10 +92,14 @@ const BY_ROLE: Record<RoleName, Reason | ((token: Token) => Reason | undefined) 
   liker: 'dative',
   means: 'instrumental',
   time: 'time',
-  date: 'time',
+  date: token => (must(token, isCase('nom')) ? undefined : 'time'),
+  year: 'time',
+  ago: 'time',
+  unchanged: undefined,
   duration: 'time',
   agrees: ({ role }) => (hidesGender(role?.by) ? undefined : 'agreement'),
   doer: reasonOfVerb,
+  impersonal: undefined,
   infinitive: 'infinitive',
 };
 

@@ -7,3 +7,4 @@ export const THIS_IS = 'це';
 export const THERE_IS = 'є';
 export const WHAT_OR_THAT = 'що';
 export const AND_OR_THAT = 'та';
+export const NO = 'ні';

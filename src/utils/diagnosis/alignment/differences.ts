@@ -1,7 +1,7 @@
 import { isFinite } from '../dictionary/analysis';
 import type { Difference } from '../mistakes/mistake';
 import { can, isOf, type Token } from '../sentence/token';
-import { NOT, THERE_IS } from '../spellings';
+import { NO, NOT, THERE_IS } from '../spellings';
 import type { Link } from './align';
 import { COST } from './likeness';
 
@@ -29,12 +29,27 @@ function isCompoundTense(lone: Piece, verb: Piece): boolean {
   });
 }
 
+/** Ні з ким has in two places what ніки́м has in one. */
+const isSplitNegative = (lone: Piece, word: Piece): boolean =>
+  lone.typed.length === 0 &&
+  lone.expected[0]?.key === NO &&
+  word.typed[0]?.key === NO + word.expected[0]?.key;
+
+/** Не було́ has two words where нема́є has one. */
+function isOtherAbsence(one: Piece, other: Piece): boolean {
+  const typed = [...one.typed, ...other.typed];
+  const isPair = one.expected[0]?.key === NOT && isOf(other.expected[0], 'be');
+  return isPair && typed.length === 1 && isOf(typed[0], 'absence');
+}
+
 function belongTogether(
   one: Piece,
   other: Piece,
   sides: Record<keyof Difference, Token[]>,
 ): boolean {
   if (isCompoundTense(one, other) || isCompoundTense(other, one)) return true;
+  if (isSplitNegative(one, other) || isSplitNegative(other, one)) return true;
+  if (isOtherAbsence(one, other)) return true;
   if (one.isRelated || other.isRelated) return false;
   const isNegation = (lone: Piece, verb: Piece) =>
     lone.expected.length === 0 &&

@@ -1,4 +1,4 @@
-import { type Form, GENDERS, type Lexeme } from '../../course/word';
+import { type Form, GENDERS, type Lexeme, type Motion } from '../../course/word';
 import { jobForEach, type Steps } from '../../steps/Job';
 import { countSyllables, removeStress, STRESS } from '../../text/script';
 import { type Analysis, toAnalysis } from './analysis';
@@ -11,6 +11,7 @@ export interface Phrase {
   analysis: Analysis;
 }
 
+type Prefix = NonNullable<Motion['prefix']>;
 type Cell = Pick<Form, 'value' | 'tags'>;
 
 /** The lexicon is tidy, so this does what `normalize` would at a fraction of the cost. */
@@ -68,6 +69,8 @@ function add<Item>(index: Map<string, Item[]>, key: string, item: Item): void {
 
 /** Finds the words of the lexicon by any of their forms. */
 export class Dictionary {
+  /** What each prefix means on a verb of motion, by its letters. */
+  readonly motionPrefixes = new Map<string, Prefix>();
   private readonly cells = new Map<string, [Lexeme, Cell][]>();
   private readonly phrases = new Map<string, Phrase[]>();
 
@@ -110,6 +113,8 @@ export class Dictionary {
   }
 
   private addLexeme(lexeme: Lexeme): void {
+    const prefix = lexeme.motion?.prefix;
+    if (prefix) this.motionPrefixes.set(prefix.text.replace('-', ''), prefix);
     for (const cell of cellsOf(lexeme)) {
       const key = keyOf(cell.value);
       if (key.includes(' ')) {

@@ -1,13 +1,11 @@
-import type { Lexeme } from '../../course/word';
 import { type Analysis, isFinite, isVerb } from '../dictionary/analysis';
-import { can, isOf, must, type Token } from '../sentence/token';
-import { isFutureHelper } from '../sentence/verbs';
+import { can, clauseOf, isOf, must, type Token } from '../sentence/token';
+import { isFutureHelper, takesInfinitive } from '../sentence/verbs';
 import { nameTense } from '../wording/forms';
 import { introduce, say, spell, spellAll, spellTyped } from '../wording/words';
+import { type Aspect, whyAspect } from './aspectClues';
 import { type Check, type Context, type Difference, type Mistake, mistake } from './mistake';
-import { whyTense } from './verbs';
-
-type Aspect = NonNullable<Lexeme['aspect']>;
+import { whyTense } from './tenses';
 
 const USES: Record<Aspect, string> = {
   perfective: 'a single, complete action',
@@ -15,8 +13,7 @@ const USES: Record<Aspect, string> = {
 };
 
 const PREFIX = /^(?:про|при|роз|під|по|на|за|ви|зі|з'?|с|у|в)$/;
-const VERB_ENDING = /(?:ти|[аиіяу](?:в|л[аои]))(?:с[яь])?$/;
-const LENGTHENED = /(?:[ую]ва|ва|ля|ча)(?=(?:ти|в|л[аои])(?:с[яь])?$)/;
+const VERB_ENDING = /(?:ти|[аиіяу](?:в|л[аои])|[аиуя]й(?:те)?|іть)(?:с[яь])?$/;
 
 export const arePartners = ({ lexeme: one }: Analysis, { lexeme: other }: Analysis): boolean =>
   one.partnerId === other.id || other.partnerId === one.id;
@@ -26,8 +23,19 @@ const prefixOf = (long: string, short: string): string | undefined => {
   return long.endsWith(short) && short.length > 2 && PREFIX.test(prefix) ? prefix : undefined;
 };
 
+/** Each turns an imperfective into its perfective: розбива́в, перемі́шуйте, зачиня́в, зачиня́й. */
+const SHORTENINGS: [RegExp, string[]][] = [
+  [/(?:[ую]ва|ва|ля|ча)(?=(?:ти|в|л[аои])(?:с[яь])?$)/, ['', 'а', 'и']],
+  [/(?:[ую]|ва)(?=й(?:те)?(?:с[яь])?$)/, ['', 'а']],
+  [/я(?=(?:ти|в|л[аои])(?:с[яь])?$)/, ['и']],
+  [/[яую]й(?:те)?(?=(?:с[яь])?$)/, ['и', 'іть']],
+];
+
 const isLengthened = (long: string, short: string): boolean =>
-  LENGTHENED.test(long) && ['', 'а', 'и'].some(vowel => long.replace(LENGTHENED, vowel) === short);
+  SHORTENINGS.some(
+    ([suffix, vowels]) =>
+      suffix.test(long) && vowels.some(it => long.replace(suffix, it) === short),
+  );
 
 /** By their shapes, for a pair of which the lexicon lacks one or both. */
 export function guessAspect(typed: string, expected: string): Aspect | undefined {
@@ -59,10 +67,14 @@ function contrastAspects(typed: string, expected: string, needed: Aspect): strin
   );
 }
 
+/** The бу́ду that makes a future with this verb. In тре́ба бу́де купи́ти there is none. */
+export function futureHelperOf(verb: Token, { sentence }: Context): Token | undefined {
+  const helpers = verb.role?.by ? [verb.role.by] : clauseOf(verb, sentence).filter(takesInfinitive);
+  return !can(verb, isFinite) && helpers.every(isFutureHelper) ? helpers[0] : undefined;
+}
+
 export const wrongAspect: Check = (typed, expected, context) => {
-  const helper =
-    !can(expected, isFinite) &&
-    context.sentence.find(token => token.clause === expected.clause && isFutureHelper(token));
+  const helper = futureHelperOf(expected, context);
   const isBarred =
     helper && must(expected, isVerb) && must(typed, ({ lexeme }) => lexeme.aspect === 'perfective');
   const needed = isBarred ? 'imperfective' : neededAspect(typed, expected);
@@ -80,12 +92,16 @@ export const wrongAspect: Check = (typed, expected, context) => {
     const text = say(
       `You used ${own}, and the verb here is ${word}.`,
       `A change like this usually tells ${USES.perfective} from ${USES.imperfective}.`,
+      whyAspect(expected, needed, context.sentence),
     );
     return mistake('aspect', text, 'word-choice');
   }
 
   const [had, wanted] = [typed, expected].map(token => token.analyses.find(isVerb)?.tense);
-  const text = contrastAspects(own, word, needed);
+  const text = say(
+    contrastAspects(own, word, needed),
+    whyAspect(expected, needed, context.sentence),
+  );
   if (had === wanted || !had) return mistake('aspect', text);
   const tense = whyTense(expected, context);
   // A perfective has no present: its future is what a learner takes for one.
@@ -102,7 +118,7 @@ export function wrongCompound(
   const [own, wanted] = [typed, expected].map(side => side.at(-1));
   const [helper] = typed.length > 1 ? typed : expected;
   if (!own || !wanted || !helper || typed.length + expected.length !== 3) return undefined;
-  if (!isOf(helper, 'be') || helper.phrase) return undefined;
+  if (!isOf(helper, 'be') || helper.phrase || helper.role?.name === 'impersonal') return undefined;
 
   const [theirs, ours] = [typed.map(spellTyped).join(' '), spellAll(expected)];
   const isPerfective = (token: Token) => can(token, ({ lexeme }) => lexeme.aspect === 'perfective');

@@ -1,9 +1,10 @@
 import type { Case } from '../../course/word';
 import {
-  clash,
   type Analysis,
+  clash,
   type Feature,
   isCardinal,
+  isModifier,
   isNoun,
   isVerb,
 } from '../dictionary/analysis';
@@ -25,7 +26,15 @@ function contrast(typed: Analysis, expected: Analysis): Contrast {
   if (differs('person')) features.push('person');
   // The -ох of двох and п'ятьо́х is never just another way to say the number.
   const isOblique = isCardinal(expected) && typed.case === 'acc' && typed.value.endsWith('х');
-  if (differs('case') || differs('animacy') || isOblique) features.push('case');
+  // Where the accusative is the plain form anyway, нова́ for нови́й is only the wrong gender.
+  const isPlainObject =
+    typed.case === 'nom' &&
+    expected.case === 'acc' &&
+    isModifier(expected) &&
+    expected.lexeme.forms.some(
+      ({ value, tags }) => value === expected.value && tags.includes('nom'),
+    );
+  if ((differs('case') && !isPlainObject) || differs('animacy') || isOblique) features.push('case');
   if (differs('number')) features.push('number');
   if (differs('gender') && !isPlural) features.push('gender');
   // A word left in its plain form has not been given a case. Any other was, and fails to match first.

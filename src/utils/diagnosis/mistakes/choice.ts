@@ -1,9 +1,17 @@
 import { areTwins, buildTwins } from '../../grading/twins';
-import { type Analysis, isModifier, isNoun, isPreposition } from '../dictionary/analysis';
-import { can, fitsOnly, isOf, must, type Token } from '../sentence/token';
-import { NOT } from '../spellings';
+import {
+  type Analysis,
+  isCardinal,
+  isModifier,
+  isNoun,
+  isPreposition,
+} from '../dictionary/analysis';
+import { isOrdinal } from '../sentence/numbers';
+import { can, isOf, must, nounAfter, type Token } from '../sentence/token';
+import { NO, NOT } from '../spellings';
 import { caseOf } from '../wording/forms';
-import { meaningOf } from '../wording/meanings';
+import { meaningOf, senseOf } from '../wording/meanings';
+import { reasonFor } from '../wording/reasons';
 import {
   describePair,
   introduce,
@@ -14,7 +22,7 @@ import {
   spellRun,
   withMeaning,
 } from '../wording/words';
-import { type Check, type Context, type Difference, type Mistake, mistake } from './mistake';
+import { type Check, type Context, type Difference, mistake, type Mistake } from './mistake';
 import { whereOrWhereTo } from './nominals';
 
 const EUPHONY = buildTwins([]);
@@ -30,12 +38,16 @@ export const wrongTwin: Check = (typed, expected) => {
 };
 
 /** What tells apart two words that English does not. */
-const contrastOf = (typed: Token | undefined, expected: Token | undefined): string | undefined =>
+export const contrastOf = (
+  typed: Token | undefined,
+  expected: Token | undefined,
+): string | undefined =>
   expected?.analyses
     .flatMap(({ lexeme }) => lexeme.contrasts ?? [])
     .find(
       ({ otherIds, only }) =>
-        can(typed, ({ lexeme }) => otherIds.includes(lexeme.id)) && fitsOnly(expected.object, only),
+        can(typed, ({ lexeme }) => otherIds.includes(lexeme.id)) &&
+        (!only || senseOf(expected)?.only === only),
     )?.text;
 
 const withoutSex = (analysis: Analysis): string | undefined =>
@@ -53,7 +65,7 @@ export const wrongSex: Check = (typed, expected) => {
 
 export const wrongPreposition: Check = (typed, expected, context) => {
   const own = typed.analyses.find(isPreposition);
-  const noun = expected.object;
+  const noun = nounAfter(expected);
   if (!own || !noun) return undefined;
 
   const right = `Here it is ${spellRun(expected, noun, context.sentence)}.`;
@@ -64,11 +76,13 @@ export const wrongPreposition: Check = (typed, expected, context) => {
   }
 
   const isGoal = isOf(expected, 'up-to') && caseOf(noun) === 'gen' && isOf(typed, 'in', 'on');
-  const isAlike = isOf(typed, 'in', 'on') && isOf(expected, 'in', 'on');
+  const contrast = contrastOf(typed, expected);
+  const isAlike = !contrast && isOf(typed, 'in', 'on') && isOf(expected, 'in', 'on');
   const text = say(
     isAlike
       ? `Some words go with на and others with в or у, and it is best to learn each with its own.`
       : `You used ${withMeaning(own.value, own)}, but this needs ${introduce([expected])}.`,
+    contrast,
     isGoal && 'До is the word for going to a place or up to a time.',
     isOf(typed, 'up-to') && whereOrWhereTo(noun, context),
     right,
@@ -88,11 +102,31 @@ export const wrongReflexive: Check = (typed, expected) => {
   return mistake('word-choice', `${rule}: ${spell(expected)}.`);
 };
 
+const namesTime = (token: Token | undefined): boolean =>
+  isOrdinal(token) &&
+  (token.role?.name === 'date' ||
+    isOf(token.role?.by, 'span') ||
+    (token.role?.name === 'preposition' && must(token, it => it.gender === 'f')));
+
+/** З ніки́м for ні з ким. */
+export function unsplitNegative(
+  { typed, expected }: Difference,
+  { sentence }: Context,
+): Mistake | undefined {
+  const [first, last] = expected;
+  if (first?.key !== NO || !last || typed[0]?.key !== NO + last.key || !last.role?.by)
+    return undefined;
+  const rule = `A preposition goes inside this word, and the three are written apart: ${spellRun(first, last, sentence)}.`;
+  return mistake('word-order', rule);
+}
+
 function describeTyped(typed: Token[], wanted: Analysis | undefined): string {
   const [first] = typed;
   const isPhrase = first?.phrase?.tokens.length === typed.length;
   const analyses = isPhrase ? first.phrase?.analyses : typed.length === 1 ? first?.analyses : [];
-  const own = analyses?.find(({ lexeme }) => lexeme.pos === wanted?.lexeme.pos) ?? analyses?.[0];
+  const alike = analyses?.filter(({ lexeme }) => lexeme.pos === wanted?.lexeme.pos) ?? [];
+  const own =
+    alike.find(it => wanted && isModifier(it) === isModifier(wanted)) ?? alike[0] ?? analyses?.[0];
   if (own) return withMeaning(own.value, own);
   return quote(typed.map(({ text }) => text).join(' '));
 }
@@ -118,6 +152,10 @@ export function otherWord({ typed, expected }: Difference, { answer }: Context):
   const isRelated = own?.key.slice(0, 4) === wanted?.key.slice(0, 4);
   const text = say(
     `You used ${describeTyped(typed, analysis)}, but ${isSynonym ? 'this exercise expects' : 'here you need'} ${introduce(expected)}.`,
+    can(own, isCardinal) &&
+      namesTime(wanted) &&
+      `A date, a year or an hour is named by its ordinal, as in ${quote('the fifth')}.`,
+    isOrdinal(own) && wanted?.role?.name === 'unchanged' && reasonFor(wanted),
     isRelated && isAdverb && 'It describes no noun here, so it has the ending that never changes.',
     isRelated && isAdjective && 'It describes a noun here, so its ending must match that noun.',
   );

@@ -18,14 +18,15 @@ import {
   guessNeedlessChange,
 } from '../spelling/stems';
 import { THIS_IS } from '../spellings';
+import { whyAgreement } from '../wording/agreement';
 import { describeChange } from '../wording/change';
-import { whyAgreement } from '../wording/reasons';
 import { introduce, isHeadword, quote, say, spell, spellTyped } from '../wording/words';
 import { nearestContrast } from './cells';
 import { governsNext } from './guesses';
 import { type Check, type Context, type Kind, type Mistake, mistake } from './mistake';
 import { casesAllowed, whyCase, wrongNominalForm } from './nominals';
-import { whyPerson, whyTense, wrongVerbForm } from './verbs';
+import { whyTense } from './tenses';
+import { whyPerson, wrongVerbForm } from './verbs';
 
 /** Two spellings of one cell: бра́тові and бра́ту, його́ and ньо́го. */
 function wrongVariant(own: Analysis, wanted: Analysis, expected: Token): Mistake {

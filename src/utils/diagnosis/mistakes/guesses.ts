@@ -11,7 +11,7 @@ import {
 } from '../dictionary/analysis';
 import { looksLikeVerb } from '../dictionary/verbShapes';
 import { isQuantity } from '../sentence/neighbours';
-import { can, isOf, must, type Token } from '../sentence/token';
+import { can, clauseOf, isOf, must, type Token } from '../sentence/token';
 import { canDo, isFiniteToken, isVerbToken, takesInfinitive } from '../sentence/verbs';
 import { quote, spell, spellAll } from '../wording/words';
 import { nearestContrast } from './cells';
@@ -38,7 +38,7 @@ function asVerb(analogies: Analogy[], typed: Token, expected: Token, clause: Tok
     (isMarked ? !isModifier(it) : isPersonal(it) && !(mayDescribe && it.person === '3'));
   const agreeing = where(verbs, verb =>
     verb.tense === 'inf'
-      ? clause.some(takesInfinitive)
+      ? clause.some(token => takesInfinitive(token) || isOf(token, 'so-that'))
       : !clause.some(isFiniteToken) &&
         clause.some(other => can(other, it => isSubject(it) && canDo(it, verb))),
   );
@@ -73,7 +73,7 @@ function inContext(
 export function guessForms(difference: Difference, { sentence, dictionary }: Context): void {
   const [typed, expected] = asWordForWord(difference) ?? [];
   if (!typed || expected?.analyses.length !== 0 || expected.phrase) return;
-  const clause = sentence.filter(other => other.clause === expected.clause);
+  const clause = clauseOf(expected, sentence);
   const analogies = inContext(findAnalogies(expected, typed, dictionary), typed, expected, clause);
   if (analogies.length === 0) return;
   expected.analyses = analogies.flatMap(analogy => analogy.expected);

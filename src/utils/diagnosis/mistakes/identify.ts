@@ -1,6 +1,14 @@
 import type { Token } from '../sentence/token';
 import { wrongAspect, wrongCompound } from './aspect';
-import { otherWord, wrongPreposition, wrongReflexive, wrongSex, wrongTwin } from './choice';
+import {
+  otherWord,
+  unsplitNegative,
+  wrongPreposition,
+  wrongReflexive,
+  wrongSex,
+  wrongTwin,
+} from './choice';
+import { wrongDegree, wrongThan } from './degrees';
 import { falseFriend, latinWord, russianByEar, russianEnding, russianSpelling } from './foreign';
 import {
   changedFrozenForm,
@@ -21,6 +29,8 @@ import {
   KINDS,
   type Mistake,
 } from './mistake';
+import { wrongMotion } from './motion';
+import { wrongOwner, wrongSelf } from './ownership';
 import { wrongGreeting, wrongPronoun, wrongYou } from './register';
 import {
   closeLetter,
@@ -31,6 +41,7 @@ import {
   wrongSpacing,
 } from './spelling';
 import { extraWords, missingWords } from './structure';
+import { absenceInTense } from './tenses';
 
 type Rule = (difference: Difference, context: Context) => Mistake | undefined;
 
@@ -49,12 +60,22 @@ const wordForWord =
 const RULES: Rule[] = [
   latinWord,
   wordForWord(loneLetter),
+  unsplitNegative,
   wrongSpacing,
   russianSpelling,
-  wordForWord(wrongTwin, softenedAdjective, guessedNeedlessChange, wrongForm, changedFrozenForm),
+  wordForWord(
+    wrongTwin,
+    wrongDegree,
+    softenedAdjective,
+    guessedNeedlessChange,
+    wrongForm,
+    changedFrozenForm,
+  ),
   falseFriend,
   wrongGreeting,
+  absenceInTense,
   wrongCompound,
+  wordForWord(wrongOwner, wrongSelf, wrongThan, wrongMotion),
   wordForWord(wrongYou, wrongPronoun, wrongSex, wrongPreposition, wrongSign, russianEnding),
   wordForWord(needlessChange, unchangedStem, missedStemChange, closeLetter),
   russianByEar,
@@ -81,7 +102,7 @@ function identifySafely(difference: Difference, context: Context): Mistake {
   return isSafe ? found : { ...found, text: compareWords(difference), isGuess: true };
 }
 
-const DEPENDENT_ROLES = ['agrees', 'doer', 'preposition', 'count'];
+const DEPENDENT_ROLES = ['agrees', 'doer', 'preposition', 'compared', 'count'];
 
 /** It may be wrong only because the word that decides its form is. */
 const followsFromAnother = ({ role }: Token, { missed }: Context): boolean =>

@@ -1,13 +1,15 @@
 import type { Case } from '../../course/word';
 import { isGuessed } from '../dictionary/analogy';
-import { certain, isModifier, isNoun } from '../dictionary/analysis';
+import { certain, isCardinal, isModifier, isNoun } from '../dictionary/analysis';
 import { casesAfterPreposition } from '../sentence/neighbours';
+import { isOrdinal } from '../sentence/numbers';
 import { isTime } from '../sentence/times';
-import { can, isOf, type Token } from '../sentence/token';
-import { isAction } from '../sentence/verbs';
+import { can, clauseOf, isOf, must, type Token } from '../sentence/token';
+import { isAction, isMotion } from '../sentence/verbs';
+import { whyAgreement } from '../wording/agreement';
 import { describeChange } from '../wording/change';
 import { caseOf, explainCase, nameNominalForm } from '../wording/forms';
-import { reasonFor, whyAgreement } from '../wording/reasons';
+import { reasonFor } from '../wording/reasons';
 import { say, spell, spellCause } from '../wording/words';
 import type { Contrast } from './cells';
 import { type Context, type Mistake, mistake } from './mistake';
@@ -16,16 +18,18 @@ import { type Context, type Mistake, mistake } from './mistake';
 export const casesAllowed = ({ role }: Token): Case[] =>
   role?.name === 'preposition' ? casesAfterPreposition(role.by) : [];
 
-/** After в and на, the two cases tell "where" from "where to". */
+/** After в, на, під and за, the two cases tell "where" from "where to". */
 export function whereOrWhereTo(expected: Token, { sentence }: Context): string | undefined {
-  const by = expected.role?.by;
-  if (!isOf(by, 'in', 'on') || by?.pair || isTime(expected)) return undefined;
-  const verbs = sentence.filter(token => token.clause === expected.clause && isAction(token));
+  const by = expected.role?.name === 'preposition' ? expected.role.by : undefined;
+  const isPlace = !isTime(expected) && !isOf(expected, 'time') && !must(expected, isCardinal);
+  if (!isOf(by, 'place-or-goal') || by?.pair || !isPlace) return undefined;
+  const verbs = clauseOf(expected, sentence).filter(isAction);
   const needed = caseOf(expected);
-  if (needed === 'loc' && verbs.every(verb => isOf(verb, 'staying'))) {
+  const isWhere = needed === 'loc' || (needed === 'ins' && verbs.length > 0);
+  if (isWhere && verbs.every(verb => isOf(verb, 'staying'))) {
     return 'The sentence says where, not where to.';
   }
-  const isGoal = needed === 'acc' && verbs.some(verb => isOf(verb, 'going'));
+  const isGoal = needed === 'acc' && verbs.some(verb => isOf(verb, 'going') || isMotion(verb));
   return isGoal && !isOf(expected, 'day') ? 'The sentence says where to, not where.' : undefined;
 }
 
@@ -35,6 +39,9 @@ function whyNumber(expected: Token, { sentence }: Context): string | undefined {
   if (one) return `After ${spell(one)} a noun is singular, even at the end of a bigger number.`;
   const number = certain(expected.analyses, 'number');
   if (!number || (can(expected, isGuessed) && !expected.role)) return undefined;
+  // A guessed noun may be an adjective, whose plural is also for one polite ви.
+  if (can(expected, isGuessed))
+    return `Here it needs the ${number === 'pl' ? 'plural' : 'singular'}.`;
   return number === 'pl'
     ? 'This sentence needs the plural, the form for more than one.'
     : 'This sentence needs the singular, the form for just one.';
@@ -52,7 +59,15 @@ export function whyCase(expected: Token, context: Context): string | undefined {
   const general = needed
     ? `Here it needs ${explainCase(needed)}.`
     : 'A word like this changes its ending to show its job in the sentence.';
-  return reasonFor(expected) ?? general;
+  const number = context.sentence.find(
+    token => token.role?.name === 'agrees' && token.role.by === expected && must(token, isCardinal),
+  );
+  return say(
+    expected.refersTo &&
+      'It takes its case from its own clause, not from the noun that it refers back to.',
+    reasonFor(expected) ?? general,
+    number && `${spell(number)} is in that case too, so it does not set the form of its noun.`,
+  );
 }
 
 function whyNeeded(
@@ -63,13 +78,15 @@ function whyNeeded(
 ): string {
   const hasOne = context.sentence.some(t => t.role?.by === expected && isOf(t, 'one'));
   const isCounted = expected.role?.name === 'count' || (hasOne && typed.number === 'pl');
-  if (expected.role?.name === 'phrase') return say(reasonFor(expected));
+  const isFixed = expected.role?.name === 'unchanged' && !features.includes('gender');
+  const isDay = expected.role?.name === 'date' && isOrdinal(expected);
+  if (expected.role?.name === 'phrase' || isFixed || isDay) return say(reasonFor(expected));
   if (isCounted) return say(whyNumber(expected, context));
 
   const isAgreeing = can(expected, isModifier) || features.includes('gender');
   const isPlaceOrGoal = can(
     own,
-    it => it.number === typed.number && (it.case === 'acc' || it.case === 'loc'),
+    it => it.number === typed.number && casesAllowed(expected).some(name => name === it.case),
   );
   const hasCase = features.includes('case');
   return say(

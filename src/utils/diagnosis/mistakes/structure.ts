@@ -1,5 +1,6 @@
 import { isCardinal, isModifier, isPreposition } from '../dictionary/analysis';
-import { can, isOf, must, type Token } from '../sentence/token';
+import { degreesOf } from '../sentence/comparisons';
+import { can, clauseOf, isOf, must, nounAfter, type RoleName, type Token } from '../sentence/token';
 import { isAction, isFutureHelper } from '../sentence/verbs';
 import { NOT, THERE_IS } from '../spellings';
 import { reasonFor } from '../wording/reasons';
@@ -13,17 +14,22 @@ import {
   spellRun,
   spellTyped,
 } from '../wording/words';
-import { type Context, mistake, type Mistake } from './mistake';
+import { isThan, THAN } from './degrees';
+import { type Context, type Mistake, mistake } from './mistake';
 
 function whyNeeded(word: Token, { sentence }: Context): string | undefined {
-  const noun = word.object;
+  if (isThan(word)) return THAN;
+  if (isOf(word, 'would'))
+    return `Without it the past form of the verb does not mean ${quote('would')}.`;
+  if (word.role?.name === 'impersonal') return reasonFor(word);
+  const noun = nounAfter(word);
   if (noun?.role?.name === 'owner') return reasonFor(noun);
   if (noun && word.pair) {
     return `${describePair(word)}, so it is ${spellRun(word, noun, sentence)}.`;
   }
   if (noun) return `Ukrainian needs it here: ${spellRun(word, noun, sentence)}.`;
   if (word.key === NOT) {
-    const other = sentence.find(token => isOf(token, 'negative'));
+    const other = clauseOf(word, sentence).find(token => isOf(token, 'negative'));
     return other
       ? `Ukrainian keeps не before the verb even with ${spell(other)}.`
       : 'Without it the sentence says the opposite.';
@@ -44,6 +50,17 @@ export function missingWords(words: Token[], context: Context): Mistake {
   return mistake('missing-word', text);
 }
 
+/** The roles that a case shows with no preposition. */
+const BARE_ROLES: RoleName[] = [
+  'object',
+  'means',
+  'time',
+  'date',
+  'duration',
+  'liker',
+  'complement',
+];
+
 function whyUnwanted(word: Token, context: Context): string | undefined {
   const { answer, sentence } = context;
   const next = answer[answer.indexOf(word) + 1];
@@ -59,9 +76,30 @@ function whyUnwanted(word: Token, context: Context): string | undefined {
   if (word.key === NOT && !sentence.some(({ key }) => /^н[еі]/.test(key))) {
     return 'With it the sentence says the opposite.';
   }
-  const noun = must(word, isPreposition) && sentence.find(({ key }) => key === next?.key);
-  const isBare = noun && ['object', 'means', 'time', 'liker'].includes(noun.role?.name ?? '');
-  return isBare ? `${spell(noun)} needs no preposition before it here.` : undefined;
+  if (isOf(word, 'would')) {
+    const unreal = clauseOf(word, answer).find(token => isOf(token, 'if-unreal', 'so-that'));
+    return unreal && `${spellTyped(unreal)} already has it built in.`;
+  }
+  const following = sentence.find(
+    token =>
+      next &&
+      (token.key === next.key || can(token, it => can(next, own => own.lexeme === it.lexeme))),
+  );
+  const degree =
+    sentence.find(token => context.missed.has(token) && !degreesOf(token).includes('plain')) ??
+    following;
+  if (isOf(word, 'more') && degree && !degreesOf(degree).includes('plain')) {
+    return `${spell(degree)} compares by itself.`;
+  }
+  if (isOf(word, 'as') && sentence.some(({ role }) => role?.name === 'complement')) {
+    return `The instrumental says ${quote('as')} by itself.`;
+  }
+  if (!following || !must(word, isPreposition)) return undefined;
+  const head = following.role?.name === 'agrees' ? following.role.by : following;
+  const isBare = BARE_ROLES.some(name => head?.role?.name === name);
+  if (isBare) return `${spell(following)} needs no preposition before it here.`;
+  const isSpan = isOf(following.counted, 'span') && !sentence.some(token => token.object);
+  return isSpan ? 'This length of time needs no preposition.' : undefined;
 }
 
 export function extraWords(words: Token[], context: Context): Mistake {
@@ -70,7 +108,9 @@ export function extraWords(words: Token[], context: Context): Mistake {
     return mistake('extra-word', 'Leave out emoji and other symbols: only words count.');
   }
   const isRepeated =
-    words.length === 1 && context.answer.some(t => t !== first && t.key === first?.key);
+    words.length === 1 &&
+    !isOf(first, 'would') &&
+    context.answer.some(t => t !== first && t.key === first?.key);
   const isKnown = words.every(({ analyses }) => analyses.length > 0);
   const written = isKnown
     ? words.map(spellTyped).join(' ')

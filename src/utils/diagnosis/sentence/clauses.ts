@@ -1,5 +1,8 @@
 import { type Analysis, isNominal, isPreposition } from '../dictionary/analysis';
+import { THIS_IS } from '../spellings';
+import { relativeIn } from './relatives';
 import { can, isOf, must, type Token } from './token';
+import { isFiniteToken } from './verbs';
 
 export const isCalling = ({ case: name, animacy, number }: Analysis): boolean =>
   name === 'voc' && animacy === 'anim' && number === 'sg';
@@ -14,6 +17,14 @@ function resumes(clause: Token[], earlier: Token[], aside: Token[]): boolean {
   return isAside && isOrder && isObject;
 }
 
+/** Кни́жка, яку́ я чита́ю, ціка́ва: the noun's own clause goes on after the one that describes it. */
+function goesOn([first]: Token[], earlier: Token[], [opener, ...aside]: Token[]): boolean {
+  if (!first || !opener || first.opensSentence || opener.opensSentence) return false;
+  const isNewClause = isOf(first, 'opens-clause', 'linking', 'question', 'relative');
+  const isWaiting = !earlier.some(token => isFiniteToken(token) || token.key === THIS_IS);
+  return isWaiting && !isNewClause && relativeIn([opener, ...aside]) !== undefined;
+}
+
 export function splitClauses(tokens: Token[]): Token[][] {
   const pieces: Token[][] = [];
   tokens.forEach((token, index) => {
@@ -23,7 +34,9 @@ export function splitClauses(tokens: Token[]): Token[][] {
   });
   pieces.forEach((piece, index) => {
     const [earlier, aside] = [pieces[index - 2], pieces[index - 1]];
-    if (earlier && aside && resumes(piece, earlier, aside)) earlier.push(...piece.splice(0));
+    if (!earlier || !aside) return;
+    if (resumes(piece, earlier, aside) || goesOn(piece, earlier, aside))
+      earlier.push(...piece.splice(0));
   });
   return pieces.map(piece => piece.filter(token => token.role?.name !== 'phrase'));
 }

@@ -1,4 +1,5 @@
 import type { Case } from '../../course/word';
+import { isGuessed } from '../dictionary/analogy';
 import {
   agreesWith,
   type Analysis,
@@ -19,8 +20,15 @@ export interface Group {
 
 const NOT_A_NOUN = /(?:ти|ться|тися)$/;
 
-/** It has no noun. Все and всі need none. */
-export const isBare = ({ head }: Group): boolean => must(head, isModifier) && !isOf(head, 'all');
+/** It has no noun. Все and всі need none, and a relative pronoun stands for one. */
+export const isBare = ({ head }: Group): boolean =>
+  must(head, isModifier) && !isOf(head, 'all') && !head.refersTo;
+
+/** What it stands for may be a thing, and not a person. */
+export const isThing = ({ head }: Group): boolean =>
+  head.refersTo
+    ? !can(head.refersTo[0], it => it.animacy === 'anim' && !isGuessed(it))
+    : can(head, it => it.animacy === 'inan');
 
 export const canBe = ({ head }: Group, name: Case): boolean =>
   can(head, analysis => analysis.case === name || (isNoun(analysis) && !analysis.case));
@@ -28,9 +36,13 @@ export const canBe = ({ head }: Group, name: Case): boolean =>
 const fits = (modifier: Token, noun: Token): boolean =>
   can(modifier, own => can(noun, it => agreesWith(own, it)));
 
-function harmonize({ head, modifiers }: Group): void {
-  for (const modifier of modifiers) narrow(head, it => can(modifier, own => agreesWith(own, it)));
-  for (const modifier of modifiers) narrow(modifier, own => can(head, it => agreesWith(own, it)));
+/** A number in a group shares only its noun's case. */
+const matches = (own: Analysis, it: Analysis): boolean =>
+  isCardinal(own) ? own.case === it.case : agreesWith(own, it);
+
+export function harmonize({ head, modifiers }: Group): void {
+  for (const modifier of modifiers) narrow(head, it => can(modifier, own => matches(own, it)));
+  for (const modifier of modifiers) narrow(modifier, own => can(head, it => matches(own, it)));
 }
 
 /** Gives a group its role, if it can be what that role needs. */
@@ -58,7 +70,7 @@ function runOfModifiers(clause: Token[], start: number): number[] {
 
 function readGroup(clause: Token[], start: number): Token[] {
   const tokens = (places: number[]) => places.flatMap(at => clause[at] ?? []);
-  if (!must(clause[start], isModifier)) return tokens([start]);
+  if (!must(clause[start], isModifier) || clause[start]?.refersTo) return tokens([start]);
   const run = runOfModifiers(clause, start);
   const modifiers = tokens(run);
   const next = clause[(run.at(-1) ?? start) + 1];

@@ -3,6 +3,7 @@ import { isGuessed } from '../dictionary/analogy';
 import {
   agreesWith,
   type Analysis,
+  inClass,
   isCardinal,
   isFinite,
   isModifier,
@@ -13,8 +14,9 @@ import {
   isVerb,
 } from '../dictionary/analysis';
 import { AND_OR_THAT, THERE_IS, THIS_IS } from '../spellings';
+import { meansThan } from './comparisons';
 import { can, isOf, must, narrow, type Sentence, type Token } from './token';
-import { canDo, isAction, takesInfinitive } from './verbs';
+import { canDo, isAction, mayBeVerb, takesInfinitive } from './verbs';
 
 const isUninflected = (analysis: Analysis): boolean =>
   !isNominal(analysis) && !isVerb(analysis) && !isModifier(analysis);
@@ -80,6 +82,8 @@ function choose(token: Token, index: number, clause: Token[]): void {
     keep(analysis => isModifier(analysis) === isDemonstrative);
     return;
   }
+  const isBeforeUnknown = after?.isJoined && after.analyses.length === 0 && !mayBeVerb(after);
+  if (isBeforeUnknown && keep(analysis => inClass(analysis, 'fixed-possessive'))) return;
   const isGoverned =
     token.isJoined &&
     (must(before, isPreposition) || must(before, isCardinal) || isOf(before, 'absence', 'much'));
@@ -131,9 +135,18 @@ export function resolveHomonyms(clause: Token[]): void {
   });
 }
 
-/** Settles the conjunctions that are spelled like another word: та "and" or "that". */
+/** Settles the conjunctions that are spelled like another word: та and ніж. */
 export function resolveConjunctions({ text, tokens }: Sentence): void {
   tokens.forEach((token, index) => {
     if (token.key === AND_OR_THAT) narrow(token, it => isModifier(it) === meansThat(text, index));
   });
+  for (const token of tokens.filter(each => isOf(each, 'than'))) {
+    const isThan = meansThan(token, tokens);
+    narrow(token, it => inClass(it, 'than') === isThan);
+  }
+}
+
+/** Alone, ніж has nothing to compare, and бі́льше no noun to describe. */
+export function resolveLoneWord(token: Token): void {
+  narrow(token, it => !inClass(it, 'than') && !(isModifier(it) && it.lexeme.comparison));
 }

@@ -1,8 +1,17 @@
 import type { Case } from '../../course/word';
-import { type Analysis, isCardinal, isNoun, isPreposition, isVerb } from '../dictionary/analysis';
-import { assign, assignCase, canBe, type Group, isBare } from './groups';
-import { can, isOf, must, narrow, type Token } from './token';
+import {
+  type Analysis,
+  isCardinal,
+  isCase,
+  isNoun,
+  isPreposition,
+  isSpeaker,
+  isVerb,
+} from '../dictionary/analysis';
+import { assign, assignCase, canBe, type Group, isBare, isThing } from './groups';
+import { can, isOf, must, narrow, type RoleName, type Token } from './token';
 import { findVerbOf } from './verbPrepositions';
+import { isAction, mayBeVerb } from './verbs';
 
 export const casesAfter = (token: Token | undefined): Case[] =>
   token?.analyses.flatMap(({ lexeme }) => lexeme.governs ?? []) ?? [];
@@ -11,7 +20,11 @@ export const casesAfter = (token: Token | undefined): Case[] =>
 export const casesAfterPreposition = (token: Token | undefined): Case[] =>
   casesAfter(token).filter(name => name !== 'gen' || !isOf(token, 'in'));
 
-const isPerson = ({ head }: Group): boolean => !can(head, analysis => analysis.animacy === 'inan');
+/** В with a person says who has something, unless the clause says what someone does there. */
+const holderIn = (clause: Token[]): RoleName =>
+  clause.some(token => isAction(token) || must(token, it => isSpeaker(it) && it.case === 'nom'))
+    ? 'host'
+    : 'owner';
 
 function afterPreposition(group: Group, by: Token, clause: Token[]): boolean {
   by.object = group.head;
@@ -23,20 +36,20 @@ function afterPreposition(group: Group, by: Token, clause: Token[]): boolean {
     return assignCase(group, role, [pair.name]);
   }
   const isAt = isOf(by, 'in');
-  if (isAt && isPerson(group) && !isBare(group) && !must(group.head, isCardinal)) {
+  if (isAt && !isThing(group) && !isBare(group) && !must(group.head, isCardinal)) {
     const isOwner = !isOf(group.head, 'never-owner');
-    if (isOwner && assignCase(group, { name: 'owner', by }, ['gen'])) return true;
+    if (isOwner && assignCase(group, { name: holderIn(clause), by }, ['gen'])) return true;
   }
   const cases = casesAfterPreposition(by);
   // A form that could be a place or a goal is nearly always the place: на пло́щі, в ліка́рні.
-  if (cases.includes('loc') && !isPerson(group)) return assignCase(group, role, cases);
-  if (isPerson(group) && cases.includes('acc') && cases.includes('loc')) {
+  if (cases.includes('loc') && isThing(group)) return assignCase(group, role, cases);
+  if (!isThing(group) && cases.includes('acc') && cases.includes('loc')) {
     return assignCase(group, role, ['acc', 'loc']);
   }
   return assign(group, role, analysis => !analysis.case || cases.includes(analysis.case));
 }
 
-function afterNumber(group: Group, by: Token): boolean {
+function afterNumber(group: Group, by: Token, clause: Token[]): boolean {
   const role = { name: 'count', by } as const;
   const isPlain = can(
     by,
@@ -49,13 +62,25 @@ function afterNumber(group: Group, by: Token): boolean {
   const name = isOf(by, 'few') ? 'nom' : 'gen';
   const isCounted = (analysis: Analysis) =>
     !analysis.case || (analysis.number === 'pl' && analysis.case === name);
-  return assign(group, role, isCounted);
+  if (!assign(group, role, isCounted)) return false;
+  for (const number of clause.slice(0, clause.indexOf(by) + 1).reverse()) {
+    if (!must(number, isCardinal)) break;
+    number.counted = group.head;
+  }
+  return true;
 }
 
-function afterNoun(group: Group, previous: Group): boolean {
+function afterNoun(group: Group, previous: Group, clause: Token[]): boolean {
   const by = previous.head;
   if (!must(group.head, isNoun) || !must(by, isNoun) || !group.head.analyses[0]?.case) return false;
-  const isOnlyGenitive = must(group.head, analysis => analysis.case === 'gen');
+  // With no verb to be a subject of, по́други after сестра́ is not the plural.
+  const isNamed = !by.role && must(by, it => it.number === 'sg') && can(by, isCase('nom'));
+  const isOnlyGenitive =
+    must(group.head, isCase('gen')) ||
+    (isNamed &&
+      !clause.some(mayBeVerb) &&
+      can(group.head, it => it.case === 'gen' && it.number === 'sg') &&
+      !can(group.head, it => it.case === 'nom' && it.number === 'sg'));
   const isMeasured = isOf(by, 'measure') && by.role?.name !== 'preposition';
   const mayBeObject = can(by, analysis => analysis.animacy === 'anim' && analysis.case === 'dat');
   if (!isMeasured && (!isOnlyGenitive || mayBeObject)) return false;
@@ -87,12 +112,12 @@ export function readNeighbours(clause: Token[], groups: Group[]): void {
     if (!before || !first.isJoined || group.head.role || followOn(group, previous, clause)) return;
 
     if (must(before, isPreposition)) afterPreposition(group, before, clause);
-    else if (must(before, isCardinal)) afterNumber(group, before);
+    else if (must(before, isCardinal)) afterNumber(group, before, clause);
     else if (isQuantity(before) && canBe(group, 'gen') && !isBare(group)) {
       const name = isOf(before, 'absence') ? 'absence' : 'quantity';
       if (must(group.head, isNoun) || name === 'absence') {
         assignCase(group, { name, by: before }, ['gen']);
       }
-    } else if (previous?.head === before) afterNoun(group, previous);
+    } else if (previous?.head === before) afterNoun(group, previous, clause);
   });
 }

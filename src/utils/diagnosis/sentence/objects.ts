@@ -1,14 +1,51 @@
 import type { Case } from '../../course/word';
-import { isCardinal, isNoun, isPersonal } from '../dictionary/analysis';
+import { isCardinal, isCase, isModifier, isNoun, isPersonal } from '../dictionary/analysis';
 import { NOT } from '../spellings';
-import { assign, assignCase, canBe, type Group } from './groups';
+import { isUnknown } from './comparisons';
+import { assign, assignCase, canBe, type Group, isThing } from './groups';
 import { casesAfter } from './neighbours';
+import { isTime } from './times';
 import { can, isOf, must, type Token } from './token';
-import { isVerbToken, nearest } from './verbs';
+import { isAction, mayBeVerb, nearest, takesInfinitive } from './verbs';
 
-export const readMeans = (group: Group): boolean =>
+const takesOwnInstrumental = (verb: Token): boolean =>
+  verb.analyses.length === 0 || (casesAfter(verb).includes('ins') && !isOf(verb, 'paying'));
+
+export const readMeans = (group: Group, clause: Token[]): boolean =>
   isOf(group.head, 'means') &&
-  assign(group, { name: 'means' }, analysis => analysis.case === 'ins');
+  !clause.some(token => mayBeVerb(token) && takesOwnInstrumental(token)) &&
+  assign(group, { name: 'means' }, isCase('ins'));
+
+/** Став лі́карем, працю́є вчи́телькою. In був за́йнятий робо́тою the case belongs to the adjective. */
+export function readComplement(group: Group, clause: Token[]): boolean {
+  const { head, before } = group;
+  const by = nearest(clause.filter(mayBeVerb), head);
+  const isJob = isOf(by, 'working') && (isUnknown(head) || !isThing(group));
+  const isState = isOf(by, 'becoming') && !isTime(head) && !isOf(head, 'self');
+  const followsAdjective =
+    before &&
+    before.role?.name !== 'subject' &&
+    (must(before, isModifier) || before.analyses.length === 0);
+  if ((!isJob && !isState) || (followsAdjective && by && by.start < before.start)) return false;
+  return assign(group, { name: 'complement', by }, isCase('ins'));
+}
+
+/** The verb whose object a word would be. Хо́чу hands that job on to its infinitive. */
+function findVerbFor(head: Token, clause: Token[]): Token | undefined {
+  const isStranger = (token: Token) => token.analyses.length === 0;
+  const hasOwnVerb = clause.some(token => isAction(token) && !takesInfinitive(token));
+  const verbs = clause.filter(
+    token => mayBeVerb(token) && (isStranger(token) ? !hasOwnVerb : casesAfter(token).length > 0),
+  );
+  const verb = nearest(verbs, head);
+  if (!verb || !takesInfinitive(verb) || isOf(verb, 'keeps-object')) return verb;
+  const dependent = clause.find(token =>
+    isStranger(token)
+      ? token === clause[clause.indexOf(verb) + 1] && mayBeVerb(token)
+      : token.role?.name === 'infinitive' && token.role.by === verb,
+  );
+  return dependent ?? verb;
+}
 
 /** After не an object may be accusative or genitive, and some spellings could be either. */
 function readNegated(group: Group, by: Token): boolean {
@@ -20,9 +57,14 @@ function readNegated(group: Group, by: Token): boolean {
 
 /** Gives a group to the nearest verb that takes its case. */
 export function readObject(group: Group, clause: Token[]): boolean {
-  const verbs = clause.filter(token => isVerbToken(token) && casesAfter(token).length > 0);
-  const by = nearest(verbs, group.head);
-  if (!by || must(group.head, isCardinal)) return false;
+  const by = findVerbFor(group.head, clause);
+  const isCountedTime = isTime(group.head) && must(group.modifiers[0], isCardinal);
+  if (!by || must(group.head, isCardinal) || isCountedTime) return false;
+  // Of a verb that the lexicon lacks, only a plain accusative is surely the object.
+  if (by.analyses.length === 0) {
+    const isSure = !isUnknown(group.head) && !isTime(group.head) && must(group.head, isCase('acc'));
+    return isSure && assignCase(group, { name: 'object', by }, ['acc']);
+  }
   if (isOf(by, 'pleasing')) return assignCase(group, { name: 'liker', by }, ['dat']);
 
   const isTaken = (name: Case) =>
@@ -34,7 +76,15 @@ export function readObject(group: Group, clause: Token[]): boolean {
     );
   const cases = casesAfter(by).filter(name => !isTaken(name));
   const role = { name: 'object', by } as const;
-  const isPerson = must(group.head, it => isPersonal(it) || (isNoun(it) && it.animacy === 'anim'));
+  const isPerson = group.head.refersTo
+    ? !isThing(group)
+    : must(
+        group.head,
+        it =>
+          isPersonal(it) ||
+          (it.lexeme.pos === 'pronoun' && !isModifier(it) && canBe(group, 'dat')) ||
+          (isNoun(it) && it.animacy === 'anim'),
+      );
   const isNegated = clause.some(({ key }) => key === NOT) && cases.includes('acc');
   return (
     (isPerson && cases.includes('dat') && assignCase(group, role, ['dat'])) ||
@@ -45,4 +95,14 @@ export function readObject(group: Group, clause: Token[]): boolean {
       cases.filter(name => isPerson || name !== 'dat' || cases.length === 1),
     )
   );
+}
+
+/** A list of objects goes on past its commas: Я купи́в ка́ву, хліб і сир. */
+export function readListed(group: Group, clause: Token[], earlier: Token[]): boolean {
+  const { role, analyses = [] } = earlier.at(-1) ?? {};
+  const isList = clause.every(
+    token => can(token, isNoun) || token.role?.name === 'agrees' || isOf(token, 'linking'),
+  );
+  const cases = analyses.flatMap(analysis => analysis.case ?? []);
+  return isList && role?.name === 'object' && assignCase(group, role, cases);
 }

@@ -1,10 +1,15 @@
 import { agreesWith, type Analysis, isCase, isNoun, isPersonal } from '../dictionary/analysis';
-import { assign, type Group, isBare } from './groups';
+import { assign, assignCase, canBe, type Group, isBare } from './groups';
+import { readComplement } from './objects';
 import { can, narrow, type Token } from './token';
 import { isAction, nearest } from './verbs';
 
 /** An adjective with no noun after it describes the subject: Ка́ва холо́дна, Чия́ це су́мка? */
 function readPredicate(group: Group, clause: Token[]): void {
+  const month = clause[clause.indexOf(group.head) + 1];
+  const isDay = month?.role?.name === 'date' && !clause.some(isAction);
+  if (isDay && assignCase(group, { name: 'date' }, ['nom'])) return;
+  if (!canBe(group, 'nom') && readComplement(group, clause)) return;
   const describes = (own: Analysis, it: Analysis) => own.case === 'nom' && agreesWith(own, it);
   const subjects = clause.filter(
     token =>

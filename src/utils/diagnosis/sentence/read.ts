@@ -11,7 +11,7 @@ const isProper = ({ value }: Analysis): boolean => value === capitalize(value);
 const isSmallCount = (analysis: Analysis): boolean =>
   inClass(analysis, 'few') && analysis.case === 'nom';
 
-function readMarks(token: Token, opensSentence: boolean, isCounted: boolean): void {
+function readMarks(token: Token, isCounted: boolean): void {
   const written = token.text.toLowerCase();
   if (written.includes(STRESS)) {
     narrow(
@@ -21,7 +21,8 @@ function readMarks(token: Token, opensSentence: boolean, isCounted: boolean): vo
         (isCounted && it.number === 'pl' && it.case === 'nom'),
     );
   }
-  if (!opensSentence) narrow(token, analysis => isProper(analysis) === (token.text !== written));
+  if (!token.opensSentence)
+    narrow(token, analysis => isProper(analysis) === (token.text !== written));
 }
 
 /** The words of a text, each with all that its spelling, stress and capital allow it to be. */
@@ -34,8 +35,9 @@ export function readWords(source: string, dictionary: Dictionary): Sentence {
     const last = tokens.at(-1);
     const gap = last ? text.slice(last.start + last.text.length, word.start) : '.';
     const clause = (last?.clause ?? 0) + (/[,.!?;:…]/.test(gap) ? 1 : 0);
-    const token = { ...word, key, clause, isJoined: !gap.trim(), analyses: dictionary.lookUp(key) };
-    readMarks(token, /[.!?…]/.test(gap), token.isJoined && can(last, isSmallCount));
+    const place = { clause, isJoined: !gap.trim(), opensSentence: /[.!?…]/.test(gap) };
+    const token = { ...word, ...place, key, analyses: dictionary.lookUp(key) };
+    readMarks(token, token.isJoined && can(last, isSmallCount));
     tokens.push(token);
   }
   markPhrases(tokens, dictionary);

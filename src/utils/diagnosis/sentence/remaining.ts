@@ -1,10 +1,12 @@
 import { clash, isCardinal, isCase, isNoun } from '../dictionary/analysis';
 import { NOT } from '../spellings';
+import { readCompared } from './comparisons';
 import { assignCase, canBe, type Group, isBare } from './groups';
 import { followOn } from './neighbours';
-import { readMeans, readObject } from './objects';
+import { readComplement, readListed, readMeans, readObject } from './objects';
+import { readDuration } from './times';
 import { can, isOf, must, narrow, type Token } from './token';
-import { isAction, isFiniteToken, isItWas } from './verbs';
+import { isAction, isFiniteToken, isItWas, mayBeVerb } from './verbs';
 
 /** Нема́є and скі́льки may stand away from their noun. Не було́ and не бу́де are нема́є in other tenses. */
 function readMissing(group: Group, clause: Token[]): boolean {
@@ -35,7 +37,8 @@ function readVerbless(group: Group, clause: Token[]): boolean {
     return false;
   }
   const isSure = must(head, isCase('nom')) || clause.every(token => token.analyses.length > 0);
-  if (!isSure) return false;
+  const hasStrangeVerb = clause.some(token => token.analyses.length === 0 && mayBeVerb(token));
+  if (!isSure || hasStrangeVerb) return false;
   if (!canBe(group, 'nom') && before && must(before, isNoun) && must(head, isNoun)) {
     return assignCase(group, { name: 'of', by: before }, ['gen']);
   }
@@ -57,12 +60,22 @@ function readTwo({ head }: Group, clause: Token[]): void {
 }
 
 /** The first that fits gives a group its role. */
-const READERS = [readMissing, readDative, readMeans, readObject, readVerbless];
+const READERS = [
+  readCompared,
+  readMissing,
+  readDative,
+  readDuration,
+  readMeans,
+  readComplement,
+  readObject,
+  readListed,
+  readVerbless,
+];
 
-export function readRemaining(clause: Token[], groups: Group[]): void {
+export function readRemaining(clause: Token[], groups: Group[], earlier: Token[]): void {
   groups.forEach((group, index) => {
     readTwo(group, clause);
     if (group.head.role || isBare(group) || followOn(group, groups[index - 1], clause)) return;
-    READERS.some(read => read(group, clause));
+    READERS.some(read => read(group, clause, earlier));
   });
 }

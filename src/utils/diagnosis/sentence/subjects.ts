@@ -1,16 +1,19 @@
 import { type Analysis, isCardinal, isCase, isNoun, isPersonal } from '../dictionary/analysis';
 import { WHAT_OR_THAT } from '../spellings';
-import { assign, type Group, isBare } from './groups';
+import { assign, type Group, isBare, isThing } from './groups';
 import { casesAfter } from './neighbours';
 import { can, isOf, must, narrow, type Token } from './token';
 import { canDo, isFiniteToken, nearest } from './verbs';
 
 /** A word that can only be nominative wins. One that could be the object must stand before the verb. */
-function findSubject(verb: Token, fitting: Group[]): Group | undefined {
+function findSubject(verb: Token, fitting: Group[], hasOtherNoun: boolean): Group | undefined {
   const sure = fitting.filter(({ head }) => must(head, isCase('nom')));
   const mayTakeObject = casesAfter(verb).includes('acc') && !isOf(verb, 'costing');
+  // The subject may be left unsaid: лист, яки́й отри́мав.
+  const isLikelierObject = (group: Group) =>
+    group.head.key === WHAT_OR_THAT || (group.head.refersTo && isThing(group) && !hasOtherNoun);
   const likely = fitting.filter(
-    ({ head }) => !mayTakeObject || (head.start < verb.start && head.key !== WHAT_OR_THAT),
+    group => !mayTakeObject || (group.head.start < verb.start && !isLikelierObject(group)),
   );
   const rivals = sure.length > 0 ? sure : likely;
   const named = rivals.filter(({ head }) => can(head, it => isNoun(it) || isPersonal(it)));
@@ -32,6 +35,7 @@ function readSubject(verb: Token, groups: Group[]): void {
   const subject = findSubject(
     verb,
     fitting.filter(group => !isBare(group)),
+    groups.filter(({ head }) => !head.role).length > 1,
   );
   if (!subject) return;
 
@@ -42,5 +46,6 @@ function readSubject(verb: Token, groups: Group[]): void {
 }
 
 export function readSubjects(clause: Token[], groups: Group[]): void {
-  for (const verb of clause.filter(isFiniteToken)) readSubject(verb, groups);
+  for (const verb of clause.filter(isFiniteToken))
+    if (verb.role?.name !== 'impersonal') readSubject(verb, groups);
 }

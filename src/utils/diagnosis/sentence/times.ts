@@ -1,27 +1,54 @@
-import { isModifier, isPreposition } from '../dictionary/analysis';
+import { isCardinal, isNoun, isPreposition } from '../dictionary/analysis';
 import { assignCase, type Group } from './groups';
-import { can, isOf, must, type Token } from './token';
-import { isAction } from './verbs';
+import { isOrdinal } from './numbers';
+import { isOf, must, type Token } from './token';
+import { isAction, isMotion, nearest } from './verbs';
 
 export const isTime = (token: Token): boolean => isOf(token, 'month', 'period');
 
-const isOrdinal = (token: Token | undefined): token is Token =>
-  must(token, analysis => analysis.lexeme.pos === 'numeral' && isModifier(analysis));
+/** Пе́ршого тра́вня, пе́рше тра́вня: the day does not agree with its month, whatever it looks like. */
+function readDate(group: Group): boolean {
+  const { head, modifiers, before } = group;
+  const day = modifiers.at(-1);
+  if (isOf(head, 'month') && isOrdinal(day) && assignCase(group, { name: 'date' }, ['gen'])) {
+    const isGoverned = before && must(before, isPreposition);
+    day.role = isGoverned ? { name: 'preposition', by: before } : { name: 'date' };
+    if (isGoverned) before.object = head;
+    return true;
+  }
+  if (day || !isOrdinal(before)) return false;
+  assignCase(group, { name: isOf(head, 'month') ? 'date' : 'of', by: before }, ['gen']);
+  return true;
+}
 
-/** Settles the groups that say when: пе́ршого тра́вня, мину́лого ро́ку, ці́лий день. */
+function readWhen(group: Group, clause: Token[]): void {
+  const { head, modifiers, before } = group;
+  const [last, next] = [modifiers.at(-1), clause[clause.indexOf(head) + 1]];
+  if (next?.isJoined && isOf(next, 'ago')) {
+    next.sense = 'ago';
+    if (!must(before, isCardinal)) assignCase(group, { name: 'ago', by: next }, ['acc']);
+  } else if (isOf(head, 'year') && isOrdinal(last)) {
+    // After another noun it may only add "of": кіне́ць пе́ршого ро́ку.
+    if (!must(before, isNoun) || isOf(before, 'month'))
+      assignCase(group, { name: 'year' }, ['gen']);
+  } else {
+    const isWhen = isOf(last, 'which-time') && assignCase(group, { name: 'time' }, ['gen']);
+    const isSpan = isOf(last, 'whole-time') && (clause.some(isAction) || !isOf(last, 'each'));
+    if (!isWhen && isSpan) assignCase(group, { name: 'duration' }, ['acc']);
+  }
+}
+
+/** Settles the groups that say when: пе́ршого тра́вня, мину́лого ро́ку, ці́лий день, рік тому́. */
 export function readTimes(clause: Token[], groups: Group[]): void {
   for (const group of groups.filter(({ head }) => isTime(head))) {
-    const { head, modifiers, before } = group;
-    const last = modifiers.at(-1);
-    if (isOf(head, 'month') && isOrdinal(last) && can(head, analysis => analysis.case === 'gen')) {
-      assignCase(group, { name: 'date' }, ['gen']);
-      last.role = { name: 'date' };
-    } else if (!last && isOrdinal(before)) {
-      assignCase(group, { name: isOf(head, 'month') ? 'date' : 'of', by: before }, ['gen']);
-    } else if (!must(before, isPreposition)) {
-      const isWhen = isOf(last, 'which-time') && assignCase(group, { name: 'time' }, ['gen']);
-      const isSpan = isOf(last, 'whole-time') && (clause.some(isAction) || !isOf(last, 'each'));
-      if (!isWhen && isSpan) assignCase(group, { name: 'duration' }, ['acc']);
-    }
+    if (!readDate(group) && !must(group.before, isPreposition)) readWhen(group, clause);
   }
+}
+
+/** Чека́в годи́ну: a length of time that is no subject, beside a verb that it is no object of. */
+export function readDuration(group: Group, clause: Token[]): boolean {
+  const verb = nearest(clause.filter(isAction), group.head);
+  const isBareSpan = isOf(group.head, 'span') && group.modifiers.every(it => isOf(it, 'one'));
+  const isLasting = isOf(verb, 'lasting', 'staying') || (verb && isMotion(verb));
+  return isBareSpan && !!isLasting && assignCase(group, { name: 'duration' }, ['acc']);
 }

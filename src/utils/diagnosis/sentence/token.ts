@@ -6,6 +6,9 @@ export type RoleName =
   | 'phrase'
   | 'preposition'
   | 'owner'
+  | 'host'
+  | 'compared'
+  | 'complement'
   | 'possession'
   | 'count'
   | 'quantity'
@@ -22,11 +25,15 @@ export type RoleName =
   | 'means'
   | 'time'
   | 'date'
+  | 'year'
+  | 'ago'
+  | 'unchanged'
   | 'duration'
   | 'request'
   | 'naming'
   | 'agrees'
   | 'doer'
+  | 'impersonal'
   | 'infinitive';
 
 /** Why a word has its form, and the word that decides it. */
@@ -44,6 +51,7 @@ export interface Token {
   clause: number;
   /** Nothing but space parts it from the word before. */
   isJoined: boolean;
+  opensSentence: boolean;
   /** What it may still be. Empty for a word that the lexicon lacks. */
   analyses: Analysis[];
   role?: Role;
@@ -51,6 +59,12 @@ export interface Token {
   object?: Token;
   /** For a preposition that is learned with its verb: that verb, and what the two mean together. */
   pair?: { verb: Token; meaning: string };
+  /** For a number, the noun whose form it sets. */
+  counted?: Token;
+  /** What it means here, where its neighbours settle that: "than", "ago". */
+  sense?: string;
+  /** For a relative pronoun, the nouns that it may refer back to, the nearest first. */
+  refersTo?: Token[];
   /** The headword of several words that it belongs to. */
   phrase?: { tokens: Token[]; analyses: Analysis[] };
 }
@@ -86,4 +100,19 @@ export function narrow(token: Token, test: (analysis: Analysis) => boolean): boo
   const kept = token.analyses.filter(test);
   if (kept.length > 0) token.analyses = kept;
   return kept.length > 0;
+}
+
+/** The noun that a preposition leads to, past any number: че́рез дві годи́ни. */
+export const nounAfter = ({ object }: Token): Token | undefined => object?.counted ?? object;
+
+/** The words that stand between the same punctuation marks as this one. */
+export const clauseOf = (token: Token, sentence: Token[]): Token[] =>
+  sentence.filter(({ clause }) => clause === token.clause);
+
+/** The words of a token's own sentence that come before it. */
+export function wordsBefore(token: Token, text: Token[]): Token[] {
+  const end = text.indexOf(token);
+  let start = end;
+  while (start > 0 && !text[start]?.opensSentence) start -= 1;
+  return text.slice(start, end);
 }

@@ -1,13 +1,13 @@
 import type { Case } from '../../course/word';
 import { isNoun } from '../dictionary/analysis';
-import { canBe, type Group } from './groups';
+import { canBe, type Group, isThing } from './groups';
 import { isTime } from './times';
 import { can, fitsOnly, isOf, must, type Token } from './token';
 import { isVerbToken } from './verbs';
 
-/** The genitive rows are about people: in дзвоню́ до обі́ду the preposition only says when. */
-const namesNobody = (name: Case, { head }: Group): boolean =>
-  name === 'gen' && must(head, it => it.animacy === 'inan');
+/** В and до with the genitive are about people: in дзвоню́ до обі́ду the preposition only says when. */
+const namesNobody = (preposition: Token, name: Case, group: Group): boolean =>
+  name === 'gen' && (isOf(preposition, 'in', 'up-to') ? isThing(group) : isTime(group.head));
 
 /** The verb of a clause that a preposition is learned with, and the case that the two call for. */
 export function findVerbOf(
@@ -31,7 +31,7 @@ export function findVerbOf(
         can(preposition, ({ lexeme }) => lexeme.id === prepositionId) &&
         canBe(group, name) &&
         fitsOnly(head, only) &&
-        !namesNobody(name, group),
+        !namesNobody(preposition, name, group),
     );
     if (row) return { verb, name: row.case, meaning: row.meaning };
   }

@@ -1,8 +1,9 @@
 import { type Analysis, clash, inClass, isFinite, isVerb } from '../dictionary/analysis';
+import { looksLikeVerb } from '../dictionary/verbShapes';
 import { can, isOf, must, type Token } from './token';
 
 export const isFutureHelper = (token: Token | undefined): boolean =>
-  can(token, it => inClass(it, 'be') && it.tense === 'fut');
+  token?.role?.name !== 'impersonal' && can(token, it => inClass(it, 'be') && it.tense === 'fut');
 
 /** Було́ or бу́де: the forms of "to be" that can do without a subject. */
 export const isItWas = (it: Analysis): boolean =>
@@ -14,6 +15,16 @@ export const takesInfinitive = (token: Token): boolean =>
   (isOf(token, 'takes-infinitive') && !can(token, it => it.animacy === 'anim'));
 
 export const isVerbToken = (token: Token): boolean => must(token, isVerb);
+
+/** A verb, or a word that the lexicon lacks and that ends as verbs do. */
+export const mayBeVerb = (token: Token): boolean =>
+  token.analyses.length > 0
+    ? isVerbToken(token)
+    : !token.role &&
+      looksLikeVerb(token.key) &&
+      (token.opensSentence || !/^\p{Lu}/u.test(token.text));
+
+export const isMotion = (token: Token): boolean => can(token, ({ lexeme }) => !!lexeme.motion);
 
 export const isFiniteToken = (token: Token): boolean => isVerbToken(token) && can(token, isFinite);
 
@@ -36,7 +47,10 @@ export const nearest = (tokens: Token[], to: Token): Token | undefined =>
 export function readInfinitives(clause: Token[]): void {
   const helpers = clause.filter(takesInfinitive);
   for (const token of clause) {
-    const by = must(token, analysis => analysis.tense === 'inf') && nearest(helpers, token);
+    // A perfective makes no future with бу́ду, so it depends on another word: ра́дий бу́ду допомогти́.
+    const isPerfective = can(token, ({ lexeme }) => lexeme.aspect === 'perfective');
+    const able = helpers.filter(it => it !== token && !(isPerfective && isFutureHelper(it)));
+    const by = must(token, analysis => analysis.tense === 'inf') && nearest(able, token);
     if (by && !token.role) token.role = { name: 'infinitive', by };
   }
 }

@@ -44,7 +44,9 @@ export function caseOf(token: Token): Case | undefined {
   if (!can(token, isGuessed)) return name;
   const { role } = token;
   if (role?.name === 'agrees') return role.by && caseOf(role.by);
-  const isOpen = role?.name === 'preposition' && casesAfter(role.by).length > 1;
+  const isMarked = name === 'ins' && /(?:[оеє][мю]|[ая]ми)$/.test(token.key);
+  const isOpen =
+    role?.name === 'preposition' && casesAfter(role.by).length > 1 && !role.by?.pair && !isMarked;
   return role && !isOpen ? name : undefined;
 }
 

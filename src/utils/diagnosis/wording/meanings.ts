@@ -2,23 +2,25 @@ import { normalizeWords } from '../../grading/normalize';
 import { isUsedIn } from '../../text/english';
 import { type Analysis, certain } from '../dictionary/analysis';
 import { PERSONAL } from '../dictionary/personal';
-import { fitsOnly, mayMeanThat, type Token } from '../sentence/token';
+import { fitsOnly, mayMeanThat, nounAfter, type Token } from '../sentence/token';
 
 /** What a preposition means before the word that it leads to. */
-function senseOf({ lexeme }: Analysis, object: Token): string[] | undefined {
-  const name = certain(object.analyses, 'case');
-  return lexeme.senses?.find(sense => sense.case === name && fitsOnly(object, sense.only))
-    ?.meanings;
+export function senseOf(preposition: Token) {
+  const name = preposition.object && certain(preposition.object.analyses, 'case');
+  return preposition.analyses[0]?.lexeme.senses?.find(
+    sense => sense.case === name && fitsOnly(nounAfter(preposition), sense.only),
+  );
 }
 
 /** What a word means. The English of its sentence, if given, picks the meaning that it has there. */
 export function meaningOf(analysis: Analysis, token?: Token, english = ''): string | undefined {
   if (token && mayMeanThat(token)) return 'that, what';
+  if (token?.sense) return token.sense;
+  if (token?.refersTo) return 'which, who';
   const { lemma, pos } = analysis.lexeme;
-  const object = token?.object;
   const meanings =
     (analysis.case === 'nom' ? undefined : PERSONAL.get(lemma)?.asObject) ??
-    (object && senseOf(analysis, object)) ??
+    (token && senseOf(token)?.meanings) ??
     analysis.lexeme.meanings;
   const words = normalizeWords(english);
   const used = meanings.find(meaning => isUsedIn(meaning, words));

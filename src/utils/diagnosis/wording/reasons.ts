@@ -1,9 +1,11 @@
-import { isGuessed } from '../dictionary/analogy';
 import { certain, isNoun, isPersonal } from '../dictionary/analysis';
-import { can, isOf, type RoleName, type Token } from '../sentence/token';
+import { isUnknown } from '../sentence/comparisons';
+import { casesAfter, casesAfterPreposition } from '../sentence/neighbours';
+import { can, isOf, must, type RoleName, type Token } from '../sentence/token';
 import { isFutureHelper } from '../sentence/verbs';
-import { agreementOf, caseOf, explainCase, sharedFeatures, subjectOf } from './forms';
-import { describePair, introduce, quote, spell } from './words';
+import { whyAgreement } from './agreement';
+import { caseOf, explainCase, sharedFeatures, subjectOf } from './forms';
+import { describePair, introduce, quote, spell, spellAll } from './words';
 
 interface Facts {
   token: Token;
@@ -20,7 +22,7 @@ function phrase({ token }: Facts): string {
   const words = token.phrase?.tokens ?? [];
   return isOf(words[1], 'calling')
     ? `Мене́ зва́ти is literally ${quote('to call me')}, so it has ${quote('me')}, not ${quote('I')}.`
-    : `${introduce(words)} is a set phrase, to be learned whole.`;
+    : `${spellAll(words)} is a set phrase, to be learned whole.`;
 }
 
 function count({ by, cause }: Facts): string {
@@ -33,9 +35,54 @@ function count({ by, cause }: Facts): string {
 function preposition({ token, by, cause, form }: Facts): string {
   const pair = describePair(by);
   if (pair) return `${pair}, and the word after it takes ${form}.`;
+  if (caseOf(token) && casesAfterPreposition(by).length > 1 && by && !isOf(by, 'in', 'on')) {
+    return `Here it follows ${introduce([by])}, which in this meaning calls for ${form}.`;
+  }
   return caseOf(token)
     ? `Here it follows ${cause}, which calls for ${form}.`
     : `Here it follows ${cause}, which decides its ending.`;
+}
+
+/** The form that an accusative is spelled like. */
+function likenessOf(token: Token): string {
+  if (can(token, ({ value, lexeme }) => value === lexeme.stressed)) {
+    return ', which for this word is the dictionary form';
+  }
+  const isPeople = must(token, it => isNoun(it) && it.animacy === 'anim' && it.number === 'pl');
+  return isPeople && !isUnknown(token)
+    ? ', which in the plural of people and animals is like the genitive'
+    : '';
+}
+
+function nameTarget(token: Token): string {
+  const noun = token.refersTo?.[0] ?? token;
+  if (isUnknown(noun) || !must(noun, it => isNoun(it) || isPersonal(it)))
+    return 'whoever or whatever';
+  return must(noun, it => it.animacy === 'inan') ? 'the thing that' : 'the one that';
+}
+
+function compared({ by, cause, form }: Facts): string {
+  return isOf(by, 'than')
+    ? `${cause} (${quote('than')}) sets no case: the word after it has the case of the one that it is compared with.`
+    : `After a comparative, ${cause} means ${quote('than')} and takes ${form}.`;
+}
+
+function complement({ by, cause, form }: Facts): string {
+  const verb = by ? introduce([by]) : cause;
+  if (isOf(by, 'working'))
+    return `With ${verb}, the job takes ${form}, with no word for ${quote('as')}.`;
+  return isOf(by, 'be')
+    ? `With ${cause}, what someone or something is usually takes ${form}.`
+    : `With ${verb}, what someone or something becomes takes ${form}.`;
+}
+
+function date({ token }: Facts): string {
+  if (!can(token, ({ lexeme }) => lexeme.pos === 'numeral')) {
+    return `As in ${quote('the first of May')}, the month of a date takes ${OF_FORM}.`;
+  }
+  return caseOf(token) === 'nom'
+    ? 'To say what the date is, the number is in its plain neuter form.'
+    : `To say on which date, the number takes ${OF_FORM}.`;
 }
 
 function object({ token, by, cause, form }: Facts): string {
@@ -43,44 +90,16 @@ function object({ token, by, cause, form }: Facts): string {
   if (isOf(by, 'calling')) {
     return `Зва́ти means ${quote('to call')}, and the person who is called takes ${form}.`;
   }
+  if (casesAfter(by).length === 1 && !casesAfter(by).includes('acc') && caseOf(token)) {
+    return `${verb} has a case of its own: it takes ${form}, not the accusative.`;
+  }
   if (caseOf(token) === 'dat')
     return `With ${verb}, the person on the receiving end takes ${form}.`;
   if (caseOf(token) !== 'acc') return `Here ${verb} is followed by ${form}.`;
-  const isAnimate = can(token, analysis => isPersonal(analysis) || analysis.animacy === 'anim');
-  const what = isAnimate && !can(token, isGuessed) ? 'one' : 'thing';
-  const isSame = can(token, ({ value, lexeme }) => value === lexeme.stressed);
   return (
-    `Here it is the object of ${verb}: the ${what} that the action is aimed at. ` +
-    `An object takes the accusative${isSame ? ', which for this word is the dictionary form' : ''}.`
+    `Here it is the object of ${verb}: ${nameTarget(token)} the action is aimed at. ` +
+    `An object takes the accusative${likenessOf(token)}.`
   );
-}
-
-/** Why a word that agrees is masculine, feminine, neuter or plural. */
-export function whyAgreement(token: Token): string | undefined {
-  const by = token.role?.by;
-  const needed = agreementOf(token.analyses);
-  const isVerb = can(token, analysis => analysis.tense !== undefined);
-  const what = isVerb ? 'a verb in the past' : 'a word that goes with it';
-  if (!by) return needed && `Here it needs the ${needed} form.`;
-  if (isOf(by, 'polite')) return 'Ви always takes the plural, even when it means one person.';
-
-  const isCounted = by.role?.name === 'count' && by.role.by === token;
-  const nouns = isCounted
-    ? by.analyses.map(analysis => ({ ...analysis, number: undefined }))
-    : by.analyses;
-  const own = can(by, isGuessed) ? undefined : agreementOf(nouns);
-  if (own) {
-    const { lemma = '', stressed } = by.analyses[0]?.lexeme ?? {};
-    const noun = own === 'plural' || !can(by, isNoun) ? spell(by) : stressed;
-    const letter = /[ао]$/.exec(lemma)?.[0];
-    const despite = own === 'masculine' && letter && can(by, isNoun);
-    return `${noun} is ${own}${despite ? `, despite its -${letter}` : ''}, and ${what} must match.`;
-  }
-  if (!needed) return `It must match ${spell(by)}.`;
-  const person = { masculine: 'a man', feminine: 'a woman' }[needed];
-  return person && can(by, isPersonal)
-    ? `Here ${spell(by)} is ${person}, and ${what} shows it.`
-    : `It goes with ${spell(by)}, and so needs the ${needed} form.`;
 }
 
 function agrees({ token, by, cause, form }: Facts): string {
@@ -109,6 +128,18 @@ const REASONS: Record<RoleName, (facts: Facts) => string | undefined> = {
   agrees,
   doer,
   preposition,
+  compared,
+  complement,
+  date,
+  host: ({ cause }) =>
+    `Before a person, ${cause} means ${quote('at')} or ${quote('with')} them, and takes ${OF_FORM}.`,
+  year: () => `To give the year with no preposition, the word for it takes ${OF_FORM}.`,
+  ago: ({ cause }) =>
+    `Before ${cause} (${quote('ago')}), a length of time takes ${explainCase('acc')}.`,
+  unchanged: ({ cause }) =>
+    `In an ordinal of several words only the last one changes, here ${cause}.`,
+  impersonal: ({ cause }) =>
+    `${cause} has no subject to agree with, so its past is always made with було́ and its future with бу́де.`,
   owner: ({ cause }) =>
     `Ukrainian says that someone has a thing by saying that it is ${quote('at')} them: ` +
     `${cause}, then the person in ${OF_FORM}.`,
@@ -133,10 +164,6 @@ const REASONS: Record<RoleName, (facts: Facts) => string | undefined> = {
     `How you travel or pay takes ${explainCase('ins')}, with no word for ${quote('by')}.`,
   time: () =>
     `To say when, as in ${quote('last week')} or ${quote('every day')}, both words take ${OF_FORM}.`,
-  date: ({ token }) =>
-    can(token, ({ lexeme }) => lexeme.pos === 'numeral')
-      ? `To say on which date, the number takes ${OF_FORM}.`
-      : `As in ${quote('the first of May')}, the month of a date takes ${OF_FORM}.`,
   duration: () => `To say how long or how often, the words take ${explainCase('acc')}.`,
   request: () =>
     `A verb such as ${quote('give me')} is left unsaid, and this is still its object, so it takes the accusative.`,

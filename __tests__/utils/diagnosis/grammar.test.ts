@@ -1,0 +1,135 @@
+import { sentenceWords } from '../../../src/utils/diagnosis/sentenceWords';
+import { diagnosisOf, dictionary } from './support';
+
+/** `{right/typed}` marks where the learner's answer differs. Stress marks are left out. */
+function explain(sentence) {
+  const side = group => sentence.replace(/\{(.*?)\/(.*?)\}/g, group).replace(/ +/g, ' ');
+  const { kinds, mistakes } = diagnosisOf(side('$1'), side('$2'));
+  const text = mistakes.map(mistake => mistake.text).join(' ');
+  return { kind: kinds[0], text: text.replaceAll('\u0301', '') };
+}
+
+/** By pattern: a sentence, the main kind of its mistake, and words that the reason must have. */
+const REASONS = {
+  conditions: [
+    [
+      'Якби я {мав/маю} час, я б поїхав.',
+      'tense',
+      'Якби brings in something that is only imagined',
+    ],
+    ['Я б {стрибав/стрибаю}.', 'tense', 'With б (“would”) the verb takes its past form'],
+    ['Якби я мав час, я {б/} поїхав.', 'missing-word', 'does not mean “would”'],
+    ['Якби я {/б} мав час, я б поїхав.', 'extra-word', 'Якби already has it'],
+    ['{Якби/Якщо} я мав час, я б поїхав.', 'word-choice', 'may really happen'],
+    ['Якщо завтра {буде/є} дощ, ми вдома.', 'tense', 'even where English has the present'],
+  ],
+  'щоб, хай and reported words': [
+    ['Я хочу, щоб ти {прийшов/прийти}.', 'tense', 'has its own subject'],
+    ['Я тут, щоб {говорити/говорю}.', 'tense', 'no subject of its own'],
+    ['Хай він {прийде/прийти}.', 'tense', 'ordinary present or future'],
+    ['Він сказав, що {працює/працював}.', 'tense', 'keeps the tense that it had'],
+    ['Вона спитала, {чи/якщо} я вдома.', 'word-choice', '“whether”'],
+  ],
+  який: [
+    ['книжка, про {яку/який} я говорив', 'gender', 'It agrees with книжка'],
+    ['Це кочерга, {яку/який} я купив.', 'gender', 'It agrees with кочерга'],
+    ['Це люди, з {якими/яким} я працюю.', 'number', 'It agrees with люди'],
+    ['Це друг, {якого/який} я хочу бачити.', 'case', 'the object of бачити'],
+    ['Це друг, {якому/якого} я дав книжку.', 'case', 'its case from its own clause'],
+    ['Це жінка, у {якої/яка} є кіт.', 'case', 'someone has a thing'],
+    ['Книжка, яку я читаю, {цікава/цікавий}.', 'gender', 'Книжка is feminine'],
+    ['Скажи мамі, {яка/який} погода буде.', 'gender', 'Погода is feminine'],
+  ],
+  comparing: [
+    ['Київ {більший/великий} за Львів.', 'word-choice', 'you need the comparative'],
+    ['Це {найгостріший/гостріший} ніж.', 'word-choice', 'най- in front'],
+    ['Цей дім {вищий/високіший}.', 'word-choice', 'the form of високий'],
+    ['Він старший за {мене/я}.', 'case', 'за means “than” and takes the accusative'],
+    ['Він старший від {сестри/сестру}.', 'case', 'від means “than” and takes the genitive'],
+    ['Я люблю чай більше, ніж {каву/кава}.', 'case', 'sets no case'],
+    ['Він старший, {ніж/як} я.', 'word-choice', '“than” is ніж'],
+    ['Цей чай {/більш} кращий.', 'extra-word', 'compares by itself'],
+  ],
+  motion: [
+    ['Я щодня {ходжу/йду} в парк.', 'word-choice', 'Іти is for one trip in one direction'],
+    ['Я {їду/йду} до Києва.', 'word-choice', 'їхати for going by vehicle'],
+    ['Він {вийшов/прийшов} з кімнати.', 'word-choice', 'ви- means going out'],
+    ['Вона {підпливла/відпливла}.', 'word-choice', 'під- means coming up close'],
+    ['Я буду {ходити/піти} в парк.', 'aspect', 'never follows буду'],
+  ],
+  'свій and себе': [
+    ['Він любить {свою/його} дружину.', 'word-choice', "Його would mean someone else's"],
+    ['{Його/Свій} брат живе тут.', 'word-choice', 'does not describe the subject itself'],
+    ['Він купив {собі/йому} каву.', 'word-choice', 'the subject of its clause, here він'],
+  ],
+  'what a verb or a preposition governs': [
+    ['Я користуюся {карткою/картку}.', 'case', 'a case of its own: it takes the instrumental'],
+    ['Це залежить {від/на} погоди.', 'word-choice', '“to depend on”'],
+    ['Він працює {лікарем/лікар}.', 'case', 'the job takes the instrumental'],
+    ['Я хочу стати {сапером/сапер}.', 'case', 'becomes takes the instrumental'],
+    ['Я бачу {студентів/студенти}.', 'case', 'is like the genitive'],
+    ['Кіт спить під {ліжком/ліжко}.', 'case', 'where, not where to'],
+    ['Поклади сумку під {стіл/столом}.', 'case', 'where to, not where'],
+    ['Ми їхали повз {церкву/церкви}.', 'case', 'повз, which calls for the accusative'],
+  ],
+  'time and numbers': [
+    ['Я прийду {через/в} дві години.', 'word-choice', 'через says how much later'],
+    ['Я чекав {годину/година}.', 'case', 'To say how long'],
+    ['Я приїхав {годину/година} тому.', 'case', '“ago”'],
+    ["Я народився {п'ятого/п'ять} травня.", 'word-choice', 'named by its ordinal'],
+    ["Сьогодні {п'яте/п'ятого} травня.", 'case', 'To say what the date is'],
+    ['У дві тисячі двадцятому {році/рік}.', 'case', 'follows у, which calls for the locative'],
+    ['Я живу з {двома/два} друзями.', 'case', 'instrumental (the “with” or “by” form) here'],
+  ],
+  aspect: [
+    ['Я щодня {читав/прочитав} новини.', 'aspect', 'happens more than once'],
+    ['Я {писав/написав} лист дві години.', 'aspect', 'how long it goes on'],
+    ['Він почав {читати/прочитати}.', 'aspect', 'Only an imperfective can follow почав'],
+    ['Не {відкривай/відкрий} вікно.', 'aspect', 'A command not to do something'],
+    ['{Розмішайте/Розмішуйте} все.', 'aspect', 'a single, complete action'],
+  ],
+  'negation, and sentences with no subject': [
+    ['Ніхто {не/} знає.', 'missing-word', 'even with ніхто'],
+    ['Я {ні з ким/з ніким} не говорив.', 'word-order', 'A preposition goes inside'],
+    ['У нас {не було/немає} часу.', 'tense', 'only for the present'],
+    ['Мені треба {було/був} працювати.', 'gender', 'Треба has no subject'],
+    ['{Тобі/Ти} варто піти.', 'case', 'With варто, the person concerned takes the dative'],
+  ],
+};
+
+describe.each(Object.entries(REASONS))('%s', (_, rows) => {
+  test.each(rows)('%s', (sentence, kind, reason) => {
+    expect(explain(sentence)).toEqual({ kind, text: expect.stringContaining(reason) });
+  });
+});
+
+test.each([
+  ['Якби я {мав/маю} час', 'about the past'],
+  ['Я б поїхав, {купив/куплю} дім.', 'about the past'],
+  ['Я {знаю/знав}, що він був тут.', 'This sentence is'],
+  ['книжка, про {яку/який} я говорив', 'goes with про'],
+  ['Це сестра́ по́други, {яка́/який} тут живе́.', 'agrees with сестра'],
+  ['Це жінка, {яку/яка} я бачив.', 'the thing'],
+  ['Треба буде {купувати/купити} квитки.', 'never follows'],
+  ['Я хочу замалювати {стіну/стіна}.', 'object of хочу'],
+  ['Він милується {кораблем/корабель}.', 'How you travel'],
+  ['Він був зайнятий {роботою/робота}.', 'With був'],
+  ['Я живу у {бабусі/бабуся}.', 'has a thing'],
+  ['Я купив хліб, {каву/кава} і сир.', 'left unsaid'],
+  ['Я заплатив більше за {квиток/квитка}.', '“than”'],
+  ['Вона попросила мене взяти {свою/мою} сумку.', 'subject'],
+  ['Візьми сумку з {собою/себе}.', 'take away'],
+])('%s is not given a false reason', (sentence, falsehood) => {
+  const { text } = explain(sentence);
+  expect(text).not.toBe('');
+  expect(text).not.toContain(falsehood);
+});
+
+test.each([
+  ['ніж', 'knife'],
+  ['Дай ложку, ніж і виделку.', 'knife'],
+  ['Він старший ніж я.', 'than'],
+])('in %s, ніж means %s', (sentence, meaning) => {
+  const word = sentenceWords(sentence, dictionary).find(({ text }) => text === 'ніж');
+  expect(word?.meanings[0]).toBe(meaning);
+});
