@@ -119,6 +119,14 @@ describe('content:publish', () => {
     expect(readFileSync(join(sourceDir, 'ids.txt'), 'utf8')).toContain('exercise coffee.6\n');
   });
 
+  test('publishes into CONTENT_DIR, which is where a server with that setting looks', () => {
+    const elsewhere = makeFolder();
+    const env = { DATA_DIR: dataDir, CONTENT_DIR: join(elsewhere, 'content') };
+    expect(runTool('publish', ['--source', sourceDir], env).status).toBe(0);
+    expect(served(elsewhere).title).toBe('Coffee');
+    expect(readdirSync(dataDir)).toEqual([]);
+  });
+
   test('publishes nothing on a finding', () => {
     writeFiles(sourceDir, retitled('Ка́вва'));
     expect(publish()).toEqual({

@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import type { CompiledCourse } from './compile/course';
 import { digest, listFiles } from './files';
@@ -9,6 +9,8 @@ import { type Origin, ContentFolder } from './publishing/ContentFolder';
 
 export interface PublishOptions {
   dataDir: string;
+  /** Where the course goes, if not into `dataDir`. */
+  contentDir?: string;
   sourceDir?: string;
   now?: Date;
 }
@@ -23,12 +25,18 @@ export interface Publication {
 
 type Check = (course: CompiledCourse) => Finding[];
 
-function prepare({ dataDir, sourceDir = COURSE_DIR, now = new Date() }: PublishOptions) {
+function prepare({
+  dataDir,
+  contentDir,
+  sourceDir = COURSE_DIR,
+  now = new Date(),
+}: PublishOptions) {
   const identity = {
     source: digest(resolve(sourceDir)),
     fingerprint: fingerprintOf(sourceDir, now),
   };
-  return { folder: new ContentFolder(resolve(dataDir, 'content')), sourceDir, now, identity };
+  const folder = new ContentFolder(resolve(contentDir ?? join(dataDir, 'content')));
+  return { folder, sourceDir, now, identity };
 }
 
 async function publish(

@@ -16,6 +16,7 @@ run(async () => {
   const { version, status } = await publishCourse({
     sourceDir: values.source,
     dataDir: process.env.DATA_DIR || 'data',
+    contentDir: process.env.CONTENT_DIR || undefined,
     check(course) {
       const { findings } = checkCourse(course, { speller, reference });
       if (findings.length === 0) recordIds(course);
