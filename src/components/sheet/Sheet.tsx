@@ -16,6 +16,7 @@ import { noteSheet } from './openSheets';
 import { PressableContext } from './PressableContext';
 import { OpenSheetsContext } from './SheetHost';
 import { SheetPressable } from './SheetPressable';
+import { SheetScroller } from './SheetScroller';
 
 interface Props {
   title: string;
@@ -54,6 +55,12 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
     </Stack>
   );
 
+  const body = (
+    <SheetScroller>
+      <View style={[styles.body, { paddingBottom: insets.bottom + space.xl }]}>{children}</View>
+    </SheetScroller>
+  );
+
   return (
     <View
       ref={dialog}
@@ -82,14 +89,10 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
             modalStyle={styles.sheet}
             handleStyle={styles.handle}
             overlayStyle={styles.overlay}
-            scrollViewProps={{ keyboardShouldPersistTaps: 'handled' }}
             HeaderComponent={header}
+            customRenderer={body}
             onClosed={onClose}
-          >
-            <View style={[styles.body, { paddingBottom: insets.bottom + space.xl }]}>
-              {children}
-            </View>
-          </Modalize>
+          />
         </PressableContext>
       </GestureHandlerRootView>
     </View>
