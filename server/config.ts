@@ -1,6 +1,7 @@
 import { join, resolve } from 'node:path';
 import * as z from 'zod';
 
+import { APPLE_LOOKUP_URL } from '../content/tools/feeds/apple';
 import { serviceAccountFile } from './reminders/serviceAccount';
 
 export type Environment = Record<string, string | undefined>;
@@ -74,6 +75,8 @@ const settingsSchema = z.object({
     .regex(/^[!-~]+$/, 'Expected a key with no spaces')
     .optional(),
   EUROPEANA_URL: address.prefault('https://api.europeana.eu'),
+  PODCAST_FEEDS: z.enum(['public', 'loopback']).default('public'),
+  APPLE_LOOKUP_URL: address.prefault(APPLE_LOOKUP_URL),
   RATE_LIMIT_FILES: whole(1).default(20_000),
   RATE_LIMIT_API: whole(1).default(3000),
   RATE_LIMIT_SIGN_IN: whole(1).default(300),
@@ -113,6 +116,7 @@ export function readConfig(environment: Environment) {
       url: settings.FCM_URL,
     },
     europeana: { key: settings.EUROPEANA_KEY, url: settings.EUROPEANA_URL },
+    podcasts: { scope: settings.PODCAST_FEEDS, appleLookupUrl: settings.APPLE_LOOKUP_URL.href },
     requestsPerMinute: {
       files: settings.RATE_LIMIT_FILES,
       api: settings.RATE_LIMIT_API,

@@ -13,7 +13,9 @@ import { addContentRoutes } from './content/routes';
 import type { Context } from './context';
 import { addLimited } from './http/createApp';
 import { watchHealth } from './http/health';
+import { addEpisodeRoute } from './podcasts/routes';
 import { addPushRoutes } from './reminders/routes';
+import { addReportRoute } from './reports/routes';
 import { addSyncRoute } from './sync/routes';
 import { addWebRoutes } from './web/routes';
 
@@ -33,6 +35,8 @@ export function addRoutes(app: FastifyInstance, context: Context, identity: Iden
       addCredentialRoutes(signedIn, identity);
       addSyncRoute(signedIn, context);
       addPushRoutes(signedIn, context);
+      addEpisodeRoute(signedIn, context);
+      addReportRoute(signedIn, context);
     });
   });
 

@@ -57,7 +57,8 @@ body {
 }
 
 /* A text field marks its whole frame instead. */
-input[autocapitalize]:focus-visible {
+input[autocapitalize]:focus-visible,
+textarea:focus-visible {
   outline: none;
 }
 

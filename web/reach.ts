@@ -1,4 +1,4 @@
-const CONTROL = 'a[href], button, input, [tabindex="0"]';
+const CONTROL = 'a[href], button, input, textarea, [tabindex="0"]';
 const OUT_OF_REACH = '[inert] *, [aria-hidden=true], [aria-hidden=true] *, :disabled';
 
 export const isInReach = (element: Element): boolean =>

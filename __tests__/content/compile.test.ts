@@ -141,6 +141,11 @@ test("another publisher's episode has audio only once a feed has given it", () =
   expect(byId(pack.podcasts, 'theirs').episodes[0]).toMatchObject({
     audioUrl: null,
     durationSec: null,
+    number: 1,
+  });
+  expect(byId(pack.podcasts, 'theirs').feed).toEqual({
+    url: 'https://example.org/feed',
+    prefix: 'TS',
   });
 });
 

@@ -87,7 +87,7 @@ test.each(
     ['answered with status 401', response => response.writeHead(401).end()],
     ['answered with status 429', response => response.writeHead(429).end()],
     ['could not be downloaded', response => response.destroy()],
-    ['could not be downloaded', response => response.writeHead(302, { location: '/feed' }).end()],
+    ['redirects too often', response => response.writeHead(302, { location: '/feed' }).end()],
     ['is larger than 1 MB', response => response.write(' '.repeat(1_000_001))],
     [
       'is larger than 1 MB',

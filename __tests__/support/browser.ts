@@ -16,6 +16,9 @@ import { upload } from './records';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** The real course has addresses of real audio, which no test may fetch. */
+const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
+
 export function launchChromium(): Promise<Browser> {
   const executablePath = (process.env.PATH ?? '')
     .split(delimiter)
@@ -24,7 +27,7 @@ export function launchChromium(): Promise<Browser> {
   if (!executablePath) throw new Error('Install Chromium, and put it on PATH.');
   return chromium.launch({
     executablePath,
-    args: ['--disable-quic', '--use-fake-device-for-media-stream'],
+    args: ['--disable-quic', '--use-fake-device-for-media-stream', LOOPBACK_ONLY],
   });
 }
 

@@ -54,7 +54,7 @@ export async function scaleText(page, scale) {
     }
     const done = new WeakSet();
     new MutationObserver(() => {
-      const fresh = [...document.querySelectorAll('#root :is([dir=auto], [lang], input)')]
+      const fresh = [...document.querySelectorAll('#root :is([dir=auto], [lang], input, textarea)')]
         .filter(
           text => !done.has(text) && !text.parentElement.closest('#root :is([dir=auto], [lang])'),
         )
@@ -137,7 +137,7 @@ export const faultsOn = page =>
       if (!getComputedStyle(parent).fontFamily.startsWith('NotoSans')) report('wrong font', node);
     }
 
-    const controls = 'button, input, [role=radio], [role=checkbox], [role=tab]';
+    const controls = 'button, input, textarea, [role=radio], [role=checkbox], [role=tab]';
     // Keys and squares are as narrow as their number makes them, and a switch's whole row is its target.
     const exempt = '[role=toolbar] *, [aria-label=Grid] *, [role=switch]';
     for (const control of document.querySelectorAll(controls)) {

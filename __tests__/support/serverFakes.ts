@@ -125,3 +125,15 @@ export async function startFakeEuropeana({ key = 'europeana-test-key', items = [
   });
   return Object.assign(europeana, { env: { EUROPEANA_KEY: key, EUROPEANA_URL: url }, close });
 }
+
+/** A podcast's host, and Apple's lookup. `replies` holds a text, a reply or a function for each path. */
+export async function startFakePublisher() {
+  const publisher = { replies: {}, requests: [] };
+  const { url, close } = await listen(async ({ url }) => {
+    publisher.requests.push(url.pathname + url.search);
+    const given = publisher.replies[url.pathname] ?? { status: 404, body: '' };
+    const reply = typeof given === 'function' ? await given() : given;
+    return typeof reply === 'string' ? { body: reply } : reply;
+  });
+  return Object.assign(publisher, { url, env: { APPLE_LOOKUP_URL: `${url}/lookup` }, close });
+}

@@ -28,6 +28,8 @@ export function scratchSettings(env: Record<string, string> = {}) {
       RATE_LIMIT_API: UNLIMITED,
       RATE_LIMIT_SIGN_IN: UNLIMITED,
       ...env,
+      // The real course names real feeds, which no test may ask.
+      PODCAST_FEEDS: 'loopback',
     } as Record<string, string>,
     remove: () => rmSync(root, { recursive: true, force: true }),
   };

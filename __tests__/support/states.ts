@@ -103,6 +103,7 @@ async function inLessons(learner, look) {
       if (step.exercise && isNew) await look(`${kind}, checked`);
       if (isMissed) {
         await lookAtSheet(learner, look, 'Explanation', () => press('Explain'));
+        await lookAtSheet(learner, look, 'Report', () => press('Report a problem'));
         await lookAtSheet(learner, look, 'Quit', () => press('Quit'));
       }
       await press('Continue');

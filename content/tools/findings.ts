@@ -61,8 +61,10 @@ function shortPath(file: string): string {
   return path.startsWith('..') ? file : path;
 }
 
+export const formatPlace = ({ file, line }: Place): string => `${shortPath(file)}:${line}`;
+
 export const formatFindings = (findings: Finding[]): string =>
-  findings.map(({ file, line, message }) => `${shortPath(file)}:${line}: ${message}`).join('\n');
+  findings.map(finding => `${formatPlace(finding)}: ${finding.message}`).join('\n');
 
 /** The course has mistakes, which the message lists. */
 export class CourseError extends Error {

@@ -1,18 +1,19 @@
 import { isAxiosError } from 'axios';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import * as z from 'zod';
 
-import { manifestSchema, type HeritageImage } from '../../src/utils/contract/content';
+import type { HeritageImage } from '../../src/utils/contract/content';
 import type { Context } from '../context';
 import { searchEuropeana } from './europeana';
+import { LivePack } from './LivePack';
 
 const ANSWER_LIFETIME_MS = 24 * 3_600_000;
 const FAILURE_LIFETIME_MS = 5 * 60_000;
 
-const queriesSchema = z.object({
-  culture: z.array(z.object({ id: z.string(), heritageQuery: z.string().nullable() })),
-});
+const queriesSchema = z
+  .object({
+    culture: z.array(z.object({ id: z.string(), heritageQuery: z.string().nullable() })),
+  })
+  .transform(({ culture }) => new Map(culture.map(item => [item.id, item.heritageQuery])));
 
 interface Search {
   image: Promise<HeritageImage | null>;
@@ -21,15 +22,20 @@ interface Search {
 
 /** Pictures for culture notes. Only the published course says what to search for, which bounds the cache. */
 export class Heritage {
-  private pack?: { version: number; queries: Promise<Map<string, string | null>> };
+  private readonly queries: LivePack<Map<string, string | null>>;
   private readonly searches = new Map<string, Search>();
 
-  constructor(private readonly context: Context) {}
+  constructor(private readonly context: Context) {
+    this.queries = new LivePack(context.config.contentDir, queriesSchema);
+  }
 
   async imageFor(cultureId: string): Promise<HeritageImage | null> {
     const { url, key } = this.context.config.europeana;
     if (!key) return null;
-    const query = await this.queryOf(cultureId).catch(error => this.report(error));
+    const query = await this.queries.read().then(
+      queries => queries.get(cultureId),
+      error => this.report(error),
+    );
     if (!query) return null;
 
     const { now } = this.context;
@@ -44,23 +50,6 @@ export class Heritage {
     };
     this.searches.set(query, search);
     return search.image;
-  }
-
-  private async queryOf(cultureId: string): Promise<string | null | undefined> {
-    const { version } = await this.read('manifest.json', manifestSchema);
-    if (this.pack?.version !== version) {
-      const queries = this.read(`packs/${version}.json`, queriesSchema).then(
-        ({ culture }) => new Map(culture.map(item => [item.id, item.heritageQuery])),
-      );
-      this.pack = { version, queries };
-      queries.catch(() => (this.pack = undefined));
-    }
-    return (await this.pack.queries).get(cultureId);
-  }
-
-  private async read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value> {
-    const file = join(this.context.config.contentDir, name);
-    return schema.parse(JSON.parse(await readFile(file, 'utf8')));
   }
 
   /** The error itself may hold the key. */

@@ -54,6 +54,10 @@ export async function withPostgres<Result>(
   }
 }
 
+/** Connects without migrating, for a command that only reads. */
+export const readPostgres = (connectionString: string): Queries =>
+  connect({ connectionString }, () => undefined);
+
 export async function openPostgres(connectionString: string, onError: OnError): Promise<Database> {
   await withPostgres(connectionString, async () => undefined);
   const queries = connect({ connectionString, stream: socketThatEndsOnSilence }, onError);

@@ -56,6 +56,8 @@ export interface Tables {
     sendFor: string | null;
     failures: number;
   };
+  /** Problems with exercises. `body` is the report as JSON. */
+  reports: { userId: string; id: string; receivedAt: number; body: string };
 }
 
 export type Queries = Kysely<Tables>;

@@ -1,12 +1,12 @@
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import type { DatabaseConnection, SqliteDatabase, SqliteDialectConfig } from 'kysely';
-import { chmodSync, mkdirSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { GroupCommit } from './GroupCommit';
 import { migrate } from './migrations';
-import type { Database, Tables } from './schema';
+import type { Database, Queries, Tables } from './schema';
 import { Scrubber } from './Scrubber';
 
 export const SQLITE_FILE = 'stezhka.sqlite';
@@ -72,6 +72,14 @@ const queriesOn = <Schema>(database: Sqlite.Database) =>
   new Kysely<Schema>({ dialect: new Dialect({ database: keepingStatements(database) }) });
 
 export const connectSqlite = <Schema>(file: string) => queriesOn<Schema>(openFile(file));
+
+/** Opens the file for reading only, which a running server does not notice. */
+export function readSqlite(dataDir: string): Queries {
+  const file = sqliteFileIn(dataDir);
+  if (!existsSync(file))
+    throw new Error(`There is no ${file}. Set DATA_DIR or DATABASE_URL as the server has it.`);
+  return queriesOn<Tables>(new Sqlite(file, { readonly: true }));
+}
 
 export async function openSqlite(dataDir: string): Promise<Database> {
   mkdirSync(dataDir, { recursive: true });

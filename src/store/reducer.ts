@@ -8,6 +8,7 @@ import { deviceSlice } from './device';
 import { playerSlice } from './podcasts/slice';
 import { progressSlice } from './progress/slice';
 import { remindersSlice } from './reminders/slice';
+import { reportsSlice } from './reports/slice';
 import { settingsSlice } from './settings';
 import { syncSlice } from './sync/slice';
 
@@ -19,6 +20,7 @@ export const rootReducer = combineSlices(
   playerSlice,
   progressSlice,
   remindersSlice,
+  reportsSlice,
   settingsSlice,
   signOutsSlice,
   syncSlice,

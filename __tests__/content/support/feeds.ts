@@ -23,3 +23,27 @@ export const feedOf = (...items: string[]): string => `<?xml version="1.0" encod
 <rss version="2.0" xmlns:itunes="http://www.itunes.com/dtds/podcast-1.0.dtd">
   <channel><title>Their show</title>${items.join('')}</channel>
 </rss>`;
+
+/** A pack's show whose episodes `ts-1` to `ts-3` have no address. */
+export const curatedShow = (feed: object, unitTag: string | null = null) => ({
+  id: 'theirs',
+  title: 'Their show',
+  summary: 'For learners.',
+  level: 'A1',
+  publisher: 'Someone',
+  homeUrl: null,
+  synthetic: false,
+  feed: { prefix: 'TS', ...feed },
+  episodes: [1, 2, 3].map(number => ({
+    id: `ts-${number}`,
+    number,
+    title: `Topic ${number}`,
+    audioUrl: null,
+    durationSec: null,
+    unitTag,
+    keyWordIds: [],
+    notes: 'Notes.',
+    pageUrl: `https://shows.example/${number}/`,
+    transcript: [],
+  })),
+});

@@ -26,7 +26,8 @@ const ID = /^[a-z0-9][a-z0-9-]{0,49}$/;
 
 /** The ids that the course declares, and the references to them. */
 export class Ids {
-  private readonly declared = new Map<string, Field>();
+  /** By "kind id". */
+  readonly declared = new Map<string, Field>();
   private readonly references: { kind: IdKind; id: string; field: Field }[] = [];
 
   /** Lines of "kind id". No progress refers to a word that only the diagnosis knows. */

@@ -50,6 +50,8 @@ export interface CompiledCourse {
   statedRules: StatedRules[];
   /** Lines of "kind id". */
   ids: string[];
+  /** Where each of those is written. */
+  declared: ReadonlyMap<string, Field>;
   /** The ids that the course has had, from ids.txt. Empty only if that file is missing. */
   publishedIds: string[];
   /** The keys of the exceptions files. */
@@ -137,6 +139,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     recalls: course.recalls,
     statedRules: course.statedRules,
     ids: course.ids.all,
+    declared: course.ids.declared,
     publishedIds,
     exceptions,
     isWhole: source.damaged.size === 0,

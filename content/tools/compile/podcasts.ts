@@ -1,5 +1,5 @@
 import { levelSchema } from '../../../src/utils/course/common';
-import type { Episode, PodcastShow } from '../../../src/utils/course/library';
+import type { Episode, FeedSource, PodcastShow } from '../../../src/utils/course/library';
 import { isStreamable, MAX_DURATION_SEC, SOUNDS } from '../feeds/sounds';
 import type { Lexicon } from '../lexicon/Lexicon';
 import type { Field } from '../source/Field';
@@ -10,7 +10,7 @@ import { readDialogue } from './dialogue';
 const SHOW_KEYS = ['level', 'publisher', 'episodes', 'home', 'feed', 'appleId', 'prefix'];
 const EPISODE_KEYS = ['id', 'title', 'notes', 'unit', 'words'];
 
-type Sound = Pick<Episode, 'audioUrl' | 'durationSec' | 'pageUrl' | 'transcript'>;
+type Sound = Pick<Episode, 'audioUrl' | 'durationSec' | 'pageUrl' | 'number' | 'transcript'>;
 
 function readOwnSound(episode: Field, course: Compilation, lexicon: Lexicon): Sound {
   const lines = readDialogue(
@@ -32,7 +32,7 @@ function readOwnSound(episode: Field, course: Compilation, lexicon: Lexicon): So
 }
 
 function readPublishedSound(episode: Field, found: Field | undefined, course: Compilation): Sound {
-  episode
+  const number = episode
     .allow([...EPISODE_KEYS, 'number', 'page'])
     .get('number')
     .token();
@@ -43,8 +43,18 @@ function readPublishedSound(episode: Field, found: Field | undefined, course: Co
     durationSec:
       duration && duration.token() !== 'null' ? duration.integer(1, MAX_DURATION_SEC) : null,
     pageUrl: course.url(episode.get('page')),
+    ...(/^\d{1,5}$/.test(number) && { number: Number(number) }),
     transcript: [],
   };
+}
+
+function readFeedSource(show: Field, course: Compilation): FeedSource | undefined {
+  const url = show.has('feed') ? course.url(show.get('feed')) : undefined;
+  const appleId = show.optional('appleId')?.token();
+  const prefix = show.optional('prefix')?.text();
+  if (!prefix) return undefined;
+  if (url) return { url, prefix };
+  return appleId ? { appleId, prefix } : undefined;
 }
 
 export function readPodcasts(course: Compilation, lexicon: Lexicon): PodcastShow[] {
@@ -68,14 +78,14 @@ export function readPodcasts(course: Compilation, lexicon: Lexicon): PodcastShow
 
   return readArticles('podcasts', 'podcast', SHOW_KEYS, course).map(([article, root]) => {
     const episodes = root.get('episodes').items().map(readEpisode);
-    const [home, feed] = [root.optional('home'), root.optional('feed')];
-    if (feed) course.url(feed);
+    const home = root.optional('home');
     return {
       ...article,
       level: root.get('level').oneOf(levelSchema.options) ?? 'A1',
       publisher: root.get('publisher').text(),
       homeUrl: home ? course.url(home) : null,
       synthetic: episodes.some(episode => episode.transcript.length > 0),
+      feed: readFeedSource(root, course),
       episodes,
     };
   });

@@ -1,14 +1,13 @@
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
-import { webUrlSchema } from '../../../src/utils/course/common';
 import { tidyFindings, type Finding } from '../findings';
 import type { Field } from '../source/Field';
 import { SourceFolder } from '../source/SourceFolder';
-import { findFeed } from './apple';
-import { download, FeedError, LIMITS, type Limits } from './download';
+import { FeedError, LIMITS, type Limits } from './download';
+import { fetchFeed } from './fetchFeed';
 import { candidatesFor } from './match';
-import { readFeed, type FeedItem } from './readFeed';
+import type { FeedItem } from './readFeed';
 import { isStreamable, readSounds, SOUNDS, writeSounds, type Sound } from './sounds';
 
 const MAX_NUMBER = 99_999;
@@ -25,17 +24,9 @@ async function fetchItems(show: Field, { appleLookupUrl, limits = LIMITS }: Opti
   const origin = show.optional('feed') ?? show.get('appleId');
   const title = show.get('title').text();
   try {
-    const address = show.has('feed')
-      ? origin.text()
-      : await findFeed(origin.text(), appleLookupUrl, limits);
-    if (!webUrlSchema.safeParse(address).success) {
-      throw new FeedError(`"${address}"`, 'is not a web address');
-    }
-    const { text, url } = await download(address, limits);
-    const { items, movedTo } = readFeed(text, url);
-    if (movedTo && movedTo !== url && movedTo !== address) {
-      origin.report(`${title}: the feed has moved. Set "feed" to ${movedTo}`);
-    }
+    const source = show.has('feed') ? { url: origin.text() } : { appleId: origin.text() };
+    const { address, items, movedTo } = await fetchFeed(source, appleLookupUrl, limits);
+    if (movedTo) origin.report(`${title}: the feed has moved. Set "feed" to ${movedTo}`);
     if (items.length === 0) throw new FeedError(address, 'has no episodes with audio');
     return items;
   } catch (error) {

@@ -12,14 +12,14 @@ import type { Field } from '../source/Field';
 import { Speller } from './Speller';
 import { TOPICS } from './topics';
 
-const FILE = 'numbers.yaml';
+export const NUMBERS_FILE = 'numbers.yaml';
 
 const asSentence = (words: string[]) => `${capitalize(words.join(' '))}.`;
 
 /** The items of Numbers, each spelled from the lexicon's tables and open once its words are taught. */
 export function readNumbers(lessons: Lesson[], words: Word[], course: Compilation): NumberItem[] {
-  if (!course.source.has(FILE)) return [];
-  const root = course.source.yaml(FILE).allow([...NUMBER_TOPICS]);
+  if (!course.source.has(NUMBERS_FILE)) return [];
+  const root = course.source.yaml(NUMBERS_FILE).allow([...NUMBER_TOPICS]);
   const byLemma = new Map(words.map(word => [word.lemma, word]));
   const ids = new Set<string>();
 

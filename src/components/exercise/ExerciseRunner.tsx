@@ -2,11 +2,13 @@ import { Fragment, useCallback, type ReactElement } from 'react';
 
 import type { Verdict } from '../../utils/grading/grade';
 import { isSecondTry, type Run, type RunEvent, type Skill } from '../../utils/lesson/run';
+import { runSubject } from '../../utils/reports/subject';
 import { ListeningContext } from '../audio/useAutoplay';
 import { useExplanationsReady } from '../explanation/useExplanationsReady';
 import { GlossHost } from '../gloss/GlossHost';
 import { WordListButton } from '../gloss/WordListButton';
 import { ProgressTopBar } from '../ProgressTopBar';
+import { ReportButton } from '../report/ReportButton';
 import { CardStep } from './CardStep';
 import { ExerciseStep } from './ExerciseStep';
 import { SpeakStep } from './SpeakStep';
@@ -37,10 +39,13 @@ export function ExerciseRunner({ run, send, testProgress }: Props): ReactElement
   const isTest = testProgress !== undefined;
   const Host = isTest ? Fragment : GlossHost;
   const header = isTest ? (
-    <ProgressTopBar value={Math.round(testProgress * 100)} max={100} />
+    <ProgressTopBar value={Math.round(testProgress * 100)} max={100}>
+      <ReportButton subject={runSubject(run)} />
+    </ProgressTopBar>
   ) : (
     <ProgressTopBar value={checked ? index + 1 : index} max={steps.length}>
       <WordListButton />
+      <ReportButton subject={runSubject(run)} />
     </ProgressTopBar>
   );
   const putOff = (skill: Skill) => send({ type: 'putOff', skill });

@@ -3,7 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
-import { selectDuration, selectIsFinished, selectPosition } from '../../store/podcasts/selectors';
+import {
+  selectDuration,
+  selectIsFinished,
+  selectIsUnavailable,
+  selectPosition,
+} from '../../store/podcasts/selectors';
 import type { RootState } from '../../store/types';
 import { isPlayable, type EpisodeListing } from '../../utils/podcasts/listing';
 import { roughTime } from '../../utils/podcasts/time';
@@ -14,7 +19,8 @@ import { Text } from '../Text';
 const FINISHED = 'Finished';
 
 function describe(state: RootState, episode: EpisodeListing): string | undefined {
-  if (!isPlayable(episode)) return "On the publisher's site";
+  if (!isPlayable(episode) || selectIsUnavailable(state, episode.id))
+    return "On the publisher's site";
   const positionSec = selectPosition(state, episode.id);
   const durationSec = selectDuration(state, episode);
   if (positionSec > 0) {

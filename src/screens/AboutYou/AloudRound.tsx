@@ -9,6 +9,7 @@ import { PutOffButton } from '../../components/exercise/PutOffButton';
 import { StepActions } from '../../components/exercise/StepActions';
 import { StepHeading } from '../../components/exercise/StepHeading';
 import { ProgressTopBar } from '../../components/ProgressTopBar';
+import { ReportButton } from '../../components/report/ReportButton';
 import { Screen } from '../../components/Screen';
 import { QuitGuard } from '../../components/sheet/QuitGuard';
 import { SpokenTurn } from '../../components/speaking/SpokenTurn';
@@ -19,6 +20,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { finishPractice } from '../../store/progress/finish';
 import { phraseOf, type Line } from '../../utils/aboutYou/introduction';
 import type { Phrase } from '../../utils/course/common';
+import { spokenSubject } from '../../utils/reports/subject';
 import { RoundSummary } from './RoundSummary';
 
 const WHAT = 'rehearsal';
@@ -74,7 +76,11 @@ export function AloudRound({ lines, onPutOff }: Props): ReactElement {
     <>
       <Screen
         key={line.id}
-        header={<ProgressTopBar value={index} max={lines.length} />}
+        header={
+          <ProgressTopBar value={index} max={lines.length}>
+            <ReportButton subject={spokenSubject(line.id, line.phrase)} />
+          </ProgressTopBar>
+        }
         footer={footer}
         tallFooter
       >

@@ -6,10 +6,12 @@ import { useSkill } from '../../components/exercise/useSkill';
 import { useExplanationsReady } from '../../components/explanation/useExplanationsReady';
 import { Picker } from '../../components/Picker';
 import { ProgressTopBar } from '../../components/ProgressTopBar';
+import { ReportButton } from '../../components/report/ReportButton';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { turnsLeft } from '../../utils/conversation/script';
 import { positionOf, type Talk, type TalkEvent } from '../../utils/conversation/talk';
+import { talkSubject } from '../../utils/reports/subject';
 import { AloudTurn } from './AloudTurn';
 import { HeardLines } from './HeardLines';
 import { stageOptions } from './stageOptions';
@@ -39,6 +41,7 @@ export function TalkRunner({ talk, send }: Props): ReactElement {
           onChange={chosen => send({ type: 'stageChosen', stage: chosen })}
         />
       )}
+      <ReportButton subject={talkSubject(talk)} />
     </ProgressTopBar>
   );
   const lines = <HeardLines talk={talk} onRepeat={() => send({ type: 'repeatAsked' })} />;

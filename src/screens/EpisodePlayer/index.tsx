@@ -15,11 +15,14 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsUnavailable } from '../../store/podcasts/selectors';
 import { useShows } from '../../store/podcasts/useShows';
 import { isPlayable, listingOf, withVoices } from '../../utils/podcasts/listing';
 import { Controls } from './Controls';
 import { KeyWords } from './KeyWords';
 import { PlayOn } from './PlayOn';
+import { Unavailable } from './Unavailable';
 import { useNextEpisode } from './useNextEpisode';
 
 export function EpisodePlayer({ navigation, route }: ScreenProps<'EpisodePlayer'>): ReactElement {
@@ -27,6 +30,7 @@ export function EpisodePlayer({ navigation, route }: ScreenProps<'EpisodePlayer'
   useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   useNextEpisode(route.params.id, id => navigation.setParams({ id }));
   const shows = useShows();
+  const isUnavailable = useAppSelector(state => selectIsUnavailable(state, route.params.id));
   if (!shows) return <Loading />;
   const isThis = ({ id }: { id: string }) => id === route.params.id;
   const show = shows.find(({ episodes }) => episodes.some(isThis));
@@ -37,7 +41,11 @@ export function EpisodePlayer({ navigation, route }: ScreenProps<'EpisodePlayer'
   const listing = listingOf(episode, show);
   const playable = isPlayable(listing);
   const footer = playable ? (
-    <Controls episode={listing} />
+    isUnavailable && pageUrl ? (
+      <Unavailable episode={listing} pageUrl={pageUrl} />
+    ) : (
+      <Controls episode={listing} />
+    )
   ) : (
     pageUrl && (
       <>
@@ -76,7 +84,9 @@ export function EpisodePlayer({ navigation, route }: ScreenProps<'EpisodePlayer'
           </Section>
         )}
       </Gradually>
-      {playable && pageUrl && <PublisherLink label="Open the publisher's page" url={pageUrl} />}
+      {playable && !isUnavailable && pageUrl && (
+        <PublisherLink label="Open the publisher's page" url={pageUrl} />
+      )}
     </Screen>
   );
 }

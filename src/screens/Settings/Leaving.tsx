@@ -8,19 +8,25 @@ import { Stack } from '../../components/Stack';
 import { useTask } from '../../components/useTask';
 import { deleteAccount, signOut, signOutAnyway } from '../../store/account/leave';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectWaitingReports } from '../../store/reports/slice';
 import { selectUnsyncedCount } from '../../store/sync/slice';
 import { countOf } from '../../utils/text/count';
 
 function UnsyncedQuestion({ onCancel }: { onCancel: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const unsynced = useAppSelector(selectUnsyncedCount);
+  const reports = useAppSelector(selectWaitingReports);
   const leaving = useTask(() => dispatch(signOutAnyway()));
+  const losses = [
+    unsynced > 0 && countOf(unsynced, 'unsynced change'),
+    reports > 0 && countOf(reports, 'unsent report'),
+  ].filter(Boolean);
   const wording =
-    unsynced > 0
+    losses.length > 0
       ? {
-          title: `Lose ${countOf(unsynced, 'unsynced change')}?`,
+          title: `Lose ${losses.join(' and ')}?`,
           message:
-            'Signing out erases your progress from this device, and some of it has not reached your account. To keep it, stay signed in until it has synced.',
+            'Signing out erases your data from this device, and some of it has not reached your account. To keep it, stay signed in until it has synced.',
           confirmLabel: 'Sign out anyway',
         }
       : {
@@ -68,7 +74,7 @@ export function Leaving(): ReactElement {
       {question === 'delete' && (
         <ConfirmSheet
           title="Delete your account?"
-          message="Your XP, streak, lessons, decks and saved words are erased for good, and all your devices are signed out. This cannot be undone."
+          message="Your XP, streak, lessons, decks, saved words and reports are erased for good, and all your devices are signed out. This cannot be undone."
           confirmLabel="Delete for good"
           cancelLabel={deleting.busy ? 'Hide' : 'Keep my account'}
           busy={deleting.busy}

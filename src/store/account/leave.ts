@@ -3,6 +3,8 @@ import { tabs } from '../../utils/platform/tabs';
 import { pauseEpisode } from '../podcasts/playback';
 import { syncReminders } from '../reminders/registration';
 import { remindersSwitched } from '../reminders/slice';
+import { sendReports } from '../reports/send';
+import { selectWaitingReports } from '../reports/slice';
 import { saveChange } from '../saveChange';
 import { selectUnsyncedCount } from '../sync/slice';
 import { syncNow } from '../sync/sync';
@@ -31,9 +33,10 @@ export const signOutAnyway = (): Thunk => async (dispatch, getState) => {
 export const signOut = (): Thunk<boolean> => async (dispatch, getState) => {
   const userId = selectUserId(getState());
   dispatch(pauseEpisode());
-  await withPatience(dispatch(syncNow()));
+  await withPatience(Promise.all([dispatch(syncNow()), dispatch(sendReports())]));
+  const unsent = selectUnsyncedCount(getState()) + selectWaitingReports(getState());
   // A session that has just expired hides its unsynced changes.
-  if (selectUserId(getState()) !== userId || selectUnsyncedCount(getState()) > 0) return false;
+  if (selectUserId(getState()) !== userId || unsent > 0) return false;
   await dispatch(signOutAnyway());
   return true;
 };

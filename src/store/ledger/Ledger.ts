@@ -122,7 +122,7 @@ export class Ledger {
     });
   }
 
-  /** A half-done lesson or game. It stays on this device, and is erased with the progress. */
+  /** A half-done lesson or game, or unsent reports. It stays on this device, and is erased with the progress. */
   readUnfinished(name: string): Promise<string | null | undefined> {
     const key = this.key(UNFINISHED + name);
     return this.locked(async () => (await this.device.storage.getMany([key]))[key]);

@@ -5,6 +5,8 @@ import { sendSignOuts } from '../account/signOuts';
 import type { AppStore } from '../createStore';
 import { syncReminders } from '../reminders/registration';
 import { pushTokenRefreshed } from '../reminders/slice';
+import { sendReports } from '../reports/send';
+import { selectWaitingReports } from '../reports/slice';
 import { selectPendingCount } from '../sync/slice';
 import { sync } from '../sync/sync';
 import { keepTrying, type Errand } from './keepTrying';
@@ -23,6 +25,14 @@ const REMINDERS: Errand = {
     device.online && !account.expired ? (account.userId ?? 'guest') : null,
   selectUnsent: state => state.reminders.unsent,
   attempt: syncReminders,
+};
+
+/** Apart from progress, so that neither holds up the other. It runs offline too, to count them. */
+const REPORTS: Errand = {
+  selectOwner: state =>
+    state.progress.status === 'complete' ? [selectUserId(state), state.device.online].join() : null,
+  selectUnsent: selectWaitingReports,
+  attempt: sendReports,
 };
 
 const SIGN_OUTS: Errand = {
@@ -51,11 +61,12 @@ function followPushToken(store: AppStore): Stop {
   return stopAll([watch(store, state => state.reminders.on, listen), () => listen(false)]);
 }
 
-/** Keeps the device and the server agreed on progress, the profile, reminders and sessions. */
+/** Keeps the device and the server agreed on progress, the profile, reminders, reports and sessions. */
 export const keepSynced = (store: AppStore): Stop =>
   stopAll([
     keepTrying(store, PROGRESS),
     keepTrying(store, REMINDERS),
+    keepTrying(store, REPORTS),
     keepTrying(store, SIGN_OUTS),
     keepTrying(store, LOCKED_PROGRESS),
     followPushToken(store),

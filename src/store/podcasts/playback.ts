@@ -7,10 +7,12 @@ import { isSaveDue, lastSeekableSec, type Speed } from '../../utils/podcasts/con
 import { episodesAfter, type PlayableEpisode } from '../../utils/podcasts/listing';
 import { commit } from '../progress/ledger';
 import { settingsChanged } from '../settings';
-import type { RootState, Services } from '../types';
+import type { RootState, Services, Thunk } from '../types';
+import { findAudio } from './findAudio';
 import {
   isRunning,
   selectDuration,
+  selectKnownDuration,
   selectPosition,
   selectSavedPosition,
   selectStatus,
@@ -21,6 +23,8 @@ import { episodeClosed, episodeOpened, placeSaved, playbackChanged, playerReset 
 export interface EpisodeSession {
   /** Absent while the episode does not have the app's one player, which a word clip may take. */
   playback?: Playback;
+  /** The latest search for the episode's address. The answer to any other comes too late. */
+  lookup?: Promise<unknown>;
   /** Whether `playback` has played at all. */
   hasPlayed?: boolean;
   /** The place that was last sent to the disk. */
@@ -32,12 +36,19 @@ export interface EpisodeSession {
 type Command = ThunkAction<void, RootState, Services, UnknownAction>;
 
 const save =
-  (episodeId: string, positionSec: number, finished = false): Command =>
+  (
+    { id: episodeId, inFeed, durationSec }: PlayableEpisode,
+    positionSec: number,
+    finished = false,
+  ): Command =>
   (dispatch, _getState, { episodeSession }) => {
+    const length = inFeed && durationSec ? { durationSec } : {};
     episodeSession.savedSec = positionSec;
     episodeSession.saving++;
     void dispatch(
-      commit(({ stamp }) => [{ kind: 'episode', episodeId, positionSec, finished, stamp }]),
+      commit(({ stamp }) => [
+        { kind: 'episode', episodeId, positionSec, ...length, finished, stamp },
+      ]),
     )
       .then(
         () => dispatch(placeSaved(true)),
@@ -52,7 +63,7 @@ const savePlace =
   (dispatch, getState, { episodeSession }) => {
     const { now, saveFailed } = getState().player;
     if (now && (saveFailed || now.positionSec !== episodeSession.savedSec)) {
-      dispatch(save(now.id, now.positionSec));
+      dispatch(save(now, now.positionSec));
     }
   };
 
@@ -61,6 +72,7 @@ const release =
   (_dispatch, _getState, { episodeSession }) => {
     const { playback } = episodeSession;
     episodeSession.playback = undefined;
+    episodeSession.lookup = undefined;
     playback?.stop();
   };
 
@@ -72,18 +84,18 @@ const halt =
   };
 
 const finish =
-  (id: string): Command =>
+  (episode: PlayableEpisode): Command =>
   dispatch => {
     dispatch(release());
     dispatch(episodeClosed());
-    dispatch(save(id, 0, true));
+    dispatch(save(episode, 0, true));
   };
 
 /** The player has gone on by itself from the end of one episode to the start of the next. */
 const playOn =
-  (endedId: string, next: PlayableEpisode): Command =>
+  (ended: PlayableEpisode, next: PlayableEpisode): Command =>
   (dispatch, getState, { episodeSession }) => {
-    dispatch(save(endedId, 0, true));
+    dispatch(save(ended, 0, true));
     const positionSec = selectSavedPosition(getState(), next.id);
     episodeSession.savedSec = positionSec;
     dispatch(episodeOpened({ ...next, status: 'playing', positionSec }));
@@ -116,7 +128,7 @@ const follow =
       }
       case 'advanced': {
         const next = queue[event.index];
-        return next && dispatch(playOn(now.id, next));
+        return next && dispatch(playOn(now, next));
       }
       case 'loading':
         // Seeking while paused buffers too.
@@ -132,7 +144,7 @@ const follow =
         dispatch(release());
         return dispatch(halt(event.type === 'failed' ? 'failed' : 'paused'));
       case 'ended':
-        if (episodeSession.hasPlayed) return dispatch(finish(now.id));
+        if (episodeSession.hasPlayed) return dispatch(finish(now));
         // It was started beyond its end, since its feed overstates its length.
         dispatch(release());
         dispatch(
@@ -158,35 +170,62 @@ const open =
     dispatch(closeEpisode());
     const positionSec = selectSavedPosition(getState(), episode.id);
     episodeSession.savedSec = positionSec;
-    dispatch(episodeOpened({ ...episode, status: 'paused', positionSec }));
+    const durationSec = selectKnownDuration(getState(), episode);
+    dispatch(episodeOpened({ ...episode, status: 'paused', positionSec, durationSec }));
   };
 
-const trackOf = ({ title, showTitle, audioUrl }: PlayableEpisode): QueuedTrack => ({
-  url: audioUrl.startsWith('/') ? BACKEND_URL + audioUrl : audioUrl,
-  nowPlaying: { title, artist: showTitle },
-});
+function trackOf({ title, showTitle, audioUrl }: PlayableEpisode): QueuedTrack {
+  const url = audioUrl?.startsWith('/') ? BACKEND_URL + audioUrl : audioUrl;
+  return { url: url ?? '', nowPlaying: { title, artist: showTitle } };
+}
+
+/** Gives the player the episode in progress, unless it has been paused while it was looked up. */
+const start =
+  (): Command =>
+  (dispatch, getState, { episodeSession }) => {
+    const { player, settings, course } = getState();
+    const { now } = player;
+    if (now?.status !== 'loading') return;
+    const later = settings.playOn ? episodesAfter(now, course.outline.episodes) : [];
+    const track = {
+      ...trackOf(now),
+      rate: settings.episodeSpeed,
+      startSec: now.positionSec,
+      followedBy: later.map(trackOf),
+    };
+    episodeSession.hasPlayed = false;
+    episodeSession.playback = audio.play(track, event => dispatch(follow(event, [now, ...later])));
+  };
+
+/** Has the server find the episode's audio in its show's feed, and then plays it. */
+const lookUp =
+  (id: string, afresh: boolean): Thunk =>
+  async (dispatch, getState, { episodeSession }) => {
+    const lookup = dispatch(findAudio(id, afresh));
+    episodeSession.lookup = lookup;
+    const found = await lookup;
+    const { now } = getState().player;
+    if (episodeSession.lookup !== lookup || !now) return;
+    if (!found) return dispatch(halt('failed'));
+    dispatch(playbackChanged({ ...found, durationSec: now.durationSec ?? found.durationSec }));
+    dispatch(start());
+  };
 
 /** Plays an episode from the learner's place in it. It also resumes, and retries. */
 export const playEpisode =
   (episode: PlayableEpisode): Command =>
   (dispatch, getState, { episodeSession }) => {
-    const { id, audioUrl } = episode;
-    if (isRunning(selectStatus(getState(), id))) return;
+    const { id, inFeed } = episode;
+    const status = selectStatus(getState(), id);
+    if (isRunning(status)) return;
     dispatch(open(episode));
+    const found = status === 'failed' ? null : getState().player.now?.audioUrl;
+    const audioUrl = inFeed ? (found ?? null) : episode.audioUrl;
     dispatch(playbackChanged({ status: 'loading', audioUrl }));
     if (episodeSession.playback) return episodeSession.playback.resume();
-    const { settings, course } = getState();
-    const later = settings.playOn ? episodesAfter(episode, course.outline.episodes) : [];
-    const track = {
-      ...trackOf(episode),
-      rate: settings.episodeSpeed,
-      startSec: selectPosition(getState(), id),
-      followedBy: later.map(trackOf),
-    };
-    episodeSession.hasPlayed = false;
-    episodeSession.playback = audio.play(track, event =>
-      dispatch(follow(event, [episode, ...later])),
-    );
+    episodeSession.lookup = undefined;
+    if (audioUrl) dispatch(start());
+    else void dispatch(lookUp(id, status === 'failed'));
   };
 
 export const pauseEpisode =

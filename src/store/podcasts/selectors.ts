@@ -30,15 +30,26 @@ export const isRunning = (status: NowPlaying['status']): boolean =>
 export const selectCanControl = (state: RootState, id: string): boolean =>
   isRunning(selectStatus(state, id)) || (selectOnline(state) && selectKnowsPlaces(state));
 
+/** It was looked up and did not play, though the device is online. */
+export const selectIsUnavailable = (state: RootState, id: string): boolean =>
+  selectOnline(state) &&
+  selectStatus(state, id) === 'failed' &&
+  selectNow(state, id)?.inFeed === true;
+
 export const selectSavedPosition = (state: RootState, id: string): number =>
   selectPlaces(state)[id]?.positionSec ?? 0;
 
 export const selectPosition = (state: RootState, id: string): number =>
   selectNow(state, id)?.positionSec ?? selectSavedPosition(state, id);
 
+/** An episode that is looked up has no length in the pack, so its saved place has one. */
+export const selectKnownDuration = (state: RootState, episode: EpisodeListing): number | null =>
+  episode.durationSec ?? selectPlaces(state)[episode.id]?.durationSec ?? null;
+
 /** As the player measured it, if it has: a feed may leave it out, or leave advertisements out of it. */
 export function selectDuration(state: RootState, episode: EpisodeListing): number | null {
-  const durationSec = selectNow(state, episode.id)?.durationSec ?? episode.durationSec;
+  const durationSec =
+    selectNow(state, episode.id)?.durationSec ?? selectKnownDuration(state, episode);
   return durationSec && Math.max(durationSec, selectPosition(state, episode.id) + 1);
 }
 

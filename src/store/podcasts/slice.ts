@@ -3,10 +3,12 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PlayableEpisode } from '../../utils/podcasts/listing';
 
 /** A copy of the episode, so that a course update cannot change it while it plays. */
-export interface NowPlaying extends PlayableEpisode {
+export type NowPlaying = PlayableEpisode & {
   status: 'loading' | 'playing' | 'paused' | 'failed';
   positionSec: number;
-}
+};
+
+type Changing = 'status' | 'positionSec' | 'audioUrl' | 'durationSec';
 
 interface PlayerState {
   now: NowPlaying | null;
@@ -22,7 +24,7 @@ export const playerSlice = createSlice({
     episodeOpened(state, { payload }: PayloadAction<NowPlaying>) {
       state.now = payload;
     },
-    playbackChanged(state, { payload }: PayloadAction<Partial<NowPlaying>>) {
+    playbackChanged(state, { payload }: PayloadAction<Partial<Pick<NowPlaying, Changing>>>) {
       if (state.now) Object.assign(state.now, payload);
     },
     episodeClosed(state) {

@@ -3,6 +3,8 @@ import * as z from 'zod';
 
 import { profileSchema, type ProfileRequest } from '../contract/account';
 import { ceremonySchema, keySchema, keyStatusSchema, type CeremonyAnswer } from '../contract/auth';
+import { episodeReplySchema } from '../contract/content';
+import type { Report } from '../contract/reports';
 import { syncReplySchema, type SyncRequest } from '../contract/sync';
 import { ApiError } from './ApiError';
 import { call, createHttp } from './http';
@@ -57,6 +59,9 @@ export function createAccountApi(userId: string, onSessionLost: () => Promise<vo
     keepKey: (key: string) => send('PUT', '/me/recovery-key', z.unknown(), { key }),
     registerPush: (fcmToken: string) => send('PUT', '/me/push', z.unknown(), { fcmToken }),
     removePush: () => send('DELETE', '/me/push', z.unknown()),
+    findEpisode: (id: string, afresh: boolean) =>
+      send('POST', `/me/episodes/${id}/audio`, episodeReplySchema, { afresh }),
+    report: (report: Report) => send('POST', '/me/reports', z.unknown(), report),
     deleteAccount: () => send('DELETE', '/me', z.unknown()),
   };
 }

@@ -70,7 +70,7 @@ export const cultureItemSchema = articleSchema.extend({
 });
 export type CultureItem = z.infer<typeof cultureItemSchema>;
 
-const episodeSchema = z.object({
+export const episodeSchema = z.object({
   id: idSchema,
   title: textSchema,
   /** The publisher's address, a path on our own server, or null while no feed has given one. */
@@ -82,15 +82,28 @@ const episodeSchema = z.object({
   keyWordIds: z.array(idSchema),
   notes: textSchema,
   pageUrl: webUrlSchema.nullable(),
+  /** Its number in the titles of the show's feed. */
+  number: z.int().min(0).optional(),
   transcript: z.array(dialogueLineSchema),
 });
 export type Episode = z.infer<typeof episodeSchema>;
+
+const feedSourceSchema = z.object({
+  url: webUrlSchema.optional(),
+  /** Apple's directory gives the address of a feed that has no `url`. */
+  appleId: textSchema.optional(),
+  /** How the titles of its episodes start. */
+  prefix: textSchema,
+});
+export type FeedSource = z.infer<typeof feedSourceSchema>;
 
 export const podcastShowSchema = articleSchema.extend({
   level: levelSchema,
   publisher: textSchema,
   homeUrl: webUrlSchema.nullable(),
   synthetic: z.boolean(),
+  /** Where the server looks for an episode that has no address. */
+  feed: feedSourceSchema.optional(),
   episodes: z.array(episodeSchema),
 });
 export type PodcastShow = z.infer<typeof podcastShowSchema>;

@@ -5,17 +5,31 @@ export type EpisodeListing = Pick<
   Episode,
   'id' | 'title' | 'unitTag' | 'audioUrl' | 'durationSec'
 > &
-  Pick<PodcastShow, 'level' | 'synthetic'> & { showTitle: string };
+  Pick<PodcastShow, 'level' | 'synthetic'> & {
+    showTitle: string;
+    /** The pack has no address for it, so the server looks in its show's feed when it is played. */
+    inFeed?: true;
+  };
 
-export type PlayableEpisode = EpisodeListing & { audioUrl: string };
+export type PlayableEpisode = EpisodeListing & ({ audioUrl: string } | { inFeed: true });
 
 export const isPlayable = (episode: EpisodeListing): episode is PlayableEpisode =>
-  episode.audioUrl !== null;
+  episode.audioUrl !== null || episode.inFeed === true;
 
 export const listingOf = (
-  { id, title, unitTag, audioUrl, durationSec }: Episode,
-  { title: showTitle, level, synthetic }: PodcastShow,
-): EpisodeListing => ({ id, title, unitTag, audioUrl, durationSec, showTitle, level, synthetic });
+  { id, title, unitTag, audioUrl, durationSec, number }: Episode,
+  { title: showTitle, level, synthetic, feed }: PodcastShow,
+): EpisodeListing => ({
+  id,
+  title,
+  unitTag,
+  audioUrl,
+  durationSec,
+  showTitle,
+  level,
+  synthetic,
+  ...(audioUrl === null && feed && number !== undefined && { inFeed: true }),
+});
 
 export const listEpisodes = (show: PodcastShow): EpisodeListing[] =>
   show.episodes.map(episode => listingOf(episode, show));

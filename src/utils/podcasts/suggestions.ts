@@ -12,6 +12,7 @@ interface Listener {
 /**
  * The unfinished episodes of the current unit, then of the last done unit, then at the learner's
  * level. Among the last, units already passed come before those ahead, and the nearest first.
+ * Within a unit, an episode whose address is known comes before one that must be looked up.
  */
 export function suggestEpisodes(
   episodes: readonly PlayableEpisode[],
@@ -30,5 +31,5 @@ export function suggestEpisodes(
   return episodes
     .filter(({ unitTag, level }) => matching.has(unitTag ?? '') || level === current.level)
     .filter(({ id }) => !isFinished(id))
-    .sort((a, b) => rankOf(a) - rankOf(b));
+    .sort((a, b) => rankOf(a) - rankOf(b) || Number(!a.audioUrl) - Number(!b.audioUrl));
 }

@@ -110,6 +110,8 @@ const episodeSchema = z.object({
   kind: z.literal('episode'),
   episodeId: idSchema,
   positionSec: z.int().min(0),
+  /** Only for an episode whose length the pack does not give. */
+  durationSec: z.int().min(1).optional(),
   finished: z.boolean(),
 });
 
