@@ -1,5 +1,6 @@
 import { sha256 } from '../../server/secrets';
 import { profileSchema } from '../../src/utils/contract/account';
+import { reportOf } from '../support/reports';
 import { bodyOf, ENGINES, signIn, signUp, startTestServer } from '../support/server';
 import { startFakeFcm } from '../support/serverFakes';
 import { closingAfterEach, DAY, deck, dumpTables, sharedServer, xp } from './fixtures';
@@ -100,6 +101,7 @@ describe.each(ENGINES)('accounts on %s', engine => {
       await bodyOf(device.call('PUT', '/me/push', { fcmToken }));
       await bodyOf(device.call('POST', '/me/passkeys/options', {}));
       await bodyOf(device.call('POST', '/me/recovery-key', {}));
+      await device.call('POST', '/me/reports', reportOf());
       return device;
     }
     await activeUser('staying');

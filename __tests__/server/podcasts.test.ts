@@ -1,3 +1,5 @@
+import { download, LIMITS } from '../../content/tools/feeds/download';
+import { reachFrom } from '../../content/tools/feeds/reach';
 import { readStandinConfig } from '../../server/standin/standin';
 import { audioUrlOf, curatedShow, feedOf, itemOf } from '../content/support/feeds';
 import { servePack } from '../support/backend';
@@ -106,6 +108,15 @@ test("neither a redirect, Apple's reply nor the client leads it to another local
   publish(2, { feed: { appleId: '42', prefix: 'TS' } });
   expect(await find('ts-1')).toBeNull();
   expect([publisher.requests.length, other.requests]).toEqual([2, []]);
+});
+
+test('a name that resolves to this machine is not connected to for a public feed', async () => {
+  const local = await open(startFakePublisher());
+  const reach = reachFrom(new URL('https://feeds.example'), 'public');
+  const byName = local.url.replace('127.0.0.1', 'localhost');
+  await expect(download(byName, { ...LIMITS, reach })).rejects.toThrow('could not be downloaded');
+  expect(local.requests).toEqual([]);
+  await expect(download(byName, LIMITS)).rejects.toThrow('answered with status 404');
 });
 
 test('nothing is asked for a stranger, an unknown episode, or one that the pack has settled', async () => {
