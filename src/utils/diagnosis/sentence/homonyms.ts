@@ -36,6 +36,18 @@ const isObject = (token: Token): boolean =>
     it => isNoun(it) && (it.case === 'acc' || (it.case === 'gen' && it.number === 'sg')),
   ) && !can(token, it => it.case === 'nom');
 
+/** Живу́ is otherwise only an adjective, and in Я живу́ тут no word agrees with that. */
+const describesNothing = (token: Token, others: Token[]): boolean =>
+  must(
+    token,
+    own =>
+      isVerb(own) ||
+      (own.lexeme.pos === 'adjective' &&
+        !others.some(other =>
+          can(other, it => (isNoun(it) || isPersonal(it)) && agreesWith(own, it)),
+        )),
+  );
+
 function fitsAsVerb(token: Token, clause: Token[]): boolean {
   const others = clause.filter(other => other !== token);
   if (!can(token, isFinite)) {
@@ -44,6 +56,8 @@ function fitsAsVerb(token: Token, clause: Token[]): boolean {
     return others.some(other => takesInfinitive(other) || (isOffer && isObject(other)));
   }
   if (others.some(other => must(other, isVerb) && can(other, isFinite))) return false;
+
+  if (describesNothing(token, others)) return true;
 
   const agrees = (subject: Analysis) => can(token, verb => canDo(subject, verb));
   const subject = others.find(other => must(other, it => isPersonal(it) && it.case === 'nom'));
