@@ -23,11 +23,14 @@ export type GuestParams = {
 /** The screens that open above the tabs. */
 export type LearnerParams = {
   Lesson: ById;
+  /** With a unit, it tests into that one. */
+  Placement: { unitId?: string } | undefined;
   Progress: undefined;
   Settings: undefined;
   RecoveryKey: undefined;
   Credits: undefined;
   WordDetail: ById;
+  Reader: undefined;
   Deck: ById;
   DeckWords: ById;
   SavedWords: undefined;

@@ -32,10 +32,21 @@ export const LEARNER_ROUTES: Routes<LearnerParams> = {
     immersive: true,
     screen: lazyScreen(async () => (await import('../screens/Lesson')).LessonPlayer),
   },
+  Placement: {
+    path: 'placement/:unitId?',
+    title: 'Placement test',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/Placement')).Placement),
+  },
   WordDetail: {
     path: 'words/:id',
     title: 'Word',
     screen: lazyScreen(async () => (await import('../screens/WordDetail')).WordDetail),
+  },
+  Reader: {
+    path: 'read',
+    title: 'Read a message',
+    screen: lazyScreen(async () => (await import('../screens/Reader')).Reader),
   },
   SavedWords: {
     path: 'saved',

@@ -12,6 +12,7 @@ export type IdKind =
   | 'word'
   | 'name'
   | 'untaught'
+  | 'known'
   | 'grammar'
   | 'guide'
   | 'culture'
@@ -26,12 +27,13 @@ const ID = /^[a-z0-9][a-z0-9-]{0,49}$/;
 
 /** The ids that the course declares, and the references to them. */
 export class Ids {
+  /** By "kind id". */
   private readonly declared = new Map<string, Field>();
   private readonly references: { kind: IdKind; id: string; field: Field }[] = [];
 
-  /** Lines of "kind id". */
+  /** Lines of "kind id". No progress refers to a word that only the diagnosis knows. */
   get all(): string[] {
-    return [...this.declared.keys()];
+    return [...this.declared.keys()].filter(line => !line.startsWith('known '));
   }
 
   /** The id, behind its owner's if it has one. Undefined if it is absent or taken. */

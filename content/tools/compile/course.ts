@@ -3,6 +3,7 @@ import { join, resolve } from 'node:path';
 import { type ContentPack, PACK_FORMAT, packSchema } from '../../../src/utils/course/pack';
 import { type Clip, Clips } from '../audio/Clips';
 import { readRecordings } from '../audio/recordings';
+import { English } from '../english/English';
 import { causesFirst, type Finding, tidyFindings } from '../findings';
 import type { LexiconEntry } from '../lexicon/entries';
 import { type Lexicon, readLexicon } from '../lexicon/Lexicon';
@@ -40,7 +41,7 @@ export interface CompiledCourse {
   sourceDir: string;
   clips: Clip[];
   lexicon: Lexicon;
-  /** The words of About you that the lexicon lacks. No lesson may use them. */
+  /** The words that Explain knows, and that no lesson may use. */
   untaught: LexiconEntry[];
   outlines: LessonOutline[];
   /** What each conversation needs taught by the end of its unit. */
@@ -78,10 +79,12 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
 
   const lexicon = readLexicon(course);
   const { units, lessons, outlines } = readUnits(course, lexicon);
-  const words = linkWords(outlines, lexicon);
+  const english = new English(source);
+  const words = linkWords(outlines, lexicon, english);
   const names = lexicon.names.map(({ lexeme }) => lexeme);
   const patterns = new Patterns(course);
-  const { topics, untaught } = readAboutYou(
+  const { untaught } = lexicon;
+  const topics = readAboutYou(
     lessons.map(({ id }) => id),
     course,
     lexicon,

@@ -8,6 +8,7 @@ import {
 } from '../../../src/utils/course/word';
 import { countSyllables, removeStress } from '../../../src/utils/text/script';
 import type { Compilation } from '../compile/Compilation';
+import type { IdKind } from '../compile/Ids';
 import type { Field } from '../source/Field';
 import { findTokens } from '../text/tokens';
 import { declineAdjective } from './adjectives';
@@ -62,7 +63,6 @@ function readEntry(id: string, field: Field, pos: PartOfSpeech, course: Compilat
   const gender = given('gender', pos === 'noun')?.oneOf([...GENDERS, 'mf', 'pl']);
   const aspect = given('aspect', pos === 'verb')?.oneOf(['imperfective', 'perfective']);
   const rows = readTable(field, { stressed, pos, gender, aspect });
-  const partner = field.optional('partner');
   const lexeme = {
     id,
     lemma: removeStress(stressed),
@@ -76,7 +76,6 @@ function readEntry(id: string, field: Field, pos: PartOfSpeech, course: Compilat
     gender,
     animate: pos === 'noun' ? field.flag('animate') : undefined,
     aspect,
-    partnerId: partner && course.ids.refer('word', partner),
     governs: field
       .optional('governs')
       ?.items()
@@ -98,10 +97,11 @@ function readWord(id: string, field: Field, course: Compilation): WordEntry {
   const heard = field.optional('heard');
   field.allow([...new Set([...COMMON_KEYS, ...tableKeysOf(pos)])]);
   const entry = readEntry(id, field, pos ?? 'phrase', course);
-  const note = field.optional('note');
+  const [note, partner] = [field.optional('note'), field.optional('partner')];
   const text = heard ? course.rough(heard) : pronounceable(entry.lexeme);
   const lexeme = {
     ...entry.lexeme,
+    partnerId: partner && course.ids.refer('word', partner),
     audioKey: course.speak(heard ?? field.get('uk'), {
       text,
       voice: course.clips.voiceForHeadword(text),
@@ -120,8 +120,8 @@ function readName(id: string, field: Field, course: Compilation): LexiconEntry {
 
 function readUntaughtWord(id: string, field: Field, course: Compilation): LexiconEntry {
   const pos = field.get('pos').oneOf(PARTS_OF_SPEECH);
-  field.allow(['uk', 'pos', 'en', 'governs', ...tableKeysOf(pos).filter(key => key !== 'partner')]);
-  return readEntry(`untaught.${id}`, field, pos ?? 'phrase', course);
+  field.allow(['uk', 'pos', 'en', 'governs', ...tableKeysOf(pos)]);
+  return readEntry(id, field, pos ?? 'phrase', course);
 }
 
 /** The forms that a flawed entry was probably meant to have. */
@@ -134,7 +134,7 @@ const salvage = (typed: string, headword: string): string[] => [
 
 function readFiles<T extends LexiconEntry>(
   paths: string[],
-  kind: 'word' | 'name' | 'untaught',
+  kind: IdKind,
   read: (id: string, field: Field, course: Compilation) => T,
   course: Compilation,
 ): T[] {
@@ -155,8 +155,13 @@ export const readWords = (course: Compilation): WordEntry[] =>
   readFiles(course.source.yamlIn('lexicon'), 'word', readWord, course);
 
 /** Words that Explain must know, though no lesson teaches them. Like names, they have no clip. */
-export const readUntaught = (path: string, course: Compilation): LexiconEntry[] =>
-  readFiles([path], 'untaught', readUntaughtWord, course);
+export const readUntaught = (path: string, kind: IdKind, course: Compilation): LexiconEntry[] =>
+  readFiles(
+    course.source.has(path) ? [path] : [],
+    kind,
+    (id, field) => readUntaughtWord(`${kind}.${id}`, field, course),
+    course,
+  );
 
 export const readNames = (course: Compilation): LexiconEntry[] =>
   readFiles(course.source.has(NAMES) ? [NAMES] : [], 'name', readName, course);

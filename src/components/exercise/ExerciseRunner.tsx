@@ -1,10 +1,14 @@
-import { useCallback, type ReactElement } from 'react';
+import { Fragment, useCallback, type ReactElement } from 'react';
 
 import type { Verdict } from '../../utils/grading/grade';
 import { isSecondTry, type Run, type RunEvent, type Skill } from '../../utils/lesson/run';
+import { runSubject } from '../../utils/reports/subject';
 import { ListeningContext } from '../audio/useAutoplay';
 import { useExplanationsReady } from '../explanation/useExplanationsReady';
+import { GlossHost } from '../gloss/GlossHost';
+import { WordListButton } from '../gloss/WordListButton';
 import { ProgressTopBar } from '../ProgressTopBar';
+import { ReportButton } from '../report/ReportButton';
 import { CardStep } from './CardStep';
 import { ExerciseStep } from './ExerciseStep';
 import { SpeakStep } from './SpeakStep';
@@ -13,10 +17,12 @@ import { useSkill } from './useSkill';
 interface Props {
   run: Run;
   send: (event: RunEvent) => void;
+  /** Makes it a test, which is this far along from 0 to 1. A test looks up no word. */
+  testProgress?: number;
 }
 
 /** Shows a run's current step as a whole screen. */
-export function ExerciseRunner({ run, send }: Props): ReactElement | null {
+export function ExerciseRunner({ run, send, testProgress }: Props): ReactElement | null {
   const { steps, index, answers, checked } = run;
   const step = steps[index];
   const canListen = useSkill(run, 'listening');
@@ -30,28 +36,46 @@ export function ExerciseRunner({ run, send }: Props): ReactElement | null {
   if (!step) return null;
 
   const leave = () => send({ type: 'left', index });
-  const header = <ProgressTopBar value={checked ? index + 1 : index} max={steps.length} />;
+  const isTest = testProgress !== undefined;
+  const Host = isTest ? Fragment : GlossHost;
+  const header = isTest ? (
+    <ProgressTopBar value={Math.round(testProgress * 100)} max={100}>
+      <ReportButton subject={runSubject(run)} />
+    </ProgressTopBar>
+  ) : (
+    <ProgressTopBar value={checked ? index + 1 : index} max={steps.length}>
+      <WordListButton />
+      <ReportButton subject={runSubject(run)} />
+    </ProgressTopBar>
+  );
   const putOff = (skill: Skill) => send({ type: 'putOff', skill });
   const shared = { header, onPutOff: putOff, onContinue: leave };
   if (step.kind === 'speak') {
-    return <SpeakStep key={index} {...shared} phrase={step.phrase} recall={step.recall} />;
+    return (
+      <GlossHost key={index}>
+        <SpeakStep {...shared} phrase={step.phrase} recall={step.recall} />
+      </GlossHost>
+    );
   }
   return (
-    <ListeningContext key={index} value={canListen}>
-      {step.kind === 'card' ? (
-        <CardStep {...shared} card={step.card} byEar={step.byEar} />
-      ) : (
-        <ExerciseStep
-          {...shared}
-          exercise={step.exercise}
-          isSecondTry={isSecondTry(run)}
-          outcome={checked ? answers[answers.length - 1] : undefined}
-          hinted={run.hinted}
-          onHint={hint}
-          onCheck={check}
-          onExplain={() => send({ type: 'explained' })}
-        />
-      )}
-    </ListeningContext>
+    <Host key={index}>
+      <ListeningContext value={canListen}>
+        {step.kind === 'card' ? (
+          <CardStep {...shared} card={step.card} byEar={step.byEar} />
+        ) : (
+          <ExerciseStep
+            {...shared}
+            exercise={step.exercise}
+            isSecondTry={isSecondTry(run)}
+            outcome={checked ? answers[answers.length - 1] : undefined}
+            hinted={run.hinted}
+            checkLabel={isTest ? 'Next' : undefined}
+            onHint={hint}
+            onCheck={check}
+            onExplain={() => send({ type: 'explained' })}
+          />
+        )}
+      </ListeningContext>
+    </Host>
   );
 }

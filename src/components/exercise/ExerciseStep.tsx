@@ -7,7 +7,7 @@ import { selectUsesAppKeyboard } from '../../store/settings';
 import { shuffled } from '../../utils/chance/random';
 import type { Exercise } from '../../utils/course/lesson';
 import { gradeExercise, inWriting, kindOf } from '../../utils/exercise/kinds';
-import { MAX_ANSWER_LENGTH, type Verdict } from '../../utils/grading/grade';
+import { DONT_KNOW, isDontKnow, MAX_ANSWER_LENGTH, type Verdict } from '../../utils/grading/grade';
 import type { Answer, Skill } from '../../utils/lesson/run';
 import { ListeningContext } from '../audio/useAutoplay';
 import { useClip } from '../audio/useClip';
@@ -16,6 +16,7 @@ import { ExplanationSheet } from '../explanation/ExplanationSheet';
 import { CyrillicKeyboard } from '../keyboard/CyrillicKeyboard';
 import { useDraft, useFromText } from '../keyboard/useTyping';
 import { Screen } from '../Screen';
+import type { ColorName } from '../theme';
 import { Feedback } from './Feedback';
 import { PutOffButton } from './PutOffButton';
 import { Question } from './Question';
@@ -28,6 +29,7 @@ interface Props {
   /** The answer, once it has been checked. */
   outcome: Answer | undefined;
   hinted: boolean;
+  checkLabel?: string;
   onHint: () => void;
   onCheck: (answer: string, verdict: Verdict) => void;
   onExplain: () => void;
@@ -36,12 +38,16 @@ interface Props {
   onContinue: () => void;
 }
 
+const bannerColor = (verdict: Verdict): ColorName =>
+  verdict.correct ? 'correctSoft' : isDontKnow(verdict) ? 'sunken' : 'viburnumSoft';
+
 export function ExerciseStep({
   header,
   exercise,
   isSecondTry,
   outcome,
   hinted,
+  checkLabel = 'Check',
   onHint,
   onCheck,
   onExplain,
@@ -77,6 +83,11 @@ export function ExerciseStep({
     setExplaining(true);
     onExplain();
   };
+  const giveUp = () => {
+    setChosen([]);
+    onCheck('', DONT_KNOW);
+    explain();
+  };
 
   const footer = outcome ? (
     <Feedback
@@ -88,11 +99,13 @@ export function ExerciseStep({
   ) : (
     <>
       {answered === 'typing' && usesAppKeyboard && <CyrillicKeyboard {...draft.keys} />}
-      <StepActions label="Check" disabled={!hasAnswer} onPress={check}>
-        {isHeard && clip.status === 'failed' && (
-          <Button label="Skip this one" kind="quiet" onPress={onContinue} />
-        )}
+      <StepActions label={checkLabel} disabled={!hasAnswer} onPress={check}>
         {isHeard && <PutOffButton skill="listening" onPutOff={onPutOff} />}
+        {isHeard && clip.status === 'failed' ? (
+          <Button label="Skip this one" kind="quiet" onPress={onContinue} />
+        ) : (
+          <Button label="I don't know" kind="quiet" onPress={giveUp} />
+        )}
       </StepActions>
     </>
   );
@@ -103,7 +116,7 @@ export function ExerciseStep({
       footer={footer}
       tallFooter
       endsInField={isTyped}
-      footerColor={outcome && (outcome.verdict.correct ? 'correctSoft' : 'viburnumSoft')}
+      footerColor={outcome && bannerColor(outcome.verdict)}
     >
       <Question
         // A new heading takes the focus from the button that has gone.

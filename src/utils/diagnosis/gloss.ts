@@ -1,14 +1,15 @@
 import { CASE_NAMES } from '../course/word';
 import { capitalize } from '../text/script';
-import type { Dictionary } from './dictionary/Dictionary';
 import {
-  certain,
   type Analysis,
+  certain,
+  inClass,
   isCardinal,
   isModifier,
   isNoun,
   isVerb,
 } from './dictionary/analysis';
+import type { Dictionary } from './dictionary/Dictionary';
 import { parse } from './sentence/parse';
 import { readWords } from './sentence/read';
 import type { RoleName, Token } from './sentence/token';
@@ -37,6 +38,9 @@ export interface WordByWord {
 const USES: Partial<Record<RoleName, string>> = {
   preposition: 'after …',
   owner: 'after …, for having',
+  host: 'after …',
+  compared: 'after …, for “than”',
+  complement: 'for what someone is, with …',
   possession: 'what someone has',
   count: 'after …',
   quantity: 'with …',
@@ -53,6 +57,9 @@ const USES: Partial<Record<RoleName, string>> = {
   means: 'for “by”',
   time: 'for when',
   date: 'in a date',
+  year: 'for the year',
+  ago: 'with …',
+  impersonal: 'for the tense of …',
   duration: 'for how long or how often',
   request: 'as an object',
   agrees: 'to match …',
@@ -66,7 +73,7 @@ function nameForm(analyses: Analysis[]): (string | false | undefined)[] {
   const name = certain(analyses, 'case');
   const inCase = name && name !== 'nom' && CASE_NAMES[name];
   if (isCardinal(first))
-    return [first.lexeme.lemma === 'два' && agreementOf(analyses), !isHeadword(first) && inCase];
+    return [inClass(first, 'two') && agreementOf(analyses), !isHeadword(first) && inCase];
   if (isModifier(first)) return [agreementOf(analyses), inCase];
   const isPlural = isNoun(first) && certain(analyses, 'number') === 'pl';
   const gender =
@@ -115,7 +122,15 @@ function glossPhrase({ tokens, analyses }: NonNullable<Token['phrase']>, english
 }
 
 /** The roles that teach least come last. */
-const DULL_ROLES: RoleName[] = ['phrase', 'infinitive', 'agrees', 'doer', 'subject', 'naming'];
+const DULL_ROLES: RoleName[] = [
+  'phrase',
+  'unchanged',
+  'infinitive',
+  'agrees',
+  'doer',
+  'subject',
+  'naming',
+];
 
 function findPattern(tokens: Token[]): string | undefined {
   const dullness = ({ role }: Token) => (role ? DULL_ROLES.indexOf(role.name) : Infinity);

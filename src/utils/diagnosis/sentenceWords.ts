@@ -1,11 +1,19 @@
 import type { REASONS } from '../course/reasons';
 import type { Case, FormTag } from '../course/word';
 import { isGuessed } from './dictionary/analogy';
-import { type Analysis, certain, isPersonal, isVerb } from './dictionary/analysis';
+import {
+  type Analysis,
+  certain,
+  isCase,
+  isPersonal,
+  isPreposition,
+  isVerb,
+} from './dictionary/analysis';
 import type { Dictionary } from './dictionary/Dictionary';
 import { parse } from './sentence/parse';
 import { readWords } from './sentence/read';
-import { isWord, must, type RoleName, type Token } from './sentence/token';
+import { isOf, must, type RoleName, type Token } from './sentence/token';
+import { THERE_IS } from './spellings';
 
 export type Reason = (typeof REASONS)[number];
 
@@ -60,8 +68,13 @@ function reasonOfVerb({ analyses, role }: Token): Reason | undefined {
 const BY_ROLE: Record<RoleName, Reason | ((token: Token) => Reason | undefined) | undefined> = {
   phrase: undefined,
   preposition: token =>
-    isWord(token.role?.by, ['в', 'на']) ? 'after-v-na' : byCase(AFTER_PREPOSITION, token),
+    isOf(token.role?.by, 'in', 'on') ? 'after-v-na' : byCase(AFTER_PREPOSITION, token),
   owner: 'owner',
+  host: 'owner',
+  compared: token =>
+    must(token.role?.by, isPreposition) ? byCase(AFTER_PREPOSITION, token) : undefined,
+  // The plain form is heard here too, so no drill may call it wrong.
+  complement: undefined,
   count: 'after-number',
   quantity: 'quantity',
   absence: 'absence',
@@ -79,16 +92,20 @@ const BY_ROLE: Record<RoleName, Reason | ((token: Token) => Reason | undefined) 
   liker: 'dative',
   means: 'instrumental',
   time: 'time',
-  date: 'time',
+  date: token => (must(token, isCase('nom')) ? undefined : 'time'),
+  year: 'time',
+  ago: 'time',
+  unchanged: undefined,
   duration: 'time',
   agrees: ({ role }) => (hidesGender(role?.by) ? undefined : 'agreement'),
   doer: reasonOfVerb,
+  impersonal: undefined,
   infinitive: 'infinitive',
 };
 
 /** What a parsed word can still be. The lexicon lists є by itself and under бу́ти: the first counts. */
 export function analysesOf({ key, analyses }: Token): Analysis[] {
-  const particle = analyses.filter(analysis => key === 'є' && !isVerb(analysis));
+  const particle = analyses.filter(analysis => key === THERE_IS && !isVerb(analysis));
   return particle.length > 0 ? particle : analyses;
 }
 

@@ -1,6 +1,7 @@
 import { isFinite } from '../dictionary/analysis';
 import type { Difference } from '../mistakes/mistake';
-import { can, isWord, type Token } from '../sentence/token';
+import { can, isOf, type Token } from '../sentence/token';
+import { NO, NOT, THERE_IS } from '../spellings';
 import type { Link } from './align';
 import { COST } from './likeness';
 
@@ -19,7 +20,7 @@ function isCompoundTense(lone: Piece, verb: Piece): boolean {
   return SIDES.some(side => {
     const other = side === 'typed' ? 'expected' : 'typed';
     const [helper] = lone[side];
-    const isHelper = lone[other].length === 0 && isWord(helper, ['бути']) && helper?.key !== 'є';
+    const isHelper = lone[other].length === 0 && isOf(helper, 'be') && helper?.key !== THERE_IS;
     const isSimple = verb.isRelated && verb.typed.length === 1 && verb.expected.length === 1;
     const isConjugated = can(verb[other][0], isFinite) || !isInfinitive(verb[other][0]);
     return (
@@ -28,17 +29,32 @@ function isCompoundTense(lone: Piece, verb: Piece): boolean {
   });
 }
 
+/** Ні з ким has in two places what ніки́м has in one. */
+const isSplitNegative = (lone: Piece, word: Piece): boolean =>
+  lone.typed.length === 0 &&
+  lone.expected[0]?.key === NO &&
+  word.typed[0]?.key === NO + word.expected[0]?.key;
+
+/** Не було́ has two words where нема́є has one. */
+function isOtherAbsence(one: Piece, other: Piece): boolean {
+  const typed = [...one.typed, ...other.typed];
+  const isPair = one.expected[0]?.key === NOT && isOf(other.expected[0], 'be');
+  return isPair && typed.length === 1 && isOf(typed[0], 'absence');
+}
+
 function belongTogether(
   one: Piece,
   other: Piece,
   sides: Record<keyof Difference, Token[]>,
 ): boolean {
   if (isCompoundTense(one, other) || isCompoundTense(other, one)) return true;
+  if (isSplitNegative(one, other) || isSplitNegative(other, one)) return true;
+  if (isOtherAbsence(one, other)) return true;
   if (one.isRelated || other.isRelated) return false;
   const isNegation = (lone: Piece, verb: Piece) =>
     lone.expected.length === 0 &&
-    isWord(verb.expected[0], ['немає']) &&
-    [...lone.typed, ...verb.typed].some(({ key }) => key === 'не');
+    isOf(verb.expected[0], 'absence') &&
+    [...lone.typed, ...verb.typed].some(({ key }) => key === NOT);
   if (isNegation(one, other) || isNegation(other, one)) return true;
 
   return SIDES.some(side => {

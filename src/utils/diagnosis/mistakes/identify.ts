@@ -1,6 +1,14 @@
 import type { Token } from '../sentence/token';
 import { wrongAspect, wrongCompound } from './aspect';
-import { otherWord, wrongPreposition, wrongReflexive, wrongSex, wrongTwin } from './choice';
+import {
+  otherWord,
+  unsplitNegative,
+  wrongPreposition,
+  wrongReflexive,
+  wrongSex,
+  wrongTwin,
+} from './choice';
+import { wrongDegree, wrongThan } from './degrees';
 import { falseFriend, latinWord, russianByEar, russianEnding, russianSpelling } from './foreign';
 import {
   changedFrozenForm,
@@ -11,7 +19,7 @@ import {
   unchangedStem,
   wrongForm,
 } from './forms';
-import { unsureEnding } from './guesses';
+import { compareWords, unsureEnding } from './guesses';
 import { type Finding, findingOf } from './misses';
 import {
   asWordForWord,
@@ -21,6 +29,8 @@ import {
   KINDS,
   type Mistake,
 } from './mistake';
+import { wrongMotion } from './motion';
+import { wrongOwner, wrongSelf } from './ownership';
 import { wrongGreeting, wrongPronoun, wrongYou } from './register';
 import {
   closeLetter,
@@ -31,6 +41,7 @@ import {
   wrongSpacing,
 } from './spelling';
 import { extraWords, missingWords } from './structure';
+import { absenceInTense } from './tenses';
 
 type Rule = (difference: Difference, context: Context) => Mistake | undefined;
 
@@ -49,12 +60,22 @@ const wordForWord =
 const RULES: Rule[] = [
   latinWord,
   wordForWord(loneLetter),
+  unsplitNegative,
   wrongSpacing,
   russianSpelling,
-  wordForWord(wrongTwin, softenedAdjective, guessedNeedlessChange, wrongForm, changedFrozenForm),
+  wordForWord(
+    wrongTwin,
+    wrongDegree,
+    softenedAdjective,
+    guessedNeedlessChange,
+    wrongForm,
+    changedFrozenForm,
+  ),
   falseFriend,
   wrongGreeting,
+  absenceInTense,
   wrongCompound,
+  wordForWord(wrongOwner, wrongSelf, wrongThan, wrongMotion),
   wordForWord(wrongYou, wrongPronoun, wrongSex, wrongPreposition, wrongSign, russianEnding),
   wordForWord(needlessChange, unchangedStem, missedStemChange, closeLetter),
   russianByEar,
@@ -71,7 +92,17 @@ function identify(difference: Difference, context: Context): Mistake {
   return expected.length === 0 ? extraWords(typed, context) : otherWord(difference, context);
 }
 
-const DEPENDENT_ROLES = ['agrees', 'doer', 'preposition', 'count'];
+/** Any other mistake lies within its word, and is explained without the grammar of the sentence. */
+const GRAMMAR_KINDS = KINDS.slice(KINDS.indexOf('register'), KINDS.indexOf('letter'));
+
+/** With no word classes, a rule may fit where its reason is false. */
+function identifySafely(difference: Difference, context: Context): Mistake {
+  const found = identify(difference, context);
+  const isSafe = !context.dictionary.lacksClasses || !GRAMMAR_KINDS.includes(found.kinds[0]);
+  return isSafe ? found : { ...found, text: compareWords(difference), isGuess: true };
+}
+
+const DEPENDENT_ROLES = ['agrees', 'doer', 'preposition', 'compared', 'count'];
 
 /** It may be wrong only because the word that decides its form is. */
 const followsFromAnother = ({ role }: Token, { missed }: Context): boolean =>
@@ -85,7 +116,7 @@ export function identifyAll(
 ): Finding[] {
   const rankOf = ({ mistake }: Finding) => KINDS.indexOf(mistake.kinds[0]);
   const ranked = differences.map(difference => {
-    const found = findingOf(identify(difference, context), difference);
+    const found = findingOf(identifySafely(difference, context), difference);
     const [word] = difference.expected;
     const isForeign = rankOf(found) <= KINDS.indexOf('russian');
     const isSecondary = word && !isForeign && followsFromAnother(word, context);

@@ -1,7 +1,9 @@
+import { meansThat } from '../../grading/that';
 import { isGuessed } from '../dictionary/analogy';
 import {
   agreesWith,
   type Analysis,
+  inClass,
   isCardinal,
   isFinite,
   isModifier,
@@ -11,10 +13,10 @@ import {
   isPreposition,
   isVerb,
 } from '../dictionary/analysis';
-import { can, isWord, must, narrow, type Token } from './token';
-import { canDo, isAction, takesInfinitive } from './verbs';
-
-const INTENSIFIERS = ['дуже', 'трохи', 'досить'];
+import { AND_OR_THAT, THERE_IS, THIS_IS } from '../spellings';
+import { meansThan } from './comparisons';
+import { can, isOf, must, narrow, type Sentence, type Token } from './token';
+import { canDo, isAction, mayBeVerb, takesInfinitive } from './verbs';
 
 const isUninflected = (analysis: Analysis): boolean =>
   !isNominal(analysis) && !isVerb(analysis) && !isModifier(analysis);
@@ -34,6 +36,18 @@ const isObject = (token: Token): boolean =>
     it => isNoun(it) && (it.case === 'acc' || (it.case === 'gen' && it.number === 'sg')),
   ) && !can(token, it => it.case === 'nom');
 
+/** Живу́ is otherwise only an adjective, and in Я живу́ тут no word agrees with that. */
+const describesNothing = (token: Token, others: Token[]): boolean =>
+  must(
+    token,
+    own =>
+      isVerb(own) ||
+      (own.lexeme.pos === 'adjective' &&
+        !others.some(other =>
+          can(other, it => (isNoun(it) || isPersonal(it)) && agreesWith(own, it)),
+        )),
+  );
+
 function fitsAsVerb(token: Token, clause: Token[]): boolean {
   const others = clause.filter(other => other !== token);
   if (!can(token, isFinite)) {
@@ -42,6 +56,8 @@ function fitsAsVerb(token: Token, clause: Token[]): boolean {
     return others.some(other => takesInfinitive(other) || (isOffer && isObject(other)));
   }
   if (others.some(other => must(other, isVerb) && can(other, isFinite))) return false;
+
+  if (describesNothing(token, others)) return true;
 
   const agrees = (subject: Analysis) => can(token, verb => canDo(subject, verb));
   const subject = others.find(other => must(other, it => isPersonal(it) && it.case === 'nom'));
@@ -75,16 +91,16 @@ function choose(token: Token, index: number, clause: Token[]): void {
   const [before, after] = [clause[index - 1], clause[index + 1]];
   const keep = (test: (analysis: Analysis) => boolean) => narrow(token, test);
 
-  if (token.key === 'це') {
+  if (token.key === THIS_IS) {
     const isDemonstrative = opensNounPhrase(index, clause);
     keep(analysis => isModifier(analysis) === isDemonstrative);
     return;
   }
+  const isBeforeUnknown = after?.isJoined && after.analyses.length === 0 && !mayBeVerb(after);
+  if (isBeforeUnknown && keep(analysis => inClass(analysis, 'fixed-possessive'))) return;
   const isGoverned =
     token.isJoined &&
-    (must(before, isPreposition) ||
-      must(before, isCardinal) ||
-      isWord(before, ['немає', 'багато']));
+    (must(before, isPreposition) || must(before, isCardinal) || isOf(before, 'absence', 'much'));
   const hasNounAhead = clause.slice(index + 1).some(other => can(other, isNoun));
   if (can(after, analysis => analysis.case === 'gen') && keep(isAmount)) return;
   if (
@@ -106,7 +122,7 @@ function choose(token: Token, index: number, clause: Token[]): void {
     const hasSubject =
       isVerbless && clause.some(other => other !== token && isSubjectOf(token, other));
     if (hasSubject && keep(analysis => isModifier(analysis) && analysis.case === 'nom')) return;
-    if (isWord(before, INTENSIFIERS)) keep(analysis => !isNoun(analysis));
+    if (isOf(before, 'intensifier')) keep(analysis => !isNoun(analysis));
     if (keep(isUninflected)) return;
     if (clause.length < 3 && isVerbless) keep(analysis => analysis.case === 'nom');
     keep(analysis => !isModifier(analysis));
@@ -128,7 +144,23 @@ export function resolveHomonyms(clause: Token[]): void {
   clause.forEach((token, index) => {
     const isShared = token.analyses.some(({ lexeme }) => lexeme !== token.analyses[0]?.lexeme);
     // Є is one word, which the lexicon lists both by itself and under бу́ти.
-    if (isShared && token.key !== 'є' && !can(token, isGuessed)) choose(token, index, clause);
-    narrow(token, ({ lexeme }) => lexeme.lemma !== 'воно');
+    if (isShared && token.key !== THERE_IS && !can(token, isGuessed)) choose(token, index, clause);
+    narrow(token, it => !isPersonal(it) || it.gender !== 'n');
   });
+}
+
+/** Settles the conjunctions that are spelled like another word: та and ніж. */
+export function resolveConjunctions({ text, tokens }: Sentence): void {
+  tokens.forEach((token, index) => {
+    if (token.key === AND_OR_THAT) narrow(token, it => isModifier(it) === meansThat(text, index));
+  });
+  for (const token of tokens.filter(each => isOf(each, 'than'))) {
+    const isThan = meansThan(token, tokens);
+    narrow(token, it => inClass(it, 'than') === isThan);
+  }
+}
+
+/** Alone, ніж has nothing to compare, and бі́льше no noun to describe. */
+export function resolveLoneWord(token: Token): void {
+  narrow(token, it => !inClass(it, 'than') && !(isModifier(it) && it.lexeme.comparison));
 }

@@ -1,24 +1,30 @@
 import type { Case } from '../../course/word';
-import { type Analysis, isCardinal, isNoun, isPreposition, isVerb } from '../dictionary/analysis';
-import { wordList } from '../wordList';
-import { assign, assignCase, canBe, type Group, isBare } from './groups';
-import { can, isWord, must, narrow, type Token } from './token';
+import {
+  type Analysis,
+  isCardinal,
+  isCase,
+  isNoun,
+  isPreposition,
+  isSpeaker,
+  isVerb,
+} from '../dictionary/analysis';
+import { assign, assignCase, canBe, type Group, isBare, isThing } from './groups';
+import { can, isOf, must, narrow, type RoleName, type Token } from './token';
 import { findVerbOf } from './verbPrepositions';
-
-export const FEW = ['два', 'три', 'чотири'];
-
-const MEASURES = wordList(`склянка чашка пляшка шматок кілограм грам літр пакет тарілка ложка
-  захід центр номер столиця`);
-const TITLES = ['пан', 'пані'];
+import { isAction, mayBeVerb } from './verbs';
 
 export const casesAfter = (token: Token | undefined): Case[] =>
   token?.analyses.flatMap(({ lexeme }) => lexeme.governs ?? []) ?? [];
 
 /** В takes the genitive only for an owner, which is a role of its own. */
 export const casesAfterPreposition = (token: Token | undefined): Case[] =>
-  casesAfter(token).filter(name => name !== 'gen' || !isWord(token, ['в']));
+  casesAfter(token).filter(name => name !== 'gen' || !isOf(token, 'in'));
 
-const isPerson = ({ head }: Group): boolean => !can(head, analysis => analysis.animacy === 'inan');
+/** В with a person says who has something, unless the clause says what someone does there. */
+const holderIn = (clause: Token[]): RoleName =>
+  clause.some(token => isAction(token) || must(token, it => isSpeaker(it) && it.case === 'nom'))
+    ? 'host'
+    : 'owner';
 
 function afterPreposition(group: Group, by: Token, clause: Token[]): boolean {
   by.object = group.head;
@@ -29,21 +35,21 @@ function afterPreposition(group: Group, by: Token, clause: Token[]): boolean {
     by.pair = pair;
     return assignCase(group, role, [pair.name]);
   }
-  const isAt = isWord(by, ['в']);
-  if (isAt && isPerson(group) && !isBare(group) && !must(group.head, isCardinal)) {
-    const isOwner = !isWord(group.head, ['це', 'що', 'родина']);
-    if (isOwner && assignCase(group, { name: 'owner', by }, ['gen'])) return true;
+  const isAt = isOf(by, 'in');
+  if (isAt && !isThing(group) && !isBare(group) && !must(group.head, isCardinal)) {
+    const isOwner = !isOf(group.head, 'never-owner');
+    if (isOwner && assignCase(group, { name: holderIn(clause), by }, ['gen'])) return true;
   }
   const cases = casesAfterPreposition(by);
   // A form that could be a place or a goal is nearly always the place: на пло́щі, в ліка́рні.
-  if (cases.includes('loc') && !isPerson(group)) return assignCase(group, role, cases);
-  if (isPerson(group) && cases.includes('acc') && cases.includes('loc')) {
+  if (cases.includes('loc') && isThing(group)) return assignCase(group, role, cases);
+  if (!isThing(group) && cases.includes('acc') && cases.includes('loc')) {
     return assignCase(group, role, ['acc', 'loc']);
   }
   return assign(group, role, analysis => !analysis.case || cases.includes(analysis.case));
 }
 
-function afterNumber(group: Group, by: Token): boolean {
+function afterNumber(group: Group, by: Token, clause: Token[]): boolean {
   const role = { name: 'count', by } as const;
   const isPlain = can(
     by,
@@ -51,19 +57,31 @@ function afterNumber(group: Group, by: Token): boolean {
   );
   if (!isPlain || !must(group.head, analysis => isNoun(analysis) || !!analysis.lexeme.gender))
     return false;
-  if (isWord(by, ['пів'])) return assignCase(group, { name: 'quantity', by }, ['gen']);
+  if (isOf(by, 'half')) return assignCase(group, { name: 'quantity', by }, ['gen']);
 
-  const name = isWord(by, FEW) ? 'nom' : 'gen';
+  const name = isOf(by, 'few') ? 'nom' : 'gen';
   const isCounted = (analysis: Analysis) =>
     !analysis.case || (analysis.number === 'pl' && analysis.case === name);
-  return assign(group, role, isCounted);
+  if (!assign(group, role, isCounted)) return false;
+  for (const number of clause.slice(0, clause.indexOf(by) + 1).reverse()) {
+    if (!must(number, isCardinal)) break;
+    number.counted = group.head;
+  }
+  return true;
 }
 
-function afterNoun(group: Group, previous: Group): boolean {
+function afterNoun(group: Group, previous: Group, clause: Token[]): boolean {
   const by = previous.head;
   if (!must(group.head, isNoun) || !must(by, isNoun) || !group.head.analyses[0]?.case) return false;
-  const isOnlyGenitive = must(group.head, analysis => analysis.case === 'gen');
-  const isMeasured = isWord(by, MEASURES) && by.role?.name !== 'preposition';
+  // With no verb to be a subject of, по́други after сестра́ is not the plural.
+  const isNamed = !by.role && must(by, it => it.number === 'sg') && can(by, isCase('nom'));
+  const isOnlyGenitive =
+    must(group.head, isCase('gen')) ||
+    (isNamed &&
+      !clause.some(mayBeVerb) &&
+      can(group.head, it => it.case === 'gen' && it.number === 'sg') &&
+      !can(group.head, it => it.case === 'nom' && it.number === 'sg'));
+  const isMeasured = isOf(by, 'measure') && by.role?.name !== 'preposition';
   const mayBeObject = can(by, analysis => analysis.animacy === 'anim' && analysis.case === 'dat');
   if (!isMeasured && (!isOnlyGenitive || mayBeObject)) return false;
   return assignCase(group, { name: 'of', by }, ['gen']);
@@ -78,16 +96,15 @@ export function followOn(group: Group, previous: Group | undefined, clause: Toke
   const { role, analyses } = previous?.head ?? {};
   if (!previous || !role || role.name === 'agrees' || group.head.role) return false;
   const isLinked =
-    isWord(group.before, ['і', 'чи', 'або']) &&
-    clause[clause.indexOf(previous.head) + 1] === group.before;
-  const isTitled = group.before === previous.head && isWord(previous.head, TITLES);
+    isOf(group.before, 'linking') && clause[clause.indexOf(previous.head) + 1] === group.before;
+  const isTitled = group.before === previous.head && isOf(previous.head, 'title');
   if (!isLinked && !isTitled) return false;
   const cases = analyses?.flatMap(analysis => analysis.case ?? []) ?? [];
   return assignCase(group, role, cases.length > 0 ? cases : casesAfter(role.by));
 }
 
 /** Settles the groups whose form is decided by the word just before them. */
-export function readNeighbours(groups: Group[], clause: Token[]): void {
+export function readNeighbours(clause: Token[], groups: Group[]): void {
   groups.forEach((group, index) => {
     const { before } = group;
     const previous = groups[index - 1];
@@ -95,12 +112,12 @@ export function readNeighbours(groups: Group[], clause: Token[]): void {
     if (!before || !first.isJoined || group.head.role || followOn(group, previous, clause)) return;
 
     if (must(before, isPreposition)) afterPreposition(group, before, clause);
-    else if (must(before, isCardinal)) afterNumber(group, before);
+    else if (must(before, isCardinal)) afterNumber(group, before, clause);
     else if (isQuantity(before) && canBe(group, 'gen') && !isBare(group)) {
-      const name = isWord(before, ['немає']) ? 'absence' : 'quantity';
+      const name = isOf(before, 'absence') ? 'absence' : 'quantity';
       if (must(group.head, isNoun) || name === 'absence') {
         assignCase(group, { name, by: before }, ['gen']);
       }
-    } else if (previous?.head === before) afterNoun(group, previous);
+    } else if (previous?.head === before) afterNoun(group, previous, clause);
   });
 }

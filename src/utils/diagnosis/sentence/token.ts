@@ -1,9 +1,14 @@
-import type { Analysis } from '../dictionary/analysis';
+import type { WordClass } from '../../course/wordClasses';
+import { type Analysis, inClass } from '../dictionary/analysis';
+import { WHAT_OR_THAT } from '../spellings';
 
 export type RoleName =
   | 'phrase'
   | 'preposition'
   | 'owner'
+  | 'host'
+  | 'compared'
+  | 'complement'
   | 'possession'
   | 'count'
   | 'quantity'
@@ -20,11 +25,15 @@ export type RoleName =
   | 'means'
   | 'time'
   | 'date'
+  | 'year'
+  | 'ago'
+  | 'unchanged'
   | 'duration'
   | 'request'
   | 'naming'
   | 'agrees'
   | 'doer'
+  | 'impersonal'
   | 'infinitive';
 
 /** Why a word has its form, and the word that decides it. */
@@ -42,6 +51,7 @@ export interface Token {
   clause: number;
   /** Nothing but space parts it from the word before. */
   isJoined: boolean;
+  opensSentence: boolean;
   /** What it may still be. Empty for a word that the lexicon lacks. */
   analyses: Analysis[];
   role?: Role;
@@ -49,6 +59,12 @@ export interface Token {
   object?: Token;
   /** For a preposition that is learned with its verb: that verb, and what the two mean together. */
   pair?: { verb: Token; meaning: string };
+  /** For a number, the noun whose form it sets. */
+  counted?: Token;
+  /** What it means here, where its neighbours settle that: "than", "ago". */
+  sense?: string;
+  /** For a relative pronoun, the nouns that it may refer back to, the nearest first. */
+  refersTo?: Token[];
   /** The headword of several words that it belongs to. */
   phrase?: { tokens: Token[]; analyses: Analysis[] };
 }
@@ -57,6 +73,8 @@ export interface Sentence {
   /** What the tokens' places refer to. */
   text: string;
   tokens: Token[];
+  /** Its dictionary has no word classes, so no role can be found safely. */
+  lacksClasses?: boolean;
 }
 
 export const can = (token: Token | undefined, test: (analysis: Analysis) => boolean): boolean =>
@@ -65,16 +83,36 @@ export const can = (token: Token | undefined, test: (analysis: Analysis) => bool
 export const must = (token: Token | undefined, test: (analysis: Analysis) => boolean): boolean =>
   can(token, test) && (token?.analyses.every(test) ?? false);
 
-export const isWord = (token: Token | undefined, lemmas: readonly string[]): boolean =>
-  can(token, ({ lexeme }) => lemmas.includes(lexeme.lemma));
+/** Whether it can be a word of any of these classes. */
+export const isOf = (token: Token | undefined, ...names: WordClass[]): boolean =>
+  can(token, analysis => names.some(name => inClass(analysis, name)));
+
+/** Whether a row of the lexicon's relations, which may hold for `only` one class, holds for a word. */
+export const fitsOnly = (token: Token | undefined, only: string | undefined): boolean =>
+  only === undefined || can(token, ({ lexeme }) => lexeme.classes?.includes(only) ?? false);
 
 /** Що after a comma may be "that" as well as "what". */
 export const mayMeanThat = ({ key, start, isJoined }: Token): boolean =>
-  key === 'що' && start > 0 && !isJoined;
+  key === WHAT_OR_THAT && start > 0 && !isJoined;
 
 /** Keeps the analyses that pass, unless none does. Says whether any did. */
 export function narrow(token: Token, test: (analysis: Analysis) => boolean): boolean {
   const kept = token.analyses.filter(test);
   if (kept.length > 0) token.analyses = kept;
   return kept.length > 0;
+}
+
+/** The noun that a preposition leads to, past any number: че́рез дві годи́ни. */
+export const nounAfter = ({ object }: Token): Token | undefined => object?.counted ?? object;
+
+/** The words that stand between the same punctuation marks as this one. */
+export const clauseOf = (token: Token, sentence: Token[]): Token[] =>
+  sentence.filter(({ clause }) => clause === token.clause);
+
+/** The words of a token's own sentence that come before it. */
+export function wordsBefore(token: Token, text: Token[]): Token[] {
+  const end = text.indexOf(token);
+  let start = end;
+  while (start > 0 && !text[start]?.opensSentence) start -= 1;
+  return text.slice(start, end);
 }

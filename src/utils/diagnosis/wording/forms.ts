@@ -1,9 +1,10 @@
 import { type Case, CASE_NAMES, GENDER_NAMES } from '../../course/word';
 import { isGuessed } from '../dictionary/analogy';
 import {
-  certain,
   type Analysis,
+  certain,
   type Features,
+  inClass,
   isModifier,
   type Tense,
 } from '../dictionary/analysis';
@@ -43,7 +44,9 @@ export function caseOf(token: Token): Case | undefined {
   if (!can(token, isGuessed)) return name;
   const { role } = token;
   if (role?.name === 'agrees') return role.by && caseOf(role.by);
-  const isOpen = role?.name === 'preposition' && casesAfter(role.by).length > 1;
+  const isMarked = name === 'ins' && /(?:[оеє][мю]|[ая]ми)$/.test(token.key);
+  const isOpen =
+    role?.name === 'preposition' && casesAfter(role.by).length > 1 && !role.by?.pair && !isMarked;
   return role && !isOpen ? name : undefined;
 }
 
@@ -84,7 +87,7 @@ export function nameNominalForm(analyses: Analysis[], withAgreement: boolean): s
   const plain = analyses.filter(analysis => analysis.case === 'nom');
   if (plain.length > 0) {
     const agreement = agreementOf(plain);
-    if ((isModifier(first) || first.lexeme.lemma === 'два') && withAgreement) {
+    if ((isModifier(first) || inClass(first, 'two')) && withAgreement) {
       const genders = agreementOf(
         plain.map(analysis => ({
           ...analysis,
