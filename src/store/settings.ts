@@ -14,6 +14,10 @@ export const settingsSchema = z.object({
   /** `auto` shows it in the first units only. */
   transliteration: z.enum(['auto', 'on', 'off']),
   keyboard: z.enum(['app', 'system']),
+  /** The in-app keyboard's order. `standard` is ЙЦУКЕН. */
+  keyboardLayout: z.enum(['alphabet', 'standard']).default('alphabet'),
+  /** Whether a chime and a haptic mark each verdict. */
+  chime: z.boolean().default(true),
   episodeSpeed: z.literal(SPEEDS).default(1),
   /** Whether our own podcast goes on from one episode to the next. */
   playOn: z.boolean().default(false),
@@ -28,6 +32,8 @@ const initialState: Settings = {
   speaking: true,
   transliteration: 'auto',
   keyboard: 'app',
+  keyboardLayout: 'alphabet',
+  chime: true,
   episodeSpeed: 1,
   playOn: false,
   cardFront: 'ukrainian',

@@ -26,6 +26,7 @@ export const blobUtil = {
     exists: async (path: string) => pathsAt(path).length > 0,
     ls: async (path: string) => pathsAt(path).map(file => file.slice(path.length + 1)),
     unlink: async (path: string) => pathsAt(path).forEach(file => contents.delete(file)),
+    writeFile: async (path: string, bytes: number[]) => void contents.set(path, Buffer.from(bytes)),
     async mv(from: string, to: string) {
       const content = contents.get(from);
       if (!content) throw new Error(`${from} does not exist.`);

@@ -6,6 +6,7 @@ import { network } from './network';
 import { notifications } from './notifications';
 import { passkeys } from './passkeys';
 import { player } from './player';
+import { signals } from './signals';
 import { system } from './system';
 
 export const PHONES = ['ios', 'android'] as const;
@@ -19,6 +20,7 @@ const parts = {
   notifications,
   passkeys,
   player,
+  signals,
   system,
 };
 

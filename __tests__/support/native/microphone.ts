@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import { files } from './files';
 import { player } from './player';
+import { startPlayer } from './signals';
 import { system } from './system';
 
 const TICK_MS = 60;
@@ -49,6 +50,7 @@ async function onAnotherThread() {
 function createSound() {
   let onTick: (() => void) | undefined;
   return {
+    startPlayer,
     addRecordBackListener: (listener: () => void) => void (onTick = listener),
     removeRecordBackListener: () => void (onTick = undefined),
     async startRecorder(path: string) {

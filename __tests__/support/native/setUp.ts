@@ -6,6 +6,7 @@ import { device } from '.';
 import { routedFetch } from './network';
 import { nativePasskey } from './passkeys';
 import { nativePlayer } from './player';
+import { nativeHaptics } from './signals';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./disk'));
 jest.mock('@react-native-community/netinfo', () => require('./network').netInfo);
@@ -40,6 +41,7 @@ jest.mock('react-native-modalize/lib/utils/libraries', () => ({
 }));
 
 NativeModules.Passkey = nativePasskey;
+NativeModules.RNHapticFeedback = nativeHaptics;
 NativeModules.TrackPlayer = nativePlayer;
 globalThis.fetch = routedFetch;
 device.reset();

@@ -21,6 +21,7 @@ import { Feedback } from './Feedback';
 import { PutOffButton } from './PutOffButton';
 import { Question } from './Question';
 import { StepActions } from './StepActions';
+import { useChime } from './useChime';
 
 interface Props {
   header: ReactNode;
@@ -67,6 +68,7 @@ export function ExerciseStep({
   const [options] = useState(() => shuffled(exercise.options, Math.random));
   const [chosen, setChosen] = useState<number[]>([]);
   const [explaining, setExplaining] = useState(false);
+  useChime(outcome?.verdict);
 
   const isHeard = shown.audioKey !== null;
   const { answered, frame } = kindOf(exercise);

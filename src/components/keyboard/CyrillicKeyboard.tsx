@@ -2,12 +2,13 @@ import Delete from 'lucide-react-native/icons/delete';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
-import { ALPHABET } from '../../utils/text/script';
+import { useAppSelector } from '../../store/hooks';
 import { Pressable } from '../Pressable';
 import { Icon } from '../Icon';
 import { paneWidth } from '../windowSize';
 import { Text, UKRAINIAN_VOICE } from '../Text';
 import { radius, size, space, themed, type, variant } from '../theme';
+import { LAYOUTS } from './layouts';
 
 interface Props {
   /** Both should keep their identity, so that typing does not redraw the keys. */
@@ -30,7 +31,7 @@ const MAX_SCALE = 1.3;
 const CAP_HEIGHT = size.target - space.xxs;
 const NAMES: Record<string, string> = { "'": 'Apostrophe', '-': 'Hyphen' };
 
-/** Every letter on one layer, in the alphabet's order: a beginner knows no other layout. */
+/** Every letter on one layer, in the order that the learner has chosen in Settings. */
 export const CyrillicKeyboard = memo(function CyrillicKeyboard({
   onType,
   onDelete,
@@ -38,13 +39,14 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
   minColumns = 1,
 }: Props): ReactElement {
   const styles = useStyles();
+  const layout = LAYOUTS[useAppSelector(state => state.settings.keyboardLayout)];
+  const letters = [...layout.keys].filter(letter => !lettersOnly || letter !== '-');
   const window = useWindowDimensions();
   const width = paneWidth(window) - 2 * space.xs;
   const fewest = window.height < SHORT_WINDOW ? SHORT_COLUMNS : 1;
-  const columns = Math.min(
-    MAX_COLUMNS,
-    Math.max(minColumns, fewest, Math.floor(width / size.target)),
-  );
+  const columns =
+    layout.columns ??
+    Math.min(MAX_COLUMNS, Math.max(minColumns, fewest, Math.floor(width / size.target)));
   const isNarrow = width / columns < NARROW_KEY;
   const fontSize = isNarrow
     ? NARROW_LETTER
@@ -75,9 +77,28 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
     </Pressable>
   );
 
+  const spaceBar =
+    !lettersOnly &&
+    key(
+      'space',
+      'Space',
+      () => onType(' '),
+      <Text preset="small" color="muted" maxFontSizeMultiplier={MAX_SCALE}>
+        space
+      </Text>,
+      4,
+    );
+  const deleteKey = key(
+    'delete',
+    'Delete',
+    onDelete,
+    <Icon glyph={Delete} size={isNarrow ? NARROW_LETTER : undefined} />,
+    1,
+  );
+
   return (
     <View role="toolbar" aria-label="Ukrainian keyboard" style={styles.keyboard}>
-      {[...ALPHABET, "'", ...(lettersOnly ? [] : ['-'])].map(letter =>
+      {letters.map(letter =>
         key(
           letter,
           NAMES[letter],
@@ -87,17 +108,7 @@ export const CyrillicKeyboard = memo(function CyrillicKeyboard({
           </Text>,
         ),
       )}
-      {!lettersOnly &&
-        key(
-          'space',
-          'Space',
-          () => onType(' '),
-          <Text preset="small" color="muted" maxFontSizeMultiplier={MAX_SCALE}>
-            space
-          </Text>,
-          4,
-        )}
-      {key('delete', 'Delete', onDelete, <Icon glyph={Delete} />, 1)}
+      {layout.columns ? [deleteKey, spaceBar] : [spaceBar, deleteKey]}
     </View>
   );
 });

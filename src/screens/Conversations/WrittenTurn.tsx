@@ -6,6 +6,7 @@ import { PutOffButton } from '../../components/exercise/PutOffButton';
 import { StepActions } from '../../components/exercise/StepActions';
 import { TileAnswer } from '../../components/exercise/TileAnswer';
 import { TypedAnswer } from '../../components/exercise/TypedAnswer';
+import { useChime } from '../../components/exercise/useChime';
 import { ExplanationSheet } from '../../components/explanation/ExplanationSheet';
 import { CyrillicKeyboard } from '../../components/keyboard/CyrillicKeyboard';
 import { useDraft, useFromText } from '../../components/keyboard/useTyping';
@@ -48,6 +49,7 @@ export function WrittenTurn({ talk, options, send, header, children }: TurnProps
   }
 
   const comparedWith = outcome?.verdict.correct ? undefined : script.part;
+  useChime(comparedWith ? undefined : outcome?.verdict);
   const tone = outcome?.verdict.correct ? 'correctSoft' : comparedWith ? 'sunken' : 'viburnumSoft';
   const exercise = exerciseOf(talk, picked ?? 0);
   const Answer = isTyped ? TypedAnswer : TileAnswer;

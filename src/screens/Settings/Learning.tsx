@@ -1,5 +1,7 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import Compass from 'lucide-react-native/icons/compass';
 import Ear from 'lucide-react-native/icons/ear';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import Languages from 'lucide-react-native/icons/languages';
 import Mic from 'lucide-react-native/icons/mic';
 import Target from 'lucide-react-native/icons/target';
@@ -25,9 +27,18 @@ const TRANSLITERATION: Option<Settings['transliteration']>[] = [
   { value: 'off', label: 'Never', detail: 'Cyrillic alone' },
 ];
 
+const KEYBOARD_LAYOUTS: Option<Settings['keyboardLayout']>[] = [
+  { value: 'alphabet', label: 'Alphabetical', detail: 'Easiest while the letters are new' },
+  {
+    value: 'standard',
+    label: 'As on a phone',
+    detail: 'ЙЦУКЕН, the layout that Ukrainians type on',
+  },
+];
+
 export function Learning(): ReactElement {
   const { goal, dailyGoalXp } = useAppSelector(selectPreferences);
-  const { autoplay, listening, speaking, transliteration } = useAppSelector(
+  const { autoplay, listening, speaking, transliteration, keyboardLayout, chime } = useAppSelector(
     state => state.settings,
   );
   const { save, error } = useSaving();
@@ -55,12 +66,26 @@ export function Learning(): ReactElement {
           value={transliteration}
           onChange={value => save(settingsChanged({ transliteration: value }))}
         />
+        <ChoiceRow
+          icon={Keyboard}
+          label="Ukrainian keyboard"
+          options={KEYBOARD_LAYOUTS}
+          value={keyboardLayout}
+          onChange={value => save(settingsChanged({ keyboardLayout: value }))}
+        />
         <SwitchRow
           icon={Volume2}
           title="Autoplay"
           detail="Hear each word as it appears"
           value={autoplay}
           onChange={value => save(settingsChanged({ autoplay: value }))}
+        />
+        <SwitchRow
+          icon={BellRing}
+          title="Chime and vibration"
+          detail="When an answer is checked"
+          value={chime}
+          onChange={value => save(settingsChanged({ chime: value }))}
         />
         <SwitchRow
           icon={Ear}

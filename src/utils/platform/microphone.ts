@@ -1,4 +1,4 @@
-/** Everything that knows react-native-nitro-sound. The app uses its recorder, and never its player. */
+/** Everything that knows react-native-nitro-sound's recorder. Its player plays only the chimes. */
 
 import { nanoid } from 'nanoid/non-secure';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';

@@ -2,6 +2,8 @@
 
 import type { GestureResponderEvent, View } from 'react-native';
 
+import type { Chime } from '../chime/chimes';
+
 export interface Track {
   url: string;
   rate: number;
@@ -187,4 +189,14 @@ export interface TimePickerProps {
     borderRadius: number;
     borderWidth: number;
   };
+}
+
+export interface Chimes {
+  /** Sounds over whatever is playing, and stops nothing. One that cannot be played is left out. */
+  play(chime: Chime): Promise<void>;
+}
+
+export interface Haptics {
+  /** The tap in the hand that goes with a chime. It obeys the system's own switch. */
+  play(chime: Chime): void;
 }
