@@ -37,9 +37,16 @@ export function useClip(
 
   const onOver = useEffectEvent((ending: SoundEnding) => cue?.(ending === 'ended'));
   useEffect(() => {
-    if (playsUnasked) playAt(slowly ? SLOW_RATE : 1, ending => onOver(ending));
-    return stop;
+    if (!playsUnasked) return;
+    let isReplaced = false;
+    playAt(slowly ? SLOW_RATE : 1, ending => {
+      isReplaced = ending === 'released';
+      onOver(ending);
+    });
+    // A tap on a line that is cued ends the cue, and what that tap began must play on.
+    return () => void (isReplaced || stop());
   }, [playAt, playsUnasked, slowly, stop]);
+  useEffect(() => stop, [audioKey, stop]);
 
   return useMemo(
     () => ({ status, play: () => playAt(1), playSlowly: () => playAt(SLOW_RATE) }),
