@@ -1,5 +1,9 @@
 import type { GrammarModule } from '../../utils/course/library';
-import { dictionaryJob, type Dictionary } from '../../utils/diagnosis/dictionary/Dictionary';
+import {
+  dictionaryJob,
+  type Dictionary,
+  type Lexicon,
+} from '../../utils/diagnosis/dictionary/Dictionary';
 import type { Twins } from '../../utils/grading/grade';
 import type { Answer } from '../../utils/lesson/run';
 import { patternUsesIn } from '../../utils/patterns/uses';
@@ -17,13 +21,17 @@ function* weigh(
   answers: readonly Answer[],
   modules: readonly GrammarModule[],
   dictionary: Dictionary,
+  names: Lexicon['names'],
   twins: Twins,
 ): Steps<Weighed[]> {
   const outcomes: Weighed[] = [];
   for (const answer of answers) {
     const uses = patternUsesIn(answer, modules, dictionary, twins);
     yield;
-    outcomes.push({ ...answer, ...evidenceOf(answer, dictionary, twins), uses });
+    const evidence = evidenceOf(answer, dictionary, twins);
+    // A name has no card, so it would always pass for the weakest word.
+    const suspected = evidence.suspected?.filter(id => !names.some(name => name.id === id));
+    outcomes.push({ ...answer, ...evidence, suspected, uses });
     yield;
   }
   return outcomes;
@@ -38,5 +46,7 @@ export const readOutcomes =
     if (!lexicon) return [];
     const modules = (await dispatch(readPart('grammar')).catch(() => undefined)) ?? [];
     const dictionary = await dictionaryJob(lexicon).finishInSlices();
-    return new Job(weigh(answers, modules, dictionary, selectTwins(getState()))).finishInSlices();
+    return new Job(
+      weigh(answers, modules, dictionary, lexicon.names, selectTwins(getState())),
+    ).finishInSlices();
   };
