@@ -8,8 +8,10 @@ import { keepFocus } from './keepFocus';
 import { answerKeys } from './keyboard';
 import { keepForOffline } from './offline';
 import { removeOldStyles } from './oldStyles';
+import { answerShortcuts } from './shortcuts';
 
 answerKeys();
+answerShortcuts();
 keepFocus();
 removeOldStyles();
 

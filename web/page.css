@@ -97,3 +97,26 @@ body {
   text-decoration-skip-ink: none;
   text-underline-offset: 0.25em;
 }
+
+/* Where there is a mouse there are keys, so options and tiles show their digits. */
+@media (hover: hover) and (pointer: fine) and (min-width: 700px) {
+  [aria-keyshortcuts]:not(
+      [aria-keyshortcuts='Enter'],
+      [aria-keyshortcuts='Backspace'],
+      [aria-disabled='true']
+    )::after {
+    content: attr(aria-keyshortcuts) / '';
+    position: absolute;
+    top: 2px;
+    right: 4px;
+    font:
+      11px / 1 NotoSans-Regular,
+      sans-serif;
+    color: light-dark(#585d6b, #aeb3be);
+  }
+
+  [role='radio'][aria-keyshortcuts]:not([aria-disabled='true'])::after {
+    position: static;
+    font-size: 14px;
+  }
+}

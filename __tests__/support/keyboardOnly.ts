@@ -69,9 +69,9 @@ export function keyboardHands(page) {
         for (; at > wanted; at--) await keyboard.press('ArrowLeft');
         await keyboard.press('Space');
       }
-      // All the keys are one stop. Only a dictation has another before Check.
+      // All the keys are one stop. "I don't know" comes before Check, and in a dictation one more.
       const between = await page.getByRole('button', named("Can't listen now")).count();
-      expect(await tabTo(page.getByRole('button', named('Check')))).toBe(1 + between);
+      expect(await tabTo(page.getByRole('button', named('Check')))).toBe(2 + between);
     },
   };
 }

@@ -97,9 +97,14 @@ async function inLessons(learner, look) {
         await press(label);
         await look(`${kind}, after ${label}`);
       }
+      if (isNew && kind === 'pattern card')
+        await lookAtSheet(learner, look, 'Word list', () => press('Words on this screen'));
       const isMissed = isNew && kind === 'typeAnswer';
       if (isMissed) missed.push(step.exercise);
-      if (step.exercise) await answer(learner, step.exercise, !isMissed);
+      if (isNew && kind === 'tileTranslate gap') {
+        missed.push(step.exercise);
+        await lookAtSheet(learner, look, 'Shown answer', () => press("I don't know"));
+      } else if (step.exercise) await answer(learner, step.exercise, !isMissed);
       if (step.exercise && isNew) await look(`${kind}, checked`);
       if (isMissed) {
         await lookAtSheet(learner, look, 'Explanation', () => press('Explain'));

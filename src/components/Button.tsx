@@ -31,6 +31,8 @@ interface Props {
   busy?: boolean;
   /** A fuller label, where the short one is unclear out of context. */
   spokenLabel?: string;
+  /** The key that presses it on a laptop. */
+  shortcut?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -42,6 +44,7 @@ export function Button({
   disabled,
   busy,
   spokenLabel,
+  shortcut,
   style,
 }: Props): ReactElement {
   const colors = useColors();
@@ -50,6 +53,7 @@ export function Button({
     <Tappable
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
+      aria-keyshortcuts={shortcut}
       disabled={disabled || busy}
       onPress={singleTap(onPress)}
       style={[

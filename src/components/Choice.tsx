@@ -29,6 +29,8 @@ interface Props {
   outcome?: 'right' | 'wrong';
   /** Others in its group can be chosen too. */
   multiple?: boolean;
+  /** The key that presses it on a laptop. */
+  shortcut?: string;
 }
 
 /** One option of a radio group, or a checkbox. */
@@ -41,6 +43,7 @@ export function Choice({
   disabled,
   outcome,
   multiple,
+  shortcut,
 }: Props): ReactElement {
   const colors = useColors();
   const { glyph, mark, edge, fill } = LOOKS[outcome ?? (selected ? 'selected' : 'idle')];
@@ -48,6 +51,7 @@ export function Choice({
     <Tappable
       role={multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
+      aria-keyshortcuts={shortcut}
       {...(preset === 'ukrainian' && UKRAINIAN_VOICE)}
       disabled={disabled}
       onPress={() => onSelect()}

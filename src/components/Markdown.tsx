@@ -8,6 +8,7 @@ import MarkdownDisplay, {
 } from 'react-native-markdown-display';
 
 import { openLink } from '../utils/platform/links';
+import { GlossedPart, GlossedPassage } from './gloss/Glossed';
 import { Gradually } from './Gradually';
 import { Stack } from './Stack';
 import { tagUkrainian, Text } from './Text';
@@ -76,6 +77,19 @@ const plain: RenderRules['paragraph'] = ({ key }, children) => <View key={key}>{
 const within = (parents: ASTNode[], kind: string) =>
   parents.some(({ type }) => type.startsWith(kind));
 
+const leavesOf = (node: ASTNode): ASTNode[] =>
+  node.children.length > 0 ? node.children.flatMap(leavesOf) : [node];
+
+const plainText = (leaves: ASTNode[]) =>
+  leaves.map(({ type, content }) => (type.endsWith('break') ? ' ' : content)).join('');
+
+/** Where a run of text starts in its paragraph. A word may span several, as when its ending is bold. */
+function placeOf(node: ASTNode, parents: ASTNode[]): number {
+  const group = parents.find(({ type }) => type === 'textgroup');
+  const leaves = group ? leavesOf(group) : [];
+  return plainText(leaves.slice(0, leaves.indexOf(node))).length;
+}
+
 /**
  * Ukrainian is set heavier than English, or Не would read as He, and so bold is in blue.
  * Among links blue has to mean that a word can be tapped, and only bold is heavy.
@@ -107,12 +121,12 @@ const rules = (styles: Styles, hasLinks: boolean): RenderRules => ({
       </Stack>
     </Stack>
   ),
-  textgroup: ({ key }, children, parents) => (
+  textgroup: (node, children, parents) => (
     <Text
-      key={key}
+      key={node.key}
       {...(within(parents, 'heading') && { preset: 'title', heading: 2, style: styles.heading })}
     >
-      {children}
+      <GlossedPassage text={plainText(leavesOf(node))}>{children}</GlossedPassage>
     </Text>
   ),
   strong: ({ key }, children) => (
@@ -125,9 +139,19 @@ const rules = (styles: Styles, hasLinks: boolean): RenderRules => ({
       {children}
     </Span>
   ),
-  text: ({ key, content }, _children, parents) => {
+  text: (node, _children, parents) => {
+    const { key, content } = node;
     const isHeavy = within(parents, 'heading') || !(hasLinks || within(parents, 'em'));
-    return <Span key={key}>{tagUkrainian(content, isHeavy)}</Span>;
+    const draw = (text: string) => tagUkrainian(text, isHeavy);
+    return (
+      <Span key={key}>
+        {within(parents, 'link') ? (
+          draw(content)
+        ) : (
+          <GlossedPart text={content} from={placeOf(node, parents)} draw={draw} />
+        )}
+      </Span>
+    );
   },
   softbreak: ({ key }) => <Span key={key}> </Span>,
 });

@@ -12,5 +12,7 @@ declare module 'react-native' {
   interface PressableProps {
     /** How long a press lasts before it shows. The default is 50 ms, and on phones none. */
     delayPressIn?: number;
+    /** The key that presses it, which `web/shortcuts.ts` answers. */
+    'aria-keyshortcuts'?: string;
   }
 }

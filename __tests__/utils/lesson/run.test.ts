@@ -1,11 +1,14 @@
+import { DONT_KNOW } from '../../../src/utils/grading/grade';
 import {
   accuracyOf,
   advanceRun,
   isSecondTry,
+  isSkippable,
   latestAnswers,
   runSchema,
   startRun,
 } from '../../../src/utils/lesson/run';
+import { course } from '../../support/course';
 
 const exercises = [{ id: 'a' }, { id: 'b' }];
 const check = correct => ({ type: 'checked', answer: String(correct), verdict: { correct } });
@@ -76,4 +79,35 @@ describe('a dialogue', () => {
 test('a run that release 1.0.0 stored has put nothing off', () => {
   const stored = { steps: [], index: 0, answers: [], checked: false, hinted: false };
   expect(runSchema.parse(stored).putOff).toEqual([]);
+});
+
+test('skipping the cards of any lesson keeps its exercises, and each dialogue before its questions', () => {
+  for (const lesson of course().lessons) {
+    const run = startRun(lesson.exercises, lesson.cards);
+    const index = run.steps.findIndex(isSkippable);
+    const skip = { type: 'cardsSkipped', index };
+    const skipped = [skip, skip].reduce(advanceRun, { ...run, index });
+    expect(skipped.steps.slice(skipped.index)).toEqual(
+      run.steps.slice(index).filter(step => step.kind === 'exercise' || step.byEar),
+    );
+  }
+});
+
+test('a run that was stored before "I don\'t know" existed goes on, and is stored again with one', () => {
+  const [exercise] = course().lessons[0].exercises;
+  const verdict = { correct: false, reason: 'different' };
+  const stored = {
+    steps: [true, false].map(scored => ({ kind: 'exercise', exercise, scored })),
+    index: 0,
+    answers: [{ exercise, answer: 'x', verdict, scored: true, hinted: false, explained: false }],
+    checked: true,
+    hinted: false,
+    putOff: [],
+  };
+  const unknown = { type: 'checked', answer: '', verdict: DONT_KNOW };
+  const run = advanceRun(leave(runSchema.parse(stored)), unknown);
+  expect(runSchema.parse(JSON.parse(JSON.stringify(run)))).toMatchObject({
+    steps: stored.steps,
+    answers: [{ verdict }, { verdict: DONT_KNOW }],
+  });
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Phrase } from '../../utils/course/common';
@@ -7,7 +7,7 @@ import { SayIt } from '../speaking/SayIt';
 import { useLastTapped } from '../speaking/useLastTapped';
 import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { tagUkrainian, Text } from '../Text';
 import { space } from '../theme';
 import { SpeakerBadge } from './SpeakerBadge';
 import { Transliteration } from './Transliteration';
@@ -25,12 +25,13 @@ export function PhraseRow({ phrase, large, children, ...options }: Props): React
   const clip = useClip(phrase.audioKey, options);
   const failed = clip.status === 'failed';
   const [isLastTapped, noteTap] = useLastTapped(options.autoplay);
+  const row = useRef<View>(null);
   const speak = () => {
     clip.play();
     noteTap();
   };
   return (
-    <View>
+    <View ref={row}>
       <Tappable
         accessibilityHint={
           failed ? 'Retries the audio' : 'Plays the audio, and offers to record you'
@@ -45,13 +46,15 @@ export function PhraseRow({ phrase, large, children, ...options }: Props): React
             </Text>
           )}
           <Text preset={large ? 'ukrainianLarge' : 'ukrainian'}>
-            {children ?? <Glossed text={phrase.uk} english={phrase.en} onTap={speak} />}
+            {children ?? (
+              <Glossed text={phrase.uk} english={phrase.en} onTap={speak} anchor={row} />
+            )}
           </Text>
           <Transliteration of={phrase.uk} />
           <Text>{phrase.en}</Text>
           {phrase.note !== undefined && (
             <Text preset="small" color="muted" style={styles.note}>
-              {phrase.note}
+              <Glossed text={phrase.note} draw={tagUkrainian} onTap={speak} anchor={row} />
             </Text>
           )}
           {failed && (

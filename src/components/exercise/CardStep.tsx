@@ -4,6 +4,7 @@ import type { TeachingCard } from '../../utils/course/lesson';
 import type { Skill } from '../../utils/lesson/run';
 import { PhraseList } from '../audio/PhraseList';
 import { ListeningContext } from '../audio/useAutoplay';
+import { Button } from '../Button';
 import { Markdown } from '../Markdown';
 import { Screen } from '../Screen';
 import { Stack } from '../Stack';
@@ -63,14 +64,24 @@ interface Props {
   byEar?: boolean;
   onPutOff: (skill: Skill) => void;
   onContinue: () => void;
+  /** Left out on a first go at the lesson. */
+  onSkipCards?: () => void;
 }
 
-export function CardStep({ header, card, byEar, onPutOff, onContinue }: Props): ReactElement {
+export function CardStep({
+  header,
+  card,
+  byEar,
+  onPutOff,
+  onContinue,
+  onSkipCards,
+}: Props): ReactElement {
   const canListen = use(ListeningContext);
   const isHeard = card.kind === 'dialogue' ? byEar : card.kind !== 'pattern';
   const footer = (
     <StepActions label="Continue" onPress={onContinue}>
       {canListen && isHeard && <PutOffButton skill="listening" onPutOff={onPutOff} />}
+      {onSkipCards && <Button label="Skip the cards" kind="quiet" onPress={onSkipCards} />}
     </StepActions>
   );
   return (

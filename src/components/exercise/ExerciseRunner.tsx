@@ -1,7 +1,13 @@
 import { Fragment, useCallback, type ReactElement } from 'react';
 
 import type { Verdict } from '../../utils/grading/grade';
-import { isSecondTry, type Run, type RunEvent, type Skill } from '../../utils/lesson/run';
+import {
+  isSecondTry,
+  isSkippable,
+  type Run,
+  type RunEvent,
+  type Skill,
+} from '../../utils/lesson/run';
 import { runSubject } from '../../utils/reports/subject';
 import { ListeningContext } from '../audio/useAutoplay';
 import { useExplanationsReady } from '../explanation/useExplanationsReady';
@@ -19,10 +25,12 @@ interface Props {
   send: (event: RunEvent) => void;
   /** Makes it a test, which is this far along from 0 to 1. A test looks up no word. */
   testProgress?: number;
+  /** The learner has been through these steps before, and so may skip the cards. */
+  isRetry?: boolean;
 }
 
 /** Shows a run's current step as a whole screen. */
-export function ExerciseRunner({ run, send, testProgress }: Props): ReactElement | null {
+export function ExerciseRunner({ run, send, testProgress, isRetry }: Props): ReactElement | null {
   const { steps, index, answers, checked } = run;
   const step = steps[index];
   const canListen = useSkill(run, 'listening');
@@ -48,6 +56,7 @@ export function ExerciseRunner({ run, send, testProgress }: Props): ReactElement
       <ReportButton subject={runSubject(run)} />
     </ProgressTopBar>
   );
+  const skipCards = () => send({ type: 'cardsSkipped', index });
   const putOff = (skill: Skill) => send({ type: 'putOff', skill });
   const shared = { header, onPutOff: putOff, onContinue: leave };
   if (step.kind === 'speak') {
@@ -61,7 +70,12 @@ export function ExerciseRunner({ run, send, testProgress }: Props): ReactElement
     <Host key={index}>
       <ListeningContext value={canListen}>
         {step.kind === 'card' ? (
-          <CardStep {...shared} card={step.card} byEar={step.byEar} />
+          <CardStep
+            {...shared}
+            card={step.card}
+            byEar={step.byEar}
+            onSkipCards={isRetry && isSkippable(step) ? skipCards : undefined}
+          />
         ) : (
           <ExerciseStep
             {...shared}

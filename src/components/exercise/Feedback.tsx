@@ -14,6 +14,7 @@ import { hintFor } from '../../utils/grading/hint';
 import { SpeakerBadge } from '../audio/SpeakerBadge';
 import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
+import { Glossed } from '../gloss/Glossed';
 import { Icon, type Glyph } from '../Icon';
 import { isSideways } from '../windowSize';
 import { SayIt } from '../speaking/SayIt';
@@ -70,6 +71,10 @@ export function Feedback({
   const window = useWindowDimensions();
   const maxHeight = window.height * (isSideways(window) ? 0.55 : 0.35);
   const result = useFocusOnArrival();
+  const speak = () => {
+    clip.play();
+    noteTap();
+  };
 
   return (
     <>
@@ -85,14 +90,13 @@ export function Feedback({
         </Stack>
         <Tappable
           accessibilityHint="Plays the audio, and offers to record you"
-          onPress={() => {
-            clip.play();
-            noteTap();
-          }}
+          onPress={speak}
           style={styles.phrase}
         >
           <Stack grow>
-            <Text preset="ukrainian">{phrase.uk}</Text>
+            <Text preset="ukrainian">
+              <Glossed text={phrase.uk} english={phrase.en} onTap={speak} />
+            </Text>
             <Text preset="small" color="muted">
               {phrase.en}
             </Text>
@@ -109,7 +113,7 @@ export function Feedback({
           onPress={onExplain}
           style={styles.action}
         />
-        <Button label="Continue" onPress={onContinue} style={styles.action} />
+        <Button label="Continue" shortcut="Enter" onPress={onContinue} style={styles.action} />
       </Stack>
     </>
   );

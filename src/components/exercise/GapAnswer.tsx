@@ -8,6 +8,7 @@ import { TileBank } from './TileBank';
 
 /** Tiles fill the gaps in order. Once all are full, another tile replaces the last. */
 export function GapAnswer({
+  exercise,
   frame,
   options,
   chosen,
@@ -18,6 +19,7 @@ export function GapAnswer({
   return (
     <>
       <Gaps
+        exercise={exercise}
         frame={frame}
         answer={chosen.map(index => options[index]).join(' ')}
         verdict={verdict}
@@ -29,7 +31,12 @@ export function GapAnswer({
         onTake={index => onChoose([...chosen.slice(0, earlierGaps), index])}
       />
       {earlierGaps > 0 && chosen.length > 0 && !verdict && (
-        <Button label="Take one back" kind="quiet" onPress={() => onChoose(chosen.slice(0, -1))} />
+        <Button
+          label="Take one back"
+          shortcut="Backspace"
+          kind="quiet"
+          onPress={() => onChoose(chosen.slice(0, -1))}
+        />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '../Button';
 import { Stack } from '../Stack';
@@ -8,7 +8,8 @@ import { useFocusOnArrival } from '../useFocusOnArrival';
 
 interface Props {
   label: string;
-  text: string;
+  /** Ukrainian. */
+  children: ReactNode;
   isShown: boolean;
   /** Left out once it is too late to ask. */
   onAsk?: () => void;
@@ -17,12 +18,12 @@ interface Props {
 const AS_TALL_AS_THE_BUTTON = { minHeight: size.control };
 
 /** Help that waits behind a button. */
-export function Hint({ label, text, isShown, onAsk }: Props): ReactElement {
+export function Hint({ label, children, isShown, onAsk }: Props): ReactElement {
   const view = useFocusOnArrival(isShown && onAsk !== undefined);
   return isShown ? (
     <Stack ref={view} accessible justify="center" style={AS_TALL_AS_THE_BUTTON}>
       <Text preset="ukrainian" center>
-        {text}
+        {children}
       </Text>
     </Stack>
   ) : (

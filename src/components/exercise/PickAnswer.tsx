@@ -4,6 +4,7 @@ import { isUkrainian } from '../../utils/text/script';
 import { Choice } from '../Choice';
 import { Stack } from '../Stack';
 import type { AnsweringProps } from './answering';
+import { digitFor } from './shortcuts';
 
 export function PickAnswer({
   exercise,
@@ -26,6 +27,7 @@ export function PickAnswer({
           <Choice
             key={index}
             label={option}
+            shortcut={digitFor(index)}
             preset={preset}
             selected={selected}
             disabled={verdict !== undefined}

@@ -10,6 +10,7 @@ import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { useAlert } from '../useAnnouncement';
+import { AskedText } from './AskedText';
 import { Quotation } from './Quotation';
 
 const NO_AUDIO =
@@ -18,9 +19,15 @@ const NO_AUDIO =
 interface Props {
   exercise: Exercise;
   clip: Clip;
+  isAnswered: boolean;
 }
 
-function Heard({ clip, caption }: { clip: Clip; caption?: string }): ReactElement {
+function Heard({
+  exercise,
+  clip,
+  isAnswered,
+  caption,
+}: Props & { caption?: string }): ReactElement {
   const waitsForTap = !useAutoplay() && caption === undefined && clip.status !== 'failed';
   useAlert(clip.status === 'failed' ? NO_AUDIO : undefined);
   return (
@@ -28,7 +35,12 @@ function Heard({ clip, caption }: { clip: Clip; caption?: string }): ReactElemen
       {caption !== undefined && (
         <Tappable accessibilityHint="Plays the audio" onPress={clip.play}>
           <Text preset="ukrainianLarge" center>
-            {caption}
+            <AskedText
+              text={caption}
+              english={exercise.phrase.en}
+              isAnswered={isAnswered}
+              onTap={clip.play}
+            />
           </Text>
         </Tappable>
       )}
@@ -48,8 +60,8 @@ function Heard({ clip, caption }: { clip: Clip; caption?: string }): ReactElemen
 }
 
 /** The first line is the question, and a second one helps with it. */
-function Line({ text }: { text: string }): ReactElement {
-  const [line = '', ...help] = text.split('\n');
+function Line({ exercise, isAnswered }: Props): ReactElement {
+  const [line = '', ...help] = exercise.prompt.split('\n');
   const isLarge = isUkrainian(line);
   const note = help.length > 0 && (
     <Text color="muted" center={isLarge}>
@@ -59,7 +71,7 @@ function Line({ text }: { text: string }): ReactElement {
   return isLarge ? (
     <Stack gap="xs">
       <Text preset="ukrainianLarge" center>
-        {line}
+        <AskedText text={line} english={exercise.phrase.en} isAnswered={isAnswered} />
       </Text>
       {note}
     </Stack>
@@ -68,13 +80,14 @@ function Line({ text }: { text: string }): ReactElement {
   );
 }
 
-export function Prompt({ exercise, clip }: Props): ReactElement {
+export function Prompt(props: Props): ReactElement {
+  const { exercise } = props;
   const { prompt } = exercise;
   switch (kindOf(exercise).shown) {
     case 'clip':
-      return <Heard clip={clip} />;
+      return <Heard {...props} />;
     case 'captioned':
-      return <Heard clip={clip} caption={prompt} />;
+      return <Heard {...props} caption={prompt} />;
     case 'letter':
       return (
         <Text preset={hasCyrillic(prompt) ? 'ukrainianHero' : 'display'} color="action" center>
@@ -82,6 +95,6 @@ export function Prompt({ exercise, clip }: Props): ReactElement {
         </Text>
       );
     case 'line':
-      return <Line text={prompt} />;
+      return <Line {...props} />;
   }
 }

@@ -3,6 +3,7 @@ import { memo, type ComponentType, type ReactElement } from 'react';
 import { kindOf, type Kind } from '../../utils/exercise/kinds';
 import type { Clip } from '../audio/useClip';
 import type { AnsweringProps } from './answering';
+import { AskedText } from './AskedText';
 import { DigitsAnswer } from './DigitsAnswer';
 import { Hint } from './Hint';
 import { PickAnswer } from './PickAnswer';
@@ -43,13 +44,15 @@ export const Question = memo(function Question({
         overline={isSecondTry ? 'One more try' : undefined}
         title={exercise.instruction}
       />
-      <Prompt exercise={exercise} clip={clip} />
+      <Prompt exercise={exercise} clip={clip} isAnswered={verdict !== undefined} />
       {hint && (
         <Hint
-          {...hint}
+          label={hint.label}
           isShown={hinted || showsAnsweredText}
           onAsk={verdict ? undefined : onHint}
-        />
+        >
+          <AskedText text={hint.text} english={exercise.phrase.en} isAnswered={showsAnsweredText} />
+        </Hint>
       )}
       <Answer {...answering} />
     </>

@@ -43,6 +43,8 @@ interface Props {
   /** Read once: a run never changes under the learner. */
   exercises: readonly Exercise[];
   cards?: readonly TeachingCard[];
+  /** The learner has finished it before, passed or not, and so may skip its cards. */
+  isRetry?: boolean;
   /** Adds turns to speak, unless the learner has switched speaking or listening off. */
   spoken?: boolean;
   save: (run: Required<FinishedRun>) => Thunk<Reward>;
@@ -81,7 +83,7 @@ function Pass({ what, name, unfinished, save, restart, children, ...given }: Pas
   if (!isFinished(run)) {
     return (
       <>
-        <ExerciseRunner run={run} send={send} />
+        <ExerciseRunner run={run} send={send} isRetry={given.isRetry} />
         <QuitGuard what={what} onQuit={discard} />
       </>
     );

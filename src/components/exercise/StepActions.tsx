@@ -11,7 +11,7 @@ export function StepActions({ children, ...main }: Props): ReactElement {
   return (
     <Stack row wrap gap="xs" justify="center">
       {children}
-      <Button {...main} style={styles.main} />
+      <Button {...main} shortcut="Enter" style={styles.main} />
     </Stack>
   );
 }

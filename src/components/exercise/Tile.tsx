@@ -14,14 +14,17 @@ interface Props {
   placed?: Tone;
   /** It has left the bank, and only holds its place there. */
   taken?: boolean;
+  /** The key that presses it on a laptop. */
+  shortcut?: string;
 }
 
-export function Tile({ word, onPress, disabled, placed, taken }: Props): ReactElement {
+export function Tile({ word, onPress, disabled, placed, taken, shortcut }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Tappable
       {...UKRAINIAN_VOICE}
       aria-hidden={taken}
+      aria-keyshortcuts={shortcut}
       accessibilityHint={placed ? 'Takes it out of your answer' : 'Adds it to your answer'}
       disabled={disabled || taken}
       onPress={onPress}

@@ -27,6 +27,7 @@ export function TileAnswer(props: AnsweringProps): ReactElement {
             key={index}
             word={options[index] ?? ''}
             placed={isCompared ? 'action' : toneOf(verdict)}
+            shortcut={index === chosen.at(-1) ? 'Backspace' : undefined}
             disabled={verdict !== undefined}
             onPress={() => onChoose(chosen.filter(other => other !== index))}
           />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Stack } from '../Stack';
 import type { AnsweringProps } from './answering';
+import { digitFor } from './shortcuts';
 import { Tile } from './Tile';
 
 type Props = Pick<AnsweringProps, 'options' | 'chosen' | 'verdict'> & {
@@ -15,6 +16,7 @@ export function TileBank({ options, chosen, verdict, onTake }: Props): ReactElem
         <Tile
           key={index}
           word={word}
+          shortcut={digitFor(index)}
           taken={chosen.includes(index)}
           disabled={verdict !== undefined}
           onPress={() => onTake(index)}

@@ -17,7 +17,15 @@ export function TypedAnswer({ exercise, draft, onSubmit, verdict }: AnsweringPro
   const blanks = frame && fillGaps(frame, exercise.accepted[0] ?? '').map(outlineOf);
   return (
     <>
-      {frame && <Gaps frame={frame} blanks={blanks} answer={field.value ?? ''} verdict={verdict} />}
+      {frame && (
+        <Gaps
+          exercise={exercise}
+          frame={frame}
+          blanks={blanks}
+          answer={field.value ?? ''}
+          verdict={verdict}
+        />
+      )}
       <UkrainianField
         {...field}
         label="Your answer"

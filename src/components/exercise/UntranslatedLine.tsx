@@ -5,6 +5,7 @@ import type { DialogueLine } from '../../utils/course/common';
 import { SpeakerBadge } from '../audio/SpeakerBadge';
 import { Transliteration } from '../audio/Transliteration';
 import { useClip, type ClipOptions } from '../audio/useClip';
+import { Glossed } from '../gloss/Glossed';
 import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -32,7 +33,11 @@ export function UntranslatedLine({ line, number, showsText, ...options }: Props)
         <Text preset={showsText ? 'label' : 'ukrainian'} color={showsText ? 'muted' : 'ink'}>
           {line.speaker}
         </Text>
-        {showsText && <Text preset="ukrainian">{line.uk}</Text>}
+        {showsText && (
+          <Text preset="ukrainian">
+            <Glossed text={line.uk} english={line.en} onTap={play} />
+          </Text>
+        )}
         {showsText && <Transliteration of={line.uk} />}
         {status === 'failed' && (
           <Text preset="small" color="viburnum">

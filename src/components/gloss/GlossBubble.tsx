@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Gloss } from '../../utils/diagnosis/gloss';
 import { radius, space, themed } from '../theme';
+import type { Tap } from './context';
 import { GlossLines } from './GlossLines';
 
 const MAX_WIDTH = 320;
@@ -11,18 +12,17 @@ const MAX_WIDTH = 320;
 const CLEARANCE = 28;
 
 interface Props {
-  x: number;
-  y: number;
+  locate: Tap['locate'];
   gloss: Gloss;
   children?: ReactNode;
 }
 
 /** A word's meaning, over the place that was tapped, or under it where there is no room. */
-export function GlossBubble({ x, y, gloss, children }: Props): ReactElement {
+export function GlossBubble({ locate, gloss, children }: Props): ReactElement {
   const styles = useStyles();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [{ x, y, width, height }, setLayout] = useState({ x: 0, y: 0, width: 0, height: 0 });
 
   const [start, end] = [insets.left + space.sm, window.width - insets.right - space.sm];
   const above = y - CLEARANCE - height;
@@ -35,7 +35,7 @@ export function GlossBubble({ x, y, gloss, children }: Props): ReactElement {
     <View
       role="status"
       aria-label="Meaning"
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => setLayout({ ...nativeEvent.layout, ...locate() })}
       // Moved by a transform, so that its place has no say in its width.
       style={[
         styles.bubble,
@@ -44,6 +44,7 @@ export function GlossBubble({ x, y, gloss, children }: Props): ReactElement {
           opacity: height > 0 ? 1 : 0,
           transform: [{ translateX: place.left }, { translateY: place.top }],
         },
+        !children && styles.untouchable,
       ]}
     >
       <GlossLines {...gloss} />
@@ -65,4 +66,5 @@ const useStyles = themed(colors => ({
     borderColor: colors.action,
     backgroundColor: colors.actionSoft,
   },
+  untouchable: { pointerEvents: 'none' },
 }));

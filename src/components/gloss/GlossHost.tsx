@@ -66,7 +66,7 @@ export function GlossHost({ children, actions }: Props): ReactElement {
         </GlossingContext>
       </View>
       {tap && gloss && (
-        <GlossBubble x={tap.x} y={tap.y} gloss={gloss}>
+        <GlossBubble locate={tap.locate} gloss={gloss}>
           {actions?.(gloss)}
         </GlossBubble>
       )}

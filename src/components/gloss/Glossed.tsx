@@ -1,5 +1,13 @@
-import { createContext, Fragment, use, useEffect, useMemo, type ReactNode } from 'react';
-import { Text as Span, type StyleProp, type TextStyle } from 'react-native';
+import {
+  createContext,
+  Fragment,
+  use,
+  useEffect,
+  useMemo,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { Text as Span, type StyleProp, type TextStyle, type View } from 'react-native';
 
 import { overlaps, wordsOf, type Passage, type Range } from '../../utils/gloss/passage';
 import { themed } from '../theme';
@@ -13,6 +21,8 @@ interface PartProps {
   from?: number;
   /** Also called when a word is tapped, since that tap reaches nothing around the text. */
   onTap?: () => void;
+  /** A view around the text, if `onTap` may move it. The meaning then moves with it. */
+  anchor?: RefObject<View | null>;
   /** Marks words, given their places in the passage. */
   wordStyle?: (word: Range) => StyleProp<TextStyle>;
   /** Draws a run of the text, whether or not it is a word. */
@@ -40,6 +50,7 @@ export function GlossedPart({
   text,
   from = 0,
   onTap,
+  anchor,
   wordStyle,
   draw = piece => piece,
 }: PartProps): ReactNode {
@@ -51,6 +62,7 @@ export function GlossedPart({
 
   const { passage } = found;
   const words = found.words.filter(word => overlaps(word, [from, from + text.length]));
+  const top = () => anchor?.current?.getBoundingClientRect?.().top ?? 0;
   const piece = (start = from, end = Infinity) =>
     draw(text.slice(Math.max(0, start - from), Math.max(0, end - from)));
   return (
@@ -63,7 +75,8 @@ export function GlossedPart({
             role="none"
             onPress={press => {
               const { pageX: x = 0, pageY: y = 0 } = press?.nativeEvent ?? {};
-              glossing?.open({ passage, word, x, y });
+              const before = top();
+              glossing?.open({ passage, word, locate: () => ({ x, y: y + top() - before }) });
               onTap?.();
             }}
             style={[

@@ -6,9 +6,8 @@ import type { Passage, Range } from '../../utils/gloss/passage';
 export interface Tap {
   passage: Passage;
   word: Range;
-  /** Where the finger was, in the window. */
-  x: number;
-  y: number;
+  /** The spot that was tapped, in the window, which the tap itself may have moved. */
+  locate: () => { x: number; y: number };
 }
 
 /** Draws what can be done with a word, under its meaning. */

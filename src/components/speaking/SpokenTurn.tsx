@@ -7,6 +7,7 @@ import { Transliteration } from '../audio/Transliteration';
 import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { Glossed } from '../gloss/Glossed';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { size, space } from '../theme';
@@ -62,7 +63,7 @@ export function SpokenTurn({ phrase, recall = false, onSpoken }: Props): ReactEl
           <>
             <Stack gap="xs">
               <Text preset="ukrainianLarge" center>
-                {phrase.uk}
+                <Glossed text={phrase.uk} english={phrase.en} />
               </Text>
               <Transliteration of={phrase.uk} center />
               <Text center>{phrase.en}</Text>

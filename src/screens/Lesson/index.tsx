@@ -35,6 +35,7 @@ function OpenLesson({ id, unitId }: Pick<LessonOutline, 'id' | 'unitId'>): React
       standing={standing}
       exercises={lesson.exercises}
       cards={lesson.cards}
+      isRetry={standing !== 'new'}
       spoken
       save={run => finishLesson(lesson, run)}
     >

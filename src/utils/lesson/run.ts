@@ -59,7 +59,9 @@ export type RunEvent =
   | { type: 'explained' }
   | { type: 'putOff'; skill: Skill }
   /** Names the step that it leaves, so that a double tap moves on once. */
-  | { type: 'left'; index: number };
+  | { type: 'left'; index: number }
+  /** Leaves a card, and takes out those that are still to come. */
+  | { type: 'cardsSkipped'; index: number };
 
 type Dialogue = Extract<TeachingCard, { kind: 'dialogue' }>;
 
@@ -107,6 +109,10 @@ export const dropSpokenTurns = (run: Run): Run => ({
   steps: run.steps.filter((step, index) => index < run.index || step.kind !== 'speak'),
 });
 
+/** A dialogue's first hearing is never skipped, since the questions after it are about what was said. */
+export const isSkippable = (step: Step | undefined): boolean =>
+  step?.kind === 'card' && !step.byEar;
+
 export function advanceRun(run: Run, event: RunEvent): Run {
   const step = run.steps[run.index];
   switch (event.type) {
@@ -134,6 +140,11 @@ export function advanceRun(run: Run, event: RunEvent): Run {
     }
     case 'putOff':
       return { ...dropSpokenTurns(run), putOff: [...new Set([...run.putOff, event.skill])] };
+    case 'cardsSkipped': {
+      if (event.index !== run.index || !isSkippable(step)) return run;
+      const steps = run.steps.filter((each, index) => index <= run.index || !isSkippable(each));
+      return { ...run, steps, index: run.index + 1 };
+    }
     case 'left':
       if (event.index !== run.index) return run;
       return { ...run, index: run.index + 1, checked: false, hinted: false };
