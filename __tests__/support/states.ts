@@ -131,6 +131,13 @@ const FURTHER = {
     await learner.press('Use the Ukrainian keyboard');
     await look('Search keyboard');
   },
+  async Reader(learner, look) {
+    const message = 'Привіт! Купи молоко і бурштин 😊\nСпасибо за чай.';
+    await learner.page.getByRole('textbox').fill(message);
+    await learner.press('Read it');
+    await learner.page.getByText(/^The course knows/).waitFor();
+    await look('A message read');
+  },
   'Word Detail': (learner, look) =>
     lookAtSheet(learner, look, 'Add to deck', () => learner.press('Add to deck')),
   'Practice Hub': (learner, look) =>

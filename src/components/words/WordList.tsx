@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Word } from '../../utils/course/word';
@@ -22,6 +22,9 @@ export interface WordListProps {
   query?: string;
 }
 
+/** How far beyond the screen rows are drawn. Until a list is scrolled, the next letter may replace it. */
+const DRAW_DISTANCE = { atRest: 30, scrolled: 250 };
+
 /** A word that stays in the list as a search narrows is not drawn again. */
 const Row = memo(function Row({ renderWord, ...hit }: Listed & Pick<WordListProps, 'renderWord'>) {
   return renderWord(hit);
@@ -30,6 +33,7 @@ const Row = memo(function Row({ renderWord, ...hit }: Listed & Pick<WordListProp
 /** Draws only the rows on screen, however many words there are. */
 export function WordList({ items, renderWord, header, empty, query }: WordListProps): ReactElement {
   const list = useRef<FlashListRef<ListItem>>(null);
+  const [scrolled, setScrolled] = useState<readonly ListItem[]>();
   useEffect(() => list.current?.scrollToTop({ animated: false }), [query]);
 
   return (
@@ -53,6 +57,8 @@ export function WordList({ items, renderWord, header, empty, query }: WordListPr
         typeof item === 'string' ? item : 'title' in item ? item.title : item.word.id
       }
       getItemType={item => (typeof item !== 'string' && 'word' in item ? 'word' : 'heading')}
+      drawDistance={DRAW_DISTANCE[scrolled === items ? 'scrolled' : 'atRest']}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolled(items)}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={{ disabled: true }}
