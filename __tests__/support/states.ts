@@ -132,7 +132,7 @@ const FURTHER = {
     await look('Search keyboard');
   },
   async Reader(learner, look) {
-    const message = 'Привіт! Купи молоко і бурштин 😊\nСпасибо за чай.';
+    const message = 'Привіт! Купи молоко і бурштин 😊\nДякую за чай.';
     await learner.page.getByRole('textbox').fill(message);
     await learner.press('Read it');
     await learner.page.getByText(/^The course knows/).waitFor();

@@ -22,8 +22,9 @@ export interface WordListProps {
   query?: string;
 }
 
-/** How far beyond the screen rows are drawn. Until a list is scrolled, the next letter may replace it. */
-const DRAW_DISTANCE = { atRest: 30, scrolled: 250 };
+/** Results are drawn little beyond the screen until scrolled, as the next letter replaces them. */
+const RESULTS_DRAW_DISTANCE = 30;
+const DRAW_DISTANCE = 250;
 
 /** A word that stays in the list as a search narrows is not drawn again. */
 const Row = memo(function Row({ renderWord, ...hit }: Listed & Pick<WordListProps, 'renderWord'>) {
@@ -33,7 +34,7 @@ const Row = memo(function Row({ renderWord, ...hit }: Listed & Pick<WordListProp
 /** Draws only the rows on screen, however many words there are. */
 export function WordList({ items, renderWord, header, empty, query }: WordListProps): ReactElement {
   const list = useRef<FlashListRef<ListItem>>(null);
-  const [scrolled, setScrolled] = useState<readonly ListItem[]>();
+  const [scrolledQuery, setScrolledQuery] = useState<string>();
   useEffect(() => list.current?.scrollToTop({ animated: false }), [query]);
 
   return (
@@ -57,8 +58,8 @@ export function WordList({ items, renderWord, header, empty, query }: WordListPr
         typeof item === 'string' ? item : 'title' in item ? item.title : item.word.id
       }
       getItemType={item => (typeof item !== 'string' && 'word' in item ? 'word' : 'heading')}
-      drawDistance={DRAW_DISTANCE[scrolled === items ? 'scrolled' : 'atRest']}
-      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolled(items)}
+      drawDistance={query && query !== scrolledQuery ? RESULTS_DRAW_DISTANCE : DRAW_DISTANCE}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledQuery(query)}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={{ disabled: true }}
