@@ -1,4 +1,5 @@
 import { clipsIn } from '../../src/utils/course/clips';
+import { untilStored } from '../support/browserClips';
 import { course } from '../support/course';
 import { lessonsBefore } from '../support/records';
 import { expectText, useSite } from '../support/site';
@@ -14,10 +15,8 @@ test('a ten-minute round plays to its end offline, and pays', async () => {
   const known = cuedPhrases.filter(({ lessonId }) =>
     lessons.slice(0, 2).some(({ id }) => id === lessonId),
   );
-  const isStored = `caches.open('clips').then(cache => cache.keys()).then(stored =>
-    ${JSON.stringify(clipsIn([known, silences]))}.every(key => stored.some(({ url }) => url.endsWith(key))))`;
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  while (!(await page.evaluate(isStored))) await page.waitForTimeout(100);
+  await untilStored(page, clipsIn([known, silences]));
   await page.context().setOffline(true);
 
   await page.evaluate(() => {

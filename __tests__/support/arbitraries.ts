@@ -39,6 +39,13 @@ export const savedWord = fc.record({
   stamp,
 });
 
+export const starredPhrase = fc.record({
+  kind: fc.constant('starredPhrase'),
+  phraseId: fc.constant('help'),
+  starred: fc.boolean(),
+  stamp,
+});
+
 const localDate = fc.constantFrom('2026-12-31', '2027-01-01', '2027-01-02');
 
 export const testedOut = fc.record({

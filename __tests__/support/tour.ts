@@ -1,5 +1,6 @@
 import { localDateAt } from '../../src/utils/calendar/clock';
 import type { ContentPack } from '../../src/utils/course/pack';
+import { entriesOf } from '../../src/utils/phrasebook/entries';
 
 /** The address of every signed-in screen, for a learner who has done the first unit. */
 export function tourOf(pack: ContentPack, today = localDateAt(new Date())): Record<string, string> {
@@ -8,6 +9,7 @@ export function tourOf(pack: ContentPack, today = localDateAt(new Date())): Reco
   const season = pack.culture.find(
     ({ activeFrom, activeTo }) => (activeFrom ?? '~') <= today && today <= (activeTo ?? ''),
   );
+  const phrase = entriesOf(pack.phrasebook).find(each => each.woman && each.replies.length > 0);
   return {
     'Course Map': '/course',
     'Lesson Player': `/lesson/${pack.lessons[0]?.id}`,
@@ -35,6 +37,11 @@ export function tourOf(pack: ContentPack, today = localDateAt(new Date())): Reco
     Numbers: '/numbers',
     'A round of numbers': '/numbers/round',
     Explore: '/explore',
+    Phrasebook: '/phrasebook',
+    'Phrasebook search': '/phrasebook?query=ticket',
+    'Starred phrases': '/starred',
+    Situation: `/phrasebook/${pack.phrasebook[0]?.id}`,
+    Phrase: `/phrase/${phrase?.id}`,
     'Grammar list': '/grammar',
     'Grammar Module': '/grammar/accusative',
     'Grammar practice': '/grammar/accusative/practice',

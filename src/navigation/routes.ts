@@ -48,6 +48,10 @@ export type LearnerParams = {
   Conversations: undefined;
   Conversation: ById;
   RolePlay: ById;
+  Phrasebook: { query?: string } | undefined;
+  StarredPhrases: undefined;
+  Situation: ById;
+  Phrase: ById;
   GrammarList: undefined;
   GrammarModule: ById;
   GrammarPractice: ById;

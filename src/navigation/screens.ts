@@ -80,6 +80,26 @@ export const LEARNER_ROUTES: Routes<LearnerParams> = {
     immersive: true,
     screen: lazyScreen(async () => (await import('../screens/HandsFree')).HandsFree),
   },
+  Phrasebook: {
+    path: 'phrasebook',
+    title: 'Phrasebook',
+    screen: lazyScreen(async () => (await import('../screens/Phrasebook')).Phrasebook),
+  },
+  StarredPhrases: {
+    path: 'starred',
+    title: 'Starred phrases',
+    screen: lazyScreen(async () => (await import('../screens/Phrasebook/Starred')).StarredPhrases),
+  },
+  Situation: {
+    path: 'phrasebook/:id',
+    title: 'Phrasebook',
+    screen: lazyScreen(async () => (await import('../screens/Phrasebook/Situation')).Situation),
+  },
+  Phrase: {
+    path: 'phrase/:id',
+    title: 'Phrase',
+    screen: lazyScreen(async () => (await import('../screens/Phrasebook/Phrase')).Phrase),
+  },
   GrammarList: {
     path: 'grammar',
     title: 'Grammar',

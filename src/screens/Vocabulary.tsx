@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
+import { PhraseMatches } from '../components/phrasebook/PhraseMatches';
 import { TopBar } from '../components/TopBar';
 import { WordBrowser } from '../components/words/browser/WordBrowser';
 import type { Listed } from '../components/words/WordList';
@@ -33,11 +34,13 @@ function ReaderButton(): ReactElement {
   );
 }
 
+const renderPhrases = (query: string) => <PhraseMatches query={query} />;
+
 export function Vocabulary(): ReactElement {
   const header = (
     <TopBar kind="tab" title="Words">
       <ReaderButton />
     </TopBar>
   );
-  return <WordBrowser header={header} renderWord={renderWord} />;
+  return <WordBrowser header={header} renderLead={renderPhrases} renderWord={renderWord} />;
 }

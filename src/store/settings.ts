@@ -23,6 +23,8 @@ export const settingsSchema = z.object({
   playOn: z.boolean().default(false),
   /** The language that a flashcard shows first. */
   cardFront: z.enum(['ukrainian', 'english']).default('ukrainian'),
+  /** Whether the device keeps every clip of the course, and not only those needed next. */
+  allAudio: z.boolean().default(false),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -37,6 +39,7 @@ const initialState: Settings = {
   episodeSpeed: 1,
   playOn: false,
   cardFront: 'ukrainian',
+  allAudio: false,
 };
 
 /** Choices that belong to this device. */

@@ -3,6 +3,9 @@ import { Platform } from 'react-native';
 const contents = new Map<string, Buffer>();
 const keptOutOfBackups = new Set<string>();
 
+const ROOMY = 1e10;
+const usedBytes = () => [...contents.values()].reduce((sum, { length }) => sum + length, 0);
+
 const pathsAt = (path: string) =>
   [...contents.keys()].filter(file => file === path || file.startsWith(`${path}/`));
 
@@ -11,7 +14,10 @@ function download(path: string, method: string, url: string) {
   const cancellation = new AbortController();
   const task = fetch(url, { method, signal: cancellation.signal }).then(async response => {
     contents.set(path, Buffer.alloc(0));
-    contents.set(path, Buffer.from(await response.arrayBuffer()));
+    const body = Buffer.from(await response.arrayBuffer());
+    if (files.capacity < ROOMY && usedBytes() + body.length > files.capacity)
+      throw new Error('Download interrupted.');
+    contents.set(path, body);
     return { info: () => ({ status: response.status }) };
   });
   return Object.assign(task, { cancel: () => cancellation.abort() });
@@ -27,6 +33,10 @@ export const blobUtil = {
     ls: async (path: string) => pathsAt(path).map(file => file.slice(path.length + 1)),
     unlink: async (path: string) => pathsAt(path).forEach(file => contents.delete(file)),
     writeFile: async (path: string, bytes: number[]) => void contents.set(path, Buffer.from(bytes)),
+    async df() {
+      const free = files.capacity - usedBytes();
+      return Platform.OS === 'ios' ? { free } : { internal_free: String(free) };
+    },
     async mv(from: string, to: string) {
       const content = contents.get(from);
       if (!content) throw new Error(`${from} does not exist.`);
@@ -48,7 +58,10 @@ export const files = {
   /** By path. */
   contents,
   keptOutOfBackups,
+  /** In bytes. */
+  capacity: ROOMY,
   reset() {
+    files.capacity = ROOMY;
     contents.clear();
     keptOutOfBackups.clear();
   },

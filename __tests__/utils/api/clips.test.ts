@@ -22,6 +22,24 @@ test('a server that is down is not asked for every clip', async () => {
   expect(device.network.calls.length).toBeLessThan(20);
 });
 
+test('a disk with no room is told from a connection that fails', async () => {
+  serve(() => 200);
+  device.files.capacity = 52;
+  expect(await storeClips(KEYS, { isWanted })).toBe('full');
+  expect(device.files.contents.size).toBe(10);
+
+  serve(() => 200);
+  device.network.setOnline(false);
+  expect(await storeClips(KEYS, { isWanted })).toBe('interrupted');
+});
+
+test("a browser's refusal counts as a full disk, whatever room it claims to have", async () => {
+  serve(() => {
+    throw new DOMException('No room.', 'QuotaExceededError');
+  });
+  expect(await storeClips(KEYS, { isWanted })).toBe('full');
+});
+
 test('it stops once the clips are no longer wanted', async () => {
   serve(() => 200);
   expect(await storeClips(KEYS, { isWanted: () => device.files.contents.size < 10 })).toBe(

@@ -57,11 +57,19 @@ describe.each(PHONES)('on %s', os => {
     expect(device.files.contents.size).toBe(0);
   });
 
-  test('clearing removes every clip, and works with none', async () => {
-    await clipFiles.download('a.mp3', at('/whole'));
-    await clipFiles.clear();
-    await clipFiles.clear();
+  test('clearing removes every clip but those to keep, and works with none', async () => {
+    await clipFiles.removeAllBut(new Set());
+    for (const key of ['a.mp3', 'b.mp3']) await clipFiles.download(key, at('/whole'));
+    device.files.contents.set('/documents/clips/c.mp3.part', Buffer.of());
+    await clipFiles.removeAllBut(new Set(['b.mp3']));
 
-    expect(await clipFiles.find('a.mp3')).toBeUndefined();
+    expect([...device.files.contents.keys()]).toEqual(['/documents/clips/b.mp3']);
+  });
+
+  test('it knows how much room is left', async () => {
+    device.files.capacity = 100;
+    await clipFiles.download('a.mp3', at('/whole'));
+
+    expect(await clipFiles.freeBytes()).toBe(95);
   });
 });

@@ -5,6 +5,7 @@ import {
   deck,
   episode,
   savedWord,
+  starredPhrase,
   SEEDED,
   testedOut,
   withShuffle,
@@ -12,7 +13,7 @@ import {
 
 const mergeAll = records => records.reduce(mergeRecord, undefined);
 
-describe.each(Object.entries({ deck, episode, savedWord, testedOut }))(
+describe.each(Object.entries({ deck, episode, savedWord, starredPhrase, testedOut }))(
   'versions of one %s',
   (_kind, record) => {
     test('merge to the same record in any order, however often they are delivered', () => {

@@ -120,8 +120,13 @@ export class Compilation {
   /** How long a clip lasts, once it has been made. */
   secondsOf(key: string): number | undefined {
     const clip = this.clips.get(key);
-    const file = statSync(join(audioDirOf(this.source.dir), key), { throwIfNoEntry: false });
-    return clip && file && (file.size * 8) / clip.format.bitsPerSec;
+    const bytes = this.bytesOf(key);
+    return clip && bytes !== undefined ? (bytes * 8) / clip.format.bitsPerSec : undefined;
+  }
+
+  /** The size of a clip, once it has been made. */
+  bytesOf(key: string): number | undefined {
+    return statSync(join(audioDirOf(this.source.dir), key), { throwIfNoEntry: false })?.size;
   }
 
   /** `Ukrainian = English`. */

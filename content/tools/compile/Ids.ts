@@ -20,6 +20,8 @@ export type IdKind =
   | 'topic'
   | 'question'
   | 'option'
+  | 'situation'
+  | 'phrase'
   | 'episode';
 
 const ID = /^[a-z0-9][a-z0-9-]{0,49}$/;

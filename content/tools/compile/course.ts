@@ -1,5 +1,6 @@
 import { join, resolve } from 'node:path';
 
+import { clipsIn } from '../../../src/utils/course/clips';
 import { type ContentPack, PACK_FORMAT, packSchema } from '../../../src/utils/course/pack';
 import { type Clip, Clips } from '../audio/Clips';
 import { readRecordings } from '../audio/recordings';
@@ -23,6 +24,7 @@ import { readGuides } from './guides';
 import { listCues } from './handsFree';
 import type { LessonOutline } from './outline';
 import { Patterns } from './Patterns';
+import { readPhrasebook } from './phrasebook';
 import { readPodcasts } from './podcasts';
 import type { StatedRules } from './rules';
 import { readUnits } from './units';
@@ -109,8 +111,11 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     sentences: findings.length > 0 ? [] : listSentences({ lessons, words, names }),
     ...listCues({ lessons, words, names }, outlines, course),
     numbers: readNumbers(lessons, words, course),
+    phrasebook: readPhrasebook(course, english),
+    audio: { bytes: 0 },
     credits: listCredits(course.clips.all, recordings),
   };
+  for (const key of clipsIn(pack)) pack.audio.bytes += course.bytesOf(key) ?? 0;
   const exceptions = readExceptions(source);
   const publishedIds = source.has(IDS_FILE) ? source.text(IDS_FILE).split('\n') : [];
 

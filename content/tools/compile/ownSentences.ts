@@ -4,9 +4,9 @@ import { normalize, splitWords } from '../../../src/utils/grading/normalize';
 import type { Voice } from '../audio/speech';
 import type { Vocabulary } from '../lexicon/Vocabulary';
 import type { Field } from '../source/Field';
-import { expandSides, NotationError } from '../text/notation';
 import { cutIntoTiles, tidyReadings } from '../text/readings';
 import type { Compilation } from './Compilation';
+import { expandGenders, type Gendered } from './genders';
 import { verifyReadings } from './questions';
 
 export interface Reading {
@@ -14,8 +14,6 @@ export interface Reading {
   /** The lexicon, with the words that only About you has. */
   vocabulary: Vocabulary;
 }
-
-type Gendered<Value> = Record<SpeakerGender, Value>;
 
 const OTHER: Gendered<SpeakerGender> = { m: 'f', f: 'm' };
 const VOICES: Gendered<Voice> = { m: 'anatol', f: 'natalia' };
@@ -25,19 +23,6 @@ const forEachGender = <Value>(make: (gender: SpeakerGender) => Value): Gendered<
   m: make('m'),
   f: make('f'),
 });
-
-/** A man's readings are the left sides of the `/` groups, and a woman's the right. */
-function expand(field: Field, text: string): Gendered<string[]> {
-  try {
-    const [m = [], f = m, ...more] = expandSides(text);
-    if (more.length > 0) field.report('A "/" group here has two sides: a man\'s, then a woman\'s.');
-    return { m, f };
-  } catch (error) {
-    if (!(error instanceof NotationError)) throw error;
-    field.report(error.message);
-    return { m: [], f: [] };
-  }
-}
 
 /** Explain glosses any right answer word by word, so each word must have an entry. */
 function verifyWords(field: Field, readings: string[], { course, vocabulary }: Reading): void {
@@ -60,9 +45,9 @@ function readLine(field: Field, also: Field[], voices: Gendered<Voice>, reading:
   const line = field.text();
   const [, uk = '', en = ''] = /^(.+?)\s+=\s+(.+)$/s.exec(line) ?? [];
   if (line && !uk) field.reportShape('Write a sentence as "Ukrainian = English".');
-  const english = expand(field, en);
+  const english = expandGenders(field, en);
   const ukrainian = [field, ...also].map(each => {
-    const sides = expand(each, each === field ? uk : each.text());
+    const sides = expandGenders(each, each === field ? uk : each.text());
     verifyWords(each, [...new Set([...sides.m, ...sides.f])], reading);
     return sides;
   });

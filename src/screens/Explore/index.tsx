@@ -10,11 +10,17 @@ import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { Motif } from '../../components/stitch/Motif';
 import { TopBar } from '../../components/TopBar';
-import { BOOK, HEADPHONES, JUG, LETTER } from './pictures';
+import { BOOK, HEADPHONES, JUG, LETTER, SUITCASE } from './pictures';
 
 const PICTURE = 60;
 
 const CHAPTERS = [
+  {
+    route: 'Phrasebook',
+    title: 'Phrasebook',
+    detail: 'What to say today: in an emergency, on the way and as a guest.',
+    picture: SUITCASE,
+  },
   {
     route: 'GrammarList',
     title: 'Grammar',

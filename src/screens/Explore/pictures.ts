@@ -78,3 +78,21 @@ export const HEADPHONES: Motif = [
   '.brr....y....rrb.',
   '..rr.........rr..',
 ];
+
+export const SUITCASE: Motif = [
+  '......kkkkk......',
+  '.....kk...kk.....',
+  '.....k.....k.....',
+  '.bbbbbbbbbbbbbbb.',
+  'bbybbbbbbbbbbbybb',
+  'b.y...........y.b',
+  'b.y.....r.....y.b',
+  'b.y....rrr....y.b',
+  'b.y...rr.rr...y.b',
+  'b.y....rrr....y.b',
+  'b.y.....r.....y.b',
+  'b.y...........y.b',
+  'bbybbbbbbbbbbbybb',
+  '.bbbbbbbbbbbbbbb.',
+  '..kk.........kk..',
+];

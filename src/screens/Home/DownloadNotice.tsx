@@ -6,6 +6,8 @@ import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/types';
 
 function selectMessage({ course }: RootState): string | undefined {
+  if (course.audio === 'full')
+    return 'This device has no room for the audio of your next lessons. Free some space.';
   if (course.audio === 'interrupted')
     return 'Some audio is not saved for offline lessons yet. Stezhka will keep trying.';
   if (course.download === 'interrupted')

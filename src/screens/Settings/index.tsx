@@ -12,6 +12,7 @@ import { TopBar } from '../../components/TopBar';
 import { selectEarlierUsers } from '../../store/account/lockedSlice';
 import { useAppSelector } from '../../store/hooks';
 import { AddPasskey } from './AddPasskey';
+import { AllAudio } from './AllAudio';
 import { Learning } from './Learning';
 import { Leaving } from './Leaving';
 import { Redownload } from './Redownload';
@@ -27,6 +28,7 @@ export function Settings(): ReactElement {
       <Reminder />
       <Section title="Course">
         <CardList>
+          <AllAudio />
           <Redownload />
           <LinkRow
             icon={BookHeart}

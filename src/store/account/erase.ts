@@ -1,5 +1,6 @@
 import { clipFiles } from '../../utils/platform/clipFiles';
 import { tabs } from '../../utils/platform/tabs';
+import { urgentClips } from '../phrasebook/clips';
 import type { Thunk } from '../types';
 import { leaveSession } from './signOuts';
 import { erased } from './slice';
@@ -18,8 +19,10 @@ export const eraseLearner =
       await dispatch(leaveSession());
       await ledgerOf(userId).wipe();
       await preferences.removeDamagedCopies();
-      // Which clips are stored tells how far the learner had come. Some browsers store none.
-      await clipFiles.clear().catch(() => undefined);
+      // Which clips are stored tells how far the learner had come, but everyone has the urgent ones.
+      const kept = await dispatch(urgentClips()).catch(() => []);
+      // Some browsers store none.
+      await clipFiles.removeAllBut(new Set(kept)).catch(() => undefined);
       dispatch(erased());
       await preferences.save();
     });

@@ -1,5 +1,5 @@
 import { ApiError } from '../../utils/api/ApiError';
-import type { ClipsOutcome } from '../../utils/api/clips';
+import { isUnfinished, type ClipsOutcome } from '../../utils/api/clips';
 import { publicApi } from '../../utils/api/publicApi';
 import { computeCutId } from '../../utils/course/cutId';
 import { splitPack } from '../../utils/course/parts';
@@ -7,6 +7,7 @@ import { readPack } from '../../utils/course/readPack';
 import { tabs } from '../../utils/platform/tabs';
 import { Job, type Pause } from '../../utils/steps/Job';
 import type { RootState, Thunk } from '../types';
+import { fetchAllAudioAhead } from './allAudio';
 import { fetchAudio, fetchReplacementAudio } from './audio';
 import { keepLessonsOpen } from './keepOpen';
 import { openCourse } from './open';
@@ -40,8 +41,8 @@ const install =
     await pause();
     const pack = await new Job(readPack(JSON.parse(text))).finishInSlices(pause);
     const parts = await new Job(splitPack(pack)).finishInSlices(pause);
-    if ((await dispatch(fetchReplacementAudio(pack, pause))) === 'interrupted')
-      return 'interrupted';
+    if (isUnfinished(await dispatch(fetchReplacementAudio(pack, pause)))) return 'interrupted';
+    if (isUnfinished(await dispatch(fetchAllAudioAhead(parts)))) return 'interrupted';
     const slot = await packs.write(parts, cutId, pause);
 
     await pause();

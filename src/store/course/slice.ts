@@ -12,6 +12,11 @@ import type { Slot } from './PackStore';
  */
 export type DownloadOutcome = 'current' | 'unreachable' | 'interrupted' | 'refused';
 
+export interface AudioCount {
+  stored: number;
+  total: number;
+}
+
 interface CourseState {
   /** The device has been searched for a stored pack. */
   searched: boolean;
@@ -22,6 +27,9 @@ interface CourseState {
   /** How the last try at updating the course ended, and the last at storing its audio. */
   download?: DownloadOutcome;
   audio?: ClipsOutcome;
+  /** How much of the audio is on the device, and how the last try at storing all of it ended. */
+  audioCount?: AudioCount;
+  allAudio?: ClipsOutcome;
   /** How many lessons, rounds and games are being played. */
   runningRounds: number;
 }
@@ -61,6 +69,15 @@ export const courseSlice = createSlice({
     audioFetched(state, { payload }: PayloadAction<ClipsOutcome>) {
       state.audio = payload;
     },
+    audioCounted(state, { payload }: PayloadAction<AudioCount>) {
+      state.audioCount = payload;
+    },
+    allAudioStarted(state) {
+      state.allAudio = undefined;
+    },
+    allAudioEnded(state, { payload }: PayloadAction<ClipsOutcome>) {
+      state.allAudio = payload;
+    },
     roundStarted(state) {
       state.runningRounds++;
     },
@@ -76,6 +93,9 @@ export const {
   damageFound,
   downloadEnded,
   audioFetched,
+  audioCounted,
+  allAudioStarted,
+  allAudioEnded,
   roundStarted,
   roundEnded,
 } = courseSlice.actions;

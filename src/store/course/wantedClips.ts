@@ -3,6 +3,8 @@ import { aboutYouClips, selectGender } from '../aboutYou/learner';
 import { selectToday } from '../device';
 import { handsFreeClips } from '../handsFree/deal';
 import { readTaughtNumbers } from '../numbers';
+import { starredClips, urgentClips } from '../phrasebook/clips';
+import { selectStarredIds } from '../phrasebook/stars';
 import { selectCurrentUnit, selectUnitToContinue } from '../progress/selectors';
 import { reviewClips } from '../review/deal';
 import { selectLastReviewOn, selectLearnedWordIds } from '../review/selectors';
@@ -41,6 +43,7 @@ export const selectWantedClipsKey = (state: RootState): string =>
     selectLastReviewOn(state),
     selectLearnedWordIds(state).length,
     selectGender(state),
+    ...selectStarredIds(state),
   ].join();
 
 /** The clips to keep on the device for offline use, the most urgent first. */
@@ -50,6 +53,8 @@ export const wantedClips = (): Thunk<string[]> => async (dispatch, getState) => 
   const units = unitIds.map(id => dispatch(readPart(`unit/${id}`)));
   const parts = await Promise.all([...units, ...talks]);
   return [
+    ...(await dispatch(urgentClips())),
+    ...(await dispatch(starredClips())),
     ...(await dispatch(reviewClips())),
     ...clipsIn(parts),
     ...(await dispatch(handsFreeClips(unitIds))),

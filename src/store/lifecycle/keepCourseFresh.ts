@@ -1,4 +1,6 @@
+import { isUnfinished } from '../../utils/api/clips';
 import { selectUserId } from '../account/selectors';
+import { fetchAllAudio, selectKeepsAllAudio } from '../course/allAudio';
 import { fetchAudio } from '../course/audio';
 import { selectMayReplaceCourse, updateCourse } from '../course/download';
 import { moveKeptOpenToProgress } from '../course/keepOpen';
@@ -23,14 +25,28 @@ const COURSE: Errand = {
 const AUDIO: Errand = {
   selectOwner(state) {
     const { course, device, progress } = state;
-    if (!device.online || !course.slot || progress.status !== 'complete') return null;
+    if (!device.online || !course.slot) return null;
+    // The urgent phrases come with the course, before anyone has signed in.
+    if (selectUserId(state) === null) return course.slot.id;
+    if (progress.status !== 'complete') return null;
     // Unused clips are removed only from a current course, so becoming current calls for a new run.
     return [selectUserId(state), selectWantedClipsKey(state), course.download === 'current'].join();
   },
-  selectUnsent: ({ course }) => Number(course.audio === 'interrupted'),
-  attempt: () => async dispatch => (await dispatch(fetchAudio())) !== 'interrupted',
+  selectUnsent: ({ course }) => Number(isUnfinished(course.audio)),
+  attempt: () => async dispatch => !isUnfinished(await dispatch(fetchAudio())),
   // Leaves start-up and the next screen alone.
   delayMs: 1500,
+};
+
+const ALL_AUDIO: Errand = {
+  selectOwner(state) {
+    const { course, device } = state;
+    // What the learner needs next has its try first.
+    const mayRun = device.online && course.audio !== undefined && selectKeepsAllAudio(state);
+    return mayRun ? (course.slot?.id ?? null) : null;
+  },
+  selectUnsent: () => 0,
+  attempt: () => async dispatch => !isUnfinished(await dispatch(fetchAllAudio())),
 };
 
 const selectHasKeptOpenToMove = ({ account, course, progress }: RootState) =>
@@ -41,6 +57,7 @@ export const keepCourseFresh = (store: AppStore): Stop =>
   stopAll([
     keepTrying(store, COURSE),
     keepTrying(store, AUDIO),
+    keepTrying(store, ALL_AUDIO),
     // If the write fails, the lessons stay in the account's state until the next launch.
     watch(
       store,

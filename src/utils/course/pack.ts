@@ -9,6 +9,7 @@ import { lessonSchema, unitSchema } from './lesson';
 import { cultureItemSchema, grammarModuleSchema, guideSchema, podcastShowSchema } from './library';
 import { findBrokenLinks } from './links';
 import { numberItemSchema } from './numbers';
+import { situationSchema } from './phrasebook';
 import { sentenceSchema } from './sentence';
 import { lexemeSchema, wordSchema } from './word';
 
@@ -50,6 +51,10 @@ export const packShape = z.object({
   /** What the learner can say about themselves, in the order of an introduction. */
   aboutYou: z.array(topicSchema).default([]),
   numbers: z.array(numberItemSchema).default([]),
+  /** The most urgent first. */
+  phrasebook: z.array(situationSchema).default([]),
+  /** The size of all the clips that a device can store, or 0 if that is unknown. */
+  audio: z.object({ bytes: z.int().min(0) }).default({ bytes: 0 }),
   /** Who made the voices, recordings and other borrowed work. */
   credits: z.array(z.object({ title: textSchema, text: textSchema })),
 });

@@ -90,6 +90,8 @@ export const EMPTY_PARTS: NamedParts = {
   cuedPhrases: [],
   silences: [],
   numbers: [],
+  phrasebook: [],
+  audio: { bytes: 0 },
   credits: [],
   aboutYou: [],
 };

@@ -5,6 +5,7 @@ import { tabs } from './tabs';
 import type { ClipFiles } from './types';
 
 const TIMEOUT_MS = 30_000;
+const REMOVED_AT_ONCE = 50;
 
 const { fs } = BlobUtil;
 
@@ -29,13 +30,14 @@ async function removePath(path: string): Promise<void> {
   if (await fs.exists(path)) await fs.unlink(path);
 }
 
+const listFolder = async () => ((await fs.exists(folder())) ? fs.ls(folder()) : []);
+
 export const clipFiles: ClipFiles = {
   async find(audioKey) {
     return (await fs.exists(pathOf(audioKey))) ? `file://${pathOf(audioKey)}` : undefined;
   },
   async list() {
-    const names = (await fs.exists(folder())) ? await fs.ls(folder()) : [];
-    return names.filter(name => !name.endsWith(PARTIAL));
+    return (await listFolder()).filter(name => !name.endsWith(PARTIAL));
   },
   download: (audioKey, url) =>
     tabs.exclusive(`clip/${audioKey}`, async () => {
@@ -55,5 +57,15 @@ export const clipFiles: ClipFiles = {
       }
     }),
   remove: audioKey => removePath(pathOf(audioKey)),
-  clear: () => removePath(folder()),
+  async removeAllBut(audioKeys) {
+    const names = (await listFolder()).filter(name => !audioKeys.has(name));
+    while (names.length > 0) {
+      await Promise.all(names.splice(-REMOVED_AT_ONCE).map(name => removePath(pathOf(name))));
+    }
+  },
+  async freeBytes() {
+    // iOS gives a number, and Android a string under another name.
+    const { free, internal_free } = await fs.df();
+    return free ?? (internal_free === undefined ? undefined : Number(internal_free));
+  },
 };

@@ -79,7 +79,9 @@ export interface ClipFiles {
   /** Gives the HTTP status. Only a whole reply with status 200 is stored, in place of any old copy. */
   download(audioKey: string, url: string): Promise<number>;
   remove(audioKey: string): Promise<void>;
-  clear(): Promise<void>;
+  removeAllBut(audioKeys: ReadonlySet<string>): Promise<void>;
+  /** How much more the device says that it can store. */
+  freeBytes(): Promise<number | undefined>;
 }
 
 export type PasskeyOptions = { challenge: string };

@@ -105,6 +105,13 @@ const savedWordSchema = z.object({
   saved: z.boolean(),
 });
 
+const starredPhraseSchema = z.object({
+  stamp: stampSchema,
+  kind: z.literal('starredPhrase'),
+  phraseId: idSchema,
+  starred: z.boolean(),
+});
+
 const episodeSchema = z.object({
   stamp: stampSchema,
   kind: z.literal('episode'),
@@ -174,6 +181,7 @@ export const recordSchema = z.discriminatedUnion('kind', [
   deckWordSchema,
   cardSchema,
   savedWordSchema,
+  starredPhraseSchema,
   episodeSchema,
   reviewSchema,
   tallySchema,
@@ -216,6 +224,8 @@ export function recordId(record: ProgressRecord): string {
     case 'card':
     case 'savedWord':
       return record.wordId;
+    case 'starredPhrase':
+      return record.phraseId;
     case 'episode':
       return record.episodeId;
     case 'conversation':

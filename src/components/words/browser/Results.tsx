@@ -20,6 +20,8 @@ interface Props extends Pick<WordListProps, 'renderWord'> {
   query: string;
   filter: Filter;
   onFilter: (filter: Filter) => void;
+  /** Draws what else a query finds, above its words. */
+  renderLead?: (query: string) => ReactElement;
 }
 
 export const Results = memo(function Results({
@@ -27,6 +29,7 @@ export const Results = memo(function Results({
   query,
   filter,
   onFilter,
+  renderLead,
   renderWord,
 }: Props): ReactElement {
   const found = useFoundWords(lexicon, query, filter);
@@ -60,7 +63,12 @@ export const Results = memo(function Results({
     <WordList
       items={found.items}
       renderWord={renderWord}
-      header={header}
+      header={
+        <>
+          {query !== '' && renderLead?.(query)}
+          {header}
+        </>
+      }
       empty={empty}
       query={query}
     />

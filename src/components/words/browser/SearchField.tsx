@@ -7,7 +7,9 @@ import type { KeyboardChoice } from '../../keyboard/KeyboardSwitch';
 import { SwitchingField } from '../../keyboard/SwitchingField';
 import { useField } from '../../keyboard/useTyping';
 
-export function SearchField({ draft, ...choice }: KeyboardChoice & { draft: Draft }): ReactElement {
+type Props = KeyboardChoice & { draft: Draft; label?: string };
+
+export function SearchField({ draft, label = 'Search words', ...choice }: Props): ReactElement {
   const field = useField(draft);
   const clear = useMemo(
     () => <IconButton glyph={X} color="muted" label="Clear the search" onPress={draft.clear} />,
@@ -15,7 +17,7 @@ export function SearchField({ draft, ...choice }: KeyboardChoice & { draft: Draf
   );
   return (
     <SwitchingField
-      label="Search words"
+      label={label}
       hideLabel
       placeholder="Search in either language"
       autoCapitalize="none"

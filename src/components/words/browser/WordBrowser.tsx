@@ -22,6 +22,7 @@ import type { Filter } from './useFoundWords';
 interface Props extends Pick<WordListProps, 'renderWord'> {
   header: ReactNode;
   footer?: ReactNode;
+  renderLead?: ComponentProps<typeof Results>['renderLead'];
 }
 
 /** A shorter window has no room for a result between the header and the in-app keyboard. */
@@ -37,7 +38,7 @@ function TrailingResults({
 }
 
 /** A whole screen that lists, filters and searches the reached words. */
-export function WordBrowser({ header, footer, renderWord }: Props): ReactElement {
+export function WordBrowser({ header, footer, renderLead, renderWord }: Props): ReactElement {
   const lexicon = useLexicon();
   // A pasted message is kept whole, for the reader.
   const draft = useDraft(Infinity);
@@ -65,6 +66,7 @@ export function WordBrowser({ header, footer, renderWord }: Props): ReactElement
           draft={draft}
           filter={filter}
           onFilter={setFilter}
+          renderLead={renderLead}
           renderWord={renderWord}
         />
       ) : (
