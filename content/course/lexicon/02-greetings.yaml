@@ -329,7 +329,7 @@ vyklykaty:
   pos: verb
   aspect: perfective
   governs: [acc]
-  en: [to call out, to send for]
+  en: [to send for, to call (to come)]
   future: ви́кличу, ви́кличеш, ви́кличе, ви́кличемо, ви́кличете, ви́кличуть
   past: ви́кликав, ви́кликала, ви́кликало, ви́кликали
   imperative: ви́клич, ви́кличмо, ви́кличте

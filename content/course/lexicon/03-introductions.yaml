@@ -360,7 +360,7 @@ susid:
   pl: сусі́ди, сусі́дів, сусі́дам, сусі́дів, сусі́дами, сусі́дах, сусі́ди
   example: Я ваш сусі́д. = I am your neighbour.
   moreExamples:
-    - Мій сусі́д тепе́р живе́ дале́ко. = My neighbour lives far away now.
+    - Мій сусі́д із По́льщі, але́ тепе́р живе́ тут. = My neighbour is from Poland, but he lives here now.
     - Тепе́р я ваш сусі́д. Ось моя́ адре́са. = Now I am your neighbour. Here is my address. (a man speaking)
 susidka:
   uk: сусі́дка

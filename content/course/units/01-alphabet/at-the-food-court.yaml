@@ -84,6 +84,8 @@ steps:
     why: No single letter says "yo", so йо́гурт starts with two, й and о.
   - id: 12
     type: (Це|Ось) пі́ца, а (це|ось) борщ.
+    also:
+      - Оце́ пі́ца, а (оце́|це) борщ.
     en: This is pizza, and this is borshch.
     why: Пі́ца has a single ц, and борщ ends in щ. Both letters have a tail.
     mistakes:

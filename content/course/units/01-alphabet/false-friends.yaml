@@ -112,6 +112,8 @@ steps:
     grammar: negation
   - id: 10
     type: <Він ~ тут>.
+    also:
+      - Він ось тут.
     en: He is here.
     why: Він is в, і, н. It sounds like "veen", whatever it looks like.
     mistakes:

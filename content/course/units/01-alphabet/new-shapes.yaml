@@ -137,12 +137,14 @@ steps:
       - Де тут вокза́л?
       - Де (|тут) залізни́чний вокза́л?
       - Де (|тут) (|залізни́чна) ста́нція?
+      - А де (|тут) вокза́л?
     en: Where is the railway station?
     why: Де вокза́л? is all that you need. The middle of the word is spelt with к and then з.
   - id: 12
     type: <Банк ~ там>.
     also:
       - <Банк ~ он там>.
+      - Он банк.
     en: The bank is over there.
     why: Банк starts with б, the real "b", and has н for its "n".
   - id: 6

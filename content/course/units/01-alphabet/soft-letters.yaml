@@ -128,6 +128,8 @@ steps:
     why: Я тут is "I here". No word is needed for "am".
   - id: 11
     type: (Ось|От|Оце́) меню́.
+    also:
+      - (Про́шу|Будь ла́ска), (|ось) меню́.
     en: Here is the menu. (handing it over)
     why: Ось offers or points at something. It ends in ь, and меню́ ends in ю.
     grammar: soft-sign-apostrophe

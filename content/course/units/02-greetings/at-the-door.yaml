@@ -123,9 +123,9 @@ steps:
     say: f> Алло́! Ма́ма й та́то вже вдо́ма?
     en: Hello! Are Mum and Dad home yet?
     ask: Which answer fits the question?
-    right: Так, вони́ вже тут.
+    right: Так, вони́ вже вдо́ма.
     wrong:
-      Так, вона́ вже тут.: Вона́ is one woman, and the question is about two people.
-      Ні, вони́ вже тут.: If they are already here, the answer is так.
-      Ні, вона́ вже тут.: The question is about two people, and "already here" needs так.
+      Так, вона́ вже вдо́ма.: Вона́ is one woman, and the question is about two people.
+      Ні, вони́ вже вдо́ма.: If they are already home, the answer is так.
+      Ні, вона́ вже вдо́ма.: The question is about two people, and "already home" needs так.
     why: Ма́ма й та́то are вони́. After a vowel, і is usually said and written й.

@@ -96,6 +96,8 @@ steps:
     grammar: questions
   - id: 16
     tiles: Ой, мені́ пога́но! Ви́кличте швидку́ допомо́гу!
+    also:
+      - Ой, <мені́ ~ пога́но>! Ви́кличте швидку́ (допомо́гу)!
     en: Oh, I feel ill! Call an ambulance!
     extra: [я, полі́цію]
     why: Мені́ пога́но says what is wrong, and ви́кличте what to do about it.

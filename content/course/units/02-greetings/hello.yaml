@@ -32,6 +32,8 @@ steps:
     culture: greeting-by-time
   - id: 4
     type: Приві́т
+    also:
+      - Віта́ю
     en: Hi (to a friend)
     why: Приві́т is the hello between friends. Its first vowel is и and its second is і.
   - words: [do-pobachennia, pa-pa, do-zustrichi, na-dobranich]
@@ -91,7 +93,7 @@ steps:
   - id: 13
     type: (До поба́чення|До зу́стрічі|На все до́бре|Бува́йте)!
     also:
-      - (Всього́|Усього́) найкра́щого!
+      - (Всього́|Усього́) (найкра́щого|до́брого)!
       - Бува́йте здоро́ві!
     en: Goodbye! (polite)
     why: До поба́чення is two words, with a double н near the end.

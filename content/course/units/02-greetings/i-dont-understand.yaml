@@ -12,8 +12,8 @@ steps:
   - id: 1
     meaning: Я зна́ю, де вокза́л.
     en: I know where the station is.
-    wrong: [I know where the museum is.]
-    why: Зна́ю is "I know". "I don't know" would have не before it.
+    wrong: [I know where the museum is., I don't know where the station is., I don't know where the museum is.]
+    why: Зна́ю is "I know". "I don't know" would have не before it. Вокза́л is the station.
   - id: 2
     listen: Я теж тро́хи розумі́ю.
     en: I understand a little too.
@@ -51,7 +51,7 @@ steps:
       - Жі́нка> Перепро́шую, ви ^зна́єте, де тут по́шта? = Excuse me, do you know where there is a post office round here?
       - Том> Ви́бачте, я не зо́всім розумі́ю. = Sorry, I don't quite understand.
       - Жі́нка> Ви ^гово́рите украї́нською? = Do you speak Ukrainian?
-      - Том> Тро́хи. А ви ^гово́рите англі́йською? = A little. And do you speak English?
+      - Том> Тро́хи. А ви гово́рите англі́йською? = A little. And do you speak English?
       - Жі́нка> Англі́йською я зо́всім не говорю́. Де по́шта? = I don't speak English at all. Where is the post office?
       - Том> По́шта? Зрозумі́ло! = The post office? Got it!
       - Жі́нка> Чудо́во! І де вона́? = Great! And where is it?

@@ -69,7 +69,7 @@ steps:
     en: No, in Ukrainian! And slowly.
     ask: How does he want it explained?
     right: Slowly, in Ukrainian
-    wrong: ["Slowly, in English", "Quickly, in Ukrainian", "Quickly, in English"]
+    wrong: ["Slowly, in English"]
     why: Украї́нською means "in Ukrainian". He would rather go slowly than switch.
     culture: asking-for-ukrainian
   - id: 7
@@ -111,6 +111,7 @@ steps:
       - (|Чи) (|ви) мо́жете повтори́ти, будь ла́ска?
       - Скажі́ть (|це) ще раз, будь ла́ска.
       - Скажі́ть, будь ла́ска, ще раз.
+      - Про́шу повтори́ти.
     en: Please repeat. (polite)
     why: Повторі́ть is the request for someone you call ви.
     mistakes:

@@ -96,7 +96,7 @@ steps:
       - (О|Ох|Упс), (ви́бачте|перепро́шую|проба́чте)! Це ви?
       - Ой, (ви́бачте|перепро́шую|проба́чте)! Чи це ви?
     en: Oops, sorry! Is that you? (polite)
-    why: Ой comes first when you bump into someone in the dark. A stranger gets ви́бачте and ви.
+    why: Ой comes first when you bump into someone in the dark. Ви́бачте is the "sorry" that goes with ви.
     grammar: ty-vy
     mistakes:
       Ой, ви́бач! Це ви: Ви́бач goes with ти. With ви it is ви́бачте.

@@ -77,6 +77,7 @@ steps:
     also:
       - Брат мій — студе́нт.
       - Мій брат є студе́нтом.
+      - У ме́не брат — студе́нт.
     en: My brother is a student.
     why: Брат takes мій, and a man is студе́нт.
     mistakes:
@@ -107,12 +108,13 @@ steps:
     why: Both words have the woman's ending, -ка, and але́ comes before the surprise.
     grammar: negation
   - id: 12
-    type: Вона́ (|ро́дом) з Фра́нції, (а|і) він (|ро́дом) з Аме́рики.
+    type: Вона́ (|ро́дом) з Фра́нції, а він (|ро́дом) з Аме́рики.
     also:
-      - Вона́ з Фра́нції, (а|і) він зі США.
+      - Вона́ з Фра́нції, а він зі США.
     en: She is from France, and he is from America.
     why: After з, Фра́нція ends in -ї and Аме́рика in -и.
     mistakes:
+      Вона́ з Фра́нції, і він з Аме́рики: The two of them differ, so "and" is а.
       Вона́ з Фра́нція, а він з Аме́рики: After з, the final -я of Фра́нція becomes -ї.
   - id: 15
     say: f> Це бу́ква «я». Повторі́ть, будь ла́ска.

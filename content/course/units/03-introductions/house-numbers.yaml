@@ -12,7 +12,7 @@ steps:
   - id: 1
     meaning: Це но́мер двана́дцять.
     en: This is number twelve.
-    wrong: [This is number ten., This is number eleven.]
+    wrong: [This is number thirteen., This is number fourteen.]
     why: Два and -на́дцять make двана́дцять, two on ten.
   - id: 2
     listen: Де но́мер трина́дцять?
@@ -74,6 +74,7 @@ steps:
     also:
       - Де (|тут) (|буди́нок) но́мер де́сять?
       - Де (|тут) деся́тий (но́мер|буди́нок)?
+      - А де (|тут) но́мер де́сять?
     en: Where is number ten?
     why: The number follows но́мер, as in English.
     mistakes:
@@ -95,6 +96,7 @@ steps:
     also:
       - Це но́мер п'ятна́дцять чи шістна́дцять?
       - (Це) шістна́дцять чи п'ятна́дцять?
+      - То п'ятна́дцять чи шістна́дцять?
     en: Is that fifteen or sixteen?
     why: Both numbers drop the ь of their digit, and шістна́дцять keeps a т that you do not hear.
     mistakes:

@@ -97,6 +97,8 @@ steps:
     why: With ти the verb is живе́ш.
   - id: 11
     tiles: Вона́ студе́нтка чи про́сто тури́стка?
+    also:
+      - Вона́ про́сто тури́стка чи студе́нтка?
     en: Is she a student or just a tourist?
     extra: [але́, тури́ст]
     why: Чи stands between the two choices, and there is no word for "is" or "a".

@@ -96,10 +96,11 @@ steps:
     mistakes:
       Ви украї́нець: Украї́нець is a man. A woman is украї́нка.
   - id: 10
-    type: Том — кана́дець, (а|і) Окса́на — украї́нка.
+    type: Том — кана́дець, а Окса́на — украї́нка.
     en: Tom is Canadian, and Oksana is Ukrainian.
     why: He has the man's ending, -ець, and she has the woman's, -ка. You need not type the dashes.
     mistakes:
+      Том кана́дець, і Окса́на украї́нка: The two of them differ, so "and" is а.
       Том Кана́да, а Окса́на украї́нка: Кана́да is the country. A Canadian man is кана́дець.
   - id: 11
     dictation: Мій друг — украї́нець.
@@ -114,6 +115,8 @@ steps:
     grammar: possessives
   - id: 12
     type: Ні, я не (тури́ст|тури́стка).
+    also:
+      - Ні, не (тури́ст|тури́стка).
     en: No, I am not a tourist.
     why: Ні answers the question and не denies the noun. A man says тури́ст and a woman тури́стка.
     grammar: negation

@@ -30,7 +30,7 @@ steps:
     why: Тебе́ is "you" and мене́ is "me". They rhyme, so listen to the start.
   - dialogue: On the stairs
     lines:
-      - О́ля> Приві́т! Ти теж сюди́? = Hi! Are you coming here too?
+      - О́ля> Приві́т! Ти ^теж сюди́? = Hi! Are you coming here too?
       - Том> Ага́. Мене́ зва́ти Том. А тебе́? = Yeah. My name is Tom. And yours?
       - О́ля> О́ля. Ду́же приє́мно! = Olia. Nice to meet you!
       - Том> Навза́єм! А як вас зва́ти? = Likewise! And what is your name, sir?
@@ -100,7 +100,7 @@ steps:
     why: Приві́т goes with ти, which becomes тебе́ before зва́ти.
     mistakes:
       Приві́т! Що тебе́ зва́ти: Ukrainian asks "how" to call you, so use як.
-      Приві́т! Як вас зва́ти: Вас is the polite form. To someone your own age, say тебе́.
+      Приві́т! Як вас зва́ти: Вас is the polite form. The informal one is тебе́.
   - id: 11
     dictation: Ду́же приє́мно!
     en: Nice to meet you!

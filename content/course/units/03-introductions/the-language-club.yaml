@@ -13,7 +13,7 @@ steps:
     listen: Зві́сно, це про́сто.
     en: Of course, it's simple.
     wrong: ["Звича́йно, це про́сто.", "Зві́сно, це приє́мно.", "Звича́йно, це приє́мно."]
-    why: Зві́сно is a shorter звича́йно. With nothing after it, про́сто means "simple".
+    why: Зві́сно means the same as звича́йно. With nothing after it, про́сто means "simple".
     grammar: no-to-be
   - id: 3
     tiles: Я не студе́нт, (я) про́сто тури́ст.
@@ -51,6 +51,9 @@ steps:
     why: Зві́сно is a warm yes, and але́ пові́льно warns her to go slowly.
   - id: 6
     tiles: Ось моє́ ім'я́, прі́звище й адре́са.
+    also:
+      - Ось моє́ ім'я́, прі́звище й моя́ адре́са.
+      - Ось моє́ прі́звище, ім'я́ й (|моя́) адре́са.
     en: Here are my first name, surname and address.
     extra: [моя́, но́мер]
     why: "\"My\" matches the nearest word. Ім'я́ ends in -я, but it takes моє́."
@@ -66,6 +69,9 @@ steps:
     grammar: no-to-be
   - id: 8
     tiles: Ва́ша виклада́чка — украї́нка, а ваш сусі́д — інозе́мець.
+    also:
+      - Ва́ша виклада́чка — украї́нка, а сусі́д — інозе́мець.
+      - Ваш сусі́д — інозе́мець, а (ва́ша) виклада́чка — украї́нка.
     en: Your teacher is Ukrainian, and your neighbour is a foreigner. (polite)
     extra: [украї́нець, сусі́дка]
     why: The teacher is a woman, with ва́ша and -ка. The man beside you has ваш and -ець.
@@ -81,6 +87,7 @@ steps:
     tiles: Мій сусі́д із По́льщі, а сусі́дка — з Німе́ччини.
     also:
       - Сусі́дка з Німе́ччини, а мій сусі́д — із По́льщі.
+      - Сусі́д із По́льщі, а сусі́дка — з Німе́ччини.
     en: The man next to me is from Poland, and the woman is from Germany.
     extra: [По́льща, Німе́ччина]
     why: Сусі́д and сусі́дка are also the people who sit beside you. Both countries change their endings after "from".
@@ -96,6 +103,8 @@ steps:
       Мій но́мер нуль, шість, ві́сім, де́сять, чоти́ри: Де́сять is ten. Nine is де́в'ять.
   - id: 12
     tiles: Як це по-украї́нськи? (Я) про́сто не зна́ю.
+    also:
+      - (Я) про́сто не зна́ю, як це по-украї́нськи.
     en: What is this in Ukrainian? I just don't know.
     extra: [зві́сно, ні]
     why: Про́сто stands before не зна́ю, as "just" does in English.
@@ -107,10 +116,10 @@ steps:
     extra: [мій, зві́дки]
     why: Зрозумі́ло closes one matter, and а opens the next. За́раз is "at this moment".
   - id: 13
-    type: Вокза́л дале́ко, (а|але́) клуб (бли́зько|по́руч|по́ряд|недале́ко).
+    type: Вокза́л дале́ко, (а|але́|зате́|проте́) клуб (бли́зько|по́руч|по́ряд|недале́ко).
     also:
-      - До вокза́лу дале́ко, (а|але́) до клу́бу бли́зько.
-      - (Залізни́чний вокза́л|Ста́нція) дале́ко, (а|але́) клуб (бли́зько|по́руч|по́ряд|недале́ко).
+      - До вокза́лу дале́ко, (а|але́|зате́|проте́) до клу́бу бли́зько.
+      - (Залізни́чний вокза́л|Ста́нція) дале́ко, (а|але́|зате́|проте́) клуб (бли́зько|по́руч|по́ряд|недале́ко).
     en: The station is far away, but the club is close.
     why: А sets the two places against each other, and neither half needs "is".
     grammar: no-to-be

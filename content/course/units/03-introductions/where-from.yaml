@@ -95,6 +95,7 @@ steps:
     type: Я (|ро́дом) з Кана́ди. А (ти|ти зві́дки|зві́дки ти)?
     also:
       - Я з Кана́ди ро́дом. А ти?
+      - З Кана́ди. А ти?
     en: I am from Canada. And you? (informal)
     why: After з, Кана́да becomes Кана́ди, and а ти hands the question back.
     mistakes:

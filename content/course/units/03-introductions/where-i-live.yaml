@@ -13,7 +13,7 @@ steps:
     meaning: Тепе́р я живу́ в Украї́ні.
     en: I live in Ukraine now.
     wrong: [We live in Ukraine now.]
-    why: Тепе́р is the "now" that hints at a change. Until lately, the speaker lived somewhere else.
+    why: Я живу́ is "I live". Тепе́р is the "now" that hints at a change, so the speaker used to live somewhere else.
   - id: 2
     fill: Де ви _живете́_?
     en: Where do you live? (polite)
