@@ -56,8 +56,6 @@ steps:
     en: My friend is from Poland.
     wrong:
       По́льща: After з, По́льща changes its ending to -і.
-      Фра́нції: That would be "from France".
-      Фра́нція: That is France, and its ending has not changed.
     why: '"From Poland" is з По́льщі, with -і after щ.'
   - id: 7
     meaning: Це Фра́нція чи Німе́ччина?
