@@ -6,7 +6,7 @@ khotity:
   en: [to want]
   present: хо́чу, хо́чеш, хо́че, хо́чемо, хо́чете, хо́чуть
   past: хоті́в, хоті́ла, хоті́ло, хоті́ли
-  example: Я хо́чу ка́ву. = I want coffee.
+  example: Я хо́чу чай із лимо́ном. = I want tea with lemon.
   note: The т turns into ч all through the present, and the stress moves to the front.
 pyty:
   uk: пи́ти
@@ -23,7 +23,7 @@ abo:
   uk: або́
   pos: conjunction
   en: [or]
-  example: Ура́нці я п'ю чай або́ ка́ву. = In the morning I drink tea or coffee.
+  example: Я п'ю чай або́ сік. = I drink tea or juice.
   moreExamples:
     - Уве́чері я п'ю зеле́ний чай або́ во́ду. = In the evening I drink green tea or water.
   note: For statements. A question that offers a choice uses чи.
@@ -466,7 +466,7 @@ bez:
   pos: preposition
   governs: [gen]
   en: [without]
-  example: Я п'ю ка́ву без цу́кру. = I drink coffee without sugar.
+  example: Я п'ю чай без цу́кру. = I drink tea without sugar.
 lymon:
   uk: лимо́н
   pos: noun
@@ -474,7 +474,7 @@ lymon:
   en: [lemon]
   sg: лимо́н, лимо́на, лимо́ну|лимо́нові, лимо́н, лимо́ном, лимо́ні, лимо́не
   pl: лимо́ни, лимо́нів, лимо́нам, лимо́ни, лимо́нами, лимо́нах, лимо́ни
-  example: Чай без лимо́на, будь ла́ска. = Tea without lemon, please.
+  example: Ось чай, а ось лимо́н. = Here is the tea, and here is the lemon.
   moreExamples:
     - Чай без лимо́на, але́ мо́жна тро́хи ме́ду? = Tea without lemon, but could I have a little honey?
 zachekaty:

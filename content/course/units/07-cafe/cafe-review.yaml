@@ -14,33 +14,39 @@ steps:
   - id: 1
     say: f> Мені́, будь ла́ска, ку́рку й карто́плю.
     en: Chicken and potatoes for me, please.
-    ask: What does Sofiia order?
+    ask: What does she order?
     right: Chicken and potatoes
-    wrong: [Fish and potatoes, Chicken and pasta, Coffee and cake]
+    wrong:
+      - Fish and potatoes
+      - Chicken and pasta
+      - Fish and pasta
     why: Ку́рку and карто́плю are ку́рка and карто́пля as things ordered.
   - id: 2
     say: f> У вас ^є щось вегетаріа́нське?
     en: Do you have anything vegetarian?
-    ask: Which answer will please Emma?
+    ask: Which answer will please her?
     right: Так, рис і о́вочі.
     wrong:
       - Так, ку́рка й рис.
-      - Ні, ті́льки м'я́со.
+      - Так, м'я́со й о́вочі.
     why: Rice and vegetables is the only offer with no meat in it.
     grammar: having
   - id: 3
     listen: Це ду́же смачна́ стра́ва.
     en: It is a very tasty dish.
-    wrong: [Це ду́же соло́дка стра́ва., Це ду́же смачна́ ка́ва.]
+    wrong:
+      - Це ду́же соло́дка стра́ва.
+      - Це ду́же смачна́ ка́ва.
+      - Це ду́же соло́дка ка́ва.
     why: Смачна́ is feminine, to match стра́ва.
     grammar: adjectives
   - id: 4
     fill: Ви _мо́жете_ замо́вити макаро́ни.
     en: You can order pasta.
     wrong:
-      мо́жеш: Мо́жеш goes with ти.
       мо́жемо: Мо́жемо goes with ми.
-      хо́чете: Хо́чете is "want".
+      хо́чете: Хо́чете is "you want".
+      хо́чемо: Хо́чемо is "we want".
     why: Мо́жете is the ви form of могти́.
     grammar: modals
   - id: 5
@@ -48,17 +54,18 @@ steps:
     en: Sofiia is looking for the waiter.
     wrong:
       офіціа́нт: A man who is being looked for adds -а.
-      коле́гу: Коле́гу is a colleague.
+      викладача́: Викладача́ is a lecturer.
+      виклада́ч: Виклада́ч is a lecturer, and he would need -а too.
     why: The waiter is a person, so офіціа́нт adds -а as the object.
     culture: getting-attention
   - id: 6
-    tiles: (Ми) <шука́ємо ~ ві́льний сто́лик>.
-    en: We are looking for a free table.
+    tiles: Споча́тку (я) беру́ сала́т, а по́тім (|беру́) ри́бу.
+    en: First I am having a salad, and then the fish.
     also:
-      - Ві́льний сто́лик ми шука́ємо.
-      - (Ми) шука́ємо сто́лик ві́льний.
-    extra: [ві́льну, для, чека́ємо]
-    why: A table is a masculine thing, so ві́льний сто́лик does not change.
+      - (Я) <споча́тку ~ беру́> сала́т, (а) по́тім ри́бу.
+      - Споча́тку (я) беру́ сала́т, по́тім ри́бу.
+    extra: [ри́ба, тоді́]
+    why: "Беру́ serves both halves, so ри́ба is still in the accusative: ри́бу."
   - id: 7
     type: (Я) <хо́чу ~ замо́вити ~ ри́бу>.
     en: I want to order the fish.
@@ -69,6 +76,11 @@ steps:
     mistakes:
       Я хо́чу замо́вити ри́ба: "The fish is what you order, so it ends in -у: ри́бу."
     grammar: modals
+  - id: 15
+    dictation: Ра́зом чи окре́мо?
+    en: Together or separately?
+    why: This is what a waiter asks before bringing the bill. Чи offers the choice.
+    grammar: questions
   - id: 8
     type: <(Холо́дну во́ду|Холо́дної води́), ~ будь ла́ска>.
     en: Cold water, please.
@@ -84,53 +96,37 @@ steps:
   - dialogue: Dessert and the bill
     lines:
       - Офіціа́нт> ^Хо́чете щось соло́дке? Є моро́зиво й пе́чиво. = Would you like something sweet? There is ice cream and there are biscuits.
-      - "Е́мма> Я ду́же люблю́ моро́зиво, але́ не мо́жу: на ме́не чека́є па́ні Оле́на. = I really love ice cream, but I cannot: Ms Olena is waiting for me."
+      - "Е́мма> Я ду́же люблю́ моро́зиво, але́ не мо́жу: на ме́не чека́є па́ні Оле́на. = I really love ice cream, but I cannot: Olena is waiting for me."
       - Софі́я> Тоді́ ті́льки чо́рну ка́ву з собо́ю. І раху́нок, будь ла́ска. = Then just a black coffee to take away. And the bill, please.
       - Офіціа́нт> Ра́зом чи окре́мо? = Together or separately?
       - Софі́я> Ра́зом. Е́ммо, сього́дні плачу́ я! Але́ де моя́ ка́ртка? = Together. Emma, I am paying today! But where is my card?
       - Е́мма> Мабу́ть, удо́ма. Нічо́го, я ма́ю готі́вку. = At home, probably. Never mind, I have cash.
   - id: 9
     say: f> На ме́не чека́є па́ні Оле́на.
-    en: Ms Olena is waiting for me.
+    en: Olena is waiting for me.
     ask: Who is doing the waiting?
     right: Olena
     wrong:
-      - Emma, who is speaking
-      - The waiter
+      - The speaker
     why: Оле́на has her dictionary form, so she is the one who waits, even at the end of the sentence. На ме́не is "for me".
     grammar: object-pronouns
   - id: 10
     say: f> Нічо́го, я ма́ю готі́вку.
     en: Never mind, I have cash.
-    ask: How is the bill paid in the end?
-    right: Е́мма пла́тить готі́вкою.
-    wrong: [Софі́я пла́тить ка́рткою., Вони́ пла́тять окре́мо.]
-    why: Sofiia offers to pay but cannot find her card, so Emma pays in cash.
+    ask: How is she going to pay?
+    right: Вона́ пла́тить готі́вкою.
+    wrong:
+      - Вона́ пла́тить ка́рткою.
+    why: Ма́ю готі́вку is "I have cash", so she pays готі́вкою.
     culture: paying-and-tipping
   - id: 11
-    fill: Е́ммо, я запро́шую _тебе́_ на обі́д!
+    fill: Е́ммо, я _запро́шую_ тебе́ на обі́д!
     en: Emma, I am inviting you to lunch!
     wrong:
-      ти: Ти is for the one who acts, and here Emma is being invited.
-      мене́: Мене́ is "me".
-    why: Emma is the one invited, so ти becomes тебе́.
-    grammar: object-pronouns
-  - id: 12
-    tiles: (Я) ду́же люблю́ гаря́чий шокола́д.
-    en: I really love hot chocolate.
-    also:
-      - <(Я) ~ гаря́чий шокола́д> ду́же люблю́.
-      - (Я) люблю́ гаря́чий шокола́д ду́же.
-    extra: [лю́бить, гаря́чу]
-    why: Ду́же goes before люблю́. Шокола́д is masculine, so гаря́чий does not change.
-  - id: 13
-    type: Що (ти) п'єш?
-    en: What are you drinking? (informal)
-    also:
-      - Ти що п'єш?
-      - Що п'єш ти?
-      - Що ти за́раз п'єш?
-    why: П'єш is the ти form of пи́ти, with an apostrophe after п.
+      запро́шує: Запро́шує goes with він or вона́.
+      замовля́ю: Замовля́ю is "I am ordering".
+      замовля́є: Замовля́є is "orders", with він or вона́.
+    why: Запро́шую is the я form, and whoever says it usually means to pay.
     grammar: first-conjugation
   - id: 14
     type: (Я) <чека́ю ~ (на дру́га|дру́га)>.
@@ -142,8 +138,28 @@ steps:
     why: Друг is a man, so he adds -а after чека́ти на.
     mistakes:
       Я чека́ю на друг: "A masculine word for a person adds -а here: на дру́га."
-  - id: 15
-    dictation: Ра́зом чи окре́мо?
-    en: Together or separately?
-    why: This is what a waiter asks before bringing the bill. Чи offers the choice.
-    grammar: questions
+  - id: 12
+    tiles: (Я) ду́же люблю́ гаря́чий шокола́д.
+    en: I really love hot chocolate.
+    also:
+      - <(Я) ~ гаря́чий шокола́д> ду́же люблю́.
+      - (Я) люблю́ гаря́чий шокола́д ду́же.
+    extra: [лю́бить, гаря́чу]
+    why: Ду́же goes before люблю́. Шокола́д is masculine, so гаря́чий does not change.
+  - id: 13
+    type: То що (ти) п'єш, (чай чи ка́ву|ка́ву чи чай)?
+    en: So what are you drinking, tea or coffee? (informal)
+    also:
+      - (То|Так|Тож|О́тже|Ну) (що ти|ти що|що) (п'єш|бу́деш пи́ти), (чай чи ка́ву|ка́ву чи чай)?
+    why: П'єш is the ти form of пи́ти. A question that offers a choice uses чи, and ка́ва becomes ка́ву.
+    mistakes:
+      То що ти п'єш, чай чи ка́ва: "Coffee is what is drunk, so it ends in -у: ка́ву."
+    grammar: first-conjugation
+  - id: 16
+    type: <Раху́нок, ~ будь ла́ска>. (Ми) <(пла́тимо|запла́тимо|розрахо́вуємося) ~ окре́мо>.
+    en: The bill, please. We are paying separately.
+    also:
+      - (Мо́жна|Да́йте|Принесі́ть) <раху́нок, ~ будь ла́ска>. (Ми) <(пла́тимо|запла́тимо|розрахо́вуємося) ~ окре́мо>.
+    why: Say окре́мо when you ask for the bill, and the waiter will split it.
+    grammar: second-conjugation
+    culture: paying-and-tipping

@@ -4,50 +4,49 @@ grammar: accusative
 steps:
   - words: [vehetarianskyi, ovochi]
   - pattern: Saying what you do not eat
-    text: "Learn **я не їм м'я́са** whole. After не, the thing often takes a different ending, which you will meet properly in the next unit: м'я́с**а**, ри́б**и**. People also say не їм м'я́со, and either will be understood. To ask the name of a dish, use **назива́ється**."
+    text: "Learn **я не їм м'я́са** whole. After не, the thing often takes a different ending, which you will meet properly in the next unit: м'я́с**а**, ри́б**и**. People also say не їм м'я́со, and either will be understood. Plural things, such as о́вочі, do not change when you eat or order them."
     examples:
       - f> Я не їм м'я́са. = I do not eat meat.
-      - Як це назива́ється? = What is this called?
+      - Ви мо́жете замо́вити о́вочі. = You can order vegetables.
   - id: 1
     meaning: f> Це ^вегетаріа́нська стра́ва?
     en: Is this a vegetarian dish?
     wrong:
       - Is this a vegetarian restaurant?
       - Is this a Ukrainian dish?
-      - Is this your favourite dish?
-    why: Стра́ва is a dish on the menu. It is feminine, so the adjective ends in -а.
+      - Is this a Ukrainian restaurant?
+    why: Стра́ва is feminine, so вегетаріа́нський ends in -а here.
     grammar: adjectives
   - id: 2
     say: f> Я не їм м'я́са, але́ їм ри́бу.
     en: I do not eat meat, but I eat fish.
     ask: What can you serve her?
     right: Ри́бу й о́вочі.
-    wrong: [Ку́рку й о́вочі., М'я́со й карто́плю.]
+    wrong:
+      - Ку́рку й о́вочі.
     why: Не їм м'я́са rules out meat, chicken included. Fish and о́вочі, vegetables, are fine.
     grammar: negation
   - id: 3
-    fill: Як _назива́ється_ ваш рестора́н?
-    en: What is your restaurant called?
+    fill: Тут по́руч є _вегетаріа́нський_ рестора́н.
+    en: There is a vegetarian restaurant nearby.
     wrong:
-      зва́ти: Зва́ти is for people and pets.
-      означа́є: Означа́є asks what a word means.
-    why: Things and places use назива́ється, and the question starts with як, "how".
-    grammar: reflexive-verbs
+      вегетаріа́нська: Вегетаріа́нська is feminine, for стра́ва.
+      украї́нський: Украї́нський is Ukrainian.
+      украї́нська: Украї́нська is Ukrainian, and feminine.
+    why: Рестора́н is masculine, so the adjective ends in -ий.
+    grammar: adjectives
   - id: 4
-    type: (Я) <не їм ~ (м'я́са|м'я́со)>.
-    en: I do not eat meat.
+    type: (Я) (взагалі́|зо́всім) не їм (м'я́са|м'я́со).
+    en: I do not eat meat at all.
     also:
-      - (М'я́са|М'я́со) я не їм.
-    why: Не goes right before їм. М'я́са is the classic form after не, and м'я́со is common too.
+      - <(Я) ~ (м'я́са|м'я́со)> <(взагалі́|зо́всім) ~ не їм>.
+      - (Я) не їм <(м'я́са|м'я́со) ~ (взагалі́|зо́всім)>.
+      - (Я) (взагалі́|зо́всім) (м'я́са|м'я́со) не їм.
+    why: Взагалі́ before не means "not at all". М'я́са is the classic form after не, and м'я́со is common too.
     mistakes:
-      Я ні їм м'я́са: Ні is the answer "no". Before a verb, use не.
+      Я взагалі́ ні їм м'я́са: Ні is the answer "no". Before a verb, use не.
     grammar: negation
   - words: [rys, makarony, syr]
-  - pattern: Can
-    text: Могти́ runs я **мо́жу**, ти **мо́жеш**, він **мо́же**, ми **мо́жемо**, ви **мо́жете**, вони́ **мо́жуть**. Like хоті́ти, it is followed by a verb in its dictionary form. Plural things, such as о́вочі and макаро́ни, do not change when you order them.
-    examples:
-      - Ви мо́жете замо́вити о́вочі. = You can order vegetables.
-      - Я не мо́жу ї́сти сир. = I cannot eat cheese.
   - dialogue: Only a little meat
     lines:
       - Е́мма> Перепро́шую, борщ — це ^вегетаріа́нська стра́ва? = Excuse me, is the borshch a vegetarian dish?
@@ -62,23 +61,23 @@ steps:
     en: Would you like rice or pasta?
     wrong:
       - Ви хо́чете сир чи макаро́ни?
-      - Ви хо́чете ри́бу чи макаро́ни?
+      - Ви хо́чете рис чи карто́плю?
+      - Ви хо́чете сир чи карто́плю?
     why: Рис is rice. Read it backwards and you get сир, cheese.
   - id: 6
-    fill: Що я _мо́жу_ замо́вити?
-    en: What can I order?
+    fill: Я мо́жу пора́дити _рис_ і о́вочі.
+    en: I can recommend the rice and vegetables.
     wrong:
-      мо́же: Мо́же goes with він or вона́.
-      мо́жна: Мо́жна is used on its own, never with я.
-      могти́: Могти́ is the dictionary form.
-    why: With я it is мо́жу, and замо́вити stays as it is.
-    grammar: modals
+      сир: Сир is cheese.
+      суп: Суп is soup.
+    why: Рис is masculine and о́вочі is plural, so neither changes as the thing recommended.
   - id: 7
     fill: Е́мма шука́є вегетаріа́нську _стра́ву_.
     en: Emma is looking for a vegetarian dish.
     wrong:
       стра́ва: The dish is what she is looking for, so it ends in -у, like its adjective.
       краї́ну: Краї́ну is a country.
+      краї́на: Краї́на is a country.
     why: Both words take -у, because the dish is what Emma is looking for.
   - id: 8
     tiles: Тоді́ <рис і о́вочі, ~ будь ла́ска>.
@@ -99,15 +98,19 @@ steps:
     why: Не goes before мо́же, and ї́сти stays in its dictionary form.
     grammar: modals
   - id: 10
-    type: Як <це ~ (назива́ється|зве́ться)>?
-    en: What is this called?
+    type: (Я) хо́чу (спро́бувати|скуштува́ти|покуштува́ти) макаро́ни.
+    en: I want to try the pasta.
     also:
-      - Це як (назива́ється|зве́ться)?
-      - Як воно́ (назива́ється|зве́ться)?
-    why: Ukrainian asks "how is this called", so the question starts with як.
-    mistakes:
-      Що це назива́ється: Ukrainian asks how a thing is called, so start with як.
-    grammar: reflexive-verbs
+      - (Я) хо́чу (спро́бувати|скуштува́ти|покуштува́ти) (па́сту|макаро́нів).
+      - <(Я) ~ макаро́ни> хо́чу (спро́бувати|скуштува́ти).
+      - (Я) хо́чу макаро́ни (спро́бувати|скуштува́ти).
+    why: Макаро́ни is plural, and plural things do not change as the object.
+    grammar: modals
+  - id: 12
+    dictation: У вас ^є вегетаріа́нське меню́?
+    en: Do you have a vegetarian menu?
+    why: Меню́ is neuter, so the adjective ends in -е.
+    grammar: having
   - id: 11
     type: (|Чи) (Ви) ^мо́жете (|це) повтори́ти?
     en: Can you repeat that? (polite)
@@ -121,8 +124,21 @@ steps:
       - (|Чи) (Ви) мо́жете (це) повтори́ти ще раз?
     why: Мо́жете is the ви form of могти́, and повтори́ти follows in its dictionary form.
     grammar: modals
-  - id: 12
-    dictation: У вас ^є вегетаріа́нське меню́?
-    en: Do you have a vegetarian menu?
-    why: Меню́ is neuter, so the adjective ends in -е.
-    grammar: having
+  - id: 13
+    say: Є ку́рка, ри́ба й макаро́ни.
+    en: There is chicken, fish and pasta.
+    ask: You eat neither meat nor fish. What do you answer?
+    right: Тоді́ мені́ макаро́ни.
+    wrong:
+      - Тоді́ мені́ ри́бу.
+    why: Макаро́ни, pasta, is the only one of the three that suits you.
+  - id: 14
+    tiles: (Я) ду́маю, це німе́цький сир.
+    en: I think this is German cheese.
+    also:
+      - Це, (я) ду́маю, німе́цький сир.
+      - (Я) ду́маю, (це сир німе́цький|сир це німе́цький).
+      - Це німе́цький сир, (я) ду́маю.
+    extra: [німе́цька, рис]
+    why: Сир is masculine, so it is німе́цький.
+    grammar: adjectives
