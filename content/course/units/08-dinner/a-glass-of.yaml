@@ -1,5 +1,5 @@
 title: A glass of water
-situation: Vasyl pours the drinks, and Tom says what he will have and without what.
+situation: Vasyl pours the drinks, and Tom says what he will have.
 grammar: genitive
 steps:
   - words: [sklianka, chashka, pliashka, vyno, pyvo]
@@ -12,7 +12,10 @@ steps:
   - id: 1
     meaning: У нас є пля́шка пи́ва.
     en: We have a bottle of beer.
-    wrong: [We have a glass of beer., We have a bottle of wine., We have no beer.]
+    wrong:
+      - We have a glass of beer.
+      - We have a bottle of wine.
+      - We have a glass of wine.
     why: Пля́шка is a bottle, and пи́во becomes пи́ва to say what is in it.
   - id: 2
     fill: Мо́жна скля́нку _со́ку_?
@@ -20,6 +23,7 @@ steps:
     wrong:
       сік: After скля́нку, the drink is in the genitive.
       пи́ва: Пи́ва is beer.
+      пи́во: Пи́во is beer, and it would need the genitive too.
     why: "Сік becomes со́ку: it adds -у, and its і turns into о."
   - id: 3
     fill: Я хо́чу _ча́шку_ ка́ви.
@@ -27,6 +31,7 @@ steps:
     wrong:
       ча́шка: The cup is what you want, so it ends in -у.
       пля́шку: Пля́шку is a bottle.
+      пля́шка: Пля́шка is a bottle, in its dictionary form.
     why: The cup is the thing wanted, so it takes -у. The coffee is "of coffee", so it takes -и.
     grammar: accusative
   - id: 4
@@ -54,7 +59,7 @@ steps:
       Скля́нку во́ду, будь ла́ска: Only the glass takes -у. "Of water" is води́.
   - words: [med, uzvar]
   - pattern: Without
-    text: "**Без** always takes the genitive: без лимо́н**а**, без ме́д**у**, без молок**а́**. The genitive is also the classic case for what you do not eat or drink, as in не їм м'я́са."
+    text: "You already say [без цу́кру](lesson:tea-or-coffee), and цу́кру is a genitive. **Без** takes that case with any word: без лимо́н**а**, без ме́д**у**, без молок**а́**. The genitive is also the classic case for what you do not eat or drink, as in не їм м'я́са."
     examples:
       - Чай без лимо́на, будь ла́ска. = Tea without lemon, please.
       - Дя́кую, я не п'ю вина́. = Thank you, I do not drink wine.
@@ -68,27 +73,40 @@ steps:
       - Том> Тоді́ мо́жна скля́нку узва́ру? = Then could I have a glass of uzvar?
       - Васи́ль> Звича́йно. За на́шу роди́ну! = Of course. To our family!
   - id: 6
-    say: Дя́кую, я не п'ю вина́.
-    en: Thank you, I do not drink wine.
+    say: Я воді́й, тому́ не п'ю вина́.
+    en: I am the driver, so I am not drinking wine.
     ask: There is a toast coming. What do you pour him?
     right: Скля́нку узва́ру.
-    wrong: [Тро́хи вина́., Тарі́лку борщу́.]
+    wrong:
+      - Тро́хи вина́.
+      - Скля́нку пи́ва.
     why: Узва́р is made from dried fruit and has no alcohol. You can raise it for a toast like anything else.
     culture: toasts
   - id: 7
     listen: Чай без ме́ду, будь ла́ска.
     en: Tea without honey, please.
     wrong:
-      - Чай і мед, будь ла́ска.
       - Чай без молока́, будь ла́ска.
+      - Ка́ву без ме́ду, будь ла́ска.
+      - Ка́ву без молока́, будь ла́ска.
     why: Мед becomes ме́ду after без.
   - id: 8
     fill: Вона́ п'є во́ду без _лимо́на_.
     en: She drinks water without lemon.
     wrong:
       лимо́н: After без, лимо́н needs its genitive ending.
-      цу́кру: Цу́кру is sugar.
+      ме́ду: Ме́ду is honey.
+      мед: Мед is honey, and it would need an ending too.
     why: Без takes the genitive, and лимо́н adds -а.
+  - id: 15
+    tiles: Яке́ вино́ (ви) мо́жете пора́дити?
+    en: Which wine can you recommend? (polite)
+    also:
+      - Яке́ (ви) мо́жете пора́дити вино́?
+      - (Яке́ ви вино́|Ви яке́ вино́) мо́жете пора́дити?
+    extra: [яки́й, вина́]
+    why: Вино́ is neuter, so it takes яке́, and it does not change as the object.
+    grammar: accusative
   - id: 9
     tiles: У вас ^є суп без м'я́са?
     en: Do you have a soup without meat?
@@ -107,6 +125,11 @@ steps:
     why: Ка́ву is what you drink, so it is accusative. Цу́кру follows без, so it is genitive.
     mistakes:
       Я п'ю ка́ву без цу́кор: Без takes the genitive, and цу́кор becomes цу́кру.
+  - id: 12
+    dictation: Узва́р ду́же смачни́й.
+    en: The uzvar is delicious.
+    why: Узва́р is masculine, so it is смачни́й.
+    grammar: adjectives
   - id: 11
     type: (|Чи) (Ти) ^хо́чеш (ча́шку|ча́шечку|горня́тко|горня́) ча́ю?
     en: Do you want a cup of tea? (informal)
@@ -117,8 +140,19 @@ steps:
     why: The cup is the thing wanted, so it is ча́шку, and "of tea" is ча́ю.
     mistakes:
       Хо́чеш ча́шку чай: "After ча́шку, the drink is in the genitive: ча́ю."
-  - id: 12
-    dictation: Узва́р ду́же смачни́й.
-    en: The uzvar is delicious.
-    why: Узва́р is masculine, so it is смачни́й.
-    grammar: adjectives
+  - id: 13
+    tiles: Узва́р — (це) соло́дкий напі́й.
+    en: Uzvar is a sweet drink.
+    also:
+      - Узва́р — (це) напі́й соло́дкий.
+    extra: [узва́ру, соло́дка]
+    why: Узва́р and напі́й are both masculine, and the dash stands for "is".
+    grammar: no-to-be
+  - id: 14
+    fill: Це не цу́кор, це _мед_.
+    en: It is not sugar, it is honey.
+    wrong:
+      ме́ду: Ме́ду is for без or бага́то. After це the word does not change.
+      сир: Сир is cheese.
+      си́ру: Си́ру is cheese, in the genitive.
+    why: After це, мед keeps its dictionary form.

@@ -4,7 +4,11 @@ grammar: genitive
 steps:
   - words: [kholodylnyk, maslo, smetana, yaitse]
   - pattern: What there is none of
-    text: "After **нема́є**, the missing thing takes a new ending, called the genitive. Words in -а end in **-и**, and words in -о end in **-а**. Masculine words add **-а** or **-у**, and most foods and drinks take -у: си́р**у**, цу́кр**у**. Bread is an exception: хлі́б**а**."
+    text: "After **нема́є**, the missing thing takes a new ending, called the genitive. Most words in -а end in **-и**, and words in -о end in **-а**. Masculine words usually add **-а** or **-у**, or -я or -ю if they are soft. Most foods and drinks take -у or -ю: си́р**у**, цу́кр**у**, ча́**ю**. Bread is an exception: хлі́б**а**."
+    rules:
+      - { words: noun, from: -а, form: gen sg, to: -и, most: true }
+      - { words: noun n, from: -о, form: gen sg, to: -а }
+      - { words: noun m, from: consonant, form: gen sg, to: -а -у, most: true }
     examples:
       - У нас нема́є смета́ни. = We have no sour cream.
       - Нема́є ма́сла. = There is no butter.
@@ -15,7 +19,7 @@ steps:
     wrong:
       - The fridge is big, but there is only one apple in it.
       - The fridge is new, but there is only one egg in it.
-      - The fridge is big, but there are no eggs in it.
+      - The fridge is new, but there is only one apple in it.
     why: Холоди́льник comes from the same root as холо́дний. Яйце́ is neuter, so "one" is одне́.
     grammar: gender
   - id: 2
@@ -23,21 +27,23 @@ steps:
     en: There is butter, but there is no milk.
     ask: What goes on the shopping list?
     right: Молоко́.
-    wrong: [Ма́сло., Смета́на.]
+    wrong:
+      - Ма́сло.
     why: Ма́сло keeps its dictionary form with є. The -а of молока́ goes with нема́є, even when it comes first.
   - id: 3
-    fill: У нас нема́є _смета́ни_.
-    en: We have no sour cream.
+    fill: Борщ є, а _смета́ни_ нема́є.
+    en: There is borshch, but there is no sour cream.
     wrong:
-      смета́на: Смета́на goes with є. After нема́є it ends in -и.
+      смета́на: Смета́на goes with є. With нема́є it ends in -и.
       смета́ну: Смета́ну is for wanting or buying it.
-    why: After нема́є, -а becomes -и.
+    why: With нема́є, -а becomes -и, even when the word comes first.
   - id: 4
     fill: Удо́ма нема́є _хлі́ба_.
     en: There is no bread at home.
     wrong:
       хліб: Хліб goes with є. After нема́є it adds -а.
       си́ру: Си́ру is cheese.
+      сир: Сир is cheese, and it would go with є.
     why: "Хліб adds -а in the genitive: нема́є хлі́ба."
   - id: 5
     type: <У нас ~ нема́є ~ ма́сла>.
@@ -66,7 +72,10 @@ steps:
   - id: 6
     listen: Бо́рошна нема́є.
     en: There is no flour.
-    wrong: [Бо́рошно є., Моро́зива нема́є.]
+    wrong:
+      - Бо́рошно є.
+      - Моро́зива нема́є.
+      - Моро́зиво є.
     why: Бо́рошно ends in -о, so with нема́є it is бо́рошна.
   - id: 7
     fill: Тре́ба купи́ти _олі́ю_.
@@ -74,6 +83,7 @@ steps:
     wrong:
       олі́я: Олі́я is the dictionary form. What you buy ends in -ю.
       смета́ну: Смета́ну is sour cream.
+      смета́на: Смета́на is sour cream, in its dictionary form.
     why: "Oil is the thing to be bought, so it is in the accusative: олі́ю."
     grammar: accusative
   - id: 8
@@ -85,11 +95,6 @@ steps:
     extra: [нема́є, холоди́льник]
     why: With є the shop keeps its dictionary form. Магази́н is a shop, not a magazine.
     grammar: having
-  - id: 9
-    tiles: <У ме́не ~ нема́є ~ цу́кру>.
-    en: I have no sugar.
-    extra: [цу́кор, є, не]
-    why: Цу́кор loses its о and adds -у after нема́є.
   - id: 10
     type: (|Нам) (Тре́ба|Потрі́бно) <купи́ти ~ (хліб|хлі́ба)>.
     en: We need to buy bread.
@@ -102,17 +107,49 @@ steps:
     mistakes:
       Ми тре́ба купи́ти хліб: Тре́ба does not go with ми. Simply leave ми out.
     grammar: modals
+  - id: 9
+    tiles: <У ме́не ~ нема́є ~ цу́кру>.
+    en: I have no sugar.
+    extra: [цу́кор, є, не]
+    why: Цу́кор loses its о and adds -у after нема́є.
   - id: 11
-    type: <Нема́є ~ ка́ви>.
-    en: There is no coffee.
+    type: <Нема́є ~ ка́ви>, (|є) ті́льки зеле́ний чай.
+    en: There is no coffee, only green tea.
     also:
-      - <Тут ~ нема́є ~ ка́ви>.
-    why: After нема́є, ка́ва becomes ка́ви.
+      - <Нема́є ~ ка́ви>, (|є) (лише́|лиш) зеле́ний чай.
+      - <Нема́є ~ ка́ви>, ті́льки зеле́ний чай є.
+    why: After нема́є, ка́ва becomes ка́ви. The tea is there, so it keeps its dictionary form.
     mistakes:
-      Нема́є ка́ву: Ка́ву is for wanting or drinking it. With нема́є it is ка́ви.
-      Нема́є ка́ва: "After нема́є, -а becomes -и: ка́ви."
+      Нема́є ка́ву, ті́льки зеле́ний чай: Ка́ву is for wanting or drinking it. With нема́є it is ка́ви.
+      Нема́є ка́ва, ті́льки зеле́ний чай: "After нема́є, -а becomes -и: ка́ви."
+  - id: 14
+    tiles: <Ї́жі ~ нема́є>, тому́ (ми) замовля́ємо пі́цу.
+    en: There is no food, so we are ordering pizza.
+    also:
+      - <Ї́жі ~ нема́є>, тому́ (ми) пі́цу замовля́ємо.
+    extra: [ї́жа, пі́ца]
+    why: "After ж, ч, ш and щ the genitive ends in -і, not -и: ї́жі."
   - id: 12
     dictation: Магази́н ще працю́є?
     en: Is the shop still open?
     why: A shop that is open "works", so the verb is працю́є.
     grammar: questions
+  - id: 13
+    say: f> Магази́н по́руч. Що тре́ба купи́ти?
+    en: The shop is nearby. What do we need to buy?
+    ask: You are out of flour and butter. What do you answer?
+    right: Бо́рошно й ма́сло.
+    wrong:
+      - Бо́рошно й олі́ю.
+      - Моро́зиво й ма́сло.
+      - Моро́зиво й олі́ю.
+    why: Бо́рошно is flour and ма́сло is butter. Words in -о do not change as the thing bought.
+    grammar: accusative
+  - id: 15
+    tiles: Тре́ба купи́ти (моро́зиво й пе́чиво|пе́чиво й моро́зиво).
+    en: We need to buy ice cream and biscuits.
+    also:
+      - (Моро́зиво й пе́чиво|Пе́чиво й моро́зиво) тре́ба купи́ти.
+    extra: [нема́є, ма́сло]
+    why: Words in -о do not change as the thing bought.
+    grammar: accusative

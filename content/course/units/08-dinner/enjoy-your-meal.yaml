@@ -7,8 +7,10 @@ steps:
     say: f> Вече́ря гото́ва. Смачно́го!
     en: Dinner is ready. Enjoy your meal!
     ask: What do you answer?
-    right: Дя́кую!
-    wrong: [Ви́бачте!, На добра́ніч!]
+    right: Ду́же дя́кую!
+    wrong:
+      - Ви́бачте!
+      - До поба́чення!
     why: Смачно́го is a wish, said before anyone eats, so you thank the person for it.
     grammar: politeness
     culture: second-helpings
@@ -17,8 +19,8 @@ steps:
     en: There are varenyky for dinner today.
     wrong:
       - There are varenyky for lunch today.
-      - There are no varenyky for dinner today.
       - There is pasta for dinner today.
+      - There is pasta for lunch today.
     why: На вече́рю is "for dinner", just as на обі́д is "for lunch".
     grammar: accusative
   - pattern: Praising the food
@@ -31,7 +33,7 @@ steps:
     en: Your varenyky are delicious.
     wrong:
       сма́чно: Сма́чно stands alone. With a noun, use the adjective.
-      смачно́го: Смачно́го is the wish before a meal.
+      смачна́: Смачна́ is for one feminine thing, such as вече́ря.
     why: Варе́ники is plural, so the adjective ends in -і.
     grammar: adjectives
   - id: 4
@@ -61,17 +63,16 @@ steps:
       - Га́нна> А тепе́р варе́ники. І шмато́к ковбаси́. = And now varenyky. And a piece of sausage.
       - Том> Дя́кую, до́сить, до́сить! = Thank you, that is enough, that is enough!
       - Га́нна> Окса́но, чому́ він нічо́го не їсть? = Oksana, why is he not eating anything?
-      - Том> Па́ні Га́нно, вече́ря чудо́ва, але́ я бі́льше не мо́жу. = Ms Hanna, dinner is wonderful, but I cannot manage any more.
+      - Том> Па́ні Га́нно, вече́ря чудо́ва, але́ я бі́льше не мо́жу. = Hanna, dinner is wonderful, but I cannot manage any more.
       - Га́нна> До́бре, до́бре. Тоді́ ті́льки торт. = All right, all right. Just cake, then.
   - id: 5
     say: f> Да́ти ще борщу́?
     en: Shall I give you some more borshch?
-    ask: You are full. What is the kind way to say so?
-    right: Дя́кую, ду́же сма́чно, але́ до́сить.
+    ask: You are full. What do you answer?
+    right: Ду́же сма́чно, але́ до́сить.
     wrong:
-      - Так, ще тро́хи, будь ла́ска.
-      - Ні, я не люблю́ борщ.
-    why: Thank and praise first, and then say до́сить. Expect to be asked again.
+      - Ду́же сма́чно, да́йте ще.
+    why: Praise the food first, and then say до́сить. Expect to be asked again.
     grammar: politeness
     culture: second-helpings
   - id: 6
@@ -83,10 +84,9 @@ steps:
     why: 'The genitive does the work of "of": шмато́к ковбаси́.'
   - id: 7
     fill: Па́ні Іри́но, _да́йте_, будь ла́ска, сіль.
-    en: Ms Iryna, pass the salt, please.
+    en: Iryna, pass the salt, please. (polite)
     wrong:
       дай: Дай is for someone you call ти.
-      да́ти: Да́ти is the dictionary form.
     why: Па́ні Іри́на is ви, so the request ends in -те.
     grammar: ty-vy
   - id: 8
@@ -105,34 +105,47 @@ steps:
     extra: [сир, да́йте]
     why: Дай goes with ти, and сир becomes си́ру after шмато́к.
   - id: 10
-    type: <(Шмато́к|Шмато́чок) хлі́ба, ~ будь ла́ска>.
-    en: A piece of bread, please.
+    type: <(Шмато́к|Шмато́чок) хлі́ба й тро́хи ма́сла, ~ будь ла́ска>.
+    en: A piece of bread and a little butter, please.
     also:
-      - (Мені́|Да́йте|Да́йте мені́|Мо́жна) (шмато́к|шмато́чок) хлі́ба, будь ла́ска.
-      - (Мені́|Да́йте|Да́йте мені́|Мо́жна), будь ла́ска, (шмато́к|шмато́чок) хлі́ба.
-      - Будь ла́ска, (мені́|да́йте|да́йте мені́) (шмато́к|шмато́чок) хлі́ба.
-      - Дай (|мені́) <(шмато́к|шмато́чок) хлі́ба, ~ будь ла́ска>.
-      - Будь ла́ска, дай (|мені́) (шмато́к|шмато́чок) хлі́ба.
-      - <(Ски́бку|Ски́бочку|Оди́н шмато́к) хлі́ба, ~ будь ла́ска>.
-    why: There is no word for "of". The -а of хлі́ба says it.
+      - (Мені́|Да́йте|Да́йте мені́|Мо́жна) <(шмато́к|шмато́чок|ски́бку) хлі́ба й (тро́хи|тро́шки) ма́сла, ~ будь ла́ска>.
+      - Будь ла́ска, (мені́|да́йте|да́йте мені́) (шмато́к|шмато́чок|ски́бку) хлі́ба й (тро́хи|тро́шки) ма́сла.
+      - Дай (|мені́) <(шмато́к|шмато́чок) хлі́ба й тро́хи ма́сла, ~ будь ла́ска>.
+      - <(Шмато́к|Шмато́чок|Ски́бку) хлі́ба й (тро́хи|тро́шки) ма́сла, ~ будь ла́ска>.
+    why: There is no word for "of". The -а of хлі́ба and ма́сла says it.
     mistakes:
-      Шмато́к хліб, будь ла́ска: "After шмато́к, the bread is in the genitive: хлі́ба."
+      Шмато́к хліб і тро́хи ма́сла, будь ла́ска: "After шмато́к, the bread is in the genitive: хлі́ба."
   - id: 11
-    type: Смачно́го!
-    en: Enjoy your meal!
+    type: Вече́ря гото́ва. Смачно́го!
+    en: Dinner is ready. Enjoy your meal!
     also:
-      - <Смачно́го ~ (вам|тобі́)>!
-      - Приє́много апети́ту!
-      - <Смачно́го ~ (всім|усі́м)>!
-    why: One word says it all, to one person or to a whole table.
+      - Вече́ря (вже) гото́ва. (Смачно́го|Смачно́го вам|Смачно́го всім|Усі́м смачно́го|Приє́много апети́ту)!
+    why: Вече́ря is feminine, so it is гото́ва. One word, смачно́го, makes the wish to one person or to a whole table.
     mistakes:
-      Сма́чно: Сма́чно praises the food. The wish is смачно́го.
+      Вече́ря гото́ва. Сма́чно: Сма́чно praises the food. The wish is смачно́го.
     grammar: politeness
-  - id: 12
-    type: <Дя́кую, ~ (|мені́|вже|цього́) (до́сить|доста́тньо|ви́стачить)>.
-    en: Thank you, that is enough.
+  - id: 14
+    tiles: Мо́жна (тарі́лку, ло́жку й виде́лку|ло́жку, виде́лку й тарі́лку|тарі́лку, виде́лку й ло́жку)?
+    en: Could I have a plate, a spoon and a fork?
     also:
-      - (Спаси́бі|Дя́кую вам|Дя́кую тобі́), (|мені́|вже|цього́) (до́сить|доста́тньо|ви́стачить).
-      - Дя́кую, мені́ вже (до́сить|доста́тньо|ви́стачить).
-    why: До́сить needs no "that is", and дя́кую keeps it friendly.
+      - Тарі́лку, ло́жку й виде́лку мо́жна?
+    extra: [ло́жка, тарілки́]
+    why: Everything that you ask for with мо́жна is in the accusative, so all three end in -у.
+    grammar: accusative
+  - id: 12
+    type: (Дя́кую|Спаси́бі), (до́сить|доста́тньо|ви́стачить). (Я) вже не (голо́дний|голо́дна).
+    en: Thank you, that is enough. I am not hungry any more.
+    also:
+      - Дя́кую, (мені́|вже|цього́) (до́сить|доста́тньо|ви́стачить). (Я) (вже|бі́льше) не (голо́дний|голо́дна).
+      - Дя́кую, (до́сить|доста́тньо|ви́стачить). (Я) бі́льше не (голо́дний|голо́дна|хо́чу ї́сти).
+    why: До́сить needs no "that is", and вже не means "not any more".
+    grammar: politeness
+  - id: 13
+    say: f> Ну, як варе́ники?
+    en: Well, how are the varenyky?
+    ask: You love them. What do you answer?
+    right: Ду́же сма́чно! Мо́жна реце́пт?
+    wrong:
+      - Смачно́го! Мо́жна серве́тку?
+    why: Сма́чно praises the food, and asking for the recipe is the best compliment of all. Смачно́го is only a wish.
     grammar: politeness

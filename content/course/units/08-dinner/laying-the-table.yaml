@@ -8,8 +8,8 @@ steps:
     en: Here is the plate, but where is the spoon?
     wrong:
       - Here is the plate, but where is the fork?
-      - Here is the spoon, but where is the plate?
       - Here is the table, but where is the spoon?
+      - Here is the table, but where is the fork?
     why: Тарі́лка is a plate or a soup bowl, and ло́жка is a spoon.
     grammar: questions
   - id: 2
@@ -17,7 +17,8 @@ steps:
     en: Where are the fork and knife?
     wrong:
       - Де тарі́лка й ніж?
-      - Де виде́лка і стіл?
+      - Де виде́лка й ло́жка?
+      - Де тарі́лка й ло́жка?
     why: Виде́лка is a fork and ніж is a knife.
     grammar: questions
   - pattern: Missing things
@@ -31,13 +32,13 @@ steps:
     wrong:
       ніж: Ніж goes with є. After нема́є it is ножа́.
       стола́: Стола́ is a table.
+      стіл: Стіл is a table, and it would go with є.
     why: Ніж adds -а after нема́є, and its і turns into о.
   - id: 4
     fill: У _Тара́са_ нема́є тарі́лки.
     en: Taras does not have a plate.
     wrong:
-      Тара́с: After у, the owner is in the genitive.
-      Тара́се: Тара́се is for calling him.
+      Тара́се: Тара́се is for calling him. After у, the owner is in the genitive.
     why: "Both words are genitive: Тара́са after у, and тарі́лки after нема́є."
   - id: 5
     type: <У ме́не ~ нема́є ~ ло́жки>.
@@ -64,18 +65,19 @@ steps:
       - Окса́на> А ось ві́льний стіле́ць. = But here is a free chair.
       - Том> Він не ві́льний. Там спить кіт. = It is not free. The cat is asleep there.
   - id: 6
-    say: Там спить кіт.
-    en: The cat is asleep there.
-    ask: So what is Tom's problem?
-    right: У То́ма нема́є стільця́.
-    wrong: [У То́ма нема́є стола́., У То́ма нема́є ножа́.]
-    why: The cat has the last chair. Стільця́ comes from стіле́ць, a chair, and стола́ from стіл, a table.
+    say: У ме́не є тарі́лка, але́ нема́є стільця́.
+    en: I have a plate, but I do not have a chair.
+    ask: What do you bring him?
+    right: Стіле́ць.
+    wrong:
+      - Ло́жку.
+    why: Стільця́ is the genitive of стіле́ць, so the chair is what is missing.
   - id: 7
     fill: Мо́жна _чи́сту_ тарі́лку?
     en: Could I have a clean plate?
     wrong:
       чи́ста: Чи́ста goes with тарі́лка. With тарі́лку it ends in -у too.
-      чи́стий: Чи́стий is masculine, for ніж or стіл.
+      чи́сте: Чи́сте is neuter, for вікно́ or дзе́ркало.
     why: What you ask for with мо́жна is in the accusative, adjective and all.
     grammar: accusative
   - id: 8
@@ -90,14 +92,6 @@ steps:
     extra: [ло́жка, стіле́ць]
     why: The spoon is being put somewhere, so it is ло́жку. На стіл says where it goes.
     grammar: accusative
-  - id: 9
-    tiles: Це <твій ~ стіле́ць>.
-    en: This is your chair. (informal)
-    also:
-      - Твій це стіле́ць.
-    extra: [твоя́, стіл, стільця́]
-    why: Стіле́ць is masculine, so it takes твій, and after це nothing changes.
-    grammar: possessives
   - id: 10
     type: (|Чи) Мо́жна (|мені́) серве́тку?
     en: Could I have a napkin?
@@ -115,12 +109,38 @@ steps:
     mistakes:
       Мо́жна серве́тка: "The napkin is what you are asking for, so it ends in -у: серве́тку."
     grammar: accusative
+  - id: 9
+    tiles: Це <твій ~ стіле́ць>.
+    en: This is your chair. (informal)
+    also:
+      - Твій це стіле́ць.
+    extra: [твоя́, стіл, стільця́]
+    why: Стіле́ць is masculine, so it takes твій, and after це nothing changes.
+    grammar: possessives
+  - id: 14
+    tiles: Том допомага́є, а Тара́с ро́бить дома́шнє завда́ння.
+    en: Tom is helping, and Taras is doing his homework.
+    also:
+      - Тара́с ро́бить дома́шнє завда́ння, а Том допомага́є.
+      - Том допомага́є, а Тара́с дома́шнє завда́ння ро́бить.
+    extra: [допомага́ю, дома́шній]
+    why: Завда́ння is neuter, so its -я does not change as the object.
+    grammar: accusative
   - id: 11
-    type: <Тут ~ нема́є ~ виде́лки>.
-    en: There is no fork here.
-    why: What is missing is in the genitive, so виде́лка becomes виде́лки.
+    type: (|Тут) Є ніж, (але́|а) <нема́є ~ виде́лки>.
+    en: There is a knife, but there is no fork.
+    also:
+      - (|Тут) (Є ніж|Ніж є), (але́|а|проте́) <нема́є ~ виде́лки>.
+    why: The knife is there, so it keeps its dictionary form. The fork is missing, so виде́лка becomes виде́лки.
     mistakes:
-      Тут нема́є виде́лка: "After нема́є, -а becomes -и: виде́лки."
+      Є ніж, але́ нема́є виде́лка: "After нема́є, -а becomes -и: виде́лки."
+  - id: 13
+    tiles: <Гість ~ уже́ тут>, а <стільця́ ~ нема́є>.
+    en: The guest is already here, but there is no chair.
+    also:
+      - Гість тут уже́, а <стільця́ ~ нема́є>.
+    extra: [стіле́ць, стола́]
+    why: With нема́є, стіле́ць loses its е and becomes стільця́.
   - id: 12
     dictation: Стіл уже́ чи́стий.
     en: The table is already clean.
