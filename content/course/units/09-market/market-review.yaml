@@ -14,9 +14,12 @@ steps:
   - id: 1
     say: f> Шістдеся́т гри́вень за кілогра́м.
     en: Sixty hryvnias a kilo.
-    ask: Tom takes two kilos. What do they cost?
+    ask: You take two kilos. What do they cost?
     right: Сто два́дцять гри́вень.
-    wrong: [Три́дцять дві гри́вні., Сто двана́дцять гри́вень.]
+    wrong:
+      - Сто двана́дцять гри́вень.
+      - Дві́сті два́дцять гри́вень.
+      - Дві́сті двана́дцять гри́вень.
     why: Шістдеся́т is sixty, so two kilos come to a hundred and twenty.
   - id: 2
     meaning: f> Гру́ші соло́дкі й деше́ві.
@@ -24,7 +27,7 @@ steps:
     wrong:
       - The pears are sweet and expensive.
       - The pears are fresh and cheap.
-      - The pear is sweet and cheap.
+      - The pears are fresh and expensive.
     why: Both adjectives end in -і to match the plural гру́ші.
     grammar: plurals
     culture: at-the-market
@@ -32,16 +35,18 @@ steps:
     fill: Пів _кілогра́ма_ виногра́ду, будь ла́ска.
     en: Half a kilo of grapes, please.
     wrong:
-      кілогра́м: Пів takes the genitive.
+      кілогра́ми: Кілогра́ми is for two, three or four kilos.
       кілогра́мів: Кілогра́мів is for five kilos or more.
+      кілогра́м: Пів takes the genitive.
     why: Пів takes the genitive singular, кілогра́ма, and виногра́ду is "of grapes".
     grammar: genitive
   - id: 4
-    fill: Чоти́ри _бана́ни_, будь ла́ска.
-    en: Four bananas, please.
+    fill: Чоти́ри _апельси́ни_, будь ла́ска.
+    en: Four oranges, please.
     wrong:
-      бана́нів: Бана́нів is for five or more.
-      бана́н: Бана́н is for one.
+      апельси́нів: Апельси́нів is for five or more.
+      бана́ни: Бана́ни is bananas.
+      бана́нів: Бана́нів is bananas, for five or more.
     why: Like два and три, чоти́ри takes the plain plural ending.
   - id: 5
     tiles: (Ви) <^продаєте́ ~ сві́жі я́йця>?
@@ -54,29 +59,25 @@ steps:
     why: With no number in front, eggs are я́йця, the plain plural.
     grammar: plurals
   - id: 6
-    type: Скі́льки <ко́штують ~ помідо́ри>?
-    en: How much are the tomatoes?
+    type: Скі́льки ко́штують помідо́ри й пе́рець?
+    en: How much are the tomatoes and peppers?
     also:
-      - Помідо́ри скі́льки ко́штують?
-      - (По скі́льки|По чо́му|Почі́м) помідо́ри?
-      - Скі́льки ко́штують (ці помідо́ри|тома́ти)?
-      - Яка́ ціна́ (помідо́рів|на помідо́ри)?
-      - Скі́льки за помідо́ри?
-    why: The tomatoes are doing the costing, so they are in the plain plural, with ко́штують.
+      - (Скі́льки ко́штують|По скі́льки|По чо́му|Почі́м|Скі́льки за) (|ці) (помідо́ри|тома́ти) й (пе́рець|пе́рці)?
+      - Помідо́ри й пе́рець (скі́льки ко́штують|почі́м)?
+      - Яка́ ціна́ (помідо́рів і пе́рцю|на помідо́ри й пе́рець)?
+    why: The vegetables are doing the costing, so they keep their plain forms, with ко́штують.
     mistakes:
-      Скі́льки ко́штують помідо́рів: Скі́льки asks about the money here, not the tomatoes, so they stay помідо́ри.
+      Скі́льки ко́штують помідо́рів і пе́рцю: Скі́льки asks about the money here, not the vegetables, so they stay помідо́ри й пе́рець.
     grammar: plurals
   - id: 7
-    type: <(Кілогра́м|Оди́н кілогра́м|Кіло́) огіркі́в, ~ будь ла́ска>.
-    en: A kilo of cucumbers, please.
+    type: <Пів (кілогра́ма|кіло́) огіркі́в і літр молока́, ~ будь ла́ска>.
+    en: Half a kilo of cucumbers and a litre of milk, please.
     also:
-      - (Мені́|Да́йте|Да́йте мені́|Мо́жна) (кілогра́м|оди́н кілогра́м|кіло́) огіркі́в, будь ла́ска.
-      - (Мені́|Да́йте|Да́йте мені́|Мо́жна), будь ла́ска, (кілогра́м|оди́н кілогра́м|кіло́) огіркі́в.
-      - Будь ла́ска, (мені́|да́йте|да́йте мені́) (кілогра́м|оди́н кілогра́м|кіло́) огіркі́в.
-      - <Огіркі́в (кілогра́м|оди́н кілогра́м|кіло́), ~ будь ла́ска>.
-    why: After a weight, огіро́к takes the genitive plural, огіркі́в.
+      - (Мені́|Да́йте|Да́йте мені́|Мо́жна) <пів (кілогра́ма|кіло́) огіркі́в і (літр|оди́н літр) молока́, ~ будь ла́ска>.
+      - Будь ла́ска, (мені́|да́йте|да́йте мені́) пів (кілогра́ма|кіло́) огіркі́в і (літр|оди́н літр) молока́.
+    why: "After a weight or a measure the food is in the genitive: plural огіркі́в, singular молока́."
     mistakes:
-      Кілогра́м огірки́, будь ла́ска: '"Of cucumbers" ends in -ів: огіркі́в.'
+      Пів кілогра́ма огірки́ і літр молока́, будь ла́ска: '"Of cucumbers" ends in -ів: огіркі́в.'
     grammar: genitive
   - dialogue: Paying up
     lines:
@@ -91,15 +92,20 @@ steps:
     en: Two hundred and seventy-three hryvnias.
     ask: What is the total?
     right: ₴273
-    wrong: [₴217, ₴283, ₴373]
+    wrong:
+      - ₴283
+      - ₴373
+      - ₴383
     why: Дві́сті is two hundred, сімдеся́т seventy and три three. That last три is why it is гри́вні.
     culture: hryvnia
   - id: 9
     say: Ви́бачте, у ме́не ті́льки ти́сяча.
     en: Sorry, I only have a thousand.
-    ask: Why is Tom apologising?
+    ask: Why is he apologising to the seller?
     right: She will need a lot of change.
-    wrong: [He does not have enough money., He only has dollars.]
+    wrong:
+      - He has no hryvnias with him.
+      - He has only a few small coins.
     why: Ти́сяча is a thousand hryvnias, a big note for a vegetable stall.
     culture: at-the-market
   - id: 10
@@ -108,45 +114,56 @@ steps:
     wrong:
       - "Ось ре́шта: сімсо́т трина́дцять."
       - "Ось ре́шта: вісімсо́т три́дцять."
+      - "Ось ре́шта: вісімсо́т трина́дцять."
     why: Три́дцять is stressed at the front, and трина́дцять has an extra stressed -на́- in the middle.
   - id: 11
     fill: П'ятна́дцять _яє́ць_, будь ла́ска.
     en: Fifteen eggs, please.
     wrong:
       я́йця: Я́йця is the plain plural. П'ятна́дцять takes the genitive plural.
-      яйце́: Яйце́ is one egg.
+      я́блук: Я́блук is apples.
+      я́блука: Я́блука is apples, in the plain plural.
     why: The numbers in -на́дцять all take the genitive plural, яє́ць.
   - id: 12
-    tiles: <Три́ста гра́мів си́ру, ~ будь ла́ска>.
-    en: Three hundred grams of cheese, please.
+    tiles: Дві́сті гра́мів си́ру й коро́бку пе́чива, будь ла́ска.
+    en: Two hundred grams of cheese and a box of biscuits, please.
     also:
-      - <Си́ру ~ три́ста гра́мів ~ будь ла́ска>.
-    extra: [сир, три́дцять, гра́ми]
-    why: Три́ста takes гра́мів, even though it begins with три, and си́ру is "of cheese".
+      - <(Дві́сті гра́мів си́ру й коро́бку пе́чива|Коро́бку пе́чива й дві́сті гра́мів си́ру), ~ будь ла́ска>.
+    extra: [сир, два́дцять, гра́ми]
+    why: "Дві́сті takes гра́мів, and both foods are in the genitive: си́ру, пе́чива."
   - id: 13
-    type: <П'ять пиріжкі́в, ~ будь ла́ска>.
-    en: Five pies, please.
+    type: <Кі́лька пиріжкі́в і паке́т, ~ будь ла́ска>.
+    en: A few pies and a bag, please.
     also:
-      - (Мені́|Да́йте|Да́йте мені́|Мо́жна) п'ять пиріжкі́в, будь ла́ска.
-      - (Мені́|Да́йте|Да́йте мені́|Мо́жна), будь ла́ска, п'ять пиріжкі́в.
-      - Будь ла́ска, (мені́|да́йте|да́йте мені́) п'ять пиріжкі́в.
-    why: From five up, пиріжо́к takes -ів and loses its о.
+      - (Мені́|Да́йте|Да́йте мені́|Мо́жна) <(кі́лька|де́кілька|па́ру) пиріжкі́в і паке́т, ~ будь ла́ска>.
+      - Будь ла́ска, (мені́|да́йте|да́йте мені́) (кі́лька|де́кілька|па́ру) пиріжкі́в і паке́т.
+      - <(Де́кілька|Па́ру) пиріжкі́в і паке́т, ~ будь ла́ска>.
+    why: Кі́лька takes the same form as п'ять, so пиріжо́к adds -ів and loses its о.
     mistakes:
-      П'ять пиріжки́, будь ла́ска: Пиріжки́ is for two, three or four. After п'ять it is пиріжкі́в.
-  - id: 14
-    type: <(Я) купу́ю ~ о́вочі> на ри́нку.
-    en: I buy vegetables at the market.
-    also:
-      - Я <о́вочі ~ на ри́нку> купу́ю.
-      - Я о́вочі купу́ю на ри́нку.
-      - <(Я) ~ на ри́нку> купу́ю о́вочі.
-      - (Я) купу́ю на ри́нку о́вочі.
-      - (Я) купу́ю о́вочі на база́рі.
-      - <(Я) ~ о́вочі> купу́ю на база́рі.
-      - <(Я) ~ на база́рі> купу́ю о́вочі.
-    why: It is a habit, so the verb is купу́ю, and "at the market" is на ри́нку.
-    grammar: first-conjugation
+      Кі́лька пиріжки́ і паке́т, будь ла́ска: Пиріжки́ is for two, three or four. After кі́лька it is пиріжкі́в.
   - id: 15
     dictation: Це ко́штує сто гри́вень.
     en: This costs a hundred hryvnias.
     why: Сто takes the genitive plural, гри́вень.
+  - id: 14
+    type: <(Я) купу́ю ~ о́вочі й фру́кти> на ри́нку.
+    en: I buy vegetables and fruit at the market.
+    also:
+      - Я <о́вочі й фру́кти ~ на ри́нку> купу́ю.
+      - Я о́вочі й фру́кти купу́ю на ри́нку.
+      - <(Я) ~ на ри́нку> купу́ю о́вочі й фру́кти.
+      - (Я) купу́ю на ри́нку о́вочі й фру́кти.
+      - (Я) купу́ю о́вочі й фру́кти на база́рі.
+      - <(Я) ~ о́вочі й фру́кти> купу́ю на база́рі.
+      - <(Я) ~ на база́рі> купу́ю о́вочі й фру́кти.
+    why: It is a habit, so the verb is купу́ю, and "at the market" is на ри́нку.
+    grammar: first-conjugation
+  - id: 16
+    say: f> Вам ^потрі́бна коро́бка?
+    en: Do you need a box?
+    ask: A plain bag will do. What do you answer?
+    right: Ні, лише́ звича́йний паке́т.
+    wrong:
+      - Так, яка́сь вели́ка коро́бка.
+    why: Коро́бка is a box. Лише́ звича́йний паке́т asks for just an ordinary bag.
+    grammar: adjectives
