@@ -27,7 +27,6 @@ steps:
     right: The sour cream
     wrong:
       - The borshch
-      - The beetroot
     why: Без and the ending -и show which thing is missing.
     culture: borshch
   - id: 3

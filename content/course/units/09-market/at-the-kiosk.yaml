@@ -60,7 +60,6 @@ steps:
     right: Шампу́нь, будь ла́ска.
     wrong:
       - Крем, будь ла́ска.
-      - Папі́р, будь ла́ска.
     why: Шампу́нь ends in a soft sign but is masculine, so it goes with потрі́бен.
   - id: 6
     listen: Це ваш мобі́льний?
