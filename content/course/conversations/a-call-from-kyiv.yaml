@@ -64,7 +64,7 @@ turns:
         - (|У нас|Тут|Сього́дні) (|ду́же) хо́лодно.
       en: It's cold here, and it snowed in the night.
       why: 'Weather needs no "it", and snow "falls": па́дав сніг.'
-      response: Тара́с> Уже́ сніг? А яка́ температу́ра? = Snow already? And what's the temperature?
+      response: Тара́с> Спра́вді? А яка́ температу́ра? = Really? And what's the temperature?
       next: degrees
     - say: (У нас|Тут|Сього́дні|) те́пло, але́ (ці́лий день (іде́|па́дає) дощ|(іде́|па́дає) дощ (ці́лий день)|дощ іде́ ці́лий день).
       also:
@@ -85,7 +85,7 @@ turns:
   news:
     - say: (|Яка́) (чудо́ва|га́рна) новина́! (А|) коли́ (вона́ народи́лася|це ста́лося|)?
       also:
-        - (Чудо́во|Кла́сно|Ого́|Віта́ю|Як до́бре)! (|А) коли́ (|народи́лася|вона́ народи́лася)?
+        - (Чудо́во|Кла́сно|Су́пер|Спра́вді|Ого́|Віта́ю|Як до́бре)! (|А) коли́ (|народи́лася|вона́ народи́лася)?
       en: Wonderful news! And when was she born?
       why: Народи́лася agrees with вона́.
       response: Тара́с> Учо́ра вра́нці. Ка́жуть, що пла́кав на́віть та́то! = Yesterday morning. They say that even the father cried!
@@ -105,5 +105,5 @@ turns:
         - (Ви́бач,|) (мені́ (час|пора́)|му́шу бі́гти). (|Бува́й!)
       en: Sorry, I have to go. Hugs, I miss you very much!
       why: Обійма́ю, "I hug", closes a call with someone close.
-      response: Тара́с> Ми теж суму́ємо. Дзвони́! = We miss you too. Call us!
+      response: Тара́с> Па-па́! Ми суму́ємо. Дзвони́! = Bye! We miss you. Call us!
       ending: You kept a call going and heard the news.

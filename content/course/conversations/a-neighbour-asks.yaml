@@ -15,7 +15,7 @@ turns:
         - (|Я) навча́юся(|, (вивча́ю|вчу) украї́нську).
       en: I'm learning Ukrainian.
       why: Вивча́ти always names what is being learned.
-      response: Оле́на> Чудо́во! А чому́ украї́нську? = Wonderful! And why Ukrainian?
+      response: Оле́на> Чудо́во! А чому́ ви вивча́єте украї́нську? = Wonderful! And why are you learning Ukrainian?
       next: why
   job:
     - say: (Я) (лі́кар/лі́карка).

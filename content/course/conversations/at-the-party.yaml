@@ -17,7 +17,7 @@ turns:
       also:
         - (Так,) (я) дару́ю тобі́ (кни́жку|кни́гу) про мисте́цтво.
         - Так(|, тобі́|, це тобі́), це кни́жка.
-        - (|Так,) (|це) тобі́.
+        - (|Так,|Ага́,|Звича́йно,|Зві́сно,) (|це) тобі́.
       en: Yes, it's a book about art for you.
       why: Тобі́ alone means "for you".
       response: Марі́я> Чудо́вий подару́нок! А ти ^лю́биш малюва́ти? = A wonderful present! And do you like drawing?
@@ -34,7 +34,7 @@ turns:
     - say: (Так,) мені́ (ду́же) подо́бається малюва́ти.
       also:
         - (Так,) (я) (ду́же) люблю́ (малюва́ти).
-        - (Так|Ду́же|Так, ду́же).
+        - (Так|Ага́|Звича́йно|Зві́сно|Ду́же|Так, ду́же).
       en: Yes, I really like drawing.
       why: "With подо́бається, the one who likes is in the dative: мені́."
       response: Марі́я> Мені́ теж! А коли́ в те́бе день наро́дження? = Me too! And when is your birthday?
@@ -45,7 +45,7 @@ turns:
         - (Ні|Не ду́же).
       en: No, I like history more.
       why: The thing that is liked is the subject, so істо́рія does not change.
-      response: Марі́я> Тоді́ Львів — твоє́ мі́сто! А коли́ в те́бе день наро́дження? = Then Lviv is your city! And when is your birthday?
+      response: Марі́я> А я люблю́ і мисте́цтво, і істо́рію. А коли́ в те́бе день наро́дження? = I love both art and history. And when is your birthday?
       next: date
   films:
     - say: (Мені́ (найбі́льше)|Найбі́льше мені́) подо́баються старі́ фі́льми.
@@ -89,10 +89,10 @@ turns:
     - say: (Так,|Звича́йно,|Так, хо́чу,|) (мені́ (ду́же) подо́бається ця пі́сня|ця пі́сня мені́ (ду́же) подо́бається)!
       also:
         - (Так,|Звича́йно,) (я) (ду́же) люблю́ цю пі́сню!
-        - (Так|Хо́чу|Так, хо́чу|Звича́йно|Дава́й|Залюбки́)!
+        - (Так|Хо́чу|Так, хо́чу|Ага́|Звича́йно|Зві́сно|Дава́й|Залюбки́)!
       en: Yes, I really like this song!
       why: Ця пі́сня is the subject of подо́бається.
-      response: Марі́я> І мені́! Андрі́ю, му́зику! = So do I! Andrii, music!
+      response: Марі́я> Чудо́во! Андрі́ю, му́зику! = Great! Andrii, music!
       ending: You gave your present and danced with the host.
     - say: (Ви́бач,|Ні,|Ні, дя́кую,|) (я) не (танцю́ю|люблю́ танцюва́ти), але́ (|я) (люблю́|мо́жу) співа́ти.
       also:

@@ -32,7 +32,7 @@ turns:
         - (|Я) (|приї́ду) (насту́пної п'я́тниці|в насту́пну п'я́тницю).
       en: I'll arrive next Friday, late in the evening.
       why: '"Next Friday" is in the genitive, with no preposition.'
-      response: Жі́нка> Нічо́го, ми працю́ємо і вночі́. Ви бу́дете сні́дати в готе́лі? = That's fine, we're open at night too. Will you have breakfast at the hotel?
+      response: Жі́нка> До́бре, ми працю́ємо вдень і вночі́. Ви бу́дете сні́дати в готе́лі? = Good, we're open day and night. Will you have breakfast at the hotel?
       next: breakfast
   check:
     - say: На деся́те гру́дня(, на дві но́чі).
@@ -44,7 +44,7 @@ turns:
     - say: (Так,) ((я) ((хоті́в би/хоті́ла б)|хо́чу)|) (но́мер) зі сніда́нком(|, будь ла́ска).
       also:
         - Так(|, бу́ду|, будь ла́ска).
-        - Бу́ду.
+        - (Бу́ду|(|Так,) (звича́йно|зві́сно)).
       en: Yes, I would like a room with breakfast.
       why: '"With" is з and the instrumental, and зі is easier to say before сн-.'
       response: Жі́нка> До́бре. А як ви бу́дете ї́хати до Льво́ва? = Good. And how will you be travelling to Lviv?
@@ -88,7 +88,7 @@ turns:
         - (Дя́кую, не тре́ба|Ні, дя́кую).
       en: Thank you, but a friend will meet me.
       why: Зустрі́не is perfective, so it is future without бу́де.
-      response: Жі́нка> Чудо́во. Тоді́ до зу́стрічі у Льво́ві! = Excellent. See you in Lviv, then!
+      response: Жі́нка> Гара́зд. Тоді́ до зу́стрічі у Льво́ві! = All right. See you in Lviv, then!
       next: bye
   question:
     - say: (Так.) (|Чи) (у но́мері ^бу́дуть|бу́дуть у но́мері|у но́мері є) (рушники́ й ми́ло|ми́ло й рушники́)?

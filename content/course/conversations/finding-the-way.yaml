@@ -79,7 +79,7 @@ turns:
         - (|Ні,) (|це) все, дя́кую.
       en: No, thank you, that's all. You know this district well!
       why: Райо́н does not change as the object of зна́єте.
-      response: Чолові́к> Звича́йно, я тут живу́. А ви де живете́? = Of course, I live here. And where do you live?
+      response: Чолові́к> Це мій райо́н, я тут живу́. А ви де живете́? = This is my district, I live here. And where do you live?
       next: live
   lift:
     - say: (А) (в суперма́ркеті|там) ^є ліфт?

@@ -60,7 +60,7 @@ turns:
         - Ні(|, не столи́ця).
       en: No, but it's very famous.
       why: Воно́ stands for мі́сто, which is neuter.
-      response: Іри́на> Чудо́во! Ще ча́ю? = Wonderful! More tea?
+      response: Іри́на> Ціка́во! Ще ча́ю? = Interesting! More tea?
       next: leave
     - say: Так(, це столи́ця|, столи́ця|).
       en: Yes, it's the capital.
@@ -79,7 +79,6 @@ turns:
     - say: (Дя́кую,|Ні, дя́кую,|Ви́бачте,|) (але́) мені́ (|вже) (час|пора́) (|іти́).
       also:
         - (Дя́кую,|Ні, дя́кую,|Ви́бачте,) (але́) мені́ (|вже) тре́ба йти.
-        - Ні, дя́кую.
         - (Дя́кую,|Ні, дя́кую,|) (|вже) (пора́|час іти́|му́шу йти).
       en: Thank you, but it's time for me to go.
       why: Мені́ час is literally "to me it is time".

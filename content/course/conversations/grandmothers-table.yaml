@@ -17,7 +17,7 @@ turns:
         - (Варе́ники|Варе́ників)(|, будь ла́ска). (|(Ті́льки|Але́) виде́лки нема́є.)
       en: Varenyky, please. But I have no fork.
       why: After нема́є, виде́лка becomes виде́лки.
-      response: Га́нна> Ось чи́ста виде́лка. А цибу́лю ви їсте́? = Here's a clean fork. And do you eat onion?
+      response: Га́нна> Ось варе́ники й чи́ста виде́лка. А цибу́лю ви їсте́? = Here are your varenyky and a clean fork. And do you eat onion?
       next: onion
   cream:
     - say: (Так, (|да́йте)|Да́йте|) тро́хи смета́ни(, будь ла́ска).
@@ -40,7 +40,7 @@ turns:
     - say: (Так,) (я) (ду́же) люблю́ цибу́лю.
       also:
         - Так(|, їм|, (ду́же) люблю́).
-        - (Їм|Звича́йно|Люблю́|Ду́же люблю́).
+        - (Їм|Звича́йно|Зві́сно|Люблю́|Ду́же люблю́).
       en: Yes, I really like onion.
       why: Цибу́ля becomes цибу́лю after люблю́.
       response: Га́нна> Тоді́ смачно́го! А що ви хо́чете пи́ти? = Then enjoy! And what would you like to drink?

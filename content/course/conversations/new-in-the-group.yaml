@@ -49,11 +49,11 @@ turns:
         - (Ні|Не ду́же).
       en: No, I live nearby.
       why: Живу́ is the я form of жи́ти.
-      response: Софі́я> Я теж! Ось моя́ адре́са. = Me too! Here's my address.
+      response: Софі́я> Я теж живу́ бли́зько! Ось моя́ адре́са. = I live nearby too! Here's my address.
       next: neighbour
     - say: (Так,) (я живу́|живу́|) (|ду́же) дале́ко.
       also:
-        - Так.
+        - (Так|Ага́).
       en: Yes, I live far away.
       why: Живу́ is the я form of жи́ти.
       response: Софі́я> А я живу́ бли́зько. Мо́жна твій но́мер? = And I live nearby. May I have your number?
@@ -65,7 +65,7 @@ turns:
       response: Софі́я> Чудо́во! До зу́стрічі! = Great! See you!
       next: bye
   phone:
-    - say: (Так,|Звича́йно,|Так, звича́йно,|) нуль, шість, сім, два, п'ять.
+    - say: (Так,|Ага́,|Звича́йно,|Зві́сно,|Так, звича́йно,|Так, зві́сно,|) нуль, шість, сім, два, п'ять.
       en: "Yes: zero, six, seven, two, five."
       why: A phone number can be given one digit at a time.
       response: Софі́я> Дя́кую! До зу́стрічі! = Thanks! See you!

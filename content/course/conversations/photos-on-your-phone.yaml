@@ -93,7 +93,7 @@ turns:
         - (Ні|Ще ні)(|, але́ хло́пець є).
       en: No, but she has a boyfriend.
       why: After у or в, "her" is не́ї.
-      response: Га́нна> Чудо́во. А це чий соба́ка? = Lovely. And whose dog is this?
+      response: Га́нна> Розумі́ю. А це чий соба́ка? = I see. And whose dog is this?
       next: dog
     - say: (Так,) (ось|це) її́ чолові́к.
       also:

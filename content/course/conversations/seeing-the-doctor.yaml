@@ -19,7 +19,7 @@ turns:
         - Нога́.
       en: I fell in the street, and now my leg hurts a lot.
       why: A man says впав and a woman впа́ла.
-      response: Лі́карка> Коли́ це було́? Ви ^мо́жете ходи́ти? = When was that? Can you walk?
+      response: Лі́карка> Коли́ вона́ почала́ болі́ти? Ви ^мо́жете ходи́ти? = When did it start to hurt? Can you walk?
       next: leg
   fever:
     - say: (Так,) (уночі́|) (в ме́не) (була́ температу́ра|було́|була́|) три́дцять ві́сім (|гра́дусів).
@@ -34,7 +34,7 @@ turns:
         - (Ні|Нема́є|Ні, нема́є)(|, ті́льки ка́шель|, але́ ка́шляю).
       en: No, I have no temperature, but I have a bad cough.
       why: After нема́є, температу́ра becomes температу́ри.
-      response: Лі́карка> Так, я чу́ю. У вас ^є алергі́я на лі́ки? = Yes, I can hear it. Are you allergic to any medicine?
+      response: Лі́карка> До́бре. А ка́шель я чу́ю. У вас ^є алергі́я на лі́ки? = Good. But I can hear the cough. Are you allergic to any medicine?
       next: allergy
   leg:
     - say: (|Це було́|Це ста́лося) учо́ра (вве́чері). (Я) (мо́жу ходи́ти|ходи́ти мо́жу), але́ (ті́льки|ду́же|) пові́льно.

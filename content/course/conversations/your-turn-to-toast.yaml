@@ -76,11 +76,11 @@ turns:
   easter:
     - say: (|Так,) (Обов'язко́во|Звича́йно|) приї́ду! (Я) хо́чу (поба́чити|подиви́тися), як (ви) (ро́бите|малю́єте|пи́шете) писанки́.
       also:
-        - (Так,) (обов'язко́во|звича́йно) (|приї́ду)!
+        - (Так,) (обов'язко́во|звича́йно|зві́сно) (|приї́ду)!
         - (Так|Приї́ду|Так, приї́ду)!
       en: I'll definitely come! I want to see how you make pysanky.
       why: "Приї́ду is perfective: one arrival, in the future."
-      response: Васи́ль> І па́ску теж поба́чите! Ще куті́? = You'll see the paska too! More kutia?
+      response: Васи́ль> Поба́чите і писанки́, і па́ску! Ще куті́? = You'll see both the pysanky and the paska! More kutia?
       next: more
     - say: (Я) (ще) не зна́ю, але́ ((|я) приї́ду, якщо́ (в ме́не) бу́де відпу́стка|якщо́ (в ме́не) бу́де відпу́стка, (|то) (|я) приї́ду).
       also:
@@ -96,7 +96,7 @@ turns:
         - (Так|Тро́хи|Тро́шки|Так, тро́хи)(|, будь ла́ска|, дя́кую).
       en: Yes, a little, please. I wish you all happiness and health in the new year!
       why: What you wish is in the genitive.
-      response: Васи́ль> І вам! З Нови́м ро́ком! = And to you! Happy New Year!
+      response: Васи́ль> Смачно́го! З Нови́м ро́ком! = Enjoy! Happy New Year!
       ending: You gave a toast at a Ukrainian family table.
     - say: (Дя́кую,|Ні, дя́кую,) (|мені́) до́сить. (Хай|Неха́й) (цей|нови́й|цей нови́й) рік бу́де (для вас) (щасли́вим|щасли́вий)!
       also:

@@ -51,7 +51,7 @@ exercises:
     en: I love potatoes.
     wrong:
       карто́пля: Карто́пля is the dictionary form. What you love has to change.
-      карто́плею: Карто́плею is for "with potatoes", after з.
+      карто́плі: Карто́плі is for "of potatoes", or after нема́є.
     why: A feminine word in -я ends in -ю when the action is aimed at it.
   - id: 3
     fill: Вона́ лю́бить _шокола́д_.

@@ -17,7 +17,7 @@ blocks:
       - Це брат і сестра́. = They are brother and sister.
       - f> Я зі Льво́ва. = I am from Lviv.
   - text: |
-      Some longer words have twins too: він **у**до́ма, but вона́ **в**до́ма, and він **і**де́, but вона́ **й**де. A sentence usually starts with the vowel: **У**чо́ра був дощ. You will also hear **та** for "and".
+      Some longer words have twins too: він **у**до́ма, but вона́ **в**до́ма, and він **і**де́, but вона́ **й**де. At the start of a sentence, such a word usually has the vowel: **У**чо́ра був дощ. You will also hear **та** for "and".
 
       **Watch out.** Before в, ф and clusters such as льв, use **у** even after a vowel: живу́ **у** Льво́ві. Before й, я, ю, є and ї, use **і**: ти **і** я. If you pick the other twin, people will still understand you.
 exercises:

@@ -49,7 +49,7 @@ exercises:
     en: What are you reading? (informal)
     wrong:
       чита́єте: Чита́єте goes with ви.
-      чита́ю: Чита́ю goes with я.
+      чита́ємо: Чита́ємо goes with ми.
     why: With ти the ending is -єш.
   - id: 3
     fill: Вона́ _живе́_ у Льво́ві.

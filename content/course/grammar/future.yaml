@@ -47,7 +47,7 @@ exercises:
     en: What will you be doing? (polite)
     wrong:
       бу́деш: Бу́деш goes with ти.
-      бу́дуть: Бу́дуть goes with вони́.
+      бу́демо: Бу́демо goes with ми.
     why: With ви the form is бу́дете.
   - id: 4
     fill: Я _подзвоню́_ за́втра.
@@ -62,6 +62,7 @@ exercises:
     wrong:
       прочита́ти: Прочита́ти is perfective, and cannot follow бу́ду.
       чита́ю: Only бу́ду takes the я ending.
+      прочита́ю: Прочита́ю is a future by itself, and cannot follow бу́ду.
     why: Бу́ду goes with the verb for an activity, чита́ти.
   - id: 6
     fill: Том _приї́де_ в гру́дні.

@@ -44,6 +44,7 @@ exercises:
     wrong:
       ти: Ти cannot follow у. It becomes те́бе.
       вас: У вас is polite or plural.
+      ви: Ви is polite or plural, and cannot follow у.
     why: To a friend, you have is у те́бе є.
   - id: 3
     fill: У _не́ї_ є син.
@@ -51,6 +52,7 @@ exercises:
     wrong:
       ньо́го: У ньо́го means he has.
       вона́: Вона́ cannot follow у. It becomes не́ї.
+      він: Він means he, and cannot follow у.
     why: She has is у не́ї є.
   - id: 4
     fill: У нас є _маши́на_.
@@ -72,4 +74,5 @@ exercises:
     wrong:
       нас: У нас means we have.
       вони́: Вони́ cannot follow у. It becomes них.
+      ми: Ми means we, and cannot follow у.
     why: They have is у них є.

@@ -43,6 +43,7 @@ exercises:
     wrong:
       да́йте: Да́йте goes with ви.
       дає́ш: Дає́ш says that you give. It does not ask.
+      даєте́: Даєте́ goes with ви, and says that you give. It does not ask.
     why: To someone you call ти, the request is the short form, дай.
   - id: 3
     fill: _Відкри́йте_ рот, будь ла́ска.

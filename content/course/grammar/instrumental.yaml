@@ -67,6 +67,7 @@ exercises:
     wrong:
       мені́: Мені́ means to me.
       тобо́ю: З тобо́ю means with you.
+      тобі́: Тобі́ means to you.
     why: With me is always зі мно́ю.
   - id: 5
     fill: Мо́жна плати́ти _ка́рткою_?

@@ -46,8 +46,8 @@ exercises:
     fill: Ось _сік_.
     en: Here is the juice.
     wrong:
-      кіт: Кіт reads kit and is a cat.
       син: Син has и, the i of bit, and is a son.
+      суп: Суп has у, the oo of boot, and is soup.
     why: "Сік reads sik: с is always s, and і is the ee of meet."
   - id: 2
     fill: Де _вода́_?

@@ -15,6 +15,7 @@ blocks:
       - чи | or, in a question
       - бо | because
       - тому́ що | because, a little more formal
+      - тому́ | so, that is why
       - що | that
       - коли́ | when
       - якщо́ | if

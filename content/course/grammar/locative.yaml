@@ -50,7 +50,7 @@ exercises:
     en: The phone is on the table.
     wrong:
       стіл: На стіл would mean onto the table.
-      столо́м: Столо́м does not follow на.
+      стола́: Стола́ means of the table.
     why: Стіл adds -і, and the і inside it becomes о.
   - id: 3
     fill: Ма́ма за́раз в _апте́ці_.

@@ -8,11 +8,12 @@ blocks:
       - f> Я не розумі́ю. = I don't understand.
       - Ні, це не вокза́л. = No, this is not the station.
   - text: |
-      Words for "nothing" and "never" start with **ні-**, and the action word (the verb) still keeps its **не**. This double negative is the only correct way to say it.
+      Words for "nothing", "nobody" and "never" start with **ні-**, and the action word (the verb) still keeps its **не**. This double negative is the only correct way to say it.
   - table:
       - Ukrainian | Word for word | Meaning
       - Я не зна́ю. | I not know | I don't know.
       - Я нічо́го не зна́ю. | I nothing not know | I know nothing.
+      - Ніхто́ не зна́є. | nobody not knows | Nobody knows.
       - Я ніко́ли не сні́даю. | I never not breakfast | I never have breakfast.
   - examples:
       - Я нічо́го не розумі́ю. = I don't understand anything.
@@ -39,7 +40,7 @@ exercises:
     en: I don't understand anything.
     wrong:
       ні: The word before a verb is не, even after нічо́го.
-      теж: Теж means too, and leaves the verb without the не that it needs.
+      на: На means on, and leaves the verb without the не that it needs.
     why: 'Нічо́го and не work together: word for word, "I nothing not understand".'
   - id: 4
     fill: Ще _ні_.

@@ -35,7 +35,7 @@ exercises:
     en: They are already here.
     wrong:
       Вона́: Вона́, ending in -а, means she.
-      Ви: Ви means you.
+      Воно́: Воно́, ending in -о, means it.
     why: Вони́ means they, and no word for are follows it.
   - id: 3
     fill: _Це_ вокза́л.

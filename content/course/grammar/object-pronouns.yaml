@@ -37,6 +37,7 @@ exercises:
     wrong:
       ти: Ти is for the one who acts. Here you are the one being heard.
       вас: Вас is polite or plural.
+      ви: Ви is polite or plural, and is for the one who acts.
     why: The hearing is aimed at you, so ти becomes тебе́.
   - id: 2
     fill: Ви _мене́_ розумі́єте?
@@ -65,6 +66,7 @@ exercises:
     wrong:
       ми: Ми is for those who act, like English we.
       вас: Вас means you.
+      ви: Ви means you, and is for those who act.
     why: The invitation is aimed at us, so ми becomes нас.
   - id: 6
     fill: Я ча́сто ду́маю про _них_.

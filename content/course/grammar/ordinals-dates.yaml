@@ -49,7 +49,7 @@ exercises:
     en: Our flat is the third one.
     wrong:
       тре́тій: Тре́тій is for masculine words.
-      три: Три is three, not third.
+      тре́тє: Тре́тє is for neuter words.
     why: Кварти́ра is feminine, and тре́тій has the soft ending -я.
   - id: 3
     fill: Ми живемо́ на _п'я́тому_ по́версі.
@@ -63,7 +63,7 @@ exercises:
     en: Today is the first of May.
     wrong:
       пе́рший: A date takes the neuter ending.
-      оди́н: Оди́н is one, not first.
+      пе́рша: Пе́рша is feminine, and names an hour, not a date.
     why: To name the date, use the ending -е.
   - id: 5
     fill: Вечі́рка _деся́того_ че́рвня.

@@ -52,8 +52,8 @@ exercises:
     fill: Ду́же _дя́кую_!
     en: Thank you very much!
     wrong:
-      перепро́шую: Перепро́шую apologises.
       до́бре: Ду́же до́бре means very good.
+      пі́зно: Ду́же пі́зно means very late.
     why: Ду́же, very, makes дя́кую warmer.
   - id: 5
     fill: _На_ добра́ніч!

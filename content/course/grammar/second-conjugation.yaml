@@ -46,8 +46,8 @@ exercises:
     fill: Що ти _ро́биш_?
     en: What are you doing? (informal)
     wrong:
-      роблю́: Роблю́ goes with я.
       ро́бить: Ро́бить goes with він or вона́.
+      ро́бите: Ро́бите goes with ви.
     why: With ти this pattern ends in -иш.
   - id: 2
     fill: Я _сиджу́_ вдо́ма.

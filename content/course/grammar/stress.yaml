@@ -24,14 +24,14 @@ blocks:
       **Watch out.** Words that you know from English often have their stress somewhere else: телефо́н, метро́, музе́й. And do not let the weak vowels fade to "uh", as they do in English.
 exercises:
   - id: 1
-    say: вода́
-    en: water
+    say: маши́на
+    en: car
     ask: Which syllable is stressed?
     right: The second
     wrong:
-      The first: The first syllable is a clear vo, but it is the weaker one.
-      Both equally: One syllable always stands out. Here it is da.
-    why: Вода́ is vo-DA, with the mark over the last vowel.
+      The first: The first syllable is a clear ma, but a light one.
+      The third: The last syllable, na, is light.
+    why: Маши́на is ma-SHY-na, with the mark over the middle vowel.
   - id: 2
     say: ву́лиця
     en: street
@@ -62,11 +62,11 @@ exercises:
     why: "There is a syllable for each vowel: u-kra-YI-na."
   - id: 5
     say: молоко́
-    written: true
     en: milk
-    ask: How do the first two vowels sound?
-    right: Like a clear o
+    ask: Which of these do you hear?
+    right: mo-lo-KO
     wrong:
-      Like a: Ukrainian о does not turn into a when it is unstressed.
-      Like a weak uh: English weakens its vowels like that, but Ukrainian keeps them clear.
+      ma-lo-KO: The first о does not turn into a, though it is unstressed.
+      mo-la-KO: The second о does not turn into a, though it is unstressed.
+      ma-la-KO: Ukrainian о stays round when it is unstressed.
     why: Молоко́ is mo-lo-KO, with three round vowels and the stress on the last.

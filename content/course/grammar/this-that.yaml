@@ -32,6 +32,7 @@ exercises:
     wrong:
       Ця: Ця is for feminine words, such as ша́пка.
       Той: Той means that, the one further off.
+      Та: Та means that, and is for feminine words.
     why: Светр is masculine and near, so it takes цей.
   - id: 2
     fill: Скі́льки ко́штує _ця_ футбо́лка?
@@ -46,6 +47,7 @@ exercises:
     wrong:
       та: Су́кню has changed its ending, and та has to follow.
       цю: Цю means this, the one near you.
+      ця: Ця means this, and has not changed along with су́кню.
     why: The dress is what you try on, so та су́кня becomes ту су́кню.
   - id: 4
     fill: _Ці_ штани́ до́вгі.
@@ -53,6 +55,7 @@ exercises:
     wrong:
       Цей: Цей is for one masculine thing.
       Ті: Ті means those.
+      Той: Той means that, and is for one masculine thing.
     why: Штани́ is plural, so it takes ці.
   - id: 5
     fill: _Це_ моя́ ша́пка.

@@ -12,7 +12,7 @@ blocks:
   - text: |
       "In the morning" is one word, **вра́нці**. So are вдень (in the daytime), вве́чері (in the evening) and вночі́ (at night). The seasons work the same way: навесні́, влі́тку, восени́, взи́мку.
 
-      The clock counts hours as first, second, third. Two o'clock is дру́г**а** годи́на, "the second hour". For "at", put **о** in front (**об** before a vowel) and change the ending to **-ій**. Minutes simply follow: о сьо́мій три́дцять.
+      The clock counts hours as first, second, third. Two o'clock is дру́г**а** годи́на, "the second hour". For "at", put **о** in front (**об** before a vowel) and change the ending to **-ій**. Minutes simply follow: о сьо́мій три́дцять. In conversation, that is also о **пів на** во́сьму, "half towards the eighth".
   - table:
       - Clock | It is | At
       - 1:00 | пе́рша | о пе́ршій
@@ -46,6 +46,7 @@ exercises:
     wrong:
       Уве́чері: Уве́чері means in the evening.
       Ра́нок: Ра́нок names the morning, but does not say when.
+      Ве́чір: Ве́чір names the evening.
     why: Ура́нці, or вра́нці, is "in the morning", all in one word.
   - id: 2
     fill: За́раз _дру́га_ годи́на.

@@ -46,7 +46,7 @@ exercises:
     en: Where are you? (to two friends)
     wrong:
       ти: Ти is only ever one person.
-      вони́: Вони́ means they.
+      ми: Ми means we.
     why: Two or more people are always ви, even close friends.
   - id: 4
     fill: Ви _розумі́єте_?
@@ -60,12 +60,13 @@ exercises:
     en: Do you speak Ukrainian? (informal)
     wrong:
       гово́рите: The ending -те goes with ви.
-      говорю́: Говорю́ means I speak.
+      гово́рить: Гово́рить means he or she speaks.
     why: After ти the verb ends in -ш.
   - id: 6
     fill: _Ви́бач_, ти вдо́ма?
     en: Sorry, are you at home? (informal)
     wrong:
       Ви́бачте: Ви́бачте goes with ви, and this sentence has ти.
-      Дя́кую: Дя́кую means thank you.
+      Повтори́: Повтори́ asks a friend to say it again.
+      Повторі́ть: Повторі́ть politely asks someone to say it again.
     why: Someone you call ти gets the short form, ви́бач.

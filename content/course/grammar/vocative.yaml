@@ -53,6 +53,7 @@ exercises:
     wrong:
       бабу́ся: This form talks about her, not to her.
       діду́сю: This calls Grandpa.
+      діду́сь: This talks about Grandpa.
     why: Fond words in -я, such as бабу́ся, end in -ю when you speak to the person.
   - id: 4
     fill: До́брий день, _па́не_ Васи́лю!

@@ -37,14 +37,18 @@ phrases:
   - Дя́кую, ось ва́ша ба́нка. = Thank you, here is your jar.
 quiz:
   - id: 1
-    meaning: f> Ми копа́ємо карто́плю.
+    say: f> Ми копа́ємо карто́плю.
     en: We are digging potatoes.
-    wrong: [We are making jam., We are baking a pumpkin.]
+    ask: What is her family busy with?
+    right: The potatoes
+    wrong: [The pumpkins, The cucumbers]
     why: Карто́пля is potatoes, and digging them is a job for the whole family.
   - id: 2
     listen: Я допоможу́!
     en: I'll help!
-    wrong: [Яки́й вели́кий гарбу́з!, Це дома́шнє варе́ння.]
+    wrong:
+      Я подзвоню́!: That is "I'll ring".
+      Я почека́ю!: That is "I'll wait".
     why: Я допоможу́, said "ya dopomozhu", is an offer that will be taken up at once.
   - id: 3
     fill: Дя́кую, ось ва́ша _ба́нка_.
@@ -54,9 +58,9 @@ quiz:
       варе́ння: Варе́ння is the jam, which you have eaten.
     why: Ба́нка, said "banka", is a jar, and it always goes back to its owner.
   - id: 4
-    say: f> Вона́ дала́ йому́ гарбуза́.
-    en: She turned him down.
-    ask: She gave him a pumpkin. What does that mean?
-    right: She will not marry him
-    wrong: [She will marry him, She wants him to stay for dinner]
-    why: A гарбу́з was the traditional way of saying no to a suitor.
+    say: Яки́й вели́кий гарбу́з!
+    en: What a big pumpkin!
+    ask: What has caught his eye?
+    right: A big pumpkin
+    wrong: [A big cabbage, A big cellar]
+    why: Гарбу́з is a pumpkin. Handing one to a suitor was the traditional way of saying no.

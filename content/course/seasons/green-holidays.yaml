@@ -45,17 +45,17 @@ quiz:
   - id: 2
     say: f> Це руса́лка.
     en: That is a water spirit.
-    ask: What did people carry to keep her away?
-    right: Wormwood
-    wrong: [Sorrel, Strawberries]
-    why: A руса́лка was said to hate the bitter smell of wormwood.
+    ask: What is she pointing out?
+    right: A water spirit
+    wrong: [A green branch, A scented herb]
+    why: A руса́лка is the spirit who was said to leave her river in these days.
   - id: 3
-    say: Зеле́ний борщ, будь ла́ска.
-    en: Green borshch, please.
-    ask: What gives this soup its colour and its sour taste?
-    right: Sorrel
-    wrong: [Mint, Beetroot]
-    why: Зеле́ний means green, and the green is щаве́ль, sorrel.
+    say: f> Я люблю́ полуни́цю.
+    en: I love strawberries.
+    ask: Which food is she talking about?
+    right: Strawberries
+    wrong: [New potatoes, Green borshch]
+    why: Полуни́ця is strawberries, and it ends in -ю after люблю́, "I love".
   - id: 4
     fill: Це _м'я́та_.
     en: This is mint.

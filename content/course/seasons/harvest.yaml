@@ -37,9 +37,11 @@ phrases:
   - Хліб — усьому́ голова́. = Bread is the head of everything.
 quiz:
   - id: 1
-    meaning: f> Га́рного врожа́ю!
+    say: f> Га́рного врожа́ю!
     en: Have a good harvest!
-    wrong: [Pass the bread!, Welcome!]
+    ask: What is she doing?
+    right: Wishing you a good crop
+    wrong: [Asking you for the bread, Welcoming you as a guest]
     why: Врожа́й is the crop, and this wish suits a farmer or anyone with a vegetable patch.
   - id: 2
     fill: f> Переда́йте _хліб_, будь ла́ска.
@@ -51,14 +53,14 @@ quiz:
   - id: 3
     say: f> Ласка́во про́симо!
     en: Welcome!
-    ask: Your host says this and holds out a loaf with salt. What do you do?
-    right: Break off a piece, dip it and eat it
-    wrong: [Turn the loaf upside down, Throw the salt over your shoulder]
-    why: Ласка́во про́симо means "welcome", and tasting the bread accepts it.
+    ask: When would you hear this?
+    right: When guests arrive
+    wrong: [When grain is cut, When dinner ends]
+    why: Ласка́во про́симо means "welcome". An honoured guest hears it with the bread and salt.
   - id: 4
     say: Корова́й.
     en: A ceremonial loaf.
-    ask: Where are you most likely to be given a piece of this?
-    right: At a wedding
-    wrong: [At an everyday breakfast, On a night train]
+    ask: What is this?
+    right: A wedding loaf
+    wrong: [A corn wreath, A wheat sheaf]
     why: The корова́й is the decorated wedding loaf. The everyday one is a паляни́ця.

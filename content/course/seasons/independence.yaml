@@ -39,17 +39,16 @@ phrases:
   - Бажа́ю ми́ру й перемо́ги. = I wish you peace and victory.
 quiz:
   - id: 1
-    say: З Днем Незале́жності!
-    written: true
+    listen: З Днем Незале́жності!
     en: Happy Independence Day!
-    ask: On which date do you send this message?
-    right: 24 August
-    wrong: [1 December, 1 January]
-    why: Parliament declared independence on 24 August 1991, and voters confirmed it that December.
+    wrong:
+      З Днем Конститу́ції!: That is for Constitution Day.
+      З Днем вишива́нки!: That is for Vyshyvanka Day.
+    why: Незале́жність is independence. Send this greeting on 24 August.
   - id: 2
     meaning: f> Си́ній і жо́втий.
     en: Blue and yellow.
-    wrong: [Sky and wheat., Peace and victory.]
+    wrong: [Peace and victory., Flag and trident.]
     why: Си́ній is the blue at the top of the flag, and жо́втий is the yellow below.
   - id: 3
     fill: Це наш _пра́пор_.
@@ -64,6 +63,6 @@ quiz:
     ask: What is the answer?
     right: Геро́ям сла́ва!
     wrong:
-      Це Украї́на.: That is "this is Ukraine".
-      Це наш пра́пор.: That is "this is our flag".
+      Ки́єву сла́ва!: That would be "glory to Kyiv".
+      Козака́м сла́ва!: That would be "glory to the Cossacks".
     why: The answer gives back the word сла́ва, glory, and offers it to the heroes.

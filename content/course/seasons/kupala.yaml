@@ -40,14 +40,14 @@ quiz:
   - id: 1
     say: f> Це мій віно́к.
     en: This is my wreath.
-    ask: What will she do with it at dusk?
-    right: Float it on the river
-    wrong: [Bury it in the forest, Brew it for tea]
+    ask: What is she talking about?
+    right: A wreath
+    wrong: [A flower, A fern]
     why: A віно́к is a wreath, and the way it floats tells her fortune.
   - id: 2
     meaning: f> Дай ру́ку!
     en: Give me your hand!
-    wrong: [Look at the flowers!, Mind the fire!]
+    wrong: [Let's jump together!, What a beautiful night!]
     why: Дай is "give" and ру́ку is "hand". Couples jump the fire without letting go.
   - id: 3
     fill: Обере́жно, _вого́нь_!
@@ -59,12 +59,12 @@ quiz:
   - id: 4
     say: Я шука́ю цвіт па́пороті.
     en: I am looking for the fern flower.
-    ask: Why will this search take a long time?
-    right: Ferns have no flowers
-    wrong: [Ferns flower only in winter, Ferns grow only under water]
-    why: Цвіт па́пороті, the fern flower, blooms only in the legend.
+    ask: What is he doing?
+    right: Looking for a flower
+    wrong: [Jumping over a fire, Floating a wreath]
+    why: Шука́ю is "I am looking for". Цвіт па́пороті, the fern flower, blooms only in the legend.
   - id: 5
     listen: f> Яка́ га́рна ніч!
     en: What a beautiful night!
-    wrong: [Які́ га́рні кві́ти!, Стриба́ймо ра́зом!]
-    why: The last word is ніч, said "nich", which is night.
+    wrong: [Яка́ те́пла ніч!, Яка́ га́рна рі́чка!, Яка́ те́пла рі́чка!]
+    why: Га́рна is "beautiful", and ніч, said "nich", is night.

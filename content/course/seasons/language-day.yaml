@@ -37,16 +37,18 @@ phrases:
   - f> Яке́ га́рне сло́во! = What a beautiful word!
 quiz:
   - id: 1
-    say: f> Ми пи́шемо дикта́нт.
-    en: We are writing a dictation.
-    ask: The whole country is writing it. Where is the text coming from?
-    right: The radio
-    wrong: [A church pulpit, The morning paper]
-    why: The дикта́нт is read on the radio, so that everyone writes it at the same moment.
+    say: Повторі́ть, будь ла́ска.
+    en: Please say that again.
+    ask: What does he want you to do?
+    right: Repeat it
+    wrong: [Mark it, Spell it]
+    why: Повторі́ть asks for a repeat, which everyone wants during the dictation.
   - id: 2
-    meaning: Я вивча́ю украї́нську мо́ву.
+    say: Я вивча́ю украї́нську мо́ву.
     en: I am learning Ukrainian.
-    wrong: [I am writing a dictation., I live in Ukraine.]
+    ask: What is he telling you?
+    right: What he is learning
+    wrong: [What he is writing, What he is reading]
     why: Вивча́ю is "I am learning", and мо́ва is a language.
   - id: 3
     fill: f> Яке́ га́рне _сло́во_!
@@ -57,9 +59,8 @@ quiz:
     why: Сло́во, said "slovo", is a word.
   - id: 4
     say: Ґу́дзик.
-    written: true
     en: A button.
-    ask: What happened to the first letter of this word?
-    right: It was banned in 1933 and came back in 1990
-    wrong: [It was invented for the radio, It was borrowed from English]
-    why: Ґу́дзик starts with ґ, the hard g that spent 57 years outside the alphabet.
+    ask: What does this word mean?
+    right: A button
+    wrong: [A letter, A poster]
+    why: Ґу́дзик, a button, starts with ґ, the hard g that spent 57 years outside the alphabet.

@@ -38,26 +38,26 @@ phrases:
   - f> Бог прости́ть, і я проща́ю. = God will forgive, and so do I.
 quiz:
   - id: 1
-    say: f> Це варе́ники з си́ром.
-    en: These are varenyky with cheese.
-    ask: What is inside these dumplings?
-    right: Curd cheese
-    wrong: [Minced meat, Sour cabbage]
-    why: Сир is cheese, and з си́ром is "with cheese". Meat is already off the table this week.
+    say: Я люблю́ нали́сники.
+    en: I love filled pancakes.
+    ask: Which food is he talking about?
+    right: Filled pancakes
+    wrong: [Curd cheese, Fresh butter]
+    why: Нали́сники are thin pancakes, rolled round curd cheese and baked in butter.
   - id: 2
     say: f> Коло́дка.
     en: A little log.
-    ask: Who had one of these tied on?
-    right: Those who had not yet married
-    wrong: [Those who came late to dinner, Those who had just had a baby]
-    why: The коло́дка was a joking penalty for staying single, and a treat got it off.
+    ask: What is this?
+    right: A little log
+    wrong: [A thin pancake, A white cheese]
+    why: The коло́дка, a little log, was a joking penalty for staying single.
   - id: 3
     meaning: Ще ні!
     en: Not yet!
-    wrong: [Forgive me!, More butter!]
+    wrong: [Forgive me!, So do I!]
     why: Ще is "still" and ні is "no", so together they say "not yet".
   - id: 4
     listen: Прости́ мені́.
     en: Forgive me.
-    wrong: [Я люблю́ нали́сники., Ти одру́жений?]
-    why: People say прости́ мені́ to one another on the last Sunday before Lent.
+    wrong: [Прости́ йому́., Скажи́ мені́., Скажи́ йому́.]
+    why: People say прости́ мені́, "forgive me", to one another on the last Sunday before Lent.

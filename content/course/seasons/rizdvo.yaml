@@ -41,10 +41,10 @@ quiz:
   - id: 1
     say: f> Я ба́чу зі́рку!
     en: I can see a star!
-    ask: A child calls this out on Christmas Eve. What happens next?
-    right: The family sits down to supper
-    wrong: [The family goes to bed, The sheaf is carried out]
-    why: The Holy Supper begins when the first зі́рка, star, is seen.
+    ask: What is she doing?
+    right: Pointing out a star
+    wrong: [Offering you a dish, Asking for a carol]
+    why: Ба́чу is "I see". The Holy Supper begins when the first зі́рка, star, appears.
   - id: 2
     fill: Це _діду́х_.
     en: This is the Christmas sheaf.
@@ -56,13 +56,15 @@ quiz:
     say: f> Скушту́йте кутю́!
     en: Try the kutia!
     ask: What are you about to taste?
-    right: Wheat with honey and poppy seed
-    wrong: [Tiny mushroom dumplings, Roast goose]
-    why: Кутя́ is the first of the twelve meatless dishes.
+    right: Wheat with honey
+    wrong: [Soup with dumplings, Herring with beans]
+    why: Кутя́, boiled wheat with honey and poppy seed, is the first of the twelve dishes.
   - id: 4
-    meaning: f> ^Мо́жна колядува́ти?
+    say: f> ^Мо́жна колядува́ти?
     en: May we sing you a carol?
-    wrong: [May we start eating?, Can you see a star?]
+    ask: Who is asking this?
+    right: A singer at the door
+    wrong: [A guest at the table, A child at the window]
     why: Колядува́ти is to go carolling, and a коля́дка is a carol.
   - id: 5
     say: f> Христо́с народи́вся!
@@ -70,6 +72,6 @@ quiz:
     ask: What do you answer?
     right: Славі́мо Його́!
     wrong:
-      Це діду́х.: That is "this is the Christmas sheaf".
-      Дя́кую, ду́же сма́чно.: That thanks the cook.
+      Воі́стину воскре́с!: That answers the Easter greeting.
+      Геро́ям сла́ва!: That answers "Glory to Ukraine".
     why: The reply to "Christ is born" is "let us glorify Him".

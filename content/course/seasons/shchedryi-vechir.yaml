@@ -37,12 +37,12 @@ phrases:
   - f> На ща́стя, на здоро́в'я! = For happiness, for health!
 quiz:
   - id: 1
-    say: Ще́дрик.
-    en: Shchedryk, a New Year song.
-    ask: What is this song called in English?
-    right: Carol of the Bells
-    wrong: [Silent Night, Jingle Bells]
-    why: The English words are about bells, but Ще́дрик itself is about a swallow.
+    say: Я зна́ю цю пі́сню!
+    en: I know this song!
+    ask: What is he talking about?
+    right: A song
+    wrong: [A goat, A swallow]
+    why: Пі́сня is a song. You may well know Ще́дрик already, as Carol of the Bells.
   - id: 2
     fill: Це _коза́_.
     en: This is a goat.
@@ -53,12 +53,12 @@ quiz:
   - id: 3
     meaning: З Нови́м ро́ком!
     en: Happy New Year!
-    wrong: [Good evening!, Come in!]
+    wrong: [Good evening!, "Come in, please!"]
     why: Нови́й рік is the New Year, and the greeting is literally "with the New Year".
   - id: 4
     say: f> На ща́стя, на здоро́в'я!
     en: For happiness, for health!
-    ask: Children say this at your door on 1 January. What are they throwing?
-    right: Grain
-    wrong: [Snowballs, Coins]
-    why: They sow your floor with grain for a good year, and you pay them in coins and sweets.
+    ask: What is she doing?
+    right: Wishing you good health
+    wrong: [Inviting you to come in, Bidding you good evening]
+    why: Ща́стя is happiness and здоро́в'я is health. The sowers say this as they throw their grain.

@@ -38,9 +38,11 @@ phrases:
   - f> Візьмі́ть я́блуко! = Take an apple!
 quiz:
   - id: 1
-    meaning: ^Мо́жна скуштува́ти?
+    say: ^Мо́жна скуштува́ти?
     en: May I have a taste?
-    wrong: [Is this your honey?, May I take an apple?]
+    ask: What is he doing?
+    right: Asking for a taste
+    wrong: [Offering an apple, Praising the honey]
     why: Скуштува́ти is "to taste", and honey sellers expect to be asked.
   - id: 2
     fill: f> Це наш _мед_.
@@ -52,12 +54,14 @@ quiz:
   - id: 3
     say: f> Візьмі́ть я́блуко!
     en: Take an apple!
-    ask: What are you being offered?
-    right: An apple
-    wrong: [A nut, A posy]
+    ask: Which crop is she talking about?
+    right: Apples
+    wrong: [Honey, Nuts]
     why: Я́блуко is an apple, the fruit of the second and biggest Spas.
   - id: 4
     listen: Ско́ро о́сінь.
     en: It will soon be autumn.
-    wrong: [Зі Спа́сом!, Яке́ соло́дке!]
+    wrong:
+      Ско́ро весна́.: Весна́ is spring.
+      Ско́ро лі́то.: Лі́то is summer.
     why: Ско́ро is "soon" and о́сінь is "autumn", so keep your mittens handy.

@@ -39,15 +39,15 @@ quiz:
   - id: 1
     meaning: f> Весна́ прийшла́!
     en: Spring has come!
-    wrong: [The birds are singing!, What a beautiful song!]
+    wrong: ["Look, a stork!", That means luck!]
     why: Весна́ is spring, and you can hear it again in весня́нки, spring songs.
   - id: 2
     say: Це жа́йворонок.
     en: This is a lark.
-    ask: A child hands you one on 9 March. What is it made of?
-    right: Bread dough
-    wrong: [Painted wood, Plaited straw]
-    why: Larks are baked from a knot of dough, to call the real birds home.
+    ask: What is he showing you?
+    right: A lark
+    wrong: [A stork, A nest]
+    why: Жа́йворонок is a lark. Larks are baked from a knot of dough, to call the real birds home.
   - id: 3
     fill: f> Диви́сь, _леле́ка_!
     en: Look, a stork!
@@ -58,5 +58,7 @@ quiz:
   - id: 4
     listen: Це на ща́стя.
     en: That means good luck.
-    wrong: [Це жа́йворонок., Яка́ га́рна пі́сня!]
+    wrong:
+      Це на свя́то.: That is "this is for the holiday".
+      Це на за́втра.: That is "this is for tomorrow".
     why: На ща́стя is "for luck", which is what a stork's nest is said to bring.

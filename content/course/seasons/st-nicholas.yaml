@@ -38,26 +38,30 @@ phrases:
   - Дя́кую за подару́нок! = Thank you for the present!
 quiz:
   - id: 1
-    meaning: f> Я пишу́ лист.
+    say: f> Я пишу́ лист.
     en: I am writing a letter.
-    wrong: [I have been good., I want a present.]
+    ask: What is she talking about?
+    right: A letter
+    wrong: [A pillow, A present]
     why: Лист sounds like "list", and may well contain one, but it means a letter.
   - id: 2
     say: Це подару́нок!
     en: It's a present!
-    ask: Where did St Nicholas leave it?
-    right: Under the pillow
-    wrong: [In a stocking, By the chimney]
-    why: The подару́нок goes under the поду́шка, the pillow.
+    ask: What has he found?
+    right: A present
+    wrong: [A mandarin, A biscuit]
+    why: The подару́нок, the present, goes under the поду́шка, the pillow.
   - id: 3
     say: f> Рі́зочка.
     en: A little twig.
-    ask: Who finds one of these in the morning?
-    right: A child who has been naughty
-    wrong: [A child who has lost a tooth, A child who woke up first]
-    why: The рі́зочка is a warning, though it usually comes with presents all the same.
+    ask: What is this?
+    right: A little twig
+    wrong: [A honey biscuit, A soft pillow]
+    why: The рі́зочка is a twig left as a warning, though it usually comes with presents all the same.
   - id: 4
     listen: Дя́кую за подару́нок!
     en: Thank you for the present!
-    wrong: [Що під поду́шкою?, Це від Микола́я.]
+    wrong:
+      Дя́кую за поду́шку!: That thanks someone for a pillow.
+      Дя́кую за мандари́ни!: That thanks someone for mandarins.
     why: Дя́кую за means "thank you for", and подару́нок is the present.

@@ -41,23 +41,23 @@ quiz:
   - id: 1
     meaning: За ти́ждень Вели́кдень!
     en: Easter is a week away!
-    wrong: [Here is our basket!, Christ is risen!]
+    wrong: [He is risen indeed!, Here is our basket!]
     why: Ти́ждень is a week and Вели́кдень is Easter. The rhyme goes with a tap of the willow.
   - id: 2
     say: Яка́ га́рна пи́санка!
     en: What a beautiful pysanka!
-    ask: You have just been given one. What do you do with it?
-    right: Keep it
-    wrong: [Peel it and eat it, Knock it against another egg]
-    why: A пи́санка is a gift to keep. The plain кра́шанка is the one for knocking and eating.
+    ask: What is he admiring?
+    right: A patterned egg
+    wrong: [A full basket, A sweet bread]
+    why: A пи́санка is an egg patterned with wax. The plain кра́шанка is the one for knocking and eating.
   - id: 3
     say: f> Христо́с воскре́с!
     en: Christ is risen!
     ask: What do you answer?
     right: Воі́стину воскре́с!
     wrong:
-      Це для вас.: That is "this is for you".
-      За ти́ждень Вели́кдень!: That is said a week before Easter.
+      Славі́мо Його́!: That answers the Christmas greeting.
+      У рі́чці Йорда́ні!: That answers the Epiphany greeting.
     why: The reply repeats воскре́с, "is risen", after воі́стину, "truly".
   - id: 4
     fill: f> Ось наш _ко́шик_.
@@ -70,6 +70,6 @@ quiz:
     say: f> Па́ска.
     en: Easter bread.
     ask: What is this?
-    right: A tall, sweet bread
-    wrong: [A willow twig, A dyed egg]
-    why: Па́ска is baked in the last days before Easter and blessed in the basket.
+    right: Easter bread
+    wrong: [Easter eggs, Easter ham]
+    why: Па́ска is a tall, sweet bread, baked in the last days before Easter and blessed in the basket.

@@ -41,14 +41,14 @@ quiz:
   - id: 1
     say: f> Це кутя́.
     en: This is kutia.
-    ask: What is in the bowl?
-    right: Wheat with honey and poppy seed
-    wrong: [Dumplings with cabbage, A drink of dried fruit]
+    ask: What is she serving?
+    right: Boiled wheat
+    wrong: [Fried fish, Stewed fruit]
     why: Кутя́ is sweet boiled wheat, eaten for the last time that winter on the eve of Epiphany.
   - id: 2
     meaning: f> Вода́ холо́дна!
     en: The water is cold!
-    wrong: [The tea is hot!, The water is holy!]
+    wrong: [This is kutia!, I am very hungry!]
     why: Вода́ is water, and холо́дна says that it is cold.
   - id: 3
     say: Христо́с охрести́вся!
@@ -56,11 +56,11 @@ quiz:
     ask: What is the reply to this greeting?
     right: У рі́чці Йорда́ні!
     wrong:
-      Ні, дя́кую!: That is "no, thank you", for turning down a swim.
-      Я ду́же голо́дний.: That is "I am very hungry".
+      Воі́стину воскре́с!: That answers the Easter greeting.
+      Геро́ям сла́ва!: That answers "Glory to Ukraine".
     why: The reply says where Christ was baptised, in the river Jordan.
   - id: 4
     listen: Ні, дя́кую!
     en: No, thank you!
-    wrong: [Це кутя́., Ось гаря́чий чай.]
+    wrong: ["Так, дя́кую!", "Ні, хо́лодно!", "Так, хо́лодно!"]
     why: Ні is "no" and дя́кую is "thank you". Nobody has to get into the water.

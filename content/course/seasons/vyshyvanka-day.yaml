@@ -38,21 +38,23 @@ phrases:
   - Хто це вишива́в? = Who embroidered this?
 quiz:
   - id: 1
-    say: З Днем вишива́нки!
-    en: Happy Vyshyvanka Day!
-    ask: On which day do you say this?
-    right: The third Thursday of May
-    wrong: [The first Sunday of May, The last Saturday of May]
-    why: It is a working day on purpose, so that the shirts are seen in everyday life.
+    say: f> Це бі́ла соро́чка.
+    en: This is a white shirt.
+    ask: Which colour does she name?
+    right: White
+    wrong: [Black, Red]
+    why: Бі́ла is white, and соро́чка is a shirt. Black would be чо́рна, and red черво́на.
   - id: 2
-    meaning: Черво́ний і чо́рний.
+    listen: Черво́ний і чо́рний.
     en: Red and black.
-    wrong: [White and black., Red and white.]
-    why: Черво́ний is red and чо́рний is black. White is бі́лий.
+    wrong: [Черво́ний і бі́лий., Зеле́ний і чо́рний., Зеле́ний і бі́лий.]
+    why: Черво́ний is red and чо́рний is black. White is бі́лий, and green is зеле́ний.
   - id: 3
-    meaning: f> Вам ду́же ли́чить!
+    say: f> Вам ду́же ли́чить!
     en: It really suits you!
-    wrong: [Who embroidered this?, This is my embroidered shirt!]
+    ask: What is she doing?
+    right: Admiring your shirt
+    wrong: [Naming its colours, Asking who made it]
     why: Ли́чить means "suits", and this compliment works for any clothes.
   - id: 4
     fill: f> Це моя́ _вишива́нка_.

@@ -38,24 +38,24 @@ phrases:
   - Ду́же сма́чно! = It's delicious!
 quiz:
   - id: 1
-    meaning: ^Мо́жна допомогти́?
+    say: ^Мо́жна допомогти́?
     en: May I help?
-    wrong: [May I have some more?, Is it ready?]
+    ask: What is he doing?
+    right: Offering to help
+    wrong: [Asking for more, Ordering a dish]
     why: Мо́жна asks "may I?", and допомогти́ is "to help".
   - id: 2
     say: Деруни́ зі смета́ною, будь ла́ска.
     en: Potato pancakes with sour cream, please.
     ask: What will the waiter bring?
-    right: Potato pancakes with sour cream
-    wrong: [Dumplings with fried onion, Tea with raspberry jam]
+    right: Potato pancakes
+    wrong: [Dumplings, Raspberry tea]
     why: Деруни́ are fried from grated potato, and смета́на is the sour cream that goes on top.
   - id: 3
-    say: f> Смачно́го!
+    meaning: f> Смачно́го!
     en: Enjoy your meal!
-    ask: When do people say this?
-    right: When someone is eating
-    wrong: [When someone sneezes, When someone leaves]
-    why: Смачно́го wishes you a tasty meal.
+    wrong: [It's delicious!, Have some tea!]
+    why: Смачно́го wishes you a tasty meal. To praise the food, say ду́же сма́чно.
   - id: 4
     fill: f> Ось _чай_ з ме́дом.
     en: Here is some tea with honey.
@@ -66,5 +66,7 @@ quiz:
   - id: 5
     listen: Ду́же сма́чно!
     en: It's delicious!
-    wrong: [Смачно́го!, Мо́жна допомогти́?]
+    wrong:
+      Ду́же га́рно!: That is "very beautiful".
+      Ду́же те́пло!: That is "very warm".
     why: Ду́же сма́чно is "very tasty", the two words that every cook is waiting for.
