@@ -62,5 +62,5 @@ quiz:
     en: A ceremonial loaf.
     ask: What is this?
     right: A wedding loaf
-    wrong: [A corn wreath, A wheat sheaf]
+    wrong: [A harvest wreath, A sheaf of wheat]
     why: The корова́й is the decorated wedding loaf. The everyday one is a паляни́ця.

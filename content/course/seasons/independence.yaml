@@ -48,7 +48,7 @@ quiz:
   - id: 2
     meaning: f> Си́ній і жо́втий.
     en: Blue and yellow.
-    wrong: [Peace and victory., Flag and trident.]
+    wrong: [Peace and victory., The sky and the wheat.]
     why: Си́ній is the blue at the top of the flag, and жо́втий is the yellow below.
   - id: 3
     fill: Це наш _пра́пор_.

@@ -47,7 +47,7 @@ quiz:
   - id: 2
     meaning: f> Дай ру́ку!
     en: Give me your hand!
-    wrong: [Let's jump together!, What a beautiful night!]
+    wrong: [Let's jump together!, What lovely flowers!]
     why: Дай is "give" and ру́ку is "hand". Couples jump the fire without letting go.
   - id: 3
     fill: Обере́жно, _вого́нь_!

@@ -40,8 +40,8 @@ quiz:
     say: Повторі́ть, будь ла́ска.
     en: Please say that again.
     ask: What does he want you to do?
-    right: Repeat it
-    wrong: [Mark it, Spell it]
+    right: Say it again
+    wrong: [Read it out, Write it down]
     why: Повторі́ть asks for a repeat, which everyone wants during the dictation.
   - id: 2
     say: Я вивча́ю украї́нську мо́ву.
@@ -62,5 +62,5 @@ quiz:
     en: A button.
     ask: What does this word mean?
     right: A button
-    wrong: [A letter, A poster]
+    wrong: [A comma, A dictation]
     why: Ґу́дзик, a button, starts with ґ, the hard g that spent 57 years outside the alphabet.

@@ -57,7 +57,7 @@ quiz:
     en: Try the kutia!
     ask: What are you about to taste?
     right: Wheat with honey
-    wrong: [Soup with dumplings, Herring with beans]
+    wrong: [Borshch with dumplings, Herring with beans]
     why: Кутя́, boiled wheat with honey and poppy seed, is the first of the twelve dishes.
   - id: 4
     say: f> ^Мо́жна колядува́ти?

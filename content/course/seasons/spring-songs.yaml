@@ -46,7 +46,7 @@ quiz:
     en: This is a lark.
     ask: What is he showing you?
     right: A lark
-    wrong: [A stork, A nest]
+    wrong: [A stork, A swallow]
     why: Жа́йворонок is a lark. Larks are baked from a knot of dough, to call the real birds home.
   - id: 3
     fill: f> Диви́сь, _леле́ка_!

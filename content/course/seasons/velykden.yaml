@@ -41,14 +41,14 @@ quiz:
   - id: 1
     meaning: За ти́ждень Вели́кдень!
     en: Easter is a week away!
-    wrong: [He is risen indeed!, Here is our basket!]
+    wrong: [What a beautiful pysanka!, This is for you!]
     why: Ти́ждень is a week and Вели́кдень is Easter. The rhyme goes with a tap of the willow.
   - id: 2
     say: Яка́ га́рна пи́санка!
     en: What a beautiful pysanka!
     ask: What is he admiring?
     right: A patterned egg
-    wrong: [A full basket, A sweet bread]
+    wrong: [A blessed basket, An embroidered cloth]
     why: A пи́санка is an egg patterned with wax. The plain кра́шанка is the one for knocking and eating.
   - id: 3
     say: f> Христо́с воскре́с!
@@ -71,5 +71,5 @@ quiz:
     en: Easter bread.
     ask: What is this?
     right: Easter bread
-    wrong: [Easter eggs, Easter ham]
+    wrong: [Easter eggs, Easter sausage]
     why: Па́ска is a tall, sweet bread, baked in the last days before Easter and blessed in the basket.

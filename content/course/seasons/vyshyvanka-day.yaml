@@ -54,7 +54,7 @@ quiz:
     en: It really suits you!
     ask: What is she doing?
     right: Admiring your shirt
-    wrong: [Naming its colours, Asking who made it]
+    wrong: [Showing her own shirt, Asking who made it]
     why: Ли́чить means "suits", and this compliment works for any clothes.
   - id: 4
     fill: f> Це моя́ _вишива́нка_.

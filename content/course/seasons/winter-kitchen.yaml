@@ -49,7 +49,7 @@ quiz:
     en: Potato pancakes with sour cream, please.
     ask: What will the waiter bring?
     right: Potato pancakes
-    wrong: [Dumplings, Raspberry tea]
+    wrong: [Cabbage dumplings, Tea with raspberries]
     why: Деруни́ are fried from grated potato, and смета́на is the sour cream that goes on top.
   - id: 3
     meaning: f> Смачно́го!
