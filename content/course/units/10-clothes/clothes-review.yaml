@@ -14,12 +14,12 @@ steps:
   - id: 1
     say: f> Ви́бачте, але́ це коро́тка су́кня.
     en: Sorry, but that is a short dress.
-    ask: What is the yellow "shirt" really?
+    ask: What does she say it is?
     right: A short dress
     wrong:
       - A short skirt
       - A long dress
-      - A women's T-shirt
+      - A long skirt
     why: Су́кня is a dress, and коро́тка means short.
     grammar: adjectives
   - id: 2
@@ -27,7 +27,8 @@ steps:
     en: You have a jacket, but no shirt.
     wrong:
       - You have a shirt, but no jacket.
-      - You have a jacket, but no socks.
+      - I have a jacket, but no shirt.
+      - I have a shirt, but no jacket.
     why: After нема́є, соро́чка takes the genitive ending -и.
     grammar: genitive
   - id: 3
@@ -35,42 +36,43 @@ steps:
     en: Show me that yellow shirt.
     wrong:
       - Покажі́ть цю жо́вту соро́чку.
-      - Покажі́ть ту жо́вту футбо́лку.
       - Покажі́ть ту роже́ву соро́чку.
+      - Покажі́ть цю роже́ву соро́чку.
     why: Ту is "that" for a feminine object, and цю is "this".
   - id: 4
     fill: Мо́жна ^примі́ряти _це_ пальто́?
     en: May I try on this coat?
     wrong:
-      цей: Цей is masculine, and пальто́ is neuter.
       цю: Цю is for a feminine object, such as ку́ртку.
-      ці: Ці is plural.
+      те: Те is neuter, but it means "that".
+      ту: Ту is "that", for a feminine object.
     why: Пальто́ is neuter, so "this" is це.
   - id: 5
     fill: Ці штани́ тро́хи _широ́кі_.
     en: These trousers are a bit wide.
     wrong:
-      широ́кий: Широ́кий is for one masculine thing.
       широ́ка: Широ́ка is for one feminine thing.
+      вузькі́: Вузькі́ has the right ending, but it means tight.
+      вузька́: Вузька́ means tight, and is for one feminine thing.
     why: Штани́ is always plural, so its adjective ends in -і.
     grammar: adjectives
   - id: 6
-    tiles: У вас ^є і́нший ко́лір?
-    en: Do you have a different colour?
+    tiles: Цей костю́м зана́дто те́мний. У вас ^є голуби́й?
+    en: This suit is too dark. Do you have a light blue one?
     also:
-      - (Є у вас|Є) і́нший ко́лір?
-      - І́нший ко́лір (у вас є|є у вас)?
-      - (У вас) і́нший ко́лір є?
-    extra: [і́нша, ви]
-    why: Ко́лір is masculine, so it takes і́нший.
-    grammar: having
+      - Цей костю́м зана́дто те́мний. (Є у вас|Є) голуби́й?
+      - Цей костю́м зана́дто те́мний. Голуби́й (у вас є|є у вас|є)?
+      - Цей костю́м зана́дто те́мний. У вас голуби́й є?
+    extra: [те́мна, голуба́]
+    why: Костю́м is masculine, and so are те́мний and голуби́й, which stands for another suit.
+    grammar: adjectives
   - dialogue: Paying
     lines:
-      - Окса́на> Вона́ мала́. Ось така́ соро́чка, але́ і́нший ро́змір. = It is too small. Here is a shirt like it, but in a different size.
+      - Окса́на> Сере́дній ро́змір вузьки́й. А ось ця соро́чка якра́з! = The medium is tight. But this shirt here is just right!
       - Том> Чудо́во! Скі́льки вона́ ко́штує? = Great! How much is it?
       - Продавчи́ня> Вісімсо́т гри́вень. А сі́рий шарф — дві́сті. = Eight hundred hryvnias. And the grey scarf is two hundred.
       - Том> Беру́ ті́льки соро́чку, тому́ що шарф у ме́не вже є. = I'll take just the shirt, because I already have a scarf.
-      - Окса́на> Тепе́р у те́бе є вишива́нка, соро́чка і те́плий о́дяг. = Now you have a vyshyvanka, a shirt and warm clothes.
+      - Окса́на> Тепе́р у те́бе є вишива́нка, проста́ соро́чка й легке́ взуття́. = Now you have a vyshyvanka, a plain shirt and light shoes.
       - Том> Так. Ті́льки гро́шей нема́є! = Yes. Only there is no money left!
   - id: 7
     say: f> Вісімсо́т гри́вень. А сі́рий шарф — дві́сті.
@@ -79,27 +81,26 @@ steps:
     right: 200 hryvnias
     wrong:
       - 800 hryvnias
-      - 20 hryvnias
-      - 12 hryvnias
+      - 300 hryvnias
+      - 900 hryvnias
     why: Дві́сті is two hundred. Вісімсо́т, eight hundred, is the price of the shirt.
     grammar: numbers
   - id: 8
     say: Беру́ ті́льки соро́чку, тому́ що шарф у ме́не вже є.
     en: I'll take just the shirt, because I already have a scarf.
-    ask: Why does Tom leave the scarf?
-    right: He already has one
+    ask: Why does he leave the scarf?
+    right: He has one already
     wrong:
-      - It is too short
-      - He does not like grey
+      - He finds it too short
+      - He has no money left
     why: The reason follows тому́ що, and вже є means that he already has one.
     grammar: linking
   - id: 9
-    fill: Ці шкарпе́тки ко́штують сто _гри́вень_.
-    en: These socks cost a hundred hryvnias.
+    fill: Ці рукави́ці ко́штують _сімсо́т_ гри́вень.
+    en: These mittens cost seven hundred hryvnias.
     wrong:
-      гри́вня: Гри́вня follows одна́.
-      гри́вні: Гри́вні follows дві, три and чоти́ри.
-    why: Сто, like п'ять, is followed by гри́вень.
+      сімдеся́т: Сімдеся́т is seventy.
+    why: The hundreds from five to nine end in -сот, so seven hundred is сімсо́т.
     grammar: numbers
   - id: 10
     tiles: Моя́ бабу́ся <ча́сто одяга́є ~ вишива́нку>.
@@ -113,10 +114,6 @@ steps:
     why: Бабу́ся takes the form одяга́є, and what she puts on ends in -у.
     grammar: accusative
     culture: vyshyvanka
-  - id: 11
-    dictation: Це взуття́ таке́ те́пле!
-    en: These shoes are so warm!
-    why: Взуття́ has a double т. It is neuter, like це, таке́ and те́пле.
   - id: 12
     type: Покажі́ть, будь ла́ска, (|мені́) той (светр|дже́мпер).
     en: Show me that jumper, please. (polite)
@@ -136,21 +133,37 @@ steps:
       - Почо́му ця ку́ртка?
       - Скі́льки ця ку́ртка?
       - Яка́ ціна́ ціє́ї ку́ртки?
+      - <Почі́м ~ ця ку́ртка>?
     why: The jacket is the subject of ко́штує, so it stays as ця ку́ртка.
     mistakes:
       Скі́льки ко́штує цю ку́ртку: The jacket is what does the costing, so it keeps the form ця ку́ртка.
       Скі́льки ко́штує ця ку́рка: That asks the price of a chicken. A jacket is ку́ртка.
   - id: 14
-    type: (Ці штани́|Штани́ ці) ду́же до́вгі.
-    en: These trousers are very long.
-    why: Both ці and до́вгі are plural, to match штани́.
+    type: (Ці штани́|Штани́ ці) (краси́ві|га́рні), але́ (|вони́) ((зана́дто|на́дто) широ́кі|заширо́кі).
+    en: These trousers are beautiful, but too wide.
+    why: Ці and both adjectives are plural, to match штани́.
     mistakes:
-      Це штани́ ду́же до́вгі: Before a plural noun "these" is ці.
+      Це штани́ краси́ві, але́ зана́дто широ́кі: Before a plural noun "these" is ці.
+    grammar: adjectives
+  - id: 16
+    tiles: Продавчи́ня зна́є, де тут чолові́чий о́дяг.
+    en: The shop assistant knows where the menswear is here.
+    also:
+      - Де тут чолові́чий о́дяг, <продавчи́ня ~ зна́є>.
+      - Продавчи́ня зна́є, де чолові́чий о́дяг тут.
+    extra: [чолові́чі, чолові́ча]
+    why: О́дяг is masculine and singular, so "men's" is чолові́чий.
     grammar: adjectives
   - id: 15
-    type: (Я) <(беру́|візьму́) ~ цю бі́лу соро́чку>.
-    en: I'll take this white shirt.
+    type: (Я) (беру́|візьму́) цю бі́лу (блу́зку|блу́зу), (тому́ що|бо) вона́ (легка́|леге́нька).
+    en: I'll take this white blouse, because it is light.
     also:
-      - Цю бі́лу соро́чку я (беру́|візьму́).
-    why: As the object, ця бі́ла соро́чка changes all three of its endings.
+      - Цю бі́лу блу́зку (я) (беру́|візьму́), (тому́ що|бо) вона́ легка́.
+    why: As the object, ця бі́ла блу́зка changes all three of its endings. A blouse is feminine, so "it" is вона́.
+    mistakes:
+      Я беру́ цю бі́лу блу́зку, тому́ що воно́ легке́: "\"It\" stands for блу́зка, so it is вона́, and the adjective is легка́."
     grammar: accusative
+  - id: 11
+    dictation: Це взуття́ таке́ те́пле!
+    en: These shoes are so warm!
+    why: Взуття́ has a double т. It is neuter, like це, таке́ and те́пле.

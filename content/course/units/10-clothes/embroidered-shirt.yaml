@@ -4,26 +4,27 @@ grammar: adjectives
 steps:
   - words: [vyshyvanka, sorochka, cholovichyi, zhinochyi]
   - id: 1
-    meaning: Вишива́нка — це украї́нська соро́чка.
-    en: A vyshyvanka is a Ukrainian shirt.
+    meaning: Ця вишива́нка — чолові́ча соро́чка.
+    en: This vyshyvanka is a men's shirt.
     wrong:
-      - A vyshyvanka is a Ukrainian skirt.
-      - A vyshyvanka is a Ukrainian hat.
-    why: Соро́чка is any shirt. A вишива́нка is an embroidered one, worn by men and women alike.
+      - This vyshyvanka is a women's shirt.
+      - This vyshyvanka is a men's T-shirt.
+      - This vyshyvanka is a women's T-shirt.
+    why: Соро́чка is any shirt, and a вишива́нка is an embroidered one. Чолові́ча says that it is for a man.
     culture: vyshyvanka
   - id: 2
     listen: Де тут жіно́чий о́дяг?
     en: Where are the women's clothes here?
     wrong:
       - Де тут чолові́чий о́дяг?
-      - Де тут жіно́че взуття́?
     why: Жіно́чий comes from жі́нка, and чолові́чий from чолові́к.
   - id: 3
     fill: Це _^чолові́ча_ соро́чка?
     en: Is this a men's shirt?
     wrong:
       чолові́чий: Соро́чка is feminine, whoever wears it.
-      чолові́к: Чолові́к is the noun "man". Here you need the adjective.
+      жіно́ча: Жіно́ча has the right ending, but it means "women's".
+      жіно́чий: Жіно́чий means "women's", and is masculine.
     why: The adjective agrees with the word соро́чка, not with the man who wears it.
   - words: [takyi, prostyi, osoblyvyi]
   - pattern: One like this
@@ -37,15 +38,16 @@ steps:
     en: This shirt is plain, and that one is special.
     wrong:
       - This shirt is special, and that one is plain.
-      - This shirt is short, and that one is wide.
+      - This skirt is plain, and that one is special.
+      - This skirt is special, and that one is plain.
     why: Проста́ is plain or simple, and особли́ва is special. Both agree with соро́чка.
   - id: 5
     fill: f> Я теж хо́чу _таку́_ вишива́нку.
     en: I want a vyshyvanka like that too.
     wrong:
       така́: Така́ goes with вишива́нка. Here the noun is the object.
-      таки́й: Таки́й is masculine.
-      так: Так means "yes" or "in this way", and cannot describe a noun.
+      таке́: Таке́ is neuter.
+      такі́: Такі́ is plural.
     why: Така́ changes like any adjective, so with вишива́нку it is таку́.
     grammar: this-that
   - words: [odiahaty, tomu-shcho]
@@ -61,11 +63,11 @@ steps:
   - id: 6
     say: Беру́, тому́ що в ме́не тепе́р украї́нська роди́на.
     en: I'll take it, because I have a Ukrainian family now.
-    ask: Why does Tom buy the shirt?
-    right: He has a Ukrainian family now
+    ask: What is his reason for buying it?
+    right: His Ukrainian family
     wrong:
-      - He has a Ukrainian job now
-      - It is a present for his family
+      - His Ukrainian job
+      - His Ukrainian teacher
     why: Тому́ що brings in the reason, just as бо does. A comma goes before it.
     grammar: linking
   - id: 7
@@ -88,20 +90,19 @@ steps:
     extra: [чому́, особли́ва]
     why: Чому́ asks why, and тому́ що answers. День is masculine.
     grammar: linking
+  - id: 15
+    tiles: Мені́ потрі́бна си́ня соро́чка, сере́дній ро́змір.
+    en: I need a blue shirt, in a medium size.
+    also:
+      - (Потрі́бна си́ня соро́чка|Мені́ потрі́бна соро́чка си́ня), сере́дній ро́змір.
+      - Мені́ потрі́бна си́ня соро́чка, ро́змір сере́дній.
+    extra: [си́ній, сере́дня]
+    why: Си́ня matches соро́чка, and сере́дній matches ро́змір. Both have soft endings.
   - id: 9
     dictation: Така́ проста́ соро́чка!
     en: Such a simple shirt!
     why: Така́ and проста́ are both feminine, to match соро́чка.
     grammar: this-that
-  - id: 10
-    type: Яка́ (га́рна|краси́ва|чудо́ва|прекра́сна) вишива́нка!
-    en: What a beautiful vyshyvanka!
-    also:
-      - Така́ (га́рна|краси́ва|чудо́ва) вишива́нка!
-      - Яка́ вишива́нка (га́рна|краси́ва|чудо́ва)!
-    why: Яка́ before an adjective makes an exclamation. This compliment is always welcome.
-    mistakes:
-      Що га́рна вишива́нка: '"What a" is яка́ here, agreeing with вишива́нка.'
   - id: 11
     type: (Я) <шука́ю ~ (чолові́чу соро́чку|соро́чку чолові́чу)>.
     en: I am looking for a men's shirt.
@@ -122,3 +123,29 @@ steps:
       - (Я) хо́чу (схо́жий|поді́бний) светр.
     why: The one word таки́й does the work of "like this", and it goes before the noun.
     grammar: this-that
+  - id: 13
+    type: (Я) (одяга́ю|вдяга́ю|надяга́ю) вишива́нку, (тому́ що|бо|а́дже) (сього́дні весі́лля|весі́лля сього́дні).
+    en: I am putting on a vyshyvanka because there is a wedding today.
+    why: What you put on is the object, вишива́нку. Тому́ що brings in the reason, with a comma before it.
+    mistakes:
+      Я одяга́юся вишива́нку, тому́ що сього́дні весі́лля: When you name the garment, the verb has no -ся.
+    grammar: linking
+    culture: vyshyvanka
+  - id: 14
+    say: f> Ця вишива́нка ко́штує дві ти́сячі п'ятсо́т, тому́ що вона́ особли́ва.
+    en: This vyshyvanka costs two thousand five hundred, because it is special.
+    ask: How much is it?
+    right: 2,500
+    wrong:
+      - 2,900
+      - 3,500
+      - 3,900
+    why: Дві ти́сячі is two thousand, and п'ятсо́т adds five hundred.
+    grammar: numbers
+  - id: 10
+    type: Яка́ (краси́ва|га́рна|чудо́ва|прекра́сна) вишива́нка! (|Вона́) (Вам ду́же (ли́чить|пасу́є|йде)|Ду́же вам (ли́чить|пасу́є|йде)|Вам так (ли́чить|пасу́є|йде)).
+    en: What a beautiful vyshyvanka! It really suits you. (polite)
+    why: Яка́ before an adjective makes an exclamation, and вам ли́чить completes the compliment.
+    mistakes:
+      Що краси́ва вишива́нка! Вам ду́же ли́чить: "\"What a\" is яка́ here, agreeing with вишива́нка."
+    culture: vyshyvanka

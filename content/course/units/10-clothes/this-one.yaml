@@ -14,16 +14,16 @@ steps:
     en: These clothes are new.
     wrong:
       - Those clothes are new.
-      - This jumper is new.
       - These clothes are old.
+      - Those clothes are old.
     why: О́дяг is masculine and singular, so it takes цей even though English says "these".
   - id: 2
     listen: Той светр дороги́й.
     en: That jumper is expensive.
     wrong:
       - Цей светр дороги́й.
-      - Той о́дяг дороги́й.
       - Той светр деше́вий.
+      - Цей светр деше́вий.
     why: Той points to something further away, and цей to something at hand.
   - id: 3
     fill: Скі́льки ко́штує _ця_ футбо́лка?
@@ -43,20 +43,20 @@ steps:
   - id: 4
     say: Ви́бачте, ви продаве́ць?
     en: Excuse me, are you a shop assistant?
-    ask: What does the speaker want to know?
-    right: Whether this man works in the shop
+    ask: Which reply fits?
+    right: Ні, я тут не працю́ю.
     wrong:
-      - Whether this man wants to buy something
-      - Whether the shop sells jumpers
-    why: Продаве́ць is someone who sells things. For a woman there is also the word продавчи́ня.
+      - Ні, я тут не живу́.
+      - Ні, я тут не обі́даю.
+    why: Продаве́ць is someone who sells things, so you are being asked whether you work here. A woman is продавчи́ня.
     grammar: questions
   - id: 5
     fill: Покажі́ть, будь ла́ска, _ту_ футбо́лку.
     en: Show me that T-shirt, please.
     wrong:
       та: Та goes with футбо́лка. Here the T-shirt is the object, футбо́лку.
-      той: Той is masculine, and футбо́лка is feminine.
       цю: Цю has the right ending, but it means "this".
+      ця: Ця means "this", and is not the object form.
     why: As the object, та футбо́лка becomes ту футбо́лку. Both words change.
     grammar: accusative
   - dialogue: The one on the top shelf
@@ -71,11 +71,11 @@ steps:
   - id: 6
     say: f> Той не мо́жу, бо це мій светр!
     en: I can't show you that one, because it is my jumper!
-    ask: Why can't Tom see the green jumper?
-    right: It belongs to the assistant
+    ask: Why does she refuse to show the jumper?
+    right: It is hers
     wrong:
-      - It is too expensive
-      - It has been sold
+      - It is old
+      - It is dirty
     why: Це мій светр is a whole sentence, "it is my jumper". This це never changes for gender.
   - id: 7
     tiles: (Ви) ^мо́жете показа́ти і́нший светр?
@@ -94,6 +94,12 @@ steps:
       - Англі́йською гово́рить ця продавчи́ня.
     extra: [цей, цю]
     why: Продавчи́ня is feminine and is the one speaking, so she takes ця.
+  - id: 15
+    tiles: Та футбо́лка <ко́штує ~ ти́сячу дві́сті гри́вень>.
+    en: That T-shirt costs one thousand two hundred hryvnias.
+    extra: [ту, три́ста]
+    why: The T-shirt is the subject, so it is та футбо́лка. The price is the object, so ти́сяча becomes ти́сячу.
+    grammar: numbers
   - id: 9
     dictation: Де продаве́ць?
     en: Where is the shop assistant?
@@ -118,9 +124,16 @@ steps:
       - Скі́льки ко́штує (ото́й|он той) светр?
       - Скі́льки той светр?
       - Яка́ ціна́ того́ све́тра?
+      - <Почі́м ~ той (светр|дже́мпер)>?
     why: Светр is masculine, so "that" is той.
     mistakes:
       Скі́льки ко́штує те светр: Те is neuter. Светр needs той.
+  - id: 14
+    type: (Мені́ потрі́бен|Мені́ потрі́бний|Мені́ тре́ба|Потрі́бен|Тре́ба) (светр|дже́мпер), (але́|а) цей (ду́же дороги́й|ко́штує ду́же до́рого).
+    en: I need a jumper, but this one is very expensive.
+    why: Цей on its own is "this one". It is masculine because it stands for светр, and so is потрі́бен.
+    mistakes:
+      Мені́ потрі́бен светр, але́ це ду́же дороги́й: "\"This one\" stands for светр, so it is цей."
   - id: 12
     type: (У|Чи у) вас ^є і́нша футбо́лка?
     en: Do you have a different T-shirt? (polite)
@@ -136,3 +149,14 @@ steps:
     mistakes:
       У вас є і́ншу футбо́лку: After є the ending stays as it is, і́нша футбо́лка.
     grammar: having
+  - id: 13
+    say: f> Цей светр ко́штує дев'ятсо́т гри́вень, а той — лише́ шістсо́т.
+    en: This jumper costs nine hundred hryvnias, and that one only six hundred.
+    ask: What does the jumper further away from her cost?
+    right: 600 hryvnias
+    wrong:
+      - 900 hryvnias
+      - 700 hryvnias
+      - 800 hryvnias
+    why: Той is the one further away, and it costs шістсо́т. The one at hand, цей, costs дев'ятсо́т.
+    grammar: numbers

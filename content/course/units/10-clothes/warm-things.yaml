@@ -7,18 +7,18 @@ steps:
     meaning: f> Я шука́ю те́пле пальто́.
     en: I am looking for a warm coat.
     wrong:
-      - I am looking for a warm hat.
       - I am looking for a long coat.
       - I am buying a warm coat.
+      - I am buying a long coat.
     why: Пальто́ is neuter, so те́плий becomes те́пле.
   - id: 2
     listen: Це моя́ ку́ртка.
     en: This is my jacket.
     wrong:
-      - Це моя́ ку́рка.
       - Це моя́ ка́ртка.
-      - Це моя́ ша́пка.
-    why: Ку́ртка is an outdoor jacket. Without its т it is a chicken, and with а in place of у it is a bank card.
+      - Це твоя́ ку́ртка.
+      - Це твоя́ ка́ртка.
+    why: Ку́ртка is an outdoor jacket. With а in place of у it is a bank card, and without its т it is a chicken.
     grammar: possessives
   - id: 3
     fill: У ме́не нема́є _ша́пки_.
@@ -28,11 +28,19 @@ steps:
       ша́пку: Ша́пку is the object form, as after хо́чу.
     why: Нема́є takes the genitive, so ша́пка becomes ша́пки.
     grammar: genitive
+  - id: 15
+    fill: Я беру́ _кори́чневе_ пальто́.
+    en: I'll take the brown coat.
+    wrong:
+      кори́чневу: Кори́чневу is for a feminine thing, such as ку́ртку.
+      роже́ве: Роже́ве has the right ending, but it means pink.
+      роже́ву: Роже́ву means pink, and is feminine.
+    why: Пальто́ is neuter, and a neuter adjective does not change as an object.
   - words: [sharf, shkarpetka, vzuttia, siryi, rukavytsia, lehkyi]
   - pattern: One or many?
     text: Socks come in the plural, **шкарпе́тки**, with adjectives in **-і**. But **взуття́**, the word for shoes of every kind, is singular and neuter, so its adjectives end in **-е**. Remember that о́дяг is singular too.
     examples:
-      - Це те́плі шкарпе́тки. = These are warm socks.
+      - Ось па́ра шкарпе́ток. Вони́ те́плі. = Here is a pair of socks. They are warm.
       - Це те́пле взуття́. = These are warm shoes.
       - Це те́плий о́дяг. = These are warm clothes.
   - id: 4
@@ -41,7 +49,7 @@ steps:
     wrong:
       - Whose blue scarf is this?
       - Whose grey hat is this?
-      - Where is the grey scarf?
+      - Whose blue hat is this?
     why: Сі́рий is grey. Take care not to confuse it with си́ній, blue.
     grammar: possessives
   - id: 5
@@ -54,22 +62,21 @@ steps:
   - dialogue: Grandmother's orders
     lines:
       - Окса́на> То́ме, бабу́ся зна́є, що в те́бе нема́є ша́пки. = Tom, Grandma knows that you don't have a hat.
-      - Том> Але́ я з Кана́ди! У ме́не є те́пла ку́ртка. = But I am from Canada! I have a warm jacket.
-      - Окса́на> Без ша́пки не мо́жна. Ось сі́ра ша́пка і шарф. = You can't go without a hat. Here is a grey hat, and a scarf.
-      - Том> До́бре, беру́. А шкарпе́тки? = Fine, I'll take them. What about socks?
+      - Том> Але́ я кана́дець! У ме́не є легка́ ку́ртка. = But I am Canadian! I have a light jacket.
+      - Окса́на> Без ша́пки не мо́жна. Ось сі́ра ша́пка й шарф. = You can't go without a hat. Here is a grey hat, and a scarf.
+      - Том> До́бре, беру́. А рукави́ці й шкарпе́тки? = Fine, I'll take them. What about mittens and socks?
       - Окса́на> Шкарпе́тки купува́ти не тре́ба. = There is no need to buy socks.
       - Том> Чому́? = Why?
       - Окса́на> Бабу́ся вже ро́бить для те́бе подару́нок! = Grandma is already making you a present!
   - id: 6
-    say: f> Шкарпе́тки купува́ти не тре́ба.
-    en: There is no need to buy socks.
-    ask: What can Tom cross off his list?
-    right: Socks
+    say: f> Рукави́ці теж беремо́, а шкарпе́тки купува́ти не тре́ба.
+    en: We'll take the mittens too, but there is no need to buy socks.
+    ask: What can you cross off the shopping list without buying it?
+    right: The socks
     wrong:
-      - A scarf
-      - A hat
-      - Shoes
-    why: Шкарпе́тки are socks, and не тре́ба says that there is no need.
+      - The mittens
+      - The hat
+    why: Шкарпе́тки are socks, and не тре́ба says that there is no need. The mittens, рукави́ці, are being bought.
     grammar: modals
   - id: 7
     tiles: Тре́ба <купи́ти ~ те́плу ку́ртку>.
@@ -82,27 +89,21 @@ steps:
     extra: [те́пла, ку́ртка]
     why: The jacket is what you buy, so те́пла ку́ртка becomes те́плу ку́ртку.
     grammar: accusative
-  - id: 8
-    tiles: Скі́льки <ко́штують ~ ці сі́рі шкарпе́тки>?
-    en: How much are these grey socks?
+  - id: 14
+    tiles: Ця ша́пка мала́. У вас ^є і́нший ро́змір?
+    en: This hat is too small. Do you have a different size?
     also:
-      - Ці сі́рі шкарпе́тки скі́льки ко́штують?
+      - Ця ша́пка мала́. (Є у вас|Є) і́нший ро́змір?
+      - Ця ша́пка мала́. І́нший ро́змір (у вас є|є у вас|є)?
+      - Ця ша́пка мала́. У вас і́нший ро́змір є?
+    extra: [мали́й, і́нша]
+    why: Мала́ matches ша́пка, which is feminine, and і́нший matches ро́змір.
+  - id: 8
+    tiles: Ці сі́рі шкарпе́тки <ко́штують ~ дев'яно́сто гри́вень>.
+    en: These grey socks cost ninety hryvnias.
     extra: [ко́штує, сі́ра, ця]
     why: Шкарпе́тки is plural, and so are ці, сі́рі and the verb.
     grammar: plurals
-  - id: 9
-    dictation: Те́плий шарф і ша́пка.
-    en: A warm scarf and a hat.
-    why: Те́плий agrees with шарф, which is masculine.
-  - id: 10
-    type: Це пальто́ ду́же те́пле.
-    en: This coat is very warm.
-    also:
-      - Це ду́же те́пле пальто́.
-    why: Пальто́ is neuter, so "this" is це and "warm" is те́пле.
-    mistakes:
-      Цей пальто́ ду́же те́плий: Nouns in -о are usually neuter, and this one is. It takes це and те́пле.
-    grammar: this-that
   - id: 11
     type: Де мої́ шкарпе́тки?
     en: Where are my socks?
@@ -121,3 +122,25 @@ steps:
     mistakes:
       Я беру́ сі́ра ша́пка: What you take is the object, so both words end in -у.
     grammar: accusative
+  - id: 10
+    type: Це пальто́ (ду́же те́пле, хоча́ (|воно́) (|й) легке́|ду́же те́пле, хоч (|воно́) (|й) легке́).
+    en: This coat is very warm, although it is light.
+    also:
+      - Це ду́же те́пле пальто́, (хоча́|хоч) (|воно́) (|й) легке́.
+      - (Хоча́|Хоч) це пальто́ (|й) легке́, (|але́) воно́ ду́же те́пле.
+    why: Пальто́ is neuter, so "this" is це, and both adjectives end in -е.
+    mistakes:
+      Цей пальто́ ду́же те́плий, хоча́ легки́й: Nouns in -о are usually neuter, and this one is. It takes це, те́пле and легке́.
+  - id: 13
+    type: (Мені́ потрі́бні|Мені́ тре́ба|Потрі́бні|Тре́ба) (рукави́ці|рукави́чки) й (|одна́) па́ра шкарпе́ток.
+    en: I need mittens and a pair of socks.
+    also:
+      - (Мені́ тре́ба|Тре́ба) (рукави́ці|рукави́чки) й (|одну́) па́ру шкарпе́ток.
+    why: Рукави́ці is plural, so the word is потрі́бні. After па́ра the socks are шкарпе́ток, as after п'ять.
+    mistakes:
+      Мені́ потрі́бні рукави́ці й па́ра шкарпе́тки: After па́ра, use the same form as after п'ять, шкарпе́ток.
+    grammar: plurals
+  - id: 9
+    dictation: Те́плий шарф і ша́пка.
+    en: A warm scarf and a hat.
+    why: Те́плий agrees with шарф, which is masculine.
