@@ -14,16 +14,16 @@ steps:
     en: Is this the fast train to Lviv?
     wrong:
       - Is this the fast train from Lviv?
-      - Is this the first train to Lviv?
-      - Is this the fast bus to Lviv?
+      - Is this the last train to Lviv?
+      - Is this the last train from Lviv?
     why: Швидки́й is the adjective to go with шви́дко, and до gives the destination.
   - id: 2
     listen: f> У вас сьо́мий ваго́н.
     en: You are in carriage seven.
     wrong:
       - У вас во́сьмий ваго́н.
-      - У вас шо́стий ваго́н.
       - У вас сьо́ме мі́сце.
+      - У вас во́сьме мі́сце.
     why: Literally this is "you have the seventh carriage". The number is on your ticket.
     grammar: ordinals-dates
   - id: 3
@@ -31,12 +31,13 @@ steps:
     en: Two tickets to Lviv, please.
     wrong:
       квито́к: Квито́к is one ticket.
-      кві́ти: Кві́ти are flowers.
+      квиткі́в: Квиткі́в follows п'ять and higher numbers.
+      квитка́: Квитка́ is the genitive, as after нема́є.
     why: After два, квито́к drops its о and takes -и.
     grammar: numbers
   - words: [prybuvaty, ranok, nich]
   - pattern: Morning or evening?
-    text: "After the hour, add the part of the day in the genitive: **ра́нку** (in the morning), **дня** (in the afternoon), **ве́чора** (in the evening) or **но́чі** (at night). A train **відправля́ється** (departs) and **прибува́є** (arrives)."
+    text: "After the hour, add the part of the day in the genitive: **ра́нку** (in the morning), **дня** (in the afternoon), **ве́чора** (in the evening) or **но́чі** (at night). A train that arrives **прибува́є**."
     examples:
       - По́їзд відправля́ється о деся́тій ве́чора. = The train leaves at ten in the evening.
       - Він прибува́є о шо́стій ра́нку. = It arrives at six in the morning.
@@ -46,8 +47,8 @@ steps:
     en: The train travels all night.
     wrong:
       - The train travels all day.
-      - The train travels all morning.
-      - The train arrives at night.
+      - The bus travels all night.
+      - The bus travels all day.
     why: Ніч is feminine, so "all night" is всю ніч.
     grammar: time
   - id: 5
@@ -74,7 +75,8 @@ steps:
     right: The train arrives
     wrong:
       - The train leaves
-      - The ticket office opens
+      - The bus arrives
+      - The bus leaves
     why: Прибува́є is "arrives". Leaving is відправля́ється.
     grammar: time
   - id: 7
@@ -83,23 +85,27 @@ steps:
     ask: Which reply fits?
     right: Ось мій па́спорт.
     wrong:
-      - Ось мій ваго́н.
+      - Ось мій раху́нок.
       - Ось мій ро́зклад.
     why: Докуме́нти means your ID. Train tickets carry your name, so keep your passport handy.
     grammar: politeness
-  - id: 8
-    tiles: О котрі́й <відправля́ється ~ наш по́їзд>?
-    en: What time does our train leave?
+  - id: 15
+    tiles: Мо́жна на вівто́рок або́ на четве́р?
+    en: Could I have one for Tuesday or Thursday?
     also:
-      - Наш по́їзд <о котрі́й ~ відправля́ється>?
-    extra: [котра́, прибува́є]
-    why: О котрі́й is short for о котрі́й годи́ні, "at what time".
-    grammar: time
-  - id: 9
-    dictation: Швидки́й по́їзд прибува́є вра́нці.
-    en: The fast train arrives in the morning.
-    why: With no clock time before it, "in the morning" is вра́нці.
-    grammar: time
+      - Мо́жна на четве́р або́ на вівто́рок?
+      - На вівто́рок або́ на четве́р мо́жна?
+    extra: [се́реду, для]
+    why: A ticket is на a day, and these two days are masculine, so they do not change.
+    grammar: accusative
+  - id: 8
+    tiles: Квито́к на по́їзд о сімна́дцятій ко́штує шістсо́т гри́вень.
+    en: A ticket for the train at 17:00 costs six hundred hryvnias.
+    also:
+      - На по́їзд о сімна́дцятій квито́к ко́штує шістсо́т гри́вень.
+    extra: [по́їзді, дев'ятсо́т]
+    why: A ticket for a train takes на with the accusative, so по́їзд does not change.
+    grammar: accusative
   - id: 10
     type: (|Да́йте) Оди́н квито́к (до Ки́єва|в Ки́їв|на Ки́їв), будь ла́ска.
     en: One ticket to Kyiv, please.
@@ -116,14 +122,38 @@ steps:
       Оди́н квито́к до Ки́їв, будь ла́ска: After до, Ки́їв becomes Ки́єва.
       Оди́н квито́к до Ки́єві, будь ла́ска: Ки́єві is the locative, as in у Ки́єві. До needs Ки́єва.
   - id: 11
-    type: Де (|тут|є|знахо́диться) (п'я́тий ваго́н|ваго́н (|но́мер) п'ять)?
-    en: Where is carriage five?
+    type: (Скажі́ть|Підкажі́ть) (|мені́), де (|тут|є|знахо́диться) (п'я́тий ваго́н|ваго́н (|но́мер) п'ять)?
+    en: Tell me, where is carriage five? (polite)
     also:
-      - П'я́тий ваго́н де?
+      - (Скажі́ть|Підкажі́ть), будь ла́ска, де (|тут) (п'я́тий ваго́н|ваго́н (|но́мер) п'ять)?
     why: People usually say "the fifth carriage", п'я́тий ваго́н.
     grammar: ordinals-dates
+  - id: 13
+    say: f> Є по́їзд о трина́дцятій і о шістна́дцятій. На яки́й?
+    en: There is a train at 13:00 and one at 16:00. Which one?
+    ask: You want the one at four in the afternoon. What do you answer?
+    right: На дру́гий, будь ла́ска.
+    wrong:
+      - На пе́рший, будь ла́ска.
+    why: Four in the afternoon is о шістна́дцятій, the second train that she names.
+    grammar: time
+  - id: 14
+    type: (Мені́ потрі́бен|Мені́ потрі́бний|Мені́ тре́ба|Потрі́бен|Тре́ба) квито́к на ра́нок, (а) не на ніч.
+    en: I need a ticket for the morning, not for the night.
+    why: A ticket for a time takes на with the accusative, which leaves ра́нок and ніч as they are.
+    mistakes:
+      Мені́ потрі́бен квито́к для ра́нку, а не для но́чі: A ticket is на a time, not для.
+    grammar: accusative
+  - id: 9
+    dictation: Швидки́й по́їзд прибува́є вра́нці.
+    en: The fast train arrives in the morning.
+    why: With no clock time before it, "in the morning" is вра́нці.
+    grammar: time
   - id: 12
-    type: (Ось|От|Це|Тут) мій па́спорт.
-    en: Here is my passport.
-    why: Ось is the "here is" for handing something over. Па́спорт is masculine.
+    type: (Ось|От|Це) мій па́спорт. (|А) Тут (|є) моє́ ім'я́ й (|моє́) прі́звище.
+    en: Here is my passport. My first name and surname are here.
+    also:
+      - (Ось|От|Це) мій па́спорт. (Моє́|Мої́) ім'я́ й прі́звище тут.
+      - (Ось|От|Це) мій па́спорт. Тут мої́ ім'я́ й прі́звище.
+    why: A train ticket carries your name, so the clerk copies it from your passport. Ім'я́ is neuter and takes моє́.
     grammar: possessives

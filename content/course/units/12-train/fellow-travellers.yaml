@@ -13,9 +13,9 @@ steps:
     meaning: f> Ви ^лю́бите подорожува́ти?
     en: Do you like travelling?
     wrong:
-      - Do you like walking?
+      - Do you like reading?
       - Do you want to travel?
-      - Do you often travel?
+      - Do you want to read?
     why: After лю́бите, Ukrainian uses the infinitive where English has "travelling".
     grammar: modals
   - id: 2
@@ -26,6 +26,7 @@ steps:
     wrong:
       - By bus
       - By car
+      - By tram
     why: Ходжу́ is for regular trips on foot. On wheels it would be ї́жджу.
   - id: 3
     fill: Ми ча́сто _ї́здимо_ до Оде́си.
@@ -33,7 +34,7 @@ steps:
     wrong:
       хо́димо: Хо́димо would mean that you walk all the way.
       ї́здите: Ї́здите goes with ви.
-      ї́здити: Ї́здити is the infinitive.
+      хо́дите: Хо́дите is for walking, and goes with ви.
     why: Ча́сто makes it a repeated trip, and Odesa needs wheels, so the verb is ї́здити.
   - id: 4
     fill: Куди́ ти за́раз _ї́деш_?
@@ -49,20 +50,21 @@ steps:
       - Щасли́вої доро́ги! = Have a good journey!
       - Доро́га до́вга, але́ не дорога́. = The journey is long, but not expensive.
   - id: 5
-    meaning: Ще ^до́вго ї́хати?
-    en: Is there still a long way to go?
+    meaning: Ми ї́демо вже ду́же до́вго.
+    en: We have been travelling for a very long time.
     wrong:
-      - Are we going soon?
-      - Is it a long train?
-      - Do you often go?
-    why: До́вго is about time, so this is literally "still long to ride?".
+      - We have been waiting for a very long time.
+      - We have been travelling for almost a day.
+      - We have been waiting for almost a day.
+    why: До́вго is about time. For something that is still going on, Ukrainian uses the present with вже.
     grammar: adverbs
   - id: 6
-    listen: Ско́ро Львів.
-    en: It will be Lviv soon.
+    listen: Ско́ро ра́нок.
+    en: It will soon be morning.
     wrong:
-      - Ма́йже Львів.
-      - Ско́ро Ки́їв.
+      - Ма́йже ра́нок.
+      - Ско́ро ве́чір.
+      - Ма́йже ве́чір.
     why: Ско́ро with a noun is enough to say what is coming up.
     grammar: time
   - dialogue: Tea for the road
@@ -77,16 +79,28 @@ steps:
   - id: 7
     say: f> А я ї́жджу туди́ ду́же ча́сто. Там живе́ моя́ до́нька.
     en: Well, I go there very often. My daughter lives there.
-    ask: Why does the woman know this journey so well?
+    ask: Why does she know this journey so well?
     right: She often visits her daughter
     wrong:
-      - She works in Lviv
-      - She lives in Lviv with her son
+      - She often visits her sister
+      - She often visits her grandson
     why: Ї́жджу shows that she makes the trip again and again. Sharing food and life stories is part of the ride.
     culture: on-the-train
+  - id: 14
+    say: f> Ви інозе́мець? З яко́ї ви краї́ни?
+    en: Are you a foreigner? Which country are you from?
+    ask: Which reply fits?
+    right: Я зі США.
+    wrong:
+      - Я зі Льво́ва.
+    why: Краї́на is a country, so name one. США starts with two consonants, so з becomes зі.
+    grammar: questions
   - id: 8
-    tiles: (Я) <люблю́ ~ подорожува́ти>, але́ доро́га до́вга.
-    en: I like travelling, but the journey is long.
+    tiles: Доро́га до́вга, тому́ в ме́не є бутербро́ди й апельси́ни.
+    en: It is a long journey, so I have sandwiches and oranges.
+    also:
+      - Доро́га до́вга, тому́ в ме́не (є) апельси́ни й бутербро́ди.
+      - Доро́га до́вга, тому́ в ме́не бутербро́ди й апельси́ни.
     extra: [до́вго, до́вгий]
     why: До́вга describes the noun доро́га. До́вго would describe an action.
     grammar: adjectives
@@ -100,21 +114,13 @@ steps:
       - Хо́дите <в теа́тр ~ ча́сто>?
     extra: [теа́трі, хо́диш]
     why: Ходи́ти is the usual verb for going out to places in town. The destination is in the accusative.
-  - id: 10
-    dictation: Щасли́вої доро́ги!
-    en: Have a good journey!
-    why: This set wish is in the genitive, like до́брого ра́нку. Say it to anyone who is setting off.
-    grammar: politeness
-  - id: 11
-    type: (Ми) (|вже) ма́йже вдо́ма.
-    en: We are almost home.
+  - id: 15
+    tiles: Уночі́ тра́нспорт не хо́дить, але́ ско́ро ра́нок.
+    en: Transport does not run at night, but it will soon be morning.
     also:
-      - Ми ма́йже вже вдо́ма.
-      - Ми (|вже) ма́йже до́ма.
-    why: Ма́йже goes before the word that it limits. This is being home, so it is вдо́ма.
-    mistakes:
-      Ми ма́йже додо́му: Додо́му needs a verb of going. With "we are", use вдо́ма.
-    grammar: adverbs
+      - Тра́нспорт <уночі́ ~ не хо́дить>, але́ <ско́ро ~ ра́нок>.
+    extra: [ходжу́, до́вго]
+    why: Buses and trains that run to a timetable are said to "walk", ходи́ти.
   - id: 12
     type: (Я) <ходжу́ ~ на робо́ту ~ (пі́шки)>.
     en: I walk to work. (as a rule)
@@ -125,15 +131,26 @@ steps:
     why: A regular trip on foot is ходжу́, and пі́шки underlines the walking.
     mistakes:
       Я йду на робо́ту пі́шки: Йду is for the walk you are on now. For a habit, use ходжу́.
-  - id: 13
-    type: (Я) ча́сто <ї́жджу ~ (до Ки́єва|в Ки́їв)>.
-    en: I often go to Kyiv.
+  - id: 11
+    type: (Ми) (|вже) ма́йже (вдо́ма|до́ма). (|Уже́) Ско́ро (на́ша ста́нція|на́ша зупи́нка|бу́де на́ша ста́нція|бу́де на́ша зупи́нка).
+    en: We are almost home. It will soon be our station.
     also:
-      - (Я) <ї́жджу ~ (до Ки́єва|в Ки́їв)> ча́сто.
-      - (До Ки́єва|В Ки́їв) (я) (ї́жджу ча́сто|ча́сто ї́жджу).
-      - (Я) (до Ки́єва|в Ки́їв) ча́сто ї́жджу.
-      - (Я) ча́сто бува́ю в Ки́єві.
-      - (Ча́сто я ї́жджу|Я ї́жджу ча́сто) (до Ки́єва|в Ки́їв).
+      - (Ми) (|вже) ма́йже (вдо́ма|до́ма). На́ша ста́нція (|вже) ско́ро.
+    why: Ма́йже goes before the word that it limits. Ско́ро needs no verb.
+    mistakes:
+      Ми ма́йже додо́му. Ско́ро на́ша ста́нція: Додо́му needs a verb of going. With "we are", use вдо́ма.
+    grammar: adverbs
+  - id: 13
+    type: (Я) ча́сто ї́жджу (до Ки́єва|в Ки́їв), (бо|тому́ що) там (живе́|ме́шкає) (моя́) ті́тка.
+    en: I often go to Kyiv, because my aunt lives there.
+    also:
+      - (Я) ча́сто ї́жджу (до Ки́єва|в Ки́їв), (бо|тому́ що) (моя́) ті́тка <там ~ живе́>.
+      - (Я) (ї́жджу (до Ки́єва|в Ки́їв) ча́сто|ча́сто бува́ю в Ки́єві), (бо|тому́ що) (там живе́ (моя́) ті́тка|(моя́) ті́тка живе́ там).
     why: A repeated trip on wheels is ї́здити, whose я form is ї́жджу.
     mistakes:
-      Я ча́сто ї́ду до Ки́єва: Ї́ду is one trip. With ча́сто, use ї́жджу.
+      Я ча́сто ї́ду до Ки́єва, бо там живе́ моя́ ті́тка: Ї́ду is one trip. With ча́сто, use ї́жджу.
+  - id: 10
+    dictation: Щасли́вої доро́ги!
+    en: Have a good journey!
+    why: This set wish is in the genitive, like до́брого ра́нку. Say it to anyone who is setting off.
+    grammar: politeness

@@ -17,7 +17,7 @@ steps:
     wrong:
       - Track nine
       - Track one
-      - Track ten
+      - Track six
     why: П'я́ту ко́лію is the fifth track. Ува́га tells you that an announcement is starting.
     grammar: ordinals-dates
   - id: 2
@@ -26,7 +26,7 @@ steps:
     wrong:
       - The train leaves at ten o'clock.
       - The train arrives in ten minutes.
-      - The train stops for ten minutes.
+      - The train arrives at ten o'clock.
     why: Че́рез counts forward from now. At ten o'clock would be о деся́тій.
     grammar: time
   - id: 3
@@ -39,7 +39,7 @@ steps:
     grammar: accusative
   - words: [valiza, bahazh, vazhkyi, nesty]
   - pattern: Who carries what
-    text: "**Нести́** has the same endings as іти́: я нес**у́**, ти нес**е́ш**, він нес**е́**, ми нес**емо́**. What you carry is in the accusative."
+    text: "**Нести́** has the same endings as іти́: я нес**у́**, ти нес**е́ш**, він нес**е́**, ми нес**емо́**, ви нес**ете́**, вони́ нес**у́ть**. What you carry is in the accusative."
     examples:
       - Я несу́ валі́зу. = I am carrying the suitcase.
       - Що ти несе́ш у су́мці? = What are you carrying in the bag?
@@ -47,10 +47,10 @@ steps:
     listen: Обере́жно, валі́за важка́!
     en: Careful, the suitcase is heavy!
     wrong:
-      - Обере́жно, бага́ж важки́й!
-      - Ува́га, валі́за важка́!
-      - Обере́жно, валі́за вели́ка!
-    why: Обере́жно is the everyday warning. Важка́ agrees with валі́за.
+      - Обере́жно, валі́за брудна́!
+      - Обере́жно, коро́бка важка́!
+      - Обере́жно, коро́бка брудна́!
+    why: Важка́ is "heavy", and is feminine to match валі́за.
     grammar: adjectives
   - dialogue: What is in there?
     lines:
@@ -64,12 +64,12 @@ steps:
   - id: 5
     say: f> По́їзд до Льво́ва відправля́ється з четве́ртої ко́лії.
     en: The train to Lviv is leaving from track four.
-    ask: Where should Tom and Oksana go?
+    ask: Where should passengers for Lviv go?
     right: To track four
     wrong:
       - To track three
-      - To carriage four
-      - To track six
+      - To platform four
+      - To platform three
     why: З четве́ртої ко́лії is "from the fourth track".
     grammar: ordinals-dates
     culture: on-the-train
@@ -78,17 +78,24 @@ steps:
     en: Tom is carrying our luggage.
     wrong:
       несу́: Несу́ goes with я.
-      несе́ш: Несе́ш goes with ти.
-      нести́: Нести́ is the infinitive, "to carry".
+      несу́ть: Несу́ть goes with вони́.
+      несемо́: Несемо́ goes with ми.
     why: With він or a name, the form is несе́.
     grammar: first-conjugation
-  - id: 7
-    tiles: Наш по́їзд <прибува́є ~ че́рез годи́ну>.
-    en: Our train arrives in an hour.
+  - id: 15
+    tiles: Четве́ртий ваго́н да́лі, іді́ть туди́.
+    en: Carriage four is further along, go that way.
     also:
-      - Че́рез годи́ну <прибува́є ~ наш по́їзд>.
-      - Прибува́є наш по́їзд че́рез годи́ну.
-    extra: [о, годи́на]
+      - Іді́ть туди́, четве́ртий ваго́н да́лі.
+    extra: [там, четве́рта]
+    why: Going is a direction, so "that way" is туди́, not там.
+  - id: 7
+    tiles: Наш по́їзд відправля́ється че́рез годи́ну, о шістна́дцятій.
+    en: Our train leaves in an hour, at 16:00.
+    also:
+      - Наш по́їзд відправля́ється о шістна́дцятій, че́рез годи́ну.
+      - (Че́рез годи́ну, о шістна́дцятій|О шістна́дцятій, че́рез годи́ну), <відправля́ється ~ наш по́їзд>.
+    extra: [шістна́дцята, годи́на]
     why: Че́рез takes the accusative, and "an hour" needs no word for "one".
     grammar: time
   - id: 8
@@ -100,28 +107,36 @@ steps:
     why: The suitcase is what you carry, so важка́ валі́за becomes важку́ валі́зу.
     grammar: accusative
   - id: 9
-    dictation: Обере́жно, две́рі!
-    en: Mind the doors!
-    why: Обере́жно with a noun is a complete warning. You will hear it on the metro too.
-    grammar: adverbs
+    dictation: Ува́га, по́їзд запі́знюється.
+    en: Attention, the train is running late.
+    why: Ува́га opens every announcement. Trains are late with the same verb as people.
+    grammar: reflexive-verbs
   - id: 10
-    type: Де (|тут|є|знахо́диться) (пе́рша платфо́рма|платфо́рма (|но́мер) оди́н)?
-    en: Where is platform one?
+    type: (Де|А де) (|тут|є|знахо́диться) (пе́рша платфо́рма|платфо́рма (|но́мер) оди́н), (ліво́руч чи право́руч|злі́ва чи спра́ва|налі́во чи напра́во)?
+    en: Where is platform one, to the left or to the right?
     also:
-      - Пе́рша платфо́рма де?
+      - (Пе́рша платфо́рма|Платфо́рма (|но́мер) оди́н) (|де) (ліво́руч чи право́руч|злі́ва чи спра́ва)?
     why: Platforms go by order, and платфо́рма is feminine, so it is пе́рша.
     mistakes:
-      Де пе́рший платфо́рма: Платфо́рма is feminine, so it takes пе́рша.
+      Де пе́рший платфо́рма, ліво́руч чи право́руч: Платфо́рма is feminine, so it takes пе́рша.
     grammar: ordinals-dates
   - id: 11
-    type: (Це|Чи це) (^ваш|твій) бага́ж?
-    en: Is this your luggage?
+    type: (Це|Чи це) (^ваш|твій) бага́ж? (|А) Що (всере́дині|там всере́дині|в ньо́му|там)?
+    en: Is this your luggage? What is inside?
     also:
-      - (|Чи) Цей бага́ж (ваш|твій)?
-      - (Ваш|Твій) це бага́ж?
-      - Це бага́ж (ваш|твій)?
+      - (|Чи) Цей бага́ж (ваш|твій)? (|А) Що (|там) всере́дині?
     why: Бага́ж is masculine and singular, however many bags there are.
     grammar: possessives
+  - id: 14
+    tiles: У паке́ті ковбаса́, огірки́ й пля́шка води́.
+    en: In the bag there is sausage, cucumbers and a bottle of water.
+    also:
+      - Ковбаса́, огірки́ й пля́шка води́ у паке́ті.
+      - У паке́ті огірки́, ковбаса́ й пля́шка води́.
+    extra: [паке́т, вода́]
+    why: The place comes first, in the locative. After пля́шка, вода́ takes the genitive. Nobody boards a night train without food.
+    grammar: genitive
+    culture: on-the-train
   - id: 12
     type: (Я) <(ї́ду|йду|виїжджа́ю|пої́ду|піду́|відправля́юся|відправля́юсь|вихо́джу|від'їжджа́ю) ~ (че́рез|за) п'ять хвили́н>.
     en: I am going in five minutes.
@@ -130,4 +145,15 @@ steps:
     why: "\"In\" a time from now is че́рез, and п'ять is followed by хвили́н."
     mistakes:
       Я ї́ду в п'ять хвили́н: For "in" a time from now, use че́рез.
+    grammar: time
+  - id: 13
+    say: f> Ува́га! По́їзд до Ки́єва відправля́ється о п'ятна́дцятій з тре́тьої ко́лії.
+    en: Attention! The train to Kyiv leaves at 15:00 from track three.
+    ask: When does it leave, and from where?
+    right: 15:00, track 3
+    wrong:
+      - 13:00, track 3
+      - 15:00, track 5
+      - 13:00, track 5
+    why: The time follows о, and the track follows з.
     grammar: time

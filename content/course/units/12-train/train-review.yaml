@@ -10,7 +10,7 @@ steps:
       - Жі́нка> Є швидки́й по́їзд. Відправля́ється о деся́тій ве́чора. = There is a fast train. It leaves at ten in the evening.
       - Том> А ^до́вго ї́хати? = And does it take long?
       - Жі́нка> Усю́ ніч. Ось ва́ші квитки́ й докуме́нти. Сьо́мий ваго́н. = All night. Here are your tickets and documents. Carriage seven.
-      - Том> Дя́кую! А яка́ платфо́рма? = Thank you! And which platform?
+      - Том> Я́сно, дя́кую! А яка́ платфо́рма? = I see, thank you! And which platform?
       - Жі́нка> Сього́дні ті́льки середа́, па́не! Я ще не зна́ю. = It is only Wednesday today, sir! I don't know yet.
   - id: 1
     say: f> Є швидки́й по́їзд. Відправля́ється о деся́тій ве́чора.
@@ -20,59 +20,60 @@ steps:
     wrong:
       - At 10 am
       - At 9 pm
-      - In ten minutes
+      - At 9 am
     why: О деся́тій is "at ten", and ве́чора puts it in the evening.
     grammar: time
   - id: 2
     say: f> Сього́дні ті́льки середа́, па́не! Я ще не зна́ю.
     en: It is only Wednesday today, sir! I don't know yet.
-    ask: Why can't she tell Tom the platform?
-    right: It is only Wednesday
+    ask: What day does she say it is?
+    right: Wednesday
     wrong:
-      - It is only Monday
-      - It is already Saturday
+      - Saturday
+      - Thursday
+      - Tuesday
     why: Середа́ is Wednesday. The platform is announced shortly before the train leaves.
     grammar: time
   - id: 3
     listen: Два квитки́ на п'я́тницю.
     en: Two tickets for Friday.
     wrong:
-      - Два квитки́ на понеді́лок.
       - Два квитки́ на неді́лю.
       - Три квитки́ на п'я́тницю.
+      - Три квитки́ на неді́лю.
     why: A ticket for a day takes на with the accusative, п'я́тницю.
     grammar: accusative
   - id: 4
-    fill: Ми ї́демо на _вокза́л_ трамва́єм.
-    en: We are going to the station by tram.
+    fill: Тре́ба _ви́йти_ на насту́пній ста́нції.
+    en: You need to get off at the next station.
     wrong:
-      вокза́лі: На вокза́лі is where you are once you have arrived.
-      вокза́лу: Вокза́лу is the genitive, as after до or бі́ля.
-    why: A destination after на is in the accusative, which leaves вокза́л unchanged.
-    grammar: accusative
+      знайти́: Знайти́ is "to find".
+      нести́: Нести́ is "to carry".
+    why: After тре́ба, getting off once is ви́йти.
+    grammar: modals
   - id: 5
-    fill: Авто́бус відправля́ється _об_ одина́дцятій.
-    en: The bus leaves at eleven.
+    fill: По́їзд відправля́ється за _чверть_ двана́дцята.
+    en: The train leaves at a quarter to twelve.
     wrong:
-      о: Одина́дцятій starts with a vowel, so о has to become об.
-      в: В goes with days. Clock time takes о or об.
-      че́рез: Че́рез goes with a length of time, such as годи́ну.
-    why: '"At" a time is о, which becomes об before a vowel.'
+      четве́р: Четве́р is Thursday.
+      четве́рта: Четве́рта is four o'clock.
+    why: A quarter to is за чверть, followed by the plain hour.
     grammar: time
   - id: 6
-    tiles: Скі́льки <ко́штує ~ квито́к до Оде́си>?
-    en: How much is a ticket to Odesa?
+    tiles: Ми вихо́димо на насту́пній зупи́нці, то́бто че́рез хвили́ну.
+    en: We get off at the next stop, that is, in a minute.
     also:
-      - Квито́к до Оде́си скі́льки ко́штує?
-    extra: [Оде́су, квитки́]
-    why: До takes the genitive, so Оде́са becomes Оде́си.
-    grammar: genitive
+      - Ми на насту́пній зупи́нці вихо́димо, то́бто че́рез хвили́ну.
+      - На насту́пній зупи́нці ми вихо́димо, то́бто че́рез хвили́ну.
+    extra: [насту́пна, хвили́на]
+    why: На насту́пній зупи́нці is a place, in the locative. Че́рез takes the accusative, хвили́ну.
+    grammar: time
   - dialogue: Arriving in Lviv
     lines:
       - Окса́на> То́ме, уже́ ра́нок! Ско́ро Львів. = Tom, it is morning already! It will be Lviv soon.
       - Том> Котра́ годи́на? = What time is it?
-      - Окса́на> Ма́йже шо́ста. Ми прибува́ємо че́рез де́сять хвили́н. = Almost six. We arrive in ten minutes.
-      - Том> А по́тім куди́? Ї́демо трамва́єм? = And where to then? Are we going by tram?
+      - Окса́на> Ма́йже шо́ста. Ми прибува́ємо вча́сно, че́рез де́сять хвили́н. = Almost six. We arrive on time, in ten minutes.
+      - Том> А по́тім куди́? На трамва́й чи на троле́йбус? = And where to then? To the tram or the trolleybus?
       - Окса́на> Ні, Марі́я живе́ бли́зько. Я за́вжди ходжу́ туди́ пі́шки. = No, Mariia lives close by. I always walk there.
       - Том> Так, але́ валі́зу несу́ я. Таксі́! = Yes, but I am the one carrying the suitcase. Taxi!
   - id: 7
@@ -83,48 +84,44 @@ steps:
     wrong:
       - Just after six
       - Just before ten
-      - Just before seven
+      - Just after ten
     why: Ма́йже шо́ста is "almost six". The ten is the minutes still to go.
     grammar: time
     culture: on-the-train
   - id: 8
-    meaning: f> Я за́вжди ходжу́ туди́ пі́шки.
-    en: I always walk there.
-    wrong:
-      - I am walking there now.
-      - I always walk home.
-      - I always go there by tram.
-    why: Ходжу́ is a regular trip on foot, and туди́ is "to there".
+    tiles: Я люблю́ подорожува́ти, але́ ї́хати всю ніч — це до́вго.
+    en: I like travelling, but all night is a long ride.
+    also:
+      - (Я) люблю́ подорожува́ти, але́ (ї́хати всю ніч|всю ніч ї́хати) — (це) до́вго.
+    extra: [до́вгий, весь]
+    why: Ніч is feminine, so "all night" is всю ніч. До́вго describes the riding.
+    grammar: adverbs
   - id: 9
     fill: Окса́на ча́сто _ї́здить_ до Льво́ва.
     en: Oksana often goes to Lviv.
     wrong:
       хо́дить: Хо́дить would mean that she walks from Kyiv.
       ї́жджу: Ї́жджу goes with я.
+      ходжу́: Ходжу́ is for walking, and goes with я.
     why: A repeated trip on wheels is ї́здити, and its form with вона́ is ї́здить.
   - id: 10
-    tiles: Обере́жно, мій бага́ж ду́же важки́й!
-    en: Careful, my luggage is very heavy!
+    tiles: Я <несу́ ~ важки́й бага́ж> на платфо́рму.
+    en: I am carrying heavy luggage to the platform.
     also:
-      - Мій бага́ж ду́же важки́й, обере́жно!
-      - Обере́жно, бага́ж мій ду́же важки́й!
-    extra: [моя́, важка́]
-    why: Бага́ж is masculine, so it takes мій and важки́й.
-    grammar: adjectives
-  - id: 11
-    dictation: По́їзд прибува́є на пе́ршу ко́лію.
-    en: The train is arriving on track one.
-    why: The track is where the train is heading, so пе́рша ко́лія is in the accusative.
+      - (Я) несу́ <важки́й бага́ж ~ на платфо́рму>.
+    extra: [платфо́рмі, важка́]
+    why: The platform is where the luggage is heading, so it is in the accusative.
+    grammar: accusative
   - id: 12
-    type: (Ми) <ї́демо ~ (до Льво́ва|у Львів)>.
-    en: We are going to Lviv.
+    type: (Ми) (ї́демо|пої́демо) (до Льво́ва|у Львів) (о пів на одина́дцяту|о деся́тій три́дцять).
+    en: We are going to Lviv at half past ten.
     also:
-      - (До Льво́ва|У Львів) ми ї́демо.
-      - (Ми) пої́демо (до Льво́ва|у Львів).
-    why: A trip between towns is ї́хати. After до, the і of Львів becomes о in Льво́ва.
+      - (О пів на одина́дцяту|О деся́тій три́дцять) (ми) (ї́демо|пої́демо) (до Льво́ва|у Львів).
+      - (До Льво́ва|У Львів) (ми) ї́демо (о пів на одина́дцяту|о деся́тій три́дцять).
+    why: A trip between towns is ї́хати. Half past ten is halfway to eleven.
     mistakes:
-      Ми йдемо́ до Льво́ва: Йдемо́ means that you are walking there. By train it is ї́демо.
-      Ми ї́демо у Льво́ві: У Льво́ві is "in Lviv". To Lviv is до Льво́ва.
+      Ми йдемо́ до Льво́ва о пів на одина́дцяту: Йдемо́ means that you are walking there. By train it is ї́демо.
+      Ми ї́демо до Льво́ва о пів на деся́ту: That is 9:30. Name the hour that is coming, одина́дцяту.
   - id: 13
     type: (О котрі́й (|годи́ні)|Коли́) <(прибува́є|приїжджа́є|прихо́дить|прибу́де|приї́де) ~ (по́їзд|по́тяг)>?
     en: What time does the train arrive?
@@ -134,6 +131,13 @@ steps:
     mistakes:
       Котра́ годи́на прибува́є по́їзд: Котра́ годи́на asks the time now. "At what time" is о котрі́й.
     grammar: time
+  - id: 11
+    tiles: Ува́га! По́їзд <прибува́є ~ на сьо́му ко́лію>.
+    en: Attention! The train is arriving on track seven.
+    also:
+      - Ува́га! На сьо́му ко́лію прибува́є по́їзд.
+    extra: [сьо́мій, ко́лії]
+    why: The track is where the train is heading, so сьо́ма ко́лія is in the accusative.
   - id: 14
     type: <(Я) (ї́ду|йду) додо́му ~ в неді́лю>.
     en: I am going home on Sunday.
@@ -148,12 +152,20 @@ steps:
     mistakes:
       Я ї́ду вдо́ма в неді́лю: Вдо́ма is "at home". Heading home is додо́му.
   - id: 15
-    type: Де моя́ (валі́за|валі́зка)?
-    en: Where is my suitcase?
+    type: Де моя́ (валі́за|валі́зка)? (Її́ ніде́ нема́є|Ніде́ її́ нема́є|Її́ нема́є ніде́|Її́ ніде́ нема́)!
+    en: Where is my suitcase? It is nowhere to be found!
     also:
-      - Моя́ (валі́за|валі́зка) де?
-      - Де мій чемода́н?
-    why: You are asking where it is, not where it is going, so the word is де.
+      - Де моя́ (валі́за|валі́зка)? (Я) (ніде́ не мо́жу|не мо́жу ніде́) <її́ ~ знайти́>!
+      - Де мій чемода́н? Його́ ніде́ (нема́є|нема́)!
+    why: You are asking where it is, not where it is going, so the word is де. After нема́є, вона́ becomes її́.
     mistakes:
-      Куди́ моя́ валі́за: Куди́ asks where to. For a place, use де.
+      Куди́ моя́ валі́за? Її́ ніде́ нема́є: Куди́ asks where to. For a place, use де.
     grammar: questions
+  - id: 16
+    tiles: Я́сно, автома́т не працю́є. Нічо́го страшно́го, ка́са по́руч.
+    en: I see, the machine is not working. No harm done, the ticket office is close by.
+    also:
+      - Я́сно, <автома́т ~ не працю́є>. Нічо́го страшно́го, <ка́са ~ по́руч>.
+    extra: [штраф, дале́ко]
+    why: Автома́т is the ticket machine. Нічо́го страшно́го also says that a small trouble does not matter.
+    grammar: politeness

@@ -16,22 +16,22 @@ steps:
     right: Дев'я́та.
     wrong:
       - Дев'я́тий.
-      - Де́в'ять гри́вень.
     why: The answer agrees with годи́на, so nine o'clock is the feminine дев'я́та.
   - id: 2
     listen: За́раз во́сьма годи́на.
     en: It is eight o'clock now.
     wrong:
       - За́раз сьо́ма годи́на.
-      - За́раз шо́ста годи́на.
-      - За́раз дев'я́та годи́на.
+      - Уже́ во́сьма годи́на.
+      - Уже́ сьо́ма годи́на.
     why: Во́сьма comes from ві́сім, and сьо́ма from сім.
   - id: 3
     fill: Уже́ _сьо́ма_ годи́на.
     en: It is seven o'clock already.
     wrong:
-      сім: Сім counts things. Clock time uses "seventh".
       сьо́мий: Сьо́мий is masculine, and годи́на is feminine.
+      во́сьма: Во́сьма годи́на is eight o'clock.
+      во́сьмий: Во́сьмий means eighth, and is masculine.
     why: Seven o'clock is "the seventh hour", сьо́ма годи́на.
     grammar: ordinals-dates
   - words: [desiatyi, odynadtsiatyi, dvanadtsiatyi, o, ob]
@@ -45,17 +45,17 @@ steps:
     meaning: Ми обі́даємо о двана́дцятій.
     en: We have lunch at twelve.
     wrong:
-      - We have lunch at two.
       - We have lunch at eleven.
-      - We have lunch at ten.
+      - We have breakfast at twelve.
+      - We have breakfast at eleven.
     why: Двана́дцятій comes from двана́дцять. At two would be о дру́гій.
   - id: 5
     fill: Уро́к о _деся́тій_.
     en: The lesson is at ten.
     wrong:
       деся́та: Деся́та tells the time. After о it becomes деся́тій.
-      де́сять: Де́сять is for counting, not for the hour.
       дев'я́тій: О дев'я́тій is "at nine".
+      дев'я́та: Дев'я́та is nine o'clock, and does not follow о.
     why: After о the hour takes the locative ending -ій.
   - dialogue: Canadian time
     lines:
@@ -68,20 +68,21 @@ steps:
   - id: 6
     say: f> О во́сьмій три́дцять.
     en: At eight thirty.
-    ask: When are they leaving for the station?
+    ask: What time does she give?
     right: At 8:30
     wrong:
       - At 7:30
       - At 8:13
-      - At 8:20
+      - At 7:13
     why: О во́сьмій gives the hour, and три́дцять the minutes.
   - id: 7
-    fill: Ще п'ять _хвили́н_, будь ла́ска!
-    en: Five more minutes, please!
+    fill: Пере́рва — лише́ п'ятна́дцять _хвили́н_.
+    en: The break is only fifteen minutes.
     wrong:
-      хвили́на: Хвили́на follows одна́.
       хвили́ни: Хвили́ни follows дві, три and чоти́ри.
-    why: After п'ять, хвили́на loses its ending and becomes хвили́н.
+      годи́н: Годи́н would make it fifteen hours.
+      годи́ни: Годи́ни is hours, and follows дві, три and чоти́ри.
+    why: After п'ятна́дцять, as after п'ять, хвили́на loses its ending and becomes хвили́н.
     grammar: numbers
   - id: 8
     tiles: О котрі́й годи́ні (ти) встає́ш?
@@ -94,6 +95,13 @@ steps:
       - Встає́ш о котрі́й (годи́ні)?
     extra: [котра́, годи́на]
     why: The question is really "at what time", so it needs о котрі́й годи́ні.
+  - id: 15
+    tiles: Уже́ деся́та, а Тара́с ще в ду́ші.
+    en: It is ten already, and Taras is still in the shower.
+    also:
+      - Деся́та уже́, а Тара́с ще в ду́ші.
+    extra: [деся́тій, душ]
+    why: To tell the time there is no о, so it is деся́та. В ду́ші is the locative of душ.
   - id: 9
     dictation: Об одина́дцятій годи́ні.
     en: At eleven o'clock.
@@ -119,10 +127,24 @@ steps:
       Я встаю́ в сім: Clock time takes о with the ending -ій, о сьо́мій.
       Я встаю́ об сьо́мій: Об is used only before a vowel. Сьо́мій starts with a consonant, so it takes о.
   - id: 12
-    type: (Уже́|За́раз уже́) дев'я́та (годи́на).
-    en: It is already nine o'clock.
-    also:
-      - Дев'я́та (годи́на) вже.
+    type: (Уже́|За́раз уже́) дев'я́та (годи́на), (а|і) (ти ще спиш|ти до́сі спиш|ти все ще спиш|ви ще спите́).
+    en: It is already nine o'clock, and you are still asleep.
     why: To tell the time you need no о and no verb, only the feminine дев'я́та.
     mistakes:
-      Уже́ де́в'ять годи́н: Де́в'ять годи́н is a length of time, nine hours. The clock says дев'я́та.
+      Уже́ де́в'ять годи́н, а ти ще спиш: Де́в'ять годи́н is a length of time, nine hours. The clock says дев'я́та.
+  - id: 14
+    say: f> О котрі́й ви зазвича́й вече́ряєте?
+    en: What time do you usually have dinner?
+    ask: Which reply fits?
+    right: О сьо́мій.
+    wrong:
+      - Уже́ сьо́ма.
+    why: О котрі́й asks "at what time", so the answer starts with о too. Уже́ сьо́ма tells the time now.
+  - id: 13
+    type: (Я) почина́ю (працюва́ти|робо́ту) о во́сьмій (|годи́ні), (а|і) закі́нчую о п'я́тій (|годи́ні).
+    en: I start work at eight and finish at five.
+    also:
+      - О во́сьмій (я) почина́ю (працюва́ти|робо́ту), (а|і) <закі́нчую ~ о п'я́тій>.
+    why: Both hours follow о, so both end in -ій.
+    mistakes:
+      Я почина́ю працюва́ти о ві́сім, а закі́нчую о п'ять: "The hours are \"the eighth\" and \"the fifth\": о во́сьмій, о п'я́тій."

@@ -13,9 +13,9 @@ steps:
     meaning: f> Я йду додо́му пі́шки.
     en: I am going home on foot.
     wrong:
-      - I am already at home.
       - I am going there on foot.
-      - I am going to work on foot.
+      - I am going home by bus.
+      - I am going there by bus.
     why: Додо́му is the direction "home", and пі́шки is "on foot".
   - id: 2
     fill: _Куди́_ ви йдете́?
@@ -23,7 +23,7 @@ steps:
     wrong:
       Де: Де asks where someone is, not where they are heading.
       Зві́дки: Зві́дки asks where from.
-      Туди́: Туди́ is the answer, "to there".
+      Коли́: Коли́ asks when.
     why: English uses "where" for both place and direction. For direction, Ukrainian has куди́.
   - id: 3
     fill: Я йду на _по́шту_.
@@ -39,7 +39,7 @@ steps:
     wrong:
       - It is nine minutes' walk to get there.
       - It is ten minutes' walk to get home.
-      - It is ten minutes by taxi to get there.
+      - It is nine minutes' walk to get home.
     why: After де́сять, хвили́на loses its ending and becomes хвили́н. Туди́ is "to there".
     grammar: numbers
   - words: [yikhaty, avtobus, tramvai, transport]
@@ -55,13 +55,15 @@ steps:
     wrong:
       - Я йду туди́.
       - Я ї́ду додо́му.
+      - Я йду додо́му.
     why: Ї́ду has two syllables, with the stress on the first. Йду would mean walking.
   - id: 5
-    meaning: Яки́й тут є тра́нспорт?
-    en: What transport is there here?
+    meaning: Яки́й тра́нспорт ї́де зві́дси в центр?
+    en: What transport goes from here to the centre?
     wrong:
-      - Which tram goes there?
-      - Where is the bus stop here?
+      - What transport goes from here to the hotel?
+      - Which tram goes from here to the centre?
+      - Which tram goes from here to the hotel?
     why: Тра́нспорт covers buses, trams and the metro. Its stress is on the first syllable.
     grammar: questions
   - dialogue: On the doorstep
@@ -75,19 +77,20 @@ steps:
   - id: 6
     say: Тоді́ я йду туди́ пі́шки!
     en: Then I am going there on foot!
-    ask: How will Tom get to the station?
-    right: He will walk
+    ask: How will he get there?
+    right: On foot
     wrong:
-      - He will take the bus
-      - He will take the tram
+      - By bus
+      - By tram
+      - By taxi
     why: Both йду and пі́шки say that he is walking. Туди́ is "to there".
   - id: 7
     fill: Ми _ї́демо_ в центр трамва́єм.
     en: We are going to the centre by tram.
     wrong:
       йдемо́: Йдемо́ is for walking, and you are on a tram.
-      ї́дуть: Ї́дуть goes with вони́.
-      їмо́: Їмо́ means "we are eating".
+      ї́дете: Ї́дете goes with ви.
+      йдете́: Йдете́ is for walking, and goes with ви.
     why: A tram has wheels, so the verb is ї́хати, here in its ми form.
   - id: 8
     tiles: Цей авто́бус <^ї́де ~ на вокза́л>?
@@ -99,11 +102,15 @@ steps:
     extra: [вокза́лі, ї́ду]
     why: The station is the destination, so вокза́л has no ending. На вокза́лі would be "at the station".
     grammar: accusative
-  - id: 9
-    dictation: Ось наш трамва́й.
-    en: Here is our tram.
-    why: Трамва́й ends in the consonant й, so it is masculine and takes наш.
-    grammar: gender
+  - id: 15
+    tiles: З Майда́ну ми ї́демо в готе́ль.
+    en: From the Maidan we are going to the hotel.
+    also:
+      - (Ми) ї́демо <з Майда́ну ~ в готе́ль>.
+      - Ми з Майда́ну ї́демо в готе́ль.
+      - З Майда́ну ї́демо в готе́ль.
+    extra: [готе́лі, Майда́ні]
+    why: Where from takes з and the genitive. Where to takes the accusative, so готе́ль does not change.
   - id: 10
     type: Куди́ (ти йдеш|йдеш|ти ї́деш|ї́деш)?
     en: Where are you going? (informal)
@@ -114,13 +121,13 @@ steps:
     mistakes:
       Де ти йдеш: Де asks about a place. For a direction, use куди́.
   - id: 11
-    type: (Я) <(йду|ї́ду) ~ додо́му>.
-    en: I am going home.
+    type: (Я) <(йду|ї́ду) ~ додо́му>, (бо|тому́ що) (вже пі́зно|пі́зно вже|пі́зно).
+    en: I am going home, because it is already late.
     also:
-      - Додо́му я (йду|ї́ду).
+      - (Уже́ пі́зно|Пі́зно вже), (|тому́|і) (я) <(йду|ї́ду) ~ додо́му>.
     why: Додо́му needs no preposition. Use йду if you are walking and ї́ду if you are riding.
     mistakes:
-      Я йду вдо́ма: Вдо́ма is "at home". Heading home is додо́му.
+      Я йду вдо́ма, бо вже пі́зно: Вдо́ма is "at home". Heading home is додо́му.
   - id: 12
     type: (Я) <ї́ду ~ на робо́ту ~ (авто́бусом|на авто́бусі)>.
     en: I am going to work by bus.
@@ -132,3 +139,17 @@ steps:
     mistakes:
       Я йду на робо́ту авто́бусом: Йду is for walking. By bus it is ї́ду.
       Я ї́ду на робо́ті авто́бусом: На робо́ті is "at work". To work is на робо́ту.
+  - id: 14
+    type: (Споча́тку|Спе́ршу) (ми) (йдемо́|ї́демо) (в перука́рню|до перука́рні), (а|і|) (по́тім|тоді́|да́лі) — (у бібліоте́ку|до бібліоте́ки).
+    en: First we are going to the hairdresser's, and then to the library.
+    also:
+      - Ми (споча́тку|спе́ршу) (йдемо́|ї́демо) (в перука́рню|до перука́рні), (а|і|) (по́тім|тоді́) — (у бібліоте́ку|до бібліоте́ки).
+    why: Both are destinations, so after в they take the accusative, -ю and -у.
+    mistakes:
+      Споча́тку ми йдемо́ в перука́рні, а по́тім — в бібліоте́ці: Those endings say where you are. For where to, use перука́рню and бібліоте́ку.
+    grammar: accusative
+  - id: 9
+    dictation: Ось наш трамва́й.
+    en: Here is our tram.
+    why: Трамва́й ends in the consonant й, so it is masculine and takes наш.
+    grammar: gender
