@@ -82,6 +82,7 @@ steps:
       - Як спра́ви (у те́бе|у вас)?
       - Як (життя́|іду́ть спра́ви)?
       - (У те́бе|У вас) як спра́ви?
+      - Як (пожива́єш|пожива́єте)?
     en: How are things?
     why: Як спра́ви has no "you" in it, so it suits ти and ви alike.
     grammar: politeness
