@@ -581,7 +581,7 @@ khiba:
   uk: хіба́
   pos: particle
   en: [really (in doubt), surely not]
-  example: Хіба́ це твій ключ? = Is that really your key?
+  example: Хіба́ це ^твій ключ? = Is that really your key?
   note: Opens a question when you thought otherwise.
 zh:
   uk: ж

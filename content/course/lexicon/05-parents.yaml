@@ -18,7 +18,7 @@ pani:
   indeclinable: true
   en: [Ms, Mrs, madam]
   note: For any adult woman, married or not, and often with her first name. It never changes.
-  example: Це па́ні Іри́на. = This is Iryna.
+  example: Це па́ні Іри́на. = This is Iryna. (polite)
 laskavo-prosymo:
   uk: ласка́во про́симо
   pos: phrase

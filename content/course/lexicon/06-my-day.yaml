@@ -570,9 +570,9 @@ ruchka:
   en: [pen, handle]
   sg: ру́чка, ру́чки, ру́чці, ру́чку, ру́чкою, ру́чці, ру́чко
   pl: ру́чки|ручки́, ру́чок|ручо́к, ру́чкам|ручка́м, ру́чки|ручки́, ру́чками|ручка́ми, ру́чках|ручка́х, ру́чки|ручки́
-  example: У те́бе ^є ру́чка? = Do you have a pen?
+  example: У те́бе ^є ру́чка? = Do you have a pen? (informal)
   moreExamples:
-    - У вас ^є ру́чка? = Do you have a pen?
+    - У вас ^є ру́чка? = Do you have a pen? (polite)
 rosiiskyi:
   uk: росі́йський
   pos: adjective
@@ -592,7 +592,7 @@ nimetskyi:
   uk: німе́цький
   pos: adjective
   en: [German]
-  example: Це німе́цьке сло́во? = Is that a German word?
+  example: Це ^німе́цьке сло́во? = Is that a German word?
 pytannia:
   uk: пита́ння
   pos: noun
@@ -715,7 +715,7 @@ kompaniia:
   en: [company]
   sg: компа́нія, компа́нії, компа́нії, компа́нію, компа́нією, компа́нії, компа́ніє
   pl: компа́нії, компа́ній, компа́ніям, компа́нії, компа́ніями, компа́ніях, компа́нії
-  example: Це вели́ка компа́нія? = Is it a big company?
+  example: Це ^вели́ка компа́нія? = Is it a big company?
   note: Both a firm and a group of friends.
 biznes:
   uk: бі́знес
@@ -753,7 +753,7 @@ prohrama:
   en: [program, app, programme]
   sg: програ́ма, програ́ми, програ́мі, програ́му, програ́мою, програ́мі, програ́мо
   pl: програ́ми, програ́м, програ́мам, програ́ми, програ́мами, програ́мах, програ́ми
-  example: Моя́ програ́ма не працю́є. = This program doesn't work.
+  example: Моя́ програ́ма не працю́є. = My program doesn't work.
 vykorystovuvaty:
   uk: використо́вувати
   pos: verb

@@ -4,7 +4,7 @@ grammar: possessives
 steps:
   - words: [spravdi, khiba, zh]
   - id: 1
-    meaning: f> Це спра́вді ва́ша до́нька?
+    meaning: f> Це ^спра́вді ва́ша до́нька?
     en: Is this really your daughter?
     wrong:
       - Is this really your granddaughter?
@@ -58,7 +58,7 @@ steps:
     why: Йому́ brings in his age, and мені́ hers.
     grammar: numbers
   - id: 6
-    fill: _Хіба́_ це ва́ші окуля́ри?
+    fill: _Хіба́_ це ^ва́ші окуля́ри?
     en: Are these really your glasses? I thought they weren't.
     wrong:
       Зві́дки: Зві́дки asks where from.
@@ -113,6 +113,7 @@ steps:
     type: (Мій) дя́дько (|ро́дом) з Фра́нції, (а|і) (|моя́) ті́тка (|ро́дом) з Німе́ччини.
     also:
       - У ме́не дя́дько з Фра́нції, (а|і) ті́тка з Німе́ччини.
+      - Дя́дько в ме́не з Фра́нції, а ті́тка з Німе́ччини.
     en: My uncle is from France and my aunt is from Germany.
     why: Дя́дько is a man despite his -о, so he takes мій.
   - id: 14

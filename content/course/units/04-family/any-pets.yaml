@@ -21,10 +21,10 @@ steps:
     fill: У _те́бе_ ^є соба́ка?
     en: Do you have a dog? (informal)
     wrong:
-      мене́: У ме́не є is "I have".
-      ти: Ти cannot follow у. It changes to тебе́.
+      ме́не: У ме́не є is "I have".
+      ти: Ти cannot follow у. It changes to те́бе.
       я: Я means I, and it cannot follow у.
-    why: After у, ти becomes тебе́, with the stress on its first syllable.
+    why: After у, ти becomes те́бе, with the stress on its first syllable.
   - id: 3
     say: Кіт? Ні, нема́є. А соба́ка є.
     en: A cat? No, I haven't got one. But I have got a dog.

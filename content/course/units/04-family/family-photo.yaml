@@ -126,10 +126,11 @@ steps:
     type: (Мій) (ба́тько|та́то) — кана́дець, (а|і) (|моя́) (ма́ти|ма́ма) — украї́нка.
     also:
       - У ме́не (ба́тько|та́то) — кана́дець, (а|і) (ма́ти|ма́ма) — украї́нка.
+      - (Ба́тько|Та́то) в ме́не — кана́дець, а (ма́ти|ма́ма) — украї́нка.
     en: My father is Canadian and my mother is Ukrainian.
     why: Ба́тько is a man despite his -о, so he takes мій. There is no need to say "my" twice.
   - id: 15
-    say: f> Це твої́ батьки́ на фо́то?
+    say: f> Це твої́ ^батьки́ на фо́то?
     en: Are those your parents in the photo?
     ask: They are. What do you answer?
     right: Так, це вони́.

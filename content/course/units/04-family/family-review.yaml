@@ -12,13 +12,13 @@ steps:
       - Окса́на> Вона́ замі́жня? = Is she married?
       - Том> Ні, але́ в не́ї є хло́пець. Ось він. = No, but she has a boyfriend. Here he is.
   - id: 1
-    say: Моя́ сестра́ неодру́жена, але́ в не́ї є хло́пець.
-    en: My sister isn't married, but she has a boyfriend.
-    ask: Who does his sister have?
-    right: A boyfriend
+    say: Мій брат неодру́жений, але́ в ньо́го є ді́вчина.
+    en: My brother isn't married, but he has a girlfriend.
+    ask: What does he say that his brother has?
+    right: A girlfriend
     wrong:
-      - A husband
-    why: Неодру́жена rules out a husband, and the хло́пець that someone has is a boyfriend.
+      - A little daughter
+    why: The ді́вчина that someone has is a girlfriend. A daughter is до́нька.
     grammar: having
   - id: 2
     meaning: f> У них тако́ж є сад і маши́на.
@@ -60,15 +60,15 @@ steps:
       - Окса́на> А мале́нький хло́пчик — це, мабу́ть, ти? Це ^твої́ окуля́ри? = And the little boy is you, I suppose? Are those your glasses?
       - Том> Так, це я. А окуля́ри не мої́. Ось діду́сь, вони́ його́! = Yes, that's me. But the glasses aren't mine. Here is Grandad, they're his!
   - id: 6
-    say: Це мій дя́дько і його́ дружи́на. Вона́ украї́нка.
-    en: That's my uncle and his wife. She is Ukrainian.
+    say: Ось мій та́то і його́ ма́ма. Вона́ украї́нка.
+    en: Here are my dad and his mum. She is Ukrainian.
     ask: Who is Ukrainian?
-    right: His uncle's wife
+    right: His dad's mum
     wrong:
       - His uncle's mum
       - His dad's wife
-      - His dad's mum
-    why: Вона́ points back to його́ дружи́на, the uncle's wife.
+      - His uncle's wife
+    why: Вона́ points back to його́ ма́ма, his dad's mum.
     culture: family-words
   - id: 7
     say: Це мій ба́тько, йому́ шістдеся́т три.
@@ -121,6 +121,7 @@ steps:
     type: (Мій) моло́дший брат (неодру́жений|не одру́жений|нежона́тий).
     also:
       - <У ме́не ~ моло́дший брат> (неодру́жений|не одру́жений).
+      - (Мій) ме́нший брат (неодру́жений|не одру́жений|нежона́тий).
     en: My younger brother is unmarried.
     why: Both words end in -ий to match брат.
     mistakes:

@@ -53,8 +53,8 @@ steps:
     en: We have one child, a daughter.
     wrong:
       - We have one child, a son.
-      - You have one child, a daughter.
-      - You have one child, a son.
+      - They have one child, a daughter.
+      - They have one child, a son.
     why: Є can drop out when the point is how many. Дити́на is feminine, so one is одна́.
   - id: 6
     tiles: f> Моя́ моло́дша дочка́ — студе́нтка.

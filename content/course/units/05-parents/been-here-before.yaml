@@ -104,13 +104,14 @@ steps:
   - id: 10
     dictation: Там було́ га́рно й ціка́во.
     en: It was beautiful and interesting there.
-    why: Було́ is stressed at the end, and its о stays a clear о.
+    why: Було́ is stressed at the end. The last о of га́рно and ціка́во is unstressed, but stays a clear о.
   - id: 11
     type: <Учо́ра ~ я> (був/була́) удо́ма.
     also:
       - (Я) (був/була́) <вчо́ра ~ вдо́ма>.
       - <Вчо́ра ~ (я)> вдо́ма (був/була́).
       - Вчо́ра (був/була́) вдо́ма.
+      - <Учо́ра ~ я> <(був/була́) ~ до́ма>.
     en: Yesterday I was at home.
     why: A man says був and a woman була́.
     mistakes:

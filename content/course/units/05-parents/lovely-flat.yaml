@@ -70,9 +70,9 @@ steps:
     meaning: f> Дзе́ркало старе́, але́ га́рне.
     en: The mirror is old but beautiful.
     wrong:
-      - The tree is old but big.
-      - The mirror is old but big.
-      - The tree is old but beautiful.
+      - The window is small but beautiful.
+      - The mirror is small but beautiful.
+      - The window is old but beautiful.
     why: Дзе́ркало is neuter, so both adjectives end in -е.
   - id: 8
     fill: Там наш сад і _старе́_ де́рево.

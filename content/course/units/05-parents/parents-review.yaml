@@ -18,19 +18,19 @@ steps:
     ask: Who has arrived?
     right: A woman
     wrong:
-      - A young couple
+      - A man
     why: На́ша го́стя is a woman. Васи́лю is the calling form, so he is the one being told.
     grammar: vocative
   - id: 2
-    say: Дім стари́й, але́ ти́хий, і метро́ бли́зько.
-    en: The building is old but quiet, and the metro is close.
+    say: Дім нови́й і ти́хий, а метро́ бли́зько.
+    en: The building is new and quiet, and the metro is close.
     ask: What is the building like?
-    right: Old but quiet
+    right: New and quiet
     wrong:
-      - New and quiet
-      - Old but big
+      - Old and quiet
+      - Old and big
       - New and big
-    why: Стари́й is old and ти́хий is quiet. Both match дім.
+    why: Нови́й is new and ти́хий is quiet. Both match дім.
   - id: 3
     fill: До́брий ве́чір, па́не _Васи́лю_!
     en: Good evening, Vasyl! (polite)
@@ -67,22 +67,22 @@ steps:
       - Том> Дя́кую за чудо́вий ве́чір! = Thank you for a wonderful evening!
       - Васи́ль> На добра́ніч! Захо́дьте ще! = Good night! Come round again!
   - id: 6
-    say: Моє́ мі́сто мале́ньке й спокі́йне.
-    en: My town is small and peaceful.
+    say: Моє́ мі́сто вели́ке, але́ спокі́йне.
+    en: My town is big but peaceful.
     ask: What is his town like?
-    right: Small and peaceful
+    right: Big and peaceful
     wrong:
       - Big and modern
       - Small and modern
-      - Big and peaceful
+      - Small and peaceful
     why: Спокі́йний suits a place as well as a person. Here it ends in -е to match мі́сто.
   - id: 7
     meaning: Було́ кла́сно, захо́дьте ще!
     en: It was great! Come round again!
     wrong:
       - It was interesting! Come round again!
-      - It was great! Say that again!
-      - It was interesting! Say that again!
+      - It was great! Stay a bit longer!
+      - It was interesting! Stay a bit longer!
     why: At a goodbye, захо́дьте ще invites you back. The evening has gone well.
     grammar: politeness
   - id: 8
@@ -111,6 +111,8 @@ steps:
     grammar: numbers
   - id: 11
     type: <(До́брий ве́чір|До́брого ве́чора|Добри́вечір), ~ па́ні Іри́но>!
+    also:
+      - <(До́брий ве́чір|До́брого ве́чора|Добри́вечір), ~ Іри́но (|Петрі́вно)>!
     en: Good evening, Iryna! (polite)
     why: Па́ні never changes, but Іри́на takes its calling form.
     mistakes:

@@ -33,7 +33,7 @@ steps:
     en: Oksana, this is a present for you. (informal)
     wrong:
       ти: Ти cannot follow для.
-      мене́: Для ме́не means for me.
+      ме́не: Для ме́не means for me.
       я: Я means I, and it cannot follow для.
     why: After для, ти becomes те́бе, just as it does after у.
     grammar: politeness
@@ -88,9 +88,9 @@ steps:
     extra: [ва́ша, улю́блена]
     why: Торт is masculine, so it takes ваш and улю́блений.
   - id: 8
-    tiles: Яка́ га́рна фотогра́фія! Це ваш внук?
+    tiles: Яка́ га́рна фотогра́фія! Це ваш ону́к?
     also:
-      - Яка́ фотогра́фія га́рна! Це ваш внук?
+      - Яка́ фотогра́фія га́рна! Це ваш ону́к?
     en: What a lovely photograph! Is that your grandson?
     extra: [яки́й, га́рне, вну́чка]
     why: Фотогра́фія is feminine, so яка́ and га́рна end in -а.

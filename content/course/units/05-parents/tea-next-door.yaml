@@ -48,13 +48,13 @@ steps:
       - Том> Дя́кую за чай. Шкода́, але́ вже пі́зно… = Thank you for the tea. It's a pity, but it's late…
       - Оле́на> Хіба́? А торт? А цуке́рки? А от ще одна́ фотогра́фія! = Is it? What about cake? And sweets? And here's another photograph!
   - id: 5
-    say: f> Ста́рша дочка́ замі́жня, а моло́дша ще неодру́жена.
-    en: My older daughter is married, and the younger one is still single.
+    say: f> Моло́дша дочка́ замі́жня, а ста́рша ще неодру́жена.
+    en: My younger daughter is married, and the older one is still single.
     ask: Which daughter is married?
-    right: The older one
+    right: The younger one
     wrong:
-      - The younger one
-    why: Замі́жня goes with ста́рша, and неодру́жена with моло́дша.
+      - The older one
+    why: Замі́жня goes with моло́дша, and неодру́жена with ста́рша.
     grammar: gender
   - id: 6
     fill: f> Ви наш _гість_, па́не Васи́лю!

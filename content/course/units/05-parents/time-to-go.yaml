@@ -12,9 +12,9 @@ steps:
     meaning: Ви́бачте, нам уже́ час.
     en: Sorry, it's time for us to go.
     wrong:
-      - Sorry, we still have some time.
+      - Sorry, it's too early for us to go.
       - Sorry, it's time for you to go.
-      - Sorry, you still have some time.
+      - Sorry, it's too early for you to go.
     why: Нам час is the polite signal that you are leaving. Expect to say it more than once.
     culture: long-goodbyes
   - id: 2
@@ -24,7 +24,7 @@ steps:
     right: Sorry
     wrong:
       - Glad
-      - Tired
+      - Worried
     why: Шкода́ means it's a pity, and як makes it stronger.
   - id: 3
     fill: f> Я тро́хи _вто́млена_.
@@ -49,7 +49,7 @@ steps:
     examples:
       - Дя́кую за чудо́вий ве́чір! = Thank you for a wonderful evening!
       - Дя́кую за все! = Thank you for everything!
-      - Уже́ всі гото́ві? = Is everyone ready now?
+      - Уже́ ^всі гото́ві? = Is everyone ready now?
   - id: 5
     fill: Дя́кую _за_ чай і торт!
     en: Thank you for the tea and cake!

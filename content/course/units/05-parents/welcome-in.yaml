@@ -7,9 +7,9 @@ steps:
     meaning: f> Ласка́во про́симо! Захо́дьте!
     en: Welcome! Come in!
     wrong:
-      - Welcome! Say it again!
+      - Welcome! Sit down!
       - Good evening! Come in!
-      - Good evening! Say it again!
+      - Good evening! Sit down!
     why: Ласка́во про́симо greets someone arriving, and захо́дьте is the polite "come in".
     grammar: politeness
   - pattern: Names change when you call someone
@@ -100,7 +100,9 @@ steps:
   - id: 9
     tiles: f> Ма́мо, ми наре́шті вдо́ма!
     also:
-      - <Ма́мо ~ <ми ~ наре́шті ~ вдо́ма>>!
+      - <Ма́мо, ~ (наре́шті ми вдо́ма|ми наре́шті вдо́ма|ми вдо́ма наре́шті)>!
+      - Ма́мо, наре́шті вдо́ма!
+      - Наре́шті, ма́мо, ми вдо́ма!
     en: Mum, we're home at last!
     extra: [ма́ма, дім]
     why: You are calling her, so ма́ма becomes ма́мо.

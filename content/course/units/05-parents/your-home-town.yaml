@@ -120,6 +120,8 @@ steps:
       - (Рі́чка|Ріка́) <там ~ є>?
       - Там (рі́чка|ріка́) є?
       - (|Чи) Є (рі́чка|ріка́) там?
+      - А рі́чка там є?
+      - А <там ~ є> рі́чка?
     en: Is there a river there?
     why: Є asks whether something exists, and там says where.
     grammar: having

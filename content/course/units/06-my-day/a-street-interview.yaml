@@ -42,7 +42,7 @@ steps:
       - Журналі́ст> До́брий день! Я журналі́ст. Як ва́ше ім'я́? Ви тури́стка зі США? = Good afternoon! I'm a journalist. What is your name? Are you a tourist from the USA?
       - Е́мма> Е́мма. Ні, я з Вели́кої Брита́нії, але́ вчу́ся тут. Мені́ два́дцять оди́н. = Emma. No, I'm from Great Britain, but I study here. I'm twenty-one.
       - Журналі́ст> Ціка́во! А рані́ше ви коли́сь ^були́ в Украї́ні? = Interesting! And had you ever been to Ukraine before?
-      - Е́мма> Ніко́ли. Я тут упе́рше, тому́ щодня́ роблю́ дома́шнє завда́ння. = Never. It's my first time here, so I do my homework every day.
+      - Е́мма> Ніко́ли, я тут упе́рше. Мо́ва для ме́не нова́, тому́ я щодня́ роблю́ дома́шнє завда́ння. = Never, it's my first time here. The language is new to me, so I do my homework every day.
       - Журналі́ст> А взагалі́, як вам на́ша столи́ця? = And all in all, how do you like our capital?
       - Е́мма> Тут ду́же га́рно, особли́во рі́чка. І мі́сто суча́сне. = It's very beautiful here, especially the river. And the city is modern.
       - Журналі́ст> Чудо́во! Ой, секу́нду, телефо́н не працю́є… Повторі́ть, будь ла́ска! = Wonderful! Oh, just a second, my phone isn't working… Please say that again!
@@ -97,6 +97,7 @@ steps:
     type: (Я) працю́ю онла́йн, (тому́|о́тже|тож) (|я) <сиджу́ ~ вдо́ма>.
     also:
       - (Я) <працю́ю ~ онла́йн>, (тому́|тож|і тому́|так що) (я) (сиджу́ вдо́ма|залиша́юся вдо́ма|вдо́ма).
+      - (Я) працю́ю онла́йн, (тому́|тож) сиджу́ до́ма.
     en: I work online, so I stay at home.
     why: The reason comes first, and тому́ brings in the result.
     mistakes:

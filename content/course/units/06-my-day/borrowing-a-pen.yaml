@@ -13,7 +13,7 @@ steps:
     why: Зо́шит is an exercise book, and ру́чка is a pen.
     grammar: having
   - id: 2
-    listen: Це твій оліве́ць?
+    listen: Це ^твій оліве́ць?
     en: Is this your pencil?
     wrong:
       - Це твій словни́к?

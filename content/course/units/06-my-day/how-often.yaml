@@ -135,7 +135,7 @@ steps:
     mistakes:
       Ми сього́дні готу́ємо, але́ рі́дко прибира́ємо: Сього́дні is today. Every day is щодня́.
   - id: 15
-    say: Ти ча́сто ди́вишся телеві́зор?
+    say: Ти ^ча́сто ди́вишся телеві́зор?
     en: Do you often watch television?
     ask: You watch it now and then. What do you answer?
     right: Ні, ті́льки і́ноді.

@@ -73,8 +73,9 @@ steps:
       - Оле́на> А чому́ ви вивча́єте украї́нську мо́ву? = And why are you learning Ukrainian?
       - Е́мма> Бо вона́ ду́же га́рна, і я тут живу́. = Because it is very beautiful, and I live here.
       - Оле́на> Ви вже чита́єте й пи́шете? = Do you read and write yet?
-      - Е́мма> Пишу́ пові́льно, а чита́ю до́бре. Меню́ — ду́же до́бре! = I write slowly, but I read well. Menus I read very well!
-      - Оле́на> І гово́рите ви га́рно, особли́во сло́во «цуке́рки»! = And you speak beautifully, especially the word "sweets"!
+      - Е́мма> Пишу́ пові́льно, а чита́ю до́бре, особли́во меню́! = I write slowly, but I read well, especially menus!
+      - Оле́на> І гово́рите ви га́рно. А яке́ ва́ше улю́блене сло́во? = And you speak beautifully. What is your favourite word?
+      - Е́мма> Звича́йно, «цуке́рки»! = "Sweets", of course!
   - id: 6
     say: Я вивча́ю украї́нську мо́ву, бо моя́ ді́вчина — украї́нка.
     en: I am learning Ukrainian because my girlfriend is Ukrainian.

@@ -53,7 +53,7 @@ steps:
     why: По́льська comes from По́льща, and а не rules out німе́цька.
     grammar: adjectives
   - id: 6
-    fill: Це _інозе́мна_ му́зика?
+    fill: Це ^_інозе́мна_ му́зика?
     en: Is this foreign music?
     wrong:
       інозе́мний: That ending is masculine.
@@ -65,7 +65,7 @@ steps:
     lines:
       - Том> Тара́се, що ти слу́хаєш? Тара́се! Ти мене́ чу́єш? = Taras, what are you listening to? Taras! Can you hear me?
       - Тара́с> Що? Ага́, тепе́р чу́ю. От, це відо́ма молода́ гру́па. = What? Ah, now I can. Here, it's a well-known young band.
-      - Том> Кла́сно! Це інозе́мна му́зика? Я ду́маю, німе́цька. = Great! Is it foreign music? I think it's German.
+      - Том> Кла́сно! Це ^інозе́мна му́зика? Я ду́маю, німе́цька. = Great! Is it foreign music? I think it's German.
       - Тара́с> Чому́ німе́цька? = Why German?
       - Том> Ну, бо я зо́всім не розумі́ю, про що це. По́льська? = Well, because I don't understand at all what it's about. Polish?
       - Тара́с> То́ме, це суча́сна украї́нська му́зика. Про Дніпро́! = Tom, it's modern Ukrainian music. About the Dnipro!
@@ -102,7 +102,7 @@ steps:
       - Му́зика ду́же приє́мна й спокі́йна.
     en: The music is calm and very pleasant.
     extra: [му́зику, приє́мно]
-    why: The music is what you are describing, so it stays му́зика. Only after слу́хати is it му́зику.
+    why: The music is what you are describing, so it stays му́зика. After слу́хати it would be му́зику.
     grammar: adjectives
   - id: 11
     dictation: Це інозе́мне сло́во, мабу́ть, німе́цьке.

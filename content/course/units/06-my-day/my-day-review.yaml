@@ -29,6 +29,7 @@ steps:
     right: Translate it
     wrong:
       - Read it
+      - Understand it
     why: Ва́жко follows перекла́сти, to translate.
     grammar: adverbs
   - id: 3
@@ -77,9 +78,9 @@ steps:
     meaning: Твоя́ дочка́ працю́є чи вчи́ться?
     en: Does your daughter work or study?
     wrong:
-      - Does your daughter work or teach?
+      - Does your daughter work or stay at home?
       - Does your granddaughter work or study?
-      - Does your granddaughter work or teach?
+      - Does your granddaughter work or stay at home?
     why: Вчи́тися on its own means to be a student.
     grammar: reflexive-verbs
   - id: 8
@@ -97,7 +98,7 @@ steps:
       - <Ура́нці ~ я ~ зазвича́й> за́йнята.
       - <Я ~ зазвича́й> за́йнята вра́нці.
     en: In the morning I'm usually busy. (a woman speaking)
-    extra: [звича́йно, за́йнятий]
+    extra: [і́ноді, за́йнятий]
     why: Зазвича́й is usually, and a woman says за́йнята.
     grammar: adverbs
   - id: 10
@@ -114,6 +115,7 @@ steps:
     type: (Мій) (ба́тько|та́то) — (воді́й|шофе́р), (а|і) (|моя́) (ма́ти|ма́ма) — (вчи́телька|вчи́тель).
     also:
       - У ме́не (ба́тько|та́то) — (воді́й|шофе́р), (а|і) (ма́ти|ма́ма) — (вчи́телька|вчи́тель).
+      - (Ба́тько|Та́то) в ме́не — (воді́й|шофе́р), а (ма́ти|ма́ма) — (вчи́телька|вчи́тель).
     en: My father is a driver and my mother is a teacher.
     why: Jobs need no word for "is" or "a".
     grammar: no-to-be
@@ -145,6 +147,7 @@ steps:
     also:
       - <Удо́ма ~ (ми)> (розмовля́ємо|гово́римо|спілку́ємося) (украї́нською|украї́нською мо́вою|по-украї́нськи).
       - (Ми) (розмовля́ємо|гово́римо|спілку́ємося) <(украї́нською|украї́нською мо́вою|по-украї́нськи) ~ вдо́ма>.
+      - <До́ма ~ ми> (розмовля́ємо|гово́римо) украї́нською (|мо́вою).
     en: At home we speak Ukrainian.
     why: With ми the verb ends in -мо, and the language that you speak in ends in -ою.
     mistakes:

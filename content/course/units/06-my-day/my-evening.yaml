@@ -45,7 +45,7 @@ steps:
     grammar: first-conjugation
   - id: 5
     fill: Уве́чері батьки́ _відпочива́ють_.
-    en: In the evening the parents relax.
+    en: In the evening my parents relax.
     wrong:
       відпочива́є: That form is for one person.
       відпочива́ємо: That form goes with ми.

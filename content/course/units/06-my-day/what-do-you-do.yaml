@@ -91,10 +91,12 @@ steps:
     why: Журналі́стка is the word for a woman, so відо́ма ends in -а.
     grammar: adjectives
   - id: 9
-    tiles: О́фіс суча́сний, і вікно́ вели́ке.
+    tiles: О́фіс не ду́же суча́сний, але́ вікно́ вели́ке.
     also:
-      - Вікно́ вели́ке, і о́фіс суча́сний.
-    en: The office is modern, and the window is big.
+      - Не ду́же суча́сний о́фіс, але́ <вікно́ ~ вели́ке>.
+      - О́фіс не ду́же суча́сний, але́ вели́ке вікно́.
+      - Вікно́ вели́ке, але́ о́фіс не ду́же суча́сний.
+    en: The office isn't very modern, but the window is big.
     extra: [суча́сне, вели́кий]
     why: О́фіс is masculine and вікно́ is neuter, and each adjective matches its own noun.
     grammar: adjectives
@@ -113,6 +115,7 @@ steps:
       - (Чолові́к|Чолові́к мій) (тако́ж|теж) <працю́є ~ вдо́ма>.
       - (Мій) чолові́к (тако́ж|теж) працю́є з до́му.
       - (Мій) чолові́к працю́є (вдо́ма|з до́му) (тако́ж|теж).
+      - Мій чолові́к (тако́ж|теж) <працю́є ~ до́ма>.
     en: My husband also works at home.
     why: The -ва- of працюва́ти drops out, and the він form is працю́є.
     mistakes:

@@ -10,12 +10,12 @@ steps:
       - Коли́ ви закі́нчуєте працюва́ти? = When do you finish work?
       - У ме́не за́раз пере́рва. = I'm on a break now.
   - id: 1
-    meaning: f> Ми закі́нчуємо пі́зно, але́ є пере́рва.
-    en: We finish late, but there is a break.
+    meaning: f> Сього́дні ми закі́нчуємо пі́зно.
+    en: We finish late today.
     wrong:
-      - We start late, but there is a break.
-      - We finish early, but there is a break.
-      - We start early, but there is a break.
+      - We start late today.
+      - We finish early today.
+      - We start early today.
     why: Закі́нчуємо is "we finish", and пі́зно is late.
   - id: 2
     fill: Окса́на почина́є _працюва́ти_ ра́но.
@@ -66,8 +66,8 @@ steps:
       - Том> Я вже працю́ю, онла́йн. Про́сто за́раз пере́рва. = I'm already working, online. It's just that I'm on a break now.
       - Васи́ль> Хіба́ це робо́та? А де компа́нія? Де кліє́нт? = You call that a job? Where is the company? Where is the client?
       - Том> Компа́нія в Кана́ді. Кліє́нт тако́ж, у ньо́го там бі́знес. = The company is in Canada. So is the client, he has a business there.
-      - Васи́ль> Ціка́во. А що ви використо́вуєте? Ті́льки телефо́н? = Interesting. And what do you use? Only a phone?
-      - Том> Ні, у ме́не є програ́ма. Закі́нчую я пі́зно, але́ зарпла́та норма́льна. = No, I have a program. I finish late, but the pay is decent.
+      - Васи́ль> Ціка́во. А що це ви використо́вуєте? = Interesting. And what's that you're using?
+      - Том> Це на́ша нова́ програ́ма. Я закі́нчую пі́зно, але́ зарпла́та норма́льна. = It's our new program. I finish late, but the pay is decent.
       - Васи́ль> Є зарпла́та? От тепе́р я ба́чу, що це робо́та! = There's pay? Now I can see that it's a job!
   - id: 7
     say: f> Коли́ ви закі́нчуєте?
@@ -90,12 +90,12 @@ steps:
     why: Нови́й matches кліє́нт, and приє́мна matches люди́на.
     grammar: adjectives
   - id: 9
-    type: Коли́ в (те́бе|вас) пере́рва?
+    type: Коли́ (в те́бе|у вас) пере́рва?
     also:
       - У (те́бе|вас) коли́ пере́рва?
       - Коли́ (твоя́|ва́ша) пере́рва?
-      - Коли́ пере́рва в (те́бе|вас)?
-      - О котрі́й (|годи́ні) в (те́бе|вас) пере́рва?
+      - Коли́ пере́рва (в те́бе|у вас)?
+      - О котрі́й (|годи́ні) (в те́бе|у вас) пере́рва?
     en: When is your break?
     why: A break is something that you have, so ask with в те́бе or у вас.
     grammar: having
