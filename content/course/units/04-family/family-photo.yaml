@@ -8,8 +8,8 @@ steps:
     en: This is our family.
     wrong:
       - This is your family.
-      - This is our photograph.
-      - This is your photograph.
+      - This is our grandmother.
+      - This is your grandmother.
     why: Роди́на is the family with all its relatives, and наш becomes на́ша to match it.
     culture: family-words
   - id: 2

@@ -12,9 +12,9 @@ steps:
     meaning: Ви́бачте, нам уже́ час.
     en: Sorry, it's time for us to go.
     wrong:
-      - Sorry, it's too early for us to go.
+      - Sorry, it's early for us to go.
       - Sorry, it's time for you to go.
-      - Sorry, it's too early for you to go.
+      - Sorry, it's early for you to go.
     why: Нам час is the polite signal that you are leaving. Expect to say it more than once.
     culture: long-goodbyes
   - id: 2
@@ -130,7 +130,7 @@ steps:
       Дя́кую для все: Thanks take за. Для is for the person who gets a present.
       Дя́кую за всі: Всі means everyone. Everything is все.
   - id: 11
-    type: Ми (вто́млені|сто́млені|втоми́лися), (але́|проте́|зате́) (щасли́ві|ра́ді).
+    type: Ми (вто́млені|сто́млені|втоми́лися|втоми́лись), (але́|проте́|зате́) (щасли́ві|ра́ді).
     en: We are tired but happy.
     why: Ми is plural, so both adjectives end in -і.
     grammar: adjectives

@@ -8,8 +8,8 @@ steps:
     en: Welcome! Come in!
     wrong:
       - Welcome! Sit down!
-      - Good evening! Come in!
-      - Good evening! Sit down!
+      - Hello! Come in!
+      - Hello! Sit down!
     why: Ласка́во про́симо greets someone arriving, and захо́дьте is the polite "come in".
     grammar: politeness
   - pattern: Names change when you call someone

@@ -13,9 +13,9 @@ steps:
     meaning: f> Сього́дні в ме́не уро́к.
     en: I have a lesson today.
     wrong:
-      - I have a lesson every day.
+      - I have a lesson daily.
       - You have a lesson today.
-      - You have a lesson every day.
+      - You have a lesson daily.
     why: Уро́к is a lesson. With an event like this, є is usually left out.
     grammar: having
   - id: 2
@@ -108,7 +108,7 @@ steps:
     en: Is that right or wrong?
     why: Neither word needs a verb, and чи offers the choice.
   - id: 10
-    type: (Ви́бачте|Перепро́шую|Проба́чте|Ви́бач), (я) (ще|все ще|до́сі|по́ки що) (вчу́ся|навча́юся).
+    type: (Ви́бачте|Перепро́шую|Проба́чте|Ви́бач), (я) (ще|все ще|до́сі|по́ки що) (вчу́ся|навча́юся|навча́юсь).
     also:
       - (Ви́бачте|Перепро́шую|Проба́чте|Ви́бач), (я) (ще) ті́льки вчу́ся.
     en: Sorry, I'm still learning.

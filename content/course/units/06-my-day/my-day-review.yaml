@@ -78,9 +78,9 @@ steps:
     meaning: Твоя́ дочка́ працю́є чи вчи́ться?
     en: Does your daughter work or study?
     wrong:
-      - Does your daughter work or stay at home?
+      - Does your daughter work or not?
       - Does your granddaughter work or study?
-      - Does your granddaughter work or stay at home?
+      - Does your granddaughter work or not?
     why: Вчи́тися on its own means to be a student.
     grammar: reflexive-verbs
   - id: 8
@@ -145,8 +145,8 @@ steps:
   - id: 14
     type: <Удо́ма ~ (ми)> (розмовля́ємо|гово́римо) украї́нською (|мо́вою).
     also:
-      - <Удо́ма ~ (ми)> (розмовля́ємо|гово́римо|спілку́ємося) (украї́нською|украї́нською мо́вою|по-украї́нськи).
-      - (Ми) (розмовля́ємо|гово́римо|спілку́ємося) <(украї́нською|украї́нською мо́вою|по-украї́нськи) ~ вдо́ма>.
+      - <Удо́ма ~ (ми)> (розмовля́ємо|гово́римо|спілку́ємося|спілку́ємось) (украї́нською|украї́нською мо́вою|по-украї́нськи).
+      - (Ми) (розмовля́ємо|гово́римо|спілку́ємося|спілку́ємось) <(украї́нською|украї́нською мо́вою|по-украї́нськи) ~ вдо́ма>.
       - <До́ма ~ ми> (розмовля́ємо|гово́римо) украї́нською (|мо́вою).
     en: At home we speak Ukrainian.
     why: With ми the verb ends in -мо, and the language that you speak in ends in -ою.
