@@ -53,8 +53,7 @@ steps:
     ask: What does the waiter want you to do?
     right: Wait here
     wrong:
-      - Come in
-      - Say it again
+      - Sit here
     why: Зачека́йте asks someone you call ви to wait a little. To a friend it is зачека́й.
     grammar: politeness
   - id: 5

@@ -66,7 +66,7 @@ steps:
   - dialogue: What are you drinking?
     lines:
       - Васи́ль> То́ме, що ти п'єш? Є вино́, є пи́во. = Tom, what are you drinking? There is wine, and there is beer.
-      - Том> Дя́кую, я не п'ю вина́. А це що? = Thank you, I do not drink wine. And what is this?
+      - Том> Дя́кую, я не п'ю вина́. А як це назива́ється? = Thank you, I do not drink wine. And what is this called?
       - Га́нна> Це узва́р, наш дома́шній напі́й. Він без цу́кру. = This is uzvar, our home-made drink. It has no sugar in it.
       - Том> Без цу́кру? Але́ він соло́дкий! = No sugar? But it is sweet!
       - Га́нна> Бо там ду́же бага́то ме́ду. = Because there is a great deal of honey in it.

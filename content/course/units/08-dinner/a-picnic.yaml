@@ -5,14 +5,15 @@ steps:
   - words: [trava, same, na-zhal]
   - dialogue: What did we bring?
     lines:
-      - Іри́на> Як тут га́рно! Дніпро́, трава́, і ніко́го нема́є. = How lovely it is here! The Dnipro, the grass, and nobody around.
+      - Іри́на> Яке́ га́рне мі́сце! Дніпро́, трава́, і ніко́го нема́є. = What a lovely spot! The Dnipro, the grass, and nobody around.
       - Васи́ль> Так. Але́, здає́ться, тут не все. = Yes. But I think not everything is here.
-      - Іри́на> А чого́ са́ме нема́є? Ось хліб, ковбаса́, пирі́г, пля́шка узва́ру. = What exactly is missing? Here is the bread, the sausage, the pie and a bottle of uzvar.
+      - Іри́на> А чого́ са́ме нема́є? Ось ї́жа, ось по́суд, ось узва́р і пи́во. = What exactly is missing? Here is the food, here are the dishes, and here are the uzvar and the beer.
       - Васи́ль> На жаль, нема́є ножа́. І со́лі теж. = There is no knife, I am afraid. And no salt either.
       - Окса́на> Ніж то́чно десь тут. Тара́се, де твій рюкза́к? = The knife is definitely here somewhere. Taras, where is your backpack?
       - Тара́с> На жаль, удо́ма. Але́ в ме́не є м'яч! = At home, I am afraid. But I have a ball!
       - Том> Нічо́го, тут і без ножа́ кла́сно. Смачно́го! = Never mind, it is great here even without a knife. Enjoy your meal!
       - Га́нна> Са́ме так! То́ме, ножа́ нема́є, тому́ вся ковбаса́ твоя́. = Exactly! Tom, there is no knife, so the whole sausage is yours.
+      - Іри́на> То запро́шую на обі́д! А сміття́ по́тім беремо́ з собо́ю. = Then lunch is served! And afterwards we take our rubbish with us.
   - id: 1
     meaning: На жаль, трава́ ще холо́дна.
     en: Unfortunately, the grass is still cold.

@@ -66,7 +66,7 @@ steps:
       - Іри́на> То́ме, сього́дні бабу́ся готу́є борщ. У нас ^є смета́на? = Tom, Grandma is making borshch today. Do we have sour cream?
       - Том> Ні, смета́ни нема́є. І ма́сла теж нема́є. = No, there is no sour cream. And there is no butter either.
       - Іри́на> А бо́рошно? А олі́я? = What about flour? And oil?
-      - Том> Бо́рошно є, а олі́ї нема́є. = There is flour, but there is no oil.
+      - Том> Бо́рошно є, рис і макаро́ни теж. А олі́ї й шокола́ду нема́є. = There is flour, and rice and pasta too. But there is no oil and no chocolate.
       - Іри́на> Це все Тара́с! Тре́ба купи́ти смета́ну, ма́сло й олі́ю. = This is all Taras's doing! We need to buy sour cream, butter and oil.
       - Том> Нічо́го, магази́н по́руч. = Never mind, the shop is nearby.
   - id: 6

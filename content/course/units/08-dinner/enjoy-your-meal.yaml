@@ -7,10 +7,9 @@ steps:
     say: f> Вече́ря гото́ва. Смачно́го!
     en: Dinner is ready. Enjoy your meal!
     ask: What do you answer?
-    right: Ду́же дя́кую!
+    right: Дя́кую!
     wrong:
       - Ви́бачте!
-      - До поба́чення!
     why: Смачно́го is a wish, said before anyone eats, so you thank the person for it.
     grammar: politeness
     culture: second-helpings

@@ -58,12 +58,13 @@ steps:
       - Тут нема́є стільця́. = There is no chair here.
   - dialogue: The last chair
     lines:
-      - Окса́на> То́ме, ^мо́жеш покла́сти хліб на стіл? = Tom, can you put the bread on the table?
+      - Окса́на> То́ме, сього́дні ти офіціа́нт. ^Мо́жеш покла́сти хліб на стіл? = Tom, you are the waiter today. Can you put the bread on the table?
       - Том> Звича́йно. Але́ тут нема́є виде́лки. = Of course. But there is no fork here.
       - Окса́на> Ось чи́ста виде́лка, а ось серве́тка. Тепе́р усе́? = Here is a clean fork, and here is a napkin. Is that everything now?
       - Том> Ні, у ме́не нема́є стільця́. = No, I do not have a chair.
       - Окса́на> А ось ві́льний стіле́ць. = But here is a free chair.
       - Том> Він не ві́льний. Там спить кіт. = It is not free. The cat is asleep there.
+      - Окса́на> Ну, то це його́ мі́сце! = Well, then that is his seat!
   - id: 6
     say: У ме́не є тарі́лка, але́ нема́є стільця́.
     en: I have a plate, but I do not have a chair.

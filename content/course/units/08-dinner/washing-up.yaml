@@ -150,7 +150,6 @@ steps:
     ask: What do you answer?
     right: На добра́ніч!
     wrong:
-      - До́брого ра́нку!
       - Смачно́го!
     why: She is off to bed, so you wish her good night. До за́втра is "until tomorrow".
     grammar: politeness

@@ -53,6 +53,8 @@ steps:
       - Том> Звича́йний. Секу́нду, що ще? Ой, мій мобі́льний не працю́є! = Ordinary. Just a second, what else? Oh, my mobile is not working!
       - Продавчи́ня> Тоді́ вам потрі́бен блокно́т. Звича́йний папі́р за́вжди працю́є. = Then you need a notepad. Ordinary paper always works.
       - Том> То́чно! Блокно́т і оліве́ць, будь ла́ска. = Exactly! A notepad and a pencil, please.
+      - Продавчи́ня> Пла́тите ка́рткою? За газе́ту окре́мо? = Are you paying by card? Separately for the newspaper?
+      - Том> Ні, за все ра́зом. = No, for everything together.
   - id: 5
     say: f> Вам потрі́бен крем чи шампу́нь?
     en: Do you need cream or shampoo?

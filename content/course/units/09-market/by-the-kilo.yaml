@@ -45,6 +45,8 @@ steps:
   - words: [menshe, pryblyzno, perets]
   - dialogue: A generous half
     lines:
+      - Том> До́брий день! Що ви мо́жете пора́дити на сала́т? = Hello! What can you recommend for a salad?
+      - Продавчи́ня> Є мо́рква, зеле́на цибу́ля, помідо́ри й пе́рець. = There are carrots, spring onions, tomatoes and peppers.
       - Том> Скі́льки ко́штують помідо́ри? = How much are the tomatoes?
       - Продавчи́ня> П'ятдеся́т гри́вень за кілогра́м. А пе́рець — со́рок. = Fifty hryvnias a kilo. And the peppers are forty.
       - Том> Кілогра́м помідо́рів і прибли́зно пів кілогра́ма пе́рцю. = A kilo of tomatoes and about half a kilo of peppers.

@@ -55,6 +55,9 @@ steps:
       - Продавчи́ня> Чоти́риста гри́вень за літр. = Four hundred hryvnias a litre.
       - Окса́на> Дороги́й! А по́руч — три́ста. = That is expensive! Next door it is three hundred.
       - Продавчи́ня> По́руч мед деше́вий, бо там бага́то цу́кру. = The honey next door is cheap because there is a lot of sugar in it.
+      - Продаве́ць> Непра́вда! Я все чу́ю! = That is not true! I can hear everything!
+      - Окса́на> А мо́жна спро́бувати? І смета́ну теж. = Can we try it? And the sour cream too.
+      - Продавчи́ня> Зві́сно. Ось ло́жка, а ось шмато́к си́ру. = Of course. Here is a spoon, and here is a piece of cheese.
       - Том> Ми хо́чемо літр ме́ду й дві́сті гра́мів си́ру. = We would like a litre of honey and two hundred grams of cheese.
       - Продавчи́ня> Тоді́ за все — чоти́риста со́рок. Ті́льки для вас! = Then it is four hundred and forty for everything. Just for you!
   - id: 5

@@ -73,7 +73,6 @@ steps:
     right: She sells them.
     wrong:
       - She buys them.
-      - She washes them.
     why: Продаю́ is the я form of продава́ти, and купу́ю of купува́ти.
     grammar: first-conjugation
     culture: at-the-market

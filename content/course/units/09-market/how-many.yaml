@@ -49,7 +49,9 @@ steps:
   - dialogue: Pies for the family
     lines:
       - Том> Де́сять яє́ць, будь ла́ска. А пиріжки́ сві́жі? = Ten eggs, please. And are the pies fresh?
-      - Продавчи́ня> Ще гаря́чі! ^Хо́чете па́ру пиріжкі́в? = Still hot! Would you like a couple of pies?
+      - "Продавчи́ня> Ще гаря́чі! Це мій реце́пт: бо́рошно, олі́я й капу́ста. = Still hot! It is my own recipe: flour, oil and cabbage."
+      - Том> Здає́ться, це сма́чно! = They look delicious!
+      - Продавчи́ня> То ^хо́чете па́ру пиріжкі́в? = So would you like a couple of pies?
       - Том> Два для ме́не, два для Окса́ни й де́сять для Тара́са. = Two for me, two for Oksana and ten for Taras.
       - Продавчи́ня> Чотирна́дцять? У ме́не ті́льки трина́дцять. = Fourteen? I only have thirteen.
       - Том> Тоді́ для ме́не оди́н пиріжо́к. А коро́бка у вас є? = Then one pie for me. And do you have a box?
