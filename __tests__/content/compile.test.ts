@@ -2,7 +2,7 @@ import { shuffle, shuffleTiles } from '../../content/tools/compile/shuffle';
 import { packSchema } from '../../src/utils/course/pack';
 import { buildTwins, grade } from '../../src/utils/grading/grade';
 import { compileSample } from './support/courses';
-import { LEXICON, SAMPLE } from './support/sample';
+import { COFFEE, LEXICON, SAMPLE } from './support/sample';
 
 const { pack, findings, clips } = compileSample();
 const exercises = pack.lessons.flatMap(lesson => lesson.exercises);
@@ -183,4 +183,14 @@ test("a word's further examples follow its first, are voiced and reach the revie
   expect(examples.map(({ uk }) => uk)).toEqual(['Ма́ма там.', 'Ма́ма вдо́ма, я там.']);
   expect(course.clips).toHaveLength(clips.length + 1);
   expect(course.pack.sentences.map(({ phrase }) => phrase)).toContainEqual(examples[1]);
+});
+
+test('an answer may end a verb in -сь, even one that the lexicon lacks', () => {
+  const { pack } = compileSample({
+    [COFFEE]: ['type: (Я) (пив/пила́) ка́ву.', 'type: (Я) (пив ка́ву|залиша́юся).'],
+  });
+  const exercise = pack.lessons[1].exercises[5];
+  const twins = buildTwins(pack.twins);
+  expect(grade(exercise, 'я залишаюсь', twins).correct).toBe(true);
+  expect(grade(exercise, 'я залишаю', twins).correct).toBe(false);
 });

@@ -194,7 +194,7 @@ vony:
 vdoma:
   uk: вдо́ма
   pos: adverb
-  twins: [удо́ма]
+  twins: [удо́ма, до́ма]
   en: [at home]
   example: Ма́ма вдо́ма. = Mum is at home.
   note: "After a consonant it is often удо́ма, which is easier to say: він удо́ма."

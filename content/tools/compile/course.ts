@@ -8,6 +8,7 @@ import { English } from '../english/English';
 import { causesFirst, type Finding, tidyFindings } from '../findings';
 import type { LexiconEntry } from '../lexicon/entries';
 import { type Lexicon, readLexicon } from '../lexicon/Lexicon';
+import { findUnlistedTwins } from '../lexicon/twins';
 import { readNumbers } from '../numbers/readNumbers';
 import { COURSE_DIR, IDS_FILE, recordingsDirOf } from '../paths';
 import { listSentences } from '../review/sentences';
@@ -100,7 +101,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     lessons,
     words,
     names: [...names, ...untaught.map(({ lexeme }) => lexeme)],
-    twins: lexicon.twins,
+    twins: [...lexicon.twins],
     better: readBetter(course),
     conversations,
     grammar: readGrammar(lessons, course, lexicon, patterns),
@@ -115,6 +116,9 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     audio: { bytes: 0 },
     credits: listCredits(course.clips.all, recordings),
   };
+  const ukrainian = course.passages.flatMap(it => (it.language === 'uk' ? it.text : []));
+  const isListed = (word: string) => lexicon.vocabulary.containing(word).length > 0;
+  pack.twins.push(...findUnlistedTwins(ukrainian, isListed));
   for (const key of clipsIn(pack)) pack.audio.bytes += course.bytesOf(key) ?? 0;
   const exceptions = readExceptions(source);
   const publishedIds = source.has(IDS_FILE) ? source.text(IDS_FILE).split('\n') : [];

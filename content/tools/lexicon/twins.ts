@@ -1,5 +1,5 @@
 import type { Lexeme } from '../../../src/utils/course/word';
-import { normalize } from '../../../src/utils/grading/normalize';
+import { normalize, normalizeWords } from '../../../src/utils/grading/normalize';
 import { STRESS, VOWELS } from '../../../src/utils/text/script';
 import { withExplicitStress, withUsualStress } from '../text/stress';
 import { isCompoundFuture, shortenReflexive } from './verbs';
@@ -47,4 +47,15 @@ export function findTwins(lexemes: Lexeme[]): string[][] {
     for (const key of group) groups.set(key, group);
   }
   return [...new Set(groups.values())];
+}
+
+/** The twins in -сь of the verbs that only some answer has, and that the lexicon therefore lacks. */
+export function findUnlistedTwins(
+  texts: string[],
+  isListed: (word: string) => boolean,
+): string[][] {
+  const words = new Set(texts.filter(text => text.includes('ся')).flatMap(normalizeWords));
+  return [...words]
+    .map(word => [word, shortenReflexive(word)])
+    .filter(pair => pair[0] !== pair[1] && !pair.some(isListed));
 }
