@@ -116,13 +116,13 @@ steps:
     why: Ка́рта becomes ка́рті after на. Зо́всім before бли́зько means "really".
     grammar: locative
   - id: 10
-    tiles: Ще тро́хи впере́д, а да́лі право́руч.
-    en: A little further forward, and then right.
+    tiles: Ще сто ме́трів упере́д, а да́лі право́руч.
+    en: Another hundred metres ahead, and then right.
     also:
-      - Тро́хи ще впере́д, а да́лі право́руч.
-      - Впере́д ще тро́хи, а да́лі право́руч.
+      - Упере́д ще сто ме́трів, а да́лі право́руч.
+      - Ще ме́трів сто упере́д, а да́лі право́руч.
     extra: [наза́д, пра́вий]
-    why: Впере́д and право́руч need no verb when you are guiding a driver. Пра́вий describes a noun.
+    why: Упере́д and право́руч need no verb when you are guiding a driver. Пра́вий describes a noun.
     grammar: adverbs
   - id: 11
     type: (Мій буди́нок|Мій дім) оста́нній, (з пра́вого бо́ку|право́руч|спра́ва|з пра́вої сторони́).

@@ -45,15 +45,15 @@ steps:
     why: In the locative the -я of спа́льня gives way to -і.
   - words: [mebli, lizhko, internet, orenda, korydor, kovdra]
   - id: 5
-    say: f> Оре́нда — п'ятна́дцять ти́сяч, а інтерне́т окре́мо.
-    en: The rent is fifteen thousand, and the internet is extra.
+    say: f> Оре́нда — шістна́дцять ти́сяч, а інтерне́т окре́мо.
+    en: The rent is sixteen thousand, and the internet is extra.
     ask: What is the rent, and does it cover the internet?
-    right: 15,000, without internet
+    right: 16,000, without internet
     wrong:
-      - 15,000, including internet
+      - 16,000, including internet
       - 19,000, without internet
       - 19,000, including internet
-    why: П'ятна́дцять is fifteen. Окре́мо, "separately", means that the internet is paid on top.
+    why: Шістна́дцять is sixteen. Окре́мо, "separately", means that the internet is paid on top.
     grammar: numbers
   - dialogue: A flat with a past
     lines:
@@ -90,12 +90,12 @@ steps:
     extra: [спа́льня, вели́кий]
     why: The place is у спа́льні. Лі́жко is neuter, so it takes вели́ке.
   - id: 15
-    tiles: Оре́нда прибли́зно три́ста є́вро. Це ^звича́йна ціна́?
-    en: The rent is about three hundred euros. Is that the usual price?
+    tiles: Вісімсо́т є́вро? А мо́жна тро́хи ме́нше?
+    en: Eight hundred euros? Could you make it a bit less?
     also:
-      - Оре́нда прибли́зно три́ста є́вро. Це ціна́ звича́йна?
-    extra: [звича́йний, до́ларів]
-    why: Є́вро never changes after a number. Ціна́ is feminine, so it takes звича́йна.
+      - Вісімсо́т є́вро? (А) <мо́жна ~ тро́хи ме́нше>?
+    extra: [бі́льше, вісімдеся́т]
+    why: Є́вро never changes after a number. Мо́жна тро́хи ме́нше is a polite way to haggle over the rent.
     grammar: numbers
   - id: 9
     dictation: Оре́нда дорога́, хоча́ ме́блі старі́.

@@ -103,8 +103,8 @@ steps:
     mistakes:
       Мій буди́нок два, бі́ля магази́ну: Два is "two". For "the second one", say дру́гий.
   - id: 9
-    dictation: Дру́гий під'ї́зд, кварти́ра вісімна́дцять.
-    en: The second entrance, flat eighteen.
+    dictation: Дру́гий під'ї́зд, кварти́ра одина́дцять.
+    en: The second entrance, flat eleven.
     why: Під'ї́зд has an apostrophe before ї. A flat's number is usually a plain number.
   - id: 13
     type: Наш (буди́нок|дім) жо́втий, (а|і) две́рі (|в нас|в ньо́му) черво́ні.

@@ -145,10 +145,13 @@ steps:
       Мені́ потрі́бен квито́к для ра́нку, а не для но́чі: A ticket is на a time, not для.
     grammar: accusative
   - id: 9
-    dictation: Швидки́й по́їзд прибува́є вра́нці.
-    en: The fast train arrives in the morning.
-    why: With no clock time before it, "in the morning" is вра́нці.
-    grammar: time
+    tiles: Це швидки́й по́їзд чи звича́йний?
+    en: Is it a fast train or an ordinary one?
+    also:
+      - Це швидки́й чи звича́йний по́їзд?
+    extra: [шви́дко, звича́йно]
+    why: Both adjectives match по́їзд. Шви́дко and звича́йно are adverbs, and cannot describe it.
+    grammar: adjectives
   - id: 12
     type: (Ось|От|Це) мій па́спорт. (|А) Тут (|є) моє́ ім'я́ й (|моє́) прі́звище.
     en: Here is my passport. My first name and surname are here.

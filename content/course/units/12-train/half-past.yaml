@@ -48,7 +48,7 @@ steps:
   - dialogue: An hour out
     lines:
       - Тара́с> То́ме, ти де? Ти запі́знюєшся! = Tom, where are you? You are late!
-      - Том> Я вча́сно! За́раз ті́льки чверть на во́сьму. = I am on time! It is only a quarter past seven.
+      - Том> Непра́вда, я вча́сно! За́раз ті́льки чверть на во́сьму. = That's not true, I am on time! It is only a quarter past seven.
       - Тара́с> Але́ вече́ря почина́ється о пів на сьо́му! = But dinner begins at half past six!
       - Том> Ну так, о сьо́мій три́дцять. = Well yes, at seven thirty.
       - Тара́с> Ні! Пів на сьо́му — це шо́ста три́дцять. = No! "Halfway to seven" is six thirty.
@@ -65,12 +65,11 @@ steps:
       - At 7:00
     why: О шо́стій is the time that she rules out. Пів на сьо́му is halfway to seven.
   - id: 6
-    fill: Тара́с за́вжди обі́дає _вча́сно_.
-    en: Taras always has lunch on time.
-    wrong:
-      пізні́ше: Пізні́ше means "later".
-      рані́ше: Рані́ше means "earlier".
-      ча́сто: Ча́сто means "often".
+    tiles: Непра́вда, я за́вжди <встаю́ ~ вча́сно>!
+    en: That's not true, I always get up on time!
+    also:
+      - Непра́вда, я встаю́ за́вжди вча́сно!
+    extra: [пізні́ше, встає́]
     why: Вча́сно is "on time", and has час inside it. It never changes.
     grammar: adverbs
   - id: 7

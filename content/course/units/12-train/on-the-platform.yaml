@@ -128,13 +128,13 @@ steps:
     why: Бага́ж is masculine and singular, however many bags there are.
     grammar: possessives
   - id: 14
-    tiles: У паке́ті ковбаса́, огірки́ й пля́шка води́.
-    en: In the bag there is sausage, cucumbers and a bottle of water.
+    tiles: У паке́ті огірки́, виногра́д і пля́шка води́.
+    en: In the bag there are cucumbers, grapes and a bottle of water.
     also:
-      - Ковбаса́, огірки́ й пля́шка води́ у паке́ті.
-      - У паке́ті огірки́, ковбаса́ й пля́шка води́.
+      - Огірки́, виногра́д і пля́шка води́ у паке́ті.
+      - У паке́ті виногра́д, огірки́ і пля́шка води́.
     extra: [паке́т, вода́]
-    why: The place comes first, in the locative. After пля́шка, вода́ takes the genitive. Nobody boards a night train without food.
+    why: The place comes first, in the locative. After пля́шка, вода́ takes the genitive.
     grammar: genitive
     culture: on-the-train
   - id: 12

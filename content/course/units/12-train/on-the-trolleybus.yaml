@@ -36,13 +36,13 @@ steps:
     why: In the я form, the д of вихо́дити becomes дж.
     grammar: second-conjugation
   - id: 14
-    tiles: Зупи́нка да́лі, сто ме́трів зві́дси.
-    en: The stop is further on, a hundred metres from here.
+    tiles: Зупи́нка да́лі, дев'ятсо́т ме́трів зві́дси.
+    en: The stop is further on, nine hundred metres from here.
     also:
-      - Зупи́нка да́лі, зві́дси сто ме́трів.
-      - Зупи́нка да́лі, ме́трів сто зві́дси.
+      - Зупи́нка да́лі, зві́дси дев'ятсо́т ме́трів.
+      - Зупи́нка да́лі, ме́трів дев'ятсо́т зві́дси.
     extra: [ме́три, зві́дки]
-    why: After сто, метр takes -ів, and зві́дси is "from here".
+    why: After дев'ятсо́т, метр takes -ів, and зві́дси is "from here".
     grammar: numbers
   - words: [avtomat, shtraf]
   - id: 4
@@ -107,9 +107,12 @@ steps:
     mistakes:
       Ви́бачте, ви вихо́дите на насту́пна: After на, насту́пна becomes насту́пній.
   - id: 9
-    dictation: Яки́й вели́кий штраф!
-    en: What a big fine!
-    why: Штраф is masculine. It starts with ш, not щ.
+    tiles: Штраф вели́кий, три́ста гри́вень.
+    en: The fine is a big one, three hundred hryvnias.
+    also:
+      - Вели́кий штраф, три́ста гри́вень.
+    extra: [вели́ка, три́дцять]
+    why: Штраф ends in a consonant, so it is masculine and takes вели́кий.
     grammar: adjectives
   - id: 13
     type: (|А) Куди́ <(ї́де|йде) ~ цей троле́йбус>, (у центр|до це́нтру)?

@@ -65,12 +65,12 @@ steps:
     why: After то́бто the time is said again, so it has о and -ій again.
     grammar: time
   - id: 14
-    tiles: Мій па́спорт у ку́ртці, а ку́ртка у валі́зі.
-    en: My passport is in my jacket, and the jacket is in the suitcase.
+    tiles: Мій па́спорт у ку́ртці, а ку́ртка в рюкзаку́.
+    en: My passport is in my jacket, and the jacket is in the backpack.
     also:
-      - Па́спорт (|мій) у ку́ртці, а ку́ртка у валі́зі.
-    extra: [ку́ртку, валі́за]
-    why: Both places are in the locative, and the к of ку́ртка becomes ц.
+      - Па́спорт (|мій) у ку́ртці, а ку́ртка в рюкзаку́.
+    extra: [ку́ртку, рюкза́к]
+    why: Both places are in the locative, but the к of ку́ртка becomes ц, while рюкза́к keeps it and adds -у.
     grammar: locative
   - id: 7
     type: (Ви́бачте|Перепро́шую), (але́) (ви) сидите́ на моє́му мі́сці.
