@@ -1,31 +1,26 @@
-title: How will you get here?
-situation: There are no flights to Kyiv, so Tom and Oksana work out a route through Poland.
+title: When will you arrive?
+situation: There are no flights to Kyiv, so Tom has booked by way of Poland. Oksana wants to know when he will arrive.
 grammar: future
 steps:
   - words: [sait]
   - id: 1
-    meaning: Мій літа́к уже́ в аеропорту́.
-    en: My plane is already at the airport.
-    wrong: [My train is already at the station., My plane is not at the airport yet., My ticket is already on the website.]
-    why: Аеропо́рт has the locative аеропорту́, with the stress on the ending.
-    grammar: locative
-  - pattern: By plane, by train
-    text: >-
-      Авто́бусом, "by bus", is in the **instrumental** case, which says how or with what.
-      Masculine nouns end in **-ом**, or **-ем** and **-єм** if they are soft. Most feminine nouns end in **-ою**.
-      No word for "by" is needed.
-    examples:
-      - Я лечу́ літако́м. = I am going by plane.
-      - Ми ї́демо по́їздом, а вони́ — маши́ною. = We are going by train, and they are going by car.
-      - Ти лети́ш чи ї́деш? = Are you flying or going overland?
-  - id: 2
-    fill: До По́льщі я лечу́ _літако́м_.
-    en: I am going to Poland by plane.
+    meaning: Ти купи́в квито́к на са́йті?
+    en: Did you buy the ticket on the website?
     wrong:
-      літа́к: Літа́к is the plane as subject or object. "By plane" needs an ending.
-      літака́: Літака́ is the genitive, "of the plane".
-    why: The instrumental ending -ом does the work of "by".
-    grammar: instrumental
+      - Did you find the ticket on the website?
+      - Did you buy the ticket at the airport?
+      - Did you find the ticket at the airport?
+    why: As in English, things are "on" a website, на са́йті.
+    grammar: locative
+  - id: 2
+    fill: Цей _сайт_ зно́ву не працю́є.
+    en: This website is down again.
+    wrong:
+      са́йті: Са́йті is the locative, as in на са́йті.
+      планше́т: Планше́т is a tablet.
+      планше́ті: На планше́ті is "on a tablet".
+    why: The website is the subject, so it keeps its dictionary form. Like a machine, it "does not work".
+    grammar: negation
   - id: 3
     tiles: <Квитки́ ~ мо́жна купи́ти ~ на са́йті>.
     also:
@@ -54,7 +49,10 @@ steps:
   - id: 4
     listen: Я приї́ду в п'я́тницю.
     en: I will arrive on Friday.
-    wrong: [Я пої́ду в п'я́тницю., Я приї́хав у п'я́тницю.]
+    wrong:
+      - Я пої́ду в п'я́тницю.
+      - Я приї́ду в субо́ту.
+      - Я пої́ду в субо́ту.
     why: При- means arriving and по- means setting off.
   - dialogue: The route
     lines:
@@ -66,16 +64,22 @@ steps:
       - Окса́на> На кордо́ні, можли́во, бу́де че́рга. Коли́ ти приї́деш? = There may be a queue at the border. When will you arrive?
       - Том> Двана́дцятого вра́нці. Яка́ до́вга доро́га! = On the morning of the twelfth. What a long journey!
   - id: 5
-    say: З аеропо́рту я пої́ду на автовокза́л.
-    en: From the airport I will go to the bus station.
-    ask: Where is Tom going after he lands?
-    right: To the bus station
-    wrong: [To the railway station, To a hotel]
-    why: Вокза́л alone is for trains. With авто- in front it is for buses.
+    say: f> Улі́тку ми пої́демо на пі́вдень, на Чо́рне мо́ре.
+    en: In the summer we will go south, to the Black Sea.
+    ask: What does she say about the trip?
+    right: They will go south
+    wrong:
+      - They went south
+      - They will go north
+      - They went north
+    why: Пої́демо has a present-looking ending, but it is the future. Пі́вдень is the south.
   - id: 6
     meaning: Ось мій па́спорт, а ось ві́за.
     en: Here is my passport, and here is the visa.
-    wrong: ["Here is my passport, and here is the suitcase.", "Here is my ticket, and here is the visa."]
+    wrong:
+      - Here is my ticket, and here is the visa.
+      - Here is my passport, and here is the suitcase.
+      - Here is my ticket, and here is the suitcase.
     why: Ві́за is a visa. The suitcase is валі́за.
     grammar: no-to-be
   - id: 7
@@ -91,7 +95,8 @@ steps:
     en: My parents will arrive on Sunday.
     wrong:
       приї́де: Приї́де is for one person.
-      приї́хали: Приї́хали is the past, "arrived".
+      пої́дуть: Пої́дуть is "will set off".
+      пої́де: Пої́де is "will set off", and is for one person.
     why: Приї́дуть has the same ending as ї́дуть, and it is future by itself.
   - id: 9
     tiles: (Ми) <пої́демо ~ на автовокза́л ~ трамва́єм>.
@@ -102,6 +107,14 @@ steps:
     extra: [бу́демо, трамва́й]
     why: Пої́демо is already future. Трамва́й ends in -й, so "by tram" is трамва́єм.
     grammar: instrumental
+  - id: 11
+    type: (Я) (пої́ду|ї́хатиму) (по́їздом|по́тягом|на по́їзді), x (я) <бою́ся ~ (леті́ти|літа́ти)>.
+    also:
+      - (Я) (по́їздом|по́тягом) пої́ду, x (я) <бою́ся ~ (леті́ти|літа́ти)>.
+    en: I will go by train, because I am afraid to fly.
+    why: Пої́ду is future by itself, and бою́ся takes an infinitive.
+    mistakes:
+      Я бу́ду пої́хати по́їздом, бо я бою́ся леті́ти: Пої́хати is perfective and never follows бу́ду. Say пої́ду.
   - id: 10
     type: Коли́ (ти/ви) (приї́деш/приї́дете)?
     also:
@@ -115,16 +128,19 @@ steps:
     why: Arriving is one complete action, so the perfective приї́хати gives the future in one word.
     mistakes:
       Коли́ ти бу́деш приї́хати: Приї́хати is perfective and never follows бу́деш. Say приї́деш.
-  - id: 11
-    type: (Я) <пої́ду ~ (по́їздом|по́тягом|на по́їзді|на по́тязі)>.
+  - id: 13
+    type: Якщо́ (бу́де ві́за|ві́за бу́де|(в ме́не) бу́де ві́за|(я) отри́маю ві́зу), (|то) (я) <приї́ду ~ (навесні́|весно́ю)>.
     also:
-      - (Я) (бу́ду ї́хати|ї́хатиму) (по́їздом|по́тягом|на по́їзді).
-      - (По́їздом|По́тягом) я пої́ду.
-    en: I will go by train.
-    why: По́їзд adds -ом to mean "by train".
-    grammar: instrumental
-    mistakes:
-      Я пої́ду по́їзд: The way you travel is in the instrumental, по́їздом.
+      - (Я) <приї́ду ~ (навесні́|весно́ю)>, якщо́ ((в ме́не) бу́де ві́за|(я) отри́маю ві́зу|(я) ма́тиму ві́зу).
+    en: If I have a visa, I will come in the spring.
+    why: Both halves look ahead, so both are future. Бу́де ві́за is the future of є ві́за, and у ме́не is understood.
+  - id: 14
+    type: Коли́ (в ме́не) бу́де відпу́стка, (я) пої́ду (в Карпа́ти|до Карпа́т).
+    also:
+      - (Я) пої́ду (в Карпа́ти|до Карпа́т), коли́ ((в ме́не) бу́де відпу́стка|(я) бу́ду у відпу́стці|ма́тиму відпу́стку).
+      - Коли́ ((в ме́не) бу́де відпу́стка|(я) бу́ду у відпу́стці|(я) ма́тиму відпу́стку|(в ме́не) бу́дуть вихідні́), (|то) (я) пої́ду (в Карпа́ти|до Карпа́т).
+    en: When I have time off work, I will go to the Carpathians.
+    why: Like якщо́, коли́ is followed by the future when it means the future.
   - id: 12
     dictation: За́втра ми летимо́ до По́льщі.
     en: Tomorrow we are flying to Poland.

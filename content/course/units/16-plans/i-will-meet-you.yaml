@@ -15,12 +15,18 @@ steps:
   - id: 1
     meaning: Та́то зустрі́не тебе́ на платфо́рмі.
     en: Dad will meet you on the platform.
-    wrong: [Dad met you on the platform., You will meet Dad on the platform., Dad will call you from the platform.]
+    wrong:
+      - Dad met you on the platform.
+      - Dad will meet you at the bus stop.
+      - Dad met you at the bus stop.
     why: Зустрі́не is the future for he or she, and тебе́ is the person being met.
   - id: 2
     listen: Ти поба́чиш на́шу маши́ну.
     en: You will see our car.
-    wrong: [Ти ба́чиш на́шу маши́ну., Ти поба́чив на́шу маши́ну.]
+    wrong:
+      - Ти ба́чиш на́шу маши́ну.
+      - Ти поба́чиш ва́шу маши́ну.
+      - Ти ба́чиш ва́шу маши́ну.
     why: The prefix по- turns ба́чиш, "you see", into "you will see".
   - id: 3
     fill: Я подзвоню́ _тобі́_ з по́їзда.
@@ -41,7 +47,7 @@ steps:
   - pattern: Don't worry, I'll help
     text: >-
       Learn **не хвилю́йся** (to ти) and **не хвилю́йтеся** (to ви) whole, as "don't worry".
-      In допомогти́ the г becomes ж, as in могти́, and the stress moves, **допоможу́, допомо́жеш**.
+      You know допомогти́ from calling for help. In its future the г becomes ж, as in могти́, and the stress moves, **допоможу́, допомо́жеш**.
       To show that something has sunk in, use the past, **зрозумі́в** or **зрозумі́ла**.
     examples:
       - Не хвилю́йтеся, я вам допоможу́. = Don't worry, I will help you.
@@ -50,24 +56,30 @@ steps:
     lines:
       - Васи́ль> То́ме, Окса́на бу́де на робо́ті. Я сам тебе́ зустрі́ну. = Tom, Oksana will be at work. I will meet you myself.
       - Том> Дя́кую! Я тро́хи хвилю́юся, бо вокза́л вели́кий. = Thank you! I'm a bit nervous, because the station is big.
-      - Васи́ль> Не хвилю́йся. Я прийду́ на платфо́рму і допоможу́ нести́ валі́зи. = Don't worry. I will come to the platform and help carry the cases.
+      - Васи́ль> Не хвилю́йся. Я прийду́ на платфо́рму й допоможу́ нести́ валі́зи. = Don't worry. I will come to the platform and help carry the cases.
       - Том> А якщо́ бу́дуть зато́ри? = And if there are traffic jams?
       - Васи́ль> Тоді́ я подзвоню́. Яки́й у те́бе ваго́н? = Then I will call. Which carriage are you in?
       - Том> Сьо́мий. Ви запам'ята́єте? = Number seven. Will you remember?
       - Васи́ль> Уже́ запам'ята́в. Ти поба́чиш вели́ку черво́ну ша́пку. Це бу́ду я. = I already have. You will see a big red hat. That will be me.
       - Том> Зрозумі́в. До зу́стрічі! = Got it. See you!
   - id: 5
-    say: Якщо́ бу́дуть зато́ри, я подзвоню́.
-    en: If there are traffic jams, I will call.
-    ask: When will Vasyl ring?
-    right: If the traffic is bad
-    wrong: [If the train is late, If he forgets the carriage]
-    why: Зато́ри are traffic jams. The word is plural, so the verb is бу́дуть.
+    say: f> Якщо́ ти загу́биш адре́су, я напишу́ її́ в повідо́мленні.
+    en: If you lose the address, I will put it in a message.
+    ask: What does she promise?
+    right: To text the address if it is lost
+    wrong:
+      - To print the address if it is lost
+      - To text the number if it is lost
+      - To print the number if it is lost
+    why: Напишу́ is the future of написа́ти, and повідо́млення is a message.
     grammar: future
   - id: 6
     meaning: Цю адре́су ле́гко запам'ята́ти.
     en: This address is easy to remember.
-    wrong: [This address is easy to forget., This address is easy to find., This address is hard to remember.]
+    wrong:
+      - This address is hard to remember.
+      - This address is easy to understand.
+      - This address is hard to understand.
     why: Запам'ята́ти is to fix something in your memory.
   - id: 7
     fill: Не хвилю́йся, я тобі́ _допоможу́_.
@@ -83,6 +95,14 @@ steps:
       подзвони́ти: A perfective cannot follow бу́ду, and it would mean a single call.
       подзвоню́: Подзвоню́ is a future by itself, for a single call.
     why: Щодня́ makes it a habit, so it is бу́ду with the imperfective.
+  - id: 14
+    fill: Ти ле́гко запам'ята́єш його́ _обли́ччя_.
+    en: You will remember his face easily.
+    wrong:
+      воло́сся: Воло́сся is hair.
+      прі́звище: Прі́звище is a surname.
+      ім'я́: Ім'я́ is a first name.
+    why: Запам'ята́єш is the future, and the neuter обли́ччя does not change as the object.
   - id: 9
     tiles: f> Ви́бачте, (я) не зрозумі́ла.
     also:
@@ -90,32 +110,33 @@ steps:
     en: Sorry, I didn't understand. (a woman speaking)
     extra: [зрозумі́в, запам'ята́ла]
     why: The perfective past says that this one thing did not sink in. A woman's form ends in -ла.
+  - id: 13
+    type: (Я) (впе́внений|впе́внена), що (ви) <мене́ ~ поба́чите>.
+    also:
+      - (Я) (впе́внений|впе́внена|пе́вен|пе́вна), (що) (ви) <мене́ ~ поба́чите>.
+    en: I am sure that you will see me. (polite)
+    why: Catching sight of someone is one complete event, so it is the perfective поба́чите.
   - id: 10
-    type: (Я) <зустрі́ну ~ (тебе́|вас)> на (вокза́лі|ста́нції).
+    type: (Я) <зустрі́ну ~ (тебе́|вас)> в аеропорту́, якщо́ (я) змо́жу.
     also:
-      - <На (вокза́лі|ста́нції) ~ я> <(тебе́|вас) ~ зустрі́ну>.
-      - На (вокза́лі|ста́нції) <(тебе́|вас) ~ зустрі́ну>.
-      - (Я) (зустрі́нуся|зустрі́нусь) з (тобо́ю|ва́ми) на (вокза́лі|ста́нції).
-      - (Я) (бу́ду зустріча́ти|зустріча́тиму) (тебе́|вас) на (вокза́лі|ста́нції).
-      - (Я) (тебе́|вас) на (вокза́лі|ста́нції) зустрі́ну.
-      - (Ми) (зустрі́немося|зустрі́немось) на (вокза́лі|ста́нції).
-    en: I will meet you at the station.
-    why: Meeting someone off a train is зустрі́ти, with no -ся and a direct object.
+      - Якщо́ (я) змо́жу, (|то) (я) <зустрі́ну ~ (тебе́|вас)> в аеропорту́.
+      - (Я) (тебе́|вас) в аеропорту́ зустрі́ну, якщо́ (я) змо́жу.
+      - (Я) <зустрі́ну ~ (тебе́|вас)> в аеропорту́, якщо́ ви́йде.
+    en: I will meet you at the airport if I can.
+    why: Meeting someone who arrives is зустрі́ти, with no -ся and a direct object. "If I can" looks ahead, so it is змо́жу.
     mistakes:
-      Я зустрі́нуся тебе́ на вокза́лі: With a direct object there is no -ся. Say зустрі́ну тебе́.
-  - id: 11
-    type: (Я) <(подзвоню́|зателефону́ю) ~ (тобі́|вам) ~ за́втра>.
-    also:
-      - За́втра я <(подзвоню́|зателефону́ю) ~ (тобі́|вам)>.
-      - (Я) <(подзвоню́|зателефону́ю) ~ за́втра>.
-      - За́втра я (подзвоню́|зателефону́ю).
-      - (Я) (подзвоню́|зателефону́ю) до (те́бе|вас) за́втра.
-    en: I will give you a call tomorrow.
-    why: One call takes the perfective подзвоню́, and the person called is in the dative.
-    mistakes:
-      Я подзвоню́ тебе́ за́втра: You call "to" someone, so it is тобі́.
+      Я зустрі́нуся тебе́ в аеропорту́, якщо́ я змо́жу: With a direct object there is no -ся. Say зустрі́ну тебе́.
   - id: 12
     dictation: Не хвилю́йтеся, ми при́йдемо.
     en: Don't worry, we will come.
     why: Не хвилю́йтеся is "don't worry" for someone you call ви.
     grammar: future
+  - id: 11
+    type: (Я) <(подзвоню́|зателефону́ю) ~ (тобі́|вам)>, коли́ (я) поверну́ся з екску́рсії.
+    also:
+      - (Я) (подзвоню́|зателефону́ю|(тобі́|вам) подзвоню́|подзвоню́ (тобі́|вам)), (коли́|як) (я) (поверну́ся|прийду́|приї́ду) з екску́рсії.
+      - Коли́ (я) (поверну́ся|прийду́) з екску́рсії, (|то) (я) <(подзвоню́|зателефону́ю) ~ (|тобі́|вам)>.
+    en: I will give you a call when I get back from the guided tour.
+    why: One call takes the perfective подзвоню́, and the person called is in the dative.
+    mistakes:
+      Я подзвоню́ тебе́, коли́ я поверну́ся з екску́рсії: You call "to" someone, so it is тобі́.

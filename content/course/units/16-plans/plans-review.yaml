@@ -12,23 +12,32 @@ steps:
       - Васи́ль> Докуме́нти переві́рив? На кордо́ні обов'язко́во спита́ють. = Have you checked your documents? They are sure to ask at the border.
       - Том> Переві́рив і роздрукува́в. Я зроби́в усе́, що було́ в спи́ску. = Checked and printed. I have done everything that was on the list.
   - id: 1
-    say: За́втра я лечу́ до По́льщі, а по́тім пої́ду авто́бусом до Льво́ва.
-    en: Tomorrow I fly to Poland, and then I will go by bus to Lviv.
-    ask: How will Tom get to Lviv from Poland?
-    right: By bus
-    wrong: [By plane, By train]
-    why: Авто́бусом is the instrumental, "by bus". The flight goes only as far as Poland.
+    say: f> З аеропо́рту ми пої́демо на автовокза́л, а до кордо́ну — авто́бусом.
+    en: From the airport we will go to the bus station, and to the border by bus.
+    ask: Where will they go straight from the airport?
+    right: To the bus station
+    wrong:
+      - To the railway station
+      - To the border
+      - To the hotel
+    why: Автовокза́л comes first. The bus takes them on to the border, до кордо́ну.
     grammar: instrumental
   - id: 2
-    meaning: Я зроби́в усе́, що було́ в спи́ску.
-    en: I have done everything that was on the list.
-    wrong: [I will do everything that is on the list., I was making a list of everything., I have taken everything that was on the list.]
-    why: Зроби́в is the perfective past, so the jobs are finished.
+    meaning: Я прочита́ю іме́йл і роздруку́ю ві́зу.
+    en: I will read the email and print out the visa.
+    wrong:
+      - I have read the email and printed out the visa.
+      - I will read the email and print out the list.
+      - I have read the email and printed out the list.
+    why: Both verbs are perfective, so their present-looking forms are the future.
     grammar: aspect
   - id: 3
     listen: Я забронюва́в но́мер зі сніда́нком.
     en: I have booked a room with breakfast.
-    wrong: [Я заброню́ю но́мер зі сніда́нком., Я забронюва́в но́мер без сніда́нку.]
+    wrong:
+      - Я заброню́ю но́мер зі сніда́нком.
+      - Я забронюва́в но́мер без сніда́нку.
+      - Я заброню́ю но́мер без сніда́нку.
     why: Забронюва́в is past, and зі with the instrumental means "with".
     grammar: instrumental
   - id: 4
@@ -58,36 +67,41 @@ steps:
     why: Вже and a perfective past tick a job off the list.
     grammar: aspect
   - id: 7
-    type: (Я) <приї́ду ~ в п'я́тницю>.
+    type: (Я) <приї́ду ~ в п'я́тницю> й зали́шуся на мі́сяць.
     also:
-      - У п'я́тницю я приї́ду.
-      - (Я) <(прийду́|прибу́ду) ~ в п'я́тницю>.
-      - У п'я́тницю я (прийду́|прибу́ду).
-    en: I will arrive on Friday.
-    why: Приї́ду is future by itself, and days take в with the accusative.
+      - (Я) (приї́ду|прибу́ду|приїжджа́ю) в п'я́тницю й (зали́шуся|лишу́ся|залиша́юся) на (|оди́н) мі́сяць.
+      - У п'я́тницю я приї́ду й зали́шуся на мі́сяць.
+    en: I will arrive on Friday and stay for a month.
+    why: Both verbs are perfective, so both are future with no бу́ду.
     mistakes:
-      Я бу́ду приї́хати в п'я́тницю: Приї́хати is perfective, so its future is just приї́ду.
+      Я бу́ду приї́хати в п'я́тницю й зали́шуся на мі́сяць: Приї́хати is perfective, so its future is just приї́ду.
   - dialogue: The welcome
     lines:
       - Васи́ль> Я зустрі́ну тебе́ на вокза́лі. У те́бе ^бага́то рече́й? = I will meet you at the station. Do you have a lot of things?
       - Том> Дві валі́зи. Одна́ з подару́нками. = Two suitcases. One with presents.
-      - Іри́на> А що ти бу́деш ї́сти? Пропону́ю борщ, варе́ники і ку́рку з карто́плею. = And what will you eat? I suggest borshch, varenyky and chicken with potatoes.
+      - Іри́на> А що ти бу́деш ї́сти? Пропону́ю борщ, варе́ники й ку́рку з карто́плею. = And what will you eat? I suggest borshch, varenyky and chicken with potatoes.
       - Том> На сніда́нок? Я не про́ти. Але́ я хоті́в би вам допомогти́. = For breakfast? I don't mind. But I would like to help you.
       - Іри́на> Допомо́жеш насту́пного ти́жня. Ми всі пої́демо до бабу́сі. = You can help next week. We will all be going to Grandma's.
       - Том> Чудо́вий план! Я подзвоню́ вам пе́ред кордо́ном. = A wonderful plan! I will call you before the border.
   - id: 8
-    say: У ме́не дві валі́зи, одна́ з подару́нками.
-    en: I have two suitcases, one with presents.
-    ask: What is in one of the suitcases?
-    right: Presents
-    wrong: [Pillows, Warm things]
-    why: Подару́нками is the instrumental plural of подару́нок.
-    grammar: instrumental
+    say: Я візьму́ гіта́ру, а планше́т зали́шу вдо́ма.
+    en: I will take the guitar, and leave the tablet at home.
+    ask: What is he taking?
+    right: Only the guitar
+    wrong:
+      - Only the tablet
+      - Both of them
+      - Neither of them
+    why: Візьму́ is "I will take", and зали́шу is "I will leave".
+    grammar: aspect
   - id: 9
-    meaning: f> Насту́пного ти́жня ми всі пої́демо до бабу́сі.
-    en: Next week we will all go to Grandma's.
-    wrong: [Last week we all went to Grandma's., Next week Grandma will come to us., Next month we will all go to Grandma's.]
-    why: Пої́демо is "we will go", and до бабу́сі is "to Grandma's".
+    meaning: f> Можли́во, ми пої́демо в ліс із сусі́дами.
+    en: Perhaps we will go to the forest with the neighbours.
+    wrong:
+      - Perhaps we went to the forest with the neighbours.
+      - Perhaps we will go to the lake with the neighbours.
+      - Perhaps we went to the lake with the neighbours.
+    why: Пої́демо is the future, and із сусі́дами is the instrumental plural.
   - id: 10
     fill: Я подзвоню́ вам пе́ред _кордо́ном_.
     en: I will call you before the border.
@@ -106,6 +120,14 @@ steps:
     extra: [вас, допоможу́]
     why: You give help "to" someone, so допомогти́ takes the dative вам.
     grammar: modals
+  - id: 13
+    type: (Я) (му́шу|ма́ю|пови́нен|пови́нна) <зроби́ти ~ спи́сок>, (бо|тому́ що) (я) (за́втра лечу́|лечу́ за́втра).
+    also:
+      - (Мені́) (тре́ба|потрі́бно) (зроби́ти|скла́сти|написа́ти) спи́сок, (бо|тому́ що) ((я) за́втра (лечу́|виліта́ю)|(я) лечу́ за́втра|за́втра я лечу́).
+      - (Я) (му́шу|ма́ю|пови́нен|пови́нна) (зроби́ти|скла́сти|написа́ти) спи́сок, (бо|тому́ що) (за́втра (я) лечу́|я за́втра лечу́).
+    en: I have to make a list, because I am flying tomorrow.
+    why: A list is one job with a result, so it is the perfective зроби́ти. The flight is fixed, so it is in the present.
+    grammar: modals
   - id: 12
     tiles: Якщо́ бу́дуть зато́ри, (ми) пі́демо пі́шки.
     also:
@@ -114,34 +136,28 @@ steps:
     en: If there are traffic jams, we will go on foot.
     extra: [бу́де, пішли́]
     why: Both halves are about the future, so both verbs are in the future.
-  - id: 13
-    type: Що (ти/ви) (бу́деш/бу́дете) ї́сти?
-    also:
-      - Що (бу́деш|бу́дете) ї́сти?
-      - Що (ти/ви) (ї́стимеш/ї́стимете)?
-      - Що (ї́стимеш|ї́стимете)?
-      - (Ти/Ви) що (бу́деш/бу́дете) ї́сти?
-      - (Ти/Ви) що (ї́стимеш/ї́стимете)?
-    en: What will you be eating?
-    why: Ї́сти is imperfective, so it follows бу́деш or бу́дете in the infinitive.
   - id: 14
-    type: (Ми) <(пої́демо|пі́демо) ~ (|ра́зом) з ва́ми>.
+    type: Які́ у вас пла́ни? Ми <(пої́демо|пі́демо) ~ з ва́ми>.
     also:
-      - (|Ра́зом) з ва́ми ми (пої́демо|пі́демо).
-      - Ми ра́зом (пої́демо|пі́демо) з ва́ми.
-    en: We will go with you. (polite)
+      - (Які́ (у вас|ва́ші) пла́ни|У вас які́ пла́ни|Які́ (ви) ма́єте пла́ни)? (Ми) <(пої́демо|пі́демо) ~ (|ра́зом) з ва́ми>.
+    en: What are your plans? We will go with you. (polite)
     why: After з meaning "with", ви becomes ва́ми.
     grammar: instrumental
     mistakes:
-      Ми пої́демо з вас: З вас would be "from you". "With you" is з ва́ми.
+      Які́ у вас пла́ни? Ми пої́демо з вас: З вас would be "from you". "With you" is з ва́ми.
   - id: 15
-    type: (Я) <візьму́ ~ те́плі ре́чі>.
+    type: (Я) візьму́ те́плі ре́чі, (бо|тому́ що) бу́де си́льний ві́тер.
     also:
-      - (Я) візьму́ (|з собо́ю) (те́плі ре́чі|те́плий о́дяг).
-      - (Я) візьму́ те́плі ре́чі з собо́ю.
-      - (Те́плі ре́чі|Те́плий о́дяг) я візьму́.
-      - (Я) з собо́ю візьму́ (те́плі ре́чі|те́плий о́дяг).
-      - (Я) (бу́ду бра́ти|бра́тиму) те́плі ре́чі.
-    en: I will take warm things.
+      - (Я) візьму́ (|з собо́ю) (те́плі ре́чі|те́плий о́дяг), (бо|тому́ що) (|там) (бу́де си́льний ві́тер|ві́тер бу́де си́льний|бу́де ду́же ві́тряно).
+    en: I will take warm things, because there will be a strong wind.
     why: Візьму́ is the irregular future of взя́ти.
     grammar: aspect
+  - id: 16
+    say: f> Ти ^подзво́ниш, коли́ бу́деш на кордо́ні?
+    en: Will you call when you are at the border?
+    ask: What could you answer?
+    right: Обов'язко́во подзвоню́.
+    wrong:
+      - Обов'язко́во подзво́ниш.
+      - Обов'язко́во подзвони́в.
+    why: You promise with the я form of the future, подзвоню́.

@@ -15,12 +15,18 @@ steps:
   - id: 1
     meaning: f> Я вже прочита́ла твій іме́йл.
     en: I have already read your email.
-    wrong: [I am still reading your email., I will read your email., I have already read your list.]
+    wrong:
+      - I am still reading your email.
+      - I have already read your list.
+      - I am still reading your list.
     why: Прочита́ла is the perfective past, so she got to the end of it.
   - id: 2
     listen: Я зроблю́ спи́сок.
     en: I will make a list.
-    wrong: [Я роблю́ спи́сок., Я зроби́в спи́сок.]
+    wrong:
+      - Я роблю́ спи́сок.
+      - Я зроблю́ впра́ву.
+      - Я роблю́ впра́ву.
     why: One small з turns роблю́, "I am making", into зроблю́, "I will make".
   - id: 3
     fill: Учо́ра я ці́лий ве́чір _роби́в_ дома́шнє завда́ння.
@@ -47,19 +53,22 @@ steps:
       - Окса́на> Тре́ба взя́ти те́плі ре́чі. У нас хо́лодно. = You need to take warm things. It's cold here.
       - Том> Окса́но, я з Кана́ди! Звича́йно, візьму́. = Oksana, I'm from Canada! Of course I will take them.
   - id: 4
-    say: Я переві́рив па́спорт, а квитки́ роздруку́ю за́втра.
-    en: I have checked my passport, and I will print out the tickets tomorrow.
-    ask: What is still to be done?
-    right: Printing the tickets
-    wrong: [Checking the passport, Buying the tickets]
-    why: Переві́рив is past, so it is done. Роздруку́ю is future.
+    say: Проє́кт я вже закі́нчив, а іме́йл напишу́ за́втра.
+    en: I have already finished the project, and I will write the email tomorrow.
+    ask: What has he got done?
+    right: Only the project
+    wrong:
+      - Only the email
+      - Both of them
+      - Neither of them
+    why: Закі́нчив is past, so it is done. Напишу́ is the future of написа́ти.
   - id: 5
     fill: Я обов'язко́во _візьму́_ ша́пку.
     en: I will definitely take a hat.
     wrong:
       ві́зьмеш: Ві́зьмеш goes with ти.
       взяв: Взяв is the past, "took".
-      взя́ти: The infinitive cannot be the main verb here.
+      ві́зьмемо: Ві́зьмемо goes with ми.
     why: Візьму́ is the я form of взя́ти, and it is future by itself.
   - id: 6
     tiles: Тре́ба <роздрукува́ти ~ страхови́й по́ліс>.
@@ -85,15 +94,6 @@ steps:
     extra: [річ, моя́]
     why: In the plural the і of річ becomes е, ре́чі.
     grammar: plurals
-  - id: 9
-    type: (Я) <переві́рю ~ спи́сок>.
-    also:
-      - Спи́сок я переві́рю.
-      - (Я) (бу́ду перевіря́ти|перевіря́тиму) спи́сок.
-    en: I will check the list.
-    why: One check with a result takes the perfective, переві́рю.
-    mistakes:
-      Я бу́ду переві́рити спи́сок: Переві́рити is perfective. Its future is one word, переві́рю.
   - id: 10
     type: (Чи) (ти) <(^прочита́в|прочита́ла|чита́в|чита́ла) ~ мій (іме́йл|лист|електро́нний лист)>?
     also:
@@ -104,18 +104,40 @@ steps:
       - Чи ти (прочита́в|прочита́ла) мого́ (іме́йла|листа́)?
     en: Have you read my email? (informal)
     why: Ukrainian has no "have read". The perfective past asks whether it is done.
-  - id: 11
-    type: (Я) <зроблю́ ~ це ~ за́втра>.
+  - id: 9
+    type: Споча́тку (я) переві́рю спи́сок, а (по́тім|тоді́) (роздруку́ю|надруку́ю) квитки́.
     also:
-      - За́втра я <це ~ зроблю́>.
-      - Це я <зроблю́ ~ за́втра>.
-      - (Я) <зроблю́ ~ за́втра>.
-      - За́втра я зроблю́.
-    en: I will get it done tomorrow.
-    why: Зроблю́ promises a result. It has the same л as роблю́.
+      - (Я) споча́тку переві́рю спи́сок, (|а) (по́тім|тоді́) (я) <(роздруку́ю|надруку́ю) ~ квитки́>.
+      - (Споча́тку|Спе́ршу) (я) <переві́рю ~ спи́сок>, (|а) (по́тім|тоді́) (я) <роздруку́ю ~ квитки́>.
+    en: First I will check the list, and then I will print out the tickets.
+    why: Two jobs, each with a result, take two perfectives.
     mistakes:
-      Я бу́ду зроби́ти це за́втра: Зроби́ти is perfective and never follows бу́ду. Say зроблю́.
+      Споча́тку я бу́ду переві́рити спи́сок, а по́тім роздруку́ю квитки́: Переві́рити is perfective. Its future is one word, переві́рю.
+  - id: 13
+    type: (Я) (що́йно|ті́льки що|ті́льки-но) (отри́мав/отри́мала) іме́йл, (але́|проте́) (|я) ще не (прочита́в/прочита́ла).
+    also:
+      - (Я) (що́йно|ті́льки що) (отри́мав/отри́мала) (іме́йл|лист|листа́|електро́нний лист), (але́|проте́) ще <(його́) ~ не (прочита́в/прочита́ла)>.
+      - (Я) (що́йно|ті́льки що) (отри́мав/отри́мала) (іме́йл|лист), (але́|проте́) (я) (ще його́|його́ ще|ще) не (чита́в/чита́ла).
+    en: I have just got an email, but I haven't read it yet.
+    why: Both verbs are perfective, one result that is there and one that is not. "It" can be left out.
   - id: 12
     dictation: Тре́ба взя́ти па́спорт.
     en: You need to take your passport.
     why: Взя́ти is perfective because you take it once, for this trip.
+  - id: 11
+    type: (Я) <зроблю́ ~ це>, коли́ (я) (закі́нчу|заве́ршу) проє́кт.
+    also:
+      - Коли́ (я) (закі́нчу|заве́ршу) проє́кт, (|то|тоді́) (я) <зроблю́ ~ це>.
+      - (Я) зроблю́ (це), (коли́|як) (я) <закі́нчу ~ проє́кт>.
+    en: I will get it done when I finish the project.
+    why: Закі́нчити is perfective too, so закі́нчу is the future that коли́ needs here.
+    mistakes:
+      Я бу́ду зроби́ти це, коли́ я закі́нчу проє́кт: Зроби́ти is perfective and never follows бу́ду. Say зроблю́.
+  - id: 14
+    say: Ти ^переві́рив, де твій страхови́й по́ліс?
+    en: Have you checked where your insurance policy is?
+    ask: You have not, but you promise to. What do you say?
+    right: Ще ні, за́раз переві́рю.
+    wrong:
+      - Так, що́йно переві́рив.
+    why: The promise is the perfective future, переві́рю. Переві́рив says that it is done.

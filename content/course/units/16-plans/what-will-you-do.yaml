@@ -6,7 +6,10 @@ steps:
   - id: 1
     meaning: Які́ в те́бе пла́ни на насту́пний ти́ждень?
     en: What are your plans for next week?
-    wrong: [What were your plans last week?, What are your plans for next month?, What are her plans for next week?]
+    wrong:
+      - What are her plans for next week?
+      - What are your plans for next month?
+      - What are her plans for next month?
     why: Пла́ни на means "plans for", and насту́пний ти́ждень is next week.
   - pattern: I will be, I will do
     text: >-
@@ -21,7 +24,10 @@ steps:
   - id: 2
     listen: За́втра бу́де робо́чий день.
     en: Tomorrow will be a working day.
-    wrong: [Учо́ра був робо́чий день., За́втра бу́де вихідни́й день.]
+    wrong:
+      - Учо́ра був робо́чий день.
+      - За́втра бу́де вихідни́й день.
+      - Учо́ра був вихідни́й день.
     why: Бу́де is "will be" for he, she or it, and робо́чий comes from робо́та.
   - id: 3
     fill: Що ви _бу́дете_ роби́ти в субо́ту?
@@ -43,15 +49,18 @@ steps:
   - id: 5
     meaning: Можли́во, за́втра бу́де сніг.
     en: Perhaps there will be snow tomorrow.
-    wrong: [There will definitely be snow tomorrow., Perhaps there was snow yesterday.]
+    wrong:
+      - There is sure to be snow tomorrow.
+      - Perhaps there will be rain tomorrow.
+      - There is sure to be rain tomorrow.
     why: Можли́во leaves it open, and бу́де also means "there will be".
   - id: 6
     fill: Ви́бач, я _му́шу_ працюва́ти.
     en: Sorry, I have to work.
     wrong:
       му́сиш: Му́сиш goes with ти.
-      му́сить: Му́сить goes with він or вона́.
       мо́жу: Мо́жу means "I can".
+      мо́жеш: Мо́жеш means "you can".
     why: In the я form of му́сити the с becomes ш.
     grammar: modals
   - pattern: If it will be
@@ -69,18 +78,20 @@ steps:
       - Том> Бу́демо гуля́ти. А твоя́ бабу́ся ^бу́де готува́ти варе́ники? = We will go for walks. And will your grandma be making varenyky?
       - Окса́на> Обов'язко́во! Тепе́р я зна́ю твій план. = Definitely! Now I know your plan.
   - id: 7
-    say: Споча́тку я му́шу працюва́ти, а по́тім бу́ду в Украї́ні.
-    en: First I have to work, and then I will be in Ukraine.
-    ask: What comes first for Tom?
-    right: Work
-    wrong: [The trip to Ukraine, A rest at home]
-    why: Споча́тку means "first", and му́шу працюва́ти is "I have to work".
+    say: f> Навесні́ я му́шу працюва́ти, а відпу́стка, можли́во, бу́де восени́.
+    en: I have to work in the spring, and my time off may be in the autumn.
+    ask: When might she have time off?
+    right: In the autumn
+    wrong:
+      - In the spring
+      - In the summer
+      - In the winter
+    why: Відпу́стка goes with восени́. Навесні́ is when she has to work.
   - id: 8
     fill: _Якщо́_ бу́де со́нце, ми бу́демо гуля́ти.
     en: If it is sunny, we will go walking.
     wrong:
       Чи: Чи is "whether" and opens a question. It cannot set a condition.
-      Що: Що means "what" or "that".
       Але́: Але́ means "but".
     why: Якщо́ sets the condition, and both verbs are in the future.
     grammar: linking
@@ -103,33 +114,49 @@ steps:
       - Ти що (бу́деш роби́ти|роби́тимеш) за́втра?
       - Що за́втра ти (бу́деш роби́ти|роби́тимеш)?
       - Чим (ти) <(бу́деш займа́тися|займа́тимешся) ~ за́втра>?
+      - Що (ти) <ро́биш ~ за́втра>?
+      - (Ти що|Що ти) за́втра ро́биш?
+      - За́втра (ти) що ро́биш?
     en: What will you be doing tomorrow? (informal)
     why: Бу́деш shows who and when, so роби́ти stays in the infinitive.
     mistakes:
       Що ти бу́деш ро́биш за́втра: Only бу́деш takes an ending. The verb after it is the infinitive, роби́ти.
+  - id: 14
+    fill: На кані́кулах ді́ти бу́дуть ходи́ти в _басе́йн_.
+    en: In the holidays the children will be going to the pool.
+    wrong:
+      басе́йні: В басе́йні is where you are, not where you go.
+      ліс: Ліс is a forest.
+      лі́сі: В лі́сі is "in the forest".
+    why: Бу́дуть ходи́ти is a habit in the future, and the place you go to is in the accusative.
   - id: 11
-    type: (Я) <(му́шу|ма́ю|пови́нен|пови́нна) ~ працюва́ти> в субо́ту.
+    type: ((я) (му́шу|ма́ю|пови́нен|пови́нна)|(мені́) (тре́ба|потрі́бно)) працюва́ти, (бо|тому́ що) <за́втра ~ робо́чий день>.
     also:
-      - У субо́ту (я) (му́шу|ма́ю|пови́нен|пови́нна) працюва́ти.
-      - (Я) <(му́шу|ма́ю|пови́нен|пови́нна) ~ в субо́ту> працюва́ти.
-      - <Мені́ (тре́ба|потрі́бно) ~ в субо́ту> працюва́ти.
-      - Мені́ (тре́ба|потрі́бно) працюва́ти в субо́ту.
-      - Мені́ в субо́ту (тре́ба|потрі́бно) працюва́ти.
-      - (Тре́ба|Потрі́бно) <працюва́ти ~ в субо́ту>.
-      - Мені́ (доведе́ться|дово́диться) <працюва́ти ~ в субо́ту>.
-    en: I have to work on Saturday.
+      - ((я) (му́шу|ма́ю|пови́нен|пови́нна)|(мені́) (тре́ба|потрі́бно)) працюва́ти, (бо|тому́ що) за́втра (бу́де робо́чий день|день робо́чий).
+    en: I have to work, because tomorrow is a working day.
     why: Му́шу is followed by an infinitive, just like хо́чу and мо́жу.
     grammar: modals
-  - id: 12
-    type: Ми <бу́демо ~ в Ки́єві ~ насту́пного ти́жня>.
+  - id: 13
+    type: (Можли́во|Мо́же|Мабу́ть), <(взи́мку|зимо́ю) ~ (я)> (бу́ду займа́тися|займа́тимуся|займу́ся) спо́ртом.
     also:
-      - (Насту́пного ти́жня|На насту́пному ти́жні) (ми) бу́демо в Ки́єві.
-      - (Ми) бу́демо в Ки́єві (насту́пного ти́жня|на насту́пному ти́жні).
-      - У Ки́єві (ми) бу́демо насту́пного ти́жня.
-      - Бу́демо насту́пного ти́жня в Ки́єві.
-      - Насту́пного ти́жня ми в Ки́єві (бу́демо).
-      - Ми на насту́пному ти́жні бу́демо в Ки́єві.
-    en: We will be in Kyiv next week.
-    why: Ми takes бу́демо. Ти́ждень shrinks to ти́жня in the genitive.
+      - (Можли́во|Мо́же|Мабу́ть), (я) (бу́ду займа́тися|займа́тимуся|займу́ся) спо́ртом (взи́мку|зимо́ю).
+      - (Взи́мку|Зимо́ю) (я), (можли́во|мо́же|мабу́ть), (бу́ду займа́тися|займа́тимуся|займу́ся) спо́ртом.
+    en: Perhaps I will do sport in the winter.
+    why: Бу́ду shows who and when, so займа́тися stays in the infinitive, with its -ся.
+  - id: 12
+    type: Якщо́ <бу́де ~ те́пло>, (|то) (ми) (бу́демо пла́вати|пла́ватимемо|бу́демо купа́тися) в о́зері.
+    also:
+      - (Ми) (бу́демо пла́вати|пла́ватимемо|бу́демо купа́тися|попла́ваємо) в о́зері, якщо́ <бу́де ~ те́пло>.
+      - Якщо́ бу́де (те́пло|те́пла пого́да), (|то) (ми) (попла́ваємо|скупа́ємося|бу́демо пла́вати) в о́зері.
+    en: If it is warm, we will swim in the lake.
+    why: The warm day is still to come, so якщо́ is followed by бу́де.
     mistakes:
-      Ми бу́демо в Ки́єві насту́пний ти́ждень: To say when, both words go into the genitive, насту́пного ти́жня.
+      Якщо́ те́пло, ми бу́демо пла́ваємо в о́зері: Both halves need a form of бу́ду, and after бу́демо comes the infinitive, пла́вати.
+  - id: 15
+    say: Які́ в те́бе пла́ни на лі́то?
+    en: What are your plans for the summer?
+    ask: What could you answer?
+    right: Бу́ду відпочива́ти на пля́жі.
+    wrong:
+      - Бу́деш відпочива́ти на пля́жі.
+    why: The question is about you, so you answer with бу́ду, "I will".

@@ -6,22 +6,27 @@ steps:
   - id: 1
     meaning: Я пропону́ю піти́ на екску́рсію.
     en: I suggest going on a guided tour.
-    wrong: [I have been on a guided tour., I am against going on a guided tour., I suggest going for a drink.]
+    wrong:
+      - I hope for going on a guided tour.
+      - I suggest going on a night out.
+      - I hope for going on a night out.
     why: Пропону́ю takes an infinitive, and you go на екску́рсію, as you go на робо́ту.
     grammar: motion
   - id: 2
-    say: Чудо́ва іде́я, я не про́ти.
+    say: f> Чудо́ва іде́я, я не про́ти.
     en: Great idea, I don't mind.
-    ask: What is the speaker's answer?
-    right: Yes, gladly
-    wrong: ["No, thank you", Perhaps another time]
+    ask: Does the speaker agree or refuse?
+    right: She agrees
+    wrong:
+      - She refuses
     why: Не про́ти, "not against", is a friendly way to agree.
     grammar: negation
   - pattern: With whom?
     text: >-
-      When **з** means "with", it takes the instrumental, as in ка́ва з молоко́м.
+      When **з** means "with", it takes the instrumental, as in the з молоко́м that you already say.
       The usual endings are **-ом** for men, **-ою** for women and **-ами** in the plural.
-      Soft nouns have е, є or я instead, as in з Андрі́єм, з бабу́сею and з дру́зями.
+      Soft nouns usually have е, є or я instead, as in з Андрі́єм, з бабу́сею and з дру́зями, and ж, ч, ш and щ give ключе́м and пло́щею.
+      Two plurals are special, з ді́тьми and з людьми́.
       The pronouns are best learned whole, **зі мно́ю, з тобо́ю, з ним, з не́ю, з на́ми, з ва́ми, з ни́ми**.
     examples:
       - З ким ти пі́деш? = Who will you go with?
@@ -62,16 +67,22 @@ steps:
       - Том> Гара́зд, гара́зд. Де ми зустрі́немося? = All right, all right. Where shall we meet?
       - Е́мма> Пе́ред університе́том, о деся́тій. = In front of the university, at ten.
   - id: 5
-    say: f> Зустрі́немося пе́ред університе́том о деся́тій.
-    en: We will meet in front of the university at ten.
-    ask: Where will they meet?
-    right: In front of the university
-    wrong: [Inside the university, At the university metro station]
-    why: Пе́ред with a place means "in front of", and університе́т takes -ом.
+    say: f> Я збира́юся на стадіо́н із бра́том, а по́тім — у кіно́ зі знайо́мою.
+    en: I am going to the stadium with my brother, and then to the cinema with an acquaintance.
+    ask: Where is she going with her brother?
+    right: To the stadium
+    wrong:
+      - To the cinema
+      - To the theatre
+      - To the pool
+    why: Із бра́том goes with стадіо́н. Зі знайо́мою, with a woman she knows, goes with кіно́.
   - id: 6
     listen: На́ша знайо́ма не змо́же піти́.
     en: Our acquaintance won't be able to go.
-    wrong: [На́ша знайо́ма не мо́же піти́., Наш знайо́мий не змо́же піти́.]
+    wrong:
+      - Наш знайо́мий не змо́же піти́.
+      - На́ша знайо́ма не мо́же піти́.
+      - Наш знайо́мий не мо́же піти́.
     why: Знайо́ма is a woman, and змо́же is "will be able to".
     grammar: future
   - id: 7
@@ -81,13 +92,6 @@ steps:
       екску́рсії: Екску́рсії is the form after пі́сля, not after пе́ред.
       екску́рсію: Екску́рсію is the accusative, as in на екску́рсію.
     why: Пе́ред takes the instrumental, and nouns in -ія end in -ією.
-  - id: 8
-    tiles: (Я) <хо́чу ~ зустрі́тися ~ з дру́зями>.
-    also:
-      - З дру́зями я хо́чу зустрі́тися.
-    en: I want to meet up with friends.
-    extra: [дру́зів, зустрі́немося]
-    why: Зустрі́тися takes з and the instrumental, so дру́зі becomes дру́зями.
   - id: 9
     fill: Том пої́де в село́ з _Тара́сом_.
     en: Tom will go to the village with Taras.
@@ -104,27 +108,44 @@ steps:
     en: Where shall we meet?
     why: Зустрі́немося is the perfective future, and its ending already says "we".
     grammar: future
-  - id: 11
-    type: (Я) <(піду́|пої́ду) ~ з тобо́ю>.
+  - id: 13
+    type: (Я) пропону́ю (піти́|сходи́ти) (в зоопа́рк|до зоопа́рку) з ді́тьми.
     also:
-      - (Я) <(піду́|пої́ду) ~ ра́зом з тобо́ю>.
-      - З тобо́ю я (піду́|пої́ду).
-    en: I will go with you. (informal)
-    why: After з meaning "with", ти becomes тобо́ю.
-    mistakes:
-      Я піду́ з те́бе: З те́бе would be "from you". "With you" is з тобо́ю.
+      - (Я) пропону́ю <(піти́|сходи́ти|пої́хати) ~ (|ра́зом) з ді́тьми> (в зоопа́рк|до зоопа́рку).
+      - (Я) пропону́ю (піти́|сходи́ти|пої́хати) (в зоопа́рк|до зоопа́рку) (|ра́зом) з ді́тьми.
+    en: I suggest going to the zoo with the children.
+    why: Пропону́ю takes an infinitive. Ді́тьми is one of the few plurals that end in plain -ми.
+  - id: 14
+    fill: Він гра́є в баскетбо́л з на́шою _кома́ндою_.
+    en: He plays basketball with our team.
+    wrong:
+      кома́нди: Кома́нди is the genitive, as in з кома́нди, "from the team".
+      гру́пою: Гру́пою is "with a group".
+      гру́пи: З гру́пи is "from the group".
+    why: На́шою and кома́ндою both have the feminine instrumental ending -ою.
   - id: 12
-    type: Ви́бачте, (я) <не змо́жу ~ за́втра>.
+    type: (Ви́бачте|Ви́бач|Перепро́шую|Проба́чте|Проба́ч), (я) не змо́жу, (бо|тому́ що) (я) <бу́ду ~ за кордо́ном>.
     also:
-      - (Ви́бачте|Ви́бач|Перепро́шую|Проба́чте|Проба́ч), (я) <не змо́жу ~ за́втра>.
-      - (Ви́бачте|Ви́бач|Перепро́шую|Проба́чте|Проба́ч), за́втра я не змо́жу.
-      - (Я) <не змо́жу ~ за́втра>, (ви́бачте|ви́бач|проба́чте|проба́ч).
-      - За́втра я не змо́жу, (ви́бачте|ви́бач|проба́чте|проба́ч).
-      - (Ви́бачте|Ви́бач), але́ (я) <не змо́жу ~ за́втра>.
-      - (На жаль|Шкода́), (я) <не змо́жу ~ за́втра>.
-      - (На жаль|Шкода́), за́втра я не змо́жу.
-    en: Sorry, I won't be able to tomorrow.
-    why: Не змо́жу is the polite, complete way to turn down a date. No second verb is needed.
+      - (На жаль|Шкода́), (я) не змо́жу, (бо|тому́ що) (я) бу́ду за кордо́ном.
+      - (Ви́бачте|Ви́бач|Перепро́шую|Проба́чте|Проба́ч), але́ (я) не змо́жу, (бо|тому́ що) (я) бу́ду за кордо́ном.
+    en: Sorry, I won't be able to, because I will be abroad.
+    why: Не змо́жу turns down a date with no second verb. За кордо́ном, "beyond the border", is an instrumental too.
     grammar: future
     mistakes:
-      Ви́бачте, я не бу́ду могти́ за́втра: For "will be able to", Ukrainians use the perfective змо́жу.
+      Ви́бачте, я не бу́ду могти́, бо я бу́ду за кордо́ном: For "will be able to", Ukrainians use the perfective змо́жу.
+  - id: 11
+    type: Якщо́ (ти) не про́ти, (|то) (я) <(піду́|пої́ду) ~ з тобо́ю>.
+    also:
+      - (Я) <(піду́|пої́ду) ~ (|ра́зом) з тобо́ю>, якщо́ (ти) не (про́ти|запере́чуєш).
+      - Якщо́ (ти) не (про́ти|запере́чуєш), (|то) (я) (піду́|пої́ду) (|ра́зом) з тобо́ю.
+    en: If you don't mind, I will go with you. (informal)
+    why: After з meaning "with", ти becomes тобо́ю.
+    mistakes:
+      Якщо́ ти не про́ти, я піду́ з те́бе: З те́бе would be "from you". "With you" is з тобо́ю.
+  - id: 8
+    tiles: (Я) <хо́чу ~ зустрі́тися ~ з дру́зями>.
+    also:
+      - З дру́зями я хо́чу зустрі́тися.
+    en: I want to meet up with friends.
+    extra: [дру́зів, зустрі́немося]
+    why: Зустрі́тися takes з and the instrumental, so дру́зі becomes дру́зями.

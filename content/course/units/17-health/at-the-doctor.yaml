@@ -19,7 +19,7 @@ steps:
       - Відкри́йте рот. = Open your mouth.
       - Скажи́ мені́. Скажі́ть мені́. = Tell me. (informal, then polite)
   - id: 2
-    listen: Захо́дьте і сіда́йте, будь ла́ска.
+    listen: Захо́дьте й сіда́йте, будь ла́ска.
     en: Come in and take a seat, please.
     wrong: ["Захо́дьте і сні́дайте, будь ла́ска.", "Захо́дьте і слу́хайте, будь ла́ска."]
     why: Сіда́йте is "sit down". With an н it would be an invitation to breakfast.
@@ -50,12 +50,12 @@ steps:
   - dialogue: Room five
     lines:
       - Лі́кар> Захо́дьте, сіда́йте. Що у вас боли́ть? = Come in, take a seat. What hurts?
-      - Том> Го́рло і тро́хи ву́хо. І в ме́не ка́шель. = My throat, and my ear a little. And I have a cough.
+      - Том> Го́рло й тро́хи ву́хо. І в ме́не ка́шель. = My throat, and my ear a little. And I have a cough.
       - Лі́кар> Так, ніс черво́ний, о́чі теж. Відкри́йте рот і скажі́ть «а». = Yes, your nose is red, and so are your eyes. Open your mouth and say "ah".
       - Том> А! Це моя́ улю́блена украї́нська бу́ква. = Ah! That is my favourite Ukrainian letter.
       - Лі́кар> Тепе́р не говорі́ть, я слу́хаю се́рце. До́бре. Ви ку́рите? = Now don't talk, I am listening to your heart. Good. Do you smoke?
       - Том> Ні, не курю́. = No, I don't smoke.
-      - Лі́кар> Се́рце здоро́ве. Пи́йте бага́то води́ і відпочива́йте. = Your heart is healthy. Drink plenty of water and rest.
+      - Лі́кар> Се́рце здоро́ве. Пи́йте бага́то води́ й відпочива́йте. = Your heart is healthy. Drink plenty of water and rest.
   - id: 5
     say: Не говорі́ть, я слу́хаю се́рце.
     en: Don't talk, I am listening to your heart.

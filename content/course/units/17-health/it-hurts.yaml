@@ -52,9 +52,9 @@ steps:
       - Том> Ще ні. Але́ я здоро́вий! Я мо́жу йти гуля́ти. = Not yet. But I am well! I can go for a walk.
       - Окса́на> Ні, ти хво́рий. Учо́ра ти гуля́в без ша́пки? = No, you are ill. Were you out without a hat yesterday?
       - Том> Я з Кана́ди... = I'm from Canada...
-      - Окса́на> А я лі́карка. Сього́дні ти бу́деш лежа́ти і пи́ти чай з ме́дом. = And I'm a doctor. Today you will stay in bed and drink tea with honey.
+      - Окса́на> А я лі́карка. Сього́дні ти бу́деш лежа́ти й пи́ти чай з ме́дом. = And I'm a doctor. Today you will stay in bed and drink tea with honey.
   - id: 6
-    say: У ме́не боля́ть голова́ і спи́на, а живі́т не боли́ть.
+    say: У ме́не боля́ть голова́ й спи́на, а живі́т не боли́ть.
     en: My head and back hurt, but my stomach doesn't.
     ask: What does not hurt?
     right: His stomach

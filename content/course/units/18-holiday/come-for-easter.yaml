@@ -18,7 +18,7 @@ steps:
     wrong: [Come to us for Christmas!, We will come to you for Easter!, Come to us for the whole day!]
     why: Вели́кдень, the "great day", is Easter, and приїжджа́й is an invitation to ти.
   - id: 2
-    listen: У ко́шику па́ска і писанки́.
+    listen: У ко́шику па́ска й писанки́.
     en: There is Easter bread in the basket, and decorated eggs.
     wrong: [У ко́шику па́ска і ковбаса́., У ко́шику паски́ і пи́санка.]
     why: Both nouns move their stress to the ending in the plural, паски́ and писанки́.

@@ -12,7 +12,7 @@ steps:
       - Том> Обов'язко́во. Ма́ма вже вивча́є алфаві́т. = Definitely. Mum is already learning the alphabet.
       - Іри́на> Сіда́йте всі, бо борщ бу́де холо́дний! = Sit down, everyone, or the borshch will be cold!
   - id: 1
-    say: f> Ми одру́жимося влі́тку і бу́демо святкува́ти в саду́.
+    say: f> Ми одру́жимося влі́тку й бу́демо святкува́ти в саду́.
     en: We will get married in the summer and celebrate in the orchard.
     ask: When and where is the wedding?
     right: In summer, in the orchard
@@ -107,7 +107,7 @@ steps:
     why: As with дя́кую, the person is in the dative and the reason follows за.
     grammar: dative
   - id: 12
-    tiles: Бажа́ю вам ми́ру і любо́ві!
+    tiles: Бажа́ю вам ми́ру й любо́ві!
     also:
       - Бажа́ю вам любо́ві і ми́ру!
       - Ми́ру і любо́ві <вам ~ бажа́ю>!
