@@ -58,3 +58,4 @@
 зали́шилася: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.
 зали́шилося: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.
 зали́шилися: Both stresses of this verb are standard. The course keeps to the one that matches зали́шити.
+займу́ся: The future of зайня́тися is stressed on the ending in the я form, as прийму́ is.

@@ -140,3 +140,12 @@ steps:
     why: One call takes the perfective подзвоню́, and the person called is in the dative.
     mistakes:
       Я подзвоню́ тебе́, коли́ я поверну́ся з екску́рсії: You call "to" someone, so it is тобі́.
+  - id: 15
+    say: Мо́же, пої́демо в аеропо́рт на таксі́?
+    en: Shall we take a taxi to the airport?
+    ask: You think that the roads will be too busy. What do you say?
+    right: Ні, бо бу́дуть зато́ри.
+    wrong:
+      - Ні, бо бу́дуть го́сті.
+    why: Зато́ри are traffic jams. The word is plural, so the verb is бу́дуть.
+    grammar: future

@@ -103,11 +103,11 @@ steps:
       - Perhaps we went to the lake with the neighbours.
     why: Пої́демо is the future, and із сусі́дами is the instrumental plural.
   - id: 10
-    fill: Я подзвоню́ вам пе́ред _кордо́ном_.
-    en: I will call you before the border.
+    fill: Ми зустрі́немося пе́ред _стадіо́ном_.
+    en: We will meet in front of the stadium.
     wrong:
-      кордо́ні: Кордо́ні is the locative, as in на кордо́ні.
-      кордо́ну: Кордо́ну is the genitive, as in бі́ля кордо́ну.
+      стадіо́ні: Стадіо́ні is the locative, as in на стадіо́ні.
+      стадіо́ну: Стадіо́ну is the genitive, as in бі́ля стадіо́ну.
     why: Пе́ред always takes the instrumental.
     grammar: instrumental
   - id: 11
@@ -137,14 +137,15 @@ steps:
     extra: [бу́де, пішли́]
     why: Both halves are about the future, so both verbs are in the future.
   - id: 14
-    type: Які́ у вас пла́ни? Ми <(пої́демо|пі́демо) ~ з ва́ми>.
+    type: Які́ у вас пла́ни на весну́?
     also:
-      - (Які́ (у вас|ва́ші) пла́ни|У вас які́ пла́ни|Які́ (ви) ма́єте пла́ни)? (Ми) <(пої́демо|пі́демо) ~ (|ра́зом) з ва́ми>.
-    en: What are your plans? We will go with you. (polite)
-    why: After з meaning "with", ви becomes ва́ми.
-    grammar: instrumental
+      - (Які́ (у вас|ва́ші) пла́ни|У вас які́ пла́ни|Які́ (ви) ма́єте пла́ни|Які́ пла́ни (у вас)) на весну́?
+      - Що (ви) плану́єте на весну́?
+    en: What are your plans for the spring? (polite)
+    why: Пла́ни на takes the accusative, so весна́ becomes весну́.
+    grammar: accusative
     mistakes:
-      Які́ у вас пла́ни? Ми пої́демо з вас: З вас would be "from you". "With you" is з ва́ми.
+      Які́ у вас пла́ни для весни́: Plans are на a time, with the accusative, на весну́.
   - id: 15
     type: (Я) візьму́ те́плі ре́чі, (бо|тому́ що) бу́де си́льний ві́тер.
     also:

@@ -51,13 +51,13 @@ steps:
       - In three days
     why: Отри́мають is the future of отри́мати, and че́рез два ти́жні is "in two weeks".
   - id: 5
-    fill: Ви́бачте, де ця _інформа́ція_?
-    en: Excuse me, where is this information?
+    fill: Мені́ потрі́бна _інформа́ція_ про ці́ни.
+    en: I need some information about prices.
     wrong:
-      інформа́цію: Інформа́цію is the object form, but here it is the subject.
+      інформа́цію: Інформа́цію is the object form, but with потрі́бна the thing you need is the subject.
       інформа́цією: Інформа́цією is the instrumental, as in з інформа́цією.
-    why: After де the thing you are looking for is the subject.
-    grammar: questions
+    why: Інформа́ція is feminine, so it takes потрі́бна and keeps its dictionary form.
+    grammar: modals
   - id: 6
     tiles: Мо́жна зали́шити коро́бку тут?
     also:
@@ -114,7 +114,7 @@ steps:
     why: Наві́що with the dative needs no verb, literally "what for to you".
     grammar: dative
   - id: 12
-    type: Домо́вилися! (Я) <(прийду́|зайду́|приї́ду) ~ (пе́ред обі́дом|до обі́ду)> з па́спортом.
+    type: Домо́вилися! (Я) <(прийду́|зайду́|приї́ду) ~ (пе́ред обі́дом|до обі́ду)> із па́спортом.
     also:
       - Домо́вилися! (Я) (прийду́|зайду́|приї́ду) з па́спортом (пе́ред обі́дом|до обі́ду).
       - Домо́вилися! (Пе́ред обі́дом|До обі́ду) я (прийду́|зайду́) з па́спортом.

@@ -24,10 +24,14 @@ steps:
   - pattern: With whom?
     text: >-
       When **з** means "with", it takes the instrumental, as in the з молоко́м that you already say.
-      The usual endings are **-ом** for men, **-ою** for women and **-ами** in the plural.
+      Usually the endings are **-ом** for men, **-ою** for women and **-ами** in the plural.
       Soft nouns usually have е, є or я instead, as in з Андрі́єм, з бабу́сею and з дру́зями, and ж, ч, ш and щ give ключе́м and пло́щею.
       Two plurals are special, з ді́тьми and з людьми́.
       The pronouns are best learned whole, **зі мно́ю, з тобо́ю, з ним, з не́ю, з на́ми, з ва́ми, з ни́ми**.
+    rules:
+      - { words: noun m, from: consonant, form: ins sg, to: -ом, most: true }
+      - { words: noun f, from: -а, form: ins sg, to: -ою, most: true }
+      - { words: noun m, from: -ь -й -ж -ч -ш -щ, form: ins sg, to: -ем -єм, most: true }
     examples:
       - З ким ти пі́деш? = Who will you go with?
       - Я піду́ з То́мом і Софі́єю. = I will go with Tom and Sofiia.
@@ -109,14 +113,14 @@ steps:
     why: Зустрі́немося is the perfective future, and its ending already says "we".
     grammar: future
   - id: 13
-    type: (Я) пропону́ю (піти́|сходи́ти) (в зоопа́рк|до зоопа́рку) з ді́тьми.
+    type: (Я) пропону́ю (піти́|сходи́ти) (в зоопа́рк|до зоопа́рку) із ді́тьми.
     also:
       - (Я) пропону́ю <(піти́|сходи́ти|пої́хати) ~ (|ра́зом) з ді́тьми> (в зоопа́рк|до зоопа́рку).
       - (Я) пропону́ю (піти́|сходи́ти|пої́хати) (в зоопа́рк|до зоопа́рку) (|ра́зом) з ді́тьми.
     en: I suggest going to the zoo with the children.
     why: Пропону́ю takes an infinitive. Ді́тьми is one of the few plurals that end in plain -ми.
   - id: 14
-    fill: Він гра́є в баскетбо́л з на́шою _кома́ндою_.
+    fill: Він гра́є в баскетбо́л із на́шою _кома́ндою_.
     en: He plays basketball with our team.
     wrong:
       кома́нди: Кома́нди is the genitive, as in з кома́нди, "from the team".

@@ -6,7 +6,10 @@ steps:
   - id: 1
     meaning: Ува́га, триво́га! Іді́ть в укриття́.
     en: Attention, there is an alert! Go to the shelter.
-    wrong: ["Attention, it's the all-clear! Leave the shelter.", "Attention, there is an alert! Go to the stairs.", "Attention, there is an alert! Stay at home."]
+    wrong:
+      - Attention, it's the all-clear! Go to the shelter.
+      - Attention, there is an alert! Go to the stairs.
+      - Attention, it's the all-clear! Go to the stairs.
     why: Триво́га is the alert, and в укриття́ says where to go.
     culture: air-alerts
   - pattern: Let's
@@ -21,7 +24,10 @@ steps:
   - id: 2
     listen: Уже́ відбі́й, ході́мо додо́му.
     en: It's the all-clear, let's go home.
-    wrong: ["Уже́ обі́д, ході́мо додо́му.", "Уже́ відбі́й, іді́ть додо́му."]
+    wrong:
+      - Уже́ обі́д, ході́мо додо́му.
+      - Уже́ відбі́й, іді́ть додо́му.
+      - Уже́ обі́д, іді́ть додо́му.
     why: Відбі́й ends an alert, and ході́мо includes the speaker.
   - id: 3
     fill: Не чека́йте на ліфт, іді́ть _схо́дами_.
@@ -56,16 +62,22 @@ steps:
       - Том> Дя́кую вам. Коли́ мо́жна бу́де йти додо́му? = Thank you. When will we be able to go home?
       - Оле́на> Коли́ бу́де відбі́й. Тре́ба берегти́ себе́. = When the all-clear comes. We have to take care of ourselves.
   - id: 5
-    say: f> Візьмі́ть докуме́нти, во́ду й те́плі ре́чі.
-    en: Take your documents, water and warm things.
-    ask: What does Olena not mention?
-    right: Medicine
-    wrong: [Documents, Water, Warm clothes]
-    why: Візьмі́ть is the ви imperative of взя́ти. Medicine, лі́ки, is not on her list.
+    say: f> Уся́ інформа́ція на са́йті. По́ки триво́га, не відкрива́йте вікно́.
+    en: All the information is on the website. While the alert is on, don't open the window.
+    ask: What must you not do during the alert?
+    right: Open the window
+    wrong:
+      - Stand by the window
+      - Open the door
+      - Stand by the door
+    why: По́ки is "while", and не відкрива́йте is "don't open".
   - id: 6
     meaning: f> До війни́ ми жили́ бі́ля мо́ря.
     en: Before the war we lived by the sea.
-    wrong: [After the war we will live by the sea., Because of the war we live by the sea., Before the war we often went to the sea.]
+    wrong:
+      - After the war we lived by the sea.
+      - Before the war we lived by the forest.
+      - After the war we lived by the forest.
     why: До with a time means "before", and it takes the genitive війни́.
     grammar: genitive
     culture: talking-about-war
@@ -85,15 +97,6 @@ steps:
       безпе́ку: Безпе́ку is the accusative, which would mean movement.
     why: You are "in safety". In the locative the к of безпе́ка becomes ц.
     grammar: locative
-  - id: 9
-    tiles: Ма́мо, бережи́ себе́.
-    also:
-      - Бережи́ себе́, ма́мо.
-      - Ма́мо, себе́ бережи́.
-      - Бережи́, ма́мо, себе́.
-    en: Mum, take care of yourself.
-    extra: [тебе́, бережу́]
-    why: When the object is the same person as the doer, it is себе́, whoever they are.
   - id: 10
     type: Де (|тут) укриття́?
     also:
@@ -105,20 +108,54 @@ steps:
     why: Ask this whenever you arrive somewhere new. Укриття́ is also the word on the signs.
     grammar: questions
     culture: air-alerts
+  - id: 15
+    type: (Ви́бачте|Перепро́шую|Проба́чте), де в укритті́ туале́т?
+    also:
+      - <(Ви́бачте|Перепро́шую|Проба́чте) ~ де (|тут) (в укритті́ туале́т|туале́т в укритті́)>?
+      - (Ви́бачте|Перепро́шую|Проба́чте), (в укритті́ де туале́т|де в укритті́ (є туале́т|вбира́льня))?
+    en: Excuse me, where is the toilet in the shelter?
+    why: An alert can last for hours, so this old question is still needed. Being in the shelter is в укритті́.
+    grammar: locative
+  - id: 14
+    fill: На _схо́ді_ й на пі́вночі за́раз триво́га.
+    en: There is an alert in the east and the north right now.
+    wrong:
+      схо́дах: На схо́дах is "on the stairs".
+      за́ході: На за́ході is "in the west".
+      пі́вдні: На пі́вдні is "in the south".
+    why: Схід, the east, gives на схо́ді. Do not mix it up with на схо́дах, "on the stairs".
+  - id: 13
+    type: Якщо́ бу́де триво́га, (|то) (ми) зустрі́немося в укритті́.
+    also:
+      - (Ми) (зустрі́немося|зустріча́ємося) в укритті́, якщо́ <бу́де ~ (|пові́тряна) триво́га>.
+      - Якщо́ (бу́де) (|пові́тряна) триво́га, (|то) (ми) (зустрі́немося|зустріча́ємося) (в укритті́|у схо́вищі).
+    en: If there is an alert, we will meet in the shelter.
+    why: The meeting is in the shelter, so укриття́ is in the locative.
+    grammar: future
+    culture: air-alerts
   - id: 11
-    type: (Чи) (ти|ви) в безпе́ці?
-    en: Are you safe?
+    type: (Ти|Ви) в безпе́ці? (Я) (що́йно|ті́льки що) (поба́чив|поба́чила) нови́ни.
+    also:
+      - (Чи) (ти|ви) в безпе́ці? (Я) (що́йно|ті́льки що|ті́льки-но) (поба́чив|поба́чила|ба́чив|ба́чила) (нови́ни|новину́).
+    en: Are you safe? I have just seen the news.
     why: Ukrainian asks whether you are "in safety", with the locative безпе́ці.
     grammar: locative
     mistakes:
-      Ти в безпе́ка: After в, безпе́ка becomes безпе́ці.
-  - id: 12
-    type: Бережі́ть себе́!
+      Ти в безпе́ка? Я що́йно поба́чив нови́ни: After в, безпе́ка becomes безпе́ці.
+  - id: 9
+    tiles: Ма́мо, бережи́ себе́.
     also:
-      - (Подба́йте|Дба́йте) про се́бе!
-      - Бережі́ться!
-      - Піклу́йтеся про се́бе!
-    en: Take care of yourself! (polite)
-    why: Бережі́ть is the ви imperative of берегти́, with ж in place of г.
+      - Бережи́ себе́, ма́мо.
+      - Ма́мо, себе́ бережи́.
+      - Бережи́, ма́мо, себе́.
+    en: Mum, take care of yourself.
+    extra: [тебе́, бережу́]
+    why: When the object is the same person as the doer, it is себе́, whoever they are.
+  - id: 12
+    type: Бережі́ть себе́ й поверта́йтеся додо́му!
+    also:
+      - (Бережі́ть себе́|Бережі́ться) (й) (поверта́йтеся|поверні́ться) додо́му!
+    en: Take care of yourself and come back home! (polite)
+    why: Бережі́ть is the ви imperative of берегти́, with ж in place of г. A warm "come back" is the imperfective поверта́йтеся.
     mistakes:
-      Бережі́ть вас: When people do something to themselves, the object is себе́.
+      Бережі́ть вас і поверта́йтеся додо́му: When people do something to themselves, the object is себе́.

@@ -6,14 +6,20 @@ steps:
   - id: 1
     meaning: Ви́бачте, де в поліклі́ніці п'я́тий кабіне́т?
     en: Excuse me, where is room five in the clinic?
-    wrong: ["Excuse me, where is the fifth floor in the clinic?", "Excuse me, where is room five in the hotel?", "Excuse me, where is the cupboard in the clinic?"]
+    wrong:
+      - Excuse me, where is room six in the clinic?
+      - Excuse me, where is room five in the hospital?
+      - Excuse me, where is room six in the hospital?
     why: Кабіне́т is a doctor's room. In the locative the к of поліклі́ніка becomes ц.
     grammar: locative
   - pattern: Asking someone to do something
     text: >-
-      Take the вони́ form and drop its ending. If a vowel is left, add **-й** for ти and **-йте** for ви.
-      After a consonant, most verbs add **-и** and **-іть**, as in повторі́ть.
+      Take the вони́ form and drop its ending. If a vowel is left, most verbs add **-й** for ти and **-йте** for ви. Встава́ти and дава́ти get their -ва- back, встава́й and дава́й.
+      After a consonant, most verbs add **-и** and **-іть**, as in [повторі́ть](lesson:please-repeat).
       With будь ла́ска, this **imperative** is perfectly polite.
+    rules:
+      - { words: verb, base: pres 3 pl, from: -ють, form: imp 2 sg, to: -й, most: true }
+      - { words: verb, base: pres 3 pl, from: -уть -ать -ять, form: imp 2 sg, to: -и, most: true }
     examples:
       - Сіда́й! Сіда́йте, будь ла́ска. = Sit down! Take a seat, please.
       - Відкри́йте рот. = Open your mouth.
@@ -21,7 +27,10 @@ steps:
   - id: 2
     listen: Захо́дьте й сіда́йте, будь ла́ска.
     en: Come in and take a seat, please.
-    wrong: ["Захо́дьте і сні́дайте, будь ла́ска.", "Захо́дьте і слу́хайте, будь ла́ска."]
+    wrong:
+      - Захо́дьте й сні́дайте, будь ла́ска.
+      - Захо́дь і сіда́й, будь ла́ска.
+      - Захо́дь і сні́дай, будь ла́ска.
     why: Сіда́йте is "sit down". With an н it would be an invitation to breakfast.
   - id: 3
     fill: Па́не То́ме, _відкри́йте_ рот.
@@ -57,16 +66,22 @@ steps:
       - Том> Ні, не курю́. = No, I don't smoke.
       - Лі́кар> Се́рце здоро́ве. Пи́йте бага́то води́ й відпочива́йте. = Your heart is healthy. Drink plenty of water and rest.
   - id: 5
-    say: Не говорі́ть, я слу́хаю се́рце.
-    en: Don't talk, I am listening to your heart.
-    ask: What does the doctor want Tom to do?
-    right: Keep quiet
-    wrong: [Speak up, Listen carefully]
-    why: Не with the imperative говорі́ть means "don't talk".
+    say: Не курі́ть і бі́льше гуля́йте на сві́жому пові́трі.
+    en: Don't smoke, and go for more walks in the fresh air.
+    ask: What is the doctor's advice?
+    right: Don't smoke, and walk more
+    wrong:
+      - Don't drink, and walk more
+      - Don't smoke, and sleep more
+      - Don't drink, and sleep more
+    why: Не курі́ть is "don't smoke", and гуля́йте is the imperative of гуля́ти.
   - id: 6
     meaning: У вас черво́ні о́чі й ніс.
     en: Your eyes and nose are red.
-    wrong: [Your ears and nose are red., Your eyes and mouth are red., Your eyes and nose hurt.]
+    wrong:
+      - Your ears and nose are red.
+      - Your eyes and mouth are red.
+      - Your ears and mouth are red.
     why: О́чі is the irregular plural of о́ко.
     grammar: plurals
   - id: 7
@@ -91,6 +106,7 @@ steps:
     wrong:
       П'єте́: П'єте́ is a statement, "you drink".
       Пий: Пий is for someone you call ти.
+      П'єш: П'єш is a statement, and goes with ти.
     why: Пи́йте is the ви imperative of пи́ти.
   - id: 10
     type: Сіда́йте, будь ла́ска.
@@ -101,19 +117,37 @@ steps:
     why: Сіда́йте is the usual invitation to sit, from a doctor or a host.
     mistakes:
       Сіда́єте, будь ла́ска: Сіда́єте says that you are sitting down. The request ends in -йте.
-  - id: 11
-    type: (Відкри́йте|Розтулі́ть|Розкри́йте) (рот|ро́та), будь ла́ска.
+  - id: 13
+    type: До́брий день, мене́ зва́ти Том. Ось мій страхови́й по́ліс.
     also:
-      - Будь ла́ска, (відкри́йте|розтулі́ть|розкри́йте) (|свій) рот.
-      - Будь ла́ска, (відкри́йте|розтулі́ть) ро́та.
-      - (Відкри́йте|Розтулі́ть), будь ла́ска, (рот|ро́та).
-      - Відкри́йте (свій|ваш) рот, будь ла́ска.
-      - Будь ла́ска, відкри́йте ваш рот.
-      - <Відкри́йте (рот|ро́та) ~ про́шу>.
-    en: Open your mouth, please. (polite)
+      - (До́брий день|До́брого дня|Добри́день|Віта́ю), (мене́ (зва́ти|звуть)|я) Том. (Ось|Це) (мій (страхови́й) по́ліс|моя́ страхо́вка).
+    en: Hello, my name is Tom. Here is my insurance policy. (polite)
+    why: This is all that the desk at a clinic needs to hear first.
+    grammar: possessives
+  - id: 11
+    type: (Відкри́йте|Розтулі́ть) (рот|ро́та) і не хвилю́йтеся.
+    also:
+      - (Відкри́йте|Розкри́йте) (|свій) рот і не (хвилю́йтеся|пережива́йте|турбу́йтеся).
+    en: Open your mouth and don't worry. (polite)
     why: It is obvious whose mouth it is, so Ukrainian leaves out "your".
   - id: 12
-    type: (Я) не (курю́|палю́).
-    en: I don't smoke.
+    type: (Я) не (курю́|палю́), (але́|проте́) в ме́не (|є) ка́шель.
+    also:
+      - (Я) не (курю́|палю́), (але́|проте́) (я) (ма́ю ка́шель|ка́шляю).
+    en: I don't smoke, but I have a cough.
     why: In курю́ the stress is on the ending. In ку́риш and ку́рите it moves back.
     grammar: second-conjugation
+  - id: 15
+    fill: _Прочита́йте_, будь ла́ска. Тут потрі́бен ваш пі́дпис.
+    en: Read this, please. We need your signature here. (polite)
+    wrong:
+      Прочита́й: Прочита́й is for ти, and ваш goes with ви.
+      Прочита́єте: Прочита́єте is a statement, "you will read".
+      Прочита́єш: Прочита́єш is a statement, and goes with ти.
+    why: Прочита́ють leaves a vowel, so the ви imperative ends in -йте.
+  - id: 14
+    type: (Ви́бачте|Перепро́шую|Проба́чте), (я) не (зрозумі́в|зрозумі́ла). (Повторі́ть|Скажі́ть ще раз), будь ла́ска.
+    also:
+      - (Ви́бачте|Перепро́шую|Проба́чте), (я) не (зрозумі́в|зрозумі́ла|розумі́ю). <Повторі́ть (|ще раз) ~ (будь ла́ска|про́шу)>.
+    en: Sorry, I didn't understand. Please repeat that. (polite)
+    why: Повторі́ть has been an imperative all along, with -іть after a consonant.

@@ -14,7 +14,10 @@ steps:
   - id: 1
     meaning: Фармаце́вт дав мені́ табле́тки від ка́шлю.
     en: The pharmacist gave me some cough pills.
-    wrong: [The pharmacist will give me some cough pills., I gave the pharmacist some cough pills., The pharmacist's pills gave me a cough.]
+    wrong:
+      - The pharmacist sold me some cough pills.
+      - The pharmacist gave me some allergy pills.
+      - The pharmacist sold me some allergy pills.
     why: Табле́тки від ка́шлю are pills against a cough, and мені́ shows who got them.
     grammar: genitive
   - id: 2
@@ -47,7 +50,10 @@ steps:
     en: Take one pill twice a day.
     ask: What is the dose?
     right: One pill, twice a day
-    wrong: ["Two pills, once a day", One pill every two days]
+    wrong:
+      - Two pills, twice a day
+      - One pill, once a day
+      - Two pills, once a day
     why: Одну́ табле́тку is how much, and два ра́зи на день is how often.
   - id: 5
     fill: Ці лі́ки тре́ба прийма́ти оди́н _раз_ на день.
@@ -55,6 +61,7 @@ steps:
     wrong:
       час: Час is time that passes. An occasion is раз.
       разі́в: Разі́в follows five and above.
+      часі́в: Часі́в is "of times gone by", and is not for counting.
     why: After оди́н the noun keeps its dictionary form.
     grammar: numbers
   - words: [zubna-pasta, zubna-shchitka]
@@ -69,7 +76,10 @@ steps:
   - id: 6
     listen: Я забу́в зубну́ щі́тку.
     en: I have forgotten my toothbrush.
-    wrong: [Я забу́в зубну́ па́сту., Я купи́в зубну́ щі́тку.]
+    wrong:
+      - Я купи́в зубну́ щі́тку.
+      - Я забу́в зубну́ па́сту.
+      - Я купи́в зубну́ па́сту.
     why: Both words of зубна́ щі́тка end in -у as the object.
     grammar: accusative
   - id: 7
@@ -87,6 +97,7 @@ steps:
     wrong:
       прийма́єш: Прийма́єш is a statement, "you take".
       прийма́йте: Прийма́йте is for ви.
+      прийма́єте: Прийма́єте is a statement, and goes with ви.
     why: For ти the imperative ends in -й, and не turns it into "don't".
   - id: 9
     type: (Чи) у вас ^є (лі́ки|щось) (від|про́ти) ка́шлю?
@@ -104,24 +115,46 @@ steps:
     mistakes:
       У вас є лі́ки для ка́шлю: Для would mean for the cough's benefit. Medicine against it is від ка́шлю.
   - id: 10
-    type: Як (|мені́|тре́ба) (прийма́ти|пи́ти|вжива́ти) ці (табле́тки|пігу́лки)?
+    type: У ме́не (|є) (запита́ння|пита́ння). Як (|мені́|тре́ба) (прийма́ти|пи́ти|вжива́ти) ці (табле́тки|пігу́лки)?
     also:
-      - Як (|мені́) ці (табле́тки|пігу́лки) (прийма́ти|пи́ти)?
-      - Ці табле́тки як прийма́ти?
-      - Як я (ма́ю|му́шу|пови́нен|пови́нна) прийма́ти ці (табле́тки|пігу́лки)?
-      - Як (потрі́бно|пра́вильно) прийма́ти ці (табле́тки|пігу́лки)?
-    en: How do I take these pills?
+      - (У ме́не (є)|(Я) ма́ю) (запита́ння|пита́ння). Як (|мені́|пра́вильно) <(прийма́ти|пи́ти) ~ ці (табле́тки|пігу́лки)>?
+    en: I have a question. How do I take these pills?
     why: Як with an infinitive asks "how should I", with no need for я.
     grammar: modals
     mistakes:
-      Як бра́ти ці табле́тки: Бра́ти is to pick something up. Taking medicine is прийма́ти.
-  - id: 11
-    type: Бабу́сю, (оду́жуй|оду́жуйте)!
+      У ме́не запита́ння. Як бра́ти ці табле́тки: Бра́ти is to pick something up. Taking medicine is прийма́ти.
+  - id: 13
+    fill: Мені́ ще потрі́бні _ми́ло_ й зубна́ па́ста.
+    en: I also need some soap and toothpaste.
+    wrong:
+      ми́ла: Ми́ла is the genitive, as in нема́є ми́ла.
+      ма́сло: Ма́сло is butter.
+      ма́сла: Ма́сла is "of butter".
+    why: What you need is the subject, so it keeps its dictionary form.
+    grammar: modals
+  - id: 14
+    type: "(Я) (запам'ята́ю|бу́ду пам'ята́ти): (три ра́зи|три́чі) на день пе́ред (ї́жею|їдо́ю)."
     also:
-      - <(Бабу́сю|Ба́бцю) ~ (оду́жуй|оду́жуйте|виду́жуй|виду́жуйте)>!
-      - <Бабу́сю ~ <(оду́жуй|оду́жуйте) ~ (шви́дше|скорі́ше|шви́дко|ско́ро)>>!
-    en: Grandma, get well soon!
-    why: One imperative says it all, оду́жуй if you call her ти and оду́жуйте if ви.
+      - "(Я) (запам'ята́ю|пам'ята́тиму): (три ра́зи|три́чі) (на|в) день (пе́ред ї́жею|до ї́жі|до їди́)."
+    en: "I will remember: three times a day, before food."
+    why: Saying the dose back is the surest way to check it. Пе́ред takes the instrumental, ї́жею.
+    grammar: instrumental
+  - id: 11
+    type: Оду́жуй! (|Я) (Сподіва́юся|наді́юся), (|що) ці лі́ки допомо́жуть.
+    also:
+      - (Оду́жуй|Виду́жуй) (|шви́дше|скорі́ше)! (Я) сподіва́юся, (що) (ці лі́ки (|тобі́) допомо́жуть|тобі́ допомо́жуть ці лі́ки).
+    en: Get well soon! I hope this medicine will help. (informal)
+    why: Оду́жуй says "get well soon" in one word. Лі́ки is plural, so the verb is допомо́жуть.
+  - id: 15
+    say: f> У вас ^є алергі́я на твари́н?
+    en: Are you allergic to animals?
+    ask: What could you answer?
+    right: Так, на коті́в і птахі́в.
+    wrong:
+      - Так, на мед і молоко́.
+      - Так, на хліб і шокола́д.
+    why: Твари́ни are animals, so she is not asking about food.
+    grammar: having
   - id: 12
     dictation: Де моя́ зубна́ щі́тка?
     en: Where is my toothbrush?

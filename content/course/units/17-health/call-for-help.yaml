@@ -1,4 +1,4 @@
-title: Call an ambulance
+title: A fall on the ice
 situation: An elderly man slips on the icy pavement right in front of Emma.
 grammar: imperative
 steps:
@@ -6,13 +6,19 @@ steps:
   - id: 1
     meaning: Обере́жно, тут небезпе́чно!
     en: Careful, it's dangerous here!
-    wrong: ["Careful, it's cold here!", "Don't worry, it's safe here!"]
+    wrong:
+      - Sorry, it's dangerous here!
+      - Careful, it's dark here!
+      - Sorry, it's dark here!
     why: Небезпе́чно is a whole statement, like хо́лодно, with no word for "it is".
     grammar: adverbs
   - id: 2
     listen: Жі́нка впа́ла на ву́лиці.
     en: A woman has fallen in the street.
-    wrong: [Жі́нка спа́ла на ву́лиці., Жі́нка була́ на ву́лиці.]
+    wrong:
+      - Жі́нка спа́ла на ву́лиці.
+      - Жі́нка впа́ла на подві́р'ї.
+      - Жі́нка спа́ла на подві́р'ї.
     why: Впа́сти drops -сти in the past, giving впав and впа́ла.
     grammar: past
   - id: 3
@@ -21,54 +27,64 @@ steps:
     wrong:
       но́гу: Но́гу is the object form, but the leg is the subject of боли́ть.
       рука́: Рука́ is an arm or a hand.
+      ру́ку: Ру́ку is an arm or a hand, as an object.
     why: Нога́ covers both leg and foot.
     grammar: having
   - words: [krov, travma, pleche, hrudy]
-  - pattern: Words for an emergency
+  - pattern: Saying what is wrong
     text: >-
-      For help right now, use a perfective imperative. Learn **допоможі́ть** and **ви́кличте** by heart.
+      You already know [допоможі́ть](lesson:help) and [ви́кличте](lesson:help). Next say what is hurt, with **боли́ть**, or with **тра́вма** and the genitive.
       Dial **112** for any emergency, 103 for an ambulance or 102 for the police.
       Швидка́ допомо́га is often cut to **швидка́**.
     examples:
-      - Допоможі́ть! = Help!
-      - Ви́кличте швидку́ допомо́гу! = Call an ambulance!
+      - Ви́кличте швидку́! У ньо́го тра́вма плеча́. = Call an ambulance! He has a shoulder injury.
+      - У не́ї боли́ть у гру́дях. = She has a pain in her chest.
       - Да́йте мені́ ру́ку. = Give me your hand.
   - id: 4
-    fill: Ви́кличте _полі́цію_!
-    en: Call the police!
+    fill: У не́ї боли́ть _плече́_.
+    en: Her shoulder hurts.
     wrong:
-      полі́ція: The police are the object here, so the ending changes.
-      полі́цією: Полі́цією is the instrumental, as in з полі́цією.
-    why: Those you call out are the direct object, so -ія becomes -ію.
-    grammar: accusative
+      плеча́: Плеча́ is the genitive, as in тра́вма плеча́.
+      плечі́: Плечі́ is the locative, as in на плечі́.
+    why: The shoulder is the subject of боли́ть, so it keeps its dictionary form.
+    grammar: having
   - id: 5
     meaning: У вас кров на па́льці.
     en: You have blood on your finger.
-    wrong: [You have blood on your coat., You have an injured finger., You have blood on your leg.]
+    wrong:
+      - He has blood on your finger.
+      - You have blood on your coat.
+      - He has blood on your coat.
     why: Па́лець loses its е in the locative, на па́льці. A coat is пальто́.
     grammar: locative
   - dialogue: On the ice
     lines:
       - Е́мма> Допоможі́ть! Чолові́к упа́в! Па́не, ви мене́ чу́єте? = Help! A man has fallen! Sir, can you hear me?
-      - Чолові́к> Чу́ю. Ду́же боли́ть нога́. І на руці́ кров. = I can. My leg hurts a lot. And there is blood on my hand.
-      - Е́мма> Не встава́йте, це небезпе́чно. Мо́же, у вас тра́вма. = Don't get up, it's dangerous. You may have an injury.
+      - Чолові́к> Чу́ю. Боля́ть нога́ й плече́. І на руці́ кров. = I can. My leg and shoulder hurt. And there is blood on my hand.
+      - Е́мма> Не встава́йте, це небезпе́чно. Мо́же, у вас тра́вма. А гру́ди не боля́ть? = Don't get up, it's dangerous. You may have an injury. Does your chest hurt?
+      - Чолові́к> Ні, гру́ди не боля́ть. = No, my chest doesn't hurt.
       - Хло́пець> Що ста́лося? Ви́кликати полі́цію? = What happened? Shall I call the police?
       - Е́мма> Ні, ви́кличте швидку́ допомо́гу! Скажі́ть, що ми бі́ля по́шти, буди́нок де́сять. = No, call an ambulance! Say that we are by the post office, at number ten.
       - Хло́пець> Я ви́кликав. Швидка́ вже ї́де. = I have called them. The ambulance is on its way.
       - Чолові́к> Дя́кую вам, ді́ти. = Thank you, my dears.
   - id: 6
-    say: f> Не встава́йте, це небезпе́чно.
-    en: Don't get up, it's dangerous.
-    ask: What does Emma want the man to do?
-    right: Stay where he is
-    wrong: [Get up slowly, Give her his hand]
-    why: Не with the imperfective встава́йте means "don't get up".
+    say: f> Мій знайо́мий упа́в із велосипе́да, і в ньо́го боли́ть у гру́дях.
+    en: Someone I know has fallen off his bike, and he has a pain in his chest.
+    ask: What is she reporting?
+    right: A fall from a bike, and chest pain
+    wrong:
+      - A fall from a tree, and chest pain
+      - A fall from a bike, and shoulder pain
+      - A fall from a tree, and shoulder pain
+    why: Упа́в із велосипе́да is "fell off a bike", and у гру́дях is "in the chest".
+    grammar: past
   - id: 7
     fill: У ме́не тра́вма _руки́_.
     en: I have an arm injury.
     wrong:
       руці́: Руці́ is the form in на руці́, "on the arm".
       ру́ку: Ру́ку is the accusative, as in да́йте ру́ку.
+      рука́: Рука́ is the subject form, and here it is "of the arm".
     why: It is an injury "of the arm". The genitive руки́ is stressed on the ending, unlike the plural ру́ки.
     grammar: genitive
   - id: 8
@@ -99,24 +115,42 @@ steps:
     mistakes:
       Допоможі́ть мене́, будь ла́ска: Help is given "to" someone, so it is мені́.
   - id: 11
-    type: <Моя́ бабу́ся ~ впа́ла>.
+    type: (Моя́) бабу́ся впа́ла й лежи́ть на землі́.
     also:
-      - <(Бабу́ся|Моя́ ба́бця|Моя́ ба́ба) ~ впа́ла>.
-      - У ме́не <бабу́ся ~ впа́ла>.
-    en: My grandmother has fallen over.
+      - (Моя́|У ме́не) (бабу́ся|ба́бця|ба́ба) впа́ла, (і|і вона́|вона́|і тепе́р) лежи́ть на землі́.
+    en: My grandmother has fallen and is lying on the ground.
     why: A fall is one complete event, so it is the perfective, with -ла for a woman.
     grammar: past
     mistakes:
-      Моя́ бабу́ся впав: Впав is for a man. A woman's past ends in -ла.
-  - id: 12
-    type: (Тре́ба|Потрі́бно) ви́кликати полі́цію.
+      Моя́ бабу́ся впав і лежи́ть на землі́: Впав is for a man. A woman's past ends in -ла.
+  - id: 14
+    fill: Швидка́ вже ї́де. _Зустрі́ньте_ її́ на подві́р'ї.
+    en: The ambulance is on its way. Meet it in the yard. (polite)
+    wrong:
+      Зустрі́нете: Зустрі́нете is a statement, "you will meet".
+      Зустрі́ли: Зустрі́ли is the past, "met".
+    why: Зустрі́ньте is the ви imperative of зустрі́ти. Like ви́бачте, it has plain -те and no -іть.
+  - id: 13
+    type: Ви́кличте швидку́! У ньо́го <боли́ть ~ у гру́дях>.
     also:
-      - (Нам) (тре́ба|потрі́бно) <ви́кликати ~ полі́цію>.
-      - (Ми) (му́симо|ма́ємо|пови́нні) ви́кликати полі́цію.
-      - (Нам) (тре́ба|потрі́бно) (подзвони́ти|зателефонува́ти) (в полі́цію|до полі́ції).
-      - Полі́цію (тре́ба|потрі́бно) ви́кликати.
-      - (Ми) (му́симо|ма́ємо|пови́нні) (подзвони́ти|зателефонува́ти) (в полі́цію|до полі́ції).
-      - (Нам) (тре́ба|потрі́бно) (дзвони́ти|телефонува́ти) (в полі́цію|до полі́ції).
-    en: We need to call the police.
-    why: Ви́кликати is to call someone out, so that they come to you.
-    grammar: modals
+      - (Ви́кличте|Виклика́йте|Ви́клич) швидку́ (допомо́гу)! (У ньо́го|Йому́) (<боли́ть ~ у гру́дях>|<боля́ть ~ гру́ди>).
+      - (Ви́кличте|Виклика́йте) швидку́ (допомо́гу)! (У ньо́го|Він ма́є) біль у гру́дях.
+    en: Call an ambulance! He has a pain in his chest.
+    why: A pain inside is боли́ть у гру́дях, "it hurts in the chest", with no subject.
+    grammar: having
+  - id: 12
+    type: (Я) (телефону́ю|дзвоню́) (в полі́цію|до полі́ції), (бо|тому́ що) <тут ~ небезпе́чно>.
+    also:
+      - (Я) виклика́ю полі́цію, (бо|тому́ що) <тут ~ небезпе́чно>.
+    en: I am phoning the police, because it is dangerous here.
+    why: You phone "into" an institution, в полі́цію, with the accusative.
+    grammar: linking
+  - id: 15
+    say: f> Швидка́, слу́хаю. Що ста́лося?
+    en: Ambulance service. What has happened?
+    ask: What could you answer?
+    right: Чолові́к упа́в, у ньо́го кров.
+    wrong:
+      - Чолові́к упа́в, у не́ї кров.
+    why: The man who fell is він, so it is у ньо́го.
+    grammar: having

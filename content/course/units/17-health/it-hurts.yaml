@@ -5,7 +5,7 @@ steps:
   - words: [bolity, holova, horlo, zhyvit, zub]
   - pattern: At me hurts the head
     text: >-
-      Start with **у ме́не**, as you do for having, and leave out "my".
+      Start with **у ме́не**, as you do for having, and leave out "my". When it is clear who is meant, people drop у ме́не too.
       The part of the body is the subject, so it keeps its dictionary form.
       One thing бол**и́ть**, and several things бол**я́ть**.
     examples:
@@ -15,12 +15,18 @@ steps:
   - id: 1
     meaning: У ме́не боли́ть го́рло.
     en: I have a sore throat.
-    wrong: [I have a headache., He has a sore throat., I had a sore throat.]
+    wrong:
+      - He has a sore throat.
+      - I have a headache.
+      - He has a headache.
     why: Го́рло is the throat. Both "sore" and "ache" are said with боли́ть.
   - id: 2
     listen: У дити́ни боли́ть живі́т.
     en: The child has a stomach ache.
-    wrong: [У дити́ни боли́ть зуб., У дружи́ни боли́ть живі́т.]
+    wrong:
+      - У дружи́ни боли́ть живі́т.
+      - У дити́ни боли́ть зуб.
+      - У дружи́ни боли́ть зуб.
     why: The person goes after у in the genitive, and живі́т is the stomach.
   - id: 3
     fill: У бабу́сі _боля́ть_ зу́би.
@@ -28,6 +34,7 @@ steps:
     wrong:
       боли́ть: Боли́ть is for one thing, and зу́би is plural.
       болі́ли: Болі́ли is the past.
+      болі́в: Болі́в is the past, and is for one thing.
     why: The verb agrees with the teeth, not with Grandma.
     grammar: second-conjugation
   - id: 4
@@ -41,7 +48,10 @@ steps:
   - id: 5
     meaning: Як ти почува́єшся?
     en: How are you feeling?
-    wrong: [When do you wake up?, Why are you worried?, How is he feeling?]
+    wrong:
+      - How is he feeling?
+      - How are you sleeping?
+      - How is he sleeping?
     why: Почува́тися is the verb for feeling well or ill, and -єшся is its ти ending.
     grammar: reflexive-verbs
   - dialogue: No hat
@@ -54,18 +64,22 @@ steps:
       - Том> Я з Кана́ди... = I'm from Canada...
       - Окса́на> А я лі́карка. Сього́дні ти бу́деш лежа́ти й пи́ти чай з ме́дом. = And I'm a doctor. Today you will stay in bed and drink tea with honey.
   - id: 6
-    say: У ме́не боля́ть голова́ й спи́на, а живі́т не боли́ть.
-    en: My head and back hurt, but my stomach doesn't.
-    ask: What does not hurt?
-    right: His stomach
-    wrong: [His head, His back]
-    why: Не боли́ть follows живі́т. Two things together take the plural боля́ть.
+    say: f> Я ці́лий день гра́ла в баскетбо́л, і тепе́р боли́ть спи́на.
+    en: I played basketball all day, and now my back hurts.
+    ask: What is her trouble?
+    right: A sore back after basketball
+    wrong:
+      - A sore stomach after basketball
+      - A sore back after football
+      - A sore stomach after football
+    why: Спи́на is the back. She is plainly speaking of herself, so у ме́не is dropped.
   - id: 7
     fill: f> Моя́ сестра́ _хво́ра_, у не́ї ка́шель.
     en: My sister is ill, she has a cough.
     wrong:
       хво́рий: Хво́рий is for a man.
       здоро́ва: Здоро́ва is the opposite, "well".
+      здоро́вий: Здоро́вий means "well", and is for a man.
     why: Хво́рий agrees like any adjective. A cough is something you simply have, у не́ї ка́шель.
     grammar: adjectives
   - id: 8
@@ -73,6 +87,7 @@ steps:
     also:
       - Спи́на <в ньо́го ~ боли́ть>.
       - Боли́ть <у ньо́го ~ спи́на>.
+      - <Спи́на ~ боли́ть> у ньо́го.
     en: His back hurts.
     extra: [спи́ну, боля́ть]
     why: У ньо́го already says whose back it is, so there is no word for "his".
@@ -112,17 +127,34 @@ steps:
     en: How are you feeling? (polite)
     why: The ви ending -єте comes first, and -ся goes after it.
     grammar: reflexive-verbs
-  - id: 12
-    type: (Я) <пога́но ~ (почува́юся|почува́юсь)>.
+  - id: 13
+    type: Що ста́лося? У те́бе <^боли́ть ~ живі́т>?
     also:
-      - (Я) (пога́но|недо́бре|зле) <себе́ ~ почува́ю>.
-      - (Я) почува́ю себе́ (пога́но|недо́бре|зле).
-      - Я себе́ (пога́но|недо́бре|зле) почува́ю.
-      - (Я) (почува́юся|почува́юсь) (хво́рим|хво́рою).
-      - Мені́ (пога́но|недо́бре|зле).
-      - (Я) <(недо́бре|зле|не ду́же до́бре) ~ (почува́юся|почува́юсь)>.
-    en: I feel unwell.
+      - (Що ста́лося|Що тра́пилося|Що таке́|Що з тобо́ю)? (Чи) (|у те́бе|тобі́) <боли́ть ~ живі́т>?
+    en: What's happened? Does your stomach hurt? (informal)
+    why: У те́бе says whose stomach it is, so there is no твій.
+  - id: 14
+    type: (Я) (хво́рий|хво́ра), (тому́|тож) (по́ки|по́ки що) (|я) не працю́ю.
+    also:
+      - (Я) (хво́рий|хво́ра|хворі́ю|захворі́в|захворі́ла), (тому́|тож|і тому́) (я) ((по́ки|по́ки що|нара́зі) не працю́ю|не працю́ю (по́ки|по́ки що)).
+    en: I am ill, so I am not working for now.
+    why: A man says хво́рий and a woman хво́ра. По́ки is "for now".
+    grammar: adjectives
+  - id: 12
+    type: (Я) <пога́но ~ почува́юся>. (Можли́во|Мо́же|Мабу́ть), в ме́не температу́ра.
+    also:
+      - ((Я) <(пога́но|недо́бре|зле) ~ почува́юся>|Мені́ (пога́но|недо́бре|зле)). (Можли́во|Мо́же|Мабу́ть), (у ме́не (є) температу́ра|(я) ма́ю температу́ру|температу́ра).
+      - (Я) (пога́но себе́ почува́ю|почува́ю себе́ пога́но|себе́ пога́но почува́ю). (Можли́во|Мо́же|Мабу́ть), у ме́не температу́ра.
+    en: I feel unwell. Perhaps I have a temperature.
     why: Почува́юся takes an adverb, so it is пога́но, literally "badly".
     grammar: reflexive-verbs
     mistakes:
-      Я почува́юся пога́ний: Пога́ний describes a bad person or thing. How you feel is пога́но.
+      Я почува́юся пога́ний. Можли́во, у ме́не температу́ра: Пога́ний describes a bad person or thing. How you feel is пога́но.
+  - id: 15
+    say: f> Як ти почува́єшся? Го́рло ^до́сі боли́ть?
+    en: How are you feeling? Does your throat still hurt?
+    ask: What could you answer?
+    right: Уже́ ні, ті́льки ка́шель.
+    wrong:
+      - Уже́ ні, ті́льки го́рло.
+    why: До́сі is "still". She asks about your throat, so after "not any more" only the cough can be left.

@@ -5,7 +5,7 @@ steps:
   - words: [rizdvo, sviato, sviatvechir, khrystos-narodyvsia, slavimo-yoho]
   - pattern: With the holiday!
     text: >-
-      To greet someone on any holiday, say **з** and its name in the instrumental, as in з днем наро́дження.
+      To greet someone on any holiday, say **з** and its name in the instrumental, as in [з днем наро́дження](lesson:happy-birthday).
       Віта́ю can go in front, or be left out.
       At Christmas many families also use a greeting with a fixed reply.
     examples:
@@ -15,7 +15,10 @@ steps:
   - id: 1
     meaning: Сього́дні Святве́чір, а за́втра Різдво́.
     en: Today is Christmas Eve, and tomorrow is Christmas.
-    wrong: ["Today is Christmas, and yesterday was Christmas Eve.", "Today is a holiday, and tomorrow is a birthday."]
+    wrong:
+      - Today is Sunday, and tomorrow is Christmas.
+      - Today is Christmas Eve, and tomorrow is a birthday.
+      - Today is Sunday, and tomorrow is a birthday.
     why: Святве́чір is the "holy evening" before Різдво́.
     grammar: no-to-be
   - id: 2
@@ -23,7 +26,9 @@ steps:
     en: Christ is born!
     ask: What is the traditional reply?
     right: Славі́мо Його́!
-    wrong: [З днем наро́дження!, Ласка́во про́симо!]
+    wrong:
+      - Ласка́во про́симо!
+      - До́брого ра́нку!
     why: The set reply is Славі́мо Його́, "Let us praise Him".
     culture: christmas
   - id: 3
@@ -49,7 +54,10 @@ steps:
   - id: 5
     meaning: Кутя́ — це головна́ стра́ва на Святі́й вече́рі.
     en: Kutia is the main dish at the Holy Supper.
-    wrong: [Kutia is the sweetest dish at the Holy Supper., Kutia is the first dish at Christmas breakfast.]
+    wrong:
+      - Kutia is the first dish at the Holy Supper.
+      - Kutia is the main dish at the Christmas lunch.
+      - Kutia is the first dish at the Christmas lunch.
     why: Свята́ вече́ря is the Christmas Eve meal, and головна́ comes from голова́, head.
     grammar: adjectives
   - dialogue: The first star
@@ -62,18 +70,24 @@ steps:
       - Га́нна> Двана́дцять, і всі без м'я́са. Це Свята́ вече́ря. Споча́тку кутя́, вона́ головна́. = Twelve, and all without meat. This is the Holy Supper. Kutia first, it is the main one.
       - Том> Ду́же сма́чно! Зі свя́том вас! = It's delicious! Happy holiday to you!
   - id: 6
-    say: f> Чека́ємо на пе́ршу зі́рку, така́ тради́ція.
-    en: We are waiting for the first star, that is the tradition.
+    say: f> На не́бі хма́ри, тому́ ми по́ки не ба́чимо зі́рки.
+    en: There are clouds in the sky, so we can't see a star yet.
     ask: Why has supper not begun?
-    right: No star has appeared yet
-    wrong: [The first guest has not come, The candle is not lit]
-    why: Чека́ємо на takes the accusative, пе́ршу зі́рку.
-    grammar: accusative
+    right: Clouds are hiding the star
+    wrong:
+      - Trees are hiding the star
+      - Clouds are hiding the sun
+      - Trees are hiding the sun
+    why: Хма́ри are clouds, and the family waits until it sees a зі́рка.
+    grammar: linking
     culture: christmas
   - id: 7
     listen: На столі́ стої́ть сві́чка.
     en: There is a candle on the table.
-    wrong: [На столі́ стої́ть скля́нка., На столі́ стоя́ть свічки́.]
+    wrong:
+      - На вікні́ стої́ть сві́чка.
+      - На столі́ стої́ть скля́нка.
+      - На вікні́ стої́ть скля́нка.
     why: A candle "stands" on the table. In the plural the stress moves, свічки́.
     grammar: locative
   - id: 8
@@ -82,6 +96,7 @@ steps:
     wrong:
       кутя́: Кутя́ is the subject form, and here it is being made.
       куте́ю: Куте́ю is the instrumental, as in з куте́ю.
+      куті́: Куті́ is the genitive, as in тарі́лка куті́.
     why: Кутя́ is the object, so -я becomes -ю.
     grammar: accusative
   - id: 9
@@ -105,15 +120,40 @@ steps:
     why: The shortest Christmas greeting is just "with Christmas", in the instrumental.
     mistakes:
       З Різдво́: After з the holiday takes the instrumental, Різдво́м.
-  - id: 11
-    type: Різдво́ — (|це) моє́ (улю́блене|найулю́бленіше) свя́то.
+  - id: 13
+    type: (Я) ба́чу зі́рку! (Напе́вно|Мабу́ть), (уже́) мо́жна сіда́ти.
     also:
-      - Моє́ (улю́блене|найулю́бленіше) свя́то — (|це) Різдво́.
-    en: Christmas is my favourite holiday.
+      - (Я) <ба́чу ~ зі́рку>! (Напе́вно|Мабу́ть), (ми) (|вже) мо́жемо (сіда́ти|сі́сти).
+      - (Я) <ба́чу ~ зі́рку>! (Напе́вно|Мабу́ть), <(|уже́|тепе́р) ~ мо́жна> (сіда́ти|сі́сти).
+    en: I can see a star! We can probably sit down now.
+    why: Seeing needs no "can", and мо́жна with an infinitive needs no "we".
+    grammar: modals
+    culture: christmas
+  - id: 15
+    fill: У нас _рі́зні_ тради́ції, але́ свя́то одне́.
+    en: We have different traditions, but the holiday is the same.
+    wrong:
+      рі́зна: Рі́зна is singular, and тради́ції is plural.
+      головні́: Головні́ means "main".
+      головна́: Головна́ means "main", and is singular.
+    why: Тради́ції is plural, so the adjective ends in -і.
+    grammar: adjectives
+  - id: 14
+    type: ^Мо́жна фотографува́ти? Тут (так|ду́же) га́рно!
+    also:
+      - (Чи) (мо́жна (|мені́)|(я) мо́жу) (фотографува́ти|сфотографува́ти|пофотографува́ти|зроби́ти фо́то)? <Тут ~ (так|ду́же) (га́рно|краси́во)>!
+    en: May I take photos? It's so beautiful here!
+    why: Мо́жна with an infinitive is the simplest way to ask leave.
+    grammar: modals
+  - id: 11
+    type: Різдво́ — (|це) моє́ улю́блене свя́то, (бо|тому́ що) ми (|всі) ра́зом.
+    also:
+      - (Різдво́ — (|це) моє́ (улю́блене|найулю́бленіше) свя́то|Моє́ улю́блене свя́то — (|це) Різдво́), (бо|тому́ що) (ми (всі)|всі ми) ра́зом.
+    en: Christmas is my favourite holiday, because we are together.
     why: Свя́то is neuter, so it takes моє́ and улю́блене.
     grammar: adjectives
     mistakes:
-      Різдво́ — мій улю́блений свя́то: Свя́то is neuter, so it is моє́ улю́блене.
+      Різдво́ — мій улю́блений свя́то, бо ми ра́зом: Свя́то is neuter, so it is моє́ улю́блене.
   - id: 12
     dictation: Христо́с народи́вся!
     en: Christ is born!

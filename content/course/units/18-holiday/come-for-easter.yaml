@@ -15,12 +15,18 @@ steps:
   - id: 1
     meaning: f> Приїжджа́й до нас на Вели́кдень!
     en: Come to us for Easter!
-    wrong: [Come to us for Christmas!, We will come to you for Easter!, Come to us for the whole day!]
+    wrong:
+      - Write to us for Easter!
+      - Come to us for Christmas!
+      - Write to us for Christmas!
     why: Вели́кдень, the "great day", is Easter, and приїжджа́й is an invitation to ти.
   - id: 2
     listen: У ко́шику па́ска й писанки́.
     en: There is Easter bread in the basket, and decorated eggs.
-    wrong: [У ко́шику па́ска і ковбаса́., У ко́шику паски́ і пи́санка.]
+    wrong:
+      - У ко́шику па́ска й ковбаса́.
+      - На столі́ па́ска й писанки́.
+      - На столі́ па́ска й ковбаса́.
     why: Both nouns move their stress to the ending in the plural, паски́ and писанки́.
     grammar: plurals
   - id: 3
@@ -29,6 +35,7 @@ steps:
     wrong:
       приї́де: Приї́де is one future visit.
       приїжджа́й: Приїжджа́й is an invitation, "do come".
+      приї́дь: Приї́дь is a request for one visit.
     why: A habit takes the imperfective. Ко́жного мі́сяця is in the genitive, like насту́пного мі́сяця.
     grammar: aspect
   - id: 4
@@ -50,7 +57,9 @@ steps:
     en: Christ is risen!
     ask: What is the traditional reply?
     right: Воі́стину воскре́с!
-    wrong: [Славі́мо Його́!, Бу́дьмо!]
+    wrong:
+      - Славі́мо Його́!
+      - З Нови́м ро́ком!
     why: The reply repeats воскре́с, "is risen". Славі́мо Його́ belongs to Christmas.
     grammar: wishes
     culture: easter
@@ -64,18 +73,22 @@ steps:
       - Том> Воі́стину воскре́с! Пра́вильно? = He is risen indeed! Is that right?
       - Га́нна> Пра́вильно. Якщо́ Бог дасть, бу́демо святкува́ти ра́зом. = That's right. God willing, we will celebrate together.
   - id: 6
-    say: f> Ура́нці ми йдемо́ до це́ркви з ко́шиком.
-    en: In the morning we go to church with a basket.
-    ask: Where does the family take the basket?
-    right: To church
-    wrong: [To the market, To the neighbours]
-    why: The food is blessed at church, до це́ркви, before anyone eats it.
-    grammar: instrumental
-    culture: easter
+    say: f> Приїжджа́йте на кані́кули! У лі́сі вже весна́, і птахи́ співа́ють.
+    en: Come for the holidays! It's already spring in the forest, and the birds are singing.
+    ask: What does she tempt you with?
+    right: Spring in the forest, and birds
+    wrong:
+      - Spring in the field, and birds
+      - Spring in the forest, and flowers
+      - Spring in the field, and flowers
+    why: У лі́сі is "in the forest", and птахи́ are birds.
   - id: 7
     meaning: f> Хай Бог тебе́ береже́!
     en: May God keep you!
-    wrong: [May God forgive you!, God willing!, Take care of yourself!]
+    wrong:
+      - May Dad keep you!
+      - May God help you!
+      - May Dad help you!
     why: Береже́ is the he form of берегти́, and хай makes it a wish.
     grammar: wishes
   - id: 8
@@ -86,6 +99,47 @@ steps:
       Вели́кодня: Вели́кодня is the genitive, as in пі́сля Вели́кодня.
     why: The word ends like з днем, and an о appears in the middle.
     grammar: wishes
+  - id: 12
+    type: Христо́с воскре́с! Воі́стину воскре́с!
+    also:
+      - Христо́с (воскре́с|воскре́се)! Воі́стину (воскре́с|воскре́се)!
+    en: Christ is risen! He is risen indeed!
+    why: One person says the first half, and the other answers with the second.
+    grammar: wishes
+  - id: 14
+    fill: На кані́кулах ми ча́сто _бува́ємо_ в селі́.
+    en: We are often in the village in the holidays.
+    wrong:
+      бува́єте: Бува́єте goes with ви.
+      приїжджа́ємо: Приїжджа́ємо is movement, and would need в село́.
+      приїжджа́єте: Приїжджа́єте goes with ви, and would need в село́.
+    why: Бува́ти is to be somewhere now and then, so the place is in the locative.
+    grammar: aspect
+  - id: 10
+    type: Приїжджа́йте до нас! Тут (|є) ліс і чи́сте пові́тря.
+    also:
+      - (Приїжджа́йте|Приїзді́ть|Приї́дьте) до нас! (Тут|У нас|У нас тут) (|є) ліс і <чи́сте ~ пові́тря>.
+    en: Come and visit us! There is a forest here, and clean air. (polite)
+    why: An invitation takes the imperfective приїжджа́йте, and "to us" is до нас.
+    mistakes:
+      Приїжджа́єте до нас! Тут ліс і чи́сте пові́тря: That ending makes a statement. The invitation ends in -йте.
+  - id: 13
+    type: (Я) вже (забронюва́в|забронюва́ла) квито́к на міжнаро́дний (по́їзд|по́тяг).
+    also:
+      - (Я) <вже ~ (забронюва́в|забронюва́ла|замо́вив|замо́вила)> (квито́к|квитка́) на міжнаро́дний (по́їзд|по́тяг).
+    en: I have already booked a ticket for the international train.
+    why: A ticket is на a train, with the accusative.
+    grammar: aspect
+  - id: 11
+    type: (Ми) <приї́демо ~ на Вели́кдень>, якщо́ (|ми) отри́маємо ві́зу.
+    also:
+      - Якщо́ (ми) отри́маємо (ві́зу|ві́зи), (|то) (ми) <приї́демо ~ на (Вели́кдень|Па́сху)>.
+      - На Вели́кдень (ми) приї́демо, якщо́ (ми) отри́маємо ві́зу.
+    en: We will come for Easter if we get a visa.
+    why: One visit takes the perfective, and "for" a holiday is на.
+    grammar: future
+    mistakes:
+      Ми приї́демо для Вели́кодня, якщо́ отри́маємо ві́зу: Для is for someone's benefit. You come на Вели́кдень.
   - id: 9
     tiles: Якщо́ (я) змо́жу, (я) обов'язко́во приї́ду.
     also:
@@ -95,29 +149,11 @@ steps:
     extra: [приїжджа́й, приї́хати]
     why: Both halves look ahead, so both verbs are perfective futures.
     grammar: linking
-  - id: 10
-    type: Приїжджа́йте до нас (улі́тку|лі́том)!
-    also:
-      - <(Приїжджа́йте|Приїзді́ть|Прихо́дьте|Приї́дьте) ~ до нас ~ улі́тку>!
-      - <(Приїжджа́йте|Приїзді́ть|Прихо́дьте) ~ до нас ~ лі́том>!
-    en: Come to us in the summer! (polite)
-    why: An invitation takes the imperfective приїжджа́йте, and "to us" is до нас.
-    mistakes:
-      Приїжджа́єте до нас улі́тку: That ending makes a statement. The invitation ends in -йте.
-  - id: 11
-    type: (Ми) <(приї́демо|при́йдемо) ~ на Вели́кдень>.
-    also:
-      - На Вели́кдень ми (приї́демо|при́йдемо).
-      - (Ми) приї́демо на Па́сху.
-    en: We will come for Easter.
-    why: One visit takes the perfective, and "for" a holiday is на.
-    grammar: future
-    mistakes:
-      Ми приї́демо для Вели́кодня: Для is for someone's benefit. You come на Вели́кдень.
-  - id: 12
-    type: Христо́с воскре́с! Воі́стину воскре́с!
-    also:
-      - Христо́с (воскре́с|воскре́се)! Воі́стину (воскре́с|воскре́се)!
-    en: Christ is risen! He is risen indeed!
-    why: One person says the first half, and the other answers with the second.
-    grammar: wishes
+  - id: 15
+    say: f> Ти ^приї́деш на Вели́кдень? Ми зустрі́немо тебе́ на автовокза́лі.
+    en: Will you come for Easter? We will meet you at the bus station.
+    ask: What could you answer?
+    right: Домо́вилися, приї́ду!
+    wrong:
+      - Домо́вилися, приїжджа́й!
+    why: You are the guest, so you promise with приї́ду. Приїжджа́й is the host's word.

@@ -12,18 +12,24 @@ steps:
       - Том> Обов'язко́во. Ма́ма вже вивча́є алфаві́т. = Definitely. Mum is already learning the alphabet.
       - Іри́на> Сіда́йте всі, бо борщ бу́де холо́дний! = Sit down, everyone, or the borshch will be cold!
   - id: 1
-    say: f> Ми одру́жимося влі́тку й бу́демо святкува́ти в саду́.
-    en: We will get married in the summer and celebrate in the orchard.
-    ask: When and where is the wedding?
-    right: In summer, in the orchard
-    wrong: ["In spring, in the orchard", "In summer, in Canada"]
-    why: Одру́жимося is one event, so it is perfective. The celebrating will go on, so it takes бу́демо.
+    say: f> Ми одру́жимося в че́рвні, а по́тім пої́демо на о́стрів.
+    en: We will get married in June, and then go to an island.
+    ask: What is the plan?
+    right: A June wedding, then an island
+    wrong:
+      - A July wedding, then an island
+      - A June wedding, then a lake
+      - A July wedding, then a lake
+    why: Both are single events, so both verbs are perfective futures.
     grammar: future
   - id: 2
-    meaning: f> Ми приї́хали, щоб поба́чити нарече́них.
-    en: We have come to see the engaged couple.
-    wrong: [We will come to see the engaged couple., We have come because we saw the bride., We want the engaged couple to see us.]
-    why: Щоб with an infinitive gives the purpose, and the plural нарече́ні means both of them.
+    meaning: f> Ми прийшли́, щоб поговори́ти з нарече́ною.
+    en: We have come to talk to the bride.
+    wrong:
+      - We will come to talk to the bride.
+      - We have come to talk to the groom.
+      - We will come to talk to the groom.
+    why: Щоб with an infinitive gives the purpose, and -ою shows that it is the woman.
     grammar: linking
   - id: 3
     fill: З Нови́м _ро́ком_, бабу́сю!
@@ -51,43 +57,51 @@ steps:
     why: One visit in the future is the perfective приї́дуть.
     grammar: future
   - id: 6
-    type: (Ми) <(одру́жимося|одру́жимось) ~ (влі́тку|лі́том)>.
+    type: (Ми) <одру́жимося ~ (влі́тку|лі́том)>, коли́ бу́дуть кані́кули.
     also:
-      - (Улі́тку|Лі́том) ми (одру́жимося|одру́жимось).
-      - (Ми) (поберемо́ся|бу́демо одру́жуватися) влі́тку.
-      - (Улі́тку|Лі́том) (ми) поберемо́ся.
-    en: We will get married in the summer.
+      - (Улі́тку|Лі́том), коли́ бу́дуть кані́кули, (ми) (одру́жимося|поберемо́ся).
+      - (Ми) (одру́жимося|поберемо́ся|одру́жуємося) (влі́тку|лі́том), (коли́ (бу́дуть) кані́кули|на кані́кулах|під час кані́кул).
+    en: We will get married in the summer, when the school holidays are on.
     why: Одружи́тися is perfective, so одру́жимося is already the future.
     grammar: future
     mistakes:
-      Ми бу́демо одружи́тися влі́тку: A perfective never follows бу́демо. Say одру́жимося.
+      Ми бу́демо одружи́тися влі́тку, коли́ бу́дуть кані́кули: A perfective never follows бу́демо. Say одру́жимося.
   - dialogue: The last toast
     lines:
       - Васи́ль> То́ме, за́втра ти ї́деш. Скажи́ тост! = Tom, you leave tomorrow. Make a toast!
       - Том> Дорога́ роди́но! У се́рпні я ті́льки мовча́в і їв. Тепе́р я мо́жу сказа́ти, як я вас люблю́. = My dear family! In August I just kept quiet and ate. Now I can say how much I love you.
       - Том> Я вдя́чний вам за ко́жен день. Хай бу́де мир, і хай усі́ бу́дуть здоро́ві. За вас! = I am grateful to you for every day. May there be peace, and may everyone be well. To you!
       - Петро́> Бу́дьмо! Це найкра́щий тост, яки́й я чув. = Cheers! That is the best toast I have heard.
-      - Га́нна> Ти вже не гість, ти наш ону́к. І я тобі́ не па́ні Га́нна, а бабу́ся. = You are not a guest any more, you are our grandson. And I am not Mrs Hanna to you, but Grandma.
+      - Га́нна> Ти вже не гість, ти наш ону́к. І я тобі́ не па́ні Га́нна, а бабу́ся. = You are not a guest any more, you are our grandson. And no more formality. To you I am Grandma.
       - Том> Дя́кую, бабу́сю. Бережі́ть себе́. Я приї́ду на Вели́кдень! = Thank you, Grandma. Take care of yourself. I will come for Easter!
       - Га́нна> Приїжджа́й. Щасли́вої доро́ги! І візьми́ варе́ники в по́їзд. = Do come. Have a good journey! And take some varenyky for the train.
   - id: 7
-    say: У се́рпні я ті́льки мовча́в і їв.
-    en: In August I just kept quiet and ate.
-    ask: What did Tom do at the table in August?
-    right: He ate in silence
-    wrong: [He talked and ate, He made toasts]
-    why: Мовча́в is the past of мовча́ти, and їв is the past of ї́сти.
-    grammar: past
+    say: Я вже забронюва́в квито́к і сподіва́юся поверну́тися навесні́.
+    en: I have already booked a ticket, and I hope to come back in the spring.
+    ask: What does he say?
+    right: He has a ticket, and hopes to return in spring
+    wrong:
+      - He has a visa, and hopes to return in spring
+      - He has a ticket, and hopes to return in autumn
+      - He has a visa, and hopes to return in autumn
+    why: Забронюва́в is done already, and навесні́ is "in the spring".
+    grammar: aspect
   - id: 8
-    meaning: f> Ти вже не гість, ти наш ону́к.
-    en: You are not a guest any more, you are our grandson.
-    wrong: ["You are still a guest, not our grandson.", "You are not a guest any more, you are our son.", "You are our grandson's guest."]
+    meaning: f> Ти вже не інозе́мець, ти наш син.
+    en: You are not a foreigner any more, you are our son.
+    wrong:
+      - You are not a guest any more, you are our son.
+      - You are not a foreigner any more, you are our friend.
+      - You are not a guest any more, you are our friend.
     why: Вже не means "not any more".
     grammar: negation
   - id: 9
-    listen: f> Щасли́вої доро́ги!
-    en: Have a good journey!
-    wrong: [Щасли́вого Різдва́!, Щасли́вого Ново́го ро́ку!]
+    listen: f> Щасли́вої доро́ги й до зу́стрічі!
+    en: Have a good journey, and see you!
+    wrong:
+      - Щасли́вого Різдва́ й до зу́стрічі!
+      - Щасли́вої доро́ги й до поба́чення!
+      - Щасли́вого Різдва́ й до поба́чення!
     why: The wish is in the genitive because бажа́ю is understood.
     culture: long-goodbyes
   - id: 10
@@ -119,29 +133,34 @@ steps:
     extra: [ми́ром, вас]
     why: Everything that you wish goes into the genitive.
   - id: 13
-    type: За на́шу (роди́ну|сім'ю́)! Бу́дьмо!
-    en: To our family! Cheers!
+    type: (Я) хо́чу сказа́ти тост. За на́шу (роди́ну|сім'ю́)!
+    also:
+      - (Я) хо́чу (сказа́ти|ви́голосити|підня́ти|запропонува́ти) тост. За на́шу (роди́ну|сім'ю́)!
+    en: I want to make a toast. To our family!
     why: A toast is за with the accusative. This time Tom can say на́шу.
     culture: toasts
     mistakes:
-      За на́ша роди́на! Бу́дьмо: After за both words take the accusative, на́шу роди́ну.
+      Я хо́чу сказа́ти тост. За на́ша роди́на: After за both words take the accusative, на́шу роди́ну.
   - id: 14
-    type: Дя́кую (вам) за все!
+    type: Щи́ро дя́кую (вам) за все! (Я) бу́ду сумува́ти.
     also:
-      - (Я) <(дя́кую|ду́же дя́кую) ~ (вам|тобі́)> за все!
-      - (Дя́кую|Ду́же дя́кую|Спаси́бі) (|вам|тобі́) за все!
-      - За все (|вам|тобі́) дя́кую!
-      - (Дя́куємо|Щи́ро дя́кую) (|вам|тобі́) за все!
-      - (Я) (|ду́же) дя́кую за все (вам)!
-    en: Thank you for everything!
-    why: You thank someone за something, and все is "everything".
+      - (Щи́ро дя́кую|Ду́же дя́кую|Вели́ке спаси́бі) (|вам|тобі́) за все! (Я) (бу́ду (сумува́ти|скуча́ти)|сумува́тиму) (|за ва́ми|за тобо́ю).
+    en: Thank you so much for everything! I will miss you.
+    why: You thank someone за something. Бу́ду сумува́ти needs no "you".
+    grammar: politeness
+  - id: 16
+    say: f> Алло́, То́ме! Як спра́ви? Ти вже в аеропорту́?
+    en: Hello, Tom! How are you? Are you at the airport yet?
+    ask: What could you answer?
+    right: Норма́льно, чека́ю на літа́к.
+    wrong:
+      - Навза́єм, чека́ю на літа́к.
+    why: Як спра́ви is answered with норма́льно. Навза́єм only returns a wish or a compliment.
     grammar: politeness
   - id: 15
-    type: (Я) <(говорю́|розмовля́ю) ~ украї́нською>!
+    type: Рані́ше я мовча́в, а тепе́р (|я) говорю́ украї́нською!
     also:
-      - (Я) (говорю́|розмовля́ю) (украї́нською мо́вою|по-украї́нськи|по-украї́нському)!
-      - (Я) (вмі́ю|умі́ю|мо́жу) (говори́ти|розмовля́ти) украї́нською!
-      - (Я) володі́ю украї́нською (мо́вою)!
-    en: I speak Ukrainian!
+      - (Рані́ше (я)|Я рані́ше|Коли́сь я) (мовча́в|мовча́ла), (а|але́) (тепе́р|за́раз) (я) (говорю́|розмовля́ю) (украї́нською|украї́нською мо́вою|по-украї́нськи)!
+    en: I used to keep quiet, and now I speak Ukrainian!
     why: Украї́нською, one of your very first words, was an instrumental all along. And now the sentence is true.
     grammar: instrumental

@@ -15,7 +15,10 @@ steps:
   - id: 1
     meaning: Ми святку́ємо Нови́й рік удо́ма.
     en: We celebrate New Year at home.
-    wrong: [We celebrated New Year at home., We celebrate Christmas at home., They celebrate New Year at home.]
+    wrong:
+      - We celebrated New Year at home.
+      - We celebrate Christmas at home.
+      - We celebrated Christmas at home.
     why: Святкува́ти comes from свя́то and drops -ва- in the present.
     grammar: first-conjugation
   - id: 2
@@ -50,7 +53,10 @@ steps:
   - id: 4
     listen: У ме́не є одна́ мрі́я.
     en: I have one dream.
-    wrong: [У ме́не є одна́ іде́я., У ме́не була́ одна́ мрі́я.]
+    wrong:
+      - У ме́не була́ одна́ мрі́я.
+      - У ме́не є одна́ іде́я.
+      - У ме́не була́ одна́ іде́я.
     why: Мрі́я is a dream in the sense of a hope.
     grammar: having
   - id: 5
@@ -70,25 +76,32 @@ steps:
       - Васи́ль> Двана́дцята! З Нови́м ро́ком! Хай він бу́де кра́щий за мину́лий! = It's twelve! Happy New Year! May it be better than the last!
       - Окса́на> З Нови́м ро́ком, з нови́м ща́стям! = Happy New Year, and new happiness with it!
   - id: 6
-    say: Це був найкра́щий рік у моє́му житті́.
-    en: It was the best year of my life.
-    ask: How was Tom's year?
-    right: The best he has had
-    wrong: [A little better than the last, The hardest he has had]
-    why: Най- makes "better" into "best". Ukrainian says "in my life", у моє́му житті́.
-    grammar: past
+    say: f> Моє́ хо́бі — подорожува́ти, а мрі́я — поба́чити Крим і Чо́рне мо́ре.
+    en: My hobby is travelling, and my dream is to see Crimea and the Black Sea.
+    ask: What is her dream?
+    right: To see Crimea and the sea
+    wrong:
+      - To paint Crimea and the sea
+      - To see Odesa and the sea
+      - To paint Odesa and the sea
+    why: What follows мрі́я is the dream, and поба́чити is to see.
+    grammar: no-to-be
   - id: 7
     fill: Хай життя́ бу́де _кра́ще_!
     en: May life be better!
     wrong:
       кра́щий: Кра́щий is masculine, and життя́ is neuter.
       кра́ща: Життя́ ends in -я, but it is neuter, not feminine.
+      кра́щі: Кра́щі is plural.
     why: Життя́ is neuter, like весі́лля, so the adjective ends in -е.
     grammar: adjectives
   - id: 8
     meaning: Хай нови́й рік бу́де кра́щий за мину́лий!
     en: May the new year be better than the last!
-    wrong: [The last year was better than the new one!, May the new year be as good as the last!, Let's drink to the year that has passed!]
+    wrong:
+      - The new year will be better than the last!
+      - May the new year be as good as the last!
+      - The new year will be as good as the last!
     why: After кра́щий, за means "than".
   - id: 9
     tiles: Моя́ мрі́я — жи́ти в Украї́ні.
@@ -113,14 +126,27 @@ steps:
     mistakes:
       З Нови́й рік: After з both words take the instrumental, Нови́м ро́ком.
   - id: 11
-    type: Де (ви) (святкува́ли|зустріча́ли) Нови́й рік?
+    type: Де (ви) збира́єтеся (святкува́ти|зустріча́ти) Нови́й рік?
     also:
-      - Ви де (святкува́ли|зустріча́ли) Нови́й рік?
-      - Де (ви) Нови́й рік (святкува́ли|зустріча́ли)?
-      - Де (ви) (відсвяткува́ли|зустрі́ли|відзнача́ли) Нови́й рік?
-    en: Where did you celebrate New Year? (polite)
-    why: With ви the past always ends in -ли, even for one person.
-    grammar: past
+      - (Де (ви)|Ви де) ((збира́єтеся|плану́єте|бу́дете) <(святкува́ти|зустріча́ти|відсвяткува́ти) ~ Нови́й рік>|(святку́єте|святкува́тимете|зустріча́єте) Нови́й рік)?
+    en: Where are you going to celebrate New Year? (polite)
+    why: Збира́єтеся takes an infinitive, and Нови́й рік does not change as the object.
+    grammar: future
+  - id: 14
+    type: Су́пер! Під яли́нкою (|є|лежи́ть) нова́ гра!
+    also:
+      - (Су́пер|Кла́сно|Чудо́во|Клас)! <Під яли́нкою ~ (|є|лежи́ть) нова́ гра>!
+    en: Great! There is a new game under the tree!
+    why: Під takes the instrumental for where something is, and the news comes last.
+    grammar: instrumental
+  - id: 13
+    type: Моя́ мрі́я — (|це) поба́чити Чо́рне мо́ре.
+    also:
+      - Поба́чити Чо́рне мо́ре — (|це) моя́ мрі́я.
+      - (Я) мрі́ю поба́чити Чо́рне мо́ре.
+    en: My dream is to see the Black Sea.
+    why: The dash stands for "is", and one sight of it is the perfective поба́чити.
+    grammar: no-to-be
   - id: 12
     type: (Я) бажа́ю (вам|тобі́) усього́ найкра́щого!
     also:
@@ -132,3 +158,11 @@ steps:
       - (Я) бажа́ю всього́ найкра́щого (вам|тобі́)!
     en: I wish you all the best!
     why: After бажа́ю both words are in the genitive, усього́ найкра́щого.
+  - id: 15
+    fill: Найкра́щий подару́нок — це нова́ _гіта́ра_.
+    en: The best present is a new guitar.
+    wrong:
+      гіта́ру: Гіта́ру is the object form, and це takes the dictionary form.
+      гіта́рі: Гіта́рі is the locative, as in гра́ти на гіта́рі.
+    why: Найкра́щий agrees with подару́нок, and нова́ with гіта́ра.
+    grammar: adjectives

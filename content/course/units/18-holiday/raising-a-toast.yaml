@@ -15,7 +15,10 @@ steps:
   - id: 1
     meaning: Шано́вні го́сті, у ме́не є тост.
     en: Dear guests, I have a toast.
-    wrong: ["Dear guests, I have a cake.", "Dear parents, I have a toast.", "Dear guests, I have a question."]
+    wrong:
+      - Dear parents, I have a toast.
+      - Dear guests, I have a cake.
+      - Dear parents, I have a cake.
     why: Шано́вні is the respectful "dear" that opens a speech. A cake is торт.
     grammar: vocative
   - id: 2
@@ -32,7 +35,9 @@ steps:
     en: To peace! Cheers!
     ask: You raise your glass. What do you say back?
     right: Бу́дьмо!
-    wrong: [Будь ла́ска!, Ході́мо!]
+    wrong:
+      - Ході́мо!
+      - Стоп!
     why: Everyone answers a toast with Бу́дьмо, "let us be".
     culture: toasts
   - words: [khai, liubov, radist, kozhen]
@@ -48,10 +53,13 @@ steps:
   - id: 4
     listen: Хай ко́жен день бу́де щасли́вий!
     en: May every day be a happy one!
-    wrong: [Хай ко́жен рік бу́де щасли́вий!, Хай ко́жен гість бу́де щасли́вий!]
+    wrong:
+      - Хай ко́жен рік бу́де щасли́вий!
+      - Хай ко́жен день бу́де спокі́йний!
+      - Хай ко́жен рік бу́де спокі́йний!
     why: Хай with бу́де means "may it be", and ко́жен agrees with день.
   - id: 5
-    fill: Бажа́ю вам ща́стя і _ра́дості_!
+    fill: Бажа́ю вам ща́стя й _ра́дості_!
     en: I wish you happiness and joy!
     wrong:
       ра́дість: Бажа́ю needs the genitive.
@@ -67,19 +75,21 @@ steps:
       - Тара́с> А тре́тій тост — за любо́в! Окса́но, чому́ ти така́ черво́на? = And the third toast is to love! Oksana, why are you so red?
       - Окса́на> Тут ду́же те́пло. Бу́дьмо! = It's very warm in here. Cheers!
   - id: 6
-    say: У нас ко́жен гість ка́же тост.
-    en: In our house every guest makes a toast.
-    ask: Who makes a toast in this family?
-    right: Every guest
-    wrong: [Only the oldest guest, Only the host]
-    why: Ко́жен means "every", and in Ukrainian you "say" a toast.
-    grammar: adjectives
+    say: Я пропону́ю тост за військо́вих. Хай усі́ пове́рнуться додо́му!
+    en: I propose a toast to those in the forces. May they all come home!
+    ask: What is the toast?
+    right: To the soldiers, and their return
+    wrong:
+      - To the guests, and their return
+      - To the soldiers, and their health
+      - To the guests, and their health
+    why: За військо́вих is "to those in the forces", and хай пове́рнуться is "may they come back".
+    culture: toasts
   - id: 7
     fill: _Шано́вна_ па́ні Іри́но, за вас!
     en: Dear Iryna, here's to you!
     wrong:
       Шано́вний: Шано́вний is for a man.
-      Шано́вні: Шано́вні is for several people.
     why: Па́ні is feminine, so the adjective ends in -а. Only the name takes a vocative ending.
     grammar: vocative
   - id: 8
@@ -101,23 +111,41 @@ steps:
     extra: [ми́ром, вас]
     why: The person is in the dative, вам, and the wish is in the genitive, ми́ру.
   - id: 10
-    type: За (ва́шу|твою́) (роди́ну|сім'ю́)!
-    en: To your family!
+    type: (Я) пропону́ю тост за (ва́шу|твою́) (роди́ну|сім'ю́)!
+    also:
+      - (Я) пропону́ю (підня́ти тост|ви́пити) за (ва́шу|твою́) (роди́ну|сім'ю́)!
+    en: I propose a toast to your family!
     why: За takes the accusative, so both words change their endings.
     grammar: accusative
     mistakes:
-      За ва́ша роди́на: After за both words take the accusative, ва́шу роди́ну.
-      До ва́шої роди́ни: До is for going somewhere. A toast is за.
-  - id: 11
-    type: За любо́в! Бу́дьмо!
-    also:
-      - За коха́ння! Бу́дьмо!
-    en: To love! Cheers!
-    why: Любо́в ends in a consonant, so its accusative looks like the dictionary form.
+      Я пропону́ю тост за ва́ша роди́на: After за both words take the accusative, ва́шу роди́ну.
+      Я пропону́ю тост до ва́шої роди́ни: До is for going somewhere. A toast is за.
+  - id: 13
+    fill: Хай на на́шій _землі́_ бу́де мир!
+    en: May there be peace in our land!
+    wrong:
+      зе́млю: На зе́млю would be "onto the land".
+      земле́ю: Земле́ю is the instrumental, and cannot follow на.
+    why: На на́шій землі́ says where, so both words are in the locative.
+    grammar: locative
   - id: 12
-    type: (Хай|Неха́й) <усе́ ~ бу́де> (до́бре|гара́зд)!
+    type: (Хай|Неха́й) <у сві́ті ~ бу́де ~ мир>!
     also:
-      - (Хай|Неха́й) усе́ (до́бре|гара́зд) бу́де!
-      - (Хай|Неха́й) <усе́ ~ бу́де> в поря́дку!
-    en: May everything be all right!
-    why: Хай turns the plain statement усе́ бу́де до́бре into a wish.
+      - (Хай|Неха́й) <(у всьо́му сві́ті|на сві́ті) ~ бу́де мир>!
+    en: May there be peace in the world!
+    why: Хай turns a plain statement into a wish, and мир is its subject. Світ is the world, and мир only peace.
+  - id: 14
+    say: Шано́вні го́сті, хто хо́че сказа́ти тост?
+    en: Dear guests, who wants to make a toast?
+    ask: You do. What do you say?
+    right: Мо́жна я? За перемо́гу!
+    wrong:
+      - Мо́жна він? Я по́ки поду́маю.
+    why: Мо́жна я? is how you ask for a turn, and the toast follows with за.
+    culture: toasts
+  - id: 11
+    type: Якщо́ (ви) не про́ти, (|то) за любо́в! Бу́дьмо!
+    also:
+      - Якщо́ (ви) не (про́ти|запере́чуєте), (|то) за (любо́в|коха́ння)! Бу́дьмо!
+    en: If you don't mind, here's to love! Cheers! (polite)
+    why: Любо́в ends in a consonant, so its accusative looks like the dictionary form.

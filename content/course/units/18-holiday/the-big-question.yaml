@@ -6,13 +6,19 @@ steps:
   - id: 1
     meaning: Ми з Окса́ною хо́чемо одружи́тися.
     en: Oksana and I want to get married.
-    wrong: [Oksana and I have got married., Oksana and I want to be friends., We want Oksana to get married.]
+    wrong:
+      - Oksana and he want to get married.
+      - Oksana and I have got married.
+      - Oksana and he have got married.
     why: Ми з Окса́ною, "we with Oksana", is the usual way to say "Oksana and I".
     grammar: instrumental
   - id: 2
     listen: Це моя́ нарече́на.
     en: This is my fiancée.
-    wrong: [Це мій нарече́ний., Це моя́ дружи́на.]
+    wrong:
+      - Це мій нарече́ний.
+      - Це моя́ дружи́на.
+      - Це мій чолові́к.
     why: Нарече́на is a fiancée, and on the wedding day the bride.
     grammar: gender
   - id: 3
@@ -20,7 +26,6 @@ steps:
     en: Yes, I agree! (a woman speaking)
     wrong:
       зго́ден: Зго́ден is what a man says.
-      зго́дні: Зго́дні goes with ми or ви.
     why: Зго́ден works like an adjective, so a woman says зго́дна. It is also how she accepts a proposal.
     grammar: adjectives
   - words: [shchob, prosyty, vidpovid, movchaty, vdiachnyi]
@@ -35,7 +40,10 @@ steps:
   - id: 4
     meaning: Я вивча́ю мо́ву, щоб розмовля́ти з ва́ми.
     en: I am learning the language in order to talk to you.
-    wrong: [I am learning the language because I talk to you., I will learn the language if you talk to me.]
+    wrong:
+      - I am learning the language in order to work with you.
+      - I am learning the language because I talk to you.
+      - I am learning the language because I work with you.
     why: The same person learns and talks, so щоб takes an infinitive.
   - id: 5
     fill: Ми хо́чемо, щоб ви _приї́хали_ на весі́лля.
@@ -54,16 +62,22 @@ steps:
       - Том> Я теж. Я вам ду́же вдя́чний. = So do I. I am very grateful to you.
       - Іри́на> Тре́ба подзвони́ти бабу́сі. Вона́ чека́є на цю новину́ із се́рпня! = We must ring Grandma. She has been waiting for this news since August!
   - id: 6
-    say: Я мовчу́, щоб не пла́кати.
-    en: I am keeping quiet so as not to cry.
-    ask: Why is Vasyl silent?
-    right: He is close to tears
-    wrong: [He is against the marriage, He is trying not to laugh]
-    why: Щоб не with an infinitive means "so as not to".
+    say: f> Наспра́вді я зго́дна, але́ прошу́ оди́н день, щоб поду́мати.
+    en: Actually I agree, but I am asking for one day to think.
+    ask: What is she asking for?
+    right: A day to think
+    wrong:
+      - A week to think
+      - A day to rest
+      - A week to rest
+    why: Прошу́ is "I ask for", and щоб поду́мати says what the day is for.
   - id: 7
     meaning: Я прошу́ руки́ ва́шої до́ньки.
     en: I am asking for your daughter's hand.
-    wrong: [I am holding your daughter's hand., Your daughter is asking for my hand., I am asking about your daughter's arm.]
+    wrong:
+      - I am waiting for your daughter's hand.
+      - I am asking for your sister's hand.
+      - I am waiting for your sister's hand.
     why: This is the traditional formula. Прошу́ is the я form of проси́ти, and руки́ is genitive.
     grammar: genitive
   - id: 8
@@ -84,23 +98,38 @@ steps:
     why: '"Wants me to be" becomes "wants that I were", хо́че, щоб я була́.'
     culture: saying-love
   - id: 10
-    type: (Ми) хо́чемо (одружи́тися|одружи́тись|побра́тися).
+    type: Я <коха́ю ~ її́>, і ми ви́рішили одружи́тися.
     also:
-      - Ми (одружи́тися|одружи́тись) хо́чемо.
-      - (Ми) хо́чемо (взя́ти шлюб|побра́тись).
-    en: We want to get married.
-    why: The same people want and marry, so a plain infinitive follows, with no щоб.
+      - (Я) <(коха́ю|люблю́) ~ її́>, і (ми) ви́рішили (одружи́тися|побра́тися|взя́ти шлюб).
+    en: I love her, and we have decided to get married.
+    why: The same people decide and marry, so a plain infinitive follows, with no щоб.
     grammar: modals
+    culture: saying-love
   - id: 11
-    type: Чому́ ти мовчи́ш?
+    type: Чому́ (ти) мовчи́ш? (Ти) ^пла́чеш?
     also:
-      - (Чому́|Чого́) (ти) мовчи́ш?
-      - Ти (чому́|чого́) мовчи́ш?
-    en: Why are you silent? (informal)
+      - ((Чому́|Чого́) (ти)|Ти (чому́|чого́)) мовчи́ш? (|Ти|Чи ти|Ти що) пла́чеш?
+    en: Why are you silent? Are you crying? (informal)
     why: Being silent is one verb, мовча́ти, and it takes -иш endings despite its -ати.
     grammar: second-conjugation
     mistakes:
-      Чому́ ти мовча́єш: Мовча́ти drops its а in the present, мовчу́, мовчи́ш.
+      Чому́ ти мовча́єш? Ти пла́чеш: Мовча́ти drops its а in the present, мовчу́, мовчи́ш.
+  - id: 13
+    type: (Я) вивча́ю украї́нську, щоб розумі́ти (твою́|ва́шу) (роди́ну|сім'ю́).
+    also:
+      - (Я) (вивча́ю|вчу) украї́нську (|мо́ву), (щоб|аби́|для то́го, щоб) (розумі́ти|зрозумі́ти) (твою́|ва́шу) (роди́ну|сім'ю́).
+    en: I am learning Ukrainian in order to understand your family.
+    why: You both learn and understand, so щоб takes an infinitive.
+  - id: 14
+    say: Уявля́єш, ми збира́ємося одружи́тися!
+    en: Guess what, we are going to get married!
+    ask: What do you say?
+    right: Су́пер! Віта́ю вас!
+    wrong:
+      - Ой! Співчува́ю вам!
+      - Ну, оду́жуйте!
+    why: Одружи́тися is to get married, which calls for congratulations.
+    grammar: wishes
   - id: 12
     type: Я <вам ~ ду́же (вдя́чний|вдя́чна)>.
     also:
