@@ -98,15 +98,6 @@ steps:
       пої́дуть: Пої́дуть is "will set off".
       пої́де: Пої́де is "will set off", and is for one person.
     why: Приї́дуть has the same ending as ї́дуть, and it is future by itself.
-  - id: 9
-    tiles: (Ми) <пої́демо ~ на автовокза́л ~ трамва́єм>.
-    also:
-      - На автовокза́л ми пої́демо трамва́єм.
-      - Трамва́єм ми пої́демо на автовокза́л.
-    en: We will go to the bus station by tram.
-    extra: [бу́демо, трамва́й]
-    why: Пої́демо is already future. Трамва́й ends in -й, so "by tram" is трамва́єм.
-    grammar: instrumental
   - id: 11
     type: (Я) (пої́ду|ї́хатиму) (по́їздом|по́тягом|на по́їзді), (бо|тому́ що) (я) <бою́ся ~ (леті́ти|літа́ти)>.
     also:
@@ -134,6 +125,11 @@ steps:
       - (Я) <приї́ду ~ (навесні́|весно́ю)>, якщо́ ((в ме́не) бу́де ві́за|(я) отри́маю ві́зу|(я) ма́тиму ві́зу).
     en: If I have a visa, I will come in the spring.
     why: Both halves look ahead, so both are future. Бу́де ві́за is the future of є ві́за, and у ме́не is understood.
+  - id: 12
+    dictation: За́втра ми летимо́ до По́льщі.
+    en: Tomorrow we are flying to Poland.
+    why: As in English, the present can describe a fixed plan. Летимо́ is the ми form of леті́ти.
+    grammar: motion
   - id: 14
     type: Коли́ (в ме́не) бу́де відпу́стка, (я) пої́ду (в Карпа́ти|до Карпа́т).
     also:
@@ -141,8 +137,12 @@ steps:
       - Коли́ ((в ме́не) бу́де відпу́стка|(я) бу́ду у відпу́стці|(я) ма́тиму відпу́стку|(в ме́не) бу́дуть вихідні́), (|то) (я) пої́ду (в Карпа́ти|до Карпа́т).
     en: When I have time off work, I will go to the Carpathians.
     why: Like якщо́, коли́ is followed by the future when it means the future.
-  - id: 12
-    dictation: За́втра ми летимо́ до По́льщі.
-    en: Tomorrow we are flying to Poland.
-    why: As in English, the present can describe a fixed plan. Летимо́ is the ми form of леті́ти.
-    grammar: motion
+  - id: 9
+    tiles: (Ми) <пої́демо ~ на автовокза́л ~ трамва́єм>.
+    also:
+      - На автовокза́л ми пої́демо трамва́єм.
+      - Трамва́єм ми пої́демо на автовокза́л.
+    en: We will go to the bus station by tram.
+    extra: [бу́демо, трамва́й]
+    why: Пої́демо is already future. Трамва́й ends in -й, so "by tram" is трамва́єм.
+    grammar: instrumental

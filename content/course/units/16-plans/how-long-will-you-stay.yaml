@@ -66,14 +66,6 @@ steps:
       - Іри́на> І що він ка́же? = And what does he say?
       - Том> Що му́сить поду́мати. А наві́що вам да́та? = That he has to think about it. What do you need the date for?
       - Іри́на> Як наві́що? Я роблю́ спи́сок страв, і в ме́не їх по́ки ті́льки три́дцять! = What do you mean, what for? I am making a list of dishes, and so far I have only thirty!
-  - id: 6
-    say: Ви ^впе́внені, що поверта́єтеся в понеді́лок?
-    en: Are you sure that you are going back on Monday?
-    ask: You are not sure. What do you say?
-    right: Напе́вно, але́ я ще поду́маю.
-    wrong:
-      - Звича́йно, я вже ма́ю квито́к.
-    why: Напе́вно is only "probably", and я ще поду́маю leaves it open.
   - id: 7
     fill: f> Ви́бач, я не _впе́внена_.
     en: Sorry, I'm not sure. (a woman speaking)
@@ -114,10 +106,6 @@ steps:
       - (Напе́вно|Мабу́ть), (я) (тут зали́шуся|лишу́ся тут|бу́ду тут|пробу́ду тут) до кінця́ лі́та.
     en: I will probably stay here until the end of the summer.
     why: Зали́шуся is a perfective future. До takes the genitive, кінця́, and so does "of the summer".
-  - id: 12
-    dictation: Сподіва́юся, ти ско́ро пове́рнешся.
-    en: I hope you will come back soon.
-    why: Пове́рнешся is the future of поверну́тися, the perfective partner of поверта́тися.
   - id: 13
     type: (Я) (сподіва́юся|наді́юся), (що) (ми) <пове́рнемося ~ восени́>.
     also:
@@ -126,3 +114,15 @@ steps:
     why: One return in the future is the perfective пове́рнемося.
     mistakes:
       Я сподіва́юся, що ми бу́демо поверну́тися восени́: Поверну́тися is perfective and never follows бу́демо. Say пове́рнемося.
+  - id: 12
+    dictation: Сподіва́юся, ти ско́ро пове́рнешся.
+    en: I hope you will come back soon.
+    why: Пове́рнешся is the future of поверну́тися, the perfective partner of поверта́тися.
+  - id: 6
+    say: Ви ^впе́внені, що поверта́єтеся в понеді́лок?
+    en: Are you sure that you are going back on Monday?
+    ask: You are not sure. What do you say?
+    right: Напе́вно, але́ я ще поду́маю.
+    wrong:
+      - Звича́йно, я вже ма́ю квито́к.
+    why: Напе́вно is only "probably", and я ще поду́маю leaves it open.

@@ -25,8 +25,6 @@ steps:
     en: You will see our car.
     wrong:
       - Ти ба́чиш на́шу маши́ну.
-      - Ти поба́чиш ва́шу маши́ну.
-      - Ти ба́чиш ва́шу маши́ну.
     why: The prefix по- turns ба́чиш, "you see", into "you will see".
   - id: 3
     fill: Я подзвоню́ _тобі́_ з по́їзда.

@@ -79,14 +79,6 @@ steps:
       - By train
       - By bus
     why: Наза́д is "back", and корабле́м is the instrumental of корабе́ль.
-  - id: 7
-    tiles: Ви́бачте, де міжнаро́дний автовокза́л?
-    also:
-      - <Ви́бачте ~ <де ~ міжнаро́дний автовокза́л>>?
-    en: Excuse me, where is the international bus station?
-    extra: [міжнаро́дна, аеропо́рт]
-    why: Вокза́л alone is for trains. With авто- in front it is for buses, and it is still masculine.
-    grammar: adjectives
   - id: 8
     fill: На о́стрів мо́жна ті́льки _корабле́м_.
     en: You can only get to the island by ship.
@@ -104,6 +96,17 @@ steps:
     why: On a plane you fly, so the verb is летимо́. На пі́вдень says where to.
     mistakes:
       Ми летимо́ на пі́вдень літа́к: The way you travel is in the instrumental, літако́м.
+  - id: 13
+    dictation: Зві́дси до кордо́ну сто кіломе́трів.
+    en: It is a hundred kilometres from here to the border.
+    why: До takes the genitive, кордо́ну, and after сто it is кіломе́трів.
+    grammar: genitive
+  - id: 11
+    type: <До кордо́ну ~ (я) ї́ду> (по́їздом|по́тягом|на по́їзді), а (по́тім|да́лі|тоді́) (|ї́ду) (авто́бусом|на авто́бусі).
+    also:
+      - (Я) (ї́ду|пої́ду) (по́їздом|по́тягом|на по́їзді) до кордо́ну, а (по́тім|да́лі|тоді́) (авто́бусом|на авто́бусі).
+    en: I am going to the border by train, and then by bus.
+    why: Both ways of travelling end in -ом, and the verb need not be repeated.
   - id: 10
     say: Як ви ї́дете на автовокза́л?
     en: How are you getting to the bus station?
@@ -113,12 +116,6 @@ steps:
       - У трамва́й.
       - До трамва́я.
     why: Як asks how, and the instrumental alone answers it.
-  - id: 11
-    type: <До кордо́ну ~ (я) ї́ду> (по́їздом|по́тягом|на по́їзді), а (по́тім|да́лі|тоді́) (|ї́ду) (авто́бусом|на авто́бусі).
-    also:
-      - (Я) (ї́ду|пої́ду) (по́їздом|по́тягом|на по́їзді) до кордо́ну, а (по́тім|да́лі|тоді́) (авто́бусом|на авто́бусі).
-    en: I am going to the border by train, and then by bus.
-    why: Both ways of travelling end in -ом, and the verb need not be repeated.
   - id: 12
     type: Це міжнаро́дний аеропо́рт, тому́ тут бага́то літакі́в.
     also:
@@ -126,8 +123,11 @@ steps:
     en: This is an international airport, so there are a lot of planes.
     why: After бага́то comes the genitive plural, літакі́в.
     grammar: plurals
-  - id: 13
-    dictation: Зві́дси до кордо́ну сто кіломе́трів.
-    en: It is a hundred kilometres from here to the border.
-    why: До takes the genitive, кордо́ну, and after сто it is кіломе́трів.
-    grammar: genitive
+  - id: 7
+    tiles: Ви́бачте, де міжнаро́дний автовокза́л?
+    also:
+      - <Ви́бачте ~ <де ~ міжнаро́дний автовокза́л>>?
+    en: Excuse me, where is the international bus station?
+    extra: [міжнаро́дна, аеропо́рт]
+    why: Вокза́л alone is for trains. With авто- in front it is for buses, and it is still masculine.
+    grammar: adjectives

@@ -9,7 +9,7 @@ steps:
       - Том> У п'я́тницю вра́нці. За́втра я лечу́ до По́льщі, а по́тім пої́ду авто́бусом до Льво́ва. = On Friday morning. Tomorrow I fly to Poland, and then I will go by bus to Lviv.
       - Іри́на> А де ти бу́деш спа́ти? Я хвилю́юся! = And where will you sleep? I'm worried!
       - Том> Не хвилю́йтеся, я забронюва́в но́мер зі сніда́нком. І зустрі́нуся з Марі́єю та Андрі́єм. = Don't worry, I have booked a room with breakfast. And I will meet up with Mariia and Andrii.
-      - Васи́ль> Докуме́нти переві́рив? На кордо́ні обов'язко́во спита́ють. = Have you checked your documents? They are sure to ask at the border.
+      - Васи́ль> Па́спорт і страхови́й по́ліс переві́рив? На кордо́ні обов'язко́во спита́ють. = Have you checked your passport and insurance policy? They are sure to ask at the border.
       - Том> Переві́рив і роздрукува́в. Я зроби́в усе́, що було́ в спи́ску. = Checked and printed. I have done everything that was on the list.
   - id: 1
     say: f> З аеропо́рту ми пої́демо на автовокза́л, а до кордо́ну — авто́бусом.
@@ -121,10 +121,10 @@ steps:
     why: You give help "to" someone, so допомогти́ takes the dative вам.
     grammar: modals
   - id: 13
-    type: (Я) (му́шу|ма́ю|пови́нен|пови́нна) <зроби́ти ~ спи́сок>, (бо|тому́ що) (я) (за́втра лечу́|лечу́ за́втра).
+    type: (Я) (му́шу|ма́ю|пови́нен|пови́нна) (зроби́ти|скла́сти) спи́сок, (бо|тому́ що) (|я) <за́втра ~ лечу́>.
     also:
-      - (Мені́) (тре́ба|потрі́бно) (зроби́ти|скла́сти|написа́ти) спи́сок, (бо|тому́ що) ((я) за́втра (лечу́|виліта́ю)|(я) лечу́ за́втра|за́втра я лечу́).
-      - (Я) (му́шу|ма́ю|пови́нен|пови́нна) (зроби́ти|скла́сти|написа́ти) спи́сок, (бо|тому́ що) (за́втра (я) лечу́|я за́втра лечу́).
+      - (Мені́) (тре́ба|потрі́бно) (зроби́ти|скла́сти|написа́ти) спи́сок, (бо|тому́ що) (я) <за́втра ~ (лечу́|виліта́ю)>.
+      - (Я му́шу|Мені́ тре́ба) (зроби́ти|скла́сти) спи́сок, (бо|тому́ що) за́втра я лечу́.
     en: I have to make a list, because I am flying tomorrow.
     why: A list is one job with a result, so it is the perfective зроби́ти. The flight is fixed, so it is in the present.
     grammar: modals

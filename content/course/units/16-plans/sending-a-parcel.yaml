@@ -26,8 +26,7 @@ steps:
     ask: That suits you. What do you say?
     right: Домо́вилися!
     wrong:
-      - Не змо́жу!
-      - Не хвилю́йся!
+      - На жаль, не змо́жу.
     why: Домо́вилися, "we have agreed", closes any arrangement.
     grammar: instrumental
   - dialogue: At the post office
@@ -98,8 +97,7 @@ steps:
     ask: What could you answer?
     right: Нуль шість сім, три, п'ять…
     wrong:
-      - Сто два́дцять гри́вень…
-      - Чоти́ри кілогра́ми, здає́ться…
+      - Сто два́дцять гри́вень, ось.
     why: She is going to call, so the но́мер she wants is your phone number.
     grammar: numbers
   - id: 11

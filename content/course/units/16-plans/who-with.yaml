@@ -7,9 +7,9 @@ steps:
     meaning: Я пропону́ю піти́ на екску́рсію.
     en: I suggest going on a guided tour.
     wrong:
-      - I hope for going on a guided tour.
-      - I suggest going on a night out.
-      - I hope for going on a night out.
+      - I suggest going to a concert.
+      - I am against going on a guided tour.
+      - I am against going to a concert.
     why: Пропону́ю takes an infinitive, and you go на екску́рсію, as you go на робо́ту.
     grammar: motion
   - id: 2
@@ -23,7 +23,7 @@ steps:
     grammar: negation
   - pattern: With whom?
     text: >-
-      When **з** means "with", it takes the instrumental, as in the з молоко́м that you already say.
+      When **з** means "with", it takes the instrumental, as in the [з молоко́м](lesson:tea-or-coffee) that you already say.
       Usually the endings are **-ом** for men, **-ою** for women and **-ами** in the plural.
       Soft nouns usually have е, є or я instead, as in з Андрі́єм, з бабу́сею and з дру́зями, and ж, ч, ш and щ give ключе́м and пло́щею.
       Two plurals are special, з ді́тьми and з людьми́.
@@ -85,8 +85,6 @@ steps:
     en: Our acquaintance won't be able to go.
     wrong:
       - Наш знайо́мий не змо́же піти́.
-      - На́ша знайо́ма не мо́же піти́.
-      - Наш знайо́мий не мо́же піти́.
     why: Знайо́ма is a woman, and змо́же is "will be able to".
     grammar: future
   - id: 7

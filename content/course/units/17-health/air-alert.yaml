@@ -7,9 +7,9 @@ steps:
     meaning: Ува́га, триво́га! Іді́ть в укриття́.
     en: Attention, there is an alert! Go to the shelter.
     wrong:
-      - Attention, it's the all-clear! Go to the shelter.
       - Attention, there is an alert! Go to the stairs.
-      - Attention, it's the all-clear! Go to the stairs.
+      - Attention, there is a fire! Go to the shelter.
+      - Attention, there is a fire! Go to the stairs.
     why: Триво́га is the alert, and в укриття́ says where to go.
     culture: air-alerts
   - pattern: Let's

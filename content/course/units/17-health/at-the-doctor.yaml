@@ -62,9 +62,9 @@ steps:
       - Том> Го́рло й тро́хи ву́хо. І в ме́не ка́шель. = My throat, and my ear a little. And I have a cough.
       - Лі́кар> Так, ніс черво́ний, о́чі теж. Відкри́йте рот і скажі́ть «а». = Yes, your nose is red, and so are your eyes. Open your mouth and say "ah".
       - Том> А! Це моя́ улю́блена украї́нська бу́ква. = Ah! That is my favourite Ukrainian letter.
-      - Лі́кар> Тепе́р не говорі́ть, я слу́хаю се́рце. До́бре. Ви ку́рите? = Now don't talk, I am listening to your heart. Good. Do you smoke?
+      - Лі́кар> Тепе́р не говорі́ть, я переві́рю се́рце. До́бре. Ви ку́рите? = Now don't talk, I am going to check your heart. Good. Do you smoke?
       - Том> Ні, не курю́. = No, I don't smoke.
-      - Лі́кар> Се́рце здоро́ве. Пи́йте бага́то води́ й відпочива́йте. = Your heart is healthy. Drink plenty of water and rest.
+      - Лі́кар> Се́рце здоро́ве. Пи́йте бага́то води́ й відпочива́йте. Запита́ння є? = Your heart is healthy. Drink plenty of water and rest. Any questions?
   - id: 5
     say: Не курі́ть і бі́льше гуля́йте на сві́жому пові́трі.
     en: Don't smoke, and go for more walks in the fresh air.
@@ -76,13 +76,13 @@ steps:
       - Don't drink, and sleep more
     why: Не курі́ть is "don't smoke", and гуля́йте is the imperative of гуля́ти.
   - id: 6
-    meaning: У вас черво́ні о́чі й ніс.
-    en: Your eyes and nose are red.
+    meaning: Тепе́р я переві́рю се́рце й о́чі.
+    en: Now I will check your heart and eyes.
     wrong:
-      - Your ears and nose are red.
-      - Your eyes and mouth are red.
-      - Your ears and mouth are red.
-    why: О́чі is the irregular plural of о́ко.
+      - Now I will check your throat and eyes.
+      - Now I will check your heart and ears.
+      - Now I will check your throat and ears.
+    why: Се́рце is the heart, and о́чі is the irregular plural of о́ко.
     grammar: plurals
   - id: 7
     fill: Не _курі́ть_ у поліклі́ніці.
@@ -90,15 +90,16 @@ steps:
     wrong:
       ку́рите: Ку́рите is a statement, "you smoke".
       кури́: Кури́ is for someone you call ти.
+      ку́риш: Ку́риш is a statement, and goes with ти.
     why: The stem кур- ends in a consonant, so the ви imperative takes -іть.
   - id: 8
-    tiles: У ме́не <боли́ть ~ ву́хо>.
+    tiles: У ме́не боля́ть ву́хо й ніс.
     also:
-      - Ву́хо <в ме́не ~ боли́ть>.
-      - Боли́ть <у ме́не ~ ву́хо>.
-    en: My ear hurts.
-    extra: [о́ко, боля́ть]
-    why: Ву́хо is one ear, so the verb is the singular боли́ть.
+      - (У ме́не) <боля́ть ~ (ву́хо й ніс|ніс і ву́хо)>.
+      - (Ву́хо й ніс|Ніс і ву́хо) у ме́не боля́ть.
+    en: My ear and nose hurt.
+    extra: [о́ко, се́рце]
+    why: Two things hurt, so the verb is the plural боля́ть.
     grammar: having
   - id: 9
     fill: _Пи́йте_ те́плий чай з лимо́ном.

@@ -67,7 +67,7 @@ steps:
   - words: [zubna-pasta, zubna-shchitka]
   - dialogue: At the counter
     lines:
-      - Том> До́брий день! Да́йте, будь ла́ска, щось від ка́шлю. = Hello! Please give me something for a cough.
+      - Том> До́брий день! Я хоті́в би щось від ка́шлю. = Hello! I would like something for a cough.
       - Фармаце́вт> У вас ^є алергі́я на лі́ки? = Are you allergic to any medicines?
       - Том> Ні, ті́льки на коті́в. = No, only to cats.
       - Фармаце́вт> Тоді́ візьмі́ть ось це. Прийма́йте одну́ табле́тку три ра́зи на день. = Then try this. Take one pill three times a day.
@@ -135,7 +135,7 @@ steps:
   - id: 14
     type: "(Я) (запам'ята́ю|бу́ду пам'ята́ти): (три ра́зи|три́чі) на день пе́ред (ї́жею|їдо́ю)."
     also:
-      - "(Я) (запам'ята́ю|пам'ята́тиму): (три ра́зи|три́чі) (на|в) день (пе́ред ї́жею|до ї́жі|до їди́)."
+      - "(Я) (запам'ята́ю|пам'ята́тиму): (три ра́зи|три́чі) (на|в) день (пе́ред ї́жею|до ї́жі)."
     en: "I will remember: three times a day, before food."
     why: Saying the dose back is the surest way to check it. Пе́ред takes the instrumental, ї́жею.
     grammar: instrumental

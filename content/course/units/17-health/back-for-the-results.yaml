@@ -37,9 +37,9 @@ steps:
       - Жі́нка> Я. Трима́йте ма́ску, тут усі́ хво́рі. А що у вас? = I am. Have a mask, everyone here is ill. And what is your trouble?
       - Том> Був ка́шель, але́ вже ста́ло кра́ще. Я ті́льки хо́чу забра́ти результа́т. = I had a cough, but it has got better. I only want to pick up my result.
       - Жі́нка> А ви зві́дки? Із за́ходу, напе́вно? = And where are you from? From the west, I expect?
-      - Том> Так, із Кана́ди. Мене́ зва́ти Том. Я поча́в вивча́ти мо́ву влі́тку. = Yes, from Canada. My name is Tom. I started learning the language in the summer.
+      - Том> Так, з Кана́ди. Мене́ зва́ти Том. Я поча́в вивча́ти мо́ву влі́тку. = Yes, from Canada. My name is Tom. I started learning the language in the summer.
       - Жі́нка> Серйо́зно? Молоде́ць! А я ду́мала, зі Льво́ва. = Seriously? Well done! And I thought you were from Lviv.
-      - Лі́кар> Па́не То́ме, захо́дьте. Результа́т чудо́вий, ви здоро́ві. Мо́жна без ма́ски! = Tom, come in. The result is excellent, you are well. You can do without the mask!
+      - Лі́кар> Па́не То́ме, захо́дьте. Результа́т чудо́вий, за́раз роздруку́ю. Мо́жна без ма́ски! = Tom, come in. The result is excellent, I will print it out now. You can do without the mask!
   - id: 4
     say: f> У ме́не за́втра робо́чий день, тому́ я заберу́ результа́т у субо́ту.
     en: Tomorrow is a working day for me, so I will pick up the result on Saturday.
@@ -67,15 +67,6 @@ steps:
     extra: [потрі́бна, моя́]
     why: Пі́дпис is masculine, so it takes потрі́бен and мій.
     grammar: modals
-  - id: 7
-    say: Приві́т! Як спра́ви? Ти ^до́сі хво́рий?
-    en: Hi! How are you? Are you still ill?
-    ask: You have got better. What do you say?
-    right: Норма́льно, вже оду́жую.
-    wrong:
-      - Пога́но, зно́ву ка́шель.
-    why: Норма́льно is the everyday "fine", and оду́жую is "I am getting better".
-    grammar: politeness
   - id: 8
     type: (Я) (поча́в/почала́) прийма́ти лі́ки, і (мені́) ста́ло кра́ще.
     also:
@@ -99,6 +90,14 @@ steps:
     en: Is it serious? I have a plane to catch in January.
     why: У ме́не літа́к is all it takes to say that you have a plane to catch.
     grammar: having
+  - id: 14
+    type: Результа́т бу́де на са́йті (че́рез|за) два робо́чі дні.
+    also:
+      - <Результа́т ~ (че́рез|за) два (робо́чі|робо́чих) дні> бу́де на са́йті.
+      - Результа́т (бу́де|з'я́виться) <на са́йті ~ (че́рез|за) два (робо́чі|робо́чих) дні>.
+    en: The result will be on the website in two working days.
+    why: Че́рез says how long from now, and два takes the plural, робо́чі дні.
+    grammar: time
   - id: 11
     tiles: Дя́кую за інформа́цію, я поду́маю.
     also:
@@ -121,3 +120,12 @@ steps:
     en: Agreed, I will pick up the result tomorrow morning.
     why: Заберу́ is the future of забра́ти, with е in the stem.
     grammar: future
+  - id: 7
+    say: Приві́т! Як спра́ви? Ти ^до́сі хво́рий?
+    en: Hi! How are you? Are you still ill?
+    ask: You have got better. What do you say?
+    right: Норма́льно, вже оду́жую.
+    wrong:
+      - Пога́но, зно́ву ка́шель.
+    why: Норма́льно is the everyday "fine", and оду́жую is "I am getting better".
+    grammar: politeness

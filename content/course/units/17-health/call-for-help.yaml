@@ -52,9 +52,9 @@ steps:
     meaning: У вас кров на па́льці.
     en: You have blood on your finger.
     wrong:
-      - He has blood on your finger.
       - You have blood on your coat.
-      - He has blood on your coat.
+      - You have snow on your finger.
+      - You have snow on your coat.
     why: Па́лець loses its е in the locative, на па́льці. A coat is пальто́.
     grammar: locative
   - dialogue: On the ice
@@ -65,7 +65,7 @@ steps:
       - Чолові́к> Ні, гру́ди не боля́ть. = No, my chest doesn't hurt.
       - Хло́пець> Що ста́лося? Ви́кликати полі́цію? = What happened? Shall I call the police?
       - Е́мма> Ні, ви́кличте швидку́ допомо́гу! Скажі́ть, що ми бі́ля по́шти, буди́нок де́сять. = No, call an ambulance! Say that we are by the post office, at number ten.
-      - Хло́пець> Я ви́кликав. Швидка́ вже ї́де. = I have called them. The ambulance is on its way.
+      - Хло́пець> Я ви́кликав. Швидка́ вже ї́де, але́ в це́нтрі зато́ри. = I have called them. The ambulance is on its way, but there are traffic jams in the centre.
       - Чолові́к> Дя́кую вам, ді́ти. = Thank you, my dears.
   - id: 6
     say: f> Мій знайо́мий упа́в із велосипе́да, і в ньо́го боли́ть у гру́дях.

@@ -56,7 +56,7 @@ steps:
   - dialogue: Anything else?
     lines:
       - Тара́с> Приві́т, як спра́ви? Тобі́ ^щось потрі́бно? = Hi, how are you? Do you need anything?
-      - Том> Ні, нічо́го. Ну, мо́же, принеси́ чай. І забери́ цей рушни́к. = No, nothing. Well, maybe bring some tea. And take this towel away.
+      - Том> Ні, нічо́го. Ну, мо́же, принеси́ чай. І забери́ цей рушни́к. І всі ці ре́чі. = No, nothing. Well, maybe bring some tea. And take this towel away. And all these things.
       - Тара́с> Трима́й чай. Усе́? Бо я збира́юся на стадіо́н. = Here's your tea. Is that all? Because I'm off to the stadium.
       - Том> Су́пер! Тоді́ зайди́ в апте́ку. І на по́шту, забери́ мій лист. = Great! Then drop in at the pharmacy. And at the post office, to pick up my letter.
       - Тара́с> Подиви́ся у вікно́! Там сніг і мі́нус де́сять. = Look out of the window! It's snowing and minus ten.

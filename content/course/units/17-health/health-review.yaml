@@ -5,7 +5,7 @@ review: true
 steps:
   - dialogue: What the doctor said
     lines:
-      - Га́нна> То́ме, Іри́на ка́же, що ти хво́рий! Як ти почува́єшся? = Tom, Iryna says you are ill! How are you feeling?
+      - Га́нна> То́ме, телефонува́ла Іри́на. Ка́же, що ти хво́рий! Як ти почува́єшся? = Tom, Iryna rang. She says you are ill! How are you feeling?
       - Том> Уже́ кра́ще, па́ні Га́нно. У субо́ту ду́же болі́ла голова́, а тепе́р ті́льки го́рло. = Better now, Hanna. On Saturday my head hurt a lot, but now it's only my throat.
       - Га́нна> А температу́ра є? Мо́же, ви́кликати швидку́? = Do you have a temperature? Should we call an ambulance?
       - Том> Не тре́ба! Я був у поліклі́ніці. Лі́кар сказа́в, що се́рце здоро́ве. = There's no need! I have been to the clinic. The doctor said that my heart is healthy.
@@ -75,7 +75,7 @@ steps:
     grammar: having
   - dialogue: What Grandma says
     lines:
-      - Га́нна> Табле́тки — це до́бре. А тепе́р слу́хай мене́. Пий гаря́че молоко́ з ме́дом і ма́слом. = Pills are fine. And now listen to me. Drink hot milk with honey and butter.
+      - Га́нна> Табле́тки — це до́бре. А тепе́р слу́хай мене́ й запам'ята́й. Пий гаря́че молоко́ з ме́дом і ма́слом. = Pills are fine. And now listen to me and remember. Drink hot milk with honey and butter.
       - Том> З ма́слом? Мо́же, у ме́не алергі́я на ма́сло... = With butter? Maybe I'm allergic to butter...
       - Га́нна> Нема́є в те́бе алергі́ї. І не ходи́ без ша́пки! А вночі́ у вас була́ триво́га? = You have no allergy. And don't go about without a hat! Did you have an alert in the night?
       - Том> Була́, але́ ми сиді́ли в укритті́. Не хвилю́йтеся, ми в безпе́ці. = We did, but we sat in the shelter. Don't worry, we are safe.

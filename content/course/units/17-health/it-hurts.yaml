@@ -59,10 +59,10 @@ steps:
       - Окса́на> То́ме, чому́ ти не сні́даєш? Як ти почува́єшся? = Tom, why aren't you having breakfast? How are you feeling?
       - Том> Пога́но. У ме́не боли́ть голова́. І го́рло. І спи́на. = Bad. My head hurts. And my throat. And my back.
       - Окса́на> І ка́шель у те́бе, я чу́ю. А живі́т не боли́ть? = And you have a cough, I can hear it. Does your stomach hurt?
-      - Том> Ще ні. Але́ я здоро́вий! Я мо́жу йти гуля́ти. = Not yet. But I am well! I can go for a walk.
+      - Том> Ще ні. Але́ я здоро́вий! У нас був план піти́ на екску́рсію. = Not yet. But I am well! We had a plan to go on a guided tour.
       - Окса́на> Ні, ти хво́рий. Учо́ра ти гуля́в без ша́пки? = No, you are ill. Were you out without a hat yesterday?
       - Том> Я з Кана́ди... = I'm from Canada...
-      - Окса́на> А я лі́карка. Сього́дні ти бу́деш лежа́ти й пи́ти чай з ме́дом. = And I'm a doctor. Today you will stay in bed and drink tea with honey.
+      - Окса́на> А я лі́карка. Сього́дні ти му́сиш лежа́ти. Ось поду́шка, а я зроблю́ чай з ме́дом. = And I'm a doctor. Today you have to stay in bed. Here's a pillow, and I will make some tea with honey.
   - id: 6
     say: f> Я ці́лий день гра́ла в баскетбо́л, і тепе́р боли́ть спи́на.
     en: I played basketball all day, and now my back hurts.
@@ -141,7 +141,7 @@ steps:
     why: A man says хво́рий and a woman хво́ра. По́ки is "for now".
     grammar: adjectives
   - id: 12
-    type: (Я) <пога́но ~ почува́юся>. (Можли́во|Мо́же|Мабу́ть), в ме́не температу́ра.
+    type: (Я) <пога́но ~ почува́юся>. (Можли́во|Мо́же|Мабу́ть), у ме́не температу́ра.
     also:
       - ((Я) <(пога́но|недо́бре|зле) ~ почува́юся>|Мені́ (пога́но|недо́бре|зле)). (Можли́во|Мо́же|Мабу́ть), (у ме́не (є) температу́ра|(я) ма́ю температу́ру|температу́ра).
       - (Я) (пога́но себе́ почува́ю|почува́ю себе́ пога́но|себе́ пога́но почува́ю). (Можли́во|Мо́же|Мабу́ть), у ме́не температу́ра.

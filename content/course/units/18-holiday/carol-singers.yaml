@@ -32,12 +32,12 @@ steps:
     why: Віта́ємо is the ми form, and вас is for a whole household.
   - dialogue: Who's at the door?
     lines:
-      - Хло́пчик> Христо́с народи́вся! ^Мо́жна співа́ти? = Christ is born! May we sing?
+      - Хло́пчик> Христо́с народи́вся! Ми прийшли́ співа́ти. Мо́жна? = Christ is born! We have come to sing. May we?
       - Том> Славі́мо Його́! Зві́сно, захо́дьте. На подві́р'ї ж хо́лодно. = Let us praise Him! Of course, come in. It's cold out in the yard.
       - Ді́вчинка> У нас кані́кули, і весь наш клас співа́є, щоб допомогти́ військо́вим. = It's the holidays, and our whole class is singing to help the soldiers.
       - Том> Чудо́ва іде́я! Трима́йте, тут п'ятсо́т гри́вень і цуке́рки. = A wonderful idea! Here you are, five hundred hryvnias and some sweets.
-      - Хло́пчик> Щи́ро дя́куємо! А ви ^спра́вжній кана́дець? Ви сюди́ літако́м? = Thank you so much! Are you a real Canadian? Did you come here by plane?
-      - Том> Літако́м, авто́бусом і по́їздом. Ві́сім ти́сяч кіломе́трів, щоб поба́чити вас! = By plane, bus and train. Eight thousand kilometres to see you!
+      - Хло́пчик> Щи́ро дя́куємо! А ви ^спра́вжній кана́дець? Ви ^літако́м леті́ли? = Thank you so much! Are you a real Canadian? Did you fly on a plane?
+      - Том> Леті́в, а по́тім ї́хав. Ві́сім ти́сяч кіломе́трів, щоб поба́чити вас! = I flew, and then came overland. Eight thousand kilometres to see you!
       - Ді́вчинка> Су́пер! Сла́ва Украї́ні! = Great! Glory to Ukraine!
       - Том> Геро́ям сла́ва! А пі́сня де? = Glory to the heroes! And where's the song?
   - id: 4

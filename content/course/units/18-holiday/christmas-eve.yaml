@@ -22,14 +22,14 @@ steps:
     why: Святве́чір is the "holy evening" before Різдво́.
     grammar: no-to-be
   - id: 2
-    say: Христо́с народи́вся!
-    en: Christ is born!
+    say: До́брий ве́чір! Христо́с народи́вся! Зі свя́том!
+    en: Good evening! Christ is born! Happy holiday!
     ask: What is the traditional reply?
     right: Славі́мо Його́!
     wrong:
       - Ласка́во про́симо!
       - До́брого ра́нку!
-    why: The set reply is Славі́мо Його́, "Let us praise Him".
+    why: The set reply to Христо́с народи́вся is Славі́мо Його́, "Let us praise Him".
     culture: christmas
   - id: 3
     fill: Віта́ю вас із _Різдво́м_!
@@ -62,7 +62,7 @@ steps:
     grammar: adjectives
   - dialogue: The first star
     lines:
-      - Том> Па́ні Га́нно, чому́ ми не сіда́ємо? Усе́ вже на столі́. = Hanna, why aren't we sitting down? Everything is already on the table.
+      - Том> Па́ні Га́нно, чому́ ми не сіда́ємо? Усе́ вже на столі́. Що ще тре́ба зроби́ти? = Hanna, why aren't we sitting down? Everything is already on the table. What else needs doing?
       - Га́нна> Чека́ємо на пе́ршу зі́рку. Така́ тради́ція на Святве́чір. = We are waiting for the first star. That is the tradition on Christmas Eve.
       - О́ля> Бабу́сю, я ба́чу зі́рку! Чи це не зі́рка? = Grandma, I can see a star! Or isn't that a star?
       - Петро́> Зі́рка, зі́рка, бо я голо́дний. Ось сві́чка, сіда́йте. Христо́с народи́вся! = It's a star all right, because I am hungry. Here is the candle, sit down. Christ is born!
@@ -99,14 +99,6 @@ steps:
       куті́: Куті́ is the genitive, as in тарі́лка куті́.
     why: Кутя́ is the object, so -я becomes -ю.
     grammar: accusative
-  - id: 9
-    tiles: Це на́ша головна́ тради́ція.
-    also:
-      - Це головна́ на́ша тради́ція.
-    en: This is our main tradition.
-    extra: [головни́й, наш]
-    why: Тради́ція is feminine, so на́ша and головна́ both end in -а.
-    grammar: adjectives
   - id: 10
     type: З Різдво́м!
     also:
@@ -158,3 +150,11 @@ steps:
     dictation: Христо́с народи́вся!
     en: Christ is born!
     why: This is the greeting from Christmas Eve onwards. Народи́вся is the past of народи́тися.
+  - id: 9
+    tiles: Це на́ша головна́ тради́ція.
+    also:
+      - Це головна́ на́ша тради́ція.
+    en: This is our main tradition.
+    extra: [головни́й, наш]
+    why: Тради́ція is feminine, so на́ша and головна́ both end in -а.
+    grammar: adjectives

@@ -53,8 +53,8 @@ steps:
       - Якщо́ Бог дасть. = God willing.
       - Хай Бог вас береже́! = May God keep you!
   - id: 5
-    say: Христо́с воскре́с!
-    en: Christ is risen!
+    say: f> До́брого ра́нку, сусі́де! Христо́с воскре́с!
+    en: Good morning, neighbour! Christ is risen!
     ask: What is the traditional reply?
     right: Воі́стину воскре́с!
     wrong:
@@ -66,9 +66,9 @@ steps:
   - dialogue: A rehearsal
     lines:
       - Га́нна> То́ме, приїжджа́й навесні́, на Вели́кдень! = Tom, come in the spring, for Easter!
-      - Том> З ра́дістю! А як ви святку́єте? = Gladly! And how do you celebrate?
-      - Га́нна> Ура́нці йдемо́ до це́ркви з ко́шиком. У ньо́му па́ска, я́йця, сир і ковбаса́. = In the morning we go to church with a basket. In it are Easter bread, eggs, cheese and sausage.
-      - Том> А писанки́? Їх ^мо́жна ї́сти? = And the decorated eggs? Can you eat them?
+      - Том> З ра́дістю! Я хоті́в би піти́ з ва́ми до це́ркви. Як ви святку́єте? = Gladly! I would like to go to church with you. How do you celebrate?
+      - Га́нна> Ура́нці несемо́ туди́ ко́шик. Там під рушнико́м па́ска, я́йця, сир і ковбаса́. = In the morning we carry a basket there. In it, under an embroidered cloth, are Easter bread, eggs, cheese and sausage.
+      - Том> У ме́не запита́ння. Писанки́ ^мо́жна ї́сти? = I have a question. Can you eat the decorated eggs?
       - Га́нна> Бо́же, ні! Пи́санка — це мисте́цтво. А тепе́р уро́к. Я кажу́ «Христо́с воскре́с!» А ти? = Heavens, no! A pysanka is art. And now a lesson. I say, "Christ is risen!" And you?
       - Том> Воі́стину воскре́с! Пра́вильно? = He is risen indeed! Is that right?
       - Га́нна> Пра́вильно. Якщо́ Бог дасть, бу́демо святкува́ти ра́зом. = That's right. God willing, we will celebrate together.
@@ -86,9 +86,9 @@ steps:
     meaning: f> Хай Бог тебе́ береже́!
     en: May God keep you!
     wrong:
-      - May Dad keep you!
       - May God help you!
-      - May Dad help you!
+      - May God keep us!
+      - May God help us!
     why: Береже́ is the he form of берегти́, and хай makes it a wish.
     grammar: wishes
   - id: 8

@@ -6,10 +6,10 @@ steps:
   - dialogue: Everyone is here
     lines:
       - Том> Па́ні Га́нно, па́не Пе́тре, захо́дьте! З Нови́м ро́ком! Як ви почува́єтеся пі́сля доро́ги? = Hanna, Petro, come in! Happy New Year! How are you feeling after the journey?
-      - Га́нна> Чудо́во! Ми приї́хали, щоб поба́чити нарече́них. Коли́ весі́лля? = Wonderful! We have come to see the engaged couple. When is the wedding?
+      - Га́нна> Чудо́во, на́віть зато́рів не було́! Ми приї́хали, щоб поба́чити нарече́них. Коли́ весі́лля? = Wonderful, there weren't even any traffic jams! We have come to see the engaged couple. When is the wedding?
       - Окса́на> Ми одру́жимося влі́тку. Хо́чемо святкува́ти у вас у саду́, якщо́ ви зго́дні. = We will get married in the summer. We want to celebrate in your orchard, if you agree.
       - Петро́> Звича́йно, зго́дні! А батьки́ з Кана́ди приї́дуть? = Of course we agree! And will your parents come from Canada?
-      - Том> Обов'язко́во. Ма́ма вже вивча́є алфаві́т. = Definitely. Mum is already learning the alphabet.
+      - Том> Обов'язко́во. Ві́за їм не потрі́бна, а ма́ма вже вивча́є алфаві́т. = Definitely. They don't need a visa, and Mum is already learning the alphabet.
       - Іри́на> Сіда́йте всі, бо борщ бу́де холо́дний! = Sit down, everyone, or the borshch will be cold!
   - id: 1
     say: f> Ми одру́жимося в че́рвні, а по́тім пої́демо на о́стрів.
@@ -57,18 +57,17 @@ steps:
     why: One visit in the future is the perfective приї́дуть.
     grammar: future
   - id: 6
-    type: (Ми) <одру́жимося ~ (влі́тку|лі́том)>, коли́ бу́дуть кані́кули.
+    type: (Ми) <одру́жимося ~ (влі́тку|лі́том)>, а по́тім пої́демо (в Карпа́ти|до Карпа́т).
     also:
-      - (Улі́тку|Лі́том), коли́ бу́дуть кані́кули, (ми) (одру́жимося|поберемо́ся).
-      - (Ми) (одру́жимося|поберемо́ся|одру́жуємося) (влі́тку|лі́том), (коли́ (бу́дуть) кані́кули|на кані́кулах|під час кані́кул).
-    en: We will get married in the summer, when the school holidays are on.
+      - ((Улі́тку|Лі́том) ми (одру́жимося|поберемо́ся)|(Ми) (одру́жимося|поберемо́ся) (влі́тку|лі́том)), (а|і) (по́тім|тоді́) (ми) пої́демо (в Карпа́ти|до Карпа́т).
+    en: We will get married in the summer, and then go to the Carpathians.
     why: Одружи́тися is perfective, so одру́жимося is already the future.
     grammar: future
     mistakes:
-      Ми бу́демо одружи́тися влі́тку, коли́ бу́дуть кані́кули: A perfective never follows бу́демо. Say одру́жимося.
+      Ми бу́демо одружи́тися влі́тку, а по́тім пої́демо в Карпа́ти: A perfective never follows бу́демо. Say одру́жимося.
   - dialogue: The last toast
     lines:
-      - Васи́ль> То́ме, за́втра ти ї́деш. Скажи́ тост! = Tom, you leave tomorrow. Make a toast!
+      - Васи́ль> То́ме, за́втра ти поверта́єшся в Кана́ду. Скажи́ тост! = Tom, you go back to Canada tomorrow. Make a toast!
       - Том> Дорога́ роди́но! У се́рпні я ті́льки мовча́в і їв. Тепе́р я мо́жу сказа́ти, як я вас люблю́. = My dear family! In August I just kept quiet and ate. Now I can say how much I love you.
       - Том> Я вдя́чний вам за ко́жен день. Хай бу́де мир, і хай усі́ бу́дуть здоро́ві. За вас! = I am grateful to you for every day. May there be peace, and may everyone be well. To you!
       - Петро́> Бу́дьмо! Це найкра́щий тост, яки́й я чув. = Cheers! That is the best toast I have heard.
@@ -112,11 +111,11 @@ steps:
       були́: The past form goes with щоб, not with хай.
     why: Хай takes an ordinary future form, here the plural to match усі́.
   - id: 11
-    tiles: Я <вдя́чний ~ вам> за ко́жен день.
+    tiles: Я вдя́чний вам за ко́жен уро́к.
     also:
-      - (Я) <вдя́чний ~ вам ~ за ко́жен день>.
-      - За ко́жен день я <вдя́чний ~ вам>.
-    en: I am grateful to you for every day. (a man speaking)
+      - (Я) <вдя́чний ~ вам ~ за ко́жен уро́к>.
+      - За ко́жен уро́к я <вдя́чний ~ вам>.
+    en: I am grateful to you for every lesson. (a man speaking)
     extra: [вас, для]
     why: As with дя́кую, the person is in the dative and the reason follows за.
     grammar: dative

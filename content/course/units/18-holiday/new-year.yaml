@@ -54,9 +54,9 @@ steps:
     listen: У ме́не є одна́ мрі́я.
     en: I have one dream.
     wrong:
-      - У ме́не була́ одна́ мрі́я.
       - У ме́не є одна́ іде́я.
-      - У ме́не була́ одна́ іде́я.
+      - У те́бе є одна́ мрі́я.
+      - У те́бе є одна́ іде́я.
     why: Мрі́я is a dream in the sense of a hope.
     grammar: having
   - id: 5
@@ -72,7 +72,7 @@ steps:
       - Тара́с> Так, і кіт теж. То́ме, яки́й у те́бе був рік? = Yes, and so is the cat. Tom, what was your year like?
       - Том> Найкра́щий у моє́му житті́. У се́рпні я знав ті́льки «дя́кую», а тепе́р святку́ю з ва́ми. = The best of my life. In August I knew only "thank you", and now I am celebrating with you.
       - Е́мма> А моя́ мрі́я — прочита́ти вели́ку украї́нську кни́жку. А твоя́? = And my dream is to read a big Ukrainian book. What's yours?
-      - Том> Бажа́ю у́спіху! А про свою́ я скажу́ по́тім. = I wish you success! I will tell you about mine later.
+      - Том> Бажа́ю у́спіху! Я впе́внений, що ти змо́жеш. А про свою́ я скажу́ по́тім. = I wish you success! I am sure that you will manage it. I will tell you about mine later.
       - Васи́ль> Двана́дцята! З Нови́м ро́ком! Хай він бу́де кра́щий за мину́лий! = It's twelve! Happy New Year! May it be better than the last!
       - Окса́на> З Нови́м ро́ком, з нови́м ща́стям! = Happy New Year, and new happiness with it!
   - id: 6

@@ -7,9 +7,9 @@ steps:
     meaning: Ми з Окса́ною хо́чемо одружи́тися.
     en: Oksana and I want to get married.
     wrong:
-      - Oksana and he want to get married.
       - Oksana and I have got married.
-      - Oksana and he have got married.
+      - You and Oksana want to get married.
+      - You and Oksana have got married.
     why: Ми з Окса́ною, "we with Oksana", is the usual way to say "Oksana and I".
     grammar: instrumental
   - id: 2
@@ -55,12 +55,13 @@ steps:
   - dialogue: In the kitchen
     lines:
       - Том> Па́ні Іри́но, па́не Васи́лю! Я коха́ю Окса́ну, і ми хо́чемо одружи́тися. = Iryna, Vasyl! I love Oksana, and we want to get married.
+      - Іри́на> Ой! Ви ^впе́внені? Ви ^до́бре поду́мали? = Oh! Are you sure? Have you thought it through?
       - Окса́на> Я вже сказа́ла, що зго́дна. Тепе́р Том — мій нарече́ний. = I have already said yes. Tom is my fiancé now.
       - Том> Але́ ва́ша ві́дповідь для нас ду́же важли́ва. Я прошу́ руки́ ва́шої до́ньки. = But your answer is very important to us. I am asking for your daughter's hand.
       - Іри́на> Яка́ ра́дість! Васи́лю, чому́ ти мовчи́ш? = What a joy! Vasyl, why aren't you saying anything?
       - Васи́ль> Мовчу́, щоб не пла́кати. Я зго́ден. Ті́льки хо́чу, щоб вона́ була́ щасли́ва. = I am keeping quiet so as not to cry. I agree. I only want her to be happy.
       - Том> Я теж. Я вам ду́же вдя́чний. = So do I. I am very grateful to you.
-      - Іри́на> Тре́ба подзвони́ти бабу́сі. Вона́ чека́є на цю новину́ із се́рпня! = We must ring Grandma. She has been waiting for this news since August!
+      - Іри́на> Я хоті́ла б подзвони́ти бабу́сі. Вона́ чека́є на цю новину́ із се́рпня! = I would like to ring Grandma. She has been waiting for this news since August!
   - id: 6
     say: f> Наспра́вді я зго́дна, але́ прошу́ оди́н день, щоб поду́мати.
     en: Actually I agree, but I am asking for one day to think.
@@ -127,7 +128,6 @@ steps:
     right: Су́пер! Віта́ю вас!
     wrong:
       - Ой! Співчува́ю вам!
-      - Ну, оду́жуйте!
     why: Одружи́тися is to get married, which calls for congratulations.
     grammar: wishes
   - id: 12

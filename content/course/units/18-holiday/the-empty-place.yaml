@@ -36,7 +36,6 @@ steps:
     right: Співчува́ю вам.
     wrong:
       - Ви́бачте мені́.
-      - Оду́жуйте, будь ла́ска.
     why: Співчува́ю is the "sorry" of sympathy. Ви́бачте asks to be forgiven.
     grammar: politeness
   - words: [zhyvyi, viiskovyi, viryty]
@@ -132,6 +131,5 @@ steps:
     right: Сла́ва Бо́гу!
     wrong:
       - Сві́тла па́м'ять.
-      - Співчува́ю.
-    why: Живи́й means alive, so this is good news. The other two are for a death.
+    why: Живи́й means alive, so this is good news. Сві́тла па́м'ять is for a death.
     grammar: politeness
