@@ -51,8 +51,6 @@ steps:
     en: I will arrive on Friday.
     wrong:
       - Я пої́ду в п'я́тницю.
-      - Я приї́ду в субо́ту.
-      - Я пої́ду в субо́ту.
     why: При- means arriving and по- means setting off.
   - dialogue: The route
     lines:

@@ -48,7 +48,6 @@ steps:
     wrong:
       маши́ну: Маши́ну is the object form, as in ба́чу маши́ну.
       маши́ні: Маши́ні needs a preposition, as in у маши́ні.
-      маши́на: Маши́на is the dictionary form. "By car" needs an ending.
     why: Маши́на is feminine, so its -а becomes -ою.
   - words: [avtovokzal, kordon, mizhnarodnyi]
   - id: 5
@@ -114,7 +113,6 @@ steps:
     right: Трамва́єм.
     wrong:
       - У трамва́й.
-      - До трамва́я.
     why: Як asks how, and the instrumental alone answers it.
   - id: 12
     type: Це міжнаро́дний аеропо́рт, тому́ тут бага́то літакі́в.

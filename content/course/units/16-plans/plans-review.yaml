@@ -90,8 +90,6 @@ steps:
     right: Only the guitar
     wrong:
       - Only the tablet
-      - Both of them
-      - Neither of them
     why: Візьму́ is "I will take", and зали́шу is "I will leave".
     grammar: aspect
   - id: 9
@@ -160,5 +158,4 @@ steps:
     right: Обов'язко́во подзвоню́.
     wrong:
       - Обов'язко́во подзво́ниш.
-      - Обов'язко́во подзвони́в.
     why: You promise with the я form of the future, подзвоню́.

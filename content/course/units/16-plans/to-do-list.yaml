@@ -57,8 +57,6 @@ steps:
     right: Only the project
     wrong:
       - Only the email
-      - Both of them
-      - Neither of them
     why: Закі́нчив is past, so it is done. Напишу́ is the future of написа́ти.
   - id: 5
     fill: Я обов'язко́во _візьму́_ ша́пку.

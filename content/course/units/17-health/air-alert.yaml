@@ -26,8 +26,6 @@ steps:
     en: It's the all-clear, let's go home.
     wrong:
       - Уже́ обі́д, ході́мо додо́му.
-      - Уже́ відбі́й, іді́ть додо́му.
-      - Уже́ обі́д, іді́ть додо́му.
     why: Відбі́й ends an alert, and ході́мо includes the speaker.
   - id: 3
     fill: Не чека́йте на ліфт, іді́ть _схо́дами_.

@@ -37,6 +37,7 @@ steps:
     wrong:
       рік: After з the holiday needs the instrumental.
       ро́ку: Ро́ку is the genitive, as in пора́ ро́ку.
+      рока́ми: Рока́ми is plural, and there is only one new year.
     why: Holiday greetings are з with the instrumental.
     culture: christmas
   - id: 4

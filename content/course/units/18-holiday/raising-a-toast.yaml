@@ -133,7 +133,7 @@ steps:
     also:
       - (Хай|Неха́й) <(у всьо́му сві́ті|на сві́ті) ~ бу́де мир>!
     en: May there be peace in the world!
-    why: Хай turns a plain statement into a wish, and мир is its subject. Світ is the world, and мир only peace.
+    why: Хай turns a plain statement into a wish, and мир is its subject.
   - id: 14
     say: Шано́вні го́сті, хто хо́че сказа́ти тост?
     en: Dear guests, who wants to make a toast?
