@@ -35,7 +35,6 @@ steps:
     wrong:
       хо́чу: Б needs a past form, not the present.
       хоті́в: Хоті́в is for a man, and it would be followed by би.
-      хоті́лося: Хоті́лося б goes with мені́, not with я.
     why: Б goes with the past form, which shows that the speaker is a woman.
   - id: 4
     fill: У вас ^є но́мер із _балко́ном_?
