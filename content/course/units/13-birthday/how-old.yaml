@@ -3,19 +3,18 @@ situation: You meet Mariia's children, Olia and Maksym, and ask how old they are
 grammar: dative
 steps:
   - words: [doroslyi]
-  - pattern: To me, thirty years
-    text: "Age uses the same dative as liking: **мені́**, **тобі́**, **їй**, **йому́**. The word for years follows the last part of the number: 1 **рік**; 2, 3 or 4 **ро́ки**; everything else, including 11 to 14, **рокі́в**."
+  - pattern: Age is in the dative too
+    text: 'You already know how to [give an age](lesson:how-old-is-she). Its **мені́**, **тобі́**, **їй** and **йому́** are the dative: "to me, thirty years". Remember that the last word of the number decides: 1 **рік**; 2, 3 or 4 **ро́ки**; everything else, including 11 to 14, **рокі́в**.'
     examples:
-      - Скі́льки тобі́ рокі́в? = How old are you?
-      - Мені́ три́дцять рокі́в. = I am thirty years old.
-      - Їй два́дцять чоти́ри ро́ки. = She is twenty-four years old.
+      - Я вже доро́слий, мені́ вісімна́дцять рокі́в. = I am an adult now, I am eighteen.
+      - Вона́ доро́сла, їй два́дцять чоти́ри ро́ки. = She is grown up, she is twenty-four.
   - id: 1
     meaning: Скі́льки їй рокі́в?
     en: How old is she?
     wrong:
       - How old is he?
-      - How old are they?
       - How old are you?
+      - How old are they?
     why: Word for word, this is "how many to her of years".
   - id: 2
     fill: Йому́ чоти́ри _ро́ки_.
@@ -31,17 +30,23 @@ steps:
     ask: How old is the brother?
     right: "21"
     wrong:
-      - "12"
-      - "20"
+      - "22"
       - "31"
+      - "32"
     why: Два́дцять оди́н ends in оди́н, so the word after it is рік.
     grammar: numbers
   - words: [uchen, uchenytsia, klas, dytiachyi-sadok]
   - pattern: Names and nouns in the dative
-    text: "Words in -а or -я change that ending to **-і**: О́л**і**, ма́м**і**. After a vowel it is **-ї**: Марі́**ї**. Most words for men add **-ові** or, just as correctly, **-у**: Макси́м**ові** or Макси́м**у**."
+    text: "Most words in -а or -я change that ending to **-і**: О́л**і**, ма́м**і**. After a vowel it is **-ї**: Марі́**ї**. Before this -і, к turns into ц and г into з: до́нь**ці**, по́дру**зі**. Most words for men add **-ові** or, just as correctly, **-у**: Макси́м**ові** or Макси́м**у**. Soft ones take -еві, -єві or -ю: Андрі́**єві**."
     examples:
       - О́лі ві́сім рокі́в. = Olia is eight years old.
       - Макси́мові чоти́ри ро́ки. = Maksym is four years old.
+      - Мої́й до́ньці сім рокі́в, вона́ учени́ця. = My daughter is seven, she is a schoolgirl.
+    rules:
+      - { words: noun f, from: -а -я, form: dat sg, to: -і -ї, most: true }
+      - { words: noun f, from: -ка, form: dat sg, to: -ці }
+      - { words: noun f, from: -га, form: dat sg, to: -зі }
+      - { words: noun m animate, from: consonant, form: dat sg, to: -ові -у, most: true }
   - id: 4
     fill: _О́лі_ ві́сім рокі́в, вона́ учени́ця.
     en: Olia is eight, she is a schoolgirl.
@@ -55,6 +60,7 @@ steps:
     wrong:
       - Вона́ учени́ця пе́ршого кла́су.
       - Він у́чень п'я́того кла́су.
+      - Вона́ учени́ця п'я́того кла́су.
     why: У́чень is a boy at school. Пе́ршого кла́су means "of the first year".
     grammar: genitive
   - id: 6
@@ -66,6 +72,15 @@ steps:
       - У (|дитя́чий) садо́к <Макси́м ~ хо́дить>.
     why: Макси́м does the going, so his name has no ending. Going somewhere takes у with the accusative.
     grammar: motion
+  - id: 10
+    type: (Мої́й) (до́ньці|дочці́) шість (рокі́в).
+    en: My daughter is six years old.
+    also:
+      - (Моя́) (до́нька|дочка́) ма́є шість рокі́в.
+    why: The daughter is in the dative, where к becomes ц, and моя́ becomes мої́й to match.
+    mistakes:
+      Моя́ до́нька шість рокі́в: Age is "to her", so моя́ до́нька becomes мої́й до́ньці.
+      Мої́й до́нькі шість рокі́в: Before this -і, к turns into ц.
   - words: [pytaty, vidpovidaty]
   - dialogue: Who is the grown-up here?
     lines:
@@ -74,22 +89,18 @@ steps:
       - Том> А тобі́, Макси́ме? Чому́ ти не відповіда́єш? = And you, Maksym? Why aren't you answering?
       - О́ля> Йому́ чоти́ри ро́ки. Він ще мале́нький. = He is four. He is still little.
       - Макси́м> Ні, я доро́слий! Я ходжу́ в дитя́чий садо́к! = No, I am a grown-up! I go to kindergarten!
-      - О́ля> Тепе́р я пита́ю. Скі́льки тобі́ рокі́в? = Now I am asking. How old are you?
+      - О́ля> А тепе́р я пита́ю. Скі́льки тобі́ рокі́в? = And now I am asking. How old are you?
       - Том> Мені́ три́дцять. = I am thirty.
       - О́ля> Три́дцять? Ти ма́йже діду́сь! = Thirty? You are almost a grandpa!
   - id: 7
-    meaning: Вчи́телька пита́є, а у́чні відповіда́ють.
+    meaning: Учи́телька пита́є, а у́чні відповіда́ють.
     en: The teacher asks and the pupils answer.
     wrong:
       - The pupils ask and the teacher answers.
-      - The teacher reads and the pupils rest.
+      - The teacher asks and the pupils write.
+      - The pupils ask and the teacher writes.
     why: Пита́ти is to ask and відповіда́ти is to answer. У́чні is the plural of у́чень.
     grammar: first-conjugation
-  - id: 8
-    tiles: <Ма́ма ~ пита́є>, скі́льки <тобі́ ~ рокі́в>.
-    en: Mum is asking how old you are. (informal)
-    extra: [ти, ро́ки, відповіда́є]
-    why: With скі́льки the word for years is always рокі́в, whatever the answer turns out to be.
   - id: 9
     fill: О́ля вчи́ться в тре́тьому _кла́сі_.
     en: Olia is in the third year at school.
@@ -98,30 +109,41 @@ steps:
       кла́су: Кла́су means "of the class".
     why: В says where she studies, so клас takes the locative ending -і.
     grammar: locative
-  - id: 10
-    type: Мені́ три́дцять (рокі́в).
-    en: I am thirty years old.
+  - id: 14
+    type: (Макси́мові|Макси́му) ма́йже п'ять (рокі́в).
+    en: Maksym is almost five years old.
     also:
-      - (Я) ма́ю три́дцять рокі́в.
-    why: Age takes мені́, and три́дцять is followed by рокі́в.
+      - (Макси́мові|Макси́му) ско́ро (|бу́де) п'ять (рокі́в).
+      - Макси́м ма́є ма́йже п'ять рокі́в.
+    why: A man's name takes -ові or -у for his age.
     mistakes:
-      Я три́дцять рокі́в: Age is "to me", so я becomes мені́.
-      Мені́ три́дцять ро́ки: Ро́ки is only for numbers ending in 2, 3 or 4.
+      Макси́м ма́йже п'ять рокі́в: Age is "to Maksym", so the name takes -ові or -у.
   - id: 11
-    type: Скі́льки <вам ~ рокі́в>?
-    en: How old are you? (polite)
+    type: (|Моє́му) (Бра́тові|Бра́ту) два́дцять (рокі́в). (Він) уже́ доро́слий.
+    en: My brother is twenty years old. He is already grown up.
     also:
-      - Вам скі́льки рокі́в?
-      - Скі́льки (ви) ма́єте рокі́в?
-      - Скі́льки рокі́в (ви) ма́єте?
-    why: Вам is the dative of ви. As in English, ask adults this only when you know them well.
+      - (Мій) брат ма́є два́дцять рокі́в. (Він) уже́ доро́слий.
+      - (|Моє́му) (бра́тові|бра́ту) два́дцять (рокі́в). Він доро́слий уже́.
+    why: Брат takes -ові or -у for his age. With relatives, "my" is often left out.
     mistakes:
-      Скі́льки ви рокі́в: Age takes the dative, so ви becomes вам.
+      Мій брат два́дцять рокі́в. Він уже́ доро́слий: Age takes the dative, so брат becomes бра́тові.
+  - id: 8
+    tiles: <Ма́ма ~ пита́є>, скі́льки <тобі́ ~ рокі́в>.
+    en: Mum is asking how old you are. (informal)
+    extra: [ти, ро́ки, відповіда́є]
+    why: With скі́льки the word for years is always рокі́в, whatever the answer turns out to be.
   - id: 12
-    type: Чому́ (він) не відповіда́є?
-    en: Why isn't he answering?
+    type: Я (пита́ю|запи́тую), (а|але́) він (|мені́) не відповіда́є.
+    en: I am asking, but he isn't answering.
     also:
-      - Чого́ (він) не відповіда́є?
-      - Чому́ не відповіда́є він?
-    why: Він is the one who acts here, so it does not become йому́.
+      - (Я) (його́ пита́ю|пита́ю його́|пита́ю|запи́тую), (а|але́|та) він не відповіда́є (|мені́).
+    why: Я and він both act here, so neither goes into the dative.
     grammar: first-conjugation
+  - id: 13
+    say: f> Скі́льки рокі́в ва́шому си́нові?
+    en: How old is your son?
+    ask: What do you reply?
+    right: Йому́ сім, він уже́ у́чень.
+    wrong:
+      - Їй сім, вона́ вже учени́ця.
+    why: Си́нові is the dative of син, so the reply is about him, with йому́.

@@ -14,8 +14,8 @@ steps:
     en: I like this film.
     wrong:
       - You like this film.
-      - I am watching this film.
       - I like these films.
+      - You like these films.
     why: Word for word, this is "to me appeals this film".
   - id: 2
     listen: Тобі́ ^подо́бається украї́нське кіно́?
@@ -23,13 +23,13 @@ steps:
     wrong:
       - Вам подо́бається украї́нське кіно́?
       - Тобі́ подо́баються украї́нські фі́льми?
+      - Вам подо́баються украї́нські фі́льми?
     why: Тобі́ is "to you" for a friend. Кіно́ is neuter, so the adjective is украї́нське.
   - id: 3
     fill: Мені́ _подо́баються_ старі́ фі́льми.
     en: I like old films.
     wrong:
       подо́бається: That is for one thing, and фі́льми is plural.
-      подо́баюся: Подо́баюся would mean that someone likes me.
     why: The films do the appealing, so the verb is plural.
   - words: [mystetstvo, istoriia, maliuvaty]
   - pattern: He likes, she likes
@@ -41,11 +41,10 @@ steps:
   - id: 4
     say: Йому́ подо́бається істо́рія, а їй — мисте́цтво.
     en: He likes history, and she likes art.
-    ask: Who likes art?
-    right: She does
+    ask: What does she like?
+    right: Art
     wrong:
-      - He does
-      - Both of them do
+      - History
     why: Їй means "to her", and it stands next to мисте́цтво.
     grammar: dative
   - id: 5
@@ -54,7 +53,7 @@ steps:
     wrong:
       Вона́: Вона́ goes with лю́бить. With подо́бається the person who likes is in the dative.
       Її́: Її́ is "her" as an object. Here you need "to her".
-      Їм: Їм means "to them".
+      Він: Він is "he", and the person who likes must be in the dative.
     why: The person who likes something is in the dative, and "to her" is їй.
     grammar: dative
   - id: 6
@@ -69,7 +68,7 @@ steps:
   - words: [naibilshe, napryklad]
   - dialogue: A quiet word with Andrii
     lines:
-      - Том> Андрі́ю, що лю́бить Марі́я? = Andrii, what does Mariia like?
+      - Том> Андрі́ю, ско́ро тре́ба купува́ти подару́нок. Що лю́бить Марі́я? = Andrii, we'll have to buy a present soon. What does Mariia like?
       - Андрі́й> Мисте́цтво. Вона́ чудо́во малю́є. = Art. She draws wonderfully.
       - Том> А кіно́ їй подо́бається? = And does she like cinema?
       - Андрі́й> Так, напри́клад, старі́ украї́нські фі́льми. = Yes, old Ukrainian films, for example.
@@ -79,8 +78,9 @@ steps:
     meaning: Я люблю́ малюва́ти, напри́клад кві́ти.
     en: I love drawing, for example flowers.
     wrong:
-      - I love drawing, most of all flowers.
-      - I love buying things, for example flowers.
+      - I love drawing, especially flowers.
+      - She loves drawing, for example flowers.
+      - She loves drawing, especially flowers.
     why: Напри́клад brings in an example. Люблю́ is a little stronger than подо́бається, and it goes with я.
   - id: 8
     tiles: Що <тобі́ ~ подо́бається ~ найбі́льше>?
@@ -94,12 +94,9 @@ steps:
     en: I like the history of Lviv.
     wrong:
       істо́рію: Істо́рію would follow люблю́. With подо́бається the thing is the subject.
-      істо́рії: That is the plural or the genitive, and neither fits подо́бається here.
+      му́зика: Му́зика is music.
+      му́зику: Му́зику is music, in the form that follows люблю́.
     why: What you like is the subject of подо́бається, so істо́рія keeps its dictionary form.
-  - id: 10
-    dictation: Ти мені́ подо́баєшся.
-    en: I like you.
-    why: Here ти is the one who appeals, so the verb takes the ти ending. Said to someone your own age, it sounds romantic.
   - id: 11
     type: <Мені́ подо́бається ~ мисте́цтво>.
     en: I like art.
@@ -114,6 +111,10 @@ steps:
     mistakes:
       Я подо́баюся мисте́цтво: Я подо́баюся means that someone likes me. Start with мені́ and use подо́бається.
       Я подо́бається мисте́цтво: With подо́бається, я becomes мені́.
+  - id: 10
+    dictation: Ти мені́ подо́баєшся.
+    en: I like you.
+    why: Here ти is the one who appeals, so the verb takes the ти ending. Said to someone your own age, it sounds romantic.
   - id: 12
     type: <Вам ~ ^подо́бається ~ цей фільм>?
     en: Do you like this film? (polite)
@@ -126,11 +127,30 @@ steps:
     mistakes:
       Ви подо́бається цей фільм: With подо́бається, ви becomes вам.
   - id: 13
-    type: Йому́ (не подо́бається малюва́ти|малюва́ти не подо́бається).
-    en: He doesn't like drawing.
+    type: Їй подо́бається малюва́ти, (а|але́) йому́ (— ні|не подо́бається).
+    en: She likes drawing, but he doesn't.
     also:
-      - Малюва́ти йому́ не подо́бається.
-      - (Він) <не лю́бить ~ малюва́ти>.
-      - (Йому́ не подо́бається|Він не лю́бить) малюва́ння.
-      - Малюва́ти він не лю́бить.
-    why: Не stands right before the verb, and the activity stays in its dictionary form.
+      - Їй подо́бається (малюва́ти|малюва́ння), (а|але́|проте́) йому́ (ні|не подо́бається).
+      - (Вона́) лю́бить (малюва́ти|малюва́ння), (а|але́|проте́) він (ні|не лю́бить).
+      - Їй малюва́ти подо́бається, (а|але́) йому́ ні.
+    why: Both people are in the dative, їй and йому́. Ні saves saying the verb again.
+    mistakes:
+      Їй подо́бається малюва́ти, а він ні: The second half still leans on подо́бається, so він becomes йому́.
+  - id: 14
+    type: <Мені́ подо́бається ~ ця су́кня>, (але́|та|ті́льки) вона́ (зана́дто|на́дто) коро́тка.
+    en: I like this dress, but it is too short.
+    also:
+      - <Мені́ подо́бається ~ ця су́кня>, (але́|та|ті́льки) (вона́) закоро́тка.
+      - (Ця су́кня мені́|Мені́ ця су́кня) подо́бається, але́ (вона́) (зана́дто коро́тка|на́дто коро́тка|закоро́тка).
+      - <Мені́ подо́бається ~ це пла́ття>, але́ воно́ (зана́дто коро́тке|на́дто коро́тке|закоро́тке).
+    why: The dress is the subject of подо́бається, so it stays ця су́кня, and "it" is вона́.
+    mistakes:
+      Мені́ подо́бається цю су́кню, але́ вона́ зана́дто коро́тка: What you like is the subject, so it stays ця су́кня.
+  - id: 15
+    say: f> Тобі́ ^подо́бається подорожува́ти?
+    en: Do you like travelling?
+    ask: What do you reply?
+    right: Так, ду́же подо́бається.
+    wrong:
+      - Так, ду́же подо́баються.
+    why: An activity counts as one thing, so the reply repeats подо́бається.

@@ -9,6 +9,7 @@ steps:
     wrong:
       I remember, it is in March.: March is бе́резень, with б at the start.
       I think it is in September.: '"I think" is ду́маю.'
+      I think it is in March.: Пам'ята́ю is "I remember", and ве́ресень is September.
     why: Пам'ята́ю is "I remember", and у ве́ресні is "in September".
     grammar: locative
   - id: 2
@@ -16,7 +17,8 @@ steps:
     en: In July we are going to the village.
     wrong:
       - У се́рпні ми ї́демо в село́.
-      - У сі́чні ми ї́демо в село́.
+      - У ли́пні ми ї́демо в мі́сто.
+      - У се́рпні ми ї́демо в мі́сто.
     why: Ли́пень, July, becomes ли́пні after у, like the other months in -ень.
     grammar: locative
   - id: 3
@@ -24,8 +26,8 @@ steps:
     en: Grandpa's birthday is on the second of August.
     wrong:
       се́рпні: Се́рпні goes after у, when no day is given.
-      се́рпень: After a day the month needs the genitive.
-      сі́чня: Сі́чня is "of January".
+      ли́пня: Ли́пня is "of July".
+      ли́пні: That is July, in the form that goes after у.
     why: After the day, се́рпень becomes се́рпня, "of August".
   - words: [zhovten, lystopad, hruden]
   - id: 4
@@ -35,7 +37,6 @@ steps:
     right: In December
     wrong:
       - In November
-      - In October
     why: А в Андрі́я starts the second half, and у гру́дні is "in December".
     grammar: locative
   - id: 5
@@ -54,6 +55,32 @@ steps:
       - Яке́ сього́дні число́? = What is the date today?
       - Сього́дні тридця́те жо́втня. = Today is the thirtieth of October.
       - Я ї́ду додо́му пе́ршого листопа́да. = I am going home on the first of November.
+  - id: 6
+    fill: За́втра _тридця́те_ ве́ресня.
+    en: Tomorrow is the thirtieth of September.
+    wrong:
+      тридця́тий: The day agrees with число́, which is neuter.
+      трина́дцяте: That is the thirteenth.
+      трина́дцятий: That is "thirteenth", and it is masculine.
+    why: When you name the date, the day is neuter, to match число́.
+  - id: 7
+    meaning: Це ду́же важли́вий день.
+    en: It is a very important day.
+    wrong:
+      It is a very hard day.: '"Hard" or "heavy" is важки́й.'
+      It is a very important month.: A month is мі́сяць.
+      It is a very hard month.: That would be важки́й мі́сяць.
+    why: Важли́вий means "important". It is masculine here, like день.
+    grammar: adjectives
+  - id: 12
+    type: <Сього́дні ~ вівто́рок>, дев'ятна́дцяте жо́втня.
+    en: Today is Tuesday, the nineteenth of October.
+    also:
+      - Сього́дні дев'ятна́дцяте жо́втня, вівто́рок.
+    why: You are naming the date, so the day is neuter, and the month is "of October".
+    mistakes:
+      Сього́дні вівто́рок, дев'ятна́дцятий жо́втня: The day agrees with the unspoken число́, so it ends in -е.
+      Сього́дні вівто́рок, дев'ятна́дцяте жо́втень: The month needs the genitive, жо́втня.
   - dialogue: Only eight days left
     lines:
       - Окса́на> Ти ^пам'ята́єш, коли́ в бабу́сі день наро́дження? = Do you remember when Grandma's birthday is?
@@ -61,22 +88,7 @@ steps:
       - Окса́на> Пра́вильно. Це ду́же важли́ва да́та. А в Марі́ї? = Right. It is a very important date. And Mariia's?
       - Том> Двадця́того жо́втня. А яке́ сього́дні число́? = On the twentieth of October. And what is the date today?
       - Окса́на> Двана́дцяте. = The twelfth.
-      - Том> Вже? А в нас нема́є подару́нка! = Already? And we have no present!
-  - id: 6
-    fill: Сього́дні _тридця́те_ ве́ресня.
-    en: Today is the thirtieth of September.
-    wrong:
-      тридця́тий: The day agrees with число́, which is neuter.
-      три́дцять: Три́дцять is "thirty". A date needs "thirtieth".
-    why: "When you name the date, the day is neuter: тридця́те."
-  - id: 7
-    meaning: Це ду́же важли́вий день.
-    en: It is a very important day.
-    wrong:
-      It is a very hard day.: '"Hard" or "heavy" is важки́й.'
-      It is a very happy day.: '"Happy" is щасли́вий.'
-    why: Важли́вий means "important". It is masculine here, like день.
-    grammar: adjectives
+      - Том> Ой, то́бто прибли́зно че́рез ти́ждень? А в нас нема́є подару́нка! = Oh, so it is in about a week? And we have no present!
   - id: 8
     tiles: <Том ~ ї́де додо́му ~ пе́ршого листопа́да>.
     en: Tom is going home on the first of November.
@@ -86,6 +98,46 @@ steps:
       - Додо́му Том ї́де пе́ршого листопа́да.
       - Пе́ршого листопа́да Том додо́му ї́де.
     why: Something happens on this date, so the day ends in -ого.
+  - id: 11
+    type: (Я) пам'ята́ю мі́сяць, (але́|а) не пам'ята́ю (да́ти|да́ту|числа́|число́).
+    en: I remember the month, but I don't remember the date.
+    also:
+      - Мі́сяць (я) пам'ята́ю, (а|але́) (да́ти|да́ту|числа́|число́) (не пам'ята́ю|ні).
+      - (Я) пам'ята́ю мі́сяць, (а|але́) (да́ти|да́ту|числа́|число́) (не пам'ята́ю|ні).
+      - (Я) пам'ята́ю мі́сяць, але́ (я не пам'ята́ю|не) (да́ту|да́ти|число́|числа́).
+    why: After не an object often goes into the genitive, да́ти, but да́ту is right too. Families do notice who remembers.
+    mistakes:
+      Я пам'ята́ю мі́сяць, але́ не пам'ята́ю да́та: Да́та is the object here, so its ending changes.
+    grammar: accusative
+    culture: birthdays
+  - id: 15
+    tiles: Весі́лля вже ско́ро, чотирна́дцятого ве́ресня.
+    en: The wedding is quite soon, on the fourteenth of September.
+    extra: [чотирна́дцяте, ве́ресні]
+    also:
+      - Уже́ ско́ро весі́лля, чотирна́дцятого ве́ресня.
+      - Весі́лля чотирна́дцятого ве́ресня, уже́ ско́ро.
+    why: Something happens on this date, so the day ends in -ого.
+  - id: 14
+    say: f> Яке́ за́втра число́?
+    en: What is the date tomorrow?
+    ask: What do you reply?
+    right: Чотирна́дцяте.
+    wrong:
+      - Понеді́лок.
+      - Пів на дев'я́ту.
+      - Два́дцять хвили́н.
+    why: Число́ asks for the day of the month, and the answer is neuter to match it.
+  - id: 13
+    type: Вісімна́дцяте гру́дня — (|це) <важли́ва да́та ~ для нас>.
+    en: The eighteenth of December is an important date for us.
+    also:
+      - Для нас вісімна́дцяте гру́дня — (|це) важли́ва да́та.
+      - Вісімна́дцяте гру́дня — (|це) важли́ва для нас да́та.
+      - Вісімна́дцяте гру́дня для нас — це важли́ва да́та.
+    why: The date is being named, so it is вісімна́дцяте. Важли́ва agrees with да́та.
+    mistakes:
+      Вісімна́дцятого гру́дня важли́ва да́та для нас: The ending -ого means "on". To name the date, use -е.
   - id: 9
     dictation: Три́дцять пе́рше гру́дня.
     en: The thirty-first of December.
@@ -102,24 +154,3 @@ steps:
     why: Число́ is neuter, so the question word is яке́.
     mistakes:
       Що сього́дні число́: Ukrainian asks "which number", with яке́.
-  - id: 11
-    type: (Ти/Ви) (^пам'ята́єш/пам'ята́єте) да́ту?
-    en: Do you remember the date?
-    also:
-      - (|Чи) (ти/ви) (пам'ята́єш/пам'ята́єте) (да́ту|число́)?
-      - (|Чи) (пам'ята́єш|пам'ята́єте) (да́ту|число́)?
-      - Чи (пам'ята́єш/пам'ята́єте) (ти/ви) (да́ту|число́)?
-      - (Ти/Ви) (да́ту|число́) (пам'ята́єш/пам'ята́єте)?
-      - (Да́ту|Число́) (пам'ята́єш|пам'ята́єте)?
-    why: Да́та is what you remember, so it becomes да́ту. Families do notice who remembers.
-    mistakes:
-      Ти пам'ята́єш да́та: Да́та is the object here, so it ends in -у.
-    grammar: accusative
-    culture: birthdays
-  - id: 12
-    type: <Сього́дні ~ двадця́те жо́втня>.
-    en: Today is the twentieth of October.
-    why: You are naming the date, so the day is neuter, and the month is "of October".
-    mistakes:
-      Сього́дні двадця́тий жо́втня: The day agrees with the unspoken число́, so it ends in -е.
-      Сього́дні двадця́те жо́втень: The month needs the genitive, жо́втня.
