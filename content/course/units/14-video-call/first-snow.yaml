@@ -7,8 +7,9 @@ steps:
     meaning: У нас па́дає пе́рший сніг!
     en: The first snow is falling here!
     wrong:
-      - The first snow fell here!
-      - It is raining here again!
+      - The first snow has fallen here!
+      - The last snow is falling here!
+      - The last snow has fallen here!
     why: 'Па́дає is the present of па́дати. Snow can also "go", like rain: іде́ сніг.'
     grammar: first-conjugation
   - id: 2
@@ -17,6 +18,7 @@ steps:
     wrong:
       па́дала: The verb agrees with сніг, not with ніч.
       па́дало: Па́дало is neuter, and сніг is masculine.
+      па́дали: Па́дали is plural, and сніг is singular.
     why: Сніг is the subject and it is masculine, so the past ends in -в.
   - id: 3
     say: У Ки́єві ще о́сінь, а в Кана́ді вже зима́.
@@ -25,7 +27,6 @@ steps:
     right: Autumn
     wrong:
       - Winter
-      - The same as in Canada
     why: Ще о́сінь is "still autumn", and вже зима́ is "already winter".
     grammar: time
   - id: 4
@@ -34,7 +35,17 @@ steps:
     wrong:
       був: О́сінь ends in a soft consonant, but it is feminine.
       було́: Було́ goes with те́пло when there is no subject. Here the subject is о́сінь.
+      були́: Були́ is plural, and о́сінь is singular.
     why: О́сінь is feminine, so it takes була́ and те́пла.
+  - id: 11
+    type: <(Па́дає|Іде́) ~ сніг>. Це (|вже) спра́вжня зима́!
+    en: It is snowing. This is a real winter!
+    also:
+      - (Сніжи́ть|Па́дає сніг|Іде́ сніг). (|Це|Оце́|От) спра́вжня зима́!
+    why: The snow is the subject, and it either falls or "goes". Зима́ is feminine, so it takes спра́вжня.
+    mistakes:
+      Це па́дає сніг. Це спра́вжня зима́: Weather sentences need no word for "it".
+    grammar: first-conjugation
   - words: [temperatura, hradus, minus, plius]
   - pattern: Degrees
     text: 'Degrees are Celsius and are counted like years: 1 гра́дус, 2 to 4 гра́дус**и**, 5 to 20 гра́дус**ів**. In everyday talk people say only плюс or мі́нус and the number. "Outside" is **на ву́лиці**, literally "in the street".'
@@ -48,6 +59,7 @@ steps:
     wrong:
       - Сього́дні мі́нус два́дцять.
       - Сього́дні плюс двана́дцять.
+      - Сього́дні плюс два́дцять.
     why: Двана́дцять, twelve, has -на- in the middle. Два́дцять is twenty.
     grammar: numbers
   - id: 6
@@ -58,23 +70,6 @@ steps:
       гра́дус: Гра́дус goes with 1.
     why: From five to twenty the form is гра́дусів.
     grammar: numbers
-  - dialogue: Call that winter?
-    lines:
-      - Том> Па́не Васи́лю, у нас учо́ра па́дав пе́рший сніг! = Vasyl, we had our first snow yesterday!
-      - Васи́ль> Уже́? А яка́ температу́ра? = Already? And what is the temperature?
-      - Том> За́раз мі́нус п'ять, а вночі́ було́ мі́нус двана́дцять. = Minus five now, and in the night it was minus twelve.
-      - Васи́ль> А в нас ще о́сінь, плюс чоти́ри гра́дуси. = And here it is still autumn, plus four degrees.
-      - Том> Вам ^подо́бається зима́? = Do you like winter?
-      - Васи́ль> Я воді́й, То́ме. Я люблю́ сніг ті́льки на фо́то. = I am a driver, Tom. I love snow only in photos.
-  - id: 7
-    say: За́раз мі́нус п'ять, а вночі́ було́ мі́нус двана́дцять.
-    en: It is minus five now, and in the night it was minus twelve.
-    ask: How cold was it in the night?
-    right: Minus 12
-    wrong:
-      - Minus 5
-      - Minus 20
-    why: Було́ marks the part about the past, the night.
   - id: 8
     tiles: Яка́ <вчо́ра ~ була́ ~ температу́ра>?
     en: What was the temperature yesterday?
@@ -82,48 +77,54 @@ steps:
     also:
       - Вчо́ра яка́ <була́ ~ температу́ра>?
     why: Температу́ра is feminine, and both яка́ and була́ agree with it.
-  - id: 9
-    tiles: <У Кана́ді ~ було́ бага́то сні́гу>.
-    en: There was a lot of snow in Canada.
-    extra: [сніг, був]
-    also:
-      - <У Кана́ді ~ сні́гу> було́ бага́то.
-      - У Кана́ді бага́то <сні́гу ~ було́>.
-      - Бага́то сні́гу було́ в Кана́ді.
-      - Було́ в Кана́ді бага́то сні́гу.
-      - Сні́гу було́ бага́то в Кана́ді.
-      - У Кана́ді було́ сні́гу бага́то.
-      - Бага́то сні́гу в Кана́ді було́.
-    why: Бага́то takes the genitive, сні́гу, and with a quantity "was" is було́.
   - id: 10
     dictation: Плюс два гра́дуси.
     en: Plus two degrees.
     why: Два is followed by гра́дуси.
     grammar: numbers
-  - id: 11
-    type: <(Па́дає|Іде́|Йде) ~ сніг>.
-    en: It is snowing.
+  - dialogue: Call that winter?
+    lines:
+      - Том> Па́не Васи́лю, у нас учо́ра па́дав пе́рший сніг! = Vasyl, we had our first snow yesterday!
+      - Васи́ль> Уже́? А яка́ температу́ра? = Already? And what is the temperature?
+      - Том> За́раз мі́нус п'ять, а вночі́ було́ мі́нус двана́дцять. = Minus five now, and in the night it was minus twelve.
+      - Васи́ль> А в нас ще о́сінь, плюс чоти́ри гра́дуси. = And here it is still autumn, plus four degrees.
+      - Том> А в сі́чні й лю́тому в Ки́єві бага́то сні́гу? = And is there a lot of snow in Kyiv in January and February?
+      - Васи́ль> Так. Мину́лого ро́ку, напри́клад, він лежа́в до бе́резня. = Yes. Last year, for example, it lay until March.
+      - Том> Вам ^подо́бається зима́? = Do you like winter?
+      - Васи́ль> Я воді́й, То́ме. Я люблю́ сніг ті́льки на фо́то. = I am a driver, Tom. I love snow only in photos.
+  - id: 7
+    say: Уде́нь було́ плюс три, а вночі́ — мі́нус сім.
+    en: It was plus three in the daytime, and minus seven in the night.
+    ask: What was it in the night?
+    right: Minus 7
+    wrong:
+      - Minus 3
+      - Plus 7
+      - Plus 3
+    why: А вночі́ starts the half about the night, and було́ serves for both halves.
+  - id: 9
+    tiles: <У лю́тому ~ було́ бага́то сні́гу>.
+    en: There was a lot of snow in February.
+    extra: [сніг, був, лю́тий]
     also:
-      - (За́раз|Надво́рі|На ву́лиці) (па́дає|іде́|йде) сніг.
-      - Сніжи́ть.
-    why: The snow is the subject, and it either falls or "goes".
-    mistakes:
-      Це па́дає сніг: Weather sentences need no word for "it".
-    grammar: first-conjugation
+      - <У лю́тому ~ сні́гу> було́ бага́то.
+      - У лю́тому (бага́то сні́гу було́|було́ сні́гу бага́то).
+      - (Бага́то сні́гу було́|Сні́гу було́ бага́то) в лю́тому.
+    why: Бага́то takes the genitive, сні́гу, and with a quantity "was" is було́.
   - id: 12
-    type: (Я) <люблю́ ~ зи́му>.
-    en: I love winter.
+    type: Я люблю́ о́сінь, (але́|а|та) (|я) не люблю́ (зи́му|зими́).
+    en: I love autumn, but I don't love winter.
     also:
-      - Мені́ (|ду́же) подо́бається зима́.
-      - (Я) (ду́же люблю́|обо́жнюю) зи́му.
-      - Зи́му я люблю́.
-      - <Зима́ ~ мені́> (|ду́же) подо́бається.
-    why: As an object зима́ becomes зи́му, and the stress moves to the front.
+      - Люблю́ о́сінь, (а|але́|та) не люблю́ (зи́му|зими́).
+      - (Я) люблю́ о́сінь, (а|але́) (зи́му|зими́) (не люблю́|ні).
+      - О́сінь (я) люблю́, (а|але́) (зи́му|зими́) (не люблю́|ні).
+      - Мені́ подо́бається о́сінь, (а|але́) (не подо́бається зима́|зима́ ні|зима́ не подо́бається).
+    why: As an object о́сінь does not change, but зима́ becomes зи́му, with the stress at the front.
     mistakes:
-      Я люблю́ зима́: After люблю́ you need the accusative, зи́му.
+      Я люблю́ о́сінь, але́ не люблю́ зима́: After люблю́ you need the accusative, зи́му.
     grammar: accusative
   - id: 13
-    type: <Вчо́ра ~ було́ мі́нус де́сять (|гра́дусів)>.
+    type: <Учо́ра ~ було́ мі́нус де́сять (|гра́дусів)>.
     en: It was minus ten yesterday.
     also:
       - Вчо́ра (температу́ра була́|була́ температу́ра) мі́нус де́сять (|гра́дусів).
@@ -134,3 +135,22 @@ steps:
       - Температу́ра вчо́ра була́ мі́нус де́сять (|гра́дусів).
       - Вчо́ра мі́нус де́сять (|гра́дусів) було́.
     why: A temperature in the past takes було́, like хо́лодно.
+  - id: 15
+    tiles: У гру́дні <потрі́бні ~ шарф і рукави́ці>.
+    en: In December you need a scarf and mittens.
+    extra: [потрі́бна, гру́день]
+    also:
+      - У гру́дні <потрі́бні ~ рукави́ці й шарф>.
+      - (Шарф і рукави́ці|Рукави́ці й шарф) потрі́бні в гру́дні.
+      - Потрі́бні шарф і рукави́ці в гру́дні.
+    why: There are several things, so the word is потрі́бні.
+    grammar: modals
+  - id: 14
+    say: f> Скі́льки гра́дусів на ву́лиці?
+    en: How many degrees is it outside?
+    ask: What do you reply?
+    right: Ма́йже мі́нус п'ятна́дцять.
+    wrong:
+      - Ма́йже пів на одина́дцяту.
+      - Прибли́зно со́рок хвили́н.
+    why: Гра́дусів asks for the temperature, and мі́нус with a number gives it.

@@ -10,52 +10,83 @@ steps:
       - Я суму́ю за тобо́ю. = I miss you.
       - Ми суму́ємо за ва́ми. = We miss you all.
   - id: 1
-    meaning: f> Я ду́же суму́ю за тобо́ю.
-    en: I miss you very much.
+    meaning: f> Ми ду́же суму́ємо за тобо́ю.
+    en: We miss you very much.
     wrong:
+      - I miss you very much.
+      - We love you very much.
       - I love you very much.
-      - You miss me very much.
-      - I am waiting for you.
-    why: Суму́ю alone is "I am sad". With за тобо́ю it is "I miss you".
+    why: Суму́ємо alone is "we are sad". With за тобо́ю it is "we miss you".
     grammar: first-conjugation
   - id: 2
-    say: Я тебе́ коха́ю.
-    en: I love you.
-    ask: Who would you say this to?
-    right: Your partner
+    say: Я так тебе́ коха́ю!
+    en: I love you so much!
+    ask: Who is he speaking to?
+    right: His girlfriend
     wrong:
-      - Your partner's grandmother
-      - A good friend
+      - His grandmother
+      - His daughter
     why: Коха́ти is only for romantic love. Relatives and friends get я тебе́ люблю́.
     culture: saying-love
+  - id: 5
+    fill: Том _коха́є_ Окса́ну.
+    en: Tom is in love with Oksana.
+    wrong:
+      коха́ю: Коха́ю goes with я.
+      суму́є: Суму́є is "is sad", and it takes no direct object.
+      суму́ю: Суму́ю is "I am sad".
+    why: Коха́є takes a direct object, Окса́ну.
+    culture: saying-love
+  - id: 7
+    fill: Ми всі суму́ємо за _ва́ми_.
+    en: We all miss you. (polite)
+    wrong:
+      вас: Вас follows обійма́ю. With суму́ю the set piece is за ва́ми.
+      вам: Вам is "to you" and never follows за.
+      ви: Ви is only ever the subject.
+    why: За ва́ми is the polite or plural partner of за тобо́ю.
+  - id: 10
+    type: Я теж <тебе́ ~ (коха́ю|люблю́)>.
+    en: I love you too. (to your partner)
+    also:
+      - (Я тебе́ (теж|тако́ж)|І я тебе́|Я тако́ж тебе́|Теж тебе́) (коха́ю|люблю́).
+      - (Я) <тебе́ ~ (коха́ю|люблю́)> (теж|тако́ж).
+    why: Тебе́ usually goes before the verb here. Коха́ю leaves no doubt about what kind of love it is.
+    mistakes:
+      Я теж тобі́ коха́ю: Коха́ти takes a direct object, тебе́.
+    culture: saying-love
+  - pattern: Passing on a hug
+    text: "To send love through someone, just say who you hug or kiss. Verbs in -ува́ти lose -ва- in the present: цілу́**ю**, суму́**ю**. Обійма́ти keeps its а: обійма́**ю**."
+    examples:
+      - Обійма́ю ма́му й та́та! = Hugs to Mum and Dad!
+      - Бабу́ся тебе́ цілу́є. = Grandma sends you a kiss.
   - id: 3
-    fill: Обійма́ю і цілу́ю _тебе́_!
+    fill: Обійма́ю й цілу́ю _тебе́_!
     en: Hugs and kisses to you!
     wrong:
       тобі́: These verbs take a direct object, not the dative.
       тобо́ю: Тобо́ю belongs after за, with суму́ю.
+      ти: Ти is only ever the subject.
     why: Word for word, this is "I hug and kiss you", and тебе́ is the object of both.
-  - pattern: Was writing, or wrote it?
-    text: "**Писа́в** tells of the activity, and **написа́в** tells that the thing got written. The person you write to is in the dative. As an object, лист often takes -а: написа́ти лист**а́**."
-    examples:
-      - Я писа́в ці́лий ве́чір. = I was writing all evening.
-      - Я написа́в тобі́ листа́. = I have written you a letter.
   - id: 4
-    listen: Я люблю́ отри́мувати листи́.
-    en: I love getting letters.
+    listen: f> Ді́ти вас обійма́ють.
+    en: The children send you a hug.
     wrong:
-      - Я люблю́ писа́ти листи́.
-      - Я люблю́ отри́мувати повідо́млення.
-    why: Отри́мувати is to receive. The plural листи́ is stressed on its ending.
-    grammar: plurals
-  - id: 5
-    fill: Окса́на _написа́ла_ мені́ повідо́млення.
-    en: Oksana has written me a message.
-    wrong:
-      написа́в: Написа́в is for a man.
-      написа́ло: The verb agrees with Окса́на, not with повідо́млення.
-    why: Окса́на wrote it, so the past ends in -ла.
-    grammar: past
+      - Ді́ти вас цілу́ють.
+      - Ді́ти нас обійма́ють.
+      - Ді́ти нас цілу́ють.
+    why: Вас is the object of обійма́ють, "they hug".
+  - id: 9
+    tiles: <Бабу́ся ~ вас ~ обійма́є>.
+    en: Grandma sends you all a hug.
+    extra: [вам, обійма́ю]
+    why: Ukrainian says simply that she hugs you, with вас as the object.
+  - id: 8
+    tiles: (Я) <слу́хаю ~ на́шу пі́сню> й суму́ю.
+    en: I listen to our song and feel sad.
+    extra: [на́ша, пі́сня, суму́є]
+    why: Without за тобо́ю, суму́ю is simply "I feel sad".
+    grammar: accusative
   - dialogue: You hang up first
     lines:
       - Окса́на> У нас уже́ ніч. Мені́ тре́ба спа́ти. = It is night here already. I need to sleep.
@@ -66,63 +97,56 @@ steps:
       - Том> Я так суму́ю за тобо́ю! = I miss you so much!
       - Окса́на> І я за тобо́ю. Обійма́ю, цілу́ю. На добра́ніч! = And I miss you. Hugs and kisses. Good night!
   - id: 6
-    say: f> Зазвича́й я отри́мую ті́льки повідо́млення.
-    en: I usually get only messages.
-    ask: What does Oksana usually get?
-    right: Messages
+    say: f> Я суму́ю за тобо́ю. А ти?
+    en: I miss you. Do you miss me?
+    ask: What do you reply?
+    right: Я теж, особли́во вве́чері.
     wrong:
-      - Letters
-      - Presents
-    why: Отри́мую is "I get". Повідо́млення looks the same in the singular and the plural.
-    grammar: first-conjugation
-  - id: 7
-    fill: Ми всі суму́ємо за _ва́ми_.
-    en: We all miss you. (polite)
-    wrong:
-      вас: Вас follows обійма́ю. With суму́ю the set piece is за ва́ми.
-      вам: Вам is "to you" and never follows за.
-    why: За ва́ми is the polite or plural partner of за тобо́ю.
-  - id: 8
-    tiles: (Я) <написа́в ~ тобі́> листа́.
-    en: I have written you a letter. (a man speaking)
-    extra: [тебе́, написа́ла]
-    also:
-      - (Я) (написа́в листа́ тобі́|тобі́ листа́ написа́в|листа́ тобі́ написа́в).
-    why: The letter is finished, so the verb is написа́в, and it went "to you", тобі́.
-    grammar: past
-  - id: 9
-    tiles: <Бабу́ся ~ вас ~ обійма́є>.
-    en: Grandma sends you all a hug.
-    extra: [вам, обійма́ю]
-    why: Ukrainian says simply that she hugs you, with вас as the object.
-  - id: 10
-    type: (Я) <тебе́ ~ (коха́ю|люблю́)>.
-    en: I love you. (to your partner)
-    why: Тебе́ usually goes before the verb here. Коха́ю leaves no doubt about what kind of love it is.
-    mistakes:
-      Я тобі́ коха́ю: Коха́ти takes a direct object, тебе́.
-    culture: saying-love
+      - Я теж, о пів на во́сьму.
+      - Дя́кую, уже́ не тре́ба.
+    why: Я теж is "so do I", and особли́во вве́чері says when it is worst.
   - id: 11
-    type: (Я) <(суму́ю|скуча́ю) ~ за тобо́ю>.
-    en: I miss you. (informal)
+    type: (Я) (суму́ю|скуча́ю) за тобо́ю, (бо|тому́ що) ти (ду́же|так) дале́ко.
+    en: I miss you, because you are very far away. (informal)
     also:
-      - (Я) <(ску́чив|ску́чила) ~ за тобо́ю>.
-      - (Я) суму́ю (без те́бе|по тобі́).
-      - Мені́ <тебе́ ~ (браку́є|не вистача́є)>.
-      - (Я) тужу́ за тобо́ю.
-      - За тобо́ю я суму́ю.
-    why: "The person you miss comes after за: за тобо́ю."
+      - (Я) за тобо́ю (суму́ю|скуча́ю), (бо|тому́ що|а́дже) ти ду́же дале́ко.
+      - ((Я) (ску́чив|ску́чила) за тобо́ю|Мені́ тебе́ (браку́є|не вистача́є)|(Я) суму́ю (без те́бе|по тобі́)), (бо|тому́ що) ти ду́же дале́ко.
+    why: The person you miss comes after за, as за тобо́ю.
     mistakes:
-      Я суму́ю тебе́: Сумува́ти takes no direct object. Say за тобо́ю.
-      Я суму́ю за те́бе: With суму́ю, за is followed by тобо́ю.
+      Я суму́ю тебе́, бо ти ду́же дале́ко: Сумува́ти takes no direct object. Say за тобо́ю.
+      Я суму́ю за те́бе, бо ти ду́же дале́ко: With суму́ю, за is followed by тобо́ю.
+  - id: 15
+    tiles: Мені́ потрі́бно <щодня́ ~ чу́ти твій го́лос>.
+    en: I need to hear your voice every day. (informal)
+    extra: [я, твоя́]
+    also:
+      - Мені́ щодня́ потрі́бно чу́ти твій го́лос.
+      - Щодня́ мені́ потрі́бно чу́ти твій го́лос.
+    why: The person who needs is in the dative, мені́.
+    grammar: modals
+  - id: 13
+    type: Ма́ма (ка́же|гово́рить), що (|вона́) <(суму́є|скуча́є) ~ за ва́ми>.
+    en: Mum says that she misses you. (polite)
+    also:
+      - Ма́ма (ка́же|гово́рить), що ((|вона́) <ску́чила ~ за ва́ми>|їй вас (браку́є|не вистача́є)).
+    why: The second half needs no вона́, since суму́є shows who it is.
+    mistakes:
+      Ма́ма ка́же, що суму́є вас: Сумува́ти takes no direct object. Say за ва́ми.
   - id: 12
-    type: (Дя́кую|Спаси́бі) за (|твоє́|ва́ше) повідо́млення.
-    en: Thank you for the message.
+    type: Уже́ пі́зно. <Цілу́ю ~ тебе́>, (на добра́ніч|добра́ніч|спокі́йної но́чі)!
+    en: It's already late. Kisses, and good night! (informal)
     also:
-      - (Я) дя́кую (|тобі́|вам) за повідо́млення.
-      - (Дя́кую|Спаси́бі) (тобі́/вам) за (твоє́/ва́ше) повідо́млення.
-      - Спаси́бі (тобі́|вам) за повідо́млення.
-    why: Thanks "for" something is за with the accusative, which here looks like the dictionary form.
+      - <Уже́ ~ пі́зно>. (Цілу́ю|Я тебе́ цілу́ю|Я цілу́ю тебе́|Цілу́ю тебе́) (|і) (на добра́ніч|добра́ніч|спокі́йної но́чі)!
+    why: Where English sends kisses, Ukrainian says "I kiss you".
     mistakes:
-      Дя́кую для повідо́млення: Для is for who gets something. Thanks takes за.
-    grammar: accusative
+      Уже́ пі́зно. Цілува́ю тебе́, на добра́ніч: The -ва- drops out in the present, which leaves цілу́ю.
+  - id: 14
+    say: f> Ну все, обійма́ю! До зв'язку́!
+    en: Right, hugs! Speak soon!
+    ask: What do you reply?
+    right: Цілу́ю, па-па́!
+    wrong:
+      - Алло́, це хто? Я вас не чу́ю.
+      - Приві́т, як спра́ви?
+    why: Ну все signals the end of a call, so you say goodbye too.
+    culture: long-goodbyes
