@@ -398,7 +398,7 @@ bluzka:
   en: [blouse]
   sg: блу́зка, блу́зки, блу́зці, блу́зку, блу́зкою, блу́зці, блу́зко
   pl: блу́зки, блу́зок, блу́зкам, блу́зки, блу́зками, блу́зках, блу́зки
-  example: Мо́жна примі́ряти цю блу́зку? = May I try on this blouse?
+  example: Мо́жна ^примі́ряти цю блу́зку? = May I try on this blouse?
 zanadto:
   uk: зана́дто
   pos: adverb
@@ -432,5 +432,5 @@ volossia:
 yakraz:
   uk: якра́з
   pos: adverb
-  en: [just right, just now]
+  en: [just right, exactly]
   example: Дя́кую, так якра́з до́бре. = Thanks, that's just right.

@@ -207,7 +207,7 @@ tretii:
   en: [third]
   example: Це вже тре́тій пиріжо́к! = That is the third pie already!
   moreExamples:
-    - Тре́тій по́верх чи шо́стий? Я не зна́ю. = The third floor or the sixth? I don't know.
+    - ^Тре́тій по́верх чи шо́стий? Я не зна́ю. = The third floor or the sixth? I don't know.
   note: Its endings are soft, like those of си́ній.
 chetvertyi:
   uk: четве́ртий
@@ -216,7 +216,7 @@ chetvertyi:
   en: [fourth]
   example: Наш буди́нок четве́ртий. = Our building is the fourth one.
   moreExamples:
-    - Ви живете́ на четве́ртому по́версі чи на п'я́тому? = Do you live on the fourth floor or on the fifth?
+    - Ви живете́ на ^четве́ртому по́версі чи на п'я́тому? = Do you live on the fourth floor or on the fifth?
 piatyi:
   uk: п'я́тий
   pos: numeral
@@ -475,7 +475,7 @@ pidizd:
   en: [entrance (of a block of flats)]
   sg: під'ї́зд, під'ї́зду, під'ї́зду|під'ї́здові, під'ї́зд, під'ї́здом, під'ї́зді, під'ї́зде
   pl: під'ї́зди, під'ї́здів, під'ї́здам, під'ї́зди, під'ї́здами, під'ї́здах, під'ї́зди
-  example: Це дру́гий під'ї́зд? = Is this the second entrance?
+  example: Це ^дру́гий під'ї́зд? = Is this the second entrance?
   note: A block has several, each with its own stairs, so an address often names one.
 ostannii:
   uk: оста́нній

@@ -447,8 +447,6 @@ nastupnyi:
   pos: adjective
   en: [next, following]
   example: Яка́ насту́пна зупи́нка? = What is the next stop?
-  moreExamples:
-    - Яка́ насту́пна зупи́нка? = What is the next stop?
 dvadtsiatyi:
   uk: двадця́тий
   pos: numeral

@@ -111,7 +111,7 @@ steps:
   - id: 15
     tiles: За́втра особли́вий день, тому́ (я) <одяга́ю ~ вишива́нку>.
     en: Tomorrow is a special day, so I am putting on a vyshyvanka.
-    extra: [особли́ва, бо]
+    extra: [особли́ва, чому́]
     why: Тому́ on its own is "so", and brings in the result. The present tense serves for a plan.
     grammar: linking
   - id: 12

@@ -19,7 +19,7 @@ steps:
       - Де тут чолові́чий о́дяг?
     why: Жіно́чий comes from жі́нка, and чолові́чий from чолові́к.
   - id: 3
-    fill: Це _^чолові́ча_ соро́чка?
+    fill: Це ^_чолові́ча_ соро́чка?
     en: Is this a men's shirt?
     wrong:
       чолові́чий: Соро́чка is feminine, whoever wears it.

@@ -53,7 +53,7 @@ steps:
     grammar: accusative
   - dialogue: Three outfits later
     lines:
-      - Е́мма> Софі́є, за́втра мене́ слу́хає вся гру́па. Як тобі́ цей костю́м? = Sofiia, the whole group is listening to me tomorrow. What do you think of this suit?
+      - Е́мма> Софі́є, за́втра мене́ слу́хає вся гру́па. Як тобі́ цей костю́м? = Sofiia, the whole class will be listening to me tomorrow. What do you think of this suit?
       - Софі́я> Зана́дто те́мний. Ти ж студе́нтка, а не виклада́чка! = Too dark. You are a student, after all, not the teacher!
       - Е́мма> А ця су́кня? Краси́ва, пра́вда? = What about this dress? It is beautiful, isn't it?
       - Софі́я> Краси́ва, але́ зана́дто коро́тка. = Beautiful, but too short.
@@ -92,7 +92,7 @@ steps:
     mistakes:
       Ти ду́же ли́чить цей ко́лір: With ли́чить, "you" is тобі́.
   - id: 14
-    type: (Цей піджа́к|Піджа́к цей) (|мені́) ((зана́дто|на́дто) (вузьки́й|тісни́й)|завузьки́й).
+    type: (Цей піджа́к|Піджа́к цей) (|мені́) ((зана́дто|на́дто) (вузьки́й|тісни́й)|завузьки́й|затісни́й).
     en: This jacket is too tight. (a suit jacket)
     why: Зана́дто goes before the adjective, which is masculine to match піджа́к.
   - id: 9
@@ -108,8 +108,10 @@ steps:
     why: Са́ме puts weight on the word after it, твій.
     grammar: possessives
   - id: 10
-    type: (Здає́ться|Мені́ здає́ться|Ду́маю|Я ду́маю|По-мо́єму), (|що) (цей костю́м|костю́м цей) ((зана́дто|на́дто) те́мний|зате́мний).
+    type: (Здає́ться|Мені́ здає́ться|Ду́маю|Я ду́маю), (|що) (цей костю́м|костю́м цей) ((зана́дто|на́дто) те́мний|зате́мний).
     en: I think this suit is too dark.
+    also:
+      - (По-мо́єму|На мою́ ду́мку), (цей костю́м|костю́м цей) ((зана́дто|на́дто) те́мний|зате́мний).
     why: Здає́ться softens a verdict. Зана́дто goes straight before те́мний.
     mistakes:
       Здає́ться, цей костю́м ду́же те́мний: Ду́же is only "very". "Too" is зана́дто.

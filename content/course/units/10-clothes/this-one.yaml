@@ -64,7 +64,7 @@ steps:
       - Продавчи́ня> До́брий день! Що ви шука́єте? = Hello! What are you looking for?
       - Том> Светр. У ме́не є ті́льки футбо́лки. = A jumper. I only have T-shirts.
       - Продавчи́ня> Ось цей ду́же га́рний. = This one here is very nice.
-      - Том> А мо́жете показа́ти і́нший? Той, зеле́ний. = Could you show me a different one? That one, the green one.
+      - Том> А ^мо́жете показа́ти і́нший? Той, зеле́ний. = Could you show me a different one? That one, the green one.
       - Продавчи́ня> Той не мо́жу. = I can't show you that one.
       - Том> Чому́? = Why not?
       - Продавчи́ня> Бо це мій светр! = Because it is my jumper!
@@ -110,6 +110,7 @@ steps:
     en: I want this T-shirt.
     also:
       - Цю футбо́лку я хо́чу.
+      - (Я) хо́чу (оцю́|ось цю) футбо́лку.
     why: The T-shirt is what you want, so ця футбо́лка becomes цю футбо́лку.
     mistakes:
       Я хо́чу ця футбо́лку: Ця has to change along with its noun, to цю.

@@ -125,7 +125,7 @@ steps:
       Мо́жна примі́ряти цей штани́: Штани́ is plural, so "these" is ці.
     grammar: this-that
   - id: 14
-    type: (Ці штани́|Штани́ ці) (|мені́) (вузькі́|тісні́), (а|і) (ті|ті штани́) (тро́хи|тро́шки) (до́вгі|задо́вгі).
+    type: (Ці штани́|Штани́ ці) (|мені́) (вузькі́|тісні́|завузькі́|затісні́), (а|і) (ті|ті штани́) ((тро́хи|тро́шки) (до́вгі|задо́вгі)|довгува́ті).
     en: These trousers are tight, and those are a bit long.
     why: Штани́ is plural, so ці, ті and both adjectives are plural too.
     mistakes:

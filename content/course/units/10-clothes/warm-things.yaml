@@ -109,6 +109,7 @@ steps:
     en: Where are my socks?
     also:
       - Мої́ шкарпе́тки де?
+      - А де мої́ шкарпе́тки?
     why: The plural of шкарпе́тка ends in -и, and "my" with a plural is мої́.
     mistakes:
       Де моя́ шкарпе́тки: With a plural, моя́ becomes мої́.

@@ -130,10 +130,10 @@ steps:
       Бі́ля теа́тру поверні́ть пра́вильно: Пра́вильно is "right" as in correct. The direction is право́руч.
       Бі́ля теа́тру поверні́ть ліво́руч: Ліво́руч is left. Right is право́руч.
   - id: 13
-    tiles: Де тут міня́ють до́лари, і яки́й там курс?
+    tiles: Де тут міня́ють до́лари і яки́й там курс?
     en: Where can I change dollars around here, and what is the rate there?
     also:
-      - Де <тут ~ міня́ють> до́лари, і яки́й <там ~ курс>?
+      - Де <тут ~ міня́ють> до́лари і яки́й <там ~ курс>?
     extra: [яка́, до́ларів]
     why: Literally this is "where do they change dollars here?". The вони́ form with no вони́ means people in general.
     grammar: questions

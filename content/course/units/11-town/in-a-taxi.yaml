@@ -45,7 +45,7 @@ steps:
       - The market is just here, on the right.
     why: Да́лі is further on, and з лі́вого бо́ку is the left side.
   - id: 5
-    fill: Проспе́кт дале́ко _зві́дси_?
+    fill: Проспе́кт ^дале́ко _зві́дси_?
     en: Is the avenue far from here?
     wrong:
       зві́дки: Зві́дки asks "where from?".
@@ -125,7 +125,7 @@ steps:
     why: Упере́д and право́руч need no verb when you are guiding a driver. Пра́вий describes a noun.
     grammar: adverbs
   - id: 11
-    type: (Мій буди́нок|Мій дім) оста́нній, (з пра́вого бо́ку|право́руч|спра́ва|з пра́вої сторони́).
+    type: (Мій буди́нок|Мій дім) оста́нній, (з пра́вого бо́ку|право́руч|спра́ва|з пра́вої сторони́|на пра́вому бо́ці|по пра́вий бік).
     en: My building is the last one, on the right side.
     why: З пра́вого бо́ку is a set phrase, and both words keep these endings.
     mistakes:

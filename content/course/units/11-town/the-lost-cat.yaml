@@ -44,6 +44,7 @@ steps:
     also:
       - Він лю́бить лежа́ти на ко́вдрі або́ на дива́ні.
       - Він лю́бить на дива́ні або́ на ко́вдрі лежа́ти.
+      - Він лю́бить лежа́ти на (дива́ні або́ ко́вдрі|ко́вдрі або́ дива́ні).
     extra: [лежи́ть, ко́вдра]
     why: Лю́бить is followed by the infinitive, and both places are in the locative.
   - dialogue: A grey cat, answers to nothing
@@ -77,6 +78,8 @@ steps:
   - id: 7
     type: f> Мене́ (зва́ти|звуть) Е́мма. (|І) (Я) (живу́|ме́шкаю) на шо́стому (по́версі).
     en: My name is Emma. I live on the sixth floor.
+    also:
+      - (Я|Моє́ ім'я́) Е́мма. (Я) (живу́|ме́шкаю) на шо́стому (по́версі).
     why: Мене́ зва́ти takes the name as it is. The floor is in the locative.
     mistakes:
       Мене́ зва́ти Е́мма. Я живу́ на шо́стий по́верх: To say where you live, use the locative, шо́стому по́версі.
@@ -112,6 +115,7 @@ steps:
       - (Я) не мо́жу ніде́ знайти́ (|свою́|мою́) (парасо́лю|парасо́льку).
       - (Я) не мо́жу знайти́ (|свою́|мою́) (парасо́лю|парасо́льку) ніде́.
       - (Я) (ніде́ не мо́жу|не мо́жу ніде́) (|свою́|мою́) (парасо́лю|парасо́льку) знайти́.
+      - (Я) (ніде́ не мо́жу|не мо́жу ніде́) знайти́ (|своє́ї|моє́ї) (парасо́лі|парасо́льки).
     why: "\"Not anywhere\" is ніде́ with не. Both negatives are needed."
     mistakes:
       Я ніде́ мо́жу знайти́ свою́ парасо́лю: Ніде́ needs не before the verb.
@@ -129,8 +133,10 @@ steps:
     en: Thank goodness, everyone is at home.
     why: Бо́гу is written with a capital letter. Усі́ is "everyone".
   - id: 13
-    type: (Он|О́нде|Он там) мій сусі́д, (|він) стої́ть (бі́ля|ко́ло) під'ї́зду.
+    type: (Он|О́нде|Он там) мій сусі́д, (|він) стої́ть (бі́ля|ко́ло) (під'ї́зду|вхо́ду).
     en: There is my neighbour, standing by the entrance. (a man, some way off)
+    also:
+      - (Он|О́нде|Он там) <стої́ть мій сусі́д ~ (бі́ля|ко́ло) (під'ї́зду|вхо́ду)>.
     why: Он points into the distance. Бі́ля puts під'ї́зд in the genitive.
     mistakes:
       Он мій сусі́д, стої́ть бі́ля під'ї́зді: Бі́ля takes the genitive, під'ї́зду.

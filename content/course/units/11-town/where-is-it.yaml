@@ -114,7 +114,7 @@ steps:
       Я не мо́жу шука́ти телефо́н: Шука́ти is to look for. To find is знайти́.
     grammar: modals
   - id: 15
-    type: (|А) Чому́ (мої́ шкарпе́тки|шкарпе́тки мої́) (|лежа́ть) у ва́нні?
+    type: (|А) (Чому́|Чого́) (мої́ шкарпе́тки|шкарпе́тки мої́) (|лежа́ть) у ва́нні?
     en: Why are my socks in the bath?
     why: Ва́нна swaps its -а for -і, and keeps its double н.
     mistakes:

@@ -66,7 +66,7 @@ steps:
       - Окса́на> Алло́, Е́ммо! Я вже тут. Яки́й твій буди́нок? = Hello, Emma! I am here already. Which building is yours?
       - Е́мма> Но́мер дев'ятна́дцять. Таки́й висо́кий, сі́рий. = Number nineteen. A tall grey one.
       - Окса́на> Тут усі́ висо́кі й сі́рі! = They are all tall and grey here!
-      - Е́мма> Ба́чиш кіо́ск? Бі́ля ньо́го пе́рший буди́нок, а мій — тре́тій. = Can you see the kiosk? The first building is next to it, and mine is the third.
+      - Е́мма> ^Ба́чиш кіо́ск? Бі́ля ньо́го пе́рший буди́нок, а мій — тре́тій. = Can you see the kiosk? The first building is next to it, and mine is the third.
       - Окса́на> Ага́, ба́чу. А під'ї́зд яки́й? Дру́гий? = Aha, I see it. And which entrance? The second?
       - Е́мма> Ні, оста́нній. Там кори́чневі две́рі. = No, the last. It has a brown door.
       - Окса́на> Тут две́рі зеле́ні. = The door here is green.
@@ -82,7 +82,7 @@ steps:
       - The last
     why: The speaker is at the third entrance. Там, де means "there, where", and points to the second.
   - id: 7
-    tiles: Ви́бачте, це пе́рший під'ї́зд чи оста́нній?
+    tiles: Ви́бачте, це ^пе́рший під'ї́зд чи оста́нній?
     en: Excuse me, is this the first entrance or the last?
     also:
       - Ви́бачте, це пе́рший чи оста́нній під'ї́зд?
@@ -99,6 +99,8 @@ steps:
   - id: 8
     type: (Мій буди́нок|Мій дім) дру́гий, (бі́ля|ко́ло) (магази́ну|крамни́ці).
     en: My building is the second one, next to the shop.
+    also:
+      - Мій (буди́нок|дім) дру́гий, (по́руч|по́ряд) із (магази́ном|крамни́цею).
     why: Буди́нок is masculine, so it takes мій and дру́гий. Бі́ля takes the genitive.
     mistakes:
       Мій буди́нок два, бі́ля магази́ну: Два is "two". For "the second one", say дру́гий.

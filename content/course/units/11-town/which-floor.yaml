@@ -20,7 +20,7 @@ steps:
     why: Пе́рший по́верх is street level, so дру́гий is one flight up. In Britain it would be the first floor.
     culture: addresses
   - id: 2
-    listen: Це тре́тій по́верх?
+    listen: Це ^тре́тій по́верх?
     en: Is this the third floor?
     wrong:
       - Це пе́рший по́верх?
@@ -153,6 +153,7 @@ steps:
     en: The lift is not working, and we live on the fourth floor.
     also:
       - Ліфт не працю́є, (а|і) ми на четве́ртому (по́версі) (живемо́|ме́шкаємо).
+      - Ліфт не працю́є, а (живемо́|ме́шкаємо) ми на четве́ртому (по́версі).
     why: After на, четве́ртий по́верх becomes четве́ртому по́версі.
     mistakes:
       Ліфт не працю́є, а ми живемо́ на четве́ртий по́верх: To say where you live, both words take the locative.

@@ -95,6 +95,7 @@ steps:
     also:
       - Мо́жна на четве́р або́ на вівто́рок?
       - На вівто́рок або́ на четве́р мо́жна?
+      - Мо́жна на (вівто́рок або́ четве́р|четве́р або́ вівто́рок)?
     extra: [се́реду, для]
     why: A ticket is на a day, and these two days are masculine, so they do not change.
     grammar: accusative
@@ -145,7 +146,7 @@ steps:
       Мені́ потрі́бен квито́к для ра́нку, а не для но́чі: A ticket is на a time, not для.
     grammar: accusative
   - id: 9
-    tiles: Це швидки́й по́їзд чи звича́йний?
+    tiles: Це ^швидки́й по́їзд чи звича́йний?
     en: Is it a fast train or an ordinary one?
     also:
       - Це швидки́й чи звича́йний по́їзд?

@@ -93,7 +93,7 @@ steps:
     right: Я зі США.
     wrong:
       - Я зі Льво́ва.
-    why: Краї́на is a country, so name one. США starts with two consonants, so з becomes зі.
+    why: Краї́на is a country, so name one. США starts with с and another consonant, so з becomes зі.
     grammar: questions
   - id: 8
     tiles: Доро́га до́вга, тому́ в ме́не є бутербро́ди й апельси́ни.
@@ -132,7 +132,7 @@ steps:
     mistakes:
       Я йду на робо́ту пі́шки: Йду is for the walk you are on now. For a habit, use ходжу́.
   - id: 11
-    type: (Ми) (|вже) ма́йже (вдо́ма|до́ма). (|Уже́) Ско́ро (на́ша ста́нція|на́ша зупи́нка|бу́де на́ша ста́нція|бу́де на́ша зупи́нка).
+    type: (Ми) (|вже) ма́йже (вдо́ма|до́ма). (|Уже́) (Ско́ро|Незаба́ром) (на́ша ста́нція|на́ша зупи́нка|бу́де на́ша ста́нція|бу́де на́ша зупи́нка).
     en: We are almost home. It will soon be our station.
     also:
       - (Ми) (|вже) ма́йже (вдо́ма|до́ма). На́ша ста́нція (|вже) ско́ро.

@@ -69,6 +69,7 @@ steps:
     en: That's not true, I always get up on time!
     also:
       - Непра́вда, я встаю́ за́вжди вча́сно!
+      - Непра́вда, за́вжди <встаю́ ~ вча́сно>!
     extra: [пізні́ше, встає́]
     why: Вча́сно is "on time", and has час inside it. It never changes.
     grammar: adverbs
@@ -79,6 +80,7 @@ steps:
       - Ми запі́знюємося, уже́ за чверть дев'я́та!
       - За чверть дев'я́та уже́, ми запі́знюємося!
       - За чверть дев'я́та, ми уже́ запі́знюємося!
+      - Уже́ за чверть дев'я́та, запі́знюємося!
     extra: [дев'я́ту, на]
     why: After за чверть the hour keeps its plain form, дев'я́та, and there is no на.
   - id: 8
@@ -89,7 +91,7 @@ steps:
       Ви́бач, я тро́хи пі́зно: Пі́зно is a late hour. A person who is late says запі́знююся.
     grammar: reflexive-verbs
   - id: 9
-    say: f> Мо́жна пізні́ше, о пів на шо́сту?
+    say: f> Мо́жна ^пізні́ше, о пів на шо́сту?
     en: Could we make it later, at half past five?
     ask: Agree, and repeat the time another way.
     right: До́бре, о п'я́тій три́дцять.
@@ -110,6 +112,7 @@ steps:
     en: Breakfast begins at half past seven.
     also:
       - (О пів на во́сьму|О сьо́мій три́дцять) почина́ється сніда́нок.
+      - Сніда́нок (о пів на во́сьму|о сьо́мій три́дцять).
     why: Name the coming hour, во́сьму. An event begins with почина́ється, which has -ся.
     mistakes:
       Сніда́нок почина́ється о пів на сьо́му: That is 6:30. Name the hour that is coming, во́сьму.

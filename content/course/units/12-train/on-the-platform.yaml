@@ -56,7 +56,7 @@ steps:
     lines:
       - Жі́нка> Ува́га! По́їзд до Льво́ва відправля́ється з четве́ртої ко́лії. = Attention! The train to Lviv is leaving from track four.
       - Окса́на> Це наш! Че́рез де́сять хвили́н. Де на́ша платфо́рма? = That is ours! In ten minutes. Where is our platform?
-      - Том> Там, право́руч. Я несу́ бага́ж, а ти — квитки́. = Over there, to the right. I carry the luggage, and you the tickets.
+      - Том> Там, право́руч. Я несу́ бага́ж, а ти — квитки́. = Over there, to the right. I'll carry the luggage, and you carry the tickets.
       - Окса́на> Обере́жно, валі́за ду́же важка́! = Careful, the suitcase is very heavy!
       - Том> Що там усере́дині? Ме́блі? = What is inside? Furniture?
       - Окса́на> Ні, на́ша вече́ря. Ку́рка, пиріжки́ й торт. = No, our supper. A chicken, pies and a cake.
@@ -109,7 +109,7 @@ steps:
   - id: 9
     dictation: Ува́га, по́їзд запі́знюється.
     en: Attention, the train is running late.
-    why: Ува́га opens every announcement. Trains are late with the same verb as people.
+    why: Announcements often open with ува́га. Trains are late with the same verb as people.
     grammar: reflexive-verbs
   - id: 10
     type: (Де|А де) (|тут|є|знахо́диться) (пе́рша платфо́рма|платфо́рма (|но́мер) оди́н), (ліво́руч чи право́руч|злі́ва чи спра́ва|налі́во чи напра́во)?

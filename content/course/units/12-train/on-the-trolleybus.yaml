@@ -4,7 +4,7 @@ grammar: motion
 steps:
   - words: [nastupnyi, troleibus, vykhodyty, vyity]
   - pattern: Getting off
-    text: On a crowded bus nobody says "let me through". Ask the person in front **Ви вихо́дите?**, and they will either say yes or move aside. Your own answer is **я вихо́джу**. **На насту́пній** is short for на насту́пній зупи́нці. After тре́ба or мо́жна, use **ви́йти**, which is getting off once.
+    text: On a crowded bus people seldom say "let me through". Ask the person in front **Ви вихо́дите?**, and they will either say yes or move aside. Your own answer is **я вихо́джу**. **На насту́пній** is short for на насту́пній зупи́нці. After тре́ба or мо́жна, use **ви́йти**, which is getting off once.
     examples:
       - Ви ^вихо́дите на насту́пній? = Are you getting off at the next stop?
       - Так, я вихо́джу. = Yes, I am getting off.
@@ -19,7 +19,7 @@ steps:
     why: Насту́пна is feminine, to match зупи́нка. The last one would be оста́ння.
     grammar: adjectives
   - id: 2
-    listen: Цей троле́йбус ї́де на Майда́н?
+    listen: Цей троле́йбус ^ї́де на Майда́н?
     en: Does this trolleybus go to the Maidan?
     wrong:
       - Цей авто́бус ї́де на Майда́н?
@@ -88,6 +88,7 @@ steps:
     en: We are getting off at the next station.
     also:
       - На насту́пній ста́нції <ми ~ вихо́димо>.
+      - <Вихо́димо ~ на насту́пній ста́нції>.
     extra: [насту́пна, вихо́дите]
     why: The same phrase works on the metro. Ста́нція is feminine, so it is на насту́пній ста́нції.
     grammar: locative
@@ -115,7 +116,7 @@ steps:
     why: Штраф ends in a consonant, so it is masculine and takes вели́кий.
     grammar: adjectives
   - id: 13
-    type: (|А) Куди́ <(ї́де|йде) ~ цей троле́йбус>, (у центр|до це́нтру)?
+    type: (|А) Куди́ <(ї́де|йде) ~ цей троле́йбус>, (у ^центр|до це́нтру)?
     en: Where does this trolleybus go, to the centre?
     also:
       - (|А) Цей троле́йбус куди́ (ї́де|йде), (в центр|до це́нтру)?

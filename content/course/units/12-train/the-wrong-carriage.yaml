@@ -74,7 +74,7 @@ steps:
     grammar: locative
   - id: 7
     type: (Ви́бачте|Перепро́шую), (але́) (ви) сидите́ на моє́му мі́сці.
-    en: Excuse me, but you are sitting in my seat.
+    en: Excuse me, but you are sitting in my seat. (polite)
     also:
       - (Ви́бачте|Перепро́шую), (|але́) ви на моє́му мі́сці (|сидите́).
     why: A seat takes на and the locative, so моє́ мі́сце becomes моє́му мі́сці.
@@ -94,10 +94,10 @@ steps:
     grammar: time
     culture: on-the-train
   - id: 9
-    type: Нічо́го страшно́го, (я теж|я тако́ж) (і́ноді|ча́сом|і́нколи) (запі́знююся|спі́знююся).
+    type: Нічо́го (страшно́го), (я теж|я тако́ж) (і́ноді|ча́сом|і́нколи) (запі́знююся|спі́знююся).
     en: No harm done, I am sometimes late too.
     also:
-      - Нічо́го страшно́го, (я (і́ноді|ча́сом|і́нколи)|(і́ноді|ча́сом|і́нколи) я) (теж|тако́ж) (запі́знююся|спі́знююся).
+      - Нічо́го (страшно́го), (я (і́ноді|ча́сом|і́нколи)|(і́ноді|ча́сом|і́нколи) я) (теж|тако́ж) (запі́знююся|спі́знююся).
     why: Нічо́го страшно́го waves an apology away, and теж follows the word that it belongs to, я.
     grammar: politeness
   - id: 10
@@ -132,7 +132,7 @@ steps:
     why: Я́сно closes the matter, and щасли́вої доро́ги is the wish for anyone travelling.
     grammar: politeness
   - id: 13
-    say: f> Хо́чете ча́ю? Скля́нка — два́дцять гри́вень.
+    say: f> ^Хо́чете ча́ю? Скля́нка — два́дцять гри́вень.
     en: Would you like some tea? It is twenty hryvnias a glass.
     ask: You would like two, with lemon. What do you answer?
     right: Дві скля́нки, з лимо́ном.

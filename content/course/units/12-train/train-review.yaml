@@ -90,7 +90,7 @@ steps:
     culture: on-the-train
   - id: 8
     tiles: Я люблю́ подорожува́ти, але́ ї́хати всю ніч — це до́вго.
-    en: I like travelling, but all night is a long ride.
+    en: I like travelling, but all night is a long time to ride.
     also:
       - (Я) люблю́ подорожува́ти, але́ (ї́хати всю ніч|всю ніч ї́хати) — (це) до́вго.
     extra: [до́вгий, весь]

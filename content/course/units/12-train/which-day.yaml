@@ -98,7 +98,7 @@ steps:
     why: Both the day and the destination are in the accusative.
     grammar: accusative
   - id: 10
-    type: Сього́дні (|у нас) понеді́лок, (і|тому́|тож|а) музе́й (не працю́є|зачи́нений|закри́тий|зачи́нено).
+    type: Сього́дні (|у нас) понеді́лок, (і|тому́|тож|а|) музе́й (не працю́є|зачи́нений|закри́тий|зачи́нено).
     en: Today is Monday, and the museum is not open.
     why: To name the day, use its dictionary form, with no capital letter.
     mistakes:
