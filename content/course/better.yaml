@@ -7,6 +7,8 @@
   note: It is better without знахо́диться, which is copied from Russian. To say where something is, Ukrainian needs no verb.
 - wording: приє́много апети́ту
   note: Смачно́го is better. Приє́много апети́ту is copied from Russian.
+- wording: стака́н
+  note: Скля́нка is better for a drinking glass.
 - wording: чемода́н
   forms: [чемода́на, чемода́ні, чемода́ном, чемода́ни, чемода́нів]
   note: Валі́за is better. Чемода́н came in from Russian.

@@ -330,6 +330,7 @@ para:
   sg: па́ра, па́ри, па́рі, па́ру, па́рою, па́рі, па́ро
   pl: па́ри, пар, па́рам, па́ри, па́рами, па́рах, па́ри
   example: Да́йте па́ру пиріжкі́в. = Give me a couple of pies.
+  note: In the loose sense of "a few" it is colloquial. Кі́лька is the neutral word.
 korobka:
   uk: коро́бка
   pos: noun

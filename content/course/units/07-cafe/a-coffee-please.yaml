@@ -39,11 +39,11 @@ steps:
       Я хо́чу ка́ва з молоко́м: "Ка́ва is the dictionary form. The thing you want goes into the accusative, where -а becomes -у: ка́ву."
   - id: 4
     meaning: Уде́нь я п'ю во́ду або́ сік.
-    en: During the day I drink water or juice.
+    en: In the daytime I drink water or juice.
     wrong:
-      - During the day I drink coffee or juice.
-      - During the night I drink water or juice.
-      - During the night I drink coffee or juice.
+      - In the daytime I drink coffee or juice.
+      - In the evening I drink water or juice.
+      - In the evening I drink coffee or juice.
     why: Во́ду is вода́ as the thing you drink. Сік does not end in -а, so it stays as it is.
   - id: 6
     fill: _Ка́ва_ — мій улю́блений напі́й.
@@ -110,6 +110,7 @@ steps:
     also:
       - (Вона́) п'є чай зеле́ний.
       - Зеле́ний чай вона́ п'є.
+      - <Вона́ ~ за́раз> п'є зеле́ний чай.
     why: П'є goes with він and вона́. Зеле́ний чай is masculine, so nothing changes.
     mistakes:
       Вона́ п'є зеле́ну чай: Чай is masculine, so it stays зеле́ний чай, whoever is drinking it.
@@ -146,5 +147,5 @@ steps:
   - id: 13
     dictation: Моя́ ка́ва вже холо́дна.
     en: My coffee is already cold.
-    why: Nobody is doing anything to the coffee here, so моя́, ка́ва and холо́дна keep their first forms.
+    why: Nobody is doing anything to the coffee here, so ка́ва keeps its dictionary form, and моя́ and холо́дна match it.
     grammar: adjectives

@@ -135,7 +135,7 @@ steps:
     mistakes:
       Я чека́ю на Том: "A man's name adds -а when he is the one you are waiting for: на То́ма."
   - id: 13
-    say: f> Ви ^чека́єте на коле́гу?
+    say: f> Ви чека́єте на коле́гу?
     en: Are you waiting for a colleague?
     ask: No, it is a friend, and a man. What do you answer?
     right: Ні, на дру́га.

@@ -9,12 +9,12 @@ steps:
       - Це мі́сце ві́льне? = Is this seat free?
       - Сто́лик по́руч за́йнятий. = The next table is taken.
   - id: 1
-    meaning: Ви́бачте, сто́лик уже́ за́йнятий.
-    en: Sorry, the table is already taken.
+    meaning: Сто́лик уже́ за́йнятий.
+    en: The table is already taken.
     wrong:
-      - Sorry, the table is already free.
-      - Sorry, the seat is already taken.
-      - Sorry, the seat is already free.
+      - The table is already free.
+      - The seat is already taken.
+      - The seat is already free.
     why: Сто́лик is a table in a café, and за́йнятий means that someone has it.
     grammar: adjectives
   - id: 2
@@ -43,7 +43,7 @@ steps:
       - Офіціа́нт> За́раз нема́є. Зачека́йте тро́хи, будь ла́ска. = Not right now. Please wait a little.
       - Том> Шкода́, бо в ме́не мале́нька пере́рва. = That is a pity, because I only have a short break.
       - Жі́нка> Тут по́руч є мі́сце. = There is a seat here, next to me.
-      - Том> Спра́вді? Дя́кую! Я тут упе́рше. Це відо́мий рестора́н? = Really? Thank you! It is my first time here. Is this a well-known restaurant?
+      - Том> Спра́вді? Дя́кую! Я тут упе́рше. Це ^відо́мий рестора́н? = Really? Thank you! It is my first time here. Is this a well-known restaurant?
       - Жі́нка> Ду́же! Але́ офіціа́нт тут оди́н. = Very! But there is only one waiter.
       - Том> Перепро́шую! Мо́жна меню́? = Excuse me! Could I have the menu?
       - Офіціа́нт> Зачека́йте секу́нду! = Wait a second!
@@ -117,12 +117,13 @@ steps:
       - Так, воно́ ві́льне.
     why: Мі́сце is neuter, so the seat is воно́, and "taken" is за́йняте.
   - id: 11
-    type: (Наш сто́лик|Наш стіл|Сто́лик наш) тут, а (туале́т|вбира́льня) (по́руч|по́ряд|бли́зько|недале́ко).
+    type: (Наш сто́лик|Наш стіл|Сто́лик наш) тут, а (туале́т|вбира́льня) (по́руч|по́ряд|бли́зько|недале́ко|поблизу́).
     en: Our table is here, and the toilet is nearby.
     also:
       - Тут наш (сто́лик|стіл), (а|і) <туале́т ~ (по́руч|по́ряд|бли́зько)>.
       - Наш (сто́лик|стіл) тут, і <туале́т ~ (по́руч|по́ряд|бли́зько)>.
       - Наш (сто́лик|стіл) тут, а (по́руч|по́ряд) туале́т.
+      - Ось наш (сто́лик|стіл), а туале́т (по́руч|по́ряд).
     why: Neither half needs a word for "is". А sets the two things side by side.
     grammar: no-to-be
   - id: 12

@@ -7,7 +7,7 @@ steps:
     lines:
       - Окса́на> Я ду́же вто́млена. Хто сього́дні готу́є? = I am very tired. Who is cooking today?
       - Тара́с> Не я! У ме́не дома́шнє завда́ння. = Not me! I have homework.
-      - Том> То замовля́ємо ї́жу? Я запро́шую. = So, are we ordering food? It is my treat.
+      - Том> То ^замовля́ємо ї́жу? Я запро́шую. = So, are we ordering food? It is my treat.
       - Тара́с> Кла́сно! Мені́ вели́ку пі́цу, ку́рку й моро́зиво. = Great! A large pizza, chicken and ice cream for me.
       - Окса́на> А мені́ рис і о́вочі. Ні, зачека́й! Макаро́ни. = And rice and vegetables for me. No, wait! Pasta.
       - Том> То рис чи макаро́ни? Я вже замовля́ю! = So is it rice or pasta? I am already ordering!
@@ -51,6 +51,7 @@ steps:
     en: So what are you ordering? (informal)
     also:
       - (То|Так|Тож|О́тже|Ну|Ну то) (що ти|ти що|що) (замовля́єш|замо́виш)?
+      - (То|Так|Тож) що (ти) замовля́тимеш?
     why: То opens the question, and замовля́єш is the ти form, like чита́єш.
     grammar: first-conjugation
   - dialogue: On the phone
@@ -102,7 +103,7 @@ steps:
     also:
       - Алло́, (я) (хоті́в би|хоті́ла б) замо́вити пі́цу.
       - Алло́, (я) (хо́чу пі́цу замо́вити|пі́цу хо́чу замо́вити).
-      - (До́брий день|До́брий ве́чір|Віта́ю|Приві́т), (я) хо́чу замо́вити пі́цу.
+      - (До́брий день|До́брого дня|До́брий ве́чір|До́брого ве́чора|Віта́ю|Приві́т), (я) хо́чу замо́вити пі́цу.
     why: Алло́ is for the phone only. For one order, use замо́вити after хо́чу.
     mistakes:
       Алло́, я хо́чу замо́вити пі́ца: "The pizza is what you order, so it ends in -у: пі́цу."

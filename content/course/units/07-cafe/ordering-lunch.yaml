@@ -58,7 +58,7 @@ steps:
       - Офіціа́нт> Що ви хо́чете замо́вити? = What would you like to order?
       - Том> Мені́, будь ла́ска, ри́бу й сала́т. = The fish and a salad for me, please.
       - Тара́с> А мені́ борщ, ку́рку, карто́плю й хліб. = And borshch, chicken, potatoes and bread for me.
-      - Том> Тара́се, ти ду́же голо́дний? = Taras, are you very hungry?
+      - Том> Тара́се, ти ^ду́же голо́дний? = Taras, are you very hungry?
       - Тара́с> Ні, не ду́же. Я за́вжди так їм. = No, not very. I always eat like this.
       - Офіціа́нт> Це все? = Is that all?
       - Тара́с> Ні. Ще торт, будь ла́ска. = No. A cake too, please.
@@ -81,7 +81,7 @@ steps:
       ку́рка: Ку́рка is chicken, in its dictionary form.
     why: Карто́пля ends in -я, so as the thing eaten it is карто́плю. It is singular in Ukrainian.
   - id: 7
-    fill: Ви _^їсте́_ ри́бу?
+    fill: Ви ^_їсте́_ ри́бу?
     en: Do you eat fish?
     wrong:
       їси́: Їси́ goes with ти.
@@ -150,7 +150,7 @@ steps:
     extra: [їм, коле́гу]
     why: The colleague is the one eating, so коле́га keeps its dictionary form and takes їсть.
   - id: 13
-    say: Ви вже гото́ві замо́вити обі́д?
+    say: Ви вже ^гото́ві замо́вити обі́д?
     en: Are you ready to order lunch?
     ask: You are still reading the menu. What do you answer?
     right: Ще ні. Зачека́йте, будь ла́ска.

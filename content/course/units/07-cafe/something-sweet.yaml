@@ -17,7 +17,7 @@ steps:
       - Mum really wants hot chocolate.
     why: Dark chocolate is "black" in Ukrainian, and ду́же before лю́бить means "very much".
   - id: 2
-    fill: Ти _^лю́биш_ моро́зиво?
+    fill: Ти ^_лю́биш_ моро́зиво?
     en: Do you like ice cream?
     wrong:
       люблю́: Люблю́ goes with я.

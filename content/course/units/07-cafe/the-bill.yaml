@@ -45,6 +45,7 @@ steps:
       - Принесі́ть <раху́нок, ~ будь ла́ска>.
       - Будь ла́ска, принесі́ть (|мені́|нам) раху́нок.
       - (Принесі́ть мені́|Принесі́ть нам|Да́йте нам|Нам) <раху́нок, ~ будь ла́ска>.
+      - Прошу́ раху́нок.
     why: Раху́нок is a masculine thing, so it does not change when you ask for it.
   - id: 5
     type: (|Чи) Мо́жна <(плати́ти|заплати́ти|оплати́ти|розрахува́тися|) ~ ка́рткою>?
@@ -56,6 +57,7 @@ steps:
       - (|Чи) (Мо́жна мені́|Мені́ мо́жна|Мо́жна тут|Тут мо́жна|У вас мо́жна) (плати́ти|заплати́ти|оплати́ти|розрахува́тися) ка́рткою?
       - Ка́рткою мо́жна (розрахува́тися|розрахува́тись)?
       - <Ка́рткою ~ (плати́ти|заплати́ти)> мо́жна?
+      - (|Чи) (Мо́жна|Я мо́жу) (плати́ти|заплати́ти|оплати́ти|розрахува́тися|) ка́ртою?
     why: The ending of ка́рткою does the work of "by", so no extra word is needed.
     mistakes:
       Мо́жна плати́ти ка́ртку: "The card is what you pay with, so it ends in -ою: ка́рткою."
@@ -80,7 +82,7 @@ steps:
   - id: 6
     say: Я вас запро́шую.
     en: I am inviting you.
-    ask: A friend says this at the door of a restaurant. What can you expect?
+    ask: A colleague says this at the door of a restaurant. What can you expect?
     right: He will pay for both of you.
     wrong:
       - He will split the bill.
@@ -115,10 +117,10 @@ steps:
     why: Задово́лений is pleased with how something has turned out. Ваш shows that this colleague is a man.
     grammar: adjectives
   - id: 13
-    type: Обі́д був (смачни́й|смачни́м), (і) (я) (задово́лений|задово́лена).
+    type: Обі́д був (смачни́й|смачни́м), (і) я (задово́лений|задово́лена).
     en: Lunch was tasty, and I am pleased.
     also:
-      - Обі́д був (смачни́й|смачни́м), (тому́|тож) (я) (задово́лений|задово́лена).
+      - Обі́д був (смачни́й|смачни́м), (тому́|тож) я (задово́лений|задово́лена).
     why: A man says задово́лений and a woman задово́лена. Був goes with the masculine обі́д.
     mistakes:
       Обі́д було́ смачни́й, і я задово́лений: Обі́д is masculine, so "was" is був.
@@ -140,6 +142,7 @@ steps:
     en: I am paying today.
     also:
       - <Сього́дні ~ я ~ (бу́ду плати́ти|плати́тиму)>.
+      - Сього́дні <я ~ пригоща́ю>.
     why: The т of плати́ти turns into ч with я. Stress the ending, because пла́чу means "I am crying".
     mistakes:
       Сього́дні я пла́тить: Пла́тить goes with він or вона́. With я it is плачу́.

@@ -78,7 +78,7 @@ steps:
     why: Borshch is a dish, стра́ва, and спро́бувати is to try it.
   - id: 8
     tiles: Тоді́ (я) хо́чу <спро́бувати ~ ку́рку>.
-    en: Then I want to try the chicken.
+    en: In that case, I want to try the chicken.
     also:
       - Я тоді́ хо́чу <спро́бувати ~ ку́рку>.
       - Тоді́ (я) ку́рку хо́чу спро́бувати.

@@ -68,7 +68,7 @@ steps:
     why: Бутербро́д is a slice of bread with something on top, and яйце́ is an egg.
     grammar: no-to-be
   - id: 7
-    tiles: Мо́жна <покла́сти ~ су́мку ~ на траву́>?
+    tiles: ^Мо́жна <покла́сти ~ су́мку ~ на траву́>?
     en: Can I put the bag on the grass?
     also:
       - Су́мку мо́жна покла́сти на траву́?
@@ -126,7 +126,7 @@ steps:
     en: It was great, I am very pleased. (a man)
     also:
       - Кла́сно було́, (я) ду́же задово́лений.
-      - Було́ ду́же кла́сно, (я) задово́лений.
+      - Було́ ду́же кла́сно, я задово́лений.
       - (Я) ду́же задово́лений, <було́ ~ кла́сно>.
     extra: [був, задово́лена]
     why: '"It was" with an adverb is було́, whoever is speaking.'

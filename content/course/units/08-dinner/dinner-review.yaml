@@ -26,8 +26,9 @@ steps:
     ask: What is missing?
     right: The sour cream
     wrong:
-      - The borshch
-    why: Без and the ending -и show which thing is missing.
+      - The black bread
+      - The garlic
+    why: Без is "without", and смета́ни is the genitive of смета́на, sour cream.
     culture: borshch
   - id: 3
     listen: f> Є пля́шка вина́.
@@ -163,6 +164,7 @@ steps:
     also:
       - (Це) (ду́же) сма́чно, але́ (я) (вже) <бі́льше ~ не мо́жу (|ї́сти|з'ї́сти)>.
       - (Це) (ду́же) сма́чно, але́ (бі́льше я не мо́жу|я вже не мо́жу|я бі́льше не з'їм).
+      - (Це) (ду́же) сма́чно, але́ (я) не мо́жу бі́льше ї́сти.
     why: Praise first, and then бі́льше with не мо́жу is all that you need.
     grammar: modals
     culture: second-helpings

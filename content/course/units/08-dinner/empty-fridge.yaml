@@ -4,7 +4,7 @@ grammar: genitive
 steps:
   - words: [kholodylnyk, maslo, smetana, yaitse]
   - pattern: What there is none of
-    text: "After **нема́є**, the missing thing takes a new ending, called the genitive. Most words in -а end in **-и**, and words in -о end in **-а**. Masculine words usually add **-а** or **-у**, or -я or -ю if they are soft. Most foods and drinks take -у or -ю: си́р**у**, цу́кр**у**, ча́**ю**. Bread is an exception: хлі́б**а**."
+    text: "After **нема́є**, the missing thing takes a new ending, called the genitive. Most words in -а end in **-и**, and words in -о end in **-а**. Masculine words usually add **-а** or **-у**, or -я or -ю if they are soft. Most foods and drinks that you cannot count take -у or -ю: си́р**у**, цу́кр**у**, ча́**ю**. Bread is an exception: хлі́б**а**."
     rules:
       - { words: noun, from: -а, form: gen sg, to: -и, most: true }
       - { words: noun n, from: -о, form: gen sg, to: -а }

@@ -57,7 +57,7 @@ steps:
       - Дя́кую, я бі́льше не мо́жу. = Thank you, I cannot manage any more.
   - dialogue: The third helping
     lines:
-      - Га́нна> Смачно́го! То́ме, да́ти ще борщу́? = Enjoy your meal! Tom, shall I give you some more borshch?
+      - Га́нна> Смачно́го! То́ме, ^да́ти ще борщу́? = Enjoy your meal! Tom, shall I give you some more borshch?
       - Том> Так, тро́хи. Ду́же сма́чно! = Yes, a little. It is delicious!
       - Га́нна> А тепе́р варе́ники. І шмато́к ковбаси́. = And now varenyky. And a piece of sausage.
       - Том> Дя́кую, до́сить, до́сить! = Thank you, that is enough, that is enough!
@@ -65,7 +65,7 @@ steps:
       - Том> Па́ні Га́нно, вече́ря чудо́ва, але́ я бі́льше не мо́жу. = Hanna, dinner is wonderful, but I cannot manage any more.
       - Га́нна> До́бре, до́бре. Тоді́ ті́льки торт. = All right, all right. Just cake, then.
   - id: 5
-    say: f> Да́ти ще борщу́?
+    say: f> ^Да́ти ще борщу́?
     en: Shall I give you some more borshch?
     ask: You are full. What do you answer?
     right: Ду́же сма́чно, але́ до́сить.
@@ -107,10 +107,10 @@ steps:
     type: <(Шмато́к|Шмато́чок) хлі́ба й тро́хи ма́сла, ~ будь ла́ска>.
     en: A piece of bread and a little butter, please.
     also:
-      - (Мені́|Да́йте|Да́йте мені́|Мо́жна) <(шмато́к|шмато́чок|ски́бку) хлі́ба й (тро́хи|тро́шки) ма́сла, ~ будь ла́ска>.
-      - Будь ла́ска, (мені́|да́йте|да́йте мені́) (шмато́к|шмато́чок|ски́бку) хлі́ба й (тро́хи|тро́шки) ма́сла.
+      - (Мені́|Да́йте|Да́йте мені́|Мо́жна) <(шмато́к|шмато́чок|ски́бку) хлі́ба й (тро́хи|тро́шки|трі́шки) ма́сла, ~ будь ла́ска>.
+      - Будь ла́ска, (мені́|да́йте|да́йте мені́) (шмато́к|шмато́чок|ски́бку) хлі́ба й (тро́хи|тро́шки|трі́шки) ма́сла.
       - Дай (|мені́) <(шмато́к|шмато́чок) хлі́ба й тро́хи ма́сла, ~ будь ла́ска>.
-      - <(Шмато́к|Шмато́чок|Ски́бку) хлі́ба й (тро́хи|тро́шки) ма́сла, ~ будь ла́ска>.
+      - <(Шмато́к|Шмато́чок|Ски́бку) хлі́ба й (тро́хи|тро́шки|трі́шки) ма́сла, ~ будь ла́ска>.
     why: There is no word for "of". The -а of хлі́ба and ма́сла says it.
     mistakes:
       Шмато́к хліб і тро́хи ма́сла, будь ла́ска: "After шмато́к, the bread is in the genitive: хлі́ба."
@@ -128,14 +128,14 @@ steps:
     en: Could I have a plate, a spoon and a fork?
     also:
       - Тарі́лку, ло́жку й виде́лку мо́жна?
-    extra: [ло́жка, тарілки́]
+    extra: [ло́жка, тарі́лки]
     why: Everything that you ask for with мо́жна is in the accusative, so all three end in -у.
     grammar: accusative
   - id: 12
     type: (Дя́кую|Спаси́бі), (до́сить|доста́тньо|ви́стачить). (Я) вже не (голо́дний|голо́дна).
     en: Thank you, that is enough. I am not hungry any more.
     also:
-      - Дя́кую, (мені́|вже|цього́) (до́сить|доста́тньо|ви́стачить). (Я) (вже|бі́льше) не (голо́дний|голо́дна).
+      - Дя́кую, (мені́|вже|цього́) (до́сить|доста́тньо|ви́стачить). (Я) (вже|бі́льше) не (голо́дний|голо́дна|хо́чу ї́сти).
       - Дя́кую, (до́сить|доста́тньо|ви́стачить). (Я) бі́льше не (голо́дний|голо́дна|хо́чу ї́сти).
     why: До́сить needs no "that is", and вже не means "not any more".
     grammar: politeness

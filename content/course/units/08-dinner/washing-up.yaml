@@ -101,7 +101,7 @@ steps:
     extra: [обі́д, пі́сля]
     why: До is "until" here, with the genitive обі́ду. As in English, the present can tell of a fixed plan.
   - id: 10
-    type: <Пі́сля (робо́ти|пра́ці) ~ (я)> (вече́ряю й відпочива́ю).
+    type: <Пі́сля (робо́ти|пра́ці) ~ (я)> вече́ряю й відпочива́ю.
     en: After work I have dinner and rest.
     also:
       - (Я) вече́ряю й відпочива́ю пі́сля робо́ти.
@@ -117,7 +117,7 @@ steps:
     extra: [вече́ря, ма́ло]
     why: Сміття́ is neuter, and looks the same in the genitive after бага́то.
   - id: 12
-    type: По́суд (ще|до́сі) брудни́й, (а|але́) стіл уже́ чи́стий.
+    type: По́суд (ще|до́сі|усе́ ще) брудни́й, (а|але́) стіл уже́ чи́стий.
     en: The dishes are still dirty, but the table is already clean.
     also:
       - Тарілки́ ще брудні́, (а|але́) стіл уже́ чи́стий.

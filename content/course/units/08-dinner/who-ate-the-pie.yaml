@@ -35,7 +35,7 @@ steps:
     why: Add -сь to де, "where", and you get десь, "somewhere", just as хто gives хтось.
     grammar: no-to-be
   - id: 4
-    type: Ніхто́ не <(ми́є|поми́є) ~ (по́суд|по́суду)>.
+    type: Ніхто́ не ми́є (по́суд|по́суду).
     en: Nobody is washing the dishes.
     also:
       - (По́суд|По́суду) ніхто́ не ми́є.
@@ -92,6 +92,7 @@ steps:
     also:
       - (|Чи) (Хо́че хтось|Хто-не́будь хо́че|Хтось бу́де) (шмато́к|шмато́чок) пирога́?
       - (Шмато́к|Шмато́чок) пирога́ хтось хо́че?
+      - Хто хо́че (шмато́к|шмато́чок) пирога́?
     why: In a question, хтось is "anyone". After шмато́к, пирі́г becomes пирога́.
     mistakes:
       Хтось хо́че шмато́к пирі́г: "After шмато́к the pie is in the genitive, where its і turns into о: пирога́."

@@ -39,6 +39,7 @@ steps:
       - Мені́ (тре́ба|потрі́бно) украї́нську газе́ту.
       - Мені́ тре́ба украї́нська газе́та.
       - Украї́нська газе́та <мені́ ~ потрі́бна>.
+      - Потрі́бна украї́нська газе́та.
     why: Газе́та is feminine, so it takes потрі́бна, and it keeps its dictionary form.
     mistakes:
       Я потрі́бна украї́нська газе́та: The person who needs it is мені́, "to me".
@@ -64,7 +65,7 @@ steps:
       - Крем, будь ла́ска.
     why: Шампу́нь ends in a soft sign but is masculine, so it goes with потрі́бен.
   - id: 6
-    listen: Це ваш мобі́льний?
+    listen: Це ^ваш мобі́льний?
     en: Is this your mobile?
     wrong:
       - Це ваш блокно́т?

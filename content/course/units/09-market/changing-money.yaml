@@ -32,7 +32,7 @@ steps:
     en: Here is four thousand hryvnias.
     wrong:
       ти́сяча: Ти́сяча is for one.
-      ти́сячу: Ти́сячу is one thousand, as the thing you have or give.
+      ти́сячу: Ти́сячу is one thousand, as the thing you want or give.
     why: Чоти́ри makes it ти́сячі, and the thousands in turn take гри́вень.
   - id: 4
     type: (|Чи) (Ви) <(^міня́єте|обмі́нюєте) ~ є́вро>?
@@ -140,6 +140,7 @@ steps:
     en: My salary is about one thousand six hundred dollars.
     also:
       - (У ме́не|Моя́) зарпла́та (прибли́зно|десь) (одна́) ти́сяча шістсо́т до́ларів.
+      - (Моя́|У ме́не) (зарпла́та|зарплатня́) — бли́зько ти́сячі шестисо́т до́ларів.
     why: Ти́сяча alone is one thousand, and шістсо́т takes до́ларів.
     mistakes:
       Моя́ зарпла́та — прибли́зно ти́сяча шістдеся́т до́ларів: Шістдеся́т is sixty. Six hundred is шістсо́т.

@@ -20,7 +20,7 @@ steps:
   - id: 2
     say: f> Смета́на ко́штує дев'яно́сто гри́вень.
     en: The sour cream costs ninety hryvnias.
-    ask: Which price tag is hers?
+    ask: Which price tag is on the sour cream?
     right: ₴90
     wrong:
       - ₴19

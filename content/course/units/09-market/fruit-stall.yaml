@@ -111,6 +111,7 @@ steps:
     en: Excuse me, where is the market around here?
     also:
       - (Перепро́шую|Ви́бачте|Проба́чте|Ви́бач), (де тут|тут де|де|де тут є) (ри́нок|база́р)?
+      - (Перепро́шую|Ви́бачте|Проба́чте|Скажі́ть, будь ла́ска), (а) де тут (ри́нок|база́р)?
     why: After де, ри́нок keeps its dictionary form. Тут makes it "around here".
     grammar: questions
   - id: 9

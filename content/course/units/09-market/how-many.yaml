@@ -50,7 +50,7 @@ steps:
     lines:
       - Том> Де́сять яє́ць, будь ла́ска. А пиріжки́ сві́жі? = Ten eggs, please. And are the pies fresh?
       - "Продавчи́ня> Ще гаря́чі! Це мій реце́пт: бо́рошно, олі́я й капу́ста. = Still hot! It is my own recipe: flour, oil and cabbage."
-      - Том> Здає́ться, це сма́чно! = They look delicious!
+      - Том> Здає́ться, це сма́чно! = That sounds delicious!
       - Продавчи́ня> То ^хо́чете па́ру пиріжкі́в? = So would you like a couple of pies?
       - Том> Два для ме́не, два для Окса́ни й де́сять для Тара́са. = Two for me, two for Oksana and ten for Taras.
       - Продавчи́ня> Чотирна́дцять? У ме́не ті́льки трина́дцять. = Fourteen? I only have thirteen.

@@ -23,7 +23,7 @@ steps:
     why: Хоча́ is "although", and it often has й after it. Кни́га is a slightly more formal кни́жка.
     grammar: linking
   - id: 2
-    fill: У вас є _яка́сь_ газе́та?
+    fill: У вас ^є _яка́сь_ газе́та?
     en: Do you have a newspaper of any kind?
     wrong:
       яке́сь: Яке́сь is neuter, for меню́ or фо́то.
