@@ -117,6 +117,14 @@ steps:
     why: Arriving is one complete action, so the perfective приї́хати gives the future in one word.
     mistakes:
       Коли́ ти бу́деш приї́хати: Приї́хати is perfective and never follows бу́деш. Say приї́деш.
+  - id: 15
+    type: (Я) не приї́ду в четве́р, (я) приї́ду в субо́ту.
+    also:
+      - (Я) приї́ду не в четве́р, а в субо́ту.
+      - У четве́р (я) не приї́ду, (|а) (я) <приї́ду ~ в субо́ту>.
+    en: I won't come on Thursday, I will come on Saturday.
+    why: Не goes straight before приї́ду, and both days take в with the accusative.
+    grammar: time
   - id: 13
     type: Якщо́ (бу́де ві́за|ві́за бу́де|(в ме́не) бу́де ві́за|(я) отри́маю ві́зу), (|то) (я) <приї́ду ~ (навесні́|весно́ю)>.
     also:

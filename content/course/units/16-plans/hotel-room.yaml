@@ -57,7 +57,7 @@ steps:
     lines:
       - Жі́нка> Готе́ль «Зі́рка», слу́хаю вас. = Star Hotel, how can I help?
       - Том> До́брий день! Я телефону́ю з Кана́ди. Хоті́в би забронюва́ти но́мер на дві но́чі. = Hello! I am calling from Canada. I would like to book a room for two nights.
-      - Жі́нка> Є но́мер зі сніда́нком, ти́сяча гри́вень за ніч. Коли́ ви приї́дете? = We have a room with breakfast, a thousand hryvnias a night. When will you arrive?
+      - Жі́нка> Є но́мер на четве́ртому по́версі, зі сніда́нком, ти́сяча гри́вень за ніч. Коли́ ви приї́дете? = We have a room on the fourth floor, with breakfast, a thousand hryvnias a night. When will you arrive?
       - Том> Деся́того гру́дня. ^Мо́жна спита́ти? Там ^є рушники́ й ми́ло? = On the tenth of December. May I ask something? Are there towels and soap?
       - Жі́нка> Звича́йно. У вас ^є ще запита́ння? = Of course. Do you have any more questions?
       - Том> Так. Мо́жна дві поду́шки? Я бу́ду до́вго спа́ти. = Yes. May I have two pillows? I will be sleeping for a long time.
@@ -81,6 +81,15 @@ steps:
       ми́лом: Ми́лом is the instrumental, "with soap".
     why: What is missing goes into the genitive, so ми́ло becomes ми́ла.
     grammar: genitive
+  - id: 15
+    meaning: Я хоті́в би но́мер із ду́шем і вели́ким лі́жком.
+    en: I would like a room with a shower and a big bed.
+    wrong:
+      - I would like a room with a balcony and a big bed.
+      - I would like a room with a shower and a big wardrobe.
+      - I would like a room with a balcony and a big wardrobe.
+    why: З takes the instrumental for both things. After ш the ending is -ем, ду́шем.
+    grammar: instrumental
   - id: 8
     tiles: Мо́жна ще одну́ поду́шку?
     also:

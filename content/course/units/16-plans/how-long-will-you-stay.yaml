@@ -74,6 +74,14 @@ steps:
       впе́внені: Впе́внені goes with ми or ви.
     why: Впе́внений is an adjective, so it matches the speaker.
     grammar: adjectives
+  - id: 14
+    meaning: f> Моя́ компа́нія, напе́вно, пове́рнеться в о́фіс у тра́вні.
+    en: My company will probably go back to the office in May.
+    wrong:
+      - My company will definitely go back to the office in May.
+      - My company will probably go back to the office in June.
+      - My company will definitely go back to the office in June.
+    why: Напе́вно between commas is "probably", and у тра́вні is "in May".
   - id: 8
     tiles: Коли́ ти поверта́єшся додо́му?
     also:
@@ -99,6 +107,13 @@ steps:
       поверта́ємося: Поверта́ємося is "we are going back".
       поверта́ються: Поверта́ються is "they are going back".
     why: Збира́тися with an infinitive tells of a decision, with no travelling in it.
+  - id: 15
+    fill: Сподіва́юся, у ме́не бу́де час на _хо́бі_.
+    en: I hope I will have time for a hobby.
+    wrong:
+      спорт: Спорт is sport.
+      футбо́л: Футбо́л is football.
+    why: Хо́бі never changes, so it looks the same after на.
   - id: 11
     type: (Напе́вно|Мабу́ть), (я) (зали́шуся|залиша́тимуся) (тут) до кінця́ лі́та.
     also:

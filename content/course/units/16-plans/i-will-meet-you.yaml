@@ -56,9 +56,9 @@ steps:
       - Том> Дя́кую! Я тро́хи хвилю́юся, бо вокза́л вели́кий. = Thank you! I'm a bit nervous, because the station is big.
       - Васи́ль> Не хвилю́йся. Я прийду́ на платфо́рму й допоможу́ нести́ валі́зи. = Don't worry. I will come to the platform and help carry the cases.
       - Том> А якщо́ бу́дуть зато́ри? = And if there are traffic jams?
-      - Васи́ль> Тоді́ я подзвоню́. Яки́й у те́бе ваго́н? = Then I will call. Which carriage are you in?
+      - Васи́ль> Тоді́ я подзвоню́. Але́ я бу́ду вча́сно. Яки́й у те́бе ваго́н? = Then I will call. But I will be on time. Which carriage are you in?
       - Том> Сьо́мий. Ви запам'ята́єте? = Number seven. Will you remember?
-      - Васи́ль> Уже́ запам'ята́в. Ти поба́чиш вели́ку черво́ну ша́пку. Це бу́ду я. = I already have. You will see a big red hat. That will be me.
+      - Васи́ль> Уже́ запам'ята́в. Ти ви́йдеш і поба́чиш вели́ку черво́ну ша́пку. Це бу́ду я. = I already have. You will get off and see a big red hat. That will be me.
       - Том> Зрозумі́в. До зу́стрічі! = Got it. See you!
   - id: 5
     say: f> Якщо́ ти загу́биш адре́су, я напишу́ її́ в повідо́мленні.

@@ -21,6 +21,15 @@ steps:
       - Бага́ж ще в аеропорту́.
     why: Аеропо́рт has the locative аеропорту́, with the stress on the ending.
     grammar: locative
+  - id: 14
+    meaning: Ува́га! Ваш бага́ж уже́ в літаку́.
+    en: Attention! Your luggage is already on the plane.
+    wrong:
+      - Attention! Your colleague is already on the plane.
+      - Attention! Your luggage is already at the airport.
+      - Attention! Your colleague is already at the airport.
+    why: You are "in" a plane in Ukrainian, в літаку́.
+    grammar: locative
   - pattern: By plane, by train
     text: >-
       You know [авто́бусом](lesson:where-to), "by bus". It is in the **instrumental** case, which says how or with what, and needs no word for "by".
@@ -63,8 +72,8 @@ steps:
     lines:
       - Васи́ль> Ну, То́ме, яки́й план? Наш аеропо́рт за́раз не працю́є. = Well, Tom, what's the plan? Our airport is closed at the moment.
       - Том> Зна́ю. До По́льщі я лечу́ літако́м. А да́лі як? = I know. I am going to Poland by plane. And how do I go on from there?
-      - Васи́ль> Є міжнаро́дний по́їзд. Або́ мо́жна авто́бусом, з автовокза́лу. = There is an international train. Or you can go by bus, from the bus station.
-      - Том> А що кра́ще? Це ж ма́йже вісімсо́т кіломе́трів на схід. = And which is better? It's almost eight hundred kilometres east, after all.
+      - Васи́ль> Тра́нспорт є. Напри́клад, міжнаро́дний по́їзд. Або́ мо́жна авто́бусом, з автовокза́лу. = There is transport. An international train, for example. Or you can go by bus, from the bus station.
+      - Том> А що кра́ще? На ка́рті це ма́йже дев'ятсо́т кіломе́трів на схід. = And which is better? On the map it's almost nine hundred kilometres east.
       - Васи́ль> По́їздом. Авто́бус, бува́є, ці́лу ніч стої́ть на кордо́ні. = The train. The bus sometimes stands at the border all night.
       - Том> На жаль, квиткі́в на по́їзд уже́ нема́є. Мо́же, велосипе́дом? = Sadly, there are no train tickets left. By bike, maybe?
       - Васи́ль> Узи́мку? Су́пер! Тоді́ чека́ємо тебе́ навесні́. = In winter? Great! Then we'll expect you in the spring.
@@ -85,6 +94,16 @@ steps:
       корабе́ль: Корабе́ль is the dictionary form. "By ship" needs an ending.
       корабля́: Корабля́ is the genitive, "of the ship".
     why: Корабе́ль ends in a soft sound, so it takes -ем, and it loses the е of its stem.
+  - id: 15
+    say: f> Я коли́сь подорожува́ла по Євро́пі по́їздом. Це ду́же шви́дко.
+    en: I once travelled round Europe by train. It is very quick.
+    ask: What does she say about her trip?
+    right: She went by train, and it is quick
+    wrong:
+      - She went by bus, and it is quick
+      - She went by train, and it is cheap
+      - She went by bus, and it is cheap
+    why: По́їздом is "by train", and шви́дко is "quickly".
   - id: 9
     type: (Ми) <(летимо́|полетимо́) ~ на пі́вдень> (літако́м|на літаку́).
     also:

@@ -20,6 +20,15 @@ steps:
       - Уся́ інформа́ція бу́де на са́йті.
       - Уся́ інформа́ція була́ на са́йті.
     why: Інформа́ція is feminine, so "all" is вся or уся́.
+  - id: 14
+    meaning: Що всере́дині? — Соро́чка й словни́к.
+    en: What's inside? — A shirt and a dictionary.
+    wrong:
+      - What's inside? — A skirt and a dictionary.
+      - What's inside? — A shirt and a newspaper.
+      - What's inside? — A skirt and a newspaper.
+    why: You will be asked this at the counter. Всере́дині is "inside".
+    grammar: questions
   - id: 3
     say: Зустрі́немося пе́ред по́штою о шо́стій?
     en: Shall we meet in front of the post office at six?
@@ -33,7 +42,7 @@ steps:
     lines:
       - Чолові́к> До́брий день! Що у вас у коро́бці? = Hello! What have you got in the box?
       - Окса́на> Подару́нки. Рушники́, ми́ло, ша́хи для ді́да й гра для діте́й. = Presents. Towels, soap, a chess set for Grandpa and a game for the children.
-      - Чолові́к> Чоти́ри кілогра́ми, сто два́дцять гри́вень. Хто отри́має? = Four kilos, a hundred and twenty hryvnias. Who will collect it?
+      - Чолові́к> Два кілогра́ми чоти́риста гра́мів, дев'яно́сто гри́вень. Хто отри́має? = Two kilos four hundred grams, ninety hryvnias. Who will collect it?
       - Окса́на> Напе́вно, бабу́ся. Але́ до по́шти два кіломе́три че́рез по́ле. = Grandma, probably. But it's two kilometres across a field to the post office.
       - Чолові́к> Мо́же прийти́ хтось і́нший, з докуме́нтом. Інформа́ція бу́де в повідо́мленні. = Someone else can come, with ID. The information will be in a text.
       - Окса́на> Тоді́ при́йде сусі́д. Я йому́ подзвоню́. = Then the neighbour will come. I will give him a call.
@@ -85,6 +94,15 @@ steps:
       ко́вдру: Ко́вдру is a blanket, as an object.
     why: The pillow is what is there, so it keeps its dictionary form.
     grammar: gender
+  - id: 15
+    say: f> Ось ру́чка. Ваш пі́дпис злі́ва, а да́та спра́ва.
+    en: Here's a pen. Your signature goes on the left, and the date on the right.
+    ask: Where do you sign?
+    right: On the left
+    wrong:
+      - On the right
+    why: Пі́дпис goes with злі́ва, "on the left".
+    grammar: adverbs
   - id: 9
     type: (Ось|Це) (мій) пі́дпис. Коли́ (вони́) <отри́мають ~ коро́бку>?
     also:

@@ -48,7 +48,7 @@ steps:
       - Том> Переві́рив па́спорт і купи́в страхови́й по́ліс. = I have checked my passport and bought an insurance policy.
       - Окса́на> А квитки́ роздрукува́в? = And have you printed out the tickets?
       - Том> Ще ні. Роздруку́ю за́втра на робо́ті. = Not yet. I will print them at work tomorrow.
-      - Окса́на> Тре́ба взя́ти те́плі ре́чі. У нас хо́лодно. = You need to take warm things. It's cold here.
+      - Окса́на> Тре́ба взя́ти те́плі ре́чі й шкарпе́тки. У нас уже́ зима́. = You need to take warm things and socks. It's already winter here.
       - Том> Окса́но, я з Кана́ди! Звича́йно, візьму́. = Oksana, I'm from Canada! Of course I will take them.
   - id: 4
     say: Проє́кт я вже закі́нчив, а іме́йл напишу́ за́втра.
@@ -66,6 +66,14 @@ steps:
       взяв: Взяв is the past, "took".
       ві́зьмемо: Ві́зьмемо goes with ми.
     why: Візьму́ is the я form of взя́ти, and it is future by itself.
+  - id: 15
+    meaning: Я візьму́ те́пле взуття́ й кі́лька футбо́лок.
+    en: I will take warm shoes and a few T-shirts.
+    wrong:
+      - I have taken warm shoes and a few T-shirts.
+      - I will take warm shoes and a few shirts.
+      - I have taken warm shoes and a few shirts.
+    why: Візьму́ is the future of взя́ти, and кі́лька takes the genitive plural.
   - id: 6
     tiles: Тре́ба <роздрукува́ти ~ страхови́й по́ліс>.
     also:

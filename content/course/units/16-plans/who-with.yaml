@@ -52,6 +52,14 @@ steps:
     en: Will you go with me?
     extra: [мене́, бу́деш]
     why: Пі́деш is the future of піти́. Before мно́ю, з grows into зі so that you can say it.
+  - id: 15
+    meaning: Ти ^пі́деш на футбо́л із коле́гами?
+    en: Will you go to the football with your colleagues?
+    wrong:
+      - Did you go to the football with your colleagues?
+      - Will you go to the football with your neighbours?
+      - Did you go to the football with your neighbours?
+    why: Коле́гами has the plural instrumental ending -ами.
   - words: [zustritysia, pered, znaiomyi, zmohty]
   - pattern: Before, and in front of
     text: >-
@@ -69,7 +77,7 @@ steps:
       - Том> Зі знайо́мим? Хто він? = With an acquaintance? Who is he?
       - Е́мма> Оди́н студе́нт. Ми з ним гра́ємо в ша́хи. Ті́льки в ша́хи! = A student. He and I play chess. Only chess!
       - Том> Гара́зд, гара́зд. Де ми зустрі́немося? = All right, all right. Where shall we meet?
-      - Е́мма> Пе́ред університе́том, о деся́тій. = In front of the university, at ten.
+      - Е́мма> На пло́щі пе́ред університе́том, за чверть деся́та. = On the square in front of the university, at a quarter to ten.
   - id: 5
     say: f> Я збира́юся на стадіо́н із бра́том, а по́тім — у кіно́ зі знайо́мою.
     en: I am going to the stadium with my brother, and then to the cinema with an acquaintance.

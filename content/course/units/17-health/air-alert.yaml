@@ -54,9 +54,9 @@ steps:
     lines:
       - Оле́на> То́ме, чу́єте? Триво́га. Візьмі́ть докуме́нти, во́ду й те́плі ре́чі. = Tom, do you hear that? It's an alert. Take your documents, water and warm things.
       - Том> Уже́ взяв. Па́ні Оле́но, де тут укриття́? = I already have. Olena, where is the shelter here?
-      - Оле́на> У метро́. Ході́мо вниз схо́дами. Лі́фтом небезпе́чно, і сві́тла нема́є. = In the metro. Let's go down by the stairs. The lift is dangerous, and the power is off.
+      - Оле́на> У метро́. Ході́мо вниз схо́дами, ті́льки шви́дко. Лі́фтом небезпе́чно, і сві́тла нема́є. = In the metro. Let's go down by the stairs, and quickly. The lift is dangerous, and the power is off.
       - Том> Окса́на пи́ше, що вона́ в безпе́ці. Ви не боїте́ся? = Oksana has written that she is safe. Aren't you afraid?
-      - Оле́на> Бою́ся. Це війна́. Але́ ми ра́зом, і в ме́не є чай. = I am. This is war. But we are together, and I have tea.
+      - Оле́на> Бою́ся. Це війна́. Але́ ми ра́зом, і в ме́не є чай і бутербро́ди. = I am. This is war. But we are together, and I have tea and sandwiches.
       - Том> Дя́кую вам. Коли́ мо́жна бу́де йти додо́му? = Thank you. When will we be able to go home?
       - Оле́на> Коли́ бу́де відбі́й. Тре́ба берегти́ себе́. = When the all-clear comes. We have to take care of ourselves.
   - id: 5

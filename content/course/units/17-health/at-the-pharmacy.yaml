@@ -70,8 +70,8 @@ steps:
       - Том> До́брий день! Я хоті́в би щось від ка́шлю. = Hello! I would like something for a cough.
       - Фармаце́вт> У вас ^є алергі́я на лі́ки? = Are you allergic to any medicines?
       - Том> Ні, ті́льки на коті́в. = No, only to cats.
-      - Фармаце́вт> Тоді́ візьмі́ть ось це. Прийма́йте одну́ табле́тку три ра́зи на день. = Then try this. Take one pill three times a day.
-      - Том> Дя́кую. І ще зубну́ щі́тку та зубну́ па́сту. Їх не було́ в спи́ску. = Thank you. And a toothbrush and toothpaste as well. They weren't on the list.
+      - Фармаце́вт> Тоді́ візьмі́ть ось це. Прийма́йте одну́ табле́тку три ра́зи на день. Уся́ інформа́ція всере́дині. = Then try this. Take one pill three times a day. All the information is inside.
+      - Том> Дя́кую. І ще шампу́нь, зубну́ щі́тку та зубну́ па́сту. Їх не було́ в спи́ску. = Thank you. And shampoo, a toothbrush and toothpaste as well. They weren't on the list.
       - Фармаце́вт> Дві́сті со́рок гри́вень. Оду́жуйте! = Two hundred and forty hryvnias. Get well soon!
   - id: 6
     listen: Я забу́в зубну́ щі́тку.

@@ -59,6 +59,17 @@ steps:
       ма́скою: Ма́скою is the instrumental, as in з ма́скою.
     why: Без takes the genitive, so ма́ска becomes ма́ски.
     grammar: genitive
+  - id: 15
+    say: f> Нічо́го страшно́го. Лі́кар переві́рив результа́т, і він задово́лений.
+    en: It's nothing to worry about. The doctor has checked the result, and he is pleased.
+    ask: What is the news?
+    right: The doctor has checked it and is pleased
+    wrong:
+      - The doctor has printed it and is pleased
+      - The doctor has checked it and is worried
+      - The doctor has printed it and is worried
+    why: Переві́рив is "has checked", and задово́лений is "pleased".
+    grammar: aspect
   - id: 6
     tiles: Тут ^потрі́бен мій пі́дпис?
     also:

@@ -56,7 +56,7 @@ steps:
   - dialogue: Anything else?
     lines:
       - Тара́с> Приві́т, як спра́ви? Тобі́ ^щось потрі́бно? = Hi, how are you? Do you need anything?
-      - Том> Ні, нічо́го. Ну, мо́же, принеси́ чай. І забери́ цей рушни́к. І всі ці ре́чі. = No, nothing. Well, maybe bring some tea. And take this towel away. And all these things.
+      - Том> Ні, нічо́го. Ну, мо́же, принеси́ чай. І забери́ цей рушни́к. І сміття́. І всі ці ре́чі. = No, nothing. Well, maybe bring some tea. And take this towel away. And the rubbish. And all these things.
       - Тара́с> Трима́й чай. Усе́? Бо я збира́юся на стадіо́н. = Here's your tea. Is that all? Because I'm off to the stadium.
       - Том> Су́пер! Тоді́ зайди́ в апте́ку. І на по́шту, забери́ мій лист. = Great! Then drop in at the pharmacy. And at the post office, to pick up my letter.
       - Тара́с> Подиви́ся у вікно́! Там сніг і мі́нус де́сять. = Look out of the window! It's snowing and minus ten.
@@ -81,6 +81,14 @@ steps:
     en: Bring me a clean towel. (informal)
     extra: [мене́, забери́]
     why: The towel is brought "to" you, so it is мені́.
+  - id: 14
+    meaning: Зайди́ в суперма́ркет і купи́ йо́гурт і фру́кти.
+    en: Drop in at the supermarket and buy some yoghurt and fruit.
+    wrong:
+      - Drop in at the market and buy some yoghurt and fruit.
+      - Drop in at the supermarket and buy some yoghurt and vegetables.
+      - Drop in at the market and buy some yoghurt and vegetables.
+    why: Both are single errands, so both imperatives are perfective, зайди́ and купи́.
   - id: 8
     type: (Подзвони́|Зателефону́й) (мені́), коли́ (|ти) забере́ш лі́ки.
     also:
@@ -95,6 +103,14 @@ steps:
       прочита́й: Прочита́й is "read".
       прочита́ю: Прочита́ю is "I will read".
     why: Роздруку́ють leaves a vowel, so the ти imperative ends in -й.
+  - id: 15
+    say: f> Забери́ брудни́й по́суд і принеси́ ча́йник.
+    en: Take the dirty dishes away and bring the kettle.
+    ask: What should you bring?
+    right: The kettle
+    wrong:
+      - The dishes
+    why: Принеси́ goes with ча́йник. The dishes are to be taken away, забери́.
   - id: 10
     type: f> (Я) (хоті́ла б|хоті́ла би) <поговори́ти ~ з тобо́ю>. Зайди́ (|сього́дні) (вве́чері|ве́чором).
     also:

@@ -30,6 +30,15 @@ steps:
       - Щи́ро віта́ємо тебе́ з Різдво́м!
       - Щи́ро віта́ю тебе́ з Різдво́м!
     why: Віта́ємо is the ми form, and вас is for a whole household.
+  - id: 14
+    meaning: f> Відкри́й две́рі й принеси́ ді́тям пирі́г!
+    en: Open the door and bring the children the pie!
+    wrong:
+      - Open the window and bring the children the pie!
+      - Open the door and bring the children the cake!
+      - Open the window and bring the children the cake!
+    why: Both are ти imperatives, and ді́тям is "to the children".
+    grammar: imperative
   - dialogue: Who's at the door?
     lines:
       - Хло́пчик> Христо́с народи́вся! Ми прийшли́ співа́ти. Мо́жна? = Christ is born! We have come to sing. May we?
@@ -92,6 +101,13 @@ steps:
     en: Sing, and I will play the piano. (to several people)
     why: An instrument is played на, and піані́но never changes.
     grammar: imperative
+  - id: 15
+    fill: Уже́ _пі́вніч_, а ді́ти до́сі співа́ють!
+    en: It's already midnight, and the children are still singing!
+    wrong:
+      пі́вдень: Пі́вдень is the south.
+    why: Пі́вніч, "half the night", is both midnight and the north.
+    grammar: time
   - id: 10
     fill: До села́ ще оди́н _кіломе́тр_, іді́ть обере́жно.
     en: It's another kilometre to the village, go carefully.

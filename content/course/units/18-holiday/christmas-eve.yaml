@@ -67,8 +67,8 @@ steps:
       - О́ля> Бабу́сю, я ба́чу зі́рку! Чи це не зі́рка? = Grandma, I can see a star! Or isn't that a star?
       - Петро́> Зі́рка, зі́рка, бо я голо́дний. Ось сві́чка, сіда́йте. Христо́с народи́вся! = It's a star all right, because I am hungry. Here is the candle, sit down. Christ is born!
       - Том> Славі́мо Його́! Скі́льки тут страв? = Let us praise Him! How many dishes are there?
-      - Га́нна> Двана́дцять, і всі без м'я́са. Це Свята́ вече́ря. Споча́тку кутя́, вона́ головна́. = Twelve, and all without meat. This is the Holy Supper. Kutia first, it is the main one.
-      - Том> Ду́же сма́чно! Зі свя́том вас! = It's delicious! Happy holiday to you!
+      - Га́нна> Двана́дцять, і всі без м'я́са, на́віть без смета́ни. Це Свята́ вече́ря. Споча́тку кутя́, вона́ головна́. = Twelve, and all without meat, even without sour cream. This is the Holy Supper. Kutia first, it is the main one.
+      - Том> Ду́же сма́чно! І узва́р теж. Зі свя́том вас! = It's delicious! So is the uzvar. Happy holiday to you!
   - id: 6
     say: f> На не́бі хма́ри, тому́ ми по́ки не ба́чимо зі́рки.
     en: There are clouds in the sky, so we can't see a star yet.

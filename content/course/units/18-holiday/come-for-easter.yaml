@@ -65,9 +65,9 @@ steps:
     culture: easter
   - dialogue: A rehearsal
     lines:
-      - Га́нна> То́ме, приїжджа́й навесні́, на Вели́кдень! = Tom, come in the spring, for Easter!
+      - Га́нна> То́ме, приїжджа́й на Вели́кдень! Весна́ — найкра́ща пора́ ро́ку. = Tom, come for Easter! Spring is the best time of year.
       - Том> З ра́дістю! Я хоті́в би піти́ з ва́ми до це́ркви. Як ви святку́єте? = Gladly! I would like to go to church with you. How do you celebrate?
-      - Га́нна> Ура́нці несемо́ туди́ ко́шик. Там під рушнико́м па́ска, я́йця, сир і ковбаса́. = In the morning we carry a basket there. In it, under an embroidered cloth, are Easter bread, eggs, cheese and sausage.
+      - Га́нна> Ура́нці одяга́ємо вишива́нки й несемо́ туди́ ко́шик. Там під рушнико́м па́ска, я́йця, сир і ковбаса́. = In the morning we put on our embroidered shirts and carry a basket there. In it, under an embroidered cloth, are Easter bread, eggs, cheese and sausage.
       - Том> У ме́не запита́ння. Писанки́ ^мо́жна ї́сти? = I have a question. Can you eat the decorated eggs?
       - Га́нна> Бо́же, ні! Пи́санка — це мисте́цтво. А тепе́р уро́к. Я кажу́ «Христо́с воскре́с!» А ти? = Heavens, no! A pysanka is art. And now a lesson. I say, "Christ is risen!" And you?
       - Том> Воі́стину воскре́с! Пра́вильно? = He is risen indeed! Is that right?

@@ -69,8 +69,8 @@ steps:
     lines:
       - Петро́> Пе́рший тост — за мир і на́шу перемо́гу. Бу́дьмо! = The first toast is to peace and to our victory. Cheers!
       - Васи́ль> Бу́дьмо! А тепе́р хай ска́же Том. У нас ко́жен гість ка́же тост. = Cheers! And now let Tom speak. In our house every guest makes a toast.
-      - Том> Шано́вна па́ні Га́нно, шано́вний па́не Пе́тре! Я ще пога́но говорю́ украї́нською. = Dear Hanna, dear Petro! I still speak Ukrainian badly.
-      - Га́нна> До́бре гово́риш! Кажи́, кажи́. = You speak it well! Go on, go on.
+      - Том> Шано́вна па́ні Га́нно, шано́вний па́не Пе́тре! Мені́ ще ва́жко говори́ти украї́нською. = Dear Hanna, dear Petro! It is still hard for me to speak Ukrainian.
+      - Га́нна> Непра́вда, до́бре гово́риш! Кажи́, кажи́. = Not true, you speak it well! Go on, go on.
       - Том> Дя́кую вам за це свя́то. Хай у ва́шому до́мі за́вжди бу́де ра́дість. За вас! = Thank you for this celebration. May there always be joy in your home. To you!
       - Тара́с> А тре́тій тост — за любо́в! Окса́но, чому́ ти така́ черво́на? = And the third toast is to love! Oksana, why are you so red?
       - Окса́на> Тут ду́же те́пло. Бу́дьмо! = It's very warm in here. Cheers!
@@ -92,6 +92,15 @@ steps:
       Шано́вний: Шано́вний is for a man.
     why: Па́ні is feminine, so the adjective ends in -а. Only the name takes a vocative ending.
     grammar: vocative
+  - id: 15
+    meaning: f> Пі́сля то́сту Петро́ почина́є розка́зувати істо́рії.
+    en: After the toast Petro starts telling stories.
+    wrong:
+      - Before the toast Petro starts telling stories.
+      - After the toast Petro starts singing songs.
+      - Before the toast Petro starts singing songs.
+    why: Пі́сля takes the genitive, and почина́є is followed by an infinitive.
+    grammar: genitive
   - id: 8
     tiles: Хай <у ва́шій роди́ні ~ бу́де ~ любо́в>!
     also:

@@ -81,6 +81,15 @@ steps:
       - I am waiting for your sister's hand.
     why: This is the traditional formula. Прошу́ is the я form of проси́ти, and руки́ is genitive.
     grammar: genitive
+  - id: 15
+    meaning: f> Я зго́дна, тому́ що давно́ тебе́ коха́ю.
+    en: I say yes, because I have loved you for a long time.
+    wrong:
+      - I am happy, because I have loved you for a long time.
+      - I say yes, because I have known you for a long time.
+      - I am happy, because I have known you for a long time.
+    why: What began long ago and is still true is in the present, давно́ коха́ю.
+    culture: saying-love
   - id: 8
     fill: Ми чека́ємо на _ва́шу_ ві́дповідь.
     en: We are waiting for your answer.
