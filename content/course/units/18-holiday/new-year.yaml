@@ -69,7 +69,7 @@ steps:
   - dialogue: Five minutes to midnight
     lines:
       - Іри́на> Ще п'ять хвили́н! Тара́се, подару́нки вже під яли́нкою? = Five more minutes! Taras, are the presents under the tree yet?
-      - Тара́с> Так, і кіт теж. Не смі́йтеся! То́ме, яки́й у те́бе був рік? = Yes, and so is the cat. Don't laugh! Tom, what was your year like?
+      - Тара́с> Так, і кіт теж. То́ме, яки́й у те́бе був рік? = Yes, and so is the cat. Tom, what was your year like?
       - Том> Найкра́щий у моє́му житті́. У се́рпні я знав ті́льки «дя́кую», а тепе́р святку́ю з ва́ми. = The best of my life. In August I knew only "thank you", and now I am celebrating with you.
       - Е́мма> А моя́ мрі́я — прочита́ти вели́ку украї́нську кни́жку. А твоя́? = And my dream is to read a big Ukrainian book. What's yours?
       - Том> Бажа́ю у́спіху! Я впе́внений, що ти змо́жеш. А про свою́ я скажу́ по́тім. = I wish you success! I am sure that you will manage it. I will tell you about mine later.
