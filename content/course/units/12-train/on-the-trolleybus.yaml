@@ -4,7 +4,7 @@ grammar: motion
 steps:
   - words: [nastupnyi, troleibus, vykhodyty, vyity]
   - pattern: Getting off
-    text: On a crowded bus nobody says "let me through". Ask the person in front **Ви вихо́дите?**, and they will either say yes or move aside. Your own answer is **я вихо́джу**. **На насту́пній** is short for на насту́пній зупи́нці. After тре́ба or мо́жна, use **ви́йти**, which is getting off once.
+    text: On a crowded bus people seldom say "let me through". Ask the person in front **Ви вихо́дите?**, and they will either say yes or move aside. Your own answer is **я вихо́джу**. **На насту́пній** is short for на насту́пній зупи́нці. After тре́ба or мо́жна, use **ви́йти**, which is getting off once.
     examples:
       - Ви ^вихо́дите на насту́пній? = Are you getting off at the next stop?
       - Так, я вихо́джу. = Yes, I am getting off.
@@ -19,7 +19,7 @@ steps:
     why: Насту́пна is feminine, to match зупи́нка. The last one would be оста́ння.
     grammar: adjectives
   - id: 2
-    listen: Цей троле́йбус ї́де на Майда́н?
+    listen: Цей троле́йбус ^ї́де на Майда́н?
     en: Does this trolleybus go to the Maidan?
     wrong:
       - Цей авто́бус ї́де на Майда́н?
@@ -36,13 +36,13 @@ steps:
     why: In the я form, the д of вихо́дити becomes дж.
     grammar: second-conjugation
   - id: 14
-    tiles: Зупи́нка да́лі, сто ме́трів зві́дси.
-    en: The stop is further on, a hundred metres from here.
+    tiles: Зупи́нка да́лі, дев'ятсо́т ме́трів зві́дси.
+    en: The stop is further on, nine hundred metres from here.
     also:
-      - Зупи́нка да́лі, зві́дси сто ме́трів.
-      - Зупи́нка да́лі, ме́трів сто зві́дси.
+      - Зупи́нка да́лі, зві́дси дев'ятсо́т ме́трів.
+      - Зупи́нка да́лі, ме́трів дев'ятсо́т зві́дси.
     extra: [ме́три, зві́дки]
-    why: After сто, метр takes -ів, and зві́дси is "from here".
+    why: After дев'ятсо́т, метр takes -ів, and зві́дси is "from here".
     grammar: numbers
   - words: [avtomat, shtraf]
   - id: 4
@@ -88,6 +88,7 @@ steps:
     en: We are getting off at the next station.
     also:
       - На насту́пній ста́нції <ми ~ вихо́димо>.
+      - <Вихо́димо ~ на насту́пній ста́нції>.
     extra: [насту́пна, вихо́дите]
     why: The same phrase works on the metro. Ста́нція is feminine, so it is на насту́пній ста́нції.
     grammar: locative
@@ -107,12 +108,15 @@ steps:
     mistakes:
       Ви́бачте, ви вихо́дите на насту́пна: After на, насту́пна becomes насту́пній.
   - id: 9
-    dictation: Яки́й вели́кий штраф!
-    en: What a big fine!
-    why: Штраф is masculine. It starts with ш, not щ.
+    tiles: Штраф вели́кий, три́ста гри́вень.
+    en: The fine is a big one, three hundred hryvnias.
+    also:
+      - Вели́кий штраф, три́ста гри́вень.
+    extra: [вели́ка, три́дцять]
+    why: Штраф ends in a consonant, so it is masculine and takes вели́кий.
     grammar: adjectives
   - id: 13
-    type: (|А) Куди́ <(ї́де|йде) ~ цей троле́йбус>, (у центр|до це́нтру)?
+    type: (|А) Куди́ <(ї́де|йде) ~ цей троле́йбус>, (у ^центр|до це́нтру)?
     en: Where does this trolleybus go, to the centre?
     also:
       - (|А) Цей троле́йбус куди́ (ї́де|йде), (в центр|до це́нтру)?
