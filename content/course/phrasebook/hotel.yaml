@@ -68,7 +68,7 @@ phrases:
       - Так, звича́йно. = Yes, of course.
       - На жаль, усе́ за́йнято. = Sorry, we are full.
   one-more-night:
-    say: ^Мо́жна залиши́тися ще на одну́ ніч? = May I stay one more night?
+    say: ^Мо́жна зали́шитися ще на одну́ ніч? = May I stay one more night?
     replies:
       - Так, звича́йно. = Yes, of course.
       - На жаль, усе́ за́йнято. = Sorry, we are full.
@@ -77,6 +77,6 @@ phrases:
     replies:
       - До двана́дцятої. = By twelve.
   leave-luggage:
-    say: ^Мо́жна залиши́ти тут бага́ж? = May I leave my luggage here?
+    say: ^Мо́жна зали́шити тут бага́ж? = May I leave my luggage here?
     replies:
       - Так, звича́йно. = Yes, of course.
