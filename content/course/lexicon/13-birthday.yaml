@@ -345,7 +345,7 @@ davaty:
   imperative: дава́й, дава́ймо, дава́йте
   example: Бабу́ся за́вжди дає́ нам я́блука. = Grandma always gives us apples.
   moreExamples:
-    - Мо́же, не потрі́бно дава́ти ді́тям цуке́рки? = Maybe there is no need to give the children sweets?
+    - Мо́же, не ^потрі́бно дава́ти ді́тям цуке́рки? = Maybe there is no need to give the children sweets?
     - Бабу́ся за́вжди дає́ гро́ші, а я дару́ю кві́ти. = Grandma always gives money, and I give flowers.
   note: "It loses -ва- in the present: даю́, дає́ш."
 potribno:

@@ -248,7 +248,7 @@ zyma:
   pl: зи́ми, зим, зи́мам, зи́ми, зи́мами, зи́мах, зи́ми
   example: У Кана́ді до́вга зима́. = Winter is long in Canada.
   moreExamples:
-    - Яка́ це зима́? Плюс сім і нема́є сні́гу! = What kind of winter is this? Plus seven and no snow!
+    - Що це за зима́? Плюс сім і нема́є сні́гу! = What kind of winter is this? Plus seven and no snow!
   note: "The stress moves back in the accusative: люблю́ зи́му."
 osin:
   uk: о́сінь

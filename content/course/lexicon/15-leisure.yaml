@@ -497,7 +497,7 @@ buvaty:
   past: бува́в, бува́ла, бува́ло, бува́ли
   imperative: бува́й, бува́ймо, бува́йте
   example: Ти ^ча́сто бува́єш у Льво́ві? = Are you often in Lviv?
-  note: On its own, Бува́є means "it happens", and Бува́й is a friendly goodbye.
+  note: On its own, бува́є means "it happens", and бува́й is a friendly goodbye.
 zoopark:
   uk: зоопа́рк
   pos: noun

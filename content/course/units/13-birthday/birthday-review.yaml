@@ -24,7 +24,7 @@ steps:
   - id: 2
     say: f> Моє́му ді́дові сімдеся́т де́в'ять рокі́в.
     en: My grandfather is seventy-nine.
-    ask: Who is how old?
+    ask: What does she tell you?
     right: Her grandfather is 79
     wrong:
       - Her grandfather is 89
@@ -84,15 +84,15 @@ steps:
       - Том> Я співа́ю пога́но, але́ го́лосно. = I sing badly, but loudly.
       - Андрі́й> Чудо́во! Ми теж. = Wonderful! So do we.
   - id: 6
-    say: П'я́того лю́того. А в те́бе в гру́дні, я пам'ята́ю.
-    en: On the fifth of February. And yours is in December, I remember.
+    say: У бра́та день наро́дження в лю́тому, а в ме́не — дев'я́того гру́дня.
+    en: My brother's birthday is in February, and mine is on the ninth of December.
     ask: When is the speaker's own birthday?
-    right: 5 February
+    right: 9 December
     wrong:
       - 5 December
       - 9 February
-      - 9 December
-    why: П'я́того лю́того is his own date. А в те́бе turns to the other person.
+      - 5 February
+    why: А в ме́не brings in his own date, дев'я́того гру́дня. February is his brother's month.
     grammar: ordinals-dates
   - id: 7
     fill: О́ля — хоро́ша учени́ця, їй подо́бається _матема́тика_.
@@ -156,7 +156,7 @@ steps:
       - (Я) хо́чу <да́ти ~ йому́> (кни́жку|кни́гу) (в|як) подару́нок.
     why: He gets it, so he is йому́. It is one present, so the verb is подарува́ти.
   - id: 16
-    say: f> Ви ^да́вній друг Андрі́я? Як вас зва́ти?
+    say: f> Ви да́вній ^друг Андрі́я? Як вас зва́ти?
     en: Are you an old friend of Andrii's? What is your name?
     ask: What do you reply?
     right: Ні, я хло́пець Окса́ни. Мене́ зва́ти Том.

@@ -58,7 +58,7 @@ steps:
       - Том> Молоде́ць! Ти хоро́ша учени́ця. = Well done! You are a good pupil.
       - О́ля> А тепе́р ти. Ма́ма дає́ тобі́ сто гри́вень, моро́зиво ко́штує со́рок. Яка́ ре́шта? = Now you. Mum gives you a hundred hryvnias, and an ice cream costs forty. What is the change?
       - Том> Шістдеся́т гри́вень. = Sixty hryvnias.
-      - О́ля> Ні, два́дцять. Мені́ теж потрі́бно купи́ти моро́зиво! = No, twenty. You need to buy me an ice cream too!
+      - О́ля> Ні, два́дцять. Тобі́ потрі́бно купи́ти моро́зиво й мені́! = No, twenty. You need to buy me an ice cream too!
       - Том> Я́сно. От це спра́вжня матема́тика. = I see. Now that is real maths.
   - id: 5
     say: f> Уро́к почина́ється о чверть на дев'я́ту.
@@ -80,20 +80,22 @@ steps:
       пита́ю: Пита́ю means "I ask".
     why: The teacher is the subject, so the verb is дає́, and О́лі is the one who gets it.
   - id: 9
-    tiles: У сі́чні три́дцять оди́н день, а в кві́тні — три́дцять.
+    tiles: У сі́чні три́дцять оди́н день, а у кві́тні — три́дцять.
     en: January has thirty-one days, and April has thirty.
     extra: [сі́чень, днів]
     also:
       - У кві́тні три́дцять, а в сі́чні — три́дцять оди́н день.
+      - У сі́чні три́дцять оди́н день, а у кві́тні — три́дцять днів.
+      - У кві́тні три́дцять днів, а в сі́чні — три́дцять оди́н (день).
     why: Ukrainian says "in January, thirty-one days". After оди́н the word stays день.
     grammar: numbers
   - id: 10
     type: Їй подо́бається матема́тика, (а|і) мені́ (—|подо́бається) істо́рія.
     en: She likes maths, and I like history.
     also:
-      - (Вона́) лю́бить матема́тику, (а|і) я (|люблю́) істо́рію.
+      - Вона́ лю́бить матема́тику, (а|і) я (|люблю́) істо́рію.
       - Їй подо́бається матема́тика, (а|і) я люблю́ істо́рію.
-      - (Вона́) лю́бить матема́тику, (а|і) мені́ подо́бається істо́рія.
+      - Вона́ лю́бить матема́тику, (а|і) мені́ подо́бається істо́рія.
     why: Both people are in the dative, and both subjects keep their dictionary form.
     mistakes:
       Їй подо́бається матема́тику, а мені́ істо́рію: With подо́бається the thing is the subject, so it is матема́тика and істо́рія.
@@ -116,6 +118,8 @@ steps:
     also:
       - Матема́тика почина́ється <в се́реду ~ о деся́тій>.
       - У се́реду о деся́тій почина́ється матема́тика.
+      - Матема́тика в се́реду почина́ється о деся́тій.
+      - У се́реду почина́ється матема́тика о деся́тій.
     why: '"On" a day is у with the accusative, and the hour is an ordinal after о.'
     grammar: time
   - id: 11
@@ -139,6 +143,7 @@ steps:
     also:
       - (Нічо́го страшно́го|Нічо́го|Це не важли́во|Неважли́во|Не стра́шно), (доро́слі (теж|тако́ж)|і доро́слі) (ро́блять помилки́|помиля́ються).
       - (Нічо́го страшно́го|Нічо́го), доро́слі ро́блять помилки́ (теж|тако́ж).
+      - (Не важли́во|Це неважли́во|Байду́же), доро́слі (теж|тако́ж) (ро́блять помилки́|помиля́ються).
     why: Доро́слі works as a noun here, "grown-ups". Теж stands right after it.
     grammar: plurals
   - id: 14

@@ -86,7 +86,7 @@ steps:
     lines:
       - Том> О́лю, скі́льки тобі́ рокі́в? = Olia, how old are you?
       - О́ля> Ві́сім. Я вже в тре́тьому кла́сі. = Eight. I am already in the third year.
-      - Том> А тобі́, Макси́ме? Чому́ ти не відповіда́єш? = And you, Maksym? Why aren't you answering?
+      - Том> А ^тобі́, Макси́ме? Чому́ ти не відповіда́єш? = And you, Maksym? Why aren't you answering?
       - О́ля> Йому́ чоти́ри ро́ки. Він ще мале́нький. = He is four. He is still little.
       - Макси́м> Ні, я доро́слий! Я ходжу́ в дитя́чий садо́к! = No, I am a grown-up! I go to kindergarten!
       - О́ля> А тепе́р я пита́ю. Скі́льки тобі́ рокі́в? = And now I am asking. How old are you?

@@ -78,9 +78,9 @@ steps:
     meaning: Я люблю́ малюва́ти, напри́клад кві́ти.
     en: I love drawing, for example flowers.
     wrong:
-      - I love drawing, especially flowers.
+      - I love drawing, particularly flowers.
       - She loves drawing, for example flowers.
-      - She loves drawing, especially flowers.
+      - She loves drawing, particularly flowers.
     why: Напри́клад brings in an example. Люблю́ is a little stronger than подо́бається, and it goes with я.
   - id: 8
     tiles: Що <тобі́ ~ подо́бається ~ найбі́льше>?
@@ -131,7 +131,7 @@ steps:
     en: She likes drawing, but he doesn't.
     also:
       - Їй подо́бається (малюва́ти|малюва́ння), (а|але́|проте́) йому́ (ні|не подо́бається).
-      - (Вона́) лю́бить (малюва́ти|малюва́ння), (а|але́|проте́) він (ні|не лю́бить).
+      - Вона́ лю́бить (малюва́ти|малюва́ння), (а|але́|проте́) він (ні|не лю́бить).
       - Їй малюва́ти подо́бається, (а|але́) йому́ ні.
     why: Both people are in the dative, їй and йому́. Ні saves saying the verb again.
     mistakes:

@@ -43,6 +43,7 @@ steps:
     en: Actually, everything is fine.
     also:
       - Усе́ наспра́вді (норма́льно|до́бре|гара́зд).
+      - (Взагалі́-то|Вла́сне) все (норма́льно|до́бре|гара́зд).
     why: Наспра́вді corrects what the other person feared.
     grammar: adverbs
   - dialogue: Two days offline

@@ -88,7 +88,7 @@ steps:
       - Васи́ль> Уже́? А яка́ температу́ра? = Already? And what is the temperature?
       - Том> За́раз мі́нус п'ять, а вночі́ було́ мі́нус двана́дцять. = Minus five now, and in the night it was minus twelve.
       - Васи́ль> А в нас ще о́сінь, плюс чоти́ри гра́дуси. = And here it is still autumn, plus four degrees.
-      - Том> А в сі́чні й лю́тому в Ки́єві бага́то сні́гу? = And is there a lot of snow in Kyiv in January and February?
+      - Том> А в сі́чні й лю́тому в Ки́єві ^бага́то сні́гу? = And is there a lot of snow in Kyiv in January and February?
       - Васи́ль> Так. Мину́лого ро́ку, напри́клад, він лежа́в до бе́резня. = Yes. Last year, for example, it lay until March.
       - Том> Вам ^подо́бається зима́? = Do you like winter?
       - Васи́ль> Я воді́й, То́ме. Я люблю́ сніг ті́льки на фо́то. = I am a driver, Tom. I love snow only in photos.

@@ -122,7 +122,7 @@ steps:
       - Том> Па́ні Іри́но, я вдо́ма, на ку́хні. = Iryna, I am at home, in the kitchen.
       - Іри́на> Але́ бі́ля вікна́! І без ша́рфа! = But by the window! And with no scarf!
   - id: 6
-    meaning: f> Вам не хо́лодно без ша́пки?
+    meaning: f> Вам не ^хо́лодно без ша́пки?
     en: Aren't you cold without a hat?
     wrong:
       - Aren't you cold without a jacket?

@@ -9,7 +9,7 @@ steps:
       - Том> Чу́ю, але́ ти́хо. Ви́бачте, вчо́ра в нас не було́ інтерне́ту. = I can, but quietly. Sorry, we had no internet yesterday.
       - Іри́на> Що ста́лося? = What happened?
       - Том> Ці́лий день па́дав сніг, і було́ мі́нус п'ятна́дцять. = It snowed all day, and it was minus fifteen.
-      - Васи́ль> А в нас ці́лий ти́ждень ішо́в дощ. Так кра́ще чу́єш? = And here it rained all week. Can you hear better like this?
+      - Васи́ль> А в нас ці́лий ти́ждень ішо́в дощ. Так ^кра́ще чу́єш? = And here it rained all week. Can you hear better like this?
       - Том> Так, тепе́р зв'язо́к чудо́вий. Які́ у вас нови́ни? = Yes, the connection is wonderful now. What is your news?
   - id: 1
     say: Я поверну́вся пі́зно й не відкрива́в повідо́млення.
@@ -152,6 +152,7 @@ steps:
     en: We miss you. Hugs and kisses from us! (polite)
     also:
       - ((Ми) <суму́ємо ~ за ва́ми>|(Ми) суму́ємо (без|по) вас|Нам вас (браку́є|не вистача́є)). (Обійма́ємо (|вас) і цілу́ємо (|вас)|Цілу́ємо (|вас) й обійма́ємо (|вас))!
+      - (Ми) <(скуча́ємо|ску́чили) ~ за ва́ми>. (Обійма́ємо й цілу́ємо|Цілу́ємо й обійма́ємо) (|вас)!
     why: The person missed is за ва́ми. "From us" needs no words, as the ending -ємо says it.
     mistakes:
       Ми суму́ємо вас. Обійма́ємо й цілу́ємо: Сумува́ти takes no direct object. Say за ва́ми.

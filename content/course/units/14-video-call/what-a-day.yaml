@@ -33,7 +33,7 @@ steps:
       - Де зали́шив бага́ж?
       - Де ти бага́ж зали́шив?
       - Ти де <зали́шив ~ бага́ж>?
-    why: Зали́шити is to leave a thing somewhere. It is not used for going away.
+    why: Зали́шити is to leave a thing somewhere, and for a man its past ends in -в.
   - id: 11
     tiles: (Ми) вча́сно закі́нчили проє́кт.
     en: We finished the project on time.
@@ -48,6 +48,7 @@ steps:
     also:
       - Ви коли́ <поверну́лися ~ додо́му>?
       - Коли́ ви (верну́лися|прийшли́|приї́хали) додо́му?
+      - О котрі́й (|годи́ні) (ви) (поверну́лися|прийшли́|приї́хали) додо́му?
     why: Ви takes -ли, and -ся comes last. Додо́му is "to home".
     mistakes:
       Коли́ ви поверну́лися вдо́ма: Вдо́ма is "at home". Coming back takes додо́му.
@@ -84,8 +85,8 @@ steps:
       - Том> По́тім до́вго чека́в на зупи́нці й наре́шті ви́рішив іти́ пі́шки. = Then I waited for ages at the stop, and in the end I decided to walk.
       - Окса́на> А авто́бус? = What about the bus?
       - Том> Його́ не було́. Ста́ло хо́лодно, я поверну́вся о двана́дцятій. І це ще не кіне́ць! = It never came. It got cold, and I was back at twelve. And that's not the end of it!
-      - Окса́на> Ти що, загуби́в ключі́? = Don't tell me you lost your keys?
-      - Том> Я теж ви́рішив, що загуби́в. Шука́в їх ці́лу годи́ну. = That's what I thought too. I looked for them for a whole hour.
+      - Окса́на> Ти що, ^загуби́в ключі́? = Don't tell me you lost your keys?
+      - Том> Я теж так ду́мав. Шука́в їх ці́лу годи́ну. = That's what I thought too. I looked for them for a whole hour.
       - Окса́на> І де ж ти їх зали́шив? = So where had you left them?
       - Том> У две́рях. Ще вра́нці. = In the door. That morning.
   - id: 7
@@ -117,6 +118,8 @@ steps:
     also:
       - До двана́дцятої ми чека́ли на троле́йбус.
       - На троле́йбус ми чека́ли до двана́дцятої.
+      - (Ми) <чека́ли троле́йбус ~ до двана́дцятої>.
+      - (Ми) чека́ли до двана́дцятої на троле́йбус.
     why: До with the genitive is "until", and the hour is an ordinal.
     grammar: time
   - id: 13

@@ -128,6 +128,7 @@ steps:
     also:
       - Ці́лу годи́ну ми <стоя́ли ~ в че́рзі>.
       - У че́рзі ми стоя́ли ці́лу годи́ну.
+      - (Ми) <ці́лу годи́ну ~ просто́яли в че́рзі>.
     why: A length of time is in the accusative, ці́лу годи́ну, with no word for "for".
     mistakes:
       Ми для ці́лу годи́ну стоя́ли в че́рзі: A length of time needs no preposition.

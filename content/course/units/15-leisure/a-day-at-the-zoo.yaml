@@ -39,11 +39,11 @@ steps:
     why: Су́пер is a casual "great". Нема́є puts че́рга in the genitive.
     grammar: genitive
   - id: 5
-    type: (Ви́бачте|Перепро́шую|Проба́чте), (ви) не зна́єте, де (тут) туале́т?
+    type: (Ви́бачте|Перепро́шую|Проба́чте), (ви) не ^зна́єте, де (тут) туале́т?
     en: Excuse me, do you know where the toilet is? (polite)
     also:
       - (Ви́бачте|Перепро́шую|Проба́чте), (|чи) (ви) (зна́єте|не зна́єте|не підка́жете), де (|тут|знахо́диться) (туале́т|вбира́льня)?
-    why: Не зна́єте is the polite way to ask a stranger, and it expects no "no".
+    why: The не only makes the question to a stranger more polite, like "do you happen to know".
     grammar: politeness
   - id: 10
     tiles: <Твари́ни ~ були́> всере́дині, бо ста́ло хо́лодно.
@@ -55,7 +55,7 @@ steps:
     why: One past tense covers "got" and "had got". With no subject it is ста́ло.
   - dialogue: A kilo of carrots
     lines:
-      - Марі́я> Ну, як зоопа́рк? Ді́ти не боя́лися твари́н? = Well, how was the zoo? The children weren't afraid of the animals?
+      - Марі́я> Ну, як зоопа́рк? Ді́ти не ^боя́лися твари́н? = Well, how was the zoo? The children weren't afraid of the animals?
       - Е́мма> Ні, усе́ було́ су́пер! О́ля ці́лу годи́ну малюва́ла рі́зних птахі́в. = No, everything was great! Olia spent a whole hour drawing all sorts of birds.
       - Марі́я> А Макси́м не пла́кав? = And Maksym didn't cry?
       - Е́мма> Ті́льки коли́ ми вихо́дили. Він обійма́в де́рево й не хоті́в додо́му. = Only when we were leaving. He hugged a tree and didn't want to go home.
@@ -109,6 +109,8 @@ steps:
     en: He lost his hat, but didn't even cry.
     also:
       - Загуби́в (|свою́) ша́пку, (але́|та) на́віть не (пла́кав|запла́кав).
+      - Він загуби́в (|свій) капелю́х, (але́|та) на́віть не (пла́кав|запла́кав).
+      - Він загуби́в (|свого́) капелю́ха, (але́|та) на́віть не (пла́кав|запла́кав).
     why: На́віть stands before не. It is clear whose hat it is, so "his" is left out.
   - id: 12
     tiles: Тут є рі́зні твари́ни, але́ Макси́м їх не бої́ться.
@@ -116,6 +118,7 @@ steps:
     extra: [рі́зна, бою́ся]
     also:
       - Тут (є) рі́зні твари́ни, але́ Макси́м <їх ~ не бої́ться>.
+      - Тут (є) рі́зні твари́ни, але́ їх Макси́м не бої́ться.
     why: Їх is the genitive of вони́, which боя́тися needs.
     grammar: genitive
   - id: 13

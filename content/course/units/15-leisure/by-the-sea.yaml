@@ -127,6 +127,8 @@ steps:
   - id: 13
     type: (|Моя́) Бабу́ся (каза́ла|говори́ла|розка́зувала|розповіда́ла), що (|вона́) народи́лася (бі́ля|ко́ло) мо́ря.
     en: Grandma used to say that she was born by the sea.
+    also:
+      - (|Моя́) Бабу́ся (каза́ла|говори́ла|розка́зувала|розповіда́ла), що (|вона́) народи́лася (на мо́рі|на бе́резі мо́ря).
     why: Бі́ля takes the genitive, мо́ря. The second half needs no вона́.
     grammar: genitive
   - id: 9

@@ -130,6 +130,7 @@ steps:
     en: We walked in the forest, and then returned to the hotel.
     also:
       - (Ми) (погуля́ли|прогуля́лися|ходи́ли) (в лі́сі|лі́сом|по лі́сі), (а|і) по́тім поверну́лися (в готе́ль|до готе́лю).
+      - (Ми) (гуля́ли|погуля́ли) (в лі́сі|лі́сом), а тоді́ поверну́лися (в готе́ль|до готе́лю).
     why: The place where you walked is in the locative, and the place you returned to is in the accusative.
     mistakes:
       Ми гуля́ли в ліс, а по́тім поверну́лися в готе́ль: The walk happened inside the forest, so it is в лі́сі.
@@ -152,6 +153,6 @@ steps:
       Я люблю́ го́ри, бо там чи́ста пові́тря: Пові́тря is neuter, so the adjective is чи́сте.
     grammar: adjectives
   - id: 13
-    type: Не́бо було́ (чи́сте|чи́стим|я́сне), і ми (фотографува́ли|зніма́ли) (зірки́|зо́рі).
+    type: Не́бо було́ (чи́сте|чи́стим|я́сне|я́сним|безхма́рне|безхма́рним), і ми (фотографува́ли|зніма́ли) (зірки́|зо́рі).
     en: The sky was clear, and we were photographing the stars.
     why: Не́бо is neuter, so it takes було́ and чи́сте. The plural зірки́ is stressed on its ending.

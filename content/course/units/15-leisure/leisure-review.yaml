@@ -11,7 +11,7 @@ steps:
       - Е́мма> Ні, я бою́ся холо́дної води́. Я гуля́ла й фотографува́ла мі́сто. = No, I am afraid of cold water. I went for walks and photographed the city.
       - Андрі́й> А пого́да? На пі́вдні ж за́вжди со́нце. = And the weather? It is always sunny in the south, after all.
       - Е́мма> Було́ хма́рно, але́ пові́тря те́пле. Уве́чері ми ходи́ли на вечі́рки й танцюва́ли. = It was cloudy, but the air was warm. In the evenings we went to parties and danced.
-      - Андрі́й> А ти займа́лася спо́ртом? = And did you do any sport?
+      - Андрі́й> А ти ^займа́лася спо́ртом? = And did you do any sport?
       - Е́мма> Звича́йно! Я гра́ла в ша́хи на пля́жі. = Of course! I played chess on the beach.
   - id: 1
     say: f> У кінці́ лі́та в ме́не була́ відпу́стка.
@@ -49,6 +49,7 @@ steps:
     extra: [грав, стадіо́н]
     also:
       - На стадіо́ні на́ша кома́нда гра́ла в баскетбо́л.
+      - На́ша кома́нда гра́ла на стадіо́ні в баскетбо́л.
     why: Кома́нда is feminine, so the past is гра́ла. The game takes в, and the stadium takes на.
   - id: 12
     type: (Я) (був/була́) у Карпа́тах, (але́|а|та) ніко́ли не (був/була́) у Криму́.
@@ -56,6 +57,7 @@ steps:
     also:
       - (Я) (був/була́) у Карпа́тах, (але́|а) (я ніко́ли не (був/була́) у Криму́|в Криму́ (|я) <ніко́ли ~ не (був/була́)>).
       - (Я) (бува́в/бува́ла) у Карпа́тах, (але́|а) (ніко́ли не (бува́в/бува́ла) у Криму́|в Криму́ ніко́ли не (бува́в/бува́ла)|ніко́ли не (був/була́) у Криму́).
+      - У Карпа́тах я (був/була́), (а|але́) в Криму́ (ніко́ли|<ніко́ли ~ не (був/була́)>).
     why: English has been "to" a place, but Ukrainian was "in" it, so both are in the locative.
     mistakes:
       Я був у Карпа́ти, але́ ніко́ли не був у Крим: Those forms are for going there. Being there is у Карпа́тах and у Криму́.
@@ -121,6 +123,9 @@ steps:
     tiles: Наві́що <ходи́ти в дитя́чий садо́к ~ улі́тку>?
     en: Why go to kindergarten in summer?
     extra: [лі́то, ходжу́]
+    also:
+      - Наві́що ходи́ти влі́тку в (дитя́чий) садо́к?
+      - Наві́що <ходи́ти в садо́к ~ улі́тку>?
     why: Наві́що with the dictionary form asks what the point is.
     grammar: questions
   - id: 13
@@ -138,6 +143,7 @@ steps:
       - (Навесні́|Весно́ю) (ми) (фотографува́ли в лі́сі|в лі́сі фотографува́ли) птахі́в.
       - (Ми) фотографува́ли птахі́в <у лі́сі ~ (навесні́|весно́ю)>.
       - Ми (навесні́|весно́ю) фотографува́ли <птахі́в ~ у лі́сі>.
+      - (Навесні́|Весно́ю) (ми) фотографува́ли <пташо́к ~ у лі́сі>.
     why: For animals the plural object looks like the genitive, птахі́в.
   - id: 11
     dictation: Це було́ чудо́ве лі́то.

@@ -41,7 +41,7 @@ steps:
       кіломе́три: Кіломе́три goes with 2, 3 and 4.
       кіломе́тр: Кіломе́тр goes with 1.
       кіломе́трах: That form goes after у, not after a number.
-    why: From five on, the form is кіломе́трів.
+    why: From five to twenty, the form is кіломе́трів.
     grammar: numbers
   - id: 5
     type: (Ви) живете́ на пі́вночі чи на пі́вдні?
@@ -78,11 +78,11 @@ steps:
       - Васи́ль> Ось ка́рта. Е́ммо, де ти вже бува́ла? = Here is the map. Emma, where have you been so far?
       - Е́мма> На за́ході — у Льво́ві, а на пі́вдні — в Оде́сі. = In the west, Lviv, and in the south, Odesa.
       - Васи́ль> Це ма́ло! Ми тут, на пі́вночі. А от тут, на Дніпрі́, є вели́кий о́стрів. = That's not much! We are here, in the north. And just here, in the Dnipro, there is a big island.
-      - Е́мма> Так, Окса́на розка́зувала. Це дале́ко зві́дси? = Yes, Oksana told me. Is it far from here?
+      - Е́мма> Так, Окса́на розка́зувала. Це ^дале́ко зві́дси? = Yes, Oksana told me. Is it far from here?
       - Васи́ль> Бли́зько, прибли́зно п'ятсо́т кіломе́трів. = It's near, about five hundred kilometres.
       - Е́мма> Я́сно. А на схо́ді ви бува́ли? = I see. And have you been to the east?
       - Васи́ль> Рані́ше ча́сто. Там у ме́не да́вні дру́зі. Таки́х люде́й нема́є ніде́ у сві́ті. = Often, in the past. I have old friends there. There are no people like them anywhere in the world.
-      - Е́мма> Я теж коли́сь хо́чу туди́. = I want to go there one day too.
+      - Е́мма> Я теж хо́чу туди́. Мо́же, коли́сь… = I want to go there too. Maybe one day…
       - Васи́ль> Тоді́ я твій воді́й. = Then I am your driver.
   - id: 8
     say: f> Зві́дси до о́строва три́ста ме́трів.

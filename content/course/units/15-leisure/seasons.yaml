@@ -98,7 +98,7 @@ steps:
       - Е́мма> Лі́то, бо влі́тку в ме́не кані́кули. = Summer, because I have my holidays in summer.
       - Оле́на> А весна́? Що ви ро́бите навесні́? = And spring? What do you do in spring?
       - Е́мма> Бага́то гуля́ю, особли́во у кві́тні, коли́ наре́шті є со́нце. = I go for a lot of walks, especially in April, when there is some sun at last.
-      - Оле́на> А ^зима́ вам подо́бається? = And do you like winter?
+      - Оле́на> А зима́ вам подо́бається? = And do you like winter?
       - Е́мма> Наспра́вді ні. Узи́мку я сиджу́ вдо́ма й дивлю́ся, як па́дає сніг. = Not really. In winter I stay at home and watch the snow fall.
       - Оле́на> А о́сінь? Що ви ро́бите восени́, коли́ йде дощ? = And autumn? What do you do in autumn, when it rains?
       - Е́мма> Теж гуля́ю. Я брита́нка, для ме́не це га́рна пого́да. = I go for walks then too. I am British, so for me that is nice weather.
