@@ -7,6 +7,8 @@
   note: It is better without знахо́диться, which is copied from Russian. To say where something is, Ukrainian needs no verb.
 - wording: приє́много апети́ту
   note: Смачно́го is better. Приє́много апети́ту is copied from Russian.
+- wording: підня́ти тост
+  note: Сказа́ти тост is better. It is the glass that you raise.
 - wording: стака́н
   note: Скля́нка is better for a drinking glass.
 - wording: чемода́н

@@ -66,11 +66,11 @@ steps:
     say: f> Но́мер із ві́кнами на подві́р'я ко́штує дві ти́сячі, зі сніда́нком.
     en: A room with windows onto the courtyard costs two thousand, with breakfast.
     ask: What is she offering?
-    right: A courtyard room, with breakfast
+    right: A courtyard view, with breakfast
     wrong:
-      - A street room, with breakfast
-      - A courtyard room, without breakfast
-      - A street room, without breakfast
+      - A street view, with breakfast
+      - A courtyard view, without breakfast
+      - A street view, without breakfast
     why: The windows face на подві́р'я, and зі сніда́нком is "with breakfast".
     grammar: instrumental
   - id: 7

@@ -96,9 +96,9 @@ steps:
     meaning: f> Можли́во, ми пої́демо в ліс із сусі́дами.
     en: Perhaps we will go to the forest with the neighbours.
     wrong:
-      - Perhaps we went to the forest with the neighbours.
+      - Perhaps we will go to the forest with the children.
       - Perhaps we will go to the lake with the neighbours.
-      - Perhaps we went to the lake with the neighbours.
+      - Perhaps we will go to the lake with the children.
     why: Пої́демо is the future, and із сусі́дами is the instrumental plural.
   - id: 10
     fill: Ми зустрі́немося пе́ред _стадіо́ном_.
@@ -106,7 +106,7 @@ steps:
     wrong:
       стадіо́ні: Стадіо́ні is the locative, as in на стадіо́ні.
       стадіо́ну: Стадіо́ну is the genitive, as in бі́ля стадіо́ну.
-    why: Пе́ред always takes the instrumental.
+    why: Пе́ред takes the instrumental for where something is.
     grammar: instrumental
   - id: 11
     tiles: (Я) хоті́в би <вам ~ допомогти́>.
@@ -122,7 +122,8 @@ steps:
     type: (Я) (му́шу|ма́ю|пови́нен|пови́нна) (зроби́ти|скла́сти) спи́сок, (бо|тому́ що) (|я) <за́втра ~ лечу́>.
     also:
       - (Мені́) (тре́ба|потрі́бно) (зроби́ти|скла́сти|написа́ти) спи́сок, (бо|тому́ що) (я) <за́втра ~ (лечу́|виліта́ю)>.
-      - (Я му́шу|Мені́ тре́ба) (зроби́ти|скла́сти) спи́сок, (бо|тому́ що) за́втра я лечу́.
+      - (Я му́шу|Я ма́ю|Мені́ тре́ба) (зроби́ти|скла́сти|написа́ти) спи́сок, (бо|тому́ що) за́втра я лечу́.
+      - (Я) (му́шу|ма́ю) написа́ти спи́сок, (бо|тому́ що) (я) <за́втра ~ лечу́>.
     en: I have to make a list, because I am flying tomorrow.
     why: A list is one job with a result, so it is the perfective зроби́ти. The flight is fixed, so it is in the present.
     grammar: modals
@@ -139,6 +140,7 @@ steps:
     also:
       - (Які́ (у вас|ва́ші) пла́ни|У вас які́ пла́ни|Які́ (ви) ма́єте пла́ни|Які́ пла́ни (у вас)) на весну́?
       - Що (ви) плану́єте на весну́?
+      - Які́ пла́ни (ви) ма́єте на весну́?
     en: What are your plans for the spring? (polite)
     why: Пла́ни на takes the accusative, so весна́ becomes весну́.
     grammar: accusative

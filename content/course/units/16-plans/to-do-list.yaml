@@ -34,7 +34,7 @@ steps:
       зроблю́: Зроблю́ is the future, "I will do".
     why: Ці́лий ве́чір says how long the activity went on, which calls for the imperfective.
   - words: [pereviryty, rozdrukuvaty, strakhovyi-polis, vziaty, rich]
-  - pattern: Three more promises
+  - pattern: Three more perfectives
     text: These three verbs are perfective too. Their futures are **переві́рю**, **роздруку́ю** and the irregular **візьму́, ві́зьмеш**. Взя́ти is the partner of бра́ти, though they look nothing alike.
     examples:
       - Я переві́рю адре́су. = I will check the address.
@@ -99,7 +99,7 @@ steps:
     why: In the plural the і of річ becomes е, ре́чі.
     grammar: plurals
   - id: 10
-    type: (Чи) (ти) <(^прочита́в|прочита́ла|чита́в|чита́ла) ~ мій (іме́йл|лист|електро́нний лист)>?
+    type: (|Чи) (ти) <(^прочита́в|прочита́ла|чита́в|чита́ла) ~ мій (іме́йл|лист|електро́нний лист)>?
     also:
       - (Ти) (прочита́в|прочита́ла) мого́ (іме́йла|листа́)?
       - (Чи) (прочита́в|прочита́ла|чита́в|чита́ла) ти мій (іме́йл|лист|електро́нний лист)?
@@ -123,6 +123,7 @@ steps:
       - (Я) (що́йно|ті́льки що) (отри́мав/отри́мала) (іме́йл|лист|електро́нний лист), але́ (ще його́ не|його́ ще не|ще не) (прочита́в/прочита́ла).
       - (Я) (що́йно|ті́льки що) (отри́мав/отри́мала) (іме́йл|лист), але́ (я) ще не (прочита́в/прочита́ла) його́.
       - (Я) що́йно (отри́мав/отри́мала) (іме́йл|лист), але́ (я) ще не (чита́в/чита́ла) (його́).
+      - (Я) (що́йно|ті́льки що) (отри́мав/отри́мала) (іме́йл|лист), але́ (ще його́|його́ ще) не (чита́в/чита́ла).
     en: I have just got an email, but I haven't read it yet.
     why: Both verbs are perfective, one result that is there and one that is not. "It" can be left out.
   - id: 12
@@ -130,7 +131,7 @@ steps:
     en: You need to take your passport.
     why: Взя́ти is perfective because you take it once, for this trip.
   - id: 11
-    type: (Я) <зроблю́ ~ це>, коли́ (я) (закі́нчу|завершу́) проє́кт.
+    type: (Я) <зроблю́ ~ це>, коли́ (|я) (закі́нчу|завершу́) проє́кт.
     also:
       - Коли́ (я) (закі́нчу|завершу́) проє́кт, (|то|тоді́) (я) <зроблю́ ~ це>.
       - (Я) зроблю́ (це), (коли́|як) (я) <закі́нчу ~ проє́кт>.

@@ -65,9 +65,9 @@ steps:
     ask: What must you not do during the alert?
     right: Open the window
     wrong:
-      - Stand by the window
+      - Close the window
       - Open the door
-      - Stand by the door
+      - Close the door
     why: По́ки is "while", and не відкрива́йте is "don't open".
   - id: 6
     meaning: f> До війни́ ми жили́ бі́ля мо́ря.
@@ -135,6 +135,7 @@ steps:
     type: (Ти|Ви) в безпе́ці? (Я) (що́йно|ті́льки що) (поба́чив|поба́чила) нови́ни.
     also:
       - (Чи) (ти|ви) в безпе́ці? (Я) (що́йно|ті́льки що|ті́льки-но) (поба́чив|поба́чила|ба́чив|ба́чила) (нови́ни|новину́).
+      - (Ти|Ви) в безпе́ці? (Я) (що́йно|ті́льки що) (подиви́вся|подиви́лася|прочита́в|прочита́ла) нови́ни.
     en: Are you safe? I have just seen the news.
     why: Ukrainian asks whether you are "in safety", with the locative безпе́ці.
     grammar: locative

@@ -123,7 +123,7 @@ steps:
     also:
       - (До́брий день|До́брого дня|Добри́день|Віта́ю), (мене́ (зва́ти|звуть)|я) Том. (Ось|Це) (мій (страхови́й) по́ліс|моя́ страхо́вка).
     en: Hello, my name is Tom. Here is my insurance policy. (polite)
-    why: This is all that the desk at a clinic needs to hear first.
+    why: По́ліс is masculine, so it takes мій and страхови́й. Ось is what you say as you hand it over.
     grammar: possessives
   - id: 11
     type: (Відкри́йте|Розтулі́ть) (рот|ро́та) і не хвилю́йтеся.
@@ -149,6 +149,6 @@ steps:
   - id: 14
     type: (Ви́бачте|Перепро́шую|Проба́чте), (я) не (зрозумі́в|зрозумі́ла). (Повторі́ть|Скажі́ть ще раз), будь ла́ска.
     also:
-      - (Ви́бачте|Перепро́шую|Проба́чте), (я) не (зрозумі́в|зрозумі́ла|розумі́ю). <Повторі́ть (|ще раз) ~ (будь ла́ска|про́шу)>.
+      - (Ви́бачте|Перепро́шую|Проба́чте), (я) не (зрозумі́в|зрозумі́ла|розумі́ю). <Повторі́ть (|це|ще раз) ~ (будь ла́ска|про́шу)>.
     en: Sorry, I didn't understand. Please repeat that. (polite)
     why: Повторі́ть has been an imperative all along, with -іть after a consonant.

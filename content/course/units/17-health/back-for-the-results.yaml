@@ -36,7 +36,7 @@ steps:
       - Том> До́брий день! Хто оста́нній у п'я́тий кабіне́т? = Hello! Who is last in the queue for room five?
       - Жі́нка> Я. Трима́йте ма́ску, тут усі́ хво́рі. А що у вас? = I am. Have a mask, everyone here is ill. And what is your trouble?
       - Том> Був ка́шель, але́ вже ста́ло кра́ще. Я ті́льки хо́чу забра́ти результа́т. = I had a cough, but it has got better. I only want to pick up my result.
-      - Жі́нка> А ви зві́дки? Із за́ходу, напе́вно? = And where are you from? From the west, I expect?
+      - Жі́нка> А ви зві́дки? Із ^за́ходу, напе́вно? = And where are you from? From the west, I expect?
       - Том> Так, з Кана́ди. Мене́ зва́ти Том. Я поча́в вивча́ти мо́ву влі́тку. = Yes, from Canada. My name is Tom. I started learning the language in the summer.
       - Жі́нка> Серйо́зно? Молоде́ць! А я ду́мала, зі Льво́ва. = Seriously? Well done! And I thought you were from Lviv.
       - Лі́кар> Па́не То́ме, захо́дьте. Результа́т чудо́вий, за́раз роздруку́ю. Мо́жна без ма́ски! = Tom, come in. The result is excellent, I will print it out now. You can do without the mask!
@@ -82,6 +82,7 @@ steps:
     type: (Я) (поча́в/почала́) прийма́ти лі́ки, і (мені́) ста́ло кра́ще.
     also:
       - (Я) (поча́в|почала́|став|ста́ла) (прийма́ти|пи́ти) лі́ки, і (мені́) (ста́ло (кра́ще|ле́гше|лі́пше)|поле́гшало).
+      - (Я) (поча́в/почала́) (прийма́ти|пи́ти) лі́ки й (оду́жав/оду́жала).
     en: I started taking the medicine, and I got better.
     why: Feeling better comes "to" you, мені́ ста́ло кра́ще, whoever you are.
     grammar: past
@@ -128,6 +129,7 @@ steps:
     also:
       - Домо́вилися, (я) за́втра (вра́нці|зра́нку) <заберу́ ~ результа́т>.
       - Домо́вилися, (за́втра (вра́нці|зра́нку) я заберу́ результа́т|(я) заберу́ результа́т за́втра зра́нку).
+      - (До́бре|Гара́зд), (я) <заберу́ результа́т ~ за́втра (вра́нці|зра́нку)>.
     en: Agreed, I will pick up the result tomorrow morning.
     why: Заберу́ is the future of забра́ти, with е in the stem.
     grammar: future

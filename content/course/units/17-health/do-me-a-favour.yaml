@@ -6,7 +6,7 @@ steps:
   - pattern: One small favour
     text: >-
       To ask a friend to do one thing, use the ти imperative of a **perfective** verb, and soften it with будь ла́ска.
-      The ones in this lesson end in a stressed **-и**, and -ся goes after it.
+      Many of them end in a stressed **-и**, and -ся goes after it.
       As you hand something over, say **трима́й**, "hold".
     examples:
       - Принеси́ мені́ чай, будь ла́ска. = Bring me some tea, please.
@@ -55,13 +55,13 @@ steps:
     why: The imperative ending -и comes first, and -ся follows it.
   - dialogue: Anything else?
     lines:
-      - Тара́с> Приві́т, як спра́ви? Тобі́ ^щось потрі́бно? = Hi, how are you? Do you need anything?
+      - Тара́с> Приві́т, як спра́ви? Тобі́ щось потрі́бно? = Hi, how are you? Do you need anything?
       - Том> Ні, нічо́го. Ну, мо́же, принеси́ чай. І забери́ цей рушни́к. І сміття́. І всі ці ре́чі. = No, nothing. Well, maybe bring some tea. And take this towel away. And the rubbish. And all these things.
       - Тара́с> Трима́й чай. Усе́? Бо я збира́юся на стадіо́н. = Here's your tea. Is that all? Because I'm off to the stadium.
       - Том> Су́пер! Тоді́ зайди́ в апте́ку. І на по́шту, забери́ мій лист. = Great! Then drop in at the pharmacy. And at the post office, to pick up my letter.
       - Тара́с> Подиви́ся у вікно́! Там сніг і мі́нус де́сять. = Look out of the window! It's snowing and minus ten.
       - Том> Ой, спра́вді. Тоді́ зали́шся й поговори́ зі мно́ю. Пропону́ю ша́хи. = Oh, so it is. Then stay and talk to me. I suggest chess.
-      - Тара́с> Зно́ву ша́хи? Ні, я вже йду в апте́ку! = Chess again? No, I'm on my way to the pharmacy!
+      - Тара́с> ^Зно́ву ша́хи? Ні, я вже йду в апте́ку! = Chess again? No, I'm on my way to the pharmacy!
   - id: 6
     say: f> Зайди́ до ме́не за́втра й принеси́ гіта́ру, якщо́ ти не про́ти.
     en: Drop in on me tomorrow and bring the guitar, if you don't mind.
@@ -93,6 +93,7 @@ steps:
     type: (Подзвони́|Зателефону́й) (мені́), коли́ (|ти) забере́ш лі́ки.
     also:
       - (Подзвони́|Зателефону́й) (|мені́), (коли́|як) (ти) <забере́ш ~ лі́ки>.
+      - (Коли́|Як) (ти) забере́ш лі́ки, (подзвони́|зателефону́й) (мені́).
     en: Call me when you pick up the medicine. (informal)
     why: The request is an imperative, and коли́ takes the future, забере́ш.
   - id: 9

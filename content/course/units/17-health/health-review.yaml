@@ -77,7 +77,7 @@ steps:
     lines:
       - Га́нна> Табле́тки — це до́бре. А тепе́р слу́хай мене́ й запам'ята́й. Пий гаря́че молоко́ з ме́дом і ма́слом. = Pills are fine. And now listen to me and remember. Drink hot milk with honey and butter.
       - Том> З ма́слом? Мо́же, у ме́не алергі́я на ма́сло... = With butter? Maybe I'm allergic to butter...
-      - Га́нна> Нема́є в те́бе алергі́ї. І не ходи́ без ша́пки! А вночі́ у вас була́ триво́га? = You have no allergy. And don't go about without a hat! Did you have an alert in the night?
+      - Га́нна> Нема́є в те́бе алергі́ї. І не ходи́ без ша́пки! А вночі́ у вас ^була́ триво́га? = You have no allergy. And don't go about without a hat! Did you have an alert in the night?
       - Том> Була́, але́ ми сиді́ли в укритті́. Не хвилю́йтеся, ми в безпе́ці. = We did, but we sat in the shelter. Don't worry, we are safe.
       - Га́нна> Оду́жуй, дити́но. І бережи́ Окса́ну. = Get well soon, my child. And take care of Oksana.
       - Том> Обов'язко́во. І ви бережі́ть себе́! = I certainly will. And you take care of yourself!
@@ -118,6 +118,7 @@ steps:
     type: У ме́не алергі́я на твари́н, (особли́во|найбі́льше) на птахі́в.
     also:
       - (У ме́не є алергі́я|(Я) ма́ю алергі́ю) на твари́н, (|а) (особли́во|найбі́льше) на птахі́в.
+      - (У ме́не алергі́я|(Я) ма́ю алергі́ю) на твари́н, особли́во птахі́в.
     en: I am allergic to animals, especially birds.
     why: Алергі́я takes на with the accusative, which for living things looks like the genitive.
     grammar: having
@@ -128,6 +129,7 @@ steps:
     also:
       - <(Ви́кличте|Покли́чте|Виклика́йте) (лі́каря|лі́карку) ~ будь ла́ска>. ((Я) <пога́но ~ почува́юся>|Мені́ (пога́но|недо́бре|зле)|(Я) пога́но себе́ почува́ю).
       - (Ви́кличте|Покли́чте), будь ла́ска, лі́каря. ((Я) <пога́но ~ почува́юся>|Мені́ пога́но).
+      - <(Подзвоні́ть|Зателефону́йте) (лі́карю|лі́кареві) ~ будь ла́ска>. ((Я) <пога́но ~ почува́юся>|Мені́ пога́но).
     en: Call a doctor, please. I feel unwell. (polite)
     why: A doctor is a person, so as the object лі́кар becomes лі́каря.
     mistakes:
@@ -153,6 +155,6 @@ steps:
     type: Бережи́ себе́! (|Я) <Обійма́ю ~ тебе́> й цілу́ю.
     also:
       - (Бережи́ себе́|Бережи́ся)! (Я) (обійма́ю|обніма́ю) й цілу́ю (тебе́).
-      - (Бережи́ себе́|Бережи́ся)! (Цілу́ю й обійма́ю|Обійма́ю, цілу́ю) (тебе́).
+      - (Бережи́ себе́|Бережи́ся)! (Цілу́ю й обійма́ю|Цілу́ю, обійма́ю|Обійма́ю, цілу́ю) (тебе́).
     en: Take care of yourself! Hugs and kisses. (informal)
     why: Бережи́ is the ти imperative. Ukrainian signs off with verbs, "I hug and kiss you".

@@ -47,12 +47,12 @@ steps:
       - Том> Чудо́ва іде́я! Трима́йте, тут п'ятсо́т гри́вень і цуке́рки. = A wonderful idea! Here you are, five hundred hryvnias and some sweets.
       - Хло́пчик> Щи́ро дя́куємо! А ви ^спра́вжній кана́дець? Ви ^літако́м леті́ли? = Thank you so much! Are you a real Canadian? Did you fly on a plane?
       - Том> Леті́в, а по́тім ї́хав. Ві́сім ти́сяч кіломе́трів, щоб поба́чити вас! = I flew, and then came overland. Eight thousand kilometres to see you!
-      - Ді́вчинка> Су́пер! Сла́ва Украї́ні! = Great! Glory to Ukraine!
-      - Том> Геро́ям сла́ва! А пі́сня де? = Glory to the heroes! And where's the song?
+      - Ді́вчинка> Дя́куємо, що ви з на́ми. Сла́ва Украї́ні! = Thank you for being with us. Glory to Ukraine!
+      - Том> Геро́ям сла́ва! А тепе́р співа́йте, ми слу́хаємо. = Glory to the heroes! And now sing, we are listening.
   - id: 4
     say: f> Ми йшли два кіломе́три че́рез по́ле, щоб співа́ти для вас.
     en: We walked two kilometres across the field to sing for you.
-    ask: How did they get here?
+    ask: How far did they walk?
     right: Two kilometres across a field
     wrong:
       - Three kilometres across a field
@@ -92,7 +92,7 @@ steps:
     also:
       - (Мене́ (зва́ти|звуть)|Я) Том. (Я) з Кана́ди, (але́|проте́) (я) (говорю́|розмовля́ю) (украї́нською (мо́вою)|по-украї́нськи).
     en: My name is Tom. I am from Canada, but I speak Ukrainian.
-    why: Your first sentences in Ukrainian are still the ones that open every door.
+    why: З takes the genitive, Кана́ди, and the language that you speak is in the instrumental, украї́нською.
     grammar: linking
   - id: 9
     type: Співа́йте, а я (бу́ду гра́ти|гра́тиму|зігра́ю) на (піані́но|фортепіа́но).
@@ -105,7 +105,7 @@ steps:
     fill: Уже́ _пі́вніч_, а ді́ти до́сі співа́ють!
     en: It's already midnight, and the children are still singing!
     wrong:
-      пі́вдень: Пі́вдень is the south.
+      пі́вдень: Пі́вдень is the south, or midday.
     why: Пі́вніч, "half the night", is both midnight and the north.
     grammar: time
   - id: 10

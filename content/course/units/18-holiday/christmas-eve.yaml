@@ -72,12 +72,12 @@ steps:
   - id: 6
     say: f> На не́бі хма́ри, тому́ ми по́ки не ба́чимо зі́рки.
     en: There are clouds in the sky, so we can't see a star yet.
-    ask: Why has supper not begun?
+    ask: What does she say?
     right: Clouds are hiding the star
     wrong:
       - Trees are hiding the star
-      - Clouds are hiding the sun
-      - Trees are hiding the sun
+      - Clouds are hiding the moon
+      - Trees are hiding the moon
     why: Хма́ри are clouds, and the family waits until it sees a зі́рка.
     grammar: linking
     culture: christmas
@@ -117,6 +117,8 @@ steps:
     also:
       - (Я) <ба́чу ~ зі́рку>! (Напе́вно|Мабу́ть), (ми) (|вже) мо́жемо (сіда́ти|сі́сти).
       - (Я) <ба́чу ~ зі́рку>! (Напе́вно|Мабу́ть), <(|уже́|тепе́р) ~ мо́жна> (сіда́ти|сі́сти).
+      - (Я) ба́чу зі́рку! (Напе́вно|Мабу́ть), (тепе́р|за́раз|уже́) (ми) мо́жемо (сіда́ти|сі́сти).
+      - (Я) ба́чу зі́рку! Ми, (напе́вно|мабу́ть), ((|вже|тепе́р) мо́жемо (сіда́ти|сі́сти)|мо́жемо (сіда́ти|сі́сти) за́раз).
     en: I can see a star! We can probably sit down now.
     why: Seeing needs no "can", and мо́жна with an infinitive needs no "we".
     grammar: modals

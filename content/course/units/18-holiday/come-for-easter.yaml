@@ -118,7 +118,7 @@ steps:
   - id: 10
     type: Приїжджа́йте до нас! Тут (|є) ліс і чи́сте пові́тря.
     also:
-      - (Приїжджа́йте|Приїзді́ть|Приї́дьте) до нас! (Тут|У нас|У нас тут) (|є) ліс і <чи́сте ~ пові́тря>.
+      - (Приїжджа́йте|Приїзді́ть|Приї́дьте) (до нас|до нас у го́сті|в го́сті)! (Тут|У нас|У нас тут) (|є) ліс і <чи́сте ~ пові́тря>.
     en: Come and visit us! There is a forest here, and clean air. (polite)
     why: An invitation takes the imperfective приїжджа́йте, and "to us" is до нас.
     mistakes:
@@ -135,6 +135,7 @@ steps:
     also:
       - Якщо́ (ми) отри́маємо (ві́зу|ві́зи), (|то) (ми) <приї́демо ~ на (Вели́кдень|Па́сху)>.
       - На Вели́кдень (ми) приї́демо, якщо́ (ми) отри́маємо ві́зу.
+      - (Ми) приї́демо на Вели́кдень, якщо́ (|у нас) бу́де ві́за.
     en: We will come for Easter if we get a visa.
     why: One visit takes the perfective, and "for" a holiday is на.
     grammar: future

@@ -128,7 +128,7 @@ steps:
   - id: 11
     type: Де (ви) збира́єтеся (святкува́ти|зустріча́ти) Нови́й рік?
     also:
-      - (Де (ви)|Ви де) ((збира́єтеся|плану́єте|бу́дете) <(святкува́ти|зустріча́ти|відсвяткува́ти) ~ Нови́й рік>|(святку́єте|святкува́тимете|зустріча́єте) Нови́й рік)?
+      - (Де (ви)|Ви де) ((збира́єтеся|плану́єте|бу́дете) <(святкува́ти|зустріча́ти|відсвяткува́ти) ~ Нови́й рік>|(святку́єте|святкува́тимете|зустріча́тимете|зустріча́єте) Нови́й рік)?
     en: Where are you going to celebrate New Year? (polite)
     why: Збира́єтеся takes an infinitive, and Нови́й рік does not change as the object.
     grammar: future
@@ -140,29 +140,29 @@ steps:
     why: Під takes the instrumental for where something is, and the news comes last.
     grammar: instrumental
   - id: 13
-    type: Моя́ мрі́я — (|це) поба́чити Чо́рне мо́ре.
+    type: Моя́ мрі́я — (|це) поба́чити Карпа́ти й Чо́рне мо́ре.
     also:
-      - Поба́чити Чо́рне мо́ре — (|це) моя́ мрі́я.
-      - (Я) мрі́ю поба́чити Чо́рне мо́ре.
-    en: My dream is to see the Black Sea.
-    why: The dash stands for "is", and one sight of it is the perfective поба́чити.
+      - Поба́чити Карпа́ти й Чо́рне мо́ре — (|це) моя́ мрі́я.
+      - (Я) мрі́ю поба́чити Карпа́ти й Чо́рне мо́ре.
+      - (Моя́ мрі́я — (|це)|(Я) мрі́ю) поба́чити Чо́рне мо́ре й Карпа́ти.
+    en: My dream is to see the Carpathians and the Black Sea.
+    why: The dash stands for "is", and one sight of them is the perfective поба́чити.
     grammar: no-to-be
   - id: 12
-    type: (Я) бажа́ю (вам|тобі́) усього́ найкра́щого!
+    type: (Я) бажа́ю (вам|тобі́) усього́ найкра́щого в ново́му ро́ці!
     also:
-      - (Я) (бажа́ю|зи́чу) (|вам|тобі́) всього́ (найкра́щого|найлі́пшого|до́брого)!
-      - Я (вам|тобі́) бажа́ю всього́ найкра́щого!
-      - Усього́ <(вам|тобі́) ~ найкра́щого> (|бажа́ю)!
-      - Усього́ найкра́щого!
-      - (Вам|Тобі́) бажа́ю всього́ найкра́щого!
-      - (Я) бажа́ю всього́ найкра́щого (вам|тобі́)!
-    en: I wish you all the best!
-    why: After бажа́ю both words are in the genitive, усього́ найкра́щого.
+      - <(Я) (бажа́ю|зи́чу) (|вам|тобі́) всього́ (найкра́щого|найлі́пшого|до́брого) ~ в ново́му ро́ці>!
+      - (Я) (вам|тобі́) бажа́ю всього́ найкра́щого в ново́му ро́ці!
+      - (Я) бажа́ю (|вам|тобі́) в ново́му ро́ці всього́ найкра́щого!
+      - (|(Я) бажа́ю) всього́ <(вам|тобі́) ~ найкра́щого> в ново́му ро́ці!
+      - Усього́ найкра́щого в ново́му ро́ці!
+    en: I wish you all the best in the new year!
+    why: After бажа́ю both words are in the genitive, усього́ найкра́щого. В ново́му ро́ці is the locative.
   - id: 15
     fill: Найкра́щий подару́нок — це нова́ _гіта́ра_.
     en: The best present is a new guitar.
     wrong:
       гіта́ру: Гіта́ру is the object form, and це takes the dictionary form.
       гіта́рі: Гіта́рі is the locative, as in гра́ти на гіта́рі.
-    why: Найкра́щий agrees with подару́нок, and нова́ with гіта́ра.
+    why: After це the noun keeps its dictionary form, and нова́ agrees with it.
     grammar: adjectives

@@ -157,4 +157,4 @@ steps:
     also:
       - Якщо́ (ви) не (про́ти|запере́чуєте), (|то) за (любо́в|коха́ння)! Бу́дьмо!
     en: If you don't mind, here's to love! Cheers! (polite)
-    why: Любо́в ends in a consonant, so its accusative looks like the dictionary form.
+    why: Любо́в is a feminine noun that ends in a consonant, so its accusative looks like the dictionary form.

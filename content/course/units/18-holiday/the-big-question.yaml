@@ -76,9 +76,9 @@ steps:
     meaning: Я прошу́ руки́ ва́шої до́ньки.
     en: I am asking for your daughter's hand.
     wrong:
-      - I am waiting for your daughter's hand.
+      - I am holding your daughter's hand.
       - I am asking for your sister's hand.
-      - I am waiting for your sister's hand.
+      - I am holding your sister's hand.
     why: This is the traditional formula. Прошу́ is the я form of проси́ти, and руки́ is genitive.
     grammar: genitive
   - id: 15
@@ -110,7 +110,7 @@ steps:
   - id: 10
     type: Я <коха́ю ~ її́>, і ми ви́рішили одружи́тися.
     also:
-      - (Я) <(коха́ю|люблю́) ~ її́>, і (ми) ви́рішили (одружи́тися|побра́тися|взя́ти шлюб).
+      - (Я) <(коха́ю|люблю́) ~ її́>, і ми ви́рішили (одружи́тися|побра́тися|взя́ти шлюб).
     en: I love her, and we have decided to get married.
     why: The same people decide and marry, so a plain infinitive follows, with no щоб.
     grammar: modals
@@ -140,12 +140,12 @@ steps:
     why: Одружи́тися is to get married, which calls for congratulations.
     grammar: wishes
   - id: 12
-    type: Я <вам ~ ду́же (вдя́чний|вдя́чна)>.
+    type: Я <вам ~ ду́же (вдя́чний|вдя́чна)> за цей чудо́вий ве́чір.
     also:
-      - (Я) <(вам|тобі́) ~ ду́же (вдя́чний|вдя́чна)>.
-      - (Я) ду́же (вам|тобі́) (вдя́чний|вдя́чна).
-    en: I am very grateful to you.
-    why: The person you are grateful to is in the dative. A man says вдя́чний and a woman вдя́чна.
+      - (Я) <(вам|тобі́) ~ (ду́же|щи́ро) (вдя́чний|вдя́чна)> за цей (чудо́вий|прекра́сний) ве́чір.
+      - (Я) (ду́же|щи́ро) (вам|тобі́) (вдя́чний|вдя́чна) за цей (чудо́вий|прекра́сний) ве́чір.
+    en: I am very grateful to you for this wonderful evening.
+    why: The person you are grateful to is in the dative, and the reason follows за. A man says вдя́чний and a woman вдя́чна.
     grammar: dative
     mistakes:
-      Я вас ду́же вдя́чний: You are grateful "to" someone, so it is вам.
+      Я вас ду́же вдя́чний за цей чудо́вий ве́чір: You are grateful "to" someone, so it is вам.

@@ -87,8 +87,8 @@ steps:
     why: Sympathy goes "to" someone, so it is вам.
     grammar: dative
   - id: 8
-    fill: Він народи́вся в _Криму́_ й заги́нув на схо́ді.
-    en: He was born in Crimea and was killed in the east.
+    fill: Він народи́вся в _Криму́_ й ві́рить, що пове́рнеться додо́му.
+    en: He was born in Crimea and believes that he will go back home.
     wrong:
       Крим: В Крим would be "to Crimea".
       Кри́мом: Кри́мом is the instrumental, and cannot follow в.
@@ -99,6 +99,7 @@ steps:
     also:
       - (Я) (|вам|тобі́) (|ду́же|щи́ро) співчува́ю. (Сві́тла|Ві́чна) (|їм|йому́|їй) па́м'ять.
       - (Мої́ співчуття́|Співчува́ю (|вам|тобі́)). (Сві́тла|Ві́чна) (|їм) па́м'ять.
+      - (Мої́ співчуття́|(Я) співчува́ю (|вам|тобі́)). Ца́рство (|їм|йому́|їй) небе́сне.
     en: I am sorry for your loss. May they rest in peace.
     why: Па́м'ять is feminine, so the adjective is сві́тла.
     grammar: politeness
@@ -108,8 +109,9 @@ steps:
     type: (Моя́) бабу́ся поме́рла, (але́|проте́) (я) пам'ята́ю її́ го́лос.
     also:
       - (Моя́) (бабу́ся|ба́бця) поме́рла, (але́|проте́) (я) <(|до́сі|ще) пам'ята́ю ~ її́ го́лос>.
+      - (Моя́) бабу́ся поме́рла, та я пам'ята́ю її́ го́лос.
     en: My grandmother has died, but I remember her voice.
-    why: A woman's past is поме́рла. A man's is поме́р, with no -в.
+    why: Of a woman you say поме́рла. Of a man it is поме́р, with no -в.
     mistakes:
       Моя́ бабу́ся заги́нула, але́ я пам'ята́ю її́ го́лос: Заги́нула would say that she was killed.
   - id: 11
@@ -121,6 +123,7 @@ steps:
     type: Мій знайо́мий — військо́вий. (Я) ві́рю, що він пове́рнеться.
     also:
       - (Мій|Оди́н мій) знайо́мий — (військо́вий|військовослужбо́вець). (Я) ві́рю, (що) (він) пове́рнеться.
+      - (Мій|Оди́н мій) знайо́мий (|слу́жить) (в а́рмії|у ві́йську). (Я) ві́рю, (що) він пове́рнеться.
     en: An acquaintance of mine is in the forces. I believe that he will come back.
     why: Знайо́мий and військо́вий are both adjectives used as nouns.
     grammar: linking
@@ -130,6 +133,6 @@ steps:
     ask: What do you say?
     right: Сла́ва Бо́гу!
     wrong:
-      - Сві́тла па́м'ять.
-    why: Живи́й means alive, so this is good news. Сві́тла па́м'ять is for a death.
+      - Співчува́ю вам.
+    why: Живи́й means alive, so this is good news. Співчува́ю is for bad news.
     grammar: politeness
