@@ -11,6 +11,7 @@ function explain(sentence) {
 
 /** By pattern: a sentence, the main kind of its mistake, and words that the reason must have. */
 const REASONS = {
+  'Russian words': [['Де мій {підпис/подпись}?', 'russian', 'is Russian']],
   conditions: [
     [
       'Якби я {мав/маю} час, я б поїхав.',
@@ -85,8 +86,23 @@ const REASONS = {
     ['Я щодня {читав/прочитав} новини.', 'aspect', 'happens more than once'],
     ['Я {писав/написав} лист дві години.', 'aspect', 'how long it goes on'],
     ['Він почав {читати/прочитати}.', 'aspect', 'Only an imperfective can follow почав'],
+    ['Він почав {вчити/вивчити} мову.', 'aspect', 'Only an imperfective can follow почав'],
+    ['{Приймайте/Прийміть} ліки тричі на день.', 'aspect', 'happens more than once'],
     ['Не {відкривай/відкрий} вікно.', 'aspect', 'A command not to do something'],
     ['{Розмішайте/Розмішуйте} все.', 'aspect', 'a single, complete action'],
+  ],
+  'verbs with and without -ся': [
+    ['Я хочу {повернути/повернутися} сорочку.', 'word-choice', 'takes no direct object'],
+    ['Раптом {почався/почав} дощ.', 'word-choice', 'these are two verbs'],
+    ['Ми збираємося {одружитися/одружимося}.', 'tense', 'With збираємося'],
+  ],
+  'a form that is in the right case for the other number': [
+    ['Вона боїться {собак/собаки}.', 'case', 'needs the plural'],
+    ['Дайте кілограм {яблук/яблука}.', 'case', 'needs the plural'],
+  ],
+  'words with a fixed place': [
+    ['{Я б/Б я} допоміг тобі.', 'word-order', 'never comes first'],
+    ['Ми були там {два роки тому/тому два роки}.', 'word-order', 'follows the length of time'],
   ],
   'negation, and sentences with no subject': [
     ['Ніхто {не/} знає.', 'missing-word', 'even with ніхто'],
@@ -119,6 +135,12 @@ test.each([
   ['Я заплатив більше за {квиток/квитка}.', '“than”'],
   ['Вона попросила мене взяти {свою/мою} сумку.', 'subject'],
   ['Візьми сумку з {собою/себе}.', 'take away'],
+  ['Коли ти подзвонив, я {готувала/приготувала} вечерю.', 'just says'],
+  ['Я хочу {повернути/віддати} сорочку.', '“to turn”'],
+  ['Вона вийшла заміж за {Тараса/Тарас}.', '“for”'],
+  ['{Приймайте/Прийміть} ліки після обіду.', 'invite'],
+  ['Там було сто {гостей/гості}.', 'singular'],
+  ['{Я знаю, що він тут/Я знаю він що тут}.', 'emphasis'],
 ])('%s is not given a false reason', (sentence, falsehood) => {
   const { text } = explain(sentence);
   expect(text).not.toBe('');

@@ -20,6 +20,7 @@ test.each([
   ['Я тут живу́.', 'to live'],
   ['Там живе́ моя́ до́нька.', 'to live'],
   ['Живу́ в Ки́єві.', 'to live'],
+  ['Я тут живу́ й працю́ю.', 'to live'],
   ['Я люблю́ живу́ му́зику.', 'alive'],
   ['Це де́рево живе́.', 'alive'],
 ])('a verb that is spelled like an adjective is told from it in %s', (sentence, meaning) => {

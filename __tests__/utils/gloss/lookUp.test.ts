@@ -28,7 +28,10 @@ test('a word has the form that its sentence settles', () => {
 test('a set phrase is glossed whole from any of its words', () => {
   const text = 'Ка́ву, будь ла́ска!';
   for (const word of ['будь', 'ла́ска']) {
-    expect(tap(text, word)).toMatchObject({ meaning: 'please', at: placeOf(text, 'будь ла́ска') });
+    expect(tap(text, word)).toMatchObject({
+      meaning: "please, you're welcome, here you are",
+      at: placeOf(text, 'будь ла́ска'),
+    });
   }
 });
 

@@ -22,7 +22,7 @@ takes-infinitive: [
   khotity, mohty, zmohty, musyty, liubyty, podobatysia, vchytysia, zabuty, boiatysia, proponuvaty,
   prosyty, maty-verb, ity, treba, potribno, mozhna, chas, radyi, hotovyi, pryiemno, vazhko, lehko,
   varto, neobkhidno, povynen, pochynaty, pochaty, zakinchuvaty, zakinchyty, prodovzhuvaty,
-  perestaty, radyty, poradyty, obitsiaty, mriiaty, zabuvaty, poprosyty]
+  perestaty, radyty, poradyty, obitsiaty, mriiaty, zabuvaty, poprosyty, zbyratysia]
 keeps-object: [maty-verb, podobatysia, prosyty, poprosyty, proponuvaty, radyty, poradyty, obitsiaty]
 
 # Sentences with no subject
@@ -62,7 +62,7 @@ whole-time: [tsilyi, ves, kozhen]
 each: [kozhen]
 habit: [
   shchodnia, zavzhdy, chasto, inodi, ridko, zazvychai, shchoranku, shchovechora, shchotyzhnia,
-  shchomisiatsia, shchoroku, shcholita, postiino]
+  shchomisiatsia, shchoroku, shcholita, postiino, dvichi, trychi]
 long: [dovho]
 ago: [tomu]
 past-time: [vchora, nedavno, mynulyi, pozavchora, torik]

@@ -8,7 +8,7 @@ prepositions:
   - { verbs: [miniaty], preposition: na, case: acc, en: to exchange for }
   - { verbs: [hraty], preposition: na, case: loc, only: musical, en: to play an instrument }
   - { verbs: [yikhaty, yizdyty, poikhaty, katatysia], preposition: na, case: loc, only: vehicle, en: to go by }
-  - { verbs: [hraty], preposition: v, case: acc, en: to play a game }
+  - { verbs: [hraty, zihraty], preposition: v, case: acc, en: to play a game }
   - { verbs: [pytaty, spytaty, zapytaty, prosyty, poprosyty], preposition: v, case: gen, en: to ask someone }
   - { verbs: [diakuvaty, podiakuvaty], preposition: za, case: acc, en: to thank for }
   - { verbs: [vybachyty], preposition: za, case: acc, en: to forgive for }
@@ -48,7 +48,7 @@ senses:
   - { preposition: na, case: acc, only: span, en: [for, per, by] }
   - { preposition: na, case: acc, en: [to, for, onto] }
   - { preposition: za, case: acc, only: span, en: [within, in, for] }
-  - { preposition: za, case: acc, en: [for] }
+  - { preposition: za, case: acc, en: [for, to, behind] }
   - { preposition: za, case: ins, en: [behind, after, at] }
   - { preposition: cherez, case: acc, only: span, en: [in, after] }
   - { preposition: cherez, case: acc, en: [across, through, because of] }

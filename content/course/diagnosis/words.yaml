@@ -22,10 +22,10 @@ zavdiaky: { uk: завдяки́, pos: preposition, governs: [dat], en: [thanks 
 varto: { uk: ва́рто, pos: adverb, en: [it is worth, one should] }
 neobkhidno: { uk: необхі́дно, pos: adverb, en: [it is necessary] }
 potriben:
-  uk: потрі́бен
+  uk: потрі́бний
   pos: adjective
   en: [needed]
-  m: потрі́бен|потрі́бний, потрі́бного, потрі́бному, потрі́бний/потрі́бного, потрі́бним, потрі́бному|потрі́бнім
+  m: потрі́бний|потрі́бен, потрі́бного, потрі́бному, потрі́бний/потрі́бного, потрі́бним, потрі́бному|потрі́бнім
   f: потрі́бна, потрі́бної, потрі́бній, потрі́бну, потрі́бною, потрі́бній
   n: потрі́бне, потрі́бного, потрі́бному, потрі́бне, потрі́бним, потрі́бному|потрі́бнім
   pl: потрі́бні, потрі́бних, потрі́бним, потрі́бні/потрі́бних, потрі́бними, потрі́бних
@@ -70,6 +70,7 @@ shchoranku: { uk: щора́нку, pos: adverb, en: [every morning] }
 shchovechora: { uk: щове́чора, pos: adverb, en: [every evening] }
 shchotyzhnia: { uk: щоти́жня, pos: adverb, en: [every week] }
 shchomisiatsia: { uk: щомі́сяця, pos: adverb, en: [every month] }
+trychi: { uk: три́чі, pos: adverb, en: [three times] }
 shchoroku: { uk: щоро́ку, pos: adverb, en: [every year] }
 shcholita: { uk: щолі́та, pos: adverb, en: [every summer] }
 postiino: { uk: пості́йно, pos: adverb, en: [constantly] }
@@ -606,6 +607,23 @@ khvority:
   present: хворі́ю, хворі́єш, хворі́є, хворі́ємо, хворі́єте, хворі́ють
   past: хворі́в, хворі́ла, хворі́ло, хворі́ли
   imperative: хворі́й, хворі́ймо, хворі́йте
+zbyratysia:
+  uk: збира́тися
+  pos: verb
+  aspect: imperfective
+  en: [to be going to, to get ready, to gather]
+  present: збира́юся, збира́єшся, збира́ється, збира́ємося, збира́єтеся, збира́ються
+  past: збира́вся, збира́лася, збира́лося, збира́лися
+  imperative: збира́йся, збира́ймося, збира́йтеся
+nadislaty:
+  uk: надісла́ти
+  pos: verb
+  aspect: perfective
+  governs: [acc, dat]
+  en: [to send]
+  future: надішлю́, надішле́ш, надішле́, надішлемо́, надішлете́, надішлю́ть
+  past: надісла́в, надісла́ла, надісла́ло, надісла́ли
+  imperative: надішли́, надішлі́мо, надішлі́ть
 mriiaty:
   uk: мрі́яти
   pos: verb
@@ -969,6 +987,25 @@ pochekaty:
   future: почека́ю, почека́єш, почека́є, почека́ємо, почека́єте, почека́ють
   past: почека́в, почека́ла, почека́ло, почека́ли
   imperative: почека́й, почека́ймо, почека́йте
+pryiniaty:
+  uk: прийня́ти
+  pos: verb
+  aspect: perfective
+  partner: pryimaty
+  governs: [acc]
+  en: [to take (medicine), to accept]
+  future: прийму́, при́ймеш, при́йме, при́ймемо, при́ймете, при́ймуть
+  past: прийня́в, прийняла́, прийняло́, прийняли́
+  imperative: прийми́, приймі́мо, приймі́ть
+zihraty:
+  uk: зігра́ти
+  pos: verb
+  aspect: perfective
+  partner: hraty
+  en: [to play]
+  future: зігра́ю, зігра́єш, зігра́є, зігра́ємо, зігра́єте, зігра́ють
+  past: зігра́в, зігра́ла, зігра́ло, зігра́ли
+  imperative: зігра́й, зігра́ймо, зігра́йте
 vyvchyty:
   uk: ви́вчити
   pos: verb
@@ -1026,6 +1063,10 @@ zaprosyty:
   future: запрошу́, запро́сиш, запро́сить, запро́симо, запро́сите, запро́сять
   past: запроси́в, запроси́ла, запроси́ло, запроси́ли
   imperative: запроси́, запросі́мо, запросі́ть
+
+# Otherwise taken for a form of го́стя
+u-hosti: { uk: у го́сті, pos: adverb, en: [for a visit] }
+v-hosti: { uk: в го́сті, pos: adverb, en: [for a visit] }
 
 # Otherwise taken for a form of мі́сто
 mist:

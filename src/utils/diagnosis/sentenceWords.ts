@@ -104,9 +104,9 @@ const BY_ROLE: Record<RoleName, Reason | ((token: Token) => Reason | undefined) 
 };
 
 /** What a parsed word can still be. The lexicon lists є by itself and under бу́ти: the first counts. */
-export function analysesOf({ key, analyses }: Token): Analysis[] {
+export function analysesOf({ key, analyses, rivals = [] }: Token): Analysis[] {
   const particle = analyses.filter(analysis => key === THERE_IS && !isVerb(analysis));
-  return particle.length > 0 ? particle : analyses;
+  return particle.length > 0 ? particle : [...analyses, ...rivals];
 }
 
 /** What a parsed word shows of itself outside the diagnosis. */

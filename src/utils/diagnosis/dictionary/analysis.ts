@@ -95,6 +95,9 @@ export const isCardinal = (analysis: Analysis): boolean =>
 export const isNominal = (analysis: Analysis): boolean =>
   isNoun(analysis) || analysis.case !== undefined;
 
+export const isUninflected = (analysis: Analysis): boolean =>
+  !isNominal(analysis) && !isVerb(analysis) && !isModifier(analysis);
+
 export const clash = (one: Features, other: Features, feature: Feature): boolean =>
   one[feature] !== undefined && other[feature] !== undefined && one[feature] !== other[feature];
 

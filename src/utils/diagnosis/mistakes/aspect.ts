@@ -2,6 +2,7 @@ import { type Analysis, isFinite, isVerb } from '../dictionary/analysis';
 import { can, clauseOf, isOf, must, type Token } from '../sentence/token';
 import { isFutureHelper, takesInfinitive } from '../sentence/verbs';
 import { nameTense } from '../wording/forms';
+import { shareMeaning } from '../wording/meanings';
 import { introduce, say, spell, spellAll, spellTyped } from '../wording/words';
 import { type Aspect, whyAspect } from './aspectClues';
 import { type Check, type Context, type Difference, type Mistake, mistake } from './mistake';
@@ -47,7 +48,10 @@ export function guessAspect(typed: string, expected: string): Aspect | undefined
 function neededAspect(typed: Token, expected: Token): Aspect | undefined {
   const wanted = expected.analyses.find(isVerb);
   if (wanted && can(typed, own => arePartners(own, wanted))) return wanted.lexeme.aspect;
-  if (wanted && typed.analyses.length > 0) return undefined;
+  // A verb may have two partners, of which the lexicon links one: ви́вчити has вивча́ти and вчи́ти.
+  const isAkin = (own: Analysis) =>
+    !!wanted && shareMeaning(own, wanted) && own.lexeme.aspect !== wanted.lexeme.aspect;
+  if (wanted && typed.analyses.length > 0 && !can(typed, isAkin)) return undefined;
 
   const known = wanted ?? typed.analyses.find(isVerb);
   const looksLikeVerb = expected.analyses.length === 0 && VERB_ENDING.test(expected.key);

@@ -1,5 +1,6 @@
 import type { Lexeme } from '../../course/word';
 import { clauseOf, isOf, must, nounAfter, type Token } from '../sentence/token';
+import { mayBeVerb } from '../sentence/verbs';
 import { NOT } from '../spellings';
 import { introduce, spellAll } from '../wording/words';
 
@@ -13,7 +14,7 @@ export function whyRepeated(clause: Token[]): string | undefined {
   return clue && `${clue} shows that it happens more than once.`;
 }
 
-function whyImperfective(verb: Token, clause: Token[]): string | undefined {
+function whyImperfective(verb: Token, clause: Token[], sentence: Token[]): string | undefined {
   const phase = verb.role?.name === 'infinitive' && isOf(verb.role.by, 'phase') && verb.role.by;
   if (phase) return `Only an imperfective can follow ${introduce([phase])}.`;
   const isOrder = must(verb, it => it.tense === 'imp');
@@ -28,8 +29,15 @@ function whyImperfective(verb: Token, clause: Token[]): string | undefined {
   const clue =
     whyRepeated(clause) ?? (isLong ? 'The sentence says how long it goes on.' : undefined);
   if (clue) return clue;
-  if (isOrder) return 'In a command, the imperfective is also the way to invite someone.';
-  return must(verb, it => it.tense === 'past') && !isOf(clause[0], 'when')
+  // An invitation is short: Сіда́йте, Бері́ть варе́ники.
+  const isShort = clause.filter(token => !token.phrase).length < 3;
+  if (isOrder && isShort)
+    return 'In a command, the imperfective is also the way to invite someone.';
+  // Beside another verb, it is more often what was going on at the time.
+  const isAlone = !sentence.some(
+    token => token !== verb && (mayBeVerb(token) || isOf(token, 'when')),
+  );
+  return must(verb, it => it.tense === 'past') && isAlone
     ? 'In the past, the imperfective also just says that something took place, whatever came of it.'
     : undefined;
 }
@@ -50,4 +58,8 @@ function whyPerfective(verb: Token, clause: Token[]): string | undefined {
 
 /** What in a verb's clause calls for its aspect, where anything does. */
 export const whyAspect = (verb: Token, needed: Aspect, sentence: Token[]): string | undefined =>
-  (needed === 'perfective' ? whyPerfective : whyImperfective)(verb, clauseOf(verb, sentence));
+  (needed === 'perfective' ? whyPerfective : whyImperfective)(
+    verb,
+    clauseOf(verb, sentence),
+    sentence,
+  );

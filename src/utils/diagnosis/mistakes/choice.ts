@@ -5,12 +5,13 @@ import {
   isModifier,
   isNoun,
   isPreposition,
+  isVerb,
 } from '../dictionary/analysis';
 import { isOrdinal } from '../sentence/numbers';
 import { can, isOf, must, nounAfter, type Token } from '../sentence/token';
 import { NO, NOT } from '../spellings';
 import { caseOf } from '../wording/forms';
-import { meaningOf, senseOf } from '../wording/meanings';
+import { senseOf, shareMeaning } from '../wording/meanings';
 import { reasonFor } from '../wording/reasons';
 import {
   describePair,
@@ -91,15 +92,26 @@ export const wrongPreposition: Check = (typed, expected, context) => {
 };
 
 /** The -ся of a verb left off, or added. */
-export const wrongReflexive: Check = (typed, expected) => {
+export const wrongReflexive: Check = (typed, expected, { sentence }) => {
   const bare = (key: string) => key.replace(/(?:ть)?ся$|сь$/, '').replace(/ть$/, '');
-  const isVerb = can(expected, ({ tense }) => tense !== undefined);
-  if (!isVerb || typed.analyses.length > 0 || bare(typed.key) !== bare(expected.key))
-    return undefined;
+  const isEitherVerb = [typed, expected].some(token => can(token, isVerb));
+  if (!isEitherVerb || bare(typed.key) !== bare(expected.key)) return undefined;
   const [has, needs] = [typed, expected].map(({ key }) => /с[яь]$/.test(key));
   if (has === needs) return undefined;
+  const object = sentence.find(
+    token => token.role?.name === 'object' && token.role.by === expected && caseOf(token) === 'acc',
+  );
+  const own = typed.analyses.find(isVerb);
   const rule = needs ? 'This verb keeps -ся at the end of every form' : 'This verb has no -ся here';
-  return mistake('word-choice', `${rule}: ${spell(expected)}.`);
+  const text = say(
+    own
+      ? `With -ся and without it, these are two verbs. You used ${withMeaning(own.value, own)}, but here you need ${introduce([expected])}.`
+      : `${rule}: ${spell(expected)}.`,
+    has &&
+      object &&
+      `A verb with -ся takes no direct object, and here there is one: ${spell(object)}.`,
+  );
+  return mistake('word-choice', text);
 };
 
 const namesTime = (token: Token | undefined): boolean =>
@@ -145,8 +157,7 @@ export function otherWord({ typed, expected }: Difference, { answer }: Context):
   const analysis = wanted?.analyses[0];
   const contrast = contrastOf(own, wanted);
   if (contrast) return mistake('word-choice', `${contrast} Here it is ${spellAll(expected)}.`);
-  const isSynonym =
-    analysis && typed.length === 1 && can(own, it => meaningOf(it) === meaningOf(analysis));
+  const isSynonym = analysis && typed.length === 1 && can(own, it => shareMeaning(it, analysis));
   const isAdverb = analysis?.lexeme.pos === 'adverb' && can(own, isModifier);
   const isAdjective = can(wanted, isModifier) && can(own, ({ lexeme }) => lexeme.pos === 'adverb');
   const isRelated = own?.key.slice(0, 4) === wanted?.key.slice(0, 4);

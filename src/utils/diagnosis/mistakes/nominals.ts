@@ -1,6 +1,6 @@
 import type { Case } from '../../course/word';
 import { isGuessed } from '../dictionary/analogy';
-import { certain, isCardinal, isModifier, isNoun } from '../dictionary/analysis';
+import { certain, clash, isCardinal, isModifier, isNoun } from '../dictionary/analysis';
 import { casesAfterPreposition } from '../sentence/neighbours';
 import { isOrdinal } from '../sentence/numbers';
 import { isTime } from '../sentence/times';
@@ -89,10 +89,18 @@ function whyNeeded(
     it => it.number === typed.number && casesAllowed(expected).some(name => name === it.case),
   );
   const hasCase = features.includes('case');
+  // Соба́ки for соба́к is in the right case too, if it is read in the other number.
+  const hasOtherNumber = can(own, it =>
+    can(
+      expected,
+      wanted =>
+        it.lexeme === wanted.lexeme && it.case === wanted.case && clash(it, wanted, 'number'),
+    ),
+  );
   return say(
     hasCase && isPlaceOrGoal && whereOrWhereTo(expected, context),
     hasCase && whyCase(expected, context),
-    features.some(feature => feature !== 'case') &&
+    (features.some(feature => feature !== 'case') || (hasOtherNumber && !isAgreeing)) &&
       (isAgreeing ? whyAgreement(expected) : whyNumber(expected, context)),
   );
 }

@@ -132,6 +132,8 @@ function ruleOfOrder(word: Token, next: Token): string | undefined {
   if (must(word, isPreposition)) return `${spell(word)} stands before the words that it belongs to`;
   if (must(word, isCardinal) && must(next, isCardinal))
     return 'A number is said from its biggest part down';
+  if (next.sense === 'ago')
+    return `${spell(next)} (${quote('ago')}) usually follows the length of time`;
   if (isOf(word, 'very')) return 'Ду́же stands before the word that it strengthens';
   if (next.role?.name === 'count' && next.role.by === word)
     return 'A number stands before what it counts';
@@ -141,7 +143,10 @@ function ruleOfOrder(word: Token, next: Token): string | undefined {
 }
 
 /** `places` gives where in the answer each word of the right sentence stands. */
-export function wrongOrder(places: ReadonlyMap<Token, number>, { sentence }: Context): Mistake {
+export function wrongOrder(
+  places: ReadonlyMap<Token, number>,
+  { answer, sentence }: Context,
+): Mistake {
   const rules = sentence.flatMap((word, index) => {
     const next = sentence[index + 1];
     const [here, there] = [places.get(word), next && places.get(next)];
@@ -153,9 +158,13 @@ export function wrongOrder(places: ReadonlyMap<Token, number>, { sentence }: Con
   const isQuestion = isOf(first, 'question');
   const opener =
     first && isQuestion && places.get(first) !== 0 && `${spell(first)} usually opens its sentence.`;
-  const fallback = `Ukrainian lets words move, but that shifts the emphasis, and this exercise expects ${spellAll(sentence)}.`;
+  const would = answer.find(token => isOf(token, 'would') && !token.isJoined);
+  const leaning =
+    would &&
+    `${spellTyped(would)} (${quote('would')}) leans on the word before it, so it never comes first: ${spellAll(sentence)}.`;
+  const fallback = `This exercise expects ${spellAll(sentence)}.`;
   return mistake(
     'word-order',
-    say('The order of the words is different.', rules[0] ?? (opener || fallback)),
+    say('The order of the words is different.', leaning ?? rules[0] ?? (opener || fallback)),
   );
 }

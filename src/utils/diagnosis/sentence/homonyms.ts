@@ -1,25 +1,26 @@
 import { meansThat } from '../../grading/that';
+import { capitalize } from '../../text/script';
 import { isGuessed } from '../dictionary/analogy';
 import {
   agreesWith,
   type Analysis,
   inClass,
   isCardinal,
-  isFinite,
+  isCase,
   isModifier,
   isNominal,
   isNoun,
   isPersonal,
   isPreposition,
+  isUninflected,
   isVerb,
 } from '../dictionary/analysis';
-import { AND_OR_THAT, THERE_IS, THIS_IS } from '../spellings';
+import { AND_OR_THAT, NOT, THERE_IS, THIS_IS } from '../spellings';
 import { meansThan } from './comparisons';
-import { can, isOf, must, narrow, type Sentence, type Token } from './token';
-import { canDo, isAction, mayBeVerb, takesInfinitive } from './verbs';
-
-const isUninflected = (analysis: Analysis): boolean =>
-  !isNominal(analysis) && !isVerb(analysis) && !isModifier(analysis);
+import { resolveHisOrHim } from './hisOrHim';
+import { can, isOf, must, narrow, prefer, type Sentence, type Token } from './token';
+import { couldBeVerb, fitsAsVerb } from './verbHomonyms';
+import { isAction, isItWas, mayBeVerb } from './verbs';
 
 const isAmount = (analysis: Analysis): boolean =>
   isUninflected(analysis) && analysis.lexeme.governs !== undefined;
@@ -30,49 +31,12 @@ const describes = (modifier: Token | undefined, noun: Token | undefined): boolea
 
 const isDescribed = (analysis: Analysis): boolean => isNoun(analysis) || isModifier(analysis);
 
-const isObject = (token: Token): boolean =>
-  can(
-    token,
-    it => isNoun(it) && (it.case === 'acc' || (it.case === 'gen' && it.number === 'sg')),
-  ) && !can(token, it => it.case === 'nom');
-
-/** Живу́ is otherwise only an adjective, and in Я живу́ тут no word agrees with that. */
-const describesNothing = (token: Token, others: Token[]): boolean =>
-  must(
-    token,
-    own =>
-      isVerb(own) ||
-      (own.lexeme.pos === 'adjective' &&
-        !others.some(other =>
-          can(other, it => (isNoun(it) || isPersonal(it)) && agreesWith(own, it)),
-        )),
-  );
-
-function fitsAsVerb(token: Token, clause: Token[]): boolean {
-  const others = clause.filter(other => other !== token);
-  if (!can(token, isFinite)) {
-    const isOffer =
-      token === clause[0] && !can(token, it => it.case === 'nom' && it.number === 'sg');
-    return others.some(other => takesInfinitive(other) || (isOffer && isObject(other)));
-  }
-  if (others.some(other => must(other, isVerb) && can(other, isFinite))) return false;
-
-  if (describesNothing(token, others)) return true;
-
-  const agrees = (subject: Analysis) => can(token, verb => canDo(subject, verb));
-  const subject = others.find(other => must(other, it => isPersonal(it) && it.case === 'nom'));
-  const isCompleted = others.some(
-    other => must(other, it => it.tense === 'inf') || isObject(other),
-  );
-  if (subject) return can(subject, agrees) && (isCompleted || !can(token, isModifier));
-  if (others.some(other => must(other, isUninflected) && takesInfinitive(other))) return false;
-  return isCompleted;
-}
-
 /** Це is "this is", unless it describes a noun of which the clause goes on to say something. */
 function opensNounPhrase(index: number, clause: Token[]): boolean {
   if (!describes(clause[index], clause[index + 1])) return false;
   const noun = clause.findIndex((token, at) => at > index && must(token, isNoun));
+  // Це до́бре and Це все have no noun for it to describe.
+  if (noun < 0 && clause.slice(index + 1).every(token => token.analyses.length > 0)) return false;
   return clause.some(
     (token, at) =>
       isAction(token) ||
@@ -87,7 +51,44 @@ const describesNeuter = (token: Token): boolean =>
     analysis => isModifier(analysis) && analysis.gender === 'n' && analysis.case === 'nom',
   );
 
-function choose(token: Token, index: number, clause: Token[]): void {
+/** As in Сві́тла нема́є or Сві́тла ма́ло: no other word of the clause could be what is lacking. */
+const isMissing = (token: Token, clause: Token[]): boolean =>
+  clause.some(
+    (other, at) =>
+      isOf(other, 'absence') ||
+      (can(other, isAmount) && !can(other, isPreposition)) ||
+      (can(other, isItWas) && clause[at - 1]?.key === NOT),
+  ) &&
+  !clause.some(
+    (other, at) =>
+      other !== token &&
+      (other.analyses.length === 0 || can(other, isCase('gen'))) &&
+      !must(clause[at - 1], isPreposition),
+  );
+
+/** What is left when nothing describes or governs a word, and nothing shows it to be a verb. */
+function chooseNonVerb(token: Token, before: Token | undefined, clause: Token[]): void {
+  const keep = (test: (analysis: Analysis) => boolean) => narrow(token, test);
+  (couldBeVerb(token, clause) ? prefer : narrow)(token, analysis => !isVerb(analysis));
+  if (isMissing(token, clause) && keep(it => isNoun(it) && it.case === 'gen')) return;
+  const isVerbless = !clause.some(other => mayBeVerb(other) && !isOf(other, 'be'));
+  const hasSubject =
+    isVerbless &&
+    clause.some(
+      (other, at) =>
+        other !== token && !must(clause[at - 1], isPreposition) && isSubjectOf(token, other),
+    );
+  if (hasSubject && keep(analysis => isModifier(analysis) && analysis.case === 'nom')) return;
+  if (isOf(before, 'intensifier')) keep(analysis => !isNoun(analysis));
+  if (keep(isUninflected)) return;
+  const isFirst = clause.slice(0, clause.indexOf(token)).every(other => must(other, isUninflected));
+  if (isVerbless && (clause.length < 3 || isFirst)) keep(analysis => analysis.case === 'nom');
+  // With nothing beside it, дорога is as likely to be "expensive" as "road".
+  const isAlone = clause.every(other => other === token || must(other, isUninflected));
+  (isAlone && !token.rivals ? prefer : narrow)(token, analysis => !isModifier(analysis));
+}
+
+function choose(token: Token, index: number, clause: Token[], earlier: Token[]): void {
   const [before, after] = [clause[index - 1], clause[index + 1]];
   const keep = (test: (analysis: Analysis) => boolean) => narrow(token, test);
 
@@ -96,12 +97,17 @@ function choose(token: Token, index: number, clause: Token[]): void {
     keep(analysis => isModifier(analysis) === isDemonstrative);
     return;
   }
-  const isBeforeUnknown = after?.isJoined && after.analyses.length === 0 && !mayBeVerb(after);
-  if (isBeforeUnknown && keep(analysis => inClass(analysis, 'fixed-possessive'))) return;
+  const hasNounAhead = clause.slice(index + 1).some(other => can(other, isNoun));
+  if (isOf(token, 'fixed-possessive')) {
+    const isBeforeUnknown = !!after?.isJoined && after.analyses.length === 0 && !mayBeVerb(after);
+    const describesNext = isBeforeUnknown || (hasNounAhead && describes(token, after));
+    return resolveHisOrHim(token, describesNext, clause, earlier);
+  }
+  // In Усе́ до́бре, усе́ is the subject and describes nothing.
+  if (isOf(before, 'all') && !hasNounAhead && keep(isUninflected)) return;
   const isGoverned =
     token.isJoined &&
     (must(before, isPreposition) || must(before, isCardinal) || isOf(before, 'absence', 'much'));
-  const hasNounAhead = clause.slice(index + 1).some(other => can(other, isNoun));
   if (can(after, analysis => analysis.case === 'gen') && keep(isAmount)) return;
   if (
     describes(token, after) &&
@@ -112,20 +118,13 @@ function choose(token: Token, index: number, clause: Token[]): void {
     keep(isModifier);
   } else if (isGoverned || (must(before, isModifier) && describes(before, token))) {
     if (describes(token, after)) keep(isModifier);
+    if (!isGoverned) keep(it => isDescribed(it) && can(before, own => agreesWith(own, it)));
     if (!keep(isNoun) && !keep(analysis => isNominal(analysis) && !isModifier(analysis)))
       keep(isNominal);
   } else if (can(token, isVerb) && fitsAsVerb(token, clause)) {
     keep(isVerb);
   } else {
-    keep(analysis => !isVerb(analysis));
-    const isVerbless = !clause.some(isAction);
-    const hasSubject =
-      isVerbless && clause.some(other => other !== token && isSubjectOf(token, other));
-    if (hasSubject && keep(analysis => isModifier(analysis) && analysis.case === 'nom')) return;
-    if (isOf(before, 'intensifier')) keep(analysis => !isNoun(analysis));
-    if (keep(isUninflected)) return;
-    if (clause.length < 3 && isVerbless) keep(analysis => analysis.case === 'nom');
-    keep(analysis => !isModifier(analysis));
+    chooseNonVerb(token, before, clause);
   }
 }
 
@@ -139,12 +138,17 @@ const isSubjectOf = (adjective: Token, noun: Token): boolean =>
       can(adjective, own => own.lexeme.pos === 'adjective' && agreesWith(own, it)),
   );
 
+const isShared = ({ analyses }: Token): boolean =>
+  analyses.some(({ lexeme }) => lexeme !== analyses[0]?.lexeme);
+
 /** Settles which word a spelling is, where it could be several: їм "I eat" or "to them". */
-export function resolveHomonyms(clause: Token[]): void {
+export function resolveHomonyms(clause: Token[], earlier: Token[]): void {
   clause.forEach((token, index) => {
-    const isShared = token.analyses.some(({ lexeme }) => lexeme !== token.analyses[0]?.lexeme);
+    // Nobody calls to a thing, if the spelling can be another word: до́рого is not "O road".
+    if (isShared(token)) narrow(token, it => it.case !== 'voc' || it.animacy !== 'inan');
     // Є is one word, which the lexicon lists both by itself and under бу́ти.
-    if (isShared && token.key !== THERE_IS && !can(token, isGuessed)) choose(token, index, clause);
+    if (isShared(token) && token.key !== THERE_IS && !can(token, isGuessed))
+      choose(token, index, clause, earlier);
     narrow(token, it => !isPersonal(it) || it.gender !== 'n');
   });
 }
@@ -163,4 +167,6 @@ export function resolveConjunctions({ text, tokens }: Sentence): void {
 /** Alone, ніж has nothing to compare, and бі́льше no noun to describe. */
 export function resolveLoneWord(token: Token): void {
   narrow(token, it => !inClass(it, 'than') && !(isModifier(it) && it.lexeme.comparison));
+  // With a capital it is a whole sentence, and not a form that is quoted: До́бре. Чому́? Бу́дьмо!
+  if (token.text === capitalize(token.text)) narrow(token, isUninflected);
 }

@@ -61,7 +61,7 @@ export function parse(sentence: Sentence): void {
   for (const clause of splitClauses(tokens)) {
     const earlier = clause[0] ? wordsBefore(clause[0], tokens) : [];
     // Reads spellings only. Settles which word each is, since every pass asks what a word must be.
-    resolveHomonyms(clause);
+    resolveHomonyms(clause, earlier);
     // Reads the clause before, which is settled. Settles what який refers to: it then heads a group.
     readRelative(clause, earlier);
     // Reads parts of speech. Settles which words describe which noun, and narrows them to agree.

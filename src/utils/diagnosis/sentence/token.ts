@@ -54,6 +54,8 @@ export interface Token {
   opensSentence: boolean;
   /** What it may still be. Empty for a word that the lexicon lacks. */
   analyses: Analysis[];
+  /** Other words that it could be here, which the parser set aside only as less likely. */
+  rivals?: Analysis[];
   role?: Role;
   /** For a preposition, the word that it leads to. */
   object?: Token;
@@ -100,6 +102,12 @@ export function narrow(token: Token, test: (analysis: Analysis) => boolean): boo
   const kept = token.analyses.filter(test);
   if (kept.length > 0) token.analyses = kept;
   return kept.length > 0;
+}
+
+/** Narrows to the likelier word, where the sentence does not rule out the others. */
+export function prefer(token: Token, test: (analysis: Analysis) => boolean): void {
+  const rivals = token.analyses.filter(analysis => !test(analysis));
+  if (narrow(token, test)) token.rivals = rivals;
 }
 
 /** The noun that a preposition leads to, past any number: че́рез дві годи́ни. */

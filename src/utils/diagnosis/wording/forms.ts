@@ -99,7 +99,7 @@ export function nameNominalForm(analyses: Analysis[], withAgreement: boolean): s
 
     if (first.value === first.lexeme.stressed) return 'the dictionary form';
     if (isModifier(first)) return agreement && `the plain ${agreement} form`;
-    const isAlsoSingular = analyses.some(analysis => analysis.number === 'sg');
+    const isAlsoSingular = analyses.some(it => it.number === 'sg' && it.case === 'gen');
     return isAlsoSingular ? `the plural, or else the singular ${quote('of')} form` : 'the plural';
   }
 

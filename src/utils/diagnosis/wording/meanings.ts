@@ -12,17 +12,20 @@ export function senseOf(preposition: Token) {
   );
 }
 
-/** What a word means. The English of its sentence, if given, picks the meaning that it has there. */
+export const shareMeaning = ({ lexeme: one }: Analysis, { lexeme: other }: Analysis): boolean =>
+  one.meanings.some(meaning => other.meanings.includes(meaning));
+
+/** What a word means: the meaning that the English of its sentence shows, or else all that it has. */
 export function meaningOf(analysis: Analysis, token?: Token, english = ''): string | undefined {
   if (token && mayMeanThat(token)) return 'that, what';
   if (token?.sense) return token.sense;
   if (token?.refersTo) return 'which, who';
-  const { lemma, pos } = analysis.lexeme;
+  const { lemma } = analysis.lexeme;
   const meanings =
     (analysis.case === 'nom' ? undefined : PERSONAL.get(lemma)?.asObject) ??
     (token && senseOf(token)?.meanings) ??
     analysis.lexeme.meanings;
   const words = normalizeWords(english);
   const used = meanings.find(meaning => isUsedIn(meaning, words));
-  return used ?? (pos === 'preposition' ? meanings.join(', ') : meanings[0]);
+  return used ?? (meanings.join(', ') || undefined);
 }
