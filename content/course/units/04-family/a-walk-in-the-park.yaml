@@ -88,6 +88,13 @@ steps:
       - Мене́ (зва́ти|звуть) Том, (ваш|твій) сусі́д.
     en: My name is Tom, I'm your neighbour.
     why: Сусі́д is a man, so he takes ваш or твій.
+  - id: 15
+    type: (|А) (Хто це|Це хто|Хто) на (фо́то|фотогра́фії)?
+    en: Who is this in the photo?
+    also:
+      - (|А) На (фо́то|фотогра́фії) (хто це|це хто|хто)?
+    why: Хто asks about a person, and no word for "is" is needed. "In the photo" is на фо́то.
+    grammar: questions
   - id: 10
     tiles: Моя́ вну́чка — ще мале́нька ді́вчинка.
     also:

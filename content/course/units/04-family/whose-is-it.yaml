@@ -97,6 +97,14 @@ steps:
     why: Су́мка is feminine, so "whose" is чия́.
     mistakes:
       Чий це су́мка: Чий is masculine. With су́мка it is чия́.
+  - id: 15
+    tiles: Це не мій телефо́н, а його́.
+    en: This is not my phone, but his.
+    also:
+      - Це його́ телефо́н, а не мій.
+      - Це телефо́н не мій, а його́.
+    extra: [її́, моя́]
+    why: Його́ means "his" and can stand alone, as мій can. After не, "but" is а.
   - id: 11
     type: Де мій рюкза́к і (|мій) гамане́ць?
     also:

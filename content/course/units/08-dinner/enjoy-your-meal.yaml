@@ -103,6 +103,13 @@ steps:
       - <Дай ~ будь ла́ска ~ шмато́к си́ру>.
     extra: [сир, да́йте]
     why: Дай goes with ти, and сир becomes си́ру after шмато́к.
+  - id: 15
+    tiles: Хто <хо́че ~ ще> борщу́?
+    en: Who wants some more borshch?
+    also:
+      - Хто хо́че борщу́ ще?
+    extra: [хо́чеш, що]
+    why: Хто takes the він form of the verb, хо́че. Борщу́ is the genitive, for "some borshch".
   - id: 10
     type: <(Шмато́к|Шмато́чок) хлі́ба й тро́хи ма́сла, ~ будь ла́ска>.
     en: A piece of bread and a little butter, please.

@@ -7,7 +7,9 @@ steps:
     text: Cheese and sausage are bought in hundreds of grams. After сто and дві́сті the form is **гра́мів**, and the food follows in the genitive. Bigger numbers are simply strung together, with no "and".
     examples:
       - Дві́сті гра́мів си́ру, будь ла́ска. = Two hundred grams of cheese, please.
+      - Сто гра́мів ковбаси́, мо́жна тро́хи ме́нше. = A hundred grams of sausage. A little less is fine.
       - Літр молока́. = A litre of milk.
+      - Пів лі́тра пи́ва. = Half a litre of beer.
       - Сто дев'яно́сто гри́вень. = A hundred and ninety hryvnias.
   - id: 1
     meaning: Сто гра́мів ма́сла, будь ла́ска.

@@ -64,7 +64,7 @@ steps:
       - Том> До́брий день! Гру́ші сві́жі? = Hello! Are the pears fresh?
       - Продавчи́ня> Звича́йно! І гру́ші, і я́блука, і виногра́д. Усе́ дома́шнє! = Of course! The pears, the apples and the grapes. It is all home-grown!
       - Том> А бана́ни й апельси́ни ^теж дома́шні? = And are the bananas and oranges home-grown too?
-      - Продавчи́ня> Ой, ні! Апельси́ни я сама́ купу́ю. = Oh, no! I buy the oranges myself.
+      - Продавчи́ня> Ой, ні! Апельси́ни я сама́ купу́ю. Це бі́знес! = Oh, no! I buy the oranges myself. That is business!
       - Том> Тоді́ ми беремо́ гру́ші. = Then we will take the pears.
   - id: 6
     say: f> Я продаю́ гру́ші, а апельси́ни купу́ю.

@@ -43,7 +43,7 @@ steps:
   - dialogue: Just a trim
     lines:
       - Том> До́брий день! Це ^чолові́ча перука́рня? Ви за́раз ^ві́льні? = Hello! Is this a men's hairdresser's? Are you free now?
-      - Жі́нка> Якра́з ві́льна. Ой, яке́ до́вге воло́сся! Що ро́бимо? = I happen to be free just now. Oh, what long hair! What are we doing?
+      - Жі́нка> І чолові́ча, і жіно́ча. Я якра́з ві́льна. Ой, яке́ до́вге воло́сся! Що ро́бимо? = Both men's and women's. I happen to be free just now. Oh, what long hair! What are we doing?
       - Том> Хо́чу коро́тке. Ось таке́, як на фо́то. = I want it short. Like this, as in the photo.
       - Жі́нка> Зрозумі́ло. А ви зві́дки? З Аме́рики? = I see. And where are you from? America?
       - Том> З Кана́ди. Я програмі́ст, а моя́ ді́вчина — лі́карка. = Canada. I am a programmer, and my girlfriend is a doctor.

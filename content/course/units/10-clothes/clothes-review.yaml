@@ -7,7 +7,7 @@ steps:
     lines:
       - Окса́на> То́ме, у те́бе є піджа́к, але́ нема́є соро́чки. = Tom, you have a jacket, but no shirt.
       - Том> Зна́ю. Покажі́ть, будь ла́ска, ту жо́вту соро́чку. = I know. Show me that yellow shirt, please.
-      - Продавчи́ня> Ви́бачте, але́ це коро́тка су́кня. = Sorry, but that is a short dress.
+      - Продавчи́ня> Ви́бачте, але́ там жіно́чий о́дяг. Це коро́тка су́кня. = Sorry, but those are women's clothes over there. That is a short dress.
       - Том> Тоді́ цю, си́ню. Вона́ чолові́ча? = Then this one, the blue one. Is it a men's one?
       - Продавчи́ня> Так. Яки́й у вас ро́змір? = Yes. What size are you?
       - Том> Не зна́ю. ^Мо́жна примі́ряти? = I don't know. May I try it on?
@@ -68,12 +68,13 @@ steps:
     grammar: adjectives
   - dialogue: Paying
     lines:
-      - Окса́на> Сере́дній ро́змір вузьки́й. А ось ця соро́чка якра́з! = The medium is tight. But this shirt here is just right!
+      - Окса́на> Сере́дній ро́змір мали́й і вузьки́й. А ось ця соро́чка якра́з! = The medium is too small and tight. But this shirt here is just right!
       - Том> Чудо́во! Скі́льки вона́ ко́штує? = Great! How much is it?
       - Продавчи́ня> Вісімсо́т гри́вень. А сі́рий шарф — дві́сті. = Eight hundred hryvnias. And the grey scarf is two hundred.
-      - Том> Беру́ ті́льки соро́чку, тому́ що шарф у ме́не вже є. = I'll take just the shirt, because I already have a scarf.
+      - Том> Беру́ соро́чку й па́ру шкарпе́ток, тому́ що шарф у ме́не вже є. = I'll take the shirt and a pair of socks, because I already have a scarf.
       - Окса́на> Тепе́р у те́бе є вишива́нка, проста́ соро́чка й легке́ взуття́. = Now you have a vyshyvanka, a plain shirt and light shoes.
       - Том> Так. Ті́льки гро́шей нема́є! = Yes. Only there is no money left!
+      - Окса́на> Нічо́го, за́втра зарпла́та. = Never mind, tomorrow is payday.
   - id: 7
     say: f> Вісімсо́т гри́вень. А сі́рий шарф — дві́сті.
     en: Eight hundred hryvnias. And the grey scarf is two hundred.

@@ -32,6 +32,7 @@ steps:
     examples:
       - Я хо́чу таку́ вишива́нку. = I want a vyshyvanka like this.
       - У вас ^є таки́й шарф? = Do you have a scarf like this?
+      - Скі́льки ко́штує таки́й костю́м? = How much is a suit like this?
       - Вона́ така́ га́рна! = It is so beautiful!
   - id: 4
     meaning: Ця соро́чка проста́, а та особли́ва.
@@ -57,6 +58,8 @@ steps:
       - Продавчи́ня> Це жіно́ча. Чолові́чі сорочки́ там. = That is a women's one. The men's shirts are over there.
       - Том> Ця бі́ла ду́же га́рна. Така́ проста́! = This white one is very beautiful. So simple!
       - Продавчи́ня> Проста́, але́ особли́ва. Це моя́ робо́та. = Simple, but special. It is my own work.
+      - Том> А вона́ не ^мала́? У ме́не вели́кий ро́змір. = Isn't it too small, though? I take a large.
+      - Продавчи́ня> Ні, це ваш ро́змір. = No, it is your size.
       - Том> А коли́ украї́нці одяга́ють вишива́нку? = And when do Ukrainians put on a vyshyvanka?
       - Продавчи́ня> На весі́лля, на робо́ту — коли́ хо́чуть! = For a wedding, for work, whenever they like!
       - Том> Беру́, тому́ що в ме́не тепе́р украї́нська роди́на. = I'll take it, because I have a Ukrainian family now.

@@ -7,6 +7,7 @@ steps:
     text: To tell a friend that something looks good on them, say **тобі́ ли́чить**. To someone you call ви, say **вам ли́чить**, and about yourself, **мені́ ли́чить**. The garment keeps its dictionary form. With a plural such as штани́, the verb is **ли́чать**.
     examples:
       - Тобі́ ли́чить ця блу́зка. = This blouse suits you.
+      - Тобі́ ли́чать широ́кі штани́. = Wide trousers suit you.
       - Вам ду́же ли́чить сі́рий костю́м. = The grey suit looks very good on you.
       - f> Жо́втий ко́лір мені́ не ли́чить. = Yellow does not suit me.
   - id: 1

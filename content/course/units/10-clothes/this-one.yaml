@@ -8,6 +8,7 @@ steps:
     examples:
       - Цей светр нови́й, а той стари́й. = This jumper is new, and that one is old.
       - Ця футбо́лка моя́, а та твоя́. = This T-shirt is mine, and that one is yours.
+      - Цей чолові́к — учи́тель, а та жі́нка — журналі́стка. = This man is a teacher, and that woman is a journalist.
       - Ці све́три дорогі́, а ті деше́ві. = These jumpers are expensive, and those are cheap.
   - id: 1
     meaning: Цей о́дяг нови́й.
@@ -62,7 +63,7 @@ steps:
   - dialogue: The one on the top shelf
     lines:
       - Продавчи́ня> До́брий день! Що ви шука́єте? = Hello! What are you looking for?
-      - Том> Светр. У ме́не є ті́льки футбо́лки. = A jumper. I only have T-shirts.
+      - Том> Светр. Допоможі́ть, будь ла́ска, бо в ме́не є ті́льки футбо́лки. = A jumper. Please help me, because I only have T-shirts.
       - Продавчи́ня> Ось цей ду́же га́рний. = This one here is very nice.
       - Том> А ^мо́жете показа́ти і́нший? Той, зеле́ний. = Could you show me a different one? That one, the green one.
       - Продавчи́ня> Той не мо́жу. = I can't show you that one.

@@ -63,7 +63,7 @@ steps:
       - Продаве́ць> Так, я ба́чу. А як піджа́к? = Yes, I can see. And how is the jacket?
       - Том> Сере́дній ро́змір вузьки́й. У вас ^є вели́кий? = The medium is tight. Do you have a large?
       - Продаве́ць> Є, але́ ті́льки роже́вий. = We do, but only in pink.
-      - Том> Дя́кую. У ме́не ще є стари́й піджа́к. = Thank you. I still have my old jacket.
+      - Том> Дя́кую, це не мій ко́лір. У ме́не ще є стари́й піджа́к. = Thank you, that is not my colour. I still have my old jacket.
   - id: 6
     say: Штани́ широ́кі, але́ коро́ткі.
     en: The trousers are wide, but short.

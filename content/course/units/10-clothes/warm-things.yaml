@@ -42,6 +42,7 @@ steps:
     examples:
       - Ось па́ра шкарпе́ток. Вони́ те́плі. = Here is a pair of socks. They are warm.
       - Це те́пле взуття́. = These are warm shoes.
+      - Де тут продаю́ть те́плі шкарпе́тки? = Where do they sell warm socks around here?
       - Це те́плий о́дяг. = These are warm clothes.
   - id: 4
     meaning: Чий це сі́рий шарф?

@@ -60,8 +60,8 @@ steps:
   - dialogue: A confident walk the wrong way
     lines:
       - Е́мма> Перепро́шую! Скажі́ть, будь ла́ска, де теа́тр? Я ^пра́вильно йду? = Excuse me! Could you tell me where the theatre is? Am I going the right way?
-      - Чолові́к> Ні, тре́ба йти наза́д. = No, you need to go back.
-      - Е́мма> Але́ на ка́рті він тут! = But on the map it is here!
+      - Чолові́к> Ні, непра́вильно. Тре́ба йти наза́д. = No, this is the wrong way. You need to go back.
+      - Е́мма> Не розумі́ю. На ка́рті він тут! = I don't understand. On the map it is here!
       - Чолові́к> Це ка́рта Льво́ва. = That is a map of Lviv.
       - Е́мма> Пра́вда? А теа́тр дале́ко? = Really? And is the theatre far?
       - Чолові́к> Ні. Іді́ть по цій ву́лиці, а бі́ля це́ркви поверні́ть право́руч. = No. Go along this street, and turn right by the church.

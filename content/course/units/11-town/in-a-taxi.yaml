@@ -63,6 +63,7 @@ steps:
       - Е́мма> Ще тро́хи впере́д, десь два́дцять ме́трів. Зупині́ть тут, будь ла́ска. = A little further, about twenty metres. Stop here, please.
       - Воді́й> Сто дев'яно́сто гри́вень. А де проспе́кт, ви ^мо́жете сказа́ти? = A hundred and ninety hryvnias. And can you tell me where the avenue is?
       - Е́мма> Зві́сно. Наза́д і право́руч. З вас де́сять гри́вень! = Of course. Back and to the right. That will be ten hryvnias!
+      - Воді́й> Га́рний у вас бі́знес! = Nice business you have there!
   - id: 6
     say: f> Бі́ля це́ркви поверні́ть ліво́руч. Мій буди́нок із пра́вого бо́ку.
     en: Turn left by the church. My building is on the right.

@@ -17,6 +17,7 @@ steps:
       - У моє́му райо́ні є суперма́ркет. = There is a supermarket in my neighbourhood.
       - На мої́й ву́лиці є апте́ка. = There is a pharmacy in my street.
       - Кафе́ на старі́й пло́щі. = The café is on the old square.
+      - Я міня́ю до́лари в ба́нку, там до́брий курс. = I change dollars at the bank. The rate is good there.
   - id: 2
     listen: Суперма́ркет на пло́щі.
     en: The supermarket is on the square.
@@ -51,7 +52,7 @@ steps:
   - dialogue: What really matters
     lines:
       - Тара́с> Е́ммо, ти тепе́р живе́ш у це́нтрі? = Emma, do you live in the centre now?
-      - Е́мма> Так, бі́ля університе́ту. Це стари́й райо́н. = Yes, near the university. It is an old neighbourhood.
+      - Е́мма> Так, бі́ля університе́ту. Райо́н га́рний, хоча́ й стари́й. = Yes, near the university. It is a nice neighbourhood, although it is old.
       - Тара́с> І що там є? = And what is there?
       - Е́мма> На пло́щі є теа́тр, бібліоте́ка й га́рна це́рква. = On the square there is a theatre, a library and a beautiful church.
       - Тара́с> Теа́тр — це до́бре. А де ти купу́єш хліб? = A theatre is all very well. But where do you buy bread?
@@ -69,12 +70,12 @@ steps:
     why: Ліка́рня is where a лі́кар works. After бі́ля it is ліка́рні.
     grammar: genitive
   - id: 7
-    tiles: У моє́му райо́ні (є) теа́тр.
-    en: There is a theatre in my neighbourhood.
+    tiles: У моє́му райо́ні (є) (парк і теа́тр|теа́тр і парк).
+    en: There is a park and a theatre in my neighbourhood.
     also:
-      - Теа́тр є у моє́му райо́ні.
-      - Є <у моє́му райо́ні ~ теа́тр>.
-      - У моє́му райо́ні теа́тр є.
+      - (Парк і теа́тр|Теа́тр і парк) є у моє́му райо́ні.
+      - Є <у моє́му райо́ні ~ (парк і теа́тр|теа́тр і парк)>.
+      - У моє́му райо́ні (парк і теа́тр|теа́тр і парк) є.
     extra: [мої́й, райо́н]
     why: Райо́н is masculine, so "in my neighbourhood" is у моє́му райо́ні.
     grammar: having

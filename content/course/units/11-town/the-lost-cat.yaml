@@ -49,9 +49,9 @@ steps:
     why: Лю́бить is followed by the infinitive, and both places are in the locative.
   - dialogue: A grey cat, answers to nothing
     lines:
-      - Сусі́д> Ви́бачте, я ваш нови́й сусі́д. Мене́ зва́ти Петро́. Я шука́ю кота́. = Excuse me, I am your new neighbour. My name is Petro. I am looking for my cat.
+      - Сусі́д> Ви́бачте, я ваш нови́й сусі́д. Мене́ зва́ти Петро́. Допоможі́ть, будь ла́ска, я шука́ю кота́. = Excuse me, I am your new neighbour. My name is Petro. Please help me, I am looking for my cat.
       - Е́мма> Ду́же приє́мно, Е́мма. А яки́й він? = Nice to meet you. I am Emma. What does he look like?
-      - "Сусі́д> Сі́рий, ду́же розу́мний. Його́ ніде́ нема́є: ні в коридо́рі, ні в лі́фті. = Grey, and very clever. He is nowhere to be found, not in the corridor and not in the lift."
+      - "Сусі́д> Сі́рий, ду́же розу́мний. Його́ ніде́ нема́є: ні в ша́фі, ні в коридо́рі, ні в лі́фті. = Grey, and very clever. He is nowhere to be found, not in the wardrobe, not in the corridor and not in the lift."
       - Е́мма> А на ву́лиці? Он там, на де́реві, хтось сиди́ть! = What about outside? There is someone sitting in that tree over there!
       - Сусі́д> Ні, це звича́йний паке́т. = No, that is just an ordinary plastic bag.
       - Е́мма> Зачека́йте. А хто це лежи́ть у ва́нні на моє́му балко́ні? = Wait. Who is that lying in the bath on my balcony?

@@ -7,7 +7,7 @@ steps:
     lines:
       - Том> Е́ммо, я на ста́нції «Університе́т». Де твій буди́нок? = Emma, I am at Universytet station. Where is your building?
       - Е́мма> Бі́ля метро́ є зупи́нка. По́тім тре́ба йти пря́мо. = There is a stop by the metro. Then you need to go straight on.
-      - Том> Іду́. Злі́ва це́рква, спра́ва суперма́ркет. = On my way. There is a church on the left and a supermarket on the right.
+      - Том> Іду́. Злі́ва яка́сь це́рква, спра́ва суперма́ркет. = On my way. There is a church of some kind on the left and a supermarket on the right.
       - Е́мма> До́бре. Ще сто ме́трів упере́д, а да́лі ліво́руч. = Good. Another hundred metres ahead, and then left.
       - Том> Ба́чу жо́втий буди́нок. На яко́му ти по́версі? = I can see a yellow building. Which floor are you on?
       - Е́мма> На шо́стому. Сла́ва Бо́гу, ліфт наре́шті працю́є! = On the sixth. Thank goodness, the lift is working at last!
@@ -66,7 +66,7 @@ steps:
   - dialogue: To the sofa
     lines:
       - "Том> Я вже тут. Приві́т! Це для те́бе: торт і карти́на. = Here I am. Hi! This is for you, a cake and a picture."
-      - Е́мма> Дя́кую! Окса́на на балко́ні, а Софі́я на ку́хні. = Thank you! Oksana is on the balcony, and Sofiia is in the kitchen.
+      - Е́мма> Дя́кую! Окса́на на балко́ні, а Софі́я на ку́хні, замовля́є пі́цу. = Thank you! Oksana is on the balcony, and Sofiia is in the kitchen, ordering pizza.
       - Том> Яка́ сві́тла кварти́ра! А де Тара́с? = What a bright flat! And where is Taras?
       - Е́мма> Он він, лежи́ть на дива́ні. Мій пе́рший гість! = There he is, lying on the sofa. My first guest!
       - Том> А чому́ ва́нна стої́ть на балко́ні? = And why is there a bath standing on the balcony?

@@ -62,8 +62,8 @@ steps:
       - Жі́нка> Є нове́ лі́жко й те́пла ко́вдра. Інтерне́т теж є. = There is a new bed and a warm duvet. There is internet too.
       - Е́мма> Чудо́во. А що це на балко́ні? = Great. And what is that on the balcony?
       - Жі́нка> Стара́ ва́нна. Там тепе́р помідо́ри. = The old bath. There are tomatoes in it now.
-      - Е́мма> Ціка́ва кварти́ра! Скі́льки ко́штує оре́нда? = An interesting flat! How much is the rent?
-      - Жі́нка> Двана́дцять ти́сяч. Помідо́ри — подару́нок! = Twelve thousand. The tomatoes are a gift!
+      - "Е́мма> Ціка́ва кварти́ра! Ще одне́ пита́ння: скі́льки ко́штує оре́нда? = An interesting flat! One more question: how much is the rent?"
+      - Жі́нка> Двана́дцять ти́сяч. Раху́нок за во́ду — окре́мо, а помідо́ри — подару́нок! = Twelve thousand. The water bill is separate, and the tomatoes are a gift!
   - id: 6
     say: f> Холоди́льник у коридо́рі, бо на ку́хні ма́ло мі́сця.
     en: The fridge is in the hallway, because there is not much room in the kitchen.

@@ -8,6 +8,7 @@ steps:
     examples:
       - Я стою́ на зупи́нці. = I am standing at the stop.
       - Ми на ста́нції метро́. = We are at the metro station.
+      - Зупині́ть на зупи́нці, будь ла́ска. = Pull over at the bus stop, please.
       - Том у готе́лі, а Е́мма на Майда́ні. = Tom is in the hotel, and Emma is on the Maidan.
     rules:
       - { words: noun f, from: -ія, form: loc sg, to: -ії }
@@ -40,7 +41,9 @@ steps:
     text: "Just as к becomes ц before -і, г becomes **з**: че́рга, but у че́р**зі**. **Злі́ва** and **спра́ва** say which side something is on, and never change."
     examples:
       - Я стою́ в че́рзі. = I am standing in the queue.
+      - Я стою́ в че́рзі до лі́каря. = I am queuing to see the doctor.
       - Банк злі́ва, а готе́ль спра́ва. = The bank is on the left, and the hotel is on the right.
+      - Вхід із лі́вого бо́ку, а ви́хід — із пра́вого. = The entrance is on the left side, and the exit is on the right.
   - id: 4
     meaning: Вхід злі́ва, а ка́са всере́дині.
     en: The entrance is on the left, and the ticket office is inside.
@@ -56,7 +59,7 @@ steps:
       - Е́мма> Я теж! Що ти ба́чиш? = Me too! What can you see?
       - Том> Злі́ва ста́нція метро́, спра́ва готе́ль. = On the left there is a metro station, on the right a hotel.
       - Е́мма> А кафе́ ба́чиш? Я всере́дині, стою́ в че́рзі. = And can you see a café? I am inside, standing in the queue.
-      - Том> Я теж у че́рзі! Тут одна́ ді́вчина в роже́вій ша́пці весь час гово́рить. = I am in a queue too! There is a girl in a pink hat here who just keeps talking.
+      - Том> Я теж у че́рзі! Тут яка́сь ді́вчина в роже́вій ша́пці весь час гово́рить. = I am in a queue too! There is some girl in a pink hat here who just keeps talking.
       - Е́мма> То́ме, це я. Приві́т! = Tom, that is me. Hi!
   - id: 5
     say: f> Я всере́дині, стою́ в че́рзі.

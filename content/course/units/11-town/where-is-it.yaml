@@ -8,6 +8,7 @@ steps:
     examples:
       - Телефо́н лежи́ть на дива́ні. = The phone is lying on the sofa.
       - Ча́шка стої́ть на столі́. = The cup is standing on the table.
+      - Кни́га лежи́ть на стільці́. = The book is on the chair.
       - Джи́нси лежа́ть у ша́фі. = The jeans are lying in the wardrobe.
   - id: 1
     meaning: Твій светр лежи́ть у ша́фі.
@@ -39,6 +40,7 @@ steps:
     text: "Before the locative -і, к turns into **ц**, so су́мка becomes у су́м**ці**. Most masculine nouns in к keep it and take **-у**, and so does лі́жко: на лі́жк**у**, у рюкзак**у́**. **Бі́ля** is different, since it takes the genitive, like без."
     examples:
       - Ключі́ в су́мці. = The keys are in the bag.
+      - Мій костю́м у ша́фі, бі́ля твоє́ї блу́зки. = My suit is in the wardrobe, next to your blouse.
       - Кіт лежи́ть на лі́жку. = The cat is lying on the bed.
       - Ла́мпа стої́ть бі́ля дива́на. = The lamp stands next to the sofa.
     rules:
@@ -64,7 +66,7 @@ steps:
     lines:
       - Е́мма> Софі́є, я не мо́жу знайти́ ключі́! = Sofiia, I can't find my keys!
       - Софі́я> Мабу́ть, вони́ лежа́ть на дива́ні. Або́ на лі́жку. = They are probably on the sofa. Or on the bed.
-      - Е́мма> Ні, там ті́льки о́дяг. = No, there are only clothes there.
+      - "Е́мма> Ні, там ті́льки о́дяг: штани́ й па́ра шкарпе́ток. = No, there are only clothes there: trousers and a pair of socks."
       - Софі́я> А в су́мці? Вона́ стої́ть бі́ля крі́сла. = What about in your bag? It is next to the armchair.
       - Е́мма> У су́мці ла́мпа, карти́на й ча́шка. = There is a lamp, a picture and a cup in the bag.
       - Софі́я> Е́ммо, а чому́ твої́ ключі́ в холоди́льнику? = Emma, why are your keys in the fridge?

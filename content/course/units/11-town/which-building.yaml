@@ -8,6 +8,7 @@ steps:
     examples:
       - Наш буди́нок дру́гий. = Our building is the second one.
       - Ось пе́рша кварти́ра. = Here is flat one.
+      - Пе́рша впра́ва легка́, а дру́га — ні. = The first exercise is easy, but the second is not.
       - Тре́тє вікно́ моє́. = The third window is mine.
   - id: 1
     listen: Це дру́гий буди́нок.
@@ -65,7 +66,7 @@ steps:
     lines:
       - Окса́на> Алло́, Е́ммо! Я вже тут. Яки́й твій буди́нок? = Hello, Emma! I am here already. Which building is yours?
       - Е́мма> Но́мер дев'ятна́дцять. Таки́й висо́кий, сі́рий. = Number nineteen. A tall grey one.
-      - Окса́на> Тут усі́ висо́кі й сі́рі! = They are all tall and grey here!
+      - Окса́на> Тут усі́ висо́кі й сі́рі! А но́мера на стіні́ нема́є. = They are all tall and grey here! And there is no number on the wall.
       - Е́мма> ^Ба́чиш кіо́ск? Бі́ля ньо́го пе́рший буди́нок, а мій — тре́тій. = Can you see the kiosk? The first building is next to it, and mine is the third.
       - Окса́на> Ага́, ба́чу. А під'ї́зд яки́й? Дру́гий? = Aha, I see it. And which entrance? The second?
       - Е́мма> Ні, оста́нній. Там кори́чневі две́рі. = No, the last. It has a brown door.

@@ -43,6 +43,7 @@ steps:
       - На яко́му по́версі ти живе́ш? = Which floor do you live on?
       - Я живу́ на п'я́тому по́версі. = I live on the fifth floor.
       - Сусі́д живе́ на тре́тьому. = My neighbour lives on the third.
+      - Текст і впра́ва — у тре́тьому уро́ці. = The text and the exercise are in the third lesson.
   - id: 4
     meaning: Кафе́ на четве́ртому по́версі.
     en: The café is on the fourth floor.
@@ -66,7 +67,7 @@ steps:
       - Е́мма> На шо́стому. Кварти́ра вісімна́дцять. = On the sixth. Flat eighteen.
       - Окса́на> А ліфт є? = And is there a lift?
       - Е́мма> Є, ду́же га́рний. Але́ він не працю́є. = There is, a very nice one. But it does not work.
-      - Окса́на> А в ме́не паке́т, і там три кілогра́ми виногра́ду! = And I have a bag with three kilos of grapes in it!
+      - Окса́на> А в ме́не паке́т, і там три кілогра́ми виногра́ду й літр молока́! = And I have a bag with three kilos of grapes and a litre of milk in it!
       - Е́мма> Ти вже на четве́ртому? = Are you on the fourth yet?
       - Окса́на> Е́ммо, я вже на п'я́тому. У те́бе ^є вода́? = Emma, I am on the fifth already. Have you got any water?
   - id: 6

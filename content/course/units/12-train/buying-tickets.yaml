@@ -8,6 +8,7 @@ steps:
     examples:
       - Оди́н квито́к до Оде́си, будь ла́ска. = One ticket to Odesa, please.
       - Два квитки́ на п'я́тницю. = Two tickets for Friday.
+      - Скі́льки ко́штує квито́к до Ки́єва? = How much is a ticket to Kyiv?
       - Це квито́к на швидки́й по́їзд. = This is a ticket for the fast train.
   - id: 1
     meaning: Це швидки́й по́їзд до Льво́ва?
@@ -41,6 +42,7 @@ steps:
     examples:
       - По́їзд відправля́ється о деся́тій ве́чора. = The train leaves at ten in the evening.
       - Він прибува́є о шо́стій ра́нку. = It arrives at six in the morning.
+      - Ми прибува́ємо об одина́дцятій ве́чора. = We arrive at eleven in the evening.
       - За́раз дру́га годи́на но́чі. = It is two in the morning (literally, of the night).
   - id: 4
     meaning: По́їзд ї́де всю ніч.

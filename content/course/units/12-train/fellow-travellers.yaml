@@ -69,8 +69,8 @@ steps:
     grammar: time
   - dialogue: Tea for the road
     lines:
-      - Жі́нка> Ви ^ча́сто ї́здите до Льво́ва? = Do you often go to Lviv?
-      - Том> Ні, але́ я люблю́ подорожува́ти. А ви? = No, but I like travelling. And you?
+      - Жі́нка> Допоможі́ть, будь ла́ска, валі́за важка́. Дя́кую! Ви тури́ст? ^Ча́сто ї́здите до Льво́ва? = Help me, please, my suitcase is heavy. Thank you! Are you a tourist? Do you often go to Lviv?
+      - Том> Ні, рі́дко, але́ взагалі́ я люблю́ подорожува́ти. А ви? = No, rarely, but in general I like travelling. And you?
       - Жі́нка> А я ї́жджу туди́ ду́же ча́сто. Там живе́ моя́ до́нька. = Well, I go there very often. My daughter lives there.
       - Том> Доро́га до́вга? = Is it a long journey?
       - "Жі́нка> Ма́йже ві́сім годи́н. ^Хо́чете пиріжо́к? Ось фо́то: це мій пе́рший ону́к. = Almost eight hours. Would you like a pie? Here is a photo of my first grandson."

@@ -48,10 +48,10 @@ steps:
   - dialogue: An hour out
     lines:
       - Тара́с> То́ме, ти де? Ти запі́знюєшся! = Tom, where are you? You are late!
-      - Том> Непра́вда, я вча́сно! За́раз ті́льки чверть на во́сьму. = That's not true, I am on time! It is only a quarter past seven.
+      - Том> Непра́вда, я вча́сно! Я вже на Майда́ні, а за́раз ті́льки чверть на во́сьму. = That's not true, I am on time! I am on the Maidan already, and it is only a quarter past seven.
       - Тара́с> Але́ вече́ря почина́ється о пів на сьо́му! = But dinner begins at half past six!
       - Том> Ну так, о сьо́мій три́дцять. = Well yes, at seven thirty.
-      - Тара́с> Ні! Пів на сьо́му — це шо́ста три́дцять. = No! "Halfway to seven" is six thirty.
+      - Тара́с> Ні, непра́вильно! Пів на сьо́му — це шо́ста три́дцять. = No, that's wrong! "Halfway to seven" is six thirty.
       - Том> Ой… А мо́жна тро́хи пізні́ше? Варе́ники ще є? = Oh… Can I come a bit later? Are there any varenyky left?
       - Тара́с> Є оди́н. Ні, вже нема́є. = There is one. No, not any more.
   - id: 5

@@ -42,6 +42,7 @@ steps:
     text: "**Нести́** has the same endings as іти́: я нес**у́**, ти нес**е́ш**, він нес**е́**, ми нес**емо́**, ви нес**ете́**, вони́ нес**у́ть**. What you carry is in the accusative."
     examples:
       - Я несу́ валі́зу. = I am carrying the suitcase.
+      - Він несе́ важку́ валі́зу, а я — легку́ су́мку. = He is carrying a heavy suitcase, and I am carrying a light bag.
       - Що ти несе́ш у су́мці? = What are you carrying in the bag?
   - id: 4
     listen: Обере́жно, валі́за важка́!
@@ -55,11 +56,11 @@ steps:
   - dialogue: What is in there?
     lines:
       - Жі́нка> Ува́га! По́їзд до Льво́ва відправля́ється з четве́ртої ко́лії. = Attention! The train to Lviv is leaving from track four.
-      - Окса́на> Це наш! Че́рез де́сять хвили́н. Де на́ша платфо́рма? = That is ours! In ten minutes. Where is our platform?
-      - Том> Там, право́руч. Я несу́ бага́ж, а ти — квитки́. = Over there, to the right. I'll carry the luggage, and you carry the tickets.
+      - Окса́на> Це наш! Че́рез де́сять хвили́н. Де на́ша платфо́рма? Я її́ ніде́ не ба́чу. = That is ours! In ten minutes. Where is our platform? I can't see it anywhere.
+      - Том> Там, з пра́вого бо́ку. Я несу́ бага́ж, а ти — квитки́. = Over there, on the right. I'll carry the luggage, and you carry the tickets.
       - Окса́на> Обере́жно, валі́за ду́же важка́! = Careful, the suitcase is very heavy!
-      - Том> Що там усере́дині? Ме́блі? = What is inside? Furniture?
-      - Окса́на> Ні, на́ша вече́ря. Ку́рка, пиріжки́ й торт. = No, our supper. A chicken, pies and a cake.
+      - Том> Що там усере́дині? Кни́ги? Ме́блі? = What is inside? Books? Furniture?
+      - Окса́на> Ні, на́ша вече́ря. Ку́рка, пиріжки́, торт і три лі́три узва́ру. А ще ніж, виде́лки й серве́тки. = No, our supper. A chicken, pies, a cake and three litres of uzvar. Plus a knife, forks and napkins.
       - Том> Але́ ми ї́демо ті́льки одну́ ніч! = But we are only travelling for one night!
   - id: 5
     say: f> По́їзд до Льво́ва відправля́ється з четве́ртої ко́лії.

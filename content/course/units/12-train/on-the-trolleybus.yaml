@@ -59,12 +59,12 @@ steps:
   - dialogue: Between the door and a bag of apples
     lines:
       - Том> Ви́бачте, де тут автома́т? Я не хо́чу плати́ти штраф. = Excuse me, where is the ticket machine? I don't want to pay a fine.
-      - Жі́нка> Он там, да́лі. Але́ він не працю́є. = Over there, further along. But it is not working.
+      - Жі́нка> Он там, да́лі, з лі́вого бо́ку. Але́ він не працю́є. = Over there, further along, on the left. But it is not working.
       - Том> А де тре́ба ви́йти? Я ї́ду на вокза́л. = And where do I need to get off? I am going to the station.
       - Жі́нка> На насту́пній. = At the next stop.
       - Том> Ой! А ви ^вихо́дите? = Oh! Are you getting off?
-      - Жі́нка> Ні. Обере́жно, тут мої́ гру́ші й апельси́ни! = No. Careful, my pears and oranges are here!
-      - Том> Перепро́шую! Мо́жна ви́йти? = I am sorry! May I get off?
+      - Жі́нка> Ні, іді́ть упере́д. Обере́жно, тут мої́ гру́ші й апельси́ни! = No, go on ahead. Careful, my pears and oranges are here!
+      - Том> Перепро́шую! Мо́жна ви́йти? Зупині́ть, будь ла́ска! = Excuse me! May I get off? Stop, please!
       - Жі́нка> Уже́ пі́зно. Нічо́го, наза́д теж ї́де троле́йбус. = Too late. Never mind, there is a trolleybus going back too.
   - id: 5
     say: Ви ^вихо́дите?

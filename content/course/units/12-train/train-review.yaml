@@ -8,6 +8,8 @@ steps:
       - Жі́нка> До́брий день! Куди́ ви ї́дете? = Hello! Where are you going?
       - Том> До Льво́ва. Два квитки́ на п'я́тницю, будь ла́ска. = To Lviv. Two tickets for Friday, please.
       - Жі́нка> Є швидки́й по́їзд. Відправля́ється о деся́тій ве́чора. = There is a fast train. It leaves at ten in the evening.
+      - Том> А ^пізні́ше є? = Is there a later one?
+      - Жі́нка> Ні, це оста́нній. = No, that is the last one.
       - Том> А ^до́вго ї́хати? = And does it take long?
       - Жі́нка> Усю́ ніч. Ось ва́ші квитки́ й докуме́нти. Сьо́мий ваго́н. = All night. Here are your tickets and documents. Carriage seven.
       - Том> Я́сно, дя́кую! А яка́ платфо́рма? = I see, thank you! And which platform?
@@ -75,7 +77,7 @@ steps:
       - Окса́на> Ма́йже шо́ста. Ми прибува́ємо вча́сно, че́рез де́сять хвили́н. = Almost six. We arrive on time, in ten minutes.
       - Том> А по́тім куди́? На трамва́й чи на троле́йбус? = And where to then? To the tram or the trolleybus?
       - Окса́на> Ні, Марі́я живе́ бли́зько. Я за́вжди ходжу́ туди́ пі́шки. = No, Mariia lives close by. I always walk there.
-      - Том> Так, але́ валі́зу несу́ я. Таксі́! = Yes, but I am the one carrying the suitcase. Taxi!
+      - Том> Так, але́ валі́зу несу́ я. Тому́ замовля́ю таксі́! = Yes, but I am the one carrying the suitcase. So I am ordering a taxi!
   - id: 7
     say: f> Ма́йже шо́ста. Ми прибува́ємо че́рез де́сять хвили́н.
     en: Almost six. We arrive in ten minutes.

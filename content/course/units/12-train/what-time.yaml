@@ -40,6 +40,7 @@ steps:
     examples:
       - О котрі́й годи́ні? = At what time?
       - О деся́тій три́дцять. = At ten thirty.
+      - Я прокида́юся о сьо́мій. = I wake up at seven.
       - Об одина́дцятій. = At eleven.
   - id: 4
     meaning: Ми обі́даємо о двана́дцятій.

@@ -48,6 +48,7 @@ steps:
     examples:
       - Я ї́ду до Льво́ва. = I am going to Lviv.
       - Ми ї́демо в центр трамва́єм. = We are going to the centre by tram.
+      - Туди́ ї́де авто́бус но́мер одина́дцять або́ чотирна́дцять. = Bus number eleven or fourteen goes there.
       - Ти ї́деш авто́бусом чи йдеш пі́шки? = Are you going by bus or walking?
   - id: 4
     listen: Я ї́ду туди́.
@@ -70,9 +71,9 @@ steps:
     lines:
       - Оле́на> До́брий день, То́ме! Куди́ ви йдете́? = Hello, Tom! Where are you going?
       - Том> На зупи́нку. Я ї́ду на вокза́л. А ви? = To the stop. I am going to the station. And you?
-      - Оле́на> А я вже йду додо́му. Ви ї́дете авто́бусом? = I am on my way home. Are you going by bus?
+      - Оле́на> А я якра́з іду́ додо́му. Ви ї́дете авто́бусом? = I am just on my way home. Are you going by bus?
       - Том> Так. Або́ трамва́єм. = Yes. Or by tram.
-      - Оле́на> За́раз уве́сь тра́нспорт стої́ть. А до вокза́лу п'ятна́дцять хвили́н пі́шки. = All the transport is at a standstill just now. And the station is fifteen minutes' walk away.
+      - Оле́на> За́раз уве́сь тра́нспорт стої́ть. А до вокза́лу п'ятна́дцять хвили́н пі́шки, або́ й ме́нше. = All the transport is at a standstill just now. And the station is fifteen minutes' walk away, or even less.
       - Том> Тоді́ я йду туди́ пі́шки! = Then I am going there on foot!
   - id: 6
     say: Тоді́ я йду туди́ пі́шки!

@@ -24,6 +24,8 @@ steps:
     examples:
       - У понеді́лок я працю́ю. = I work on Monday.
       - У се́реду в ме́не уро́к. = I have a lesson on Wednesday.
+      - У четве́р зарпла́та. = Payday is on Thursday.
+      - У вівто́рок я прибира́ю. = On Tuesday I do the cleaning.
       - Ми ї́демо в п'я́тницю. = We are going on Friday.
   - id: 3
     fill: У _се́реду_ я ві́льний.
@@ -57,7 +59,7 @@ steps:
       - Том> Ось ро́зклад. ^Ї́демо до Льво́ва у вівто́рок? = Here is the timetable. Shall we go to Lviv on Tuesday?
       - Окса́на> Не мо́жу. У вівто́рок і в се́реду я в ліка́рні. = I can't. On Tuesday and Wednesday I am at the hospital.
       - Том> А в четве́р? = What about Thursday?
-      - Окса́на> Теж. Таки́й у ме́не ти́ждень! = Then too. That is the kind of week I have!
+      - Окса́на> Теж. Таки́й у ме́не ти́ждень! А мо́жна ^пізні́ше? = Then too. That is the kind of week I have! Could we go later?
       - Том> Тоді́ в п'я́тницю вве́чері? = On Friday evening, then?
       - Окса́на> Так! У субо́ту ми у Льво́ві, а в неді́лю — у бабу́сі. = Yes! On Saturday we are in Lviv, and on Sunday at Grandma's.
       - Том> Тоді́ в субо́ту я не їм. = Then I am not eating on Saturday.
