@@ -75,7 +75,7 @@ lezhaty:
   present: лежу́, лежи́ш, лежи́ть, лежимо́, лежите́, лежа́ть
   past: лежа́в, лежа́ла, лежа́ло, лежа́ли
   imperative: лежи́, лежі́мо, лежі́ть
-  example: Твій телефо́н лежи́ть там. = Your phone is lying over there.
+  example: Твій телефо́н лежи́ть там. = Your phone is over there.
   note: It often stands where English just says "is", for things that lie flat.
 stoiaty:
   uk: стоя́ти

@@ -201,7 +201,7 @@ zhyttia:
   pl: життя́, житті́в, життя́м, життя́, життя́ми, життя́х, життя́
   example: У не́ї ціка́ве життя́. = She has an interesting life.
   moreExamples:
-    - Хай насту́пний рік бу́де кра́щий, а життя́ — спокі́йне! = May next year be better, and life be calm!
+    - Хай насту́пний рік бу́де кра́щий, а життя́ — спокі́йне! = May next year be better, and may life be peaceful!
 uspikh:
   uk: у́спіх
   pos: noun

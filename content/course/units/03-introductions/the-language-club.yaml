@@ -88,7 +88,7 @@ steps:
     also:
       - Сусі́дка з Німе́ччини, а мій сусі́д — із По́льщі.
       - Сусі́д із По́льщі, а сусі́дка — з Німе́ччини.
-    en: The man next to me is from Poland, and the woman is from Germany.
+    en: The man next door is from Poland, and the woman next door is from Germany.
     extra: [По́льща, Німе́ччина]
     why: Сусі́д and сусі́дка are also the people who sit beside you. Both countries change their endings after "from".
     grammar: euphony

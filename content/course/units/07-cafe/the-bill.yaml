@@ -71,7 +71,7 @@ steps:
       - Ти ^ма́єш готі́вку? = Do you have cash?
   - dialogue: My treat
     lines:
-      - Офіціа́нт> Ви задово́лені? ^Хо́чете ще щось? = Are you happy with everything? Would you like anything else?
+      - Офіціа́нт> Усе́ до́бре? ^Хо́чете ще щось? = Is everything all right? Would you like anything else?
       - Том> Дя́кую, ми ду́же задово́лені. Раху́нок, будь ла́ска. = Thank you, we are very pleased. The bill, please.
       - Офіціа́нт> Ви пла́тите ра́зом чи окре́мо? = Are you paying together or separately?
       - Том> Ра́зом. Я плачу́ ка́рткою. = Together. I am paying by card.

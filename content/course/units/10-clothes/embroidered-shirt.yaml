@@ -55,7 +55,7 @@ steps:
   - dialogue: Flowers or no flowers?
     lines:
       - Том> До́брий день! Я шука́ю вишива́нку. Ось таку́. = Hello! I am looking for a vyshyvanka. One like this.
-      - Продавчи́ня> Це жіно́ча. Чолові́чі сорочки́ там. = That is a women's one. The men's shirts are over there.
+      - Продавчи́ня> Це жіно́ча. Чолові́чі сорочки́ там. = That one is for women. The men's shirts are over there.
       - Том> Ця бі́ла ду́же га́рна. Така́ проста́! = This white one is very beautiful. So simple!
       - Продавчи́ня> Проста́, але́ особли́ва. Це моя́ робо́та. = Simple, but special. It is my own work.
       - Том> А вона́ не ^мала́? У ме́не вели́кий ро́змір. = Isn't it too small, though? I take a large.

@@ -49,7 +49,7 @@ steps:
   - dialogue: Two days offline
     lines:
       - Том> Тара́се, наре́шті! Ти два дні не відповіда́в. Що ста́лося? = Taras, at last! You haven't answered for two days. What happened?
-      - Тара́с> Уявля́єш, у нас у райо́ні не було́ інтерне́ту! Уночі́ був таки́й ві́тер! = Can you imagine, there was no internet in our district! There was such a wind in the night!
+      - Тара́с> Уявля́єш, у нас у райо́ні не було́ інтерне́ту! Уночі́ був таки́й ві́тер! = Can you imagine, there was no internet in our district! It was so windy last night!
       - Том> І що ти роби́в? = So what did you do?
       - Тара́с> Ї́здив у центр, у бібліоте́ку. Там те́пло, ти́хо й хоро́ший зв'язо́к. = I went into the centre, to the library. It is warm and quiet there, with a good connection.
       - Том> Ти? У бібліоте́ці? Не уявля́ю! Молоде́ць. = You? In a library? I can't imagine it! Good for you.

@@ -93,7 +93,7 @@ steps:
     lines:
       - Том> Окса́но, наре́шті! Ти ^отри́мала моє́ повідо́млення? = Oksana, at last! Did you get my message?
       - Окса́на> Яке́ са́ме? Я отри́мала сімна́дцять. = Which one exactly? I got seventeen.
-      - Том> Я писа́в тобі́ ці́лу ніч, а ти не відповіда́ла. = I was writing to you all night, and you weren't answering.
+      - Том> Я писа́в тобі́ ці́лу ніч, а ти не відповіда́ла. = I was messaging you all night, and you weren't answering.
       - Окса́на> Ви́бач, я що́йно поверну́лася з ліка́рні. Я їх ще не відкрива́ла. = Sorry, I have just got back from the hospital. I haven't opened them yet.
       - Том> Сла́ва Бо́гу! Я не знав, що й ду́мати. = Thank God! I didn't know what to think.
       - Окса́на> Усе́ норма́льно. От, відкрива́ю пе́рше. А що ти написа́в? Щось важли́ве? = Everything is fine. There, I am opening the first. So what did you write? Something important?

@@ -77,8 +77,8 @@ steps:
     lines:
       - Га́нна> Табле́тки — це до́бре. А тепе́р слу́хай мене́ й запам'ята́й. Пий гаря́че молоко́ з ме́дом і ма́слом. = Pills are fine. And now listen to me and remember. Drink hot milk with honey and butter.
       - Том> З ма́слом? Мо́же, у ме́не алергі́я на ма́сло... = With butter? Maybe I'm allergic to butter...
-      - Га́нна> Нема́є в те́бе алергі́ї. І не ходи́ без ша́пки! А вночі́ у вас ^була́ триво́га? = You have no allergy. And don't go about without a hat! Did you have an alert in the night?
-      - Том> Була́, але́ ми сиді́ли в укритті́. Не хвилю́йтеся, ми в безпе́ці. = We did, but we sat in the shelter. Don't worry, we are safe.
+      - Га́нна> Нема́є в те́бе алергі́ї. І не ходи́ без ша́пки! А вночі́ у вас ^була́ триво́га? = You haven't got an allergy. And don't go about without a hat! Was there an air alert in the night?
+      - Том> Була́, але́ ми сиді́ли в укритті́. Не хвилю́йтеся, ми в безпе́ці. = There was, but we sat in the shelter. Don't worry, we are safe.
       - Га́нна> Оду́жуй, дити́но. І бережи́ Окса́ну. = Get well soon, my child. And take care of Oksana.
       - Том> Обов'язко́во. І ви бережі́ть себе́! = I certainly will. And you take care of yourself!
   - id: 8
