@@ -96,7 +96,7 @@ steps:
       - Васи́ль> Наре́шті! Тара́се, де мої́ окуля́ри? = At last! Taras, where are my glasses?
   - id: 6
     say: На́ша кома́нда рані́ше гра́ла в баскетбо́л у субо́ту.
-    en: Our team used to play basketball on Saturdays.
+    en: Our team used to play basketball on Saturday.
     ask: What do you learn about the team?
     right: It used to play basketball
     wrong:

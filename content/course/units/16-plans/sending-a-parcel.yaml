@@ -42,7 +42,7 @@ steps:
     lines:
       - Чолові́к> До́брий день! Що у вас у коро́бці? = Hello! What have you got in the box?
       - Окса́на> Подару́нки. Рушники́, ми́ло, ша́хи для ді́да й гра для діте́й. = Presents. Towels, soap, a chess set for Grandpa and a game for the children.
-      - Чолові́к> Два кілогра́ми чоти́риста гра́мів, дев'яно́сто гри́вень. Хто отри́має поси́лку? = Two kilos four hundred grams, ninety hryvnias. Who will collect the parcel?
+      - Чолові́к> Два кілогра́ми чоти́риста гра́мів, дев'яно́сто гри́вень. Хто отри́має коро́бку? = Two kilos four hundred grams, ninety hryvnias. Who will collect the box?
       - Окса́на> Напе́вно, бабу́ся. Але́ до по́шти два кіломе́три че́рез по́ле. = Grandma, probably. But it's two kilometres across a field to the post office.
       - Чолові́к> Мо́же прийти́ хтось і́нший, з докуме́нтом. Інформа́ція бу́де в повідо́мленні. = Someone else can come, with ID. The information will be in a text.
       - Окса́на> Тоді́ при́йде сусі́д. Я йому́ подзвоню́. = Then the neighbour will come. I will give him a call.
