@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { SQLITE_FILE } from '../../server/db/sqlite';
+import { readReports } from '../../server/reports/readReports';
 import {
   answerGoalQuestions,
   crashesDuring,
@@ -23,6 +24,7 @@ import {
 } from '../support/app';
 import { device } from '../support/native';
 import { daysAgo, xpOn } from '../support/records';
+import { reportOf } from '../support/reports';
 import { request } from '../support/serverClient';
 import { askServer, failCalls, returnToApp } from '../support/settings';
 import { deckRecords } from '../support/words';
@@ -175,4 +177,22 @@ describe('the progress of an account that the server has lost', () => {
       expect(storedSession().userId).toBe(userId);
     }
   });
+});
+
+test("a lost account's unsent report is carried into the new one, and sent", async () => {
+  const lost = await loseAccount();
+  const report = reportOf({ note: 'Made before the restore' });
+  device.disk
+    .entries('progress')
+    .set(
+      `${lost.userId}/unfinished/reports`,
+      JSON.stringify({ format: 1, waiting: [report], madeAt: [] }),
+    );
+  await press(CARRY);
+  await expectCarried(lost);
+  await waitFor(async () =>
+    expect(await readReports({ dataDir: DATA_DIR })).toMatchObject([
+      { note: report.note, userId: storedSession().userId },
+    ]),
+  );
 });

@@ -1,6 +1,7 @@
 import { publicApi } from '../../utils/api/publicApi';
 import { UnreadableData } from '../../utils/storage/parseStored';
 import { withLedger } from '../progress/ledger';
+import { carryReports } from '../reports/outbox';
 import type { Thunk } from '../types';
 import { lockedProgressRemoved, lockedUsersFound, statusHeard } from './lockedSlice';
 import { selectUserId } from './selectors';
@@ -44,8 +45,8 @@ export const checkLockedProgress =
   };
 
 /**
- * Moves a lost account's progress into the signed-in one. The copy is one write, and the original
- * goes only after it. After a crash the move is offered again, and merging twice changes nothing.
+ * Moves a lost account's progress and reports into the signed-in one. The originals go only after
+ * they are copied. After a crash the move is offered again, and merging twice changes nothing.
  */
 export const carryProgress =
   (lostUserId: string): Thunk =>
@@ -58,5 +59,6 @@ export const carryProgress =
     });
     await dispatch(withLedger(ledger => ledger.open()));
     await dispatch(withLedger(ledger => ledger.adopt(records)));
+    await dispatch(carryReports(lostUserId));
     await dispatch(eraseLocked(lostUserId));
   };

@@ -2,7 +2,13 @@ import { nanoid } from 'nanoid/non-secure';
 
 import { reportSchema, type Report } from '../../utils/contract/reports';
 import { tabs } from '../../utils/platform/tabs';
-import { EMPTY_OUTBOX, outboxSchema, withReport, type Outbox } from '../../utils/reports/outbox';
+import {
+  EMPTY_OUTBOX,
+  outboxSchema,
+  withReport,
+  withReportsOf,
+  type Outbox,
+} from '../../utils/reports/outbox';
 import { parseStored } from '../../utils/storage/parseStored';
 import { selectUserId } from '../account/selectors';
 import type { Ledger } from '../ledger/Ledger';
@@ -50,4 +56,14 @@ export const fileReport =
     const { data: report, error } = reportSchema.safeParse({ ...draft, id: nanoid() });
     if (!report) throw new Error(error.issues[0]?.message);
     await dispatch(withOutbox(userId, outbox => withReport(outbox, report, Date.now())));
+  };
+
+/** Copies a lost account's unsent reports to the signed-in one. */
+export const carryReports =
+  (lostUserId: string): Thunk =>
+  async (dispatch, getState) => {
+    const userId = selectUserId(getState());
+    const lost = await dispatch(withOutbox(lostUserId));
+    if (userId && lost.waiting.length > 0)
+      await dispatch(withOutbox(userId, outbox => withReportsOf(outbox, lost)));
   };

@@ -35,3 +35,12 @@ export const withoutReport = (outbox: Outbox, id: string): Outbox => ({
   ...outbox,
   waiting: outbox.waiting.filter(report => report.id !== id),
 });
+
+/** Takes over another outbox's waiting reports, each once. They were within the limits when made. */
+export const withReportsOf = (outbox: Outbox, { waiting }: Outbox): Outbox => ({
+  ...outbox,
+  waiting: [
+    ...waiting.filter(({ id }) => !outbox.waiting.some(own => own.id === id)),
+    ...outbox.waiting,
+  ],
+});
