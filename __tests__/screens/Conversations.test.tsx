@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { rolePlayOf, scenesOf } from '../../src/utils/conversation/rolePlay';
 import { clipsIn } from '../../src/utils/course/clips';
+import { splitWords } from '../../src/utils/grading/normalize';
 import { play } from '../support/answers';
 import {
   expectHome,
@@ -126,6 +127,39 @@ test('a wrong answer is explained against the nearest reply, and tried once more
   expect(await screen.findByText('+5 XP')).toBeOnTheScreen();
 });
 
+test.each([
+  ['tiles', /^With tiles/, reply => buildReply(hands, reply)],
+  ['typing', /^By typing/, ({ phrase }) => typeReply(hands, phrase.uk)],
+])('with %s, "I don\'t know" explains a reply, and asks for it again', async (_, how, give) => {
+  await begin(how);
+  await press("I don't know");
+  await screen.findByText('The answer, explained');
+  await press('Close');
+  expect(screen.getByText(route[0].phrase.uk)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Your answer')).toBeNull();
+  await press('Continue');
+  await screen.findByText('One more try');
+  for (const reply of route) {
+    await give(reply);
+    await press('Continue');
+  }
+  await press('Finish');
+  await screen.findByText('+5 XP');
+  expect(screen.queryByText('100%')).toBeNull();
+});
+
+test('the words of a line can be looked up once its text is shown', async () => {
+  const wordList = () => screen.getByRole('button', { name: 'Words on this screen' });
+  await begin(/^Aloud/);
+  await expectPlayed(opening, 1);
+  expect(wordList()).toBeDisabled();
+  await press('Show text');
+  expect(wordList()).toBeEnabled();
+  const [word] = splitWords(opening.uk);
+  await act(async () => fireEvent.press(screen.getByText(word)));
+  expect(await screen.findByLabelText('Meaning')).toHaveTextContent(new RegExp(word, 'i'));
+});
+
 test('a line whose clip is missing is shown instead, and the round goes on', async () => {
   device.player.broken = /mp3/;
   await begin(/^Aloud/);
@@ -232,4 +266,21 @@ test('in a role-play the learner takes either part, and other wording is never c
   await expectChosen(/^Aloud/);
   await hands.choose(new RegExp(`^${scene.parts[0]}`));
   await expectChosen(/^With tiles/);
+});
+
+test('in a role-play, "I don\'t know" shows the line and moves on', async () => {
+  const [scene] = scenesOf(lessonById(unit.lessonIds[0]));
+  const [part] = scene.parts;
+  const [, ...rest] = rolePlayOf(scene, part).turns.map(({ options }) => options[0]);
+  await signInWith(lessonsThrough(unitId));
+  await open(scene.title);
+  await hands.choose(new RegExp(`^${part}`));
+  await hands.choose(/^By typing/);
+  await press('Start');
+  await press("I don't know");
+  await screen.findByText(`What ${part} said`);
+  await press('Close');
+  await press('Continue');
+  await typeAll(rest);
+  expect(await screen.findByText('+5 XP')).toBeOnTheScreen();
 });

@@ -3,25 +3,16 @@ import { use, useCallback, useMemo, useState, type ReactElement, type ReactNode 
 import { selectTwins } from '../../store/course/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectShowsTransliteration } from '../../store/progress/selectors';
-import { selectUsesAppKeyboard } from '../../store/settings';
 import { shuffled } from '../../utils/chance/random';
 import type { Exercise } from '../../utils/course/lesson';
 import { gradeExercise, inWriting, kindOf } from '../../utils/exercise/kinds';
-import { DONT_KNOW, isDontKnow, MAX_ANSWER_LENGTH, type Verdict } from '../../utils/grading/grade';
+import { DONT_KNOW, MAX_ANSWER_LENGTH, type Verdict } from '../../utils/grading/grade';
 import type { Answer, Skill } from '../../utils/lesson/run';
 import { ListeningContext } from '../audio/useAutoplay';
 import { useClip } from '../audio/useClip';
-import { Button } from '../Button';
-import { ExplanationSheet } from '../explanation/ExplanationSheet';
-import { CyrillicKeyboard } from '../keyboard/CyrillicKeyboard';
 import { useDraft, useFromText } from '../keyboard/useTyping';
-import { Screen } from '../Screen';
-import type { ColorName } from '../theme';
-import { Feedback } from './Feedback';
-import { PutOffButton } from './PutOffButton';
+import { AnswerScreen } from './AnswerScreen';
 import { Question } from './Question';
-import { StepActions } from './StepActions';
-import { useChime } from './useChime';
 
 interface Props {
   header: ReactNode;
@@ -39,24 +30,17 @@ interface Props {
   onContinue: () => void;
 }
 
-const bannerColor = (verdict: Verdict): ColorName =>
-  verdict.correct ? 'correctSoft' : isDontKnow(verdict) ? 'sunken' : 'viburnumSoft';
-
 export function ExerciseStep({
-  header,
   exercise,
   isSecondTry,
   outcome,
   hinted,
-  checkLabel = 'Check',
   onHint,
   onCheck,
-  onExplain,
   onPutOff,
-  onContinue,
+  ...screen
 }: Props): ReactElement {
   const twins = useAppSelector(selectTwins);
-  const usesAppKeyboard = useAppSelector(selectUsesAppKeyboard);
   const canListen = use(ListeningContext);
   const readsCyrillic = !useAppSelector(selectShowsTransliteration);
   const shown = useMemo(
@@ -67,8 +51,6 @@ export function ExerciseStep({
   const draft = useDraft(MAX_ANSWER_LENGTH);
   const [options] = useState(() => shuffled(exercise.options, Math.random));
   const [chosen, setChosen] = useState<number[]>([]);
-  const [explaining, setExplaining] = useState(false);
-  useChime(outcome?.verdict);
 
   const isHeard = shown.audioKey !== null;
   const { answered, frame } = kindOf(exercise);
@@ -81,44 +63,22 @@ export function ExerciseStep({
     const answer = isTyped ? draft.read().text : picked;
     if (hasAnswer) onCheck(answer, gradeExercise(exercise, answer, twins));
   }, [isTyped, draft, picked, hasAnswer, onCheck, exercise, twins]);
-  const explain = () => {
-    setExplaining(true);
-    onExplain();
-  };
-  const giveUp = () => {
+  function giveUp() {
     setChosen([]);
     onCheck('', DONT_KNOW);
-    explain();
-  };
-
-  const footer = outcome ? (
-    <Feedback
-      exercise={exercise}
-      verdict={outcome.verdict}
-      onExplain={explain}
-      onContinue={onContinue}
-    />
-  ) : (
-    <>
-      {answered === 'typing' && usesAppKeyboard && <CyrillicKeyboard {...draft.keys} />}
-      <StepActions label={checkLabel} disabled={!hasAnswer} onPress={check}>
-        {isHeard && <PutOffButton skill="listening" onPutOff={onPutOff} />}
-        {isHeard && clip.status === 'failed' ? (
-          <Button label="Skip this one" kind="quiet" onPress={onContinue} />
-        ) : (
-          <Button label="I don't know" kind="quiet" onPress={giveUp} />
-        )}
-      </StepActions>
-    </>
-  );
+  }
 
   return (
-    <Screen
-      header={header}
-      footer={footer}
-      tallFooter
+    <AnswerScreen
+      {...screen}
       endsInField={isTyped}
-      footerColor={outcome && bannerColor(outcome.verdict)}
+      keys={answered === 'typing' ? draft.keys : undefined}
+      outcome={outcome}
+      hasAnswer={hasAnswer}
+      onCheck={check}
+      onDontKnow={giveUp}
+      onSkip={isHeard && clip.status === 'failed' ? screen.onContinue : undefined}
+      onPutOff={isHeard ? onPutOff : undefined}
     >
       <Question
         // A new heading takes the focus from the button that has gone.
@@ -135,14 +95,6 @@ export function ExerciseStep({
         onSubmit={check}
         verdict={outcome?.verdict}
       />
-      {explaining && outcome && (
-        <ExplanationSheet
-          exercise={exercise}
-          answer={outcome.answer}
-          verdict={outcome.verdict}
-          onClose={() => setExplaining(false)}
-        />
-      )}
-    </Screen>
+    </AnswerScreen>
   );
 }

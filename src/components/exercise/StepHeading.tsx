@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../Text';
 import { useFocusOnArrival } from '../useFocusOnArrival';
@@ -14,7 +14,7 @@ interface Props {
 export function StepHeading({ title, overline, large }: Props): ReactElement {
   const view = useFocusOnArrival();
   return (
-    <View ref={view} accessible role="heading" aria-level={1}>
+    <View ref={view} accessible role="heading" aria-level={1} style={styles.heading}>
       {overline !== undefined && (
         <Text preset="overline" color="sunflowerInk">
           {overline}
@@ -26,3 +26,5 @@ export function StepHeading({ title, overline, large }: Props): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ heading: { maxWidth: '100%' } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { kindOf } from '../../utils/exercise/kinds';
+import { isDontKnow } from '../../utils/grading/grade';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { radius, space, themed } from '../theme';
@@ -9,11 +10,12 @@ import { GapAnswer } from './GapAnswer';
 import { Tile } from './Tile';
 import { TileBank } from './TileBank';
 
-export function TileAnswer(props: AnsweringProps): ReactElement {
+export function TileAnswer(props: AnsweringProps): ReactElement | null {
   const styles = useStyles();
   const { exercise, options, chosen, onChoose, verdict, isCompared } = props;
   const { frame } = kindOf(exercise);
   if (frame) return <GapAnswer {...props} frame={frame} />;
+  if (isDontKnow(verdict)) return null;
   return (
     <>
       <Stack role="group" aria-label="Your answer" row wrap gap="sm" style={styles.cloth}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { kindOf } from '../../utils/exercise/kinds';
+import { isDontKnow } from '../../utils/grading/grade';
 import { fillGaps } from '../../utils/grading/readings';
 import { removeStress } from '../../utils/text/script';
 import { UkrainianField } from '../keyboard/UkrainianField';
@@ -26,14 +27,16 @@ export function TypedAnswer({ exercise, draft, onSubmit, verdict }: AnsweringPro
           verdict={verdict}
         />
       )}
-      <UkrainianField
-        {...field}
-        label="Your answer"
-        hideLabel
-        editable={!verdict}
-        enterKeyHint="done"
-        onSubmitEditing={onSubmit}
-      />
+      {!isDontKnow(verdict) && (
+        <UkrainianField
+          {...field}
+          label="Your answer"
+          hideLabel
+          editable={!verdict}
+          enterKeyHint="done"
+          onSubmitEditing={onSubmit}
+        />
+      )}
     </>
   );
 }

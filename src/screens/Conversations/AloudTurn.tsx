@@ -8,7 +8,6 @@ import { Stack } from '../../components/Stack';
 import { Cues } from './Cues';
 import { SmallButton } from './SmallButton';
 import { onlyOption, type TurnProps } from './turn';
-import { TurnHeading } from './TurnHeading';
 
 /** A turn that is spoken. The app cannot hear which reply it is, so the learner picks it first. */
 export function AloudTurn({ talk, options, send, header, children }: TurnProps): ReactElement {
@@ -32,7 +31,6 @@ export function AloudTurn({ talk, options, send, header, children }: TurnProps):
   return (
     <Screen header={header} footer={footer}>
       <Stack gap="md">
-        <TurnHeading talk={talk} />
         {children}
         {option ? (
           <SpokenTurn key={picked} phrase={option.phrase} recall onSpoken={() => setSpoken(true)} />

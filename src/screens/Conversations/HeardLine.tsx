@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { SpeakerBadge } from '../../components/audio/SpeakerBadge';
 import { Transliteration } from '../../components/audio/Transliteration';
 import { useClip, type ClipOptions } from '../../components/audio/useClip';
+import { Glossed } from '../../components/gloss/Glossed';
 import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
@@ -34,7 +35,9 @@ export function HeardLine({ line, shown, ...options }: Props): ReactElement {
         </Text>
         {shown >= SHOWN.text || failed ? (
           <>
-            <Text preset="ukrainian">{line.uk}</Text>
+            <Text preset="ukrainian">
+              <Glossed text={line.uk} english={line.en} onTap={play} />
+            </Text>
             <Transliteration of={line.uk} />
           </>
         ) : (

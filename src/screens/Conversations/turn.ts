@@ -9,7 +9,7 @@ export interface TurnProps {
   options: readonly Option[];
   send: (event: TalkEvent) => void;
   header: ReactNode;
-  /** What the others have just said. */
+  /** The turn's heading, and what the others have just said. */
   children: ReactNode;
 }
 
