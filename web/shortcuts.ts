@@ -4,6 +4,7 @@ const FIELD = 'input, textarea, select';
 /** Enter means something of its own on these. On an option that is already chosen, it does not. */
 const TAKES_ENTER =
   'a[href], button, [role=button], [role=checkbox], [role=tab], [aria-checked=false]';
+const MOVES_FOCUS = /^(Tab|Arrow\w+|Home|End)$/;
 
 /** The focus is only where a click or a shortcut left it, and not where the learner has moved it. */
 let isFocusIncidental = false;
@@ -21,9 +22,10 @@ function onKeyDown(event: KeyboardEvent) {
     target.matches(key === 'Enter' && !isFocusIncidental ? `${FIELD}, ${TAKES_ENTER}` : FIELD);
   const control =
     !(belongsToFocus || altKey || ctrlKey || metaKey || isComposing) && controlFor(key);
-  isFocusIncidental = Boolean(control);
+  if (MOVES_FOCUS.test(key)) isFocusIncidental = false;
   if (!control) return;
 
+  isFocusIncidental = true;
   event.preventDefault();
   event.stopPropagation();
   if (repeat) return;

@@ -89,6 +89,21 @@ test('Enter checks after a click, acts once when held or on a button, and stays 
   expect(await progressOf(page)).toBe(progress);
 });
 
+test('a report keeps its digits and Enter, and once it is closed Enter is the lesson’s again', async () => {
+  const { page, exercise, choose, press } = await goTo(isAnsweredBy('choice'));
+  await choose(tapsFor(exercise)[0]);
+  await press('Report a problem');
+  const note = page.getByRole('textbox', { name: /^Note/ });
+  await note.click();
+  for (const key of ['1', 'Enter', '2']) await page.keyboard.press(key);
+  expect(await note.inputValue()).toBe('1\n2');
+
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await page.keyboard.press('Enter');
+  await expectText(page, 'Correct');
+});
+
 test('Backspace takes a tile back', async () => {
   const { page } = await goTo(step => isAnsweredBy('tiles')(step) && !step.exercise.frame);
   const tilesIn = name => page.getByRole('group', { name }).getByRole('button').allTextContents();
