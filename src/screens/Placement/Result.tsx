@@ -69,7 +69,11 @@ export function Placed({
       : `You are ready for unit ${place.order}.`;
   return (
     <Screen centered header={<TopBar />} footer={footer}>
-      <Heading picture={place.motif} title={place.title} message={verdict} />
+      <Heading
+        picture={place.motif}
+        title={`Unit ${place.order}: ${place.title}`}
+        message={verdict}
+      />
       <Points
         points={[
           [
