@@ -113,3 +113,23 @@ test('a search that finds nothing says what to try', async () => {
   await fill('Search phrases', '<b>zzzzzz');
   expect(await screen.findByText('No phrases found')).toBeOnTheScreen();
 });
+
+test('Home leads to a situation, which opens at its phrases and keeps its advice for the asking', async () => {
+  const { title, advice, phrases } = phrasebook.find(each => each.advice);
+  const [opening] = advice.split('*');
+  await signInWith();
+  await press('Phrasebook');
+  await press(starting(title));
+  await screen.findByText(phrases[0].uk);
+  expect(screen.queryByText(opening, { exact: false })).toBeNull();
+  await press('Advice');
+  expect(await screen.findByText(opening.trim(), { exact: false })).toBeOnTheScreen();
+});
+
+test('a message that is pasted into the search goes to the reader whole', async () => {
+  await signInWith();
+  await openPhrasebook();
+  await fill('Search phrases', 'Це мама. '.repeat(20));
+  await press('Read it');
+  expect(await screen.findByText(/knows 40 of 40 words/)).toBeOnTheScreen();
+});

@@ -199,6 +199,9 @@ const FURTHER = {
     await look('Conversation, checked');
     for (const label of ['Quit', 'Quit conversation']) await press(label);
   },
+  async Situation(learner, look) {
+    await lookAtSheet(learner, look, 'Advice', () => learner.press('Advice'));
+  },
   async Flashcards({ press }, look) {
     await press('Flip');
     await look('Flashcard, flipped');

@@ -19,6 +19,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** A larger title would push a button off a small phone. */
+const BETWEEN_BUTTONS = { maxFontSizeMultiplier: 1.4 };
+
 export function TopBar({ title, kind = 'back', onBack, children }: Props): ReactElement {
   const navigation = useNavigation();
   const isTab = kind === 'tab';
@@ -32,7 +35,12 @@ export function TopBar({ title, kind = 'back', onBack, children }: Props): React
         />
       )}
       {title !== undefined && (
-        <Text preset={isTab ? 'display' : 'title'} heading={1} style={styles.title}>
+        <Text
+          preset={isTab ? 'display' : 'title'}
+          heading={1}
+          {...(!isTab && Boolean(children) && BETWEEN_BUTTONS)}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

@@ -1,7 +1,7 @@
 title: Emergencies
 group: urgent
 order: 1
-summary: Call for help, and say what has happened.
+summary: Dial 112, call for help and say what has happened.
 advice: |
   Dial **112** for any emergency, or **101** for fire and rescue, **102** for the police, **103** for an ambulance and **104** for a gas leak. The calls are free. Say where you are first, and stay on the line.
 phrases:

@@ -17,8 +17,9 @@ import { singleTap } from '../singleTap';
 import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { space } from '../theme';
+import { space, type } from '../theme';
 import { useIsCrowded } from '../windowSize';
+import { useFittingSize } from '../words/useFittingSize';
 import { StarButton, useStar } from './StarButton';
 
 export const SPEAKERS: Record<SpeakerGender, string> = { m: 'A man says', f: 'A woman says' };
@@ -27,6 +28,7 @@ function Saying({ phrase, speaker }: { phrase: Phrase; speaker?: string }): Reac
   const clip = useClip(phrase.audioKey);
   const failed = clip.status === 'failed';
   const isCrowded = useIsCrowded();
+  const largestScale = Math.max(1, useFittingSize(phrase.uk) / type.ukrainian.fontSize);
   return (
     <Tappable
       accessibilityHint={failed ? 'Retries the audio' : 'Plays the audio'}
@@ -39,7 +41,9 @@ function Saying({ phrase, speaker }: { phrase: Phrase; speaker?: string }): Reac
             {speaker}
           </Text>
         )}
-        <Text preset="ukrainian">{phrase.uk}</Text>
+        <Text preset="ukrainian" maxFontSizeMultiplier={largestScale}>
+          {phrase.uk}
+        </Text>
         <Transliteration of={phrase.uk} />
         {failed && (
           <Text preset="small" color="viburnum">

@@ -7,7 +7,8 @@ import type { Draft } from '../keyboard/draft';
 import { useDraft, useFromText } from '../keyboard/useTyping';
 import { Screen } from '../Screen';
 import { size, space } from '../theme';
-import { SearchField } from '../words/browser/SearchField';
+import { LongText } from './LongText';
+import { SearchField } from './SearchField';
 
 interface Props {
   header: ReactNode;
@@ -26,7 +27,8 @@ const ROOMY_HEIGHT = 700;
 /** The letter is shown first. The search follows, and gives way to the next letter. */
 function TrailingResults({ draft, children }: { draft: Draft } & Pick<Props, 'children'>) {
   const typed = useFromText(draft, text => text.trim());
-  return children(useDeferredValue(typed));
+  const query = useDeferredValue(typed);
+  return query.length > MAX_QUERY_LENGTH ? <LongText text={query} /> : children(query);
 }
 
 /** A whole screen with a search field, which takes either keyboard, above its results. */
@@ -37,7 +39,8 @@ export function SearchScreen({
   initialQuery,
   children,
 }: Props): ReactElement {
-  const draft = useDraft(MAX_QUERY_LENGTH, initialQuery?.slice(0, MAX_QUERY_LENGTH));
+  // A pasted message is kept whole, for the reader.
+  const draft = useDraft(Infinity, initialQuery);
   const [usesAppKeyboard, setUsesAppKeyboard] = useState(false);
   const isCramped = useWindowDimensions().height < ROOMY_HEIGHT && usesAppKeyboard;
 

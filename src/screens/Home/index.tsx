@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 
@@ -6,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { TopBar } from '../../components/TopBar';
+import { TopBarAction } from '../../components/TopBarAction';
 import { lazyScreen } from '../../navigation/lazyScreen';
 import { useAppSelector } from '../../store/hooks';
 import { DownloadNotice } from './DownloadNotice';
@@ -22,6 +24,11 @@ export function Home(): ReactElement {
   const hasEdits = useAppSelector(state => state.progress.status === 'complete');
   const header = (
     <TopBar kind="tab" title="Stezhka">
+      <TopBarAction
+        label="Phrasebook"
+        glyph={MessagesSquare}
+        onPress={() => navigation.navigate('Phrasebook')}
+      />
       <IconButton
         glyph={Settings}
         label="Settings"

@@ -1,7 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
+import { space } from '../../components/theme';
 import { selectOnline } from '../../store/device';
 import { useAppSelector } from '../../store/hooks';
 import { storedClips } from '../../utils/api/clips';
@@ -18,9 +20,12 @@ export function OfflineNotice({ situation }: { situation: Situation }): ReactEle
 
   if (isOnline || !stored || clipsIn(situation).every(key => stored.has(key))) return null;
   return (
-    <Notice icon={WifiOff}>
-      You are offline, so some of these have no sound. You can still read and show them. Settings
-      can download all audio for next time.
-    </Notice>
+    <View style={styles.place}>
+      <Notice icon={WifiOff}>
+        You are offline, so some of these have no sound. Settings can download all audio.
+      </Notice>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ place: { paddingBottom: space.sm } });

@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Loading } from '../../components/Loading';
-import { Markdown } from '../../components/Markdown';
 import { Missing } from '../../components/Missing';
 import { Screen } from '../../components/Screen';
-import { Stack } from '../../components/Stack';
-import { space } from '../../components/theme';
 import { TopBar } from '../../components/TopBar';
 import type { ScreenProps } from '../../navigation/routes';
 import { useItem } from '../../store/course/useItem';
+import { Advice } from './Advice';
 import { EntryList } from './EntryList';
 import { OfflineNotice } from './OfflineNotice';
 
@@ -21,16 +18,11 @@ export function Situation({ route }: ScreenProps<'Situation'>): ReactElement {
   const { title, advice, phrases, announcements } = situation;
   const heard = announcements.length > 0 ? ['You may hear', ...announcements] : [];
   const header = (
-    <Stack gap="md" style={styles.header}>
-      <OfflineNotice situation={situation} />
-      {advice !== undefined && <Markdown>{advice}</Markdown>}
-    </Stack>
+    <TopBar title={title}>{advice !== undefined && <Advice title={title} text={advice} />}</TopBar>
   );
   return (
-    <Screen fixed header={<TopBar title={title} />}>
-      <EntryList items={[...phrases, ...heard]} header={header} />
+    <Screen fixed header={header}>
+      <EntryList items={[...phrases, ...heard]} header={<OfflineNotice situation={situation} />} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: space.lg } });

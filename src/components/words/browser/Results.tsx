@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Lexicon } from '../../../utils/course/parts';
-import { MAX_QUERY_LENGTH } from '../../../utils/search/Matcher';
 import { countOf } from '../../../utils/text/count';
 import { Button } from '../../Button';
 import { EmptyState } from '../../EmptyState';
@@ -12,7 +11,6 @@ import { Text } from '../../Text';
 import { space } from '../../theme';
 import { WordList, type WordListProps } from '../WordList';
 import { Filters } from './Filters';
-import { LongText } from './LongText';
 import { useFoundWords, type Filter } from './useFoundWords';
 
 interface Props extends Pick<WordListProps, 'renderWord'> {
@@ -33,7 +31,6 @@ export const Results = memo(function Results({
   renderWord,
 }: Props): ReactElement {
   const found = useFoundWords(lexicon, query, filter);
-  if (query.length > MAX_QUERY_LENGTH) return <LongText text={query} />;
   if (!found) return <Loading message="Searching" />;
 
   const header = (

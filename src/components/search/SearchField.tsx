@@ -1,15 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactElement } from 'react';
 
-import { IconButton } from '../../IconButton';
-import type { Draft } from '../../keyboard/draft';
-import type { KeyboardChoice } from '../../keyboard/KeyboardSwitch';
-import { SwitchingField } from '../../keyboard/SwitchingField';
-import { useField } from '../../keyboard/useTyping';
+import { IconButton } from '../IconButton';
+import type { Draft } from '../keyboard/draft';
+import type { KeyboardChoice } from '../keyboard/KeyboardSwitch';
+import { SwitchingField } from '../keyboard/SwitchingField';
+import { useField } from '../keyboard/useTyping';
 
-type Props = KeyboardChoice & { draft: Draft; label?: string };
+type Props = KeyboardChoice & { draft: Draft; label: string };
 
-export function SearchField({ draft, label = 'Search words', ...choice }: Props): ReactElement {
+export function SearchField({ draft, label, ...choice }: Props): ReactElement {
   const field = useField(draft);
   const clear = useMemo(
     () => <IconButton glyph={X} color="muted" label="Clear the search" onPress={draft.clear} />,

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { handToReader } from '../../../store/words/handedText';
-import { Button } from '../../Button';
-import { EmptyState } from '../../EmptyState';
-import { size } from '../../theme';
+import { handToReader } from '../../store/words/handedText';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { size } from '../theme';
 
 /** Leads from a text that is too long to search for to the reader, with all of it. */
 export function LongText({ text }: { text: string }): ReactElement {
