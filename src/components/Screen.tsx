@@ -50,7 +50,7 @@ export function Screen({
   useKeyboardEvent('keyboardDidShow', () => endsInField && scroller.current?.scrollToEnd());
   useEffect(() => {
     if (endsInField && runsUnderFooter) scroller.current?.scrollToEnd({ animated: false });
-  }, [endsInField, runsUnderFooter]);
+  }, [endsInField, runsUnderFooter, heights.frame]);
   const isSplit = isSideways(useWindowDimensions()) && tallFooter;
 
   return (

@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
 import { selectUsesAppKeyboard } from '../../store/settings';
@@ -10,7 +11,7 @@ import { CyrillicKeyboard } from '../keyboard/CyrillicKeyboard';
 import type { Draft } from '../keyboard/draft';
 import { Screen } from '../Screen';
 import type { ColorName } from '../theme';
-import { useIsCrowded } from '../windowSize';
+import { isSideways, useIsCrowded } from '../windowSize';
 import { Feedback } from './Feedback';
 import { PutOffButton } from './PutOffButton';
 import { StepActions } from './StepActions';
@@ -62,7 +63,8 @@ export function AnswerScreen({
   onContinue,
 }: Props): ReactElement {
   const usesAppKeyboard = useAppSelector(selectUsesAppKeyboard);
-  const isCrowded = useIsCrowded();
+  const window = useWindowDimensions();
+  const isCrowded = useIsCrowded() || isSideways(window);
   const [isExplaining, setExplaining] = useState(false);
   const isCompared = comparedWith !== undefined;
   useChime(isCompared ? undefined : outcome?.verdict);
@@ -107,7 +109,7 @@ export function AnswerScreen({
       endsInField={endsInField}
       footerColor={outcome && bannerColor(outcome.verdict, isCompared)}
     >
-      {/* In large text, a third row of buttons would leave no room for the question. */}
+      {/* In large text or a low window, the footer has no room for another row. */}
       {isCrowded && putOff}
       {children}
       {isExplaining && outcome && (
