@@ -2,15 +2,15 @@ import type { Exercise } from '../utils/course/lesson';
 import type { NumberItem, NumberTopic } from '../utils/course/numbers';
 import { chooseNumbers } from '../utils/numbers/round';
 import { readPart } from './course/usePart';
-import { selectLessonStates } from './progress/selectors';
+import { selectCoveredLessons } from './progress/learned';
 import { fitToClips } from './review/deal';
 import type { Thunk } from './types';
 
 /** The items of Numbers whose words the learner has been taught. */
 export const readTaughtNumbers = (): Thunk<NumberItem[]> => async (dispatch, getState) => {
   const items = (await dispatch(readPart('numbers'))) ?? [];
-  const states = selectLessonStates(getState());
-  return items.filter(({ lessonId }) => states.get(lessonId) === 'done');
+  const covered = selectCoveredLessons(getState());
+  return items.filter(({ lessonId }) => covered.has(lessonId));
 };
 
 /** A round on one topic, or on all of them. */

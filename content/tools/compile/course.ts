@@ -24,6 +24,7 @@ import { readGrammar } from './grammar';
 import { readGuides } from './guides';
 import { listCues } from './handsFree';
 import type { Ids } from './Ids';
+import { addFormerWords } from './movedWords';
 import type { LessonOutline } from './outline';
 import { Patterns } from './Patterns';
 import { readPhrasebook } from './phrasebook';
@@ -82,6 +83,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
 
   const lexicon = readLexicon(course);
   const { units, lessons, outlines } = readUnits(course, lexicon);
+  addFormerWords(lessons, course);
   const english = new English(source);
   const words = linkWords(outlines, lexicon, english);
   const names = lexicon.names.map(({ lexeme }) => lexeme);

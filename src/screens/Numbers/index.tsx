@@ -14,7 +14,7 @@ import { TopBar } from '../../components/TopBar';
 import { selectOutline } from '../../store/course/slice';
 import { usePart } from '../../store/course/usePart';
 import { useAppSelector } from '../../store/hooks';
-import { selectLessonStates } from '../../store/progress/selectors';
+import { selectCoveredLessons } from '../../store/progress/learned';
 import { NUMBER_TOPICS, type NumberItem, type NumberTopic } from '../../utils/course/numbers';
 
 const TITLES: Record<NumberTopic, string> = {
@@ -28,8 +28,8 @@ const TITLES: Record<NumberTopic, string> = {
 function TopicRow({ topic, items }: { topic: NumberTopic; items: NumberItem[] }): ReactElement {
   const navigation = useNavigation();
   const { lessons, units } = useAppSelector(selectOutline);
-  const states = useAppSelector(selectLessonStates);
-  const taught = items.find(({ lessonId }) => states.get(lessonId) === 'done');
+  const covered = useAppSelector(selectCoveredLessons);
+  const taught = items.find(({ lessonId }) => covered.has(lessonId));
   const first = lessons.find(({ id }) => items.some(({ lessonId }) => lessonId === id));
   const unit = units.find(({ id }) => id === first?.unitId);
   return (
@@ -48,7 +48,7 @@ function TopicRow({ topic, items }: { topic: NumberTopic; items: NumberItem[] })
 export function Numbers(): ReactElement {
   const navigation = useNavigation();
   const items = usePart('numbers');
-  const states = useAppSelector(selectLessonStates);
+  const covered = useAppSelector(selectCoveredLessons);
   if (!items) return <Loading />;
 
   const header = <TopBar title="Numbers" />;
@@ -62,7 +62,7 @@ export function Numbers(): ReactElement {
       </Screen>
     );
   }
-  const hasAny = items.some(({ lessonId }) => states.get(lessonId) === 'done');
+  const hasAny = items.some(({ lessonId }) => covered.has(lessonId));
   return (
     <Screen
       header={header}

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { LocalDate } from '../../utils/calendar/localDate';
 import { streakOn } from '../../utils/progress/streak';
-import { lessonStates } from '../../utils/progress/unlocking';
+import { lessonStates, nextLesson } from '../../utils/progress/unlocking';
 import { selectOutline } from '../course/slice';
 import { selectToday } from '../device';
 import type { RootState } from '../types';
@@ -51,11 +51,9 @@ const selectFurthestLesson = createSelector(
   ({ lessons }, states) => lessons.filter(({ id }) => states.get(id) !== 'locked').pop(),
 );
 
-/** The furthest lesson reached. After the last one, any that were added behind it, then undefined. */
 export const selectNextLesson = createSelector(
-  [selectOutline, selectLessonStates, selectFurthestLesson],
-  ({ lessons }, states, furthest) =>
-    [furthest, ...lessons].find(lesson => lesson && states.get(lesson.id) === 'open'),
+  [selectOutline, selectLessonStates],
+  ({ lessons }, states) => nextLesson(lessons, states),
 );
 
 /** The furthest unit reached. */

@@ -11,22 +11,22 @@ import type { Task } from '../../utils/review/tasks';
 import { Job } from '../../utils/steps/Job';
 import { readPart } from '../course/usePart';
 import { selectOnline, selectToday } from '../device';
-import { selectLessonStates } from '../progress/selectors';
+import { selectKnowsSentence, selectLessonsToReview } from '../progress/learned';
 import type { RootState, Thunk } from '../types';
 import { selectMemory } from './selectors';
 
-/** The sentences of the lessons that are done. They are large, so they are not kept in memory. */
+/** The sentences that the learner knows. They are large, so they are not kept in memory. */
 export const readSentences =
   (): Thunk<Sentence[]> =>
   async (_dispatch, getState, { packs }) => {
     const { slot, outline } = getState().course;
-    const states = selectLessonStates(getState());
-    const isDone = (lessonId: string) => states.get(lessonId) === 'done';
+    const toReview = selectLessonsToReview(getState());
+    const isKnown = selectKnowsSentence(getState());
     const sentences: Sentence[] = [];
     for (const { id, lessonIds } of outline.units) {
-      if (!slot || !lessonIds.some(isDone)) continue;
+      if (!slot || !lessonIds.some(lessonId => toReview.has(lessonId))) continue;
       const own = await packs.read(slot, `sentences/${id}`);
-      sentences.push(...own.filter(({ lessonId }) => isDone(lessonId)));
+      sentences.push(...own.filter(isKnown));
     }
     return sentences;
   };

@@ -3,27 +3,24 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { LocalDate } from '../../utils/calendar/localDate';
 import { dueWords, type Memory } from '../../utils/review/due';
 import { strengthOf, type Strength } from '../../utils/review/stage';
-import { selectOutline } from '../course/slice';
 import { selectToday } from '../device';
-import { selectLessonStates, selectTestedOut } from '../progress/selectors';
+import { selectLearnedWords } from '../progress/learned';
+import { selectTestedOut } from '../progress/selectors';
 import type { RootState } from '../types';
 import { selectCards } from '../words/cards';
 
 /** The words of the lessons that are done, in the course's order. */
-export const selectLearnedWordIds = createSelector(
-  [selectOutline, selectLessonStates],
-  ({ lessons }, states) => [
-    ...new Set(lessons.flatMap(({ id, wordIds }) => (states.get(id) === 'done' ? wordIds : []))),
-  ],
-);
+export const selectLearnedWordIds = createSelector([selectLearnedWords], words => [
+  ...words.keys(),
+]);
 
 const selectTestedOutWords = createSelector(
-  [selectOutline, selectTestedOut],
-  ({ lessons }, testedOut): ReadonlyMap<string, LocalDate> =>
+  [selectLearnedWords, selectTestedOut],
+  (words, testedOut): ReadonlyMap<string, LocalDate> =>
     new Map(
-      lessons.flatMap(({ id, wordIds }) => {
-        const day = testedOut.get(id);
-        return day ? wordIds.map(wordId => [wordId, day] as const) : [];
+      [...words].flatMap(([wordId, lessonId]) => {
+        const day = testedOut.get(lessonId);
+        return day ? [[wordId, day] as const] : [];
       }),
     ),
 );

@@ -110,6 +110,8 @@ export const lessonSchema = z.object({
   review: z.boolean(),
   /** The words that this lesson teaches. */
   wordIds: z.array(idSchema),
+  /** Those that it used to teach, which an earlier lesson teaches now. */
+  formerWordIds: z.array(idSchema).optional(),
   cards: z.array(cardSchema),
   exercises: z.array(exerciseSchema).min(1),
 });

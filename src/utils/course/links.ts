@@ -7,6 +7,7 @@ const LINKS = new Map([
   ['unitTag', 'units'],
   ['lessonIds', 'lessons'],
   ['wordIds', 'words'],
+  ['formerWordIds', 'words'],
   ['keyWordIds', 'words'],
   ['grammarId', 'grammar'],
   ['grammarIds', 'grammar'],

@@ -12,7 +12,7 @@ import type { Sentence } from './sentence';
 
 export type LessonOutline = Pick<
   Lesson,
-  'id' | 'unitId' | 'order' | 'title' | 'situation' | 'review' | 'wordIds'
+  'id' | 'unitId' | 'order' | 'title' | 'situation' | 'review' | 'wordIds' | 'formerWordIds'
 > & { exerciseIds: string[] };
 
 export type SeasonOutline = Pick<

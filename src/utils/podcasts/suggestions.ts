@@ -21,7 +21,8 @@ export function suggestEpisodes(
   const here = units.findIndex(({ id }) => id === currentUnitId);
   const current = units[here];
   if (!current) return [];
-  const lastDone = units.filter(({ lessonIds }) => lessonIds.every(isLessonDone)).pop();
+  // Its last lesson finishes a unit, whatever has been added before it since.
+  const lastDone = units.filter(({ lessonIds }) => lessonIds.slice(-1).every(isLessonDone)).pop();
 
   const matching = new Set([current.id, lastDone?.id]);
   const others = [...units.slice(0, here).reverse(), ...units.slice(here)].map(({ id }) => id);

@@ -1,3 +1,4 @@
+import type { LessonOutline } from '../course/parts';
 import type { Digest } from './digest';
 
 export type LessonState = 'locked' | 'open' | 'done';
@@ -25,6 +26,25 @@ export function lessonStates(
   return new Map(
     lessonIds.map((id, index) => [id, isDone(id) ? 'done' : index <= furthest ? 'open' : 'locked']),
   );
+}
+
+/**
+ * The furthest lesson reached, or first a lesson that was split off it: one that has some of its
+ * words, and no done lesson after it. After the last lesson, any that were added behind it.
+ */
+export function nextLesson(
+  lessons: readonly LessonOutline[],
+  states: ReadonlyMap<string, LessonState>,
+): LessonOutline | undefined {
+  const open = lessons.filter(({ id }) => states.get(id) === 'open');
+  const ahead = lessons
+    .slice(lessons.map(({ id }) => states.get(id)).lastIndexOf('done') + 1)
+    .filter(({ id }) => states.get(id) === 'open');
+  const furthest = ahead[ahead.length - 1];
+  const splitOff = ahead.find(({ wordIds }) =>
+    wordIds.some(id => furthest?.formerWordIds?.includes(id)),
+  );
+  return splitOff ?? furthest ?? open[0];
 }
 
 /** Those of `openIds` that a course of `lessonIds` would not leave open or done by itself. */
