@@ -47,9 +47,9 @@ test('the next review of a word has another sentence and another form', () => {
   const wordId = idOf('кава');
   const formIn = ({ phrase, words }) =>
     phrase.uk.slice(...words.find(({ id }) => id === wordId).at).toLowerCase();
-  const [{ sentence }] = deal(learnerAfter(60, onlyDue(wordId, 3)));
+  const [{ sentence }] = deal(learnerAfter(pack.lessons.length, onlyDue(wordId, 3)));
   const answeredAt = id => (id === sentence.id ? YESTERDAY : undefined);
-  const [next] = deal(learnerAfter(60, onlyDue(wordId, 3), { answeredAt }));
+  const [next] = deal(learnerAfter(pack.lessons.length, onlyDue(wordId, 3), { answeredAt }));
   expect(next.sentence.phrase.uk).not.toBe(sentence.phrase.uk);
   expect(formIn(next.sentence)).not.toBe(formIn(sentence));
 });
@@ -65,7 +65,7 @@ test('lessons from before the schedule give a short welcome-back round of the co
 });
 
 test('after that round the backlog is taken a day at a time, behind the words that have just fallen due', () => {
-  const rare = pack.lessons[59].wordIds[0];
+  const rare = learnerAfter(60).learned.at(-1);
   const learner = learnerAfter(60, id => card(3, id === rare ? TODAY : addDays(TODAY, -14)));
   expect(dueWords(learner, TODAY)).toMatchObject({ isAfterBreak: false, limit: BACKLOG_WORDS + 1 });
   expect(deal(learner).flatMap(({ wordIds }) => wordIds)).toContain(rare);
@@ -83,7 +83,7 @@ test('any day asks for each due word once its turn comes, and for no sentence tw
   );
   fc.assert(
     fc.property(
-      fc.integer({ min: 1, max: 125 }),
+      fc.integer({ min: 1, max: pack.lessons.length }),
       fc.infiniteStream(schedule),
       fc.nat(),
       (count, schedules, seed) => {

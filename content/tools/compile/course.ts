@@ -89,6 +89,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
   const names = lexicon.names.map(({ lexeme }) => lexeme);
   const patterns = new Patterns(course);
   const { untaught } = lexicon;
+  const unlisted = [...names, ...untaught.map(({ lexeme }) => lexeme)];
   const topics = readAboutYou(
     lessons.map(({ id }) => id),
     course,
@@ -102,7 +103,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     units,
     lessons,
     words,
-    names: [...names, ...untaught.map(({ lexeme }) => lexeme)],
+    names: unlisted,
     twins: [...lexicon.twins],
     better: readBetter(course),
     conversations,
@@ -111,7 +112,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     culture: [...readNotes(course), ...readSeasons(now.getUTCFullYear(), course, lexicon)],
     aboutYou: topics,
     podcasts: readPodcasts(course, lexicon),
-    sentences: findings.length > 0 ? [] : listSentences({ lessons, words, names }),
+    sentences: findings.length > 0 ? [] : listSentences({ lessons, words, names: unlisted }),
     ...listCues({ lessons, words, names }, outlines, course),
     numbers: readNumbers(lessons, words, course),
     phrasebook: readPhrasebook(course, english),

@@ -54,7 +54,10 @@ const leansOnContext = ({ en }: Phrase, tokens: Token[]): boolean =>
   /\b(?:do|does|did|can|am|are|is|have|will|very well)(?:n?'t| not)?[.,!]/i.test(en) &&
   tokens.some(token => must(token, it => !translates(en, it.lexeme)));
 
-/** Every sentence of the lessons and of the words' examples, and every word by itself. */
+/**
+ * Every sentence of the lessons and of the words' examples, and every word by itself. They are read
+ * with the app's whole dictionary, so that an answer credits the words that they list.
+ */
 export function listSentences(pack: Pick<ContentPack, 'lessons' | 'words' | 'names'>): Sentence[] {
   const { lessons } = pack;
   const dictionary = dictionaryOf(pack);
@@ -64,8 +67,11 @@ export function listSentences(pack: Pick<ContentPack, 'lessons' | 'words' | 'nam
     lessons.flatMap(({ wordIds }, place) => wordIds.map(id => [id, place] as const)),
   );
   const placeOf = (id: string) => taughtAt.get(id) ?? 0;
-  const knownFrom = ({ analyses, phrase }: Token) =>
-    Math.min(...(phrase ?? { analyses }).analyses.map(({ lexeme }) => placeOf(lexeme.id)));
+  function knownFrom(token: Token): number {
+    const { analyses } = token.phrase ?? token;
+    const places = analyses.flatMap(({ lexeme }) => taughtAt.get(lexeme.id) ?? []);
+    return places.length > 0 ? Math.min(...places) : 0;
+  }
 
   const sources = [
     ...lessons.flatMap(sourcesIn),

@@ -1,6 +1,6 @@
 import type { Exercise, Frame } from '../course/lesson';
 import type { Sentence, WordInSentence } from '../course/sentence';
-import { splitWords } from '../grading/normalize';
+import { normalize, splitWords } from '../grading/normalize';
 import type { Task } from './tasks';
 
 const aboutSentence = ({ id, phrase }: Sentence) => ({
@@ -53,12 +53,14 @@ export function gapExercise(
   wrong = wrongTiles(gaps),
 ): Exercise {
   const right = gaps.map(gap => gap.tile ?? writtenIn(sentence, gap));
+  // Grading ignores stress, so чо́му would be right in the gap of чому́.
+  const graded = right.map(normalize);
   return {
     ...aboutSentence(sentence),
     type: 'tileTranslate',
     instruction: gaps.length > 1 ? 'Fill the gaps' : 'Fill the gap',
     frame: frameAround(sentence, gaps),
-    options: [...right, ...new Set(wrong.filter(tile => !right.includes(tile)))],
+    options: [...right, ...new Set(wrong.filter(tile => !graded.includes(normalize(tile))))],
     accepted: [gaps.map(gap => writtenIn(sentence, gap)).join(' ')],
   };
 }
