@@ -54,6 +54,12 @@ test('the euphony module’s right answers are easy to say, and its wrong twins 
   }
 });
 
+test('beside a dash, a twin that is easy to say with or without the pause gets no note', () => {
+  expect(noteOn('А сестра́ — у че́рвні', 'а сестра в червні')).toBeUndefined();
+  expect(noteOn('А сестра́ — в че́рвні', 'а сестра у червні')).toBeUndefined();
+  expect(noteOn('А брат — у че́рвні', 'а брат в червні')).toBeDefined();
+});
+
 describe('each twin of each word of each exercise', () => {
   const { lessons, grammar, culture } = course();
   const groups = [...course().twins, ...EUPHONY];

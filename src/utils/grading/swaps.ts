@@ -33,12 +33,15 @@ export function neighboursIn(sentence: string, words: string[]): (index: number)
 export function findSwaps(typed: string[], { words, sentence }: Reading): Swap[] {
   const written = locateWords(sentence);
   const neighboursAt = neighboursIn(sentence, typed);
+  // A dash stands for a word that is left out, and the learner may have made no pause there.
+  const withoutDashes = neighboursIn(sentence.replace(/[—–]/g, ' '), typed);
   return typed.flatMap((word, index) => {
     const twin = words[index] ?? word;
     if (word === twin) return [];
     const easy = easyToSay(word, twin, neighboursAt(index));
     const best = easy.includes(twin) ? written[index]?.text.toLowerCase() : easy[0];
-    return { index, typed: word, better: easy.includes(word) ? undefined : best };
+    const isEasy = [...easy, ...easyToSay(word, twin, withoutDashes(index))].includes(word);
+    return { index, typed: word, better: isEasy ? undefined : best };
   });
 }
 
