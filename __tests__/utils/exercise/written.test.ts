@@ -1,5 +1,9 @@
 import fc from 'fast-check';
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { parse } from 'yaml';
 
+import { COURSE_DIR } from '../../../content/tools/paths';
 import { gradeExercise, inWriting, kindOf } from '../../../src/utils/exercise/kinds';
 import { spellOut } from '../../../src/utils/exercise/written';
 import { buildTwins } from '../../../src/utils/grading/grade';
@@ -119,7 +123,14 @@ test('after the alphabet a question of meaning is by ear, unless it is about wri
   const later = questions.filter(({ isAlphabet }) => !isAlphabet);
   const written = idsOf(later.filter(({ byEar }) => !byEar));
   expect(questions.filter(({ isAlphabet, byEar }) => isAlphabet && byEar)).toEqual([]);
-  expect(written).toContain('a-coffee-please.6');
+  const marked = readdirSync(join(COURSE_DIR, 'units'), { recursive: true, encoding: 'utf8' })
+    .filter(path => path.endsWith('.yaml') && !path.includes(`-${units[0].id}`))
+    .flatMap(path =>
+      (parse(readFileSync(join(COURSE_DIR, 'units', path), 'utf8')).steps ?? [])
+        .filter(step => step.written)
+        .map(({ id }) => `${basename(path, '.yaml')}.${id}`),
+    );
+  expect(written.sort()).toEqual(marked.sort());
   expect(written.length).toBeLessThan(later.length / 10);
 });
 

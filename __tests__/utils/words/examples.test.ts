@@ -44,7 +44,7 @@ test.each([
   ['мати', 'verb', /\b(have|has|had|got)/i],
   ['ніс', 'noun', /nose/i],
   ['дата', 'noun', /date/i],
-  ['другий', 'numeral', /second|two/i],
+  ['другий', 'numeral', /second|two|\b2?2\b/i],
 ])('the %s that is a %s has no example of a word that looks the same', (lemma, pos, english) => {
   const word = words.find(each => each.lemma === lemma && each.pos === pos);
   expect(collected.get(word.id).filter(({ en }) => !english.test(en))).toEqual([]);

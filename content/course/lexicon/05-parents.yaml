@@ -453,7 +453,7 @@ klasno:
 ot:
   uk: от
   pos: particle
-  en: [there, so, that's]
+  en: [there, that's]
   example: От і все. = And that's all.
   note: A chatty ось that often sums things up.
 osoblyvo:

@@ -593,7 +593,7 @@ yasno:
 tobto:
   uk: то́бто
   pos: conjunction
-  en: [that is, I mean, so]
+  en: [that is, I mean]
   example: О вісімна́дцятій, то́бто о шо́стій. = At 18:00, that is, at six.
 nichoho-strashnoho:
   uk: нічо́го страшно́го

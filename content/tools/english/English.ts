@@ -80,6 +80,8 @@ export class English {
       const others = this.plurals.get(noun) ?? [...withS(noun), ...withoutS(noun)];
       return others.map(form => start + form);
     }
+    // "Well" as a particle has no "better".
+    if (pos === 'particle' || pos === 'interjection') return [];
     const isCompared = pos === 'adjective' && /^[a-z]+$/.test(sense);
     return this.comparatives.get(sense) ?? (isCompared ? comparativesOf(sense) : []);
   }
