@@ -24,6 +24,7 @@ import { readGrammar } from './grammar';
 import { readGuides } from './guides';
 import { listCues } from './handsFree';
 import type { Ids } from './Ids';
+import { addFormerWords } from './movedWords';
 import type { LessonOutline } from './outline';
 import { Patterns } from './Patterns';
 import { readPhrasebook } from './phrasebook';
@@ -82,11 +83,13 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
 
   const lexicon = readLexicon(course);
   const { units, lessons, outlines } = readUnits(course, lexicon);
+  addFormerWords(lessons, course);
   const english = new English(source);
   const words = linkWords(outlines, lexicon, english);
   const names = lexicon.names.map(({ lexeme }) => lexeme);
   const patterns = new Patterns(course);
   const { untaught } = lexicon;
+  const unlisted = [...names, ...untaught.map(({ lexeme }) => lexeme)];
   const topics = readAboutYou(
     lessons.map(({ id }) => id),
     course,
@@ -100,7 +103,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     units,
     lessons,
     words,
-    names: [...names, ...untaught.map(({ lexeme }) => lexeme)],
+    names: unlisted,
     twins: [...lexicon.twins],
     better: readBetter(course),
     conversations,
@@ -109,7 +112,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     culture: [...readNotes(course), ...readSeasons(now.getUTCFullYear(), course, lexicon)],
     aboutYou: topics,
     podcasts: readPodcasts(course, lexicon),
-    sentences: findings.length > 0 ? [] : listSentences({ lessons, words, names }),
+    sentences: findings.length > 0 ? [] : listSentences({ lessons, words, names: unlisted }),
     ...listCues({ lessons, words, names }, outlines, course),
     numbers: readNumbers(lessons, words, course),
     phrasebook: readPhrasebook(course, english),
