@@ -9,7 +9,9 @@ import { answerReview, exerciseOnScreen } from '../support/review';
 usePhone();
 
 const { lessons, numbers } = course();
-const firstWithPrices = lessons.findIndex(({ id }) => numbers.some(it => it.lessonId === id));
+const firstWith = items => lessons.findIndex(({ id }) => items.some(it => it.lessonId === id));
+const firstWithNumbers = firstWith(numbers);
+const firstWithPrices = firstWith(numbers.filter(({ topic }) => topic === 'price'));
 
 async function openNumbers(lessonsDone) {
   await signInWith(lessonsBefore(lessons[lessonsDone].id));
@@ -24,10 +26,10 @@ test('before numbers are taught, each topic says when it opens', async () => {
 });
 
 test('a round asks only what has been taught, by ear and from digits, and pays as practice', async () => {
-  await openNumbers(firstWithPrices + 1);
+  await openNumbers(firstWithNumbers + 1);
   await press('Start a mixed round');
   const asked = await answerReview();
-  const taught = numbers.filter(({ lessonId }) => lessonId === lessons[firstWithPrices].id);
+  const taught = numbers.filter(({ lessonId }) => lessonId === lessons[firstWithNumbers].id);
   expect(taught.flatMap(({ heard, built }) => [heard.id, built.id])).toEqual(
     expect.arrayContaining(asked.map(({ id }) => id)),
   );

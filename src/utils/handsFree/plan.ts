@@ -8,7 +8,7 @@ export type Minutes = (typeof LENGTHS)[number];
 export const FEWEST_PHRASES: Record<Minutes, number> = { 10: 4, 20: 20, 30: 30 };
 
 /** After how many turns a phrase comes back, each time. */
-const GAPS = [2, 5, 12, 30];
+const GAPS = [2, 5, 12, 30] as const;
 
 /** A phrase that came in later than this before the end might never be repeated. */
 const CLOSING_SEC = 120;
@@ -43,8 +43,23 @@ export function planTurns(
     booked.set(turns.length + gap, { phrase, returns: returns + 1, gap });
   }
 
+  const secondsOf = (phrase: CuedPhrase) => secondsOfTurn(phrase, silences);
+  const longestSec = Math.max(...phrases.map(secondsOf));
+
+  /** The longest that a phrase which came in now could wait to come back, behind those booked. */
+  function waitOf(phrase: CuedPhrase): number {
+    let sec = secondsOf(phrase);
+    for (let gap = 1; gap < GAPS[0] || booked.has(turns.length + gap); gap++) {
+      const other = booked.get(turns.length + gap)?.phrase;
+      sec += other ? secondsOf(other) : longestSec;
+    }
+    return sec;
+  }
+
   function fillFreeTurn(leftSec: number): Turn | undefined {
-    const fresh = leftSec > CLOSING_SEC ? unasked.shift() : undefined;
+    const [next] = unasked;
+    const hasTime = next && leftSec > Math.max(CLOSING_SEC, waitOf(next));
+    const fresh = hasTime ? unasked.shift() : undefined;
     if (fresh) return { phrase: fresh, returns: 0, gap: 0 };
     const coming = booked.get(turns.length + 1)?.phrase;
     const phrase = [...asked].find(each => each !== coming);
@@ -58,7 +73,7 @@ export function planTurns(
     asked.delete(turn.phrase);
     asked.add(turn.phrase);
     turns.push(turn.phrase);
-    leftSec -= secondsOfTurn(turn.phrase, silences);
+    leftSec -= secondsOf(turn.phrase);
   }
   return turns;
 }
