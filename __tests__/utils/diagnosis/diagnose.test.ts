@@ -133,11 +133,11 @@ describe('a word that the course lacks', () => {
   test.each([
     [
       'case',
-      'Я купив ковдру',
-      'я купив ковдра',
+      'Я купив швабру',
+      'я купив швабра',
       'An object takes the accusative. So -а becomes -у',
     ],
-    ['case', 'Немає ковдри', 'немає ковдра', 'whatever is missing'],
+    ['case', 'Немає швабри', 'немає швабра', 'whatever is missing'],
     ['case', 'у Харкові', 'у Харків', 'decides its ending'],
     ['case', 'на підлозі', 'на підлогі', 'г becomes з'],
     ['case', 'Привіт, Іване!', 'привіт Іван', 'When you speak to someone'],
@@ -152,7 +152,7 @@ describe('a word that the course lacks', () => {
   });
 
   test('is only compared where nothing shows what its ending means', () => {
-    expect(diagnosisOf('Ковдра тут', 'ковдри тут').mistakes).toMatchObject([
+    expect(diagnosisOf('Швабра тут', 'швабри тут').mistakes).toMatchObject([
       { isGuess: true, text: expect.stringMatching(/^Look at the end of the word/) },
     ]);
     expect(textOf(diagnosisOf('на даху', 'на дах'))).not.toMatch(/accusative|locative/);

@@ -144,9 +144,10 @@ export const unchangedStem: Check = (typed, expected, context) => {
 /** An ending that other words take, but not this one: цу́кра, гово́руть. */
 export const foreignEnding: Check = (typed, expected, context) => {
   const [analysis] = expected.analyses;
-  if (!analysis || typed.analyses.length > 0 || isGuessed(analysis)) return undefined;
+  if (!analysis || isGuessed(analysis)) return undefined;
   const { forms, lemma, stressed } = analysis.lexeme;
-  if (isNoun(analysis) && forms.length === 0) {
+  // With an ending it may happen to spell a form of another word: у ме́трі.
+  if (isNoun(analysis) && forms.length === 0 && !typed.analyses.some(isHeadword)) {
     const stems = [lemma, lemma.slice(0, -1)];
     const hasEnding = cutsOf(typed.key, analysis).some(
       cut => cut.ending && stems.includes(cut.stem),
@@ -154,6 +155,7 @@ export const foreignEnding: Check = (typed, expected, context) => {
     const text = `${stressed} is one of the few nouns that never change their ending.`;
     return hasEnding ? mistake('case', say(text)) : undefined;
   }
+  if (typed.analyses.length > 0) return undefined;
   const isPlain = isHeadword(analysis) && (analysis.case ?? 'nom') === 'nom';
   // No ending starts with а or у after a vowel: зна́у is a slip of the letter.
   const isRegular = findRegularCut(typed.key, analysis) && !/[аеиіоуюя][ау]$/.test(typed.key);
