@@ -175,12 +175,19 @@ test.each([
   expect(wrong).toEqual([]);
 });
 
-test.each(['', '  ', '?!', '(*', '🙂', 'qqq', 'constructor', 'hasOwnProperty', 'ж'.repeat(100_000)])(
-  'nonsense %# finds nothing',
-  query => {
-    expect(search(query)).toEqual([]);
-  },
-);
+test.each([
+  '',
+  '  ',
+  '?!',
+  '(*',
+  '🙂',
+  'qqq',
+  'constructor',
+  'hasOwnProperty',
+  'ж'.repeat(100_000),
+])('nonsense %# finds nothing', query => {
+  expect(search(query)).toEqual([]);
+});
 
 test('any text can be searched for, and lists no word twice', () => {
   const text = fc.oneof(
