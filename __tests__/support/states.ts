@@ -3,6 +3,7 @@ import { answer, stepsOf } from './answers';
 import { buildReply, routeThrough } from './conversations';
 import { course } from './course';
 import { exerciseOn } from './inspect';
+import { takeTest } from './placement';
 import { daysAgo, xpOn } from './records';
 import { tourOf } from './tour';
 import { cardsWithOnlyDue, deckRecords, everyLessonDone, firstWords, wordOf } from './words';
@@ -120,6 +121,34 @@ async function inLessons(learner, look) {
     await page.getByText('Earned').waitFor();
   }
   await look('Lesson summary');
+}
+
+/** The placement test is for someone with units ahead of them, so it takes a new account. */
+async function asNewcomer(learner, look) {
+  const { page, press } = learner;
+  await learner.signUp();
+  await look('Home, for a newcomer');
+  await press('I already know some');
+  await page.getByRole('button', { name: 'Start the test' }).waitFor();
+  await look('Placement, introduction');
+  await press('Start the test');
+
+  const result = page.getByRole('button', { name: 'Stay where I am' });
+  const seen = new Set();
+  async function onScreen() {
+    await result.or(page.getByRole('button', { name: "I don't know" })).waitFor();
+    if (await result.isVisible()) return undefined;
+    const exercise = await exerciseOn(page);
+    const kind = kindOf({ exercise });
+    if (!seen.has(kind)) await look(`Placement, ${kind}`);
+    seen.add(kind);
+    return exercise;
+  }
+  await takeTest(learner, onScreen, 5);
+  await look('Placement, result');
+  await press(/^Start at unit/);
+  await page.getByRole('tab', { name: 'Course' }).click();
+  await look('Course Map, with units tested out');
 }
 
 /** What to look at on a screen of the tour, besides the screen as it opens. */
@@ -250,4 +279,10 @@ export async function throughEveryState(learner, look) {
     await FURTHER[name]?.(learner, look);
   }
   await inLessons(learner, look);
+
+  await learner.page.goto('/settings');
+  await learner.page.getByText('Everything is saved to your account.').waitFor();
+  await learner.press('Sign out');
+  await learner.page.getByText('I already have an account').waitFor();
+  await asNewcomer(learner, look);
 }
