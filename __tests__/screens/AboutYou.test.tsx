@@ -22,6 +22,8 @@ import { askServer, setOnline } from '../support/settings';
 const edited = useEditedCourse();
 usePhone(edited.settings);
 
+const OPENING_LESSON = lessonById(course().aboutYou[0].questions[0].lessonId);
+
 /** The name and the country are open. */
 const EARLY = lessonsBefore('nationality');
 const ONLY_CANADA = [...EARLY, KATE[0], KATE[2]];
@@ -55,13 +57,16 @@ async function aboutOnServer(account) {
 }
 
 test('before its lesson it says when it opens', async () => {
+  const { title, unitId } = OPENING_LESSON;
+  const unit = course().units.findIndex(({ id }) => id === unitId) + 1;
   await signInWith();
   await open();
-  expect(await screen.findByText(/opens after “My name is”, in unit 3/)).toBeOnTheScreen();
+  const where = `opens after “${title}”, in unit ${unit}.`;
+  expect(await screen.findByText(where, { exact: false })).toBeOnTheScreen();
 });
 
 test('the lesson that teaches introducing oneself invites the learner, the first time only', async () => {
-  const lesson = lessonById('my-name');
+  const lesson = OPENING_LESSON;
   await signInWith(lessonsBefore(lesson.id));
   await press(`Continue: ${lesson.title}`);
   await play(hands, lesson);

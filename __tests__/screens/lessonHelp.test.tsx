@@ -57,7 +57,8 @@ describe('a tapped word', () => {
       /(?<![\p{L}\p{M}'*-])([\p{sc=Cyrl}\u0301]{2,})\*\*([\p{sc=Cyrl}\u0301]+)\*\*\P{L}/u;
     const { card } = await goTo(({ card: it }) => it?.kind === 'pattern' && SPLIT.test(it.text));
     const [, stem, ending] = SPLIT.exec(card.text);
-    await tap(screen.getAllByText(ending)[0]);
+    const reads = (piece, text) => piece && within(piece).queryByText(text);
+    await tap(tappable().find((it, at, all) => reads(all[at - 1], stem) && reads(it, ending)));
     expect((await meaning()).getByText(new RegExp(`^${stem}${ending}$`, 'i'))).toBeOnTheScreen();
   });
 

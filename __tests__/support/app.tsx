@@ -32,6 +32,12 @@ export function usePhone(settings = () => ({}), { standin = false } = {}) {
     device.network.routeTo(backend.url);
     device.passkeys.use(createAuthenticator(backend.url));
   });
+  // Unmounting does not end the app's downloads, which would go on into the next test's phone.
+  afterEach(async () => {
+    device.network.routeTo(undefined);
+    device.files.cancelDownloads();
+    await device.settle();
+  });
 }
 
 export const launch = () => void render(<App />);

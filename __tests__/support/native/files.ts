@@ -2,12 +2,16 @@ import { Platform } from 'react-native';
 
 const contents = new Map<string, Buffer>();
 const keptOutOfBackups = new Set<string>();
+const downloads = new Set<{ cancel(): void }>();
 
 const ROOMY = 1e10;
 const usedBytes = () => [...contents.values()].reduce((sum, { length }) => sum + length, 0);
 
-const pathsAt = (path: string) =>
-  [...contents.keys()].filter(file => file === path || file.startsWith(`${path}/`));
+function pathsAt(path: string): string[] {
+  if (contents.has(path)) return [path];
+  const folder = `${path}/`;
+  return [...contents.keys()].filter(file => file.startsWith(folder));
+}
 
 /** Like the library, it writes whatever arrives, whatever the status, and leaves it there on failure. */
 function download(path: string, method: string, url: string) {
@@ -20,7 +24,11 @@ function download(path: string, method: string, url: string) {
     contents.set(path, body);
     return { info: () => ({ status: response.status }) };
   });
-  return Object.assign(task, { cancel: () => cancellation.abort() });
+  const running = Object.assign(task, { cancel: () => cancellation.abort() });
+  const forget = () => downloads.delete(running);
+  downloads.add(running);
+  task.then(forget, forget);
+  return running;
 }
 
 export const blobUtil = {
@@ -60,6 +68,7 @@ export const files = {
   keptOutOfBackups,
   /** In bytes. */
   capacity: ROOMY,
+  cancelDownloads: () => downloads.forEach(running => running.cancel()),
   reset() {
     files.capacity = ROOMY;
     contents.clear();
