@@ -1,0 +1,4 @@
+title: can-i-help
+situation: To come.
+steps:
+  - words: [volonter, volonterka, orhanizatsiia, sklad, sortuvaty, sitka, plesty, material, nozhytsi, strichka]
