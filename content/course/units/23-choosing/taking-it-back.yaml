@@ -1,0 +1,4 @@
+title: taking-it-back
+situation: To be written.
+steps:
+  - words: [chek, obminiaty, povertaty, kasyrka, skarha, zvernutysia, zamist, harantiia, vidmovytysia, hirshyi]
