@@ -1,0 +1,5 @@
+title: getting-fit
+situation: Keeping well.
+steps:
+  - words: [sportzal, trener, trenuvannia, trenuvatysia, vazhlyvo]
+  - words: [plavannia, bih, yoha, diieta, skhudnuty]

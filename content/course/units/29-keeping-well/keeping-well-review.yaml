@@ -1,0 +1,4 @@
+title: Review
+situation: Keeping well.
+review: true
+steps: []

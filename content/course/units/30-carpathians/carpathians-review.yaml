@@ -1,0 +1,4 @@
+title: Review
+situation: A trip to the Carpathians.
+review: true
+steps: []
