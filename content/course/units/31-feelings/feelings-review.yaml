@@ -1,0 +1,4 @@
+title: feelings-review
+situation: To come.
+review: true
+steps: []

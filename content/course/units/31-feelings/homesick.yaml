@@ -1,0 +1,4 @@
+title: homesick
+situation: To come.
+steps:
+  - words: [psykholoh, zvyknuty, pidtrymka, doviriaty, povaha, typovyi, kultura, tak-sobi]

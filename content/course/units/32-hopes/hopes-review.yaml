@@ -1,0 +1,4 @@
+title: hopes-review
+situation: To come.
+review: true
+steps: []

@@ -1,0 +1,4 @@
+title: would-you-mind
+situation: To come.
+steps:
+  - words: [porekomenduvaty, skorystatysia, vykorystaty, zminiuvaty, pozychyty, khotitysia, bud-yakyi, rannii, piznii]
