@@ -1,0 +1,4 @@
+title: an-evening-out
+situation: To come.
+steps:
+  - words: [kontsert, vystava, spodobatysia, veselo, nudno, zal, aktor, odrazu]

@@ -1,0 +1,4 @@
+title: Review
+situation: To come.
+review: true
+steps: []

@@ -1,0 +1,4 @@
+title: reading-the-ads
+situation: To come.
+steps:
+  - words: [oholoshennia, orenduvaty, variant, okremyi, vitalnia, zatyshnyi, zruchnyi, umova, navproty, temno]
