@@ -100,7 +100,7 @@ bereh:
   pos: noun
   gender: m
   en: [bank (of a river), shore]
-  sg: бе́рег, бе́рега, бе́регу|бе́регові, бе́рег, бе́регом, бе́резі, бе́регу|бе́реже
+  sg: бе́рег, бе́рега, бе́регу|бе́регові, бе́рег, бе́регом, бе́резі, бе́регу
   pl: береги́, берегі́в, берега́м, береги́, берега́ми, берега́х, береги́
   example: Я живу́ на лі́вому бе́резі. = I live on the left bank.
 perekhid:
@@ -306,7 +306,7 @@ zaikhaty:
   past: заї́хав, заї́хала, заї́хало, заї́хали
   imperative: заї́дь, заї́дьмо, заї́дьте
   example: Тре́ба заї́хати в магази́н. = We need to call in at the shop.
-  note: Заї́хати по ко́гось is to pick someone up.
+  note: Заї́хати по кого́сь is to pick someone up.
 pryvezty:
   uk: привезти́
   pos: verb
@@ -432,7 +432,7 @@ mapa:
   gender: f
   en: [map]
   sg: ма́па, ма́пи, ма́пі, ма́пу, ма́пою, ма́пі, ма́по
-  pl: ма́пи, ма́п, ма́пам, ма́пи, ма́пами, ма́пах, ма́пи
+  pl: ма́пи, мап, ма́пам, ма́пи, ма́пами, ма́пах, ма́пи
   example: Покажі́ть на ма́пі, будь ла́ска. = Show me on the map, please.
   note: The same as ка́рта, but never a playing card.
 benzyn:

@@ -14,7 +14,7 @@ fakh:
   pos: noun
   gender: m
   en: [profession, field (of training)]
-  sg: фах, фа́ху, фа́ху|фа́хові, фах, фа́хом, фа́ху|фа́сі, фа́ху
+  sg: фах, фа́ху, фа́ху|фа́хові, фах, фа́хом, фа́ху|фа́хові, фа́ху
   example: Хто ви за фа́хом? = What are you by profession?
   note: What you trained for, whatever job you have now.
 osvita:
@@ -87,7 +87,7 @@ vchyty:
   twins: [учи́ти]
   en: [to learn, to teach]
   present: вчу, вчиш, вчить, вчимо́, вчите́, вчать
-  past: вчи́в, вчи́ла, вчи́ло, вчи́ли
+  past: вчив, вчи́ла, вчи́ло, вчи́ли
   imperative: вчи, вчі́мо, вчіть
   example: Я вчу нові́ слова́. = I am learning new words.
   note: With a thing it is "to learn", and with a person "to teach".
@@ -105,7 +105,7 @@ fakhivets:
   gender: m
   animate: true
   en: [specialist, professional]
-  sg: фахіве́ць, фахівця́, фахівце́ві|фахівцю́, фахівця́, фахівце́м, фахівце́ві|фахівці́|фахівцю́, фахі́вцю
+  sg: фахіве́ць, фахівця́, фахівце́ві|фахівцю́, фахівця́, фахівце́м, фахівце́ві|фахівці́|фахівцю́, фахівцю́
   pl: фахівці́, фахівці́в, фахівця́м, фахівці́в, фахівця́ми, фахівця́х, фахівці́
   example: Вона́ шука́є хоро́шого фахівця́. = She is looking for a good specialist.
 firma:
@@ -114,7 +114,7 @@ firma:
   gender: f
   en: [firm, company]
   sg: фі́рма, фі́рми, фі́рмі, фі́рму, фі́рмою, фі́рмі, фі́рмо
-  pl: фі́рми, фі́рм, фі́рмам, фі́рми, фі́рмами, фі́рмах, фі́рми
+  pl: фі́рми, фірм, фі́рмам, фі́рми, фі́рмами, фі́рмах, фі́рми
   example: Це мале́нька фі́рма. = It is a small firm.
 korystuvatysia:
   uk: користува́тися
@@ -134,7 +134,7 @@ vmity:
   twins: [умі́ти]
   en: [to know how to, can]
   present: вмі́ю, вмі́єш, вмі́є, вмі́ємо, вмі́єте, вмі́ють
-  past: вмі́в, вмі́ла, вмі́ло, вмі́ли
+  past: вмів, вмі́ла, вмі́ло, вмі́ли
   example: Я вмі́ю води́ти маши́ну. = I can drive.
   note: For a skill. Могти́ is for what is possible or allowed.
 riven:
@@ -161,7 +161,7 @@ nadislaty:
   aspect: perfective
   governs: [acc, dat]
   en: [to send]
-  future: надішлю́, наді́шлеш, наді́шле, наді́шлемо, наді́шлете, наді́шлють
+  future: надішлю́, надішле́ш, надішле́, надішлемо́, надішлете́, надішлю́ть
   past: надісла́в, надісла́ла, надісла́ло, надісла́ли
   imperative: надішли́, надішлі́мо, надішлі́ть
   example: Надішлі́ть мені́ адре́су. = Send me the address.
@@ -421,7 +421,7 @@ tema:
   gender: f
   en: [topic, subject]
   sg: те́ма, те́ми, те́мі, те́му, те́мою, те́мі, те́мо
-  pl: те́ми, те́м, те́мам, те́ми, те́мами, те́мах, те́ми
+  pl: те́ми, тем, те́мам, те́ми, те́мами, те́мах, те́ми
   example: Це ціка́ва те́ма. = That is an interesting topic.
 ispyt:
   uk: і́спит

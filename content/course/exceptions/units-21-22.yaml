@@ -1,0 +1,5 @@
+зупи́нишся: Зупини́тися moves its stress to the stem after the я form, as зупини́ти does; one table keeps it on the ending.
+зупи́ниться: Зупини́тися moves its stress to the stem after the я form, as зупини́ти does; one table keeps it on the ending.
+зупи́нимося: Зупини́тися moves its stress to the stem after the я form, as зупини́ти does; one table keeps it on the ending.
+зупи́няться: Зупини́тися moves its stress to the stem after the я form, as зупини́ти does; one table keeps it on the ending.
+поліце́йський: The official and everyday word for a police officer, which the spelling dictionary lacks.
