@@ -156,9 +156,9 @@ znadobytysia:
   aspect: perfective
   governs: [dat]
   en: [to be needed, to come in useful]
-  future: знадоблю́ся, знадо́бишся, знадо́биться, знадо́бимося, знадо́битеся, знадо́бляться
+  future: знадоблю́ся, знадоби́шся, знадоби́ться, знадобимо́ся, знадобите́ся, знадобля́ться
   past: знадоби́вся, знадоби́лася, знадоби́лося, знадоби́лися
-  example: Тобі́ знадо́биться те́плий светр. = You will need a warm sweater.
+  example: Тобі́ знадоби́ться те́плий светр. = You will need a warm sweater.
   note: As with подо́батися, the thing is the subject and the person is in the dative.
 khostel:
   uk: хо́стел
@@ -343,7 +343,7 @@ vohon:
   pos: noun
   gender: m
   en: [fire]
-  sg: вого́нь, вогню́, вогню́|вогне́ві, вого́нь, вогне́м, вогні́, во́гню
+  sg: вого́нь, вогню́, вогню́|вогне́ві, вого́нь, вогне́м, вогні́, вогню́
   pl: вогні́, вогні́в, вогня́м, вогні́, вогня́ми, вогня́х, вогні́
   example: Ми сиді́ли бі́ля вогню́. = We sat by the fire.
 komakha:
