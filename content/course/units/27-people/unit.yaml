@@ -8,3 +8,4 @@ lessons:
   - at-the-hairdressers
   - people-i-admire
   - a-date-for-taras
+  - people-review

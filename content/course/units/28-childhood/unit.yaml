@@ -8,3 +8,4 @@ lessons:
   - nobody-knew
   - the-old-album
   - winters-in-canada
+  - childhood-review
