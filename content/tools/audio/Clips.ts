@@ -1,9 +1,10 @@
+import type { Level } from '../../../src/utils/course/common';
 import { digest } from '../files';
 import type { Field } from '../source/Field';
 import { ENGLISH_VOICE, toSpokenEnglish } from './english';
 import { FOCUS, removeFocus } from './focus';
 import type { Recording } from './recordings';
-import { type Format, FORMATS, PACE, RISE } from './settings';
+import { BRISK, CUE_FORMAT, type Format, FORMATS, LEAN_FORMATS, PACE, RISE } from './settings';
 import { type Speech, toIntoned, toSpoken, type Voice } from './speech';
 
 export interface Utterance {
@@ -22,17 +23,25 @@ export interface Clip {
   field: Field;
   utterances: Utterance[];
   format: Format;
+  /** It is spoken at nearly natural speed. */
+  isBrisk?: boolean;
   /** How long a `silence` lasts. It has no utterances. */
   silentSec?: number;
+}
+
+/** Percent of the voice's natural speed. */
+export function rateOf({ kind, isBrisk }: Clip, voice: Voice): number {
+  if (kind === 'episode') return isBrisk ? BRISK.episodeRates[voice] : PACE.episodeRate;
+  return isBrisk ? BRISK.rates[voice] : PACE.rate;
 }
 
 /** A word on its own that starts with a voiceless consonant: his парк sounds like "хварк". */
 const BLURRED_BY_ANATOL = /^[кпстфхцчшщ]\S*$/i;
 
 /** The widest band that any of the voices has. */
-function formatOf(utterances: Utterance[]): Format {
-  if (utterances.some(({ recording }) => recording)) return FORMATS.recorded;
-  return utterances.some(({ voice }) => voice === 'natalia') ? FORMATS.wide : FORMATS.narrow;
+function bandOf(utterances: Utterance[]): keyof typeof FORMATS {
+  if (utterances.some(({ recording }) => recording)) return 'recorded';
+  return utterances.some(({ voice }) => voice === 'natalia') ? 'wide' : 'narrow';
 }
 
 function identify({ text, voice, recording }: Utterance): string {
@@ -45,6 +54,7 @@ export class Clips {
   private readonly byKey = new Map<string, Clip>();
   private readonly recordings: Map<string, Recording>;
   private readonly played = new Set<Recording>();
+  private isBrisk = false;
 
   constructor(recordings: Recording[]) {
     this.recordings = new Map(recordings.map(each => [`${each.voice} ${each.text}`, each]));
@@ -67,6 +77,15 @@ export class Clips {
     const spoken = toSpoken(text);
     const isRecorded = this.recordings.has(`anatol ${spoken}`);
     return BLURRED_BY_ANATOL.test(spoken) && !isRecorded ? 'natalia' : 'anatol';
+  }
+
+  /** The Ukrainian that `read` adds is spoken at the pace of that level. Any other is at A1's. */
+  atLevel<Result>(level: Level | undefined, read: () => Result): Result {
+    const before = this.isBrisk;
+    this.isBrisk = level !== undefined && level !== 'A1';
+    const result = read();
+    this.isBrisk = before;
+    return result;
   }
 
   add(field: Field, speech: Speech): string {
@@ -98,10 +117,12 @@ export class Clips {
   }
 
   private register(kind: Clip['kind'], field: Field, utterances: Utterance[]): Clip {
-    const format = formatOf(utterances);
-    const settings = JSON.stringify({ ...PACE, ...format });
+    const { isBrisk } = this;
+    const format =
+      kind === 'cue' ? CUE_FORMAT : (isBrisk ? LEAN_FORMATS : FORMATS)[bandOf(utterances)];
+    const settings = JSON.stringify({ ...PACE, ...(isBrisk && BRISK), ...format });
     const key = `${digest(settings, kind, ...utterances.map(identify))}.mp3`;
-    const clip = this.byKey.get(key) ?? { key, kind, field, utterances, format };
+    const clip = this.byKey.get(key) ?? { key, kind, field, utterances, format, isBrisk };
     this.byKey.set(key, clip);
     return clip;
   }

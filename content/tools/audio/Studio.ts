@@ -2,12 +2,12 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import type { Clip, Utterance } from './Clips';
+import { type Clip, rateOf, type Utterance } from './Clips';
 import { ENGLISH_VOICE } from './english';
 import { decodeSound, encodeMp3 } from './ffmpeg';
 import { sayInEnglish } from './piper';
 import { joinWithPauses, type Samples, trimAndLevel } from './samples';
-import { PACE } from './settings';
+import { BRISK, PACE } from './settings';
 import { splitSentences } from './speech';
 import { Synthesizer } from './Synthesizer';
 
@@ -20,19 +20,20 @@ export class Studio {
   /** `english` is every English line that will be asked for. */
   constructor(private readonly english: string[] = []) {}
 
-  async render({ kind, utterances, format, silentSec }: Clip): Promise<Buffer> {
+  async render(clip: Clip): Promise<Buffer> {
+    const { utterances, format, silentSec } = clip;
     const { sampleRate } = format;
     if (silentSec) return encodeMp3(new Float32Array(silentSec * sampleRate), format);
-    const rate = kind === 'episode' ? PACE.episodeRate : PACE.rate;
     const lines: Samples[] = [];
     for (const utterance of utterances) {
       const sentences: Samples[] = [];
-      for (const file of await this.utter(utterance, rate)) {
+      for (const file of await this.utter(utterance, clip)) {
         sentences.push(trimAndLevel(await decodeSound(file, sampleRate), sampleRate));
       }
       lines.push(joinWithPauses(sentences, PACE.sentencePauseSec, sampleRate));
     }
-    return encodeMp3(joinWithPauses(lines, PACE.episodePauseSec, sampleRate), format);
+    const { episodePauseSec } = clip.isBrisk ? BRISK : PACE;
+    return encodeMp3(joinWithPauses(lines, episodePauseSec, sampleRate), format);
   }
 
   close(): void {
@@ -40,7 +41,7 @@ export class Studio {
     rmSync(this.dir, { recursive: true, force: true });
   }
 
-  private async utter({ text, voice, recording }: Utterance, rate: number): Promise<string[]> {
+  private async utter({ text, voice, recording }: Utterance, clip: Clip): Promise<string[]> {
     if (recording) return [recording.file];
     if (voice === ENGLISH_VOICE) {
       const files = await (this.englishFiles ??= sayInEnglish(this.english, this.dir));
@@ -50,7 +51,7 @@ export class Studio {
     this.synthesizer ??= new Synthesizer();
     const files: string[] = [];
     for (const sentence of splitSentences(text)) {
-      files.push((await this.synthesizer.say(sentence, voice, rate)).file);
+      files.push((await this.synthesizer.say(sentence, voice, rateOf(clip, voice))).file);
     }
     return files;
   }

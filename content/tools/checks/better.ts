@@ -6,7 +6,7 @@ import type { Finding } from '../findings';
 /** What a right verdict would correct must not be what the course itself says. */
 export const checkWordings = ({ passages, pack }: CompiledCourse): Finding[] =>
   passages
-    .filter(({ isSpoken }) => isSpoken)
+    .filter(({ isModel }) => isModel)
     .flatMap(({ field, text }) =>
       findWordings(text, pack.better).map(({ note }) => ({
         ...field.place(),

@@ -53,7 +53,7 @@ export function checkCourse(
   const { findings: miswritten, running } = checkOrthography(course);
   const unlisted = running.filter(({ word }) => vocabulary.containing(word).length === 0);
   const compared = reference && checkReference(lexicon.entries, unlisted, reference);
-  const inOrder = [...outlines, ...course.conversationOutlines].sort(
+  const inOrder = [...outlines, ...course.unitEndOutlines].sort(
     (a, b) => a.unitOrder - b.unitOrder,
   );
   const figures = measureTeaching(course);

@@ -116,7 +116,7 @@ export function checkEuphony({ passages, lexicon, outlines }: CompiledCourse): F
       .map(({ uk }) => uk),
   );
   return passages
-    .filter(({ isSpoken, field }) => isSpoken && !spared.has(field.place().file))
+    .filter(({ isModel, field }) => isModel && !spared.has(field.place().file))
     .filter(({ text, field }) => !(field.name === 'example' && examples.has(text)))
     .flatMap(passage =>
       passage.text.split(/(?<=[.!?…])\s+/).flatMap(each => checkSentence(each, passage, lexicon)),

@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { type Phrase, webUrlSchema } from '../../../src/utils/course/common';
+import { type Phrase, webUrlSchema, type Written } from '../../../src/utils/course/common';
 import { hasCyrillic } from '../../../src/utils/text/script';
 import type { Clips } from '../audio/Clips';
 import { findMarkedWords, FOCUS } from '../audio/focus';
@@ -19,8 +19,8 @@ export interface Passage {
   language: 'uk' | 'en';
   /** A foreseen mistake or a piece of a word, which need not be spelled or stressed as a word is. */
   isRough?: boolean;
-  /** A line that the course shows and says, unlike a further answer or a wrong option. */
-  isSpoken?: boolean;
+  /** A line that the course gives as a model, unlike a further answer or a wrong option. */
+  isModel?: boolean;
 }
 
 /** A claim that the learner has met `text` in a lesson. */
@@ -89,17 +89,22 @@ export class Compilation {
       field.report(`"${text}" has no Ukrainian in it. Write the Ukrainian first, in Cyrillic.`);
       return '';
     }
+    this.passages.push({ field, text, language: 'uk', isModel: true });
+    return this.clips.add(field, this.readAloud(field, { text, voice }));
+  }
+
+  /** Reports what a voice could not say, and adds the words that the field asks about. */
+  readAloud(field: Field, { text, voice }: Speech): Speech {
     const [symbol] = UNSPEAKABLE.exec(text) ?? [];
     if (symbol) {
       field.report(`"${symbol}" cannot be read aloud. Write plain words, and spell numbers out.`);
     }
-    this.passages.push({ field, text, language: 'uk', isSpoken: true });
     const speech = { text, voice, focus: field.focus };
     const rising = speech.focus.length > 0 ? findMarkedWords(toIntoned(speech)) : [];
     if (speech.focus.some(word => !rising.includes(word))) {
       field.report(`Put "${FOCUS}" before one word of a question, and nowhere else.`);
     }
-    return this.clips.add(field, speech);
+    return speech;
   }
 
   /** Syllables or a letter's name, which need not be words. Returns the key of their clip. */
@@ -132,12 +137,24 @@ export class Compilation {
   /** `Ukrainian = English`. */
   phrase(field: Field, line = field.text(), usualVoice?: Voice): Phrase {
     const { text, voice } = splitVoice(line, usualVoice);
-    const [, uk = '', en = ''] = /^(.+?)\s+=\s+(.+)$/s.exec(text) ?? [];
-    if (line && !uk) field.reportShape('Write a phrase as "Ukrainian = English".');
-    return { uk, en: this.prose(field, en), audioKey: this.speak(field, { text: uk, voice }) };
+    const { uk, en } = this.split(field, text);
+    return { uk, en, audioKey: this.speak(field, { text: uk, voice }) };
+  }
+
+  /** `Ukrainian = English`, with no clip. */
+  written(field: Field, line = field.text()): Written {
+    const { uk, en } = this.split(field, line);
+    this.passages.push({ field, text: uk, language: 'uk', isModel: true });
+    return { uk, en };
   }
 
   phrases(fields: Field[]): Phrase[] {
     return fields.map(field => this.phrase(field));
+  }
+
+  private split(field: Field, line: string): Written {
+    const [, uk = '', en = ''] = /^(.+?)\s+=\s+(.+)$/s.exec(line) ?? [];
+    if (line && !uk) field.reportShape('Write a phrase as "Ukrainian = English".');
+    return { uk, en: this.prose(field, en) };
   }
 }

@@ -15,6 +15,8 @@ export type IdKind =
   | 'known'
   | 'grammar'
   | 'guide'
+  | 'story'
+  | 'level'
   | 'culture'
   | 'season'
   | 'podcast'

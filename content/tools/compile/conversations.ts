@@ -8,7 +8,7 @@ import type { Field } from '../source/Field';
 import { cutIntoTiles, type StartsProper, tidyReadings } from '../text/readings';
 import type { Compilation } from './Compilation';
 import { readLine } from './dialogue';
-import type { LessonOutline, Use } from './outline';
+import { outlineAfter, type Use } from './outline';
 import { readSides, readTranslation } from './questions';
 import { shuffleTiles } from './shuffle';
 import { type ReadReply, type ReadTurn, verifyTurns } from './turns';
@@ -84,16 +84,18 @@ function readConversation(path: string, units: Unit[], course: Compilation, lexi
   const id = basename(path, '.yaml');
   course.ids.declare('conversation', id, root);
   const unitId = course.ids.refer('unit', root.get('unit'));
-  const opening = readLine(root.get('opening'), course, lexicon);
-
-  const turns = root
-    .get('turns')
-    .entries()
-    .map(([key, list]) => ({
-      id: key.token(),
-      key,
-      replies: list.items().map(field => readReply(field, course, lexicon)),
-    }));
+  const level = units.find(unit => unit.id === unitId)?.level;
+  const { opening, turns } = course.clips.atLevel(level, () => ({
+    opening: readLine(root.get('opening'), course, lexicon),
+    turns: root
+      .get('turns')
+      .entries()
+      .map(([key, list]) => ({
+        id: key.token(),
+        key,
+        replies: list.items().map(field => readReply(field, course, lexicon)),
+      })),
+  }));
   if (!course.source.damaged.has(path)) verifyTurns(root.get('turns'), turns, lexicon.swaps);
 
   const conversation: Conversation = {
@@ -109,15 +111,7 @@ function readConversation(path: string, units: Unit[], course: Compilation, lexi
     { field: opening.field, text: opening.line.uk, as: 'phrases' },
     ...turns.flatMap(({ replies }) => replies.flatMap(usesOf)),
   ];
-  const outline: LessonOutline = {
-    id,
-    // A unit that does not exist has its own finding. Counting it as the last spares the editor more.
-    unitOrder: units.find(unit => unit.id === unitId)?.order ?? units.length,
-    field: root,
-    steps: [{ kind: 'dialogue', uses }],
-    isWhole: true,
-  };
-  return { conversation, outline };
+  return { conversation, outline: outlineAfter(conversation, root, uses, units) };
 }
 
 /** The conversations in the order of their units, and the Ukrainian that each expects to be known. */

@@ -24,12 +24,14 @@ import { readGrammar } from './grammar';
 import { readGuides } from './guides';
 import { listCues } from './handsFree';
 import type { Ids } from './Ids';
+import { readLevels } from './levels';
 import { addFormerWords } from './movedWords';
 import type { LessonOutline } from './outline';
 import { Patterns } from './Patterns';
 import { readPhrasebook } from './phrasebook';
 import { readPodcasts } from './podcasts';
 import type { StatedRules } from './rules';
+import { readStories } from './stories';
 import { readUnits } from './units';
 import { linkWords } from './words';
 
@@ -48,8 +50,8 @@ export interface CompiledCourse {
   /** The words that Explain knows, and that no lesson may use. */
   untaught: LexiconEntry[];
   outlines: LessonOutline[];
-  /** What each conversation needs taught by the end of its unit. */
-  conversationOutlines: LessonOutline[];
+  /** What each conversation and story needs taught by the end of its unit. */
+  unitEndOutlines: LessonOutline[];
   passages: Passage[];
   recalls: Recall[];
   statedRules: StatedRules[];
@@ -96,11 +98,13 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     lexicon,
   );
   const { conversations, conversationOutlines } = readConversations(units, course, lexicon);
+  const { stories, storyOutlines } = readStories(units, course);
   const pack: ContentPack = {
     format: PACK_FORMAT,
     version: 1,
     publishedAt: now.toISOString(),
     units,
+    levels: readLevels(units, course),
     lessons,
     words,
     names: unlisted,
@@ -109,6 +113,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     conversations,
     grammar: readGrammar(lessons, course, lexicon, patterns),
     guides: readGuides(course),
+    stories,
     culture: [...readNotes(course), ...readSeasons(now.getUTCFullYear(), course, lexicon)],
     aboutYou: topics,
     podcasts: readPodcasts(course, lexicon),
@@ -146,7 +151,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     lexicon,
     untaught,
     outlines,
-    conversationOutlines,
+    unitEndOutlines: [...conversationOutlines, ...storyOutlines],
     passages: course.passages,
     recalls: course.recalls,
     statedRules: course.statedRules,

@@ -1,17 +1,8 @@
-import type { Phrase } from '../../../src/utils/course/common';
 import type { Guide } from '../../../src/utils/course/library';
-import type { Field } from '../source/Field';
 import { readArticles } from './articles';
 import type { Compilation } from './Compilation';
 
 const LAST = 1000;
-
-/** `Ukrainian = English`, to be read and not heard. */
-function readByHand(line: Field, course: Compilation): Pick<Phrase, 'uk' | 'en'> {
-  const [uk = '', en = ''] = line.text().split(/\s+=\s+/);
-  if (uk && !en) line.reportShape('Write a phrase as "Ukrainian = English".');
-  return { uk: course.ukrainian(line, uk), en: course.prose(line, en) };
-}
 
 export function readGuides(course: Compilation): Guide[] {
   const keys = ['order', 'body', 'handwriting', 'excerpt', 'source', 'links'];
@@ -28,7 +19,7 @@ export function readGuides(course: Compilation): Guide[] {
       handwriting: root
         .optional('handwriting')
         ?.items()
-        .map(line => readByHand(line, course)),
+        .map(line => course.written(line)),
       excerpt: { ...course.phrase(root.get('excerpt')), source: course.prose(root.get('source')) },
       links: root.list('links').map(link => {
         const note = link.allow(['title', 'url', 'note']).optional('note');

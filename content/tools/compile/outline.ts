@@ -1,3 +1,4 @@
+import type { Unit } from '../../../src/utils/course/lesson';
 import type { Field } from '../source/Field';
 
 /** Ukrainian that a step expects the learner to read. */
@@ -26,3 +27,18 @@ export interface LessonOutline {
   /** None of it is missing because of a mistake that is reported already. */
   isWhole: boolean;
 }
+
+/** For a conversation or a story, which may use whatever is taught by the end of its unit. */
+export const outlineAfter = (
+  { id, unitId }: { id: string; unitId: string },
+  field: Field,
+  uses: Use[],
+  units: Unit[],
+): LessonOutline => ({
+  id,
+  // A unit that does not exist has its own finding. Counting it as the last spares the editor more.
+  unitOrder: units.find(unit => unit.id === unitId)?.order ?? units.length,
+  field,
+  steps: [{ kind: 'dialogue', uses }],
+  isWhole: true,
+});

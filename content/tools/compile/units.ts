@@ -1,10 +1,10 @@
 import { basename } from 'node:path';
 
-import { levelSchema } from '../../../src/utils/course/common';
 import type { Lesson, Unit } from '../../../src/utils/course/lesson';
 import type { Lexicon } from '../lexicon/Lexicon';
 import type { Compilation } from './Compilation';
 import { readLesson } from './lessons';
+import { readLevel } from './levels';
 import { readMotif } from './motifs';
 import type { LessonOutline } from './outline';
 
@@ -33,6 +33,7 @@ function readUnit({ folder, id, order }: UnitFolder, course: Compilation, lexico
     .yaml(`${folder}/unit.yaml`)
     .allow(['title', 'summary', 'level', 'lessons']);
   course.ids.declare('unit', id, root);
+  const level = readLevel(root);
 
   const listed = new Set<string>();
   const lessons: Lesson[] = [];
@@ -44,9 +45,9 @@ function readUnit({ folder, id, order }: UnitFolder, course: Compilation, lexico
       field.report(`The lesson "${lessonId}" is listed twice. Remove one.`);
     } else if (course.source.has(path)) {
       const place = { id: lessonId, unitId: id, order: lessons.length + 1 };
-      const { lesson, outline } = readLesson(path, place, course, lexicon, {
-        teachesReading: order === 1,
-      });
+      const { lesson, outline } = course.clips.atLevel(level, () =>
+        readLesson(path, place, course, lexicon, { teachesReading: order === 1 }),
+      );
       lessons.push(lesson);
       outlines.push({ ...outline, unitOrder: order });
     } else {
@@ -61,7 +62,7 @@ function readUnit({ folder, id, order }: UnitFolder, course: Compilation, lexico
     order,
     title: course.prose(root.get('title')),
     summary: course.prose(root.get('summary')),
-    level: root.optional('level')?.oneOf(levelSchema.options) ?? 'A1',
+    level,
     motif: readMotif(id, root, course.source),
     lessonIds: lessons.map(lesson => lesson.id),
   };

@@ -1,3 +1,6 @@
+import { basename } from 'node:path';
+
+import type { Level } from '../../../src/utils/course/common';
 import {
   CASES,
   GENDERS,
@@ -9,6 +12,7 @@ import {
 import { countSyllables, removeStress } from '../../../src/utils/text/script';
 import type { Compilation } from '../compile/Compilation';
 import type { IdKind } from '../compile/Ids';
+import { levelOfFolder } from '../compile/levels';
 import type { Field } from '../source/Field';
 import { findTokens } from '../text/tokens';
 import { declineAdjective } from './adjectives';
@@ -92,7 +96,7 @@ function readEntry(id: string, field: Field, pos: PartOfSpeech, course: Compilat
 const pronounceable = ({ stressed, twins = [] }: Lexeme): string =>
   [stressed, ...twins].find(spelling => countSyllables(spelling) > 0) ?? stressed;
 
-function readWord(id: string, field: Field, course: Compilation): WordEntry {
+function readWord(id: string, field: Field, course: Compilation, level?: Level): WordEntry {
   const pos = field.get('pos').oneOf(PARTS_OF_SPEECH);
   const heard = field.optional('heard');
   field.allow([...new Set([...COMMON_KEYS, ...tableKeysOf(pos)])]);
@@ -106,7 +110,9 @@ function readWord(id: string, field: Field, course: Compilation): WordEntry {
       text,
       voice: course.clips.voiceForHeadword(text),
     }),
-    examples: course.phrases([field.get('example'), ...field.list('moreExamples')]),
+    examples: course.clips.atLevel(level, () =>
+      course.phrases([field.get('example'), ...field.list('moreExamples')]),
+    ),
     note: note && course.prose(note),
   };
   return { ...entry, lexeme };
@@ -151,8 +157,12 @@ function readFiles<T extends LexiconEntry>(
   );
 }
 
+/** A file that is named after a unit's folder has its examples spoken at that unit's pace. */
 export const readWords = (course: Compilation): WordEntry[] =>
-  readFiles(course.source.yamlIn('lexicon'), 'word', readWord, course);
+  course.source.yamlIn('lexicon').flatMap(path => {
+    const level = levelOfFolder(basename(path, '.yaml'), course);
+    return readFiles([path], 'word', (id, field) => readWord(id, field, course, level), course);
+  });
 
 /** Words that Explain must know, though no lesson teaches them. Like names, they have no clip. */
 export const readUntaught = (path: string, kind: IdKind, course: Compilation): LexiconEntry[] =>

@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { Clip } from '../audio/Clips';
+import { type Clip, rateOf } from '../audio/Clips';
 import { decodeSound, encodeMp3 } from '../audio/ffmpeg';
 import { findRisingVowel, FOCUS, toStatement } from '../audio/focus';
 import { measurePitch } from '../audio/praat';
@@ -33,7 +33,7 @@ async function compare(
 
   /** A sentence as it stands in a clip, with its vowels timed from its start. */
   async function say(sentence: string) {
-    const { file: wav, vowels } = await synthesizer.say(sentence, voice, PACE.rate);
+    const { file: wav, vowels } = await synthesizer.say(sentence, voice, rateOf(clip, voice));
     const samples = await decodeSound(wav, sampleRate);
     const trimmedSec = findSound(samples, sampleRate).start / sampleRate;
     return { sound: trimAndLevel(samples, sampleRate), vowels, trimmedSec };

@@ -15,6 +15,10 @@ export const phraseSchema = z.object({
 });
 export type Phrase = z.infer<typeof phraseSchema>;
 
+/** Ukrainian and its meaning, to be read and not heard. */
+export const writtenSchema = phraseSchema.omit({ audioKey: true });
+export type Written = z.infer<typeof writtenSchema>;
+
 export const dialogueLineSchema = phraseSchema.extend({ speaker: textSchema });
 export type DialogueLine = z.infer<typeof dialogueLineSchema>;
 
@@ -26,3 +30,4 @@ export const motifSchema = z
 export type Motif = z.infer<typeof motifSchema>;
 
 export const levelSchema = z.enum(['A1', 'A2', 'B1']);
+export type Level = z.infer<typeof levelSchema>;

@@ -7,6 +7,7 @@ import {
   phraseSchema,
   textSchema,
   webUrlSchema,
+  writtenSchema,
 } from './common';
 import { goalSchema } from './goal';
 import { idSchema } from './id';
@@ -40,11 +41,18 @@ export const guideSchema = articleSchema.extend({
   /** Markdown, in which `[ка́ву](word:kava)` glosses a word. */
   body: textSchema,
   /** Phrases to show in handwriting, after the whole alphabet in it. */
-  handwriting: z.array(phraseSchema.omit({ audioKey: true })).optional(),
+  handwriting: z.array(writtenSchema).optional(),
   excerpt: phraseSchema.extend({ source: textSchema }),
   links: z.array(z.object({ title: textSchema, url: webUrlSchema, note: textSchema.optional() })),
 });
 export type Guide = z.infer<typeof guideSchema>;
+
+export const storySchema = articleSchema.extend({
+  /** Its words are all taught by the end of this unit. */
+  unitId: idSchema,
+  paragraphs: z.array(writtenSchema).min(1),
+});
+export type Story = z.infer<typeof storySchema>;
 
 const culturePageSchema = z.object({
   title: textSchema,
@@ -85,6 +93,8 @@ export const episodeSchema = z.object({
   /** Its number in the titles of the show's feed. */
   number: z.int().min(0).optional(),
   transcript: z.array(dialogueLineSchema),
+  /** The transcript of a long episode, whose lines have no clips of their own. */
+  script: z.array(writtenSchema.extend({ speaker: textSchema })).optional(),
 });
 export type Episode = z.infer<typeof episodeSchema>;
 

@@ -6,7 +6,14 @@ import { textSchema } from './common';
 import { conversationSchema } from './conversation';
 import { cuedPhraseSchema, silenceSchema } from './handsFree';
 import { lessonSchema, unitSchema } from './lesson';
-import { cultureItemSchema, grammarModuleSchema, guideSchema, podcastShowSchema } from './library';
+import { courseLevelSchema } from './level';
+import {
+  cultureItemSchema,
+  grammarModuleSchema,
+  guideSchema,
+  podcastShowSchema,
+  storySchema,
+} from './library';
 import { findBrokenLinks } from './links';
 import { numberItemSchema } from './numbers';
 import { situationSchema } from './phrasebook';
@@ -28,6 +35,7 @@ export const packShape = z.object({
   version: z.int().min(1),
   publishedAt: z.iso.datetime(),
   units: z.array(unitSchema).min(1),
+  levels: z.array(courseLevelSchema).default([]),
   /** In course order. */
   lessons: z.array(lessonSchema).min(1),
   words: z.array(wordSchema),
@@ -41,6 +49,8 @@ export const packShape = z.object({
   conversations: z.array(conversationSchema).default([]),
   grammar: z.array(grammarModuleSchema),
   guides: z.array(guideSchema),
+  /** In course order. */
+  stories: z.array(storySchema).default([]),
   culture: z.array(cultureItemSchema),
   podcasts: z.array(podcastShowSchema),
   /** What the review asks about. The compiler derives them from the lessons and the examples. */

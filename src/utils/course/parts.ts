@@ -5,7 +5,7 @@ import { clipsIn } from './clips';
 import type { Motif } from './common';
 import type { Conversation } from './conversation';
 import type { Lesson, Unit } from './lesson';
-import type { CultureItem } from './library';
+import type { CultureItem, Story } from './library';
 import { itemsOf } from './links';
 import type { ContentPack } from './pack';
 import type { Sentence } from './sentence';
@@ -29,8 +29,10 @@ export type ConversationOutline = Pick<Conversation, 'id' | 'unitId' | 'title' |
 export interface Outline {
   version: number;
   units: Unit[];
+  levels: ContentPack['levels'];
   lessons: LessonOutline[];
   conversations: ConversationOutline[];
+  stories: Omit<Story, 'paragraphs'>[];
   seasons: SeasonOutline[];
   seasonMotifs: Motif[];
   episodes: PlayableEpisode[];
@@ -43,8 +45,10 @@ export interface Outline {
 export const EMPTY_OUTLINE: Outline = {
   version: 0,
   units: [],
+  levels: [],
   lessons: [],
   conversations: [],
+  stories: [],
   seasons: [],
   seasonMotifs: [],
   episodes: [],
@@ -64,6 +68,7 @@ type OwnParts = Omit<
 interface NamedParts extends OwnParts {
   outline: Outline;
   lexicon: Lexicon;
+  stories: Story[];
   /** The key of every clip in the course. */
   clips: string[];
 }
@@ -85,6 +90,7 @@ export const EMPTY_PARTS: NamedParts = {
   clips: [],
   grammar: [],
   guides: [],
+  stories: [],
   culture: [],
   podcasts: [],
   cuedPhrases: [],
@@ -143,6 +149,7 @@ export function* splitPack(pack: ContentPack): Steps<CourseParts> {
     publishedAt,
     version,
     units,
+    levels,
     lessons,
     twins,
     better,
@@ -157,8 +164,10 @@ export function* splitPack(pack: ContentPack): Steps<CourseParts> {
     outline: {
       version,
       units,
+      levels,
       lessons: yield* lessonsOf(pack),
       conversations: conversations.map(({ informal, opening, turns, ...outline }) => outline),
+      stories: pack.stories.map(({ paragraphs, ...outline }) => outline),
       ...(yield* seasonsOf(pack)),
       episodes: pack.podcasts.flatMap(listEpisodes).filter(isPlayable),
       twins,
