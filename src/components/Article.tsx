@@ -12,14 +12,24 @@ interface Props {
   summary: string;
   /** Stands opposite the overline. */
   mark?: ReactNode;
+  /** For the top bar. */
+  actions?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A screen for reading, which opens as a chapter of a book does. */
-export function Article({ overline, title, summary, mark, footer, children }: Props): ReactElement {
+export function Article({
+  overline,
+  title,
+  summary,
+  mark,
+  actions,
+  footer,
+  children,
+}: Props): ReactElement {
   return (
-    <Screen header={<TopBar />} footer={footer}>
+    <Screen header={<TopBar>{actions}</TopBar>} footer={footer}>
       <Stack gap="lg">
         <Stack gap="xs">
           <Stack row wrap gap="sm" justify="space-between">

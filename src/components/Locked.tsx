@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+import { TopBar } from './TopBar';
 
 export function Locked({ what, message }: { what: string; message: string }): ReactElement {
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { StepHeading } from '../../components/exercise/StepHeading';
-import { Stack } from '../../components/Stack';
-import { Motif } from '../../components/stitch/Motif';
-import { Text } from '../../components/Text';
-import type { Motif as Rows } from '../../utils/course/common';
+import { StepHeading } from './exercise/StepHeading';
+import { Stack } from './Stack';
+import { Motif } from './stitch/Motif';
+import { Text } from './Text';
+import type { Motif as Rows } from '../utils/course/common';
 
 interface Props {
   picture: Rows;
@@ -12,7 +12,7 @@ interface Props {
   message: string;
 }
 
-export function Heading({ picture, title, message }: Props): ReactElement {
+export function PicturedHeading({ picture, title, message }: Props): ReactElement {
   return (
     <Stack gap="md" align="center">
       <Motif rows={picture} size={124} />

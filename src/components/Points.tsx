@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '../../components/Card';
-import { Icon, type Glyph } from '../../components/Icon';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Card } from './Card';
+import { Icon, type Glyph } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
 
 export type Point = [glyph: Glyph, text: string];
 

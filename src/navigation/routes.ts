@@ -25,6 +25,7 @@ export type LearnerParams = {
   Lesson: ById;
   /** With a unit, it tests into that one. */
   Placement: { unitId?: string } | undefined;
+  LevelCheck: ById;
   Progress: undefined;
   Settings: undefined;
   RecoveryKey: undefined;
@@ -58,6 +59,7 @@ export type LearnerParams = {
   Drill: ById;
   GuideList: undefined;
   ReadingGuide: ById;
+  Story: ById;
   CultureFeed: undefined;
   CultureNote: ById;
   CultureExperience: ById;

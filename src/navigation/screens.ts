@@ -38,6 +38,12 @@ export const LEARNER_ROUTES: Routes<LearnerParams> = {
     immersive: true,
     screen: lazyScreen(async () => (await import('../screens/Placement')).Placement),
   },
+  LevelCheck: {
+    path: 'check/:id',
+    title: 'Level check',
+    immersive: true,
+    screen: lazyScreen(async () => (await import('../screens/LevelCheck')).LevelCheck),
+  },
   WordDetail: {
     path: 'words/:id',
     title: 'Word',
@@ -131,6 +137,11 @@ export const LEARNER_ROUTES: Routes<LearnerParams> = {
     path: 'reading/:id',
     title: 'Reading guide',
     screen: lazyScreen(async () => (await import('../screens/Guides/Guide')).ReadingGuide),
+  },
+  Story: {
+    path: 'story/:id',
+    title: 'Story',
+    screen: lazyScreen(async () => (await import('../screens/Story')).Story),
   },
   CultureFeed: {
     path: 'culture',

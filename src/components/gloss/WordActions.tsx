@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { useSaveButton } from '../../components/words/useSaveButton';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { useSaveButton } from '../words/useSaveButton';
 import { useAppSelector } from '../../store/hooks';
 import { selectWordsById } from '../../store/words/selectors';
 import { useDictionary } from '../../store/words/useDictionary';
@@ -13,6 +14,7 @@ import type { Word } from '../../utils/course/word';
 import type { PlacedGloss } from '../../utils/gloss/lookUp';
 import { normalize } from '../../utils/grading/normalize';
 import { meaningOf } from '../../utils/words/describe';
+import type { GlossActions } from './context';
 
 interface Props {
   gloss: PlacedGloss;
@@ -34,7 +36,7 @@ function Buttons({ word, onOpen }: Pick<Props, 'onOpen'> & { word: Word }): Reac
 }
 
 /** Saves the word that was tapped. Where it could be either of two, each can be saved. */
-export function WordActions({ gloss, onOpen }: Props): ReactElement[] {
+function WordActions({ gloss, onOpen }: Props): ReactElement[] {
   const lexicon = useLexicon();
   const dictionary = useDictionary();
   const byId = useAppSelector(state => lexicon && selectWordsById(state, lexicon));
@@ -50,3 +52,15 @@ export function WordActions({ gloss, onOpen }: Props): ReactElement[] {
     </Stack>
   ));
 }
+
+function WithLookUp({ gloss }: Pick<Props, 'gloss'>): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <WordActions gloss={gloss} onOpen={({ id }) => navigation.navigate('WordDetail', { id })} />
+  );
+}
+
+export const actionsInBubble: GlossActions = gloss => <WithLookUp gloss={gloss} />;
+
+/** The sheet has no "Look up", since it would stay open over the word's own screen. */
+export const actionsInSheet: GlossActions = gloss => <WordActions gloss={gloss} />;

@@ -8,7 +8,7 @@ import { usePart } from '../../store/course/usePart';
 import { useAppSelector } from '../../store/hooks';
 import { scriptOf } from '../../utils/conversation/script';
 import type { Setting } from './Briefing';
-import { Locked } from './Locked';
+import { Locked } from '../../components/Locked';
 import { Rehearsal } from './Rehearsal';
 
 /** Holds on to the conversation that it opened, whatever pack arrives meanwhile. */

@@ -9,7 +9,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectLessonStates } from '../../store/progress/selectors';
 import { rolePlayOf, scenesOf } from '../../utils/conversation/rolePlay';
 import type { Setting } from './Briefing';
-import { Locked } from './Locked';
+import { Locked } from '../../components/Locked';
 import { Rehearsal } from './Rehearsal';
 
 /** Holds on to the dialogue that it opened, whatever pack arrives meanwhile. */

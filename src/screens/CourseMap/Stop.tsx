@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import Flag from 'lucide-react-native/icons/flag-triangle-right';
 import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Play from 'lucide-react-native/icons/play';
@@ -12,7 +14,7 @@ import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { radius, size, space, useColors } from '../../components/theme';
-import type { ConversationRow, LessonRow } from './rows';
+import type { LessonRow, SideRow } from './rows';
 import { stopOffset, Trail, TRAIL_WIDTH } from './Trail';
 
 const LOOKS = {
@@ -23,30 +25,33 @@ const LOOKS = {
 } as const;
 
 /** Lighter than an open lesson, which stays the main thing to do. */
-const WAITING_TALK = {
-  glyph: MessagesSquare,
-  mark: 'action',
-  fill: 'actionSoft',
-  edge: 'action',
+const WAITING = { mark: 'action', fill: 'actionSoft', edge: 'action' } as const;
+
+const SIDES = {
+  conversation: { name: 'Conversation', route: 'Conversation', glyph: MessagesSquare },
+  story: { name: 'Story', route: 'Story', glyph: BookOpen },
+  check: { name: 'Level check', route: 'LevelCheck', glyph: Flag },
 } as const;
 
-/** A lesson on the path, or the conversation that ends a unit. */
-export function Stop({ row }: { row: LessonRow | ConversationRow }): ReactElement {
+/** A lesson on the path, or one of the things that end a unit. */
+export function Stop({ row }: { row: LessonRow | SideRow }): ReactElement {
   const { state, place } = row;
   const isLesson = row.kind === 'lesson';
-  const { id, title, situation } = isLesson ? row.lesson : row.conversation;
+  const side = isLesson ? undefined : SIDES[row.kind];
+  const { id, title } = isLesson ? row.lesson : row;
+  const detail = isLesson ? row.lesson.situation : row.detail;
   const navigation = useNavigation();
   const colors = useColors();
   const standing = isLesson && row.isTestedOut ? 'tested out' : state;
   const { glyph, mark, fill, edge } =
-    !isLesson && state === 'open' ? WAITING_TALK : LOOKS[standing];
+    side && state === 'open' ? { ...WAITING, glyph: side.glyph } : LOOKS[standing];
   const locked = state === 'locked';
 
   return (
     <Tappable
-      aria-label={`${isLesson ? '' : 'Conversation: '}${title}, ${standing}`}
+      aria-label={`${side ? `${side.name}: ` : ''}${title}, ${standing}`}
       disabled={locked}
-      onPress={() => navigation.navigate(isLesson ? 'Lesson' : 'Conversation', { id })}
+      onPress={() => navigation.navigate(side?.route ?? 'Lesson', { id })}
       style={styles.row}
     >
       <Stack align="center" justify="center" style={styles.trail}>
@@ -61,9 +66,9 @@ export function Stop({ row }: { row: LessonRow | ConversationRow }): ReactElemen
         </View>
       </Stack>
       <Stack grow style={styles.text}>
-        {!isLesson && (
+        {side && (
           <Text preset="overline" color="muted">
-            Conversation
+            {side.name}
           </Text>
         )}
         <Text preset="heading" color={locked ? 'muted' : state === 'open' ? 'action' : 'ink'}>
@@ -71,7 +76,7 @@ export function Stop({ row }: { row: LessonRow | ConversationRow }): ReactElemen
         </Text>
         {(standing === 'open' || standing === 'tested out') && (
           <Text preset="small" color="muted">
-            {standing === 'open' ? situation : 'Tested out'}
+            {standing === 'open' ? detail : 'Tested out'}
           </Text>
         )}
       </Stack>

@@ -6,12 +6,15 @@ import { Screen } from '../../components/Screen';
 import { size, space } from '../../components/theme';
 import { TopBar } from '../../components/TopBar';
 import { useAppSelector } from '../../store/hooks';
+import { LevelHeading } from './LevelHeading';
 import { selectRows, selectStart, type Row } from './rows';
 import { Stop } from './Stop';
 import { UnitHeading } from './UnitHeading';
 
-const renderRow = ({ item }: { item: Row }) =>
-  item.kind === 'unit' ? <UnitHeading row={item} /> : <Stop row={item} />;
+function renderRow({ item }: { item: Row }) {
+  if (item.kind === 'level') return <LevelHeading row={item} />;
+  return item.kind === 'unit' ? <UnitHeading row={item} /> : <Stop row={item} />;
+}
 
 export function CourseMap(): ReactElement {
   const rows = useAppSelector(selectRows);

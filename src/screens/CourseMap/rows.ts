@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { selectConversations } from '../../store/conversations/selectors';
 import { selectOutline } from '../../store/course/slice';
+import { selectLevels, type ListedLevel } from '../../store/levels';
 import {
   selectLessonStates,
   selectNextLesson,
@@ -9,7 +10,7 @@ import {
   selectUnitToContinue,
 } from '../../store/progress/selectors';
 import type { Unit } from '../../utils/course/lesson';
-import type { ConversationOutline, LessonOutline } from '../../utils/course/parts';
+import type { LessonOutline } from '../../utils/course/parts';
 import type { LessonState } from '../../utils/progress/unlocking';
 
 export interface UnitRow {
@@ -32,22 +33,41 @@ export interface LessonRow {
   place: number;
 }
 
-/** A unit's conversation: a stop at its end that no lesson waits for. */
-export interface ConversationRow {
-  kind: 'conversation';
+export interface LevelRow {
+  kind: 'level';
   key: string;
-  conversation: ConversationOutline;
+  level: ListedLevel;
+}
+
+/** A stop at a unit's end that no lesson waits for: its conversation or story, or a level's check. */
+export interface SideRow {
+  kind: 'conversation' | 'story' | 'check';
+  key: string;
+  id: string;
+  title: string;
+  /** Shown while it is open. */
+  detail: string;
   state: LessonState;
   place: number;
 }
 
-export type Row = UnitRow | LessonRow | ConversationRow;
+export type Row = LevelRow | UnitRow | LessonRow | SideRow;
+
+type Side = Omit<SideRow, 'key' | 'place'>;
+
+const checkOf = ({ id, level, isFinished }: ListedLevel): Side => ({
+  kind: 'check',
+  id,
+  title: `What you can do at ${level}`,
+  detail: 'A short check, and advice on what comes next.',
+  state: isFinished ? 'open' : 'locked',
+});
 
 export const selectRows = createSelector(
-  [selectOutline, selectLessonStates, selectTestedOut, selectConversations],
-  ({ units, lessons }, states, testedOut, conversations): Row[] => {
+  [selectOutline, selectLessonStates, selectTestedOut, selectConversations, selectLevels],
+  ({ units, lessons, stories }, states, testedOut, conversations, levels): Row[] => {
     const lessonsById = new Map(lessons.map(lesson => [lesson.id, lesson]));
-    return units.flatMap(unit => {
+    return units.flatMap((unit, index) => {
       const rows = unit.lessonIds
         .flatMap(id => lessonsById.get(id) ?? [])
         .map((lesson, place): LessonRow => ({
@@ -66,16 +86,32 @@ export const selectRows = createSelector(
         isTestedOut: rows.every(row => row.isTestedOut),
         locked: rows.every(row => row.state === 'locked'),
       };
-      const talks = conversations
-        .filter(({ unitId }) => unitId === unit.id)
-        .map((conversation, index): ConversationRow => ({
-          kind: 'conversation',
-          key: `conversation/${conversation.id}`,
-          conversation,
-          state: conversation.state,
-          place: rows.length + index,
-        }));
-      return [heading, ...rows, ...talks];
+      const isOwn = ({ unitId }: { unitId: string }) => unitId === unit.id;
+      const level = levels.find(each => each.level === unit.level);
+      const isAtEnd = rows.at(-1)?.state === 'done';
+      const sides: Side[] = [
+        ...conversations.filter(isOwn).map(({ id, title, situation, state }): Side => {
+          return { kind: 'conversation', id, title, detail: situation, state };
+        }),
+        ...stories.filter(isOwn).map(({ id, title, summary }): Side => {
+          return { kind: 'story', id, title, detail: summary, state: isAtEnd ? 'open' : 'locked' };
+        }),
+        ...(level && units[index + 1]?.level !== unit.level ? [checkOf(level)] : []),
+      ];
+      const opening: LevelRow[] =
+        level && units[index - 1]?.level !== unit.level
+          ? [{ kind: 'level', key: `level/${level.id}`, level }]
+          : [];
+      return [
+        ...opening,
+        heading,
+        ...rows,
+        ...sides.map((side, at) => ({
+          ...side,
+          key: `${side.kind}/${side.id}`,
+          place: rows.length + at,
+        })),
+      ];
     });
   },
 );
@@ -89,6 +125,7 @@ export const selectStart = createSelector(
   (rows, unit, lesson) => {
     const heading = rows.findIndex(row => row.kind === 'unit' && row.unit === unit);
     const next = rows.findIndex(row => row.kind === 'lesson' && row.lesson === lesson);
-    return Math.max(heading, next - ROWS_ABOVE_NEXT);
+    const top = rows[heading - 1]?.kind === 'level' ? heading - 1 : heading;
+    return Math.max(top, next - ROWS_ABOVE_NEXT);
   },
 );

@@ -22,6 +22,7 @@ import { isPlayable, listingOf, withVoices } from '../../utils/podcasts/listing'
 import { Controls } from './Controls';
 import { KeyWords } from './KeyWords';
 import { PlayOn } from './PlayOn';
+import { Script } from './Script';
 import { Unavailable } from './Unavailable';
 import { useNextEpisode } from './useNextEpisode';
 
@@ -37,7 +38,7 @@ export function EpisodePlayer({ navigation, route }: ScreenProps<'EpisodePlayer'
   const episode = show?.episodes.find(isThis);
   if (!show || !episode) return <Missing what="episode" />;
 
-  const { pageUrl, keyWordIds, transcript } = episode;
+  const { pageUrl, keyWordIds, transcript, script } = episode;
   const listing = listingOf(episode, show);
   const playable = isPlayable(listing);
   const footer = playable ? (
@@ -78,9 +79,9 @@ export function EpisodePlayer({ navigation, route }: ScreenProps<'EpisodePlayer'
       </Section>
       {keyWordIds.length > 0 && <KeyWords ids={keyWordIds} />}
       <Gradually first={0}>
-        {transcript.length > 0 && (
+        {(script ?? transcript).length > 0 && (
           <Section title="Transcript">
-            <PhraseList phrases={transcript} />
+            {script ? <Script lines={script} /> : <PhraseList phrases={transcript} />}
           </Section>
         )}
       </Gradually>

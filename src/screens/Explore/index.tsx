@@ -30,7 +30,7 @@ const CHAPTERS = [
   {
     route: 'GuideList',
     title: 'Reading',
-    detail: 'Make sense of signs, menus, messages and a first poem.',
+    detail: 'Signs, menus and messages, and stories in words that you know.',
     picture: BOOK,
   },
   {
@@ -42,7 +42,7 @@ const CHAPTERS = [
   {
     route: 'Podcasts',
     title: 'Podcasts',
-    detail: 'Slow episodes to listen to, matched to your unit.',
+    detail: 'Episodes to listen to, matched to your unit.',
     picture: HEADPHONES,
   },
 ] as const;

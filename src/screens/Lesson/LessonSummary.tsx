@@ -14,6 +14,7 @@ import { selectLessonStates } from '../../store/progress/selectors';
 import type { Lesson } from '../../utils/course/lesson';
 import { PASS_ACCURACY, passes, REPEAT_LIMIT } from '../../utils/progress/awards';
 import { AboutYouInvitation } from './AboutYouInvitation';
+import { CheckInvitation } from './CheckInvitation';
 
 const REPEAT_NOTE = `Another go at a lesson earns up to ${REPEAT_LIMIT} XP.`;
 
@@ -79,6 +80,7 @@ export function LessonSummary({
       actions={actions}
     >
       {passed && !wasDone && <AboutYouInvitation lessonId={lesson.id} />}
+      {passed && <CheckInvitation lessonId={lesson.id} />}
       {passed && conversation && (
         <Section title="Put it to use">
           <Text preset="heading">{conversation.title}</Text>

@@ -8,8 +8,8 @@ import { Screen } from '../../components/Screen';
 import { FOOTPATH } from '../../components/stitch/patterns';
 import { TopBar } from '../../components/TopBar';
 import type { Unit } from '../../utils/course/lesson';
-import { Heading } from './Heading';
-import { Points, type Point } from './Points';
+import { PicturedHeading } from '../../components/PicturedHeading';
+import { Points, type Point } from '../../components/Points';
 
 const POINTS: Point[] = [
   [Clock, 'It takes about five minutes, and often less.'],
@@ -31,13 +31,13 @@ export function Introduction({ aim, onStart }: Props): ReactElement {
       footer={<Button label="Start the test" onPress={onStart} />}
     >
       {aim ? (
-        <Heading
+        <PicturedHeading
           picture={aim.motif}
           title={`Test into unit ${aim.order}`}
           message={`Show that you know what comes before “${aim.title}”, and go straight there.`}
         />
       ) : (
-        <Heading
+        <PicturedHeading
           picture={FOOTPATH}
           title="Find your place"
           message="Answer a few questions from the course, and skip what you already know."

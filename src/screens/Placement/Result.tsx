@@ -16,8 +16,8 @@ import { selectCurrentUnit } from '../../store/progress/selectors';
 import type { Unit } from '../../utils/course/lesson';
 import type { Answer } from '../../utils/lesson/run';
 import { countOf } from '../../utils/text/count';
-import { Heading } from './Heading';
-import { Points } from './Points';
+import { PicturedHeading } from '../../components/PicturedHeading';
+import { Points } from '../../components/Points';
 
 /** Goes back to where the test was offered. */
 function useLeave(aim: Unit | undefined): () => void {
@@ -69,7 +69,7 @@ export function Placed({
       : `You are ready for unit ${place.order}.`;
   return (
     <Screen centered header={<TopBar />} footer={footer}>
-      <Heading
+      <PicturedHeading
         picture={place.motif}
         title={`Unit ${place.order}: ${place.title}`}
         message={verdict}
@@ -104,7 +104,7 @@ export function NotYet({ aim, onRetry }: NotYetProps): ReactElement {
   );
   return (
     <Screen centered header={<TopBar />} footer={footer}>
-      <Heading
+      <PicturedHeading
         picture={current?.motif ?? SPRIG}
         title={aim ? 'Not just yet' : 'You are in the right place'}
         message={`“${current?.title}” still has something to teach you. You can test into any later unit from the Course tab, whenever you like.`}

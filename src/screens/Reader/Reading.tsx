@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
-import type { GlossActions } from '../../components/gloss/context';
 import { GlossHost } from '../../components/gloss/GlossHost';
+import { actionsInBubble, actionsInSheet } from '../../components/gloss/WordActions';
 import { WordListButton } from '../../components/gloss/WordListButton';
 import { IconButton } from '../../components/IconButton';
 import { Loading } from '../../components/Loading';
@@ -19,7 +18,6 @@ import { readMessage } from '../../utils/reader/message';
 import { Job } from '../../utils/steps/Job';
 import { Block } from './Block';
 import { Key } from './Key';
-import { WordActions } from './WordActions';
 
 interface Props {
   text: string;
@@ -27,27 +25,20 @@ interface Props {
   onNew: () => void;
 }
 
-/** The sheet has no "Look up", since it would stay open over the word's own screen. */
-const inSheet: GlossActions = gloss => <WordActions gloss={gloss} />;
-
 export function Reading({ text, onEdit, onNew }: Props): ReactElement {
-  const navigation = useNavigation();
   const dictionary = useDictionary();
   const message = useJobResult(
     useMemo(() => dictionary && new Job(readMessage(text, dictionary)), [text, dictionary]),
   );
 
-  const inBubble: GlossActions = gloss => (
-    <WordActions gloss={gloss} onOpen={({ id }) => navigation.navigate('WordDetail', { id })} />
-  );
   const header = (
     <TopBar title="Message">
       <IconButton glyph={Pencil} label="Edit the text" color="action" onPress={onEdit} />
-      <WordListButton actions={inSheet} />
+      <WordListButton actions={actionsInSheet} />
     </TopBar>
   );
   return (
-    <GlossHost actions={inBubble}>
+    <GlossHost actions={actionsInBubble}>
       <Screen fixed header={header} footer={<Button label="Read another" onPress={onNew} />}>
         {message ? (
           <FlashList

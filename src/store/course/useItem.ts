@@ -3,10 +3,10 @@ import { useState } from 'react';
 import type { CourseParts } from '../../utils/course/parts';
 import { usePart } from './usePart';
 
-type ArticleList = 'grammar' | 'guides' | 'culture' | 'phrasebook';
+type ArticleList = 'grammar' | 'guides' | 'stories' | 'culture' | 'phrasebook';
 
 /**
- * A module, guide, culture item or situation: undefined while it is read, and null if the course has none.
+ * A module, guide, story, culture item or situation: undefined while it is read, and null if the course has none.
  * Once found it stays as it is, so that a new pack changes nothing under the reader.
  */
 export function useItem<Name extends ArticleList>(
