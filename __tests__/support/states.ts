@@ -183,6 +183,18 @@ const FURTHER = {
     await learner.page.getByText('Nothing to review today').waitFor();
     await look('Nothing to review');
   },
+  async 'Level check'(learner, look) {
+    await learner.press('Start the check');
+    for (let exercise, count = 0; (exercise = await exerciseOn(learner.page)); count++) {
+      await answer(learner, exercise, count > 1);
+      await learner.press('Continue');
+    }
+    await look('Level check, result');
+  },
+  async Story(learner, look) {
+    await learner.press('Show the English of paragraph 1');
+    await look('Story, with its English');
+  },
   Drill: (learner, look) => throughRound(learner, look, 'Drill'),
   'A round of numbers': (learner, look) => throughRound(learner, look, 'Numbers'),
   async 'Hands-free'(learner, look) {

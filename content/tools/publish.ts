@@ -1,5 +1,6 @@
 import { join, resolve } from 'node:path';
 
+import { jsonPieces } from '../../src/utils/steps/json';
 import type { CompiledCourse } from './compile/course';
 import { digest, listFiles } from './files';
 import { CourseError, type Finding } from './findings';
@@ -63,7 +64,7 @@ async function publish(
   const version = isUnchanged ? live.version : folder.nextVersion(now);
   const isCustom = by === 'editor' && resolve(sourceDir) !== COURSE_DIR;
   folder.recordOrigin(version, { ...identity, by, isCustom, content });
-  if (!isUnchanged) folder.switchTo(version, JSON.stringify({ ...course.pack, version }));
+  if (!isUnchanged) folder.switchTo(version, [...jsonPieces({ ...course.pack, version })].join(''));
   return { version, status: isUnchanged ? 'unchanged' : 'published' };
 }
 

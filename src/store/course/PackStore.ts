@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import { EMPTY_PARTS, type CourseParts, type PartName } from '../../utils/course/parts';
 import { Job, type Pause } from '../../utils/steps/Job';
+import { parseInSteps } from '../../utils/steps/json';
 import { toEntries } from '../../utils/storage/entries';
 import { parseStored, UnreadableData } from '../../utils/storage/parseStored';
 import type { Storage } from '../../utils/storage/Storage';
@@ -39,10 +40,8 @@ export class PackStore {
     const keys = Array.from({ length }, (_, index) => keyOf(slot, name, index));
     const texts = await this.storage.getMany(keys);
     // The pack was validated before it was stored; checking it again would only slow every screen.
-    const part = parseStored(
-      z.custom<CourseParts[Name]>(),
-      keys.map(key => texts[key] ?? '\0').join(''),
-    );
+    const reading = new Job(parseInSteps(keys.map(key => texts[key] ?? '\0').join('')));
+    const part = (await reading.finishSoon().catch(() => undefined)) as CourseParts[Name];
     if (!part) throw new UnreadableData(name);
     return Array.isArray(part) ? part : { ...empty, ...part };
   }

@@ -6,6 +6,7 @@ import { splitPack } from '../../utils/course/parts';
 import { readPack } from '../../utils/course/readPack';
 import { tabs } from '../../utils/platform/tabs';
 import { Job, type Pause } from '../../utils/steps/Job';
+import { parseInSteps } from '../../utils/steps/json';
 import type { RootState, Thunk } from '../types';
 import { fetchAllAudioAhead } from './allAudio';
 import { fetchAudio, fetchReplacementAudio } from './audio';
@@ -38,8 +39,8 @@ const install =
     const pause = pauseForRounds(getState);
     await pause();
     const text = await publicApi.pack(packUrl);
-    await pause();
-    const pack = await new Job(readPack(JSON.parse(text))).finishInSlices(pause);
+    const published = await new Job(parseInSteps(text)).finishInSlices(pause);
+    const pack = await new Job(readPack(published)).finishInSlices(pause);
     const parts = await new Job(splitPack(pack)).finishInSlices(pause);
     if (isUnfinished(await dispatch(fetchReplacementAudio(pack, pause)))) return 'interrupted';
     if (isUnfinished(await dispatch(fetchAllAudioAhead(parts)))) return 'interrupted';

@@ -37,11 +37,21 @@ export class Job<Result> {
     return (this.slicing ??= this.slice(pause));
   }
 
+  /** The same, but the first slice does not wait, so a short job costs no turn. */
+  async finishSoon(): Promise<Result> {
+    this.takeSlice();
+    return this.finishInSlices();
+  }
+
+  private takeSlice(): void {
+    const start = Date.now();
+    while (this.advance() && Math.abs(Date.now() - start) < SLICE_MS);
+  }
+
   private async slice(pause: Pause): Promise<Result> {
     while (!this.last?.done) {
       await pause();
-      const start = Date.now();
-      while (this.advance() && Math.abs(Date.now() - start) < SLICE_MS);
+      this.takeSlice();
     }
     return this.last.value;
   }

@@ -1,27 +1,8 @@
 import type { Steps } from '../steps/Job';
+import { jsonPieces } from '../steps/json';
 
 /** At three bytes a character this stays under 500 kB; Android fails on entries near 2 MB. */
 const ENTRY_LENGTH = 160_000;
-
-/** A value's JSON in pieces, none of which holds more than one item of a list. */
-function* jsonPieces(value: unknown): Generator<string> {
-  if (Array.isArray(value)) {
-    yield '[';
-    for (const [index, item] of value.entries())
-      yield (index > 0 ? ',' : '') + JSON.stringify(item);
-    yield ']';
-  } else if (typeof value === 'object' && value !== null) {
-    const fields = Object.entries(value).filter(([, field]) => field !== undefined);
-    yield '{';
-    for (const [index, [name, field]] of fields.entries()) {
-      yield `${index > 0 ? ',' : ''}${JSON.stringify(name)}:`;
-      yield* jsonPieces(field);
-    }
-    yield '}';
-  } else {
-    yield JSON.stringify(value);
-  }
-}
 
 /** Writes a value as JSON, cut into texts that each fit one entry of the device's storage. */
 export function* toEntries(value: unknown): Steps<string[]> {
