@@ -12,7 +12,7 @@ vusa:
   pos: noun
   gender: pl
   en: [moustache]
-  pl: ву́са, ву́сів|вус, ву́сам, ву́са, ву́сами, ву́сах, ву́са
+  pl: ву́са, ву́сів, ву́сам, ву́са, ву́сами, ву́сах, ву́са
   example: Хто цей чолові́к із ву́сами? = Who is this man with a moustache?
   note: One moustache is plural in Ukrainian, like окуля́ри.
 rudyi:
@@ -122,7 +122,7 @@ pryiatel:
   en: [pal, friend]
   sg: при́ятель, при́ятеля, при́ятелеві|при́ятелю, при́ятеля, при́ятелем, при́ятелеві|при́ятелю|при́ятелі, при́ятелю
   pl: при́ятелі, при́ятелів, при́ятелям, при́ятелів, при́ятелями, при́ятелях, при́ятелі
-  example: Це мій при́ятель з робо́ти. = This is a pal of mine from work.
+  example: Це мій при́ятель із робо́ти. = This is a pal of mine from work.
   note: Closer than знайо́мий, but not as close as друг.
 vik:
   uk: вік
@@ -204,7 +204,7 @@ usmikhatysia:
   past: усміха́вся, усміха́лася, усміха́лося, усміха́лися
   imperative: усміха́йся, усміха́ймося, усміха́йтеся
   twins: [всміха́тися]
-  example: Вона́ за́вжди усміха́ється. = She is always smiling.
+  example: Вона́ за́вжди всміха́ється. = She is always smiling.
   note: The person that you smile at is in the dative.
 druzhyty:
   uk: дружи́ти
@@ -256,7 +256,7 @@ makiiazh:
   pos: noun
   gender: m
   en: [make-up]
-  sg: макія́ж, макія́жу, макія́жу|макія́жеві, макія́ж, макія́жем, макія́жі, макія́жу
+  sg: макія́ж, макія́жу, макія́жу|макія́жеві, макія́ж, макія́жем, макія́жі, макія́же
   example: Сього́дні я без макія́жу. = I have no make-up on today.
 blondynka:
   uk: блонди́нка
