@@ -213,8 +213,10 @@ describe('with reference tables', () => {
   test('the shares count confirmed forms and covered words', () => {
     expect(checkCourse(compileSample(), { reference }).shares).toMatchObject({
       confirmedForms: 1,
-      a1Words: 3,
-      coveredA1Words: 2,
+      lists: [
+        { level: 'A1', words: 3, covered: 2 },
+        { level: 'A2', words: 1, covered: 0 },
+      ],
     });
   });
 

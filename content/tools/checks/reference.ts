@@ -1,3 +1,4 @@
+import { type Level, levelSchema } from '../../../src/utils/course/common';
 import type { Form, FormTag } from '../../../src/utils/course/word';
 import { splitWords } from '../../../src/utils/grading/normalize';
 import { countSyllables } from '../../../src/utils/text/script';
@@ -12,8 +13,8 @@ export interface ReferenceShares {
   /** The lexicon's forms, and those whose cell and stress are both in the tables. */
   forms: number;
   confirmedForms: number;
-  a1Words: number;
-  coveredA1Words: number;
+  /** How much of each level's word list is taught. */
+  lists: { level: Level; words: number; covered: number }[];
 }
 
 interface Comparison {
@@ -123,8 +124,11 @@ export function checkReference(
   const shares = {
     forms: forms.length,
     confirmedForms: forms.filter(form => form.isConfirmed).length,
-    a1Words: tables.a1Words.length,
-    coveredA1Words: tables.a1Words.filter(word => headwords.has(word)).length,
+    lists: levelSchema.options.flatMap(level => {
+      const words = tables.wordsAt(level);
+      const covered = words.filter(word => headwords.has(word)).length;
+      return words.length > 0 ? { level, words: words.length, covered } : [];
+    }),
   };
   return { findings, shares };
 }

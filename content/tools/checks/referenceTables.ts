@@ -1,6 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import type { Level } from '../../../src/utils/course/common';
+
 export interface ParadigmRow {
   lemma: string;
   form: string;
@@ -16,7 +18,8 @@ export interface ReferenceTables {
   stressesOf(form: string): string[];
   /** The stresses of a form on which the tables' sources contradict each other. */
   disputed(form: string): string[];
-  a1Words: string[];
+  /** The word list's words of a level. */
+  wordsAt(level: Level): string[];
 }
 
 function readLines(dir: string, name: string): string[] {
@@ -49,14 +52,12 @@ export function loadReference(dir: string): ReferenceTables {
   const [byLemma, byForm] = [indexBy(paradigms, 0), indexBy(paradigms, 3)];
   const stresses = indexBy(readLines(dir, 'stress_forms.tsv'), 0);
   const disputes = indexBy(readLines(dir, 'stress_disagreements.tsv'), 0);
+  const wordsByLevel = indexBy(readLines(dir, 'cefr_a1_a2_words.tsv'), 1);
   return {
     rowsOfForm: form => byForm(form).map(toParadigmRow),
     rowsOfLemma: lemma => byLemma(lemma).map(toParadigmRow),
     stressesOf: form => stresses(form).flatMap(row => alternatives(row[1])),
     disputed: form => disputes(form).flatMap(row => row.slice(1, 3).flatMap(alternatives)),
-    a1Words: readLines(dir, 'cefr_a1_a2_words.tsv').flatMap(line => {
-      const [word = '', level] = line.split('\t');
-      return level === 'a1' ? word : [];
-    }),
+    wordsAt: level => wordsByLevel(level.toLowerCase()).map(([word = '']) => word),
   };
 }

@@ -39,7 +39,8 @@ run(async () => {
   console.log(describeFigures(figures).join('\n'));
   if (shares) {
     console.log(`Forms that the tables confirm: ${share(shares.confirmedForms, shares.forms)}.`);
-    console.log(`A1 words covered: ${share(shares.coveredA1Words, shares.a1Words)}.`);
+    for (const { level, words: listed, covered } of shares.lists)
+      console.log(`${level} words covered: ${share(covered, listed)}.`);
   }
   if (values.unit) console.log(describeUnits(values.unit, course, figures).join('\n'));
   if (values['record-ids'] && findings.length === 0) recordIds(course);
