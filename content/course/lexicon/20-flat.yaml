@@ -154,7 +154,7 @@ dohovir:
   gender: m
   en: [contract, lease, agreement]
   sg: до́говір, до́говору, до́говору|до́говорові, до́говір, до́говором, до́говорі, до́говоре
-  pl: догово́ри, догово́рів, догово́рам, догово́ри, догово́рами, догово́рах, догово́ри
+  pl: до́говори, до́говорів, до́говорам, до́говори, до́говорами, до́говорах, до́говори
   example: Ось наш до́говір оре́нди. = Here is our lease.
 pidpysaty:
   uk: підписа́ти
@@ -186,7 +186,7 @@ zaplatyty:
   past: заплати́в, заплати́ла, заплати́ло, заплати́ли
   imperative: заплати́, заплаті́мо, заплаті́ть
   example: Ми вже заплати́ли за мі́сяць. = We have already paid for a month.
-  note: "Mind the stress: заплачу́ is \"I will pay\", and запла́чу is \"I will cry\"."
+  note: Mind the stress in заплачу́. With the stress on the middle syllable it means "I will cry".
 pravylo:
   uk: пра́вило
   pos: noun
@@ -267,7 +267,7 @@ vysity:
   present: ви́шу, ви́сиш, ви́сить, ви́симо, ви́сите, ви́сять
   past: ви́сів, ви́сіла, ви́сіло, ви́сіли
   example: Карти́на ви́сить над дива́ном. = The picture hangs above the sofa.
-  note: "You will also hear the stress on the ending: виси́ть."
+  note: You will also hear it stressed on the ending.
 povisyty:
   uk: пові́сити
   pos: verb

@@ -1,4 +1,101 @@
-title: meet-the-neighbours
-situation: To come.
+title: Meet the neighbours
+situation: Tom and Oksana go downstairs with a box of sweets, to apologise for the water.
+grammar: plural-cases
 steps:
-  - words: [poznaiomytysia, susidnii, pes, zaprosyty, poprosyty, zavazhaty, pensionerka, dekilka, shum, vidremontuvaty]
+  - words: [poznaiomytysia, susidnii, pensionerka, pes, dekilka]
+  - id: 1
+    meaning: f> У сусі́дній кварти́рі живе́ пенсіоне́рка з псом.
+    en: A pensioner with a dog lives in the flat next door.
+    wrong:
+      - A pensioner with a cat lives in the flat next door.
+      - A student with a dog lives in the flat next door.
+      - A student with a cat lives in the flat next door.
+    why: "Сусі́дній is \"next-door\", and пес drops its е before an ending: з псом."
+    grammar: instrumental
+  - words: [zaprosyty, poprosyty, zavazhaty, shum, vidremontuvaty]
+  - id: 2
+    listen: Ми запроси́ли сусі́дів зайти́.
+    en: We invited the neighbours to drop in.
+    wrong:
+      - Ми запроси́ли сусі́да зайти́.
+      - Ми попроси́ли сусі́дів зайти́.
+      - Ми попроси́ли сусі́да зайти́.
+    why: Запроси́ти is to invite, and попроси́ти is to ask. For people, the accusative plural is the same as the genitive.
+  - dialogue: The flat below
+    lines:
+      - Том> До́брий ве́чір! Ми переї́хали й хо́чемо познайо́митися. Ви́бачте за во́ду й за шум. = Good evening! We have moved in and want to introduce ourselves. Sorry about the water and the noise.
+      - Мико́ла> Я Мико́ла. Сте́ля тро́хи мо́кра, а шум мені́ не заважа́є. = I'm Mykola. The ceiling is a little wet, but the noise doesn't bother me.
+      - Окса́на> Яки́й смішни́й пес! Ваш? = What a funny dog! Is he yours?
+      - Мико́ла> Ні. Пенсіоне́рка навпро́ти попроси́ла взя́ти його́ на де́кілька днів. Ще на Вели́кдень. = No. The pensioner opposite asked me to take him for a few days. Back at Easter.
+      - Окса́на> Ми хоті́ли запроси́ти вас на чай, але́ кран злама́вся, а ма́йстер не прийшо́в. = We wanted to invite you for tea, but the tap has broken, and the repairman hasn't come.
+      - Мико́ла> Наві́що ма́йстер? Я цей кран п'ять разі́в ремонтува́в. = Who needs a repairman? I've worked on that tap five times.
+      - Том> Ремонтува́ли чи відремонтува́ли? = Worked on it, or fixed it?
+      - Мико́ла> Розу́мний хло́пець! Сього́дні відремонту́ю. = Clever lad! Today I'll fix it.
+  - id: 3
+    fill: Наш пес не заважа́є _сусі́дам_.
+    en: Our dog doesn't disturb the neighbours.
+    wrong:
+      сусі́дів: Сусі́дів is the genitive or accusative, but заважа́ти takes the dative.
+      сусі́дах: Сусі́дах is the locative.
+    why: Заважа́ти takes the dative, which in the plural ends in -ам.
+  - id: 4
+    say: f> Я ляга́ю ра́но, тому́ прошу́ ви́мкнути му́зику.
+    en: I go to bed early, so I am asking you to turn off the music.
+    ask: What does she want?
+    right: The music turned off
+    wrong:
+      - The music turned on
+      - The light turned off
+      - The light turned on
+    why: Прошу́ with an infinitive is a polite request, and ви́мкнути is to turn off.
+    grammar: imperative
+  - id: 5
+    fill: Ма́йстер наре́шті _відремонтува́в_ кран, і він не тече́.
+    en: The repairman has finally fixed the tap, and it isn't leaking.
+    wrong:
+      ремонтува́в: Ремонтува́в says only that he worked on it. Here there is a result.
+    why: The tap works now, so the verb is perfective.
+    grammar: past-aspect
+  - id: 6
+    tiles: (Ми) <познайо́милися ~ із сусі́дами> випадко́во.
+    en: We met the neighbours by chance.
+    extra: [сусі́дів, сусі́дам]
+    why: You get acquainted "with" people, so the noun is in the instrumental plural.
+    also:
+      - (Ми) випадко́во <познайо́милися ~ із сусі́дами>.
+      - (Ми) познайо́милися випадко́во із сусі́дами.
+      - Із сусі́дами (ми) <познайо́милися ~ випадко́во>.
+  - id: 7
+    type: Пенсіоне́рка попроси́ла (нас) не ста́вити ві́дра на схо́дах.
+    en: The pensioner asked us not to put buckets on the stairs. (a woman)
+    why: "What should not be done at all is imperfective: не ста́вити."
+    also:
+      - Пенсіоне́рка <(попроси́ла|проси́ла) ~ нас> не ста́вити (ві́дра|ві́дер) на (схо́дах|схо́ди).
+      - Пенсіоне́рка (попроси́ла|проси́ла), щоб ми не ста́вили (ві́дра|ві́дер) на (схо́дах|схо́ди).
+  - id: 8
+    type: (Я) (почу́в/почу́ла) шум у сусі́дній кварти́рі й (проки́нувся/проки́нулася).
+    en: I heard a noise in the flat next door and woke up.
+    why: Сусі́дній is a soft adjective. Its feminine locative is also сусі́дній.
+    also:
+      - (Я) (почу́в/почу́ла) <(|яки́йсь) (шум|га́лас|звук) ~ (у сусі́дній кварти́рі|із сусі́дньої кварти́ри)> й (проки́нувся/проки́нулася).
+    grammar: sequence
+  - id: 9
+    dictation: На Різдво́ тут було́ ве́село.
+    en: It was fun here at Christmas.
+    why: На names the holiday on which something happened.
+    grammar: past
+  - id: 10
+    tiles: Над крі́слом <ви́сить ~ де́кілька карти́н>.
+    en: Several pictures hang above the armchair.
+    extra: [карти́ни, крі́слі]
+    why: Де́кілька takes the genitive plural, and its verb is usually singular.
+    also:
+      - Де́кілька карти́н <ви́сить ~ над крі́слом>.
+  - id: 11
+    type: (Ми) запроси́ли (дру́зів|свої́х дру́зів), (але́|проте́) (ми) не хо́чемо (вам заважа́ти|заважа́ти вам).
+    en: We have invited friends, but we don't want to disturb you. (polite)
+    why: Дру́зів is the accusative of people, and заважа́ти takes the dative вам.
+    also:
+      - (Ми) запроси́ли дру́зів, (але́|проте́) (|ми) не хо́чемо (<вас ~ (турбува́ти|потурбува́ти)>|<вам ~ зава́дити>).
+    mistakes:
+      Ми запроси́ли дру́зі, але́ не хо́чемо вам заважа́ти: "When people are the object, the plural looks like the genitive: дру́зів."

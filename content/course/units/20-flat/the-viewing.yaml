@@ -1,4 +1,101 @@
-title: the-viewing
-situation: To come.
+title: The viewing
+situation: The landlady shows Tom and Oksana round the flat with the cat.
+grammar: place-prepositions
 steps:
-  - words: [hospodar, hospodynia, pidloha, stelia, dakh, nad, mizh, kutok, poriad, pralna-mashyna]
+  - words: [hospodar, hospodynia, pidloha, stelia, dakh]
+  - id: 1
+    meaning: f> Господи́ня поми́ла підло́гу й відчини́ла вікно́.
+    en: The landlady washed the floor and opened the window.
+    wrong:
+      - The landlady washed the ceiling and opened the window.
+      - The landlord washed the floor and opened the window.
+      - The landlord washed the ceiling and opened the window.
+    why: Господи́ня is the woman, and підло́га is the floor that you walk on.
+    grammar: past-aspect
+  - words: [nad, mizh, kutok, poriad, pralna-mashyna]
+  - pattern: Above, below and between
+    text: "**Над** (above), **під** (under), **пе́ред** (in front of), **за** (behind) and **між** (between) all take the **instrumental** to say where something is. So does **по́ряд з** (next to)."
+    examples:
+      - Ла́мпа над столо́м, а кіт під столо́м. = The lamp is above the table, and the cat is under the table.
+      - f> Крі́сло між ша́фою та вікно́м. = The armchair is between the wardrobe and the window.
+  - id: 2
+    listen: Годи́нник над ша́фою.
+    en: The clock is above the wardrobe.
+    wrong:
+      - Годи́нник над ла́мпою.
+      - Годи́нник під ша́фою.
+      - Годи́нник під ла́мпою.
+    why: Над is above, and під is under. They take the same ending.
+  - dialogue: Who is in charge here?
+    lines:
+      - "Господи́ня> Це віта́льня: висо́ка сте́ля, нова́ підло́га. Над ва́ми ті́льки дах. = This is the living room: a high ceiling, a new floor. There is only the roof above you."
+      - Окса́на> Яка́ за́тишна! А де пра́льна маши́на? = How cosy! And where is the washing machine?
+      - "Господи́ня> На ку́хні, між холоди́льником і вікно́м. А за буди́нком трава́, дере́ва — приро́да! = In the kitchen, between the fridge and the window. And behind the building there's grass, trees: nature!"
+      - Том> А що це в кутку́, по́ряд із крі́слом? = And what's that in the corner, next to the armchair?
+      - Господи́ня> Ко́шик. У ньо́му що́йно проки́нувся госпо́дар. = A basket. The master of the house has just woken up in it.
+      - Том> Ви́бачте, я, мабу́ть, не почу́в. Ваш чолові́к? = Sorry, I must have misheard. Your husband?
+      - Господи́ня> Кіт! В оголо́шенні господи́ня я, але́ головни́й тут він. = The cat! In the advert I am the landlady, but he is the one in charge here.
+  - id: 3
+    fill: Над _віта́льнею_ нема́є кварти́р, ті́льки дах.
+    en: There are no flats above the living room, only the roof.
+    wrong:
+      віта́льні: Віта́льні follows у or бі́ля.
+      віта́льня: The dictionary form cannot follow над.
+    why: Над takes the instrumental, where -я becomes -ею.
+  - id: 4
+    say: Укриття́ по́ряд, між шко́лою та апте́кою.
+    en: The shelter is nearby, between the school and the pharmacy.
+    ask: Where is the shelter?
+    right: Between the school and the pharmacy
+    wrong:
+      - Between the school and the library
+      - Between the church and the pharmacy
+      - Between the church and the library
+    why: Both nouns after між are in the instrumental.
+  - id: 5
+    fill: Кіт з'їв ри́бу й засну́в за _дива́ном_.
+    en: The cat ate the fish and fell asleep behind the sofa.
+    wrong:
+      дива́ні: Дива́ні follows на.
+      дива́на: Дива́на follows бі́ля.
+    why: За means "behind" when the instrumental follows.
+  - id: 6
+    tiles: Пра́льна маши́на <стої́ть ~ у кутку́>.
+    en: The washing machine stands in the corner.
+    extra: [куто́к, лежи́ть]
+    why: Куто́к drops its о, and its locative ends in -у.
+    also:
+      - У кутку́ <стої́ть ~ пра́льна маши́на>.
+    grammar: locative
+  - id: 7
+    type: Госпо́дар (живе́|ме́шкає) по́ряд, (а|і) над на́ми (ті́льки|лише́) дах.
+    en: The landlord lives nearby, and above us there is only the roof.
+    why: Над takes the instrumental, so ми becomes на́ми.
+    also:
+      - (Госпо́дар|Вла́сник|Хазя́їн) (живе́|ме́шкає) (по́ряд|по́руч|бли́зько|недале́ко|неподалі́к|поблизу́), (а|і) над на́ми (|є) (ті́льки|лише́) дах.
+    mistakes:
+      Госпо́дар живе́ по́ряд, а над нас ті́льки дах: "To say where something is, над takes the instrumental: над на́ми."
+  - id: 8
+    fill: Між підло́гою та _сте́лею_ три ме́три.
+    en: It is three metres between the floor and the ceiling.
+    wrong:
+      сте́лі: Сте́лі follows на or до.
+      сте́ля: Both nouns after між need the instrumental.
+    why: Між governs both nouns, so сте́ля becomes сте́лею.
+  - id: 9
+    type: Між (лі́жком і стіно́ю|стіно́ю і лі́жком) те́мно, (бо|тому́ що) (там) нема́є ла́мпи.
+    en: It is dark between the bed and the wall, because there is no lamp there.
+    why: Both лі́жко and стіна́ go into the instrumental after між.
+    also:
+      - (Те́мно між лі́жком і стіно́ю|Між лі́жком і стіно́ю те́мно), (бо|тому́ що) (там нема́є (ла́мпи|світи́льника)|нема́є ла́мпи там|ла́мпи там нема́є).
+  - id: 10
+    dictation: f> Пе́ред буди́нком стої́ть жива́ яли́нка.
+    en: There is a real Christmas tree in front of the building.
+    why: Пе́ред takes the instrumental. A real tree is a "living" one.
+  - id: 11
+    type: Господи́ня розповіла́ (нам) про умо́ви й (віддала́|дала́) (|нам) ключі́.
+    en: The landlady told us about the terms and handed over the keys.
+    why: Two finished steps, so two perfectives.
+    also:
+      - (Господи́ня|Вла́сниця|Хазя́йка) <(розповіла́|розказа́ла|сказа́ла) ~ нам> про умо́ви й (віддала́|дала́|передала́) (|нам) ключі́.
+    grammar: past-aspect
