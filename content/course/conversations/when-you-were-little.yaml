@@ -4,7 +4,7 @@ situation: Hanna has closed her album, and now she wants to hear about you.
 opening: Га́нна> А де ви ви́росли, у мі́сті чи в селі́? = And where did you grow up, in a city or in a village?
 turns:
   where:
-    - say: (Я) (ви́ріс/ви́росла) у мі́сті, але́ щолі́та (ї́здив/ї́здила) в село́.
+    - say: (Я) (ви́ріс/ви́росла) у мі́сті, але́ щолі́та (ї́здив/ї́здила) у село́.
       en: I grew up in a city, but went to a village every summer.
       why: Growing up is one result, and the trips were a habit.
       response: Га́нна> І що ви там роби́ли? = And what did you use to do there?

@@ -17,6 +17,8 @@ episodes:
       - Петро́> Жо́дного не ба́чив. Щове́чора ми мо́вчки сиді́ли в ха́ті й диви́лися у вікно́. = I never saw a single one. Every evening we sat silently in the house and looked out of the window.
       - О́ля> І що там пока́зували? = And what was on?
       - Петро́> Коро́ву. І́нколи свиню́, якщо́ було́ свя́то. = The cow. Sometimes the pig, if it was a holiday.
+      - О́ля> А що ви роби́ли влі́тку, на кані́кулах? Ви куди́сь ^ї́здили з батька́ми, купа́лися в мо́рі? = And what did you do in the summer holidays? Did you go anywhere with your parents, and swim in the sea?
+      - Петро́> Яке́ мо́ре? Щолі́та ми працюва́ли на горо́ді. Я встава́в о четве́ртій ра́нку, а со́нце встава́ло вже пі́сля ме́не. = What sea? Every summer we worked in the vegetable garden. I got up at four in the morning, and the sun got up after me.
       - О́ля> Бі́дний діду́сь! А як ти ї́здив до шко́ли? = Poor Grandad! And how did you ride to school?
       - Петро́> Ніхто́ ніку́ди не ї́здив. Ми ходи́ли пі́шки, п'ять кіломе́трів че́рез ліс. = Nobody rode anywhere. We went on foot, five kilometres through the forest.
       - О́ля> А взи́мку, коли́ всю́ди був сніг? = And in winter, when there was snow everywhere?
@@ -25,6 +27,8 @@ episodes:
       - Петро́> Зимо́ві кіломе́три за́вжди до́вгі. Ви́ростеш — зрозумі́єш. = Winter kilometres are always long. You'll understand when you grow up.
       - О́ля> А вчителі́ тебе́ ^свари́ли? = And did the teachers tell you off?
       - Петро́> Ніко́ли. Я був найкра́щий школя́р в о́бласті. Ні з ким не говори́в на уро́ках, усе́ знав напа́м'ять. = Never. I was the best schoolboy in the region. I didn't talk to anyone in lessons, and I knew everything by heart.
+      - О́ля> Тоді́ розкажи́ яки́йсь вірш! Ті́льки го́лосно, бо в ме́не пога́но працю́є звук. = Then recite some poem! Only loudly, because my sound doesn't work well.
+      - Петро́> За́раз не мо́жу. Вони́ всі ду́же до́вгі, а в те́бе телефо́н мале́нький, там нема́є мі́сця. = I can't just now. They're all very long, and your phone is small, there's no room in it.
       - О́ля> А спо́ртом ти ^займа́вся? = And did you do any sport?
       - Петро́> Звича́йно. Ката́вся на ковзана́х і не програ́в жо́дного ра́зу. А влі́тку лови́в ри́бу рука́ми. = Of course. I skated, and never lost once. And in summer I caught fish with my hands.
       - Га́нна> Що це ти розка́зуєш дити́ні, Пе́тре? Зно́ву казки́? = What's this you're telling the child, Petro? Fairy tales again?
@@ -39,6 +43,8 @@ episodes:
       - Петро́> Не мо́жу згада́ти. Яки́йсь дале́кий ро́дич. = I can't recall. Some distant relative.
       - "О́ля> Тут хтось написа́в: «Петро́, п'ять ро́ків». = Somebody has written here: \"Petro, five years old\"."
       - Петро́> У на́шому роду́ це популя́рне ім'я́. = It's a popular name in our family.
+      - Га́нна> А ось цей ро́дич на велосипе́ді, а ось він у Криму́. І ніхто́ ніко́ли не проси́в його́ працюва́ти на горо́ді. = And here is that relative on a bicycle, and here he is in Crimea. And nobody ever asked him to work in the garden.
+      - Петро́> Ніко́му не пока́зуй цей альбо́м, О́лю. Це сіме́йна таємни́ця. = Don't show this album to anyone, Olia. It's a family secret.
       - О́ля> А змага́ння? Він ка́же, що ніко́ли ніко́му не програ́в. = And the competitions? He says that he never lost to anyone.
       - Га́нна> Це пра́вда. Він боя́вся льо́ду й ні ра́зу не брав у́часті. = That's true. He was afraid of the ice and never once took part.
       - О́ля> То що мені́ тепе́р роби́ти? Мені́ потрі́бна че́сна істо́рія! = So what am I to do now? I need an honest story!

@@ -37,7 +37,7 @@ steps:
     lines:
       - "Е́мма> Знайо́мтеся: Катери́на, Тара́с. Я вас познайо́мила, тепе́р мені́ терміно́во тре́ба йти. = Kateryna, meet Taras. I've introduced you, and now I urgently have to go."
       - Катери́на> Яка́ офіці́йна крава́тка! А де ву́са, які́ були́ на фо́то? = What a formal tie! And where is the moustache that was in the photo?
-      - Тара́с> Це ще й нова́ за́чіска. Я хоті́в бу́ти схо́жим на бага́того худо́жника. = It's a new haircut too. I wanted to look like a rich writer.
+      - Тара́с> Я поголи́вся. Хоті́в ма́ти ви́гляд бага́того письме́нника. = I shaved. I wanted to look like a rich writer.
       - Катери́на> А я шука́ю щи́ру люди́ну. Які́ в те́бе захо́плення? = And I'm looking for a sincere person. What are your hobbies?
       - Тара́с> Теа́тр, тво́ри суча́сних авторі́в... Ні, я че́сний. Спорти́вні нови́ни й дива́н. = The theatre, the works of modern authors... No, I'm honest. The sports news and the sofa.
       - Катери́на> Сла́ва Бо́гу! Зніма́й крава́тку, у те́бе вже ши́я черво́на. = Thank God! Take off the tie, your neck has gone red.
@@ -45,9 +45,9 @@ steps:
     listen: Він не бага́тий, але́ ще́дрий і симпати́чний.
     en: He isn't rich, but he is generous and nice-looking.
     wrong:
-      - Він не бага́тий, але́ че́сний і симпати́чний.
+      - Він не бага́тий, але́ весе́лий і симпати́чний.
       - Він не худи́й, але́ ще́дрий і симпати́чний.
-      - Він не худи́й, але́ че́сний і симпати́чний.
+      - Він не худи́й, але́ весе́лий і симпати́чний.
     why: Бага́тий is about what he has, and ще́дрий about what he gives.
     grammar: adjectives
   - id: 5

@@ -53,8 +53,8 @@ steps:
       - Moved an interview
     why: Skip the middle clause, до́пис яко́го ти чита́в, and the rest is співа́к скасува́в конце́рт.
   - id: 5
-    tiles: Це а́втор, яки́м <пиша́ється ~ вся краї́на>.
-    en: This is an author that the whole country is proud of.
+    tiles: Це популя́рний а́втор, яки́м <пиша́ється ~ вся краї́на>.
+    en: This is a popular author that the whole country is proud of.
     extra: [яко́го, яки́й]
     why: Пиша́тися takes the instrumental, so яки́й becomes яки́м.
   - id: 6

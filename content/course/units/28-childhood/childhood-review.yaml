@@ -7,9 +7,9 @@ steps:
     lines:
       - О́ля> То́ме, розкажи́ ка́зку! Ті́льки не дитя́чу, я вже ви́росла. = Tom, tell me a story! Only not a children's one, I'm grown up now.
       - Том> В одні́й дале́кій о́бласті жив бі́дний школя́р. У ньо́го не було́ ні ковзані́в, ні лиж. = In a faraway region there lived a poor schoolboy. He had neither skates nor skis.
-      - О́ля> І нія́ких і́грашок? А що він роби́в? = And no toys at all? So what did he do?
-      - Том> Щолі́та купа́вся, ката́вся на коні́ й чита́в коро́ві вго́лос оди́н вірш. = Every summer he swam, rode a horse and read one poem aloud to the cow.
-      - О́ля> Це ж мій пра́дід Петро́! Він сам мені́ розка́зував. = But that's my great-grandad Petro! He told me himself.
+      - О́ля> І нія́ких і́грашок? Яке́ сумне́ дити́нство! А що він роби́в? = And no toys at all? What a sad childhood! So what did he do?
+      - Том> Щолі́та купа́вся, лови́в ри́бу, ката́вся на коні́ й чита́в коро́ві вго́лос оди́н вірш. = Every summer he swam, fished, rode a horse and read one poem aloud to the cow.
+      - О́ля> Я згада́ла! Це ж мій пра́дід Петро́, я ба́чила його́ в сіме́йному альбо́мі. = I remember! That's my great-grandad Petro, I saw him in the family album.
       - Том> Ну от. У цьо́му роду́ ні в ко́го нема́є таємни́ць. = There you are. Nobody in this family has any secrets.
   - id: 1
     meaning: f> Праба́ба була́ ще́дра, і сільські́ ді́ти ї́ли її́ кавуни́.
@@ -71,16 +71,15 @@ steps:
     why: Нія́кий agrees with the feminine genitive до́шки.
     grammar: nobody-somebody
   - id: 8
-    tiles: Ді́ти куди́сь зни́кли з мої́ми ли́жами.
-    en: The children have disappeared somewhere with my skis.
-    extra: [ніку́ди, мої́х]
+    tiles: Ді́ти <куди́сь ~ пішли́> ката́тися на ли́жах.
+    en: The children have gone off somewhere to ski.
+    extra: [ніку́ди, ли́жі]
     why: There is no не, so "somewhere" is куди́сь.
     also:
-      - Ді́ти <куди́сь ~ зни́кли ~ з мої́ми ли́жами>.
-      - Куди́сь зни́кли ді́ти з мої́ми ли́жами.
+      - Ді́ти пішли́ ката́тися (куди́сь на ли́жах|на ли́жах куди́сь).
     grammar: nobody-somebody
   - id: 9
-    type: (Ми) щолі́та купа́лися й ї́ли кавуни́.
+    type: (Ми) щолі́та купа́лися і ї́ли кавуни́.
     en: Every summer we used to go swimming and eat watermelons.
     why: Both are habits, so both verbs are imperfective.
     also:
@@ -97,13 +96,12 @@ steps:
     why: Хтось takes the same verb form as він.
     grammar: nobody-somebody
   - id: 12
-    tiles: Школярі́ малюва́ли на до́шці свиню́.
-    en: The schoolchildren used to draw a pig on the board.
-    extra: [до́шка, свиня́]
-    why: In the locative, the к of до́шка becomes ц.
+    tiles: Тро́є школярі́в малюва́ли <на до́шці ~ свиню́>.
+    en: Three schoolboys were drawing a pig on the board.
+    extra: [до́шка, школярі́]
+    why: Тро́є takes the genitive plural, and до́шка becomes до́шці.
     also:
-      - <Школярі́ малюва́ли ~ на до́шці ~ свиню́>.
-      - Школярі́ на до́шці малюва́ли свиню́.
+      - (Тро́є школярі́в на до́шці|На до́шці тро́є школярі́в) малюва́ли свиню́.
     grammar: sound-changes
   - id: 13
     type: (Ми) гра́ли в хоке́й, хоча́ (в нас) не було́ ковзані́в.

@@ -36,7 +36,7 @@ steps:
       - Окса́на> Вона́ ж ніко́ли ніку́ди не ї́здить! І жо́дного повідо́млення! = But she never goes anywhere! And not a single message!
       - Том> Я згада́в! Позавчо́ра вона́ проси́ла заванта́жити яки́йсь застосу́нок. = I remember! The day before yesterday she asked me to download some app.
       - Га́нна> Чому́ ви кричите́? Нія́кої таємни́ці нема́є, я була́ в сало́ні краси́. = Why are you shouting? There's no mystery at all, I was at the beauty salon.
-      - Петро́> Блонди́нка! Як ти зміни́лася! Іду́ поголи́тися, бу́демо знайо́митися. = A blonde! How you've changed! I'm off for a shave, and then we'll get acquainted.
+      - Петро́> Блонди́нка! Яка́ за́чіска! Як ти зміни́лася! Піду́ поголю́ся, і бу́демо знайо́митися. = A blonde! What a hairdo! How you've changed! I'm off for a shave, and then we'll get acquainted.
   - id: 3
     say: f> Я не мо́жу згада́ти жо́дного ві́рша, яки́й зна́ла напа́м'ять.
     en: I can't recall a single poem that I knew by heart.
@@ -57,9 +57,9 @@ steps:
     listen: Він мо́вчки лови́в ри́бу й усміха́вся.
     en: He was fishing in silence and smiling.
     wrong:
-      - Він мо́вчки їв ри́бу й усміха́вся.
+      - Він мо́вчки купува́в ри́бу й усміха́вся.
       - Він і́нколи лови́в ри́бу й усміха́вся.
-      - Він і́нколи їв ри́бу й усміха́вся.
+      - Він і́нколи купува́в ри́бу й усміха́вся.
     why: Мо́вчки comes from мовча́ти, to be silent.
     grammar: past-habits
   - id: 6
@@ -86,14 +86,13 @@ steps:
     mistakes:
       Не кажи́ кому́сь, що мене́ підстри́гли, це таємни́ця: After не, "anyone" is ніко́му.
   - id: 9
-    tiles: Жо́ден школя́р не зміг згада́ти а́втора.
-    en: Not a single schoolboy could recall the author.
+    tiles: Жо́ден школя́р не зміг згада́ти а́втора ві́рша.
+    en: Not a single schoolboy could recall the author of the poem.
     extra: [жо́дна, а́втор]
     why: Жо́ден is negative, so the verb needs не as well.
     also:
-      - <Жо́ден школя́р не зміг ~ згада́ти а́втора>.
-      - А́втора не зміг згада́ти жо́ден школя́р.
-      - А́втора жо́ден школя́р не зміг згада́ти.
+      - (Згада́ти а́втора ві́рша не зміг|А́втора ві́рша не зміг згада́ти) жо́ден школя́р.
+      - А́втора ві́рша жо́ден школя́р не зміг згада́ти.
   - id: 10
     type: Кінь куди́сь зник, і ніхто́ нічо́го не ба́чив.
     en: The horse disappeared somewhere, and nobody saw anything.

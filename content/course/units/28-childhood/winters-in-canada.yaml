@@ -36,9 +36,9 @@ steps:
       - Петро́> То́ме, а яке́ захо́плення було́ в те́бе в дити́нстві? Хоке́й? = Tom, and what was your passion as a child? Hockey?
       - Том> Звича́йно. У нас лід усю́ди, ді́ти росту́ть на ковзана́х і ли́жах. = Of course. We have ice everywhere, and children grow up on skates and skis.
       - Петро́> І бага́то змага́нь ти ви́грав? = And did you win many competitions?
-      - Том> Жо́дного. Нас було́ тро́є при́ятелів, і ми па́дали ра́зом. = Not one. There were three of us pals, and we used to fall over together.
-      - Петро́> Бі́дна дити́на! І ніхто́ тебе́ не свари́в? = Poor child! And nobody told you off?
-      - Том> Ні, бо одного́ ра́зу я ніку́ди не пої́хав, і кома́нда впе́рше не програ́ла. = No, because one day I didn't go anywhere, and for the first time the team didn't lose.
+      - Том> Жо́дного. Нас було́ тро́є близьки́х при́ятелів, і ми щове́чора па́дали ра́зом, як у мультфі́льмі. = Not one. There were three of us close pals, and every evening we fell over together, as in a cartoon.
+      - Петро́> Бі́дна дити́на! І ніхто́ не був злий, ніхто́ тебе́ не свари́в? = Poor child! And nobody was angry, nobody told you off?
+      - Том> Ні. А одного́ ра́зу я ніку́ди не пої́хав, і кома́нда впе́рше не програ́ла. = No. And one day I didn't go anywhere, and for the first time the team didn't lose.
       - Петро́> От спорти́вний хара́ктер! Узи́мку бу́демо ката́тися на на́шому о́зері. = Now that's a sporting spirit! In winter we'll go skating on our lake.
   - id: 4
     listen: Мій пра́дід захо́плювався хоке́єм і ковзана́ми.
@@ -103,10 +103,13 @@ steps:
       - (У дити́нстві (я)|Я в дити́нстві|Дити́ною я|Коли́ я (був/була́) дити́ною, (я)) ((ката́вся/ката́лася)|(ходи́в/ходи́ла)|(ї́здив/ї́здила)) на ли́жах.
       - (Я) (ката́вся/ката́лася) на ли́жах у дити́нстві.
   - id: 12
-    dictation: В альбо́мі є фо́то, де я лежу́ на льоду́.
-    en: There is a photo in the album where I am lying on the ice.
-    why: '"On the ice" is на льоду́, stressed on the ending.'
-    grammar: sound-changes
+    fill: У на́шому _альбо́мі_ є фо́то, де я лежу́ на льоду́.
+    en: There is a photo in our album where I am lying on the ice.
+    wrong:
+      альбо́м: After у на́шому the noun is locative.
+      альбо́мом: Альбо́мом is the instrumental.
+    why: Both places are locative. "On the ice" is на льоду́, stressed on the ending.
+    grammar: locative
   - id: 13
     type: І́нколи (ми) ката́лися на ковзана́х, якщо́ лід був товсти́й.
     en: Sometimes we used to go skating if the ice was thick.
