@@ -45,9 +45,9 @@ steps:
     listen: Він не бага́тий, але́ ще́дрий і симпати́чний.
     en: He isn't rich, but he is generous and nice-looking.
     wrong:
-      - Він не бага́тий, але́ весе́лий і симпати́чний.
+      - Він не бага́тий, але́ ти́хий і симпати́чний.
       - Він не худи́й, але́ ще́дрий і симпати́чний.
-      - Він не худи́й, але́ весе́лий і симпати́чний.
+      - Він не худи́й, але́ ти́хий і симпати́чний.
     why: Бага́тий is about what he has, and ще́дрий about what he gives.
     grammar: adjectives
   - id: 5
@@ -55,8 +55,6 @@ steps:
     en: Introduce me to your pals. (informal)
     extra: [свої́х, мені́]
     why: You introduce someone "with" others, so both words are instrumental plural.
-    also:
-      - Познайо́м зі свої́ми при́ятелями мене́.
     grammar: plural-adjectives
   - id: 6
     fill: Я не люблю́ _знайо́митися_ в застосу́нках.

@@ -96,7 +96,7 @@ steps:
     en: I want to have a shave, but my neck hurts.
     why: One shave is the perfective поголи́тися. The neck is the subject of боли́ть.
     also:
-      - (Я) хо́чу (поголи́тися|побри́тися), (але́|проте́|та) (|в ме́не|мені́|моя́) <боли́ть ~ ши́я>.
+      - (Я) хо́чу (поголи́тися|побри́тися), (але́|проте́|та) ((|в ме́не|мені́) <боли́ть ~ ши́я>|моя́ ши́я боли́ть).
     grammar: modals
   - id: 11
     dictation: f> Без макія́жу я ма́ю кра́щий ви́гляд.
