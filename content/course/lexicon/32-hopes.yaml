@@ -52,6 +52,7 @@ vidbuvatysia:
   uk: відбува́тися
   pos: verb
   aspect: imperfective
+  partner: vidbutysia
   en: [to take place, to be going on]
   present: відбува́юся|відбува́юсь, відбува́єшся, відбува́ється, відбува́ємося|відбува́ємось, відбува́єтеся|відбува́єтесь, відбува́ються
   past: відбува́вся, відбува́лася|відбува́лась, відбува́лося|відбува́лось, відбува́лися|відбува́лись
@@ -80,7 +81,7 @@ mriiaty:
   en: [to dream (of something wished for)]
   present: мрі́ю, мрі́єш, мрі́є, мрі́ємо, мрі́єте, мрі́ють
   past: мрі́яв, мрі́яла, мрі́яло, мрі́яли
-  imperative: мрі́й, мрі́ймо, мрі́йте
+  imperative: мрій, мрі́ймо, мрі́йте
   example: Я мрі́ю про відпу́стку. = I dream of a holiday.
   note: It takes про with the accusative, or an infinitive. It is not for dreams in sleep.
 milion:
@@ -96,6 +97,7 @@ zarobyty:
   uk: зароби́ти
   pos: verb
   aspect: perfective
+  partner: zarobliaty
   governs: [acc]
   en: [to earn]
   future: зароблю́, заро́биш, заро́бить, заро́бимо, заро́бите, заро́блять
@@ -110,7 +112,7 @@ prodaty:
   governs: [acc]
   en: [to sell]
   future: прода́м, продаси́, прода́сть, продамо́, продасте́, продаду́ть
-  past: прода́в, прода́ла, прода́ло, прода́ли
+  past: прода́в, продала́, продало́, продали́
   imperative: прода́й, прода́ймо, прода́йте
   example: Сусі́д прода́в маши́ну. = The neighbour has sold his car.
   note: Its future goes like that of да́ти.
@@ -170,6 +172,7 @@ pereizhdzhaty:
   uk: переїжджа́ти
   pos: verb
   aspect: imperfective
+  partner: pereikhaty
   en: [to move (house), to be moving]
   present: переїжджа́ю, переїжджа́єш, переїжджа́є, переїжджа́ємо, переїжджа́єте, переїжджа́ють
   past: переїжджа́в, переїжджа́ла, переїжджа́ло, переїжджа́ли
@@ -302,6 +305,7 @@ porekomenduvaty:
   uk: порекомендува́ти
   pos: verb
   aspect: perfective
+  partner: rekomenduvaty
   governs: [acc, dat]
   en: [to recommend]
   future: порекоменду́ю, порекоменду́єш, порекоменду́є, порекоменду́ємо, порекоменду́єте, порекоменду́ють
@@ -312,6 +316,7 @@ skorystatysia:
   uk: скориста́тися
   pos: verb
   aspect: perfective
+  partner: korystuvatysia
   governs: [ins]
   en: [to use (once), to make use of]
   future: скориста́юся|скориста́юсь, скориста́єшся, скориста́ється, скориста́ємося|скориста́ємось, скориста́єтеся|скориста́єтесь, скориста́ються
@@ -334,6 +339,7 @@ zminiuvaty:
   uk: змі́нювати
   pos: verb
   aspect: imperfective
+  partner: zminyty
   governs: [acc]
   en: [to change (something), to keep changing]
   present: змі́нюю, змі́нюєш, змі́нює, змі́нюємо, змі́нюєте, змі́нюють
@@ -393,7 +399,7 @@ kukhar:
   animate: true
   en: [cook, chef]
   sg: ку́хар, ку́харя, ку́хареві|ку́харю, ку́харя, ку́харем, ку́хареві|ку́харю|ку́харі, ку́харю
-  pl: кухарі́, кухарі́в, кухаря́м, кухарі́в, кухаря́ми, кухаря́х, кухарі́
+  pl: ку́харі, ку́харів, ку́харям, ку́харів, ку́харями, ку́харях, ку́харі
   example: Мій брат — чудо́вий ку́хар. = My brother is a wonderful cook.
 pekarnia:
   uk: пека́рня

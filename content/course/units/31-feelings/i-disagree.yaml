@@ -1,4 +1,104 @@
-title: i-disagree
-situation: To come.
+title: I beg to differ
+situation: Iryna's guest list has grown again, and Tom has to disagree with his future mother-in-law.
+grammar: cause-and-result
 steps:
-  - words: [pohodzhuvatysia, dumka, maty-ratsiiu, odnak, navpaky, zalezhaty, vidmovliatysia, zate, toshcho]
+  - words: [dumka, pohodzhuvatysia, maty-ratsiiu, navpaky, zalezhaty]
+  - id: 1
+    meaning: На мою́ ду́мку, тре́нер ма́є ра́цію.
+    en: In my opinion, the coach is right.
+    wrong:
+      - In my opinion, the coach is wrong.
+      - In your opinion, the coach is right.
+      - In your opinion, the coach is wrong.
+    why: На мою́ ду́мку is "in my opinion", and ма́є ра́цію is "is right".
+    grammar: accusative
+  - id: 2
+    say: f> Ціна́ ту́ру зале́жить від сезо́ну.
+    en: The price of the tour depends on the season.
+    ask: What depends on what?
+    right: The price depends on the season
+    wrong:
+      - The price depends on the guide
+      - The route depends on the season
+      - The route depends on the guide
+    why: Зале́жати takes від and the genitive.
+    grammar: verb-cases
+  - words: [odnak, zate, vidmovliatysia, toshcho]
+  - pattern: Yes, but
+    text: "**Хоча́** is \"although\". **Одна́к** is a more formal але́. **Зате́** brings in something good that makes up for something bad."
+    examples:
+      - Хоча́ шлях до́вгий, краєви́д га́рний. = Although the way is long, the view is lovely.
+      - f> Хо́стел стари́й, зате́ деше́вий. = The hostel is old, but then it's cheap.
+  - dialogue: Two hundred guests
+    lines:
+      - "Іри́на> На мою́ ду́мку, тре́ба запроси́ти всіх: ро́дичів, сусі́дів, коле́г то́що. = In my opinion we must invite everyone: relatives, neighbours, colleagues and so on."
+      - Том> Ви ма́єте ра́цію, це важли́во. Одна́к у бабу́сі мале́ подві́р'я. = You are right, it's important. However, Grandma's yard is small.
+      - Іри́на> Мале́, зате́ по́руч горо́д. Поста́вимо там наме́т! = It's small, but then there's the vegetable garden next to it. We'll put up a marquee there!
+      - Том> Не обража́йтеся, але́ я не пого́джуюся. Це дві́сті люде́й! = Don't be offended, but I don't agree. That's two hundred people!
+      - Іри́на> Ти ^відмовля́єшся від на́ших ро́дичів? = Are you turning our relatives away?
+      - Том> Навпаки́, хо́чу з ко́жним поговори́ти. Па́не Василю, а ва́ша ду́мка? = On the contrary, I want to talk to each of them. Vasyl, what's your opinion?
+      - Васи́ль> Вона́ зале́жить від того, чи чу́є мене́ Іри́на. = It depends on whether Iryna can hear me.
+  - id: 3
+    fill: Діє́та жахли́ва, _зате́_ я схуд.
+    en: The diet is terrible, but on the plus side I have lost weight.
+    wrong:
+      а́дже: А́дже gives a reason, not a good side.
+      то́що: То́що means "and so on", and ends a list.
+    why: Losing weight makes up for the diet, so it follows зате́.
+  - id: 4
+    listen: Ми помири́лися, одна́к він ще се́рдиться.
+    en: We have made up; however, he is still cross.
+    wrong:
+      - Ми помири́лися, одна́к він вже се́рдиться.
+      - Ми посвари́лися, одна́к він ще се́рдиться.
+      - Ми посвари́лися, одна́к він вже се́рдиться.
+    why: Одна́к sets the second half against the first, and ще is "still".
+  - id: 5
+    fill: Знадо́бляться шо́рти, плащ, ліхта́р _то́що_.
+    en: You will need shorts, a raincoat, a torch and so on.
+    wrong:
+      то́бто: То́бто means "that is", and explains something.
+      тому́: Тому́ means "so", or "ago".
+    why: То́що closes a list that could go on.
+    grammar: linking
+  - id: 6
+    tiles: Навпаки́, (я) <пого́джуюся ~ з ва́шою ду́мкою>.
+    en: On the contrary, I agree with your opinion.
+    extra: [ва́шу, ду́мку]
+    why: You agree "with" something, so з takes the instrumental.
+    also:
+      - Я, навпаки́, <пого́джуюся ~ з ва́шою ду́мкою>.
+      - Навпаки́, з ва́шою ду́мкою я пого́джуюся.
+    grammar: instrumental
+  - id: 7
+    type: (хоча́|хоч) (ти) (ма́єш ра́цію|пра́вий|права), (я) відмовля́юся.
+    en: Although you are right, I refuse. (informal)
+    why: Хоча́ opens the fact that does not change your mind.
+    also:
+      - (хоча́|хоч) (ти) (і ма́єш ра́цію|ма́єш ра́цію), (але́|проте́|одна́к|та) (я) (|все одно́) відмовля́юся.
+      - (хоча́|хоч) (ти) (і ма́єш ра́цію|ма́єш ра́цію), я (|все одно́|все ж) відмовля́юся.
+      - (Я) відмовля́юся, (хоча́|хоч) (ти) (|і) ма́єш ра́цію.
+    mistakes:
+      Хоча́ ти є ра́цію, я відмовля́юся: Ukrainians "have" reason, so it is ма́єш ра́цію.
+  - id: 8
+    fill: f> Переста́нь нервува́ти, усе зале́жить від _пого́ди_.
+    en: Stop fretting, it all depends on the weather.
+    wrong:
+      пого́ду: Пого́ду is the accusative, but від takes the genitive.
+      пого́ді: Пого́ді is the dative or locative, but від takes the genitive.
+    why: Від takes the genitive, пого́ди.
+    grammar: verb-cases
+  - id: 9
+    type: (Сте́жка|Стежи́на) (важка́|складна́|тяжка́), (одна́к|проте́|але́|зате́) (ми) (підняли́ся|зійшли́) на верши́ну.
+    en: The path is hard; however, we climbed to the summit.
+    why: Одна́к, like але́, has a comma before it and none after.
+    also:
+      - ((Сте́жка|Дорога) (важка́|складна́)|Шлях (важки́й|складни́й)), (одна́к|проте́|але́) (ми) ((дійшли́|підняли́ся) до верши́ни|(підняли́ся|зійшли́|ви́йшли) на верши́ну).
+  - id: 10
+    type: На мою́ ду́мку, вам (ва́рто|слід|тре́ба|потрі́бно) помири́тися (за́раз|нега́йно|вже).
+    en: In my opinion, you should make up now. (to two people)
+    why: На мою́ ду́мку is set off by a comma. Ва́рто takes the dative and an infinitive.
+    also:
+      - (На мою́ ду́мку|По-моєму|На мій по́гляд), (вам (ва́рто|слід|тре́ба|потрі́бно|кра́ще)|ви (пови́нні|ма́єте)) <помири́тися ~ (за́раз|тепе́р)>.
+      - (На мою́ ду́мку|По-моєму), <вам ~ за́раз> (ва́рто|слід|тре́ба) помири́тися.
+    grammar: advice

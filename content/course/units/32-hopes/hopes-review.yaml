@@ -1,4 +1,125 @@
-title: hopes-review
-situation: To come.
+title: "Review: what if?"
+situation: Grandma Hanna wants to know what Tom would have done if he had never met Oksana.
+grammar: would
 review: true
-steps: []
+steps:
+  - dialogue: One wrong turning
+    lines:
+      - Га́нна> То́ме, а якби́ ти не зустрі́в Окса́ну, що б ти роби́в? = Tom, if you hadn't met Oksana, what would you be doing?
+      - Том> Намага́вся б зароби́ти мільйо́н. Це неможли́во уяви́ти! = Trying to earn a million. It's impossible to imagine!
+      - Га́нна> А я мрі́яла про музи́чну шко́лу. Була́ й можли́вість, і стипе́ндія. = I used to dream of music school. I had both the chance and a grant.
+      - Том> І чому ж не пої́хали? = So why didn't you go?
+      - Га́нна> По́їзд був ра́нній, а Петро́ поцілува́в мене́ на перо́ні. = The train was an early one, and Petro kissed me on the platform.
+      - Том> І ви б ^зміни́ли своє́ рі́шення? = And would you change your decision?
+      - Га́нна> Ні. Але́ ра́но встава́ти було́ не тре́ба. = No. But I needn't have got up so early.
+  - id: 1
+    meaning: f> На пе́нсії я б ви́тратила все на закордо́нні ту́ри.
+    en: In retirement I would spend everything on foreign tours.
+    wrong:
+      - In retirement I would spend everything on foreign books.
+      - In retirement I spent everything on foreign tours.
+      - In retirement I spent everything on foreign books.
+    why: Б turns ви́тратила from "spent" into "would spend".
+  - id: 2
+    say: Жи́телі села не хо́чуть переїжджа́ти, хоча́ клі́мат жахли́вий.
+    en: The villagers don't want to move, although the climate is terrible.
+    ask: What do they want, and in spite of what?
+    right: To stay, in spite of the climate
+    wrong:
+      - To stay, in spite of the prices
+      - To leave, in spite of the climate
+      - To leave, in spite of the prices
+    why: Не хо́чуть переїжджа́ти is "don't want to move", and хоча́ is "although".
+    grammar: cause-and-result
+  - id: 3
+    listen: Я б порекомендува́в книга́рню бі́ля галере́ї.
+    en: I would recommend the bookshop by the gallery.
+    wrong:
+      - Я б порекомендува́в пека́рню бі́ля галере́ї.
+      - Я б побудува́в книга́рню бі́ля галере́ї.
+      - Я б побудува́в пека́рню бі́ля галере́ї.
+    why: Я б порекомендува́в is a gentle way to advise.
+  - id: 4
+    fill: _Якби́_ в нас був ку́хар, ми б не свари́лися.
+    en: If we had a cook, we wouldn't quarrel.
+    wrong:
+      Якщо́: Якщо́ is for what may really be so, and does not go with б.
+      Хоча́: Хоча́ means "although".
+    why: Б in the second half calls for якби́ in the first.
+  - id: 5
+    fill: Якщо́ ти пози́чиш мені́ інструме́нт, я _проба́чу_ тобі́ все.
+    en: If you lend me the tool, I will forgive you everything.
+    wrong:
+      проба́чив: Проба́чив is the past, and would need би and якби́.
+      проба́чити: Проба́чити is the infinitive.
+    why: After a real condition the result is in the plain future.
+    grammar: real-conditions
+  - id: 6
+    tiles: Є наді́я, що (моя́) мрі́я здійсни́ться.
+    en: There is hope that my dream will come true.
+    extra: [наді́ю, здійсни́лася]
+    why: The dream is still ahead, so it is the future здійсни́ться.
+    also:
+      - <Є ~ наді́я>, що <(моя́ мрі́я|мрі́я моя́|мрі́я) ~ здійсни́ться>.
+    grammar: real-conditions
+  - id: 7
+    type: (Нам хоті́лося (б|би)|Нам (б|би) хоті́лося|(Ми) хоті́ли (б|би)|Ми (б|би) хоті́ли) відкри́ти (пека́рню або́ книга́рню|пека́рню чи книга́рню) в Іспа́нії.
+    en: We would like to open a bakery or a bookshop in Spain.
+    why: Нам хоті́лося б is a soft "we would like".
+  - id: 8
+    fill: f> Яке́ _насе́лення_ Європе́йського Сою́зу?
+    en: What is the population of the European Union?
+    wrong:
+      насе́ленням: Насе́ленням is the instrumental, but this is the subject.
+      насе́ленню: Насе́ленню is the dative, but this is the subject.
+    why: Ukrainian asks "what kind of" population, with яке́ and the dictionary form.
+    grammar: questions
+  - id: 9
+    meaning: Якби́ не той фестива́ль, ми б не познайо́милися.
+    en: But for that festival, we would not have met.
+    wrong:
+      - But for that festival, we would not have made up.
+      - But for that picnic, we would not have met.
+      - But for that picnic, we would not have made up.
+    why: Якби́ не with a noun is "if it were not for".
+  - id: 10
+    tiles: На пе́нсії я б купи́в музи́чний інструме́нт.
+    en: In retirement I would buy a musical instrument. (a man speaking)
+    extra: [куплю́, пе́нсію]
+    why: Б goes with the past form купи́в.
+    also:
+      - Я б <на пе́нсії ~ купи́в> музи́чний інструме́нт.
+      - Я б купи́в музи́чний інструме́нт на пе́нсії.
+      - На пе́нсії я б музи́чний інструме́нт купи́в.
+  - id: 11
+    type: Якщо́ (він) не ста́не ку́харем, (|то) (він) (ста́не|бу́де) профе́сором.
+    en: If he does not become a cook, he will become a professor.
+    why: This may really happen, so it is якщо́ with the future in both halves.
+    also:
+      - (Він) (ста́не|бу́де) профе́сором, якщо́ (він) не ста́не ку́харем.
+    mistakes:
+      Якби́ він не ста́не ку́харем, він ста́не профе́сором: Якби́ goes with a past form and б. For what may really happen, use якщо́.
+    grammar: real-conditions
+  - id: 12
+    say: f> Ви не ^могли́ б ви́користати і́нший паро́ль?
+    en: Could you possibly use a different password?
+    ask: What is she doing?
+    right: Asking politely
+    wrong:
+      - Complaining angrily
+      - Refusing firmly
+    why: Не могли́ б is a polite request, not a complaint.
+  - id: 13
+    type: (якби́|коли́ б) (вона́) не продала́ (|свою́) скри́пку, (|то) (вона́ (б|би) ви́грала|(вона́) ви́грала (б|би)) ко́нкурс.
+    en: If she had not sold the violin, she would have won the competition.
+    why: The same якби́ and б serve for what did not happen in the past.
+    also:
+      - Якби́ (вона́) не продала́ (скри́пку|скрипки), (|то) (вона́ (б|би) (ви́грала ко́нкурс|перемогла́ (в|на) ко́нкурсі)|(вона́) (ви́грала (б|би) ко́нкурс|перемогла́ (б|би) (в|на) ко́нкурсі)).
+      - (Вона́ (б|би) ви́грала|Вона́ ви́грала (б|би)) ко́нкурс, якби́ (вона́) не продала́ (скри́пку|скрипки).
+  - id: 14
+    type: Якщо́ (|в те́бе) бу́де (можли́вість|наго́да), (|то) (скориста́йся не́ю|не́ю скориста́йся|ви́користай її́|скориста́йся).
+    en: If there is an opportunity, make use of it. (informal, about the future)
+    why: Якщо́ takes the future, and скориста́тися the instrumental, не́ю.
+    also:
+      - Якщо́ ((ти) ма́тимеш (можли́вість|наго́ду)|(|в те́бе) (є|з'явиться) (можли́вість|наго́да)), (|то) (скориста́йся не́ю|ви́користай її́).
+    grammar: real-conditions

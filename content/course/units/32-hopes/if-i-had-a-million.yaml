@@ -1,4 +1,108 @@
-title: if-i-had-a-million
-situation: To come.
+title: If I had a million
+situation: Taras has bought a lottery ticket, and has already spent the prize.
+grammar: would
 steps:
-  - words: [yakby, mriiaty, milion, zarobyty, prodaty, pobuduvaty, dacha, morskyi, vytratyty, uiavyty]
+  - words: [yakby, mriiaty, milion, uiavyty, vytratyty]
+  - pattern: If only
+    text: For what is not so, use **якби́** with a past form. The other half has a past form too, with **б** after a vowel or **би** after a consonant.
+    examples:
+      - Якби́ я мав час, я б відпочи́в. = If I had time, I would have a rest.
+      - f> Якби́ не спе́ка, я пішла́ б пі́шки. = If it weren't for the heat, I would walk.
+  - id: 1
+    meaning: Уяви́, що в те́бе є мільйо́н.
+    en: Imagine that you have a million.
+    wrong:
+      - Imagine that you have a thousand.
+      - Believe that you have a million.
+      - Believe that you have a thousand.
+    why: Уяви́ is the ти command of уяви́ти.
+    grammar: imperative
+  - words: [zarobyty, prodaty, pobuduvaty, dacha, morskyi]
+  - id: 2
+    listen: f> Ми побудува́ли б пала́ц се́ред саду.
+    en: We would build a palace in the middle of a garden.
+    wrong:
+      - Ми побудува́ли б за́мок се́ред саду.
+      - Ми побудува́ли пала́ц се́ред саду.
+      - Ми побудува́ли за́мок се́ред саду.
+    why: The little б after the verb is all that tells "would build" from "built".
+  - dialogue: Easy money
+    lines:
+      - "Тара́с> Уяви́: якби́ я ви́грав мільйо́н, я б побудува́в да́чу бі́ля моря. = Imagine: if I won a million, I'd build a cottage by the sea."
+      - Окса́на> А зароби́ти його ти не мрі́єш? = And you don't dream of earning it?
+      - Тара́с> Це до́вго. А тут морське́ пові́тря, краєви́д, пікніки́ то́що. = That takes ages. And here there's sea air, a view, picnics and so on.
+      - Окса́на> Сумніва́юся. Ти ви́тратив би все за ти́ждень. = I doubt it. You'd spend the lot in a week.
+      - Тара́с> Тоді́ я б прода́в да́чу. І зно́ву мав би мільйо́н! = Then I'd sell the cottage. And I'd have a million again!
+      - Окса́на> А якби́ я попроси́ла полови́ну? = And if I asked for half?
+      - Тара́с> Дав би, а́дже ти моя́ сестра́. До ре́чі, у те́бе ^є сто гри́вень? = I'd give it to you; you're my sister, after all. By the way, have you got a hundred hryvnias?
+  - id: 3
+    fill: Якби́ я _мав_ мільйо́н, я б не нервува́в.
+    en: If I had a million, I wouldn't be on edge.
+    wrong:
+      ма́ю: Ма́ю is the present, but якби́ always takes a past form.
+      ма́тиму: Ма́тиму is the future, which goes with якщо́.
+    why: Якби́ takes a past form, even when you mean now.
+  - id: 4
+    say: f> Якби́ не гроза́, ми б до́бре провели́ час.
+    en: If it hadn't been for the storm, we would have had a good time.
+    ask: What really happened?
+    right: There was a storm, and the day was spoilt
+    wrong:
+      - There was a storm, and the day was good
+      - There was no storm, and the day was spoilt
+      - There was no storm, and the day was good
+    why: Якби́ and б describe what did not happen.
+  - id: 5
+    tiles: Я б ніко́ли не прода́в цю да́чу.
+    en: I would never sell this cottage. (a man speaking)
+    extra: [прода́м, ця]
+    why: Б goes with the past form прода́в, and likes to come second.
+    also:
+      - Цю да́чу я б ніко́ли не прода́в.
+      - Я б <ніко́ли ~ цю да́чу> не прода́в.
+      - Я ніко́ли б не прода́в цю да́чу.
+      - Ніко́ли б (я) не прода́в цю да́чу.
+      - Цю да́чу я ніко́ли б не прода́в.
+  - id: 6
+    fill: f> Я мрі́ю про _морське́_ пові́тря й ві́льний час.
+    en: I dream of sea air and free time.
+    wrong:
+      морськи́й: Морськи́й is masculine, but пові́тря is neuter.
+      морськи́м: Морськи́м is the instrumental, but про takes the accusative.
+    why: Мрі́яти про takes the accusative, and пові́тря is neuter.
+    grammar: adjectives
+  - id: 7
+    type: (якби́|коли́ б) (ми) зароби́ли мільйо́н, (|то) (ми (б|би) (побудува́ли|збудува́ли)|(ми) (побудува́ли|збудува́ли) (б|би)) да́чу.
+    en: If we earned a million, we would build a summer cottage.
+    why: Both verbs are past forms, and б goes in the half with "would".
+    also:
+      - (Ми (б|би) (побудува́ли|збудува́ли)|(Ми) (побудува́ли|збудува́ли) (б|би)) да́чу, якби́ (ми) зароби́ли мільйо́н.
+    mistakes:
+      Якщо́ ми зароби́ли мільйо́н, ми б побудува́ли да́чу: With б in the other half, "if" is якби́.
+  - id: 8
+    fill: _Уяви́_, як ма́ма здиву́ється!
+    en: Imagine how surprised Mum will be! (informal)
+    wrong:
+      Уяви́в: Уяви́в is "he imagined".
+      Уявлю́: Уявлю́ is "I will imagine".
+    why: The ти command is уяви́.
+    grammar: imperative
+  - id: 9
+    type: (Він) ви́тратив (усі́|всі свої́) гро́ші на (лі́тній тур|лі́тню по́дорож|лі́тню пої́здку).
+    en: He spent all the money on a summer tour.
+    why: Money is spent на something, with the accusative.
+    also:
+      - (Він) (всі гро́ші ви́тратив|потра́тив усі́ гро́ші) на (лі́тній тур|лі́тню по́дорож).
+    grammar: accusative
+  - id: 10
+    type: (якби́|коли́ б) ти (мені́ довіря́в|довіря́в мені́), (|то) (ти (б|би) не (се́рдився|зли́вся)|(ти) не (се́рдився|зли́вся) б).
+    en: If you trusted me, you wouldn't be angry. (informal, to a man)
+    why: He does not trust you, so it is якби́, with б in the second half.
+    also:
+      - (Ти (б|би) не (се́рдився|зли́вся|гні́вався)|(Ти) не (се́рдився|зли́вся) (б|би)), якби́ (ти) <мені́ ~ довіря́в>.
+      - Якби́ ти <мені́ ~ довіря́в>, (|то) (ти) не (се́рдився би|зли́вся би|гні́вався б|був би злий|був би серди́тий).
+  - id: 11
+    dictation: Неможли́во зароби́ти на все.
+    en: It is impossible to earn enough for everything.
+    why: Зароби́ти на is "to earn enough for".
+    grammar: certainty

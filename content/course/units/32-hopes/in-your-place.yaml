@@ -1,4 +1,108 @@
-title: in-your-place
-situation: To come.
+title: In your place
+situation: Emma has won a scholarship at home, and been offered a place in Kyiv too.
+grammar: would
 steps:
-  - words: [vybir, rishennia, mozhlyvist, stypendiia, naukovyi, konkurs, profesor, namahatysia, vdatysia]
+  - words: [vybir, rishennia, mozhlyvist, namahatysia, vdatysia]
+  - id: 1
+    meaning: Я намага́юся не нервува́ти, одна́к ви́бір важки́й.
+    en: I am trying not to be nervous, but the choice is hard.
+    wrong:
+      - I am trying not to be nervous, but the exam is hard.
+      - I am promising not to be nervous, but the choice is hard.
+      - I am promising not to be nervous, but the exam is hard.
+    why: Намага́юся takes an infinitive, and ви́бір comes from вибира́ти.
+    grammar: cause-and-result
+  - words: [stypendiia, naukovyi, konkurs, profesor]
+  - id: 2
+    listen: f> Мені́ вдало́ся ви́грати науко́вий ко́нкурс.
+    en: I managed to win a research competition.
+    wrong:
+      - Мені́ вда́сться ви́грати науко́вий ко́нкурс.
+      - Їй вдало́ся ви́грати науко́вий ко́нкурс.
+      - Їй вда́сться ви́грати науко́вий ко́нкурс.
+    why: The one who manages is in the dative, and вдало́ся is the past.
+    grammar: dative
+  - pattern: If I were you
+    text: For gentle advice, say **на твоє́му мі́сці** or **на ва́шому мі́сці**, "in your place", and go on with б.
+    examples:
+      - На твоє́му мі́сці я б пого́дився. = If I were you, I would agree.
+      - f> На ва́шому мі́сці я б не переїжджа́ла. = If I were you, I wouldn't move.
+  - dialogue: Heads or tails
+    lines:
+      - Е́мма> Я ви́грала ко́нкурс! Мені́ вдало́ся отри́мати стипе́ндію у Вели́кій Брита́нії. = I've won the competition! I've managed to get a scholarship in Britain.
+      - Том> Ого́! Чудо́ва можли́вість. Чому ж тобі́ су́мно? = Wow! A wonderful opportunity. So why are you sad?
+      - Е́мма> Бо мій профе́сор пропону́є науко́ву робо́ту тут. Жахли́вий ви́бір. = Because my professor is offering me research work here. A terrible choice.
+      - Том> На твоє́му мі́сці я б ки́нув копі́йку. = If I were you, I'd toss a coin.
+      - Е́мма> Я намага́юся прийня́ти серйо́зне рі́шення! Ну гара́зд… Ї́хати. = I'm trying to make a serious decision! Oh, all right… It says go.
+      - Том> І що ти відчу́ла? = And what did you feel?
+      - Е́мма> Що хо́чу ки́нути ще раз. Дя́кую, То́ме, я залиша́юся! = That I want to toss it again. Thank you, Tom, I'm staying!
+  - id: 3
+    say: Профе́сор не пові́рив, що я зароби́в ці гро́ші.
+    en: The professor didn't believe that I had earned this money.
+    ask: What did the professor doubt?
+    right: That he had earned the money
+    wrong:
+      - That he had earned the grant
+      - That he had spent the money
+      - That he had spent the grant
+    why: Зароби́в is "earned". "Spent" would be ви́тратив.
+    grammar: reported-speech
+  - id: 4
+    fill: На твоє́му мі́сці я б не _сумніва́вся_.
+    en: If I were you, I wouldn't hesitate.
+    wrong:
+      сумніва́юся: Сумніва́юся is the present, but б goes with a past form.
+      сумніва́тися: Сумніва́тися is the infinitive, but б goes with a past form.
+    why: Б always goes with a past form.
+  - id: 5
+    tiles: Від цього рі́шення зале́жить моє́ майбу́тнє.
+    en: My future depends on this decision.
+    extra: [це, моя́]
+    why: Від takes the genitive, and майбу́тнє on its own is "the future".
+    also:
+      - Моє́ майбу́тнє <зале́жить ~ від цього рі́шення>.
+      - Від цього рі́шення моє́ майбу́тнє зале́жить.
+    grammar: verb-cases
+  - id: 6
+    fill: f> Якщо́ _тобі́_ вда́сться, бу́деш жи́ти в Європе́йському Сою́зі.
+    en: If you succeed, you will live in the European Union.
+    wrong:
+      ти: With вда́сться the person is not the subject, but in the dative.
+      тебе́: Тебе́ is the accusative, but вда́сться takes the dative.
+    why: It works out "to you", so the person is in the dative.
+    grammar: real-conditions
+  - id: 7
+    type: На твоє́му мі́сці (я (б|би) (поговори́в/поговори́ла)|(я) (поговори́в би/поговори́ла (б|би))) з профе́сором.
+    en: In your place I would have a talk with the professor. (informal)
+    why: На твоє́му мі́сці stands for a whole "if" clause, so only б is needed.
+    also:
+      - Я (б|би) на твоє́му мі́сці (поговори́в|поговори́ла|порозмовля́в|порозмовля́ла) з профе́сором.
+      - На твоє́му мі́сці я (б|би) (з профе́сором (поговори́в|поговори́ла)|(порозмовля́в|порозмовля́ла) з профе́сором).
+      - (Якби́ я (був/була́) (тобо́ю|на твоє́му мі́сці)), (|то) (я (б|би) (поговори́в/поговори́ла)|(я) (поговори́в би/поговори́ла б)) з профе́сором.
+    mistakes:
+      На твоє́му мі́сці я б поговорю́ з профе́сором: Б goes with a past form, поговори́в or поговори́ла.
+  - id: 8
+    fill: Це твій _ви́бір_, але́ я про́ти.
+    en: It is your choice, but I am against it.
+    wrong:
+      ви́бору: Ви́бору is the genitive, as in нема́є ви́бору.
+      ви́бором: Ви́бором is the instrumental. After це the noun does not change.
+    why: After це твій the noun keeps its dictionary form.
+    grammar: no-to-be
+  - id: 9
+    type: (якби́|коли́ б) (вона́) мала (можли́вість|змо́гу|наго́ду), (|то) (вона́ (б|би) (вивча́ла|дослі́джувала)|(вона́) (вивча́ла|дослі́джувала) (б|би)) клі́мат.
+    en: If she had the opportunity, she would study the climate.
+    why: She has no such opportunity, so it is якби́ and б.
+    also:
+      - Якби́ в не́ї була́ (можли́вість|змо́га|наго́да), (|то) (вона́ (б|би) (вивча́ла|дослі́джувала|ви́вчила)|(вона́) (вивча́ла|дослі́джувала|ви́вчила) (б|би)) клі́мат.
+      - (Вона́ (б|би) вивча́ла|Вона́ вивча́ла (б|би)) клі́мат, якби́ ((вона́) мала (можли́вість|наго́ду)|(в не́ї) була́ (можли́вість|наго́да)).
+  - id: 10
+    type: (Я) (намага́юся|стара́юся|про́бую) (отри́мати|здобу́ти|оде́ржати) стипе́ндію, (але́|проте́|одна́к) ко́нкурс (важки́й|складни́й|тяжки́й).
+    en: I am trying to get a scholarship, but the competition is hard.
+    why: Намага́тися is for an effort that goes on, and takes an infinitive.
+    grammar: linking
+  - id: 11
+    dictation: Науко́вий ко́нкурс відбува́ється в Іспа́нії.
+    en: The research competition takes place in Spain.
+    why: Іспа́нія becomes Іспа́нії after в.
+    grammar: locative
