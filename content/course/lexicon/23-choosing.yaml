@@ -85,7 +85,7 @@ choboty:
   en: [boots (high)]
   pl: чо́боти, чобі́т, чобо́тям|чо́ботам, чо́боти, чобітьми́|чо́ботами, чобо́тях|чо́ботах, чо́боти
   example: Це ду́же те́плі чо́боти. = These are very warm boots.
-  note: High boots. One is чо́біт, and "a pair of boots" is па́ра чобі́т.
+  note: High boots. "A pair of boots" is па́ра чобі́т.
 krosivky:
   uk: кросі́вки
   pos: noun
