@@ -8,8 +8,8 @@ steps:
     en: Grandma is interested in jewellery, especially silver.
     wrong:
       - Grandma is interested in jewellery, especially gold.
-      - Grandma is interested in earrings, especially silver.
-      - Grandma is interested in earrings, especially gold.
+      - Grandma is interested in necklaces, especially silver.
+      - Grandma is interested in necklaces, especially gold.
     why: Ціка́витися takes the instrumental, and прикра́си is jewellery of any kind.
     grammar: verb-cases
   - id: 2
@@ -55,6 +55,7 @@ steps:
     wrong:
       найдеше́вшу: With потрі́бна, the thing that you need is the subject.
       найдоро́жча: Найдоро́жча is "the most expensive".
+      найдоро́жчу: Найдоро́жчу is "the most expensive", and is accusative.
     why: The superlative agrees with прикра́са, in the nominative.
     grammar: superlative
   - id: 6
@@ -63,6 +64,7 @@ steps:
     wrong:
       деше́вий: Деше́вий needs a noun to describe.
       до́рого: До́рого is "it is expensive".
+      дороги́й: Дороги́й is "expensive", and needs a noun.
     why: With no noun to agree with, use the adverb де́шево.
     grammar: adverbs
   - id: 7
@@ -85,21 +87,28 @@ steps:
     why: Both adjectives are plural, and зі шкі́ри is "made of leather".
     grammar: adjectives
   - id: 9
+    tiles: Цей м'яки́й шарф теплі́ший за мій.
+    also:
+      - Цей м'яки́й шарф за мій теплі́ший.
+    en: This soft scarf is warmer than mine.
+    extra: [те́плий, мого́]
+    why: For a masculine thing the accusative looks unchanged, so it is за мій.
+  - id: 10
     type: (Я) (загуби́в|загуби́ла) срі́бну сере́жку бі́ля фонта́на.
     also:
-      - (Я) <(загуби́в|загуби́ла) (|одну́) срі́бну сере́жку ~ (бі́ля|ко́ло|побли́зу|неподалі́к) (фонта́на|фонта́ну)>.
+      - (Я) <(загуби́в|загуби́ла) (|одну́) срі́бну сере́жку ~ (бі́ля|ко́ло|поблизу́|неподалі́к) (фонта́на|фонта́ну)>.
       - (Я) (загуби́в|загуби́ла) (срі́бну сере́жку по́руч із фонта́ном|бі́ля фонта́на срі́бну сере́жку).
       - Бі́ля фонта́на я (загуби́в|загуби́ла) срі́бну сере́жку.
     en: I lost a silver earring near the fountain.
     why: One earring is the object here, so both words end in -у.
     grammar: accusative
-  - id: 10
+  - id: 11
     type: Блаки́тне нами́сто до́вше, (але́|проте́|одна́к) черво́не ле́гше.
     also:
       - (Блаки́тне|Голубе́|Небе́сно-блаки́тне) нами́сто до́вше, (а|але́|проте́|одна́к|зате́) черво́не (|нами́сто) ле́гше (|за ваго́ю).
     en: The sky-blue necklace is longer, but the red one is lighter in weight.
     why: Both comparatives are neuter, like нами́сто.
-  - id: 11
+  - id: 12
     type: (Я) хо́чу таки́й са́мий шарф, (ті́льки|але́|лише́) менш яскра́вий.
     also:
       - (Я) хо́чу (таки́й са́мий|таки́й же|той са́мий|таки́й же са́мий) (шарф|ша́лик), (ті́льки|але́|лише́|лиш) (менш|не таки́й) яскра́вий.
@@ -107,3 +116,9 @@ steps:
     why: Both words of таки́й са́мий agree with шарф, and менш goes before the plain adjective.
     mistakes:
       Я хо́чу так са́мо шарф, ті́льки менш яскра́вий: Так са́мо says how something is done. A thing is таки́й са́мий.
+  - id: 13
+    fill: Магази́н на центра́льній пло́щі _більш_ відо́мий.
+    en: The shop on the central square is better known.
+    wrong:
+      менш: Менш відо́мий is "less well known".
+    why: Більш and a plain adjective make a comparative.

@@ -58,6 +58,7 @@ steps:
     wrong:
       зру́чний: Зру́чний is just "convenient". Ніж needs a comparative.
       зручні́ша: Зручні́ша is feminine, and маршру́т is masculine.
+      зру́чна: Зру́чна is feminine, and is just "convenient".
     why: Зру́чний becomes зручні́ший, with the stress on -і-.
   - id: 6
     tiles: <Ці ту́флі ~ мені́> замалі́.
@@ -74,10 +75,24 @@ steps:
     en: I always choose footwear made of soft leather.
     wrong:
       шкі́рою: З with the instrumental means "with".
-      шкі́ру: Шкі́ру is the accusative.
     why: What something is made of is з with the genitive.
     grammar: genitive
   - id: 8
+    fill: Допоможі́ть мені́ _ви́брати_ ту́флі на конфере́нцію.
+    en: Help me choose shoes for a conference.
+    wrong:
+      ви́беру: Ви́беру is "I will choose". After допоможі́ть you need the infinitive.
+    why: One choice to be made is the perfective ви́брати.
+    grammar: aspect
+  - id: 9
+    tiles: У кросі́вках зру́чно води́ти автомобі́ль.
+    also:
+      - <У кросі́вках ~ зру́чно ~ (води́ти автомобі́ль|автомобі́ль води́ти)>.
+    en: It is comfortable to drive a car in trainers.
+    extra: [кросі́вки, зру́чний]
+    why: What you wear is у with the locative, here in the plural.
+    grammar: plural-cases
+  - id: 10
     type: Череви́ки теплі́ші (за|ніж|ані́ж) кросі́вки, (але́|проте́|одна́к) (вони́) доро́жчі.
     also:
       - Череви́ки теплі́ші (за кросі́вки|ніж кросі́вки|від кросі́вок), (але́|проте́|одна́к|зате́) (вони́) (доро́жчі|ко́штують доро́жче|ко́штують бі́льше).
@@ -85,13 +100,13 @@ steps:
     why: Both comparatives are plural. Кросі́вки looks the same after за and after ніж.
     mistakes:
       Череви́ки те́плі за кросі́вки, але́ вони́ доро́жчі: Те́плі is just "warm". To compare, add -іш-, as in теплі́ші.
-  - id: 9
+  - id: 11
     type: Ці чо́боти завели́кі. У вас ^є ме́нший ро́змір?
     also:
       - Ці (чо́боти|череви́ки) (|мені́) (завели́кі|зана́дто вели́кі|на́дто вели́кі). (|Чи) (у вас є|є у вас|є|ма́єте|ви ма́єте) (ме́нший ро́змір|ро́змір ме́нший).
     en: These boots are too big. Do you have a smaller size? (polite)
     why: Завели́кі is plural like чо́боти, and ме́нший is masculine like ро́змір.
-  - id: 10
+  - id: 12
     type: Це до́рого, (але́|проте́|одна́к) шкі́ра ду́же м'яка́.
     also:
       - (Це) (до́рого|ко́штує до́рого|до́рого ко́штує), (але́|проте́|одна́к|зате́) шкі́ра ду́же м'яка́.
@@ -99,7 +114,7 @@ steps:
     en: It is expensive, but the leather is very soft.
     why: До́рого judges the price, and м'яка́ agrees with шкі́ра.
     grammar: adjectives
-  - id: 11
+  - id: 13
     dictation: Де́шево, але́ ходи́ти в них ва́жко.
     en: They are cheap, but it is hard to walk in them.
     why: Де́шево is stressed on its first syllable.

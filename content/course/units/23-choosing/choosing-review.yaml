@@ -44,6 +44,7 @@ steps:
     wrong:
       деше́вший: Деше́вший is only "cheaper".
       найдоро́жчий: Найдоро́жчий is "the most expensive".
+      доро́жчий: Доро́жчий is "more expensive".
     why: Най- and the comparative make "cheapest".
     grammar: superlative
   - id: 5
@@ -52,13 +53,13 @@ steps:
     wrong:
       легка́: Легка́ is just "light". За needs a comparative.
       ле́гшу: Only the word after за is in the accusative.
+      легку́: Легку́ is just "light", and is accusative.
     why: The comparative agrees with су́мка, and твою́ is accusative after за.
   - id: 6
     fill: Я написа́в _ска́ргу_ й зверну́вся до керівника́.
     en: I wrote a complaint and went to the manager.
     wrong:
       ска́рга: What you write is the object, so -а becomes -у.
-      ска́рзі: Ска́рзі is the dative or locative.
     why: Ска́ргу is the accusative, after написа́в.
     grammar: accusative
   - id: 7
@@ -75,6 +76,12 @@ steps:
     en: This piece of jewellery is the same as in the advert.
     extra: [ніж, так]
     why: Sameness takes як. Ніж is only for a difference.
+  - dialogue: A career in shopping
+    lines:
+      - Васи́ль> А як ти вибира́єш? Чита́єш рекла́му? = And how do you choose? Do you read the adverts?
+      - Том> Ні, зверта́юся до Мико́ли. Він коли́шній архіте́ктор і зна́є, де де́шево. = No, I go to Mykola. He's a former architect, and knows where things are cheap.
+      - Окса́на> Вони́ займа́ються цим ко́жної субо́ти. Одна́ прогу́лянка трива́є п'ять годи́н! = They do it every Saturday. One outing lasts five hours!
+      - Том> Але́ я стаю́ фахівце́м. Мо́жу написа́ти це в резюме́. = But I'm becoming a specialist. I can put it on my CV.
   - id: 9
     say: f> Ці кросі́вки зі шкі́ри, але́ ко́штують так са́мо.
     en: These trainers are leather, but they cost the same.
@@ -110,11 +117,11 @@ steps:
     mistakes:
       Ці ту́флі мо́дні, але́ кросі́вки ду́же зручні́ші: Ду́же cannot go with a comparative. Use набага́то.
   - id: 13
-    type: (Я) хо́чу обміня́ти ку́ртку, (бо|тому́ що|адже́) вона́ замала́.
+    type: (Я) хо́чу обміня́ти ку́ртку, (бо|тому́ що) вона́ замала́.
     also:
-      - (Я) хо́чу (обміня́ти|поміня́ти|заміни́ти) (|цю) ку́ртку, (бо|тому́ що|адже́) вона́ (|мені́) (замала́|мала́|зана́дто мала́|на́дто мала́|зана́дто мале́нька).
-      - (Я) хо́чу (обміня́ти|поміня́ти) (|цей) піджа́к, (бо|тому́ що|адже́) він (|мені́) (замали́й|зана́дто мали́й|на́дто мали́й).
-      - (Я) хо́чу (обміня́ти|поміня́ти) ку́ртку, (бо|тому́ що|адже́) (замала́|вона́ замала́ (мені́|для ме́не|на ме́не)).
+      - (Я) хо́чу (обміня́ти|поміня́ти|заміни́ти) (|цю) ку́ртку, (бо|тому́ що) вона́ (|мені́) (замала́|мала́|зана́дто мала́|на́дто мала́|зана́дто мале́нька).
+      - (Я) хо́чу (обміня́ти|поміня́ти) піджа́к, (бо|тому́ що) він (замали́й|зана́дто мали́й|на́дто мали́й).
+      - (Я) хо́чу (обміня́ти|поміня́ти) ку́ртку, (бо|тому́ що) (замала́|вона́ замала́ (мені́|для ме́не|на ме́не)).
     en: I want to exchange the jacket because it is too small.
     why: Замала́ is feminine, like ку́ртка.
     grammar: adjectives

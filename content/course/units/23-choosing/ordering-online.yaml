@@ -71,6 +71,7 @@ steps:
     wrong:
       найдеше́вша: The delivery is the object, so it needs the accusative.
       найдоро́жчу: Найдоро́жчу is "the most expensive".
+      найдоро́жча: Найдоро́жча is "the most expensive", and is not accusative.
     why: A superlative changes like any adjective, here to match доста́вку.
     grammar: superlative
   - id: 7
@@ -90,6 +91,13 @@ steps:
     extra: [шви́дше, ніж]
     why: Nobody is faster here, so the adverb stays plain, and "as" is як.
   - id: 9
+    fill: Ми во́зимо _те́хніку_ на лі́вий бе́рег щора́нку.
+    en: We deliver appliances to the left bank every morning.
+    wrong:
+      те́хніка: What you deliver is the object, so -а becomes -у.
+    why: Те́хніка is singular, and its accusative is те́хніку.
+    grammar: accusative
+  - id: 10
     type: (Я) вже (оплати́в/оплати́ла) замо́влення, (але́|проте́|одна́к) не (отри́мав/отри́мала) чек.
     also:
       - (Я) вже ((оплати́в/оплати́ла)|(заплати́в/заплати́ла) за) замо́влення, (але́|проте́|одна́к) (|я|ще) не (отри́мав/отри́мала) (чек|че́ка|квита́нцію|квита́нції).
@@ -97,7 +105,7 @@ steps:
     en: I have already paid for the order, but have not received a receipt.
     why: Оплати́ти takes its object directly, with no word for "for".
     grammar: past-aspect
-  - id: 10
+  - id: 11
     type: Кур'є́р приї́хав шви́дше, ніж я (ду́мав|ду́мала).
     also:
       - Кур'є́р (приї́хав|прийшо́в|прибу́в|дої́хав) (шви́дше|рані́ше|скорі́ше), (ніж|ані́ж) (я) (ду́мав|ду́мала|гада́в|гада́ла|очі́кував|очі́кувала).
@@ -105,7 +113,7 @@ steps:
     why: Шви́дше says how he came, so it is the form in -е.
     mistakes:
       Кур'є́р приї́хав шви́дко, ніж я ду́мав: Шви́дко is just "fast". Ніж needs the comparative, шви́дше.
-  - id: 11
+  - id: 12
     type: Доста́вка безкошто́вна, (але́|проте́|одна́к) я́кість набага́то гі́рша.
     also:
       - (Доста́вка (безкошто́вна|безпла́тна|безопла́тна)|Доставля́ння безкошто́вне), (але́|проте́|одна́к|зате́|а) я́кість (набага́то|зна́чно|куди́) гі́рша.
@@ -113,7 +121,7 @@ steps:
     why: Free of charge is безкошто́вна, and набага́то strengthens гі́рша.
     mistakes:
       Доста́вка ві́льна, але́ я́кість набага́то гі́рша: Ві́льна is "unoccupied". Free of charge is безкошто́вна.
-  - id: 12
+  - id: 13
     meaning: f> Ми поверта́ємо гро́ші, тому́ скарг нема́є.
     en: We give refunds, so there are no complaints.
     wrong:

@@ -58,7 +58,6 @@ steps:
     en: If an appliance does not work, contact a repairman. (polite)
     wrong:
       поверні́ться: Поверні́ться means "come back".
-      відмо́втеся: Відмо́втеся means "refuse".
     why: Зверну́тися до is to turn to someone for help.
     grammar: imperative
   - id: 6
@@ -82,13 +81,22 @@ steps:
     why: A shop's rule is a habit, so the verb is the imperfective поверта́ти.
     grammar: aspect
   - id: 8
-    type: (Я) хо́чу обміня́ти цей пилосо́с, (бо|тому́ що|адже́) він злама́вся.
+    fill: Я ви́брав _найдоро́жчу_ пра́ску, а вона́ не працю́є.
+    en: I chose the most expensive iron, and it does not work.
+    wrong:
+      доро́жчу: Доро́жчу is only "more expensive".
+      найдоро́жча: The iron is the object, so it needs the accusative.
+      доро́жча: Доро́жча is only "more expensive", and is not accusative.
+    why: Най- makes the superlative, and -у matches пра́ску.
+    grammar: superlative
+  - id: 9
+    type: (Я) хо́чу обміня́ти цей пилосо́с, (бо|тому́ що) він злама́вся.
     also:
-      - (Я) хо́чу (обміня́ти|поміня́ти|заміни́ти) цей (пилосо́с|пилосмо́к|порохотя́г), (бо|тому́ що|адже́) (він) (злама́вся|полама́вся|зіпсува́вся|зла́маний).
+      - (Я) хо́чу (обміня́ти|поміня́ти|заміни́ти) цей (пилосо́с|пилосмо́к|порохотя́г), (бо|тому́ що) (він) (злама́вся|полама́вся|зіпсува́вся|зла́маний).
     en: I want to exchange this vacuum cleaner because it has broken.
     why: One exchange with a result is the perfective обміня́ти.
     grammar: aspect
-  - id: 9
+  - id: 10
     tiles: Каси́рка відмо́вилася поясни́ти пра́вила.
     also:
       - Поясни́ти пра́вила каси́рка відмо́вилася.
@@ -97,7 +105,7 @@ steps:
     extra: [відмо́вився, поясни́ла]
     why: Відмо́вилася is followed by an infinitive, like English "refused".
     grammar: past
-  - id: 10
+  - id: 11
     type: Я́кість гі́рша, ніж я (ду́мав|ду́мала).
     also:
       - Я́кість (|ви́явилася) гі́рша, (ніж|ані́ж) (я) (ду́мав|ду́мала|гада́в|гада́ла|вважа́в|вважа́ла|очі́кував|очі́кувала).
@@ -105,7 +113,7 @@ steps:
     why: Before a clause only ніж will do. Я́кість is feminine, so it is гі́рша.
     mistakes:
       Я́кість гі́рша за я ду́мав: За and від go before a noun or pronoun. Before a clause, use ніж.
-  - id: 11
+  - id: 12
     type: Якщо́ вони́ відмо́вляться, (|то) (я) напишу́ ска́ргу.
     also:
       - Якщо́ (вони́) (|мені́) (відмо́вляться|відмо́влять), (|то) (я) (напишу́|пода́м|бу́ду писа́ти|писа́тиму) ска́ргу.
@@ -113,3 +121,12 @@ steps:
     en: If they refuse, I will write a complaint.
     why: Both halves are about the future, so both verbs are perfective futures.
     grammar: future
+  - id: 13
+    tiles: Керівни́к пого́дився обміня́ти наву́шники.
+    also:
+      - Обміня́ти наву́шники керівни́к пого́дився.
+      - Керівни́к пого́дився наву́шники обміня́ти.
+    en: The manager agreed to exchange the headphones.
+    extra: [обміня́в, наву́шників]
+    why: Пого́дився, the opposite of відмо́вився, also takes an infinitive.
+    grammar: past

@@ -33,6 +33,7 @@ steps:
     wrong:
       бі́льший: Бі́льший is only "bigger".
       найбі́льша: The word describes ві́дділ, which is masculine.
+      бі́льша: Бі́льша is feminine, and is only "bigger".
     why: Най- turns бі́льший into "biggest".
   - pattern: More and less
     text: If you do not know a comparative, put **більш** before the plain adjective. For "less", put **менш**. Neither word changes.
@@ -84,31 +85,46 @@ steps:
       - The biggest, and the boss
     why: Найдоро́жчий is "the most expensive", and the subject секрета́р comes last.
   - id: 8
+    fill: Пилосо́с _завели́кий_, я не мо́жу везти́ його́ в маршру́тці.
+    en: The vacuum cleaner is too big, I cannot take it on the minibus.
+    wrong:
+      найбі́льший: Найбі́льший is "the biggest".
+    why: За- means "too", while най- means "the most".
+  - id: 9
     type: Яку́ пра́ску (ви) (рекоменду́єте|ра́дите|пора́дите|порекоменду́єте)?
     also:
       - (Яку́|Котру́) (пра́ску ви|ви пра́ску|пра́ску) (|мені́) (рекоменду́єте|ра́дите|пора́дите|порекоменду́єте|мо́жете порекомендува́ти|мо́жете пора́дити)?
     en: Which iron do you recommend? (polite)
     why: The iron is the object, so both words end in -у.
     grammar: accusative
-  - id: 9
+  - id: 10
     tiles: Найдоро́жча те́хніка не за́вжди найкра́ща.
     also:
       - Не за́вжди найдоро́жча те́хніка найкра́ща.
     en: The most expensive appliances are not always the best.
     extra: [найдоро́жчі, кра́ще]
     why: Те́хніка is feminine singular, and both superlatives agree with it.
-  - id: 10
+  - id: 11
     type: Цей (пилосо́с|пилосмо́к|порохотя́г) найбі́льший, а той зручні́ший.
     also:
-      - Цей (пилосо́с|пилосмо́к|порохотя́г) (|є) найбі́льший, (а|але́|проте́|одна́к|зате́) (той|ото́й) (зручні́ший|більш зру́чний).
+      - Цей (пилосо́с|пилосмо́к|порохотя́г) найбі́льший, (а|але́|проте́|одна́к|зате́) (той|ото́й) (зручні́ший|більш зру́чний).
     en: This vacuum cleaner is the biggest, but that one is more convenient.
     why: Найбі́льший beats them all, while зручні́ший compares just two.
     mistakes:
       Цей пилосо́с найбі́льший, а той більш зручні́ший: Use either більш зру́чний or зручні́ший, never both at once.
-  - id: 11
+  - id: 12
     type: Ці наву́шники деше́вші, (але́|проте́|одна́к) я́кість така́ пога́на!
     also:
-      - Ці наву́шники (деше́вші|ко́штують ме́нше|ко́штують деше́вше), (але́|проте́|одна́к|а|зате́) (|ї́хня|їх|у них) я́кість (така́|насті́льки|ду́же) (пога́на|низька́|жахли́ва).
+      - Ці наву́шники (деше́вші|ко́штують ме́нше|ко́штують деше́вше), (але́|проте́|одна́к|а) (|ї́хня|у них) я́кість (така́|насті́льки) (пога́на|низька́|жахли́ва).
     en: These headphones are cheaper, but the quality is so bad!
     why: Я́кість is feminine, although it ends in a consonant.
     grammar: comparative
+  - id: 13
+    tiles: На цей при́нтер найбі́льша зни́жка.
+    also:
+      - Найбі́льша зни́жка на цей при́нтер.
+      - Зни́жка на цей при́нтер найбі́льша.
+      - На цей при́нтер зни́жка найбі́льша.
+    en: This printer has the biggest discount.
+    extra: [найбі́льший, зни́жку]
+    why: The superlative agrees with зни́жка, and the printer follows на.

@@ -10,10 +10,10 @@ steps:
       - f> На́ша ку́хня ме́нша, ніж ва́ша. = Our kitchen is smaller than yours.
   - id: 1
     meaning: Цей ноутбу́к ме́нший, але́ доро́жчий.
-    en: This laptop is smaller, but more expensive.
+    en: This laptop is smaller, but dearer.
     wrong:
       - This laptop is smaller, but cheaper.
-      - This laptop is bigger, but more expensive.
+      - This laptop is bigger, but dearer.
       - This laptop is bigger, but cheaper.
     why: Ме́нший comes from мали́й, and доро́жчий from дороги́й.
   - id: 2
@@ -30,6 +30,7 @@ steps:
     wrong:
       деше́вший: Деше́вший is masculine, and маршру́тка is feminine.
       деше́ва: Деше́ва is just "cheap". Ніж needs a comparative.
+      деше́вий: Деше́вий is masculine, and is just "cheap".
     why: The comparative agrees with маршру́тка, so it ends in -а.
   - words: [doroho, deshevo, znyzhka, vybraty, vybyraty]
   - dialogue: A table for two
@@ -85,6 +86,11 @@ steps:
     why: With це and no noun, use the adverb до́рого.
     grammar: adverbs
   - id: 9
+    tiles: Кабіне́т нача́льника бі́льший, ніж наш ві́дділ.
+    en: The boss's office is bigger than our department.
+    extra: [бі́льша, на́шого]
+    why: Бі́льший agrees with кабіне́т, and наш ві́дділ stays as it is after ніж.
+  - id: 10
     type: Цей автомобі́ль бі́льший, ніж наш.
     also:
       - Цей автомобі́ль бі́льший (за наш|від на́шого|ані́ж наш|ніж у нас).
@@ -94,16 +100,22 @@ steps:
     why: Both cars are in the nominative, since ніж changes nothing.
     mistakes:
       Цей автомобі́ль вели́кий, ніж наш: Ніж needs a comparative, and вели́кий has its own, бі́льший.
-  - id: 10
-    type: (Я) (ви́брав|ви́брала) ме́нший дива́н, (бо|тому́ що|адже́) він деше́вший.
+  - id: 11
+    type: (Я) (ви́брав|ви́брала) ме́нший дива́н, (бо|тому́ що) він деше́вший.
     also:
-      - (Я) (ви́брав|ви́брала|обра́в|обра́ла) (ме́нший дива́н|дива́н ме́ншого ро́зміру), (бо|тому́ що|адже́) (він) (деше́вший|ко́штує ме́нше|ме́нше ко́штує).
+      - (Я) (ви́брав|ви́брала|обра́в|обра́ла) (ме́нший дива́н|дива́н ме́ншого ро́зміру), (бо|тому́ що) (він) (деше́вший|ко́штує ме́нше|ме́нше ко́штує).
     en: I chose the smaller sofa because it is cheaper.
     why: The choice is made, so the verb is perfective. Дива́н is masculine, so "it" is він.
-  - id: 11
+  - id: 12
     type: Тут де́шево, а в це́нтрі все доро́жче.
     also:
       - Тут (де́шево|недо́рого), (а|але́|проте́|одна́к|зате́) <в це́нтрі (|мі́ста) ~ все> (доро́жче|ко́штує доро́жче|ко́штує бі́льше).
       - Тут де́шево, (а|але́) все доро́жче в це́нтрі.
     en: It is cheap here, but in the centre everything is more expensive.
     why: Все is neuter, so the comparative ends in -е.
+  - id: 13
+    fill: Підру́чник для мого́ рі́вня _доро́жчий_, ніж одне́ заня́ття.
+    en: The textbook for my level is more expensive than one class.
+    wrong:
+      дороги́й: Дороги́й is just "expensive". Ніж needs a comparative.
+    why: In the comparative of дороги́й, г becomes жч.

@@ -7,9 +7,9 @@ steps:
     meaning: f> На база́рі гриби́ набага́то деше́вші.
     en: At the market, mushrooms are much cheaper.
     wrong:
-      - At the market, mushrooms are much dearer.
+      - At the market, mushrooms are much bigger.
       - At the market, beans are much cheaper.
-      - At the market, beans are much dearer.
+      - At the market, beans are much bigger.
     why: Гриби́ is the plural of гриб, and база́р takes на.
     grammar: comparative
   - id: 2
@@ -80,26 +80,48 @@ steps:
     why: Найдеше́вша is feminine, and goes with квасо́ля.
     grammar: superlative
   - id: 8
+    fill: Продаве́ць _відмо́вився_ бра́ти гро́ші за часни́к.
+    en: The seller refused to take money for the garlic.
+    wrong:
+      зверну́вся: Зверну́вся is "turned to" someone.
+    why: Відмо́вився is "refused", and an infinitive follows.
+    grammar: past
+  - id: 9
+    tiles: На база́рі нема́є безкошто́вної доста́вки.
+    also:
+      - <На база́рі ~ нема́є ~ безкошто́вної доста́вки>.
+    en: There is no free delivery at the market.
+    extra: [безкошто́вна, доста́вка]
+    why: Нема́є puts both the adjective and the noun in the genitive.
+    grammar: genitive
+  - id: 10
     type: (Я) (купи́в|купи́ла) ба́нку квасо́лі й па́чку ри́су.
     also:
-      - (Я) (купи́в|купи́ла|придба́в|придба́ла) (|одну́) (ба́нку|сло́їк) квасо́лі й (па́чку|паке́т|упако́вку) ри́су.
+      - (Я) (купи́в|купи́ла|придба́в|придба́ла) (|одну́) (ба́нку|сло́їк) квасо́лі й (па́чку|паке́т|пакува́ння) ри́су.
     en: I bought a jar of beans and a packet of rice.
     why: The containers are in the accusative, and the foods in the genitive.
     mistakes:
       Я купи́в ба́нку квасо́лю й па́чку рис: What is in the container goes into the genitive, квасо́лі and ри́су.
-  - id: 9
+  - id: 11
     type: Це забага́то часнику́, да́йте (|мені́) полови́ну.
     also:
       - (Це|Тут|) (забага́то|зана́дто бага́то|на́дто бага́то) часнику́, да́йте (|мені́) (|будь ла́ска) полови́ну.
       - (Це) забага́то часнику́, да́йте (|мені́) полови́ну, будь ла́ска.
     en: That is too much garlic, give me half. (polite)
     why: Забага́то takes the genitive, часнику́.
-  - id: 10
-    type: (Я) (вибира́ю|обира́ю) о́вочі на база́рі, (бо|тому́ що|адже́) там де́шево.
+  - id: 12
+    type: (Я) (вибира́ю|обира́ю) о́вочі на база́рі, (бо|тому́ що) там де́шево.
     also:
-      - (Я) <(вибира́ю|обира́ю) ~ о́вочі> на (база́рі|ри́нку), (бо|тому́ що|адже́) <там ~ (де́шево|недо́рого)>.
-      - О́вочі я (вибира́ю|обира́ю) на (база́рі|ри́нку), (бо|тому́ що|адже́) там (де́шево|недо́рого).
-      - (Я) (вибира́ю|обира́ю) на (база́рі|ри́нку) о́вочі, (бо|тому́ що|адже́) там де́шево.
+      - (Я) <(вибира́ю|обира́ю) ~ о́вочі> на (база́рі|ри́нку), (бо|тому́ що) <там ~ (де́шево|недо́рого)>.
+      - О́вочі я (вибира́ю|обира́ю) на (база́рі|ри́нку), (бо|тому́ що) там (де́шево|недо́рого).
+      - (Я) (вибира́ю|обира́ю) на (база́рі|ри́нку) о́вочі, (бо|тому́ що) там де́шево.
     en: I choose vegetables at the market, because it is cheap there.
     why: Being at the market is на with the locative.
     grammar: locative
+  - id: 13
+    fill: _Бі́льша_ ба́нка доро́жча, але́ це не до́рого.
+    en: The bigger jar costs more, but it is not expensive.
+    wrong:
+      Ме́нша: Ме́нша is "smaller".
+    why: Бі́льша is the comparative of вели́ка.
+    grammar: comparative

@@ -31,7 +31,7 @@ steps:
     lines:
       - Га́нна> Окса́но, хай Том поста́вить ті́сто в теплі́ше мі́сце. = Oksana, have Tom put the dough in a warmer place.
       - "Окса́на> Уже́. А кур'є́р приві́з замо́влення: мак, горі́хи й ви́шні. = He has. And the courier has brought the order: poppy seed, nuts and cherries."
-      - Га́нна> Я́годи з доста́вкою! Ну, хай уві́мкне духо́вку. = Berries by delivery! Well, have him turn on the oven.
+      - Га́нна> Я́годи з доста́вкою! Ну, хай увімкне́ духо́вку. = Berries by delivery! Well, have him turn on the oven.
       - Том> Я не вмі́ю користува́тися ціє́ю те́хнікою. Мо́же, зверну́тися до ма́йстра? = I don't know how to use this appliance. Shall we call a repairman?
       - Га́нна> Програмі́ст! Тоді́ хай ро́бить прикра́си з полуни́ці. Пекти́ бу́ду я. = A programmer! Then let him make decorations out of strawberries. I'll do the baking.
       - Окса́на> Пі́зно. Бі́льшу части́ну десе́рту він уже́ скуштува́в. = Too late. He has already tasted the greater part of the dessert.
@@ -79,6 +79,20 @@ steps:
     why: Бу́дуть гіркі́ is "they will be bitter".
     grammar: command-aspect
   - id: 8
+    fill: Хай Тара́с поми́є _сковорі́дку_ пі́сля млинці́в.
+    en: Have Taras wash the frying pan after the pancakes.
+    wrong:
+      сковорі́дка: The pan is what he washes, so -а becomes -у.
+    why: Хай changes nothing else, so the object is in the accusative as usual.
+  - id: 9
+    tiles: Гірки́й шокола́д смачні́ший із ви́шнями.
+    also:
+      - <Гірки́й шокола́д ~ смачні́ший ~ із ви́шнями>.
+    en: Bitter chocolate is tastier with cherries.
+    extra: [ви́шень, гірка́]
+    why: Із meaning "with" takes the instrumental, ви́шнями.
+    grammar: comparative
+  - id: 10
     type: Хай Окса́на спече́ щось на десе́рт.
     also:
       - Хай Окса́на <(спече́|пече́) ~ (щось|що-не́будь) ~ на десе́рт>.
@@ -86,16 +100,24 @@ steps:
     why: Хай takes the вона́ form, and "for dessert" is на десе́рт.
     mistakes:
       Хай Окса́на спекти́ щось на десе́рт: Unlike English "let", хай takes the вона́ form, спече́.
-  - id: 9
+  - id: 11
     type: Не відкрива́й духо́вку, коли́ я печу́ па́ску.
     also:
       - <Не (відкрива́й|відчиня́й) (духо́вку|духо́вки) ~ (коли́|по́ки) (я) (печу́|випіка́ю) (па́ску|паски́|велико́дній хліб)>.
     en: Don't open the oven when I am baking Easter bread. (informal)
     why: "\"Don't\" takes the imperfective, and пекти́ has ч in печу́."
     grammar: command-aspect
-  - id: 10
+  - id: 12
     type: Ви́шні ки́слі, (тому́|тож|то|і тому́) хай (він) дода́сть цу́кру.
     also:
       - (Ви́шні ки́слі|Ви́шня ки́сла), (тому́|тож|то|так що|о́тже) хай (він) дода́сть (цу́кру|тро́хи цу́кру|тро́шки цу́кру|цу́кор).
     en: The cherries are sour, so let him add some sugar.
     why: Дода́сть is the він form of дода́ти, and цу́кру is "some sugar".
+  - id: 13
+    tiles: Неха́й ті́сто стої́ть до́вше.
+    also:
+      - Неха́й <ті́сто ~ стої́ть ~ до́вше>.
+      - Ті́сто неха́й <стої́ть ~ до́вше>.
+    en: Let the dough stand for longer.
+    extra: [стоя́ти, до́вший]
+    why: Неха́й with the imperfective means "leave it to go on".

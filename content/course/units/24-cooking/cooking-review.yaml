@@ -6,7 +6,7 @@ steps:
   - dialogue: The exam
     lines:
       - Га́нна> Ну, То́ме, екза́мен. Що ми кладемо́ в ко́шик? = Now, Tom, your exam. What do we put in the basket?
-      - Том> Па́ску, варе́ні я́йця, са́ло й яскра́ву пи́санку. І ба́нку го́строго со́усу? = Paska, boiled eggs, salo and a bright pysanka. And a jar of hot sauce?
+      - Том> Па́ску, варе́ні я́йця, са́ло і яскра́ву пи́санку. І ба́нку го́строго со́усу? = Paska, boiled eggs, salo and a bright pysanka. And a jar of hot sauce?
       - Га́нна> Со́ус не клади́, ко́шик уже́ по́вний. А хто пік цю па́ску? = Don't put the sauce in, the basket is full already. And who baked this paska?
       - Том> Я. Вона́ ме́нша за ва́шу. Яка́ моя́ оці́нка? = I did. It's smaller than yours. What is my mark?
       - Га́нна> Скушту́ю за́втра, пі́сля це́ркви. Але́ у́чень ти працьови́тий. = I'll taste it tomorrow, after church. But you are a hard-working pupil.
@@ -25,9 +25,9 @@ steps:
     meaning: Я спік ті́стечка з ма́ком, але́ вони́ менш соло́дкі, ніж ва́ші.
     en: I baked pastries with poppy seed, but they are less sweet than yours.
     wrong:
-      - I baked pastries with poppy seed, but they are less soft than yours.
+      - I baked pastries with poppy seed, but they are less fresh than yours.
       - I baked pastries with nuts, but they are less sweet than yours.
-      - I baked pastries with nuts, but they are less soft than yours.
+      - I baked pastries with nuts, but they are less fresh than yours.
     why: Спік is a man's past of спекти́, and мак is poppy seed.
     grammar: comparative
   - id: 3
@@ -44,7 +44,6 @@ steps:
     en: Don't put too much garlic in the sauce.
     wrong:
       кладе́ш: Кладе́ш says that you put it in. It does not ask.
-      кла́сти: Кла́сти is the dictionary form.
     why: "\"Don't\" is не with the imperfective command."
   - id: 5
     fill: Тут зама́ло _я́гід_ на компо́т.
@@ -80,9 +79,16 @@ steps:
     extra: [пирі́г, найсмачні́ший]
     why: Найсмачні́ша agrees with части́на, and пирога́ is "of the pie".
     grammar: superlative
+  - dialogue: The next morning
+    lines:
+      - Га́нна> Христо́с воскре́с! Ну, ріж свою́ па́ску. = Christ is risen! Well, cut your paska.
+      - Том> Воі́стину воскре́с! Скушту́йте. Ті́сто не ки́сле? Не гірке́? = He is risen indeed! Have a taste. The dough isn't sour? Or bitter?
+      - Га́нна> М'яке́. І́спит ти склав! Я вчи́ла тебе́ без підру́чника, а яки́й рі́вень! = It's soft. You have passed the exam! I taught you without a textbook, and what a standard!
+      - Том> То я ^мо́жу керува́ти ку́хнею? А дипло́м бу́де? = So may I run the kitchen? And will there be a diploma?
+      - Га́нна> За́мість дипло́ма — па́чка ма́ку. Насту́пне заня́ття — варе́ники. = Instead of a diploma, a packet of poppy seed. The next class is varenyky.
   - id: 9
-    say: f> Я одягну́ нами́сто, сере́жки й блаки́тну су́кню. Прикра́си — для свя́та!
-    en: I will put on my necklace, earrings and sky-blue dress. Jewellery is for holidays!
+    say: f> Я вже приготува́ла нами́сто, сере́жки й блаки́тну су́кню. Прикра́си — для свя́та!
+    en: I have already got out my necklace, earrings and sky-blue dress. Jewellery is for holidays!
     ask: What will she wear to church?
     right: A sky-blue dress and jewellery
     wrong:
@@ -99,10 +105,10 @@ steps:
     why: One хай serves both verbs, and компо́ту is "some kompot".
     grammar: khai
   - id: 11
-    type: Не смаж котле́ти, (кра́ще) звари́ ка́шу.
+    type: Не смаж котле́ти, а (кра́ще) звари́ ка́шу.
     also:
-      - Не смаж (котле́ти|котле́т), (|а) (|кра́ще|нато́мість|за́мість цього́|за́мість них) (звари́|приготу́й|зроби́) (ка́шу|ка́ші).
-      - Не смаж (котле́ти|котле́т), (|а) (звари́|приготу́й|зроби́) (кра́ще ка́шу|нато́мість ка́шу|ка́шу нато́мість|ка́шу за́мість цього́).
+      - Не смаж (котле́ти|котле́т), (|а) (|кра́ще|нато́мість|за́мість цьо́го|за́мість них) (звари́|приготу́й|зроби́) (ка́шу|ка́ші).
+      - Не смаж (котле́ти|котле́т), (|а) (звари́|приготу́й|зроби́) (кра́ще ка́шу|нато́мість ка́шу|ка́шу нато́мість|ка́шу за́мість цьо́го).
     en: Don't fry patties, make porridge instead. (informal)
     why: The "don't" is imperfective, and the job to be done is perfective.
   - id: 12
@@ -120,7 +126,10 @@ steps:
     why: Both fruits are in the genitive. Полуни́ця usually stays singular.
     grammar: quantities
   - id: 14
-    dictation: Яки́й смак! Ви печете́ кра́ще за всіх!
-    en: What a taste! You bake better than anyone!
-    why: Кра́ще за всіх is "better than everyone".
-    grammar: comparative
+    tiles: Овоче́ва заку́ска соло́на на смак.
+    also:
+      - <Овоче́ва заку́ска ~ соло́на ~ на смак>.
+    en: The vegetable starter tastes salty.
+    extra: [соло́дка, смаку́]
+    why: Ukrainian says that it is salty "to the taste", на смак.
+    grammar: adjectives

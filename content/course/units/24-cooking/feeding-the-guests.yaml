@@ -5,11 +5,11 @@ steps:
   - words: [holubtsi, kotleta, kasha, zakuska, kompot]
   - id: 1
     meaning: f> На заку́ску — соло́ні гриби́, а по́тім голубці́.
-    en: Pickled mushrooms to start, and then cabbage rolls.
+    en: Pickled mushrooms to start, and then holubtsi.
     wrong:
-      - Pickled mushrooms to start, and then meat patties.
-      - Fried mushrooms to start, and then cabbage rolls.
-      - Fried mushrooms to start, and then meat patties.
+      - Pickled mushrooms to start, and then varenyky.
+      - Boiled mushrooms to start, and then holubtsi.
+      - Boiled mushrooms to start, and then varenyky.
     why: На заку́ску is "as a starter", and соло́ні mushrooms are pickled in brine.
     grammar: accusative
   - id: 2
@@ -50,7 +50,6 @@ steps:
     en: This dessert is gluten-free, with strawberries and nuts.
     wrong:
       глюте́н: Без needs the genitive.
-      глюте́ном: Глюте́ном would follow з, "with".
     why: "\"Gluten-free\" is simply без глюте́ну."
     grammar: genitive
   - id: 6
@@ -75,28 +74,46 @@ steps:
     fill: На сніда́нок бу́де _варе́не_ яйце́ й ка́ша.
     en: For breakfast there will be a boiled egg and porridge.
     wrong:
-      варе́ння: Варе́ння is jam.
+      варе́на: Варе́на is feminine, and яйце́ is neuter.
       сма́жене: Сма́жене is "fried".
+      сма́жена: Сма́жена is "fried", and is feminine.
     why: Варе́не comes from вари́ти, and is neuter like яйце́.
     grammar: adjectives
   - id: 9
-    type: Не кладі́ть мені́ ка́ші, я хо́чу голубці́.
+    tiles: Котле́ти смачні́ші з го́стрим со́усом.
     also:
-      - Не (кладі́ть|дава́йте|наклада́йте|насипа́йте) мені́ (ка́ші|ка́шу), (я) хо́чу (голубці́|голубці́в).
-    en: Don't give me any porridge, I want holubtsi. (polite, as food is put on your plate)
+      - <Котле́ти ~ смачні́ші ~ з го́стрим со́усом>.
+    en: Meat patties are tastier with a spicy sauce.
+    extra: [го́стрий, со́усу]
+    why: З meaning "with" puts both words in the instrumental.
+    grammar: instrumental
+  - id: 10
+    type: Не кладі́ть мені́ ка́ші, бо я хо́чу голубці́.
+    also:
+      - Не (кладі́ть|дава́йте|наклада́йте|насипа́йте) мені́ (ка́ші|ка́шу), (|бо|тому́ що) (я) хо́чу (голубці́|голубці́в).
+    en: Don't give me any porridge, because I want holubtsi. (polite, as food is put on your plate)
     why: Serving food is кла́сти, imperfective after не.
     mistakes:
-      Не покладі́ть мені́ ка́ші, я хо́чу голубці́: A plain "don't" takes the imperfective, не кладі́ть.
-  - id: 10
+      Не покладі́ть мені́ ка́ші, бо я хо́чу голубці́: A plain "don't" takes the imperfective, не кладі́ть.
+  - id: 11
     type: Звари́ компо́т із ви́шень, а я спечу́ ті́стечка.
     also:
       - (Ти) (звари́|зроби́|приготу́й) (компо́т із ви́шень|вишне́вий компо́т|компо́т із ви́шні|вишне́вого компо́ту), (а|і) я (спечу́|напечу́) (ті́стечка|ті́стечок|кі́лька ті́стечок|тро́хи ті́стечок).
     en: Make cherry kompot, and I will bake some pastries. (informal)
     why: Kompot is boiled, so the verb is звари́ти. Із ви́шень is "out of cherries".
-  - id: 11
+  - id: 12
     type: Ва́ші котле́ти найсмачні́ші, (але́|проте́|одна́к) я бу́ду овоче́вий суп.
     also:
       - (Ва́ші|У вас) (котле́ти найсмачні́ші|м'ясні́ котле́ти найсмачні́ші|найсмачні́ші котле́ти), (але́|проте́|одна́к) я (бу́ду|візьму́|з'їм|бу́ду ї́сти|ї́стиму) (овоче́вий суп|суп з о́вочів|суп з о́вочами).
     en: Your meat patties are the tastiest, but I will have the vegetable soup. (polite)
     why: Найсмачні́ші is plural like котле́ти. Я бу́ду is the everyday way to choose a dish.
     grammar: superlative
+  - id: 13
+    tiles: На десе́рт бабу́ся пече́ пирі́г із ма́ком.
+    also:
+      - <На десе́рт ~ бабу́ся пече́ ~ пирі́г із ма́ком>.
+      - Бабу́ся на десе́рт пече́ пирі́г із ма́ком.
+    en: Grandma is baking a poppy-seed pie for dessert.
+    extra: [спекла́, ма́ку]
+    why: She is at it now, so the verb is the imperfective пече́.
+    grammar: aspect

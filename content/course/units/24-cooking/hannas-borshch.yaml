@@ -79,14 +79,28 @@ steps:
     why: Почи́стив is perfective and done, while рі́жу is still going on.
     grammar: past-aspect
   - id: 8
-    type: Вода́ кипи́ть, дода́й квасо́лю.
+    tiles: Буря́к із база́ру ду́же яскра́вий.
+    en: The beetroot from the market is very bright.
+    extra: [база́рі, яскра́ва]
+    why: Із meaning "from" takes the genitive, база́ру.
+    grammar: genitive
+  - id: 9
+    fill: Ця ба́нка _завели́ка_, дода́й ті́льки полови́ну.
+    en: This jar is too big, add only half.
+    wrong:
+      забага́то: Забага́то is "too much", and cannot describe a noun.
+    why: Завели́ка is an adjective, and agrees with ба́нка.
+    grammar: quantities
+  - id: 10
+    type: Якщо́ вода́ кипи́ть, дода́й квасо́лю.
     also:
-      - Вода́ (|вже) (кипи́ть|закипі́ла), (дода́й|додава́й) (квасо́лю|квасо́лі|боби́).
-    en: The water is boiling, add the beans. (informal)
+      - <Якщо́ вода́ (|вже) (кипи́ть|закипі́ла) ~ (дода́й|додава́й) (квасо́лю|квасо́лі|боби́)>.
+      - Якщо́ вода́ кипи́ть, то (дода́й|додава́й) квасо́лю.
+    en: If the water is boiling, add the beans. (informal)
     why: One step of a recipe is the perfective дода́й.
     mistakes:
-      Вода́ ва́рить, дода́й квасо́лю: Вари́ти is what the cook does. Water кипи́ть.
-  - id: 9
+      Якщо́ вода́ ва́рить, дода́й квасо́лю: Вари́ти is what the cook does. Water кипи́ть.
+  - id: 11
     type: Поста́в найбі́льшу кастру́лю на плиту́ й звари́ карто́плю.
     also:
       - Поста́в <найбі́льшу кастру́лю ~ на плиту́> й (звари́|відвари́) карто́плю.
@@ -94,15 +108,15 @@ steps:
     why: Both commands are perfective, since each is one job with a result.
     mistakes:
       Поста́в найбі́льшу кастру́лю на плиті́ й звари́ карто́плю: The pot is moving onto the cooker, so it is на плиту́.
-  - id: 10
+  - id: 12
     type: Бабу́ся ва́рить борщ набага́то шви́дше, ніж я.
     also:
       - (|Моя́) бабу́ся <(ва́рить|готу́є|ро́бить) борщ ~ (набага́то|зна́чно|куди́) шви́дше> (ніж я|ані́ж я|за ме́не|від ме́не).
     en: Grandma makes borshch much faster than I do.
     why: Soup is "boiled", so the usual verb is вари́ти.
     grammar: comparative
-  - id: 11
-    dictation: Яки́й яскра́вий ко́лір!
-    en: What a bright colour!
-    why: Яскра́вий is stressed in the middle.
-    grammar: adjectives
+  - id: 13
+    dictation: Я рі́жу цибу́лю, тому́ пла́чу.
+    en: I am cutting onions, and so I am crying.
+    why: In the present of рі́зати, з becomes ж.
+    grammar: first-conjugation

@@ -34,7 +34,7 @@ steps:
       - Га́нна> Нічо́го не додава́й! Смаж. Млине́ць пови́нен бу́ти тонки́й. = Don't add anything! Get frying. A pancake has to be thin.
       - Том> У рекла́мі вони́ такі́ га́рні... А мій чо́рний. = They look so nice in the advert... And mine is black.
       - Га́нна> Не хвилю́йся, пе́рший за́вжди таки́й. Ой, а де моя́ срі́бна сере́жка? = Don't worry, the first one always is. Oh, where is my silver earring?
-      - Том> Здає́ться, в ті́сті. Це ^теж ваш реце́пт? = In the batter, I think. Is that part of your recipe too?
+      - Том> Здає́ться, у ті́сті. Це ^теж ваш реце́пт? = In the batter, I think. Is that part of your recipe too?
       - Га́нна> Не жарту́й, а шука́й! І шви́дше! = Stop joking and look for it! And be quick!
   - id: 3
     fill: Не _додава́й_ бі́льше бо́рошна, ті́сто гото́ве.
@@ -57,7 +57,6 @@ steps:
     en: We have too little jam, only one jar.
     wrong:
       варе́нням: Варе́нням is the instrumental, as in "with jam".
-      варе́нню: Варе́нню is the dative.
     why: Зама́ло takes the genitive, where варе́ння looks unchanged.
     grammar: quantities
   - id: 6
@@ -74,30 +73,43 @@ steps:
       порі́ж: Порі́ж is for telling someone to cut them up. A plain "don't" takes the imperfective.
     why: Не goes with ріж, from the imperfective рі́зати.
   - id: 8
+    fill: Молоко́ _кипи́ть_! Шви́дше ви́мкни плиту́!
+    en: The milk is boiling! Quick, turn off the cooker!
+    wrong:
+      ва́рить: Ва́рить is what a cook does.
+    why: A liquid кипи́ть by itself.
+  - id: 9
+    tiles: Не трима́й па́чку ма́сла бі́ля плити́.
+    also:
+      - <Не трима́й ~ па́чку ма́сла ~ бі́ля плити́>.
+    en: Don't keep the packet of butter near the cooker. (informal)
+    extra: [па́чка, плиту́]
+    why: Трима́й is imperfective, as a "don't" should be.
+  - id: 10
     type: Нали́й тро́хи олі́ї на сковорі́дку.
     also:
       - (Нали́й|Влий) <(тро́хи|тро́шки|трі́шки) олі́ї ~ (на|в) (сковорі́дку|сковороду́|пате́льню)>.
     en: Pour a little oil into the frying pan. (informal)
     why: Тро́хи takes the genitive, and oil goes на a pan.
-  - id: 9
-    type: Не смаж млинці́, по́ки ті́сто холо́дне.
+  - id: 11
+    type: Не смаж млинці́, по́ки сковорі́дка холо́дна.
     also:
-      - Не (смаж|печи́) (млинці́|млинці́в), (по́ки|до́ки|коли́) ті́сто (|ще) холо́дне.
-      - (По́ки|До́ки) ті́сто (|ще) холо́дне, не (смаж|печи́) (млинці́|млинці́в).
-    en: Don't fry the pancakes while the batter is cold. (informal)
+      - Не (смаж|печи́) (млинці́|млинці́в), (по́ки|до́ки|коли́) (сковорі́дка|сковорода́|пате́льня) (|ще) холо́дна.
+      - (По́ки|До́ки) (сковорі́дка|сковорода́|пате́льня) (|ще) холо́дна, не (смаж|печи́) (млинці́|млинці́в).
+    en: Don't fry the pancakes while the frying pan is cold. (informal)
     why: "\"Don't\" is не with the imperfective смаж."
-  - id: 10
-    type: Я (роби́в|роби́ла) все так са́мо, (але́|проте́|одна́к) млинці́ не тонкі́.
+  - id: 12
+    type: Я все (роби́в|роби́ла) так са́мо, (але́|проте́|одна́к) млинці́ не тонкі́.
     also:
       - (Я) <(роби́в|роби́ла|зроби́в|зроби́ла) ~ все> (так са́мо|так же|одна́ково), (але́|проте́|одна́к|а) млинці́ (не тонкі́|ви́йшли не тонкі́).
     en: I did everything the same way, but the pancakes are not thin.
     why: Так са́мо says how it was done, and тонкі́ agrees with млинці́.
     grammar: comparative
-  - id: 11
+  - id: 13
     meaning: Не поверта́й кастру́лю сусі́дці, ми ще ва́римо борщ.
-    en: Don't give back the pot to the neighbour, we are still making borshch.
+    en: Don't return the pot to the neighbour, we are still making borshch.
     wrong:
-      - Don't give back the pot to the neighbour, we are still making jam.
-      - Don't lend the pot to the neighbour, we are still making borshch.
-      - Don't lend the pot to the neighbour, we are still making jam.
+      - Don't return the pot to the neighbour, we are still making coffee.
+      - Don't show the pot to the neighbour, we are still making borshch.
+      - Don't show the pot to the neighbour, we are still making coffee.
     why: Не поверта́й is "don't give back", with the imperfective.

@@ -29,10 +29,10 @@ steps:
       - f> Сіда́йте, бері́ть са́ла! = Do sit down, have some salo!
   - dialogue: The expert
     lines:
-      - Га́нна> Сіда́йте, па́не Мико́ло! Скушту́йте мого́ со́усу. = Do sit down, Mr Mykola! Taste some of my sauce.
+      - Га́нна> Сіда́йте, па́не Мико́ло! Скушту́йте мого́ со́усу. = Do sit down, Mykola! Taste some of my sauce.
       - Мико́ла> Я не фахіве́ць, але́ не відмо́влюся. Ой, го́стрий! = I'm no specialist, but I won't say no. Oh, it's hot!
       - Га́нна> Це ^ска́рга? Там лише́ пе́рець і часни́к. = Is that a complaint? There's only pepper and garlic in it.
-      - Мико́ла> Ні-ні! Смак таки́й са́мий, як у моє́ї ма́ми. = No, no! It tastes the same as my mum's.
+      - Мико́ла> Ні, ні! Смак таки́й са́мий, як у моє́ї ма́ми. = No, no! It tastes the same as my mum's.
       - "Га́нна> А з чим смачні́ше: зі сма́женою карто́плею чи з варе́ною? = And which is it tastier with, fried potatoes or boiled?"
       - Мико́ла> Складне́ пита́ння. Да́йте ще по́вну тарі́лку, я поду́маю. = A difficult question. Give me another full plate, and I'll think.
   - id: 3
@@ -51,7 +51,6 @@ steps:
     en: Would you like some more sauce?
     wrong:
       со́усом: Со́усом is the instrumental, as in "with sauce".
-      со́усі: Со́усі is the locative, as in "in the sauce".
     why: The genitive со́усу means "some sauce".
   - id: 5
     fill: Ка́ва гірка́? _Зміша́й_ її́ з молоко́м.
@@ -81,20 +80,27 @@ steps:
     why: Не гі́рші за is "no worse than".
     grammar: comparative
   - id: 8
+    tiles: Ці млинці́ тонкі́, але́ со́лі зама́ло.
+    also:
+      - Ці млинці́ тонкі́, але́ зама́ло со́лі.
+    en: These pancakes are thin, but there is too little salt.
+    extra: [сіль, тонки́й]
+    why: Зама́ло takes the genitive, even when it comes last.
+  - id: 9
     type: Скушту́йте ці гриби́, вони́ не ду́же го́стрі.
     also:
       - (Скушту́йте|Спро́буйте|Покушту́йте) (ці гриби́|цих грибі́в), вони́ не (ду́же|на́дто|зана́дто) го́стрі.
     en: Taste these mushrooms, they are not very spicy. (polite)
     why: One taste is the perfective скушту́йте.
     grammar: command-aspect
-  - id: 9
-    type: Нали́й мені́ води́, со́ус зана́дто соло́ний.
-    also:
-      - Нали́й мені́ (|тро́хи|тро́шки) води́, (|бо|цей) со́ус (зана́дто соло́ний|на́дто соло́ний|засоло́ний|пересо́лений|ду́же соло́ний).
-      - Нали́й (води́|води́ мені́|мені́ во́ду), со́ус (зана́дто|на́дто) соло́ний.
-    en: Pour me some water, the sauce is too salty. (informal)
-    why: Води́ is the genitive, for "some water".
   - id: 10
+    type: Нали́й мені́ води́, бо со́ус зана́дто соло́ний.
+    also:
+      - Нали́й мені́ (|тро́хи|тро́шки) води́, (|бо|тому́ що) (|цей) со́ус (зана́дто соло́ний|на́дто соло́ний|пересо́лений|ду́же соло́ний).
+      - Нали́й (води́|води́ мені́|мені́ во́ду), (бо|тому́ що) со́ус (зана́дто|на́дто) соло́ний.
+    en: Pour me some water, because the sauce is too salty. (informal)
+    why: Води́ is the genitive, for "some water".
+  - id: 11
     type: Борщ смачні́ший, коли́ він тро́хи ки́слий.
     also:
       - <Борщ (смачні́ший|більш смачни́й) ~ (коли́|якщо́) (він) (тро́хи|тро́шки|трі́шки|зле́гка) ки́слий>.
@@ -102,8 +108,16 @@ steps:
     en: Borshch is tastier when it is a little sour.
     why: Both adjectives agree with борщ.
     grammar: comparative
-  - id: 11
+  - id: 12
     dictation: У кастру́лі кипи́ть щось ки́сле.
     en: Something sour is boiling in the pot.
     why: After щось, an adjective is neuter.
     grammar: adjectives
+  - id: 13
+    tiles: Не вари́ варе́ння в мале́нькій кастру́лі.
+    also:
+      - <Не вари́ ~ варе́ння ~ в мале́нькій кастру́лі>.
+    en: Don't make jam in a small saucepan. (informal)
+    extra: [кипи́, кастру́лю]
+    why: Jam is boiled, and "don't" takes the imperfective вари́.
+    grammar: command-aspect
