@@ -1,7 +1,7 @@
 unit: cooking
 title: Help in the kitchen
 situation: Guests are due at six, and Hanna has noticed that your hands are empty.
-opening: Га́нна> Го́сті бу́дуть о шо́стій. Що ро́бимо споча́тку: борщ чи десе́рт? = The guests will be here at six. What shall we do first, the borshch or the dessert?
+opening: "Га́нна> Го́сті бу́дуть о шо́стій. Що ро́бимо споча́тку: борщ чи десе́рт? = The guests will be here at six. What shall we do first, the borshch or the dessert?"
 turns:
   start:
     - say: (Споча́тку) борщ. (Я) мо́жу почи́стити й (порі́зати|нарі́зати) о́вочі.

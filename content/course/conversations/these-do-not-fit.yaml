@@ -57,7 +57,7 @@ turns:
       en: These are much more comfortable! I'll take them.
       why: '"Much" before a comparative is набага́то.'
       grammar: comparative
-      response: Продавчи́ня> Чудо́во! Хо́чете крем для взуття́? На ньо́го зни́жка. = Wonderful! Would you like some shoe cream? It's on discount.
+      response: Продавчи́ня> Чудо́во! Хо́чете крем для взуття́? На ньо́го зни́жка. = Wonderful! Would you like some shoe cream? There's a discount on it.
       next: cream
     - say: (|Вони́|Ці) (тро́хи|тро́шки) (завели́кі|вели́кі). (|А) (у вас є|є|чи є|чи є у вас) (ме́нші|ме́нший ро́змір)?
       also:

@@ -44,7 +44,7 @@ exercises:
     fill: Хай він не _додає́_ со́лі.
     en: Tell him not to add salt.
     wrong:
-      додава́в: Хай never takes the past.
+      додава́в: This is the past, and хай needs the present or future.
     why: "\"Not\" takes the imperfective, here in the він form."
   - id: 5
     fill: Неха́й суп _кипи́ть_ де́сять хвили́н.

@@ -28,7 +28,7 @@ episodes:
       - Васи́ль> Вона́ їх береже́. Мабу́ть, вони́ десь у ша́фі. = She is keeping them safe. They are probably in a cupboard somewhere.
       - Продавчи́ня> Перепро́шую, а ва́шу дружи́ну зва́ти ^Іри́на? Така́ приє́мна жі́нка в яскра́вому пальті́? = Excuse me, is your wife called Iryna? A very pleasant woman in a bright coat?
       - Васи́ль> Так. А зві́дки ви її́ зна́єте? = Yes. How do you know her?
-      - Продавчи́ня> Вона́ прихо́дить до нас ко́жного ро́ку, в бе́резні. За́вжди з коро́бкою та че́ком. = She comes to us every year, in March. Always with a box and a receipt.
+      - Продавчи́ня> Вона́ прихо́дить до нас ко́жного ро́ку, у бе́резні. За́вжди з коро́бкою та че́ком. = She comes to us every year, in March. Always with a box and a receipt.
       - Васи́ль> З че́ком? Вона́ що, пи́ше ска́рги? = With a receipt? Does she write complaints, then?
       - Продавчи́ня> Ні, вона́ про́сто поверта́є те́хніку. А по́тім іде́ на дру́гий по́верх. = No, she just returns the appliance. And then she goes up to the next floor.
       - Том> Здає́ться, тепе́р ми зна́ємо, зві́дки в не́ї дві па́ри сере́жок. = I think we now know where her two pairs of earrings came from.
@@ -43,6 +43,6 @@ episodes:
       - Том> Але́ наві́що? Вона́ ж його́ пове́рне! = But what for? She'll only take it back!
       - Васи́ль> Звича́йно, пове́рне. Це на́ша тради́ція. Я вибира́ю, по́тім вона́ вибира́є, і всі задово́лені. = Of course she will. It's our tradition. I choose, then she chooses, and everyone is happy.
       - Продавчи́ня> Вам ^потрі́бна доста́вка? Вона́ безкошто́вна. = Do you need delivery? It's free.
-      - Васи́ль> Ні, в ме́не є Том. А ^мо́жна обміня́ти цей на ме́нший? = No, I have Tom. But can I exchange this one for a smaller one?
+      - Васи́ль> Ні, у ме́не є Том. А ^мо́жна обміня́ти цей на ме́нший? = No, I have Tom. But can I exchange this one for a smaller one?
       - Продавчи́ня> Є ме́нший і ле́гший, а ціна́ така́ са́ма. Але́ він гі́рший. = There's a smaller, lighter one at the same price. But it's worse.
       - Васи́ль> Нічо́го. Іри́ні ще нести́ його́ наза́д. А чек покладі́ть у коро́бку, щоб вона́ не шука́ла. = Never mind. Iryna has to carry it back. And put the receipt in the box, so that she doesn't have to look for it.

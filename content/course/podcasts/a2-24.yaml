@@ -11,11 +11,11 @@ episodes:
     lines:
       - Том> Алло́! До́брий день, па́не Пе́тре! Як ви там самі́ в селі́? = Hello! Good afternoon, Petro! How are you managing alone in the village?
       - Петро́> Чудо́во, То́ме. Ті́льки котле́ти закі́нчилися. І голубці́ теж. Де Га́нна? = Splendidly, Tom. Only the patties have run out. And the holubtsi too. Where is Hanna?
-      - Том> Вона́ пече́ па́ску, в не́ї ру́ки в ті́сті. Але́ вона́ вас чу́є. = She's baking paska, and her hands are in the dough. But she can hear you.
+      - Том> Вона́ пече́ па́ску, у не́ї ру́ки в ті́сті. Але́ вона́ вас чу́є. = She's baking paska, and her hands are in the dough. But she can hear you.
       - Га́нна> Як закі́нчилися? Я ж зали́шила по́вний холоди́льник, на два ти́жні! = What do you mean, run out? I left a full fridge, for two weeks!
       - Петро́> Прихо́див сусі́д. Два ра́зи. Тепе́р я хо́чу звари́ти суп. Що роби́ти? = The neighbour came round. Twice. Now I want to make soup. What do I do?
       - Га́нна> Ой, Бо́же. Візьми́ кастру́лю. Ті́льки не бери́ найбі́льшу, вона́ для варе́ння. = Oh, Lord. Take a saucepan. Only don't take the biggest, it's for jam.
-      - Петро́> Узя́в. А чому́ вона́ така́ низька́ й з до́вгою ру́чкою? = Got it. But why is it so low, with a long handle?
+      - Петро́> Узя́в. А чому́ вона́ така́ низька́ й із до́вгою ру́чкою? = Got it. But why is it so low, with a long handle?
       - Га́нна> Бо це сковорі́дка! Кастру́ля стої́ть на поли́ці, над плито́ю. = Because that's a frying pan! The saucepan is on the shelf above the cooker.
       - Петро́> Знайшо́в. Я й не знав, що в нас там поли́ця. = Found it. I didn't even know that we had a shelf there.
       - Га́нна> Нали́й води́ й поста́в на плиту́. Хай кипи́ть. А ти почи́сть карто́плю. = Pour in some water and put it on the cooker. Let it boil. And you peel the potatoes.

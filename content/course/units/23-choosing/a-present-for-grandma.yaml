@@ -103,12 +103,18 @@ steps:
     why: One earring is the object here, so both words end in -у.
     grammar: accusative
   - id: 11
+    fill: Магази́н на центра́льній пло́щі _більш_ відо́мий.
+    en: The shop on the central square is better known.
+    wrong:
+      менш: Менш відо́мий is "less well known".
+    why: Більш and a plain adjective make a comparative.
+  - id: 12
     type: Блаки́тне нами́сто до́вше, (але́|проте́|одна́к) черво́не ле́гше.
     also:
       - (Блаки́тне|Голубе́|Небе́сно-блаки́тне) нами́сто до́вше, (а|але́|проте́|одна́к|зате́) черво́не (|нами́сто) ле́гше (|за ваго́ю).
     en: The sky-blue necklace is longer, but the red one is lighter in weight.
     why: Both comparatives are neuter, like нами́сто.
-  - id: 12
+  - id: 13
     type: (Я) хо́чу таки́й са́мий шарф, (ті́льки|але́|лише́) менш яскра́вий.
     also:
       - (Я) хо́чу (таки́й са́мий|таки́й же|той са́мий|таки́й же са́мий) (шарф|ша́лик), (ті́льки|але́|лише́|лиш) (менш|не таки́й) яскра́вий.
@@ -116,9 +122,3 @@ steps:
     why: Both words of таки́й са́мий agree with шарф, and менш goes before the plain adjective.
     mistakes:
       Я хо́чу так са́мо шарф, ті́льки менш яскра́вий: Так са́мо says how something is done. A thing is таки́й са́мий.
-  - id: 13
-    fill: Магази́н на центра́льній пло́щі _більш_ відо́мий.
-    en: The shop on the central square is better known.
-    wrong:
-      менш: Менш відо́мий is "less well known".
-    why: Більш and a plain adjective make a comparative.

@@ -36,23 +36,13 @@ steps:
       - Продавчи́ня> Чудо́во. А де бу́де ва́ша презента́ція? = Wonderful. And where will your presentation be?
       - Том> Онла́йн. Але́ я бу́ду зна́ти, що вони́ на мені́. = Online. But I will know that I have them on.
   - id: 3
-    say: f> Ці чо́боти деше́вші, але́ вони́ мені́ завели́кі.
-    en: These boots are cheaper, but they are too big for me.
-    ask: What does she say about the boots?
-    right: Cheaper, but too big
-    wrong:
-      - Cheaper, but too small
-      - Warmer, but too big
-      - Warmer, but too small
-    why: За- in front of вели́кі means "too".
-  - id: 4
     fill: Ця ку́ртка теплі́ша за _мою́_.
     en: This jacket is warmer than mine.
     wrong:
       моя́: Моя́ would follow ніж.
       моє́ї: Моє́ї is the genitive, and за needs the accusative.
     why: За meaning "than" takes the accusative, мою́.
-  - id: 5
+  - id: 4
     fill: Цей маршру́т _зручні́ший_, ніж че́рез міст.
     en: This route is more convenient than the one over the bridge.
     wrong:
@@ -60,7 +50,7 @@ steps:
       зручні́ша: Зручні́ша is feminine, and маршру́т is masculine.
       зру́чна: Зру́чна is feminine, and is just "convenient".
     why: Зру́чний becomes зручні́ший, with the stress on -і-.
-  - id: 6
+  - id: 5
     tiles: <Ці ту́флі ~ мені́> замалі́.
     also:
       - <Ці ту́флі ~ замалі́ мені́>.
@@ -70,21 +60,21 @@ steps:
     why: The person whom they do not fit is in the dative, мені́.
     grammar: dative
     culture: sizes-and-receipts
-  - id: 7
+  - id: 6
     fill: Я за́вжди вибира́ю взуття́ з м'яко́ї _шкі́ри_.
     en: I always choose footwear made of soft leather.
     wrong:
       шкі́рою: З with the instrumental means "with".
     why: What something is made of is з with the genitive.
     grammar: genitive
-  - id: 8
+  - id: 7
     fill: Допоможі́ть мені́ _ви́брати_ ту́флі на конфере́нцію.
     en: Help me choose shoes for a conference.
     wrong:
       ви́беру: Ви́беру is "I will choose". After допоможі́ть you need the infinitive.
     why: One choice to be made is the perfective ви́брати.
     grammar: aspect
-  - id: 9
+  - id: 8
     tiles: У кросі́вках зру́чно води́ти автомобі́ль.
     also:
       - <У кросі́вках ~ зру́чно ~ (води́ти автомобі́ль|автомобі́ль води́ти)>.
@@ -92,7 +82,7 @@ steps:
     extra: [кросі́вки, зру́чний]
     why: What you wear is у with the locative, here in the plural.
     grammar: plural-cases
-  - id: 10
+  - id: 9
     type: Череви́ки теплі́ші (за|ніж|ані́ж) кросі́вки, (але́|проте́|одна́к) (вони́) доро́жчі.
     also:
       - Череви́ки теплі́ші (за кросі́вки|ніж кросі́вки|від кросі́вок), (але́|проте́|одна́к|зате́) (вони́) (доро́жчі|ко́штують доро́жче|ко́штують бі́льше).
@@ -100,13 +90,13 @@ steps:
     why: Both comparatives are plural. Кросі́вки looks the same after за and after ніж.
     mistakes:
       Череви́ки те́плі за кросі́вки, але́ вони́ доро́жчі: Те́плі is just "warm". To compare, add -іш-, as in теплі́ші.
-  - id: 11
+  - id: 10
     type: Ці чо́боти завели́кі. У вас ^є ме́нший ро́змір?
     also:
       - Ці (чо́боти|череви́ки) (|мені́) (завели́кі|зана́дто вели́кі|на́дто вели́кі). (|Чи) (у вас є|є у вас|є|ма́єте|ви ма́єте) (ме́нший ро́змір|ро́змір ме́нший).
     en: These boots are too big. Do you have a smaller size? (polite)
     why: Завели́кі is plural like чо́боти, and ме́нший is masculine like ро́змір.
-  - id: 12
+  - id: 11
     type: Це до́рого, (але́|проте́|одна́к) шкі́ра ду́же м'яка́.
     also:
       - (Це) (до́рого|ко́штує до́рого|до́рого ко́штує), (але́|проте́|одна́к|зате́) шкі́ра ду́же м'яка́.
@@ -114,8 +104,18 @@ steps:
     en: It is expensive, but the leather is very soft.
     why: До́рого judges the price, and м'яка́ agrees with шкі́ра.
     grammar: adjectives
-  - id: 13
+  - id: 12
     dictation: Де́шево, але́ ходи́ти в них ва́жко.
     en: They are cheap, but it is hard to walk in them.
     why: Де́шево is stressed on its first syllable.
     grammar: adverbs
+  - id: 13
+    say: f> Ці чо́боти деше́вші, але́ вони́ мені́ завели́кі.
+    en: These boots are cheaper, but they are too big for me.
+    ask: What does she say about the boots?
+    right: Cheaper, but too big
+    wrong:
+      - Cheaper, but too small
+      - Warmer, but too big
+      - Warmer, but too small
+    why: За- in front of вели́кі means "too".

@@ -82,6 +82,8 @@ steps:
       - Том> Ні, зверта́юся до Мико́ли. Він коли́шній архіте́ктор і зна́є, де де́шево. = No, I go to Mykola. He's a former architect, and knows where things are cheap.
       - Окса́на> Вони́ займа́ються цим ко́жної субо́ти. Одна́ прогу́лянка трива́є п'ять годи́н! = They do it every Saturday. One outing lasts five hours!
       - Том> Але́ я стаю́ фахівце́м. Мо́жу написа́ти це в резюме́. = But I'm becoming a specialist. I can put it on my CV.
+      - Васи́ль> І що ви купи́ли оста́ннього ра́зу? = And what did you buy last time?
+      - Том> Нічо́го. Але́ ка́ва в магази́ні була́ безкошто́вна! = Nothing. But the coffee in the shop was free!
   - id: 9
     say: f> Ці кросі́вки зі шкі́ри, але́ ко́штують так са́мо.
     en: These trainers are leather, but they cost the same.

@@ -107,15 +107,15 @@ steps:
     en: I chose the smaller sofa because it is cheaper.
     why: The choice is made, so the verb is perfective. Дива́н is masculine, so "it" is він.
   - id: 12
+    fill: Підру́чник для мого́ рі́вня _доро́жчий_, ніж одне́ заня́ття.
+    en: The textbook for my level is more expensive than one class.
+    wrong:
+      дороги́й: Дороги́й is just "expensive". Ніж needs a comparative.
+    why: In the comparative of дороги́й, г becomes жч.
+  - id: 13
     type: Тут де́шево, а в це́нтрі все доро́жче.
     also:
       - Тут (де́шево|недо́рого), (а|але́|проте́|одна́к|зате́) <в це́нтрі (|мі́ста) ~ все> (доро́жче|ко́штує доро́жче|ко́штує бі́льше).
       - Тут де́шево, (а|але́) все доро́жче в це́нтрі.
     en: It is cheap here, but in the centre everything is more expensive.
     why: Все is neuter, so the comparative ends in -е.
-  - id: 13
-    fill: Підру́чник для мого́ рі́вня _доро́жчий_, ніж одне́ заня́ття.
-    en: The textbook for my level is more expensive than one class.
-    wrong:
-      дороги́й: Дороги́й is just "expensive". Ніж needs a comparative.
-    why: In the comparative of дороги́й, г becomes жч.

@@ -110,6 +110,13 @@ steps:
     en: That is too much garlic, give me half. (polite)
     why: Забага́то takes the genitive, часнику́.
   - id: 12
+    fill: _Бі́льша_ ба́нка доро́жча, але́ це не до́рого.
+    en: The bigger jar costs more, but it is not expensive.
+    wrong:
+      Ме́нша: Ме́нша is "smaller".
+    why: Бі́льша is the comparative of вели́ка.
+    grammar: comparative
+  - id: 13
     type: (Я) (вибира́ю|обира́ю) о́вочі на база́рі, (бо|тому́ що) там де́шево.
     also:
       - (Я) <(вибира́ю|обира́ю) ~ о́вочі> на (база́рі|ри́нку), (бо|тому́ що) <там ~ (де́шево|недо́рого)>.
@@ -118,10 +125,3 @@ steps:
     en: I choose vegetables at the market, because it is cheap there.
     why: Being at the market is на with the locative.
     grammar: locative
-  - id: 13
-    fill: _Бі́льша_ ба́нка доро́жча, але́ це не до́рого.
-    en: The bigger jar costs more, but it is not expensive.
-    wrong:
-      Ме́нша: Ме́нша is "smaller".
-    why: Бі́льша is the comparative of вели́ка.
-    grammar: comparative

@@ -58,7 +58,6 @@ steps:
       ма́ком: Ма́ком is the instrumental, as in "with poppy seed".
     why: A glass "of" poppy seed is скля́нка ма́ку.
     grammar: quantities
-    culture: the-cellar
   - id: 6
     tiles: Порі́ж полуни́цю на чоти́ри части́ни.
     also:
@@ -101,19 +100,6 @@ steps:
     mistakes:
       Хай Окса́на спекти́ щось на десе́рт: Unlike English "let", хай takes the вона́ form, спече́.
   - id: 11
-    type: Не відкрива́й духо́вку, коли́ я печу́ па́ску.
-    also:
-      - <Не (відкрива́й|відчиня́й) (духо́вку|духо́вки) ~ (коли́|по́ки) (я) (печу́|випіка́ю) (па́ску|паски́|велико́дній хліб)>.
-    en: Don't open the oven when I am baking Easter bread. (informal)
-    why: "\"Don't\" takes the imperfective, and пекти́ has ч in печу́."
-    grammar: command-aspect
-  - id: 12
-    type: Ви́шні ки́слі, (тому́|тож|то|і тому́) хай (він) дода́сть цу́кру.
-    also:
-      - (Ви́шні ки́слі|Ви́шня ки́сла), (тому́|тож|то|так що|о́тже) хай (він) дода́сть (цу́кру|тро́хи цу́кру|тро́шки цу́кру|цу́кор).
-    en: The cherries are sour, so let him add some sugar.
-    why: Дода́сть is the він form of дода́ти, and цу́кру is "some sugar".
-  - id: 13
     tiles: Неха́й ті́сто стої́ть до́вше.
     also:
       - Неха́й <ті́сто ~ стої́ть ~ до́вше>.
@@ -121,3 +107,16 @@ steps:
     en: Let the dough stand for longer.
     extra: [стоя́ти, до́вший]
     why: Неха́й with the imperfective means "leave it to go on".
+  - id: 12
+    type: Не відкрива́й духо́вку, коли́ я печу́ па́ску.
+    also:
+      - <Не (відкрива́й|відчиня́й) (духо́вку|духо́вки) ~ (коли́|по́ки) (я) (печу́|випіка́ю) (па́ску|паски́|велико́дній хліб)>.
+    en: Don't open the oven when I am baking Easter bread. (informal)
+    why: "\"Don't\" takes the imperfective, and пекти́ has ч in печу́."
+    grammar: command-aspect
+  - id: 13
+    type: Ви́шні ки́слі, (тому́|тож|то|і тому́) хай (він) дода́сть цу́кру.
+    also:
+      - (Ви́шні ки́слі|Ви́шня ки́сла), (тому́|тож|то|так що|о́тже) хай (він) дода́сть (цу́кру|тро́хи цу́кру|тро́шки цу́кру|цу́кор).
+    en: The cherries are sour, so let him add some sugar.
+    why: Дода́сть is the він form of дода́ти, and цу́кру is "some sugar".

@@ -10,7 +10,7 @@ steps:
       - Га́нна> Со́ус не клади́, ко́шик уже́ по́вний. А хто пік цю па́ску? = Don't put the sauce in, the basket is full already. And who baked this paska?
       - Том> Я. Вона́ ме́нша за ва́шу. Яка́ моя́ оці́нка? = I did. It's smaller than yours. What is my mark?
       - Га́нна> Скушту́ю за́втра, пі́сля це́ркви. Але́ у́чень ти працьови́тий. = I'll taste it tomorrow, after church. But you are a hard-working pupil.
-      - Том> То я ^мо́жу сам сма́жити млинці́? = So may I fry pancakes by myself?
+      - Том> То ^мо́жна мені́ до плити́, сма́жити млинці́? = So am I allowed at the cooker, to fry pancakes?
       - Га́нна> Хай Окса́на споча́тку ку́пить нову́ сковорі́дку. = Let Oksana buy a new frying pan first.
   - id: 1
     say: f> Не бери́ котле́т із духо́вки, вони́ на Вели́кдень. Їж ка́шу.
@@ -58,7 +58,7 @@ steps:
     en: Let the children taste the vegetable starter.
     wrong:
       скушту́йте: Скушту́йте is a command to the people you are talking to.
-      скуштува́ли: Хай never takes the past.
+      скуштува́ли: This is the past, and хай needs the present or future.
     why: Ді́ти is plural, so хай takes the вони́ form.
     grammar: khai
   - id: 7
@@ -83,7 +83,9 @@ steps:
     lines:
       - Га́нна> Христо́с воскре́с! Ну, ріж свою́ па́ску. = Christ is risen! Well, cut your paska.
       - Том> Воі́стину воскре́с! Скушту́йте. Ті́сто не ки́сле? Не гірке́? = He is risen indeed! Have a taste. The dough isn't sour? Or bitter?
-      - Га́нна> М'яке́. І́спит ти склав! Я вчи́ла тебе́ без підру́чника, а яки́й рі́вень! = It's soft. You have passed the exam! I taught you without a textbook, and what a standard!
+      - Га́нна> Знайо́мий смак. Ти ^додава́в моє́ варе́ння? = A familiar taste. Did you add my jam?
+      - Том> Полови́ну ба́нки. Зміша́в зі сма́женими горі́хами з база́ру. = Half a jar. I mixed it with roasted nuts from the market.
+      - Га́нна> І́спит ти склав! Я вчи́ла тебе́ без підру́чника, а яки́й рі́вень! = You have passed the exam! I taught you without a textbook, and what a standard!
       - Том> То я ^мо́жу керува́ти ку́хнею? А дипло́м бу́де? = So may I run the kitchen? And will there be a diploma?
       - Га́нна> За́мість дипло́ма — па́чка ма́ку. Насту́пне заня́ття — варе́ники. = Instead of a diploma, a packet of poppy seed. The next class is varenyky.
   - id: 9
@@ -121,7 +123,7 @@ steps:
   - id: 13
     type: Зва́жте (мені́) кілогра́м ви́шень і пів кілогра́ма полуни́ці.
     also:
-      - Зва́жте (мені́) (|будь ла́ска) (кілогра́м|кіло́|оди́н кілогра́м) (ви́шень|ви́шні|чере́шень|чере́шні) і (пів кілогра́ма|пів кіло́) (полуни́ці|полуни́ць).
+      - (Зва́жте|Відва́жте) (мені́) (кілогра́м|кіло́|оди́н кілогра́м) (ви́шень|ви́шні|чере́шень|чере́шні) і (пів кілогра́ма|пів кіло́) (полуни́ці|полуни́ць).
     en: Weigh me out a kilo of cherries and half a kilo of strawberries. (polite)
     why: Both fruits are in the genitive. Полуни́ця usually stays singular.
     grammar: quantities

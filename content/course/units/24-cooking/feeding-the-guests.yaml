@@ -28,7 +28,9 @@ steps:
       - Богда́н> Яке́ мо́дне нами́сто! А голубці́ — найсмачні́ші в Ки́єві. = What a fashionable necklace! And these holubtsi are the tastiest in Kyiv.
       - Ната́ля> Не кладі́ть мені́ котле́ту, будь ла́ска. Я не їм м'я́са й глюте́ну. = Please don't give me a patty. I don't eat meat or gluten.
       - Га́нна> Що ж ви їсте́ в їда́льні? Тоді́ ті́стечко з ма́ком? = Whatever do you eat in the canteen? A poppy-seed pastry, then?
-      - Том> У ті́сті теж глюте́н. Хай їсть овоче́вий сала́т. = There's gluten in pastry too. Let her have the vegetable salad.
+      - Том> У ті́сті теж глюте́н. А я́годи на десе́рт мо́жна. = There's gluten in pastry too. But she can have berries for dessert.
+      - Га́нна> А пирі́г у духо́вці? Там бі́льша части́на — ви́шні! = What about the pie in the oven? The greater part of it is cherries!
+      - Том> Ні, хай їсть квасо́лю й овоче́вий сала́т. = No, let her have beans and the vegetable salad.
       - Га́нна> До́бре. А до сала́ту — тонки́й шмато́к са́ла. Це ж не м'я́со! = All right. And a thin slice of salo with the salad. That isn't meat, after all!
   - id: 3
     say: f> Від ті́стечка я відмо́влюся, а компо́ту з я́гід ви́п'ю.
@@ -102,13 +104,6 @@ steps:
     en: Make cherry kompot, and I will bake some pastries. (informal)
     why: Kompot is boiled, so the verb is звари́ти. Із ви́шень is "out of cherries".
   - id: 12
-    type: Ва́ші котле́ти найсмачні́ші, (але́|проте́|одна́к) я бу́ду овоче́вий суп.
-    also:
-      - (Ва́ші|У вас) (котле́ти найсмачні́ші|м'ясні́ котле́ти найсмачні́ші|найсмачні́ші котле́ти), (але́|проте́|одна́к) я (бу́ду|візьму́|з'їм|бу́ду ї́сти|ї́стиму) (овоче́вий суп|суп з о́вочів|суп з о́вочами).
-    en: Your meat patties are the tastiest, but I will have the vegetable soup. (polite)
-    why: Найсмачні́ші is plural like котле́ти. Я бу́ду is the everyday way to choose a dish.
-    grammar: superlative
-  - id: 13
     tiles: На десе́рт бабу́ся пече́ пирі́г із ма́ком.
     also:
       - <На десе́рт ~ бабу́ся пече́ ~ пирі́г із ма́ком>.
@@ -117,3 +112,10 @@ steps:
     extra: [спекла́, ма́ку]
     why: She is at it now, so the verb is the imperfective пече́.
     grammar: aspect
+  - id: 13
+    type: Ва́ші котле́ти найсмачні́ші, (але́|проте́|одна́к) я бу́ду овоче́вий суп.
+    also:
+      - (Ва́ші|У вас) (котле́ти найсмачні́ші|м'ясні́ котле́ти найсмачні́ші|найсмачні́ші котле́ти), (але́|проте́|одна́к) я (бу́ду|візьму́|з'їм|бу́ду ї́сти|ї́стиму) (овоче́вий суп|суп з о́вочів|суп з о́вочами).
+    en: Your meat patties are the tastiest, but I will have the vegetable soup. (polite)
+    why: Найсмачні́ші is plural like котле́ти. Я бу́ду is the everyday way to choose a dish.
+    grammar: superlative

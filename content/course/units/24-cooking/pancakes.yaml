@@ -58,6 +58,7 @@ steps:
     wrong:
       варе́нням: Варе́нням is the instrumental, as in "with jam".
     why: Зама́ло takes the genitive, where варе́ння looks unchanged.
+    culture: the-cellar
     grammar: quantities
   - id: 6
     tiles: Зваж бо́рошно й зміша́й його́ з молоко́м.

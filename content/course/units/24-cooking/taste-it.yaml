@@ -69,6 +69,48 @@ steps:
     why: Не takes the imperfective додава́й.
     grammar: command-aspect
   - id: 7
+    tiles: Ці млинці́ тонкі́, але́ со́лі зама́ло.
+    also:
+      - Ці млинці́ тонкі́, але́ зама́ло со́лі.
+    en: These pancakes are thin, but there is too little salt.
+    extra: [сіль, тонки́й]
+    why: Зама́ло takes the genitive, even when it comes last.
+  - id: 8
+    type: Скушту́йте ці гриби́, вони́ не ду́же го́стрі.
+    also:
+      - (Скушту́йте|Спро́буйте|Покушту́йте) (ці гриби́|цих грибі́в), вони́ не (ду́же|на́дто|зана́дто) го́стрі.
+    en: Taste these mushrooms, they are not very spicy. (polite)
+    why: One taste is the perfective скушту́йте.
+    grammar: command-aspect
+  - id: 9
+    type: Нали́й мені́ води́, бо со́ус зана́дто соло́ний.
+    also:
+      - Нали́й мені́ (|тро́хи|тро́шки) води́, (|бо|тому́ що) (|цей) со́ус (зана́дто соло́ний|на́дто соло́ний|пересо́лений|ду́же соло́ний).
+      - Нали́й (води́|води́ мені́|мені́ во́ду), (бо|тому́ що) со́ус (зана́дто|на́дто) соло́ний.
+    en: Pour me some water, because the sauce is too salty. (informal)
+    why: Води́ is the genitive, for "some water".
+  - id: 10
+    type: Борщ смачні́ший, коли́ він тро́хи ки́слий.
+    also:
+      - <Борщ (смачні́ший|більш смачни́й) ~ (коли́|якщо́) (він) (тро́хи|тро́шки|трі́шки|зле́гка) ки́слий>.
+      - Коли́ борщ (тро́хи|тро́шки) ки́слий, він смачні́ший.
+    en: Borshch is tastier when it is a little sour.
+    why: Both adjectives agree with борщ.
+    grammar: comparative
+  - id: 11
+    dictation: У кастру́лі кипи́ть щось ки́сле.
+    en: Something sour is boiling in the pot.
+    why: After щось, an adjective is neuter.
+    grammar: adjectives
+  - id: 12
+    tiles: Не вари́ варе́ння в мале́нькій кастру́лі.
+    also:
+      - <Не вари́ ~ варе́ння ~ в мале́нькій кастру́лі>.
+    en: Don't make jam in a small saucepan. (informal)
+    extra: [кипи́, кастру́лю]
+    why: Jam is boiled, and "don't" takes the imperfective вари́.
+    grammar: command-aspect
+  - id: 13
     say: Тонкі́ млинці́ з варе́нням не гі́рші за мо́дний торт.
     en: Thin pancakes with jam are no worse than a trendy cake.
     ask: What does he think of the pancakes?
@@ -79,45 +121,3 @@ steps:
       - Worse than a pie
     why: Не гі́рші за is "no worse than".
     grammar: comparative
-  - id: 8
-    tiles: Ці млинці́ тонкі́, але́ со́лі зама́ло.
-    also:
-      - Ці млинці́ тонкі́, але́ зама́ло со́лі.
-    en: These pancakes are thin, but there is too little salt.
-    extra: [сіль, тонки́й]
-    why: Зама́ло takes the genitive, even when it comes last.
-  - id: 9
-    type: Скушту́йте ці гриби́, вони́ не ду́же го́стрі.
-    also:
-      - (Скушту́йте|Спро́буйте|Покушту́йте) (ці гриби́|цих грибі́в), вони́ не (ду́же|на́дто|зана́дто) го́стрі.
-    en: Taste these mushrooms, they are not very spicy. (polite)
-    why: One taste is the perfective скушту́йте.
-    grammar: command-aspect
-  - id: 10
-    type: Нали́й мені́ води́, бо со́ус зана́дто соло́ний.
-    also:
-      - Нали́й мені́ (|тро́хи|тро́шки) води́, (|бо|тому́ що) (|цей) со́ус (зана́дто соло́ний|на́дто соло́ний|пересо́лений|ду́же соло́ний).
-      - Нали́й (води́|води́ мені́|мені́ во́ду), (бо|тому́ що) со́ус (зана́дто|на́дто) соло́ний.
-    en: Pour me some water, because the sauce is too salty. (informal)
-    why: Води́ is the genitive, for "some water".
-  - id: 11
-    type: Борщ смачні́ший, коли́ він тро́хи ки́слий.
-    also:
-      - <Борщ (смачні́ший|більш смачни́й) ~ (коли́|якщо́) (він) (тро́хи|тро́шки|трі́шки|зле́гка) ки́слий>.
-      - Коли́ борщ (тро́хи|тро́шки) ки́слий, він смачні́ший.
-    en: Borshch is tastier when it is a little sour.
-    why: Both adjectives agree with борщ.
-    grammar: comparative
-  - id: 12
-    dictation: У кастру́лі кипи́ть щось ки́сле.
-    en: Something sour is boiling in the pot.
-    why: After щось, an adjective is neuter.
-    grammar: adjectives
-  - id: 13
-    tiles: Не вари́ варе́ння в мале́нькій кастру́лі.
-    also:
-      - <Не вари́ ~ варе́ння ~ в мале́нькій кастру́лі>.
-    en: Don't make jam in a small saucepan. (informal)
-    extra: [кипи́, кастру́лю]
-    why: Jam is boiled, and "don't" takes the imperfective вари́.
-    grammar: command-aspect
