@@ -46,9 +46,9 @@ turns:
       grammar: khai
       response: Га́нна> Пра́вильно, хай іде́. А ти скушту́й со́ус. Ну як? = Quite right, let him go. And you taste the sauce. How is it?
       next: taste
-    - say: (Я) (піду́|схожу́). Не (хвилю́йтеся|пережива́йте), (я) (шви́дко|ско́ро) (поверну́ся|прийду́).
+    - say: (Я) піду́. Не (хвилю́йтеся|пережива́йте), (я) (шви́дко|ско́ро) (поверну́ся|прийду́).
       also:
-        - (Я|Я піду́|Піду́ я|Я схожу́|Я мо́жу піти́).
+        - (Я|Я піду́|Піду́ я|Я мо́жу піти́).
       en: I will go. Don't worry, I will be back quickly.
       why: '"Don''t" takes the imperfective, here with the ви ending.'
       grammar: command-aspect

@@ -20,6 +20,8 @@ episodes:
       - Васи́ль> Для дружи́ни. Це подару́нок. = For my wife. It's a present.
       - Продавчи́ня> Ой. Тоді́ я не рекоменду́ю пра́ску. = Oh. Then I don't recommend an iron.
       - Васи́ль> Розумі́ю. Замали́й подару́нок. Тоді́ покажі́ть найбі́льший пилосо́с. = I understand. Too small a present. Then show us the biggest vacuum cleaner.
+      - Продавчи́ня> Ось він. Його́ вибира́ють для о́фісів і готе́лів. Але́ для кварти́ри він, мабу́ть, завели́кий. = Here it is. People choose it for offices and hotels. But it's probably too big for a flat.
+      - Васи́ль> Вели́ке свя́то — вели́кий пилосо́с. Я ба́чив його́ в рекла́мі, там жі́нка на́віть співа́ла. = A big occasion, a big vacuum cleaner. I saw it in an advert, and the woman was even singing.
       - Том> Мо́же, за́мість пилосо́са ку́пимо нами́сто? Або́ срі́бні сере́жки? = Shall we buy a necklace instead of a vacuum cleaner? Or silver earrings?
       - Васи́ль> Сере́жки в не́ї є. Дві па́ри! А ву́ха ті́льки два. = She has earrings. Two pairs! And only two ears.
       - Том> А що ви подарува́ли їй мину́лого ро́ку? = And what did you give her last year?
@@ -34,6 +36,8 @@ episodes:
       - Том> Здає́ться, тепе́р ми зна́ємо, зві́дки в не́ї дві па́ри сере́жок. = I think we now know where her two pairs of earrings came from.
       - Васи́ль> То це був мій ча́йник? А я каза́в, що вони́ їй ду́же ли́чать! = So that was my kettle? And I told her that they really suited her!
       - Продавчи́ня> Срі́бні — це ча́йник. А золоті́ — при́нтер, він був доро́жчий. = The silver ones are the kettle. And the gold ones are the printer, which cost more.
+      - Васи́ль> І каси́рка ніко́ли не каза́ла «ні»? У вас же є які́сь пра́вила! = And the cashier has never said no? You must have some rules!
+      - Продавчи́ня> Усе́ за пра́вилами. Ва́ша дружи́на на́віть не відкрива́є коро́бку. Вона́ наш найкра́щий кліє́нт, ми за́вжди її́ чека́ємо. = It's all by the rules. Your wife doesn't even open the box. She is our best customer, and we always look forward to her.
       - Том> Ході́мо на дру́гий по́верх. Так бу́де шви́дше й зручні́ше для всіх. = Let's go upstairs. It will be quicker and more convenient for everyone.
       - Васи́ль> Ні, То́ме. Я не вмі́ю вибира́ти прикра́си. Для ме́не вони́ всі схо́жі. = No, Tom. I do not know how to choose jewellery. It all looks alike to me.
       - Продавчи́ня> Учо́ра вона́ до́вго диви́лася на одне́ нами́сто. До́вге, блаки́тне, ду́же мо́дне. = Yesterday she spent a long time looking at one necklace. Long, sky blue, very fashionable.

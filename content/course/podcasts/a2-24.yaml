@@ -22,6 +22,8 @@ episodes:
       - Петро́> Скі́льки? Одне́ відро́? = How many? One bucket?
       - Том> Відро́ — це, мабу́ть, забага́то. Я чита́в, що до́сить пів кілогра́ма. = A bucket is probably too much. I have read that half a kilo is enough.
       - Петро́> О, Том уже́ фахіве́ць! До́бре, карто́пля є. Що да́лі? = Oh, Tom is a specialist now! All right, I have the potatoes. What next?
+      - Га́нна> Поми́й її́. І ру́ки поми́й. І не став кастру́лю на стіл, вона́ гаря́ча. = Wash them. And wash your hands. And don't put the pot on the table, it's hot.
+      - Петро́> Не так шви́дко! Ти гово́риш шви́дше, ніж я працю́ю. Усе́, карто́пля чи́ста. = Not so fast! You talk faster than I work. There, the potatoes are clean.
       - Га́нна> Порі́ж її́. І мо́ркву порі́ж. Ті́льки ріж пові́льно, ніж ду́же го́стрий. = Cut them up. And cut up a carrot. But cut slowly, the knife is very sharp.
       - Петро́> А са́ло ^мо́жна дода́ти? І часни́к? = And may I add salo? And garlic?
       - Га́нна> Не додава́й са́ла, це овоче́вий суп! Лі́кар що тобі́ сказа́в? = Don't add salo, it's vegetable soup! What did the doctor tell you?
@@ -36,6 +38,8 @@ episodes:
       - Га́нна> Це ви́шні! Ти покла́в у суп моє́ варе́ння! = Those are cherries! You have put my jam in the soup!
       - Том> Тоді́ це ма́йже компо́т. Ті́льки з карто́плею. = Then it's almost kompot. Only with potatoes.
       - Петро́> От ба́чиш, і обі́д, і десе́рт в одні́й кастру́лі. Ду́же зру́чно. = There you are, lunch and dessert in one pot. Very convenient.
+      - Том> Мо́же, дода́ти пе́рцю або́ го́строго со́усу? У Кана́ді ми їмо́ м'я́со з я́годами, і це ду́же сма́чно. = Perhaps add some pepper or hot sauce? In Canada we eat meat with berries, and it's very tasty.
+      - Петро́> Га́рна іде́я. У ме́не тут ще є па́чка ма́ку й тро́хи горі́хів. Зміша́ю все ра́зом. = Good idea. I also have a packet of poppy seed here, and a few nuts. I'll mix it all together.
       - Га́нна> Не їж це! І не дава́й соба́ці. Ви́мкни плиту́ й нічо́го бі́льше не вари́. = Don't eat it! And don't give it to the dog. Turn off the cooker and don't cook anything else.
       - Петро́> А що ж мені́ ї́сти? Я голо́дний. = Then what am I to eat? I'm hungry.
       - Га́нна> Я подзвоню́ Марі́ї. Хай приї́де зі Льво́ва й привезе́ тобі́ млинці́в. = I'll ring Mariia. Let her come over from Lviv and bring you some pancakes.
