@@ -211,7 +211,7 @@ vybukh:
   pos: noun
   gender: m
   en: [explosion]
-  sg: ви́бух, ви́буху, ви́буху|ви́бухові, ви́бух, ви́бухом, ви́буху|ви́бусі, ви́буху
+  sg: ви́бух, ви́буху, ви́буху|ви́бухові, ви́бух, ви́бухом, ви́буху, ви́буху
   pl: ви́бухи, ви́бухів, ви́бухам, ви́бухи, ви́бухами, ви́бухах, ви́бухи
   example: Уночі́ ми чу́ли ви́бухи. = We heard explosions in the night.
 dron:
@@ -261,14 +261,14 @@ kharkiv:
   example: На́ші сусі́ди з Ха́ркова. = Our neighbours are from Kharkiv.
   note: Ukraine's second city, in the north-east. Its і becomes о before an ending.
 pereselenets:
-  uk: пересе́ленець
+  uk: переселе́нець
   pos: noun
   gender: m
   animate: true
   en: [displaced person]
-  sg: пересе́ленець, пересе́ленця, пересе́ленцеві|пересе́ленцю, пересе́ленця, пересе́ленцем, пересе́ленцеві|пересе́ленцю|пересе́ленці, пересе́ленцю
-  pl: пересе́ленці, пересе́ленців, пересе́ленцям, пересе́ленців, пересе́ленцями, пересе́ленцях, пересе́ленці
-  example: Тут допомага́ють пересе́ленцям. = They help displaced people here.
+  sg: переселе́нець, переселе́нця, переселе́нцеві|переселе́нцю, переселе́нця, переселе́нцем, переселе́нцеві|переселе́нцю|переселе́нці, переселе́нцю
+  pl: переселе́нці, переселе́нців, переселе́нцям, переселе́нців, переселе́нцями, переселе́нцях, переселе́нці
+  example: Тут допомага́ють переселе́нцям. = They help displaced people here.
   note: Someone who has had to move within the country. Not everyone likes the label, so say where a person is from.
 vtratyty:
   uk: втра́тити
@@ -315,7 +315,7 @@ odiahnuty:
   governs: [acc]
   en: [to put on, to dress someone]
   future: одягну́, одя́гнеш, одя́гне, одя́гнемо, одя́гнете, одя́гнуть
-  past: одягну́в|одя́г, одягну́ла|одягла́, одягну́ло|одягло́, одягну́ли|одягли́
+  past: одягну́в, одягну́ла, одягну́ло, одягну́ли
   imperative: одягни́, одягні́мо, одягні́ть
   partner: odiahaty
   twins: [вдягну́ти]
@@ -447,22 +447,22 @@ prapor:
   pl: прапори́, прапорі́в, прапора́м, прапори́, прапора́ми, прапора́х, прапори́
   example: На балко́ні украї́нський пра́пор. = There is a Ukrainian flag on the balcony.
 tryzub:
-  uk: три́зуб
+  uk: тризу́б
   pos: noun
   gender: m
   en: [trident (Ukraine's emblem)]
-  sg: три́зуб, три́зуба, три́зубу|три́зубові, три́зуб, три́зубом, три́зубі, три́зубе
-  pl: три́зуби, три́зубів, три́зубам, три́зуби, три́зубами, три́зубах, три́зуби
-  example: У ньо́го на футбо́лці три́зуб. = He has a trident on his T-shirt.
-  note: Literally "three teeth". The stress тризу́б is also heard.
+  sg: тризу́б, тризу́ба, тризу́бу|тризу́бові, тризу́б, тризу́бом, тризу́бі, тризу́бе
+  pl: тризу́би, тризу́бів, тризу́бам, тризу́би, тризу́бами, тризу́бах, тризу́би
+  example: У ньо́го на футбо́лці тризу́б. = He has a trident on his T-shirt.
+  note: Literally "three teeth". It is also stressed on the first syllable.
 symvol:
   uk: си́мвол
   pos: noun
   gender: m
   en: [symbol]
-  sg: си́мвол, си́мволу|си́мвола, си́мволу|си́мволові, си́мвол, си́мволом, си́мволі, си́мволе
+  sg: си́мвол, си́мволу, си́мволу|си́мволові, си́мвол, си́мволом, си́мволі, си́мволе
   pl: си́мволи, си́мволів, си́мволам, си́мволи, си́мволами, си́мволах, си́мволи
-  example: Три́зуб — си́мвол Украї́ни. = The trident is a symbol of Ukraine.
+  example: Тризу́б — си́мвол Украї́ни. = The trident is a symbol of Ukraine.
 himn:
   uk: гімн
   pos: noun

@@ -311,7 +311,7 @@ vziaty-shliub:
   aspect: perfective
   en: [to get married (formal), to wed]
   future: візьму́ шлюб, ві́зьмеш шлюб, ві́зьме шлюб, ві́зьмемо шлюб, ві́зьмете шлюб, ві́зьмуть шлюб
-  past: взяв шлюб|узя́в шлюб, взяла́ шлюб|узяла́ шлюб, взяло́ шлюб|узяло́ шлюб, взяли́ шлюб|узяли́ шлюб
+  past: взяв шлюб, взяла́ шлюб, взяло́ шлюб, взяли́ шлюб
   example: Вони́ взяли́ шлюб у це́ркві. = They were married in church.
   note: Literally "to take marriage".
 vitannia:

@@ -8,3 +8,4 @@ lessons:
   - a-family-from-kharkiv
   - what-to-say
   - independence-day
+  - volunteering-review

@@ -8,3 +8,4 @@ lessons:
   - the-ceremony
   - bitter
   - new-relatives
+  - wedding-review
