@@ -48,13 +48,13 @@ turns:
       response: Волонте́рка> Бері́ть. Ця сі́тка пої́де на фронт. Там слу́жить мій син. = Take them. This net is going to the front. My son is serving there.
       next: son
   store:
-    - say: (Чо́го|Що) вони́ (ще) потребу́ють?
+    - say: (Чого́|Що) вони́ (ще) потребу́ють?
       also:
         - Що їм (ще) (потрі́бно|тре́ба)?
         - Що ще їм (потрі́бно|тре́ба)?
-        - Чо́го ще вони́ потребу́ють?
+        - Чого́ ще вони́ потребу́ють?
       en: What else do they need?
-      why: Потребува́ти takes the genitive, so що becomes чо́го.
+      why: Потребува́ти takes the genitive, so що becomes чого́.
       response: Волонте́рка> Те́плих ковдр. А ті апте́чки пої́дуть на фронт. Там слу́жить мій син. = Warm blankets. And those first-aid kits are going to the front. My son is serving there.
       next: son
   son:
@@ -68,7 +68,7 @@ turns:
       next: dark
     - say: (А) як ви трима́єтеся?
       also:
-        - (А) як ви (са́мі|сама́|почува́єтеся|)?
+        - (А) як ви (самі́|сама́|почува́єтеся|)?
       en: How are you holding up?
       why: Ask about her, and leave it to her whether to talk about him.
       response: Волонте́рка> Бува́є стра́шно, але́ тут мені́ ле́гше. Ой, зно́ву відклю́чення! = It gets frightening, but I feel better here. Oh, another power cut!

@@ -171,6 +171,7 @@ rakhuvaty:
   present: раху́ю, раху́єш, раху́є, раху́ємо, раху́єте, раху́ють
   past: рахува́в, рахува́ла, рахува́ло, рахува́ли
   imperative: раху́й, раху́ймо, раху́йте
+  partner: porakhuvaty
   example: Софі́я раху́є коро́бки. = Sofiia is counting the boxes.
   note: Only for numbers. To hold an opinion is вважа́ти.
 elektrychnyi:
@@ -205,6 +206,7 @@ zariadzhaty:
   present: заряджа́ю, заряджа́єш, заряджа́є, заряджа́ємо, заряджа́єте, заряджа́ють
   past: заряджа́в, заряджа́ла, заряджа́ло, заряджа́ли
   imperative: заряджа́й, заряджа́ймо, заряджа́йте
+  partner: zariadyty
   example: Я заряджа́ю телефо́н на робо́ті. = I charge my phone at work.
 vybukh:
   uk: ви́бух
@@ -329,6 +331,7 @@ vidviduvaty:
   present: відві́дую, відві́дуєш, відві́дує, відві́дуємо, відві́дуєте, відві́дують
   past: відві́дував, відві́дувала, відві́дувало, відві́дували
   imperative: відві́дуй, відві́дуймо, відві́дуйте
+  partner: vidvidaty
   example: Ми ча́сто відві́дуємо бабу́сю. = We often visit Grandma.
 nazyvaty:
   uk: назива́ти
@@ -339,6 +342,7 @@ nazyvaty:
   present: назива́ю, назива́єш, назива́є, назива́ємо, назива́єте, назива́ють
   past: назива́в, назива́ла, назива́ло, назива́ли
   imperative: назива́й, назива́ймо, назива́йте
+  partner: nazvaty
   example: Назива́йте мене́ про́сто То́мом. = Just call me Tom.
   note: The name or label is usually in the instrumental.
 piatero:
@@ -437,6 +441,7 @@ vylikuvaty:
   future: ви́лікую, ви́лікуєш, ви́лікує, ви́лікуємо, ви́лікуєте, ви́лікують
   past: ви́лікував, ви́лікувала, ви́лікувало, ви́лікували
   imperative: ви́лікуй, ви́лікуймо, ви́лікуйте
+  partner: likuvaty
   example: Лікарі́ ви́лікували йому́ ру́ку. = The doctors healed his arm.
 prapor:
   uk: пра́пор

@@ -15,9 +15,9 @@ episodes:
       - Том> Ніхто́ мені́ про це не каза́в! ^Ка́рткою мо́жна? = Nobody told me about that! Can I pay by card?
       - О́ля> Ті́льки готі́вкою або́ цуке́рками. Але́ споча́тку бу́де екза́мен. = Only in cash or sweets. But first there will be an exam.
       - Том> Зно́ву екза́мен? Я ж уже́ склав оди́н у бе́резні. = Another exam? But I already passed one in March.
-      - О́ля> Цей ва́жчий. Пе́рше пита́ння. Про що найбі́льше мрі́є ва́ша нарече́на? = This one is harder. First question. What does your bride dream of most?
+      - О́ля> То був легки́й. Пе́рше пита́ння. Про що найбі́льше мрі́є ва́ша нарече́на? = That was an easy one. First question. What does your bride dream of most?
       - Том> Вона́ лі́карка. Вона́ мрі́є спа́ти ві́сім годи́н. = She's a doctor. She dreams of sleeping for eight hours.
-      - О́ля> Пра́вильно. Дру́ге пита́ння. Хто готу́є найкра́щий борщ: ва́ша майбу́тня те́ща чи бабу́ся? = Correct. Second question. Who makes the best borshch, your future mother-in-law or Grandma?
+      - О́ля> Пра́вильно. Дру́ге пита́ння. Чий борщ кра́щий, ва́шої майбу́тньої те́щі чи бабу́сі? = Correct. Second question. Whose borshch is better, your future mother-in-law's or Grandma's?
       - Том> Вони́ за́раз нас ^чу́ють? = Can they hear us right now?
       - О́ля> Так, вони́ стоя́ть бі́ля вікна́. = Yes, they're standing by the window.
       - Том> Проба́чте, я інозе́мець і ду́же пога́но розумі́ю украї́нську. = Forgive me, I'm a foreigner and I understand Ukrainian very badly.
@@ -40,7 +40,7 @@ episodes:
       - Петро́> Нарече́на ма́є пра́во. Таки́й зви́чай. = A bride has the right. It's the custom.
       - Том> То мені́ ^мо́жна зайти́? = So may I come in?
       - О́ля> Мо́жна. Гро́ші пі́дуть на збір для а́рмії, а шокола́д — мені́. = You may. The money will go to the collection for the army, and the chocolate to me.
-      - Петро́> Захо́дь, сино́чку. Вона́ чека́є в са́ду, бі́ля кали́ни. Сте́жку ти зна́єш. = Come in, my boy. She's waiting in the garden, by the guelder rose. You know the path.
+      - Петро́> Захо́дь, сино́чку. Вона́ чека́є в саду́, бі́ля кали́ни. Сте́жку ти зна́єш. = Come in, my boy. She's waiting in the garden, by the guelder rose. You know the path.
       - Том> Зна́ю. Дя́кую вам за все. = I do. Thank you for everything.
       - О́ля> Діду́сю, бабу́ся пита́є, де її́ святко́ва скатерти́на. = Grandad, Grandma is asking where her best tablecloth is.
       - Петро́> Ой. Скажи́ їй, що я інозе́мець і пога́но розумі́ю украї́нську. = Oh. Tell her I'm a foreigner and I don't understand Ukrainian well.

@@ -57,7 +57,7 @@ steps:
     also:
       - <Не хо́четься ~ переїжджа́ти>, але́ <ви́бору ~ нема́є>.
     en: I don't feel like moving, but there is no choice.
-    extra: [ви́бір, хо́чу]
+    extra: [ви́бір, хо́чуть]
     why: Нема́є takes the genitive, ви́бору.
     grammar: genitive
   - id: 6
@@ -113,3 +113,20 @@ steps:
     en: It was a hard decision, because we love Kharkiv.
     why: Рі́шення is neuter, so it is було́ важке́.
     grammar: cause-and-result
+  - id: 12
+    fill: Нам _су́мно_, бо ми дале́ко від Ха́ркова.
+    en: We are sad, because we are far from Kharkiv.
+    wrong:
+      сумні́: Сумні́ would go with ми, not нам.
+      сумни́й: Сумни́й describes one man.
+    why: A feeling in -о takes the person in the dative, нам.
+    grammar: dative
+  - id: 13
+    tiles: f> Ми ви́їхали ра́ннім по́тягом пі́сля ви́бухів.
+    also:
+      - <Ми ви́їхали ~ ра́ннім по́тягом ~ пі́сля ви́бухів>.
+      - Пі́сля ви́бухів ми ра́ннім по́тягом ви́їхали.
+    en: We left on an early train after the explosions.
+    extra: [ра́нній, ви́бухи]
+    why: How you travel is in the instrumental, and пі́сля takes the genitive.
+    grammar: motion-prefixes

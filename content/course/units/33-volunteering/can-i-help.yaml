@@ -64,9 +64,8 @@ steps:
     tiles: f> Я на пе́нсії, тому́ ма́ю ві́льний час.
     also:
       - Я на пе́нсії, тому́ <ма́ю ~ ві́льний час>.
-      - Я на пе́нсії, тому́ час ві́льний ма́ю.
     en: I am retired, so I have free time.
-    extra: [пе́нсію, тому́ що]
+    extra: [пе́нсію, ма́є]
     why: На пе́нсії is "on a pension", and тому́ brings in the result.
     grammar: cause-and-result
   - id: 7
@@ -99,9 +98,7 @@ steps:
     why: Будь-яки́й changes like яки́й, and agrees with допомо́га.
     grammar: yakyi
   - id: 10
-    type: (Я) (намага́юся|стара́юся|про́бую) (плести́|сплести́) сі́тку, (але́|та|проте́|одна́к) (|я) пості́йно (помиля́юся|роблю́ помилки́).
-    also:
-      - (Я) (намага́юся|стара́юся|про́бую) (плести́|сплести́) сі́тку, (але́|проте́|одна́к) (я) (весь час|за́вжди|все) (помиля́юся|роблю́ помилки́).
+    type: (Я) (намага́юся|стара́юся|про́бую) (плести́|сплести́) сі́тку, (але́|проте́|одна́к) (|я) (пості́йно|весь час|за́вжди) (помиля́юся|роблю́ помилки́).
     en: I am trying to weave a net, but I constantly make mistakes.
     why: Намага́юся takes an infinitive, and помиля́юся is "I make mistakes" in one word.
     grammar: reflexive-verbs
@@ -122,3 +119,14 @@ steps:
     en: In my free time I sort clothes at the warehouse.
     why: "\"In my free time\" is у ві́льний час, and склад takes на."
     grammar: locative
+  - id: 13
+    say: f> Не обража́йтеся, але́ цю сі́тку тре́ба плести́ зно́ву.
+    en: Don't be offended, but this net has to be woven again.
+    ask: What does she say?
+    right: Don't be offended, but it must be redone
+    wrong:
+      - Don't be offended, but it must be sold
+      - Don't be surprised, but it must be redone
+      - Don't be surprised, but it must be sold
+    why: Не обража́йтеся softens bad news, and зно́ву is "again".
+    grammar: command-aspect

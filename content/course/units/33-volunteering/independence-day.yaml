@@ -59,13 +59,13 @@ steps:
     why: Насе́лення is neuter and singular, and its own choice is свій.
     grammar: svii-sebe
   - id: 6
-    fill: На́ше _майбу́тнє_ — в Європе́йському Сою́зі.
+    fill: На́ше майбу́тнє — в _Європе́йському Сою́зі_.
     en: Our future is in the European Union.
     wrong:
-      майбу́тній: Майбу́тній is masculine, and needs a noun.
-      майбу́тня: Майбу́тня is feminine, and на́ше is neuter.
-    why: On its own, the neuter майбу́тнє means "the future".
-    grammar: adjectives
+      Європе́йський Сою́з: After в for a place, both words take the locative.
+      Європе́йського Сою́зу: That is the genitive, as after до.
+    why: Both words of the name take the locative.
+    grammar: locative
   - id: 7
     type: (Я) ві́рю, що ми перемо́жемо й (|що) на́ші мрі́ї (здійсня́ться|збу́дуться).
     also:
@@ -92,7 +92,7 @@ steps:
       - Чи не могли́ б ви пра́пор пові́сити?
       - Не могли́ б ви пові́сити пра́пор?
     en: Could you hang up the flag? (polite)
-    extra: [мо́жете, ви́сіти]
+    extra: [могла́, ви́сіти]
     why: The polite request has the past могли́ with б, and an infinitive.
   - id: 10
     type: (Я) не зна́ю, де (відбува́ється|прохо́дить) (|цей) музи́чний фестива́ль.
@@ -116,3 +116,8 @@ steps:
     en: In my opinion, Ukraine is a European country.
     why: На мою́ ду́мку opens an opinion, and "is" needs no word.
     grammar: certainty
+  - id: 13
+    dictation: Сла́ва Украї́ні, сла́ва її́ захисника́м!
+    en: Glory to Ukraine, glory to its defenders!
+    why: Glory is given "to" someone, so Украї́ні and захисника́м are dative.
+    grammar: dative

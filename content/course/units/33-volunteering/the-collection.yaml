@@ -97,15 +97,31 @@ steps:
     why: Довіря́ти takes the dative, цьому́ фо́нду.
     grammar: verb-cases
   - id: 10
-    type: (Нам вдало́ся|Ми змогли́|Ми зумі́ли) (зібра́ти|назбира́ти) (|оди́н) мільйо́н гри́вень (для|на потре́би) (а́рмії|ві́йська).
+    type: (Нам удало́ся|Ми змогли́|Ми зумі́ли) (зібра́ти|назбира́ти) (|оди́н) мільйо́н гри́вень (для|на потре́би) (а́рмії|ві́йська).
     also:
-      - (Нам вдало́ся|Ми змогли́) (зібра́ти|назбира́ти) (для а́рмії мільйо́н гри́вень|мільйо́н гри́вень на а́рмію).
+      - (Нам удало́ся|Ми змогли́) (зібра́ти|назбира́ти) (для а́рмії мільйо́н гри́вень|мільйо́н гри́вень на а́рмію).
     en: We managed to collect a million hryvnias for the army.
-    why: The ones who managed are in the dative, нам, and the verb is always вдало́ся.
+    why: The ones who managed are in the dative, нам, and the verb does not change for them.
     mistakes:
       Ми вдало́ся зібра́ти мільйо́н гри́вень для а́рмії: Вдало́ся needs the dative, нам.
     grammar: dative
   - id: 11
+    tiles: Невже́ ви ви́користали весь матеріа́л?
+    also:
+      - Невже́ <ви ви́користали ~ весь матеріа́л>?
+      - Невже́ ви весь матеріа́л ви́користали?
+    en: Have you really used up all the material?
+    extra: [скориста́лися, вся]
+    why: Невже́ shows surprise, and ви́користати takes the accusative.
+    grammar: certainty
+  - id: 12
+    type: (Ми) (сорту́ємо|перебираємо) апте́чки, а волонте́рки (раху́ють|лі́чать) (лі́ки|медикаме́нти).
+    also:
+      - (Ми) сорту́ємо апте́чки, (і|а|по́ки|тоді́ як) (волонте́рки|жі́нки-волонте́рки) раху́ють лі́ки.
+    en: We are sorting the first-aid kits, and the women volunteers are counting the medicines.
+    why: Both verbs swap -ува- for -у- in the present.
+    grammar: first-conjugation
+  - id: 13
     dictation: Завдяки́ вам у нас є наді́я.
     en: Thanks to you we have hope.
     why: Завдяки́ takes the dative, вам.

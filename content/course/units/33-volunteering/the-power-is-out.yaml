@@ -104,6 +104,18 @@ steps:
     why: Навря́д чи already holds the doubt, so there is no не.
     grammar: certainty
   - id: 11
+    say: f> Триво́га! Ідемо́ вниз схо́дами й чека́ємо відбо́ю в укритті́.
+    en: There's an alert! We go down by the stairs and wait for the all-clear in the shelter.
+    ask: What is the plan?
+    right: Take the stairs, and wait in the shelter
+    wrong:
+      - Take the stairs, and wait outside
+      - Take the lift, and wait in the shelter
+      - Take the lift, and wait outside
+    why: Схо́дами is "by the stairs", and відбі́й is the all-clear.
+    grammar: instrumental
+    culture: air-alerts
+  - id: 12
     type: Якщо́ (тобі́) (|бу́де|ста́не) стра́шно, (|то) (подзвони́|зателефону́й|дзвони́|телефону́й) (мені́|до ме́не) в будь-яки́й час.
     also:
       - Якщо́ (тобі́) (|бу́де) стра́шно, (дзвони́|телефону́й|подзвони́) (мені́) (будь-коли́|коли́ завго́дно|в будь-яки́й час).
@@ -112,3 +124,11 @@ steps:
     en: If you are scared, call me at any time. (informal)
     why: The one who is scared is in the dative, тобі́.
     grammar: real-conditions
+  - id: 13
+    fill: Че́рез відклю́чення в нас пога́ний _на́стрій_.
+    en: We are in a bad mood because of the power cuts.
+    wrong:
+      на́строю: На́строю would follow нема́є.
+      на́строєм: На́строєм is the instrumental.
+    why: You "have" a mood, so it is in the nominative after у нас.
+    grammar: having

@@ -8,8 +8,10 @@ steps:
       - Мико́ла> До́брий день! Я на пе́нсії, і вдо́ма мені́ су́мно. Вам ^потрі́бні волонте́ри? = Hello! I'm retired, and I feel low at home. Do you need volunteers?
       - Том> Па́не Мико́ло! Дава́йте я покажу́ вам склад. Тут апте́чки для фро́нту, там о́дяг для переселе́нців. = Mykola! Let me show you the storeroom. Here are first-aid kits for the front, and there clothes for displaced people.
       - Мико́ла> А чому́ генера́тор не працю́є? Сього́дні ж відклю́чення. = And why isn't the generator running? There's a power cut today, after all.
-      - Том> Причи́ни ніхто́ не зна́є. На́віть профе́сор намага́вся відремонтува́ти. = Nobody knows the cause. Even the professor tried to repair it.
-      - Мико́ла> Чи не могли́ б ви пози́чити мені́ інструме́нти? Ні, зачека́йте. А бензи́н ви ^налили́? = Could you lend me some tools? No, wait. Did you put petrol in?
+      - Том> Причи́ни ніхто́ не зна́є. Профе́сор намага́вся відремонтува́ти, але́ ті́льки посвари́вся з ку́харем. = Nobody knows the cause. The professor tried to repair it, but only quarrelled with the cook.
+      - Мико́ла> Сва́рка генера́тор не ви́лікує. Чи не могли́ б ви пози́чити мені́ інструме́нти? = A quarrel won't cure a generator. Could you lend me some tools?
+      - Том> Бері́ть будь-які́. Невже́ все так пога́но? = Take any you like. Is it really that bad?
+      - Мико́ла> Навпаки́, він зо́всім здоро́вий. Про́сто ніхто́ не нали́в бензи́ну. = On the contrary, it's perfectly healthy. It's just that nobody has put petrol in.
       - Том> Ой. Як со́ромно! Мо́же, ви бу́дете прихо́дити щодня́? = Oh. How embarrassing! Maybe you could come every day?
   - id: 1
     say: f> Ра́нній авто́бус скасува́ли че́рез о́бстріл, пої́ду пі́знім.

@@ -17,13 +17,13 @@ steps:
     culture: talking-about-war
   - words: [poranenyi, polon, molytva, vylikuvaty]
   - id: 2
-    meaning: Лікаря́м вдало́ся ви́лікувати пора́неного ветера́на.
+    meaning: Лікаря́м удало́ся ви́лікувати пора́неного ветера́на.
     en: The doctors managed to heal the wounded veteran.
     wrong:
       - The doctors managed to heal the wounded volunteer.
       - The doctors tried to heal the wounded veteran.
       - The doctors tried to heal the wounded volunteer.
-    why: Вдало́ся says that it worked, and the one who managed is in the dative.
+    why: Удало́ся says that it worked, and the one who managed is in the dative.
     grammar: past-aspect
   - pattern: Leave a way out
     text: Before a personal question, ask **мо́жна запита́ти?** Then make it easy not to answer. If you have gone too far, say sorry and stop.
@@ -35,7 +35,7 @@ steps:
       - Том> Софі́є, наш ку́хар — ветера́н. Мо́жна запита́ти його́ про фронт? = Sofiia, our cook is a veteran. May I ask him about the front?
       - Софі́я> Кра́ще не тре́ба. Він був пора́нений, по́тім рік у поло́ні. Це його́ ви́бір, розповіда́ти чи ні. = Better not. He was wounded, and then spent a year in captivity. It's his choice whether to talk or not.
       - Том> Ти ма́єш ра́цію. А подя́кувати мо́жна? = You're right. And may I thank him?
-      - Софі́я> Зві́сно. Спокі́йно й з пова́гою. = Of course. Calmly and with respect.
+      - Софі́я> Зві́сно. Ті́льки спокі́йно, з пова́гою. = Of course. Just calmly, with respect.
       - Том> До́брий день. Дя́кую, що захища́ли нас. = Hello. Thank you for defending us.
       - Ветера́н> Дя́кую за підтри́мку. Хо́чете про щось запита́ти? = Thank you for your support. Is there something you want to ask?
       - Том> Так. Що ви додаєте́ в борщ? Мені́ таки́й ще не вда́вся. = Yes. What do you put in your borshch? Mine has never turned out like that.
@@ -106,6 +106,17 @@ steps:
     why: У нас є takes the dictionary form.
     grammar: having
   - id: 11
+    say: f> Ця сві́чка — в па́м'ять про дру́га, яки́й заги́нув.
+    en: This candle is in memory of a friend who was killed.
+    ask: What do you say?
+    right: Щи́ро співчува́ю.
+    wrong:
+      - Щи́ро віта́ю.
+      - Щи́ро дя́кую.
+    why: Заги́нув means "was killed". Offer sympathy, and ask nothing more.
+    grammar: politeness
+    culture: talking-about-war
+  - id: 12
     type: (Я) не сумніва́юся, що лікарі́ (його́ ви́лікують|ви́лікують його́).
     also:
       - (Я не ма́ю|Не ма́ю|У ме́не нема́є) (су́мнівів|су́мніву), що лікарі́ <його́ ~ ви́лікують>.
@@ -113,3 +124,12 @@ steps:
     en: I don't doubt that the doctors will cure him.
     why: The perfective ви́лікують promises a result.
     grammar: certainty
+  - id: 13
+    tiles: Не обража́йся, він про́сто зму́чений.
+    also:
+      - Він про́сто зму́чений, не обража́йся.
+      - Не обража́йся, про́сто він зму́чений.
+    en: Don't be offended, he is just worn out.
+    extra: [обра́зиться, зму́чена]
+    why: A command not to do something takes the imperfective.
+    grammar: command-aspect

@@ -67,8 +67,8 @@ steps:
       - Бажа́ю вам не свари́тися ніко́ли!
       - Вам бажа́ю ніко́ли не свари́тися!
     en: I wish that you may never quarrel!
-    extra: [вас, посвари́тися]
-    why: Бажа́ю can take an infinitive, and ніко́ли calls for the imperfective.
+    extra: [вас, сва́ритеся]
+    why: Бажа́ю takes the dative вам, and here an infinitive.
   - id: 7
     fill: Бережі́ть свої́ _почуття́_!
     en: Take care of your feelings for each other!
@@ -78,9 +78,9 @@ steps:
     why: The plural почуття́ looks just like the singular.
     grammar: plural-cases
   - id: 8
-    type: (Я) (не п'ю|не вжива́ю) (горі́лки|горі́лку), (зате́|але́|проте́|одна́к) (|я) (підніму́|підійму́) (ке́лих|скля́нку|бока́л) (со́ку|із со́ком).
+    type: (Я) не п'ю (горі́лки|горі́лку), (зате́|але́|проте́|одна́к) (|я) (підніму́|підійму́) (ке́лих|скля́нку) (со́ку|із со́ком).
     also:
-      - (Горі́лки|Горі́лку) (я) не п'ю, (зате́|але́|проте́) (я) (підніму́|підійму́) (ке́лих|скля́нку) со́ку.
+      - (Горі́лки|Горі́лку) (я) не п'ю, (зате́|але́|проте́) (|я) підніму́ (ке́лих|скля́нку) со́ку.
     en: I don't drink horilka, but I will raise a glass of juice.
     why: Підніму́ is the future of підня́ти, and "of juice" is the genitive.
     grammar: quantities
@@ -116,3 +116,7 @@ steps:
     why: All three wishes are in the genitive, where коха́ння looks unchanged.
     mistakes:
       Я хо́чу побажа́ти вам коха́ння, пова́гу й підтри́мку: What you wish is in the genitive, пова́ги й підтри́мки.
+  - id: 13
+    dictation: Шано́вні го́сті, за свобо́ду й перемо́гу! Бу́дьмо!
+    en: Dear guests, to freedom and victory! Cheers!
+    why: Шано́вні is the formal address, and за takes the accusative.

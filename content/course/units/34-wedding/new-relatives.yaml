@@ -30,7 +30,7 @@ steps:
       - Том> Тесть. А па́ні Іри́на — те́ща. А мої́ батьки́ для Окса́ни — све́кор і свекру́ха. = My father-in-law. And Iryna is my mother-in-law. And to Oksana my parents are све́кор and свекру́ха.
       - Васи́ль> Відмі́нно! Але́ ти помиля́єшся. Ми тобі́ та́то й ма́ма. = Top marks! But you are wrong. To you we are Dad and Mum.
       - Лі́нда> Нам час на ра́нній по́тяг. Бува́й, лю́ба неві́стко! Мо́же, переї́дете до нас? = It's time for our early train. Bye, dear daughter-in-law! Maybe you'll move to live with us?
-      - Окса́на> Навря́д чи, у вас жахли́вий клі́мат. Зате́ приї́демо на Різдво́! = I doubt it, your climate is terrible. But we'll come for Christmas!
+      - "Окса́на> Навря́д чи, у вас жахли́вий клі́мат. Кра́ще ви до нас, на Святве́чір: бу́дуть кутя́ і яли́нка. = I doubt it, your climate is terrible. You had better come to us for Christmas Eve: there'll be kutia and a tree."
       - Джон> На все до́бре! Ми чудо́во провели́ час. = All the best! We had a wonderful time.
   - id: 3
     listen: f> На все до́бре, зя́тю, приїжджа́й ще!
@@ -57,11 +57,11 @@ steps:
       - За́вжди ма́є ра́цію те́ща.
       - Ра́цію за́вжди ма́є те́ща.
     en: My mother-in-law is always right.
-    extra: [ра́ція, є]
+    extra: [те́щу, є]
     why: Being right is "having" ра́цію.
     grammar: certainty
   - id: 6
-    fill: Зять _пожартува́в_, і те́ща усміхну́лася.
+    fill: Зять _пожартува́в_, і те́ща всміхну́лася.
     en: The son-in-law made a joke, and his mother-in-law smiled.
     wrong:
       пожартува́ла: Зять is masculine, though it ends in -ь.

@@ -47,22 +47,20 @@ steps:
       мату́сі: Мату́сі is the genitive or dative.
     why: Fond words in -уся have a vocative in -ю, like бабу́сю.
   - id: 4
-    say: Вони́ посвари́лися, але́ че́рез хвили́нку помири́лися. Це коха́ння!
-    en: They quarrelled, but made up a moment later. That's love!
-    ask: What happened?
-    right: They quarrelled, and then made up
+    say: "f> Це коха́ння: він не мо́же без не́ї на́віть хвили́нку!"
+    en: "That's love: he can't do without her even for a moment!"
+    ask: How long can he manage without her?
+    right: Not a moment
     wrong:
-      - They quarrelled, and then took offence
-      - They joked, and then made up
-      - They joked, and then took offence
-    why: Посвари́лися is "quarrelled", and помири́лися is "made up".
-    grammar: past-aspect
+      - Not a day
+      - Not a week
+    why: Хвили́нку is a "little minute", and коха́ння is romantic love.
   - id: 5
     tiles: Проба́ч, коха́на, я сам ви́нен.
     also:
       - (Проба́ч, коха́на|Коха́на, проба́ч), (я сам ви́нен|я ви́нен сам|ви́нен я сам).
       - Я сам ви́нен, (проба́ч, коха́на|коха́на, проба́ч).
-    en: Forgive me, my love, it's my own fault.
+    en: Forgive me, my love, it's my own fault. (a man to a woman)
     extra: [коха́ний, ви́нна]
     why: She is коха́на, and a man says ви́нен of himself.
     grammar: adjectives
@@ -91,7 +89,7 @@ steps:
     why: Обра́зитися takes на and the accusative.
     grammar: verb-cases
   - id: 9
-    type: (Я) мрі́ю про до́нечку, а (дружи́на|моя́ дружи́на|жі́нка|моя́ жі́нка) (|мрі́є) про сино́чка.
+    type: (Я) мрі́ю про до́нечку, а (дружи́на|моя́ дружи́на|жі́нка|моя́ жі́нка) (—|мрі́є) про сино́чка.
     also:
       - (Я) мрі́ю про (мале́ньку до́нечку|мале́ньку до́ньку|до́ньку|до́нечку|до́ню), а (моя́) дружи́на (|мрі́є) про (мале́нького сино́чка|мале́нького си́на|си́на|сино́чка|синка́).
     en: I dream of a little daughter, and my wife of a little son.
@@ -106,6 +104,23 @@ steps:
     why: You play на an instrument, with the locative.
     grammar: locative
   - id: 11
-    type: (Зачека́й|Почека́й) (|одну́) (хвили́нку|хвили́ну|хвили́ночку|секу́нду), (я) (трі́шки|тро́хи) (зму́чений|зму́чена|вто́млений|вто́млена|втоми́вся|втоми́лася|стоми́вся|стоми́лася).
-    en: Wait a moment, I am a little bit worn out. (informal)
-    why: Хвили́нку and трі́шки both make it sound like less.
+    type: (Мату́сю|Ма́мо|Ма́мочко), не (се́рдься|гні́вайся|зли́ся), (я) (|про́сто|лише́|ті́льки) (пожартува́в|пожартува́ла|жартува́в|жартува́ла)!
+    en: Mum, don't be angry, I was joking!
+    why: Мату́сю is the vocative, and one joke is the perfective пожартува́в.
+    grammar: command-aspect
+  - id: 12
+    fill: Пі́сля _сва́рки_ він за́вжди назива́є її́ со́нечком.
+    en: After a quarrel he always calls her sunshine.
+    wrong:
+      сва́рку: Пі́сля takes the genitive, not the accusative.
+      сва́рці: Сва́рці is the dative or locative.
+    why: Пі́сля takes the genitive, сва́рки.
+    grammar: genitive
+  - id: 13
+    tiles: Ми посвари́лися, одна́к шви́дко помири́лися.
+    also:
+      - Ми посвари́лися, одна́к помири́лися шви́дко.
+    en: We quarrelled, but quickly made up.
+    extra: [помири́вся, посвари́лася]
+    why: Both are single finished events, and одна́к is a more formal але́.
+    grammar: cause-and-result

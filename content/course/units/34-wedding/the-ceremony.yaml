@@ -15,14 +15,14 @@ steps:
     culture: weddings
   - words: [vziaty-shliub, tsiluvatysia, shchaslyvo, vitannia]
   - id: 2
-    say: Ми взяли́ шлюб у старо́му хра́мі, це традиці́йне весі́лля.
-    en: We were married in an old church. It is a traditional wedding.
-    ask: Where were they married, and in what style?
-    right: In an old church, traditionally
+    say: "У нас традиці́йне весі́лля: ми взяли́ шлюб у старо́му хра́мі."
+    en: "Ours is a traditional wedding: we were married in an old church."
+    ask: Where were they married?
+    right: In an old church
     wrong:
-      - In an old church, quietly
-      - In an old castle, traditionally
-      - In an old castle, quietly
+      - In an old castle
+      - In a new church
+      - In a new castle
     why: Взяли́ шлюб is "were married", and храм is a church.
     grammar: locative
   - pattern: Congratulating
@@ -36,7 +36,7 @@ steps:
       - Том> А коли́ мо́жна цілува́тися? = And when may we kiss?
       - "Петро́> Коли́ ві́зьмете шлюб. І є зви́чай: хто пе́рший ста́не на рушни́к, той і вирі́шує все в до́мі. = When you are married. And there's a custom: whoever steps on the cloth first decides everything at home."
       - Том> Невже́? Я не пого́джуюся. Ми ста́немо ра́зом. = Really? I don't agree. We will step on it together.
-      - Петро́> Пра́вильне рі́шення. Я став пе́рший, і ми щасли́во живемо́ п'ятдеся́т п'ять ро́ків. = The right decision. I stepped first, and we have lived happily for fifty-five years.
+      - Петро́> Розу́мне рі́шення. А я став пе́рший, і ми щасли́во живемо́ п'ятдеся́т п'ять ро́ків. = A wise decision. Now I stepped first, and we have lived happily for fifty-five years.
       - Том> І ^ви все вирі́шуєте? = And you decide everything?
       - Петро́> Зві́сно. Коли́ Га́нна дозво́лить. = Of course. When Hanna lets me.
   - id: 3
@@ -61,8 +61,8 @@ steps:
       - "<На́ша мрі́я ~ здійсни́лася>: ми взяли́ шлюб."
       - "Ми взяли́ шлюб: <на́ша мрі́я ~ здійсни́лася>."
     en: "Our dream has come true: we have got married."
-    extra: [здійсни́вся, одружи́лися]
-    why: Здійсни́лася agrees with мрі́я, and шлюб needs взя́ти.
+    extra: [здійсни́вся, взяв]
+    why: Здійсни́лася agrees with мрі́я, and взяли́ with ми.
     grammar: past-aspect
   - id: 6
     fill: У хра́мі я _відчу́в_ ра́дість.
@@ -121,3 +121,14 @@ steps:
     en: He smiled and kissed the bride near the church.
     why: Two single actions in a row are both perfective.
     grammar: past-aspect
+  - id: 13
+    say: f> Пі́сля моли́тви нарече́ний одягну́в їй обру́чку на па́лець.
+    en: After the prayer the groom put the ring on her finger.
+    ask: What did the groom do, and when?
+    right: Put on her ring, after the prayer
+    wrong:
+      - Put on her ring, before the prayer
+      - Put on her wreath, after the prayer
+      - Put on her wreath, before the prayer
+    why: Обру́чку на па́лець is "the ring onto the finger".
+    grammar: sequence

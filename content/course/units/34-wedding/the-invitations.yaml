@@ -95,9 +95,7 @@ steps:
     why: Пого́джуватися takes an infinitive for what you agree to do.
     grammar: verb-cases
   - id: 10
-    type: (Я) (зарезервува́в|зарезервува́ла|забронюва́в|забронюва́ла|замо́вив|замо́вила) (сто́лик|стіл) у рестора́ні, яки́й (ви) (порекомендува́ли|рекомендува́ли|пора́дили|ра́дили).
-    also:
-      - (Я) (зарезервува́в|зарезервува́ла|забронюва́в|забронюва́ла) (сто́лик|стіл) у (|тому́) рестора́ні, (яки́й|що) ви (|мені́) (порекомендува́ли|рекомендува́ли|пора́дили).
+    type: (Я) (зарезервува́в|зарезервува́ла|забронюва́в|забронюва́ла|замо́вив|замо́вила) (сто́лик|стіл) у рестора́ні, (яки́й|що) ви (|мені́) (порекомендува́ли|рекомендува́ли|пора́дили).
     en: I have reserved a table at the restaurant that you recommended. (polite)
     why: Яки́й stands for the restaurant, and is the object of порекомендува́ли.
     grammar: yakyi
@@ -120,3 +118,15 @@ steps:
     en: We are getting married, and it is our best decision.
     why: The present одру́жуємося is for a plan that is fixed, and рі́шення is neuter.
     grammar: superlative
+  - id: 13
+    say: f> За́мість буке́тів ми про́симо гро́ші на збір для пора́нених.
+    en: Instead of bouquets we are asking for money for a collection for the wounded.
+    ask: What should guests bring?
+    right: Money for the wounded
+    wrong:
+      - Money for the displaced
+      - Flowers for the wounded
+      - Flowers for the displaced
+    why: За́мість is "instead of", and пора́нені on its own is "the wounded".
+    grammar: plural-adjectives
+    culture: volunteers

@@ -37,7 +37,7 @@ steps:
       - Том> Ого́! Мату́сю, ти ж ніко́ли не вишива́ла! = Wow! Mum, you have never embroidered!
       - Га́нна> Яка́ га́рна кали́на! А це що таке́ черво́не? = What a lovely guelder rose! And what's this red thing?
       - Лі́нда> Це си́мвол Кана́ди. Я намага́лася. = It's the symbol of Canada. I did try.
-      - Га́нна> І вам вдало́ся! А я ду́мала, що це морська́ зі́рка. = And you succeeded! And I thought it was a starfish.
+      - Га́нна> І вам удало́ся! А я ду́мала, що це морська́ зі́рка. = And you succeeded! And I thought it was a starfish.
   - id: 3
     listen: f> Я попрасува́ла по́яс і ви́шила рушни́к.
     en: I have ironed the sash and embroidered the cloth.
@@ -70,7 +70,7 @@ steps:
     why: The instrumental ва́шою пра́скою shows that the verb is скориста́тися.
     grammar: verb-cases
   - id: 7
-    type: (Дава́й|Дай|Дозво́ль) я (попрасу́ю|ви́прасую) (пла́ття|су́кню), а ти (ви́пери|ви́переш) (скатерти́ну|ска́терку|обру́с).
+    type: (Дава́й|Дай|Дозво́ль) я (попрасу́ю|ви́прасую) (пла́ття|су́кню), а ти (ви́пери|ви́переш) (скатерти́ну|ска́терку).
     also:
       - (Дозво́ль|Дай) (мені́) (попрасува́ти|ви́прасувати) (пла́ття|су́кню), а ти ви́пери скатерти́ну.
       - (Дава́й) я попрасу́ю (пла́ття|су́кню), а ти (попери́|попере́ш|ви́пери) скатерти́ну.
@@ -119,3 +119,11 @@ steps:
     en: Mum embroidered a sash, although she had never embroidered.
     why: Ви́шила is the finished sash, and вишива́ла is the activity.
     grammar: past-aspect
+  - id: 13
+    fill: Одягни́ _лі́тнє_ пла́ття, сього́дні спе́ка.
+    en: Put on a summer dress, it's very hot today.
+    wrong:
+      лі́тню: Лі́тню would go with су́кню. Пла́ття is neuter.
+      лі́тній: Лі́тній is masculine, and пла́ття is neuter.
+    why: Пла́ття is neuter, and the soft adjective лі́тній ends in -є.
+    grammar: adjectives

@@ -4,16 +4,16 @@ grammar: toasts
 review: true
 steps:
   - id: 1
-    say: f> Наш сві́док перемі́г у науко́вому ко́нкурсі й отри́мав стипе́ндію.
-    en: Our best man won a science competition and got a scholarship.
-    ask: What did the best man win, and what did he get?
-    right: A science competition, and a scholarship
+    say: f> Тесть здивува́вся, що зять перемі́г у музи́чному ко́нкурсі.
+    en: The father-in-law was surprised that his son-in-law won the music competition.
+    ask: Who won, and what?
+    right: The son-in-law, a music competition
     wrong:
-      - A science competition, and a job
-      - A music competition, and a scholarship
-      - A music competition, and a job
-    why: Науко́вому is the locative of науко́вий, and стипе́ндія is money for study.
-    grammar: past-aspect
+      - The son-in-law, a science competition
+      - The father-in-law, a music competition
+      - The father-in-law, a science competition
+    why: Зять is the subject of перемі́г, and тесть is the one surprised.
+    grammar: reported-speech
   - id: 2
     meaning: Свекру́ха купи́ла в галере́ї карти́ну з кали́ною.
     en: Her husband's mother bought a picture of a guelder rose at a gallery.
@@ -64,16 +64,13 @@ steps:
     why: It is only a dream, so якби́ has a past form and the other half has б.
     grammar: would
   - id: 8
-    say: "Ми летимо́ в Іспа́нію: там морськи́й клі́мат і пі́зні вече́рі."
-    en: We are flying to Spain, with its sea climate and late dinners.
-    ask: What does he expect in Spain?
-    right: A sea climate and late dinners
+    fill: Ми ї́демо в Іспа́нію, бо там морськи́й _клі́мат_.
+    en: We are going to Spain, because it has a sea climate.
     wrong:
-      - A sea climate and early dinners
-      - A mountain climate and late dinners
-      - A mountain climate and early dinners
-    why: Морськи́й comes from мо́ре, and пі́зні is the plural of пі́зній.
-    grammar: plural-adjectives
+      пого́да: Пого́да is the day's weather, and is feminine.
+      клі́мату: Клі́мату would follow нема́є.
+    why: Клі́мат is masculine, as морськи́й shows.
+    grammar: adjectives
   - id: 9
     tiles: f> Не забу́дь закордо́нний па́спорт, коха́ний!
     also:
