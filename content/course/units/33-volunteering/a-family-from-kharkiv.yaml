@@ -19,9 +19,9 @@ steps:
     meaning: Дрон зруйнува́в книга́рню, яку́ ми ча́сто відві́дували.
     en: A drone destroyed the bookshop that we often visited.
     wrong:
-      - A drone destroyed the bookshop that we once visited.
+      - A drone destroyed the bookshop that we occasionally visited.
       - A drone destroyed the bakery that we often visited.
-      - A drone destroyed the bakery that we once visited.
+      - A drone destroyed the bakery that we occasionally visited.
     why: Зруйнува́в is one event, and відві́дували is a habit.
     grammar: past-habits
   - pattern: Offer, and leave the choice

@@ -7,9 +7,9 @@ steps:
     meaning: f> На́ша організа́ція пості́йно шука́є волонте́рів.
     en: Our organisation is always looking for volunteers.
     wrong:
-      - Our organisation is always looking for drivers.
+      - Our organisation is always looking for psychologists.
       - Our warehouse is always looking for volunteers.
-      - Our warehouse is always looking for drivers.
+      - Our warehouse is always looking for psychologists.
     why: Волонте́рів is the accusative plural, which for people looks like the genitive.
     grammar: plural-cases
   - id: 2
@@ -98,7 +98,9 @@ steps:
     why: Будь-яки́й changes like яки́й, and agrees with допомо́га.
     grammar: yakyi
   - id: 10
-    type: (Я) (намага́юся|стара́юся|про́бую) (плести́|сплести́) сі́тку, (але́|проте́|одна́к) (|я) (пості́йно|весь час|за́вжди) (помиля́юся|роблю́ помилки́).
+    type: (Я) (намага́юся|стара́юся|про́бую) (плести́|сплести́) сі́тку, (але́|проте́|одна́к) (|я) (пості́йно|весь час) помиля́юся.
+    also:
+      - (Я) (намага́юся|стара́юся|про́бую) (плести́|сплести́) сі́тку, (але́|проте́|одна́к) (|я) (пості́йно|весь час) роблю́ помилки́.
     en: I am trying to weave a net, but I constantly make mistakes.
     why: Намага́юся takes an infinitive, and помиля́юся is "I make mistakes" in one word.
     grammar: reflexive-verbs

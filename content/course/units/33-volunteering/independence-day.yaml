@@ -80,8 +80,8 @@ steps:
     right: Spain and Poland
     wrong:
       - Spain and Canada
-      - France and Poland
-      - France and Canada
+      - Italy and Poland
+      - Italy and Canada
     why: Іспа́нії and По́льщі are locatives, and то́що is "and so on".
     grammar: locative
   - id: 9
@@ -117,7 +117,7 @@ steps:
     why: На мою́ ду́мку opens an opinion, and "is" needs no word.
     grammar: certainty
   - id: 13
-    dictation: Сла́ва Украї́ні, сла́ва її́ захисника́м!
-    en: Glory to Ukraine, glory to its defenders!
-    why: Glory is given "to" someone, so Украї́ні and захисника́м are dative.
-    grammar: dative
+    dictation: З Днем Незале́жності! Сла́ва Украї́ні!
+    en: Happy Independence Day! Glory to Ukraine!
+    why: A greeting for a holiday is з with the instrumental, and only день changes.
+    grammar: wishes

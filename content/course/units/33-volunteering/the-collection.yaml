@@ -115,9 +115,9 @@ steps:
     why: Невже́ shows surprise, and ви́користати takes the accusative.
     grammar: certainty
   - id: 12
-    type: (Ми) (сорту́ємо|перебираємо) апте́чки, а волонте́рки (раху́ють|лі́чать) (лі́ки|медикаме́нти).
+    type: (Ми) (сорту́ємо|перебира́ємо) апте́чки, а волонте́рки (раху́ють|лі́чать) (лі́ки|медикаме́нти).
     also:
-      - (Ми) сорту́ємо апте́чки, (і|а|по́ки|тоді́ як) (волонте́рки|жі́нки-волонте́рки) раху́ють лі́ки.
+      - (Ми) сорту́ємо апте́чки, (і|а|по́ки|тоді́ як) (волонте́рки|жінки́-волонте́рки) раху́ють лі́ки.
     en: We are sorting the first-aid kits, and the women volunteers are counting the medicines.
     why: Both verbs swap -ува- for -у- in the present.
     grammar: first-conjugation

@@ -7,9 +7,9 @@ steps:
     meaning: f> Уночі́ був о́бстріл, і нам було́ стра́шно.
     en: There was an attack in the night, and we were scared.
     wrong:
-      - There was an attack in the night, and we were cold.
-      - There was an alert in the night, and we were scared.
-      - There was an alert in the night, and we were cold.
+      - There was an attack in the night, and we were ashamed.
+      - There was an explosion in the night, and we were scared.
+      - There was an explosion in the night, and we were ashamed.
     why: О́бстріл is the attack itself, and нам було́ стра́шно is "to us it was frightening".
     grammar: dative
     culture: air-alerts

@@ -9,9 +9,9 @@ steps:
     ask: What does she say about her brother?
     right: He is serving at the front
     wrong:
-      - He is serving in a hospital
-      - He used to serve at the front
-      - He used to serve in a hospital
+      - He is serving abroad
+      - He served at the front
+      - He served abroad
     why: Слу́жить is the present, and на фро́нті is "at the front".
     grammar: second-conjugation
     culture: talking-about-war
@@ -106,7 +106,7 @@ steps:
     why: У нас є takes the dictionary form.
     grammar: having
   - id: 11
-    say: f> Ця сві́чка — в па́м'ять про дру́га, яки́й заги́нув.
+    say: f> Ця сві́чка — у па́м'ять про дру́га, яки́й заги́нув.
     en: This candle is in memory of a friend who was killed.
     ask: What do you say?
     right: Щи́ро співчува́ю.
@@ -131,5 +131,5 @@ steps:
       - Не обража́йся, про́сто він зму́чений.
     en: Don't be offended, he is just worn out.
     extra: [обра́зиться, зму́чена]
-    why: A command not to do something takes the imperfective.
+    why: A command not to do something usually takes the imperfective.
     grammar: command-aspect

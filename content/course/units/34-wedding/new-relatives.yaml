@@ -26,7 +26,8 @@ steps:
   - words: [na-vse-dobre, buvai, vidminno]
   - dialogue: The last test
     lines:
-      - Васи́ль> Ну, зя́тю, оста́нній екза́мен. Хто я тобі́ тепе́р? = Well, son-in-law, one last exam. What am I to you now?
+      - Том> До́брого ра́нку! Як ви почува́єтеся пі́сля свя́та? = Good morning! How are you feeling after the celebration?
+      - Васи́ль> Так собі́, і причи́ну ти зна́єш. Ну, зя́тю, оста́нній екза́мен. Хто я тобі́ тепе́р? = So-so, and you know the reason. Well, son-in-law, one last exam. What am I to you now?
       - Том> Тесть. А па́ні Іри́на — те́ща. А мої́ батьки́ для Окса́ни — све́кор і свекру́ха. = My father-in-law. And Iryna is my mother-in-law. And to Oksana my parents are све́кор and свекру́ха.
       - Васи́ль> Відмі́нно! Але́ ти помиля́єшся. Ми тобі́ та́то й ма́ма. = Top marks! But you are wrong. To you we are Dad and Mum.
       - Лі́нда> Нам час на ра́нній по́тяг. Бува́й, лю́ба неві́стко! Мо́же, переї́дете до нас? = It's time for our early train. Bye, dear daughter-in-law! Maybe you'll move to live with us?

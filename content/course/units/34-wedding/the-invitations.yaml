@@ -36,7 +36,8 @@ steps:
       - Окса́на> Шкода́. Твої́м батька́м я зарезервува́ла місця́ в пе́ршому ряду́. А буке́т? = A pity. I have reserved seats for your parents in the front row. And the bouquet?
       - Том> Його́ привезе́ Софі́я ра́ннім по́тягом. А обру́чки у сві́дка. = Sofiia will bring it on the early train. And the best man has the rings.
       - Окса́на> У Тара́са? Він же пості́йно все забува́є! Це жахли́ве рі́шення. = Taras? But he is always forgetting everything! That's a terrible decision.
-      - Том> Не се́рдься, я пожартува́в. У ньо́го ті́льки коро́бка. = Don't be angry, I was joking. He only has the box.
+      - Том> Не се́рдься, я пожартува́в. Я йому́ довіря́ю, але́ в ньо́го ті́льки коро́бка. = Don't be angry, I was joking. I do trust him, but he only has the box.
+      - Окса́на> Тоді́ я переста́ну сумніва́тися, що ви́брала пра́вильно. = Then I'll stop doubting that I chose well.
   - id: 3
     listen: f> Сві́док трима́є обру́чки й буке́т.
     en: The best man is holding the rings and the bouquet.

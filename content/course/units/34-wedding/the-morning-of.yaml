@@ -19,9 +19,9 @@ steps:
     meaning: f> О́ля навчи́лася плести́ вінки́ з кали́ною.
     en: Olia has learned to weave wreaths with guelder rose.
     wrong:
-      - Olia has learned to weave sashes with guelder rose.
+      - Olia has learned to weave tablecloths with guelder rose.
       - Olia is trying to weave wreaths with guelder rose.
-      - Olia is trying to weave sashes with guelder rose.
+      - Olia is trying to weave tablecloths with guelder rose.
     why: Навчи́лася is perfective, so now she can do it.
     grammar: past-aspect
   - pattern: Calling someone fondly
