@@ -19,8 +19,8 @@ steps:
     en: I want to wish the newlyweds a happy life.
     wrong:
       - I want to wish the newlyweds a peaceful life.
-      - I want to wish the parents a happy life.
-      - I want to wish the parents a peaceful life.
+      - I want to wish the grandparents a happy life.
+      - I want to wish the grandparents a peaceful life.
     why: До́ля is the life that falls to you. What you wish is in the genitive.
   - pattern: A toast in three steps
     text: Address the people, make a wish with **бажа́ю** or **хай**, and end with **за** and the accusative. **На здоро́в'я** is not a toast. It answers thanks for food.

@@ -20,8 +20,8 @@ steps:
     en: Olia has learned to weave wreaths with guelder rose.
     wrong:
       - Olia has learned to weave tablecloths with guelder rose.
-      - Olia is trying to weave wreaths with guelder rose.
-      - Olia is trying to weave tablecloths with guelder rose.
+      - Olia is still learning to weave wreaths with guelder rose.
+      - Olia is still learning to weave tablecloths with guelder rose.
     why: Навчи́лася is perfective, so now she can do it.
     grammar: past-aspect
   - pattern: Calling someone fondly
