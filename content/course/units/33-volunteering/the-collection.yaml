@@ -34,7 +34,7 @@ steps:
     lines:
       - Софі́я> То́ме, чи не міг би ти порахува́ти гро́ші? Це збір на генера́тор. = Tom, could you count the money? It's the collection for the generator.
       - Том> Уже́ раху́ю. Ого́! Невже́ все це дали́ за ти́ждень? = I'm counting already. Wow! Was all this really given in a week?
-      - Софі́я> Нас підтри́мують і пека́рня, і книга́рня. А галере́я прода́ла дві карти́ни. = The bakery and the bookshop both support us. And the gallery has sold two paintings.
+      - Софі́я> Нас підтри́мують і пека́рня, і книга́рня. А галере́я продала́ дві карти́ни. = The bakery and the bookshop both support us. And the gallery has sold two paintings.
       - Том> Одна́к нам потрі́бно ще со́рок гри́вень. = But we still need forty hryvnias.
       - Ді́вчинка> Ось п'ятдеся́т. Я гра́ла на скри́пці бі́ля метро́ й сама́ зароби́ла. = Here's fifty. I played the violin by the metro and earned it myself.
       - Софі́я> Завдяки́ тобі́ нам усе́ вдало́ся! А́рмія отри́має генера́тор. = Thanks to you we've done it! The army will get its generator.
@@ -63,13 +63,13 @@ steps:
     why: Завдяки́ takes the dative, where к becomes ц.
     grammar: dative
   - id: 6
-    tiles: f> Галере́я прода́ла карти́ни з ви́ставки.
+    tiles: f> Галере́я продала́ карти́ни з ви́ставки.
     also:
-      - <Галере́я ~ прода́ла ~ карти́ни з ви́ставки>.
-      - Галере́я прода́ла з ви́ставки карти́ни.
+      - <Галере́я ~ продала́ ~ карти́ни з ви́ставки>.
+      - Галере́я продала́ з ви́ставки карти́ни.
     en: The gallery sold the paintings from the exhibition.
     extra: [прода́в, ви́ставку]
-    why: Прода́ла agrees with галере́я, and з, "from", takes the genitive.
+    why: Продала́ agrees with галере́я, and з, "from", takes the genitive.
     grammar: past-aspect
   - id: 7
     type: Чи не могли́ б ви (порекомендува́ти|пора́дити) (|мені́) (|яки́йсь) (|благоді́йний) фонд, (яки́й|що) підтри́мує (а́рмію|ві́йсько)?

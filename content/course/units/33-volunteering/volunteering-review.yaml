@@ -105,9 +105,9 @@ steps:
     why: Можли́вість is a noun, and looks the same in the accusative.
     grammar: accusative
   - id: 12
-    type: (Ми) прода́ли (|свою́|на́шу) да́чу й (ви́тратили|потра́тили) (|ці|всі) гро́ші на (дро́ни|безпіло́тники).
+    type: (Ми) продали́ (|свою́|на́шу) да́чу й (ви́тратили|потра́тили) (|ці|всі) гро́ші на (дро́ни|безпіло́тники).
     also:
-      - (Ми) прода́ли (|свою́|на́шу) да́чу, (а|і) гро́ші ви́тратили на дро́ни.
+      - (Ми) продали́ (|свою́|на́шу) да́чу, (а|і) гро́ші ви́тратили на дро́ни.
     en: We sold the dacha and spent the money on drones.
     why: Two finished steps are both perfective, and "on" is на with the accusative.
     grammar: past-aspect
