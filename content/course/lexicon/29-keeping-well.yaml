@@ -340,6 +340,7 @@ chystyty:
   uk: чи́стити
   pos: verb
   aspect: imperfective
+  partner: pochystyty
   governs: [acc]
   en: [to clean, to brush (teeth), to peel]
   present: чи́щу, чи́стиш, чи́стить, чи́стимо, чи́стите, чи́стять

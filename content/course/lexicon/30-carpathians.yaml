@@ -64,6 +64,7 @@ zaplanuvaty:
   uk: запланува́ти
   pos: verb
   aspect: perfective
+  partner: planuvaty
   governs: [acc]
   en: [to plan (something definite)]
   future: заплану́ю, заплану́єш, заплану́є, заплану́ємо, заплану́єте, заплану́ють
