@@ -65,10 +65,10 @@ turns:
       response: Лі́карка> Це кори́сно, але́ цього́ ма́ло. Ось реце́пт. Є запита́ння? = That's good for you, but it isn't enough. Here is a prescription. Any questions?
       next: ask
   ask:
-    - say: (|Так,) Як ча́сто (|мені́) (слід|тре́ба|потрі́бно|ва́рто) (вжива́ти|прийма́ти) (цей за́сіб|ці лі́ки|його́)?
+    - say: (|Так,) Як ча́сто (|мені́) (слід|тре́ба|потрі́бно|ва́рто) (прийма́ти|вжива́ти) (цей за́сіб|ці лі́ки|його́)?
       also:
         - (|Так,) (Як ча́сто|Скі́льки разі́в на день) (|його́|це) (вжива́ти|прийма́ти) (|цей за́сіб)?
-      en: How often ought I to use this remedy?
+      en: How often ought I to take this remedy?
       why: Слід asks for an instruction, and is followed by an infinitive.
       grammar: advice
       response: Лі́карка> Дві́чі на день. Вам ^потрі́бен лікарня́ний? = Twice a day. Do you need a sick note?

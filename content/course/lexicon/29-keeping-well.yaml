@@ -345,7 +345,7 @@ chystyty:
   en: [to clean, to brush (teeth), to peel]
   present: чи́щу, чи́стиш, чи́стить, чи́стимо, чи́стите, чи́стять
   past: чи́стив, чи́стила, чи́стило, чи́стили
-  imperative: чи́сти, чи́стімо, чи́стіть
+  imperative: чисть, чи́стьмо, чи́стьте
   example: Я чи́щу зу́би дві́чі на день. = I brush my teeth twice a day.
 tverdyi:
   uk: тверди́й

@@ -10,7 +10,7 @@ episodes:
     notes: A month ago Oksana gave her father a sports watch, and its figures are remarkable. Listen for advice with ва́рто and слід, and for regrets with тре́ба було́.
     lines:
       - Окса́на> Та́ту, сіда́й. Сього́дні я не до́нька, а лі́карка, і ти в ме́не на прийо́мі. = Dad, sit down. Today I'm not your daughter but a doctor, and you have an appointment with me.
-      - Васи́ль> Наві́що? Я не хворі́ю і ні на що не ска́ржуся. = What for? I'm not ill, and I'm not complaining of anything.
+      - Васи́ль> Наві́що? Я не хворі́ю й ні на що не ска́ржуся. = What for? I'm not ill, and I'm not complaining of anything.
       - Іри́на> Учо́ра ти ска́ржився на спи́ну, на шлу́нок і на мою́ діє́ту. = Yesterday you complained of your back, your stomach and my diet.
       - Окса́на> Мі́сяць тому́ я подарува́ла тобі́ спорти́вний годи́нник. Ти його́ ^но́сиш? = A month ago I gave you a sports watch. Do you wear it?
       - Васи́ль> Годи́нник працю́є щодня́. Мо́жеш переві́рити, усе́ є в телефо́ні. = The watch works every day. You can check, it's all on the phone.
@@ -22,7 +22,7 @@ episodes:
       - Окса́на> І тиск у те́бе таки́й са́мий. А на скі́льки ти схуд? = And your blood pressure is just the same. How much weight have you lost?
       - "Васи́ль> На мі́нус два кілогра́ми. Це, мабу́ть, че́рез діє́ту: я від не́ї голо́дний. = Minus two kilos. It's probably because of the diet: it makes me hungry."
       - Окса́на> Чека́й. У се́реду о шо́стій ра́нку в те́бе було́ пла́вання. Де? = Wait. On Wednesday at six in the morning you went swimming. Where?
-      - Васи́ль> У се́реду? Ну, в басе́йні, звича́йно. Там ду́же до́брий тре́нер. = On Wednesday? Well, at the pool, of course. They have a very good coach.
+      - Васи́ль> У се́реду? Ну, у басе́йні, звича́йно. Там ду́же до́брий тре́нер. = On Wednesday? Well, at the pool, of course. They have a very good coach.
       - Окса́на> На ма́пі це фонта́н. Та́ту, ти купа́вся у ^фонта́ні? = On the map it's a fountain. Dad, did you go swimming in a fountain?
       - Васи́ль> Він не ду́же глибо́кий. І холо́дна вода́ — чудо́вий за́сіб від засту́ди. = It isn't very deep. And cold water is a wonderful remedy for colds.
       - Іри́на> У се́реду о шо́стій ти спав. Я це до́бре чу́ла, і сусі́ди теж. = On Wednesday at six you were asleep. I could hear it well, and so could the neighbours.
@@ -41,10 +41,10 @@ episodes:
       - Іри́на> Тре́ба було́ ви́брати кота́. Він ці́лий день лежи́ть на дива́ні, так са́мо як ти. = You should have chosen the cat. He lies on the sofa all day, just as you do.
       - Васи́ль> До ре́чі, як у ньо́го се́рце? Сусі́д ду́же хо́че зна́ти. = By the way, how is his heart? The neighbour is very keen to know.
       - "Окса́на> Чудо́ве. Мій найкра́щий паціє́нт: ні сигаре́т, ні алкого́лю, щодня́ спорт. = Excellent. He's my best patient: no cigarettes, no alcohol, and exercise every day."
-      - Васи́ль> От ба́чиш! Твій подару́нок уже́ комусь допомі́г. = There you are! Your present has helped somebody already.
+      - Васи́ль> От ба́чиш! Твій подару́нок уже́ кому́сь допомі́г. = There you are! Your present has helped somebody already.
       - Окса́на> Та́ту, це серйо́зно. Я хо́чу, щоб ти танцюва́в на моє́му весі́ллі. = Dad, this is serious. I want you to dance at my wedding.
       - Васи́ль> Я зна́ю. Але́ я нена́виджу спортза́л, і гуля́ти само́му ну́дно. = I know. But I hate the gym, and walking alone is dull.
-      - Окса́на> Тоді́ тобі́ слід гуля́ти з ним. Дві́чі на день, щора́нку і щове́чора. = Then you ought to walk with him. Twice a day, every morning and every evening.
+      - Окса́на> Тоді́ тобі́ слід гуля́ти з ним. Дві́чі на день, щора́нку й щове́чора. = Then you ought to walk with him. Twice a day, every morning and every evening.
       - Васи́ль> Із псом? Двана́дцять кіломе́трів? Мені́ потрі́бен лікарня́ний! = With the dog? Twelve kilometres? I need a sick note!
       - Окса́на> Почне́ш із трьох. Че́рез ти́ждень бу́де ле́гше, і мо́жна бу́де дода́ти ще оди́н. = You'll start with three. In a week it will be easier, and you'll be able to add another.
       - "Іри́на> А я що́йно написа́ла сусі́дові. Він ду́же ра́дий: тре́нер чека́є бі́ля під'ї́зду. = And I have just written to the neighbour. He is delighted: your coach is waiting at the front door."

@@ -16,9 +16,9 @@ steps:
     listen: Ось мазь для колі́на.
     en: Here is some ointment for the knee.
     wrong:
-      - Ось пла́стир для колі́на.
+      - Ось крем для колі́на.
       - Ось мазь для па́льця.
-      - Ось пла́стир для па́льця.
+      - Ось крем для па́льця.
     why: Мазь is ointment, and колі́но becomes колі́на after для.
     grammar: genitive
   - words: [hirshe, lehshe, pryiniaty, vidvidaty]
@@ -65,14 +65,13 @@ steps:
     en: I fell, and now I have a plaster on my knee.
     wrong:
       пла́стиру: The genitive пла́стиру would follow нема́є.
-      пла́стиром: Пла́стиром is "with a plaster".
     why: The thing that you have stays in its dictionary form.
     grammar: having
   - id: 7
     type: Якщо́ (вам) ста́не гі́рше, тре́ба бу́де зроби́ти ана́ліз.
     en: If you get worse, it will be necessary to do a test. (polite)
     also:
-      - Якщо́ (вам) (ста́не|бу́де) гі́рше, (|то) (|вам) (<(тре́ба|потрі́бно|необхі́дно) ~ бу́де>|доведе́ться) (зроби́ти|зда́ти|роби́ти) (ана́ліз|тест).
+      - Якщо́ (вам) (ста́не|бу́де) гі́рше, (|то) (<(тре́ба|потрі́бно|необхі́дно) ~ бу́де>|доведе́ться) (зроби́ти|зда́ти|роби́ти) (ана́ліз|тест).
       - (Тре́ба|Потрі́бно) бу́де (зроби́ти|зда́ти) ана́ліз, якщо́ вам (ста́не|бу́де) гі́рше.
     why: "Both halves are in the future: ста́не and тре́ба бу́де."
     mistakes:
@@ -112,3 +111,23 @@ steps:
     why: Не ва́рто було́ and an imperfective say that it was a bad idea.
     mistakes:
       Тобі́ не ва́рто був ката́тися на ковзана́х: With ва́рто the past is always було́.
+  - id: 12
+    tiles: Медсестра́ ка́же, що тиск уже́ норма́льний.
+    en: The nurse says that the blood pressure is normal now.
+    also:
+      - Медсестра́ ка́же, що вже тиск норма́льний.
+      - Тиск уже́ норма́льний, ка́же медсестра́.
+    extra: [норма́льна, щоб]
+    why: Тиск is masculine, so the adjective is норма́льний.
+    grammar: reported-speech
+  - id: 13
+    say: Я програ́в зимо́ві змага́ння, бо злама́в ли́жі.
+    en: I lost the winter competition, because I broke my skis.
+    ask: What happened?
+    right: He broke his skis and lost
+    wrong:
+      - He broke his skis but won
+      - He broke his skates and lost
+      - He broke his skates but won
+    why: Злама́в is "broke", and програ́в is "lost".
+    grammar: past-aspect

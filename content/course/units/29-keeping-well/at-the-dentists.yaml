@@ -22,23 +22,21 @@ steps:
     en: You ought to brush your teeth every evening.
     wrong:
       чи́стите: After слід the verb has no personal ending.
-      чи́стили: Чи́стили is the past.
     why: Слід is followed by an infinitive.
   - words: [shkidlyvyi, korysno, syhareta, alkohol, kynuty]
   - id: 3
     listen: Сигаре́ти ду́же шкідли́ві для се́рця.
     en: Cigarettes are very bad for the heart.
     wrong:
-      - Алкого́ль ду́же шкідли́вий для се́рця.
+      - Сигаре́ти ду́же шкідли́ві для го́рла.
       - Сигаре́ти ду́же шкідли́ві для шлу́нка.
-      - Алкого́ль ду́же шкідли́вий для шлу́нка.
     why: Сигаре́ти is plural, so the adjective is шкідли́ві.
     grammar: adjectives
   - dialogue: A hard nut
     lines:
       - Стомато́лог> Медсестра́ ка́же, що у вас щось терміно́ве. На що ска́ржитеся? = The nurse says that you have something urgent. What's the trouble?
       - Васи́ль> Я злама́в зуб. Горі́х був ду́же тверди́й. = I have broken a tooth. The nut was very hard.
-      - Стомато́лог> Ба́чу. Бу́демо лікува́ти. Сигаре́ти? Алкого́ль ^вжива́єте? = So I see. We'll treat it. Any cigarettes? Do you drink alcohol?
+      - Стомато́лог> Ба́чу. Бу́демо лікува́ти. Сигаре́ти? Алкого́ль ^ужива́єте? = So I see. We'll treat it. Any cigarettes? Do you drink alcohol?
       - Васи́ль> Кури́ти я ки́нув, а вино́ п'ю ті́льки на весі́ллях. = I have given up smoking, and I only drink wine at weddings.
       - Стомато́лог> Цуке́рки теж шкідли́ві. Ви пови́нні про них забу́ти. = Sweets are bad for you too. You must forget about them.
       - Васи́ль> Уже́ забу́в! До́нька сказа́ла, що кори́сно ї́сти горі́хи. = I already have! My daughter said that it's good for you to eat nuts.
@@ -59,7 +57,7 @@ steps:
     en: Oksana, you must visit the dentist.
     wrong:
       пови́нен: Пови́нен is for a man.
-      слід: Слід would need тобі́, not ти.
+      пови́нні: Пови́нні goes with ми, ви or вони́.
     why: With ти for a woman, the form is пови́нна.
   - id: 6
     tiles: Йому́ потрі́бна терміно́ва опера́ція.
@@ -75,7 +73,6 @@ steps:
     en: This ointment has made me worse.
     wrong:
       мазь: Від takes the genitive.
-      ма́ззю: Ма́ззю is the instrumental, "with ointment".
     why: Від takes the genitive, and the feminine мазь ends in -і there.
     grammar: genitive
   - id: 8
@@ -104,12 +101,22 @@ steps:
       - (Стомато́лог|Стоматологи́ня|Зубни́й лі́кар|Данти́ст) (ра́дить|рекоменду́є) (|вам|тобі́) <чи́стити зу́би ~ (дві́чі|два ра́зи) на (день|добу́)>.
     why: Ра́дити is followed by an infinitive, and a habit takes the imperfective.
   - id: 11
-    type: Якщо́ (ви) прийняли́ табле́тку, не слід вжива́ти алкого́ль.
+    type: Якщо́ (ви) прийняли́ табле́тку, не слід ужива́ти алкого́ль.
     en: If you have taken a tablet, you ought not to consume alcohol. (polite)
     also:
-      - Якщо́ (ви) (прийняли́|ви́пили) (табле́тку|пігу́лку), (|то) (|вам) не (слід|ва́рто|тре́ба|мо́жна) (вжива́ти|пи́ти|спожива́ти) (алкого́ль|алкого́лю).
+      - Якщо́ (ви) (прийняли́|ви́пили) табле́тку, (|то) (|вам) не (слід|ва́рто|тре́ба|мо́жна) (вжива́ти|пи́ти) (алкого́ль|алкого́лю).
+      - Якщо́ ви (прийняли́|ви́пили) (табле́тку|пігу́лку), (|вам) не (слід|ва́рто) (вжива́ти|спожива́ти) (алкого́ль|алкого́лю).
       - Якщо́ (ви) (прийняли́|ви́пили) табле́тку, (|то) (ви) не пови́нні (вжива́ти|пи́ти) (алкого́ль|алкого́лю).
       - (Вам) не (слід|ва́рто) (вжива́ти|пи́ти) (алкого́ль|алкого́лю), якщо́ ви (прийняли́|ви́пили) табле́тку.
     why: Не слід is followed by an imperfective, as не ва́рто is.
     mistakes:
       Якщо́ ви прийняли́ табле́тку, ви не слід вжива́ти алкого́ль: Слід goes with вам, never with ви.
+  - id: 12
+    meaning: Дитя́чий стомато́лог пока́зує мультфі́льми, і ніхто́ не кричи́ть.
+    en: The children's dentist shows cartoons, and nobody screams.
+    wrong:
+      - The children's dentist shows drawings, and nobody screams.
+      - The children's dentist shows cartoons, and nobody complains.
+      - The children's dentist shows drawings, and nobody complains.
+    why: Дитя́чий стомато́лог is a dentist for children.
+    grammar: nobody-somebody

@@ -21,7 +21,6 @@ steps:
     en: You should check your blood pressure.
     wrong:
       Ви: Ва́рто has no subject, so ви cannot go with it.
-      Вас: Вас is the accusative or genitive.
     why: The person who gets the advice is in the dative, вам.
   - words: [krapli, zasib, vzhyvaty, dvichi, likarnianyi]
   - id: 3
@@ -89,6 +88,13 @@ steps:
     mistakes:
       Якщо́ ти хо́чеш оду́жати, ти ва́рто взя́ти лікарня́ний: Ва́рто goes with тобі́, never with ти.
   - id: 9
+    type: Бабу́ся оду́жала, тому́ зно́ву працю́є на горо́ді.
+    en: Grandma has recovered, so she is working in the vegetable garden again.
+    also:
+      - (Бабу́ся|Ба́ба) (|вже) (оду́жала|ви́дужала), (тому́|тож|о́тже) (|вона́) (зно́ву працю́є (на|в) горо́ді|працю́є (на|в) горо́ді зно́ву).
+    why: "Оду́жала is perfective: she is quite well now."
+    grammar: past-aspect
+  - id: 10
     tiles: Пі́сля засту́ди не ва́рто купа́тися.
     en: You shouldn't go swimming after a cold.
     also:
@@ -98,23 +104,24 @@ steps:
       - Не ва́рто пі́сля засту́ди купа́тися.
     extra: [засту́ду, купа́єшся]
     why: "Advice for everybody needs no person: just не ва́рто and an imperfective."
-  - id: 10
+  - id: 11
     type: Лі́кар ра́дить паціє́нтові вжива́ти кра́плі дві́чі на день.
     en: The doctor advises the patient to use the drops twice a day.
     also:
-      - (Лі́кар|Лі́карка) (ра́дить|рекоменду́є) (паціє́нтові|паціє́нту|паціє́нтці) <(вжива́ти|використо́вувати|прийма́ти|застосо́вувати|ка́пати) кра́плі ~ (дві́чі|два ра́зи) на (день|добу́)>.
+      - (Лі́кар|Лі́карка) (ра́дить|рекоменду́є) (паціє́нтові|паціє́нту|паціє́нтці) <(вжива́ти|використо́вувати|прийма́ти|застосо́вувати|ка́пати) кра́плі ~ (дві́чі|два ра́зи) на день>.
+      - Лі́кар ра́дить (паціє́нтові|паціє́нту) (вжива́ти|використо́вувати) кра́плі дві́чі на добу́.
       - (Лі́кар|Лі́карка) ра́дить (паціє́нтові|паціє́нту) користува́тися кра́плями (дві́чі|два ра́зи) на день.
     why: The person advised is in the dative, паціє́нтові.
     mistakes:
       Лі́кар ра́дить паціє́нта вжива́ти кра́плі дві́чі на день: Ра́дити takes the dative, паціє́нтові.
-  - id: 11
+  - id: 12
     type: Я ліку́юся вже ти́ждень, але́ мені́ ва́жко ди́хати.
     en: I have been having treatment for a week already, but it is hard for me to breathe.
     also:
-      - (Я) (ліку́юся <вже ~ ти́ждень>|вже ти́ждень ліку́юся|вже ліку́юся ти́ждень|прохо́джу лікува́ння вже ти́ждень), (але́|проте́|а) (мені́) (|до́сі|ще) <(ва́жко|тя́жко|скла́дно) ~ ди́хати>.
+      - (Я) (ліку́юся <вже ~ ти́ждень>|вже ти́ждень ліку́юся|вже ліку́юся ти́ждень|прохо́джу лікува́ння вже ти́ждень), (але́|проте́|а) (мені́) (|до́сі) ((ва́жко|тя́жко|скла́дно) ди́хати|ди́хати ва́жко).
     why: Something that is still going on is in the present, ліку́юся.
     grammar: reflexive-verbs
-  - id: 12
+  - id: 13
     dictation: Я оду́жав і вже не відчува́ю бо́лю.
     en: I have recovered and no longer feel any pain.
     why: After не відчува́ю, біль takes the genitive, бо́лю.

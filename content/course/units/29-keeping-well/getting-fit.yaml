@@ -63,7 +63,6 @@ steps:
     en: The floor is too hard for yoga.
     wrong:
       тверди́й: Тверди́й is masculine, but підло́га is feminine.
-      тверде́: Тверде́ is neuter, but підло́га is feminine.
     why: Підло́га is feminine, so the adjective ends in -а.
     grammar: adjectives
   - id: 7
@@ -80,7 +79,6 @@ steps:
     en: My coach tells me off for every cigarette.
     wrong:
       сигаре́та: After за meaning "for", the ending is -у.
-      сигаре́тою: За with the instrumental would mean "behind".
     why: За meaning "for" takes the accusative.
     grammar: accusative
   - id: 9
@@ -113,6 +111,15 @@ steps:
     type: Спортза́л бли́зько, але́ я зана́дто (ліни́вий/ліни́ва).
     en: The gym is near, but I am too lazy.
     also:
-      - (Спортза́л|Спортза́ла|Спорти́вний зал|Тренаже́рний зал|Зал) (бли́зько|по́руч|по́ряд|недале́ко), (але́|проте́|та) я (зана́дто|на́дто) (ліни́вий|ліни́ва|леда́чий|леда́ча).
+      - (Спортза́л|Спорти́вний зал|Тренаже́рний зал|Зал) (бли́зько|по́руч|по́ряд|недале́ко), (але́|проте́) я (зана́дто|на́дто) (ліни́вий|ліни́ва|леда́чий|леда́ча).
     why: A man says ліни́вий and a woman says ліни́ва.
     grammar: adjectives
+  - id: 13
+    tiles: Тре́нер не лю́бить, коли́ ми ска́ржимося вго́лос.
+    en: The coach doesn't like it when we complain aloud.
+    also:
+      - Тре́нер не лю́бить, коли́ ми вго́лос ска́ржимося.
+      - Коли́ ми <ска́ржимося ~ вго́лос>, тре́нер не лю́бить.
+    extra: [ска́ржаться, нам]
+    why: With ми, ска́ржитися becomes ска́ржимося.
+    grammar: reflexive-verbs

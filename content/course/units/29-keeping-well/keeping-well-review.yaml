@@ -18,7 +18,7 @@ steps:
     right: The doctor is operating
     wrong:
       - The doctor is ill
-      - The doctor is at a conference
+      - The doctor is on leave
     why: Терміно́ва опера́ція is an urgent operation.
     grammar: linking
   - id: 2
@@ -35,7 +35,6 @@ steps:
     en: The river is deep here, so children ought not to swim.
     wrong:
       глибо́кий: Глибо́кий is masculine, but рі́чка is feminine.
-      глибо́ку: Глибо́ку is the accusative, but рі́чка is the subject.
     why: Рі́чка is feminine, so the adjective ends in -а.
     grammar: adjectives
   - id: 4
@@ -47,10 +46,10 @@ steps:
     why: The future of тре́ба is always тре́ба бу́де.
     grammar: modals-in-time
   - id: 5
-    tiles: Тре́нер ра́дить мені́ пла́вання і йо́гу.
-    en: The coach recommends swimming and yoga to me.
+    tiles: Тре́нер ра́дить мені́ йо́гу й пла́вання.
+    en: The coach recommends yoga and swimming to me.
     also:
-      - Тре́нер <ра́дить ~ мені́> <пла́вання і йо́гу>.
+      - Тре́нер <ра́дить ~ мені́> пла́вання й йо́гу.
       - Тре́нер <ра́дить ~ мені́> йо́гу й пла́вання.
       - Мені́ тре́нер ра́дить (пла́вання і йо́гу|йо́гу й пла́вання).
     extra: [мене́, йо́га]
@@ -91,13 +90,14 @@ steps:
     type: Якщо́ зуб боли́ть, вам ва́рто записа́тися до стомато́лога.
     en: If the tooth hurts, you should make an appointment with the dentist. (polite)
     also:
-      - Якщо́ (|у вас) <зуб ~ боли́ть>, (|то) (вам) (ва́рто|слід|тре́ба|потрі́бно) записа́тися (|на прийо́м) до (стомато́лога|зубно́го лі́каря|данти́ста).
+      - Якщо́ (|у вас) <зуб ~ боли́ть>, (|то) (вам) (ва́рто|слід|тре́ба|потрі́бно) записа́тися (|на прийо́м) до стомато́лога.
+      - Якщо́ <зуб ~ боли́ть>, вам (ва́рто|слід|тре́ба) записа́тися (|на прийо́м) до (зубно́го лі́каря|данти́ста).
       - Якщо́ <зуб ~ боли́ть>, (ви) (пови́нні|ма́єте) записа́тися (|на прийо́м) до стомато́лога.
       - Вам (ва́рто|слід|тре́ба) записа́тися (|на прийо́м) до стомато́лога, якщо́ <зуб ~ боли́ть>.
     why: Ва́рто takes the dative вам, and the dentist follows до.
   - id: 11
-    fill: Лікарі́ ка́жуть, що _кори́сно_ спа́ти ві́сім годи́н.
-    en: Doctors say that it is good for you to sleep for eight hours.
+    fill: Ана́ліз показа́в, що мені́ _кори́сно_ ї́сти бі́льше ри́би.
+    en: The test showed that it is good for me to eat more fish.
     wrong:
       ва́жко: Ва́жко would say that it is hard.
       гі́рше: Гі́рше would say that it is worse.

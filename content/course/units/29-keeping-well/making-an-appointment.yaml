@@ -17,7 +17,7 @@ steps:
     en: I was often ill as a child.
     wrong:
       захворі́в: Захворі́в is falling ill once, and ча́сто makes it a habit.
-      хворі́ю: Хворі́ю is the present, and childhood is over.
+      захворі́ю: Захворі́ю is the future, "I will fall ill".
     why: Something that happened often takes the imperfective хворі́ти.
     grammar: past-habits
   - words: [pryiom, zapysatysia, patsiient, medsestra]
@@ -51,7 +51,7 @@ steps:
     ask: When could you see the doctor?
     right: At five
     wrong:
-      - At two
+      - At noon
       - At nine
     why: Прийо́м is also the hours when a doctor sees patients, here from three to seven.
     grammar: time
@@ -74,7 +74,6 @@ steps:
     en: Three schoolchildren have gone down with flu.
     wrong:
       гри́пу: Гри́пу is the genitive, as in пі́сля гри́пу.
-      гри́пі: Гри́пі is the locative, but an illness is not a place.
     why: The illness follows на in the accusative, which here looks like the dictionary form.
     grammar: accusative
   - id: 8
@@ -113,6 +112,14 @@ steps:
     mistakes:
       Я захворі́в, тому́ хо́чу записа́тися з лі́карем: An appointment is made до someone, до лі́каря.
   - id: 12
+    tiles: Усюди грип, і моя́ ро́дичка теж захворі́ла.
+    en: There is flu everywhere, and my relative has fallen ill too.
+    also:
+      - <Усюди ~ грип>, і моя́ ро́дичка <теж ~ захворі́ла>.
+    extra: [мій, захворі́в]
+    why: Ро́дичка is a woman, so the verb is захворі́ла.
+    grammar: past
+  - id: 13
     dictation: f> Бі́дний Том ніко́ли так не хворі́в!
     en: Poor Tom has never been so ill!
     why: Ніко́ли needs не before the verb.

@@ -28,8 +28,6 @@ steps:
     right: His blood pressure is low
     wrong:
       - His blood pressure is high
-      - His temperature is low
-      - His temperature is high
     why: Тиск is blood pressure, and низьки́й is low.
     grammar: linking
   - pattern: Had to, will have to
@@ -116,3 +114,19 @@ steps:
     grammar: nobody-somebody
     mistakes:
       Діду́сь почува́ється біль, але́ ніко́ли не ска́ржиться: Почува́тися says how you feel. What you feel follows відчува́ти.
+  - id: 12
+    fill: Я _лови́в_ ри́бу під доще́м, і тепе́р у ме́не засту́да.
+    en: I was fishing in the rain, and now I have a cold.
+    wrong:
+      ловлю́: Ловлю́ is the present, but the fishing came first.
+    why: Лови́ти ри́бу, "to catch fish", is to go fishing.
+    grammar: past
+  - id: 13
+    meaning: f> Цей співа́к і́нколи ска́ржиться на сухи́й ка́шель.
+    en: This singer sometimes complains of a dry cough.
+    wrong:
+      - This artist sometimes complains of a dry cough.
+      - This singer sometimes complains of a deep cough.
+      - This artist sometimes complains of a deep cough.
+    why: Сухи́й is "dry", and співа́к is a singer.
+    grammar: accusative

@@ -17,7 +17,7 @@ steps:
     ask: When does this advice apply?
     right: In hot weather
     wrong:
-      - In a thunderstorm
+      - In a storm
       - In the wild
     why: У спе́ку is "in hot weather".
     grammar: advice
@@ -60,7 +60,7 @@ steps:
       - Уздо́вж рі́чки росту́ть ди́кі ви́шні.
     why: Уздо́вж is вздовж at the start of a sentence, and takes the genitive.
   - id: 7
-    tiles: Коли́ час засе́лення і час ви́селення?
+    tiles: Коли́ час засе́лення й час ви́селення?
     en: When are check-in time and check-out time?
     also:
       - Коли́ час ви́селення і час засе́лення?
@@ -95,21 +95,21 @@ steps:
     type: Ми заблука́ли, бо йшли че́рез ліс без ліхтаря́.
     en: We got lost, because we were walking through the forest without a torch.
     also:
-      - (Ми) (заблука́ли|заблуди́лися|загуби́лися), (бо|тому́ що|а́дже) (|ми) (йшли|ходи́ли) <(че́рез ліс|лі́сом|по лі́сі|по лі́су|крізь ліс) ~ без (ліхтаря́|ліхта́рика)>.
+      - (Ми) (заблука́ли|заблуди́лися|загуби́лися), (бо|тому́ що) (|ми) йшли (че́рез ліс|лі́сом|по лі́сі|по лі́су|крізь ліс) без (ліхтаря́|ліхта́рика).
+      - Ми заблука́ли, (бо|тому́ що|а́дже) (йшли|ходи́ли) <(че́рез ліс|лі́сом|по лі́сі) ~ без (ліхтаря́|ліхта́рика)>.
     why: Че́рез takes the accusative, and без the genitive.
   - id: 12
     fill: Дощ ішо́в _ці́лу_ ніч, але́ в наме́ті було́ те́пло.
     en: It rained all night, but it was warm in the tent.
     wrong:
       ці́ла: How long something lasts is in the accusative.
-      ці́лий: Ці́лий is masculine, but ніч is feminine.
     why: Ці́лу ніч is the accusative of a length of time.
     grammar: time-spans
   - id: 13
     type: Сезо́н почне́ться че́рез ти́ждень, тому́ ми запланува́ли тур.
     en: The season will start in a week, so we have planned a tour.
     also:
-      - (Сезо́н (почне́ться|розпочне́ться|почина́ється) (че́рез|за) ти́ждень|(Че́рез|За) ти́ждень (почне́ться|розпочне́ться|почина́ється) сезо́н), (тому́|тож|о́тже) (ми) (запланува́ли|спланува́ли) (тур|екску́рсію|пої́здку|по́дорож).
+      - (Сезо́н (почне́ться|розпочне́ться|почина́ється) (че́рез|за) ти́ждень|(Че́рез|За) ти́ждень (почне́ться|розпочне́ться|почина́ється) сезо́н), (тому́|тож) (ми) (запланува́ли|спланува́ли) (тур|екску́рсію|пої́здку).
     why: Че́рез ти́ждень is a week from now.
     grammar: time-spans
   - id: 14

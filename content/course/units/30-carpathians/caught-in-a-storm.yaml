@@ -108,7 +108,22 @@ steps:
     type: Ми зібра́лися бі́ля вогню́, бо шо́рти були́ мо́крі.
     en: We gathered by the fire, because our shorts were wet.
     also:
-      - (Ми) зібра́лися (бі́ля|ко́ло|навко́ло) (вогню́|бага́ття|во́гнища), (бо|тому́ що|а́дже) (|на́ші|в нас) шо́рти (були́ (мо́крі|мо́крими)|промо́кли|намо́кли).
+      - Ми зібра́лися (бі́ля|ко́ло|навко́ло) (вогню́|бага́ття|во́гнища), (бо|тому́ що) (|на́ші|в нас) шо́рти (були́ (мо́крі|мо́крими)|промо́кли|намо́кли).
       - (Ми) зібра́лися (бі́ля|ко́ло) (вогню́|бага́ття), (бо|тому́ що) в нас були́ мо́крі шо́рти.
     why: "Вого́нь loses its second о before an ending: бі́ля вогню́."
     grammar: sound-changes
+  - id: 12
+    tiles: "Візьми́ сухи́й плащ: на Гове́рлі гроза́."
+    en: "Take a dry raincoat: there is a storm on Hoverla."
+    also:
+      - <Візьми́ сухи́й плащ ~ <на Гове́рлі ~ гроза́>>.
+    extra: [суху́, Гове́рлу]
+    why: The storm is on the mountain, so на takes the locative, Гове́рлі.
+    grammar: locative
+  - id: 13
+    fill: У селі́ слабки́й шлу́нок _ліку́ють_ чорни́цями.
+    en: In the village they treat a weak stomach with bilberries.
+    wrong:
+      ліку́ються: Лікува́тися takes no object, and here there is one, шлу́нок.
+    why: The вони́ form with no subject says what people do.
+    grammar: reflexive-verbs

@@ -9,7 +9,7 @@ steps:
     ask: By when must you leave the room?
     right: By eleven
     wrong:
-      - By twelve
+      - By ten
       - By two
     why: Час ви́селення is when you move out, and час засе́лення is when you move in.
     grammar: time
@@ -52,7 +52,6 @@ steps:
     en: We spent a whole hour looking for the way to the hostel.
     wrong:
       ці́ла: How long something lasts is in the accusative.
-      ці́лий: Ці́лий is masculine, but годи́на is feminine.
     why: Ці́лу agrees with годи́ну, the accusative of a length of time.
   - id: 5
     tiles: Нас че́тверо, і ми ночу́ємо в наме́ті.
@@ -76,8 +75,8 @@ steps:
     type: За́раз сезо́н, тому́ хо́стел ва́рто бронюва́ти рані́ше.
     en: It is the season now, so you should book the hostel earlier. (polite)
     also:
-      - (За́раз|Тепе́р|Ни́ні) сезо́н, (тому́|тож) (|вам) (ва́рто|слід|тре́ба|потрі́бно) (бронюва́ти|забронюва́ти) <хо́стел ~ (рані́ше|заздалегі́дь)>.
-      - За́раз сезо́н, (тому́|тож) хо́стел (|вам) (ва́рто|слід|тре́ба|потрі́бно) <(бронюва́ти|забронюва́ти) ~ (рані́ше|заздалегі́дь)>.
+      - (За́раз|Тепе́р) сезо́н, (тому́|тож) (|вам) (ва́рто|слід|тре́ба|потрі́бно) (бронюва́ти|забронюва́ти) хо́стел (рані́ше|заздалегі́дь).
+      - За́раз сезо́н, (тому́|тож) хо́стел (|вам) (ва́рто|слід|тре́ба|потрі́бно) (бронюва́ти|забронюва́ти) (рані́ше|заздалегі́дь).
       - За́раз сезо́н, (тому́|тож) (|вам) (ва́рто|слід|тре́ба) рані́ше (бронюва́ти|забронюва́ти) хо́стел.
       - За́раз сезо́н, тому́ ви (пови́нні|ма́єте) (бронюва́ти|забронюва́ти) хо́стел рані́ше.
     why: Advice that holds all season takes the imperfective бронюва́ти.
@@ -117,3 +116,19 @@ steps:
     why: Тому́, "ago", comes after the length of time.
     mistakes:
       Тому́ ти́ждень ми побува́ли на місце́вому ри́нку: Put тому́ after the length of time, ти́ждень тому́.
+  - id: 12
+    fill: "У ме́не _терміно́ве_ пита́ння: де тут душ?"
+    en: "I have an urgent question: where is the shower?"
+    wrong:
+      терміно́ва: Терміно́ва is feminine, but пита́ння is neuter in spite of its -я.
+    why: Пита́ння is neuter, so the adjective ends in -е.
+    grammar: adjectives
+  - id: 13
+    tiles: На терито́рії хо́стелу не вжива́ють алкого́лю.
+    en: People do not drink alcohol in the hostel grounds.
+    also:
+      - <На терито́рії хо́стелу ~ <не вжива́ють ~ алкого́лю>>.
+      - Алкого́лю на терито́рії хо́стелу не вжива́ють.
+    extra: [терито́рію, вжива́ти]
+    why: The вони́ form with no subject states a house rule.
+    grammar: locative

@@ -21,9 +21,8 @@ steps:
     listen: f> Тобі́ знадоби́ться сухи́й плащ.
     en: You will need a dry raincoat.
     wrong:
-      - Тобі́ знадоби́ться сухи́й наме́т.
       - Мені́ знадоби́ться сухи́й плащ.
-      - Мені́ знадоби́ться сухи́й наме́т.
+      - Йому́ знадоби́ться сухи́й плащ.
     why: The person who will need it is in the dative, тобі́.
     grammar: dative
   - dialogue: Five minutes
@@ -32,7 +31,7 @@ steps:
       - Тара́с> Я зберу́ся за п'ять хвили́н. Шо́рти, фотоапара́т — і все. = I'll get ready in five minutes. Shorts, camera, and that's it.
       - "Окса́на> А плащ? А ліхта́р? Гід ра́дить узя́ти наме́т: бу́демо ночува́ти в го́рах. = And a raincoat? And a torch? The guide advises taking a tent: we'll be sleeping in the mountains."
       - Тара́с> Це ж відпочи́нок! А що ти зібра́ла? Чому́ су́мка така́ важка́? = But it's a holiday! And what have you packed? Why is your bag so heavy?
-      - Окса́на> Купа́льник, мазь, пла́стир, кра́плі від не́житю і за́сіб для шлу́нка. = A swimsuit, ointment, plasters, drops for a runny nose and a stomach remedy.
+      - Окса́на> Купа́льник, мазь, пла́стир, кра́плі від не́житю й за́сіб для шлу́нка. = A swimsuit, ointment, plasters, drops for a runny nose and a stomach remedy.
       - Тара́с> Ти що, запланува́ла там прийо́м паціє́нтів? Це не знадоби́ться! = What, have you planned to see patients there? That won't be needed!
       - Окса́на> Поба́чимо. Зазвича́й у ме́не оди́н паціє́нт, і це ти. = We'll see. I usually have one patient, and it's you.
   - id: 3
@@ -82,7 +81,6 @@ steps:
     en: Who has broken my camera?
     wrong:
       фотоапара́та: After мій the noun keeps its dictionary form.
-      фотоапара́том: Фотоапара́том is "with a camera".
     why: A masculine thing looks the same as an object as it does in the dictionary.
     grammar: accusative
   - id: 9
@@ -112,3 +110,21 @@ steps:
     why: Че́рез takes the accusative, so годи́на becomes годи́ну.
     mistakes:
       Я збира́ю ре́чі, бо в годи́ну тренува́ння: Before a length of time, "in" is че́рез.
+  - id: 12
+    dictation: f> Від засту́ди в ме́не теж є за́сіб.
+    en: I have a remedy for a cold too.
+    why: A remedy is від what it treats.
+    grammar: genitive
+  - id: 13
+    tiles: У го́рах теж тре́ба чи́стити зу́би.
+    en: You have to brush your teeth in the mountains too.
+    also:
+      - У го́рах теж тре́ба зу́би чи́стити.
+      - У го́рах <чи́стити ~ зу́би> теж тре́ба.
+      - <Чи́стити ~ зу́би> тре́ба в го́рах теж.
+      - <Чи́стити ~ зу́би> в го́рах теж тре́ба.
+      - Тре́ба <чи́стити ~ зу́би> в го́рах теж.
+      - У го́рах тре́ба теж чи́стити зу́би.
+    extra: [чи́стиш, зубі́в]
+    why: A rule for everybody needs no person, just тре́ба and an infinitive.
+    grammar: advice

@@ -22,15 +22,15 @@ steps:
     listen: Село́ розташо́ване на терито́рії па́рку.
     en: The village is located within the park.
     wrong:
-      - Мі́сто розташо́ване на терито́рії па́рку.
-      - Село́ розташо́ване на терито́рії о́бласті.
-      - Мі́сто розташо́ване на терито́рії о́бласті.
+      - О́зеро розташо́ване на терито́рії па́рку.
+      - Село́ розташо́ване на терито́рії заво́ду.
+      - О́зеро розташо́ване на терито́рії заво́ду.
     why: На терито́рії, "on the territory of", is a common way to say "within".
     grammar: locative
   - dialogue: Who needs a guide?
     lines:
       - "Окса́на> Я запланува́ла відпочи́нок: ї́демо в Карпа́ти на ти́ждень. = I have planned a holiday: we are going to the Carpathians for a week."
-      - Е́мма> Я давно́ хоті́ла побува́ти в за́хідних областя́х! Де бу́демо ночува́ти? = I have long wanted to visit the western regions! Where will we stay?
+      - Е́мма> Я давно́ хоті́ла побува́ти в за́хідній части́ні краї́ни! Де бу́демо ночува́ти? = I have long wanted to visit the western part of the country! Where will we stay?
       - Окса́на> У селі́. Воно́ розташо́ване на терито́рії вели́кого па́рку. = In a village. It is located within a large park.
       - Том> Шлях дале́кий, а в Тара́са колі́но. Мо́же, ва́рто взя́ти тур із гі́дом? = It's a long way, and there is Taras's knee. Maybe we should take a tour with a guide?
       - Тара́с> Я вже оду́жав і трену́юся в спортза́лі. Я сам бу́ду гі́дом! = I have recovered, and I'm training at the gym. I'll be the guide myself!
@@ -83,7 +83,6 @@ steps:
     en: Before the tour it is good for you to train for a month or two.
     wrong:
       тренува́ння: Тренува́ння is a noun, and кори́сно needs an infinitive.
-      трену́єтеся: After кори́сно the verb has no personal ending.
     why: Мі́сяць with no preposition says how long the training goes on.
   - id: 9
     tiles: Спортза́л розташо́ваний на терито́рії готе́лю.
@@ -110,3 +109,22 @@ steps:
       - Пі́сля бі́гу (найкра́щий відпочи́нок — (це) пла́вання|пла́вання — (це) найкра́щий відпочи́нок).
     why: Пі́сля takes the genitive, and біг has -у there.
     grammar: superlative
+  - id: 12
+    tiles: Пі́сля лікарня́ного слід тренува́тися обере́жно.
+    en: After sick leave one ought to train carefully.
+    also:
+      - <Пі́сля лікарня́ного ~ слід <тренува́тися ~ обере́жно>>.
+      - Пі́сля лікарня́ного тренува́тися слід обере́жно.
+      - Тренува́тися пі́сля лікарня́ного слід обере́жно.
+    extra: [лікарня́ний, трену́юся]
+    why: Лікарня́ний changes as an adjective does, so after пі́сля it ends in -ого.
+    grammar: advice
+  - id: 13
+    meaning: Мій пра́дід ви́ріс у го́рах і знав цей шлях напа́м'ять.
+    en: My great-grandfather grew up in the mountains and knew this route by heart.
+    wrong:
+      - My great-grandfather grew up in the mountains and knew this poem by heart.
+      - My great-grandfather worked in the mountains and knew this route by heart.
+      - My great-grandfather worked in the mountains and knew this poem by heart.
+    why: Шлях is the route, and ви́ріс is the past of ви́рости.
+    grammar: past

@@ -35,11 +35,11 @@ steps:
     grammar: adjectives
   - dialogue: Fit for a king
     lines:
-      - Гід> Споча́тку тут була́ кам'яна́ форте́ця, по́тім за́мок, а по́тім пала́ц. = First there was a stone fortress here, then a castle, and then a palace.
+      - Гід> На цій терито́рії споча́тку була́ кам'яна́ форте́ця, по́тім за́мок, а по́тім пала́ц. = On this site there was first a stone fortress, then a castle, and then a palace.
       - Е́мма> І тут жив коро́ль? Мабу́ть, ду́же комфо́ртне життя́! = And a king lived here? A very comfortable life, I expect!
       - Гід> Не ду́же. У півні́чній ве́жі хо́лодно, у півде́нній спе́ка, у схі́дній кома́хи. = Not very. It's cold in the north tower, hot in the south one, and there are insects in the east one.
       - Том> А стомато́лог у ньо́го ^був? = And did he have a dentist?
-      - Гід> Ні, і зубі́в він не чи́стив. Усе́ лікува́ли вогне́м або́ чорни́цями. = No, and he didn't clean his teeth. Everything was treated with fire or bilberries.
+      - Гід> Ні, і зубі́в він не чи́стив. Ана́лізів не роби́ли, усе́ лікува́ли вогне́м або́ чорни́цями. = No, and he didn't clean his teeth. There were no tests, and everything was treated with fire or bilberries.
       - Тара́с> А я хо́чу тут ночува́ти. Коли́ час засе́лення? = Well, I want to spend the night here. When is check-in time?
       - Гід> Ніко́ли. А час ви́селення — че́рез де́сять хвили́н. = Never. And check-out time is in ten minutes.
   - id: 4
@@ -61,7 +61,6 @@ steps:
     en: The night tour of the castle ought to be booked online.
     wrong:
       броню́єте: After слід the verb has no personal ending.
-      бронюва́ли: Бронюва́ли is the past.
     why: Слід takes an infinitive, and по за́мку is "around the castle".
     grammar: advice
   - id: 7
@@ -78,7 +77,6 @@ steps:
     en: After the storm there was a rainbow over the fortress.
     wrong:
       весе́лку: The rainbow is the subject, so it keeps its dictionary form.
-      весе́лкою: Only the word after над is in the instrumental.
     why: Весе́лка is the subject of була́.
     grammar: place-prepositions
   - id: 9
@@ -108,3 +106,11 @@ steps:
     also:
       - (Ми че́тверо|Ми вчотирьо́х|Че́тверо з нас) (йшли|пройшли́|пішли́|перейшли́|дійшли́) (|пі́шки) (че́рез по́ле|по́лем|по по́лю) (аж до|до са́мої|аж до са́мої|до) форте́ці.
     why: Че́рез takes the accusative, and аж до the genitive.
+  - id: 13
+    tiles: Нічни́й по́їзд ї́де повз за́мок.
+    en: The night train goes past the castle.
+    also:
+      - Повз за́мок ї́де нічни́й по́їзд.
+      - Нічни́й по́їзд повз за́мок ї́де.
+    extra: [за́мку, нічна́]
+    why: Повз takes the accusative, which here looks like the dictionary form.

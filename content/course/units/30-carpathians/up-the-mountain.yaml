@@ -88,6 +88,17 @@ steps:
     why: Sitting down is a movement, so на takes the accusative.
     grammar: motion
   - id: 9
+    tiles: Цей відпочи́нок допомо́же мені́ сху́днути.
+    en: This holiday will help me to lose weight.
+    also:
+      - Цей відпочи́нок мені́ допомо́же сху́днути.
+      - Мені́ цей відпочи́нок допомо́же сху́днути.
+      - Сху́днути мені́ допомо́же цей відпочи́нок.
+      - Мені́ допомо́же сху́днути цей відпочи́нок.
+    extra: [мене́, сху́дну]
+    why: Допомогти́ takes the dative and an infinitive.
+    grammar: dative
+  - id: 10
     tiles: Місце́вий гід зібра́в нас о п'я́тій.
     en: The local guide gathered us at five.
     also:
@@ -97,7 +108,7 @@ steps:
     extra: [зібра́вся, місце́ва]
     why: With an object, нас, the verb is зібра́ти, without -ся.
     grammar: reflexive-verbs
-  - id: 10
+  - id: 11
     type: Коли́ ми підняли́ся на верши́ну, краєви́д зник.
     en: When we had climbed to the summit, the view disappeared.
     also:
@@ -105,11 +116,22 @@ steps:
       - (Краєви́д|Вид) зник, коли́ ми (підняли́ся|зійшли́) на верши́ну.
     why: На верши́ну is in the accusative, because it is where we went.
     grammar: sequence
-  - id: 11
+  - id: 12
     type: Щоб спусти́тися, іді́ть уздо́вж рі́чки аж до хо́стелу.
     en: To get down, walk along the river all the way to the hostel. (polite)
     also:
-      - (Щоб|Аби́|Для то́го щоб) (спусти́тися|зійти́) (|вниз), (іді́ть|пройді́ть) (уздо́вж рі́чки|вздовж ріки́|по́над рі́чкою) (аж до|до са́мого|аж до са́мого|до) (хо́стелу|хо́стела).
+      - (Щоб|Аби́|Для то́го щоб) (спусти́тися (|вниз)|зійти́ вниз), (іді́ть|пройді́ть) (уздо́вж рі́чки|вздовж ріки́|по́над рі́чкою) (аж до|до са́мого|аж до са́мого) (хо́стелу|хо́стела).
+      - Щоб спусти́тися, іді́ть уздо́вж рі́чки до (хо́стелу|хо́стела).
     why: Both вздовж and до take the genitive, and аж adds "all the way".
     mistakes:
       Щоб спусти́тися, іді́ть по рі́чці аж до хо́стелу: По рі́чці would be on the water itself. Beside it is вздовж рі́чки.
+  - id: 13
+    say: "f> Тут глибо́ка рі́чка, а че́рез міст іти́ ще гі́рше: він стари́й."
+    en: "The river is deep here, and going over the bridge is even worse: it is old."
+    ask: What is wrong?
+    right: The river is deep and the bridge is old
+    wrong:
+      - The river is deep and the bridge is far
+      - The river is cold and the bridge is old
+      - The river is cold and the bridge is far
+    why: Че́рез міст is "over the bridge", from one side to the other.
