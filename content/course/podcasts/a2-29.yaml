@@ -38,8 +38,8 @@ episodes:
       - Васи́ль> Ті́льки вра́нці й уве́чері. Я не хоті́в, щоб ти хвилюва́лася. = Only in the morning and the evening. I didn't want you to worry.
       - Окса́на> А я пока́зувала твої́ результа́ти коле́гам! Я так тобо́ю пиша́лася! = And I have been showing your results to my colleagues! I was so proud of you!
       - Васи́ль> Не ва́рто було́. Хоча́ пес спра́вді молоде́ць. = You shouldn't have. Although the dog really has done well.
-      - Іри́на> Тре́ба було́ ви́брати кота́. Він ці́лий день лежи́ть на дива́ні, так са́мо як ти. = You should have chosen the cat. He lies on the sofa all day, just as you do.
-      - Васи́ль> До ре́чі, як у ньо́го се́рце? Сусі́д ду́же хо́че зна́ти. = By the way, how is his heart? The neighbour is very keen to know.
+      - Іри́на> Тре́ба було́ ви́брати кота́. Він ці́лий день лежи́ть на дива́ні, так са́мо, як ти. = You should have chosen the cat. He lies on the sofa all day, just as you do.
+      - Васи́ль> До ре́чі, як у пса се́рце? Сусі́д ду́же хо́че зна́ти. = By the way, how is the dog's heart? The neighbour is very keen to know.
       - "Окса́на> Чудо́ве. Мій найкра́щий паціє́нт: ні сигаре́т, ні алкого́лю, щодня́ спорт. = Excellent. He's my best patient: no cigarettes, no alcohol, and exercise every day."
       - Васи́ль> От ба́чиш! Твій подару́нок уже́ кому́сь допомі́г. = There you are! Your present has helped somebody already.
       - Окса́на> Та́ту, це серйо́зно. Я хо́чу, щоб ти танцюва́в на моє́му весі́ллі. = Dad, this is serious. I want you to dance at my wedding.

@@ -18,7 +18,7 @@ episodes:
       - Том> Бі́ля коня́ ліво́руч. Це про́сто. Дя́куємо! = Left at the horse. That's simple. Thank you!
       - Дід> Мо́же, ку́пите си́ру? У доро́зі знадоби́ться. = Would you like to buy some cheese? It will come in useful on the way.
       - Е́мма> Ні, дя́куємо. Че́рез годи́ну ми вже бу́демо обі́дати в хо́стелі. = No, thank you. In an hour we'll be having lunch at the hostel.
-      - Дід> Ну, як хо́чете. Якщо́ заблука́єте, я бу́ду тут ці́лий день, бі́ля хати. Га́рної прогу́лянки! = Well, as you like. If you get lost, I'll be here by the cottage all day. Enjoy your walk!
+      - Дід> Ну, як хо́чете. Якщо́ заблука́єте, я бу́ду тут ці́лий день, бі́ля ха́ти. Га́рної прогу́лянки! = Well, as you like. If you get lost, I'll be here by the cottage all day. Enjoy your walk!
       - Том> Е́ммо, ми йдемо́ вже дві годи́ни. У таку́ спе́ку! Де цей кінь? = Emma, we have been walking for two hours now. In this heat! Where is that horse?
       - Е́мма> Не ска́ржся. Ра́нок був со́нячний, шлях легки́й. І повз ка́мінь ми вже пройшли́. = Don't complain. The morning was sunny and the way was easy. And we have already passed the rock.
       - Том> Дві́чі! Я його́ до́бре запам'ята́в. Тре́ба було́ взя́ти тур із гі́дом. = Twice! I remember it well. We should have taken a tour with a guide.

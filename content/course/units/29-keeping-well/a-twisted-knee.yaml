@@ -27,6 +27,7 @@ steps:
     examples:
       - Не ва́рто було́ бі́гти. = You shouldn't have run.
       - f> За́втра мо́жна бу́де вста́ти. = You will be allowed to get up tomorrow.
+      - У гурто́житку не мо́жна було́ кури́ти. = Smoking was not allowed in the hall of residence.
   - dialogue: In no hurry to recover
     lines:
       - Том> Ми прийшли́ тебе́ відві́дати. Яки́й сумни́й ви́гляд! Ти ^злама́в но́гу? = We have come to visit you. How sad you look! Have you broken your leg?

@@ -8,6 +8,7 @@ steps:
     examples:
       - Тобі́ ва́рто відпочи́ти. = You should have a rest.
       - f> Вам не ва́рто хвилюва́тися. = You shouldn't worry.
+      - Ра́джу вам щолі́та куди́сь ї́здити. = I advise you to go away somewhere every summer.
   - id: 1
     meaning: Лі́карка ра́дить мені́ лікува́тися вдо́ма.
     en: The doctor advises me to be treated at home.
@@ -118,7 +119,7 @@ steps:
     type: Я ліку́юся вже ти́ждень, але́ мені́ ва́жко ди́хати.
     en: I have been having treatment for a week already, but it is hard for me to breathe.
     also:
-      - (Я) (ліку́юся <вже ~ ти́ждень>|вже ти́ждень ліку́юся|вже ліку́юся ти́ждень|прохо́джу лікува́ння вже ти́ждень), (але́|проте́|а) (мені́) (|до́сі) ((ва́жко|тя́жко|скла́дно) ди́хати|ди́хати ва́жко).
+      - (Я) (ліку́юся <вже ~ ти́ждень>|вже ти́ждень ліку́юся|вже ліку́юся ти́ждень|прохо́джу лікува́ння вже ти́ждень), (але́|проте́|а) (мені́|мені́ до́сі|) ((ва́жко|тя́жко|скла́дно) ди́хати|ди́хати ва́жко).
     why: Something that is still going on is in the present, ліку́юся.
     grammar: reflexive-verbs
   - id: 13

@@ -34,7 +34,7 @@ steps:
       - "Тре́нер> Ви ^впе́рше в спортза́лі? Що лю́бите: біг, пла́вання, йо́гу? = Is it your first time at the gym? What do you like: running, swimming, yoga?"
       - "Том> Хоке́й. Але́ в ме́не терміно́ве завда́ння: сху́днути до весі́лля. = Hockey. But I have an urgent task: to lose weight by the wedding."
       - Тре́нер> Тиск ^норма́льний? Сигаре́ти, алкого́ль? = Is your blood pressure normal? Cigarettes, alcohol?
-      - Том> Ні. Ті́льки пі́сля лікарня́ного я ще слабки́й. = No. Only I'm still weak after my sick leave.
+      - Том> Норма́льний, не курю́. Але́ пі́сля лікарня́ного я ще слабки́й. = It's normal, and I don't smoke. But I'm still weak after my sick leave.
       - "Тре́нер> Тоді́ слід тренува́тися дві́чі на ти́ждень. І діє́та: жо́дних варе́ників! = Then you ought to train twice a week. And a diet: no varenyky at all!"
       - Том> У субо́ту ми ї́демо відві́дати бабу́сю. Вона́ ка́же, що я худи́й. = On Saturday we are going to visit Grandma. She says that I'm thin.
       - Тре́нер> Бабу́сю? Тоді́ чоти́ри тренува́ння. І купі́ть бі́льший костю́м. = Grandma? Then four workouts. And buy a bigger suit.

@@ -17,8 +17,8 @@ steps:
     ask: Why are there no appointments?
     right: The doctor is operating
     wrong:
-      - The doctor is ill
-      - The doctor is on leave
+      - The doctor is travelling
+      - The doctor is teaching
     why: Терміно́ва опера́ція is an urgent operation.
     grammar: linking
   - id: 2

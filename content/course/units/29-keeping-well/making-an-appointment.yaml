@@ -35,6 +35,7 @@ steps:
     examples:
       - Тобі́ кра́ще лягти́. = You had better lie down.
       - f> Вам кра́ще не купа́тися. = You had better not go swimming.
+      - Ді́тям кра́ще гра́тися вдо́ма. = The children had better play at home.
   - dialogue: A call to the clinic
     lines:
       - Медсестра́> Поліклі́ніка, до́брий день. Слу́хаю вас. = The clinic, good afternoon. How can I help?
@@ -112,10 +113,10 @@ steps:
     mistakes:
       Я захворі́в, тому́ хо́чу записа́тися з лі́карем: An appointment is made до someone, до лі́каря.
   - id: 12
-    tiles: Усюди грип, і моя́ ро́дичка теж захворі́ла.
+    tiles: Усю́ди грип, і моя́ ро́дичка теж захворі́ла.
     en: There is flu everywhere, and my relative has fallen ill too.
     also:
-      - <Усюди ~ грип>, і моя́ ро́дичка <теж ~ захворі́ла>.
+      - <Усю́ди ~ грип>, і моя́ ро́дичка <теж ~ захворі́ла>.
     extra: [мій, захворі́в]
     why: Ро́дичка is a woman, so the verb is захворі́ла.
     grammar: past

@@ -35,6 +35,7 @@ steps:
     examples:
       - Мені́ тре́ба було́ працюва́ти. = I had to work.
       - f> Вам тре́ба бу́де прийти́ ще раз. = You will have to come again.
+      - Вірш тре́ба було́ зна́ти напа́м'ять. = We had to know the poem by heart.
   - dialogue: A family recipe
     lines:
       - Лі́карка> Захо́дьте. На що ска́ржитеся? = Come in. What seems to be the trouble?
@@ -48,9 +49,9 @@ steps:
     listen: Ка́шель був сухи́й і глибо́кий.
     en: The cough was dry and deep.
     wrong:
-      - Ка́шель був слабки́й і глибо́кий.
+      - Ка́шель був слабки́й і сухи́й.
       - Ка́шель бу́де сухи́й і глибо́кий.
-      - Ка́шель бу́де слабки́й і глибо́кий.
+      - Ка́шель бу́де слабки́й і сухи́й.
     why: Був is the past, and сухи́й is "dry".
     grammar: adjectives
   - id: 5

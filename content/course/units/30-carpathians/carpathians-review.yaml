@@ -38,8 +38,8 @@ steps:
       ведме́дем: Ведме́дем is the instrumental, but повз takes the accusative.
     why: Повз takes the accusative, and ведмі́дь changes its і to е before an ending.
   - id: 4
-    tiles: Півде́нна ве́жа ста́рша, ніж півні́чна.
-    en: The south tower is older than the north one.
+    tiles: Півде́нна ве́жа бі́льша, ніж півні́чна.
+    en: The south tower is bigger than the north one.
     extra: [півде́нний, півні́чну]
     why: Both adjectives agree with the feminine ве́жа.
     grammar: comparative

@@ -26,7 +26,7 @@ steps:
     text: With ходи́ти or гуля́ти, **по** means going around a place, with no goal. With іти́, a road or a landscape can also stand alone, in the instrumental.
     examples:
       - Ми ходи́ли по лі́сі. = We walked around the forest.
-      - f> Ми йшли сте́жкою. = We walked along the path.
+      - f> Ми йшли сте́жкою аж до села́. = We walked along the path all the way to the village.
   - dialogue: Something in the trees
     lines:
       - Е́мма> Тара́се, ми заблука́ли. Не ва́рто було́ збира́ти чорни́ці так до́вго. = Taras, we are lost. We shouldn't have picked bilberries for so long.

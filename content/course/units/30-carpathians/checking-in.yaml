@@ -18,6 +18,7 @@ steps:
     examples:
       - Ми ї́хали ці́лу ніч. = We were travelling all night.
       - f> Я дзвони́ла годи́ну тому́. = I rang an hour ago.
+      - Рік тому́ ми ката́лися тут на ли́жах. = A year ago we went skiing here.
   - words: [mistsevyi, komfortnyi, nichnyi, kraievyd, sezon]
   - id: 2
     meaning: Хо́стел комфо́ртний, але́ лі́жка тверді́.

@@ -8,6 +8,7 @@ steps:
     examples:
       - По́їзд че́рез годи́ну. = The train is in an hour.
       - f> Я зібра́лася за годи́ну. = I got ready in an hour.
+      - Школя́р ви́вчив вірш за ве́чір. = The schoolboy learned the poem in an evening.
   - id: 1
     meaning: Я збира́в рюкза́к ці́лий ве́чір.
     en: I was packing my backpack all evening.

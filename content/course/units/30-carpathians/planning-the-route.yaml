@@ -17,6 +17,7 @@ steps:
     examples:
       - Ми ї́демо на ти́ждень. = We are going for a week.
       - f> Ми жили́ там ти́ждень. = We lived there for a week.
+      - У дити́нстві я ї́здив туди́ на мі́сяць. = As a child I used to go there for a month.
   - words: [zakhidnyi, roztashovanyi, terytoriia, shliakh, nochuvaty]
   - id: 2
     listen: Село́ розташо́ване на терито́рії па́рку.
@@ -53,12 +54,12 @@ steps:
       для: Для is "for" a person or a purpose, never a length of time.
     why: The planned length of a stay follows на.
   - id: 5
-    tiles: Гід запланува́в для нас ціка́вий шлях.
+    tiles: Гід запланува́в для нас ціка́вий маршру́т.
     en: The guide has planned an interesting route for us.
     also:
-      - Гід <запланува́в ~ для нас> ціка́вий шлях.
-      - Гід запланува́в ціка́вий шлях для нас.
-      - Для нас гід запланува́в ціка́вий шлях.
+      - Гід <запланува́в ~ для нас> ціка́вий маршру́т.
+      - Гід запланува́в ціка́вий маршру́т для нас.
+      - Для нас гід запланува́в ціка́вий маршру́т.
     extra: [ми, ціка́ва]
     why: "Запланува́в is perfective: the plan is ready."
     grammar: past-aspect

@@ -36,7 +36,7 @@ steps:
   - dialogue: Fit for a king
     lines:
       - Гід> На цій терито́рії споча́тку була́ кам'яна́ форте́ця, по́тім за́мок, а по́тім пала́ц. = On this site there was first a stone fortress, then a castle, and then a palace.
-      - Е́мма> І тут жив коро́ль? Мабу́ть, ду́же комфо́ртне життя́! = And a king lived here? A very comfortable life, I expect!
+      - Е́мма> І тут жив коро́ль? Як у ка́зці! Мабу́ть, ду́же комфо́ртне життя́. = And a king lived here? Just like a fairy tale! A very comfortable life, I expect.
       - Гід> Не ду́же. У півні́чній ве́жі хо́лодно, у півде́нній спе́ка, у схі́дній кома́хи. = Not very. It's cold in the north tower, hot in the south one, and there are insects in the east one.
       - Том> А стомато́лог у ньо́го ^був? = And did he have a dentist?
       - Гід> Ні, і зубі́в він не чи́стив. Ана́лізів не роби́ли, усе́ лікува́ли вогне́м або́ чорни́цями. = No, and he didn't clean his teeth. There were no tests, and everything was treated with fire or bilberries.

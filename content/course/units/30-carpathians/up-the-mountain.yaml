@@ -8,6 +8,7 @@ steps:
     examples:
       - Іді́ть по сте́жці вздовж рі́чки. = Go by the path along the river.
       - f> Ми йшли че́рез по́ле повз ха́ту. = We walked across a field, past a cottage.
+      - Авто́бус ї́де повз заво́д. = The bus goes past the factory.
   - id: 1
     meaning: Шлях на Гове́рлу йде че́рез ліс.
     en: The way up Hoverla goes through a forest.
