@@ -34,7 +34,7 @@ prybuty:
   future: прибу́ду, прибу́деш, прибу́де, прибу́демо, прибу́дете, прибу́дуть
   past: прибу́в, прибула́, прибуло́, прибули́
   imperative: прибу́дь, прибу́дьмо, прибу́дьте
-  example: По́тяг прибу́в уча́сно. = The train arrived on time.
+  example: По́тяг прибу́в о шо́стій. = The train arrived at six.
   note: Mostly of trains and buses. Of people, приї́хати is more usual.
 zapiznytysia:
   uk: запізни́тися

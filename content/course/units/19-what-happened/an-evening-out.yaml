@@ -51,11 +51,11 @@ steps:
     why: Конце́рт па́м'яті is a memorial concert. Заги́нув is used of someone who was killed.
     culture: talking-about-war
   - id: 5
-    fill: Коли́ виста́ва закі́нчилася, уве́сь зал _встав_.
+    fill: Коли́ виста́ва закі́нчилася, уве́сь зал _уста́в_.
     en: When the play ended, the whole hall stood up.
     wrong:
+      засну́в: Засну́в is "fell asleep".
       ліг: Ліг is "lay down".
-      біг: Біг is "was running".
     why: Зал can mean the audience, and вста́ти is also to rise from a seat.
     culture: at-the-theatre
   - id: 6
@@ -82,10 +82,16 @@ steps:
       - (Споча́тку|Спе́ршу|На поча́тку) (|це) було́ ну́дно, (а|але́|проте́) (по́тім|тоді́) (було́|ста́ло|) ве́село.
     grammar: sequence
   - id: 9
+    type: Акто́ри жартува́ли, і всім було́ ве́село.
+    en: The actors were joking, and everyone had fun.
+    why: The joking went on, so жартува́ли is imperfective. Those who have fun are in the dative, всім.
+    also:
+      - Акто́ри жартува́ли, (і|а) (всім <було́ ~ ве́село>|було́ ве́село всім|всі (весели́лися|розважа́лися)).
+  - id: 10
     dictation: f> Акто́р трима́в сві́чку й до́вго мовча́в.
     en: The actor held a candle and was silent for a long time.
     why: Both went on for a while, so both verbs are imperfective.
-  - id: 10
+  - id: 11
     tiles: (Він) ці́лий ве́чір <розповіда́в ~ про свій у́спіх>.
     en: He talked about his success all evening.
     extra: [розпові́в, у́спіху]
@@ -94,7 +100,7 @@ steps:
       - (Він) розповіда́в <про свій у́спіх ~ ці́лий ве́чір>.
       - Ці́лий ве́чір він <розповіда́в ~ про свій у́спіх>.
       - Про свій у́спіх (він) <розповіда́в ~ ці́лий ве́чір>.
-  - id: 11
+  - id: 12
     type: Нам сподо́балася (виста́ва|п'є́са), (але́|проте́) акто́ри (говори́ли|розмовля́ли) ду́же шви́дко.
     en: We liked the play, but the actors spoke very fast.
     why: Сподо́балася is your verdict on the whole. Говори́ли describes what went on.
@@ -102,7 +108,7 @@ steps:
       - (Нам <сподо́балася ~ (виста́ва|п'є́са)>|(Виста́ва|П'є́са) <нам ~ сподо́балася>|Нам сподо́бався спекта́кль), (але́|проте́) акто́ри <(говори́ли|розмовля́ли) ~ ду́же шви́дко>.
     mistakes:
       Ми сподо́балися виста́ву, але́ акто́ри говори́ли ду́же шви́дко: The play pleases you, so виста́ва is the subject and "we" is нам.
-  - id: 12
+  - id: 13
     say: f> Тобі́ ^сподо́бався конце́рт?
     en: Did you like the concert?
     ask: What could you answer?

@@ -23,7 +23,7 @@ steps:
   - pattern: One thing after another
     text: When each action is over before the next begins, line up **perfectives** in the order in which things happened. **Споча́тку** and **по́тім** mark the steps.
     examples:
-      - Він встав, уми́вся й одягну́вся. = He got up, washed his face and got dressed.
+      - Він уста́в, уми́вся й одягну́вся. = He got up, washed his face and got dressed.
       - f> Споча́тку я лягла́, а по́тім подзвони́ла ма́мі. = First I went to bed, and then I rang Mum.
   - dialogue: Outside the clinic
     lines:
@@ -74,23 +74,40 @@ steps:
     mistakes:
       Споча́тку я одяга́вся, а по́тім побі́г на вокза́л: Одяга́вся only says that you were busy dressing. A finished step is одягну́вся.
   - id: 8
+    tiles: На ща́стя, (я) встав і не запізни́вся.
+    en: Luckily, I got up and was not late.
+    extra: [встава́в, запізни́лася]
+    why: Two results, so two perfectives, both in a man's form.
+    also:
+      - Я, на ща́стя, встав і не запізни́вся.
+      - (Я) встав і, на ща́стя, не запізни́вся.
+  - id: 9
     dictation: Ра́птом у ко́шику проки́нувся кіт.
     en: Suddenly the cat woke up in its basket.
     why: Ра́птом brings in one event, so the verb is the perfective проки́нувся.
-  - id: 9
+  - id: 10
     type: (Я) (проспа́в/проспа́ла), (бо|тому́ що) (пі́зно (ліг/лягла́)|я пі́зно (ліг/лягла́)|(|я) (ліг/лягла́) пі́зно) (спа́ти).
     en: I overslept because I went to bed late.
     why: Both happened once, so both are perfective. A man says ліг, and a woman лягла́.
     also:
       - (Я) ((проспа́в/проспа́ла)|(заспа́в/заспа́ла)), (бо|тому́ що) (|я) (пі́зно (пішо́в/пішла́) спа́ти|((ліг/лягла́)|(пішо́в/пішла́)) спа́ти пі́зно|пі́зно (ліг/лягла́) (спа́ти)).
-  - id: 10
+  - id: 11
+    meaning: f> Я проки́нулася, бо в ме́не болі́ли ву́хо й живі́т.
+    en: I woke up because my ear and my stomach hurt.
+    wrong:
+      - I woke up because my eye and my stomach hurt.
+      - I lay down because my ear and my stomach hurt.
+      - I lay down because my eye and my stomach hurt.
+    why: Проки́нулася is one event. The pain went on, so болі́ли is imperfective.
+    grammar: past-aspect
+  - id: 12
     fill: Мій _буди́льник_ дзвони́в три ра́зи, але́ я не встав.
     en: My alarm rang three times, but I didn't get up.
     wrong:
       холоди́льник: Холоди́льник is a fridge.
       понеді́лок: Понеді́лок is Monday.
     why: Буди́льник is the thing that wakes you.
-  - id: 11
+  - id: 13
     type: Оди́н пасажи́р засну́в і проки́нувся в Оде́сі.
     en: One passenger fell asleep and woke up in Odesa.
     why: Two events in order, so two perfectives.

@@ -19,13 +19,13 @@ steps:
     grammar: past-aspect
   - words: [po-pershe, po-druhe, smishnyi, zhartuvaty, vypadkovo]
   - id: 2
-    listen: f> Він не жартува́в, це ста́лося випадко́во.
-    en: He wasn't joking, it happened by accident.
+    listen: f> Він не жарту́є, це ста́лося випадко́во.
+    en: He isn't joking, it happened by accident.
     wrong:
-      - Він не жартува́в, це ста́лося ра́птом.
-      - Він не жарту́є, це ста́лося випадко́во.
       - Він не жарту́є, це ста́лося ра́птом.
-    why: Жартува́в is the past. The present is жарту́є.
+      - Він не жартува́в, це ста́лося випадко́во.
+      - Він не жартува́в, це ста́лося ра́птом.
+    why: "Жарту́є is the present: -ува- becomes -у-."
     grammar: past
   - dialogue: From the beginning
     lines:
@@ -38,15 +38,15 @@ steps:
       - Васи́ль> Смішна́ істо́рія! Я розпові́м її́, коли́ ви одру́житеся. Бу́де га́рний тост. = A funny story! I'll tell it when you get married. It will make a good toast.
       - Том> Я зго́ден. Але́ про су́кню, будь ла́ска, мовчі́ть! = I agree. But please keep quiet about the dress!
   - id: 3
-    fill: Коли́ ми прибули́, фільм уже́ _поча́вся_.
-    en: When we arrived, the film had already started.
+    fill: Коли́ по́тяг прибу́в, дощ уже́ _поча́вся_.
+    en: When the train arrived, the rain had already started.
     wrong:
       поча́в: Поча́в needs a person who starts something.
-      почала́ся: Почала́ся is for a feminine thing, but фільм is masculine.
+      почала́ся: Почала́ся is for a feminine thing, but дощ is masculine.
       почала́: Почала́ needs a woman who starts something.
-    why: The film starts by itself, so the verb has -ся.
+    why: The rain starts by itself, so the verb has -ся.
   - id: 4
-    say: f> По-пе́рше, я хво́ра. По-дру́ге, в ме́не боли́ть зуб.
+    say: f> По-пе́рше, я хво́ра. По-дру́ге, у ме́не боли́ть зуб.
     en: Firstly, I am ill. Secondly, I have toothache.
     ask: What is her second reason?
     right: Her tooth hurts
@@ -59,6 +59,8 @@ steps:
     en: On Christmas Eve Grandpa always used to talk about traditions.
     wrong:
       розпові́в: Розпові́в is one telling, but this was every year.
+      розповіда́ла: Розповіда́ла is for a woman.
+      розповіла́: Розповіла́ is one telling, by a woman.
     why: A habit takes the imperfective.
     grammar: past-aspect
   - id: 6
@@ -72,19 +74,36 @@ steps:
       - Її́ ві́дповідь (я) <випадко́во ~ почу́в>.
     grammar: past-aspect
   - id: 7
+    meaning: "f> Це не тра́вма: я випадко́во впа́ла, але́ кро́ві нема́є."
+    en: "It isn't an injury: I fell by accident, but there is no blood."
+    wrong:
+      - "It isn't an injury: I fell suddenly, but there is no blood."
+      - "It isn't an allergy: I fell by accident, but there is no blood."
+      - "It isn't an allergy: I fell suddenly, but there is no blood."
+    why: Випадко́во says that nobody meant it to happen.
+    grammar: past-aspect
+  - id: 8
     type: (Він) (розпові́в|розказа́в) (смішну́|куме́дну|весе́лу) істо́рію, і всі (смія́лися|засмія́лися).
     en: He told a funny story, and everyone laughed.
     why: He told it to the end, so it is розпові́в.
     also:
       - (Він) (розпові́в|розказа́в) (смішну́|куме́дну|весе́лу) істо́рію, і всі (розсмія́лися|посмія́лися).
     grammar: past-aspect
-  - id: 8
+  - id: 9
     type: По-пе́рше, (я) не жарту́ю, (а|і|) по-дру́ге, це (ті́льки|лише́|лиш) поча́ток.
     en: Firstly, I am not joking, and secondly, this is only the beginning.
     why: По-пе́рше and по-дру́ге number your points, and each is followed by a comma.
     mistakes:
       Споча́тку, я не жарту́ю, а по-дру́ге, це ті́льки поча́ток: Споча́тку is "at first", for events. The first of several points is по-пе́рше.
-  - id: 9
+  - id: 10
+    tiles: На поча́тку по́дорожі <ста́лося ~ щось смішне́>.
+    en: Something funny happened at the beginning of the journey.
+    extra: [поча́ток, смішни́й]
+    why: Щось is neuter, so the verb is ста́лося and the adjective смішне́.
+    also:
+      - Щось смішне́ ста́лося на поча́тку по́дорожі.
+      - Ста́лося щось смішне́ на поча́тку по́дорожі.
+  - id: 11
     fill: На ща́стя, ключ був у _кише́ні_, і я відчини́в две́рі.
     en: Luckily the key was in my pocket, and I opened the door.
     wrong:
@@ -92,7 +111,7 @@ steps:
       кише́ня: The dictionary form cannot follow у.
     why: Where something is takes the locative.
     grammar: locative
-  - id: 10
+  - id: 12
     type: Коли́ (свя́то|святкува́ння) (закі́нчилося|скінчи́лося|заверши́лося), (ми) побі́гли на (по́тяг|по́їзд).
     en: When the celebration ended, we ran off to catch the train.
     why: "With a perfective, коли́ means \"after\": first it ended, then we ran."
@@ -101,7 +120,7 @@ steps:
       - (Ми) побі́гли на (по́тяг|по́їзд), коли́ <(свя́то|святкува́ння) ~ закі́нчилося>.
     mistakes:
       Коли́ свя́то закі́нчило, ми побі́гли на по́тяг: "A celebration ends by itself, so the verb needs -ся: закі́нчилося."
-  - id: 11
+  - id: 13
     dictation: f> Хай він розпові́сть усе́ сам.
     en: Let him tell it all himself.
     why: Розпові́сть is the він form of the future of розповісти́.

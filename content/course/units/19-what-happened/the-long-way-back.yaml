@@ -52,8 +52,8 @@ steps:
       подиви́вся: Подиви́вся is one look, which cannot last all the way.
     why: Всю доро́гу says how long it went on, so the verb is imperfective.
   - id: 5
-    fill: Ра́птом моя́ валі́за _впа́ла_ мені́ на но́гу.
-    en: Suddenly my suitcase fell on my foot.
+    fill: Ра́птом валі́за _впа́ла_ мені́ на но́гу.
+    en: Suddenly a suitcase fell on my foot.
     wrong:
       па́дала: Па́дала would be "was falling", or "kept falling".
     why: One sudden event takes the perfective, впа́ла.
@@ -73,13 +73,13 @@ steps:
       всти́гли: Всти́гли is for several people.
     why: "The past of всти́гнути drops -ну-: він встиг, вона́ всти́гла."
   - id: 8
-    type: На ща́стя, (по́тяг|по́їзд) (прибу́в|прийшо́в|приї́хав) уча́сно, і (|ми) не (запізни́лися|спізни́лися).
-    en: Luckily, the train arrived on time, and we were not late.
+    type: На ща́стя, (по́тяг|по́їзд) (прибу́в|прийшо́в|приї́хав) ра́но, і (ми) всти́гли.
+    en: Luckily, the train arrived early, and we were in time.
     why: Each is one event with a result, so both verbs are perfective.
     also:
-      - На ща́стя, (по́тяг|по́їзд) уча́сно (прибу́в|прийшо́в|приї́хав), і (ми) не (запізни́лися|спізни́лися).
+      - На ща́стя, (по́тяг|по́їзд) <(прибу́в|прийшо́в|приї́хав) ~ (ра́но|рані́ше)>, (і|тож) (ми) (всти́гли (вча́сно)|не запізни́лися|були́ вча́сно).
     mistakes:
-      На ща́стя, по́тяг прибува́в уча́сно, і ми не запізни́лися: Прибува́в would mean that it used to arrive on time. One arrival is прибу́в.
+      На ща́стя, по́тяг прибува́в ра́но, і ми всти́гли: Прибува́в would mean that it used to arrive early. One arrival is прибу́в.
   - id: 9
     tiles: Ра́птом <оди́н пасажи́р ~ поча́в співа́ти>.
     en: Suddenly one passenger began to sing.

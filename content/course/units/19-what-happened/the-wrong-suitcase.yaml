@@ -61,11 +61,12 @@ steps:
     also:
       - (Я) вікно́ зачини́в і ліг спа́ти.
   - id: 6
-    fill: Коли́ я йшов униз, я ра́птом _почу́в_ ка́шель.
-    en: As I was going down, I suddenly heard a cough.
+    fill: Коли́ ми йшли вниз, ми ра́птом _почу́ли_ ка́шель.
+    en: As we were going down, we suddenly heard a cough.
     wrong:
-      чув: Чув is "could hear". A sudden sound needs почу́в.
-    why: Почу́в is the moment when a sound reaches you.
+      слу́хали: Слу́хали is "were listening".
+      чу́ли: Чу́ли is "could hear". A sudden sound needs почу́ли.
+    why: Почу́ли is the moment when a sound reaches you.
   - id: 7
     type: По́ки (я) (спав/спа́ла), хтось (узя́в|забра́в) мою́ зубну́ щі́тку.
     en: While I was sleeping, someone took my toothbrush.
@@ -92,11 +93,18 @@ steps:
     also:
       - (Я) ((помили́вся/помили́лася)|(зроби́в/зроби́ла) поми́лку) й ((узя́в/взяла́)|(забра́в/забра́ла)) (чужу́|чию́сь|не свою́) (су́мку|то́рбу).
   - id: 10
+    fill: Пасажи́р уста́в, _одягну́вся_ й покла́в годи́нник у кише́ню.
+    en: The passenger got up, got dressed and put his watch in his pocket.
+    wrong:
+      одягну́лася: Одягну́лася is for a woman.
+      одяга́ється: Одяга́ється is the present.
+    why: It is one of three finished steps, so it is a perfective past like the others.
+  - id: 11
     dictation: Ма́ска в кише́ні, а лі́ки в су́мці.
     en: The mask is in my pocket, and the medicine is in my bag.
     why: Кише́ня becomes кише́ні in the locative. No word for "my" is needed.
     grammar: locative
-  - id: 11
+  - id: 12
     type: Коли́ (вона́) одяга́лася, вона́ помі́тила щось ди́вне.
     en: When she was getting dressed, she noticed something strange.
     why: Одяга́лася is the background, and помі́тила is the event.

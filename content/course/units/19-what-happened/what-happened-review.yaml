@@ -6,12 +6,13 @@ steps:
   - dialogue: News for Grandma
     lines:
       - Га́нна> То́ме, ти живи́й і здоро́вий? Розповіда́й, як по́дорож! = Tom, are you alive and well? Tell me how the journey was!
-      - Том> По́тяг прибу́в пі́зно, а я випадко́во взяв чужу́ валі́зу. = The train arrived late, and I took someone else's suitcase by accident.
-      - Га́нна> Ой, Бо́же! А по́тім? = Oh, Lord! And then?
-      - Том> По́тім я проспа́в, упа́в і засну́в у теа́трі. = Then I overslept, fell over and fell asleep at the theatre.
+      - Том> Я ї́хав дві доби́, а по́тім помили́вся й узя́в чужу́ валі́зу. = I travelled for forty-eight hours, and then made a mistake and took someone else's suitcase.
+      - Га́нна> Ой, Бо́же! А да́лі? = Oh, Lord! And next?
+      - Том> Да́лі я проспа́в, упа́в і засну́в на виста́ві. = Next I overslept, fell over and fell asleep at a play.
       - "Га́нна> Усе́ я́сно: ти ма́ло їси́. Що ти сього́дні з'їв? = It's all clear: you don't eat enough. What have you eaten today?"
       - Том> По-пе́рше, борщ. По-дру́ге, ще раз борщ. Я сам приготува́в! = Firstly, borshch. Secondly, borshch again. I cooked it myself!
-      - Га́нна> Не ві́рю. Приїжджа́й на Вели́кдень, я подивлю́ся на твій результа́т. = I don't believe it. Come for Easter, and I'll take a look at your results.
+      - Га́нна> Не ві́рю. Приїжджа́й на Вели́кдень, я подивлю́ся на результа́т. = I don't believe it. Come for Easter, and I'll take a look at the result.
+      - Том> Приї́ду й наре́шті відпочи́ну. З ва́ми за́вжди ве́село! = I'll come, and have a rest at last. It's always fun with you!
   - id: 1
     meaning: Я ви́вчив тост, але́ ще не відпочи́в.
     en: I have learned the toast, but haven't had a rest yet.
@@ -52,8 +53,8 @@ steps:
       - (Я) ((ви́пив/ви́пила)|(попи́в/попи́ла)) (чай|ча́ю|тро́хи ча́ю), ((вми́вся/вми́лася)|((вмив/вми́ла)|(поми́в/поми́ла)) обли́ччя) й <одра́зу ~ (засну́в/засну́ла)>.
     grammar: sequence
   - id: 6
-    say: f> По́ки я бі́гла, мій годи́нник упа́в у сніг.
-    en: While I was running, my watch fell into the snow.
+    say: f> По́ки я бі́гла, годи́нник упа́в із кише́ні в сніг.
+    en: While I was running, my watch fell from my pocket into the snow.
     ask: What happened?
     right: Her watch fell as she ran
     wrong:
@@ -95,10 +96,11 @@ steps:
       - Мені́ цей ди́вний конце́рт не сподо́бався.
     grammar: liking
   - id: 11
-    fill: Рані́ше я ча́сто _забува́в_ про буди́льник.
-    en: I often used to forget about the alarm.
+    fill: Рані́ше я пі́зно ляга́в і ча́сто _забува́в_ про буди́льник.
+    en: I used to go to bed late and often forget about the alarm.
     wrong:
       забу́в: Забу́в is one occasion, but ча́сто makes it a habit.
+      забува́ла: Забува́ла is for a woman, but ляга́в shows a man.
     why: A habit takes the imperfective.
   - id: 12
     type: По́ки ми бі́гли, (по́тяг|по́їзд) (прибу́в|прийшо́в|приї́хав), (але́|проте́) (ми) всти́гли.

@@ -9,7 +9,7 @@ steps:
       - Окса́на> Підписа́ли до́говір на рік. Комуна́льні по́слуги окре́мо. = We signed a lease for a year. Utilities are extra.
       - Васи́ль> Хто пові́сив цю дерев'я́ну поли́цю? І чому́ в кутку́ відро́? = Who hung this wooden shelf? And why is there a bucket in the corner?
       - Том> Поли́цю — я. А відро́ — це вже тради́ція. Ми так познайо́милися із сусі́дами. = The shelf was me. And the bucket is a tradition by now. That's how we met the neighbours.
-      - Васи́ль> Тоді́ тост! Хай під цим да́хом бу́дуть мир і любо́в. Бу́дьмо! = Then a toast! May there be peace and love under this roof. Cheers!
+      - Васи́ль> Тоді́ тре́ба ви́пити! Хай під цим да́хом бу́дуть мир і любо́в. Бу́дьмо! = Then we must drink to it! May there be peace and love under this roof. Cheers!
       - Іри́на> А де ковбаса́? Я ж поста́вила тарі́лку на ту́мбочку. = But where's the sausage? I put the plate on the bedside table.
       - Том> Її́ з'їв госпо́дар. Це не про́ти пра́вил. = The master of the house has eaten it. It isn't against the rules.
   - id: 1
@@ -22,12 +22,12 @@ steps:
     why: Крім takes the genitive, шу́му.
     grammar: genitive
   - id: 2
-    listen: Ма́йстер ремонту́є розе́тки в сусі́дньому буди́нку.
-    en: The repairman is fixing the sockets in the building next door.
+    listen: Ма́йстер ремонту́є кра́ни в сусі́дньому буди́нку.
+    en: The repairman is fixing the taps in the building next door.
     wrong:
-      - Ма́йстер ремонту́є розе́тки в вла́сному буди́нку.
-      - Ма́йстер ремонту́є кра́ни в сусі́дньому буди́нку.
       - Ма́йстер ремонту́є кра́ни в вла́сному буди́нку.
+      - Ма́йстер ремонту́є розе́тки в сусі́дньому буди́нку.
+      - Ма́йстер ремонту́є розе́тки в вла́сному буди́нку.
     why: Сусі́дній is soft, so its locative is сусі́дньому.
     grammar: locative
   - id: 3
@@ -75,7 +75,7 @@ steps:
     en: Turn off the music, because the noise is disturbing the neighbours. (informal)
     why: Заважа́ти takes the dative plural, сусі́дам.
     also:
-      - (Ви́мкни|Ви́ключи) му́зику, (бо|тому́ що) (|цей) (шум|га́лас) (<заважа́є ~ сусі́дам>|турбу́є сусі́дів).
+      - Ви́мкни му́зику, (бо|тому́ що) (|цей) (шум|га́лас) (<заважа́є ~ сусі́дам>|турбу́є сусі́дів).
     mistakes:
       Ви́мкни му́зику, бо шум заважа́є сусі́дів: Заважа́ти takes the dative, so the ending is -ам.
   - id: 9
@@ -106,10 +106,6 @@ steps:
       - (Ми) (познайо́милися|зустрі́лися) (впе́рше із сусі́дами|із сусі́дами впе́рше) й запроси́ли їх на чай.
       - (Ми) <впе́рше ~ зустрі́ли сусі́дів> і запроси́ли їх на чай.
   - id: 12
-    dictation: Між ві́кнами ви́сить годи́нник.
-    en: A clock hangs between the windows.
-    why: Між takes the instrumental, here in the plural.
-  - id: 13
     tiles: Господи́ня дозво́лила орендува́ти кварти́ру на коро́ткий те́рмін.
     en: The landlady has allowed us to rent the flat for a short term.
     extra: [те́рміном, дозво́лив]
@@ -118,15 +114,15 @@ steps:
       - Господи́ня дозво́лила <орендува́ти кварти́ру ~ на коро́ткий те́рмін>.
       - Господи́ня дозво́лила орендува́ти на коро́ткий те́рмін кварти́ру.
     grammar: accusative
-  - id: 14
-    meaning: У нас де́кілька варіа́нтів, і всі зру́чні.
-    en: We have several options, and they are all convenient.
-    wrong:
-      - We have several options, and they are all strange.
-      - We have several rules, and they are all convenient.
-      - We have several rules, and they are all strange.
+  - id: 13
+    tiles: У сусі́дньому буди́нку є де́кілька варіа́нтів.
+    en: There are several options in the building next door.
+    extra: [варіа́нти, сусі́дній]
     why: Де́кілька takes the genitive plural, варіа́нтів.
-  - id: 15
+    also:
+      - Є де́кілька варіа́нтів у сусі́дньому буди́нку.
+      - Де́кілька варіа́нтів є у сусі́дньому буди́нку.
+  - id: 14
     type: (Ми) підписа́ли до́говір і (тепе́р) оренду́ємо за́тишну кварти́ру.
     en: We signed the lease, and now we rent a cosy flat.
     why: The signing is done, so it is perfective. The renting goes on.

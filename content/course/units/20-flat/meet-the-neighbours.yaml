@@ -66,32 +66,51 @@ steps:
       - (Ми) познайо́милися випадко́во із сусі́дами.
       - Із сусі́дами (ми) <познайо́милися ~ випадко́во>.
   - id: 7
+    meaning: f> Пенсіоне́рці ну́дно, і вона́ запроси́ла нас ви́пити ча́ю.
+    en: The pensioner is bored, and she has invited us for tea.
+    wrong:
+      - The pensioner is bored, and she has invited us for coffee.
+      - The pensioner is tired, and she has invited us for tea.
+      - The pensioner is tired, and she has invited us for coffee.
+    why: "The person who is bored is in the dative, where к becomes ц: пенсіоне́рці."
+    grammar: dative
+  - id: 8
     type: Пенсіоне́рка попроси́ла (нас) не ста́вити ві́дра на схо́дах.
     en: The pensioner asked us not to put buckets on the stairs. (a woman)
     why: "What should not be done at all is imperfective: не ста́вити."
     also:
       - Пенсіоне́рка <(попроси́ла|проси́ла) ~ нас> не ста́вити (ві́дра|ві́дер) на (схо́дах|схо́ди).
       - Пенсіоне́рка (попроси́ла|проси́ла), щоб ми не ста́вили (ві́дра|ві́дер) на (схо́дах|схо́ди).
-  - id: 8
+  - id: 9
     type: (Я) (почу́в/почу́ла) шум у сусі́дній кварти́рі й (проки́нувся/проки́нулася).
     en: I heard a noise in the flat next door and woke up.
     why: Сусі́дній is a soft adjective. Its feminine locative is also сусі́дній.
     also:
       - (Я) (почу́в/почу́ла) <(|яки́йсь) (шум|га́лас|звук) ~ (у сусі́дній кварти́рі|із сусі́дньої кварти́ри)> й (проки́нувся/проки́нулася).
     grammar: sequence
-  - id: 9
+  - id: 10
+    tiles: Ма́йстер ремонтува́в розе́тку у кварти́рі навпро́ти.
+    en: The repairman was fixing a socket in the flat opposite.
+    extra: [відремонтува́в, розе́тка]
+    why: "\"Was fixing\" describes the work, so the verb is imperfective."
+    also:
+      - У кварти́рі навпро́ти ма́йстер ремонтува́в розе́тку.
+      - Ма́йстер у кварти́рі навпро́ти ремонтува́в розе́тку.
+      - Ма́йстер ремонтува́в у кварти́рі навпро́ти розе́тку.
+    grammar: past-aspect
+  - id: 11
     dictation: На Різдво́ тут було́ ве́село.
     en: It was fun here at Christmas.
     why: На names the holiday on which something happened.
     grammar: past
-  - id: 10
+  - id: 12
     tiles: Над крі́слом <ви́сить ~ де́кілька карти́н>.
     en: Several pictures hang above the armchair.
     extra: [карти́ни, крі́слі]
     why: Де́кілька takes the genitive plural, and its verb is usually singular.
     also:
       - Де́кілька карти́н <ви́сить ~ над крі́слом>.
-  - id: 11
+  - id: 13
     type: (Ми) запроси́ли (дру́зів|свої́х дру́зів), (але́|проте́) (ми) не хо́чемо (вам заважа́ти|заважа́ти вам).
     en: We have invited friends, but we don't want to disturb you. (polite)
     why: Дру́зів is the accusative of people, and заважа́ти takes the dative вам.

@@ -18,8 +18,8 @@ steps:
     en: It is dark in the living room, but the sofa is comfortable.
     wrong:
       - У віта́льні те́мно, але́ дива́н чужи́й.
-      - У віта́льні ти́хо, але́ дива́н зру́чний.
-      - У віта́льні ти́хо, але́ дива́н чужи́й.
+      - У віта́льні хо́лодно, але́ дива́н зру́чний.
+      - У віта́льні хо́лодно, але́ дива́н чужи́й.
     why: Те́мно describes the place, as хо́лодно does. Зру́чний agrees with дива́н.
     grammar: adjectives
   - pattern: Many of them, or none
@@ -37,7 +37,7 @@ steps:
       - "Том> Ось га́рний: «За́тишна кварти́ра, окре́мий вхід». = Here's a nice one: \"Cosy flat, separate entrance\"."
       - Окса́на> Окре́мий, бо вона́ під буди́нком. Там те́мно й нема́є ві́кон. = Separate because it's under the building. It's dark there, and there are no windows.
       - Том> А цей? П'ять кімна́т, вели́ка віта́льня, навпро́ти теа́тру. Мрі́я! = And this one? Five rooms, a big living room, opposite the theatre. A dream!
-      - Окса́на> А ціну́ ти ^помі́тив? = And did you notice the price?
+      - Окса́на> А ці́ну ти ^помі́тив? = And did you notice the price?
       - Том> Ой. Я ду́мав, це но́мер телефо́ну. А тре́тій? = Oh. I thought that was the phone number. And the third?
       - "Окса́на> Зру́чний райо́н, але́ є умо́ва: орендува́ти мо́жна ті́льки ра́зом із кото́м. = A convenient area, but there's a condition: you can only rent it together with the cat."
       - Том> Я зго́ден! Головне́, щоб ми йому́ сподо́балися. = I agree! The main thing is that he likes us.
@@ -75,6 +75,15 @@ steps:
       - Нам ця за́тишна віта́льня сподо́балася.
     grammar: liking
   - id: 7
+    meaning: "f> Я помили́лася: це оголо́шення про виста́ви й конце́рти."
+    en: "I made a mistake: these are adverts for plays and concerts."
+    wrong:
+      - "I made a mistake: these are adverts for films and concerts."
+      - "I was joking: these are adverts for plays and concerts."
+      - "I was joking: these are adverts for films and concerts."
+    why: Оголо́шення is the same in the singular and the plain plural.
+    grammar: plurals
+  - id: 8
     type: (Ми) (оренду́ємо|винайма́ємо|зніма́ємо) кварти́ру без ме́блів навпро́ти шко́ли.
     en: We rent a flat without furniture opposite the school.
     why: "Без and навпро́ти both take the genitive: plural ме́блів, singular шко́ли."
@@ -83,25 +92,33 @@ steps:
       - Навпро́ти шко́ли (ми) (оренду́ємо|винайма́ємо|зніма́ємо) кварти́ру без ме́блів.
     mistakes:
       Ми оренду́ємо кварти́ру без ме́блі навпро́ти шко́ли: Без takes the genitive, and the genitive of ме́блі is ме́блів.
-  - id: 8
+  - id: 9
     type: Це зру́чний варіа́нт, (бо|тому́ що) (там) (є) окре́мий вхід.
     en: This is a convenient option, because there is a separate entrance.
     why: Зру́чний is both "comfortable" and "convenient".
     also:
       - (Це зру́чний варіа́нт|Цей варіа́нт зру́чний), (бо|тому́ що) (|там|тут) (є) окре́мий вхід.
     grammar: adjectives
-  - id: 9
+  - id: 10
+    tiles: (Я) втоми́вся від оголо́шень і хо́чу відпочи́ти.
+    en: I am tired of adverts and want a rest.
+    extra: [оголо́шення, втоми́лися]
+    why: Від takes the genitive, here the plural оголо́шень.
+    also:
+      - (Я) від оголо́шень втоми́вся і хо́чу відпочи́ти.
+      - Від оголо́шень я втоми́вся і хо́чу відпочи́ти.
+  - id: 11
     dictation: "Яка́ ди́вна умо́ва: без госте́й!"
     en: "What a strange condition: no guests!"
     why: Гість is one of the few nouns with -ей in the genitive plural.
-  - id: 10
+  - id: 12
     type: Умо́ви (до́брі|хоро́ші|га́рні), (але́|проте́) у віта́льні ду́же те́мно.
     en: The terms are good, but it is very dark in the living room.
     why: Те́мно needs no subject and no verb.
     also:
       - Умо́ви (до́брі|хоро́ші|га́рні), (але́|проте́) (ду́же те́мно у віта́льні|віта́льня ду́же те́мна).
     grammar: adverbs
-  - id: 11
+  - id: 13
     tiles: Ми всти́гли подиви́тися п'ять кварти́р.
     en: We had time to look at five flats.
     extra: [кварти́ри, встиг]

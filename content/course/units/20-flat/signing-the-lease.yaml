@@ -32,11 +32,11 @@ steps:
   - dialogue: The small print
     lines:
       - Господи́ня> Ось до́говір. Те́рмін оре́нди — рік. = Here is the lease. The term is one year.
-      - Том> Крім оре́нди, ми пла́тимо за комуна́льні по́слуги? = Apart from the rent, do we pay for the utilities?
-      - "Господи́ня> Так, ко́жен мі́сяць. І є пра́вило: го́стям не кури́ти, кото́ві не ві́рити. = Yes, every month. And there is a rule: guests are not to smoke, and the cat is not to be believed."
+      - Том> Чита́ти ну́дно, але́ тре́ба. Крім оре́нди, ми пла́тимо за комуна́льні по́слуги? = It's boring to read, but I must. Apart from the rent, do we pay for the utilities?
+      - "Господи́ня> Так. І є пра́вила: не кури́ти, не забува́ти зачини́ти балко́н і не ві́рити кото́ві. = Yes. And there are rules: don't smoke, don't forget to close the balcony, and don't believe the cat."
       - Окса́на> А ви ^дозво́лите нам узя́ти вла́сне лі́жко? = And will you let us bring our own bed?
       - Господи́ня> Якщо́ він дозво́лить. Жарту́ю! Підпиші́ть тут. = If he lets you. I'm joking! Sign here.
-      - Том> Я заплачу́ одра́зу. Мо́жна переї́хати в субо́ту? = I'll pay straight away. Can we move in on Saturday?
+      - Том> Я заплачу́ одра́зу, гро́ші в кише́ні. Мо́жна переї́хати в субо́ту? = I'll pay straight away, the money is in my pocket. Can we move in on Saturday?
       - Окса́на> Я скажу́ дру́зям, що в нас свя́то. = I'll tell our friends that we're having a party.
       - Том> А коли́ вони́ при́йдуть, ми дамо́ їм коро́бки! = And when they come, we'll hand them the boxes!
   - id: 3
@@ -63,6 +63,15 @@ steps:
       пра́вилам: Пра́вилам is the dative.
     why: After де́сять comes the genitive plural, where пра́вило loses its -о.
   - id: 6
+    fill: Те́рмін оре́нди _закі́нчився_ на поча́тку мі́сяця.
+    en: The term of the lease ended at the beginning of the month.
+    wrong:
+      закі́нчилася: The subject is те́рмін, which is masculine.
+      закі́нчив: Закі́нчив needs a person who finishes something.
+      закі́нчила: Закі́нчила needs a woman who finishes something.
+    why: A term ends by itself, so the verb has -ся.
+    grammar: sequence
+  - id: 7
     tiles: Яки́й те́рмін оре́нди в до́говорі?
     en: What is the term of the rental in the lease?
     extra: [яка́, оре́нда]
@@ -72,27 +81,34 @@ steps:
       - У до́говорі яки́й те́рмін оре́нди?
     grammar: genitive
     culture: renting-a-flat
-  - id: 7
-    type: (Ми) підписа́ли (до́говір|до́говір оре́нди|контра́кт|уго́ду) і заплати́ли (госпо́дарям|вла́сникам|хазяя́м) за мі́сяць.
+  - id: 8
+    type: (Ми) підписа́ли (до́говір|до́говір оре́нди|контра́кт|уго́ду) і заплати́ли (госпо́дарям|вла́сникам) за мі́сяць.
     en: We signed the lease and paid the owners for a month.
     why: The people whom you pay are in the dative plural, госпо́дарям.
     also:
       - (Ми) підписа́ли (до́говір|до́говір оре́нди|контра́кт|уго́ду) і заплати́ли <(госпо́дарям|вла́сникам) ~ за (|оди́н) мі́сяць>.
     mistakes:
       Ми підписа́ли до́говір і заплати́ли госпо́дарів за мі́сяць: You pay "to" people, so use the dative, госпо́дарям.
-  - id: 8
+  - id: 9
     type: Крім оре́нди, (тре́ба|потрі́бно) (заплати́ти|плати́ти) за комуна́льні по́слуги.
     en: Apart from the rent, it is necessary to pay for the utilities.
     why: Крім takes the genitive, оре́нди.
     also:
-      - Крім (оре́нди|оре́ндної пла́ти), (|ще) (тре́ба|потрі́бно|необхі́дно) ((заплати́ти|плати́ти) за|оплати́ти|сплати́ти|опла́чувати) (комуна́льні по́слуги|комуна́лку).
+      - Крім оре́нди, (|ще) (тре́ба|потрі́бно|необхі́дно) ((заплати́ти|плати́ти) за|оплати́ти|сплати́ти|опла́чувати) (комуна́льні по́слуги|комуна́лку).
       - (тре́ба|потрі́бно) (заплати́ти|плати́ти) за комуна́льні по́слуги, крім оре́нди.
     grammar: genitive
-  - id: 9
+  - id: 10
+    type: Госпо́дар (запізни́вся|спізни́вся), (але́|проте́) (|він) (приготува́в|підготува́в) до́говір.
+    en: The landlord was late, but he had prepared the lease.
+    why: Ukrainian has no "had done". The perfective past covers it.
+    also:
+      - (Госпо́дар|Вла́сник|Хазя́їн) (запізни́вся|спізни́вся), (але́|проте́) (він) (|вже) <(приготува́в|підготува́в) ~ (до́говір|до́говір оре́нди|контра́кт)>.
+    grammar: past-aspect
+  - id: 11
     dictation: Тут усе́ чуже́, крім рушникі́в.
     en: Everything here is someone else's, except the towels.
     why: Крім takes the genitive, here the plural рушникі́в.
-  - id: 10
+  - id: 12
     tiles: На́ша мрі́я — переї́хати у вла́сний буди́нок.
     en: Our dream is to move into a house of our own.
     extra: [вла́сному, буди́нку]
@@ -100,7 +116,7 @@ steps:
     also:
       - Переї́хати у вла́сний буди́нок — на́ша мрі́я.
     grammar: accusative
-  - id: 11
+  - id: 13
     type: Коли́ (ми) переї́хали, (ми) (подзвони́ли|зателефонува́ли) батька́м.
     en: When we had moved, we rang our parents.
     why: You ring "to" people, so батьки́ becomes батька́м.

@@ -23,7 +23,7 @@ steps:
     why: Ви́мкнув, "turned off", is stressed at the start. Увімкну́в, "turned on", is stressed at the end.
     grammar: past-aspect
   - pattern: In them and with them
-    text: The locative plural ends in **-ах** or **-ях**. The instrumental plural ends in **-ами** or **-ями**, apart from a few such as ді́тьми, людьми́ and двери́ма. Gender makes no difference.
+    text: The locative plural ends in **-ах** or **-ях**. The instrumental plural usually ends in **-ами** or **-ями**. Gender makes no difference. Exceptions include ді́тьми, людьми́ and двери́ма.
     examples:
       - Вода́ на сті́нах і на поли́цях. = There is water on the walls and on the shelves.
       - f> Ма́йстер прийшо́в із ві́драми. = The repairman came with buckets.
@@ -33,11 +33,11 @@ steps:
   - dialogue: Water everywhere
     lines:
       - Том> Алло́, це ма́йстер? У нас ра́птом злама́вся кран. Вода́ тече́ на підло́гу! = Hello, is that the repairman? Our tap has suddenly broken. Water is running onto the floor!
-      - Ма́йстер> Поста́вте відро́. Я за́раз ремонту́ю дах, бу́ду за́втра. = Put a bucket there. I'm fixing a roof just now, I'll be there tomorrow.
+      - Ма́йстер> Поста́вте відро́. Я ремонту́ю дах, але́ вже біжу́. Бу́ду за́втра. = Put a bucket there. I'm fixing a roof, but I'll come running. I'll be there tomorrow.
       - Том> За́втра? Вода́ вже у ві́драх, у ва́зах і в чашка́х! І розе́тка мо́кра. = Tomorrow? There's water in buckets, vases and cups already! And the socket is wet.
-      - Ма́йстер> Це небезпе́чно! Ви́мкніть сві́тло в усі́й кварти́рі. По́тім поверні́ть кран під ва́нною. = That's dangerous! Turn off the power in the whole flat. Then turn the tap under the bath.
+      - Ма́йстер> Це небезпе́чно! Одра́зу ви́мкніть сві́тло в усі́й кварти́рі. По́тім поверні́ть кран під ва́нною. = That's dangerous! Turn off the power in the whole flat at once. Then turn the tap under the bath.
       - Том> Не тече́! Я вам ду́же вдя́чний. Мо́жна ввімкну́ти сві́тло? = It's stopped! I'm very grateful to you. Can I turn on the light?
-      - Ма́йстер> Ні, сиді́ть зі свічка́ми. А за́втра йді́ть до сусі́дів. Із цуке́рками. = No, sit by candlelight. And tomorrow go and see the neighbours. With sweets.
+      - Ма́йстер> Ні, сиді́ть зі свічка́ми. А за́втра йдіть до сусі́дів. Із цуке́рками. = No, sit by candlelight. And tomorrow go and see the neighbours. With sweets.
   - id: 3
     fill: У _кімна́тах_ те́мно, бо ми ви́мкнули сві́тло.
     en: It is dark in the rooms, because we have turned off the light.
@@ -74,25 +74,41 @@ steps:
       - Ці́лу добу́ дах ремонтува́в ма́йстер.
     grammar: past-aspect
   - id: 7
-    type: Кран тече́, тому́ (я) (поста́вив/поста́вила) (туди́) відро́.
-    en: The tap is leaking, so I have put a bucket there.
+    say: Я встав, одягну́вся й хоті́в уми́тися, а в кра́нах нема́є води́.
+    en: I got up, got dressed and wanted to wash, but there is no water in the taps.
+    ask: What could he not do?
+    right: Wash his face
+    wrong:
+      - Get dressed
+      - Wash the dishes
+    why: Кра́нах is the locative plural, after в.
+  - id: 8
+    type: Кран тече́, (тре́ба|потрі́бно) поста́вити відро́.
+    en: The tap is leaking, it is necessary to put a bucket there.
     why: A bucket stands upright, so the verb is поста́вити.
     also:
-      - <Кран ~ (тече́|протіка́є)>, (тому́|тож|о́тже) (я) <((поста́вив/поста́вила)|(підста́вив/підста́вила)) ~ (|там|туди́)> відро́.
-      - Кран (тече́|протіка́є), (тому́|тож) (я) (поста́вив/поста́вила) відро́ (там|туди́).
+      - <Кран ~ (тече́|протіка́є)>, (тре́ба|потрі́бно|необхі́дно) (<(поста́вити|підста́вити) ~ (|там|туди́)> відро́|поста́вити відро́ (там|туди́)).
     grammar: place-prepositions
-  - id: 8
+  - id: 9
     type: (Я) (увімкну́в/увімкну́ла) сві́тло й (помі́тив/помі́тила), що сте́ля мо́кра.
     en: I turned on the light and noticed that the ceiling was wet.
     why: Ukrainian keeps what you saw in the present, so there is no word for "was".
     also:
-      - (Я) ((увімкну́в/увімкну́ла)|(включи́в/включи́ла)) сві́тло й ((помі́тив/помі́тила)|(поба́чив/поба́чила)), що сте́ля (мо́кра|воло́га|була́ (мо́кра|мо́крою)).
+      - (Я) (увімкну́в/увімкну́ла) сві́тло й ((помі́тив/помі́тила)|(поба́чив/поба́чила)), що сте́ля (мо́кра|воло́га|була́ (мо́кра|мо́крою)).
     grammar: sequence
-  - id: 9
+  - id: 10
+    tiles: На ща́стя, дерев'я́на ту́мбочка не мо́кра.
+    en: Luckily, the wooden bedside table is not wet.
+    extra: [мо́крий, дерев'я́ний]
+    why: Both adjectives agree with the feminine ту́мбочка.
+    also:
+      - Дерев'я́на ту́мбочка, на ща́стя, не мо́кра.
+    grammar: adjectives
+  - id: 11
     dictation: У нас пробле́ми з розе́тками.
     en: We have problems with the sockets.
     why: З meaning "with" takes the instrumental plural, розе́тками.
-  - id: 10
+  - id: 12
     tiles: Ви́мкни сві́тло, бо розе́тка злама́лася.
     en: Turn off the power, because the socket has broken.
     extra: [увімкни́, злама́вся]
@@ -100,7 +116,7 @@ steps:
     also:
       - <Ви́мкни ~ сві́тло>, бо <розе́тка ~ злама́лася>.
     grammar: imperative
-  - id: 11
+  - id: 13
     type: Госпо́дар заплати́в майстра́м, (бо|тому́ що) це його́ вла́сна кварти́ра.
     en: The landlord paid the repairmen, because it is his own flat.
     why: The people whom you pay are in the dative plural, майстра́м.

@@ -34,13 +34,13 @@ steps:
       - Том> А що це в кутку́, по́ряд із крі́слом? = And what's that in the corner, next to the armchair?
       - Господи́ня> Ко́шик. У ньо́му що́йно проки́нувся госпо́дар. = A basket. The master of the house has just woken up in it.
       - Том> Ви́бачте, я, мабу́ть, не почу́в. Ваш чолові́к? = Sorry, I must have misheard. Your husband?
-      - Господи́ня> Кіт! В оголо́шенні господи́ня я, але́ головни́й тут він. = The cat! In the advert I am the landlady, but he is the one in charge here.
+      - Господи́ня> Кіт! В оголо́шенні господи́ня я, але́ головни́й тут він. І ви йому́ сподо́балися. = The cat! In the advert I am the landlady, but he is in charge here. And he likes you.
   - id: 3
     fill: Над _віта́льнею_ нема́є кварти́р, ті́льки дах.
     en: There are no flats above the living room, only the roof.
     wrong:
       віта́льні: Віта́льні follows у or бі́ля.
-      віта́льня: The dictionary form cannot follow над.
+      віта́льнями: Віта́льнями is the plural.
     why: Над takes the instrumental, where -я becomes -ею.
   - id: 4
     say: Укриття́ по́ряд, між шко́лою та апте́кою.
@@ -57,7 +57,7 @@ steps:
     en: The cat ate the fish and fell asleep behind the sofa.
     wrong:
       дива́ні: Дива́ні follows на.
-      дива́на: Дива́на follows бі́ля.
+      дива́нами: Дива́нами is the plural.
     why: За means "behind" when the instrumental follows.
   - id: 6
     tiles: Пра́льна маши́на <стої́ть ~ у кутку́>.
@@ -76,23 +76,41 @@ steps:
     mistakes:
       Госпо́дар живе́ по́ряд, а над нас ті́льки дах: "To say where something is, над takes the instrumental: над на́ми."
   - id: 8
+    tiles: Господи́ня прибра́ла віта́льню й поми́ла підло́гу.
+    en: The landlady tidied the living room and washed the floor.
+    extra: [поми́в, підло́гою]
+    why: Both jobs are done, and both objects are in the accusative.
+    also:
+      - Господи́ня поми́ла підло́гу й прибра́ла віта́льню.
+    grammar: past-aspect
+  - id: 9
     fill: Між підло́гою та _сте́лею_ три ме́три.
     en: It is three metres between the floor and the ceiling.
     wrong:
       сте́лі: Сте́лі follows на or до.
       сте́ля: Both nouns after між need the instrumental.
     why: Між governs both nouns, so сте́ля becomes сте́лею.
-  - id: 9
-    type: Між (лі́жком і стіно́ю|стіно́ю і лі́жком) те́мно, (бо|тому́ що) (там) нема́є ла́мпи.
-    en: It is dark between the bed and the wall, because there is no lamp there.
+  - id: 10
+    type: Кіт спить між (лі́жком і стіно́ю|стіно́ю і лі́жком).
+    en: The cat sleeps between the bed and the wall.
     why: Both лі́жко and стіна́ go into the instrumental after між.
     also:
-      - (Те́мно між лі́жком і стіно́ю|Між лі́жком і стіно́ю те́мно), (бо|тому́ що) (там нема́є (ла́мпи|світи́льника)|нема́є ла́мпи там|ла́мпи там нема́є).
-  - id: 10
+      - <(Кіт|Кі́шка) ~ спить ~ між лі́жком і стіно́ю>.
+    mistakes:
+      Кіт спить між лі́жком і стіна́: Між governs both nouns, so стіна́ becomes стіно́ю.
+  - id: 11
+    meaning: Навпро́ти оренду́є кварти́ру акто́р. Він пі́зно ляга́є.
+    en: An actor rents the flat opposite. He goes to bed late.
+    wrong:
+      - An actor rents the flat opposite. He gets up late.
+      - An actor rents the flat below. He goes to bed late.
+      - An actor rents the flat below. He gets up late.
+    why: With no noun after it, навпро́ти means "across the way".
+  - id: 12
     dictation: f> Пе́ред буди́нком стої́ть жива́ яли́нка.
     en: There is a real Christmas tree in front of the building.
     why: Пе́ред takes the instrumental. A real tree is a "living" one.
-  - id: 11
+  - id: 13
     type: Господи́ня розповіла́ (нам) про умо́ви й (віддала́|дала́) (|нам) ключі́.
     en: The landlady told us about the terms and handed over the keys.
     why: Two finished steps, so two perfectives.

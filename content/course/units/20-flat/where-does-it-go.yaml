@@ -29,11 +29,12 @@ steps:
     lines:
       - Тара́с> Куди́ поста́вити ту́мбочку? Вона́ дерев'я́на, у ме́не вже пле́чі боля́ть! = Where shall I put the bedside table? It's wooden, my shoulders are aching already!
       - Окса́на> У куто́к. А ки́лим поклади́ пе́ред дива́ном. = In the corner. And put the rug in front of the sofa.
-      - Том> Я пові́сив поли́цю! Мо́жна ста́вити ва́зу? = I've hung the shelf! Can I put the vase up?
+      - Том> Я прибра́в коро́бки й пові́сив поли́цю! Мо́жна ста́вити ва́зу? = I've cleared away the boxes and hung the shelf! Can I put the vase up?
       - Окса́на> Вона́ ^до́бре ви́сить? Це найкра́ща ва́за бабу́сі. = Is it hanging properly? That's Grandma's best vase.
       - Тара́с> Обере́жно, кіт! Він уже́ на поли́ці! = Careful, the cat! He's on the shelf already!
       - Окса́на> Так. Поли́ця на підло́зі, кіт побі́г під лі́жко. А ва́за? = Right. The shelf is on the floor, and the cat has run under the bed. And the vase?
       - Том> У ме́не. На ща́стя, я не встиг її́ поста́вити. = I've got it. Luckily I didn't have time to put it there.
+      - Тара́с> Ве́село у вас! А коли́ почне́ться свя́то? = It's fun at your place! And when does the party start?
   - id: 3
     fill: Поста́в ко́шик під _ту́мбочку_.
     en: Put the basket under the bedside table.
@@ -69,12 +70,20 @@ steps:
       - На ту́мбочку (я) за́вжди ста́влю буди́льник.
       - (Я) буди́льник за́вжди ста́влю на ту́мбочку.
   - id: 7
+    meaning: Навпро́ти лі́жка ви́сить смішне́ фо́то з по́дорожі.
+    en: A funny photo from the trip hangs opposite the bed.
+    wrong:
+      - A funny photo from the trip hangs above the bed.
+      - A strange photo from the trip hangs opposite the bed.
+      - A strange photo from the trip hangs above the bed.
+    why: "Unlike над, навпро́ти takes the genitive: лі́жка."
+  - id: 8
     type: Дерев'я́на поли́ця ви́сить над пра́льною маши́ною.
     en: The wooden shelf hangs above the washing machine.
     why: It is already in place, so the verb is ви́сить and над takes the instrumental.
     also:
       - <Дерев'я́на (поли́ця|поли́чка) ~ ви́сить ~ над (пра́льною маши́ною|пра́льною маши́нкою|пра́лкою)>.
-  - id: 8
+  - id: 9
     type: (Я) (поста́вив/поста́вила) ва́зу на підло́гу, (бо|тому́ що) (|там|тут) нема́є поли́ць.
     en: I put the vase on the floor, because there are no shelves.
     why: The vase went somewhere, so на takes the accusative. Нема́є takes the genitive plural.
@@ -82,18 +91,26 @@ steps:
       - (Я) <(поста́вив/поста́вила) ~ ва́зу> на (підло́гу|підло́зі), (бо|тому́ що) <нема́є ~ (поли́ць|поли́чок)>.
     mistakes:
       Я покла́в ва́зу на підло́гу, бо нема́є поли́ць: Покла́сти would lay the vase on its side. To stand it up, use поста́вити.
-  - id: 9
-    dictation: Під ки́лимом була́ одна́ копі́йка.
-    en: There was one kopiyka under the rug.
-    why: This says where it was, so під takes the instrumental.
   - id: 10
+    tiles: (Він) поста́вив ту́мбочку в куто́к і ліг.
+    en: He put the bedside table in the corner and lay down.
+    extra: [покла́в, лягла́]
+    why: The table went somewhere, so в takes the accusative, куто́к.
+    also:
+      - (Він) поста́вив в куто́к ту́мбочку і ліг.
+      - Він ту́мбочку поста́вив в куто́к і ліг.
+  - id: 11
+    dictation: Під ки́лимом я випадко́во знайшо́в копі́йку.
+    en: I happened to find a kopiyka under the rug.
+    why: This says where it was, so під takes the instrumental.
+  - id: 12
     tiles: По́ряд з окре́мим вхо́дом <ви́сить ~ оголо́шення>.
     en: A notice hangs next to the separate entrance.
     extra: [пові́сить, вхід]
     why: По́ряд з takes the instrumental, and so does the adjective.
     also:
       - Оголо́шення <ви́сить ~ по́ряд з окре́мим вхо́дом>.
-  - id: 11
+  - id: 13
     type: Коли́ (ми) переї́хали, (ми) покла́ли ки́лим у (віта́льні|віта́льню).
     en: When we moved in, we laid a rug in the living room.
     why: A rug lies flat, so the verb is покла́сти. The room may be the place, у віта́льні, or the goal, у віта́льню.
