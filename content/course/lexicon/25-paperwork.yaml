@@ -123,7 +123,7 @@ hromadianyn:
   sg: громадя́нин, громадя́нина, громадя́нинові|громадя́нину, громадя́нина, громадя́нином, громадя́нинові|громадя́нині, громадя́нине
   pl: громадя́ни, громадя́н, громадя́нам, громадя́н, громадя́нами, громадя́нах, громадя́ни
   example: Том — громадя́нин Кана́ди. = Tom is a citizen of Canada.
-  note: "The plural loses -ин: громадя́ни. You will also hear громадяни́н."
+  note: "The plural loses -ин: громадя́ни. You will also hear it stressed on the last syllable."
 po-batkovi:
   uk: по ба́тькові
   pos: phrase

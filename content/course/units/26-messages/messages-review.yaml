@@ -1,0 +1,127 @@
+title: "Review: while you were out"
+situation: Oksana comes off a night shift, and Tom has all her messages.
+grammar: reported-speech
+review: true
+steps:
+  - dialogue: The messages
+    lines:
+      - Окса́на> Я забу́ла заряди́ти телефо́н. Хтось дзвони́в? = I forgot to charge my phone. Did anyone ring?
+      - Том> Ма́ма запита́ла, чи ти ба́чила її́ до́пис. А Тара́с проси́в, щоб ти йому́ передзвони́ла. = Mum asked whether you had seen her post. And Taras asked you to ring him back.
+      - Окса́на> А спеціалі́ст зі слу́жби? Він обіця́в принести́ ро́утер. = And the technician from the service? He promised to bring a router.
+      - Том> Перені́с на ра́нок. До ре́чі, бабу́ся надісла́ла голосове́. = He has moved it to the morning. By the way, Grandma has sent a voice message.
+      - Окса́на> Що їй відповісти́? Я ж не послу́хала. = What shall I answer? I haven't listened to it.
+      - Том> Вона́ хо́че дізна́тися, чи ти ї́ла. Я вже повідо́мив, що звари́в овоче́вий суп. = She wants to find out whether you have eaten. I have already let her know that I have made vegetable soup.
+  - id: 1
+    say: f> На гаря́чій лі́нії за́йнято, я передзвоню́ пізні́ше.
+    en: The helpline is engaged, I will ring back later.
+    ask: Why will she ring again?
+    right: The line is engaged
+    wrong:
+      - The line is closed
+      - The sound is poor
+    why: За́йнято says that someone else is on the line.
+    grammar: locative
+  - id: 2
+    meaning: По ра́діо повідомля́ли, що банкома́ти працю́ють цілодобо́во.
+    en: They reported on the radio that cash machines work round the clock.
+    wrong:
+      - They reported on the radio that parcel lockers work round the clock.
+      - They reported in the magazine that cash machines work round the clock.
+      - They reported in the magazine that parcel lockers work round the clock.
+    why: По ра́діо is "on the radio", and the report keeps its present tense.
+  - id: 3
+    fill: Дізна́йся, _чи_ цей журна́л ма́є електро́нний варіа́нт.
+    en: Find out if this magazine has an electronic version.
+    wrong:
+      якщо́: Якщо́ sets a condition. This "if" means "whether".
+      щоб: Щоб gives an aim or a request.
+    why: A reported yes-or-no question begins with чи.
+  - id: 4
+    listen: Інстру́кція у фа́йлі, а паро́ль на екра́ні.
+    en: The instructions are in the file, and the password is on the screen.
+    wrong:
+      - Інстру́кція у фа́йлі, а паро́ль в конве́рті.
+      - Інстру́кція у ча́ті, а паро́ль на екра́ні.
+      - Інстру́кція у ча́ті, а паро́ль в конве́рті.
+    why: Файл and екра́н both take -і in the locative.
+    grammar: locative
+  - id: 5
+    fill: Ма́ма про́сить, щоб я _переда́в_ вам варе́ння.
+    en: Mum has asked me to pass some jam on to you.
+    wrong:
+      переда́м: After щоб there is never a future form.
+      переда́ти: The infinitive is for one's own aim. Here someone else is to act.
+    why: Mum asks and I act, so щоб takes a past form.
+    grammar: shchob
+  - id: 6
+    tiles: Спеціалі́ст поя́снює, куди́ дзвони́ти, якщо́ за́йнято.
+    also:
+      - <Спеціалі́ст ~ поя́снює>, куди́ дзвони́ти, якщо́ за́йнято.
+    en: The technician explains where to ring if the line is engaged.
+    extra: [чи, зві́дки]
+    why: This "if" is a true condition, so it is якщо́.
+  - id: 7
+    type: Вимика́й ра́діо, я вже послу́хав прогно́з.
+    also:
+      - (Вимика́й|Ви́мкни) ра́діо, (я вже|вже) (послу́хав|послу́хала|прослу́хав|прослу́хала|чув|чу́ла|слу́хав|слу́хала) прогно́з (|пого́ди).
+    en: Turn off the radio, I have already listened to the forecast. (informal)
+    why: Вимика́й says "go ahead and turn it off". The plain request ви́мкни is right too.
+    grammar: command-aspect
+  - id: 8
+    meaning: f> Як громадя́нка, я ма́ю пра́во зна́ти, що перевіря́є ця слу́жба.
+    en: As a citizen, I have the right to know what this service is checking.
+    wrong:
+      - As a citizen, I have the right to know what this embassy is checking.
+      - As a citizen, I have the right to know whom this service is checking.
+      - As a citizen, I have the right to know whom this embassy is checking.
+    why: Що is "what" here, and слу́жба is a service.
+  - id: 9
+    fill: Я заванта́жив популя́рний _серіа́л_, а на́зви не пам'ята́ю.
+    en: I have downloaded a popular series, but I don't remember its title.
+    wrong:
+      серіа́лу: Серіа́лу is the genitive or dative.
+      серіа́лом: Серіа́лом is the instrumental.
+    why: A masculine thing that is the object keeps its dictionary form.
+    grammar: accusative
+  - id: 10
+    tiles: Ранко́ва розмо́ва була́ про вчора́шнє інтерв'ю́.
+    also:
+      - Ранко́ва розмо́ва про вчора́шнє інтерв'ю́ була́.
+      - Про вчора́шнє інтерв'ю́ була́ ранко́ва розмо́ва.
+    en: The morning conversation was about yesterday's interview.
+    extra: [вчора́шній, ранко́вий]
+    why: "Each adjective agrees with its noun: розмо́ва is feminine, and інтерв'ю́ is neuter."
+    grammar: adjectives
+  - id: 11
+    type: Вона́ сказа́ла, що плану́є пода́ти зая́ву в че́рвні.
+    also:
+      - Вона́ (сказа́ла|каза́ла), що (вона́) <(плану́є|збира́ється) (пода́ти|подава́ти) зая́ву ~ в че́рвні>.
+    en: She said she was planning to hand in the application in June.
+    why: She said «плану́ю», in the present, so the report has плану́є.
+    mistakes:
+      Вона́ сказа́ла, що планува́ла пода́ти зая́ву в че́рвні: "Планува́ла says that this was an earlier plan. Keep her present: плану́є."
+  - id: 12
+    say: Вай-фа́й пога́ний, не вмика́й ка́меру.
+    en: The Wi-Fi is poor, don't turn on the camera.
+    ask: What is the advice?
+    right: Leave the camera off
+    wrong:
+      - Leave the camera on
+      - Leave the sound off
+      - Leave the sound on
+    why: Не вмика́й is "don't switch on".
+    grammar: command-aspect
+  - id: 13
+    type: Я хо́чу, щоб ви терміно́во повідо́мили нам результа́т.
+    also:
+      - (Я) хо́чу, (щоб|аби́) ви <терміно́во ~ ((повідо́мили|сказа́ли) нам|нам (повідо́мили|сказа́ли)) (|про) результа́т>.
+      - (Я) хо́чу, (щоб|аби́) ви <терміно́во ~ повідо́мили (нас) про результа́т>.
+    en: I want you to let us know the result urgently. (polite)
+    why: Someone else is to act, so щоб takes a past form.
+    grammar: shchob
+  - id: 14
+    type: До ре́чі, він запита́в, де ми зустріча́ємося.
+    also:
+      - (До ре́чі|Між і́ншим), він (запита́в|спита́в|пита́в|запи́тував), де (ми) (зустріча́ємося|зустрі́немося|бу́демо зустріча́тися).
+    en: By the way, he asked where we were meeting.
+    why: He asked in the present, so the verb stays in the present.
