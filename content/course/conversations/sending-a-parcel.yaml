@@ -54,7 +54,7 @@ turns:
         - У ме́не (нема́є|нема́) по ба́тькові. (|Що писа́ти?)
       en: What do I write if I have no patronymic?
       why: По ба́тькові never changes, even after нема́є.
-      response: Каси́рка> Нічо́го не пиші́ть. А ваш рік наро́дження? = Don't write anything. And your year of birth?
+      response: Каси́рка> Нічо́го не пиші́ть. А в яко́му ро́ці ви народи́лися? = Don't write anything. And in what year were you born?
       next: year
     - say: (Я) (вже|) (все|) (запо́внив/запо́внила). Переві́рте, будь ла́ска.
       also:

@@ -4,7 +4,7 @@ situation: Oksana has left her phone with you. Her mother, Iryna, rings.
 opening: Іри́на> Алло́! Це Іри́на. А де Окса́на? = Hello! It's Iryna. Where is Oksana?
 turns:
   where:
-    - say: Вона́ сказа́ла, що (передзво́нить|перетелефону́є) (вве́чері|уве́чері).
+    - say: Вона́ сказа́ла, що (передзво́нить|перетелефону́є) уве́чері.
       also:
         - (Вона́|Окса́на) (сказа́ла|обіця́ла|каза́ла), що <(|вам) передзво́нить ~ вве́чері>.
       en: She said she would ring back in the evening.
@@ -25,7 +25,7 @@ turns:
         - (|Зу́стріч) (перенести́ чи скасува́ти|скасува́ти чи перенести́)?
       en: Do you want to move the meeting or cancel it?
       why: Between two choices, чи means "or".
-      response: Іри́на> Перенести́ на субо́ту. І ще: у ме́не не працю́є вай-фа́й. = Move it to Saturday. And another thing. My Wi-Fi is not working.
+      response: Іри́на> Перенести́ на субо́ту. До ре́чі, у ме́не не працю́є вай-фа́й. = Move it to Saturday. By the way, my Wi-Fi is not working.
       next: wifi
     - say: (Я) (запита́ю|спита́ю), чи вона́ (ві́льна|бу́де ві́льна) в субо́ту.
       also:

@@ -19,7 +19,7 @@ blocks:
       Де́в'ять, the teens, два́дцять and три́дцять change like де́сять. Со́рок becomes **сорока́** and сто becomes **ста**. You will also hear п'ятьо́х and п'ятьома́. The dative is двом, трьом, чотирьо́м, п'яти́.
   - examples:
       - Тре́ба чека́ти від двох до п'яти́ днів. = You have to wait from two to five days.
-      - f> Я була́ у трьох ба́нках. = I have been to three banks.
+      - f> Я була́ в трьох ба́нках. = I have been to three banks.
       - Він приї́хав із чотирма́ валі́зами. = He arrived with four suitcases.
       - f> У нас дво́є діте́й. = We have two children.
   - text: |

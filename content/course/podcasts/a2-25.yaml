@@ -11,10 +11,10 @@ episodes:
     lines:
       - Мико́ла> То́ме, до́брий ве́чір! Ка́жуть, що ви тепе́р фахіве́ць із докуме́нтів. = Tom, good evening! They say that you are an expert on documents now.
       - Том> Я був у двох ба́нках, у посо́льстві й у трьох че́ргах. Що у вас? = I have been to two banks, the embassy and three queues. What have you got?
-      - Мико́ла> Тре́ба запо́внити анке́ту, а я загуби́в окуля́ри. Улі́тку ми ї́демо до доньки́ в По́льщу. = I need to fill in a form, and I have lost my glasses. In the summer we are going to my daughter's in Poland.
+      - Мико́ла> Тре́ба запо́внити анке́ту, а я загуби́в окуля́ри. Улі́тку ми ї́демо до до́ньки в По́льщу. = I need to fill in a form, and I have lost my glasses. In the summer we are going to my daughter's in Poland.
       - Том> Дава́йте бланк. Ой, він по́льською! Нічо́го, я вже зна́ю всі ці пита́ння. Анке́та для вас? = Give me the form. Oh, it is in Polish! Never mind, I know all these questions by now. Is the form for you?
       - Мико́ла> Ні, свої́ докуме́нти я пода́в ще взи́мку. У ме́не все є, на́віть ко́пії. = No, I handed in my own papers back in the winter. I have everything, even copies.
-      - Том> То для кого́ ми це пи́шемо? Для ва́шої доньки́? = Then who are we writing this for? Your daughter?
+      - Том> То для кого́ ми це пи́шемо? Для ва́шої до́ньки? = Then who are we writing this for? Your daughter?
       - Мико́ла> Ні, для дру́га. Нас ї́де дво́є. Ми вже давно́ живемо́ ра́зом. = No, for a friend. There are two of us going. We have lived together for a long time.
       - Том> До́бре. Ім'я́, прі́звище, по ба́тькові? = Right. First name, surname, patronymic?
       - Мико́ла> Ім'я́ — Джон. Прі́звище пиші́ть моє́. А ба́тька ніхто́ не ба́чив. = The first name is John. For the surname put mine. And nobody ever saw his father.
@@ -31,7 +31,7 @@ episodes:
       - Том> Торі́к? Шість? До́бре, я нічо́го не пита́ю. Де він працю́є? = Last year? Six? All right, I am not asking. Where does he work?
       - Мико́ла> Ніде́. Він спить до одина́дцятої, а по́тім ди́виться у вікно́. = Nowhere. He sleeps until eleven, and then looks out of the window.
       - Том> Він ^пла́тить пода́тки? Ма́є раху́нок у ба́нку, ка́ртку, валю́ту? = Does he pay taxes? Does he have a bank account, a card, any foreign currency?
-      - Мико́ла> Ні. За все плачу́ я: і за ї́жу, і за страхува́ння. Це, між на́ми, вели́ка су́ма. = No. I pay for everything, both food and insurance. Between ourselves, it is a large amount.
+      - Мико́ла> Ні. Я сам плачу́ і за ї́жу, і за страхува́ння. Це, між на́ми, вели́ка су́ма. = No. I pay for both his food and his insurance myself. Between ourselves, it is a large amount.
       - Том> Ви спра́вжній друг. Тут ще, здає́ться, потрі́бна до́відка від лі́каря. = You are a true friend. I think they need a doctor's note here too.
       - Мико́ла> Є, офіці́йна, з двома́ печа́тками. Те́рмін ді́ї — оди́н рік. Лі́кар пи́ше, що зу́би чудо́ві, а ніс холо́дний. = I have one, official, with two stamps. It is valid for a year. The doctor writes that his teeth are excellent and his nose is cold.
       - Том> Ди́вна до́відка. А наві́що тут пита́ють про кілогра́ми? Скі́льки він ва́жить? = An odd note. And why do they ask about kilograms here? How much does he weigh?
@@ -46,4 +46,4 @@ episodes:
       - Окса́на> Нічо́го. У па́на Мико́ли, мабу́ть, є ко́пія бла́нка. = Never mind. Mykola probably has a copy of the form.
       - Мико́ла> Була́. Джон з'їв її́ вчо́ра. = I had one. John ate it yesterday.
       - Том> Тоді́ я надруку́ю нову́. І зна́єте, я його́ розумі́ю. Я теж хоті́в з'ї́сти свою́ анке́ту. = Then I will print a new one. And you know, I understand him. I wanted to eat my form too.
-      - Мико́ла> Дя́кую! Ті́льки скажі́ть: за зако́ном він ^ма́є пра́во сиді́ти бі́ля вікна́? = Thank you! Just tell me one thing. By law, does he have the right to sit by the window?
+      - Мико́ла> Дя́кую! А за зако́ном він ^ма́є пра́во сиді́ти бі́ля вікна́? = Thank you! And by law, does he have the right to sit by the window?

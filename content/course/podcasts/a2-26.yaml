@@ -23,7 +23,7 @@ episodes:
       - Том> Вона́ про́сить, щоб ви розказа́ли пізні́ше. А я по́ки подивлю́ся, де ро́утер. = She is asking you to tell her later. And meanwhile I will see where the router is.
       - Васи́ль> Я його́ вже й вимика́в, і вмика́в. Чита́в інстру́кцію, дзвони́в на гаря́чу лі́нію. = I have already switched it off and on. I have read the instructions and rung the helpline.
       - Том> І що відпові́в спеціалі́ст? = And what did the technician answer?
-      - Васи́ль> Що в них усе́ працю́є і що хтось зміни́в наш паро́ль. = That everything was working at their end, and that someone had changed our password.
+      - Васи́ль> Що в них усе́ працю́є й що хтось зміни́в наш паро́ль. = That everything was working at their end, and that someone had changed our password.
       - Том> Мо́же, це сусі́ди? Або́ Тара́с? Він позавчо́ра зніма́в тут ві́део для соціа́льних мере́ж. = Could it be the neighbours? Or Taras? He was filming a video for social media here the day before yesterday.
       - Васи́ль> Я надісла́в йому́ голосове́. Він відпові́в, що нічо́го не зна́є, і попроси́в, щоб я зроби́в йому́ пере́каз. = I sent him a voice message. He answered that he knew nothing, and asked me to transfer him some money.
       - Том> Ціка́во. Па́ні Іри́но, ви не ^зна́єте, хто це зроби́в? = Interesting. Iryna, you don't happen to know who did that?

@@ -23,7 +23,7 @@ steps:
     ask: What weighs two kilograms?
     right: The salo
     wrong:
-      - The jam
+      - The jar of jam
     why: "Ва́жить is \"weighs\". The second half leaves the verb out: а са́ло — два."
     grammar: numbers
   - id: 3
@@ -31,7 +31,7 @@ steps:
     en: The locker takes parcels of up to five kilograms.
     wrong:
       п'ять: After до the number changes too.
-      п'я́того: П'я́того is "of the fifth", as in a date.
+      п'я́тим: П'я́тим is a form of "fifth".
     why: До takes the genitive, and the genitive of п'ять is п'яти́.
   - words: [konvert, lystivka, indeks, nadsylaty, vidpravyty]
   - dialogue: At the post office
@@ -48,8 +48,8 @@ steps:
     en: Weigh the parcel and write the postcode.
     wrong:
       - Зва́жте поси́лку й напиші́ть адре́су.
-      - Відпра́вте поси́лку й напиші́ть і́ндекс.
-      - Відпра́вте поси́лку й напиші́ть адре́су.
+      - Зва́жте коро́бку й напиші́ть і́ндекс.
+      - Зва́жте коро́бку й напиші́ть адре́су.
     why: Зва́жте is "put it on the scales", and і́ндекс is the postcode.
     grammar: imperative
   - id: 5
@@ -80,8 +80,7 @@ steps:
   - id: 8
     type: Я хо́чу відпра́вити поси́лку, але́ не зна́ю і́ндексу.
     also:
-      - (Я) хо́чу (відпра́вити|надісла́ти|відісла́ти|ви́слати|посла́ти) (поси́лку|паку́нок), (але́|проте́|та) (я) не зна́ю (|пошто́вого) і́ндексу.
-      - (Я) хо́чу (відпра́вити|надісла́ти|відісла́ти|ви́слати|посла́ти) (поси́лку|паку́нок), (але́|проте́|та) (я) не зна́ю (|пошто́вий) і́ндекс.
+      - (Я) хо́чу (відпра́вити|надісла́ти|відісла́ти|ви́слати|посла́ти) поси́лку, (але́|проте́|та) (я) не зна́ю ((|пошто́вого) і́ндексу|(|пошто́вий) і́ндекс).
     en: I want to send off a parcel, but I don't know the postcode.
     why: One parcel, sent once, needs the perfective відпра́вити. After не зна́ю the genitive і́ндексу is usual.
     grammar: aspect
@@ -90,11 +89,18 @@ steps:
     en: Grandma often sends us salo and garlic.
     wrong:
       надішле́: Надішле́ is one parcel in the future.
-      надісла́ла: Надісла́ла is one parcel in the past.
     why: A habit needs the imperfective надсила́ти.
     grammar: aspect
   - id: 10
-    type: Скі́льки ва́жить поси́лка і скі́льки ко́штує доста́вка?
+    tiles: Не кладі́ть у поси́лку м'які́ я́годи.
+    also:
+      - <Не кладі́ть ~ у поси́лку ~ м'які́ я́годи>.
+    en: Don't put soft berries in the parcel.
+    extra: [поси́лці, м'яка́]
+    why: The berries would go into the parcel, so у takes the accusative.
+    grammar: command-aspect
+  - id: 11
+    type: Скі́льки ва́жить поси́лка й скі́льки ко́штує доста́вка?
     also:
       - Скі́льки <ва́жить ~ (|ця) поси́лка> (і|а) скі́льки <(ко́штує|ко́штуватиме|бу́де ко́штувати) ~ доста́вка>?
     en: How much does the parcel weigh, and how much does delivery cost?
@@ -102,12 +108,12 @@ steps:
     mistakes:
       Скі́льки зва́жить поси́лка і скі́льки ко́штує доста́вка: Зва́жити is to put something on the scales. To have a weight is ва́жити.
     grammar: questions
-  - id: 11
+  - id: 12
     dictation: Це відді́лення працю́є без пере́рви.
     en: This branch is open without a break.
     why: Відді́лення has a double л and a double н.
     grammar: genitive
-  - id: 12
+  - id: 13
     type: Доста́вка безкошто́вна, якщо́ поси́лка ва́жить до трьох кілогра́мів.
     also:
       - <Доста́вка ~ (|бу́де) (безкошто́вна|безпла́тна)>, якщо́ <поси́лка ~ ва́жить> до трьох кілогра́мів.

@@ -23,7 +23,6 @@ steps:
     en: There are two people ahead of us in the queue.
     wrong:
       два: Два cannot go with люде́й.
-      двома́: Двома́ is the instrumental, "with two".
     why: Люде́й and діте́й are counted with дво́є.
   - dialogue: Two persons and a lunch
     lines:
@@ -41,9 +40,9 @@ steps:
     ask: What dates from 1980?
     right: Their marriage certificate
     wrong:
-      - Their marriage photograph
+      - Their marriage announcement
       - Their birth certificate
-      - Their birth photograph
+      - Their birth announcement
     why: Свідо́цтво про шлюб is literally a "certificate about marriage".
     grammar: years
   - id: 4
@@ -55,13 +54,13 @@ steps:
     why: A woman is громадя́нка.
     grammar: gender
   - id: 5
-    listen: f> Заку́ски й десе́рт для двох осі́б, ось су́ма.
-    en: "Starters and dessert for two people: here is the amount."
+    listen: f> Заку́ски й десе́рт для трьох осі́б, ось зни́жка.
+    en: Starters and dessert for three people, and here is the discount.
     wrong:
-      - Заку́ски й десе́рт для двох осі́б, ось зни́жка.
       - Заку́ски й десе́рт для трьох осі́б, ось су́ма.
-      - Заку́ски й десе́рт для трьох осі́б, ось зни́жка.
-    why: "Для takes the genitive: двох осі́б."
+      - Заку́ски й десе́рт для двох осі́б, ось зни́жка.
+      - Заку́ски й десе́рт для двох осі́б, ось су́ма.
+    why: "Для takes the genitive: трьох осі́б."
   - id: 6
     tiles: За зако́ном потрі́бна до́відка з печа́ткою.
     also:
@@ -89,6 +88,14 @@ steps:
     why: За meaning "for" takes the accusative.
     grammar: accusative
   - id: 9
+    tiles: Ма́ма сімдеся́того ро́ку, а бабу́ся — п'ятдеся́того.
+    also:
+      - Ма́ма сімдеся́того, а бабу́ся — п'ятдеся́того ро́ку.
+    en: Mum was born in 1970, and Grandma in 1950.
+    extra: [ро́ці, сімдеся́тому]
+    why: In talk, a person is simply "of" the year of their birth.
+    grammar: years
+  - id: 10
     type: Нас дво́є, і ми хо́чемо зареєструва́тися.
     also:
       - Нас (|тут) (дво́є|дві), (і|) (ми) (хо́чемо|хоті́ли б) зареєструва́тися.
@@ -96,7 +103,7 @@ steps:
     why: "\"There are two of us\" is нас дво́є, with no verb."
     mistakes:
       Ми дво́є, і ми хо́чемо зареєструва́тися: "The people counted are in the genitive: нас дво́є."
-  - id: 10
+  - id: 11
     type: У них щасли́вий шлюб і дво́є діте́й.
     also:
       - (У них (|є)|Вони́ ма́ють) щасли́вий шлюб і (дво́є діте́й|дві дити́ни).
@@ -105,7 +112,7 @@ steps:
     why: Children are counted with дво́є and the genitive plural.
     mistakes:
       У них щасли́вий шлюб і два діте́й: With діте́й the number is дво́є.
-  - id: 11
+  - id: 12
     tiles: Звари́ ка́шу, а я бу́ду сма́жити млинці́.
     also:
       - <Звари́ ~ ка́шу>, а я <бу́ду ~ сма́жити ~ млинці́>.
@@ -113,7 +120,7 @@ steps:
     extra: [ка́ша, зварю́]
     why: Звари́ asks for one finished pot, while бу́ду сма́жити is an activity.
     grammar: command-aspect
-  - id: 12
+  - id: 13
     dictation: Зніми́ гро́ші й купи́ полуни́ці.
     en: Withdraw some money and buy some strawberries.
     why: Зніми́ is the ти command of зня́ти.

@@ -30,7 +30,7 @@ steps:
     say: f> Ваш сіме́йний стан?
     en: Your marital status?
     ask: What could you answer?
-    right: Я неодру́жений.
+    right: Я одру́жений.
     wrong:
       - Я програмі́ст.
       - Я кана́дець.
@@ -58,7 +58,6 @@ steps:
     en: Tom is a citizen of Canada, but lives in Kyiv.
     wrong:
       громадя́нство: Громадя́нство is the citizenship, not the person.
-      громадя́ни: Громадя́ни is the plural.
     why: The man is громадя́нин, and what he has is громадя́нство.
   - id: 6
     tiles: Напиші́ть по́вне ім'я́ та по ба́тькові.
@@ -85,16 +84,24 @@ steps:
     why: Мі́сце is neuter, so "my" is моє́. The cities keep their dictionary forms.
     grammar: possessives
   - id: 9
+    tiles: Напиші́ть на бла́нку, скі́льки ва́жить поси́лка.
+    also:
+      - <Напиші́ть ~ на бла́нку>, скі́льки <ва́жить ~ поси́лка>.
+    en: Write on the form how much the parcel weighs.
+    extra: [поси́лку, бланк]
+    why: The writing is on the form, so бланк takes the locative, бла́нку.
+    grammar: locative
+  - id: 10
     say: f> Тут зама́ло мі́сця, візьмі́ть додатко́вий бланк.
     en: There is too little room here, take an extra form.
     ask: Why is another form needed?
-    right: There is too little room
+    right: It has too little room
     wrong:
-      - There is a bad mistake
-      - The first one is old
+      - It has a serious mistake
+      - It is out of date
     why: Зама́ло мі́сця is "too little room".
     grammar: quantities
-  - id: 10
+  - id: 11
     tiles: Яке́ у вас громадя́нство?
     also:
       - У вас яке́ громадя́нство?
@@ -104,15 +111,15 @@ steps:
     extra: [яки́й, громадя́нин]
     why: Громадя́нство is neuter, so the question word is яке́.
     grammar: questions
-  - id: 11
+  - id: 12
     type: Я запо́внив анке́ту, але́ забу́в написа́ти сіме́йний стан.
     also:
-      - (Я) (запо́внив/запо́внила) (анке́ту|бланк|фо́рму), (але́|проте́|та) (забу́в/забу́ла) (написа́ти|вказа́ти|вписа́ти|зазна́чити) (|свій) сіме́йний стан.
-      - (Я) (запо́внив/запо́внила) (анке́ту|бланк|фо́рму), (але́|проте́|та) я (забу́в/забу́ла) (написа́ти|вказа́ти) (|свій) сіме́йний стан.
+      - (Я) (запо́внив/запо́внила) (анке́ту|бланк|фо́рму), але́ (я) (забу́в/забу́ла) (написа́ти|вказа́ти|вписа́ти|зазна́чити) (|свій) сіме́йний стан.
+      - Я (запо́внив/запо́внила) (анке́ту|бланк|фо́рму), (проте́|та) (забу́в/забу́ла) (написа́ти|вказа́ти) (|свій) сіме́йний стан.
     en: I filled in the form, but forgot to write my marital status.
     why: Both verbs are perfective, since each happened once and had a result.
     grammar: past-aspect
-  - id: 12
+  - id: 13
     type: Ува́жно прочита́йте анке́ту, а по́тім запо́вніть її́.
     also:
       - (|Споча́тку) <ува́жно ~ прочита́йте> (анке́ту|фо́рму), (а|і|) (по́тім|тоді́) <запо́вніть ~ (її́)>.

@@ -22,7 +22,7 @@ steps:
     en: You can open an account in two currencies.
     wrong:
       двома́: Двома́ is the instrumental, "with two".
-      дві: After у for a place, the number changes with its noun.
+      двом: Двом is the dative, "to two".
     why: Валю́тах is locative, and the locative of дві is двох.
   - words: [posluha, suma, perekaz, podatok, porakhuvaty]
   - dialogue: A secret number
@@ -40,8 +40,8 @@ steps:
     ask: What is free?
     right: The transfer
     wrong:
-      - The service
-      - The delivery
+      - The extra service
+      - The card
     why: Пере́каз is a transfer. It is the service, по́слуга, that you can turn down.
     grammar: genitive
   - id: 4
@@ -86,13 +86,22 @@ steps:
     why: Нема́є takes the genitive, so банкома́т becomes банкома́та.
     grammar: genitive
   - id: 9
+    fill: Цей банк працю́є з _дев'яно́стого_ ро́ку.
+    en: This bank has been open since 1990.
+    wrong:
+      дев'яно́стому: Дев'яно́стому goes with у … ро́ці.
+      дев'ятна́дцятого: That is "of the year 19".
+      дев'ятна́дцятому: That is "in the year 19".
+    why: З meaning "since" takes the genitive.
+    grammar: years
+  - id: 10
     fill: Із _чотирьо́х_ банкома́тів працю́є ті́льки оди́н.
     en: Of the four cash machines, only one is working.
     wrong:
       чотирма́: Чотирма́ is the instrumental, "with four".
       чоти́ри: After із the number changes too.
     why: Із meaning "out of" takes the genitive, so чоти́ри becomes чотирьо́х.
-  - id: 10
+  - id: 11
     tiles: Валю́ту шви́дше обміня́ти у відді́ленні.
     also:
       - <Валю́ту ~ шви́дше ~ обміня́ти ~ у відді́ленні>.
@@ -100,14 +109,14 @@ steps:
     extra: [валю́та, відді́лення]
     why: The currency is the object of обміня́ти, so it is валю́ту.
     grammar: comparative
-  - id: 11
+  - id: 12
     type: Це вели́ка су́ма, тому́ я зроблю́ пере́каз.
     also:
       - (Це (вели́ка|значна́) су́ма|Су́ма вели́ка), (тому́|тож|о́тже|так що|і тому́) (я) (зроблю́|здійсню́) (|грошови́й) пере́каз.
     en: It is a large amount, so I will make a transfer.
     why: A transfer is "made", with зроби́ти.
     grammar: linking
-  - id: 12
+  - id: 13
     type: Я користу́юся двома́ картка́ми, бо це зру́чно.
     also:
       - (Я) (користу́юся двома́ (картка́ми|ка́ртами)|використо́вую дві (ка́ртки|ка́рти)), (бо|тому́ що|а́дже|оскі́льки) (це|так) зру́чно.

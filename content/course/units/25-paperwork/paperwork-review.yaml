@@ -11,6 +11,7 @@ steps:
       - "Том> А тепе́р усе́ в телефо́ні: пере́кази, пода́тки, страхува́ння. = And now it is all on the phone: transfers, taxes, insurance."
       - Мико́ла> А печа́тка? Без печа́тки це не офіці́йний докуме́нт. = And the stamp? Without a stamp it is not an official document.
       - Том> Тому́ я все надрукува́в. Мої́ ко́пії ва́жать два кілогра́ми. = That is why I printed everything. My copies weigh two kilograms.
+      - Мико́ла> Пра́вильно. Столі́ття нове́, а папі́р є папі́р. = Quite right. It is a new century, but paper is paper.
   - id: 1
     say: f> Те́рмін ді́ї ка́ртки закі́нчився, і банкома́т її́ забра́в.
     en: The card has expired, and the cash machine has kept it.
@@ -22,13 +23,11 @@ steps:
     why: Те́рмін ді́ї закі́нчився is "its term of action has ended".
     grammar: past-aspect
   - id: 2
-    meaning: Це свідо́цтво сороко́вого ро́ку, а те — шістдеся́того.
-    en: This certificate is from 1940, and that one from 1960.
+    fill: Це свідо́цтво _сороко́вого_ ро́ку, а те — двохти́сячного.
+    en: This certificate is from 1940, and that one from 2000.
     wrong:
-      - This certificate is from 1940, and that one from 1970.
-      - This certificate is from 1950, and that one from 1960.
-      - This certificate is from 1950, and that one from 1970.
-    why: Сороко́вого is from со́рок, and шістдеся́того from шістдеся́т.
+      сороко́вому: Сороко́вому goes with у … ро́ці.
+    why: "\"From\" a year is the genitive, -ого ро́ку."
     grammar: years
   - id: 3
     fill: За зако́ном ко́жна _осо́ба_ ма́є пра́во на відпу́стку.

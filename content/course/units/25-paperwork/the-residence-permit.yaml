@@ -87,13 +87,21 @@ steps:
     why: A copy "of" something takes the genitive, and the note that you bring is accusative.
     grammar: genitive
   - id: 9
+    tiles: Ува́жно переві́рте громадя́нство в анке́ті.
+    also:
+      - <Ува́жно ~ переві́рте ~ громадя́нство ~ в анке́ті>.
+    en: Check the citizenship on the form carefully.
+    extra: [анке́ту, громадя́нин]
+    why: Громадя́нство is the object, and looks like its dictionary form.
+    grammar: command-aspect
+  - id: 10
     fill: Без _трьох_ ко́пій і страхува́ння по́свідку не даду́ть.
     en: Without three copies and insurance they will not give you a permit.
     wrong:
       трьома́: Трьома́ is the instrumental, "with three".
-      три: After без the number changes too.
+      трьом: Трьом is the dative, "to three".
     why: Без takes the genitive, so три becomes трьох.
-  - id: 10
+  - id: 11
     tiles: Не кладі́ть по́свідку в тонки́й конве́рт.
     also:
       - <Не кладі́ть ~ по́свідку ~ в тонки́й конве́рт>.
@@ -101,7 +109,7 @@ steps:
     extra: [по́свідка, конве́рті]
     why: "\"Don't\" takes the imperfective кла́сти."
     grammar: command-aspect
-  - id: 11
+  - id: 12
     type: Я отри́маю по́свідку про́тягом двох ти́жнів.
     also:
       - (Я) <(отри́маю|оде́ржу) ~ по́свідку (|на прожива́ння)> (про́тягом|упродо́вж) двох ти́жнів.
@@ -111,10 +119,10 @@ steps:
     why: After про́тягом both the number and its noun are genitive.
     mistakes:
       Я отри́маю по́свідку про́тягом два ти́жні: "Про́тягом takes the genitive: двох ти́жнів."
-  - id: 12
+  - id: 13
     type: Я був у посо́льстві, але́ там нема́є бла́нків.
     also:
-      - (Я) (був|була́) у посо́льстві, (але́|проте́|та) <там ~ (нема́є|нема́) ~ (бла́нків|анке́т|форм)>.
+      - (Я) (був|була́) у посо́льстві, (але́|проте́) (там (нема́є|нема́) (бла́нків|анке́т|форм)|(бла́нків|анке́т|форм) там (нема́є|нема́)|там (бла́нків|анке́т) нема́є).
     en: I was at the embassy, but there are no forms there.
     why: Нема́є takes the genitive, here the plural бла́нків.
     grammar: plural-cases

@@ -8,3 +8,4 @@ lessons:
   - opening-an-account
   - the-residence-permit
   - applying-to-marry
+  - paperwork-review

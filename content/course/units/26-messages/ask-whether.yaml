@@ -21,7 +21,7 @@ steps:
     en: Ask if the transfer can be cancelled.
     wrong:
       якщо́: Якщо́ sets a condition. This "if" means "whether".
-      що: Що reports a statement, not a question.
+      щоб: Щоб gives an aim, not a question.
     why: Where "if" could be "whether", it is чи.
   - words: [planuvaty, zustrichatysia, rankovyi, vechirnii, do-rechi]
   - dialogue: Moving the meeting
@@ -58,7 +58,7 @@ steps:
     en: The secretary asked whether I had insurance.
     wrong:
       мав: Мав would ask about some earlier time.
-      ма́єте: Ма́єте is his own word to me. The report changes the person.
+      ма́є: Ма́є goes with він or вона́.
     why: He asked in the present, so the report keeps the present.
   - id: 6
     tiles: До ре́чі, я плану́ю зміни́ти мі́сце прожива́ння.
@@ -79,7 +79,7 @@ steps:
     mistakes:
       Запита́й, якщо́ мо́жна перенести́ дзвіно́к на за́втра: Якщо́ sets a condition. A reported question needs чи.
   - id: 8
-    meaning: Вона́ запита́ла, чи я громадя́нин Кана́ди і чи ма́ю по́свідку.
+    meaning: Вона́ запита́ла, чи я громадя́нин Кана́ди й чи ма́ю по́свідку.
     en: She asked whether I was a Canadian citizen and had a residence permit.
     wrong:
       - She asked whether I was a Canadian citizen and had a certificate.
@@ -87,26 +87,34 @@ steps:
       - She answered that I was a Canadian citizen and had a certificate.
     why: Each reported question has its own чи.
   - id: 9
+    tiles: Дізна́йся, чи громадя́нин Кана́ди ма́є пра́во на по́свідку.
+    also:
+      - Дізна́йся, чи ма́є (громадя́нин Кана́ди пра́во|пра́во громадя́нин Кана́ди) на по́свідку.
+      - Дізна́йся, чи ма́є пра́во на по́свідку громадя́нин Кана́ди.
+    en: Find out whether a Canadian citizen has the right to a residence permit.
+    extra: [якщо́, по́свідка]
+    why: Чи reports the question, and a right is на something.
+  - id: 10
     fill: Переда́й, що ми _зустріча́ємося_ щора́нку.
     en: Tell them that we meet every morning.
     wrong:
       зустрі́немося: Зустрі́немося is one meeting in the future.
       зустрі́лися: Зустрі́лися is one meeting in the past.
     why: A regular meeting needs the imperfective.
-  - id: 10
+  - id: 11
     tiles: Запита́й, чи со́ус го́стрий.
     also:
       - Запита́й, чи го́стрий со́ус.
     en: Ask whether the sauce is hot.
     extra: [якщо́, го́стра]
     why: The question «Со́ус го́стрий?» is reported with чи.
-  - id: 11
+  - id: 12
     type: Я хо́чу дізна́тися, чи тре́ба зареєструва́тися.
     also:
       - (Я) хо́чу (дізна́тися|дові́датися|з'ясува́ти|зна́ти), чи (|мені́) (тре́ба|потрі́бно|необхі́дно) (зареєструва́тися|реєструва́тися).
     en: I want to find out whether it is necessary to register.
     why: The question «Тре́ба?» is reported with чи.
-  - id: 12
+  - id: 13
     type: Він повідо́мив, що скасува́в вечі́рню зу́стріч.
     also:
       - Він (повідо́мив (|нам|нас)|нам повідо́мив|дав нам зна́ти|сказа́в нам|сповісти́в нас), що (він) (скасува́в|відміни́в) вечі́рню зу́стріч.

@@ -8,8 +8,8 @@ steps:
     en: Our service's helpline is open round the clock.
     wrong:
       - Our service's helpline is open every morning.
-      - Our service's chat is open round the clock.
-      - Our service's chat is open every morning.
+      - Our service's online chat is open round the clock.
+      - Our service's online chat is open every morning.
     why: Цілодобо́во is from ці́ла доба́, a whole day and night.
     grammar: time
   - words: [instruktsiia, vmykaty, vymykaty, poiasniuvaty, pereviriaty]
@@ -29,9 +29,9 @@ steps:
     lines:
       - Спеціалі́ст> Гаря́ча лі́нія, слу́хаю. Дя́куємо за дзвіно́к. = Helpline, how can I help? Thank you for your call.
       - Том> У нас нема́є вай-фа́ю. Я програмі́ст, не тре́ба поя́снювати інстру́кцію. = We have no Wi-Fi. I am a programmer, there is no need to explain the instructions.
-      - Спеціалі́ст> Тоді́ ви зна́єте, що ро́утер і́ноді тре́ба вимика́ти й вмика́ти. = Then you know that a router sometimes needs switching off and on.
-      - Том> Я вже годи́ну все перевіря́ю! Позавчо́ра він працюва́в. = I have been checking everything for an hour! The day before yesterday it worked.
-      - Спеціалі́ст> На́ша слу́жба його́ не ба́чить. Подиві́ться, що у вас у розе́тці. = Our service cannot see it. Have a look at what is in your socket.
+      - Спеціалі́ст> Тоді́ ви зна́єте, що ро́утер і́ноді тре́ба вимика́ти, а по́тім зно́ву вмика́ти. = Then you know that a router sometimes needs switching off and then on again.
+      - Том> Я вже годи́ну все перевіря́ю! Позавчо́ра він працюва́в. Мо́же, він із мину́лого столі́ття? = I have been checking everything for an hour! The day before yesterday it worked. Perhaps it is from the last century?
+      - Спеціалі́ст> Ні, ви отри́мали його́ торі́к. Але́ на́ша слу́жба його́ не ба́чить. Подиві́ться, що у вас у розе́тці. = No, you got it last year. But our service cannot see it. Have a look at what is in your socket.
       - Том> Секу́нду… Там пра́ска. Учо́ра я сам її́ ввімкну́в. = One second… It's the iron. I plugged it in myself yesterday.
       - Спеціалі́ст> Нічо́го. Програмі́сти дзво́нять нам цілодобо́во. = Never mind. Programmers ring us round the clock.
   - id: 3
@@ -46,12 +46,12 @@ steps:
     why: Вимика́йте, with ви-, is "switch off". Вмика́йте would be "switch on".
     grammar: command-aspect
   - id: 4
-    listen: Інстру́кція поя́снює, як вмика́ти звук.
-    en: The instructions explain how to turn on the sound.
+    listen: Інстру́кція поя́снює, де вмика́ти екра́н.
+    en: The instructions explain where to turn on the screen.
     wrong:
-      - Інстру́кція поя́снює, як вмика́ти екра́н.
-      - Інстру́кція поя́снює, як вимика́ти звук.
-      - Інстру́кція поя́снює, як вимика́ти екра́н.
+      - Інстру́кція поя́снює, де вмика́ти звук.
+      - Інстру́кція поя́снює, де вимика́ти екра́н.
+      - Інстру́кція поя́снює, де вимика́ти звук.
     why: "Вмика́ти is on and вимика́ти is off: only one vowel differs."
   - id: 5
     fill: Поясні́ть, _куди́_ надсила́ти електро́нну зая́ву.
@@ -85,6 +85,16 @@ steps:
     why: You ring на a line or a number, with the accusative.
     grammar: accusative
   - id: 9
+    tiles: Я не мо́жу заванта́жити файл без вай-фа́ю.
+    also:
+      - <(Я) не мо́жу ~ заванта́жити файл ~ без вай-фа́ю>.
+      - Файл (я) <не мо́жу заванта́жити ~ без вай-фа́ю>.
+      - Я без вай-фа́ю не мо́жу заванта́жити файл.
+    en: I cannot download the file without Wi-Fi.
+    extra: [вай-фа́й, заванта́жу]
+    why: Без takes the genitive, so вай-фа́й becomes вай-фа́ю.
+    grammar: genitive
+  - id: 10
     fill: Уночі́ я за́вжди _вимика́ю_ звук у ча́ті.
     en: At night I always turn off the sound in the chat.
     wrong:
@@ -93,22 +103,22 @@ steps:
       ввімкну́: Ввімкну́ is "I will turn on".
     why: A habit needs the imperfective, and "off" is ви-.
     grammar: aspect
-  - id: 10
-    meaning: f> Я поя́снюю та́тові, як вмика́ти духо́вку й плиту́.
+  - id: 11
+    meaning: f> Я поя́снюю та́тові, як тре́ба вмика́ти духо́вку й плиту́.
     en: I am explaining to Dad how to turn on the oven and the cooker.
     wrong:
       - I am explaining to Dad how to turn off the oven and the cooker.
       - I am asking Dad how to turn on the oven and the cooker.
       - I am asking Dad how to turn off the oven and the cooker.
     why: Поя́снюю is "I am explaining", and вмика́ти is to turn on.
-  - id: 11
-    type: Інстру́кція не поя́снює, як вмика́ти ро́утер.
-    also:
-      - (Інстру́кція не поя́снює|Інстру́кції не поя́снюють|В інстру́кції не (поя́снено|поя́снюється|напи́сано|ска́зано)), як (вмика́ти|увімкну́ти|ввімкну́ти) (ро́утер|маршрутиза́тор).
-    en: The instructions do not explain how to switch on the router.
-    why: "One set of instructions is singular: інстру́кція."
   - id: 12
-    type: Він запита́в, зві́дки я дзвоню́ і де я живу́.
+    type: Інстру́кція не поя́снює, коли́ вмика́ти ро́утер.
+    also:
+      - (Інстру́кція не поя́снює|Інстру́кції не поя́снюють|В інстру́кції не (поя́снено|поя́снюється|напи́сано|ска́зано)), коли́ (|тре́ба|потрі́бно) (вмика́ти|увімкну́ти) (ро́утер|маршрутиза́тор).
+    en: The instructions do not explain when to switch on the router.
+    why: "One set of instructions is singular: інстру́кція."
+  - id: 13
+    type: Він запита́в, зві́дки я дзвоню́ й де я живу́.
     also:
       - Він (запита́в|спита́в|пита́в|запи́тував) (|мене́|у ме́не), зві́дки я (дзвоню́|телефону́ю) і де (я) (живу́|ме́шкаю).
     en: He asked where I was ringing from and where I lived.

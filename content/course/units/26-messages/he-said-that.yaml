@@ -13,8 +13,8 @@ steps:
     en: Tell Tom that the parcel is already in the locker.
     wrong:
       - Tell Tom that the parcel is already at the branch.
-      - Show Tom that the parcel is already in the locker.
-      - Show Tom that the parcel is already at the branch.
+      - Remind Tom that the parcel is already in the locker.
+      - Remind Tom that the parcel is already at the branch.
     why: Переда́й is "pass it on", and the person is in the dative.
   - id: 2
     fill: Том сказа́в, що за́втра _пода́сть_ зая́ву.
@@ -28,9 +28,9 @@ steps:
     lines:
       - Том> Дзвони́ла твоя́ ма́ма. Сказа́ла, що в те́бе весь час за́йнято. = Your mum rang. She said your line was engaged all the time.
       - Окса́на> Щось терміно́во? Розкажи́! = Anything urgent? Tell me!
-      - Том> Вона́ запита́ла про свідо́цтво. Я відпові́в, що воно́ бу́де в се́рпні. = She asked about the certificate. I answered that it would come in August.
+      - Том> Вона́ запита́ла, коли́ бу́де свідо́цтво про шлюб. Я відпові́в, що воно́ бу́де в се́рпні. = She asked when the marriage certificate would be ready. I answered that it would come in August.
       - Окса́на> І все? Розмо́ва трива́ла годи́ну! = Is that all? The conversation lasted an hour!
-      - Том> Ще повідо́мила, що на база́рі деше́ва полуни́ця і що вона́ ва́рить варе́ння. = She also let me know that strawberries were cheap at the market and that she was making jam.
+      - Том> Ще повідо́мила, що на база́рі ки́сла полуни́ця й що та́то ва́жить забага́то. = She also let me know that the strawberries at the market were sour, and that your dad weighed too much.
       - Окса́на> А мені́ що переда́ти? = And what is the message for me?
       - Том> Нічо́го. Вона́ обіця́ла передзвони́ти й розказа́ти все сама́. = Nothing. She promised to ring back and tell you everything herself.
   - id: 3
@@ -44,12 +44,12 @@ steps:
       - The permit is lost
     why: Повідо́мило is "informed", and до́відка is an official note.
   - id: 4
-    listen: Я запита́в про пода́ток, але́ він не відпові́в.
-    en: I asked about the tax, but he did not answer.
+    listen: Я запита́в про пода́ток, але́ ніхто́ не відпові́в.
+    en: I asked about the tax, but nobody answered.
     wrong:
-      - Я запита́в про пода́ток, але́ ніхто́ не відпові́в.
-      - Я запита́ю про пода́ток, але́ він не відпові́в.
-      - Я запита́ю про пода́ток, але́ ніхто́ не відпові́в.
+      - Я запита́в про пода́ток, але́ він не відпові́в.
+      - Я запита́в про валю́ту, але́ ніхто́ не відпові́в.
+      - Я запита́в про валю́ту, але́ він не відпові́в.
     why: Запита́в and відпові́в are both perfective and past.
     grammar: past-aspect
   - id: 5
@@ -69,12 +69,11 @@ steps:
     extra: [я, печа́тку]
     why: The message follows що, just as you would say it yourself.
   - id: 7
-    meaning: Розкажи́ про розмо́ву в посо́льстві.
+    tiles: Розкажи́ про розмо́ву в посо́льстві.
+    also:
+      - Про розмо́ву в посо́льстві розкажи́.
     en: Tell me about the conversation at the embassy.
-    wrong:
-      - Tell me about the application at the embassy.
-      - Ask me about the conversation at the embassy.
-      - Ask me about the application at the embassy.
+    extra: [розмо́ва, посо́льства]
     why: Розкажи́ asks for the whole story, and розмо́ва is a conversation.
     grammar: command-aspect
   - id: 8
@@ -86,13 +85,20 @@ steps:
     mistakes:
       Він сказа́в, що передзвони́в про́тягом годи́ни: "Передзвони́в says that he had already rung. Keep his future: передзво́нить."
   - id: 9
+    tiles: Він повідо́мив, що те́рмін ді́ї страхува́ння закі́нчився.
+    also:
+      - Він повідо́мив, що <те́рмін ді́ї страхува́ння ~ закі́нчився>.
+    en: He let us know that the insurance had expired.
+    extra: [закі́нчилося, щоб]
+    why: It had already run out when he spoke, so his past tense stays.
+  - id: 10
     type: Я дзвони́в у відді́лення, але́ там було́ за́йнято.
     also:
       - (Я) (дзвони́в|дзвони́ла|подзвони́в|подзвони́ла|телефонува́в|телефонува́ла|зателефонува́в|зателефонува́ла) (у|до) відді́лення, але́ (|там) (було́ за́йнято|лі́нія була́ за́йнята|за́йнято).
     en: I rang the branch, but the line was engaged.
     why: За́йнято never changes, and було́ puts it in the past.
     grammar: past
-  - id: 10
+  - id: 11
     meaning: f> Бабу́ся відповіла́, що в ті́сто тре́ба дода́ти мак.
     en: Grandma answered that you need to add poppy seeds to the dough.
     wrong:
@@ -100,11 +106,11 @@ steps:
       - Grandma promised that you need to add poppy seeds to the dough.
       - Grandma promised that you need to add nuts to the dough.
     why: Відповіла́ is the вона́ form of відповісти́ in the past.
-  - id: 11
+  - id: 12
     dictation: Обіця́ю, що відпові́м сього́дні.
     en: I promise that I will answer today.
     why: Відпові́м is the irregular я form of відповісти́.
-  - id: 12
+  - id: 13
     type: Вона́ обіця́ла, що відпра́вить ко́пію за́втра.
     also:
       - Вона́ (обіця́ла|пообіця́ла), що (вона́) <(відпра́вить|надішле́|ви́шле|відішле́) ~ ко́пію ~ за́втра>.

@@ -12,22 +12,21 @@ steps:
       - Окса́на> Що їй відповісти́? Я ж не послу́хала. = What shall I answer? I haven't listened to it.
       - Том> Вона́ хо́че дізна́тися, чи ти ї́ла. Я вже повідо́мив, що звари́в овоче́вий суп. = She wants to find out whether you have eaten. I have already let her know that I have made vegetable soup.
   - id: 1
-    say: f> На гаря́чій лі́нії за́йнято, я передзвоню́ пізні́ше.
-    en: The helpline is engaged, I will ring back later.
-    ask: Why will she ring again?
-    right: The line is engaged
-    wrong:
-      - The line is closed
-      - The sound is poor
+    tiles: На гаря́чій лі́нії за́йнято, а чат працю́є цілодобо́во.
+    also:
+      - <На гаря́чій лі́нії ~ за́йнято>, а чат <працю́є ~ цілодобо́во>.
+      - Чат працю́є цілодобо́во, а на гаря́чій лі́нії за́йнято.
+    en: The helpline is engaged, but the chat is open round the clock.
+    extra: [гаря́ча, лі́нію]
     why: За́йнято says that someone else is on the line.
     grammar: locative
   - id: 2
-    meaning: По ра́діо повідомля́ли, що банкома́ти працю́ють цілодобо́во.
-    en: They reported on the radio that cash machines work round the clock.
+    meaning: По ра́діо повідомля́ли, що валю́ту мо́жна зня́ти цілодобо́во.
+    en: They reported on the radio that currency can be withdrawn round the clock.
     wrong:
-      - They reported on the radio that parcel lockers work round the clock.
-      - They reported in the magazine that cash machines work round the clock.
-      - They reported in the magazine that parcel lockers work round the clock.
+      - They reported on the radio that currency can be transferred round the clock.
+      - They reported in the magazine that currency can be withdrawn round the clock.
+      - They reported in the magazine that currency can be transferred round the clock.
     why: По ра́діо is "on the radio", and the report keeps its present tense.
   - id: 3
     fill: Дізна́йся, _чи_ цей журна́л ма́є електро́нний варіа́нт.
@@ -37,13 +36,12 @@ steps:
       щоб: Щоб gives an aim or a request.
     why: A reported yes-or-no question begins with чи.
   - id: 4
-    listen: Інстру́кція у фа́йлі, а паро́ль на екра́ні.
-    en: The instructions are in the file, and the password is on the screen.
-    wrong:
-      - Інстру́кція у фа́йлі, а паро́ль в конве́рті.
-      - Інстру́кція у ча́ті, а паро́ль на екра́ні.
-      - Інстру́кція у ча́ті, а паро́ль в конве́рті.
-    why: Файл and екра́н both take -і in the locative.
+    tiles: Інстру́кція до ро́утера є в електро́нному листі́.
+    also:
+      - <Інстру́кція до ро́утера ~ є ~ в електро́нному листі́>.
+    en: The instructions for the router are in the email.
+    extra: [ро́утер, електро́нний]
+    why: Instructions are до a thing, with the genitive.
     grammar: locative
   - id: 5
     fill: Ма́ма про́сить, щоб я _переда́в_ вам варе́ння.
@@ -68,12 +66,12 @@ steps:
     why: Вимика́й says "go ahead and turn it off". The plain request ви́мкни is right too.
     grammar: command-aspect
   - id: 8
-    meaning: f> Як громадя́нка, я ма́ю пра́во зна́ти, що перевіря́є ця слу́жба.
-    en: As a citizen, I have the right to know what this service is checking.
+    meaning: f> Я громадя́нка й ма́ю пра́во зна́ти, що перевіря́є ця слу́жба.
+    en: I am a citizen, and have the right to know what this service is checking.
     wrong:
-      - As a citizen, I have the right to know what this embassy is checking.
-      - As a citizen, I have the right to know whom this service is checking.
-      - As a citizen, I have the right to know whom this embassy is checking.
+      - I am a citizen, and have the right to know what this embassy is checking.
+      - I am a citizen, and have the right to know whom this service is checking.
+      - I am a citizen, and have the right to know whom this embassy is checking.
     why: Що is "what" here, and слу́жба is a service.
   - id: 9
     fill: Я заванта́жив популя́рний _серіа́л_, а на́зви не пам'ята́ю.
@@ -84,14 +82,14 @@ steps:
     why: A masculine thing that is the object keeps its dictionary form.
     grammar: accusative
   - id: 10
-    tiles: Ранко́ва розмо́ва була́ про вчора́шнє інтерв'ю́.
-    also:
-      - Ранко́ва розмо́ва про вчора́шнє інтерв'ю́ була́.
-      - Про вчора́шнє інтерв'ю́ була́ ранко́ва розмо́ва.
-    en: The morning conversation was about yesterday's interview.
-    extra: [вчора́шній, ранко́вий]
-    why: "Each adjective agrees with its noun: розмо́ва is feminine, and інтерв'ю́ is neuter."
-    grammar: adjectives
+    listen: f> Вона́ сказа́ла, що я забра́ла поси́лку з поштома́та.
+    en: She said that I had collected the parcel from the locker.
+    wrong:
+      - Вона́ сказа́ла, що я забра́ла поси́лку з відді́лення.
+      - Вона́ сказа́ла, щоб я забра́ла поси́лку з поштома́та.
+      - Вона́ сказа́ла, щоб я забра́ла поси́лку з відді́лення.
+    why: Що reports a fact. With щоб, she would be telling me to collect it.
+    grammar: shchob
   - id: 11
     type: Вона́ сказа́ла, що плану́є пода́ти зая́ву в че́рвні.
     also:
@@ -107,8 +105,8 @@ steps:
     right: Leave the camera off
     wrong:
       - Leave the camera on
-      - Leave the sound off
-      - Leave the sound on
+      - Leave the microphone off
+      - Leave the microphone on
     why: Не вмика́й is "don't switch on".
     grammar: command-aspect
   - id: 13

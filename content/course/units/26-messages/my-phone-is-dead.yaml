@@ -30,16 +30,16 @@ steps:
       - Том> Тре́ба заванта́жити застосу́нок. Яки́й у вас паро́ль від вай-фа́ю? = You need to download an app. What is your Wi-Fi password?
       - Петро́> Рік на́шого весі́лля. Я сам ви́брав, щоб не забу́ти. = The year of our wedding. I chose it myself, so as not to forget.
       - Том> Чудо́во. То яки́й це рік? = Wonderful. So what year is that?
-      - Петро́> Сімдеся́тий? Ні… Шістдеся́тий? Не кажи́ Га́нні, що я забу́в. = 1970? No… 1960? Don't tell Hanna that I have forgotten.
+      - Петро́> Вісімдеся́тий? Сімдеся́тий? Шістдеся́тий? Не кажи́ Га́нні, що я забу́в. = 1980? 1970? 1960? Don't tell Hanna that I have forgotten.
       - Га́нна> Пе́тре, ти мені́ випадко́во подзвони́в. І ка́мера працю́є, і звук! = Petro, you have rung me by accident. The camera is working, and so is the sound!
   - id: 3
     say: f> Заванта́жте файл, запо́вніть анке́ту й нати́сніть «Відпра́вити».
     en: Download the file, fill in the form and press "Send".
     ask: What comes first?
-    right: Downloading the file
+    right: The download
     wrong:
       - Filling in the form
-      - Pressing "Send"
+      - The "Send" button
     why: Заванта́жте, "download", is the first of the three commands.
     grammar: command-aspect
   - id: 4
@@ -73,37 +73,42 @@ steps:
     en: The amount and the currency are on the screen. Work it out carefully!
     wrong:
       - The amount and the currency are on the form. Work it out carefully!
-      - The tax and the currency are on the screen. Work it out carefully!
-      - The tax and the currency are on the form. Work it out carefully!
+      - The transfer and the currency are on the screen. Work it out carefully!
+      - The transfer and the currency are on the form. Work it out carefully!
     why: Су́ма is the amount, and на екра́ні is "on the screen".
     grammar: locative
   - id: 8
     type: Мені́ потрі́бен вай-фа́й, щоб заванта́жити файл.
     also:
-      - <Мені́ ~ (потрі́бен|потрі́бний|тре́ба)> вай-фа́й, (|для то́го,) (щоб|аби́) (заванта́жити|скача́ти) (|цей) файл.
+      - <Мені́ ~ (потрі́бен|потрі́бний|тре́ба)> вай-фа́й, (|для то́го,) (щоб|аби́) заванта́жити (|цей) файл.
       - Щоб заванта́жити файл, мені́ (потрі́бен|потрі́бний|тре́ба) вай-фа́й.
     en: I need Wi-Fi in order to download the file.
     why: You need it and you download, so щоб takes the infinitive.
     mistakes:
       Мені́ потрі́бен вай-фа́й, щоб заванта́жу файл: Щоб is never followed by the future. Use the infinitive.
   - id: 9
+    tiles: Щоб зроби́ти пере́каз, пін-ко́д не потрі́бний.
+    also:
+      - <Щоб зроби́ти пере́каз, ~ <пін-ко́д ~ не потрі́бний>>.
+    en: To make a transfer, you do not need a PIN.
+    extra: [зроблю́, потрі́бна]
+    why: The aim is anyone's, so щоб takes the infinitive.
+  - id: 10
     fill: Я відкри́в застосу́нок, щоб _дізна́тися_ те́рмін ді́ї ка́ртки.
     en: I opened the app to find out the card's expiry date.
     wrong:
       дізна́юся: After щоб there is never a future form.
-      дізна́вся: With one person doing both things, use the infinitive.
+      дізна́ється: After щоб there is never a future form.
     why: The aim is the speaker's own, so the verb is an infinitive.
-  - id: 10
-    say: Щоб отри́мати офіці́йну до́відку, заванта́жте ко́пію по́свідки.
-    en: To get an official note, upload a copy of your residence permit.
-    ask: What must you upload?
-    right: A copy of your permit
-    wrong:
-      - A copy of your certificate
-      - A photo of your permit
-      - A photo of your certificate
-    why: Заванта́жити is both to download and to upload.
   - id: 11
+    fill: Щоб отри́мати _офіці́йну_ до́відку, зареєстру́йтеся в застосу́нку.
+    en: To get an official note, register in the app.
+    wrong:
+      офіці́йна: The note is the object, so its adjective changes too.
+      офіці́йний: До́відка is feminine.
+    why: The adjective follows до́відку into the accusative.
+    grammar: adjectives
+  - id: 12
     type: Скажі́ть, будь ла́ска, де мо́жна заряди́ти телефо́н?
     also:
       - (Скажі́ть|Підкажі́ть) (|мені́), будь ла́ска, де (|тут) (мо́жна|я мо́жу|мені́) (заряди́ти|підзаряди́ти) (|свій|мій) телефо́н?
@@ -111,7 +116,7 @@ steps:
     en: Tell me, please, where can I charge my phone? (polite)
     why: Мо́жна asks what is possible for anyone, so it needs no "I".
     grammar: reported-speech
-  - id: 12
+  - id: 13
     type: Я забу́в паро́ль і не мо́жу відкри́ти застосу́нок.
     also:
       - (Я) (забу́в|забу́ла) (|свій) паро́ль і (|я|тепе́р) не мо́жу (відкри́ти|запусти́ти|зайти́ в) (застосу́нок|дода́ток|програ́му).

@@ -7,16 +7,15 @@ steps:
     meaning: Ра́діо повідомля́є, що ранко́вий по́їзд скасува́ли.
     en: The radio reports that the morning train has been cancelled.
     wrong:
-      - The radio reports that the morning train has been moved.
+      - The radio reports that the morning train has been rescheduled.
       - The radio reports that the evening train has been cancelled.
-      - The radio reports that the evening train has been moved.
+      - The radio reports that the evening train has been rescheduled.
     why: Повідомля́є is "reports", and скасува́ли is "they have cancelled".
   - id: 2
     fill: У прогно́зі сказа́ли, що за́втра _бу́де_ дощ.
     en: They said in the forecast that it would rain tomorrow.
     wrong:
       був: Був is the past, and the rain is still to come.
-      бу́ти: A report needs a verb with a tense.
     why: The forecast said «бу́де», and the report keeps it.
   - words: [zhurnal, serial, populiarnyi, nazva]
   - dialogue: What did she say?
@@ -25,7 +24,7 @@ steps:
       - Петро́> Я вже послу́хав. Вона́ поя́снювала, чому́ її́ журна́л таки́й популя́рний. = I have already listened. She was explaining why her magazine is so popular.
       - Га́нна> А про нас розказа́ла? Вона́ обіця́ла! = And did she talk about us? She promised!
       - Петро́> Сказа́ла, що плану́є зніма́ти серіа́л про село́. На́зву я забу́в. = She said she was planning to film a series about a village. I have forgotten the title.
-      - Га́нна> Про на́ше село́? Тре́ба терміно́во спекти́ пирі́г! А що було́ да́лі? = About our village? I must bake a pie at once! And what came next?
+      - Га́нна> Про на́ше? Їй тре́ба зня́ти наш дім, він сороко́вого ро́ку! А я спечу́ пирі́г. Що було́ да́лі? = About ours? She must film our house, it dates from 1940! And I will bake a pie. What came next?
       - "Петро́> Головне́ — прогно́з. Повідомля́ють, що бу́де дощ. Квасо́ля бу́де до́бра! = The main thing: the forecast. They report that it will rain. The beans will be good!"
   - id: 3
     say: f> Цей серіа́л був популя́рний у дев'яно́стому ро́ці.
@@ -39,12 +38,11 @@ steps:
     why: Серіа́л is a TV series, and дев'яно́стому is from дев'яно́сто.
     grammar: years
   - id: 4
-    listen: У журна́лі є інтерв'ю́ про нови́й зако́н.
-    en: The magazine has an interview about the new law.
-    wrong:
-      - У журна́лі є інтерв'ю́ про нови́й пода́ток.
-      - У журна́лі є інтерв'ю́ про стари́й зако́н.
-      - У журна́лі є інтерв'ю́ про стари́й пода́ток.
+    tiles: У журна́лі є інтерв'ю́ про зако́н і пода́тки.
+    also:
+      - <У журна́лі ~ є ~ інтерв'ю́ про (зако́н і пода́тки|пода́тки і зако́н)>.
+    en: The magazine has an interview about the law and taxes.
+    extra: [журна́л, пода́тків]
     why: Інтерв'ю́ never changes. Зако́н is a law.
     grammar: locative
   - id: 5
@@ -69,7 +67,7 @@ steps:
     fill: Інтерв'ю́ _перенесли́_, бо в го́стя не працю́є ка́мера.
     en: The interview has been moved, because the guest's camera is not working.
     wrong:
-      перені́с: Перені́с needs a "he" who did it.
+      перенесла́: Перенесла́ needs a "she" who did it.
       перенести́: The infinitive cannot say what happened.
     why: The вони́ form with no subject says that something was done, without saying by whom.
     grammar: past
@@ -90,17 +88,25 @@ steps:
     why: After у, the plural мере́жі takes the locative -ах.
     grammar: plural-cases
   - id: 10
+    tiles: Заряди́ ка́меру, ми бу́демо зніма́ти інтерв'ю́.
+    also:
+      - <Заряди́ ~ ка́меру>, (ми) бу́демо <зніма́ти ~ інтерв'ю́>.
+    en: Charge the camera, we are going to film an interview.
+    extra: [зня́ти, ка́мера]
+    why: "After бу́демо the verb must be imperfective: зніма́ти."
+    grammar: aspect
+  - id: 11
     type: Запита́й, чи вона́ послу́хала вчора́шнє інтерв'ю́.
     also:
       - (Запита́й|Спита́й) (|її́|у не́ї), чи <вона́ ~ (|вже) (послу́хала|слу́хала|прослу́хала)> вчора́шнє інтерв'ю́.
     en: Ask whether she has listened to yesterday's interview. (informal)
     why: Інтерв'ю́ is neuter, so the adjective is вчора́шнє.
-  - id: 11
+  - id: 12
     dictation: Послу́хай прогно́з по ра́діо.
     en: Listen to the forecast on the radio.
     why: Ра́діо never changes, even after по.
     grammar: command-aspect
-  - id: 12
+  - id: 13
     type: Це популя́рний серіа́л, але́ я забу́в на́зву.
     also:
       - (Це популя́рний (серіа́л|телесеріа́л)|(Цей) серіа́л популя́рний), (але́|проте́|та) (я) (забу́в|забу́ла) ((|його́) на́зву|, як він назива́ється).

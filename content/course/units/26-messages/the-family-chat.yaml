@@ -33,32 +33,33 @@ steps:
       - Окса́на> Вона́ забу́ла нати́снути «стоп». Мо́жеш послу́хати, як кипи́ть борщ. = She forgot to press "stop". You can listen to the borshch boiling.
       - Том> А чому́ Тара́с зніма́є сковорі́дку? = And why is Taras filming a frying pan?
       - Окса́на> Це до́пис про його́ пе́рший млине́ць. Він хо́че, щоб усі́ відповіли́. = It is a post about his first pancake. He wants everyone to reply.
-      - Том> Нагада́й мені́ вве́чері. Я надішлю́ йому́ електро́нну листі́вку. = Remind me this evening. I will send him an e-card.
+      - Том> Нагада́й мені́ вве́чері. А діду́сь чому́ мовчи́ть? = Remind me this evening. And why is Grandpa so quiet?
+      - Окса́на> Він зареєструва́вся в соціа́льній мере́жі. Бабу́ся хо́че, щоб він терміно́во написа́в сіме́йний стан. = He has joined a social network. Grandma wants him to put in his marital status at once.
   - id: 3
     say: Нагада́й та́тові, щоб він заряди́в ка́меру.
     en: Remind Dad to charge the camera.
     ask: What should Dad do?
     right: Charge the camera
     wrong:
-      - Charge the phone
-      - Bring the camera
-      - Bring the phone
+      - Charge the computer
+      - Switch off the camera
+      - Switch off the computer
     why: Заряди́в looks like the past, but after щоб it is what he should do.
   - id: 4
-    listen: f> Я зніма́ю ранко́ву ка́ву для соціа́льних мере́ж.
-    en: I am filming my morning coffee for social media.
+    listen: f> Я зніма́ла ранко́ву ка́ву для соціа́льних мере́ж.
+    en: I was filming my morning coffee for social media.
     wrong:
-      - Я зніма́ю вечі́рню ка́ву для соціа́льних мере́ж.
-      - Я зніма́ла ранко́ву ка́ву для соціа́льних мере́ж.
       - Я зніма́ла вечі́рню ка́ву для соціа́льних мере́ж.
-    why: Зніма́ю is the present, and ранко́ву is from ра́нок.
+      - Я зніма́ю ранко́ву ка́ву для соціа́льних мере́ж.
+      - Я зніма́ю вечі́рню ка́ву для соціа́льних мере́ж.
+    why: Зніма́ла is the past, and ранко́ву is from ра́нок.
     grammar: adjectives
   - id: 5
     fill: Окса́на про́сить, щоб Том не _зніма́в_ її́ на ку́хні.
     en: Oksana asks Tom not to film her in the kitchen.
     wrong:
       зніма́ти: The infinitive is for one's own aim. Here Tom is the one to act.
-      зніма́є: After щоб there is never a present form.
+      зніма́ла: The form agrees with Tom, not with Oksana.
     why: The past form agrees with Tom, the one who is asked.
   - id: 6
     tiles: Напиши́ в чат свою́ електро́нну адре́су.
@@ -101,11 +102,22 @@ steps:
     extra: [скуштува́ти, тебе́]
     why: Grandma wants and you taste, so щоб takes ти and a past form.
   - id: 11
-    dictation: До́пис коро́ткий, а розмо́ва до́вга.
-    en: The post is short, but the conversation is long.
-    why: До́пис is stressed on its first syllable.
-    grammar: adjectives
+    tiles: Напиши́ в ча́ті, що ми скасува́ли вечі́рній дзвіно́к.
+    also:
+      - <Напиши́ ~ в ча́ті>, що (ми) <скасува́ли ~ вечі́рній дзвіно́к>.
+    en: Write in the chat that we have cancelled the evening call.
+    extra: [щоб, вечі́рня]
+    why: This is news, not a request, so it follows що.
+    grammar: reported-speech
   - id: 12
+    tiles: Та́то зніма́в це ві́део у двохти́сячному ро́ці.
+    also:
+      - <Та́то ~ зніма́в ~ це ві́део ~ у двохти́сячному ро́ці>.
+    en: Dad filmed this video in the year 2000.
+    extra: [ро́ку, зніма́є]
+    why: Зніма́ти is to film, and the year is in the locative.
+    grammar: years
+  - id: 13
     type: Нагада́й мені́, щоб я зміни́в паро́ль.
     also:
       - Нагада́й (мені́), (щоб|аби́) я (зміни́в|зміни́ла|поміня́в|поміня́ла) паро́ль.

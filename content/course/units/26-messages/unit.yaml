@@ -8,3 +8,4 @@ lessons:
   - the-family-chat
   - calling-the-helpline
   - on-the-radio
+  - messages-review
