@@ -12,7 +12,7 @@ episodes:
       - Мико́ла> То́ме, до́брий ве́чір! Ка́жуть, що ви тепе́р фахіве́ць із докуме́нтів. = Tom, good evening! They say that you are an expert on documents now.
       - Том> Я був у двох ба́нках, у посо́льстві й у трьох че́ргах. Що у вас? = I have been to two banks, the embassy and three queues. What have you got?
       - Мико́ла> Тре́ба запо́внити анке́ту, а я загуби́в окуля́ри. Улі́тку ми ї́демо до до́ньки в По́льщу. = I need to fill in a form, and I have lost my glasses. In the summer we are going to my daughter's in Poland.
-      - Том> Дава́йте бланк. Ой, він по́льською! Нічо́го, я вже зна́ю всі ці пита́ння. Анке́та для вас? = Give me the form. Oh, it is in Polish! Never mind, I know all these questions by now. Is the form for you?
+      - Том> Дава́йте бланк. Ой, він по́льською! Нічо́го, я вже зна́ю всі ці пита́ння, вони́ за́вжди такі́ са́мі. Анке́та для вас? = Give me the form. Oh, it is in Polish! Never mind, I know all these questions by now, they are always the same. Is the form for you?
       - Мико́ла> Ні, свої́ докуме́нти я пода́в ще взи́мку. У ме́не все є, на́віть ко́пії. = No, I handed in my own papers back in the winter. I have everything, even copies.
       - Том> То для кого́ ми це пи́шемо? Для ва́шої до́ньки? = Then who are we writing this for? Your daughter?
       - Мико́ла> Ні, для дру́га. Нас ї́де дво́є. Ми вже давно́ живемо́ ра́зом. = No, for a friend. There are two of us going. We have lived together for a long time.

@@ -27,7 +27,7 @@ steps:
     why: "Ва́жить is \"weighs\". The second half leaves the verb out: а са́ло — два."
     grammar: numbers
   - id: 3
-    fill: Поштома́т бере́ поси́лки до _п'яти́_ кілогра́мів.
+    fill: Поштома́т прийма́є поси́лки до _п'яти́_ кілогра́мів.
     en: The locker takes parcels of up to five kilograms.
     wrong:
       п'ять: After до the number changes too.
@@ -39,7 +39,7 @@ steps:
       - Том> До́брий день! Мені́ поси́лка з Кана́ди. Вона́ не в поштома́ті, а у вас. = Hello! There is a parcel for me from Canada. It is not in the locker, but here with you.
       - Каси́рка> Так, вона́ завели́ка. Ва́жить де́сять кілогра́мів! Що там? = Yes, it is too big. It weighs ten kilograms! What is in it?
       - Том> Горі́хи, пе́чиво й квасо́ля. Ма́ма ду́має, що я тут голо́дний. = Nuts, biscuits and beans. Mum thinks that I go hungry here.
-      - Каси́рка> Ма́ми всі такі́. Бу́дете щось надсила́ти? = Mums are all like that. Will you be sending anything?
+      - Каси́рка> У ме́не ма́ма така́ са́ма. Бу́дете щось надсила́ти? = My mum is just the same. Will you be sending anything?
       - Том> Так, хо́чу відпра́вити їй листі́вку. Ось адре́са й і́ндекс. = Yes, I want to send her a postcard. Here are the address and the postcode.
       - Каси́рка> Конве́рт потрі́бний? А це що за коро́бка? = Do you need an envelope? And what is this box?
       - "Том> Це від бабу́сі: мак, гриби́ й варе́ння. Вона́ ду́має, що ма́ма там голо́дна. = That is from Grandma: poppy seeds, mushrooms and jam. She thinks that Mum goes hungry over there."

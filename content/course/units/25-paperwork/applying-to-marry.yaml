@@ -29,7 +29,7 @@ steps:
       - Секрета́р> Хо́чете пода́ти зая́ву про шлюб? А чому́ вас так бага́то? = You want to apply to marry? And why are there so many of you?
       - Окса́на> Нас дво́є. Я громадя́нка Украї́ни, а в ньо́го по́свідка. А це бабу́ся. = There are two of us. I am a citizen of Ukraine, and he has a residence permit. And this is Grandma.
       - Га́нна> Я ма́ю пра́во! Я свою́ зая́ву подала́ ще в мину́лому столі́тті. = I have the right! I handed in my own application back in the last century.
-      - Секрета́р> Зако́н не про́ти. Але́ що у вас у кастру́лі? Це держа́вний о́фіс! = The law has no objection. But what have you got in that saucepan? This is a state office!
+      - Секрета́р> Зако́н не про́ти. Але́ що у вас у кастру́лі? Це держа́вний о́фіс, а не їда́льня! = The law has no objection. But what have you got in that saucepan? This is a state office, not a canteen!
       - Га́нна> Голубці́. А тут котле́ти, компо́т і ті́стечка. Скушту́йте! = Holubtsi. And here are rissoles, kompot and cakes. Have a taste!
       - Секрета́р> Не мо́жу, я офіці́йна осо́ба. Свідо́цтво отри́маєте в се́рпні. = I can't, I am an official. You will get the certificate in August.
       - Га́нна> Шкода́. Ті́стечка з ма́ком, я сама́ пекла́. = What a pity. The cakes are with poppy seeds, I baked them myself.

@@ -30,7 +30,7 @@ steps:
     say: f> Ваш сіме́йний стан?
     en: Your marital status?
     ask: What could you answer?
-    right: Я одру́жений.
+    right: Я неодру́жений.
     wrong:
       - Я програмі́ст.
       - Я кана́дець.
@@ -49,9 +49,9 @@ steps:
     listen: Я запо́внив полови́ну анке́ти.
     en: I have filled in half of the questionnaire.
     wrong:
-      - Я запо́внив полови́ну бла́нка.
       - Я запо́внив части́ну анке́ти.
-      - Я запо́внив части́ну бла́нка.
+      - Я переві́рив полови́ну анке́ти.
+      - Я переві́рив части́ну анке́ти.
     why: "Полови́ну is \"half\", and what it is half of goes into the genitive: анке́ти."
   - id: 5
     fill: Том — _громадя́нин_ Кана́ди, але́ живе́ в Ки́єві.
@@ -95,10 +95,10 @@ steps:
     say: f> Тут зама́ло мі́сця, візьмі́ть додатко́вий бланк.
     en: There is too little room here, take an extra form.
     ask: Why is another form needed?
-    right: It has too little room
+    right: Too little room
     wrong:
-      - It has a serious mistake
-      - It is out of date
+      - A serious mistake
+      - A missing signature
     why: Зама́ло мі́сця is "too little room".
     grammar: quantities
   - id: 11

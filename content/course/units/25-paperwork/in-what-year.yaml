@@ -103,7 +103,7 @@ steps:
     also:
       - (Ви) забу́ли запо́внити (мі́сце наро́дження й сіме́йний стан|сіме́йний стан і мі́сце наро́дження).
     en: You have forgotten to fill in your place of birth and marital status.
-    extra: [запо́вніть, сіме́йна]
+    extra: [запо́вніть, мі́сця]
     why: Забу́ти is followed by an infinitive.
     grammar: modals
   - id: 11

@@ -40,18 +40,17 @@ steps:
     ask: What is free?
     right: The transfer
     wrong:
-      - The extra service
-      - The card
+      - The service
     why: Пере́каз is a transfer. It is the service, по́слуга, that you can turn down.
     grammar: genitive
   - id: 4
-    listen: Пораху́йте ува́жно, це вели́ка су́ма.
-    en: Count it carefully, it is a large amount. (polite)
+    listen: Пораху́й ува́жно, це вели́ка су́ма.
+    en: Count it carefully, it is a large amount. (informal)
     wrong:
-      - Пораху́йте ува́жно, це мала́ су́ма.
-      - Пораху́й ува́жно, це вели́ка су́ма.
       - Пораху́й ува́жно, це мала́ су́ма.
-    why: Пораху́йте is the ви command of порахува́ти.
+      - Пораху́йте ува́жно, це вели́ка су́ма.
+      - Пораху́йте ува́жно, це мала́ су́ма.
+    why: Пораху́й is the ти command of порахува́ти.
     grammar: command-aspect
   - id: 5
     fill: Я заплати́в за пилосо́с _трьома́_ пере́казами.

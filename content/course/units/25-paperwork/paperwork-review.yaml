@@ -7,7 +7,7 @@ steps:
     lines:
       - Мико́ла> То́ме, зно́ву поси́лка? Чи докуме́нти? = Tom, another parcel? Or documents?
       - Том> По́свідка! І зая́ву про шлюб ми подали́. Зареєструва́лися онла́йн. = My residence permit! And we have applied to marry. We registered online.
-      - Мико́ла> Онла́йн! У сімдеся́тому ро́ці я стоя́в у трьох че́ргах. = Online! In 1970 I stood in three queues.
+      - Мико́ла> Онла́йн! У дев'яно́стому ро́ці я стоя́в у трьох че́ргах. = Online! In 1990 I stood in three queues.
       - "Том> А тепе́р усе́ в телефо́ні: пере́кази, пода́тки, страхува́ння. = And now it is all on the phone: transfers, taxes, insurance."
       - Мико́ла> А печа́тка? Без печа́тки це не офіці́йний докуме́нт. = And the stamp? Without a stamp it is not an official document.
       - Том> Тому́ я все надрукува́в. Мої́ ко́пії ва́жать два кілогра́ми. = That is why I printed everything. My copies weigh two kilograms.
@@ -16,10 +16,10 @@ steps:
     say: f> Те́рмін ді́ї ка́ртки закі́нчився, і банкома́т її́ забра́в.
     en: The card has expired, and the cash machine has kept it.
     ask: What was wrong?
-    right: The card had expired
+    right: An expired card
     wrong:
-      - The PIN was wrong
-      - The amount was too big
+      - An incorrect PIN
+      - Too large an amount
     why: Те́рмін ді́ї закі́нчився is "its term of action has ended".
     grammar: past-aspect
   - id: 2

@@ -55,7 +55,7 @@ steps:
     grammar: reflexive-verbs
   - id: 5
     fill: Секрета́р запита́в, чи я _ма́ю_ страхува́ння.
-    en: The secretary asked whether I had insurance.
+    en: The secretary asked whether I had insurance. (he said "Do you have…?")
     wrong:
       мав: Мав would ask about some earlier time.
       ма́є: Ма́є goes with він or вона́.

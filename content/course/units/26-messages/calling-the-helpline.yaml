@@ -46,12 +46,12 @@ steps:
     why: Вимика́йте, with ви-, is "switch off". Вмика́йте would be "switch on".
     grammar: command-aspect
   - id: 4
-    listen: Інстру́кція поя́снює, де вмика́ти екра́н.
-    en: The instructions explain where to turn on the screen.
+    listen: Інстру́кція поя́снює, де вмика́ти звук.
+    en: The instructions explain where to turn on the sound.
     wrong:
-      - Інстру́кція поя́снює, де вмика́ти звук.
-      - Інстру́кція поя́снює, де вимика́ти екра́н.
+      - Інстру́кція поя́снює, де вмика́ти екра́н.
       - Інстру́кція поя́снює, де вимика́ти звук.
+      - Інстру́кція поя́снює, де вимика́ти екра́н.
     why: "Вмика́ти is on and вимика́ти is off: only one vowel differs."
   - id: 5
     fill: Поясні́ть, _куди́_ надсила́ти електро́нну зая́ву.
@@ -121,7 +121,7 @@ steps:
     type: Він запита́в, зві́дки я дзвоню́ й де я живу́.
     also:
       - Він (запита́в|спита́в|пита́в|запи́тував) (|мене́|у ме́не), зві́дки я (дзвоню́|телефону́ю) і де (я) (живу́|ме́шкаю).
-    en: He asked where I was ringing from and where I lived.
+    en: He asked where I was ringing from and where I lived. (he asked about the present)
     why: He asked in the present, so both verbs stay in the present.
     mistakes:
       Він запита́в, зві́дки я дзвони́в і де я жив: That asks about an earlier time. Keep the present that he used.

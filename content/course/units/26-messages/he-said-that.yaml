@@ -30,7 +30,7 @@ steps:
       - Окса́на> Щось терміно́во? Розкажи́! = Anything urgent? Tell me!
       - Том> Вона́ запита́ла, коли́ бу́де свідо́цтво про шлюб. Я відпові́в, що воно́ бу́де в се́рпні. = She asked when the marriage certificate would be ready. I answered that it would come in August.
       - Окса́на> І все? Розмо́ва трива́ла годи́ну! = Is that all? The conversation lasted an hour!
-      - Том> Ще повідо́мила, що на база́рі ки́сла полуни́ця й що та́то ва́жить забага́то. = She also let me know that the strawberries at the market were sour, and that your dad weighed too much.
+      - Том> Ще повідо́мила, що на база́рі ки́сла полуни́ця, а та́то ва́жить забага́то. = She also let me know that the strawberries at the market were sour, and that your dad weighed too much.
       - Окса́на> А мені́ що переда́ти? = And what is the message for me?
       - Том> Нічо́го. Вона́ обіця́ла передзвони́ти й розказа́ти все сама́. = Nothing. She promised to ring back and tell you everything herself.
   - id: 3
@@ -44,12 +44,12 @@ steps:
       - The permit is lost
     why: Повідо́мило is "informed", and до́відка is an official note.
   - id: 4
-    listen: Я запита́в про пода́ток, але́ ніхто́ не відпові́в.
-    en: I asked about the tax, but nobody answered.
+    listen: Я запита́в про зако́н, але́ ніхто́ не відпові́в.
+    en: I asked about the law, but nobody answered.
     wrong:
+      - Я запита́в про зако́н, але́ він не відпові́в.
+      - Я запита́в про пода́ток, але́ ніхто́ не відпові́в.
       - Я запита́в про пода́ток, але́ він не відпові́в.
-      - Я запита́в про валю́ту, але́ ніхто́ не відпові́в.
-      - Я запита́в про валю́ту, але́ він не відпові́в.
     why: Запита́в and відпові́в are both perfective and past.
     grammar: past-aspect
   - id: 5

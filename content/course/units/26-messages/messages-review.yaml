@@ -8,9 +8,9 @@ steps:
       - Окса́на> Я забу́ла заряди́ти телефо́н. Хтось дзвони́в? = I forgot to charge my phone. Did anyone ring?
       - Том> Ма́ма запита́ла, чи ти ба́чила її́ до́пис. А Тара́с проси́в, щоб ти йому́ передзвони́ла. = Mum asked whether you had seen her post. And Taras asked you to ring him back.
       - Окса́на> А спеціалі́ст зі слу́жби? Він обіця́в принести́ ро́утер. = And the technician from the service? He promised to bring a router.
-      - Том> Перені́с на ра́нок. До ре́чі, бабу́ся надісла́ла голосове́. = He has moved it to the morning. By the way, Grandma has sent a voice message.
+      - Том> Перені́с на за́втра, бу́де про́тягом дня. До ре́чі, бабу́ся надісла́ла голосове́. = He has moved it to tomorrow, some time during the day. By the way, Grandma has sent a voice message.
       - Окса́на> Що їй відповісти́? Я ж не послу́хала. = What shall I answer? I haven't listened to it.
-      - Том> Вона́ хо́че дізна́тися, чи ти ї́ла. Я вже повідо́мив, що звари́в овоче́вий суп. = She wants to find out whether you have eaten. I have already let her know that I have made vegetable soup.
+      - Том> Вона́ хо́че дізна́тися, чи ти ї́ла. Я вже повідо́мив, що звари́в овоче́вий суп для нас двох. = She wants to find out whether you have eaten. I have already let her know that I have made vegetable soup for the two of us.
   - id: 1
     tiles: На гаря́чій лі́нії за́йнято, а чат працю́є цілодобо́во.
     also:
@@ -94,7 +94,7 @@ steps:
     type: Вона́ сказа́ла, що плану́є пода́ти зая́ву в че́рвні.
     also:
       - Вона́ (сказа́ла|каза́ла), що (вона́) <(плану́є|збира́ється) (пода́ти|подава́ти) зая́ву ~ в че́рвні>.
-    en: She said she was planning to hand in the application in June.
+    en: She said she was planning to hand in the application in June. (she said "I am planning")
     why: She said «плану́ю», in the present, so the report has плану́є.
     mistakes:
       Вона́ сказа́ла, що планува́ла пода́ти зая́ву в че́рвні: "Планува́ла says that this was an earlier plan. Keep her present: плану́є."
@@ -121,5 +121,5 @@ steps:
     type: До ре́чі, він запита́в, де ми зустріча́ємося.
     also:
       - (До ре́чі|Між і́ншим), він (запита́в|спита́в|пита́в|запи́тував), де (ми) (зустріча́ємося|зустрі́немося|бу́демо зустріча́тися).
-    en: By the way, he asked where we were meeting.
+    en: By the way, he asked where we were meeting. (the meeting is still to come)
     why: He asked in the present, so the verb stays in the present.

@@ -26,9 +26,9 @@ steps:
   - words: [parol, vai-fai, zavantazhyty, zastosunok, fail]
   - dialogue: A safe password
     lines:
-      - Петро́> То́ме, я заряди́в телефо́н. Що нати́снути, щоб заплати́ти пода́ток? = Tom, I have charged the phone. What do I press to pay my tax?
+      - Петро́> То́ме, я заряди́в телефо́н. Що нати́снути, щоб заплати́ти пода́ток без банкома́та? = Tom, I have charged the phone. What do I press to pay my tax without a cash machine?
       - Том> Тре́ба заванта́жити застосу́нок. Яки́й у вас паро́ль від вай-фа́ю? = You need to download an app. What is your Wi-Fi password?
-      - Петро́> Рік на́шого весі́лля. Я сам ви́брав, щоб не забу́ти. = The year of our wedding. I chose it myself, so as not to forget.
+      - Петро́> Рік на́шого весі́лля, як і пін-ко́д. Я сам ви́брав, щоб не забу́ти. = The year of our wedding, like my PIN. I chose it myself, so as not to forget.
       - Том> Чудо́во. То яки́й це рік? = Wonderful. So what year is that?
       - Петро́> Вісімдеся́тий? Сімдеся́тий? Шістдеся́тий? Не кажи́ Га́нні, що я забу́в. = 1980? 1970? 1960? Don't tell Hanna that I have forgotten.
       - Га́нна> Пе́тре, ти мені́ випадко́во подзвони́в. І ка́мера працю́є, і звук! = Petro, you have rung me by accident. The camera is working, and so is the sound!

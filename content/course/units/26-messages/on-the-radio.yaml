@@ -26,6 +26,7 @@ steps:
       - Петро́> Сказа́ла, що плану́є зніма́ти серіа́л про село́. На́зву я забу́в. = She said she was planning to film a series about a village. I have forgotten the title.
       - Га́нна> Про на́ше? Їй тре́ба зня́ти наш дім, він сороко́вого ро́ку! А я спечу́ пирі́г. Що було́ да́лі? = About ours? She must film our house, it dates from 1940! And I will bake a pie. What came next?
       - "Петро́> Головне́ — прогно́з. Повідомля́ють, що бу́де дощ. Квасо́ля бу́де до́бра! = The main thing: the forecast. They report that it will rain. The beans will be good!"
+      - Га́нна> Тоді́ вимика́й. Я надішлю́ їй голосове́, бо в не́ї за́вжди за́йнято. = Then switch it off. I will send her a voice message, because her line is always engaged.
   - id: 3
     say: f> Цей серіа́л був популя́рний у дев'яно́стому ро́ці.
     en: This series was popular in 1990.

@@ -33,7 +33,7 @@ steps:
       - Окса́на> Вона́ забу́ла нати́снути «стоп». Мо́жеш послу́хати, як кипи́ть борщ. = She forgot to press "stop". You can listen to the borshch boiling.
       - Том> А чому́ Тара́с зніма́є сковорі́дку? = And why is Taras filming a frying pan?
       - Окса́на> Це до́пис про його́ пе́рший млине́ць. Він хо́че, щоб усі́ відповіли́. = It is a post about his first pancake. He wants everyone to reply.
-      - Том> Нагада́й мені́ вве́чері. А діду́сь чому́ мовчи́ть? = Remind me this evening. And why is Grandpa so quiet?
+      - Том> Нагада́й мені́, я надішлю́ йому́ листі́вку. А діду́сь чому́ мовчи́ть? = Remind me, and I will send him a card. And why is Grandpa so quiet?
       - Окса́на> Він зареєструва́вся в соціа́льній мере́жі. Бабу́ся хо́че, щоб він терміно́во написа́в сіме́йний стан. = He has joined a social network. Grandma wants him to put in his marital status at once.
   - id: 3
     say: Нагада́й та́тові, щоб він заряди́в ка́меру.
