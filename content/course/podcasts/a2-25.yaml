@@ -15,7 +15,7 @@ episodes:
       - Том> Дава́йте бланк. Ой, він по́льською! Нічо́го, я вже зна́ю всі ці пита́ння, вони́ за́вжди такі́ са́мі. Анке́та для вас? = Give me the form. Oh, it is in Polish! Never mind, I know all these questions by now, they are always the same. Is the form for you?
       - Мико́ла> Ні, свої́ докуме́нти я пода́в ще взи́мку. У ме́не все є, на́віть ко́пії. = No, I handed in my own papers back in the winter. I have everything, even copies.
       - Том> То для кого́ ми це пи́шемо? Для ва́шої до́ньки? = Then who are we writing this for? Your daughter?
-      - Мико́ла> Ні, для дру́га. Нас ї́де дво́є. Ми вже давно́ живемо́ ра́зом. = No, for a friend. There are two of us going. We have lived together for a long time.
+      - Мико́ла> Ні, для дру́га. Нас ї́де дво́є. Він живе́ в ме́не вже ці́лий рік, на́віть бі́льше. = No, for a friend. There are two of us going. He has been living with me for a whole year, even longer.
       - Том> До́бре. Ім'я́, прі́звище, по ба́тькові? = Right. First name, surname, patronymic?
       - Мико́ла> Ім'я́ — Джон. Прі́звище пиші́ть моє́. А ба́тька ніхто́ не ба́чив. = The first name is John. For the surname put mine. And nobody ever saw his father.
       - Том> Як мого́ та́та! Він ^інозе́мець? Яке́ в ньо́го громадя́нство? = Like my dad! Is he a foreigner? What is his citizenship?

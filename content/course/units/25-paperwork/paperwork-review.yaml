@@ -16,10 +16,10 @@ steps:
     say: f> Те́рмін ді́ї ка́ртки закі́нчився, і банкома́т її́ забра́в.
     en: The card has expired, and the cash machine has kept it.
     ask: What was wrong?
-    right: An expired card
+    right: The card had expired
     wrong:
-      - An incorrect PIN
-      - Too large an amount
+      - The PIN was wrong
+      - It had no cash
     why: Те́рмін ді́ї закі́нчився is "its term of action has ended".
     grammar: past-aspect
   - id: 2
