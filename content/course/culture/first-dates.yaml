@@ -4,7 +4,7 @@ goals: [culture, curiosity]
 body: |
   People meet through friends, at work and on apps, as they do elsewhere. A first date is often just **ка́ва** and a long walk, and the invitation may never use the word поба́чення at all.
 
-  Many people dress with care for it. A man often expects to pay, and may bring flowers, though plenty of younger couples split the bill. Offering to is no insult.
+  Many people dress with care for it. A man often expects to pay, and may bring flowers, though plenty of younger couples split the bill. Offering to pay your half is no insult.
 
   Mind the verbs. **Дружи́ти** is only friendship, while **зустріча́тися** with someone usually means that you are a couple. Since the full-scale war began, many couples have lived apart for months or years, so let people bring up an absent partner themselves.
 phrases:

@@ -2,7 +2,7 @@ title: Somebody and nobody
 summary: Add -сь for "some-" and ні- for "no-", and keep the не.
 blocks:
   - text: |
-      A question word gives you two more words. With **-сь** at the end, it is someone or something unknown. With **ні-** in front, it is none at all.
+      A question word gives you two more words. With **-сь** at the end, it is someone or something unknown. With **ні-** in front, it is none at all. For "nothing" you mostly need **нічо́го**, since ніщо́ is mainly for a subject.
   - table:
       - Question | Some- | No-
       - хто | хтось | ніхто́

@@ -16,7 +16,7 @@ blocks:
       - instrumental | нови́ми | си́німи | мої́ми
       - locative | нови́х | си́ніх | мої́х
   - text: |
-      The accusative copies the nominative for things, and the genitive for people. Твій and свій go like мій. Наш, ваш and цей go like нови́й, and ї́хній like си́ній. The odd one is всі, whose instrumental is **всіма́**.
+      The accusative copies the nominative for things, and the genitive for people. Твій and свій go like мій. Наш, ваш and цей go like нови́й, and ї́хній like си́ній. The odd one is всі, which has всіх, всім and **всіма́**.
   - examples:
       - Я ба́чу нові́ буди́нки. = I can see the new buildings.
       - Я ба́чу нови́х сусі́дів. = I can see the new neighbours.

@@ -123,7 +123,7 @@ kin:
   sg: кінь, коня́, коне́ві|коню́, коня́, коне́м, коні́|коне́ві, ко́ню
   pl: ко́ні, ко́ней, ко́ням, ко́ней|ко́ні, кі́ньми|ко́нями, ко́нях, ко́ні
   example: Діду́сь ї́здив на коні́. = Grandad used to ride a horse.
-  note: "The і turns into о before an ending: коня́, на коні́."
+  note: "The і turns into о before most endings: коня́, на коні́."
 khata:
   uk: ха́та
   pos: noun

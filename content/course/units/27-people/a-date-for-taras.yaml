@@ -17,11 +17,11 @@ steps:
     say: f> Поголи́ся й не йди на поба́чення в спорти́вних штана́х!
     en: Have a shave, and don't go on a date in tracksuit bottoms!
     ask: What is her advice?
-    right: Shave, and wear no tracksuit
+    right: Shave, and don't wear a tracksuit
     wrong:
-      - Shave, and wear no tie
-      - Smile, and wear no tracksuit
-      - Smile, and wear no tie
+      - Shave, and don't wear a tie
+      - Smile, and don't wear a tracksuit
+      - Smile, and don't wear a tie
     why: Спорти́вні штани́ are tracksuit bottoms. After в they are locative plural.
     grammar: plural-adjectives
     culture: first-dates
@@ -39,7 +39,7 @@ steps:
       - Катери́на> Яка́ офіці́йна крава́тка! А де ву́са, які́ були́ на фо́то? = What a formal tie! And where is the moustache that was in the photo?
       - Тара́с> Я поголи́вся. Хоті́в ма́ти ви́гляд бага́того письме́нника. = I shaved. I wanted to look like a rich writer.
       - Катери́на> А я шука́ю щи́ру люди́ну. Які́ в те́бе захо́плення? = And I'm looking for a sincere person. What are your hobbies?
-      - Тара́с> Теа́тр, тво́ри суча́сних авторі́в... Ні, я че́сний. Спорти́вні нови́ни й дива́н. = The theatre, the works of modern authors... No, I'm honest. The sports news and the sofa.
+      - Тара́с> Теа́тр, тво́ри суча́сних авторі́в... Ні, бу́ду че́сним. Спорти́вні нови́ни й дива́н. = The theatre, the works of modern authors... No, I'll be honest. The sports news and the sofa.
       - Катери́на> Сла́ва Бо́гу! Зніма́й крава́тку, у те́бе вже ши́я черво́на. = Thank God! Take off the tie, your neck has gone red.
   - id: 4
     listen: Він не бага́тий, але́ ще́дрий і симпати́чний.
@@ -65,10 +65,12 @@ steps:
     grammar: aspect
   - id: 7
     type: (Ми) перенесли́ поба́чення, (бо|тому́ що) кав'я́рня не працюва́ла.
-    en: We moved the date because the coffee shop wasn't open. (say "wasn't working")
+    en: We moved the date because the coffee shop wasn't open.
     why: Перенести́ is to move to another time, and поба́чення looks the same as an object.
     also:
       - (Ми) перенесли́ (|на́ше) поба́чення, (бо|тому́ що|оскі́льки) (кав'я́рня (була́ (зачи́нена|закри́та|зачи́неною)|не працюва́ла)|кав'я́рню було́ зачи́нено|кафе́ було́ (зачи́нене|зачи́нено|закри́те)).
+      - (Ми) перенесли́ поба́чення, (бо|тому́ що|оскі́льки) (не працюва́ла кав'я́рня|кафе́ не працюва́ло|кав'я́рня не була́ (відчи́нена|відчи́неною|відкри́та)|кав'я́рня була́ закри́тою).
+      - Кав'я́рня (не працюва́ла|була́ зачи́нена), (тому́|тож) ми перенесли́ поба́чення.
     grammar: linking
   - id: 8
     fill: Її́ _захо́плення_ — зніма́ти ві́део про співакі́в і співа́чок.
@@ -91,7 +93,7 @@ steps:
     en: Do you know who he is going on a date with? (informal)
     why: In a reported question too, з stands before ким.
     also:
-      - (|Чи) (ти) зна́єш, з ким (він (іде́|пі́де|збира́ється) на|у ньо́го (|бу́де)) поба́чення?
+      - ((|Чи) (ти)|(Ти) не) зна́єш, з ким (він (іде́|пі́де|збира́ється) на|у ньо́го (|бу́де)) поба́чення?
     mistakes:
       Ти зна́єш, хто він іде́ на поба́чення з: "The preposition goes first, with the instrumental: з ким."
   - id: 11

@@ -81,6 +81,7 @@ steps:
     why: You became different yourself, so the verb has -ся. Ли́чити takes the dative.
     also:
       - (Ти) (зміни́вся|зміни́лася), <тобі́ ~ (ли́чить|пасу́є|до лиця́|йде) ~ ця (за́чіска|стри́жка)>.
+      - Ти (зміни́вся|зміни́лася), і <тобі́ (ли́чить|пасу́є) ~ ця (за́чіска|стри́жка)>.
     mistakes:
       Ти зміни́в, тобі́ ли́чить ця за́чіска: Without -ся it means that you changed something else.
     grammar: reflexive-verbs
@@ -89,7 +90,7 @@ steps:
     en: Don't switch the hairdryer on, I'm listening to the forecast on the radio.
     wrong:
       вимика́й: Не вимика́й is "don't switch it off".
-    why: Вмика́ти is to switch on. After не, a command is imperfective.
+    why: Вмика́ти is to switch on. After не, a command is usually imperfective.
     grammar: command-aspect
   - id: 10
     type: (Я) хо́чу поголи́тися, але́ (в ме́не|мені́) боли́ть ши́я.
@@ -109,6 +110,8 @@ steps:
     why: Очи́ма is the irregular instrumental of о́чі, but its adjective has the usual -ими.
     also:
       - Хто (|така́) ця (блонди́нка|біля́вка) з ка́рими очи́ма, (яка́|що|котра́) <(нам|до нас) ~ (всміха́ється|посміха́ється)>?
+      - (Що це за|Хто та) блонди́нка з ка́рими очи́ма, (яка́|що) <(нам|до нас) ~ (всміха́ється|посміха́ється)>?
+      - Хто ця кароо́ка (блонди́нка|біля́вка), (яка́|що) <(нам|до нас) ~ (всміха́ється|посміха́ється)>?
     mistakes:
       Хто ця блонди́нка з ка́рі о́чі, яка́ нам усміха́ється: "З needs the instrumental in both words: з ка́рими очи́ма."
   - id: 13

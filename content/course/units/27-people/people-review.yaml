@@ -66,14 +66,14 @@ steps:
     en: My nephew is sporty and brave, but not rich.
     why: All three adjectives agree with племі́нник.
     also:
-      - Мій (племі́нник|небі́ж) спорти́вний і (сміли́вий|хоро́брий|відва́жний), (але́|проте́|та) (|він) (не бага́тий|небага́тий).
+      - (Мій|У ме́не) (племі́нник|не́біж) спорти́вний і (сміли́вий|хоро́брий|відва́жний), (але́|проте́|та) (|він) (не бага́тий|небага́тий).
     grammar: adjectives
   - id: 8
     fill: Моя́ ро́дичка — _худо́жниця_, у яко́ї по́льське громадя́нство.
     en: My relative is an artist who has Polish citizenship.
     wrong:
       худо́жницю: Худо́жницю is an object, and here she is only named.
-    why: She is a woman, so it is худо́жниця. "Who has" is у яко́ї.
+    why: The word only says what she is, so it stays nominative. "Who has" is у яко́ї.
   - id: 9
     tiles: Кого́ підстри́гли в цьо́му сало́ні краси́?
     en: Who had a haircut in this beauty salon?
@@ -87,7 +87,7 @@ steps:
     en: I love getting to know honest and sincere people.
     why: З takes the instrumental, and both adjectives end in -ими.
     also:
-      - ((Я) (|ду́же) (люблю́|обо́жнюю)|Мені́ (|ду́же) подо́бається) знайо́митися з (че́сними й щи́рими|щи́рими й че́сними) людьми́.
+      - ((Я) (люблю́|ду́же люблю́|обо́жнюю)|Мені́ (|ду́же) подо́бається) знайо́митися з (че́сними й щи́рими|щи́рими й че́сними) людьми́.
     grammar: plural-adjectives
   - id: 11
     tiles: Він злий, бо забу́в паро́ль.
@@ -103,13 +103,14 @@ steps:
     why: '"With" moves in front of яки́й and makes it instrumental.'
     also:
       - Хто (той|цей) (си́вий|сивоволо́сий) чолові́к (у крава́тці|з крава́ткою), з (яки́м|котри́м) (ти) (говори́в|говори́ла|розмовля́в|розмовля́ла|спілкува́вся|спілкува́лася)?
+      - (Що то за|Що це за) си́вий чолові́к (у крава́тці|з крава́ткою), з яки́м ти (говори́в|говори́ла|розмовля́в|розмовля́ла|спілкува́вся|спілкува́лася)?
   - id: 13
     dictation: Співа́чка обіця́ла да́ти інтерв'ю́ в кав'я́рні.
     en: The singer promised to give an interview in the coffee shop.
     why: Обіця́ти is followed by an infinitive.
     grammar: reported-speech
   - id: 14
-    type: (Я) хо́чу познайо́мити тебе́ з мої́ми двою́рідними се́страми.
+    type: (Я) хо́чу познайо́мити тебе́ зі свої́ми двою́рідними се́страми.
     en: I want to introduce you to my cousins. (informal, and the cousins are women)
     why: The possessive, the adjective and the noun are all instrumental plural.
     also:

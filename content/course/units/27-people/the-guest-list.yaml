@@ -10,7 +10,7 @@ steps:
       - This is my cousin and her niece.
       - This is my sister and her nephew.
       - This is my sister and her niece.
-    why: Двою́рідна turns a sister into a cousin, and племі́нник is a boy.
+    why: Двою́рідна turns a sister into a cousin, and племі́нник is a nephew.
     grammar: possessives
   - words: [blyzkyi, pryiatel, vik, pidlitok, nazvaty]
   - id: 2
@@ -25,7 +25,7 @@ steps:
     why: Ро́дичка is a woman relative, and пі́дліток is a teenager.
     grammar: instrumental
   - pattern: Plural adjectives, -их and -им
-    text: In the plural, adjectives have one set of endings for all genders. **-Их** is for the genitive, the locative and the accusative of people, and **-им** is for the dative. Мій has мої́х and мої́м, and soft adjectives have -іх and -ім.
+    text: In the plural, adjectives have one set of endings for all genders. The ending **-их** is for the genitive, the locative and the accusative of people, and **-им** is for the dative. Мій has мої́х and мої́м, and soft adjectives have -іх and -ім.
     examples:
       - Ми запроси́ли близьки́х дру́зів. = We have invited close friends.
       - Подзвони́ мої́м ро́дичам. = Ring my relatives.

@@ -15,7 +15,7 @@ steps:
   - words: [sympatychnyi, zlyi, sumnyi, usmikhatysia, druzhyty]
   - id: 2
     listen: Він не злий, він про́сто ліни́вий.
-    en: He isn't angry, he is just lazy.
+    en: He isn't nasty, he is just lazy.
     wrong:
       - Він не злий, він про́сто сумни́й.
       - Він не худи́й, він про́сто ліни́вий.
@@ -112,6 +112,7 @@ steps:
     why: Як, "like", leaves the next words in the nominative.
     also:
       - Він че́сний, (але́|проте́|одна́к) (ліни́вий|леда́чий), як (|і) всі пі́длітки.
+      - Як (|і) всі пі́длітки, він че́сний, (але́|проте́|одна́к) (ліни́вий|леда́чий).
     grammar: adjectives
   - id: 13
     listen: f> Спеціалі́ст, з яки́м я говори́ла, був сумни́й і злий.

@@ -117,9 +117,9 @@ steps:
       - <(я) ~ сього́дні> ніку́ди не (йду|піду́|ї́ду), (бо|тому́ що) сніг (всю́ди|скрізь).
   - id: 13
     meaning: f> Ніхто́ не відповіда́є на дзвінки́, бо ніхто́ не заряди́в телефо́н.
-    en: Nobody answers calls, because nobody charged a phone.
+    en: Nobody is answering calls, because nobody charged their phone.
     wrong:
-      - Nobody answers calls, because nobody brought a phone.
-      - Nobody answers messages, because nobody charged a phone.
-      - Nobody answers messages, because nobody brought a phone.
+      - Nobody is answering calls, because nobody brought their phone.
+      - Nobody is answering messages, because nobody charged their phone.
+      - Nobody is answering messages, because nobody brought their phone.
     why: Each ніхто́ has its own не.

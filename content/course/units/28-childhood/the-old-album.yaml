@@ -28,7 +28,7 @@ steps:
     text: In most nouns ending in **-ок** or **-ець**, that vowel drops out before an ending. You have also seen і turn into о, as in рід and ро́ду.
     examples:
       - Ось малю́нок. Хто на малю́нку? = Here is a drawing. Who is in the drawing?
-      - Це наш рід, істо́рія на́шого ро́ду. = This is our family line, our family's history.
+      - Це наш рід. Ось істо́рія ро́ду. = This is our family line. Here is its history.
   - id: 3
     fill: Пра́дід працюва́в на заво́ді й жив у _гурто́житку_.
     en: Great-grandfather worked at a factory and lived in a hostel.
@@ -64,7 +64,7 @@ steps:
     grammar: sound-changes
   - id: 6
     tiles: Сіме́йний альбо́м ніку́ди не зник.
-    en: The family album hasn't disappeared anywhere.
+    en: The family album hasn't gone anywhere.
     extra: [куди́сь, зни́кла]
     why: Ніку́ди goes with не, and альбо́м takes the masculine зник.
     also:
@@ -83,7 +83,7 @@ steps:
     en: My great-grandfather grew up in a poor village family.
     why: Both adjectives are locative, to match роди́ні.
     also:
-      - Мій (пра́дід|прадіду́сь) (ви́ріс|ріс|зроста́в|зріс) у (бі́дній|небага́тій) (сільські́й|селя́нській) (роди́ні|сім'ї́).
+      - (Мій) (пра́дід|прадіду́сь) (ви́ріс|ріс|зроста́в|зріс) у (бі́дній|небага́тій) (сільські́й|селя́нській) (роди́ні|сім'ї́).
     grammar: locative
   - id: 9
     fill: На цьо́му фо́то _тро́є_ школярі́в, і всі в крава́тках.
@@ -106,7 +106,7 @@ steps:
     en: Great-grandmother was never rich.
     why: Ніко́ли needs не before the verb.
     also:
-      - (|Моя́) (праба́ба|прабабу́ся) (ніко́ли не була́ (бага́тою|бага́та)|не була́ бага́тою ніко́ли|бага́тою ніко́ли не була́).
+      - (|Моя́) (праба́ба|прабабу́ся) (ніко́ли не була́ (бага́тою|бага́та)|не була́ бага́тою ніко́ли|бага́тою ніко́ли не була́|ніко́ли бага́тою не була́).
     grammar: nobody-somebody
   - id: 12
     type: Згада́й, з яко́ї о́бласті твої́ дале́кі ро́дичі.

@@ -8,8 +8,8 @@ steps:
     en: In the winter holidays we went skiing every day.
     wrong:
       - In the winter holidays we went skating every day.
-      - In the school holidays we went skiing every day.
-      - In the school holidays we went skating every day.
+      - In the spring holidays we went skiing every day.
+      - In the spring holidays we went skating every day.
     why: Ката́тися на ли́жах is "to ride on skis".
   - words: [khokei, zmahannia, prohraty, vyhraty]
   - id: 2
@@ -102,6 +102,7 @@ steps:
     also:
       - (У дити́нстві (я)|Я в дити́нстві|Дити́ною я|Коли́ я (був/була́) дити́ною, (я)) ((ката́вся/ката́лася)|(ходи́в/ходи́ла)|(ї́здив/ї́здила)) на ли́жах.
       - (Я) (ката́вся/ката́лася) на ли́жах у дити́нстві.
+      - Коли́ я (був/була́) ((мали́м/мало́ю)|(мале́ньким/мале́нькою)|(мали́й/мала́)|(мале́нький/мале́нька)), (я|то) (ката́вся/ката́лася) на ли́жах.
   - id: 12
     fill: У на́шому _альбо́мі_ є фо́то, де я лежу́ на льоду́.
     en: There is a photo in our album where I am lying on the ice.
@@ -116,6 +117,8 @@ steps:
     why: Товсти́й is "thick" for things. The habit is imperfective.
     also:
       - <(і́нколи|і́ноді|ча́сом) ~ (ми)> (ката́лися|ходи́ли ката́тися) на ковзана́х, (якщо́|коли́) (лід був (товсти́й|товсти́м)|був товсти́й лід|кри́га була́ (товста́|товсто́ю)).
+      - (Якщо́|Коли́) лід був (товсти́й|товсти́м), <ми ~ (і́нколи|і́ноді|ча́сом)> (ката́лися|ходи́ли ката́тися) на ковзана́х.
+      - (І́нколи|І́ноді) ми ходи́ли на ковзани́, якщо́ лід був (товсти́й|товсти́м).
   - id: 14
     tiles: Ли́жі — на́ше сіме́йне захо́плення.
     en: Skiing is our family passion.
