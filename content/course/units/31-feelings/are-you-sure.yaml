@@ -18,11 +18,11 @@ steps:
     why: Сумніва́юся, що is "I doubt that".
   - words: [nevzhe, zdyvuvatysia, oho, dyvno, vyniatok]
   - id: 2
-    listen: f> Ого́! Невже́ це ведмі́дь бі́ля стежки?
+    listen: f> Ого́! Невже́ це ведмі́дь бі́ля сте́жки?
     en: Wow! Is that really a bear by the path?
     wrong:
       - Ого́! Невже́ це ведмі́дь бі́ля ве́жі?
-      - Ого́! Невже́ це коро́ль бі́ля стежки?
+      - Ого́! Невже́ це коро́ль бі́ля сте́жки?
       - Ого́! Невже́ це коро́ль бі́ля ве́жі?
     why: Невже́ opens a question about something that is hard to believe.
   - dialogue: Six in the morning
@@ -82,7 +82,7 @@ steps:
       Ага́: Ага́ means "uh-huh".
     why: Ого́ shows that you are impressed.
   - id: 9
-    type: (Вона́) здивува́лася, коли́ я (її́ поцілува́в|поцілува́в її́) (впе́рше|уперше).
+    type: (Вона́) здивува́лася, коли́ я (її́ поцілува́в|поцілува́в її́) (впе́рше|упе́рше).
     en: She was surprised when I kissed her for the first time. (a man speaking)
     why: English has "was surprised", but Ukrainian has one verb, здивува́лася.
     also:
@@ -92,11 +92,11 @@ steps:
       Вона́ була́ здивува́лася, коли́ я її́ поцілува́в впе́рше: Здивува́лася already means "was surprised", so it needs no була́.
     grammar: past-aspect
   - id: 10
-    type: (|Це) ди́вно, (але́|проте́|одна́к) <тут ~ неможли́во> (заблука́ти|загуби́тися|заблудитися).
+    type: (|Це) ди́вно, (але́|проте́|одна́к) <тут ~ неможли́во> (заблука́ти|загуби́тися|заблуди́тися).
     en: It's strange, but it is impossible to get lost here.
     why: Ди́вно and неможли́во need no word for "it is".
     also:
-      - (|Це) ди́вно, (але́|проте́|одна́к|та) ((заблука́ти|загуби́тися|заблудитися) тут неможли́во|тут (заблука́ти|загуби́тися) неможли́во|неможли́во (заблука́ти|загуби́тися|заблудитися) тут).
+      - (|Це) ди́вно, (але́|проте́|одна́к|та) ((заблука́ти|загуби́тися|заблуди́тися) тут неможли́во|тут (заблука́ти|загуби́тися) неможли́во|неможли́во (заблука́ти|загуби́тися|заблуди́тися) тут).
   - id: 11
     dictation: Мабу́ть, йому́ со́ромно, тому́ й мовчи́ть.
     en: He is probably ashamed, and that's why he is silent.

@@ -14,7 +14,7 @@ steps:
     why: Так собі́ is "so-so", and invites the next question.
     grammar: politeness
   - id: 2
-    meaning: "Це типо́ва форте́ця: кам'яні́ стіни й чоти́ри ве́жі."
+    meaning: "Це типо́ва форте́ця: кам'яні́ сті́ни й чоти́ри ве́жі."
     en: "It is a typical fortress: stone walls and four towers."
     wrong:
       - "It is a typical fortress: wooden walls and four towers."
@@ -29,8 +29,8 @@ steps:
       - Том> Так собі́. Я звик до Ки́єва, одна́к сього́дні мені́ су́мно без Кана́ди. = So-so. I've got used to Kyiv, and yet today I feel sad without Canada.
       - "Е́мма> Типо́ве почуття́: і́нша мо́ва, культу́ра то́що. Я на́віть ходи́ла до психо́лога. = A typical feeling: another language, culture and so on. I even went to a psychologist."
       - Том> Невже́? І що він ра́дить? = Really? And what does he advise?
-      - Е́мма> Ма́ти пова́гу до се́бе й шука́ти підтри́мки в тих, кому довіря́єш. = To have respect for yourself, and look for support from those you trust.
-      - Том> Я розпові́в па́ні Га́нні. Тепе́р у ме́не сім банок варе́ння з чорни́ці. = I told Hanna. Now I have seven jars of bilberry jam.
+      - Е́мма> Ма́ти пова́гу до се́бе й шука́ти підтри́мки в тих, кому́ довіря́єш. = To have respect for yourself, and look for support from those you trust.
+      - Том> Я розпові́в па́ні Га́нні. Тепе́р у ме́не сім ба́нок варе́ння з чорни́ці. = I told Hanna. Now I have seven jars of bilberry jam.
       - Е́мма> Ого́! І як? = Wow! And is it working?
       - "Том> Ти не пові́риш: пі́сля дру́гої ста́ло ле́гше. = You won't believe it: after the second one I felt better."
   - id: 3
@@ -70,7 +70,7 @@ steps:
     why: Відчу́в is the moment when he began to feel it.
     grammar: past-aspect
   - id: 7
-    meaning: Ми бі́льше не сва́римося, навпаки́, усе вирі́шуємо мо́вчки.
+    meaning: Ми бі́льше не сва́римося, навпаки́, усе́ вирі́шуємо мо́вчки.
     en: We no longer quarrel; on the contrary, we settle everything in silence.
     wrong:
       - We no longer quarrel; on the contrary, we forgive everything in silence.
@@ -88,24 +88,24 @@ steps:
     fill: Хо́стел _так собі́_, зате́ розташо́ваний у це́нтрі.
     en: The hostel is so-so, but then it is right in the centre.
     wrong:
-      так само: Так само means "in the same way".
+      так са́мо: Так са́мо means "in the same way".
       таки́й са́мий: Таки́й са́мий means "the same".
     why: Так собі́ never changes, and can describe a thing too.
   - id: 10
-    type: (Я) <довіря́ю ~ (психо́логу|психо́логові)>, (бо|тому́ що|а́дже|оскільки|че́рез те що) (він) (рі́дко|неча́сто) помиля́ється.
+    type: (Я) <довіря́ю ~ (психо́логу|психо́логові)>, (бо|тому́ що|а́дже|оскі́льки|че́рез те що) (він) (рі́дко|неча́сто) помиля́ється.
     en: I trust the psychologist, because he is rarely wrong.
     why: The person you trust is in the dative.
     also:
-      - (Я) довіря́ю (психо́логу|психо́логові), (бо|тому́ що|а́дже|оскільки|че́рез те що) (він) помиля́ється рі́дко.
+      - (Я) довіря́ю (психо́логу|психо́логові), (бо|тому́ що|а́дже|оскі́льки|че́рез те що) (він) помиля́ється рі́дко.
     mistakes:
       Я довіря́ю психо́лога, бо він рі́дко помиля́ється: Довіря́ти takes the dative, психо́логу.
   - id: 11
-    tiles: Це типо́ва причи́на сва́рки в сім'ї.
+    tiles: Це типо́ва причи́на сва́рки в сім'ї́.
     en: This is a typical cause of a quarrel in a family.
     extra: [типо́вий, сва́рку]
     why: Типо́ва agrees with причи́на, and сва́рки is the genitive.
     also:
-      - В сім'ї це типо́ва причи́на сва́рки.
+      - В сім'ї́ це типо́ва причи́на сва́рки.
     grammar: genitive
   - id: 12
     type: (хоча́|хоч) (я) (|вже) (звик|зви́кла) до спе́ки, <(мені́) ~ (ва́жко|тя́жко|скла́дно)> спа́ти.

@@ -35,7 +35,7 @@ steps:
       - Том> Спра́вді? = Really?
       - Окса́на> Я пожартува́ла! Усміхни́ся й поцілу́й мене́. = I was joking! Smile and give me a kiss.
       - Том> Па́не Мико́ло, ми помири́лися! Дя́кую за кві́ти. = Mykola, we've made up! Thank you for the flowers.
-      - Мико́ла> Нема́ за що. Я со́рок років одру́жений, тому́ вони́ там і росту́ть. = Don't mention it. I've been married for forty years, which is why they grow there.
+      - Мико́ла> Нема́ за що. Я со́рок ро́ків одру́жений, тому́ вони́ там і росту́ть. = Don't mention it. I've been married for forty years, which is why they grow there.
   - id: 3
     say: f> Дя́кую за мазь, колі́ну вже ле́гше!
     en: Thank you for the ointment, my knee is better already!
@@ -72,7 +72,7 @@ steps:
     en: In the morning we fell out, and in the evening we made up.
     why: Each is one finished event, so both verbs are perfective.
     also:
-      - (<(Вра́нці|Зранку) ~ ми> посвари́лися|Ми посвари́лися (вра́нці|зранку)|Вра́нці посвари́лися), (а|і|але́) (вве́чері (ми) помири́лися|помири́лися вве́чері).
+      - (<(Вра́нці|Зра́нку) ~ ми> посвари́лися|Ми посвари́лися (вра́нці|зра́нку)|Вра́нці посвари́лися), (а|і|але́) (вве́чері (ми) помири́лися|помири́лися вве́чері).
     culture: making-up
     grammar: past-aspect
   - id: 8
@@ -84,12 +84,12 @@ steps:
     why: За́вжди makes it a habit, so the verb is the imperfective вибача́ти.
     grammar: aspect
   - id: 9
-    type: (Проба́ч|Ви́бач|Вибача́й) (мені́|), (що|за те, що) (я) (пості́йно|весь час|за́вжди) (помиля́юся|роблю́ помилки).
+    type: (Проба́ч|Ви́бач|Вибача́й) (мені́|), (що|за те, що) (я) (пості́йно|весь час|за́вжди) (помиля́юся|роблю́ помилки́).
     en: Forgive me for constantly making mistakes. (informal)
     why: English has "for making". Ukrainian needs a clause, що я помиля́юся.
     also:
-      - (Проба́ч|Ви́бач) (мені́|мене́|) за пості́йні помилки.
-      - (Проба́ч|Ви́бач) мене́, (що|за те, що) (я) пості́йно (помиля́юся|роблю́ помилки).
+      - (Проба́ч|Ви́бач) (мені́|мене́|) за пості́йні помилки́.
+      - (Проба́ч|Ви́бач) мене́, (що|за те, що) (я) пості́йно (помиля́юся|роблю́ помилки́).
     mistakes:
       Проба́ч мені́ за пості́йно помиля́тися: За cannot take an infinitive. Use що and a clause.
   - id: 10

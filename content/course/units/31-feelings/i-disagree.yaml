@@ -36,8 +36,8 @@ steps:
       - Іри́на> Мале́, зате́ по́руч горо́д. Поста́вимо там наме́т! = It's small, but then there's the vegetable garden next to it. We'll put up a marquee there!
       - Том> Не обража́йтеся, але́ я не пого́джуюся. Це дві́сті люде́й! = Don't be offended, but I don't agree. That's two hundred people!
       - Іри́на> Ти ^відмовля́єшся від на́ших ро́дичів? = Are you turning our relatives away?
-      - Том> Навпаки́, хо́чу з ко́жним поговори́ти. Па́не Василю, а ва́ша ду́мка? = On the contrary, I want to talk to each of them. Vasyl, what's your opinion?
-      - Васи́ль> Вона́ зале́жить від того, чи чу́є мене́ Іри́на. = It depends on whether Iryna can hear me.
+      - Том> Навпаки́, хо́чу з ко́жним поговори́ти. Па́не Васи́лю, а ва́ша ду́мка? = On the contrary, I want to talk to each of them. Vasyl, what's your opinion?
+      - Васи́ль> Вона́ зале́жить від то́го, чи чу́є мене́ Іри́на. = It depends on whether Iryna can hear me.
   - id: 3
     fill: Діє́та жахли́ва, _зате́_ я схуд.
     en: The diet is terrible, but on the plus side I have lost weight.
@@ -54,7 +54,7 @@ steps:
       - Ми посвари́лися, одна́к він вже се́рдиться.
     why: Одна́к sets the second half against the first, and ще is "still".
   - id: 5
-    fill: Знадо́бляться шо́рти, плащ, ліхта́р _то́що_.
+    fill: Знадобля́ться шо́рти, плащ, ліхта́р _то́що_.
     en: You will need shorts, a raincoat, a torch and so on.
     wrong:
       то́бто: То́бто means "that is", and explains something.
@@ -71,7 +71,7 @@ steps:
       - Навпаки́, з ва́шою ду́мкою я пого́джуюся.
     grammar: instrumental
   - id: 7
-    type: (хоча́|хоч) (ти) (ма́єш ра́цію|пра́вий|права), (я) відмовля́юся.
+    type: (хоча́|хоч) (ти) (ма́єш ра́цію|пра́вий|права́), (я) відмовля́юся.
     en: Although you are right, I refuse. (informal)
     why: Хоча́ opens the fact that does not change your mind.
     also:
@@ -81,7 +81,7 @@ steps:
     mistakes:
       Хоча́ ти є ра́цію, я відмовля́юся: Ukrainians "have" reason, so it is ма́єш ра́цію.
   - id: 8
-    fill: f> Переста́нь нервува́ти, усе зале́жить від _пого́ди_.
+    fill: f> Переста́нь нервува́ти, усе́ зале́жить від _пого́ди_.
     en: Stop fretting, it all depends on the weather.
     wrong:
       пого́ду: Пого́ду is the accusative, but від takes the genitive.
@@ -93,12 +93,12 @@ steps:
     en: The path is hard; however, we climbed to the summit.
     why: Одна́к, like але́, has a comma before it and none after.
     also:
-      - ((Сте́жка|Дорога) (важка́|складна́)|Шлях (важки́й|складни́й)), (одна́к|проте́|але́) (ми) ((дійшли́|підняли́ся) до верши́ни|(підняли́ся|зійшли́|ви́йшли) на верши́ну).
+      - ((Сте́жка|Доро́га) (важка́|складна́)|Шлях (важки́й|складни́й)), (одна́к|проте́|але́) (ми) ((дійшли́|підняли́ся) до верши́ни|(підняли́ся|зійшли́|ви́йшли) на верши́ну).
   - id: 10
     type: На мою́ ду́мку, вам (ва́рто|слід|тре́ба|потрі́бно) помири́тися (за́раз|нега́йно|вже).
     en: In my opinion, you should make up now. (to two people)
     why: На мою́ ду́мку is set off by a comma. Ва́рто takes the dative and an infinitive.
     also:
-      - (На мою́ ду́мку|По-моєму|На мій по́гляд), (вам (ва́рто|слід|тре́ба|потрі́бно|кра́ще)|ви (пови́нні|ма́єте)) <помири́тися ~ (за́раз|тепе́р)>.
-      - (На мою́ ду́мку|По-моєму), <вам ~ за́раз> (ва́рто|слід|тре́ба) помири́тися.
+      - (На мою́ ду́мку|По-мо́єму|На мій по́гляд), (вам (ва́рто|слід|тре́ба|потрі́бно|кра́ще)|ви (пови́нні|ма́єте)) <помири́тися ~ (за́раз|тепе́р)>.
+      - (На мою́ ду́мку|По-мо́єму), <вам ~ за́раз> (ва́рто|слід|тре́ба) помири́тися.
     grammar: advice

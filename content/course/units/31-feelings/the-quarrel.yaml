@@ -29,7 +29,7 @@ steps:
   - dialogue: A surprise
     lines:
       - "Том> Я запланува́в відпочи́нок пі́сля весі́лля: наме́т се́ред ди́кого лі́су! = I've planned our holiday after the wedding: a tent in the middle of a wild forest!"
-      - Окса́на> Що? Чому ти пості́йно все вирі́шуєш сам? = What? Why do you keep deciding everything by yourself?
+      - Окса́на> Що? Чому́ ти пості́йно все вирі́шуєш сам? = What? Why do you keep deciding everything by yourself?
       - Том> Не се́рдься. А́дже ти лю́биш приро́ду! = Don't be cross. You love nature, after all!
       - Окса́на> Приро́ду, а не кома́х! Ти мене́ не спита́в, тому́ я й обра́зилася. = Nature, not insects! You didn't ask me, and that's why I'm hurt.
       - Том> Не спита́в, тому́ що тебе́ ніко́ли нема́є вдо́ма. = I didn't ask because you're never at home.
@@ -77,7 +77,7 @@ steps:
     why: A habit takes the imperfective, вирі́шувати.
     grammar: aspect
   - id: 8
-    type: (Вони́) <(пості́йно|весь час|за́вжди|уве́сь час) ~ сва́ряться>, (тому́|тож|і тому́|отож) (мені́ су́мно|я суму́ю).
+    type: (Вони́) <(пості́йно|весь час|за́вжди|уве́сь час) ~ сва́ряться>, (тому́|тож|і тому́|ото́ж) (мені́ су́мно|я суму́ю).
     en: They quarrel constantly, so I feel sad.
     why: Feeling sad is the result, so it follows тому́.
     mistakes:
@@ -87,7 +87,7 @@ steps:
     en: Don't be angry with him; after all, he is worn out. (informal)
     why: Се́рдитися takes на and the accusative. А́дже gives a reason that you both know.
     also:
-      - Не (се́рдься|зли́ся|гні́вайся) на ньо́го, (він (же|ж)|а́дже він (же|ж)|зре́штою, він|врешті-решт, він|він, зре́штою,|він) (зму́чений|ви́снажений|вто́млений).
+      - Не (се́рдься|зли́ся|гні́вайся) на ньо́го, (він (же|ж)|а́дже він (же|ж)|зре́штою, він|вре́шті-решт, він|він, зре́штою,|він) (зму́чений|ви́снажений|вто́млений).
   - id: 10
     meaning: Причи́на сва́рки — стари́й фотоапара́т.
     en: The cause of the quarrel is an old camera.
@@ -98,8 +98,8 @@ steps:
     why: Сва́рки is the genitive, "of the quarrel".
     grammar: genitive
   - id: 11
-    type: (Вона́) обра́зилася, (бо|тому́ що|а́дже|оскільки|че́рез те що) (я) забу́в її́ купа́льник.
+    type: (Вона́) обра́зилася, (бо|тому́ що|а́дже|оскі́льки|че́рез те що) (я) забу́в її́ купа́льник.
     en: She took offence because I forgot her swimsuit. (a man speaking)
     why: Forgetting is the reason, so it follows бо or тому́ що.
     also:
-      - (Вона́) обра́зилася, (бо|тому́ що|а́дже|оскільки|че́рез те що) (я) забу́в (взя́ти|про) (її́) купа́льник.
+      - (Вона́) обра́зилася, (бо|тому́ що|а́дже|оскі́льки|че́рез те що) (я) забу́в (взя́ти|про) (її́) купа́льник.

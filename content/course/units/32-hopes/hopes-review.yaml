@@ -8,7 +8,7 @@ steps:
       - Га́нна> То́ме, а якби́ ти не зустрі́в Окса́ну, що б ти роби́в? = Tom, if you hadn't met Oksana, what would you be doing?
       - Том> Намага́вся б зароби́ти мільйо́н. Це неможли́во уяви́ти! = Trying to earn a million. It's impossible to imagine!
       - Га́нна> А я мрі́яла про музи́чну шко́лу. Була́ й можли́вість, і стипе́ндія. = I used to dream of music school. I had both the chance and a grant.
-      - Том> І чому ж не пої́хали? = So why didn't you go?
+      - Том> І чому́ ж не пої́хали? = So why didn't you go?
       - Га́нна> По́їзд був ра́нній, а Петро́ поцілува́в мене́ на перо́ні. = The train was an early one, and Petro kissed me on the platform.
       - Том> І ви б ^зміни́ли своє́ рі́шення? = And would you change your decision?
       - Га́нна> Ні. Але́ ра́но встава́ти було́ не тре́ба. = No. But I needn't have got up so early.
@@ -21,7 +21,7 @@ steps:
       - In retirement I spent everything on foreign books.
     why: Б turns ви́тратила from "spent" into "would spend".
   - id: 2
-    say: Жи́телі села не хо́чуть переїжджа́ти, хоча́ клі́мат жахли́вий.
+    say: Жи́телі села́ не хо́чуть переїжджа́ти, хоча́ клі́мат жахли́вий.
     en: The villagers don't want to move, although the climate is terrible.
     ask: What do they want, and in spite of what?
     right: To stay, in spite of the climate
@@ -61,6 +61,7 @@ steps:
     why: The dream is still ahead, so it is the future здійсни́ться.
     also:
       - <Є ~ наді́я>, що <(моя́ мрі́я|мрі́я моя́|мрі́я) ~ здійсни́ться>.
+    culture: tempting-fate
     grammar: real-conditions
   - id: 7
     type: (Нам хоті́лося (б|би)|Нам (б|би) хоті́лося|(Ми) хоті́ли (б|би)|Ми (б|би) хоті́ли) відкри́ти (пека́рню або́ книга́рню|пека́рню чи книга́рню) в Іспа́нії.
@@ -114,12 +115,12 @@ steps:
     en: If she had not sold the violin, she would have won the competition.
     why: The same якби́ and б serve for what did not happen in the past.
     also:
-      - Якби́ (вона́) не продала́ (скри́пку|скрипки), (|то) (вона́ (б|би) (ви́грала ко́нкурс|перемогла́ (в|на) ко́нкурсі)|(вона́) (ви́грала (б|би) ко́нкурс|перемогла́ (б|би) (в|на) ко́нкурсі)).
-      - (Вона́ (б|би) ви́грала|Вона́ ви́грала (б|би)) ко́нкурс, якби́ (вона́) не продала́ (скри́пку|скрипки).
+      - Якби́ (вона́) не продала́ (скри́пку|скри́пки), (|то) (вона́ (б|би) (ви́грала ко́нкурс|перемогла́ (в|на) ко́нкурсі)|(вона́) (ви́грала (б|би) ко́нкурс|перемогла́ (б|би) (в|на) ко́нкурсі)).
+      - (Вона́ (б|би) ви́грала|Вона́ ви́грала (б|би)) ко́нкурс, якби́ (вона́) не продала́ (скри́пку|скри́пки).
   - id: 14
     type: Якщо́ (|в те́бе) бу́де (можли́вість|наго́да), (|то) (скориста́йся не́ю|не́ю скориста́йся|ви́користай її́|скориста́йся).
     en: If there is an opportunity, make use of it. (informal, about the future)
     why: Якщо́ takes the future, and скориста́тися the instrumental, не́ю.
     also:
-      - Якщо́ ((ти) ма́тимеш (можли́вість|наго́ду)|(|в те́бе) (є|з'явиться) (можли́вість|наго́да)), (|то) (скориста́йся не́ю|ви́користай її́).
+      - Якщо́ ((ти) ма́тимеш (можли́вість|наго́ду)|(|в те́бе) (є|з'я́виться) (можли́вість|наго́да)), (|то) (скориста́йся не́ю|ви́користай її́).
     grammar: real-conditions

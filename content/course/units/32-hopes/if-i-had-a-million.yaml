@@ -19,17 +19,17 @@ steps:
     grammar: imperative
   - words: [zarobyty, prodaty, pobuduvaty, dacha, morskyi]
   - id: 2
-    listen: f> Ми побудува́ли б пала́ц се́ред саду.
+    listen: f> Ми побудува́ли б пала́ц се́ред са́ду.
     en: We would build a palace in the middle of a garden.
     wrong:
-      - Ми побудува́ли б за́мок се́ред саду.
-      - Ми побудува́ли пала́ц се́ред саду.
-      - Ми побудува́ли за́мок се́ред саду.
+      - Ми побудува́ли б за́мок се́ред са́ду.
+      - Ми побудува́ли пала́ц се́ред са́ду.
+      - Ми побудува́ли за́мок се́ред са́ду.
     why: The little б after the verb is all that tells "would build" from "built".
   - dialogue: Easy money
     lines:
-      - "Тара́с> Уяви́: якби́ я ви́грав мільйо́н, я б побудува́в да́чу бі́ля моря. = Imagine: if I won a million, I'd build a cottage by the sea."
-      - Окса́на> А зароби́ти його ти не мрі́єш? = And you don't dream of earning it?
+      - "Тара́с> Уяви́: якби́ я ви́грав мільйо́н, я б побудува́в да́чу бі́ля мо́ря. = Imagine: if I won a million, I'd build a cottage by the sea."
+      - Окса́на> А зароби́ти його́ ти не мрі́єш? = And you don't dream of earning it?
       - Тара́с> Це до́вго. А тут морське́ пові́тря, краєви́д, пікніки́ то́що. = That takes ages. And here there's sea air, a view, picnics and so on.
       - Окса́на> Сумніва́юся. Ти ви́тратив би все за ти́ждень. = I doubt it. You'd spend the lot in a week.
       - Тара́с> Тоді́ я б прода́в да́чу. І зно́ву мав би мільйо́н! = Then I'd sell the cottage. And I'd have a million again!

@@ -30,7 +30,7 @@ steps:
     grammar: locative
   - dialogue: Plan A and plan B
     lines:
-      - Окса́на> У субо́ту в нас наре́шті ві́льний час. Як ми його проведемо́? = On Saturday we have some free time at last. How shall we spend it?
+      - Окса́на> У субо́ту в нас наре́шті ві́льний час. Як ми його́ проведемо́? = On Saturday we have some free time at last. How shall we spend it?
       - Том> Якщо́ бу́де со́нячний день, зро́бимо пікні́к. = If it's a sunny day, we'll have a picnic.
       - Окса́на> Навря́д чи. Обіця́ють типо́ву лі́тню грозу́. = Not likely. They're forecasting a typical summer storm.
       - Том> Тоді́ в галере́ю. Там відбува́ється фестива́ль схі́дної культу́ри. = Then to the gallery. There's a festival of Eastern culture going on.
@@ -87,11 +87,11 @@ steps:
     why: After це the noun keeps its dictionary form.
     grammar: no-to-be
   - id: 9
-    type: (Візьми́|Бери́) (|з собо́ю) ліхта́р, (іна́кше|бо|а то|бо іна́кше) (ми) (заблука́ємо|загу́бимося|заблудимося) в лі́сі.
+    type: (Візьми́|Бери́) (|з собо́ю) ліхта́р, (іна́кше|бо|а то|бо іна́кше) (ми) (заблука́ємо|загу́бимося|заблу́димося) в лі́сі.
     en: Take a torch, otherwise we will get lost in the forest. (informal)
     why: Іна́кше brings in what will happen if you don't.
     also:
-      - (Візьми́|Бери́) (ліхта́рик|ліхта́р), (іна́кше|а то) (ми) <(заблука́ємо|загу́бимося|заблудимося) ~ в лі́сі>.
+      - (Візьми́|Бери́) (ліхта́рик|ліхта́р), (іна́кше|а то) (ми) <(заблука́ємо|загу́бимося|заблу́димося) ~ в лі́сі>.
   - id: 10
     meaning: Я зму́чений, тому́ відмовля́юся від пікніка́.
     en: I am worn out, so I am saying no to the picnic.
@@ -102,7 +102,7 @@ steps:
     why: Тому́ brings in the result, and відмовля́тися takes від.
     grammar: cause-and-result
   - id: 11
-    type: Якщо́ (в ме́не) бу́де ві́льний час, (|то) (я) (піду́|пої́ду|сходжу|прийду́) на фестива́ль.
+    type: Якщо́ (в ме́не) бу́де ві́льний час, (|то) (я) (піду́|пої́ду|сходжу́|прийду́) на фестива́ль.
     en: If I have free time, I will go to the festival.
     why: The free time is still to come, so it is бу́де. An event takes на.
     also:

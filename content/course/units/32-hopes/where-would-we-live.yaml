@@ -13,12 +13,12 @@ steps:
     why: Зате́ brings in what makes up for it.
     grammar: cause-and-result
   - id: 2
-    listen: Ми переїжджа́ємо до півде́нного міста.
+    listen: Ми переїжджа́ємо до півде́нного мі́ста.
     en: We are moving to a southern city.
     wrong:
-      - Ми переїжджа́ємо до півні́чного міста.
-      - Ми переїжджа́ли до півде́нного міста.
-      - Ми переїжджа́ли до півні́чного міста.
+      - Ми переїжджа́ємо до півні́чного мі́ста.
+      - Ми переїжджа́ли до півде́нного мі́ста.
+      - Ми переїжджа́ли до півні́чного мі́ста.
     why: Переїжджа́ємо is the present, for a move that is under way or settled.
     grammar: motion-prefixes
   - words: [yevropeiskyi, yevropeiskyi-soiuz, naselennia, zhytel]
@@ -26,18 +26,18 @@ steps:
     text: "**Б** follows the verb, or comes second in its clause, as after a question word. It never comes first."
     examples:
       - Де б ти жила́? = Where would you live?
-      - f> Я жила́ б бі́ля моря. = I would live by the sea.
+      - f> Я жила́ б бі́ля мо́ря. = I would live by the sea.
   - dialogue: An offer
     lines:
       - Том> Мені́ пропону́ють робо́ту в Іспа́нії. Ти б ^переї́хала? = I've been offered a job in Spain. Would you move?
-      - Окса́на> Зале́жить від міста. Яке́ там насе́лення? = It depends on the town. What's its population?
+      - Окса́на> Зале́жить від мі́ста. Яке́ там насе́лення? = It depends on the town. What's its population?
       - Том> Со́рок ти́сяч жи́телів. Типо́ве європе́йське мі́сто, морськи́й клі́мат. = Forty thousand inhabitants. A typical European town, a sea climate.
       - Окса́на> І Європе́йський Сою́з. Я б узяла́ закордо́нний па́спорт, купа́льник… = And the European Union. I'd take my passport, my swimsuit…
       - Том> А твої́ паціє́нти? А неді́лі в батькі́в? = And your patients? And Sundays at your parents'?
       - Окса́на> Ма́єш ра́цію. Я б пості́йно сумува́ла. А ти? = You're right. I'd be homesick all the time. And you?
       - "Том> Я вже відмо́вився. Не хо́чу переїжджа́ти: моя́ майбу́тня дружи́на тут. = I've already said no. I don't want to move: my future wife is here."
   - id: 3
-    say: Насе́лення міста — ма́йже мільйо́н жи́телів.
+    say: Насе́лення мі́ста — ма́йже мільйо́н жи́телів.
     en: The population of the city is almost a million.
     ask: How many people live there?
     right: Just under a million
@@ -61,7 +61,7 @@ steps:
     why: Both words of the name go into the genitive.
     grammar: genitive
   - id: 6
-    fill: f> На фестива́лі були́ ма́йже всі _жи́телі_ села.
+    fill: f> На фестива́лі були́ ма́йже всі _жи́телі_ села́.
     en: Almost all the inhabitants of the village were at the festival.
     wrong:
       жи́телів: Жи́телів is the genitive or accusative, but they are the subject.
@@ -90,7 +90,7 @@ steps:
       - Мій майбу́тній чолові́к мрі́є пої́хати за кордо́н.
     grammar: accusative
   - id: 10
-    meaning: "Уяви́: усе насе́лення о́строва — че́тверо люде́й."
+    meaning: "Уяви́: усе́ насе́лення о́строва — че́тверо люде́й."
     en: "Imagine: the whole population of the island is four people."
     wrong:
       - "Imagine: the whole population of the island is three people."
