@@ -37,7 +37,7 @@ episodes:
       - Васи́ль> Навря́д чи. По-пе́рше, кіт не мо́же відчини́ти холоди́льник. По-дру́ге, у нас нема́є кота́. = Hardly. First, a cat can't open the fridge. Second, we haven't got a cat.
       - Іри́на> Тара́се, а о котрі́й ти вчо́ра поверну́вся з тренува́ння? = Taras, what time did you get back from training yesterday?
       - Тара́с> Пі́зно. Але́ психо́лог не відповіда́є на пита́ння, навпаки́, він пита́є сам. = Late. But a psychologist doesn't answer questions. On the contrary, he asks them.
-      - Іри́на> Зроби́ для ма́ми ви́няток. І усміхни́ся, будь ла́ска. = Make an exception for your mother. And smile, please.
+      - Іри́на> Зроби́ для ма́ми ви́няток. І всміхни́ся, будь ла́ска. = Make an exception for your mother. And smile, please.
       - Тара́с> Наві́що? У ме́не нема́є на́строю. = What for? I'm not in the mood.
       - Васи́ль> Усміхни́ся, си́ну. Ого́! Іри́но, ти ^ба́чиш? У ньо́го си́ні зу́би. = Smile, son. Wow! Iryna, do you see? His teeth are blue.
       - Тара́с> Це неможли́во, я чи́стив їх дві́чі! = That's impossible, I brushed them twice!

@@ -26,9 +26,9 @@ episodes:
       - Том> Ще нічо́го. Він ма́є да́ти ві́дповідь сього́дні. Що б ти йому́ порекомендува́ла? = Nothing yet. He has to give an answer today. What would you recommend to him?
       - Окса́на> На його́ мі́сці я б споча́тку поговори́ла з майбу́тньою дружи́ною. Іна́кше він там і жи́тиме. = In his place I'd talk to my future wife first. Otherwise he'll be living there.
       - Том> А якби́ він боя́вся, що вона́ бу́де се́рдитися? = And if he were afraid that she'd be angry?
-      - Окса́на> Тоді́ він міг би приготува́ти їй вече́рю. До ре́чі, чому́ в нас сього́дні свічки й торт? = Then he could cook her supper. By the way, why have we got candles and a cake today?
+      - Окса́на> Тоді́ він міг би приготува́ти їй вече́рю. До ре́чі, чому́ в нас сього́дні свічки́ й торт? = Then he could cook her supper. By the way, why have we got candles and a cake today?
       - Том> Він якра́з намага́ється з не́ю поговори́ти. = He's trying to talk to her at this very moment.
-      - Мико́ла> До́брий ве́чір, сусі́ди! Проба́чте за пі́зній час, у вас було́ відчи́нено. = Good evening, neighbours! Forgive the late hour, your door was open.
+      - Мико́ла> До́брий ве́чір, сусі́ди! Проба́чте, що так пі́зно, у вас було́ відчи́нено. = Good evening, neighbours! Sorry that it is so late, your door was open.
       - Том> Па́не Мико́ло, ви не ^могли́ б зайти́ за́втра? = Mykola, could you possibly come round tomorrow?
       - Мико́ла> Міг би, але́ я вже прині́с ключі́ від да́чі. Двере́й там нема́є, одна́к ключі́ є. = I could, but I've already brought the keys to the cottage. There's no door, but there are keys.
       - Окса́на> То це ^ви продаєте́ да́чу при́ятелю То́ма? = So it's you who are selling a cottage to Tom's friend?

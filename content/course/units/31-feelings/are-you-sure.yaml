@@ -13,8 +13,8 @@ steps:
     en: I doubt that we will go up the tower.
     wrong:
       - I doubt that we will go past the tower.
-      - I believe that we will go up the tower.
-      - I believe that we will go past the tower.
+      - I hope that we will go up the tower.
+      - I hope that we will go past the tower.
     why: Сумніва́юся, що is "I doubt that".
   - words: [nevzhe, zdyvuvatysia, oho, dyvno, vyniatok]
   - id: 2
@@ -68,21 +68,29 @@ steps:
     why: The person you believe is in the dative.
     grammar: verb-cases
   - id: 7
+    tiles: Невже́ вони́ переста́ли свари́тися че́рез діє́ту?
+    en: Have they really stopped quarrelling about the diet?
+    extra: [діє́ти, посвари́тися]
+    why: Переста́ти takes the imperfective свари́тися.
+    also:
+      - Невже́ переста́ли (вони́) свари́тися че́рез діє́ту?
+      - Невже́ вони́ че́рез діє́ту переста́ли свари́тися?
+  - id: 8
     type: (Я) сумніва́юся, що (він) (ки́не|поки́не|переста́не) (кури́ти|пали́ти) (сам|самості́йно).
     en: I doubt that he will give up smoking by himself.
     why: The doubt is in сумніва́юся, so the second verb has no не.
     also:
       - ((Я) сумніва́юся|Ма́ю су́мнів), що він (сам|самості́йно) (ки́не|поки́не|переста́не|змо́же ки́нути) (кури́ти|пали́ти).
       - (Навря́д чи він|Він навря́д чи) (сам ки́не (кури́ти|пали́ти)|ки́не (кури́ти|пали́ти) сам).
-  - id: 8
+  - id: 9
     fill: _Ого́_, яки́й за́мок! Тут жив коро́ль?
     en: Wow, what a castle! Did a king live here?
     wrong:
       Алло́: Алло́ answers the telephone.
       Ага́: Ага́ means "uh-huh".
     why: Ого́ shows that you are impressed.
-  - id: 9
-    type: (Вона́) здивува́лася, коли́ я (її́ поцілува́в|поцілува́в її́) (впе́рше|упе́рше).
+  - id: 10
+    type: (Вона́) здивува́лася, коли́ я впе́рше (її́ поцілува́в|поцілува́в її́).
     en: She was surprised when I kissed her for the first time. (a man speaking)
     why: English has "was surprised", but Ukrainian has one verb, здивува́лася.
     also:
@@ -91,13 +99,19 @@ steps:
     mistakes:
       Вона́ була́ здивува́лася, коли́ я її́ поцілува́в впе́рше: Здивува́лася already means "was surprised", so it needs no була́.
     grammar: past-aspect
-  - id: 10
-    type: (|Це) ди́вно, (але́|проте́|одна́к) <тут ~ неможли́во> (заблука́ти|загуби́тися|заблуди́тися).
+  - id: 11
+    fill: На мою́ ду́мку, у цьо́му лі́сі навря́д чи є _ведме́ді_.
+    en: In my opinion there are unlikely to be bears in this forest.
+    wrong:
+      ведме́дів: Ведме́дів would follow нема́є. After є the noun is the subject.
+    why: Навря́д чи brings the doubt, but є still takes the plain plural.
+  - id: 12
+    type: (Ди́вно|Це ди́вно), (але́|проте́|одна́к) <тут ~ неможли́во> (заблука́ти|загуби́тися|заблуди́тися).
     en: It's strange, but it is impossible to get lost here.
     why: Ди́вно and неможли́во need no word for "it is".
     also:
       - (|Це) ди́вно, (але́|проте́|одна́к|та) ((заблука́ти|загуби́тися|заблуди́тися) тут неможли́во|тут (заблука́ти|загуби́тися) неможли́во|неможли́во (заблука́ти|загуби́тися|заблуди́тися) тут).
-  - id: 11
+  - id: 13
     dictation: Мабу́ть, йому́ со́ромно, тому́ й мовчи́ть.
     en: He is probably ashamed, and that's why he is silent.
     why: Мабу́ть is set off by a comma, and тому́ й is "that is just why".

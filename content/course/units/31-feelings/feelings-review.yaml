@@ -7,7 +7,7 @@ steps:
     lines:
       - Тара́с> То́ме, потрі́бна підтри́мка. Ми з Катери́ною посвари́лися. = Tom, I need some support. Kateryna and I have fallen out.
       - Том> Невже́? Че́рез що? = Surely not! What about?
-      - Тара́с> Я пожартува́в про її́ діє́ту. Ди́вно, але́ вона́ не усміхну́лася. = I made a joke about her diet. Strangely, she didn't smile.
+      - Тара́с> Я пожартува́в про її́ діє́ту. Ди́вно, але́ вона́ не всміхну́лася. = I made a joke about her diet. Strangely, she didn't smile.
       - Том> Я не психо́лог, одна́к, на мою́ ду́мку, ви́нен ти. = I'm no psychologist, but in my opinion it's your fault.
       - Тара́с> Ма́єш ра́цію. Але́ вона́ навря́д чи проба́чить. = You're right. But she's unlikely to forgive me.
       - Том> Це зале́жить від кві́тів. Іди́ до па́на Мико́ли. = That depends on the flowers. Go and see Mykola.
@@ -20,13 +20,13 @@ steps:
       - I was offended, because he never asks for dessert.
     why: Відмовля́тися від is "to turn down".
   - id: 2
-    listen: Він звик, що йому́ вибача́ють усі́.
-    en: He is used to everyone forgiving him.
+    listen: Психо́лог довіря́є паціє́нту.
+    en: The psychologist trusts the patient.
     wrong:
-      - Він звик, що йому́ вибача́ють вдо́ма.
-      - Він звик, що йому́ довіря́ють усі́.
-      - Він звик, що йому́ довіря́ють вдо́ма.
-    why: The one who is forgiven is in the dative, йому́.
+      - Психо́лог довіря́є паціє́нтам.
+      - Психо́лог довіря́в паціє́нту.
+      - Психо́лог довіря́в паціє́нтам.
+    why: Довіря́є is the present, and паціє́нту is the dative singular.
     grammar: verb-cases
   - id: 3
     say: f> Усі́ без ви́нятку гово́рять про цю культу́ру з пова́гою.
@@ -79,29 +79,17 @@ steps:
     why: Going to a person is до and the genitive.
     grammar: genitive
   - id: 9
-    meaning: Ого́, ти на́віть не обра́зився!
-    en: Wow, you didn't even take offence!
-    wrong:
-      - Wow, you didn't even smile!
-      - Sorry, you didn't even take offence!
-      - Sorry, you didn't even smile!
-    why: Ого́ shows surprise, and обра́зився is "took offence".
-    grammar: certainty
+    tiles: Стомато́лог здивува́вся, одна́к не обра́зився.
+    en: The dentist was surprised, but did not take offence.
+    extra: [а́дже, здивува́лася]
+    why: Одна́к sets the second verb against the first.
+    also:
+      - Здивува́вся стомато́лог, одна́к не обра́зився.
   - id: 10
-    fill: Переста́нь пості́йно _се́рдитися_, це шкідли́во.
-    en: Stop being cross all the time, it's bad for you.
-    wrong:
-      се́рдишся: Се́рдишся is "you are cross", but переста́нь needs an infinitive.
-      се́рдься: Се́рдься is a command, but переста́нь needs an infinitive.
-    why: Переста́ти takes an imperfective infinitive.
-    grammar: aspect
-  - id: 11
-    type: (Я) (довіря́ю|ві́рю) тобі́, (тому́|тож|і тому́|ото́ж) (|я) (пого́джуюся|зго́ден|зго́дна|зго́дний) (з (|цим) пла́ном|на (|цей) план).
+    type: (Я) <довіря́ю ~ тобі́>, (тому́|тож|і тому́) (|я) (пого́джуюся|зго́ден|зго́дна|зго́дний) (з (|цим) пла́ном|на (|цей) план).
     en: I trust you, so I agree with the plan. (informal)
     why: Agreeing is the result, so it follows тому́.
-    also:
-      - Я тобі́ (довіря́ю|ві́рю), (тому́|тож|і тому́|ото́ж) (|я) (пого́джуюся|зго́ден|зго́дна|зго́дний) (з (|цим) пла́ном|на (|цей) план).
-  - id: 12
+  - id: 11
     tiles: Пова́га до ста́рших — части́на на́шої культу́ри.
     en: Respect for elders is part of our culture.
     extra: [для, культу́ра]
@@ -109,22 +97,22 @@ steps:
     also:
       - Части́на на́шої культу́ри — пова́га до ста́рших.
     grammar: genitive
-  - id: 13
-    say: Дя́кую, що проба́чила. Мо́жна тебе́ поцілува́ти?
-    en: Thank you for forgiving me. May I kiss you?
-    ask: What has just happened?
-    right: She has forgiven him
+  - id: 12
+    say: Нема́ за що. Я за́вжди вибача́ю, коли́ люди́ні со́ромно.
+    en: Don't mention it. I always forgive when a person is ashamed.
+    ask: When does he forgive?
+    right: When someone is ashamed
     wrong:
-      - He has forgiven her
-    why: Проба́чила is a woman's form, so she is the one who forgave.
-    grammar: past
-  - id: 14
-    type: (Мені́) со́ромно, (бо|тому́ що|а́дже|оскі́льки|че́рез те що) (я) (не звик|не зви́кла) помиля́тися.
+      - When someone is worn out
+    why: Люди́ні со́ромно has the person in the dative.
+    grammar: dative
+  - id: 13
+    type: Мені́ со́ромно, (бо|тому́ що|а́дже|оскі́льки|че́рез те що) (я) (не звик|не зви́кла) помиля́тися.
     en: I am embarrassed, because I am not used to being wrong.
     why: Зви́кнути can take an infinitive. The reason follows бо.
     also:
       - (Мені́ (со́ромно|ні́яково|незру́чно)), (бо|тому́ що|а́дже|оскі́льки|че́рез те що) (я) (не звик|не зви́кла) (помиля́тися|роби́ти помилки́).
-  - id: 15
+  - id: 14
     type: (Невже́|Хіба́) (|це) все (|спра́вді|ді́йсно) зале́жить від його́ на́строю?
     en: Does everything really depend on his mood? (surprised)
     why: Невже́ carries the "really", and від takes the genitive.

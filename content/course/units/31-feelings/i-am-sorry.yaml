@@ -7,18 +7,18 @@ steps:
     meaning: Мені́ со́ромно, а́дже я ча́сто помиля́юся.
     en: I am ashamed, since I am often wrong.
     wrong:
-      - I am ashamed, since I am often cross.
-      - I am sad, since I am often wrong.
-      - I am sad, since I am often cross.
+      - I am ashamed, since I am often late.
+      - I am nervous, since I am often wrong.
+      - I am nervous, since I am often late.
     why: Со́ромно takes the dative, as су́мно does. Помиля́юся comes from поми́лка.
   - id: 2
-    listen: f> Я не обража́юся, я все вибача́ю.
-    en: I don't take offence, I forgive everything.
+    listen: f> Сестра́ рі́дко обража́ється й усе́ вибача́є.
+    en: My sister rarely takes offence, and forgives everything.
     wrong:
-      - Я не обража́юся, я все ви́бачила.
-      - Я не обра́зилася, я все вибача́ю.
-      - Я не обра́зилася, я все ви́бачила.
-    why: Both verbs are imperfective and present, so this is how she always is.
+      - Сестра́ рі́дко обража́ється й не все вибача́є.
+      - Сестра́ ча́сто обража́ється й усе́ вибача́є.
+      - Сестра́ ча́сто обража́ється й не все вибача́є.
+    why: Both verbs are imperfective, so this is how she always is.
     grammar: aspect
   - pattern: Sorry for what you did
     text: Apologise with **за** and the accusative, just as you thank. Before a whole clause, say **за те, що**, or simply **що**.
@@ -42,8 +42,8 @@ steps:
     ask: What could you answer?
     right: Нема́ за що.
     wrong:
-      - Мені́ со́ромно.
       - Проба́ч мені́.
+      - Мені́ со́ромно.
     why: Нема́ за що answers thanks.
     grammar: politeness
   - id: 4
@@ -55,7 +55,7 @@ steps:
     why: You forgive "to" someone, so it is the dative мені́.
     grammar: verb-cases
   - id: 5
-    tiles: Вона́ усміхну́лася й <поцілува́ла ~ мене́>.
+    tiles: Вона́ всміхну́лася й <поцілува́ла ~ мене́>.
     en: She smiled and kissed me.
     extra: [поцілува́в, мені́]
     why: Two perfective verbs tell one thing after another.
@@ -64,18 +64,26 @@ steps:
     fill: f> Мені́ со́ромно _за_ свій жахли́вий на́стрій.
     en: I am ashamed of my terrible mood.
     wrong:
-      від: Від is "from". What you are ashamed of follows за.
+      з: З is "with" or "from". What you are ashamed of follows за.
       про: Про is "about" a topic. What you are ashamed of follows за.
     why: What you are ashamed of follows за, in the accusative.
   - id: 7
-    type: <Вра́нці ~ ми> посвари́лися, (а|але́) вве́чері (|ми) (|вже) помири́лися.
+    fill: Не се́рдься, я випадко́во _злама́в_ твій ліхта́р.
+    en: Don't be cross, I broke your torch by accident.
+    wrong:
+      злама́єш: Злама́єш is "you will break".
+      злама́ємо: Злама́ємо is "we will break".
+    why: One accident with a result is the perfective past.
+    grammar: past-aspect
+  - id: 8
+    type: <Ура́нці ~ ми> посвари́лися, (а|але́) вве́чері (|ми) (|вже) помири́лися.
     en: In the morning we fell out, and in the evening we made up.
     why: Each is one finished event, so both verbs are perfective.
     also:
       - (<(Вра́нці|Зра́нку) ~ ми> посвари́лися|Ми посвари́лися (вра́нці|зра́нку)|Вра́нці посвари́лися), (а|і|але́) (вве́чері (ми) помири́лися|помири́лися вве́чері).
     culture: making-up
     grammar: past-aspect
-  - id: 8
+  - id: 9
     fill: Бабу́ся за́вжди _вибача́є_ вну́кам, а діду́сь — ні.
     en: Grandma always forgives her grandchildren, but Grandad doesn't.
     wrong:
@@ -83,7 +91,15 @@ steps:
       ви́бач: Ви́бач is a request, "forgive me".
     why: За́вжди makes it a habit, so the verb is the imperfective вибача́ти.
     grammar: aspect
-  - id: 9
+  - id: 10
+    tiles: Я ви́нен, а́дже не взяв пла́стир і мазь.
+    en: It is my fault, since I didn't take a plaster and the ointment. (a man speaking)
+    extra: [ви́нна, че́рез]
+    why: A man says ви́нен, and а́дже brings in the reason.
+    also:
+      - <Я ~ ви́нен>, а́дже <не взяв ~ (пла́стир і мазь|мазь і пла́стир)>.
+      - Ви́нен, а́дже я не взяв (пла́стир і мазь|мазь і пла́стир).
+  - id: 11
     type: (Проба́ч|Ви́бач|Вибача́й) (мені́|), (що|за те, що) (я) (пості́йно|весь час|за́вжди) (помиля́юся|роблю́ помилки́).
     en: Forgive me for constantly making mistakes. (informal)
     why: English has "for making". Ukrainian needs a clause, що я помиля́юся.
@@ -92,7 +108,7 @@ steps:
       - (Проба́ч|Ви́бач) мене́, (що|за те, що) (я) пості́йно (помиля́юся|роблю́ помилки́).
     mistakes:
       Проба́ч мені́ за пості́йно помиля́тися: За cannot take an infinitive. Use що and a clause.
-  - id: 10
+  - id: 12
     type: Не обража́йся (на ме́не), (я) (про́сто|лише́|ті́льки|лиш) (пожартува́в|пожартува́ла|жарту́ю|жартува́в|жартува́ла).
     en: Don't be offended with me, I was just joking. (informal)
     why: "\"Don't\" takes the imperfective, обража́йся. One joke is the perfective пожартува́в."
@@ -100,7 +116,7 @@ steps:
       - Не обража́йся (на ме́не), це (був) (про́сто|лише́) жарт.
       - Не обража́йся (на ме́не), я ж (|про́сто|лише́) (пожартува́в|пожартува́ла).
     grammar: command-aspect
-  - id: 11
+  - id: 13
     tiles: Нема́ за що, я ра́дий допомогти́.
     en: Don't mention it, I am glad to help. (a man speaking)
     extra: [для, допоможу́]

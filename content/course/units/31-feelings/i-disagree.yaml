@@ -58,10 +58,17 @@ steps:
     en: You will need shorts, a raincoat, a torch and so on.
     wrong:
       то́бто: То́бто means "that is", and explains something.
-      тому́: Тому́ means "so", or "ago".
     why: То́що closes a list that could go on.
     grammar: linking
   - id: 6
+    meaning: f> Ма́ма не обража́ється, навпаки́, усе́ вибача́є.
+    en: Mum doesn't take offence; on the contrary, she forgives everything.
+    wrong:
+      - Mum doesn't take offence; on the contrary, she forgets everything.
+      - Mum doesn't get nervous; on the contrary, she forgives everything.
+      - Mum doesn't get nervous; on the contrary, she forgets everything.
+    why: Навпаки́ says that the opposite is true, and вибача́є is "forgives".
+  - id: 7
     tiles: Навпаки́, (я) <пого́джуюся ~ з ва́шою ду́мкою>.
     en: On the contrary, I agree with your opinion.
     extra: [ва́шу, ду́мку]
@@ -70,17 +77,25 @@ steps:
       - Я, навпаки́, <пого́джуюся ~ з ва́шою ду́мкою>.
       - Навпаки́, з ва́шою ду́мкою я пого́джуюся.
     grammar: instrumental
-  - id: 7
-    type: (хоча́|хоч) (ти) (ма́єш ра́цію|пра́вий|права́), (я) відмовля́юся.
+  - id: 8
+    type: (Хоча́|Хоч) (ти) (ма́єш ра́цію|пра́вий|права́), (я) відмовля́юся.
     en: Although you are right, I refuse. (informal)
     why: Хоча́ opens the fact that does not change your mind.
     also:
-      - (хоча́|хоч) (ти) (і ма́єш ра́цію|ма́єш ра́цію), (але́|проте́|одна́к|та) (я) (|все одно́) відмовля́юся.
-      - (хоча́|хоч) (ти) (і ма́єш ра́цію|ма́єш ра́цію), я (|все одно́|все ж) відмовля́юся.
+      - (Хоча́|Хоч) (ти) (і ма́єш ра́цію|ма́єш ра́цію), (але́|проте́|одна́к|та) (я) (|все одно́) відмовля́юся.
+      - (Хоча́|Хоч) (ти) (і ма́єш ра́цію|ма́єш ра́цію), я (|все одно́|все ж) відмовля́юся.
       - (Я) відмовля́юся, (хоча́|хоч) (ти) (|і) ма́єш ра́цію.
     mistakes:
       Хоча́ ти є ра́цію, я відмовля́юся: Ukrainians "have" reason, so it is ма́єш ра́цію.
-  - id: 8
+  - id: 9
+    tiles: Хоча́ тре́нер се́рдиться, тренува́тися кори́сно.
+    en: Although the coach gets cross, training is good for you.
+    extra: [зате́, трену́ється]
+    why: Хоча́ opens the fact that changes nothing.
+    also:
+      - Хоча́ <тре́нер ~ се́рдиться>, <тренува́тися ~ кори́сно>.
+      - <Тренува́тися ~ кори́сно>, хоча́ <тре́нер ~ се́рдиться>.
+  - id: 10
     fill: f> Переста́нь нервува́ти, усе́ зале́жить від _пого́ди_.
     en: Stop fretting, it all depends on the weather.
     wrong:
@@ -88,13 +103,20 @@ steps:
       пого́ді: Пого́ді is the dative or locative, but від takes the genitive.
     why: Від takes the genitive, пого́ди.
     grammar: verb-cases
-  - id: 9
+  - id: 11
     type: (Сте́жка|Стежи́на) (важка́|складна́|тяжка́), (одна́к|проте́|але́|зате́) (ми) (підняли́ся|зійшли́) на верши́ну.
     en: The path is hard; however, we climbed to the summit.
     why: Одна́к, like але́, has a comma before it and none after.
     also:
       - ((Сте́жка|Доро́га) (важка́|складна́)|Шлях (важки́й|складни́й)), (одна́к|проте́|але́) (ми) ((дійшли́|підняли́ся) до верши́ни|(підняли́ся|зійшли́|ви́йшли) на верши́ну).
-  - id: 10
+  - id: 12
+    fill: Хоча́ в ме́не _не́жить_, я не відмовля́юся від ту́ру.
+    en: Although I have a runny nose, I am not giving up the tour.
+    wrong:
+      не́житю: Не́житю is the genitive, as in нема́є не́житю.
+      не́житем: Не́житем is the instrumental.
+    why: What you have keeps its dictionary form, and хоча́ says that it changes nothing.
+  - id: 13
     type: На мою́ ду́мку, вам (ва́рто|слід|тре́ба|потрі́бно) помири́тися (за́раз|нега́йно|вже).
     en: In my opinion, you should make up now. (to two people)
     why: На мою́ ду́мку is set off by a comma. Ва́рто takes the dative and an infinitive.

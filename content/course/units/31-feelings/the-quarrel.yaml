@@ -48,9 +48,9 @@ steps:
     ask: What is her complaint?
     right: You ignore her feelings
     wrong:
-      - You ignore her plans
-      - You laugh at her feelings
-      - You laugh at her plans
+      - You ignore her opinions
+      - You joke about her feelings
+      - You joke about her opinions
     why: Ба́йдуже до and the genitive names what someone does not care about.
   - id: 5
     fill: Тара́с переста́в _ходи́ти_ до спортза́лу.
@@ -61,6 +61,14 @@ steps:
     why: Переста́ти takes an imperfective infinitive.
     grammar: aspect
   - id: 6
+    tiles: Гід се́рдиться, тому́ що ми не зібра́ли наме́т.
+    en: The guide is cross because we haven't packed the tent.
+    extra: [че́рез, наме́ти]
+    why: The reason is a whole clause, so it follows тому́ що.
+    also:
+      - Гід се́рдиться, тому́ що (не зібра́ли наме́т|(ми) наме́т не зібра́ли).
+      - Тому́ що ми не зібра́ли наме́т, гід се́рдиться.
+  - id: 7
     tiles: <Сва́рка була́ ~ жахли́ва>, і <ви́нен ~ я>.
     en: The quarrel was terrible, and I am to blame. (a man speaking)
     extra: [ви́нна, мене́]
@@ -68,7 +76,7 @@ steps:
     also:
       - (Була́ жахли́ва сва́рка|Жахли́ва була́ сва́рка), і <ви́нен ~ я>.
     grammar: adjectives
-  - id: 7
+  - id: 8
     fill: f> Ми все _вирі́шуємо_ ра́зом, а́дже ми сім'я́.
     en: We always decide everything together; we are a family, after all.
     wrong:
@@ -76,19 +84,27 @@ steps:
       ви́рішили: Ви́рішили is one decision in the past.
     why: A habit takes the imperfective, вирі́шувати.
     grammar: aspect
-  - id: 8
+  - id: 9
     type: (Вони́) <(пості́йно|весь час|за́вжди|уве́сь час) ~ сва́ряться>, (тому́|тож|і тому́|ото́ж) (мені́ су́мно|я суму́ю).
     en: They quarrel constantly, so I feel sad.
     why: Feeling sad is the result, so it follows тому́.
     mistakes:
       Вони́ пості́йно сва́ряться, тому́ що мені́ су́мно: Тому́ що means "because". For "so", use тому́ alone.
-  - id: 9
+  - id: 10
     type: Не (се́рдься|зли́ся|гні́вайся) (на ньо́го), (а́дже|бо) він (зму́чений|ви́снажений|вто́млений|ду́же вто́млений|втоми́вся).
     en: Don't be angry with him; after all, he is worn out. (informal)
     why: Се́рдитися takes на and the accusative. А́дже gives a reason that you both know.
     also:
       - Не (се́рдься|зли́ся|гні́вайся) на ньо́го, (він (же|ж)|а́дже він (же|ж)|зре́штою, він|вре́шті-решт, він|він, зре́штою,|він) (зму́чений|ви́снажений|вто́млений).
-  - id: 10
+  - id: 11
+    fill: f> Медсестра́ _нерву́є_, бо паціє́нт не прийшо́в на прийо́м.
+    en: The nurse is on edge, because a patient hasn't come to his appointment.
+    wrong:
+      нерву́ю: Нерву́ю goes with я.
+      нерву́й: Нерву́й is a command.
+    why: The nurse is вона́, so the verb ends in -є.
+    grammar: first-conjugation
+  - id: 12
     meaning: Причи́на сва́рки — стари́й фотоапара́т.
     en: The cause of the quarrel is an old camera.
     wrong:
@@ -97,7 +113,7 @@ steps:
       - The cause of the operation is an old torch.
     why: Сва́рки is the genitive, "of the quarrel".
     grammar: genitive
-  - id: 11
+  - id: 13
     type: (Вона́) обра́зилася, (бо|тому́ що|а́дже|оскі́льки|че́рез те що) (я) забу́в її́ купа́льник.
     en: She took offence because I forgot her swimsuit. (a man speaking)
     why: Forgetting is the reason, so it follows бо or тому́ що.

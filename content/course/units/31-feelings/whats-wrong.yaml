@@ -85,8 +85,8 @@ steps:
     en: The guide is worn out, because he packed all the tents himself.
     wrong:
       - The guide is worn out, because he packed all the rucksacks himself.
-      - The coach is worn out, because he packed all the tents himself.
-      - The coach is worn out, because he packed all the rucksacks himself.
+      - The cook is worn out, because he packed all the tents himself.
+      - The cook is worn out, because he packed all the rucksacks himself.
     why: Зму́чений is "worn out", and бо gives the reason.
   - id: 9
     type: (Він) (нерву́є|нерву́ється|хвилю́ється|пережива́є), (бо|тому́ що|а́дже|оскі́льки|че́рез те що) <за́втра ~ (йде|пі́де)> до стомато́лога.

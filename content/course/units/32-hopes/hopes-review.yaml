@@ -11,7 +11,7 @@ steps:
       - Том> І чому́ ж не пої́хали? = So why didn't you go?
       - Га́нна> По́їзд був ра́нній, а Петро́ поцілува́в мене́ на перо́ні. = The train was an early one, and Petro kissed me on the platform.
       - Том> І ви б ^зміни́ли своє́ рі́шення? = And would you change your decision?
-      - Га́нна> Ні. Але́ ра́но встава́ти було́ не тре́ба. = No. But I needn't have got up so early.
+      - Га́нна> Ні. Він ви́нен, але́ я вибача́ю. Уже́ п'ятдеся́т ро́ків. = No. It's his fault, but I forgive him. I've been doing so for fifty years.
   - id: 1
     meaning: f> На пе́нсії я б ви́тратила все на закордо́нні ту́ри.
     en: In retirement I would spend everything on foreign tours.
@@ -32,13 +32,14 @@ steps:
     why: Не хо́чуть переїжджа́ти is "don't want to move", and хоча́ is "although".
     grammar: cause-and-result
   - id: 3
-    listen: Я б порекомендува́в книга́рню бі́ля галере́ї.
-    en: I would recommend the bookshop by the gallery.
+    listen: f> Книга́рня стара́, зате́ ка́ва там чудо́ва.
+    en: The bookshop is old, but then the coffee there is wonderful.
     wrong:
-      - Я б порекомендува́в пека́рню бі́ля галере́ї.
-      - Я б побудува́в книга́рню бі́ля галере́ї.
-      - Я б побудува́в пека́рню бі́ля галере́ї.
-    why: Я б порекомендува́в is a gentle way to advise.
+      - Книга́рня стара́, зате́ ка́ша там чудо́ва.
+      - Пека́рня стара́, зате́ ка́ва там чудо́ва.
+      - Пека́рня стара́, зате́ ка́ша там чудо́ва.
+    why: Книга́рня comes from кни́га, and зате́ brings in the good side.
+    grammar: cause-and-result
   - id: 4
     fill: _Якби́_ в нас був ку́хар, ми б не свари́лися.
     en: If we had a cook, we wouldn't quarrel.
@@ -64,25 +65,25 @@ steps:
     culture: tempting-fate
     grammar: real-conditions
   - id: 7
-    type: (Нам хоті́лося (б|би)|Нам (б|би) хоті́лося|(Ми) хоті́ли (б|би)|Ми (б|би) хоті́ли) відкри́ти (пека́рню або́ книга́рню|пека́рню чи книга́рню) в Іспа́нії.
-    en: We would like to open a bakery or a bookshop in Spain.
+    type: (Нам хоті́лося (б|би)|Нам (б|би) хоті́лося|(Ми) хоті́ли (б|би)|Ми (б|би) хоті́ли) відкри́ти (пека́рню або́ книга́рню|пека́рню чи книга́рню).
+    en: We would like to open a bakery or a bookshop.
     why: Нам хоті́лося б is a soft "we would like".
   - id: 8
-    fill: f> Яке́ _насе́лення_ Європе́йського Сою́зу?
+    fill: f> Яке́ насе́лення _Європе́йського Сою́зу_?
     en: What is the population of the European Union?
     wrong:
-      насе́ленням: Насе́ленням is the instrumental, but this is the subject.
-      насе́ленню: Насе́ленню is the dative, but this is the subject.
-    why: Ukrainian asks "what kind of" population, with яке́ and the dictionary form.
-    grammar: questions
+      Європе́йському Сою́зу: Європе́йському is the dative, but "of" needs the genitive.
+      Європе́йським Сою́зом: That is the instrumental, but "of" needs the genitive.
+    why: "\"Of\" puts both words into the genitive."
+    grammar: genitive
   - id: 9
-    meaning: Якби́ не той фестива́ль, ми б не познайо́милися.
-    en: But for that festival, we would not have met.
-    wrong:
-      - But for that festival, we would not have made up.
-      - But for that picnic, we would not have met.
-      - But for that picnic, we would not have made up.
-    why: Якби́ не with a noun is "if it were not for".
+    tiles: Я б порекомендува́в ви́користати цю можли́вість.
+    en: I would recommend using this opportunity. (a man speaking)
+    extra: [порекоменду́ю, ціє́ю]
+    why: Ви́користати takes the accusative, unlike скориста́тися.
+    also:
+      - Я б порекомендува́в цю можли́вість ви́користати.
+      - Цю можли́вість я б порекомендува́в ви́користати.
   - id: 10
     tiles: На пе́нсії я б купи́в музи́чний інструме́нт.
     en: In retirement I would buy a musical instrument. (a man speaking)
@@ -93,7 +94,7 @@ steps:
       - Я б купи́в музи́чний інструме́нт на пе́нсії.
       - На пе́нсії я б музи́чний інструме́нт купи́в.
   - id: 11
-    type: Якщо́ (він) не ста́не ку́харем, (|то) (він) (ста́не|бу́де) профе́сором.
+    type: Якщо́ (він) не ста́не ку́харем, (то) (|він) (ста́не|бу́де) профе́сором.
     en: If he does not become a cook, he will become a professor.
     why: This may really happen, so it is якщо́ with the future in both halves.
     also:
@@ -107,18 +108,17 @@ steps:
     ask: What is she doing?
     right: Asking politely
     wrong:
-      - Complaining angrily
-      - Refusing firmly
-    why: Не могли́ б is a polite request, not a complaint.
+      - Refusing politely
+    why: Не могли́ б is a polite request, not a refusal.
   - id: 13
-    type: (якби́|коли́ б) (вона́) не продала́ (|свою́) скри́пку, (|то) (вона́ (б|би) ви́грала|(вона́) ви́грала (б|би)) ко́нкурс.
+    type: (Якби́|Коли́ б) (вона́) не продала́ (|свою́) скри́пку, (то) ((|вона́) ви́грала (б|би)|вона́ (б|би) ви́грала) ко́нкурс.
     en: If she had not sold the violin, she would have won the competition.
     why: The same якби́ and б serve for what did not happen in the past.
     also:
       - Якби́ (вона́) не продала́ (скри́пку|скри́пки), (|то) (вона́ (б|би) (ви́грала ко́нкурс|перемогла́ (в|на) ко́нкурсі)|(вона́) (ви́грала (б|би) ко́нкурс|перемогла́ (б|би) (в|на) ко́нкурсі)).
       - (Вона́ (б|би) ви́грала|Вона́ ви́грала (б|би)) ко́нкурс, якби́ (вона́) не продала́ (скри́пку|скри́пки).
   - id: 14
-    type: Якщо́ (|в те́бе) бу́де (можли́вість|наго́да), (|то) (скориста́йся не́ю|не́ю скориста́йся|ви́користай її́|скориста́йся).
+    type: Якщо́ (|в те́бе) бу́де (можли́вість|наго́да), (то) (скориста́йся не́ю|не́ю скориста́йся|ви́користай її́|скориста́йся).
     en: If there is an opportunity, make use of it. (informal, about the future)
     why: Якщо́ takes the future, and скориста́тися the instrumental, не́ю.
     also:

@@ -12,9 +12,9 @@ steps:
     meaning: Уяви́, що в те́бе є мільйо́н.
     en: Imagine that you have a million.
     wrong:
-      - Imagine that you have a thousand.
+      - Imagine that you have a hundred.
       - Believe that you have a million.
-      - Believe that you have a thousand.
+      - Believe that you have a hundred.
     why: Уяви́ is the ти command of уяви́ти.
     grammar: imperative
   - words: [zarobyty, prodaty, pobuduvaty, dacha, morskyi]
@@ -30,11 +30,11 @@ steps:
     lines:
       - "Тара́с> Уяви́: якби́ я ви́грав мільйо́н, я б побудува́в да́чу бі́ля мо́ря. = Imagine: if I won a million, I'd build a cottage by the sea."
       - Окса́на> А зароби́ти його́ ти не мрі́єш? = And you don't dream of earning it?
-      - Тара́с> Це до́вго. А тут морське́ пові́тря, краєви́д, пікніки́ то́що. = That takes ages. And here there's sea air, a view, picnics and so on.
+      - "Тара́с> Це до́вго. А я хо́чу вже: морське́ пові́тря, краєви́д, пікніки́ то́що. = That takes ages. And I want it now: sea air, a view, picnics and so on."
       - Окса́на> Сумніва́юся. Ти ви́тратив би все за ти́ждень. = I doubt it. You'd spend the lot in a week.
       - Тара́с> Тоді́ я б прода́в да́чу. І зно́ву мав би мільйо́н! = Then I'd sell the cottage. And I'd have a million again!
       - Окса́на> А якби́ я попроси́ла полови́ну? = And if I asked for half?
-      - Тара́с> Дав би, а́дже ти моя́ сестра́. До ре́чі, у те́бе ^є сто гри́вень? = I'd give it to you; you're my sister, after all. By the way, have you got a hundred hryvnias?
+      - Тара́с> Дав би, з пова́ги до ста́рших. До ре́чі, у те́бе ^є сто гри́вень? = I'd give it to you, out of respect for my elders. By the way, have you got a hundred hryvnias?
   - id: 3
     fill: Якби́ я _мав_ мільйо́н, я б не нервува́в.
     en: If I had a million, I wouldn't be on edge.
@@ -72,14 +72,22 @@ steps:
     why: Мрі́яти про takes the accusative, and пові́тря is neuter.
     grammar: adjectives
   - id: 7
-    type: (якби́|коли́ б) (ми) зароби́ли мільйо́н, (|то) (ми (б|би) (побудува́ли|збудува́ли)|(ми) (побудува́ли|збудува́ли) (б|би)) да́чу.
+    tiles: Якби́ ти мав ра́цію, я б не відмовля́вся.
+    en: If you were right, I wouldn't be refusing. (one man to another)
+    extra: [якщо́, ма́єш]
+    why: He is not right, so it is якби́ with a past form.
+    also:
+      - Якби́ ти мав ра́цію, (я) не відмовля́вся б.
+      - (Я б не відмовля́вся|(Я) не відмовля́вся б), якби́ ти мав ра́цію.
+  - id: 8
+    type: (Якби́|Коли́ б) (ми) зароби́ли мільйо́н, (то) ((|ми) (побудува́ли|збудува́ли) (б|би)|ми (б|би) (побудува́ли|збудува́ли)) да́чу.
     en: If we earned a million, we would build a summer cottage.
     why: Both verbs are past forms, and б goes in the half with "would".
     also:
       - (Ми (б|би) (побудува́ли|збудува́ли)|(Ми) (побудува́ли|збудува́ли) (б|би)) да́чу, якби́ (ми) зароби́ли мільйо́н.
     mistakes:
       Якщо́ ми зароби́ли мільйо́н, ми б побудува́ли да́чу: With б in the other half, "if" is якби́.
-  - id: 8
+  - id: 9
     fill: _Уяви́_, як ма́ма здиву́ється!
     en: Imagine how surprised Mum will be! (informal)
     wrong:
@@ -87,22 +95,29 @@ steps:
       Уявлю́: Уявлю́ is "I will imagine".
     why: The ти command is уяви́.
     grammar: imperative
-  - id: 9
+  - id: 10
     type: (Він) ви́тратив (усі́|всі свої́) гро́ші на (лі́тній тур|лі́тню по́дорож|лі́тню пої́здку).
     en: He spent all the money on a summer tour.
     why: Money is spent на something, with the accusative.
     also:
-      - (Він) (всі гро́ші ви́тратив|потра́тив усі́ гро́ші) на (лі́тній тур|лі́тню по́дорож).
+      - (Він) всі гро́ші ви́тратив на (лі́тній тур|лі́тню по́дорож).
     grammar: accusative
-  - id: 10
-    type: (якби́|коли́ б) ти (мені́ довіря́в|довіря́в мені́), (|то) (ти (б|би) не (се́рдився|зли́вся)|(ти) не (се́рдився|зли́вся) б).
+  - id: 11
+    fill: Якби́ не робо́та, ми б пішли́ в _галере́ю_.
+    en: If it weren't for work, we would go to the gallery.
+    wrong:
+      галере́ї: В галере́ї is "in the gallery", with no movement.
+      галере́я: Галере́я is the dictionary form. Going somewhere takes the accusative.
+    why: Going into a place is в with the accusative.
+  - id: 12
+    type: (Якби́|Коли́ б) ти (мені́ довіря́в|довіря́в мені́), (то) ((|ти) не (се́рдився|зли́вся) (б|би)|ти (б|би) не (се́рдився|зли́вся)).
     en: If you trusted me, you wouldn't be angry. (informal, to a man)
     why: He does not trust you, so it is якби́, with б in the second half.
     also:
       - (Ти (б|би) не (се́рдився|зли́вся|гні́вався)|(Ти) не (се́рдився|зли́вся) (б|би)), якби́ (ти) <мені́ ~ довіря́в>.
-      - Якби́ ти <мені́ ~ довіря́в>, (|то) (ти) не (се́рдився би|зли́вся би|гні́вався б|був би злий|був би серди́тий).
-  - id: 11
-    dictation: Неможли́во зароби́ти на все.
-    en: It is impossible to earn enough for everything.
-    why: Зароби́ти на is "to earn enough for".
-    grammar: certainty
+      - Якби́ ти <мені́ ~ довіря́в>, (|то) (ти) не (гні́вався б|був би злий|був би серди́тий).
+  - id: 13
+    dictation: Психо́лог ка́же, що мрі́яти кори́сно.
+    en: The psychologist says that dreaming is good for you.
+    why: An infinitive can be what is good for you, as мрі́яти is here.
+    grammar: reported-speech

@@ -7,9 +7,9 @@ steps:
     meaning: На пе́нсії ку́хар побудува́в пека́рню.
     en: In retirement the cook built a bakery.
     wrong:
-      - In retirement the cook built a bookshop.
-      - In retirement the professor built a bakery.
-      - In retirement the professor built a bookshop.
+      - In retirement the cook built a hostel.
+      - In retirement the guide built a bakery.
+      - In retirement the guide built a hostel.
     why: На пе́нсії is "in retirement", and пека́рня comes from пекти́.
     grammar: locative
   - words: [muzychnyi, instrument, skrypka, nadiia, zdiisnytysia]
@@ -17,16 +17,16 @@ steps:
     listen: f> О́ля мрі́є про скри́пку.
     en: Olia dreams of a violin.
     wrong:
-      - О́ля мрі́є про книга́рню.
+      - О́ля мрі́є про су́мку.
       - О́ля мрі́яла про скри́пку.
-      - О́ля мрі́яла про книга́рню.
+      - О́ля мрі́яла про су́мку.
     why: Мрі́яти про takes the accusative, скри́пку.
     grammar: accusative
   - dialogue: Father's secret
     lines:
       - Іри́на> Че́рез п'ять ро́ків я бу́ду на пе́нсії. Мені́ хоті́лося б відкри́ти книга́рню. = In five years I'll be retired. I'd like to open a bookshop.
       - Том> А я по́руч — пека́рню. Якщо́, звича́йно, вда́сться ста́ти ку́харем. = And I'd open a bakery next door. If I manage to become a cook, of course.
-      - Іри́на> Ти намага́єшся, тому́ наді́я є. А ти, Васи́лю? = You do try, so there is hope. And you, Vasyl?
+      - Іри́на> По́ки що так собі́, але́ наді́я є. А ти, Васи́лю? = It's so-so for now, but there is hope. And you, Vasyl?
       - Васи́ль> А моя́ мрі́я вже здійсни́лася. Я купи́в музи́чний інструме́нт. = My dream has already come true. I've bought a musical instrument.
       - Іри́на> Невже́? Яки́й? = Really? Which one?
       - Васи́ль> Скри́пку. Якщо́ гра́тиму щодня́, то че́рез п'ять ро́ків дам конце́рт. = A violin. If I play every day, in five years I'll give a concert.
@@ -67,7 +67,17 @@ steps:
     why: Б goes with a past form. With no dative, пози́чити is "to borrow".
     grammar: would
   - id: 7
-    type: (якби́|коли́ б) він був (ку́харем|ку́хар), (|то) (він би працюва́в|(він) працюва́в би) в пека́рні.
+    tiles: Ку́хар зароби́в мільйо́н на європе́йських десе́ртах.
+    en: The cook earned a million from European desserts.
+    extra: [європе́йські, мільйо́на]
+    why: What you earn money from follows на, in the locative.
+    also:
+      - <Ку́хар зароби́в мільйо́н ~ на європе́йських десе́ртах>.
+      - Ку́хар <на європе́йських десе́ртах ~ зароби́в> мільйо́н.
+      - Ку́хар зароби́в на європе́йських десе́ртах мільйо́н.
+    grammar: plural-adjectives
+  - id: 8
+    type: (Якби́|Коли́ б) він був (ку́харем|ку́хар), (то) ((|він) працюва́в би|він би працюва́в) в пека́рні.
     en: If he were a cook, he would work in a bakery.
     why: He is not a cook, so it is якби́ and би. A job after був is in the instrumental.
     also:
@@ -75,7 +85,7 @@ steps:
     mistakes:
       Якби́ він був ку́харем, він працюва́в у пека́рні: The half with "would" needs би.
     grammar: would
-  - id: 8
+  - id: 9
     fill: Пі́зній ве́чір, а профе́сор ще пи́ше _науко́ву_ робо́ту.
     en: It is late evening, and the professor is still writing a research paper.
     wrong:
@@ -83,20 +93,34 @@ steps:
       науко́вій: Науко́вій is the dative or locative.
     why: Робо́ту is accusative, so the adjective ends in -у.
     grammar: accusative
-  - id: 9
-    type: (В ме́не є наді́я|(Я) ма́ю наді́ю|(Я) сподіва́юся), що (нам вда́сться|(ми) змо́жемо|нам пощасти́ть) (побудува́ти|збудува́ти) (дім|буди́нок|ха́ту).
-    en: I have hope that we will manage to build a house.
-    why: The ones who will manage are in the dative, нам вда́сться.
-    grammar: dative
   - id: 10
-    type: Коли́ (я) (бу́ду на пе́нсії|ви́йду на пе́нсію|піду́ на пе́нсію), (|то) (я) (гра́тиму|бу́ду гра́ти) на скри́пці.
+    type: (Є наді́я|Існу́є наді́я|Наді́я є), що (нам уда́сться|(ми) змо́жемо|нам пощасти́ть) (побудува́ти|збудува́ти) (дім|буди́нок|ха́ту).
+    en: There is hope that we will manage to build a house.
+    why: The ones who will manage are in the dative, нам уда́сться.
+    grammar: dative
+  - id: 11
+    fill: Ку́хар звик до _ра́ннього_ сніда́нку.
+    en: The cook is used to an early breakfast.
+    wrong:
+      ра́нній: Ра́нній is the dictionary form, but до takes the genitive.
+      ра́ннім: Ра́ннім is the instrumental, but до takes the genitive.
+    why: Ра́нній is soft, so its genitive ends in -ього.
+    grammar: adjectives
+  - id: 12
+    type: Коли́ (я) (бу́ду на пе́нсії|ви́йду на пе́нсію|піду́ на пе́нсію), (то) (|я) (гра́тиму|бу́ду гра́ти) на скри́пці.
     en: When I am retired, I will play the violin.
     why: Коли́, like якщо́, takes the future for what is still to come.
     also:
       - (Я) (гра́тиму|бу́ду гра́ти) на скри́пці, коли́ (я) (бу́ду на пе́нсії|ви́йду на пе́нсію|піду́ на пе́нсію).
       - На пе́нсії (я) (гра́тиму|бу́ду гра́ти) на скри́пці.
-  - id: 11
-    dictation: Не хо́четься нічо́го змі́нювати.
-    en: I don't feel like changing anything.
-    why: Хо́четься often leaves out мені́.
-    grammar: dative
+  - id: 13
+    tiles: Я намага́юся не змі́нювати свій ви́бір.
+    en: I try not to change my choice.
+    extra: [змі́нюю, своя́]
+    why: Не goes before the infinitive that it belongs to.
+    also:
+      - Намага́юся не змі́нювати свій ви́бір.
+      - Свій ви́бір (я) намага́юся не змі́нювати.
+      - (Я) намага́юся свій ви́бір не змі́нювати.
+      - Я свій ви́бір намага́юся не змі́нювати.
+    grammar: svii-sebe

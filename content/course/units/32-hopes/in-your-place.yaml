@@ -35,7 +35,7 @@ steps:
       - Том> На твоє́му мі́сці я б ки́нув копі́йку. = If I were you, I'd toss a coin.
       - Е́мма> Я намага́юся прийня́ти серйо́зне рі́шення! Ну гара́зд… Ї́хати. = I'm trying to make a serious decision! Oh, all right… It says go.
       - Том> І що ти відчу́ла? = And what did you feel?
-      - Е́мма> Що хо́чу ки́нути ще раз. Дя́кую, То́ме, я залиша́юся! = That I want to toss it again. Thank you, Tom, I'm staying!
+      - Е́мма> Що хо́чу ки́нути ще раз. Дя́кую, То́ме, я зали́шуся! = That I want to toss it again. Thank you, Tom, I'll stay!
   - id: 3
     say: Профе́сор не пові́рив, що я зароби́в ці гро́ші.
     en: The professor didn't believe that I had earned this money.
@@ -72,16 +72,27 @@ steps:
     why: It works out "to you", so the person is in the dative.
     grammar: real-conditions
   - id: 7
-    type: На твоє́му мі́сці (я (б|би) (поговори́в/поговори́ла)|(я) (поговори́в би/поговори́ла (б|би))) з профе́сором.
+    tiles: Я б не ви́тратив стипе́ндію на закордо́нний тур.
+    en: I wouldn't spend the scholarship on a foreign tour. (a man speaking)
+    extra: [ви́трачу, для]
+    why: Б goes with the past form, and money is spent на something.
+    also:
+      - Я не ви́тратив би стипе́ндію на закордо́нний тур.
+      - Стипе́ндію я б не ви́тратив на закордо́нний тур.
+      - Я б стипе́ндію (не ви́тратив на закордо́нний тур|на закордо́нний тур не ви́тратив).
+      - На закордо́нний тур я б <не ви́тратив ~ стипе́ндію>.
+  - id: 8
+    type: На твоє́му мі́сці (я (б|би) (поговори́в/поговори́ла)|(я) (поговори́в би/поговори́ла б)) з профе́сором.
     en: In your place I would have a talk with the professor. (informal)
     why: На твоє́му мі́сці stands for a whole "if" clause, so only б is needed.
     also:
       - Я (б|би) на твоє́му мі́сці (поговори́в|поговори́ла|порозмовля́в|порозмовля́ла) з профе́сором.
       - На твоє́му мі́сці я (б|би) (з профе́сором (поговори́в|поговори́ла)|(порозмовля́в|порозмовля́ла) з профе́сором).
-      - (Якби́ я (був/була́) (тобо́ю|на твоє́му мі́сці)), (|то) (я (б|би) (поговори́в/поговори́ла)|(я) (поговори́в би/поговори́ла б)) з профе́сором.
+      - На твоє́му мі́сці (я) (поговори́ла би|порозмовля́в би|порозмовля́ла б) з профе́сором.
+      - Якби́ я (був/була́) на твоє́му мі́сці, я б (поговори́в/поговори́ла) з профе́сором.
     mistakes:
       На твоє́му мі́сці я б поговорю́ з профе́сором: Б goes with a past form, поговори́в or поговори́ла.
-  - id: 8
+  - id: 9
     fill: Це твій _ви́бір_, але́ я про́ти.
     en: It is your choice, but I am against it.
     wrong:
@@ -89,20 +100,31 @@ steps:
       ви́бором: Ви́бором is the instrumental. After це the noun does not change.
     why: After це твій the noun keeps its dictionary form.
     grammar: no-to-be
-  - id: 9
-    type: (якби́|коли́ б) (вона́) ма́ла (можли́вість|змо́гу|наго́ду), (|то) (вона́ (б|би) (вивча́ла|дослі́джувала)|(вона́) (вивча́ла|дослі́джувала) (б|би)) клі́мат.
+  - id: 10
+    type: Якби́ (вона́) ма́ла (можли́вість|змо́гу|наго́ду), (то) ((|вона́) (вивча́ла|дослі́джувала|ви́вчила) (б|би)|вона́ (б|би) (вивча́ла|дослі́джувала|ви́вчила)) клі́мат.
     en: If she had the opportunity, she would study the climate.
     why: She has no such opportunity, so it is якби́ and б.
     also:
-      - Якби́ в не́ї була́ (можли́вість|змо́га|наго́да), (|то) (вона́ (б|би) (вивча́ла|дослі́джувала|ви́вчила)|(вона́) (вивча́ла|дослі́джувала|ви́вчила) (б|би)) клі́мат.
+      - Якби́ (в не́ї) була́ (можли́вість|наго́да), (|то) (вона́ (б|би) (вивча́ла|ви́вчила)|(вона́) (вивча́ла|ви́вчила) (б|би)) клі́мат.
       - (Вона́ (б|би) вивча́ла|Вона́ вивча́ла (б|би)) клі́мат, якби́ ((вона́) ма́ла (можли́вість|наго́ду)|(в не́ї) була́ (можли́вість|наго́да)).
-  - id: 10
+  - id: 11
+    meaning: Дя́кую за пова́гу до мої́х почутті́в і за підтри́мку.
+    en: Thank you for respecting my feelings, and for your support.
+    wrong:
+      - Thank you for respecting my feelings, and for your opinion.
+      - Thank you for respecting my decision, and for your support.
+      - Thank you for respecting my decision, and for your opinion.
+    why: Пова́га до is "respect for", and почутті́в is the genitive plural.
+    grammar: plural-cases
+  - id: 12
     type: (Я) (намага́юся|стара́юся|про́бую) (отри́мати|здобу́ти|оде́ржати) стипе́ндію, (але́|проте́|одна́к) ко́нкурс (важки́й|складни́й|тяжки́й).
     en: I am trying to get a scholarship, but the competition is hard.
     why: Намага́тися is for an effort that goes on, and takes an infinitive.
     grammar: linking
-  - id: 11
-    dictation: Науко́вий ко́нкурс відбува́ється в Іспа́нії.
-    en: The research competition takes place in Spain.
-    why: Іспа́нія becomes Іспа́нії after в.
-    grammar: locative
+  - id: 13
+    fill: Я б не хоті́в _переїжджа́ти_ че́рез ко́нкурс.
+    en: I wouldn't want to move because of a competition.
+    wrong:
+      переїжджа́в: Б already has its past form, хоті́в. The next verb is an infinitive.
+      переїжджа́ю: Переїжджа́ю is "I am moving". After хоті́в comes an infinitive.
+    why: Хоті́в takes an infinitive, as хо́чу does.

@@ -31,8 +31,8 @@ steps:
     lines:
       - Том> Мені́ пропону́ють робо́ту в Іспа́нії. Ти б ^переї́хала? = I've been offered a job in Spain. Would you move?
       - Окса́на> Зале́жить від мі́ста. Яке́ там насе́лення? = It depends on the town. What's its population?
-      - Том> Со́рок ти́сяч жи́телів. Типо́ве європе́йське мі́сто, морськи́й клі́мат. = Forty thousand inhabitants. A typical European town, a sea climate.
-      - Окса́на> І Європе́йський Сою́з. Я б узяла́ закордо́нний па́спорт, купа́льник… = And the European Union. I'd take my passport, my swimsuit…
+      - "Том> Со́рок ти́сяч жи́телів. Типо́ве європе́йське мі́сто: форте́ця, ве́жа, морськи́й клі́мат. = Forty thousand inhabitants. A typical European town: a fortress, a tower, a sea climate."
+      - Окса́на> І Європе́йський Сою́з. Я б узяла́ закордо́нний па́спорт, шо́рти, купа́льник… = And the European Union. I'd take my passport, my shorts, my swimsuit…
       - Том> А твої́ паціє́нти? А неді́лі в батькі́в? = And your patients? And Sundays at your parents'?
       - Окса́на> Ма́єш ра́цію. Я б пості́йно сумува́ла. А ти? = You're right. I'd be homesick all the time. And you?
       - "Том> Я вже відмо́вився. Не хо́чу переїжджа́ти: моя́ майбу́тня дружи́на тут. = I've already said no. I don't want to move: my future wife is here."
@@ -51,8 +51,8 @@ steps:
     fill: Де _б_ ти хоті́ла жи́ти в майбу́тньому?
     en: Where would you like to live in the future?
     wrong:
-      якби́: Якби́ is "if". "Would" is б.
-      бо: Бо is "because". "Would" is б.
+      ж: Ж only adds force, and would leave хоті́ла in the past.
+      й: Й is "and". "Would" is б.
     why: Б comes second, straight after the question word.
   - id: 5
     tiles: Іспа́нія — краї́на Європе́йського Сою́зу.
@@ -65,16 +65,23 @@ steps:
     en: Almost all the inhabitants of the village were at the festival.
     wrong:
       жи́телів: Жи́телів is the genitive or accusative, but they are the subject.
-      жи́телям: Жи́телям is the dative, but they are the subject.
     why: The inhabitants are the subject, so it is the plain plural.
     grammar: plurals
   - id: 7
-    type: (якби́|коли́ б) (ми) переїжджа́ли, (|то) (ми (б|би) продали́|(ми) продали́ (б|би)) (|на́шу|свою́) да́чу.
+    tiles: Уяви́, тут відбува́ється морськи́й фестива́ль!
+    en: Imagine, a sea festival is taking place here!
+    extra: [морська́, відбува́ються]
+    why: Фестива́ль is masculine, so it is морськи́й.
+    also:
+      - Уяви́, <тут ~ відбува́ється ~ морськи́й фестива́ль>!
+    grammar: adjectives
+  - id: 8
+    type: (Якби́|Коли́ б) (ми) переїжджа́ли, (|то) (ми (б|би) продали́|(ми) продали́ (б|би)) (|на́шу|свою́) да́чу.
     en: If we were moving, we would sell the summer cottage.
     why: Переїжджа́ли is "were moving", and продали́ б is "would sell".
     also:
       - (Ми (б|би) продали́|(Ми) продали́ (б|би)) (|на́шу|свою́) да́чу, якби́ (ми) переїжджа́ли.
-  - id: 8
+  - id: 9
     fill: Закордо́нний па́спорт потрі́бен, _іна́кше_ ти не пої́деш.
     en: You need a passport for abroad, otherwise you won't be going.
     wrong:
@@ -82,23 +89,30 @@ steps:
       а́дже: А́дже is "after all".
     why: Іна́кше says what will happen without it.
     grammar: real-conditions
-  - id: 9
+  - id: 10
     type: (Мій) майбу́тній чолові́к мрі́є про (закордо́нну (по́дорож|пої́здку|мандрі́вку)|(по́дорож|пої́здку) за кордо́н|закордо́нний тур).
     en: My future husband dreams of a foreign trip.
     why: Майбу́тній has soft endings, like си́ній. Мрі́яти takes про and the accusative.
     also:
       - Мій майбу́тній чолові́к мрі́є пої́хати за кордо́н.
     grammar: accusative
-  - id: 10
+  - id: 11
+    fill: f> Я б не сумува́ла, _навпаки́_, була́ б щасли́ва.
+    en: I wouldn't be homesick; on the contrary, I would be happy.
+    wrong:
+      навря́д чи: Навря́д чи means "hardly".
+    why: Навпаки́ says that the opposite is true.
+    grammar: cause-and-result
+  - id: 12
     meaning: "Уяви́: усе́ насе́лення о́строва — че́тверо люде́й."
     en: "Imagine: the whole population of the island is four people."
     wrong:
-      - "Imagine: the whole population of the island is three people."
+      - "Imagine: the whole population of the island is five people."
       - "Imagine: the whole population of the fortress is four people."
-      - "Imagine: the whole population of the fortress is three people."
+      - "Imagine: the whole population of the fortress is five people."
     why: Че́тверо counts people as a group.
     grammar: declined-numerals
-  - id: 11
+  - id: 13
     type: (Він би (шви́дко|ско́ро) звик|(Він) (шви́дко|ско́ро) звик би|Він звик би шви́дко|Він шви́дко б звик) до європе́йського клі́мату.
     en: He would quickly get used to the European climate.
     why: After a consonant it is би. Зви́кнути takes до and the genitive.

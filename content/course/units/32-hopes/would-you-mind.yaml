@@ -33,7 +33,7 @@ steps:
       - Мико́ла> Бери́. Ті́льки я ви́користав уве́сь бензи́н. І две́рі не відчини́ти. = Take it. Only I've used up all the petrol. And the doors won't open.
       - Том> Ого́. Що б ви порекомендува́ли? = Wow. What would you recommend?
       - Мико́ла> На твоє́му мі́сці я б скориста́вся таксі́. = If I were you, I'd use a taxi.
-      - Том> Розу́мне рі́шення. Дя́кую! = A sensible decision. Thank you!
+      - Том> Пого́джуюся. Дя́кую за підтри́мку! = I agree. Thank you for your support!
       - Мико́ла> Нема́ за що. Зверта́йся! = Don't mention it. Any time!
   - id: 3
     say: f> Профе́сор не хо́че змі́нювати те́му ко́нкурсу.
@@ -72,13 +72,22 @@ steps:
       Мене́: Мене́ is the accusative. Хоті́лося б needs the dative.
     why: With хоті́лося the one who wants is in the dative.
   - id: 7
-    type: (|Чи) ви не могли́ (б|би) <пози́чити ~ мені́> (фотоапара́т|ка́меру|свій фотоапара́т|ваш фотоапара́т)?
+    tiles: Нема́ за що, ми намага́ємося допомага́ти жи́телям.
+    en: Don't mention it, we try to help the residents.
+    extra: [жи́телів, намага́юся]
+    why: Намага́тися takes an infinitive, and допомага́ти the dative.
+    also:
+      - Нема́ за що, (ми) намага́ємося <допомага́ти ~ жи́телям>.
+      - Нема́ за що, ми жи́телям намага́ємося допомага́ти.
+    grammar: verb-cases
+  - id: 8
+    type: (Ви|Чи ви) не могли́ (б|би) <пози́чити ~ мені́> (фотоапара́т|ка́меру|свій фотоапара́т|ваш фотоапара́т)?
     en: Could you possibly lend me a camera? (polite)
     why: Не and б together make a request gentle. Lending is "to" someone, мені́.
     also:
       - (Чи не могли́ (б|би) ви|Не могли́ (б|би) ви|(Чи) могли́ (б|би) ви|Ви могли́ (б|би)|Ви (б|би) (не) могли́) <пози́чити ~ мені́> (фотоапара́т|ка́меру|фотока́меру)(|, будь ла́ска)?
       - (|Чи) (ви) (не) (пози́чите мені́|мо́жете <пози́чити ~ мені́>) (фотоапара́т|ка́меру)?
-  - id: 8
+  - id: 9
     fill: Ви́бач за _пі́зню_ ві́дповідь, я був зму́чений.
     en: Sorry for the late reply, I was worn out.
     wrong:
@@ -86,20 +95,27 @@ steps:
       пі́зній: Пі́зній is masculine, but ві́дповідь is feminine.
     why: Ві́дповідь is feminine, and the soft пі́зній ends in -ю in the accusative.
     grammar: adjectives
-  - id: 9
+  - id: 10
     type: (Нам) не (хоті́лося (б|би)|хо́четься) (змі́нювати|міня́ти) (своє́|на́ше|) рі́шення че́рез (сва́рку|одну́ сва́рку).
     en: We would not like to change our decision because of a quarrel.
     why: Нам не хоті́лося б is a soft way to say no.
     also:
       - (Ми не хоті́ли (б|би)|Ми (б|би) не хоті́ли|Нам (б|би) не хоті́лося) (змі́нювати|міня́ти|зміни́ти) (своє́|на́ше|) рі́шення че́рез сва́рку.
-  - id: 10
+  - id: 11
+    fill: Не обража́йтеся, але́ мені́ б хоті́лося на і́ншу _ви́ставку_.
+    en: Don't be offended, but I would like to go to a different exhibition.
+    wrong:
+      ви́ставці: На ви́ставці is "at the exhibition", with no movement.
+      ви́ставок: Ви́ставок is the genitive plural.
+    why: Where you would like to go follows на in the accusative.
+  - id: 12
     type: (Я (б|би) (порекомендува́в/порекомендува́ла)|(Я) (порекомендува́в би/порекомендува́ла (б|би))) ра́нній (по́їзд|по́тяг), (а не|не) пі́зній.
     en: I would recommend the early train, not the late one.
     why: Б makes the advice gentle. Ра́нній and пі́зній agree with по́їзд.
     also:
       - (Я (б|би) (рекомендува́в|рекомендува́ла|пора́див|пора́дила|ра́див|ра́дила)|(Я) (рекомендува́в|пора́див|ра́див) би|(Я) (рекомендува́ла|пора́дила|ра́дила) (б|би)) ра́нній (по́їзд|по́тяг), (а не|не) пі́зній.
-  - id: 11
-    dictation: Нам вдало́ся помири́тися.
+  - id: 13
+    dictation: Нам удало́ся помири́тися.
     en: We managed to make up.
     why: The ones who managed are in the dative, нам.
     grammar: dative
