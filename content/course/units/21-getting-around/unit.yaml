@@ -8,3 +8,4 @@ lessons:
   - when-do-you-get-in
   - driving-with-vasyl
   - showing-kyiv
+  - getting-around-review

@@ -8,3 +8,4 @@ lessons:
   - first-day-at-work
   - the-presentation
   - the-language-exam
+  - job-review
