@@ -245,7 +245,6 @@ vvazhaty:
   pos: verb
   aspect: imperfective
   governs: [acc, ins]
-  twins: [уважа́ти]
   en: [to consider, to think]
   present: вважа́ю, вважа́єш, вважа́є, вважа́ємо, вважа́єте, вважа́ють
   past: вважа́в, вважа́ла, вважа́ло, вважа́ли

@@ -51,16 +51,16 @@ steps:
     ask: What should you do?
     right: Walk three blocks, then go right
     wrong:
-      - Walk two blocks, then go right
+      - Walk thirteen blocks, then go right
       - Walk three blocks, then go left
-      - Walk two blocks, then go left
+      - Walk thirteen blocks, then go left
     why: Пройді́ть with a distance tells you how far to walk.
   - id: 5
     fill: Ми _дійшли́_ до бе́рега й відпочи́ли.
     en: We reached the shore and had a rest.
     wrong:
       перейшли́: Перейшли́ is "crossed".
-      ви́йшли: Ви́йшли is "went out".
+      пішли́: Пішли́ is "set off", with no word on arriving.
       зайшли́: Зайшли́ is "went in".
     why: Дійти́ до is to walk all the way to something.
   - id: 6
@@ -95,6 +95,15 @@ steps:
     why: Міст is a bridge. A town is мі́сто, with one more syllable.
     grammar: motion-pairs
   - id: 10
+    tiles: Цей маршру́т веде́ до рі́чки.
+    also:
+      - До рі́чки веде́ цей маршру́т.
+      - Цей маршру́т до рі́чки веде́.
+    en: This route leads to the river.
+    extra: [во́дить, рі́чку]
+    why: A route leads one way, so it takes вести́.
+    grammar: motion-pairs
+  - id: 11
     type: (Я) (пройшо́в/пройшла́) (де́кілька|кі́лька) кварта́лів і (втоми́вся/втоми́лася).
     also:
       - (Я) (пройшо́в/пройшла́) (пі́шки) (де́кілька|кі́лька) кварта́лів і ((втоми́вся/втоми́лася)|(стоми́вся/стоми́лася)).
@@ -102,7 +111,7 @@ steps:
     why: A distance that you have covered takes пройти́.
     mistakes:
       Я перейшо́в де́кілька кварта́лів і втоми́вся: Перейти́ is to cross. Covering a distance is пройти́.
-  - id: 11
+  - id: 12
     type: (Ми) оренду́ємо (кварти́ру|поме́шкання) на лі́вому бе́резі, (бі́ля|ко́ло) (мо́сту|моста́).
     also:
       - (Ми) (оренду́ємо|винайма́ємо|зніма́ємо) кварти́ру <на лі́вому бе́резі ~ (бі́ля|ко́ло|бли́зько|поблизу́|недале́ко від|неподалі́к|неподалі́к від) (мо́сту|моста́)>.
@@ -110,3 +119,12 @@ steps:
     en: We rent a flat on the left bank, near the bridge.
     why: In the locative the г of бе́рег becomes з.
     grammar: locative
+  - id: 13
+    listen: На ща́стя, ми помі́тили перехі́д.
+    en: Luckily, we noticed the crossing.
+    wrong:
+      - На ща́стя, ви помі́тили перехі́д.
+      - На ща́стя, ми помі́тили перехре́стя.
+      - На ща́стя, ви помі́тили перехре́стя.
+    why: Перехі́д is for people on foot. Перехре́стя is where two roads cross.
+    grammar: past-aspect

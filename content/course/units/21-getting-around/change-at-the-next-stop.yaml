@@ -43,6 +43,7 @@ steps:
       - Том> Але́ ж міст там, а ми ї́демо сюди́. = But the bridge is over there, and we're going this way.
       - Воді́й> Маршру́тка та, а на́прямок і́нший. Ви сі́ли не на тій зупи́нці. = Right minibus, other direction. You got on at the wrong stop.
       - Том> Ой, я помили́вся! Зупині́ться, будь ла́ска! = Oh, my mistake! Stop, please!
+      - Воді́й> За світлофо́ром. Перейді́ть доро́гу й ся́дьте зно́ву. Я там бу́ду че́рез годи́ну. = After the lights. Cross the road and get on again. I'll be there in an hour.
   - id: 4
     say: f> Вам тре́ба ви́йти на насту́пній і пересі́сти на троле́йбус.
     en: You need to get off at the next stop and change to a trolleybus.
@@ -50,8 +51,8 @@ steps:
     right: Change to a trolleybus at the next stop
     wrong:
       - Change to a minibus at the next stop
-      - Change to a trolleybus at the last stop
-      - Change to a minibus at the last stop
+      - Change to a trolleybus at the second stop
+      - Change to a minibus at the second stop
     why: Пересі́сти is "to sit across", from one vehicle to another.
   - id: 5
     fill: Ми ї́демо не в то́му _на́прямку_!
@@ -77,7 +78,6 @@ steps:
     wrong:
       зупиня́вся: Зупиня́вся is a habit or a process, but ра́птом marks one moment.
       зупини́в: Without -ся, the bus would be stopping something else.
-      зупиня́в: Without -ся, the bus would be stopping something else, and repeatedly.
     why: One sudden stop is perfective, and needs -ся.
     grammar: past-aspect
   - id: 8
@@ -89,13 +89,11 @@ steps:
     why: A change is something that you "do", роби́ти переса́дку.
     grammar: questions
   - id: 9
-    tiles: Пасажи́ри во́зять тут на́віть ме́блі.
+    tiles: Пасажи́ри во́зять на́віть ме́блі.
     also:
-      - <Пасажи́ри ~ тут> (во́зять на́віть ме́блі|на́віть ме́блі во́зять|на́віть во́зять ме́блі).
-      - Пасажи́ри (во́зять на́віть ме́блі|на́віть во́зять ме́блі) тут.
-      - Пасажи́ри на́віть (во́зять тут ме́блі|ме́блі тут во́зять).
-      - Тут во́зять пасажи́ри на́віть ме́блі.
-    en: Passengers even transport furniture here.
+      - Пасажи́ри на́віть <во́зять ~ ме́блі>.
+      - На́віть ме́блі <пасажи́ри ~ во́зять>.
+    en: Passengers even transport furniture.
     extra: [во́дять, пасажи́рів]
     why: Furniture rides, and this happens regularly, so it is вози́ти.
     grammar: motion-pairs
@@ -117,3 +115,15 @@ steps:
     dictation: f> Я сі́ла на трамва́й і шви́дко дої́хала.
     en: I got on a tram and got there quickly.
     why: Сі́ла and дої́хала are two finished steps, one after the other.
+  - id: 13
+    tiles: Мені́ зру́чно щора́нку ї́здити че́рез міст.
+    also:
+      - <Мені́ зру́чно ~ щора́нку> ї́здити че́рез міст.
+      - Мені́ зру́чно ї́здити <щора́нку ~ че́рез міст>.
+      - Мені́ щора́нку зру́чно ї́здити че́рез міст.
+      - Ї́здити <щора́нку ~ че́рез міст> мені́ зру́чно.
+      - Щора́нку ї́здити че́рез міст мені́ зру́чно.
+    en: It suits me to go over the bridge every morning.
+    extra: [я, мосту́]
+    why: A daily trip is ї́здити, and че́рез takes the accusative.
+    grammar: motion-pairs

@@ -22,7 +22,6 @@ steps:
     wrong:
       з: З is "out of", and goes with ви́їхати.
       до: До would need the genitive, гаража́.
-      від: Від is "away from".
     why: За- with в and the accusative is going inside.
   - words: [stoianka, pryparkuvaty, vodiiski-prava, politseiskyi, nebezpechnyi]
   - id: 3
@@ -48,9 +47,9 @@ steps:
     ask: Where is the car park?
     right: Between the petrol station and a building
     wrong:
-      - Between the bus stop and a building
+      - Between the railway station and a building
       - Between the petrol station and a garage
-      - Between the bus stop and a garage
+      - Between the railway station and a garage
     why: Між takes the instrumental, and запра́вка is where you fill up.
     grammar: place-prepositions
   - id: 5
@@ -74,14 +73,22 @@ steps:
     why: За́вжди makes it a habit, so the verb is носи́ти.
     grammar: motion-pairs
   - id: 7
+    fill: Я щора́нку _виїжджа́ю_ о сьо́мій, коли́ ще те́мно.
+    en: I drive off at seven every morning, when it's still dark.
+    wrong:
+      ви́їду: Ви́їду is one departure in the future.
+      приїжджа́ю: Приїжджа́ю is arriving.
+      приї́ду: Приї́ду is one arrival in the future.
+    why: Leaving is ви-, and a habit takes the imperfective.
+  - id: 8
     type: (Ми) (прої́хали|промину́ли) (|повз) запра́вку, а бензи́ну (|вже) ма́ло.
     also:
-      - (Ми) (прої́хали|промину́ли) (повз) (запра́вку|автозапра́вку|запра́вну ста́нцію), (а|і) (в нас) <(бензи́ну|пально́го) ~ (ма́ло|небага́то|обма́ль)>.
+      - (Ми) (прої́хали|промину́ли) (повз) (запра́вку|автозапра́вку), (а|і) (в нас) <бензи́ну ~ (ма́ло|небага́то|о́бмаль)>.
     en: We have driven past the petrol station, and there is not much petrol.
     why: Про- is going past, and ма́ло takes the genitive.
     mistakes:
       Ми дої́хали запра́вку, а бензи́ну ма́ло: Дої́хати is to reach. Going past is прої́хати.
-  - id: 8
+  - id: 9
     fill: Поліце́йський попроси́в нас _зупини́тися_.
     en: The police officer asked us to stop.
     wrong:
@@ -90,20 +97,29 @@ steps:
       запізни́тися: Запізни́тися is to be late.
     why: One stop takes the perfective зупини́тися.
     grammar: aspect
-  - id: 9
+  - id: 10
     type: (Я) (припаркува́в/припаркува́ла) (автомобі́ль|маши́ну|авто́) на (стоя́нці|парко́вці) навпро́ти ба́нку.
     also:
       - (Я) ((припаркува́в/припаркува́ла)|(поста́вив/поста́вила)|(запаркува́в/запаркува́ла)) (автомобі́ль|маши́ну|авто́) на (стоя́нці|парко́вці|паркува́нні|автостоя́нці|па́ркінгу) навпро́ти ба́нку.
     en: I parked the car in the car park opposite the bank.
     why: Стоя́нка takes на, and its к becomes ц in the locative.
     grammar: locative
-  - id: 10
+  - id: 11
     dictation: Увімкни́ ма́пу, ми вже виїжджа́ємо.
     en: Turn on the map, we're just leaving.
     why: Виїжджа́ємо is imperfective, for what is happening now.
-  - id: 11
+  - id: 12
     type: (Подиви́ся|Подиві́ться) на (ма́пі|ка́рті), як дої́хати до гаража́.
     also:
       - (Подиви́ся|Подиві́ться|Глянь|Гля́ньте|Переві́р|Переві́рте) (на ма́пі|на ка́рті|на ма́пу|на ка́рту|по ка́рті), як (дої́хати|прої́хати|діста́тися|добра́тися) до гаража́.
     en: Check on the map how to get to the garage. (by car)
     why: Дої́хати goes with до, and гара́ж is stressed on its ending.
+  - id: 13
+    tiles: Я везу́ сестру́ на лі́вий бе́рег.
+    also:
+      - (Я) <везу́ ~ сестру́ ~ на лі́вий бе́рег>.
+      - Сестру́ я везу́ на лі́вий бе́рег.
+    en: I am driving my sister to the left bank.
+    extra: [веду́, бе́резі]
+    why: One trip by car, with a passenger, is везти́.
+    grammar: motion-pairs

@@ -30,9 +30,9 @@ steps:
     ask: Where is the stop?
     right: Opposite the building
     wrong:
-      - Behind the building
+      - In front of the building
       - Opposite the school
-      - Behind the school
+      - In front of the school
     why: Навпро́ти is "opposite", and мені́ зру́чно says that it suits him.
   - words: [nosyty, vezty, vozyty, vesty, vodyty]
   - pattern: Three more pairs
@@ -89,30 +89,39 @@ steps:
     why: Маршру́т is masculine, and на робо́ту says where it goes.
     grammar: motion
   - id: 9
-    type: (Я) <(щора́нку|ко́жного ра́нку|ко́жен ра́нок) ~ (вожу́|відво́жу|підво́жу)> (|свою́) (до́ньку|дочку́) (до шко́ли|в шко́лу).
+    type: (Я) <(щора́нку|ко́жного ра́нку|ко́жен ра́нок) ~ (вожу́|відво́жу)> (|свою́) (до́ньку|дочку́) (до шко́ли|в шко́лу).
     also:
-      - (щора́нку|ко́жного ра́нку|ко́жен ра́нок) я (вожу́|відво́жу|підво́жу) (свою́) (до́ньку|дочку́) (до шко́ли|в шко́лу) (|маши́ною|автомобі́лем).
-      - (Я) (вожу́|відво́жу|підво́жу) (свою́) (до́ньку|дочку́) (до шко́ли|в шко́лу) (щора́нку|ко́жного ра́нку|ко́жен ра́нок).
+      - (щора́нку|ко́жного ра́нку|ко́жен ра́нок) я (вожу́|відво́жу|підво́жу) (свою́) (до́ньку|дочку́) (до шко́ли|в шко́лу).
+      - (Я) щора́нку підво́жу (свою́) (до́ньку|дочку́) до шко́ли.
+      - (Я) (вожу́|відво́жу) (свою́) (до́ньку|дочку́) (до шко́ли|в шко́лу) (щора́нку|ко́жного ра́нку|ко́жен ра́нок).
     en: I drive my daughter to school every morning.
     why: It is a habit, and by car, so the verb is вози́ти.
     mistakes:
       Я щора́нку везу́ до́ньку до шко́ли: Везу́ shows one trip. For a routine, use вожу́.
   - id: 10
+    meaning: f> Я проспа́ла й тепе́р біжу́ на авто́бус.
+    en: I overslept, and now I am running for the bus.
+    wrong:
+      - I got dressed, and now I am running for the bus.
+      - I overslept, and now I am running for the train.
+      - I got dressed, and now I am running for the train.
+    why: Бі́гти and бі́гати are a pair too. Біжу́ is one dash, under way now.
+  - id: 11
     type: (Я) не воджу́ (автомобі́ль|маши́ну|авто́), тому́ (|я) ходжу́ пі́шки.
     also:
-      - (Я) не (воджу́ (|автомобі́ль|маши́ну|авто́|автомобі́ля|маши́ни)|керу́ю (автомобі́лем|маши́ною|авто́)), (тому́|тож|о́тже|так що) (я) <ходжу́ ~ пі́шки>.
+      - (Я) не (воджу́ (|автомобі́ль|маши́ну|авто́|автомобі́ля|маши́ни)|керу́ю (автомобі́лем|маши́ною|авто́)), (тому́|тож|о́тже) (я) <ходжу́ ~ пі́шки>.
     en: I don't drive a car, so I go on foot. (as a rule)
     why: Both halves are about what you generally do, so води́ти and ходи́ти.
     mistakes:
       Я не вожу́ автомобі́ль, тому́ ходжу́ пі́шки: Вожу́ would mean that you transport the car. Driving it is воджу́.
-  - id: 11
+  - id: 12
     type: (Ми) переї́хали, і тепе́р нам зру́чно ї́здити (на робо́ту|до робо́ти).
     also:
       - (Ми) переї́хали, і <(тепе́р|за́раз) ~ нам> зру́чно <(ї́здити|добира́тися|дістава́тися|доїжджа́ти) ~ (на робо́ту|до робо́ти)>.
       - (Ми) переї́хали, і (тепе́р|за́раз) зру́чно (ї́здити|добира́тися) на робо́ту.
     en: We have moved, and now it is convenient for us to travel to work.
     why: Зру́чно takes the dative нам, and the daily journey is ї́здити.
-  - id: 12
+  - id: 13
     dictation: Куди́ веде́ цей маршру́т?
     en: Where does this route lead?
     why: A route or a road leads one way, so it takes вести́.

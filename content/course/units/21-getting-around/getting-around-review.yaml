@@ -5,8 +5,8 @@ review: true
 steps:
   - dialogue: To the station
     lines:
-      - Марі́я> Ми ^встига́ємо? По́тяг прихо́дить о тре́тій. = Are we in time? The train gets in at three.
-      - Том> Так. Ті́льки заї́демо на запра́вку по бензи́н. = Yes. We'll just call in at the petrol station for petrol.
+      - Марі́я> Ми ^встига́ємо? По́тяг прихо́дить о тре́тій і стої́ть п'ять хвили́н. = Are we in time? The train comes in at three and stops for five minutes.
+      - Том> Так, уже́ виїжджа́ємо. Ті́льки заї́демо на запра́вку по бензи́н. = Yes, we're leaving now. We'll just call in at the petrol station for petrol.
       - Марі́я> Цей собо́р ми вже прої́хали. І цей фонта́н теж. = We've already driven past this cathedral. And this fountain too.
       - Том> Ма́па пока́зує, що це прями́й маршру́т. = The map shows that this is the direct route.
       - Марі́я> То́ме, припарку́й маши́ну. Я переся́ду на метро́. = Tom, park the car. I'll change to the metro.
@@ -24,7 +24,7 @@ steps:
     grammar: adjectives
   - id: 2
     fill: Том ча́сто _во́дить_ госте́й на прогу́лянки.
-    en: Tom often takes guests on walks.
+    en: Tom often takes guests on walks. (on foot)
     wrong:
       веде́: Веде́ is one walk, but ча́сто makes it a habit.
       во́зить: Во́зить is by transport.

@@ -13,8 +13,8 @@ steps:
     why: Вго́ру comes from гора́, and is the opposite of вниз.
     grammar: motion-pairs
   - id: 2
-    fill: Сього́дні я _пока́зую_ Марі́ї мі́сто.
-    en: Today I am showing Mariia the city.
+    fill: За́раз я _пока́зую_ Марі́ї мі́сто.
+    en: Right now I am showing Mariia the city.
     wrong:
       покажу́: Покажу́ is perfective, "I will show".
       показа́в: Показа́в is the past.
@@ -23,22 +23,22 @@ steps:
     grammar: aspect
   - words: [pamiatnyk, sobor, fontan, zolotyi]
   - id: 3
-    listen: Над собо́ром золота́ зі́рка.
-    en: There is a golden star above the cathedral.
+    listen: Цей собо́р ма́є золоти́й дах.
+    en: This cathedral has a golden roof.
     wrong:
-      - Пе́ред собо́ром золота́ зі́рка.
-      - Над фонта́ном золота́ зі́рка.
-      - Пе́ред фонта́ном золота́ зі́рка.
-    why: Над is "above", and takes the instrumental.
-    grammar: place-prepositions
+      - Той собо́р ма́є золоти́й дах.
+      - Цей собо́р мав золоти́й дах.
+      - Той собо́р мав золоти́й дах.
+    why: Цей is "this", and ма́є is the present.
+    grammar: having
   - dialogue: Tom's tour
     lines:
       - Том> На́ша прогу́лянка почина́ється тут, на центра́льній пло́щі. = Our walk begins here, on the central square.
       - Марі́я> А де фонта́ни? Ти ж пока́зував мені́ фо́то. = And where are the fountains? You showed me a photo, after all.
-      - Том> Узи́мку вони́ не працю́ють. Тепе́р йдемо́ вго́ру, до собо́ру. = They don't work in winter. Now we go uphill, to the cathedral.
+      - Том> Узи́мку вони́ не працю́ють. Тепе́р ідемо́ вго́ру, до собо́ру. = They don't work in winter. Now we go uphill, to the cathedral.
       - Марі́я> Уже́ ба́чу, він бі́лий і золоти́й! А кому́ цей па́м'ятник? = I can see it already, it's white and gold! And who is this monument to?
       - Том> Це відо́ма істори́чна люди́на. Я вчо́ра ви́вчив ім'я́, але́ забу́в. = A famous historical figure. I learned the name yesterday, but I've forgotten it.
-      - Марі́я> Богда́нові. Я п'ять ро́ків ходи́ла тут в університе́т. = To Bohdan. I walked this way to university for five years.
+      - Марі́я> Богда́нові. Я п'ять ро́ків ходи́ла ціє́ю ву́лицею в університе́т. = To Bohdan (Khmelnytsky). I walked this way to university for five years.
       - Том> Тоді́ веди́ ти. Де тут за́тишне кафе́? = Then you lead. Where is there a cosy café round here?
   - id: 4
     say: f> Перейді́ть пло́щу й підійді́ть до па́м'ятника.
@@ -63,7 +63,7 @@ steps:
     fill: Ми пройшли́ вго́ру й дійшли́ до _па́м'ятника_.
     en: We walked uphill and reached the monument.
     wrong:
-      па́м'ятник: До needs the genitive.
+      па́м'ятникові: Па́м'ятникові is the dative.
       па́м'ятником: Па́м'ятником follows пе́ред or за.
       па́м'ятнику: Па́м'ятнику is the dative or the locative.
     why: Дійти́ goes with до and the genitive.
@@ -111,3 +111,13 @@ steps:
     en: The day after tomorrow we will go for a walk to the historic centre.
     why: Both на and в take the accusative here, because they say where to.
     grammar: motion
+  - id: 13
+    tiles: Ми припаркува́ли автомобі́ль за світлофо́ром.
+    also:
+      - (Ми) <припаркува́ли ~ автомобі́ль ~ за світлофо́ром>.
+      - Автомобі́ль ми припаркува́ли за світлофо́ром.
+      - За світлофо́ром ми припаркува́ли автомобі́ль.
+    en: We parked the car beyond the traffic lights.
+    extra: [світлофо́ра, автомобі́лем]
+    why: За with the instrumental is "behind" or "beyond".
+    grammar: place-prepositions

@@ -25,7 +25,6 @@ steps:
     wrong:
       заї́хали: Заї́хали is "called in".
       дої́хали: Дої́хали is "got as far as".
-      приї́хали: Приї́хали is "arrived".
     why: Ви- with з is leaving a place.
   - pattern: Once or regularly
     text: With a prefix, a pair differs only in aspect. **Прийти́** and **ви́їхати** are perfective. For a habit, or for now, use **прихо́дити** and **виїжджа́ти**.
@@ -49,6 +48,7 @@ steps:
       - Марі́я> Підійди́ до ваго́на. Я привезу́ вам мале́нький подару́нок. = Come up to the carriage. I'll be bringing you a little present.
       - Том> Мале́нький? Тоді́ ся́демо на маршру́тку. = A little one? Then we'll take the minibus.
       - Марі́я> Кра́ще заї́дь по Мико́лу. Це дерев'я́на поли́ця, два ме́три. = Better pick Mykola up. It's a wooden shelf, two metres long.
+      - Том> І ти везе́ш її́ по́тягом? Яка́ весе́ла по́дорож! = And you're bringing it by train? What a jolly journey!
   - id: 4
     meaning: Я не встига́ю, зустріча́й госте́й сам.
     en: I'm not going to make it, meet the guests yourself.
@@ -72,20 +72,28 @@ steps:
       - Я принесла́ нам ва́зу зі Льво́ва.
     why: Привезла́, with з, says that the vase came by transport.
   - id: 7
+    tiles: Бі́ля вокза́лу зупиня́ється прями́й авто́бус.
+    also:
+      - <Бі́ля вокза́лу ~ зупиня́ється ~ прями́й авто́бус>.
+    en: A direct bus stops by the station.
+    extra: [пря́мо, вокза́л]
+    why: The bus does it regularly, so the verb is imperfective.
+    grammar: aspect
+  - id: 8
     type: (Я) <зустріча́ю ~ (|свою́) сестру́> на (перо́ні|платфо́рмі), (по́тяг|по́їзд) (прихо́дить|прибува́є) о шо́стій.
     also:
       - (Я) (зустріча́ю|зустрі́ну) (свою́) сестру́ на (перо́ні|платфо́рмі), (по́тяг|по́їзд) (прихо́дить|прибува́є|приїжджа́є|прибу́де|при́йде) о шо́стій (годи́ні).
     en: I am meeting my sister on the platform; the train gets in at six.
     why: Plans and timetables are in the present, so both verbs are imperfective.
     grammar: aspect
-  - id: 8
+  - id: 9
     fill: Доро́гою тре́ба _заї́хати_ до госпо́даря й підписа́ти до́говір.
     en: On the way we need to call in on the landlord and sign the lease.
     wrong:
       ви́їхати: Ви́їхати is to leave a place.
       переї́хати: Переї́хати до госпо́даря would be to move in with him.
     why: За- is a short call on the way to somewhere else.
-  - id: 9
+  - id: 10
     tiles: Ми не встига́ємо, тре́ба бі́гти!
     also:
       - (Ми) не встига́ємо, <тре́ба ~ бі́гти>!
@@ -94,14 +102,14 @@ steps:
     extra: [бі́гати, встига́ють]
     why: One dash to one place is бі́гти. Бі́гати would be going for runs.
     grammar: motion-pairs
-  - id: 10
+  - id: 11
     type: (Ми) <(виїжджа́ємо|ви́їдемо) ~ післяза́втра>, (бо|тому́ що) (|ми) за́втра не встига́ємо.
     also:
-      - (Ми) <(виїжджа́ємо|ви́їдемо|ї́демо|від'їжджа́ємо|вируша́ємо) ~ післяза́втра>, (бо|тому́ що) (<(ми) ~ за́втра> не (встига́ємо|всти́гнемо)|(ми) не (встига́ємо|всти́гнемо) за́втра).
+      - (Ми) <(виїжджа́ємо|ви́їдемо|ї́демо|вируша́ємо) ~ післяза́втра>, (бо|тому́ що) (за́втра (ми) не (встига́ємо|всти́гнемо)|(ми) не (встига́ємо|всти́гнемо) за́втра).
       - Післяза́втра ми (виїжджа́ємо|ї́демо), (бо|тому́ що) за́втра (ми) не (встига́ємо|всти́гнемо).
     en: We are leaving the day after tomorrow, because we can't make it in time tomorrow. (by car)
     why: A fixed plan can be in the present, виїжджа́ємо.
-  - id: 11
+  - id: 12
     type: Що <тобі́ ~ привезти́>, коли́ (я) приї́ду?
     also:
       - Що (мені́) <тобі́ ~ привезти́>, коли́ (я) (приї́ду|приїжджа́тиму|бу́ду ї́хати|ї́хатиму) (|по́тягом|по́їздом)?
@@ -109,3 +117,11 @@ steps:
     why: Both verbs have при- for arriving, and both are by transport.
     mistakes:
       Що тобі́ принести́, коли́ я приї́ду: Принести́ is for coming on foot. From a journey you привезти́.
+  - id: 13
+    tiles: Ся́демо на метро́ й зро́бимо переса́дку.
+    also:
+      - <Ся́демо ~ на метро́> й <зро́бимо ~ переса́дку>.
+    en: We'll get on the metro and make a change.
+    extra: [сі́ли, переса́дка]
+    why: Ся́демо is the future of сі́сти.
+    grammar: future

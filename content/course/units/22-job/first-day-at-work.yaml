@@ -49,9 +49,9 @@ steps:
     ask: What should you do?
     right: Park behind the petrol station, then see the secretary
     wrong:
-      - Park behind the canteen, then see the secretary
+      - Park behind the railway station, then see the secretary
       - Park behind the petrol station, then see the manager
-      - Park behind the canteen, then see the manager
+      - Park behind the railway station, then see the manager
     why: За with the instrumental is "behind", and підійти́ до is to go up to someone.
     grammar: motion-prefixes
   - id: 5
@@ -59,8 +59,7 @@ steps:
     en: I will explain the problem to the boss.
     wrong:
       нача́льника: Нача́льника is the genitive or accusative.
-      нача́льником: Нача́льником is the instrumental.
-      нача́льниками: Нача́льниками is the instrumental plural.
+      нача́льник: The dictionary form cannot say "to the boss".
     why: The person who hears the explanation is in the dative.
   - id: 6
     tiles: Секрета́р пови́нен надрукува́ти моє́ резюме́.
@@ -91,12 +90,21 @@ steps:
     why: Себе́ points back to я, and its instrumental is собо́ю.
     grammar: svii-sebe
   - id: 9
+    meaning: f> Наш ві́дділ над підзе́мним перехо́дом, і шум заважа́є.
+    en: Our department is above an underpass, and the noise is a nuisance.
+    wrong:
+      - Our department is near an underpass, and the noise is a nuisance.
+      - Our department is above an underpass, and the light is a nuisance.
+      - Our department is near an underpass, and the light is a nuisance.
+    why: Над is "above". Заважа́ти takes the dative, if you say who is bothered.
+    grammar: place-prepositions
+  - id: 10
     type: (Я) (пови́нен/пови́нна) надрукува́ти до́говір, (але́|проте́) (|я) не вмі́ю користува́тися при́нтером.
     also:
       - ((Я) (пови́нен|пови́нна|му́шу|ма́ю)|Мені́ (тре́ба|потрі́бно)) (надрукува́ти|роздрукува́ти) (до́говір|контра́кт), але́ (я) не (вмі́ю|зна́ю, як) користува́тися при́нтером.
     en: I must print the contract, but I don't know how to use the printer.
     why: Пови́нен and вмі́ю take an infinitive, and користува́тися takes the instrumental.
-  - id: 10
+  - id: 11
     tiles: У на́шому ві́дділі всі працьови́ті.
     also:
       - <У на́шому ві́дділі ~ всі> працьови́ті.
@@ -105,10 +113,19 @@ steps:
     extra: [ві́дділ, працьови́тий]
     why: Всі is plural, so the adjective ends in -і.
     grammar: adjectives
-  - id: 11
+  - id: 12
     type: (Мій) (нача́льник|керівни́к|шеф|бос) приві́з ноутбу́к і поясни́в (мені́) пра́вила.
     also:
       - (Мій) (нача́льник|керівни́к|шеф|бос) приві́з ноутбу́к (|маши́ною|на маши́ні|автомобі́лем|на автомобі́лі|на авто́) і <поясни́в ~ мені́> пра́вила.
       - (Моя́) (нача́льниця|керівни́ця) привезла́ ноутбу́к (|маши́ною|на маши́ні) і поясни́ла мені́ пра́вила.
     en: My boss brought a laptop by car and explained the rules to me.
     why: The rules are the object, and you are in the dative.
+  - id: 13
+    tiles: Коли́шній керівни́к прихо́див о сьо́мій.
+    also:
+      - Коли́шній керівни́к о сьо́мій прихо́див.
+      - О сьо́мій прихо́див коли́шній керівни́к.
+    en: The former manager used to come in at seven.
+    extra: [прийшо́в, коли́сь]
+    why: "\"Used to\" is a habit, so the verb is imperfective."
+    grammar: motion-prefixes

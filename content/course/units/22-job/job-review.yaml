@@ -5,8 +5,8 @@ review: true
 steps:
   - dialogue: How is work?
     lines:
-      - Васи́ль> Ну, чим ти займа́єшся у свої́й фі́рмі? = Well, what do you do at that firm of yours?
-      - Том> Керу́ю проє́ктом. І при́нтером, коли́ секрета́р не встига́є. = I manage a project. And the printer, when the secretary hasn't time.
+      - Васи́ль> Ну, чим ти займа́єшся у свої́й фі́рмі? Працю́єш за фа́хом? = Well, what do you do at that firm of yours? Is it what you trained for?
+      - "Том> Керу́ю проє́ктом. І при́нтером: усі́ зверта́ються до ме́не. = I manage a project. And the printer: everyone comes to me."
       - Васи́ль> А як ї́здиш? Мо́же, ві́зьмеш автомобі́ль із гаража́? = And how do you travel? Maybe you'd take the car from the garage?
       - Том> Мої́ воді́йські права́ відпочива́ють. Є прями́й авто́бус, він зупиня́ється бі́ля па́м'ятника. = My driving licence is having a rest. There's a direct bus, it stops by the monument.
       - Васи́ль> Пра́вильно. Ти стає́ш серйо́зною люди́ною. = Quite right. You are becoming a serious person.
@@ -28,7 +28,7 @@ steps:
     wrong:
       архіте́ктора: Архіте́ктора is the genitive or accusative.
       архіте́кторові: Архіте́кторові is the dative.
-      архіте́кторами: Архіте́кторами is plural.
+      архіте́ктору: Архіте́ктору is a dative too.
     why: After був, a job is in the instrumental.
     grammar: roles
   - id: 3
@@ -63,7 +63,6 @@ steps:
     wrong:
       ре́ченні: Ре́ченні is the locative.
       ре́ченням: Ре́ченням is the instrumental.
-      ре́чень: Ре́чень is the genitive plural.
     why: Ре́чення is the subject, so it keeps its dictionary form.
     grammar: roles
   - id: 7
@@ -81,7 +80,7 @@ steps:
       - Тара́с> Мо́жу скла́сти і́спит без підру́чника. = I can pass an exam without the textbook.
       - Том> А яка́ оці́нка? = And what's the mark?
       - "Тара́с> Це складна́ те́ма. Але́ я працьови́тий: беру́ у́часть у ко́жній вечі́рці. = That's a difficult subject. But I'm hard-working: I take part in every party."
-      - Том> Надішли́ своє́ резюме́. Нам потрі́бен фахіве́ць зі свят. = Send in your CV. We need a specialist in celebrations.
+      - Том> Надішли́ своє́ резюме́. Нам потрі́бен фахіве́ць тако́го рі́вня. = Send in your CV. We need a specialist of that level.
   - id: 8
     listen: Він розповіда́в про се́бе й про свій фах.
     en: He was talking about himself and his profession.
@@ -129,8 +128,8 @@ steps:
     ask: What could you answer?
     right: Економі́стом.
     wrong:
+      - Економі́стові.
       - Економі́ста.
-      - Економі́сту.
     why: Ким is instrumental, and so is the answer.
     grammar: roles
   - id: 14

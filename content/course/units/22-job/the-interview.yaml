@@ -25,7 +25,7 @@ steps:
   - pattern: Myself, yourself
     text: "**Себе́** points back to whoever acts, so it is myself, yourself, herself and the rest. After a preposition its stress moves to the first syllable. With **вважа́ти**, what you consider someone is in the instrumental."
     examples:
-      - f> Розкажі́ть про се́бе. = Tell me about yourself.
+      - f> Поду́майте про се́бе. = Think of yourself.
       - Я вважа́ю себе́ фахівце́м. = I consider myself a specialist.
   - id: 3
     listen: Вони́ запропонува́ли, і я пого́дився.
@@ -43,8 +43,8 @@ steps:
       - Ната́ля> Серйо́зний до́свід. Скі́льки ви хо́чете заробля́ти? = That's serious experience. How much do you want to earn?
       - Том> Складне́ пита́ння. Улі́тку в ме́не весі́лля, бу́де сто госте́й. = A difficult question. I'm getting married in the summer, and there will be a hundred guests.
       - Ната́ля> Зрозумі́ло, бага́то. А як ви дої́хали на співбе́сіду? = I see, a lot. And how did you get to the interview?
-      - Том> Маршру́ткою, з переса́дкою. Оплати́в, пересі́в і не запізни́вся. = By minibus, with a change. I paid, I changed, and I wasn't late.
-      - Ната́ля> Наш керівни́к так не вмі́є. Ми хо́чемо запропонува́ти вам робо́ту. = Our manager can't do that. We'd like to offer you the job.
+      - Том> Маршру́ткою, з переса́дкою. Сів, оплати́в, пересі́в і не запізни́вся. = By minibus, with a change. I got on, I paid, I changed, and I wasn't late.
+      - Ната́ля> Наш керівни́к ніко́ли не прихо́дить уча́сно. Ми хо́чемо запропонува́ти вам робо́ту. = Our manager never comes in on time. We'd like to offer you the job.
       - Том> Я поду́маю. Уже́ поду́мав і пого́дився! = I'll think about it. I've thought, and I've agreed!
   - id: 4
     say: f> Ми мо́жемо запропонува́ти вам окре́мий кабіне́т і стоя́нку.
@@ -64,7 +64,6 @@ steps:
     wrong:
       не́ї: Про не́ї would be about another woman.
       собі́: Собі́ is "to herself". Про takes the accusative here.
-      свою́: Свою́ is "her own", and needs a noun.
     why: She is talking about the same person, so it is се́бе.
   - id: 6
     tiles: Наш керівни́к вважа́є її́ працьови́тою.
@@ -88,24 +87,39 @@ steps:
     wrong:
       свою́: Свою́ is the accusative, but керува́ти takes the instrumental.
       свої́й: Свої́й is the dative or the locative.
-      своє́ї: Своє́ї is the genitive.
     why: Свій matches фі́рмою, in the instrumental.
   - id: 9
+    meaning: "f> Умо́ви га́рні: крім зарпла́ти, ми пла́тимо за міськи́й тра́нспорт."
+    en: "The terms are good: besides the salary, we pay for public transport."
+    wrong:
+      - "The rules are good: besides the salary, we pay for public transport."
+      - "The terms are good: besides the salary, we pay for your utilities."
+      - "The rules are good: besides the salary, we pay for your utilities."
+    why: Умо́ви are the terms of a job or a lease, and крім takes the genitive.
+    grammar: genitive
+  - id: 10
     type: Робо́та (складна́|важка́|непроста́), (але́|проте́) (я) (до́бре|бага́то) заробля́ю.
     also:
       - (Ця) робо́та (складна́|важка́|непроста́), (але́|проте́|зате́) (я) <(до́бре|бага́то|непога́но|га́рно) ~ заробля́ю>.
     en: The work is complicated, but I earn well.
     why: Робо́та is feminine, so it is складна́.
     grammar: adjectives
-  - id: 10
+  - id: 11
     dictation: На співбе́сіді тре́ба бу́ти серйо́зним.
     en: At an interview you need to be serious.
     why: After бу́ти, the adjective is in the instrumental.
     grammar: roles
-  - id: 11
+  - id: 12
     type: (Я) не (встига́ю|всти́гну) на співбе́сіду, (бо|тому́ що) <маршру́тка ~ злама́лася>.
     also:
       - (Я) не (встига́ю|всти́гну|потра́плю) на співбе́сіду, (бо|тому́ що) (<маршру́тка ~ (злама́лася|полама́лася)>|<мікроавто́бус ~ (злама́вся|полама́вся)>).
     en: I am not going to make it to the interview, because the minibus has broken down.
     why: Встига́ти на takes the accusative, співбе́сіду.
     grammar: motion
+  - id: 13
+    tiles: Опиші́ть свій до́свід і рі́вень осві́ти.
+    also:
+      - Опиші́ть (свій рі́вень осві́ти й до́свід|рі́вень осві́ти й свій до́свід|до́свід і свій рі́вень осві́ти).
+    en: Describe your experience and level of education.
+    extra: [себе́, осві́та]
+    why: Свій goes with a noun. Себе́ would stand alone.

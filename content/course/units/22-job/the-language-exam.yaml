@@ -32,8 +32,8 @@ steps:
     grammar: aspect
   - dialogue: One sentence too many
     lines:
-      - Оле́на> То́ме, ви скла́ли і́спит! Оці́нка — дев'яно́сто відсо́тків. = Tom, you've passed the exam! Your mark is ninety per cent.
-      - Том> Сла́ва Бо́гу! Я щора́нку повто́рював грама́тику. = Thank God! I revised grammar every morning.
+      - Оле́на> То́ме, ви скла́ли і́спит! Оці́нка — дев'яно́сто відсо́тків, ваш рі́вень іде́ вго́ру. = Tom, you've passed the exam! Your mark is ninety per cent, your level is going up.
+      - Том> Сла́ва Бо́гу! Я повто́рював грама́тику в їда́льні, на перо́ні й на́віть на конфере́нції. = Thank God! I revised grammar in the canteen, on the platform and even at a conference.
       - Оле́на> Але́ поясні́ть одне́ ре́чення. Те́ма була́ «Мій нача́льник». = But explain one sentence. The topic was "My boss".
       - "Том> Я написа́в: «Богда́н — успі́шний керівни́к, а секрета́р коха́є його́ дружи́ну». = I wrote: \"Bohdan is a successful manager, and the secretary loves his (Bohdan's) wife.\""
       - Оле́на> От са́ме. А що ви хоті́ли сказа́ти? = Exactly. And what did you mean to say?
@@ -45,9 +45,9 @@ steps:
     ask: Where is the exam?
     right: In an old building opposite the cathedral
     wrong:
-      - In a new building opposite the cathedral
+      - In a modern building opposite the cathedral
       - In an old building opposite the monument
-      - In a new building opposite the monument
+      - In a modern building opposite the monument
     why: Істори́чний буди́нок is a historic building, and собо́р a cathedral.
     grammar: locative
   - id: 5
@@ -55,7 +55,7 @@ steps:
     also:
       - Уча́сники пови́нні свої́ зо́шити зда́ти.
       - Свої́ зо́шити уча́сники пови́нні зда́ти.
-    en: The participants must hand in their exercise books.
+    en: The participants must hand in their (own) exercise books.
     extra: [ї́хні, пови́нен]
     why: The books are the participants' own, so they are свої́.
     grammar: svii-sebe
@@ -86,13 +86,13 @@ steps:
     why: The sentence is your tool, so it is in the instrumental.
     grammar: svii-sebe
   - id: 9
-    meaning: "f> Цей підру́чник — золоти́й: його́ писа́в мій коли́шній виклада́ч."
-    en: "This textbook is pure gold: my former teacher wrote it."
+    meaning: "f> Наш виклада́ч — золота́ люди́на: він приві́з нам підру́чники."
+    en: "Our teacher is a treasure: he has brought us textbooks."
     wrong:
-      - "This dictionary is pure gold: my former teacher wrote it."
-      - "This textbook is pure gold: my favourite teacher wrote it."
-      - "This dictionary is pure gold: my favourite teacher wrote it."
-    why: Золоти́й can praise a thing or a person, as in English.
+      - "Our manager is a treasure: he has brought us textbooks."
+      - "Our teacher is a treasure: he has brought us notebooks."
+      - "Our manager is a treasure: he has brought us notebooks."
+    why: Золота́ люди́на, "a golden person", is high praise.
     grammar: adjectives
   - id: 10
     type: Заня́ття трива́є годи́ну, а по́тім (я) повто́рюю слова́.
@@ -116,3 +116,11 @@ steps:
       - Це (ре́чення (складне́|важке́)|(складне́|важке́) ре́чення), поясні́ть (будь ла́ска) <мені́ ~ грама́тику> (будь ла́ска).
     en: This sentence is complicated; explain the grammar to me. (polite)
     why: Ре́чення is neuter, and поясни́ти takes the dative мені́.
+  - id: 13
+    tiles: Секрета́р запропонува́в надрукува́ти оці́нки.
+    also:
+      - Секрета́р запропонува́в оці́нки надрукува́ти.
+      - Надрукува́ти оці́нки запропонува́в секрета́р.
+    en: The secretary offered to print the marks.
+    extra: [секретаря́, оці́нок]
+    why: Запропонува́ти can take an infinitive, as "offer" does.

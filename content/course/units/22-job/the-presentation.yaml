@@ -48,13 +48,13 @@ steps:
     why: Tom acts, but the bag is Bohdan's, so it is його́.
   - dialogue: Change of speaker
     lines:
-      - Богда́н> То́ме, я стою́ на запра́вці, тут нема́є бензи́ну. Презента́цію пока́жете ви. = Tom, I'm stuck at a petrol station that has no petrol. You'll give the presentation.
+      - Богда́н> То́ме, я прої́хав запра́вку, і бензи́н закі́нчився. Презента́цію пока́жете ви. = Tom, I drove past the petrol station and I've run out of petrol. You'll give the presentation.
       - Том> Я? Я ж ті́льки беру́ у́часть! Яка́ те́ма? = Me? But I'm only taking part! What's the topic?
       - Богда́н> «Як ста́ти успі́шним керівнико́м». = "How to become a successful manager".
       - Том> Мо́же, вона́ відбу́деться післяза́втра? = Perhaps it could take place the day after tomorrow?
-      - Богда́н> Конфере́нція трива́є оди́н день. Уча́сники вже в за́лі. = The conference lasts one day. The participants are already in the hall.
-      - Том> І що я пови́нен їм поясни́ти? = And what am I supposed to explain to them?
-      - Богда́н> Що дев'яно́сто відсо́тків у́спіху — це ви́їхати вча́сно. = That ninety per cent of success is leaving on time.
+      - Богда́н> Конфере́нція трива́є оди́н день. Я вже пройшо́в кварта́л, але́ на той бе́рег не встига́ю. = The conference lasts one day. I've walked a block already, but I won't make it across the river.
+      - Том> Уча́сники вже в за́лі. Що я пови́нен їм поясни́ти? = The participants are already in the hall. What am I supposed to explain to them?
+      - Богда́н> Що дев'яно́сто відсо́тків у́спіху — це заї́хати на запра́вку. = That ninety per cent of success is calling in at the petrol station.
   - id: 5
     tiles: Співбе́сіда трива́ла годи́ну й була́ успі́шною.
     also:
@@ -117,3 +117,12 @@ steps:
     dictation: f> Я купи́ла собі́ нови́й ноутбу́к.
     en: I have bought myself a new laptop.
     why: Собі́ is the dative of себе́, "for myself".
+  - id: 13
+    tiles: Секрета́р везе́ ноутбу́к і при́нтер у центра́льний о́фіс.
+    also:
+      - Секрета́р везе́ <(ноутбу́к і при́нтер|при́нтер і ноутбу́к) ~ у центра́льний о́фіс>.
+      - Ноутбу́к і при́нтер секрета́р везе́ в центра́льний о́фіс.
+    en: The secretary is driving the laptop and the printer to the main office.
+    extra: [веде́, о́фісі]
+    why: Things on wheels, on one trip, take везти́.
+    grammar: motion-pairs

@@ -23,7 +23,7 @@ steps:
     wrong:
       архіте́ктора: Архіте́ктора is the genitive or accusative.
       архіте́кторові: Архіте́кторові is "to the architect".
-      архіте́кторами: Архіте́кторами is plural.
+      архіте́ктору: Архіте́ктору is a dative too.
     why: After був, a job is in the instrumental.
   - words: [zaimatysia, tsikavytysia, dosvid, stavaty, vchyty]
   - pattern: What keeps you busy
@@ -46,7 +46,7 @@ steps:
       - Том> А хто ви за фа́хом? = And what are you by training?
       - Васи́ль> Економі́ст. Ба́тько вчив мене́, що осві́та — це хліб. = An economist. My father taught me that an education is your bread and butter.
       - Том> І чим ви займа́лися, коли́ отри́мали дипло́м? = And what did you do when you got your degree?
-      - Васи́ль> Працюва́в водіє́м, вози́в бензи́н. Золоти́й до́свід! = I worked as a driver, delivering petrol. Priceless experience!
+      - Васи́ль> Працюва́в водіє́м, вози́в бензи́н. Небезпе́чна робо́та, але́ яки́й до́свід! = I worked as a driver, delivering petrol. Dangerous work, but what an experience!
       - Том> То мрі́ї не стаю́ть робо́тою? = So dreams don't turn into jobs?
       - Васи́ль> Чому́? Ти ж ба́чив мій гара́ж. Мій проє́кт, мій па́м'ятник! = Why not? You've seen my garage. My design, my monument!
   - id: 4
@@ -85,13 +85,21 @@ steps:
       стої́ть: Стої́ть is "is standing".
     why: A general truth takes the imperfective става́ти.
   - id: 8
+    tiles: Архіте́ктор ремонту́є істори́чний фонта́н.
+    also:
+      - Істори́чний фонта́н ремонту́є архіте́ктор.
+      - Архіте́ктор істори́чний фонта́н ремонту́є.
+    en: The architect is repairing a historic fountain.
+    extra: [архіте́ктором, істори́чним]
+    why: The architect is the subject here, so there is no instrumental ending.
+  - id: 9
     type: (У ме́не є|Я ма́ю|Ма́ю) дипло́м, (але́|проте́) (|в ме́не) (|ще) нема́є до́свіду.
     also:
       - (У ме́не (є)|(Я) ма́ю) дипло́м, (але́|проте́|а) <((в ме́не) нема́є|(я) не ма́ю) ~ до́свіду>.
     en: I have a degree certificate, but no experience.
     why: Нема́є takes the genitive, до́свіду.
     grammar: having
-  - id: 9
+  - id: 10
     type: (Я) (хоті́в/хоті́ла) (ста́ти|бу́ти) архіте́ктором, (а|але́) (|я) (став/ста́ла) економі́стом.
     also:
       - (Я) хоті́ла (ста́ти|бу́ти) (архіте́ктором|архіте́кторкою), (а|але́|проте́) (я) ста́ла (економі́стом|економі́сткою).
@@ -100,15 +108,23 @@ steps:
     why: Ста́ти takes the instrumental both times.
     mistakes:
       Я хоті́в ста́ти архіте́ктор, а став економі́ст: After ста́ти a job needs the instrumental, архіте́ктором and економі́стом.
-  - id: 10
+  - id: 11
     dictation: Осві́та важли́ва, але́ до́свід теж.
     en: Education matters, but so does experience.
     why: Осві́та is feminine, so it is важли́ва.
     grammar: adjectives
-  - id: 11
-    type: Чим (ви) займа́єтеся і хто ви за (фа́хом|осві́тою|профе́сією)?
+  - id: 12
+    type: Чим (ви) займа́єтеся й хто ви за (фа́хом|осві́тою|профе́сією)?
     also:
       - (Чим (ви) займа́єтеся|Ким (ви) працю́єте) і (хто ви за (фа́хом|осві́тою|профе́сією|спеціа́льністю)|яки́й (у вас|ваш) фах|яка́ (у вас|ва́ша) (осві́та|спеціа́льність))?
     en: What do you do, and what are you by training? (polite)
     why: Займа́тися takes the instrumental, so the question is чим.
     grammar: verb-cases
+  - id: 13
+    tiles: Він став ма́йстром і ма́є вла́сний гара́ж.
+    also:
+      - Він <став ~ ма́йстром> і <ма́є ~ вла́сний гара́ж>.
+      - Він ма́є вла́сний гара́ж і став ма́йстром.
+    en: He has become a mechanic and has his own garage.
+    extra: [ма́йстра, гараже́м]
+    why: Став takes the instrumental, and ма́є the accusative.

@@ -64,7 +64,6 @@ steps:
     fill: Я користу́юся _міськи́м_ тра́нспортом, це зру́чно.
     en: I use public transport, it's convenient.
     wrong:
-      міськи́й: The adjective must match тра́нспортом.
       місько́му: Місько́му is the dative or the locative.
       місько́го: Місько́го is the genitive.
     why: Користува́тися puts both the noun and its adjective in the instrumental.
@@ -77,22 +76,31 @@ steps:
     why: Рі́вень is masculine, and the language after it is in the genitive.
     grammar: svii-sebe
   - id: 7
+    meaning: "Це зру́чний варіа́нт: до фі́рми мо́жна дійти́ пі́шки."
+    en: "This is a convenient option: you can get to the firm on foot."
+    wrong:
+      - "This is a dangerous option: you can get to the firm on foot."
+      - "This is a convenient option: you can get to the bank on foot."
+      - "This is a dangerous option: you can get to the bank on foot."
+    why: Дійти́ до is to get all the way there on foot.
+    grammar: motion-prefixes
+  - id: 8
     type: (Я) (надісла́в/надісла́ла) (своє́) резюме́ й (|тепе́р) чека́ю на ві́дповідь.
     also:
-      - (Я) (вже) ((надісла́в/надісла́ла)|(відпра́вив/відпра́вила)|(відісла́в/відісла́ла)) (|своє́|моє́) резюме́ й (тепе́р) (чека́ю|очі́кую) (на ві́дповідь|ві́дповіді|ві́дповідь).
+      - (Я) (вже) ((надісла́в/надісла́ла)|(відпра́вив/відпра́вила)) (|своє́|моє́) резюме́ й (чека́ю|очі́кую) (на ві́дповідь|ві́дповіді|ві́дповідь).
     en: I have sent my CV and am waiting for an answer.
     why: The CV is the sender's own, so it is своє́.
     grammar: svii-sebe
-  - id: 8
+  - id: 9
     fill: Мій коли́шній коле́га став хоро́шим _фахівце́м_.
     en: My former colleague has become a good specialist.
     wrong:
       фахівця́: Фахівця́ is the genitive or accusative.
-      фахіве́ць: After став хоро́шим the noun needs the instrumental too.
+      фахівцю́: Фахівцю́ is the dative.
       фахівце́ві: Фахівце́ві is the dative.
     why: Став takes the instrumental, and the е of фахіве́ць drops out.
     grammar: roles
-  - id: 9
+  - id: 10
     type: (Я) вмі́ю води́ти, (але́|проте́) (|я) не вмі́ю користува́тися (ма́пою|ка́ртою).
     also:
       - (Я) вмі́ю (води́ти (|маши́ну|автомобі́ль|авто́)|керува́ти (автомобі́лем|маши́ною)), (але́|проте́) (я) не (вмі́ю|зна́ю, як) <користува́тися ~ (ма́пою|ка́ртою)>.
@@ -100,14 +108,22 @@ steps:
     why: A skill is вмі́ти, and what you use is in the instrumental.
     mistakes:
       Я вмі́ю води́ти, але́ не вмі́ю користува́тися ма́пу: Користува́тися takes the instrumental, ма́пою.
-  - id: 10
+  - id: 11
+    tiles: За фа́хом я архіте́ктор, але́ займа́юся бі́знесом.
+    also:
+      - <За фа́хом ~ я ~ архіте́ктор>, але́ <займа́юся ~ бі́знесом>.
+    en: I am an architect by training, but I am in business.
+    extra: [фах, бі́знесі]
+    why: With no verb, the job keeps its dictionary form. Займа́тися needs the instrumental.
+    grammar: roles
+  - id: 12
     type: Ця фі́рма шука́є (економі́ста|економі́стку) з (хоро́шою|до́брою|га́рною) осві́тою.
     also:
       - Ця (фі́рма|компа́нія) шука́є (економі́ста|економі́стку) з (хоро́шою|до́брою|га́рною) осві́тою.
     en: This firm is looking for an economist with a good education.
     why: A man as the object ends in -а, and з takes the instrumental.
     grammar: instrumental
-  - id: 11
+  - id: 13
     tiles: Я вчу мо́ву й ціка́влюся істо́рією.
     also:
       - (Я) <вчу ~ мо́ву> й <ціка́влюся ~ істо́рією>.
