@@ -19,6 +19,8 @@ episodes:
       - Тара́с> А ти гість у на́шому мі́сті, тому́ пої́хав я. Ну до́бре, за́раз усе́ бу́де. = And you're a guest in our city, and that's why I came. All right, we'll soon fix it.
       - Том> Так, за́раз усе́ бу́де. Я вже біжу́. = Yes, we'll soon fix it. I'm running already.
       - Окса́на> Алло́, хло́пці, ви мене́ ^чу́єте? У ме́не де́сять повідо́млень. Що ста́лося? = Hello, boys, can you hear me? I've got ten messages. What's happened?
+      - Том> Нічо́го, про́сто мале́нька прогу́лянка. Я диви́вся на істори́чний центр, а Тара́с — на на́ші две́рі. = Nothing, just a little outing. I was looking at the historic centre, and Taras at our door.
+      - Окса́на> Ви сього́дні ду́же ди́вні. Тара́се, де ти за́раз і що там за шум? = You two are very odd today. Taras, where are you now, and what's that noise?
       - Тара́с> Усе́ до́бре. Я сів на метро́ й везу́ То́мові ключ. Ми якра́з на мосту́. = Everything's fine. I've got on the metro and I'm taking Tom the key. We're just on the bridge.
       - Том> Ди́вно. Я теж на мосту́. Тут таки́й га́рний Дніпро́! = Odd. I'm on the bridge too. The Dnipro is so beautiful here!
       - Окса́на> То́ме, а в яко́му на́прямку ти ї́деш? = Tom, which direction are you going in?
@@ -31,6 +33,8 @@ episodes:
       - Окса́на> Молоде́ць. Ті́льки не засни́ й не прої́дь ста́нцію. = Well done. Just don't fall asleep and go past the station.
       - Том> Окса́но, я ви́йшов. Але́ Тара́са на перо́ні нема́є. = Oksana, I've got off. But Taras isn't on the platform.
       - Тара́с> Я ті́льки зайшо́в у підзе́мний перехі́д. Тут продаю́ть пиріжки́, а я ж не обі́дав. = I've only popped into the underpass. They sell pies here, and I haven't had lunch.
+      - Окса́на> Я ж попроси́ла тебе́ стоя́ти! Па́м'ятники не хо́дять по пиріжки́! = But I asked you to stand still! Monuments don't go off for pies!
+      - Тара́с> Тепе́р я стою́. У че́рзі. Тут ті́льки де́кілька пасажи́рів. = I'm standing now. In the queue. There are only a few passengers here.
       - Окса́на> То́ме, пройди́ пря́мо, по́тім уго́ру по схо́дах. Що ти ба́чиш? = Tom, walk straight on, then up the stairs. What can you see?
       - Том> Кіо́ск, кві́ти, поліце́йського. Він на ме́не ди́виться, бо я тут ходжу́ вже тре́тій раз. = A kiosk, flowers, a policeman. He's looking at me, because this is the third time I've been round.
       - Окса́на> Підійди́ до ньо́го й спита́й, як дійти́ до пиріжкі́в. = Go up to him and ask how to get to the pies.
@@ -41,6 +45,8 @@ episodes:
       - Окса́на> Тара́се! А де наш? = Taras! And where's ours?
       - Тара́с> Мабу́ть, у та́та. Він якра́з пої́хав у гара́ж по автомобі́ль. = Dad's probably got it. He's just gone to the garage for the car.
       - Том> Тоді́ я зна́ю, що роби́ти. Яка́ маршру́тка туди́ хо́дить? = Then I know what to do. Which minibus goes there?
+      - Тара́с> Прямо́ї нема́є. Тре́ба дої́хати до ри́нку, пересі́сти на трамва́й, а по́тім пройти́ два кварта́ли. = There isn't a direct one. You have to get to the market, change to a tram, and then walk two blocks.
+      - Том> Чудо́во, це зру́чно. Дзвони́ та́тові й кажи́, що ми виїжджа́ємо. = Great, that's convenient. Ring your dad and say we're setting off.
       - Окса́на> Стоп! Та́то, мабу́ть, уже́ ви́їхав до вас. Ніхто́ бі́льше не ї́здить! = Stop! Dad has probably set off to find you. Nobody is to travel any more!
       - Том> А як же кварти́ра? Де ми бу́демо спа́ти? = But what about the flat? Where shall we sleep?
       - Окса́на> Я вже годи́ну вдо́ма, у віта́льні. Две́рі ти не зачини́в. = I've been at home for an hour, in the living room. You didn't shut the door.

@@ -12,9 +12,9 @@ steps:
     meaning: f> Туди́ є прями́й авто́бус, він іде́ че́рез міст.
     en: There is a direct bus there, it goes over the bridge.
     wrong:
-      - There is a city bus there, it goes over the bridge.
-      - There is a direct bus there, it goes through the centre.
-      - There is a city bus there, it goes through the centre.
+      - There is a free bus there, it goes over the bridge.
+      - There is a direct bus there, it goes over the river.
+      - There is a free bus there, it goes over the river.
     why: Прями́й is "direct". Buses and trains are said to іти́.
   - id: 2
     fill: Як _дої́хати_ до лі́вого бе́рега на метро́?
@@ -50,9 +50,9 @@ steps:
     ask: What is the advice?
     right: Change to a trolleybus at the next stop
     wrong:
-      - Change to a minibus at the next stop
+      - Change to a city minibus at the next stop
       - Change to a trolleybus at the second stop
-      - Change to a minibus at the second stop
+      - Change to a city minibus at the second stop
     why: Пересі́сти is "to sit across", from one vehicle to another.
   - id: 5
     fill: Ми ї́демо не в то́му _на́прямку_!

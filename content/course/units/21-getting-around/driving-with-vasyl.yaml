@@ -47,9 +47,9 @@ steps:
     ask: Where is the car park?
     right: Between the petrol station and a building
     wrong:
-      - Between the railway station and a building
+      - Between the bus stop and a building
       - Between the petrol station and a garage
-      - Between the railway station and a garage
+      - Between the bus stop and a garage
     why: Між takes the instrumental, and запра́вка is where you fill up.
     grammar: place-prepositions
   - id: 5

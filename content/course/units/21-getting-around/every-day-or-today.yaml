@@ -21,7 +21,6 @@ steps:
     en: Yesterday we went to a play. (there and back)
     wrong:
       йшли: Йшли means that you were on the way there.
-      хо́димо: Хо́димо is a habit in the present.
       йдемо́: Йдемо́ is a trip that is under way or planned.
     why: You went, saw the play and came home, so it is ходи́ли.
   - id: 3
@@ -30,9 +29,9 @@ steps:
     ask: Where is the stop?
     right: Opposite the building
     wrong:
-      - In front of the building
+      - Behind the building
       - Opposite the school
-      - In front of the school
+      - Behind the school
     why: Навпро́ти is "opposite", and мені́ зру́чно says that it suits him.
   - words: [nosyty, vezty, vozyty, vesty, vodyty]
   - pattern: Three more pairs

@@ -18,8 +18,8 @@ steps:
     right: The road is being repaired
     wrong:
       - The bridge is being repaired
-      - The road is being washed
-      - The bridge is being washed
+      - The road is being cleared of snow
+      - The bridge is being cleared of snow
     why: Ремонту́ють with no subject is "they are repairing".
     grammar: adjectives
   - id: 2
@@ -36,8 +36,8 @@ steps:
     en: I put the car in the garage, but forgot my driving licence.
     wrong:
       - I put the car in the car park, but forgot my driving licence.
-      - I put the car in the garage, but forgot my golden watch.
-      - I put the car in the car park, but forgot my golden watch.
+      - I put the car in the garage, but forgot my gold watch.
+      - I put the car in the car park, but forgot my gold watch.
     why: Поста́вити is the everyday verb for putting a car somewhere.
     grammar: past-aspect
   - id: 4

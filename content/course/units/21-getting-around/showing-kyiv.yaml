@@ -71,9 +71,9 @@ steps:
     meaning: Поліце́йський пока́зує нам на́прямок на ма́пі.
     en: A police officer is showing us the direction on the map.
     wrong:
-      - A police officer has shown us the direction on the map.
-      - A police officer is showing us the car park on the map.
-      - A police officer has shown us the car park on the map.
+      - A police officer was showing us the direction on the map.
+      - A police officer is showing us the station on the map.
+      - A police officer was showing us the station on the map.
     why: Пока́зує is the present, and на́прямок is the way to go.
     grammar: aspect
   - id: 8

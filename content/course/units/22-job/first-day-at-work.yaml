@@ -37,8 +37,8 @@ steps:
   - dialogue: The most important colleague
     lines:
       - Богда́н> Я ваш нача́льник, але́ зверта́йтеся до ме́не про́сто «Богда́не». = I'm your boss, but just call me Bohdan.
-      - Том> Приє́мно познайо́митися. Коли́ я пови́нен прихо́дити? = Pleased to meet you. When am I supposed to come in?
-      - Богда́н> Щора́нку о дев'я́тій. Ось ваш ноутбу́к, розе́тка під столо́м. = Every morning at nine. Here's your laptop, and the socket is under the desk.
+      - Том> Приє́мно познайо́митися. Я виїжджа́ю о во́сьмій. Коли́ я пови́нен прихо́дити? = Pleased to meet you. I leave home at eight. When am I supposed to come in?
+      - Богда́н> Щора́нку о дев'я́тій. Ось ваш ноутбу́к, розе́тка в кутку́, на підло́зі. = Every morning at nine. Here's your laptop, and the socket is in the corner, on the floor.
       - Том> А де їда́льня? І де укриття́, якщо́ бу́де триво́га? = And where's the canteen? And the shelter, if there's an alert?
       - Богда́н> Їда́льня — по схо́дах уго́ру, укриття́ — вниз. Тепе́р надруку́йте свій до́говір. = The canteen is up the stairs, the shelter is down. Now print your contract.
       - Том> При́нтер не працю́є. Поясні́ть, як ним користува́тися. = The printer isn't working. Explain how to use it.
@@ -85,8 +85,6 @@ steps:
     en: I carry my laptop with me even to the canteen.
     wrong:
       мно́ю: The one who carries is "I", so "with me" is із собо́ю.
-      собі́: Собі́ is the dative or the locative.
-      мені́: Мені́ is "to me".
     why: Себе́ points back to я, and its instrumental is собо́ю.
     grammar: svii-sebe
   - id: 9
@@ -94,8 +92,8 @@ steps:
     en: Our department is above an underpass, and the noise is a nuisance.
     wrong:
       - Our department is near an underpass, and the noise is a nuisance.
-      - Our department is above an underpass, and the light is a nuisance.
-      - Our department is near an underpass, and the light is a nuisance.
+      - Our department is above an underpass, and the sun is a nuisance.
+      - Our department is near an underpass, and the sun is a nuisance.
     why: Над is "above". Заважа́ти takes the dative, if you say who is bothered.
     grammar: place-prepositions
   - id: 10

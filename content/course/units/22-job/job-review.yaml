@@ -10,7 +10,7 @@ steps:
       - Васи́ль> А як ї́здиш? Мо́же, ві́зьмеш автомобі́ль із гаража́? = And how do you travel? Maybe you'd take the car from the garage?
       - Том> Мої́ воді́йські права́ відпочива́ють. Є прями́й авто́бус, він зупиня́ється бі́ля па́м'ятника. = My driving licence is having a rest. There's a direct bus, it stops by the monument.
       - Васи́ль> Пра́вильно. Ти стає́ш серйо́зною люди́ною. = Quite right. You are becoming a serious person.
-      - Том> Так. Учо́ра я прої́хав свою́ зупи́нку, бо чита́в підру́чник. = Yes. Yesterday I went past my stop because I was reading my textbook.
+      - Том> Так. Учо́ра я чита́в підру́чник, сів не в то́му на́прямку й забу́в пересі́сти. = Yes. Yesterday I was reading my textbook, got on in the wrong direction and forgot to change.
   - id: 1
     say: f> Архіте́ктор вважа́є, що цей дах небезпе́чний.
     en: The architect thinks that this roof is dangerous.
@@ -75,9 +75,9 @@ steps:
     why: Пого́дитися can take an infinitive, as "agree" does.
   - dialogue: Careers advice
     lines:
-      - Тара́с> То́ме, ким мені́ ста́ти? Дипло́м ско́ро, а до́свіду нема́є. = Tom, what should I become? My degree is nearly here, and I have no experience.
+      - Тара́с> То́ме, ким мені́ ста́ти? Осві́та є, а до́свіду нема́є. = Tom, what should I become? I have an education, but no experience.
       - Том> А чим ти ціка́вишся? Що вмі́єш? = What are you interested in? What can you do?
-      - Тара́с> Мо́жу скла́сти і́спит без підру́чника. = I can pass an exam without the textbook.
+      - Тара́с> Мо́жу скла́сти і́спит без підру́чника й зроби́ти презента́цію без те́ми. = I can pass an exam without the textbook, and give a presentation without a topic.
       - Том> А яка́ оці́нка? = And what's the mark?
       - "Тара́с> Це складна́ те́ма. Але́ я працьови́тий: беру́ у́часть у ко́жній вечі́рці. = That's a difficult subject. But I'm hard-working: I take part in every party."
       - Том> Надішли́ своє́ резюме́. Нам потрі́бен фахіве́ць тако́го рі́вня. = Send in your CV. We need a specialist of that level.
@@ -103,7 +103,7 @@ steps:
     wrong:
       осві́та: Осві́та is education.
       стоя́нка: Стоя́нка is a car park.
-      запра́вка: Запра́вка is a petrol station.
+      сторі́нка: Сторі́нка is a page.
     why: "Оці́нка has the root of ціна́: it is the value put on your work."
     grammar: numbers
   - id: 11
@@ -128,8 +128,8 @@ steps:
     ask: What could you answer?
     right: Економі́стом.
     wrong:
-      - Економі́стові.
       - Економі́ста.
+      - Економі́сту.
     why: Ким is instrumental, and so is the answer.
     grammar: roles
   - id: 14

@@ -46,8 +46,8 @@ steps:
     right: In an old building opposite the cathedral
     wrong:
       - In a modern building opposite the cathedral
-      - In an old building opposite the monument
-      - In a modern building opposite the monument
+      - In an old building opposite the city library
+      - In a modern building opposite the city library
     why: Істори́чний буди́нок is a historic building, and собо́р a cathedral.
     grammar: locative
   - id: 5

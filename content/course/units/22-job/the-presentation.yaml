@@ -7,9 +7,9 @@ steps:
     meaning: Уча́сники конфере́нції вже на перо́ні.
     en: The conference participants are already on the platform.
     wrong:
-      - The conference managers are already on the platform.
-      - The conference participants are already in the car park.
-      - The conference managers are already in the car park.
+      - The conference interpreters are already on the platform.
+      - The conference participants are already at the entrance.
+      - The conference interpreters are already at the entrance.
     why: Уча́сник is someone who takes part, бере́ у́часть.
     grammar: genitive
   - id: 2
@@ -29,8 +29,8 @@ steps:
     right: In the main hall, for an hour
     wrong:
       - In the small hall, for an hour
-      - In the main hall, for a day
-      - In the small hall, for a day
+      - In the main hall, for the whole day
+      - In the small hall, for the whole day
     why: Відбу́деться tells you where, and трива́ти how long.
     grammar: future
   - pattern: His own, or his?
@@ -48,11 +48,11 @@ steps:
     why: Tom acts, but the bag is Bohdan's, so it is його́.
   - dialogue: Change of speaker
     lines:
-      - Богда́н> То́ме, я прої́хав запра́вку, і бензи́н закі́нчився. Презента́цію пока́жете ви. = Tom, I drove past the petrol station and I've run out of petrol. You'll give the presentation.
+      - Богда́н> То́ме, я зупини́вся на мосту́. Прої́хав запра́вку, і бензи́н закі́нчився. Презента́цію пока́жете ви. = Tom, I've stopped on the bridge. I drove past the petrol station and I've run out of petrol. You'll give the presentation.
       - Том> Я? Я ж ті́льки беру́ у́часть! Яка́ те́ма? = Me? But I'm only taking part! What's the topic?
       - Богда́н> «Як ста́ти успі́шним керівнико́м». = "How to become a successful manager".
       - Том> Мо́же, вона́ відбу́деться післяза́втра? = Perhaps it could take place the day after tomorrow?
-      - Богда́н> Конфере́нція трива́є оди́н день. Я вже пройшо́в кварта́л, але́ на той бе́рег не встига́ю. = The conference lasts one day. I've walked a block already, but I won't make it across the river.
+      - Богда́н> Конфере́нція трива́є оди́н день. Мені́ ще тре́ба перейти́ на той бе́рег і пройти́ кварта́л. = The conference lasts one day. I still have to cross to the other bank and walk a block.
       - Том> Уча́сники вже в за́лі. Що я пови́нен їм поясни́ти? = The participants are already in the hall. What am I supposed to explain to them?
       - Богда́н> Що дев'яно́сто відсо́тків у́спіху — це заї́хати на запра́вку. = That ninety per cent of success is calling in at the petrol station.
   - id: 5

@@ -14,8 +14,8 @@ steps:
     en: I am an economist by training, but I work as a teacher.
     wrong:
       - I am an architect by training, but I work as a teacher.
-      - I am an economist by training, but I work as a doctor.
-      - I am an architect by training, but I work as a doctor.
+      - I am an economist by training, but I work as a secretary.
+      - I am an architect by training, but I work as a secretary.
     why: За фа́хом is what you trained as. Працю́ю with the instrumental is your job now.
   - id: 2
     fill: Мій дід був _архіте́ктором_.
@@ -65,7 +65,6 @@ steps:
     wrong:
       тради́ціях: English has "in", but ціка́витися takes the instrumental, not the locative.
       тради́ціям: Тради́ціям is the dative.
-      тради́цій: Тради́цій is the genitive.
     why: Ціка́витися takes the instrumental, which in the plural is -ями here.
     grammar: verb-cases
   - id: 6

@@ -7,9 +7,9 @@ steps:
     meaning: В оголо́шенні фі́рма шука́є фахівця́ з до́свідом.
     en: In the advert, the firm is looking for a specialist with experience.
     wrong:
-      - In the advert, the firm is looking for an economist with experience.
+      - In the advert, the firm is looking for an architect with experience.
       - In the advert, the firm is looking for a specialist with a degree.
-      - In the advert, the firm is looking for an economist with a degree.
+      - In the advert, the firm is looking for an architect with a degree.
     why: Фахіве́ць is someone with a фах. Its е drops out before an ending.
     grammar: accusative
   - pattern: One's own
@@ -79,9 +79,9 @@ steps:
     meaning: "Це зру́чний варіа́нт: до фі́рми мо́жна дійти́ пі́шки."
     en: "This is a convenient option: you can get to the firm on foot."
     wrong:
-      - "This is a dangerous option: you can get to the firm on foot."
-      - "This is a convenient option: you can get to the bank on foot."
-      - "This is a dangerous option: you can get to the bank on foot."
+      - "This is a common option: you can get to the firm on foot."
+      - "This is a convenient option: you can get to the office on foot."
+      - "This is a common option: you can get to the office on foot."
     why: Дійти́ до is to get all the way there on foot.
     grammar: motion-prefixes
   - id: 8
