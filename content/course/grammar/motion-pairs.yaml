@@ -12,14 +12,14 @@ blocks:
       - take on wheels | везти́, везу́ | вози́ти, вожу́
       - take on foot | вести́, веду́ | води́ти, воджу́
   - text: |
-      Use the one-way verb for one trip that is under way or planned. Use the other for a habit, for moving about with no goal, and for a skill. In the past, it also tells of one whole trip, there and back.
+      Use the one-way verb for one trip that is under way or planned. Use the other for a habit, for moving about with no goal, and for a skill. In the past, it also tells of one whole trip, there and back. You will hear the one-way verb for a routine too, when the speaker pictures one leg of it: щора́нку я йду на робо́ту.
   - examples:
       - Я везу́ батькі́в на вокза́л. = I am driving my parents to the station.
       - f> Я щора́нку воджу́ си́на до шко́ли. = I walk my son to school every morning.
       - Учо́ра ми ходи́ли в теа́тр. = Yesterday we went to the theatre.
       - f> Коли́ я йшла додо́му, поча́вся дощ. = When I was walking home, it started to rain.
   - text: |
-      **Watch out.** Носи́ти also means "to wear", and води́ти "to drive a car". The one-way verbs have a short past for a man: **ішо́в**, **біг**, **ніс**, **віз** and **вів**, but ішла́, бі́гла, несла́, везла́ and вела́. Only ї́хав is regular.
+      **Watch out.** Носи́ти also means "to wear", and води́ти "to drive a car". The one-way verbs have an irregular past: **ішо́в**, **біг**, **ніс**, **віз** and **вів** for a man, and ішла́, бі́гла, несла́, везла́ and вела́ for a woman. Only ї́хав is regular.
 exercises:
   - id: 1
     fill: Приві́т! Куди́ ти _несе́ш_ цю ва́зу?

@@ -18,7 +18,7 @@ blocks:
       - Поясні́ть мені́ це пра́вило. = Explain this rule to me.
       - f> Ми беремо́ у́часть у проє́кті. = We are taking part in the project.
   - text: |
-      **Watch out.** Do not translate the "in" of "interested in": ціка́витися takes no preposition. And a verb in -ся does not take a direct object in the accusative.
+      **Watch out.** Do not translate the "in" of "interested in": ціка́витися takes no preposition.
 exercises:
   - id: 1
     fill: Він ціка́виться _футбо́лом_.

@@ -1,4 +1,4 @@
-title: Further Along the Path
+title: Further along the path
 summary: Longer scenes at nearly natural speed, one for each unit, with a transcript. The voices are synthetic.
 level: A2
 publisher: Stezhka

@@ -51,9 +51,9 @@ steps:
     ask: What should you do?
     right: Walk three blocks, then go right
     wrong:
-      - Walk thirteen blocks, then go right
-      - Walk three blocks, then go straight on
-      - Walk thirteen blocks, then go straight on
+      - Walk two blocks, then go right
+      - Walk three blocks, then go left
+      - Walk two blocks, then go left
     why: Пройді́ть with a distance tells you how far to walk.
   - id: 5
     fill: Ми _дійшли́_ до бе́рега й відпочи́ли.
@@ -89,9 +89,9 @@ steps:
     meaning: "Мій маршру́т прости́й: че́рез парк і міст."
     en: "My route is simple: through the park and over the bridge."
     wrong:
-      - "My route is the shortest: through the park and over the bridge."
-      - "My route is simple: through the park and through the town."
-      - "My route is the shortest: through the park and through the town."
+      - "My route is short: through the park and over the bridge."
+      - "My route is simple: through the market and over the bridge."
+      - "My route is short: through the market and over the bridge."
     why: Міст is a bridge. A town is мі́сто, with one more syllable.
     grammar: motion-pairs
   - id: 10

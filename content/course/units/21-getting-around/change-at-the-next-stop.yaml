@@ -50,9 +50,9 @@ steps:
     ask: What is the advice?
     right: Change to a trolleybus at the next stop
     wrong:
-      - Change to a city minibus at the next stop
+      - Change to a minibus at the next stop
       - Change to a trolleybus at the second stop
-      - Change to a city minibus at the second stop
+      - Change to a minibus at the second stop
     why: Пересі́сти is "to sit across", from one vehicle to another.
   - id: 5
     fill: Ми ї́демо не в то́му _на́прямку_!

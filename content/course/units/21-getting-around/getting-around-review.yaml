@@ -26,7 +26,7 @@ steps:
     fill: Том ча́сто _во́дить_ госте́й на прогу́лянки.
     en: Tom often takes guests on walks. (on foot)
     wrong:
-      веде́: Веде́ is one walk, but ча́сто makes it a habit.
+      несе́: Несе́ is carrying someone, on one trip.
       во́зить: Во́зить is by transport.
       везе́: Везе́ is one trip by transport.
     why: The guests are on foot, and it is a habit, so води́ти.
@@ -73,8 +73,8 @@ steps:
     grammar: past-aspect
   - dialogue: That evening
     lines:
-      - Окса́на> Ну як, ви ^дої́хали? = Well, did you get there?
-      - Том> Марі́я дої́хала на метро́, з переса́дкою. А я приві́з валі́зу. = Mariia got there by metro, with one change. And I brought the suitcase.
+      - Окса́на> Ну, розповіда́й. Ви ^дої́хали? = Well, tell me. Did you get there?
+      - Том> Марі́я дої́хала на метро́ й не запізни́лася. А я приві́з валі́зу. = Mariia got there by metro and wasn't late. And I brought the suitcase.
       - Окса́на> На перо́н? Вча́сно? = To the platform? In time?
       - Том> Додо́му. Стоя́нки не було́, і поліце́йський не дозво́лив зупини́тися. = Home. There was no car park, and a policeman wouldn't let me stop.
       - Окса́на> То вона́ в кутку́, у віта́льні? = So it's in the corner, in the living room?

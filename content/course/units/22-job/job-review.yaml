@@ -10,7 +10,7 @@ steps:
       - Васи́ль> А як ї́здиш? Мо́же, ві́зьмеш автомобі́ль із гаража́? = And how do you travel? Maybe you'd take the car from the garage?
       - Том> Мої́ воді́йські права́ відпочива́ють. Є прями́й авто́бус, він зупиня́ється бі́ля па́м'ятника. = My driving licence is having a rest. There's a direct bus, it stops by the monument.
       - Васи́ль> Пра́вильно. Ти стає́ш серйо́зною люди́ною. = Quite right. You are becoming a serious person.
-      - Том> Так. Учо́ра я чита́в підру́чник, сів не в то́му на́прямку й забу́в пересі́сти. = Yes. Yesterday I was reading my textbook, got on in the wrong direction and forgot to change.
+      - Том> Так. Учо́ра я чита́в підру́чник, сів не на той авто́бус і прої́хав пів мі́ста в і́ншому на́прямку. = Yes. Yesterday I was reading my textbook, got on the wrong bus and crossed half the city in the other direction.
   - id: 1
     say: f> Архіте́ктор вважа́є, що цей дах небезпе́чний.
     en: The architect thinks that this roof is dangerous.

@@ -7,9 +7,9 @@ steps:
     meaning: f> Співбе́сіда післяза́втра, наш керівни́к ду́же серйо́зний.
     en: The interview is the day after tomorrow; our manager is very serious.
     wrong:
-      - The interview is tomorrow evening; our manager is very serious.
-      - The interview is the day after tomorrow; our manager is very nervous.
-      - The interview is tomorrow evening; our manager is very nervous.
+      - The conference is the day after tomorrow; our manager is very serious.
+      - The interview is the day after tomorrow; our architect is very serious.
+      - The conference is the day after tomorrow; our architect is very serious.
     why: Співбе́сіда is literally "a talk together".
     grammar: adjectives
   - id: 2
@@ -43,7 +43,7 @@ steps:
       - Ната́ля> Серйо́зний до́свід. Скі́льки ви хо́чете заробля́ти? = That's serious experience. How much do you want to earn?
       - Том> Складне́ пита́ння. Улі́тку в ме́не весі́лля, бу́де сто госте́й. = A difficult question. I'm getting married in the summer, and there will be a hundred guests.
       - Ната́ля> Зрозумі́ло, бага́то. А як ви дої́хали на співбе́сіду? = I see, a lot. And how did you get to the interview?
-      - Том> Маршру́ткою, з переса́дкою. Сів, оплати́в, пересі́в і не запізни́вся. = By minibus, with a change. I got on, I paid, I changed, and I wasn't late.
+      - Том> Маршру́ткою, з переса́дкою, ду́же зру́чно. Сів, оплати́в, пересі́в і не запізни́вся. = By minibus, with a change, very convenient. I got on, I paid, I changed, and I wasn't late.
       - Ната́ля> Наш керівни́к ніко́ли не прихо́дить вча́сно. Ми хо́чемо запропонува́ти вам робо́ту. = Our manager never comes in on time. We'd like to offer you the job.
       - Том> Я поду́маю. Уже́ поду́мав і пого́дився! = I'll think about it. I've thought, and I've agreed!
   - id: 4

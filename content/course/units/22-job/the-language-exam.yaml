@@ -45,9 +45,9 @@ steps:
     ask: Where is the exam?
     right: In an old building opposite the cathedral
     wrong:
-      - In a modern building opposite the cathedral
+      - In a new building opposite the cathedral
       - In an old building opposite the city library
-      - In a modern building opposite the city library
+      - In a new building opposite the city library
     why: Істори́чний буди́нок is a historic building, and собо́р a cathedral.
     grammar: locative
   - id: 5

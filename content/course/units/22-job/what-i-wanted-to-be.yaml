@@ -124,6 +124,6 @@ steps:
     also:
       - Він <став ~ ма́йстром> і <ма́є ~ вла́сний гара́ж>.
       - Він ма́є вла́сний гара́ж і став ма́йстром.
-    en: He has become a mechanic and has his own garage.
+    en: He has become a repairman and has his own garage.
     extra: [ма́йстра, гараже́м]
     why: Став takes the instrumental, and ма́є the accusative.
