@@ -18,7 +18,7 @@ turns:
       en: I am looking for a cosy flat with furniture.
       why: Ме́блі is plural, so after з it ends in -ями.
       grammar: plural-cases
-      response: Господи́ня> Тоді́ це ваш варіа́нт: дива́н, ша́фа, поли́ці. Є запита́ння? = Then this is the one for you: a sofa, a wardrobe, shelves. Any questions?
+      response: Господи́ня> Тоді́ це ваш варіа́нт. Тут є дива́н, ша́фа й поли́ці. Є запита́ння? = Then this is the one for you. There is a sofa, a wardrobe and shelves. Any questions?
       next: ask
   ask:
     - say: (|Так,|А) де (|тут|стої́ть) пра́льна маши́на?

@@ -15,8 +15,12 @@ episodes:
       - Васи́ль> Пам'ята́ю. Ти готува́ла його́ ці́лий ве́чір і ду́же втоми́лася. = I remember. You were making it all evening, and got very tired.
       - Іри́на> А вра́нці я відчини́ла холоди́льник і поба́чила чи́сту тарі́лку. Де торт? = And this morning I opened the fridge and saw a clean plate. Where is the cake?
       - Васи́ль> Ди́вна істо́рія. Мо́же, ти помили́лася, і він на балко́ні? = A strange story. Perhaps you made a mistake, and it's on the balcony?
+      - Іри́на> На балко́ні ті́льки стара́ яли́нка. Ти збира́вся прибра́ти її́ ще два ти́жні тому́. = There's only the old tree on the balcony. You were going to clear it away two weeks ago.
+      - Васи́ль> Я прибира́в, але́ не встиг. А мо́же, торт сам пішо́в? Йому́ ста́ло хо́лодно. = I was clearing it, but ran out of time. Or perhaps the cake left by itself? It got cold.
       - Іри́на> Я не жарту́ю. Тара́се, розповіда́й. Що ти роби́в учо́ра вве́чері? = I'm not joking. Taras, tell me. What were you doing yesterday evening?
       - Тара́с> Я був на конце́рті. Він поча́вся о сьо́мій, а закі́нчився о деся́тій. = I was at a concert. It began at seven and ended at ten.
+      - Іри́на> І як, було́ ве́село? Ти, мабу́ть, до́вго танцюва́в і був ду́же голо́дний? = And was it fun? You danced for a long time, I suppose, and were very hungry?
+      - Тара́с> Ні, у за́лі всі сиді́ли й слу́хали піані́но. Я засну́в на поча́тку й чудо́во відпочи́в. = No, everyone in the hall sat and listened to a piano. I fell asleep at the start and had a wonderful rest.
       - Іри́на> А по́тім? Від поча́тку до кінця́, будь ла́ска. = And then? From beginning to end, please.
       - Тара́с> По́тім я побі́г на метро́, прийшо́в додо́му, ви́пив ча́ю й одра́зу ліг. = Then I ran for the metro, came home, drank some tea and went straight to bed.
       - Іри́на> Ти пив чай без ^то́рта? А що це в те́бе в кише́ні? = You drank tea without cake? And what's that in your pocket?
@@ -46,5 +50,6 @@ episodes:
       - Васи́ль> То́бто ми з Тара́сом його́ ї́ли, а з'ї́ла його́ ти. = So Taras and I had some, and you were the one who ate it up.
       - Тара́с> Тоді́ наві́що ми тут сидимо́? Я міг ще спа́ти! = Then why are we sitting here? I could still have been asleep!
       - Іри́на> Я хоті́ла зна́ти, хто поча́в. Одяга́йся й біжи́ в магази́н. = I wanted to know who started it. Get dressed and run to the shop.
-      - Тара́с> Купи́ти торт? = To buy a cake?
+      - Васи́ль> Ті́льки То́мові не розповіда́йте. Він до́сі ду́має, що ми норма́льна роди́на. = Just don't tell Tom. He still thinks that we're a normal family.
+      - Тара́с> Не розпові́м. То що купи́ти, торт? = I won't. So what shall I buy, a cake?
       - Іри́на> Два. Оди́н для госте́й, а дру́гий на ніч. = Two. One for the guests, and the other for the night.

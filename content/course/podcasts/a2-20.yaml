@@ -12,7 +12,7 @@ episodes:
       - Окса́на> То́ме, дзвони́ла господи́ня. Вона́ при́йде че́рез годи́ну, хо́че поба́чити кота́. = Tom, the landlady rang. She's coming in an hour, and wants to see the cat.
       - Том> Чудо́во. Я вже прибра́в, поми́в підло́гу й заплати́в за комуна́льні по́слуги. = Wonderful. I've already tidied up, washed the floor and paid for the utilities.
       - Окса́на> Молоде́ць. А де кіт? Я не ба́чила його́ від ра́нку. = Well done. And where is the cat? I haven't seen him since this morning.
-      - Том> У віта́льні, в кутку́. Він за́вжди спить там у ко́шику. = In the living room, in the corner. He always sleeps there in his basket.
+      - Том> У віта́льні, у кутку́. Він за́вжди спить там у ко́шику. = In the living room, in the corner. He always sleeps there in his basket.
       - Окса́на> У ко́шику ті́льки твоя́ шкарпе́тка. Подиви́ся під дива́ном. = There's only your sock in the basket. Look under the sofa.
       - Том> Тут те́мно, увімкни́ сві́тло. Так… Дві копі́йки, оліве́ць і мій годи́нник! = It's dark here, turn on the light. Right… Two kopiykas, a pencil and my watch!
       - Окса́на> А за ша́фою? Між ту́мбочкою та лі́жком? На поли́цях? = And behind the wardrobe? Between the bedside table and the bed? On the shelves?
@@ -21,7 +21,9 @@ episodes:
       - Том> Не хвилю́йся, я переві́рив. Там ті́льки мо́крі рушники́. = Don't worry, I checked. There are only wet towels in there.
       - Окса́на> Поду́май до́бре. Що ти роби́в, коли́ ба́чив його́ оста́нній раз? = Think hard. What were you doing when you last saw him?
       - Том> Прибира́в. І відчини́в балко́н, на де́кілька хвили́н. = Tidying. And I opened the balcony. For a few minutes.
-      - Окса́на> А пра́вила? Ми ж підписа́ли до́говір! Без кота́ нема́є кварти́ри. = And the rules? We signed a lease! No cat, no flat.
+      - Окса́на> Ой, ні! Над балко́ном дах, а на даху́ мо́крий сніг. А якщо́ він упа́в? = Oh, no! Above the balcony is the roof, and there's wet snow on the roof. What if he's fallen?
+      - "Том> Є варіа́нт: ми поста́вимо ко́шик у куто́к і покладемо́ туди́ мою́ сі́ру ша́пку. = Here's an option: we'll put the basket in the corner, and put my grey hat in it."
+      - Окса́на> Вона́ одра́зу помі́тить! Ми ж підписа́ли до́говір. Без кота́ нема́є кварти́ри. = She'll notice at once! We signed a lease! No cat, no flat.
       - Том> Зно́ву чита́ти оголо́шення? Ні! Біжі́мо до сусі́дів. = Read adverts again? No! Let's run to the neighbours.
       - Мико́ла> До́брий ве́чір! Що ста́лося? Зно́ву тече́ кран? Я ж його́ відремонтува́в. = Good evening! What's happened? Is the tap leaking again? But I fixed it.
       - Окса́на> Ви́бачте, що заважа́ємо. Ми загуби́ли кота́. Вели́кий, сі́рий, одне́ ву́хо бі́ле. = Sorry to disturb you. We've lost the cat. Big and grey, with one white ear.
@@ -30,6 +32,8 @@ episodes:
       - Мико́ла> Ду́же. Захо́дьте. Ба́чите, над столо́м ви́сить папі́р? Це його́ ро́зклад. = Very. Come in. Do you see the paper hanging above the table? That's his timetable.
       - Окса́на> У кота́ є вла́сний ро́зклад? Ви жарту́єте! = The cat has his own timetable? You're joking!
       - Мико́ла> У понеді́лок він сні́дає з пенсіоне́ркою. У вівто́рок обі́дає зі студе́нтами. = On Monday he has breakfast with the pensioner. On Tuesday he has lunch with the students.
+      - Окса́на> А в се́реду? Учо́ра він поверну́вся пі́зно й на́віть не з'їв вече́рю. = And on Wednesday? Yesterday he came back late and didn't even eat his supper.
+      - Мико́ла> У се́реду його́ запроси́в ма́йстер із пе́ршого по́верху. Там за́вжди ри́ба. = On Wednesday the repairman on the ground floor invited him. There's always fish there.
       - Том> Але́ ми живемо́ на п'я́тому по́версі. Як він туди́ хо́дить? = But we live on the fifth floor. How does he get there?
       - Мико́ла> По балко́нах. А якщо́ вто́миться, то ї́де лі́фтом. = Along the balconies. And if he gets tired, he takes the lift.
       - Окса́на> І він не заважа́є сусі́дам? = And doesn't he bother the neighbours?

@@ -55,7 +55,7 @@ steps:
     en: When the play ended, the whole hall stood up.
     wrong:
       засну́в: Засну́в is "fell asleep".
-      ліг: Ліг is "lay down".
+      запізни́вся: Запізни́вся is "was late".
     why: Зал can mean the audience, and вста́ти is also to rise from a seat.
     culture: at-the-theatre
   - id: 6

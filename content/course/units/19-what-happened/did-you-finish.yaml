@@ -85,11 +85,11 @@ steps:
     mistakes:
       Я прибира́в у кімна́ті, мив по́суд і готува́в вече́рю: These say only that you were busy. For finished jobs, use прибра́в, поми́в and приготува́в.
   - id: 9
-    type: (Ми) ду́же втоми́лися й (|ми) хо́чемо тро́хи (відпочи́ти|перепочи́ти).
-    en: We are very tired and want to have a little rest.
+    type: (Ми) ду́же втоми́лися, (тому́|тож) (|ми) хо́чемо (відпочи́ти|перепочи́ти).
+    en: We are very tired, so we want to have a rest.
     why: Втоми́лися is a past with a result that you feel now, so English says "are tired".
     also:
-      - (Ми) ду́же (втоми́лися|стоми́лися|вто́млені|сто́млені) й хо́чемо <(тро́хи|тро́шки|трі́шки) ~ (відпочи́ти|перепочи́ти)>.
+      - (Ми) (ду́же|си́льно) (втоми́лися|стоми́лися|вто́млені|сто́млені), (тому́|тож|і тому́|о́тже|і) (|ми) хо́чемо (відпочи́ти|перепочи́ти).
   - id: 10
     tiles: По-пе́рше, ти проспа́в, по-дру́ге, не прибра́в.
     en: Firstly you overslept, and secondly you didn't tidy up.

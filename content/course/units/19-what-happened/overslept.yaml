@@ -50,7 +50,6 @@ steps:
     right: He washed his face
     wrong:
       - He took his toothbrush
-      - He got dressed
     why: "Споча́тку marks the first step: вми́вся."
   - id: 5
     fill: Пасажи́ри до́вго _бі́гли_ по платфо́рмі.

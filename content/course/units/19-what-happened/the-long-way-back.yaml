@@ -12,12 +12,12 @@ steps:
       - Dear passengers, our bus will arrive in Kyiv.
     why: Прибу́в is the past of прибу́ти, and по́тяг is another word for по́їзд.
   - id: 2
-    listen: Пасажи́ри чека́ли ці́лу добу́.
-    en: The passengers waited for a full twenty-four hours.
+    listen: Пасажи́р чека́в ці́лу добу́.
+    en: The passenger waited for a full twenty-four hours.
     wrong:
-      - Пасажи́ри чека́ли ці́лу годи́ну.
-      - Пасажи́р чека́в ці́лу добу́.
       - Пасажи́р чека́в ці́лу годи́ну.
+      - Пасажи́ри чека́ли ці́лу добу́.
+      - Пасажи́ри чека́ли ці́лу годи́ну.
     why: "Доба́ is a day and a night together. A length of time is in the accusative: добу́."
   - words: [zapiznytysia, vstyhnuty, raptom, na-shchastia, statysia]
   - pattern: What went on, and what happened
@@ -66,10 +66,10 @@ steps:
       - Ста́лося це пі́сля Різдва́.
       - Пі́сля Різдва́ це ста́лося.
   - id: 7
-    fill: На ща́стя, Окса́на _всти́гла_ на вокза́л.
-    en: Luckily, Oksana got to the station in time.
+    fill: На ща́стя, Том _встиг_ на вокза́л.
+    en: Luckily, Tom got to the station in time.
     wrong:
-      встиг: Встиг is for a man.
+      всти́гла: Всти́гла is for a woman.
       всти́гли: Всти́гли is for several people.
     why: "The past of всти́гнути drops -ну-: він встиг, вона́ всти́гла."
   - id: 8

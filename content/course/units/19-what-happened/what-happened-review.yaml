@@ -68,7 +68,7 @@ steps:
     en: At the doctor's I opened my mouth, and he noticed the bad tooth at once.
     wrong:
       почу́в: Почу́в is for sounds.
-      проспа́в: Проспа́в is "slept through".
+      ви́вчив: Ви́вчив is "learned".
     why: Помі́тити is to spot something.
   - id: 8
     type: (Я) випадко́во (відчини́в/відчини́ла) чужу́ валі́зу й одра́зу (її́) (зачини́в/зачини́ла).

@@ -8,9 +8,9 @@ steps:
       - Іри́на> Яка́ за́тишна віта́льня! І крі́сло зру́чне. На яки́й те́рмін ви оренду́єте? = What a cosy living room! And the armchair is comfortable. How long are you renting for?
       - Окса́на> Підписа́ли до́говір на рік. Комуна́льні по́слуги окре́мо. = We signed a lease for a year. Utilities are extra.
       - Васи́ль> Хто пові́сив цю дерев'я́ну поли́цю? І чому́ в кутку́ відро́? = Who hung this wooden shelf? And why is there a bucket in the corner?
-      - Том> Поли́цю — я. А відро́ — це вже тради́ція. Ми так познайо́милися із сусі́дами. = The shelf was me. And the bucket is a tradition by now. That's how we met the neighbours.
-      - Васи́ль> Тоді́ тре́ба ви́пити! Хай під цим да́хом бу́дуть мир і любо́в. Бу́дьмо! = Then we must drink to it! May there be peace and love under this roof. Cheers!
-      - Іри́на> А де ковбаса́? Я ж поста́вила тарі́лку на ту́мбочку. = But where's the sausage? I put the plate on the bedside table.
+      - Том> Я, і вона́ до́сі ви́сить! А відро́ — це вже тради́ція. Ми так познайо́милися із сусі́дами. = I did, and it's still up! And the bucket is a tradition by now. That's how we met the neighbours.
+      - Васи́ль> Тоді́ тре́ба ви́пити! Хай у вас бу́де вла́сний дах, а під ним — мир і любо́в. Бу́дьмо! = Then we must drink to it! May you have a roof of your own, and peace and love under it. Cheers!
+      - Іри́на> А де ковбаса́? Я ж поста́вила тарі́лку на ту́мбочку, по́ряд із ва́зою. = But where's the sausage? I put the plate on the cabinet, next to the vase.
       - Том> Її́ з'їв госпо́дар. Це не про́ти пра́вил. = The master of the house has eaten it. It isn't against the rules.
   - id: 1
     meaning: f> Господи́ня дозво́лила все, крім шу́му вночі́.
@@ -22,12 +22,12 @@ steps:
     why: Крім takes the genitive, шу́му.
     grammar: genitive
   - id: 2
-    listen: Ма́йстер ремонту́є кра́ни в сусі́дньому буди́нку.
-    en: The repairman is fixing the taps in the building next door.
+    listen: Ма́йстер ремонту́є розе́тки в сусі́дньому буди́нку.
+    en: The repairman is fixing the sockets in the building next door.
     wrong:
-      - Ма́йстер ремонту́є кра́ни в вла́сному буди́нку.
-      - Ма́йстер ремонту́є розе́тки в сусі́дньому буди́нку.
       - Ма́йстер ремонту́є розе́тки в вла́сному буди́нку.
+      - Ма́йстер ремонту́є кра́ни в сусі́дньому буди́нку.
+      - Ма́йстер ремонту́є кра́ни в вла́сному буди́нку.
     why: Сусі́дній is soft, so its locative is сусі́дньому.
     grammar: locative
   - id: 3

@@ -28,7 +28,7 @@ steps:
       - Окса́на> Яки́й смішни́й пес! Ваш? = What a funny dog! Is he yours?
       - Мико́ла> Ні. Пенсіоне́рка навпро́ти попроси́ла взя́ти його́ на де́кілька днів. Ще на Вели́кдень. = No. The pensioner opposite asked me to take him for a few days. Back at Easter.
       - Окса́на> Ми хоті́ли запроси́ти вас на чай, але́ кран злама́вся, а ма́йстер не прийшо́в. = We wanted to invite you for tea, but the tap has broken, and the repairman hasn't come.
-      - Мико́ла> Наві́що ма́йстер? Я цей кран п'ять разі́в ремонтува́в. = Who needs a repairman? I've worked on that tap five times.
+      - Мико́ла> Є кра́щий варіа́нт. Я цей кран п'ять разі́в ремонтува́в. = There's a better option. I've worked on that tap five times.
       - Том> Ремонтува́ли чи відремонтува́ли? = Worked on it, or fixed it?
       - Мико́ла> Розу́мний хло́пець! Сього́дні відремонту́ю. = Clever lad! Today I'll fix it.
   - id: 3
@@ -45,8 +45,8 @@ steps:
     right: The music turned off
     wrong:
       - The music turned on
-      - The light turned off
-      - The light turned on
+      - The television turned off
+      - The television turned on
     why: Прошу́ with an infinitive is a polite request, and ви́мкнути is to turn off.
     grammar: imperative
   - id: 5
@@ -82,11 +82,11 @@ steps:
       - Пенсіоне́рка <(попроси́ла|проси́ла) ~ нас> не ста́вити (ві́дра|ві́дер) на (схо́дах|схо́ди).
       - Пенсіоне́рка (попроси́ла|проси́ла), щоб ми не ста́вили (ві́дра|ві́дер) на (схо́дах|схо́ди).
   - id: 9
-    type: (Я) (почу́в/почу́ла) шум у сусі́дній кварти́рі й (проки́нувся/проки́нулася).
-    en: I heard a noise in the flat next door and woke up.
+    type: (Я) (проки́нувся/проки́нулася), (бо|тому́ що) (почу́в/почу́ла) шум у сусі́дній кварти́рі.
+    en: I woke up because I heard a noise in the flat next door.
     why: Сусі́дній is a soft adjective. Its feminine locative is also сусі́дній.
     also:
-      - (Я) (почу́в/почу́ла) <(|яки́йсь) (шум|га́лас|звук) ~ (у сусі́дній кварти́рі|із сусі́дньої кварти́ри)> й (проки́нувся/проки́нулася).
+      - (Я) (проки́нувся/проки́нулася), (бо|тому́ що) (я) (почу́в/почу́ла) <(шум|га́лас|звук|яки́йсь шум) ~ (у сусі́дній кварти́рі|із сусі́дньої кварти́ри)>.
     grammar: sequence
   - id: 10
     tiles: Ма́йстер ремонтува́в розе́тку у кварти́рі навпро́ти.

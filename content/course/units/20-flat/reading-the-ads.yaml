@@ -55,8 +55,8 @@ steps:
     right: It is dark and has no furniture
     wrong:
       - It is dark and has no windows
-      - It is cold and has no furniture
-      - It is cold and has no windows
+      - It is very cold and has no furniture
+      - It is very cold and has no windows
     why: Нема́є takes the genitive plural, ме́блів.
   - id: 5
     fill: Оголо́шення закі́нчилися, бі́льше нема́є _варіа́нтів_.

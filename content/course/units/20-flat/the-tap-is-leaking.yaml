@@ -33,8 +33,10 @@ steps:
   - dialogue: Water everywhere
     lines:
       - Том> Алло́, це ма́йстер? У нас ра́птом злама́вся кран. Вода́ тече́ на підло́гу! = Hello, is that the repairman? Our tap has suddenly broken. Water is running onto the floor!
+      - Ма́йстер> А хто запла́тить, ви чи господи́ня? Яки́й до́говір ви підписа́ли? = And who will pay, you or the landlady? What lease did you sign?
+      - "Том> Там є все, крім кра́на: те́рмін, комуна́льні по́слуги, кіт… = It has everything except the tap: the term, the utilities, the cat…"
       - Ма́йстер> Поста́вте відро́. Я ремонту́ю дах, але́ вже біжу́. Бу́ду за́втра. = Put a bucket there. I'm fixing a roof, but I'll come running. I'll be there tomorrow.
-      - Том> За́втра? Вода́ вже у ві́драх, у ва́зах і в чашка́х! І розе́тка мо́кра. = Tomorrow? There's water in buckets, vases and cups already! And the socket is wet.
+      - Том> За́втра? Вода́ вже у ві́драх, у ва́зах і в чашка́х! І розе́тка по́ряд мо́кра. = Tomorrow? There's water in buckets, vases and cups already! And the socket nearby is wet.
       - Ма́йстер> Це небезпе́чно! Одра́зу ви́мкніть сві́тло в усі́й кварти́рі. По́тім поверні́ть кран під ва́нною. = That's dangerous! Turn off the power in the whole flat at once. Then turn the tap under the bath.
       - Том> Не тече́! Я вам ду́же вдя́чний. Мо́жна ввімкну́ти сві́тло? = It's stopped! I'm very grateful to you. Can I turn on the light?
       - Ма́йстер> Ні, сиді́ть зі свічка́ми. А за́втра йдіть до сусі́дів. Із цуке́рками. = No, sit by candlelight. And tomorrow go and see the neighbours. With sweets.

@@ -40,7 +40,7 @@ steps:
     en: There are no flats above the living room, only the roof.
     wrong:
       віта́льні: Віта́льні follows у or бі́ля.
-      віта́льнями: Віта́льнями is the plural.
+      віта́льню: Віта́льню is the accusative.
     why: Над takes the instrumental, where -я becomes -ею.
   - id: 4
     say: Укриття́ по́ряд, між шко́лою та апте́кою.
@@ -49,8 +49,8 @@ steps:
     right: Between the school and the pharmacy
     wrong:
       - Between the school and the library
-      - Between the church and the pharmacy
-      - Between the church and the library
+      - Between the theatre and the pharmacy
+      - Between the theatre and the library
     why: Both nouns after між are in the instrumental.
   - id: 5
     fill: Кіт з'їв ри́бу й засну́в за _дива́ном_.
@@ -82,6 +82,7 @@ steps:
     why: Both jobs are done, and both objects are in the accusative.
     also:
       - Господи́ня поми́ла підло́гу й прибра́ла віта́льню.
+      - Господи́ня віта́льню прибра́ла й підло́гу поми́ла.
     grammar: past-aspect
   - id: 9
     fill: Між підло́гою та _сте́лею_ три ме́три.
@@ -111,9 +112,9 @@ steps:
     en: There is a real Christmas tree in front of the building.
     why: Пе́ред takes the instrumental. A real tree is a "living" one.
   - id: 13
-    type: Господи́ня розповіла́ (нам) про умо́ви й (віддала́|дала́) (|нам) ключі́.
-    en: The landlady told us about the terms and handed over the keys.
+    type: Господи́ня (розповіла́|розказа́ла) нам про умо́ви, а по́тім (віддала́|дала́|передала́) ключі́.
+    en: The landlady told us about the terms, and then handed over the keys.
     why: Two finished steps, so two perfectives.
     also:
-      - (Господи́ня|Вла́сниця|Хазя́йка) <(розповіла́|розказа́ла|сказа́ла) ~ нам> про умо́ви й (віддала́|дала́|передала́) (|нам) ключі́.
+      - (Господи́ня|Вла́сниця|Хазя́йка) ((розповіла́|розказа́ла) (|нам) про|нам (розповіла́|розказа́ла) про) умо́ви, (а|і) по́тім (віддала́|дала́|передала́) (|нам) ключі́.
     grammar: past-aspect

@@ -56,8 +56,8 @@ steps:
     right: On the shelf, between the vase and the candle
     wrong:
       - On the shelf, between the vase and the clock
-      - On the rug, between the vase and the candle
-      - On the rug, between the vase and the clock
+      - On the bedside table, between the vase and the candle
+      - On the bedside table, between the vase and the clock
     why: На поли́ці is "on the shelf", and між takes the instrumental twice.
   - id: 6
     tiles: (Я) <за́вжди ~ ста́влю> буди́льник на ту́мбочку.
