@@ -1,4 +1,4 @@
-title: Further along the Path
+title: Further along the path
 summary: Longer scenes with the people of the course, at nearly natural speed, with a transcript. The voices are synthetic.
 level: A2
 publisher: Stezhka
@@ -39,10 +39,10 @@ episodes:
       - Окса́на> І він не заважа́є сусі́дам? = And doesn't he bother the neighbours?
       - Мико́ла> Ні, до ньо́го че́рга! Акто́р із сусі́днього під'ї́зду чека́в пів ро́ку. = No, there's a queue for him! An actor from the next entrance waited for six months.
       - Том> А вдо́ма він ди́виться на холоди́льник і пла́че. Я ду́мав, він голо́дний! = And at home he looks at the fridge and cries. I thought he was hungry!
-      - Мико́ла> Він усі́м це розповіда́є. Тому́ в ньо́го й ві́сім кілогра́мів. = He tells everyone that. That's why he weighs eight kilos.
+      - Мико́ла> Він усі́м це розповіда́є. Тому́ в ньо́му й ві́сім кілогра́мів. = He tells everyone that. That's why he weighs eight kilos.
       - Окса́на> То де він у четве́р? Нам тре́ба всти́гнути, ско́ро при́йде господи́ня. = So where is he on Thursday? We need to be quick, the landlady is coming soon.
       - Мико́ла> У четве́р він у ме́не, ми ди́вимося футбо́л. Он він, між подушка́ми. = On Thursday he's with me, we watch football. There he is, between the cushions.
-      - Том> Сла́ва Бо́гу! Ви ^дозво́лите його́ забра́ти? = Thank God! Will you let us take him?
+      - Том> Сла́ва Бо́гу! Ви ^дозво́лите його́ забра́ти? Ми ду́же вас про́симо, це ті́льки на годи́ну. = Thank God! Will you let us take him? Please do, it's only for an hour.
       - Мико́ла> Дозво́лю, але́ є одна́ умо́ва. Пі́сля господи́ні принесі́ть його́ наза́д. = I will, but there's one condition. After the landlady, bring him back.
       - Окса́на> Домо́вилися. Па́не Мико́ло, а чому́ в ро́зкладі нема́є нас? = It's a deal. Mykola, why aren't we in the timetable?
       - "Мико́ла> Ви є. Ось тут, під субо́тою: «Відпочи́ти від люде́й». = You are. Just here, under Saturday: \"Have a rest from people\"."

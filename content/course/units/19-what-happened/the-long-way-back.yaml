@@ -66,8 +66,8 @@ steps:
       - Ста́лося це пі́сля Різдва́.
       - Пі́сля Різдва́ це ста́лося.
   - id: 7
-    fill: На ща́стя, Том _встиг_ на вокза́л.
-    en: Luckily, Tom got to the station in time.
+    fill: На ща́стя, Петро́ _встиг_ на вокза́л.
+    en: Luckily, Petro got to the station in time.
     wrong:
       всти́гла: Всти́гла is for a woman.
       всти́гли: Всти́гли is for several people.

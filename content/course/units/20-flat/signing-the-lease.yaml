@@ -35,7 +35,7 @@ steps:
       - Том> Чита́ти ну́дно, але́ тре́ба. Крім оре́нди, ми пла́тимо за комуна́льні по́слуги? = It's boring to read, but I must. Apart from the rent, do we pay for the utilities?
       - "Господи́ня> Так. І є пра́вила: не кури́ти, не забува́ти зачини́ти балко́н і не ві́рити кото́ві. = Yes. And there are rules: don't smoke, don't forget to close the balcony, and don't believe the cat."
       - Окса́на> А ви ^дозво́лите нам узя́ти вла́сне лі́жко? = And will you let us bring our own bed?
-      - Господи́ня> Якщо́ він дозво́лить. Жарту́ю! Підпиші́ть тут. = If he lets you. I'm joking! Sign here.
+      - Господи́ня> Якщо́ кіт дозво́лить. Жарту́ю! Підпиші́ть тут. = If the cat lets you. I'm joking! Sign here.
       - Том> Я заплачу́ одра́зу, гро́ші в кише́ні. Мо́жна переї́хати в субо́ту? = I'll pay straight away, the money is in my pocket. Can we move in on Saturday?
       - Окса́на> Я скажу́ дру́зям, що в нас свя́то. = I'll tell our friends that we're having a party.
       - Том> А коли́ вони́ при́йдуть, ми дамо́ їм коро́бки! = And when they come, we'll hand them the boxes!
