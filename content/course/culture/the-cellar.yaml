@@ -8,6 +8,6 @@ body: |
 
   The contents are a gift, but the **ба́нка** is usually a loan. Wash it, keep it, and take it back on your next visit. Say which one you liked best, and expect three more of it.
 phrases:
-  - Це ^ва́ше варе́ння? = Did you make this jam?
+  - Це ^ва́ше варе́ння? = Is this your own jam?
   - f> Візьми́ ще ба́нку огіркі́в. = Take another jar of cucumbers.
   - Дя́кую, ба́нку я поверну́. = Thank you, I will give the jar back.

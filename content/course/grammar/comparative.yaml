@@ -17,7 +17,7 @@ blocks:
       - good | до́брий | кра́щий
       - bad | пога́ний | гі́рший
   - text: |
-      There are three words for "than". **Ніж** has a comma before it and needs no change of ending. **За** takes the accusative, and **від** the genitive. Only ніж can bring in a clause.
+      There are three words for "than". **Ніж** usually has a comma before it and needs no change of ending. **За** takes the accusative, and **від** the genitive. Only ніж can bring in a clause.
   - examples:
       - Пальто́ доро́жче, ніж ку́ртка. = The coat is more expensive than the jacket.
       - f> Пальто́ доро́жче за ку́ртку. = The coat is more expensive than the jacket.

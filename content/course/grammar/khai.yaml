@@ -17,7 +17,7 @@ blocks:
       - f> Хай Тара́с ку́пить хліб. = Have Taras buy bread.
       - Неха́й ді́ти сплять. = Let the children sleep.
       - f> Хай вони́ не хвилю́ються. = Tell them not to worry.
-      - Хай вам бу́де сма́чно! = May you enjoy it!
+      - Хай у вас усе́ бу́де до́бре! = May all go well for you!
   - text: |
       **Watch out.** English says "let him come", but after хай the person is the subject, він, and the verb is never an infinitive.
 exercises:

@@ -37,7 +37,7 @@ episodes:
       - Васи́ль> То це був мій ча́йник? А я каза́в, що вони́ їй ду́же ли́чать! = So that was my kettle? And I told her that they really suited her!
       - Продавчи́ня> Срі́бні — це ча́йник. А золоті́ — при́нтер, він був доро́жчий. = The silver ones are the kettle. And the gold ones are the printer, which cost more.
       - Васи́ль> І каси́рка ніко́ли не каза́ла «ні»? У вас же є які́сь пра́вила! = And the cashier has never said no? You must have some rules!
-      - Продавчи́ня> Усе́ за пра́вилами. Ва́ша дружи́на на́віть не відкрива́є коро́бку. Вона́ наш найкра́щий кліє́нт, ми за́вжди її́ чека́ємо. = It's all by the rules. Your wife doesn't even open the box. She is our best customer, and we always look forward to her.
+      - Продавчи́ня> Усе́ за пра́вилами. Ва́ша дружи́на на́віть не відкрива́є коро́бку. Вона́ наш найкра́щий кліє́нт, ми за́вжди її́ чека́ємо. = It's all by the rules. Your wife doesn't even open the box. She is our best customer, and we always look forward to seeing her.
       - Том> Ході́мо на дру́гий по́верх. Так бу́де шви́дше й зручні́ше для всіх. = Let's go upstairs. It will be quicker and more convenient for everyone.
       - Васи́ль> Ні, То́ме. Я не вмі́ю вибира́ти прикра́си. Для ме́не вони́ всі схо́жі. = No, Tom. I do not know how to choose jewellery. It all looks alike to me.
       - Продавчи́ня> Учо́ра вона́ до́вго диви́лася на одне́ нами́сто. До́вге, блаки́тне, ду́же мо́дне. = Yesterday she spent a long time looking at one necklace. Long, sky blue, very fashionable.

@@ -40,7 +40,7 @@ episodes:
       - Петро́> От ба́чиш, і обі́д, і десе́рт в одні́й кастру́лі. Ду́же зру́чно. = There you are, lunch and dessert in one pot. Very convenient.
       - Том> Мо́же, дода́ти пе́рцю або́ го́строго со́усу? У Кана́ді ми їмо́ м'я́со з я́годами, і це ду́же сма́чно. = Perhaps add some pepper or hot sauce? In Canada we eat meat with berries, and it's very tasty.
       - Петро́> Га́рна іде́я. У ме́не тут ще є па́чка ма́ку й тро́хи горі́хів. Зміша́ю все ра́зом. = Good idea. I also have a packet of poppy seed here, and a few nuts. I'll mix it all together.
-      - Га́нна> Не їж це! І не дава́й соба́ці. Ви́мкни плиту́ й нічо́го бі́льше не вари́. = Don't eat it! And don't give it to the dog. Turn off the cooker and don't cook anything else.
+      - Га́нна> Не їж цього́! І не дава́й соба́ці. Ви́мкни плиту́ й нічо́го бі́льше не вари́. = Don't eat it! And don't give it to the dog. Turn off the cooker and don't cook anything else.
       - Петро́> А що ж мені́ ї́сти? Я голо́дний. = Then what am I to eat? I'm hungry.
       - Га́нна> Я подзвоню́ Марі́ї. Хай приї́де зі Льво́ва й привезе́ тобі́ млинці́в. = I'll ring Mariia. Let her come over from Lviv and bring you some pancakes.
       - Петро́> І котле́т. Хай привезе́ котле́т. І, мо́же, ті́стечко з ма́ком. = And some patties. Have her bring patties. And perhaps a poppy-seed pastry.

@@ -43,8 +43,8 @@ steps:
       моє́ї: Моє́ї is the genitive, and за needs the accusative.
     why: За meaning "than" takes the accusative, мою́.
   - id: 4
-    fill: Цей маршру́т _зручні́ший_, ніж че́рез міст.
-    en: This route is more convenient than the one over the bridge.
+    fill: Маршру́т че́рез міст _зручні́ший_, ніж цей.
+    en: The route over the bridge is more convenient than this one.
     wrong:
       зру́чний: Зру́чний is just "convenient". Ніж needs a comparative.
       зручні́ша: Зручні́ша is feminine, and маршру́т is masculine.

@@ -36,7 +36,7 @@ steps:
       бі́льша: Бі́льша is feminine, and is only "bigger".
     why: Най- turns бі́льший into "biggest".
   - pattern: More and less
-    text: If you do not know a comparative, put **більш** before the plain adjective. For "less", put **менш**. Neither word changes.
+    text: If you do not know a comparative, put **більш** before the plain adjective. For "less", put **менш**. Більш and менш never change, but the adjective still agrees with its noun.
     examples:
       - Цей ноутбу́к більш суча́сний. = This laptop is more modern.
       - f> Ця те́ма менш складна́. = This topic is less complicated.
@@ -68,8 +68,6 @@ steps:
     grammar: comparative
   - id: 6
     tiles: Ціна́ менш важли́ва, ніж я́кість.
-    also:
-      - Ціна́ важли́ва менш, ніж я́кість.
     en: Price is less important than quality.
     extra: [важли́вий, ме́нша]
     why: Менш goes before the plain adjective, which agrees with ціна́.
@@ -116,6 +114,7 @@ steps:
     type: Ці наву́шники деше́вші, (але́|проте́|одна́к) я́кість така́ пога́на!
     also:
       - Ці наву́шники (деше́вші|ко́штують ме́нше|ко́штують деше́вше), (але́|проте́|одна́к|а) (|ї́хня|у них) я́кість (така́|насті́льки) (пога́на|низька́|жахли́ва).
+      - Ці наву́шники деше́вші, (але́|проте́|одна́к) (така́ пога́на я́кість|я́кість у них така́ пога́на)!
     en: These headphones are cheaper, but the quality is so bad!
     why: Я́кість is feminine, although it ends in a consonant.
     grammar: comparative

@@ -41,7 +41,7 @@ steps:
       - Окса́на> А той ко́штує три ти́сячі. От це де́шево. = And that one costs three thousand. Now that's cheap.
       - Том> Він ме́нший, ніж мій при́нтер! = It's smaller than my printer!
       - Окса́на> А твій бі́льший, ніж на́ша ку́хня. Де ми бу́демо сиді́ти? = And yours is bigger than our kitchen. Where will we sit?
-      - Том> У коридо́рі... До́бре, ти ви́брала. = In the hall... All right, you have chosen.
+      - Том> У коридо́рі... До́бре, ти ви́брала. = In the hall... All right, you have made the choice.
   - id: 4
     say: f> У це́нтрі до́рого, а на лі́вому бе́резі де́шево.
     en: In the centre it is expensive, but on the left bank it is cheap.

@@ -97,23 +97,22 @@ steps:
   - id: 10
     type: (Я) (купи́в|купи́ла) ба́нку квасо́лі й па́чку ри́су.
     also:
-      - (Я) (купи́в|купи́ла|придба́в|придба́ла) (|одну́) (ба́нку|сло́їк) квасо́лі й (па́чку|паке́т|пакува́ння) ри́су.
+      - (Я) (купи́в|купи́ла|придба́в|придба́ла) (ба́нку|одну́ ба́нку|сло́їк) квасо́лі й (па́чку|одну́ па́чку|паке́т) ри́су.
     en: I bought a jar of beans and a packet of rice.
     why: The containers are in the accusative, and the foods in the genitive.
     mistakes:
       Я купи́в ба́нку квасо́лю й па́чку рис: What is in the container goes into the genitive, квасо́лі and ри́су.
   - id: 11
-    type: Це забага́то часнику́, да́йте (|мені́) полови́ну.
+    type: (Тут|Це) забага́то часнику́, да́йте (|мені́) полови́ну.
     also:
-      - (Це|Тут|) (забага́то|зана́дто бага́то|на́дто бага́то) часнику́, да́йте (|мені́) (|будь ла́ска) полови́ну.
-      - (Це) забага́то часнику́, да́йте (|мені́) полови́ну, будь ла́ска.
+      - (Це|Тут|) <(забага́то|зана́дто бага́то|на́дто бага́то) ~ часнику́>, да́йте (|мені́) (полови́ну|будь ла́ска полови́ну|полови́ну, будь ла́ска).
     en: That is too much garlic, give me half. (polite)
     why: Забага́то takes the genitive, часнику́.
   - id: 12
-    fill: _Бі́льша_ ба́нка доро́жча, але́ це не до́рого.
-    en: The bigger jar costs more, but it is not expensive.
+    fill: Тут до́рого, а _бі́льша_ ба́нка ще доро́жча.
+    en: It is expensive here, and the bigger jar costs even more.
     wrong:
-      Ме́нша: Ме́нша is "smaller".
+      ме́нша: Ме́нша is "smaller".
     why: Бі́льша is the comparative of вели́ка.
     grammar: comparative
   - id: 13

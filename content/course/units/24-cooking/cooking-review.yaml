@@ -90,7 +90,7 @@ steps:
       - Га́нна> За́мість дипло́ма — па́чка ма́ку. Насту́пне заня́ття — варе́ники. = Instead of a diploma, a packet of poppy seed. The next class is varenyky.
   - id: 9
     say: f> Я вже приготува́ла нами́сто, сере́жки й блаки́тну су́кню. Прикра́си — для свя́та!
-    en: I have already got out my necklace, earrings and sky-blue dress. Jewellery is for holidays!
+    en: I have already got out my necklace, earrings and sky-blue dress. Jewellery is for special days!
     ask: What will she wear to church?
     right: A sky-blue dress and jewellery
     wrong:
@@ -124,13 +124,16 @@ steps:
     type: Зва́жте (мені́) кілогра́м ви́шень і пів кілогра́ма полуни́ці.
     also:
       - (Зва́жте|Відва́жте) (мені́) (кілогра́м|кіло́|оди́н кілогра́м) (ви́шень|ви́шні|чере́шень|чере́шні) і (пів кілогра́ма|пів кіло́) (полуни́ці|полуни́ць).
+      - Зва́жте (мені́), будь ла́ска, (кілогра́м|кіло́) (ви́шень|ви́шні) і (пів кілогра́ма|пів кіло́) (полуни́ці|полуни́ць).
+      - Зва́жте (мені́) (кілогра́м|кіло́) (ви́шень|ви́шні) і (пів кілогра́ма|пів кіло́) (полуни́ці|полуни́ць), будь ла́ска.
     en: Weigh me out a kilo of cherries and half a kilo of strawberries. (polite)
     why: Both fruits are in the genitive. Полуни́ця usually stays singular.
     grammar: quantities
   - id: 14
     tiles: Овоче́ва заку́ска соло́на на смак.
     also:
-      - <Овоче́ва заку́ска ~ соло́на ~ на смак>.
+      - Овоче́ва заку́ска на смак соло́на.
+      - На смак овоче́ва заку́ска соло́на.
     en: The vegetable starter tastes salty.
     extra: [соло́дка, смаку́]
     why: Ukrainian says that it is salty "to the taste", на смак.

@@ -23,7 +23,7 @@ steps:
     grammar: adjectives
   - words: [smazhenyi, varenyi, skushtuvaty, smachnishyi]
   - pattern: Have some
-    text: The genitive alone can mean "some" of a food or drink. Hosts offer it with the **imperfective**, which here sounds warm, as in сіда́йте, бері́ть, ї́жте.
+    text: The genitive alone can mean "some" of a food or drink. When hosts urge you to have some, the command is **imperfective**, which here sounds warm, as in сіда́йте, бері́ть, ї́жте.
     examples:
       - f> Нали́ти вам ча́ю? = Shall I pour you some tea?
       - f> Сіда́йте, бері́ть са́ла! = Do sit down, have some salo!
@@ -85,15 +85,15 @@ steps:
   - id: 9
     type: Нали́й мені́ води́, бо со́ус зана́дто соло́ний.
     also:
-      - Нали́й мені́ (|тро́хи|тро́шки) води́, (|бо|тому́ що) (|цей) со́ус (зана́дто соло́ний|на́дто соло́ний|пересо́лений|ду́же соло́ний).
-      - Нали́й (води́|води́ мені́|мені́ во́ду), (бо|тому́ що) со́ус (зана́дто|на́дто) соло́ний.
+      - Нали́й (мені́) (|тро́хи|тро́шки) води́, (|бо|тому́ що) (|цей) со́ус (зана́дто соло́ний|на́дто соло́ний|пересо́лений).
+      - Нали́й (води́ мені́|мені́ во́ду|во́ду), (бо|тому́ що) со́ус (зана́дто|на́дто) соло́ний.
     en: Pour me some water, because the sauce is too salty. (informal)
     why: Води́ is the genitive, for "some water".
   - id: 10
     type: Борщ смачні́ший, коли́ він тро́хи ки́слий.
     also:
-      - <Борщ (смачні́ший|більш смачни́й) ~ (коли́|якщо́) (він) (тро́хи|тро́шки|трі́шки|зле́гка) ки́слий>.
-      - Коли́ борщ (тро́хи|тро́шки) ки́слий, він смачні́ший.
+      - Борщ (смачні́ший|більш смачни́й), (коли́|якщо́) (він) (тро́хи|тро́шки|трі́шки|зле́гка) ки́слий.
+      - (Коли́|Якщо́) борщ (тро́хи|тро́шки|трі́шки) ки́слий, (|то) він смачні́ший.
     en: Borshch is tastier when it is a little sour.
     why: Both adjectives agree with борщ.
     grammar: comparative
