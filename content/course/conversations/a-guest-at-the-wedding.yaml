@@ -1,20 +1,22 @@
 unit: wedding
 title: A guest at the wedding
 situation: You are a guest at Tom and Oksana's wedding. Her grandmother, Hanna, meets you at the gate.
-opening: Га́нна> Захо́дьте, со́нечко! Ви від нарече́ного чи від нарече́ної? = Come in, my dear! Are you with the groom or the bride?
+opening: Га́нна> Захо́дьте, со́нечко! Ви від нарече́ного чи від нарече́ної? = Come in, my dear! Are you on the groom's side or the bride's?
 turns:
   gate:
     - say: (Я) від нарече́ного. (Дя́кую|Спаси́бі) за запро́шення!
       also:
         - (Я) від (нарече́ного|То́ма).
-      en: I'm with the groom. Thank you for the invitation!
+        - (Я) (від|з бо́ку|зі сторони́) нарече́ного. (|(Дя́кую|Спаси́бі) (вам) за запро́шення!)
+      en: I'm on the groom's side. Thank you for the invitation!
       why: Від takes the genitive, and нарече́ний changes like an adjective.
       response: Га́нна> Тоді́ диві́ться, он його́ нарече́на. ^Пра́вда, га́рна? = Then look, there's his bride. Isn't she lovely?
       next: look
     - say: (Я) від нарече́ної. (Мої́ віта́ння|Віта́ю (вас))!
       also:
         - (Я) від (нарече́ної|Окса́ни).
-      en: I'm with the bride. Congratulations!
+        - (Я) (від|з бо́ку|зі сторони́) нарече́ної. (|Мої́ віта́ння!|Віта́ю!|Віта́ю вас!|Віта́ння!)
+      en: I'm on the bride's side. Congratulations!
       why: Від takes the genitive, and нарече́на changes like an adjective.
       response: Га́нна> Дя́кую! Он вона́, у вінку́. ^Пра́вда, га́рна? = Thank you! There she is, in the wreath. Isn't she lovely?
       next: look
@@ -23,6 +25,7 @@ turns:
       also:
         - (Ду́же!|Так!|) (А) хто (ви́шив|вишива́в) (її́|цю|їй|) су́кню?
         - (Ду́же!|Так!|) (А) хто (ви́шив|вишива́в) (її́|це|) пла́ття?
+        - (Ду́же!|Так!|) (А) хто їй (ви́шив|вишива́в) (пла́ття|су́кню)?
       en: Very! Who embroidered her dress?
       why: The dress is finished, so the verb is the perfective ви́шив.
       response: Га́нна> Я сама́, усю́ зи́му вишива́ла. Сіда́йте! Вам горі́лки чи узва́ру? = I did, it took all winter. Sit down! Horilka or uzvar for you?
@@ -30,6 +33,7 @@ turns:
     - say: (Ду́же!|Так!|) (А) (що це за|яки́й це|що це) хліб?
       also:
         - (Ду́же!|Так!|) (А) (що за хліб|як назива́ється цей хліб)?
+        - (Ду́же!|Так!|) (А) (що то за|це що за|то що за|яки́й то) хліб?
       en: Very! And what kind of bread is that?
       why: Що це за asks what sort of thing something is.
       response: Га́нна> Корова́й, таки́й у нас зви́чай. Сіда́йте! Вам горі́лки чи узва́ру? = The wedding loaf, as is our custom. Sit down! Horilka or uzvar for you?
@@ -39,14 +43,17 @@ turns:
       also:
         - (Мені́|Мо́жна|) (трі́шки|тро́хи|) горі́лки(|, будь ла́ска|, дя́кую).
         - Горі́лку(, будь ла́ска).
+        - (Будь ла́ска,) (мені́) (трі́шки|тро́шки|тро́хи|трі́шечки|тро́шечки) горі́лки.
+        - (Мені́) (тро́шки|трі́шечки|тро́шечки) горі́лки, будь ла́ска.
       en: A tiny bit of horilka, please.
       why: Трі́шки takes the genitive, like тро́хи.
       grammar: fond-forms
-      response: Га́нна> Ось ваш ке́лих. А тепе́р ваш тост! = Here is your glass. And now it's your toast!
+      response: Га́нна> Ось, трима́йте. А тепе́р ваш тост! = Here you are. And now it's your toast!
       next: toast
     - say: (Узва́ру|Узва́р)(, будь ла́ска). (Я) не п'ю (горі́лки|горі́лку).
       also:
         - (Мені́|Мо́жна|) (узва́ру|узва́р)(|, будь ла́ска|, дя́кую).
+        - ((Мені́) (узва́ру|узва́р), будь ла́ска|Будь ла́ска, (узва́ру|узва́р)). (Я не п'ю (горі́лки|горі́лку)|Я (горі́лки|горі́лку) не п'ю|(Горі́лки|Горі́лку) (я) не п'ю).
       en: Uzvar, please. I don't drink horilka.
       why: The genitive узва́ру means "some uzvar".
       response: Га́нна> І пра́вильно. Ось ваш ке́лих. А тепе́р ваш тост! = Quite right. Here is your glass. And now it's your toast!
@@ -55,6 +62,7 @@ turns:
     - say: (Лю́бі|Дорогі́) молодя́та, (|я) бажа́ю вам щасли́вої до́лі!
       also:
         - (Лю́бі молодя́та,|Дорогі́ молодя́та,|) (я) (бажа́ю|хо́чу побажа́ти) вам (щасли́вої до́лі|щасли́вого життя́|ща́стя)!
+        - (Лю́бі|Дорогі́) (молодя́та|молоді́), (я) (бажа́ю|зи́чу) (вам) (щасли́вої до́лі|щасли́вого життя́)!
       en: Dear newlyweds, I wish you a happy life!
       why: What you wish is in the genitive.
       grammar: toasts
@@ -64,6 +72,7 @@ turns:
       also:
         - (Хай|Неха́й) (всі) ва́ші мрі́ї (здійсня́ться|збу́дуться)! (За коха́ння|За любо́в|)
         - За (коха́ння|любо́в|молодя́т)!
+        - (Хай|Неха́й) <(збува́ються|зді́йснюються) ~ всі ва́ші мрі́ї>! За (коха́ння|любо́в)!
       en: May all your dreams come true! To love!
       why: Хай makes the wish, and за ends the toast.
       grammar: toasts
@@ -72,7 +81,8 @@ turns:
   learned:
     - say: Удо́ма. (Я) (вчи́вся/вчи́лася) щодня́, і мені́ вдало́ся.
       also:
-        - Удо́ма. (Я) <(вчи́вся|вчи́лася|займа́вся|займа́лася|вчив|вчи́ла) ~ (щодня́|ко́жен день|ко́жного дня)>(|, і мені́ вдало́ся|, і в ме́не ви́йшло).
+        - Удо́ма. Я <((вчи́вся/вчи́лася)|(займа́вся/займа́лася)|(навча́вся/навча́лася)|(вчив/вчи́ла)) ~ (щодня́|ко́жен день|ко́жного дня)>(|, і мені́ (це) вдало́ся|, і в ме́не ви́йшло|, і (зміг/змогла́)).
+        - Удо́ма. <(вчи́вся|вчи́лася|займа́вся|займа́лася) ~ щодня́>(|, і мені́ вдало́ся|, і в ме́не ви́йшло).
         - (Удо́ма|Онла́йн|Сам|Сама́).
       en: At home. I studied every day, and I managed it.
       why: The daily study is imperfective, and the result, вдало́ся, is perfective.
@@ -81,7 +91,7 @@ turns:
   bye:
     - say: Обов'язко́во приї́ду. На все до́бре!
       also:
-        - (Дя́кую,|Так,|) (я) (обов'язко́во) приї́ду. (На все до́бре|Всього́ найкра́щого|Бува́йте|До поба́чення|)
+        - (Дя́кую,|Так,|) (я) (обов'язко́во|неодмі́нно|то́чно|) (приї́ду|прийду́). (На все до́бре|Всього́ найкра́щого|Всього́ до́брого|Бува́йте|До поба́чення|)
         - (Дя́кую,) (на все до́бре|обов'язко́во)!
       en: I'll definitely come. All the best!
       why: На все до́бре is a warm goodbye that suits an older person.

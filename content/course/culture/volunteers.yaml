@@ -6,7 +6,7 @@ body: |
 
   Money is raised by a **збір**, a collection for one named thing, such as a car or a generator. It is often kept in an online **ба́нка**, a "jar". Small sums are normal, and some people ask for a gift to a collection in place of birthday presents or wedding flowers. A good organiser shows afterwards what was bought.
 
-  Give through a well-known **фонд** or someone your friends know, because false collections exist. Ask what is needed before you bring things. Ask before taking photographs, too, and never post a centre's address or where a delivery is going.
+  Give through a well-known **фонд** or someone your friends know, because fake collections exist. Ask what is needed before you bring things. Ask before taking photographs, too, and never post a centre's address or where a delivery is going.
 phrases:
   - Що вам за́раз потрі́бно? = What do you need at the moment?
   - f> Як підтри́мати ваш збір? = How can I support your collection?

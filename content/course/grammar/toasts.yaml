@@ -8,7 +8,7 @@ blocks:
       - Address | vocative | Лю́бі дру́зі!
       - Congratulate | віта́ю з + instrumental | Віта́ю з весі́ллям!
       - Wish a thing | бажа́ю + genitive | Бажа́ю вам коха́ння!
-      - Wish an action | бажа́ю + infinitive | Бажа́ю жи́ти щасли́во!
+      - Wish an action | бажа́ю + infinitive | Бажа́ю вам жи́ти щасли́во!
       - Say "may" | хай + present or future | Хай мрі́ї здійсня́ться!
       - Drink | за + accusative | За молодя́т!
   - examples:
@@ -62,4 +62,4 @@ exercises:
     wrong:
       На: На здоро́в'я answers thanks for food.
       До: До is "to" a place.
-    why: A toast always has за.
+    why: What you drink to follows за.

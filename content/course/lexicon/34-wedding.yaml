@@ -224,7 +224,7 @@ plattia:
   sg: пла́ття, пла́ття, пла́ттю, пла́ття, пла́ттям, пла́тті, пла́ття
   pl: пла́ття, пла́ттів, пла́ттям, пла́ття, пла́ттями, пла́ттях, пла́ття
   example: Яке́ га́рне пла́ття! = What a beautiful dress!
-  note: The same as су́кня, but neuter.
+  note: The same as су́кня, which careful speakers prefer.
 vinok:
   uk: віно́к
   pos: noun

@@ -29,11 +29,11 @@ episodes:
       - Га́нна> То квасо́ля. Її́ я роби́ла рані́ше. = Those are beans. I did them earlier.
       - Софі́я> То́бто зеле́на стрі́чка — це квасо́ля, а черво́на — огірки́. А де ж тоді́ помідо́ри? = So a green ribbon is beans, and a red one is cucumbers. Then where are the tomatoes?
       - Га́нна> Помідо́ри ще на горо́ді. Вони́ бу́дуть у ве́ресні, якщо́ діду́сь не забу́де про во́ду. = The tomatoes are still in the garden. They'll come in September, if Grandad doesn't forget the water.
-      - Софі́я> До́бре, помідо́ри чека́ємо восени́. А що означа́є си́ня стрі́чка? = All right, we'll expect tomatoes in the autumn. And what does a blue ribbon mean?
+      - Софі́я> До́бре, помідо́ри бу́дуть восени́. А що означа́є си́ня стрі́чка? = All right, tomatoes in the autumn, then. And what does a blue ribbon mean?
       - Га́нна> М'я́со з ка́шею. Його́ мо́жна ї́сти на́віть холо́дним, коли́ нема́є сві́тла. = Meat with kasha. You can even eat it cold, when there's no power.
       - Том> А якщо́ стрі́чки нема́є? = And if there's no ribbon?
       - Га́нна> Тоді́ це са́ло. Невже́ в Кана́ді цього́ не зна́ють? = Then it's salo. Do they really not know that in Canada?
-      - Том> Я сорту́ю цей склад уже́ три ти́жні, але́ тако́го ще не ба́чив. Будь-яка́ програ́ма ле́гша. = I've been sorting this warehouse for three weeks, but I've never seen anything like it. Any program is easier.
+      - Том> Я сорту́ю тут коро́бки вже три ти́жні, але́ тако́го ще не ба́чив. Будь-яка́ програ́ма прості́ша. = I've been sorting boxes here for three weeks, but I've never seen anything like it. Any computer program is simpler.
       - Га́нна> Зате́ працю́є без сві́тла й без інтерне́ту. Я так роблю́ со́рок ро́ків і ще ніко́ли не помили́лася. = But it works without power or the internet. I've done it this way for forty years and never once made a mistake.
       - Софі́я> Ви не ^про́ти, якщо́ ми напи́шемо нові́ на́зви? Іна́кше на́ші захисники́ бу́дуть пи́ти чай із квасо́лею. = Do you mind if we write new labels? Otherwise our defenders will be having beans with their tea.
       - Га́нна> Пиші́ть. Ті́льки скажі́ть їм, щоб поверну́ли банки́. = Go ahead. Just tell them to return the jars.

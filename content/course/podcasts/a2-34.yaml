@@ -7,7 +7,7 @@ episodes:
     title: The price of a bride
     unit: wedding
     words: [zvychai, buket, vinok, obruchka, kokhanyi, vidminno]
-    notes: By custom the groom has to get past the bride's family at the gate, and may be offered a false bride first. Olia is in charge. This is the last scene, so see how much of it you can follow without the transcript.
+    notes: By custom the groom has to get past the bride's family at the gate, and may be offered a false bride first. The false bride is a man, who uses a woman's forms as a joke. Olia is in charge. This is the last scene, so see how much of it you can follow without the transcript.
     lines:
       - О́ля> Стоп! Да́лі не мо́жна. Хто ви таки́й і чому́ прийшли́ з буке́том? = Stop! No further. Who are you, and why have you come with a bouquet?
       - Том> О́лю, со́нечко, це ж я, Том. Я сього́дні одру́жуюся, і че́рез годи́ну нас чека́ють у хра́мі. = Olia, sunshine, it's me, Tom. I'm getting married today, and they expect us at the church in an hour.
@@ -31,7 +31,7 @@ episodes:
       - Петро́> Я сама́ вишива́ла. Ну що, ідемо́ в храм? = I embroidered it myself. Well, shall we go to the church?
       - Том> Хвили́нку. Чому́ в моє́ї нарече́ної си́ві ву́са? = Just a moment. Why does my bride have a grey moustache?
       - Петро́> Бо ти запізни́вся, а я нервува́ла. = Because you were late, and I was worrying.
-      - О́ля> Бері́ть, це хоро́ший варіа́нт. Вона́ вмі́є ремонтува́ти маши́ну й уже́ ма́є пе́нсію. = Take her, she's a good option. She can repair a car and already has a pension.
+      - О́ля> Бері́ть, це хоро́ший варіа́нт. Вона́ вмі́є ремонтува́ти маши́ну й уже́ отри́мує пе́нсію. = Take her, she's a good option. She can repair a car and already draws a pension.
       - Том> Па́не Пе́тре, ви чудо́ва нарече́на. Але́ моє́ се́рце вже за́йняте. = Petro, you are a wonderful bride. But my heart is already taken.
       - Петро́> Шкода́. А я на́віть поголи́вся. Ну, ма́йже. = A pity. And I even shaved. Well, almost.
       - Том> Не обража́йтеся. Якби́ я не зустрі́в Окса́ну, я б на́віть не сумніва́вся. = Don't be offended. If I hadn't met Oksana, I wouldn't even hesitate.

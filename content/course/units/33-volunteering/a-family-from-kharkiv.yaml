@@ -35,7 +35,7 @@ steps:
       - Том> Ви не ^про́ти, якщо́ я покажу́ вам ку́ртки? Ви́бір вели́кий. = Do you mind if I show you the jackets? There's a big choice.
       - Жі́нка> Дя́кую. О́бстріл зруйнува́в наш буди́нок, ми втра́тили все. Зате́ всі живі́. = Thank you. An attack destroyed our building, and we lost everything. But we are all alive.
       - Том> Співчува́ю. Це ва́жко на́віть уяви́ти. = I am so sorry. It is hard even to imagine.
-      - Жі́нка> А на́ша да́ча в окупа́ції. Там степ і морське́ пові́тря. Чолові́к сам її́ побудува́в. = And our summer house is under occupation. There's the steppe there, and sea air. My husband built it himself.
+      - Жі́нка> А на́ша да́ча в окупа́ції. Чолові́к сам її́ побудува́в. Там степ і морське́ пові́тря. = And our summer house is under occupation. My husband built it himself. It's all steppe and sea air there.
       - Том> Якщо́ хо́чете, розкажі́ть про не́ї. = Tell me about it, if you like.
       - Жі́нка> Дя́кую, що запита́ли. Нас усі́ назива́ють переселе́нцями, а ми про́сто мрі́ємо поверну́тися. = Thank you for asking. Everyone calls us displaced people, but we just dream of going back.
   - id: 3
@@ -63,10 +63,10 @@ steps:
   - id: 6
     type: Вони́ втра́тили (|свій) (дім|буди́нок), (але́|та|проте́|одна́к) не (втра́тили наді́ї|втра́тили наді́ю|наді́ю).
     also:
-      - (Вони́) втра́тили (свою́ домі́вку|домі́вку|житло́|осе́лю), (але́|проте́|одна́к) (вони́) не втра́тили (наді́ї|наді́ю).
-      - (Вони́) втра́тили (|свій) (дім|буди́нок), (але́|проте́|одна́к) (вони́ не втра́тили (наді́ї|наді́ю)|(наді́ї|наді́ю) не втра́тили).
+      - (Вони́) втра́тили ((свій) (дім|буди́нок)|(свою́) (домі́вку|осе́лю)|(своє́) житло́), (але́|та|проте́|одна́к) <не втра́тили ~ (наді́ї|наді́ю)>.
+      - Вони́ втра́тили (свій) (дім|буди́нок), (але́|проте́|одна́к) вони́ не втра́тили (наді́ї|наді́ю).
     en: They lost their home, but did not lose hope.
-    why: Втра́тити is for what matters, never загуби́ти. After не the object is often genitive.
+    why: A home is lost with втра́тити, not загуби́ти. After не the object is often genitive.
     grammar: past-aspect
   - id: 7
     fill: Сусі́ди назива́ють його́ _профе́сором_.
@@ -82,9 +82,9 @@ steps:
     ask: What should the child do, and why?
     right: Put on a sweater, because of the climate
     wrong:
-      - Put on a sweater, because of the hour
+      - Put on a sweater, because of the wind
       - Take a sweater, because of the climate
-      - Take a sweater, because of the hour
+      - Take a sweater, because of the wind
     why: Одягни́ is the ти command of одягну́ти.
     grammar: command-aspect
   - id: 9

@@ -36,7 +36,7 @@ steps:
       - Том> Дава́йте я порі́жу матеріа́л на стрічки́. Пози́чите мені́ но́жиці? = Let me cut the material into strips. Will you lend me some scissors?
       - Волонте́рка> Бері́ть будь-які́. Ті́льки не нерву́йте, тут не ко́нкурс. = Take any. Just don't be nervous, this isn't a competition.
       - Том> Я намага́юся, одна́к усі́ стрічки́ рі́зні. Це пога́но? = I'm trying, but the strips are all different. Is that bad?
-      - Волонте́рка> Навпаки́! У лі́сі теж усе́ рі́зне. Я профе́сор матема́тики й до́вго рі́зала зана́дто пра́вильно. = On the contrary! Everything in a forest is different too. I'm a professor of mathematics, and for a long time I cut too correctly.
+      - Волонте́рка> Навпаки́! У лі́сі теж усе́ рі́зне. Наш профе́сор матема́тики до́вго рі́зав зана́дто пра́вильно. = On the contrary! Everything in a forest is different too. For a long time our maths professor cut them too precisely.
   - id: 3
     listen: f> Ми плетемо́ сі́тку з те́мних стрічо́к.
     en: We are weaving a net from dark strips.
@@ -82,8 +82,9 @@ steps:
   - id: 8
     type: (Дава́й|Дай) я (пози́чу тобі́|тобі́ пози́чу) (свої́|мої́) но́жиці.
     also:
-      - (Дозво́ль|Дай) (мені́) пози́чити тобі́ (свої́|мої́) но́жиці.
-      - (Дава́й|Дозво́ль) (я) <(пози́чу|дам) ~ тобі́> (свої́|мої́) но́жиці.
+      - (Дава́й|Дай|Дозво́ль) я <(пози́чу|дам) ~ тобі́> (свої́|мої́|) но́жиці.
+      - Дава́й <(пози́чу|дам) ~ тобі́> (свої́|мої́|) но́жиці.
+      - (Дозво́ль|Дай) (мені́) <(пози́чити|да́ти) ~ тобі́> (свої́|мої́|) но́жиці.
     en: Let me lend you my scissors. (informal)
     why: Дава́й я takes the future пози́чу, and the borrower is in the dative.
     mistakes:
@@ -101,6 +102,8 @@ steps:
     type: (Я) (намага́юся|стара́юся|про́бую) (плести́|сплести́) сі́тку, (але́|проте́|одна́к) (|я) (пості́йно|весь час) помиля́юся.
     also:
       - (Я) (намага́юся|стара́юся|про́бую) (плести́|сплести́) сі́тку, (але́|проте́|одна́к) (|я) (пості́йно|весь час) роблю́ помилки́.
+      - (Я) (намага́юся|стара́юся|про́бую) (плести́|сплести́) сі́тку, та (пості́йно|весь час) (помиля́юся|роблю́ помилки́).
+      - (Я) (намага́юся|стара́юся|про́бую) (плести́|сплести́) сі́тку, але́ (за́вжди|все) (помиля́юся|роблю́ помилки́).
     en: I am trying to weave a net, but I constantly make mistakes.
     why: Намага́юся takes an infinitive, and помиля́юся is "I make mistakes" in one word.
     grammar: reflexive-verbs
@@ -118,6 +121,7 @@ steps:
       - (Я) сорту́ю о́дяг на скла́ді у (|свій) ві́льний час.
       - (Я) у ві́льний час сорту́ю о́дяг на скла́ді.
       - У ві́льний час (я) на скла́ді сорту́ю о́дяг.
+      - У (|свій) ві́льний час (я) сорту́ю на скла́ді (о́дяг|ре́чі).
     en: In my free time I sort clothes at the warehouse.
     why: "\"In my free time\" is у ві́льний час, and склад takes на."
     grammar: locative

@@ -1,5 +1,5 @@
 title: Independence Day
-situation: On 24 August the centre holds a small fair, and Tom explains the symbols to Emma.
+situation: On 24 August the centre holds a small exhibition, and Tom shows Emma round.
 grammar: requests-and-offers
 steps:
   - words: [den-nezalezhnosti, prapor, tryzub, symvol, himn, natsionalnyi]
@@ -24,14 +24,14 @@ steps:
     why: Відбува́ється is "takes place", and музи́чний comes from му́зика.
     grammar: reflexive-verbs
   - words: [prezydent, peremohty, svoboda]
-  - dialogue: The second verse
+  - dialogue: By heart
     lines:
       - Е́мма> З Днем Незале́жності! Я ду́мала, бу́де фестива́ль або́ пікні́к. = Happy Independence Day! I thought there would be a festival or a picnic.
       - Том> Цього́ ро́ку ті́льки ви́ставка в галере́ї. Усе́, що заро́бимо, пі́де на апте́чки. = This year there's only an exhibition at the gallery. All that we earn will go on first-aid kits.
       - Е́мма> Ого́, скі́льки прапорі́в! А це пра́пор Європе́йського Сою́зу? = Wow, so many flags! And is that the flag of the European Union?
       - Том> Так. Президе́нт сього́дні говори́в про свобо́ду й майбу́тню перемо́гу. = Yes. Today the president spoke about freedom and the victory to come.
       - Е́мма> Чу́єш скри́пку? Чому́ всі вста́ли? = Can you hear the violin? Why has everyone stood up?
-      - Том> Це гімн. Я ви́вчив його́ напа́м'ять. Мо́же, покажу́ тобі́ слова́? = It's the anthem. I've learned it by heart. Shall I show you the words?
+      - Том> Це гімн. Я ви́вчив його́ напа́м'ять. Мо́же, показа́ти тобі́ слова́? = It's the anthem. I've learned it by heart. Shall I show you the words?
       - "Е́мма> Дя́кую, я зна́ю. Уяви́: рік тому́ ти не міг прочита́ти меню́! = Thanks, I know them. Just imagine, a year ago you couldn't read a menu!"
   - id: 3
     listen: Президе́нт подя́кував жи́телям Ха́ркова.
@@ -70,6 +70,7 @@ steps:
     type: (Я) ві́рю, що ми перемо́жемо й (|що) на́ші мрі́ї (здійсня́ться|збу́дуться).
     also:
       - (Я) ві́рю, що (ми) перемо́жемо, (і|а) (що) (на́ші) мрі́ї (здійсня́ться|збу́дуться|спра́вдяться|ста́нуть реа́льністю).
+      - (Я) ві́рю, ми перемо́жемо, (і|а) на́ші мрі́ї (здійсня́ться|збу́дуться).
     en: I believe that we will win and our dreams will come true.
     why: Both verbs are perfective, so both are future.
     grammar: future
@@ -99,6 +100,7 @@ steps:
     also:
       - (Я) не зна́ю, де (прово́диться|трива́є|прово́дять|відбу́деться) музи́чний фестива́ль.
       - (Я) не зна́ю, де (відбува́ється|прохо́дить) фестива́ль му́зики.
+      - (Я) не зна́ю, де музи́чний фестива́ль (відбува́ється|прохо́дить|відбу́деться).
     en: I don't know where the music festival is taking place.
     why: The question keeps its own words after не зна́ю, де.
     grammar: reported-speech
@@ -110,9 +112,9 @@ steps:
     why: Time that you enjoy goes with провести́.
     grammar: dative
   - id: 12
-    type: (На мою́ ду́мку|По-моє́му|На мій по́гляд|Я ду́маю, що|Я вважа́ю, що), Украї́на — (|це) європе́йська (краї́на|держа́ва).
+    type: (На мою́ ду́мку,|По-мо́єму,|На мій по́гляд,|Як на ме́не,|(Я) (ду́маю|вважа́ю), що) Украї́на — (|це) європе́йська (краї́на|держа́ва).
     also:
-      - (На мою́ ду́мку|По-моє́му|На мій по́гляд), Украї́на є європе́йською (краї́ною|держа́вою).
+      - (На мою́ ду́мку,|По-мо́єму,|На мій по́гляд,|(Я) (ду́маю|вважа́ю), що) Украї́на є європе́йською (краї́ною|держа́вою).
     en: In my opinion, Ukraine is a European country.
     why: На мою́ ду́мку opens an opinion, and "is" needs no word.
     grammar: certainty

@@ -68,6 +68,8 @@ steps:
     type: Чи не могли́ б ви (пози́чити мені́|мені́ пози́чити) (|свої́|ва́ші) но́жиці?
     also:
       - ((Ви) не могли́ б|Не могли́ б ви|Чи могли́ б ви|Ви могли́ б|Могли́ б ви|Чи (ви) мо́жете|(Ви) мо́жете) <(пози́чити|да́ти) ~ мені́> (|свої́|ва́ші) но́жиці?
+      - (Ви б не могли́|Чи ви не могли́ б|Чи не могли́ б ви) <(пози́чити|да́ти) ~ мені́> (|свої́|ва́ші) но́жиці?
+      - (Чи) не пози́чите мені́ но́жиці?
     en: Could you lend me some scissors? (polite)
     why: With the dative мені́, пози́чити means "lend".
   - id: 8
@@ -101,13 +103,14 @@ steps:
     en: I have the chance to support the defenders.
     wrong:
       можли́во: Можли́во is "perhaps", and cannot be had.
-      можли́вості: Можли́вості would follow не ма́ю.
+      можли́вістю: Можли́вістю is the instrumental.
     why: Можли́вість is a noun, and looks the same in the accusative.
     grammar: accusative
   - id: 12
     type: (Ми) продали́ (|свою́|на́шу) да́чу й (ви́тратили|потра́тили) (|ці|всі) гро́ші на (дро́ни|безпіло́тники).
     also:
       - (Ми) продали́ (|свою́|на́шу) да́чу, (а|і) гро́ші ви́тратили на дро́ни.
+      - (Ми) продали́ (|свою́|на́шу) да́чу, (і|а) <(гро́ші|ко́шти) ~ ви́тратили> на дро́ни.
     en: We sold the dacha and spent the money on drones.
     why: Two finished steps are both perfective, and "on" is на with the accusative.
     grammar: past-aspect
@@ -124,6 +127,7 @@ steps:
     type: (Я) хо́чу (подя́кувати|сказа́ти дя́кую) (|всім) волонте́рам за (|ї́хню|їх) підтри́мку.
     also:
       - (Я) (хо́чу|хоті́в би|хоті́ла б) (подя́кувати волонте́рам|волонте́рам подя́кувати) за (|ї́хню) підтри́мку.
+      - (Я) хо́чу подя́кувати <(волонте́рам|волонте́ркам) ~ за (|ї́хню) підтри́мку>.
     en: I want to thank the volunteers for their support.
     why: Those you thank are in the dative, and the reason follows за.
     grammar: plural-cases

@@ -67,14 +67,15 @@ steps:
     why: Потребува́ти puts both nouns in the genitive.
     grammar: verb-cases
   - id: 6
-    type: (Проба́чте|Ви́бачте|Перепро́шую|Дару́йте) (|мені́), (мені́) со́ромно за (це|своє́|моє́) (пита́ння|запита́ння).
+    type: (Проба́чте|Ви́бачте|Дару́йте) (|мені́), мені́ со́ромно за (це|своє́|моє́|таке́) (пита́ння|запита́ння).
     also:
-      - (Проба́чте|Ви́бачте) (|мені́), (я) соро́млюся (цього́|свого́) (пита́ння|запита́ння).
+      - (Проба́чте|Ви́бачте) (|мені́|мене́), (я) соро́млюся (цього́|свого́) (пита́ння|запита́ння).
+      - (Перепро́шую|Проба́чте мене́), мені́ со́ромно за (це|своє́|моє́) (пита́ння|запита́ння).
     en: Forgive me, I am ashamed of this question. (polite)
     why: The one who is ashamed is in the dative, and the cause follows за.
   - id: 7
-    fill: Якщо́ не хо́чете, не _розповіда́йте_ про поло́н.
-    en: Don't talk about captivity if you don't want to.
+    fill: Якщо́ не хо́чете, не _розповіда́йте_ про це.
+    en: Don't talk about it if you don't want to.
     wrong:
       розповіда́єте: Розповіда́єте states a fact. A request needs the command form.
     why: Не with an imperfective command lets the person off.
@@ -93,7 +94,7 @@ steps:
   - id: 9
     type: (Він) служи́в (в а́рмії|у ві́йську), а (тепе́р|за́раз|ни́ні) (|він) працю́є ку́харем.
     also:
-      - (Він) служи́в (в а́рмії|у ві́йську), (і|а|але́) (тепе́р|за́раз) (він) (працю́є ку́харем|ку́харем працю́є|працю́є як ку́хар).
+      - (Він) служи́в (в а́рмії|у ві́йську), (і|а|але́) (тепе́р|за́раз) (він) (працю́є ку́харем|ку́харем працю́є).
     en: He served in the army, and now he works as a cook.
     why: A job after працюва́ти is in the instrumental, ку́харем.
     grammar: roles
@@ -102,7 +103,7 @@ steps:
     en: We have hope that he will come back from captivity.
     wrong:
       наді́ю: What you have after є is in the nominative.
-      наді́ї: Наді́ї would follow нема́є.
+      наді́єю: Наді́єю is the instrumental.
     why: У нас є takes the dictionary form.
     grammar: having
   - id: 11

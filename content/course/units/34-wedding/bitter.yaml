@@ -29,7 +29,7 @@ steps:
       - За ва́ше коха́ння! = To your love!
   - dialogue: John's toast
     lines:
-      - Васи́ль> А тепе́р на сце́ну йде Джон! Вам горі́лки чи вина́? = And now John is coming up on stage! Horilka or wine for you?
+      - Васи́ль> А тепе́р на сце́ну вихо́дить Джон! Вам горі́лки чи вина́? = And now John is coming up on stage! Horilka or wine for you?
       - Джон> Трі́шки вина́. Лю́бі молодя́та! Я хо́чу підня́ти ке́лих і побажа́ти вам… На здоро́в'я! = A little wine. Dear newlyweds! I want to raise a glass and wish you… You're welcome!
       - Том> Тату́сю, так ка́жуть ті́льки у фі́льмах. Тре́ба «за здоро́в'я». = Dad, they only say that in films. It should be "to your health".
       - Джон> Проба́чте, я ще помиля́юся. За здоро́в'я, за коха́ння, за щасли́ву до́лю! = Forgive me, I still make mistakes. To health, to love, to a happy life!
@@ -81,6 +81,8 @@ steps:
     type: (Я) не п'ю (горі́лки|горі́лку), (зате́|але́|проте́|одна́к) (|я) (підніму́|підійму́) (ке́лих|скля́нку) (со́ку|із со́ком).
     also:
       - (Горі́лки|Горі́лку) (я) не п'ю, (зате́|але́|проте́) (|я) підніму́ (ке́лих|скля́нку) со́ку.
+      - (Горі́лки|Горі́лку) я не п'ю, (зате́|але́|проте́) підніму́ (ке́лих|скля́нку) із со́ком.
+      - Я (горі́лки|горі́лку) не п'ю, (зате́|але́|проте́) підніму́ (ке́лих|скля́нку) (со́ку|із со́ком).
     en: I don't drink horilka, but I will raise a glass of juice.
     why: Підніму́ is the future of підня́ти, and "of juice" is the genitive.
     grammar: quantities
@@ -93,7 +95,7 @@ steps:
     why: What you learn to do is always imperfective.
     grammar: aspect
   - id: 10
-    type: (Хай|Неха́й) (здійсня́ться|збу́дуться) (всі ва́ші|ва́ші всі) (мрі́ї й наді́ї|наді́ї й мрі́ї)!
+    type: (Хай|Неха́й) (здійсня́ться|збу́дуться|спра́вдяться|зді́йснюються|збува́ються) всі ва́ші (мрі́ї й наді́ї|наді́ї й мрі́ї|мрі́ї й сподіва́ння)!
     also:
       - (Хай|Неха́й) (всі ва́ші|ва́ші) (мрі́ї й наді́ї|наді́ї й мрі́ї|мрі́ї й сподіва́ння|сподіва́ння й мрі́ї) (здійсня́ться|збу́дуться|спра́вдяться|зді́йснюються|збува́ються)!
     en: May all your dreams and hopes come true! (to a couple)
@@ -112,6 +114,7 @@ steps:
     type: (Я) хо́чу (побажа́ти вам|вам побажа́ти) (коха́ння|любо́ві), пова́ги й (|взає́мної) підтри́мки.
     also:
       - (Я) (хо́чу|хоті́в би|хоті́ла б) (побажа́ти вам|вам побажа́ти) (коха́ння|любо́ві), пова́ги та підтри́мки.
+      - (Я) хо́чу побажа́ти (коха́ння|любо́ві), пова́ги й підтри́мки.
     en: I want to wish you love, respect and support. (to a couple)
     why: All three wishes are in the genitive, where коха́ння looks unchanged.
     mistakes:

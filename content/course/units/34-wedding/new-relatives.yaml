@@ -30,7 +30,7 @@ steps:
       - Васи́ль> Так собі́, і причи́ну ти зна́єш. Ну, зя́тю, оста́нній екза́мен. Хто я тобі́ тепе́р? = So-so, and you know the reason. Well, son-in-law, one last exam. What am I to you now?
       - Том> Тесть. А па́ні Іри́на — те́ща. А мої́ батьки́ для Окса́ни — све́кор і свекру́ха. = My father-in-law. And Iryna is my mother-in-law. And to Oksana my parents are све́кор and свекру́ха.
       - Васи́ль> Відмі́нно! Але́ ти помиля́єшся. Ми тобі́ та́то й ма́ма. = Top marks! But you are wrong. To you we are Dad and Mum.
-      - Лі́нда> Нам час на ра́нній по́тяг. Бува́й, лю́ба неві́стко! Мо́же, переї́дете до нас? = It's time for our early train. Bye, dear daughter-in-law! Maybe you'll move to live with us?
+      - Лі́нда> Нам час на ра́нній по́тяг. Бува́й, лю́ба неві́стко! Мо́же, переї́дете до нас? = It's time for our early train. Bye, dear daughter-in-law! Why not come and live with us?
       - "Окса́на> Навря́д чи, у вас жахли́вий клі́мат. Кра́ще ви до нас, на Святве́чір: бу́дуть кутя́ і яли́нка. = I doubt it, your climate is terrible. You had better come to us for Christmas Eve: there'll be kutia and a tree."
       - Джон> На все до́бре! Ми чудо́во провели́ час. = All the best! We had a wonderful time.
   - id: 3
@@ -73,6 +73,7 @@ steps:
     type: (Мій) тесть (хо́че|бажа́є) (побудува́ти|збудува́ти) да́чу, (коли́|як) (|він) (ви́йде|пі́де) на пе́нсію.
     also:
       - (Коли́|Як) (мій) тесть (ви́йде|пі́де) на пе́нсію, (він) хо́че (побудува́ти|збудува́ти) да́чу.
+      - (Ба́тько|Та́то) (моє́ї) дружи́ни хо́че (побудува́ти|збудува́ти) да́чу, коли́ (він) (ви́йде|пі́де) на пе́нсію.
     en: My wife's father wants to build a dacha when he retires.
     why: "\"To retire\" is ви́йти на пе́нсію, in the future after коли́."
     grammar: sequence
@@ -88,7 +89,7 @@ steps:
     why: Неві́стка is a son's wife, and відмі́нно is "excellently".
     grammar: adverbs
   - id: 9
-    fill: Мені́ не _ба́йдуже_, що ду́має све́кор.
+    fill: f> Мені́ не _ба́йдуже_, що ду́має све́кор.
     en: I do care what my father-in-law thinks.
     wrong:
       со́ромно: Не со́ромно would be "not ashamed".
@@ -97,6 +98,8 @@ steps:
     grammar: dative
   - id: 10
     type: (Ми) (чудо́во|відмі́нно|прекра́сно|ду́же до́бре|кла́сно|га́рно) провели́ час, і (нам не хо́четься|ми не хо́чемо|не хо́чемо|не хо́четься) (ї́хати|виїжджа́ти|від'їжджа́ти|йти|ї́хати зві́дси).
+    also:
+      - Нам було́ (чудо́во|ду́же до́бре), і (нам) не хо́четься (ї́хати|йти).
     en: We had a wonderful time, and we don't feel like leaving.
     why: "\"To have a good time\" is до́бре провести́ час, and хо́четься takes нам."
     grammar: dative
@@ -111,9 +114,10 @@ steps:
     why: До takes the genitive, and плану́ємо an infinitive.
     grammar: motion-prefixes
   - id: 12
-    type: (Дя́кую|Спаси́бі) (|вам) за (|ва́ше) запро́шення, (і) (на все до́бре|всього́ найкра́щого|всього́ до́брого)!
+    type: (Дя́кую|Дя́куємо|Спаси́бі) (|вам|тобі́) за запро́шення, (|і) (на все до́бре|всього́ найкра́щого|всього́ до́брого)!
     also:
       - Дя́кую, що запроси́ли (|мене́), (на все до́бре|всього́ найкра́щого)!
+      - (Дя́кую|Спаси́бі) (|вам) за ва́ше запро́шення, (на все до́бре|всього́ найкра́щого|всього́ до́брого)!
     en: Thank you for the invitation, all the best!
     why: На все до́бре is a warm goodbye that suits anyone.
     grammar: politeness

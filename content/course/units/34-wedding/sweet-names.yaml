@@ -18,7 +18,7 @@ steps:
     why: Сино́чку is the vocative of сино́чок, and тату́сь is a fond та́то.
   - words: [kokhanyi, kokhannia, liubyi, khvylynka, trishky]
   - pattern: Making it small
-    text: The same endings soften a request. **Хвили́нку** asks for less than хвили́ну, and **трі́шки** is less than тро́хи.
+    text: The same endings soften a request. **Хвили́нку** sounds gentler than хвили́ну, and **трі́шки** than тро́хи.
     examples:
       - Зачека́й хвили́нку, коха́на. = Wait a moment, my love.
       - f> Ще трі́шки борщу́? = A tiny bit more borshch?
@@ -28,7 +28,7 @@ steps:
       - Том> Так. Вона́ вчи́ла украї́нську у ві́льний час і трі́шки нерву́є. = Yes. She has been learning Ukrainian in her free time, and she's a little nervous.
       - "Лі́нда> До́брий день! Ди́вно: я ду́мала, що мого́ си́на зва́ти Том. = Hello! That's odd: I thought my son was called Tom."
       - Окса́на> Для ме́не він коха́ний, для бабу́сі — сино́чок, а для ма́ми — со́нечко. = To me he's "my love", to Grandma "my boy", and to Mum "sunshine".
-      - Лі́нда> Хвили́нку, я напишу́. А як мені́ назива́ти Джо́на? = Just a moment, I'll write that down. And what should I call John?
+      - Лі́нда> Хвили́нку, я шука́ю ру́чку. А як мені́ назива́ти Джо́на? = Just a moment, I'm looking for a pen. And what should I call John?
       - Іри́на> Зале́жить від на́строю, лю́ба. Якщо́ не сва́ритеся, то коха́ним. = It depends on your mood, dear. If you aren't quarrelling, "my love".
       - "Лі́нда> До́бре. А сього́дні він про́сто Джон: він загуби́в мою́ валі́зу. = Good. But today he's just John: he has lost my suitcase."
   - id: 2
@@ -47,14 +47,14 @@ steps:
       мату́сі: Мату́сі is the genitive or dative.
     why: Fond words in -уся have a vocative in -ю, like бабу́сю.
   - id: 4
-    say: "f> Це коха́ння: він не мо́же без не́ї на́віть хвили́нку!"
+    say: "f> Це коха́ння: він не мо́же без не́ї на́віть хвили́нки!"
     en: "That's love: he can't do without her even for a moment!"
     ask: How long can he manage without her?
     right: Not a moment
     wrong:
       - Not a day
       - Not a week
-    why: Хвили́нку is a "little minute", and коха́ння is romantic love.
+    why: Хвили́нка is a "little minute", and коха́ння is romantic love.
   - id: 5
     tiles: Проба́ч, коха́на, я сам ви́нен.
     also:
@@ -82,9 +82,9 @@ steps:
     grammar: command-aspect
   - id: 8
     fill: Мату́ся трі́шки _обра́зилася_ на та́та.
-    en: Mum took slight offence at Dad.
+    en: Mum was a little offended by Dad.
     wrong:
-      посвари́лася: Посвари́лася needs з, з та́том.
+      познайо́милася: Познайо́милася is "met", and needs з.
       помири́лася: Помири́лася is "made up", and needs з.
     why: Обра́зитися takes на and the accusative.
     grammar: verb-cases
@@ -92,6 +92,7 @@ steps:
     type: (Я) мрі́ю про до́нечку, а (дружи́на|моя́ дружи́на|жі́нка|моя́ жі́нка) (—|мрі́є) про сино́чка.
     also:
       - (Я) мрі́ю про (мале́ньку до́нечку|мале́ньку до́ньку|до́ньку|до́нечку|до́ню), а (моя́) дружи́на (|мрі́є) про (мале́нького сино́чка|мале́нького си́на|си́на|сино́чка|синка́).
+      - (Я) мрі́ю про мале́ньку (до́нечку|до́ньку|дочку́), а (моя́) (дружи́на|жі́нка) (|мрі́є) про мале́нького (сино́чка|си́на).
     en: I dream of a little daughter, and my wife of a little son.
     why: Мрі́яти про takes the accusative, where сино́чок loses its last о.
   - id: 10

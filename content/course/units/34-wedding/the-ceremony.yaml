@@ -36,7 +36,7 @@ steps:
       - Том> А коли́ мо́жна цілува́тися? = And when may we kiss?
       - "Петро́> Коли́ ві́зьмете шлюб. І є зви́чай: хто пе́рший ста́не на рушни́к, той і вирі́шує все в до́мі. = When you are married. And there's a custom: whoever steps on the cloth first decides everything at home."
       - Том> Невже́? Я не пого́джуюся. Ми ста́немо ра́зом. = Really? I don't agree. We will step on it together.
-      - Петро́> Розу́мне рі́шення. А я став пе́рший, і ми щасли́во живемо́ п'ятдеся́т п'ять ро́ків. = A wise decision. Now I stepped first, and we have lived happily for fifty-five years.
+      - Петро́> Розу́мне рі́шення. А я став пе́рший, і ми щасли́во живемо́ п'ятдеся́т п'ять ро́ків. = A wise decision. As for me, I stepped on it first, and we have lived happily for fifty-five years.
       - Том> І ^ви все вирі́шуєте? = And you decide everything?
       - Петро́> Зві́сно. Коли́ Га́нна дозво́лить. = Of course. When Hanna lets me.
   - id: 3
@@ -93,6 +93,7 @@ steps:
     type: Це (да́вній|стари́й|старови́нний) зви́чай, і (ми) не хо́чемо (його́ змі́нювати|змі́нювати його́).
     also:
       - Це (да́вній|стари́й|старови́нний) зви́чай, (і|тому́|тож) (ми) не хо́чемо <його́ ~ (змі́нювати|міня́ти|зміни́ти)>.
+      - Це (да́вня|стара́) тради́ція, і (ми) не хо́чемо <її́ ~ (змі́нювати|міня́ти)>.
     en: It is an old custom, and we don't want to change it.
     why: After не хо́чемо the imperfective змі́нювати is the natural choice.
     grammar: aspect
@@ -118,17 +119,19 @@ steps:
     grammar: genitive
   - id: 12
     type: (Він) (усміхну́вся|посміхну́вся) й поцілува́в (|свою́) (нарече́ну|молоду́) (бі́ля|ко́ло) (хра́му|це́ркви).
+    also:
+      - (Бі́ля|Ко́ло) (хра́му|це́ркви) він (усміхну́вся|посміхну́вся) й поцілува́в (нарече́ну|молоду́).
     en: He smiled and kissed the bride near the church.
     why: Two single actions in a row are both perfective.
     grammar: past-aspect
   - id: 13
-    say: f> Пі́сля моли́тви нарече́ний одягну́в їй обру́чку на па́лець.
-    en: After the prayer the groom put the ring on her finger.
-    ask: What did the groom do, and when?
-    right: Put on her ring, after the prayer
+    say: f> Пі́сля моли́тви сві́док дав нарече́ному обру́чку.
+    en: After the prayer the best man gave the groom the ring.
+    ask: What was the groom given, and when?
+    right: The ring, after the prayer
     wrong:
-      - Put on her ring, before the prayer
-      - Put on her wreath, after the prayer
-      - Put on her wreath, before the prayer
-    why: Обру́чку на па́лець is "the ring onto the finger".
+      - The ring, before the prayer
+      - The wreath, after the prayer
+      - The wreath, before the prayer
+    why: Обру́чка is a wedding ring, and пі́сля моли́тви is "after the prayer".
     grammar: sequence

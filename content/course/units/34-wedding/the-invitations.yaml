@@ -56,12 +56,12 @@ steps:
     why: Ряд is one of the short nouns whose locative is a stressed -у.
     grammar: locative
   - id: 5
-    tiles: Мій майбу́тній сві́док отри́мав стипе́ндію.
+    tiles: Моя́ майбу́тня дружи́на отри́мала стипе́ндію.
     also:
-      - <Мій майбу́тній сві́док ~ отри́мав ~ стипе́ндію>.
-    en: My future best man has been given a scholarship.
+      - <Моя́ майбу́тня дружи́на ~ отри́мала ~ стипе́ндію>.
+    en: My future wife has been given a scholarship.
     extra: [майбу́тнє, стипе́ндія]
-    why: Майбу́тній is masculine like сві́док, and стипе́ндію is the object.
+    why: Майбу́тня is feminine like дружи́на, and стипе́ндію is the object.
     grammar: accusative
   - id: 6
     fill: Батьки́ не могли́ _пові́рити_, що ми одру́жуємося.
@@ -73,7 +73,7 @@ steps:
   - id: 7
     type: (Ми) запро́шуємо (вас|тебе́) на святко́вий пікні́к (на да́чі|на на́шій да́чі|на да́чу).
     also:
-      - (Ми) (вас|тебе́) запро́шуємо на святко́вий пікні́к на да́чі.
+      - (Ми) <запро́шуємо ~ (вас|тебе́)> (на святко́вий пікні́к на (да́чі|да́чу)|на да́чу на святко́вий пікні́к).
     en: We invite you to a festive picnic at the dacha.
     why: The occasion follows на in the accusative, and the place follows на in the locative.
   - id: 8
@@ -97,6 +97,8 @@ steps:
     grammar: verb-cases
   - id: 10
     type: (Я) (зарезервува́в|зарезервува́ла|забронюва́в|забронюва́ла|замо́вив|замо́вила) (сто́лик|стіл) у рестора́ні, (яки́й|що) ви (|мені́) (порекомендува́ли|рекомендува́ли|пора́дили).
+    also:
+      - (Я) (зарезервува́в|зарезервува́ла|забронюва́в|забронюва́ла|замо́вив|замо́вила) сто́лик у (рестора́ні, яки́й ви (мені́) ра́дили|то́му рестора́ні, яки́й ви (порекомендува́ли|рекомендува́ли|пора́дили|(мені́) ра́дили)).
     en: I have reserved a table at the restaurant that you recommended. (polite)
     why: Яки́й stands for the restaurant, and is the object of порекомендува́ли.
     grammar: yakyi
@@ -115,7 +117,7 @@ steps:
   - id: 12
     type: (Ми) одру́жуємося, і це (на́ше найкра́ще|найкра́ще на́ше) рі́шення.
     also:
-      - (Ми) (одру́жуємося|же́нимося|беремо́ шлюб|одру́жимося), і це (|є) на́ше найкра́ще рі́шення.
+      - (Ми) (одру́жуємося|же́нимося|беремо́ шлюб|одру́жимося), і це <на́ше ~ (найкра́ще|найлі́пше)> рі́шення.
     en: We are getting married, and it is our best decision.
     why: The present одру́жуємося is for a plan that is fixed, and рі́шення is neuter.
     grammar: superlative

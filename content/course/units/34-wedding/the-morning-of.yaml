@@ -74,6 +74,7 @@ steps:
     also:
       - (Дозво́ль|Дай) (мені́) (попрасува́ти|ви́прасувати) (пла́ття|су́кню), а ти ви́пери скатерти́ну.
       - (Дава́й) я попрасу́ю (пла́ття|су́кню), а ти (попери́|попере́ш|ви́пери) скатерти́ну.
+      - Дава́й я ви́прасую (пла́ття|су́кню), а ти (попери́|попере́ш) скатерти́ну.
     en: Let me iron the dress, and you wash the tablecloth. (informal)
     why: Дава́й я takes the future, and ви́пери is the command of ви́прати.
     grammar: requests-and-offers
@@ -90,6 +91,9 @@ steps:
     grammar: sequence
   - id: 9
     type: (Я) (за́вжди|давно́) (мрі́яв|мрі́яла) навчи́тися гра́ти на скри́пці.
+    also:
+      - (Я) все життя́ (мрі́яв|мрі́яла) навчи́тися гра́ти на скри́пці.
+      - (Я) за́вжди (мрі́яв|мрі́яла) про те, щоб навчи́тися гра́ти на скри́пці.
     en: I have always dreamed of learning to play the violin.
     why: Мрі́яти and навчи́тися each take an infinitive, and к becomes ц in скри́пці.
     grammar: sound-changes
@@ -113,10 +117,11 @@ steps:
     why: Без takes the genitive, where віно́к loses its о.
     grammar: sound-changes
   - id: 12
-    type: (Ма́ма|Мату́ся|Ма́ти|Моя́ ма́ма) ви́шила (|цей) по́яс, (хоча́|хоч) (вона́) (ніко́ли|рані́ше ніко́ли|ніко́ли рані́ше) не вишива́ла.
+    type: (Ма́ма|Мату́ся|Ма́ти|Моя́ ма́ма) ви́шила (|цей) по́яс, (хоча́|хоч) (|вона́) (рані́ше ніко́ли|ніко́ли рані́ше|ніко́ли) не вишива́ла.
     also:
       - (Ма́ма|Мату́ся|Моя́ ма́ма) ви́шила (|цей) по́яс, (хоча́|хоч) (вона́) (ніко́ли не вишива́ла рані́ше|ніко́ли до цьо́го не вишива́ла|до цьо́го ніко́ли не вишива́ла).
-    en: Mum embroidered a sash, although she had never embroidered.
+      - (Хоча́|Хоч) ма́ма (рані́ше ніко́ли|ніко́ли рані́ше|ніко́ли) не вишива́ла, (вона́) ви́шила по́яс.
+    en: Mum embroidered a sash, although she had never embroidered before.
     why: Ви́шила is the finished sash, and вишива́ла is the activity.
     grammar: past-aspect
   - id: 13
