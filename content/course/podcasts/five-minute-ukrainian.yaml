@@ -62,6 +62,13 @@ episodes:
     unit: market
     words: [miniaty, kurs, dolar, yevro, hryvnia]
     notes: Episode 8 is about changing money. The key words are our own choice for the topic.
+  - id: fmu-9
+    number: 9
+    title: Sending a parcel
+    page: https://www.ukrainianlessons.com/fmu9/
+    unit: paperwork
+    words: [posylka, viddilennia, vidpravyty, vazhyty]
+    notes: Episode 9 is about sending a parcel. The key words are our own choice for the topic.
   - id: fmu-10
     number: 10
     title: Linking words
@@ -202,6 +209,27 @@ episodes:
     unit: birthday
     words: [misiats, sichen, kviten, lypen, zhovten]
     notes: Episode 29 is about the months. The key words are our own choice for the topic.
+  - id: fmu-30
+    number: 30
+    title: Holidays
+    page: https://www.ukrainianlessons.com/fmu30/
+    unit: carpathians
+    words: [vidpochynok, vidpustka, sviato]
+    notes: Episode 30 is about holidays. The key words are our own choice for the topic.
+  - id: fmu-31
+    number: 31
+    title: Jobs, part 1
+    page: https://www.ukrainianlessons.com/fmu31/
+    unit: job
+    words: [fakh, pratsiuvaty, zaimatysia]
+    notes: Episode 31 is one of three on jobs. The key words are our own choice for the topic.
+  - id: fmu-32
+    number: 32
+    title: Conditions
+    page: https://www.ukrainianlessons.com/fmu32/
+    unit: hopes
+    words: [yakshcho, yakby, b]
+    notes: Episode 32 is about conditional sentences. The key words are our own choice for the topic.
   - id: fmu-33
     number: 33
     title: Family
@@ -209,6 +237,41 @@ episodes:
     unit: family
     words: [rodyna, batko, mama, syn, donka]
     notes: Episode 33 is about family. The key words are our own choice for the topic.
+  - id: fmu-34
+    number: 34
+    title: Jobs, part 2
+    page: https://www.ukrainianlessons.com/fmu34/
+    unit: job
+    words: [firma, dosvid, reziume]
+    notes: Episode 34 is one of three on jobs. The key words are our own choice for the topic.
+  - id: fmu-35
+    number: 35
+    title: Jobs, part 3
+    page: https://www.ukrainianlessons.com/fmu35/
+    unit: job
+    words: [spivbesida, kerivnyk, zarplata]
+    notes: Episode 35 is one of three on jobs. The key words are our own choice for the topic.
+  - id: fmu-36
+    number: 36
+    title: Dating and love, part 1
+    page: https://www.ukrainianlessons.com/fmu36/
+    unit: people
+    words: [pobachennia, znaiomytysia, sympatychnyi]
+    notes: Episode 36 is one of three on dating and love. The key words are our own choice for the topic.
+  - id: fmu-37
+    number: 37
+    title: Dating and love, part 2
+    page: https://www.ukrainianlessons.com/fmu37/
+    unit: feelings
+    words: [pochuttia, podobatysia, potsiluvaty]
+    notes: Episode 37 is one of three on dating and love. The key words are our own choice for the topic.
+  - id: fmu-38
+    number: 38
+    title: Dating and love, part 3
+    page: https://www.ukrainianlessons.com/fmu38/
+    unit: wedding
+    words: [kokhannia, kokhanyi, kokhaty]
+    notes: Episode 38 is one of three on dating and love. The key words are our own choice for the topic.
   - id: fmu-39
     number: 39
     title: Compliments
@@ -230,6 +293,20 @@ episodes:
     unit: town
     words: [kvartyra, orenda, budynok, kimnata, poverkh]
     notes: Episode 41 is about housing, as are the four that follow it. The key words are our own choice for the topic.
+  - id: fmu-42
+    number: 42
+    title: Housing, part 2
+    page: https://www.ukrainianlessons.com/fmu42/
+    unit: flat
+    words: [orenduvaty, oholoshennia, variant]
+    notes: Episode 42 is one of five on housing. The key words are our own choice for the topic.
+  - id: fmu-43
+    number: 43
+    title: Housing, part 3
+    page: https://www.ukrainianlessons.com/fmu43/
+    unit: flat
+    words: [hospodar, dohovir, umova]
+    notes: Episode 43 is one of five on housing. The key words are our own choice for the topic.
   - id: fmu-46
     number: 46
     title: Plurals
@@ -237,6 +314,13 @@ episodes:
     unit: market
     words: [frukt, hrusha, pomidor, ohirok]
     notes: Episode 46 is about plurals. The key words are our own choice for the topic.
+  - id: fmu-47
+    number: 47
+    title: Gardening
+    page: https://www.ukrainianlessons.com/fmu47/
+    unit: childhood
+    words: [horod, sad, rosty]
+    notes: Episode 47 is about gardening. The key words are our own choice for the topic.
   - id: fmu-48
     number: 48
     title: Staple foods
@@ -258,6 +342,13 @@ episodes:
     unit: greetings
     words: [pryvit, dobryi-den, dobroho-ranku, dobryi-vechir]
     notes: Episode 50 is about greetings. The key words are our own choice for the topic.
+  - id: fmu-51
+    number: 51
+    title: At the hairdresser's
+    page: https://www.ukrainianlessons.com/fmu51/
+    unit: people
+    words: [zachiska, pidstryhty, fen, volossia]
+    notes: Episode 51 is about going to the hairdresser's. The key words are our own choice for the topic.
   - id: fmu-52
     number: 52
     title: The body
@@ -279,6 +370,20 @@ episodes:
     unit: health
     words: [likar, poliklinika, khvoryi, pochuvatysia, liky]
     notes: Episode 54 is about seeing a doctor. The key words are our own choice for the topic.
+  - id: fmu-55
+    number: 55
+    title: Driving, part 1
+    page: https://www.ukrainianlessons.com/fmu55/
+    unit: getting-around
+    words: [vodyty, avtomobil, benzyn]
+    notes: Episode 55 is one of two on driving. The key words are our own choice for the topic.
+  - id: fmu-56
+    number: 56
+    title: Driving, part 2
+    page: https://www.ukrainianlessons.com/fmu56/
+    unit: getting-around
+    words: [zapravka, stoianka, pryparkuvaty]
+    notes: Episode 56 is one of two on driving. The key words are our own choice for the topic.
   - id: fmu-57
     number: 57
     title: Conjugation

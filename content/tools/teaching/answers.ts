@@ -12,7 +12,7 @@ export interface TypedAnswers {
 }
 
 const SECOND_CLAUSE =
-  /[.!?] \p{L}|, (?:а|але|бо|тому|що|щоб|коли|якщо|якби|хоча|де|куди|як|чи|як\p{L}{1,3}|і|то) /u;
+  /^(?:Якщо|Якби|Коли|Хоча|Поки) .*, |[.!?] \p{L}|, (?:а|але|бо|тому|що|щоб|коли|якщо|якби|хоча|де|куди|як|чи|як\p{L}{1,3}|і|то) /u;
 
 function isTyped(exercise: Exercise): boolean {
   const { answered, tests } = kindOf(exercise);
