@@ -111,7 +111,7 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     twins: [...lexicon.twins],
     better: readBetter(course),
     conversations,
-    grammar: readGrammar(lessons, course, lexicon, patterns),
+    grammar: readGrammar({ units, lessons }, course, lexicon, patterns),
     guides: readGuides(course),
     stories,
     culture: [...readNotes(course), ...readSeasons(now.getUTCFullYear(), course, lexicon)],

@@ -1,4 +1,4 @@
-import type { Lesson } from '../../../src/utils/course/lesson';
+import type { Lesson, Unit } from '../../../src/utils/course/lesson';
 import type { Block, GrammarModule } from '../../../src/utils/course/library';
 import type { Lexicon } from '../lexicon/Lexicon';
 import type { Field } from '../source/Field';
@@ -44,7 +44,7 @@ function readBlock(block: Field, course: Compilation): Block[] {
 
 /** In the order in which the lessons first link to them. */
 export function readGrammar(
-  lessons: Lesson[],
+  { units, lessons }: { units: Unit[]; lessons: Lesson[] },
   course: Compilation,
   lexicon: Lexicon,
   patterns: Patterns,
@@ -56,9 +56,10 @@ export function readGrammar(
       );
       if (first < 0) root.report(`No exercise links here. Give one "grammar: ${article.id}".`);
       const owner = { id: `grammar.${article.id}`, grammarId: article.id };
-      const module = {
+      const unit = units.find(({ id }) => id === lessons[first]?.unitId);
+      const module = course.clips.atLevel(unit?.level, () => ({
         ...article,
-        unitId: lessons[first]?.unitId ?? '',
+        unitId: unit?.id ?? '',
         bodyBlocks: withRules(root, course, () =>
           root
             .get('blocks')
@@ -67,7 +68,7 @@ export function readGrammar(
         ),
         miniExercises: readExercises(root.get('exercises'), owner, course, lexicon),
         pattern: patterns.read(article.id, root.optional('pattern')),
-      };
+      }));
       return { first, module };
     })
     .sort((a, b) => a.first - b.first)
