@@ -18,7 +18,7 @@ blocks:
 
       Advice to do something once is usually perfective. Advice about a habit is imperfective, and so, as a rule, is advice against something, after **не ва́рто** or **не слід**.
 
-      You can also use the verb **ра́дити**, with the dative, or call a thing **кори́сно** or **важли́во**.
+      You can also use the verb **ра́дити**, with the dative, or call an action **кори́сно** or **важли́во**.
   - examples:
       - Не ва́рто хвилюва́тися. = There is no point in worrying.
       - f> Я пови́нна ки́нути кури́ти. = I must give up smoking.

@@ -15,7 +15,7 @@ blocks:
   - text: |
       English "along" has two translations. You go **по** what is under your feet, and **вздовж** what is beside you. A boat goes по рі́чці, while you walk вздовж рі́чки.
 
-      With ходи́ти, ї́здити or гуля́ти, по means "around": гуля́ти по мі́сту. The instrumental alone does the same work as по, and many people prefer it: іти́ **сте́жкою**, гуля́ти **мі́стом**.
+      With ходи́ти, ї́здити or гуля́ти, по means "around": гуля́ти по мі́сту. After по, some nouns have this second locative in -у. The instrumental alone does the same work as по, and many people prefer it: іти́ **сте́жкою**, гуля́ти **мі́стом**.
 
       To say how far, add **до** with the genitive, or **аж до** if it is a long way.
   - examples:

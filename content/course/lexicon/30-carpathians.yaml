@@ -173,7 +173,7 @@ mistsevyi:
   uk: місце́вий
   pos: adjective
   en: [local]
-  example: Спро́буйте місце́вий сир. = Try the local cheese.
+  example: Скушту́йте місце́вий сир. = Try the local cheese.
 chas-zaselennia:
   uk: час засе́лення
   pos: noun
@@ -265,7 +265,7 @@ vzdovzh:
   twins: [уздо́вж]
   en: [along (beside)]
   example: Доро́га йде вздовж рі́чки. = The road runs along the river.
-  note: You go beside the thing, and not on it.
+  note: You usually go beside the thing, and not on it.
 vershyna:
   uk: верши́на
   pos: noun

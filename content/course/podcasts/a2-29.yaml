@@ -10,8 +10,8 @@ episodes:
     notes: A month ago Oksana gave her father a sports watch, and its figures are remarkable. Listen for advice with ва́рто and слід, and for regrets with тре́ба було́.
     lines:
       - Окса́на> Та́ту, сіда́й. Сього́дні я не до́нька, а лі́карка, і ти в ме́не на прийо́мі. = Dad, sit down. Today I'm not your daughter but a doctor, and you have an appointment with me.
-      - Васи́ль> Наві́що? Я не хворі́ю й ні на що не ска́ржуся. = What for? I'm not ill, and I'm not complaining of anything.
-      - Іри́на> Учо́ра ти ска́ржився на спи́ну, на шлу́нок і на мою́ діє́ту. = Yesterday you complained of your back, your stomach and my diet.
+      - Васи́ль> Наві́що? Я не хворі́ю й ні на що не ска́ржуся. = What for? I'm not ill, and I'm not complaining about anything.
+      - Іри́на> Учо́ра ти ска́ржився на спи́ну, на шлу́нок і на мою́ діє́ту. = Yesterday you complained about your back, your stomach and my diet.
       - Окса́на> Мі́сяць тому́ я подарува́ла тобі́ спорти́вний годи́нник. Ти його́ ^но́сиш? = A month ago I gave you a sports watch. Do you wear it?
       - Васи́ль> Годи́нник працю́є щодня́. Мо́жеш переві́рити, усе́ є в телефо́ні. = The watch works every day. You can check, it's all on the phone.
       - Окса́на> За́раз подивлю́ся. Понеді́лок — де́сять кіломе́трів. Вівто́рок — двана́дцять! = Let me look. Monday, ten kilometres. Tuesday, twelve!

@@ -28,7 +28,7 @@ episodes:
       - Том> Це ха́та. І бі́ля не́ї сиди́ть дід. Ду́же схо́жий на на́шого. = It's a cottage. And there is an old man sitting by it. Very like ours.
       - Дід> О, це ви! Ну як форте́ця? Сподо́балася? = Oh, it's you! Well, how was the fortress? Did you like it?
       - Е́мма> Ми її́ не ба́чили. Здає́ться, ми заблука́ли. = We didn't see it. I think we got lost.
-      - Дід> Як? Ви йшли по сте́жці? Повз ка́мінь ^пройшли́? = How? Did you go by the path? Did you pass the rock?
+      - Дід> Як? Ви йшли по сте́жці? Повз ка́мінь ^пройшли́? = How come? Did you go by the path? Did you pass the rock?
       - Том> Пройшли́. По́тім підняли́ся на го́ру, знайшли́ коня́ й поверну́ли ліво́руч. = We did. Then we went up a hill, found the horse and turned left.
       - Дід> На го́ру? А котра́ годи́на? = Up a hill? What time is it?
       - Е́мма> Уже́ пе́рша. А чому́ це важли́во? = One o'clock already. Why does that matter?
@@ -45,7 +45,7 @@ episodes:
       - Е́мма> А ті дво́є, які́ сплять на дива́ні? = And those two who are asleep on the sofa?
       - Дід> Ті прийшли́ в понеді́лок на п'ять хвили́н. Тепе́р ночу́ють, їм подо́бається краєви́д. = They came on Monday for five minutes. Now they are staying over, they like the view.
       - Том> Скажі́ть, а хтось коли́сь побува́в у цій форте́ці? = Tell me, has anyone ever been to this fortress?
-      - Дід> Коро́ль побува́в, три́ста ро́ків тому́. Але́ в ньо́го був свій кінь. = The king has, three hundred years ago. But he had his own horse.
+      - Дід> Коро́ль побува́в, три́ста ро́ків тому́. Але́ в ньо́го був свій кінь. = A king came, three hundred years ago. But he had his own horse.
       - Е́мма> А бі́лий кінь чий? = And whose is the white horse?
       - Дід> Мій, звича́йно. Ми з ним працю́ємо ра́зом уже́ деся́тий сезо́н. = Mine, of course. This is the tenth season that he and I have worked together.
       - Том> І скі́льки си́ру ви продаєте́ за сезо́н? = And how much cheese do you sell in a season?

@@ -52,7 +52,7 @@ steps:
     en: We walked around the mountains for three hours and got lost.
     wrong:
       го́ри: По meaning "around" takes the locative.
-      го́рам: Го́рам is the dative. In Ukrainian, по takes the locative.
+      го́рам: Го́рам is the dative. По meaning "around" takes the locative.
     why: По takes the locative, which in the plural ends in -ах.
   - id: 5
     tiles: Цей за́сіб від кома́х ще знадоби́ться.
@@ -74,7 +74,7 @@ steps:
     type: Ми збира́ли чорни́ці й поба́чили ди́кого ведме́дя.
     en: We were picking bilberries and saw a wild bear.
     also:
-      - (Ми) (збира́ли|рва́ли) (чорни́ці|чорни́цю) (й|і ми|коли́) (поба́чили|помі́тили) ди́кого ведме́дя.
+      - (Ми) (збира́ли|рва́ли) (чорни́ці|чорни́цю)( й|, і ми|, коли́) (поба́чили|помі́тили) ди́кого ведме́дя.
     why: The imperfective збира́ли is the background, and поба́чили is what happened.
     grammar: sequence
     culture: in-the-carpathians
@@ -116,7 +116,8 @@ steps:
     tiles: "Візьми́ сухи́й плащ: на Гове́рлі гроза́."
     en: "Take a dry raincoat: there is a storm on Hoverla."
     also:
-      - <Візьми́ сухи́й плащ ~ <на Гове́рлі ~ гроза́>>.
+      - Візьми́ сухи́й плащ, гроза́ на Гове́рлі.
+      - <На Гове́рлі ~ гроза́>, візьми́ сухи́й плащ.
     extra: [суху́, Гове́рлу]
     why: The storm is on the mountain, so на takes the locative, Гове́рлі.
     grammar: locative

@@ -81,7 +81,7 @@ steps:
     fill: Хто злама́в мій _фотоапара́т_?
     en: Who has broken my camera?
     wrong:
-      фотоапара́та: After мій the noun keeps its dictionary form.
+      фотоапара́та: Фотоапара́та is the genitive, and would need мого́.
     why: A masculine thing looks the same as an object as it does in the dictionary.
     grammar: accusative
   - id: 9

@@ -65,7 +65,7 @@ steps:
     grammar: past-aspect
   - id: 6
     fill: Щолі́та ми ночува́ли в ха́ті на _за́хідному_ бе́резі о́зера.
-    en: Every summer we stayed in a cottage on the western shore of the lake.
+    en: Every summer we slept in a cottage on the western shore of the lake.
     wrong:
       за́хідний: After на for a place, the adjective is in the locative.
       за́хідній: За́хідній is feminine, but бе́рег is masculine.

@@ -31,7 +31,7 @@ steps:
       - Гід> Усі́ че́тверо ^зібра́лися? Ідемо́ по цій сте́жці, вздовж рі́чки. = Are all four of you ready? We go by this path, along the river.
       - Е́мма> Яка́ ди́ка приро́да! Яки́й краєви́д! А де Гове́рла? = What wild country! What a view! And where is Hoverla?
       - Гід> За хма́рою. Про́йдемо повз той ка́мінь, а по́тім уго́ру, аж на верши́ну. = Behind the cloud. We go past that rock, and then up, all the way to the summit.
-      - Том> Мені́ ва́жко ди́хати. Це, мабу́ть, тиск. Тре́ба було́ ще сху́днути. = It's hard for me to breathe. It's probably the pressure. I should have lost more weight.
+      - Том> Мені́ ва́жко ди́хати. Це, мабу́ть, тиск. Тре́ба було́ ще сху́днути. = It's hard for me to breathe. It's probably my blood pressure. I should have lost more weight.
       - Гід> Не ска́ржтеся! Підні́мемося за три годи́ни, а спусти́тися бу́де ле́гше. = Don't complain! We'll get up in three hours, and coming down will be easier.
       - Том> А хто це біжи́ть повз нас у шо́ртах? Тре́нер? = And who is that running past us in shorts? A coach?
       - Гід> Ні, моя́ бабу́ся. У не́ї там коро́ва. = No, my grandmother. She has a cow up there.
@@ -123,6 +123,7 @@ steps:
     also:
       - (Щоб|Аби́|Для то́го щоб) (спусти́тися (|вниз)|зійти́ вниз), (іді́ть|пройді́ть) (уздо́вж рі́чки|вздовж ріки́|по́над рі́чкою) (аж до|до са́мого|аж до са́мого) (хо́стелу|хо́стела).
       - Щоб спусти́тися, іді́ть уздо́вж рі́чки до (хо́стелу|хо́стела).
+      - Іді́ть уздо́вж (рі́чки|ріки́) (аж до|до са́мого) (хо́стелу|хо́стела), щоб спусти́тися.
     why: Both вздовж and до take the genitive, and аж adds "all the way".
     mistakes:
       Щоб спусти́тися, іді́ть по рі́чці аж до хо́стелу: По рі́чці would be on the water itself. Beside it is вздовж рі́чки.
