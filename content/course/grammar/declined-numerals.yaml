@@ -16,14 +16,14 @@ blocks:
       - ві́сім | восьми́ | вісьма́
       - де́сять | десяти́ | десятьма́
   - text: |
-      Де́в'ять, the teens, два́дцять and три́дцять change like де́сять. Со́рок becomes **сорока́** and сто becomes **ста**. You will also hear п'ятьо́х and п'ятьома́. The dative is двом, трьом, чотирьо́м, п'яти́.
+      Де́в'ять, the numbers from 11 to 20, and три́дцять change like де́сять. Со́рок becomes **сорока́** and сто becomes **ста**. You will also hear п'ятьо́х and п'ятьома́. The dative is двом, трьом, чотирьо́м, п'яти́.
   - examples:
       - Тре́ба чека́ти від двох до п'яти́ днів. = You have to wait from two to five days.
       - f> Я була́ в трьох ба́нках. = I have been to three banks.
       - Він приї́хав із чотирма́ валі́зами. = He arrived with four suitcases.
       - f> У нас дво́є діте́й. = We have two children.
   - text: |
-      **Дво́є** counts two men, two children or a mixed pair, and takes the genitive plural. It also counts things that have no singular: дво́є двере́й. Its other cases are those of два.
+      **Дво́є** can count two men, two children or a mixed pair, and takes the genitive plural. It also counts things that have no singular: дво́є двере́й. Its other cases are those of два.
 
       **Watch out.** Clock times use ordinals. До двох годи́н is "up to two hours", but до дру́гої годи́ни is "until two o'clock".
 exercises:

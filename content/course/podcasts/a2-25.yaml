@@ -14,11 +14,11 @@ episodes:
       - Мико́ла> Тре́ба запо́внити анке́ту, а я загуби́в окуля́ри. Улі́тку ми ї́демо до до́ньки в По́льщу. = I need to fill in a form, and I have lost my glasses. In the summer we are going to my daughter's in Poland.
       - Том> Дава́йте бланк. Ой, він по́льською! Нічо́го, я вже зна́ю всі ці пита́ння, вони́ за́вжди такі́ са́мі. Анке́та для вас? = Give me the form. Oh, it is in Polish! Never mind, I know all these questions by now, they are always the same. Is the form for you?
       - Мико́ла> Ні, свої́ докуме́нти я пода́в ще взи́мку. У ме́не все є, на́віть ко́пії. = No, I handed in my own papers back in the winter. I have everything, even copies.
-      - Том> То для кого́ ми це пи́шемо? Для ва́шої до́ньки? = Then who are we writing this for? Your daughter?
+      - Том> То для ко́го ми це пи́шемо? Для ва́шої до́ньки? = Then who are we writing this for? Your daughter?
       - Мико́ла> Ні, для дру́га. Нас ї́де дво́є. Він живе́ в ме́не вже ці́лий рік, на́віть бі́льше. = No, for a friend. There are two of us going. He has been living with me for a whole year, even longer.
       - Том> До́бре. Ім'я́, прі́звище, по ба́тькові? = Right. First name, surname, patronymic?
       - Мико́ла> Ім'я́ — Джон. Прі́звище пиші́ть моє́. А ба́тька ніхто́ не ба́чив. = The first name is John. For the surname put mine. And nobody ever saw his father.
-      - Том> Як мого́ та́та! Він ^інозе́мець? Яке́ в ньо́го громадя́нство? = Like my dad! Is he a foreigner? What is his citizenship?
+      - Том> Джон, як мій та́то! Він ^інозе́мець? Яке́ в ньо́го громадя́нство? = John, like my dad! Is he a foreigner? What is his citizenship?
       - Мико́ла> Ма́ма в ньо́го з Німе́ччини. Але́ він усе́ життя́ живе́ в Украї́ні. = His mother is from Germany. But he has lived in Ukraine all his life.
       - Том> Тоді́, мабу́ть, громадя́нин Украї́ни. Мі́сце наро́дження? = Then he is probably a citizen of Ukraine. Place of birth?
       - Мико́ла> Ки́їв, наш райо́н. Гара́ж бі́ля база́ру. = Kyiv, our district. A garage near the market.

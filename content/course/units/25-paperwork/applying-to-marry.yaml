@@ -14,7 +14,7 @@ steps:
     grammar: past-aspect
   - words: [zakon, pravo, osoba, hromadianka, dvoie]
   - pattern: The two of us
-    text: "**Дво́є** counts two men, two children or a mixed pair, with the genitive plural. \"There are two of us\" is **нас дво́є**. Two women are дві."
+    text: "**Дво́є** can count two men, two children or a mixed pair, with the genitive plural. \"There are two of us\" is **нас дво́є**. Two women are дві."
     examples:
       - У них дво́є діте́й. = They have two children.
       - Скі́льки вас? Нас дво́є. = How many of you are there? Two.
@@ -29,7 +29,7 @@ steps:
       - Секрета́р> Хо́чете пода́ти зая́ву про шлюб? А чому́ вас так бага́то? = You want to apply to marry? And why are there so many of you?
       - Окса́на> Нас дво́є. Я громадя́нка Украї́ни, а в ньо́го по́свідка. А це бабу́ся. = There are two of us. I am a citizen of Ukraine, and he has a residence permit. And this is Grandma.
       - Га́нна> Я ма́ю пра́во! Я свою́ зая́ву подала́ ще в мину́лому столі́тті. = I have the right! I handed in my own application back in the last century.
-      - Секрета́р> Зако́н не про́ти. Але́ що у вас у кастру́лі? Це держа́вний о́фіс, а не їда́льня! = The law has no objection. But what have you got in that saucepan? This is a state office, not a canteen!
+      - Секрета́р> Зако́н не про́ти. Але́ що у вас у кастру́лі? Тут держа́вні по́слуги, а не їда́льня! = The law has no objection. But what have you got in that saucepan? We do state services here, not lunches!
       - Га́нна> Голубці́. А тут котле́ти, компо́т і ті́стечка. Скушту́йте! = Holubtsi. And here are rissoles, kompot and cakes. Have a taste!
       - Секрета́р> Не мо́жу, я офіці́йна осо́ба. Свідо́цтво отри́маєте в се́рпні. = I can't, I am an official. You will get the certificate in August.
       - Га́нна> Шкода́. Ті́стечка з ма́ком, я сама́ пекла́. = What a pity. The cakes are with poppy seeds, I baked them myself.
@@ -54,12 +54,12 @@ steps:
     why: A woman is громадя́нка.
     grammar: gender
   - id: 5
-    listen: f> Заку́ски й десе́рт для трьох осі́б, ось зни́жка.
-    en: Starters and dessert for three people, and here is the discount.
+    listen: f> Заку́ски й десе́рт для трьох осі́б — зі зни́жкою.
+    en: Starters and dessert for three people come with a discount.
     wrong:
-      - Заку́ски й десе́рт для трьох осі́б, ось су́ма.
-      - Заку́ски й десе́рт для двох осі́б, ось зни́жка.
-      - Заку́ски й десе́рт для двох осі́б, ось су́ма.
+      - Заку́ски й десе́рт для трьох осі́б — без зни́жки.
+      - Заку́ски й десе́рт для двох осі́б — зі зни́жкою.
+      - Заку́ски й десе́рт для двох осі́б — без зни́жки.
     why: "Для takes the genitive: трьох осі́б."
   - id: 6
     tiles: За зако́ном потрі́бна до́відка з печа́ткою.
@@ -106,8 +106,10 @@ steps:
   - id: 11
     type: У них щасли́вий шлюб і дво́є діте́й.
     also:
-      - (У них (|є)|Вони́ ма́ють) щасли́вий шлюб і (дво́є діте́й|дві дити́ни).
+      - (У них|Вони́ ма́ють) щасли́вий шлюб і (дво́є діте́й|дві дити́ни).
+      - У них щасли́вий шлюб, і (у них є|у них|є) дво́є діте́й.
       - Вони́ ма́ють щасли́вий шлюб і двох діте́й.
+      - Вони́ щасли́ві в шлю́бі й ма́ють (дво́є|двох) діте́й.
     en: They have a happy marriage and two children.
     why: Children are counted with дво́є and the genitive plural.
     mistakes:
@@ -116,7 +118,7 @@ steps:
     tiles: Звари́ ка́шу, а я бу́ду сма́жити млинці́.
     also:
       - <Звари́ ~ ка́шу>, а я <бу́ду ~ сма́жити ~ млинці́>.
-    en: Cook the porridge, and I will be frying pancakes.
+    en: Cook the porridge, and I will fry some pancakes.
     extra: [ка́ша, зварю́]
     why: Звари́ asks for one finished pot, while бу́ду сма́жити is an activity.
     grammar: command-aspect

@@ -8,8 +8,8 @@ steps:
     en: Take a form and fill it in carefully.
     wrong:
       - Take a form and fill it in quickly.
-      - Take an envelope and fill it in carefully.
-      - Take an envelope and fill it in quickly.
+      - Print a form and fill it in carefully.
+      - Print a form and fill it in quickly.
     why: Бланк is a printed form, and ува́жно is "with attention".
     grammar: command-aspect
   - id: 2
@@ -80,6 +80,7 @@ steps:
     type: Моє́ мі́сце наро́дження — Львів, а мі́сце прожива́ння — Ки́їв.
     also:
       - (Моє́) мі́сце наро́дження — (|це) Львів, (а|і) (моє́) мі́сце прожива́ння — (|це) Ки́їв.
+      - Мі́сце мого́ наро́дження — Львів, (а|і) мі́сце (|мого́) прожива́ння — Ки́їв.
     en: My place of birth is Lviv, and my place of residence is Kyiv.
     why: Мі́сце is neuter, so "my" is моє́. The cities keep their dictionary forms.
     grammar: possessives
@@ -116,6 +117,7 @@ steps:
     also:
       - (Я) (запо́внив/запо́внила) (анке́ту|бланк|фо́рму), але́ (я) (забу́в/забу́ла) (написа́ти|вказа́ти|вписа́ти|зазна́чити) (|свій) сіме́йний стан.
       - Я (запо́внив/запо́внила) (анке́ту|бланк|фо́рму), (проте́|та) (забу́в/забу́ла) (написа́ти|вказа́ти) (|свій) сіме́йний стан.
+      - Я (запо́внив/запо́внила) (анке́ту|бланк|фо́рму), але́ (я) (забу́в/забу́ла) (написа́ти|вказа́ти) мій сіме́йний стан.
     en: I filled in the form, but forgot to write my marital status.
     why: Both verbs are perfective, since each happened once and had a result.
     grammar: past-aspect

@@ -36,8 +36,8 @@ steps:
       - Том> Па́ні Га́нно, я хо́чу запо́внити анке́ту. У яко́му ро́ці ви народи́лися? = Hanna, I want to fill in a form. In what year were you born?
       - Га́нна> У п'ятдеся́тому. Мину́ле столі́ття, То́ме! = In 1950. The last century, Tom!
       - Том> А коли́ ви одружи́лися? = And when did you marry?
-      - Петро́> У шістдеся́т во́сьмому. Того́ ро́ку було́ бага́то ви́шень. = In 1968. There were a lot of cherries that year.
-      - Га́нна> А плиту́ купи́ли у вісімдеся́тому. Вона́ до́сі пече́ кра́ще, ніж нова́. = And we bought the cooker in 1980. It still bakes better than a new one.
+      - Га́нна> У шістдеся́т во́сьмому. Того́ ро́ку було́ бага́то ви́шень. = In 1968. There were a lot of cherries that year.
+      - Петро́> А плиту́ купи́ли у вісімдеся́тому. Вона́ до́сі пече́ кра́ще, ніж нова́. = And we bought the cooker in 1980. It still bakes better than a new one.
       - Том> Діду́сю, а ва́ше мі́сце наро́дження й рік? = Grandpa, and your place and year of birth?
       - Петро́> На́ше село́, со́рок сьо́мий. Ті́льки не пита́й, що було́ торі́к. Цього́ я не пам'ята́ю. = Our village, 1947. Just don't ask what happened last year. That I don't remember.
   - id: 3
@@ -111,13 +111,15 @@ steps:
     also:
       - (Торі́к|Мину́лого ро́ку) я (надсила́в|надсила́ла|відправля́в|відправля́ла|посила́в|посила́ла) листі́вки, а (тепе́р|за́раз) (я) (надсила́ю|відправля́ю|посила́ю) поси́лки.
       - (Торі́к|Мину́лого ро́ку|У мину́лому ро́ці) (я) (надсила́в|надсила́ла) листі́вки, (а|і) (тепе́р|за́раз) (надсила́ю|я надсила́ю|) поси́лки.
-    en: Last year I used to send postcards, and now I send parcels.
+    en: Last year I sent postcards, and now I send parcels. (both regularly)
     why: Торі́к is one word for "last year". A habit takes the imperfective.
     grammar: past-aspect
   - id: 12
     type: Я народи́вся у двохти́сячному ро́ці, а ви?
     also:
       - (Я) (народи́вся|народи́лася) (у двохти́сячному (ро́ці)|двохти́сячного ро́ку), а ви?
+      - (Я) (народи́вся|народи́лася) (у двоти́сячному (ро́ці)|двоти́сячного ро́ку), а ви?
+      - Я двохти́сячного ро́ку (наро́дження), а ви?
     en: I was born in the year 2000, and you? (polite)
     why: The year 2000 is a single ordinal, двохти́сячний.
     mistakes:

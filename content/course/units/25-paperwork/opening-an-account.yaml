@@ -29,7 +29,7 @@ steps:
     lines:
       - Каси́рка> Ви громадя́нин Кана́ди? Запо́вніть бланк і ви́беріть валю́ту. = Are you a citizen of Canada? Fill in the form and choose a currency.
       - Том> Гри́вні. А пере́каз із Кана́ди — це до́рого? = Hryvnias. And is a transfer from Canada expensive?
-      - Каси́рка> Ціна́ ме́нша, ніж торі́к. Скажі́ть су́му, і я пораху́ю. = The price is lower than last year. Tell me the amount, and I will work it out.
+      - Каси́рка> Деше́вше, ніж торі́к. Скажі́ть су́му, і я пораху́ю. = It is cheaper than last year. Tell me the amount, and I will work it out.
       - Том> По́тім. А пода́тки мо́жна плати́ти онла́йн? = Later. And can I pay taxes online?
       - Каси́рка> Так, ця по́слуга безкошто́вна. Тепе́р пін-ко́д із чотирьо́х цифр. = Yes, that service is free. Now a PIN of four digits.
       - Том> Це ле́гко! Я народи́вся в дев'яно́сто п'я́тому ро́ці, тому́… = That's easy! I was born in 1995, so…
@@ -71,7 +71,9 @@ steps:
   - id: 7
     type: Я хоті́в зня́ти гро́ші, але́ забу́в пін-ко́д.
     also:
-      - (Я) (хоті́в/хоті́ла) зня́ти (гро́ші|готі́вку|ко́шти|гро́шей), (але́|проте́|та) (я) (забу́в/забу́ла) (|свій) (пін-ко́д|пін).
+      - (Я) (хоті́в/хоті́ла) зня́ти (гро́ші|готі́вку|ко́шти), (але́|проте́|та) (я) (забу́в/забу́ла) (|свій) (пін-ко́д|пін).
+      - Я (хоті́в/хоті́ла) зня́ти гро́шей, але́ (забу́в/забу́ла) (|свій) (пін-ко́д|пін).
+      - Я (хоті́в/хоті́ла) зня́ти гро́ші, (але́|проте́|та) (я) (забу́в/забу́ла) мій (пін-ко́д|пін).
     en: I wanted to withdraw money, but forgot my PIN.
     why: "Money is \"taken off\" an account: зня́ти."
     grammar: past-aspect

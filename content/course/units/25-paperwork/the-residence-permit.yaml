@@ -14,7 +14,7 @@ steps:
     grammar: genitive
   - words: [derzhavnyi, ofitsiinyi, termin-dii, strakhuvannia, protiahom]
   - pattern: Within ten days
-    text: "**Про́тягом** takes the genitive. From nine to thirty, a number swaps its -ь for a stressed **-и**: **десяти́**, **тридцяти́**. Note also **шести́**, **семи́** and **восьми́**."
+    text: "**Про́тягом** takes the genitive. Nine to twenty, and thirty, swap their -ь for a stressed **-и**: **десяти́**, **тридцяти́**. Note also **шести́**, **семи́** and **восьми́**."
     examples:
       - Ми відповіда́ємо про́тягом семи́ днів. = We reply within seven days.
   - id: 2
@@ -69,12 +69,12 @@ steps:
     why: The stamp is the subject of потрі́бна.
     grammar: modals
   - id: 7
-    meaning: У посо́льстві че́рга, і я з'їв па́чку горі́хів.
-    en: There is a queue at the embassy, and I have eaten a packet of nuts.
+    meaning: У посо́льстві була́ че́рга, і я з'їв па́чку горі́хів.
+    en: There was a queue at the embassy, and I ate a packet of nuts.
     wrong:
-      - There is a queue at the embassy, and I have eaten a jar of nuts.
-      - There is a queue at the branch, and I have eaten a packet of nuts.
-      - There is a queue at the branch, and I have eaten a jar of nuts.
+      - There was a queue at the embassy, and I ate a jar of nuts.
+      - There was a queue at the branch, and I ate a packet of nuts.
+      - There was a queue at the branch, and I ate a jar of nuts.
     why: Посо́льство becomes у посо́льстві.
     grammar: quantities
   - id: 8
@@ -83,6 +83,7 @@ steps:
       - (Ось|От) (ко́пія|ксероко́пія) (|мого́) па́спорта, (а|і) <(|офіці́йну) до́відку ~ (я) принесу́> за́втра.
       - (Ось|От) ко́пія па́спорта, (а|і) (за́втра (я)|я за́втра) принесу́ (|офіці́йну) до́відку.
       - (Ось|От) ко́пія па́спорта, (а|і) (|офіці́йну) до́відку (я) за́втра принесу́.
+      - (Це|Тут) ко́пія па́спорта, (а|і) (до́відку (я) принесу́ за́втра|я принесу́ до́відку за́втра|я за́втра принесу́ до́відку).
     en: Here is a copy of the passport, and I will bring the official note tomorrow.
     why: A copy "of" something takes the genitive, and the note that you bring is accusative.
     grammar: genitive
@@ -112,9 +113,9 @@ steps:
   - id: 12
     type: Я отри́маю по́свідку про́тягом двох ти́жнів.
     also:
-      - (Я) <(отри́маю|оде́ржу) ~ по́свідку (|на прожива́ння)> (про́тягом|упродо́вж) двох ти́жнів.
-      - (Про́тягом|Упродо́вж) двох ти́жнів (я) (отри́маю|оде́ржу) по́свідку (|на прожива́ння).
-      - По́свідку (|на прожива́ння) я (отри́маю|оде́ржу) про́тягом двох ти́жнів.
+      - (Я) <(отри́маю|оде́ржу) ~ по́свідку (|на прожива́ння)> (про́тягом|упродо́вж|впродо́вж) двох ти́жнів.
+      - (Про́тягом|Упродо́вж|Впродо́вж) двох ти́жнів (я) (отри́маю|оде́ржу) по́свідку (|на прожива́ння).
+      - По́свідку (|на прожива́ння) (я) (отри́маю|оде́ржу) про́тягом двох ти́жнів.
     en: I will get the residence permit within two weeks.
     why: After про́тягом both the number and its noun are genitive.
     mistakes:

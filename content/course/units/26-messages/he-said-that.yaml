@@ -27,7 +27,7 @@ steps:
   - dialogue: A very full message
     lines:
       - Том> Дзвони́ла твоя́ ма́ма. Сказа́ла, що в те́бе весь час за́йнято. = Your mum rang. She said your line was engaged all the time.
-      - Окса́на> Щось терміно́во? Розкажи́! = Anything urgent? Tell me!
+      - Окса́на> Це терміно́во? Розкажи́! = Is it urgent? Tell me!
       - Том> Вона́ запита́ла, коли́ бу́де свідо́цтво про шлюб. Я відпові́в, що воно́ бу́де в се́рпні. = She asked when the marriage certificate would be ready. I answered that it would come in August.
       - Окса́на> І все? Розмо́ва трива́ла годи́ну! = Is that all? The conversation lasted an hour!
       - Том> Ще повідо́мила, що на база́рі ки́сла полуни́ця, а та́то ва́жить забага́то. = She also let me know that the strawberries at the market were sour, and that your dad weighed too much.
@@ -79,7 +79,8 @@ steps:
   - id: 8
     type: Він сказа́в, що передзво́нить про́тягом годи́ни.
     also:
-      - Він (сказа́в|каза́в), що (він) <(передзво́нить|перетелефону́є) ~ (про́тягом|упродо́вж) (|одніє́ї) годи́ни>.
+      - Він (сказа́в|каза́в), що (він) <(передзво́нить|перетелефону́є) ~ (про́тягом|упродо́вж|впродо́вж) (|одніє́ї) годи́ни>.
+      - Він (сказа́в|каза́в), що (мені́ передзво́нить|передзво́нить мені́) про́тягом годи́ни.
     en: He said he would ring back within an hour.
     why: He said "I will ring back", so the verb stays in the future.
     mistakes:
@@ -103,8 +104,8 @@ steps:
     en: Grandma answered that you need to add poppy seeds to the dough.
     wrong:
       - Grandma answered that you need to add nuts to the dough.
-      - Grandma promised that you need to add poppy seeds to the dough.
-      - Grandma promised that you need to add nuts to the dough.
+      - Grandma wrote that you need to add poppy seeds to the dough.
+      - Grandma wrote that you need to add nuts to the dough.
     why: Відповіла́ is the вона́ form of відповісти́ in the past.
   - id: 12
     dictation: Обіця́ю, що відпові́м сього́дні.

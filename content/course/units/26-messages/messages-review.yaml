@@ -45,7 +45,7 @@ steps:
     grammar: locative
   - id: 5
     fill: Ма́ма про́сить, щоб я _переда́в_ вам варе́ння.
-    en: Mum has asked me to pass some jam on to you.
+    en: Mum is asking me to pass some jam on to you.
     wrong:
       переда́м: After щоб there is never a future form.
       переда́ти: The infinitive is for one's own aim. Here someone else is to act.
@@ -62,6 +62,7 @@ steps:
     type: Вимика́й ра́діо, я вже послу́хав прогно́з.
     also:
       - (Вимика́й|Ви́мкни) ра́діо, (я вже|вже) (послу́хав|послу́хала|прослу́хав|прослу́хала|чув|чу́ла|слу́хав|слу́хала) прогно́з (|пого́ди).
+      - (Вимика́й|Ви́мкни) ра́діо, (я прогно́з (|пого́ди)|прогно́з (|пого́ди) я) вже (послу́хав|послу́хала|прослу́хав|прослу́хала).
     en: Turn off the radio, I have already listened to the forecast. (informal)
     why: Вимика́й says "go ahead and turn it off". The plain request ви́мкни is right too.
     grammar: command-aspect
@@ -94,6 +95,7 @@ steps:
     type: Вона́ сказа́ла, що плану́є пода́ти зая́ву в че́рвні.
     also:
       - Вона́ (сказа́ла|каза́ла), що (вона́) <(плану́є|збира́ється) (пода́ти|подава́ти) зая́ву ~ в че́рвні>.
+      - Вона́ (сказа́ла|каза́ла), що (вона́) (плану́є|збира́ється) в че́рвні (пода́ти|подава́ти) зая́ву.
     en: She said she was planning to hand in the application in June. (she said "I am planning")
     why: She said «плану́ю», in the present, so the report has плану́є.
     mistakes:
@@ -112,8 +114,9 @@ steps:
   - id: 13
     type: Я хо́чу, щоб ви терміно́во повідо́мили нам результа́т.
     also:
-      - (Я) хо́чу, (щоб|аби́) ви <терміно́во ~ ((повідо́мили|сказа́ли) нам|нам (повідо́мили|сказа́ли)) (|про) результа́т>.
-      - (Я) хо́чу, (щоб|аби́) ви <терміно́во ~ повідо́мили (нас) про результа́т>.
+      - (Я) хо́чу, (щоб|що́би|аби́) ви <терміно́во ~ ((повідо́мили|сказа́ли) нам|нам (повідо́мили|сказа́ли)|повідо́мили) (|про) результа́т>.
+      - (Я) хо́чу, (щоб|що́би|аби́) ви <терміно́во ~ повідо́мили нас про результа́т>.
+      - (Я) хо́чу, (щоб|що́би|аби́) ви (нам терміно́во повідо́мили|повідо́мили нам терміно́во) (|про) результа́т.
     en: I want you to let us know the result urgently. (polite)
     why: Someone else is to act, so щоб takes a past form.
     grammar: shchob

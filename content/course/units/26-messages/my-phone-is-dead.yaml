@@ -12,8 +12,8 @@ steps:
     en: The screen is black, I urgently need to charge the phone.
     wrong:
       - The screen is black, I urgently need to change the phone.
-      - The camera is black, I urgently need to charge the phone.
-      - The camera is black, I urgently need to change the phone.
+      - The screen is broken, I urgently need to charge the phone.
+      - The screen is broken, I urgently need to change the phone.
     why: Екра́н is the screen, and заряди́ти is to charge.
     grammar: modals
   - id: 2
@@ -80,7 +80,7 @@ steps:
   - id: 8
     type: Мені́ потрі́бен вай-фа́й, щоб заванта́жити файл.
     also:
-      - <Мені́ ~ (потрі́бен|потрі́бний|тре́ба)> вай-фа́й, (|для то́го,) (щоб|аби́) заванта́жити (|цей) файл.
+      - <Мені́ ~ (потрі́бен|потрі́бний|тре́ба)> вай-фа́й, (|для то́го,) (щоб|що́би|аби́) заванта́жити (|цей) файл.
       - Щоб заванта́жити файл, мені́ (потрі́бен|потрі́бний|тре́ба) вай-фа́й.
     en: I need Wi-Fi in order to download the file.
     why: You need it and you download, so щоб takes the infinitive.

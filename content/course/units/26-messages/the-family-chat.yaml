@@ -4,7 +4,7 @@ grammar: shchob
 steps:
   - words: [chat, dopys, sotsialna-merezha, vchorashnii, pozavchora]
   - id: 1
-    meaning: f> Ти ^ба́чив мій вчора́шній до́пис у соціа́льній мере́жі?
+    meaning: f> Ти ^ба́чив мій учора́шній до́пис у соціа́льній мере́жі?
     en: Did you see my post from yesterday on the social network?
     wrong:
       - Did you see my post from this morning on the social network?
@@ -81,7 +81,7 @@ steps:
   - id: 8
     type: Я хо́чу, щоб ти послу́хав голосове́ повідо́млення.
     also:
-      - (Я) хо́чу, (щоб|аби́) ти (послу́хав|послу́хала|прослу́хав|прослу́хала) (|це) голосове́ (повідо́млення).
+      - (Я) хо́чу, (щоб|що́би|аби́) ти (послу́хав|послу́хала|прослу́хав|прослу́хала) (|це) голосове́ (повідо́млення).
     en: I want you to listen to the voice message. (informal)
     why: English says "want you to". Ukrainian needs щоб, ти and a past form.
     mistakes:
@@ -120,7 +120,7 @@ steps:
   - id: 13
     type: Нагада́й мені́, щоб я зміни́в паро́ль.
     also:
-      - Нагада́й (мені́), (щоб|аби́) я (зміни́в|зміни́ла|поміня́в|поміня́ла) паро́ль.
+      - Нагада́й (мені́), (щоб|що́би|аби́) я (зміни́в|зміни́ла|поміня́в|поміня́ла) паро́ль.
       - Нагада́й (мені́) (|, що тре́ба) (зміни́ти|поміня́ти) паро́ль.
     en: Remind me to change the password. (informal)
     why: One person reminds and another acts, so щоб takes a past form.
