@@ -63,6 +63,7 @@ verbs:
   - make, made
   - mean, meant
   - meet, met
+  - oversleep, overslept
   - pay, paid
   - put, puts
   - read, reads
@@ -103,8 +104,10 @@ verbs:
   - understand, understood
   - wake, woke, woken
   - wear, wore, worn
+  - weave, wove, woven
   - weep, wept
   - win, won
+  - withdraw, withdrew, withdrawn
   - write, wrote, written
 
 plurals:
@@ -118,6 +121,9 @@ plurals:
   - businesswoman, businesswomen
   - policeman, policemen
   - policewoman, policewomen
+  - repairman, repairmen
+  - craftsman, craftsmen
+  - schoolchild, schoolchildren
   - postman, postmen
   - salesman, salesmen
   - saleswoman, saleswomen
@@ -135,6 +141,7 @@ plurals:
   - thief, thieves
   - wife, wives
   - wolf, wolves
+  - analysis, analyses
   - crisis, crises
   - movie, movies
   - cookie, cookies
@@ -225,6 +232,11 @@ synonyms:
   - tap, faucet
   - rubbish, trash, garbage
   - bin, trash can
+  - socket, outlet
+  - bedside table, nightstand
+  - advert, advertisement, ad
+  - canteen, cafeteria
+  - hall of residence, dorm, dormitory
   - torch, flashlight
   - garden, yard, backyard
   - stairs, staircase, steps
@@ -268,6 +280,8 @@ synonyms:
   - lorry, truck
   - petrol, gas, gasoline, fuel
   - motorway, highway, freeway
+  - petrol station, gas station
+  - driving licence, driver's license
   - car park, parking lot, parking
   - carriage, train car, wagon
   - transport, transportation, transit
@@ -324,6 +338,12 @@ synonyms:
   - tyre, tire
   - licence, license
   - jewellery, jewelry
+  - moustache, mustache
+  - make-up, makeup
+  - hairdryer, hair dryer
+  - cv, resume
+  - per cent, percent
+  - tinned, canned
   - grey, gray
   - cosy, cozy
   - maths, math

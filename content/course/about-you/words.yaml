@@ -46,12 +46,6 @@ norvehiia:
   gender: f
   en: [Norway]
   sg: Норве́гія, Норве́гії, Норве́гії, Норве́гію, Норве́гією, Норве́гії, Норве́гіє
-ispaniia:
-  uk: Іспа́нія
-  pos: noun
-  gender: f
-  en: [Spain]
-  sg: Іспа́нія, Іспа́нії, Іспа́нії, Іспа́нію, Іспа́нією, Іспа́нії, Іспа́ніє
 italiia:
   uk: Іта́лія
   pos: noun
@@ -141,31 +135,6 @@ vdova:
   animate: true
   en: [widow]
   sg: вдова́, вдови́, вдові́, вдову́, вдово́ю, вдові́, вдо́во
-dvoie:
-  uk: дво́є
-  pos: numeral
-  en: [two (of people)]
-  cases: дво́є, двох, двом, дво́є|двох, двома́, двох
-  governs: [gen]
-troie:
-  uk: тро́є
-  pos: numeral
-  en: [three (of people)]
-  cases: тро́є, трьох, трьом, тро́є|трьох, трьома́, трьох
-  governs: [gen]
-chetvero:
-  uk: че́тверо
-  pos: numeral
-  en: [four (of people)]
-  cases: че́тверо, чотирьо́х, чотирьо́м, че́тверо|чотирьо́х, чотирма́, чотирьо́х
-  governs: [gen]
-dochka:
-  uk: дочка́
-  pos: noun
-  gender: f
-  animate: true
-  en: [daughter]
-  sg: дочка́, дочки́, дочці́, дочку́, дочко́ю, дочці́, до́чко
 bukhhalter:
   uk: бухга́лтер
   pos: noun
@@ -180,13 +149,6 @@ bukhhalterka:
   animate: true
   en: [accountant (woman)]
   sg: бухга́лтерка, бухга́лтерки, бухга́лтерці, бухга́лтерку, бухга́лтеркою, бухга́лтерці, бухга́лтерко
-arkhitektor:
-  uk: архіте́ктор
-  pos: noun
-  gender: m
-  animate: true
-  en: [architect]
-  sg: архіте́ктор, архіте́ктора, архіте́кторові|архіте́ктору, архіте́ктора, архіте́ктором, архіте́кторові|архіте́кторі, архіте́кторе
 arkhitektorka:
   uk: архіте́кторка
   pos: noun
@@ -194,20 +156,6 @@ arkhitektorka:
   animate: true
   en: [architect (woman)]
   sg: архіте́кторка, архіте́кторки, архіте́кторці, архіте́кторку, архіте́кторкою, архіте́кторці, архіте́кторко
-khudozhnyk:
-  uk: худо́жник
-  pos: noun
-  gender: m
-  animate: true
-  en: [artist]
-  sg: худо́жник, худо́жника, худо́жникові|худо́жнику, худо́жника, худо́жником, худо́жникові|худо́жнику, худо́жнику
-khudozhnytsia:
-  uk: худо́жниця
-  pos: noun
-  gender: f
-  animate: true
-  en: [artist (woman)]
-  sg: худо́жниця, худо́жниці, худо́жниці, худо́жницю, худо́жницею, худо́жниці, худо́жнице
 budivelnyk:
   uk: будіве́льник
   pos: noun
@@ -236,13 +184,6 @@ derzhsluzhbovytsia:
   animate: true
   en: [civil servant (woman)]
   sg: держслужбо́виця, держслужбо́виці, держслужбо́виці, держслужбо́вицю, держслужбо́вицею, держслужбо́виці, держслужбо́вице
-kukhar:
-  uk: ку́хар
-  pos: noun
-  gender: m
-  animate: true
-  en: [cook]
-  sg: ку́хар, ку́харя, ку́хареві|ку́харю, ку́харя, ку́харем, ку́хареві|ку́харі, ку́харю
 kukharka:
   uk: куха́рка
   pos: noun
@@ -320,13 +261,6 @@ perukarka:
   animate: true
   en: [hairdresser (woman)]
   sg: перука́рка, перука́рки, перука́рці, перука́рку, перука́ркою, перука́рці, перука́рко
-zhurnalist:
-  uk: журналі́ст
-  pos: noun
-  gender: m
-  animate: true
-  en: [journalist]
-  sg: журналі́ст, журналі́ста, журналі́стові|журналі́сту, журналі́ста, журналі́стом, журналі́стові|журналі́сті, журналі́сте
 iuryst:
   uk: юри́ст
   pos: noun
@@ -341,13 +275,6 @@ iurystka:
   animate: true
   en: [lawyer (woman)]
   sg: юри́стка, юри́стки, юри́стці, юри́стку, юри́сткою, юри́стці, юри́стко
-vykladach:
-  uk: виклада́ч
-  pos: noun
-  gender: m
-  animate: true
-  en: [lecturer]
-  sg: виклада́ч, викладача́, викладаче́ві|викладачу́, викладача́, викладаче́м, викладаче́ві|викладачі́, виклада́чу
 menedzher:
   uk: ме́неджер
   pos: noun
@@ -390,13 +317,6 @@ medbrat:
   animate: true
   en: [nurse (man)]
   sg: медбра́т, медбра́та, медбра́тові|медбра́ту, медбра́та, медбра́том, медбра́тові|медбра́ті, медбра́те
-medsestra:
-  uk: медсестра́
-  pos: noun
-  gender: f
-  animate: true
-  en: [nurse (woman)]
-  sg: медсестра́, медсестри́, медсестрі́, медсестру́, медсестро́ю, медсестрі́, медсе́стро
 farmatsevtka:
   uk: фармаце́втка
   pos: noun
@@ -411,13 +331,6 @@ prohramistka:
   animate: true
   en: [programmer (woman)]
   sg: програмі́стка, програмі́стки, програмі́стці, програмі́стку, програмі́сткою, програмі́стці, програмі́стко
-psykholoh:
-  uk: психо́лог
-  pos: noun
-  gender: m
-  animate: true
-  en: [psychologist]
-  sg: психо́лог, психо́лога, психо́логові|психо́логу, психо́лога, психо́логом, психо́логові|психо́логу, психо́логу
 psykholohynia:
   uk: психологи́ня
   pos: noun
@@ -453,20 +366,6 @@ perekladachka:
   animate: true
   en: [translator (woman)]
   sg: переклада́чка, переклада́чки, переклада́чці, переклада́чку, переклада́чкою, переклада́чці, переклада́чко
-volonter:
-  uk: волонте́р
-  pos: noun
-  gender: m
-  animate: true
-  en: [volunteer]
-  sg: волонте́р, волонте́ра, волонте́рові|волонте́ру, волонте́ра, волонте́ром, волонте́рові|волонте́рі, волонте́ре
-volonterka:
-  uk: волонте́рка
-  pos: noun
-  gender: f
-  animate: true
-  en: [volunteer (woman)]
-  sg: волонте́рка, волонте́рки, волонте́рці, волонте́рку, волонте́ркою, волонте́рці, волонте́рко
 ofitsiantka:
   uk: офіціа́нтка
   pos: noun
@@ -474,13 +373,6 @@ ofitsiantka:
   animate: true
   en: [waitress]
   sg: офіціа́нтка, офіціа́нтки, офіціа́нтці, офіціа́нтку, офіціа́нткою, офіціа́нтці, офіціа́нтко
-pysmennyk:
-  uk: письме́нник
-  pos: noun
-  gender: m
-  animate: true
-  en: [writer]
-  sg: письме́нник, письме́нника, письме́нникові|письме́ннику, письме́нника, письме́нником, письме́нникові|письме́ннику, письме́ннику
 pysmennytsia:
   uk: письме́нниця
   pos: noun
@@ -488,18 +380,6 @@ pysmennytsia:
   animate: true
   en: [writer (woman)]
   sg: письме́нниця, письме́нниці, письме́нниці, письме́нницю, письме́нницею, письме́нниці, письме́ннице
-pensiia:
-  uk: пе́нсія
-  pos: noun
-  gender: f
-  en: [pension, retirement]
-  sg: пе́нсія, пе́нсії, пе́нсії, пе́нсію, пе́нсією, пе́нсії, пе́нсіє
-armiia:
-  uk: а́рмія
-  pos: noun
-  gender: f
-  en: [army]
-  sg: а́рмія, а́рмії, а́рмії, а́рмію, а́рмією, а́рмії, а́рміє
 pensioner:
   uk: пенсіоне́р
   pos: noun
@@ -507,19 +387,6 @@ pensioner:
   animate: true
   en: [pensioner]
   sg: пенсіоне́р, пенсіоне́ра, пенсіоне́рові|пенсіоне́ру, пенсіоне́ра, пенсіоне́ром, пенсіоне́рові|пенсіоне́рі, пенсіоне́ре
-pensionerka:
-  uk: пенсіоне́рка
-  pos: noun
-  gender: f
-  animate: true
-  en: [pensioner (woman)]
-  sg: пенсіоне́рка, пенсіоне́рки, пенсіоне́рці, пенсіоне́рку, пенсіоне́ркою, пенсіоне́рці, пенсіоне́рко
-biznes:
-  uk: бі́знес
-  pos: noun
-  gender: m
-  en: [business]
-  sg: бі́знес, бі́знесу, бі́знесу, бі́знес, бі́знесом, бі́знесі, бі́знесе
 vykhovuvaty:
   uk: вихо́вувати
   pos: verb
@@ -528,25 +395,6 @@ vykhovuvaty:
   governs: [acc]
   present: вихо́вую, вихо́вуєш, вихо́вує, вихо́вуємо, вихо́вуєте, вихо́вують
   past: вихо́вував, вихо́вувала, вихо́вувало, вихо́вували
-sluzhyty:
-  uk: служи́ти
-  pos: verb
-  aspect: imperfective
-  en: [to serve]
-  present: служу́, слу́жиш, слу́жить, слу́жимо, слу́жите, слу́жать
-  past: служи́в, служи́ла, служи́ло, служи́ли
-vlasnyi:
-  uk: вла́сний
-  pos: adjective
-  en: [own]
-zaimatysia:
-  uk: займа́тися
-  pos: verb
-  aspect: imperfective
-  en: [to be occupied with, to do]
-  governs: [ins]
-  present: займа́юся, займа́єшся, займа́ється, займа́ємося, займа́єтеся, займа́ються
-  past: займа́вся, займа́лася, займа́лося, займа́лися
 rybalyty:
   uk: риба́лити
   pos: verb
@@ -561,19 +409,6 @@ viazaty:
   en: [to knit]
   present: в'яжу́, в'я́жеш, в'я́же, в'я́жемо, в'я́жете, в'я́жуть
   past: в'яза́в, в'яза́ла, в'яза́ло, в'яза́ли
-pekty:
-  uk: пекти́
-  pos: verb
-  aspect: imperfective
-  en: [to bake]
-  present: печу́, пече́ш, пече́, печемо́, печете́, печу́ть
-  past: пік, пекла́, пекло́, пекли́
-ioha:
-  uk: йо́га
-  pos: noun
-  gender: f
-  en: [yoga]
-  sg: йо́га, йо́ги, йо́зі, йо́гу, йо́гою, йо́зі, йо́го
 tenis:
   uk: те́ніс
   pos: noun
@@ -584,22 +419,6 @@ kompiuternyi:
   uk: комп'ю́терний
   pos: adjective
   en: [computer (adjective)]
-dvichi:
-  uk: дві́чі
-  pos: adverb
-  en: [twice]
-ranishe:
-  uk: рані́ше
-  pos: adverb
-  en: [earlier, in the past]
-vchyty:
-  uk: вчи́ти
-  pos: verb
-  aspect: imperfective
-  en: [to learn, to teach]
-  governs: [acc]
-  present: вчу, вчиш, вчить, вчимо́, вчите́, вчать
-  past: вчив, вчи́ла, вчи́ло, вчи́ли
 spilkuvatysia:
   uk: спілкува́тися
   pos: verb
@@ -607,22 +426,3 @@ spilkuvatysia:
   en: [to talk, to communicate]
   present: спілку́юся, спілку́єшся, спілку́ється, спілку́ємося, спілку́єтеся, спілку́ються
   past: спілкува́вся, спілкува́лася, спілкува́лося, спілкува́лися
-katatysia:
-  uk: ката́тися
-  pos: verb
-  aspect: imperfective
-  en: [to ride for pleasure]
-  present: ката́юся, ката́єшся, ката́ється, ката́ємося, ката́єтеся, ката́ються
-  past: ката́вся, ката́лася, ката́лося, ката́лися
-lovyty:
-  uk: лови́ти
-  pos: verb
-  aspect: imperfective
-  en: [to catch]
-  governs: [acc]
-  present: ловлю́, ло́виш, ло́вить, ло́вимо, ло́вите, ло́влять
-  past: лови́в, лови́ла, лови́ло, лови́ли
-krasyvyi:
-  uk: краси́вий
-  pos: adjective
-  en: [beautiful]

@@ -1,45 +1,80 @@
 # How words belong together, by id. docs/content-format.md describes each list.
 
 prepositions:
-  - { verbs: [chekaty, pochekaty], preposition: na, case: acc, en: to wait for }
+  - { verbs: [chekaty, pochekaty, zachekaty], preposition: na, case: acc, en: to wait for }
   - { verbs: [dyvytysia, podyvytysia], preposition: na, case: acc, en: to look at }
-  - { verbs: [vidpovidaty], preposition: na, case: acc, en: to answer }
+  - { verbs: [vidpovidaty, vidpovisty], preposition: na, case: acc, en: to answer }
   - { verbs: [zaproshuvaty, zaprosyty], preposition: na, case: acc, en: to invite to }
-  - { verbs: [miniaty], preposition: na, case: acc, en: to exchange for }
+  - { verbs: [miniaty, obminiaty], preposition: na, case: acc, en: to exchange for }
   - { verbs: [hraty], preposition: na, case: loc, only: musical, en: to play an instrument }
   - { verbs: [yikhaty, yizdyty, poikhaty, katatysia], preposition: na, case: loc, only: vehicle, en: to go by }
   - { verbs: [hraty, zihraty], preposition: v, case: acc, en: to play a game }
   - { verbs: [pytaty, spytaty, zapytaty, prosyty, poprosyty], preposition: v, case: gen, en: to ask someone }
   - { verbs: [diakuvaty, podiakuvaty], preposition: za, case: acc, en: to thank for }
-  - { verbs: [vybachyty], preposition: za, case: acc, en: to forgive for }
+  - { verbs: [vybachyty, vybachaty, probachyty], preposition: za, case: acc, en: to forgive for }
   - { verbs: [platyty, zaplatyty], preposition: za, case: acc, en: to pay for }
   - { verbs: [khvyliuvatysia], preposition: za, case: acc, en: to worry about }
   - { verbs: [sumuvaty], preposition: za, case: ins, en: to miss }
   - { verbs: [khvyliuvatysia], preposition: pro, case: acc, en: to worry about }
-  - { verbs: [dumaty], preposition: pro, case: acc, en: to think about }
-  - { verbs: [hovoryty, rozmovliaty], preposition: pro, case: acc, en: to talk about }
-  - { verbs: [kazaty, skazaty, rozkazuvaty, rozpovidaty, rozpovisty], preposition: pro, case: acc, en: to tell about }
+  - { verbs: [dumaty, podumaty], preposition: pro, case: acc, en: to think about }
+  - { verbs: [hovoryty, rozmovliaty, pohovoryty], preposition: pro, case: acc, en: to talk about }
+  - { verbs: [kazaty, skazaty, rozkazuvaty, rozpovidaty, rozpovisty, rozkazaty], preposition: pro, case: acc, en: to tell about }
   - { verbs: [pytaty, spytaty, zapytaty], preposition: pro, case: acc, en: to ask about }
   - { verbs: [prosyty, poprosyty], preposition: pro, case: acc, en: to ask for }
   - { verbs: [znaty], preposition: pro, case: acc, en: to know about }
-  - { verbs: [chuty], preposition: pro, case: acc, en: to hear about }
+  - { verbs: [chuty, pochuty], preposition: pro, case: acc, en: to hear about }
   - { verbs: [zabuty, zabuvaty], preposition: pro, case: acc, en: to forget about }
   - { verbs: [pamiataty], preposition: pro, case: acc, en: to keep in mind }
-  - { verbs: [hovoryty, rozmovliaty], preposition: z, case: ins, en: to talk to }
+  - { verbs: [hovoryty, rozmovliaty, pohovoryty], preposition: z, case: ins, en: to talk to }
   - { verbs: [vitaty], preposition: z, case: ins, en: to congratulate on }
-  - { verbs: [zustritysia, zustrichatysia, poznaiomytysia], preposition: z, case: ins, en: to meet }
-  - { verbs: [odruzhytysia], preposition: z, case: ins, en: to marry }
+  - { verbs: [zustritysia, zustrichatysia, poznaiomytysia, znaiomytysia], preposition: z, case: ins, en: to meet }
+  - { verbs: [odruzhytysia, odruzhuvatysia], preposition: z, case: ins, en: to marry }
   - { verbs: [smiiatysia], preposition: z, case: gen, en: to laugh at }
   - { verbs: [dzvonyty, podzvonyty, telefonuvaty, zatelefonuvaty], preposition: do, case: gen, en: to ring }
   - { verbs: [spodivatysia], preposition: na, case: acc, en: to hope for }
   - { verbs: [skarzhytysia], preposition: na, case: acc, en: to complain of }
   - { verbs: [khvority], preposition: na, case: acc, en: to be ill with }
-  - { verbs: [viryty], preposition: v, case: acc, en: to believe in }
+  - { verbs: [viryty, poviryty], preposition: v, case: acc, en: to believe in }
   - { verbs: [mriiaty], preposition: pro, case: acc, en: to dream of }
   - { verbs: [zalezhaty], preposition: vid, case: gen, en: to depend on }
+  - { verbs: [zapiznytysia, zapizniuvatysia], preposition: na, case: acc, en: to be late for }
+  - { verbs: [vstyhnuty, vstyhaty], preposition: na, case: acc, en: to be in time for }
+  - { verbs: [statysia], preposition: z, case: ins, en: to happen to }
+  - { verbs: [vtomytysia], preposition: vid, case: gen, en: to get tired of }
+  - { verbs: [zhartuvaty, pozhartuvaty], preposition: pro, case: acc, en: to joke about }
+  - { verbs: [peresisty], preposition: na, case: acc, only: vehicle, en: to change to }
+  - { verbs: [zvertatysia, zvernutysia], preposition: do, case: gen, en: to turn to }
+  - { verbs: [pohodytysia, pohodzhuvatysia], preposition: z, case: ins, en: to agree with }
+  - { verbs: [pohodytysia, pohodzhuvatysia], preposition: na, case: acc, en: to agree to }
+  - { verbs: [vidmovytysia, vidmovliatysia], preposition: vid, case: gen, en: to turn down }
+  - { verbs: [zmishaty], preposition: z, case: ins, en: to mix with }
+  - { verbs: [natysnuty], preposition: na, case: acc, en: to press }
+  - { verbs: [diznatysia], preposition: pro, case: acc, en: to find out about }
+  - { verbs: [nahadaty], preposition: pro, case: acc, en: to remind about }
+  - { verbs: [povidomyty, povidomliaty], preposition: pro, case: acc, en: to inform about }
+  - { verbs: [zghadaty], preposition: pro, case: acc, en: to remember about }
+  - { verbs: [druzhyty], preposition: z, case: ins, en: to be friends with }
+  - { verbs: [poznaiomyty], preposition: z, case: ins, en: to introduce to }
+  - { verbs: [krychaty], preposition: na, case: acc, en: to shout at }
+  - { verbs: [svaryty], preposition: za, case: acc, en: to tell off for }
+  - { verbs: [hratysia], preposition: v, case: acc, en: to play a game }
+  - { verbs: [zakhvority], preposition: na, case: acc, en: to fall ill with }
+  - { verbs: [zapysatysia], preposition: do, case: gen, en: to make an appointment with }
+  - { verbs: [zapysatysia], preposition: na, case: acc, en: to sign up for }
+  - { verbs: [likuvatysia], preposition: vid, case: gen, en: to be treated for }
+  - { verbs: [serdytysia], preposition: na, case: acc, en: to be angry with }
+  - { verbs: [obrazytysia, obrazhatysia], preposition: na, case: acc, en: to take offence at }
+  - { verbs: [svarytysia, posvarytysia], preposition: z, case: ins, en: to quarrel with }
+  - { verbs: [pomyrytysia], preposition: z, case: ins, en: to make up with }
+  - { verbs: [zvyknuty], preposition: do, case: gen, en: to get used to }
+  - { verbs: [sumnivatysia], preposition: v, case: loc, en: to have doubts about }
+  - { verbs: [vytratyty], preposition: na, case: acc, en: to spend on }
+  - { verbs: [pozychyty], preposition: v, case: gen, en: to borrow from }
+  - { verbs: [zakhyshchaty], preposition: vid, case: gen, en: to defend against }
+  - { verbs: [trymatysia], preposition: za, case: acc, en: to hold on to }
 
 senses:
-  - { preposition: z, case: gen, en: [from] }
+  - { preposition: z, case: gen, en: [from, of] }
   - { preposition: z, case: ins, en: [with] }
   - { preposition: v, case: gen, en: [at] }
   - { preposition: v, case: loc, en: [in, at] }
@@ -101,6 +136,68 @@ contrasts:
     text: Before a length of time, че́рез says how much later, за how long something takes, and на how long it is planned for.
   - words: [po, cherez, povz]
     text: Of a route, по is “along” or “around”, че́рез is “across” or “through”, and повз is “past”.
+  - words: [vmity, mohty]
+    text: Вмі́ти is for a skill that you have learnt, and могти́ for what is possible at the time.
+  - words: [korystuvatysia, vykorystovuvaty]
+    text: Both mean “to use”. Користува́тися takes the instrumental, and використо́вувати the accusative.
+  - words: [skorystatysia, vykorystaty]
+    text: Both mean “to use”. Скориста́тися takes the instrumental, and ви́користати the accusative.
+  - words: [vidbutysia, statysia]
+    text: Відбу́тися is for an event that was planned, and ста́тися for something that just happens.
+  - words: [oplatyty, zaplatyty]
+    text: Оплати́ти takes what you pay for as its object. Заплати́ти needs за before it.
+  - words: [postavyty, poklasty, povisyty]
+    text: Поста́вити is to put something upright, покла́сти to lay it down, and пові́сити to hang it.
+  - words: [stavyty, klasty]
+    text: Ста́вити is to put something upright, and кла́сти to lay it down.
+  - words: [vysity, povisyty]
+    text: Ви́сіти says where something is hanging. Пові́сити is to hang it there.
+  - words: [liahty, lezhaty]
+    text: Лягти́ is to lie down, and лежа́ти to be lying.
+  - words: [sisty, sydity]
+    text: Сі́сти is to sit down, and сиді́ти to be sitting.
+  - words: [zaprosyty, poprosyty]
+    text: Запроси́ти is “to invite”, and попроси́ти is “to ask for” something.
+  - words: [poznaiomytysia, zustritysia]
+    text: Познайо́митися is to meet for the first time. Зустрі́тися is to meet up.
+  - words: [duzhe, nabahato]
+    text: Ду́же strengthens a plain word, and набага́то a comparative.
+  - words: [bezkoshtovnyi, vilnyi]
+    text: Безкошто́вний is “free of charge”. Ві́льний is “free” as in not taken or not busy.
+  - words: [varyty, kypity]
+    text: Вари́ти is what the cook does, and кипі́ти what the water does.
+  - words: [hostryi, hariachyi]
+    text: Го́стрий is hot with spice, and гаря́чий hot to the touch.
+  - words: [zabahato, zanadto]
+    text: Забага́то is too much of a thing. Зана́дто is the “too” of “too big”.
+  - words: [shliub, vesillia]
+    text: Шлюб is the marriage, and весі́лля the celebration.
+  - words: [syvyi, siryi]
+    text: Си́вий is the grey of hair, and сі́рий that of other things.
+  - words: [karyi, korychnevyi]
+    text: Ка́рий is the brown of eyes. Кори́чневий is that of other things.
+  - words: [rudyi, chervonyi]
+    text: Руди́й is the red of hair or fur, and черво́ний that of other things.
+  - words: [prohraty, zahubyty, vtratyty]
+    text: Програ́ти is to lose a game, загуби́ти to mislay a thing, and втра́тити to lose something such as a job, a home or a person.
+  - words: [zghadaty, pamiataty]
+    text: Згада́ти is to call something to mind, and пам'ята́ти to keep it there.
+  - words: [vidchuvaty, pochuvatysia]
+    text: Відчува́ти says what you feel, and почува́тися how you feel.
+  - words: [vidpochynok, vidpustka]
+    text: Відпу́стка is leave from work. Відпочи́нок is the rest or holiday itself.
+  - words: [viryty, doviriaty]
+    text: Ві́рити is to believe what someone says, and довіря́ти to trust them.
+  - words: [zavdiaky, cherez]
+    text: Завдяки́ is for a cause that helped, and takes the dative. Че́рез is usually for one that did not, and takes the accusative.
+  - words: [rakhuvaty, vvazhaty]
+    text: Рахува́ти is only for counting. To hold an opinion is вважа́ти.
+  - words: [vypraty, pomyty]
+    text: Ви́прати is for clothes. Other things are washed with поми́ти.
+  - words: [test-father-in-law, svekor]
+    text: Тесть is the wife's father, and све́кор the husband's.
+  - words: [teshcha, svekrukha]
+    text: Те́ща is the wife's mother, and свекру́ха the husband's.
 
 degrees:
   - { plain: dobryi, comparative: krashchyi, superlative: naikrashchyi }
@@ -121,7 +218,8 @@ degrees:
   - { plain: lehkyi, comparative: lehshyi }
   - { plain: teplyi, comparative: teplishyi }
   - { plain: tsikavyi, comparative: tsikavishyi }
-  - { plain: smachnyi, comparative: smachnishyi }
+  - { plain: smachnyi, comparative: smachnishyi, superlative: naismachnishyi }
+  - { plain: zruchnyi, comparative: zruchnishyi }
   - { plain: dobre, comparative: krashche, superlative: naikrashche }
   - { plain: pohano, comparative: hirshe }
   - { plain: bahato, comparative: bilshe, superlative: naibilshe }
@@ -180,13 +278,14 @@ motion:
     one-way: letity
     any-way: litaty
     prefixed: { по-: [poletity], при-: [pryletity], ви-: [vyletity] }
-  - { en: running, one-way: bihty, any-way: bihaty }
+  - { en: running, one-way: bihty, any-way: bihaty, prefixed: { по-: [pobihty] } }
   - { en: swimming or sailing, one-way: plyvty, any-way: plavaty }
   - en: carrying something
     one-way: nesty
     any-way: nosyty
-    prefixed: { при-: [prynesty, prynosyty] }
+    prefixed: { при-: [prynesty, prynosyty], пере-: [perenesty] }
   - en: taking something by vehicle
     one-way: vezty
     any-way: vozyty
     prefixed: { при-: [pryvezty] }
+  - { en: leading someone or driving a car, one-way: vesty, any-way: vodyty }

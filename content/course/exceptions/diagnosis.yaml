@@ -10,8 +10,6 @@
 відбу́демося: The tables disagree. The stress stays on -бу́-, as in бу́ду and забу́ду.
 відбу́детеся: The tables disagree. The stress stays on -бу́-, as in бу́ду and забу́ду.
 відбу́дуться: The tables disagree. The stress stays on -бу́-, as in бу́ду and забу́ду.
-відбу́дьмося: The tables disagree. The stress stays on -бу́-, as in бу́ду and забу́ду.
-відбу́дьтеся: The tables disagree. The stress stays on -бу́-, as in бу́ду and забу́ду.
 за́ймешся: The tables disagree. After the я form the stress moves to the prefix, as in при́ймеш.
 за́йметься: The tables disagree. After the я form the stress moves to the prefix, as in при́ймеш.
 за́ймемося: The tables disagree. After the я form the stress moves to the prefix, as in при́ймеш.

@@ -89,6 +89,7 @@ diakuvaty:
   pos: verb
   aspect: imperfective
   governs: [dat]
+  partner: podiakuvaty
   en: [to thank]
   present: дя́кую, дя́куєш, дя́кує, дя́куємо, дя́куєте, дя́кують
   past: дя́кував, дя́кувала, дя́кувало, дя́кували
@@ -124,6 +125,7 @@ vybachyty:
   pos: verb
   aspect: perfective
   governs: [dat, acc]
+  partner: vybachaty
   en: [to forgive, to excuse]
   future: ви́бачу, ви́бачиш, ви́бачить, ви́бачимо, ви́бачите, ви́бачать
   past: ви́бачив, ви́бачила, ви́бачило, ви́бачили
@@ -246,6 +248,7 @@ povtoryty:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: povtoriuvaty
   en: [to repeat, to say again]
   future: повторю́, повто́риш, повто́рить, повто́римо, повто́рите, повто́рять
   past: повтори́в, повтори́ла, повтори́ло, повтори́ли
@@ -262,6 +265,7 @@ hovoryty:
   pos: verb
   aspect: imperfective
   governs: [acc, dat]
+  partner: pohovoryty
   en: [to speak, to say]
   present: говорю́, гово́риш, гово́рить, гово́римо, гово́рите, гово́рять
   past: говори́в, говори́ла, говори́ло, говори́ли

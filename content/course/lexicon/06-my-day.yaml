@@ -137,6 +137,7 @@ vyvchaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: vyvchyty
   en: [to learn (a subject), to study]
   present: вивча́ю, вивча́єш, вивча́є, вивча́ємо, вивча́єте, вивча́ють
   past: вивча́в, вивча́ла, вивча́ло, вивча́ли
@@ -206,6 +207,7 @@ chuty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: pochuty
   en: [to hear]
   present: чу́ю, чу́єш, чу́є, чу́ємо, чу́єте, чу́ють
   past: чув, чу́ла, чу́ло, чу́ли
@@ -215,6 +217,7 @@ slukhaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: poslukhaty
   en: [to listen to, to listen]
   present: слу́хаю, слу́хаєш, слу́хає, слу́хаємо, слу́хаєте, слу́хають
   past: слу́хав, слу́хала, слу́хало, слу́хали
@@ -276,6 +279,7 @@ vstavaty:
   uk: встава́ти
   pos: verb
   aspect: imperfective
+  partner: vstaty
   en: [to get up, to stand up]
   twins: [устава́ти]
   present: встаю́, встає́ш, встає́, встаємо́, встаєте́, встаю́ть
@@ -287,6 +291,7 @@ prokydatysia:
   uk: прокида́тися
   pos: verb
   aspect: imperfective
+  partner: prokynutysia
   en: [to wake up]
   present: прокида́юся, прокида́єшся, прокида́ється, прокида́ємося, прокида́єтеся, прокида́ються
   past: прокида́вся, прокида́лася, прокида́лося, прокида́лися
@@ -298,6 +303,7 @@ odiahatysia:
   uk: одяга́тися
   pos: verb
   aspect: imperfective
+  partner: odiahnutysia
   en: [to get dressed]
   present: одяга́юся, одяга́єшся, одяга́ється, одяга́ємося, одяга́єтеся, одяга́ються
   past: одяга́вся, одяга́лася, одяга́лося, одяга́лися
@@ -399,6 +405,7 @@ vidpochyvaty:
   uk: відпочива́ти
   pos: verb
   aspect: imperfective
+  partner: vidpochyty
   en: [to rest, to relax, to be on holiday]
   present: відпочива́ю, відпочива́єш, відпочива́є, відпочива́ємо, відпочива́єте, відпочива́ють
   past: відпочива́в, відпочива́ла, відпочива́ло, відпочива́ли
@@ -475,6 +482,7 @@ hotuvaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: pryhotuvaty
   en: [to cook, to prepare]
   present: готу́ю, готу́єш, готу́є, готу́ємо, готу́єте, готу́ють
   past: готува́в, готува́ла, готува́ло, готува́ли
@@ -485,6 +493,7 @@ prybyraty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: prybraty
   en: [to tidy up, to clean]
   present: прибира́ю, прибира́єш, прибира́є, прибира́ємо, прибира́єте, прибира́ють
   past: прибира́в, прибира́ла, прибира́ло, прибира́ли
@@ -496,6 +505,7 @@ vchytysia:
   uk: вчи́тися
   pos: verb
   aspect: imperfective
+  partner: navchytysia
   en: [to study (be a student), to learn]
   twins: [учи́тися]
   present: вчу́ся, вчи́шся, вчи́ться, вчимо́ся, вчите́ся, вча́ться
@@ -759,6 +769,7 @@ vykorystovuvaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: vykorystaty
   en: [to use]
   present: використо́вую, використо́вуєш, використо́вує, використо́вуємо, використо́вуєте, використо́вують
   past: використо́вував, використо́вувала, використо́вувало, використо́вували

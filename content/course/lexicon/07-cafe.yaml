@@ -13,6 +13,7 @@ pyty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: vypyty
   en: [to drink]
   present: п'ю, п'єш, п'є, п'ємо́, п'єте́, п'ють
   past: пив, пила́, пило́, пили́
@@ -91,6 +92,7 @@ chekaty:
   pos: verb
   aspect: imperfective
   governs: [acc, gen]
+  partner: zachekaty
   en: [to wait]
   present: чека́ю, чека́єш, чека́є, чека́ємо, чека́єте, чека́ють
   past: чека́в, чека́ла, чека́ло, чека́ли
@@ -172,6 +174,7 @@ yisty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: zisty
   en: [to eat]
   present: їм, їси́, їсть, їмо́, їсте́, їдя́ть
   past: їв, ї́ла, ї́ло, ї́ли
@@ -394,6 +397,7 @@ platyty:
   pos: verb
   aspect: imperfective
   governs: [acc, ins, dat]
+  partner: zaplatyty
   en: [to pay]
   present: плачу́, пла́тиш, пла́тить, пла́тимо, пла́тите, пла́тять
   past: плати́в, плати́ла, плати́ло, плати́ли
@@ -455,6 +459,7 @@ zaproshuvaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: zaprosyty
   en: [to invite]
   present: запро́шую, запро́шуєш, запро́шує, запро́шуємо, запро́шуєте, запро́шують
   past: запро́шував, запро́шувала, запро́шувало, запро́шували
@@ -481,6 +486,8 @@ zachekaty:
   uk: зачека́ти
   pos: verb
   aspect: perfective
+  governs: [acc, gen]
+  partner: chekaty
   en: [to wait (a while)]
   future: зачека́ю, зачека́єш, зачека́є, зачека́ємо, зачека́єте, зачека́ють
   past: зачека́в, зачека́ла, зачека́ло, зачека́ли
@@ -500,7 +507,8 @@ poradyty:
   uk: пора́дити
   pos: verb
   aspect: perfective
-  governs: [acc]
+  governs: [acc, dat]
+  partner: radyty
   en: [to recommend, to advise]
   future: пора́джу, пора́диш, пора́дить, пора́димо, пора́дите, пора́дять
   past: пора́див, пора́дила, пора́дило, пора́дили

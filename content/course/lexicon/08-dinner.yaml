@@ -71,7 +71,7 @@ kupyty:
   pos: verb
   aspect: perfective
   partner: kupuvaty
-  governs: [acc, gen]
+  governs: [acc, gen, dat]
   en: [to buy (once)]
   future: куплю́, ку́пиш, ку́пить, ку́пимо, ку́пите, ку́плять
   past: купи́в, купи́ла, купи́ло, купи́ли
@@ -221,6 +221,7 @@ poklasty:
   pos: verb
   aspect: perfective
   governs: [acc, gen]
+  partner: klasty
   en: [to put, to lay down]
   future: покладу́, покладе́ш, покладе́, покладемо́, покладете́, покладу́ть
   past: покла́в, покла́ла, покла́ло, покла́ли
@@ -379,6 +380,7 @@ myty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: pomyty
   en: [to wash]
   present: ми́ю, ми́єш, ми́є, ми́ємо, ми́єте, ми́ють
   past: мив, ми́ла, ми́ло, ми́ли

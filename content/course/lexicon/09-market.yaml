@@ -54,7 +54,8 @@ prodavaty:
   uk: продава́ти
   pos: verb
   aspect: imperfective
-  governs: [acc]
+  governs: [acc, dat]
+  partner: prodaty
   en: [to sell]
   present: продаю́, продає́ш, продає́, продаємо́, продаєте́, продаю́ть
   past: продава́в, продава́ла, продава́ло, продава́ли
@@ -66,7 +67,7 @@ kupuvaty:
   pos: verb
   aspect: imperfective
   partner: kupyty
-  governs: [acc]
+  governs: [acc, dat]
   en: [to buy (regularly), to be buying]
   present: купу́ю, купу́єш, купу́є, купу́ємо, купу́єте, купу́ють
   past: купува́в, купува́ла, купува́ло, купува́ли

@@ -49,6 +49,7 @@ pokazaty:
   pos: verb
   aspect: perfective
   governs: [acc, dat]
+  partner: pokazuvaty
   en: [to show]
   future: покажу́, пока́жеш, пока́же, пока́жемо, пока́жете, пока́жуть
   past: показа́в, показа́ла, показа́ло, показа́ли
@@ -306,6 +307,7 @@ odiahaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: odiahnuty
   en: [to put on, to dress someone]
   present: одяга́ю, одяга́єш, одяга́є, одяга́ємо, одяга́єте, одяга́ють
   past: одяга́в, одяга́ла, одяга́ло, одяга́ли

@@ -347,7 +347,8 @@ povernuty:
   uk: поверну́ти
   pos: verb
   aspect: perfective
-  governs: [acc]
+  governs: [acc, dat]
+  partner: povertaty
   en: [to turn, to give back]
   future: поверну́, пове́рнеш, пове́рне, пове́рнемо, пове́рнете, пове́рнуть
   past: поверну́в, поверну́ла, поверну́ло, поверну́ли

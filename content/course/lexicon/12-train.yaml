@@ -311,6 +311,7 @@ prybuvaty:
   uk: прибува́ти
   pos: verb
   aspect: imperfective
+  partner: prybuty
   en: [to arrive (of transport), to get in]
   present: прибува́ю, прибува́єш, прибува́є, прибува́ємо, прибува́єте, прибува́ють
   past: прибува́в, прибува́ла, прибува́ло, прибува́ли
@@ -519,6 +520,7 @@ pochynatysia:
   uk: почина́тися
   pos: verb
   aspect: imperfective
+  partner: pochatysia
   en: [to begin (of an event)]
   present: почина́юся, почина́єшся, почина́ється, почина́ємося, почина́єтеся, почина́ються
   past: почина́вся, почина́лася, почина́лося, почина́лися
@@ -528,6 +530,7 @@ zapizniuvatysia:
   uk: запі́знюватися
   pos: verb
   aspect: imperfective
+  partner: zapiznytysia
   en: [to be late]
   present: запі́знююся, запі́знюєшся, запі́знюється, запі́знюємося, запі́знюєтеся, запі́знюються
   past: запі́знювався, запі́знювалася, запі́знювалося, запі́знювалися

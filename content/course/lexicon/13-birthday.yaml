@@ -3,6 +3,7 @@ podobatysia:
   pos: verb
   aspect: imperfective
   governs: [dat]
+  partner: spodobatysia
   en: [to be liked, to appeal to, to please]
   present: подо́баюся|подо́баюсь, подо́баєшся, подо́бається, подо́баємося|подо́баємось, подо́баєтеся|подо́баєтесь, подо́баються
   past: подо́бався|подо́бавсь, подо́балася|подо́балась, подо́балося|подо́балось, подо́балися|подо́бались
@@ -133,6 +134,7 @@ vidpovidaty:
   pos: verb
   aspect: imperfective
   governs: [dat]
+  partner: vidpovisty
   en: [to answer, to reply]
   present: відповіда́ю, відповіда́єш, відповіда́є, відповіда́ємо, відповіда́єте, відповіда́ють
   past: відповіда́в, відповіда́ла, відповіда́ло, відповіда́ли
@@ -386,6 +388,7 @@ bazhaty:
   pos: verb
   aspect: imperfective
   governs: [gen, dat]
+  partner: pobazhaty
   en: [to wish]
   present: бажа́ю, бажа́єш, бажа́є, бажа́ємо, бажа́єте, бажа́ють
   past: бажа́в, бажа́ла, бажа́ло, бажа́ли

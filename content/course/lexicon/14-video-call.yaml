@@ -114,6 +114,7 @@ zabuty:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: zabuvaty
   en: [to forget, to leave behind]
   future: забу́ду, забу́деш, забу́де, забу́демо, забу́дете, забу́дуть
   past: забу́в, забу́ла, забу́ло, забу́ли
@@ -314,6 +315,7 @@ rozkazuvaty:
   pos: verb
   aspect: imperfective
   governs: [acc, dat]
+  partner: rozkazaty
   en: [to tell (a story), to tell about]
   present: розка́зую, розка́зуєш, розка́зує, розка́зуємо, розка́зуєте, розка́зують
   past: розка́зував, розка́зувала, розка́зувало, розка́зували
@@ -375,6 +377,7 @@ tsiluvaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: potsiluvaty
   en: [to kiss]
   present: цілу́ю, цілу́єш, цілу́є, цілу́ємо, цілу́єте, цілу́ють
   past: цілува́в, цілува́ла, цілува́ло, цілува́ли
@@ -500,6 +503,7 @@ vyrishyty:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: vyrishuvaty
   en: [to decide, to solve]
   future: ви́рішу, ви́рішиш, ви́рішить, ви́рішимо, ви́рішите, ви́рішать
   past: ви́рішив, ви́рішила, ви́рішило, ви́рішили
@@ -509,6 +513,7 @@ staty:
   uk: ста́ти
   pos: verb
   aspect: perfective
+  partner: stavaty
   en: [to become, to get]
   future: ста́ну, ста́неш, ста́не, ста́немо, ста́нете, ста́нуть
   past: став, ста́ла, ста́ло, ста́ли
@@ -554,6 +559,7 @@ uiavliaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: uiavyty
   en: [to imagine]
   present: уявля́ю, уявля́єш, уявля́є, уявля́ємо, уявля́єте, уявля́ють
   past: уявля́в, уявля́ла, уявля́ло, уявля́ли

@@ -492,6 +492,7 @@ buvaty:
   uk: бува́ти
   pos: verb
   aspect: imperfective
+  partner: pobuvaty
   en: [to visit (now and then), to happen]
   present: бува́ю, бува́єш, бува́є, бува́ємо, бува́єте, бува́ють
   past: бува́в, бува́ла, бува́ло, бува́ли

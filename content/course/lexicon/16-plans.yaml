@@ -157,6 +157,7 @@ pereviryty:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: pereviriaty
   en: [to check]
   future: переві́рю, переві́риш, переві́рить, переві́римо, переві́рите, переві́рять
   past: переві́рив, переві́рила, переві́рило, переві́рили
@@ -242,6 +243,7 @@ zustritysia:
   uk: зустрі́тися
   pos: verb
   aspect: perfective
+  partner: zustrichatysia
   en: [to meet up]
   future: зустрі́нуся|зустрі́нусь, зустрі́нешся, зустрі́неться, зустрі́немося|зустрі́немось, зустрі́нетеся|зустрі́нетесь, зустрі́нуться
   past: зустрі́вся, зустрі́лася|зустрі́лась, зустрі́лося|зустрі́лось, зустрі́лися|зустрі́лись
@@ -267,6 +269,7 @@ proponuvaty:
   pos: verb
   aspect: imperfective
   governs: [acc, dat]
+  partner: zaproponuvaty
   en: [to suggest, to offer]
   present: пропону́ю, пропону́єш, пропону́є, пропону́ємо, пропону́єте, пропону́ють
   past: пропонува́в, пропонува́ла, пропонува́ло, пропонува́ли
@@ -304,6 +307,7 @@ zabroniuvaty:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: broniuvaty
   en: [to book, to reserve]
   future: заброню́ю, заброню́єш, заброню́є, заброню́ємо, заброню́єте, заброню́ють
   past: забронюва́в, забронюва́ла, забронюва́ло, забронюва́ли
@@ -389,6 +393,7 @@ zustrity:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: zustrichaty
   en: [to meet (someone), to pick up]
   future: зустрі́ну, зустрі́неш, зустрі́не, зустрі́немо, зустрі́нете, зустрі́нуть
   past: зустрі́в, зустрі́ла, зустрі́ло, зустрі́ли
@@ -424,6 +429,7 @@ pryity:
   uk: прийти́
   pos: verb
   aspect: perfective
+  partner: prykhodyty
   en: [to come (on foot), to arrive]
   future: прийду́, при́йдеш, при́йде, при́йдемо, при́йдете, при́йдуть
   past: прийшо́в, прийшла́, прийшло́, прийшли́
@@ -486,6 +492,7 @@ zbyratysia:
   uk: збира́тися
   pos: verb
   aspect: imperfective
+  partner: zibratysia
   en: [to be going to, to get ready]
   present: збира́юся, збира́єшся, збира́ється, збира́ємося, збира́єтеся, збира́ються
   past: збира́вся, збира́лася, збира́лося, збира́лися

@@ -109,6 +109,7 @@ sidaty:
   uk: сіда́ти
   pos: verb
   aspect: imperfective
+  partner: sisty
   en: [to sit down, to take a seat]
   present: сіда́ю, сіда́єш, сіда́є, сіда́ємо, сіда́єте, сіда́ють
   past: сіда́в, сіда́ла, сіда́ло, сіда́ли
@@ -234,6 +235,7 @@ pryimaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: pryiniaty
   en: [to take (medicine), to accept]
   present: прийма́ю, прийма́єш, прийма́є, прийма́ємо, прийма́єте, прийма́ють
   past: прийма́в, прийма́ла, прийма́ло, прийма́ли
@@ -269,6 +271,7 @@ oduzhuvaty:
   uk: оду́жувати
   pos: verb
   aspect: imperfective
+  partner: oduzhaty
   en: [to get better, to recover]
   present: оду́жую, оду́жуєш, оду́жує, оду́жуємо, оду́жуєте, оду́жують
   past: оду́жував, оду́жувала, оду́жувало, оду́жували
@@ -448,7 +451,7 @@ prynesty:
   uk: принести́
   pos: verb
   aspect: perfective
-  governs: [acc]
+  governs: [acc, dat]
   en: [to bring]
   future: принесу́, принесе́ш, принесе́, принесемо́, принесете́, принесу́ть
   past: прині́с, принесла́, принесло́, принесли́
@@ -479,6 +482,7 @@ podyvytysia:
   uk: подиви́тися
   pos: verb
   aspect: perfective
+  governs: [acc]
   partner: dyvytysia
   en: [to take a look, to watch (once)]
   future: подивлю́ся, поди́вишся, поди́виться, поди́вимося, поди́витеся, поди́вляться
@@ -499,6 +503,7 @@ pohovoryty:
   uk: поговори́ти
   pos: verb
   aspect: perfective
+  partner: hovoryty
   en: [to have a talk]
   future: поговорю́, погово́риш, погово́рить, погово́римо, погово́рите, погово́рять
   past: поговори́в, поговори́ла, поговори́ло, поговори́ли

@@ -295,6 +295,7 @@ odruzhytysia:
   uk: одружи́тися
   pos: verb
   aspect: perfective
+  partner: odruzhuvatysia
   en: [to get married]
   future: одружу́ся|одружу́сь, одру́жишся, одру́житься, одру́жимося|одру́жимось, одру́житеся|одру́житесь, одру́жаться
   past: одружи́вся, одружи́лася|одружи́лась, одружи́лося|одружи́лось, одружи́лися|одружи́лись
@@ -348,6 +349,7 @@ prosyty:
   pos: verb
   aspect: imperfective
   governs: [acc, gen]
+  partner: poprosyty
   en: [to ask for, to request]
   present: прошу́, про́сиш, про́сить, про́симо, про́сите, про́сять
   past: проси́в, проси́ла, проси́ло, проси́ли
@@ -427,6 +429,7 @@ viryty:
   pos: verb
   aspect: imperfective
   governs: [dat]
+  partner: poviryty
   en: [to believe]
   present: ві́рю, ві́риш, ві́рить, ві́римо, ві́рите, ві́рять
   past: ві́рив, ві́рила, ві́рило, ві́рили

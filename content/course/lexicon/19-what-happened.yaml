@@ -51,6 +51,7 @@ vstyhnuty:
   uk: всти́гнути
   pos: verb
   aspect: perfective
+  partner: vstyhaty
   twins: [усти́гнути]
   en: [to be in time, to have time to, to catch (a train)]
   future: всти́гну, всти́гнеш, всти́гне, всти́гнемо, всти́гнете, всти́гнуть
@@ -199,6 +200,7 @@ pomylytysia:
   uk: помили́тися
   pos: verb
   aspect: perfective
+  partner: pomyliatysia
   en: [to make a mistake, to be wrong]
   future: помилю́ся|помилю́сь, поми́лишся, поми́литься, поми́лимося|поми́лимось, поми́литеся|поми́литесь, поми́ляться
   past: помили́вся, помили́лася|помили́лась, помили́лося|помили́лось, помили́лися|помили́лись
@@ -351,6 +353,7 @@ zhartuvaty:
   uk: жартува́ти
   pos: verb
   aspect: imperfective
+  partner: pozhartuvaty
   en: [to joke]
   present: жарту́ю, жарту́єш, жарту́є, жарту́ємо, жарту́єте, жарту́ють
   past: жартува́в, жартува́ла, жартува́ло, жартува́ли

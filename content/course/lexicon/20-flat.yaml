@@ -180,7 +180,7 @@ zaplatyty:
   pos: verb
   aspect: perfective
   partner: platyty
-  governs: [acc, dat]
+  governs: [acc, ins, dat]
   en: [to pay]
   future: заплачу́, запла́тиш, запла́тить, запла́тимо, запла́тите, запла́тять
   past: заплати́в, заплати́ла, заплати́ло, заплати́ли
@@ -231,6 +231,7 @@ pereikhaty:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: pereizhdzhaty
   en: [to move (house)]
   future: переї́ду, переї́деш, переї́де, переї́демо, переї́дете, переї́дуть
   past: переї́хав, переї́хала, переї́хало, переї́хали
@@ -376,6 +377,7 @@ uvimknuty:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: vmykaty
   twins: [ввімкну́ти]
   en: [to turn on, to switch on]
   future: увімкну́, увімкне́ш, увімкне́, увімкнемо́, увімкнете́, увімкну́ть
@@ -387,6 +389,7 @@ vymknuty:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: vymykaty
   en: [to turn off, to switch off]
   future: ви́мкну, ви́мкнеш, ви́мкне, ви́мкнемо, ви́мкнете, ви́мкнуть
   past: ви́мкнув, ви́мкнула, ви́мкнуло, ви́мкнули
@@ -410,6 +413,7 @@ poznaiomytysia:
   uk: познайо́митися
   pos: verb
   aspect: perfective
+  partner: znaiomytysia
   en: [to meet (for the first time), to get to know]
   future: познайо́млюся|познайо́млюсь, познайо́мишся, познайо́миться, познайо́мимося|познайо́мимось, познайо́митеся|познайо́митесь, познайо́мляться
   past: познайо́мився, познайо́милася|познайо́милась, познайо́милося|познайо́милось, познайо́милися|познайо́мились
@@ -447,7 +451,7 @@ poprosyty:
   pos: verb
   aspect: perfective
   partner: prosyty
-  governs: [acc]
+  governs: [acc, gen]
   en: [to ask (someone to do something), to ask for]
   future: попрошу́, попро́сиш, попро́сить, попро́симо, попро́сите, попро́сять
   past: попроси́в, попроси́ла, попроси́ло, попроси́ли

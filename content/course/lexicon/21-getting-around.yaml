@@ -322,6 +322,7 @@ pidiity:
   uk: підійти́
   pos: verb
   aspect: perfective
+  governs: [dat]
   en: [to come up (to), to approach]
   future: підійду́, піді́йдеш, піді́йде, піді́йдемо, піді́йдете, піді́йдуть
   past: підійшо́в, підійшла́, підійшло́, підійшли́
@@ -351,6 +352,7 @@ vstyhaty:
   uk: встига́ти
   pos: verb
   aspect: imperfective
+  partner: vstyhnuty
   twins: [устига́ти]
   en: [to be in time, to manage in time]
   present: встига́ю, встига́єш, встига́є, встига́ємо, встига́єте, встига́ють

@@ -84,6 +84,7 @@ vchyty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: vyvchyty
   twins: [учи́ти]
   en: [to learn, to teach]
   present: вчу, вчиш, вчить, вчимо́, вчите́, вчать
@@ -121,6 +122,7 @@ korystuvatysia:
   pos: verb
   aspect: imperfective
   governs: [ins]
+  partner: skorystatysia
   en: [to use]
   present: користу́юся, користу́єшся, користу́ється, користу́ємося, користу́єтеся, користу́ються
   past: користува́вся, користува́лася, користува́лося, користува́лися
@@ -160,6 +162,7 @@ nadislaty:
   pos: verb
   aspect: perfective
   governs: [acc, dat]
+  partner: nadsylaty
   en: [to send]
   future: надішлю́, надішле́ш, надішле́, надішлемо́, надішлете́, надішлю́ть
   past: надісла́в, надісла́ла, надісла́ло, надісла́ли
@@ -204,6 +207,7 @@ zarobliaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: zarobyty
   en: [to earn]
   present: заробля́ю, заробля́єш, заробля́є, заробля́ємо, заробля́єте, заробля́ють
   past: заробля́в, заробля́ла, заробля́ло, заробля́ли
@@ -229,6 +233,7 @@ pohodytysia:
   uk: пого́дитися
   pos: verb
   aspect: perfective
+  partner: pohodzhuvatysia
   en: [to agree]
   future: пого́джуся, пого́дишся, пого́диться, пого́димося, пого́дитеся, пого́дяться
   past: пого́дився, пого́дилася, пого́дилося, пого́дилися
@@ -322,6 +327,7 @@ poiasnyty:
   pos: verb
   aspect: perfective
   governs: [acc, dat]
+  partner: poiasniuvaty
   en: [to explain]
   future: поясню́, поя́сниш, поя́снить, поя́снимо, поя́сните, поя́снять
   past: поясни́в, поясни́ла, поясни́ло, поясни́ли
@@ -331,6 +337,7 @@ zvertatysia:
   uk: зверта́тися
   pos: verb
   aspect: imperfective
+  partner: zvernutysia
   en: [to turn to (for help), to address]
   present: зверта́юся, зверта́єшся, зверта́ється, зверта́ємося, зверта́єтеся, зверта́ються
   past: зверта́вся, зверта́лася, зверта́лося, зверта́лися
@@ -386,6 +393,7 @@ vidbutysia:
   uk: відбу́тися
   pos: verb
   aspect: perfective
+  partner: vidbuvatysia
   en: [to take place]
   future: відбу́дуся, відбу́дешся, відбу́деться, відбу́демося, відбу́детеся, відбу́дуться
   past: відбу́вся, відбула́ся, відбуло́ся, відбули́ся

@@ -203,6 +203,7 @@ rekomenduvaty:
   pos: verb
   aspect: imperfective
   governs: [acc, dat]
+  partner: porekomenduvaty
   en: [to recommend]
   present: рекоменду́ю, рекоменду́єш, рекоменду́є, рекоменду́ємо, рекоменду́єте, рекоменду́ють
   past: рекомендува́в, рекомендува́ла, рекомендува́ло, рекомендува́ли
@@ -287,6 +288,7 @@ vidmovytysia:
   uk: відмо́витися
   pos: verb
   aspect: perfective
+  partner: vidmovliatysia
   en: [to refuse (once), to turn down]
   future: відмо́влюся, відмо́вишся, відмо́виться, відмо́вимося, відмо́витеся, відмо́вляться
   past: відмо́вився, відмо́вилася, відмо́вилося, відмо́вилися

@@ -139,6 +139,7 @@ pochystyty:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: chystyty
   en: [to peel, to clean]
   future: почи́щу, почи́стиш, почи́стить, почи́стимо, почи́стите, почи́стять
   past: почи́стив, почи́стила, почи́стило, почи́стили

@@ -289,6 +289,7 @@ porakhuvaty:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: rakhuvaty
   en: [to count, to work out]
   future: пораху́ю, пораху́єш, пораху́є, пораху́ємо, пораху́єте, пораху́ють
   past: порахува́в, порахува́ла, порахува́ло, порахува́ли

@@ -37,6 +37,7 @@ zapytaty:
   pos: verb
   aspect: perfective
   governs: [acc, gen]
+  partner: pytaty
   en: [to ask (a question)]
   future: запита́ю, запита́єш, запита́є, запита́ємо, запита́єте, запита́ють
   past: запита́в, запита́ла, запита́ло, запита́ли
@@ -108,6 +109,7 @@ zminyty:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: zminiuvaty
   en: [to change (something)]
   future: зміню́, змі́ниш, змі́нить, змі́нимо, змі́ните, змі́нять
   past: зміни́в, зміни́ла, зміни́ло, зміни́ли
@@ -139,6 +141,7 @@ planuvaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: zaplanuvaty
   en: [to plan]
   present: плану́ю, плану́єш, плану́є, плану́ємо, плану́єте, плану́ють
   past: планува́в, планува́ла, планува́ло, планува́ли
@@ -182,6 +185,7 @@ zariadyty:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: zariadzhaty
   en: [to charge (a battery)]
   future: заряджу́, заря́диш, заря́дить, заря́димо, заря́дите, заря́дять
   past: заряди́в, заряди́ла, заряди́ло, заряди́ли
@@ -382,6 +386,7 @@ vmykaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: uvimknuty
   twins: [умика́ти]
   en: [to switch on (regularly), to be turning on]
   present: вмика́ю, вмика́єш, вмика́є, вмика́ємо, вмика́єте, вмика́ють
@@ -393,6 +398,7 @@ vymykaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: vymknuty
   en: [to switch off (regularly), to be turning off]
   present: вимика́ю, вимика́єш, вимика́є, вимика́ємо, вимика́єте, вимика́ють
   past: вимика́в, вимика́ла, вимика́ло, вимика́ли

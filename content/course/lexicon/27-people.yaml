@@ -147,6 +147,7 @@ nazvaty:
   pos: verb
   aspect: perfective
   governs: [acc, ins]
+  partner: nazyvaty
   en: [to name, to call]
   future: назву́, назве́ш, назве́, назвемо́, назвете́, назву́ть
   past: назва́в, назва́ла, назва́ло, назва́ли
@@ -199,6 +200,7 @@ usmikhatysia:
   pos: verb
   aspect: imperfective
   governs: [dat]
+  partner: usmikhnutysia
   en: [to smile]
   present: усміха́юся, усміха́єшся, усміха́ється, усміха́ємося, усміха́єтеся, усміха́ються
   past: усміха́вся, усміха́лася, усміха́лося, усміха́лися

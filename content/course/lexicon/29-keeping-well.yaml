@@ -94,6 +94,7 @@ vidchuvaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: vidchuty
   en: [to feel (something), to sense]
   present: відчува́ю, відчува́єш, відчува́є, відчува́ємо, відчува́єте, відчува́ють
   past: відчува́в, відчува́ла, відчува́ло, відчува́ли
@@ -187,6 +188,7 @@ likuvaty:
   pos: verb
   aspect: imperfective
   governs: [acc]
+  partner: vylikuvaty
   en: [to treat (an illness or a patient)]
   present: ліку́ю, ліку́єш, ліку́є, ліку́ємо, ліку́єте, ліку́ють
   past: лікува́в, лікува́ла, лікува́ло, лікува́ли
@@ -300,6 +302,7 @@ vidvidaty:
   pos: verb
   aspect: perfective
   governs: [acc]
+  partner: vidviduvaty
   en: [to visit]
   future: відві́даю, відві́даєш, відві́дає, відві́даємо, відві́даєте, відві́дають
   past: відві́дав, відві́дала, відві́дало, відві́дали

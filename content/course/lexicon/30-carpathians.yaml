@@ -10,6 +10,7 @@ pobuvaty:
   uk: побува́ти
   pos: verb
   aspect: perfective
+  partner: buvaty
   en: [to visit (a place), to have been to]
   future: побува́ю, побува́єш, побува́є, побува́ємо, побува́єте, побува́ють
   past: побува́в, побува́ла, побува́ло, побува́ли

@@ -109,7 +109,7 @@ prodaty:
   pos: verb
   aspect: perfective
   partner: prodavaty
-  governs: [acc]
+  governs: [acc, dat]
   en: [to sell]
   future: прода́м, продаси́, прода́сть, продамо́, продасте́, продаду́ть
   past: прода́в, продала́, продало́, продали́

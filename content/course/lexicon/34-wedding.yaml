@@ -202,6 +202,7 @@ navchytysia:
   uk: навчи́тися
   pos: verb
   aspect: perfective
+  partner: vchytysia
   en: [to learn (how to)]
   future: навчу́ся, навчи́шся, навчи́ться, навчимо́ся, навчите́ся, навча́ться
   past: навчи́вся, навчи́лася, навчи́лося, навчи́лися
