@@ -9,7 +9,7 @@ blocks:
   - text: |
       **Свій** means "belonging to the one who acts". It stands for my, your, his, her, our or their, and changes as мій does: свій, своя́, своє́, свої́.
 
-      With я, ти, ми and ви it is the usual choice, though мій or ваш is understood. With він, вона́ and вони́ it changes the meaning.
+      With я, ти, ми and ви it is the usual choice, though you will also hear мій or ваш. With він, вона́ and вони́ it changes the meaning.
   - examples:
       - Він коха́є свою́ дружи́ну. = He loves his (own) wife.
       - Він коха́є його́ дружи́ну. = He loves his (another man's) wife.

@@ -28,7 +28,7 @@ exercises:
       футбо́лу: Футбо́лу is the genitive or dative.
     why: Ціка́витися takes the instrumental.
   - id: 2
-    fill: Мо́жна користува́тися _ку́хнею_?
+    fill: ^Мо́жна користува́тися _ку́хнею_?
     en: May I use the kitchen?
     wrong:
       ку́хню: Користува́тися does not take the accusative.

@@ -31,10 +31,10 @@ episodes:
       - Окса́на> Ні! Ти стої́ш, як па́м'ятник. А Том ро́бить переса́дку. = No! You stand there like a monument. And Tom makes the change.
       - Том> Зрозумі́в. Ви́йти, перейти́ платфо́рму, сі́сти зно́ву. = Got it. Get off, cross the platform, get on again.
       - Окса́на> Молоде́ць. Ті́льки не засни́ й не прої́дь ста́нцію. = Well done. Just don't fall asleep and go past the station.
-      - Том> Окса́но, я ви́йшов. Але́ Тара́са на перо́ні нема́є. = Oksana, I've got off. But Taras isn't on the platform.
+      - Том> Окса́но, я ви́йшов. Але́ Тара́са на платфо́рмі нема́є. = Oksana, I've got off. But Taras isn't on the platform.
       - Тара́с> Я ті́льки зайшо́в у підзе́мний перехі́д. Тут продаю́ть пиріжки́, а я ж не обі́дав. = I've only popped into the underpass. They sell pies here, and I haven't had lunch.
       - Окса́на> Я ж попроси́ла тебе́ стоя́ти! Па́м'ятники не хо́дять по пиріжки́! = But I asked you to stand still! Monuments don't go off for pies!
-      - Тара́с> Тепе́р я стою́. У че́рзі. Тут ті́льки де́кілька пасажи́рів. = I'm standing now. In the queue. There are only a few passengers here.
+      - Тара́с> Тепе́р я стою́. У че́рзі. Тут ті́льки де́кілька люде́й. = I'm standing now. In the queue. There are only a few people here.
       - Окса́на> То́ме, пройди́ пря́мо, по́тім уго́ру по схо́дах. Що ти ба́чиш? = Tom, walk straight on, then up the stairs. What can you see?
       - Том> Кіо́ск, кві́ти, поліце́йського. Він на ме́не ди́виться, бо я тут ходжу́ вже тре́тій раз. = A kiosk, flowers, a policeman. He's looking at me, because this is the third time I've been round.
       - Окса́на> Підійди́ до ньо́го й спита́й, як дійти́ до пиріжкі́в. = Go up to him and ask how to get to the pies.
@@ -47,7 +47,7 @@ episodes:
       - Том> Тоді́ я зна́ю, що роби́ти. Яка́ маршру́тка туди́ хо́дить? = Then I know what to do. Which minibus goes there?
       - Тара́с> Прямо́ї нема́є. Тре́ба дої́хати до ри́нку, пересі́сти на трамва́й, а по́тім пройти́ два кварта́ли. = There isn't a direct one. You have to get to the market, change to a tram, and then walk two blocks.
       - Том> Чудо́во, це зру́чно. Дзвони́ та́тові й кажи́, що ми виїжджа́ємо. = Great, that's convenient. Ring your dad and say we're setting off.
-      - Окса́на> Стоп! Та́то, мабу́ть, уже́ ви́їхав до вас. Ніхто́ бі́льше не ї́здить! = Stop! Dad has probably set off to find you. Nobody is to travel any more!
+      - Окса́на> Стоп! Та́то, мабу́ть, уже́ ви́їхав до вас. Ніхто́ бі́льше ніку́ди не ї́де! = Stop! Dad has probably set off to find you. Nobody is going anywhere else!
       - Том> А як же кварти́ра? Де ми бу́демо спа́ти? = But what about the flat? Where shall we sleep?
       - Окса́на> Я вже годи́ну вдо́ма, у віта́льні. Две́рі ти не зачини́в. = I've been at home for an hour, in the living room. You didn't shut the door.
       - Том> А чому́ ти не сказа́ла одра́зу? = Why didn't you say so straight away?

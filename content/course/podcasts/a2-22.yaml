@@ -16,7 +16,7 @@ episodes:
       - О́ля> Пе́рше пита́ння. Ким ви працю́єте? = First question. What do you work as?
       - Том> Я працю́ю програмі́стом. Керу́ю мале́ньким, але́ складни́м проє́ктом. = I work as a programmer. I manage a small but complicated project.
       - О́ля> А чим ви займа́єтеся ці́лий день? Поясні́ть одни́м ре́ченням. = And what do you do all day? Explain in one sentence.
-      - Том> Ура́нці я роблю́ поми́лки, а пі́сля обі́ду їх шука́ю. = In the morning I make mistakes, and after lunch I look for them.
+      - Том> Ура́нці я роблю́ помилки́, а пі́сля обі́ду їх шука́ю. = In the morning I make mistakes, and after lunch I look for them.
       - О́ля> Я теж так роблю́. Але́ мені́ за це ста́влять пога́ну оці́нку. = I do that too. But I get a bad mark for it.
       - Том> Це тому́, що в те́бе ще нема́є дипло́ма. = That's because you haven't got a degree yet.
       - О́ля> Дру́ге пита́ння. Ким ви хоті́ли ста́ти, коли́ ходи́ли до шко́ли? = Second question. What did you want to become when you were at school?
@@ -27,7 +27,7 @@ episodes:
       - Том> Зазвича́й умі́ю. О́лю, а ці пита́ння ^є в підру́чнику? = Usually I can. Olia, are these questions in the textbook?
       - О́ля> Тут пита́ю я. Ви вважа́єте себе́ ^працьови́тим? = I ask the questions here. Do you consider yourself hard-working?
       - Том> Так. Мій нача́льник, здає́ться, теж так вважа́є. = Yes. My boss seems to think so too.
-      - О́ля> Я йому́ подзвоню́ й переві́рю. А як ви прихо́дите на робо́ту, вча́сно чи як наш Макси́м? = I'll ring him and check. And how do you get to work, on time or like our Maksym?
+      - О́ля> Я йому́ подзвоню́ й переві́рю. А як ви прихо́дите на робо́ту, вча́сно чи як наш Макси́м? = I'll ring him and check. And do you come to work on time, or like our Maksym?
       - Том> Ма́йже за́вжди вча́сно. Оди́н раз я запізни́вся, бо маршру́тка пої́хала в і́ншому на́прямку. = Almost always on time. I was late once, because the minibus went in the other direction.
       - "О́ля> Так і напишу́: лю́бить подорожува́ти. Ви ^берете́ у́часть у конфере́нціях? = I'll put that he likes to travel. Do you take part in conferences?"
       - Том> Брав оди́н раз. Моя́ презента́ція трива́ла годи́ну, і засну́ли ті́льки два уча́сники. = I did once. My presentation lasted an hour, and only two participants fell asleep.

@@ -1,6 +1,6 @@
 unit: job
 title: A CV of one sentence
-summary: The firm needs a specialist, and the only one without a laptop is seventy years old.
+summary: The firm needs a specialist, and one of the applicants gets bored in the corridor.
 paragraphs:
   - "Фі́рма Богда́на шука́ла фахівця́ для о́фісу. Ната́ля написа́ла оголо́шення, і два́дцять люде́й надісла́ли свої́ резюме́. Усі́ ма́ли дипло́ми, усі́ вважа́ли себе́ працьови́тими. А одне́ резюме́ приві́з Том, і там було́ ті́льки одне́ ре́чення: «Умі́ю все, крім англі́йської». = Bohdan's firm was looking for a specialist for the office. Natalia wrote an advert, and twenty people sent in their CVs. They all had degrees, and they all considered themselves hard-working. But one CV was brought in by Tom, and it had only one sentence: “I can do everything except English.”"
   - "Співбе́сіда відбула́ся в се́реду. Пе́рший хло́пець, економі́ст за фа́хом, пока́зував презента́цію, і вона́ трива́ла годи́ну. Дру́гий до́вго розповіда́в, як ста́не успі́шним керівнико́м. Тре́тій ціка́вився ті́льки зарпла́тою. Сусі́д То́ма, Мико́ла, був оста́ннім. Він сиді́в у коридо́рі, і йому́ було́ ну́дно. = The interview took place on Wednesday. The first young man, an economist by training, showed a presentation, and it lasted an hour. The second talked at length about how he would become a successful manager. The third was interested only in the pay. Tom's neighbour, Mykola, was last. He sat in the corridor, and he was bored."

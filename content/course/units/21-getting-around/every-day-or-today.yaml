@@ -59,7 +59,7 @@ steps:
       - Мико́ла> Тоді́ парк зачека́є. Сіда́йте! = Then the park can wait. Get in!
   - id: 5
     fill: Не мо́жу говори́ти, я _везу́_ ту́мбочку в таксі́.
-    en: I can't talk, I'm taking a bedside table somewhere in a taxi.
+    en: I can't talk, I'm moving a bedside table by taxi.
     wrong:
       вожу́: Вожу́ is a habit, but this is one trip, now.
       веду́: Веду́ is for someone who walks beside you.
@@ -119,6 +119,9 @@ steps:
     also:
       - (Ми) переї́хали, і <(тепе́р|за́раз) ~ нам> зру́чно <(ї́здити|добира́тися|дістава́тися|доїжджа́ти) ~ (на робо́ту|до робо́ти)>.
       - (Ми) переї́хали, і (тепе́р|за́раз) зру́чно (ї́здити|добира́тися) на робо́ту.
+      - (Ми) переї́хали, і <(тепе́р|за́раз) ~ нам> зру́чно ї́хати (на робо́ту|до робо́ти).
+      - (Ми) переї́хали, і (тепе́р|за́раз) ї́здити (на робо́ту|до робо́ти) (нам) зру́чно.
+      - (Ми) переї́хали, (тому́|тож|) тепе́р нам зру́чно ї́здити (на робо́ту|до робо́ти).
     en: We have moved, and now it is convenient for us to travel to work.
     why: Зру́чно takes the dative нам, and the daily journey is ї́здити.
   - id: 13

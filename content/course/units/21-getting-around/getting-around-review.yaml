@@ -7,10 +7,10 @@ steps:
     lines:
       - Марі́я> Ми ^встига́ємо? По́тяг прихо́дить о тре́тій і стої́ть п'ять хвили́н. = Are we in time? The train comes in at three and stops for five minutes.
       - Том> Так, уже́ виїжджа́ємо. Ті́льки заї́демо на запра́вку по бензи́н. = Yes, we're leaving now. We'll just call in at the petrol station for petrol.
-      - Марі́я> Цей собо́р ми вже прої́хали. І цей фонта́н теж. = We've already driven past this cathedral. And this fountain too.
+      - Марі́я> Ми зно́ву прої́хали цей собо́р. І цей фонта́н теж. = We've driven past this cathedral again. And this fountain too.
       - Том> Ма́па пока́зує, що це прями́й маршру́т. = The map shows that this is the direct route.
       - Марі́я> То́ме, припарку́й маши́ну. Я переся́ду на метро́. = Tom, park the car. I'll change to the metro.
-      - Том> А валі́за? Я ж везу́ твою́ валі́зу! = What about the suitcase? I'm driving your suitcase!
+      - Том> А валі́за? Я ж везу́ твою́ валі́зу! = What about the suitcase? I've got your suitcase in the car!
   - id: 1
     say: "f> Центра́льна ву́лиця небезпе́чна: там ремонту́ють доро́гу."
     en: "The main street is dangerous: they are repairing the road there."
@@ -60,6 +60,8 @@ steps:
     type: Якщо́ (ми) ви́їдемо за́раз, (|то) (|ми) всти́гнемо заї́хати на запра́вку.
     also:
       - Якщо́ (ми) <(ви́їдемо|пої́демо|ви́рушимо) ~ за́раз>, (то) ((ми) (всти́гнемо|ма́тимемо час)|в нас бу́де час) заї́хати на (запра́вку|автозапра́вку).
+      - Якщо́ (ми) <ви́йдемо ~ за́раз>, (то) ((ми) (всти́гнемо|ма́тимемо час)|в нас бу́де час) заї́хати на запра́вку.
+      - Ми всти́гнемо заї́хати на запра́вку, якщо́ <(ви́їдемо|пої́демо) ~ за́раз>.
     en: If we leave now, we will have time to call in at the petrol station.
     why: Ви- is leaving, and за- is calling in.
   - id: 7
@@ -110,7 +112,7 @@ steps:
   - id: 11
     type: (Ми) пройшли́ два кварта́ли й дійшли́ до перехре́стя.
     also:
-      - (Ми) пройшли́ (пі́шки) два кварта́ли й (діста́лися (до)|ви́йшли на|підійшли́ до) перехре́стя.
+      - (Ми) пройшли́ ((пі́шки) два кварта́ли|два кварта́ли пі́шки) й (дійшли́ до|діста́лися (до)|ви́йшли на|підійшли́ до) перехре́стя.
     en: We walked two blocks and reached the crossroads.
     why: Про- covers the distance, and ді- brings you to the goal.
   - id: 12

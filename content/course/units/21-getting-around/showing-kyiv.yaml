@@ -37,7 +37,7 @@ steps:
       - Марі́я> А де фонта́ни? Ти ж пока́зував мені́ фо́то. = And where are the fountains? You showed me a photo, after all.
       - Том> Узи́мку вони́ не працю́ють. Тепе́р ідемо́ вго́ру, до собо́ру. = They don't work in winter. Now we go uphill, to the cathedral.
       - Марі́я> Уже́ ба́чу, він бі́лий і золоти́й! А кому́ цей па́м'ятник? = I can see it already, it's white and gold! And who is this monument to?
-      - Том> Це відо́ма істори́чна люди́на. Я вчо́ра ви́вчив ім'я́, але́ забу́в. = A famous historical figure. I learned the name yesterday, but I've forgotten it.
+      - Том> Це істори́чний па́м'ятник. Я вчо́ра ви́вчив ім'я́, але́ забу́в. = It's a historic monument. I learned the name yesterday, but I've forgotten it.
       - Марі́я> Богда́нові. Я п'ять ро́ків ходи́ла ціє́ю ву́лицею в університе́т. = To Bohdan (Khmelnytsky). I walked this way to university for five years.
       - Том> Тоді́ веди́ ти. Де тут за́тишне кафе́? = Then you lead. Where is there a cosy café round here?
   - id: 4
@@ -60,7 +60,7 @@ steps:
     why: Бі́ля takes the genitive, in the adjective too.
     grammar: genitive
   - id: 6
-    fill: Ми пройшли́ вго́ру й дійшли́ до _па́м'ятника_.
+    fill: Ми пішли́ вго́ру й дійшли́ до _па́м'ятника_.
     en: We walked uphill and reached the monument.
     wrong:
       па́м'ятникові: Па́м'ятникові is the dative.
@@ -79,7 +79,7 @@ steps:
   - id: 8
     type: (Ми) запроси́ли сусі́дів на прогу́лянку, (але́|проте́) <(поча́вся|пішо́в) ~ дощ>.
     also:
-      - (Ми) (запроси́ли|покли́кали) сусі́дів (на прогу́лянку|погуля́ти|прогуля́тися), (але́|проте́) (<(поча́вся|пішо́в) ~ дощ>|поча́в (іти́|па́дати) дощ|почало́ дощи́ти).
+      - (Ми) (запроси́ли|покли́кали) сусі́дів (на прогу́лянку|погуля́ти|прогуля́тися), (але́|проте́|та) (<(поча́вся|пішо́в) ~ дощ>|поча́в (іти́|па́дати) дощ|почало́ дощи́ти).
     en: We invited the neighbours for a walk, but it started to rain.
     why: You invite someone на an event, in the accusative.
     grammar: past-aspect
@@ -96,8 +96,8 @@ steps:
   - id: 10
     type: <Підійді́ть ~ до (фонта́на|фонта́ну)>, і (ви) поба́чите золоти́й годи́нник.
     also:
-      - (Підійді́ть|Іді́ть|Дійді́ть) до (фонта́на|фонта́ну), і (ви) (там) поба́чите золоти́й годи́нник.
-    en: Go up to the fountain, and you will see a golden clock. (polite)
+      - (Підійді́ть (|бли́жче|бли́зько)|Іді́ть|Дійді́ть) до (фонта́на|фонта́ну), і (ви) (там) поба́чите золоти́й годи́нник.
+    en: Go up close to the fountain, and you will see a golden clock. (polite)
     why: "\"Go up to\" is підійти́ до, with nothing about height."
   - id: 11
     dictation: Нам ду́же сподо́балася прогу́лянка.
@@ -108,6 +108,8 @@ steps:
     type: Післяза́втра (ми) (пі́демо|йдемо́) на прогу́лянку в істори́чний центр.
     also:
       - (Післяза́втра (ми) (пі́демо|йдемо́)|Ми <післяза́втра ~ (пі́демо|йдемо́)>) (на прогу́лянку|гуля́ти|погуля́ти|прогуля́тися) (в істори́чний центр|до істори́чного це́нтру) (мі́ста).
+      - (Ми) (пі́демо|йдемо́) <(на прогу́лянку|гуля́ти|погуля́ти) ~ (в істори́чний центр|до істори́чного це́нтру)> післяза́втра.
+      - Післяза́втра (ми) (пі́демо|йдемо́|пої́демо) (в істори́чний центр|до істори́чного це́нтру) (на прогу́лянку|гуля́ти|погуля́ти).
     en: The day after tomorrow we will go for a walk to the historic centre.
     why: Both на and в take the accusative here, because they say where to.
     grammar: motion

@@ -37,12 +37,12 @@ steps:
   - dialogue: The most important colleague
     lines:
       - Богда́н> Я ваш нача́льник, але́ зверта́йтеся до ме́не про́сто «Богда́не». = I'm your boss, but just call me Bohdan.
-      - Том> Приє́мно познайо́митися. Я виїжджа́ю о во́сьмій. Коли́ я пови́нен прихо́дити? = Pleased to meet you. I leave home at eight. When am I supposed to come in?
+      - Том> Приє́мно познайо́митися. Коли́ я пови́нен прихо́дити? Я виїжджа́ю о во́сьмій. = Pleased to meet you. When am I supposed to come in? I leave home at eight.
       - Богда́н> Щора́нку о дев'я́тій. Ось ваш ноутбу́к, розе́тка в кутку́, на підло́зі. = Every morning at nine. Here's your laptop, and the socket is in the corner, on the floor.
       - Том> А де їда́льня? І де укриття́, якщо́ бу́де триво́га? = And where's the canteen? And the shelter, if there's an alert?
       - Богда́н> Їда́льня — по схо́дах уго́ру, укриття́ — вниз. Тепе́р надруку́йте свій до́говір. = The canteen is up the stairs, the shelter is down. Now print your contract.
       - Том> При́нтер не працю́є. Поясні́ть, як ним користува́тися. = The printer isn't working. Explain how to use it.
-      - Богда́н> Ви́мкніть, увімкні́ть і щи́ро попросі́ть. На́шим ві́дділом керу́є він. = Turn it off, turn it on and ask it nicely. It's the one who runs our department.
+      - Богда́н> Ви́мкніть, увімкні́ть і щи́ро попросі́ть. На́шим ві́дділом керу́є він. = Turn it off, turn it on and ask it from the heart. It's the one who runs our department.
   - id: 4
     say: Припарку́йте маши́ну за запра́вкою й підійді́ть до секретаря́.
     en: Park the car behind the petrol station and go up to the secretary.
@@ -74,8 +74,9 @@ steps:
   - id: 7
     type: Якщо́ при́нтер не працю́є, (зверта́йтеся|зверні́ться) до секретаря́.
     also:
-      - Якщо́ <при́нтер ~ не (працю́є|працюва́тиме)>, (то) (зверта́йтеся|зверні́ться) до (секретаря́|секрета́рки).
-    en: If the printer isn't working, turn to the secretary. (polite)
+      - Якщо́ <при́нтер ~ не (працю́є|працюва́тиме)>, (то) (зверта́йтеся|зверні́ться) <до (секретаря́|секрета́рки) ~ (|по допомо́гу|за допомо́гою)>.
+      - (Зверта́йтеся|Зверні́ться) <до (секретаря́|секрета́рки) ~ (|по допомо́гу|за допомо́гою)>, якщо́ <при́нтер ~ не працю́є>.
+    en: If the printer isn't working, turn to the secretary for help. (polite)
     why: Зверта́тися takes до and the genitive.
     mistakes:
       Якщо́ при́нтер не працю́є, зверта́йтеся секретарю́: Зверта́тися needs до, as in до секретаря́.
@@ -114,7 +115,7 @@ steps:
   - id: 12
     type: (Мій) (нача́льник|керівни́к|шеф|бос) приві́з ноутбу́к і поясни́в (мені́) пра́вила.
     also:
-      - (Мій) (нача́льник|керівни́к|шеф|бос) приві́з ноутбу́к (|маши́ною|на маши́ні|автомобі́лем|на автомобі́лі|на авто́) і <поясни́в ~ мені́> пра́вила.
+      - (Мій) (нача́льник|керівни́к|шеф|бос) приві́з ноутбу́к (|маши́ною|на маши́ні|автомобі́лем|на автомобі́лі|на авто́) і (<поясни́в ~ мені́> пра́вила|поясни́в пра́вила (мені́)).
       - (Моя́) (нача́льниця|керівни́ця) привезла́ ноутбу́к (|маши́ною|на маши́ні) і поясни́ла мені́ пра́вила.
     en: My boss brought a laptop by car and explained the rules to me.
     why: The rules are the object, and you are in the dative.

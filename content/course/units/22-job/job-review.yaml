@@ -7,7 +7,7 @@ steps:
     lines:
       - Васи́ль> Ну, чим ти займа́єшся у свої́й фі́рмі? Працю́єш за фа́хом? = Well, what do you do at that firm of yours? Is it what you trained for?
       - "Том> Керу́ю проє́ктом. І при́нтером: усі́ зверта́ються до ме́не. = I manage a project. And the printer: everyone comes to me."
-      - Васи́ль> А як ї́здиш? Мо́же, ві́зьмеш автомобі́ль із гаража́? = And how do you travel? Maybe you'd take the car from the garage?
+      - Васи́ль> А як ї́здиш? Мо́же, ві́зьмеш автомобі́ль із гаража́? = And how do you travel? Why not take the car from the garage?
       - Том> Мої́ воді́йські права́ відпочива́ють. Є прями́й авто́бус, він зупиня́ється бі́ля па́м'ятника. = My driving licence is having a rest. There's a direct bus, it stops by the monument.
       - Васи́ль> Пра́вильно. Ти стає́ш серйо́зною люди́ною. = Quite right. You are becoming a serious person.
       - Том> Так. Учо́ра я чита́в підру́чник, сів не на той авто́бус і прої́хав пів мі́ста в і́ншому на́прямку. = Yes. Yesterday I was reading my textbook, got on the wrong bus and crossed half the city in the other direction.
@@ -47,7 +47,7 @@ steps:
       - The presentation was successful, I have signed the contract.
       - The interview was successful, I have printed the contract.
       - The presentation was successful, I have printed the contract.
-    why: Співбе́сіда is a job interview, and підписа́ла comes from пі́дпис.
+    why: Співбе́сіда is a job interview, and підписа́ла is related to пі́дпис.
     grammar: roles
   - id: 5
     type: (Я) (пови́нен/пови́нна) (зда́ти|поверну́ти) підру́чник пі́сля заня́ття.
@@ -94,6 +94,7 @@ steps:
     type: Якщо́ (я) (складу́|здам) (і́спит|екза́мен), (|то) (|я) отри́маю дипло́м.
     also:
       - Якщо́ (я) (складу́|здам) (і́спит|екза́мен), (то) (я) (отри́маю|оде́ржу|здобу́ду) (свій) дипло́м.
+      - (Я) (отри́маю|оде́ржу) (свій) дипло́м, якщо́ (я) (складу́|здам) (і́спит|екза́мен).
     en: If I pass the exam, I will get my degree certificate.
     why: Both verbs are perfective, so both are future.
     grammar: future
@@ -135,7 +136,8 @@ steps:
   - id: 14
     type: Вона́ керу́є (своє́ю|вла́сною|своє́ю вла́сною) (фі́рмою|компа́нією) й вважа́є себе́ успі́шною.
     also:
-      - Вона́ (керу́є|управля́є) (своє́ю|вла́сною|своє́ю вла́сною) (фі́рмою|компа́нією) й (вона́) <вважа́є ~ себе́> успі́шною.
+      - Вона́ (керу́є|управля́є) (своє́ю|вла́сною|своє́ю вла́сною) (фі́рмою|компа́нією) й (<вважа́є ~ себе́> успі́шною|вважа́є, що вона́ успі́шна).
+      - Вона́ ма́є (свою́|вла́сну) (фі́рму|компа́нію) й вважа́є себе́ успі́шною.
     en: She runs her own firm and considers herself successful.
     why: Своє́ю and себе́ both point back to вона́.
     grammar: svii-sebe

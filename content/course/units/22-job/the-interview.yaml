@@ -45,7 +45,7 @@ steps:
       - Ната́ля> Зрозумі́ло, бага́то. А як ви дої́хали на співбе́сіду? = I see, a lot. And how did you get to the interview?
       - Том> Маршру́ткою, з переса́дкою, ду́же зру́чно. Сів, оплати́в, пересі́в і не запізни́вся. = By minibus, with a change, very convenient. I got on, I paid, I changed, and I wasn't late.
       - Ната́ля> Наш керівни́к ніко́ли не прихо́дить вча́сно. Ми хо́чемо запропонува́ти вам робо́ту. = Our manager never comes in on time. We'd like to offer you the job.
-      - Том> Я поду́маю. Уже́ поду́мав і пого́дився! = I'll think about it. I've thought, and I've agreed!
+      - Том> Я поду́маю. Уже́ поду́мав і пого́дився! = I'll think about it. There, I've thought and said yes!
   - id: 4
     say: f> Ми мо́жемо запропонува́ти вам окре́мий кабіне́т і стоя́нку.
     en: We can offer you a separate office and parking.
@@ -77,7 +77,7 @@ steps:
   - id: 7
     type: Мені́ запропонува́ли робо́ту, і (я) одра́зу (пого́дився/пого́дилася).
     also:
-      - (Вони́) <мені́ ~ запропонува́ли> робо́ту, і (я) <(одра́зу|одра́зу ж|нега́йно) ~ ((пого́дився/пого́дилася)|(зго́дився/зго́дилася))>.
+      - (Вони́) <мені́ ~ запропонува́ли> робо́ту, і (я) <(одра́зу|одра́зу ж|зра́зу|нега́йно) ~ ((пого́дився/пого́дилася)|(зго́дився/зго́дилася))>.
     en: I was offered a job, and I agreed at once.
     why: "\"I was offered\" is \"they offered to me\", with no word for \"they\"."
     grammar: verb-cases
@@ -101,13 +101,14 @@ steps:
     type: Робо́та (складна́|важка́|непроста́), (але́|проте́) (я) (до́бре|бага́то) заробля́ю.
     also:
       - (Ця) робо́та (складна́|важка́|непроста́), (але́|проте́|зате́) (я) <(до́бре|бага́то|непога́но|га́рно) ~ заробля́ю>.
+      - (Ця) робо́та (складна́|важка́), (але́|проте́|зате́) заробля́ю я (до́бре|непога́но|га́рно).
     en: The work is complicated, but I earn well.
     why: Робо́та is feminine, so it is складна́.
     grammar: adjectives
   - id: 11
     dictation: На співбе́сіді тре́ба бу́ти серйо́зним.
     en: At an interview you need to be serious.
-    why: After бу́ти, the adjective is in the instrumental.
+    why: After the infinitive бу́ти, an adjective is normally in the instrumental.
     grammar: roles
   - id: 12
     type: (Я) не (встига́ю|всти́гну) на співбе́сіду, (бо|тому́ що) <маршру́тка ~ злама́лася>.

@@ -31,7 +31,7 @@ steps:
       - In the small hall, for an hour
       - In the main hall, for the whole day
       - In the small hall, for the whole day
-    why: Відбу́деться tells you where, and трива́ти how long.
+    why: Відбу́деться is "will take place", and трива́ти is "to last".
     grammar: future
   - pattern: His own, or his?
     text: With він, вона́ and вони́ the choice changes the meaning. **Свій** belongs to the one who acts, and **його́**, **її́** or **ї́хній** to someone else.
@@ -62,7 +62,7 @@ steps:
       - Співбе́сіда була́ успі́шною і трива́ла годи́ну.
     en: The interview lasted an hour and was successful.
     extra: [годи́на, успі́шним]
-    why: The length of time is accusative, and after була́ the adjective is instrumental.
+    why: The length of time is accusative, and after була́ an adjective is often instrumental.
     grammar: roles
   - id: 6
     listen: Ми заробля́ємо на де́сять відсо́тків бі́льше.
@@ -76,9 +76,9 @@ steps:
   - id: 7
     type: (Я) вважа́ю, що ця те́ма ду́же серйо́зна.
     also:
-      - (Я) (вважа́ю|ду́маю|гада́ю), що (ця те́ма (є) ду́же серйо́зна|це ду́же серйо́зна те́ма|ця те́ма є ду́же серйо́зною).
+      - (Я) (вважа́ю|ду́маю|гада́ю), (що) (ця те́ма ду́же серйо́зна|це ду́же серйо́зна те́ма|ця те́ма є ду́же серйо́зною).
       - (Я) вважа́ю цю те́му ду́же серйо́зною.
-    en: I consider that this topic is very serious.
+    en: I think that this topic is very serious.
     why: Вважа́ю, що brings in an opinion. Вважа́ю цю те́му серйо́зною is right too.
     grammar: roles
   - id: 8
@@ -110,7 +110,7 @@ steps:
   - id: 11
     type: Надішлі́ть <(мені́) ~ свою́ презента́цію>, і (я) <її́ ~ надруку́ю>.
     also:
-      - (Надішлі́ть|Відпра́вте|Пришлі́ть) мені́ (|свою́|ва́шу) презента́цію, (і|а) (я) <її́ ~ (надруку́ю|роздруку́ю)>.
+      - (Надішлі́ть|Відпра́вте|Пришлі́ть) мені́ (|свою́|ва́шу) презента́цію, (і (я)|а я|я) (<її́ ~ (надруку́ю|роздруку́ю)>|надруку́ю|роздруку́ю).
     en: Send me your presentation, and I will print it. (polite)
     why: In a command the one who acts is "you", so "your" is свою́.
   - id: 12

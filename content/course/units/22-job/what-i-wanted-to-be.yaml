@@ -4,7 +4,7 @@ grammar: roles
 steps:
   - words: [fakh, osvita, dyplom, ekonomist, arkhitektor]
   - pattern: What you were, or will be
-    text: After **бу́ти** in the past or future, and after **ста́ти** and **працюва́ти**, a job is in the instrumental. The ending does the work of "as".
+    text: After **бу́ти** in the past or future, and after **ста́ти** and **працюва́ти**, a job is normally in the instrumental. The ending does the work of "as".
     examples:
       - Він був водіє́м. = He was a driver.
       - f> Я працю́ю лі́каркою. = I work as a doctor.
@@ -84,17 +84,18 @@ steps:
       стої́ть: Стої́ть is "is standing".
     why: A general truth takes the imperfective става́ти.
   - id: 8
-    tiles: Архіте́ктор ремонту́є істори́чний фонта́н.
+    tiles: Архіте́ктор пока́зує істори́чний фонта́н.
     also:
-      - Істори́чний фонта́н ремонту́є архіте́ктор.
-      - Архіте́ктор істори́чний фонта́н ремонту́є.
-    en: The architect is repairing a historic fountain.
+      - Істори́чний фонта́н пока́зує архіте́ктор.
+      - Архіте́ктор істори́чний фонта́н пока́зує.
+    en: The architect is showing a historic fountain.
     extra: [архіте́ктором, істори́чним]
     why: The architect is the subject here, so there is no instrumental ending.
   - id: 9
     type: (У ме́не є|Я ма́ю|Ма́ю) дипло́м, (але́|проте́) (|в ме́не) (|ще) нема́є до́свіду.
     also:
       - (У ме́не (є)|(Я) ма́ю) дипло́м, (але́|проте́|а) <((в ме́не) нема́є|(я) не ма́ю) ~ до́свіду>.
+      - Дипло́м (у ме́не є|є|я ма́ю|ма́ю), (а|але́) до́свіду (нема́є|не ма́ю).
     en: I have a degree certificate, but no experience.
     why: Нема́є takes the genitive, до́свіду.
     grammar: having
@@ -116,6 +117,7 @@ steps:
     type: Чим (ви) займа́єтеся й хто ви за (фа́хом|осві́тою|профе́сією)?
     also:
       - (Чим (ви) займа́єтеся|Ким (ви) працю́єте) і (хто ви за (фа́хом|осві́тою|профе́сією|спеціа́льністю)|яки́й (у вас|ваш) фах|яка́ (у вас|ва́ша) (осві́та|спеціа́льність))?
+      - Що ви ро́бите й хто ви за (фа́хом|осві́тою|профе́сією)?
     en: What do you do, and what are you by training? (polite)
     why: Займа́тися takes the instrumental, so the question is чим.
     grammar: verb-cases

@@ -52,7 +52,7 @@ steps:
   - id: 4
     say: f> Моя́ коли́шня фі́рма була́ на центра́льній пло́щі, бі́ля фонта́на.
     en: My former firm was on the central square, by the fountain.
-    ask: Which firm was where?
+    ask: Which firm does she mean, and where was it?
     right: Her old one, by a fountain
     wrong:
       - Her new one, by a fountain
@@ -80,14 +80,15 @@ steps:
     en: "This is a convenient option: you can get to the firm on foot."
     wrong:
       - "This is a common option: you can get to the firm on foot."
-      - "This is a convenient option: you can get to the office on foot."
-      - "This is a common option: you can get to the office on foot."
+      - "This is a convenient option: you can get to the bank on foot."
+      - "This is a common option: you can get to the bank on foot."
     why: Дійти́ до is to get all the way there on foot.
     grammar: motion-prefixes
   - id: 8
     type: (Я) (надісла́в/надісла́ла) (своє́) резюме́ й (|тепе́р) чека́ю на ві́дповідь.
     also:
-      - (Я) (вже) ((надісла́в/надісла́ла)|(відпра́вив/відпра́вила)) (|своє́|моє́) резюме́ й (чека́ю|очі́кую) (на ві́дповідь|ві́дповіді|ві́дповідь).
+      - (Я) (вже) (надісла́в|надісла́ла|відпра́вив|відпра́вила) (|своє́|моє́) резюме́ й (чека́ю (на ві́дповідь|ві́дповіді|ві́дповідь)|очі́кую (на ві́дповідь|ві́дповіді)).
+      - (Я) (вже) (ви́слав|ви́слала|надісла́в|надісла́ла) (своє́) резюме́ й (тепе́р) чека́ю (на ві́дповідь|ві́дповіді).
     en: I have sent my CV and am waiting for an answer.
     why: The CV is the sender's own, so it is своє́.
     grammar: svii-sebe
@@ -103,7 +104,8 @@ steps:
   - id: 10
     type: (Я) вмі́ю води́ти, (але́|проте́) (|я) не вмі́ю користува́тися (ма́пою|ка́ртою).
     also:
-      - (Я) вмі́ю (води́ти (|маши́ну|автомобі́ль|авто́)|керува́ти (автомобі́лем|маши́ною)), (але́|проте́) (я) не (вмі́ю|зна́ю, як) <користува́тися ~ (ма́пою|ка́ртою)>.
+      - (Я) вмі́ю (води́ти (|маши́ну|автомобі́ль|авто́)|керува́ти (автомобі́лем|маши́ною)), (але́|проте́) (я) не (вмі́ю|зна́ю, як) користува́тися (ма́пою|ка́ртою).
+      - ((Я) вмі́ю води́ти (маши́ну)|Води́ти (я) вмі́ю), (а|але́) (не вмі́ю <користува́тися ~ (ма́пою|ка́ртою)>|<користува́тися ~ (ма́пою|ка́ртою)> не вмі́ю).
     en: I know how to drive, but I don't know how to use a map.
     why: A skill is вмі́ти, and what you use is in the instrumental.
     mistakes:
