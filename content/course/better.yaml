@@ -24,7 +24,7 @@
   forms: [просина́юсь, просина́тися, просина́єшся, просина́ється, просина́ємося, просина́єтеся, просина́ються]
   note: Прокида́тися is the more usual verb for waking up.
 - wording: прожива́ю
-  forms: [прожива́єш, прожива́є, прожива́ємо, прожива́єте, прожива́ють]
+  forms: [прожива́єш, прожива́є, прожива́ємо, прожива́єте, прожива́ють, прожива́в, прожива́ла, прожива́ли]
   note: In conversation, жи́ти is better. Прожива́ти is "to reside", and belongs on forms.
 - wording: <(оду́жуй|оду́жуйте|виду́жуй|виду́жуйте) ~ скорі́ше>
   note: For "sooner" in the sense of speed, teachers prefer шви́дше.
@@ -41,3 +41,54 @@
   note: Бра́ти у́часть is better. Прийма́ти у́часть is copied from Russian.
 - wording: (ти пра́вий|ти права́|ви пра́ві)
   note: Ма́єш ра́цію or ма́єте ра́цію is better for "you are right".
+- wording: побри́тися
+  note: Поголи́тися is better. Побри́тися is closer to Russian.
+- wording: кав'я́рня (|була́) закри́та
+  note: For a place that has shut its doors, зачи́нена is better.
+- wording: (вона́|лі́нія) <відкри́та ~ цілодобо́во>
+  note: Of a phone line, працю́є is better than відкри́та.
+- wording: (дві́чі|три́чі|раз|ра́зи) в день
+  note: На день is better for "a day", as in дві́чі на день.
+- wording: просту́да
+  note: Засту́да is the more usual word for a cold.
+- wording: жалі́ється
+  note: Ска́ржиться is better. Жалі́ється is colloquial.
+- wording: ка́пати кра́плі
+  note: For putting drops in, зака́пувати is better.
+- wording: є шкідли́вим
+  note: It is better without є. Шкідли́вий alone says "is bad for you".
+- wording: <почува́ю ~ себе́>
+  note: Почува́юся is better, and needs no себе́.
+- wording: <вид ~ (зник|пропа́в)>
+  note: Краєви́д is better for a view of the landscape.
+- wording: (спусти́тися|спусти́лися) вниз
+  note: It is better without вниз, since спусти́тися already means "to go down".
+- wording: відміни́в
+  forms: [відміни́ти, відміни́ла, відміни́ли]
+  note: For cancelling something, скасува́ти is better.
+- wording: на відді́ленні
+  note: У відді́ленні is better, though you will hear на.
+- wording: (в|у) мину́лому ро́ці
+  note: Торі́к or мину́лого ро́ку is better for "last year".
+- wording: між і́ншим
+  note: For "by the way", до ре́чі is better. Між і́ншим is "in passing".
+- wording: так що
+  note: For "so", тож or тому́ is better. Так що is colloquial.
+- wording: (ко́жен|ко́жний) ра́нок
+  note: Щора́нку or ко́жного ра́нку is better for "every morning".
+- wording: (забу́в|забу́ла) мій пін-ко́д
+  note: When the thing is your own, свій is better than мій.
+- wording: бока́л
+  note: Ке́лих is better for a wine glass.
+- wording: (здав|здала́|зда́ти) (і́спит|екза́мен)
+  note: For passing an exam, скла́сти is better. Зда́ти is copied from Russian.
+- wording: не (пережива́й|пережива́йте)
+  note: For worrying, хвилюва́тися is better. Пережива́ти is "to live through".
+- wording: (ви́бач|ви́бачте|проба́ч|проба́чте) мене́
+  note: Мені́ is better here. The person who is forgiven goes in the dative.
+- wording: управля́є (|своє́ю) (|вла́сною) (фі́рмою|компа́нією)
+  note: For running a firm, керува́ти is better.
+- wording: скорі́ше ніж
+  note: For "sooner than", teachers prefer шви́дше or рані́ше.
+- wording: ми же́нимося
+  note: Одру́жуємося is better. Жени́тися is colloquial, and is mostly said of the man.

@@ -16,6 +16,7 @@ blocks:
       - -ка, -га become -ці, -зі | ті́тка, по́друга | ті́тці, по́друзі
       - men take -ові or -у | брат | бра́тові, бра́ту
       - or, if soft, -еві, -єві or -ю | лі́кар, Андрі́й | лі́кареві, Андрі́єві, Андрі́ю
+  - text: Most words for people in -ар or -яр count as soft, as лі́кар does.
   - examples:
       - Що подарува́ти Марі́ї? = What shall we give Mariia?
       - f> Я допомага́ю бра́тові. = I am helping my brother.
@@ -29,11 +30,12 @@ blocks:
 rules:
   - { words: noun, from: -а, form: dat sg, to: -і }
   - { words: noun f, from: -я, form: dat sg, to: -і }
-  - { words: noun f, from: -ія -ея -'я, form: dat sg, to: -ї }
+  - { words: noun f, from: -ія -ея -ия -'я, form: dat sg, to: -ї }
   - { words: noun, from: -ка, form: dat sg, to: -ці }
   - { words: noun, from: -га, form: dat sg, to: -зі }
   - { words: noun m animate, from: consonant -о, form: dat sg, to: -ові -у }
   - { words: noun m animate, from: -й -ь, form: dat sg, to: -еві -єві -ю }
+  - { words: noun m animate, from: -ар -яр, form: dat sg, to: -еві, most: true }
 exercises:
   - id: 1
     fill: Я дару́ю кві́ти _ма́мі_.

@@ -33,7 +33,7 @@ rules:
   - { words: noun, from: -а, form: gen sg, to: -и }
   - { words: noun, from: -жа -ча -ша -ща, form: gen sg, to: -і }
   - { words: noun f, from: -я, form: gen sg, to: -і }
-  - { words: noun f, from: -ія -ея -'я, form: gen sg, to: -ї }
+  - { words: noun f, from: -ія -ея -ия -'я, form: gen sg, to: -ї }
   - { words: noun, from: -о, form: gen sg, to: -а }
   - { words: noun n, from: -я, form: gen sg, to: same }
   - { words: noun f, from: consonant -ь, form: gen sg, to: -і }

@@ -19,6 +19,7 @@ blocks:
       - feminine in -я | бабу́ся, Марі́я | бабу́сею, Марі́єю
       - feminine in a consonant or -ь | сіль | сі́ллю
       - neuter in -я | ща́стя, ім'я́ | ща́стям, ім'я́м
+  - text: Most words in -ар or -яр take **-ем**, as лі́кар does.
   - examples:
       - Я ї́ду по́їздом. = I am going by train.
       - f> Я бу́ду із сестро́ю. = I will be with my sister.
@@ -34,6 +35,7 @@ rules:
   - { words: noun n, from: -я, form: ins sg, to: -ям }
   - { words: noun f, from: consonant -ь, form: ins sg, to: -ю }
   - { words: noun m, from: -ь -ж -ч -ш -щ, form: ins sg, to: -ем }
+  - { words: noun m, from: -ар -яр, form: ins sg, to: -ем, most: true }
   - { words: noun, from: -й, form: ins sg, to: -єм }
   - { words: noun, from: -а, form: ins sg, to: -ою }
   - { words: noun, from: -жа -ча -ша -ща, form: ins sg, to: -ею }

@@ -15,8 +15,8 @@ blocks:
       - -ія becomes -ії | ста́нція | на ста́нції
       - -ка becomes -ці | апте́ка | в апте́ці
       - -га becomes -зі | че́рга | у че́рзі
-      - х often becomes с | по́верх | на по́версі
-      - many in -к, -ко take -у | парк, лі́жко | у па́рку, у лі́жку
+      - х becomes с before -і | по́верх | на по́версі
+      - many in -к, -ко, -х take -у | парк, лі́жко | у па́рку, у лі́жку
       - і may become о or е | стіл, Ки́їв | на столі́, у Ки́єві
   - examples:
       - Ключі́ на столі́. = The keys are on the table.
@@ -33,7 +33,8 @@ rules:
   - { words: noun f, from: -ія, form: loc sg, to: -ії }
   - { words: noun, from: -ка, form: loc sg, to: -ці }
   - { words: noun, from: -га, form: loc sg, to: -зі }
-  - { words: noun inanimate, from: -х -ха -хо, form: loc sg, to: -сі, most: true }
+  - { words: noun, from: -ха -хо, form: loc sg, to: -сі }
+  - { words: noun inanimate, from: -х, form: loc sg, to: -сі -у }
   - { words: noun, from: -к -ко, form: loc sg, to: -у, most: true }
   - { words: adjective, from: -ий -ій, form: loc m, to: -ому }
   - { words: adjective, from: -ий -ій, form: loc f, to: -ій }

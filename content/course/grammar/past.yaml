@@ -19,10 +19,11 @@ blocks:
       - Учо́ра я працюва́в. = I worked yesterday.
       - f> Я була́ вдо́ма. = I was at home.
       - Було́ хо́лодно. = It was cold.
+  - text: Verbs in -гти, -кти and -зти, and some in -сти, have no -в for a man, and their vowel often changes.
   - table:
       - Irregular | він | вона́ | вони́
       - іти́ | ішо́в | ішла́ | ішли́
-      - могти́, and all in -гти | міг | могла́ | могли́
+      - могти́ | міг | могла́ | могли́
       - нести́ | ніс | несла́ | несли́
       - принести́ | прині́с | принесла́ | принесли́
       - поме́рти | поме́р | поме́рла | поме́рли
@@ -32,6 +33,9 @@ blocks:
 rules:
   - { words: verb, from: -ти, form: past m, to: -в }
   - { words: verb, from: -гти, form: past m, to: -г }
+  - { words: verb, from: -кти, form: past m, to: -к }
+  - { words: verb, from: -зти, form: past m, to: -з }
+  - { words: verb, from: -нести -рости, form: past m, to: -с }
   - { words: verb, from: -ти, form: past f, to: -ла }
   - { words: verb, from: -ти, form: past n, to: -ло }
   - { words: verb, from: -ти, form: past pl, to: -ли }

@@ -12,6 +12,8 @@ blocks:
       - -і after ж, ч, ш, щ | гру́ша | гру́ші
       - -о becomes -а | я́блуко | я́блука
   - text: |
+      Most words in -ар or -яр take **-і**, as лі́кар does, and so do a few in -ир.
+
       Some words change inside as well. A last **о** or **е** may drop out, and **і** may turn into **о**. The stress often moves, and a few everyday words go their own way.
   - table:
       - One | Several | Meaning
@@ -31,9 +33,12 @@ blocks:
       **Watch out.** **Гро́ші** (money), **две́рі** (door) and **окуля́ри** (glasses) are always plural. But **карто́пля**, **мо́рква** and **виногра́д** stay singular for a whole bagful of potatoes, carrots or grapes.
 rules:
   - { words: noun m, from: consonant, form: nom pl, to: -и }
-  - { words: noun, from: -а, form: nom pl, to: -и }
+  - { words: noun m, from: -ар -яр, form: nom pl, to: -і, most: true }
+  - { words: noun m, from: -ир, form: nom pl, to: -и -і }
+  - { words: noun f, from: -а, form: nom pl, to: -и }
+  - { words: noun m, from: -а, form: nom pl, to: -и }
   - { words: noun f, from: -я, form: nom pl, to: -і }
-  - { words: noun f, from: -ія -ея -'я, form: nom pl, to: -ї }
+  - { words: noun f, from: -ія -ея -ия -'я, form: nom pl, to: -ї }
   - { words: noun, from: -ь -ж -ч -ш -щ -жа -ча -ша -ща, form: nom pl, to: -і }
   - { words: noun n, from: -о, form: nom pl, to: -а }
 exercises:

@@ -18,7 +18,7 @@ blocks:
       - ви | гово́рите | стоїте́
       - вони́ | гово́рять | стоя́ть
   - text: |
-      The **я** form often changes a sound: д becomes **дж**, т becomes **ч**, and с becomes **ш**. After б, п, в and м an **л** slips in, and it does so with вони́ as well.
+      The **я** form often changes a sound: д becomes **дж**, т becomes **ч**, с becomes **ш**, and ст becomes **щ**. After б, п, в and м an **л** slips in, and it does so with вони́ as well.
   - table:
       - я | ти | вони́
       - роблю́ (do) | ро́биш | ро́блять
@@ -39,6 +39,7 @@ rules:
   - { words: verb, base: pres 2 sg, from: -диш, form: pres 1 sg, to: -джу }
   - { words: verb, base: pres 2 sg, from: -сиш, form: pres 1 sg, to: -шу }
   - { words: verb, base: pres 2 sg, from: -тиш, form: pres 1 sg, to: -чу }
+  - { words: verb, base: pres 2 sg, from: -стиш, form: pres 1 sg, to: -щу }
   - { words: verb, base: pres 2 sg, from: -биш -пиш -виш -миш, form: pres 1 sg, to: -лю }
   - { words: verb, base: pres 2 sg, from: -биш -пиш -виш -миш, form: pres 3 pl, to: -лять }
 exercises:

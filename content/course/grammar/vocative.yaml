@@ -13,8 +13,11 @@ blocks:
       - -ія becomes -іє | Марі́я | Марі́є
       - fond -я becomes -ю | бабу́ся, О́ля | бабу́сю, О́лю
       - most consonants add -е | Том, Тара́с | То́ме, Тара́се
+      - most in -к, -г, -ч add -у | внук, виклада́ч | вну́ку, виклада́чу
+      - most in -ар add -ю | лі́кар | лі́карю
       - -й, -ь become -ю | Андрі́й, Васи́ль | Андрі́ю, Васи́лю
       - learn these whole | та́то, син, друг, хло́пець | та́ту, си́ну, дру́же, хло́пче
+  - text: A word in -ща takes **-е**, not -о.
   - examples:
       - Приві́т, Окса́но! = Hi, Oksana!
       - f> Ма́мо, та́ту, це Том. = Mum, Dad, this is Tom.
@@ -28,9 +31,12 @@ blocks:
       **Watch out.** Use this form only for the person who is listening. Introducing someone is talking about them: Це Окса́н**а**.
 rules:
   - { words: noun animate, from: -а, form: voc sg, to: -о }
+  - { words: noun animate, from: -ща, form: voc sg, to: -е }
   - { words: noun animate, from: -ія, form: voc sg, to: -іє }
   - { words: noun animate, from: -ся -ля, form: voc sg, to: -ю }
   - { words: noun m animate, from: consonant, form: voc sg, to: -е, most: true }
+  - { words: noun m animate, from: -к -г -ч, form: voc sg, to: -у, most: true }
+  - { words: noun m animate, from: -ар, form: voc sg, to: -ю, most: true }
   - { words: noun m animate, from: -й -ь, form: voc sg, to: -ю }
 exercises:
   - id: 1

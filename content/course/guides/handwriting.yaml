@@ -31,6 +31,6 @@ handwriting:
   - гора́ = mountain
   - бабу́ся = grandmother
   - маши́на = car
-  - Віта́ю! Бажа́ю ща́стя і здоро́в'я. Цілу́ю! = Congratulations! I wish you happiness and health. Kisses!
+  - Віта́ю! Бажа́ю ща́стя й здоро́в'я. Цілу́ю! = Congratulations! I wish you happiness and health. Kisses!
 excerpt: Що напи́сано перо́м, не ви́тягнеш і воло́м. = What is written with a pen, not even an ox can pull out.
 source: Ukrainian folk proverb

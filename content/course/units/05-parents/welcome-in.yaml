@@ -13,14 +13,15 @@ steps:
     why: Ласка́во про́симо greets someone arriving, and захо́дьте is the polite "come in".
     grammar: politeness
   - pattern: Names change when you call someone
-    text: When you speak to someone, their name takes a calling form, the vocative. A name in -а ends in **-о**, a man's name in a hard consonant usually adds **-е**, and Васи́ль becomes Васи́**лю**. Пан becomes па́н**е**, while па́ні never changes. At home it is ма́м**о** and та́т**у**.
+    text: When you speak to someone, their name takes a calling form, the vocative. A name in -а nearly always ends in **-о**. A man's name in a hard consonant usually adds **-е**, or **-у** after к, and Васи́ль becomes Васи́**лю**. Пан becomes па́н**е**, while па́ні never changes. At home it is ма́м**о** and та́т**у**.
     examples:
       - До́брий ве́чір, па́ні Іри́но! = Good evening, Iryna!
       - До́брий ве́чір, па́не Васи́лю! = Good evening, Vasyl!
       - f> Захо́дьте, То́ме! = Come in, Tom!
     rules:
-      - { words: noun animate, from: -а, form: voc sg, to: -о }
+      - { words: noun animate, from: -а, form: voc sg, to: -о, most: true }
       - { words: noun m animate, from: consonant, form: voc sg, to: -е, most: true }
+      - { words: noun m animate, from: -к, form: voc sg, to: -у, most: true }
   - id: 2
     fill: Як спра́ви, па́ні _Іри́но_?
     en: How are things, Iryna? (polite)

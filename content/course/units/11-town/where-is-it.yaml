@@ -134,7 +134,7 @@ steps:
     en: The duvet is on the bed.
     why: Лі́жко keeps its к and takes -у in the locative.
   - id: 12
-    type: (Твоє́ пальто́|Ва́ше пальто́) (|виси́ть|лежи́ть) в ша́фі, (а|і) по́суд (|лежи́ть|стої́ть) у коро́бці.
+    type: (Твоє́ пальто́|Ва́ше пальто́) (|ви́сить|лежи́ть) в ша́фі, (а|і) по́суд (|лежи́ть|стої́ть) у коро́бці.
     en: Your coat is in the wardrobe, and the dishes are in the box.
     why: Ша́фа becomes ша́фі. In коро́бці the к of коро́бка has turned into ц.
     mistakes:
