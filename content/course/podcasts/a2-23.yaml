@@ -9,7 +9,7 @@ episodes:
     words: [deshevshyi, naidorozhchyi, pylosos, serezhka, obminiaty, zamist]
     notes: Vasyl has firm ideas about what his wife wants for their anniversary, and takes Tom along to carry it. Listen for how he and the saleswoman compare things.
     lines:
-      - Васи́ль> То́ме, за́втра в нас з Іри́ною свя́то. Три́дцять п'ять ро́ків ра́зом! Допоможи́ ви́брати подару́нок. = Tom, Iryna and I have a celebration tomorrow. Thirty-five years together! Help me choose a present.
+      - Васи́ль> То́ме, за́втра в нас з Іри́ною свя́то. Три́дцять шість ро́ків ра́зом! Допоможи́ ви́брати подару́нок. = Tom, Iryna and I have a celebration tomorrow. Thirty-six years together! Help me choose a present.
       - Том> Віта́ю! Але́ чому́ ми у ві́дділі те́хніки? Прикра́си на дру́гому по́версі. = Congratulations! But why are we in the appliance department? Jewellery is on the next floor up.
       - Васи́ль> Бо я до́бре зна́ю свою́ дружи́ну. Вона́ лю́бить серйо́зні ре́чі. = Because I know my wife well. She likes serious things.
       - Продавчи́ня> До́брий день! Вам ^допомогти́? = Hello! Can I help you?

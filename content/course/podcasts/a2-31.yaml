@@ -34,7 +34,7 @@ episodes:
       - Тара́с> Чудо́во, ви помири́лися! Дя́кувати не тре́ба. Ну, я пішо́в. = Wonderful, you've made up! No need to thank me. Well, I'm off.
       - "Іри́на> Зачека́й. Ди́вно: якщо́ це не та́то, то хто? = Wait. It's odd: if it wasn't Dad, then who?"
       - Тара́с> Мо́же, кіт? = The cat, perhaps?
-      - Васи́ль> Навря́д чи. По-пе́рше, кіт не мо́же відчини́ти холоди́льник. По-дру́ге, у нас нема́є кота́. = Hardly. First, a cat can't open the fridge. Second, we haven't got a cat.
+      - Васи́ль> Навря́д чи. По-пе́рше, кіт не мо́же відчини́ти холоди́льник. По-дру́ге, наш кіт не їсть я́гід. = Hardly. First, a cat can't open the fridge. Second, our cat doesn't eat berries.
       - Іри́на> Тара́се, а о котрі́й ти вчо́ра поверну́вся з тренува́ння? = Taras, what time did you get back from training yesterday?
       - Тара́с> Пі́зно. Але́ психо́лог не відповіда́є на пита́ння, навпаки́, він пита́є сам. = Late. But a psychologist doesn't answer questions. On the contrary, he asks them.
       - Іри́на> Зроби́ для ма́ми ви́няток. І всміхни́ся, будь ла́ска. = Make an exception for your mother. And smile, please.

@@ -16,7 +16,7 @@ episodes:
       - Софі́я> Шістдеся́т бано́к варе́ння? Ми ж проси́ли консерво́вані о́вочі та м'я́со. = Sixty jars of jam? But we asked for preserved vegetables and meat.
       - Том> Зачека́й. Ця ви́шня зеле́на й ду́же схо́жа на огіро́к. = Wait. This cherry is green and looks very like a cucumber.
       - Софі́я> А в цій, здає́ться, квасо́ля. Мо́же, подзво́нимо бабу́сі? = And this one seems to have beans in it. Shall we ring Grandma?
-      - Том> Уже́ дзвоню́. Па́ні Га́нно, до́брий день! Ми хо́чемо подя́кувати вам за коро́бки. = I'm ringing now. Hanna, hello! We want to thank you for the boxes.
+      - Том> Уже́ дзвоню́. Бабу́сю, до́брий день! Ми хо́чемо подя́кувати вам за коро́бки. = I'm ringing now. Grandma, hello! We want to thank you for the boxes.
       - Га́нна> Нема́ за що. Це не ті́льки я, усе́ село́ працюва́ло. Банки́ ^ці́лі? = Don't mention it. It wasn't just me, the whole village worked. Are the jars in one piece?
       - Том> Ці́лі. Мо́жна запита́ти? Чому́ на всіх одне́ сло́во, «ви́шня»? = They are. May I ask something? Why do they all have the one word, "cherry"?
       - Га́нна> Бо коли́сь там була́ ви́шня. Банки́ до́брі, наві́що щось змі́нювати? = Because there were cherries in them once. They're good jars, why change anything?

@@ -1,6 +1,6 @@
 unit: childhood
 title: The watermelon mystery
-summary: The biggest watermelon in the village vanished one night, and for sixty years nobody said a word.
+summary: The biggest watermelon in the village vanished one night, and for seventy years nobody said a word.
 paragraphs:
   - Коли́ Петро́ був школяре́м, у його́ селі́ жив злий дід. У ньо́го на горо́ді щолі́та росли́ найкра́щі кавуни́ в о́бласті. Дід ні з ким не дружи́в, ніку́ди не ї́здив і крича́в на всіх діте́й, які́ гра́лися бі́ля його́ ха́ти. = When Petro was a schoolboy, a bad-tempered old man lived in his village. Every summer the best watermelons in the region grew in his garden. The old man was friends with nobody, never went anywhere, and shouted at all the children who played near his house.
   - Одного́ ра́зу там ви́ріс каву́н, вели́кий, як свиня́. Дід ним ду́же пиша́вся. Щове́чора він сиді́в бі́ля ньо́го й чита́в йому́ вго́лос газе́ту. Але́ в се́рпні каву́н зник. = One time a watermelon grew there that was as big as a pig. The old man was very proud of it. Every evening he sat beside it and read the newspaper aloud to it. But in August the watermelon disappeared.

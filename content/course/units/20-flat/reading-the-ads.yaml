@@ -40,7 +40,7 @@ steps:
       - Окса́на> А ці́ну ти ^помі́тив? = And did you notice the price?
       - Том> Ой. Я ду́мав, це но́мер телефо́ну. А тре́тій? = Oh. I thought that was the phone number. And the third?
       - "Окса́на> Зру́чний райо́н, але́ є умо́ва: орендува́ти мо́жна ті́льки ра́зом із кото́м. = A convenient area, but there's a condition: you can only rent it together with the cat."
-      - Том> Я зго́ден! Головне́, щоб ми йому́ сподо́балися. = I agree! The main thing is that he likes us.
+      - Том> Зго́ден, куплю́ лі́ки від алергі́ї! Головне́, щоб ми йому́ сподо́балися. = I agree, I'll buy something for my allergy! The main thing is that he likes us.
   - id: 3
     fill: На са́йті бага́то _оголо́шень_, але́ ма́ло фо́то.
     en: There are a lot of adverts on the site, but few photos.

@@ -79,7 +79,7 @@ steps:
   - dialogue: A career in shopping
     lines:
       - Васи́ль> А як ти вибира́єш? Чита́єш рекла́му? = And how do you choose? Do you read the adverts?
-      - Том> Ні, зверта́юся до Мико́ли. Він коли́шній архіте́ктор і зна́є, де де́шево. = No, I go to Mykola. He's a former architect, and knows where things are cheap.
+      - Том> Ні, зверта́юся до Мико́ли. Він коли́шній воді́й і зна́є, де де́шево. = No, I go to Mykola. He's a former driver, and knows where things are cheap.
       - Окса́на> Вони́ займа́ються цим ко́жної субо́ти. Одна́ прогу́лянка трива́є п'ять годи́н! = They do it every Saturday. One outing lasts five hours!
       - Том> Але́ я стаю́ фахівце́м. Мо́жу написа́ти це в резюме́. = But I'm becoming a specialist. I can put it on my CV.
       - Васи́ль> І що ви купи́ли оста́ннього ра́зу? = And what did you buy last time?

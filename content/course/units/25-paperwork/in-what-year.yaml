@@ -33,13 +33,13 @@ steps:
       - у дві ти́сячі деся́тому ро́ці = in 2010
   - dialogue: A family calendar
     lines:
-      - Том> Па́ні Га́нно, я хо́чу запо́внити анке́ту. У яко́му ро́ці ви народи́лися? = Hanna, I want to fill in a form. In what year were you born?
-      - Га́нна> У п'ятдеся́тому. Мину́ле столі́ття, То́ме! = In 1950. The last century, Tom!
+      - Том> Бабу́сю, я хо́чу запо́внити анке́ту. У яко́му ро́ці ви народи́лися? = Grandma, I want to fill in a form. In what year were you born?
+      - Га́нна> У со́рок шо́стому. Мину́ле столі́ття, То́ме! = In 1946. The last century, Tom!
       - Том> А коли́ ви одружи́лися? = And when did you marry?
-      - Га́нна> У шістдеся́т во́сьмому. Того́ ро́ку було́ бага́то ви́шень. = In 1968. There were a lot of cherries that year.
+      - Га́нна> У шістдеся́т сьо́мому. Того́ ро́ку було́ бага́то ви́шень. = In 1967. There were a lot of cherries that year.
       - Петро́> А плиту́ купи́ли у вісімдеся́тому. Вона́ до́сі пече́ кра́ще, ніж нова́. = And we bought the cooker in 1980. It still bakes better than a new one.
       - Том> Діду́сю, а ва́ше мі́сце наро́дження й рік? = Grandpa, and your place and year of birth?
-      - Петро́> На́ше село́, со́рок сьо́мий. Ті́льки не пита́й, що було́ торі́к. Цього́ я не пам'ята́ю. = Our village, 1947. Just don't ask what happened last year. That I don't remember.
+      - Петро́> На́ше село́, со́рок п'я́тий. Ті́льки не пита́й, що було́ торі́к. Цього́ я не пам'ята́ю. = Our village, 1945. Just don't ask what happened last year. That I don't remember.
   - id: 3
     listen: Це листі́вка шістдеся́того ро́ку, вона́ від ді́да.
     en: This is a postcard from 1960, it is from Grandpa.

@@ -41,7 +41,7 @@ steps:
       - Іри́на> Я порахува́ла на́ших близьки́х ро́дичів. Сто два́дцять осі́б. = I've counted our close relatives. A hundred and twenty people.
       - Том> Близьки́х? Ми планува́ли мале́ньке весі́лля! = Close ones? We were planning a small wedding!
       - Іри́на> Тут лише́ двою́рідні брати́, племі́нники й племі́нниці. А в те́бе хто? = It's only cousins, nephews and nieces. And who have you got?
-      - Том> Батьки́ й дво́є стари́х при́ятелів. А хто ця ро́дичка з Оде́си? = My parents and two old pals. And who is this relative from Odesa?
+      - Том> Батьки́, сестра́ й дво́є стари́х при́ятелів. А хто ця ро́дичка з Оде́си? = My parents, my sister and two old pals. And who is this relative from Odesa?
       - Іри́на> Си́ва па́ні мого́ ві́ку. Я її́ ба́чила, коли́ була́ пі́длітком. = A grey-haired lady of my age. I saw her when I was a teenager.
       - Том> Ви ^мо́жете назва́ти її́ ім'я́? = Can you tell me her name?
       - Іри́на> Ні. От на весі́ллі й дізна́ємося! = No. That's what we'll find out at the wedding!

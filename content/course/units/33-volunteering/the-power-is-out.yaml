@@ -30,14 +30,14 @@ steps:
     examples:
       - Мо́же, вам принести́ води́? = Shall I bring you some water?
       - f> Мо́же, за́йдете до нас? = Why not come round to ours?
-  - dialogue: Tea on the ninth floor
+  - dialogue: Tea on the fourth floor
     lines:
       - Том> Па́не Мико́ло, як ви? Ніч була́ жахли́ва. = Mykola, how are you? It was a terrible night.
       - Мико́ла> Так собі́. Зму́чений, але́ трима́юся. До ви́бухів неможли́во зви́кнути. = So-so. Exhausted, but holding on. It's impossible to get used to explosions.
       - Том> За гра́фіком відклю́чення бу́де до ве́чора. Мо́же, вам щось принести́? = By the schedule the power will be off until evening. Shall I bring you anything?
       - Мико́ла> Хо́четься ча́ю, а ча́йник електри́чний. Але́ мені́ со́ромно проси́ти. = I feel like some tea, and my kettle is electric. But I'm ashamed to ask.
       - Том> У пека́рні працю́є генера́тор. Там заряджа́ють телефо́ни й даю́ть гаря́чу во́ду. = The bakery has a generator running. They charge phones there and give out hot water.
-      - Мико́ла> Але́ ж ліфт не працю́є, а це дев'я́тий по́верх! = But the lift isn't working, and this is the ninth floor!
+      - Мико́ла> Але́ ж ліфт не працю́є, а це четве́ртий по́верх! = But the lift isn't working, and this is the fourth floor!
       - Том> Зате́ мені́ не потрі́бен спортза́л. Вам чо́рний чи зеле́ний? = On the bright side, I don't need a gym. Black or green?
   - id: 3
     fill: Мо́же, _вам_ пози́чити ліхта́р?
