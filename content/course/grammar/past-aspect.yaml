@@ -16,10 +16,10 @@ blocks:
       - f> Я вже приготува́ла вече́рю. = I have already cooked supper.
       - Ми за́вжди ляга́ли ра́но, а вчо́ра лягли́ пі́зно. = We always used to go to bed early, but yesterday we went to bed late.
   - text: |
-      The clues are a guide, and the meaning decides. With **не**, the imperfective says that you did not do it at all. The perfective says that an expected result did not come.
+      The clues are a guide, and the meaning decides. With **не**, the imperfective usually says that you did not do it at all. The perfective says that an expected result did not come.
   - examples:
-      - Я не вивча́в ці слова́. = I haven't studied these words.
-      - f> Я не ви́вчила ці слова́. = I didn't manage to learn these words.
+      - Я не вивча́в цих слів. = I haven't studied these words.
+      - f> Я не ви́вчила цих слів. = I didn't manage to learn these words.
   - text: |
       **Watch out.** English "I did" can be either aspect. "I waited for an hour" is чека́в, because it says how long the waiting went on.
 exercises:
@@ -27,7 +27,7 @@ exercises:
     fill: Учо́ра я дві годи́ни _мив_ по́суд.
     en: Yesterday I spent two hours washing the dishes.
     wrong:
-      поми́в: Поми́в is the result, which takes no time.
+      поми́в: Поми́в reports the result, not how long you were at it.
     why: Дві годи́ни says how long it went on, so the verb is imperfective.
   - id: 2
     fill: "Ча́ю нема́є: Тара́с усе́ _ви́пив_."

@@ -2,7 +2,7 @@ title: Telling it in order
 summary: Say what came first, what came next and what was going on meanwhile.
 blocks:
   - text: |
-      **Perfectives** in a row are steps: each is over before the next begins. **Imperfectives** side by side go on at the same time. Put one of each together, and the perfective breaks in on the imperfective.
+      **Perfectives** in a row are steps: each is over before the next begins. **Imperfectives** side by side usually go on at the same time. Put one of each together, and the perfective breaks in on the imperfective.
 
       So the aspect decides what **коли́** (when) means.
   - table:

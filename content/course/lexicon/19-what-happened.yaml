@@ -410,7 +410,7 @@ zisty:
   past: з'їв, з'ї́ла, з'ї́ло, з'ї́ли
   imperative: з'їж, з'ї́жмо, з'ї́жте
   example: Хто з'їв мій бутербро́д? = Who has eaten my sandwich?
-  note: "It needs an object: you always say what was eaten."
+  note: "It needs an object: you usually say what was eaten."
 vypyty:
   uk: ви́пити
   pos: verb

@@ -16,7 +16,7 @@ episodes:
       - Іри́на> А вра́нці я відчини́ла холоди́льник і поба́чила чи́сту тарі́лку. Де торт? = And this morning I opened the fridge and saw a clean plate. Where is the cake?
       - Васи́ль> Ди́вна істо́рія. Мо́же, ти помили́лася, і він на балко́ні? = A strange story. Perhaps you made a mistake, and it's on the balcony?
       - Іри́на> На балко́ні ті́льки стара́ яли́нка. Ти збира́вся прибра́ти її́ ще два ти́жні тому́. = There's only the old tree on the balcony. You were going to clear it away two weeks ago.
-      - Васи́ль> Я прибира́в, але́ не встиг. А мо́же, торт сам пішо́в? Йому́ ста́ло хо́лодно. = I was clearing it, but ran out of time. Or perhaps the cake left by itself? It got cold.
+      - Васи́ль> Я прибира́в, але́ не встиг. А мо́же, торт сам пішо́в? Йому́ ста́ло хо́лодно. = I was clearing it, but ran out of time. Or perhaps the cake left by itself? It was feeling cold.
       - Іри́на> Я не жарту́ю. Тара́се, розповіда́й. Що ти роби́в учо́ра вве́чері? = I'm not joking. Taras, tell me. What were you doing yesterday evening?
       - Тара́с> Я був на конце́рті. Він поча́вся о сьо́мій, а закі́нчився о деся́тій. = I was at a concert. It began at seven and ended at ten.
       - Іри́на> І як, було́ ве́село? Ти, мабу́ть, до́вго танцюва́в і був ду́же голо́дний? = And was it fun? You danced for a long time, I suppose, and were very hungry?
@@ -27,7 +27,7 @@ episodes:
       - Тара́с> Це? Ло́жка. Я взяв її́ випадко́во. = This? A spoon. I took it by accident.
       - Іри́на> На ній шокола́д. Ти ^з'їв мій торт? = There's chocolate on it. Did you eat my cake?
       - Тара́с> Я його́ їв, але́ не з'їв! Це рі́зні ре́чі, спита́й То́ма. Він уже́ це ви́вчив. = I had some, but I didn't eat it up! Those are different things, ask Tom. He's learned that already.
-      - Іри́на> І скі́льки ти їв? = And how much did you have?
+      - Іри́на> І скі́льки ти з'їв? = And how much did you eat?
       - Тара́с> Два шматки́. Але́ коли́ я засну́в, торт був ще живи́й і здоро́вий. = Two pieces. But when I fell asleep, the cake was still alive and well.
       - Іри́на> До́бре. Васи́лю, чому́ ти мовчи́ш і ди́вишся на годи́нник? = Very well. Vasyl, why are you silent and looking at your watch?
       - Васи́ль> Я бою́ся запізни́тися на робо́ту. Якщо́ побіжу́ за́раз, то всти́гну. = I'm afraid of being late for work. If I run now, I'll be in time.

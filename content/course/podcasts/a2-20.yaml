@@ -20,7 +20,7 @@ episodes:
       - Окса́на> То́ме, у ньо́му ві́сім кілогра́мів. Яка́ ва́за? Ой! А пра́льна маши́на? = Tom, he weighs eight kilos. What vase? Oh! What about the washing machine?
       - Том> Не хвилю́йся, я переві́рив. Там ті́льки мо́крі рушники́. = Don't worry, I checked. There are only wet towels in there.
       - Окса́на> Поду́май до́бре. Що ти роби́в, коли́ ба́чив його́ оста́нній раз? = Think hard. What were you doing when you last saw him?
-      - Том> Прибира́в. І відчини́в балко́н, на де́кілька хвили́н. = Tidying. And I opened the balcony. For a few minutes.
+      - Том> Прибира́в. І відчини́в балко́н на де́кілька хвили́н. = Tidying. And I opened the balcony for a few minutes.
       - Окса́на> Ой, ні! Над балко́ном дах, а на даху́ мо́крий сніг. А якщо́ він упа́в? = Oh, no! Above the balcony is the roof, and there's wet snow on the roof. What if he's fallen?
       - "Том> Є варіа́нт: ми поста́вимо ко́шик у куто́к і покладемо́ туди́ мою́ сі́ру ша́пку. = Here's an option: we'll put the basket in the corner, and put my grey hat in it."
       - Окса́на> Вона́ одра́зу помі́тить! Ми ж підписа́ли до́говір. Без кота́ нема́є кварти́ри. = She'll notice at once! We signed a lease! No cat, no flat.
@@ -33,7 +33,7 @@ episodes:
       - Окса́на> У кота́ є вла́сний ро́зклад? Ви жарту́єте! = The cat has his own timetable? You're joking!
       - Мико́ла> У понеді́лок він сні́дає з пенсіоне́ркою. У вівто́рок обі́дає зі студе́нтами. = On Monday he has breakfast with the pensioner. On Tuesday he has lunch with the students.
       - Окса́на> А в се́реду? Учо́ра він поверну́вся пі́зно й на́віть не з'їв вече́рю. = And on Wednesday? Yesterday he came back late and didn't even eat his supper.
-      - Мико́ла> У се́реду його́ запроси́в ма́йстер із пе́ршого по́верху. Там за́вжди ри́ба. = On Wednesday the repairman on the ground floor invited him. There's always fish there.
+      - Мико́ла> У се́реду його́ запроси́в ма́йстер із пе́ршого по́верху. Там за́вжди ри́ба. = On Wednesday the repairman on the first floor invited him. There's always fish there.
       - Том> Але́ ми живемо́ на п'я́тому по́версі. Як він туди́ хо́дить? = But we live on the fifth floor. How does he get there?
       - Мико́ла> По балко́нах. А якщо́ вто́миться, то ї́де лі́фтом. = Along the balconies. And if he gets tired, he takes the lift.
       - Окса́на> І він не заважа́є сусі́дам? = And doesn't he bother the neighbours?
@@ -45,7 +45,7 @@ episodes:
       - Том> Сла́ва Бо́гу! Ви ^дозво́лите його́ забра́ти? Ми ду́же вас про́симо, це ті́льки на годи́ну. = Thank God! Will you let us take him? Please do, it's only for an hour.
       - Мико́ла> Дозво́лю, але́ є одна́ умо́ва. Пі́сля господи́ні принесі́ть його́ наза́д. = I will, but there's one condition. After the landlady, bring him back.
       - Окса́на> Домо́вилися. Па́не Мико́ло, а чому́ в ро́зкладі нема́є нас? = It's a deal. Mykola, why aren't we in the timetable?
-      - "Мико́ла> Ви є. Ось тут, під субо́тою: «Відпочи́ти від люде́й». = You are. Just here, under Saturday: \"Have a rest from people\"."
+      - "Мико́ла> Ви там є. Ось, під субо́тою: «Відпочи́ти від люде́й». = You are in it. Here, under Saturday: \"Have a rest from people\"."
       - Том> То́бто ми оренду́ємо кварти́ру, а він про́сто в ній відпочива́є? = So we rent the flat, and he simply rests in it?
       - Мико́ла> Так. І попрошу́ не ста́вити його́ ко́шик бі́ля вікна́. Йому́ не сподо́балося. = Yes. And I would ask you not to put his basket by the window. He didn't like it.
       - Окса́на> Це він ^сам вам розпові́в? = Did he tell you that himself?

@@ -70,7 +70,7 @@ steps:
     en: When the concert began, I forgot about work straight away.
     why: One event follows another, so both verbs are perfective.
     also:
-      - (Коли́|Як ті́льки|Що́йно) <(поча́вся|розпоча́вся) ~ конце́рт>, (я) <одра́зу ~ (забу́в/забу́ла)> про робо́ту.
+      - (Коли́|Як ті́льки|Що́йно) <(поча́вся|розпоча́вся) ~ конце́рт>, (я|то|) (<одра́зу ~ (забу́в/забу́ла)>|одра́зу ж (забу́в/забу́ла)) про робо́ту.
       - Коли́ <поча́вся ~ конце́рт>, (я) (забу́в/забу́ла) про робо́ту одра́зу.
       - (Я) одра́зу (забу́в/забу́ла) про робо́ту, коли́ <поча́вся ~ конце́рт>.
     grammar: sequence
@@ -86,7 +86,7 @@ steps:
     en: The actors were joking, and everyone had fun.
     why: The joking went on, so жартува́ли is imperfective. Those who have fun are in the dative, всім.
     also:
-      - Акто́ри жартува́ли, (і|а) (всім <було́ ~ ве́село>|було́ ве́село всім|всі (весели́лися|розважа́лися)).
+      - Акто́ри жартува́ли, ((і|а) (всім <було́ ~ ве́село>|всі (весели́лися|розважа́лися))|і <було́ ~ ве́село> всім).
   - id: 10
     dictation: f> Акто́р трима́в сві́чку й до́вго мовча́в.
     en: The actor held a candle and was silent for a long time.

@@ -9,12 +9,12 @@ steps:
       - Я прибира́в, але́ не прибра́в. = I did some tidying, but didn't finish.
       - f> Я до́вго готува́ла й наре́шті приготува́ла кутю́. = I cooked for ages, and at last the kutia is made.
   - id: 1
-    meaning: f> Я вже поми́ла по́суд і прибра́ла яли́нку.
-    en: I have already washed the dishes and cleared away the tree.
+    meaning: f> Я вже поми́ла по́суд і прибра́ла бі́ля яли́нки.
+    en: I have already washed the dishes and tidied up by the tree.
     wrong:
-      - I have already washed the dishes and bought the tree.
-      - I have already brought the dishes and cleared away the tree.
-      - I have already brought the dishes and bought the tree.
+      - I have already washed the dishes and had a rest by the tree.
+      - I have already brought the dishes and tidied up by the tree.
+      - I have already brought the dishes and had a rest by the tree.
     why: "Both verbs are perfective: the two jobs are done."
   - id: 2
     listen: Хто з'їв мій суп і пив мій чай?
@@ -81,7 +81,7 @@ steps:
     en: I have tidied the room, washed the dishes and cooked supper.
     why: Three jobs are ticked off, so all three verbs are perfective.
     also:
-      - (Я) ((прибра́в/прибра́ла)|(поприбира́в/поприбира́ла)) (в кімна́ті|кімна́ту), ((поми́в/поми́ла)|(ви́мив/ви́мила)) по́суд і ((приготува́в/приготува́ла)|(зроби́в/зроби́ла)|(звари́в/звари́ла)) вече́рю.
+      - (Я) (|вже) ((прибра́в/прибра́ла)|(поприбира́в/поприбира́ла)) (в кімна́ті|кімна́ту), ((поми́в/поми́ла)|(ви́мив/ви́мила)) по́суд і ((приготува́в/приготува́ла)|(зроби́в/зроби́ла)|(звари́в/звари́ла)) вече́рю.
     mistakes:
       Я прибира́в у кімна́ті, мив по́суд і готува́в вече́рю: These say only that you were busy. For finished jobs, use прибра́в, поми́в and приготува́в.
   - id: 9
@@ -111,5 +111,5 @@ steps:
     en: He ate up a sandwich, drank his coffee and ran off to work.
     why: Each step was finished before the next, so the verbs are perfective.
     also:
-      - (Він) з'їв (бутербро́д|се́ндвіч|кана́пку), (ви́пив|допи́в) (|свою́) ка́ву й побі́г на робо́ту.
+      - (Він) (з'їв|дої́в) (бутербро́д|се́ндвіч|кана́пку), ((ви́пив|допи́в) (|свою́) ка́ву|(ви́пив|попи́в) ка́ви) й побі́г на робо́ту.
     grammar: sequence

@@ -74,12 +74,12 @@ steps:
       - Її́ ві́дповідь (я) <випадко́во ~ почу́в>.
     grammar: past-aspect
   - id: 7
-    meaning: "f> Це не тра́вма: я випадко́во впа́ла, але́ кро́ві нема́є."
-    en: "It isn't an injury: I fell by accident, but there is no blood."
+    meaning: "f> Я випадко́во впа́ла, але́ кро́ві нема́є, і тра́вми теж."
+    en: "I fell by accident, but there is no blood, and no injury either."
     wrong:
-      - "It isn't an injury: I fell suddenly, but there is no blood."
-      - "It isn't an allergy: I fell by accident, but there is no blood."
-      - "It isn't an allergy: I fell suddenly, but there is no blood."
+      - "I fell suddenly, but there is no blood, and no injury either."
+      - "I fell by accident, but there is no blood, and no pain either."
+      - "I fell suddenly, but there is no blood, and no pain either."
     why: Випадко́во says that nobody meant it to happen.
     grammar: past-aspect
   - id: 8
@@ -90,7 +90,7 @@ steps:
       - (Він) (розпові́в|розказа́в) (смішну́|куме́дну|весе́лу) істо́рію, і всі (розсмія́лися|посмія́лися).
     grammar: past-aspect
   - id: 9
-    type: По-пе́рше, (я) не жарту́ю, (а|і|) по-дру́ге, це (ті́льки|лише́|лиш) поча́ток.
+    type: По-пе́рше, (я) не жарту́ю, (а|і|) по-дру́ге, це (|ще) (ті́льки|лише́|лиш) поча́ток.
     en: Firstly, I am not joking, and secondly, this is only the beginning.
     why: По-пе́рше and по-дру́ге number your points, and each is followed by a comma.
     mistakes:
@@ -114,10 +114,10 @@ steps:
   - id: 12
     type: Коли́ (свя́то|святкува́ння) (закі́нчилося|скінчи́лося|заверши́лося), (ми) побі́гли на (по́тяг|по́їзд).
     en: When the celebration ended, we ran off to catch the train.
-    why: "With a perfective, коли́ means \"after\": first it ended, then we ran."
+    why: "With these two perfectives, коли́ means \"after\": first it ended, then we ran."
     also:
       - Коли́ <(свя́то|святкува́ння) ~ (закі́нчилося|скінчи́лося)>, (ми) побі́гли (на (по́тяг|по́їзд)|до по́тяга|до по́їзда|, щоб усти́гнути на (по́тяг|по́їзд)).
-      - (Ми) побі́гли на (по́тяг|по́їзд), коли́ <(свя́то|святкува́ння) ~ закі́нчилося>.
+      - (Ми) побі́гли на (по́тяг|по́їзд), коли́ <(свя́то|святкува́ння) ~ (закі́нчилося|скінчи́лося|заверши́лося)>.
     mistakes:
       Коли́ свя́то закі́нчило, ми побі́гли на по́тяг: "A celebration ends by itself, so the verb needs -ся: закі́нчилося."
   - id: 13

@@ -27,7 +27,7 @@ steps:
       - f> Я чита́ла, і ра́птом подзвони́в Том. = I was reading, and suddenly Tom rang.
   - dialogue: On the platform
     lines:
-      - Окса́на> То́ме, наре́шті! Твій по́тяг запізни́вся на три годи́ни. Що ста́лося? = Tom, at last! Your train is three hours late. What happened?
+      - Окса́на> То́ме, наре́шті! Твій по́тяг запізни́вся на три годи́ни. Що ста́лося? = Tom, at last! Your train was three hours late. What happened?
       - Том> Була́ триво́га, і ми до́вго стоя́ли в по́лі. Чека́ли на відбі́й. = There was an air-raid alert, and we stood in a field for a long time. We were waiting for the all-clear.
       - Окса́на> А як було́ в По́льщі? = And how was it in Poland?
       - Том> Літа́к прибу́в пі́зно, але́ на по́тяг я, на ща́стя, встиг. = The plane arrived late, but luckily I caught the train.
@@ -77,7 +77,8 @@ steps:
     en: Luckily, the train arrived early, and we were in time.
     why: Each is one event with a result, so both verbs are perfective.
     also:
-      - На ща́стя, (по́тяг|по́їзд) <(прибу́в|прийшо́в|приї́хав) ~ (ра́но|рані́ше)>, (і|тож) (ми) (всти́гли (вча́сно)|не запізни́лися|були́ вча́сно).
+      - На ща́стя, (по́тяг|по́їзд) <(прибу́в|прийшо́в|приї́хав) ~ (ра́но|рані́ше)>, (і|тож|тому́) (ми) (всти́гли|не запізни́лися).
+      - На ща́стя, (по́тяг|по́їзд) (прибу́в|прийшо́в|приї́хав) (ра́но|рані́ше), і (ми) (всти́гли|були́|прийшли́) вча́сно.
     mistakes:
       На ща́стя, по́тяг прибува́в ра́но, і ми всти́гли: Прибува́в would mean that it used to arrive early. One arrival is прибу́в.
   - id: 9
@@ -105,4 +106,4 @@ steps:
     en: What happened? Why did you miss the train? (informal)
     why: "To miss a train is to \"be late onto\" it: запізни́тися на."
     also:
-      - Що (ста́лося|тра́пилося)? Чому́ (ти) (((запізни́вся/запізни́лася)|(спізни́вся/спізни́лася)) на|не (встиг/всти́гла) на|(пропусти́в/пропусти́ла)) (по́тяг|по́їзд)?
+      - Що (ста́лося|тра́пилося)? (Чому́|Чого́) (ти) (((запізни́вся/запізни́лася)|(спізни́вся/спізни́лася)) на|не (встиг/всти́гла) на|(пропусти́в/пропусти́ла)) (по́тяг|по́їзд)?

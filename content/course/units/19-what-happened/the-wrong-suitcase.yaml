@@ -8,9 +8,9 @@ steps:
     en: There is someone else's watch in my pocket!
     wrong:
       - There is someone else's alarm clock in my pocket!
-      - There is a strange watch in my pocket!
-      - There is a strange alarm clock in my pocket!
-    why: Чужи́й means that it belongs to someone else. Ди́вний would be "strange".
+      - There is an odd watch in my pocket!
+      - There is an odd alarm clock in my pocket!
+    why: Чужи́й means that it belongs to someone else. "Odd" would be ди́вний.
     grammar: adjectives
   - words: [vidchynyty, zachynyty, pomityty, pochuty, viddaty]
   - id: 2
@@ -33,7 +33,7 @@ steps:
       - Том> Я відчини́в її́, поба́чив чужу́ су́кню й зачини́в. = I opened it, saw someone else's dress and shut it.
       - "Жі́нка> А я помі́тила вночі́: почу́ла, що у валі́зі дзво́нить буди́льник. = And I noticed in the night: I heard an alarm clock ringing in the suitcase."
       - Том> Там ще годи́нник дідуся́. Діду́сь поме́р, і це па́м'ять про ньо́го. = My grandfather's watch is in there too. He has died, and it is a keepsake of him.
-      - Жі́нка> Співчува́ю. Я все відда́м. А що це за ди́вний мед? = I'm sorry. I'll give everything back. And what is this strange honey?
+      - Жі́нка> Співчува́ю. Я все відда́м. А що це за ди́вний мед? = I'm sorry for your loss. I'll give everything back. And what is this strange honey?
       - Том> Це сік де́рева, з Кана́ди. Зали́ште одну́ пля́шку собі́! = It's the sap of a tree, from Canada. Keep one bottle for yourself!
       - Жі́нка> Щи́ро дя́кую. Я вже зали́шила. = Thank you so much. I already have.
   - id: 3
@@ -73,7 +73,7 @@ steps:
     why: The sleeping is the background, so it is imperfective. The taking is the event.
     also:
       - (По́ки|Коли́|До́ки) (я) (спав/спа́ла), хтось (узя́в|забра́в) мою́ (зубну́) щі́тку.
-      - Хтось (узя́в|забра́в) мою́ зубну́ щі́тку, (по́ки|коли́|до́ки) я (спав/спа́ла).
+      - Хтось (узя́в|забра́в) мою́ (зубну́) щі́тку, (по́ки|коли́|до́ки) я (спав/спа́ла).
     mistakes:
       По́ки я засну́в, хтось узя́в мою́ зубну́ щі́тку: Засну́в is the moment of falling asleep. "Was sleeping" is спав.
   - id: 8

@@ -14,12 +14,12 @@ steps:
       - Га́нна> Не ві́рю. Приїжджа́й на Вели́кдень, я подивлю́ся на результа́т. = I don't believe it. Come for Easter, and I'll take a look at the result.
       - Том> Приї́ду й наре́шті відпочи́ну. З ва́ми за́вжди ве́село! = I'll come, and have a rest at last. It's always fun with you!
   - id: 1
-    meaning: Я ви́вчив тост, але́ ще не відпочи́в.
-    en: I have learned the toast, but haven't had a rest yet.
+    meaning: Я відпочи́в, але́ ще не ви́вчив тост.
+    en: I have had a rest, but haven't learned the toast yet.
     wrong:
-      - I have learned the toast, but haven't washed my face yet.
-      - I have forgotten the toast, but haven't had a rest yet.
-      - I have forgotten the toast, but haven't washed my face yet.
+      - I have had a wash, but haven't learned the toast yet.
+      - I have had a rest, but haven't written the toast yet.
+      - I have had a wash, but haven't written the toast yet.
     why: Ще не with a perfective says that a result is still to come.
   - id: 2
     listen: f> Ми прибра́ли в за́лі й поми́ли схо́ди.
@@ -46,15 +46,15 @@ steps:
       - Акто́рові я відда́в його́ годи́нник.
     grammar: dative
   - id: 5
-    type: (Я) (ви́пив/ви́пила) (чай|ча́ю), (вми́вся/вми́лася) й одра́зу (засну́в/засну́ла).
+    type: (Я) (ви́пив/ви́пила) (ча́ю|чай), (вми́вся/вми́лася) й одра́зу (засну́в/засну́ла).
     en: I drank some tea, washed my face and fell asleep straight away.
     why: A chain of finished steps takes perfectives.
     also:
-      - (Я) ((ви́пив/ви́пила)|(попи́в/попи́ла)) (чай|ча́ю|тро́хи ча́ю), ((вми́вся/вми́лася)|((вмив/вми́ла)|(поми́в/поми́ла)) обли́ччя) й <одра́зу ~ (засну́в/засну́ла)>.
+      - (Я) ((ви́пив/ви́пила)|(попи́в/попила́)) (чай|ча́ю|тро́хи ча́ю), ((вми́вся/вми́лася)|((вмив/вми́ла)|(поми́в/поми́ла)) обли́ччя) й <одра́зу ~ (засну́в/засну́ла)>.
     grammar: sequence
   - id: 6
-    say: f> По́ки я бі́гла, годи́нник упа́в із кише́ні в сніг.
-    en: While I was running, my watch fell from my pocket into the snow.
+    say: f> По́ки я бі́гла, годи́нник упа́в у сніг.
+    en: While I was running, my watch fell into the snow.
     ask: What happened?
     right: Her watch fell as she ran
     wrong:
@@ -75,7 +75,7 @@ steps:
     en: I accidentally opened someone else's suitcase and closed it straight away.
     why: Two quick events, one after the other, so both are perfective.
     also:
-      - (Я) випадко́во ((відчини́в/відчини́ла)|(відкри́в/відкри́ла)) (чужу́|чию́сь) валі́зу й одра́зу (її́ ((зачини́в/зачини́ла)|(закри́в/закри́ла))|((зачини́в/зачини́ла)|(закри́в/закри́ла)) (її́)).
+      - (Я випадко́во|Випадко́во я|Випадко́во) ((відчини́в/відчини́ла)|(відкри́в/відкри́ла)) (чужу́|чию́сь) валі́зу й одра́зу (|ж) (її́ ((зачини́в/зачини́ла)|(закри́в/закри́ла))|((зачини́в/зачини́ла)|(закри́в/закри́ла)) (її́)).
       - (Я) випадко́во ((відчини́в/відчини́ла)|(відкри́в/відкри́ла)) чужу́ валі́зу й ((зачини́в/зачини́ла)|(закри́в/закри́ла)) її́ одра́зу.
     grammar: sequence
   - id: 9
@@ -119,4 +119,4 @@ steps:
     en: He ate everything up because he was bored.
     why: "З'їв is the result. Being bored is a state: йому́ було́ ну́дно."
     also:
-      - (Він) <усе́ ~ з'їв>, (бо|тому́ що) (йому́ <було́ ~ ну́дно>|(|він) нудьгува́в).
+      - (Він) <усе́ ~ з'їв>, (бо|тому́ що) (йому́ <було́ ~ ну́дно>|було́ ну́дно|йому́ ста́ло ну́дно|(|він) нудьгува́в).

@@ -25,9 +25,9 @@ steps:
     listen: Ма́йстер ремонту́є розе́тки в сусі́дньому буди́нку.
     en: The repairman is fixing the sockets in the building next door.
     wrong:
-      - Ма́йстер ремонту́є розе́тки в вла́сному буди́нку.
+      - Ма́йстер ремонту́є розе́тки у вла́сному буди́нку.
       - Ма́йстер ремонту́є кра́ни в сусі́дньому буди́нку.
-      - Ма́йстер ремонту́є кра́ни в вла́сному буди́нку.
+      - Ма́йстер ремонту́є кра́ни у вла́сному буди́нку.
     why: Сусі́дній is soft, so its locative is сусі́дньому.
     grammar: locative
   - id: 3
@@ -50,11 +50,11 @@ steps:
     en: We asked the neighbour to fix the tap, because it had broken. (a man)
     why: You want a result, so the infinitive is perfective.
     also:
-      - (Ми) попроси́ли сусі́да (відремонтува́ти|пола́годити|поремонтува́ти) кран, (бо|тому́ що) (він|той|) (злама́вся|полама́вся|зіпсува́вся).
+      - (Ми) (попроси́ли|проси́ли) сусі́да (відремонтува́ти|пола́годити|поремонтува́ти) кран, (бо|тому́ що) (він|той|) (злама́вся|полама́вся|зіпсува́вся).
     grammar: past-aspect
   - id: 6
-    say: f> Я запроси́ла де́кілька по́друг і приготува́ла па́ску.
-    en: I invited several friends and made Easter bread.
+    say: f> Я запроси́ла де́кілька по́друг і купи́ла па́ску.
+    en: I invited several friends and bought Easter bread.
     ask: Who is coming?
     right: Several of her friends
     wrong:
@@ -75,7 +75,8 @@ steps:
     en: Turn off the music, because the noise is disturbing the neighbours. (informal)
     why: Заважа́ти takes the dative plural, сусі́дам.
     also:
-      - Ви́мкни му́зику, (бо|тому́ що) (|цей) (шум|га́лас) (<заважа́є ~ сусі́дам>|турбу́є сусі́дів).
+      - Ви́мкни (|будь ла́ска) му́зику, (бо|тому́ що) (|цей) (шум|га́лас) (<заважа́є ~ сусі́дам>|турбу́є сусі́дів).
+      - Ви́мкни му́зику, (бо|тому́ що) сусі́дам заважа́є (шум|га́лас).
     mistakes:
       Ви́мкни му́зику, бо шум заважа́є сусі́дів: Заважа́ти takes the dative, so the ending is -ам.
   - id: 9
@@ -102,7 +103,7 @@ steps:
     en: We met the neighbours for the first time and invited them for tea.
     why: Познайо́митися already means "for the first time", and takes з with the instrumental.
     also:
-      - (Ми) (|впе́рше) (познайо́милися|зустрі́лися) із сусі́дами й (запроси́ли їх|їх запроси́ли|покли́кали їх) на чай.
+      - (Ми) ((|впе́рше) познайо́милися|впе́рше зустрі́лися) із сусі́дами й (запроси́ли (їх)|їх запроси́ли|покли́кали їх) на чай.
       - (Ми) (познайо́милися|зустрі́лися) (впе́рше із сусі́дами|із сусі́дами впе́рше) й запроси́ли їх на чай.
       - (Ми) <впе́рше ~ зустрі́ли сусі́дів> і запроси́ли їх на чай.
   - id: 12

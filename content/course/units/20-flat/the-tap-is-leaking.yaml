@@ -77,7 +77,7 @@ steps:
     grammar: past-aspect
   - id: 7
     say: Я встав, одягну́вся й хоті́в уми́тися, а в кра́нах нема́є води́.
-    en: I got up, got dressed and wanted to wash, but there is no water in the taps.
+    en: I got up, got dressed and wanted to wash, but there was no water in the taps.
     ask: What could he not do?
     right: Wash his face
     wrong:
@@ -86,17 +86,17 @@ steps:
     why: Кра́нах is the locative plural, after в.
   - id: 8
     type: Кран тече́, (тре́ба|потрі́бно) поста́вити відро́.
-    en: The tap is leaking, it is necessary to put a bucket there.
+    en: The tap is leaking. It is necessary to put a bucket there.
     why: A bucket stands upright, so the verb is поста́вити.
     also:
       - <Кран ~ (тече́|протіка́є)>, (тре́ба|потрі́бно|необхі́дно) (<(поста́вити|підста́вити) ~ (|там|туди́)> відро́|поста́вити відро́ (там|туди́)).
     grammar: place-prepositions
   - id: 9
-    type: (Я) (увімкну́в/увімкну́ла) сві́тло й (помі́тив/помі́тила), що сте́ля мо́кра.
+    type: (Я) (ввімкну́в/ввімкну́ла) сві́тло й (помі́тив/помі́тила), що сте́ля мо́кра.
     en: I turned on the light and noticed that the ceiling was wet.
     why: Ukrainian keeps what you saw in the present, so there is no word for "was".
     also:
-      - (Я) (увімкну́в/увімкну́ла) сві́тло й ((помі́тив/помі́тила)|(поба́чив/поба́чила)), що сте́ля (мо́кра|воло́га|була́ (мо́кра|мо́крою)).
+      - (Я) (ввімкну́в/ввімкну́ла) сві́тло й ((помі́тив/помі́тила)|(поба́чив/поба́чила)), що сте́ля (мо́кра|воло́га|була́ (мо́кра|мо́крою)).
     grammar: sequence
   - id: 10
     tiles: На ща́стя, дерев'я́на ту́мбочка не мо́кра.
@@ -123,4 +123,4 @@ steps:
     en: The landlord paid the repairmen, because it is his own flat.
     why: The people whom you pay are in the dative plural, майстра́м.
     also:
-      - (Госпо́дар|Вла́сник|Хазя́їн) <заплати́в ~ майстра́м>, (бо|тому́ що) (це|то) його́ (вла́сна) кварти́ра.
+      - (Госпо́дар|Вла́сник|Хазя́їн) <заплати́в ~ майстра́м>, (бо|тому́ що|а́дже) (це|то) його́ (вла́сна) кварти́ра.

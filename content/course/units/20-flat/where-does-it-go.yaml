@@ -30,7 +30,7 @@ steps:
       - Тара́с> Куди́ поста́вити ту́мбочку? Вона́ дерев'я́на, у ме́не вже пле́чі боля́ть! = Where shall I put the bedside table? It's wooden, my shoulders are aching already!
       - Окса́на> У куто́к. А ки́лим поклади́ пе́ред дива́ном. = In the corner. And put the rug in front of the sofa.
       - Том> Я прибра́в коро́бки й пові́сив поли́цю! Мо́жна ста́вити ва́зу? = I've cleared away the boxes and hung the shelf! Can I put the vase up?
-      - Окса́на> Вона́ ^до́бре ви́сить? Це найкра́ща ва́за бабу́сі. = Is it hanging properly? That's Grandma's best vase.
+      - Окса́на> Поли́ця ^до́бре ви́сить? Це найкра́ща ва́за бабу́сі. = Is the shelf hanging properly? That's Grandma's best vase.
       - Тара́с> Обере́жно, кіт! Він уже́ на поли́ці! = Careful, the cat! He's on the shelf already!
       - Окса́на> Так. Поли́ця на підло́зі, кіт побі́г під лі́жко. А ва́за? = Right. The shelf is on the floor, and the cat has run under the bed. And the vase?
       - Том> У ме́не. На ща́стя, я не встиг її́ поста́вити. = I've got it. Luckily I didn't have time to put it there.
@@ -88,7 +88,7 @@ steps:
     en: I put the vase on the floor, because there are no shelves.
     why: The vase went somewhere, so на takes the accusative. Нема́є takes the genitive plural.
     also:
-      - (Я) <(поста́вив/поста́вила) ~ ва́зу> на (підло́гу|підло́зі), (бо|тому́ що) <нема́є ~ (поли́ць|поли́чок)>.
+      - (Я) <((поста́вив/поста́вила)|ста́влю) ~ ва́зу> на (підло́гу|підло́зі), (бо|тому́ що) <нема́є ~ (поли́ць|поли́чок)>.
     mistakes:
       Я покла́в ва́зу на підло́гу, бо нема́є поли́ць: Покла́сти would lay the vase on its side. To stand it up, use поста́вити.
   - id: 10
