@@ -17,3 +17,9 @@
 скрипка́ми: Скри́пка moves its stress to the ending in the plural; the table keeps it on the stem.
 скрипка́х: Скри́пка moves its stress to the ending in the plural; the table keeps it on the stem.
 будь-яки́й: The main stress stays where it is in яки́й; the table gives a rarer variant.
+кухарі́: Ку́хар moves its stress to the ending in the plural, as лі́кар does.
+кухарі́в: Ку́хар moves its stress to the ending in the plural, as лі́кар does.
+кухаря́м: Ку́хар moves its stress to the ending in the plural, as лі́кар does.
+кухаря́ми: Ку́хар moves its stress to the ending in the plural, as лі́кар does.
+кухаря́х: Ку́хар moves its stress to the ending in the plural, as лі́кар does.
+збу́деться: Збу́тися keeps its stress on -бу- in the future, as бу́де and відбу́деться do.

@@ -2,7 +2,7 @@ title: Would
 summary: A past form and б say what would happen, and make a wish or a request polite.
 blocks:
   - text: |
-      For "would", take the past form of the verb and add **б** after a vowel or **би** after a consonant. It follows the verb, or comes second in its clause. It never comes first.
+      For "would", take the past form of the verb and add **б** after a vowel or **би** after a consonant. It usually follows the verb, or comes second in its clause. It never comes first.
   - table:
       - Who | After the verb | Second in the clause
       - a man | я купи́в би | я б купи́в
@@ -46,7 +46,7 @@ exercises:
     en: What would you do? (to a man)
     wrong:
       ж: "Ж only adds force: \"what did you do, then?\""
-      не: Не would ask what he did not do.
+      не: Не is "not". "Would" is б.
     why: Б comes second, after the question word.
   - id: 5
     fill: f> _Нам_ хоті́лося б зали́шитися.

@@ -11,7 +11,7 @@ episodes:
     lines:
       - Тара́с> Ма́мо, та́ту, сіда́йте. Я ба́чу, що ви посвари́лися, тому́ сього́дні я ваш психо́лог. = Mum, Dad, sit down. I can see that you've fallen out, so today I'm your psychologist.
       - Іри́на> Невже́? І давно́ ти психо́лог? = Really? And have you been a psychologist for long?
-      - Тара́с> З вівто́рка. Я прочита́в полови́ну кни́жки. Та́ту, як твій на́стрій? = Since Tuesday. I've read half a book. Dad, how is your mood?
+      - Тара́с> З вівто́рка. Я прочита́в полови́ну кни́жки. Та́ту, як твій на́стрій? = Since Tuesday. I've read half a book. Dad, how are you feeling?
       - Васи́ль> Так собі́. Я зму́чений, голо́дний і не розумі́ю, що я тут роблю́. = So-so. I'm worn out and hungry, and I don't understand what I'm doing here.
       - Тара́с> Мо́же, ти нерву́єш че́рез весі́лля? Чи че́рез дити́нство? = Perhaps you're on edge because of the wedding? Or because of your childhood?
       - Васи́ль> Я нерву́ю че́рез те, що футбо́л поча́вся де́сять хвили́н тому́. = I'm on edge because the football started ten minutes ago.
@@ -23,7 +23,7 @@ episodes:
       - Тара́с> Переста́ньте свари́тися. А пирі́г був ^вели́кий? = Stop quarrelling. Was it a big pie?
       - Іри́на> Вели́кий. Він стоя́в на дру́гій поли́ці, за кастру́лею. = Yes. It was on the second shelf, behind the saucepan.
       - Тара́с> Ага́. Зна́єте, на мою́ ду́мку, причи́на сва́рки — не пирі́г. Забу́дьмо про ньо́го. = I see. You know, in my opinion the cause of the quarrel isn't the pie. Let's forget about it.
-      - Іри́на> Я не пого́джуюся. Причи́на — са́ме пирі́г. Я роби́ла його́ три годи́ни, у таку́ спе́ку! = I disagree. The cause is precisely the pie. I spent three hours making it, in this heat!
+      - Іри́на> Я не пого́джуюся. Причи́на — са́ме пирі́г. Я пекла́ його́ три годи́ни, у таку́ спе́ку! = I disagree. The cause is precisely the pie. I spent three hours baking it, in this heat!
       - Тара́с> Одна́к у кни́жці пи́шуть, що головне́ в сім'ї́ — це пова́га й підтри́мка. Ма́мо, ти ^довіря́єш та́тові? = But the book says that the main thing in a family is respect and support. Mum, do you trust Dad?
       - Іри́на> Не за́вжди. Гро́ші довіря́ю, а десе́рт — ні. = Not always. I trust him with money, but not with dessert.
       - Васи́ль> Іри́но, поду́май сама́. Учо́ра в ме́не болі́в зуб. Я на́віть від вече́рі відмо́вився. = Iryna, think about it. Yesterday I had toothache. I even refused supper.
@@ -31,7 +31,7 @@ episodes:
       - Васи́ль> А по́тім я ви́пив табле́тку й спав аж до ра́нку. = And then I took a tablet and slept right through till morning.
       - Іри́на> Ти ма́єш ра́цію, я чу́ла. І сусі́ди, мабу́ть, теж. Васи́лю, проба́ч, мені́ со́ромно. = You're right, I heard you. So did the neighbours, probably. Vasyl, forgive me, I'm ashamed.
       - Васи́ль> Нічо́го, усі́ помиля́ються. Іди́ сюди́, я тебе́ поцілу́ю. = Never mind, everyone makes mistakes. Come here, let me give you a kiss.
-      - Тара́с> Чудо́во, ви помири́лися! Дя́кувати не тре́ба. Ну, я пішо́в. = Wonderful, you've made up! No need to thank me. Well, I'm off.
+      - Тара́с> Чудо́во, ви помири́лися! Дя́кувати не тре́ба. Ну, я піду́. = Wonderful, you've made up! No need to thank me. Well, I'm off.
       - "Іри́на> Зачека́й. Ди́вно: якщо́ це не та́то, то хто? = Wait. It's odd: if it wasn't Dad, then who?"
       - Тара́с> Мо́же, кіт? = The cat, perhaps?
       - Васи́ль> Навря́д чи. По-пе́рше, кіт не мо́же відчини́ти холоди́льник. По-дру́ге, наш кіт не їсть я́гід. = Hardly. First, a cat can't open the fridge. Second, our cat doesn't eat berries.

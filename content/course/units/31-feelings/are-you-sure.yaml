@@ -28,7 +28,7 @@ steps:
   - dialogue: Six in the morning
     lines:
       - "Е́мма> Ти не пові́риш: Тара́с щодня́ о шо́стій у спортза́лі! = You won't believe it: Taras is at the gym at six every day!"
-      - Окса́на> Невже́? Це неможли́во. Ти помиля́єшся або́ пожартува́ла. = Surely not! That's impossible. You're mistaken, or you were joking.
+      - Окса́на> Невже́? Це неможли́во. Ти помиля́єшся. Чи пожартува́ла? = Surely not! That's impossible. You're mistaken. Or were you joking?
       - Е́мма> Я теж здивува́лася. Але́ він усміхну́вся мені́ на йо́зі. = I was surprised too. But he smiled at me in yoga.
       - Окса́на> Ого́! Ди́вно. Мо́же, лі́кар пора́див? = Wow! That's odd. Perhaps a doctor advised it?
       - "Е́мма> Навря́д чи. Причи́на і́нша: там трену́ється Катери́на. = I doubt it. There's another reason: Kateryna trains there."
@@ -94,8 +94,8 @@ steps:
     en: She was surprised when I kissed her for the first time. (a man speaking)
     why: English has "was surprised", but Ukrainian has one verb, здивува́лася.
     also:
-      - (Вона́ здивува́лася|Вона́ була́ здиво́вана), коли́ я <(впе́рше|пе́рший раз) ~ її́ ~ поцілува́в>.
-      - Коли́ я <впе́рше ~ її́ ~ поцілува́в>, вона́ здивува́лася.
+      - Вона́ (здивува́лася|була́ здиво́вана), коли́ я ((впе́рше|пе́рший раз) <її́ ~ поцілува́в>|її́ (впе́рше|пе́рший раз) поцілува́в|<поцілува́в ~ її́> (впе́рше|пе́рший раз)).
+      - Коли́ я ((впе́рше|пе́рший раз) <її́ ~ поцілува́в>|її́ (впе́рше|пе́рший раз) поцілува́в|<поцілува́в ~ її́> (впе́рше|пе́рший раз)), вона́ (здивува́лася|була́ здиво́вана).
     mistakes:
       Вона́ була́ здивува́лася, коли́ я її́ поцілува́в впе́рше: Здивува́лася already means "was surprised", so it needs no була́.
     grammar: past-aspect
@@ -106,7 +106,7 @@ steps:
       ведме́дів: Ведме́дів would follow нема́є. After є the noun is the subject.
     why: Навря́д чи brings the doubt, but є still takes the plain plural.
   - id: 12
-    type: (Ди́вно|Це ди́вно), (але́|проте́|одна́к) <тут ~ неможли́во> (заблука́ти|загуби́тися|заблуди́тися).
+    type: (Ди́вно|Це ди́вно), (але́|проте́|одна́к|та) <тут ~ неможли́во> (заблука́ти|загуби́тися|заблуди́тися).
     en: It's strange, but it is impossible to get lost here.
     why: Ди́вно and неможли́во need no word for "it is".
     also:

@@ -30,7 +30,7 @@ steps:
     lines:
       - Том> Окса́но, що ста́лося? Ти така́ зму́чена. = Oksana, what's happened? You look so worn out.
       - "Окса́на> Нічо́го. Жахли́вий день: три́дцять паціє́нтів і спе́ка. = Nothing. A terrible day: thirty patients and the heat."
-      - Том> І це вся причи́на? Я ще вра́нці відчу́в, що в те́бе нема́є на́строю. = Is that the whole reason? Even this morning I sensed that you were out of sorts.
+      - Том> І це вся причи́на? Я ще вра́нці відчу́в, що в те́бе нема́є на́строю. = Is that the whole reason? I already sensed this morning that you were out of sorts.
       - Окса́на> Я нерву́ю че́рез весі́лля. Ми нічо́го не встига́ємо! = I'm on edge because of the wedding. We're behind with everything!
       - Том> Тоді́ вибира́й серве́тки. Бі́лі чи блаки́тні? = Then choose the napkins. White or pale blue?
       - Окса́на> Мені́ ба́йдуже! Я тобі́ про почуття́, а ти мені́ про серве́тки. = I don't care! I talk to you about feelings, and you talk to me about napkins.
@@ -95,6 +95,7 @@ steps:
     also:
       - Він (нерву́є|нерву́ється|хвилю́ється), (бо|тому́ що|а́дже|оскі́льки|че́рез те що) (за́втра він (йде|пі́де) до стомато́лога|він за́втра (йде|пі́де) до стомато́лога|(він) (йде|пі́де) до стомато́лога за́втра|він йде за́втра до стомато́лога).
       - Він (нерву́є|нерву́ється|хвилю́ється), (бо|тому́ що) за́втра (він) йде до (зубно́го (лі́каря)|данти́ста).
+      - Він (нерву́є|нерву́ється|хвилю́ється), (бо|тому́ що) йде за́втра до (зубно́го (лі́каря)|данти́ста).
     mistakes:
       Він нерву́є, че́рез за́втра йде до стомато́лога: Че́рез goes before a noun. Before a clause, use бо.
   - id: 10
@@ -103,6 +104,9 @@ steps:
     why: The cause follows че́рез in the accusative, грозу́.
     mistakes:
       Че́рез грози́ в ме́не жахли́вий на́стрій: Че́рез takes the accusative, and one storm is грозу́.
+    also:
+      - В ме́не че́рез (грозу́|бу́рю) <жахли́вий ~ на́стрій>.
+      - Я че́рез (грозу́|бу́рю) (в жахли́вому на́строї|ма́ю жахли́вий на́стрій).
   - id: 11
     type: (Мені́ су́мно|(Я) суму́ю|Я сумни́й|Я сумна́), (але́|проте́|одна́к) (я) не зна́ю причи́ни.
     en: I feel sad, but I don't know the reason.

@@ -64,7 +64,7 @@ steps:
     wrong:
       пози́чу: Пози́чу is the future, but б goes with a past form.
       пози́чити: Пози́чити is the infinitive, but б goes with a past form.
-    why: Б goes with a past form. With no dative, пози́чити is "to borrow".
+    why: Б goes with a past form. Here пози́чити is "to borrow".
     grammar: would
   - id: 7
     tiles: Ку́хар зароби́в мільйо́н на європе́йських десе́ртах.
@@ -82,6 +82,9 @@ steps:
     why: He is not a cook, so it is якби́ and би. A job after був is in the instrumental.
     also:
       - (Він би працюва́в|Він працюва́в би) в пека́рні, якби́ (він) був ку́харем.
+      - Якби́ (він) був ку́харем, ((то) (він би в пека́рні працюва́в|(він) в пека́рні (працюва́в би|(б|би) працюва́в))|то (б|би) (він) <працюва́в ~ в пека́рні>).
+      - Якби́ був ку́харем, (то) (він би працюва́в|(він) працюва́в би) в пека́рні.
+      - Він (би в пека́рні працюва́в|в пека́рні працюва́в би), якби́ (він) був ку́харем.
     mistakes:
       Якби́ він був ку́харем, він працюва́в у пека́рні: The half with "would" needs би.
     grammar: would
@@ -98,6 +101,8 @@ steps:
     en: There is hope that we will manage to build a house.
     why: The ones who will manage are in the dative, нам уда́сться.
     grammar: dative
+    also:
+      - (Є наді́я|Є наді́я на те), що ((нам) вда́сться|(ми) змо́жемо) (побудува́ти|збудува́ти) (дім|буди́нок|ха́ту).
   - id: 11
     fill: Ку́хар звик до _ра́ннього_ сніда́нку.
     en: The cook is used to an early breakfast.

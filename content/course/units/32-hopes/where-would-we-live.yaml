@@ -23,7 +23,7 @@ steps:
     grammar: motion-prefixes
   - words: [yevropeiskyi, yevropeiskyi-soiuz, naselennia, zhytel]
   - pattern: Where б goes
-    text: "**Б** follows the verb, or comes second in its clause, as after a question word. It never comes first."
+    text: "**Б** usually follows the verb, or comes second in its clause, as after a question word. It never comes first."
     examples:
       - Де б ти жила́? = Where would you live?
       - f> Я жила́ б бі́ля мо́ря. = I would live by the sea.
@@ -31,7 +31,7 @@ steps:
     lines:
       - Том> Мені́ пропону́ють робо́ту в Іспа́нії. Ти б ^переї́хала? = I've been offered a job in Spain. Would you move?
       - Окса́на> Зале́жить від мі́ста. Яке́ там насе́лення? = It depends on the town. What's its population?
-      - "Том> Со́рок ти́сяч жи́телів. Типо́ве європе́йське мі́сто: форте́ця, ве́жа, морськи́й клі́мат. = Forty thousand inhabitants. A typical European town: a fortress, a tower, a sea climate."
+      - "Том> Со́рок ти́сяч жи́телів. Типо́ве європе́йське мі́сто: форте́ця, ве́жа, морськи́й клі́мат. = Forty thousand inhabitants. A typical European town: a fortress, a tower, a maritime climate."
       - Окса́на> І Європе́йський Сою́з. Я б узяла́ закордо́нний па́спорт, шо́рти, купа́льник… = And the European Union. I'd take my passport, my shorts, my swimsuit…
       - Том> А твої́ паціє́нти? А неді́лі в батькі́в? = And your patients? And Sundays at your parents'?
       - Окса́на> Ма́єш ра́цію. Я б пості́йно сумува́ла. А ти? = You're right. I'd be homesick all the time. And you?
@@ -80,7 +80,11 @@ steps:
     en: If we were moving, we would sell the summer cottage.
     why: Переїжджа́ли is "were moving", and продали́ б is "would sell".
     also:
-      - (Ми (б|би) продали́|(Ми) продали́ (б|би)) (|на́шу|свою́) да́чу, якби́ (ми) переїжджа́ли.
+      - (Ми (б|би) продали́|(Ми) продали́ (б|би)) (|на́шу|свою́) да́чу, якби́ (ми) (переїжджа́ли|переїзди́ли).
+      - Якби́ (ми) переїжджа́ли, (|то) (ми (б|би) да́чу продали́|(ми) да́чу ((б|би) продали́|продали́ (б|би))|да́чу (ми (б|би)|(б|би) ми) продали́).
+      - Якби́ (ми) переїжджа́ли, то (б|би) (ми) <продали́ ~ да́чу>.
+      - Якби́ ми переїзди́ли, (|то) ((ми (б|би) продали́|(ми) продали́ (б|би)) да́чу|да́чу (б|би) продали́).
+      - (Ми (б|би) да́чу продали́|Ми да́чу ((б|би) продали́|продали́ (б|би))), якби́ (ми) переїжджа́ли.
   - id: 9
     fill: Закордо́нний па́спорт потрі́бен, _іна́кше_ ти не пої́деш.
     en: You need a passport for abroad, otherwise you won't be going.
@@ -117,7 +121,11 @@ steps:
     en: He would quickly get used to the European climate.
     why: After a consonant it is би. Зви́кнути takes до and the genitive.
     also:
-      - (Він би звик|Він звик би) до європе́йського клі́мату шви́дко.
-      - (Він би шви́дко зви́кнув|Він шви́дко зви́кнув би|Він шви́дко би звик) до європе́йського клі́мату.
+      - Він би <шви́дко ~ (звик|зви́кнув) ~ до європе́йського клі́мату>.
+      - (Він) <шви́дко ~ (звик|зви́кнув) би ~ до європе́йського клі́мату>.
+      - (Він) шви́дко (б|би) (звик|зви́кнув) до європе́йського клі́мату.
+      - Шви́дко (б|би) він (звик|зви́кнув) до європе́йського клі́мату.
+      - Він до європе́йського клі́мату шви́дко (б|би) (звик|зви́кнув).
+      - До європе́йського клі́мату ((він би|(б|би) він) <шви́дко ~ (звик|зви́кнув)>|він <шви́дко ~ (звик|зви́кнув) би>|він шви́дко (б|би) (звик|зви́кнув)).
     mistakes:
       Він шви́дко звик до європе́йського клі́мату: Without би this says that he did get used to it.
