@@ -72,11 +72,12 @@
   note: Торі́к or мину́лого ро́ку is better for "last year".
 - wording: між і́ншим
   note: For "by the way", до ре́чі is better. Між і́ншим is "in passing".
-- wording: так що
+- wording: (ки́слі|ки́сла|захворі́в|захворі́ла|су́ма|вели́ка|не працю́є) так що
   note: For "so", тож or тому́ is better. Так що is colloquial.
 - wording: (ко́жен|ко́жний) ра́нок
   note: Щора́нку or ко́жного ра́нку is better for "every morning".
 - wording: (забу́в|забу́ла) мій пін-ко́д
+  forms: [заряди́ти мій телефо́н, заряджа́ю мій телефо́н]
   note: When the thing is your own, свій is better than мій.
 - wording: бока́л
   note: Ке́лих is better for a wine glass.
@@ -84,7 +85,7 @@
   note: For passing an exam, скла́сти is better. Зда́ти is copied from Russian.
 - wording: не (пережива́й|пережива́йте)
   note: For worrying, хвилюва́тися is better. Пережива́ти is "to live through".
-- wording: (ви́бач|ви́бачте|проба́ч|проба́чте) мене́
+- wording: (ви́бач|ви́бачте|проба́ч|проба́чте) мене́ (за|що|я)
   note: Мені́ is better here. The person who is forgiven goes in the dative.
 - wording: управля́є (|своє́ю) (|вла́сною) (фі́рмою|компа́нією)
   note: For running a firm, керува́ти is better.
@@ -92,3 +93,28 @@
   note: For "sooner than", teachers prefer шви́дше or рані́ше.
 - wording: ми же́нимося
   note: Одру́жуємося is better. Жени́тися is colloquial, and is mostly said of the man.
+- wording: чека́ю ві́дповідь
+  note: Чека́ю на ві́дповідь is better, with на.
+- wording: (зніма́ємо|зніма́ти|зня́ти) (|за́тишну) кварти́ру
+  note: For renting, винайма́ти or орендува́ти is better. Зніма́ти is copied from Russian.
+- wording: парко́вка
+  forms: [парко́вці, парко́вку]
+  note: Стоя́нка is the standard word for a car park.
+- wording: в і́ншу сто́рону
+  note: В і́нший бік is better for a direction.
+- wording: (зверта́йтеся|зверні́ться) (|до секретаря́|до секрета́рки) за допомо́гою
+  note: По допомо́гу is better for asking for help. За допомо́гою means "by means of".
+- wording: по ка́рті
+  note: На ка́рті or за ка́ртою is better. По is copied from Russian here.
+- wording: напро́ти
+  note: Навпро́ти is the more usual word for "opposite".
+- wording: добра́тися
+  note: Діста́тися is the better verb for getting somewhere.
+- wording: впе́рше познайо́милися
+  note: It is better without впе́рше, since познайо́митися already means "to meet for the first time".
+- wording: всти́гли вча́сно
+  note: It is better without вча́сно, since всти́гнути already means "to be in time".
+- wording: (пропусти́в|пропусти́ла) (по́тяг|по́їзд|авто́бус)
+  note: For missing a train or a bus, запізни́тися на is better.
+- wording: побі́гли в зал
+  note: For "let's run", біжі́мо is better. The past tense for "let's" is colloquial.
