@@ -84,6 +84,7 @@
 - wording: (здав|здала́|зда́ти) (і́спит|екза́мен)
   note: For passing an exam, скла́сти is better. Зда́ти is copied from Russian.
 - wording: не (пережива́й|пережива́йте)
+  forms: [пережива́є]
   note: For worrying, хвилюва́тися is better. Пережива́ти is "to live through".
 - wording: (ви́бач|ви́бачте|проба́ч|проба́чте) мене́ (за|що|я)
   note: Мені́ is better here. The person who is forgiven goes in the dative.
@@ -118,3 +119,13 @@
   note: For missing a train or a bus, запізни́тися на is better.
 - wording: побі́гли в зал
   note: For "let's run", біжі́мо is better. The past tense for "let's" is colloquial.
+- wording: потра́тив
+  forms: [потра́тила, потра́тили]
+  note: Ви́тратити is the more usual verb for spending.
+- wording: заблуди́тися
+  forms: [заблу́димося]
+  note: Заблука́ти is the more usual verb for getting lost.
+- wording: ді́йсно
+  note: For "really", teachers prefer спра́вді.
+- wording: книжко́вий магази́н
+  note: Книга́рня is better, and is one word.
