@@ -36,7 +36,7 @@ turns:
       en: I want to visit the old castle.
       why: Побува́ти takes в with the locative.
       grammar: locative
-      response: Господи́ня> Він розташо́ваний бли́зько, мо́жна дійти́ пі́шки. = It isn't far, you can get there on foot.
+      response: Господи́ня> Він розташо́ваний бли́зько, мо́жна дійти́ пі́шки. = It is close by, you can get there on foot.
       next: castle
   mountain:
     - say: За скі́льки (годи́н|ча́су) мо́жна (підня́тися (на верши́ну|)|дійти́ (до верши́ни|))?

@@ -22,3 +22,4 @@
 праба́бою: Dictionaries stress the root, as in ба́ба, although the man is пра́дід.
 праба́бо: Dictionaries stress the root, as in ба́ба, although the man is пра́дід.
 областе́й: The genitive plural is stressed on its ending, as in ноче́й. The tables disagree.
+товариша́м: The plural of това́риш is stressed on the ending, as in товариші́.

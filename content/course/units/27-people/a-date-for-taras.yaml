@@ -81,12 +81,12 @@ steps:
     why: Захо́плення comes from захо́плюватися, to be keen on.
     grammar: no-to-be
   - id: 9
-    tiles: Де крава́тка, яку́ (я) купи́в торі́к?
+    tiles: Де крава́тка, яку́ я купи́в торі́к?
     en: Where is the tie that I bought last year?
     extra: [яка́, яко́ї]
     why: The tie is what I bought, so it is the accusative, яку́.
     also:
-      - Де крава́тка, яку́ (я) торі́к купи́в?
+      - Де крава́тка, яку́ я торі́к купи́в?
       - Де крава́тка, яку́ торі́к купи́в я?
   - id: 10
     type: (Ти) зна́єш, з ким він (іде́|пі́де) на поба́чення?
@@ -94,6 +94,7 @@ steps:
     why: In a reported question too, з stands before ким.
     also:
       - ((|Чи) (ти)|(Ти) не) зна́єш, з ким (він (іде́|пі́де|збира́ється) на|у ньо́го (|бу́де)) поба́чення?
+      - Чи зна́єш ти, з ким він (іде́|пі́де|збира́ється) на поба́чення?
     mistakes:
       Ти зна́єш, хто він іде́ на поба́чення з: "The preposition goes first, with the instrumental: з ким."
   - id: 11
@@ -106,7 +107,7 @@ steps:
     en: Tell the nice-looking blonde that I will call her back. (informal)
     why: The message goes to her, so both words are dative.
     also:
-      - (Переда́й|Скажи́) (|тій|цій) (симпати́чній|га́рній) (блонди́нці|біля́вці), що (я) (передзвоню́ (|їй)|їй передзвоню́|(|їй) перетелефону́ю).
+      - (Переда́й|Скажи́) (|тій|цій) (симпати́чній|га́рній|вродли́вій) (блонди́нці|біля́вці), що (я) (передзвоню́ (|їй)|їй передзвоню́|(|їй) перетелефону́ю).
     grammar: reported-speech
   - id: 13
     tiles: Чому́ твоя́ по́друга ма́є сумни́й ви́гляд?

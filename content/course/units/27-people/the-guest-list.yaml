@@ -86,6 +86,8 @@ steps:
       - Тре́ба всім племі́нницям повідо́мити да́ту.
   - id: 9
     type: (Ми) запроси́ли (ті́льки|лише́|лиш) близьки́х дру́зів і (|близьки́х) (ро́дичів|рі́дних).
+    also:
+      - (Ми) запроси́ли (ті́льки|лише́|лиш) близьки́х дру́зів і рідню́.
     en: We have invited only close friends and relatives.
     why: For people the accusative plural looks like the genitive, so the adjective ends in -их.
     mistakes:
@@ -107,7 +109,7 @@ steps:
     en: Remind your pals that the wedding is in August. (informal)
     why: Нагада́ти takes the dative, so свої́ becomes свої́м.
     also:
-      - Нагада́й (|свої́м|твої́м) (при́ятелям|дру́зям) (|про те), що весі́лля (|бу́де|відбу́деться) в се́рпні.
+      - Нагада́й (|свої́м|твої́м) (при́ятелям|дру́зям|товариша́м) (|про те), що <весі́лля ~ (|бу́де|відбу́деться) в се́рпні>.
     mistakes:
       Нагада́й свої́х при́ятелів, що весі́лля в се́рпні: 'In Ukrainian you remind "to" someone: свої́м при́ятелям.'
   - id: 13

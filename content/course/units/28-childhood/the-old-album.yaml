@@ -31,7 +31,7 @@ steps:
       - Це наш рід. Ось істо́рія ро́ду. = This is our family line. Here is its history.
   - id: 3
     fill: Пра́дід працюва́в на заво́ді й жив у _гурто́житку_.
-    en: Great-grandfather worked at a factory and lived in a hostel.
+    en: Great-grandfather worked at a factory and lived in a workers' hostel.
     wrong:
       гурто́житок: Living somewhere takes the locative.
       гурто́житком: Гурто́житком is the instrumental.
@@ -99,7 +99,7 @@ steps:
     extra: [зміни́лася, ха́ту]
     why: Село́ is neuter, so its verb ends in -лося.
     also:
-      - <Село́ ~ зміни́лося>, але́ <ха́та ~ до́сі ~ стої́ть>.
+      - <Село́ ~ зміни́лося>, але́ (ха́та <до́сі ~ стої́ть>|до́сі стої́ть ха́та).
     grammar: past-aspect
   - id: 11
     type: Праба́ба ніко́ли не була́ бага́тою.
@@ -107,13 +107,14 @@ steps:
     why: Ніко́ли needs не before the verb.
     also:
       - (|Моя́) (праба́ба|прабабу́ся) (ніко́ли не була́ (бага́тою|бага́та)|не була́ бага́тою ніко́ли|бага́тою ніко́ли не була́|ніко́ли бага́тою не була́).
+      - (|Моя́) (праба́ба|прабабу́ся) ніко́ли не була́ (замо́жною|замо́жна).
     grammar: nobody-somebody
   - id: 12
     type: Згада́й, з яко́ї о́бласті твої́ дале́кі ро́дичі.
     en: Recall which region your distant relatives are from. (informal)
     why: '"From" moves in front of яко́ї, and both words are genitive.'
     also:
-      - (Згада́й|Пригада́й), з (яко́ї о́бласті|яко́го регіо́ну) (|ро́дом|похо́дять) твої́ дале́кі ро́дичі.
+      - (Згада́й|Пригада́й), з (яко́ї о́бласті|яко́го регіо́ну|яко́го кра́ю) (|ро́дом|похо́дять) твої́ дале́кі ро́дичі.
     grammar: yakyi
   - id: 13
     say: f> Їх познайо́мила худо́жниця, яка́ захо́плювалася наро́дними казка́ми.

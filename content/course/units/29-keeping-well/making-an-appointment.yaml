@@ -108,7 +108,7 @@ steps:
     en: I have fallen ill, so I want to make an appointment with the doctor.
     also:
       - (Я) (захворі́в/захворі́ла), (тому́|тож|о́тже|так що|і тому́) (|я) хо́чу записа́тися (|на прийо́м) до (лі́каря|лі́карки).
-      - (Я) (захворі́в/захворі́ла), (тому́|тож) (|я) хо́чу записа́тися до лі́каря на прийо́м.
+      - (Я) (захворі́в/захворі́ла), (тому́|тож|о́тже|і тому́) (|я) хо́чу записа́тися до лі́каря на прийо́м.
     why: The person whom you will see follows до, in the genitive.
     grammar: genitive
     mistakes:

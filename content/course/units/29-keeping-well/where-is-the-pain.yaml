@@ -5,11 +5,11 @@ steps:
   - words: [skarzhytysia, bil, vidchuvaty, shlunok, slabkyi]
   - id: 1
     meaning: Паціє́нт ска́ржиться на біль у ши́ї.
-    en: The patient complains of a pain in the neck.
+    en: The patient complains of neck pain.
     wrong:
-      - The patient complains of a pain in the stomach.
-      - The nurse complains of a pain in the neck.
-      - The nurse complains of a pain in the stomach.
+      - The patient complains of stomach pain.
+      - The nurse complains of neck pain.
+      - The nurse complains of stomach pain.
     why: Ска́ржитися на is "to complain of", and ши́я is the neck.
     grammar: accusative
   - id: 2
@@ -87,7 +87,7 @@ steps:
       - Мені́ (тре́ба бу́де|потрі́бно бу́де|доведе́ться) (за́втра (зда́ти|зроби́ти) ана́ліз кро́ві|(зда́ти|зроби́ти) ана́ліз кро́ві за́втра).
       - <За́втра ~ я> (пови́нен бу́ду|пови́нна бу́ду|му́ситиму|ма́ю|му́шу) (зда́ти|зроби́ти) ана́ліз кро́ві.
       - (За́втра мені́|Мені́ за́втра|За́втра) ((тре́ба|потрі́бно) бу́де|доведе́ться) зда́ти кров (|на ана́ліз).
-      - <За́втра ~ я> му́ситиму зда́ти кров (|на ана́ліз).
+      - <За́втра ~ я> му́ситиму (зда́ти|здава́ти) кров (|на ана́ліз).
     why: Тре́ба бу́де is "will have to", and кров becomes кро́ві, "of blood".
     mistakes:
       За́втра мені́ тре́ба бу́ду зда́ти ана́ліз кро́ві: With тре́ба the future is always бу́де, even for я.
@@ -104,15 +104,16 @@ steps:
     type: Коли́ (я) хворі́ю, у ме́не висо́кий тиск.
     en: When I am ill, I have high blood pressure.
     also:
-      - Коли́ (я) (хворі́ю|хво́рий|хво́ра), (|то) (в ме́не|(я) ма́ю) <(висо́кий|підви́щений) ~ тиск>.
+      - Коли́ (я) (хворі́ю|хво́рий|хво́ра), (|то) (в ме́не <(висо́кий|підви́щений) ~ тиск>|(я) ма́ю (висо́кий|підви́щений) тиск).
       - (У ме́не|(Я) ма́ю) (висо́кий|підви́щений) тиск, коли́ (я) (хворі́ю|хво́рий|хво́ра).
+      - Коли́ я (хворі́ю|хво́рий|хво́ра), (|то) (в ме́не|(я) ма́ю) (висо́кий|підви́щений) (кров'яни́й|артеріа́льний) тиск.
     why: Тиск alone is enough for blood pressure.
     grammar: having
   - id: 11
     type: Діду́сь відчува́є біль, але́ ніко́ли не ска́ржиться.
     en: Grandpa feels pain, but never complains.
     also:
-      - (Діду́сь|Дід) відчува́є біль, (але́|проте́|та) (|він) (ніко́ли не|ніко́ли на це не) (ска́ржиться|жалі́ється).
+      - (Діду́сь|Дід) відчува́є біль, (але́|проте́|та) (|він) (ніко́ли не|ніко́ли на це не) (ска́ржиться|жалі́ється|наріка́є).
       - (Дідусе́ві|Дідусю́) бо́ляче, (але́|проте́) він ніко́ли не ска́ржиться.
     why: Відчува́ти takes an object, here біль. Почува́тися never does.
     grammar: nobody-somebody
