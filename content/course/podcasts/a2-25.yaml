@@ -35,7 +35,7 @@ episodes:
       - Том> Ви спра́вжній друг. Тут ще, здає́ться, потрі́бна до́відка від лі́каря. = You are a true friend. I think they need a doctor's note here too.
       - Мико́ла> Є, офіці́йна, з двома́ печа́тками. Те́рмін ді́ї — оди́н рік. Лі́кар пи́ше, що зу́би чудо́ві, а ніс холо́дний. = I have one, official, with two stamps. It is valid for a year. The doctor writes that his teeth are excellent and his nose is cold.
       - Том> Ди́вна до́відка. А наві́що тут пита́ють про кілогра́ми? Скі́льки він ва́жить? = An odd note. And why do they ask about kilograms here? How much does he weigh?
-      - Мико́ла> Три́дцять два. Лі́кар ка́же, що це забага́то. Тепе́р він живе́ без са́ла й без котле́т. = Thirty-two. The doctor says that it is too much. Now he does without salo and rissoles.
+      - Мико́ла> Три́дцять два. Лі́кар ка́же, що це забага́то. Тепе́р він живе́ без са́ла й без котле́т. = Thirty-two. The doctor says that it is too much. Now he does without salo and patties.
       - Том> Три́дцять два кілогра́ми — забага́то? Па́не Мико́ло, вам потрі́бний і́нший лі́кар! = Thirty-two kilograms is too much? Mykola, you need a different doctor!
       - Окса́на> До́брий ве́чір! Що це ви тут пи́шете? = Good evening! What are you two writing here?
       - Том> Зая́ву для дру́га па́на Мико́ли. Йому́ сто рокі́в, він бі́гає в па́рку й ва́жить три́дцять два кілогра́ми. Окса́но, ти му́сиш йому́ допомогти́! = An application for Mykola's friend. He is a hundred, he runs in the park and he weighs thirty-two kilograms. Oksana, you must help him!

@@ -48,4 +48,4 @@ episodes:
       - Іри́на> Хо́чу. До ре́чі, я його́ теж ба́чила. Ще в неді́лю, коли́ ти спав. = I would. By the way, I have seen it too. Back on Sunday, while you were asleep.
       - Васи́ль> Що?! То́ме, переда́й їй, що я з не́ю не розмовля́ю. = What?! Tom, tell her that I am not speaking to her.
       - Том> Ви́бачте, на́ша слу́жба не працю́є цілодобо́во. Передзвоні́ть за́втра! = Sorry, our service is not open round the clock. Please ring back tomorrow!
-      - Іри́на> Куди́ ти? А вече́ря? Я ж дві годи́ни котле́ти сма́жила! = Where are you going? What about supper? I spent two hours frying rissoles!
+      - Іри́на> Куди́ ти? А вече́ря? Я ж дві годи́ни котле́ти сма́жила! = Where are you going? What about supper? I spent two hours frying patties!

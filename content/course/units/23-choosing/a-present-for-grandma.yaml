@@ -81,7 +81,8 @@ steps:
   - id: 8
     tiles: За́раз мо́дні яскра́ві су́мки зі шкі́ри.
     also:
-      - <Яскра́ві су́мки зі шкі́ри ~ за́раз ~ мо́дні>.
+      - <Яскра́ві су́мки зі шкі́ри ~ <за́раз ~ мо́дні>>.
+      - За́раз яскра́ві су́мки зі шкі́ри мо́дні.
     en: Bright leather bags are fashionable now.
     extra: [мо́дний, шкі́ра]
     why: Both adjectives are plural, and зі шкі́ри is "made of leather".

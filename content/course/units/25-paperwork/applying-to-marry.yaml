@@ -30,7 +30,7 @@ steps:
       - Окса́на> Нас дво́є. Я громадя́нка Украї́ни, а в ньо́го по́свідка. А це бабу́ся. = There are two of us. I am a citizen of Ukraine, and he has a residence permit. And this is Grandma.
       - Га́нна> Я ма́ю пра́во! Я свою́ зая́ву подала́ ще в мину́лому столі́тті. = I have the right! I handed in my own application back in the last century.
       - Секрета́р> Зако́н не про́ти. Але́ що у вас у кастру́лі? Тут держа́вні по́слуги, а не їда́льня! = The law has no objection. But what have you got in that saucepan? We do state services here, not lunches!
-      - Га́нна> Голубці́. А тут котле́ти, компо́т і ті́стечка. Скушту́йте! = Holubtsi. And here are rissoles, kompot and cakes. Have a taste!
+      - Га́нна> Голубці́. А тут котле́ти, компо́т і ті́стечка. Скушту́йте! = Holubtsi. And here are meat patties, kompot and cakes. Have a taste!
       - Секрета́р> Не мо́жу, я офіці́йна осо́ба. Свідо́цтво отри́маєте в се́рпні. = I can't, I am an official. You will get the certificate in August.
       - Га́нна> Шкода́. Ті́стечка з ма́ком, я сама́ пекла́. = What a pity. The cakes are with poppy seeds, I baked them myself.
       - Секрета́р> З ма́ком? Ну, хіба́ полови́ну. = With poppy seeds? Well, perhaps just a half.
@@ -66,7 +66,7 @@ steps:
     also:
       - <За зако́ном ~ потрі́бна до́відка з печа́ткою>.
       - <За зако́ном ~ до́відка з печа́ткою потрі́бна>.
-      - <За зако́ном ~ до́відка потрі́бна з печа́ткою>.
+      - За зако́ном до́відка потрі́бна з печа́ткою.
     en: By law you need a note with a stamp.
     extra: [зако́н, печа́тку]
     why: За with the instrumental can mean "according to".
@@ -98,7 +98,7 @@ steps:
   - id: 10
     type: Нас дво́є, і ми хо́чемо зареєструва́тися.
     also:
-      - Нас (|тут) (дво́є|дві), (і|) (ми) (хо́чемо|хоті́ли б) зареєструва́тися.
+      - Нас (|тут) (дво́є|дві), (і|) (ми) (хо́чемо|хоті́ли б) (зареєструва́тися|записа́тися).
     en: There are two of us, and we want to register.
     why: "\"There are two of us\" is нас дво́є, with no verb."
     mistakes:

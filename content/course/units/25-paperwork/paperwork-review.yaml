@@ -68,6 +68,7 @@ steps:
     also:
       - Поси́лка (|лежи́ть) не в поштома́ті, (а|вона́|вона́ лежи́ть) (у|на) (|пошто́вому) відді́ленні.
       - Поси́лка у відді́ленні, а не в поштома́ті.
+      - Паку́нок не в поштома́ті, а у (|пошто́вому) відді́ленні.
     en: The parcel is not in the locker, but at the branch.
     why: "\"Not this but that\" is не…, а…, with both places in the locative."
     grammar: locative
@@ -117,6 +118,7 @@ steps:
     type: До́відка бу́де гото́ва про́тягом п'яти́ днів.
     also:
       - <(|офіці́йна) до́відка бу́де (гото́ва|гото́вою) ~ (про́тягом|упродо́вж|впродо́вж) (п'яти́|п'ятьо́х) днів>.
+      - (|Офіці́йна) до́відка бу́де (гото́ва|гото́вою) за п'ять днів.
     en: The official note will be ready within five days.
     why: Про́тягом takes the genitive, so п'ять becomes п'яти́.
     mistakes:

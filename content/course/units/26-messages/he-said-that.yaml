@@ -31,7 +31,7 @@ steps:
       - Том> Вона́ запита́ла, коли́ бу́де свідо́цтво про шлюб. Я відпові́в, що воно́ бу́де в се́рпні. = She asked when the marriage certificate would be ready. I answered that it would come in August.
       - Окса́на> І все? Розмо́ва трива́ла годи́ну! = Is that all? The conversation lasted an hour!
       - Том> Ще повідо́мила, що на база́рі ки́сла полуни́ця, а та́то ва́жить забага́то. = She also let me know that the strawberries at the market were sour, and that your dad weighed too much.
-      - Окса́на> А мені́ що переда́ти? = And what is the message for me?
+      - Окса́на> А мені́ що передала́? = And what message did she leave for me?
       - Том> Нічо́го. Вона́ обіця́ла передзвони́ти й розказа́ти все сама́. = Nothing. She promised to ring back and tell you everything herself.
   - id: 3
     say: f> Посо́льство повідо́мило, що до́відка гото́ва.
@@ -81,6 +81,7 @@ steps:
     also:
       - Він (сказа́в|каза́в), що (він) <(передзво́нить|перетелефону́є) ~ (про́тягом|упродо́вж|впродо́вж) (|одніє́ї) годи́ни>.
       - Він (сказа́в|каза́в), що (мені́ передзво́нить|передзво́нить мені́) про́тягом годи́ни.
+      - Він (сказа́в|каза́в), що (він) <(передзво́нить|перетелефону́є) ~ за годи́ну>.
     en: He said he would ring back within an hour.
     why: He said "I will ring back", so the verb stays in the future.
     mistakes:
@@ -96,6 +97,7 @@ steps:
     type: Я дзвони́в у відді́лення, але́ там було́ за́йнято.
     also:
       - (Я) (дзвони́в|дзвони́ла|подзвони́в|подзвони́ла|телефонува́в|телефонува́ла|зателефонува́в|зателефонува́ла) (у|до) відді́лення, але́ (|там) (було́ за́йнято|лі́нія була́ за́йнята|за́йнято).
+      - Я (дзвони́в|дзвони́ла|подзвони́в|подзвони́ла|телефонува́в|телефонува́ла|зателефонува́в|зателефонува́ла) (у|до) відді́лення, ((проте́|одна́к) ((|там) було́ за́йнято|лі́нія була́ за́йнята)|(але́|проте́) лі́нія була́ за́йнятою).
     en: I rang the branch, but the line was engaged.
     why: За́йнято never changes, and було́ puts it in the past.
     grammar: past
