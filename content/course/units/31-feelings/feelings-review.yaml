@@ -20,13 +20,13 @@ steps:
       - I was offended, because he never asks for dessert.
     why: Відмовля́тися від is "to turn down".
   - id: 2
-    listen: Психо́лог довіря́є паціє́нту.
-    en: The psychologist trusts the patient.
+    listen: Паціє́нт довіря́є психо́логу.
+    en: The patient trusts the psychologist.
     wrong:
-      - Психо́лог довіря́є паціє́нтам.
-      - Психо́лог довіря́в паціє́нту.
-      - Психо́лог довіря́в паціє́нтам.
-    why: Довіря́є is the present, and паціє́нту is the dative singular.
+      - Паціє́нт довіря́є психо́логам.
+      - Паціє́нт довіря́в психо́логу.
+      - Паціє́нт довіря́в психо́логам.
+    why: Довіря́є is the present, and психо́логу is the dative singular.
     grammar: verb-cases
   - id: 3
     say: f> Усі́ без ви́нятку гово́рять про цю культу́ру з пова́гою.
@@ -66,7 +66,7 @@ steps:
     en: He is unlikely to believe that we have made up.
     why: Навря́д чи holds the "not", so пові́рить has no не.
     also:
-      - (Навря́д чи він|Він навря́д|Навря́д він|Малоймові́рно, що він|Сумніва́юся, що він) пові́рить, що ми (|вже) помири́лися.
+      - (Навря́д чи він|Він навря́д|Навря́д він|Малоймові́рно, що він|Сумніва́юся, що він) пові́рить (|у те), що ми (|вже) помири́лися.
     mistakes:
       Він навря́д чи не пові́рить, що ми помири́лися: Навря́д чи is negative already. Leave out не.
     grammar: certainty
@@ -90,7 +90,7 @@ steps:
     en: I trust you, so I agree with the plan. (informal)
     why: Agreeing is the result, so it follows тому́.
     also:
-      - (Я) <ві́рю ~ тобі́>, тому́ (пого́джуюся|зго́ден|зго́дна) з пла́ном.
+      - (Я) <ві́рю ~ тобі́>, (тому́|тож) (пого́джуюся|зго́ден|зго́дна|зго́дний) з пла́ном.
       - (Я) <довіря́ю ~ тобі́>, (тому́|тож) (|я) пого́джуюся на цей план.
       - (Я) <ві́рю ~ тобі́>, (тому́|тож) пого́джуюся на план.
   - id: 11
@@ -102,8 +102,8 @@ steps:
       - Части́на на́шої культу́ри — пова́га до ста́рших.
     grammar: genitive
   - id: 12
-    say: Нема́ за що. Я за́вжди вибача́ю, коли́ люди́ні со́ромно.
-    en: Don't mention it. I always forgive when a person is ashamed.
+    say: Я за́вжди вибача́ю, коли́ люди́ні со́ромно.
+    en: I always forgive when a person is ashamed.
     ask: When does he forgive?
     right: When someone is ashamed
     wrong:
@@ -116,6 +116,7 @@ steps:
     why: Зви́кнути can take an infinitive. The reason follows бо.
     also:
       - Мені́ (со́ромно|ні́яково|незру́чно), (бо|тому́ що|а́дже|оскі́льки|че́рез те що) (я) (не звик|не зви́кла) (помиля́тися|роби́ти помилки́).
+      - Мені́ (со́ромно|ні́яково|незру́чно), (бо|тому́ що|а́дже) (я) не (звик бу́ти непра́вим|зви́кла бу́ти непра́вою).
   - id: 14
     type: (Невже́|Хіба́) (|це) все (|спра́вді|ді́йсно) зале́жить від його́ на́строю?
     en: Does everything really depend on his mood? (surprised)

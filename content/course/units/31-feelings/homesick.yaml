@@ -86,7 +86,7 @@ steps:
     grammar: accusative
   - id: 9
     fill: Хо́стел _так собі́_, зате́ розташо́ваний у це́нтрі.
-    en: The hostel is so-so, but then it is right in the centre.
+    en: The hostel is so-so, but then it is in the centre.
     wrong:
       так са́мо: Так са́мо means "in the same way".
       таки́й са́мий: Таки́й са́мий means "the same".

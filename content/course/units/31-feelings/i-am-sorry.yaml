@@ -93,7 +93,7 @@ steps:
     grammar: aspect
   - id: 10
     tiles: Я ви́нен, а́дже не взяв пла́стир і мазь.
-    en: It is my fault, since I didn't take a plaster and the ointment. (a man speaking)
+    en: It is my fault, since I didn't take the plaster and the ointment. (a man speaking)
     extra: [ви́нна, че́рез]
     why: A man says ви́нен, and а́дже brings in the reason.
     also:

@@ -67,7 +67,6 @@ steps:
     why: The reason is a whole clause, so it follows тому́ що.
     also:
       - Гід се́рдиться, тому́ що (не зібра́ли наме́т|(ми) наме́т не зібра́ли).
-      - Тому́ що ми не зібра́ли наме́т, гід се́рдиться.
   - id: 7
     tiles: <Сва́рка була́ ~ жахли́ва>, і <ви́нен ~ я>.
     en: The quarrel was terrible, and I am to blame. (a man speaking)
@@ -78,7 +77,7 @@ steps:
     grammar: adjectives
   - id: 8
     fill: f> Ми все _вирі́шуємо_ ра́зом, а́дже ми сім'я́.
-    en: We always decide everything together; we are a family, after all.
+    en: We decide everything together; we are a family, after all. (a habit)
     wrong:
       ви́рішимо: Ви́рішимо is perfective, one decision in the future.
       ви́рішили: Ви́рішили is one decision in the past.
@@ -95,7 +94,7 @@ steps:
     en: Don't be angry with him; after all, he is worn out. (informal)
     why: Се́рдитися takes на and the accusative. А́дже gives a reason that you both know.
     also:
-      - Не (се́рдься|зли́ся|гні́вайся) на ньо́го, (він (же|ж)|а́дже він (же|ж)|зре́штою, він|вре́шті-решт, він|він, зре́штою,|він) (зму́чений|ви́снажений|вто́млений).
+      - Не (се́рдься|зли́ся|гні́вайся) на ньо́го, (він же|а́дже він (же)|зре́штою, він|вре́шті-решт, він|він, зре́штою,|він) (зму́чений|ви́снажений|(|ду́же) вто́млений|(|ду́же) втоми́вся).
   - id: 11
     fill: f> Медсестра́ _нерву́є_, бо паціє́нт не прийшо́в на прийо́м.
     en: The nurse is on edge, because a patient hasn't come to his appointment.
@@ -120,3 +119,4 @@ steps:
     also:
       - (Вона́) обра́зилася, (бо|тому́ що|а́дже|оскі́льки|че́рез те що) я забу́в (взя́ти (її́)|про її́) купа́льник.
       - Вона́ обра́зилася на ме́не, (бо|тому́ що) я забу́в її́ купа́льник.
+      - Вона́ обра́зилася (|на ме́не), (що|за те, що) я забу́в її́ купа́льник.

@@ -59,22 +59,21 @@ steps:
       - Будь-яки́й музи́чний інструме́нт мо́жна ви́брати.
     grammar: adjectives
   - id: 6
-    fill: f> Якби́ я ма́ла ви́бір, я б _пози́чила_ інструме́нт.
-    en: If I had a choice, I would borrow the instrument.
+    fill: f> На твоє́му мі́сці я б _пози́чила_ інструме́нт.
+    en: If I were you, I would borrow an instrument.
     wrong:
       пози́чу: Пози́чу is the future, but б goes with a past form.
       пози́чити: Пози́чити is the infinitive, but б goes with a past form.
     why: Б goes with a past form. Here пози́чити is "to borrow".
     grammar: would
   - id: 7
-    tiles: Ку́хар зароби́в мільйо́н на європе́йських десе́ртах.
-    en: The cook earned a million from European desserts.
-    extra: [європе́йські, мільйо́на]
+    tiles: Ку́хар зароби́в мільйо́н на свої́х десе́ртах.
+    en: The cook earned a million from his desserts.
+    extra: [свої́, мільйо́на]
     why: What you earn money from follows на, in the locative.
     also:
-      - <Ку́хар зароби́в мільйо́н ~ на європе́йських десе́ртах>.
-      - Ку́хар <на європе́йських десе́ртах ~ зароби́в> мільйо́н.
-      - Ку́хар зароби́в на європе́йських десе́ртах мільйо́н.
+      - <Ку́хар зароби́в мільйо́н ~ на свої́х десе́ртах>.
+      - Ку́хар <на свої́х десе́ртах ~ зароби́в> мільйо́н.
     grammar: plural-adjectives
   - id: 8
     type: (Якби́|Коли́ б) він був (ку́харем|ку́хар), (то) ((|він) працюва́в би|він би працюва́в) в пека́рні.
@@ -102,10 +101,10 @@ steps:
     why: The ones who will manage are in the dative, нам уда́сться.
     grammar: dative
     also:
-      - (Є наді́я|Є наді́я на те), що ((нам) вда́сться|(ми) змо́жемо) (побудува́ти|збудува́ти) (дім|буди́нок|ха́ту).
+      - (Є наді́я|Є наді́я на те), що ((нам) вда́сться|(ми) (змо́жемо|зумі́ємо)) (побудува́ти|збудува́ти) (дім|буди́нок|ха́ту).
   - id: 11
-    fill: Ку́хар звик до _ра́ннього_ сніда́нку.
-    en: The cook is used to an early breakfast.
+    fill: Я звик до _ра́ннього_ сніда́нку.
+    en: I am used to an early breakfast.
     wrong:
       ра́нній: Ра́нній is the dictionary form, but до takes the genitive.
       ра́ннім: Ра́ннім is the instrumental, but до takes the genitive.

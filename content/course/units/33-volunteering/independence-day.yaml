@@ -51,12 +51,12 @@ steps:
     why: Захища́ти takes the accusative, so -а becomes -у.
     grammar: accusative
   - id: 5
-    tiles: Насе́лення зроби́ло свій європе́йський ви́бір.
+    tiles: Украї́на зроби́ла свій ви́бір.
     also:
-      - <Насе́лення ~ зроби́ло ~ свій європе́йський ви́бір>.
-    en: The population has made its European choice.
-    extra: [зроби́ли, його́]
-    why: Насе́лення is neuter and singular, and its own choice is свій.
+      - <Украї́на ~ зроби́ла ~ свій ви́бір>.
+    en: Ukraine has made its choice.
+    extra: [зроби́ло, його́]
+    why: Украї́на is feminine, and its own choice is свій.
     grammar: svii-sebe
   - id: 6
     fill: На́ше майбу́тнє — в _Європе́йському Сою́зі_.
@@ -69,21 +69,21 @@ steps:
   - id: 7
     type: (Я) ві́рю, що ми перемо́жемо й (|що) на́ші мрі́ї (здійсня́ться|збу́дуться).
     also:
-      - (Я) ві́рю, що (ми) перемо́жемо, (і|а) (що) (на́ші) мрі́ї (здійсня́ться|збу́дуться|спра́вдяться|ста́нуть реа́льністю).
+      - (Я) ві́рю, що (ми) перемо́жемо, (і (що)|а) (на́ші) мрі́ї (здійсня́ться|збу́дуться|спра́вдяться|ста́нуть реа́льністю).
       - (Я) ві́рю, ми перемо́жемо, (і|а) на́ші мрі́ї (здійсня́ться|збу́дуться).
     en: I believe that we will win and our dreams will come true.
     why: Both verbs are perfective, so both are future.
     grammar: future
   - id: 8
-    say: Сього́дні наш пра́пор мо́жна поба́чити в Іспа́нії, По́льщі то́що.
-    en: Today our flag can be seen in Spain, Poland and so on.
+    say: Сього́дні наш пра́пор мо́жна поба́чити і в Іспа́нії, і в По́льщі.
+    en: Today our flag can be seen in both Spain and Poland.
     ask: Which countries does he name?
     right: Spain and Poland
     wrong:
       - Spain and Canada
       - Italy and Poland
       - Italy and Canada
-    why: Іспа́нії and По́льщі are locatives, and то́що is "and so on".
+    why: Іспа́нії and По́льщі are locatives, after в.
     grammar: locative
   - id: 9
     tiles: Чи не могли́ б ви пові́сити пра́пор?

@@ -34,12 +34,12 @@ steps:
     why: Стипе́ндія is money for study, and пе́нсія is for the retired.
     grammar: plural-cases
   - id: 3
-    listen: f> Вони́ слу́жать ра́зом і трима́ються спокі́йно.
-    en: They serve together and keep calm.
+    listen: f> Вони́ слу́жать на фро́нті й трима́ються ра́зом.
+    en: They serve at the front and stick together.
     wrong:
-      - Вони́ слу́жать ра́зом і трима́лися спокі́йно.
-      - Вони́ служи́ли ра́зом і трима́ються спокі́йно.
-      - Вони́ служи́ли ра́зом і трима́лися спокі́йно.
+      - Вони́ слу́жать на фро́нті й трима́лися ра́зом.
+      - Вони́ служи́ли на фро́нті й трима́ються ра́зом.
+      - Вони́ служи́ли на фро́нті й трима́лися ра́зом.
     why: Слу́жать and трима́ються are both in the present.
     grammar: second-conjugation
   - id: 4
@@ -107,9 +107,9 @@ steps:
     why: Можли́вість is a noun, and looks the same in the accusative.
     grammar: accusative
   - id: 12
-    type: (Ми) продали́ (|свою́|на́шу) да́чу й (ви́тратили|потра́тили) (|ці|всі) гро́ші на (дро́ни|безпіло́тники).
+    type: (Ми) продали́ (|свою́|на́шу) да́чу й (ви́тратили|потра́тили) (|ці|всі) (гро́ші|ко́шти) на (дро́ни|безпіло́тники).
     also:
-      - (Ми) продали́ (|свою́|на́шу) да́чу, (а|і) гро́ші ви́тратили на дро́ни.
+      - (Ми) продали́ (|свою́|на́шу) да́чу, (а|і) гро́ші ви́тратили на (дро́ни|безпіло́тники).
       - (Ми) продали́ (|свою́|на́шу) да́чу, (і|а) <(гро́ші|ко́шти) ~ ви́тратили> на дро́ни.
     en: We sold the dacha and spent the money on drones.
     why: Two finished steps are both perfective, and "on" is на with the accusative.
@@ -128,6 +128,7 @@ steps:
     also:
       - (Я) (хо́чу|хоті́в би|хоті́ла б) (подя́кувати волонте́рам|волонте́рам подя́кувати) за (|ї́хню) підтри́мку.
       - (Я) хо́чу подя́кувати <(волонте́рам|волонте́ркам) ~ за (|ї́хню) підтри́мку>.
+      - (Я) хо́чу сказа́ти волонте́рам (дя́кую|спаси́бі) за (|ї́хню) підтри́мку.
     en: I want to thank the volunteers for their support.
     why: Those you thank are in the dative, and the reason follows за.
     grammar: plural-cases

@@ -74,12 +74,13 @@ steps:
     also:
       - (Коли́|Як) (мій) тесть (ви́йде|пі́де) на пе́нсію, (він) хо́че (побудува́ти|збудува́ти) да́чу.
       - (Ба́тько|Та́то) (моє́ї) дружи́ни хо́че (побудува́ти|збудува́ти) да́чу, коли́ (він) (ви́йде|пі́де) на пе́нсію.
+      - ((Мій) тесть|Ба́тько (моє́ї) дружи́ни) хо́че (побудува́ти|збудува́ти) да́чу, коли́ бу́де на пе́нсії.
     en: My wife's father wants to build a dacha when he retires.
     why: "\"To retire\" is ви́йти на пе́нсію, in the future after коли́."
     grammar: sequence
   - id: 8
-    say: f> Моя́ неві́стка — психо́лог, вона́ відмі́нно зна́є європе́йську культу́ру.
-    en: My daughter-in-law is a psychologist. She knows European culture extremely well.
+    say: f> Моя́ неві́стка — психо́лог, вона́ відмі́нно зна́є свою́ робо́ту.
+    en: My daughter-in-law is a psychologist. She knows her job extremely well.
     ask: Who is she talking about?
     right: Her son's wife, a psychologist
     wrong:

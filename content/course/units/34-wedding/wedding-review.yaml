@@ -64,12 +64,12 @@ steps:
     why: It is only a dream, so якби́ has a past form and the other half has б.
     grammar: would
   - id: 8
-    fill: Ми ї́демо в Іспа́нію, бо там морськи́й _клі́мат_.
-    en: We are going to Spain, because it has a maritime climate.
+    fill: Ми ї́демо в Іспа́нію, бо там те́плий _клі́мат_.
+    en: We are going to Spain, because it has a warm climate.
     wrong:
       пого́да: Пого́да is the day's weather, and is feminine.
       клі́мату: Клі́мату would follow нема́є.
-    why: Клі́мат is masculine, as морськи́й shows.
+    why: Клі́мат is masculine, as те́плий shows.
     grammar: adjectives
   - id: 9
     tiles: f> Не забу́дь закордо́нний па́спорт, коха́ний!
@@ -106,12 +106,12 @@ steps:
     en: I want to raise a glass to our future.
     why: You raise a glass за something, and майбу́тнє on its own is "the future".
   - id: 12
-    tiles: Моя́ наді́я здійсни́лася завдяки́ тобі́.
+    tiles: Моя́ мрі́я здійсни́лася завдяки́ тобі́.
     also:
-      - <Моя́ наді́я здійсни́лася ~ завдяки́ тобі́>.
-      - Завдяки́ тобі́ здійсни́лася моя́ наді́я.
-      - Моя́ наді́я завдяки́ тобі́ здійсни́лася.
-    en: My hope has come true thanks to you.
+      - <Моя́ мрі́я здійсни́лася ~ завдяки́ тобі́>.
+      - Завдяки́ тобі́ здійсни́лася моя́ мрі́я.
+      - Моя́ мрі́я завдяки́ тобі́ здійсни́лася.
+    en: My dream has come true thanks to you.
     extra: [тебе́, здійсни́лося]
     why: Завдяки́ takes the dative, тобі́.
     grammar: dative
@@ -121,6 +121,7 @@ steps:
       - (Споча́тку|Спе́ршу) (|мені́|це) було́ (ва́жко|скла́дно|тя́жко), (але́|та) (|по́тім) я (звик|зви́кла).
       - Споча́тку було́ (ва́жко|скла́дно), (але́|проте́|одна́к) (|по́тім) (я) (звик|зви́кла) (|до цьо́го).
       - Споча́тку (це|мені́) було́ (ва́жко|скла́дно), але́ я (звик до цьо́го|зви́кла до цьо́го|до цьо́го звик|до цьо́го зви́кла).
+      - (Спе́ршу|На поча́тку) було́ (ва́жко|скла́дно|тя́жко), але́ (|по́тім) я (звик|зви́кла) (|до цьо́го).
     en: At first it was hard, but I got used to it.
     why: The past of зви́кнути drops -ну-, and "to it" needs no words.
     grammar: sequence
