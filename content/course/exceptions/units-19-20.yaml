@@ -13,3 +13,4 @@
 майстра́ми: The plural of ма́йстер is stressed on the ending; one table wrongly keeps the stress on the stem.
 майстра́х: The plural of ма́йстер is stressed on the ending; one table wrongly keeps the stress on the stem.
 пла́ти: The genitive of the noun пла́та, in оре́ндної пла́ти. The imperative of плати́ти is stressed on the ending.
+хазяя́м: The plural of хазяїн stresses its endings (хазяї́, хазяї́в). It is accepted only as a further answer.

@@ -68,7 +68,7 @@ steps:
     why: Вми́тися is to wash your own face, and поми́ти is to wash something else.
     grammar: sequence
   - id: 7
-    tiles: (Я) <ча́сто ~ забува́ю> зачини́ти две́рі.
+    tiles: (Я) ча́сто забува́ю зачини́ти две́рі.
     en: I often forget to close the door.
     extra: [забу́в, відчини́ти]
     why: It keeps happening, so the verb is the imperfective забува́ю.
@@ -81,7 +81,7 @@ steps:
     en: I have tidied the room, washed the dishes and cooked supper.
     why: Three jobs are ticked off, so all three verbs are perfective.
     also:
-      - (Я) (|вже) ((прибра́в/прибра́ла)|(поприбира́в/поприбира́ла)) (в кімна́ті|кімна́ту), ((поми́в/поми́ла)|(ви́мив/ви́мила)) по́суд і ((приготува́в/приготува́ла)|(зроби́в/зроби́ла)|(звари́в/звари́ла)) вече́рю.
+      - (Я) (|вже) ((прибра́в/прибра́ла)|(поприбира́в/поприбира́ла)) (в кімна́ті|кімна́ту), ((поми́в/поми́ла)|(ви́мив/ви́мила)) по́суд і ((приготува́в/приготува́ла)|(зроби́в/зроби́ла)|(звари́в/звари́ла)|(зготува́в/зготува́ла)) вече́рю.
     mistakes:
       Я прибира́в у кімна́ті, мив по́суд і готува́в вече́рю: These say only that you were busy. For finished jobs, use прибра́в, поми́в and приготува́в.
   - id: 9
@@ -89,7 +89,7 @@ steps:
     en: We are very tired, so we want to have a rest.
     why: Втоми́лися is a past with a result that you feel now, so English says "are tired".
     also:
-      - (Ми) (ду́же|си́льно) (втоми́лися|стоми́лися|вто́млені|сто́млені), (тому́|тож|і тому́|о́тже|і) (|ми) хо́чемо (відпочи́ти|перепочи́ти).
+      - ((Ми) (ду́же|си́льно) (втоми́лися|стоми́лися)|Ми (ду́же|си́льно) (вто́млені|сто́млені)), (тому́|тож|і тому́|о́тже|і) (|ми) хо́чемо (відпочи́ти|перепочи́ти).
   - id: 10
     tiles: По-пе́рше, ти проспа́в, по-дру́ге, не прибра́в.
     en: Firstly you overslept, and secondly you didn't tidy up.

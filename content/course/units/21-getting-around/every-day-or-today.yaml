@@ -54,7 +54,7 @@ steps:
       - Том> На трамва́й. Везу́ його́ господи́ні. А ви куди́ йдете́? = To the tram. I'm taking it to the landlady. And where are you going?
       - Мико́ла> Веду́ пса в парк. Я щора́нку воджу́ його́ туди́, це наш маршру́т. = I'm taking the dog to the park. I take him there every morning, it's our route.
       - Том> А це ^ваш автомобі́ль? = And is that your car?
-      - Мико́ла> Мій. Але́ я вожу́ ті́льки карто́плю. Міськи́м тра́нспортом ї́здити зру́чно. = It is. But I only use it for potatoes. Public transport is convenient.
+      - Мико́ла> Мій. Але́ я вожу́ ті́льки карто́плю. Міськи́м тра́нспортом ї́здити зру́чно. = It is. But I only carry potatoes in it. Public transport is convenient.
       - Том> Зру́чно, коли́ не везе́ш ки́лим. = It is when you haven't got a rug with you.
       - Мико́ла> Тоді́ парк зачека́є. Сіда́йте! = Then the park can wait. Get in!
   - id: 5

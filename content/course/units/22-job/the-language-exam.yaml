@@ -36,7 +36,7 @@ steps:
       - Том> Сла́ва Бо́гу! Я повто́рював грама́тику в їда́льні, на перо́ні й на́віть на конфере́нції. = Thank God! I revised grammar in the canteen, on the platform and even at a conference.
       - Оле́на> Але́ поясні́ть одне́ ре́чення. Те́ма була́ «Мій нача́льник». = But explain one sentence. The topic was "My boss".
       - "Том> Я написа́в: «Богда́н — успі́шний керівни́к, а секрета́р коха́є його́ дружи́ну». = I wrote: \"Bohdan is a successful manager, and the secretary loves his (Bohdan's) wife.\""
-      - Оле́на> От са́ме. А що ви хоті́ли сказа́ти? = Exactly. And what did you mean to say?
+      - Оле́на> Са́ме так. А що ви хоті́ли сказа́ти? = Exactly. And what did you mean to say?
       - Том> Ой! Свою́ дружи́ну, свою́! Я ду́же хоті́в зда́ти робо́ту вча́сно. = Oh! His own wife, his own! I was so keen to hand the paper in on time.
       - Оле́на> Відкри́йте підру́чник. Бу́де ще одне́ заня́ття. = Open the textbook. There will be one more class.
   - id: 4
@@ -97,7 +97,7 @@ steps:
   - id: 10
     type: Заня́ття трива́є годи́ну, а по́тім (я) повто́рюю слова́.
     also:
-      - (Заня́ття|Уро́к) трива́є (одну́) годи́ну, (а по́тім|і по́тім|по́тім|а тоді́|(а|і|) пі́сля (цьо́го|ньо́го)) (я) повто́рюю слова́.
+      - (Заня́ття|Уро́к) (трива́є|іде́) (одну́) годи́ну, (а по́тім|і по́тім|по́тім|а тоді́|(а|і|) пі́сля (цьо́го|ньо́го)) (я) повто́рюю слова́.
     en: The class lasts an hour, and then I revise the words.
     why: Both halves are routine, so both verbs are imperfective.
     grammar: aspect
