@@ -11,4 +11,4 @@ body: |
 phrases:
   - Гі́рко! = Bitter! (the call for a kiss)
   - f> Віта́ю з одру́женням! = Congratulations on your marriage!
-  - Ща́стя вам і до́вгих ро́ків ра́зом! = Happiness to you, and many years together!
+  - Ща́стя вам і до́вгих рокі́в ра́зом! = Happiness to you, and many years together!

@@ -216,7 +216,7 @@ druzhyty:
   present: дружу́, дру́жиш, дру́жить, дру́жимо, дру́жите, дру́жать
   past: дружи́в, дружи́ла, дружи́ло, дружи́ли
   imperative: дружи́, дружі́мо, дружі́ть
-  example: Ми дру́жимо вже де́сять ро́ків. = We have been friends for ten years.
+  example: Ми дру́жимо вже де́сять рокі́в. = We have been friends for ten years.
   note: To be friends with someone is дружи́ти з and the instrumental.
 zachiska:
   uk: за́чіска

@@ -406,7 +406,7 @@ fortetsia:
   en: [fortress]
   sg: форте́ця, форте́ці, форте́ці, форте́цю, форте́цею, форте́ці, форте́це
   pl: форте́ці, форте́ць, форте́цям, форте́ці, форте́цями, форте́цях, форте́ці
-  example: Цій форте́ці п'ятсо́т ро́ків. = This fortress is five hundred years old.
+  example: Цій форте́ці п'ятсо́т рокі́в. = This fortress is five hundred years old.
 vezha:
   uk: ве́жа
   pos: noun

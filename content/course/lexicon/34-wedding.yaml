@@ -257,7 +257,7 @@ khram:
   en: [church (building), temple]
   sg: храм, хра́му, хра́му|хра́мові, храм, хра́мом, хра́мі, хра́ме
   pl: хра́ми, хра́мів, хра́мам, хра́ми, хра́мами, хра́мах, хра́ми
-  example: Цьому́ хра́му три́ста ро́ків. = This church is three hundred years old.
+  example: Цьому́ хра́му три́ста рокі́в. = This church is three hundred years old.
   note: More solemn than це́рква.
 zvychai:
   uk: зви́чай

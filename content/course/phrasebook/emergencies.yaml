@@ -92,7 +92,7 @@ phrases:
   lost-child:
     say: Я не мо́жу знайти́ свою́ дити́ну. = I can't find my child.
     replies:
-      - Скі́льки дити́ні ро́ків? = How old is the child?
+      - Скі́льки дити́ні рокі́в? = How old is the child?
       - У вас ^є фо́то? = Do you have a photo?
   robbed:
     say: Мене́ пограбува́ли. = I have been robbed.

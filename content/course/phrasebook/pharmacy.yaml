@@ -71,7 +71,7 @@ phrases:
   child-fever:
     say: У дити́ни температу́ра. = My child has a fever.
     replies:
-      - Скі́льки дити́ні ро́ків? = How old is the child?
+      - Скі́льки дити́ні рокі́в? = How old is the child?
       - Яка́ вага́ дити́ни? = How much does the child weigh?
   nausea: Мене́ ну́дить. = I feel nauseous.
   diarrhoea: У ме́не діаре́я. = I have diarrhoea.
@@ -103,7 +103,7 @@ phrases:
     say: Це ^мо́жна дава́ти ді́тям? = Can this be given to children?
     replies:
       - Ні, ті́льки доро́слим. = No, only to adults.
-      - Скі́льки дити́ні ро́ків? = How old is the child?
+      - Скі́льки дити́ні рокі́в? = How old is the child?
   see-a-doctor:
     say: Я хо́чу записа́тися до лі́каря. = I'd like an appointment with a doctor.
     replies:

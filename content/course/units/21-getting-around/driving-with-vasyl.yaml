@@ -34,7 +34,7 @@ steps:
     why: Підійшо́в is the past of підійти́.
   - dialogue: Who needs a map?
     lines:
-      - Васи́ль> Виїжджа́й із гаража́. Ма́пу ви́мкни, я вожу́ роди́ну три́дцять ро́ків. = Drive out of the garage. Turn the map off, I've been driving the family for thirty years.
+      - Васи́ль> Виїжджа́й із гаража́. Ма́пу ви́мкни, я вожу́ роди́ну три́дцять рокі́в. = Drive out of the garage. Turn the map off, I've been driving the family for thirty years.
       - Том> Бензи́ну ма́ло. Де запра́вка? = We're low on petrol. Where's the petrol station?
       - Васи́ль> Ми її́ що́йно прої́хали. Обере́жно, доро́га мо́кра й небезпе́чна! = We've just driven past it. Careful, the road is wet and dangerous!
       - Поліце́йський> До́брий день. Ва́ші воді́йські права́? Тут не мо́жна зупиня́тися. = Good afternoon. Your driving licence? You can't stop here.

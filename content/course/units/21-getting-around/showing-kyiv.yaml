@@ -38,7 +38,7 @@ steps:
       - Том> Узи́мку вони́ не працю́ють. Тепе́р ідемо́ вго́ру, до собо́ру. = They don't work in winter. Now we go uphill, to the cathedral.
       - Марі́я> Уже́ ба́чу, він бі́лий і золоти́й! А кому́ цей па́м'ятник? = I can see it already, it's white and gold! And who is this monument to?
       - Том> Це істори́чний па́м'ятник. Я вчо́ра ви́вчив ім'я́, але́ забу́в. = It's a historic monument. I learned the name yesterday, but I've forgotten it.
-      - Марі́я> Богда́нові. Я п'ять ро́ків ходи́ла ціє́ю ву́лицею в університе́т. = To Bohdan (Khmelnytsky). I walked this way to university for five years.
+      - Марі́я> Богда́нові. Я п'ять рокі́в ходи́ла ціє́ю ву́лицею в університе́т. = To Bohdan (Khmelnytsky). I walked this way to university for five years.
       - Том> Тоді́ веди́ ти. Де тут за́тишне кафе́? = Then you lead. Where is there a cosy café round here?
   - id: 4
     say: f> Перейді́ть пло́щу й підійді́ть до па́м'ятника.

@@ -35,7 +35,7 @@ steps:
       - Том> Скі́льки гра́мів? Я мо́жу зва́жити. = How many grams? I can weigh it.
       - Га́нна> Щоб не було́ забага́то. І забери́ ноутбу́к із плити́! = So that there isn't too much. And get your laptop off the cooker!
       - Том> Ви ^мо́жете поясни́ти, як звари́ти таки́й са́мий борщ? = Can you explain how to make the same borshch?
-      - Га́нна> Ду́же про́сто. Вари́ його́ п'ятдеся́т ро́ків. = It's very simple. Keep making it for fifty years.
+      - Га́нна> Ду́же про́сто. Вари́ його́ п'ятдеся́т рокі́в. = It's very simple. Keep making it for fifty years.
   - id: 3
     fill: Буря́к ще не м'яки́й, _вари́_ його́ ще годи́ну.
     en: The beetroot is not soft yet, keep boiling it for another hour.

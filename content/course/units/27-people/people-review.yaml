@@ -9,7 +9,7 @@ steps:
       - Том> Це ва́ші ро́дичі. Ім'я́, по ба́тькові, вік, зріст, захо́плення. = They're your relatives. Name, patronymic, age, height, hobbies.
       - Васи́ль> «Товсти́й, ли́сий, ще́дрий». Це мій двою́рідний брат! З ким він сиди́ть? = "Fat, bald, generous." That's my cousin! Who is he sitting with?
       - Том> З ро́дичкою, у яко́ї свій сало́н краси́. Хо́чу їх познайо́мити. = With the relative who has her own beauty salon. I want to introduce them.
-      - Васи́ль> Їм не тре́ба знайо́митися. Вони́ два́дцять ро́ків були́ в шлю́бі. = They don't need to get acquainted. They were married for twenty years.
+      - Васи́ль> Їм не тре́ба знайо́митися. Вони́ два́дцять рокі́в були́ в шлю́бі. = They don't need to get acquainted. They were married for twenty years.
       - Том> Ой. Тоді́ між ни́ми бу́дуть пі́длітки й наро́дний співа́к. = Oh. Then there will be some teenagers and a folk singer between them.
   - id: 1
     meaning: f> Худо́жник, з яки́м я дружу́, зо́всім не зміни́вся.

@@ -42,7 +42,7 @@ steps:
       - Га́нна> Це наш сіме́йний альбо́м. Ось праба́ба Окса́ни. Вона́ зна́ла напа́м'ять сто пісе́нь. = This is our family album. Here is Oksana's great-grandmother. She knew a hundred songs by heart.
       - Том> Спра́вжня співа́чка! А цей худи́й чолові́к із бородо́ю й ву́сами? Ма́є ви́гляд письме́нника. = A real singer! And this thin man with a beard and a moustache? He looks like a writer.
       - Га́нна> Пра́дід, бі́дний сільськи́й учи́тель. Прочита́в уго́лос не той вірш, і його́ відпра́вили в дале́ку о́бласть, на заво́д. = Her great-grandfather, a poor village teacher. He read the wrong poem aloud, and was sent to a factory in a faraway region.
-      - Га́нна> Вона́ ма́ла тро́є діте́й і де́сять ро́ків мо́вчки чека́ла. Він поверну́вся си́вий. = She had three children, and waited in silence for ten years. He came back grey.
+      - Га́нна> Вона́ ма́ла тро́є діте́й і де́сять рокі́в мо́вчки чека́ла. Він поверну́вся си́вий. = She had three children, and waited in silence for ten years. He came back grey.
       - Том> Яки́й си́льний рід. А чому́ на оста́нній сторі́нці нема́є жо́дного фо́то? = What a strong family. And why isn't there a single photo on the last page?
       - Га́нна> Це мі́сце для вас. Ті́льки всміха́йтеся, бо тут усі́ сумні́. = That place is for you two. Only do smile, because everyone in here is sad.
   - id: 4

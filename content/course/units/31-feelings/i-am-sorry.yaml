@@ -35,7 +35,7 @@ steps:
       - Том> Спра́вді? = Really?
       - Окса́на> Я пожартува́ла! Усміхни́ся й поцілу́й мене́. = I was joking! Smile and give me a kiss.
       - Том> Па́не Мико́ло, ми помири́лися! Дя́кую за кві́ти. = Mykola, we've made up! Thank you for the flowers.
-      - Мико́ла> Нема́ за що. Я со́рок ро́ків був одру́жений, тому́ вони́ там і росту́ть. = Don't mention it. I was married for forty years, which is why they grow there.
+      - Мико́ла> Нема́ за що. Я со́рок рокі́в був одру́жений, тому́ вони́ там і росту́ть. = Don't mention it. I was married for forty years, which is why they grow there.
   - id: 3
     say: f> Дя́кую за мазь, колі́ну вже ле́гше!
     en: Thank you for the ointment, my knee is better already!

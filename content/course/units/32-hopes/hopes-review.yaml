@@ -11,7 +11,7 @@ steps:
       - Том> І чому́ ж не пої́хали? = So why didn't you go?
       - Га́нна> По́їзд був ра́нній, а Петро́ поцілува́в мене́ на перо́ні. = The train was an early one, and Petro kissed me on the platform.
       - Том> А ви б ^зміни́ли своє́ рі́шення? = And would you change your decision?
-      - Га́нна> Ні. Він ви́нен, але́ я вибача́ю. Уже́ ма́йже шістдеся́т ро́ків. = No. It's his fault, but I forgive him. I've been doing so for almost sixty years.
+      - Га́нна> Ні. Він ви́нен, але́ я вибача́ю. Уже́ ма́йже шістдеся́т рокі́в. = No. It's his fault, but I forgive him. I've been doing so for almost sixty years.
   - id: 1
     meaning: f> На пе́нсії я б ви́тратила все на закордо́нні ту́ри.
     en: In retirement I would spend everything on foreign tours.

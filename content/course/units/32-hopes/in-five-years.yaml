@@ -24,12 +24,12 @@ steps:
     grammar: accusative
   - dialogue: Father's secret
     lines:
-      - Іри́на> Че́рез п'ять ро́ків я бу́ду на пе́нсії. Мені́ хоті́лося б відкри́ти книга́рню. = In five years I'll be retired. I'd like to open a bookshop.
+      - Іри́на> Че́рез п'ять рокі́в я бу́ду на пе́нсії. Мені́ хоті́лося б відкри́ти книга́рню. = In five years I'll be retired. I'd like to open a bookshop.
       - Том> А я по́руч — пека́рню. Якщо́, звича́йно, вда́сться ста́ти ку́харем. = And I'd open a bakery next door. If I manage to become a cook, of course.
       - Іри́на> По́ки що так собі́, але́ наді́я є. А ти, Васи́лю? = It's so-so for now, but there is hope. And you, Vasyl?
       - Васи́ль> А моя́ мрі́я вже здійсни́лася. Я купи́в музи́чний інструме́нт. = My dream has already come true. I've bought a musical instrument.
       - Іри́на> Невже́? Яки́й? = Really? Which one?
-      - Васи́ль> Скри́пку. Якщо́ гра́тиму щодня́, то че́рез п'ять ро́ків дам конце́рт. = A violin. If I play every day, in five years I'll give a concert.
+      - Васи́ль> Скри́пку. Якщо́ гра́тиму щодня́, то че́рез п'ять рокі́в дам конце́рт. = A violin. If I play every day, in five years I'll give a concert.
       - Іри́на> То́ме, у вас ^є ві́льна кімна́та? Я переїжджа́ю. = Tom, do you have a spare room? I'm moving in.
   - id: 3
     say: Жи́телі ма́ють наді́ю, що книга́рню не продаду́ть.

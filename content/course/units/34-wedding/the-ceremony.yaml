@@ -36,7 +36,7 @@ steps:
       - Том> А коли́ мо́жна цілува́тися? = And when may we kiss?
       - "Петро́> Коли́ ві́зьмете шлюб. І є зви́чай: хто пе́рший ста́не на рушни́к, той і вирі́шує все в до́мі. = When you are married. And there's a custom: whoever steps on the cloth first decides everything at home."
       - Том> Невже́? Я не пого́джуюся. Ми ста́немо ра́зом. = Really? I don't agree. We will step on it together.
-      - Петро́> Розу́мне рі́шення. А я став пе́рший, і ми щасли́во живемо́ п'ятдеся́т ві́сім ро́ків. = A wise decision. As for me, I stepped on it first, and we have lived happily for fifty-eight years.
+      - Петро́> Розу́мне рі́шення. А я став пе́рший, і ми щасли́во живемо́ п'ятдеся́т ві́сім рокі́в. = A wise decision. As for me, I stepped on it first, and we have lived happily for fifty-eight years.
       - Том> І ^ви все вирі́шуєте? = And you decide everything?
       - Петро́> Зві́сно. Коли́ Га́нна дозво́лить. = Of course. When Hanna lets me.
   - id: 3
