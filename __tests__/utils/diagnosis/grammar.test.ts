@@ -31,6 +31,37 @@ const REASONS = {
     ['Він сказав, що {працює/працював}.', 'tense', 'keeps the tense that it had'],
     ['Вона спитала, {чи/якщо} я вдома.', 'word-choice', '“whether”'],
   ],
+  'needing, having to and wanting': [
+    ['Мені потрібна {довідка/довідку}.', 'case', 'what is needed is the subject'],
+    ['{Мені/Я} потрібен паспорт.', 'case', 'the person concerned takes the dative'],
+    ['{Я/Мені} повинен працювати.', 'case', 'the one who has to do something is the subject'],
+    ['{Мені/Я} хочеться спати.', 'case', 'is not the subject'],
+    ['Нам {вдалося/вдалися} купити квитки.', 'number', 'has no subject here'],
+    ['{Мені/Я} стало гірше.', 'case', 'With гірше'],
+  ],
+  'what someone is called, or is like': [
+    ['Я вважаю його {другом/друг}.', 'case', 'is called or taken for'],
+    ['Сусіди називають {його/йому} професором.', 'case', 'the object of називають'],
+    ['Він хотів стати лікарем, а став {економістом/економіст}.', 'case', 'becomes'],
+    ['Вона високого {зросту/зріст}.', 'case', 'what someone or something is like'],
+  ],
+  'how many, and of what': [
+    ['{Нас/Ми} було троє.', 'case', 'With a word for an amount, here троє'],
+    ['{Бензину/Бензин} мало.', 'case', 'With a word for an amount, here мало'],
+    ['У них {троє/три} дітей.', 'word-choice', 'counts people as a group'],
+    ['Я бачив {трьох/три} братів.', 'case', 'A number that counts people'],
+    ['Я здав аналіз {крові/кров}.', 'case', 'adds “of…” to аналіз'],
+    ['Пес {пенсіонерки/пенсіонерка} спить.', 'case', 'adds “of…” to пес'],
+    ['Під час {тривоги/тривога} ми вдома.', 'case', 'adds “of…” to час'],
+    ['Пляшку {води/вода}, будь ласка.', 'case', 'adds “of…” to пляшку'],
+  ],
+  'stretches of time': [
+    ['Я всю {дорогу/дорога} дивився у вікно.', 'case', 'how long'],
+    ['Я лікуюся вже {тиждень/тижня}.', 'case', 'how long'],
+    ['Одного {разу/раз} я заблукав.', 'case', 'To say when'],
+    ['Я {прочитав/читав} книжку за два дні.', 'aspect', 'how long it takes to finish'],
+    ['Я звик до {спеки/спека}.', 'case', 'to get used to'],
+  ],
   який: [
     ['книжка, про {яку/який} я говорив', 'gender', 'It agrees with книжка'],
     ['Це кочерга, {яку/який} я купив.', 'gender', 'It agrees with кочерга'],
@@ -140,6 +171,21 @@ test.each([
   ['Вона вийшла заміж за {Тараса/Тарас}.', '“for”'],
   ['{Приймайте/Прийміть} ліки після обіду.', 'invite'],
   ['Там було сто {гостей/гості}.', 'singular'],
+  ['Я помив {посуд/посуду} і ліг.', 'the subject'],
+  ['Нам удалося побудувати {дім/дому}.', 'the subject'],
+  ['Ми встигнемо заїхати на {заправку/заправка}.', 'in time for'],
+  ['Ми лежали на {пляжі/пляж} й дивилися на море.', 'to look at'],
+  ['Я запізнився на {десять/десяти} хвилин.', 'late for'],
+  ['Налий у склянку {молока/молоко}.', 'adds “of…”'],
+  ['Вона вчить дітей {математики/математику}.', 'adds “of…”'],
+  ['Я хочу краще {знати/знаю} мову.', 'With краще'],
+  ['У {дитинстві/дитинство} я жив у селі.', 'says where'],
+  ['Вона вийшла заміж за {лікаря/лікарем}.', 'where to'],
+  ['Це інструкція {до/в} роутера.', 'going to a place'],
+  ['Він думає, що {його/своя} мама вдома.', 'someone else'],
+  ['Цей стіл такий самий, {як/ніж} мій.', 'knife'],
+  ['В Україні багато {міст/міста}.', 'needs the plural'],
+  ['Я живу тут {два/двох} роки.', 'must match'],
   ['{Я знаю, що він тут/Я знаю він що тут}.', 'emphasis'],
 ])('%s is not given a false reason', (sentence, falsehood) => {
   const { text } = explain(sentence);
@@ -154,4 +200,20 @@ test.each([
 ])('in %s, ніж means %s', (sentence, meaning) => {
   const word = sentenceWords(sentence, dictionary).find(({ text }) => text === 'ніж');
   expect(word?.meanings[0]).toBe(meaning);
+});
+
+test.each([
+  ['Я користу́юся двома́ ка́ртками.', 'двома́', 'dva'],
+  ['Це на ща́стя.', 'ща́стя', 'shchastia'],
+  ['Яке́ са́ме?', 'са́ме', 'same'],
+  ['Він спита́в, зві́дки я дзвоню́ й де я живу́.', 'живу́', 'zhyty'],
+])('in %s, %s is the word %s', (sentence, word, id) => {
+  expect(sentenceWords(sentence, dictionary).find(({ text }) => text === word)?.lexemeId).toBe(id);
+});
+
+test.each([
+  ['Він працю́є лі́карем.', 'instrumental'],
+  ['Він був лі́карем.', undefined],
+])('the job in %s is tallied as %s', (sentence, reason) => {
+  expect(sentenceWords(sentence, dictionary).at(-1)?.reason).toBe(reason);
 });

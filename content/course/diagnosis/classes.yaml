@@ -20,6 +20,9 @@ staying: [
   hratysia, trenuvatysia, zustritysia, zustrichatysia, poznaiomytysia]
 becoming: [buty, staty, stavaty]
 working: [pratsiuvaty]
+labelling: [nazvaty, nazyvaty, vvazhaty]
+adapting: [zvyknuty]
+teaching: [vchyty]
 phase: [pochynaty, pochaty, zakinchuvaty, zakinchyty, prodovzhuvaty, perestaty, kynuty, navchytysia]
 telling: [
   kazaty, skazaty, hovoryty, rozkazuvaty, rozpovidaty, rozpovisty, pytaty, spytaty, zapytaty,
@@ -41,7 +44,7 @@ takes-infinitive: [
   vidmovliatysia, rekomenduvaty, porekomenduvaty, planuvaty, zaplanuvaty, nahadaty, nenavydity,
   slid, korysno, vazhlyvo, kynuty, zibratysia, vyrishyty, vyrishuvaty, zvyknuty, soromno,
   nemozhlyvo, strashno, namahatysia, vdatysia, khotitysia, mozhlyvist, navchytysia, sprobuvaty,
-  dopomohty, dopomahaty]
+  dopomohty, dopomahaty, krashche, lehshe, pravo, tsikavo]
 keeps-object: [
   maty-verb, podobatysia, prosyty, poprosyty, proponuvaty, radyty, poradyty, obitsiaty, dozvolyty,
   zaprosyty, zaproshuvaty, zavazhaty, zaproponuvaty, vchyty, rekomenduvaty, porekomenduvaty,
@@ -51,16 +54,22 @@ keeps-object: [
 feeling: [
   treba, potribno, mozhna, chas, kholodno, teplo, vazhko, lehko, pryiemno, dobre, pohano, shkoda,
   krashche, smachno, varto, neobkhidno, potribnyi, hirshe, lehshe, vazhche, veselo, nudno, temno,
-  zruchno, slid, korysno, vazhlyvo, sumno, soromno, baiduzhe, strashno, spokiino, tsikavo, doroho]
+  zruchno, slid, korysno, vazhlyvo, sumno, soromno, baiduzhe, strashno, spokiino, tsikavo, doroho,
+  khotitysia, vdatysia, znadobytysia]
 modal: [treba, potribno, mozhna, varto, neobkhidno, slid]
 may: [mozhna]
 absence: [nemaie]
+
+# Adjectives
+needed: [potribnyi]
+obliged: [povynen]
 
 # Nouns
 measure: [
   sklianka, chashka, pliashka, shmatok, kilohram, hram, litr, paket, tarilka, lozhka, zakhid,
   tsentr, nomer, stolytsia, vidro, pachka, banka, polovyna, chastyna, kastrulia, kelykh, buket,
   vidsotok, riven, kerivnyk, nachalnyk, uchasnyk, pochatok, kopiia, prohnoz, nazva, avtor, symvol]
+trait: [zrist, vik, kolir, rozmir, yakist]
 title: [pan, pani]
 means: [
   avtobus, tramvai, poizd, litak, mashyna, velosyped, korabel, transport, kartka, hotivka, skhody,
@@ -83,8 +92,9 @@ day: [
   kanikuly, sviato]
 period: [
   rik, misiats, tyzhden, den, nich, ranok, vechir, hodyna, khvylyna, lito, zyma, vesna, osin, doba,
-  stolittia, khvylynka]
-span: [rik, misiats, tyzhden, den, hodyna, khvylyna, doba, khvylynka]
+  stolittia, khvylynka, sekunda]
+span: [rik, misiats, tyzhden, den, hodyna, khvylyna, doba, khvylynka, sekunda]
+stretch: [doroha, zhyttia, chas, sezon, dytynstvo, vidpustka, podorozh]
 year: [rik]
 time: [chas]
 occasion: [raz]
@@ -106,6 +116,7 @@ half: [piv]
 one: [odyn]
 two: [dva]
 few: [dva, try, chotyry]
+collective: [dvoie, troie, chetvero, piatero, shestero]
 number-noun: [tysiacha, milion]
 much: [bahato]
 how-many: [skilky]
@@ -127,6 +138,7 @@ negative: [nikoly, nichoho, nikhto, zhoden, niiakyi, nide, nikudy, niiak]
 in: [v]
 on: [na]
 up-to: [do]
+within: [za]
 place-or-goal: [v, na, pid, za, nad, mizh]
 compares: [za, vid]
 than: [nizh-than]
@@ -143,3 +155,4 @@ when: [koly]
 would: [b, by]
 so-that: [shchob]
 let: [khai]
+aside: [na-shchastia]

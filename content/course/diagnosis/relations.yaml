@@ -74,19 +74,22 @@ prepositions:
   - { verbs: [trymatysia], preposition: za, case: acc, en: to hold on to }
 
 senses:
+  - { preposition: z, case: gen, only: period, en: [from, since] }
   - { preposition: z, case: gen, en: [from, of] }
   - { preposition: z, case: ins, en: [with] }
   - { preposition: v, case: gen, en: [at] }
   - { preposition: v, case: loc, en: [in, at] }
+  - { preposition: v, case: acc, only: time, en: [at, in] }
   - { preposition: v, case: acc, en: [to, into, on] }
   - { preposition: na, case: loc, en: [on, at, in] }
   - { preposition: na, case: acc, only: span, en: [for, per, by] }
   - { preposition: na, case: acc, en: [to, for, onto] }
   - { preposition: za, case: acc, only: span, en: [within, in, for] }
   - { preposition: za, case: acc, en: [for, to, behind] }
-  - { preposition: za, case: ins, en: [behind, after, at] }
+  - { preposition: za, case: ins, en: [behind, after, at, according to] }
   - { preposition: cherez, case: acc, only: span, en: [in, after] }
   - { preposition: cherez, case: acc, en: [across, through, because of] }
+  - { preposition: pid, case: acc, only: time, en: [during] }
   - { preposition: po, case: loc, en: [along, around, by] }
   - { preposition: po, case: acc, en: [for, up to] }
 
@@ -198,6 +201,28 @@ contrasts:
     text: Тесть is the wife's father, and све́кор the husband's.
   - words: [teshcha, svekrukha]
     text: Те́ща is the wife's mother, and свекру́ха the husband's.
+  - words: [dva, dvoie]
+    text: Дво́є counts people as a group, and nouns that have no singular. It takes the genitive plural, and два the plain plural.
+  - words: [try, troie]
+    text: Тро́є counts people as a group, and nouns that have no singular. It takes the genitive plural, and три the plain plural.
+  - words: [chotyry, chetvero]
+    text: Че́тверо counts people as a group, and nouns that have no singular. It takes the genitive plural, and чоти́ри the plain plural.
+  - words: [des, nide]
+    text: Десь is “somewhere”. “Nowhere” and “not anywhere” are ніде́, with не before the verb.
+  - words: [kudys, nikudy]
+    text: Куди́сь is “to somewhere”. “Nowhere” and “not anywhere” are ніку́ди, with не before the verb.
+  - words: [povynen, treba, varto]
+    text: With пови́нен the person is the subject. With тре́ба and ва́рто the person is in the dative.
+  - words: [mama, matusia]
+    text: Мату́ся is a fond form of ма́ма.
+  - words: [tato, tatus]
+    text: Тату́сь is a fond form of та́то.
+  - words: [syn, synochok]
+    text: Сино́чок is a fond form of син.
+  - words: [donka, donechka]
+    text: До́нечка is a fond form of до́нька.
+  - words: [sontse, sonechko]
+    text: Со́нечко is a fond form of со́нце, and a name for someone you love.
 
 degrees:
   - { plain: dobryi, comparative: krashchyi, superlative: naikrashchyi }

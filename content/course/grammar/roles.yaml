@@ -4,7 +4,9 @@ pattern:
   name: Endings for jobs and roles
   uses:
     - reasons: [instrumental]
-      words: [ekonomist, arkhitektor, fakhivets, kerivnyk, nachalnyk, sekretar, vodii, likar, likarka, vchytel, vchytelka, prohramist, zhurnalist, zhurnalistka, dyrektor, aktor, politseiskyi, student, studentka]
+      words: [ekonomist, arkhitektor, fakhivets, kerivnyk, nachalnyk, sekretar, vodii, likar, likarka, vchytel, vchytelka, prohramist, zhurnalist, zhurnalistka, dyrektor, aktor, politseiskyi, student, studentka, maister, kukhar, profesor, spivak, khudozhnytsia, liudyna]
+    - reasons: [nominative]
+      words: [khudozhnytsia, spivachka]
 blocks:
   - text: |
       In the present, a job needs no verb and no ending: **Я лі́кар**. Add a verb, and the job goes into the instrumental, the case that you know from з лі́карем. There is no word for "as".

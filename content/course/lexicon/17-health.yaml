@@ -451,7 +451,7 @@ prynesty:
   uk: принести́
   pos: verb
   aspect: perfective
-  governs: [acc, dat]
+  governs: [acc, dat, gen]
   en: [to bring]
   future: принесу́, принесе́ш, принесе́, принесемо́, принесете́, принесу́ть
   past: прині́с, принесла́, принесло́, принесли́

@@ -83,7 +83,7 @@ vchyty:
   uk: вчи́ти
   pos: verb
   aspect: imperfective
-  governs: [acc]
+  governs: [acc, gen]
   partner: vyvchyty
   twins: [учи́ти]
   en: [to learn, to teach]

@@ -14,6 +14,9 @@ export const WORD_CLASSES = [
   'staying', // After it, they lead to a place.
   'becoming', // What someone is or becomes is instrumental after it.
   'working', // So is a job, and only that.
+  'labelling', // So is what its object is called or taken for.
+  'adapting', // До after it leads to a thing as well as to a person.
+  'teaching', // After the person who is taught, what they learn is genitive.
   'phase', // It begins or ends an action, whose verb is imperfective.
   'telling', // What follows it may be reported words or a question.
   'lasting', // It takes an object, but a length of time after it says how long.
@@ -26,8 +29,13 @@ export const WORD_CLASSES = [
   'may', // It asks for a thing with no verb.
   'absence',
 
+  // Adjectives
+  'needed', // What is needed is its subject.
+  'obliged', // The one who must is its subject.
+
   // Nouns
   'measure', // The noun after it is genitive.
+  'trait', // With an adjective, its genitive says what someone or something is like.
   'title', // The name after it has its case.
   'means', // Its instrumental says how one travels or pays.
   'vehicle',
@@ -40,6 +48,7 @@ export const WORD_CLASSES = [
   'day',
   'period',
   'span', // A period that measures time.
+  'stretch', // No period, but with a word for "whole" it says how long.
   'year',
   'time',
   'occasion', // It counts how many times, and is never a subject.
@@ -59,6 +68,7 @@ export const WORD_CLASSES = [
   'one',
   'two',
   'few', // A noun after it is in the plain plural.
+  'collective', // Outside its plain form it is spelled like the ordinary number.
   'number-noun', // A noun that counts as a number does.
   'much',
   'how-many',
@@ -80,6 +90,7 @@ export const WORD_CLASSES = [
   'in',
   'on',
   'up-to',
+  'within', // Before a length of time, it says how long something takes to finish.
   'place-or-goal', // Its accusative says where to, and its other case where.
   'compares', // A preposition that means "than" after a comparative.
   'than',
@@ -96,5 +107,6 @@ export const WORD_CLASSES = [
   'would',
   'so-that',
   'let',
+  'aside', // A set phrase only where it opens its clause.
 ] as const;
 export type WordClass = (typeof WORD_CLASSES)[number];

@@ -46,6 +46,7 @@ const USES: Partial<Record<RoleName, string>> = {
   quantity: 'with …',
   absence: 'for what is missing',
   of: 'for “of”',
+  trait: 'for what someone or something is like',
   address: 'for speaking to someone',
   subject: 'the subject',
   object: 'the object of …',

@@ -5,6 +5,7 @@ import {
   type Analysis,
   certain,
   isCase,
+  isNoun,
   isPersonal,
   isPreposition,
   isVerb,
@@ -73,12 +74,14 @@ const BY_ROLE: Record<RoleName, Reason | ((token: Token) => Reason | undefined) 
   host: 'owner',
   compared: token =>
     must(token.role?.by, isPreposition) ? byCase(AFTER_PREPOSITION, token) : undefined,
-  // The plain form is heard here too, so no drill may call it wrong.
-  complement: undefined,
+  // The plain form is heard too after бу́ти, and in adjectives, so no drill may call it wrong.
+  complement: token =>
+    must(token, isNoun) && !isOf(token.role?.by, 'be') ? 'instrumental' : undefined,
   count: 'after-number',
   quantity: 'quantity',
   absence: 'absence',
   of: 'of',
+  trait: 'of',
   address: 'vocative',
   subject: 'nominative',
   possession: 'nominative',

@@ -2,7 +2,7 @@ import type { Lexeme } from '../../course/word';
 import { clauseOf, isOf, must, nounAfter, type Token } from '../sentence/token';
 import { mayBeVerb } from '../sentence/verbs';
 import { NOT } from '../spellings';
-import { introduce, spellAll } from '../wording/words';
+import { introduce, spell, spellAll } from '../wording/words';
 
 export type Aspect = NonNullable<Lexeme['aspect']>;
 
@@ -50,6 +50,10 @@ const isUngoverned = ({ counted }: Token, clause: Token[]): boolean =>
   !clause.some(token => nounAfter(token) === counted || token.sense === 'ago');
 
 function whyPerfective(verb: Token, clause: Token[]): string | undefined {
+  const limit = clause.find(
+    token => isOf(token, 'within') && !token.pair && isOf(nounAfter(token), 'span'),
+  );
+  if (limit) return `Here ${spell(limit)} says how long it takes to finish.`;
   if (!must(verb, it => it.tense === 'imp')) return undefined;
   return isDenied(verb, clause)
     ? 'After не, a perfective command warns against doing something by accident.'

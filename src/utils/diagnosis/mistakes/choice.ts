@@ -5,10 +5,13 @@ import {
   isModifier,
   isNoun,
   isPreposition,
+  isUninflected,
   isVerb,
 } from '../dictionary/analysis';
 import { isOrdinal } from '../sentence/numbers';
-import { can, isOf, must, nounAfter, type Token } from '../sentence/token';
+import { isTime } from '../sentence/times';
+import { can, clauseOf, isOf, must, nounAfter, type Token } from '../sentence/token';
+import { isMotion } from '../sentence/verbs';
 import { NO, NOT } from '../spellings';
 import { caseOf } from '../wording/forms';
 import { senseOf, shareMeaning } from '../wording/meanings';
@@ -76,7 +79,14 @@ export const wrongPreposition: Check = (typed, expected, context) => {
     return mistake('word-choice', say(rule, right));
   }
 
-  const isGoal = isOf(expected, 'up-to') && caseOf(noun) === 'gen' && isOf(typed, 'in', 'on');
+  const isMoving = clauseOf(expected, context.sentence).some(
+    it => isMotion(it) || isOf(it, 'going'),
+  );
+  const isGoal =
+    isOf(expected, 'up-to') &&
+    caseOf(noun) === 'gen' &&
+    isOf(typed, 'in', 'on') &&
+    (isMoving || isTime(noun) || isOf(noun, 'day'));
   const contrast = contrastOf(typed, expected);
   const isAlike = !contrast && isOf(typed, 'in', 'on') && isOf(expected, 'in', 'on');
   const text = say(
@@ -117,7 +127,7 @@ export const wrongReflexive: Check = (typed, expected, { sentence }) => {
 const namesTime = (token: Token | undefined): boolean =>
   isOrdinal(token) &&
   (token.role?.name === 'date' ||
-    isOf(token.role?.by, 'span') ||
+    isOf(token.role?.by, 'period') ||
     (token.role?.name === 'preposition' && must(token, it => it.gender === 'f')));
 
 /** З ніки́м for ні з ким. */
@@ -138,7 +148,10 @@ function describeTyped(typed: Token[], wanted: Analysis | undefined): string {
   const analyses = isPhrase ? first.phrase?.analyses : typed.length === 1 ? first?.analyses : [];
   const alike = analyses?.filter(({ lexeme }) => lexeme.pos === wanted?.lexeme.pos) ?? [];
   const own =
-    alike.find(it => wanted && isModifier(it) === isModifier(wanted)) ?? alike[0] ?? analyses?.[0];
+    alike.find(it => wanted && isModifier(it) === isModifier(wanted)) ??
+    alike[0] ??
+    analyses?.find(it => wanted && isUninflected(it) && isUninflected(wanted)) ??
+    analyses?.[0];
   if (own) return withMeaning(own.value, own);
   return quote(typed.map(({ text }) => text).join(' '));
 }

@@ -2,6 +2,7 @@ import { isGuessed } from '../dictionary/analogy';
 import {
   type Analysis,
   certain,
+  isCardinal,
   isFinite,
   isModifier,
   isNoun,
@@ -31,6 +32,10 @@ import { whyPerson, wrongVerbForm } from './verbs';
 /** Two spellings of one cell: бра́тові and бра́ту, його́ and ньо́го. */
 function wrongVariant(own: Analysis, wanted: Analysis, expected: Token): Mistake {
   const word = spell(expected);
+  if (isCardinal(wanted) && wanted.case === 'acc' && wanted.value.endsWith('х')) {
+    const rule = 'A number that counts people usually has an accusative like its genitive.';
+    return mistake('case', `${rule} So it is ${word}.`);
+  }
   if (own.needsPreposition === wanted.needsPreposition) {
     const text = `${own.value} is the same word in another shape, but this exercise expects ${word}.`;
     const isEnding = own.case !== undefined && own.value.charAt(0) === wanted.value.charAt(0);

@@ -21,7 +21,13 @@ export const casesAllowed = ({ role }: Token): Case[] =>
 /** After в, на, під and за, the two cases tell "where" from "where to". */
 export function whereOrWhereTo(expected: Token, { sentence }: Context): string | undefined {
   const by = expected.role?.name === 'preposition' ? expected.role.by : undefined;
-  const isPlace = !isTime(expected) && !isOf(expected, 'time') && !must(expected, isCardinal);
+  const isPlace =
+    !isTime(expected) &&
+    !isOf(expected, 'time', 'stretch', 'trait') &&
+    !must(
+      expected,
+      it => it.lexeme.pos === 'numeral' || it.lexeme.pos === 'adjective' || isCardinal(it),
+    );
   if (!isOf(by, 'place-or-goal') || by?.pair || !isPlace) return undefined;
   const verbs = clauseOf(expected, sentence).filter(isAction);
   const needed = caseOf(expected);
@@ -30,7 +36,9 @@ export function whereOrWhereTo(expected: Token, { sentence }: Context): string |
     return 'The sentence says where, not where to.';
   }
   const isGoal = needed === 'acc' && verbs.some(verb => isOf(verb, 'going') || isMotion(verb));
-  return isGoal && !isOf(expected, 'day') ? 'The sentence says where to, not where.' : undefined;
+  // In ви́йшла за́між за лі́каря, the person is no place.
+  const isOther = isOf(expected, 'day') || can(expected, it => isNoun(it) && it.animacy === 'anim');
+  return isGoal && !isOther ? 'The sentence says where to, not where.' : undefined;
 }
 
 function whyNumber(expected: Token, { sentence }: Context): string | undefined {
@@ -94,7 +102,10 @@ function whyNeeded(
     can(
       expected,
       wanted =>
-        it.lexeme === wanted.lexeme && it.case === wanted.case && clash(it, wanted, 'number'),
+        it.lexeme === wanted.lexeme &&
+        (typed.case !== 'nom' || it.value === typed.value) &&
+        it.case === wanted.case &&
+        clash(it, wanted, 'number'),
     ),
   );
   return say(

@@ -33,11 +33,13 @@ export const wrongOwner: Check = (typed, expected, { sentence }) => {
       : `It is then the usual word for ${quote('my')}, ${quote('your')} and ${quote('our')} too.`;
     return mistake('word-choice', say(rule, other, `So it is ${word}.`));
   }
-  const isSubject = expected.role?.by?.role?.name === 'subject';
+  const owned = expected.role?.by;
+  const isSubject = owned?.role?.name === 'subject';
+  const isPlain = must(owned, isCase('nom'));
   const text = say(
     rule,
     isSubject && 'It does not describe the subject itself.',
-    !isSubject && isOf(expected, 'third-person') && 'Here the owner is someone else.',
+    !isPlain && isOf(expected, 'third-person') && 'Here the owner is someone else.',
     `This exercise has ${introduce([expected])}.`,
   );
   return mistake('word-choice', text);

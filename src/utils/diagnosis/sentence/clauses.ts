@@ -28,7 +28,9 @@ function goesOn([first]: Token[], earlier: Token[], [opener, ...aside]: Token[])
 export function splitClauses(tokens: Token[]): Token[][] {
   const pieces: Token[][] = [];
   tokens.forEach((token, index) => {
-    const opens = token.clause !== tokens[index - 1]?.clause || isOf(token, 'opens-clause');
+    const before = tokens[index - 1];
+    const asksAgain = isOf(before, 'and') && isOf(token, 'question');
+    const opens = token.clause !== before?.clause || isOf(token, 'opens-clause') || asksAgain;
     if (opens) pieces.push([]);
     pieces.at(-1)?.push(token);
   });

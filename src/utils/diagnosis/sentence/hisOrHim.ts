@@ -50,7 +50,9 @@ export function resolveHisOrHim(
   const next = clause[clause.indexOf(token) + 1];
   // These words stand before a possessive, never after one: усі́ його́ дру́зі.
   const opensGroup = isOf(next, 'all', 'each', 'possessive', 'own');
-  if (next && describesNext && !opensGroup) {
+  // In Назива́ють його́ профе́сором, it is the one who is called so.
+  const isLabelled = clause.some(other => isOf(other, 'labelling')) && can(next, isCase('ins'));
+  if (next && describesNext && !opensGroup && !isLabelled) {
     (mayBeObject(token, next, clause) ? prefer : narrow)(token, isPossessive);
   } else if (clause.some(other => mayTakeObject(other) || other.analyses.length === 0)) {
     narrow(token, isPersonal);

@@ -97,6 +97,9 @@ function choose(token: Token, index: number, clause: Token[], earlier: Token[]):
     keep(analysis => isModifier(analysis) === isDemonstrative);
     return;
   }
+  // Став is also a command of another verb, which takes no instrumental.
+  const isBecoming = isOf(token, 'becoming') && can(after, isCase('ins'));
+  if (isBecoming && keep(it => inClass(it, 'becoming'))) return;
   const hasNounAhead = clause.slice(index + 1).some(other => can(other, isNoun));
   if (isOf(token, 'fixed-possessive')) {
     const isBeforeUnknown = !!after?.isJoined && after.analyses.length === 0 && !mayBeVerb(after);
@@ -107,7 +110,10 @@ function choose(token: Token, index: number, clause: Token[], earlier: Token[]):
   if (isOf(before, 'all') && !hasNounAhead && keep(isUninflected)) return;
   const isGoverned =
     token.isJoined &&
-    (must(before, isPreposition) || must(before, isCardinal) || isOf(before, 'absence', 'much'));
+    (must(before, isPreposition) ||
+      must(before, isCardinal) ||
+      isOf(before, 'absence', 'much') ||
+      (isOf(before, 'measure') && can(token, it => isNoun(it) && it.case === 'gen')));
   if (can(after, analysis => analysis.case === 'gen') && keep(isAmount)) return;
   if (
     describes(token, after) &&
@@ -146,6 +152,10 @@ export function resolveHomonyms(clause: Token[], earlier: Token[]): void {
   clause.forEach((token, index) => {
     // Nobody calls to a thing, if the spelling can be another word: до́рого is not "O road".
     if (isShared(token)) narrow(token, it => it.case !== 'voc' || it.animacy !== 'inan');
+    // Са́ме is a part of таке́ са́ме only beside the other part.
+    if (!token.phrase) narrow(token, it => it.lexeme.meanings.length > 0);
+    // Двох and двома́ are forms of дво́є too, with no difference in meaning.
+    narrow(token, it => !inClass(it, 'collective'));
     // Є is one word, which the lexicon lists both by itself and under бу́ти.
     if (isShared(token) && token.key !== THERE_IS && !can(token, isGuessed))
       choose(token, index, clause, earlier);

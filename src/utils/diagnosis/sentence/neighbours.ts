@@ -75,15 +75,29 @@ function afterNoun(group: Group, previous: Group, clause: Token[]): boolean {
   if (!must(group.head, isNoun) || !must(by, isNoun) || !group.head.analyses[0]?.case) return false;
   // With no verb to be a subject of, по́други after сестра́ is not the plural.
   const isNamed = !by.role && must(by, it => it.number === 'sg') && can(by, isCase('nom'));
+  // На терито́рії хо́стелу: a thing is hardly ever dative, and never locative without a preposition.
+  const isOwning =
+    can(group.head, isCase('gen')) &&
+    must(group.head, it => it.animacy === 'inan' && it.case !== 'nom' && it.case !== 'acc');
   const isOnlyGenitive =
     must(group.head, isCase('gen')) ||
+    isOwning ||
     (isNamed &&
       !clause.some(mayBeVerb) &&
       can(group.head, it => it.case === 'gen' && it.number === 'sg') &&
       !can(group.head, it => it.case === 'nom' && it.number === 'sg'));
-  const isMeasured = isOf(by, 'measure') && by.role?.name !== 'preposition';
+  const isGoverned = by.role?.name === 'preposition';
+  // Під час триво́ги.
+  const isDuring = isOf(by, 'time') && isGoverned && previous.modifiers.length === 0;
+  const isMeasured = isDuring || (isOf(by, 'measure') && !isGoverned);
   const mayBeObject = can(by, analysis => analysis.animacy === 'anim' && analysis.case === 'dat');
-  if (!isMeasured && (!isOnlyGenitive || mayBeObject)) return false;
+  // Нали́й у скля́нку молока́: what follows the goal may be some of what is put there.
+  const mayBeSome =
+    isGoverned &&
+    must(by, isCase('acc')) &&
+    clause.some(token => isOf(token, 'going') && casesAfter(token).includes('gen'));
+  const isPupil = can(by, it => it.animacy === 'anim') && clause.some(it => isOf(it, 'teaching'));
+  if (!isMeasured && (!isOnlyGenitive || mayBeObject || mayBeSome || isPupil)) return false;
   return assignCase(group, { name: 'of', by }, ['gen']);
 }
 

@@ -21,12 +21,13 @@ export function readComplement(group: Group, clause: Token[]): boolean {
   const { head, before } = group;
   const by = nearest(clause.filter(mayBeVerb), head);
   const isJob = isOf(by, 'working') && (isUnknown(head) || !isThing(group));
-  const isState = isOf(by, 'becoming') && !isTime(head) && !isOf(head, 'self');
+  const isState = isOf(by, 'becoming', 'labelling') && !isTime(head) && !isOf(head, 'self');
   const followsAdjective =
     before &&
     before.role?.name !== 'subject' &&
     (must(before, isModifier) || before.analyses.length === 0);
-  if ((!isJob && !isState) || (followsAdjective && by && by.start < before.start)) return false;
+  if (!isJob && !isState) return false;
+  if (followsAdjective && by && by.start < before.start) return false;
   return assign(group, { name: 'complement', by }, isCase('ins'));
 }
 
@@ -92,7 +93,7 @@ export function readObject(group: Group, clause: Token[]): boolean {
     assignCase(
       group,
       role,
-      cases.filter(name => isPerson || name !== 'dat' || cases.length === 1),
+      cases.filter(name => isPerson || name !== 'dat' || casesAfter(by).length === 1),
     )
   );
 }

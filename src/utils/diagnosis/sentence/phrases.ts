@@ -1,12 +1,15 @@
+import { inClass } from '../dictionary/analysis';
 import { type Dictionary, keyOf } from '../dictionary/Dictionary';
-import type { Token } from './token';
+import { isOf, type Token } from './token';
 
 /** Marks the headwords of several words. Those of their words that never change need no more reading. */
 export function markPhrases(tokens: Token[], dictionary: Dictionary): void {
   tokens.forEach((first, start) => {
     if (first.phrase) return;
+    const followsLink = isOf(tokens[start - 1], 'opens-clause', 'linking');
     const found = dictionary
       .phrasesFrom(first.key)
+      .filter(({ analysis }) => !first.isJoined || !inClass(analysis, 'aside') || followsLink)
       .filter(({ keys }) =>
         keys.every((key, offset) => {
           const token = tokens[start + offset];

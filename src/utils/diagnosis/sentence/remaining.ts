@@ -1,8 +1,17 @@
-import { clash, isCardinal, isCase, isNoun } from '../dictionary/analysis';
+import {
+  agreesWith,
+  type Analysis,
+  clash,
+  isCardinal,
+  isCase,
+  isNoun,
+  isPersonal,
+  isUninflected,
+} from '../dictionary/analysis';
 import { NOT } from '../spellings';
 import { readCompared } from './comparisons';
-import { assignCase, canBe, type Group, isBare } from './groups';
-import { followOn } from './neighbours';
+import { assign, assignCase, canBe, type Group, isBare, isThing } from './groups';
+import { casesAfter, followOn, isQuantity } from './neighbours';
 import { readComplement, readListed, readMeans, readObject } from './objects';
 import { readDuration } from './times';
 import { can, isOf, must, narrow, type Token } from './token';
@@ -15,9 +24,23 @@ function readMissing(group: Group, clause: Token[]): boolean {
     token => isOf(token, 'absence') || (isNegated && can(token, isItWas)),
   );
   if (absence) return assignCase(group, { name: 'absence', by: absence }, ['gen']);
-  const by = clause.find(token => isOf(token, 'how-many'));
-  const isCounted = must(group.head, analysis => isNoun(analysis) && analysis.case === 'gen');
+  // Бензи́ну ма́ло: an amount that ends its clause has no noun of its own.
+  const last = clause.at(-1);
+  const amount = last && must(last, isUninflected) && isQuantity(last) && !clause.some(isAction);
+  const by = amount ? last : clause.find(token => isOf(token, 'how-many'));
+  const isCounted = amount
+    ? must(group.head, isNoun) && !canBe(group, 'nom') && isThing(group)
+    : must(group.head, analysis => isNoun(analysis) && analysis.case === 'gen');
   return !!by && isCounted && assignCase(group, { name: 'quantity', by }, ['gen']);
+}
+
+/** Нас тро́є, нас було́ бага́то. */
+function readHowMany(group: Group, clause: Token[]): boolean {
+  const by = clause.at(-1);
+  const isAmount = !!by && (must(by, isCardinal) || (isQuantity(by) && must(by, isUninflected)));
+  const isPeople = must(group.head, it => isPersonal(it) && it.number === 'pl');
+  if (!isAmount || !isPeople || isOf(by, 'absence') || clause.some(isAction)) return false;
+  return assignCase(group, { name: 'quantity', by }, ['gen']);
 }
 
 function readDative(group: Group, clause: Token[]): boolean {
@@ -25,9 +48,11 @@ function readDative(group: Group, clause: Token[]): boolean {
     return false;
   const hasYears = clause.some(token => isOf(token, 'year') && token.role?.name !== 'time');
   if (hasYears && !clause.some(isAction)) return assignCase(group, { name: 'age' }, ['dat']);
-  const by = clause.find(token => isOf(token, 'feeling') && !token.role);
+  const by = clause.find(token => isOf(token, 'needed') || (isOf(token, 'feeling') && !token.role));
   const isInFront = by && (group.head.start < by.start || group.before === by);
-  const isImpersonal = !clause.some(token => isAction(token) && isFiniteToken(token));
+  const isImpersonal = !clause.some(
+    token => isAction(token) && isFiniteToken(token) && !isOf(token, 'becoming'),
+  );
   return !!isInFront && isImpersonal && assignCase(group, { name: 'feeling', by }, ['dat']);
 }
 
@@ -51,6 +76,38 @@ function readVerbless(group: Group, clause: Token[]): boolean {
   return assignCase(group, by ? { name: 'possession', by } : { name: 'naming' }, ['nom']);
 }
 
+/** Потрі́бен and пови́нен are adjectives, so each has a subject where English has none or an object. */
+function readBound(group: Group, clause: Token[]): boolean {
+  const by = clause.find(token => isOf(token, 'needed', 'obliged'));
+  const fits = (it: Analysis) =>
+    it.case === 'nom' && can(by, own => own.case === 'nom' && agreesWith(own, it));
+  const isTaken = clause.some(({ role }) => role?.name === 'naming' || role?.name === 'subject');
+  return !!by && !isTaken && assign(group, { name: 'naming', by }, fits);
+}
+
+/** Висо́кого зро́сту, яко́го ко́льору. */
+const readTrait = (group: Group, clause: Token[]): boolean =>
+  isOf(group.head, 'trait') &&
+  group.modifiers.length > 0 &&
+  !clause.some(isAction) &&
+  !canBe(group, 'nom') &&
+  assignCase(group, { name: 'trait' }, ['gen']);
+
+/** Пес пенсіоне́рки спить: the verb has its subject, so the spelling is not a plural. */
+function readOwner(group: Group, clause: Token[]): boolean {
+  const { head, before, modifiers } = group;
+  const lacksObject = (verb: Token) =>
+    isAction(verb) &&
+    casesAfter(verb).includes('acc') &&
+    !clause.some(it => it.role?.by === verb && must(it, isCase('acc')));
+  const isLeft =
+    (modifiers[0] ?? head).isJoined &&
+    clause.some(({ role }) => role?.name === 'subject') &&
+    !clause.some(token => token.analyses.length === 0 || lacksObject(token));
+  const isOwner = (it: Analysis) => isNoun(it) && it.case === 'gen' && it.number === 'sg';
+  return isLeft && must(before, isNoun) && assign(group, { name: 'of', by: before }, isOwner);
+}
+
 /** Два and дві agree with the noun that they count. */
 function readTwo({ head }: Group, clause: Token[]): void {
   const by = clause.find(({ role }) => role?.name === 'count' && role.by === head);
@@ -63,13 +120,17 @@ function readTwo({ head }: Group, clause: Token[]): void {
 const READERS = [
   readCompared,
   readMissing,
+  readHowMany,
   readDative,
+  readBound,
+  readTrait,
   readDuration,
   readMeans,
   readComplement,
   readObject,
   readListed,
   readVerbless,
+  readOwner,
 ];
 
 export function readRemaining(clause: Token[], groups: Group[], earlier: Token[]): void {

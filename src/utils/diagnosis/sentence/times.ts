@@ -38,17 +38,38 @@ function readWhen(group: Group, clause: Token[]): void {
   }
 }
 
+const isWhole = (token: Token): boolean => isOf(token, 'whole-time') && !isOf(token, 'each');
+
+/** Its verb is one that goes on for a time, so it is not that verb's object. */
+function isLasting(time: Token, clause: Token[]): boolean {
+  const verb = nearest(clause.filter(isAction), time);
+  const takesNone = must(
+    verb,
+    ({ lexeme }) => lexeme.aspect === 'imperfective' && !lexeme.governs?.includes('acc'),
+  );
+  return takesNone || isOf(verb, 'lasting', 'staying') || (!!verb && isMotion(verb));
+}
+
 /** Settles the groups that say when: пе́ршого тра́вня, мину́лого ро́ку, ці́лий день, рік тому́. */
 export function readTimes(clause: Token[], groups: Group[]): void {
   for (const group of groups.filter(({ head }) => isTime(head))) {
     if (!readDate(group) && !must(group.before, isPreposition)) readWhen(group, clause);
   }
+  for (const group of groups.filter(({ before }) => !must(before, isPreposition))) {
+    const { head, modifiers } = group;
+    const last = modifiers.at(-1);
+    if (isOf(head, 'occasion') && isOf(last, 'one', 'which-time')) {
+      assignCase(group, { name: 'time' }, ['gen']);
+    } else if (isOf(head, 'stretch') && modifiers.some(isWhole) && isLasting(head, clause)) {
+      assignCase(group, { name: 'duration' }, ['acc']);
+    }
+  }
 }
 
 /** Чека́в годи́ну: a length of time that is no subject, beside a verb that it is no object of. */
 export function readDuration(group: Group, clause: Token[]): boolean {
-  const verb = nearest(clause.filter(isAction), group.head);
   const isBareSpan = isOf(group.head, 'span') && group.modifiers.every(it => isOf(it, 'one'));
-  const isLasting = isOf(verb, 'lasting', 'staying') || (verb && isMotion(verb));
-  return isBareSpan && !!isLasting && assignCase(group, { name: 'duration' }, ['acc']);
+  return (
+    isBareSpan && isLasting(group.head, clause) && assignCase(group, { name: 'duration' }, ['acc'])
+  );
 }

@@ -14,6 +14,7 @@ export type RoleName =
   | 'quantity'
   | 'absence'
   | 'of'
+  | 'trait'
   | 'address'
   | 'subject'
   | 'object'

@@ -50,7 +50,16 @@ export function readInfinitives(clause: Token[]): void {
     // A perfective makes no future with бу́ду, so it depends on another word: ра́дий бу́ду допомогти́.
     const isPerfective = can(token, ({ lexeme }) => lexeme.aspect === 'perfective');
     const able = helpers.filter(it => it !== token && !(isPerfective && isFutureHelper(it)));
-    const by = must(token, analysis => analysis.tense === 'inf') && nearest(able, token);
+    // In хо́чу кра́ще зна́ти and щоб кра́ще зна́ти, the adverb only says how.
+    const isLed = clause.some(
+      it =>
+        it.start < token.start &&
+        (isOf(it, 'so-that', 'modal') || (isAction(it) && able.includes(it))),
+    );
+    const leaders = able.filter(
+      it => !isLed || !isOf(it, 'feeling') || isOf(it, 'modal') || isAction(it),
+    );
+    const by = must(token, analysis => analysis.tense === 'inf') && nearest(leaders, token);
     if (by && !token.role) token.role = { name: 'infinitive', by };
   }
 }

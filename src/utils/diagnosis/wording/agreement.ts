@@ -32,6 +32,8 @@ export function whyAgreement(token: Token): string | undefined {
   const needed = agreementOf(token.analyses);
   const isVerb = can(token, analysis => analysis.tense !== undefined);
   const what = isVerb ? 'a verb in the past' : 'a word that goes with it';
+  if (!by && isVerb && needed === 'neuter' && isOf(token, 'feeling'))
+    return 'This verb has no subject here, so its past is neuter.';
   if (!by) return needed && `Here it needs the ${needed} form.`;
   if (isOf(by, 'polite')) return 'Ви always takes the plural, even when it means one person.';
 

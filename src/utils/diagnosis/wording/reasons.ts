@@ -71,6 +71,8 @@ function complement({ by, cause, form }: Facts): string {
   const verb = by ? introduce([by]) : cause;
   if (isOf(by, 'working'))
     return `With ${verb}, the job takes ${form}, with no word for ${quote('as')}.`;
+  if (isOf(by, 'labelling'))
+    return `With ${verb}, what someone or something is called or taken for takes ${form}.`;
   return isOf(by, 'be')
     ? `With ${cause}, what someone or something is usually takes ${form}.`
     : `With ${verb}, what someone or something becomes takes ${form}.`;
@@ -90,6 +92,8 @@ function object({ token, by, cause, form }: Facts): string {
   if (isOf(by, 'calling')) {
     return `Зва́ти means ${quote('to call')}, and the person who is called takes ${form}.`;
   }
+  if (isOf(by, 'feeling') && caseOf(token) === 'dat')
+    return `With ${verb}, the person concerned is not the subject, and takes ${form}.`;
   if (casesAfter(by).length === 1 && !casesAfter(by).includes('acc') && caseOf(token)) {
     return `${verb} has a case of its own: it takes ${form}, not the accusative.`;
   }
@@ -102,8 +106,16 @@ function object({ token, by, cause, form }: Facts): string {
   );
 }
 
+function naming({ by, cause }: Facts): string {
+  if (!by) return 'Here it just names someone or something, and so keeps its plain form.';
+  const who = isOf(by, 'needed') ? 'what is needed' : 'the one who has to do something';
+  return `With ${cause}, ${who} is the subject, and keeps its plain form.`;
+}
+
 function agrees({ token, by, cause, form }: Facts): string {
   const noun = by ? cause : 'its noun';
+  if (by?.role?.name === 'count' && by.role.by === token)
+    return `Here the number is in its plain form, which has the gender of ${noun}.`;
   return caseOf(token)
     ? `It goes with ${noun}, and like that word it takes ${form} here.`
     : `It goes with ${noun}, and its ending must match.`;
@@ -145,7 +157,10 @@ const REASONS: Record<RoleName, (facts: Facts) => string | undefined> = {
     `${cause}, then the person in ${OF_FORM}.`,
   possession: () =>
     `Ukrainian says ${quote('at me there is…')}, so what someone has is not an object and keeps its plain form.`,
-  quantity: ({ cause }) => `After a word for an amount, here ${cause}, a noun takes ${OF_FORM}.`,
+  quantity: ({ token, by, cause }) =>
+    by && by.start > token.start
+      ? `With a word for an amount, here ${cause}, what is counted or measured takes ${OF_FORM}.`
+      : `After a word for an amount, here ${cause}, a noun takes ${OF_FORM}.`,
   absence: ({ by, cause }) =>
     `With ${isOf(by, 'be') ? `не ${cause}` : cause}, whatever is missing takes ${OF_FORM}.`,
   of: ({ cause }) => `It adds ${quote('of…')} to ${cause}, and the genitive is the form for that.`,
@@ -167,7 +182,9 @@ const REASONS: Record<RoleName, (facts: Facts) => string | undefined> = {
   duration: () => `To say how long or how often, the words take ${explainCase('acc')}.`,
   request: () =>
     `A verb such as ${quote('give me')} is left unsaid, and this is still its object, so it takes the accusative.`,
-  naming: () => 'Here it just names someone or something, and so keeps its plain form.',
+  naming,
+  trait: () =>
+    `To say what someone or something is like, as in ${quote('of medium height')}, both words take ${OF_FORM}.`,
   infinitive: ({ by, cause }) =>
     isFutureHelper(by)
       ? `In this future only ${cause} changes, and the verb with it stays in its dictionary form.`
