@@ -64,7 +64,7 @@ turns:
       grammar: would
       en: In your place I would study.
       why: На твоє́му мі́сці and б make advice gentle.
-      response: Тара́с> Ти як мій профе́сор. А якби́ я не ви́грав? = You're just like my professor. And what if I didn't win?
+      response: Тара́с> Ти як мій профе́сор. А якби́ я не ви́грав? = You're just like my professor. And what if I were not to win?
       next: lose
     - say: (Відкри́й|Відкрива́й) пека́рню, (а́дже|бо) ти (чудо́вий|га́рний|хоро́ший|до́брий) ку́хар.
       also:
@@ -72,7 +72,7 @@ turns:
         - (Відкри́й|Відкрива́й) пека́рню, (ти ж|а́дже ти (ж)|бо ти|зре́штою, ти) (чудо́вий|прекра́сний|хоро́ший|до́брий) ку́хар.
       en: Open a bakery; you are a wonderful cook, after all.
       why: А́дже gives a reason that you both know.
-      response: Тара́с> Наре́шті хтось помі́тив! А якби́ я не ви́грав? = At last someone has noticed! And what if I didn't win?
+      response: Тара́с> Наре́шті хтось помі́тив! А якби́ я не ви́грав? = At last someone has noticed! And what if I were not to win?
       next: lose
   lose:
     - say: (Тоді́|) (ти (б|би) зароби́в|(ти) зароби́в би) (гро́ші|їх|мільйо́н|) сам.

@@ -23,7 +23,7 @@ blocks:
 exercises:
   - id: 1
     fill: Приві́т! Куди́ ти _несе́ш_ цю ва́зу?
-    en: Hi! Where are you carrying that vase?
+    en: Hi! Where are you taking that vase? (on foot)
     wrong:
       но́сиш: Но́сиш is a habit, but this is one trip, now.
       веде́ш: A vase cannot walk beside you.

@@ -618,7 +618,7 @@ episodes:
       - Тара́с> Я ж не знав, че́рез що! Ма́мо, ти ^се́рдишся? = I didn't know what it was about! Mum, are you angry?
       - Іри́на> Ні, я вибача́ю. Го́сті бу́дуть о сьо́мій. Бо́рошно в ша́фі, чорни́ця на база́рі. = No, I forgive you. The guests are coming at seven. The flour is in the cupboard, and the bilberries are at the market.
       - Тара́с> Але́ я не вмі́ю пекти́! Я сумніва́юся, що це мо́жна бу́де ї́сти. = But I can't bake! I doubt that it will be fit to eat.
-      - Васи́ль> Не нерву́й, ось кни́жка з реце́птами. Ті́льки цю прочита́й до кінця́. = Don't fret, here's a recipe book. Only read this one to the end.
+      - Васи́ль> Не нерву́й, ось кни́жка з реце́птами. Ті́льки цю прочита́й до кінця́. = Don't fret, here's a recipe book. Just make sure you read this one to the end.
   - id: further-hopes
     title: A friend of mine
     unit: hopes
@@ -746,7 +746,7 @@ episodes:
       - О́ля> Тоді́ оста́ннє завда́ння. Скажі́ть, чому́ вам потрі́бна са́ме Окса́на. Украї́нською й без словника́! = Then here is the last task. Say why it has to be Oksana. In Ukrainian, and with no dictionary!
       - Том> Рік тому́ я не міг прочита́ти жо́дного сло́ва. Я пості́йно помиля́вся, а вона́ ніко́ли не се́рдилася. = A year ago I couldn't read a single word. I made mistakes all the time, and she never got angry.
       - О́ля> Непра́вда, вона́ смія́лася. = That's not true, she laughed.
-      - Том> Смія́лася, а по́тім повто́рювала ще раз, пові́льно. Я вчив мо́ву, щоб розумі́ти її́. А знайшо́в ці́лу роди́ну. = She laughed, and then said it again, slowly. I learned the language to understand her. And I found a whole family.
+      - Том> Смія́лася, а по́тім повто́рювала ще раз, пові́льно. Я вчив мо́ву, щоб розумі́ти її́. А знайшо́в ці́лу роди́ну. = She would laugh, and then say it again, slowly. I learned the language to understand her. And I found a whole family.
       - О́ля> Діду́сю, ти що, ^пла́чеш? = Grandad, are you crying?
       - Петро́> Нарече́на ма́є пра́во. Таки́й зви́чай. = A bride has the right. It's the custom.
       - Том> То мені́ ^мо́жна зайти́? = So may I come in?

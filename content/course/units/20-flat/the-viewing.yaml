@@ -33,7 +33,7 @@ steps:
       - "Господи́ня> На ку́хні, між холоди́льником і вікно́м. А за буди́нком трава́, дере́ва — приро́да! = In the kitchen, between the fridge and the window. And behind the building there's grass, trees: nature!"
       - Том> А що це в кутку́, по́ряд із крі́слом? = And what's that in the corner, next to the armchair?
       - Господи́ня> Ко́шик. У ньо́му що́йно проки́нувся госпо́дар. = A basket. The master of the house has just woken up in it.
-      - Том> Ви́бачте, я, мабу́ть, не почу́в. Ваш чолові́к? = Sorry, I must have misheard. Your husband?
+      - Том> Ви́бачте, я, мабу́ть, не почу́в. Ваш чолові́к? = Sorry, I don't think I caught that. Your husband?
       - Господи́ня> Кіт! В оголо́шенні господи́ня я, але́ головни́й тут він. І ви йому́ сподо́балися. = The cat! In the advert I am the landlady, but he is in charge here. And he likes you.
   - id: 3
     fill: Над _віта́льнею_ нема́є кварти́р, ті́льки дах.

@@ -72,7 +72,7 @@ steps:
     why: До takes the genitive, where the і of перехі́д becomes о.
   - id: 7
     fill: Над Дніпро́м со́нце, а на _мосту́_ зато́ри.
-    en: There is sunshine over the Dnipro, and there are jams on the bridge.
+    en: The sun is out over the Dnipro, and there are traffic jams on the bridge.
     wrong:
       міст: На міст would be "onto the bridge".
       мі́сті: Мі́сті is from мі́сто, a city.

@@ -42,7 +42,7 @@ steps:
       - Том> А де їда́льня? І де укриття́, якщо́ бу́де триво́га? = And where's the canteen? And the shelter, if there's an alert?
       - Богда́н> Їда́льня — по схо́дах уго́ру, укриття́ — вниз. Тепе́р надруку́йте свій до́говір. = The canteen is up the stairs, the shelter is down. Now print your contract.
       - Том> При́нтер не працю́є. Поясні́ть, як ним користува́тися. = The printer isn't working. Explain how to use it.
-      - Богда́н> Ви́мкніть, увімкні́ть і щи́ро попросі́ть. На́шим ві́дділом керу́є він. = Turn it off, turn it on and ask it from the heart. It's the one who runs our department.
+      - Богда́н> Ви́мкніть, увімкні́ть і щи́ро попросі́ть. На́шим ві́дділом керу́є він. = Turn it off, turn it on and ask it nicely. It's what runs our department.
   - id: 4
     say: Припарку́йте маши́ну за запра́вкою й підійді́ть до секретаря́.
     en: Park the car behind the petrol station and go up to the secretary.

@@ -122,7 +122,7 @@ steps:
     also:
       - Секрета́р везе́ <(ноутбу́к і при́нтер|при́нтер і ноутбу́к) ~ у центра́льний о́фіс>.
       - Ноутбу́к і при́нтер секрета́р везе́ в центра́льний о́фіс.
-    en: The secretary is driving the laptop and the printer to the main office.
+    en: The secretary is taking the laptop and the printer to the main office. (by car)
     extra: [веде́, о́фісі]
     why: Things on wheels, on one trip, take везти́.
     grammar: motion-pairs

@@ -37,7 +37,7 @@ steps:
     lines:
       - Окса́на> Нам потрі́бна прикра́са для бабу́сі. Щось менш яскра́ве. = We need a piece of jewellery for Grandma. Something less bright.
       - Продавчи́ня> Рекоменду́ю срі́бні сере́жки. Вони́ ле́гші за золоті́. = I recommend silver earrings. They are lighter than the gold ones.
-      - Том> А це черво́не нами́сто? Воно́ до́вше й більш мо́дне. = What about this red necklace? It's longer and more fashionable.
+      - Том> А це черво́не нами́сто? Воно́ до́вше й ду́же мо́дне. = What about this red necklace? It's longer, and very fashionable.
       - Окса́на> І найдоро́жче. То́ме, їй сімдеся́т де́в'ять рокі́в! = And the most expensive. Tom, she is seventy-nine!
       - Том> Вона́ надісла́ла мені́ фо́то. Хо́че таке́ са́ме, як у сусі́дки, ті́льки до́вше. = She sent me a photo. She wants the same as her neighbour has, only longer.
       - Продавчи́ня> Серйо́зна жі́нка! Коро́бка безкошто́вна, ось ваш чек. = A woman who means business! The box is free, and here is your receipt.

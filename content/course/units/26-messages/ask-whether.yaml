@@ -27,7 +27,7 @@ steps:
   - dialogue: Moving the meeting
     lines:
       - Ната́ля> Богда́н запита́в, чи мо́жна перенести́ ранко́ву зу́стріч на ве́чір. = Bohdan asked whether the morning meeting could be moved to the evening.
-      - Том> Уве́чері в нас дзвіно́к із Кана́дою. Дізна́йся, чи це терміно́во. = In the evening we have a call with Canada. Find out whether it is urgent.
+      - Том> Уве́чері в нас розмо́ва з Кана́дою. Дізна́йся, чи це терміно́во. = In the evening we have a call with Canada. Find out whether it is urgent.
       - Ната́ля> Він відпові́в, що вечі́рній дзвіно́к мо́жна скасува́ти. = He has answered that the evening call can be cancelled.
       - Том> До́бре, зміню́ ро́зклад. То ми зустріча́ємося о шо́стій? = Fine, I will change the schedule. So we are meeting at six?
       - Ната́ля> Чека́й, він зно́ву пи́ше. О шо́стій він плану́є бу́ти в басе́йні. = Wait, he is writing again. At six he plans to be at the pool.

@@ -7,7 +7,7 @@ steps:
     lines:
       - Окса́на> Я забу́ла заряди́ти телефо́н. Хтось дзвони́в? = I forgot to charge my phone. Did anyone ring?
       - Том> Ма́ма запита́ла, чи ти ба́чила її́ до́пис. А Тара́с проси́в, щоб ти йому́ передзвони́ла. = Mum asked whether you had seen her post. And Taras asked you to ring him back.
-      - Окса́на> А спеціалі́ст зі слу́жби? Він обіця́в принести́ ро́утер. = And the technician from the service? He promised to bring a router.
+      - Окса́на> А той спеціалі́ст? Він обіця́в принести́ ро́утер. = And that technician? He promised to bring a router.
       - Том> Перені́с на за́втра, бу́де про́тягом дня. До ре́чі, бабу́ся надісла́ла голосове́. = He has moved it to tomorrow, some time during the day. By the way, Grandma has sent a voice message.
       - Окса́на> Що їй відповісти́? Я ж не послу́хала. = What shall I answer? I haven't listened to it.
       - Том> Вона́ хо́че дізна́тися, чи ти ї́ла. Я вже повідо́мив, що звари́в овоче́вий суп для нас двох. = She wants to find out whether you have eaten. I have already let her know that I have made vegetable soup for the two of us.

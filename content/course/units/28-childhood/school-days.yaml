@@ -38,7 +38,7 @@ steps:
     lines:
       - Петро́> Я був чудо́вим школяре́м. Спорти́вним, симпати́чним. Учителі́ мно́ю пиша́лися. = I was an excellent schoolboy. Sporty, nice-looking. The teachers were proud of me.
       - Га́нна> Будь че́сним! Ти був ліни́вий, нена́видів шко́лу й гра́вся на уро́ках. Тебе́ щодня́ свари́ли. = Be honest! You were lazy, hated school and played in lessons. You got told off every day.
-      - Петро́> І́нколи. За малю́нки на до́шці. Я ж ріс худо́жником! = Sometimes. For drawing on the board. I was a budding artist, after all!
+      - Петро́> І́нколи. За малю́нки на до́шці. Я ж хоті́в ста́ти худо́жником! = Sometimes. For drawing on the board. I wanted to be an artist, after all!
       - Га́нна> А по́тім, у Льво́ві, він щове́чора крича́в ві́рші під мої́м гурто́житком. = And later, in Lviv, he shouted poems outside my hall of residence every evening.
       - Петро́> Не крича́в, а чита́в уго́лос. Напа́м'ять! = I didn't shout them, I recited them aloud. By heart!
       - Том> І ви пішли́ на поба́чення? = And did you go on a date?

@@ -38,7 +38,7 @@ steps:
       - Том> Я на діє́ті… Але́ до́бре. А кімна́та ^комфо́ртна? З краєви́дом? = I'm on a diet… But all right. And is the room comfortable? With a view?
       - Господи́ня> Звича́йно. Ті́льки без сигаре́т і алкого́лю. Он ва́ше вікно́. = Of course. Only no cigarettes or alcohol. That's your window over there.
       - Том> Але́ пе́ред ним стої́ть коро́ва! = But there is a cow standing in front of it!
-      - Господи́ня> Вона́ че́рез годи́ну пі́де, і бу́дуть го́ри. = She will leave in an hour, and there will be mountains.
+      - Господи́ня> Вона́ че́рез годи́ну пі́де, і бу́дуть го́ри. = It will be gone in an hour, and there will be mountains.
   - id: 3
     listen: f> Улі́тку тут сезо́н, а взи́мку ніко́го нема́є.
     en: Summer is the season here, and in winter there is nobody.

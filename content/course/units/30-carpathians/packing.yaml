@@ -29,7 +29,7 @@ steps:
   - dialogue: Five minutes
     lines:
       - Окса́на> Таксі́ бу́де че́рез пів годи́ни, а ти ті́льки збира́єш рюкза́к! = The taxi will be here in half an hour, and you are only now packing!
-      - Тара́с> Я зберу́ся за п'ять хвили́н. Шо́рти, фотоапара́т — і все. = I'll get ready in five minutes. Shorts, camera, and that's it.
+      - Тара́с> Я зберу́ся за п'ять хвили́н. Шо́рти, фотоапара́т — і все. = I'll be packed in five minutes. Shorts, camera, and that's it.
       - "Окса́на> А плащ? А ліхта́р? Гід ра́дить узя́ти наме́т: бу́демо ночува́ти в го́рах. = And a raincoat? And a torch? The guide advises taking a tent: we'll be sleeping in the mountains."
       - Тара́с> Це ж відпочи́нок! А що ти зібра́ла? Чому́ су́мка така́ важка́? = But it's a holiday! And what have you packed? Why is your bag so heavy?
       - Окса́на> Купа́льник, мазь, пла́стир, кра́плі від не́житю й за́сіб для шлу́нка. = A swimsuit, ointment, plasters, drops for a runny nose and a stomach remedy.

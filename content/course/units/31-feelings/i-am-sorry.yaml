@@ -110,7 +110,7 @@ steps:
       Проба́ч мені́ за пості́йно помиля́тися: За cannot take an infinitive. Use що and a clause.
   - id: 12
     type: Не обража́йся (на ме́не), (я) (про́сто|лише́|ті́льки|лиш) (пожартува́в|пожартува́ла|жартува́в|жартува́ла).
-    en: Don't be offended with me, I was just joking. (informal)
+    en: Don't take offence at me, I was just joking. (informal)
     why: "\"Don't\" takes the imperfective, обража́йся. One joke is the perfective пожартува́в."
     also:
       - Не обража́йся (на ме́не), це (був) (про́сто|лише́) жарт.

@@ -79,7 +79,7 @@ steps:
     why: "\"To retire\" is ви́йти на пе́нсію, in the future after коли́."
     grammar: sequence
   - id: 8
-    say: f> Моя́ неві́стка — психо́лог, вона́ відмі́нно зна́є свою́ робо́ту.
+    say: f> Моя́ неві́стка — психо́лог, вона́ відмі́нно зна́є свій фах.
     en: My daughter-in-law is a psychologist. She knows her job extremely well.
     ask: Who is she talking about?
     right: Her son's wife, a psychologist
