@@ -72,12 +72,12 @@
   note: Торі́к or мину́лого ро́ку is better for "last year".
 - wording: між і́ншим
   note: For "by the way", до ре́чі is better. Між і́ншим is "in passing".
-- wording: (ки́слі|ки́сла|захворі́в|захворі́ла|су́ма|вели́ка|не працю́є) так що
+- wording: (ки́слі|ки́сла|захворі́в|захворі́ла|су́ма|вели́ка|не працю́є|працю́ю онла́йн|онла́йн працю́ю) так що
   note: For "so", тож or тому́ is better. Так що is colloquial.
 - wording: (ко́жен|ко́жний) ра́нок
   note: Щора́нку or ко́жного ра́нку is better for "every morning".
 - wording: (забу́в|забу́ла) мій пін-ко́д
-  forms: [заряди́ти мій телефо́н, заряджа́ю мій телефо́н]
+  forms: [заряди́ти мій телефо́н, заряджа́ю мій телефо́н, ма́ю (ті́льки|лише́) ко́пію мого́ па́спорта]
   note: When the thing is your own, свій is better than мій.
 - wording: бока́л
   note: Ке́лих is better for a wine glass.
@@ -129,3 +129,37 @@
   note: For "really", teachers prefer спра́вді.
 - wording: книжко́вий магази́н
   note: Книга́рня is better, and is one word.
+- wording: не ви́грали жо́дну гру
+  forms: [жо́дну гру не ви́грали]
+  note: Жо́дної гри is better. After не, жо́ден and its noun usually take the genitive.
+- wording: нагада́й твої́м
+  note: When the people are those of the one you are asking, свої́м is better than твої́м.
+- wording: <предста́вити ~ тебе́>
+  note: For introducing someone, познайо́мити з is better.
+- wording: кров'яни́й тиск
+  note: In conversation, тиск alone is usual for blood pressure.
+- wording: зі сторони́ (нарече́ного|нарече́ної)
+  note: З бо́ку or від is better for a side of the family.
+- wording: посміхну́вся й поцілува́в
+  note: For a kind smile, teachers prefer усміхну́вся. Посміхну́вся can suggest a smirk.
+- wording: це було́ (важки́м|складни́м) рі́шенням
+  note: After це було́, the plain form is better, as in це було́ складне́ рі́шення.
+- wording: за їх підтри́мку
+  note: For "their", ї́хню is better than їх.
+- wording: (включи́в|включи́ла) сві́тло
+  note: For switching something on, увімкну́ти is better. Включи́ти is "to include".
+- wording: ви́ключи (|будь ла́ска) му́зику
+  note: For switching something off, ви́мкнути is better. Ви́ключити is "to exclude".
+- wording: просну́вся
+  forms: [просну́лася]
+  note: Проки́нутися is the more usual verb for waking up.
+- wording: є ду́же серйо́зною
+  note: It is better without є. Ду́же серйо́зна alone says "is very serious".
+- wording: (встига́ю|всти́гну|потра́плю) на інтерв'ю́
+  note: For a job interview, співбе́сіда is better. Інтерв'ю́ is usually with a journalist.
+- wording: (дода́й|додава́й) боби́
+  note: The beans in borshch are квасо́ля. Боби́ are broad beans.
+- wording: <(роби́в|роби́ла|зроби́в|зроби́ла) ~ все> одна́ково
+  note: For "the same way as someone else", так са́мо is better.
+- wording: (відпра́вив|відпра́вила) (|своє́|моє́) резюме́
+  note: For sending a document, надісла́ти is better.
