@@ -11,7 +11,12 @@ function explain(sentence) {
 
 /** By pattern: a sentence, the main kind of its mistake, and words that the reason must have. */
 const REASONS = {
-  'Russian words': [['Де мій {підпис/подпись}?', 'russian', 'is Russian']],
+  'Russian words': [
+    ['Де мій {підпис/подпись}?', 'russian', 'is Russian'],
+    ['Я {випадково/случайно} взяв валізу.', 'russian', 'is Russian'],
+    ['Тут забагато {цукру/сахару}.', 'russian', 'is Russian'],
+    ["Він стоїть за {дверима/двер'ю}.", 'russian', 'is Russian'],
+  ],
   conditions: [
     [
       'Якби я {мав/маю} час, я б поїхав.',
@@ -105,6 +110,8 @@ const REASONS = {
     ['Ми їхали повз {церкву/церкви}.', 'case', 'повз, which calls for the accusative'],
   ],
   'time and numbers': [
+    ['У нас три {кімнати/кімнаті}.', 'case', 'After two, three and four'],
+    ['Наступного тижня я {буду/був} вдома.', 'tense', 'Наступного тижня puts this in the future'],
     ['Я прийду {через/в} дві години.', 'word-choice', 'через says how much later'],
     ['Я чекав {годину/година}.', 'case', 'To say how long'],
     ['Я приїхав {годину/година} тому.', 'case', '“ago”'],
@@ -131,7 +138,21 @@ const REASONS = {
     ['Вона боїться {собак/собаки}.', 'case', 'needs the plural'],
     ['Дайте кілограм {яблук/яблука}.', 'case', 'needs the plural'],
   ],
+  'small words that English has or lacks': [
+    ['Я {/була} готувала вечерю.', 'extra-word', 'is in the past by itself'],
+    ['Перед {/з} будинком є сад.', 'extra-word', 'Перед needs no second preposition'],
+    ['Налий літр {/з} води.', 'extra-word', 'says “of” by itself'],
+    ['Ми жили в наметі {/для} чотири дні.', 'extra-word', 'length of time needs no preposition'],
+    ['Я {/б} поїду до Львова.', 'extra-word', 'does not go with a verb in the present or future'],
+    ['Він сказав, {що/} працює.', 'missing-word', 'keeps the word that joins them'],
+    ['Це пісня, {яку/} співала мама.', 'missing-word', 'keeps the word that joins them'],
+    ['{Хай/} тісто постоїть.', 'missing-word', 'a wish or a command'],
+    ['Я дзвоню, {щоб/для} перенести зустріч.', 'word-choice', 'A purpose that has a verb'],
+    ['Ми посварилися {через/бо} помилку.', 'word-choice', 'a whole clause'],
+    ['Я {вмію/знаю} писати.', 'word-choice', 'to know how to do something'],
+  ],
   'words with a fixed place': [
+    ['Я приїду {двадцятого травня/травня двадцятого}.', 'word-order', 'the day stands before'],
     ['{Я б/Б я} допоміг тобі.', 'word-order', 'never comes first'],
     ['Ми були там {два роки тому/тому два роки}.', 'word-order', 'follows the length of time'],
   ],
@@ -186,6 +207,15 @@ test.each([
   ['Цей стіл такий самий, {як/ніж} мій.', 'knife'],
   ['В Україні багато {міст/міста}.', 'needs the plural'],
   ['Я живу тут {два/двох} роки.', 'must match'],
+  ['У мене немає {двох/дві} копій.', 'is the plural'],
+  ['Я живу з {трьома/трьох} друзями.', 'a plural form'],
+  ['Він {подзвонить/подзвонив би} завтра.', 'is in the past'],
+  ['Куди веде цей {маршрут/маршруту}?', 'object'],
+  ['Куди ведуть ці {сходи/сходів}?', 'object'],
+  ['До річки веде {цей/цього} маршрут.', 'because of веде'],
+  ['Ходити в {них/вони} важко.', 'Before a person'],
+  ['Мені в {них/вони} зручно.', 'has a thing'],
+  ['Поклади в {нього/він} сир.', 'Before a person'],
   ['{Я знаю, що він тут/Я знаю він що тут}.', 'emphasis'],
 ])('%s is not given a false reason', (sentence, falsehood) => {
   const { text } = explain(sentence);

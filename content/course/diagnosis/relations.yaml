@@ -126,6 +126,12 @@ contrasts:
     text: To refer back to a noun, use яки́й, even for a person. Хто asks who, and refers back to no noun.
   - words: [nesty, nosyty]
     text: Only носи́ти also means “to wear”.
+  - words: [dlia, shchob]
+    text: Для goes before a noun or a pronoun. A purpose that has a verb needs щоб.
+  - words: [bo, cherez]
+    text: Бо (“because”) brings in a whole clause. Че́рез (“because of”) goes before a noun or a pronoun.
+  - words: [znaty, vmity]
+    text: Зна́ти is to know a fact or a person, and вмі́ти to know how to do something.
   - words: [bo, tomu]
     text: Бо (“because”) brings in the reason, and тому́ (“so”) the result.
   - words: [khtos, nikhto]

@@ -145,7 +145,16 @@ export function wrongNominalForm(
   expected: Token,
   context: Context,
 ): Mistake | undefined {
-  const [main, ...also] = contrast.features;
+  const { features, typed: own } = contrast;
+  // After a number, a form that is not plain was given the wrong case, whatever its number.
+  const isCaseFirst =
+    expected.role?.name === 'count' &&
+    features.includes('case') &&
+    own.case !== 'nom' &&
+    own.case !== 'acc';
+  const [main, ...also] = isCaseFirst
+    ? (['case', ...features.filter(it => it !== 'case')] as const)
+    : features;
   if (!main) return undefined;
   const text = say(
     nameTyped(contrast, typed, expected),

@@ -1,6 +1,15 @@
 import { isCardinal, isModifier, isPreposition } from '../dictionary/analysis';
 import { degreesOf } from '../sentence/comparisons';
-import { can, clauseOf, isOf, must, nounAfter, type RoleName, type Token } from '../sentence/token';
+import {
+  can,
+  clauseOf,
+  isOf,
+  mayMeanThat,
+  must,
+  nounAfter,
+  type RoleName,
+  type Token,
+} from '../sentence/token';
 import { isAction, isFutureHelper } from '../sentence/verbs';
 import { NOT, THERE_IS } from '../spellings';
 import { reasonFor } from '../wording/reasons';
@@ -22,6 +31,9 @@ function whyNeeded(word: Token, { sentence }: Context): string | undefined {
   if (isOf(word, 'would'))
     return `Without it the past form of the verb does not mean ${quote('would')}.`;
   if (word.role?.name === 'impersonal') return reasonFor(word);
+  if (isOf(word, 'let')) return 'It is what makes this a wish or a command.';
+  if (word.refersTo || mayMeanThat(word))
+    return `English often drops ${quote('that')} between two clauses, but Ukrainian keeps the word that joins them.`;
   const noun = nounAfter(word);
   if (noun?.role?.name === 'owner') return reasonFor(noun);
   if (noun && word.pair) {
@@ -78,7 +90,17 @@ function whyUnwanted(word: Token, context: Context): string | undefined {
   }
   if (isOf(word, 'would')) {
     const unreal = clauseOf(word, answer).find(token => isOf(token, 'if-unreal', 'so-that'));
-    return unreal && `${spellTyped(unreal)} already has it built in.`;
+    if (unreal) return `${spellTyped(unreal)} already has it built in.`;
+    const isReal = clauseOf(word, answer).some(token =>
+      must(token, it => it.tense === 'pres' || it.tense === 'fut'),
+    );
+    return isReal
+      ? `It means ${quote('would')}, and does not go with a verb in the present or future.`
+      : undefined;
+  }
+  const isPast = (token: Token | undefined) => must(token, it => it.tense === 'past');
+  if (isOf(word, 'be') && isPast(word) && next && isAction(next) && isPast(next)) {
+    return `One verb is enough: ${spellTyped(next)} is in the past by itself.`;
   }
   const following = sentence.find(
     token =>
@@ -97,8 +119,14 @@ function whyUnwanted(word: Token, context: Context): string | undefined {
   if (!following || !must(word, isPreposition)) return undefined;
   const head = following.role?.name === 'agrees' ? following.role.by : following;
   const isBare = BARE_ROLES.some(name => head?.role?.name === name);
+  if (head?.role?.name === 'of') return `The genitive says ${quote('of')} by itself.`;
+  const lead = sentence[sentence.indexOf(following) - 1];
+  if (lead?.object && !context.missed.has(lead))
+    return `${spell(lead)} needs no second preposition.`;
   if (isBare) return `${spell(following)} needs no preposition before it here.`;
-  const isSpan = isOf(following.counted, 'span') && !sentence.some(token => token.object);
+  const isSpan =
+    isOf(following.counted, 'span') &&
+    !sentence.some(token => nounAfter(token) === following.counted);
   return isSpan ? 'This length of time needs no preposition.' : undefined;
 }
 
@@ -132,6 +160,8 @@ function ruleOfOrder(word: Token, next: Token): string | undefined {
   if (must(word, isPreposition)) return `${spell(word)} stands before the words that it belongs to`;
   if (must(word, isCardinal) && must(next, isCardinal))
     return 'A number is said from its biggest part down';
+  if (word.role?.name === 'date' && next.role?.name === 'date')
+    return 'In a date the day stands before the month';
   if (next.sense === 'ago')
     return `${spell(next)} (${quote('ago')}) usually follows the length of time`;
   if (isOf(word, 'very')) return 'Ду́же stands before the word that it strengthens';

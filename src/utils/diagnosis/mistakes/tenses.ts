@@ -84,9 +84,11 @@ export function whyTense(expected: Token, { sentence }: Context): string | undef
 
   const timeWord = TIME_WORDS[tense];
   const time = timeWord && clause.find(token => isOf(token, timeWord));
+  const noun = time?.role?.name === 'agrees' ? time.role.by : undefined;
+  const when = time && introduce(noun && noun.start > time.start ? [time, noun] : [time]);
   const reason =
     whyInClause(tense, clause, sentence) ??
-    (time && `${introduce([time])} puts this in the ${TENSE_NAMES[tense]}.`);
+    (when && `${when} puts this in the ${TENSE_NAMES[tense]}.`);
   // Another verb may be in another tense, or share a б with this one.
   const isAlone = !sentence.some(
     it =>

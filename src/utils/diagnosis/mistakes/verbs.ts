@@ -19,7 +19,7 @@ export function whyPerson(expected: Token): string | undefined {
   return subject && `Here the verb needs its ${subject} form.`;
 }
 
-function nameTyped({ typed, features }: Contrast): string | undefined {
+function nameTyped({ typed, features }: Contrast, clause: Token[]): string | undefined {
   const { value, tense, lexeme } = typed;
   if (!tense) return undefined;
   if (isGuessed(typed) && tense !== 'inf') {
@@ -30,7 +30,11 @@ function nameTyped({ typed, features }: Contrast): string | undefined {
     const meaning = lexeme.meanings[0];
     return `${value} is the dictionary form${meaning ? `, ${quote(meaning)}` : ''}.`;
   }
-  if (features.includes('tense')) return nameTense(value, tense);
+  if (features.includes('tense')) {
+    // Beside these a past form says nothing of when.
+    const isMood = tense === 'past' && clause.some(it => isOf(it, 'would', 'if-unreal', 'so-that'));
+    return isMood ? `${value} is the past form.` : nameTense(value, tense);
+  }
   return `${value} is the ${tense === 'past' ? agreementOf([typed]) : subjectOf(typed)} form.`;
 }
 
@@ -74,7 +78,7 @@ export function wrongVerbForm(
   const isAlsoPerson =
     main === 'tense' && (also.length > 0 || expected.role?.name === 'impersonal');
   const text = say(
-    nameTyped(contrast),
+    nameTyped(contrast, clauseOf(typed, context.answer)),
     needsTense && whyTense(expected, context),
     (!needsTense || isAlsoPerson) && whyPerson(expected),
     describeChange(typed.key, expected),

@@ -4,6 +4,7 @@ import {
   isCardinal,
   isCase,
   isNoun,
+  isPersonal,
   isPreposition,
   isSpeaker,
   isVerb,
@@ -11,7 +12,7 @@ import {
 import { assign, assignCase, canBe, type Group, isBare, isThing } from './groups';
 import { can, isOf, must, narrow, type RoleName, type Token } from './token';
 import { findVerbOf } from './verbPrepositions';
-import { isAction, mayBeVerb } from './verbs';
+import { isAction, isMotion, mayBeVerb } from './verbs';
 
 export const casesAfter = (token: Token | undefined): Case[] =>
   token?.analyses.flatMap(({ lexeme }) => lexeme.governs ?? []) ?? [];
@@ -26,9 +27,20 @@ const holderIn = (clause: Token[]): RoleName =>
     ? 'host'
     : 'owner';
 
+/** "Him", "her" and "them" may stand for things, which something is in or goes into. */
+function mayBeInside({ head }: Group, clause: Token[]): boolean {
+  if (!must(head, it => isPersonal(it) && !isSpeaker(it))) return false;
+  const isMoving = clause.some(token => isMotion(token) || isOf(token, 'going'));
+  const isPlace =
+    holderIn(clause) === 'host' || clause.some(it => isOf(it, 'feeling') && !isOf(it, 'modal'));
+  return can(head, isCase('gen')) && (isMoving || (isPlace && can(head, isCase('loc'))));
+}
+
 function afterPreposition(group: Group, by: Token, clause: Token[]): boolean {
   by.object = group.head;
-  narrow(group.head, analysis => analysis.needsPreposition);
+  const isOpen = isOf(by, 'in') && mayBeInside(group, clause);
+  // A locative has only one spelling, which is not marked as needing a preposition.
+  narrow(group.head, it => it.needsPreposition || (isOpen && it.case === 'loc'));
   const role = { name: 'preposition', by } as const;
   const pair = findVerbOf(by, group, clause);
   if (pair) {
@@ -36,6 +48,7 @@ function afterPreposition(group: Group, by: Token, clause: Token[]): boolean {
     return assignCase(group, role, [pair.name]);
   }
   const isAt = isOf(by, 'in');
+  if (isOpen) return assign(group, role, () => true);
   if (isAt && !isThing(group) && !isBare(group) && !must(group.head, isCardinal)) {
     const isOwner = !isOf(group.head, 'never-owner');
     if (isOwner && assignCase(group, { name: holderIn(clause), by }, ['gen'])) return true;

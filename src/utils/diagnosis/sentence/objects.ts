@@ -5,8 +5,8 @@ import { isUnknown } from './comparisons';
 import { assign, assignCase, canBe, type Group, isThing } from './groups';
 import { casesAfter } from './neighbours';
 import { isTime } from './times';
-import { can, isOf, must, type Token } from './token';
-import { isAction, mayBeVerb, nearest, takesInfinitive } from './verbs';
+import { can, isOf, mayMeanThat, must, type Token } from './token';
+import { canDo, isAction, isMotion, mayBeVerb, nearest, takesInfinitive } from './verbs';
 
 const takesOwnInstrumental = (verb: Token): boolean =>
   verb.analyses.length === 0 || (casesAfter(verb).includes('ins') && !isOf(verb, 'paying'));
@@ -56,8 +56,25 @@ function readNegated(group: Group, by: Token): boolean {
   return isIn('gen', 'sg') && isIn('acc', 'pl') && !isIn('acc', 'sg');
 }
 
+/**
+ * A thing after a verb that has no other subject may be that subject. That is likely in a
+ * question and after a verb of motion. Elsewhere the subject is more often left unsaid.
+ */
+function mayBeSubject(group: Group, verb: Token, clause: Token[], earlier: Token[]): boolean {
+  const { head } = group;
+  const fits = can(head, it => can(verb, own => canDo(it, own)));
+  if (verb.role || !fits || head.start < verb.start || !canBe(group, 'acc')) return false;
+  // A plural verb often has no subject, as in "they sell", but roads and stairs lead somewhere.
+  if (must(verb, it => it.number === 'pl') && !isMotion(verb)) return false;
+  const isAsked = clause.some(
+    it => it.start < verb.start && isOf(it, 'question') && !mayMeanThat(it),
+  );
+  const mayLead = isMotion(verb) && must(verb, it => it.person === '3');
+  return isAsked || (mayLead && earlier.length === 0);
+}
+
 /** Gives a group to the nearest verb that takes its case. */
-export function readObject(group: Group, clause: Token[]): boolean {
+export function readObject(group: Group, clause: Token[], earlier: Token[]): boolean {
   const by = findVerbFor(group.head, clause);
   const isCountedTime = isTime(group.head) && must(group.modifiers[0], isCardinal);
   if (!by || must(group.head, isCardinal) || isCountedTime) return false;
@@ -67,6 +84,7 @@ export function readObject(group: Group, clause: Token[]): boolean {
     return isSure && assignCase(group, { name: 'object', by }, ['acc']);
   }
   if (isOf(by, 'pleasing')) return assignCase(group, { name: 'liker', by }, ['dat']);
+  if (mayBeSubject(group, by, clause, earlier)) return false;
 
   const isTaken = (name: Case) =>
     clause.some(

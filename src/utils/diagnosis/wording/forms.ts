@@ -5,6 +5,7 @@ import {
   certain,
   type Features,
   inClass,
+  isCardinal,
   isModifier,
   type Tense,
 } from '../dictionary/analysis';
@@ -84,6 +85,8 @@ export function nameVerbForm(analyses: Analysis[]): string | undefined {
 export function nameNominalForm(analyses: Analysis[], withAgreement: boolean): string | undefined {
   const [first] = analyses;
   if (!first) return undefined;
+  // A number has no singular and plural, unless it is also a noun.
+  const isNumber = isCardinal(first) && !isModifier(first) && !first.lexeme.gender;
   const plain = analyses.filter(analysis => analysis.case === 'nom');
   if (plain.length > 0) {
     const agreement = agreementOf(plain);
@@ -98,6 +101,7 @@ export function nameNominalForm(analyses: Analysis[], withAgreement: boolean): s
     }
 
     if (first.value === first.lexeme.stressed) return 'the dictionary form';
+    if (isNumber) return 'a plain form of the number';
     if (isModifier(first)) return agreement && `the plain ${agreement} form`;
     const isAlsoSingular = analyses.some(it => it.number === 'sg' && it.case === 'gen');
     return isAlsoSingular ? `the plural, or else the singular ${quote('of')} form` : 'the plural';
@@ -106,7 +110,7 @@ export function nameNominalForm(analyses: Analysis[], withAgreement: boolean): s
   const called = analyses.filter(analysis => analysis.case !== 'voc');
   const usual = called.length > 0 ? called : analyses;
   const cases = [...new Set(usual.flatMap(analysis => analysis.case ?? []))];
-  const isPlural = certain(usual, 'number') === 'pl' && first.lexeme.pos !== 'pronoun';
+  const isPlural = certain(usual, 'number') === 'pl' && first.lexeme.pos !== 'pronoun' && !isNumber;
   const agreement = isModifier(first) && withAgreement ? agreementOf(usual) : isPlural && 'plural';
   const [only] = cases;
   if (cases.length === 1 && only && !agreement) return explainCase(only);
