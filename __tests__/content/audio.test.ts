@@ -35,7 +35,16 @@ test.each([
   ['в', '1', '1 syllables instead of 0'],
 ])('%s heard with stresses %s', (text, stresses, fault) => {
   const labels = [...stresses].map(stress => `0 1 x^d-a+x=x@2_1/A:0_x_0/B:${stress}-x-2@1-1`);
-  expect(findMisstress(text, readVowels(labels.join('\n'))) ?? 'right').toContain(fault);
+  expect(findMisstress(text, readVowels(labels.join('\n'), 85)) ?? 'right').toContain(fault);
+});
+
+test.each([
+  [85, 1.2],
+  [100, 1.2],
+  [120, 1],
+])('at a rate of %s, a vowel that is labelled at 1.2 s is at %s s', (rate, startSec) => {
+  const label = '12000000 13000000 x^d-a+x=x@2_1/A:0_x_0/B:1-x-2@1-1';
+  expect(readVowels(label, rate)).toMatchObject([{ startSec }]);
 });
 
 test('Natalia reads the headwords that start with a voiceless consonant', () => {

@@ -80,7 +80,7 @@ export class Synthesizer {
     });
     if (!existsSync(file)) throw new Error(`The voice has nothing to say for "${text}".`);
 
-    const vowels = readVowels(await readFile(join(job, 'out.lab'), 'utf8'));
+    const vowels = readVowels(await readFile(join(job, 'out.lab'), 'utf8'), rate);
     const misstress = findMisstress(text, vowels);
     if (misstress) throw new Error(`${misstress} ${ADVICE}`);
     return { file, vowels };

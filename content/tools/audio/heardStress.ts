@@ -11,12 +11,15 @@ export interface Vowel {
 const VOWEL_LABEL = /^(\S+) (\S+) [^-]*-(?:a|e|i|ii|o|u)\+.*\/B:([01])-/gm;
 const TICKS_PER_SEC = 1e7;
 
-export const readVowels = (labels: string): Vowel[] =>
-  [...labels.matchAll(VOWEL_LABEL)].map(([, start, end, stress]) => ({
-    startSec: Number(start) / TICKS_PER_SEC,
-    endSec: Number(end) / TICKS_PER_SEC,
+/** Above its natural speed RHVoice shortens the finished sound, and leaves the labels as they were. */
+export function readVowels(labels: string, rate: number): Vowel[] {
+  const ticksPerSec = TICKS_PER_SEC * Math.max(1, rate / 100);
+  return [...labels.matchAll(VOWEL_LABEL)].map(([, start, end, stress]) => ({
+    startSec: Number(start) / ticksPerSec,
+    endSec: Number(end) / ticksPerSec,
     isStressed: stress === '1',
   }));
+}
 
 /**
  * How the synthesizer's phonemes depart from the text's stress marks, if they do. A word of one
