@@ -118,8 +118,8 @@ export class Clips {
 
   private register(kind: Clip['kind'], field: Field, utterances: Utterance[]): Clip {
     const { isBrisk } = this;
-    const format =
-      kind === 'cue' ? CUE_FORMAT : (isBrisk ? LEAN_FORMATS : FORMATS)[bandOf(utterances)];
+    const formats = isBrisk || kind === 'episode' ? LEAN_FORMATS : FORMATS;
+    const format = kind === 'cue' ? CUE_FORMAT : formats[bandOf(utterances)];
     const settings = JSON.stringify({ ...PACE, ...(isBrisk && BRISK), ...format });
     const key = `${digest(settings, kind, ...utterances.map(identify))}.mp3`;
     const clip = this.byKey.get(key) ?? { key, kind, field, utterances, format, isBrisk };

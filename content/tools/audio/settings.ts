@@ -33,7 +33,7 @@ export const FORMATS = {
   recorded: { sampleRate: 48_000, bitsPerSec: 80_000, cutoffHz: 16_000 },
 } satisfies Record<string, Format>;
 
-/** From A2 on, the bit rates are lower, so that all the audio keeps within its budget. */
+/** For episodes and from A2 on, so that all the audio keeps within its budget. */
 export const LEAN_FORMATS = {
   narrow: FORMATS.narrow,
   wide: { ...FORMATS.wide, bitsPerSec: 32_000 },
