@@ -62,6 +62,11 @@ textarea:focus-visible {
   outline: none;
 }
 
+/* It grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* These reach the edge of the window or of a scroller, which would cut a ring outside them. */
 :is([role='tab'], div[tabindex='0']:not([role])):focus-visible {
   outline-offset: -3px;

@@ -35,7 +35,7 @@ function laptopHands(page) {
     choose: name => pressKeyOf(page.getByRole('radio', { name, exact: true })),
     takeTile: name => pressKeyOf(button(page.getByRole('group', { name: 'Tiles' }), name)),
     async type(text) {
-      await page.locator('input:focus').waitFor();
+      await page.locator('textarea:focus').waitFor();
       await page.keyboard.type(text);
     },
   };

@@ -29,7 +29,16 @@ export function Article({
   children,
 }: Props): ReactElement {
   return (
-    <Screen header={<TopBar>{actions}</TopBar>} footer={footer}>
+    <Screen
+      header={
+        <TopBar>
+          <Stack grow row justify="flex-end">
+            {actions}
+          </Stack>
+        </TopBar>
+      }
+      footer={footer}
+    >
       <Stack gap="lg">
         <Stack gap="xs">
           <Stack row wrap gap="sm" justify="space-between">

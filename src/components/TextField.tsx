@@ -44,7 +44,7 @@ export function TextField({
           {...props}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[face, styles.input, style]}
+          style={[face, styles.input, props.multiline && styles.lines, style]}
         />
         {children}
       </Stack>
@@ -80,4 +80,6 @@ const useStyles = themed(colors => ({
     borderRadius: radius.md,
     color: colors.ink,
   },
+  // Lines start at the top, so this is what centres a single one.
+  lines: { paddingVertical: space.md },
 }));

@@ -346,7 +346,7 @@ episodes:
     notes: |
       With the wedding set for the summer, Hanna takes Tom aside to ask a favour. Listen for her toast, which you could use yourself.
 
-      This is the last scene of A1. The story goes on, at a faster pace, in Further along the path.
+      This is the last scene of A1. The story goes on, at a faster pace, in Further Along the Path.
     lines:
       - Га́нна> То́ме, допоможи́ мені́. Ті́льки ти́хо, щоб діду́сь не чув. = Tom, help me. But quietly, so that Grandad doesn't hear.
       - Том> Звича́йно. Що ста́лося? = Of course. What's happened?

@@ -1,4 +1,4 @@
-title: Further along the path
+title: Further Along the Path
 summary: Longer scenes with the people of the course, at nearly natural speed, with a transcript. The voices are synthetic.
 level: A2
 publisher: Stezhka

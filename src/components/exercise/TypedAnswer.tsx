@@ -33,6 +33,9 @@ export function TypedAnswer({ exercise, draft, onSubmit, verdict }: AnsweringPro
           label="Your answer"
           hideLabel
           editable={!verdict}
+          // A sentence wraps, so that all of it can be read back. Enter still checks it.
+          multiline={!frame}
+          blurOnSubmit
           enterKeyHint="done"
           onSubmitEditing={onSubmit}
         />

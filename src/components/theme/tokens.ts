@@ -95,6 +95,7 @@ export const type = {
   ukrainianLarge: face(fonts.strong, 28, 42),
   ukrainianByHand: face(fonts.handwriting, 34, 48),
   ukrainian: face(fonts.strong, 21, 32),
+  ukrainianProse: face(fonts.regular, 19, 31),
 } satisfies Record<string, TextStyle>;
 
 export type TypePreset = keyof typeof type;

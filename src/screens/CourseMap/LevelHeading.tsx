@@ -27,4 +27,4 @@ export function LevelHeading({ row: { level } }: { row: LevelRow }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: space.sm, paddingBottom: space.lg } });
+const styles = StyleSheet.create({ heading: { paddingVertical: space.lg } });

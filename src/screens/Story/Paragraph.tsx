@@ -12,7 +12,7 @@ export function Paragraph({ uk, en, number }: Written & { number: number }): Rea
   const label = isTranslated ? 'Hide the English' : 'Show the English';
   return (
     <Stack gap="xs">
-      <Text preset="ukrainian">
+      <Text preset="ukrainianProse">
         <Glossed text={uk} english={en} />
       </Text>
       {isTranslated && <Text color="muted">{en}</Text>}
