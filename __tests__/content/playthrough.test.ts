@@ -1,4 +1,3 @@
-import { compileCourse } from '../../content/tools/compile/course';
 import { splitPack } from '../../src/utils/course/parts';
 import { gradeExercise } from '../../src/utils/exercise/kinds';
 import { buildTwins } from '../../src/utils/grading/grade';
@@ -8,8 +7,9 @@ import { EMPTY_DIGEST, extendDigest } from '../../src/utils/progress/digest';
 import { lessonStates } from '../../src/utils/progress/unlocking';
 import { Job } from '../../src/utils/steps/Job';
 import { tapsFor } from '../support/answers';
+import { course } from '../support/course';
 
-const { pack } = compileCourse();
+const pack = course();
 const parts = new Job(splitPack(pack)).finish();
 const twins = buildTwins(pack.twins);
 

@@ -11,16 +11,14 @@ import { upload } from './records';
 /** The server of this test file. */
 export const backend = { url: '' };
 
-/** The real course as a phone stores it. Taking it in takes seconds, so a file does that once. */
-const storedCourse = { isReal: true, entries: [] };
+/** By version, the course as a phone stores it. Taking one in takes seconds, so a file does that once. */
+const storedCourses = new Map();
 
 /** Gives each test of the file a new phone, connected to a real server with the real course. */
 export function usePhone(settings = () => ({}), { standin = false } = {}) {
   let server;
   beforeAll(async () => {
-    const given = await settings();
-    storedCourse.isReal = !given.CONTENT_DIR;
-    server = await startBackend(given, standin);
+    server = await startBackend(await settings(), standin);
     backend.url = server.url;
     // With a cold Babel cache, loading a screen would outlast the wait for it.
     const routes = Object.values({ ...GUEST_ROUTES, ...LEARNER_ROUTES, ...TABS });
@@ -113,12 +111,14 @@ export const expectSynced = userId =>
 export async function signInWith(records = [], profile = {}) {
   const account = await createAccount(records, profile);
   const onDisk = device.disk.entries('course');
-  if (onDisk.size === 0) for (const [key, text] of storedCourse.entries) onDisk.set(key, text);
+  const { version } = await (await fetch(`${backend.url}/content/manifest`)).json();
+  const isBlank = onDisk.size === 0;
+  if (isBlank) for (const [key, text] of storedCourses.get(version) ?? []) onDisk.set(key, text);
   launch();
   await press('I already have an account');
   await press('Sign in with a passkey');
   await expectHome();
-  if (storedCourse.isReal) storedCourse.entries = [...onDisk];
+  if (isBlank) storedCourses.set(version, [...onDisk]);
   await expectSynced(account.userId);
   return account;
 }

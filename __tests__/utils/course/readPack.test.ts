@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import * as z from 'zod';
 
-import { compileCourse } from '../../../content/tools/compile/course';
 import { forEachField } from '../../../src/utils/course/fields';
 import { keepKnown } from '../../../src/utils/course/keepKnown';
 import { packSchema } from '../../../src/utils/course/pack';
@@ -10,8 +9,9 @@ import { readPack } from '../../../src/utils/course/readPack';
 import { dictionaryOf, keyOf } from '../../../src/utils/diagnosis/dictionary/Dictionary';
 import { Job } from '../../../src/utils/steps/Job';
 import { withUnknownThings } from '../../support/laterPack';
+import { course } from '../../support/course';
 
-const json = JSON.stringify(compileCourse().pack);
+const json = JSON.stringify(course());
 const pack = JSON.parse(json);
 const read = published => new Job(readPack(published)).finish();
 

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
-import { compileCourse } from '../../../content/tools/compile/course';
 import { meaningKey } from '../../../src/utils/search/keys';
 import { searchJob } from '../../../src/utils/search/wordSearch';
 import { ALPHABET, removeStress } from '../../../src/utils/text/script';
 import { transliterate } from '../../../src/utils/text/transliterate';
 import { SEEDED } from '../../support/arbitraries';
+import { course } from '../../support/course';
 
-const { words } = compileCourse().pack;
+const { words } = course();
 const search = searchJob(words).finish();
 
 const LATIN = 'abcdefghijklmnopqrstuvwxyz';

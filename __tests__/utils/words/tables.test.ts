@@ -1,8 +1,8 @@
-import { compileCourse } from '../../../content/tools/compile/course';
 import { fitTable } from '../../../src/utils/words/fitTable';
 import { tablesOf } from '../../../src/utils/words/tables';
+import { course } from '../../support/course';
 
-const { words } = compileCourse().pack;
+const { words } = course();
 const tablesFor = lemma => tablesOf(words.find(word => word.lemma === lemma));
 const titles = tables => tables.map(table => table.columns.map(column => column.title).join(' '));
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { englishPrompt } from '../../utils/cards/prompt';
-import type { Word } from '../../utils/course/word';
+import type { WordInBrief } from '../../utils/course/word';
 import { kindOf, meaningOf } from '../../utils/words/describe';
 import { PhraseRow } from '../audio/PhraseRow';
 import { Stack } from '../Stack';
@@ -29,7 +29,7 @@ function Face({ hint, children }: { hint: string; children: ReactNode }): ReactE
 }
 
 interface MeaningProps {
-  word: Word;
+  word: WordInBrief;
   text: string;
   preset: TypePreset;
 }
@@ -48,7 +48,7 @@ function Meaning({ word, text, preset }: MeaningProps): ReactElement {
 }
 
 interface FrontProps {
-  word: Word;
+  word: WordInBrief;
   inEnglish: boolean;
   onFlip?: () => void;
 }
@@ -76,7 +76,7 @@ export function CardFront({ word, inEnglish, onFlip }: FrontProps): ReactElement
 }
 
 interface BackProps {
-  word: Word;
+  word: WordInBrief;
   answersInUkrainian: boolean;
 }
 

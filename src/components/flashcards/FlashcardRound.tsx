@@ -2,7 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import type { Word } from '../../utils/course/word';
+import type { WordInBrief } from '../../utils/course/word';
 import { IconButton } from '../IconButton';
 import { ProgressTopBar } from '../ProgressTopBar';
 import { QuitGuard } from '../sheet/QuitGuard';
@@ -15,7 +15,7 @@ interface Props {
   /** "round", "review" and so on. */
   what: string;
   /** Shown in this order. They must stay the same throughout the round. */
-  words: readonly Word[];
+  words: readonly WordInBrief[];
   /** What follows the last card. Undo brings that card back. */
   children: (round: RoundInPlay) => ReactElement;
 }

@@ -4,7 +4,7 @@ import { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useAppSelector } from '../../store/hooks';
 import type { Rating } from '../../utils/cards/schedule';
-import type { Word } from '../../utils/course/word';
+import type { WordInBrief } from '../../utils/course/word';
 import { countOf } from '../../utils/text/count';
 import { useClip } from '../audio/useClip';
 import { Button } from '../Button';
@@ -21,7 +21,7 @@ import { Swipe } from './Swipe';
 
 interface Props {
   header: ReactNode;
-  word: Word;
+  word: WordInBrief;
   /** Cards still in the round, with this one. */
   left: number;
   /** Why the last rating or Undo was not saved. */

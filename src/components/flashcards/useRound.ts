@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { rateCard, restoreCard, selectCards } from '../../store/words/cards';
 import { advanceRound, startRound, type Round } from '../../utils/cards/round';
 import type { Rating, Schedule } from '../../utils/cards/schedule';
-import type { Word } from '../../utils/course/word';
+import type { WordInBrief } from '../../utils/course/word';
 import { useTask } from '../useTask';
 
 interface Rated {
@@ -14,7 +14,7 @@ interface Rated {
   before: Schedule | undefined;
 }
 
-export interface RoundInPlay extends Round<Word> {
+export interface RoundInPlay extends Round<WordInBrief> {
   rate: (rating: Rating) => void;
   /** Takes back the last rating. It is absent when there is none. */
   undo: (() => void) | undefined;
@@ -23,7 +23,7 @@ export interface RoundInPlay extends Round<Word> {
 }
 
 /** Plays these cards in order. The round moves on, or back, only once the change is on disk. */
-export function useRound(words: readonly Word[]): RoundInPlay {
+export function useRound(words: readonly WordInBrief[]): RoundInPlay {
   const dispatch = useAppDispatch();
   const cards = useAppSelector(selectCards);
   const [history, setHistory] = useState<readonly Rated[]>([]);

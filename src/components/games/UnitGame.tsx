@@ -1,11 +1,11 @@
 import { useState, type ComponentType, type ReactElement } from 'react';
 
 import { selectOutline } from '../../store/course/slice';
-import { usePart } from '../../store/course/usePart';
+import { useWordList } from '../../store/words/useWordList';
 import { useAppSelector } from '../../store/hooks';
 import { selectWordsByUnit } from '../../store/words/selectors';
 import type { Unit } from '../../utils/course/lesson';
-import type { Word } from '../../utils/course/word';
+import type { WordInBrief } from '../../utils/course/word';
 import { EmptyState } from '../EmptyState';
 import { Loading } from '../Loading';
 import { Missing } from '../Missing';
@@ -16,9 +16,9 @@ import { useRunId } from '../useRunId';
 interface Material {
   unit: Unit;
   /** The unit's words that the learner has reached. */
-  words: Word[];
+  words: WordInBrief[];
   /** The reached words of the units before it. */
-  earlier: Word[];
+  earlier: WordInBrief[];
 }
 
 export type GameProps = Material & ReturnType<typeof useRunId>;
@@ -33,8 +33,8 @@ interface Props {
 export function UnitGame({ unitId, game: Game }: Props): ReactElement {
   const run = useRunId();
   const { units } = useAppSelector(selectOutline);
-  const lexicon = usePart('lexicon');
-  const byUnit = useAppSelector(state => lexicon && selectWordsByUnit(state, lexicon));
+  const list = useWordList();
+  const byUnit = useAppSelector(state => list && selectWordsByUnit(state, list));
   const [held, setHeld] = useState<Material>();
   if (held?.unit.id === unitId) return <Game key={run.runId} {...held} {...run} />;
 

@@ -1,23 +1,23 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import type { Word } from '../../utils/course/word';
+import type { WordInBrief } from '../../utils/course/word';
 import { composePuzzle, type Puzzle } from '../../utils/crossword/puzzle';
 import { Job } from '../../utils/steps/Job';
 
 /** Leaves the screen that has just opened time to be drawn. */
 const AFTER_OPENING_MS = 100;
 
-const jobs = new WeakMap<readonly Word[], Job<Puzzle | null>>();
+const jobs = new WeakMap<readonly WordInBrief[], Job<Puzzle | null>>();
 
-function jobFor(words: readonly Word[]): Job<Puzzle | null> {
+function jobFor(words: readonly WordInBrief[]): Job<Puzzle | null> {
   const job = jobs.get(words) ?? new Job(composePuzzle(words, Math.random));
   jobs.set(words, job);
   return job;
 }
 
 /** Works on the next crossword of these words in short steps, while the screen is in front. */
-export function usePuzzleAhead(words: readonly Word[] | undefined): void {
+export function usePuzzleAhead(words: readonly WordInBrief[] | undefined): void {
   useFocusEffect(
     useCallback(() => {
       if (!words) return;
@@ -31,7 +31,7 @@ export function usePuzzleAhead(words: readonly Word[] | undefined): void {
 }
 
 /** A new crossword, with whatever work on it was still to do. */
-export function takePuzzle(words: readonly Word[]): Puzzle | null {
+export function takePuzzle(words: readonly WordInBrief[]): Puzzle | null {
   const puzzle = jobFor(words).finish();
   jobs.delete(words);
   return puzzle;

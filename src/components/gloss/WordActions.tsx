@@ -9,8 +9,8 @@ import { useSaveButton } from '../words/useSaveButton';
 import { useAppSelector } from '../../store/hooks';
 import { selectWordsById } from '../../store/words/selectors';
 import { useDictionary } from '../../store/words/useDictionary';
-import { useLexicon } from '../../store/words/useLexicon';
-import type { Word } from '../../utils/course/word';
+import { useWordList } from '../../store/words/useWordList';
+import type { WordInBrief } from '../../utils/course/word';
 import type { PlacedGloss } from '../../utils/gloss/lookUp';
 import { normalize } from '../../utils/grading/normalize';
 import { meaningOf } from '../../utils/words/describe';
@@ -19,10 +19,10 @@ import type { GlossActions } from './context';
 interface Props {
   gloss: PlacedGloss;
   /** Opens a word's own screen. */
-  onOpen?: (word: Word) => void;
+  onOpen?: (word: WordInBrief) => void;
 }
 
-function Buttons({ word, onOpen }: Pick<Props, 'onOpen'> & { word: Word }): ReactElement {
+function Buttons({ word, onOpen }: Pick<Props, 'onOpen'> & { word: WordInBrief }): ReactElement {
   const { error, button } = useSaveButton(word.id);
   return (
     <>
@@ -37,9 +37,9 @@ function Buttons({ word, onOpen }: Pick<Props, 'onOpen'> & { word: Word }): Reac
 
 /** Saves the word that was tapped. Where it could be either of two, each can be saved. */
 function WordActions({ gloss, onOpen }: Props): ReactElement[] {
-  const lexicon = useLexicon();
+  const list = useWordList();
   const dictionary = useDictionary();
-  const byId = useAppSelector(state => lexicon && selectWordsById(state, lexicon));
+  const byId = useAppSelector(state => list && selectWordsById(state, list));
   const ids = gloss.lexemeId
     ? [gloss.lexemeId]
     : dictionary?.lookUp(normalize(gloss.word)).map(({ lexeme }) => lexeme.id);

@@ -2,13 +2,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Word } from '../../utils/course/word';
+import type { WordInBrief } from '../../utils/course/word';
 import type { Hit } from '../../utils/search/wordSearch';
 import { Text } from '../Text';
 import { size, space } from '../theme';
 
 /** A word of a list, with whatever else should be said of it there. */
-export type Listed = Hit<Word> & { note?: string };
+export type Listed = Hit<WordInBrief> & { note?: string };
 
 /** A word, the letter that the words after it begin with, or a title for them. */
 export type ListItem = Listed | string | { title: string };

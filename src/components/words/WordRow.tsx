@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Word } from '../../utils/course/word';
+import type { WordInBrief } from '../../utils/course/word';
 import { meaningOf } from '../../utils/words/describe';
 import { SpeakerBadge } from '../audio/SpeakerBadge';
 import { useClip } from '../audio/useClip';
@@ -18,7 +18,7 @@ interface Props extends Listed, Pick<PressableProps, 'onPress' | 'role' | 'aria-
   children?: ReactNode;
 }
 
-function Speaker({ word }: { word: Word }): ReactElement {
+function Speaker({ word }: { word: WordInBrief }): ReactElement {
   const { status, play } = useClip(word.audioKey);
   const styles = useStyles();
   return (

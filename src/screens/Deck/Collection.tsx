@@ -19,7 +19,7 @@ import { WordRow } from '../../components/words/WordRow';
 import { useAppDispatch } from '../../store/hooks';
 import type { Thunk } from '../../store/types';
 import type { Source } from '../../store/words/sources';
-import type { Word } from '../../utils/course/word';
+import type { WordInBrief } from '../../utils/course/word';
 import { inAlphabeticalOrder } from '../../utils/words/order';
 
 interface Props {
@@ -31,7 +31,7 @@ interface Props {
   action?: ReactNode;
 }
 
-function Member({ word, remove }: { word: Word } & Pick<Props, 'remove'>): ReactElement {
+function Member({ word, remove }: { word: WordInBrief } & Pick<Props, 'remove'>): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const removal = useTask(() => dispatch(remove(word.id)));

@@ -15,14 +15,14 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsInDeck, setInDeck } from '../../store/words/decks';
 import { findSource } from '../../store/words/sources';
 import { useSources } from '../../store/words/useSources';
-import type { Word } from '../../utils/course/word';
+import type { WordInBrief } from '../../utils/course/word';
 import type { Hit } from '../../utils/search/wordSearch';
 import { countOf } from '../../utils/text/count';
 
 const Candidate = memo(function Candidate({
   deckId,
   ...hit
-}: Hit<Word> & { deckId: string }): ReactElement {
+}: Hit<WordInBrief> & { deckId: string }): ReactElement {
   const dispatch = useAppDispatch();
   const checked = useAppSelector(state => selectIsInDeck(state, deckId, hit.word.id));
   const toggle = useTask(() => dispatch(setInDeck(deckId, hit.word.id, !checked)));
@@ -45,7 +45,7 @@ export function DeckWords({ navigation, route }: ScreenProps<'DeckWords'>): Reac
   const { id } = route.params;
   const sources = useSources();
   const renderWord = useCallback(
-    (hit: Hit<Word>) => <Candidate key={hit.word.id} deckId={id} {...hit} />,
+    (hit: Hit<WordInBrief>) => <Candidate key={hit.word.id} deckId={id} {...hit} />,
     [id],
   );
 

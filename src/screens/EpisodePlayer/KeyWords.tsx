@@ -6,13 +6,13 @@ import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { radius, space, themed } from '../../components/theme';
-import { usePart } from '../../store/course/usePart';
+import { useWordList } from '../../store/words/useWordList';
 
 export function KeyWords({ ids }: { ids: readonly string[] }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const lexicon = usePart('lexicon');
-  const words = ids.flatMap(id => lexicon?.words.find(word => word.id === id) ?? []);
+  const list = useWordList();
+  const words = ids.flatMap(id => list?.words.find(word => word.id === id) ?? []);
   return (
     <Section title="Key words">
       <Stack row wrap gap="sm" align="stretch">

@@ -7,7 +7,7 @@ import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { unitOption } from '../../components/words/unitOption';
-import { usePart } from '../../store/course/usePart';
+import { useWordList } from '../../store/words/useWordList';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentUnit } from '../../store/progress/selectors';
 import { selectReachedUnits, selectWordsByUnit } from '../../store/words/selectors';
@@ -25,8 +25,8 @@ export function WordPlay(): ReactElement {
   const current = useAppSelector(selectCurrentUnit);
   const [chosenId, setChosenId] = useState<string>();
   const unit = units.find(({ id }) => id === chosenId) ?? current;
-  const lexicon = usePart('lexicon');
-  const byUnit = useAppSelector(state => lexicon && selectWordsByUnit(state, lexicon));
+  const list = useWordList();
+  const byUnit = useAppSelector(state => list && selectWordsByUnit(state, list));
   usePuzzleAhead(unit && byUnit?.get(unit.id));
 
   return (

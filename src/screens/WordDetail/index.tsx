@@ -7,9 +7,8 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { TopBar } from '../../components/TopBar';
 import type { ScreenProps } from '../../navigation/routes';
+import { usePart } from '../../store/course/usePart';
 import { useAppSelector } from '../../store/hooks';
-import { selectWordsById } from '../../store/words/selectors';
-import { useLexicon } from '../../store/words/useLexicon';
 import { Actions } from './Actions';
 import { Examples } from './Examples';
 import { WordHeading } from './WordHeading';
@@ -20,10 +19,11 @@ import { Usage } from './Usage';
 
 /** Opens for any word, reached or not, since reading guides link to words ahead. */
 export function WordDetail({ route: { params } }: ScreenProps<'WordDetail'>): ReactElement {
-  const lexicon = useLexicon();
-  const words = useAppSelector(state => lexicon && selectWordsById(state, lexicon));
-  if (!words) return <Loading />;
-  const word = words.get(params.id);
+  const lexicon = usePart('lexicon');
+  const hasRecords = useAppSelector(state => state.progress.status === 'complete');
+  if (!lexicon || !hasRecords) return <Loading />;
+  const find = (id?: string) => lexicon.words.find(each => each.id === id);
+  const word = find(params.id);
   if (!word) return <Missing what="word" />;
 
   return (
@@ -32,7 +32,7 @@ export function WordDetail({ route: { params } }: ScreenProps<'WordDetail'>): Re
         <WordHeading word={word} />
         <Strength wordId={word.id} />
       </Stack>
-      <Usage word={word} partner={word.partnerId ? words.get(word.partnerId) : undefined} />
+      <Usage word={word} partner={find(word.partnerId)} />
       <Examples word={word} />
       <Gradually first={0}>
         <Forms word={word} />

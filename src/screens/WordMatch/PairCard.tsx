@@ -8,7 +8,7 @@ import { Icon, type Glyph } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text, UKRAINIAN_VOICE } from '../../components/Text';
 import { radius, size, space, type, useColors, type ColorName } from '../../components/theme';
-import type { Word } from '../../utils/course/word';
+import type { WordInBrief } from '../../utils/course/word';
 import { PAIR_COUNT, type MatchEvent, type Side } from '../../utils/games/match';
 import { widestWord } from '../../utils/text/width';
 
@@ -44,7 +44,7 @@ export const CARD_GAP = space.sm;
 
 interface Props {
   side: Side;
-  word: Word;
+  word: WordInBrief;
   state: CardState;
   send: (event: MatchEvent) => void;
 }

@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { Lexicon } from '../../utils/course/parts';
-import type { Word } from '../../utils/course/word';
+import type { WordsInBrief } from '../../utils/course/parts';
+import type { WordInBrief } from '../../utils/course/word';
 import { selectOutline } from '../course/slice';
 import { selectLessonStates } from '../progress/selectors';
 import type { RootState } from '../types';
 
-const wordsIn = (_state: RootState, lexicon: Lexicon) => lexicon.words;
+const wordsIn = (_state: RootState, list: WordsInBrief) => list.words;
 
-const teachingLesson = ({ lessonIds: [id = ''] }: Word) => id;
+const teachingLesson = ({ lessonIds: [id = ''] }: WordInBrief) => id;
 
 export const selectWordsById = createSelector(
   [wordsIn],

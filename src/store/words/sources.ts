@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Motif } from '../../utils/course/common';
-import type { Word } from '../../utils/course/word';
+import type { WordInBrief } from '../../utils/course/word';
 import { SAVED_WORDS } from '../../utils/decks/names';
 import { selectDecks } from './decks';
 import { selectSavedIds } from './saved';
@@ -14,7 +14,7 @@ export interface Source {
   id?: string;
   title: string;
   motif?: Motif;
-  words: Word[];
+  words: WordInBrief[];
 }
 
 /** The saved words, then each deck, then each reached unit with the latest first. */

@@ -9,6 +9,7 @@ import type { CultureItem, Story } from './library';
 import { itemsOf } from './links';
 import type { ContentPack } from './pack';
 import type { Sentence } from './sentence';
+import type { Word, WordInBrief } from './word';
 
 export type LessonOutline = Pick<
   Lesson,
@@ -59,6 +60,10 @@ export const EMPTY_OUTLINE: Outline = {
 
 export type Lexicon = Pick<ContentPack, 'words' | 'names'>;
 
+export interface WordsInBrief {
+  words: WordInBrief[];
+}
+
 /** Each other field of the pack is stored as a part of its own, under its name. */
 type OwnParts = Omit<
   ContentPack,
@@ -68,6 +73,7 @@ type OwnParts = Omit<
 interface NamedParts extends OwnParts {
   outline: Outline;
   lexicon: Lexicon;
+  wordList: WordsInBrief;
   stories: Story[];
   /** The key of every clip in the course. */
   clips: string[];
@@ -87,6 +93,7 @@ export type PartName = keyof CourseParts;
 export const EMPTY_PARTS: NamedParts = {
   outline: EMPTY_OUTLINE,
   lexicon: { words: [], names: [] },
+  wordList: { words: [] },
   clips: [],
   grammar: [],
   guides: [],
@@ -137,6 +144,29 @@ function* lessonsOf(pack: ContentPack): Steps<LessonOutline[]> {
   return outlines;
 }
 
+function* wordListOf(all: readonly Word[]): Steps<WordsInBrief> {
+  const words: WordInBrief[] = [];
+  for (const word of all) {
+    const { id, lemma, stressed, pos, meanings, gender, aspect, audioKey, note } = word;
+    const [examples, lessonIds] = [word.examples.slice(0, 1), word.lessonIds.slice(0, 1)];
+    words.push({
+      id,
+      lemma,
+      stressed,
+      pos,
+      meanings,
+      gender,
+      aspect,
+      audioKey,
+      note,
+      examples,
+      lessonIds,
+    });
+    yield;
+  }
+  return { words };
+}
+
 function* clipsOf(pack: ContentPack): Steps<string[]> {
   const keys = new Set<string>();
   for (const [, item] of itemsOf(pack)) yield clipsIn(item).forEach(key => keys.add(key));
@@ -175,6 +205,7 @@ export function* splitPack(pack: ContentPack): Steps<CourseParts> {
       aboutYouLessonId: pack.aboutYou[0]?.questions[0]?.lessonId ?? null,
     },
     lexicon: { words, names },
+    wordList: yield* wordListOf(words),
     clips: yield* clipsOf(pack),
   };
   for (const lesson of lessons) (parts[`unit/${lesson.unitId}`] ??= []).push(lesson);

@@ -126,3 +126,19 @@ export const wordSchema = lexemeSchema.extend({
   keywords: z.array(textSchema).optional(),
 });
 export type Word = z.infer<typeof wordSchema>;
+
+/** What a list, card or game shows of a word. It has no table, and only its first example and lesson. */
+export type WordInBrief = Pick<
+  Word,
+  | 'id'
+  | 'lemma'
+  | 'stressed'
+  | 'pos'
+  | 'meanings'
+  | 'gender'
+  | 'aspect'
+  | 'audioKey'
+  | 'examples'
+  | 'lessonIds'
+  | 'note'
+>;

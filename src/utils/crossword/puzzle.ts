@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { shuffled, type Random } from '../chance/random';
-import { wordSchema, type Word } from '../course/word';
+import { wordSchema, type WordInBrief } from '../course/word';
 import { distinctWords } from '../games/distinct';
 import type { Steps } from '../steps/Job';
 import { searchCrossword } from './build';
@@ -53,7 +53,7 @@ const inReadingOrder = <Item extends Place>(items: Item[]): Item[] =>
     .sort(compare);
 
 /** The words that a crossword chooses from, shuffled: each fits a grid, and no two share a meaning. */
-export const usableWords = (words: readonly Word[], random: Random): Word[] =>
+export const usableWords = (words: readonly WordInBrief[], random: Random): WordInBrief[] =>
   distinctWords(
     shuffled(
       words.filter(({ lemma }) => gridSpelling(lemma)),
@@ -62,7 +62,10 @@ export const usableWords = (words: readonly Word[], random: Random): Word[] =>
   );
 
 /** A numbered crossword of some of these words. Null if six will not cross. */
-export function* composePuzzle(words: readonly Word[], random: Random): Steps<Puzzle | null> {
+export function* composePuzzle(
+  words: readonly WordInBrief[],
+  random: Random,
+): Steps<Puzzle | null> {
   const usable = usableWords(words, random);
   const seed = Math.floor(random() * 2 ** 32);
   const lemmas = usable.map(({ lemma }) => lemma);

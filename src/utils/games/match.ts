@@ -1,5 +1,5 @@
 import { shuffled, type Random } from '../chance/random';
-import type { Word } from '../course/word';
+import type { WordInBrief } from '../course/word';
 import { distinctWords } from './distinct';
 
 export const PAIR_COUNT = 6;
@@ -7,12 +7,12 @@ export const PAIR_COUNT = 6;
 export type Side = 'uk' | 'en';
 
 /** The same words in the order of each column. */
-export type Columns = Record<Side, Word[]>;
+export type Columns = Record<Side, WordInBrief[]>;
 
 /** Six words, taken from `earlier` only where `words` are too few. Null if there are not six. */
 export function dealPairs(
-  words: readonly Word[],
-  earlier: readonly Word[],
+  words: readonly WordInBrief[],
+  earlier: readonly WordInBrief[],
   random: Random,
 ): Columns | null {
   const uk = distinctWords([...shuffled(words, random), ...shuffled(earlier, random)], PAIR_COUNT);

@@ -15,7 +15,11 @@ export const phraseOf = (word: SpokenWord): Phrase => ({
 });
 
 /** "feminine noun", "perfective verb", "adverb". */
-export const kindOf = ({ pos, gender, aspect }: Lexeme): string =>
+export const kindOf = ({
+  pos,
+  gender,
+  aspect,
+}: Pick<Lexeme, 'pos' | 'gender' | 'aspect'>): string =>
   [gender && GENDERS[gender], aspect, pos].filter(Boolean).join(' ');
 
 /** "a", "a or b", "a, b or c". */

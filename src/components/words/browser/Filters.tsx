@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import { useAppSelector } from '../../../store/hooks';
 import { selectReachedUnits, selectReachedWords } from '../../../store/words/selectors';
-import type { Lexicon } from '../../../utils/course/parts';
+import type { WordsInBrief } from '../../../utils/course/parts';
 import { PARTS_OF_SPEECH } from '../../../utils/course/word';
 import { capitalize } from '../../../utils/text/script';
 import { Picker } from '../../Picker';
@@ -11,16 +11,16 @@ import { unitOption } from '../unitOption';
 import type { Filter } from './useFoundWords';
 
 interface Props {
-  lexicon: Lexicon;
+  list: WordsInBrief;
   filter: Filter;
   onChange: (filter: Filter) => void;
 }
 
 const SHRINKING = { flexShrink: 1 };
 
-export const Filters = memo(function Filters({ lexicon, filter, onChange }: Props): ReactElement {
+export const Filters = memo(function Filters({ list, filter, onChange }: Props): ReactElement {
   const units = useAppSelector(selectReachedUnits);
-  const words = useAppSelector(state => selectReachedWords(state, lexicon));
+  const words = useAppSelector(state => selectReachedWords(state, list));
   const kinds = PARTS_OF_SPEECH.filter(pos => words.some(word => word.pos === pos));
 
   return (

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Lexicon } from '../../../utils/course/parts';
+import type { WordsInBrief } from '../../../utils/course/parts';
 import { countOf } from '../../../utils/text/count';
 import { Button } from '../../Button';
 import { EmptyState } from '../../EmptyState';
@@ -14,7 +14,7 @@ import { Filters } from './Filters';
 import { useFoundWords, type Filter } from './useFoundWords';
 
 interface Props extends Pick<WordListProps, 'renderWord'> {
-  lexicon: Lexicon;
+  list: WordsInBrief;
   query: string;
   filter: Filter;
   onFilter: (filter: Filter) => void;
@@ -23,19 +23,19 @@ interface Props extends Pick<WordListProps, 'renderWord'> {
 }
 
 export const Results = memo(function Results({
-  lexicon,
+  list,
   query,
   filter,
   onFilter,
   renderLead,
   renderWord,
 }: Props): ReactElement {
-  const found = useFoundWords(lexicon, query, filter);
+  const found = useFoundWords(list, query, filter);
   if (!found) return <Loading message="Searching" />;
 
   const header = (
     <Stack row wrap gap="sm" justify="space-between" style={styles.header}>
-      <Filters lexicon={lexicon} filter={filter} onChange={onFilter} />
+      <Filters list={list} filter={filter} onChange={onFilter} />
       <Text preset="small" color="muted" aria-live="polite">
         {found.isGuess
           ? countOf(found.count, 'near match', 'near matches')

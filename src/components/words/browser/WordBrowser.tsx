@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 
-import { useLexicon } from '../../../store/words/useLexicon';
+import { useWordList } from '../../../store/words/useWordList';
 import { Loading } from '../../Loading';
 import { SearchScreen } from '../../search/SearchScreen';
 import { Results } from './Results';
@@ -13,19 +13,13 @@ interface Props extends Pick<ComponentProps<typeof Results>, 'renderLead' | 'ren
 
 /** A whole screen that lists, filters and searches the reached words. */
 export function WordBrowser({ header, footer, ...renderers }: Props): ReactElement {
-  const lexicon = useLexicon();
+  const list = useWordList();
   const [filter, setFilter] = useState<Filter>({});
   return (
     <SearchScreen header={header} footer={footer} label="Search words">
       {query =>
-        lexicon ? (
-          <Results
-            lexicon={lexicon}
-            query={query}
-            filter={filter}
-            onFilter={setFilter}
-            {...renderers}
-          />
+        list ? (
+          <Results list={list} query={query} filter={filter} onFilter={setFilter} {...renderers} />
         ) : (
           <Loading />
         )

@@ -5,8 +5,8 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectReachedWords } from '../../../store/words/selectors';
 import { useWordSearch } from '../../../store/words/useWordSearch';
 import type { Unit } from '../../../utils/course/lesson';
-import type { Lexicon } from '../../../utils/course/parts';
-import type { PartOfSpeech, Word } from '../../../utils/course/word';
+import type { WordsInBrief } from '../../../utils/course/parts';
+import type { PartOfSpeech, WordInBrief } from '../../../utils/course/word';
 import { inAlphabeticalOrder } from '../../../utils/words/order';
 import type { ListItem } from '../WordList';
 
@@ -27,9 +27,9 @@ const MOST_AHEAD = 8;
 
 const placeOf = (unit: Unit | undefined) => unit && `Unit ${unit.order}: ${unit.title}`;
 
-const initialOf = (word: Word | undefined) => word?.lemma.charAt(0).toUpperCase();
+const initialOf = (word: WordInBrief | undefined) => word?.lemma.charAt(0).toUpperCase();
 
-const underInitials = (words: readonly Word[]): ListItem[] =>
+const underInitials = (words: readonly WordInBrief[]): ListItem[] =>
   inAlphabeticalOrder(words).flatMap((word, index, sorted) => {
     const initial = initialOf(word);
     return initial && initial !== initialOf(sorted[index - 1]) ? [initial, { word }] : { word };
@@ -40,24 +40,24 @@ const underInitials = (words: readonly Word[]): ListItem[] =>
  * Undefined while the index is built.
  */
 export function useFoundWords(
-  lexicon: Lexicon,
+  list: WordsInBrief,
   query: string,
   { unitId, pos }: Filter,
 ): Found | undefined {
-  const search = useWordSearch(lexicon, { isWanted: query !== '' });
+  const search = useWordSearch({ isWanted: query !== '' });
   const { units } = useAppSelector(selectOutline);
-  const reached = useAppSelector(state => selectReachedWords(state, lexicon));
+  const reached = useAppSelector(state => selectReachedWords(state, list));
 
   const { unitOf, passes, isReached, all } = useMemo(() => {
     const byLesson = new Map(units.flatMap(unit => unit.lessonIds.map(id => [id, unit] as const)));
-    const teacherOf = ({ lessonIds: [id = ''] }: Word) => byLesson.get(id);
-    const isLetThrough = (word: Word) =>
+    const teacherOf = ({ lessonIds: [id = ''] }: WordInBrief) => byLesson.get(id);
+    const isLetThrough = (word: WordInBrief) =>
       (!pos || word.pos === pos) && (!unitId || teacherOf(word)?.id === unitId);
     const passing = reached.filter(isLetThrough);
     return {
       unitOf: teacherOf,
       passes: isLetThrough,
-      isReached: new Set(reached),
+      isReached: new Set(reached.map(({ id }) => id)),
       all: { items: underInitials(passing), count: passing.length },
     };
   }, [units, reached, unitId, pos]);
@@ -66,9 +66,9 @@ export function useFoundWords(
     if (query === '') return all;
     const hits = search?.(query).filter(({ word }) => passes(word));
     if (!hits) return undefined;
-    const here = hits.filter(({ word }) => isReached.has(word));
+    const here = hits.filter(({ word }) => isReached.has(word.id));
     const ahead = hits
-      .filter(({ word }) => !isReached.has(word))
+      .filter(({ word }) => !isReached.has(word.id))
       .slice(0, MOST_AHEAD)
       .map(hit => ({ ...hit, note: placeOf(unitOf(hit.word)) }));
     return {
