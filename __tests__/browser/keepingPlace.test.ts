@@ -67,7 +67,10 @@ test('the list of words keeps its place while a word is open', async () => {
   await expectText(page, /^\d+ words$/);
   await page.mouse.move(100, 400);
   await page.mouse.wheel(0, 5000);
-  const text = await page.getByRole('button', { name: /^[б-я]/ }).first().textContent();
+  const text = await page
+    .getByRole('button', { name: /^[б-я]/ })
+    .first()
+    .textContent();
   const row = page.getByRole('button').filter({ hasText: text });
   await row.click();
 

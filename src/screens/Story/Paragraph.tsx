@@ -16,7 +16,7 @@ export function Paragraph({ uk, en, number }: Written & { number: number }): Rea
         <Glossed text={uk} english={en} />
       </Text>
       {isTranslated && <Text color="muted">{en}</Text>}
-      <Stack row justify="flex-end">
+      <Stack align="flex-end">
         <Button
           kind="quiet"
           label={label}
