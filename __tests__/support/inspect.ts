@@ -121,7 +121,8 @@ export const faultsOn = page =>
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
       const { parentElement: parent, data } = node;
-      if (!data.trim() || !isShown(parent)) continue;
+      // A textarea draws its value itself, and the copy that it holds as text has no box.
+      if (!data.trim() || !isShown(parent) || parent.matches('textarea')) continue;
       const range = new Range();
       // Word by word, because a space may hang past the end of a line.
       for (const { index, 0: word } of data.matchAll(/\S+/g)) {

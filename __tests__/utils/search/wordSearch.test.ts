@@ -36,6 +36,7 @@ test.each([
   ['table', 'стіл'],
   ['Tables', 'стіл'],
   ['read', 'читати'],
+  ['to change', 'міняти'],
   ['to underst', 'розуміти'],
   ['pryvit', 'привіт'],
   ['privit', 'привіт'],
@@ -59,7 +60,8 @@ test.each(
     'irregular plurals':
       'children дитина, people людина, feet нога, teeth зуб, knives ніж, men чоловік',
     'irregular verbs': 'went іти, ate їсти, bought купити, slept спати, was бути, got up вставати',
-    comparatives: 'worse поганий, bigger великий, happiest щасливий, further далеко, best добрий',
+    comparatives:
+      'worse гірший, worst поганий, bigger великий, happiest щасливий, further далеко, best добрий',
     'regular forms': 'cities місто, potato картопля, lying лежати, swimming плавати, cried плакати',
     'American words': 'bathroom туалет, subway метро, candy цукерка, pants штани, mom мама',
     'American spellings': 'color колір, center центр, traveled подорожувати, gray сірий',

@@ -87,13 +87,18 @@ function findWrongWords(own: Word, cells: (Analysis | undefined)[], setting: Set
 
 /** The ways to write a word, if its English and its first letter leave no choice of word or form. */
 function findSpellings(own: Word, token: Token, word: SentenceWord, setting: Setting) {
-  const { phrase, kinship, tokens } = setting;
+  const { phrase, kinship, tokens, met } = setting;
+  // A word that is taught later is a rival only if it also fits the gap's length.
+  const isTempting = ({ id, lemma, forms }: Lexeme) =>
+    met.some(each => each.id === id) ||
+    [lemma, ...forms.map(({ value }) => value)].some(it => keyOf(it).length === token.key.length);
   const hasRival = kinship
     .synonymsIn(phrase.en, own)
     .some(
-      ({ id, lemma }) =>
-        lemma.startsWith(token.key.charAt(0)) &&
-        !(id === own.partnerId && word.tags.includes('pres')),
+      rival =>
+        rival.lemma.startsWith(token.key.charAt(0)) &&
+        !(rival.id === own.partnerId && word.tags.includes('pres')) &&
+        isTempting(rival),
     );
   if (token.key.length === 1 || hasRival) return undefined;
   const isAlone = phrase.uk === own.stressed;
