@@ -39,10 +39,10 @@ function partsOfNumber(text: string): string[] {
   return parts.map((part, index) => (index === parts.length - 1 ? part + suffix : String(part)));
 }
 
-/** "To change" asks for a verb, though a noun means "change" too. */
-function askedVerbs<Found extends Match<Word>>(query: string, found: Found[]): Found[] {
+/** "To change" does not ask for a noun, though one means "change" too. */
+function likeliest<Found extends Match<Word>>(query: string, found: Found[]): Found[] {
   if (!/^\s*to\s/i.test(query)) return [];
-  return found.filter(({ item, kind }) => item.pos === 'verb' && kind === 'whole');
+  return found.filter(({ item, kind }) => item.pos !== 'noun' && kind === 'whole');
 }
 
 /** Finds words by any form, by meaning or by sound. Of a sentence, it finds each word. */
@@ -51,7 +51,7 @@ function searchWith(matcher: Matcher<Word>): WordSearch<Word> {
 
   function findAll(query: string) {
     const asOne = find(query);
-    if (asOne.some(({ kind }) => kind !== 'slip')) return [...askedVerbs(query, asOne), ...asOne];
+    if (asOne.some(({ kind }) => kind !== 'slip')) return [...likeliest(query, asOne), ...asOne];
     const parts = (query.match(/[^\s-]+/g) ?? []).flatMap(partsOfNumber);
     if (parts.join() === query.trim()) return asOne;
     const each = parts.flatMap(find).filter(({ kind }) => kind !== 'start');
