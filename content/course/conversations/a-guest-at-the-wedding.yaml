@@ -78,6 +78,23 @@ turns:
       grammar: toasts
       response: Га́нна> Гі́рко! Як га́рно ви гово́рите! Де ви навчи́лися? = Bitter! How beautifully you speak! Where did you learn?
       next: learned
+    - say: (Я) (хвилю́юся|нерву́ю). Мо́жна (пізні́ше|по́тім)?
+      also:
+        - (|Ой,) (я) (|тро́хи|ду́же) (хвилю́юся|хвилю́юсь|нерву́ю|нерву́юся). (А) мо́жна (пізні́ше|тро́хи пізні́ше|по́тім|зго́дом)?
+        - (А) мо́жна (пізні́ше|тро́хи пізні́ше|по́тім|зго́дом)?
+      en: I'm nervous. Can I do it later?
+      why: Мо́жна asks for permission, and needs no verb here.
+      response: Га́нна> Мо́жна. Тоді́ ході́мо танцюва́ти! = You can. Then let's go and dance!
+      next: dance
+  dance:
+    - say: З ра́дістю! (Я) люблю́ танцюва́ти.
+      also:
+        - (|Так,) (із задово́ленням|з задово́ленням|з ра́дістю|залюбки́|охо́че|ході́мо)! (|(Я) (|ду́же) люблю́ танцюва́ти.|Мені́ подо́бається танцюва́ти.)
+        - (Так|До́бре|Гара́зд).
+      en: Gladly! I love dancing.
+      why: З ра́дістю is a warm way to accept an invitation.
+      response: Га́нна> Як га́рно ви гово́рите! Де ви навчи́лися? = How beautifully you speak! Where did you learn?
+      next: learned
   learned:
     - say: Удо́ма. (Я) (вчи́вся/вчи́лася) щодня́, і мені́ вдало́ся.
       also:
@@ -97,3 +114,11 @@ turns:
       why: На все до́бре is a warm goodbye that suits an older person.
       response: Га́нна> Щасли́во, со́нечко! Сте́жку до нас ви вже зна́єте. = All the best, my dear! You know the path to our door now.
       ending: You got through a whole wedding in Ukrainian, and you are expected back.
+    - say: На жаль, (я) не змо́жу. (А) мо́жна на Вели́кдень?
+      also:
+        - (|Дя́кую, але́) (|на жаль,) (я) (|на Різдво́) не (змо́жу|мо́жу). (|(А) (мо́жна|мо́же,) (|приї́хати) на Вели́кдень?)
+        - (А) мо́жна (|приї́хати) на Вели́кдень?
+      en: Unfortunately, I won't be able to. Can I come for Easter?
+      why: На with the accusative names the holiday that you come for.
+      response: Га́нна> Звича́йно, со́нечко! Бу́демо чека́ти. = Of course, my dear! We'll be expecting you.
+      ending: You got through a whole wedding in Ukrainian, and you are expected for Easter.

@@ -97,3 +97,11 @@ turns:
       grammar: imperative
       response: Софі́я> Біжі́мо! По́тім розповіси́ все від поча́тку. = Let's run! You can tell me everything from the beginning afterwards.
       ending: You explained yourself and reached your seats in time.
+    - say: (Зачека́й|Почека́й), я куплю́ (во́ду|води́).
+      also:
+        - (|Почека́й,|Зачека́й,|Чека́й,|Хвили́нку,) (я) (|ті́льки|шви́дко|споча́тку) куплю́ (во́ду|води́).
+        - (Почека́й|Зачека́й|Чека́й|Хвили́нку), (я) (|ті́льки) (во́ду|води́) куплю́.
+      en: Wait, I'll buy some water.
+      why: Куплю́ is a perfective future, for one thing that you will get done.
+      response: Софі́я> Зно́ву чека́ти? До́бре, ті́льки шви́дко! = More waiting? All right, but be quick!
+      ending: You went for water, and slipped into your seat as the lights went down.

@@ -93,7 +93,7 @@ turns:
       en: Don't be offended, but it is a bit too much.
       why: Не обража́йся softens what comes next.
       response: Софі́я> Я пожартува́ла, там лише́ три пі́сні. Дя́кую за че́сну ві́дповідь! = I was joking, there are only three songs. Thank you for an honest answer!
-      next: thanks
+      next: songs
   thanks:
     - say: Нема́ за що. (Я) (ра́дий/ра́да), що ми помири́лися.
       also:
@@ -103,3 +103,13 @@ turns:
       why: Нема́ за що answers thanks.
       response: Софі́я> Я теж. До субо́ти! = So am I. See you on Saturday!
       ending: You apologised, and kept a friend.
+  songs:
+    - say: (Лише́|Ті́льки) три? Тоді́ (я) (то́чно|обов'язко́во) прийду́!
+      also:
+        - (|Лише́ три?|Ті́льки три?|Усього́ три?) (|Тоді́) (я) (|то́чно|обов'язко́во|неодмі́нно) прийду́!
+        - (Лише́|Ті́льки|Усього́) три (|пі́сні)? Тоді́ (я) <(то́чно|обов'язко́во) ~ прийду́>!
+      grammar: certainty
+      en: Only three? Then I will definitely come!
+      why: Тоді́ draws the conclusion, and то́чно leaves no doubt.
+      response: Софі́я> Домо́вилися. До субо́ти! = It's a deal. See you on Saturday!
+      ending: You were honest, Sofiia teased you, and you are friends again.
