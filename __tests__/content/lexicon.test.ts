@@ -1,5 +1,5 @@
 import { declineAdjective } from '../../content/tools/lexicon/adjectives';
-import { findTwins, spellingGroups } from '../../content/tools/lexicon/twins';
+import { findTwins, findUnlistedTwins, spellingGroups } from '../../content/tools/lexicon/twins';
 import { imperfectiveFuture } from '../../content/tools/lexicon/verbs';
 import { readRow, VERB_CELLS } from '../../content/tools/lexicon/forms';
 import { Vocabulary } from '../../content/tools/lexicon/Vocabulary';
@@ -104,6 +104,13 @@ describe('twins', () => {
 
   test('of one word make one group', () => {
     expect(findTwins([lexeme('z', 'з', ['із', 'зі'])])).toEqual([['з', 'із', 'зі']]);
+  });
+
+  test('are found for a verb that the lexicon lacks, but not for such a noun', () => {
+    const lexemesOf = word => (word === 'бабуся' ? [{ pos: 'noun' }] : []);
+    expect(findUnlistedTwins(['Я горджу́ся. Це прабабу́ся.'], lexemesOf)).toEqual([
+      ['горджуся', 'горджусь'],
+    ]);
   });
 });
 

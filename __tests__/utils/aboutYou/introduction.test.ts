@@ -142,7 +142,7 @@ test('Explain knows the cases of a word that no lesson teaches', () => {
 test.each([
   ['У ме́не два бра́ти.', 'бра́ти', 'From брат: plural, after два'],
   ['У ме́не дві сестри́.', 'сестри́', 'From сестра́: plural, after дві'],
-  ['Я люблю́ гра́ти на гіта́рі у ві́льний час.', 'час', 'Accusative, after у'],
+  ['Я люблю́ гра́ти на гіта́рі у ві́льний час.', 'ві́льний час', 'Accusative, after у'],
   ['Був в Украї́ні оди́н раз.', 'раз', 'Masculine'],
 ])('%s is read truly', (sentence, word, form) => {
   expect(explainWords(sentence, dictionary).glosses).toContainEqual(

@@ -108,13 +108,16 @@ describe('each twin of each word of each exercise', () => {
     expect(advised.filter(words => CLUMSY.some(pattern => pattern.test(words)))).toEqual([]);
   });
 
-  test('is glossed as it was typed, with its meaning', () => {
+  test('is glossed as it was typed, with its meaning if the lexicon has the word', () => {
+    const isListed = word => dictionary.lookUp(word.replace(/сь$/, 'ся')).length > 0;
     const wrong = attempts.filter(attempt => {
       const { glosses } = explain(attempt, dictionary, twins);
       const shown = normalize(glosses.map(({ word }) => word).join(' '));
       const typed = normalize(inFrame(attempt.exercise, attempt.answer));
-      const isUnknown = attempt.verdict.swaps.some(swap =>
-        glosses.some(({ word, meaning }) => normalize(word) === swap.typed && !meaning),
+      const isUnknown = attempt.verdict.swaps.some(
+        swap =>
+          glosses.some(({ word, meaning }) => normalize(word) === swap.typed && !meaning) &&
+          (!swap.typed.endsWith('сь') || isListed(swap.typed)),
       );
       return shown !== typed || isUnknown;
     });

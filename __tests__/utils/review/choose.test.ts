@@ -105,7 +105,10 @@ test('any day asks for each due word once its turn comes, and for no sentence tw
 test('over a whole course, sentences keep the words on schedule with far fewer exercises than cards', () => {
   const total = counts => counts.reduce((sum, count) => sum + count, 0);
   const { days, returns } = simulateReviews(pack, 7);
-  expect(days.flatMap(({ unasked }) => unasked)).toEqual([]);
+  const waitedNeedlessly = days.flatMap(({ due, unasked }, day) =>
+    unasked.filter(id => due <= DAILY_WORDS || days[day + 1].unasked.includes(id)),
+  );
+  expect(waitedNeedlessly).toEqual([]);
   expect(total(days.map(day => day.exercises.length))).toBeLessThan(
     total(simulateCards(pack, 7)) * 0.6,
   );

@@ -303,3 +303,12 @@ zihraty:
 # Otherwise taken for a form of го́стя
 u-hosti: { uk: у го́сті, pos: adverb, en: [for a visit] }
 v-hosti: { uk: в го́сті, pos: adverb, en: [for a visit] }
+
+# Otherwise given the stress of за́мок, a castle
+zamok-lock:
+  uk: замо́к
+  pos: noun
+  gender: m
+  en: [lock]
+  sg: замо́к, замка́, замку́|замко́ві, замо́к, замко́м, замку́, замку́
+  pl: замки́, замкі́в, замка́м, замки́, замка́ми, замка́х, замки́

@@ -35,4 +35,3 @@
 Макси́ма: A man's name has the same accusative as genitive; the tables treat макси́м as a thing, the machine gun.
 Оле́ні: This is the dative and locative of the name Оле́на; the tables' о́лені is the plural of о́лень, deer.
 про́шу: As a word for "please" it is про́шу; прошу́ is the verb form "I ask".
-замо́к: Замо́к, a lock, is a different word from за́мок, a castle.

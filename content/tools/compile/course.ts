@@ -125,8 +125,8 @@ export function compileCourse(options: CompileOptions = {}): CompiledCourse {
     credits: listCredits(course.clips.all, recordings),
   };
   const ukrainian = course.passages.flatMap(it => (it.language === 'uk' ? it.text : []));
-  const isListed = (word: string) => lexicon.vocabulary.containing(word).length > 0;
-  pack.twins.push(...findUnlistedTwins(ukrainian, isListed));
+  const lexemesOf = (word: string) => lexicon.vocabulary.containing(word).map(it => it.lexeme);
+  pack.twins.push(...findUnlistedTwins(ukrainian, lexemesOf));
   for (const key of clipsIn(pack)) pack.audio.bytes += course.bytesOf(key) ?? 0;
   const exceptions = readExceptions(source);
   const publishedIds = source.has(IDS_FILE) ? source.text(IDS_FILE).split('\n') : [];

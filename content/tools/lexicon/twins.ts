@@ -49,13 +49,20 @@ export function findTwins(lexemes: Lexeme[]): string[][] {
   return [...new Set(groups.values())];
 }
 
-/** The twins in -сь of the verbs that only some answer has, and that the lexicon therefore lacks. */
+/**
+ * The twins in -сь of the verbs that only some answer has, and that the lexicon therefore lacks.
+ * A word that ends in a listed noun is no verb: прабабу́ся.
+ */
 export function findUnlistedTwins(
   texts: string[],
-  isListed: (word: string) => boolean,
+  lexemesOf: (word: string) => Lexeme[],
 ): string[][] {
+  const isListed = (word: string) => lexemesOf(word).length > 0;
+  const endsInNoun = (word: string) =>
+    [...word].some((_, start) => lexemesOf(word.slice(start)).some(({ pos }) => pos === 'noun'));
   const words = new Set(texts.filter(text => text.includes('ся')).flatMap(normalizeWords));
   return [...words]
+    .filter(word => !endsInNoun(word))
     .map(word => [word, shortenReflexive(word)])
     .filter(pair => pair[0] !== pair[1] && !pair.some(isListed));
 }
