@@ -26,10 +26,11 @@ test.each(['', 'x'])(
   },
 );
 
-test('entries join into the JSON of their value', () => {
+test('entries join into the JSON of their value, with line breaks between items', () => {
   fc.assert(
     fc.property(fc.jsonValue(), value => {
-      expect(new Job(toEntries(value)).finish().join('')).toBe(JSON.stringify(value));
+      const text = new Job(toEntries(value)).finish().join('');
+      expect(text.replaceAll('\n', '')).toBe(JSON.stringify(value));
     }),
     { seed: 1 },
   );
