@@ -57,6 +57,8 @@ test.each([
   ['[Мрію] про море.', 'known.mriiaty'],
   ['Я дав [їм] книгу.', 'vony'],
   ['[Їм] холодно.', 'vony'],
+  ['Я [ніколи] не курю.', 'nikoly'],
+  ['Ми [нікуди] не йдемо.', 'nikudy'],
 ])('%s is %s', (sentence, id) => {
   expect(tap(sentence)?.lexemeId?.replace('known.', '')).toBe(id.replace('known.', ''));
 });

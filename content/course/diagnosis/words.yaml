@@ -304,7 +304,26 @@ zihraty:
 u-hosti: { uk: у го́сті, pos: adverb, en: [for a visit] }
 v-hosti: { uk: в го́сті, pos: adverb, en: [for a visit] }
 
-# Otherwise given the stress of за́мок, a castle
+# Otherwise given the stress and meaning of a taught word with the same spelling
+nikoly-no-time: { uk: ні́коли, pos: adverb, en: [there is no time] }
+nide-no-place: { uk: ні́де, pos: adverb, en: [there is no place (to do it)] }
+nikudy-no-place: { uk: ні́куди, pos: adverb, en: [there is no place (to go)] }
+teplo-warmth:
+  uk: тепло́
+  pos: noun
+  gender: n
+  en: [warmth]
+  sg: тепло́, тепла́, теплу́, тепло́, тепло́м, теплі́, тепло́
+vyklykaty-imperfective:
+  uk: виклика́ти
+  pos: verb
+  aspect: imperfective
+  partner: vyklykaty
+  governs: [acc]
+  en: [to send for, to cause]
+  present: виклика́ю, виклика́єш, виклика́є, виклика́ємо, виклика́єте, виклика́ють
+  past: виклика́в, виклика́ла, виклика́ло, виклика́ли
+  imperative: виклика́й, виклика́ймо, виклика́йте
 zamok-lock:
   uk: замо́к
   pos: noun

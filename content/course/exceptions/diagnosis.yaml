@@ -19,3 +19,4 @@
 ли́шимося: After the я form the stress moves to the stem, as in зали́шишся. This overrules the tables.
 ли́шитеся: After the я form the stress moves to the stem, as in зали́шишся. This overrules the tables.
 ли́шаться: After the я form the stress moves to the stem, as in зали́шишся. This overrules the tables.
+ні́коли: Ні́коли, "there is no time", is a different word from ніко́ли, "never".

@@ -100,6 +100,8 @@ function choose(token: Token, index: number, clause: Token[], earlier: Token[]):
   // Став is also a command of another verb, which takes no instrumental.
   const isBecoming = isOf(token, 'becoming') && can(after, isCase('ins'));
   if (isBecoming && keep(it => inClass(it, 'becoming'))) return;
+  // Ніко́ли, "never", goes with не. Ні́коли, "there is no time", does not.
+  if (clause.some(other => other.key === NOT) && keep(it => inClass(it, 'negative'))) return;
   const hasNounAhead = clause.slice(index + 1).some(other => can(other, isNoun));
   if (isOf(token, 'fixed-possessive')) {
     const isBeforeUnknown = !!after?.isJoined && after.analyses.length === 0 && !mayBeVerb(after);
