@@ -1,3 +1,4 @@
+import { questionsOf, type Question } from '../placement/questions';
 import { isPlayable, listEpisodes, type PlayableEpisode } from '../podcasts/listing';
 import type { Steps } from '../steps/Job';
 import { collectExamples, type WordExamples } from '../words/examples';
@@ -84,6 +85,8 @@ export interface CourseParts extends NamedParts {
   [unit: `unit/${string}`]: Lesson[];
   [unit: `conversations/${string}`]: Conversation[];
   [sentencesOfUnit: `sentences/${string}`]: Sentence[];
+  /** What a placement test may ask about a unit. */
+  [unit: `questions/${string}`]: Question[];
   /** Of the words that a unit teaches. */
   [unit: `examples/${string}`]: WordExamples[];
 }
@@ -113,7 +116,7 @@ export const EMPTY_PARTS: NamedParts = {
  * Raise this when `splitPack` fills an existing part differently, so that devices cut their course
  * again. A change to the pack's schema or to `EMPTY_PARTS` has that effect by itself.
  */
-export const CUT_REVISION = 2;
+export const CUT_REVISION = 3;
 
 function* seasonsOf({ culture }: ContentPack): Steps<Pick<Outline, 'seasons' | 'seasonMotifs'>> {
   const pictures = new Map<string, number>();
@@ -212,6 +215,12 @@ export function* splitPack(pack: ContentPack): Steps<CourseParts> {
   const unitOf = new Map(lessons.map(({ id, unitId }) => [id, unitId]));
   for (const sentence of sentences) {
     (parts[`sentences/${unitOf.get(sentence.lessonId)}`] ??= []).push(sentence);
+    yield;
+  }
+  // A pack of release 1.0.0 has no sentences to ask about.
+  for (const { id } of sentences.length > 0 ? units : []) {
+    const [own = [], said = []] = [parts[`unit/${id}`], parts[`sentences/${id}`]];
+    parts[`questions/${id}`] = questionsOf(own, said);
     yield;
   }
   const examples = yield* collectExamples(pack);
